@@ -1,0 +1,29 @@
+const LAYERS = ['app', 'screens', 'widgets', 'features', 'shared'];
+
+const forbid = (name, from, to) => ({name, severity: 'error', from: {path: from}, to: {path: to}});
+
+const upwardImports = LAYERS.slice(1).map((layer, index) =>
+  forbid(
+    `${layer}-imports-upward`,
+    `^src/${layer}/`,
+    `^src/(${LAYERS.slice(0, index + 1).join('|')})/`,
+  ),
+);
+
+module.exports = {
+  forbidden: [
+    {name: 'cycle', severity: 'error', from: {}, to: {circular: true}},
+    ...upwardImports,
+    forbid('shipped-imports-tooling', '', '^(dev|test|bench|scripts)/'),
+    forbid('app-imports-server', '^(src/|web/|App|index)', '^server/'),
+    forbid('app-imports-browser-entry', '^(src/|App|index)', '^web/'),
+    forbid('screens-import-phone-device', '^(web/|App|src/(?!shared/native/))', '^src/shared/native/'),
+    forbid('server-imports-app', '^server/', '^(src/|web/|node_modules/react)'),
+    forbid('contract-imports-a-side', '^contract/', '^(src|web|server)/'),
+    forbid('server-shared-imports-a-feature', '^server/src/shared/', '^server/src/features/(?!.*tables)'),
+  ],
+  options: {
+    doNotFollow: {path: 'node_modules'},
+    tsPreCompilationDeps: true,
+  },
+};

@@ -1,0 +1,54 @@
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist/', 'android/', 'ios/', 'test-results/'],
+  env: {es2022: true},
+  rules: {
+    curly: 'error',
+    'no-void': ['error', {allowAsStatement: true}],
+    'react/react-in-jsx-scope': 'off',
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {
+        '@typescript-eslint/consistent-type-imports': ['error', {disallowTypeAnnotations: false}],
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+        ],
+      },
+    },
+    {
+      files: ['src/**'],
+      excludedFiles: ['src/shared/theme/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+            message: 'Colours come from the theme.',
+          },
+        ],
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          {
+            paths: [
+              {
+                name: 'lucide-react-native',
+                allowTypeImports: true,
+                message: 'Import each icon by its own path; the root adds every icon to the bundle.',
+              },
+            ],
+          },
+        ],
+      },
+    },
+    {
+      // Vitest's and Playwright's expect take a message as a second argument.
+      files: ['test/**'],
+      rules: {'jest/valid-expect': ['error', {maxArgs: 2}]},
+    },
+  ],
+};
