@@ -1,0 +1,43 @@
+import accounts from './accounts.json';
+import centres from './centres.json';
+import common from './common.json';
+import followUps from './followUps.json';
+import medicines from './medicines.json';
+import patients from './patients.json';
+import prescribing from './prescribing.json';
+import queue from './queue.json';
+import transfers from './transfers.json';
+
+/** Everything that a form or the server can object to, by code, in English. */
+export const PROBLEMS = {
+  ...common,
+  ...accounts,
+  ...patients,
+  ...queue,
+  ...medicines,
+  ...prescribing,
+  ...centres,
+  ...followUps,
+  ...transfers,
+};
+
+export type ProblemCode = keyof typeof PROBLEMS;
+export type ProblemValues = Record<string, string | number>;
+export type Problem = {code: ProblemCode; values?: ProblemValues};
+
+export const isProblemCode = (text: string): text is ProblemCode => Object.hasOwn(PROBLEMS, text);
+
+/** A schema's error message. Form libraries pass only a string on, so a limit rides along in it. */
+export const problem = (code: ProblemCode, limit?: number | bigint) =>
+  limit === undefined ? code : `${code}:${limit}`;
+
+export const readProblem = (message: string): Problem => {
+  const [code = '', limit] = message.split(':');
+  if (!isProblemCode(code)) {
+    return {code: 'invalid'};
+  }
+  return limit === undefined ? {code} : {code, values: {limit}};
+};
+
+export const describeProblem = ({code, values = {}}: Problem) =>
+  PROBLEMS[code].replace(/{{(\w+)}}/g, (_match, name: string) => String(values[name]));

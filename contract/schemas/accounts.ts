@@ -1,0 +1,37 @@
+import * as z from 'zod';
+
+import {clinicSchema} from './clinics';
+import {idField, instantField} from './common';
+
+export const ROLES = ['doctor', 'staff', 'patient', 'centre'] as const;
+
+export const memberSchema = z.object({
+  id: idField,
+  userId: idField,
+  clinicId: idField.nullable(),
+  role: z.enum(ROLES),
+  isAdmin: z.boolean(),
+  centreId: idField.nullable(),
+  patientId: idField.nullable(),
+  displayName: z.string(),
+  /** The clinic's or the centre's name. */
+  placeName: z.string(),
+  qualification: z.string(),
+  registrationNumber: z.string(),
+  defaultPharmacyId: idField.nullable(),
+});
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  member: memberSchema.nullable(),
+  memberships: z.array(memberSchema),
+  clinic: clinicSchema.nullable(),
+  /** Encrypts what the device saves for this member: 32 bytes as hex, the same at every sign-in. */
+  dataKey: z.string().nullable(),
+  /** When the session ends however busy it is. */
+  endsAt: instantField,
+});
+
+export type Role = (typeof ROLES)[number];
+export type Member = z.infer<typeof memberSchema>;
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,1 @@
+export const CENTRE_TYPES = ['lab', 'xray', 'sonography', 'ct', 'pharmacy'] as const;

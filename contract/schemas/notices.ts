@@ -1,0 +1,48 @@
+import * as z from 'zod';
+
+import {idField, idInput, instantField, PAGE_LIMIT, pageOf} from './common';
+
+/** Each kind of notice, and what its `subjectId` names. */
+export const NOTICE_SUBJECTS = {
+  twoAhead: 'waitEntry',
+  yourTurn: 'waitEntry',
+  followUpSet: 'followUp',
+  followUpMoved: 'followUp',
+  followUpCancelled: 'followUp',
+  followUpReminder: 'followUp',
+  reportReady: 'report',
+  reportUrgent: 'report',
+  reportWithdrawn: 'report',
+  orderPlaced: 'order',
+  orderCancelled: 'order',
+  prescriptionSent: 'prescription',
+  prescriptionCancelled: 'prescription',
+  itemsNotSupplied: 'prescription',
+  allergyAfterSending: 'prescription',
+  smsFailed: 'patient',
+} as const;
+
+export type NoticeKind = keyof typeof NOTICE_SUBJECTS;
+
+export const noticeSchema = z.object({
+  id: idField,
+  kind: z.enum(Object.keys(NOTICE_SUBJECTS) as NoticeKind[]),
+  subjectId: idField,
+  patientId: idField,
+  /** What the wording needs, such as a token or a date. Never a name or a clinical detail. */
+  values: z.record(z.string(), z.string()),
+  createdAt: instantField,
+  readAt: instantField.nullable(),
+});
+
+export const noticePageSchema = pageOf(noticeSchema).extend({
+  unreadCount: z.number(),
+  /** False for a patient who turned notices off: they are still listed, but raise no banner. */
+  wantsBanners: z.boolean(),
+});
+
+/** Without `ids`, every notice is marked read. */
+export const readNoticesInput = z.object({ids: z.array(idInput).max(PAGE_LIMIT).optional()});
+
+export type Notice = z.infer<typeof noticeSchema>;
+export type NoticePage = z.infer<typeof noticePageSchema>;

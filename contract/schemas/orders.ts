@@ -1,0 +1,1 @@
+export const ORDER_STATUSES = ['ordered', 'received', 'resulted', 'cancelled'] as const;

@@ -1,0 +1,1 @@
+export const VISIT_STATUSES = ['open', 'done'] as const;

@@ -1,0 +1,288 @@
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"clinic_id" uuid,
+	"role" text NOT NULL,
+	"is_admin" boolean DEFAULT false NOT NULL,
+	"is_active" boolean DEFAULT true NOT NULL,
+	"centre_id" uuid,
+	"patient_id" uuid,
+	"display_name" text NOT NULL,
+	"qualification" text DEFAULT '' NOT NULL,
+	"registration_number" text DEFAULT '' NOT NULL,
+	"default_pharmacy_id" uuid,
+	"away_until" timestamp (3) with time zone,
+	"data_key" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "members_in_clinic" UNIQUE("id","clinic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"phone" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "centre_links" (
+	"clinic_id" uuid NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "centre_links_centre_id_clinic_id_pk" PRIMARY KEY("centre_id","clinic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "centres" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clinics" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"country" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"phone" text,
+	"avg_consult_min" integer DEFAULT 10 NOT NULL,
+	"remote_join" boolean DEFAULT false NOT NULL,
+	"token_sms" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follow_ups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"visit_id" uuid,
+	"due_date" date NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"audience" text NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"values" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"test_type" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'ordered' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_in_clinic" UNIQUE("id","clinic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "patient_counters" (
+	"clinic_id" uuid PRIMARY KEY NOT NULL,
+	"last_number" integer NOT NULL,
+	"last_revision" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "patients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"former_codes" text[] DEFAULT '{}' NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"dob" date NOT NULL,
+	"dob_is_estimate" boolean DEFAULT false NOT NULL,
+	"sex" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"allergies" text[] DEFAULT '{}' NOT NULL,
+	"allergies_asked" boolean DEFAULT false NOT NULL,
+	"wants_notices" boolean DEFAULT true NOT NULL,
+	"last_visit_date" date,
+	"merged_into_id" uuid,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "patients_in_clinic" UNIQUE("id","clinic_id"),
+	CONSTRAINT "patients_code" UNIQUE("clinic_id","code")
+);
+--> statement-breakpoint
+CREATE TABLE "prescriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"pharmacy_id" uuid,
+	"items" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"signed" jsonb,
+	"confirmed_warnings" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"not_supplied" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "wait_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"visit_id" uuid,
+	"date" date NOT NULL,
+	"token" integer NOT NULL,
+	"order_key" double precision NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"link_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"arrived_at" timestamp (3) with time zone,
+	"called_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "wait_entries_link" UNIQUE("link_key"),
+	CONSTRAINT "wait_entries_token" UNIQUE("doctor_id","date","token")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"order_id" uuid,
+	"centre_id" uuid,
+	"summary" text NOT NULL,
+	"seen_by_doctor" boolean DEFAULT false NOT NULL,
+	"resulted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "visits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"diagnosis" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	CONSTRAINT "visits_in_clinic" UNIQUE("id","clinic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"uses" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"member_id" uuid,
+	"proved_by" text NOT NULL,
+	"device_name" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"clinic_id" uuid NOT NULL,
+	"user_id" uuid,
+	"member_id" uuid,
+	"action" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"patient_id" uuid,
+	"detail" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audit_log_clinic_id_at_sequence_pk" PRIMARY KEY("clinic_id","at","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"member_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"clinic_id" uuid,
+	"status" integer NOT NULL,
+	"body" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_member_id_key_pk" PRIMARY KEY("member_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_default_pharmacy_id_centres_id_fk" FOREIGN KEY ("default_pharmacy_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "centre_links" ADD CONSTRAINT "centre_links_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "centre_links" ADD CONSTRAINT "centre_links_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patient_counters" ADD CONSTRAINT "patient_counters_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patients" ADD CONSTRAINT "patients_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patients" ADD CONSTRAINT "patients_merged_into" FOREIGN KEY ("clinic_id","merged_into_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "prescriptions" ADD CONSTRAINT "prescriptions_pharmacy_id_centres_id_fk" FOREIGN KEY ("pharmacy_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "prescriptions" ADD CONSTRAINT "prescriptions_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "prescriptions" ADD CONSTRAINT "prescriptions_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "prescriptions" ADD CONSTRAINT "prescriptions_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wait_entries" ADD CONSTRAINT "wait_entries_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wait_entries" ADD CONSTRAINT "wait_entries_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wait_entries" ADD CONSTRAINT "wait_entries_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_order" FOREIGN KEY ("clinic_id","order_id") REFERENCES "public"."orders"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "members_by_role" ON "members" USING btree ("clinic_id","role");--> statement-breakpoint
+CREATE INDEX "members_by_patient" ON "members" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "members_by_centre" ON "members" USING btree ("centre_id");--> statement-breakpoint
+CREATE INDEX "centre_links_by_clinic" ON "centre_links" USING btree ("clinic_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_patient" ON "follow_ups" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_date" ON "follow_ups" USING btree ("clinic_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "follow_ups_active" ON "follow_ups" USING btree ("clinic_id","due_date","id") WHERE status in ('scheduled', 'rescheduled');--> statement-breakpoint
+CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "notices_by_audience" ON "notices" USING btree ("audience","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("audience") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "orders_by_patient" ON "orders" USING btree ("patient_id","created_at");--> statement-breakpoint
+CREATE INDEX "patients_by_revision" ON "patients" USING btree ("clinic_id","revision");--> statement-breakpoint
+CREATE INDEX "patients_by_phone" ON "patients" USING btree ("phone");--> statement-breakpoint
+CREATE INDEX "prescriptions_by_patient" ON "prescriptions" USING btree ("patient_id","sent_at");--> statement-breakpoint
+CREATE INDEX "prescriptions_by_visit" ON "prescriptions" USING btree ("visit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "wait_entries_one_consultation" ON "wait_entries" USING btree ("doctor_id") WHERE status = 'in_consultation';--> statement-breakpoint
+CREATE UNIQUE INDEX "wait_entries_one_active" ON "wait_entries" USING btree ("clinic_id","doctor_id","patient_id") WHERE status in ('waiting', 'in_consultation');--> statement-breakpoint
+CREATE INDEX "reports_by_patient" ON "reports" USING btree ("patient_id","resulted_at");--> statement-breakpoint
+CREATE INDEX "visits_by_patient" ON "visits" USING btree ("patient_id","created_at");--> statement-breakpoint
+CREATE INDEX "visits_by_date" ON "visits" USING btree ("clinic_id","date");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "audit_log_by_entity" ON "audit_log" USING btree ("entity_id");--> statement-breakpoint
+CREATE INDEX "audit_log_by_patient" ON "audit_log" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_by_expiry" ON "idempotency_keys" USING btree ("expires_at");

@@ -1,0 +1,21 @@
+import {boolean, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+
+import {instant, primaryId} from '../../shared/database/columns';
+
+export const clinics = pgTable('clinics', {
+  id: primaryId(),
+  name: text().notNull(),
+  timezone: text().notNull(),
+  country: text().notNull(),
+  address: text().notNull().default(''),
+  phone: text(),
+  avgConsultMin: integer().notNull().default(10),
+  remoteJoin: boolean().notNull().default(false),
+  tokenSms: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+});
+
+export const owningClinic = () =>
+  uuid()
+    .notNull()
+    .references(() => clinics.id);

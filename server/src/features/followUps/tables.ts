@@ -1,0 +1,38 @@
+import {sql} from 'drizzle-orm';
+import {date, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+
+import {FOLLOW_UP_STATUSES} from '../../../../contract/schemas/followUps';
+import {instant, primaryId, withinClinic} from '../../shared/database/columns';
+import {members} from '../accounts/tables';
+import {patients} from '../patients/tables';
+import {visits} from '../visits/tables';
+
+export const followUps = pgTable(
+  'follow_ups',
+  {
+    id: primaryId(),
+    clinicId: uuid().notNull(),
+    patientId: uuid().notNull(),
+    doctorId: uuid().notNull(),
+    visitId: uuid(),
+    dueDate: date().notNull(),
+    status: text({enum: FOLLOW_UP_STATUSES}).notNull().default('scheduled'),
+    note: text().notNull().default(''),
+    /** When the reminder is owed; empty once it is sent or void. */
+    remindAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index('follow_ups_by_patient').on(table.patientId),
+    index('follow_ups_by_date').on(table.clinicId, table.dueDate, table.id),
+    index('follow_ups_active')
+      .on(table.clinicId, table.dueDate, table.id)
+      .where(sql`status in ('scheduled', 'rescheduled')`),
+    index('follow_ups_to_remind')
+      .on(table.remindAt)
+      .where(sql`remind_at is not null`),
+    withinClinic('follow_ups_patient', [table.clinicId, table.patientId], patients),
+    withinClinic('follow_ups_doctor', [table.clinicId, table.doctorId], members),
+    withinClinic('follow_ups_visit', [table.clinicId, table.visitId], visits),
+  ],
+);

@@ -1,0 +1,33 @@
+import {index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
+
+import {ORDER_STATUSES} from '../../../../contract/schemas/orders';
+import {instant, primaryId, withinClinic} from '../../shared/database/columns';
+import {members} from '../accounts/tables';
+import {centres} from '../centres/tables';
+import {patients} from '../patients/tables';
+import {visits} from '../visits/tables';
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: primaryId(),
+    clinicId: uuid().notNull(),
+    visitId: uuid().notNull(),
+    patientId: uuid().notNull(),
+    doctorId: uuid().notNull(),
+    centreId: uuid()
+      .notNull()
+      .references(() => centres.id),
+    testType: text().notNull(),
+    note: text().notNull().default(''),
+    status: text({enum: ORDER_STATUSES}).notNull().default('ordered'),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    unique('orders_in_clinic').on(table.id, table.clinicId),
+    index('orders_by_patient').on(table.patientId, table.createdAt),
+    withinClinic('orders_visit', [table.clinicId, table.visitId], visits),
+    withinClinic('orders_patient', [table.clinicId, table.patientId], patients),
+    withinClinic('orders_doctor', [table.clinicId, table.doctorId], members),
+  ],
+);

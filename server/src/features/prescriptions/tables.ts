@@ -1,0 +1,40 @@
+import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+
+import {
+  PRESCRIPTION_STATUSES,
+  type PrescriptionItem,
+  type SignedDetails,
+  type Warning,
+} from '../../../../contract/schemas/prescriptions';
+import {instant, primaryId, withinClinic} from '../../shared/database/columns';
+import {members} from '../accounts/tables';
+import {centres} from '../centres/tables';
+import {patients} from '../patients/tables';
+import {visits} from '../visits/tables';
+
+export const prescriptions = pgTable(
+  'prescriptions',
+  {
+    id: primaryId(),
+    clinicId: uuid().notNull(),
+    visitId: uuid().notNull(),
+    patientId: uuid().notNull(),
+    doctorId: uuid().notNull(),
+    pharmacyId: uuid().references(() => centres.id),
+    items: jsonb().$type<PrescriptionItem[]>().notNull(),
+    status: text({enum: PRESCRIPTION_STATUSES}).notNull(),
+    signed: jsonb().$type<SignedDetails>(),
+    confirmedWarnings: jsonb().$type<Warning[]>().notNull().default([]),
+    notSupplied: uuid().array().notNull().default([]),
+    createdAt: instant().notNull(),
+    sentAt: instant(),
+    closedAt: instant(),
+  },
+  table => [
+    index('prescriptions_by_patient').on(table.patientId, table.sentAt),
+    index('prescriptions_by_visit').on(table.visitId),
+    withinClinic('prescriptions_visit', [table.clinicId, table.visitId], visits),
+    withinClinic('prescriptions_patient', [table.clinicId, table.patientId], patients),
+    withinClinic('prescriptions_doctor', [table.clinicId, table.doctorId], members),
+  ],
+);
