@@ -1,0 +1,46 @@
+import type {AxiosAdapter} from 'axios';
+import type {ComponentType} from 'react';
+
+import type {DatePickerProps, DropZoneProps, RefreshControlProps} from './controls';
+import type {DocumentSurfaceProps} from './documents';
+import type {OpenEventStream} from './eventStream';
+import type {Files, Output} from './files';
+import type {Notifications} from './notifications';
+import type {SecureStore, Storage} from './storage';
+import type {Signal, Unsubscribe} from './subscriptions';
+
+/** Coordination between a browser's tabs. A phone runs one copy, so it never hears a message. */
+export type Tabs = {
+  /** Runs the task once no other holder of this name, here or in another tab, is running. */
+  withLock: <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;
+  /** Reaches every other tab, never this one. The message must be plain data. */
+  broadcast: (message: unknown) => void;
+  onBroadcast: (listener: (message: unknown) => void) => Unsubscribe;
+};
+
+/** Everything that the app needs from the machine it runs on. Each entry point builds its own. */
+export type Device = {
+  kind: 'phone' | 'browser';
+  /** The API's origin, with no trailing slash. */
+  serverUrl: string;
+  /** Replaces the network underneath axios. */
+  httpAdapter?: AxiosAdapter;
+  /** BCP 47 tags, most wanted first. */
+  languages: readonly string[];
+  secureStore: SecureStore;
+  storage: Storage;
+  tabs: Tabs;
+  /** A hint for when to try again; only a request proves that the server can be reached. */
+  isOnline: Signal<boolean>;
+  /** False while the app is in the background or its tab is hidden. */
+  isForeground: Signal<boolean>;
+  openEventStream: OpenEventStream;
+  files: Files;
+  output: Output;
+  notifications: Notifications;
+  placeCall: (phone: string) => Promise<void>;
+  DatePicker: ComponentType<DatePickerProps>;
+  RefreshControl: ComponentType<RefreshControlProps>;
+  DropZone: ComponentType<DropZoneProps>;
+  DocumentSurface: ComponentType<DocumentSurfaceProps>;
+};

@@ -1,0 +1,13 @@
+export type DocumentStatus = 'loading' | 'shown' | 'needsPassword' | 'wrongPassword' | 'unreadable';
+
+/** The bare pages of a PDF or an image. `DocumentViewer` adds the controls around them. */
+export type DocumentSurfaceProps = {
+  bytes: Uint8Array;
+  mimeType: string;
+  /** What a screen reader calls the document. */
+  label: string;
+  password?: string;
+  /** 1 fits the width. */
+  zoom: number;
+  onStatus: (status: DocumentStatus) => void;
+};

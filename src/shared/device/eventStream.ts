@@ -1,0 +1,20 @@
+/** The name of the event that the server sends to show that the stream is alive. */
+export const HEARTBEAT_EVENT = 'heartbeat';
+
+export type StreamMessage = {type: string; data: string};
+
+export type EventStreamOptions = {
+  /** A path on the server, such as `/events`. */
+  path: string;
+  token: string;
+  /** The event names to report. */
+  eventTypes: readonly string[];
+  onOpen: () => void;
+  onMessage: (message: StreamMessage) => void;
+  onHeartbeat: () => void;
+  /** Called once, last. `status` is the HTTP status of a refusal, or null for a cut or an end. */
+  onClose: (status: number | null) => void;
+};
+
+/** Opens one connection and never reconnects. After `close`, nothing more is reported. */
+export type OpenEventStream = (options: EventStreamOptions) => {close: () => void};
