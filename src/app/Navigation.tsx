@@ -1,0 +1,125 @@
+import {type ReactNode, useEffect, useMemo, useState} from 'react';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+  type NavigationAction,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {rootNavigation} from '../features/navigation/rootNavigation';
+import type {Routes} from '../features/navigation/routes';
+import {useDevice} from '../shared/device/useDevice';
+import {colors} from '../shared/theme/colors';
+import {firstRouteOf, isOnPublicScreen, linkConfigOf} from './linking';
+import {loadScreen} from './LoadedScreen';
+import {openTab} from './openTab';
+import type {ScreenPlan} from './planScreens';
+import {RootStack} from './RootStack';
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.page,
+    primary: colors.accent,
+    text: colors.ink,
+  },
+};
+
+/** What outlives a sign-in or a lock, each of which builds the navigation afresh. */
+export type Trail = {
+  hasStarted?: boolean;
+  /** A link that has to wait for a sign-in. */
+  waitingPath?: string;
+  /** Where the last member was, so that unlocking returns there. */
+  place?: {memberId: string; state: InitialState};
+  /** A public screen, such as the waiting-room display, stays up when the session locks. */
+  publicRoute?: {name: string; params?: object};
+};
+
+const resume = (trail: Trail, plan: ScreenPlan, memberId?: string): InitialState => {
+  const first = {name: firstRouteOf(plan)};
+  if (!memberId) {
+    return {routes: trail.publicRoute ? [first, trail.publicRoute] : [first]};
+  }
+  const linked = trail.waitingPath && getStateFromPath(trail.waitingPath, linkConfigOf(plan));
+  return linked || (trail.place?.memberId === memberId ? trail.place.state : {routes: [first]});
+};
+
+type NavigationProps = {plan: ScreenPlan; memberId?: string; trail: Trail; children?: ReactNode};
+
+export const Navigation = ({plan, memberId, trail, children}: NavigationProps) => {
+  const {t} = useTranslation();
+  const {serverUrl} = useDevice();
+  // Only the first navigation reads the address: an invite must not reopen once it is accepted.
+  const [initialState] = useState(() =>
+    trail.hasStarted ? resume(trail, plan, memberId) : undefined,
+  );
+
+  const linking = useMemo<LinkingOptions<Routes>>(
+    () => ({
+      prefixes: ['turnwell://', serverUrl],
+      config: linkConfigOf(plan),
+      ...(initialState && {getInitialURL: () => null}),
+      getStateFromPath: (path, config) => {
+        const state = getStateFromPath(path, config);
+        if (!state && !memberId && !initialState) {
+          trail.waitingPath = path;
+        }
+        return state;
+      },
+    }),
+    [serverUrl, plan, memberId, trail, initialState],
+  );
+
+  useEffect(() => {
+    trail.hasStarted = true;
+    if (memberId) {
+      trail.waitingPath = undefined;
+      // Fetched ahead, so that no tap waits for code. A screen that fails here retries when opened.
+      void Promise.allSettled(plan.tabs.map(loadScreen)).then(() =>
+        Promise.allSettled(plan.stack.map(loadScreen)),
+      );
+    }
+  }, [trail, memberId, plan]);
+
+  const handleMove = () => {
+    const state: InitialState = rootNavigation.getRootState() ?? {routes: []};
+    const top = state.routes.at(-1);
+    const isPublic = isOnPublicScreen(plan, state);
+    trail.publicRoute =
+      memberId && isPublic && top ? {name: top.name, params: top.params} : undefined;
+    if (memberId) {
+      trail.place = isPublic ? undefined : {memberId, state};
+    }
+  };
+
+  // A screen that covers the tabs cannot see them, so its request for one arrives here.
+  const handleUnhandled = ({payload}: NavigationAction) => {
+    const {name, params}: {name?: string; params?: object} = payload ?? {};
+    if (name && plan.tabs.some(tab => tab.name === name)) {
+      openTab(name, params);
+    }
+  };
+
+  return (
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={THEME}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{
+        formatter: options =>
+          [...new Set([options?.title, t('appName')])].filter(Boolean).join(' · '),
+      }}
+      onReady={handleMove}
+      onStateChange={handleMove}
+      onUnhandledAction={handleUnhandled}>
+      <RootStack plan={plan} />
+      {children}
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import type {NavigationState} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {LoadedScreen} from './LoadedScreen';
+import {isOnPublicScreen} from './linking';
+import type {ScreenPlan} from './planScreens';
+import {RailFrame} from './RailFrame';
+import {RoleTabs} from './RoleTabs';
+import {useTextOf} from './useTextOf';
+
+const Stack = createNativeStackNavigator();
+
+export const RootStack = ({plan}: {plan: ScreenPlan}) => {
+  const textOf = useTextOf();
+
+  const renderFrame = ({state, children}: {state: NavigationState; children: ReactNode}) => (
+    <RailFrame tabs={isOnPublicScreen(plan, state) ? [] : plan.tabs} state={state}>
+      {children}
+    </RailFrame>
+  );
+
+  return (
+    <Stack.Navigator layout={renderFrame} screenOptions={{headerShown: false}}>
+      {plan.tabs.length > 0 && (
+        <Stack.Screen name="Home">{() => <RoleTabs tabs={plan.tabs} />}</Stack.Screen>
+      )}
+      {plan.stack.map(entry => (
+        <Stack.Screen key={entry.name} name={entry.name} options={{title: textOf(entry.titleKey)}}>
+          {props => <LoadedScreen entry={entry} {...props} />}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+};

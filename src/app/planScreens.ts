@@ -1,0 +1,53 @@
+import type {Member, Role} from '../../contract/schemas/accounts';
+import type {Audience, ScreenEntry, TabEntry} from './screenEntry';
+import {accountsScreens} from './screenLists/accountsScreens';
+import {centresScreens} from './screenLists/centresScreens';
+import {consultScreens} from './screenLists/consultScreens';
+import {deskScreens} from './screenLists/deskScreens';
+import {outboxScreens} from './screenLists/outboxScreens';
+import {patientScreens} from './screenLists/patientScreens';
+import {transfersScreens} from './screenLists/transfersScreens';
+
+const ALL_SCREENS = [
+  ...accountsScreens,
+  ...deskScreens,
+  ...consultScreens,
+  ...centresScreens,
+  ...patientScreens,
+  ...transfersScreens,
+  ...outboxScreens,
+];
+
+const TAB_ORDER: Record<Role, readonly string[]> = {
+  doctor: ['Queue', 'Patients', 'Orders', 'Settings', 'Admin'],
+  staff: ['Waitlist', 'Patients', 'FollowUps', 'Admin'],
+  patient: ['Wait', 'MyRecords', 'Profile'],
+  centre: ['Incoming', 'Done'],
+};
+
+export type Viewer = 'signedOut' | 'locked' | 'unlinked' | Pick<Member, 'role' | 'isAdmin'>;
+
+export type ScreenPlan = {tabs: TabEntry[]; stack: ScreenEntry[]};
+
+const audiencesOf = (viewer: Viewer): Audience[] => {
+  if (typeof viewer === 'string') {
+    return [viewer];
+  }
+  const {role, isAdmin} = viewer;
+  return isAdmin ? [role, role === 'centre' ? 'centreAdmin' : 'admin'] : [role];
+};
+
+const screensFor = (audiences: Audience[]) =>
+  ALL_SCREENS.filter(({audience}) => audience.some(one => audiences.includes(one)));
+
+/** The screens that a viewer can open. This only tidies the app: the server guards the data. */
+export const planScreens = (viewer: Viewer): ScreenPlan => {
+  const screens = [...new Set([...screensFor(audiencesOf(viewer)), ...screensFor(['public'])])];
+  const tabs = (typeof viewer === 'string' ? [] : TAB_ORDER[viewer.role]).flatMap(name =>
+    screens.filter(
+      (screen): screen is TabEntry => screen.name === name && screen.tab !== undefined,
+    ),
+  );
+
+  return {tabs, stack: screens.filter(screen => !tabs.some(tab => tab === screen))};
+};

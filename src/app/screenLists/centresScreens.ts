@@ -1,0 +1,3 @@
+import type {ScreenEntry} from '../screenEntry';
+
+export const centresScreens: ScreenEntry[] = [];

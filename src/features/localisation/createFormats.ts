@@ -1,0 +1,90 @@
+import {
+  addMinutes,
+  differenceInCalendarDays,
+  differenceInMonths,
+  differenceInYears,
+  format,
+  parseISO,
+} from 'date-fns';
+import {enIN} from 'date-fns/locale/en-IN';
+import {hi} from 'date-fns/locale/hi';
+import type {TFunction} from 'i18next';
+
+import type {Language} from './languages';
+
+const LOCALES = {en: enIN, hi};
+const NEAR_DAYS = ['day.yesterday', 'day.today', 'day.tomorrow'] as const;
+const YEARS_FROM_AGE = 2;
+const KIB = 1024;
+
+// Noon exists on every day in every zone, so the date reads back as it was written.
+const readDate = (date: string) => parseISO(`${date}T12:00`);
+
+/** `YYYY-MM-DDTHH:mm…` on a clock that is `utcOffsetMin` ahead of UTC, or on the device's. */
+const wallClock = (
+  instant: string | number,
+  utcOffsetMin = -new Date(instant).getTimezoneOffset(),
+) => addMinutes(instant, utcOffsetMin).toISOString();
+
+/** The calendar date of an instant. A plain date is returned as it is. */
+export const calendarDate = (when: string | number, utcOffsetMin?: number) =>
+  typeof when === 'string' && when.length === 10
+    ? when
+    : wallClock(when, utcOffsetMin).slice(0, 10);
+
+export const createFormats = (t: TFunction, language: Language) => {
+  const inPattern = (pattern: string) => (when: string | number, utcOffsetMin?: number) =>
+    format(readDate(calendarDate(when, utcOffsetMin)), pattern, {locale: LOCALES[language]});
+
+  const date = inPattern('d MMM yyyy');
+
+  const time = (instant: string | number, utcOffsetMin?: number) => {
+    const clock = wallClock(instant, utcOffsetMin).slice(11, 16);
+    return format(parseISO(`2000-01-01T${clock}`), 'h:mm aaa');
+  };
+
+  const exactAge = (born: Date, today: Date) => {
+    const years = differenceInYears(today, born);
+    if (years >= YEARS_FROM_AGE) {
+      return t('units.years', {count: years});
+    }
+    const months = differenceInMonths(today, born);
+    return months > 0
+      ? t('units.months', {count: months})
+      : t('units.days', {count: Math.max(differenceInCalendarDays(today, born), 0)});
+  };
+
+  return {
+    date,
+    shortDate: inPattern('d MMM'),
+    weekdayDate: inPattern('EEE, d MMM yyyy'),
+    month: inPattern('LLLL yyyy'),
+    time,
+    dateTime: (instant: string | number, utcOffsetMin?: number) =>
+      `${date(instant, utcOffsetMin)}, ${time(instant, utcOffsetMin)}`,
+    /** Today, Yesterday, Tomorrow, or else the date. */
+    day: (day: string, today: string) => {
+      const key = NEAR_DAYS[differenceInCalendarDays(readDate(day), readDate(today)) + 1];
+      return key ? t(key) : date(day);
+    },
+    age: (dob: string, today: string, isEstimated = false) => {
+      const amount = exactAge(readDate(dob), readDate(today));
+      return isEstimated ? t('units.about', {amount}) : amount;
+    },
+    minutes: (total: number) => {
+      const hours = Math.floor(Math.round(total) / 60);
+      const minutes = Math.round(total) % 60;
+      if (hours === 0) {
+        return t('units.minutes', {minutes});
+      }
+      return minutes === 0
+        ? t('units.hours', {hours})
+        : t('units.hoursAndMinutes', {hours, minutes});
+    },
+    number: (value: number) => value.toLocaleString(language),
+    fileSize: (bytes: number) =>
+      bytes < KIB * KIB ? `${Math.ceil(bytes / KIB)} kB` : `${(bytes / KIB / KIB).toFixed(1)} MB`,
+  };
+};
+
+export type Formats = ReturnType<typeof createFormats>;

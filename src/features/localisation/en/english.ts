@@ -1,0 +1,35 @@
+import {PROBLEMS} from '../../../../contract/problems/problems';
+import accounts from './accounts.json';
+import admin from './admin.json';
+import centres from './centres.json';
+import common from './common.json';
+import device from './device.json';
+import followUps from './followUps.json';
+import medicines from './medicines.json';
+import notices from './notices.json';
+import outbox from './outbox.json';
+import patients from './patients.json';
+import prescribing from './prescribing.json';
+import queue from './queue.json';
+import records from './records.json';
+import transfers from './transfers.json';
+import wait from './wait.json';
+
+export const english = {
+  accounts,
+  admin,
+  centres,
+  common,
+  device,
+  followUps,
+  medicines,
+  notices,
+  outbox,
+  patients,
+  prescribing,
+  queue,
+  records,
+  transfers,
+  wait,
+  problems: PROBLEMS,
+};

@@ -1,0 +1,21 @@
+import accounts from './accounts.json';
+import centres from './centres.json';
+import common from './common.json';
+import followUps from './followUps.json';
+import medicines from './medicines.json';
+import patients from './patients.json';
+import prescribing from './prescribing.json';
+import queue from './queue.json';
+import transfers from './transfers.json';
+
+export const problems = {
+  ...accounts,
+  ...centres,
+  ...common,
+  ...followUps,
+  ...medicines,
+  ...patients,
+  ...prescribing,
+  ...queue,
+  ...transfers,
+};

@@ -1,0 +1,35 @@
+import type {Device} from '../../shared/device/device';
+import {translator} from './translator';
+
+const STORAGE_KEY = 'language';
+
+export const LANGUAGES = [
+  {value: 'en', label: 'English'},
+  {value: 'hi', label: 'हिन्दी'},
+] as const;
+
+export type Language = (typeof LANGUAGES)[number]['value'];
+
+export const isLanguage = (code: unknown): code is Language =>
+  LANGUAGES.some(({value}) => value === code);
+
+const speak = async (language: Language) => {
+  if (language === 'hi') {
+    const {hindi} = await import('./hi/hindi');
+    Object.entries(hindi).forEach(([namespace, texts]) =>
+      translator.addResourceBundle('hi', namespace, texts),
+    );
+  }
+  await translator.changeLanguage(language);
+};
+
+export const chooseLanguage = async ({storage}: Device, language: Language) => {
+  await speak(language);
+  await storage.setMany({[STORAGE_KEY]: language});
+};
+
+/** The saved choice, else the first of the device's own languages that the app speaks. */
+export const restoreLanguage = async ({storage, languages}: Device) => {
+  const [saved] = await storage.getMany([STORAGE_KEY]);
+  await speak([saved, ...languages.map(tag => tag.split('-')[0])].find(isLanguage) ?? 'en');
+};

@@ -1,0 +1,20 @@
+import {createInstance, type ParseKeys} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+
+import {english} from './en/english';
+
+/** Any text's key with its namespace, such as `common:tabs.queue`. */
+export type TextKey = ParseKeys<['common', ...(keyof typeof english)[]]>;
+
+/** For text needed outside React. Components use `useTranslation`. */
+export const translator = createInstance();
+
+void translator.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: {en: english},
+  initAsync: false,
+  // React escapes what it draws.
+  interpolation: {escapeValue: false},
+});

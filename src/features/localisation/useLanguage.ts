@@ -1,0 +1,8 @@
+import {useTranslation} from 'react-i18next';
+
+import {isLanguage, type Language} from './languages';
+
+export const useLanguage = (): Language => {
+  const {language} = useTranslation().i18n;
+  return isLanguage(language) ? language : 'en';
+};

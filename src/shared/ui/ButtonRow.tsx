@@ -1,0 +1,18 @@
+import {Children, type ReactNode} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {space} from '../theme/metrics';
+
+type ButtonRowProps = {children: ReactNode; style?: StyleProp<ViewStyle>};
+
+/** Buttons that share the width. The way out goes first. */
+export const ButtonRow = ({children, style}: ButtonRowProps) => (
+  <View style={[styles.row, style]}>
+    {Children.map(children, child => child && <View style={styles.share}>{child}</View>)}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.gutter},
+  share: {flexGrow: 1, flexBasis: 130},
+});

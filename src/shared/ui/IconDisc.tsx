@@ -1,0 +1,19 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {StyleSheet, View} from 'react-native';
+
+import {type Tone, tones} from '../theme/colors';
+import {radii, sizes} from '../theme/metrics';
+import {Icon} from './Icon';
+
+type IconDiscProps = {icon: LucideIcon; tone?: Tone; size?: number};
+
+/** Stands where a badge would, for a thing that has no name. */
+export const IconDisc = ({icon, tone = 'accent', size = sizes.control}: IconDiscProps) => (
+  <View style={[styles.disc, {width: size, height: size, backgroundColor: tones[tone].wash}]}>
+    <Icon icon={icon} size={size / 2} color={tones[tone].text} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  disc: {borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center'},
+});

@@ -1,0 +1,82 @@
+import type {ReactNode} from 'react';
+import type {LucideIcon} from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {type Tone, tones} from '../theme/colors';
+import {radii, sizes, space} from '../theme/metrics';
+import {Button} from './Button';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+export const TONE_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  accent: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+type NoticeProps = {
+  text: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: {label: string; onPress: () => unknown};
+  onClose?: () => void;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+export const Notice = ({
+  text,
+  title,
+  tone = 'accent',
+  icon = TONE_ICONS[tone],
+  action,
+  onClose,
+  children,
+  style,
+}: NoticeProps) => {
+  const {t} = useTranslation();
+  const isDanger = tone === 'danger';
+  const textTone = isDanger ? 'danger' : 'ink';
+
+  return (
+    <View
+      role={isDanger ? 'alert' : 'status'}
+      style={[styles.notice, {backgroundColor: tones[tone].wash}, style]}>
+      <Icon icon={icon} color={tones[tone].text} />
+      <View style={styles.words}>
+        {!!title && (
+          <Text variant="label" tone={textTone}>
+            {title}
+          </Text>
+        )}
+        <Text tone={textTone}>{text}</Text>
+        {children}
+      </View>
+      {action && <Button variant="link" {...action} style={styles.action} />}
+      {onClose && <IconButton icon={X} label={t('actions.dismiss')} onPress={onClose} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.gutter,
+    paddingRight: 2,
+    borderRadius: radii.control,
+  },
+  words: {flex: 1, gap: 2, paddingHorizontal: 10, paddingVertical: space.gutter},
+  action: {maxWidth: '45%'},
+});

@@ -1,0 +1,9 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, type ActivityIndicatorProps} from 'react-native';
+
+import {colors} from '../theme/colors';
+
+export const Spinner = (props: ActivityIndicatorProps) => {
+  const {t} = useTranslation();
+  return <ActivityIndicator aria-label={t('states.loading')} color={colors.accent} {...props} />;
+};

@@ -1,0 +1,31 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {type Tone, tones} from '../theme/colors';
+import {radii, space} from '../theme/metrics';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+type StatusTagProps = {label: string; tone?: Tone; icon?: LucideIcon; style?: StyleProp<ViewStyle>};
+
+export const StatusTag = ({label, tone = 'neutral', icon, style}: StatusTagProps) => (
+  <View style={[styles.tag, {backgroundColor: tones[tone].wash}, style]}>
+    {icon && <Icon icon={icon} size={14} strokeWidth={2} color={tones[tone].text} />}
+    <Text variant="small" tone={tone} style={styles.label}>
+      {label}
+    </Text>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  tag: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radii.row,
+  },
+  label: {flexShrink: 1, fontWeight: '500'},
+});

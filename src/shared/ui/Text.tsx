@@ -1,0 +1,36 @@
+import {Text as NativeText, StyleSheet, type TextProps as NativeTextProps} from 'react-native';
+
+import {colors} from '../theme/colors';
+import {typography} from '../theme/typography';
+
+export type TextTone = keyof typeof toneStyles;
+
+type TextProps = NativeTextProps & {
+  variant?: keyof typeof typography;
+  tone?: TextTone;
+  isCentred?: boolean;
+};
+
+export const Text = ({variant = 'body', tone = 'ink', isCentred, style, ...rest}: TextProps) => (
+  <NativeText
+    {...rest}
+    style={[variantStyles[variant], toneStyles[tone], isCentred && styles.centred, style]}
+  />
+);
+
+const variantStyles = StyleSheet.create(typography);
+
+const toneStyles = StyleSheet.create({
+  ink: {color: colors.ink},
+  secondary: {color: colors.secondary},
+  neutral: {color: colors.secondary},
+  inverse: {color: colors.inverse},
+  accent: {color: colors.accent},
+  success: {color: colors.success},
+  warning: {color: colors.warning},
+  danger: {color: colors.danger},
+});
+
+const styles = StyleSheet.create({
+  centred: {textAlign: 'center'},
+});

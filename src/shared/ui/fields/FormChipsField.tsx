@@ -1,0 +1,31 @@
+import {type FieldValues, useController} from 'react-hook-form';
+
+import {ChoiceChips} from '../ChoiceChips';
+import type {Option} from '../option';
+import type {BoundField} from './boundField';
+import {type FieldProps, FieldShell} from './FieldShell';
+
+type ChipsProps<Value> = FieldProps & {options: readonly Option<Value>[]; isCompact?: boolean};
+
+/** A choice among a few options, made in one tap. */
+export const FormChipsField = <Values extends FieldValues, Output, Value>({
+  control,
+  name,
+  options,
+  isCompact,
+  ...shell
+}: BoundField<Values, Output> & ChipsProps<Value>) => {
+  const {field, fieldState} = useController({control, name});
+
+  return (
+    <FieldShell error={fieldState.error?.message} {...shell}>
+      <ChoiceChips<Value>
+        label={shell.label}
+        options={options}
+        isCompact={isCompact}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </FieldShell>
+  );
+};

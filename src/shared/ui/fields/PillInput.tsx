@@ -1,0 +1,75 @@
+import {type ReactNode, type Ref, useState} from 'react';
+import type {LucideIcon} from 'lucide-react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import {colors} from '../../theme/colors';
+import {sizes, space} from '../../theme/metrics';
+import {typography} from '../../theme/typography';
+import {FieldPill} from './FieldPill';
+
+export type PillInputProps = Omit<TextInputProps, 'style'> & {
+  label: string;
+  icon?: LucideIcon;
+  /** A button at the end of the pill. */
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  /** The least height of a multiline input. */
+  minHeight?: number;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+};
+
+export const PillInput = ({
+  label,
+  icon,
+  trailing,
+  isInvalid,
+  minHeight = 104,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: PillInputProps) => {
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <FieldPill icon={icon} isFocused={isFocused} isInvalid={isInvalid} style={style}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        autoComplete="off"
+        placeholderTextColor={colors.secondary}
+        {...input}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && [styles.multiline, {minHeight}]]}
+      />
+      {trailing}
+    </FieldPill>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.value,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    paddingHorizontal: 14,
+    paddingVertical: 0,
+    color: colors.ink,
+  },
+  multiline: {paddingVertical: space.gutter, textAlignVertical: 'top'},
+});

@@ -1,0 +1,120 @@
+import type {ReactNode} from 'react';
+import {
+  FlatList,
+  type ListRenderItemInfo,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import {sizes, space} from '../../theme/metrics';
+import {type Caption, joinCaption} from '../CaptionStrip';
+import {EmptyState, type EmptyStateProps} from '../EmptyState';
+import {CardSlice} from './CardSlice';
+import type {ListSource} from './listSource';
+import {NotLoaded} from './NotLoaded';
+import {SkeletonRows} from './SkeletonRows';
+import {StaleBanner} from './StaleBanner';
+import {useRefreshControl} from './useRefreshControl';
+
+type DataListProps<Item> = {
+  source: ListSource<Item>;
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactNode;
+  empty: EmptyStateProps;
+  /** `rows` joins the items into one white card; `cards` spaces items that draw their own. */
+  layout?: 'rows' | 'cards';
+  /** Neighbouring rows with the same caption form one grouped card. */
+  captionOf?: (item: Item) => Caption;
+  /** These scroll with the list, in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  skeleton?: ReactNode;
+  /** What to say offline when the device holds none of this list. */
+  notSavedText?: string;
+  /** Holds scrolling and pull-to-refresh while a row is dragged. */
+  isHeld?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export const DataList = <Item,>({
+  source,
+  keyOf,
+  renderRow,
+  empty,
+  layout = 'rows',
+  captionOf,
+  header,
+  footer,
+  skeleton,
+  notSavedText,
+  isHeld = false,
+  style,
+}: DataListProps<Item>) => {
+  const {items, loadMore, isLoadingMore} = source;
+  const refreshControl = useRefreshControl(source.refresh, !isHeld);
+
+  const captionAt = (index: number) => {
+    const item = items?.[index];
+    return item === undefined ? undefined : joinCaption(captionOf?.(item) ?? '');
+  };
+
+  const renderItem = ({item, index}: ListRenderItemInfo<Item>) => {
+    if (layout === 'cards') {
+      return <View style={styles.block}>{renderRow(item, index)}</View>;
+    }
+    const caption = captionAt(index);
+    return (
+      <CardSlice
+        caption={caption}
+        isFirst={captionAt(index - 1) !== caption}
+        isLast={captionAt(index + 1) !== caption}>
+        {renderRow(item, index)}
+      </CardSlice>
+    );
+  };
+
+  return (
+    <View style={[styles.frame, style]}>
+      <FlatList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        initialNumToRender={12}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onEndReached={items?.length && !isLoadingMore ? () => loadMore?.() : undefined}
+        onEndReachedThreshold={1}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            {!!header && <View style={styles.block}>{header}</View>}
+            {items && <StaleBanner source={source} style={styles.block} />}
+          </>
+        }
+        ListEmptyComponent={
+          items ? (
+            <EmptyState {...empty} />
+          ) : (
+            <NotLoaded source={source} skeleton={skeleton} notSavedText={notSavedText} />
+          )
+        }
+        ListFooterComponent={
+          <>
+            {isLoadingMore && <SkeletonRows count={1} />}
+            {!!footer && <View style={styles.block}>{footer}</View>}
+          </>
+        }
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {flex: 1},
+  // The last row has to scroll clear of a floating button.
+  content: {flexGrow: 1, paddingBottom: sizes.control + space.sm},
+  block: {gap: space.md, marginBottom: space.md},
+});

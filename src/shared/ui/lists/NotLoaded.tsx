@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '../EmptyState';
+import {useProblemText} from '../useProblemText';
+import type {LoadState} from './listSource';
+import {SkeletonRows} from './SkeletonRows';
+
+type NotLoadedProps = {source: LoadState; skeleton?: ReactNode; notSavedText?: string};
+
+/** Stands in for data that is not here: it is on its way, was refused, or needs a connection. */
+export const NotLoaded = ({source, skeleton = <SkeletonRows />, notSavedText}: NotLoadedProps) => {
+  const {t} = useTranslation();
+  const describe = useProblemText();
+  const retry = {label: t('actions.retry'), onPress: source.refresh};
+
+  if (source.isLoading) {
+    return skeleton;
+  }
+  if (source.isOffline) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title={t('states.noConnection')}
+        text={notSavedText ?? t('states.notSaved')}
+        action={retry}
+      />
+    );
+  }
+  if (source.problem) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title={t('states.failed')}
+        text={describe(source.problem)}
+        action={retry}
+      />
+    );
+  }
+  return skeleton;
+};

@@ -1,0 +1,31 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+import {Notice} from '../Notice';
+import {Gutter} from '../screen/Gutter';
+import type {LoadState} from './listSource';
+
+type StaleBannerProps = {source: LoadState; style?: StyleProp<ViewStyle>};
+
+/** Says that the data on show may be out of date, or nothing when it is current. */
+export const StaleBanner = ({source, style}: StaleBannerProps) => {
+  const {t} = useTranslation();
+
+  if (!source.isOffline && !source.problem) {
+    return null;
+  }
+  return (
+    <Gutter style={style}>
+      {source.isOffline ? (
+        <Notice tone="warning" icon={CloudOff} text={t('states.offline')} />
+      ) : (
+        <Notice
+          tone="warning"
+          text={t('states.stale')}
+          action={{label: t('actions.retry'), onPress: source.refresh}}
+        />
+      )}
+    </Gutter>
+  );
+};

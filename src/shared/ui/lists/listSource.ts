@@ -1,0 +1,16 @@
+import type {ShownProblem} from '../useProblemText';
+
+/** How a read is going. */
+export type LoadState = {
+  isLoading: boolean;
+  isOffline: boolean;
+  problem?: ShownProblem;
+  refresh: () => unknown;
+};
+
+export type ListSource<Item> = LoadState & {
+  /** `undefined` while nothing is known, which is never shown as an empty list. */
+  items: readonly Item[] | undefined;
+  loadMore?: () => void;
+  isLoadingMore?: boolean;
+};

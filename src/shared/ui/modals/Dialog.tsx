@@ -1,0 +1,83 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {space, widths} from '../../theme/metrics';
+import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
+import {Text} from '../Text';
+import {CentredPanel} from './CentredPanel';
+import {ModalLayer} from './ModalLayer';
+
+export type Question = {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  /** `null` leaves only the confirming button. */
+  cancelLabel?: string | null;
+  isDanger?: boolean;
+  /** Notices or fields under the question. */
+  children?: ReactNode;
+};
+
+type DialogProps = Question & {
+  isOpen?: boolean;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  /** What the grey button does, where that is more than closing. */
+  onCancel?: () => unknown;
+};
+
+export const Dialog = ({
+  isOpen = true,
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  isDanger = false,
+  children,
+  onConfirm,
+  onClose,
+  onCancel = onClose,
+}: DialogProps) => {
+  const {t} = useTranslation();
+
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <ModalLayer label={title} onDismiss={onClose}>
+      <CentredPanel maxWidth={widths.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} variant="rowTitle" isCentred>
+            {title}
+          </Text>
+          {!!text && (
+            <Text tone="secondary" isCentred>
+              {text}
+            </Text>
+          )}
+          {children}
+        </ScrollView>
+        <ButtonRow style={styles.buttons}>
+          {cancelLabel !== null && (
+            <Button variant="grey" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />
+          )}
+          <Button
+            variant={isDanger ? 'danger' : 'gradient'}
+            label={confirmLabel}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
+      </CentredPanel>
+    </ModalLayer>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: space.gutter, paddingHorizontal: space.md, paddingTop: space.xl},
+  buttons: {paddingHorizontal: space.md, paddingVertical: space.xl},
+});

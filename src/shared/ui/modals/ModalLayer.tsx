@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {colors} from '../../theme/colors';
+import {Appear} from '../Appear';
+import {TopLayerSlot} from './TopLayer';
+
+type ModalLayerProps = {label: string; onDismiss: () => void; children: ReactNode};
+
+const claimTouch = () => true;
+
+/** Dims the app and holds the focus. Escape, Android's back and the backdrop all dismiss it. */
+export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
+  const {top} = useSafeAreaInsets();
+  const handleDismiss = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss());
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={handleDismiss}>
+      <Appear style={StyleSheet.absoluteFill}>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={claimTouch}
+          onResponderRelease={handleDismiss}
+          style={styles.backdrop}
+        />
+      </Appear>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onDismiss}
+        style={[styles.content, {paddingTop: top}]}>
+        {children}
+      </KeyboardAvoidingView>
+      <TopLayerSlot />
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  content: {flex: 1, pointerEvents: 'box-none'},
+});

@@ -1,0 +1,104 @@
+import type {ReactNode} from 'react';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {sizes, space, widths} from '../../theme/metrics';
+import {useLayout} from '../../theme/useLayout';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+import {CentredPanel} from './CentredPanel';
+import {ModalLayer} from './ModalLayer';
+import {RisingPanel} from './RisingPanel';
+import {useConfirmDiscard} from './useConfirm';
+
+const LIST_HEIGHT = 560;
+
+type SheetProps = {
+  /** Leave out when the sheet is mounted only while it is open. */
+  isOpen?: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Pinned under the content, which scrolls. */
+  footer?: ReactNode;
+  /** Asks before a dismissal throws away what was typed. */
+  isDirty?: boolean;
+  /** For content that scrolls by itself, such as a `DataList`: a tall body of steady height. */
+  hasList?: boolean;
+  children?: ReactNode;
+};
+
+const OpenSheet = ({
+  onClose,
+  title,
+  subtitle,
+  footer,
+  isDirty = false,
+  hasList = false,
+  children,
+}: SheetProps) => {
+  const {t} = useTranslation();
+  const {isWide} = useLayout();
+  const confirmDiscard = useConfirmDiscard();
+
+  const handleDismiss = async () => {
+    const mayClose = !isDirty || (await confirmDiscard());
+    if (mayClose) {
+      onClose();
+    }
+    return mayClose;
+  };
+
+  const body = (
+    <View style={[styles.body, isWide && styles.wideBody]}>
+      <View style={styles.head}>
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={2} variant="title" isCentred>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text tone="secondary" isCentred>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton icon={X} label={t('actions.close')} onPress={handleDismiss} />
+      </View>
+      {hasList ? (
+        <View style={styles.list}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+
+  return (
+    <ModalLayer label={title} onDismiss={handleDismiss}>
+      {isWide ? (
+        <CentredPanel maxWidth={widths.form}>{body}</CentredPanel>
+      ) : (
+        <RisingPanel onDraggedAway={handleDismiss}>{body}</RisingPanel>
+      )}
+    </ModalLayer>
+  );
+};
+
+/** Rises from the bottom of a phone and stands in the middle of a wide screen. */
+export const Sheet = ({isOpen = true, ...sheet}: SheetProps) => isOpen && <OpenSheet {...sheet} />;
+
+const styles = StyleSheet.create({
+  body: {flexShrink: 1, gap: space.sm, paddingBottom: space.md},
+  wideBody: {paddingTop: space.md, paddingHorizontal: space.gutter, paddingBottom: space.xl},
+  head: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm},
+  titles: {flex: 1, gap: 2, marginLeft: sizes.target},
+  content: {gap: space.sm, paddingHorizontal: space.gutter},
+  list: {height: LIST_HEIGHT, flexShrink: 1, gap: space.sm},
+  footer: {gap: space.gutter, paddingHorizontal: space.gutter, paddingTop: space.xs},
+});

@@ -1,0 +1,54 @@
+import type {ReactNode} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {colors} from '../../theme/colors';
+import {radii, space} from '../../theme/metrics';
+import {Tappable} from '../Tappable';
+
+export type RowProps = {
+  onPress?: () => void;
+  /** Buttons at the end of the row. They sit beside its own target, never inside it. */
+  actions?: ReactNode;
+  isSelected?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+type RowFrameProps = RowProps & {contentStyle: StyleProp<ViewStyle>; children: ReactNode};
+
+export const RowFrame = ({
+  onPress,
+  actions,
+  isSelected,
+  accessibilityLabel,
+  style,
+  contentStyle,
+  children,
+}: RowFrameProps) => {
+  const outerStyle = [isSelected && styles.selected, style];
+  const bodyStyle = [styles.row, contentStyle, actions ? styles.besideActions : outerStyle];
+  const body = onPress ? (
+    <Tappable aria-label={accessibilityLabel} onPress={onPress} style={bodyStyle}>
+      {children}
+    </Tappable>
+  ) : (
+    <View style={bodyStyle}>{children}</View>
+  );
+
+  if (!actions) {
+    return body;
+  }
+  return (
+    <View style={[styles.row, styles.withActions, outerStyle]}>
+      {body}
+      {actions}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', borderRadius: radii.card},
+  selected: {borderRadius: radii.row, backgroundColor: colors.accent10},
+  besideActions: {flex: 1, paddingRight: space.xs},
+  withActions: {paddingRight: space.sm},
+});

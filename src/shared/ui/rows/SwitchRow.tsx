@@ -1,0 +1,36 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+
+import {radii} from '../../theme/metrics';
+import {DIMMED_OPACITY} from '../../theme/motion';
+import {Tappable} from '../Tappable';
+import {ToggleMark} from '../ToggleMark';
+import {SettingsRow} from './SettingsRow';
+
+type SwitchRowProps = {
+  label: string;
+  detail?: string;
+  icon?: LucideIcon;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export const SwitchRow = ({isOn, onChange, isDisabled = false, ...row}: SwitchRowProps) => (
+  <Tappable
+    role="switch"
+    aria-label={row.label}
+    accessibilityHint={row.detail}
+    aria-checked={isOn}
+    disabled={isDisabled}
+    onPress={() => onChange(!isOn)}
+    style={[styles.target, isDisabled && styles.disabled]}>
+    <SettingsRow {...row} trailing={<ToggleMark isOn={isOn} />} />
+  </Tappable>
+);
+
+const styles = StyleSheet.create({
+  target: {borderRadius: radii.card},
+  disabled: {opacity: DIMMED_OPACITY},
+});

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, type Tone} from '../../theme/colors';
+import {sizes, space} from '../../theme/metrics';
+import {Text} from '../Text';
+import {RowFrame, type RowProps} from './RowFrame';
+
+type TimelineRowProps = RowProps & {
+  /** The time or number in the left column. */
+  marker: string | number;
+  status: ReactNode;
+  statusTone?: Tone;
+  title: string;
+  subtitle?: ReactNode;
+  trailing?: ReactNode;
+  children?: ReactNode;
+};
+
+export const TimelineRow = ({
+  marker,
+  status,
+  statusTone = 'neutral',
+  title,
+  subtitle,
+  trailing,
+  children,
+  ...frame
+}: TimelineRowProps) => (
+  <RowFrame {...frame} contentStyle={styles.row}>
+    <Text variant="rowTitle" tone="secondary" isCentred style={styles.marker}>
+      {marker}
+    </Text>
+    <View style={styles.words}>
+      <Text variant="label" tone={statusTone}>
+        {status}
+      </Text>
+      <Text variant="rowTitle" numberOfLines={2}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="small" tone="secondary">
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </View>
+    {trailing}
+  </RowFrame>
+);
+
+const styles = StyleSheet.create({
+  row: {minHeight: sizes.listRow, paddingVertical: space.gutter, paddingRight: space.md},
+  marker: {minWidth: 58, paddingHorizontal: space.gutter, fontVariant: ['tabular-nums']},
+  words: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: 2,
+    paddingLeft: 14,
+    paddingRight: space.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.track,
+  },
+});

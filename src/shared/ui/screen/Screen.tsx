@@ -1,0 +1,74 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {colors} from '../../theme/colors';
+import {space, widths} from '../../theme/metrics';
+import {useLayout} from '../../theme/useLayout';
+import {ScreenHeader} from './ScreenHeader';
+import {useScreenPlace} from './useScreenPlace';
+
+export type ScreenProps = {
+  /** Without a title there is no header. */
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** A pushed screen goes back by itself; this replaces that. */
+  onBack?: () => void;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** The most that the content stretches on a wide screen. */
+  width?: 'form' | 'reading' | 'full';
+  /** For a screen that starts with `HomeTop`, which runs under the status bar. */
+  isUnderStatusBar?: boolean;
+  children: ReactNode;
+};
+
+/** The frame of a screen whose content scrolls by itself, such as a `DataList`. */
+export const Screen = ({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  footer,
+  width = 'reading',
+  isUnderStatusBar = false,
+  children,
+}: ScreenProps) => {
+  const {top, left, right} = useSafeAreaInsets();
+  const {goBack, bottomInset} = useScreenPlace();
+  const {isWide} = useLayout();
+  const safeArea = {
+    paddingTop: isUnderStatusBar ? 0 : top,
+    paddingBottom: bottomInset,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+
+  return (
+    <View style={[styles.page, safeArea]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.column, isWide && [styles.wide, {maxWidth: widths[width]}]]}>
+        {title !== undefined && (
+          <ScreenHeader
+            title={title}
+            subtitle={subtitle}
+            actions={actions}
+            onBack={onBack ?? goBack}
+          />
+        )}
+        <View style={styles.content}>{children}</View>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: {flex: 1, backgroundColor: colors.page},
+  column: {flex: 1, width: '100%', alignSelf: 'center'},
+  wide: {paddingHorizontal: space.xl},
+  content: {flex: 1},
+  footer: {gap: space.gutter, padding: space.gutter, paddingBottom: space.md},
+});

@@ -1,0 +1,59 @@
+import type {ReactNode} from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, space} from '../../theme/metrics';
+import {useLayout} from '../../theme/useLayout';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+
+type ScreenHeaderProps = {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  actions?: ReactNode;
+};
+
+export const ScreenHeader = ({title, subtitle, onBack, actions}: ScreenHeaderProps) => {
+  const {t} = useTranslation();
+  const {isWide} = useLayout();
+
+  return (
+    <View style={[styles.header, isWide && styles.wide]}>
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('actions.back')}
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
+      <View style={styles.words}>
+        <Text role="heading" variant={isWide ? 'headline' : 'header'} numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" tone="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.control + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+  },
+  wide: {minHeight: 84},
+  back: {marginHorizontal: -space.sm},
+  words: {flex: 1},
+});

@@ -1,0 +1,25 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {readProblem} from '../../../contract/problems/problems';
+
+export type ShownProblem = {code?: string; message?: string; values?: Record<string, unknown>};
+
+const readMessage = (message: string): ShownProblem =>
+  message.includes(' ') ? {message} : readProblem(message);
+
+/** Words a refusal or a schema's error code. A finished sentence is passed through. */
+export const useProblemText = () => {
+  const {t} = useTranslation();
+
+  return useCallback(
+    (problem: ShownProblem | string): string => {
+      const {code, message, values} = typeof problem === 'string' ? readMessage(problem) : problem;
+      const text = t(`problems:${code}`, {defaultValue: '', replace: values});
+      // A programming error's message would mean nothing to the person reading it.
+      const isFault = problem instanceof Error && !code;
+      return text || (!isFault && message) || t('states.unexpected');
+    },
+    [t],
+  );
+};

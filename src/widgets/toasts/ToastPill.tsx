@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Toast} from '../../features/toasts/useToaster';
+import {colors} from '../../shared/theme/colors';
+import {radii, sizes, space, widths} from '../../shared/theme/metrics';
+import {useSpokenOnIos} from '../../shared/ui/Announcer';
+import {Button} from '../../shared/ui/Button';
+import {Icon} from '../../shared/ui/Icon';
+import {TONE_ICONS} from '../../shared/ui/Notice';
+import {Tappable} from '../../shared/ui/Tappable';
+import {Text} from '../../shared/ui/Text';
+
+type ToastPillProps = {toast: Toast; onDismiss: () => void};
+
+/** Taps pass through all but its buttons, so a toast never holds up the header under it. */
+export const ToastPill = ({toast: {tone, text, action}, onDismiss}: ToastPillProps) => {
+  const {t} = useTranslation();
+  useSpokenOnIos(text);
+
+  return (
+    <View style={[styles.pill, {backgroundColor: colors[tone]}]}>
+      <View style={styles.message}>
+        <Icon icon={TONE_ICONS[tone]} color={colors.inverse} />
+        <Text role="alert" aria-live="polite" variant="label" tone="inverse" style={styles.text}>
+          {text}
+        </Text>
+      </View>
+      {action && (
+        <Button
+          variant="white"
+          isCompact
+          label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+      <Tappable aria-label={t('actions.dismiss')} onPress={onDismiss} style={styles.dismiss}>
+        <Icon icon={X} size={20} color={colors.inverse} />
+      </Tappable>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: {
+    width: '100%',
+    maxWidth: widths.dialog,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.control,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: space.gutter,
+    pointerEvents: 'none',
+  },
+  text: {flex: 1},
+  dismiss: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+});

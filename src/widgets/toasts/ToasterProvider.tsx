@@ -1,0 +1,46 @@
+import {createContext, type ReactNode, useCallback, useEffect, useMemo, useState} from 'react';
+
+import {RaiseToastContext, type Toast} from '../../features/toasts/useToaster';
+import {durationsMs} from '../../shared/theme/motion';
+
+const MOST_AT_ONCE = 5;
+const READING_MS_PER_LETTER = 60;
+
+type TimedToast = Toast & {endsAt: number};
+
+export const ToastPileContext = createContext<{toasts: Toast[]; dismiss: (toast: Toast) => void}>({
+  toasts: [],
+  dismiss: () => {},
+});
+
+const stayMs = ({text, action}: Toast) =>
+  Math.max(durationsMs.toast * (action ? 2 : 1), text.length * READING_MS_PER_LETTER);
+
+export const ToasterProvider = ({children}: {children: ReactNode}) => {
+  const [toasts, setToasts] = useState<TimedToast[]>([]);
+
+  const raise = useCallback((toast: Toast) => {
+    const timed = {...toast, endsAt: Date.now() + stayMs(toast)};
+    setToasts(shown =>
+      [timed, ...shown.filter(({text}) => text !== toast.text)].slice(0, MOST_AT_ONCE),
+    );
+  }, []);
+
+  const dismiss = useCallback(
+    (toast: Toast) => setToasts(shown => shown.filter(other => other !== toast)),
+    [],
+  );
+
+  useEffect(() => {
+    const timers = toasts.map(toast => setTimeout(() => dismiss(toast), toast.endsAt - Date.now()));
+    return () => timers.forEach(timer => clearTimeout(timer));
+  }, [toasts, dismiss]);
+
+  const pile = useMemo(() => ({toasts, dismiss}), [toasts, dismiss]);
+
+  return (
+    <RaiseToastContext value={raise}>
+      <ToastPileContext value={pile}>{children}</ToastPileContext>
+    </RaiseToastContext>
+  );
+};

@@ -1,0 +1,34 @@
+import {fileURLToPath} from 'node:url';
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+import svgr from 'vite-plugin-svgr';
+
+import {refuseShims} from './plugins/refuseShims.ts';
+import {worklets} from './plugins/worklets.ts';
+
+const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export default defineConfig({
+  root: fromHere('.'),
+  base: '/app/',
+  cacheDir: fromHere('../.cache/vite'),
+  plugins: [svgr({include: '**/*.svg'}), rnw(), worklets(), refuseShims()],
+  optimizeDeps: {
+    // Every source file is scanned at start, so no screen finds a new library and reloads the page.
+    entries: [
+      'index.html',
+      '../src/**/*.{ts,tsx}',
+      '!../src/shared/native/**',
+      '!../src/**/*.d.ts',
+    ],
+    rolldownOptions: {plugins: [worklets()]},
+  },
+  build: {
+    outDir: fromHere('../dist/web'),
+    emptyOutDir: true,
+    // Nothing becomes a data address, which the content security policy would refuse.
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1800,
+  },
+});
