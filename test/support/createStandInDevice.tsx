@@ -1,0 +1,35 @@
+import {useEffect} from 'react';
+import {RefreshControl, TextInput, View} from 'react-native';
+
+import type {DatePickerProps} from '../../src/shared/device/controls';
+import {createLoneTab} from '../../src/shared/device/createLoneTab';
+import type {Device} from '../../src/shared/device/device';
+import type {DocumentSurfaceProps} from '../../src/shared/device/documents';
+import {createStandInParts} from './createStandInParts';
+
+/** A field labelled with the picker's title: change its text to a `YYYY-MM-DD` date to pick it. */
+const DatePicker = ({isOpen, title, onPick}: DatePickerProps) =>
+  isOpen && <TextInput testID="date-picker" aria-label={title} onChangeText={onPick} />;
+
+const DocumentSurface = ({label, onStatus}: DocumentSurfaceProps) => {
+  useEffect(() => onStatus('shown'), [onStatus]);
+  return <View accessible role="document" aria-label={label} />;
+};
+
+/** A device held in memory. `device.controls` drives it and shows what the app asked of it. */
+export const createStandInDevice = (overrides: Partial<Device> = {}) => {
+  const {controls, parts} = createStandInParts();
+  const device: Device = {
+    kind: 'phone',
+    serverUrl: 'http://localhost',
+    languages: ['en'],
+    tabs: createLoneTab(),
+    DatePicker,
+    RefreshControl,
+    DropZone: View,
+    DocumentSurface,
+    ...parts,
+    ...overrides,
+  };
+  return {...device, controls};
+};

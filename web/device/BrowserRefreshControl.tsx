@@ -1,0 +1,94 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useRef, useState} from 'react';
+import type {TouchEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {RefreshControlProps} from '../../src/shared/device/controls';
+import {colors, shadows} from '../../src/shared/theme/colors';
+import {radii, sizes, space} from '../../src/shared/theme/metrics';
+import {Icon} from '../../src/shared/ui/Icon';
+import {IconButton} from '../../src/shared/ui/IconButton';
+import {Spinner} from '../../src/shared/ui/Spinner';
+import './controls.css';
+
+const PULL_SLACK = 12;
+const FULL_PULL = 110;
+
+/** A finger pulls the list down. A mouse or a keyboard gets a button in the list's corner. */
+export const BrowserRefreshControl = ({
+  refreshing,
+  onRefresh,
+  enabled = true,
+  children,
+  style,
+}: RefreshControlProps) => {
+  const {t} = useTranslation('device');
+  const startY = useRef<number>(undefined);
+  const [pull, setPull] = useState(0);
+  const {flex, flexGrow = flex ?? 1} = StyleSheet.flatten(style) ?? {};
+
+  const handleTouchStart = ({currentTarget, target, touches}: TouchEvent) => {
+    const list = currentTarget.firstElementChild;
+    // A sheet opened from a row sends its touches here too, though it is drawn elsewhere.
+    const isAtTop = list?.scrollTop === 0 && target instanceof Node && list.contains(target);
+    startY.current = isAtTop ? touches[0]?.clientY : undefined;
+  };
+
+  const handleTouchMove = ({touches}: TouchEvent) => {
+    if (startY.current !== undefined && touches[0]) {
+      const distance = enabled ? touches[0].clientY - startY.current - PULL_SLACK : 0;
+      setPull(Math.min(Math.max(distance / FULL_PULL, 0), 1));
+    }
+  };
+
+  const handleTouchEnd = () => {
+    if (pull === 1 && enabled && !refreshing) {
+      onRefresh();
+    }
+    setPull(0);
+  };
+
+  const pulled = {
+    opacity: pull,
+    transform: [{translateY: pull * space.xl}, {rotate: `${pull * 180}deg`}],
+  };
+
+  return (
+    <div
+      className="refreshable"
+      style={{flex: `${flexGrow} 1 ${flex ? '0%' : 'auto'}`}}
+      onTouchStart={handleTouchStart}
+      onTouchMove={handleTouchMove}
+      onTouchEnd={handleTouchEnd}
+      onTouchCancel={() => setPull(0)}>
+      {children}
+      {(refreshing || pull > 0) && (
+        <View style={[styles.disc, styles.indicator, !refreshing && pulled]}>
+          {refreshing ? (
+            <Spinner />
+          ) : (
+            <Icon icon={RefreshCw} color={pull === 1 ? colors.accent : colors.icon} />
+          )}
+        </View>
+      )}
+      <div className="refresh-button">
+        <IconButton icon={RefreshCw} label={t('refresh')} onPress={onRefresh} style={styles.disc} />
+      </div>
+    </div>
+  );
+};
+
+const styles = StyleSheet.create({
+  disc: {borderRadius: radii.pill, backgroundColor: colors.surface, ...shadows.raised},
+  indicator: {
+    position: 'absolute',
+    top: space.gutter,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.control,
+    height: sizes.control,
+    pointerEvents: 'none',
+  },
+});

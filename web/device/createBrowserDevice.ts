@@ -1,0 +1,38 @@
+import type {Device} from '../../src/shared/device/device';
+import {createSignal} from '../../src/shared/device/subscriptions';
+import {BrowserDatePicker} from './BrowserDatePicker';
+import {BrowserDocumentSurface} from './BrowserDocumentSurface';
+import {BrowserDropZone} from './BrowserDropZone';
+import {browserFiles} from './browserFiles';
+import {browserOutput} from './browserOutput';
+import {BrowserRefreshControl} from './BrowserRefreshControl';
+import {browserSecureStore, createBrowserStorage} from './browserStorage';
+import {createBrowserNotifications} from './createBrowserNotifications';
+import {createBrowserTabs} from './createBrowserTabs';
+import {openBrowserEventStream} from './openBrowserEventStream';
+
+const watch = (target: EventTarget, events: string[], read: () => boolean) => {
+  const signal = createSignal(read());
+  events.forEach(event => target.addEventListener(event, () => signal.set(read())));
+  return signal;
+};
+
+export const createBrowserDevice = (): Device => ({
+  kind: 'browser',
+  serverUrl: window.location.origin,
+  languages: navigator.languages,
+  secureStore: browserSecureStore,
+  storage: createBrowserStorage(),
+  tabs: createBrowserTabs(),
+  isOnline: watch(window, ['online', 'offline'], () => navigator.onLine),
+  isForeground: watch(document, ['visibilitychange'], () => !document.hidden),
+  openEventStream: openBrowserEventStream,
+  files: browserFiles,
+  output: browserOutput,
+  notifications: createBrowserNotifications(),
+  placeCall: async phone => window.location.assign(`tel:${phone}`),
+  DatePicker: BrowserDatePicker,
+  RefreshControl: BrowserRefreshControl,
+  DropZone: BrowserDropZone,
+  DocumentSurface: BrowserDocumentSurface,
+});
