@@ -1,0 +1,35 @@
+import {foldMedicineText} from './spelling';
+
+/** Matches `2`, `0.25`, `.5`, `1/2` and `1 1/2`, but not the two strengths in `500/125`. */
+export const NUMBER = '(?:(?:\\d )?[13]/[234](?![\\d.])|\\d*\\.\\d+|\\d+)';
+
+export const readNumber = (text: string) =>
+  text.split(' ').reduce((sum, part) => {
+    const [top, bottom = 1] = part.split('/');
+    return sum + Number(top) / Number(bottom);
+  }, 0);
+
+/** Folds text and removes digit grouping, so `60,000` and `60k` read as 60000 and `2,5` as 2.5. */
+export const foldQuantities = (text: string) =>
+  foldMedicineText(text)
+    .replace(/\b[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?!\d)/g, digits => digits.replace(/,/g, ''))
+    .replace(/\b([1-9]\d{0,2}) 000\b/g, '$1000')
+    .replace(/\b(\d+),(\d+)/g, '$1.$2')
+    .replace(/(\d)k\b/g, '$1000')
+    .replace(/\bi\.u\b\.?/g, 'iu')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export type Amount = {amount: number; unit: 'mg' | 'iu'};
+
+const UNITS: [RegExp, Amount][] = [
+  [/^(mgs?|milligrams?)$/, {amount: 1, unit: 'mg'}],
+  [/^(g|gms?|grams?)$/, {amount: 1000, unit: 'mg'}],
+  [/^(mcgs?|ug|micrograms?)$/, {amount: 0.001, unit: 'mg'}],
+  [/^(iu|u|units?)$/, {amount: 1, unit: 'iu'}],
+];
+
+export const toAmount = (value: number, unitWord: string): Amount | undefined => {
+  const size = UNITS.find(([pattern]) => pattern.test(unitWord))?.[1];
+  return size && {amount: Number((value * size.amount).toPrecision(12)), unit: size.unit};
+};

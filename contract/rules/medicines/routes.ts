@@ -1,0 +1,35 @@
+import type {MedicineRoute} from '../../schemas/medicines';
+import {splitWords} from './spelling';
+
+const ROUTE_WORDS: [MedicineRoute, RegExp][] = [
+  ['eye', /\b(eye|eyedrops?|oph?thalmic|ocular)\b/],
+  ['ear', /\b(ear|eardrops?|otic)\b/],
+  ['nose', /\b(nasal|nose|intranasal|nostrils?)\b/],
+  ['vagina', /\b(vaginal|pessary|pessaries)\b/],
+  ['inhaled', /\b(inhal\w+|\w+haler|rotacaps?|respules?|nebul\w+|neb|mdi|dpi|hfa|puffs?)\b/],
+  ['mouth', /\b(mouth ?(wash|paint|gel|rinse)|gargles?|oromucosal|oral (gel|paste)|dental)\b/],
+  ['injection', /\b(inj|injections?|injectable|infusion|vial|ampoule|pen|parenteral)\b/],
+  ['patch', /\b(patch|patches|transdermal)\b/],
+  ['rectum', /\b(suppository|suppositories|enema|rectal)\b/],
+  ['oral', /\b(tabs?|tablets?|caps?|capsules?|soft ?gels?|syp|syrup|oral)\b/],
+  [
+    'skin',
+    /\b(cream|oint|ointment|\w*gel|lotion|shampoo|soap|topical|dusting|liniment|lacquer|scalp|paint|wash|balm|apply|application)\b/,
+  ],
+];
+
+/** The route named by the first text that names one. Anything else counts as swallowed. */
+export const readRoute = (...texts: string[]): MedicineRoute => {
+  for (const text of texts) {
+    const words = splitWords(text).join(' ');
+    const route = ROUTE_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
+    if (route) {
+      return route;
+    }
+  }
+  return 'oral';
+};
+
+const SYSTEMIC_ROUTES: MedicineRoute[] = ['oral', 'injection', 'patch', 'rectum'];
+
+export const isSystemic = (route: MedicineRoute) => SYSTEMIC_ROUTES.includes(route);

@@ -1,0 +1,146 @@
+import type {Medicine} from '../../schemas/medicines';
+import {countSlips, soundOf, splitWords} from './spelling';
+
+type Searchable = Pick<Medicine, 'name' | 'synonyms'> &
+  Partial<Pick<Medicine, 'form' | 'ingredients' | 'source'>>;
+
+/** The positions of the entries that hold a word: first in the name, in the name, or elsewhere. */
+type Postings = {word: string; sound?: string; places: [number[], number[], number[]]};
+
+const PLACE_SCORES = [30, 16, 14] as const;
+const SCORES = {whole: 60, start: 50, sound: 25, slip: 12, twoSlips: 1};
+const OWN_MEDICINE_BONUS = 2;
+const EXTRA_INGREDIENT_COST = 3;
+const MOST_TERMS = 8;
+
+const isNumber = (word: string) => word.charAt(0) <= '9';
+
+const scoreMisspelt = (sound: string, postings: Postings) => {
+  postings.sound ??= soundOf(postings.word);
+  const other = postings.sound;
+  if (other.startsWith(sound)) {
+    return SCORES.sound;
+  }
+  const allowed = sound.length >= 8 ? 2 : 1;
+  const slips = countSlips(sound, other.slice(0, sound.length));
+  if (slips > allowed + 1) {
+    return 0;
+  }
+  // A dropped or doubled letter moves the place where the typed part ends.
+  const fewest = Math.min(
+    slips,
+    countSlips(sound, other.slice(0, sound.length + 1)),
+    countSlips(sound, other.slice(0, sound.length - 1)),
+  );
+  if (fewest > allowed) {
+    return 0;
+  }
+  return fewest === 1 ? SCORES.slip : SCORES.twoSlips;
+};
+
+const indexWords = (entries: readonly Searchable[]) => {
+  const byWord = new Map<string, Postings>();
+  const byInitial = new Map<string, Postings[]>();
+  const postingsOf = (word: string) => {
+    let postings = byWord.get(word);
+    if (!postings) {
+      postings = {word, places: [[], [], []]};
+      byWord.set(word, postings);
+      const sameInitial = byInitial.get(word.charAt(0)) ?? [];
+      byInitial.set(word.charAt(0), sameInitial);
+      sameInitial.push(postings);
+    }
+    return postings;
+  };
+  // Forms, ingredients and synonyms repeat across thousands of medicines, so each is split once.
+  const phrases = new Map<string, Postings[]>();
+  const addPhrase = (phrase: string, at: number) => {
+    const words = phrases.get(phrase) ?? splitWords(phrase).map(postingsOf);
+    phrases.set(phrase, words);
+    words.forEach(postings => postings.places[2].push(at));
+  };
+  entries.forEach(({name, form = '', synonyms, ingredients = []}, at) => {
+    splitWords(name).forEach((word, place) => postingsOf(word).places[place ? 1 : 0].push(at));
+    addPhrase(form, at);
+    synonyms.forEach(synonym => addPhrase(synonym, at));
+    ingredients.forEach(ingredient => addPhrase(ingredient.name, at));
+  });
+  return byInitial;
+};
+
+/** Misspellings are tried only for a term that starts no word, so look-alikes stay out of sight. */
+const matchWords = (term: string, byInitial: Map<string, Postings[]>) => {
+  const candidates = byInitial.get(term.charAt(0)) ?? [];
+  const started = candidates.filter(({word}) => word.startsWith(term));
+  if (started.length > 0 || term.length < 4 || isNumber(term)) {
+    return started.map(postings => ({
+      postings,
+      // A brand typed in full ("Pan") outranks the names that merely start with it.
+      score: postings.word === term ? SCORES.whole + (term.length > 2 ? 10 : 0) : SCORES.start,
+    }));
+  }
+  const sound = soundOf(term);
+  const alikeInitial = {f: 'p', p: 'f', c: 'k', k: 'c', s: 'c'}[term.charAt(0)] ?? '';
+  return [...candidates, ...(byInitial.get(alikeInitial) ?? [])]
+    .map(postings => ({postings, score: scoreMisspelt(sound, postings)}))
+    .filter(({score}) => score > 0);
+};
+
+/**
+ * Indexes medicines and returns their search: best first, by name, brand, synonym or ingredient,
+ * in any word order. Equal matches keep the list's order.
+ */
+export const createMedicineSearch = <Entry extends Searchable>(entries: readonly Entry[]) => {
+  const byInitial = indexWords(entries);
+  const leanings = Int8Array.from(
+    entries,
+    ({source, ingredients = []}) =>
+      (source === 'clinic' ? OWN_MEDICINE_BONUS : 0) -
+      EXTRA_INGREDIENT_COST * Math.min(4, Math.max(0, ingredients.length - 1)),
+  );
+
+  const scoreTerm = (term: string) => {
+    const scores = new Uint8Array(entries.length);
+    for (const {postings, score} of matchWords(term, byInitial)) {
+      PLACE_SCORES.forEach((placeScore, place) =>
+        postings.places[place]?.forEach(at => {
+          scores[at] = Math.max(scores[at] ?? 0, score + placeScore);
+        }),
+      );
+    }
+    return scores;
+  };
+
+  return (query: string, limit: number): Entry[] => {
+    const [first, ...others] = splitWords(query).slice(0, MOST_TERMS).map(scoreTerm);
+    const byScore: Entry[][] = [];
+    first?.forEach((score, at) => {
+      let total = score;
+      for (let term = 0; total > 0 && term < others.length; term += 1) {
+        const next = others[term]?.[at];
+        total = next ? total + next : 0;
+      }
+      const entry = entries[at];
+      if (total > 0 && entry) {
+        const equals = (byScore[total + (leanings[at] ?? 0)] ??= []);
+        if (equals.length < limit) {
+          equals.push(entry);
+        }
+      }
+    });
+    return byScore.reverse().flat().slice(0, limit);
+  };
+};
+
+/** The brand or synonym that a query found a medicine by, to show beside its name. */
+export const matchedSynonym = ({name, synonyms}: Searchable, query: string) => {
+  const terms = splitWords(query).filter(term => !isNumber(term));
+  const countHeld = (text: string) => {
+    const words = splitWords(text);
+    return terms.filter(term => words.some(word => word.startsWith(term))).length;
+  };
+  const inName = countHeld(name);
+  return synonyms
+    .filter(synonym => countHeld(`${name} ${synonym}`) > inName)
+    .sort((a, b) => countHeld(b) - countHeld(a))[0];
+};

@@ -1,0 +1,42 @@
+import type {CreateMedicineInput, Medicine} from '../../schemas/medicines';
+import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {lexiconOf} from './lexicon';
+import {resolveComposition} from './resolveComposition';
+import {isSystemic} from './routes';
+
+export const ADULT_DOSE_FROM_AGE = 12;
+
+const MADE_FOR_CHILDREN = /\b(kids?|junior|jr|pa?ed|pa?ediatric|child\w*|infants?|baby|drops?)\b/i;
+
+/** A clinic's own medicine from what was typed, the same on the device and on the server. */
+export const toClinicMedicine = (
+  input: CreateMedicineInput & {id: string; isRetired?: boolean},
+  knowledge: SafetyKnowledge,
+): Medicine => {
+  const {id, name, form} = input;
+  const resolved = resolveComposition(input, knowledge);
+  const listed = resolved.ingredients.flatMap(
+    part => lexiconOf(knowledge).ingredients.get(part.name) ?? [],
+  );
+  const suitsChildren =
+    !isSystemic(resolved.route) ||
+    MADE_FOR_CHILDREN.test(`${name} ${form}`) ||
+    (listed.length > 0 && listed.every(({classes}) => classes.includes('same-dose-at-any-age')));
+  return {
+    id,
+    source: 'clinic',
+    rxcui: null,
+    name,
+    form,
+    strength: input.strength || null,
+    composition: input.composition || null,
+    ...resolved,
+    synonyms: listed.flatMap(({synonyms}) => synonyms.slice(0, 1)),
+    defaultDose: input.defaultDose || null,
+    defaultFrequency: input.defaultFrequency || null,
+    defaultDays: input.defaultDays ?? null,
+    defaultInstructions: input.defaultInstructions ?? '',
+    defaultFromAge: suitsChildren ? 0 : ADULT_DOSE_FROM_AGE,
+    isRetired: input.isRetired ?? false,
+  };
+};

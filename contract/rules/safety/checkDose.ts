@@ -1,0 +1,147 @@
+import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {toAmount} from '../medicines/quantities';
+import {foldDirections, readDose, STATED_CEILING} from '../medicines/readDose';
+import {factsOf, type Exposure, type TakenSubstance} from './exposure';
+import type {Finding} from './findings';
+
+export type Body = {ageYears: number; weightKg?: number | null};
+type DoseFinding = Pick<Finding, 'severity' | 'rule' | 'values'>;
+
+/** The weight of a heavy child by the end of each year of age, so that no real dose is stopped. */
+const HEAVY_CHILD_KG = [12, 15, 18, 21, 24, 27, 31, 35, 40, 45, 51, 58];
+const ADULT_KG = 70;
+/** Clearance grows more slowly than weight, so children take more for each kilogram. */
+const WEIGHT_EXPONENT = 0.75;
+const ROUNDING_ALLOWANCE = 1.005;
+const UNIT_LABELS = {mg: 'mg', mcg: 'mcg', iu: 'IU'};
+
+const heavyChildKg = (ageYears: number) =>
+  ageYears < 0.5 ? 5 + ageYears * 12 : HEAVY_CHILD_KG[Math.floor(ageYears)];
+
+const over = (
+  rule: Finding['rule'],
+  amount: number,
+  limit: number | undefined,
+  unit: string,
+): DoseFinding | undefined => {
+  if (!limit || amount <= limit * ROUNDING_ALLOWANCE) {
+    return undefined;
+  }
+  const show = (value: number) => `${Number(value.toPrecision(4))} ${unit}`;
+  return {severity: 'block', rule, values: {amount: show(amount), limit: show(limit)}};
+};
+
+const asNote = (finding: DoseFinding | undefined, values = {}): DoseFinding | undefined =>
+  finding && {...finding, severity: 'note', values: {...finding.values, ...values}};
+
+const limitForWeight = ({maxDaily, childMaxDailyPerKg}: Ingredient, kg: number) =>
+  childMaxDailyPerKg
+    ? childMaxDailyPerKg * kg
+    : maxDaily && Number((maxDaily * (kg / ADULT_KG) ** WEIGHT_EXPONENT).toPrecision(2));
+
+/** The day's total allowed by "max 4 doses", "up to 6 tablets" or "max 3 g", in dose units. */
+const readCeiling = ({item, schedule}: Exposure, mgPerDoseUnit: number) => {
+  const written = foldDirections(`${item.dose}; ${item.frequency}; ${item.instructions ?? ''}`);
+  const ceiling = written.match(STATED_CEILING)?.[0].split(';')[0] ?? '';
+  const doses = ceiling.match(/(\d+) ?(?:doses|times|x\b|\/ ?day|(?:a|per) day)/);
+  if (doses) {
+    return Number(doses[1]) * schedule.single;
+  }
+  const stated = readDose(ceiling);
+  if (!stated) {
+    return Infinity;
+  }
+  if (stated.unit === schedule.dose?.unit) {
+    return stated.most;
+  }
+  return stated.unit === 'mg' ? stated.most / mgPerDoseUnit : stated.most * schedule.single;
+};
+
+const checkWeekly = (
+  {item, contents, schedule}: Exposure,
+  ingredient: Ingredient,
+  size: number | undefined,
+  knowledge: SafetyKnowledge,
+): DoseFinding | 'weekly' | undefined => {
+  const rule = knowledge.weekly.find(entry => entry.ingredient === ingredient.name);
+  if (!rule || (rule.isInjectionOnly && contents.route !== 'injection')) {
+    return undefined;
+  }
+  const strength = contents.ingredients.find(({name}) => name === ingredient.name)?.amount ?? 0;
+  if (rule.fromDose && (size ? size * schedule.single : strength) < rule.fromDose) {
+    return undefined;
+  }
+  const {everyDays = 1, isSingleDose = false} = schedule.frequency ?? {};
+  if (everyDays <= 2 && !isSingleDose && item.days > rule.dailyForDays && item.frequency.trim()) {
+    return {severity: 'block', rule: 'weeklyWrittenDaily', values: {frequency: item.frequency}};
+  }
+  const daysAWeek = isSingleDose ? 1 : Math.max(1, Math.min(7, item.days) / everyDays);
+  const weekly = (size ?? 0) * schedule.leastDaily * daysAWeek;
+  return (
+    over('overWeeklyMaximum', weekly, rule.maxWeekly, UNIT_LABELS[ingredient.unit]) ?? 'weekly'
+  );
+};
+
+const checkSubstance = (
+  exposure: Exposure,
+  {ingredient, perDoseUnit}: TakenSubstance,
+  {ageYears, weightKg}: Body,
+  knowledge: SafetyKnowledge,
+): DoseFinding | undefined => {
+  if (!ingredient) {
+    return undefined;
+  }
+  const {item, schedule} = exposure;
+  const {maxDaily, maxDose, childMaxDailyPerKg} = ingredient;
+  const unit = UNIT_LABELS[ingredient.unit];
+  const size = perDoseUnit && perDoseUnit / (toAmount(1, ingredient.unit)?.amount ?? 1);
+  const weekly = checkWeekly(exposure, ingredient, size, knowledge);
+  if (weekly) {
+    return weekly === 'weekly' ? undefined : weekly;
+  }
+  const notRead: DoseFinding | undefined =
+    maxDaily && item.dose.trim() ? {severity: 'note', rule: 'doseNotRead', values: {}} : undefined;
+  if (!size || !perDoseUnit) {
+    return notRead;
+  }
+  if (schedule.dose?.isPerKg) {
+    return childMaxDailyPerKg
+      ? over('overDailyMaximum', size * schedule.leastDaily, childMaxDailyPerKg, `${unit}/kg`)
+      : notRead;
+  }
+  const heavyKg = heavyChildKg(ageYears);
+  const mayBeOver = heavyKg || size * schedule.mostDaily > (maxDaily ?? Infinity);
+  const isFlexible = schedule.frequency?.isAsNeeded || schedule.mostDaily > schedule.leastDaily;
+  const ceiling = mayBeOver && isFlexible ? readCeiling(exposure, perDoseUnit) : Infinity;
+  const daily = size * Math.min(schedule.leastDaily, Math.max(ceiling, schedule.single));
+  const atMost = size * Math.min(schedule.mostDaily, ceiling);
+  const forWeight = heavyKg && weightKg ? limitForWeight(ingredient, weightKg) : undefined;
+  return (
+    over('overDailyMaximum', daily, maxDaily, unit) ??
+    over('overSingleDose', size * schedule.single, maxDose, unit) ??
+    over('overChildDose', daily, heavyKg && limitForWeight(ingredient, heavyKg), unit) ??
+    asNote(over('overDoseForWeight', daily, forWeight, unit), {weightKg}) ??
+    asNote(over('mayPassDailyMaximum', atMost, maxDaily, unit)) ??
+    (schedule.frequency ? undefined : notRead)
+  );
+};
+
+/** Daily and single maxima, children's limits, and weekly medicines written daily. */
+export const checkDose = (
+  exposure: Exposure,
+  body: Body,
+  knowledge: SafetyKnowledge,
+): Finding[] => {
+  const {item, absorbed} = exposure;
+  const findings = absorbed.flatMap((substance): Finding[] => {
+    const finding = checkSubstance(exposure, substance, body, knowledge);
+    if (!finding) {
+      return [];
+    }
+    const values = {medicine: item.name, ingredient: substance.name, ...finding.values};
+    const facts = [factsOf(exposure), item.days, substance.name];
+    return [{...finding, kind: 'dose', medicineIds: [item.medicineId], values, facts}];
+  });
+  const worst = findings.find(({severity}) => severity === 'block') ?? findings[0];
+  return worst ? [worst] : [];
+};

@@ -1,0 +1,113 @@
+import type {SafetyKnowledge, Severity} from '../../schemas/safetyKnowledge';
+import {lexiconOf} from '../medicines/lexicon';
+import {isSystemic} from '../medicines/routes';
+import {splitWords} from '../medicines/spelling';
+import {isSameName} from './contents';
+import {describePair, type Exposure} from './exposure';
+import type {Finding} from './findings';
+
+const OVERLAP_IS_USUAL = 'overlap-is-usual';
+const HARMFUL_IF_DOUBLED = 'harmful-if-doubled';
+const LAST_DAYS_OF_COURSE = 2;
+
+const namesOf = ({contents}: Exposure) =>
+  contents.substances
+    .map(({name}) => name)
+    .sort()
+    .join();
+
+const goTheSameWay = ({contents: a}: Exposure, {contents: b}: Exposure) =>
+  a.route === b.route || (isSystemic(a.route) && isSystemic(b.route));
+
+const leadWordOf = ({item}: Exposure) => splitWords(item.name).find(word => word.length > 3);
+
+/**
+ * Whether a draft item carries on an earlier course, at any strength. Under another name a patient
+ * may take both, so that counts only if the course is ending or a doubled dose does little harm.
+ */
+export const renews = (draft: Exposure, course: Exposure) => {
+  if (isSameName(draft.item.name, course.item.name)) {
+    return true;
+  }
+  const {substances} = draft.contents;
+  if (
+    substances.length === 0 ||
+    namesOf(draft) !== namesOf(course) ||
+    !goTheSameWay(draft, course)
+  ) {
+    return false;
+  }
+  return (
+    leadWordOf(draft) === leadWordOf(course) ||
+    (course.daysLeft ?? 0) <= LAST_DAYS_OF_COURSE ||
+    !substances.some(({classes}) => classes.includes(HARMFUL_IF_DOUBLED))
+  );
+};
+
+export const noteReplacement = (draft: Exposure, course: Exposure): Finding[] =>
+  isSameName(draft.item.name, course.item.name)
+    ? []
+    : [
+        {
+          severity: 'note',
+          kind: 'duplicate',
+          rule: 'replacesRunning',
+          ...describePair(draft, course),
+        },
+      ];
+
+/** An injection at the clinic, followed by tablets at home, is not taken twice over. */
+const isOneInjection = ({contents, schedule, item}: Exposure) =>
+  contents.route === 'injection' && (item.days === 1 || Boolean(schedule.frequency?.isSingleDose));
+
+/** Two strengths of warfarin or levothyroxine are the usual way to make up one dose. */
+const makeUpOneDose = (first: Exposure, second: Exposure) =>
+  first.contents.substances.every(({classes}) => classes.includes('strengths-combined')) &&
+  leadWordOf(first) === leadWordOf(second) &&
+  first.contents.ingredients[0]?.amount !== second.contents.ingredients[0]?.amount;
+
+/** One ingredient in both items, or two of a class that should not be doubled. */
+export const checkDuplicate = (
+  first: Exposure,
+  second: Exposure,
+  knowledge: SafetyKnowledge,
+): Finding | undefined => {
+  const [ours, theirs] = [first.contents.substances, second.contents.substances];
+  if (ours.length === 0 && isSameName(first.item.name, second.item.name)) {
+    return {severity: 'block', kind: 'duplicate', rule: 'sameName', ...describePair(first, second)};
+  }
+  const isShared = (id: string) => theirs.some(({ids}) => ids.includes(id));
+  if (!goTheSameWay(first, second) || !ours.some(({ids}) => ids.some(isShared))) {
+    return undefined;
+  }
+  const {route} = first.contents;
+  const isLocal = !isSystemic(route) && route !== 'inhaled';
+  const isMinor = isLocal || isOneInjection(first) !== isOneInjection(second);
+  const isRunning = second.daysLeft !== undefined;
+  const pair = describePair(first, second);
+  const findings: Finding[] = [];
+  const add = (severity: Severity, rule: Finding['rule'], values: Record<string, string>) =>
+    findings.push({
+      ...pair,
+      severity: isMinor ? 'note' : severity,
+      kind: 'duplicate',
+      rule,
+      values: {...pair.values, ...values},
+    });
+
+  for (const {name, classes} of ours.filter(substance => isShared(substance.name))) {
+    const isUsual = classes.includes(OVERLAP_IS_USUAL) || makeUpOneDose(first, second);
+    const rule = isRunning ? 'sameIngredientRunning' : 'sameIngredient';
+    add(isUsual ? 'note' : 'block', rule, {ingredient: name});
+  }
+  const unshared = isLocal ? [] : ours.filter(substance => !isShared(substance.name));
+  for (const id of unshared.flatMap(({classes}) => classes).filter(isShared)) {
+    const drugClass = lexiconOf(knowledge).classes.get(id);
+    if (drugClass?.doubling) {
+      add(drugClass.doubling, isRunning ? 'sameClassRunning' : 'sameClass', {
+        group: drugClass.name,
+      });
+    }
+  }
+  return findings.find(({severity}) => severity === 'block') ?? findings[0];
+};

@@ -1,0 +1,116 @@
+import {v5 as nameBasedUuid} from 'uuid';
+
+import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {checkAge} from './checkAge';
+import {checkDose} from './checkDose';
+import {checkDuplicate, noteReplacement, renews} from './checkDuplicates';
+import {checkInteraction} from './checkInteractions';
+import type {FindMedicine} from './contents';
+import {factsOf, readExposure, type CheckedItem, type Exposure} from './exposure';
+import {wordFinding, type Finding, type SafetyNote, type SafetyWarning} from './findings';
+import {matchAllergy} from './matchAllergy';
+import {resolveAllergy, type ResolvedAllergy} from './resolveAllergy';
+import {daysBetween, type RunningCourse} from './runningCourses';
+
+export type SafetyCheck = {
+  /** Weight adds quiet notes only, so warnings and their keys do not depend on it. */
+  patient: {dob: string; allergies: readonly string[]; weightKg?: number | null};
+  today: string;
+  items: readonly CheckedItem[];
+  runningCourses: readonly RunningCourse[];
+  findMedicine: FindMedicine;
+  knowledge: SafetyKnowledge;
+};
+
+export type SafetyResult = {warnings: SafetyWarning[]; notes: SafetyNote[]};
+
+const KEY_NAMESPACE = '3b0c8f0e-5d0a-4b56-9a4e-7f1c2d6e8a90';
+
+/** Whole on each birthday, so that "under 12" ends on the right day. */
+const ageInYears = (dob: string, today: string) => {
+  const years = Number(today.slice(0, 4)) - Number(dob.slice(0, 4));
+  const daysPastBirthday = daysBetween(`2000${dob.slice(4)}`, `2000${today.slice(4)}`);
+  return Math.max(0, years + daysPastBirthday / 366);
+};
+
+const checkAllergies = (
+  {item, contents}: Exposure,
+  allergies: ResolvedAllergy[],
+  knowledge: SafetyKnowledge,
+) =>
+  allergies.flatMap((allergy): Finding[] => {
+    const match = matchAllergy(allergy, contents, knowledge);
+    if (!match) {
+      return [];
+    }
+    const values = {medicine: item.name, allergy: allergy.text, ...match.values};
+    const facts = [factsOf({item}), allergy.text];
+    return [{...match, kind: 'allergy', medicineIds: [item.medicineId], values, facts}];
+  });
+
+const noteUnresolved = ({item, contents}: Exposure): Finding[] =>
+  contents.unresolved.length === 0
+    ? []
+    : [
+        {
+          severity: 'note',
+          kind: 'allergy',
+          rule: contents.ingredients.length > 0 ? 'partlyNameOnly' : 'nameOnly',
+          medicineIds: [item.medicineId],
+          values: {unresolved: contents.unresolved.join(', ')},
+          facts: [item.medicineId],
+        },
+      ];
+
+const describe = ({kind, rule, medicineIds, facts, ...finding}: Finding): SafetyWarning => {
+  const values = Object.fromEntries(
+    Object.entries(finding.values).map(([name, value]) => [name, String(value).trim()]),
+  );
+  const key = `${kind}:${nameBasedUuid(JSON.stringify([rule, ...facts]), KEY_NAMESPACE)}`;
+  return {key, kind, message: wordFinding(rule, values, 'en'), medicineIds, rule, values};
+};
+
+/** Every check on a draft. Warnings block until their keys are confirmed; notes never block. */
+export const checkPrescription = ({
+  patient,
+  today,
+  items,
+  runningCourses,
+  findMedicine,
+  knowledge,
+}: SafetyCheck): SafetyResult => {
+  const read = (item: CheckedItem) => readExposure(item, findMedicine(item.medicineId), knowledge);
+  const draft = items.map(read);
+  const running = runningCourses.map(course => ({
+    ...read(course),
+    daysLeft: daysBetween(today, course.endDate) + 1,
+  }));
+  const continuing = running.filter(course => !draft.some(item => renews(item, course)));
+  const taken = [...draft, ...continuing];
+  const allergies = patient.allergies.map(text => resolveAllergy(text, knowledge));
+  const body = {ageYears: ageInYears(patient.dob, today), weightKg: patient.weightKg};
+
+  const findings = [
+    ...draft.flatMap(item => checkAllergies(item, allergies, knowledge)),
+    ...draft.flatMap((item, index) => [
+      ...taken
+        .slice(index + 1)
+        .flatMap(other => [
+          checkInteraction(item, other, taken, knowledge),
+          checkDuplicate(item, other, knowledge),
+        ]),
+      ...checkAge(item, body.ageYears, knowledge),
+      ...checkDose(item, body, knowledge),
+      ...running.flatMap(course => (renews(item, course) ? noteReplacement(item, course) : [])),
+      ...noteUnresolved(item),
+    ]),
+  ].filter(finding => finding !== undefined);
+
+  return {
+    warnings: findings.filter(({severity}) => severity === 'block').map(describe),
+    notes: findings
+      .filter(({severity}) => severity === 'note')
+      .map(describe)
+      .flatMap(({medicineIds, ...note}) => medicineIds.map(medicineId => ({...note, medicineId}))),
+  };
+};

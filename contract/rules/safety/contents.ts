@@ -1,0 +1,75 @@
+import type {Medicine} from '../../schemas/medicines';
+import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {classesByStem, lexiconOf} from '../medicines/lexicon';
+import {resolveComposition, type Composition} from '../medicines/resolveComposition';
+import {isSystemic} from '../medicines/routes';
+import {splitWords} from '../medicines/spelling';
+
+export type FindMedicine = (medicineId: string) => Medicine | undefined;
+export type NamedItem = {medicineId: string; name: string};
+
+/** One active part of a medicine. `ids` holds its name and its classes, as the rules name them. */
+export type Substance = {name: string; classes: string[]; ids: string[]};
+
+export type Contents = Composition & {label: string; substances: Substance[]};
+
+const withSubstances = (
+  {route, ingredients, unresolved}: Composition,
+  label: string,
+  knowledge: SafetyKnowledge,
+): Contents => {
+  const lexicon = lexiconOf(knowledge);
+  const listed = ingredients.map(({name}) => ({
+    name,
+    classes: lexicon.ingredients.get(name)?.classes ?? [],
+  }));
+  const byStem = unresolved
+    .map(name => ({name, classes: classesByStem(name, lexicon)}))
+    .filter(({classes}) => classes.length > 0);
+  const substances = [...listed, ...byStem].map(part => ({
+    ...part,
+    ids: [part.name, ...part.classes],
+  }));
+  return {route, ingredients, unresolved, label, substances};
+};
+
+export const contentsOfMedicine = (medicine: Medicine, knowledge: SafetyKnowledge) =>
+  withSubstances(medicine, `${medicine.name} ${medicine.composition ?? ''}`, knowledge);
+
+export const isSameName = (a: string, b: string) =>
+  a === b || splitWords(a).join(' ') === splitWords(b).join(' ');
+
+/** The pharmacy reads the name, so a name that is not its medicine's is checked as well. */
+export const contentsOfItem = (
+  {name}: NamedItem,
+  medicine: Medicine | undefined,
+  knowledge: SafetyKnowledge,
+) => {
+  if (medicine && isSameName(medicine.name, name)) {
+    return contentsOfMedicine(medicine, knowledge);
+  }
+  const written = resolveComposition({name}, knowledge);
+  if (!medicine) {
+    return withSubstances(written, name, knowledge);
+  }
+  const ingredients = new Map(medicine.ingredients.map(entry => [entry.name, entry]));
+  const addsIngredient = written.ingredients.some(entry => !ingredients.has(entry.name));
+  for (const entry of written.ingredients) {
+    if (entry.amount || !ingredients.has(entry.name)) {
+      ingredients.set(entry.name, {
+        ...entry,
+        perMl: entry.perMl ?? ingredients.get(entry.name)?.perMl ?? null,
+      });
+    }
+  }
+  const merged = {
+    route: addsIngredient && isSystemic(written.route) ? written.route : medicine.route,
+    ingredients: [...ingredients.values()],
+    unresolved: [...new Set([...medicine.unresolved, ...written.unresolved])],
+  };
+  return withSubstances(
+    merged,
+    `${name} ${medicine.name} ${medicine.composition ?? ''}`,
+    knowledge,
+  );
+};

@@ -1,0 +1,30 @@
+import type {Warning} from '../../schemas/prescriptions';
+import type {Severity} from '../../schemas/safetyKnowledge';
+import type {DirectionsLanguage} from '../medicines/describeDirections';
+import MESSAGES from './messages.json';
+
+export type SafetyRule = keyof typeof MESSAGES;
+type Values = Record<string, string | number>;
+
+export type Finding = {
+  severity: Severity;
+  kind: Warning['kind'];
+  rule: SafetyRule;
+  /** The draft's items that it concerns. */
+  medicineIds: string[];
+  values: Values;
+  /** Everything that the doctor is confirming. If any of it changes, the question is a new one. */
+  facts: (string | number)[];
+};
+
+export type SafetyWarning = Warning & {rule: SafetyRule};
+
+export type SafetyNote = Pick<SafetyWarning, 'key' | 'kind' | 'rule' | 'values' | 'message'> & {
+  medicineId: string;
+};
+
+export const isSafetyRule = (rule: string): rule is SafetyRule =>
+  Object.keys(MESSAGES).includes(rule);
+
+export const wordFinding = (rule: SafetyRule, values: Values, language: DirectionsLanguage) =>
+  MESSAGES[rule][language].replace(/\{\{(\w+)\}\}/g, (_, name: string) => `${values[name] ?? ''}`);

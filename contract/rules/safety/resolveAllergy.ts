@@ -1,0 +1,77 @@
+import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {classesByStem, lexiconOf, readTerms} from '../medicines/lexicon';
+import {createMedicineSearch} from '../medicines/searchMedicines';
+import {foldMedicineText} from '../medicines/spelling';
+
+export type ResolvedAllergy = {
+  text: string;
+  ingredients: string[];
+  /** The classes that the text itself names, as "sulfa drugs" does. */
+  classes: string[];
+  /** Words that name no listed medicine. They are matched against medicines' names. */
+  otherWords: string[];
+  /** Some of it may be a medicine that is not listed. */
+  isNameOnly: boolean;
+};
+
+const CLAUSE_BREAK = /[,;()\n]|\. | - |\bbut\b|(?=\b(?:tolerates|can take|not allergic)\b)/;
+const TOLERATED =
+  /^ *(tolerates|tolerated|has tolerated|can take|not allergic|no (allergy|reaction) (to|with)|(ok|okay|fine) with)\b|^ *\S+ (is )?(well )?(tolerated|ok|okay|fine)[ .]*$/;
+const DOUBT = /\b(poorly|badly|not|never|except|only|until|rash|hives|then|now)\b/;
+
+/** "Penicillin, tolerates cefalexin" is no allergy to cefalexin. Any doubt keeps the clause. */
+const isTolerated = (clause: string) =>
+  TOLERATED.test(clause) && !DOUBT.test(clause.replace('not allergic', ''));
+
+/** Reads a freely typed allergy into the ingredients and classes that it names. */
+export const resolveAllergy = (text: string, knowledge: SafetyKnowledge): ResolvedAllergy => {
+  const lexicon = lexiconOf(knowledge);
+  const clauses = foldMedicineText(text).split(CLAUSE_BREAK);
+  const tokens = readTerms(
+    clauses.filter(part => !isTolerated(part)).join(';'),
+    lexicon,
+    'allergy',
+  );
+  const ingredients: string[] = [];
+  const classes: string[] = [];
+  const otherWords: string[] = [];
+  tokens.forEach((token, at) => {
+    if (token.kind === 'term') {
+      const {term} = token;
+      const isSalt = lexicon.salts.has(token.text) && tokens[at - 1]?.kind === 'term';
+      if (term.kind === 'class') {
+        classes.push(term.drugClass.id);
+      } else if (term.kind === 'combination') {
+        ingredients.push(...term.parts.map(part => part.name));
+      } else if (!isSalt) {
+        ingredients.push(term.ingredient.name);
+      }
+    } else if (token.kind === 'word' && token.text.length > 2) {
+      if (!lexicon.fillers.has(token.text) && !lexicon.reactions.has(token.text)) {
+        otherWords.push(token.text);
+      }
+    }
+  });
+  const unlisted = otherWords.filter(word => !lexicon.notMedicines.has(word));
+  classes.push(...unlisted.flatMap(word => classesByStem(word, lexicon)));
+  return {text: text.trim(), ingredients, classes, otherWords, isNameOnly: unlisted.length > 0};
+};
+
+const COMMON_ALLERGIES = ['Penicillin', 'Sulfa drugs', 'NSAIDs', 'Aspirin', 'Cephalosporins'];
+
+const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Returns the suggestions for a partly typed allergy; the commonest ones before any typing. */
+export const createAllergySuggester = (knowledge: SafetyKnowledge) => {
+  const names = [
+    ...COMMON_ALLERGIES,
+    ...knowledge.classes.flatMap(({words}) => words.slice(0, 1)),
+    ...knowledge.ingredients.map(({name}) => name),
+    ...knowledge.ingredients.flatMap(({synonyms, brands}) => [...brands, ...synonyms]),
+    ...knowledge.combinations.flatMap(combination => combination.names),
+    ...knowledge.words.notMedicine,
+  ].map(capitalise);
+  const search = createMedicineSearch([...new Set(names)].map(name => ({name, synonyms: []})));
+  return (typed: string, limit = 6) =>
+    typed.trim() ? search(typed, limit).map(({name}) => name) : COMMON_ALLERGIES.slice(0, limit);
+};
