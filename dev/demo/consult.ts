@@ -1,0 +1,3 @@
+import type {Cast} from './cast';
+
+export const seedConsult = async (_cast: Cast) => {};

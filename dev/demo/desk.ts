@@ -1,0 +1,3 @@
+import type {Cast} from './cast';
+
+export const seedDesk = async (_cast: Cast) => {};

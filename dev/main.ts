@@ -1,0 +1,31 @@
+import {readSettings, settingsSchema, StartError} from '../server/src/settings';
+import {startServer} from '../server/src/startServer';
+import {createDatabaseIfMissing, databaseUrl} from './database';
+import {seedDemoOnce} from './demo/seedDemo';
+import {devRoutes} from './devRoutes';
+import {liveBrowserApp} from './liveBrowserApp';
+import {createStandIns} from './standIns';
+
+const devSettings = settingsSchema.partial({PUBLIC_URL: true, SMTP_URL: true, MAIL_FROM: true});
+const isServerOnly = process.argv.includes('--server-only');
+
+try {
+  const settings = readSettings(devSettings, {
+    CLINIC_SIGNUP: 'open',
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: databaseUrl(),
+  });
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+  const standIns = createStandIns(settings.LOG_LEVEL);
+  const server = await startServer(settings, standIns.surroundings, [
+    services => devRoutes(services, standIns),
+    ...(isServerOnly ? [] : [() => liveBrowserApp(settings.HOST)]),
+  ]);
+  await seedDemoOnce({...server.services, publicUrl: server.url});
+  console.log(`Turnwell is running at ${server.url}${isServerOnly ? '' : '/app/'}`);
+  console.log(`Demo logins, and caught mail and SMS: ${server.url}/dev`);
+} catch (error) {
+  console.error(error instanceof StartError ? error.message : error);
+  process.exit(1);
+}

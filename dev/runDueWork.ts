@@ -1,0 +1,25 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {sql} from 'drizzle-orm';
+
+import {SWEEPS} from '../server/src/features/features';
+import {runSweeps} from '../server/src/shared/jobs/startWorker';
+import type {Services} from '../server/src/shared/services';
+
+const POLL_MS = 10;
+const MAX_WAIT_MS = 10_000;
+
+/** Waits until the worker has run every job that is ready. */
+export const waitForJobs = async ({db}: Services) => {
+  const deadline = Date.now() + MAX_WAIT_MS;
+  const unfinished = sql`select from graphile_worker.jobs
+    where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
+  while ((await db.execute(unfinished)).rowCount && Date.now() < deadline) {
+    await sleep(POLL_MS);
+  }
+};
+
+export const runDueWork = async (services: Services) => {
+  await runSweeps(services, SWEEPS);
+  await services.hub.closeExpired();
+  await waitForJobs(services);
+};

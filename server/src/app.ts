@@ -1,0 +1,65 @@
+import {OpenAPIHono} from '@hono/zod-openapi';
+import {routePath} from 'hono/route';
+
+import manifest from '../package.json';
+import {ROUTES} from './features/features';
+import {describeRoute} from './shared/http/describeRoute';
+import {jsonResponse} from './shared/http/replies';
+import type {HttpEnv} from './shared/http/route';
+import {serveRoute} from './shared/http/serveRoute';
+import {Refusal} from './shared/refusals/Refusal';
+import {toRefusal} from './shared/refusals/toRefusal';
+import type {Services} from './shared/services';
+
+const refuse = ({status, body}: Refusal) =>
+  jsonResponse(
+    {status, body: JSON.stringify(body)},
+    status === 429 ? {'retry-after': String(Number(body.values?.minutes ?? 1) * 60)} : {},
+  );
+
+export const createApp = (services: Services) => {
+  const {logger} = services;
+  const app = new OpenAPIHono<HttpEnv>();
+
+  // Only the route's pattern is logged: a real path or query can hold a name or a link's key.
+  app.use(async (http, next) => {
+    const startedAt = performance.now();
+    await next();
+    const ms = Math.round(performance.now() - startedAt);
+    logger.info(
+      {method: http.req.method, route: routePath(http), status: http.res.status, ms},
+      'request',
+    );
+  });
+
+  // Fixed paths go first, so that `/patients/changes` is never taken for a patient's ID.
+  const hasParameter = ({path}: {path: string}) => Number(path.includes(':'));
+  for (const route of ROUTES.toSorted((a, b) => hasParameter(a) - hasParameter(b))) {
+    app.openAPIRegistry.registerPath(describeRoute(route));
+    app.on(route.method, route.path, serveRoute(route, services));
+  }
+
+  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  let description: object | undefined;
+  app.get('/openapi.json', http => {
+    description ??= app.getOpenAPI31Document({
+      openapi: '3.1.0',
+      info: {title: 'Turnwell', version: manifest.version},
+    });
+    return http.json(description);
+  });
+  app.on('get', ['/', '/app'], http => http.redirect('/app/'));
+
+  app.notFound(() => refuse(new Refusal(404, 'route_unknown')));
+  app.onError((error, http) => {
+    const refusal = toRefusal(error);
+    if (!refusal) {
+      logger.error({route: routePath(http), error}, 'request failed');
+    }
+    return refuse(refusal ?? new Refusal(500, 'server_fault'));
+  });
+  return app;
+};

@@ -1,0 +1,50 @@
+import {sendMail} from '../shared/mail/sendMail';
+import {accountsFeature} from './accounts/routes';
+import {auditFeature} from './audit/routes';
+import {centresFeature} from './centres/routes';
+import {clinicsFeature} from './clinics/routes';
+import {exportsFeature} from './exports/routes';
+import {followUpsFeature} from './followUps/routes';
+import {groupsFeature} from './groups/routes';
+import {importsFeature} from './imports/routes';
+import {liveFeature} from './live/routes';
+import {lobbyFeature} from './lobby/routes';
+import {medicinesFeature} from './medicines/routes';
+import {mergesFeature} from './merges/routes';
+import {noticesFeature} from './notices/routes';
+import {ordersFeature} from './orders/routes';
+import {patientsFeature} from './patients/routes';
+import {prescriptionPdfFeature} from './prescriptionPdf/routes';
+import {prescriptionsFeature} from './prescriptions/routes';
+import {queueFeature} from './queue/routes';
+import {reportsFeature} from './reports/routes';
+import {summaryFeature} from './summary/routes';
+import {visitsFeature} from './visits/routes';
+
+const FEATURES = [
+  liveFeature,
+  accountsFeature,
+  clinicsFeature,
+  patientsFeature,
+  mergesFeature,
+  queueFeature,
+  visitsFeature,
+  medicinesFeature,
+  groupsFeature,
+  prescriptionsFeature,
+  prescriptionPdfFeature,
+  centresFeature,
+  ordersFeature,
+  reportsFeature,
+  followUpsFeature,
+  lobbyFeature,
+  noticesFeature,
+  importsFeature,
+  exportsFeature,
+  auditFeature,
+  summaryFeature,
+];
+
+export const ROUTES = FEATURES.flatMap(feature => feature.routes);
+export const JOBS = [sendMail, ...FEATURES.flatMap(feature => feature.jobs ?? [])];
+export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

@@ -1,0 +1,3 @@
+import type {Feature} from '../../shared/http/route';
+
+export const followUpsFeature: Feature = {routes: []};

@@ -1,0 +1,11 @@
+import pg from 'pg';
+
+export const databaseErrorOf = (error: unknown): pg.DatabaseError | undefined => {
+  if (error instanceof pg.DatabaseError) {
+    return error;
+  }
+  return error instanceof Error ? databaseErrorOf(error.cause) : undefined;
+};
+
+export const violates = (error: unknown, constraint: string) =>
+  databaseErrorOf(error)?.constraint === constraint;

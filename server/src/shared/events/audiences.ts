@@ -1,0 +1,30 @@
+import type {Actor} from '../access/actor';
+
+export type Audience =
+  `${'team' | 'lobby' | 'patient' | 'centre' | 'member' | 'session' | 'link'}:${string}`;
+
+/** A clinic's doctors and staff. */
+export const toTeam = (clinicId: string): Audience => `team:${clinicId}`;
+
+/** A clinic's patients, token links and displays. Send them a doctor's ID, never an entry's. */
+export const toLobby = (clinicId: string): Audience => `lobby:${clinicId}`;
+
+export const toPatient = (patientId: string): Audience => `patient:${patientId}`;
+export const toCentre = (centreId: string): Audience => `centre:${centreId}`;
+export const toMember = (memberId: string): Audience => `member:${memberId}`;
+export const toSession = (sessionId: string): Audience => `session:${sessionId}`;
+
+/** Whoever has one token link or display link open. */
+export const toLink = (linkId: string): Audience => `link:${linkId}`;
+
+export const audiencesOf = (actor: Actor): Audience[] => {
+  const self = toMember(actor.memberId);
+  switch (actor.role) {
+    case 'patient':
+      return [self, toPatient(actor.patientId), toLobby(actor.clinicId)];
+    case 'centre':
+      return [self, toCentre(actor.centreId)];
+    default:
+      return [self, toTeam(actor.clinicId)];
+  }
+};

@@ -1,0 +1,113 @@
+import type {ServerResponse} from 'node:http';
+import {RESPONSE_ALREADY_SENT} from '@hono/node-server/utils/response';
+
+import {HEARTBEAT_EVENT, HEARTBEAT_MS} from '../../../../contract/schemas/events';
+import {findLiveSessionIds} from '../access/authenticate';
+import type {Database} from '../database/connect';
+import {Refusal} from '../refusals/Refusal';
+import type {Audience} from './audiences';
+import {type Broadcast, listen} from './listen';
+
+const MAX_STREAMS = 20_000;
+const MAX_STREAMS_PER_HOLDER = 10;
+const MAX_UNREAD_BYTES = 64 * 1024;
+
+type Subscription = {
+  /** The session or link that opened the stream; closing this audience ends it. */
+  holder: Audience;
+  audiences: Audience[];
+  sessionId?: string;
+  endsAt?: Date;
+};
+
+type Stream = Subscription & {response: ServerResponse};
+
+export type Hub = Awaited<ReturnType<typeof createHub>>;
+
+const frame = (type: string, data: object) => `event: ${type}\ndata: ${JSON.stringify(data)}\n\n`;
+const HEARTBEAT = frame(HEARTBEAT_EVENT, {});
+
+/** Passes committed events on to the open streams of this server. */
+export const createHub = async (databaseUrl: string, db: Database, clock: () => Date) => {
+  const streams = new Set<Stream>();
+  const byAudience = new Map<Audience, Set<Stream>>();
+
+  const close = (stream: Stream) => {
+    streams.delete(stream);
+    for (const audience of [stream.holder, ...stream.audiences]) {
+      const listeners = byAudience.get(audience);
+      if (listeners?.delete(stream) && listeners.size === 0) {
+        byAudience.delete(audience);
+      }
+    }
+    stream.response.end();
+  };
+
+  const send = ({response}: Stream, text: string) =>
+    response.writableLength > MAX_UNREAD_BYTES ? response.destroy() : response.write(text);
+
+  const onBroadcast = (broadcast: Broadcast) => {
+    const reached = new Set(
+      broadcast.to.flatMap(audience => [...(byAudience.get(audience) ?? [])]),
+    );
+    if (broadcast.type === 'close') {
+      reached.forEach(close);
+      return;
+    }
+    const text = frame(broadcast.type, {id: broadcast.id});
+    reached.forEach(stream => send(stream, text));
+  };
+
+  // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.
+  const closeAll = () => streams.forEach(close);
+  const listener = await listen(databaseUrl, {onBroadcast, onLost: closeAll});
+
+  const closeExpired = async () => {
+    const now = clock();
+    const checked = [...streams];
+    const live = await findLiveSessionIds(
+      db,
+      now,
+      checked.flatMap(stream => stream.sessionId ?? []),
+    );
+    checked
+      .filter(
+        ({sessionId, endsAt}) => (sessionId && !live.has(sessionId)) || (endsAt && endsAt <= now),
+      )
+      .forEach(close);
+  };
+
+  const heartbeat = setInterval(() => {
+    streams.forEach(stream => send(stream, HEARTBEAT));
+    void listener.probe();
+    closeExpired().catch(closeAll);
+  }, HEARTBEAT_MS);
+
+  // Writing to Node's own response is several times faster than going through web streams.
+  const subscribe = (response: ServerResponse, subscription: Subscription): Response => {
+    if (!listener.isListening() || streams.size >= MAX_STREAMS || response.destroyed) {
+      throw new Refusal(503, 'server_busy');
+    }
+    const [oldest, ...others] = byAudience.get(subscription.holder) ?? [];
+    if (oldest && others.length + 1 >= MAX_STREAMS_PER_HOLDER) {
+      close(oldest);
+    }
+    const stream = {...subscription, response};
+    streams.add(stream);
+    for (const audience of [stream.holder, ...stream.audiences]) {
+      byAudience.set(audience, (byAudience.get(audience) ?? new Set()).add(stream));
+    }
+    response.once('close', () => close(stream));
+    response.writeHead(200, {'content-type': 'text/event-stream', 'x-accel-buffering': 'no'});
+    send(stream, HEARTBEAT);
+    return RESPONSE_ALREADY_SENT;
+  };
+
+  const stop = async () => {
+    clearInterval(heartbeat);
+    await listener.stop();
+    closeAll();
+  };
+
+  return {subscribe, closeExpired, isListening: listener.isListening, stop};
+};

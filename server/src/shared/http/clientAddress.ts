@@ -1,0 +1,8 @@
+import type {AnyCall} from './route';
+
+/** Each trusted proxy appends the address that it heard from; anything further left is hearsay. */
+export const clientAddress = ({http, services}: AnyCall) => {
+  const forwarded = http.req.header('x-forwarded-for')?.split(',') ?? [];
+  const direct = http.env.incoming.socket.remoteAddress ?? '';
+  return [...forwarded, direct].at(-1 - services.trustedProxies)?.trim() ?? direct;
+};

@@ -1,0 +1,54 @@
+import {createRoute} from '@hono/zod-openapi';
+import * as z from 'zod';
+
+import {refusalSchema} from '../../../../contract/schemas/common';
+import {keyHeader} from '../idempotency/replay';
+import type {Route} from './route';
+
+const binary = z.string().meta({format: 'binary'});
+const filePart = z.object({file: binary});
+
+const describeCallers = ({allow, adminOnly}: Route) => {
+  if (typeof allow === 'string') {
+    return allow === 'anyone' ? 'Needs no session.' : 'Needs any session.';
+  }
+  return `For ${allow.join(', ')}${adminOnly ? ', with the admin flag' : ''}.`;
+};
+
+const bodyContent = ({body, upload}: Route) => {
+  if (upload) {
+    return {'multipart/form-data': {schema: body ? filePart.and(body) : filePart}};
+  }
+  return body && {'application/json': {schema: body}};
+};
+
+const replyContent = ({reply}: Route) =>
+  typeof reply === 'string'
+    ? {[reply]: {schema: binary}}
+    : reply && {'application/json': {schema: reply}};
+
+/** The route as `/openapi.json` shows it. */
+export const describeRoute = (route: Route) => {
+  const content = bodyContent(route);
+  const takesKey = route.method !== 'get' && route.allow !== 'anyone' && !route.holdsSecret;
+  return createRoute({
+    method: route.method,
+    path: route.path.replace(/:(\w+)/g, '{$1}'),
+    summary: route.summary,
+    description: describeCallers(route),
+    security: route.allow === 'anyone' ? [] : [{session: []}],
+    request: {
+      params: route.params,
+      query: route.query,
+      headers: takesKey ? keyHeader : undefined,
+      body: content && {content},
+    },
+    responses: {
+      [route.status ?? (route.reply ? 200 : 204)]: {
+        description: 'Done',
+        content: replyContent(route),
+      },
+      default: {description: 'Refused', content: {'application/json': {schema: refusalSchema}}},
+    },
+  });
+};

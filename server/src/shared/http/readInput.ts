@@ -1,0 +1,38 @@
+import {bodyLimit} from 'hono/body-limit';
+
+import {Refusal} from '../refusals/Refusal';
+import {validate} from '../refusals/validate';
+import {readUpload} from './readUpload';
+import type {Http, Route, RouteInput} from './route';
+
+const MAX_JSON_KB = 256;
+const MAX_JSON_BYTES = MAX_JSON_KB * 1024;
+
+const refuseSize = () => {
+  throw new Refusal(413, 'body_too_large', {values: {limit: MAX_JSON_KB}});
+};
+
+const limitWhileReading = bodyLimit({maxSize: MAX_JSON_BYTES, onError: refuseSize});
+
+const readJson = async (http: Http): Promise<unknown> => {
+  const declaredBytes = http.env.incoming.headers['content-length'];
+  // The limiter builds a slow web stream, which a body that declares its size does not need.
+  if (declaredBytes === undefined) {
+    await limitWhileReading(http, async () => {});
+  } else if (Number(declaredBytes) > MAX_JSON_BYTES) {
+    refuseSize();
+  }
+  try {
+    return JSON.parse((await http.req.text()) || '{}');
+  } catch {
+    throw new Refusal(400, 'json_invalid');
+  }
+};
+
+export const readInput = async (route: Route, http: Http): Promise<RouteInput> => {
+  const params = route.params && validate(route.params, http.req.param());
+  const query = route.query && validate(route.query, http.req.query());
+  const upload = route.upload && (await readUpload(http.env.incoming, route.upload.maxBytes));
+  const body = route.body && validate(route.body, upload?.fields ?? (await readJson(http)));
+  return {params, query, body, file: upload?.file};
+};

@@ -1,0 +1,17 @@
+import {type Route, WithStatus} from './route';
+
+export type JsonReply = {status: number; body: string | null};
+
+export const toJsonReply = ({reply, status}: Route, result: unknown): JsonReply => {
+  if (typeof reply !== 'object') {
+    return {status: status ?? 204, body: null};
+  }
+  const answer = result instanceof WithStatus ? result : {status: status ?? 200, body: result};
+  return {status: answer.status, body: JSON.stringify(reply.parse(answer.body))};
+};
+
+export const jsonResponse = ({status, body}: JsonReply, headers: Record<string, string> = {}) =>
+  new Response(body, {
+    status,
+    headers: body === null ? headers : {'content-type': 'application/json', ...headers},
+  });

@@ -1,0 +1,57 @@
+import {IDLE_LIMIT_MS, timesOutWhenIdle} from '../../../../contract/rules/sessionLimits';
+import type {Caller} from '../access/actor';
+import {databaseErrorOf} from '../database/errors';
+import {findFirstReply, KEY_LIFETIME_MS, readKeyedRequest} from '../idempotency/replay';
+import {later} from '../time/later';
+import {saveEffects} from '../work/saveEffects';
+import {jsonResponse, toJsonReply} from './replies';
+import {type Request, runBefore, startCall} from './startCall';
+
+const DEADLOCK = '40P01';
+const WORTH_EXTENDING_MS = 1000;
+
+const extensionsFor = (actor: Caller | null, now: Date) =>
+  actor &&
+  timesOutWhenIdle(actor.role) &&
+  actor.expiresAt < later(now, IDLE_LIMIT_MS - WORTH_EXTENDING_MS)
+    ? [{sessionId: actor.sessionId, expiresAt: later(now, IDLE_LIMIT_MS)}]
+    : [];
+
+/** A write, its audit entries, idempotency key, events and jobs commit together. */
+export const runWrite = async (request: Request) => {
+  const {route, http, services, actor, input} = request;
+  const keyed = actor?.role && !route.holdsSecret ? readKeyedRequest(http, actor, input) : null;
+  const findReplay = async () => (keyed ? findFirstReply(services, keyed) : undefined);
+
+  const commit = (before: unknown) =>
+    services.inTransaction(async db => {
+      const {call, effects} = startCall(request, db);
+      const reply = toJsonReply(route, await route.handle(call, {...input, before}));
+      const kept = keyed && {
+        ...reply,
+        memberId: keyed.actor.memberId,
+        key: keyed.key,
+        requestHash: keyed.requestHash,
+        clinicId: keyed.actor.clinicId ?? effects.audits[0]?.clinicId,
+        expiresAt: later(call.now, KEY_LIFETIME_MS),
+      };
+      await saveEffects(db, {
+        ...effects,
+        replies: kept ? [kept] : [],
+        extensions: extensionsFor(actor, call.now),
+      });
+      return reply;
+    });
+
+  const write = async () => {
+    const before = await runBefore(request);
+    return commit(before).catch(error =>
+      databaseErrorOf(error)?.code === DEADLOCK ? commit(before) : Promise.reject(error),
+    );
+  };
+
+  // Of two copies in flight at once, the loser fails on the winner's rows and takes its answer.
+  const recover = async (error: unknown) => (await findReplay()) ?? Promise.reject(error);
+
+  return jsonResponse((await findReplay()) ?? (await write().catch(recover)));
+};

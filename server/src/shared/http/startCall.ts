@@ -1,0 +1,32 @@
+import type {Caller} from '../access/actor';
+import type {Database} from '../database/connect';
+import type {Services} from '../services';
+import {saveEffects} from '../work/saveEffects';
+import {startWork} from '../work/startWork';
+import type {AnyCall, Http, Route, RouteInput} from './route';
+
+/** A request that has passed its guard and its validator. */
+export type Request = {
+  route: Route;
+  http: Http;
+  services: Services;
+  actor: Caller | null;
+  input: RouteInput;
+};
+
+export const startCall = ({services, actor, http}: Request, db: Database) => {
+  const {work, effects} = startWork(services, db, actor);
+  const call: AnyCall = {...work, actor, http};
+  return {call, effects};
+};
+
+export const runBefore = async (request: Request) => {
+  const {route, services, input} = request;
+  if (!route.before) {
+    return undefined;
+  }
+  const {call, effects} = startCall(request, services.db);
+  const result = await route.before(call, input);
+  await saveEffects(services.db, effects);
+  return result;
+};

@@ -1,0 +1,50 @@
+import {Logger, run, type Task} from 'graphile-worker';
+
+import type {Services} from '../services';
+import type {Job, Sweep} from './job';
+
+const CONCURRENCY = 4;
+
+/** One sweep's failure does not hold up the rest; it gets another turn in a minute. */
+export const runSweeps = async (services: Services, sweeps: Sweep[]) => {
+  for (const sweep of sweeps) {
+    await sweep(services).catch(error =>
+      services.logger.error({sweep: sweep.name, error}, 'sweep failed'),
+    );
+  }
+};
+
+const toTask =
+  (services: Services, job: Job<never>): Task =>
+  async (payload, {job: {attempts}}) => {
+    try {
+      await job.run(services, payload as never, attempts);
+    } catch (error) {
+      services.logger.warn({job: job.name, attempts, error}, 'job failed');
+      // The worker stores the message, and the original may name a recipient.
+      throw new Error(`${job.name} failed`);
+    }
+  };
+
+export const startWorker = (
+  services: Services,
+  databaseUrl: string,
+  jobs: Job<never>[],
+  sweeps: Sweep[],
+) =>
+  run({
+    connectionString: databaseUrl,
+    concurrency: CONCURRENCY,
+    maxPoolSize: CONCURRENCY,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, _message, meta) => {
+      if (level === 'error' && !meta?.job) {
+        services.logger.warn({error: meta?.error}, 'job worker error');
+      }
+    }),
+    crontab: '* * * * * sweep ?max=1&priority=-1',
+    taskList: {
+      ...Object.fromEntries(jobs.map(job => [job.name, toTask(services, job)])),
+      sweep: () => runSweeps(services, sweeps),
+    },
+  });

@@ -1,0 +1,38 @@
+import {randomUUID} from 'node:crypto';
+
+import type {Caller} from '../access/actor';
+import type {Database} from '../database/connect';
+import type {Services} from '../services';
+import {type Effects, saveEffects} from './saveEffects';
+import type {Work} from './work';
+
+export const startWork = (services: Services, db: Database, caller: Caller | null) => {
+  const now = services.clock();
+  const at = now.toISOString();
+  const effects: Effects = {at, caller, audits: [], broadcasts: [], notices: [], jobs: []};
+  const work: Work = {
+    services,
+    db,
+    now,
+    at,
+    audit: entry => effects.audits.push(entry),
+    emit: (type, id, ...to) => effects.broadcasts.push({type, id, to}),
+    closeStreams: audience => effects.broadcasts.push({type: 'close', to: [audience]}),
+    notify: (audience, notice) => {
+      const id = randomUUID();
+      effects.notices.push({...notice, id, audience});
+      work.emit('notice.created', id, audience);
+    },
+    enqueue: ({name, maxAttempts}, payload) => effects.jobs.push({name, maxAttempts, payload}),
+  };
+  return {work, effects};
+};
+
+/** One transaction outside a request: for jobs, sweeps and commands. */
+export const runWork = <Result>(services: Services, run: (work: Work) => Promise<Result>) =>
+  services.inTransaction(async db => {
+    const {work, effects} = startWork(services, db, null);
+    const result = await run(work);
+    await saveEffects(db, effects);
+    return result;
+  });

@@ -1,0 +1,34 @@
+import {addClinic, addLinkedCentre, addPerson} from '../../dev/people';
+
+/** A fresh, empty clinic with an admin at the desk and one doctor, both signed in. */
+export const createClinic = async (place, fields = {}) => {
+  const clinic = await addClinic(place, {
+    name: 'Test Clinic',
+    timezone: 'Asia/Kolkata',
+    country: 'IN',
+    ...fields,
+  });
+  const addMember = member => addPerson(place, {clinicId: clinic.id, ...member});
+  const desk = await addMember({role: 'staff', displayName: 'Desk A', isAdmin: true});
+
+  return {
+    ...clinic,
+    desk,
+    doctor: await addMember({role: 'doctor', displayName: 'Doctor A'}),
+    addMember,
+    addPatient: patient =>
+      desk.post('/patients', {name: 'Test Patient', sex: 'f', dob: '1990-04-12', ...patient}),
+    /** Signs a registered patient in. */
+    linkPatient: ({id, name}) => addMember({role: 'patient', patientId: id, displayName: name}),
+    /** A linked centre's admin, who has its `centreId`. */
+    addCentre: async (type, name = `Test ${type}`) => {
+      const centre = await addLinkedCentre(place, clinic.id, {name, type});
+      return addPerson(place, {
+        role: 'centre',
+        centreId: centre.id,
+        isAdmin: true,
+        displayName: `${name} user`,
+      });
+    },
+  };
+};

@@ -1,0 +1,14 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  test: {
+    include: ['test/{rules,server}/**/*.test.ts'],
+    // Files share loaded modules, which is most of their start-up time; each has its own database.
+    isolate: false,
+    maxWorkers: 2,
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    expect: {poll: {timeout: 10_000}},
+  },
+});
