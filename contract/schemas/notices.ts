@@ -22,6 +22,8 @@ export const NOTICE_SUBJECTS = {
   smsFailed: 'patient',
 } as const;
 
+export const TEXT_STATUSES = ['waiting', 'sent', 'failed', 'dropped'] as const;
+
 export type NoticeKind = keyof typeof NOTICE_SUBJECTS;
 
 export const noticeSchema = z.object({

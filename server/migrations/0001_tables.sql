@@ -79,6 +79,15 @@ CREATE TABLE "notices" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "patient_texts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"clinic_id" uuid NOT NULL,
@@ -238,6 +247,7 @@ ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_patient" FOREIGN KEY ("clini
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patient_texts" ADD CONSTRAINT "patient_texts_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -271,6 +281,8 @@ CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("remind_at") WH
 CREATE INDEX "notices_by_audience" ON "notices" USING btree ("audience","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("audience") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "patient_texts_by_subject" ON "patient_texts" USING btree ("subject_id","created_at");--> statement-breakpoint
+CREATE INDEX "patient_texts_by_age" ON "patient_texts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "orders_by_patient" ON "orders" USING btree ("patient_id","created_at");--> statement-breakpoint
 CREATE INDEX "patients_by_revision" ON "patients" USING btree ("clinic_id","revision");--> statement-breakpoint
 CREATE INDEX "patients_by_phone" ON "patients" USING btree ("phone");--> statement-breakpoint

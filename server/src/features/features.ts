@@ -1,4 +1,9 @@
+import {rateLimits, sessions} from '../shared/access/tables';
+import type {Feature} from '../shared/http/route';
+import {idempotencyKeys} from '../shared/idempotency/tables';
+import {clearExpired} from '../shared/jobs/clearExpired';
 import {sendMail} from '../shared/mail/sendMail';
+import {sendSms} from '../shared/sms/sendSms';
 import {accountsFeature} from './accounts/routes';
 import {auditFeature} from './audit/routes';
 import {centresFeature} from './centres/routes';
@@ -21,7 +26,14 @@ import {reportsFeature} from './reports/routes';
 import {summaryFeature} from './summary/routes';
 import {visitsFeature} from './visits/routes';
 
+const upkeep: Feature = {
+  routes: [],
+  jobs: [sendMail, sendSms],
+  sweeps: [clearExpired(sessions, rateLimits, idempotencyKeys)],
+};
+
 const FEATURES = [
+  upkeep,
   liveFeature,
   accountsFeature,
   clinicsFeature,
@@ -46,5 +58,5 @@ const FEATURES = [
 ];
 
 export const ROUTES = FEATURES.flatMap(feature => feature.routes);
-export const JOBS = [sendMail, ...FEATURES.flatMap(feature => feature.jobs ?? [])];
+export const JOBS = FEATURES.flatMap(feature => feature.jobs ?? []);
 export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

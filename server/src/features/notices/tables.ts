@@ -1,7 +1,7 @@
 import {sql} from 'drizzle-orm';
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
-import type {NoticeKind} from '../../../../contract/schemas/notices';
+import {type NoticeKind, TEXT_STATUSES} from '../../../../contract/schemas/notices';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import {patients} from '../patients/tables';
 
@@ -26,5 +26,23 @@ export const notices = pgTable(
       .where(sql`read_at is null`),
     index('notices_by_age').on(table.createdAt),
     withinClinic('notices_patient', [table.clinicId, table.patientId], patients),
+  ],
+);
+
+export const patientTexts = pgTable(
+  'patient_texts',
+  {
+    id: primaryId(),
+    clinicId: uuid().notNull(),
+    patientId: uuid().notNull(),
+    subjectId: uuid().notNull(),
+    /** A failed text is still being tried. */
+    status: text({enum: TEXT_STATUSES}).notNull().default('waiting'),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index('patient_texts_by_subject').on(table.subjectId, table.createdAt),
+    index('patient_texts_by_age').on(table.createdAt),
+    withinClinic('patient_texts_patient', [table.clinicId, table.patientId], patients),
   ],
 );

@@ -22,6 +22,13 @@ const GIVEN_IDS: ActorIds = {
   actorCentreId: given('actorCentreId'),
 };
 
+/** For a prepared statement on rows that are the actor's own, as long as their clinic is in reach. */
+export const ownedInClinic = (clinicId: SQLWrapper): Owners => ({
+  clinicId,
+  patientId: sql`${GIVEN_IDS.actorPatientId}::uuid`,
+  centreId: sql`${GIVEN_IDS.actorCentreId}::uuid`,
+});
+
 const condition = (role: Role, ids: ActorIds, {clinicId, patientId, centreId}: Owners) => {
   const isOwnClinic = sql`${clinicId} = ${ids.actorClinicId}`;
   if (role === 'doctor' || role === 'staff') {

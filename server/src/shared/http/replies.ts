@@ -1,8 +1,12 @@
+import {Refusal} from '../refusals/Refusal';
 import {type Route, WithStatus} from './route';
 
 export type JsonReply = {status: number; body: string | null};
 
 export const toJsonReply = ({reply, status}: Route, result: unknown): JsonReply => {
+  if (result instanceof Refusal) {
+    return {status: result.status, body: JSON.stringify(result.body)};
+  }
   if (typeof reply !== 'object') {
     return {status: status ?? 204, body: null};
   }

@@ -6,6 +6,7 @@ import type * as z from 'zod';
 import type {Role} from '../../../../contract/schemas/accounts';
 import type {Actor, Caller} from '../access/actor';
 import type {Job, Sweep} from '../jobs/job';
+import type {Refusal} from '../refusals/Refusal';
 import type {Work} from '../work/work';
 
 export type HttpEnv = {Bindings: HttpBindings};
@@ -47,7 +48,7 @@ type Input<Params, Query, Body, File> = {
 };
 
 type Result<Reply> = Reply extends z.ZodType
-  ? z.input<Reply> | WithStatus<z.input<Reply>>
+  ? z.input<Reply> | WithStatus<z.input<Reply>> | Refusal
   : Reply extends string
     ? Response
     : unknown;
@@ -103,7 +104,7 @@ export const route = <
   declaration: Declaration<Allowed, Params, Query, Body, File, Reply> & {
     /** Runs ahead of the transaction: for slow work, and for counts that must outlive a refusal. */
     before?: (call: CallFor<Allowed>, input: Input<Params, Query, Body, File>) => Promise<Before>;
-    /** Runs in one transaction, unless the method is GET. */
+    /** One transaction, unless a GET. A thrown refusal undoes the work; a returned one keeps it. */
     handle: (
       call: CallFor<Allowed>,
       input: Input<Params, Query, Body, File> & {before: Before},

@@ -27,14 +27,15 @@ export const runWrite = async (request: Request) => {
     services.inTransaction(async db => {
       const {call, effects} = startCall(request, db);
       const reply = toJsonReply(route, await route.handle(call, {...input, before}));
-      const kept = keyed && {
-        ...reply,
-        memberId: keyed.actor.memberId,
-        key: keyed.key,
-        requestHash: keyed.requestHash,
-        clinicId: keyed.actor.clinicId ?? effects.audits[0]?.clinicId,
-        expiresAt: later(call.now, KEY_LIFETIME_MS),
-      };
+      const kept = keyed &&
+        reply.status < 400 && {
+          ...reply,
+          memberId: keyed.actor.memberId,
+          key: keyed.key,
+          requestHash: keyed.requestHash,
+          clinicId: keyed.actor.clinicId ?? effects.audits[0]?.clinicId,
+          expiresAt: later(call.now, KEY_LIFETIME_MS),
+        };
       await saveEffects(db, {
         ...effects,
         replies: kept ? [kept] : [],

@@ -32,25 +32,21 @@ export const readKeyedRequest = (
   return {actor, key, requestHash: digest(JSON.stringify(request))};
 };
 
-const selectReply = preparedInReach((db, inReach) => {
-  // The key is the member's own, so only the clinic can have passed out of reach.
-  const owners = {
-    clinicId: idempotencyKeys.clinicId,
-    patientId: sql`${given('actorPatientId')}::uuid`,
-    centreId: sql`${given('actorCentreId')}::uuid`,
-  };
-  return db
+const {clinicId} = idempotencyKeys;
+
+const selectReply = preparedInReach((db, inReach) =>
+  db
     .select({
       requestHash: idempotencyKeys.requestHash,
       status: idempotencyKeys.status,
       body: idempotencyKeys.body,
-      isInReach: sql<boolean>`${idempotencyKeys.clinicId} is null or ${inReach(owners)}`,
+      isInReach: sql<boolean>`${clinicId} is null or ${inReach(ownedInClinic(clinicId))}`,
     })
     .from(idempotencyKeys)
     .where(
       and(eq(idempotencyKeys.memberId, given('memberId')), eq(idempotencyKeys.key, given('key'))),
-    );
-});
+    ),
+);
 
 /** The answer that this request got the first time, if it has been made before. */
 export const findFirstReply = async (

@@ -1,0 +1,14 @@
+import {subDays} from 'date-fns/subDays';
+import {lt} from 'drizzle-orm';
+
+import type {Sweep} from '../../shared/jobs/job';
+import {notices, patientTexts} from './tables';
+
+const KEPT_DAYS = 90;
+
+export const clearOldNotices: Sweep = async ({db, clock}) => {
+  const oldest = subDays(clock(), KEPT_DAYS).toISOString();
+  for (const table of [notices, patientTexts]) {
+    await db.delete(table).where(lt(table.createdAt, oldest));
+  }
+};
