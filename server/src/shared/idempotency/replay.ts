@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import {requiredTextInput} from '../../../../contract/schemas/common';
 import type {Actor} from '../access/actor';
-import {preparedInReach} from '../access/reach';
+import {ownedInClinic, preparedInReach} from '../access/reach';
 import {digest} from '../access/secrets';
 import {given} from '../database/prepared';
 import type {JsonReply} from '../http/replies';
