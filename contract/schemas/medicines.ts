@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import {idField, idInput, pageOf, pageQuery, requiredTextInput, textInput} from './common';
+import {idField, idInput, pageQuery, requiredTextInput, textInput} from './common';
 
 export const MEDICINE_ROUTES = [
   'oral',
@@ -73,14 +73,17 @@ export const medicineQuery = pageQuery.extend({
 export const medicineChangesQuery = z.object({
   /** The `version` of the list that the device holds. Left out, everything is sent. */
   since: textInput(200).optional(),
-  cursor: pageQuery.shape.cursor,
+
   limit: z.coerce.number().int().min(1).max(MEDICINE_SYNC_PAGE).default(MEDICINE_SYNC_PAGE),
 });
 
-export const medicineChangesSchema = pageOf(medicineSchema).extend({
-  /** The whole starter catalogue, when the device's copy is missing or from another release. */
+export const medicineChangesSchema = z.object({
+  /** The whole starter catalogue. When it is sent, the device starts its list afresh. */
   starter: z.array(medicineSchema).nullable(),
+  /** The clinic's own medicines that were added, edited or retired. */
+  items: z.array(medicineSchema),
   version: z.string(),
+  hasMore: z.boolean(),
 });
 
 export type Medicine = z.infer<typeof medicineSchema>;

@@ -12,6 +12,8 @@ export const ingredientSchema = z.object({
   /** The unit of its limits, and of a strength or dose written as a bare number. */
   unit: z.enum(['mg', 'mcg', 'iu']),
   maxDaily: limit,
+  /** The lower daily maximum for a course that is too long to be a loading dose. */
+  maxOngoing: limit,
   maxDose: limit,
   childMaxDailyPerKg: limit,
 });

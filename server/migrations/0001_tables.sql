@@ -67,6 +67,29 @@ CREATE TABLE "follow_ups" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "medicine_counters" (
+	"clinic_id" uuid PRIMARY KEY NOT NULL,
+	"last_revision" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "medicines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"form" text NOT NULL,
+	"strength" text,
+	"composition" text,
+	"default_dose" text,
+	"default_frequency" text,
+	"default_days" integer,
+	"default_instructions" text NOT NULL,
+	"is_retired" boolean NOT NULL,
+	"reading" jsonb NOT NULL,
+	"read_with" text NOT NULL,
+	"search_text" text NOT NULL,
+	"revision" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"clinic_id" uuid NOT NULL,
@@ -246,6 +269,8 @@ ALTER TABLE "centre_links" ADD CONSTRAINT "centre_links_centre_id_centres_id_fk"
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medicine_counters" ADD CONSTRAINT "medicine_counters_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medicines" ADD CONSTRAINT "medicines_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patient_texts" ADD CONSTRAINT "patient_texts_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +303,7 @@ CREATE INDEX "follow_ups_by_patient" ON "follow_ups" USING btree ("patient_id");
 CREATE INDEX "follow_ups_by_date" ON "follow_ups" USING btree ("clinic_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "follow_ups_active" ON "follow_ups" USING btree ("clinic_id","due_date","id") WHERE status in ('scheduled', 'rescheduled');--> statement-breakpoint
 CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "medicines_by_revision" ON "medicines" USING btree ("clinic_id","revision");--> statement-breakpoint
 CREATE INDEX "notices_by_audience" ON "notices" USING btree ("audience","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("audience") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statement-breakpoint

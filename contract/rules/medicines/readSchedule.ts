@@ -15,6 +15,10 @@ export type Schedule = {
 
 const MOST_UNITS_AT_ONCE = 4;
 
+/** The dose changes during the course, as in "2 tablets today, then 1 daily". */
+export const isStepped = ({dose, frequency, instructions}: Directions) =>
+  /\b(then|taper\w*)\b/i.test(`${dose} ${frequency} ${instructions}`);
+
 /** "1-0-0" with "every Sunday" in the instructions is weekly; "daily" with the same is not. */
 const readWrittenFrequency = ({dose, frequency, instructions = ''}: Directions) => {
   const slotsInDose = foldDirections(dose).match(SLOT_PATTERN)?.[0] ?? '';

@@ -2,7 +2,7 @@ import type {Medicine} from '../../schemas/medicines';
 import {countSlips, soundOf, splitWords} from './spelling';
 
 type Searchable = Pick<Medicine, 'name' | 'synonyms'> &
-  Partial<Pick<Medicine, 'form' | 'ingredients' | 'source'>>;
+  Partial<Pick<Medicine, 'form' | 'strength' | 'ingredients' | 'source'>>;
 
 /** The positions of the entries that hold a word: first in the name, in the name, or elsewhere. */
 type Postings = {word: string; sound?: string; places: [number[], number[], number[]]};
@@ -59,9 +59,10 @@ const indexWords = (entries: readonly Searchable[]) => {
     phrases.set(phrase, words);
     words.forEach(postings => postings.places[2].push(at));
   };
-  entries.forEach(({name, form = '', synonyms, ingredients = []}, at) => {
+  entries.forEach(({name, form = '', strength, synonyms, ingredients = []}, at) => {
     splitWords(name).forEach((word, place) => postingsOf(word).places[place ? 1 : 0].push(at));
     addPhrase(form, at);
+    addPhrase(strength ?? '', at);
     synonyms.forEach(synonym => addPhrase(synonym, at));
     ingredients.forEach(ingredient => addPhrase(ingredient.name, at));
   });

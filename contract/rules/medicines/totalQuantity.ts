@@ -1,7 +1,13 @@
 import type {Medicine} from '../../schemas/medicines';
 import type {DirectionsLanguage} from './describeDirections';
 import {readCountedUnit, type Dose} from './readDose';
-import {meaningOfBareDose, readSchedule, strengthMeant, type Directions} from './readSchedule';
+import {
+  isStepped,
+  meaningOfBareDose,
+  readSchedule,
+  strengthMeant,
+  type Directions,
+} from './readSchedule';
 import {splitWords} from './spelling';
 
 const UNIT_WORDS = {
@@ -44,8 +50,8 @@ export const totalQuantity = (
   medicine: Product = {form: '', ingredients: []},
 ): Quantity | null => {
   const {dose, frequency, leastDaily, mostDaily} = readSchedule(item);
-  const isTapered = /\b(then|taper\w*)\b/i.test(`${item.dose} ${item.instructions}`);
-  if (!dose || dose.isPerKg || !frequency?.isFullyRead || frequency.isAsNeeded || isTapered) {
+
+  if (!dose || dose.isPerKg || !frequency?.isFullyRead || frequency.isAsNeeded || isStepped(item)) {
     return null;
   }
   const {unit, size} = dispensedAs(dose, medicine);

@@ -1,6 +1,7 @@
 import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {toAmount} from '../medicines/quantities';
 import {foldDirections, readDose, STATED_CEILING} from '../medicines/readDose';
+import {isStepped} from '../medicines/readSchedule';
 import {factsOf, type Exposure, type TakenSubstance} from './exposure';
 import type {Finding} from './findings';
 
@@ -13,6 +14,7 @@ const ADULT_KG = 70;
 /** Clearance grows more slowly than weight, so children take more for each kilogram. */
 const WEIGHT_EXPONENT = 0.75;
 const ROUNDING_ALLOWANCE = 1.005;
+const LOADING_DAYS = 3;
 const UNIT_LABELS = {mg: 'mg', mcg: 'mcg', iu: 'IU'};
 
 const heavyChildKg = (ageYears: number) =>
@@ -57,6 +59,12 @@ const readCeiling = ({item, schedule}: Exposure, mgPerDoseUnit: number) => {
   return stated.unit === 'mg' ? stated.most / mgPerDoseUnit : stated.most * schedule.single;
 };
 
+const isOngoing = ({item, schedule}: Exposure) =>
+  item.days > LOADING_DAYS &&
+  schedule.frequency?.everyDays === 1 &&
+  !schedule.frequency.isSingleDose &&
+  !isStepped(item);
+
 const checkWeekly = (
   {item, contents, schedule}: Exposure,
   ingredient: Ingredient,
@@ -92,7 +100,8 @@ const checkSubstance = (
     return undefined;
   }
   const {item, schedule} = exposure;
-  const {maxDaily, maxDose, childMaxDailyPerKg} = ingredient;
+  const {maxDose, childMaxDailyPerKg} = ingredient;
+  const maxDaily = (isOngoing(exposure) && ingredient.maxOngoing) || ingredient.maxDaily;
   const unit = UNIT_LABELS[ingredient.unit];
   const size = perDoseUnit && perDoseUnit / (toAmount(1, ingredient.unit)?.amount ?? 1);
   const weekly = checkWeekly(exposure, ingredient, size, knowledge);

@@ -1,0 +1,71 @@
+import {safetyKnowledgeSchema} from '../../../../contract/schemas/safetyKnowledge';
+import {listIn, numberIn, readCatalogueFile} from './readCatalogueFile';
+
+const subjectsIn = (cell?: string) =>
+  listIn(cell).map(subject => {
+    const [id, aboveDailyMg] = subject.split('>');
+    return {id, aboveDailyMg: numberIn(aboveDailyMg)};
+  });
+
+const partsIn = (cell?: string) =>
+  listIn(cell).map(part => {
+    const [name, mg] = part.split(/ (?=[\d.]+$)/);
+    return {name, mg: numberIn(mg)};
+  });
+
+const readWords = () => {
+  const byKind: Record<string, string[]> = {};
+  for (const {kind = '', words} of readCatalogueFile('words')) {
+    (byKind[kind] ??= []).push(...listIn(words));
+  }
+  return byKind;
+};
+
+export const readKnowledge = () =>
+  safetyKnowledgeSchema.parse({
+    ingredients: readCatalogueFile('ingredients').map(row => ({
+      ...row,
+      synonyms: listIn(row.synonyms),
+      brands: listIn(row.brands),
+      classes: listIn(row.classes),
+      maxDaily: numberIn(row.maxDaily),
+      maxOngoing: numberIn(row.maxOngoing),
+      maxDose: numberIn(row.maxDose),
+      childMaxDailyPerKg: numberIn(row.childMaxDailyPerKg),
+    })),
+    classes: readCatalogueFile('classes').map(row => ({
+      ...row,
+      words: listIn(row.words),
+      stems: listIn(row.stems),
+    })),
+    combinations: readCatalogueFile('combinations').map(row => ({
+      names: listIn(row.names),
+      parts: partsIn(row.parts),
+    })),
+    crossReactions: readCatalogueFile('cross-reactions').map(row => ({
+      ...row,
+      between: listIn(row.between),
+      and: listIn(row.and),
+    })),
+    interactions: readCatalogueFile('interactions').map(row => ({
+      ...row,
+      between: subjectsIn(row.between),
+      and: subjectsIn(row.and),
+      plus: subjectsIn(row.plus),
+    })),
+    ageLimits: readCatalogueFile('age-limits').map(row => ({
+      ...row,
+      subjects: listIn(row.subjects),
+      underYears: numberIn(row.underYears),
+      isAnyRoute: row.anyRoute === 'yes',
+    })),
+    weekly: readCatalogueFile('weekly').map(row => ({
+      ...row,
+      fromDose: numberIn(row.fromDose),
+      isInjectionOnly: row.injectionOnly === 'yes',
+      maxWeekly: numberIn(row.maxWeekly),
+      dailyForDays: numberIn(row.dailyForDays),
+    })),
+    reasons: Object.fromEntries(readCatalogueFile('reasons').map(row => [row.id, row])),
+    words: readWords(),
+  });

@@ -1,0 +1,55 @@
+import {v5 as nameBasedUuid} from 'uuid';
+
+import {lexiconOf} from '../../../../contract/rules/medicines/lexicon';
+import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
+import type {Medicine, MedicineIngredient} from '../../../../contract/schemas/medicines';
+import type {SafetyKnowledge} from '../../../../contract/schemas/safetyKnowledge';
+import {numberIn, readCatalogueFile} from './readCatalogueFile';
+
+/** Prescriptions and groups hold IDs made from this and a product's code, so neither may change. */
+const ID_NAMESPACE = 'a6f2c1de-7b39-4c85-b0e4-52d9f8a31c67';
+
+/** A combination's brands fit any strength, unless another row gives this product's exactly. */
+const combinationBrands = (ingredients: MedicineIngredient[], {combinations}: SafetyKnowledge) => {
+  const amounts = new Map(ingredients.map(({name, amount}) => [name, amount]));
+  const alike = combinations.filter(
+    ({parts}) => parts.length === amounts.size && parts.every(({name}) => amounts.has(name)),
+  );
+  const exact = alike.filter(({parts}) => parts.every(({name, mg}) => amounts.get(name) === mg));
+  return (exact.length > 0 ? exact : alike).flatMap(({names}) => names);
+};
+
+const synonymsOf = (ingredients: MedicineIngredient[], knowledge: SafetyKnowledge) => {
+  const listed = ingredients.flatMap(({name}) => lexiconOf(knowledge).ingredients.get(name) ?? []);
+  return [
+    ...listed.flatMap(({synonyms}) => synonyms),
+    ...(listed.length > 1
+      ? combinationBrands(ingredients, knowledge)
+      : listed.flatMap(({brands}) => brands)),
+  ];
+};
+
+export const readProducts = (knowledge: SafetyKnowledge) =>
+  readCatalogueFile('products').map(({code = '', name = '', form = '', ...row}): Medicine => {
+    const medicine = toClinicMedicine(
+      {
+        id: nameBasedUuid(code, ID_NAMESPACE),
+        name,
+        form,
+        composition: row.composition,
+        strength: row.composition?.match(/(?<= )\d[^+]*?(?= \+|$)/g)?.join(' + '),
+        defaultDose: row.dose,
+        defaultFrequency: row.frequency,
+        defaultDays: numberIn(row.days),
+        defaultInstructions: row.instructions,
+      },
+      knowledge,
+    );
+    return {
+      ...medicine,
+      source: 'starter',
+      rxcui: row.rxcui ?? null,
+      synonyms: synonymsOf(medicine.ingredients, knowledge),
+      defaultFromAge: numberIn(row.defaultFromAge) ?? medicine.defaultFromAge,
+    };
+  });
