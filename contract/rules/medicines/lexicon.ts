@@ -54,6 +54,9 @@ const buildLexicon = (knowledge: SafetyKnowledge) => {
   const {filler, salt, reaction, notMedicine} = knowledge.words;
   return {
     terms,
+    genericKeys: new Set(
+      knowledge.ingredients.flatMap(({name, synonyms}) => [name, ...synonyms].map(phraseKey)),
+    ),
     ingredients: new Map(knowledge.ingredients.map(entry => [entry.name, entry])),
     classes: new Map(knowledge.classes.map(entry => [entry.id, entry])),
     fillers: wordSet(filler, salt),
@@ -89,26 +92,32 @@ export const classesByStem = (word: string, lexicon: Lexicon) => {
  * strictly, since an unlisted brand often differs from a listed one by a single letter.
  */
 type Reading = 'allergy' | 'medicine';
-const LETTERS_NEEDED_FOR_SLIPS = {allergy: [5, 8, 12], medicine: [7, 11]};
+const LETTERS_NEEDED_FOR_SLIPS = {allergy: [5, 8, 12], medicine: [6, 11]};
+const LETTERS_NEEDED_IN_BRAND = {allergy: 5, medicine: 9};
 
 const findMisspelt = (word: string, lexicon: Lexicon, reading: Reading) => {
   const sound = soundOf(word);
-  const allowed = LETTERS_NEEDED_FOR_SLIPS[reading].filter(size => word.length >= size).length;
-  let best: Term | undefined;
+  const {length} = reading === 'allergy' ? word : sound;
+  const allowed = LETTERS_NEEDED_FOR_SLIPS[reading].filter(size => length >= size).length;
+  let best = new Set<Term>();
   let fewest = allowed + 1;
   for (const [key, term] of allowed > 0 ? lexicon.terms : []) {
-    const isCutShort = reading === 'allergy' && sound.length >= 6 && key.startsWith(sound);
-    if (!isCutShort && (key.length < 5 || Math.abs(key.length - sound.length) > allowed)) {
+    const isCutShort = reading === 'allergy' && sound.length >= 5 && key.startsWith(sound);
+    const startsDifferently = Number(key[0] !== sound[0]);
+    const isInReach =
+      Math.max(Math.abs(key.length - sound.length), 2 * startsDifferently) <= allowed &&
+      key.length >= (lexicon.genericKeys.has(key) ? 5 : LETTERS_NEEDED_IN_BRAND[reading]);
+    if (!isCutShort && !isInReach) {
       continue;
     }
-    const slips = isCutShort ? 1 : countSlips(sound, key) + Number(key[0] !== sound[0]);
+    const slips = isCutShort ? 1 : countSlips(sound, key) + startsDifferently;
     if (slips < fewest) {
-      [best, fewest] = [term, slips];
-    } else if (slips === fewest && term !== best && reading === 'medicine') {
-      best = undefined;
+      [best, fewest] = [new Set([term]), slips];
+    } else if (slips === fewest && slips <= allowed) {
+      best.add(term);
     }
   }
-  return best;
+  return best.size > 1 && reading === 'medicine' ? [] : [...best];
 };
 
 const isStrength = (tokens: Token[], at: number) =>
@@ -157,7 +166,7 @@ export const readTerms = (text: string, lexicon: Lexicon, reading: Reading) => {
     const isEveryday = [lexicon.fillers, lexicon.reactions, lexicon.notMedicines].some(words =>
       words.has(token.text),
     );
-    const term = isEveryday ? undefined : findMisspelt(token.text, lexicon, reading);
-    return [term ? {kind: 'term', text: token.text, term} : token];
+    const meant = isEveryday ? [] : findMisspelt(token.text, lexicon, reading);
+    return meant.length > 0 ? meant.map(term => ({kind: 'term', text: token.text, term})) : [token];
   });
 };

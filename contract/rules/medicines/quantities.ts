@@ -9,14 +9,14 @@ export const readNumber = (text: string) =>
     return sum + Number(top) / Number(bottom);
   }, 0);
 
-/** Folds text and removes digit grouping, so `60,000` and `60k` read as 60000 and `2,5` as 2.5. */
+/** Folds text further: `60,000` and `60k` read as 60000, `2,5` as 2.5, and `b.i.d` as bid. */
 export const foldQuantities = (text: string) =>
   foldMedicineText(text)
     .replace(/\b[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?!\d)/g, digits => digits.replace(/,/g, ''))
     .replace(/\b([1-9]\d{0,2}) 000\b/g, '$1000')
     .replace(/\b(\d+),(\d+)/g, '$1.$2')
     .replace(/(\d)k\b/g, '$1000')
-    .replace(/\bi\.u\b\.?/g, 'iu')
+    .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
     .replace(/\s+/g, ' ')
     .trim();
 

@@ -1,5 +1,6 @@
 import {NUMBER, readNumber} from './quantities';
 import {foldDirections, STATED_CEILING} from './readDose';
+import {remember} from './remember';
 
 export type TimeOfDay = 'morning' | 'afternoon' | 'evening' | 'night';
 
@@ -142,9 +143,8 @@ const readCount = ({take, peek}: Reader): Count | undefined => {
 };
 
 /** Reads "1-0-1", "TDS", "q8h", "twice daily", "SOS" or "once a week". Null if it cannot be read. */
-export const readFrequency = (text: string): Frequency | null => {
+export const readFrequency = remember((text): Frequency | null => {
   const folded = foldDirections(text)
-    .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
     .replace(/\bonce or twice\b/g, '1-2 times')
     .replace(
       /\b(once|twice|thrice)\b/g,
@@ -162,12 +162,14 @@ export const readFrequency = (text: string): Frequency | null => {
   if (count?.mostPerDay === 0 || !(isRepeated || saysOnce || isAsNeeded)) {
     return null;
   }
+  const isContradictory = (saysOnce && isRepeated) || (isDaily && everyDays !== undefined);
+  const isApproximate = /\d ?month/.test(folded) || (SLOT_PATTERN.test(folded) && !count?.slots);
   return {
     ...(count ?? exactly(1)),
     everyDays: everyDays ?? 1,
     isCounted: isRepeated || saysOnce,
     isAsNeeded,
     isSingleDose: saysOnce && !isRepeated,
-    isFullyRead: reader.isSpent() && !ceiling && !(saysOnce && isRepeated),
+    isFullyRead: reader.isSpent() && !ceiling && !isContradictory && !isApproximate,
   };
-};
+});

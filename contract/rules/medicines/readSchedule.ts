@@ -1,6 +1,7 @@
 import type {MedicineIngredient} from '../../schemas/medicines';
 import {foldDirections, readDose, type Dose} from './readDose';
 import {readFrequency, SLOT_PATTERN, type Frequency} from './readFrequency';
+import {remember} from './remember';
 
 export type Directions = {dose: string; frequency: string; instructions?: string};
 
@@ -14,6 +15,9 @@ export type Schedule = {
 };
 
 const MOST_UNITS_AT_ONCE = 4;
+/** Anchored, so that "blood test every week" is not taken for the medicine's interval. */
+const STATES_INTERVAL =
+  /^ *(take )?(only )?(once|twice|weekly|monthly|every|on|alternate|\w+days?)\b/i;
 
 /** The dose changes during the course, as in "2 tablets today, then 1 daily". */
 export const isStepped = ({dose, frequency, instructions}: Directions) =>
@@ -26,16 +30,27 @@ const readWrittenFrequency = ({dose, frequency, instructions = ''}: Directions) 
   if (written && (!written.slots || written.everyDays > 1 || /daily|day/i.test(frequency))) {
     return written;
   }
-  const instructed = instructions ? readFrequency(instructions) : null;
-  return written ? {...written, everyDays: instructed?.everyDays ?? 1} : instructed;
+  if (!written) {
+    return readFrequency(instructions);
+  }
+  const interval = instructions.split(/[,;.]/).find(clause => STATES_INTERVAL.test(clause));
+  return interval ? {...written, everyDays: readFrequency(interval)?.everyDays ?? 1} : written;
 };
+
+/** "1-0-1" as a dose counts tablets. "40-30-20" may be a taper, so it is not read. */
+const readWrittenDose = remember(text => {
+  const folded = foldDirections(text);
+  const pattern = folded.match(SLOT_PATTERN)?.[0];
+  if (!pattern) {
+    return readDose(folded);
+  }
+  const counted = /\d\d|(^|[^.])[5-9]/.test(pattern) ? '' : '1';
+  return readDose(folded.replace(pattern, '')) ?? readDose(/ml\b/.test(folded) ? '1 ml' : counted);
+});
 
 /** Reads an item's dose and frequency together, since each can change what the other means. */
 export const readSchedule = (directions: Directions): Schedule => {
-  const folded = foldDirections(directions.dose);
-  const dose = SLOT_PATTERN.test(folded)
-    ? (readDose(folded.replace(SLOT_PATTERN, '')) ?? readDose(/ml\b/.test(folded) ? '1 ml' : '1'))
-    : readDose(folded);
+  const dose = readWrittenDose(directions.dose);
   const frequency = readWrittenFrequency(directions);
   const {least = 0, most = 0} = dose ?? {};
   if (!dose || !frequency) {

@@ -17,6 +17,7 @@ type Named = {at: number; ingredient: Ingredient};
 type Amounts = Map<string, Amount | undefined>;
 
 const PER_VOLUME = /(?:\/|\b(?:per|in|each))\s*(\d*\.?\d+)?\s*ml\b/g;
+const STRENGTH_IN_NAME = /^\D*\b(\d*\.?\d+ ?(?:%|(?:mg|mcg|gm?|iu|ml)\b)?)\D*$/;
 const OTHER_UNIT = /^(%|ml|l|meq|mmol|lac|lakh|million|billion|s|hr|hours?|days?)$/;
 
 const isUnit = (word = '') => Boolean(toAmount(1, word)) || OTHER_UNIT.test(word);
@@ -140,12 +141,17 @@ export const resolveComposition = (label: Label, knowledge: SafetyKnowledge): Co
   const {name, form = ''} = label;
   const [strength, composition] = [label.strength ?? '', label.composition ?? ''];
   const perMl = readVolumeMl(foldQuantities(`${composition} ; ${strength} ; ${name} ; ${form}`));
+  const strengthInName = foldQuantities(name).match(STRENGTH_IN_NAME)?.[1] ?? '';
   const read = (text: string) =>
-    readLabel(/\b\d/.test(text) ? text : `${text} ${strength}`, lexicon, perMl !== null);
+    readLabel(
+      /\b\d/.test(text) ? text : `${text} ${strength || strengthInName}`,
+      lexicon,
+      perMl !== null,
+    );
 
   const stated = read(composition);
-  const byName = read(name);
   const isComplete = stated.amounts.size > 0 && stated.unresolved.length === 0;
+  const byName = isComplete && [...stated.amounts.values()].every(Boolean) ? stated : read(name);
   const names = new Set([...stated.amounts.keys(), ...(isComplete ? [] : byName.amounts.keys())]);
   const unresolved = [...stated.unresolved, ...(stated.amounts.size > 0 ? [] : byName.unresolved)];
   return {

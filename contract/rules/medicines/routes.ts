@@ -8,7 +8,7 @@ const ROUTE_WORDS: [MedicineRoute, RegExp][] = [
   ['vagina', /\b(vaginal|pessary|pessaries)\b/],
   ['inhaled', /\b(inhal\w+|\w+haler|rotacaps?|respules?|nebul\w+|neb|mdi|dpi|hfa|puffs?)\b/],
   ['mouth', /\b(mouth ?(wash|paint|gel|rinse)|gargles?|oromucosal|oral (gel|paste)|dental)\b/],
-  ['injection', /\b(inj|injections?|injectable|infusion|vial|ampoule|pen|parenteral)\b/],
+  ['injection', /\b(inj|injections?|injectable|infusion|vial|ampoule|pen(?! v)|parenteral)\b/],
   ['patch', /\b(patch|patches|transdermal)\b/],
   ['rectum', /\b(suppository|suppositories|enema|rectal)\b/],
   ['oral', /\b(tabs?|tablets?|caps?|capsules?|soft ?gels?|syp|syrup|oral)\b/],
@@ -18,16 +18,15 @@ const ROUTE_WORDS: [MedicineRoute, RegExp][] = [
   ],
 ];
 
-/** The route named by the first text that names one. Anything else counts as swallowed. */
-export const readRoute = (...texts: string[]): MedicineRoute => {
-  for (const text of texts) {
-    const words = splitWords(text).join(' ');
-    const route = ROUTE_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
-    if (route) {
-      return route;
-    }
-  }
-  return 'oral';
+const routeIn = (text: string) => {
+  const words = splitWords(text).join(' ');
+  return ROUTE_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
+};
+
+/** The form decides, but a name can say where a gel or ointment goes. The default is by mouth. */
+export const readRoute = (form: string, name: string): MedicineRoute => {
+  const byForm = routeIn(form);
+  return (byForm === 'skin' ? routeIn(`${name} ${form}`) : (byForm ?? routeIn(name))) ?? 'oral';
 };
 
 const SYSTEMIC_ROUTES: MedicineRoute[] = ['oral', 'injection', 'patch', 'rectum'];

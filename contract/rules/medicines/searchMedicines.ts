@@ -12,6 +12,13 @@ const SCORES = {whole: 60, start: 50, sound: 25, slip: 12, twoSlips: 1};
 const OWN_MEDICINE_BONUS = 2;
 const EXTRA_INGREDIENT_COST = 3;
 const MOST_TERMS = 8;
+const FORM_OR_UNIT =
+  /^(mg|mcg|g|ml|tabs?|tablets?|caps?|capsules?|syrup|suspension|sr|er|xr|xl|dt|duo|forte)$/;
+
+export const splitQuery = (query: string) =>
+  splitWords(query)
+    .slice(0, MOST_TERMS)
+    .map(term => (term === 'syp' ? 'syrup' : term));
 
 const isNumber = (word: string) => word.charAt(0) <= '9';
 
@@ -112,8 +119,8 @@ export const createMedicineSearch = <Entry extends Searchable>(entries: readonly
     return scores;
   };
 
-  return (query: string, limit: number): Entry[] => {
-    const [first, ...others] = splitWords(query).slice(0, MOST_TERMS).map(scoreTerm);
+  const rank = (terms: string[], limit: number) => {
+    const [first, ...others] = terms.map(scoreTerm);
     const byScore: Entry[][] = [];
     first?.forEach((score, at) => {
       let total = score;
@@ -130,6 +137,14 @@ export const createMedicineSearch = <Entry extends Searchable>(entries: readonly
       }
     });
     return byScore.reverse().flat().slice(0, limit);
+  };
+
+  return (query: string, limit: number): Entry[] => {
+    const terms = splitQuery(query);
+    const found = rank(terms, limit);
+    // A medicine is still offered when the list has it in another strength or form.
+    const names = terms.filter(term => !isNumber(term) && !FORM_OR_UNIT.test(term));
+    return found.length === 0 && names.length < terms.length ? rank(names, limit) : found;
   };
 };
 

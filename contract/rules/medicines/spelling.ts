@@ -1,5 +1,7 @@
 import {distance} from 'fastest-levenshtein';
 
+import {remember} from './remember';
+
 const NOT_ASCII = /[\u0080-\uffff]/;
 
 /** Lower case, without accents, and with `½`, `µ`, dashes and Hindi digits in their ASCII forms. */
@@ -28,7 +30,7 @@ const WORD = new RegExp(`[${LETTERS}]+|\\d+(?:\\.\\d+)?`, 'g');
 export const splitWords = (text: string): string[] => foldMedicineText(text).match(WORD) ?? [];
 
 /** One spelling for words that sound alike: amoxycilin and amoxicillin, sulpha and sulfa. */
-export const soundOf = (word: string) =>
+export const soundOf = remember(word =>
   word.length < 4
     ? word
     : word
@@ -37,7 +39,8 @@ export const soundOf = (word: string) =>
         .replace(/y/g, 'i')
         .replace(/k/g, 'c')
         .replace(/([a-z])\1/g, '$1')
-        .replace(/(.{5})e$/, '$1');
+        .replace(/(.{5})e$/, '$1'),
+);
 
 const isOneSwap = (a: string, b: string) => {
   let at = 0;

@@ -18,10 +18,17 @@ export const toClinicMedicine = (
   const listed = resolved.ingredients.flatMap(
     part => lexiconOf(knowledge).ingredients.get(part.name) ?? [],
   );
+  // A syrup's default is usually a child's, and is still held to the limit for the child's age.
+  const isMeasuredLiquid =
+    resolved.route === 'oral' && resolved.ingredients.every(part => part.perMl && part.amount);
   const suitsChildren =
     !isSystemic(resolved.route) ||
     MADE_FOR_CHILDREN.test(`${name} ${form}`) ||
-    (listed.length > 0 && listed.every(({classes}) => classes.includes('same-dose-at-any-age')));
+    (listed.length > 0 &&
+      listed.every(
+        ({classes, childMaxDailyPerKg}) =>
+          classes.includes('same-dose-at-any-age') || (isMeasuredLiquid && childMaxDailyPerKg),
+      ));
   return {
     id,
     source: 'clinic',

@@ -2,6 +2,7 @@ import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {toAmount} from '../medicines/quantities';
 import {foldDirections, readDose, STATED_CEILING} from '../medicines/readDose';
 import {isStepped} from '../medicines/readSchedule';
+import {isSystemic} from '../medicines/routes';
 import {factsOf, type Exposure, type TakenSubstance} from './exposure';
 import type {Finding} from './findings';
 
@@ -14,7 +15,7 @@ const ADULT_KG = 70;
 /** Clearance grows more slowly than weight, so children take more for each kilogram. */
 const WEIGHT_EXPONENT = 0.75;
 const ROUNDING_ALLOWANCE = 1.005;
-const LOADING_DAYS = 3;
+const LOADING_DAYS = 2;
 const UNIT_LABELS = {mg: 'mg', mcg: 'mcg', iu: 'IU'};
 
 const heavyChildKg = (ageYears: number) =>
@@ -72,7 +73,14 @@ const checkWeekly = (
   knowledge: SafetyKnowledge,
 ): DoseFinding | 'weekly' | undefined => {
   const rule = knowledge.weekly.find(entry => entry.ingredient === ingredient.name);
-  if (!rule || (rule.isInjectionOnly && contents.route !== 'injection')) {
+  if (!rule) {
+    return undefined;
+  }
+  // Where no form is named, a dose as small as the weekly one shows that it is the injection.
+  const isInjected =
+    contents.route === 'injection' ||
+    (schedule.dose?.unit === 'mg' && schedule.single <= (rule.maxWeekly ?? 0));
+  if (rule.isInjectionOnly && !isInjected) {
     return undefined;
   }
   const strength = contents.ingredients.find(({name}) => name === ingredient.name)?.amount ?? 0;
@@ -96,7 +104,7 @@ const checkSubstance = (
   {ageYears, weightKg}: Body,
   knowledge: SafetyKnowledge,
 ): DoseFinding | undefined => {
-  if (!ingredient) {
+  if (!ingredient || !isSystemic(exposure.contents.route)) {
     return undefined;
   }
   const {item, schedule} = exposure;

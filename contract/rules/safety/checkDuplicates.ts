@@ -1,5 +1,6 @@
 import type {SafetyKnowledge, Severity} from '../../schemas/safetyKnowledge';
 import {lexiconOf} from '../medicines/lexicon';
+import {toAmount} from '../medicines/quantities';
 import {isSystemic} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
 import {isSameName} from './contents';
@@ -66,6 +67,13 @@ const makeUpOneDose = (first: Exposure, second: Exposure) =>
   leadWordOf(first) === leadWordOf(second) &&
   first.contents.ingredients[0]?.amount !== second.contents.ingredients[0]?.amount;
 
+const passMaximumTogether = (name: string, exposures: Exposure[]) =>
+  exposures.reduce((share, {absorbed, schedule}) => {
+    const {ingredient, perDoseUnit = 0} = absorbed.find(taken => taken.name === name) ?? {};
+    const maximum = ingredient?.maxDaily && toAmount(ingredient.maxDaily, ingredient.unit)?.amount;
+    return maximum ? share + (perDoseUnit * schedule.leastDaily) / maximum : share;
+  }, 0) > 1;
+
 /** One ingredient in both items, or two of a class that should not be doubled. */
 export const checkDuplicate = (
   first: Exposure,
@@ -96,7 +104,9 @@ export const checkDuplicate = (
     });
 
   for (const {name, classes} of ours.filter(substance => isShared(substance.name))) {
-    const isUsual = classes.includes(OVERLAP_IS_USUAL) || makeUpOneDose(first, second);
+    const isUsual =
+      (classes.includes(OVERLAP_IS_USUAL) || makeUpOneDose(first, second)) &&
+      !passMaximumTogether(name, [first, second]);
     const rule = isRunning ? 'sameIngredientRunning' : 'sameIngredient';
     add(isUsual ? 'note' : 'block', rule, {ingredient: name});
   }

@@ -1,4 +1,4 @@
-import type {Medicine, MedicineIngredient} from '../../schemas/medicines';
+import type {Medicine, MedicineIngredient, MedicineRoute} from '../../schemas/medicines';
 import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {lexiconOf} from '../medicines/lexicon';
 import {toAmount} from '../medicines/quantities';
@@ -27,13 +27,16 @@ export type Exposure = {
   medicine?: Medicine;
   contents: Contents;
   schedule: Schedule;
-  /** The substances that reach the bloodstream: none for a cream or an eye drop. */
+  /** The substances that reach the bloodstream: none for most creams, drops and inhalers. */
   absorbed: TakenSubstance[];
   /** Set for a course prescribed earlier. Today counts as one. */
   daysLeft?: number;
 };
 
-const ABSORBED_FROM_MOUTH = 'absorbed-from-mouth';
+const isAbsorbed = ({classes}: Substance, route: MedicineRoute) =>
+  isSystemic(route) ||
+  classes.includes('absorbed-by-any-route') ||
+  (route === 'mouth' && classes.includes('absorbed-from-mouth'));
 
 const amountPerDoseUnit = (
   dose: Dose,
@@ -72,9 +75,7 @@ export const readExposure = (
   const schedule = readSchedule(item);
   const {route, ingredients, substances} = contents;
   const absorbed = substances
-    .filter(
-      ({ids}) => isSystemic(route) || (route === 'mouth' && ids.includes(ABSORBED_FROM_MOUTH)),
-    )
+    .filter(substance => isAbsorbed(substance, route))
     .map((substance): TakenSubstance => {
       const ingredient = lexiconOf(knowledge).ingredients.get(substance.name);
       const part = ingredients.find(({name}) => name === substance.name);

@@ -14,16 +14,21 @@ import {resolveAllergy, type ResolvedAllergy} from './resolveAllergy';
 
 type AllergyMatch = Pick<Finding, 'severity' | 'rule' | 'values'>;
 
+/** Names such as O2 and P-650, which hold no word long enough to look for. */
+const SHORT_BRAND = /^[a-z]{1,2}[ -]?\d+$/i;
+
 const isAlike = (typed: string, word: string) =>
   typed === word ||
   (typed.length >= 5 && word.startsWith(typed)) ||
   (typed.length >= 7 && countSlips(typed, word) <= 1);
 
-const matchesByName = ({text, otherWords}: ResolvedAllergy, {label}: Contents) => {
+const matchesByName = ({text, namingWords, otherWords}: ResolvedAllergy, {label}: Contents) => {
   const words = splitWords(label);
-  const whole = splitWords(text).join(' ');
+  const holds = (phrase: string) =>
+    ` ${words.join(' ')} `.includes(` ${splitWords(phrase).join(' ')} `);
   return (
-    (whole.length > 2 && ` ${words.join(' ')} `.includes(` ${whole} `)) ||
+    (SHORT_BRAND.test(text) && holds(text)) ||
+    namingWords.some(holds) ||
     otherWords.some(typed => words.some(word => isAlike(soundOf(typed), soundOf(word))))
   );
 };

@@ -1,5 +1,6 @@
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {classesByStem, lexiconOf, readTerms} from '../medicines/lexicon';
+import {remember} from '../medicines/remember';
 import {createMedicineSearch} from '../medicines/searchMedicines';
 import {foldMedicineText} from '../medicines/spelling';
 
@@ -8,7 +9,8 @@ export type ResolvedAllergy = {
   ingredients: string[];
   /** The classes that the text itself names, as "sulfa drugs" does. */
   classes: string[];
-  /** Words that name no listed medicine. They are matched against medicines' names. */
+  /** The words to look for in medicines' names: exactly if they were recognised, else loosely. */
+  namingWords: string[];
   otherWords: string[];
   /** Some of it may be a medicine that is not listed. */
   isNameOnly: boolean;
@@ -23,8 +25,18 @@ const DOUBT = /\b(poorly|badly|not|never|except|only|until|rash|hives|then|now)\
 const isTolerated = (clause: string) =>
   TOLERATED.test(clause) && !DOUBT.test(clause.replace('not allergic', ''));
 
-/** Reads a freely typed allergy into the ingredients and classes that it names. */
-export const resolveAllergy = (text: string, knowledge: SafetyKnowledge): ResolvedAllergy => {
+/** "Sulfa antibiotics" names the sulfa drugs, not every antibiotic. */
+const isNarrowed = (classId: string, named: string[], knowledge: SafetyKnowledge) =>
+  !lexiconOf(knowledge).classes.get(classId)?.sharesAllergy &&
+  named.some(id => {
+    const members = knowledge.ingredients.filter(
+      ({name, classes}) => name === id || classes.includes(id),
+    );
+    const inside = members.filter(({classes}) => classes.includes(classId));
+    return id !== classId && inside.length > members.length / 2;
+  });
+
+const readAllergy = (text: string, knowledge: SafetyKnowledge): ResolvedAllergy => {
   const lexicon = lexiconOf(knowledge);
   const clauses = foldMedicineText(text).split(CLAUSE_BREAK);
   const tokens = readTerms(
@@ -54,7 +66,25 @@ export const resolveAllergy = (text: string, knowledge: SafetyKnowledge): Resolv
   });
   const unlisted = otherWords.filter(word => !lexicon.notMedicines.has(word));
   classes.push(...unlisted.flatMap(word => classesByStem(word, lexicon)));
-  return {text: text.trim(), ingredients, classes, otherWords, isNameOnly: unlisted.length > 0};
+  return {
+    text: text.trim(),
+    ingredients,
+    classes: classes.filter(id => !isNarrowed(id, [...ingredients, ...classes], knowledge)),
+    namingWords: tokens
+      .filter(token => token.kind === 'term' && !lexicon.fillers.has(token.text))
+      .map(token => token.text),
+    otherWords,
+    isNameOnly: unlisted.length > 0,
+  };
+};
+
+const readers = new WeakMap<SafetyKnowledge, (text: string) => ResolvedAllergy>();
+
+/** Reads a freely typed allergy into the ingredients and classes that it names. */
+export const resolveAllergy = (text: string, knowledge: SafetyKnowledge) => {
+  const read = readers.get(knowledge) ?? remember(typed => readAllergy(typed, knowledge));
+  readers.set(knowledge, read);
+  return read(text);
 };
 
 const COMMON_ALLERGIES = ['Penicillin', 'Sulfa drugs', 'NSAIDs', 'Aspirin', 'Cephalosporins'];

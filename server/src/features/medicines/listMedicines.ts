@@ -1,8 +1,10 @@
 import {and, desc, eq, or, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
-import {createMedicineSearch} from '../../../../contract/rules/medicines/searchMedicines';
-import {splitWords} from '../../../../contract/rules/medicines/spelling';
+import {
+  createMedicineSearch,
+  splitQuery,
+} from '../../../../contract/rules/medicines/searchMedicines';
 import type {MedicineQuery} from '../../../../contract/schemas/medicines';
 import {preparedInReach} from '../../shared/access/reach';
 import {readCursor, toPage} from '../../shared/database/paging';
@@ -53,7 +55,7 @@ const selectByName = preparedInReach((db, inReach) =>
 
 /** The database narrows a clinic's own list down; the ranking is the one that devices use. */
 const search = async (call: Call, {q, source}: MedicineQuery) => {
-  const words = splitWords(q);
+  const words = splitQuery(q);
   const values = {text: words.join(' '), patterns: words.map(word => `% ${word}%`)};
   const findOwn = async (isLenient: boolean) =>
     source === 'starter' ? [] : selectCandidates(call, {...values, isLenient});

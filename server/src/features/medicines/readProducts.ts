@@ -1,7 +1,11 @@
 import {v5 as nameBasedUuid} from 'uuid';
 
 import {lexiconOf} from '../../../../contract/rules/medicines/lexicon';
-import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
+import {isSystemic} from '../../../../contract/rules/medicines/routes';
+import {
+  ADULT_DOSE_FROM_AGE,
+  toClinicMedicine,
+} from '../../../../contract/rules/medicines/toClinicMedicine';
 import type {Medicine, MedicineIngredient} from '../../../../contract/schemas/medicines';
 import type {SafetyKnowledge} from '../../../../contract/schemas/safetyKnowledge';
 import {numberIn, readCatalogueFile} from './readCatalogueFile';
@@ -50,6 +54,7 @@ export const readProducts = (knowledge: SafetyKnowledge) =>
       source: 'starter',
       rxcui: row.rxcui ?? null,
       synonyms: synonymsOf(medicine.ingredients, knowledge),
-      defaultFromAge: numberIn(row.defaultFromAge) ?? medicine.defaultFromAge,
+      defaultFromAge:
+        numberIn(row.defaultFromAge) ?? (isSystemic(medicine.route) ? ADULT_DOSE_FROM_AGE : 0),
     };
   });
