@@ -102,15 +102,17 @@ const findMisspelt = (word: string, lexicon: Lexicon, reading: Reading) => {
   let best = new Set<Term>();
   let fewest = allowed + 1;
   for (const [key, term] of allowed > 0 ? lexicon.terms : []) {
-    const isCutShort = reading === 'allergy' && sound.length >= 5 && key.startsWith(sound);
+    const sharesStart =
+      reading === 'allergy' &&
+      ((sound.length >= 5 && key.startsWith(sound)) || (key.length >= 8 && sound.startsWith(key)));
     const startsDifferently = Number(key[0] !== sound[0]);
     const isInReach =
       Math.max(Math.abs(key.length - sound.length), 2 * startsDifferently) <= allowed &&
       key.length >= (lexicon.genericKeys.has(key) ? 5 : LETTERS_NEEDED_IN_BRAND[reading]);
-    if (!isCutShort && !isInReach) {
+    if (!sharesStart && !isInReach) {
       continue;
     }
-    const slips = isCutShort ? 1 : countSlips(sound, key) + startsDifferently;
+    const slips = sharesStart ? 1 : countSlips(sound, key) + startsDifferently;
     if (slips < fewest) {
       [best, fewest] = [new Set([term]), slips];
     } else if (slips === fewest && slips <= allowed) {

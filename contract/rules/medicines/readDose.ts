@@ -1,7 +1,7 @@
 import {foldQuantities, NUMBER, readNumber, toAmount} from './quantities';
 
 export const COUNTED_UNITS = {
-  tablet: /^(t|tabs?|tablets?|pills?|goli|गोली|गोलियाँ|गोलियां)$/,
+  tablet: /^(t|tabs?|tablets?|caplets?|pills?|goli|गोली|गोलियाँ|गोलियां)$/,
   capsule: /^(caps?|capsules?|कैप्सूल)$/,
   sachet: /^(sachets?|packets?)$/,
   suppository: /^(supp|suppository|suppositories)$/,
@@ -75,7 +75,9 @@ export const readCountedUnit = (word: string) =>
   (Object.keys(COUNTED_UNITS) as CountedUnit[]).find(unit => COUNTED_UNITS[unit].test(word));
 
 const readUnit = (word: string): {unit: Dose['unit']; amount: number} | undefined => {
-  const counted = word === '' ? 'bare' : readCountedUnit(word);
+  const counted = /^(|po|orally|by|od|bd|bid|tds|tid|qid|each)$/.test(word)
+    ? 'bare'
+    : readCountedUnit(word);
   if (counted) {
     return {unit: counted, amount: 1};
   }

@@ -42,7 +42,7 @@ const WEEKDAY =
 const INTERVALS: [RegExp, number][] = [
   [/\bfortnight(ly)?\b|\b(every other|alternate) weeks?\b/, 14],
   [
-    /\b(weekly|wkly|qw|qwk|qweek|ow)\b|(times an?|times in a|\bper|\bevery|\beach|\/) ?(week|wk)\b|(हफ्ते|सप्ताह) में/,
+    /\b(weekly|wkly|qw|qwk|qweek|ow)\b|(times an?|times in a|\bper|\bevery|\beach|\bq|times|\/) ?(week|wk)\b|(हफ्ते|सप्ताह) में/,
     7,
   ],
   [/\bmonthly\b|(times an?|times in a|\bper|\bevery|\beach|\/) ?month\b|महीने में/, 30],
@@ -95,7 +95,9 @@ const readEveryDays = ({take, peek}: Reader) => {
   if (Number(count) > 0) {
     return Number(count) * ({w: 7, m: 30}[period.charAt(0)] ?? 1);
   }
-  const weekdays = peek(/\bexcept\b/) ? 0 : new Set(peek(WEEKDAY)).size;
+  const weekdays = peek(/\bexcept\b|\bmon\w* ?(-|to|through) ?(fri|sat|sun)/)
+    ? 0
+    : new Set(peek(WEEKDAY)).size;
   const interval = INTERVALS.find(([pattern]) =>
     take(pattern, peek(pattern)?.[0].startsWith('times') ? 'times' : ' '),
   );
@@ -149,6 +151,11 @@ export const readFrequency = remember((text): Frequency | null => {
     .replace(
       /\b(once|twice|thrice)\b/g,
       word => `${['once', 'twice', 'thrice'].indexOf(word) + 1} times`,
+    )
+    .replace(/\bq\.? ?(\d+)(?:\.h\b|(?=$| prn| sos))/, 'q$1h')
+    .replace(
+      /^([012x])[ /]?([012x])[ /]?([012x])$|^([012x])-([012x])-([012x])\b/,
+      slots => slots.replace(/x/g, '0').match(/\d/g)?.join('-') ?? slots,
     )
     .replace(/\bevery hour\b|^hourly\b/, 'q1h');
   const reader = createReader(folded);

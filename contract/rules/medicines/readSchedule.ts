@@ -49,7 +49,10 @@ const readWrittenDose = remember(text => {
 });
 
 /** Reads an item's dose and frequency together, since each can change what the other means. */
-export const readSchedule = (directions: Directions): Schedule => {
+export const readSchedule = (
+  directions: Directions,
+  ingredients: MedicineIngredient[],
+): Schedule => {
   const dose = readWrittenDose(directions.dose);
   const frequency = readWrittenFrequency(directions);
   const {least = 0, most = 0} = dose ?? {};
@@ -65,7 +68,9 @@ export const readSchedule = (directions: Directions): Schedule => {
     // 2-0-2 counts doses of "500 mg", but restates "2 tablets", as 5-0-5 restates "5 ml".
     const largest = Math.max(...amounts);
     const isMeasured = ['mg', 'ml', 'iu'].includes(dose.unit) || least > MOST_UNITS_AT_ONCE;
-    const size = isMeasured && largest <= MOST_UNITS_AT_ONCE && largest !== least ? least : 1;
+    const tabletMg = ingredients.find(({amount}) => amount === least / largest)?.amount;
+    const countsDoses = isMeasured && largest <= MOST_UNITS_AT_ONCE && largest !== least;
+    const size = countsDoses ? (dose.unit === 'mg' && tabletMg) || least : 1;
     const daily = size * amounts.reduce((sum, amount) => sum + amount, 0);
     return {dose, frequency, single: size * largest, leastDaily: daily, mostDaily: daily};
   }

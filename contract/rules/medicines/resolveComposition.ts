@@ -2,7 +2,7 @@ import type {MedicineIngredient, MedicineRoute} from '../../schemas/medicines';
 import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {lexiconOf, readTerms, type Lexicon, type Token} from './lexicon';
 import {foldQuantities, toAmount, type Amount} from './quantities';
-import {readRoute} from './routes';
+import {assumeRoute, readRoute} from './routes';
 
 type Label = {name: string; form?: string; strength?: string | null; composition?: string | null};
 
@@ -18,6 +18,8 @@ type Amounts = Map<string, Amount | undefined>;
 
 const PER_VOLUME = /(?:\/|\b(?:per|in|each))\s*(\d*\.?\d+)?\s*ml\b/g;
 const STRENGTH_IN_NAME = /^\D*\b(\d*\.?\d+ ?(?:%|(?:mg|mcg|gm?|iu|ml)\b)?)\D*$/;
+/** Together these are one medicine, whose potassium only replaces what was lost. */
+const REHYDRATION_SALTS = ['sodium chloride', 'potassium chloride', 'glucose'];
 const OTHER_UNIT = /^(%|ml|l|meq|mmol|lac|lakh|million|billion|s|hr|hours?|days?)$/;
 
 const isUnit = (word = '') => Boolean(toAmount(1, word)) || OTHER_UNIT.test(word);
@@ -45,6 +47,17 @@ const isSaltOfNeighbour = (tokens: Token[], at: number, {salts, fillers}: Lexico
   [tokens[at - 1], tokens[at + 1]].some(
     other => (other?.kind === 'term' || other?.kind === 'word') && !fillers.has(other.text),
   );
+
+/** In "levocetirizine + bepotastine 10 mg" the strength is not levocetirizine's. */
+const followsUnlistedPart = (tokens: Token[], at: number, {fillers}: Lexicon) => {
+  const start = tokens.map(({kind}) => kind).lastIndexOf('break', at);
+  const part = tokens.slice(start + 1, at);
+  return (
+    start >= 0 &&
+    part.every(({kind}) => kind !== 'term') &&
+    part.some(({kind, text}) => kind === 'word' && !fillers.has(text) && !isUnit(text))
+  );
+};
 
 const amountOf = ({value, unitWord}: Strength, {unit}: Ingredient) =>
   toAmount(value, unitWord ?? unit);
@@ -96,7 +109,9 @@ const amountsOfCombination = (
 
 const readLabel = (text: string, lexicon: Lexicon, isLiquid: boolean) => {
   const tokens = readTerms(foldQuantities(text).replace(PER_VOLUME, ' '), lexicon, 'medicine');
-  const strengths = readStrengths(tokens);
+  const strengths = readStrengths(tokens).filter(
+    ({at}) => !followsUnlistedPart(tokens, at, lexicon),
+  );
   const amounts: Amounts = new Map();
   const named: Named[] = [];
   const unresolved: string[] = [];
@@ -140,7 +155,8 @@ export const resolveComposition = (label: Label, knowledge: SafetyKnowledge): Co
   const lexicon = lexiconOf(knowledge);
   const {name, form = ''} = label;
   const [strength, composition] = [label.strength ?? '', label.composition ?? ''];
-  const perMl = readVolumeMl(foldQuantities(`${composition} ; ${strength} ; ${name} ; ${form}`));
+  const wholeLabel = foldQuantities(`${composition} ; ${strength} ; ${name} ; ${form}`);
+  const perMl = readVolumeMl(wholeLabel);
   const strengthInName = foldQuantities(name).match(STRENGTH_IN_NAME)?.[1] ?? '';
   const read = (text: string) =>
     readLabel(
@@ -154,8 +170,13 @@ export const resolveComposition = (label: Label, knowledge: SafetyKnowledge): Co
   const byName = isComplete && [...stated.amounts.values()].every(Boolean) ? stated : read(name);
   const names = new Set([...stated.amounts.keys(), ...(isComplete ? [] : byName.amounts.keys())]);
   const unresolved = [...stated.unresolved, ...(stated.amounts.size > 0 ? [] : byName.unresolved)];
+  if (REHYDRATION_SALTS.every(salt => names.has(salt))) {
+    REHYDRATION_SALTS.forEach(salt => names.delete(salt));
+    names.add('oral rehydration salts');
+  }
+  const listed = [...names].flatMap(ingredient => lexicon.ingredients.get(ingredient) ?? []);
   return {
-    route: readRoute(form, name),
+    route: readRoute(form, name) ?? assumeRoute(wholeLabel, listed),
     ingredients: [...names].map(ingredient => {
       const fromName = byName.amounts.size === names.size && byName.amounts.get(ingredient);
       const found = stated.amounts.get(ingredient) ?? (fromName || undefined);

@@ -49,7 +49,7 @@ export const totalQuantity = (
   item: Directions & {days: number},
   medicine: Product = {form: '', ingredients: []},
 ): Quantity | null => {
-  const {dose, frequency, leastDaily, mostDaily} = readSchedule(item);
+  const {dose, frequency, leastDaily, mostDaily} = readSchedule(item, medicine.ingredients);
 
   if (!dose || dose.isPerKg || !frequency?.isFullyRead || frequency.isAsNeeded || isStepped(item)) {
     return null;

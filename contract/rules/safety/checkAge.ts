@@ -1,13 +1,26 @@
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {readFrequency} from '../medicines/readFrequency';
 import {isSameName} from './contents';
 import {describeReason, factsOf, type Exposure} from './exposure';
 import type {Finding} from './findings';
 
-const hasAdultDefault = ({item, medicine}: Exposure, ageYears: number) =>
-  medicine?.defaultDose &&
-  ageYears < medicine.defaultFromAge &&
-  isSameName(item.dose, medicine.defaultDose) &&
-  isSameName(item.frequency, medicine.defaultFrequency ?? item.frequency);
+const YOUNG_CHILD_YEARS = 6;
+
+/** For a young child, rewriting "1-1-1" as "TDS" is no edit. */
+const keepsFrequency = ({item, schedule}: Exposure, usual: string, ageYears: number) =>
+  isSameName(item.frequency, usual) ||
+  (ageYears < YOUNG_CHILD_YEARS &&
+    schedule.frequency?.mostPerDay === readFrequency(usual)?.mostPerDay);
+
+const hasAdultDefault = (exposure: Exposure, ageYears: number) => {
+  const {item, medicine} = exposure;
+  return (
+    medicine?.defaultDose &&
+    ageYears < medicine.defaultFromAge &&
+    isSameName(item.dose, medicine.defaultDose) &&
+    keepsFrequency(exposure, medicine.defaultFrequency ?? item.frequency, ageYears)
+  );
+};
 
 /** A medicine to avoid at this age, or else an adult default that was left as it came. */
 export const checkAge = (

@@ -9,8 +9,8 @@ import type {Finding} from './findings';
 export type Body = {ageYears: number; weightKg?: number | null};
 type DoseFinding = Pick<Finding, 'severity' | 'rule' | 'values'>;
 
-/** The weight of a heavy child by the end of each year of age, so that no real dose is stopped. */
-const HEAVY_CHILD_KG = [12, 15, 18, 21, 24, 27, 31, 35, 40, 45, 51, 58];
+/** The weight of a heavy child on each birthday, so that only a gross error is stopped. */
+const HEAVY_CHILD_KG = [4, 11.5, 14.5, 17, 20, 23, 26, 30, 34, 39, 45, 51, 58];
 const ADULT_KG = 70;
 /** Clearance grows more slowly than weight, so children take more for each kilogram. */
 const WEIGHT_EXPONENT = 0.75;
@@ -18,8 +18,12 @@ const ROUNDING_ALLOWANCE = 1.005;
 const LOADING_DAYS = 2;
 const UNIT_LABELS = {mg: 'mg', mcg: 'mcg', iu: 'IU'};
 
-const heavyChildKg = (ageYears: number) =>
-  ageYears < 0.5 ? 5 + ageYears * 12 : HEAVY_CHILD_KG[Math.floor(ageYears)];
+const heavyChildKg = (ageYears: number) => {
+  const [from, to] = HEAVY_CHILD_KG.slice(Math.floor(ageYears));
+  // An infant gains most of its first year's weight early.
+  const share = ageYears < 1 ? Math.sqrt(ageYears) : ageYears % 1;
+  return from && to && Math.ceil(from + (to - from) * share);
+};
 
 const over = (
   rule: Finding['rule'],
@@ -88,7 +92,7 @@ const checkWeekly = (
     return undefined;
   }
   const {everyDays = 1, isSingleDose = false} = schedule.frequency ?? {};
-  if (everyDays <= 2 && !isSingleDose && item.days > rule.dailyForDays && item.frequency.trim()) {
+  if (everyDays < 3 && !isSingleDose && item.days > rule.dailyForDays && item.frequency.trim()) {
     return {severity: 'block', rule: 'weeklyWrittenDaily', values: {frequency: item.frequency}};
   }
   const daysAWeek = isSingleDose ? 1 : Math.max(1, Math.min(7, item.days) / everyDays);

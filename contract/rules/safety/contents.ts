@@ -2,11 +2,11 @@ import type {Medicine} from '../../schemas/medicines';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {classesByStem, lexiconOf} from '../medicines/lexicon';
 import {resolveComposition, type Composition} from '../medicines/resolveComposition';
-import {isSystemic} from '../medicines/routes';
+import {isSystemic, readRoute} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
 
 export type FindMedicine = (medicineId: string) => Medicine | undefined;
-export type NamedItem = {medicineId: string; name: string};
+export type NamedItem = {medicineId: string; name: string; dose?: string};
 
 /** One active part of a medicine. `ids` holds its name and its classes, as the rules name them. */
 export type Substance = {name: string; classes: string[]; ids: string[]};
@@ -41,14 +41,15 @@ export const isSameName = (a: string, b: string) =>
 
 /** The pharmacy reads the name, so a name that is not its medicine's is checked as well. */
 export const contentsOfItem = (
-  {name}: NamedItem,
+  {name, dose}: NamedItem,
   medicine: Medicine | undefined,
   knowledge: SafetyKnowledge,
 ) => {
   if (medicine && isSameName(medicine.name, name)) {
     return contentsOfMedicine(medicine, knowledge);
   }
-  const written = resolveComposition({name}, knowledge);
+  // A dose such as "2 puffs" shows the route when the name does not.
+  const written = resolveComposition({name, form: readRoute('', name) ? '' : dose}, knowledge);
   if (!medicine) {
     return withSubstances(written, name, knowledge);
   }

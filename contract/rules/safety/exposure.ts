@@ -72,7 +72,7 @@ export const readExposure = (
   knowledge: SafetyKnowledge,
 ): Exposure => {
   const contents = contentsOfItem(item, medicine, knowledge);
-  const schedule = readSchedule(item);
+  const schedule = readSchedule(item, contents.ingredients);
   const {route, ingredients, substances} = contents;
   const absorbed = substances
     .filter(substance => isAbsorbed(substance, route))

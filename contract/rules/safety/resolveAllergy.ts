@@ -18,7 +18,7 @@ export type ResolvedAllergy = {
 
 const CLAUSE_BREAK = /[,;()\n]|\. | - |\bbut\b|(?=\b(?:tolerates|can take|not allergic)\b)/;
 const TOLERATED =
-  /^ *(tolerates|tolerated|has tolerated|can take|not allergic|no (allergy|reaction) (to|with)|(ok|okay|fine) with)\b|^ *\S+ (is )?(well )?(tolerated|ok|okay|fine)[ .]*$/;
+  /^ *(tolerates|tolerated|has tolerated|carries|(needed|required) (adrenaline|epinephrine|epipen|steroids)|can take|not allergic|no \w+ allergy *$|no (allergy|reaction) (to|with)|(ok|okay|fine) with)\b|^ *\S+ (is )?(well )?(tolerated|ok|okay|fine)[ .]*$/;
 const DOUBT = /\b(poorly|badly|not|never|except|only|until|rash|hives|then|now)\b/;
 
 /** "Penicillin, tolerates cefalexin" is no allergy to cefalexin. Any doubt keeps the clause. */

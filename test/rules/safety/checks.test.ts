@@ -90,6 +90,11 @@ describe('everyday prescriptions', () => {
     'Ceftriaxone 500 mg; 500 mg; stat; 1 & Doxycycline & Metronidazole',
     'Insulin glargine; 20 units; HS & Insulin aspart; 6 units; TDS',
     'Tamsulosin & Finasteride',
+    'Volini; apply locally; TDS & Ibuprofen',
+    'Foracort 200; 2 puffs; BD & Prednisolone 40 mg',
+    'Candid powder; a pinch & Warfarin',
+    'Ketoconazole 2% solution; 5 ml & Simvastatin',
+    'Sodium chloride + Potassium chloride + Dextrose sachet & Telmisartan',
   ])('%s does not block', line => {
     expect(prescribe(together(line)).warnings).toEqual([]);
   });
@@ -226,12 +231,16 @@ describe('doses', () => {
     'Vitamin D3; 1 capsule; OD; 30',
     'Uprise D3 60K; 1 cap; 0-0-1',
     'Ozempic; 0.5 mg; daily',
+    'Methotrexate; 7.5 mg; Mon-Fri',
+    'Atorvastatin 80 mg; 1 po; 1/0/1',
   ])('%s blocks', written => {
     expect(kindsOf(prescribe([written]))).toEqual(['dose']);
   });
 
   test.each([
     'Paracetamol; 1 g; QID',
+    'Paracetamol; 1 g; 2-2-2',
+    'Levocetirizine + Bepotastine 100 mg',
     'Paracetamol; 2 tablets; 2-2-2',
     'Paracetamol; 1-2 tablets; q4-6h PRN',
     'Paracetamol; 1 g; q4h PRN; 3; max 4 doses a day',
