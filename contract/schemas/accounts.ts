@@ -4,6 +4,7 @@ import {clinicSchema} from './clinics';
 import {idField, instantField} from './common';
 
 export const ROLES = ['doctor', 'staff', 'patient', 'centre'] as const;
+export const CLINICAL_ROLES = ['doctor', 'staff', 'centre'] as const;
 
 export const memberSchema = z.object({
   id: idField,
@@ -32,6 +33,9 @@ export const sessionSchema = z.object({
   endsAt: instantField,
 });
 
+export const sessionDetailsSchema = sessionSchema.omit({token: true});
+
 export type Role = (typeof ROLES)[number];
 export type Member = z.infer<typeof memberSchema>;
 export type Session = z.infer<typeof sessionSchema>;
+export type SessionDetails = z.infer<typeof sessionDetailsSchema>;

@@ -1,3 +1,25 @@
 import type {Feature} from '../../shared/http/route';
+import {clearExpired} from '../../shared/jobs/clearExpired';
+import {clearOldInvites} from './invites/clearOldInvites';
+import {inviteRoutes} from './invites/routes';
+import {linkingRoutes} from './linking/routes';
+import {memberRoutes} from './members/routes';
+import {passwordRoutes} from './passwords/routes';
+import {phoneRoutes} from './phones/routes';
+import {sessionRoutes} from './sessions/routes';
+import {deskCodes, failedLinks, passwordResets, patientClaims, phoneCodes} from './tables';
 
-export const accountsFeature: Feature = {routes: []};
+export const accountsFeature: Feature = {
+  routes: [
+    ...passwordRoutes,
+    ...phoneRoutes,
+    ...sessionRoutes,
+    ...inviteRoutes,
+    ...linkingRoutes,
+    ...memberRoutes,
+  ],
+  sweeps: [
+    clearExpired(phoneCodes, deskCodes, passwordResets, patientClaims, failedLinks),
+    clearOldInvites,
+  ],
+};

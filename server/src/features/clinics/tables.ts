@@ -12,6 +12,7 @@ export const clinics = pgTable('clinics', {
   avgConsultMin: integer().notNull().default(10),
   remoteJoin: boolean().notNull().default(false),
   tokenSms: boolean().notNull().default(false),
+  isChecklistHidden: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
 

@@ -1,0 +1,54 @@
+import {isSupportedCountry} from 'libphonenumber-js/min';
+import * as z from 'zod';
+
+import {problem} from '../problems/problems';
+import {emailInput, requiredTextInput, textInput} from './common';
+
+export const OWNER_ROLES = ['doctor', 'staff'] as const;
+export const MAX_CONSULT_MIN = 180;
+
+export const clinicProfileFields = {
+  name: requiredTextInput(120),
+  address: textInput(300),
+  phone: textInput(40).nullable(),
+  timezone: z
+    .string()
+    .trim()
+    .regex(/^[A-Za-z][\w+/-]{1,63}$/, problem('timezone_invalid')),
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine((code): boolean => isSupportedCountry(code), problem('country_invalid')),
+};
+
+/** Any member of the team may change these. The rest need the admin flag. */
+export const queueSettingFields = {
+  avgConsultMin: z.number().int().min(1).max(MAX_CONSULT_MIN),
+  remoteJoin: z.boolean(),
+  tokenSms: z.boolean(),
+};
+
+export const clinicChangeInput = z
+  .object({...clinicProfileFields, ...queueSettingFields, isChecklistHidden: z.boolean()})
+  .partial();
+
+export const newClinicInput = z
+  .object(clinicProfileFields)
+  .pick({name: true, timezone: true, country: true})
+  .extend({ownerEmail: emailInput, ownerRole: z.enum(OWNER_ROLES)});
+
+export const CHECKLIST_STEPS = ['profile', 'team', 'patient', 'centre', 'visit'] as const;
+
+export const clinicProgressSchema = z.object({
+  /** The median of the last 30 days, or null while there are too few consultations to go by. */
+  measuredConsultMin: z.number().nullable(),
+  measuredCount: z.number(),
+  checklist: z.record(z.enum(CHECKLIST_STEPS), z.boolean()),
+  isChecklistHidden: z.boolean(),
+});
+
+export type ClinicChangeInput = z.infer<typeof clinicChangeInput>;
+export type NewClinicInput = z.infer<typeof newClinicInput>;
+export type ChecklistStep = (typeof CHECKLIST_STEPS)[number];
+export type ClinicProgress = z.infer<typeof clinicProgressSchema>;

@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import {problem} from '../problems/problems';
+import {dateInput, emailInput, idInput, requiredTextInput} from './common';
+
+export const CODE_LENGTH = 6;
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+const MIN_PHONE_DIGITS = 6;
+
+export const passwordInput = z.string().min(1).max(MAX_PASSWORD_LENGTH).normalize('NFKC');
+export const newPasswordInput = passwordInput.min(MIN_PASSWORD_LENGTH);
+export const linkTokenInput = requiredTextInput(200);
+
+export const codeInput = z
+  .string()
+  .overwrite(text => text.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), problem('code_format'));
+
+/** As typed. Only the server knows which countries a number without its code may be from. */
+const typedPhoneInput = requiredTextInput(40).refine(
+  text => (text.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_PHONE_DIGITS,
+  problem('phone_invalid'),
+);
+
+/** `memberId` asks for one of the user's Members, as when a locked screen is opened again. */
+export const loginInput = z.object({
+  email: emailInput,
+  password: passwordInput,
+  memberId: idInput.optional(),
+});
+export const codeRequestInput = z.object({phone: typedPhoneInput});
+export const codeAnswerInput = codeRequestInput.extend({code: codeInput});
+export const codeSignInInput = codeAnswerInput.extend({memberId: idInput.optional()});
+export const ownPhoneInput = codeRequestInput.extend({password: passwordInput});
+export const switchInput = z.object({memberId: idInput, password: passwordInput.optional()});
+export const forgotPasswordInput = z.object({email: emailInput});
+export const resetPasswordInput = z.object({token: linkTokenInput, password: newPasswordInput});
+export const changePasswordInput = z.object({
+  currentPassword: passwordInput,
+  password: newPasswordInput,
+});
+
+export const linkInput = z
+  .object({dob: dateInput.optional(), code: codeInput.optional()})
+  .refine(({dob, code}) => !dob !== !code, problem('link_proof_missing'));
+
+export const signInOptionsSchema = z.object({isSignUpOpen: z.boolean(), hasSms: z.boolean()});
+
+export type LoginInput = z.infer<typeof loginInput>;
+export type CodeRequestInput = z.infer<typeof codeRequestInput>;
+export type CodeAnswerInput = z.infer<typeof codeAnswerInput>;
+export type CodeSignInInput = z.infer<typeof codeSignInInput>;
+export type OwnPhoneInput = z.infer<typeof ownPhoneInput>;
+export type SwitchInput = z.infer<typeof switchInput>;
+export type ForgotPasswordInput = z.infer<typeof forgotPasswordInput>;
+export type ResetPasswordInput = z.infer<typeof resetPasswordInput>;
+export type ChangePasswordInput = z.infer<typeof changePasswordInput>;
+export type LinkInput = z.infer<typeof linkInput>;
+export type SignInOptions = z.infer<typeof signInOptionsSchema>;

@@ -1,0 +1,134 @@
+import {hash} from '@node-rs/argon2';
+import {millisecondsInDay} from 'date-fns/constants';
+import {and, eq, gt} from 'drizzle-orm';
+
+import {
+  acceptAsNewUserInput,
+  type AcceptInviteInput,
+} from '../../../../../contract/schemas/members';
+import {digest} from '../../../shared/access/secrets';
+import type {PublicCall} from '../../../shared/http/route';
+import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
+import {validate} from '../../../shared/refusals/validate';
+import {later} from '../../../shared/time/later';
+import {findUserByEmail, type User} from '../findUser';
+import {spendAddressTry} from '../limits';
+import {announceMembers} from '../members/announceMembers';
+import {checkPassword, holdPassword} from '../passwords/checkPassword';
+import {atPlace, auditAccess, readPlaceName} from '../places';
+import {listMemberships} from '../sessions/listMemberships';
+import {startSession} from '../sessions/startSession';
+import {invites, members, patientClaims, users} from '../tables';
+
+const CLAIM_LIFETIME_MS = 30 * millisecondsInDay;
+
+type StoredInvite = typeof invites.$inferSelect;
+type Credentials = {user: User} | {passwordHash: string};
+
+const isLiveInvite = (token: string, at: string) =>
+  and(eq(invites.tokenHash, digest(token)), gt(invites.expiresAt, at));
+
+const foundOrExpired = ([invite]: StoredInvite[]) => {
+  if (!invite) {
+    throw new Refusal(401, 'invite_expired');
+  }
+  return invite;
+};
+
+const findInvite = async ({db, at}: PublicCall, token: string) =>
+  foundOrExpired(await db.select().from(invites).where(isLiveInvite(token, at)));
+
+export const previewInvite = async (call: PublicCall, token: string) => {
+  const invite = await findInvite(call, token);
+  return {
+    ...invite,
+    placeName: await readPlaceName(call, invite),
+    hasAccount: Boolean(await findUserByEmail(call, invite.email)),
+  };
+};
+
+/** An invite sets a new user's password, and never replaces an existing one. */
+export const checkInvitePassword = async (
+  call: PublicCall,
+  input: AcceptInviteInput,
+): Promise<Credentials> => {
+  await spendAddressTry(call);
+  const {email} = await findInvite(call, input.token);
+  if (!(await findUserByEmail(call, email))) {
+    return {passwordHash: await hash(validate(acceptAsNewUserInput, input).password)};
+  }
+  const user = await checkPassword(call, email, input.password);
+  if (!user) {
+    throw new Refusal(401, 'password_wrong', {field: 'password'});
+  }
+  return {user};
+};
+
+const claimRecord = async (
+  {db, now}: PublicCall,
+  claim: {userId: string; clinicId: string; patientId: string},
+) => {
+  const expiresAt = later(now, CLAIM_LIFETIME_MS);
+  await db
+    .insert(patientClaims)
+    .values({...claim, expiresAt})
+    .onConflictDoUpdate({
+      target: [patientClaims.userId, patientClaims.patientId],
+      set: {expiresAt},
+    });
+  return null;
+};
+
+/** Someone who comes back gets their earlier Member, so their history stays theirs. */
+const join = async (
+  call: PublicCall,
+  invite: StoredInvite,
+  userId: string,
+  displayName: string,
+) => {
+  const {role, isAdmin, clinicId, centreId} = invite;
+  const [earlier] = await call.db
+    .update(members)
+    .set({isActive: true, isAdmin, displayName})
+    .where(and(eq(members.userId, userId), atPlace(members, invite), eq(members.role, role)))
+    .returning();
+  const {id} =
+    earlier ??
+    foundOrDenied(
+      await call.db
+        .insert(members)
+        .values({userId, role, isAdmin, clinicId, centreId, displayName, createdAt: call.at})
+        .returning(),
+    );
+  await auditAccess(call, invite, {action: 'member.joined', entityId: id, detail: displayName});
+  await announceMembers(call, invite);
+  return id;
+};
+
+export const acceptInvite = async (
+  call: PublicCall,
+  {token, displayName}: AcceptInviteInput,
+  credentials: Credentials,
+) => {
+  const {db, at} = call;
+  const invite = foundOrExpired(
+    await db.delete(invites).where(isLiveInvite(token, at)).returning(),
+  );
+  const {email, clinicId, patientId} = invite;
+  const {id: userId} =
+    'user' in credentials
+      ? await holdPassword(call, credentials.user)
+      : foundOrDenied(
+          await db
+            .insert(users)
+            .values({...credentials, email, createdAt: at})
+            .returning(),
+        );
+  const memberId =
+    clinicId && patientId
+      ? await claimRecord(call, {userId, clinicId, patientId})
+      : await join(call, invite, userId, displayName);
+  const memberships = await listMemberships(call, userId);
+  const member = memberships.find(({id}) => id === memberId) ?? null;
+  return startSession(call, {userId, provedBy: 'password'}, {member, memberships});
+};

@@ -1,0 +1,95 @@
+import {and, desc, eq, getTableColumns, sql} from 'drizzle-orm';
+
+import type {Role} from '../../../../../contract/schemas/accounts';
+import type {PageQuery} from '../../../../../contract/schemas/common';
+import type {InviteInput} from '../../../../../contract/schemas/members';
+import type {Actor} from '../../../shared/access/actor';
+import {newestFirst, toPage} from '../../../shared/database/paging';
+import type {Call} from '../../../shared/http/route';
+import {accessDenied, foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
+import {readLinkablePatient} from '../linking/readLinkablePatient';
+import {atPlace, auditAccess, workingAt} from '../places';
+import {invites, members, users} from '../tables';
+import {sendInvite} from './sendInvite';
+
+export const inviteColumns = (at: string) => ({
+  ...getTableColumns(invites),
+  isExpired: sql<boolean>`${invites.expiresAt} <= ${at}`,
+});
+
+/** Anyone on the team invites a patient. Only an admin invites colleagues, and to their own place. */
+const mayInvite = (actor: Actor, role: Role) =>
+  (actor.role === 'centre') === (role === 'centre') && (actor.isAdmin || role === 'patient');
+
+const isMemberAlready = async ({db, actor}: Call, {email, role}: InviteInput) => {
+  const found = await db
+    .select({id: members.id})
+    .from(members)
+    .innerJoin(users, eq(users.id, members.userId))
+    .where(
+      and(
+        atPlace(members, actor),
+        eq(users.email, email),
+        eq(members.role, role),
+        eq(members.isActive, true),
+      ),
+    );
+  return found.length > 0;
+};
+
+export const createInvite = async (call: Call, input: InviteInput) => {
+  const {actor} = call;
+  const {email, role} = input;
+  if (!mayInvite(actor, role)) {
+    throw accessDenied();
+  }
+  const patient = input.patientId ? await readLinkablePatient(call, input.patientId) : undefined;
+  if (role !== 'patient' && (await isMemberAlready(call, input))) {
+    throw new Refusal(409, 'already_member', {field: 'email'});
+  }
+  const {invite} = await sendInvite(call, {
+    ...(actor.role === 'centre' ? {centreId: actor.centreId} : {clinicId: actor.clinicId}),
+    ...(role === 'patient' ? {patientId: patient?.id} : {isAdmin: input.isAdmin}),
+    email,
+    role,
+    invitedBy: actor,
+  });
+  return invite;
+};
+
+export const listInvites = async ({db, actor, at}: Call, query: PageQuery) => {
+  const {cursorAt, cursorId, fetchCount} = newestFirst(query);
+  const rows = await db
+    .select(inviteColumns(at))
+    .from(invites)
+    .where(
+      and(
+        workingAt(invites, actor),
+        sql`(${invites.createdAt}, ${invites.id}) < (${cursorAt}, ${cursorId})`,
+      ),
+    )
+    .orderBy(desc(invites.createdAt), desc(invites.id))
+    .limit(fetchCount);
+  return toPage(rows, query.limit, row => [row.createdAt, row.id]);
+};
+
+const takeBack = async ({db, actor}: Call, id: string) => {
+  const deleted = await db
+    .delete(invites)
+    .where(and(eq(invites.id, id), atPlace(invites, actor)))
+    .returning();
+  return foundOrDenied(deleted.filter(({role}) => mayInvite(actor, role)));
+};
+
+export const resendInvite = async (call: Call, id: string) =>
+  createInvite(call, await takeBack(call, id));
+
+export const revokeInvite = async (call: Call, id: string) => {
+  const invite = await takeBack(call, id);
+  await auditAccess(call, invite, {
+    action: 'invite.revoked',
+    entityId: id,
+    patientId: invite.patientId,
+    detail: invite.email,
+  });
+};

@@ -1,0 +1,86 @@
+import {millisecondsInDay} from 'date-fns/constants';
+import {and, eq} from 'drizzle-orm';
+
+import type {Role} from '../../../../../contract/schemas/accounts';
+import type {Actor} from '../../../shared/access/actor';
+import {digest, newSecret} from '../../../shared/access/secrets';
+import {sendMail} from '../../../shared/mail/sendMail';
+import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import {later} from '../../../shared/time/later';
+import type {Work} from '../../../shared/work/work';
+import {invitesByMember, invitesToEmail} from '../limits';
+import {inviteMail} from '../mail/inviteMail';
+import {atPlace, auditAccess, type Place, readPlaceName} from '../places';
+import {invites} from '../tables';
+
+const LIFETIME_DAYS = 7;
+
+type NewInvite = Place & {
+  email: string;
+  role: Role;
+  isAdmin?: boolean;
+  patientId?: string | null;
+  invitedBy?: Actor;
+};
+
+const nameInviter = (inviter: Actor, role: Role) =>
+  role === 'centre' && inviter.role !== 'centre'
+    ? `${inviter.displayName} of ${inviter.clinic.name}`
+    : inviter.displayName;
+
+/** Stores, audits and mails an invite. An earlier one for the same person and role stops working. */
+export const sendInvite = async (
+  work: Work,
+  {email, role, isAdmin, patientId, invitedBy, clinicId, centreId}: NewInvite,
+) => {
+  const {db, now, at, services} = work;
+  const place = centreId ? {centreId} : {clinicId};
+  await invitesToEmail.spend(work, email);
+  if (invitedBy) {
+    await invitesByMember.spend(work, invitedBy.memberId);
+  }
+  await db
+    .delete(invites)
+    .where(
+      and(
+        atPlace(invites, place),
+        eq(invites.email, email),
+        eq(invites.role, role),
+        patientId ? eq(invites.patientId, patientId) : undefined,
+      ),
+    );
+  const token = newSecret();
+  const invite = foundOrDenied(
+    await db
+      .insert(invites)
+      .values({
+        ...place,
+        email,
+        role,
+        isAdmin,
+        patientId,
+        invitedById: invitedBy?.memberId,
+        tokenHash: digest(token),
+        createdAt: at,
+        expiresAt: later(now, LIFETIME_DAYS * millisecondsInDay),
+      })
+      .returning(),
+  );
+
+  // The link names its clinic and role, but only the stored invite decides them.
+  const placeParameter = centreId ? `centreId=${centreId}` : `clinicId=${clinicId}`;
+  const link = `${services.publicUrl}/app/invite?${placeParameter}&role=${role}&token=${token}`;
+  const placeName = await readPlaceName(work, place);
+  const inviterName = invitedBy && nameInviter(invitedBy, role);
+  work.enqueue(
+    sendMail,
+    inviteMail({email, role, placeName, inviterName, link, days: LIFETIME_DAYS}),
+  );
+  await auditAccess(work, place, {
+    action: 'invite.sent',
+    entityId: invite.id,
+    patientId,
+    detail: email,
+  });
+  return {invite: {...invite, isExpired: false}, link};
+};

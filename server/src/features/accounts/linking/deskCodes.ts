@@ -1,0 +1,46 @@
+import {millisecondsInDay} from 'date-fns/constants';
+import {and, gt, inArray} from 'drizzle-orm';
+
+import {digest} from '../../../shared/access/secrets';
+import type {Call} from '../../../shared/http/route';
+import {later} from '../../../shared/time/later';
+import type {Work} from '../../../shared/work/work';
+import {newCode} from '../newCode';
+import {deskCodes} from '../tables';
+import {readLinkablePatient} from './readLinkablePatient';
+
+const hashOf = (patientId: string, code: string) => digest(`${patientId}:${code}`);
+
+/** A record has one code at a time, so a new one voids the last. */
+export const issueDeskCode = async (call: Call, patientId: string) => {
+  const {clinicId} = await readLinkablePatient(call, patientId);
+  const code = newCode();
+  const stored = {codeHash: hashOf(patientId, code), expiresAt: later(call.now, millisecondsInDay)};
+  await call.db
+    .insert(deskCodes)
+    .values({patientId, clinicId, ...stored})
+    .onConflictDoUpdate({target: deskCodes.patientId, set: stored});
+  call.audit({action: 'patient.code_issued', entityId: patientId, patientId});
+  return {code, expiresAt: stored.expiresAt};
+};
+
+/** Uses the code up, and gives whichever of these records it was issued for. */
+export const redeemDeskCode = async <Candidate extends {id: string}>(
+  {db, at}: Work,
+  candidates: Candidate[],
+  code: string,
+) => {
+  const ids = candidates.map(({id}) => id);
+  const hashes = ids.map(id => hashOf(id, code));
+  const used = await db
+    .delete(deskCodes)
+    .where(
+      and(
+        inArray(deskCodes.patientId, ids),
+        inArray(deskCodes.codeHash, hashes),
+        gt(deskCodes.expiresAt, at),
+      ),
+    )
+    .returning();
+  return candidates.filter(({id}) => used.some(({patientId}) => patientId === id));
+};

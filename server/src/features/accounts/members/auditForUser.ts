@@ -1,0 +1,10 @@
+import type {AuditEntry, Work} from '../../../shared/work/work';
+import {auditAccess} from '../places';
+import {listMemberships} from '../sessions/listMemberships';
+
+/** A change to how a user signs in is logged wherever they are a member. */
+export const auditForUser = async (work: Work, userId: string, action: AuditEntry['action']) => {
+  for (const member of await listMemberships(work, userId)) {
+    await auditAccess(work, member, {action, entityId: member.id, patientId: member.patientId});
+  }
+};

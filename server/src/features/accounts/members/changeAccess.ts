@@ -1,0 +1,56 @@
+import {and, eq, ne, sql} from 'drizzle-orm';
+
+import type {AccessChangeInput} from '../../../../../contract/schemas/members';
+import {endSessions} from '../../../shared/access/sessions';
+import {sessions} from '../../../shared/access/tables';
+import type {Call} from '../../../shared/http/route';
+import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
+import {auditAccess, lockPlace, workingAt} from '../places';
+import {invites, members} from '../tables';
+import {announceMembers} from './announceMembers';
+import {selectColleagues} from './listColleagues';
+
+const isActiveAdmin = ({isAdmin, isActive}: AccessChangeInput) => isAdmin && isActive;
+
+export const changeAccess = async (call: Call, id: string, change: AccessChangeInput) => {
+  const {db, actor} = call;
+  // Two admins who remove each other at once take turns, and the second is no longer an admin.
+  await lockPlace(call, actor);
+  const colleagues = await selectColleagues(call);
+  const admins = colleagues.filter(isActiveAdmin);
+  foundOrDenied(admins.filter(admin => admin.id === actor.memberId));
+  const before = foundOrDenied(colleagues.filter(colleague => colleague.id === id));
+  const after = {...before, ...change};
+  const {isAdmin, isActive, displayName: detail} = after;
+  if (!isActiveAdmin(after) && admins.every(admin => admin.id === id)) {
+    throw new Refusal(409, 'last_admin');
+  }
+
+  await db.update(members).set({isAdmin, isActive}).where(eq(members.id, id));
+  if (!isActiveAdmin(after)) {
+    // An invite that they sent to another address of their own would be a way back in.
+    await db
+      .delete(invites)
+      .where(and(eq(invites.invitedById, id), isActive ? ne(invites.role, 'patient') : undefined));
+  }
+  if (isActive !== before.isActive) {
+    await endSessions(call, eq(sessions.memberId, id));
+    await db
+      .delete(invites)
+      .where(and(workingAt(invites, actor), sql`${invites.email} = ${before.email}`));
+    await auditAccess(call, actor, {
+      action: isActive ? 'member.reactivated' : 'member.deactivated',
+      entityId: id,
+      detail,
+    });
+  }
+  if (isAdmin !== before.isAdmin) {
+    await auditAccess(call, actor, {
+      action: isAdmin ? 'member.admin_granted' : 'member.admin_removed',
+      entityId: id,
+      detail,
+    });
+  }
+  await announceMembers(call, actor);
+  return after;
+};

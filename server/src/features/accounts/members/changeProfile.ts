@@ -1,0 +1,57 @@
+import {and, eq} from 'drizzle-orm';
+
+import type {AwayInput, ProfileInput} from '../../../../../contract/schemas/members';
+import type {TeamRole} from '../../../shared/access/actor';
+import {reach} from '../../../shared/access/reach';
+import type {Call} from '../../../shared/http/route';
+import {accessDenied, foundOrDenied} from '../../../shared/refusals/Refusal';
+import {centreLinks, centres} from '../../centres/tables';
+import {auditAccess} from '../places';
+import {listMemberships} from '../sessions/listMemberships';
+import {members} from '../tables';
+import {announceMembers} from './announceMembers';
+
+const requireLinkedPharmacy = async ({db, actor}: Call, id: string) =>
+  foundOrDenied(
+    await db
+      .select({id: centres.id})
+      .from(centreLinks)
+      .innerJoin(centres, eq(centres.id, centreLinks.centreId))
+      .where(and(reach(actor, centreLinks), eq(centres.id, id), eq(centres.type, 'pharmacy'))),
+  );
+
+export const changeProfile = async (call: Call, change: ProfileInput) => {
+  const {db, actor} = call;
+  const {displayName, ...doctorsOwn} = change;
+  if (actor.role !== 'doctor' && Object.keys(doctorsOwn).length > 0) {
+    throw accessDenied();
+  }
+  if (change.defaultPharmacyId) {
+    await requireLinkedPharmacy(call, change.defaultPharmacyId);
+  }
+  if (Object.keys(change).length > 0) {
+    await db.update(members).set(change).where(eq(members.id, actor.memberId));
+    await announceMembers(call, actor);
+  }
+  if (displayName && displayName !== actor.displayName) {
+    await auditAccess(call, actor, {
+      action: 'member.renamed',
+      entityId: actor.memberId,
+      detail: `${actor.displayName} → ${displayName}`,
+    });
+  }
+  const memberships = await listMemberships(call, actor.userId);
+  return foundOrDenied(memberships.filter(({id}) => id === actor.memberId));
+};
+
+export const setDoctorAway = async (call: Call<TeamRole>, id: string, {awayUntil}: AwayInput) => {
+  const doctor = foundOrDenied(
+    await call.db
+      .update(members)
+      .set({awayUntil})
+      .where(and(eq(members.id, id), eq(members.role, 'doctor'), reach(call.actor, members)))
+      .returning(),
+  );
+  await announceMembers(call, call.actor);
+  return doctor;
+};

@@ -1,0 +1,47 @@
+import {hash, verify} from '@node-rs/argon2';
+
+import type {AnyCall, SignedInCall} from '../../../shared/http/route';
+import {Refusal} from '../../../shared/refusals/Refusal';
+import type {Work} from '../../../shared/work/work';
+import {findUserByEmail, lockUser, readUser, type User} from '../findUser';
+import {passwordTries, spendAddressTry} from '../limits';
+
+/** The user whose password this is, or null. For a `before` step: it is slow, and counts the try. */
+export const checkPassword = async (call: AnyCall, email: string, password: string) => {
+  await passwordTries.spend(call, email);
+  await spendAddressTry(call);
+  const user = await findUserByEmail(call, email);
+  if (!user?.passwordHash) {
+    // An unknown address takes as long as a known one.
+    await hash(password);
+    return null;
+  }
+  if (!(await verify(user.passwordHash, password))) {
+    return null;
+  }
+  await passwordTries.reset(call, email);
+  return user;
+};
+
+/** A wrong password gets 403 here, since a 401 would tell the device that its session had ended. */
+export const confirmOwnPassword = async (
+  call: SignedInCall,
+  password: string,
+  field = 'password',
+) => {
+  const {email} = await readUser(call, call.actor.userId);
+  const user = email && (await checkPassword(call, email, password));
+  if (!user) {
+    throw new Refusal(403, 'password_wrong', {field});
+  }
+  return user;
+};
+
+/** Refuses if the password was replaced between its check and this transaction. */
+export const holdPassword = async (work: Work, checked: User) => {
+  const user = await lockUser(work, checked.id);
+  if (user.passwordHash !== checked.passwordHash) {
+    throw new Refusal(401, 'sign_in_refused');
+  }
+  return user;
+};

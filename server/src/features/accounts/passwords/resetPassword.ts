@@ -1,0 +1,57 @@
+import {hash} from '@node-rs/argon2';
+import {millisecondsInHour} from 'date-fns/constants';
+import {and, eq, gt} from 'drizzle-orm';
+
+import type {ResetPasswordInput} from '../../../../../contract/schemas/signIn';
+import {digest, newSecret} from '../../../shared/access/secrets';
+import type {PublicCall} from '../../../shared/http/route';
+import {sendMail} from '../../../shared/mail/sendMail';
+import {Refusal} from '../../../shared/refusals/Refusal';
+import {later} from '../../../shared/time/later';
+import {findUserByEmail} from '../findUser';
+import {passwordTries, spendAddressTry} from '../limits';
+import {resetMail} from '../mail/resetMail';
+import {passwordResets} from '../tables';
+import {setPassword} from './setPassword';
+import {signInByPassword} from './signInByPassword';
+
+const isLiveReset = (token: string, at: string) =>
+  and(eq(passwordResets.tokenHash, digest(token)), gt(passwordResets.expiresAt, at));
+
+export const sendResetLink = async (call: PublicCall, email: string) => {
+  const user = await findUserByEmail(call, email);
+  if (!user) {
+    return;
+  }
+  const token = newSecret();
+  const reset = {tokenHash: digest(token), expiresAt: later(call.now, millisecondsInHour)};
+  await call.db
+    .insert(passwordResets)
+    .values({userId: user.id, ...reset})
+    .onConflictDoUpdate({target: passwordResets.userId, set: reset});
+  call.enqueue(sendMail, resetMail(email, `${call.services.publicUrl}/app/reset?token=${token}`));
+};
+
+export const hashResetPassword = async (
+  call: PublicCall,
+  {token, password}: ResetPasswordInput,
+) => {
+  await spendAddressTry(call);
+  if ((await call.db.$count(passwordResets, isLiveReset(token, call.at))) === 0) {
+    throw new Refusal(401, 'reset_expired');
+  }
+  return hash(password);
+};
+
+export const resetPassword = async (call: PublicCall, token: string, passwordHash: string) => {
+  const [reset] = await call.db
+    .delete(passwordResets)
+    .where(isLiveReset(token, call.at))
+    .returning();
+  if (!reset) {
+    throw new Refusal(401, 'reset_expired');
+  }
+  const user = await setPassword(call, reset.userId, passwordHash);
+  await passwordTries.reset(call, user.email ?? '');
+  return signInByPassword(call, user);
+};

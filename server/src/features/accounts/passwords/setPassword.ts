@@ -1,0 +1,25 @@
+import {eq, sql} from 'drizzle-orm';
+
+import {endSessions} from '../../../shared/access/sessions';
+import {sessions} from '../../../shared/access/tables';
+import type {AnyCall} from '../../../shared/http/route';
+import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import {auditForUser} from '../members/auditForUser';
+import {passwordResets, users} from '../tables';
+
+/** Ends every session of the user's but the caller's own. */
+export const setPassword = async (call: AnyCall, userId: string, passwordHash: string) => {
+  const {db, actor} = call;
+  const changed = await db
+    .update(users)
+    .set({passwordHash})
+    .where(eq(users.id, userId))
+    .returning();
+  await db.delete(passwordResets).where(eq(passwordResets.userId, userId));
+  await endSessions(
+    call,
+    sql`${sessions.userId} = ${userId} and ${sessions.id} is distinct from ${actor?.sessionId ?? null}`,
+  );
+  await auditForUser(call, userId, 'member.password_changed');
+  return foundOrDenied(changed);
+};

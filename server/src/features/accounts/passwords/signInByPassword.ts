@@ -1,0 +1,33 @@
+import {and, eq, gt} from 'drizzle-orm';
+
+import type {LoginInput} from '../../../../../contract/schemas/signIn';
+import type {PublicCall} from '../../../shared/http/route';
+import {Refusal} from '../../../shared/refusals/Refusal';
+import type {User} from '../findUser';
+import {listMemberships} from '../sessions/listMemberships';
+import {chooseMember, startSession} from '../sessions/startSession';
+import {patientClaims} from '../tables';
+import {checkPassword} from './checkPassword';
+
+export const checkLogin = async (call: PublicCall, {email, password}: LoginInput) => {
+  const user = await checkPassword(call, email, password);
+  if (!user) {
+    throw new Refusal(401, 'sign_in_refused');
+  }
+  return user;
+};
+
+const hasRecordToLink = async ({db, at}: PublicCall, userId: string) =>
+  (await db.$count(
+    patientClaims,
+    and(eq(patientClaims.userId, userId), gt(patientClaims.expiresAt, at)),
+  )) > 0;
+
+export const signInByPassword = async (call: PublicCall, {id: userId}: User, memberId?: string) => {
+  const memberships = await listMemberships(call, userId);
+  const member = chooseMember(memberships, memberId);
+  if (!member && !(await hasRecordToLink(call, userId))) {
+    return new Refusal(403, 'account_inactive');
+  }
+  return startSession(call, {userId, provedBy: 'password'}, {member, memberships});
+};

@@ -1,0 +1,51 @@
+import {and, eq, notInArray, sql} from 'drizzle-orm';
+
+import {endSessions} from '../../../shared/access/sessions';
+import {sessions} from '../../../shared/access/tables';
+import type {Call} from '../../../shared/http/route';
+import {auditForUser} from '../members/auditForUser';
+import {listMemberships} from '../sessions/listMemberships';
+import {readAccount} from '../sessions/ownSessions';
+import {members, users} from '../tables';
+import {findPhone, readTypedPhone} from './findPhone';
+import {redeemCode, wrongCode} from './phoneCodes';
+
+export const readOwnPhone = async (call: Call, text: string) =>
+  call.actor.role === 'centre'
+    ? (await findPhone(call, text)).phone
+    : (await readTypedPhone(call, text, call.actor.clinic.country))[0];
+
+/** Sessions that the earlier number opened end with it. */
+export const setPhone = async (call: Call, userId: string, phone: string | null) => {
+  await call.db.update(users).set({phone}).where(eq(users.id, userId));
+  await endSessions(
+    call,
+    sql`${sessions.userId} = ${userId} and ${sessions.provedBy} = 'phone' and ${sessions.id} <> ${call.actor.sessionId}`,
+  );
+  await auditForUser(call, userId, phone ? 'member.phone_verified' : 'member.phone_removed');
+};
+
+/** Records that were linked to the phone alone stay with the phone. */
+const adoptRecords = async (call: Call, fromUserId: string) => {
+  const {userId} = call.actor;
+  const ownIds = (await listMemberships(call, userId)).flatMap(({patientId}) => patientId ?? []);
+  await call.db
+    .update(members)
+    .set({userId})
+    .where(and(eq(members.userId, fromUserId), notInArray(members.patientId, ownIds)));
+};
+
+export const verifyOwnPhone = async (call: Call, phone: string, code: string) => {
+  if (!(await redeemCode(call, phone, code))) {
+    return wrongCode(403);
+  }
+  const [holder] = await call.db.select().from(users).where(eq(users.phone, phone)).for('update');
+  if (holder && holder.id !== call.actor.userId) {
+    if (!holder.email) {
+      await adoptRecords(call, holder.id);
+    }
+    await setPhone(call, holder.id, null);
+  }
+  await setPhone(call, call.actor.userId, phone);
+  return readAccount(call);
+};

@@ -1,0 +1,33 @@
+import type {CodeSignInInput} from '../../../../../contract/schemas/signIn';
+import type {PublicCall} from '../../../shared/http/route';
+import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import {listMemberships} from '../sessions/listMemberships';
+import {chooseMember, startSession} from '../sessions/startSession';
+import {users} from '../tables';
+import type {FoundPhone} from './findPhone';
+import {redeemCode, wrongCode} from './phoneCodes';
+
+export const signInByCode = async (
+  call: PublicCall,
+  {phone, isKnown, isOnRecord}: FoundPhone,
+  {code, memberId}: CodeSignInInput,
+) => {
+  if (!(await redeemCode(call, phone, code)) || !isKnown) {
+    return wrongCode(401);
+  }
+  const {id: userId} = foundOrDenied(
+    await call.db
+      .insert(users)
+      .values({phone, createdAt: call.at})
+      .onConflictDoUpdate({target: users.phone, set: {phone}})
+      .returning(),
+  );
+  const memberships = await listMemberships(call, userId);
+  // A phone on a patient's record may be in anyone's hand at home.
+  const choices = memberships.filter(({role}) => !isOnRecord || role === 'patient');
+  return startSession(
+    call,
+    {userId, provedBy: 'phone'},
+    {member: chooseMember(choices, memberId), memberships},
+  );
+};

@@ -1,0 +1,33 @@
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
+
+import {given, prepared} from '../../../shared/database/prepared';
+import type {Work} from '../../../shared/work/work';
+import {centres} from '../../centres/tables';
+import {clinics} from '../../clinics/tables';
+import {patients} from '../../patients/tables';
+import {members} from '../tables';
+
+const selectMemberships = prepared(db =>
+  db
+    .select({
+      ...getTableColumns(members),
+      displayName: sql<string>`coalesce(${patients.name}, ${members.displayName})`,
+      placeName: sql<string>`coalesce(${centres.name}, ${clinics.name})`,
+    })
+    .from(members)
+    .leftJoin(clinics, eq(clinics.id, members.clinicId))
+    .leftJoin(centres, eq(centres.id, members.centreId))
+    .leftJoin(patients, eq(patients.id, members.patientId))
+    .where(and(eq(members.userId, given('userId')), eq(members.isActive, true)))
+    .orderBy(
+      sql`${members.role} = 'patient'`,
+      sql`${members.lastSignedInAt} desc nulls last`,
+      members.createdAt,
+      members.id,
+    ),
+);
+
+export type Membership = Awaited<ReturnType<typeof selectMemberships>>[number];
+
+/** A user's active Members: clinical ones first, then by last use. */
+export const listMemberships = ({db}: Work, userId: string) => selectMemberships(db, {userId});

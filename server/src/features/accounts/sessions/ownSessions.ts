@@ -1,0 +1,44 @@
+import {desc, eq, gt, sql} from 'drizzle-orm';
+
+import {isClinical} from '../../../../../contract/rules/needsPasswordToSwitch';
+import type {PageQuery} from '../../../../../contract/schemas/common';
+import type {Caller} from '../../../shared/access/actor';
+import {endSessions} from '../../../shared/access/sessions';
+import {sessions} from '../../../shared/access/tables';
+import {newestFirst, toPage} from '../../../shared/database/paging';
+import type {SignedInCall} from '../../../shared/http/route';
+import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import {readUser} from '../findUser';
+
+/** Whoever holds a family's phone gets nothing of the password account that verified it. */
+const holdsOnlyThePhone = ({provedBy, role}: Caller) => provedBy === 'phone' && !isClinical(role);
+
+const ownedBy = (caller: Caller) =>
+  holdsOnlyThePhone(caller)
+    ? sql`${sessions.userId} = ${caller.userId} and ${sessions.provedBy} = 'phone'`
+    : eq(sessions.userId, caller.userId);
+
+export const readAccount = async (call: SignedInCall) => {
+  const {email, phone} = await readUser(call, call.actor.userId);
+  return {email: holdsOnlyThePhone(call.actor) ? null : email, phone};
+};
+
+export const listOwnSessions = async ({db, actor, at}: SignedInCall, query: PageQuery) => {
+  const {cursorAt, cursorId, fetchCount} = newestFirst(query);
+  const {id, deviceName, createdAt, expiresAt} = sessions;
+  const rows = await db
+    .select({id, deviceName, createdAt, isCurrent: sql<boolean>`${id} = ${actor.sessionId}`})
+    .from(sessions)
+    .where(
+      sql`${ownedBy(actor)} and ${gt(expiresAt, at)} and (${createdAt}, ${id}) < (${cursorAt}, ${cursorId})`,
+    )
+    .orderBy(desc(createdAt), desc(id))
+    .limit(fetchCount);
+  return toPage(rows, query.limit, row => [row.createdAt, row.id]);
+};
+
+export const endOwnSession = async (call: SignedInCall, id: string) =>
+  foundOrDenied(await endSessions(call, sql`${ownedBy(call.actor)} and ${sessions.id} = ${id}`));
+
+export const endOtherSessions = (call: SignedInCall) =>
+  endSessions(call, sql`${ownedBy(call.actor)} and ${sessions.id} <> ${call.actor.sessionId}`);

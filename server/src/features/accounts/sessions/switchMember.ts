@@ -1,0 +1,23 @@
+import {needsPasswordToSwitch} from '../../../../../contract/rules/needsPasswordToSwitch';
+import type {SignedInCall} from '../../../shared/http/route';
+import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
+import {listMemberships} from './listMemberships';
+import {replaceSession} from './startSession';
+
+export const switchMember = async (
+  call: SignedInCall,
+  memberId: string,
+  hasGivenPassword: boolean,
+) => {
+  const {userId, role} = call.actor;
+  const memberships = await listMemberships(call, userId);
+  const member = foundOrDenied(memberships.filter(({id}) => id === memberId));
+  if (needsPasswordToSwitch(role, member.role) && !hasGivenPassword) {
+    throw new Refusal(403, 'password_needed', {field: 'password'});
+  }
+  return replaceSession(
+    call,
+    {member, memberships},
+    hasGivenPassword ? {userId, provedBy: 'password'} : undefined,
+  );
+};

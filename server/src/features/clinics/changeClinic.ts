@@ -1,0 +1,52 @@
+import {eq} from 'drizzle-orm';
+
+import {toE164} from '../../../../contract/rules/toE164';
+import {
+  type ClinicChangeInput,
+  queueSettingFields,
+} from '../../../../contract/schemas/clinicSettings';
+import type {TeamRole} from '../../shared/access/actor';
+import {toLobby, toTeam} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/route';
+import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {readClinic} from './readClinic';
+import {requireTimezone} from './requireTimezone';
+import {clinics} from './tables';
+
+const toStoredPhone = (text: string | null, country: string) => {
+  const phone = text ? toE164(text, country) : null;
+  if (text && !phone) {
+    throw new Refusal(400, 'phone_invalid', {field: 'phone'});
+  }
+  return phone;
+};
+
+export const changeClinic = async (call: Call<TeamRole>, change: ClinicChangeInput) => {
+  const {clinicId, clinic: before, isAdmin} = call.actor;
+  const everyone = [toTeam(clinicId), toLobby(clinicId)];
+  const fields = Object.keys(change);
+  if (!isAdmin && !fields.every(field => field in queueSettingFields)) {
+    throw accessDenied();
+  }
+  if (change.timezone) {
+    requireTimezone(change.timezone);
+  }
+  if (fields.length > 0) {
+    const phone =
+      change.phone === undefined
+        ? undefined
+        : toStoredPhone(change.phone, change.country ?? before.country);
+    await call.db
+      .update(clinics)
+      .set({...change, phone})
+      .where(eq(clinics.id, clinicId));
+    call.audit({action: 'clinic.edited', entityId: clinicId, detail: fields.join(', ')});
+    call.emit('clinic.changed', clinicId, ...everyone);
+  }
+  const clinic = await readClinic(call, clinicId);
+  if (clinic.avgConsultMin !== before.avgConsultMin) {
+    // Every estimated wait has just changed.
+    clinic.doctors.forEach(({id}) => call.emit('waitlist.changed', id, ...everyone));
+  }
+  return clinic;
+};

@@ -1,0 +1,35 @@
+import {and, eq} from 'drizzle-orm';
+
+import type {Clinic} from '../../../../contract/schemas/clinics';
+import {given, prepared} from '../../shared/database/prepared';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {clinicDay} from '../../shared/time/clinicTime';
+import type {Work} from '../../shared/work/work';
+import {members} from '../accounts/tables';
+import {clinics} from './tables';
+
+const selectClinicByDoctor = prepared(db =>
+  db
+    .select({
+      clinic: clinics,
+      doctor: {id: members.id, displayName: members.displayName, awayUntil: members.awayUntil},
+    })
+    .from(clinics)
+    .leftJoin(
+      members,
+      and(eq(members.clinicId, clinics.id), eq(members.role, 'doctor'), eq(members.isActive, true)),
+    )
+    .where(eq(clinics.id, given('clinicId')))
+    .orderBy(members.createdAt, members.id),
+);
+
+export const readClinic = async ({db, now, at}: Work, clinicId: string): Promise<Clinic> => {
+  const rows = await selectClinicByDoctor(db, {clinicId});
+  const {clinic} = foundOrDenied(rows);
+  const doctors = rows
+    .flatMap(({doctor}) => doctor ?? [])
+    .map(doctor =>
+      doctor.awayUntil && doctor.awayUntil > at ? doctor : {...doctor, awayUntil: null},
+    );
+  return {...clinic, ...clinicDay(clinic.timezone, now), doctors};
+};
