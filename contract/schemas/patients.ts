@@ -1,9 +1,25 @@
 import * as z from 'zod';
 
-import {dateField, idField, instantField, pageOf} from './common';
+import {problem} from '../problems/problems';
+import {
+  dateField,
+  dateInput,
+  idField,
+  idInput,
+  instantField,
+  PAGE_LIMIT,
+  pageOf,
+  pageQuery,
+  requiredTextInput,
+  textInput,
+} from './common';
 
 export const SEXES = ['m', 'f', 'other'] as const;
 export const LANGUAGES = ['en', 'hi'] as const;
+export const MAX_ALLERGIES = 50;
+export const MAX_AGE_YEARS = 120;
+export const PATIENTS_ON_DEVICE = 10_000;
+export const PATIENT_SYNC_PAGE = 2000;
 
 export const patientSchema = z.object({
   id: idField,
@@ -24,12 +40,81 @@ export const patientSchema = z.object({
   wantsNotices: z.boolean(),
   lastVisitDate: dateField.nullable(),
   mergedIntoId: idField.nullable(),
+  /** Rises across the clinic with every change and visit, so it also orders by recent activity. */
+  revision: z.number(),
   createdAt: instantField,
 });
 
 /** `GET /patients/changes?since=`: pass `revision` as `since` until `nextCursor` is null. */
 export const patientChangesSchema = pageOf(patientSchema).extend({revision: z.number()});
 
+export const allergyInput = textInput(200);
+const allergyList = z.array(allergyInput).max(MAX_ALLERGIES);
+
+export const patientDetailsInput = z.object({
+  // Joiners and direction marks show nothing, so a name made only of them is blank.
+  name: requiredTextInput(200).regex(/[^\s\u200b-\u200f\u2060]/, problem('required')),
+  sex: z.enum(SEXES),
+  dob: dateInput.nullish(),
+  /** Stands in for `dob`. A fraction gives an infant's age: 0.5 is six months. */
+  ageYears: z.number().min(0).max(MAX_AGE_YEARS).nullish(),
+  phone: textInput(40).nullish(),
+  address: textInput(500).optional(),
+  language: z.enum(LANGUAGES).optional(),
+  wantsNotices: z.boolean().optional(),
+});
+
+export const registerPatientInput = patientDetailsInput
+  .extend({
+    id: idInput.optional(),
+    /** Left out, nobody has asked. Empty, none are known. */
+    allergies: allergyList.nullish(),
+  })
+  .refine(({dob, ageYears}) => Boolean(dob) || typeof ageYears === 'number', {
+    path: ['dob'],
+    error: problem('dob_or_age_required'),
+  });
+
+export const editPatientInput = patientDetailsInput.partial();
+
+export const changeAllergiesInput = z.object({
+  add: allergyList.optional(),
+  remove: allergyList.optional(),
+  /** Records that the patient was asked. It never removes an allergy. */
+  noneKnown: z.boolean().optional(),
+});
+
+export const patientQuery = pageQuery.extend({
+  q: textInput(200).default(''),
+  limit: z.coerce.number().int().min(1).max(PAGE_LIMIT).default(20),
+});
+
+const revisionInput = z.coerce.number().int().min(0).optional();
+
+export const patientChangesQuery = z.object({
+  since: revisionInput,
+  cursor: revisionInput,
+  limit: z.coerce.number().int().min(1).max(PATIENT_SYNC_PAGE).default(PATIENT_SYNC_PAGE),
+});
+
+export const mergeInput = z.object({keptId: idInput, duplicateId: idInput});
+export const mergeQuery = z.object({patientId: idInput});
+
+export const mergeSchema = z.object({
+  id: idField,
+  keptId: idField,
+  duplicate: patientSchema,
+  mergedAt: instantField,
+  undoneAt: instantField.nullable(),
+});
+
+export type RegisterPatientInput = z.infer<typeof registerPatientInput>;
+export type EditPatientInput = z.infer<typeof editPatientInput>;
+export type ChangeAllergiesInput = z.infer<typeof changeAllergiesInput>;
+export type PatientQuery = z.infer<typeof patientQuery>;
+export type PatientChangesQuery = z.infer<typeof patientChangesQuery>;
+export type MergeInput = z.infer<typeof mergeInput>;
+export type Merge = z.infer<typeof mergeSchema>;
 export type Sex = (typeof SEXES)[number];
 export type Language = (typeof LANGUAGES)[number];
 export type Patient = z.infer<typeof patientSchema>;

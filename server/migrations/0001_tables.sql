@@ -185,6 +185,14 @@ CREATE TABLE "patient_counters" (
 	"last_revision" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "patient_search_keys" (
+	"clinic_id" uuid NOT NULL,
+	"key" text COLLATE "C" NOT NULL,
+	"all_keys" text COLLATE "C" NOT NULL,
+	"patient_id" uuid NOT NULL,
+	CONSTRAINT "patient_search_keys_in_order" PRIMARY KEY("clinic_id","key","all_keys","patient_id")
+);
+--> statement-breakpoint
 CREATE TABLE "patients" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"clinic_id" uuid NOT NULL,
@@ -202,6 +210,7 @@ CREATE TABLE "patients" (
 	"wants_notices" boolean DEFAULT true NOT NULL,
 	"last_visit_date" date,
 	"merged_into_id" uuid,
+	"search_keys" text DEFAULT '' NOT NULL,
 	"revision" bigint NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "patients_in_clinic" UNIQUE("id","clinic_id"),

@@ -1,3 +1,56 @@
-import type {Feature} from '../../shared/http/route';
+import {idParams, pageOf} from '../../../../contract/schemas/common';
+import {
+  patientChangesQuery,
+  patientChangesSchema,
+  patientQuery,
+  patientSchema,
+  registerPatientInput,
+} from '../../../../contract/schemas/patients';
+import {TEAM} from '../../shared/access/actor';
+import {type Feature, route} from '../../shared/http/route';
+import {findPatient} from './findPatient';
+import {listPatientChanges} from './listPatientChanges';
+import {listPatients} from './listPatients';
+import {registerPatient} from './registerPatient';
 
-export const patientsFeature: Feature = {routes: []};
+export const patientsFeature: Feature = {
+  routes: [
+    route({
+      method: 'get',
+      path: '/patients',
+      summary: 'Search patients by name, phone or code',
+      allow: TEAM,
+      query: patientQuery,
+      reply: pageOf(patientSchema),
+      handle: (call, {query}) => listPatients(call, query),
+    }),
+    route({
+      method: 'get',
+      path: '/patients/changes',
+      summary: 'List the patients changed since a revision',
+      allow: TEAM,
+      query: patientChangesQuery,
+      reply: patientChangesSchema,
+      handle: (call, {query}) => listPatientChanges(call, query),
+    }),
+    route({
+      method: 'post',
+      path: '/patients',
+      summary: 'Register a patient',
+      allow: TEAM,
+      body: registerPatientInput,
+      reply: patientSchema,
+      status: 201,
+      handle: (call, {body}) => registerPatient(call, body),
+    }),
+    route({
+      method: 'get',
+      path: '/patients/:id',
+      summary: 'Read a patient, or the record that they were merged into',
+      allow: [...TEAM, 'patient'],
+      params: idParams,
+      reply: patientSchema,
+      handle: (call, {params}) => findPatient(call, params.id),
+    }),
+  ],
+};

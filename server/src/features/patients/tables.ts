@@ -1,10 +1,12 @@
 import {
   bigint,
   boolean,
+  customType,
   date,
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -33,6 +35,8 @@ export const patients = pgTable(
     wantsNotices: boolean().notNull().default(true),
     lastVisitDate: date(),
     mergedIntoId: uuid(),
+    /** What `patient_search_keys` holds for this patient. */
+    searchKeys: text().notNull().default(''),
     revision: bigint({mode: 'number'}).notNull(),
     createdAt: instant().notNull(),
   },
@@ -51,3 +55,25 @@ export const patientCounters = pgTable('patient_counters', {
   lastNumber: integer().notNull(),
   lastRevision: bigint({mode: 'number'}).notNull(),
 });
+
+const bytewiseText = customType<{data: string}>({dataType: () => 'text COLLATE "C"'});
+
+/**
+ * One row for each word, code and phone of a patient. A search reads one short, ordered stretch of
+ * the index, so a common name costs no more than a rare one, however large the clinic.
+ */
+export const patientSearchKeys = pgTable(
+  'patient_search_keys',
+  {
+    clinicId: uuid().notNull(),
+    key: bytewiseText().notNull(),
+    allKeys: bytewiseText().notNull(),
+    patientId: uuid().notNull(),
+  },
+  table => [
+    primaryKey({
+      name: 'patient_search_keys_in_order',
+      columns: [table.clinicId, table.key, table.allKeys, table.patientId],
+    }),
+  ],
+);

@@ -1,0 +1,50 @@
+export type Age = {unit: 'days' | 'months' | 'years'; count: number};
+
+const DAY_MS = 24 * 60 * 60_000;
+const INFANT_MONTHS = 24;
+
+const partsOf = (date: string) => {
+  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
+  return {months: year * 12 + month - 1, day};
+};
+
+export const ageInMonths = (dob: string, today: string) => {
+  const born = partsOf(dob);
+  const now = partsOf(today);
+  return Math.max(0, now.months - born.months - Number(now.day < born.day));
+};
+
+/** An age as a clinic says it: days for a newborn, months under two, then years. */
+export const ageOn = (dob: string, today: string): Age => {
+  const months = ageInMonths(dob, today);
+  if (months === 0) {
+    return {unit: 'days', count: Math.max(0, (Date.parse(today) - Date.parse(dob)) / DAY_MS)};
+  }
+  return months < INFANT_MONTHS
+    ? {unit: 'months', count: months}
+    : {unit: 'years', count: Math.floor(months / 12)};
+};
+
+/** A birth date that makes someone this old today. Every month has a 28th. */
+const estimateDob = (ageYears: number, today: string) => {
+  const {months, day} = partsOf(today);
+  const born = months - Math.round(ageYears * 12);
+  return new Date(
+    Date.UTC(Math.floor(born / 12), born % 12, born === months ? day : Math.min(day, 28)),
+  )
+    .toISOString()
+    .slice(0, 10);
+};
+
+/** What is stored for a birth date or an age, or nothing when neither is given. */
+export const birthFrom = (
+  {dob, ageYears}: {dob?: string | null; ageYears?: number | null},
+  today: string,
+) => {
+  if (dob) {
+    return {dob, dobIsEstimate: false};
+  }
+  return typeof ageYears === 'number'
+    ? {dob: estimateDob(ageYears, today), dobIsEstimate: true}
+    : undefined;
+};

@@ -1,0 +1,27 @@
+import type {ChangeAllergiesInput, Patient} from '../../schemas/patients';
+
+export type AllergyRecord = Pick<Patient, 'allergies' | 'allergiesAsked'>;
+
+const sameness = (allergy: string) => allergy.trim().replace(/\s+/g, ' ').toLowerCase();
+
+/** Those of `allergies` that `others` lacks, whatever their case and spacing. */
+export const allergiesNotIn = (allergies: string[], others: string[]) => {
+  const seen = new Set(['', ...others.map(sameness)]);
+  return allergies.filter(allergy => !seen.has(sameness(allergy)) && seen.add(sameness(allergy)));
+};
+
+export const applyAllergyChange = (
+  record: AllergyRecord,
+  {add = [], remove = [], noneKnown = false}: ChangeAllergiesInput,
+): AllergyRecord => {
+  const kept = allergiesNotIn(record.allergies, remove);
+  const allergies = [...kept, ...allergiesNotIn(add, kept)];
+  return {allergies, allergiesAsked: record.allergiesAsked || noneKnown || allergies.length > 0};
+};
+
+/** No list means that nobody asked, and an empty one that none are known. */
+export const allergiesAtRegistration = (given?: string[] | null) =>
+  applyAllergyChange(
+    {allergies: [], allergiesAsked: false},
+    {add: given ?? [], noneKnown: given?.length === 0},
+  );

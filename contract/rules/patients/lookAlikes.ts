@@ -1,0 +1,57 @@
+import {distance} from 'fastest-levenshtein';
+
+import type {Patient} from '../../schemas/patients';
+import {nameWords} from './searchKeys';
+
+/** As much of a new patient as has been typed. The phone is in E.164. */
+export type Newcomer = Pick<Patient, 'name'> &
+  Partial<Pick<Patient, 'phone' | 'dob' | 'dobIsEstimate'>>;
+
+const MAX_LOOK_ALIKES = 3;
+const ESTIMATE_SLACK_MS = 3 * 366 * 24 * 60 * 60_000;
+const LETTERS_PER_SLIP = 4;
+
+const isSameWord = (a: string, b: string) =>
+  a[0] === b[0] &&
+  (a.length === 1 ||
+    b.length === 1 ||
+    distance(a, b) <= Math.max(a.length, b.length) / LETTERS_PER_SLIP);
+
+/** Forgives word order, initials, a missing middle name and small slips of spelling. */
+const isSameName = (a: string[], b: string[]) => {
+  const [fewer, more] = a.length <= b.length ? [a, b] : [b, a];
+  return fewer.length > 0 && fewer.every(word => more.some(other => isSameWord(word, other)));
+};
+
+/** The records that a newcomer may already have, likeliest first. */
+export const findLookAlikes = <Known extends Required<Newcomer>>(
+  patients: readonly Known[],
+  newcomer: Newcomer,
+) => {
+  const words = nameWords(newcomer.name);
+  const spelling = [...words].sort().join(' ');
+
+  const likeness = (patient: Known) => {
+    const theirWords = nameWords(patient.name);
+    const isEstimate = patient.dobIsEstimate || newcomer.dobIsEstimate;
+    const sharesPhone = Boolean(newcomer.phone) && patient.phone === newcomer.phone;
+    const sharesBirth =
+      newcomer.dob !== undefined &&
+      Math.abs(Date.parse(patient.dob) - Date.parse(newcomer.dob)) <=
+        (isEstimate ? ESTIMATE_SLACK_MS : 0);
+    if (!isSameName(words, theirWords)) {
+      // A changed name, or a twin.
+      return Number(sharesPhone && sharesBirth && !isEstimate);
+    }
+    const isNamesake =
+      !newcomer.dob && words.length > 1 && theirWords.sort().join(' ') === spelling;
+    return 3 * Number(sharesPhone) + 2 * Number(sharesBirth) + Number(isNamesake);
+  };
+
+  return patients
+    .map(patient => ({patient, score: likeness(patient)}))
+    .filter(({score}) => score > 0)
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MAX_LOOK_ALIKES)
+    .map(({patient}) => patient);
+};

@@ -1,0 +1,112 @@
+import type {Patient} from '../../schemas/patients';
+
+export type Searchable = Pick<Patient, 'name' | 'code' | 'formerCodes' | 'phone'>;
+
+/** The beginnings of keys, any one of which satisfies one word of a search. */
+export type SearchTerm = string[];
+
+// These keep a patient's keys within what one index entry can hold.
+const MAX_WORD_LENGTH = 20;
+const MAX_KEYS_OF_A_KIND = 14;
+
+const ACCENTS_AND_JOINERS = /[\u0300-\u036f]|\u093c|[\u064b-\u0652]|[\u200b-\u200f]/g;
+const APOSTROPHES = /['`‘’ʼ´]/g;
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+const LOCAL_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g;
+const DEVANAGARI_ZERO = 0x966;
+const WORDS = /[\p{L}\p{M}]+|\d+/gu;
+const OWN_CODE = /^p[\s-]*(\d+)$/;
+// Calling codes have three digits, apart from these.
+const CALLING_CODE = /^(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
+
+const toAsciiDigit = (digit: string) => {
+  const code = digit.charCodeAt(0);
+  return String(code >= DEVANAGARI_ZERO ? code - DEVANAGARI_ZERO : code % 16);
+};
+
+const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_JOINERS, '')
+    .replace(/[ßæœøłđıς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(LOCAL_DIGITS, toAsciiDigit);
+
+const shorten = (word: string) =>
+  word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word;
+
+const split = (text: string) => (fold(text).match(WORDS) ?? []).map(shorten);
+const isNumber = (word: string) => /^\d/.test(word);
+const withoutLeadingZeros = (word: string) => word.replace(/^0+(?=\d)/, '');
+const distinct = (keys: string[]) => [...new Set(keys)].slice(0, MAX_KEYS_OF_A_KIND);
+
+// The marks sort codes ahead of phones, and phones ahead of names.
+const codeKey = (word: string) => `#${withoutLeadingZeros(word)}#`;
+const phoneStartKey = (digits: string) => `:${withoutLeadingZeros(digits)}`;
+const phoneEndKey = (digits: string) => `=${[...digits].reverse().join('')}`;
+
+/** A name's words, without case, accents or punctuation. */
+export const nameWords = (name: string) => split(name.replace(APOSTROPHES, ''));
+
+const keysOfCode = (code: string) => {
+  const words = split(OWN_CODE.exec(fold(code))?.[1] ?? code);
+  return (words.every(isNumber) ? [shorten(words.join(''))] : words).map(codeKey);
+};
+
+/** Everything that finds a patient, each key after a space. Server and device search this text. */
+export const searchKeysOf = ({name, code, formerCodes, phone}: Searchable) => {
+  const digits = phone?.slice(1);
+  return [
+    '',
+    ...distinct([...nameWords(name), ...split(name)]),
+    ...distinct([code, ...formerCodes].flatMap(keysOfCode)),
+    ...(digits ? [phoneStartKey(digits.replace(CALLING_CODE, '')), phoneEndKey(digits)] : []),
+  ].join(' ');
+};
+
+const MIN_PHONE_DIGITS = 4;
+const MIN_WHOLE_PHONE_DIGITS = 8;
+
+const numberTerm = (digits: string): SearchTerm => {
+  if (digits.length < MIN_PHONE_DIGITS) {
+    return [codeKey(digits), digits];
+  }
+  const ending = digits.length < MIN_WHOLE_PHONE_DIGITS ? digits : withoutLeadingZeros(digits);
+  return [codeKey(digits), digits, phoneStartKey(digits), phoneEndKey(ending)];
+};
+
+/** A patient is found when every term begins one of their keys. The first term orders the results. */
+export const searchTermsOf = (query: string): SearchTerm[] => {
+  const text = fold(query).trim();
+  const ownNumber = OWN_CODE.exec(text)?.[1];
+  if (ownNumber) {
+    return [[codeKey(ownNumber)]];
+  }
+  const words = nameWords(query);
+  if (words.length > 0 && words.every(isNumber)) {
+    const digits = shorten(words.join(''));
+    const national = text.startsWith('+') && digits.replace(CALLING_CODE, '');
+    return [national ? [phoneStartKey(national)] : numberTerm(digits)];
+  }
+  const mayBeCode = words.some(isNumber);
+  return distinct(words)
+    .sort(
+      (a, b) =>
+        Number(isNumber(b)) - Number(isNumber(a)) || b.length - a.length || (a < b ? -1 : 1),
+    )
+    .map(word => {
+      if (isNumber(word)) {
+        return numberTerm(word);
+      }
+      return mayBeCode ? [codeKey(word), word] : [word];
+    });
+};

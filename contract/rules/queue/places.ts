@@ -1,0 +1,46 @@
+import type {WaitEntry} from '../../schemas/queue';
+
+export type Place = Pick<WaitEntry, 'position' | 'peopleAhead' | 'estimatedWaitMin'>;
+type Queued = Pick<WaitEntry, 'doctorId' | 'status' | 'calledAt'>;
+type Pace = {avgConsultMin: number; now: Date};
+
+const MINUTE_MS = 60_000;
+
+export const NO_PLACE: Place = {position: 0, peopleAhead: 0, estimatedWaitMin: 0};
+
+export const minutesSince = (instant: string, now: Date) =>
+  Math.max(0, Math.floor((now.getTime() - Date.parse(instant)) / MINUTE_MS));
+
+/** `calledAt` is when the doctor's current consultation began, if there is one. */
+export const placeBehind = (
+  peopleAhead: number,
+  calledAt: string | null | undefined,
+  {avgConsultMin, now}: Pace,
+): Place => ({
+  position: peopleAhead + 1,
+  peopleAhead,
+  estimatedWaitMin:
+    peopleAhead * avgConsultMin +
+    (calledAt ? Math.max(0, avgConsultMin - minutesSince(calledAt, now)) : 0),
+});
+
+/** Gives each entry its place. The entries are in queue order, and may be several doctors'. */
+export const withPlaces = <Entry extends Queued>(
+  entries: readonly Entry[],
+  pace: Pace,
+): (Entry & Place)[] => {
+  const calledAt = new Map(
+    entries
+      .filter(entry => entry.status === 'in_consultation')
+      .map(entry => [entry.doctorId, entry.calledAt]),
+  );
+  const counted = new Map<string, number>();
+  return entries.map(entry => {
+    if (entry.status !== 'waiting') {
+      return {...entry, ...NO_PLACE};
+    }
+    const peopleAhead = counted.get(entry.doctorId) ?? 0;
+    counted.set(entry.doctorId, peopleAhead + 1);
+    return {...entry, ...placeBehind(peopleAhead, calledAt.get(entry.doctorId), pace)};
+  });
+};

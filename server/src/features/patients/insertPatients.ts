@@ -1,0 +1,67 @@
+import {randomUUID} from 'node:crypto';
+import {getTableColumns, sql} from 'drizzle-orm';
+import {toSnakeCase} from 'drizzle-orm/casing';
+
+import {searchKeysOf} from '../../../../contract/rules/patients/searchKeys';
+import {given, preparedSql} from '../../shared/database/prepared';
+import type {Work} from '../../shared/work/work';
+import type {PatientRow} from './findPatient';
+import {patients, patientSearchKeys} from './tables';
+import {takeNumbers} from './takeNumbers';
+
+export type NewPatient = Omit<
+  typeof patients.$inferInsert,
+  'clinicId' | 'code' | 'revision' | 'searchKeys' | 'mergedIntoId' | 'createdAt'
+>;
+
+const CODE_DIGITS = 6;
+
+const columns = Object.entries(getTableColumns(patients));
+const columnNames = sql.raw(columns.map(([name]) => toSnakeCase(name)).join());
+const jsonFields = sql.raw(
+  columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`).join(),
+);
+
+// One JSON value carries any number of rows, so one prepared statement serves the desk and an import.
+const insertRows = preparedSql(sql`
+  with added as (
+    insert into ${patients} (${columnNames})
+    select * from json_to_recordset(${given('rows')}) as patient(${jsonFields})
+    returning id, clinic_id, search_keys)
+  insert into ${patientSearchKeys} (clinic_id, key, all_keys, patient_id)
+  select clinic_id, unnest(string_to_array(ltrim(search_keys), ' ')), search_keys, id from added`);
+
+/** Gives each patient the next code and makes them searchable, in two round trips however many. */
+export const insertPatients = async (
+  {db, at}: Pick<Work, 'db' | 'at'>,
+  clinicId: string,
+  newcomers: NewPatient[],
+) => {
+  const first = await takeNumbers(db, clinicId, {
+    codes: newcomers.length,
+    revisions: newcomers.length,
+  });
+  const rows = newcomers.map((newcomer, index): PatientRow => {
+    const row = {
+      ...newcomer,
+      id: newcomer.id ?? randomUUID(),
+      clinicId,
+      code: `P-${String(first.number + index).padStart(CODE_DIGITS, '0')}`,
+      formerCodes: newcomer.formerCodes ?? [],
+      phone: newcomer.phone ?? null,
+      dobIsEstimate: newcomer.dobIsEstimate ?? false,
+      address: newcomer.address ?? '',
+      language: newcomer.language ?? 'en',
+      allergies: newcomer.allergies ?? [],
+      allergiesAsked: newcomer.allergiesAsked ?? false,
+      wantsNotices: newcomer.wantsNotices ?? true,
+      lastVisitDate: newcomer.lastVisitDate ?? null,
+      mergedIntoId: null,
+      revision: first.revision + index,
+      createdAt: at,
+    };
+    return {...row, searchKeys: searchKeysOf(row)};
+  });
+  await insertRows(db, {rows: JSON.stringify(rows)});
+  return rows;
+};
