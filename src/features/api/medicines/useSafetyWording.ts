@@ -1,0 +1,26 @@
+import {useMemo} from 'react';
+
+import {
+  describeFrequency,
+  describeInstructions,
+} from '../../../../contract/rules/medicines/describeDirections';
+import {describeQuantity, type Quantity} from '../../../../contract/rules/medicines/totalQuantity';
+import {isSafetyRule, wordFinding} from '../../../../contract/rules/safety/findings';
+import type {Warning} from '../../../../contract/schemas/prescriptions';
+import {useLanguage} from '../../localisation/useLanguage';
+
+/** Warnings, notes and directions in the reader's language. Needs no medicine list. */
+export const useSafetyWording = () => {
+  const language = useLanguage();
+  return useMemo(
+    () => ({
+      /** A rule from a newer server keeps the server's English. */
+      finding: ({rule, values, message}: Pick<Warning, 'rule' | 'values' | 'message'>) =>
+        isSafetyRule(rule) ? wordFinding(rule, values, language) : message,
+      frequency: (text: string) => describeFrequency(text, language),
+      instructions: (text: string) => describeInstructions(text, language),
+      quantity: (quantity: Quantity) => describeQuantity(quantity, language),
+    }),
+    [language],
+  );
+};
