@@ -1,0 +1,83 @@
+import axios from 'axios';
+
+import {pause} from '../../clock/pause';
+import type {ReadCache} from '../../saved/readCache';
+import type {ApiRequest, Http} from './request';
+
+const PREFIX = 'reply';
+/** On a good connection the answer comes first, and nothing stale is ever drawn. */
+const HEAD_START_MS = 120;
+const MAX_IN_MEMORY = 400;
+const MAX_ON_DEVICE = 1500;
+
+type SavedReply = {data: unknown; etag?: string; savedAt: number};
+type ReadOptions = {isSaved: boolean; isShown: boolean};
+
+/** The last answer to each read: it makes the next one conditional, and stands in for it offline. */
+export const createReplyStore = (http: Http, cache: ReadCache) => {
+  const recent = new Map<string, SavedReply>();
+
+  const remember = (name: string, reply: SavedReply) => {
+    recent.delete(name);
+    recent.set(name, reply);
+    const [oldest] = recent.keys();
+    if (oldest && recent.size > MAX_IN_MEMORY) {
+      recent.delete(oldest);
+    }
+  };
+
+  const fetchReply = async (
+    name: string,
+    request: ApiRequest,
+    isSaved: boolean,
+    known?: SavedReply,
+  ) => {
+    const {status, data, etag} = await http({...request, etag: known?.etag}).catch(error => {
+      if (error.status === 403 && known) {
+        recent.delete(name);
+        void cache.remove([name]);
+      }
+      throw error;
+    });
+    const reply = status === 304 && known ? known : {data, etag, savedAt: Date.now()};
+    remember(name, reply);
+    if (isSaved && reply !== known) {
+      cache.writeSoon(name, reply);
+    }
+    return {data: reply.data, isFromDevice: false};
+  };
+
+  const read = async (request: ApiRequest, {isSaved, isShown}: ReadOptions) => {
+    const name = PREFIX + axios.getUri({url: request.path, params: request.params});
+    const known =
+      recent.get(name) ?? (isSaved ? (await cache.read<SavedReply>([name]))[0] : undefined);
+    const answer = fetchReply(name, request, isSaved, known);
+    if (isShown || !known || !isSaved) {
+      return answer;
+    }
+    const saved = {data: known.data, isFromDevice: true};
+    return Promise.race([
+      answer.catch(error => (error.status === 403 ? Promise.reject(error) : saved)),
+      pause(HEAD_START_MS).then(() => saved),
+    ]);
+  };
+
+  /** Drops the older half once the device holds too many. */
+  const prune = async () => {
+    const names = await cache.list(PREFIX);
+    if (names.length <= MAX_ON_DEVICE) {
+      return;
+    }
+    const ages = [];
+    for (const name of names.filter(each => !recent.has(each))) {
+      const [reply] = await cache.read<SavedReply>([name]);
+      ages.push({name, savedAt: reply?.savedAt ?? 0});
+    }
+    ages.sort((first, second) => second.savedAt - first.savedAt);
+    await cache.remove(ages.slice(MAX_ON_DEVICE / 2).map(({name}) => name));
+  };
+
+  return {read, prune};
+};
+
+export type ReplyStore = ReturnType<typeof createReplyStore>;

@@ -1,0 +1,49 @@
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
+
+import {useDevice} from '../../shared/device/useDevice';
+import {useAppSelector, useAppStore} from '../redux/hooks';
+import {dateAt, MINUTE_MS, serverNow} from './serverTime';
+
+/** Re-renders only when the value read from the server's time differs as a minute turns. */
+const useEachMinute = <Value>(read: (time: number) => Value) => {
+  const {isForeground} = useDevice();
+  const offsetMs = useAppSelector(state => state.health.clockOffsetMs);
+
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      let timer: ReturnType<typeof setTimeout>;
+      const tick = () => {
+        timer = setTimeout(tick, MINUTE_MS - ((Date.now() + offsetMs) % MINUTE_MS));
+        onTick();
+      };
+      tick();
+      const unsubscribe = isForeground.subscribe(onTick);
+      return () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [isForeground, offsetMs],
+  );
+
+  return useSyncExternalStore(subscribe, () => read(Date.now() + offsetMs));
+};
+
+/** A function that gives the server's time, for event handlers. */
+export const useServerClock = () => {
+  const store = useAppStore();
+  return useCallback(() => new Date(serverNow(store.getState())), [store]);
+};
+
+/** The server's time, read afresh once a minute. Use it in a leaf. */
+export const useNow = () => {
+  const clock = useServerClock();
+  const minuteStart = useEachMinute(time => time - (time % MINUTE_MS));
+  return useMemo(() => new Date(Math.max(minuteStart, clock().getTime())), [clock, minuteStart]);
+};
+
+/** The clinic's date, `YYYY-MM-DD`. */
+export const useToday = () => {
+  const utcOffsetMin = useAppSelector(state => state.session.clinic?.utcOffsetMin);
+  return useEachMinute(time => dateAt(time, utcOffsetMin));
+};

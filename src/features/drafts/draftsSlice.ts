@@ -1,0 +1,28 @@
+import {createSlice} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
+
+/** By kind, then by ID. */
+type DraftsState = Record<string, Record<string, unknown>>;
+
+/** An undefined value removes the draft. */
+export type DraftChange = {kind: string; id: string; value: unknown};
+
+const apply = (state: DraftsState, {kind, id, value}: DraftChange) => {
+  if (value === undefined) {
+    delete state[kind]?.[id];
+  } else {
+    (state[kind] ??= {})[id] = value;
+  }
+};
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {} as DraftsState,
+  reducers: {
+    draftChanged: (state, {payload}: PayloadAction<DraftChange>) => apply(state, payload),
+    draftsRestored: (state, {payload}: PayloadAction<DraftChange[]>) =>
+      payload.forEach(change => apply(state, change)),
+  },
+});
+
+export const {draftChanged, draftsRestored} = draftsSlice.actions;

@@ -1,0 +1,3 @@
+import type {KeptReads} from './keep';
+
+export const medicineReads: KeptReads = () => [];

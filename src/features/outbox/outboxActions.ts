@@ -1,0 +1,19 @@
+import {toApiError} from '../api/client/apiError';
+import type {AppThunk} from '../redux/rootReducer';
+import {requireMember} from '../redux/services';
+import type {NewWrite, Outbox, Receipt} from './write';
+
+const withOutbox =
+  <Result>(task: (outbox: Outbox) => Promise<Result>): AppThunk<Promise<Result>> =>
+  async (_dispatch, _getState, services) =>
+    task(requireMember(services).outbox).catch(error => Promise.reject(toApiError(error)));
+
+/** Resolves once the write is on disk. Rejects with an `ApiError` if it could not be saved. */
+export const enqueue = <Reply>(write: NewWrite<unknown, Reply>) =>
+  withOutbox(outbox => outbox.enqueue(write) as Promise<Receipt<Reply>>);
+
+export const retryWrite = (key: string) => withOutbox(outbox => outbox.retry(key));
+
+export const discardWrite = (key: string) => withOutbox(outbox => outbox.discard(key));
+
+export const sendNow = () => withOutbox(outbox => outbox.sendNow());

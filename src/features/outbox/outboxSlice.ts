@@ -1,0 +1,62 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
+
+import {needsAttention} from './write';
+import type {QueuedWrite} from './write';
+
+type OutboxState = {
+  /** A copy of what is on disk, in order. */
+  writes: QueuedWrite[];
+  upload: {key: string; share: number} | null;
+  /** The last try got no lasting answer. */
+  isStalled: boolean;
+};
+
+type Change = {saved: QueuedWrite[]; removedKeys: string[]};
+
+const initialState: OutboxState = {writes: [], upload: null, isStalled: false};
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    writesChanged: (state, {payload}: PayloadAction<QueuedWrite[]>) => ({
+      ...state,
+      writes: payload,
+    }),
+    uploadMoved: (state, {payload}: PayloadAction<OutboxState['upload']>) => {
+      state.upload = payload;
+    },
+    stallChanged: (state, {payload}: PayloadAction<boolean>) => {
+      state.isStalled = payload;
+    },
+  },
+});
+
+export const {writesChanged, uploadMoved, stallChanged} = outboxSlice.actions;
+
+export const applyChange = (writes: readonly QueuedWrite[], {saved, removedKeys}: Change) => {
+  const outdated = new Set([...removedKeys, ...saved.map(({key}) => key)]);
+  return [...writes.filter(({key}) => !outdated.has(key)), ...saved].sort(
+    (first, second) => first.order - second.order,
+  );
+};
+
+type State = {outbox: OutboxState};
+
+/** Every write in order, with those behind one that needs attention marked as blocked. */
+export const selectWrites = createSelector([(state: State) => state.outbox.writes], writes => {
+  const missingIds = new Set<string>();
+  return writes.map((stored): QueuedWrite => {
+    const isBlocked = stored.status === 'waiting' && stored.needs?.some(id => missingIds.has(id));
+    const write: QueuedWrite = isBlocked ? {...stored, status: 'blocked'} : stored;
+    write.creates?.forEach(id =>
+      needsAttention(write) ? missingIds.add(id) : missingIds.delete(id),
+    );
+    return write;
+  });
+});
+
+/** From 0 to 1 while this write's file is on its way. */
+export const selectUploadShare = ({outbox}: State, key: string | undefined) =>
+  outbox.upload?.key === key ? outbox.upload?.share : undefined;

@@ -1,0 +1,35 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAppDispatch} from '../redux/hooks';
+import {useToaster} from '../toasts/useToaster';
+import {discardWrite, enqueue} from './outboxActions';
+import type {NewWrite} from './write';
+
+/**
+ * Queues a write for someone who is looking at the result. Resolves with the server's reply, or
+ * with `undefined` after saying "Will send when online". A prompt refusal rejects with its
+ * `ApiError` and leaves the queue, since the caller still holds what was entered.
+ */
+export const useSend = () => {
+  const dispatch = useAppDispatch();
+  const toaster = useToaster();
+  const {t} = useTranslation();
+
+  return useCallback(
+    async <Reply>(write: NewWrite<unknown, Reply>) => {
+      const receipt = await dispatch(enqueue(write));
+      const answer = await receipt.answer;
+      if (answer.status === 'refused') {
+        await dispatch(discardWrite(receipt.key));
+        throw answer.error;
+      }
+      if (answer.status === 'waiting') {
+        toaster.info(t('states.willSend'));
+        return undefined;
+      }
+      return answer.reply;
+    },
+    [dispatch, toaster, t],
+  );
+};

@@ -1,0 +1,77 @@
+import type {FileContent} from '../../shared/device/files';
+import type {ApiError} from '../api/client/apiError';
+import type {Tag} from '../api/tags';
+
+/** A text key with its namespace, such as `queue:writes.checkIn`, worded when it is shown. */
+export type Wording = {key: string; values?: Record<string, string | number>};
+
+/** Everything that the send queue needs to know about a write. It is stored as it stands. */
+export type WritePlan = {
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  body?: object;
+  /** IDs that exist on the server only once this write has landed. */
+  creates?: readonly string[];
+  /** It waits behind any earlier write that creates one of these and needs attention. */
+  needs?: readonly string[];
+  refreshes?: readonly Tag[];
+  /** "Check in Asha Rao". A write with no title is never listed, and is dropped if refused. */
+  title?: Wording;
+  /** What is not true yet: "Not in the queue yet". */
+  caveat?: Wording;
+  /** A newer write with the same slot takes the place of an unsent or refused older one. */
+  slot?: string;
+  /** On a 409, `yield` drops the write and says so: the server's version wins. */
+  onConflict?: 'yield';
+  /** If it is still unsent after the clinic's day has ended: ask first, or drop it. */
+  onEarlierDay?: 'confirm' | 'drop';
+  /** The screen where a refusal can be put right. */
+  fix?: {screen: string; params?: Record<string, string>};
+};
+
+export type NewWrite<Input = unknown, Reply = unknown> = WritePlan & {
+  kind: string;
+  /** What its owner needs in order to draw it over the cache. */
+  input: Input;
+  file?: FileContent;
+  /** The server's answer, once it is sent. */
+  reply?: Reply;
+};
+
+/**
+ * `waiting` will be sent. `sent` has landed, and is drawn until the cache shows it. The others need
+ * attention: `refused` by the server, `held` for its age, or `blocked` behind one of those.
+ */
+export type WriteStatus = 'waiting' | 'sent' | 'refused' | 'held' | 'blocked';
+
+export type QueuedWrite<Input = unknown, Reply = unknown> = Omit<NewWrite<Input, Reply>, 'file'> & {
+  /** The idempotency key. */
+  key: string;
+  order: number;
+  status: WriteStatus;
+  /** By the server's clock. */
+  queuedAt: string;
+  file?: {name: string; mimeType: string; chunkCount: number};
+  error?: ApiError;
+};
+
+export type Answer<Reply = unknown> =
+  | {status: 'sent'; reply: Reply}
+  | {status: 'refused'; error: ApiError}
+  /** The server cannot be reached just now, or the write is behind one that needs attention. */
+  | {status: 'waiting'};
+
+export type Receipt<Reply = unknown> = {key: string; answer: Promise<Answer<Reply>>};
+
+export type Outbox = {
+  /** Resolves once the write is on disk. */
+  enqueue: (write: NewWrite) => Promise<Receipt>;
+  /** Sends a refused write again, or confirms a held one. */
+  retry: (key: string) => Promise<void>;
+  /** Also discards the writes that depend on it. */
+  discard: (key: string) => Promise<void>;
+  sendNow: () => Promise<void>;
+};
+
+export const needsAttention = ({status}: {status: WriteStatus}) =>
+  status !== 'waiting' && status !== 'sent';

@@ -1,0 +1,35 @@
+import {createSlice} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
+
+import type {StorageFault} from '../../shared/device/storage';
+
+type HealthState = {
+  /** Whether the last request got an answer. */
+  isReachable: boolean;
+  /** The server's clock less the device's. */
+  clockOffsetMs: number;
+  storageFault: StorageFault | null;
+  /** The session is about to lock for want of input. */
+  isLockNear: boolean;
+};
+
+const initialState: HealthState = {
+  isReachable: true,
+  clockOffsetMs: 0,
+  storageFault: null,
+  isLockNear: false,
+};
+
+export const healthSlice = createSlice({
+  name: 'health',
+  initialState,
+  reducers: {
+    healthChanged: (state, {payload}: PayloadAction<Partial<HealthState>>) => {
+      Object.assign(state, payload);
+    },
+  },
+  selectors: {selectIsOffline: state => !state.isReachable},
+});
+
+export const {healthChanged} = healthSlice.actions;
+export const {selectIsOffline} = healthSlice.selectors;

@@ -1,0 +1,49 @@
+import type {Session} from '../../../contract/schemas/accounts';
+import type {EventType} from '../../../contract/schemas/events';
+import type {Device} from '../../shared/device/device';
+import type {createListeners} from '../../shared/device/subscriptions';
+import type {ApiError} from '../api/client/apiError';
+import type {ReplyStore} from '../api/client/createReplyStore';
+import type {Http} from '../api/client/request';
+import type {Outbox} from '../outbox/write';
+import type {ReadCache} from '../saved/readCache';
+import type {SessionDetails} from '../session/sessionSlice';
+
+/** `missed` stands for any events that went unheard: it follows each reconnect and each poll. */
+export type LiveEvent = {type: EventType | 'missed'; id?: string; patientId?: string};
+
+export type MemberServices = {
+  cache: ReadCache;
+  replies: ReplyStore;
+  outbox: Outbox;
+  /** Aborted when this member's session closes. */
+  signal: AbortSignal;
+};
+
+export type SessionControl = {
+  /** Takes up the reply to any sign-in, link or switch. `email` is offered again after a lock. */
+  adopt: (session: Session, email?: string) => Promise<void>;
+  update: (details: Partial<SessionDetails>) => void;
+  /** Works without the server. Wipes the read cache, and keeps unsent writes and drafts. */
+  signOut: () => Promise<void>;
+  lock: () => Promise<void>;
+  /** Call on real input only. */
+  noteActivity: () => void;
+  getToken: () => string | undefined;
+};
+
+/** What thunks receive as their third argument. */
+export type Services = {
+  device: Device;
+  http: Http;
+  session: SessionControl;
+  events: ReturnType<typeof createListeners<LiveEvent>>;
+  member: MemberServices | null;
+};
+
+export const requireMember = ({member}: Services) => {
+  if (!member) {
+    throw {status: 401, code: 'session_expired'} satisfies ApiError;
+  }
+  return member;
+};

@@ -1,0 +1,66 @@
+import {xchacha20poly1305} from '@noble/ciphers/chacha.js';
+import {hexToBytes, managedNonce} from '@noble/ciphers/utils.js';
+import {fromByteArray, toByteArray} from 'base64-js';
+
+import type {Storage} from '../../shared/device/storage';
+
+/** Leads every stored value. A release that changes the format must still open the older ones. */
+const FORMAT_VERSION = '1:';
+
+/** What `read` gives for a value that is there but cannot be opened. */
+export const DAMAGED = Symbol('damaged');
+
+/** Names under this prefix can be fetched again, and are wiped at sign-out. */
+export const CACHE = 'cache/';
+
+/** One member's part of the device's storage, encrypted with their key. */
+export const openVault = (storage: Storage, memberId: string, dataKey: string) => {
+  const key = hexToBytes(dataKey);
+  const root = `member/${memberId}/`;
+  const encoder = new TextEncoder();
+  const decoder = new TextDecoder();
+  const toKeys = (names: readonly string[]) => names.map(name => root + name);
+
+  // The name is authenticated too, so a value moved under another name does not open.
+  const cipherFor = (name: string) =>
+    managedNonce(xchacha20poly1305)(key, encoder.encode(root + name));
+
+  const seal = (name: string, value: unknown) =>
+    FORMAT_VERSION + fromByteArray(cipherFor(name).encrypt(encoder.encode(JSON.stringify(value))));
+
+  const unseal = <Value>(name: string, sealed: string): Value | typeof DAMAGED => {
+    try {
+      const bytes = toByteArray(sealed.slice(FORMAT_VERSION.length));
+      return JSON.parse(decoder.decode(cipherFor(name).decrypt(bytes)));
+    } catch {
+      return DAMAGED;
+    }
+  };
+
+  const list = async (prefix: string) =>
+    (await storage.keys(root + prefix)).map(stored => stored.slice(root.length));
+
+  const remove = (names: readonly string[]) => storage.removeMany(toKeys(names));
+
+  return {
+    memberId,
+    list,
+    remove,
+    removeAll: async (prefix: string) => remove(await list(prefix)),
+    read: async <Value>(names: readonly string[]) => {
+      const stored = await storage.getMany(toKeys(names));
+      return names.map((name, index) => {
+        const sealed = stored[index];
+        return typeof sealed === 'string' ? unseal<Value>(name, sealed) : undefined;
+      });
+    },
+    write: (values: Record<string, unknown>) =>
+      storage.setMany(
+        Object.fromEntries(
+          Object.entries(values).map(([name, value]) => [root + name, seal(name, value)]),
+        ),
+      ),
+  };
+};
+
+export type Vault = ReturnType<typeof openVault>;

@@ -1,0 +1,48 @@
+import {createSlice} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
+
+import type {Member, Session} from '../../../contract/schemas/accounts';
+
+export type SessionStatus = 'starting' | 'signedOut' | 'locked' | 'unlinked' | 'signedIn';
+
+/** The token and the data key stay out of the store. */
+export type SessionDetails = Pick<Session, 'member' | 'memberships' | 'clinic'>;
+
+/** All that the lock screen knows. */
+export type LockedMember = Pick<Member, 'id' | 'displayName' | 'placeName'> & {email?: string};
+
+type SessionState = SessionDetails & {status: SessionStatus; locked: LockedMember | null};
+
+const initialState: SessionState = {
+  status: 'starting',
+  member: null,
+  memberships: [],
+  clinic: null,
+  locked: null,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    /** Like `sessionClosed`, it empties every slice that holds a member's data. */
+    sessionOpening: () => initialState,
+    sessionOpened: (_state, {payload}: PayloadAction<SessionDetails>): SessionState => ({
+      ...payload,
+      status: payload.member ? 'signedIn' : 'unlinked',
+      locked: null,
+    }),
+    sessionClosed: (_state, {payload}: PayloadAction<LockedMember | null>): SessionState => ({
+      ...initialState,
+      status: payload ? 'locked' : 'signedOut',
+      locked: payload,
+    }),
+  },
+  selectors: {
+    selectMember: state => state.member,
+    selectClinic: state => state.clinic,
+  },
+});
+
+export const {sessionOpening, sessionOpened, sessionClosed} = sessionSlice.actions;
+export const {selectMember, selectClinic} = sessionSlice.selectors;
