@@ -1,10 +1,22 @@
 import * as z from 'zod';
 
-import {dateField, idField, instantField} from './common';
+import {problem} from '../problems/problems';
+import {
+  dateField,
+  idField,
+  idInput,
+  instantField,
+  pageQuery,
+  requiredTextInput,
+  textInput,
+} from './common';
 import {LANGUAGES, SEXES} from './patients';
 
 export const PRESCRIPTION_STATUSES = ['draft', 'sent', 'dispensed', 'cancelled'] as const;
 export const WARNING_KINDS = ['allergy', 'interaction', 'duplicate', 'age', 'dose'] as const;
+
+export const MAX_PRESCRIPTION_ITEMS = 50;
+export const MAX_COURSE_DAYS = 365;
 
 export const prescriptionItemSchema = z.object({
   medicineId: idField,
@@ -49,22 +61,116 @@ export const signedDetailsSchema = z.object({
   pharmacyName: z.string().nullable(),
 });
 
+/** What a reply shows of them: no more of the patient than a pharmacy may see. */
+const signedSummarySchema = signedDetailsSchema.extend({
+  patient: signedDetailsSchema.shape.patient
+    .pick({name: true, code: true, sex: true, phone: true, allergies: true, allergiesAsked: true})
+    .extend({
+      age: z.object({
+        count: z.number(),
+        unit: z.enum(['years', 'months', 'days']),
+        isEstimate: z.boolean(),
+      }),
+    }),
+});
+
+const lateAllergySchema = z.object({medicineId: idField, allergy: z.string()});
+
 export const prescriptionSchema = z.object({
   id: idField,
+  clinicId: idField,
   visitId: idField,
   patientId: idField,
   doctorId: idField,
   pharmacyId: idField.nullable(),
   items: z.array(prescriptionItemSchema),
   status: z.enum(PRESCRIPTION_STATUSES),
+  /** Null on a draft. */
+  signed: signedSummarySchema.nullable(),
   confirmedWarnings: z.array(warningSchema),
+  /** The warnings that stopped Finalise, on a draft that is therefore not sent. */
+  heldWarnings: z.array(warningSchema),
+  /** Allergies recorded after sending that match an item. */
+  lateAllergies: z.array(lateAllergySchema),
+  /** The record's allergies as they are now. Given to a pharmacy until it has dispensed. */
+  currentAllergies: z.array(z.string()).optional(),
   /** The medicines that the pharmacy could not supply. */
   notSupplied: z.array(idField),
   createdAt: instantField,
   sentAt: instantField.nullable(),
+  /** When it was dispensed or cancelled. */
+  closedAt: instantField.nullable(),
+});
+
+export const directionsInput = z.object({
+  dose: requiredTextInput(100),
+  frequency: textInput(100).default(''),
+  days: z.number().int().min(1).max(MAX_COURSE_DAYS),
+  instructions: textInput(500).default(''),
+});
+
+export const itemInput = directionsInput.extend({
+  medicineId: idInput,
+  name: requiredTextInput(300),
+});
+
+export const savePrescriptionInput = z
+  .object({
+    id: idInput.optional(),
+    visitId: idInput,
+    status: z.enum(['draft', 'sent']),
+    items: z.array(itemInput.extend({dose: textInput(100)})).max(MAX_PRESCRIPTION_ITEMS),
+    /** Null means no pharmacy. Left out, it is the doctor's default. */
+    pharmacyId: idInput.nullish(),
+    confirmedWarnings: z.array(requiredTextInput(100)).max(2000).default([]),
+    /** The groups that it was built from, to offer them first for the same diagnosis. */
+    groupIds: z.array(idInput).max(MAX_PRESCRIPTION_ITEMS).default([]),
+  })
+  .superRefine(({status, items}, context) => {
+    if (status === 'draft') {
+      return;
+    }
+    if (items.length === 0) {
+      context.addIssue({code: 'custom', path: ['items'], message: problem('prescription_empty')});
+    }
+    const index = items.findIndex(item => item.dose === '');
+    if (index >= 0) {
+      context.addIssue({
+        code: 'custom',
+        path: ['items', index, 'dose'],
+        message: problem('dose_missing'),
+      });
+    }
+  });
+
+export const changePrescriptionInput = z
+  .object({
+    status: z.enum(['dispensed', 'cancelled']).optional(),
+    /** Every medicine that the pharmacy cannot supply. It replaces the earlier list. */
+    notSupplied: z.array(idInput).max(MAX_PRESCRIPTION_ITEMS).optional(),
+  })
+  .refine(change => change.status ?? change.notSupplied, {
+    path: ['status'],
+    error: problem('required'),
+  });
+
+export const prescriptionQuery = pageQuery.extend({
+  patientId: idInput.optional(),
+  /** One status, or several with commas between. Drafts are listed only for `draft` alone. */
+  status: textInput(100)
+    .transform(text => text.split(','))
+    .pipe(z.array(z.enum(PRESCRIPTION_STATUSES)))
+    .optional(),
+  /** Part of the patient's name, code or phone. */
+  q: textInput(200).optional(),
 });
 
 export type PrescriptionItem = z.infer<typeof prescriptionItemSchema>;
+export type Directions = z.infer<typeof directionsInput>;
 export type Warning = z.infer<typeof warningSchema>;
+export type LateAllergy = z.infer<typeof lateAllergySchema>;
 export type SignedDetails = z.infer<typeof signedDetailsSchema>;
 export type Prescription = z.infer<typeof prescriptionSchema>;
+export type SavePrescriptionInput = z.infer<typeof savePrescriptionInput>;
+export type ChangePrescriptionInput = z.infer<typeof changePrescriptionInput>;
+export type PrescriptionQuery = z.infer<typeof prescriptionQuery>;

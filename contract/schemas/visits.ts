@@ -1,1 +1,130 @@
+import * as z from 'zod';
+
+import {problem} from '../problems/problems';
+import {temperatureUnit} from '../rules/visits/temperatureUnit';
+import {
+  dateField,
+  dateInput,
+  idField,
+  idInput,
+  instantField,
+  instantInput,
+  pageQuery,
+  textInput,
+} from './common';
+
 export const VISIT_STATUSES = ['open', 'done'] as const;
+export const MAX_NOTES_LENGTH = 20_000;
+export const MAX_DIAGNOSIS_LENGTH = 200;
+
+export const visitSchema = z.object({
+  id: idField,
+  clinicId: idField,
+  patientId: idField,
+  doctorId: idField,
+  date: dateField,
+  notes: z.string(),
+  diagnosis: z.string(),
+  status: z.enum(VISIT_STATUSES),
+  createdAt: instantField,
+  finishedAt: instantField.nullable(),
+});
+
+export const listedVisitSchema = visitSchema.extend({
+  doctorName: z.string(),
+  patientName: z.string(),
+});
+
+export const startVisitInput = z.object({
+  id: idInput.optional(),
+  patientId: idInput,
+  /** The day on which it took place, for a visit that was held offline. */
+  date: dateInput.optional(),
+});
+
+export const changeVisitInput = z.object({
+  notes: textInput(MAX_NOTES_LENGTH).optional(),
+  /** The notes that this edit began from. If they have changed since, both versions are kept. */
+  notesBefore: textInput(MAX_NOTES_LENGTH * 2).optional(),
+  diagnosis: textInput(MAX_DIAGNOSIS_LENGTH).optional(),
+  status: z.literal('done').optional(),
+});
+
+export const visitQuery = pageQuery.extend({
+  /** Left out, the caller's own open visits are listed. */
+  patientId: idInput.optional(),
+});
+
+const whole = (least: number, most: number) => z.number().int().min(least).max(most).nullish();
+
+const measures = z.object({
+  weightKg: z.number().min(0.3).max(400).nullish(),
+  heightCm: z.number().min(20).max(250).nullish(),
+  systolic: whole(40, 300),
+  diastolic: whole(20, 200),
+  pulse: whole(20, 300),
+  /** In °C or °F, as it was read. The two ranges do not overlap. */
+  temperature: z.number().refine(temperatureUnit, problem('temperature_invalid')).nullish(),
+  spo2: whole(40, 100),
+});
+
+export const MEASURES = measures.keyof().options;
+
+export const NO_MEASURES = {
+  weightKg: null,
+  heightCm: null,
+  systolic: null,
+  diastolic: null,
+  pulse: null,
+  temperature: null,
+  spo2: null,
+};
+
+export const measuresInput = measures.superRefine((values, context) => {
+  const refuse = (field: Measure, message: string) =>
+    context.addIssue({code: 'custom', path: [field], message});
+  const {systolic, diastolic} = values;
+  if (MEASURES.every(measure => !values[measure])) {
+    refuse('weightKg', problem('vitals_empty'));
+  } else if (!systolic !== !diastolic) {
+    refuse(systolic ? 'diastolic' : 'systolic', problem('required'));
+  } else if (systolic && diastolic && diastolic >= systolic) {
+    refuse('diastolic', problem('pressure_reversed'));
+  }
+});
+
+export const recordVitalsInput = measuresInput.safeExtend({
+  /** The ID of an earlier reading corrects that reading. */
+  id: idInput.optional(),
+  patientId: idInput,
+  takenAt: instantInput.optional(),
+});
+
+export const vitalsQuery = pageQuery.extend({patientId: idInput});
+
+const reading = z.number().nullable();
+
+export const vitalsSchema = z.object({
+  id: idField,
+  patientId: idField,
+  date: dateField,
+  takenAt: instantField,
+  weightKg: reading,
+  heightCm: reading,
+  systolic: reading,
+  diastolic: reading,
+  pulse: reading,
+  temperature: reading,
+  spo2: reading,
+});
+
+export type Visit = z.infer<typeof visitSchema>;
+export type ListedVisit = z.infer<typeof listedVisitSchema>;
+export type StartVisitInput = z.infer<typeof startVisitInput>;
+export type ChangeVisitInput = z.infer<typeof changeVisitInput>;
+export type VisitQuery = z.infer<typeof visitQuery>;
+export type Measures = z.infer<typeof measures>;
+export type Measure = keyof Measures;
+export type RecordVitalsInput = z.infer<typeof recordVitalsInput>;
+export type VitalsQuery = z.infer<typeof vitalsQuery>;
+export type Vitals = z.infer<typeof vitalsSchema>;

@@ -121,6 +121,23 @@ CREATE TABLE "follow_ups" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "doctor_doses" (
+	"clinic_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"medicine_id" uuid NOT NULL,
+	"own_default" jsonb,
+	"has_sent_starter" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "doctor_doses_doctor_id_medicine_id_pk" PRIMARY KEY("doctor_id","medicine_id")
+);
+--> statement-breakpoint
+CREATE TABLE "medicine_groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"owner_doctor_id" uuid,
+	"name" text NOT NULL,
+	"items" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "medicine_counters" (
 	"clinic_id" uuid PRIMARY KEY NOT NULL,
 	"last_revision" bigint NOT NULL
@@ -228,6 +245,9 @@ CREATE TABLE "prescriptions" (
 	"status" text NOT NULL,
 	"signed" jsonb,
 	"confirmed_warnings" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"held_warnings" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"late_allergies" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"group_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"not_supplied" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"sent_at" timestamp (3) with time zone,
@@ -276,6 +296,21 @@ CREATE TABLE "visits" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"finished_at" timestamp (3) with time zone,
 	CONSTRAINT "visits_in_clinic" UNIQUE("id","clinic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "vitals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	"weight_kg" double precision,
+	"height_cm" double precision,
+	"systolic" smallint,
+	"diastolic" smallint,
+	"pulse" smallint,
+	"temperature" double precision,
+	"spo2" smallint
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -341,6 +376,9 @@ ALTER TABLE "centre_links" ADD CONSTRAINT "centre_links_centre_id_centres_id_fk"
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_visit" FOREIGN KEY ("clinic_id","visit_id") REFERENCES "public"."visits"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doctor_doses" ADD CONSTRAINT "doctor_doses_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medicine_groups" ADD CONSTRAINT "medicine_groups_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medicine_groups" ADD CONSTRAINT "medicine_groups_owner" FOREIGN KEY ("clinic_id","owner_doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_counters" ADD CONSTRAINT "medicine_counters_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicines" ADD CONSTRAINT "medicines_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +402,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_order" FOREIGN KEY ("clinic_id","o
 ALTER TABLE "reports" ADD CONSTRAINT "reports_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vitals" ADD CONSTRAINT "vitals_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "failed_links_by_user" ON "failed_links" USING btree ("user_id");--> statement-breakpoint
@@ -381,6 +420,7 @@ CREATE INDEX "follow_ups_by_patient" ON "follow_ups" USING btree ("patient_id");
 CREATE INDEX "follow_ups_by_date" ON "follow_ups" USING btree ("clinic_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "follow_ups_active" ON "follow_ups" USING btree ("clinic_id","due_date","id") WHERE status in ('scheduled', 'rescheduled');--> statement-breakpoint
 CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "medicine_groups_by_owner" ON "medicine_groups" USING btree ("clinic_id","owner_doctor_id");--> statement-breakpoint
 CREATE INDEX "medicines_by_revision" ON "medicines" USING btree ("clinic_id","revision");--> statement-breakpoint
 CREATE INDEX "notices_by_audience" ON "notices" USING btree ("audience","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("audience") WHERE read_at is null;--> statement-breakpoint
@@ -392,11 +432,16 @@ CREATE INDEX "patients_by_revision" ON "patients" USING btree ("clinic_id","revi
 CREATE INDEX "patients_by_phone" ON "patients" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "prescriptions_by_patient" ON "prescriptions" USING btree ("patient_id","sent_at");--> statement-breakpoint
 CREATE INDEX "prescriptions_by_visit" ON "prescriptions" USING btree ("visit_id");--> statement-breakpoint
+CREATE INDEX "prescriptions_by_doctor" ON "prescriptions" USING btree ("doctor_id","sent_at");--> statement-breakpoint
+CREATE INDEX "prescriptions_by_pharmacy" ON "prescriptions" USING btree ("pharmacy_id","sent_at");--> statement-breakpoint
+CREATE INDEX "prescriptions_to_dispense" ON "prescriptions" USING btree ("pharmacy_id","sent_at") WHERE status = 'sent';--> statement-breakpoint
 CREATE UNIQUE INDEX "wait_entries_one_consultation" ON "wait_entries" USING btree ("doctor_id") WHERE status = 'in_consultation';--> statement-breakpoint
 CREATE UNIQUE INDEX "wait_entries_one_active" ON "wait_entries" USING btree ("clinic_id","doctor_id","patient_id") WHERE status in ('waiting', 'in_consultation');--> statement-breakpoint
 CREATE INDEX "reports_by_patient" ON "reports" USING btree ("patient_id","resulted_at");--> statement-breakpoint
 CREATE INDEX "visits_by_patient" ON "visits" USING btree ("patient_id","created_at");--> statement-breakpoint
 CREATE INDEX "visits_by_date" ON "visits" USING btree ("clinic_id","date");--> statement-breakpoint
+CREATE INDEX "visits_open" ON "visits" USING btree ("doctor_id","created_at") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "vitals_by_patient" ON "vitals" USING btree ("patient_id","taken_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_entity" ON "audit_log" USING btree ("entity_id");--> statement-breakpoint

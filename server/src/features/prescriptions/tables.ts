@@ -1,6 +1,8 @@
+import {sql} from 'drizzle-orm';
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {
+  type LateAllergy,
   PRESCRIPTION_STATUSES,
   type PrescriptionItem,
   type SignedDetails,
@@ -25,6 +27,9 @@ export const prescriptions = pgTable(
     status: text({enum: PRESCRIPTION_STATUSES}).notNull(),
     signed: jsonb().$type<SignedDetails>(),
     confirmedWarnings: jsonb().$type<Warning[]>().notNull().default([]),
+    heldWarnings: jsonb().$type<Warning[]>().notNull().default([]),
+    lateAllergies: jsonb().$type<LateAllergy[]>().notNull().default([]),
+    groupIds: uuid().array().notNull().default([]),
     notSupplied: uuid().array().notNull().default([]),
     createdAt: instant().notNull(),
     sentAt: instant(),
@@ -33,8 +38,15 @@ export const prescriptions = pgTable(
   table => [
     index('prescriptions_by_patient').on(table.patientId, table.sentAt),
     index('prescriptions_by_visit').on(table.visitId),
+    index('prescriptions_by_doctor').on(table.doctorId, table.sentAt),
+    index('prescriptions_by_pharmacy').on(table.pharmacyId, table.sentAt),
+    index('prescriptions_to_dispense')
+      .on(table.pharmacyId, table.sentAt)
+      .where(sql`status = 'sent'`),
     withinClinic('prescriptions_visit', [table.clinicId, table.visitId], visits),
     withinClinic('prescriptions_patient', [table.clinicId, table.patientId], patients),
     withinClinic('prescriptions_doctor', [table.clinicId, table.doctorId], members),
   ],
 );
+
+export type PrescriptionRow = typeof prescriptions.$inferSelect;

@@ -1,4 +1,14 @@
-import {date, index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
+import {sql} from 'drizzle-orm';
+import {
+  date,
+  doublePrecision,
+  index,
+  pgTable,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import {VISIT_STATUSES} from '../../../../contract/schemas/visits';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
@@ -23,7 +33,33 @@ export const visits = pgTable(
     unique('visits_in_clinic').on(table.id, table.clinicId),
     index('visits_by_patient').on(table.patientId, table.createdAt),
     index('visits_by_date').on(table.clinicId, table.date),
+    index('visits_open')
+      .on(table.doctorId, table.createdAt)
+      .where(sql`status = 'open'`),
     withinClinic('visits_patient', [table.clinicId, table.patientId], patients),
     withinClinic('visits_doctor', [table.clinicId, table.doctorId], members),
+  ],
+);
+
+/** A reading belongs to the patient, since the desk takes it before any visit has begun. */
+export const vitals = pgTable(
+  'vitals',
+  {
+    id: primaryId(),
+    clinicId: uuid().notNull(),
+    patientId: uuid().notNull(),
+    date: date().notNull(),
+    takenAt: instant().notNull(),
+    weightKg: doublePrecision(),
+    heightCm: doublePrecision(),
+    systolic: smallint(),
+    diastolic: smallint(),
+    pulse: smallint(),
+    temperature: doublePrecision(),
+    spo2: smallint('spo2'),
+  },
+  table => [
+    index('vitals_by_patient').on(table.patientId, table.takenAt),
+    withinClinic('vitals_patient', [table.clinicId, table.patientId], patients),
   ],
 );

@@ -1,0 +1,24 @@
+import type {Directions} from '../../../../contract/schemas/prescriptions';
+import {toMember} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/route';
+import {lookUpMedicines} from '../medicines/lookUpMedicines';
+import {requireMedicines} from '../prescriptions/requireMedicines';
+import {doctorDoses} from './tables';
+
+/** Null goes back to the medicine's own default. */
+export const setOwnDefault = async (
+  call: Call<'doctor'>,
+  medicineId: string,
+  ownDefault: Directions | null,
+) => {
+  const {clinicId, memberId: doctorId} = call.actor;
+  requireMedicines([{medicineId}], await lookUpMedicines(call.db, clinicId, [medicineId]));
+  await call.db
+    .insert(doctorDoses)
+    .values({clinicId, doctorId, medicineId, ownDefault})
+    .onConflictDoUpdate({
+      target: [doctorDoses.doctorId, doctorDoses.medicineId],
+      set: {ownDefault},
+    });
+  call.emit('group.changed', medicineId, toMember(doctorId));
+};

@@ -1,0 +1,37 @@
+import {boolean, index, jsonb, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+
+import type {Directions, PrescriptionItem} from '../../../../contract/schemas/prescriptions';
+import {primaryId, withinClinic} from '../../shared/database/columns';
+import {members} from '../accounts/tables';
+import {owningClinic} from '../clinics/tables';
+
+export const medicineGroups = pgTable(
+  'medicine_groups',
+  {
+    id: primaryId(),
+    clinicId: owningClinic(),
+    ownerDoctorId: uuid(),
+    name: text().notNull(),
+    items: jsonb().$type<PrescriptionItem[]>().notNull(),
+  },
+  table => [
+    index('medicine_groups_by_owner').on(table.clinicId, table.ownerDoctorId),
+    withinClinic('medicine_groups_owner', [table.clinicId, table.ownerDoctorId], members),
+  ],
+);
+
+/** What is remembered about one doctor and one medicine. */
+export const doctorDoses = pgTable(
+  'doctor_doses',
+  {
+    clinicId: uuid().notNull(),
+    doctorId: uuid().notNull(),
+    medicineId: uuid().notNull(),
+    ownDefault: jsonb().$type<Directions>(),
+    hasSentStarter: boolean().notNull().default(false),
+  },
+  table => [
+    primaryKey({columns: [table.doctorId, table.medicineId]}),
+    withinClinic('doctor_doses_doctor', [table.clinicId, table.doctorId], members),
+  ],
+);

@@ -1,0 +1,60 @@
+import {and, eq} from 'drizzle-orm';
+
+import type {ChangePrescriptionInput} from '../../../../contract/schemas/prescriptions';
+import {reach} from '../../shared/access/reach';
+import {toMember} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/route';
+import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
+import {announcePrescription, itsPatientAndPharmacy, notifyAbout} from './announcePrescription';
+import {columnsFor, prescriptionOwners, visibleTo} from './findPrescription';
+import {presentPrescription} from './presentPrescription';
+import {refuseInState} from './refuseInState';
+import {prescriptions} from './tables';
+
+/** A doctor cancels; the pharmacy dispenses or marks items. The row lock lets only one close it. */
+export const changePrescription = async (
+  call: Call<'doctor' | 'centre'>,
+  id: string,
+  {status, notSupplied}: ChangePrescriptionInput,
+) => {
+  const {db, actor, at} = call;
+  const isAllowed =
+    actor.role === 'doctor' ? status === 'cancelled' && !notSupplied : status !== 'cancelled';
+  if (!isAllowed) {
+    throw accessDenied();
+  }
+  const before = foundOrDenied(
+    await db
+      .select(columnsFor(actor.role))
+      .from(prescriptions)
+      .where(and(eq(prescriptions.id, id), visibleTo(actor.role, reach(actor, prescriptionOwners))))
+      .for('update'),
+  );
+  if (before.status === 'cancelled' && status === 'cancelled') {
+    return presentPrescription(call, before);
+  }
+  // A second "dispensed" is refused too: it warns the second counter off handing over again.
+  if (before.status !== 'sent') {
+    return refuseInState(call, before);
+  }
+  if (notSupplied?.some(medicineId => !before.items.some(item => item.medicineId === medicineId))) {
+    throw accessDenied();
+  }
+
+  const change = {
+    status: status ?? before.status,
+    closedAt: status ? at : null,
+    notSupplied: [...new Set(notSupplied ?? before.notSupplied)],
+  };
+  await db.update(prescriptions).set(change).where(eq(prescriptions.id, id));
+  const row = {...before, ...change};
+  announcePrescription(call, row);
+  if (status === 'cancelled') {
+    const prescriber = row.doctorId === actor.memberId ? [] : [toMember(row.doctorId)];
+    notifyAbout(call, row, 'prescriptionCancelled', [...itsPatientAndPharmacy(row), ...prescriber]);
+  }
+  if (row.notSupplied.some(medicineId => !before.notSupplied.includes(medicineId))) {
+    notifyAbout(call, row, 'itemsNotSupplied', [toMember(row.doctorId)]);
+  }
+  return presentPrescription(call, row, status ?? 'supplyChanged');
+};

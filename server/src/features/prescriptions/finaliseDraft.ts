@@ -1,0 +1,42 @@
+import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
+import type {FindMedicine} from '../../../../contract/rules/safety/contents';
+import type {RunningCourse} from '../../../../contract/rules/safety/runningCourses';
+import {signedDetailsSchema} from '../../../../contract/schemas/prescriptions';
+import type {Call} from '../../shared/http/route';
+import {safetyKnowledge} from '../medicines/catalogue';
+import type {PrescribingRecord} from './readPrescribingRecord';
+import type {PrescriptionRow} from './tables';
+
+type Grounds = {
+  record: PrescribingRecord;
+  today: string;
+  runningCourses: RunningCourse[];
+  findMedicine: FindMedicine;
+  confirmedKeys: string[];
+};
+
+/** The draft signed and sent, or else held with its warnings if any one is unconfirmed. */
+export const finaliseDraft = (
+  {actor, at}: Call<'doctor'>,
+  draft: PrescriptionRow,
+  {record, confirmedKeys, ...grounds}: Grounds,
+): PrescriptionRow => {
+  const {warnings} = checkPrescription({
+    ...grounds,
+    patient: record,
+    items: draft.items,
+    knowledge: safetyKnowledge,
+  });
+  const confirmed = new Set(confirmedKeys);
+  if (!warnings.every(warning => confirmed.has(warning.key))) {
+    return {...draft, heldWarnings: warnings};
+  }
+  const signed = signedDetailsSchema.parse({
+    date: grounds.today,
+    patient: record,
+    prescriber: {...actor, name: actor.displayName},
+    clinic: actor.clinic,
+    pharmacyName: record.centre?.name ?? null,
+  });
+  return {...draft, status: 'sent', sentAt: at, signed, confirmedWarnings: warnings};
+};

@@ -1,0 +1,47 @@
+import {ageOn} from '../../../../contract/rules/patients/age';
+import type {Prescription, SignedDetails} from '../../../../contract/schemas/prescriptions';
+import type {Work} from '../../shared/work/work';
+import type {PrescriptionRow} from './tables';
+
+type Action =
+  | 'viewed'
+  | 'drafted'
+  | 'held'
+  | 'discarded'
+  | 'sent'
+  | 'warningConfirmed'
+  | 'dispensed'
+  | 'cancelled'
+  | 'supplyChanged'
+  | 'allergyFlagged';
+
+type Row = PrescriptionRow & {currentAllergies?: string[] | null};
+
+export const auditPrescription = (
+  work: Work,
+  action: Action,
+  {id, clinicId, patientId}: Pick<Row, 'id' | 'clinicId' | 'patientId'>,
+  detail?: string,
+) => work.audit({action: `prescription.${action}`, entityId: id, clinicId, patientId, detail});
+
+const summarise = ({patient, ...signed}: SignedDetails) => ({
+  ...signed,
+  patient: {
+    ...patient,
+    age: {...ageOn(patient.dob, signed.date), isEstimate: patient.dobIsEstimate},
+  },
+});
+
+/** The only way from a row to a reply, so that nothing is returned without its audit entry. */
+export const presentPrescription = (
+  work: Work,
+  row: Row,
+  action: Action = 'viewed',
+): Prescription => {
+  auditPrescription(work, action, row);
+  return {
+    ...row,
+    signed: row.signed && summarise(row.signed),
+    currentAllergies: row.currentAllergies ?? undefined,
+  };
+};

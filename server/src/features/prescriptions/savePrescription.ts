@@ -1,0 +1,127 @@
+import {randomUUID} from 'node:crypto';
+
+import {areSameItems, isStarterDose} from '../../../../contract/rules/prescribing/sameItems';
+import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
+import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
+import {toMember} from '../../shared/events/audiences';
+import {type Call, WithStatus} from '../../shared/http/route';
+import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {clinicDay} from '../../shared/time/clinicTime';
+import {lookUpMedicines} from '../medicines/lookUpMedicines';
+import {announcePrescription, itsPatientAndPharmacy, notifyAbout} from './announcePrescription';
+import {finaliseDraft} from './finaliseDraft';
+import {findPrescription} from './findPrescription';
+import {auditPrescription, presentPrescription} from './presentPrescription';
+import {type PrescribingRecord, readPrescribingRecord} from './readPrescribingRecord';
+import {refuseInState} from './refuseInState';
+import {requireMedicines} from './requireMedicines';
+import {storePrescription} from './storePrescription';
+import type {PrescriptionRow} from './tables';
+
+type Answer = Prescription | WithStatus<Prescription> | Refusal;
+
+/** A late draft or a second Finalise changes nothing. Finalising other medicines must not pass. */
+const answerAlreadySent = async (call: Call, id: string, input: SavePrescriptionInput) => {
+  const sent = await findPrescription(call, id);
+  return input.status === 'draft' || areSameItems(sent.items, input.items)
+    ? new WithStatus(200, presentPrescription(call, sent))
+    : refuseInState(call, sent);
+};
+
+const requirePharmacy = ({centre}: PrescribingRecord) => {
+  if (!centre) {
+    throw accessDenied();
+  }
+  if (centre.type !== 'pharmacy') {
+    throw new Refusal(400, 'not_a_pharmacy', {field: 'pharmacyId'});
+  }
+};
+
+const answerSent = (call: Call, row: PrescriptionRow) => {
+  for (const warning of row.confirmedWarnings) {
+    auditPrescription(call, 'warningConfirmed', row, warning.message);
+  }
+  announcePrescription(call, row);
+  notifyAbout(call, row, 'prescriptionSent', itsPatientAndPharmacy(row));
+  return presentPrescription(call, row, 'sent');
+};
+
+const answerDraft = (call: Call, row: PrescriptionRow) => {
+  call.emit('prescription.changed', row.id, toMember(row.doctorId));
+  if (row.heldWarnings.length === 0) {
+    return presentPrescription(call, row, 'drafted');
+  }
+  const current = presentPrescription(call, row, 'held');
+  return new Refusal(409, 'warnings_unconfirmed', {warnings: row.heldWarnings, current});
+};
+
+/** Saves a draft, or finalises it. */
+export const savePrescription = async (
+  call: Call<'doctor'>,
+  input: SavePrescriptionInput,
+): Promise<Answer> => {
+  const {actor, db, at} = call;
+  const {id = randomUUID(), pharmacyId = actor.defaultPharmacyId, visitId, items, groupIds} = input;
+  const {today} = clinicDay(actor.clinic.timezone, call.now);
+  const startAgain = () => savePrescription(call, {...input, id});
+
+  const record = await readPrescribingRecord(call, {id, visitId, pharmacyId, today});
+  if (record.existing && record.existing.visitId !== visitId) {
+    throw accessDenied();
+  }
+  if (record.existing && record.existing.status !== 'draft') {
+    return answerAlreadySent(call, id, input);
+  }
+  if (record.isMerged) {
+    // The visit moved to another record while this waited for the lock. A retry finds it there.
+    throw new Refusal(503, 'server_busy');
+  }
+  if (input.pharmacyId) {
+    requirePharmacy(record);
+  }
+
+  const runningCourses = listRunningCourses(record.recent, today);
+  const medicineIds = [...items, ...runningCourses].map(item => item.medicineId);
+  const findMedicine = await lookUpMedicines(db, actor.clinicId, medicineIds);
+  requireMedicines(items, findMedicine);
+
+  const draft: PrescriptionRow = {
+    id,
+    clinicId: actor.clinicId,
+    visitId,
+    patientId: record.patientId,
+    doctorId: actor.memberId,
+    pharmacyId: record.centre && pharmacyId,
+    items,
+    groupIds,
+    status: 'draft',
+    signed: null,
+    confirmedWarnings: [],
+    heldWarnings: [],
+    lateAllergies: [],
+    notSupplied: [],
+    createdAt: at,
+    sentAt: null,
+    closedAt: null,
+  };
+  const grounds = {
+    record,
+    today,
+    runningCourses,
+    findMedicine,
+    confirmedKeys: input.confirmedWarnings,
+  };
+  const next = input.status === 'sent' ? finaliseDraft(call, draft, grounds) : draft;
+  const sentStarterIds = items
+    .filter(item => next.status === 'sent' && isStarterDose(item, findMedicine(item.medicineId)))
+    .map(item => item.medicineId);
+
+  const row = await storePrescription(call, next, {
+    recentCount: record.recentCount,
+    sentStarterIds,
+  });
+  if (!row) {
+    return startAgain();
+  }
+  return row.status === 'sent' ? answerSent(call, row) : answerDraft(call, row);
+};

@@ -1,0 +1,30 @@
+import {and, eq} from 'drizzle-orm';
+
+import {mergeNotes} from '../../../../contract/rules/visits/mergeNotes';
+import type {ChangeVisitInput} from '../../../../contract/schemas/visits';
+import {toTeam} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {finishVisit} from './finishVisit';
+import {visits} from './tables';
+
+/** Notes are taken after Finish too, since another device may have been offline. */
+export const changeVisit = async (call: Call<'doctor'>, id: string, input: ChangeVisitInput) => {
+  const {db, actor} = call;
+  const isOwn = and(eq(visits.id, id), eq(visits.doctorId, actor.memberId));
+  const visit = foundOrDenied(await db.select().from(visits).where(isOwn).for('no key update'));
+
+  const {diagnosis = visit.diagnosis} = input;
+  const notes =
+    input.notes === undefined
+      ? visit.notes
+      : mergeNotes(visit.notes, input.notes, input.notesBefore);
+  if (notes !== visit.notes || diagnosis !== visit.diagnosis) {
+    await db.update(visits).set({notes, diagnosis}).where(isOwn);
+    call.emit('visit.changed', id, toTeam(actor.clinicId));
+  }
+  if (input.status !== 'done') {
+    return {...visit, notes, diagnosis};
+  }
+  return {...visit, notes, diagnosis, ...(await finishVisit(call, id))};
+};

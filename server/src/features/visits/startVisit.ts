@@ -1,0 +1,42 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq} from 'drizzle-orm';
+
+import type {StartVisitInput} from '../../../../contract/schemas/visits';
+import type {TeamRole} from '../../shared/access/actor';
+import {toTeam} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {clinicDay} from '../../shared/time/clinicTime';
+import {findPatient} from '../patients/findPatient';
+import {visits} from './tables';
+
+/** Starting the same visit again returns it as it stands. */
+export const startVisit = async (
+  call: Call<TeamRole>,
+  input: StartVisitInput & {doctorId: string},
+) => {
+  const {db, actor, at} = call;
+  const {today} = clinicDay(actor.clinic.timezone, call.now);
+  const {id = randomUUID(), doctorId} = input;
+  // A device whose clock runs ahead must not lose its visit, nor date it in the future.
+  const date = input.date && input.date < today ? input.date : today;
+  const {id: patientId} = await findPatient(call, input.patientId);
+
+  const [started] = await db
+    .insert(visits)
+    .values({id, clinicId: actor.clinicId, patientId, doctorId, date, createdAt: at})
+    .onConflictDoNothing()
+    .returning();
+  if (started) {
+    call.emit('visit.changed', id, toTeam(actor.clinicId));
+    return started;
+  }
+  return foundOrDenied(
+    await db
+      .select()
+      .from(visits)
+      .where(
+        and(eq(visits.id, id), eq(visits.patientId, patientId), eq(visits.doctorId, doctorId)),
+      ),
+  );
+};
