@@ -78,7 +78,7 @@ export const medicineChangesQuery = z.object({
 });
 
 export const medicineChangesSchema = z.object({
-  /** The whole starter catalogue. When it is sent, the device starts its list afresh. */
+  /** The whole starter catalogue. When it is sent, it replaces the device's copy. */
   starter: z.array(medicineSchema).nullable(),
   /** The clinic's own medicines that were added, edited or retired. */
   items: z.array(medicineSchema),

@@ -1,3 +1,11 @@
+import {medicinesApi} from '../api/medicines/medicinesApi';
+import {keep} from './keep';
 import type {KeptReads} from './keep';
 
-export const medicineReads: KeptReads = () => [];
+const {medicineList, safetyKnowledge} = medicinesApi.endpoints;
+
+/** The desk needs the knowledge too, for allergy suggestions. */
+export const medicineReads: KeptReads = ({role}) => [
+  ...(role === 'doctor' || role === 'staff' ? [keep(safetyKnowledge, undefined)] : []),
+  ...(role === 'doctor' ? [keep(medicineList, undefined)] : []),
+];

@@ -1,0 +1,21 @@
+import {useMemo} from 'react';
+
+import type {Medicine} from '../../../../contract/schemas/medicines';
+import type {ListSource} from '../../../shared/ui/lists/listSource';
+import {useMedicines} from './useMedicines';
+
+const {compare} = new Intl.Collator('en', {numeric: true});
+
+/** The clinic's own medicines by name, with the retired ones last. */
+export const useClinicMedicines = (): ListSource<Medicine> => {
+  const {source, list, overlay} = useMedicines();
+  const items = useMemo(
+    () =>
+      list &&
+      [...list.items.filter(({id}) => !overlay.has(id)), ...overlay.values()]
+        .filter(medicine => medicine.source === 'clinic')
+        .sort((a, b) => Number(a.isRetired) - Number(b.isRetired) || compare(a.name, b.name)),
+    [list, overlay],
+  );
+  return useMemo(() => ({...source, items}), [source, items]);
+};
