@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../shared/theme/colors';
 import {sizes, space, widths} from '../shared/theme/metrics';
+import {Mark} from '../widgets/identity/Mark';
 import type {TabEntry} from './screenEntry';
 import {TabItem} from './TabItem';
 
@@ -36,6 +37,7 @@ export const TabStrip = ({tabs, activeIndex, isRail = false, onSelect}: TabStrip
   return (
     <View style={[styles.rail, {paddingTop: top, paddingBottom: bottom, paddingLeft: left}]}>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.railContent}>
+        <Mark size={44} style={styles.mark} />
         <View role="tablist">{items}</View>
       </ScrollView>
     </View>
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   rail: {borderRightWidth: 1, borderColor: colors.field, backgroundColor: colors.surface},
+  mark: {alignSelf: 'center'},
   railContent: {
     width: widths.rail,
     gap: space.lg,

@@ -47,5 +47,5 @@ export const FieldShell = ({
 
 const styles = StyleSheet.create({
   label: {marginBottom: 6, marginHorizontal: space.md},
-  message: {minHeight: space.md, marginTop: 2, marginHorizontal: space.md},
+  message: {minHeight: space.md, marginVertical: 2, marginHorizontal: space.md},
 });

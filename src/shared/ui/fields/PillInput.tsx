@@ -44,6 +44,9 @@ export const PillInput = ({
         aria-label={label}
         aria-invalid={isInvalid}
         autoComplete="off"
+        // Enter closes a phone's keyboard, but in a browser the field keeps the focus.
+        submitBehavior={input.multiline ? 'newline' : 'blurAndSubmit'}
+        blurOnSubmit={false}
         placeholderTextColor={colors.secondary}
         {...input}
         onFocus={event => {

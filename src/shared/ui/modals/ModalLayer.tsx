@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {createContext, type ReactNode, useContext, useEffect, useReducer} from 'react';
 import {Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,11 +8,21 @@ import {TopLayerSlot} from './TopLayer';
 
 type ModalLayerProps = {label: string; onDismiss: () => void; children: ReactNode};
 
+const CoverContext = createContext<(change: number) => void>(() => {});
+
 const claimTouch = () => true;
 
 /** Dims the app and holds the focus. Escape, Android's back and the backdrop all dismiss it. */
 export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
   const {top} = useSafeAreaInsets();
+  const [coverCount, cover] = useReducer((count: number, change: number) => count + change, 0);
+  const coverParent = useContext(CoverContext);
+
+  useEffect(() => {
+    coverParent(1);
+    return () => coverParent(-1);
+  }, [coverParent]);
+
   const handleDismiss = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss());
 
   return (
@@ -22,6 +32,7 @@ export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={coverCount > 0}
       onRequestClose={handleDismiss}>
       <Appear style={StyleSheet.absoluteFill}>
         <View
@@ -31,13 +42,15 @@ export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
           style={styles.backdrop}
         />
       </Appear>
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onDismiss}
-        style={[styles.content, {paddingTop: top}]}>
-        {children}
-      </KeyboardAvoidingView>
-      <TopLayerSlot />
+      <CoverContext value={cover}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onDismiss}
+          style={[styles.content, {paddingTop: top}]}>
+          {children}
+        </KeyboardAvoidingView>
+        <TopLayerSlot />
+      </CoverContext>
     </Modal>
   );
 };

@@ -1,0 +1,20 @@
+import {defineConfig} from '@playwright/test';
+
+import {chromiumOptions} from './test/support/chromiumOptions';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/support/buildBrowserApp.ts',
+  workers: 1,
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: {width: 390, height: 844},
+    locale: 'en-IN',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

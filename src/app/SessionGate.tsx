@@ -1,0 +1,36 @@
+import {useEffect, useMemo, useState} from 'react';
+
+import {useSession} from '../features/session/useSession';
+import {useConfirm} from '../shared/ui/modals/useConfirm';
+import {BlankPage} from './BlankPage';
+import {Navigation, type Trail} from './Navigation';
+import {planScreens} from './planScreens';
+
+/** Builds the navigation afresh for each member, so that no screen outlives its session. */
+export const SessionGate = () => {
+  const {status, member} = useSession();
+  const confirm = useConfirm();
+  const [trail] = useState<Trail>({});
+  const {id, role, isAdmin = false} = (status === 'signedIn' && member) || {};
+  const identity = id ?? status;
+
+  const plan = useMemo(() => {
+    if (status === 'starting' || status === 'signedIn') {
+      return role && planScreens({role, isAdmin});
+    }
+    return planScreens(status);
+  }, [status, role, isAdmin]);
+
+  // An open question may name a patient.
+  useEffect(
+    () => () => {
+      void confirm(null);
+    },
+    [confirm, identity],
+  );
+
+  if (!plan?.stack.length) {
+    return <BlankPage />;
+  }
+  return <Navigation key={identity} plan={plan} memberId={id} trail={trail} />;
+};

@@ -1,0 +1,115 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import Inbox from 'lucide-react-native/icons/inbox';
+
+import {requiredTextInput} from '../../contract/schemas/common';
+import {useToaster} from '../../src/features/toasts/useToaster';
+import {Button} from '../../src/shared/ui/Button';
+import {DataList} from '../../src/shared/ui/lists/DataList';
+import {EditSheet} from '../../src/shared/ui/modals/EditSheet';
+import {ListRow} from '../../src/shared/ui/rows/ListRow';
+import {LanguagePicker} from '../../src/widgets/language/LanguagePicker';
+import {renderInKit} from '../support/renderInKit';
+
+const button = name => screen.getByRole('button', {name});
+const pass = ms => act(async () => jest.advanceTimersByTime(ms));
+
+const list = source => (
+  <DataList
+    source={{isLoading: false, isOffline: false, ...source}}
+    keyOf={String}
+    renderRow={name => <ListRow title={name} />}
+    empty={{icon: Inbox, text: 'Nobody yet'}}
+  />
+);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a button locks at once and shows its spinner after a second', async () => {
+  const save = jest.fn(() => new Promise(resolve => setTimeout(resolve, 2000)));
+  await renderInKit(<Button label="Save" onPress={save} />);
+
+  fireEvent.press(button('Save'));
+  fireEvent.press(button('Save'));
+  await pass(999);
+  expect(save).toHaveBeenCalledTimes(1);
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+  await pass(1);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  await pass(1000);
+  expect(button('Save')).toBeEnabled();
+});
+
+test('a list looks empty only when it is known to be empty', async () => {
+  const refresh = jest.fn();
+  await renderInKit(list({problem: {code: 'server_fault'}, refresh}));
+  expect(screen.queryByText('Nobody yet')).toBeNull();
+  await userEvent.press(button('Try again'));
+  expect(refresh).toHaveBeenCalledTimes(1);
+
+  screen.rerender(list({isOffline: true}));
+  expect(screen.getByText(/not saved on this device/)).toBeOnTheScreen();
+
+  screen.rerender(list({isOffline: true, items: ['Asha']}));
+  expect(screen.getByText('Offline, showing saved data')).toBeOnTheScreen();
+  expect(screen.getByText('Asha')).toBeOnTheScreen();
+
+  screen.rerender(list({items: []}));
+  expect(screen.getByText('Nobody yet')).toBeOnTheScreen();
+});
+
+test('an edit sheet explains what is wrong and never drops the text unasked', async () => {
+  const onClose = jest.fn();
+  const onSave = jest.fn().mockRejectedValueOnce({code: 'access_denied'});
+  await renderInKit(
+    <EditSheet
+      title="Rename"
+      label="Name"
+      schema={requiredTextInput(5)}
+      onSave={onSave}
+      onClose={onClose}
+    />,
+  );
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Gulmohar');
+  await userEvent.press(button('Save'));
+  expect(screen.getByText('Use at most 5 characters.')).toBeOnTheScreen();
+
+  await userEvent.paste(screen.getByLabelText('Name'), ' Neem ');
+  await userEvent.press(button('Save'));
+  expect(screen.getByText('Access denied.')).toBeOnTheScreen();
+
+  await userEvent.press(button('Close'));
+  await userEvent.press(button('Keep editing'));
+  expect(onClose).not.toHaveBeenCalled();
+
+  await userEvent.press(button('Save'));
+  expect(onSave).toHaveBeenLastCalledWith('Neem');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a toast shows once, leaves by itself and does not redraw its caller', async () => {
+  const Caller = jest.fn(function Caller() {
+    const toaster = useToaster();
+    return <Button label="Add" onPress={() => toaster.warning('Already added')} />;
+  });
+  await renderInKit(<Caller />);
+  Caller.mockClear();
+
+  await userEvent.press(button('Add'));
+  await userEvent.press(button('Add'));
+  expect(screen.getAllByText('Already added')).toHaveLength(1);
+  await pass(3000);
+  expect(screen.queryByText('Already added')).toBeNull();
+  expect(Caller).not.toHaveBeenCalled();
+});
+
+test('a chosen language applies at once and is saved on the device', async () => {
+  const {device} = await renderInKit(<LanguagePicker />);
+
+  await userEvent.press(button(/Language/));
+  await userEvent.press(button('हिन्दी'));
+
+  expect(await screen.findByText('भाषा')).toBeOnTheScreen();
+  expect(await device.storage.getMany(['language'])).toEqual(['hi']);
+});

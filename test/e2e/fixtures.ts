@@ -1,0 +1,66 @@
+import AxeBuilder from '@axe-core/playwright';
+import {test as base, expect} from '@playwright/test';
+
+import {browserApp} from '../../server/src/shared/http/browserApp';
+import {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
+import {signInBrowser} from '../support/signInBrowser';
+import {startTestServer} from '../support/startTestServer';
+
+// Chromium itself logs every refusal and lost connection, which tests cause on purpose.
+const EXPECTED = /^Failed to load resource: (net::|the server responded with a status of 4(?!04))/;
+
+export const WIDE = {viewport: {width: 1280, height: 800}};
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await startTestServer({mounts: [() => browserApp(BROWSER_APP_FOLDER)]});
+      await provide(server);
+      await server.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  clinic: async ({server}, provide) => provide(await server.createClinic()),
+
+  /** `openAs(person, {path, ...contextOptions})` opens a window of their own; `null` is a visitor. */
+  openAs: async ({browser, server}, provide) => {
+    const contexts = [];
+    const errors = [];
+
+    await provide(async (person, {path = '', ...options} = {}) => {
+      const context = await browser.newContext({
+        baseURL: `${server.url}/app/`,
+        serviceWorkers: 'block',
+        ...options,
+      });
+      contexts.push(context);
+      context.on('weberror', failure => errors.push(failure.error().stack));
+      context.on('console', message => {
+        if (message.type() === 'error' && !EXPECTED.test(message.text())) {
+          errors.push(message.text());
+        }
+      });
+      const page = await context.newPage();
+      if (person) {
+        await signInBrowser(page, server.url, person);
+      }
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(errors, 'errors in the console').toEqual([]);
+  },
+});
+
+export const expectAccessible = async page => {
+  const {violations} = await new AxeBuilder({page}).analyze();
+  const findings = violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
+  expect(findings).toEqual([]);
+};
+
+export {expect};
