@@ -90,6 +90,8 @@ export const prescriptionSchema = z.object({
   confirmedWarnings: z.array(warningSchema),
   /** The warnings that stopped Finalise, on a draft that is therefore not sent. */
   heldWarnings: z.array(warningSchema),
+  /** The groups that a draft was built from. */
+  groupIds: z.array(idField).optional(),
   /** Allergies recorded after sending that match an item. */
   lateAllergies: z.array(lateAllergySchema),
   /** The record's allergies as they are now. Given to a pharmacy until it has dispensed. */

@@ -38,7 +38,11 @@ const namesPatient = (q: string) => {
 const selectFiltered = ({db, actor}: Call, {patientId, status, q, ...page}: PrescriptionQuery) => {
   const {cursorAt, cursorId, fetchCount} = newestFirst(page);
   const wantsDrafts = status?.every(wanted => wanted === 'draft');
-  const isOwnDraft = and(eq(prescriptions.doctorId, actor.memberId), isNull(prescriptions.sentAt));
+  const isOwnDraft = and(
+    eq(prescriptions.doctorId, actor.memberId),
+    isNull(prescriptions.sentAt),
+    sql`${prescriptions.items} <> '[]'`,
+  );
   const orderedBy = wantsDrafts ? prescriptions.createdAt : prescriptions.sentAt;
   return db
     .select(columnsFor(actor.role))

@@ -42,6 +42,7 @@ export const presentPrescription = (
   return {
     ...row,
     signed: row.signed && summarise(row.signed),
+    groupIds: row.status === 'draft' ? row.groupIds : undefined,
     currentAllergies: row.currentAllergies ?? undefined,
   };
 };

@@ -1,0 +1,72 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import type {Prescription, Warning} from '../../../../contract/schemas/prescriptions';
+import {defineDraft} from '../../drafts/defineDraft';
+import type {RootState} from '../../redux/rootReducer';
+import {prescriptionsApi} from './prescriptionsApi';
+import {type Draft, finalise, saveDraft} from './prescriptionWrites';
+
+/** Why the server would not send a draft. */
+type Refused = {code: string; warnings: Warning[]};
+export type OpenDraft = {draft: Draft; refused?: Refused};
+
+/** By visit: a draft that has been edited since it was last queued. */
+export const editedDrafts = defineDraft<Draft>('prescription');
+
+const selectOwnDrafts = prescriptionsApi.endpoints.ownDrafts.select();
+
+const fromServer = ({
+  id,
+  visitId,
+  patientId,
+  items,
+  pharmacyId,
+  groupIds = [],
+  heldWarnings,
+}: Prescription): OpenDraft => ({
+  draft: {id, visitId, patientId, items, pharmacyId, groupIds},
+  refused:
+    heldWarnings.length > 0 ? {code: 'warnings_unconfirmed', warnings: heldWarnings} : undefined,
+});
+
+/** The doctor's unsent drafts, latest last: the server's, under queued ones, under fresh edits. */
+export const selectDrafts = createSelector(
+  [
+    (state: RootState) => selectOwnDrafts(state).data?.items,
+    saveDraft.selectAll,
+    finalise.selectAll,
+    editedDrafts.selectAll,
+  ],
+  (stored, saves, finalised, edited) => {
+    const byId = new Map<string, OpenDraft>();
+    const put = (open: OpenDraft) => {
+      byId.delete(open.draft.id);
+      byId.set(open.draft.id, open);
+    };
+    stored?.map(fromServer).reverse().forEach(put);
+    for (const {input, reply} of saves) {
+      if (!reply || reply.status === 'draft') {
+        put({draft: input.draft});
+      }
+    }
+    for (const {input, status, error} of finalised) {
+      if (status === 'refused' && error) {
+        const warnings = (error.warnings ?? []) as Warning[];
+        put({draft: input.draft, refused: {code: error.code, warnings}});
+      }
+    }
+    Object.values(edited).forEach(draft => put({draft}));
+    finalised
+      .filter(write => write.status !== 'refused')
+      .forEach(({input}) => byId.delete(input.draft.id));
+    return [...byId.values()];
+  },
+);
+
+export const selectDraftOf = (state: RootState, visitId: string) =>
+  selectDrafts(state)
+    .filter(({draft}) => draft.visitId === visitId)
+    .pop();
+
+export const selectHasDraft = (state: RootState, visitId: string) =>
+  Boolean(selectDraftOf(state, visitId)?.draft.items.length);

@@ -1,0 +1,101 @@
+import {useMemo} from 'react';
+
+import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
+import type {Prescription} from '../../../../contract/schemas/prescriptions';
+import {useToday} from '../../clock/useClock';
+import {useAppSelector} from '../../redux/hooks';
+import type {RootState} from '../../redux/rootReducer';
+import {usePagedSource, useRecordSource} from '../useSource';
+import {
+  prescriptionsApi,
+  usePrescriptionQuery,
+  usePrescriptionsInfiniteQuery,
+} from './prescriptionsApi';
+import {cancelPrescription, finalise} from './prescriptionWrites';
+
+/** Only the server changes a status. `queued` says what this device has yet to tell it. */
+export type ShownPrescription = Prescription & {
+  queued?: 'finalise' | 'stuck' | 'cancel';
+  writtenOn?: string;
+};
+
+type QueuedFinalise = ReturnType<typeof finalise.selectAll>[number];
+type QueuedCancels = ReturnType<typeof cancelPrescription.selectPending>;
+
+export const dateOfPrescription = ({signed, writtenOn, createdAt}: ShownPrescription) =>
+  signed?.date ?? writtenOn ?? createdAt.slice(0, 10);
+
+export const isWithdrawn = ({status, queued}: ShownPrescription) =>
+  status === 'cancelled' || queued === 'cancel';
+
+const fromQueue = ({input, reply, status, queuedAt}: QueuedFinalise): ShownPrescription =>
+  reply ?? {
+    ...input.draft,
+    clinicId: '',
+    doctorId: '',
+    pharmacyId: input.draft.pharmacyId ?? null,
+    status: 'draft',
+    queued: status === 'waiting' ? 'finalise' : 'stuck',
+    writtenOn: input.date,
+    signed: null,
+    confirmedWarnings: input.confirmed,
+    heldWarnings: [],
+    lateAllergies: [],
+    notSupplied: [],
+    createdAt: queuedAt,
+    sentAt: null,
+    closedAt: null,
+  };
+
+const withCancel = (shown: ShownPrescription, cancels: QueuedCancels): ShownPrescription => {
+  const cancel = cancels.find(({input}) => input.prescription.id === shown.id);
+  return cancel && shown.status === 'sent' ? (cancel.reply ?? {...shown, queued: 'cancel'}) : shown;
+};
+
+/** A patient's finalised prescriptions, newest first. `known` holds the queued ones even offline. */
+export const useHistory = (patientId: string) => {
+  const source = usePagedSource<Prescription>(usePrescriptionsInfiniteQuery({patientId}));
+  const finalised = useAppSelector(finalise.selectAll);
+  const cancels = useAppSelector(cancelPrescription.selectPending);
+  const stored = source.items;
+
+  const known = useMemo(() => {
+    const queued = finalised
+      .filter(({input, status}) => input.draft.patientId === patientId && status !== 'refused')
+      .filter(({input}) => !stored?.some(({id}) => id === input.draft.id))
+      .map(fromQueue)
+      .reverse();
+    return [...queued, ...(stored ?? [])].map(shown => withCancel(shown, cancels));
+  }, [stored, finalised, cancels, patientId]);
+
+  return useMemo(() => ({...source, items: stored && known, known}), [source, stored, known]);
+};
+
+export const useRunningCourses = (history: readonly ShownPrescription[]) => {
+  const today = useToday();
+  return useMemo(() => {
+    const standing = history.filter(shown => !isWithdrawn(shown));
+    return listRunningCourses(
+      standing.map(shown => ({date: dateOfPrescription(shown), items: shown.items})),
+      today,
+    );
+  }, [history, today]);
+};
+
+const selectListed = (state: RootState, id: string) =>
+  prescriptionsApi.util
+    .selectCachedArgsForQuery(state, 'prescriptions')
+    .flatMap(
+      filter => prescriptionsApi.endpoints.prescriptions.select(filter)(state).data?.pages ?? [],
+    )
+    .flatMap(page => page.items)
+    .find(prescription => prescription.id === id);
+
+export const usePrescription = (id: string) => {
+  const source = useRecordSource(usePrescriptionQuery(id));
+  const cancels = useAppSelector(cancelPrescription.selectPending);
+  // Offline, it may be on the device only as part of its patient's history.
+  const listed = useAppSelector(state => (source.problem ? undefined : selectListed(state, id)));
+  const found = source.data ?? listed;
+  return {...source, data: found && withCancel(found, cancels)};
+};

@@ -1,0 +1,39 @@
+import type {Visit} from '../../../../contract/schemas/visits';
+import {defineDraft} from '../../drafts/defineDraft';
+import {enqueue} from '../../outbox/outboxActions';
+import type {AppThunk, RootState} from '../../redux/rootReducer';
+import {saveVisitText, type VisitSubject, type VisitText} from './visitWrites';
+
+/** By visit: notes and a diagnosis that have been typed and not yet queued. */
+export const typedText = defineDraft<VisitText>('visitText');
+
+export const typeNotes = (visit: Visit, notes: string) =>
+  typedText.update(visit.id, typed => ({notesBefore: visit.notes, ...typed, notes}));
+
+export const typeDiagnosis = (visit: Visit, diagnosis: string) =>
+  typedText.update(visit.id, typed => ({...typed, diagnosis}));
+
+export const selectIsTextWaiting = (state: RootState, visitId: string) =>
+  saveVisitText
+    .selectAll(state)
+    .some(({input, status}) => input.visitId === visitId && status !== 'sent');
+
+export const queueTypedText =
+  (subject: VisitSubject): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const text = typedText.select(getState(), subject.visitId);
+    if (!text) {
+      return;
+    }
+    await dispatch(enqueue(saveVisitText({...subject, text})));
+    // Whatever was typed meanwhile carries on from the text that has just been queued.
+    const rebase = (typed: VisitText) => ({
+      ...typed,
+      ...(text.notes !== undefined && {notesBefore: text.notes}),
+    });
+    dispatch(
+      typedText.update(subject.visitId, typed =>
+        typed && typed !== text ? rebase(typed) : undefined,
+      ),
+    );
+  };

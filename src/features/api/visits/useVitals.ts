@@ -1,0 +1,24 @@
+import {useMemo} from 'react';
+
+import {useAppSelector} from '../../redux/hooks';
+import {useVitalsQuery} from './visitsApi';
+import {recordVitals, removeVitals} from './visitWrites';
+
+/** A patient's readings, newest first, with those still queued. */
+export const useVitals = (patientId: string) => {
+  const known = useVitalsQuery(patientId).currentData?.items;
+  const recorded = useAppSelector(recordVitals.selectPending);
+  const removed = useAppSelector(removeVitals.selectPending);
+
+  return useMemo(() => {
+    const queued = recorded
+      .map(({input}) => input.vitals)
+      .filter(vitals => vitals.patientId === patientId);
+    const byId = new Map([...(known ?? []), ...queued].map(vitals => [vitals.id, vitals]));
+    removed.forEach(({input}) => byId.delete(input.vitals.id));
+    return [...byId.values()].sort((a, b) => (a.takenAt < b.takenAt ? 1 : -1));
+  }, [known, recorded, removed, patientId]);
+};
+
+export const useLastWeighing = (patientId: string) =>
+  useVitals(patientId).find(vitals => vitals.weightKg !== null);
