@@ -31,7 +31,7 @@ export const createBrowserNotifications = (): Notifications => {
       // Phone browsers show a banner only through the service worker.
       const registration = await navigator.serviceWorker?.getRegistration();
       if (registration?.active) {
-        await registration.showNotification(title, options);
+        registration.active.postMessage({showBanner: {title, ...options}});
         return;
       }
       const banner = new Notification(title, options);

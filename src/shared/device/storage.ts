@@ -11,7 +11,7 @@ export class StorageError extends Error {
 }
 
 /**
- * Text by key. A write resolves only once it is on disk, and each call is all or nothing.
+ * Text by key. A write resolves only once it is on disk, and `setMany` is all or nothing.
  * Every method rejects with a `StorageError`.
  */
 export type Storage = {

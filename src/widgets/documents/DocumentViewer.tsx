@@ -32,8 +32,10 @@ export const DocumentViewer = ({style, ...source}: DocumentViewerProps) => {
   const [zoom, setZoom] = useState(1);
   const isSlow = useIsSlow(status === 'loading');
 
-  const handleOpen = (password = attempt.password) =>
+  const handleOpen = (password = attempt.password) => {
+    setStatus('loading');
     setAttempt({number: attempt.number + 1, password});
+  };
 
   return (
     <View style={[styles.viewer, style]}>

@@ -1,0 +1,20 @@
+import './src/shared/native/polyfills';
+import 'react-native-gesture-handler';
+import {API_URL} from '@env';
+import {AppRegistry} from 'react-native';
+
+import {App} from './App';
+import {name as appName} from './app.json';
+import {createPhoneDevice} from './src/shared/native/createPhoneDevice';
+import {SlipEasel} from './src/shared/native/SlipEasel';
+
+const device = createPhoneDevice(API_URL);
+
+const PhoneApp = () => (
+  <>
+    <App device={device} />
+    <SlipEasel />
+  </>
+);
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,65 @@
+import NetInfo from '@react-native-community/netinfo';
+import {AppState, Linking} from 'react-native';
+import {getLocales} from 'react-native-localize';
+
+import {createLoneTab} from '../device/createLoneTab';
+import type {Device} from '../device/device';
+import {createSignal} from '../device/subscriptions';
+import {createPhoneFiles} from './createPhoneFiles';
+import {createPhoneNotifications} from './createPhoneNotifications';
+import {createPhoneOutput} from './createPhoneOutput';
+import {createPhoneStorage} from './createPhoneStorage';
+import {createScratchFolder} from './createScratchFolder';
+import {keychainStore} from './keychainStore';
+import {openPhoneEventStream} from './openPhoneEventStream';
+import {PhoneDatePicker} from './PhoneDatePicker';
+import {PhoneDocumentSurface} from './PhoneDocumentSurface';
+import {PhoneDropZone} from './PhoneDropZone';
+import {PhoneRefreshControl} from './PhoneRefreshControl';
+
+const watchConnection = (serverUrl: string) => {
+  const isOnline = createSignal(true);
+  // Left alone, netinfo asks a Google address.
+  NetInfo.configure({
+    reachabilityUrl: `${serverUrl}/healthz`,
+    reachabilityTest: async response => response.ok,
+    useNativeReachability: false,
+  });
+  NetInfo.addEventListener(({isConnected, isInternetReachable}) =>
+    isOnline.set(isConnected !== false && isInternetReachable !== false),
+  );
+  return isOnline;
+};
+
+const watchForeground = () => {
+  // iOS is `inactive` under every system prompt, while the app is still on screen.
+  const isForeground = createSignal(AppState.currentState !== 'background');
+  AppState.addEventListener('change', state => isForeground.set(state !== 'background'));
+  return isForeground;
+};
+
+export const createPhoneDevice = (apiUrl: string): Device => {
+  const serverUrl = apiUrl.replace(/\/+$/, '');
+  const storage = createPhoneStorage();
+  const scratch = createScratchFolder();
+
+  return {
+    kind: 'phone',
+    serverUrl,
+    languages: getLocales().map(locale => locale.languageTag),
+    secureStore: keychainStore,
+    storage,
+    tabs: createLoneTab(),
+    isOnline: watchConnection(serverUrl),
+    isForeground: watchForeground(),
+    openEventStream: options => openPhoneEventStream(serverUrl, options),
+    files: createPhoneFiles(scratch),
+    output: createPhoneOutput(serverUrl, scratch),
+    notifications: createPhoneNotifications(storage),
+    placeCall: phone => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
+    DatePicker: PhoneDatePicker,
+    RefreshControl: PhoneRefreshControl,
+    DropZone: PhoneDropZone,
+    DocumentSurface: PhoneDocumentSurface,
+  };
+};

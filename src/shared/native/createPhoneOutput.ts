@@ -1,0 +1,90 @@
+import {saveDocuments} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+
+import {DownloadError} from '../device/files';
+import type {Download, FileContent, Output, OutputResult} from '../device/files';
+import {toFileUri} from './createScratchFolder';
+import type {ScratchFolder} from './createScratchFolder';
+import {isPickerCancelled} from './isPickerCancelled';
+import {requestSlipPicture} from './slipRequests';
+
+export const createPhoneOutput = (serverUrl: string, scratch: ScratchFolder): Output => {
+  const share = async (content: FileContent): Promise<OutputResult> => {
+    const path = await scratch.write(content);
+    const {success} = await Share.open({
+      url: toFileUri(path),
+      type: content.mimeType,
+      failOnCancel: false,
+    });
+    // Android answers as soon as an app is chosen, before that app has read the file.
+    if (Platform.OS === 'ios') {
+      await scratch.remove(path);
+    }
+    return success ? 'done' : 'cancelled';
+  };
+
+  const saveAs = async (
+    path: string,
+    {name, mimeType}: FileContent | Download,
+  ): Promise<OutputResult> => {
+    try {
+      const [{error}] = await saveDocuments({
+        sourceUris: [toFileUri(path)],
+        fileName: name,
+        mimeType,
+        copy: true,
+      });
+      if (error) {
+        throw new Error(error);
+      }
+      return 'done';
+    } catch (error) {
+      if (isPickerCancelled(error)) {
+        return 'cancelled';
+      }
+      throw error;
+    }
+  };
+
+  const fetchTo = async (target: string, {path, token, onProgress}: Download) => {
+    const response = await BlobUtil.config({path: target})
+      .fetch('GET', `${serverUrl}${path}`, {Authorization: `Bearer ${token}`})
+      .progress(received => onProgress?.(Number(received)));
+    const {status} = response.info();
+    if (status !== 200) {
+      throw new DownloadError(status);
+    }
+  };
+
+  return {
+    share,
+    save: async content => {
+      const path = await scratch.write(content);
+      return saveAs(path, content).finally(() => scratch.remove(path));
+    },
+    // Both phones offer their printers in the share sheet.
+    printPdf: async content => {
+      await share(content);
+    },
+    printSlip: async slip => {
+      await share({
+        name: `token-${slip.figure}.png`,
+        mimeType: 'image/png',
+        bytes: await requestSlipPicture(slip),
+      });
+    },
+    download: async download => {
+      const path = await scratch.reserve(download.name);
+      try {
+        await fetchTo(path, download);
+        return await saveAs(path, download);
+      } catch (error) {
+        throw error instanceof DownloadError ? error : new DownloadError(null, error);
+      } finally {
+        await scratch.remove(path);
+      }
+    },
+  };
+};

@@ -1,0 +1,58 @@
+import type {Plugin} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
+
+import {colors} from '../../src/shared/theme/colors.ts';
+
+const iconLinks: Plugin = {
+  name: 'turnwell:icon-links',
+  transformIndexHtml: () =>
+    [
+      {rel: 'icon', href: '/app/favicon-48.png', sizes: '48x48'},
+      {rel: 'icon', href: '/app/favicon.svg', type: 'image/svg+xml'},
+      {rel: 'apple-touch-icon', href: '/app/apple-touch-icon.png'},
+    ].map(attrs => ({tag: 'link', attrs, injectTo: 'head'})),
+};
+
+const registration: Plugin = {
+  name: 'turnwell:service-worker-registration',
+  apply: 'build',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: () => [
+      {tag: 'script', attrs: {type: 'module', src: './offline/register.ts'}, injectTo: 'body'},
+    ],
+  },
+};
+
+/** Icons, the web manifest, and the service worker that starts a built app with no network. */
+export const offlineApp = () => [
+  iconLinks,
+  registration,
+  VitePWA({
+    strategies: 'injectManifest',
+    srcDir: 'offline',
+    filename: 'serviceWorker.ts',
+    injectRegister: false,
+    includeManifestIcons: false,
+    injectManifest: {
+      rollupFormat: 'iife',
+      // pdf.js's worker and decoders are left out: the documents that need them come from the server.
+      globPatterns: ['**/*.{html,js,css,svg}', 'assets/*.png', 'favicon-48.png'],
+      maximumFileSizeToCacheInBytes: 8 * 1024 ** 2,
+    },
+    manifest: {
+      id: '/app/',
+      name: 'Turnwell',
+      short_name: 'Turnwell',
+      description: 'Clinic records, prescribing and a live waitlist.',
+      display: 'standalone',
+      theme_color: colors.page,
+      background_color: colors.page,
+      icons: [
+        {src: 'icon-192.png', sizes: '192x192', type: 'image/png'},
+        {src: 'icon-512.png', sizes: '512x512', type: 'image/png'},
+        {src: 'icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable'},
+      ],
+    },
+  }),
+];
