@@ -3,6 +3,7 @@ import {defineConfig} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 import svgr from 'vite-plugin-svgr';
 
+import {offlineApp} from './plugins/offlineApp.ts';
 import {refuseShims} from './plugins/refuseShims.ts';
 import {worklets} from './plugins/worklets.ts';
 
@@ -12,7 +13,7 @@ export default defineConfig({
   root: fromHere('.'),
   base: '/app/',
   cacheDir: fromHere('../.cache/vite'),
-  plugins: [svgr({include: '**/*.svg'}), rnw(), worklets(), refuseShims()],
+  plugins: [svgr({include: '**/*.svg'}), rnw(), worklets(), refuseShims(), offlineApp()],
   optimizeDeps: {
     // Every source file is scanned at start, so no screen finds a new library and reloads the page.
     entries: [

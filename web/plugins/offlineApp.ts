@@ -37,7 +37,7 @@ export const offlineApp = () => [
     injectManifest: {
       rollupFormat: 'iife',
       // pdf.js's worker and decoders are left out: the documents that need them come from the server.
-      globPatterns: ['**/*.{html,js,css,svg}', 'assets/*.png', 'favicon-48.png'],
+      globPatterns: ['**/*.{html,js,css,svg}', '{assets/*,favicon-48}.png'],
       maximumFileSizeToCacheInBytes: 8 * 1024 ** 2,
     },
     manifest: {
