@@ -21,5 +21,8 @@ export const waitForJobs = async ({db}: Services) => {
 export const runDueWork = async (services: Services) => {
   await runSweeps(services, SWEEPS);
   await services.hub.closeExpired();
+  // Retries wait by the database's clock, which cannot be moved, so they are brought forward.
+  await services.db.execute(sql`select from graphile_worker.reschedule_jobs(
+    array(select id from graphile_worker.jobs where attempts between 1 and max_attempts - 1), run_at => now())`);
   await waitForJobs(services);
 };

@@ -117,7 +117,8 @@ CREATE TABLE "follow_ups" (
 	"due_date" date NOT NULL,
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
-	"remind_at" timestamp (3) with time zone,
+	"dated_at" timestamp (3) with time zone NOT NULL,
+	"is_reminder_owed" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -136,6 +137,15 @@ CREATE TABLE "medicine_groups" (
 	"owner_doctor_id" uuid,
 	"name" text NOT NULL,
 	"items" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "display_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "display_links_key_unique" UNIQUE("key")
 );
 --> statement-breakpoint
 CREATE TABLE "medicine_counters" (
@@ -379,6 +389,7 @@ ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_visit" FOREIGN KEY ("clinic_
 ALTER TABLE "doctor_doses" ADD CONSTRAINT "doctor_doses_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_groups" ADD CONSTRAINT "medicine_groups_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_groups" ADD CONSTRAINT "medicine_groups_owner" FOREIGN KEY ("clinic_id","owner_doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "display_links" ADD CONSTRAINT "display_links_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_counters" ADD CONSTRAINT "medicine_counters_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicines" ADD CONSTRAINT "medicines_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -419,8 +430,9 @@ CREATE INDEX "centre_links_by_clinic" ON "centre_links" USING btree ("clinic_id"
 CREATE INDEX "follow_ups_by_patient" ON "follow_ups" USING btree ("patient_id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_date" ON "follow_ups" USING btree ("clinic_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "follow_ups_active" ON "follow_ups" USING btree ("clinic_id","due_date","id") WHERE status in ('scheduled', 'rescheduled');--> statement-breakpoint
-CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("due_date") WHERE is_reminder_owed;--> statement-breakpoint
 CREATE INDEX "medicine_groups_by_owner" ON "medicine_groups" USING btree ("clinic_id","owner_doctor_id");--> statement-breakpoint
+CREATE INDEX "display_links_by_clinic" ON "display_links" USING btree ("clinic_id");--> statement-breakpoint
 CREATE INDEX "medicines_by_revision" ON "medicines" USING btree ("clinic_id","revision");--> statement-breakpoint
 CREATE INDEX "notices_by_audience" ON "notices" USING btree ("audience","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("audience") WHERE read_at is null;--> statement-breakpoint

@@ -7,13 +7,16 @@ import type {Hono} from 'hono';
 import {createApp} from './app';
 import {JOBS, SWEEPS} from './features/features';
 import {type Settings, StartError} from './settings';
-import {connect} from './shared/database/connect';
 import {migrate} from './shared/database/migrate';
-import {createHub} from './shared/events/createHub';
 import type {HttpEnv} from './shared/http/route';
 import {DEFAULT_HEADERS} from './shared/http/securityHeaders';
 import {startWorker} from './shared/jobs/startWorker';
-import type {Services, Surroundings} from './shared/services';
+import {
+  openServices,
+  type ServiceSettings,
+  type Services,
+  type Surroundings,
+} from './shared/services';
 
 const DRAIN_MS = 20_000;
 // Longer than proxies keep an idle connection, so that it is never closed under them.
@@ -22,11 +25,8 @@ const KEEP_ALIVE_MS = 75_000;
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const STALLED_SOCKET_MS = 2 * 60_000;
 
-type ServerSettings = Pick<
-  Settings,
-  'DATABASE_URL' | 'DATABASE_POOL_SIZE' | 'HOST' | 'PORT' | 'CLINIC_SIGNUP' | 'TRUSTED_PROXIES'
-> &
-  Partial<Pick<Settings, 'PUBLIC_URL'>>;
+type ServerSettings = Omit<ServiceSettings, 'PUBLIC_URL'> &
+  Pick<Settings, 'HOST' | 'PORT'> & {PUBLIC_URL?: string};
 
 type Mount = (services: Services) => Hono<HttpEnv> | Promise<Hono<HttpEnv>>;
 
@@ -52,15 +52,7 @@ export const startServer = async (
   const url = `http://${HOST}:${(server.address() as AddressInfo).port}`;
 
   const prepare = async () => {
-    const connection = connect(DATABASE_URL, settings.DATABASE_POOL_SIZE);
-    const services: Services = {
-      ...surroundings,
-      ...connection,
-      hub: await createHub(DATABASE_URL, connection.db, surroundings.clock),
-      publicUrl: settings.PUBLIC_URL ?? url,
-      isSignUpOpen: settings.CLINIC_SIGNUP === 'open',
-      trustedProxies: settings.TRUSTED_PROXIES,
-    };
+    const services = await openServices({PUBLIC_URL: url, ...settings}, surroundings);
     const app = createApp(services);
     for (const mount of mounts) {
       app.route('/', await mount(services));

@@ -1,7 +1,8 @@
 import type {Logger} from 'pino';
 
-import type {Connection} from './database/connect';
-import type {Hub} from './events/createHub';
+import type {Settings} from '../settings';
+import {connect} from './database/connect';
+import {createHub} from './events/createHub';
 import type {Mailer} from './mail/mailer';
 import type {SmsSender} from './sms/smsSender';
 
@@ -16,10 +17,21 @@ export type Surroundings = {
   logger: Logger;
 };
 
-export type Services = Surroundings &
-  Connection & {
-    hub: Hub;
-    publicUrl: string;
-    isSignUpOpen: boolean;
-    trustedProxies: number;
+export type ServiceSettings = Pick<
+  Settings,
+  'DATABASE_URL' | 'DATABASE_POOL_SIZE' | 'PUBLIC_URL' | 'CLINIC_SIGNUP' | 'TRUSTED_PROXIES'
+>;
+
+export const openServices = async (settings: ServiceSettings, surroundings: Surroundings) => {
+  const connection = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  return {
+    ...surroundings,
+    ...connection,
+    hub: await createHub(settings.DATABASE_URL, connection.db, surroundings.clock),
+    publicUrl: settings.PUBLIC_URL,
+    isSignUpOpen: settings.CLINIC_SIGNUP === 'open',
+    trustedProxies: settings.TRUSTED_PROXIES,
   };
+};
+
+export type Services = Awaited<ReturnType<typeof openServices>>;

@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {date, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {boolean, date, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {FOLLOW_UP_STATUSES} from '../../../../contract/schemas/followUps';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
@@ -18,8 +18,9 @@ export const followUps = pgTable(
     dueDate: date().notNull(),
     status: text({enum: FOLLOW_UP_STATUSES}).notNull().default('scheduled'),
     note: text().notNull().default(''),
-    /** When the reminder is owed; empty once it is sent or void. */
-    remindAt: instant(),
+    /** When the due date was last set. A reminder time before this has been missed. */
+    datedAt: instant().notNull(),
+    isReminderOwed: boolean().notNull().default(true),
     createdAt: instant().notNull(),
   },
   table => [
@@ -29,8 +30,8 @@ export const followUps = pgTable(
       .on(table.clinicId, table.dueDate, table.id)
       .where(sql`status in ('scheduled', 'rescheduled')`),
     index('follow_ups_to_remind')
-      .on(table.remindAt)
-      .where(sql`remind_at is not null`),
+      .on(table.dueDate)
+      .where(sql`is_reminder_owed`),
     withinClinic('follow_ups_patient', [table.clinicId, table.patientId], patients),
     withinClinic('follow_ups_doctor', [table.clinicId, table.doctorId], members),
     withinClinic('follow_ups_visit', [table.clinicId, table.visitId], visits),

@@ -22,8 +22,6 @@ type Subscription = {
 
 type Stream = Subscription & {response: ServerResponse};
 
-export type Hub = Awaited<ReturnType<typeof createHub>>;
-
 const frame = (type: string, data: object) => `event: ${type}\ndata: ${JSON.stringify(data)}\n\n`;
 const HEARTBEAT = frame(HEARTBEAT_EVENT, {});
 

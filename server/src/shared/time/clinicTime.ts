@@ -23,3 +23,6 @@ export const clinicDay = (timezone: string, now: Date) => {
 /** The moment when the clinic's clock shows `time` (HH:mm) on `date`. */
 export const atClinicTime = (timezone: string, date: string, time: string) =>
   fromZonedTime(`${date}T${time}:00`, timezone);
+
+export const shiftDate = (date: string, days: number) =>
+  new Date(Date.parse(date) + days * 24 * 60 * MINUTE_MS).toISOString().slice(0, 10);

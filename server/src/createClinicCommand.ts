@@ -1,0 +1,36 @@
+import {parseArgs} from 'node:util';
+
+import {newClinicInput} from '../../contract/schemas/clinicSettings';
+import {createClinic} from './features/clinics/createClinic';
+import {realSurroundings} from './realSurroundings';
+import {readSettings, settingsSchema} from './settings';
+import {migrate} from './shared/database/migrate';
+import {Refusal} from './shared/refusals/Refusal';
+import {validate} from './shared/refusals/validate';
+import {openServices} from './shared/services';
+import {runWork} from './shared/work/startWork';
+
+const USAGE =
+  'Usage: create-clinic --name NAME --timezone Asia/Kolkata --country IN --ownerEmail ADDRESS --ownerRole doctor|staff';
+
+const TEXT = {type: 'string'} as const;
+
+try {
+  const {values} = parseArgs({
+    options: {name: TEXT, timezone: TEXT, country: TEXT, ownerEmail: TEXT, ownerRole: TEXT},
+  });
+  const input = validate(newClinicInput, values);
+  const settings = readSettings(settingsSchema, process.env);
+  await migrate(settings.DATABASE_URL);
+  const services = await openServices(settings, realSurroundings(settings));
+  console.log(await runWork(services, work => createClinic(work, input)));
+  await services.hub.stop();
+  await services.pool.end();
+} catch (error) {
+  console.error(
+    error instanceof Refusal
+      ? `--${error.body.field}: ${error.body.message}\n${USAGE}`
+      : String(error),
+  );
+  process.exit(1);
+}

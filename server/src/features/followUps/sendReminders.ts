@@ -1,0 +1,71 @@
+import {and, eq, inArray, sql} from 'drizzle-orm';
+
+import type {Sweep} from '../../shared/jobs/job';
+import {atClinicTime, clinicDay, shiftDate} from '../../shared/time/clinicTime';
+import {runWork} from '../../shared/work/startWork';
+import type {Work} from '../../shared/work/work';
+import {clinics} from '../clinics/tables';
+import {patients} from '../patients/tables';
+import {followUps} from './tables';
+import {tellPatient} from './tellPatient';
+
+const REMINDER_TIME = '09:00';
+const BATCH_SIZE = 100;
+
+type Due = {timezone: string; dueDate: string};
+
+const reminderTimeOf = ({timezone, dueDate}: Due) =>
+  atClinicTime(timezone, shiftDate(dueDate, -1), REMINDER_TIME);
+
+/** Clearing the debt and queueing the message commit together, so no second server repeats it. */
+const remindSome = async (work: Work, due: Due) => {
+  const batch = await work.db
+    .select({followUp: followUps, patient: patients, clinicName: clinics.name})
+    .from(followUps)
+    .innerJoin(clinics, eq(clinics.id, followUps.clinicId))
+    .innerJoin(patients, eq(patients.id, followUps.patientId))
+    .where(
+      and(
+        sql`${followUps.isReminderOwed}`,
+        eq(followUps.dueDate, due.dueDate),
+        eq(clinics.timezone, due.timezone),
+      ),
+    )
+    .limit(BATCH_SIZE)
+    .for('no key update', {of: followUps, skipLocked: true});
+  await work.db
+    .update(followUps)
+    .set({isReminderOwed: false})
+    .where(
+      inArray(
+        followUps.id,
+        batch.map(({followUp}) => followUp.id),
+      ),
+    );
+
+  const hasPassed = due.dueDate < clinicDay(due.timezone, work.now).today;
+  const remindAt = reminderTimeOf(due).toISOString();
+  for (const news of batch) {
+    if (!hasPassed && news.followUp.datedAt < remindAt) {
+      await tellPatient(work, 'followUpReminder', news);
+    }
+  }
+  return batch.length;
+};
+
+export const sendReminders: Sweep = async services => {
+  const now = services.clock();
+  const soon = await services.db
+    .selectDistinct({timezone: clinics.timezone, dueDate: followUps.dueDate})
+    .from(followUps)
+    .innerJoin(clinics, eq(clinics.id, followUps.clinicId))
+    .where(
+      sql`${followUps.isReminderOwed} and ${followUps.dueDate} <= ${now.toISOString()}::date + 2`,
+    );
+  for (const due of soon.filter(each => reminderTimeOf(each) <= now)) {
+    let count;
+    do {
+      count = await runWork(services, work => remindSome(work, due));
+    } while (count === BATCH_SIZE);
+  }
+};

@@ -1,0 +1,47 @@
+import {and, eq, sql} from 'drizzle-orm';
+
+import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
+import {given, prepared} from '../../shared/database/prepared';
+import type {Work} from '../../shared/work/work';
+import {readClinic} from '../clinics/readClinic';
+import {waitEntries} from '../queue/tables';
+
+const NEXT_TOKENS_SHOWN = 6;
+
+const {id, doctorId, date, token, status, calledAt, orderKey} = waitEntries;
+
+const selectActive = prepared(db =>
+  db
+    .select({id, doctorId, date, token, status, calledAt})
+    .from(waitEntries)
+    .where(
+      and(
+        eq(waitEntries.clinicId, given('clinicId')),
+        sql`${status} in ('waiting', 'in_consultation')`,
+      ),
+    )
+    .orderBy(orderKey),
+);
+
+/** Every doctor's queue in figures. `waitingIds` is for the server's own use; no reply names it. */
+export const readLobby = async (work: Work, clinicId: string) => {
+  const [clinic, active] = await Promise.all([
+    readClinic(work, clinicId),
+    selectActive(work.db, {clinicId}),
+  ]);
+  const oldest = oldestOpenDate(work.now, clinic.utcOffsetMin);
+  const doctors = clinic.doctors.map(doctor => {
+    const entries = active.filter(entry => entry.doctorId === doctor.id && entry.date >= oldest);
+    const current = entries.find(entry => entry.status === 'in_consultation');
+    const waiting = entries.filter(entry => entry !== current);
+    return {
+      ...doctor,
+      nowServing: current?.token ?? null,
+      calledAt: current?.calledAt ?? null,
+      nextTokens: waiting.slice(0, NEXT_TOKENS_SHOWN).map(entry => entry.token),
+      waitingCount: waiting.length,
+      waitingIds: waiting.map(entry => entry.id),
+    };
+  });
+  return {...clinic, clinicName: clinic.name, doctors};
+};

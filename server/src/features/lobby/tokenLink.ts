@@ -1,0 +1,53 @@
+import {eq} from 'drizzle-orm';
+
+import {NO_PLACE, placeBehind} from '../../../../contract/rules/queue/places';
+import {QUEUE_CLOSING_HOUR} from '../../../../contract/rules/queue/queueDay';
+import {idInput} from '../../../../contract/schemas/common';
+import {given, prepared} from '../../shared/database/prepared';
+import {Refusal} from '../../shared/refusals/Refusal';
+import {atClinicTime, shiftDate} from '../../shared/time/clinicTime';
+import type {Work} from '../../shared/work/work';
+import {clinics} from '../clinics/tables';
+import {waitEntries} from '../queue/tables';
+import {readLobby} from './readLobby';
+
+const CLOSING_TIME = `${String(QUEUE_CLOSING_HOUR).padStart(2, '0')}:00`;
+
+const selectByKey = prepared(db =>
+  db
+    .select({entry: waitEntries, timezone: clinics.timezone})
+    .from(waitEntries)
+    .innerJoin(clinics, eq(clinics.id, waitEntries.clinicId))
+    .where(eq(waitEntries.linkKey, given('key'))),
+);
+
+export const linkEnded = () => new Refusal(403, 'link_ended');
+
+/** The entry behind a link, until its day's queue closes. */
+export const findTokenLink = async ({db, now}: Work, key: string) => {
+  const [found] = idInput.safeParse(key).success ? await selectByKey(db, {key}) : [];
+  const endsAt =
+    found && atClinicTime(found.timezone, shiftDate(found.entry.date, 1), CLOSING_TIME);
+  if (!endsAt || endsAt <= now) {
+    throw linkEnded();
+  }
+  return {...found.entry, endsAt};
+};
+
+export const readTokenPage = async (work: Work, key: string) => {
+  const {id, clinicId, doctorId, token, status} = await findTokenLink(work, key);
+  const lobby = await readLobby(work, clinicId);
+  const doctor = lobby.doctors.find(each => each.id === doctorId);
+  if (!doctor) {
+    throw linkEnded();
+  }
+  const peopleAhead = doctor.waitingIds.indexOf(id);
+  const pace = {avgConsultMin: lobby.avgConsultMin, now: work.now};
+  return {
+    ...lobby,
+    doctor,
+    token,
+    status,
+    ...(peopleAhead < 0 ? NO_PLACE : placeBehind(peopleAhead, doctor.calledAt, pace)),
+  };
+};

@@ -1,0 +1,130 @@
+// Every value arrives as JSON text, so nothing that a user typed is read as markup.
+#let sheet = json(bytes(sys.inputs.sheet))
+
+#let ink = rgb("#1D1A49")
+#let secondary = rgb("#67648E")
+#let accent = rgb("#1068B5")
+#let danger = rgb("#D00909")
+#let rule = 0.5pt + rgb("#C7C6D9")
+
+// Each field is its own block: beside right-to-left text, a number would be parted from its unit.
+#let field(value, ..style) = if value != "" {
+  // A long unbroken run would otherwise leave the page.
+  show regex("[!-~]{18,}|\S{40,}"): run => run.text.clusters().join(box())
+  block(spacing: 6pt, text(..style, value))
+}
+#let quiet = field.with(size: 8.5pt, fill: secondary)
+#let labelled(label, value, ..style) = {
+  quiet(label)
+  field(value, ..style)
+}
+#let with-translation(lines) = {
+  field(lines.first())
+  lines.slice(1).map(field.with(fill: secondary)).join()
+}
+
+#set document(title: "Prescription " + sheet.patient.code, date: none)
+#set text(font: sheet.fonts, fallback: false, size: 10pt, fill: ink)
+#set par(leading: 0.75em)
+#set page(
+  paper: "a4",
+  margin: (x: 18mm, top: 18mm, bottom: 28mm),
+  foreground: if sheet.isCancelled {
+    rotate(-30deg, text(72pt, weight: "bold", fill: danger.transparentize(82%))[CANCELLED])
+  },
+  footer: context grid(
+    columns: (auto, 1fr, auto, auto),
+    column-gutter: 12pt,
+    quiet(sheet.patient.code),
+    quiet(sheet.patient.name),
+    quiet(sheet.date),
+    quiet[Page #counter(page).display("1 of 1", both: true)],
+  ),
+)
+
+#grid(
+  columns: (1fr, 1fr),
+  column-gutter: 16pt,
+  {
+    field(sheet.clinic.name, size: 16pt, weight: "bold", fill: accent)
+    v(3pt)
+    sheet.clinic.lines.map(quiet).join()
+  },
+  align(right, {
+    field(sheet.prescriber.name, size: 12pt, weight: "bold")
+    v(3pt)
+    sheet.prescriber.lines.map(quiet).join()
+  }),
+)
+#line(length: 100%, stroke: 1.2pt + accent)
+
+#block(fill: rgb("#F7F6FB"), radius: 8pt, inset: 12pt, grid(
+  columns: (1fr, auto, auto, auto, auto),
+  column-gutter: 22pt,
+  row-gutter: 12pt,
+  labelled("Patient", sheet.patient.name, weight: "bold"),
+  labelled("Code", sheet.patient.code),
+  labelled("Age", sheet.patient.age),
+  labelled("Sex", sheet.patient.sex),
+  labelled("Date", sheet.date),
+  ..if sheet.patient.address != "" {
+    (grid.cell(colspan: 5, labelled("Address", sheet.patient.address)),)
+  },
+  grid.cell(colspan: 5, labelled(
+    "Allergies",
+    sheet.patient.allergies,
+    ..if sheet.patient.hasAllergies { (fill: danger, weight: "bold") },
+  )),
+))
+
+#text(16pt, weight: "bold", fill: accent)[Rx]
+#v(-8pt)
+
+#let item-rows(index, item) = {
+  let has-notes = item.instructions.first() != "" or item.isNotSupplied
+  (
+    table.hline(stroke: rule),
+    // Spanning both rows keeps a medicine on the same page as its instructions.
+    table.cell(rowspan: if has-notes { 2 } else { 1 }, breakable: false, field(str(index + 1), fill: secondary)),
+    field(item.name, weight: "bold"),
+    field(item.dose),
+    with-translation(item.frequency),
+    with-translation(item.duration),
+    with-translation(item.quantity),
+  )
+  if has-notes {
+    (
+      table.cell(colspan: 5, inset: (top: 1pt), {
+        with-translation(item.instructions)
+        if item.isNotSupplied { field("Not supplied by the pharmacy", fill: danger) }
+      }),
+    )
+  }
+}
+
+#table(
+  columns: (auto, 3.2fr, 1.4fr, 3.2fr, 1.1fr, 1.5fr),
+  stroke: none,
+  inset: (x: 5pt, y: 8pt),
+  table.header(..("", "Medicine", "Dose", "How often", "For", "Quantity").map(quiet)),
+  ..sheet.items.enumerate().map(((index, item)) => item-rows(index, item)).flatten(),
+  table.hline(stroke: rule),
+)
+
+#block(breakable: false, above: 18pt, {
+  grid(
+    columns: (1fr, 62mm),
+    column-gutter: 24pt,
+    stack(spacing: 12pt, ..sheet.closing.map(((label, value)) => labelled(label, value))),
+    align(center, {
+      v(20mm)
+      line(length: 100%, stroke: 0.6pt + ink)
+      quiet("Signature")
+      field(sheet.prescriber.name)
+    }),
+  )
+  if sheet.hasCodes {
+    v(12pt)
+    quiet("A code such as [U+4E2D] stands for a character that this page cannot draw. The app shows the full text.")
+  }
+})
