@@ -1,6 +1,10 @@
 import {defineConfig} from '@playwright/test';
+import {register} from 'tsx/esm/api';
 
 import {chromiumOptions} from './test/support/chromiumOptions';
+
+// The server runs inside the tests, and imports JSON in a way that Playwright's own loader refuses.
+register();
 
 export default defineConfig({
   testDir: 'test/e2e',

@@ -12,7 +12,8 @@ const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url))
 export default defineConfig({
   root: fromHere('.'),
   base: '/app/',
-  cacheDir: fromHere('../.cache/vite'),
+  // Plugins take anything outside a node_modules folder for source, and would compile it again.
+  cacheDir: fromHere('../.cache/vite/node_modules'),
   plugins: [svgr({include: '**/*.svg'}), rnw(), worklets(), refuseShims(), offlineApp()],
   optimizeDeps: {
     // Every source file is scanned at start, so no screen finds a new library and reloads the page.

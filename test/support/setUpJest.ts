@@ -8,3 +8,11 @@ jest.mock(
 
 setUpTests();
 configure({asyncUtilTimeout: 30_000});
+
+// The sheet library passes dependency lists for the browser's sake, and each one draws this warning.
+const {warn} = console;
+console.warn = (message, ...rest) => {
+  if (!String(message).includes('Dependencies should only be used on the web')) {
+    warn(message, ...rest);
+  }
+};
