@@ -29,5 +29,5 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   // A file's first test also compiles the screens that it opens.
-  testTimeout: 90_000,
+  testTimeout: 90000,
 };

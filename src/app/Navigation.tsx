@@ -49,6 +49,13 @@ const resume = (trail: Trail, plan: ScreenPlan, memberId?: string): InitialState
   return linked || (trail.place?.memberId === memberId ? trail.place.state : {routes: [first]});
 };
 
+// Home's parameters name the last tab that was asked for, which would win over the one on show.
+const withoutTabRequest = (state: InitialState): InitialState => ({
+  routes: state.routes.map(route =>
+    route.name === 'Home' && route.state ? {...route, params: undefined} : route,
+  ),
+});
+
 type NavigationProps = {plan: ScreenPlan; memberId?: string; trail: Trail; children?: ReactNode};
 
 export const Navigation = ({plan, memberId, trail, children}: NavigationProps) => {
@@ -93,7 +100,7 @@ export const Navigation = ({plan, memberId, trail, children}: NavigationProps) =
     trail.publicRoute =
       memberId && isPublic && top ? {name: top.name, params: top.params} : undefined;
     if (memberId) {
-      trail.place = isPublic ? undefined : {memberId, state};
+      trail.place = isPublic ? undefined : {memberId, state: withoutTabRequest(state)};
     }
   };
 

@@ -89,7 +89,7 @@ test('an edit sheet explains what is wrong and never drops the text unasked', as
 });
 
 test('a toast shows once, leaves by itself and does not redraw its caller', async () => {
-  const Caller = jest.fn(function Caller() {
+  const Caller = jest.fn(function AddButton() {
     const toaster = useToaster();
     return <Button label="Add" onPress={() => toaster.warning('Already added')} />;
   });

@@ -13,7 +13,6 @@ export const WIDE = {viewport: {width: 1280, height: 800}};
 
 export const test = base.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await startTestServer({mounts: [() => browserApp(BROWSER_APP_FOLDER)]});
       await provide(server);

@@ -6,6 +6,7 @@ import type {Toast} from '../../features/toasts/useToaster';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space, widths} from '../../shared/theme/metrics';
 import {useSpokenOnIos} from '../../shared/ui/Announcer';
+import {Appear} from '../../shared/ui/Appear';
 import {Button} from '../../shared/ui/Button';
 import {Icon} from '../../shared/ui/Icon';
 import {TONE_ICONS} from '../../shared/ui/Notice';
@@ -20,7 +21,7 @@ export const ToastPill = ({toast: {tone, text, action}, onDismiss}: ToastPillPro
   useSpokenOnIos(text);
 
   return (
-    <View style={[styles.pill, {backgroundColor: colors[tone]}]}>
+    <Appear style={[styles.pill, {backgroundColor: colors[tone]}]}>
       <View style={styles.message}>
         <Icon icon={TONE_ICONS[tone]} color={colors.inverse} />
         <Text role="alert" aria-live="polite" variant="label" tone="inverse" style={styles.text}>
@@ -41,7 +42,7 @@ export const ToastPill = ({toast: {tone, text, action}, onDismiss}: ToastPillPro
       <Tappable aria-label={t('actions.dismiss')} onPress={onDismiss} style={styles.dismiss}>
         <Icon icon={X} size={20} color={colors.inverse} />
       </Tappable>
-    </View>
+    </Appear>
   );
 };
 
