@@ -10,7 +10,6 @@ export const MAX_GROUPS = 100;
 
 export const groupSchema = z.object({
   id: idField,
-  clinicId: idField,
   /** Null for a group that the clinic shares. */
   ownerDoctorId: idField.nullable(),
   name: z.string(),

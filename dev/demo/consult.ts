@@ -1,3 +1,145 @@
-import type {Cast} from './cast';
+import {randomUUID} from 'node:crypto';
+import {eq, sql} from 'drizzle-orm';
 
-export const seedConsult = async (_cast: Cast) => {};
+import {ageInMonths} from '../../contract/rules/patients/age';
+import {itemsMatchingAllergies} from '../../contract/rules/safety/matchAllergy';
+import {signedDetailsSchema} from '../../contract/schemas/prescriptions';
+import {clinics} from '../../server/src/features/clinics/tables';
+import {doctorDoses, medicineGroups} from '../../server/src/features/groups/tables';
+import {safetyKnowledge, starterById} from '../../server/src/features/medicines/catalogue';
+import type {PatientRow} from '../../server/src/features/patients/findPatient';
+import {patients} from '../../server/src/features/patients/tables';
+import {prescriptions} from '../../server/src/features/prescriptions/tables';
+import {visits, vitals} from '../../server/src/features/visits/tables';
+import {foundOrDenied} from '../../server/src/shared/refusals/Refusal';
+import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
+import {centres} from '../../server/src/features/centres/tables';
+import {LASTING_AILMENTS, PASSING_AILMENTS} from './ailments';
+import {type Cast, LOGINS} from './cast';
+
+const DAY_MS = 24 * 60 * 60_000;
+const LEFT_AT_PHARMACY_DAYS = 3;
+
+/** One adult's past visits, newest first. The same patient always gets the same story. */
+const storyOf = (patient: PatientRow, place: number, years: number) => {
+  const isRegular = years >= 45;
+  const count = isRegular || patient.name === LOGINS.patient.displayName ? 5 : place % 3;
+  const lastSeenDaysAgo = place % 9 === 4 ? 1 + (place % 2) : 16 + (place % 12);
+  return Array.from({length: count}, (_, back) => {
+    const ailments = isRegular && back !== 2 ? LASTING_AILMENTS : PASSING_AILMENTS;
+    const sway = ((place + back * 3) % 5) - 2;
+    return ailments
+      .slice((place + (isRegular ? 0 : back)) % ailments.length)
+      .slice(0, 1)
+      .map(ailment => ({
+        ailment,
+        daysAgo: lastSeenDaysAgo + back * 31,
+        measures: {
+          weightKg: (patient.sex === 'm' ? 68 : 55) + (place % 14) + (back + sway) / 2,
+          systolic: (isRegular ? 130 + back * 4 : 118) + sway * 2,
+          diastolic: (isRegular ? 82 + back * 2 : 76) + sway,
+          pulse: 76 + sway * 3,
+        },
+      }));
+  }).flat();
+};
+
+// Past days cannot be made through the API, so these rows are written directly.
+export const seedConsult = async ({place: {db, clock}, clinicId, ...cast}: Cast) => {
+  const clinic = foundOrDenied(await db.select().from(clinics).where(eq(clinics.id, clinicId)));
+  const pharmacy = foundOrDenied(
+    await db.select().from(centres).where(eq(centres.id, cast.pharmacy.centreId)),
+  );
+  const everyone = await db
+    .select()
+    .from(patients)
+    .where(eq(patients.clinicId, clinicId))
+    .orderBy(patients.code);
+  const dateOf = (daysAgo: number) =>
+    clinicDay(clinic.timezone, new Date(clock().getTime() - daysAgo * DAY_MS)).today;
+
+  const groups = [...PASSING_AILMENTS, ...LASTING_AILMENTS].map(ailment => ({
+    id: randomUUID(),
+    clinicId,
+    ownerDoctorId: LASTING_AILMENTS.includes(ailment) ? cast.doctor.id : null,
+    name: ailment.group,
+    items: ailment.items,
+  }));
+  await db.insert(medicineGroups).values(groups);
+
+  const past = everyone.flatMap((patient, place) => {
+    const years = ageInMonths(patient.dob, dateOf(0)) / 12;
+    return (years < 18 ? [] : storyOf(patient, place, years)).map(
+      ({ailment, daysAgo, measures}) => {
+        const doctor = (place + daysAgo) % 4 === 1 ? cast.secondDoctor : cast.doctor;
+        const date = dateOf(daysAgo);
+        const at = atClinicTime(
+          clinic.timezone,
+          date,
+          `1${place % 3}:${10 + (place % 50)}`,
+        ).toISOString();
+        const owners = {clinicId, patientId: patient.id, doctorId: doctor.id};
+        const {notes, diagnosis} = ailment;
+        const visit = {
+          ...owners,
+          id: randomUUID(),
+          date,
+          notes,
+          diagnosis,
+          status: 'done',
+          createdAt: at,
+          finishedAt: at,
+        } as const;
+        const allergens = itemsMatchingAllergies(
+          ailment.items,
+          patient.allergies,
+          id => starterById.get(id),
+          safetyKnowledge,
+        );
+        const isWaiting = daysAgo < LEFT_AT_PHARMACY_DAYS;
+        const prescriber = {...doctor, name: doctor.displayName};
+        const prescription: typeof prescriptions.$inferInsert = {
+          ...owners,
+          visitId: visit.id,
+          pharmacyId: pharmacy.id,
+          items: ailment.items.filter(item => !allergens.includes(item)),
+          groupIds: groups.filter(group => group.name === ailment.group).map(group => group.id),
+          status: isWaiting ? 'sent' : 'dispensed',
+          signed: signedDetailsSchema.parse({
+            date,
+            patient,
+            prescriber,
+            clinic,
+            pharmacyName: pharmacy.name,
+          }),
+          createdAt: at,
+          sentAt: at,
+          closedAt: isWaiting ? null : at,
+        };
+        return {visit, prescription, reading: {...owners, ...measures, date, takenAt: at}};
+      },
+    );
+  });
+  if (past.length === 0) {
+    return;
+  }
+
+  const written = past.map(({prescription}) => prescription).filter(({items}) => items.length > 0);
+  await db.insert(visits).values(past.map(({visit}) => visit));
+  await db.insert(vitals).values(past.map(({reading}) => reading));
+  await db.insert(prescriptions).values(written);
+  await db
+    .insert(doctorDoses)
+    .values(
+      written.flatMap(({doctorId, items}) =>
+        items.map(({medicineId}) => ({clinicId, doctorId, medicineId, hasSentStarter: true})),
+      ),
+    )
+    .onConflictDoNothing();
+  await db
+    .update(patients)
+    .set({
+      lastVisitDate: sql`(select max(date) from ${visits} where patient_id = patients.id and status = 'done')`,
+    })
+    .where(eq(patients.clinicId, clinicId));
+};

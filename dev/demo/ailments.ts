@@ -1,0 +1,50 @@
+import {starterItem} from '../starterItem';
+
+const ailment = (group: string, diagnosis: string, notes: string, medicines: string[]) => ({
+  group,
+  diagnosis,
+  notes,
+  items: medicines.map(name => starterItem(name)),
+});
+
+export const PASSING_AILMENTS = [
+  ailment(
+    'Fever',
+    'Viral fever',
+    'Fever and body ache for two days. Throat congested, chest clear. Rest and fluids.',
+    ['Paracetamol 500 mg tablet', 'Cetirizine 10 mg tablet', 'Pantoprazole 40 mg tablet'],
+  ),
+  ailment(
+    'Sore throat',
+    'Acute tonsillitis',
+    'Pain on swallowing for three days. Tonsils enlarged with exudate. Warm saline gargles.',
+    ['Azithromycin 500 mg tablet', 'Paracetamol 650 mg tablet'],
+  ),
+  ailment(
+    'Acidity',
+    'Gastritis',
+    'Burning after meals, worse at night. Abdomen soft. Early dinner, less tea.',
+    ['Pantoprazole 40 mg tablet', 'Domperidone 10 mg tablet'],
+  ),
+  ailment(
+    'Allergic rhinitis',
+    'Allergic rhinitis',
+    'Morning sneezing and itchy eyes. No wheeze. Avoid dust.',
+    ['Levocetirizine 5 mg tablet', 'Montelukast 10 mg tablet'],
+  ),
+];
+
+export const LASTING_AILMENTS = [
+  ailment(
+    'Blood pressure',
+    'Hypertension',
+    'No headache or chest pain. Takes tablets regularly. Less salt, daily walk.',
+    ['Telmisartan 40 mg tablet', 'Amlodipine 5 mg tablet'],
+  ),
+  ailment(
+    'Diabetes',
+    'Type 2 diabetes',
+    'No low sugars. Feet examined, sensation intact. HbA1c before the next visit.',
+    ['Metformin 500 mg tablet', 'Atorvastatin 10 mg tablet'],
+  ),
+];

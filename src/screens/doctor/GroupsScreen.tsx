@@ -1,0 +1,46 @@
+import Layers from 'lucide-react-native/icons/layers';
+import {useTranslation} from 'react-i18next';
+
+import type {Group} from '../../../contract/schemas/groups';
+import {useGroups} from '../../features/api/groups/useGroups';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {FloatingAdd} from '../../shared/ui/FloatingAdd';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {Text} from '../../shared/ui/Text';
+
+export const GroupsScreen = () => {
+  const {t} = useTranslation('prescribing');
+  const navigation = useAppNavigation();
+  const groups = useGroups();
+  const ownFirst = groups.items
+    ?.slice()
+    .sort((a, b) => Number(!a.ownerDoctorId) - Number(!b.ownerDoctorId));
+
+  const renderGroup = ({id, name, items}: Group) => (
+    <ListRow
+      title={name}
+      leading={<InitialsBadge name={name} />}
+      hasChevron
+      onPress={() => navigation.navigate('GroupEditor', {groupId: id})}>
+      <Text variant="small" tone="secondary" numberOfLines={2}>
+        {items.map(item => item.name).join(', ')}
+      </Text>
+    </ListRow>
+  );
+
+  return (
+    <Screen title={t('groups.title')}>
+      <DataList
+        source={{...groups, items: ownFirst}}
+        keyOf={group => group.id}
+        captionOf={group => t(group.ownerDoctorId ? 'groups.own' : 'groups.shared')}
+        renderRow={renderGroup}
+        empty={{icon: Layers, text: t('groups.empty')}}
+      />
+      <FloatingAdd label={t('groups.new')} onPress={() => navigation.navigate('GroupEditor')} />
+    </Screen>
+  );
+};

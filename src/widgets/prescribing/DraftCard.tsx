@@ -1,0 +1,74 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import {queueDraft} from '../../features/api/prescriptions/draftActions';
+import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {useAppDispatch, useIsOffline} from '../../features/redux/hooks';
+import {space} from '../../shared/theme/metrics';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {Notice} from '../../shared/ui/Notice';
+import {Text} from '../../shared/ui/Text';
+import {useProblemText} from '../../shared/ui/useProblemText';
+import {useQueueSoon} from '../visits/useQueueSoon';
+import {DraftItems} from './DraftItems';
+import {SaveAsGroupButton} from './SaveAsGroupButton';
+import {useCheckedDraft} from './useCheckedDraft';
+
+type DraftCardProps = {subject: VisitSubject; patient: Patient};
+
+export const DraftCard = ({subject, patient}: DraftCardProps) => {
+  const {t} = useTranslation('prescribing');
+  const describeProblem = useProblemText();
+  const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
+  const checked = useCheckedDraft(subject.visitId, patient);
+  const {draft, items, refused, isFullyChecked} = checked;
+  const isEmpty = items.length === 0;
+  useQueueSoon(
+    useCallback(() => dispatch(queueDraft(subject)), [dispatch, subject]),
+    draft,
+  );
+
+  return (
+    <GroupedCard
+      caption={
+        isEmpty ? t('draft.title') : [t('draft.title'), t('draft.count', {count: items.length})]
+      }>
+      {refused && (
+        <Notice
+          tone="danger"
+          title={t('draft.notSent')}
+          text={refused.warnings.length > 0 ? t('draft.needsConfirming') : describeProblem(refused)}
+          style={styles.notice}
+        />
+      )}
+      {!isEmpty && !isFullyChecked && isOffline && (
+        <Notice tone="warning" text={t('draft.partlyChecked')} style={styles.notice} />
+      )}
+      {isEmpty && (
+        <Text tone="secondary" isCentred style={styles.empty}>
+          {t('draft.empty')}
+        </Text>
+      )}
+      <DraftItems subject={subject} checked={checked} />
+      <View style={[styles.choices, isEmpty && styles.hidden]}>
+        <SaveAsGroupButton subject={subject} />
+      </View>
+    </GroupedCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {margin: space.gutter, marginBottom: 0},
+  empty: {padding: space.lg},
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.gutter,
+  },
+  hidden: {display: 'none'},
+});

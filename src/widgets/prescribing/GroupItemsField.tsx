@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {replaceItem, withoutItem} from '../../../contract/rules/prescribing/mergeItems';
+import {MAX_GROUP_ITEMS} from '../../../contract/schemas/groups';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import {space} from '../../shared/theme/metrics';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {Text} from '../../shared/ui/Text';
+import {DoseSheet} from './DoseSheet';
+import {ItemRow} from './ItemRow';
+import {MedicineSearch} from './MedicineSearch';
+import {useDirectionsText} from './useDirectionsText';
+import {usePickMedicine} from './usePickMedicine';
+
+type GroupItemsFieldProps = {
+  items: PrescriptionItem[];
+  onChange: (items: PrescriptionItem[]) => void;
+};
+
+export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
+  const {t} = useTranslation('prescribing');
+  const describe = useDirectionsText();
+  const [edited, setEdited] = useState<PrescriptionItem>();
+  const {pick, doseSheet} = usePickMedicine({
+    read: () => items,
+    write: next => onChange(next),
+    limit: MAX_GROUP_ITEMS,
+  });
+
+  return (
+    <>
+      <MedicineSearch onPick={pick} />
+      <GroupedCard caption={t('groups.count', {used: items.length, limit: MAX_GROUP_ITEMS})}>
+        {items.length === 0 && (
+          <Text tone="secondary" isCentred style={styles.empty}>
+            {t('groups.noItems')}
+          </Text>
+        )}
+        <View role="list">
+          {items.map(item => (
+            <ItemRow
+              key={item.medicineId}
+              item={item}
+              directions={describe(item)}
+              removeLabel={t('draft.remove', {name: item.name})}
+              onEdit={setEdited}
+              onRemove={() => onChange(withoutItem(items, item))}
+            />
+          ))}
+        </View>
+      </GroupedCard>
+      {doseSheet}
+      {edited && (
+        <DoseSheet
+          item={edited}
+          onSave={item => onChange(replaceItem(items, item))}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({empty: {padding: space.lg}});

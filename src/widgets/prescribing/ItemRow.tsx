@@ -1,0 +1,72 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import {colors} from '../../shared/theme/colors';
+import {sizes, space} from '../../shared/theme/metrics';
+import {Tappable} from '../../shared/ui/Tappable';
+import {Text} from '../../shared/ui/Text';
+
+type ItemRowProps = {
+  item: PrescriptionItem;
+  /** The item's directions in words. A group draws twenty rows at once, so rows use no hooks. */
+  directions: string;
+  removeLabel: string;
+  /** Blocking warnings, a line each. */
+  warningText?: string;
+  noteText?: string;
+  mark?: string;
+  onEdit: (item: PrescriptionItem) => void;
+  onRemove: (item: PrescriptionItem) => void;
+};
+
+export const ItemRow = memo(
+  ({
+    item,
+    directions,
+    removeLabel,
+    warningText,
+    noteText,
+    mark,
+    onEdit,
+    onRemove,
+  }: ItemRowProps) => (
+    <View role="listitem" style={styles.row}>
+      <Tappable onPress={() => onEdit(item)} style={styles.words}>
+        <Text variant="rowTitle">{item.name}</Text>
+        <Text variant="small" tone="secondary">
+          {directions}
+          {!!mark && <Text variant="small" tone="accent">{` · ${mark}`}</Text>}
+        </Text>
+        {!!warningText && (
+          <Text variant="small" tone="danger">
+            {warningText}
+          </Text>
+        )}
+        {!!noteText && (
+          <Text variant="small" tone="warning">
+            {noteText}
+          </Text>
+        )}
+      </Tappable>
+      <Tappable aria-label={removeLabel} onPress={() => onRemove(item)} style={styles.remove}>
+        <Text tone="secondary" allowFontScaling={false} style={styles.cross}>
+          ×
+        </Text>
+      </Tappable>
+    </View>
+  ),
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    marginLeft: space.lg,
+    marginRight: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.field,
+  },
+  words: {flex: 1, gap: 2, paddingVertical: space.gutter},
+  remove: {width: sizes.control, alignItems: 'center', justifyContent: 'center'},
+  cross: {fontSize: sizes.icon},
+});

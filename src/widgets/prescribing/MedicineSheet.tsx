@@ -1,0 +1,131 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {createMedicineInput, type Medicine} from '../../../contract/schemas/medicines';
+import {type ApiError, toApiError} from '../../features/api/client/apiError';
+import {useSaveMedicine} from '../../features/api/medicines/useSaveMedicine';
+import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+
+type MedicineSheetProps = {
+  /** Left out, a new medicine is added. */
+  medicine?: Medicine;
+  initialName?: string;
+  onAdded?: (medicine: Medicine) => void;
+  onClose: () => void;
+};
+
+export const MedicineSheet = ({
+  medicine,
+  initialName = '',
+  onAdded,
+  onClose,
+}: MedicineSheetProps) => {
+  const {t} = useTranslation(['prescribing', 'common']);
+  const {add, edit} = useSaveMedicine();
+  const [problem, setProblem] = useState<ApiError>();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(createMedicineInput),
+    defaultValues: {
+      name: medicine?.name ?? initialName,
+      form: medicine?.form ?? '',
+      composition: medicine?.composition ?? '',
+      defaultDose: medicine?.defaultDose ?? '',
+      defaultFrequency: medicine?.defaultFrequency ?? '',
+      defaultDays: medicine?.defaultDays ?? null,
+      defaultInstructions: medicine?.defaultInstructions ?? '',
+    },
+  });
+
+  const closeAfter = (saving: Promise<unknown>) =>
+    saving.then(onClose, error => setProblem(toApiError(error)));
+  const handleSave = handleSubmit(values =>
+    closeAfter(medicine ? edit(medicine.id, values) : add(values).then(onAdded)),
+  );
+
+  return (
+    <Sheet
+      title={t(medicine ? 'medicine.edit' : 'medicine.add')}
+      onClose={onClose}
+      isDirty={formState.isDirty}
+      footer={
+        <>
+          <ProblemNotice problem={problem} />
+          <ButtonRow>
+            <Button variant="grey" label={t('common:actions.cancel')} onPress={onClose} />
+            <Button label={t('common:actions.save')} onPress={handleSave} />
+          </ButtonRow>
+        </>
+      }>
+      <FormTextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('medicine.name')}
+        autoFocus={!medicine}
+      />
+      <FormTextField
+        control={control}
+        name="composition"
+        label={t('medicine.composition')}
+        placeholder={t('medicine.compositionExample')}
+        hint={t('medicine.compositionHint')}
+        autoCorrect={false}
+      />
+      <View style={styles.pair}>
+        <FormTextField
+          control={control}
+          name="form"
+          label={t('medicine.form')}
+          placeholder={t('medicine.formExample')}
+          autoCapitalize="none"
+          style={styles.half}
+        />
+        <FormTextField
+          control={control}
+          name="defaultDose"
+          label={t('dose.dose')}
+          placeholder={t('dose.doseExample')}
+          autoCapitalize="none"
+          style={styles.half}
+        />
+      </View>
+      <View style={styles.pair}>
+        <FormTextField
+          control={control}
+          name="defaultFrequency"
+          label={t('dose.frequency')}
+          placeholder="1-0-1"
+          style={styles.half}
+        />
+        <FormNumberField
+          control={control}
+          name="defaultDays"
+          label={t('dose.days')}
+          style={styles.half}
+        />
+      </View>
+      <FormTextField control={control} name="defaultInstructions" label={t('dose.instructions')} />
+      {medicine && (
+        <Button
+          variant="link"
+          label={t(medicine.isRetired ? 'medicine.restore' : 'medicine.retire')}
+          onPress={() => closeAfter(edit(medicine.id, {isRetired: !medicine.isRetired}))}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  pair: {flexDirection: 'row', gap: space.gutter},
+  half: {flex: 1},
+});

@@ -1,0 +1,132 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {orderGroups} from '../../../contract/rules/prescribing/orderGroups';
+import type {Medicine} from '../../../contract/schemas/medicines';
+import type {Patient} from '../../../contract/schemas/patients';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import {useGroups} from '../../features/api/groups/useGroups';
+import {useHabits} from '../../features/api/groups/useHabits';
+import {useAllergenTest} from '../../features/api/medicines/useAllergenTest';
+import {useFindMedicine} from '../../features/api/medicines/useFindMedicine';
+import {
+  dateOfPrescription,
+  isWithdrawn,
+  useHistory,
+} from '../../features/api/prescriptions/useHistory';
+import {useFormats} from '../../features/localisation/useFormats';
+import {sizes, space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {Chip} from '../../shared/ui/Chip';
+import {ChipRow} from '../../shared/ui/ChipRow';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Text} from '../../shared/ui/Text';
+
+const FREQUENT_SHOWN = 10;
+
+type QuickPicksProps = {
+  patient: Patient;
+  visitId: string;
+  diagnosis: string;
+  onPick: (medicine: Medicine) => void;
+  onAddItems: (items: PrescriptionItem[], groupId?: string) => void;
+};
+
+const Caption = ({text}: {text: string}) => (
+  <Text role="heading" aria-level={2} variant="small" tone="secondary" style={styles.caption}>
+    {text}
+  </Text>
+);
+
+/** What can be prescribed in one tap, before any typing. */
+export const QuickPicks = memo(
+  ({patient, visitId, diagnosis, onPick, onAddItems}: QuickPicksProps) => {
+    const {t} = useTranslation('prescribing');
+    const formats = useFormats();
+    const {isWide} = useLayout();
+    const habits = useHabits();
+    const findMedicine = useFindMedicine();
+    const findAllergy = useAllergenTest(patient.allergies);
+    const groups = orderGroups(useGroups().items ?? [], habits.diagnoses, diagnosis);
+    const last = useHistory(patient.id).known.find(
+      past => past.visitId !== visitId && !isWithdrawn(past),
+    );
+    const frequent = habits.frequentMedicineIds
+      .flatMap(id => findMedicine(id) ?? [])
+      .filter(medicine => !medicine.isRetired)
+      .slice(0, FREQUENT_SHOWN);
+    const lines = isWide
+      ? [frequent]
+      : [0, 1].map(line => frequent.filter((_, index) => index % 2 === line));
+
+    const renderMedicine = (medicine: Medicine) => {
+      const allergy = findAllergy(medicine);
+      return (
+        <Chip
+          key={medicine.id}
+          isCompact
+          label={medicine.name}
+          accessibilityLabel={allergy && `${medicine.name}. ${t('search.allergen', {allergy})}`}
+          tone={allergy ? 'danger' : 'neutral'}
+          icon={allergy ? TriangleAlert : undefined}
+          onPress={() => onPick(medicine)}
+        />
+      );
+    };
+
+    return (
+      <>
+        {last && (
+          <ListRow
+            title={t('picks.repeatLast', {date: formats.shortDate(dateOfPrescription(last))})}
+            leading={<IconDisc icon={Repeat} size={36} />}
+            onPress={() => onAddItems(last.items)}
+            style={styles.repeat}>
+            <Text variant="small" tone="secondary" numberOfLines={1}>
+              {last.items.map(item => item.name).join(', ')}
+            </Text>
+          </ListRow>
+        )}
+        {groups.length > 0 && (
+          <>
+            <Caption text={t('picks.groups')} />
+            <ChipRow isSingleLine>
+              {groups.map(group => (
+                <Chip
+                  key={group.id}
+                  isCompact
+                  tone="accent"
+                  label={group.name}
+                  onPress={() => onAddItems(group.items, group.id)}
+                />
+              ))}
+            </ChipRow>
+          </>
+        )}
+        {frequent.length > 0 ? (
+          <>
+            <Caption text={t('picks.frequent')} />
+            {lines.map((line, index) => (
+              <ChipRow key={index} isSingleLine>
+                {line.map(renderMedicine)}
+              </ChipRow>
+            ))}
+          </>
+        ) : (
+          <Text variant="small" tone="secondary" style={styles.caption}>
+            {t('picks.none')}
+          </Text>
+        )}
+      </>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  caption: {paddingHorizontal: space.sm},
+  repeat: {minHeight: sizes.control, paddingVertical: space.xs, paddingHorizontal: space.xs},
+});

@@ -1,0 +1,23 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Directions} from '../../../contract/schemas/prescriptions';
+import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+
+/** One line such as "1 tablet · Morning and night · 5 days · After food". The dose stays as typed. */
+export const useDirectionsText = () => {
+  const {t} = useTranslation();
+  const wording = useSafetyWording();
+  return useCallback(
+    ({dose, frequency, days, instructions}: Directions) =>
+      [
+        dose,
+        wording.frequency(frequency),
+        days > 0 && t('units.days', {count: days}),
+        wording.instructions(instructions),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    [t, wording],
+  );
+};

@@ -1,0 +1,85 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import {
+  dateOfPrescription,
+  type ShownPrescription,
+} from '../../features/api/prescriptions/useHistory';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {sizes, space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {IconButton} from '../../shared/ui/IconButton';
+import {Text} from '../../shared/ui/Text';
+import {PrescribedItems} from './PrescribedItems';
+import {PrescriptionStatus} from './PrescriptionStatus';
+
+type PrescriptionCardProps = {
+  prescription: ShownPrescription;
+  onRepeat?: (items: PrescriptionItem[]) => void;
+};
+
+/** A finalised prescription in a list. It opens the Prescription screen once the server has it. */
+export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCardProps) => {
+  const {t} = useTranslation('records');
+  const navigation = useAppNavigation();
+  const {id, signed, items, queued} = prescription;
+  const date = useFormats().day(dateOfPrescription(prescription), useToday());
+
+  return (
+    <GroupedCard
+      role="article"
+      aria-label={t('prescription.of', {date})}
+      caption={signed ? [date, signed.prescriber.name] : date}>
+      <View style={styles.items}>
+        <PrescribedItems prescription={prescription} />
+        {queued === 'stuck' && (
+          <Text variant="small" tone="danger">
+            {t('prescription.stuck')}
+          </Text>
+        )}
+      </View>
+      <View style={styles.foot}>
+        <PrescriptionStatus prescription={prescription} />
+        <View style={styles.actions}>
+          {onRepeat && (
+            <Button
+              variant="tint"
+              isCompact
+              icon={Repeat}
+              label={t('prescription.repeat')}
+              onPress={() => onRepeat(items)}
+            />
+          )}
+          {signed && (
+            <IconButton
+              icon={ChevronRight}
+              label={t('prescription.open', {date})}
+              onPress={() => navigation.navigate('Prescription', {prescriptionId: id})}
+            />
+          )}
+        </View>
+      </View>
+    </GroupedCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  items: {gap: space.gutter, padding: space.lg, paddingBottom: space.xs},
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    minHeight: sizes.option,
+    padding: space.sm,
+    paddingLeft: space.lg,
+  },
+  actions: {flexDirection: 'row', alignItems: 'center'},
+});

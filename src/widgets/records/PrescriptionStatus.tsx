@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {ShownPrescription} from '../../features/api/prescriptions/useHistory';
+import {useIsOffline} from '../../features/redux/hooks';
+import type {Tone} from '../../shared/theme/colors';
+import {space} from '../../shared/theme/metrics';
+import {StatusTag} from '../../shared/ui/StatusTag';
+import {Text} from '../../shared/ui/Text';
+
+const TONES: Record<NonNullable<ShownPrescription['queued']> | ShownPrescription['status'], Tone> =
+  {
+    draft: 'neutral',
+    sent: 'accent',
+    dispensed: 'success',
+    cancelled: 'danger',
+    finalise: 'warning',
+    stuck: 'danger',
+    cancel: 'warning',
+  };
+
+export const PrescriptionStatus = ({prescription}: {prescription: ShownPrescription}) => {
+  const {t} = useTranslation('records');
+  const isOffline = useIsOffline();
+  const {queued, status, pharmacyId, signed} = prescription;
+  const state = queued ?? status;
+  const isForPrint = state === 'sent' && !pharmacyId;
+  const isOnItsWay = state === 'finalise' && !isOffline;
+  const detail = queued && pharmacyId ? t('prescription.pharmacyNotTold') : signed?.pharmacyName;
+
+  return (
+    <View style={styles.row}>
+      <StatusTag
+        tone={TONES[state]}
+        label={t(
+          `prescription.states.${(isForPrint && 'issued') || (isOnItsWay && 'sending') || state}`,
+        )}
+      />
+      {!!detail && (
+        <Text variant="small" tone="secondary" style={styles.detail}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: space.sm},
+  detail: {flexShrink: 1},
+});

@@ -1,0 +1,74 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import {useTranslation} from 'react-i18next';
+
+import {useOwnDraftsQuery} from '../../features/api/prescriptions/prescriptionsApi';
+import {selectDrafts} from '../../features/api/prescriptions/selectDrafts';
+import {useOpenVisits, useVisit} from '../../features/api/visits/useVisits';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useAppSelector} from '../../features/redux/hooks';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Text} from '../../shared/ui/Text';
+
+type UnfinishedVisitsProps = {
+  /** Visits that the queue already shows. */
+  exceptVisitIds: readonly (string | null)[];
+};
+
+type UnfinishedRowProps = {visitId: string; patientId: string; detail: string; isRefused?: boolean};
+
+const UnfinishedRow = ({visitId, patientId, detail, isRefused}: UnfinishedRowProps) => {
+  const {t} = useTranslation('records');
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const today = useToday();
+  const visit = useVisit(visitId, patientId).data;
+  return (
+    <ListRow
+      title={visit?.patientName ?? t('patient.title')}
+      note={visit && formats.day(visit.date, today)}
+      leading={<IconDisc icon={FilePenLine} tone={isRefused ? 'danger' : 'warning'} />}
+      hasChevron
+      onPress={() => navigation.navigate('Consultation', {visitId, patientId})}>
+      <Text variant="small" tone={isRefused ? 'danger' : 'secondary'}>
+        {detail}
+      </Text>
+    </ListRow>
+  );
+};
+
+/** The doctor's open visits and unsent drafts. A draft that was refused is always listed. */
+export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
+  const {t} = useTranslation('prescribing');
+  useOwnDraftsQuery();
+  const drafts = useAppSelector(selectDrafts).filter(({draft}) => draft.items.length > 0);
+  const rows: UnfinishedRowProps[] = [
+    ...useOpenVisits().map(({id, patientId}) => ({
+      visitId: id,
+      patientId,
+      detail: t('unfinished.open'),
+    })),
+    ...drafts.map(({draft: {visitId, patientId}, refused}) => ({
+      visitId,
+      patientId,
+      detail: t(refused ? 'draft.notSent' : 'unfinished.draft'),
+      isRefused: Boolean(refused),
+    })),
+  ];
+  const shown = [...new Map(rows.map(row => [row.visitId, row])).values()].filter(
+    row => row.isRefused || !exceptVisitIds.includes(row.visitId),
+  );
+
+  return (
+    shown.length > 0 && (
+      <GroupedCard variant="rows" caption={t('unfinished.title')}>
+        {shown.map(row => (
+          <UnfinishedRow key={row.visitId} {...row} />
+        ))}
+      </GroupedCard>
+    )
+  );
+};
