@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import {problem} from '../problems/problems';
-import {dateField, dateInput, idField, idInput, instantField, instantInput, pageOf} from './common';
+import {dateField, dateInput, idField, idInput, instantField, pageOf} from './common';
 import {patientSchema} from './patients';
 
 export const WAIT_STATUSES = ['waiting', 'in_consultation', 'done', 'no_show', 'removed'] as const;
@@ -64,11 +64,8 @@ export const changeEntryInput = z
     problem('one_change_required'),
   );
 
-export const awayInput = z.object({doctorId: idInput, awayUntil: instantInput.nullable()});
-
 export type WaitStatus = (typeof WAIT_STATUSES)[number];
 export type WaitEntry = z.infer<typeof waitEntrySchema>;
 export type QueueQuery = z.infer<typeof queueQuery>;
 export type CheckInInput = z.infer<typeof checkInInput>;
 export type ChangeEntryInput = z.infer<typeof changeEntryInput>;
-export type AwayInput = z.infer<typeof awayInput>;

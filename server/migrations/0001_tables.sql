@@ -171,6 +171,17 @@ CREATE TABLE "medicines" (
 	"revision" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "patient_merges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"kept_id" uuid NOT NULL,
+	"duplicate_id" uuid NOT NULL,
+	"moved" jsonb NOT NULL,
+	"kept_before" jsonb NOT NULL,
+	"merged_at" timestamp (3) with time zone NOT NULL,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"clinic_id" uuid NOT NULL,
@@ -264,6 +275,13 @@ CREATE TABLE "prescriptions" (
 	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "token_counters" (
+	"doctor_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"last_token" integer NOT NULL,
+	CONSTRAINT "token_counters_doctor_id_date_pk" PRIMARY KEY("doctor_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "wait_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"clinic_id" uuid NOT NULL,
@@ -279,6 +297,8 @@ CREATE TABLE "wait_entries" (
 	"arrived_at" timestamp (3) with time zone,
 	"called_at" timestamp (3) with time zone,
 	"closed_at" timestamp (3) with time zone,
+	"was_told_two_ahead" boolean DEFAULT false NOT NULL,
+	"was_told_turn" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "wait_entries_link" UNIQUE("link_key"),
 	CONSTRAINT "wait_entries_token" UNIQUE("doctor_id","date","token")
 );
@@ -392,6 +412,8 @@ ALTER TABLE "medicine_groups" ADD CONSTRAINT "medicine_groups_owner" FOREIGN KEY
 ALTER TABLE "display_links" ADD CONSTRAINT "display_links_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_counters" ADD CONSTRAINT "medicine_counters_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicines" ADD CONSTRAINT "medicines_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patient_merges" ADD CONSTRAINT "patient_merges_kept" FOREIGN KEY ("clinic_id","kept_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patient_merges" ADD CONSTRAINT "patient_merges_duplicate" FOREIGN KEY ("clinic_id","duplicate_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patient_texts" ADD CONSTRAINT "patient_texts_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -434,6 +456,7 @@ CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("due_date") WHE
 CREATE INDEX "medicine_groups_by_owner" ON "medicine_groups" USING btree ("clinic_id","owner_doctor_id");--> statement-breakpoint
 CREATE INDEX "display_links_by_clinic" ON "display_links" USING btree ("clinic_id");--> statement-breakpoint
 CREATE INDEX "medicines_by_revision" ON "medicines" USING btree ("clinic_id","revision");--> statement-breakpoint
+CREATE INDEX "patient_merges_by_kept" ON "patient_merges" USING btree ("kept_id");--> statement-breakpoint
 CREATE INDEX "notices_by_audience" ON "notices" USING btree ("audience","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("audience") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
@@ -449,6 +472,8 @@ CREATE INDEX "prescriptions_by_pharmacy" ON "prescriptions" USING btree ("pharma
 CREATE INDEX "prescriptions_to_dispense" ON "prescriptions" USING btree ("pharmacy_id","sent_at") WHERE status = 'sent';--> statement-breakpoint
 CREATE UNIQUE INDEX "wait_entries_one_consultation" ON "wait_entries" USING btree ("doctor_id") WHERE status = 'in_consultation';--> statement-breakpoint
 CREATE UNIQUE INDEX "wait_entries_one_active" ON "wait_entries" USING btree ("clinic_id","doctor_id","patient_id") WHERE status in ('waiting', 'in_consultation');--> statement-breakpoint
+CREATE INDEX "wait_entries_by_date" ON "wait_entries" USING btree ("clinic_id","date");--> statement-breakpoint
+CREATE INDEX "wait_entries_by_patient" ON "wait_entries" USING btree ("patient_id");--> statement-breakpoint
 CREATE INDEX "reports_by_patient" ON "reports" USING btree ("patient_id","resulted_at");--> statement-breakpoint
 CREATE INDEX "visits_by_patient" ON "visits" USING btree ("patient_id","created_at");--> statement-breakpoint
 CREATE INDEX "visits_by_date" ON "visits" USING btree ("clinic_id","date");--> statement-breakpoint

@@ -1,5 +1,7 @@
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {
+  changeAllergiesInput,
+  editPatientInput,
   patientChangesQuery,
   patientChangesSchema,
   patientQuery,
@@ -8,6 +10,8 @@ import {
 } from '../../../../contract/schemas/patients';
 import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
+import {changeAllergies} from './changeAllergies';
+import {editPatient} from './editPatient';
 import {findPatient} from './findPatient';
 import {listPatientChanges} from './listPatientChanges';
 import {listPatients} from './listPatients';
@@ -51,6 +55,26 @@ export const patientsFeature: Feature = {
       params: idParams,
       reply: patientSchema,
       handle: (call, {params}) => findPatient(call, params.id),
+    }),
+    route({
+      method: 'patch',
+      path: '/patients/:id',
+      summary: "Change a patient's details",
+      allow: TEAM,
+      params: idParams,
+      body: editPatientInput,
+      reply: patientSchema,
+      handle: (call, {params, body}) => editPatient(call, params.id, body),
+    }),
+    route({
+      method: 'post',
+      path: '/patients/:id/allergies',
+      summary: 'Add and remove allergies, or record that none are known',
+      allow: TEAM,
+      params: idParams,
+      body: changeAllergiesInput,
+      reply: patientSchema,
+      handle: (call, {params, body}) => changeAllergies(call, params.id, body),
     }),
   ],
 };

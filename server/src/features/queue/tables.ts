@@ -1,9 +1,12 @@
 import {sql} from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
+  index,
   integer,
   pgTable,
+  primaryKey,
   text,
   unique,
   uniqueIndex,
@@ -33,7 +36,10 @@ export const waitEntries = pgTable(
     joinedAt: instant().notNull(),
     arrivedAt: instant(),
     calledAt: instant(),
+    /** Stays empty for an entry that was left over and closed at night. */
     closedAt: instant(),
+    wasToldTwoAhead: boolean().notNull().default(false),
+    wasToldTurn: boolean().notNull().default(false),
   },
   table => [
     unique('wait_entries_token').on(table.doctorId, table.date, table.token),
@@ -43,8 +49,17 @@ export const waitEntries = pgTable(
     uniqueIndex('wait_entries_one_active')
       .on(table.clinicId, table.doctorId, table.patientId)
       .where(sql`status in ('waiting', 'in_consultation')`),
+    index('wait_entries_by_date').on(table.clinicId, table.date),
+    index('wait_entries_by_patient').on(table.patientId),
     withinClinic('wait_entries_patient', [table.clinicId, table.patientId], patients),
     withinClinic('wait_entries_doctor', [table.clinicId, table.doctorId], members),
     withinClinic('wait_entries_visit', [table.clinicId, table.visitId], visits),
   ],
+);
+
+/** Check-ins for one doctor take turns at this row, so each gets its own token. */
+export const tokenCounters = pgTable(
+  'token_counters',
+  {doctorId: uuid().notNull(), date: date().notNull(), lastToken: integer().notNull()},
+  table => [primaryKey({columns: [table.doctorId, table.date]})],
 );

@@ -1,0 +1,62 @@
+import {eq, sql} from 'drizzle-orm';
+
+import type {TeamRole} from '../../shared/access/actor';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
+import {findPatient} from '../patients/findPatient';
+import {lockPatients} from '../patients/takeNumbers';
+import {updatePatient} from '../patients/updatePatient';
+import {waitEntries} from '../queue/tables';
+import {visits} from '../visits/tables';
+import {listMerges, selectMerges} from './listMerges';
+import {separateDetails} from './mergedDetails';
+import {moveRecords} from './moveRecords';
+import {patientMerges} from './tables';
+
+const lastVisitOf = (patientId: string) =>
+  sql`(select max(date) from ${visits} where patient_id = ${patientId} and status = 'done')`;
+
+/** A token that moved in the merge takes along the visit that it has opened since. */
+const withVisitsOpenedSince = async ({db}: Call<TeamRole>, moved: Record<string, string[]>) => {
+  const opened = await db
+    .select({visitId: waitEntries.visitId})
+    .from(waitEntries)
+    .where(sql`${waitEntries.id} = any (${sql.param(moved.wait_entries ?? [])}::uuid[])`);
+  return {
+    ...moved,
+    visits: [...(moved.visits ?? []), ...opened.flatMap(({visitId}) => visitId ?? [])],
+  };
+};
+
+/** Merges are undone newest first. Other visits made since stay with the kept record. */
+export const undoMerge = async (call: Call<TeamRole>, id: string) => {
+  await lockPatients(call.db, call.actor.clinicId);
+  const merge = foundOrDenied(await selectMerges(call, eq(patientMerges.id, id)));
+  if (merge.undoneAt) {
+    return merge;
+  }
+  const {items} = await listMerges(call, merge.keptId);
+  if (items[0]?.id !== id) {
+    throw new Refusal(409, 'merge_overtaken');
+  }
+  const kept = await findPatient(call, merge.keptId);
+  const bothIds = [kept.id, merge.duplicateId];
+  const details = separateDetails(kept, merge.keptBefore, merge.duplicate);
+
+  await revokePatientLinks(call, bothIds);
+  await moveRecords(call, kept, merge.duplicate, await withVisitsOpenedSince(call, merge.moved));
+  await updatePatient(call, kept, {...details.kept, lastVisitDate: lastVisitOf(kept.id)});
+  const duplicate = await updatePatient(call, merge.duplicate, {
+    ...details.duplicate,
+    mergedIntoId: null,
+    lastVisitDate: lastVisitOf(merge.duplicateId),
+  });
+  await call.db.update(patientMerges).set({undoneAt: call.at}).where(eq(patientMerges.id, id));
+
+  const detail = `${duplicate.code} → ${kept.code}`;
+  bothIds.forEach(patientId =>
+    call.audit({action: 'patient.unmerged', entityId: patientId, patientId, detail}),
+  );
+  return {...merge, duplicate, undoneAt: call.at};
+};

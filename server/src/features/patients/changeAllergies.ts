@@ -1,0 +1,32 @@
+import {allergiesNotIn, applyAllergyChange} from '../../../../contract/rules/patients/allergies';
+import {type ChangeAllergiesInput, MAX_ALLERGIES} from '../../../../contract/schemas/patients';
+import type {TeamRole} from '../../shared/access/actor';
+import type {Call} from '../../shared/http/route';
+import {Refusal} from '../../shared/refusals/Refusal';
+import {alertAboutAllergies} from '../prescriptions/alertAboutAllergies';
+import {findPatient} from './findPatient';
+import {lockPatients} from './takeNumbers';
+import {updatePatient} from './updatePatient';
+
+export const changeAllergies = async (
+  call: Call<TeamRole>,
+  id: string,
+  change: ChangeAllergiesInput,
+) => {
+  await lockPatients(call.db, call.actor.clinicId);
+  const before = await findPatient(call, id);
+  const record = applyAllergyChange(before, change);
+  const added = allergiesNotIn(record.allergies, before.allergies);
+  if (added.length > 0 && record.allergies.length > MAX_ALLERGIES) {
+    throw new Refusal(400, 'too_many', {field: 'add', values: {limit: MAX_ALLERGIES}});
+  }
+  const patient = await updatePatient(call, before, record);
+
+  const about = {entityId: patient.id, patientId: patient.id};
+  added.forEach(detail => call.audit({action: 'allergy.added', ...about, detail}));
+  allergiesNotIn(before.allergies, record.allergies).forEach(detail =>
+    call.audit({action: 'allergy.removed', ...about, detail}),
+  );
+  await alertAboutAllergies(call, patient.id, added);
+  return patient;
+};

@@ -1,0 +1,24 @@
+import {and, eq} from 'drizzle-orm';
+
+import {toLobby, toTeam} from '../../shared/events/audiences';
+import type {Work} from '../../shared/work/work';
+import {type EntryRow, IS_ACTIVE} from './entries';
+import {waitEntries} from './tables';
+
+/** The team hears which entry changed; the lobby hears only whose queue. */
+export const announce = (
+  work: Work,
+  {id, clinicId, doctorId}: Pick<EntryRow, 'id' | 'clinicId' | 'doctorId'>,
+) => {
+  work.emit('waitlist.changed', id, toTeam(clinicId));
+  work.emit('waitlist.changed', doctorId, toLobby(clinicId));
+};
+
+/** Entries show the patient's name and age, so an edit or a merge changes them too. */
+export const announceEntriesOf = async (work: Work, patientId: string) => {
+  const entries = await work.db
+    .select()
+    .from(waitEntries)
+    .where(and(eq(waitEntries.patientId, patientId), IS_ACTIVE));
+  entries.forEach(entry => announce(work, entry));
+};

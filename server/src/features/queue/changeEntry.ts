@@ -1,0 +1,65 @@
+import {and, eq} from 'drizzle-orm';
+
+import {maySetStatus, moveBetween} from '../../../../contract/rules/queue/moves';
+import type {ChangeEntryInput} from '../../../../contract/schemas/queue';
+import {preparedInReach} from '../../shared/access/reach';
+import {given} from '../../shared/database/prepared';
+import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
+import {type EntryRow, type QueueCall, queueDates} from './entries';
+import {lockQueue} from './lockQueue';
+import {conflictWith, presentEntry} from './presentEntry';
+import {reorderEntry} from './reorderEntry';
+import {saveEntry} from './saveEntry';
+import {STATUS_OPERATIONS} from './statusMoves';
+import {waitEntries} from './tables';
+import {transferEntry} from './transferEntry';
+import {tellThoseNearlyThere} from './turnNotices';
+
+const selectEntry = preparedInReach((db, inReach) =>
+  db
+    .select()
+    .from(waitEntries)
+    .where(and(eq(waitEntries.id, given('id')), inReach(waitEntries))),
+);
+
+const findEntry = async (call: QueueCall, id: string) =>
+  foundOrDenied(await selectEntry(call, {id}));
+
+const applyChange = async (
+  call: QueueCall,
+  entry: EntryRow,
+  queue: EntryRow[],
+  {status, visitId, beforeId, arrived}: ChangeEntryInput,
+) => {
+  if (beforeId !== undefined) {
+    const before = beforeId && (await findEntry(call, beforeId));
+    return reorderEntry(call, entry, queue, before ? before.id : null);
+  }
+  if (arrived) {
+    return saveEntry(call, entry, {arrivedAt: entry.arrivedAt ?? call.at});
+  }
+  if (!status || status === entry.status) {
+    return entry;
+  }
+  const move = moveBetween(entry.status, status);
+  if (!move || entry.date < queueDates(call.actor.clinic.timezone, call.now).openFrom) {
+    throw await conflictWith(call, 'entry_moved', entry);
+  }
+  return STATUS_OPERATIONS[move](call, entry, {queue, visitId});
+};
+
+/** Asking for what is already so changes nothing; a move that no longer fits gets 409. */
+export const changeEntry = async (call: QueueCall, id: string, change: ChangeEntryInput) => {
+  const {role} = call.actor;
+  if (change.status ? !maySetStatus(role, change.status) : role === 'patient') {
+    throw accessDenied();
+  }
+  const {doctorId} = await findEntry(call, id);
+  const queue = await lockQueue(call, doctorId);
+  const entry = queue.find(other => other.id === id) ?? (await findEntry(call, id));
+  const result = change.doctorId
+    ? await transferEntry(call, entry, change.doctorId)
+    : await presentEntry(call, await applyChange(call, entry, queue, change));
+  await tellThoseNearlyThere(call, doctorId, queue);
+  return result;
+};

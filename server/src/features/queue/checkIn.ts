@@ -1,0 +1,53 @@
+import {randomUUID} from 'node:crypto';
+
+import type {CheckInInput} from '../../../../contract/schemas/queue';
+import {rateLimit} from '../../shared/access/rateLimit';
+import {WithStatus} from '../../shared/http/route';
+import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {changeEntry} from './changeEntry';
+import {type QueueCall, queueDates} from './entries';
+import {joinQueue} from './joinQueue';
+
+// Joining and leaving over and over would use up tokens and send a text each time.
+const remoteJoins = rateLimit('remoteJoins', {max: 10, windowMs: 12 * 60 * 60_000});
+
+export const checkIn = async (
+  call: QueueCall,
+  {id = randomUUID(), patientId, doctorId, date, visitId}: CheckInInput,
+) => {
+  const {actor, at} = call;
+  const isRemote = actor.role === 'patient';
+  if ((isRemote && patientId !== actor.patientId) || (visitId && doctorId !== actor.memberId)) {
+    throw accessDenied();
+  }
+  if (isRemote && !actor.clinic.remoteJoin) {
+    throw new Refusal(403, 'remote_join_off');
+  }
+  if (date && date < queueDates(actor.clinic.timezone, call.now).openFrom) {
+    throw new Refusal(409, 'check_in_expired');
+  }
+
+  const {entry, isNew} = await joinQueue(call, {
+    id,
+    patientId,
+    doctorId,
+    joinedAt: at,
+    arrivedAt: isRemote ? null : at,
+  });
+  if (isRemote && isNew) {
+    await remoteJoins.spend(call, patientId);
+  }
+  const status = isNew ? 201 : 200;
+  if (visitId) {
+    return new WithStatus(
+      status,
+      await changeEntry(call, entry.id, {status: 'in_consultation', visitId}),
+    );
+  }
+  // Someone who joined from home and is now checked in at the desk has arrived.
+  const hasJustArrived = !isRemote && !entry.arrivedAt;
+  return new WithStatus(
+    status,
+    hasJustArrived ? await changeEntry(call, entry.id, {arrived: true}) : entry,
+  );
+};

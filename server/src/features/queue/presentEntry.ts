@@ -1,0 +1,26 @@
+import {NO_PLACE} from '../../../../contract/rules/queue/places';
+import {waitEntrySchema} from '../../../../contract/schemas/queue';
+import {Refusal} from '../../shared/refusals/Refusal';
+import {findPatient} from '../patients/findPatient';
+import type {EntryRow, QueueCall} from './entries';
+import {readQueue} from './readQueue';
+
+/** An entry with its patient and its place as they now stand. */
+export const presentEntry = async (call: QueueCall, entry: EntryRow) => {
+  const queue = await readQueue(call, {doctorId: entry.doctorId});
+  return (
+    queue.find(({id}) => id === entry.id) ??
+    waitEntrySchema.parse({
+      ...entry,
+      ...NO_PLACE,
+      patient: await findPatient(call, entry.patientId),
+    })
+  );
+};
+
+export const conflictWith = async (
+  call: QueueCall,
+  code: 'entry_moved' | 'finish_current_first' | 'already_in_queue',
+  entry: EntryRow,
+) =>
+  new Refusal(409, code, {values: {token: entry.token}, current: await presentEntry(call, entry)});

@@ -1,0 +1,80 @@
+import {sql} from 'drizzle-orm';
+
+import type {StatusMove} from '../../../../contract/rules/queue/moves';
+import type {Call} from '../../shared/http/route';
+import {accessDenied} from '../../shared/refusals/Refusal';
+import {finishVisit} from '../visits/finishVisit';
+import {startVisit} from '../visits/startVisit';
+import {visits} from '../visits/tables';
+import type {EntryRow, QueueCall} from './entries';
+import {conflictWith} from './presentEntry';
+import {closeEntry, saveEntry} from './saveEntry';
+import {tellPatient} from './turnNotices';
+
+/** `queue` is the doctor's active entries, locked. */
+type Operation = (
+  call: QueueCall,
+  entry: EntryRow,
+  context: {queue: EntryRow[]; visitId?: string},
+) => Promise<EntryRow>;
+
+const asItsDoctor = ({actor, ...call}: QueueCall, entry: EntryRow): Call<'doctor'> => {
+  if (actor.role !== 'doctor' || actor.memberId !== entry.doctorId) {
+    throw accessDenied();
+  }
+  return {...call, actor};
+};
+
+const open: Operation = async (call, entry, {queue, visitId}) => {
+  const doctorCall = asItsDoctor(call, entry);
+  const current = queue.find(other => other.status === 'in_consultation');
+  if (current) {
+    throw await conflictWith(call, 'finish_current_first', current);
+  }
+  const {patientId, doctorId} = entry;
+  const visit = await startVisit(doctorCall, {
+    id: visitId ?? entry.visitId ?? undefined,
+    patientId,
+    doctorId,
+  });
+  if (!entry.wasToldTurn) {
+    tellPatient(call, 'yourTurn', entry);
+  }
+  return saveEntry(call, entry, {
+    status: 'in_consultation',
+    visitId: visit.id,
+    calledAt: call.at,
+    arrivedAt: entry.arrivedAt ?? call.at,
+    wasToldTurn: true,
+  });
+};
+
+const finish: Operation = async (call, entry) => {
+  const doctorCall = asItsDoctor(call, entry);
+  if (entry.visitId) {
+    await finishVisit(doctorCall, entry.visitId);
+  }
+  return closeEntry(call, entry, 'done');
+};
+
+/** The entry keeps its place at the front, and its visit stays open. */
+const sendBack: Operation = (call, entry) =>
+  saveEntry(call, entry, {status: 'waiting', calledAt: null});
+
+const restore: Operation = async (call, entry, {queue}) => {
+  const newer = queue.find(other => other.patientId === entry.patientId);
+  if (newer) {
+    throw await conflictWith(call, 'already_in_queue', newer);
+  }
+  const visitId = sql`(select id from ${visits} where id = ${entry.visitId} and status = 'open')`;
+  return saveEntry(call, entry, {status: 'waiting', closedAt: null, visitId});
+};
+
+export const STATUS_OPERATIONS: Record<StatusMove, Operation> = {
+  open,
+  finish,
+  sendBack,
+  restore,
+  noShow: (call, entry) => closeEntry(call, entry, 'no_show'),
+  remove: (call, entry) => closeEntry(call, entry, 'removed'),
+};

@@ -1,0 +1,18 @@
+import type {Language} from '../../../../contract/schemas/patients';
+import type {WaitEntry} from '../../../../contract/schemas/queue';
+import {textPatient} from '../notices/textPatient';
+import {findPatient} from '../patients/findPatient';
+import type {QueueCall} from './entries';
+
+const WORDING: Record<Language, (clinic: string, token: number, link: string) => string> = {
+  en: (clinic, token, link) =>
+    `${clinic}: your token is ${token}. See your place in the queue: ${link}`,
+  hi: (clinic, token, link) => `${clinic}: आपका टोकन ${token} है। कतार में अपनी जगह देखें: ${link}`,
+};
+
+export const textTokenLink = async (call: QueueCall, entry: WaitEntry) => {
+  const patient = await findPatient(call, entry.patientId);
+  const link = `${call.services.publicUrl}/app/t/${entry.linkKey}`;
+  const text = WORDING[patient.language](call.actor.clinic.name, entry.token, link);
+  await textPatient(call, {patient, subjectId: entry.id, text});
+};
