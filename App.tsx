@@ -1,12 +1,22 @@
-import {BlankPage} from './src/app/BlankPage';
 import {KitProviders} from './src/app/KitProviders';
+import {SessionGate} from './src/app/SessionGate';
+import type {PushChannel} from './src/features/push/pushChannel';
+import {DataProvider} from './src/features/redux/DataProvider';
 import type {Device} from './src/shared/device/device';
 import {DeviceProvider} from './src/shared/device/DeviceProvider';
 
-export const App = ({device}: {device: Device}) => (
+type AppProps = {
+  device: Device;
+  /** Replaces the channel that delivers through the event stream. */
+  pushChannel?: PushChannel;
+};
+
+export const App = ({device, pushChannel}: AppProps) => (
   <DeviceProvider device={device}>
-    <KitProviders>
-      <BlankPage />
-    </KitProviders>
+    <DataProvider pushChannel={pushChannel}>
+      <KitProviders>
+        <SessionGate />
+      </KitProviders>
+    </DataProvider>
   </DeviceProvider>
 );

@@ -2,6 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 
 import {useSession} from '../features/session/useSession';
 import {useConfirm} from '../shared/ui/modals/useConfirm';
+import {SessionFrame} from '../widgets/session/SessionFrame';
 import {BlankPage} from './BlankPage';
 import {Navigation, type Trail} from './Navigation';
 import {planScreens} from './planScreens';
@@ -32,5 +33,9 @@ export const SessionGate = () => {
   if (!plan?.stack.length) {
     return <BlankPage />;
   }
-  return <Navigation key={identity} plan={plan} memberId={id} trail={trail} />;
+  return (
+    <SessionFrame key={identity}>
+      <Navigation plan={plan} memberId={id} trail={trail} />
+    </SessionFrame>
+  );
 };

@@ -10,7 +10,11 @@ export const signInBrowser = async (page, url, {email, password}) => {
   );
   await page.goto(url);
   await page.evaluate(
-    secret => sessionStorage.setItem('turnwell.session', secret),
-    JSON.stringify(session),
+    opened =>
+      sessionStorage.setItem(
+        'turnwell.session',
+        JSON.stringify({open: {...opened, lastActiveAt: Date.now()}}),
+      ),
+    {session, email},
   );
 };

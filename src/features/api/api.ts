@@ -7,6 +7,8 @@ import {TAG_TYPES} from './tags';
 export const api = createApi({
   baseQuery,
   tagTypes: TAG_TYPES,
+  // By default one slow read would hold back every live update. See `refetchWhenStale`.
+  invalidationBehavior: 'immediately',
   keepUnusedDataFor: 120,
   refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),

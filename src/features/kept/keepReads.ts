@@ -1,6 +1,7 @@
-import type {AppStore} from '../redux/rootReducer';
+import {MINUTE_MS} from '../clock/serverTime';
+import type {MemberScope} from '../session/memberScope';
 import {accountReads} from './accountReads';
-import type {Subscription} from './keep';
+import type {KeptRead, Subscription} from './keep';
 import {medicineReads} from './medicineReads';
 import {orderReads} from './orderReads';
 import {queueReads} from './queueReads';
@@ -11,11 +12,32 @@ const SUBJECTS = [queueReads, accountReads, waitReads, medicineReads, recordRead
 const REVIEW_DELAY_MS = 250;
 /** Leaves most of the connection to whatever the user is doing. */
 const READS_AT_ONCE = 3;
+const PREFETCH_FRESH_MS = 10 * MINUTE_MS;
 
-export const keepReads = (store: AppStore, signal: AbortSignal) => {
+export const keepReads = ({store, events, signal, onClose}: MemberScope) => {
+  const prefetchedAt = new Map<string, number>();
   const held = new Map<string, Subscription>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let loadingCount = 0;
+
+  const forgetPrefetches = (isStale: (key: string, time: number) => boolean) =>
+    prefetchedAt.forEach((time, key) => isStale(key, time) && prefetchedAt.delete(key));
+
+  const load = async ({key, subscribe, isLive}: KeptRead) => {
+    const subscription = store.dispatch(subscribe());
+    if (isLive) {
+      held.set(key, subscription);
+    } else {
+      prefetchedAt.set(key, Date.now());
+    }
+    loadingCount++;
+    await subscription;
+    loadingCount--;
+    if (!isLive) {
+      subscription.unsubscribe();
+    }
+    review();
+  };
 
   const review = () => {
     const state = store.getState();
@@ -24,24 +46,21 @@ export const keepReads = (store: AppStore, signal: AbortSignal) => {
       return;
     }
     const reads = SUBJECTS.flatMap(subject => subject(member, state));
-    const wanted = new Map(reads.map(({key, subscribe}) => [key, subscribe]));
+    const liveKeys = new Set(reads.filter(read => read.isLive).map(read => read.key));
     held.forEach((subscription, key) => {
-      if (!wanted.has(key)) {
+      if (!liveKeys.has(key)) {
         subscription.unsubscribe();
         held.delete(key);
       }
     });
-    wanted.forEach((subscribe, key) => {
-      if (!held.has(key) && loadingCount < READS_AT_ONCE) {
-        const subscription = store.dispatch(subscribe());
-        held.set(key, subscription);
-        loadingCount++;
-        void subscription.then(() => {
-          loadingCount--;
-          review();
-        });
+    const {isReachable} = state.health;
+    forgetPrefetches((_key, time) => !isReachable || Date.now() - time > PREFETCH_FRESH_MS);
+    for (const read of reads) {
+      const isDue = read.isLive ? !held.has(read.key) : isReachable && !prefetchedAt.has(read.key);
+      if (isDue && (read.isLive || loadingCount < READS_AT_ONCE)) {
+        void load(read);
       }
-    });
+    }
   };
 
   const reviewSoon = () => {
@@ -51,10 +70,8 @@ export const keepReads = (store: AppStore, signal: AbortSignal) => {
     }, REVIEW_DELAY_MS);
   };
 
-  const unsubscribe = store.subscribe(reviewSoon);
-  signal.addEventListener('abort', () => {
-    unsubscribe();
-    clearTimeout(timer);
-  });
+  onClose(store.subscribe(reviewSoon));
+  onClose(events.subscribe(({id}) => id && forgetPrefetches(key => key.includes(id))));
+  onClose(() => clearTimeout(timer));
   reviewSoon();
 };

@@ -1,1 +1,1 @@
-export type OutboxRoutes = {};
+export type OutboxRoutes = {Outbox: undefined};

@@ -10,11 +10,13 @@ type OutboxState = {
   upload: {key: string; share: number} | null;
   /** The last try got no lasting answer. */
   isStalled: boolean;
+  /** Writes that gave way to the server's version, until the user has been told. */
+  dropped: QueuedWrite[];
 };
 
-type Change = {saved: QueuedWrite[]; removedKeys: string[]};
+export type Change = {saved: QueuedWrite[]; removedKeys: string[]};
 
-const initialState: OutboxState = {writes: [], upload: null, isStalled: false};
+const initialState: OutboxState = {writes: [], upload: null, isStalled: false, dropped: []};
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -30,10 +32,18 @@ export const outboxSlice = createSlice({
     stallChanged: (state, {payload}: PayloadAction<boolean>) => {
       state.isStalled = payload;
     },
+    writeDropped: (state, {payload}: PayloadAction<QueuedWrite>) => ({
+      ...state,
+      dropped: [...state.dropped, payload],
+    }),
+    dropsTold: state => {
+      state.dropped = [];
+    },
   },
 });
 
-export const {writesChanged, uploadMoved, stallChanged} = outboxSlice.actions;
+export const {writesChanged, uploadMoved, stallChanged, writeDropped, dropsTold} =
+  outboxSlice.actions;
 
 export const applyChange = (writes: readonly QueuedWrite[], {saved, removedKeys}: Change) => {
   const outdated = new Set([...removedKeys, ...saved.map(({key}) => key)]);
@@ -60,3 +70,8 @@ export const selectWrites = createSelector([(state: State) => state.outbox.write
 /** From 0 to 1 while this write's file is on its way. */
 export const selectUploadShare = ({outbox}: State, key: string | undefined) =>
   outbox.upload?.key === key ? outbox.upload?.share : undefined;
+
+/** The unsent writes that the user is shown. */
+export const selectListedWrites = createSelector([selectWrites], writes =>
+  writes.filter(({title, status}) => title && status !== 'sent'),
+);

@@ -53,6 +53,8 @@ export type QueuedWrite<Input = unknown, Reply = unknown> = Omit<NewWrite<Input,
   queuedAt: string;
   file?: {name: string; mimeType: string; chunkCount: number};
   error?: ApiError;
+  /** The user has said to send it whatever its age. */
+  isConfirmed?: boolean;
 };
 
 export type Answer<Reply = unknown> =

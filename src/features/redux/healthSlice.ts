@@ -1,11 +1,12 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 
+import {StorageError} from '../../shared/device/storage';
 import type {StorageFault} from '../../shared/device/storage';
 
 type HealthState = {
-  /** Whether the last request got an answer. */
-  isReachable: boolean;
+  /** Whether the last request got an answer; null before the first. */
+  isReachable: boolean | null;
   /** The server's clock less the device's. */
   clockOffsetMs: number;
   storageFault: StorageFault | null;
@@ -14,7 +15,7 @@ type HealthState = {
 };
 
 const initialState: HealthState = {
-  isReachable: true,
+  isReachable: null,
   clockOffsetMs: 0,
   storageFault: null,
   isLockNear: false,
@@ -28,8 +29,11 @@ export const healthSlice = createSlice({
       Object.assign(state, payload);
     },
   },
-  selectors: {selectIsOffline: state => !state.isReachable},
+  selectors: {selectIsOffline: state => state.isReachable === false},
 });
 
 export const {healthChanged} = healthSlice.actions;
 export const {selectIsOffline} = healthSlice.selectors;
+
+export const storageFailed = (error: unknown) =>
+  healthChanged({storageFault: error instanceof StorageError ? error.fault : 'damaged'});

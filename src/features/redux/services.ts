@@ -9,15 +9,16 @@ import type {Outbox} from '../outbox/write';
 import type {ReadCache} from '../saved/readCache';
 import type {SessionDetails} from '../session/sessionSlice';
 
-/** `missed` stands for any events that went unheard: it follows each reconnect and each poll. */
-export type LiveEvent = {type: EventType | 'missed'; id?: string; patientId?: string};
+/**
+ * Beside the server's events: `missed` follows each reconnect and each poll, for whatever went
+ * unheard, and `written` names a patient whose records this device has just changed.
+ */
+export type LiveEvent = {type: EventType | 'missed' | 'written'; id?: string};
 
 export type MemberServices = {
   cache: ReadCache;
   replies: ReplyStore;
   outbox: Outbox;
-  /** Aborted when this member's session closes. */
-  signal: AbortSignal;
 };
 
 export type SessionControl = {

@@ -13,10 +13,16 @@ export const DAMAGED = Symbol('damaged');
 /** Names under this prefix can be fetched again, and are wiped at sign-out. */
 export const CACHE = 'cache/';
 
+const rootOf = (memberId: string) => `member/${memberId}/`;
+
+/** Needs no key, so it works on a locked device too. */
+export const wipeReadCache = async (storage: Storage, memberId: string) =>
+  storage.removeMany(await storage.keys(rootOf(memberId) + CACHE));
+
 /** One member's part of the device's storage, encrypted with their key. */
 export const openVault = (storage: Storage, memberId: string, dataKey: string) => {
   const key = hexToBytes(dataKey);
-  const root = `member/${memberId}/`;
+  const root = rootOf(memberId);
   const encoder = new TextEncoder();
   const decoder = new TextDecoder();
   const toKeys = (names: readonly string[]) => names.map(name => root + name);

@@ -26,7 +26,7 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     /** Like `sessionClosed`, it empties every slice that holds a member's data. */
-    sessionOpening: () => initialState,
+    sessionOpening: state => (state.member ? initialState : state),
     sessionOpened: (_state, {payload}: PayloadAction<SessionDetails>): SessionState => ({
       ...payload,
       status: payload.member ? 'signedIn' : 'unlinked',

@@ -1,0 +1,68 @@
+import type {ApiError} from '../api/client/apiError';
+import {watchState} from '../redux/watchState';
+import type {MemberScope} from '../session/memberScope';
+import {selectWrites} from './outboxSlice';
+import type {Answer, QueuedWrite} from './write';
+
+const WAITING: Answer = {status: 'waiting'};
+
+const answerOf = (write: QueuedWrite | undefined): Answer | undefined => {
+  if (write?.status === 'sent') {
+    return {status: 'sent', reply: write.reply};
+  }
+  if (write?.status === 'refused' && write.error) {
+    return {status: 'refused', error: write.error};
+  }
+  return write?.status === 'waiting' ? undefined : WAITING;
+};
+
+/** Tells callers what became of their writes, whichever tab sent them. */
+export const awaitAnswers = (scope: MemberScope) => {
+  const callers = new Map<string, (answer: Answer | Promise<Answer>) => void>();
+
+  /** Returns whether anyone in this tab was waiting. */
+  const give = (key: string, answer: Answer | Promise<Answer>) => {
+    callers.get(key)?.(answer);
+    return callers.delete(key);
+  };
+
+  const review = () => {
+    const writes = selectWrites(scope.store.getState());
+    callers.forEach((_caller, key) => {
+      const answer = answerOf(writes.find(write => write.key === key));
+      if (answer) {
+        give(key, answer);
+      }
+    });
+  };
+
+  const releaseAll = () => callers.forEach((_caller, key) => give(key, WAITING));
+
+  const tellTabs = scope.joinTabs<{key: string; error: ApiError}>('refusals', ({key, error}) =>
+    give(key, {status: 'refused', error}),
+  );
+
+  scope.onClose(watchState(scope.store, selectWrites, review));
+  scope.onClose(releaseAll);
+
+  return {
+    releaseAll,
+    /** Saves a write by the given step. Callers of the writes that it replaces get its answer. */
+    expect: async (key: string, replacedKeys: string[], save: () => Promise<void>) => {
+      let settle: (answer: Answer | Promise<Answer>) => void = () => {};
+      const answer = new Promise<Answer>(resolve => {
+        settle = resolve;
+      });
+      replacedKeys.forEach(replaced => give(replaced, answer));
+      await save().finally(() => {
+        callers.set(key, settle);
+        review();
+      });
+      return {key, answer};
+    },
+    refuse: (key: string, error: ApiError) => {
+      tellTabs({key, error: {status: error.status, code: error.code}});
+      return give(key, {status: 'refused', error});
+    },
+  };
+};

@@ -1,0 +1,78 @@
+import {coalesce} from '../clock/coalesce';
+import {watchState} from '../redux/watchState';
+import type {MemberScope} from '../session/memberScope';
+import {deliver} from './deliver';
+import type {Outcome} from './deliver';
+import type {WriteLog} from './openWriteLog';
+import {selectWrites, stallChanged} from './outboxSlice';
+import type {QueuedWrite} from './write';
+
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+type SenderOptions = {onDrop: (write: QueuedWrite) => void; onStall: () => void};
+
+/** Sends the waiting writes one at a time, in order, from one tab at a time. */
+export const createSender = (scope: MemberScope, log: WriteLog, options: SenderOptions) => {
+  const {store, device, signal, onClose} = scope;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryMs = FIRST_RETRY_MS;
+
+  const findNext = () =>
+    signal.aborted
+      ? undefined
+      : selectWrites(store.getState()).find(({status}) => status === 'waiting');
+
+  const record = (key: string, outcome: Outcome) =>
+    log.editOne(key, async write => {
+      if (outcome.status === 'dropped') {
+        options.onDrop({...write, error: outcome.error});
+        await log.commit(null, [write]);
+      } else if (outcome.status !== 'waiting' || outcome.error.code !== write.error?.code) {
+        await log.commit({...write, error: undefined, ...outcome});
+      }
+    });
+
+  /** Resolves with whether it reached the end of the queue. */
+  const sendAll = async () => {
+    await log.edit(() => {});
+    for (let next = findNext(); next; next = findNext()) {
+      const write = await log.editOne(next.key, stored => stored);
+      if (write?.status === 'waiting') {
+        const outcome = await deliver(scope, write);
+        await record(write.key, outcome);
+        if (outcome.status === 'waiting') {
+          return false;
+        }
+      }
+    }
+    return true;
+  };
+
+  const sendNow: () => Promise<void> = coalesce(async () => {
+    clearTimeout(retryTimer);
+    const isDone = await scope.withLock('sender', sendAll).catch(scope.reportFault);
+    if (signal.aborted) {
+      return;
+    }
+    store.dispatch(stallChanged(!isDone));
+    if (isDone) {
+      retryMs = FIRST_RETRY_MS;
+      return;
+    }
+    options.onStall();
+    // The spread keeps a clinic's devices from all returning in the same instant.
+    retryTimer = setTimeout(sendNow, retryMs * (1 + Math.random() / 4));
+    retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+  });
+
+  const sendIfSo = (isSo: boolean | null) => isSo && findNext() && sendNow();
+  onClose(() => clearTimeout(retryTimer));
+  onClose(device.isOnline.subscribe(sendIfSo));
+  onClose(device.isForeground.subscribe(sendIfSo));
+  onClose(watchState(store, state => state.health.isReachable, sendIfSo));
+  // The tab that queued a write may close before it is sent.
+  onClose(watchState(store, () => findNext() !== undefined, sendIfSo));
+
+  return sendNow;
+};

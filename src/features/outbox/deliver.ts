@@ -1,0 +1,67 @@
+import {isPassing, toApiError} from '../api/client/apiError';
+import type {ApiError} from '../api/client/apiError';
+import {clinicToday, dateAt, MINUTE_MS, serverNow} from '../clock/serverTime';
+import type {MemberScope} from '../session/memberScope';
+import {uploadMoved} from './outboxSlice';
+import {readFile} from './savedFile';
+import type {QueuedWrite} from './write';
+
+/** After this the server has forgotten the key, and could not tell a replay from a new write. */
+const KEY_LIFETIME_MS = 30 * 24 * 60 * MINUTE_MS;
+
+export type Outcome =
+  | {status: 'sent'; reply: unknown}
+  | {status: 'waiting' | 'refused' | 'held'; error: ApiError}
+  | {status: 'dropped'; error: ApiError};
+
+const checkAge = async ({store, http}: MemberScope, write: QueuedWrite) => {
+  const state = store.getState();
+  const queuedAt = Date.parse(write.queuedAt);
+  const isFromEarlierDay =
+    dateAt(queuedAt, state.session.clinic?.utcOffsetMin) < clinicToday(state);
+  if (write.onEarlierDay && isFromEarlierDay) {
+    // If only its reply was lost, it has already happened, and a replay fetches that reply.
+    const {data} = await http<{isReceived: boolean}>({path: `/writes/${write.key}`});
+    if (!data.isReceived) {
+      const status = write.onEarlierDay === 'drop' ? 'dropped' : 'held';
+      return {status, error: {status: null, code: 'write_from_earlier_day'}} satisfies Outcome;
+    }
+  }
+  return serverNow(state) - queuedAt >= KEY_LIFETIME_MS
+    ? ({status: 'held', error: {status: null, code: 'write_too_old'}} satisfies Outcome)
+    : undefined;
+};
+
+const send = async ({store, device, vault, http}: MemberScope, write: QueuedWrite) => {
+  const {key, method, path, body} = write;
+  const request = {method, path, body, idempotencyKey: key};
+  if (!write.file) {
+    return http(request);
+  }
+  const content = await readFile(vault, key, write.file);
+  if (!content) {
+    throw {status: null, code: 'write_unreadable'} satisfies ApiError;
+  }
+  const file = await device.files.fromBytes(content);
+  const onProgress = (share: number) => store.dispatch(uploadMoved({key, share}));
+  onProgress(0);
+  return http({...request, file, onProgress}).finally(() => {
+    store.dispatch(uploadMoved(null));
+    void file.release();
+  });
+};
+
+/** Makes one try, and says what should become of the write. */
+export const deliver = async (scope: MemberScope, write: QueuedWrite): Promise<Outcome> => {
+  try {
+    const tooOld = write.isConfirmed ? undefined : await checkAge(scope, write);
+    return tooOld ?? {status: 'sent', reply: (await send(scope, write)).data};
+  } catch (thrown) {
+    const error = toApiError(thrown);
+    if (isPassing(error) || error.status === 401) {
+      return {status: 'waiting', error};
+    }
+    const givesWay = !write.title || (error.status === 409 && write.onConflict === 'yield');
+    return {status: givesWay ? 'dropped' : 'refused', error};
+  }
+};

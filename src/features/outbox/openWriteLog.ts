@@ -1,0 +1,119 @@
+import {DAMAGED} from '../saved/vault';
+import type {MemberScope} from '../session/memberScope';
+import {applyChange, writesChanged} from './outboxSlice';
+import type {Change} from './outboxSlice';
+import {removeFile} from './savedFile';
+import type {QueuedWrite} from './write';
+
+const PREFIX = 'outbox/';
+
+const nameOf = (key: string) => PREFIX + key;
+
+/** Listed, so that the user learns of the loss. */
+const toUnreadable = (key: string): QueuedWrite => ({
+  key,
+  kind: 'unreadable',
+  input: null,
+  method: 'POST',
+  path: '',
+  order: 0,
+  queuedAt: '',
+  status: 'refused',
+  title: {key: 'outbox:unreadable'},
+  error: {status: null, code: 'write_unreadable'},
+});
+
+/** The queue on disk, one entry to a write. The store's copy changes only after the disk has. */
+export const openWriteLog = (scope: MemberScope) => {
+  const {store, vault, signal} = scope;
+  /** Sent writes that this tab's cache already shows, which may still be on disk. */
+  const retiredKeys = new Set<string>();
+  let writes: QueuedWrite[] = [];
+
+  const find = (key: string) => writes.find(write => write.key === key);
+
+  const show = (change: Change) => {
+    if (change.saved.length + change.removedKeys.length > 0) {
+      writes = applyChange(writes, change);
+      if (!signal.aborted) {
+        store.dispatch(writesChanged(writes));
+      }
+    }
+  };
+
+  const reload = async (keys: string[]) => {
+    const values = await vault.read<QueuedWrite>(keys.map(nameOf));
+    const change: Change = {saved: [], removedKeys: []};
+    keys.forEach((key, index) => {
+      const known = find(key);
+      const value = values[index];
+      const stored = value === DAMAGED ? (known ?? toUnreadable(key)) : value;
+      // Each tab stops drawing a sent write when its own cache has caught up.
+      if (retiredKeys.has(key) || known?.status === 'sent') {
+        return;
+      }
+      if (!stored) {
+        change.removedKeys.push(key);
+      } else if (JSON.stringify(stored) !== JSON.stringify(known)) {
+        change.saved.push(stored);
+      }
+    });
+    show(change);
+  };
+
+  const reloadDifferences = async () => {
+    const stored = new Set((await vault.list(PREFIX)).map(name => name.slice(PREFIX.length)));
+    const missing = writes.map(({key}) => key).filter(key => !stored.delete(key));
+    const keys = [...stored, ...missing].filter(key => !retiredKeys.has(key));
+    if (keys.length > 0) {
+      await reload(keys);
+    }
+  };
+
+  const locked = <Result>(task: () => Promise<Result>) => scope.withLock('outbox', task);
+
+  const tellTabs = scope.joinTabs<string[]>('outbox', keys =>
+    locked(() => reload(keys)).catch(scope.reportFault),
+  );
+
+  const erase = async (gone: readonly QueuedWrite[]) => {
+    if (gone.length > 0) {
+      await vault.remove(gone.map(({key}) => nameOf(key)));
+      await Promise.all(gone.filter(({file}) => file).map(({key}) => removeFile(vault, key)));
+    }
+  };
+
+  /** Call it inside `edit` or `editOne`. */
+  const commit = async (write: QueuedWrite | null, gone: readonly QueuedWrite[] = []) => {
+    const removedKeys = gone.map(({key}) => key);
+    if (write) {
+      await scope.saveWork({[nameOf(write.key)]: write});
+    }
+    // Once the new write is saved, a failure to remove the one it replaces must not deny that.
+    await (write ? erase(gone).catch(scope.reportFault) : erase(gone));
+    show({saved: write ? [write] : [], removedKeys});
+    tellTabs(write ? [write.key, ...removedKeys] : removedKeys);
+  };
+
+  return {
+    commit,
+    /** Runs the task on the queue as it is on disk, with no other tab changing it. */
+    edit: <Result>(task: (current: QueuedWrite[]) => Promise<Result> | Result) =>
+      locked(() => reloadDifferences().then(() => task(writes))),
+    /** The same for one write; the task is skipped if it has gone. */
+    editOne: <Result>(key: string, task: (current: QueuedWrite) => Promise<Result> | Result) =>
+      locked(async () => {
+        await reload([key]);
+        const write = find(key);
+        return write && task(write);
+      }),
+    retire: (sent: readonly QueuedWrite[]) => {
+      sent.forEach(({key}) => retiredKeys.add(key));
+      show({saved: [], removedKeys: sent.map(({key}) => key)});
+    },
+    eraseRetired: (sent: readonly QueuedWrite[]) =>
+      locked(() => erase(sent).then(() => sent.forEach(({key}) => retiredKeys.delete(key)))),
+  };
+};
+
+export type WriteLog = ReturnType<typeof openWriteLog>;

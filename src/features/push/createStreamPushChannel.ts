@@ -1,0 +1,58 @@
+import type {NoticePage} from '../../../contract/schemas/notices';
+import {createListeners} from '../../shared/device/subscriptions';
+import {coalesce} from '../clock/coalesce';
+import type {Services} from '../redux/services';
+import type {PushChannel, PushMessage} from './pushChannel';
+
+const NEWEST = {path: '/notices', params: {limit: 20}};
+
+/** `seenIds` is missing until the first read, whose notices were there before and raise nothing. */
+type Registration = {
+  token: string;
+  etag?: string;
+  seenIds?: Set<string>;
+  announcedIds: Set<string>;
+};
+
+/** Delivers new notices while the app is open: at once by the event stream, else by the poll. */
+export const createStreamPushChannel = ({device, http, events, session}: Services): PushChannel => {
+  const messages = createListeners<PushMessage>();
+  let registration: Registration | undefined;
+
+  const collect = coalesce(async () => {
+    const reader = registration;
+    if (!reader || reader.token !== session.getToken()) {
+      return;
+    }
+    const reply = await http<NoticePage>({...NEWEST, etag: reader.etag}).catch(() => undefined);
+    if (reply?.status !== 200 || reader.token !== session.getToken()) {
+      return;
+    }
+    const {items, wantsBanners} = reply.data;
+    const {seenIds, announcedIds} = reader;
+    reader.etag = reply.etag;
+    reader.seenIds = new Set(items.map(({id}) => id));
+    items
+      .filter(({id, readAt}) => !readAt && (seenIds ? !seenIds.has(id) : announcedIds.has(id)))
+      .reverse()
+      .forEach(notice => messages.emit({notice, wantsBanner: wantsBanners}));
+  });
+
+  events.subscribe(({type, id}) => {
+    if (type === 'notice.created' && id && !registration?.seenIds) {
+      registration?.announcedIds.add(id);
+    }
+    if (type === 'notice.created' || type === 'missed') {
+      void collect();
+    }
+  });
+
+  return {
+    register: token => {
+      registration = {token, announcedIds: new Set()};
+      return collect();
+    },
+    onMessage: messages.subscribe,
+    permissionState: device.notifications.getPermission,
+  };
+};

@@ -1,0 +1,200 @@
+import {timesOutWhenIdle} from '../../../contract/rules/sessionLimits';
+import type {Session} from '../../../contract/schemas/accounts';
+import {api} from '../api/api';
+import {healthChanged, storageFailed} from '../redux/healthSlice';
+import type {AppStore} from '../redux/rootReducer';
+import type {Services, SessionControl} from '../redux/services';
+import {wipeReadCache} from '../saved/vault';
+import {openMember} from './openMember';
+import {openTabChannel} from './openTabChannel';
+import {forgetSession, readSavedSession, saveSession} from './savedSession';
+import type {OpenSession} from './savedSession';
+import {sessionClosed, sessionOpened, sessionOpening} from './sessionSlice';
+import type {LockedMember} from './sessionSlice';
+import {hasIdledOut, watchIdle} from './watchIdle';
+
+/** A duplicated tab shares its session, which `endsAt` tells from the member's other ones. */
+type TabNews = {type: 'signedOut'} | {type: 'active'; endsAt: string; time: number};
+
+const canLock = ({member}: Session) => member !== null && timesOutWhenIdle(member.role);
+
+const toLocked = ({session, email}: OpenSession): LockedMember | null => {
+  if (!session.member || !canLock(session)) {
+    return null;
+  }
+  const {id, displayName, placeName} = session.member;
+  return {id, displayName, placeName, email};
+};
+
+/** The one owner of the token and the data key. */
+export const createSessionControl = (store: AppStore, getServices: () => Services) => {
+  const {dispatch, getState} = store;
+  let current: OpenSession | undefined;
+  let lifetime = new AbortController();
+  let idle: ReturnType<typeof watchIdle> | undefined;
+  let tellTabs: ((news: TabNews) => void) | undefined;
+
+  const device = () => getServices().device;
+  const reportFault = (error: unknown) => void dispatch(storageFailed(error));
+  const tellServer = (path: string) =>
+    void getServices()
+      .http({method: 'POST', path})
+      .catch(() => {});
+
+  const save = async () => {
+    const {clockOffsetMs} = getState().health;
+    if (current) {
+      await saveSession(device().secureStore, {open: current, clockOffsetMs}).catch(reportFault);
+    }
+  };
+
+  const show = ({member, memberships, clinic}: Session) =>
+    dispatch(sessionOpened({member, memberships, clinic}));
+
+  const stop = () => {
+    lifetime.abort();
+    current = idle = tellTabs = undefined;
+  };
+
+  const empty = (action: ReturnType<typeof sessionOpening | typeof sessionClosed>) => {
+    stop();
+    dispatch(action);
+    dispatch(api.util.resetApiState());
+    dispatch(healthChanged({isLockNear: false}));
+  };
+
+  const close = async (locked: LockedMember | null) => {
+    const {secureStore, storage} = device();
+    const token = current?.session.token;
+    const memberId = (current?.session.member ?? getState().session.locked)?.id;
+    empty(sessionClosed(locked));
+    if (locked) {
+      await saveSession(secureStore, {locked}).catch(() => forgetSession(secureStore));
+      return;
+    }
+    // Patients' tabs share one saved session, and another tab may have replaced it since.
+    const {open: saved} = await readSavedSession(secureStore);
+    if (!saved || saved.session.token === token) {
+      await forgetSession(secureStore);
+    }
+    if (memberId) {
+      await wipeReadCache(storage, memberId);
+    }
+  };
+
+  const end = (locked: LockedMember | null) => {
+    if (current) {
+      tellServer('/auth/logout');
+    }
+    return close(locked).catch(reportFault);
+  };
+
+  const lock = async () => current && end(toLocked(current));
+
+  const watch = (opened: OpenSession, signal: AbortSignal) => {
+    const {member, endsAt} = opened.session;
+    const noteActive = (time: number) => {
+      opened.lastActiveAt = Math.max(time, opened.lastActiveAt);
+      void save();
+    };
+    const channel = openTabChannel<TabNews>(device().tabs, `session/${member?.id}`, news => {
+      if (news.type === 'signedOut') {
+        void end(null);
+      } else if (news.endsAt === endsAt) {
+        noteActive(news.time);
+        idle?.noteInputElsewhere(news.time);
+      }
+    });
+    signal.addEventListener('abort', channel.close);
+    tellTabs = channel.tell;
+    if (!canLock(opened.session)) {
+      return;
+    }
+    idle = watchIdle(
+      {
+        lastActiveAt: opened.lastActiveAt,
+        isForeground: device().isForeground,
+        onActive: time => {
+          noteActive(time);
+          channel.tell({type: 'active', endsAt, time});
+          tellServer('/auth/activity');
+        },
+        onNearChange: isLockNear => dispatch(healthChanged({isLockNear})),
+        onIdle: lock,
+      },
+      signal,
+    );
+  };
+
+  const open = async (opened: OpenSession) => {
+    empty(sessionOpening());
+    current = opened;
+    lifetime = new AbortController();
+    const {signal} = lifetime;
+    const {member, dataKey, token} = opened.session;
+    const credentials = member && dataKey ? {memberId: member.id, dataKey, token} : undefined;
+    const [start] = await Promise.all([
+      credentials && openMember(store, getServices(), credentials, signal),
+      save(),
+    ]);
+    if (!signal.aborted) {
+      show(opened.session);
+      watch(opened, signal);
+      start?.();
+    }
+  };
+
+  const control: SessionControl = {
+    adopt: (session, email) => {
+      const isSameUser = session.member?.userId === current?.session.member?.userId;
+      const knownEmail = email ?? (isSameUser ? current?.email : undefined);
+      return open({session, email: knownEmail, lastActiveAt: Date.now()});
+    },
+    update: details => {
+      const {member, memberships, clinic} = {...getState().session, ...details};
+      if (current && member?.id === current.session.member?.id) {
+        const session = {...current.session, member, memberships, clinic};
+        if (JSON.stringify(session) !== JSON.stringify(current.session)) {
+          current.session = session;
+          show(session);
+          void save();
+        }
+      }
+    },
+    signOut: () => {
+      tellTabs?.({type: 'signedOut'});
+      return end(null);
+    },
+    lock,
+    noteActivity: () => idle?.noteInput(),
+    getToken: () => current?.session.token,
+  };
+
+  return {
+    control,
+    save,
+    stop,
+    /** Starts from what the device saved, without waiting for the server. */
+    resume: async () => {
+      lifetime = new AbortController();
+      const {signal} = lifetime;
+      const {open: saved, locked, clockOffsetMs = 0} = await readSavedSession(device().secureStore);
+      if (signal.aborted) {
+        return;
+      }
+      dispatch(healthChanged({clockOffsetMs}));
+      if (!saved) {
+        dispatch(sessionClosed(locked ?? null));
+      } else if (canLock(saved.session) && hasIdledOut(saved.lastActiveAt)) {
+        await close(toLocked(saved)).catch(reportFault);
+      } else {
+        await open(saved);
+      }
+    },
+    handleRefusedToken: (token: string) => {
+      if (token === current?.session.token) {
+        void close(toLocked(current)).catch(reportFault);
+      }
+    },
+  };
+};

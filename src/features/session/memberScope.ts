@@ -1,0 +1,54 @@
+import type {Http} from '../api/client/request';
+import {storageFailed} from '../redux/healthSlice';
+import type {AppStore} from '../redux/rootReducer';
+import type {Services} from '../redux/services';
+import {CACHE, openVault} from '../saved/vault';
+import {openTabChannel} from './openTabChannel';
+
+/** What the background work of one signed-in member shares. All of it stops with `signal`. */
+export const createMemberScope = (
+  store: AppStore,
+  {device, http, events}: Services,
+  {memberId, dataKey}: {memberId: string; dataKey: string},
+  signal: AbortSignal,
+) => {
+  const vault = openVault(device.storage, memberId, dataKey);
+  const onClose = (stop: () => void) => signal.addEventListener('abort', stop);
+
+  const reportFault = (error: unknown) => void store.dispatch(storageFailed(error));
+
+  // Work that outlives the session must never go out under the next member's token.
+  const memberHttp: Http = request =>
+    signal.aborted ? Promise.reject({status: 401, code: 'session_expired'}) : http(request);
+
+  return {
+    store,
+    device,
+    events,
+    vault,
+    signal,
+    onClose,
+    reportFault,
+    http: memberHttp,
+    /** Saves work that exists nowhere else, giving up the read cache if that makes room. */
+    saveWork: (values: Record<string, unknown>) =>
+      vault.write(values).catch(async error => {
+        reportFault(error);
+        if (error.fault !== 'full') {
+          throw error;
+        }
+        await vault.removeAll(CACHE);
+        await vault.write(values);
+      }),
+    withLock: <Result>(name: string, task: () => Promise<Result>) =>
+      device.tabs.withLock(`${name}/${memberId}`, task),
+    /** Listens to this member's other tabs, and returns the way to tell them. */
+    joinTabs: <Message>(topic: string, listener: (message: Message) => void) => {
+      const channel = openTabChannel(device.tabs, `${topic}/${memberId}`, listener);
+      onClose(channel.close);
+      return channel.tell;
+    },
+  };
+};
+
+export type MemberScope = ReturnType<typeof createMemberScope>;

@@ -1,0 +1,28 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {dropsTold} from '../../features/outbox/outboxSlice';
+import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
+import {useToaster} from '../../features/toasts/useToaster';
+import {useProblemText} from '../../shared/ui/useProblemText';
+import {useWording} from './useWording';
+
+export const DroppedWriteToasts = () => {
+  const {t} = useTranslation('outbox');
+  const dispatch = useAppDispatch();
+  const toaster = useToaster();
+  const word = useWording();
+  const describe = useProblemText();
+  const dropped = useAppSelector(state => state.outbox.dropped);
+
+  useEffect(() => {
+    if (dropped.length > 0) {
+      dropped.forEach(({title, error}) =>
+        toaster.warning(t('dropped', {title: word(title), reason: describe(error ?? {})})),
+      );
+      dispatch(dropsTold());
+    }
+  }, [dropped, dispatch, toaster, word, describe, t]);
+
+  return null;
+};

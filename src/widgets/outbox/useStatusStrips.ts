@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+
+import {rootNavigation} from '../../features/navigation/rootNavigation';
+import {selectListedWrites} from '../../features/outbox/outboxSlice';
+import {needsAttention} from '../../features/outbox/write';
+import {healthChanged, selectIsOffline} from '../../features/redux/healthSlice';
+import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
+import type {RootState} from '../../features/redux/rootReducer';
+import type {StatusStripProps} from './StatusStrip';
+
+const countNeedingAttention = (state: RootState) =>
+  selectListedWrites(state).filter(needsAttention).length;
+
+// On a good connection a write waits for a blink, which is not worth a strip.
+const countDelayed = (state: RootState) =>
+  state.outbox.isStalled || selectIsOffline(state) ? selectListedWrites(state).length : 0;
+
+const TO_OUTBOX = {
+  name: 'outbox',
+  actionIcon: ChevronRight,
+  onPress: () => rootNavigation.navigate('Outbox'),
+};
+
+export const useStatusStrips = () => {
+  const {t} = useTranslation('outbox');
+  const dispatch = useAppDispatch();
+  const storageFault = useAppSelector(state => state.health.storageFault);
+  const attentionCount = useAppSelector(countNeedingAttention);
+  const delayedCount = useAppSelector(countDelayed);
+  const strips: (StatusStripProps & {name: string})[] = [];
+
+  if (storageFault) {
+    strips.push({
+      name: 'storage',
+      text: t(`storage.${storageFault}`),
+      tone: 'danger',
+      icon: HardDrive,
+      actionIcon: X,
+      onPress: () => dispatch(healthChanged({storageFault: null})),
+    });
+  }
+  if (attentionCount > 0) {
+    const text = t('strip.attention', {count: attentionCount});
+    strips.push({...TO_OUTBOX, text, tone: 'danger', icon: CircleAlert});
+  } else if (delayedCount > 0) {
+    const text = t('strip.waiting', {count: delayedCount});
+    strips.push({...TO_OUTBOX, text, tone: 'warning', icon: CloudUpload});
+  }
+  return strips;
+};

@@ -1,0 +1,31 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {selectListedWrites} from '../../features/outbox/outboxSlice';
+import {useAppStore} from '../../features/redux/hooks';
+import {useSessionControl} from '../../features/session/useSession';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+
+/** Signs out, after a warning if any write is unsent. */
+export const useSignOut = () => {
+  const {t} = useTranslation('outbox');
+  const store = useAppStore();
+  const confirm = useConfirm();
+  const {signOut} = useSessionControl();
+
+  return useCallback(async () => {
+    const count = selectListedWrites(store.getState()).length;
+    const isWanted =
+      count === 0 ||
+      (await confirm({
+        title: t('signOut.title', {count}),
+        text: t('signOut.text'),
+        confirmLabel: t('signOut.confirm'),
+        cancelLabel: t('signOut.stay'),
+        isDanger: true,
+      }));
+    if (isWanted) {
+      await signOut();
+    }
+  }, [store, confirm, signOut, t]);
+};
