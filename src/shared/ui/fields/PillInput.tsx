@@ -1,4 +1,4 @@
-import {type ReactNode, type Ref, useState} from 'react';
+import {type ReactNode, type Ref, useContext, useState} from 'react';
 import type {LucideIcon} from 'lucide-react-native';
 import {
   type StyleProp,
@@ -12,6 +12,7 @@ import {colors} from '../../theme/colors';
 import {sizes, space} from '../../theme/metrics';
 import {typography} from '../../theme/typography';
 import {FieldPill} from './FieldPill';
+import {TypingContext} from './typingContext';
 
 export type PillInputProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -37,6 +38,7 @@ export const PillInput = ({
   ...input
 }: PillInputProps) => {
   const [isFocused, setIsFocused] = useState(false);
+  const noteTyping = useContext(TypingContext);
 
   return (
     <FieldPill icon={icon} isFocused={isFocused} isInvalid={isInvalid} style={style}>
@@ -49,6 +51,10 @@ export const PillInput = ({
         blurOnSubmit={false}
         placeholderTextColor={colors.secondary}
         {...input}
+        onChangeText={text => {
+          noteTyping();
+          input.onChangeText?.(text);
+        }}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,5 +1,5 @@
 import {createContext, type ReactNode, useContext, useEffect, useReducer} from 'react';
-import {Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../../theme/colors';
@@ -32,7 +32,8 @@ export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      aria-hidden={coverCount > 0}
+      // A phone hides a covered modal by itself.
+      aria-hidden={Platform.OS === 'web' && coverCount > 0}
       onRequestClose={handleDismiss}>
       <Appear style={StyleSheet.absoluteFill}>
         <View
