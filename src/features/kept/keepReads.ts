@@ -4,11 +4,20 @@ import {accountReads} from './accountReads';
 import type {KeptRead, Subscription} from './keep';
 import {medicineReads} from './medicineReads';
 import {orderReads} from './orderReads';
+import {patientReads} from './patientReads';
 import {queueReads} from './queueReads';
 import {recordReads} from './recordReads';
 import {waitReads} from './waitReads';
 
-const SUBJECTS = [queueReads, accountReads, waitReads, medicineReads, recordReads, orderReads];
+const SUBJECTS = [
+  queueReads,
+  accountReads,
+  waitReads,
+  patientReads,
+  medicineReads,
+  recordReads,
+  orderReads,
+];
 const REVIEW_DELAY_MS = 250;
 /** Leaves most of the connection to whatever the user is doing. */
 const READS_AT_ONCE = 3;

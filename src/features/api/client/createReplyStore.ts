@@ -7,6 +7,7 @@ import type {ApiRequest, Http} from './request';
 const PREFIX = 'reply';
 /** On a good connection the answer comes first, and nothing stale is ever drawn. */
 const HEAD_START_MS = 120;
+const JUST_NOW_MS = 2000;
 const MAX_IN_MEMORY = 400;
 const MAX_ON_DEVICE = 1500;
 
@@ -77,7 +78,17 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     await cache.remove(ages.slice(MAX_ON_DEVICE / 2).map(({name}) => name));
   };
 
-  return {read, prune};
+  /** Whether the server has just sent this record, and so has logged the view itself. */
+  const hasJustFetched = (id: string) =>
+    [...recent.values()].some(({data, savedAt}) => {
+      const reply = data as {id?: string; items?: {id?: string}[]} | null;
+      return (
+        Date.now() - savedAt < JUST_NOW_MS &&
+        (reply?.id === id || reply?.items?.some(item => item.id === id))
+      );
+    });
+
+  return {read, prune, hasJustFetched};
 };
 
 export type ReplyStore = ReturnType<typeof createReplyStore>;

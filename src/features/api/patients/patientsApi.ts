@@ -1,0 +1,34 @@
+import type {Page} from '../../../../contract/schemas/common';
+import type {Patient, PatientChanges} from '../../../../contract/schemas/patients';
+import type {DeviceList} from '../../saved/savedList';
+import {api} from '../api';
+import {deviceList} from '../deviceList';
+import {readTags} from '../tags';
+
+export const SEARCH_LIMIT = 30;
+
+export const patientsApi = api.injectEndpoints({
+  endpoints: build => ({
+    patientList: build.query<DeviceList<Patient>, void>({
+      ...deviceList<Patient>('patients', async (http, since) => {
+        const {data} = await http<PatientChanges>({path: '/patients/changes', params: {since}});
+        return {items: data.items, since: data.revision, hasMore: data.nextCursor !== null};
+      }),
+      providesTags: readTags('Patient'),
+    }),
+    patientSearch: build.query<Page<Patient>, string>({
+      query: q => ({path: '/patients', params: {q, limit: SEARCH_LIMIT}}),
+      providesTags: readTags('Patient'),
+    }),
+    patient: build.query<Patient, string>({
+      query: id => `/patients/${encodeURIComponent(id)}`,
+      providesTags: (_patient, _error, id) => readTags('Patient', id),
+    }),
+  }),
+});
+
+export const {usePatientSearchQuery, usePatientQuery} = patientsApi;
+
+/** Events keep the list current, so opening a screen sends no request. */
+export const usePatientListQuery = (skip = false) =>
+  patientsApi.usePatientListQuery(undefined, {skip, refetchOnMountOrArgChange: false});

@@ -1,0 +1,47 @@
+import {useCallback, useEffect} from 'react';
+
+import {indexPatients} from '../../../../contract/rules/patients/searchPatients';
+import type {Patient} from '../../../../contract/schemas/patients';
+import {useSettled} from '../../clock/useSettled';
+import {useAppSelector} from '../../redux/hooks';
+import {useRecordSource} from '../useSource';
+import {usePatientListQuery, usePatientSearchQuery} from './patientsApi';
+import {selectDrawPatient, selectTouchedPatients} from './selectPatients';
+
+const ROWS_PER_SLICE = 250;
+
+/** Works out the search keys a slice at a time, so that the first keystroke does not have to. */
+const useIndexing = (patients: readonly Patient[] | undefined) =>
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const indexFrom = (start: number) => {
+      if (patients && start < patients.length) {
+        indexPatients(patients.slice(start, start + ROWS_PER_SLICE));
+        timer = setTimeout(() => indexFrom(start + ROWS_PER_SLICE), 0);
+      }
+    };
+    indexFrom(0);
+    return () => clearTimeout(timer);
+  }, [patients]);
+
+/** The device's list, and a way to widen its matches with the server's and with unsent records. */
+export const useKnownPatients = (query: string) => {
+  const list = useRecordSource(usePatientListQuery());
+  const asked = useSettled(query);
+  const server = useRecordSource(usePatientSearchQuery(asked, {skip: !asked}));
+  const touched = useAppSelector(selectTouchedPatients);
+  const draw = useAppSelector(selectDrawPatient);
+  useIndexing(list.data?.items);
+
+  const widen = useCallback(
+    (onDevice: readonly Patient[]) => {
+      const all = [...touched, ...onDevice, ...(server.data?.items ?? [])];
+      const drawn = all.flatMap(patient => draw(patient.id, patient) ?? []);
+      return [...new Map(drawn.map(patient => [patient.id, patient])).values()];
+    },
+    [touched, server.data, draw],
+  );
+
+  const isAsking = !!query && !list.isOffline && (asked !== query || server.isLoading);
+  return {list, widen, isAsking, hasAnswer: server.data !== undefined};
+};

@@ -1,0 +1,45 @@
+import {useMemo, useState} from 'react';
+
+import {searchPatients} from '../../../../contract/rules/patients/searchPatients';
+import {PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
+import type {ListSource} from '../../../shared/ui/lists/listSource';
+import {SEARCH_LIMIT} from './patientsApi';
+import type {ShownPatient} from './selectPatients';
+import {useKnownPatients} from './useKnownPatients';
+
+/** Matches on the device at once, joined by the server's. With no text, the most recent patients. */
+export const usePatientSearch = (text: string): ListSource<ShownPatient> => {
+  const query = text.trim();
+  const {list, widen, isAsking, hasAnswer} = useKnownPatients(query);
+  const [longer, setLonger] = useState({query, limit: SEARCH_LIMIT});
+  const limit = longer.query === query ? longer.limit : SEARCH_LIMIT;
+  const onDevice = list.data?.items;
+
+  const recent = useMemo(
+    () =>
+      (onDevice ?? [])
+        .filter(patient => !patient.mergedIntoId)
+        .sort((first, second) => second.revision - first.revision),
+    [onDevice],
+  );
+
+  const found = useMemo(
+    () =>
+      query
+        ? searchPatients(widen(searchPatients(onDevice ?? [], query, limit)), query, limit)
+        : widen(recent.slice(0, limit)),
+    [query, onDevice, recent, limit, widen],
+  );
+
+  // "Nobody found" is said only once it is known, or the desk would register someone twice.
+  const isWholeClinic = onDevice !== undefined && onDevice.length < PATIENTS_ON_DEVICE;
+  const isKnown = found.length > 0 || isWholeClinic || (!isAsking && (hasAnswer || !!onDevice));
+
+  return {
+    ...list,
+    items: isKnown ? found : undefined,
+    isLoading: !isKnown && (list.isLoading || isAsking),
+    loadMore:
+      found.length < limit ? undefined : () => setLonger({query, limit: limit + SEARCH_LIMIT}),
+  };
+};
