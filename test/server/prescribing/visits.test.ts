@@ -33,6 +33,24 @@ describe('visits', () => {
     ).toBe(403);
   });
 
+  test.each([
+    ['in_consultation', 'done'],
+    ['no_show', 'no_show'],
+  ])('Finish takes an entry that is %s to %s, and the visit lands', async (status, after) => {
+    const {desk, doctor, patient, visit, prescribe} = await consult();
+    const entry = await desk.post('/waitlist/checkin', {
+      patientId: patient.id,
+      doctorId: doctor.id,
+    });
+    await (status === 'no_show' ? desk : doctor).patch(`/waitlist/${entry.id}`, {
+      status,
+      visitId: visit.id,
+    });
+    expect((await prescribe([PARACETAMOL])).status).toBe('sent');
+    expect((await doctor.patch(`/visits/${visit.id}`, {status: 'done'})).status).toBe('done');
+    expect((await desk.get('/queue?include=closed')).items).toMatchObject([{status: after}]);
+  });
+
   test('two versions of a note are both kept, and each can be edited further', async () => {
     const {doctor, visit} = await consult();
     const write = async (notesBefore, notes) =>

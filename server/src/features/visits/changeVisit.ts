@@ -5,12 +5,17 @@ import type {ChangeVisitInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {closeEntryOfVisit} from '../queue/closeEntryOfVisit';
 import {finishVisit} from './finishVisit';
 import {visits} from './tables';
 
 /** Notes are taken after Finish too, since another device may have been offline. */
 export const changeVisit = async (call: Call<'doctor'>, id: string, input: ChangeVisitInput) => {
   const {db, actor} = call;
+  // The queue is locked before the visit, as in every queue move. A refusal below undoes this.
+  if (input.status === 'done') {
+    await closeEntryOfVisit(call, id);
+  }
   const isOwn = and(eq(visits.id, id), eq(visits.doctorId, actor.memberId));
   const visit = foundOrDenied(await db.select().from(visits).where(isOwn).for('no key update'));
 
