@@ -36,6 +36,13 @@ export const createFollowUpInput = z.object({
   note: textInput(500).default(''),
 });
 
+/** What is typed, held to the clinic's date. */
+export const followUpForm = (today: string) =>
+  z.object({
+    dueDate: dateInput.refine(date => date >= today, problem('follow_up_in_past')),
+    note: createFollowUpInput.shape.note,
+  });
+
 export const changeFollowUpInput = z
   .object({
     dueDate: dateInput.optional(),

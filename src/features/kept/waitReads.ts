@@ -1,3 +1,7 @@
-import type {KeptReads} from './keep';
+import {followUpsApi} from '../api/followUps/followUpsApi';
+import {keep, type KeptReads} from './keep';
 
-export const waitReads: KeptReads = () => [];
+const {followUps} = followUpsApi.endpoints;
+
+export const waitReads: KeptReads = ({role}) =>
+  role === 'staff' ? [keep(followUps, {view: 'upcoming'}), keep(followUps, {view: 'overdue'})] : [];

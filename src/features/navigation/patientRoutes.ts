@@ -1,1 +1,11 @@
-export type PatientRoutes = {};
+export type PatientRoutes = {
+  Wait: undefined;
+  MyRecords: undefined;
+  Profile: undefined;
+  FollowUps: undefined;
+  Notices: undefined;
+  PrescriptionPdf: {prescriptionId: string};
+  TokenLink: {key: string};
+  Display: {key: string};
+  DisplayLinks: undefined;
+};

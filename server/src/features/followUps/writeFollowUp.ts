@@ -2,16 +2,18 @@ import {randomUUID} from 'node:crypto';
 import {and, eq} from 'drizzle-orm';
 
 import {isActiveFollowUp} from '../../../../contract/rules/followUps';
-import type {
-  ChangeFollowUpInput,
-  CreateFollowUpInput,
-  FollowUp,
+import {
+  type ChangeFollowUpInput,
+  type CreateFollowUpInput,
+  type FollowUp,
+  followUpForm,
 } from '../../../../contract/schemas/followUps';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {validate} from '../../shared/refusals/validate';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {findPatient} from '../patients/findPatient';
@@ -26,11 +28,8 @@ const NEWS = {
   cancelled: 'followUpCancelled',
 } as const;
 
-const requireTodayOrLater = ({actor, now}: Call<TeamRole>, dueDate: string) => {
-  if (dueDate < clinicDay(actor.clinic.timezone, now).today) {
-    throw new Refusal(400, 'follow_up_in_past', {field: 'dueDate'});
-  }
-};
+const requireTodayOrLater = ({actor, now}: Call<TeamRole>, dueDate: string) =>
+  validate(followUpForm(clinicDay(actor.clinic.timezone, now).today), {dueDate});
 
 const announce = async (call: Call<TeamRole>, followUp: FollowUp) => {
   const {id, patientId, status} = followUp;

@@ -1,0 +1,13 @@
+import {api} from '../api';
+import type {FileReply} from '../client/request';
+
+export const {usePrescriptionPdfQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    prescriptionPdf: build.query<FileReply, string>({
+      query: id => ({path: `/prescriptions/${encodeURIComponent(id)}/pdf`, wantsFile: true}),
+      // Fetched at each opening: it shows the current status, and each view is audited.
+      keepUnusedDataFor: 0,
+      extraOptions: {isSaved: false},
+    }),
+  }),
+});

@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Tv from 'lucide-react-native/icons/tv';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+
+import {type DisplayLink, displayLinkInput} from '../../../contract/schemas/lobby';
+import {
+  useCreateDisplayLinkMutation,
+  useDisplayLinksQuery,
+  useRevokeDisplayLinkMutation,
+} from '../../features/api/lobby/lobbyApi';
+import {useListSource} from '../../features/api/useSource';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {IconButton} from '../../shared/ui/IconButton';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {EditSheet} from '../../shared/ui/modals/EditSheet';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {LinkSheet} from '../../widgets/tokenLink/LinkSheet';
+
+export const DisplayLinksScreen = () => {
+  const {t} = useTranslation('wait', {keyPrefix: 'displayLinks'});
+  const {date} = useFormats();
+  const confirm = useConfirm();
+  const toaster = useToaster();
+  const source = useListSource<DisplayLink>(useDisplayLinksQuery());
+  const [create] = useCreateDisplayLinkMutation();
+  const [revoke] = useRevokeDisplayLinkMutation();
+  const [isAdding, setIsAdding] = useState(false);
+  const [shown, setShown] = useState<DisplayLink>();
+
+  const handleRevoke = async ({id, name}: DisplayLink) => {
+    if (
+      await confirm({
+        title: t('revokeTitle', {name}),
+        text: t('revokeText'),
+        confirmLabel: t('revoke'),
+        isDanger: true,
+      })
+    ) {
+      await revoke(id).unwrap().catch(toaster.problem);
+    }
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      width="form"
+      footer={<Button label={t('add')} onPress={() => setIsAdding(true)} />}>
+      <DataList
+        source={source}
+        keyOf={link => link.id}
+        renderRow={link => (
+          <ListRow
+            title={link.name}
+            subtitle={t('added', {date: date(link.createdAt)})}
+            leading={<IconDisc icon={Tv} />}
+            hasChevron={false}
+            onPress={() => setShown(link)}
+            actions={
+              <IconButton
+                icon={Trash2}
+                label={t('revokeNamed', {name: link.name})}
+                onPress={() => handleRevoke(link)}
+              />
+            }
+          />
+        )}
+        empty={{icon: Tv, title: t('emptyTitle'), text: t('emptyText')}}
+      />
+      <EditSheet
+        isOpen={isAdding}
+        title={t('add')}
+        label={t('name')}
+        initialText={t('usualName')}
+        schema={displayLinkInput.shape.name}
+        onSave={async name => setShown(await create(name).unwrap())}
+        onClose={() => setIsAdding(false)}
+      />
+      {shown && !isAdding && (
+        <LinkSheet
+          title={shown.name}
+          link={shown.url}
+          help={t('help')}
+          action={
+            <Button
+              label={t('open')}
+              onPress={() => Linking.openURL(shown.url).catch(toaster.problem)}
+            />
+          }
+          onClose={() => setShown(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,48 @@
+import {useRef, useState} from 'react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {useTranslation} from 'react-i18next';
+
+import {useFollowUps} from '../../features/api/followUps/useFollowUps';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Chip} from '../../shared/ui/Chip';
+import {FollowUpSheet} from './FollowUpSheet';
+import {IntervalChips} from './IntervalChips';
+import {type FollowUpTarget, useFollowUpActions} from './useFollowUpActions';
+
+/** Sets this visit's follow-up in one tap. The last chip shows its date, and opens the calendar. */
+export const FollowUpChips = (target: FollowUpTarget) => {
+  const {t} = useTranslation('followUps');
+  const {shortDate} = useFormats();
+  const toaster = useToaster();
+  const {setDate} = useFollowUpActions();
+  const [isPicking, setIsPicking] = useState(false);
+  const isSaving = useRef(false);
+  const {known} = useFollowUps({view: 'active', patientId: target.patientId});
+  const current = known.find(({visitId}) => !target.visitId || visitId === target.visitId);
+
+  const handleChoose = async (dueDate: string) => {
+    if (dueDate === current?.dueDate || (isSaving.current && !current)) {
+      return;
+    }
+    isSaving.current = true;
+    await setDate(target, current, dueDate).catch(toaster.problem);
+    isSaving.current = false;
+  };
+
+  return (
+    <>
+      <IntervalChips isSingleLine dueDate={current?.dueDate} onChoose={handleChoose}>
+        <Chip
+          isCompact
+          icon={CalendarDays}
+          label={current ? shortDate(current.dueDate) : t('pickDate')}
+          onPress={() => setIsPicking(true)}
+        />
+      </IntervalChips>
+      {isPicking && (
+        <FollowUpSheet {...target} current={current} onClose={() => setIsPicking(false)} />
+      )}
+    </>
+  );
+};

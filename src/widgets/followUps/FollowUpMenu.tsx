@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Check from 'lucide-react-native/icons/check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useTranslation} from 'react-i18next';
+
+import type {FollowUp} from '../../../contract/schemas/followUps';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useToaster} from '../../features/toasts/useToaster';
+import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {FollowUpSheet} from './FollowUpSheet';
+import {useFollowUpActions} from './useFollowUpActions';
+
+const CHOICES = [
+  {value: 'reschedule', icon: CalendarClock},
+  {value: 'complete', icon: Check},
+  {value: 'openPatient', icon: UserRound},
+  {value: 'cancel', icon: CalendarX, isDanger: true},
+] as const;
+
+type FollowUpMenuProps = {followUp?: FollowUp; onClose: () => void};
+
+export const FollowUpMenu = ({followUp, onClose}: FollowUpMenuProps) => {
+  const {t} = useTranslation('followUps');
+  const {weekdayDate} = useFormats();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const toaster = useToaster();
+  const {change} = useFollowUpActions();
+  const [moving, setMoving] = useState<FollowUp>();
+
+  const handlers = {
+    reschedule: setMoving,
+    complete: (chosen: FollowUp) => change(chosen, {status: 'completed'}).catch(toaster.problem),
+    openPatient: ({patientId}: FollowUp) => navigation.navigate('PatientDetail', {patientId}),
+    cancel: async (chosen: FollowUp) => {
+      const question = {
+        title: t('cancel.title', {name: chosen.patientName}),
+        text: t('cancel.text'),
+      };
+      if (
+        await confirm({
+          ...question,
+          confirmLabel: t('actions.cancel'),
+          cancelLabel: t('cancel.keep'),
+          isDanger: true,
+        })
+      ) {
+        await change(chosen, {status: 'cancelled'}).catch(toaster.problem);
+      }
+    },
+  };
+
+  return (
+    <>
+      {followUp && (
+        <OptionSheet
+          title={followUp.patientName}
+          subtitle={weekdayDate(followUp.dueDate)}
+          options={CHOICES.map(choice => ({...choice, label: t(`actions.${choice.value}`)}))}
+          onSelect={choice => handlers[choice](followUp)}
+          onClose={onClose}
+        />
+      )}
+      {moving && (
+        <FollowUpSheet {...moving} current={moving} onClose={() => setMoving(undefined)} />
+      )}
+    </>
+  );
+};

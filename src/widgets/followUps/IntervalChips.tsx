@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  dateAfter,
+  FOLLOW_UP_INTERVALS,
+  type FollowUpInterval,
+} from '../../../contract/rules/followUps';
+import {useToday} from '../../features/clock/useClock';
+import {Chip} from '../../shared/ui/Chip';
+import {ChipRow} from '../../shared/ui/ChipRow';
+
+const INTERVALS = Object.keys(FOLLOW_UP_INTERVALS) as FollowUpInterval[];
+
+type IntervalChipsProps = {
+  dueDate?: string;
+  onChoose: (dueDate: string) => void;
+  isSingleLine?: boolean;
+  children?: ReactNode;
+};
+
+export const IntervalChips = ({dueDate, onChoose, isSingleLine, children}: IntervalChipsProps) => {
+  const {t} = useTranslation('followUps');
+  const today = useToday();
+
+  return (
+    <ChipRow role="group" aria-label={t('title')} isSingleLine={isSingleLine}>
+      {INTERVALS.map(interval => {
+        const date = dateAfter(today, interval);
+        return (
+          <Chip
+            key={interval}
+            isCompact
+            label={t(`intervals.${interval}`)}
+            isSelected={date === dueDate}
+            onPress={() => onChoose(date)}
+          />
+        );
+      })}
+      {children}
+    </ChipRow>
+  );
+};

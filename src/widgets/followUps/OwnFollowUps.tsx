@@ -1,0 +1,33 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {useTranslation} from 'react-i18next';
+
+import {useFollowUps} from '../../features/api/followUps/useFollowUps';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
+
+export const OwnFollowUps = ({patientId}: {patientId: string}) => {
+  const {t} = useTranslation('followUps');
+  const {weekdayDate} = useFormats();
+  const today = useToday();
+  const {known} = useFollowUps({view: 'active', patientId});
+
+  return (
+    known.length > 0 && (
+      <GroupedCard variant="rows" caption={t('own', {count: known.length})}>
+        {known.map(({id, dueDate, doctorName, note}) => (
+          <ListRow
+            key={id}
+            title={weekdayDate(dueDate)}
+            subtitle={[doctorName, note].filter(Boolean).join(' · ')}
+            leading={<IconDisc icon={CalendarDays} />}
+            trailing={dueDate < today && <StatusTag tone="warning" label={t('views.overdue')} />}
+          />
+        ))}
+      </GroupedCard>
+    )
+  );
+};

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
+
+import type {ChangeFollowUpInput, FollowUp} from '../../../contract/schemas/followUps';
+import {changeFollowUp, setFollowUp} from '../../features/api/followUps/followUpWrites';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useSend} from '../../features/outbox/useSend';
+import {useToaster} from '../../features/toasts/useToaster';
+
+export type FollowUpTarget = {
+  patientId: string;
+  patientName: string;
+  doctorId: string;
+  visitId?: string | null;
+};
+
+export const useFollowUpActions = () => {
+  const {t} = useTranslation('followUps');
+  const {weekdayDate} = useFormats();
+  const send = useSend();
+  const toaster = useToaster();
+
+  const acknowledge = (saved?: FollowUp) =>
+    saved && toaster.success(t(`done.${saved.status}`, {date: weekdayDate(saved.dueDate)}));
+
+  const change = (followUp: FollowUp, input: ChangeFollowUpInput) =>
+    send(changeFollowUp({followUp, change: input})).then(acknowledge);
+
+  /** Moves `current` if there is one, so that a second choice never makes a second follow-up. */
+  const setDate = (
+    {patientId, patientName, doctorId, visitId}: FollowUpTarget,
+    current: FollowUp | undefined,
+    dueDate: string,
+    note = '',
+  ) =>
+    current
+      ? change(current, {status: 'rescheduled', dueDate})
+      : send(
+          setFollowUp({
+            id: uuid(),
+            patientId,
+            patientName,
+            doctorId,
+            visitId: visitId ?? undefined,
+            dueDate,
+            note,
+          }),
+        ).then(acknowledge);
+
+  return {change, setDate};
+};

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+
+import {useFollowUps} from '../../features/api/followUps/useFollowUps';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useToaster} from '../../features/toasts/useToaster';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useFollowUpActions} from './useFollowUpActions';
+
+/** For the end of a visit: offers to complete the follow-ups that it has answered. */
+export const useOfferDueFollowUps = (patientId: string, visitId?: string) => {
+  const {t} = useTranslation('followUps');
+  const {date} = useFormats();
+  const today = useToday();
+  const confirm = useConfirm();
+  const toaster = useToaster();
+  const {change} = useFollowUpActions();
+  const {known} = useFollowUps({view: 'active', patientId});
+
+  return async () => {
+    const due = known.filter(followUp => followUp.dueDate <= today && followUp.visitId !== visitId);
+    const isConfirmed =
+      due.length > 0 &&
+      (await confirm({
+        title: t('offer.title', {count: due.length}),
+        text: t('offer.text', {dates: due.map(({dueDate}) => date(dueDate)).join(', ')}),
+        confirmLabel: t('actions.complete'),
+        cancelLabel: t('offer.leave'),
+      }));
+    if (isConfirmed) {
+      due.forEach(followUp => change(followUp, {status: 'completed'}).catch(toaster.problem));
+    }
+  };
+};

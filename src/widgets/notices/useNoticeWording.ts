@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Notice} from '../../../contract/schemas/notices';
+import {useFormats} from '../../features/localisation/useFormats';
+
+/** The same words serve the list and the system's banner, so they name no patient or medicine. */
+export const useNoticeWording = () => {
+  const {t} = useTranslation('notices');
+  const {weekdayDate} = useFormats();
+
+  return ({kind, values}: Notice) => ({
+    title: t(`kinds.${kind}.title`),
+    body: t(`kinds.${kind}.body`, {
+      token: values.token,
+      date: values.date && weekdayDate(values.date),
+    }),
+  });
+};

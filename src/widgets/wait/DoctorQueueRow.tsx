@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+
+import {placeBehind} from '../../../contract/rules/queue/places';
+import type {DoctorQueue, Lobby} from '../../../contract/schemas/lobby';
+import {joinQueue} from '../../features/api/lobby/ownPlaceWrites';
+import {useNow, useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useSend} from '../../features/outbox/useSend';
+import {useAppSelector} from '../../features/redux/hooks';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
+import {useAwayText} from './useAwayText';
+
+type DoctorQueueRowProps = {
+  lobby: Lobby;
+  doctor: DoctorQueue;
+  patientId: string;
+  ownToken?: number;
+};
+
+export const DoctorQueueRow = ({lobby, doctor, patientId, ownToken}: DoctorQueueRowProps) => {
+  const {t} = useTranslation('wait');
+  const {minutes} = useFormats();
+  const send = useSend();
+  const toaster = useToaster();
+  const date = useToday();
+  const {id: doctorId, displayName: name, waitingCount} = doctor;
+  const awayText = useAwayText(doctor.awayUntil, lobby.utcOffsetMin);
+  const {estimatedWaitMin} = placeBehind(waitingCount, doctor.calledAt, {
+    avgConsultMin: lobby.avgConsultMin,
+    now: useNow(),
+  });
+  const joining = useAppSelector(joinQueue.selectPending).find(
+    ({input}) => input.doctorId === doctorId,
+  );
+  const token = ownToken ?? joining?.reply?.token;
+
+  const handleJoin = () =>
+    send(joinQueue({patientId, doctorId, date, doctorName: name})).catch(toaster.problem);
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={
+        waitingCount > 0
+          ? t('queueLength', {people: waitingCount, wait: minutes(estimatedWaitMin)})
+          : t('nobodyWaiting')
+      }
+      leading={<InitialsBadge name={name} />}
+      trailing={token && <StatusTag tone="accent" label={t('tokenNumber', {token})} />}
+      actions={
+        lobby.remoteJoin &&
+        !token &&
+        !joining && (
+          <Button
+            isCompact
+            variant="tint"
+            label={t('join')}
+            accessibilityLabel={t('joinFor', {name})}
+            onPress={handleJoin}
+          />
+        )
+      }>
+      {awayText && <StatusTag tone="warning" label={awayText} />}
+      {joining && !token && <StatusTag tone="warning" label={t('notInQueueYet')} />}
+    </ListRow>
+  );
+};
