@@ -17,6 +17,7 @@ import {
 export const SEXES = ['m', 'f', 'other'] as const;
 export const LANGUAGES = ['en', 'hi'] as const;
 export const MAX_ALLERGIES = 50;
+export const MAX_ALLERGY_LENGTH = 200;
 export const MAX_AGE_YEARS = 120;
 export const PATIENTS_ON_DEVICE = 10_000;
 export const PATIENT_SYNC_PAGE = 2000;
@@ -48,7 +49,7 @@ export const patientSchema = z.object({
 /** `GET /patients/changes?since=`: pass `revision` as `since` until `nextCursor` is null. */
 export const patientChangesSchema = pageOf(patientSchema).extend({revision: z.number()});
 
-export const allergyInput = textInput(200);
+export const allergyInput = textInput(MAX_ALLERGY_LENGTH);
 const allergyList = z.array(allergyInput).max(MAX_ALLERGIES);
 
 export const patientDetailsInput = z.object({

@@ -1,1 +1,8 @@
-export type DeskRoutes = {};
+export type DeskRoutes = {
+  Waitlist: undefined;
+  Queue: undefined;
+  Patients: undefined;
+  CheckIn: {doctorId?: string} | undefined;
+  RegisterPatient: undefined;
+  MergePatients: {patientId: string};
+};

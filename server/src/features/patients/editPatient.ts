@@ -1,6 +1,7 @@
 import type {EditPatientInput} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
 import type {Call} from '../../shared/http/route';
+import {accessDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {announceEntriesOf} from '../queue/announce';
@@ -9,12 +10,21 @@ import {storedBirth, storedPhone} from './patientDetails';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
+const OWN_CHOICES = ['wantsNotices', 'language'];
+
 /** Changes only the fields that are given. */
 export const editPatient = async (
-  call: Call<TeamRole>,
+  call: Call<TeamRole | 'patient'>,
   id: string,
-  {dob, ageYears, phone, ...details}: EditPatientInput,
+  input: EditPatientInput,
 ) => {
+  if (
+    call.actor.role === 'patient' &&
+    Object.keys(input).some(field => !OWN_CHOICES.includes(field))
+  ) {
+    throw accessDenied();
+  }
+  const {dob, ageYears, phone, ...details} = input;
   const {clinic, clinicId} = call.actor;
   await lockPatients(call.db, clinicId);
   const before = await findPatient(call, id);

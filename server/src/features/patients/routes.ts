@@ -59,8 +59,8 @@ export const patientsFeature: Feature = {
     route({
       method: 'patch',
       path: '/patients/:id',
-      summary: "Change a patient's details",
-      allow: TEAM,
+      summary: "Change a patient's details; a patient may set only their own notices and language",
+      allow: [...TEAM, 'patient'],
       params: idParams,
       body: editPatientInput,
       reply: patientSchema,

@@ -1,0 +1,50 @@
+import {useCallback} from 'react';
+import {v4 as newId} from 'uuid';
+
+import type {Patient} from '../../../../contract/schemas/patients';
+import type {ChangeEntryInput} from '../../../../contract/schemas/queue';
+import {clinicToday} from '../../clock/serverTime';
+import {useSend} from '../../outbox/useSend';
+import {useAppStore} from '../../redux/hooks';
+import {useToaster} from '../../toasts/useToaster';
+import {api} from '../api';
+import {useRecordSource} from '../useSource';
+import type {ShownEntry} from './drawQueue';
+import {queueApi} from './queueApi';
+import {changeEntry, checkIn} from './queueWrites';
+
+/** How the read is going. The entries themselves come from the selectors. */
+export const useQueueSource = () => useRecordSource(queueApi.useQueueQuery());
+
+/** Resolves with the entry, or with nothing while it waits to be sent. */
+export const useCheckIn = () => {
+  const send = useSend();
+  const store = useAppStore();
+  return useCallback(
+    async ({id: patientId, name, code, dob, dobIsEstimate, sex}: Patient, doctorId: string) => {
+      const id = newId();
+      const patient = {name, code, dob, dobIsEstimate, sex};
+      const entry = await send(
+        checkIn({id, doctorId, patientId, patient, date: clinicToday(store.getState())}),
+      );
+      return entry && {...entry, isRepeat: entry.id !== id};
+    },
+    [send, store],
+  );
+};
+
+/** A refusal is shown and the queue fetched again. Resolves with the entry if the server took the change. */
+export const useChangeEntry = () => {
+  const send = useSend();
+  const store = useAppStore();
+  const toaster = useToaster();
+  return useCallback(
+    ({id, patient}: ShownEntry, change: ChangeEntryInput) =>
+      send(changeEntry({id, name: patient.name, change})).catch(error => {
+        toaster.problem(error);
+        store.dispatch(api.util.invalidateTags(['Queue']));
+        return undefined;
+      }),
+    [send, store, toaster],
+  );
+};

@@ -1,0 +1,104 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Armchair from 'lucide-react-native/icons/armchair';
+import Coffee from 'lucide-react-native/icons/coffee';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+
+import {selectOwnLine} from '../../features/api/queue/selectQueue';
+import {useQueueSource} from '../../features/api/queue/useQueue';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useAppSelector} from '../../features/redux/hooks';
+import {space} from '../../shared/theme/metrics';
+import {IconButton} from '../../shared/ui/IconButton';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {HomeTop} from '../../shared/ui/screen/HomeTop';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {AwayNotice} from '../../widgets/queue/AwayNotice';
+import {AwaySheet} from '../../widgets/queue/AwaySheet';
+import {ClosedEntries} from '../../widgets/queue/ClosedEntries';
+import {CurrentPatientCard} from '../../widgets/queue/CurrentPatientCard';
+import {EntryRow} from '../../widgets/queue/EntryRow';
+import {LineAnnouncer} from '../../widgets/queue/LineAnnouncer';
+import {useEntryMenu} from '../../widgets/queue/useEntryMenu';
+import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
+import {UnfinishedVisits} from '../../widgets/visits/UnfinishedVisits';
+
+export const QueueScreen = () => {
+  const {t} = useTranslation(['queue', 'common']);
+  const navigation = useAppNavigation();
+  const source = useQueueSource();
+  const line = useAppSelector(selectOwnLine);
+  const openEntry = useOpenEntry();
+  const {menu, openMenu} = useEntryMenu();
+  const [isSettingAway, setIsSettingAway] = useState(false);
+  const {doctor, current, waiting = []} = line ?? {};
+  const isKnown = source.data !== undefined || waiting.length > 0;
+  const shownVisitIds = useMemo(
+    () => [line?.current, ...(line?.waiting ?? [])].map(entry => entry?.visitId ?? null),
+    [line],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <HomeTop
+        title={t('common:tabs.queue')}
+        subtitle={isKnown ? t('waitingCount', {count: waiting.length}) : undefined}
+        actions={
+          <>
+            <IconButton
+              variant="glass"
+              icon={UserPlus}
+              label={t('checkIn.title')}
+              onPress={() => navigation.navigate('CheckIn', {doctorId: doctor?.id})}
+            />
+            <IconButton
+              variant="glass"
+              icon={Coffee}
+              label={t('away.set')}
+              onPress={() => setIsSettingAway(true)}
+            />
+            <NoticeBell variant="glass" />
+          </>
+        }>
+        {(isKnown || current) && <CurrentPatientCard current={current} />}
+      </HomeTop>
+      {!!doctor?.awayUntil && (
+        <Gutter>
+          <AwayNotice doctor={doctor} />
+        </Gutter>
+      )}
+      <UnfinishedVisits exceptVisitIds={shownVisitIds} />
+    </View>
+  );
+
+  return (
+    <Screen isUnderStatusBar>
+      <DataList
+        source={{...source, items: isKnown ? waiting : undefined}}
+        keyOf={entry => entry.id}
+        renderRow={(entry, index) => (
+          <EntryRow
+            entry={entry}
+            peopleAhead={index}
+            calledAt={current?.calledAt}
+            onPress={openEntry}
+            onMore={openMenu}
+          />
+        )}
+        empty={{icon: Armchair, title: t('empty'), text: t('emptyForDoctor')}}
+        header={header}
+        footer={line && <ClosedEntries line={line} />}
+      />
+      {line && <LineAnnouncer line={line} />}
+      {menu}
+      {isSettingAway && doctor && (
+        <AwaySheet doctor={doctor} onClose={() => setIsSettingAway(false)} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({header: {gap: space.md}});

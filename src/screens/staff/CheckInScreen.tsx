@@ -1,0 +1,105 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import {useCheckIn} from '../../features/api/queue/useQueue';
+import type {RouteProps} from '../../features/navigation/routes';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSession} from '../../features/session/useSession';
+import {useToaster} from '../../features/toasts/useToaster';
+import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {ChoiceChips} from '../../shared/ui/ChoiceChips';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {PatientPicker} from '../../widgets/patients/PatientPicker';
+import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
+import {useLeaveWhenDone} from '../../widgets/patients/useLeaveWhenDone';
+import {useRegistration} from '../../widgets/patients/useRegistration';
+
+const PANES = ['known', 'new'] as const;
+
+export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
+  const {t} = useTranslation('queue');
+  const navigation = useAppNavigation();
+  const toaster = useToaster();
+  const checkIn = useCheckIn();
+  const {hasTwoPanes} = useLayout();
+  const doctors = useSession().clinic?.doctors ?? [];
+  const [doctorId, setDoctorId] = useState(route.params?.doctorId);
+  const [pane, setPane] = useState<(typeof PANES)[number]>('known');
+  const isCheckingIn = useRef(false);
+  const doctor = doctors.find(({id}) => id === doctorId || doctors.length === 1);
+
+  const handleCheckIn = async (patient: Patient): Promise<void> => {
+    if (!doctor) {
+      toaster.warning(t('checkIn.chooseDoctor'));
+    } else if (!isCheckingIn.current) {
+      isCheckingIn.current = true;
+      await checkIn(patient, doctor.id).then(entry => {
+        if (entry?.isRepeat) {
+          toaster.info(t('checkIn.repeat', {name: patient.name, token: entry.token}));
+        } else if (entry) {
+          toaster.success(t('checkIn.done', {name: patient.name, token: entry.token}));
+        }
+        leave(navigation.goBack);
+      }, toaster.problem);
+      isCheckingIn.current = false;
+    }
+  };
+
+  const registration = useRegistration(handleCheckIn);
+  const leave = useLeaveWhenDone(registration.isDirty);
+
+  const handleRegister = (typed: string) => {
+    registration.startFrom(typed);
+    setPane('new');
+  };
+
+  return (
+    <Screen
+      title={t('checkIn.title')}
+      subtitle={doctor?.displayName}
+      width={hasTwoPanes ? 'full' : 'form'}>
+      <Gutter style={styles.choices}>
+        {doctors.length > 1 && (
+          <ChoiceChips
+            isCompact
+            isSingleLine
+            label={t('checkIn.doctor')}
+            options={doctors.map(({id, displayName}) => ({value: id, label: displayName}))}
+            value={doctorId}
+            onChange={setDoctorId}
+          />
+        )}
+        {!hasTwoPanes && (
+          <SegmentedTabs
+            options={PANES.map(value => ({value, label: t(`checkIn.${value}`)}))}
+            value={pane}
+            onChange={setPane}
+          />
+        )}
+      </Gutter>
+      <View style={styles.panes}>
+        {(hasTwoPanes || pane === 'known') && (
+          <PatientPicker onPick={handleCheckIn} onRegister={handleRegister} />
+        )}
+        {(hasTwoPanes || pane === 'new') && (
+          <RegistrationForm
+            key={pane}
+            autoFocus={pane === 'new'}
+            registration={registration}
+            submitLabel={t('checkIn.register')}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  choices: {gap: space.sm, paddingBottom: space.gutter},
+  panes: {flex: 1, flexDirection: 'row', gap: space.xl},
+});

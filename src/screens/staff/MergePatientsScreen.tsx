@@ -1,0 +1,112 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Search from 'lucide-react-native/icons/search';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import {useMergePatientsMutation} from '../../features/api/merges/mergesApi';
+import {useLookAlikes} from '../../features/api/patients/useLookAlikes';
+import {usePatient} from '../../features/api/patients/usePatient';
+import type {RouteProps} from '../../features/navigation/routes';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {Notice} from '../../shared/ui/Notice';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {EarlierMerges} from '../../widgets/patients/EarlierMerges';
+import {PatientPicker} from '../../widgets/patients/PatientPicker';
+import {PatientRow} from '../../widgets/patients/PatientRow';
+
+const disagree = (a: Patient, b: Patient) =>
+  a.sex !== b.sex || (a.dob !== b.dob && !a.dobIsEstimate && !b.dobIsEstimate);
+
+const MergeInto = ({kept}: {kept: Patient}) => {
+  const {t} = useTranslation('patients');
+  const confirm = useConfirm();
+  const toaster = useToaster();
+  const [mergePatients] = useMergePatientsMutation();
+  const [duplicate, setDuplicate] = useState<Patient>();
+  const [isPicking, setIsPicking] = useState(false);
+  const likely = useLookAlikes(kept).filter(patient => patient.id !== kept.id);
+
+  const handlePick = (patient: Patient) => {
+    setDuplicate(patient);
+    setIsPicking(false);
+  };
+
+  const handleMerge = async ({id, code}: Patient) => {
+    if (
+      await confirm({
+        title: t('merge.question', {duplicate: code, kept: kept.code}),
+        confirmLabel: t('merge.confirm'),
+      })
+    ) {
+      await mergePatients({keptId: kept.id, duplicateId: id})
+        .unwrap()
+        .then(() => {
+          setDuplicate(undefined);
+          toaster.success(t('merge.done'));
+        }, toaster.problem);
+    }
+  };
+
+  return (
+    <ScrollScreen
+      title={t('merge.title')}
+      width="form"
+      footer={
+        duplicate && <Button label={t('merge.action')} onPress={() => handleMerge(duplicate)} />
+      }>
+      <GroupedCard caption={t('merge.kept')}>
+        <PatientRow patient={kept} />
+      </GroupedCard>
+      {duplicate && (
+        <GroupedCard caption={t('merge.duplicate')}>
+          <PatientRow patient={duplicate} />
+        </GroupedCard>
+      )}
+      {duplicate && disagree(kept, duplicate) && (
+        <Gutter>
+          <Notice tone="warning" text={t('merge.differs')} />
+        </Gutter>
+      )}
+      {!duplicate && likely.length > 0 && (
+        <GroupedCard caption={t('merge.likely')} variant="rows">
+          {likely.map(patient => (
+            <PatientRow key={patient.id} patient={patient} onPress={setDuplicate} />
+          ))}
+        </GroupedCard>
+      )}
+      <Gutter>
+        <Button
+          variant="tint"
+          icon={Search}
+          label={t(duplicate ? 'merge.change' : 'merge.find')}
+          onPress={() => setIsPicking(true)}
+        />
+      </Gutter>
+      <Gutter>
+        <Notice text={t('merge.help')} />
+      </Gutter>
+      <EarlierMerges patientId={kept.id} />
+      <Sheet isOpen={isPicking} title={t('merge.find')} hasList onClose={() => setIsPicking(false)}>
+        <PatientPicker exceptId={kept.id} onPick={handlePick} />
+      </Sheet>
+    </ScrollScreen>
+  );
+};
+
+export const MergePatientsScreen = ({route}: RouteProps<'MergePatients'>) => {
+  const {t} = useTranslation('patients');
+  const source = usePatient(route.params.patientId);
+  return source.data ? (
+    <MergeInto kept={source.data} />
+  ) : (
+    <ScrollScreen title={t('merge.title')} width="form">
+      <NotLoaded source={source} />
+    </ScrollScreen>
+  );
+};

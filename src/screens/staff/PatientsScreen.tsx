@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useLayout} from '../../shared/theme/useLayout';
+import {FloatingAdd} from '../../shared/ui/FloatingAdd';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {PatientPicker} from '../../widgets/patients/PatientPicker';
+
+export const PatientsScreen = () => {
+  const {t} = useTranslation(['patients', 'common']);
+  const navigation = useAppNavigation();
+  const {hasTwoPanes} = useLayout();
+
+  return (
+    <Screen title={t('common:tabs.patients')} actions={<NoticeBell />}>
+      <PatientPicker
+        autoFocus={hasTwoPanes}
+        onPick={({id}) => navigation.navigate('PatientDetail', {patientId: id})}
+      />
+      <FloatingAdd label={t('register')} onPress={() => navigation.navigate('RegisterPatient')} />
+    </Screen>
+  );
+};

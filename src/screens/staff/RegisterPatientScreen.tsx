@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {StackActions} from '@react-navigation/native';
+
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
+import {useLeaveWhenDone} from '../../widgets/patients/useLeaveWhenDone';
+import {useRegistration} from '../../widgets/patients/useRegistration';
+
+export const RegisterPatientScreen = () => {
+  const {t} = useTranslation('patients');
+  const navigation = useAppNavigation();
+  const registration = useRegistration(({id}): void =>
+    leave(() => navigation.dispatch(StackActions.replace('PatientDetail', {patientId: id}))),
+  );
+  const leave = useLeaveWhenDone(registration.isDirty);
+
+  return (
+    <Screen title={t('register')} width="form">
+      <RegistrationForm autoFocus registration={registration} submitLabel={t('register')} />
+    </Screen>
+  );
+};

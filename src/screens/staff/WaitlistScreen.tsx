@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Animated, {useAnimatedRef} from 'react-native-reanimated';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+
+import {selectLines} from '../../features/api/queue/selectQueue';
+import {useQueueSource} from '../../features/api/queue/useQueue';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useAppSelector} from '../../features/redux/hooks';
+import {space, widths} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {EmptyState} from '../../shared/ui/EmptyState';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {DoctorColumn} from '../../widgets/queue/DoctorColumn';
+
+const MIN_COLUMN_WIDTH = 340;
+
+export const WaitlistScreen = () => {
+  const {t} = useTranslation(['queue', 'common']);
+  const {weekdayDate} = useFormats();
+  const today = useToday();
+  const {isWide} = useLayout();
+  const source = useQueueSource();
+  const lines = useAppSelector(selectLines);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [isDragging, setIsDragging] = useState(false);
+  const refreshControl = useRefreshControl(source.refresh, !isDragging);
+
+  return (
+    <Screen
+      title={t('common:tabs.waitlist')}
+      subtitle={weekdayDate(today)}
+      actions={<NoticeBell />}
+      width="full">
+      <Animated.ScrollView
+        ref={scrollRef}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}>
+        {source.data === undefined ? (
+          <NotLoaded source={source} />
+        ) : (
+          <>
+            <StaleBanner source={source} />
+            {lines.length === 0 && (
+              <EmptyState icon={Stethoscope} title={t('noDoctors')} text={t('noDoctorsHelp')} />
+            )}
+            <View style={[styles.columns, isWide && styles.sideBySide]}>
+              {lines.map(line => (
+                <DoctorColumn
+                  key={line.doctorId}
+                  line={line}
+                  scrollRef={scrollRef}
+                  onDraggingChange={setIsDragging}
+                  style={isWide && styles.column}
+                />
+              ))}
+            </View>
+          </>
+        )}
+      </Animated.ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: space.md, paddingBottom: space.xl},
+  columns: {gap: space.md},
+  sideBySide: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start'},
+  column: {flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH, maxWidth: widths.reading},
+});

@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Merge} from '../../../contract/schemas/patients';
+import {useMergesQuery, useUndoMergeMutation} from '../../features/api/merges/mergesApi';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {PatientRow} from './PatientRow';
+
+/** The records merged into a patient. The newest can be separated again. */
+export const EarlierMerges = ({patientId}: {patientId: string}) => {
+  const {t} = useTranslation(['patients', 'common']);
+  const confirm = useConfirm();
+  const toaster = useToaster();
+  const merges = useMergesQuery(patientId).currentData?.items ?? [];
+  const [undoMerge] = useUndoMergeMutation();
+
+  const handleUndo = async ({id, duplicate: {code}}: Merge) => {
+    if (
+      await confirm({
+        title: t('merge.undoQuestion', {code}),
+        text: t('merge.undoHelp'),
+        confirmLabel: t('merge.undo'),
+      })
+    ) {
+      await undoMerge(id)
+        .unwrap()
+        .then(() => toaster.success(t('merge.undone')), toaster.problem);
+    }
+  };
+
+  return (
+    merges.length > 0 && (
+      <GroupedCard caption={t('merge.earlier')} variant="rows">
+        {merges.map((merge, index) => (
+          <PatientRow
+            key={merge.id}
+            patient={merge.duplicate}
+            actions={
+              index === 0 && (
+                <Button
+                  variant="tint"
+                  isCompact
+                  label={t('common:actions.undo')}
+                  onPress={() => handleUndo(merge)}
+                />
+              )
+            }
+          />
+        ))}
+      </GroupedCard>
+    )
+  );
+};

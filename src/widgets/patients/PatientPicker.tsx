@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import {usePatientSearch} from '../../features/api/patients/usePatientSearch';
+import {space} from '../../shared/theme/metrics';
+import {SearchField} from '../../shared/ui/fields/SearchField';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {PatientRow} from './PatientRow';
+
+type PatientPickerProps = {
+  onPick: (patient: Patient) => void;
+  /** Offered when nobody is found, with what was typed. */
+  onRegister?: (typed: string) => void;
+  exceptId?: string;
+  autoFocus?: boolean;
+};
+
+/** A search box over the clinic's patients. Enter picks the match if there is only one. */
+export const PatientPicker = ({
+  onPick,
+  onRegister,
+  exceptId,
+  autoFocus = true,
+}: PatientPickerProps) => {
+  const {t} = useTranslation('patients');
+  const [text, setText] = useState('');
+  const source = usePatientSearch(text);
+  const items = source.items?.filter(patient => patient.id !== exceptId);
+  const action = onRegister && {label: t('register'), onPress: () => onRegister(text.trim())};
+
+  const handleSubmit = () => {
+    if (text.trim() && items?.length === 1) {
+      items.forEach(patient => onPick(patient));
+    }
+  };
+
+  return (
+    <View style={styles.picker}>
+      <Gutter>
+        <SearchField
+          label={t('search')}
+          value={text}
+          maxLength={200}
+          autoComplete="off"
+          autoFocus={autoFocus}
+          blurOnSubmit={false}
+          onChangeText={setText}
+          onSubmitEditing={handleSubmit}
+        />
+      </Gutter>
+      <DataList
+        source={{...source, items}}
+        keyOf={patient => patient.id}
+        renderRow={patient => <PatientRow patient={patient} onPress={onPick} />}
+        empty={
+          text.trim()
+            ? {icon: UserSearch, title: t('noMatch'), text: t('noMatchHelp'), action}
+            : {icon: Users, title: t('empty'), text: t('emptyHelp'), action}
+        }
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({picker: {flex: 1, gap: space.gutter}});

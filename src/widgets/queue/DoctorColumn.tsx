@@ -1,0 +1,108 @@
+import {memo, useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Plus from 'lucide-react-native/icons/plus';
+
+import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {Line} from '../../features/api/queue/selectQueue';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {colors} from '../../shared/theme/colors';
+import {radii, space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
+import {Divider} from '../../shared/ui/Divider';
+import {IconButton} from '../../shared/ui/IconButton';
+import {Text} from '../../shared/ui/Text';
+import {AwayNotice} from './AwayNotice';
+import {AwaySheet} from './AwaySheet';
+import {ClosedEntries} from './ClosedEntries';
+import {EntryRow} from './EntryRow';
+import {LineAnnouncer} from './LineAnnouncer';
+import {SortableEntries} from './SortableEntries';
+import type {Dragging} from './SortableEntries';
+import {useEntryMenu} from './useEntryMenu';
+
+type DoctorColumnProps = Dragging & {line: Line; style?: StyleProp<ViewStyle>};
+
+export const DoctorColumn = memo(({line, style, ...dragging}: DoctorColumnProps) => {
+  const {t} = useTranslation('queue');
+  const navigation = useAppNavigation();
+  const {menu, openMenu} = useEntryMenu();
+  const [isSettingAway, setIsSettingAway] = useState(false);
+  const {doctor, current, waiting} = line;
+  const name = doctor?.displayName ?? t('formerDoctor');
+
+  const handleOpen = useCallback(
+    ({patientId}: ShownEntry) => navigation.navigate('PatientDetail', {patientId}),
+    [navigation],
+  );
+
+  return (
+    <View role="region" aria-label={name} style={[styles.column, style]}>
+      <View style={styles.head}>
+        <View style={styles.words}>
+          <Text role="heading" aria-level={2} variant="rowTitle">
+            {name}
+          </Text>
+          <Text variant="small" tone="secondary">
+            {t('waitingCount', {count: waiting.length})}
+          </Text>
+        </View>
+        {doctor && (
+          <>
+            <IconButton
+              icon={Coffee}
+              label={t('away.set')}
+              onPress={() => setIsSettingAway(true)}
+            />
+            <Button
+              isCompact
+              icon={Plus}
+              label={t('checkIn.title')}
+              onPress={() => navigation.navigate('CheckIn', {doctorId: doctor.id})}
+            />
+          </>
+        )}
+      </View>
+      {!!doctor?.awayUntil && <AwayNotice doctor={doctor} style={styles.away} />}
+      <Card>
+        {current && <EntryRow entry={current} onPress={handleOpen} onMore={openMenu} />}
+        {current && <Divider />}
+        {waiting.length > 0 ? (
+          <SortableEntries {...dragging} line={line} onPress={handleOpen} onMore={openMenu} />
+        ) : (
+          <Text tone="secondary" isCentred style={styles.empty}>
+            {t('emptyHelp')}
+          </Text>
+        )}
+      </Card>
+      <ClosedEntries line={line} />
+      <LineAnnouncer line={line} />
+      {menu}
+      {isSettingAway && doctor && (
+        <AwaySheet doctor={doctor} onClose={() => setIsSettingAway(false)} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: {borderRadius: radii.card, backgroundColor: colors.field},
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.gutter,
+    paddingLeft: space.lg,
+  },
+  words: {flexGrow: 1, flexBasis: 120},
+  away: {
+    marginHorizontal: space.gutter,
+    marginBottom: space.gutter,
+    backgroundColor: colors.surface,
+  },
+  empty: {padding: space.xxl},
+});

@@ -1,0 +1,92 @@
+import {memo} from 'react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+
+import {isActive} from '../../../contract/rules/queue/moves';
+import type {WaitStatus} from '../../../contract/schemas/queue';
+import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import {useIsOffline} from '../../features/redux/hooks';
+import type {Tone} from '../../shared/theme/colors';
+import {IconButton} from '../../shared/ui/IconButton';
+import {TimelineRow} from '../../shared/ui/rows/TimelineRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
+import {MinutesSince, PlaceInLine} from './EntryTimes';
+
+const STATUS_TONES: Record<WaitStatus, Tone> = {
+  waiting: 'accent',
+  in_consultation: 'success',
+  done: 'neutral',
+  no_show: 'warning',
+  removed: 'neutral',
+};
+
+// Online, a change is sent within a blink, and the tag would only flicker.
+const WillSendTag = () => {
+  const {t} = useTranslation();
+  return useIsOffline() && <StatusTag label={t('states.willSend')} tone="warning" />;
+};
+
+type EntryRowProps = {
+  entry: ShownEntry;
+  /** For a waiting entry, with the start of the consultation under way. */
+  peopleAhead?: number;
+  calledAt?: string | null;
+  handle?: ReactNode;
+  onPress: (entry: ShownEntry) => void;
+  onMore: (entryId: string) => void;
+};
+
+export const EntryRow = memo(
+  ({entry, peopleAhead, calledAt, handle, onPress, onMore}: EntryRowProps) => {
+    const {t} = useTranslation('queue');
+    const {status, patient, joiningKey} = entry;
+    const since = status === 'waiting' ? entry.joinedAt : entry.calledAt;
+
+    return (
+      <TimelineRow
+        marker={joiningKey ? '–' : entry.token}
+        status={
+          joiningKey && status === 'waiting' ? (
+            t('notInQueueYet')
+          ) : (
+            <>
+              {t(`status.${status}`)}
+              {isActive(entry) && since && (
+                <>
+                  {' · '}
+                  <MinutesSince instant={since} />
+                </>
+              )}
+            </>
+          )
+        }
+        statusTone={joiningKey ? 'warning' : STATUS_TONES[status]}
+        title={patient.name}
+        subtitle={
+          peopleAhead === undefined || joiningKey ? (
+            patient.code
+          ) : (
+            <PlaceInLine peopleAhead={peopleAhead} calledAt={calledAt} />
+          )
+        }
+        onPress={() => onPress(entry)}
+        actions={
+          <>
+            {handle}
+            <IconButton
+              icon={EllipsisVertical}
+              label={t('actionsFor', {name: patient.name})}
+              onPress={() => onMore(entry.id)}
+            />
+          </>
+        }>
+        {status === 'waiting' && !entry.arrivedAt && (
+          <StatusTag label={t('notArrived')} tone="warning" />
+        )}
+        {status === 'waiting' && !!entry.visitId && <StatusTag label={t('visitOpen')} />}
+        {entry.isUnsent && <WillSendTag />}
+      </TimelineRow>
+    );
+  },
+);

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {minutesSince, placeBehind} from '../../../contract/rules/queue/places';
+import {useNow} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useAppSelector} from '../../features/redux/hooks';
+
+// These two are all that re-renders on an untouched queue. Each goes inside a `Text`.
+
+export const MinutesSince = ({instant}: {instant: string}) =>
+  useFormats().minutes(minutesSince(instant, useNow()));
+
+type PlaceInLineProps = {peopleAhead: number; calledAt?: string | null};
+
+export const PlaceInLine = ({peopleAhead, calledAt}: PlaceInLineProps) => {
+  const {t} = useTranslation('queue');
+  const formats = useFormats();
+  const avgConsultMin = useAppSelector(state => state.session.clinic?.avgConsultMin ?? 0);
+  const {position, estimatedWaitMin} = placeBehind(peopleAhead, calledAt, {
+    avgConsultMin,
+    now: useNow(),
+  });
+  return t('place', {position, wait: formats.minutes(estimatedWaitMin)});
+};

@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserX from 'lucide-react-native/icons/user-x';
+import X from 'lucide-react-native/icons/x';
+
+import {moveBetween} from '../../../contract/rules/queue/moves';
+import type {ChangeEntryInput} from '../../../contract/schemas/queue';
+import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {Line} from '../../features/api/queue/selectQueue';
+import {useChangeEntry} from '../../features/api/queue/useQueue';
+import {discardWrite} from '../../features/outbox/outboxActions';
+import {useAppDispatch} from '../../features/redux/hooks';
+import {useToaster} from '../../features/toasts/useToaster';
+import type {Option} from '../../shared/ui/option';
+
+export type EntryAction = Omit<Option<string>, 'value'> & {isOffered: boolean; run: () => unknown};
+
+/** The moves that an entry allows: those that keep it in the queue, and those that take it out. */
+export const useEntryActions = (entry: ShownEntry, line: Line) => {
+  const {t} = useTranslation(['queue', 'common']);
+  const changeEntry = useChangeEntry();
+  const dispatch = useAppDispatch();
+  const toaster = useToaster();
+  const {joiningKey} = entry;
+  const waiting = line.waiting.filter(other => !other.joiningKey);
+  const place = waiting.findIndex(other => other.id === entry.id);
+  const isWaiting = place >= 0;
+  const behind = isWaiting ? waiting.length - place - 1 : 0;
+  const wayBack = moveBetween(entry.status, 'waiting');
+
+  const change = (input: ChangeEntryInput) => () => changeEntry(entry, input);
+  const moveBefore = (index: number) => change({beforeId: waiting[index]?.id ?? null});
+  const close = (status: 'no_show' | 'removed') => async () => {
+    if (await changeEntry(entry, {status})) {
+      toaster.success(t(`closed.${status}`, {token: entry.token}), {
+        label: t('common:actions.undo'),
+        onPress: change({status: 'waiting'}),
+      });
+    }
+  };
+
+  const staying: EntryAction[] = [
+    {
+      label: t('moves.arrived'),
+      icon: MapPinCheck,
+      isOffered: isWaiting && !entry.arrivedAt,
+      run: change({arrived: true}),
+    },
+    {
+      label: t(wayBack === 'restore' ? 'moves.restore' : 'moves.sendBack'),
+      icon: Undo2,
+      isOffered: !!wayBack,
+      run: change({status: 'waiting'}),
+    },
+    {label: t('moves.toFront'), icon: ArrowUpToLine, isOffered: place > 1, run: moveBefore(0)},
+    {label: t('moves.up'), icon: ArrowUp, isOffered: place > 0, run: moveBefore(place - 1)},
+    {label: t('moves.down'), icon: ArrowDown, isOffered: behind > 0, run: moveBefore(place + 2)},
+    {
+      label: t('moves.toEnd'),
+      icon: ArrowDownToLine,
+      isOffered: behind > 1,
+      run: moveBefore(waiting.length),
+    },
+  ];
+  const leaving: EntryAction[] = [
+    {label: t('moves.noShow'), icon: UserX, isOffered: isWaiting, run: close('no_show')},
+    {
+      label: t('moves.remove'),
+      icon: X,
+      isDanger: true,
+      isOffered: isWaiting,
+      run: close('removed'),
+    },
+    {
+      label: t('moves.cancelJoining'),
+      icon: X,
+      isDanger: true,
+      isOffered: !!joiningKey && !entry.visitId,
+      run: () => joiningKey && dispatch(discardWrite(joiningKey)).catch(toaster.problem),
+    },
+  ];
+  return {staying, leaving};
+};

@@ -1,0 +1,122 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import QrCode from 'lucide-react-native/icons/qr-code';
+
+import {isActive} from '../../../contract/rules/queue/moves';
+import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import {selectLines, selectQueue} from '../../features/api/queue/selectQueue';
+import type {Line} from '../../features/api/queue/selectQueue';
+import {useChangeEntry} from '../../features/api/queue/useQueue';
+import {useAppSelector} from '../../features/redux/hooks';
+import {useToaster} from '../../features/toasts/useToaster';
+import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {TokenSlipSheet} from '../tokenLink/TokenSlipSheet';
+import {VitalsSheet} from '../visits/VitalsSheet';
+import {useEntryActions} from './useEntryActions';
+
+type Step = 'menu' | 'transfer' | 'slip' | 'vitals';
+
+type EntrySheetsProps = {
+  entry: ShownEntry;
+  line: Line;
+  step: Step;
+  onStep: (step: Step) => void;
+  onClose: () => void;
+};
+
+const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => {
+  const {t} = useTranslation('queue');
+  const toaster = useToaster();
+  const changeEntry = useChangeEntry();
+  const {staying, leaving} = useEntryActions(entry, line);
+  const {name} = entry.patient;
+  const hasPlace = isActive(entry) && !entry.joiningKey;
+  const otherDoctors = useAppSelector(selectLines).flatMap(({doctor, waiting}) =>
+    doctor && doctor.id !== entry.doctorId
+      ? {
+          value: doctor.id,
+          label: doctor.displayName,
+          detail: t('waitingCount', {count: waiting.length}),
+        }
+      : [],
+  );
+
+  const handleTransfer = async (doctorId: string) => {
+    const moved = await changeEntry(entry, {doctorId});
+    if (moved) {
+      toaster.success(t('checkIn.done', {name, token: moved.token}));
+    }
+  };
+
+  if (step === 'slip') {
+    return <TokenSlipSheet entry={entry} onClose={onClose} />;
+  }
+  if (step === 'vitals') {
+    return <VitalsSheet patient={{id: entry.patientId, name}} onClose={onClose} />;
+  }
+  if (step === 'transfer') {
+    return (
+      <OptionSheet
+        key={step}
+        title={t('moves.transfer')}
+        subtitle={t('transferHelp', {name})}
+        options={otherDoctors}
+        onSelect={handleTransfer}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const actions = [
+    ...staying,
+    {
+      label: t('moves.transfer'),
+      icon: ArrowRightLeft,
+      isOffered: hasPlace && otherDoctors.length > 0,
+      run: () => onStep('transfer'),
+    },
+    {label: t('vitals'), icon: HeartPulse, isOffered: true, run: () => onStep('vitals')},
+    {label: t('slip'), icon: QrCode, isOffered: hasPlace, run: () => onStep('slip')},
+    ...leaving,
+  ].filter(action => action.isOffered);
+
+  return (
+    <OptionSheet
+      title={name}
+      subtitle={entry.joiningKey ? t('notInQueueYet') : t('token', {token: entry.token})}
+      options={actions.map(action => ({...action, value: action.label}))}
+      onSelect={label => actions.find(action => action.label === label)?.run()}
+      onClose={onClose}
+    />
+  );
+};
+
+/** Everything that can be done with an entry. The menu follows the entry while it is open. */
+export const useEntryMenu = () => {
+  const [entryId, setEntryId] = useState<string>();
+  const [step, setStep] = useState<Step>('menu');
+  const entry = useAppSelector(state => selectQueue(state).find(({id}) => id === entryId));
+  const line = useAppSelector(state =>
+    selectLines(state).find(({doctorId}) => doctorId === entry?.doctorId),
+  );
+
+  const show = (id: string | undefined, next: Step) => {
+    setEntryId(id);
+    setStep(next);
+  };
+
+  return {
+    openMenu: setEntryId,
+    menu: entry && line && (
+      <EntrySheets
+        entry={entry}
+        line={line}
+        step={step}
+        onStep={next => show(entry.id, next)}
+        onClose={() => show(undefined, 'menu')}
+      />
+    ),
+  };
+};

@@ -1,0 +1,69 @@
+import {useCallback, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import {changeEntry, checkIn} from '../../features/api/queue/queueWrites';
+import {selectOwnLine} from '../../features/api/queue/selectQueue';
+import {useStartVisit} from '../../features/api/visits/useStartVisit';
+import {rootNavigation} from '../../features/navigation/rootNavigation';
+import {enqueue} from '../../features/outbox/outboxActions';
+import {useAppStore} from '../../features/redux/hooks';
+import {useToaster} from '../../features/toasts/useToaster';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+
+// An unsent check-in may find the patient already queued under another ID, so it opens by patient.
+const openingWrite = (
+  {id, doctorId, patientId, patient, date, joiningKey}: ShownEntry,
+  visitId: string,
+) =>
+  joiningKey
+    ? checkIn({id, doctorId, patientId, patient, date, visitId})
+    : changeEntry({id, name: patient.name, change: {status: 'in_consultation', visitId}});
+
+const showConsultation = ({visitId, patientId}: Pick<ShownEntry, 'visitId' | 'patientId'>) => {
+  if (visitId) {
+    rootNavigation.navigate('Consultation', {visitId, patientId});
+  }
+};
+
+/** Opens the Consultation as soon as the visit is on disk, without waiting for the server. */
+export const useOpenEntry = () => {
+  const {t} = useTranslation('queue');
+  const store = useAppStore();
+  const startVisit = useStartVisit();
+  const confirm = useConfirm();
+  const toaster = useToaster();
+  const isOpening = useRef(false);
+
+  const open = useCallback(
+    async (entry: ShownEntry) => {
+      const current = selectOwnLine(store.getState())?.current;
+      if (!current) {
+        const visitId = entry.visitId ?? (await startVisit(entry.patientId, entry.patient.name));
+        await store.dispatch(enqueue(openingWrite(entry, visitId)));
+        showConsultation({...entry, visitId});
+        return;
+      }
+      const question = {
+        title: t('finishFirst.title'),
+        text: t('finishFirst.text', {name: current.patient.name}),
+        confirmLabel: t('finishFirst.confirm'),
+      };
+      if (current.id === entry.id || (await confirm(question))) {
+        showConsultation(current);
+      }
+    },
+    [confirm, startVisit, store, t],
+  );
+
+  return useCallback(
+    async (entry: ShownEntry) => {
+      if (!isOpening.current) {
+        isOpening.current = true;
+        await open(entry).catch(toaster.problem);
+        isOpening.current = false;
+      }
+    },
+    [open, toaster],
+  );
+};
