@@ -6,6 +6,7 @@ import medicines from './medicines.json';
 import patients from './patients.json';
 import prescribing from './prescribing.json';
 import queue from './queue.json';
+import sending from './sending.json';
 import transfers from './transfers.json';
 
 /** Everything that a form or the server can object to, by code, in English. */
@@ -18,6 +19,7 @@ export const PROBLEMS = {
   ...prescribing,
   ...centres,
   ...followUps,
+  ...sending,
   ...transfers,
 };
 

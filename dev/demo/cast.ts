@@ -1,6 +1,7 @@
 import {addClinic, addLinkedCentre, addPerson, type Place} from '../people';
 
 export const DEMO_CLINIC_ID = '5f0c1e0a-7b1d-4c57-9a53-0d6f3a2b8c11';
+export const DEMO_TIMEZONE = 'Asia/Kolkata';
 
 export const LOGINS = {
   doctor: {
@@ -32,7 +33,7 @@ export const addCast = async (place: Place) => {
   await addClinic(place, {
     id: clinicId,
     name: 'Gulmohar Family Clinic',
-    timezone: 'Asia/Kolkata',
+    timezone: DEMO_TIMEZONE,
     country: 'IN',
     address: '14 Prabhat Road, Erandwane, Pune 411004',
     phone: '+912025550142',

@@ -25,6 +25,7 @@ import {queueFeature} from './queue/routes';
 import {reportsFeature} from './reports/routes';
 import {summaryFeature} from './summary/routes';
 import {visitsFeature} from './visits/routes';
+import {writesFeature} from './writes/routes';
 
 const upkeep: Feature = {
   routes: [],
@@ -35,6 +36,7 @@ const upkeep: Feature = {
 const FEATURES = [
   upkeep,
   liveFeature,
+  writesFeature,
   accountsFeature,
   clinicsFeature,
   patientsFeature,

@@ -26,4 +26,18 @@ export const patientScreens: ScreenEntry[] = [
     titleKey: 'wait:pdf.title',
     audience: ['doctor', 'staff', 'patient', 'centre'],
   },
+  {
+    name: 'TokenLink',
+    load: () => import('../../screens/patient/TokenLinkScreen').then(m => m.TokenLinkScreen),
+    path: 't/:key',
+    titleKey: 'wait:token',
+    audience: ['public'],
+  },
+  {
+    name: 'Display',
+    load: () => import('../../screens/patient/DisplayScreen').then(m => m.DisplayScreen),
+    path: 'display/:key',
+    titleKey: 'wait:display.title',
+    audience: ['public'],
+  },
 ];

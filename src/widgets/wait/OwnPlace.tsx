@@ -33,7 +33,7 @@ export const OwnPlace = ({page}: {page: TokenPage & WaitEntry}) => {
   return (
     <PlaceCard page={page}>
       {!page.arrivedAt && <Notice text={t('tellDesk')} />}
-      <Button variant="grey" label={t('leave.action')} onPress={() => void handleLeave()} />
+      <Button variant="grey" label={t('leave.action')} onPress={handleLeave} />
     </PlaceCard>
   );
 };

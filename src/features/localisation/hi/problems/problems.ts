@@ -6,6 +6,7 @@ import medicines from './medicines.json';
 import patients from './patients.json';
 import prescribing from './prescribing.json';
 import queue from './queue.json';
+import sending from './sending.json';
 import transfers from './transfers.json';
 
 export const problems = {
@@ -17,5 +18,6 @@ export const problems = {
   ...patients,
   ...prescribing,
   ...queue,
+  ...sending,
   ...transfers,
 };
