@@ -1,6 +1,15 @@
 import * as z from 'zod';
 
-import {idInput, instantInput, PAGE_LIMIT} from './common';
+import {ROLES} from './accounts';
+import {
+  dateInput,
+  idField,
+  idInput,
+  instantField,
+  instantInput,
+  PAGE_LIMIT,
+  pageQuery,
+} from './common';
 
 export const savedViewsInput = z.object({
   views: z
@@ -8,4 +17,37 @@ export const savedViewsInput = z.object({
     .max(PAGE_LIMIT),
 });
 
+const auditFilters = z.object({
+  entityId: idInput.optional(),
+  patientId: idInput.optional(),
+  memberId: idInput.optional(),
+  /** The first and last day, in the clinic's zone. */
+  from: dateInput.optional(),
+  to: dateInput.optional(),
+});
+
+export const auditQuery = pageQuery.extend(auditFilters.shape);
+
+export const auditEntrySchema = z.object({
+  id: idField,
+  clinicId: idField,
+  /** Null for the server's own work, and for an outsider. */
+  userId: idField.nullable(),
+  memberId: idField.nullable(),
+  action: z.string(),
+  entityId: idField,
+  patientId: idField.nullable(),
+  detail: z.string().nullable(),
+  at: instantField,
+  utcOffsetMin: z.number(),
+  /** Refused, and from neither the clinic nor its centres. */
+  isOutsider: z.boolean(),
+  member: z.object({displayName: z.string(), role: z.enum(ROLES)}).nullable(),
+  centreName: z.string().nullable(),
+  patient: z.object({name: z.string(), code: z.string()}).nullable(),
+});
+
 export type SavedView = z.infer<typeof savedViewsInput>['views'][number];
+export type AuditFilters = z.infer<typeof auditFilters>;
+export type AuditQuery = z.infer<typeof auditQuery>;
+export type AuditLogEntry = z.infer<typeof auditEntrySchema>;

@@ -1,10 +1,23 @@
 import {ROLES} from '../../../../contract/schemas/accounts';
-import {savedViewsInput} from '../../../../contract/schemas/audit';
+import {auditEntrySchema, auditQuery, savedViewsInput} from '../../../../contract/schemas/audit';
+import {pageOf} from '../../../../contract/schemas/common';
+import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
+import {listAuditLog} from './listAuditLog';
 import {reportSavedViews} from './reportSavedViews';
 
 export const auditFeature: Feature = {
   routes: [
+    route({
+      method: 'get',
+      path: '/audit',
+      summary: 'List the audit log, newest first',
+      allow: TEAM,
+      adminOnly: true,
+      query: auditQuery,
+      reply: pageOf(auditEntrySchema),
+      handle: (call, {query}) => listAuditLog(call, query),
+    }),
     route({
       method: 'post',
       path: '/audit/views',

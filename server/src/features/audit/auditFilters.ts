@@ -1,0 +1,96 @@
+import {and, eq, gte, inArray, lt, notLike, or, type SQL, sql} from 'drizzle-orm';
+
+import type {AuditFilters} from '../../../../contract/schemas/audit';
+import type {TeamRole} from '../../shared/access/actor';
+import {reach} from '../../shared/access/reach';
+import {auditLog} from '../../shared/audit/tables';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {atClinicTime, shiftDate} from '../../shared/time/clinicTime';
+import {members} from '../accounts/tables';
+import {centreLinks} from '../centres/tables';
+import {followUps} from '../followUps/tables';
+import {medicines} from '../medicines/tables';
+import {patientMerges} from '../merges/tables';
+import {orders} from '../orders/tables';
+import {findPatient} from '../patients/findPatient';
+import {patients} from '../patients/tables';
+import {prescriptions} from '../prescriptions/tables';
+import {waitEntries} from '../queue/tables';
+import {reports} from '../reports/tables';
+import {visits} from '../visits/tables';
+
+const RECORDS = [
+  patients,
+  members,
+  waitEntries,
+  visits,
+  prescriptions,
+  orders,
+  reports,
+  followUps,
+  medicines,
+];
+
+export const isNotRefusal = notLike(auditLog.action, '%.refused');
+
+export const isOfClinicOrItsCentres = (clinicId: string) =>
+  sql`(${members.clinicId} = ${clinicId} or ${members.centreId} in (
+    select link.centre_id from ${centreLinks} link where link.clinic_id = ${clinicId}))`;
+
+const requireAny = async ({db}: Call, proofs: SQL[]) => {
+  const isProved = or(...proofs.map(proof => sql`exists (select from ${proof})`));
+  foundOrDenied((await db.execute(sql`select 1 where ${isProved}`)).rows);
+};
+
+// A refusal can name any ID at all, so it does not show that the ID is the clinic's.
+const loggedIn = ({actor}: Call, isAbout: SQL) =>
+  sql`${auditLog} where ${and(reach(actor, auditLog), isAbout, isNotRefusal)}`;
+
+const aboutEntity = async (call: Call<TeamRole>, id: string) => {
+  const isAbout = eq(auditLog.entityId, id);
+  await requireAny(call, [
+    loggedIn(call, isAbout),
+    ...RECORDS.map(table => sql`${table} where ${and(eq(table.id, id), reach(call.actor, table))}`),
+  ]);
+  return isAbout;
+};
+
+const byMember = async (call: Call<TeamRole>, id: string) => {
+  const isBy = eq(auditLog.memberId, id);
+  await requireAny(call, [
+    sql`${members} where ${and(eq(members.id, id), isOfClinicOrItsCentres(call.actor.clinicId))}`,
+    loggedIn(call, isBy),
+  ]);
+  return isBy;
+};
+
+/** The log is never rewritten, so entries from before a merge still name the duplicate. */
+const aboutPatient = async (call: Call<TeamRole>, patientId: string) => {
+  const patient = await findPatient(call, patientId);
+  const {rows} = await call.db.execute<{id: string}>(sql`
+    with recursive same_person(id) as (
+      select ${patient.id}::uuid
+      union
+      select duplicate_id from ${patientMerges} join same_person on kept_id = same_person.id
+      where undone_at is null)
+    select id from same_person`);
+  const ids = rows.map(({id}) => id);
+  return or(inArray(auditLog.patientId, ids), inArray(auditLog.entityId, ids));
+};
+
+/** The filters as one condition. An ID that is not the clinic's is refused. */
+export const matchFilters = async (call: Call<TeamRole>, filters: AuditFilters) => {
+  const {entityId, patientId, memberId, from, to} = filters;
+  const startOf = (date: string) =>
+    atClinicTime(call.actor.clinic.timezone, date, '00:00').toISOString();
+  return and(
+    entityId ? await aboutEntity(call, entityId) : undefined,
+    patientId ? await aboutPatient(call, patientId) : undefined,
+    memberId ? await byMember(call, memberId) : undefined,
+    from ? gte(auditLog.at, startOf(from)) : undefined,
+    to ? lt(auditLog.at, startOf(shiftDate(to, 1))) : undefined,
+    // The clinic's archive logs every record in it, which would bury everything else.
+    entityId || patientId ? undefined : notLike(auditLog.action, '%.exportedWithClinic'),
+  );
+};

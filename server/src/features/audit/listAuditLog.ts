@@ -1,0 +1,68 @@
+import {and, desc, eq, or, sql} from 'drizzle-orm';
+import * as z from 'zod';
+
+import type {AuditQuery} from '../../../../contract/schemas/audit';
+import {instantInput} from '../../../../contract/schemas/common';
+import type {TeamRole} from '../../shared/access/actor';
+import {reach} from '../../shared/access/reach';
+import {auditLog} from '../../shared/audit/tables';
+import {readCursor, toPage} from '../../shared/database/paging';
+import type {Call} from '../../shared/http/route';
+import {clinicDay} from '../../shared/time/clinicTime';
+import {members} from '../accounts/tables';
+import {centres} from '../centres/tables';
+import {patients} from '../patients/tables';
+import {isNotRefusal, isOfClinicOrItsCentres, matchFilters} from './auditFilters';
+
+const place = z.tuple([instantInput, z.coerce.number().int()]);
+
+export const listAuditLog = async (
+  call: Call<TeamRole>,
+  {cursor, limit, ...filters}: AuditQuery,
+) => {
+  const {db, actor} = call;
+  const last = readCursor(cursor, place);
+  const mayBeNamed = or(isNotRefusal, isOfClinicOrItsCentres(actor.clinicId));
+  const rows = await db
+    .select({
+      id: auditLog.id,
+      sequence: auditLog.sequence,
+      clinicId: auditLog.clinicId,
+      userId: sql<string | null>`case when ${mayBeNamed} then ${auditLog.userId} end`,
+      memberId: members.id,
+      action: auditLog.action,
+      entityId: auditLog.entityId,
+      patientId: patients.id,
+      detail: auditLog.detail,
+      at: auditLog.at,
+      isOutsider: sql<boolean>`${mayBeNamed} is not true`,
+      member: {displayName: members.displayName, role: members.role},
+      centreName: centres.name,
+      patient: {name: patients.name, code: patients.code},
+    })
+    .from(auditLog)
+    .leftJoin(members, and(eq(members.id, auditLog.memberId), mayBeNamed))
+    .leftJoin(centres, eq(centres.id, members.centreId))
+    .leftJoin(
+      patients,
+      and(
+        // A refused list names its patient as the entity.
+        eq(patients.id, sql`coalesce(${auditLog.patientId}, ${auditLog.entityId})`),
+        reach(actor, patients),
+      ),
+    )
+    .where(
+      and(
+        reach(actor, auditLog),
+        await matchFilters(call, filters),
+        last ? sql`(${auditLog.at}, ${auditLog.sequence}) < (${last[0]}, ${last[1]})` : undefined,
+      ),
+    )
+    .orderBy(desc(auditLog.at), desc(auditLog.sequence))
+    .limit(limit + 1);
+  const entries = rows.map(row => ({
+    ...row,
+    utcOffsetMin: clinicDay(actor.clinic.timezone, new Date(row.at)).utcOffsetMin,
+  }));
+  return toPage(entries, limit, ({at, sequence}) => [at, sequence]);
+};
