@@ -1,3 +1,48 @@
 import type {ScreenEntry} from '../screenEntry';
 
-export const consultScreens: ScreenEntry[] = [];
+export const consultScreens: ScreenEntry[] = [
+  {
+    name: 'Consultation',
+    load: () => import('../../screens/doctor/ConsultationScreen').then(m => m.ConsultationScreen),
+    path: 'patients/:patientId/visits/:visitId',
+    titleKey: 'prescribing:consultation.title',
+    audience: ['doctor'],
+  },
+  {
+    name: 'PatientDetail',
+    load: () =>
+      import('../../screens/records/PatientDetailScreen').then(m => m.PatientDetailScreen),
+    path: 'patients/:patientId',
+    titleKey: 'records:patient.title',
+    audience: ['doctor', 'staff'],
+  },
+  {
+    name: 'Prescription',
+    load: () => import('../../screens/records/PrescriptionScreen').then(m => m.PrescriptionScreen),
+    path: 'prescriptions/:prescriptionId',
+    titleKey: 'records:prescription.title',
+    audience: ['doctor', 'staff', 'patient'],
+  },
+  {
+    name: 'Groups',
+    load: () => import('../../screens/doctor/GroupsScreen').then(m => m.GroupsScreen),
+    path: 'groups',
+    titleKey: 'prescribing:groups.title',
+    audience: ['doctor', 'admin'],
+  },
+  {
+    name: 'GroupEditor',
+    load: () => import('../../screens/doctor/GroupEditorScreen').then(m => m.GroupEditorScreen),
+    path: 'groups/edit',
+    titleKey: 'prescribing:groups.group',
+    audience: ['doctor', 'admin'],
+  },
+  {
+    name: 'ClinicMedicines',
+    load: () =>
+      import('../../screens/doctor/ClinicMedicinesScreen').then(m => m.ClinicMedicinesScreen),
+    path: 'medicines',
+    titleKey: 'prescribing:medicine.title',
+    audience: ['doctor', 'admin'],
+  },
+];

@@ -1,3 +1,31 @@
-import type {KeptReads} from './keep';
+import {followUpsApi} from '../api/followUps/followUpsApi';
+import {groupsApi} from '../api/groups/groupsApi';
+import {prescriptionsApi} from '../api/prescriptions/prescriptionsApi';
+import {selectOwnLine} from '../api/queue/selectQueue';
+import {visitsApi} from '../api/visits/visitsApi';
+import {keep, type KeptReads, prefetch} from './keep';
 
-export const recordReads: KeptReads = () => [];
+const {prescriptions, ownDrafts} = prescriptionsApi.endpoints;
+const {patientVisits, openVisits, vitals} = visitsApi.endpoints;
+const {groups, habits} = groupsApi.endpoints;
+
+/** What a doctor needs to see everyone in their queue without a connection. Histories come first. */
+export const recordReads: KeptReads = ({role}, state) => {
+  if (role !== 'doctor') {
+    return [];
+  }
+  const {current, waiting = []} = selectOwnLine(state) ?? {};
+  const patientIds = [...(current ? [current] : []), ...waiting].map(entry => entry.patientId);
+  return [
+    keep(groups, undefined),
+    keep(habits, undefined),
+    keep(openVisits, undefined),
+    keep(ownDrafts, undefined),
+    ...patientIds.map(patientId => prefetch(prescriptions, {patientId})),
+    ...patientIds.flatMap(patientId => [
+      prefetch(patientVisits, patientId),
+      prefetch(vitals, patientId),
+      prefetch(followUpsApi.endpoints.followUps, {view: 'active', patientId}),
+    ]),
+  ];
+};

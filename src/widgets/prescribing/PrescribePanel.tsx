@@ -3,14 +3,13 @@ import type {ReactNode} from 'react';
 import {ageInMonths} from '../../../contract/rules/patients/age';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
-import {useHistory} from '../../features/api/prescriptions/useHistory';
 import {typedText} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useToday} from '../../features/clock/useClock';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useLayout} from '../../shared/theme/useLayout';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
-import {PrescriptionCard} from '../records/PrescriptionCard';
+import {FinalisedInVisit} from '../visits/FinalisedInVisit';
 import {DraftCard} from './DraftCard';
 import {MedicineSearch} from './MedicineSearch';
 import {QuickPicks} from './QuickPicks';
@@ -23,11 +22,6 @@ type PrescribePanelProps = {
   patient: Patient;
   header?: ReactNode;
 };
-
-const FinalisedInVisit = ({subject}: {subject: VisitSubject}) =>
-  useHistory(subject.patientId)
-    .known.filter(({visitId}) => visitId === subject.visitId)
-    .map(prescription => <PrescriptionCard key={prescription.id} prescription={prescription} />);
 
 export const PrescribePanel = ({subject, visit, patient, header}: PrescribePanelProps) => {
   const ageYears = ageInMonths(patient.dob, useToday()) / 12;

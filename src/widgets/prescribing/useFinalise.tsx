@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import type {Warning} from '../../../contract/schemas/prescriptions';
+import type {Prescription, Warning} from '../../../contract/schemas/prescriptions';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {finaliseDraft} from '../../features/api/prescriptions/draftActions';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
@@ -39,12 +39,11 @@ export const useFinalise = (subject: VisitSubject, patient: Patient) => {
       )),
     });
 
-  const report = ({status}: Answer) => {
-    if (status === 'sent') {
-      toaster.success(
-        pharmacy.name ? t('draft.sentTo', {name: pharmacy.name}) : t('draft.finalised'),
-      );
-    } else if (status === 'waiting') {
+  const report = (answer: Answer<Prescription>) => {
+    if (answer.status === 'sent') {
+      const name = answer.reply.signed?.pharmacyName;
+      toaster.success(name ? t('draft.sentTo', {name}) : t('draft.finalised'));
+    } else if (answer.status === 'waiting') {
       toaster.info(t('common:states.willSend'));
     } else {
       toaster.error(t('draft.notSent'));

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Printer from 'lucide-react-native/icons/printer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -55,6 +56,13 @@ export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCard
               icon={Repeat}
               label={t('prescription.repeat')}
               onPress={() => onRepeat(items)}
+            />
+          )}
+          {signed && !prescription.pharmacyId && (
+            <IconButton
+              icon={Printer}
+              label={t('prescription.pdf')}
+              onPress={() => navigation.navigate('PrescriptionPdf', {prescriptionId: id})}
             />
           )}
           {signed && (

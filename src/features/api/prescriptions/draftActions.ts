@@ -1,6 +1,6 @@
 import {v4 as newId} from 'uuid';
 
-import type {Warning} from '../../../../contract/schemas/prescriptions';
+import type {Prescription, Warning} from '../../../../contract/schemas/prescriptions';
 import {clinicToday} from '../../clock/serverTime';
 import {discardWrite, enqueue} from '../../outbox/outboxActions';
 import type {Receipt} from '../../outbox/write';
@@ -55,7 +55,11 @@ export const queueDraft =
   };
 
 export const finaliseDraft =
-  (checked: Draft, confirmed: Warning[], patientName: string): AppThunk<Promise<Receipt>> =>
+  (
+    checked: Draft,
+    confirmed: Warning[],
+    patientName: string,
+  ): AppThunk<Promise<Receipt<Prescription>>> =>
   async (dispatch, getState) => {
     const date = clinicToday(getState());
     const receipt = await dispatch(

@@ -1,0 +1,58 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {usePatient} from '../../features/api/patients/usePatient';
+import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
+import {useVisit} from '../../features/api/visits/useVisits';
+import type {RouteProps} from '../../features/navigation/routes';
+import {useAppSelector} from '../../features/redux/hooks';
+import {useMember} from '../../features/session/useSession';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
+import {ConsultationPanes} from '../../widgets/visits/ConsultationPanes';
+import {FinishedVisit} from '../../widgets/visits/FinishedVisit';
+
+const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route']['params']) => {
+  const {t} = useTranslation('prescribing');
+  const describePatient = usePatientFacts();
+  const doctorId = useMember()?.id;
+  const patientSource = usePatient(patientId);
+  const visitSource = useVisit(visitId, patientId);
+  const hasDraft = useAppSelector(state => selectHasDraft(state, visitId));
+  const patient = patientSource.data;
+  const visit = visitSource.data;
+  const {id = patientId, name = ''} = patient ?? {};
+  const subject = useMemo(() => ({visitId, patientId: id, patientName: name}), [visitId, id, name]);
+
+  if (!patient || !visit || visit.doctorId !== doctorId) {
+    const source = patient ? visitSource : patientSource;
+    return (
+      <Screen title={t('consultation.title')}>
+        <NotLoaded
+          source={
+            patient && visitSource.items ? {...source, problem: {code: 'access_denied'}} : source
+          }
+        />
+      </Screen>
+    );
+  }
+  const isOver = visit.status === 'done' && !hasDraft;
+  return (
+    <Screen
+      title={patient.name}
+      subtitle={describePatient(patient)}
+      width={isOver ? 'form' : 'full'}>
+      {isOver ? (
+        <FinishedVisit subject={subject} />
+      ) : (
+        <ConsultationPanes subject={subject} visit={visit} patient={patient} />
+      )}
+    </Screen>
+  );
+};
+
+// The key gives each visit a fresh tree, so that nothing of one patient shows under the next.
+export const ConsultationScreen = ({route: {params}}: RouteProps<'Consultation'>) => (
+  <Consultation key={`${params.visitId} ${params.patientId}`} {...params} />
+);

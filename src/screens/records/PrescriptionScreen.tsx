@@ -1,0 +1,118 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {useReportViews} from '../../features/api/audit/useReportViews';
+import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import {usePrescription} from '../../features/api/prescriptions/useHistory';
+import {useFormats} from '../../features/localisation/useFormats';
+import type {RouteProps} from '../../features/navigation/routes';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSession} from '../../features/session/useSession';
+import {space} from '../../shared/theme/metrics';
+import {Card} from '../../shared/ui/Card';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {Text} from '../../shared/ui/Text';
+import {CancelButtons} from '../../widgets/records/CancelButtons';
+import {PrescribedItems} from '../../widgets/records/PrescribedItems';
+import {PrescriptionStatus} from '../../widgets/records/PrescriptionStatus';
+
+export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
+  const {t} = useTranslation('records');
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const {finding} = useSafetyWording();
+  const {member, clinic} = useSession();
+  const {prescriptionId} = route.params;
+  const source = usePrescription(prescriptionId);
+  const prescription = source.data;
+  useReportViews('prescription', prescriptionId, prescription && [prescription]);
+
+  if (!prescription?.signed) {
+    return (
+      <Screen title={t('prescription.title')}>
+        <NotLoaded
+          source={prescription ? {...source, problem: {code: 'prescription_draft'}} : source}
+        />
+      </Screen>
+    );
+  }
+  const {
+    signed: {patient, prescriber},
+    patientId,
+    status,
+    queued,
+    sentAt,
+    closedAt,
+    confirmedWarnings,
+  } = prescription;
+  const mayCancel = member?.role === 'doctor' && status === 'sent' && !queued;
+  const isTeam = member?.role !== 'patient';
+  const when = (instant: string) => formats.dateTime(instant, clinic?.utcOffsetMin);
+
+  return (
+    <ScrollScreen
+      title={t('prescription.title')}
+      footer={
+        mayCancel && <CancelButtons prescription={prescription} patientName={patient.name} />
+      }>
+      <StaleBanner source={source} />
+      <Card>
+        <ListRow
+          title={patient.name}
+          subtitle={patient.code}
+          leading={<InitialsBadge name={patient.name} />}
+          hasChevron={isTeam}
+          onPress={isTeam ? () => navigation.navigate('PatientDetail', {patientId}) : undefined}
+        />
+      </Card>
+      <GroupedCard caption={t('prescription.medicines')}>
+        <View style={styles.items}>
+          <PrescriptionStatus prescription={prescription} />
+          <PrescribedItems prescription={prescription} />
+        </View>
+      </GroupedCard>
+      {isTeam && confirmedWarnings.length > 0 && (
+        <GroupedCard variant="text" caption={t('prescription.confirmed')}>
+          {confirmedWarnings.map(warning => (
+            <Text key={warning.key} tone="warning">
+              {finding(warning)}
+            </Text>
+          ))}
+        </GroupedCard>
+      )}
+      <Card variant="rows">
+        <SettingsRow
+          icon={FileText}
+          label={t('prescription.pdf')}
+          onPress={() => navigation.navigate('PrescriptionPdf', {prescriptionId})}
+        />
+        <SettingsRow
+          label={t('prescription.prescriber')}
+          value={prescriber.name}
+          detail={[prescriber.qualification, prescriber.registrationNumber]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+        {sentAt && <SettingsRow label={t('prescription.sentAt')} value={when(sentAt)} />}
+        {closedAt && (
+          <SettingsRow
+            label={t(
+              status === 'cancelled' ? 'prescription.cancelledAt' : 'prescription.dispensedAt',
+            )}
+            value={when(closedAt)}
+          />
+        )}
+      </Card>
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({items: {gap: space.gutter, padding: space.lg}});

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
+
+import type {Prescription} from '../../../contract/schemas/prescriptions';
+import {putDraft} from '../../features/api/prescriptions/draftActions';
+import {cancelPrescription} from '../../features/api/prescriptions/prescriptionWrites';
+import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
+import {useStartVisit} from '../../features/api/visits/useStartVisit';
+import {useOpenVisits} from '../../features/api/visits/useVisits';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSend} from '../../features/outbox/useSend';
+import {useAppStore} from '../../features/redux/hooks';
+import {useMember} from '../../features/session/useSession';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+
+type CancelButtonsProps = {prescription: Prescription; patientName: string};
+
+/** A sent prescription never changes: it is cancelled, and corrected as a copy. */
+export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) => {
+  const {t} = useTranslation('records');
+  const navigation = useAppNavigation();
+  const store = useAppStore();
+  const send = useSend();
+  const confirm = useConfirm();
+  const toaster = useToaster();
+  const startVisit = useStartVisit();
+  const {id, patientId, pharmacyId, items} = prescription;
+  const isOwn = useMember()?.id === prescription.doctorId;
+  const openVisit = useOpenVisits().find(visit => visit.patientId === patientId);
+
+  const openCopy = async (copyId: string) => {
+    const candidate = openVisit?.id ?? (isOwn ? prescription.visitId : undefined);
+    const isFree = candidate && !selectHasDraft(store.getState(), candidate);
+    const visitId = isFree ? candidate : await startVisit(patientId, patientName);
+    store.dispatch(putDraft({id: copyId, visitId, patientId, pharmacyId, items, groupIds: []}));
+    navigation.popTo('Consultation', {visitId, patientId});
+  };
+
+  const cancel = async (copyId?: string) => {
+    const isConfirmed = await confirm({
+      title: t('prescription.cancelTitle'),
+      text: t(copyId ? 'prescription.copyText' : 'prescription.cancelText'),
+      confirmLabel: t(copyId ? 'prescription.cancelAndCopy' : 'prescription.cancel'),
+      cancelLabel: t('prescription.keep'),
+      isDanger: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    await send(
+      cancelPrescription({prescription: {id, patientId, pharmacyId}, patientName, copyId}),
+    );
+    if (copyId) {
+      await openCopy(copyId);
+    }
+  };
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="grey"
+        label={t('prescription.cancel')}
+        onPress={() => cancel().catch(toaster.problem)}
+      />
+      <Button
+        variant="tint"
+        label={t('prescription.cancelAndCopy')}
+        onPress={() => cancel(newId()).catch(toaster.problem)}
+      />
+    </ButtonRow>
+  );
+};

@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import {useHistory, useRunningCourses} from '../../features/api/prescriptions/useHistory';
+import {useLastWeighing} from '../../features/api/visits/useVitals';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {space} from '../../shared/theme/metrics';
+import {Card} from '../../shared/ui/Card';
+import {Chip} from '../../shared/ui/Chip';
+import {Text} from '../../shared/ui/Text';
+import {AllergySheet} from '../patients/AllergySheet';
+
+const ALLERGY_LOOKS = {
+  listed: {tone: 'danger', icon: TriangleAlert},
+  noneKnown: {tone: 'neutral', icon: Check},
+  notAsked: {tone: 'warning', icon: CircleQuestionMark},
+} as const;
+
+const Fact = ({label, value}: {label: string; value: string}) => (
+  <Text style={styles.fact}>
+    <Text tone="secondary">{`${label}: `}</Text>
+    {value}
+  </Text>
+);
+
+/** What must be known before prescribing. The name and age are in the screen's title. */
+export const PatientHeader = memo(({patient}: {patient: Patient}) => {
+  const {t} = useTranslation('records');
+  const formats = useFormats();
+  const today = useToday();
+  const history = useHistory(patient.id);
+  const running = useRunningCourses(history.known).map(course => course.name);
+  const weighing = useLastWeighing(patient.id);
+  const [isEditing, setIsEditing] = useState(false);
+  const {allergies, allergiesAsked, lastVisitDate} = patient;
+  const emptyState = allergiesAsked ? 'noneKnown' : 'notAsked';
+  const isHistoryMissing = !history.items && !history.isLoading;
+  const runningText = [...running, ...(isHistoryMissing ? [t('header.runningUnknown')] : [])].join(
+    ', ',
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Chip
+        {...ALLERGY_LOOKS[allergies.length > 0 ? 'listed' : emptyState]}
+        isCompact
+        label={t('header.allergies', {list: allergies.join(', ') || t(`header.${emptyState}`)})}
+        trailingIcon={Pencil}
+        onPress={() => setIsEditing(true)}
+        style={styles.allergies}
+      />
+      <View style={styles.facts}>
+        <Fact
+          label={t('header.lastVisit')}
+          value={lastVisitDate ? formats.day(lastVisitDate, today) : t('header.noVisit')}
+        />
+        {weighing && (
+          <Fact
+            label={t('vitals.weight')}
+            value={`${t('vitals.kg', {value: weighing.weightKg})} (${formats.day(weighing.date, today)})`}
+          />
+        )}
+        {!!runningText && <Fact label={t('header.running')} value={runningText} />}
+      </View>
+      {isEditing && <AllergySheet patient={patient} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {gap: space.sm, padding: space.gutter},
+  allergies: {alignSelf: 'flex-start'},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingBottom: space.xs,
+  },
+  fact: {maxWidth: '100%'},
+});

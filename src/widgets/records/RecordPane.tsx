@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import type {Visit} from '../../../contract/schemas/visits';
+import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {NotesEditor} from '../visits/NotesEditor';
+import {NotesList} from '../visits/NotesList';
+import {HistoryList} from './HistoryList';
+import type {RecordTab} from './useRecordTabs';
+
+type RecordPaneProps = {
+  tab: RecordTab;
+  patient: Patient;
+  header?: ReactNode;
+  /** Without it the record is read-only. */
+  consulting?: {visit: Visit; subject: VisitSubject; onRepeat: (items: PrescriptionItem[]) => void};
+};
+
+export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) => {
+  if (tab === 'history') {
+    return <HistoryList patientId={patient.id} header={header} onRepeat={consulting?.onRepeat} />;
+  }
+  return (
+    <NotesList
+      patient={patient}
+      openVisitId={consulting?.visit.id}
+      header={
+        <>
+          {header}
+          {consulting && <NotesEditor visit={consulting.visit} subject={consulting.subject} />}
+        </>
+      }
+    />
+  );
+};

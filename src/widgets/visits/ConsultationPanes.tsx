@@ -1,0 +1,85 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import type {Visit} from '../../../contract/schemas/visits';
+import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {PrescribePanel} from '../prescribing/PrescribePanel';
+import {useDraftList} from '../prescribing/useDraftList';
+import {useAddItems} from '../prescribing/usePickMedicine';
+import {PatientHeader} from '../records/PatientHeader';
+import {RecordPane} from '../records/RecordPane';
+import {type RecordTab, useRecordTabs} from '../records/useRecordTabs';
+import {ConsultationActions} from './ConsultationActions';
+
+type ConsultationPanesProps = {subject: VisitSubject; visit: Visit; patient: Patient};
+
+/** The record beside the prescription on a wide screen; on a phone, Prescribe is the first tab. */
+export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesProps) => {
+  const {t} = useTranslation('prescribing');
+  const {hasTwoPanes} = useLayout();
+  const recordTabs = useRecordTabs(patient.id);
+  const addItems = useAddItems(useDraftList(subject));
+  const [tab, setTab] = useState<RecordTab | 'prescribe'>('prescribe');
+  const recordTab = tab === 'prescribe' ? 'history' : tab;
+
+  const onRepeat = useCallback(
+    (items: PrescriptionItem[]) => {
+      addItems(items);
+      setTab('prescribe');
+    },
+    [addItems],
+  );
+
+  const header = <PatientHeader patient={patient} />;
+  const record = {tab: recordTab, patient, consulting: {visit, subject, onRepeat}};
+  const actions = (
+    <ConsultationActions subject={subject} patient={patient} doctorId={visit.doctorId} />
+  );
+
+  if (hasTwoPanes) {
+    return (
+      <View style={styles.panes}>
+        <View style={[styles.pane, styles.record]}>
+          {header}
+          <SegmentedTabs options={recordTabs} value={recordTab} onChange={setTab} />
+          <RecordPane {...record} />
+        </View>
+        <View style={styles.pane}>
+          <PrescribePanel subject={subject} visit={visit} patient={patient} />
+          {actions}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Gutter style={styles.tabs}>
+        <SegmentedTabs
+          options={[{value: 'prescribe', label: t('consultation.prescribe')}, ...recordTabs]}
+          value={tab}
+          onChange={setTab}
+        />
+      </Gutter>
+      {tab === 'prescribe' ? (
+        <PrescribePanel subject={subject} visit={visit} patient={patient} header={header} />
+      ) : (
+        <RecordPane {...record} header={header} />
+      )}
+      {actions}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row', gap: space.xl},
+  pane: {flex: 7},
+  record: {flex: 5, gap: space.gutter},
+  tabs: {paddingBottom: space.gutter},
+});
