@@ -1,3 +1,4 @@
-import type {KeptReads} from './keep';
+import {accountApi} from '../api/accounts/accountApi';
+import {type KeptReads, keep} from './keep';
 
-export const accountReads: KeptReads = () => [];
+export const accountReads: KeptReads = () => [keep(accountApi.endpoints.session, undefined)];

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+
+import type {OpenSession} from '../../../contract/schemas/members';
+import {accountApi, useOpenSessionsInfiniteQuery} from '../../features/api/accounts/accountApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {usePagedSource} from '../../features/api/useSource';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {StatusTag} from '../../shared/ui/StatusTag';
+
+export const SessionsScreen = () => {
+  const {t} = useTranslation('accounts');
+  const formats = useFormats();
+  const toaster = useToaster();
+  const source = usePagedSource<OpenSession>(
+    useOpenSessionsInfiniteQuery(undefined, {refetchOnMountOrArgChange: true}),
+  );
+  const endSession = useAsk(accountApi.endpoints.endSession);
+  const endOthers = useAsk(accountApi.endpoints.endOtherSessions);
+  const hasOthers = source.items?.some(({isCurrent}) => !isCurrent);
+
+  const renderRow = ({id, deviceName, createdAt, isCurrent}: OpenSession) => {
+    const device = deviceName || t('sessions.unknown');
+    return (
+      <ListRow
+        leading={<IconDisc icon={MonitorSmartphone} tone={isCurrent ? 'accent' : 'neutral'} />}
+        title={device}
+        subtitle={t('sessions.since', {when: formats.dateTime(createdAt)})}
+        trailing={isCurrent && <StatusTag tone="accent" label={t('sessions.current')} />}
+        actions={
+          !isCurrent && (
+            <Button
+              variant="link"
+              label={t('signOut')}
+              accessibilityLabel={t('sessions.end', {device})}
+              onPress={() => endSession(id).catch(toaster.problem)}
+            />
+          )
+        }
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title={t('sessions.title')}
+      footer={
+        hasOthers && (
+          <Button
+            variant="tint"
+            label={t('sessions.endOthers')}
+            onPress={() => endOthers().catch(toaster.problem)}
+          />
+        )
+      }>
+      <DataList
+        source={source}
+        keyOf={({id}) => id}
+        renderRow={renderRow}
+        empty={{icon: MonitorSmartphone, text: t('sessions.none')}}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+
+import {useInvitePreviewQuery} from '../../features/api/accounts/signInApi';
+import {useRecordSource} from '../../features/api/useSource';
+import type {RouteProps} from '../../features/navigation/routes';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {InviteStep} from '../../widgets/signIn/InviteStep';
+import {SignInFrame} from '../../widgets/signIn/SignInFrame';
+
+export const AcceptInviteScreen = ({route}: RouteProps<'AcceptInvite'>) => {
+  const {t} = useTranslation('accounts');
+  const token = route.params?.token ?? '';
+  const source = useRecordSource(useInvitePreviewQuery({token}, {skip: !token}));
+  if (source.data) {
+    return <InviteStep token={token} invite={source.data} />;
+  }
+  return (
+    <SignInFrame title={t('invite.title')}>
+      {!token || source.problem?.code === 'invite_expired' ? (
+        <ProblemNotice problem="invite_expired" />
+      ) : (
+        <NotLoaded source={source} notSavedText={t('connect')} />
+      )}
+    </SignInFrame>
+  );
+};

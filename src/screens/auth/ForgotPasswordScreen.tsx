@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Mail from 'lucide-react-native/icons/mail';
+
+import {forgotPasswordInput} from '../../../contract/schemas/signIn';
+import {signInApi} from '../../features/api/accounts/signInApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {useSession} from '../../features/session/useSession';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {MailSentStep} from '../../widgets/signIn/MailSentStep';
+import {SignInFrame} from '../../widgets/signIn/SignInFrame';
+import {useRequestForm} from '../../widgets/signIn/useRequestForm';
+
+export const ForgotPasswordScreen = () => {
+  const {t} = useTranslation('accounts');
+  const {locked} = useSession();
+  const askForLink = useAsk(signInApi.endpoints.forgotPassword);
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useRequestForm(forgotPasswordInput, {email: locked?.email ?? ''}, async values => {
+    await askForLink(values);
+    setSentTo(values.email);
+  });
+
+  if (sentTo) {
+    return (
+      <MailSentStep
+        text={t('forgot.sent', {email: sentTo})}
+        onCorrect={() => setSentTo(undefined)}
+      />
+    );
+  }
+  return (
+    <SignInFrame
+      title={t('forgot.title')}
+      text={t('forgot.text')}
+      form={form}
+      submitLabel={t('forgot.send')}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        kind="email"
+        icon={Mail}
+        label={t('fields.email')}
+        autoComplete="email"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+    </SignInFrame>
+  );
+};

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import type {RouteProps} from '../../features/navigation/routes';
+import {useSession, useSessionControl} from '../../features/session/useSession';
+import {Button} from '../../shared/ui/Button';
+import {PasswordStep} from '../../widgets/signIn/PasswordStep';
+
+export const LockScreen = ({navigation}: RouteProps<'Lock'>) => {
+  const {t} = useTranslation('accounts');
+  const {locked} = useSession();
+  const {signOut} = useSessionControl();
+  return (
+    <PasswordStep
+      title={t('lock.title')}
+      text={t('lock.text', {name: locked?.displayName, place: locked?.placeName})}
+      wayOut={{label: t('signOut'), onPress: signOut}}>
+      <Button
+        variant="link"
+        label={t('start.phone')}
+        onPress={() => navigation.navigate('PhoneSignIn')}
+      />
+    </PasswordStep>
+  );
+};

@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
+import {codeRequestInput} from '../../../contract/schemas/signIn';
+import {signInApi, useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {CodeStep} from '../../widgets/signIn/CodeStep';
+import {SignInFrame} from '../../widgets/signIn/SignInFrame';
+import {useRequestForm} from '../../widgets/signIn/useRequestForm';
+
+export const PhoneSignInScreen = () => {
+  const {t} = useTranslation('accounts');
+  const {data: options} = useSignInOptionsQuery();
+  const requestCode = useAsk(signInApi.endpoints.requestCode);
+  // Both steps share one route, so the number never shows in a browser's address or history.
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useRequestForm(codeRequestInput, {phone: ''}, async values => {
+    await requestCode(values);
+    setSentTo(values.phone);
+  });
+
+  if (options?.hasSms === false) {
+    return (
+      <SignInFrame title={t('phone.title')}>
+        <ProblemNotice problem="phone_sign_in_unavailable" />
+      </SignInFrame>
+    );
+  }
+  if (sentTo) {
+    return (
+      <CodeStep
+        phone={sentTo}
+        onResend={() => requestCode({phone: sentTo})}
+        onBack={() => setSentTo(undefined)}
+      />
+    );
+  }
+  return (
+    <SignInFrame
+      title={t('phone.title')}
+      text={t('phone.text')}
+      form={form}
+      submitLabel={t('phone.send')}>
+      <FormTextField
+        control={form.control}
+        name="phone"
+        kind="phone"
+        icon={Smartphone}
+        label={t('fields.phone')}
+        autoComplete="tel"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+    </SignInFrame>
+  );
+};

@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
+import {accountApi} from '../../features/api/accounts/accountApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {CodeField} from '../signIn/CodeField';
+import {ResendLink} from '../signIn/ResendLink';
+import {useRequestForm} from '../signIn/useRequestForm';
+import {ConfirmPasswordSheet} from './ConfirmPasswordSheet';
+import {RequestSheet} from './RequestSheet';
+
+type OwnPhoneSheetProps = {hasPhone: boolean; onClose: () => void};
+
+export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
+  const {t} = useTranslation(['accounts', 'common']);
+  const toaster = useToaster();
+  const requestCode = useAsk(accountApi.endpoints.requestOwnCode);
+  const verify = useAsk(accountApi.endpoints.verifyOwnPhone);
+  const remove = useAsk(accountApi.endpoints.removeOwnPhone);
+  const [sent, setSent] = useState<OwnPhoneInput>();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const phoneForm = useRequestForm(ownPhoneInput, {phone: '', password: ''}, async values => {
+    await requestCode(values);
+    setSent(values);
+  });
+  const codeForm = useRequestForm(
+    codeAnswerInput.pick({code: true}),
+    {code: ''},
+    async ({code}) => {
+      await verify({phone: sent?.phone ?? '', code});
+      toaster.success(t('ownPhone.verified'));
+      onClose();
+    },
+  );
+
+  if (isRemoving) {
+    return (
+      <ConfirmPasswordSheet
+        title={t('ownPhone.remove')}
+        onSave={password => remove({password})}
+        onClose={onClose}
+      />
+    );
+  }
+  if (sent) {
+    return (
+      <RequestSheet
+        title={t('code.title')}
+        subtitle={sent.phone}
+        form={codeForm}
+        submitLabel={t('common:actions.confirm')}
+        onClose={onClose}>
+        <CodeField
+          control={codeForm.control}
+          name="code"
+          label={t('fields.code')}
+          onComplete={codeForm.submit}
+        />
+        <ResendLink onResend={() => requestCode(sent)} />
+      </RequestSheet>
+    );
+  }
+  return (
+    <RequestSheet
+      title={t('ownPhone.title')}
+      subtitle={t('ownPhone.text')}
+      form={phoneForm}
+      submitLabel={t('phone.send')}
+      onClose={onClose}>
+      <FormTextField
+        control={phoneForm.control}
+        name="phone"
+        kind="phone"
+        label={t('fields.phone')}
+        autoComplete="tel"
+        autoFocus
+        onSubmitEditing={phoneForm.submit}
+      />
+      <FormTextField
+        control={phoneForm.control}
+        name="password"
+        kind="password"
+        label={t('fields.password')}
+        onSubmitEditing={phoneForm.submit}
+      />
+      {hasPhone && (
+        <Button variant="link" label={t('ownPhone.remove')} onPress={() => setIsRemoving(true)} />
+      )}
+    </RequestSheet>
+  );
+};

@@ -1,0 +1,130 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
+import type {DeskCode} from '../../../contract/schemas/members';
+import {membersApi, usePatientAccessQuery} from '../../features/api/accounts/membersApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {useRecordSource} from '../../features/api/useSource';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useToaster} from '../../features/toasts/useToaster';
+import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {Card} from '../../shared/ui/Card';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
+import {Dialog} from '../../shared/ui/modals/Dialog';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {Text} from '../../shared/ui/Text';
+import {InviteRow} from './InviteRow';
+import {InviteSheet} from './InviteSheet';
+
+/** Who can open this record in the patient's app, and the desk's ways to let someone in. */
+export const PatientAccessCard = ({patientId}: {patientId: string}) => {
+  const {t} = useTranslation(['accounts', 'admin', 'common']);
+  const formats = useFormats();
+  const toaster = useToaster();
+  const confirm = useConfirm();
+  const source = useRecordSource(usePatientAccessQuery(patientId));
+  const issueCode = useAsk(membersApi.endpoints.issueDeskCode);
+  const unlink = useAsk(membersApi.endpoints.unlinkSignIn);
+  const [deskCode, setDeskCode] = useState<DeskCode>();
+  const [isInviting, setIsInviting] = useState(false);
+
+  const handleUnlink = async (id: string, who: string) => {
+    if (
+      await confirm({
+        title: t('access.unlinkWho', {who}),
+        text: t('access.unlinkText'),
+        confirmLabel: t('access.unlink'),
+        isDanger: true,
+      })
+    ) {
+      await unlink({patientId, id}).catch(toaster.problem);
+    }
+  };
+
+  if (!source.data) {
+    return (
+      <Card>
+        <NotLoaded source={source} skeleton={<SkeletonRows count={2} />} />
+      </Card>
+    );
+  }
+  const {links, invites, hasPhone} = source.data;
+  return (
+    <>
+      <Card variant="rows">
+        <SettingsRow
+          label={t('access.title')}
+          value={t('access.linked', {count: links.length})}
+          detail={t(hasPhone ? 'access.byPhone' : 'access.noPhone')}
+        />
+        {links.map(({id, email, phone, createdAt}) => {
+          const who = email ?? phone ?? t('access.formerPhone');
+          return (
+            <ListRow
+              key={id}
+              leading={<IconDisc icon={email ? Mail : Smartphone} tone="success" />}
+              title={who}
+              subtitle={t('access.since', {date: formats.date(createdAt)})}
+              actions={
+                <Button
+                  variant="link"
+                  label={t('access.unlink')}
+                  accessibilityLabel={t('access.unlinkWho', {who})}
+                  onPress={() => handleUnlink(id, who)}
+                />
+              }
+            />
+          );
+        })}
+        {invites.map(invite => (
+          <InviteRow key={invite.id} invite={invite} />
+        ))}
+        <ButtonRow style={styles.buttons}>
+          <Button
+            variant="tint"
+            isCompact
+            icon={KeyRound}
+            label={t('access.code')}
+            onPress={() => issueCode(patientId).then(setDeskCode, toaster.problem)}
+          />
+          <Button
+            variant="tint"
+            isCompact
+            icon={Mail}
+            label={t('admin:invites.title')}
+            onPress={() => setIsInviting(true)}
+          />
+        </ButtonRow>
+      </Card>
+      {isInviting && <InviteSheet patientId={patientId} onClose={() => setIsInviting(false)} />}
+      {deskCode && (
+        <Dialog
+          title={t('link.code')}
+          text={t('access.codeText', {when: formats.dateTime(deskCode.expiresAt)})}
+          confirmLabel={t('common:actions.done')}
+          cancelLabel={null}
+          onConfirm={() => setDeskCode(undefined)}
+          onClose={() => setDeskCode(undefined)}>
+          <Text selectable variant="display" tone="accent" isCentred style={styles.code}>
+            {deskCode.code}
+          </Text>
+        </Dialog>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: {padding: space.gutter},
+  code: {letterSpacing: space.sm},
+});

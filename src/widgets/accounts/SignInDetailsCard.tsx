@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Account} from '../../../contract/schemas/members';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {Card} from '../../shared/ui/Card';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {ChangePasswordSheet} from './ChangePasswordSheet';
+import {OwnPhoneSheet} from './OwnPhoneSheet';
+
+export const SignInDetailsCard = ({account: {email, phone}}: {account: Account}) => {
+  const {t} = useTranslation(['accounts', 'common']);
+  const navigation = useAppNavigation();
+  const [editing, setEditing] = useState<'phone' | 'password'>();
+  const handleClose = () => setEditing(undefined);
+  return (
+    <>
+      <Card variant="rows">
+        {!!email && <SettingsRow label={t('fields.email')} value={email} />}
+        <SettingsRow
+          label={t('fields.phone')}
+          value={phone}
+          placeholder={t('common:states.notSet')}
+          onPress={email ? () => setEditing('phone') : undefined}
+        />
+        {!!email && (
+          <SettingsRow label={t('password.title')} onPress={() => setEditing('password')} />
+        )}
+        <SettingsRow label={t('sessions.title')} onPress={() => navigation.navigate('Sessions')} />
+      </Card>
+      {editing === 'phone' && <OwnPhoneSheet hasPhone={phone !== null} onClose={handleClose} />}
+      {editing === 'password' && <ChangePasswordSheet onClose={handleClose} />}
+    </>
+  );
+};

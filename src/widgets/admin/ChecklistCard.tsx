@@ -1,0 +1,105 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Check from 'lucide-react-native/icons/check';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import X from 'lucide-react-native/icons/x';
+
+import type {Clinic} from '../../../contract/schemas/clinics';
+import {
+  CHECKLIST_STEPS,
+  type ChecklistStep,
+  type ClinicProgress,
+} from '../../../contract/schemas/clinicSettings';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {space} from '../../shared/theme/metrics';
+import {Card} from '../../shared/ui/Card';
+import {IconButton} from '../../shared/ui/IconButton';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ProgressBar} from '../../shared/ui/ProgressBar';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {LetterheadSheet} from './LetterheadSheet';
+import {useChangeClinic} from './useChangeClinic';
+
+const ICONS = {
+  profile: MapPin,
+  team: UsersRound,
+  patient: UserRoundPlus,
+  centre: FlaskConical,
+  visit: Stethoscope,
+};
+const SCREENS = {team: 'Members', patient: 'Patients', centre: 'Admin', visit: 'Waitlist'} as const;
+
+type ChecklistCardProps = {clinic: Clinic; progress: ClinicProgress};
+
+/** A new clinic's first steps. It goes once they are done, or when an admin hides it. */
+export const ChecklistCard = ({
+  clinic,
+  progress: {checklist, isChecklistHidden},
+}: ChecklistCardProps) => {
+  const {t} = useTranslation(['admin', 'common']);
+  const navigation = useAppNavigation();
+  const {apply} = useChangeClinic();
+  const [isEditingProfile, setIsEditingProfile] = useState(false);
+  const total = CHECKLIST_STEPS.length;
+  const done = CHECKLIST_STEPS.filter(step => checklist[step]).length;
+  if (isChecklistHidden || done === total) {
+    return null;
+  }
+
+  const handleStep = (step: ChecklistStep) =>
+    step === 'profile' ? setIsEditingProfile(true) : navigation.navigate(SCREENS[step]);
+
+  return (
+    <>
+      <Card variant="rows">
+        <View>
+          <SettingsRow
+            label={t('checklist.title')}
+            value={t('checklist.progress', {done, total})}
+            actions={
+              <IconButton
+                icon={X}
+                label={t('checklist.hide')}
+                onPress={() => apply({isChecklistHidden: true})}
+              />
+            }
+          />
+          <ProgressBar
+            label={t('checklist.title')}
+            fraction={done / total}
+            style={styles.progress}
+          />
+        </View>
+        {CHECKLIST_STEPS.map(step =>
+          checklist[step] ? (
+            <ListRow
+              key={step}
+              leading={<IconDisc icon={Check} tone="success" size={36} />}
+              title={t(`checklist.${step}`)}
+              note={t('common:actions.done')}
+            />
+          ) : (
+            <ListRow
+              key={step}
+              hasChevron
+              leading={<IconDisc icon={ICONS[step]} size={36} />}
+              title={t(`checklist.${step}`)}
+              onPress={() => handleStep(step)}
+            />
+          ),
+        )}
+      </Card>
+      {isEditingProfile && (
+        <LetterheadSheet clinic={clinic} onClose={() => setIsEditingProfile(false)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({progress: {marginHorizontal: space.lg, marginBottom: space.md}});

@@ -1,0 +1,88 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+
+import type {Colleague} from '../../../contract/schemas/members';
+import {membersApi} from '../../features/api/accounts/membersApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useToaster} from '../../features/toasts/useToaster';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
+
+const CHANGES = {
+  promote: {icon: ShieldCheck, change: {isAdmin: true}},
+  demote: {icon: ShieldOff, change: {isAdmin: false}},
+  deactivate: {icon: UserRoundX, change: {isActive: false}},
+  reactivate: {icon: UserRoundCheck, change: {isActive: true}},
+};
+
+type Change = keyof typeof CHANGES;
+
+export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
+  const {id, displayName: name, email, role, isAdmin, isActive, lastSignedInAt} = colleague;
+  const {t} = useTranslation(['admin', 'common']);
+  const formats = useFormats();
+  const toaster = useToaster();
+  const confirm = useConfirm();
+  const changeAccess = useAsk(membersApi.endpoints.changeAccess);
+  const [isOpen, setIsOpen] = useState(false);
+  const offered: Change[] = isActive
+    ? [isAdmin ? 'demote' : 'promote', 'deactivate']
+    : ['reactivate'];
+
+  const confirmDeactivation = () =>
+    confirm({
+      title: t('members.deactivateWho', {name}),
+      text: t(role === 'doctor' ? 'members.deactivateDoctorText' : 'members.deactivateText'),
+      confirmLabel: t('members.deactivate'),
+      isDanger: true,
+    });
+
+  const handleSelect = async (chosen: Change) => {
+    if (chosen !== 'deactivate' || (await confirmDeactivation())) {
+      await changeAccess({id, ...CHANGES[chosen].change}).then(
+        () => toaster.success(t('common:states.saved')),
+        toaster.problem,
+      );
+    }
+  };
+
+  return (
+    <>
+      <ListRow
+        hasChevron
+        leading={<InitialsBadge name={name} />}
+        title={name}
+        subtitle={`${t(`common:roles.${role}`)} · ${email}`}
+        trailing={
+          isAdmin && <StatusTag tone={isActive ? 'accent' : 'neutral'} label={t('members.admin')} />
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={name}
+        subtitle={
+          lastSignedInAt
+            ? t('members.lastSignedIn', {when: formats.dateTime(lastSignedInAt)})
+            : undefined
+        }
+        options={offered.map(value => ({
+          value,
+          label: t(`members.${value}`),
+          icon: CHANGES[value].icon,
+          isDanger: value === 'deactivate',
+        }))}
+        onSelect={handleSelect}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+};

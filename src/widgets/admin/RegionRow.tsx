@@ -1,0 +1,23 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {type Region, nameCountry, nameTimezone} from './regions';
+import {RegionSheet} from './RegionSheet';
+
+type RegionRowProps = {region: Region; onChange: (region: Region) => void};
+
+export const RegionRow = ({region, onChange}: RegionRowProps) => {
+  const {t} = useTranslation('admin');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SettingsRow
+        label={t('region.title')}
+        value={`${nameCountry(region.country)} · ${nameTimezone(region.timezone)}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <RegionSheet onSelect={onChange} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+};

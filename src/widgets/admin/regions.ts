@@ -1,0 +1,33 @@
+import {
+  getAllCountries,
+  getCountry,
+  getTimezone,
+  getTimezonesForCountry,
+} from 'countries-and-timezones';
+
+export type Region = {country: string; timezone: string};
+
+const HOME_REGION: Region = {country: 'IN', timezone: 'Asia/Kolkata'};
+
+export const readDeviceRegion = (): Region => {
+  const zone = getTimezone(Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const country = zone?.countries[0];
+  return zone && country ? {country, timezone: zone.aliasOf ?? zone.name} : HOME_REGION;
+};
+
+export const nameCountry = (country: string) => getCountry(country)?.name ?? country;
+
+export const nameTimezone = (timezone: string) => timezone.replaceAll('_', ' ');
+
+/** Each country once for each of its zones, so that one choice settles both. */
+export const listRegions = () =>
+  Object.values(getAllCountries())
+    .sort((a, b) => a.name.localeCompare(b.name))
+    .flatMap(({id, name}) =>
+      getTimezonesForCountry(id).map(zone => ({
+        country: id,
+        timezone: zone.name,
+        title: name,
+        subtitle: `${nameTimezone(zone.name)} (UTC${zone.utcOffsetStr})`,
+      })),
+    );

@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRound from 'lucide-react-native/icons/user-round';
+
+import {
+  type InvitePreview,
+  acceptAsNewUserInput,
+  acceptInviteInput,
+} from '../../../contract/schemas/members';
+import {signInApi} from '../../features/api/accounts/signInApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useMember} from '../../features/session/useSession';
+import {Button} from '../../shared/ui/Button';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {TextField} from '../../shared/ui/fields/TextField';
+import {Notice} from '../../shared/ui/Notice';
+import {NewPasswordField} from './NewPasswordField';
+import {SignInFrame} from './SignInFrame';
+import {useRequestForm} from './useRequestForm';
+import {useTakeOver} from './useTakeOver';
+
+type InviteStepProps = {token: string; invite: InvitePreview};
+
+export const InviteStep = ({
+  token,
+  invite: {email, role, placeName, hasAccount},
+}: InviteStepProps) => {
+  const {t} = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const member = useMember();
+  const takeOver = useTakeOver();
+  const accept = useAsk(signInApi.endpoints.acceptInvite);
+  const schema = hasAccount ? acceptInviteInput : acceptAsNewUserInput;
+  const form = useRequestForm(
+    schema.omit({token: true}),
+    {displayName: '', password: ''},
+    async values => takeOver(await accept({...values, token}), email),
+  );
+  const password = {control: form.control, name: 'password', onSubmitEditing: form.submit} as const;
+  return (
+    <SignInFrame
+      title={t('invite.join', {place: placeName})}
+      text={t(`invite.as.${role}`)}
+      form={form}
+      submitLabel={t('invite.accept')}>
+      <TextField
+        readOnly
+        kind="email"
+        icon={Mail}
+        label={t('fields.email')}
+        autoComplete="username"
+        value={email}
+      />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        kind="name"
+        icon={UserRound}
+        label={t('fields.name')}
+        hint={role === 'doctor' ? t('invite.doctorNameHint') : undefined}
+        autoComplete="name"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      {hasAccount ? (
+        <>
+          <FormTextField
+            {...password}
+            kind="password"
+            icon={LockKeyhole}
+            label={t('fields.password')}
+            hint={t('invite.existing')}
+          />
+          <Button
+            variant="link"
+            label={t('forgot.link')}
+            onPress={() => navigation.navigate('ForgotPassword')}
+          />
+        </>
+      ) : (
+        <NewPasswordField {...password} />
+      )}
+      {member && <Notice text={t('invite.signedIn', {name: member.displayName})} />}
+    </SignInFrame>
+  );
+};

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Mail from 'lucide-react-native/icons/mail';
+
+import {loginInput} from '../../../contract/schemas/signIn';
+import {signInApi} from '../../features/api/accounts/signInApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSession, useSessionControl} from '../../features/session/useSession';
+import {Button} from '../../shared/ui/Button';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {SignInFrame} from './SignInFrame';
+import {useRequestForm} from './useRequestForm';
+
+type PasswordStepProps = {
+  title: string;
+  text?: string;
+  wayOut?: {label: string; onPress: () => unknown};
+  children?: ReactNode;
+};
+
+/** Signs in by e-mail and password. After a lock it asks for the member who was locked. */
+export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
+  const {t} = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  const {locked} = useSession();
+  const {adopt} = useSessionControl();
+  const login = useAsk(signInApi.endpoints.login);
+  const knownEmail = locked?.email ?? '';
+  const form = useRequestForm(loginInput, {email: knownEmail, password: ''}, async values =>
+    adopt(await login({...values, memberId: locked?.id}), values.email),
+  );
+  return (
+    <SignInFrame {...frame} form={form} submitLabel={t('signIn')}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        kind="email"
+        icon={Mail}
+        label={t('fields.email')}
+        autoComplete="username"
+        autoFocus={!knownEmail}
+        onSubmitEditing={form.submit}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        kind="password"
+        icon={LockKeyhole}
+        label={t('fields.password')}
+        autoFocus={Boolean(knownEmail)}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <Button
+        variant="link"
+        label={t('forgot.link')}
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
+      {children}
+    </SignInFrame>
+  );
+};

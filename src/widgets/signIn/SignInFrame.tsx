@@ -1,0 +1,108 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {isUnreachable} from '../../features/api/client/apiError';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {colors} from '../../shared/theme/colors';
+import {radii, space, widths} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {Button} from '../../shared/ui/Button';
+import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {FormFrame} from '../../shared/ui/screen/FormFrame';
+import {Text} from '../../shared/ui/Text';
+import {Wordmark} from '../identity/Wordmark';
+import type {RequestState} from './useRequestForm';
+
+type SignInFrameProps = {
+  title: string;
+  text?: string;
+  form?: RequestState;
+  submitLabel?: string;
+  /** Replaces going back. */
+  wayOut?: {label: string; onPress: () => unknown};
+  children?: ReactNode;
+};
+
+/** The frame of every step before a session: one question, with its buttons at the foot. */
+export const SignInFrame = ({
+  title,
+  text,
+  form,
+  submitLabel,
+  wayOut,
+  children,
+}: SignInFrameProps) => {
+  const {t} = useTranslation(['accounts', 'common']);
+  const navigation = useAppNavigation();
+  const {top, bottom} = useSafeAreaInsets();
+  const {isWide} = useLayout();
+  const problem = isUnreachable(form?.problem) ? t('connect') : form?.problem;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, {paddingTop: top}]}>
+      <FormFrame contentStyle={[styles.content, isWide && styles.wideContent]}>
+        <Wordmark height={32} style={styles.wordmark} />
+        <View
+          style={[styles.panel, {paddingBottom: bottom + space.md}, isWide && styles.widePanel]}>
+          <View style={styles.words}>
+            <Text role="heading" variant="headline" isCentred>
+              {title}
+            </Text>
+            {!!text && (
+              <Text variant="value" tone="secondary" isCentred>
+                {text}
+              </Text>
+            )}
+          </View>
+          <View style={styles.fields}>
+            {children}
+            <ProblemNotice problem={problem} />
+          </View>
+          <ButtonRow>
+            <Button
+              variant="grey"
+              label={t('common:actions.back')}
+              onPress={navigation.goBack}
+              {...wayOut}
+            />
+            {form && (
+              <Button
+                label={submitLabel ?? t('common:actions.continue')}
+                isBusy={form.isBusy}
+                onPress={form.submit}
+              />
+            )}
+          </ButtonRow>
+        </View>
+      </FormFrame>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: {flex: 1, backgroundColor: colors.page},
+  content: {flexGrow: 1, gap: space.xl, paddingTop: space.gutter, paddingBottom: 0},
+  wideContent: {justifyContent: 'center', paddingBottom: space.xxl},
+  wordmark: {alignSelf: 'center'},
+  panel: {
+    flexGrow: 1,
+    gap: space.xl,
+    paddingTop: space.xxl,
+    paddingHorizontal: space.gutter,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  widePanel: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: widths.form,
+    paddingHorizontal: space.xxl,
+    paddingBottom: space.xxl,
+    borderRadius: radii.card,
+  },
+  words: {gap: space.gutter, paddingHorizontal: space.gutter},
+  fields: {flexGrow: 1, gap: space.xs},
+});

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+
+import {dateInput} from '../../../contract/schemas/common';
+import {codeInput} from '../../../contract/schemas/signIn';
+import {accountApi} from '../../features/api/accounts/accountApi';
+import {useAsk} from '../../features/api/accounts/useAsk';
+import {useSessionControl} from '../../features/session/useSession';
+import {useRequestForm} from './useRequestForm';
+
+const linkForm = z.discriminatedUnion('proof', [
+  z.object({proof: z.literal('dob'), dob: dateInput}),
+  z.object({proof: z.literal('code'), code: codeInput}),
+]);
+
+const BLANK = {proof: 'dob', dob: '', code: ''} as const;
+
+export const useLinkForm = (onLinked?: () => void) => {
+  const {adopt} = useSessionControl();
+  const link = useAsk(accountApi.endpoints.linkRecord);
+  return useRequestForm(linkForm, BLANK, async ({proof, ...answer}) => {
+    const session = await link(answer);
+    onLinked?.();
+    await adopt(session);
+  });
+};
+
+export type LinkForm = ReturnType<typeof useLinkForm>;

@@ -1,0 +1,17 @@
+import type {Session} from '../../../contract/schemas/accounts';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSession, useSessionControl} from '../../features/session/useSession';
+
+/** Takes up a session from a mailed link, which may be opened while someone is signed in. */
+export const useTakeOver = () => {
+  const navigation = useAppNavigation();
+  const {status} = useSession();
+  const {adopt, signOut} = useSessionControl();
+  return async (session: Session, email?: string) => {
+    if (status !== 'signedOut') {
+      navigation.popToTop();
+      await signOut();
+    }
+    await adopt(session, email);
+  };
+};

@@ -1,0 +1,112 @@
+import {eq} from 'drizzle-orm';
+import {expect, test} from 'vitest';
+
+import {users} from '../../../server/src/features/accounts/tables';
+import {serverForFile} from '../../support/serverForFile';
+import {accountSteps, MINUTE_MS, newEmail, outcome, PASSWORD} from './accountSteps';
+
+const server = await serverForFile();
+const {anonymous} = server;
+const {login, isSignedIn, mailedToken, passTime} = accountSteps(server);
+
+test('signing in gives the member, the clinic and the same data key each time', async () => {
+  const {id, doctor} = await server.createClinic();
+  const first = await login({...doctor, email: ` ${doctor.email.toUpperCase()} `});
+  const second = await login(doctor);
+  expect(first.member).toMatchObject({id: doctor.id, role: 'doctor', placeName: 'Test Clinic'});
+  expect(first.clinic).toMatchObject({id, utcOffsetMin: 330, doctors: [{id: doctor.id}]});
+  expect(first.dataKey).toMatch(/^[0-9a-f]{64}$/);
+  expect(second.dataKey).toBe(first.dataKey);
+  expect(first.memberships[0]).not.toHaveProperty('dataKey');
+
+  await first.post('/auth/logout');
+  expect([await isSignedIn(first), await isSignedIn(second)]).toEqual([false, true]);
+});
+
+test('a wrong password and an unknown address get the same reply', async () => {
+  const {doctor} = await server.createClinic();
+  for (const email of [doctor.email, newEmail()]) {
+    expect(await outcome(anonymous, '/auth/login', {email, password: 'wrong'})).toBe(
+      '401 sign_in_refused',
+    );
+  }
+});
+
+test('ten wrong passwords pause one account and no other', async () => {
+  const {doctor, desk} = await server.createClinic();
+  const {email, password} = doctor;
+  await Promise.all(
+    Array.from({length: 10}, () => outcome(anonymous, '/auth/login', {email, password: 'wrong'})),
+  );
+  expect(await outcome(anonymous, '/auth/login', {email, password})).toBe('429 too_many_tries');
+  expect((await login(desk)).member.id).toBe(desk.id);
+  await passTime(16 * MINUTE_MS);
+  expect((await login(doctor)).member.id).toBe(doctor.id);
+});
+
+test('activity keeps a session open and reading does not', async () => {
+  const {doctor, desk} = await server.createClinic();
+  await passTime(20 * MINUTE_MS);
+  await doctor.post('/auth/activity');
+  await desk.get('/auth/session');
+  await passTime(11 * MINUTE_MS);
+  expect([await isSignedIn(doctor), await isSignedIn(desk)]).toEqual([true, false]);
+});
+
+test('a reset link works once, and ends the other sessions', async () => {
+  const {doctor} = await server.createClinic();
+  const unknown = newEmail();
+  expect(await outcome(anonymous, '/auth/password/forgot', {email: unknown})).toBe('202');
+  expect(await server.messagesTo(unknown)).toEqual([]);
+
+  await anonymous.post('/auth/password/forgot', {email: doctor.email});
+  const body = {token: await mailedToken(doctor.email), password: PASSWORD};
+  expect(await outcome(anonymous, '/auth/password/reset', {...body, password: 'short'})).toBe(
+    '400 too_short',
+  );
+  expect((await anonymous.post('/auth/password/reset', body)).member.id).toBe(doctor.id);
+  expect(await outcome(anonymous, '/auth/password/reset', body)).toBe('401 reset_expired');
+  expect(await isSignedIn(doctor)).toBe(false);
+  await expect(login(doctor)).rejects.toThrow('401');
+  const [user] = await server.db.select().from(users).where(eq(users.id, doctor.userId));
+  expect(user.passwordHash).toMatch(/^\$argon2id\$/);
+});
+
+test('a reset link lasts an hour', async () => {
+  const {doctor} = await server.createClinic();
+  await anonymous.post('/auth/password/forgot', {email: doctor.email});
+  await passTime(61 * MINUTE_MS);
+  const body = {token: await mailedToken(doctor.email), password: PASSWORD};
+  expect(await outcome(anonymous, '/auth/password/reset', body)).toBe('401 reset_expired');
+});
+
+test('a password change needs the old one, and keeps only this session', async () => {
+  const {doctor} = await server.createClinic();
+  const elsewhere = await login(doctor);
+  const change = currentPassword =>
+    outcome(doctor, '/auth/password/change', {currentPassword, password: PASSWORD});
+  expect(await change('wrong')).toBe('403 password_wrong');
+  expect(await change(doctor.password)).toBe('204');
+  expect([await isSignedIn(doctor), await isSignedIn(elsewhere)]).toEqual([true, false]);
+  expect((await login({...doctor, password: PASSWORD})).member.id).toBe(doctor.id);
+});
+
+test('a user sees and ends their own sessions only', async () => {
+  const {doctor, desk} = await server.createClinic();
+  const {body} = await anonymous.call('post', '/auth/login', {
+    body: {email: doctor.email, password: doctor.password},
+    headers: {'user-agent': 'okhttp/4.12.0'},
+  });
+  const {items} = await doctor.get('/me/sessions');
+  expect(items).toMatchObject([
+    {deviceName: 'Turnwell, Android', isCurrent: false},
+    {isCurrent: true},
+  ]);
+  expect((await desk.call('delete', `/me/sessions/${items[0].id}`)).status).toBe(403);
+  await doctor.delete(`/me/sessions/${items[0].id}`);
+  expect(await isSignedIn(server.as(body.token))).toBe(false);
+
+  const third = await login(doctor);
+  await doctor.delete('/me/sessions');
+  expect(await Promise.all([third, doctor, desk].map(isSignedIn))).toEqual([false, true, true]);
+});
