@@ -1,3 +1,72 @@
-import type {Cast} from './cast';
+import {and, desc, eq} from 'drizzle-orm';
 
-export const seedCentres = async (_cast: Cast) => {};
+import type {Order} from '../../contract/schemas/orders';
+import type {Report} from '../../contract/schemas/reports';
+import {patients} from '../../server/src/features/patients/tables';
+import {visits} from '../../server/src/features/visits/tables';
+import {drawReportPdf} from '../drawReportPdf';
+import {reportForm} from '../reportForm';
+import {type Cast, LOGINS} from './cast';
+import {type Referral, REFERRALS} from './referrals';
+
+const PATIENTS_PER_CENTRE = 7;
+
+/** Each patient's latest visit. The patient with a login is first, and so gets the first result. */
+const findVisits = async ({place, clinicId}: Cast) => {
+  const latest = await place.db
+    .selectDistinctOn([patients.code], {id: visits.id, name: patients.name})
+    .from(visits)
+    .innerJoin(patients, eq(patients.id, visits.patientId))
+    .where(and(eq(visits.clinicId, clinicId), eq(visits.status, 'done')))
+    .orderBy(patients.code, desc(visits.createdAt));
+  const rank = ({name}: {name: string}) => Number(name !== LOGINS.patient.displayName);
+  return latest.filter(({name}) => /^[ -~]+$/.test(name)).sort((a, b) => rank(a) - rank(b));
+};
+
+const seedCentre = async (
+  cast: Cast,
+  referral: Referral,
+  nextVisitId: () => string | undefined,
+) => {
+  const {doctor} = cast;
+  const centre = cast[referral.centre];
+  const order = (testType: string, note = '') =>
+    doctor.post<Order>('/orders', {
+      visitId: nextVisitId(),
+      centreId: centre.centreId,
+      testType,
+      note,
+    });
+
+  for (const {isUrgent = false, isSeen, ...result} of referral.results) {
+    const {id, patient, centreName, doctorName} = await order(result.title);
+    const pdf = drawReportPdf({
+      ...result,
+      centre: centreName,
+      patient: `${patient.name}, ${patient.code}. Referred by ${doctorName}.`,
+    });
+    const fields = {summary: result.summary, isUrgent: String(isUrgent)};
+    const report = await centre.post<Report>(
+      `/orders/${id}/report`,
+      reportForm(pdf, `${result.title}.pdf`, fields),
+    );
+    if (isSeen) {
+      await doctor.get(report.fileUrl);
+    }
+  }
+  const [, received, cancelled] = await Promise.all(
+    referral.waiting.map(test => order(test, referral.note)),
+  );
+  await centre.patch(`/orders/${received?.id}`, {status: 'received'});
+  await doctor.patch(`/orders/${cancelled?.id}`, {status: 'cancelled'});
+};
+
+export const seedCentres = async (cast: Cast) => {
+  const past = await findVisits(cast);
+  await Promise.all(
+    REFERRALS.map((referral, index) => {
+      let turn = index * PATIENTS_PER_CENTRE;
+      return seedCentre(cast, referral, () => past[turn++ % past.length]?.id);
+    }),
+  );
+};

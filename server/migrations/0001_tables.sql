@@ -80,6 +80,12 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "centre_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "centre_links" (
 	"clinic_id" uuid NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -309,9 +315,18 @@ CREATE TABLE "reports" (
 	"patient_id" uuid NOT NULL,
 	"order_id" uuid,
 	"centre_id" uuid,
+	"doctor_id" uuid,
+	"title" text NOT NULL,
 	"summary" text NOT NULL,
+	"is_urgent" boolean DEFAULT false NOT NULL,
 	"seen_by_doctor" boolean DEFAULT false NOT NULL,
-	"resulted_at" timestamp (3) with time zone NOT NULL
+	"file_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"file_type" text NOT NULL,
+	"file_size" integer NOT NULL,
+	"resulted_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn_at" timestamp (3) with time zone,
+	"withdrawal_reason" text
 );
 --> statement-breakpoint
 CREATE TABLE "visits" (
@@ -376,6 +391,13 @@ CREATE TABLE "audit_log" (
 	CONSTRAINT "audit_log_clinic_id_at_sequence_pk" PRIMARY KEY("clinic_id","at","sequence")
 );
 --> statement-breakpoint
+CREATE TABLE "file_chunks" (
+	"file_id" uuid NOT NULL,
+	"start" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "file_chunks_file_id_start_pk" PRIMARY KEY("file_id","start")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"member_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -401,6 +423,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_patient" FOREIGN KEY ("clinic_id",
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patient_claims" ADD CONSTRAINT "patient_claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patient_claims" ADD CONSTRAINT "patient_claims_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "centre_codes" ADD CONSTRAINT "centre_codes_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "centre_links" ADD CONSTRAINT "centre_links_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "centre_links" ADD CONSTRAINT "centre_links_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -433,6 +456,7 @@ ALTER TABLE "wait_entries" ADD CONSTRAINT "wait_entries_visit" FOREIGN KEY ("cli
 ALTER TABLE "reports" ADD CONSTRAINT "reports_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_order" FOREIGN KEY ("clinic_id","order_id") REFERENCES "public"."orders"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vitals" ADD CONSTRAINT "vitals_patient" FOREIGN KEY ("clinic_id","patient_id") REFERENCES "public"."patients"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -463,6 +487,11 @@ CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statem
 CREATE INDEX "patient_texts_by_subject" ON "patient_texts" USING btree ("subject_id","created_at");--> statement-breakpoint
 CREATE INDEX "patient_texts_by_age" ON "patient_texts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "orders_by_patient" ON "orders" USING btree ("patient_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_by_doctor" ON "orders" USING btree ("doctor_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_by_clinic" ON "orders" USING btree ("clinic_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_clinic_status" ON "orders" USING btree ("clinic_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_centre" ON "orders" USING btree ("centre_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_centre_status" ON "orders" USING btree ("centre_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "patients_by_revision" ON "patients" USING btree ("clinic_id","revision");--> statement-breakpoint
 CREATE INDEX "patients_by_phone" ON "patients" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "prescriptions_by_patient" ON "prescriptions" USING btree ("patient_id","sent_at");--> statement-breakpoint
@@ -475,6 +504,10 @@ CREATE UNIQUE INDEX "wait_entries_one_active" ON "wait_entries" USING btree ("cl
 CREATE INDEX "wait_entries_by_date" ON "wait_entries" USING btree ("clinic_id","date");--> statement-breakpoint
 CREATE INDEX "wait_entries_by_patient" ON "wait_entries" USING btree ("patient_id");--> statement-breakpoint
 CREATE INDEX "reports_by_patient" ON "reports" USING btree ("patient_id","resulted_at");--> statement-breakpoint
+CREATE INDEX "reports_by_order" ON "reports" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "reports_by_clinic" ON "reports" USING btree ("clinic_id","resulted_at","id");--> statement-breakpoint
+CREATE INDEX "reports_by_centre" ON "reports" USING btree ("centre_id","resulted_at","id");--> statement-breakpoint
+CREATE INDEX "reports_unseen" ON "reports" USING btree ("clinic_id","is_urgent","resulted_at","id") WHERE not seen_by_doctor and withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "visits_by_patient" ON "visits" USING btree ("patient_id","created_at");--> statement-breakpoint
 CREATE INDEX "visits_by_date" ON "visits" USING btree ("clinic_id","date");--> statement-breakpoint
 CREATE INDEX "visits_open" ON "visits" USING btree ("doctor_id","created_at") WHERE status = 'open';--> statement-breakpoint

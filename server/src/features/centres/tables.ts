@@ -26,3 +26,9 @@ export const centreLinks = pgTable(
     index('centre_links_by_clinic').on(table.clinicId),
   ],
 );
+
+export const centreCodes = pgTable('centre_codes', {
+  codeHash: text().primaryKey(),
+  clinicId: owningClinic(),
+  expiresAt: instant().notNull(),
+});

@@ -26,6 +26,11 @@ export const orders = pgTable(
   table => [
     unique('orders_in_clinic').on(table.id, table.clinicId),
     index('orders_by_patient').on(table.patientId, table.createdAt),
+    index('orders_by_doctor').on(table.doctorId, table.createdAt),
+    index('orders_by_clinic').on(table.clinicId, table.createdAt, table.id),
+    index('orders_by_clinic_status').on(table.clinicId, table.status, table.createdAt, table.id),
+    index('orders_by_centre').on(table.centreId, table.createdAt, table.id),
+    index('orders_by_centre_status').on(table.centreId, table.status, table.createdAt, table.id),
     withinClinic('orders_visit', [table.clinicId, table.visitId], visits),
     withinClinic('orders_patient', [table.clinicId, table.patientId], patients),
     withinClinic('orders_doctor', [table.clinicId, table.doctorId], members),

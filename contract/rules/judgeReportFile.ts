@@ -1,0 +1,31 @@
+import type {ReportFileType} from '../schemas/reports';
+
+// PDF readers accept stray bytes before the header and after the end mark, so real files have them.
+const HEAD_BYTES = 1024;
+const TAIL_BYTES = 16 * 1024;
+
+type Judgement = {type: ReportFileType} | {fault: 'file_type_wrong' | 'file_damaged'};
+
+const asText = (bytes: Uint8Array) => String.fromCharCode(...bytes);
+
+/** A PDF may hold several end marks. One that was cut off has none, or begins an object after the last. */
+const isWholePdf = (bytes: Uint8Array) => {
+  const tail = asText(bytes.subarray(-TAIL_BYTES));
+  const end = tail.lastIndexOf('%%EOF');
+  return end >= 0 && !/\d\sobj\b/.test(tail.slice(end));
+};
+
+/** What a file is by its content. Only decoding, on the server, shows whether an image is whole. */
+export const judgeReportFile = (bytes: Uint8Array): Judgement => {
+  const head = asText(bytes.subarray(0, HEAD_BYTES));
+  if (head.startsWith('\xff\xd8\xff')) {
+    return {type: 'image/jpeg'};
+  }
+  if (head.startsWith('\x89PNG\r\n\x1a\n')) {
+    return {type: 'image/png'};
+  }
+  if (!head.includes('%PDF-')) {
+    return {fault: 'file_type_wrong'};
+  }
+  return isWholePdf(bytes) ? {type: 'application/pdf'} : {fault: 'file_damaged'};
+};

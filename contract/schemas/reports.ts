@@ -1,0 +1,57 @@
+import * as z from 'zod';
+
+import {idField, idInput, instantField, pageQuery, requiredTextInput, textInput} from './common';
+
+export const REPORT_FILE_TYPES = ['application/pdf', 'image/jpeg', 'image/png'] as const;
+export const MAX_REPORT_MB = 20;
+export const MAX_REPORT_BYTES = MAX_REPORT_MB * 1024 ** 2;
+
+export const reportSchema = z.object({
+  id: idField,
+  clinicId: idField,
+  patientId: idField,
+  /** Null, like `centreId`, on a report that the patient brought from elsewhere. */
+  orderId: idField.nullable(),
+  centreId: idField.nullable(),
+  title: z.string(),
+  summary: z.string(),
+  isUrgent: z.boolean(),
+  seenByDoctor: z.boolean(),
+  fileUrl: z.string(),
+  fileName: z.string(),
+  fileType: z.enum(REPORT_FILE_TYPES),
+  fileSize: z.number(),
+  resultedAt: instantField,
+  withdrawnAt: instantField.nullable(),
+  withdrawalReason: z.string().nullable(),
+  patientName: z.string(),
+  centreName: z.string().nullable(),
+});
+
+export const resultInput = z.object({
+  id: idInput.optional(),
+  summary: requiredTextInput(4000),
+  isUrgent: z.stringbool().default(false),
+  /** The code on the report. If it is not the order's patient's, the upload is refused. */
+  patientCode: requiredTextInput(40).optional(),
+});
+
+export const outsideReportInput = z.object({
+  id: idInput.optional(),
+  patientId: idInput,
+  title: requiredTextInput(200),
+  summary: textInput(4000).default(''),
+});
+
+export const withdrawalInput = z.object({reason: requiredTextInput(500)});
+
+export const reportQuery = pageQuery.extend({
+  patientId: idInput.optional(),
+  orderId: idInput.optional(),
+});
+
+export type ReportFileType = (typeof REPORT_FILE_TYPES)[number];
+export type Report = z.infer<typeof reportSchema>;
+export type ResultInput = z.infer<typeof resultInput>;
+export type OutsideReportInput = z.infer<typeof outsideReportInput>;
+export type ReportQuery = z.infer<typeof reportQuery>;

@@ -1,0 +1,86 @@
+import {and, desc, eq, getTableColumns, gt, inArray, sql} from 'drizzle-orm';
+
+import type {Centre, CentreList} from '../../../../contract/schemas/centres';
+import type {TeamRole} from '../../shared/access/actor';
+import {reach} from '../../shared/access/reach';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
+import type {Work} from '../../shared/work/work';
+import {invites, members, users} from '../accounts/tables';
+import {clinics} from '../clinics/tables';
+import {orders} from '../orders/tables';
+import {centreLinks, centres} from './tables';
+
+/** The centres of the caller's clinic, or the one with this ID. */
+export const selectLinkedCentres = ({db, actor}: Call, id?: string) =>
+  db
+    .select(getTableColumns(centres))
+    .from(centreLinks)
+    .innerJoin(centres, eq(centres.id, centreLinks.centreId))
+    .where(and(reach(actor, centreLinks), id ? eq(centres.id, id) : undefined))
+    .orderBy(centres.name, centres.id);
+
+export const readOwnCentre = async ({db}: Work, centreId: string): Promise<Centre> => {
+  const centre = foundOrDenied(await db.select().from(centres).where(eq(centres.id, centreId)));
+  const linked = await db
+    .select({id: clinics.id, name: clinics.name})
+    .from(centreLinks)
+    .innerJoin(clinics, eq(clinics.id, centreLinks.clinicId))
+    .where(eq(centreLinks.centreId, centreId))
+    .orderBy(clinics.name, clinics.id);
+  return {...centre, clinics: linked, linkedClinicIds: linked.map(clinic => clinic.id)};
+};
+
+/** Everyone who can sign in at these centres, or could by accepting an invite. */
+const selectPeople = async ({db, at}: Work, centreIds: string[]) => [
+  ...(await db
+    .select({
+      id: members.id,
+      centreId: members.centreId,
+      displayName: members.displayName,
+      email: users.email,
+      isAdmin: members.isAdmin,
+    })
+    .from(members)
+    .innerJoin(users, eq(users.id, members.userId))
+    .where(and(inArray(members.centreId, centreIds), eq(members.isActive, true)))
+    .orderBy(members.createdAt, members.id)),
+  ...(await db
+    .select({
+      id: invites.id,
+      centreId: invites.centreId,
+      displayName: sql<null>`null`,
+      email: invites.email,
+      isAdmin: invites.isAdmin,
+    })
+    .from(invites)
+    .where(and(inArray(invites.centreId, centreIds), gt(invites.expiresAt, at)))
+    .orderBy(invites.email)),
+];
+
+const selectLastUsed = ({db, actor}: Call) =>
+  db
+    .select({centreId: orders.centreId})
+    .from(orders)
+    .where(eq(orders.doctorId, actor.memberId))
+    .orderBy(desc(orders.createdAt))
+    .limit(1);
+
+export const listCentres = async (call: Call<TeamRole | 'centre'>): Promise<CentreList> => {
+  const {actor} = call;
+  if (actor.role === 'centre') {
+    return {items: [await readOwnCentre(call, actor.centreId)], nextCursor: null, lastUsedId: null};
+  }
+  const [linked, [lastUsed]] = await Promise.all([selectLinkedCentres(call), selectLastUsed(call)]);
+  const centreIds = linked.map(centre => centre.id);
+  const people = actor.isAdmin ? await selectPeople(call, centreIds) : undefined;
+  return {
+    items: linked.map(centre => ({
+      ...centre,
+      linkedClinicIds: [actor.clinicId],
+      users: people?.filter(person => person.centreId === centre.id),
+    })),
+    nextCursor: null,
+    lastUsedId: lastUsed?.centreId ?? null,
+  };
+};

@@ -1,0 +1,38 @@
+import type {ChangeOrderInput, Order} from '../../../../contract/schemas/orders';
+import type {Call} from '../../shared/http/route';
+import {accessDenied} from '../../shared/refusals/Refusal';
+import {lockOrder, moveOrder, refuseIfOrderIs, tellCentre} from './orderMoves';
+
+const receive = async (call: Call, order: Order): Promise<Order> => {
+  refuseIfOrderIs('cancelled', order);
+  if (order.status !== 'ordered') {
+    return order;
+  }
+  await moveOrder(call, order, 'received');
+  return {...order, status: 'received'};
+};
+
+const cancel = async (call: Call, order: Order): Promise<Order> => {
+  refuseIfOrderIs('resulted', order);
+  if (order.status === 'cancelled') {
+    return order;
+  }
+  await moveOrder(call, order, 'cancelled');
+  if (!order.isUnlinked) {
+    tellCentre(call, order, 'orderCancelled');
+  }
+  return {...order, status: 'cancelled'};
+};
+
+/** The centre receives an order by opening it; a doctor cancels it. */
+export const changeOrder = async (
+  call: Call<'doctor' | 'centre'>,
+  id: string,
+  {status}: ChangeOrderInput,
+) => {
+  const isCentre = call.actor.role === 'centre';
+  if (isCentre !== (status === 'received')) {
+    throw accessDenied();
+  }
+  return (isCentre ? receive : cancel)(call, await lockOrder(call, id));
+};

@@ -1,0 +1,46 @@
+import {and, eq} from 'drizzle-orm';
+
+import {type Order, orderSchema, type OrderStatus} from '../../../../contract/schemas/orders';
+import {reach} from '../../shared/access/reach';
+import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/route';
+import {Refusal} from '../../shared/refusals/Refusal';
+import type {Work} from '../../shared/work/work';
+import {findOrder} from './readOrders';
+import {orders} from './tables';
+
+/** Every change to an order or its reports starts here, so that a cancel and an upload take turns. */
+export const lockOrder = async (call: Call, id: string) => {
+  await call.db
+    .select({id: orders.id})
+    .from(orders)
+    .where(and(eq(orders.id, id), reach(call.actor, orders)))
+    .for('update');
+  return findOrder(call, id);
+};
+
+export const refuseIfOrderIs = (status: 'cancelled' | 'resulted', order: Order) => {
+  if (order.status === status) {
+    throw new Refusal(409, `order_${status}`, {current: orderSchema.parse(order)});
+  }
+};
+
+/** An unlinked centre hears nothing more. */
+export const itsCentre = (order: Order) => (order.isUnlinked ? [] : [toCentre(order.centreId)]);
+
+export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'reopened') => {
+  const {id, clinicId, patientId} = order;
+  work.audit({action: `order.${action}`, entityId: id, clinicId, patientId});
+  work.emit('order.changed', id, toTeam(clinicId), toPatient(patientId), ...itsCentre(order));
+};
+
+export const tellCentre = (
+  work: Work,
+  {id, clinicId, patientId, centreId}: Order,
+  kind: 'orderPlaced' | 'orderCancelled',
+) => work.notify(toCentre(centreId), {kind, subjectId: id, clinicId, patientId});
+
+export const moveOrder = async (work: Work, order: Order, status: OrderStatus) => {
+  await work.db.update(orders).set({status}).where(eq(orders.id, order.id));
+  announceOrder(work, order, order.status === 'resulted' ? 'reopened' : status);
+};

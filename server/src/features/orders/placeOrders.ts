@@ -1,0 +1,59 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq, inArray} from 'drizzle-orm';
+
+import type {PlaceOrdersInput} from '../../../../contract/schemas/orders';
+import {reach} from '../../shared/access/reach';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {selectLinkedCentres} from '../centres/listCentres';
+import {findPatient} from '../patients/findPatient';
+import {visits} from '../visits/tables';
+import {announceOrder, tellCentre} from './orderMoves';
+import {readOrders} from './readOrders';
+import {orders} from './tables';
+
+/** One order for each test, and one notice for them all. A test sent again under its ID is left as it is. */
+export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: PlaceOrdersInput) => {
+  const {db, actor, at} = call;
+  const {visitId, centreId} = referral;
+  const visit = foundOrDenied(
+    await db
+      .select({patientId: visits.patientId})
+      .from(visits)
+      .where(and(eq(visits.id, visitId), reach(actor, visits))),
+  );
+  if (foundOrDenied(await selectLinkedCentres(call, centreId)).type === 'pharmacy') {
+    throw new Refusal(400, 'centre_takes_no_tests', {field: 'centreId'});
+  }
+  const patient = await findPatient(call, visit.patientId);
+  const shared = {
+    ...referral,
+    clinicId: actor.clinicId,
+    patientId: patient.id,
+    doctorId: actor.memberId,
+    createdAt: at,
+  };
+  const rows = tests.map(({id = randomUUID(), testType}) => ({...shared, id, testType}));
+  const inserted = await db
+    .insert(orders)
+    .values(rows)
+    .onConflictDoNothing()
+    .returning({id: orders.id});
+
+  const ids = rows.map(row => row.id);
+  const stored = await readOrders(
+    call,
+    and(inArray(orders.id, ids), eq(orders.visitId, visitId), eq(orders.centreId, centreId)),
+    ids.length,
+  );
+  const placed = rows.map(({id, testType}) =>
+    foundOrDenied(stored.filter(order => order.id === id && order.testType === testType)),
+  );
+
+  const fresh = placed.filter(order => inserted.some(({id}) => id === order.id));
+  fresh.forEach(order => announceOrder(call, order, 'ordered'));
+  if (fresh[0]) {
+    tellCentre(call, fresh[0], 'orderPlaced');
+  }
+  return placed;
+};

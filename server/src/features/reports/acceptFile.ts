@@ -1,0 +1,39 @@
+import {fileTypeFromBuffer} from 'file-type';
+
+import {judgeReportFile} from '../../../../contract/rules/judgeReportFile';
+import type {ReportFileType} from '../../../../contract/schemas/reports';
+import type {UploadedFile} from '../../shared/http/route';
+import {Refusal} from '../../shared/refusals/Refusal';
+import {cleanImage} from './cleanImage';
+
+const EXTENSIONS = {'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png'};
+const STATUSES = {file_type_wrong: 415, file_damaged: 400} as const;
+const MAX_NAME_LENGTH = 60;
+
+export type AcceptedFile = {bytes: Buffer; fileName: string; fileType: ReportFileType};
+
+/** Only letters, digits and hyphens, so that it is safe in a header, a path and an archive. */
+const safeName = (name: string, type: ReportFileType) => {
+  const words = name.replace(/\.\w{1,5}$/, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['report'];
+  return `${[...words.join('-')].slice(0, MAX_NAME_LENGTH).join('')}.${EXTENSIONS[type]}`;
+};
+
+const refusal = (fault: keyof typeof STATUSES) =>
+  new Refusal(STATUSES[fault], fault, {field: 'file'});
+
+export const acceptFile = async ({name, bytes}: UploadedFile): Promise<AcceptedFile> => {
+  const judged = judgeReportFile(bytes);
+  if ('fault' in judged) {
+    throw refusal(judged.fault);
+  }
+  const described = {fileName: safeName(name, judged.type), fileType: judged.type};
+  if (judged.type !== 'application/pdf') {
+    return {...described, bytes: await cleanImage(bytes)};
+  }
+  // The bytes before a PDF's header may be the start of something else, such as an archive.
+  const outer = await fileTypeFromBuffer(bytes.subarray(0, bytes.indexOf('%PDF-')));
+  if (outer) {
+    throw refusal('file_type_wrong');
+  }
+  return {...described, bytes};
+};

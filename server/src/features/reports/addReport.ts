@@ -1,0 +1,93 @@
+import type {Order} from '../../../../contract/schemas/orders';
+import type {OutsideReportInput, ResultInput} from '../../../../contract/schemas/reports';
+import type {TeamRole} from '../../shared/access/actor';
+import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
+import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
+import {findPatient} from '../patients/findPatient';
+import type {AcceptedFile} from './acceptFile';
+import {presentReport} from './presentReport';
+import {reports} from './tables';
+import {itsDoctors, tellAboutReport} from './tellAboutReport';
+
+type NewReport = Omit<
+  typeof reports.$inferInsert,
+  keyof (AcceptedFile & StoredFile) | 'resultedAt'
+>;
+
+const insertReport = async (call: Call, fields: NewReport, {bytes, ...file}: AcceptedFile) => {
+  const stored = await storeFile(call.db, bytes);
+  const row = foundOrDenied(
+    await call.db
+      .insert(reports)
+      .values({...fields, ...file, ...stored, resultedAt: call.at})
+      .onConflictDoNothing()
+      .returning(),
+  );
+  const itsCentre = row.centreId ? [toCentre(row.centreId)] : [];
+  call.emit(
+    'report.resulted',
+    row.id,
+    toTeam(row.clinicId),
+    toPatient(row.patientId),
+    ...itsCentre,
+  );
+  return row;
+};
+
+export const requireFitForResult = (order: Order, {patientCode}: ResultInput) => {
+  refuseIfOrderIs('cancelled', order);
+  if (patientCode && patientCode.toUpperCase() !== order.patient.code) {
+    throw new Refusal(409, 'order_of_another_patient', {field: 'patientCode'});
+  }
+};
+
+export const addResult = async (
+  call: Call<'centre'>,
+  orderId: string,
+  input: ResultInput,
+  file: AcceptedFile,
+) => {
+  const order = await lockOrder(call, orderId);
+  requireFitForResult(order, input);
+  const {id, summary, isUrgent} = input;
+  const {clinicId, patientId, centreId, doctorId, centreName} = order;
+  const row = await insertReport(
+    call,
+    {
+      id,
+      summary,
+      isUrgent,
+      clinicId,
+      patientId,
+      centreId,
+      doctorId,
+      orderId,
+      title: order.testType,
+    },
+    file,
+  );
+  if (order.status !== 'resulted') {
+    await moveOrder(call, order, 'resulted');
+  }
+  tellAboutReport(
+    call,
+    row,
+    isUrgent ? 'reportUrgent' : 'reportReady',
+    await itsDoctors(call, row),
+  );
+  tellAboutReport(call, row, 'reportReady', [toPatient(patientId)]);
+  return presentReport(call, {...row, patientName: order.patient.name, centreName}, 'uploaded');
+};
+
+export const attachOutsideReport = async (
+  call: Call<TeamRole>,
+  input: OutsideReportInput,
+  file: AcceptedFile,
+) => {
+  const {id: patientId, clinicId, name} = await findPatient(call, input.patientId);
+  const row = await insertReport(call, {...input, clinicId, patientId}, file);
+  return presentReport(call, {...row, patientName: name, centreName: null}, 'attached');
+};

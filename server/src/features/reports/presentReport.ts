@@ -1,0 +1,18 @@
+import type {Report} from '../../../../contract/schemas/reports';
+import type {Work} from '../../shared/work/work';
+import type {ReportRow} from './tables';
+
+type Action = 'viewed' | 'opened' | 'seen' | 'uploaded' | 'attached' | 'withdrawn';
+
+export const auditReport = (work: Work, action: Action, {id, clinicId, patientId}: ReportRow) =>
+  work.audit({action: `report.${action}`, entityId: id, clinicId, patientId});
+
+/** The only way from a row to a reply, so that nothing is returned without its audit entry. */
+export const presentReport = (
+  work: Work,
+  row: ReportRow & Pick<Report, 'patientName' | 'centreName'>,
+  action: Action = 'viewed',
+): Report => {
+  auditReport(work, action, row);
+  return {...row, fileUrl: `/reports/${row.id}/file`};
+};

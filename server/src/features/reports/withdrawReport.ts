@@ -1,0 +1,54 @@
+import {and, eq, isNull} from 'drizzle-orm';
+
+import type {TeamRole} from '../../shared/access/actor';
+import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/route';
+import {accessDenied} from '../../shared/refusals/Refusal';
+import {itsCentre, lockOrder, moveOrder} from '../orders/orderMoves';
+import {presentReport} from './presentReport';
+import {findReport} from './readReports';
+import {reports} from './tables';
+import {itsDoctors, tellAboutReport} from './tellAboutReport';
+
+const isStanding = isNull(reports.withdrawnAt);
+
+/** An order that is left with no report goes back to the centre's inbox. */
+export const withdrawReport = async (
+  call: Call<TeamRole | 'centre'>,
+  id: string,
+  reason: string,
+) => {
+  const {db, actor, at} = call;
+  const report = await findReport(call, id);
+  if (actor.role === 'staff' && report.orderId) {
+    throw accessDenied();
+  }
+  const order = report.orderId ? await lockOrder(call, report.orderId) : undefined;
+  const [row] = await db
+    .update(reports)
+    .set({withdrawnAt: at, withdrawalReason: reason})
+    .where(and(eq(reports.id, id), isStanding))
+    .returning();
+  if (!row) {
+    return presentReport(call, await findReport(call, id));
+  }
+
+  const centre = order ? itsCentre(order) : [];
+  if (order && (await db.$count(reports, and(eq(reports.orderId, order.id), isStanding))) === 0) {
+    await moveOrder(call, order, 'received');
+  } else {
+    call.emit(
+      'order.changed',
+      row.orderId ?? id,
+      toTeam(row.clinicId),
+      toPatient(row.patientId),
+      ...centre,
+    );
+  }
+  const self = actor.role === 'centre' ? toCentre(actor.centreId) : toMember(actor.memberId);
+  const others = [...(await itsDoctors(call, row)), ...centre].filter(
+    audience => audience !== self,
+  );
+  tellAboutReport(call, row, 'reportWithdrawn', others);
+  return presentReport(call, {...report, ...row}, 'withdrawn');
+};

@@ -1,0 +1,46 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq} from 'drizzle-orm';
+
+import type {Database} from '../database/connect';
+import {given, prepared} from '../database/prepared';
+import {fileChunks} from './tables';
+
+// The driver copies what it sends and reads bytes back as hex, so a whole file is never one value.
+const CHUNK_BYTES = 256 * 1024;
+
+export type StoredFile = {fileId: string; fileSize: number};
+
+const insertChunk = prepared(db =>
+  db
+    .insert(fileChunks)
+    .values({fileId: given('fileId'), start: given('start'), content: given('content')}),
+);
+
+const selectChunk = prepared(db =>
+  db
+    .select({content: fileChunks.content})
+    .from(fileChunks)
+    .where(and(eq(fileChunks.fileId, given('fileId')), eq(fileChunks.start, given('start')))),
+);
+
+/** Call it in the transaction that stores the file's owner, so that neither exists alone. */
+export const storeFile = async (db: Database, bytes: Buffer): Promise<StoredFile> => {
+  const fileId = randomUUID();
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    await insertChunk(db, {fileId, start, content: bytes.subarray(start, start + CHUNK_BYTES)});
+  }
+  return {fileId, fileSize: bytes.length};
+};
+
+/** Holds no connection between chunks, so a slow reader costs the server nothing. */
+export async function* streamFile(db: Database, {fileId, fileSize}: StoredFile) {
+  let start = 0;
+  while (start < fileSize) {
+    const [chunk] = await selectChunk(db, {fileId, start});
+    if (!chunk) {
+      throw new Error(`File ${fileId} has no chunk at byte ${start}`);
+    }
+    start += chunk.content.length;
+    yield chunk.content;
+  }
+}

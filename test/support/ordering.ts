@@ -1,0 +1,39 @@
+import {eq} from 'drizzle-orm';
+
+import {drawReportPdf} from '../../dev/drawReportPdf';
+import {reportForm} from '../../dev/reportForm';
+import {auditLog} from '../../server/src/shared/audit/tables';
+
+export const REPORT_PDF = drawReportPdf({
+  centre: 'Test lab',
+  patient: 'Test Patient',
+  title: 'Complete blood count',
+  rows: [['Haemoglobin', '13.1 g/dL', '12.0 - 15.0']],
+  summary: 'Normal',
+});
+
+export const upload = (
+  centre,
+  orderId,
+  {bytes = REPORT_PDF, name = 'report.pdf', headers = {}, ...fields} = {},
+) =>
+  centre.call('post', `/orders/${orderId}/report`, {
+    body: reportForm(bytes, name, {summary: 'Normal', ...fields}),
+    headers,
+  });
+
+export const auditEntriesOf = ({db}, id) =>
+  db.select().from(auditLog).where(eq(auditLog.entityId, id)).orderBy(auditLog.sequence);
+
+/** Gives the clinic a lab (its own, or one that it links by code) and a visit with a new patient. */
+export const startOrdering = async (clinic, sharedLab) => {
+  const {doctor, desk} = clinic;
+  await sharedLab?.post('/centres/link', await desk.post('/centres/codes'));
+  const lab = sharedLab ?? (await clinic.addCentre('lab'));
+  const patient = await clinic.addPatient({allergies: ['penicillin']});
+  const visit = await doctor.post('/visits', {patientId: patient.id});
+  const referral = {visitId: visit.id, centreId: lab.centreId};
+  const order = (fields = {}) =>
+    doctor.post('/orders', {...referral, testType: 'Complete blood count', ...fields});
+  return {...clinic, lab, patient, visit, referral, order};
+};
