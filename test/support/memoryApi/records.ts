@@ -1,0 +1,34 @@
+import {randomUUID} from 'node:crypto';
+
+import {foundOrDenied} from '../../../server/src/shared/refusals/Refusal';
+
+export const TEAM = ['doctor', 'staff'];
+export const EVERYONE = [...TEAM, 'patient', 'centre'];
+
+export const page = items => ({items, nextCursor: null});
+
+export const inReach = ({member}, rows) =>
+  rows.filter(row => {
+    if (member.role === 'centre') {
+      return (row.centreId ?? row.pharmacyId) === member.centreId && row.status !== 'draft';
+    }
+    if (member.role === 'patient') {
+      return (row.patientId ?? row.id) === member.patientId && row.status !== 'draft';
+    }
+    return row.clinicId === member.clinicId;
+  });
+
+export const find = (call, rows, id) =>
+  foundOrDenied(inReach(call, rows).filter(row => row.id === id));
+
+/** The rows in reach that have each of the given values, newest first. */
+export const list = (call, rows, wanted = {}) =>
+  inReach(call, rows)
+    .filter(row => Object.entries(wanted).every(([key, value]) => !value || row[key] === value))
+    .reverse();
+
+export const insert = (call, rows, {id = randomUUID(), ...fields}) => {
+  call.status = 201;
+  rows.push({id, clinicId: call.member.clinicId, createdAt: call.at, ...fields});
+  return rows.at(-1);
+};
