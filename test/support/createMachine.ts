@@ -61,6 +61,7 @@ export const createMachine = server => {
 
     const tab = {
       ...data,
+      death,
       secrets: own.controls.secrets,
       setForeground: own.controls.setForeground,
       status: () => store.getState().session.status,

@@ -1,3 +1,4 @@
+import {createListeners} from '../../shared/device/subscriptions';
 import type {Http} from '../api/client/request';
 import {storageFailed} from '../redux/healthSlice';
 import type {AppStore} from '../redux/rootReducer';
@@ -13,7 +14,9 @@ export const createMemberScope = (
   signal: AbortSignal,
 ) => {
   const vault = openVault(device.storage, memberId, dataKey);
-  const onClose = (stop: () => void) => signal.addEventListener('abort', stop);
+  const closing = createListeners<void>();
+  signal.addEventListener('abort', () => closing.emit());
+  const onClose = closing.subscribe;
 
   const reportFault = (error: unknown) => void store.dispatch(storageFailed(error));
 
