@@ -1,20 +1,13 @@
-import {
-  addMinutes,
-  differenceInCalendarDays,
-  differenceInMonths,
-  differenceInYears,
-  format,
-  parseISO,
-} from 'date-fns';
+import {addMinutes, differenceInCalendarDays, format, parseISO} from 'date-fns';
 import {enIN} from 'date-fns/locale/en-IN';
 import {hi} from 'date-fns/locale/hi';
 import type {TFunction} from 'i18next';
 
+import {ageOn} from '../../../contract/rules/patients/age';
 import type {Language} from './languages';
 
 const LOCALES = {en: enIN, hi};
 const NEAR_DAYS = ['day.yesterday', 'day.today', 'day.tomorrow'] as const;
-const YEARS_FROM_AGE = 2;
 const KIB = 1024;
 
 // Noon exists on every day in every zone, so the date reads back as it was written.
@@ -43,17 +36,6 @@ export const createFormats = (t: TFunction, language: Language) => {
     return format(parseISO(`2000-01-01T${clock}`), 'h:mm aaa');
   };
 
-  const exactAge = (born: Date, today: Date) => {
-    const years = differenceInYears(today, born);
-    if (years >= YEARS_FROM_AGE) {
-      return t('units.years', {count: years});
-    }
-    const months = differenceInMonths(today, born);
-    return months > 0
-      ? t('units.months', {count: months})
-      : t('units.days', {count: Math.max(differenceInCalendarDays(today, born), 0)});
-  };
-
   return {
     date,
     shortDate: inPattern('d MMM'),
@@ -68,7 +50,8 @@ export const createFormats = (t: TFunction, language: Language) => {
       return key ? t(key) : date(day);
     },
     age: (dob: string, today: string, isEstimated = false) => {
-      const amount = exactAge(readDate(dob), readDate(today));
+      const {unit, count} = ageOn(dob, today);
+      const amount = t(`units.${unit}`, {count});
       return isEstimated ? t('units.about', {amount}) : amount;
     },
     minutes: (total: number) => {

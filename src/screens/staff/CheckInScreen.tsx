@@ -13,6 +13,7 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
@@ -84,15 +85,21 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
       </Gutter>
       <View style={styles.panes}>
         {(hasTwoPanes || pane === 'known') && (
-          <PatientPicker onPick={handleCheckIn} onRegister={handleRegister} />
+          <View style={styles.pane}>
+            {hasTwoPanes && <SectionHeading title={t('checkIn.known')} />}
+            <PatientPicker onPick={handleCheckIn} onRegister={handleRegister} />
+          </View>
         )}
         {(hasTwoPanes || pane === 'new') && (
-          <RegistrationForm
-            key={pane}
-            autoFocus={pane === 'new'}
-            registration={registration}
-            submitLabel={t('checkIn.register')}
-          />
+          <View style={styles.pane}>
+            {hasTwoPanes && <SectionHeading title={t('checkIn.new')} />}
+            <RegistrationForm
+              key={pane}
+              autoFocus={pane === 'new'}
+              registration={registration}
+              submitLabel={t('checkIn.register')}
+            />
+          </View>
         )}
       </View>
     </Screen>
@@ -101,5 +108,6 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
 
 const styles = StyleSheet.create({
   choices: {gap: space.sm, paddingBottom: space.gutter},
+  pane: {flex: 1},
   panes: {flex: 1, flexDirection: 'row', gap: space.xl},
 });

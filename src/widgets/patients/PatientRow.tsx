@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 
 import type {ShownPatient} from '../../features/api/patients/selectPatients';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
@@ -17,10 +18,11 @@ type PatientRowProps = {
 export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) => {
   const {t} = useTranslation();
   const factsOf = usePatientFacts();
+  const phone = parsePhoneNumberFromString(patient.phone ?? '')?.formatInternational();
   return (
     <ListRow
       title={patient.name}
-      subtitle={[factsOf(patient), patient.phone].filter(Boolean).join('\n')}
+      subtitle={[factsOf(patient), phone].filter(Boolean).join('\n')}
       leading={<InitialsBadge name={patient.name} />}
       hasChevron={false}
       actions={actions}

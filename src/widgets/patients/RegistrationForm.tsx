@@ -24,7 +24,6 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
       <FormFrame>
         <Card variant="form">
           <PatientFields control={control} autoFocus={autoFocus} onSubmit={submit} />
-          <AllergyField value={answer} onChange={setAnswer} />
         </Card>
         {lookAlikes.length > 0 && (
           <GroupedCard caption={t('lookAlikes.title')} variant="rows">
@@ -33,6 +32,9 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
             ))}
           </GroupedCard>
         )}
+        <Card variant="form">
+          <AllergyField value={answer} onChange={setAnswer} />
+        </Card>
       </FormFrame>
       <Gutter style={styles.foot}>
         <ProblemNotice problem={problem} />

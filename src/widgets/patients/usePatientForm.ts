@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {zodResolver} from '@hookform/resolvers/zod';
 import * as z from 'zod';
@@ -32,8 +33,20 @@ export type PatientForm = ReturnType<typeof usePatientForm>;
 export const usePatientForm = (defaultValues: Partial<z.input<Schema>>) => {
   const today = useToday();
   const {clinic} = useSession();
-  return useForm<z.input<Schema>, unknown, z.output<Schema>>({
+  const form = useForm<z.input<Schema>, unknown, z.output<Schema>>({
     resolver: zodResolver(formSchema(clinic?.country, today)),
     defaultValues,
   });
+
+  // An age answers the error that is shown under the date of birth.
+  useEffect(
+    () =>
+      form.watch((_values, {name}) => {
+        if (name === 'ageYears' && form.getFieldState('dob').invalid) {
+          void form.trigger('dob');
+        }
+      }).unsubscribe,
+    [form],
+  );
+  return form;
 };

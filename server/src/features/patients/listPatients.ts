@@ -8,6 +8,7 @@ import {preparedInReach} from '../../shared/access/reach';
 import {readCursor, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
+import {clinics} from '../clinics/tables';
 import {patients, patientSearchKeys} from './tables';
 
 const numberCursor = z.tuple([z.coerce.number().int().min(0)]);
@@ -32,7 +33,8 @@ const selectMatches = preparedInReach((db, inReach) => {
   const hits = sql`(
     select found.* from unnest(${unseen('starts', 'text[]')}) as start, lateral (
       select key, all_keys, patient_id from ${patientSearchKeys}
-      where ${inReach(patientSearchKeys)} and key >= start and key < start || chr(1114111)
+      where clinic_id = (select id from ${clinics} where ${inReach({clinicId: clinics.id})})
+        and key >= start and key < start || chr(1114111)
         and all_keys like all (${unseen('words', 'text[]')})
         and all_keys ~ all (${unseen('choices', 'text[]')})
         and ${earlierKeys} not like all (${unseen('leads', 'text[]')})

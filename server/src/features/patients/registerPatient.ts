@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 
+import {allergiesNotIn} from '../../../../contract/rules/patients/allergies';
 import type {RegisterPatientInput} from '../../../../contract/schemas/patients';
 import {patientSchema} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
@@ -28,7 +29,8 @@ export const registerPatient = async (call: Call<TeamRole>, input: RegisterPatie
   const [taken] = input.id ? await selectId(call.db, {id: input.id}) : [];
   if (taken) {
     const current = await findPatient(call, taken.id);
-    if (current.name !== input.name) {
+    const newAllergies = allergiesNotIn(newcomer.allergies ?? [], current.allergies);
+    if (current.name !== input.name || newAllergies.length > 0) {
       throw new Refusal(409, 'conflict', {current: patientSchema.parse(current)});
     }
     return current;

@@ -1,0 +1,163 @@
+import {expect, expectAccessible, test, WIDE} from './fixtures';
+
+const button = (place, name) => place.getByRole('button', {name, exact: typeof name === 'string'});
+const field = (page, name) => page.getByRole('textbox', {name, exact: true});
+const waitingRows = page => button(page, /^\d+ Waiting/);
+
+/** Runs taps and typed fields, and says how many there were. */
+const countActions = async (...actions) => {
+  for (const action of actions) {
+    await action();
+  }
+  return actions.length;
+};
+
+const queueUp = async (clinic, ...names) => {
+  for (const name of names) {
+    const {id: patientId} = await clinic.addPatient({name});
+    await clinic.desk.post('/waitlist/checkin', {patientId, doctorId: clinic.doctor.id});
+  }
+};
+
+const readQueue = async ({desk, doctor}) => (await desk.get(`/queue?doctorId=${doctor.id}`)).items;
+
+const choose = async (page, name, action) => {
+  await button(page, `Actions for ${name}`).click();
+  await page.getByRole('dialog', {name}).getByText(action).click();
+};
+
+test('Acceptance check 1: a quick-registered patient gets token 1, position 1 and no wait', async ({
+  clinic,
+  openAs,
+}) => {
+  const page = await openAs(clinic.desk, {path: 'waitlist'});
+  await button(page, 'Check in').click();
+  await page.getByRole('tab', {name: 'New patient'}).click();
+  await expectAccessible(page);
+
+  const actions = await countActions(
+    () => field(page, 'Name').fill('Test Patient'),
+    () => field(page, 'Phone').fill('98220 55501'),
+    () => field(page, 'Date of birth').fill('01/11/2017'),
+    () => page.getByRole('radio', {name: 'Female'}).click(),
+    () => button(page, 'Register and check in').click(),
+  );
+
+  expect(actions).toBeLessThanOrEqual(6);
+  await expect(waitingRows(page)).toHaveText(/^1Waiting.*Test PatientPosition 1 · Est. wait 0 min/);
+  expect(await readQueue(clinic)).toMatchObject([{token: 1, patient: {dob: '2017-11-01'}}]);
+  await expectAccessible(page);
+});
+
+test('Acceptance check 3: the doctor opens token 1, and it is in consultation at the desk', async ({
+  clinic,
+  openAs,
+}) => {
+  const doctor = await openAs(clinic.doctor, {path: 'queue'});
+  const desk = await openAs(clinic.desk, {path: 'waitlist'});
+  await expect(doctor.getByText('Nobody is waiting')).toBeVisible();
+  await queueUp(clinic, 'Asha Rao', 'Bilal Khan');
+
+  await button(doctor, /^1 Waiting/).click();
+  await expect(doctor.getByRole('tab', {name: 'History'})).toBeVisible();
+  await expect(button(desk, /^1 In consultation.*Asha Rao/)).toBeVisible();
+  await expect(waitingRows(desk)).toHaveText(/Bilal KhanPosition 1 · Est. wait 10 min/);
+
+  await doctor.goBack();
+  await expectAccessible(doctor);
+  await button(doctor, /^2 Waiting/).click();
+  await expect(doctor.getByText('Finish the current consultation first')).toBeVisible();
+});
+
+test('the desk queues a known patient in three actions, and makes every move', async ({
+  clinic,
+  openAs,
+}) => {
+  await clinic.addMember({role: 'doctor', displayName: 'Doctor B'});
+  await queueUp(clinic, 'Asha Rao', 'Bilal Khan');
+  await clinic.addPatient({name: "Zoé O'Brien"});
+  const page = await openAs(clinic.desk, {path: 'waitlist', ...WIDE});
+  const column = name => page.getByRole('region', {name});
+  const expectTokens = async (...tokens) => {
+    await expect
+      .poll(async () => (await readQueue(clinic)).map(({token}) => token))
+      .toEqual(tokens);
+    await expect(waitingRows(column('Doctor A'))).toHaveText(
+      tokens.map(token => new RegExp(`^${token}W`)),
+    );
+  };
+
+  await countActions(
+    () => button(column('Doctor A'), 'Check in').click(),
+    () => page.getByRole('searchbox').fill('brien zoe'),
+    () => button(page, /Zoé O'Brien/).click(),
+  );
+  await expectTokens(1, 2, 3);
+
+  const handles = page.getByTestId('drag-handle');
+  await handles.last().hover();
+  const top = await handles.first().boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(top.x + top.width / 2, top.y, {steps: 25});
+  await page.mouse.up();
+  await expectTokens(3, 1, 2);
+
+  await choose(page, 'Bilal Khan', 'Move up');
+  await expectTokens(3, 2, 1);
+  await choose(page, 'Bilal Khan', 'Mark no-show');
+  await expectTokens(3, 1);
+  await choose(page, 'Asha Rao', 'Transfer to another doctor');
+  await page.getByRole('dialog').getByText('Doctor B').click();
+  await expect(waitingRows(column('Doctor B'))).toHaveText(/^1Waiting.*Asha Rao/);
+  await button(page, /Earlier today/).click();
+  await choose(page, 'Bilal Khan', 'Restore with the same token');
+  await button(page.getByRole('dialog', {name: 'Earlier today'}), 'Close').click();
+  await expectTokens(3, 2);
+});
+
+test('offline, a doctor registers, checks in and opens a patient, who gets a token later', async ({
+  clinic,
+  openAs,
+}) => {
+  const page = await openAs(clinic.doctor, {path: 'queue', ...WIDE, serviceWorkers: 'allow'});
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await button(page, 'Check in').click();
+  await field(page, 'Name').fill('Ganpat Shinde');
+  await page.context().setOffline(true);
+  await page.getByRole('radio', {name: 'Male', exact: true}).click();
+  await field(page, 'Or age in years').fill('78');
+  await page.keyboard.press('Enter');
+
+  await button(page, /Not in the queue yet.*Ganpat Shinde.*Will send when online/).click();
+  await expect(page.getByText(/about 78 years/).locator('visible=true')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(() => readQueue(clinic)).toMatchObject([{token: 1, status: 'in_consultation'}]);
+});
+
+test('a look-alike is offered first; a duplicate is merged and separated again', async ({
+  clinic,
+  openAs,
+}) => {
+  const first = await clinic.addPatient({name: 'Sachin Jadhav', sex: 'm', allergies: ['Egg']});
+  const found = async () => (await clinic.desk.get('/patients?q=sachin')).items;
+  const page = await openAs(clinic.desk, {path: 'patients', ...WIDE});
+  await button(page, 'Register patient').click();
+  await field(page, 'Name').fill('Sachin Jadav');
+  await field(page, 'Date of birth').fill('12/04/1990');
+  await page.getByRole('radio', {name: 'Male', exact: true}).click();
+  await field(page, 'Add an allergy').fill('Penicillin');
+  await expect(button(page, /Sachin Jadhav/)).toBeVisible();
+  await button(page, 'Register patient').click();
+  await button(page, 'Register as new').click();
+  await expect.poll(found).toHaveLength(2);
+
+  await page.goto(new URL(`/app/patients/${first.id}/merge`, page.url()).href);
+  await button(page, /Sachin Jadav/).click();
+  await expectAccessible(page);
+  await button(page, 'Merge records').click();
+  await button(page, 'Merge').click();
+  await expect.poll(found).toMatchObject([{id: first.id, allergies: ['Egg', 'Penicillin']}]);
+  await button(page, 'Undo').click();
+  await button(page, 'Undo merge').click();
+  await expect.poll(found).toHaveLength(2);
+});
