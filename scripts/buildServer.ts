@@ -25,7 +25,12 @@ const listRuntimePackages = () =>
 export const buildServer = async (folder: string) => {
   const {metafile} = await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/main.ts', 'server/src/createClinicCommand.ts'],
+    entryPoints: [
+      'server/src/main.ts',
+      'server/src/createClinicCommand.ts',
+      'server/src/features/imports/importReader.ts',
+    ],
+    entryNames: '[name]',
     outdir: join(folder, 'src'),
     bundle: true,
     packages: 'external',

@@ -2,6 +2,7 @@ import accounts from './accounts.json';
 import centres from './centres.json';
 import common from './common.json';
 import followUps from './followUps.json';
+import imports from './imports.json';
 import medicines from './medicines.json';
 import patients from './patients.json';
 import prescribing from './prescribing.json';
@@ -15,6 +16,7 @@ export const PROBLEMS = {
   ...accounts,
   ...patients,
   ...queue,
+  ...imports,
   ...medicines,
   ...prescribing,
   ...centres,

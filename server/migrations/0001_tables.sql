@@ -145,6 +145,40 @@ CREATE TABLE "medicine_groups" (
 	"items" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"import_id" uuid NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"records" text,
+	"origins" text NOT NULL,
+	CONSTRAINT "import_batches_in_order" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "import_failures" (
+	"import_id" uuid PRIMARY KEY NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"problems" json NOT NULL,
+	"file" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"dry_run" boolean NOT NULL,
+	"status" text NOT NULL,
+	"created" integer NOT NULL,
+	"to_create" integer NOT NULL,
+	"skipped_as" json NOT NULL,
+	"amended" integer NOT NULL,
+	"failed" integer NOT NULL,
+	"batch_count" integer NOT NULL,
+	"batches_saved" integer DEFAULT 0 NOT NULL,
+	"moved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "imports_in_clinic" UNIQUE("id","clinic_id")
+);
+--> statement-breakpoint
 CREATE TABLE "display_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"clinic_id" uuid NOT NULL,
@@ -432,6 +466,11 @@ ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_visit" FOREIGN KEY ("clinic_
 ALTER TABLE "doctor_doses" ADD CONSTRAINT "doctor_doses_doctor" FOREIGN KEY ("clinic_id","doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_groups" ADD CONSTRAINT "medicine_groups_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_groups" ADD CONSTRAINT "medicine_groups_owner" FOREIGN KEY ("clinic_id","owner_doctor_id") REFERENCES "public"."members"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_import" FOREIGN KEY ("clinic_id","import_id") REFERENCES "public"."imports"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_failures" ADD CONSTRAINT "import_failures_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_failures" ADD CONSTRAINT "import_failures_import" FOREIGN KEY ("clinic_id","import_id") REFERENCES "public"."imports"("clinic_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "display_links" ADD CONSTRAINT "display_links_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicine_counters" ADD CONSTRAINT "medicine_counters_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medicines" ADD CONSTRAINT "medicines_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -478,6 +517,7 @@ CREATE INDEX "follow_ups_by_date" ON "follow_ups" USING btree ("clinic_id","due_
 CREATE INDEX "follow_ups_active" ON "follow_ups" USING btree ("clinic_id","due_date","id") WHERE status in ('scheduled', 'rescheduled');--> statement-breakpoint
 CREATE INDEX "follow_ups_to_remind" ON "follow_ups" USING btree ("due_date") WHERE is_reminder_owed;--> statement-breakpoint
 CREATE INDEX "medicine_groups_by_owner" ON "medicine_groups" USING btree ("clinic_id","owner_doctor_id");--> statement-breakpoint
+CREATE INDEX "imports_by_clinic" ON "imports" USING btree ("clinic_id","kind");--> statement-breakpoint
 CREATE INDEX "display_links_by_clinic" ON "display_links" USING btree ("clinic_id");--> statement-breakpoint
 CREATE INDEX "medicines_by_revision" ON "medicines" USING btree ("clinic_id","revision");--> statement-breakpoint
 CREATE INDEX "patient_merges_by_kept" ON "patient_merges" USING btree ("kept_id");--> statement-breakpoint

@@ -12,7 +12,9 @@ import {takeNumbers} from './takeNumbers';
 export type NewPatient = Omit<
   typeof patients.$inferInsert,
   'clinicId' | 'code' | 'revision' | 'searchKeys' | 'mergedIntoId' | 'createdAt'
->;
+> &
+  // An export that is imported back brings these along.
+  Partial<Pick<PatientRow, 'code' | 'createdAt'>>;
 
 const CODE_DIGITS = 6;
 
@@ -38,15 +40,16 @@ export const insertPatients = async (
   newcomers: NewPatient[],
 ) => {
   const first = await takeNumbers(db, clinicId, {
-    codes: newcomers.length,
+    codes: newcomers.filter(({code}) => !code).length,
     revisions: newcomers.length,
   });
+  let nextNumber = first.number;
   const rows = newcomers.map((newcomer, index): PatientRow => {
     const row = {
       ...newcomer,
       id: newcomer.id ?? randomUUID(),
       clinicId,
-      code: `P-${String(first.number + index).padStart(CODE_DIGITS, '0')}`,
+      code: newcomer.code ?? `P-${String(nextNumber++).padStart(CODE_DIGITS, '0')}`,
       formerCodes: newcomer.formerCodes ?? [],
       phone: newcomer.phone ?? null,
       dobIsEstimate: newcomer.dobIsEstimate ?? false,
@@ -58,7 +61,7 @@ export const insertPatients = async (
       lastVisitDate: newcomer.lastVisitDate ?? null,
       mergedIntoId: null,
       revision: first.revision + index,
-      createdAt: at,
+      createdAt: newcomer.createdAt ?? at,
     };
     return {...row, searchKeys: searchKeysOf(row)};
   });

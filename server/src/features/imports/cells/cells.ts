@@ -1,0 +1,89 @@
+import type * as z from 'zod';
+
+import {type Problem, readProblem} from '../../../../../contract/problems/problems';
+import {foldMedicineText} from '../../../../../contract/rules/medicines/spelling';
+import type {ColumnField} from '../../../../../contract/schemas/imports';
+import type {Table} from '../sheet/readTable';
+import type {SheetRow} from '../sheet/sheet';
+
+/** Why a row cannot be imported. Not an Error: a file may have half a million, and needs no stacks. */
+export class RowFault {
+  constructor(
+    readonly problem: Problem,
+    readonly field?: ColumnField,
+  ) {}
+}
+
+export type FailedRow = {row: SheetRow; fault: RowFault};
+
+const NOTHING = /^(?:[-–—.]+|n\/?a|n\.a\.?|#n\/a|nan|null|\\n|not (?:available|given|asked))$/i;
+const FORMULA_ERROR = /^#(?:ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
+const NO = /^(?:0|0\.0+|f|false|n|no|nil|none|alive|living|active|0000-00-00.*|नहीं)$/i;
+const GONE =
+  /^(?:dead|died|death|deceased|expired|removed|retired|deleted|void(?:ed)?|merged|discontinued|withdrawn|मृत)(?![a-z])/i;
+
+/** Lower case, with plain digits and dashes. */
+export const plain = foldMedicineText;
+
+export const saysNo = (text: string) => NO.test(text);
+
+/** Every filled cell of a row that holds the field. */
+export const cellsOf = (table: Table, {cells}: SheetRow, field: ColumnField) => {
+  const filled = [];
+  for (const at of table.columnsOf.get(field) ?? []) {
+    const cell = cells[at];
+    if (cell && FORMULA_ERROR.test(cell)) {
+      throw new RowFault({code: 'import_formula_failed'}, field);
+    }
+    if (cell && !NOTHING.test(cell)) {
+      filled.push(cell);
+    }
+  }
+  return filled;
+};
+
+/** Excel's plain CSV writes a question mark for each letter that its encoding lacks. */
+export const legible = (text: string, field: ColumnField) => {
+  if (/(?:^|\s)\?{2,}(?:\s|$)/.test(text)) {
+    throw new RowFault({code: 'import_letters_lost'}, field);
+  }
+  return text;
+};
+
+export const isMarkedGone = (table: Table, row: SheetRow) =>
+  cellsOf(table, row, 'goneMark').some(mark => !saysNo(mark)) ||
+  cellsOf(table, row, 'status').some(status => GONE.test(status));
+
+/** Holds a row to the rules of the form that would otherwise have made the record. */
+export const checked = <Schema extends z.ZodType>(
+  table: Table,
+  schema: Schema,
+  input: z.input<Schema>,
+) => {
+  const result = schema.safeParse(input);
+  if (result.success) {
+    return result.data;
+  }
+  const [issue] = result.error.issues;
+  const field = table.fields.find(each => each === issue?.path[0]);
+  throw new RowFault(readProblem(issue?.message ?? ''), field);
+};
+
+/** Runs `read` on each row, and gathers the rows that it finds fault with. */
+export const readEachRow = (table: Table, read: (row: SheetRow) => void) => {
+  const failed: FailedRow[] = [];
+  for (const row of table.rows) {
+    try {
+      if (row.cells.length > table.maxCells) {
+        throw new RowFault({code: 'import_extra_cells'});
+      }
+      read(row);
+    } catch (fault) {
+      if (!(fault instanceof RowFault)) {
+        throw fault;
+      }
+      failed.push({row, fault});
+    }
+  }
+  return failed;
+};

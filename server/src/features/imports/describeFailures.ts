@@ -1,0 +1,47 @@
+import {stringify} from 'csv-stringify/sync';
+
+import {describeProblem} from '../../../../contract/problems/problems';
+import {guardCell} from '../../../../contract/rules/formulaGuard';
+import type {ImportProblem} from '../../../../contract/schemas/imports';
+import type {FailedRow} from './cells/cells';
+import type {Table} from './sheet/readTable';
+
+const MAX_PROBLEMS_LISTED = 1000;
+const MAX_SHOWN_LENGTH = 80;
+const ADDED_HEADINGS = ['Row in file', 'What to fix'];
+
+export const shorten = (text: string) =>
+  text.length > MAX_SHOWN_LENGTH ? `${text.slice(0, MAX_SHOWN_LENGTH)}…` : text;
+
+const toProblem = (table: Table, {row, fault: {problem, field}}: FailedRow): ImportProblem => {
+  const columns = (field && table.columnsOf.get(field)) ?? [];
+  const at = columns.find(each => row.cells[each]) ?? columns[0] ?? -1;
+  const column = shorten(table.headings[at] ?? '');
+  const cell = shorten(row.cells[at] ?? '');
+  const place = [column, cell && `“${cell}”`].filter(Boolean).join(' ');
+  const message = [place, describeProblem(problem)].filter(Boolean).join(': ');
+  return {row: row.number, ...problem, message, column, cell};
+};
+
+/** The reasons, and the rows as a file that can be fixed and imported in its turn. */
+export const describeFailures = (table: Table, failed: FailedRow[]) => {
+  const inOrder = failed
+    .toSorted((a, b) => a.row.number - b.row.number)
+    .map(failure => ({cells: failure.row.cells, problem: toProblem(table, failure)}));
+  const kept = table.headings.flatMap((heading, at) =>
+    ADDED_HEADINGS.includes(heading) ? [] : at,
+  );
+  const line = (cells: string[], added: string[]) =>
+    [...kept.map(at => cells[at] ?? ''), ...added].map(cell => guardCell(cell));
+  const lines = [
+    line(table.headings, ADDED_HEADINGS),
+    ...inOrder.map(({cells, problem}) => line(cells, [String(problem.row), problem.message])),
+  ];
+  return {
+    failed: failed.length,
+    problems: inOrder.slice(0, MAX_PROBLEMS_LISTED).map(({problem}) => problem),
+    failedRows: Buffer.from(
+      stringify(lines, {bom: true, quoted: true, record_delimiter: 'windows'}),
+    ),
+  };
+};

@@ -1,0 +1,51 @@
+import {and, eq} from 'drizzle-orm';
+
+import {describeProblem} from '../../../../contract/problems/problems';
+import type {Import} from '../../../../contract/schemas/imports';
+import type {TeamRole} from '../../shared/access/actor';
+import {reach} from '../../shared/access/reach';
+import type {Call} from '../../shared/http/route';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {isStalled} from './stalledImports';
+import {importFailures, imports} from './tables';
+
+const INTERRUPTED = {
+  row: 0,
+  code: 'import_interrupted',
+  message: describeProblem({code: 'import_interrupted'}),
+};
+
+export const findImport = async ({db, actor}: Call<TeamRole>, id: string): Promise<Import> => {
+  const {found, problems, hasStalled} = foundOrDenied(
+    await db
+      .select({found: imports, problems: importFailures.problems, hasStalled: isStalled})
+      .from(imports)
+      .leftJoin(importFailures, eq(importFailures.importId, imports.id))
+      .where(and(eq(imports.id, id), reach(actor, imports))),
+  );
+  const {known, repeated, gone} = found.skippedAs;
+  const status = hasStalled ? 'failed' : found.status;
+  return {
+    ...found,
+    status,
+    skipped: known + repeated + gone,
+    problems: [...(status === 'failed' && !found.dryRun ? [INTERRUPTED] : []), ...(problems ?? [])],
+  };
+};
+
+export const downloadFailedRows = async (call: Call<TeamRole>, id: string) => {
+  const {file, kind} = foundOrDenied(
+    await call.db
+      .select({file: importFailures.file, kind: imports.kind})
+      .from(importFailures)
+      .innerJoin(imports, eq(importFailures.importId, imports.id))
+      .where(and(eq(imports.id, id), reach(call.actor, imports))),
+  );
+  call.audit({action: 'import.downloaded', entityId: id, detail: kind});
+  return new Response(file, {
+    headers: {
+      'content-type': 'text/csv; charset=utf-8',
+      'content-disposition': `attachment; filename="${kind}-to-fix.csv"`,
+    },
+  });
+};

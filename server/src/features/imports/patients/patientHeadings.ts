@@ -1,0 +1,58 @@
+import {headingRule, recognise} from '../sheet/headings';
+import type {RulesFor} from '../sheet/readTable';
+
+const OWN = '(?:patients?|pt)?';
+const NUMBER = '(?:no|num|number|nr)';
+
+const USUAL = [
+  headingRule('name', `${OWN}(?:full)?name|patient|nameof(?:the)?patient|(?:मरीज़?का|रोगीका)?नाम`),
+  headingRule('firstName', `${OWN}(?:first|given)(?:names?)?|forenames?|fname`),
+  headingRule('middleName', `${OWN}middle(?:names?|initial)?|mname`),
+  headingRule('lastName', `${OWN}(?:last(?:name)?|familyname|surname)|lname|उपनाम`),
+  headingRule('sex', `${OWN}(?:sex|gender)|sexgender|mf|लिंग`),
+  headingRule('dob', `${OWN}(?:dob|dateofbirth|birthdate|birthday|born(?:on)?)|जन्म(?:तिथि|तारीख़?)`),
+  headingRule('dob', 'yob|yearofbirth|birthyear'),
+  headingRule('age', `${OWN}age(?:in)?(?:years?|yrs?)?|उम्र|आयु`),
+  headingRule('dobOrAge', 'age(?:or)?(?:dob|dateofbirth)|(?:dob|dateofbirth)(?:or)?age'),
+  headingRule('ageAndSex', 'age(?:and)?(?:sex|gender)|(?:sex|gender)(?:and)?age'),
+  headingRule('phone', `${OWN}(?:mobile|mob|cell)(?:phone)?${NUMBER}?1?|मोबाइल(?:नंबर)?`),
+  headingRule(
+    'phone',
+    `${OWN}(?:primary)?(?:phone|ph|telephone|tel|contact)${NUMBER}?1?|फ़?ोन(?:नंबर)?`,
+  ),
+  headingRule(
+    'phone',
+    `(?:home|alternate|alt|secondary)?(?:phone|mobile|whatsapp|landline)${NUMBER}?2?`,
+  ),
+  headingRule(
+    'address',
+    `${OWN}(?:home|postal|residential|street|full)?addr(?:ess.*)?|street|locality|area|village|town|city|cityvillage|district|state|(?:pin|zip|post|postal)code|pin|zip|पता|गाँव|शहर`,
+  ),
+  headingRule(
+    'oldNumber',
+    `(?:old)?(?:patient|pt|registration|regn?|file|card|case|chart|opd?|mr|mrd|hospital|(?:medical)?record|old)(?:${NUMBER}|id|code)|(?:id|pid|uhid|mrn)${NUMBER}?|code|${OWN}identifier|formercodes|पंजीकरण(?:संख्या|नंबर)`,
+  ),
+  headingRule(
+    'allergies',
+    '(?:known)?(?:drug|food|medicine)?allerg(?:y|ies|ens?|icto)(?:history)?|एलर्जी',
+  ),
+  headingRule('language', '(?:preferred)?language|भाषा'),
+  headingRule('lastVisitDate', '(?:dateof)?last(?:visit|visited|seen)(?:date|on)?'),
+  headingRule('status', `(?:record|vital|${OWN})status|स्थिति`),
+  headingRule(
+    'goneMark',
+    '(?:is)?(?:dead|died|deceased|deleted|removed|retired|voided)(?:date|on|at)?|death(?:date)?|dateofdeath|mergedinto(?:id)?',
+  ),
+];
+
+const EXPORTED = [
+  headingRule('id', 'id'),
+  headingRule('code', 'code'),
+  headingRule('dobIsEstimate', 'dobisestimate'),
+  headingRule('allergiesAsked', 'allergiesasked'),
+  headingRule('wantsNotices', 'wantsnotices'),
+  headingRule('createdAt', 'createdat'),
+];
+
+export const patientHeadings: RulesFor = headings =>
+  recognise(EXPORTED, headings).includes('allergiesAsked') ? [...EXPORTED, ...USUAL] : USUAL;

@@ -1,0 +1,128 @@
+import {allergiesAtRegistration} from '../../../../../contract/rules/patients/allergies';
+import {instantInput, textInput} from '../../../../../contract/schemas/common';
+import type {ColumnField, DateOrder} from '../../../../../contract/schemas/imports';
+import {registerPatientInput, type Sex} from '../../../../../contract/schemas/patients';
+import {cellsOf, checked, legible, RowFault, saysNo} from '../cells/cells';
+import {readDate} from '../cells/dates';
+import {asTyped, readPhone} from '../cells/numbers';
+import type {ClinicFacts} from '../plan';
+import type {Table} from '../sheet/readTable';
+import type {SheetRow} from '../sheet/sheet';
+import {type Cell, readBirth} from './readBirth';
+
+export type FilePatient = ReturnType<typeof readPatient>;
+
+const SEX_SPELLINGS: [Sex, RegExp][] = [
+  ['m', /^(?:m|male|man|boy|mch|पुरुष|पुरूष|पु)\.?$/i],
+  ['f', /^(?:f|fem|female|woman|girl|fch|महिला|स्त्री)\.?$/i],
+  [
+    'other',
+    /^(?:[otux]|tg|others?|trans(?:gender)?|third gender|non.?binary|intersex|unknown|अन्य)$/i,
+  ],
+];
+const AGE_AND_SEX = /^(?:([^\d\s/,-]+)[\s/,-]*(\d.*)|(\d.*?)[\s/,-]*([^\d\s/,-]+))$/;
+const NO_ALLERGY =
+  /^(?:nkd?a|nil known|none known|no(?: known)?(?: drug)? allerg(?:y|ies)|कोई नहीं)\.?$/i;
+const NOT_ASKED = /^(?:unknown|not known|\?)$/i;
+// Not inside brackets: "Penicillin (rash, swelling)" is one allergy.
+const BETWEEN_ALLERGIES = /[\r\n]|[,;|](?![^()]{0,200}\))/;
+const LINE_BREAK = /[\r\n]+/;
+const OWN_CODE = /^P-\d{6,8}$/;
+
+const rowInput = registerPatientInput.safeExtend({oldNumber: textInput(100).array().max(50)});
+
+const split = (cells: string[], separator: RegExp) =>
+  cells
+    .flatMap(cell => cell.split(separator))
+    .map(part => part.trim())
+    .filter(Boolean);
+
+const oneLine = (text: string) => text.replace(/\s+/g, ' ').normalize();
+
+const joinName = (whole: string[], first: string[], rest: string[]) => {
+  if (first.length > 0) {
+    return whole[0] ?? [...first, ...rest].join(' ');
+  }
+  const start = whole.join(' ');
+  return [start, ...rest.filter(part => !`${start} `.includes(` ${part} `))].join(' ').trim();
+};
+
+const readSex = (cell?: Cell) => {
+  const [sex] = SEX_SPELLINGS.find(([, spelling]) => spelling.test(cell?.text ?? '')) ?? [];
+  if (!sex) {
+    throw new RowFault({code: 'import_sex_unknown'}, cell?.field ?? 'sex');
+  }
+  return sex;
+};
+
+const readAllergies = (cells: string[]) => {
+  const said = split(cells, BETWEEN_ALLERGIES)
+    .map(oneLine)
+    .filter(each => !NOT_ASKED.test(each));
+  const named = said.filter(each => !saysNo(each) && !NO_ALLERGY.test(each));
+  return said.length > 0 ? named.map(each => legible(each, 'allergies')) : null;
+};
+
+/** Throws a `RowFault`. The text of our own export is taken exactly as it stands. */
+export const readPatient = (
+  table: Table,
+  row: SheetRow,
+  orderOf: (field: ColumnField) => DateOrder,
+  clinic: ClinicFacts,
+) => {
+  const all = (field: ColumnField) => cellsOf(table, row, field);
+  const cell = (field: ColumnField, text = all(field)[0]) => (text ? {text, field} : undefined);
+  const flag = (field: ColumnField) => all(field).map(text => !saysNo(text))[0];
+  const isExported = table.columnsOf.has('allergiesAsked');
+
+  const name = isExported
+    ? (row.cells[table.fields.indexOf('name')] ?? '')
+    : oneLine(joinName(all('name'), all('firstName'), [...all('middleName'), ...all('lastName')]));
+  const nameField = table.columnsOf.has('name') ? 'name' : 'firstName';
+  if (!name) {
+    throw new RowFault({code: 'required'}, nameField);
+  }
+
+  const both = AGE_AND_SEX.exec(all('ageAndSex')[0]?.slice(0, 50) ?? '') ?? [];
+  const sex = readSex(cell('sex') ?? cell('ageAndSex', both[1] ?? both[4]));
+  const date = cell('dob') ?? cell('dobOrAge');
+  const age = cell('age') ?? cell('ageAndSex', both[2] ?? both[3]);
+  const birth = readBirth({date, age}, orderOf(date?.field ?? 'dob'), clinic);
+
+  const [lastVisit] = all('lastVisitDate').filter(text => !saysNo(text));
+  const lastVisitDate = lastVisit ? readDate(lastVisit, clinic)[orderOf('lastVisitDate')] : null;
+  if (lastVisitDate === undefined) {
+    throw new RowFault({code: 'date_invalid'}, 'lastVisitDate');
+  }
+
+  const listed = split(all('allergies'), LINE_BREAK);
+  const exportedAllergies = listed.length > 0 || flag('allergiesAsked') ? listed : null;
+  const address = [...new Set(all('address'))].join(', ');
+  const input = checked(table, rowInput, {
+    name: isExported ? name : legible(name, nameField),
+    sex,
+    dob: birth.dob,
+    address: isExported ? address : oneLine(address.replace(/,?[\r\n]+/g, ', ')),
+    allergies: isExported ? exportedAllergies : readAllergies(all('allergies')),
+    oldNumber: split(all('oldNumber'), LINE_BREAK).map(text => asTyped(text, 'oldNumber')),
+  });
+
+  return {
+    exportedId: all('id')[0],
+    code: all('code').find(code => OWN_CODE.test(code)),
+    formerCodes: [...new Set(input.oldNumber)],
+    name: input.name,
+    sex,
+    dob: birth.dob,
+    dobIsEstimate: flag('dobIsEstimate') ?? birth.dobIsEstimate,
+    phone: readPhone(all('phone'), clinic.country),
+    address: input.address ?? '',
+    language: /^(?:hi|hin|hindi|हिंदी|हिन्दी)$/i.test(all('language')[0] ?? '')
+      ? ('hi' as const)
+      : undefined,
+    ...allergiesAtRegistration(input.allergies),
+    wantsNotices: flag('wantsNotices'),
+    lastVisitDate,
+    createdAt: all('createdAt').find(text => instantInput.safeParse(text).success),
+  };
+};

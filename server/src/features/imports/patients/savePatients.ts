@@ -1,0 +1,66 @@
+import {and, eq, inArray} from 'drizzle-orm';
+
+import {applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
+import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import type {Work} from '../../../shared/work/work';
+import {insertPatients, type NewPatient} from '../../patients/insertPatients';
+import {patients} from '../../patients/tables';
+import {lockPatients, takeNumbers} from '../../patients/takeNumbers';
+import {updatePatient} from '../../patients/updatePatient';
+
+type Amendment = {id: string; allergies: string[]; formerCodes: string[]};
+export type PatientChange = {newcomer: NewPatient} | Amendment;
+
+/** Keeps new registrations clear of the codes that an export brings along. */
+export const reserveCodes = async ({db}: Work, clinicId: string, lastNumber: number) => {
+  const {number: next} = await lockPatients(db, clinicId);
+  await takeNumbers(db, clinicId, {codes: Math.max(0, lastNumber - next + 1)});
+};
+
+/** An exported code that someone here already has becomes an old number. */
+const withFreeCodes = async ({db}: Work, clinicId: string, newcomers: NewPatient[]) => {
+  const codes = newcomers.flatMap(({code}) => code ?? []);
+  const holders = await db
+    .select({code: patients.code})
+    .from(patients)
+    .where(and(eq(patients.clinicId, clinicId), inArray(patients.code, codes)));
+  const taken = new Set(holders.map(({code}) => code));
+  return newcomers.map(newcomer => {
+    const {code, formerCodes = []} = newcomer;
+    return code && taken.has(code)
+      ? {...newcomer, code: undefined, formerCodes: [code, ...formerCodes]}
+      : newcomer;
+  });
+};
+
+const amend = async (work: Work, clinicId: string, {id, allergies, formerCodes}: Amendment) => {
+  const patient = foundOrDenied(
+    await work.db
+      .select()
+      .from(patients)
+      .where(and(eq(patients.id, id), eq(patients.clinicId, clinicId))),
+  );
+  await updatePatient(work, patient, {
+    ...applyAllergyChange(patient, {add: allergies}),
+    formerCodes: [...patient.formerCodes, ...formerCodes],
+  });
+  const about = {clinicId, entityId: id, patientId: id};
+  allergies.forEach(detail => work.audit({action: 'allergy.added', ...about, detail}));
+  if (formerCodes.length > 0) {
+    work.audit({action: 'patient.edited', ...about});
+  }
+};
+
+export const savePatients = async (work: Work, clinicId: string, changes: PatientChange[]) => {
+  await lockPatients(work.db, clinicId);
+  const newcomers = [];
+  for (const change of changes) {
+    if ('newcomer' in change) {
+      newcomers.push(change.newcomer);
+    } else {
+      await amend(work, clinicId, change);
+    }
+  }
+  await insertPatients(work, clinicId, await withFreeCodes(work, clinicId, newcomers));
+  return newcomers.length;
+};

@@ -1,0 +1,48 @@
+import type {Problem} from '../../../../contract/problems/problems';
+import type {
+  Import,
+  ImportInput,
+  ImportKind,
+  ImportPreview,
+} from '../../../../contract/schemas/imports';
+import type {Refusal} from '../../shared/refusals/Refusal';
+import type {FailedRow} from './cells/cells';
+
+export const PREVIEW_RECORDS = 5;
+
+export type ClinicFacts = {country: string; timezone: string; today: string};
+
+/** What the reader is given. Long lists travel as JSON text, which the server need not parse. */
+export type PlanRequest = {
+  kind: ImportKind;
+  bytes: Uint8Array;
+  choices: ImportInput;
+  clinic: ClinicFacts;
+  knownRecords: string[];
+  knownOrigins: string[];
+};
+
+/** What comes of one kind of list. With a question, no row has been read. */
+export type ListPlan<Change> = Partial<
+  Pick<Plan, 'question' | 'skippedAs' | 'amended' | 'lastNumber'> & {
+    /** Each change, with the record that it makes or amends and a digest of the row behind it. */
+    steps: {rowDigest: string; id: string; change: Change}[];
+    failed: FailedRow[];
+    records: ImportPreview['records'];
+    dates: Pick<ImportPreview, 'unclearDate' | 'hasShortYears'>;
+  }
+>;
+
+/** Everything that an import would do. */
+export type Plan = Pick<Import, 'toCreate' | 'skippedAs' | 'amended' | 'failed' | 'problems'> & {
+  preview: ImportPreview;
+  /** Must be answered before anything can be imported. */
+  question?: Problem;
+  batches: {records: string; origins: string}[];
+  failedRows: Buffer;
+  /** The highest patient number that our own export brings along. */
+  lastNumber: number;
+};
+
+export type ReaderAnswer =
+  {plan: Plan} | {fault: unknown} | {refusal: Problem & {status: Refusal['status']}};

@@ -1,0 +1,58 @@
+import {describeProblem} from '../../../../contract/problems/problems';
+import {describeFailures, shorten} from './describeFailures';
+import {medicineHeadings} from './medicines/medicineHeadings';
+import {planMedicines} from './medicines/planMedicines';
+import {patientHeadings} from './patients/patientHeadings';
+import {planPatients} from './patients/planPatients';
+import type {ListPlan, Plan, PlanRequest} from './plan';
+import {readTable} from './sheet/readTable';
+
+// A batch is as much as the server can save without other requests feeling it.
+const LISTS = {
+  patients: {rulesFor: patientHeadings, planList: planPatients, batchSize: 500},
+  medicines: {rulesFor: medicineHeadings, planList: planMedicines, batchSize: 100},
+};
+
+export const planImport = async (request: PlanRequest): Promise<Plan> => {
+  const {rulesFor, planList, batchSize} = LISTS[request.kind];
+  const table = await readTable(request.bytes, request.choices, rulesFor);
+  const origins = new Map(
+    request.knownOrigins.flatMap((batch): [string, string][] => JSON.parse(batch)),
+  );
+  const list: ListPlan<unknown> = planList(table, request, origins);
+  const {question, steps = [], amended = 0} = list;
+
+  const batchCount = request.choices.dryRun ? 0 : Math.ceil(steps.length / batchSize);
+  const batches = Array.from({length: batchCount}, (_, position) => {
+    const batch = steps.slice(position * batchSize, (position + 1) * batchSize);
+    return {
+      records: JSON.stringify(batch.map(({change}) => change)),
+      origins: JSON.stringify(batch.map(({rowDigest, id}) => [rowDigest, id])),
+    };
+  });
+
+  return {
+    ...describeFailures(table, list.failed ?? []),
+    ...(question && {
+      question,
+      problems: [{row: table.headingRow, ...question, message: describeProblem(question)}],
+    }),
+    batches,
+    amended,
+    toCreate: steps.length - amended,
+    skippedAs: list.skippedAs ?? {known: 0, repeated: 0, gone: 0},
+    lastNumber: list.lastNumber ?? 0,
+    preview: {
+      sheets: table.sheets,
+      sheet: table.sheet,
+      hasHeadings: table.hasHeadings,
+      columns: table.fields.map((field, at) => ({
+        field,
+        heading: shorten(table.headings[at] ?? ''),
+        example: shorten(table.rows.find(({cells}) => cells[at])?.cells[at] ?? ''),
+      })),
+      records: list.records ?? [],
+      ...(list.dates ?? {unclearDate: null, hasShortYears: false}),
+    },
+  };
+};

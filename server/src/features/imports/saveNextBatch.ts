@@ -1,0 +1,68 @@
+import {and, eq, not, sql} from 'drizzle-orm';
+
+import {toTeam} from '../../shared/events/audiences';
+import type {Job} from '../../shared/jobs/job';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {runWork} from '../../shared/work/startWork';
+import type {Work} from '../../shared/work/work';
+import {saveMedicines} from './medicines/saveMedicines';
+import {savePatients} from './patients/savePatients';
+import {isStalled} from './stalledImports';
+import {importBatches, imports} from './tables';
+
+const LISTS = {
+  patients: {save: savePatients, event: 'patient.changed'},
+  medicines: {save: saveMedicines, event: 'medicine.changed'},
+} as const;
+
+// A job ends after this many, so that mail is not held up and a server can stop promptly.
+const BATCHES_PER_JOB = 20;
+
+/** Saves one batch together with the import's progress. Returns whether more are left. */
+export const saveNextBatch = async (work: Work, id: string) => {
+  const {db} = work;
+  const [running] = await db
+    .select()
+    .from(imports)
+    .where(and(eq(imports.id, id), eq(imports.status, 'running'), not(isStalled)))
+    .for('no key update');
+  if (!running) {
+    return false;
+  }
+  const {clinicId, kind, batchesSaved, batchCount} = running;
+  const isNext = and(eq(importBatches.importId, id), eq(importBatches.position, batchesSaved));
+  const {records} = foundOrDenied(
+    await db.select({records: importBatches.records}).from(importBatches).where(isNext),
+  );
+  const created = await LISTS[kind].save(work, clinicId, JSON.parse(records ?? '[]'));
+  const hasMore = batchesSaved + 1 < batchCount;
+
+  await db.update(importBatches).set({records: null}).where(isNext);
+  await db
+    .update(imports)
+    .set({
+      status: hasMore ? 'running' : 'done',
+      created: running.created + created,
+      batchesSaved: batchesSaved + 1,
+      movedAt: sql`clock_timestamp()`,
+    })
+    .where(eq(imports.id, id));
+  if (!hasMore) {
+    work.emit(LISTS[kind].event, id, toTeam(clinicId));
+    work.audit({action: 'import.finished', clinicId, entityId: id, detail: kind});
+  }
+  return hasMore;
+};
+
+export const continueImport: Job<{id: string}> = {
+  name: 'continueImport',
+  maxAttempts: 3,
+  run: async (services, {id}) => {
+    for (let count = 0; count < BATCHES_PER_JOB; count++) {
+      if (!(await runWork(services, work => saveNextBatch(work, id)))) {
+        return;
+      }
+    }
+    await runWork(services, async work => work.enqueue(continueImport, {id}));
+  },
+};

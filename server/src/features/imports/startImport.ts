@@ -1,0 +1,124 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq, sql} from 'drizzle-orm';
+
+import type {ImportInput, ImportKind} from '../../../../contract/schemas/imports';
+import type {TeamRole} from '../../shared/access/actor';
+import type {Call, UploadedFile} from '../../shared/http/route';
+import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {clinicDay} from '../../shared/time/clinicTime';
+import {later} from '../../shared/time/later';
+import {askReader} from './askReader';
+import {findImport} from './findImport';
+import {listKnown} from './listKnown';
+import {reserveCodes} from './patients/savePatients';
+import {continueImport, saveNextBatch} from './saveNextBatch';
+import {failStalledImports} from './stalledImports';
+import {importBatches, importFailures, imports} from './tables';
+
+type Prepared = Awaited<ReturnType<typeof prepareImport>>;
+
+const FAILURES_KEPT_MS = 7 * 24 * 60 * 60_000;
+
+const ofList = ({actor}: Call<TeamRole>, kind: ImportKind) =>
+  and(eq(imports.clinicId, actor.clinicId), eq(imports.kind, kind));
+
+const surveyImports = async (call: Call<TeamRole>, kind: ImportKind) =>
+  foundOrDenied(
+    await call.db
+      .select({
+        batchesSaved: sql`coalesce(sum(${imports.batchesSaved}), 0)`.mapWith(Number),
+        isRunning: sql<boolean | null>`bool_or(${imports.status} = 'running')`,
+      })
+      .from(imports)
+      .where(ofList(call, kind)),
+  );
+
+/** The slow part, which needs no transaction: works out what the file would change. */
+export const prepareImport = async (
+  call: Call<TeamRole>,
+  kind: ImportKind,
+  {bytes}: UploadedFile,
+  choices: ImportInput,
+) => {
+  const {country, timezone} = call.actor.clinic;
+  const {batchesSaved} = await surveyImports(call, kind);
+  const plan = await askReader({
+    kind,
+    bytes,
+    choices,
+    clinic: {country, timezone, today: clinicDay(timezone, call.now).today},
+    ...(await listKnown(call.db, call.actor.clinicId, kind)),
+  });
+  const dryRun = choices.dryRun ?? false;
+  if (plan.question && !dryRun) {
+    const {code, values} = plan.question;
+    const field = code === 'import_needs_date_order' ? 'dateOrder' : 'columns';
+    throw new Refusal(400, code, {field, values});
+  }
+  return {kind, plan, dryRun, batchesSaved};
+};
+
+/** A plan holds only while no other import has added to the list that it was made against. */
+const claimList = async (call: Call<TeamRole>, {kind, batchesSaved}: Prepared) => {
+  const name = `import ${kind} ${call.actor.clinicId}`;
+  await call.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+  await failStalledImports(call.db, ofList(call, kind));
+  const others = await surveyImports(call, kind);
+  if (others.isRunning || others.batchesSaved !== batchesSaved) {
+    throw new Refusal(409, 'import_running');
+  }
+};
+
+export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
+  const {db} = call;
+  const {clinicId} = call.actor;
+  const {kind, plan, dryRun} = prepared;
+  const {toCreate, skippedAs, amended, failed, problems, batches} = plan;
+  const id = randomUUID();
+  if (!dryRun) {
+    await claimList(call, prepared);
+  }
+
+  const status = batches.length > 0 ? 'running' : 'done';
+  await db.insert(imports).values({
+    id,
+    clinicId,
+    kind,
+    dryRun,
+    status: plan.question ? 'failed' : status,
+    created: dryRun ? toCreate : 0,
+    toCreate,
+    skippedAs,
+    amended,
+    failed,
+    batchCount: batches.length,
+    movedAt: sql`clock_timestamp()`,
+  });
+  await db.insert(importFailures).values({
+    importId: id,
+    clinicId,
+    problems,
+    file: plan.failedRows,
+    expiresAt: later(call.now, FAILURES_KEPT_MS),
+  });
+  call.audit({action: dryRun ? 'import.previewed' : 'import.started', entityId: id, detail: kind});
+  if (dryRun) {
+    return {...(await findImport(call, id)), preview: plan.preview};
+  }
+
+  for (const [position, batch] of batches.entries()) {
+    await db.insert(importBatches).values({importId: id, clinicId, position, ...batch});
+  }
+  await db
+    .update(imports)
+    .set({movedAt: sql`clock_timestamp()`})
+    .where(eq(imports.id, id));
+  if (plan.lastNumber > 0) {
+    await reserveCodes(call, clinicId, plan.lastNumber);
+  }
+  // A small file is finished by the time of the reply.
+  if (await saveNextBatch(call, id)) {
+    call.enqueue(continueImport, {id});
+  }
+  return findImport(call, id);
+};
