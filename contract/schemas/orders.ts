@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
+import {problem} from '../problems/problems';
 import {CENTRE_TYPES} from './centres';
 import {idField, idInput, instantField, pageQuery, requiredTextInput, textInput} from './common';
 import {prescriptionSchema} from './prescriptions';
 
 export const ORDER_STATUSES = ['ordered', 'received', 'resulted', 'cancelled'] as const;
-export const MAX_TESTS_AT_ONCE = 30;
+export const MAX_TEST_NAME_LENGTH = 200;
+const MAX_TESTS_AT_ONCE = 30;
 
 /** All that a lab or an imaging centre may know of a patient. */
 const referredPatientSchema = prescriptionSchema.shape.signed
@@ -33,7 +35,10 @@ export const orderSchema = z.object({
   isUnlinked: z.boolean(),
 });
 
-const testInput = z.object({id: idInput.optional(), testType: requiredTextInput(200)});
+const testInput = z.object({
+  id: idInput.optional(),
+  testType: requiredTextInput(MAX_TEST_NAME_LENGTH),
+});
 const referralInput = z.object({
   visitId: idInput,
   centreId: idInput,
@@ -44,6 +49,15 @@ export const placeOrderInput = referralInput.extend(testInput.shape);
 export const placeOrdersInput = referralInput.extend({
   tests: z.array(testInput).min(1).max(MAX_TESTS_AT_ONCE),
 });
+
+/** A test that is typed counts, whether or not it has been added to the chosen ones. */
+export const orderForm = referralInput
+  .pick({note: true})
+  .extend({tests: z.array(z.string()), typed: textInput(MAX_TEST_NAME_LENGTH)})
+  .refine(({tests, typed}) => tests.length > 0 || typed, {
+    path: ['typed'],
+    error: problem('tests_missing'),
+  });
 
 export const changeOrderInput = z.object({status: z.enum(['received', 'cancelled'])});
 

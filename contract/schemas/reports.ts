@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {problem} from '../problems/problems';
 import {idField, idInput, instantField, pageQuery, requiredTextInput, textInput} from './common';
 
 export const REPORT_FILE_TYPES = ['application/pdf', 'image/jpeg', 'image/png'] as const;
@@ -34,6 +35,11 @@ export const resultInput = z.object({
   isUrgent: z.stringbool().default(false),
   /** The code on the report. If it is not the order's patient's, the upload is refused. */
   patientCode: requiredTextInput(40).optional(),
+});
+
+export const resultForm = resultInput.pick({summary: true}).extend({
+  isUrgent: z.boolean(),
+  isPatientConfirmed: z.boolean().refine(Boolean, problem('patient_unconfirmed')),
 });
 
 export const outsideReportInput = z.object({

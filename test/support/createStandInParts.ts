@@ -102,6 +102,7 @@ export const createStandInParts = () => {
       save: recordOutput('save'),
       download: recordOutput('download'),
       printPdf: record('printPdf'),
+      printPicture: record('printPicture'),
       printSlip: record('printSlip'),
     },
     notifications: {

@@ -44,6 +44,7 @@ export const browserOutput: Output = {
     }
   },
   save: async content => saveFile(toFile(content)),
+  printPicture: async content => (await import('./printing')).printPicture(toFile(content)),
   printPdf: async ({bytes}) => (await import('./printing')).printPdf(bytes),
   printSlip: async slip => (await import('./printing')).printSlip(slip),
   download: download =>

@@ -25,6 +25,16 @@ const print = (pages: HTMLCanvasElement[], width: string) => {
 
 export const printSlip = async (slip: Slip) => print([await drawSlip(slip)], SLIP_WIDTH);
 
+export const printPicture = async (picture: Blob) => {
+  const bitmap = await createImageBitmap(picture);
+  const page = Object.assign(document.createElement('canvas'), {
+    width: bitmap.width,
+    height: bitmap.height,
+  });
+  page.getContext('2d')?.drawImage(bitmap, 0, 0);
+  print([page], '100%');
+};
+
 export const printPdf = async (bytes: Uint8Array) => {
   const {openBrowserPdf} = await import('./openBrowserPdf');
   const task = openBrowserPdf(bytes);

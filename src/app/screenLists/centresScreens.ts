@@ -1,3 +1,68 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Inbox from 'lucide-react-native/icons/inbox';
+
+import {useInboxCount} from '../../features/api/orders/useInboxCount';
 import type {ScreenEntry} from '../screenEntry';
 
-export const centresScreens: ScreenEntry[] = [];
+export const centresScreens: ScreenEntry[] = [
+  {
+    name: 'Orders',
+    load: () => import('../../screens/doctor/OrdersScreen').then(m => m.OrdersScreen),
+    path: 'orders',
+    titleKey: 'common:tabs.orders',
+    audience: ['doctor'],
+    tab: {icon: FlaskConical, useBadge: useInboxCount},
+  },
+  {
+    name: 'Incoming',
+    load: () => import('../../screens/centre/IncomingScreen').then(m => m.IncomingScreen),
+    path: 'incoming',
+    titleKey: 'common:tabs.incoming',
+    audience: ['centre'],
+    tab: {icon: Inbox, useBadge: useInboxCount},
+  },
+  {
+    name: 'Done',
+    load: () => import('../../screens/centre/DoneScreen').then(m => m.DoneScreen),
+    path: 'done',
+    titleKey: 'common:tabs.done',
+    audience: ['centre'],
+    tab: {icon: CircleCheck},
+  },
+  {
+    name: 'Order',
+    load: () => import('../../screens/records/OrderScreen').then(m => m.OrderScreen),
+    path: 'orders/:orderId',
+    titleKey: 'centres:order.title',
+    audience: ['doctor', 'staff', 'centre'],
+  },
+  {
+    name: 'Report',
+    load: () => import('../../screens/records/ReportScreen').then(m => m.ReportScreen),
+    path: 'reports/:reportId',
+    titleKey: 'centres:report.title',
+    audience: ['doctor', 'staff', 'patient', 'centre'],
+  },
+  {
+    name: 'Dispense',
+    load: () => import('../../screens/centre/DispenseScreen').then(m => m.DispenseScreen),
+    path: 'dispense/:prescriptionId',
+    titleKey: 'centres:dispense.title',
+    audience: ['centre'],
+  },
+  {
+    name: 'OwnCentre',
+    load: () => import('../../screens/centre/OwnCentreScreen').then(m => m.OwnCentreScreen),
+    path: 'centre',
+    titleKey: 'centres:own.title',
+    audience: ['centre'],
+  },
+  {
+    name: 'Centres',
+    load: () => import('../../screens/staff/CentresScreen').then(m => m.CentresScreen),
+    path: 'centres',
+    titleKey: 'centres:partners.title',
+    audience: ['admin'],
+  },
+];

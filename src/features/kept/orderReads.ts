@@ -1,3 +1,5 @@
-import type {KeptReads} from './keep';
+import {centresApi} from '../api/centres/centresApi';
+import {keep, type KeptReads} from './keep';
 
-export const orderReads: KeptReads = () => [];
+export const orderReads: KeptReads = ({role}) =>
+  role === 'doctor' || role === 'centre' ? [keep(centresApi.endpoints.centres, undefined)] : [];

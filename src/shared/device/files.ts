@@ -86,6 +86,7 @@ export type Output = {
   share: (content: FileContent) => Promise<OutputResult>;
   save: (content: FileContent) => Promise<OutputResult>;
   printPdf: (content: FileContent) => Promise<void>;
+  printPicture: (content: FileContent) => Promise<void>;
   printSlip: (slip: Slip) => Promise<void>;
   /** Streams to disk, for files too large to hold in memory. Rejects with a `DownloadError`. */
   download: (download: Download) => Promise<OutputResult>;

@@ -58,16 +58,19 @@ export const createPhoneOutput = (serverUrl: string, scratch: ScratchFolder): Ou
     }
   };
 
+  // Both phones offer their printers in the share sheet.
+  const print: Output['printPdf'] = async content => {
+    await share(content);
+  };
+
   return {
     share,
     save: async content => {
       const path = await scratch.write(content);
       return saveAs(path, content).finally(() => scratch.remove(path));
     },
-    // Both phones offer their printers in the share sheet.
-    printPdf: async content => {
-      await share(content);
-    },
+    printPdf: print,
+    printPicture: print,
     printSlip: async slip => {
       await share({
         name: `token-${slip.figure}.png`,

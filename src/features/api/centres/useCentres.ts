@@ -1,0 +1,14 @@
+import type {Centre} from '../../../../contract/schemas/centres';
+import {useAppSelector} from '../../redux/hooks';
+import {placeOrders} from '../orders/orderWrites';
+import {useListSource} from '../useSource';
+import {useCentresQuery} from './centresApi';
+
+/** A clinic's linked centres. A centre's user gets their own alone. */
+export const useCentres = () => useListSource<Centre>(useCentresQuery());
+
+export const useLastCentreId = () => {
+  const unsent = useAppSelector(placeOrders.selectPending).at(-1);
+  const {data} = useCentresQuery();
+  return unsent?.input.centreId ?? data?.lastUsedId;
+};

@@ -1,0 +1,3 @@
+import {CentreInbox} from '../../widgets/centres/CentreInbox';
+
+export const IncomingScreen = () => <CentreInbox view="incoming" />;

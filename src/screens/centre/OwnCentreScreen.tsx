@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import {useTranslation} from 'react-i18next';
+
+import {linkCentreInput} from '../../../contract/schemas/centres';
+import {useLinkClinicMutation} from '../../features/api/centres/centresApi';
+import {useCentres} from '../../features/api/centres/useCentres';
+import type {RouteProps} from '../../features/navigation/routes';
+import {useMember} from '../../features/session/useSession';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Card} from '../../shared/ui/Card';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {EditSheet} from '../../shared/ui/modals/EditSheet';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {AccountRow} from '../../widgets/accounts/AccountRow';
+import {SignOutRow} from '../../widgets/accounts/SignOutRow';
+
+export const OwnCentreScreen = ({navigation}: RouteProps<'OwnCentre'>) => {
+  const {t} = useTranslation('centres', {keyPrefix: 'own'});
+  const member = useMember();
+  const toaster = useToaster();
+  const centres = useCentres();
+  const [link] = useLinkClinicMutation();
+  const [isLinking, setIsLinking] = useState(false);
+
+  const handleLink = async (code: string) => {
+    await link(code).unwrap();
+    toaster.success(t('linked'));
+  };
+
+  return (
+    <Screen title={t('title')} subtitle={member?.placeName}>
+      <DataList
+        source={{...centres, items: centres.items?.[0]?.clinics}}
+        keyOf={clinic => clinic.id}
+        captionOf={() => t('clinics')}
+        renderRow={({name}) => <ListRow title={name} leading={<InitialsBadge name={name} />} />}
+        empty={{icon: KeyRound, title: t('noClinics'), text: t('codeHint')}}
+        header={
+          <Card variant="rows">
+            {member?.isAdmin && (
+              <SettingsRow icon={KeyRound} label={t('link')} onPress={() => setIsLinking(true)} />
+            )}
+            {member?.isAdmin && (
+              <SettingsRow
+                icon={UsersRound}
+                label={t('users')}
+                onPress={() => navigation.navigate('Members')}
+              />
+            )}
+            <AccountRow />
+            <SignOutRow />
+          </Card>
+        }
+      />
+      <EditSheet
+        isOpen={isLinking}
+        title={t('link')}
+        label={t('code')}
+        field={{hint: t('codeHint'), autoCapitalize: 'characters', autoCorrect: false}}
+        schema={linkCentreInput.shape.code}
+        saveLabel={t('linkAction')}
+        onSave={handleLink}
+        onClose={() => setIsLinking(false)}
+      />
+    </Screen>
+  );
+};

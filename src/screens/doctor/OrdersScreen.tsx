@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ORDER_STATUSES} from '../../../contract/schemas/orders';
+import {useOrders} from '../../features/api/orders/useOrders';
+import {useSettled} from '../../features/clock/useSettled';
+import {ChoiceChips} from '../../shared/ui/ChoiceChips';
+import {SearchField} from '../../shared/ui/fields/SearchField';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {OrderRow} from '../../widgets/orders/OrderRow';
+import {useWhen} from '../../widgets/orders/useWhen';
+import {UnseenResults} from '../../widgets/reports/UnseenResults';
+
+const FILTERS = ['all', ...ORDER_STATUSES] as const;
+
+export const OrdersScreen = () => {
+  const {t} = useTranslation(['centres', 'common']);
+  const when = useWhen();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [text, setText] = useState('');
+  const q = useSettled(text.trim()) || undefined;
+  const status = filter === 'all' ? undefined : filter;
+  const source = useOrders({status, q});
+
+  return (
+    <Screen title={t('common:tabs.orders')} actions={<NoticeBell />}>
+      <DataList
+        source={source}
+        header={
+          <>
+            <UnseenResults />
+            <Gutter>
+              <SearchField label={t('search.label')} value={text} onChangeText={setText} />
+              <ChoiceChips
+                isCompact
+                isSingleLine
+                label={t('orders.filter')}
+                options={FILTERS.map(value => ({value, label: t(`statuses.${value}`)}))}
+                value={filter}
+                onChange={setFilter}
+              />
+            </Gutter>
+          </>
+        }
+        keyOf={order => order.id}
+        captionOf={order => when.day(order.createdAt)}
+        renderRow={order => (
+          <OrderRow namesPatient order={order} note={when.time(order.createdAt)} />
+        )}
+        empty={{
+          icon: CENTRE_ICONS.lab,
+          title: t(q || status ? 'search.noMatch' : 'orders.empty'),
+          text: t(q || status ? 'orders.noMatchHelp' : 'orders.emptyHelp'),
+        }}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import {useOrder} from '../../features/api/orders/useOrders';
+import type {RouteProps} from '../../features/navigation/routes';
+import {useMember} from '../../features/session/useSession';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {CentreOrder} from '../../widgets/orders/CentreOrder';
+import {ClinicOrder} from '../../widgets/orders/ClinicOrder';
+
+export const OrderScreen = ({route: {params}}: RouteProps<'Order'>) => {
+  const {t} = useTranslation('centres');
+  const source = useOrder(params.orderId);
+  const Order = useMember()?.role === 'centre' ? CentreOrder : ClinicOrder;
+
+  return source.data ? (
+    <Order key={source.data.id} order={source.data} source={source} />
+  ) : (
+    <Screen title={t('order.title')}>
+      <NotLoaded source={source} />
+    </Screen>
+  );
+};

@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import Send from 'lucide-react-native/icons/send';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {type Centre, inviteCentreInput} from '../../../contract/schemas/centres';
+import {
+  useInviteCentreAgainMutation,
+  useUnlinkCentreMutation,
+} from '../../features/api/centres/centresApi';
+import {useToaster} from '../../features/toasts/useToaster';
+import {sizes} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {EditSheet} from '../../shared/ui/modals/EditSheet';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
+import {CENTRE_ICONS} from './centreIcons';
+
+export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Centre}) => {
+  const {t} = useTranslation('centres');
+  const toaster = useToaster();
+  const confirm = useConfirm();
+  const [unlink] = useUnlinkCentreMutation();
+  const [inviteAgain] = useInviteCentreAgainMutation();
+  const [isInviting, setIsInviting] = useState(false);
+
+  const handleUnlink = async () => {
+    const text = t(type === 'pharmacy' ? 'partners.unlinkPharmacyHelp' : 'partners.unlinkHelp');
+    if (
+      await confirm({
+        title: t('partners.unlinkQuestion', {name}),
+        text,
+        confirmLabel: t('partners.unlink'),
+        isDanger: true,
+      })
+    ) {
+      await unlink(id).unwrap().catch(toaster.problem);
+    }
+  };
+
+  const handleInvite = async (email: string) => {
+    await inviteAgain({id, email}).unwrap();
+    toaster.success(t('partners.invited', {email}));
+  };
+
+  return (
+    <>
+      <Card variant="rows">
+        <ListRow
+          leading={<IconDisc icon={CENTRE_ICONS[type]} size={sizes.control} />}
+          title={name}
+          subtitle={t(`types.${type}`)}
+          actions={
+            <Button
+              isCompact
+              variant="grey"
+              label={t('partners.unlink')}
+              accessibilityLabel={t('partners.unlinkNamed', {name})}
+              onPress={handleUnlink}
+            />
+          }
+        />
+        {users.map(user => {
+          const title = user.displayName ?? user.email ?? '';
+          return (
+            <ListRow
+              key={user.id}
+              leading={
+                <View style={styles.badge}>
+                  <InitialsBadge name={title} size={36} />
+                </View>
+              }
+              title={title}
+              subtitle={user.displayName ? (user.email ?? '') : t('partners.notJoined')}
+              trailing={
+                user.isAdmin && (
+                  <View>
+                    <StatusTag label={t('partners.admin')} />
+                  </View>
+                )
+              }
+            />
+          );
+        })}
+        {!users.some(user => user.displayName) && (
+          <SettingsRow
+            icon={Send}
+            label={t('partners.inviteAgain')}
+            onPress={() => setIsInviting(true)}
+          />
+        )}
+      </Card>
+      <EditSheet
+        isOpen={isInviting}
+        title={t('partners.inviteAgain')}
+        label={t('partners.email')}
+        initialText={users[0]?.email}
+        schema={inviteCentreInput.shape.email}
+        field={{kind: 'email'}}
+        saveLabel={t('partners.sendInvite')}
+        onSave={handleInvite}
+        onClose={() => setIsInviting(false)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({badge: {width: sizes.control, alignItems: 'center'}});

@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Order} from '../../../contract/schemas/orders';
+import {useOrdersInfiniteQuery} from '../../features/api/orders/ordersApi';
+import {uploadReport} from '../../features/api/reports/reportWrites';
+import {usePagedSource} from '../../features/api/useSource';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useAppSelector} from '../../features/redux/hooks';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {StatusTag} from '../../shared/ui/StatusTag';
+import {OrderTags} from '../orders/OrderTags';
+import {useWhen} from '../orders/useWhen';
+import type {InboxListProps} from './inboxList';
+import {InboxRow} from './InboxRow';
+
+const STATUSES = {incoming: 'ordered,received', done: 'resulted,cancelled'};
+
+export const OrderInbox = ({view, q, ...list}: InboxListProps) => {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const when = useWhen();
+  const source = usePagedSource<Order>(useOrdersInfiniteQuery({status: STATUSES[view], q}));
+  const uploads = useAppSelector(uploadReport.selectPending);
+
+  return (
+    <DataList
+      {...list}
+      source={source}
+      keyOf={order => order.id}
+      captionOf={order => when.day(order.createdAt)}
+      renderRow={order => (
+        <InboxRow
+          patientName={order.patient.name}
+          request={order.testType}
+          sender={`${order.clinicName} · ${order.doctorName}`}
+          time={when.time(order.createdAt)}
+          onPress={() => navigate('Order', {orderId: order.id})}>
+          <OrderTags order={order} />
+          {uploads.some(({input, reply}) => input.orderId === order.id && !reply) && (
+            <StatusTag tone="warning" label={t('states.willSend')} />
+          )}
+        </InboxRow>
+      )}
+    />
+  );
+};

@@ -1,0 +1,33 @@
+import Printer from 'lucide-react-native/icons/printer';
+import {useTranslation} from 'react-i18next';
+
+import {useCentres} from '../../features/api/centres/useCentres';
+import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {CENTRE_ICONS} from './centreIcons';
+
+type PharmacySheetProps = {
+  value: string | null;
+  onSelect: (id: string | null) => void;
+  onClose: () => void;
+};
+
+export const PharmacySheet = (sheet: PharmacySheetProps) => {
+  const {t} = useTranslation('centres');
+  const pharmacies = useCentres().items?.filter(centre => centre.type === 'pharmacy');
+
+  return (
+    <OptionSheet<string | null>
+      {...sheet}
+      title={t('types.pharmacy')}
+      subtitle={pharmacies?.length === 0 ? t('pharmacy.noneLinked') : undefined}
+      options={[
+        ...(pharmacies ?? []).map(({id, name}) => ({
+          value: id,
+          label: name,
+          icon: CENTRE_ICONS.pharmacy,
+        })),
+        {value: null, label: t('pharmacy.none'), icon: Printer},
+      ]}
+    />
+  );
+};

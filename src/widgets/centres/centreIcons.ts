@@ -1,0 +1,16 @@
+import type {LucideIcon} from 'lucide-react-native';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Bone from 'lucide-react-native/icons/bone';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Pill from 'lucide-react-native/icons/pill';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+
+import type {CentreType} from '../../../contract/schemas/centres';
+
+export const CENTRE_ICONS: Record<CentreType, LucideIcon> = {
+  lab: FlaskConical,
+  xray: Bone,
+  sonography: AudioWaveform,
+  ct: ScanLine,
+  pharmacy: Pill,
+};

@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+
+import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
+import {useOrders} from '../../features/api/orders/useOrders';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {OrderRow} from './OrderRow';
+import {useWhen} from './useWhen';
+
+export const AwaitedOrders = ({patientId}: {patientId: string}) => {
+  const {t} = useTranslation('centres');
+  const when = useWhen();
+  const {known} = useOrders({patientId, status: OPEN_ORDER_STATUSES.join()});
+  return (
+    known.length > 0 && (
+      <GroupedCard variant="rows" caption={t('results.awaited')}>
+        {known.map(order => (
+          <OrderRow key={order.id} order={order} note={when.day(order.createdAt)} />
+        ))}
+      </GroupedCard>
+    )
+  );
+};

@@ -1,0 +1,69 @@
+import {useEffect, useState} from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+
+import {receiveOrder} from '../../features/api/orders/orderWrites';
+import type {ShownOrder} from '../../features/api/orders/useOrders';
+import {enqueue} from '../../features/outbox/outboxActions';
+import {useAppDispatch} from '../../features/redux/hooks';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import type {LoadState} from '../../shared/ui/lists/listSource';
+import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {Notice} from '../../shared/ui/Notice';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {ResultFields} from '../reports/ResultFields';
+import {useResultForm} from '../reports/useResultForm';
+import {WaitingUploads} from '../reports/WaitingUploads';
+import {OrderDetails} from './OrderDetails';
+
+export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadState}) => {
+  const {t} = useTranslation('centres');
+  const dispatch = useAppDispatch();
+  const toaster = useToaster();
+  const form = useResultForm(order);
+  const [isAdding, setIsAdding] = useState(false);
+  const {id, patientId, status} = order;
+  const showsForm = status !== 'cancelled' && (status !== 'resulted' || isAdding || form.isDirty);
+
+  useEffect(() => {
+    if (status === 'ordered') {
+      dispatch(enqueue(receiveOrder({id, patientId}))).catch(toaster.problem);
+    }
+  }, [dispatch, toaster, id, patientId, status]);
+
+  return (
+    <ScrollScreen
+      title={t('order.title')}
+      subtitle={order.patient.name}
+      footer={
+        showsForm ? (
+          <>
+            <ProblemNotice problem={form.problem} />
+            <Button label={t('result.submit')} onPress={form.submit} />
+          </>
+        ) : (
+          status === 'resulted' && (
+            <Button
+              variant="tint"
+              icon={Plus}
+              label={t('result.addAnother')}
+              onPress={() => setIsAdding(true)}
+            />
+          )
+        )
+      }>
+      <StaleBanner source={source} />
+      {status === 'cancelled' && (
+        <Gutter>
+          <Notice tone="danger" text={t('order.cancelled')} />
+        </Gutter>
+      )}
+      <OrderDetails order={order} otherParty={order.clinicName} />
+      <WaitingUploads isShown={report => report.orderId === id && report.id !== form.upload.id} />
+      {showsForm && <ResultFields form={form} patient={order.patient} />}
+    </ScrollScreen>
+  );
+};

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+
+import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
+import {cancelOrder} from '../../features/api/orders/orderWrites';
+import type {ShownOrder} from '../../features/api/orders/useOrders';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSend} from '../../features/outbox/useSend';
+import {useMember} from '../../features/session/useSession';
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import type {LoadState} from '../../shared/ui/lists/listSource';
+import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {Notice} from '../../shared/ui/Notice';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {OrderDetails} from './OrderDetails';
+
+export const ClinicOrder = ({order, source}: {order: ShownOrder; source: LoadState}) => {
+  const {t} = useTranslation('centres', {keyPrefix: 'order'});
+  const {navigate} = useAppNavigation();
+  const confirm = useConfirm();
+  const send = useSend();
+  const toaster = useToaster();
+  const isDoctor = useMember()?.role === 'doctor';
+  const isOpen = OPEN_ORDER_STATUSES.includes(order.status);
+
+  const handleCancel = async () => {
+    const title = t('cancelQuestion', {test: order.testType, name: order.patient.name});
+    if (await confirm({title, confirmLabel: t('cancel'), cancelLabel: t('keep'), isDanger: true})) {
+      await send(cancelOrder(order)).catch(toaster.problem);
+    }
+  };
+
+  return (
+    <ScrollScreen
+      title={t('title')}
+      footer={
+        isDoctor && isOpen && <Button variant="grey" label={t('cancel')} onPress={handleCancel} />
+      }>
+      <StaleBanner source={source} />
+      {order.isUnlinked && isOpen && (
+        <Gutter>
+          <Notice tone="warning" text={t('unlinkedHelp', {centre: order.centreName})} />
+        </Gutter>
+      )}
+      <OrderDetails
+        order={order}
+        otherParty={order.centreName}
+        onOpenPatient={() => navigate('PatientDetail', {patientId: order.patientId})}
+      />
+    </ScrollScreen>
+  );
+};

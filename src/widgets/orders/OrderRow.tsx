@@ -1,0 +1,28 @@
+import type {ListedOrder} from '../../features/api/orders/useOrders';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {sizes} from '../../shared/theme/metrics';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {TagRow} from '../../shared/ui/TagRow';
+import {CENTRE_ICONS} from '../centres/centreIcons';
+import {OrderTags} from './OrderTags';
+
+type OrderRowProps = {order: ListedOrder; note: string; namesPatient?: boolean};
+
+export const OrderRow = ({order, note, namesPatient = false}: OrderRowProps) => {
+  const {navigate} = useAppNavigation();
+  return (
+    <ListRow
+      title={namesPatient ? order.patient.name : order.testType}
+      subtitle={namesPatient ? `${order.testType} · ${order.centreName}` : order.centreName}
+      leading={<IconDisc icon={CENTRE_ICONS[order.centreType]} size={sizes.control} />}
+      note={note}
+      onPress={() =>
+        order.isUnsent ? navigate('Outbox') : navigate('Order', {orderId: order.id})
+      }>
+      <TagRow>
+        <OrderTags order={order} />
+      </TagRow>
+    </ListRow>
+  );
+};

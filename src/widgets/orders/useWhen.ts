@@ -1,0 +1,14 @@
+import {useToday} from '../../features/clock/useClock';
+import {calendarDate} from '../../features/localisation/createFormats';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useSession} from '../../features/session/useSession';
+
+/** Words an instant on the clinic's clock, or on the device's at a centre. */
+export const useWhen = () => {
+  const formats = useFormats();
+  const today = useToday();
+  const utcOffsetMin = useSession().clinic?.utcOffsetMin;
+  const day = (instant: string) => formats.day(calendarDate(instant, utcOffsetMin), today);
+  const time = (instant: string) => formats.time(instant, utcOffsetMin);
+  return {day, time, dayAndTime: (instant: string) => `${day(instant)}, ${time(instant)}`};
+};

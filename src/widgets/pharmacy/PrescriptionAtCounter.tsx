@@ -1,0 +1,113 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import {useTranslation} from 'react-i18next';
+
+import type {CounterPrescription} from '../../features/api/pharmacy/dispensing';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {sizes} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {Card} from '../../shared/ui/Card';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {IconButton} from '../../shared/ui/IconButton';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import type {LoadState} from '../../shared/ui/lists/listSource';
+import {Notice} from '../../shared/ui/Notice';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {TagRow} from '../../shared/ui/TagRow';
+import {ReferredPatientRow} from '../centres/ReferredPatientRow';
+import {useWhen} from '../orders/useWhen';
+import {SafetyNotices} from './SafetyNotices';
+import {SupplyItem} from './SupplyItem';
+import {SupplyTags} from './SupplyTags';
+import {useSupply} from './useSupply';
+
+type PrescriptionAtCounterProps = {
+  prescription: CounterPrescription;
+  signed: NonNullable<CounterPrescription['signed']>;
+  source: LoadState;
+};
+
+export const PrescriptionAtCounter = ({
+  prescription,
+  signed: {patient, prescriber, clinic},
+  source,
+}: PrescriptionAtCounterProps) => {
+  const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
+  const {navigate} = useAppNavigation();
+  const when = useWhen();
+  const supply = useSupply(prescription);
+  const {id, status, items, sentAt, createdAt} = prescription;
+
+  // Pinned under the list, where it is seen however far the pharmacist has scrolled.
+  const footers = {
+    draft: null,
+    dispensed: prescription.isUnsent && <Notice tone="warning" text={t('unchecked')} />,
+    cancelled: <Notice tone="danger" title={t('cancelled')} text={t('cancelledHelp')} />,
+    sent: (
+      <>
+        {(source.isOffline || source.problem) && (
+          <Notice tone="warning" title={t('unchecked')} text={t('uncheckedHelp')} />
+        )}
+        <ButtonRow>
+          {supply.isChanged && (
+            <Button variant="grey" label={t('tellDoctor')} onPress={supply.tellDoctor} />
+          )}
+          <Button
+            label={t('action')}
+            isDisabled={!supply.hasAnythingToGive}
+            onPress={supply.dispense}
+          />
+        </ButtonRow>
+      </>
+    ),
+  };
+
+  return (
+    <ScrollScreen
+      title={t('title')}
+      subtitle={patient.name}
+      actions={
+        <IconButton
+          icon={FileText}
+          label={t('pdf')}
+          onPress={() => navigate('PrescriptionPdf', {prescriptionId: id})}
+        />
+      }
+      footer={footers[status]}>
+      <Card variant="rows">
+        <ReferredPatientRow patient={patient} />
+        <ListRow
+          leading={<IconDisc icon={Stethoscope} size={sizes.control} />}
+          title={prescriber.name}
+          subtitle={[
+            prescriber.qualification,
+            prescriber.registrationNumber,
+            clinic.name,
+            clinic.phone,
+          ]
+            .filter(Boolean)
+            .join(' · ')}>
+          <TagRow>
+            <SupplyTags prescription={prescription} />
+          </TagRow>
+        </ListRow>
+      </Card>
+      <SafetyNotices prescription={prescription} />
+      <GroupedCard
+        variant="rows"
+        caption={[t('medicines', {count: items.length}), when.dayAndTime(sentAt ?? createdAt)]}>
+        {items.map((item, index) => (
+          <SupplyItem
+            key={index}
+            item={item}
+            status={status}
+            isMissing={supply.notSupplied.includes(item.medicineId)}
+            onToggle={() => supply.toggle(item.medicineId)}
+          />
+        ))}
+      </GroupedCard>
+    </ScrollScreen>
+  );
+};

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+
+import type {CounterPrescription} from '../../features/api/pharmacy/dispensing';
+import {StatusTag} from '../../shared/ui/StatusTag';
+
+const TONES = {sent: 'accent', dispensed: 'success', cancelled: 'danger'} as const;
+
+export const SupplyTags = ({
+  prescription: {status, isUnsent, notSupplied, lateAllergies, confirmedWarnings},
+}: {
+  prescription: CounterPrescription;
+}) => {
+  const {t} = useTranslation(['centres', 'common']);
+  const hasWarnings = lateAllergies.length + confirmedWarnings.length > 0;
+  return (
+    <>
+      {status !== 'draft' && (
+        <StatusTag tone={TONES[status]} label={t(`dispense.statuses.${status}`)} />
+      )}
+      {status === 'sent' && hasWarnings && (
+        <StatusTag tone="danger" label={t('dispense.hasWarnings')} />
+      )}
+      {notSupplied.length > 0 && (
+        <StatusTag
+          tone="warning"
+          label={t('dispense.notSuppliedCount', {number: notSupplied.length})}
+        />
+      )}
+      {isUnsent && <StatusTag tone="warning" label={t('common:states.willSend')} />}
+    </>
+  );
+};

@@ -1,0 +1,48 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {uploadReport} from '../../features/api/reports/reportWrites';
+import {useFormats} from '../../features/localisation/useFormats';
+import {selectUploadShare} from '../../features/outbox/outboxSlice';
+import {useAppSelector, useIsOffline} from '../../features/redux/hooks';
+import {sizes, space} from '../../shared/theme/metrics';
+import {IconButton} from '../../shared/ui/IconButton';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ProgressBar} from '../../shared/ui/ProgressBar';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
+
+type FileCardProps = {reportId: string; name: string; size: number; onRemove?: () => void};
+
+export const FileCard = ({reportId, name, size, onRemove}: FileCardProps) => {
+  const {t} = useTranslation(['centres', 'common']);
+  const {fileSize} = useFormats();
+  const isOffline = useIsOffline();
+  const write = useAppSelector(uploadReport.selectPending).find(({input}) => input.id === reportId);
+  const share =
+    useAppSelector(state => selectUploadShare(state, write?.key)) ?? Number(!!write?.reply);
+  const isMoving = write && !isOffline;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={
+        isMoving
+          ? t('file.progress', {percent: Math.round(share * 100), size: fileSize(size)})
+          : fileSize(size)
+      }
+      leading={<IconDisc icon={FileText} size={sizes.control} />}
+      actions={
+        onRemove && !write && <IconButton icon={X} label={t('file.remove')} onPress={onRemove} />
+      }>
+      {isMoving && (
+        <ProgressBar label={t('file.uploading')} fraction={share} style={styles.progress} />
+      )}
+      {write && isOffline && <StatusTag tone="warning" label={t('common:states.willSend')} />}
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({progress: {alignSelf: 'stretch', marginTop: space.xs}});

@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import Camera from 'lucide-react-native/icons/camera';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {PickedFile, PickResult} from '../../shared/device/files';
+import {useDevice} from '../../shared/device/useDevice';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {Notice} from '../../shared/ui/Notice';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+
+type FileSourceSheetProps = {onPick: (file: PickedFile) => void; onClose: () => void};
+
+/** It stays open until a file is picked, so a denied camera leaves the other ways in reach. */
+export const FileSourceSheet = ({onPick, onClose}: FileSourceSheetProps) => {
+  const {t} = useTranslation('centres', {keyPrefix: 'file'});
+  const {files} = useDevice();
+  const [fault, setFault] = useState<'denied' | 'unavailable'>();
+
+  const handle = (result: PickResult) => {
+    if (result.status === 'picked') {
+      onClose();
+      onPick(result.file);
+    } else if (result.status !== 'cancelled') {
+      setFault(result.status);
+    }
+  };
+
+  return (
+    <Sheet title={t('attach')} onClose={onClose}>
+      {fault && <Notice tone="warning" text={t(fault)} />}
+      <View>
+        <SettingsRow
+          icon={FolderOpen}
+          label={t('pickFile')}
+          onPress={() => files.pickFile(['pdf', 'jpeg', 'png']).then(handle)}
+        />
+        <SettingsRow
+          icon={Camera}
+          label={t('takePhoto')}
+          onPress={() => files.takePhoto().then(handle)}
+        />
+        <SettingsRow
+          icon={Images}
+          label={t('pickPhoto')}
+          onPress={() => files.pickPhoto().then(handle)}
+        />
+      </View>
+    </Sheet>
+  );
+};

@@ -1,0 +1,45 @@
+import FileImage from 'lucide-react-native/icons/file-image';
+import FileText from 'lucide-react-native/icons/file-text';
+import {useTranslation} from 'react-i18next';
+
+import type {Report} from '../../../contract/schemas/reports';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {sizes} from '../../shared/theme/metrics';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Text} from '../../shared/ui/Text';
+import {useWhen} from '../orders/useWhen';
+import {ReportTags} from './ReportTags';
+
+export const ReportRow = ({
+  report,
+  namesPatient = false,
+}: {
+  report: Report;
+  namesPatient?: boolean;
+}) => {
+  const {t} = useTranslation('centres');
+  const {navigate} = useAppNavigation();
+  const when = useWhen();
+  const standingTone = report.isUrgent ? 'danger' : 'accent';
+
+  return (
+    <ListRow
+      hasChevron
+      title={namesPatient ? `${report.patientName} · ${report.title}` : report.title}
+      subtitle={`${report.centreName ?? t('outside.source')} · ${when.dayAndTime(report.resultedAt)}`}
+      leading={
+        <IconDisc
+          icon={report.fileType === 'application/pdf' ? FileText : FileImage}
+          tone={report.withdrawnAt ? 'neutral' : standingTone}
+          size={sizes.control}
+        />
+      }
+      onPress={() => navigate('Report', {reportId: report.id})}>
+      {!!(report.withdrawalReason ?? report.summary) && (
+        <Text numberOfLines={3}>{report.withdrawalReason ?? report.summary}</Text>
+      )}
+      <ReportTags report={report} />
+    </ListRow>
+  );
+};

@@ -1,0 +1,38 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useInboxCount} from '../../features/api/orders/useInboxCount';
+import {useReports} from '../../features/api/reports/useReports';
+import {Button} from '../../shared/ui/Button';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {ReportRow} from './ReportRow';
+
+const SHOWN_AT_FIRST = 3;
+
+/** The first page only: opening a result takes it off, and the next one moves up. */
+export const UnseenResults = () => {
+  const {t} = useTranslation('centres');
+  const {items = []} = useReports({isUnseen: true});
+  const count = useInboxCount() ?? items.length;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shown = items.filter(
+    (report, index) => isExpanded || report.isUrgent || index < SHOWN_AT_FIRST,
+  );
+
+  return (
+    items.length > 0 && (
+      <GroupedCard variant="rows" caption={t('results.unseen', {count})}>
+        {shown.map(report => (
+          <ReportRow key={report.id} namesPatient report={report} />
+        ))}
+        {shown.length < items.length && (
+          <Button
+            variant="link"
+            label={t('results.showMore')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </GroupedCard>
+    )
+  );
+};
