@@ -21,16 +21,11 @@ const listRuntimePackages = () =>
     .filter(path => path.includes('node_modules') && !path.endsWith(manifest.name))
     .filter(path => !COMPILE_TIME_ONLY.test(path));
 
-/** Puts the server in `folder` with the exact packages that it was tested with. Returns its sources. */
-export const buildServer = async (folder: string) => {
+/** Bundles the entry points into `folder`, beside the data that they read. Returns their sources. */
+export const bundleServer = async (folder: string, entryPoints: string[]) => {
   const {metafile} = await build({
     absWorkingDir: ROOT,
-    entryPoints: [
-      'server/src/main.ts',
-      'server/src/createClinicCommand.ts',
-      'server/src/features/imports/importReader.ts',
-    ],
-    entryNames: '[name]',
+    entryPoints,
     outdir: join(folder, 'src'),
     bundle: true,
     packages: 'external',
@@ -39,26 +34,24 @@ export const buildServer = async (folder: string) => {
     format: 'esm',
     metafile: true,
   });
-  await Promise.all([
-    ...DATA_FOLDERS.map(name =>
-      cp(join(ROOT, 'server', name), join(folder, name), {recursive: true}),
-    ),
-    writeFile(
-      join(folder, 'package.json'),
-      JSON.stringify(
-        {
-          ...manifest,
-          scripts: {serve: 'node src/main.js', 'create-clinic': 'node src/createClinicCommand.js'},
-        },
-        null,
-        2,
-      ),
-    ),
+  for (const name of DATA_FOLDERS) {
+    await cp(join(ROOT, 'server', name), join(folder, name), {recursive: true});
+  }
+  return Object.keys(metafile.inputs);
+};
+
+/** Puts the server in `folder` with the exact packages that it was tested with. Returns its sources. */
+export const buildServer = async (folder: string) => {
+  const sources = await bundleServer(folder, [
+    'server/src/main.ts',
+    'server/src/createClinicCommand.ts',
   ]);
+  const scripts = {serve: 'node src/main.js', 'create-clinic': 'node src/createClinicCommand.js'};
+  await writeFile(join(folder, 'package.json'), JSON.stringify({...manifest, scripts}, null, 2));
   for (const path of listRuntimePackages()) {
     await cp(join(ROOT, path), join(folder, path.slice(path.indexOf('node_modules'))), {
       recursive: true,
     });
   }
-  return Object.keys(metafile.inputs);
+  return sources;
 };
