@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
+import {problem} from '../problems/problems';
 import {ROLES} from './accounts';
+import type {AuditAction} from './auditActions';
 import {
   dateInput,
   idField,
@@ -28,6 +30,17 @@ const auditFilters = z.object({
 
 export const auditQuery = pageQuery.extend(auditFilters.shape);
 
+export const dateRangeForm = z
+  .object({from: dateInput, to: dateInput})
+  .refine(({from, to}) => from <= to, {path: ['to'], error: problem('dates_reversed')});
+
+export const auditedMemberSchema = z.object({
+  id: idField,
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  centreName: z.string().nullable(),
+});
+
 export const auditEntrySchema = z.object({
   id: idField,
   clinicId: idField,
@@ -49,5 +62,7 @@ export const auditEntrySchema = z.object({
 
 export type SavedView = z.infer<typeof savedViewsInput>['views'][number];
 export type AuditFilters = z.infer<typeof auditFilters>;
+export type AuditedMember = z.infer<typeof auditedMemberSchema>;
 export type AuditQuery = z.infer<typeof auditQuery>;
-export type AuditLogEntry = z.infer<typeof auditEntrySchema>;
+export type AuditLogEntry = z.infer<typeof auditEntrySchema> & {action: AuditAction};
+export type DateRange = z.infer<typeof dateRangeForm>;

@@ -7,6 +7,7 @@ import {seedCentres} from './centres';
 import {seedConsult} from './consult';
 import {seedDesk} from './desk';
 import {seedFollowUps} from './followUps';
+import {seedPastDays} from './pastDays';
 
 export const seedDemoOnce = async (place: Place) => {
   if (await place.db.$count(clinics, eq(clinics.id, DEMO_CLINIC_ID))) {
@@ -17,4 +18,5 @@ export const seedDemoOnce = async (place: Place) => {
   await seedConsult(cast);
   await seedCentres(cast);
   await seedFollowUps(cast);
+  await seedPastDays(cast);
 };

@@ -556,4 +556,5 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_entity" ON "audit_log" USING btree ("entity_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_patient" ON "audit_log" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","clinic_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_expiry" ON "idempotency_keys" USING btree ("expires_at");

@@ -1,1 +1,1 @@
-export type TransfersRoutes = {};
+export type TransfersRoutes = {AuditLog: undefined; Summary: undefined; Export: undefined};

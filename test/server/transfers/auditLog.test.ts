@@ -48,6 +48,11 @@ test("is for the clinic's admins, and refuses IDs that are not the clinic's", as
   ]) {
     expect((await person.call('get', `/audit?${query}`)).status).toBe(403);
   }
+  expect((await desk.get('/audit/members')).items.map(({id}) => id)).toEqual([
+    desk.id,
+    doctor.id,
+    pharmacy.id,
+  ]);
   expect(await log(`entityId=${visit.id}`)).toEqual([]);
 });
 

@@ -8,7 +8,6 @@ import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {atClinicTime, shiftDate} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
-import {centreLinks} from '../centres/tables';
 import {followUps} from '../followUps/tables';
 import {medicines} from '../medicines/tables';
 import {patientMerges} from '../merges/tables';
@@ -19,6 +18,7 @@ import {prescriptions} from '../prescriptions/tables';
 import {waitEntries} from '../queue/tables';
 import {reports} from '../reports/tables';
 import {visits} from '../visits/tables';
+import {isNotRefusal, isOfClinicOrItsCentres} from './outsiders';
 
 const RECORDS = [
   patients,
@@ -31,12 +31,6 @@ const RECORDS = [
   followUps,
   medicines,
 ];
-
-export const isNotRefusal = notLike(auditLog.action, '%.refused');
-
-export const isOfClinicOrItsCentres = (clinicId: string) =>
-  sql`(${members.clinicId} = ${clinicId} or ${members.centreId} in (
-    select link.centre_id from ${centreLinks} link where link.clinic_id = ${clinicId}))`;
 
 const requireAny = async ({db}: Call, proofs: SQL[]) => {
   const isProved = or(...proofs.map(proof => sql`exists (select from ${proof})`));

@@ -1,4 +1,4 @@
-import {and, desc, eq, or, sql} from 'drizzle-orm';
+import {and, desc, eq, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
 import type {AuditQuery} from '../../../../contract/schemas/audit';
@@ -12,7 +12,8 @@ import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';
 import {patients} from '../patients/tables';
-import {isNotRefusal, isOfClinicOrItsCentres, matchFilters} from './auditFilters';
+import {matchFilters} from './auditFilters';
+import {mayNameActor} from './outsiders';
 
 const place = z.tuple([instantInput, z.coerce.number().int()]);
 
@@ -22,7 +23,7 @@ export const listAuditLog = async (
 ) => {
   const {db, actor} = call;
   const last = readCursor(cursor, place);
-  const mayBeNamed = or(isNotRefusal, isOfClinicOrItsCentres(actor.clinicId));
+  const mayBeNamed = mayNameActor(actor.clinicId);
   const rows = await db
     .select({
       id: auditLog.id,

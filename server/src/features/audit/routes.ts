@@ -1,8 +1,14 @@
 import {ROLES} from '../../../../contract/schemas/accounts';
-import {auditEntrySchema, auditQuery, savedViewsInput} from '../../../../contract/schemas/audit';
+import {
+  auditedMemberSchema,
+  auditEntrySchema,
+  auditQuery,
+  savedViewsInput,
+} from '../../../../contract/schemas/audit';
 import {pageOf} from '../../../../contract/schemas/common';
 import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
+import {listAuditedMembers} from './listAuditedMembers';
 import {listAuditLog} from './listAuditLog';
 import {reportSavedViews} from './reportSavedViews';
 
@@ -17,6 +23,15 @@ export const auditFeature: Feature = {
       query: auditQuery,
       reply: pageOf(auditEntrySchema),
       handle: (call, {query}) => listAuditLog(call, query),
+    }),
+    route({
+      method: 'get',
+      path: '/audit/members',
+      summary: 'List who the audit log can be filtered by',
+      allow: TEAM,
+      adminOnly: true,
+      reply: pageOf(auditedMemberSchema),
+      handle: listAuditedMembers,
     }),
     route({
       method: 'post',

@@ -1,3 +1,19 @@
-import type {Feature} from '../../shared/http/route';
+import {summaryQuery, summarySchema} from '../../../../contract/schemas/summary';
+import {TEAM} from '../../shared/access/actor';
+import {type Feature, route} from '../../shared/http/route';
+import {readSummary} from './readSummary';
 
-export const summaryFeature: Feature = {routes: []};
+export const summaryFeature: Feature = {
+  routes: [
+    route({
+      method: 'get',
+      path: '/summary',
+      summary: "Sum up the clinic's day or month",
+      allow: TEAM,
+      adminOnly: true,
+      query: summaryQuery,
+      reply: summarySchema,
+      handle: (call, {query}) => readSummary(call, query),
+    }),
+  ],
+};

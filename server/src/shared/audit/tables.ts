@@ -21,5 +21,6 @@ export const auditLog = pgTable(
     primaryKey({columns: [table.clinicId, table.at, table.sequence]}),
     index('audit_log_by_entity').on(table.entityId),
     index('audit_log_by_patient').on(table.patientId),
+    index('audit_log_by_member').on(table.memberId, table.clinicId, table.at, table.sequence),
   ],
 );

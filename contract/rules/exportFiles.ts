@@ -1,0 +1,13 @@
+export const ARCHIVE_TYPE = 'application/zip';
+export const BUNDLE_TYPE = 'application/fhir+json';
+
+export const archiveFile = (today: string) => ({
+  name: `turnwell-${today}.zip`,
+  mimeType: ARCHIVE_TYPE,
+});
+
+/** Named by code, since a file's name shows in places where its content does not. */
+export const bundleFile = (patientCode: string) => ({
+  name: `${patientCode.replace(/[^\w-]/g, '_')}.fhir.json`,
+  mimeType: BUNDLE_TYPE,
+});

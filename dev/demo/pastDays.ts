@@ -1,0 +1,204 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq, lt, sql} from 'drizzle-orm';
+
+import {periodOf, shiftPeriod} from '../../contract/rules/periods';
+import {followUps} from '../../server/src/features/followUps/tables';
+import {orders} from '../../server/src/features/orders/tables';
+import {insertPatients} from '../../server/src/features/patients/insertPatients';
+import {patients} from '../../server/src/features/patients/tables';
+import {takeNumbers} from '../../server/src/features/patients/takeNumbers';
+import {waitEntries} from '../../server/src/features/queue/tables';
+import {reports} from '../../server/src/features/reports/tables';
+import {visits} from '../../server/src/features/visits/tables';
+import {fileChunks} from '../../server/src/shared/files/tables';
+import {atClinicTime, clinicDay, shiftDate} from '../../server/src/shared/time/clinicTime';
+import {later} from '../../server/src/shared/time/later';
+import {drawReportPdf} from '../drawReportPdf';
+import {PASSING_AILMENTS} from './ailments';
+import {type Cast, DEMO_TIMEZONE} from './cast';
+import {insertMany} from './insertMany';
+import {listTownspeople} from './townspeople';
+
+const MINUTE_MS = 60_000;
+const ARRIVALS_BY_WEEKDAY = [0, 19, 14, 13, 14, 15, 21];
+const SURGERY_MIN = 190;
+const TEST = {
+  title: 'Haemoglobin',
+  summary: 'Within the normal range.',
+  rows: [['Haemoglobin', '13.6 g/dL', '12.0 - 16.0']],
+};
+
+/** Scattered between 0 and 1, and the same on every run. */
+const scatter = (seed: number) => Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
+
+/** One doctor's surgery, in which each patient waits for the one before. */
+const holdSurgery = (date: string, opensAt: string, share: number) => {
+  let seed = (Date.parse(date) / 1e5) * share;
+  const between = (least: number, most: number) => least + scatter(seed++) * (most - least);
+  const opening = atClinicTime(DEMO_TIMEZONE, date, opensAt);
+  const at = (minute: number) => later(opening, minute * MINUTE_MS);
+  const count = Math.round(
+    (ARRIVALS_BY_WEEKDAY[new Date(date).getUTCDay()] ?? 0) * share * between(0.8, 1.25),
+  );
+  let freeAt = between(10, 25);
+  return Array.from({length: count}, () => between(0, 1) ** 1.5 * SURGERY_MIN * share)
+    .sort((a, b) => a - b)
+    .map((arrival, place) => {
+      const isSeen = between(0, 1) > 0.06;
+      const call = Math.max(arrival + 2, freeAt);
+      freeAt = call + (isSeen ? between(5, 15) : 1);
+      return {
+        date,
+        token: place + 1,
+        isSeen,
+        arrivedAt: at(arrival),
+        calledAt: at(call),
+        closedAt: at(freeAt),
+        resultedAt: at(freeAt + between(90, 300)),
+      };
+    });
+};
+
+/** Every day since the first of last month, so that the summary has something to show. */
+export const seedPastDays = async ({
+  place: {db, clock},
+  clinicId,
+  doctor,
+  secondDoctor,
+  lab,
+}: Cast) => {
+  const {today} = clinicDay(DEMO_TIMEZONE, clock());
+  const {from} = periodOf('month', shiftPeriod('month', today, -1));
+  const people = listTownspeople(today);
+  const turns = [];
+  for (let date = from; date < today; date = shiftDate(date, 1)) {
+    turns.push(
+      ...holdSurgery(date, '09:30', 1).map(turn => ({...turn, doctorId: doctor.id})),
+      ...holdSurgery(date, '16:30', 0.6).map(turn => ({...turn, doctorId: secondDoctor.id})),
+    );
+  }
+  const tokens = turns.map(({doctorId, ...turn}, place) => {
+    const {id: patientId = '', name = ''} = people[(place * 137) % people.length] ?? {};
+    return {
+      ...turn,
+      name,
+      owners: {clinicId, doctorId, patientId},
+      visitId: randomUUID(),
+      luck: scatter(place + 1),
+    };
+  });
+  const seen = tokens.filter(token => token.isSeen);
+  const tested = seen
+    .filter(({luck}) => luck < 0.12)
+    .map(visit => ({
+      ...visit,
+      orderId: randomUUID(),
+      fileId: randomUUID(),
+      pdf: drawReportPdf({...TEST, centre: 'Deccan Pathology Lab', patient: visit.name}),
+    }));
+  const lastVisits = new Map(seen.map(({owners, date}) => [owners.patientId, date]));
+
+  const [first] = await insertPatients(
+    {db, at: `${from}T03:30:00Z`},
+    clinicId,
+    people.map(person => ({...person, lastVisitDate: lastVisits.get(person.id)})),
+  );
+  // The patients who have a story stay at the top of the recent list.
+  const storied = first?.revision ?? 0;
+  const next = await takeNumbers(db, clinicId, {revisions: storied});
+  await db
+    .update(patients)
+    .set({revision: sql`revision + ${next.revision}`})
+    .where(and(eq(patients.clinicId, clinicId), lt(patients.revision, storied)));
+  // Today's results were submitted in the same second as their orders.
+  await db
+    .update(orders)
+    .set({createdAt: sql`created_at - length(test_type) * interval '11 minutes'`})
+    .where(and(eq(orders.clinicId, clinicId), eq(orders.status, 'resulted')));
+
+  await insertMany(
+    db,
+    visits,
+    seen.map(({owners, visitId, date, calledAt, closedAt}, place) => {
+      const {notes, diagnosis} = PASSING_AILMENTS[place % PASSING_AILMENTS.length] ?? {};
+      return {
+        ...owners,
+        id: visitId,
+        date,
+        notes,
+        diagnosis,
+        status: 'done',
+        createdAt: calledAt,
+        finishedAt: closedAt,
+      } as const;
+    }),
+  );
+  await insertMany(
+    db,
+    waitEntries,
+    tokens.map(({owners, isSeen, visitId, date, token, arrivedAt, calledAt, closedAt}) => ({
+      ...owners,
+      date,
+      token,
+      orderKey: token,
+      joinedAt: arrivedAt,
+      arrivedAt,
+      closedAt,
+      ...(isSeen
+        ? {status: 'done' as const, visitId, calledAt}
+        : {status: 'no_show' as const, visitId: null, calledAt: null}),
+    })),
+  );
+  await insertMany(
+    db,
+    followUps,
+    seen
+      .filter(({luck, date}) => luck > 0.84 && shiftDate(date, 5) < today)
+      .map(
+        ({owners, visitId, date, closedAt, luck}) =>
+          ({
+            ...owners,
+            visitId,
+            dueDate: shiftDate(date, 5),
+            status: luck > 0.98 ? 'scheduled' : 'completed',
+            isReminderOwed: false,
+            datedAt: closedAt,
+            createdAt: closedAt,
+          }) as const,
+      ),
+  );
+  const {centreId} = lab;
+  await insertMany(
+    db,
+    orders,
+    tested.map(({owners, orderId, visitId, closedAt}) => ({
+      ...owners,
+      id: orderId,
+      visitId,
+      centreId,
+      testType: TEST.title,
+      status: 'resulted' as const,
+      createdAt: closedAt,
+    })),
+  );
+  await db
+    .insert(fileChunks)
+    .values(tested.map(({fileId, pdf}) => ({fileId, start: 0, content: pdf})));
+  await insertMany(
+    db,
+    reports,
+    tested.map(({owners, orderId, fileId, pdf, resultedAt}) => ({
+      ...owners,
+      orderId,
+      centreId,
+      title: TEST.title,
+      summary: TEST.summary,
+      seenByDoctor: true,
+      fileId,
+      fileName: `${TEST.title}.pdf`,
+      fileType: 'application/pdf' as const,
+      fileSize: pdf.length,
+      resultedAt,
+    })),
+  );
+};

@@ -1,0 +1,26 @@
+import {and, eq, ne, sql} from 'drizzle-orm';
+
+import type {TeamRole} from '../../shared/access/actor';
+import type {Call} from '../../shared/http/route';
+import {members} from '../accounts/tables';
+import {centres} from '../centres/tables';
+import {isOfClinicOrItsCentres} from './outsiders';
+
+const MAX_LISTED = 2000;
+
+/** The clinic's team, then its centres' users, with those who have since left. */
+export const listAuditedMembers = async ({db, actor}: Call<TeamRole>) => ({
+  items: await db
+    .select({
+      id: members.id,
+      displayName: members.displayName,
+      role: members.role,
+      centreName: centres.name,
+    })
+    .from(members)
+    .leftJoin(centres, eq(centres.id, members.centreId))
+    .where(and(isOfClinicOrItsCentres(actor.clinicId), ne(members.role, 'patient')))
+    .orderBy(sql`${centres.name} nulls first`, members.displayName)
+    .limit(MAX_LISTED),
+  nextCursor: null,
+});

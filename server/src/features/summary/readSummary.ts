@@ -1,0 +1,80 @@
+import {periodOf, shiftPeriod} from '../../../../contract/rules/periods';
+import type {Figures, Summary, SummaryQuery} from '../../../../contract/schemas/summary';
+import type {TeamRole} from '../../shared/access/actor';
+import type {Call} from '../../shared/http/route';
+import {atClinicTime, clinicDay, shiftDate} from '../../shared/time/clinicTime';
+import {selectFigures} from './selectFigures';
+
+const USUAL_HOURS = [9, 20];
+const EARLIER_BY = {day: 7, month: 1};
+
+const NOTHING: Figures = {
+  seen: 0,
+  waitMin: null,
+  longestWaitMin: null,
+  consultMin: null,
+  tokens: 0,
+  noShows: 0,
+  followUpsDue: 0,
+  followUpsKept: 0,
+  results: 0,
+  turnaroundMin: null,
+};
+
+const spanning = (numbers: number[]) => {
+  const first = Math.min(...numbers);
+  return Array.from({length: Math.max(...numbers) - first + 1}, (_, step) => first + step);
+};
+
+export const readSummary = async (
+  {db, actor, now}: Call<TeamRole>,
+  {period, date}: SummaryQuery,
+): Promise<Summary> => {
+  const {timezone} = actor.clinic;
+  const {today} = clinicDay(timezone, now);
+
+  const measure = async (day: string) => {
+    const {from, to} = periodOf(period, day);
+    const rows = await selectFigures(db, {
+      clinicId: actor.clinicId,
+      timezone,
+      today,
+      period,
+      from,
+      to,
+      startsAt: atClinicTime(timezone, from, '00:00'),
+      endsAt: atClinicTime(timezone, shiftDate(to, 1), '00:00'),
+    });
+    return {from, to, rows, total: rows.find(row => row.slot === null && !row.doctorId) ?? NOTHING};
+  };
+
+  const [{from, to, rows, total}, earlier] = await Promise.all([
+    measure(date ?? today),
+    measure(shiftPeriod(period, date ?? today, -EARLIER_BY[period])),
+  ]);
+  const figuresOf = (slot: number) => rows.find(row => row.slot === slot) ?? NOTHING;
+  const listHours = () =>
+    spanning([...USUAL_HOURS, ...rows.flatMap(row => row.slot ?? [])]).map(hour => ({
+      ...figuresOf(hour),
+      date: from,
+      hour,
+    }));
+  const listDays = () =>
+    spanning([1, Number(to.slice(8))]).map(day => ({
+      ...figuresOf(day),
+      date: shiftDate(from, day - 1),
+      hour: null,
+    }));
+
+  return {
+    period,
+    from,
+    to,
+    total,
+    earlier: {...earlier.total, from: earlier.from},
+    slots: period === 'day' ? listHours() : listDays(),
+    doctors: rows.flatMap(({doctorId: id, displayName, ...figures}) =>
+      id && displayName ? {...figures, id, displayName} : [],
+    ),
+  };
+};

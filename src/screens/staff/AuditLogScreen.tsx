@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import {useTranslation} from 'react-i18next';
+
+import type {AuditLogEntry} from '../../../contract/schemas/audit';
+import {useAuditLogInfiniteQuery} from '../../features/api/audit/auditApi';
+import {usePagedSource} from '../../features/api/useSource';
+import {useToday} from '../../features/clock/useClock';
+import {calendarDate} from '../../features/localisation/createFormats';
+import {useFormats} from '../../features/localisation/useFormats';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {AuditFilterBar, type ChosenFilters} from '../../widgets/audit/AuditFilterBar';
+import {AuditRow} from '../../widgets/audit/AuditRow';
+
+export const AuditLogScreen = () => {
+  const {t} = useTranslation('transfers');
+  const {day} = useFormats();
+  const today = useToday();
+  const [filters, setFilters] = useState<ChosenFilters>({});
+  const {patient, member, dates} = filters;
+  const source = usePagedSource<AuditLogEntry>(
+    useAuditLogInfiniteQuery({patientId: patient?.id, memberId: member?.id, ...dates}),
+  );
+  const empty =
+    patient || member || dates
+      ? {
+          title: t('audit.noMatch'),
+          text: t('audit.noMatchHelp'),
+          action: {label: t('audit.clearFilters'), onPress: () => setFilters({})},
+        }
+      : {title: t('audit.empty'), text: t('audit.emptyHelp')};
+
+  return (
+    <Screen title={t('audit.title')}>
+      <DataList
+        source={source}
+        header={<AuditFilterBar value={filters} onChange={setFilters} />}
+        keyOf={entry => entry.id}
+        captionOf={entry => day(calendarDate(entry.at, entry.utcOffsetMin), today)}
+        renderRow={entry => <AuditRow entry={entry} />}
+        empty={{icon: ScrollText, ...empty}}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,65 @@
+import Download from 'lucide-react-native/icons/download';
+import FileImage from 'lucide-react-native/icons/file-image';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Hospital from 'lucide-react-native/icons/hospital';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {Notice} from '../../shared/ui/Notice';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {Text} from '../../shared/ui/Text';
+import {space} from '../../shared/theme/metrics';
+import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
+import {useDownload} from '../../widgets/exports/useDownload';
+
+const CONTENTS = [
+  {part: 'records', icon: FileSpreadsheet},
+  {part: 'reports', icon: FileImage},
+  {part: 'clinic', icon: Hospital},
+] as const;
+
+export const ExportScreen = () => {
+  const {t} = useTranslation('transfers');
+  const {progress, downloadClinic} = useDownload();
+
+  return (
+    <ScrollScreen title={t('export.title')} width="form">
+      <Card variant="text">
+        <Text variant="title">{t('export.heading')}</Text>
+        <Text tone="secondary">{t('export.intro')}</Text>
+        {CONTENTS.map(({part, icon}) => (
+          <ListRow
+            key={part}
+            leading={<IconDisc icon={icon} />}
+            title={t(`export.contents.${part}.title`)}
+            subtitle={t(`export.contents.${part}.text`)}
+            style={styles.part}
+          />
+        ))}
+        <Notice tone="warning" text={t('export.caution')} />
+        <Button
+          label={t('export.download')}
+          icon={Download}
+          onPress={downloadClinic}
+          style={styles.button}
+        />
+        {!!progress && (
+          <Text variant="small" tone="secondary" style={styles.progress}>
+            {progress}
+          </Text>
+        )}
+      </Card>
+      <ExportPatientCard />
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  part: {paddingHorizontal: 0, paddingVertical: space.xs},
+  button: {marginTop: space.sm},
+  progress: {textAlign: 'center'},
+});

@@ -1,0 +1,50 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {periodOf} from '../../../contract/rules/periods';
+import {useSummaryQuery} from '../../features/api/summary/summaryApi';
+import {useRecordSource} from '../../features/api/useSource';
+import {useToday} from '../../features/clock/useClock';
+import {space} from '../../shared/theme/metrics';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {type ChosenPeriod, PeriodPicker} from '../../widgets/summary/PeriodPicker';
+import {SummaryFigures} from '../../widgets/summary/SummaryFigures';
+
+export const SummaryScreen = () => {
+  const {t} = useTranslation('transfers');
+  const today = useToday();
+  const page = useRef<ScrollView>(null);
+  const [{period, date}, choose] = useState<ChosenPeriod>({period: 'day', date: today});
+  const source = useRecordSource(useSummaryQuery({period, date: periodOf(period, date).from}));
+  const refreshControl = useRefreshControl(source.refresh);
+
+  const openDay = (day: string) => {
+    choose({period: 'day', date: day});
+    page.current?.scrollTo({y: 0, animated: false});
+  };
+
+  return (
+    <Screen title={t('summary.title')} width="full">
+      <ScrollView ref={page} refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <Gutter>
+          <PeriodPicker period={period} date={date} onChange={choose} />
+        </Gutter>
+        {source.data ? (
+          <>
+            <StaleBanner source={source} />
+            <SummaryFigures summary={source.data} onOpenDay={openDay} />
+          </>
+        ) : (
+          <NotLoaded source={source} />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({content: {gap: space.md, paddingBottom: space.xl}});

@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+
+import type {DateRange} from '../../../contract/schemas/audit';
+import {useFormats} from '../../features/localisation/useFormats';
+import {Chip} from '../../shared/ui/Chip';
+import {ChipRow} from '../../shared/ui/ChipRow';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {PatientPicker} from '../patients/PatientPicker';
+import {DateRangeSheet} from './DateRangeSheet';
+import {MemberFilterSheet} from './MemberFilterSheet';
+
+const FILTERS = ['patient', 'member', 'dates'] as const;
+
+type Filter = (typeof FILTERS)[number];
+type Person = {id: string; name: string};
+
+export type ChosenFilters = {patient?: Person; member?: Person; dates?: DateRange};
+
+type AuditFilterBarProps = {value: ChosenFilters; onChange: (filters: ChosenFilters) => void};
+
+export const AuditFilterBar = ({value, onChange}: AuditFilterBarProps) => {
+  const {t} = useTranslation('transfers');
+  const {date} = useFormats();
+  const [open, setOpen] = useState<Filter>();
+  const {patient, member, dates} = value;
+  const names = {
+    patient: patient?.name,
+    member: member?.name,
+    dates: dates && [...new Set([date(dates.from), date(dates.to)])].join(' – '),
+  };
+
+  const close = () => setOpen(undefined);
+  const change = (changes: ChosenFilters) => {
+    close();
+    onChange({...value, ...changes});
+  };
+
+  const renderChip = (filter: Filter) => {
+    const name = names[filter];
+    return (
+      <Chip
+        key={filter}
+        role="button"
+        tone="accent"
+        isCompact
+        isSelected={!!name}
+        label={name ?? t(`audit.filters.${filter}`)}
+        accessibilityLabel={name && t('audit.removeFilter', {name})}
+        trailingIcon={name ? X : ChevronDown}
+        onPress={() => (name ? change({[filter]: undefined}) : setOpen(filter))}
+      />
+    );
+  };
+
+  return (
+    <Gutter>
+      <ChipRow>{FILTERS.map(renderChip)}</ChipRow>
+      {open === 'patient' && (
+        <Sheet title={t('audit.filters.patient')} onClose={close} hasList>
+          <PatientPicker onPick={picked => change({patient: picked})} />
+        </Sheet>
+      )}
+      {open === 'member' && (
+        <MemberFilterSheet onPick={picked => change({member: picked})} onClose={close} />
+      )}
+      {open === 'dates' && (
+        <DateRangeSheet onPick={picked => change({dates: picked})} onClose={close} />
+      )}
+    </Gutter>
+  );
+};

@@ -1,0 +1,37 @@
+import {memo} from 'react';
+import Download from 'lucide-react-native/icons/download';
+import Eye from 'lucide-react-native/icons/eye';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import type {AuditLogEntry} from '../../../contract/schemas/audit';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Text} from '../../shared/ui/Text';
+import {useAuditWording} from './useAuditWording';
+
+const CHANGE = {icon: PenLine, tone: 'accent'} as const;
+const MARKS = [
+  {verbs: /\.refused/, icon: ShieldX, tone: 'danger'},
+  {
+    verbs: /\.(held|warningConfirmed|allergyFlagged|withdrawn)/,
+    icon: TriangleAlert,
+    tone: 'warning',
+  },
+  {verbs: /\.(exported|downloaded)/, icon: Download, tone: 'success'},
+  {verbs: /\.(viewed|previewed|opened|seen)/, icon: Eye, tone: 'neutral'},
+] as const;
+
+export const AuditRow = memo(({entry}: {entry: AuditLogEntry}) => {
+  const {what, who, detail, time} = useAuditWording(entry);
+  const {icon, tone} = MARKS.find(({verbs}) => verbs.test(entry.action)) ?? CHANGE;
+  const {patient} = entry;
+
+  return (
+    <ListRow leading={<IconDisc icon={icon} tone={tone} />} title={what} subtitle={who} note={time}>
+      {patient && <Text variant="small">{`${patient.name} · ${patient.code}`}</Text>}
+      {!!detail && <Text variant="small">{detail}</Text>}
+    </ListRow>
+  );
+});

@@ -1,0 +1,50 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {shiftPeriod} from '../../../contract/rules/periods';
+import {type DateRange, dateRangeForm} from '../../../contract/schemas/audit';
+import {useToday} from '../../features/clock/useClock';
+import {Button} from '../../shared/ui/Button';
+import {Chip} from '../../shared/ui/Chip';
+import {ChipRow} from '../../shared/ui/ChipRow';
+import {FormDateField} from '../../shared/ui/fields/FormDateField';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+
+const RECENT_SPANS_DAYS = [7, 30];
+
+type DateRangeSheetProps = {onPick: (range: DateRange) => void; onClose: () => void};
+
+export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
+  const {t} = useTranslation(['transfers', 'common']);
+  const today = useToday();
+  const yesterday = shiftPeriod('day', today, -1);
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(dateRangeForm),
+    defaultValues: {from: '', to: today},
+  });
+  const shortcuts = [
+    {label: t('common:day.today'), from: today, to: today},
+    {label: t('common:day.yesterday'), from: yesterday, to: yesterday},
+    ...RECENT_SPANS_DAYS.map(days => ({
+      label: t('audit.lastDays', {days}),
+      from: shiftPeriod('day', today, 1 - days),
+      to: today,
+    })),
+  ];
+
+  return (
+    <Sheet
+      title={t('audit.filters.dates')}
+      onClose={onClose}
+      footer={<Button label={t('audit.show')} onPress={handleSubmit(range => onPick(range))} />}>
+      <ChipRow>
+        {shortcuts.map(({label, ...range}) => (
+          <Chip key={label} label={label} isCompact onPress={() => onPick(range)} />
+        ))}
+      </ChipRow>
+      <FormDateField control={control} name="from" label={t('audit.from')} max={today} />
+      <FormDateField control={control} name="to" label={t('audit.to')} max={today} />
+    </Sheet>
+  );
+};

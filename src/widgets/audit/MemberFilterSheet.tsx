@@ -1,0 +1,38 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import {useTranslation} from 'react-i18next';
+
+import type {AuditedMember} from '../../../contract/schemas/audit';
+import {useAuditedMembersQuery} from '../../features/api/audit/auditApi';
+import {useListSource} from '../../features/api/useSource';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+
+type MemberFilterSheetProps = {
+  onPick: (member: {id: string; name: string}) => void;
+  onClose: () => void;
+};
+
+export const MemberFilterSheet = ({onPick, onClose}: MemberFilterSheetProps) => {
+  const {t} = useTranslation(['transfers', 'common']);
+  const source = useListSource<AuditedMember>(useAuditedMembersQuery());
+
+  return (
+    <Sheet title={t('audit.filters.member')} onClose={onClose} hasList>
+      <DataList
+        source={source}
+        keyOf={member => member.id}
+        renderRow={({id, displayName: name, role, centreName}) => (
+          <ListRow
+            leading={<InitialsBadge name={name} />}
+            title={name}
+            subtitle={centreName ?? t(`common:roles.${role}`)}
+            onPress={() => onPick({id, name})}
+          />
+        )}
+        empty={{icon: UsersRound, text: t('audit.noMembers')}}
+      />
+    </Sheet>
+  );
+};

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+
+import type {AuditLogEntry} from '../../../contract/schemas/audit';
+import {useFormats} from '../../features/localisation/useFormats';
+
+export const useAuditWording = (entry: AuditLogEntry) => {
+  const {t, i18n} = useTranslation(['transfers', 'common']);
+  const formats = useFormats();
+  const {action, member} = entry;
+
+  const describeActor = () => {
+    if (member) {
+      return `${member.displayName} · ${entry.centreName ?? t(`common:roles.${member.role}`)}`;
+    }
+    return entry.isOutsider ? t('audit.outsider') : undefined;
+  };
+
+  const describeDetail = (detail: string) => {
+    if (action.endsWith('.viewedOffline')) {
+      return t('audit.viewedAt', {time: formats.dateTime(detail, entry.utcOffsetMin)});
+    }
+    if (action.startsWith('followUp.')) {
+      return t('audit.due', {date: formats.date(detail)});
+    }
+    if (action === 'clinic.edited' || action.startsWith('import.')) {
+      const subjects: Record<string, string> = t('audit.subjects', {returnObjects: true});
+      return detail.replace(/\w+/g, name => subjects[name] ?? name);
+    }
+    return detail;
+  };
+
+  return {
+    // A phone can be a release behind its server.
+    what: i18n.exists(`transfers:audit.actions.${action}`) ? t(`audit.actions.${action}`) : action,
+    who: describeActor(),
+    detail: entry.detail && describeDetail(entry.detail),
+    time: formats.time(entry.at, entry.utcOffsetMin),
+  };
+};

@@ -1,0 +1,66 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Summary} from '../../../contract/schemas/summary';
+import {useFormats} from '../../features/localisation/useFormats';
+import {space} from '../../shared/theme/metrics';
+import {Card} from '../../shared/ui/Card';
+import {EmptyState} from '../../shared/ui/EmptyState';
+import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {FigureRow} from './FigureRow';
+import {MeasureCard} from './MeasureCard';
+import {hasActivity, useMeasures} from './useMeasures';
+import {useSlotName} from './useSlotName';
+
+type SummaryFiguresProps = {summary: Summary; onOpenDay: (date: string) => void};
+
+export const SummaryFigures = ({summary, onOpenDay}: SummaryFiguresProps) => {
+  const {t} = useTranslation('transfers');
+  const {weekdayDate} = useFormats();
+  const nameOf = useSlotName();
+  const measures = Object.values(useMeasures());
+  const slots = summary.slots.filter(hasActivity);
+
+  if (!hasActivity(summary.total)) {
+    return (
+      <EmptyState icon={ChartColumn} title={t('summary.empty')} text={t('summary.emptyHelp')} />
+    );
+  }
+  return (
+    <>
+      <View style={styles.cards}>
+        {measures.map(measure => (
+          <MeasureCard key={measure.title} measure={measure} summary={summary} />
+        ))}
+      </View>
+      {summary.doctors.length > 1 && (
+        <>
+          <SectionHeading title={t('summary.byDoctor')} />
+          <Card variant="rows">
+            {summary.doctors.map(doctor => (
+              <FigureRow key={doctor.id} name={doctor.displayName} figures={doctor} />
+            ))}
+          </Card>
+        </>
+      )}
+      {slots.length > 0 && <SectionHeading title={t(`summary.bySlot.${summary.period}`)} />}
+      <Card variant="rows">
+        {slots.map(slot =>
+          slot.hour === null ? (
+            <FigureRow
+              key={slot.date}
+              name={weekdayDate(slot.date)}
+              figures={slot}
+              onPress={() => onOpenDay(slot.date)}
+            />
+          ) : (
+            <FigureRow key={slot.hour} name={nameOf(slot)} figures={slot} />
+          ),
+        )}
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({cards: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md}});
