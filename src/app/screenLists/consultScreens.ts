@@ -1,3 +1,5 @@
+import Settings from 'lucide-react-native/icons/settings';
+
 import type {ScreenEntry} from '../screenEntry';
 
 export const consultScreens: ScreenEntry[] = [
@@ -22,6 +24,14 @@ export const consultScreens: ScreenEntry[] = [
     path: 'prescriptions/:prescriptionId',
     titleKey: 'records:prescription.title',
     audience: ['doctor', 'staff', 'patient'],
+  },
+  {
+    name: 'Settings',
+    load: () => import('../../screens/doctor/SettingsScreen').then(m => m.SettingsScreen),
+    path: 'settings',
+    titleKey: 'common:tabs.settings',
+    audience: ['doctor'],
+    tab: {icon: Settings},
   },
   {
     name: 'Groups',

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {usePatient} from '../../features/api/patients/usePatient';
+import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {useVisit} from '../../features/api/visits/useVisits';
 import type {RouteProps} from '../../features/navigation/routes';
@@ -19,6 +20,7 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
   const doctorId = useMember()?.id;
   const patientSource = usePatient(patientId);
   const visitSource = useVisit(visitId, patientId);
+  useOwnDraftsQuerySubscription();
   const hasDraft = useAppSelector(state => selectHasDraft(state, visitId));
   const patient = patientSource.data;
   const visit = visitSource.data;

@@ -1,5 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -21,9 +22,11 @@ import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {PatientHeader} from '../../widgets/records/PatientHeader';
@@ -68,13 +71,14 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
 
   const menu = [
     {value: 'vitals' as const, label: t('vitals.add'), icon: Activity},
+    {value: 'access' as const, label: t('patient.access'), icon: KeyRound},
     {value: 'merge' as const, label: t('patient.merge'), icon: Merge},
   ];
 
   return (
     <Screen
       title={patient.name}
-      subtitle={[describePatient(patient), patient.phone].filter(Boolean).join(' · ')}
+      subtitle={describePatient(patient)}
       actions={
         <>
           <IconButton icon={Pencil} label={t('patient.edit')} onPress={() => setTask('edit')} />
@@ -89,7 +93,11 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       <Gutter style={styles.tabs}>
         <SegmentedTabs options={tabs} value={tab} onChange={setTab} />
       </Gutter>
-      <RecordPane tab={tab} patient={patient} header={<PatientHeader patient={patient} />} />
+      <RecordPane
+        tab={tab}
+        patient={patient}
+        header={<PatientHeader patient={patient} showsContact />}
+      />
       <OptionSheet
         isOpen={task === 'menu'}
         title={patient.name}
@@ -103,6 +111,9 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       />
       {task === 'edit' && <EditPatientSheet patient={patient} onClose={handleClose} />}
       {task === 'vitals' && <VitalsSheet patient={patient} onClose={handleClose} />}
+      <Sheet isOpen={task === 'access'} title={patient.name} onClose={handleClose}>
+        <PatientAccessCard patientId={patient.id} />
+      </Sheet>
     </Screen>
   );
 };

@@ -1,5 +1,3 @@
-import type {ReactNode} from 'react';
-
 import {ageInMonths} from '../../../contract/rules/patients/age';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
@@ -7,32 +5,21 @@ import {typedText} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useToday} from '../../features/clock/useClock';
 import {useAppSelector} from '../../features/redux/hooks';
-import {useLayout} from '../../shared/theme/useLayout';
-import {FormFrame} from '../../shared/ui/screen/FormFrame';
-import {FinalisedInVisit} from '../visits/FinalisedInVisit';
-import {DraftCard} from './DraftCard';
 import {MedicineSearch} from './MedicineSearch';
 import {QuickPicks} from './QuickPicks';
 import {useDraftList} from './useDraftList';
 import {usePickMedicine} from './usePickMedicine';
 
-type PrescribePanelProps = {
-  subject: VisitSubject;
-  visit: Visit;
-  patient: Patient;
-  header?: ReactNode;
-};
+type PrescribePanelProps = {subject: VisitSubject; visit: Visit; patient: Patient};
 
-export const PrescribePanel = ({subject, visit, patient, header}: PrescribePanelProps) => {
+export const PrescribePanel = ({subject, visit, patient}: PrescribePanelProps) => {
   const ageYears = ageInMonths(patient.dob, useToday()) / 12;
   const {pick, addItems, doseSheet} = usePickMedicine(useDraftList(subject), ageYears);
   const diagnosis =
     useAppSelector(state => typedText.select(state, visit.id)?.diagnosis) ?? visit.diagnosis;
-  const {hasTwoPanes} = useLayout();
 
   return (
-    <FormFrame>
-      {header}
+    <>
       <MedicineSearch allergies={patient.allergies} onPick={pick}>
         <QuickPicks
           patient={patient}
@@ -42,9 +29,7 @@ export const PrescribePanel = ({subject, visit, patient, header}: PrescribePanel
           onAddItems={addItems}
         />
       </MedicineSearch>
-      <DraftCard subject={subject} patient={patient} />
-      {!hasTwoPanes && <FinalisedInVisit subject={subject} />}
       {doseSheet}
-    </FormFrame>
+    </>
   );
 };

@@ -61,5 +61,5 @@ export const useFinalise = (subject: VisitSubject, patient: Patient) => {
     return true;
   };
 
-  return {finalise, hasDraft: items.length > 0};
+  return {finalise, itemCount: items.length};
 };

@@ -23,6 +23,8 @@ const ALLERGY_LOOKS = {
   notAsked: {tone: 'warning', icon: CircleQuestionMark},
 } as const;
 
+type PatientHeaderProps = {patient: Patient; showsContact?: boolean};
+
 const Fact = ({label, value}: {label: string; value: string}) => (
   <Text style={styles.fact}>
     <Text tone="secondary">{`${label}: `}</Text>
@@ -31,7 +33,7 @@ const Fact = ({label, value}: {label: string; value: string}) => (
 );
 
 /** What must be known before prescribing. The name and age are in the screen's title. */
-export const PatientHeader = memo(({patient}: {patient: Patient}) => {
+export const PatientHeader = memo(({patient, showsContact = false}: PatientHeaderProps) => {
   const {t} = useTranslation('records');
   const formats = useFormats();
   const today = useToday();
@@ -68,6 +70,12 @@ export const PatientHeader = memo(({patient}: {patient: Patient}) => {
           />
         )}
         {!!runningText && <Fact label={t('header.running')} value={runningText} />}
+        {showsContact && !!patient.phone && (
+          <Fact label={t('header.phone')} value={patient.phone} />
+        )}
+        {showsContact && !!patient.address && (
+          <Fact label={t('header.address')} value={patient.address} />
+        )}
       </View>
       {isEditing && <AllergySheet patient={patient} onClose={() => setIsEditing(false)} />}
     </Card>

@@ -23,7 +23,8 @@ export const ClosingButtons = ({subject, patient}: ClosingButtonsProps) => {
   const {t} = useTranslation(['prescribing', 'common']);
   const dispatch = useAppDispatch();
   const toaster = useToaster();
-  const {finalise, hasDraft} = useFinalise(subject, patient);
+  const {finalise, itemCount} = useFinalise(subject, patient);
+  const hasDraft = itemCount > 0;
   const offerDueFollowUps = useOfferDueFollowUps(subject.patientId, subject.visitId);
   const [isAsking, setIsAsking] = useState(false);
 
@@ -54,7 +55,10 @@ export const ClosingButtons = ({subject, patient}: ClosingButtonsProps) => {
         style={styles.button}
       />
       <Button
-        label={t('consultation.finalise')}
+        label={
+          hasDraft ? `${t('consultation.finalise')} (${itemCount})` : t('consultation.finalise')
+        }
+        accessibilityLabel={t('consultation.finalise')}
         isDisabled={!hasDraft}
         isBusy={isFinalising}
         onPress={handleFinalise}

@@ -8,8 +8,10 @@ import type {Visit} from '../../../contract/schemas/visits';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {DraftCard} from '../prescribing/DraftCard';
 import {PrescribePanel} from '../prescribing/PrescribePanel';
 import {useDraftList} from '../prescribing/useDraftList';
 import {useAddItems} from '../prescribing/usePickMedicine';
@@ -17,10 +19,11 @@ import {PatientHeader} from '../records/PatientHeader';
 import {RecordPane} from '../records/RecordPane';
 import {type RecordTab, useRecordTabs} from '../records/useRecordTabs';
 import {ConsultationActions} from './ConsultationActions';
+import {FinalisedInVisit} from './FinalisedInVisit';
 
 type ConsultationPanesProps = {subject: VisitSubject; visit: Visit; patient: Patient};
 
-/** The record beside the prescription on a wide screen; on a phone, Prescribe is the first tab. */
+/** Record, search and draft stand side by side when wide. On a phone, Prescribe is the first tab. */
 export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesProps) => {
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
@@ -39,6 +42,8 @@ export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesPr
 
   const header = <PatientHeader patient={patient} />;
   const record = {tab: recordTab, patient, consulting: {visit, subject, onRepeat}};
+  const picker = <PrescribePanel subject={subject} visit={visit} patient={patient} />;
+  const draft = <DraftCard subject={subject} patient={patient} />;
   const actions = (
     <ConsultationActions subject={subject} patient={patient} doctorId={visit.doctorId} />
   );
@@ -52,7 +57,10 @@ export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesPr
           <RecordPane {...record} />
         </View>
         <View style={styles.pane}>
-          <PrescribePanel subject={subject} visit={visit} patient={patient} />
+          <FormFrame>{picker}</FormFrame>
+        </View>
+        <View style={styles.pane}>
+          <FormFrame>{draft}</FormFrame>
           {actions}
         </View>
       </View>
@@ -68,7 +76,12 @@ export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesPr
         />
       </Gutter>
       {tab === 'prescribe' ? (
-        <PrescribePanel subject={subject} visit={visit} patient={patient} header={header} />
+        <FormFrame>
+          {header}
+          {picker}
+          {draft}
+          <FinalisedInVisit subject={subject} />
+        </FormFrame>
       ) : (
         <RecordPane {...record} header={header} />
       )}
@@ -78,8 +91,8 @@ export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesPr
 };
 
 const styles = StyleSheet.create({
-  panes: {flex: 1, flexDirection: 'row', gap: space.xl},
-  pane: {flex: 7},
-  record: {flex: 5, gap: space.gutter},
+  panes: {flex: 1, flexDirection: 'row', gap: space.md},
+  pane: {flex: 1},
+  record: {gap: space.gutter},
   tabs: {paddingBottom: space.gutter},
 });

@@ -1,7 +1,7 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import {useTranslation} from 'react-i18next';
 
-import {useOwnDraftsQuery} from '../../features/api/prescriptions/prescriptionsApi';
+import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectDrafts} from '../../features/api/prescriptions/selectDrafts';
 import {useOpenVisits, useVisit} from '../../features/api/visits/useVisits';
 import {useToday} from '../../features/clock/useClock';
@@ -43,7 +43,7 @@ const UnfinishedRow = ({visitId, patientId, detail, isRefused}: UnfinishedRowPro
 /** The doctor's open visits and unsent drafts. A draft that was refused is always listed. */
 export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
   const {t} = useTranslation('prescribing');
-  useOwnDraftsQuery();
+  useOwnDraftsQuerySubscription();
   const drafts = useAppSelector(selectDrafts).filter(({draft}) => draft.items.length > 0);
   const rows: UnfinishedRowProps[] = [
     ...useOpenVisits().map(({id, patientId}) => ({

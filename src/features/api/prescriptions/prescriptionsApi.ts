@@ -26,5 +26,6 @@ export const prescriptionsApi = api.injectEndpoints({
   }),
 });
 
-export const {usePrescriptionsInfiniteQuery, usePrescriptionQuery, useOwnDraftsQuery} =
-  prescriptionsApi;
+export const {usePrescriptionsInfiniteQuery, usePrescriptionQuery} = prescriptionsApi;
+export const useOwnDraftsQuerySubscription =
+  prescriptionsApi.endpoints.ownDrafts.useQuerySubscription;

@@ -1,0 +1,63 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Pill from 'lucide-react-native/icons/pill';
+import {useTranslation} from 'react-i18next';
+
+import {profileFields} from '../../../contract/schemas/members';
+import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSession} from '../../features/session/useSession';
+import {Card} from '../../shared/ui/Card';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {AccountRow} from '../../widgets/accounts/AccountRow';
+import {EditableRow} from '../../widgets/accounts/EditableRow';
+import {SignOutRow} from '../../widgets/accounts/SignOutRow';
+import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+
+const PRINTED_FIELDS = ['qualification', 'registrationNumber'] as const;
+
+export const SettingsScreen = () => {
+  const {t} = useTranslation(['prescribing', 'common']);
+  const navigation = useAppNavigation();
+  const profile = useProfile();
+  const changeProfile = useChangeProfile();
+  const {memberships} = useSession();
+
+  return (
+    <ScrollScreen
+      title={t('common:tabs.settings')}
+      subtitle={profile?.displayName}
+      actions={<NoticeBell />}>
+      <GroupedCard variant="rows" caption={t('settings.prescribing')}>
+        <SettingsRow
+          icon={Layers}
+          label={t('groups.title')}
+          onPress={() => navigation.navigate('Groups')}
+        />
+        <SettingsRow
+          icon={Pill}
+          label={t('medicine.title')}
+          onPress={() => navigation.navigate('ClinicMedicines')}
+        />
+      </GroupedCard>
+      <GroupedCard variant="rows" caption={t('settings.printed')}>
+        {PRINTED_FIELDS.map(field => (
+          <EditableRow
+            key={field}
+            label={t(`settings.${field}`)}
+            value={profile?.[field] ?? null}
+            schema={profileFields[field]}
+            onSave={text => changeProfile({[field]: text})}
+          />
+        ))}
+      </GroupedCard>
+      <Card variant="rows">
+        <AccountRow />
+        {memberships.length > 1 && <SwitchMemberRow />}
+        <SignOutRow />
+      </Card>
+    </ScrollScreen>
+  );
+};

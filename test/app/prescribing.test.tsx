@@ -1,0 +1,63 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {createStandInDevice} from '../support/createStandInDevice';
+import {itemNamed} from '../support/memoryApi/catalogue';
+import {createMemoryApi} from '../support/memoryApi/createMemoryApi';
+import {renderApp} from '../support/renderApp';
+
+const FEVER = ['Paracetamol 500 mg tablet', 'Cetirizine 10 mg tablet', 'Pantoprazole 40 mg tablet'];
+
+const press = async name => userEvent.press(await screen.findByRole('button', {name}));
+
+const openConsultation = async patientFields => {
+  const api = createMemoryApi();
+  const {desk, doctor, addPatient} = await api.createClinic();
+  const patient = await addPatient(patientFields);
+  await desk.post('/waitlist/checkin', {patientId: patient.id, doctorId: doctor.id});
+  await doctor.post('/groups', {name: 'Fever', items: FEVER.map(itemNamed)});
+  const device = createStandInDevice({httpAdapter: api.adapter});
+  await doctor.signInOn(device);
+  await renderApp(device);
+  await userEvent.press((await screen.findAllByRole('button', {name: /Test Patient/}))[0]);
+  return {api, sent: async () => (await doctor.get('/prescriptions')).items};
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a group is added once with no request, then finalised, and the visit finished', async () => {
+  const {api, sent} = await openConsultation({allergies: []});
+  expect(await screen.findByText('Allergies: None known')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Finalise'})).toBeDisabled();
+
+  await press('Fever');
+  FEVER.forEach(name => expect(screen.getByText(name)).toBeOnTheScreen());
+  expect(api.requests).not.toContain('POST /prescriptions');
+  await press('Fever');
+  expect(screen.getByText('Already added')).toBeOnTheScreen();
+
+  await press('Finalise');
+  expect(await screen.findByText('Prescription finalised')).toBeOnTheScreen();
+  expect(await sent()).toMatchObject([{items: FEVER.map(itemNamed)}]);
+  await press('Finish');
+  expect(await screen.findByText('Visit finished')).toBeOnTheScreen();
+});
+
+test('an allergen is marked in search, and sent only once its warning is confirmed', async () => {
+  const {sent} = await openConsultation({allergies: ['penicillin']});
+  await userEvent.paste(
+    await screen.findByLabelText('Search medicines'),
+    'amoxicillin 500 capsule',
+  );
+  expect(await screen.findAllByText('Allergy: penicillin')).not.toHaveLength(0);
+  await press(/^Amoxicillin 500 mg capsule/);
+
+  await press('Finalise');
+  await press('Go back');
+  expect(await sent()).toEqual([]);
+
+  await press('Finalise');
+  await press('Confirm and send');
+  expect(await screen.findByText('Prescription finalised')).toBeOnTheScreen();
+  expect(await sent()).toMatchObject([{confirmedWarnings: [{kind: 'allergy'}]}]);
+});
