@@ -2,6 +2,7 @@ import {followUpsApi} from '../api/followUps/followUpsApi';
 import {groupsApi} from '../api/groups/groupsApi';
 import {prescriptionsApi} from '../api/prescriptions/prescriptionsApi';
 import {selectOwnLine} from '../api/queue/selectQueue';
+import {reportsApi} from '../api/reports/reportsApi';
 import {visitsApi} from '../api/visits/visitsApi';
 import {keep, type KeptReads, prefetch} from './keep';
 
@@ -25,6 +26,7 @@ export const recordReads: KeptReads = ({role}, state) => {
     ...patientIds.flatMap(patientId => [
       prefetch(patientVisits, patientId),
       prefetch(vitals, patientId),
+      prefetch(reportsApi.endpoints.reports, {patientId}),
       prefetch(followUpsApi.endpoints.followUps, {view: 'active', patientId}),
     ]),
   ];

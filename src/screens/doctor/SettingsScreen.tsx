@@ -1,11 +1,13 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Pill from 'lucide-react-native/icons/pill';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {profileFields} from '../../../contract/schemas/members';
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSession} from '../../features/session/useSession';
+import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
@@ -14,7 +16,10 @@ import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {EditableRow} from '../../widgets/accounts/EditableRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
+import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
+import {PharmacySheet} from '../../widgets/centres/PharmacySheet';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {usePharmacy} from '../../widgets/prescribing/usePharmacy';
 
 const PRINTED_FIELDS = ['qualification', 'registrationNumber'] as const;
 
@@ -24,6 +29,9 @@ export const SettingsScreen = () => {
   const profile = useProfile();
   const changeProfile = useChangeProfile();
   const {memberships} = useSession();
+  const toaster = useToaster();
+  const pharmacy = usePharmacy();
+  const [isChoosing, setIsChoosing] = useState(false);
 
   return (
     <ScrollScreen
@@ -40,6 +48,12 @@ export const SettingsScreen = () => {
           icon={Pill}
           label={t('medicine.title')}
           onPress={() => navigation.navigate('ClinicMedicines')}
+        />
+        <SettingsRow
+          icon={CENTRE_ICONS.pharmacy}
+          label={t('settings.defaultPharmacy')}
+          value={pharmacy.name}
+          onPress={() => setIsChoosing(true)}
         />
       </GroupedCard>
       <GroupedCard variant="rows" caption={t('settings.printed')}>
@@ -58,6 +72,13 @@ export const SettingsScreen = () => {
         {memberships.length > 1 && <SwitchMemberRow />}
         <SignOutRow />
       </Card>
+      {isChoosing && (
+        <PharmacySheet
+          value={pharmacy.id}
+          onSelect={defaultPharmacyId => changeProfile({defaultPharmacyId}).catch(toaster.problem)}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </ScrollScreen>
   );
 };

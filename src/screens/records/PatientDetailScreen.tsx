@@ -1,4 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
+import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Merge from 'lucide-react-native/icons/merge';
@@ -27,6 +28,7 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
+import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {PatientHeader} from '../../widgets/records/PatientHeader';
@@ -34,7 +36,7 @@ import {RecordPane} from '../../widgets/records/RecordPane';
 import {type RecordTab, useRecordTabs} from '../../widgets/records/useRecordTabs';
 import {VitalsSheet} from '../../widgets/visits/VitalsSheet';
 
-type Task = 'menu' | 'edit' | 'vitals' | 'access';
+type Task = 'menu' | 'edit' | 'vitals' | 'access' | 'export';
 
 const StartVisitButton = ({patient}: {patient: Patient}) => {
   const {t} = useTranslation('records');
@@ -73,6 +75,9 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
     {value: 'vitals' as const, label: t('vitals.add'), icon: Activity},
     {value: 'access' as const, label: t('patient.access'), icon: KeyRound},
     {value: 'merge' as const, label: t('patient.merge'), icon: Merge},
+    ...(member?.isAdmin
+      ? [{value: 'export' as const, label: t('patient.export'), icon: Download}]
+      : []),
   ];
 
   return (
@@ -113,6 +118,9 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       {task === 'vitals' && <VitalsSheet patient={patient} onClose={handleClose} />}
       <Sheet isOpen={task === 'access'} title={patient.name} onClose={handleClose}>
         <PatientAccessCard patientId={patient.id} />
+      </Sheet>
+      <Sheet isOpen={task === 'export'} title={patient.name} onClose={handleClose}>
+        <ExportPatientCard patient={patient} />
       </Sheet>
     </Screen>
   );

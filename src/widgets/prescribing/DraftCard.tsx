@@ -13,6 +13,7 @@ import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
 import {useQueueSoon} from '../visits/useQueueSoon';
 import {DraftItems} from './DraftItems';
+import {PharmacyChoice} from './PharmacyChoice';
 import {SaveAsGroupButton} from './SaveAsGroupButton';
 import {useCheckedDraft} from './useCheckedDraft';
 
@@ -54,6 +55,7 @@ export const DraftCard = ({subject, patient}: DraftCardProps) => {
       )}
       <DraftItems subject={subject} checked={checked} />
       <View style={[styles.choices, isEmpty && styles.hidden]}>
+        <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
         <SaveAsGroupButton subject={subject} />
       </View>
     </GroupedCard>

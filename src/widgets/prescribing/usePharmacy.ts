@@ -1,8 +1,17 @@
-import type {Draft} from '../../features/api/prescriptions/prescriptionWrites';
-import {useMember} from '../../features/session/useSession';
+import {useTranslation} from 'react-i18next';
 
-/** Where a draft will go: the pharmacy chosen for it, or else the doctor's default. */
-export const usePharmacy = (chosenId: Draft['pharmacyId']): {id: string | null; name?: string} => {
-  const defaultId = useMember()?.defaultPharmacyId ?? null;
-  return {id: chosenId === undefined ? defaultId : chosenId};
+import {useProfile} from '../../features/api/accounts/useProfile';
+import {useCentres} from '../../features/api/centres/useCentres';
+import type {Draft} from '../../features/api/prescriptions/prescriptionWrites';
+
+/** Where a draft will go: the pharmacy chosen for it, or else the doctor's default, if still linked. */
+export const usePharmacy = (chosenId?: Draft['pharmacyId']) => {
+  const {t} = useTranslation('centres');
+  const defaultId = useProfile()?.defaultPharmacyId ?? null;
+  const linked = useCentres().items;
+  const id = chosenId === undefined ? defaultId : chosenId;
+  if (id && !linked) {
+    return {id, name: t('types.pharmacy')};
+  }
+  return linked?.find(centre => centre.id === id) ?? {id: null, name: t('pharmacy.none')};
 };

@@ -4,6 +4,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import type {Visit} from '../../../contract/schemas/visits';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {ResultsList} from '../reports/ResultsList';
 import {NotesEditor} from '../visits/NotesEditor';
 import {NotesList} from '../visits/NotesList';
 import {HistoryList} from './HistoryList';
@@ -20,6 +21,9 @@ type RecordPaneProps = {
 export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) => {
   if (tab === 'history') {
     return <HistoryList patientId={patient.id} header={header} onRepeat={consulting?.onRepeat} />;
+  }
+  if (tab === 'results') {
+    return <ResultsList patientId={patient.id} header={header} />;
   }
   return (
     <NotesList

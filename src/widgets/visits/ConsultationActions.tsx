@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,9 +9,11 @@ import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
 import {FollowUpChips} from '../followUps/FollowUpChips';
+import {OrderTestSheet} from '../orders/OrderTestSheet';
 import {ClosingButtons} from './ClosingButtons';
 
 type ConsultationActionsProps = {subject: VisitSubject; patient: Patient; doctorId: string};
@@ -19,10 +22,19 @@ export const ConsultationActions = ({subject, patient, doctorId}: ConsultationAc
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
   const [isFollowUpShown, setIsFollowUpShown] = useState(false);
+  const [isOrdering, setIsOrdering] = useState(false);
+  const extras = [
+    {icon: FlaskConical, label: t('consultation.orderTest'), onPress: () => setIsOrdering(true)},
+    {
+      icon: CalendarClock,
+      label: t('consultation.followUp'),
+      onPress: () => setIsFollowUpShown(!isFollowUpShown),
+    },
+  ];
 
   return (
     <View style={[styles.bar, !hasTwoPanes && styles.phoneBar]}>
-      {(hasTwoPanes || isFollowUpShown) && (
+      {isFollowUpShown && (
         <View style={styles.followUp}>
           <Text variant="small" tone="secondary" style={styles.caption}>
             {t('consultation.followUp')}
@@ -30,23 +42,25 @@ export const ConsultationActions = ({subject, patient, doctorId}: ConsultationAc
           <FollowUpChips {...subject} doctorId={doctorId} />
         </View>
       )}
+      {hasTwoPanes && (
+        <View style={styles.row}>
+          {extras.map(extra => (
+            <Button key={extra.label} variant="tint" isCompact style={styles.extra} {...extra} />
+          ))}
+        </View>
+      )}
       <View style={styles.row}>
-        {!hasTwoPanes && (
-          <IconButton
-            icon={CalendarClock}
-            variant={isFollowUpShown ? 'accent' : 'tint'}
-            label={t('consultation.followUp')}
-            onPress={() => setIsFollowUpShown(!isFollowUpShown)}
-          />
-        )}
+        {!hasTwoPanes &&
+          extras.map(extra => <IconButton key={extra.label} variant="tint" {...extra} />)}
         <ClosingButtons subject={subject} patient={patient} />
       </View>
+      {isOrdering && <OrderTestSheet {...subject} onClose={() => setIsOrdering(false)} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {gap: space.gutter, paddingVertical: space.gutter},
+  bar: {gap: space.sm, paddingVertical: space.gutter},
   phoneBar: {paddingHorizontal: space.gutter},
   followUp: {
     gap: space.xs,
@@ -55,5 +69,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   caption: {paddingHorizontal: space.gutter, paddingTop: space.xs},
+  extra: {flex: 1, paddingHorizontal: space.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
 });

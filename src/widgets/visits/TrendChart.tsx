@@ -4,6 +4,7 @@ import Svg, {Circle, G, Line} from 'react-native-svg';
 import {useFormats} from '../../features/localisation/useFormats';
 import {colors} from '../../shared/theme/colors';
 import {space} from '../../shared/theme/metrics';
+import {ChartFrame} from '../../shared/ui/ChartFrame';
 import {Text} from '../../shared/ui/Text';
 
 const HEIGHT = 64;
@@ -57,12 +58,7 @@ export const TrendChart = ({title, points}: TrendChartProps) => {
   };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${title}: ${points.map(describe).join(', ')}`}
-      style={styles.chart}>
-      <Text variant="label">{title}</Text>
+    <ChartFrame title={title} readings={points.map(describe)} style={styles.chart}>
       <Svg width="100%" height={HEIGHT}>
         {LINE_COLORS.slice(0, first.values.length).map(renderLine)}
       </Svg>
@@ -72,7 +68,7 @@ export const TrendChart = ({title, points}: TrendChartProps) => {
         </Text>
         <Text variant="caption">{describe(last)}</Text>
       </View>
-    </View>
+    </ChartFrame>
   );
 };
 

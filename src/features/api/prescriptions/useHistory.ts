@@ -4,7 +4,7 @@ import {listRunningCourses} from '../../../../contract/rules/safety/runningCours
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
-import type {RootState} from '../../redux/rootReducer';
+import {useListedRecord} from '../useListedRecord';
 import {usePagedSource, useRecordSource} from '../useSource';
 import {
   prescriptionsApi,
@@ -82,20 +82,12 @@ export const useRunningCourses = (history: readonly ShownPrescription[]) => {
   }, [history, today]);
 };
 
-const selectListed = (state: RootState, id: string) =>
-  prescriptionsApi.util
-    .selectCachedArgsForQuery(state, 'prescriptions')
-    .flatMap(
-      filter => prescriptionsApi.endpoints.prescriptions.select(filter)(state).data?.pages ?? [],
-    )
-    .flatMap(page => page.items)
-    .find(prescription => prescription.id === id);
-
 export const usePrescription = (id: string) => {
-  const source = useRecordSource(usePrescriptionQuery(id));
+  const source = useListedRecord(
+    useRecordSource<Prescription>(usePrescriptionQuery(id)),
+    id,
+    prescriptionsApi.endpoints.prescriptions,
+  );
   const cancels = useAppSelector(cancelPrescription.selectPending);
-  // Offline, it may be on the device only as part of its patient's history.
-  const listed = useAppSelector(state => (source.problem ? undefined : selectListed(state, id)));
-  const found = source.data ?? listed;
-  return {...source, data: found && withCancel(found, cancels)};
+  return {...source, data: source.data && withCancel(source.data, cancels)};
 };
