@@ -4,6 +4,7 @@ import {accountsScreens} from './screenLists/accountsScreens';
 import {centresScreens} from './screenLists/centresScreens';
 import {consultScreens} from './screenLists/consultScreens';
 import {deskScreens} from './screenLists/deskScreens';
+import {importsScreens} from './screenLists/importsScreens';
 import {outboxScreens} from './screenLists/outboxScreens';
 import {patientScreens} from './screenLists/patientScreens';
 import {transfersScreens} from './screenLists/transfersScreens';
@@ -15,6 +16,7 @@ const ALL_SCREENS = [
   ...centresScreens,
   ...patientScreens,
   ...transfersScreens,
+  ...importsScreens,
   ...outboxScreens,
 ];
 

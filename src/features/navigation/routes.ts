@@ -5,6 +5,7 @@ import type {AccountsRoutes} from './accountsRoutes';
 import type {CentresRoutes} from './centresRoutes';
 import type {ConsultRoutes} from './consultRoutes';
 import type {DeskRoutes} from './deskRoutes';
+import type {ImportsRoutes} from './importsRoutes';
 import type {OutboxRoutes} from './outboxRoutes';
 import type {PatientRoutes} from './patientRoutes';
 import type {TransfersRoutes} from './transfersRoutes';
@@ -16,6 +17,7 @@ export type Routes = {Home: NavigatorScreenParams<ParamListBase> | undefined} & 
   CentresRoutes &
   PatientRoutes &
   TransfersRoutes &
+  ImportsRoutes &
   OutboxRoutes;
 
 export type RouteName = keyof Routes;

@@ -25,16 +25,16 @@ const toForm = ({body = {}, file}: ApiRequest) => {
 };
 
 /** Aborts after a silence. A transfer that keeps moving keeps putting that off. */
-const watchForStall = (callerSignal?: AbortSignal) => {
+const watchForStall = ({signal: callerSignal, patienceMs = TIMEOUT_MS}: ApiRequest) => {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let timer = setTimeout(abort, TIMEOUT_MS);
+  let timer = setTimeout(abort, patienceMs);
   callerSignal?.addEventListener('abort', abort);
   return {
     signal: controller.signal,
     postpone: () => {
       clearTimeout(timer);
-      timer = setTimeout(abort, TIMEOUT_MS);
+      timer = setTimeout(abort, patienceMs);
     },
     stop: () => {
       clearTimeout(timer);
@@ -65,7 +65,7 @@ export const createHttp = (options: HttpOptions): Http => {
   return async request => {
     const {path, method = 'GET', params, body, file, wantsFile, onProgress} = request;
     const token = request.isPublic ? undefined : getToken();
-    const stall = watchForStall(request.signal);
+    const stall = watchForStall(request);
     const response = await client
       .request({
         url: path,

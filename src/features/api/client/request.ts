@@ -13,6 +13,8 @@ export type ApiRequest = {
   wantsFile?: boolean;
   /** Sent without the session, so a 401 (a wrong password or code) ends nothing. */
   isPublic?: boolean;
+  /** How long a silence may last, for work that keeps the server busy for a while. */
+  patienceMs?: number;
   idempotencyKey?: string;
   etag?: string;
   signal?: AbortSignal;

@@ -4,6 +4,7 @@ import centres from './centres.json';
 import common from './common.json';
 import device from './device.json';
 import followUps from './followUps.json';
+import imports from './imports.json';
 import medicines from './medicines.json';
 import notices from './notices.json';
 import outbox from './outbox.json';
@@ -22,6 +23,7 @@ export const hindi = {
   common,
   device,
   followUps,
+  imports,
   medicines,
   notices,
   outbox,

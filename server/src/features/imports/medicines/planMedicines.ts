@@ -85,17 +85,18 @@ export const planMedicines = (
       return;
     }
     const isExportedHere = cellsOf(table, row, 'id').some(id => known.has(id));
+    const before = {steps: steps.length, inFile: inFile.size};
     for (const medicine of readMedicines(table, row)) {
       const rowDigest = identityOf(medicine);
-      if (inFile.has(rowDigest)) {
-        skippedAs.repeated++;
-      } else if (isExportedHere || known.has(rowDigest) || origins.has(rowDigest)) {
-        skippedAs.known++;
-      } else {
+      const isKnown = isExportedHere || known.has(rowDigest) || origins.has(rowDigest);
+      if (!isKnown && !inFile.has(rowDigest)) {
         const id = randomUUID();
         steps.push({rowDigest, id, change: {...medicine, id}});
       }
       inFile.set(rowDigest, inFile.get(rowDigest) ?? medicine);
+    }
+    if (steps.length === before.steps) {
+      skippedAs[inFile.size === before.inFile ? 'repeated' : 'known']++;
     }
   });
 

@@ -1,0 +1,60 @@
+import Download from 'lucide-react-native/icons/download';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Import} from '../../../contract/schemas/imports';
+import {toApiError} from '../../features/api/client/apiError';
+import {useFailedRowsMutation} from '../../features/api/imports/importsApi';
+import {useToaster} from '../../features/toasts/useToaster';
+import {useDevice} from '../../shared/device/useDevice';
+import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {Text} from '../../shared/ui/Text';
+import {useProblemText} from '../../shared/ui/useProblemText';
+
+const MAX_SHOWN = 8;
+
+export const FailedRowsCard = ({result: {id, kind, problems}}: {result: Import}) => {
+  const {t} = useTranslation('imports');
+  const {output} = useDevice();
+  const toaster = useToaster();
+  const describe = useProblemText();
+  const [fetchFailedRows] = useFailedRowsMutation();
+
+  const download = async () => {
+    try {
+      const {bytes} = await fetchFailedRows(id).unwrap();
+      await output.save({name: `${kind}-to-fix.csv`, mimeType: 'text/csv', bytes});
+    } catch (error) {
+      toaster.problem(toApiError(error));
+    }
+  };
+
+  return (
+    <GroupedCard caption={t('problems.caption')} variant="rows">
+      {problems
+        .filter(({row}) => row > 0)
+        .slice(0, MAX_SHOWN)
+        .map(({row, column, cell, ...problem}) => (
+          <View key={row} style={styles.row}>
+            <Text variant="label">
+              {[t('problems.row', {row}), column, cell].filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="small" tone="secondary">
+              {describe(problem)}
+            </Text>
+          </View>
+        ))}
+      <View style={[styles.row, styles.end]}>
+        <Text tone="secondary">{t('problems.help')}</Text>
+        <Button variant="tint" icon={Download} label={t('problems.download')} onPress={download} />
+      </View>
+    </GroupedCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md},
+  end: {gap: space.gutter},
+});

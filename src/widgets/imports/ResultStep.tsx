@@ -1,0 +1,94 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileUp from 'lucide-react-native/icons/file-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {ImportKind} from '../../../contract/schemas/imports';
+import {useImportProgress} from '../../features/api/imports/useImportProgress';
+import {toApiError} from '../../features/api/client/apiError';
+import {useFormats} from '../../features/localisation/useFormats';
+import {space} from '../../shared/theme/metrics';
+import {Announcer} from '../../shared/ui/Announcer';
+import {Button} from '../../shared/ui/Button';
+import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {Card} from '../../shared/ui/Card';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {ProgressBar} from '../../shared/ui/ProgressBar';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {Text} from '../../shared/ui/Text';
+import {FailedRowsCard} from './FailedRowsCard';
+import {ImportCounts} from './ImportCounts';
+
+type ResultStepProps = {
+  kind: ImportKind;
+  importId: string;
+  onAnother: () => void;
+  onRetry: () => void;
+  onDone: () => void;
+};
+
+const LOOKS = {
+  running: {icon: FileUp, tone: 'accent'},
+  done: {icon: CircleCheck, tone: 'success'},
+  failed: {icon: TriangleAlert, tone: 'danger'},
+} as const;
+
+export const ResultStep = ({kind, importId, onAnother, onRetry, onDone}: ResultStepProps) => {
+  const {t} = useTranslation(['imports', 'common']);
+  const formats = useFormats();
+  const {currentData: result, error} = useImportProgress(importId);
+  const {status = 'running', created = 0, toCreate = 0} = result ?? {};
+  const heading = t(`result.${status}`);
+
+  const footer = status !== 'running' && (
+    <ButtonRow>
+      <Button variant="grey" label={t('result.another')} onPress={onAnother} />
+      {status === 'failed' ? (
+        <Button label={t('common:actions.retry')} onPress={onRetry} />
+      ) : (
+        <Button label={t('common:actions.done')} onPress={onDone} />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <ScrollScreen title={t(`titles.${kind}`)} width="reading" footer={footer}>
+      <Card variant="text">
+        <View style={styles.disc}>
+          <IconDisc {...LOOKS[status]} size={72} />
+        </View>
+        <Text variant="title" role="heading" isCentred>
+          {heading}
+        </Text>
+        {toCreate > 0 && (
+          <Text tone="secondary" isCentred>
+            {t('result.progress', {
+              saved: formats.number(created),
+              total: formats.number(toCreate),
+            })}
+          </Text>
+        )}
+        {status === 'running' && (
+          <>
+            <ProgressBar label={heading} fraction={created / Math.max(toCreate, 1)} />
+            <Text variant="small" tone="secondary" isCentred>
+              {t('result.mayLeave')}
+            </Text>
+          </>
+        )}
+        <ProblemNotice
+          problem={status === 'failed' ? 'import_interrupted' : error && toApiError(error)}
+        />
+        <Announcer text={heading} />
+      </Card>
+      {result && status !== 'running' && <ImportCounts result={result} />}
+      {result && result.failed > 0 && <FailedRowsCard result={result} />}
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  disc: {alignSelf: 'center', marginVertical: space.sm},
+});
