@@ -2,6 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 
 import {useSession} from '../features/session/useSession';
 import {useConfirm} from '../shared/ui/modals/useConfirm';
+import {PushHost} from '../widgets/notices/PushHost';
 import {SessionFrame} from '../widgets/session/SessionFrame';
 import {BlankPage} from './BlankPage';
 import {Navigation, type Trail} from './Navigation';
@@ -35,7 +36,9 @@ export const SessionGate = () => {
   }
   return (
     <SessionFrame key={identity}>
-      <Navigation plan={plan} memberId={id} trail={trail} />
+      <Navigation plan={plan} memberId={id} trail={trail}>
+        {id && <PushHost />}
+      </Navigation>
     </SessionFrame>
   );
 };

@@ -18,16 +18,18 @@ const wrap = (client: pg.Pool | pg.PoolClient): Database => drizzle({client, cas
 // A cut connection fails its query and leaves the pool; without a listener it would end the process.
 const ignore = () => {};
 
-export const connect = (databaseUrl: string, poolSize: number) => {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: poolSize,
+export const createPool = (config: pg.PoolConfig) =>
+  new pg.Pool({
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_MS,
     keepAlive: true,
-    types,
-  });
-  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+    ...config,
+  })
+    .on('error', ignore)
+    .on('connect', client => client.on('error', ignore));
+
+export const connect = (databaseUrl: string, poolSize: number) => {
+  const pool = createPool({connectionString: databaseUrl, max: poolSize, types});
 
   // Drizzle ties a prepared statement to one instance, so each connection keeps its own for life.
   const instances = new WeakMap<pg.PoolClient, Database>();

@@ -1,5 +1,6 @@
 import {Logger, run, type Task} from 'graphile-worker';
 
+import {createPool} from '../database/connect';
 import type {Services} from '../services';
 import type {Job, Sweep} from './job';
 
@@ -26,16 +27,17 @@ const toTask =
     }
   };
 
-export const startWorker = (
+export const startWorker = async (
   services: Services,
   databaseUrl: string,
   jobs: Job<never>[],
   sweeps: Sweep[],
-) =>
-  run({
-    connectionString: databaseUrl,
+) => {
+  // Its own pool, so that a busy server cannot starve its jobs.
+  const pgPool = createPool({connectionString: databaseUrl, max: CONCURRENCY});
+  const runner = await run({
+    pgPool,
     concurrency: CONCURRENCY,
-    maxPoolSize: CONCURRENCY,
     noHandleSignals: true,
     logger: new Logger(() => (level, _message, meta) => {
       if (level === 'error' && !meta?.job) {
@@ -48,3 +50,5 @@ export const startWorker = (
       sweep: () => runSweeps(services, sweeps),
     },
   });
+  return {stop: () => runner.stop().then(() => pgPool.end())};
+};

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useMember} from '../../features/session/useSession';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {HistoryList} from '../../widgets/records/HistoryList';
+import {ResultsList} from '../../widgets/reports/ResultsList';
+
+const KINDS = ['prescriptions', 'reports'] as const;
+
+export const MyRecordsScreen = () => {
+  const {t} = useTranslation(['wait', 'common']);
+  const member = useMember();
+  const [kind, setKind] = useState<(typeof KINDS)[number]>('prescriptions');
+  const List = kind === 'prescriptions' ? HistoryList : ResultsList;
+
+  return (
+    <Screen
+      title={t('common:tabs.myRecords')}
+      subtitle={member?.displayName}
+      actions={<NoticeBell />}>
+      {member?.patientId && (
+        <List
+          patientId={member.patientId}
+          header={
+            <Gutter>
+              <SegmentedTabs
+                options={KINDS.map(value => ({value, label: t(`records.${value}`)}))}
+                value={kind}
+                onChange={setKind}
+              />
+            </Gutter>
+          }
+        />
+      )}
+    </Screen>
+  );
+};

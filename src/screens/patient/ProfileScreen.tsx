@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+
+import {useMember} from '../../features/session/useSession';
+import {Card} from '../../shared/ui/Card';
+import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {AccountRow} from '../../widgets/accounts/AccountRow';
+import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
+import {SignOutRow} from '../../widgets/accounts/SignOutRow';
+import {LanguagePicker} from '../../widgets/language/LanguagePicker';
+import {EnableBannersNotice} from '../../widgets/notices/EnableBannersNotice';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {OwnRecordCards} from '../../widgets/wait/OwnRecordCards';
+
+export const ProfileScreen = () => {
+  const {t} = useTranslation();
+  const member = useMember();
+
+  return (
+    <ScrollScreen title={t('tabs.profile')} actions={<NoticeBell />}>
+      <EnableBannersNotice />
+      {member?.patientId && (
+        <OwnRecordCards patientId={member.patientId} clinicName={member.placeName} />
+      )}
+      <Card variant="rows">
+        <SwitchMemberRow />
+        <LanguagePicker />
+        <AccountRow />
+        <SignOutRow />
+      </Card>
+    </ScrollScreen>
+  );
+};

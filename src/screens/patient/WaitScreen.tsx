@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import {useTranslation} from 'react-i18next';
+
+import type {WaitEntry} from '../../../contract/schemas/queue';
+import {useLobbyQuery, useOwnEntriesQuery} from '../../features/api/lobby/lobbyApi';
+import {useListSource, useRecordSource} from '../../features/api/useSource';
+import {useMember} from '../../features/session/useSession';
+import {GlassCard} from '../../shared/ui/GlassCard';
+import {IconButton} from '../../shared/ui/IconButton';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {HomeTop} from '../../shared/ui/screen/HomeTop';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {Text} from '../../shared/ui/Text';
+import {MemberSwitcherSheet} from '../../widgets/accounts/MemberSwitcherSheet';
+import {OwnFollowUps} from '../../widgets/followUps/OwnFollowUps';
+import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {DoctorQueueRow} from '../../widgets/wait/DoctorQueueRow';
+import {OwnPlace} from '../../widgets/wait/OwnPlace';
+import {TokenCard} from '../../widgets/wait/TokenCard';
+
+export const WaitScreen = () => {
+  const {t} = useTranslation('wait');
+  const member = useMember();
+  const [isSwitching, setIsSwitching] = useState(false);
+  const entries = useListSource<WaitEntry>(useOwnEntriesQuery());
+  const lobbySource = useRecordSource(useLobbyQuery());
+  const lobby = lobbySource.data;
+  const patientId = member?.patientId ?? '';
+
+  const pages = (entries.items ?? []).flatMap(entry => {
+    const doctor = lobby?.doctors.find(({id}) => id === entry.doctorId);
+    return lobby && doctor ? {...lobby, ...entry, doctor} : [];
+  });
+
+  const source = {
+    ...lobbySource,
+    items: entries.items && lobby?.doctors,
+    problem: entries.problem ?? lobbySource.problem,
+    refresh: () => Promise.all([entries.refresh(), lobbySource.refresh()]),
+  };
+
+  const header = (
+    <>
+      <HomeTop
+        title={member?.displayName ?? ''}
+        subtitle={member?.placeName}
+        actions={
+          <>
+            <IconButton
+              variant="glass"
+              icon={UsersRound}
+              label={t('switch')}
+              onPress={() => setIsSwitching(true)}
+            />
+            <NoticeBell variant="glass" />
+          </>
+        }>
+        {pages.map(page => (
+          <TokenCard key={page.id} page={page} />
+        ))}
+        {entries.items?.length === 0 && (
+          <GlassCard>
+            <Text variant="header" tone="inverse">
+              {t('notInQueue')}
+            </Text>
+            {lobby && <Text tone="inverse">{t(lobby.remoteJoin ? 'joinHelp' : 'deskHelp')}</Text>}
+          </GlassCard>
+        )}
+      </HomeTop>
+      {pages
+        .filter(page => page.status === 'waiting')
+        .flatMap(page => [
+          pages.length > 1 && (
+            <SectionHeading key={page.doctorId} title={page.doctor.displayName} />
+          ),
+          <OwnPlace key={page.id} page={page} />,
+        ])}
+      <OwnFollowUps patientId={patientId} />
+    </>
+  );
+
+  return (
+    <Screen isUnderStatusBar>
+      <DataList
+        source={source}
+        header={header}
+        keyOf={doctor => doctor.id}
+        captionOf={() => t('doctorsToday')}
+        renderRow={doctor =>
+          lobby && (
+            <DoctorQueueRow
+              lobby={lobby}
+              doctor={doctor}
+              patientId={patientId}
+              ownToken={pages.find(page => page.doctorId === doctor.id)?.token}
+            />
+          )
+        }
+        empty={{icon: UsersRound, text: t('noDoctors')}}
+      />
+      {isSwitching && <MemberSwitcherSheet onClose={() => setIsSwitching(false)} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,51 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import {useTranslation} from 'react-i18next';
+
+import {readNotices} from '../../features/api/notices/noticesApi';
+import {useNotices} from '../../features/api/notices/useNotices';
+import {useToday} from '../../features/clock/useClock';
+import {calendarDate} from '../../features/localisation/createFormats';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useSend} from '../../features/outbox/useSend';
+import {useSession} from '../../features/session/useSession';
+import {useToaster} from '../../features/toasts/useToaster';
+import {IconButton} from '../../shared/ui/IconButton';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {EnableBannersNotice} from '../../widgets/notices/EnableBannersNotice';
+import {NoticeRow} from '../../widgets/notices/NoticeRow';
+
+export const NoticesScreen = () => {
+  const {t} = useTranslation('notices');
+  const {day} = useFormats();
+  const today = useToday();
+  const send = useSend();
+  const toaster = useToaster();
+  const source = useNotices();
+  const utcOffsetMin = useSession().clinic?.utcOffsetMin;
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        source.unreadCount > 0 && (
+          <IconButton
+            variant="tint"
+            icon={CheckCheck}
+            label={t('readAll')}
+            onPress={() => send(readNotices({})).catch(toaster.problem)}
+          />
+        )
+      }>
+      <DataList
+        source={source}
+        header={<EnableBannersNotice />}
+        keyOf={notice => notice.id}
+        captionOf={notice => day(calendarDate(notice.createdAt, utcOffsetMin), today)}
+        renderRow={notice => <NoticeRow notice={notice} utcOffsetMin={utcOffsetMin} />}
+        empty={{icon: Bell, title: t('emptyTitle'), text: t('emptyText')}}
+      />
+    </Screen>
+  );
+};

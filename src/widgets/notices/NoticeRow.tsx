@@ -1,0 +1,49 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Pill from 'lucide-react-native/icons/pill';
+import {useTranslation} from 'react-i18next';
+
+import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
+import {useFormats} from '../../features/localisation/useFormats';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
+import {isAlarming} from './isAlarming';
+import {useNoticeWording} from './useNoticeWording';
+import {useOpenNotice} from './useOpenNotice';
+
+const ICONS = {
+  waitEntry: Hourglass,
+  followUp: CalendarDays,
+  report: FileText,
+  order: FlaskConical,
+  prescription: Pill,
+  patient: MessageSquareWarning,
+};
+
+export const NoticeRow = ({notice, utcOffsetMin}: {notice: Notice; utcOffsetMin?: number}) => {
+  const {t} = useTranslation('notices');
+  const {time} = useFormats();
+  const open = useOpenNotice();
+  const {title, body} = useNoticeWording()(notice);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={body}
+      note={time(notice.createdAt, utcOffsetMin)}
+      leading={
+        <IconDisc
+          icon={ICONS[NOTICE_SUBJECTS[notice.kind]]}
+          tone={isAlarming(notice) ? 'danger' : 'accent'}
+        />
+      }
+      hasChevron={false}
+      onPress={() => open(notice)}>
+      {!notice.readAt && <StatusTag tone="accent" label={t('unread')} />}
+    </ListRow>
+  );
+};

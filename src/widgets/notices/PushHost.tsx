@@ -1,0 +1,40 @@
+import {useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {noticeSchema} from '../../../contract/schemas/notices';
+import {type PushMessage, usePushChannel} from '../../features/push/pushChannel';
+import {useToaster} from '../../features/toasts/useToaster';
+import {useDevice} from '../../shared/device/useDevice';
+import {isAlarming} from './isAlarming';
+import {useNoticeWording} from './useNoticeWording';
+import {useOpenNotice} from './useOpenNotice';
+
+const bannerData = noticeSchema.pick({id: true, kind: true, subjectId: true});
+
+/** Shows each pushed notice as a toast and a system banner, and opens it when either is tapped. */
+export const PushHost = () => {
+  const {t} = useTranslation('notices');
+  const channel = usePushChannel();
+  const {notifications} = useDevice();
+  const toaster = useToaster();
+  const word = useNoticeWording();
+  const open = useOpenNotice();
+
+  const handleMessage = useEffectEvent(({notice, wantsBanner}: PushMessage) => {
+    if (wantsBanner) {
+      const words = word(notice);
+      toaster[isAlarming(notice) ? 'error' : 'info'](words.title, {
+        label: t('open'),
+        onPress: () => open(notice),
+      });
+      notifications
+        .show({id: notice.id, ...words, data: bannerData.parse(notice)})
+        .catch(toaster.problem);
+    }
+  });
+  const handleTap = useEffectEvent((data: unknown) => open(bannerData.parse(data)));
+
+  useEffect(() => channel.onMessage(message => handleMessage(message)), [channel]);
+  useEffect(() => notifications.onTap(data => handleTap(data)), [notifications]);
+  return null;
+};

@@ -1,0 +1,30 @@
+import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
+import {readNotices} from '../../features/api/notices/noticesApi';
+import {rootNavigation} from '../../features/navigation/rootNavigation';
+import {enqueue} from '../../features/outbox/outboxActions';
+import {useAppDispatch} from '../../features/redux/hooks';
+import {useMember} from '../../features/session/useSession';
+import {useToaster} from '../../features/toasts/useToaster';
+
+/** Opens what a notice is about, and marks it read. */
+export const useOpenNotice = () => {
+  const dispatch = useAppDispatch();
+  const toaster = useToaster();
+  const isCentre = useMember()?.role === 'centre';
+
+  return ({id, kind, subjectId}: Pick<Notice, 'id' | 'kind' | 'subjectId'>) => {
+    const open = {
+      waitEntry: () => rootNavigation.navigate('Wait'),
+      followUp: () => rootNavigation.navigate('Wait'),
+      report: () => rootNavigation.navigate('Report', {reportId: subjectId}),
+      order: () => rootNavigation.navigate('Order', {orderId: subjectId}),
+      patient: () => rootNavigation.navigate('PatientDetail', {patientId: subjectId}),
+      prescription: () =>
+        rootNavigation.navigate(isCentre ? 'Dispense' : 'Prescription', {
+          prescriptionId: subjectId,
+        }),
+    };
+    open[NOTICE_SUBJECTS[kind]]();
+    dispatch(enqueue(readNotices({ids: [id]}))).catch(toaster.problem);
+  };
+};

@@ -1,0 +1,108 @@
+import {randomBytes} from 'node:crypto';
+import sharp from 'sharp';
+
+import {starterMedicines} from '../../server/src/features/medicines/catalogue';
+
+export const SAMPLE_ITEM = {
+  medicineId: starterMedicines[0].id,
+  name: starterMedicines[0].name,
+  dose: '1 tablet',
+  frequency: '1-0-1',
+  days: 3,
+  instructions: '',
+};
+
+export const formWith = (bytes, name, fields = {}) => {
+  const form = new FormData();
+  Object.entries(fields).forEach(([field, value]) =>
+    form.append(field, typeof value === 'object' ? JSON.stringify(value) : value),
+  );
+  form.append('file', new Blob([bytes]), name);
+  return form;
+};
+
+export const samplePicture = () =>
+  sharp(randomBytes(16 * 16 * 3), {raw: {width: 16, height: 16, channels: 3}})
+    .png()
+    .toBuffer();
+
+/** A registered and linked patient with a lab and a pharmacy of their own. `mark` is in every text. */
+export const addCase = async (clinic, mark, phone = '9822054321') => {
+  const record = await clinic.addPatient({
+    name: `${mark} Rao`,
+    phone,
+    address: `${mark} Road`,
+    allergies: [`${mark} pollen`],
+  });
+  return {
+    mark,
+    record,
+    patient: await clinic.linkPatient(record),
+    lab: await clinic.addCentre('lab'),
+    pharmacy: await clinic.addCentre('pharmacy'),
+  };
+};
+
+/** Makes one of every kind of record through the API, and returns their IDs by kind. */
+export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy}) => {
+  const {desk, doctor} = clinic;
+  const who = {patientId: record.id, doctorId: doctor.id};
+  const idOf = async request => (await request).id;
+
+  const waitEntry = await idOf(desk.post('/waitlist/checkin', who));
+  const {visitId} = await doctor.patch(`/waitlist/${waitEntry}`, {status: 'in_consultation'});
+  await doctor.patch(`/visits/${visitId}`, {
+    notes: `${mark} private note`,
+    diagnosis: `${mark} fever`,
+  });
+  await doctor.patch(`/waitlist/${waitEntry}`, {status: 'waiting'});
+  const prescribing = {
+    visitId,
+    pharmacyId: pharmacy.centreId,
+    items: [{...SAMPLE_ITEM, instructions: mark}],
+  };
+  const order = await idOf(
+    doctor.post('/orders', {visitId, centreId: lab.centreId, testType: `${mark} panel`}),
+  );
+  const report = formWith(await samplePicture(), `${mark}.png`, {summary: `${mark} raised`});
+  const [keptId, duplicateId] = [
+    await idOf(clinic.addPatient({name: `${mark} twice`})),
+    await idOf(clinic.addPatient({name: `${mark} twice`})),
+  ];
+  const spreadsheet = formWith(
+    'Name,Sex,Date of birth\nImported One,F,1980-02-23\n',
+    'patients.csv',
+  );
+
+  return {
+    patient: record.id,
+    doctor: doctor.id,
+    patientMember: patient.id,
+    member: (await clinic.addMember({role: 'staff', displayName: 'Spare'})).id,
+    session: (await patient.get('/me/sessions')).items[0].id,
+    lab: lab.centreId,
+    pharmacy: pharmacy.centreId,
+    waitEntry,
+    visit: visitId,
+    order,
+    prescription: await idOf(doctor.post('/prescriptions', {...prescribing, status: 'sent'})),
+    draft: await idOf(doctor.post('/prescriptions', {...prescribing, status: 'draft'})),
+    report: await idOf(lab.post(`/orders/${order}/report`, report)),
+    vitals: await idOf(desk.post('/vitals', {patientId: record.id, weightKg: 61})),
+    followUp: await idOf(
+      doctor.post('/followups', {...who, visitId, dueDate: '2099-01-01', note: mark}),
+    ),
+    medicine: await idOf(doctor.post('/medicines', {name: `${mark} syrup`, form: 'syrup'})),
+    group: await idOf(doctor.post('/groups', {name: mark, items: [SAMPLE_ITEM]})),
+    invite: await idOf(
+      desk.post('/invites', {
+        email: `${randomBytes(6).toString('hex')}@example.com`,
+        role: 'staff',
+      }),
+    ),
+    merge: await idOf(desk.post('/merges', {keptId, duplicateId})),
+    display: await idOf(desk.post('/display-links', {name: mark})),
+    import: await idOf(desk.post('/imports/patients', spreadsheet)),
+    notice: (await patient.get('/notices')).items[0].id,
+  };
+};
