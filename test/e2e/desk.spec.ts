@@ -113,6 +113,12 @@ test('the desk queues a known patient in three actions, and makes every move', a
   await choose(page, 'Bilal Khan', 'Restore with the same token');
   await button(page.getByRole('dialog', {name: 'Earlier today'}), 'Close').click();
   await expectTokens(3, 2);
+
+  await button(column('Doctor B'), 'Away until…').click();
+  await page.getByText('about 30 min').click();
+  await expect(column('Doctor B').getByText(/Away until \d/)).toBeVisible();
+  await button(page, 'Back now').click();
+  await expect(page.getByText(/Away until \d/)).toBeHidden();
 });
 
 test('offline, a doctor registers, checks in and opens a patient, who gets a token later', async ({
@@ -134,7 +140,7 @@ test('offline, a doctor registers, checks in and opens a patient, who gets a tok
   await expect.poll(() => readQueue(clinic)).toMatchObject([{token: 1, status: 'in_consultation'}]);
 });
 
-test('a look-alike is offered first; a duplicate is merged and separated again', async ({
+test('a look-alike is offered first; a duplicate is edited, merged and separated again', async ({
   clinic,
   openAs,
 }) => {
@@ -149,14 +155,27 @@ test('a look-alike is offered first; a duplicate is merged and separated again',
   await expect(button(page, /Sachin Jadhav/)).toBeVisible();
   await button(page, 'Register patient').click();
   await button(page, 'Register as new').click();
-  await expect.poll(found).toHaveLength(2);
+  await button(page, 'Allergies: Penicillin').click();
+  await field(page, 'Add an allergy').fill('Latex');
+  await button(page, 'Save').click();
+  await button(page, 'Edit details').click();
+  await field(page, 'Phone').fill('98');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/Enter the whole phone number/)).toBeVisible();
+  await field(page, 'Phone').fill('98220 55501');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
-  await page.goto(new URL(`/app/patients/${first.id}/merge`, page.url()).href);
+  await page.goto(`patients/${first.id}/merge`);
   await button(page, /Sachin Jadav/).click();
   await expectAccessible(page);
   await button(page, 'Merge records').click();
   await button(page, 'Merge').click();
-  await expect.poll(found).toMatchObject([{id: first.id, allergies: ['Egg', 'Penicillin']}]);
+  await expect
+    .poll(found)
+    .toMatchObject([
+      {id: first.id, phone: '+919822055501', allergies: ['Egg', 'Penicillin', 'Latex']},
+    ]);
   await button(page, 'Undo').click();
   await button(page, 'Undo merge').click();
   await expect.poll(found).toHaveLength(2);

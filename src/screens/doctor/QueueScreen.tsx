@@ -10,9 +10,9 @@ import {useQueueSource} from '../../features/api/queue/useQueue';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {Gutter} from '../../shared/ui/screen/Gutter';
 import {HomeTop} from '../../shared/ui/screen/HomeTop';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
@@ -29,6 +29,7 @@ import {UnfinishedVisits} from '../../widgets/visits/UnfinishedVisits';
 export const QueueScreen = () => {
   const {t} = useTranslation(['queue', 'common']);
   const navigation = useAppNavigation();
+  const {isWide} = useLayout();
   const source = useQueueSource();
   const line = useAppSelector(selectOwnLine);
   const openEntry = useOpenEntry();
@@ -65,11 +66,7 @@ export const QueueScreen = () => {
         }>
         {(isKnown || current) && <CurrentPatientCard current={current} />}
       </HomeTop>
-      {!!doctor?.awayUntil && (
-        <Gutter>
-          <AwayNotice doctor={doctor} />
-        </Gutter>
-      )}
+      {doctor && <AwayNotice doctorId={doctor.id} style={!isWide && styles.gutter} />}
       <UnfinishedVisits exceptVisitIds={shownVisitIds} />
     </View>
   );
@@ -101,4 +98,7 @@ export const QueueScreen = () => {
   );
 };
 
-const styles = StyleSheet.create({header: {gap: space.md}});
+const styles = StyleSheet.create({
+  header: {gap: space.md},
+  gutter: {marginHorizontal: space.gutter},
+});

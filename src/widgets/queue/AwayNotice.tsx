@@ -2,27 +2,27 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Coffee from 'lucide-react-native/icons/coffee';
 
-import type {Doctor} from '../../../contract/schemas/clinics';
-import {setAway} from '../../features/api/queue/queueWrites';
+import {setDoctorAway} from '../../features/api/clinic/clinicWrites';
+import {useClinic} from '../../features/api/clinic/useClinic';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
-import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Notice} from '../../shared/ui/Notice';
 
-type AwayNoticeProps = {doctor: Doctor; style?: StyleProp<ViewStyle>};
+type AwayNoticeProps = {doctorId: string; style?: StyleProp<ViewStyle>};
 
 /** Goes away by itself once the time has passed. */
-export const AwayNotice = ({doctor, style}: AwayNoticeProps) => {
+export const AwayNotice = ({doctorId, style}: AwayNoticeProps) => {
   const {t} = useTranslation('queue');
   const formats = useFormats();
   const send = useSend();
   const toaster = useToaster();
   const now = useNow();
-  const {clinic} = useSession();
+  const clinic = useClinic();
+  const doctor = clinic?.doctors.find(({id}) => id === doctorId);
 
-  if (!doctor.awayUntil || doctor.awayUntil <= now.toISOString()) {
+  if (!doctor?.awayUntil || doctor.awayUntil <= now.toISOString()) {
     return null;
   }
   return (
@@ -32,7 +32,7 @@ export const AwayNotice = ({doctor, style}: AwayNoticeProps) => {
       text={t('away.until', {time: formats.time(doctor.awayUntil, clinic?.utcOffsetMin)})}
       action={{
         label: t('away.back'),
-        onPress: () => send(setAway({...doctor, awayUntil: null})).catch(toaster.problem),
+        onPress: () => send(setDoctorAway({doctorId, awayUntil: null})).catch(toaster.problem),
       }}
       style={style}
     />

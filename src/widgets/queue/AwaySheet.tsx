@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {addMinutes, roundToNearestMinutes} from 'date-fns';
 
 import type {Doctor} from '../../../contract/schemas/clinics';
-import {setAway} from '../../features/api/queue/queueWrites';
+import {setDoctorAway} from '../../features/api/clinic/clinicWrites';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
@@ -34,7 +34,9 @@ export const AwaySheet = ({doctor, onClose}: {doctor: Doctor; onClose: () => voi
       title={t('away.set')}
       subtitle={t('away.help', {name: doctor.displayName})}
       options={options}
-      onSelect={awayUntil => send(setAway({...doctor, awayUntil})).catch(toaster.problem)}
+      onSelect={awayUntil =>
+        send(setDoctorAway({doctorId: doctor.id, awayUntil})).catch(toaster.problem)
+      }
       onClose={onClose}
     />
   );

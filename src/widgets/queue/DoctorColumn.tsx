@@ -66,7 +66,7 @@ export const DoctorColumn = memo(({line, style, ...dragging}: DoctorColumnProps)
           </>
         )}
       </View>
-      {!!doctor?.awayUntil && <AwayNotice doctor={doctor} style={styles.away} />}
+      <AwayNotice doctorId={line.doctorId} style={styles.away} />
       <Card>
         {current && <EntryRow entry={current} onPress={handleOpen} onMore={openMenu} />}
         {current && <Divider />}

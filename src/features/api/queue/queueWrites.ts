@@ -1,4 +1,3 @@
-import type {Doctor} from '../../../../contract/schemas/clinics';
 import type {ChangeEntryInput, WaitEntry} from '../../../../contract/schemas/queue';
 import {defineWrite} from '../../outbox/defineWrite';
 
@@ -33,13 +32,3 @@ export const changeEntry = defineWrite<EntryChange, WaitEntry>(
     onEarlierDay: 'drop',
   }),
 );
-
-export const setAway = defineWrite<Doctor>('setAway', ({id, displayName, awayUntil}) => ({
-  method: 'PATCH',
-  path: `/doctors/${id}`,
-  body: {awayUntil},
-  refreshes: ['Clinic', 'Session'],
-  title: {key: 'queue:writes.away', values: {name: displayName}},
-  slot: `away:${id}`,
-  onEarlierDay: 'drop',
-}));

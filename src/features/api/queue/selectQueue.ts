@@ -8,7 +8,7 @@ import {finishVisit} from '../visits/visitWrites';
 import {drawChange, drawCheckIn, drawFinish, inQueueOrder} from './drawQueue';
 import type {ShownEntry} from './drawQueue';
 import {queueApi} from './queueApi';
-import {changeEntry, checkIn, setAway} from './queueWrites';
+import {changeEntry, checkIn} from './queueWrites';
 
 const selectRead = queueApi.endpoints.queue.select();
 
@@ -50,8 +50,8 @@ export const selectQueue = createSelector(
 
 /** One line for each doctor, and for anyone deactivated while patients still wait for them. */
 export const selectLines = createSelector(
-  [selectQueue, (state: RootState) => state.session.clinic?.doctors, setAway.selectPending],
-  (entries, doctors = [], aways) =>
+  [selectQueue, (state: RootState) => state.session.clinic?.doctors],
+  (entries, doctors = []) =>
     [
       ...new Set([
         ...doctors.map(({id}) => id),
@@ -61,9 +61,7 @@ export const selectLines = createSelector(
       const own = entries.filter(entry => entry.doctorId === doctorId);
       return {
         doctorId,
-        doctor: [...aways.map(({input}) => input).reverse(), ...doctors].find(
-          ({id}) => id === doctorId,
-        ),
+        doctor: doctors.find(({id}) => id === doctorId),
         current: own
           .filter(entry => entry.status === 'in_consultation')
           .sort((a, b) => Number(!a.isUnsent) - Number(!b.isUnsent))[0],
