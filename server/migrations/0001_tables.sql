@@ -422,7 +422,8 @@ CREATE TABLE "audit_log" (
 	"patient_id" uuid,
 	"detail" text,
 	"at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "audit_log_clinic_id_at_sequence_pk" PRIMARY KEY("clinic_id","at","sequence")
+	"is_from_archive" boolean GENERATED ALWAYS AS (action like '%.exportedWithClinic') STORED NOT NULL,
+	CONSTRAINT "audit_log_clinic_id_is_from_archive_at_sequence_pk" PRIMARY KEY("clinic_id","is_from_archive","at","sequence")
 );
 --> statement-breakpoint
 CREATE TABLE "file_chunks" (
@@ -556,5 +557,5 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE INDEX "sessions_by_member" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_entity" ON "audit_log" USING btree ("entity_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_patient" ON "audit_log" USING btree ("patient_id");--> statement-breakpoint
-CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","clinic_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","clinic_id","is_from_archive","at","sequence");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_expiry" ON "idempotency_keys" USING btree ("expires_at");

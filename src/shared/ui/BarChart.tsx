@@ -20,20 +20,21 @@ type BarChartProps = {
   bars: Bar[];
   color: string;
   format: (value: number) => string;
+  tallestCaption: string;
 };
 
 /** Bars from zero. The tallest stands out, and its value gives the scale. */
-export const BarChart = ({title, bars, color, format}: BarChartProps) => {
+export const BarChart = ({title, bars, color, format, tallestCaption}: BarChartProps) => {
   const barsPerTick = Math.floor(bars.length / TICK_COUNT);
   const most = Math.max(...bars.map(bar => bar.value ?? 0));
   const tallest = most > 0 ? bars.find(bar => bar.value === most) : undefined;
-  const describe = ({label, value}: Bar) => (value === null ? [] : `${format(value)} · ${label}`);
+  const describe = ({label, value}: Bar) => (value === null ? [] : `${format(value)} (${label})`);
 
   return (
     <ChartFrame title={title} readings={bars.flatMap(describe)} style={styles.chart}>
       {tallest && (
         <Text variant="caption" tone="secondary">
-          {describe(tallest)}
+          {tallestCaption} {describe(tallest)}
         </Text>
       )}
       <View style={styles.plot}>

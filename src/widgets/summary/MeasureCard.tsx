@@ -36,7 +36,7 @@ export const MeasureCard = ({measure, summary}: MeasureCardProps) => {
           </Text>
           <Text variant="headline">{showMeasure(measure, total)}</Text>
         </View>
-        {hasActivity(earlier) && (
+        {hasActivity(earlier) && read(earlier) !== null && (
           <View style={styles.earlier}>
             <Text variant="caption" tone="secondary">
               {t(`summary.earlier.${period}`)}
@@ -48,7 +48,15 @@ export const MeasureCard = ({measure, summary}: MeasureCardProps) => {
       <Text variant="small" tone="secondary" style={hasBars && styles.aboveChart}>
         {value === null ? t('summary.notes.none') : explain(total)}
       </Text>
-      {hasBars && <BarChart title={title} bars={bars} color={tones[tone].text} format={format} />}
+      {hasBars && (
+        <BarChart
+          title={title}
+          bars={bars}
+          color={tones[tone].text}
+          format={format}
+          tallestCaption={t('summary.highest')}
+        />
+      )}
       {/* Follow-ups have no hour, so a day shows their share as a single bar. */}
       {!hasBars && value !== null && <ProgressBar label={title} fraction={value} />}
     </Card>
@@ -56,7 +64,7 @@ export const MeasureCard = ({measure, summary}: MeasureCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, flexShrink: 1, flexBasis: 370},
+  card: {flexGrow: 1, flexShrink: 1, flexBasis: 360},
   top: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.gutter},
   figure: {flexGrow: 1},
   earlier: {alignItems: 'flex-end', gap: space.xs},

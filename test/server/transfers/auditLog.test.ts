@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 
+import {ROUTES} from '../../../server/src/features/features';
 import {auditLog} from '../../../server/src/shared/audit/tables';
+import text from '../../../src/features/localisation/en/transfers.json';
 import {PARACETAMOL, startConsulting} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -112,4 +114,10 @@ test("dates are the clinic's, and pages lose nothing among entries of one moment
   expect([...first.items, ...second.items].map(entry => entry.detail).join('')).toBe('54321');
   expect(second.nextCursor).toBeNull();
   expect((await desk.call('get', '/audit?cursor=nonsense')).status).toBe(400);
+});
+
+// The type check covers every other action.
+test('the app has words for each kind of refusal that a route logs', () => {
+  const subjects = ROUTES.flatMap(route => route.auditRefusals?.subject ?? []);
+  expect(subjects.filter(subject => !text.audit.actions[subject]?.refused)).toEqual([]);
 });

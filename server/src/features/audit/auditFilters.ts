@@ -1,4 +1,4 @@
-import {and, eq, gte, inArray, lt, notLike, or, type SQL, sql} from 'drizzle-orm';
+import {and, eq, gte, inArray, lt, or, type SQL, sql} from 'drizzle-orm';
 
 import type {AuditFilters} from '../../../../contract/schemas/audit';
 import type {TeamRole} from '../../shared/access/actor';
@@ -84,7 +84,7 @@ export const matchFilters = async (call: Call<TeamRole>, filters: AuditFilters) 
     memberId ? await byMember(call, memberId) : undefined,
     from ? gte(auditLog.at, startOf(from)) : undefined,
     to ? lt(auditLog.at, startOf(shiftDate(to, 1))) : undefined,
-    // The clinic's archive logs every record in it, which would bury everything else.
-    entityId || patientId ? undefined : notLike(auditLog.action, '%.exportedWithClinic'),
+    // An archive's entries, one for every record, would bury everything else.
+    entityId || patientId ? undefined : eq(auditLog.isFromArchive, false),
   );
 };

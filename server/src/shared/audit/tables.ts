@@ -1,4 +1,5 @@
-import {bigint, index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {sql} from 'drizzle-orm';
+import {bigint, boolean, index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 
 import {instant} from '../database/columns';
 
@@ -16,11 +17,21 @@ export const auditLog = pgTable(
     patientId: uuid(),
     detail: text(),
     at: instant().notNull(),
+    /** The clinic's archive logs every record in it. The indexes keep those entries apart. */
+    isFromArchive: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`action like '%.exportedWithClinic'`),
   },
   table => [
-    primaryKey({columns: [table.clinicId, table.at, table.sequence]}),
+    primaryKey({columns: [table.clinicId, table.isFromArchive, table.at, table.sequence]}),
     index('audit_log_by_entity').on(table.entityId),
     index('audit_log_by_patient').on(table.patientId),
-    index('audit_log_by_member').on(table.memberId, table.clinicId, table.at, table.sequence),
+    index('audit_log_by_member').on(
+      table.memberId,
+      table.clinicId,
+      table.isFromArchive,
+      table.at,
+      table.sequence,
+    ),
   ],
 );

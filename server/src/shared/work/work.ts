@@ -1,3 +1,4 @@
+import type {AuditAction} from '../../../../contract/schemas/auditActions';
 import type {EventType} from '../../../../contract/schemas/events';
 import type {NoticeKind} from '../../../../contract/schemas/notices';
 import type {Database} from '../database/connect';
@@ -7,7 +8,7 @@ import type {Services} from '../services';
 
 export type AuditEntry = {
   /** Subject and past tense, such as `prescription.viewed`. */
-  action: `${string}.${string}`;
+  action: AuditAction | `${string}.refused`;
   entityId: string;
   patientId?: string | null;
   /** The record's clinic. Needed only when the actor has none: a centre, or a job. */

@@ -1,0 +1,45 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import FileUser from 'lucide-react-native/icons/file-user';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import {useTranslation} from 'react-i18next';
+
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {Card} from '../../shared/ui/Card';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {SectionHeading} from '../../shared/ui/SectionHeading';
+
+export const RecordsSection = () => {
+  const {t} = useTranslation('transfers');
+  const {navigate} = useAppNavigation();
+
+  return (
+    <>
+      <SectionHeading title={t('rows.title')} />
+      <Card variant="rows">
+        <SettingsRow
+          icon={ChartColumn}
+          label={t('summary.title')}
+          onPress={() => navigate('Summary')}
+        />
+        <SettingsRow
+          icon={ScrollText}
+          label={t('audit.title')}
+          onPress={() => navigate('AuditLog')}
+        />
+        <SettingsRow
+          icon={FileUser}
+          label={t('rows.importPatients')}
+          onPress={() => navigate('Import', {kind: 'patients'})}
+        />
+        <SettingsRow
+          icon={FileUp}
+          label={t('rows.importMedicines')}
+          onPress={() => navigate('Import', {kind: 'medicines'})}
+        />
+        <SettingsRow icon={Download} label={t('export.title')} onPress={() => navigate('Export')} />
+      </Card>
+    </>
+  );
+};
