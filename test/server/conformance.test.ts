@@ -7,15 +7,18 @@ import {pageOf} from '../../contract/schemas/common';
 import {groupSchema, habitsSchema} from '../../contract/schemas/groups';
 import {medicineChangesSchema} from '../../contract/schemas/medicines';
 import {noticePageSchema} from '../../contract/schemas/notices';
+import {orderSchema} from '../../contract/schemas/orders';
 import {patientChangesSchema, patientSchema} from '../../contract/schemas/patients';
 import {prescriptionSchema} from '../../contract/schemas/prescriptions';
 import {queueSchema} from '../../contract/schemas/queue';
+import {reportSchema} from '../../contract/schemas/reports';
 import {listedVisitSchema} from '../../contract/schemas/visits';
 import {itemNamed} from '../support/memoryApi/catalogue';
 import {createMemoryApi} from '../support/memoryApi/createMemoryApi';
 import {serverForFile} from '../support/serverForFile';
 
 const AMOXICILLIN = itemNamed('Amoxicillin 500 mg capsule');
+const PDF = '%PDF-1.4\n%%EOF\n';
 const refusal = (status, code, rest = {}) => ({status, body: {code, ...rest}});
 const DENIED = refusal(403, 'access_denied');
 const send = (person, method, path, body) => person.call(method, path, {body});
@@ -124,6 +127,28 @@ describe.each([
     expect(prescriptionSchema.array().parse(await history())).toMatchObject([
       {status: 'sent', items: [AMOXICILLIN]},
     ]);
+  });
+
+  test("results an order with its own centre's PDF, judged by content", async () => {
+    const {doctor, patient, visit, addCentre} = await consult();
+    const lab = await addCentre('lab');
+    const referral = {visitId: visit.id, centreId: lab.centreId, testType: 'CBC'};
+    const order = orderSchema.parse(await doctor.post('/orders', referral));
+    const upload = (centre, content) => {
+      const form = new FormData();
+      form.append('summary', 'Normal');
+      form.append('file', new File([content], 'report.pdf', {type: 'application/pdf'}));
+      return send(centre, 'post', `/orders/${order.id}/report`, form);
+    };
+
+    expect(await upload(lab, 'Plain text')).toMatchObject(refusal(415, 'file_type_wrong'));
+    expect(await upload(await addCentre('lab'), PDF)).toMatchObject(DENIED);
+    expect((await upload(lab, PDF)).status).toBe(201);
+    expect((await lab.get('/orders?status=resulted')).items).toMatchObject([{id: order.id}]);
+    const {items} = pageOf(reportSchema).parse(
+      await doctor.get(`/reports?patientId=${patient.id}`),
+    );
+    expect(items).toMatchObject([{summary: 'Normal', seenByDoctor: false}]);
   });
 
   test('replays a write by its key, and refuses the key for another', async () => {

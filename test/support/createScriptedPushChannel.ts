@@ -7,7 +7,9 @@ export const createScriptedPushChannel = (permission: NotificationPermission = '
   const messages = createListeners<PushMessage>();
   const registeredTokens: string[] = [];
   const channel: PushChannel = {
-    register: async token => void registeredTokens.push(token),
+    register: async token => {
+      registeredTokens.push(token);
+    },
     onMessage: messages.subscribe,
     permissionState: async () => permission,
   };

@@ -23,7 +23,8 @@ type FetchChanges<Item> = (http: Http, since: Since | undefined) => Promise<Chan
 const catchUp = async <Item extends Row>(
   fetchChanges: (since: Since | undefined) => Promise<Changes<Item>>,
   held: DeviceList<Item> | undefined,
-) => {
+  maxRows: number,
+): Promise<{list: DeviceList<Item>; change?: {since: Since; rows: Item[]}}> => {
   let page = await fetchChanges(held?.since);
   if (held && page.items.length === 0 && !page.drops && !page.hasMore) {
     return {list: held};
@@ -40,6 +41,9 @@ const catchUp = async <Item extends Row>(
       byId.set(row.id, row);
       rows.push(row);
     }
+    if (held && byId.size > maxRows) {
+      return catchUp(fetchChanges, undefined, maxRows);
+    }
     // A weak connection keeps what it has fetched, and the next try carries on from there.
     const next = page.hasMore && (await fetchChanges(page.since).catch(() => undefined));
     if (!next) {
@@ -52,9 +56,13 @@ const catchUp = async <Item extends Row>(
 
 /**
  * Spread into `build.query<DeviceList<Item>, void>` for a long list that lives on the device: it is
- * saved in chunks, and a refetch brings only the changes.
+ * saved in chunks, and a refetch brings only the changes. Past `maxRows` it starts afresh.
  */
-export const deviceList = <Item extends Row>(name: string, fetchChanges: FetchChanges<Item>) => ({
+export const deviceList = <Item extends Row>(
+  name: string,
+  fetchChanges: FetchChanges<Item>,
+  maxRows = Infinity,
+) => ({
   structuralSharing: false,
   queryFn: async (_argument: void, {extra, getState, queryCacheKey = ''}: BaseQueryApi) => {
     try {
@@ -66,7 +74,7 @@ export const deviceList = <Item extends Row>(name: string, fetchChanges: FetchCh
       if (saved) {
         return {data: saved, meta: {isFromDevice: true}};
       }
-      const {list, change} = await catchUp(since => fetchChanges(http, since), held);
+      const {list, change} = await catchUp(since => fetchChanges(http, since), held, maxRows);
       if (list !== held) {
         void device.tabs.withLock(name, () => saveList(cache, name, list, change));
       }

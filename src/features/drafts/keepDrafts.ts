@@ -35,6 +35,8 @@ export const keepDrafts = async (scope: MemberScope) => {
     const changes = names.flatMap((name, index) => {
       const value = values[index];
       if (value === DAMAGED) {
+        // Reported once: the next save finds it missing from the store, and removes it.
+        onDisk.set(name, value);
         reportFault(value);
         return [];
       }

@@ -18,7 +18,7 @@ const TAGS_BY_EVENT: Record<EventType, TagType[]> = {
   'medicine.changed': ['Medicine'],
   'group.changed': ['Group'],
   'clinic.changed': ['Clinic', 'Session', 'Member', 'Invite', 'Queue'],
-  'centre.changed': ['Centre', 'Order', 'Member', 'Session'],
+  'centre.changed': ['Centre', 'Order', 'Prescription', 'Report', 'Notice', 'Member', 'Session'],
   'notice.created': ['Notice'],
 };
 

@@ -16,7 +16,9 @@ export const usePublicLive = (path: string | null, refetch: () => unknown) => {
     if (!path) {
       return undefined;
     }
-    const refresh = coalesce(async () => void (await handleChange()));
+    const refresh = coalesce(async () => {
+      await handleChange();
+    });
     return followChanges(
       device,
       {name: path, path},

@@ -28,8 +28,10 @@ export const createSender = (scope: MemberScope, log: WriteLog, options: SenderO
       if (outcome.status === 'dropped') {
         options.onDrop({...write, error: outcome.error});
         await log.commit(null, [write]);
+      } else if (outcome.status === 'sent') {
+        await log.markSent({...write, error: undefined, ...outcome});
       } else if (outcome.status !== 'waiting' || outcome.error.code !== write.error?.code) {
-        await log.commit({...write, error: undefined, ...outcome});
+        await log.commit({...write, ...outcome});
       }
     });
 

@@ -1,5 +1,6 @@
 import {v4 as uuid} from 'uuid';
 
+import type {FileContent} from '../../shared/device/files';
 import {serverNow} from '../clock/serverTime';
 import {selectIsOffline} from '../redux/healthSlice';
 import type {MemberScope} from '../session/memberScope';
@@ -9,7 +10,7 @@ import {listDependants} from './dependants';
 import {openWriteLog} from './openWriteLog';
 import {writeDropped} from './outboxSlice';
 import {retireSentWrites} from './retireSentWrites';
-import {removeFile, saveFile} from './savedFile';
+import {removeOtherFiles, saveFile} from './savedFile';
 import {needsAttention} from './write';
 import type {Outbox, QueuedWrite} from './write';
 
@@ -38,28 +39,36 @@ export const openOutbox = (scope: MemberScope) => {
       );
       // It goes last, unless other writes wait for the one that it replaces.
       const awaited = replaced.find(older => listDependants(writes, older).length > 0);
-      const order = awaited?.order ?? (writes.at(-1)?.order ?? 0) + 1;
+      const order = awaited?.order ?? Math.max(Date.now(), (writes.at(-1)?.order ?? 0) + 1);
       const replacedKeys = replaced.map(({key}) => key);
       return answers.expect(write.key, replacedKeys, () => log.commit({...write, order}, replaced));
     });
+
+  const appendWithFile = (write: Omit<QueuedWrite, 'order'>, content: FileContent) =>
+    scope
+      .withLock('files', async () =>
+        append({...write, file: await saveFile(vault, write.key, content)}),
+      )
+      .catch(error => sweepFiles().then(() => Promise.reject(error)));
+
+  /** A failure or a crash can leave a file whose write was never saved. */
+  const sweepFiles = () =>
+    scope
+      .withLock('files', () => log.edit(writes => removeOtherFiles(vault, writes)))
+      .catch(scope.reportFault);
 
   const outbox: Outbox = {
     sendNow,
     enqueue: async ({file: content, ...plan}) => {
       const key = uuid();
       const queuedAt = new Date(serverNow(store.getState())).toISOString();
-      try {
-        const file = content && (await saveFile(vault, key, content));
-        const receipt = await append({...plan, key, queuedAt, file, status: 'waiting'});
-        if (selectIsOffline(store.getState())) {
-          answers.releaseAll();
-        }
-        void sendNow();
-        return receipt;
-      } catch (error) {
-        await removeFile(vault, key).catch(scope.reportFault);
-        throw error;
+      const write = {...plan, key, queuedAt, status: 'waiting' as const};
+      const receipt = await (content ? appendWithFile(write, content) : append(write));
+      if (selectIsOffline(store.getState())) {
+        answers.releaseAll();
       }
+      void sendNow();
+      return receipt;
     },
     retry: async key => {
       await log.editOne(key, async write => {
@@ -80,5 +89,5 @@ export const openOutbox = (scope: MemberScope) => {
     },
   };
 
-  return {outbox, restore: () => log.edit(() => {})};
+  return {outbox, sweepFiles, restore: () => log.edit(() => {})};
 };

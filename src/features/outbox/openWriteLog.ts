@@ -97,6 +97,13 @@ export const openWriteLog = (scope: MemberScope) => {
 
   return {
     commit,
+    /** With no room for the reply, the write is erased instead, so a full device still drains. */
+    markSent: (write: QueuedWrite) =>
+      commit(write).catch(async () => {
+        await erase([write]);
+        show({saved: [write], removedKeys: []});
+        tellTabs([write.key]);
+      }),
     /** Runs the task on the queue as it is on disk, with no other tab changing it. */
     edit: <Result>(task: (current: QueuedWrite[]) => Promise<Result> | Result) =>
       locked(() => reloadDifferences().then(() => task(writes))),

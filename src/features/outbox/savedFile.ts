@@ -5,13 +5,23 @@ import type {FileContent} from '../../shared/device/files';
 import type {Vault} from '../saved/vault';
 import type {QueuedWrite} from './write';
 
+const PREFIX = 'files/';
 const CHUNK_BYTES = 256 * 1024;
 
 type SavedFile = NonNullable<QueuedWrite['file']>;
 
-const prefixOf = (key: string) => `files/${key}/`;
+const prefixOf = (key: string) => `${PREFIX}${key}/`;
 
 export const removeFile = (vault: Vault, key: string) => vault.removeAll(prefixOf(key));
+
+export const removeOtherFiles = async (vault: Vault, writes: readonly QueuedWrite[]) => {
+  const strays = (await vault.list(PREFIX)).filter(
+    name => !writes.some(({key}) => name.startsWith(prefixOf(key))),
+  );
+  if (strays.length > 0) {
+    await vault.remove(strays);
+  }
+};
 
 export const saveFile = async (vault: Vault, key: string, file: FileContent) => {
   const {name, mimeType, bytes} = file;

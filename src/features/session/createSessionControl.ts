@@ -35,11 +35,14 @@ export const createSessionControl = (store: AppStore, getServices: () => Service
   let tellTabs: ((news: TabNews) => void) | undefined;
 
   const device = () => getServices().device;
-  const reportFault = (error: unknown) => void dispatch(storageFailed(error));
-  const tellServer = (path: string) =>
-    void getServices()
+  const reportFault = (error: unknown) => {
+    dispatch(storageFailed(error));
+  };
+  const tellServer = (path: string) => {
+    getServices()
       .http({method: 'POST', path})
       .catch(() => {});
+  };
 
   const save = async () => {
     const {clockOffsetMs} = getState().health;

@@ -18,7 +18,9 @@ export const createMemberScope = (
   signal.addEventListener('abort', () => closing.emit());
   const onClose = closing.subscribe;
 
-  const reportFault = (error: unknown) => void store.dispatch(storageFailed(error));
+  const reportFault = (error: unknown) => {
+    store.dispatch(storageFailed(error));
+  };
 
   // Work that outlives the session must never go out under the next member's token.
   const memberHttp: Http = request =>

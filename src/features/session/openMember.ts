@@ -20,7 +20,7 @@ export const openMember = async (
   const scope = createMemberScope(store, services, credentials, signal);
   const cache = openReadCache(scope.vault, scope.reportFault);
   const replies = createReplyStore(scope.http, cache);
-  const {outbox, restore} = openOutbox(scope);
+  const {outbox, restore, sweepFiles} = openOutbox(scope);
   services.member = {cache, replies, outbox};
   scope.onClose(() => {
     cache.close();
@@ -33,6 +33,7 @@ export const openMember = async (
     void outbox.sendNow();
     keepReads(scope);
     keepCacheLive(scope, credentials.token);
+    void sweepFiles();
     void cache.dropOlderShapes().then(replies.prune);
   };
 };

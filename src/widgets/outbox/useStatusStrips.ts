@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import X from 'lucide-react-native/icons/x';
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {rootNavigation} from '../../features/navigation/rootNavigation';
@@ -20,6 +21,11 @@ const countNeedingAttention = (state: RootState) =>
 const countDelayed = (state: RootState) =>
   state.outbox.isStalled || selectIsOffline(state) ? selectListedWrites(state).length : 0;
 
+const subscribeToMoves = (onMove: () => void) => rootNavigation.addListener('state', onMove);
+
+const getIsOnOutbox = () =>
+  rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name === 'Outbox';
+
 const TO_OUTBOX = {
   name: 'outbox',
   actionIcon: ChevronRight,
@@ -32,6 +38,7 @@ export const useStatusStrips = () => {
   const storageFault = useAppSelector(state => state.health.storageFault);
   const attentionCount = useAppSelector(countNeedingAttention);
   const delayedCount = useAppSelector(countDelayed);
+  const isOnOutbox = useSyncExternalStore(subscribeToMoves, getIsOnOutbox);
   const strips: (StatusStripProps & {name: string})[] = [];
 
   if (storageFault) {
@@ -43,6 +50,9 @@ export const useStatusStrips = () => {
       actionIcon: X,
       onPress: () => dispatch(healthChanged({storageFault: null})),
     });
+  }
+  if (isOnOutbox) {
+    return strips;
   }
   if (attentionCount > 0) {
     const text = t('strip.attention', {count: attentionCount});

@@ -4,6 +4,7 @@ import {selectPatientList} from '../../../src/features/api/patients/selectPatien
 import {prescriptionsApi} from '../../../src/features/api/prescriptions/prescriptionsApi';
 import {queueApi} from '../../../src/features/api/queue/queueApi';
 import {defineDraft} from '../../../src/features/drafts/defineDraft';
+import {StorageError} from '../../../src/shared/device/storage';
 import {PARACETAMOL, startConsulting} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 import {expectUnsent, machineForTest, registration} from './writes';
@@ -103,6 +104,18 @@ test('a full store refuses a write, says so, and saves the draft once there is r
   tab.store.dispatch(notes.put('another visit', 'Fever'));
   await expectSaved('drafts/');
   expect(noteOn(await tab.restart())).toBe('Cough');
+});
+
+test('a full store still sends what it holds', async () => {
+  const {machine, tab} = await fillDevice();
+  machine.controls.setOnline(false);
+  await tab.enqueue(registration('Asha'));
+  await tab.enqueue(registration('Bina'));
+  machine.controls.stored.set = () => {
+    throw new StorageError('full');
+  };
+  machine.controls.setOnline(true);
+  await expect.poll(() => namesOn(tab)).toEqual(['Test Patient', 'Asha', 'Bina']);
 });
 
 test('a draft reaches the other tabs, and outlives a lock that forgets the key', async () => {

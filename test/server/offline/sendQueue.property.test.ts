@@ -112,7 +112,9 @@ const STEPS = {
   signOut: (_user, tab) => tab.services.session.signOut(),
   disconnect: user => user.machine.controls.setOnline(false),
   reconnect: user => user.machine.controls.setOnline(true),
-  retry: (_user, tab) => void tab.sendNow(),
+  retry: (_user, tab) => {
+    void tab.sendNow();
+  },
   letRequestsRun: user => user.doctor.get('/queue'),
 };
 

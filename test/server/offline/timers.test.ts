@@ -60,7 +60,13 @@ describe('the idle lock', () => {
   });
 
   test.each([
-    ['the touch that wakes it', tab => (tab.services.session.noteActivity(), tab)],
+    [
+      'the touch that wakes it',
+      tab => {
+        tab.services.session.noteActivity();
+        return tab;
+      },
+    ],
     ['a restart', tab => tab.restart()],
   ])('a device that slept offline is locked by %s', async (_name, wake) => {
     const {tab, setOnline} = await start();

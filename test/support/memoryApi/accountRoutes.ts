@@ -104,7 +104,9 @@ export const accountRoutes = {
   'POST /auth/activity': {allow: EVERYONE, handle: () => {}},
   'POST /auth/logout': {
     allow: EVERYONE,
-    handle: call => void call.data.sessions.delete(call.token),
+    handle: call => {
+      call.data.sessions.delete(call.token);
+    },
   },
   'GET /clinic': {allow: [...TEAM, 'patient'], handle: call => detailsOf(call, call.member).clinic},
   'GET /notices': {

@@ -2,10 +2,11 @@ import {IDLE_LIMIT_MS, timesOutWhenIdle} from '../../../contract/rules/sessionLi
 import {accessDenied, Refusal} from '../../../server/src/shared/refusals/Refusal';
 import {validate} from '../../../server/src/shared/refusals/validate';
 import {accountRoutes} from './accountRoutes';
+import {centreRoutes} from './centreRoutes';
 import {consultingRoutes} from './consultingRoutes';
 import {deskRoutes} from './deskRoutes';
 
-const ROUTES = {...accountRoutes, ...deskRoutes, ...consultingRoutes};
+const ROUTES = {...accountRoutes, ...deskRoutes, ...consultingRoutes, ...centreRoutes};
 const ID = /[0-9a-f-]{36}/;
 
 const authorise = ({data, now, token}, roles) => {
@@ -20,7 +21,7 @@ const authorise = ({data, now, token}, roles) => {
   return session;
 };
 
-const run = (moment, {method, url, token, body, idempotencyKey}) => {
+const run = async (moment, {method, url, token, body, idempotencyKey}) => {
   const [path, search = ''] = url.split('?');
   const route = ROUTES[`${method} ${path.replace(ID, ':id')}`];
   if (!route) {
@@ -45,7 +46,7 @@ const run = (moment, {method, url, token, body, idempotencyKey}) => {
   if (first) {
     return first;
   }
-  const result = route.handle(call, route.body ? validate(route.body, body ?? {}) : body);
+  const result = await route.handle(call, route.body ? validate(route.body, body ?? {}) : body);
   const reply = {status: call.status ?? (result ? 200 : 204), text: JSON.stringify(result)};
   data.replays.set(replayKey, {...reply, request});
   if (session) {
@@ -55,9 +56,9 @@ const run = (moment, {method, url, token, body, idempotencyKey}) => {
 };
 
 /** Guard, validator and handler, as on the real server. */
-export const answer = (moment, request) => {
+export const answer = async (moment, request) => {
   try {
-    return run(moment, request);
+    return await run(moment, request);
   } catch (error) {
     if (error instanceof Refusal) {
       return {status: error.status, text: JSON.stringify(error.body)};

@@ -92,8 +92,6 @@ export const consultingRoutes = {
   'GET /vitals': ALWAYS_EMPTY,
   'GET /followups': ALWAYS_EMPTY,
   'GET /centres': ALWAYS_EMPTY,
-  'GET /orders': ALWAYS_EMPTY,
-  'GET /reports': ALWAYS_EMPTY,
   'GET /visits': {
     allow: TEAM,
     handle: (call, {patientId}) => {

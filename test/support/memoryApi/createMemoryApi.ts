@@ -32,7 +32,7 @@ export const createMemoryApi = () => {
     const call = async (method, url, {body, headers} = {}) => {
       const idempotencyKey = headers?.['idempotency-key'];
       const request = {method: method.toUpperCase(), url, token, body, idempotencyKey};
-      const {status, text} = answer(moment(), request);
+      const {status, text} = await answer(moment(), request);
       return {status, body: text && JSON.parse(text)};
     };
     const succeed = method => async (url, body) => {
@@ -112,7 +112,7 @@ export const createMemoryApi = () => {
       if (api.connection === 'down') {
         throw new Error('Network Error');
       }
-      const {status, text = ''} = answer(moment(), {
+      const {status, text = ''} = await answer(moment(), {
         method,
         url: axios.getUri({url: config.url, params}),
         token: headers.get('Authorization')?.replace('Bearer ', ''),

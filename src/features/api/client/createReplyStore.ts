@@ -6,7 +6,7 @@ import type {ApiRequest, Http} from './request';
 
 const PREFIX = 'reply';
 /** On a good connection the answer comes first, and nothing stale is ever drawn. */
-const HEAD_START_MS = 120;
+const HEAD_START_MS = 50;
 const JUST_NOW_MS = 2000;
 const MAX_IN_MEMORY = 400;
 const MAX_ON_DEVICE = 1500;

@@ -1,4 +1,5 @@
 import type {Page} from '../../../../contract/schemas/common';
+import {PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
 import type {Patient, PatientChanges} from '../../../../contract/schemas/patients';
 import type {DeviceList} from '../../saved/savedList';
 import {api} from '../api';
@@ -10,10 +11,14 @@ export const SEARCH_LIMIT = 30;
 export const patientsApi = api.injectEndpoints({
   endpoints: build => ({
     patientList: build.query<DeviceList<Patient>, void>({
-      ...deviceList<Patient>('patients', async (http, since) => {
-        const {data} = await http<PatientChanges>({path: '/patients/changes', params: {since}});
-        return {items: data.items, since: data.revision, hasMore: data.nextCursor !== null};
-      }),
+      ...deviceList<Patient>(
+        'patients',
+        async (http, since) => {
+          const {data} = await http<PatientChanges>({path: '/patients/changes', params: {since}});
+          return {items: data.items, since: data.revision, hasMore: data.nextCursor !== null};
+        },
+        2 * PATIENTS_ON_DEVICE,
+      ),
       providesTags: readTags('Patient'),
     }),
     patientSearch: build.query<Page<Patient>, string>({
