@@ -7,6 +7,8 @@ import {build} from 'esbuild';
 import manifest from '../server/package.json';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
+// The server starts this in a process of its own, and looks for it beside itself.
+const IMPORT_READER = 'server/src/features/imports/importReader.ts';
 const DATA_FOLDERS = ['catalogue', 'migrations', 'templates'];
 // Libraries name these as dependencies, but only a compiler reads them.
 const COMPILE_TIME_ONLY = /node_modules[\\/](@types[\\/]|typescript$|undici-types$)/;
@@ -25,7 +27,8 @@ const listRuntimePackages = () =>
 export const bundleServer = async (folder: string, entryPoints: string[]) => {
   const {metafile} = await build({
     absWorkingDir: ROOT,
-    entryPoints,
+    entryPoints: [...entryPoints, IMPORT_READER],
+    entryNames: '[name]',
     outdir: join(folder, 'src'),
     bundle: true,
     packages: 'external',

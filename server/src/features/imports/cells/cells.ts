@@ -22,13 +22,21 @@ const NO = /^(?:0|0\.0+|f|false|n|no|nil|none|alive|living|active|0000-00-00.*|�
 const GONE =
   /^(?:dead|died|death|deceased|expired|removed|retired|deleted|void(?:ed)?|merged|discontinued|withdrawn|मृत)(?![a-z])/i;
 
+const UNIT_IN_HEADING =
+  /(years?|yrs?|months?|weeks?|days?|(?<=[([])(?:mg|mcg|µg|g|iu|ml|%)(?:\/[\d ]*ml)?)[)\]]?$/i;
+
 /** Lower case, with plain digits and dashes. */
 export const plain = foldMedicineText;
 
 export const saysNo = (text: string) => NO.test(text);
 
 /** Every filled cell of a row that holds the field. */
-export const cellsOf = (table: Table, {cells}: SheetRow, field: ColumnField) => {
+export const cellsOf = (
+  table: Table,
+  {cells}: SheetRow,
+  field: ColumnField,
+  complete = (cell: string, _heading: string) => cell,
+) => {
   const filled = [];
   for (const at of table.columnsOf.get(field) ?? []) {
     const cell = cells[at];
@@ -36,10 +44,16 @@ export const cellsOf = (table: Table, {cells}: SheetRow, field: ColumnField) => 
       throw new RowFault({code: 'import_formula_failed'}, field);
     }
     if (cell && !NOTHING.test(cell)) {
-      filled.push(cell);
+      filled.push(complete(cell, table.headings[at] ?? ''));
     }
   }
   return filled;
+};
+
+/** A bare number takes the unit that its heading names, as in "Age (months)" or "Strength (mcg)". */
+export const withUnit = (cell: string, heading: string) => {
+  const unit = /^[\d.,]+$/.test(cell) && UNIT_IN_HEADING.exec(heading)?.[1];
+  return unit ? `${cell} ${unit}` : cell;
 };
 
 /** Excel's plain CSV writes a question mark for each letter that its encoding lacks. */

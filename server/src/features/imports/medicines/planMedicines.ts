@@ -7,7 +7,15 @@ import {
   createMedicineInput,
 } from '../../../../../contract/schemas/medicines';
 import {digest} from '../../../shared/access/secrets';
-import {cellsOf, checked, isMarkedGone, legible, readEachRow, RowFault} from '../cells/cells';
+import {
+  cellsOf,
+  checked,
+  isMarkedGone,
+  legible,
+  readEachRow,
+  RowFault,
+  withUnit,
+} from '../cells/cells';
 import {readDays} from '../cells/durations';
 import {type ListPlan, type PlanRequest, PREVIEW_RECORDS} from '../plan';
 import type {Table} from '../sheet/readTable';
@@ -28,7 +36,7 @@ const identityOf = ({name, form, strength, composition}: CreateMedicineInput) =>
 
 const readMedicines = (table: Table, row: SheetRow) => {
   const all = (field: ColumnField) =>
-    cellsOf(table, row, field).map(cell => {
+    cellsOf(table, row, field, withUnit).map(cell => {
       if (BECAME_A_DATE.test(cell)) {
         throw new RowFault({code: 'import_became_date'}, field);
       }

@@ -12,7 +12,7 @@ const USUAL = [
   headingRule('sex', `${OWN}(?:sex|gender)|sexgender|mf|लिंग`),
   headingRule('dob', `${OWN}(?:dob|dateofbirth|birthdate|birthday|born(?:on)?)|जन्म(?:तिथि|तारीख़?)`),
   headingRule('dob', 'yob|yearofbirth|birthyear'),
-  headingRule('age', `${OWN}age(?:in)?(?:years?|yrs?)?|उम्र|आयु`),
+  headingRule('age', `${OWN}age(?:in)?(?:years?|yrs?|months?|days?)?|उम्र|आयु`),
   headingRule('dobOrAge', 'age(?:or)?(?:dob|dateofbirth)|(?:dob|dateofbirth)(?:or)?age'),
   headingRule('ageAndSex', 'age(?:and)?(?:sex|gender)|(?:sex|gender)(?:and)?age'),
   headingRule('phone', `${OWN}(?:mobile|mob|cell)(?:phone)?${NUMBER}?1?|मोबाइल(?:नंबर)?`),

@@ -2,7 +2,7 @@ import {allergiesAtRegistration} from '../../../../../contract/rules/patients/al
 import {instantInput, textInput} from '../../../../../contract/schemas/common';
 import type {ColumnField, DateOrder} from '../../../../../contract/schemas/imports';
 import {registerPatientInput, type Sex} from '../../../../../contract/schemas/patients';
-import {cellsOf, checked, legible, RowFault, saysNo} from '../cells/cells';
+import {cellsOf, checked, legible, RowFault, saysNo, withUnit} from '../cells/cells';
 import {readDate} from '../cells/dates';
 import {asTyped, readPhone} from '../cells/numbers';
 import type {ClinicFacts} from '../plan';
@@ -86,7 +86,9 @@ export const readPatient = (
   const both = AGE_AND_SEX.exec(all('ageAndSex')[0]?.slice(0, 50) ?? '') ?? [];
   const sex = readSex(cell('sex') ?? cell('ageAndSex', both[1] ?? both[4]));
   const date = cell('dob') ?? cell('dobOrAge');
-  const age = cell('age') ?? cell('ageAndSex', both[2] ?? both[3]);
+  const age =
+    cell('age', cellsOf(table, row, 'age', withUnit).join(' ')) ??
+    cell('ageAndSex', both[2] ?? both[3]);
   const birth = readBirth({date, age}, orderOf(date?.field ?? 'dob'), clinic);
 
   const [lastVisit] = all('lastVisitDate').filter(text => !saysNo(text));

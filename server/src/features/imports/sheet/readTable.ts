@@ -74,6 +74,9 @@ export const readTable = async (bytes: Uint8Array, choices: ImportInput, rulesFo
   const rows = sheet.rows
     .slice(headingAt + 1)
     .filter(({cells}) => !repeatsHeadings(cells) && !isTotal(cells));
+  if (rows.length > MAX_IMPORT_ROWS) {
+    throw tooManyRows();
+  }
   if (rows.length === 0) {
     throw new Refusal(400, 'import_no_rows');
   }
