@@ -32,7 +32,7 @@ export const FollowUpChips = (target: FollowUpTarget) => {
 
   return (
     <>
-      <IntervalChips isSingleLine dueDate={current?.dueDate} onChoose={handleChoose}>
+      <IntervalChips dueDate={current?.dueDate} onChoose={handleChoose}>
         <Chip
           isCompact
           icon={CalendarDays}

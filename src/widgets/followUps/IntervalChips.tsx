@@ -15,16 +15,15 @@ const INTERVALS = Object.keys(FOLLOW_UP_INTERVALS) as FollowUpInterval[];
 type IntervalChipsProps = {
   dueDate?: string;
   onChoose: (dueDate: string) => void;
-  isSingleLine?: boolean;
   children?: ReactNode;
 };
 
-export const IntervalChips = ({dueDate, onChoose, isSingleLine, children}: IntervalChipsProps) => {
+export const IntervalChips = ({dueDate, onChoose, children}: IntervalChipsProps) => {
   const {t} = useTranslation('followUps');
   const today = useToday();
 
   return (
-    <ChipRow role="group" aria-label={t('title')} isSingleLine={isSingleLine}>
+    <ChipRow role="group" aria-label={t('title')}>
       {INTERVALS.map(interval => {
         const date = dateAfter(today, interval);
         return (
