@@ -153,13 +153,13 @@ export const seedPastDays = async ({
     db,
     followUps,
     seen
-      .filter(({luck, date}) => luck > 0.84 && shiftDate(date, 5) < today)
+      .filter(({luck, date}) => luck > 0.84 && shiftDate(date, 7) <= today)
       .map(
         ({owners, visitId, date, closedAt, luck}) =>
           ({
             ...owners,
             visitId,
-            dueDate: shiftDate(date, 5),
+            dueDate: shiftDate(date, 7),
             status: luck > 0.98 ? 'scheduled' : 'completed',
             isReminderOwed: false,
             datedAt: closedAt,

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {useTranslation} from 'react-i18next';
 
@@ -12,6 +12,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {AuditFilterBar, type ChosenFilters} from '../../widgets/audit/AuditFilterBar';
 import {AuditRow} from '../../widgets/audit/AuditRow';
+import {foldRepeats} from '../../widgets/audit/foldRepeats';
 
 export const AuditLogScreen = () => {
   const {t} = useTranslation('transfers');
@@ -22,6 +23,7 @@ export const AuditLogScreen = () => {
   const source = usePagedSource<AuditLogEntry>(
     useAuditLogInfiniteQuery({patientId: patient?.id, memberId: member?.id, ...dates}),
   );
+  const items = useMemo(() => source.items && foldRepeats(source.items), [source.items]);
   const empty =
     patient || member || dates
       ? {
@@ -34,7 +36,7 @@ export const AuditLogScreen = () => {
   return (
     <Screen title={t('audit.title')}>
       <DataList
-        source={source}
+        source={{...source, items}}
         header={<AuditFilterBar value={filters} onChange={setFilters} />}
         keyOf={entry => entry.id}
         captionOf={entry => day(calendarDate(entry.at, entry.utcOffsetMin), today)}

@@ -5,10 +5,10 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type {AuditLogEntry} from '../../../contract/schemas/audit';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
+import type {FoldedEntry} from './foldRepeats';
 import {useAuditWording} from './useAuditWording';
 
 const CHANGE = {icon: PenLine, tone: 'accent'} as const;
@@ -23,13 +23,17 @@ const MARKS = [
   {verbs: /\.(viewed|previewed|opened|seen)/, icon: Eye, tone: 'neutral'},
 ] as const;
 
-export const AuditRow = memo(({entry}: {entry: AuditLogEntry}) => {
+export const AuditRow = memo(({entry}: {entry: FoldedEntry}) => {
   const {what, who, detail, time} = useAuditWording(entry);
   const {icon, tone} = MARKS.find(({verbs}) => verbs.test(entry.action)) ?? CHANGE;
-  const {patient} = entry;
+  const {patient, count} = entry;
 
   return (
-    <ListRow leading={<IconDisc icon={icon} tone={tone} />} title={what} subtitle={who} note={time}>
+    <ListRow
+      leading={<IconDisc icon={icon} tone={tone} />}
+      title={count > 1 ? `${what} × ${count}` : what}
+      subtitle={who}
+      note={time}>
       {patient && <Text variant="small">{`${patient.name} · ${patient.code}`}</Text>}
       {!!detail && <Text variant="small">{detail}</Text>}
     </ListRow>

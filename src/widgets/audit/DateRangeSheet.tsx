@@ -1,10 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {shiftPeriod} from '../../../contract/rules/periods';
 import {type DateRange, dateRangeForm} from '../../../contract/schemas/audit';
 import {useToday} from '../../features/clock/useClock';
+import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
@@ -38,7 +40,7 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
       title={t('audit.filters.dates')}
       onClose={onClose}
       footer={<Button label={t('audit.show')} onPress={handleSubmit(range => onPick(range))} />}>
-      <ChipRow>
+      <ChipRow style={styles.shortcuts}>
         {shortcuts.map(({label, ...range}) => (
           <Chip key={label} label={label} isCompact onPress={() => onPick(range)} />
         ))}
@@ -48,3 +50,5 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({shortcuts: {marginBottom: space.gutter}});
