@@ -1,3 +1,5 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareX from 'lucide-react-native/icons/square-x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -38,6 +40,7 @@ export const SupplyItem = ({item, status, isMissing, onToggle}: SupplyItemProps)
         <Chip
           isCompact
           role="checkbox"
+          icon={isMissing ? SquareX : Square}
           label={t('notSupplied')}
           accessibilityLabel={`${t('notSupplied')}: ${item.name}`}
           isSelected={isMissing}

@@ -1,8 +1,10 @@
 import Siren from 'lucide-react-native/icons/siren';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {Order} from '../../../contract/schemas/orders';
+import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
@@ -32,6 +34,7 @@ export const ResultFields = ({form: {control, upload}, patient}: ResultFieldsPro
         detail={patient.code}
         isChecked={confirmed.value}
         onChange={confirmed.onChange}
+        style={styles.confirm}
       />
       <SwitchRow
         icon={Siren}
@@ -43,3 +46,5 @@ export const ResultFields = ({form: {control, upload}, patient}: ResultFieldsPro
     </Card>
   );
 };
+
+const styles = StyleSheet.create({confirm: {marginHorizontal: space.gutter}});

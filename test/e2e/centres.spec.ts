@@ -1,0 +1,161 @@
+import {AMOXICILLIN, PARACETAMOL, startConsulting} from '../support/consulting';
+import {REPORT_PDF, startOrdering, upload} from '../support/ordering';
+import {expect, expectAccessible, test, WIDE} from './fixtures';
+
+const button = (page, name) => page.getByRole('button', {name});
+const shown = (page, text) => page.getByText(text).filter({visible: true}).first();
+
+const attach = async (page, buffer, name = 'blood count.pdf') => {
+  await button(page, 'Attach the report').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (await chooser).setFiles({name, mimeType: 'application/pdf', buffer});
+};
+
+const submit = async page => {
+  await page.getByRole('checkbox', {name: 'The name on the report is Test Patient'}).click();
+  await button(page, 'Submit result').click();
+};
+
+test('Acceptance check 8: an uploaded PDF results the order, alerts the doctor and shows as new', async ({
+  clinic,
+  openAs,
+}) => {
+  const {lab, patient, visit} = await startOrdering(clinic);
+  const [doctor, centre] = await Promise.all([
+    openAs(clinic.doctor, {path: `patients/${patient.id}/visits/${visit.id}`, ...WIDE}),
+    openAs(lab),
+  ]);
+  await expect(shown(centre, 'Nothing is waiting')).toBeVisible();
+  await doctor.getByRole('tab', {name: 'Results'}).click();
+  await button(doctor, 'Order test').click();
+  await doctor.getByRole('checkbox', {name: 'Complete blood count'}).click();
+  await button(doctor, 'Send order for 1 test').click();
+
+  await button(centre, /Complete blood count.*Test Clinic/).click();
+  const row = button(doctor, 'Complete blood count');
+  await expect(row).toContainText('Received');
+
+  await centre.getByLabel('Summary').fill('Haemoglobin 13.1');
+  await attach(centre, REPORT_PDF.subarray(0, 600));
+  await expect(shown(centre, 'cut off or damaged')).toBeVisible();
+  await attach(centre, REPORT_PDF);
+  await button(centre, 'Submit result').click();
+  await expect(shown(centre, 'Check the name on the report')).toBeVisible();
+  await expectAccessible(centre);
+  await submit(centre);
+
+  await expect(shown(doctor, 'New result')).toBeVisible();
+  await expect(row).toContainText(/Haemoglobin 13.1.*New/);
+  await centre.getByRole('tab', {name: 'Done'}).click();
+  await expect(button(centre, 'Complete blood count')).toContainText('Resulted');
+
+  await row.click();
+  await expect(doctor.locator('canvas')).toBeVisible();
+  await doctor.goBack();
+  await expect(row).not.toContainText('New');
+});
+
+test('a wrong report is withdrawn, and its replacement waits offline with its file', async ({
+  clinic,
+  openAs,
+}) => {
+  const {lab, doctor, order, patient} = await startOrdering(clinic);
+  const {id} = await order();
+  await upload(lab, id, {summary: 'Of someone else'});
+  const centre = await openAs(lab, {path: `orders/${id}`});
+  await button(centre, 'Of someone else').click();
+  await button(centre, 'Withdraw').click();
+  await centre.getByLabel('What is wrong with it?').fill('Wrong patient');
+  await button(centre.getByRole('dialog'), 'Withdraw').click();
+  await expect(button(centre, 'Wrong patient')).toContainText('Withdrawn');
+
+  await centre.context().setOffline(true);
+  await centre.getByLabel('Summary').fill('The right one');
+  await attach(centre, REPORT_PDF);
+  await centre.getByRole('switch', {name: 'Urgent'}).click();
+  await submit(centre);
+  await expect(shown(centre, 'Will send when online')).toBeVisible();
+  await centre.context().setOffline(false);
+
+  const reports = async () => (await doctor.get(`/reports?patientId=${patient.id}`)).items;
+  await expect
+    .poll(reports)
+    .toMatchObject([
+      {summary: 'The right one', isUrgent: true, fileSize: REPORT_PDF.length},
+      {withdrawalReason: 'Wrong patient'},
+    ]);
+});
+
+test('the pharmacy sees warnings and a cancellation live, and the doctor sees what it dispensed', async ({
+  clinic,
+  openAs,
+}) => {
+  const {pharmacy, patient, prescribe, tryToPrescribe} = await startConsulting(clinic, {
+    allergies: ['penicillin'],
+  });
+  const [counter, doctor] = await Promise.all([
+    openAs(pharmacy),
+    openAs(clinic.doctor, {path: `patients/${patient.id}`}),
+  ]);
+  await expect(shown(counter, 'Nothing is waiting')).toBeVisible();
+
+  const mistaken = await prescribe([PARACETAMOL]);
+  await button(counter, PARACETAMOL.name).click();
+  await expect(button(counter, 'Mark dispensed')).toBeVisible();
+  await clinic.doctor.patch(`/prescriptions/${mistaken.id}`, {status: 'cancelled'});
+  await expect(shown(counter, 'The doctor cancelled this prescription')).toBeVisible();
+  await expect(button(counter, 'Mark dispensed')).toBeHidden();
+  await counter.goBack();
+
+  const items = [{...AMOXICILLIN, dose: '1/2 tablet'}, PARACETAMOL];
+  const {warnings} = (await tryToPrescribe(items)).body;
+  await prescribe(items, {confirmedWarnings: warnings.map(warning => warning.key)});
+  await expect(button(counter, AMOXICILLIN.name)).toContainText('Read the warnings');
+  await counter.context().setOffline(true);
+  await button(counter, AMOXICILLIN.name).click();
+  for (const text of [
+    'Could not check for a cancellation',
+    'Allergies: penicillin',
+    'The doctor confirmed this warning',
+    '1/2 tablet',
+  ]) {
+    await expect(shown(counter, text)).toBeVisible();
+  }
+  await counter.context().setOffline(false);
+  await expect(shown(counter, 'Could not check for a cancellation')).toBeHidden();
+
+  await counter.getByRole('checkbox', {name: `Not supplied: ${PARACETAMOL.name}`}).click();
+  await button(counter, 'Mark dispensed').click();
+  await expect(shown(counter, 'Nothing is waiting')).toBeVisible();
+  await expect(shown(doctor, /^Dispensed/)).toBeVisible();
+  await expect(shown(doctor, /^Not supplied/)).toBeVisible();
+});
+
+test('an admin links a centre by code, sees its users and unlinks it', async ({
+  server,
+  clinic,
+  openAs,
+}) => {
+  const lab = await (
+    await server.createClinic({name: 'Other Clinic'})
+  ).addCentre('lab', 'City Lab');
+  const [admin, centre] = await Promise.all([
+    openAs(clinic.desk, {path: 'centres'}),
+    openAs(lab, {path: 'centre'}),
+  ]);
+  await button(admin, 'Link a centre by code').click();
+  const code = await admin.getByText(/^\w{5}-\w{5}$/).textContent();
+  await button(admin, 'Done').click();
+
+  await button(centre, 'Link a clinic').click();
+  await centre.getByLabel('Code from the clinic').fill(code.toLowerCase());
+  await centre.keyboard.press('Enter');
+  await expect(shown(centre, 'Test Clinic')).toBeVisible();
+  await expect(shown(admin, 'City Lab user')).toBeVisible();
+
+  await button(admin, 'Unlink City Lab').click();
+  await button(admin, /^Unlink$/).click();
+  await expect(shown(admin, 'No centres yet')).toBeVisible();
+  await expect(shown(centre, 'Test Clinic')).toBeHidden();
+});
