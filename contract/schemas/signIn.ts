@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {problem} from '../problems/problems';
+import {sessionSchema} from './accounts';
 import {dateInput, emailInput, idInput, requiredTextInput} from './common';
 
 export const CODE_LENGTH = 6;
@@ -45,6 +46,9 @@ export const linkInput = z
   .object({dob: dateInput.optional(), code: codeInput.optional()})
   .refine(({dob, code}) => !dob !== !code, problem('link_proof_missing'));
 
+/** A reset link does not name its address, and the lock screen offers it again. */
+export const resetSessionSchema = sessionSchema.extend({email: z.string()});
+
 export const signInOptionsSchema = z.object({isSignUpOpen: z.boolean(), hasSms: z.boolean()});
 
 export type LoginInput = z.infer<typeof loginInput>;
@@ -56,5 +60,6 @@ export type SwitchInput = z.infer<typeof switchInput>;
 export type ForgotPasswordInput = z.infer<typeof forgotPasswordInput>;
 export type ResetPasswordInput = z.infer<typeof resetPasswordInput>;
 export type ChangePasswordInput = z.infer<typeof changePasswordInput>;
+export type ResetSession = z.infer<typeof resetSessionSchema>;
 export type LinkInput = z.infer<typeof linkInput>;
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;

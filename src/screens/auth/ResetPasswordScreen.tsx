@@ -19,7 +19,10 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
   const form = useRequestForm(
     resetPasswordInput.pick({password: true}),
     {password: ''},
-    async ({password}) => takeOver(await reset({token, password})),
+    async ({password}) => {
+      const {email, ...session} = await reset({token, password});
+      await takeOver(session, email);
+    },
   );
 
   if (!token || form.problem?.code === 'reset_expired') {

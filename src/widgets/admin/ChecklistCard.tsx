@@ -33,7 +33,12 @@ const ICONS = {
   centre: FlaskConical,
   visit: Stethoscope,
 };
-const SCREENS = {team: 'Members', patient: 'Patients', centre: 'Admin', visit: 'Waitlist'} as const;
+const SCREENS = {
+  team: 'Members',
+  patient: 'Patients',
+  centre: 'Centres',
+  visit: 'Waitlist',
+} as const;
 
 type ChecklistCardProps = {clinic: Clinic; progress: ClinicProgress};
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pill from 'lucide-react-native/icons/pill';
@@ -36,6 +37,11 @@ export const ManageCard = () => {
         icon={UsersRound}
         label={t('members.title')}
         onPress={() => navigate('Members')}
+      />
+      <SettingsRow
+        icon={FlaskConical}
+        label={t('manage.centres')}
+        onPress={() => navigate('Centres')}
       />
       <SettingsRow icon={Layers} label={t('manage.groups')} onPress={() => navigate('Groups')} />
       <SettingsRow

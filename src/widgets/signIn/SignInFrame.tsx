@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   words: {gap: space.gutter, paddingHorizontal: space.gutter},
-  fields: {flexGrow: 1, gap: space.xs},
+  fields: {flexGrow: 1, gap: space.sm},
 });

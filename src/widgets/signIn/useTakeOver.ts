@@ -7,7 +7,7 @@ export const useTakeOver = () => {
   const navigation = useAppNavigation();
   const {status} = useSession();
   const {adopt, signOut} = useSessionControl();
-  return async (session: Session, email?: string) => {
+  return async (session: Session, email: string) => {
     if (status !== 'signedOut') {
       navigation.popToTop();
       await signOut();

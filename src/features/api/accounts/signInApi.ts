@@ -7,6 +7,7 @@ import type {
   ForgotPasswordInput,
   LoginInput,
   ResetPasswordInput,
+  ResetSession,
   SignInOptions,
 } from '../../../../contract/schemas/signIn';
 import {api} from '../api';
@@ -27,7 +28,9 @@ export const signInApi = api.injectEndpoints({
     requestCode: build.mutation<void, CodeRequestInput>(asVisitor('/auth/otp/request')),
     signInByCode: build.mutation<Session, CodeSignInInput>(asVisitor('/auth/otp/verify')),
     forgotPassword: build.mutation<void, ForgotPasswordInput>(asVisitor('/auth/password/forgot')),
-    resetPassword: build.mutation<Session, ResetPasswordInput>(asVisitor('/auth/password/reset')),
+    resetPassword: build.mutation<ResetSession, ResetPasswordInput>(
+      asVisitor('/auth/password/reset'),
+    ),
     createClinic: build.mutation<void, NewClinicInput>(asVisitor('/clinics')),
   }),
 });

@@ -52,6 +52,8 @@ export const resetPassword = async (call: PublicCall, token: string, passwordHas
     throw new Refusal(401, 'reset_expired');
   }
   const user = await setPassword(call, reset.userId, passwordHash);
-  await passwordTries.reset(call, user.email ?? '');
-  return signInByPassword(call, user);
+  const email = user.email ?? '';
+  await passwordTries.reset(call, email);
+  const session = await signInByPassword(call, user);
+  return session instanceof Refusal ? session : {...session, email};
 };

@@ -6,6 +6,7 @@ import {
   forgotPasswordInput,
   loginInput,
   resetPasswordInput,
+  resetSessionSchema,
 } from '../../../../../contract/schemas/signIn';
 import {route} from '../../../shared/http/route';
 import {resetsToEmail, spendAddressMessage} from '../limits';
@@ -47,7 +48,7 @@ export const passwordRoutes = [
     allow: 'anyone',
     holdsSecret: true,
     body: resetPasswordInput,
-    reply: sessionSchema,
+    reply: resetSessionSchema,
     before: (call, {body}) => hashResetPassword(call, body),
     handle: (call, {body, before}) => resetPassword(call, body.token, before),
   }),
