@@ -21,9 +21,11 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
   const patientSource = usePatient(patientId);
   const visitSource = useVisit(visitId, patientId);
   useOwnDraftsQuerySubscription();
-  const hasDraft = useAppSelector(state => selectHasDraft(state, visitId));
   const patient = patientSource.data;
   const visit = visitSource.data;
+  const isOver = useAppSelector(
+    state => visit?.status === 'done' && !selectHasDraft(state, visitId),
+  );
   const {id = patientId, name = ''} = patient ?? {};
   const subject = useMemo(() => ({visitId, patientId: id, patientName: name}), [visitId, id, name]);
 
@@ -39,7 +41,6 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
       </Screen>
     );
   }
-  const isOver = visit.status === 'done' && !hasDraft;
   return (
     <Screen
       title={patient.name}

@@ -15,7 +15,7 @@ import {useQueueSoon} from '../visits/useQueueSoon';
 import {DraftItems} from './DraftItems';
 import {PharmacyChoice} from './PharmacyChoice';
 import {SaveAsGroupButton} from './SaveAsGroupButton';
-import {useCheckedDraft} from './useCheckedDraft';
+import {useOpenDraft} from './useOpenDraft';
 
 type DraftCardProps = {subject: VisitSubject; patient: Patient};
 
@@ -24,8 +24,7 @@ export const DraftCard = ({subject, patient}: DraftCardProps) => {
   const describeProblem = useProblemText();
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
-  const checked = useCheckedDraft(subject.visitId, patient);
-  const {draft, items, refused, isFullyChecked} = checked;
+  const {draft, items, refused, check, canCheckFully} = useOpenDraft(subject.visitId, patient);
   const isEmpty = items.length === 0;
   useQueueSoon(
     useCallback(() => dispatch(queueDraft(subject)), [dispatch, subject]),
@@ -45,7 +44,7 @@ export const DraftCard = ({subject, patient}: DraftCardProps) => {
           style={styles.notice}
         />
       )}
-      {!isEmpty && !isFullyChecked && isOffline && (
+      {!isEmpty && !canCheckFully && isOffline && (
         <Notice tone="warning" text={t('draft.partlyChecked')} style={styles.notice} />
       )}
       {isEmpty && (
@@ -53,7 +52,7 @@ export const DraftCard = ({subject, patient}: DraftCardProps) => {
           {t('draft.empty')}
         </Text>
       )}
-      <DraftItems subject={subject} checked={checked} />
+      <DraftItems subject={subject} items={items} check={check} />
       <View style={[styles.choices, isEmpty && styles.hidden]}>
         <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
         <SaveAsGroupButton subject={subject} />

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -11,13 +11,16 @@ import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {DoseSheet} from './DoseSheet';
 import {ItemRow} from './ItemRow';
-import type {CheckedDraft} from './useCheckedDraft';
+import type {useOpenDraft} from './useOpenDraft';
 import {useDirectionsText} from './useDirectionsText';
 import {useDraftList} from './useDraftList';
 
-type DraftItemsProps = {subject: VisitSubject; checked: CheckedDraft};
+type DraftItemsProps = {subject: VisitSubject} & Pick<
+  ReturnType<typeof useOpenDraft>,
+  'items' | 'check'
+>;
 
-export const DraftItems = ({subject, checked: {items, warnings, notes}}: DraftItemsProps) => {
+export const DraftItems = ({subject, items, check}: DraftItemsProps) => {
   const {t} = useTranslation('prescribing');
   const {finding} = useSafetyWording();
   const describe = useDirectionsText();
@@ -29,6 +32,9 @@ export const DraftItems = ({subject, checked: {items, warnings, notes}}: DraftIt
     (item: PrescriptionItem) => write(withoutItem(read(), item)),
     [read, write],
   );
+  // Rows are drawn first and their notes a moment later. Finalise runs the checks for itself.
+  const checkedItems = useDeferredValue(items);
+  const {warnings, notes} = useMemo(() => check(checkedItems), [check, checkedItems]);
   const starterMark = t('draft.starterDose');
 
   const renderItem = (item: PrescriptionItem) => {

@@ -18,7 +18,7 @@ import {
   useHistory,
 } from '../../features/api/prescriptions/useHistory';
 import {useFormats} from '../../features/localisation/useFormats';
-import {sizes, space} from '../../shared/theme/metrics';
+import {radii, sizes, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
@@ -47,7 +47,7 @@ export const QuickPicks = memo(
   ({patient, visitId, diagnosis, onPick, onAddItems}: QuickPicksProps) => {
     const {t} = useTranslation('prescribing');
     const formats = useFormats();
-    const {isWide} = useLayout();
+    const {isWide, hasTwoPanes} = useLayout();
     const habits = useHabits();
     const findMedicine = useFindMedicine();
     const findAllergy = useAllergenTest(patient.allergies);
@@ -74,6 +74,7 @@ export const QuickPicks = memo(
           tone={allergy ? 'danger' : 'neutral'}
           icon={allergy ? TriangleAlert : undefined}
           onPress={() => onPick(medicine)}
+          style={hasTwoPanes && styles.tile}
         />
       );
     };
@@ -128,5 +129,6 @@ export const QuickPicks = memo(
 
 const styles = StyleSheet.create({
   caption: {paddingHorizontal: space.sm},
+  tile: {flexGrow: 1, flexBasis: '40%', borderRadius: radii.row},
   repeat: {minHeight: sizes.control, paddingVertical: space.xs, paddingHorizontal: space.xs},
 });

@@ -1,4 +1,5 @@
-import {useCallback} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Directions} from '../../../contract/schemas/prescriptions';
@@ -8,16 +9,18 @@ import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 export const useDirectionsText = () => {
   const {t} = useTranslation();
   const wording = useSafetyWording();
-  return useCallback(
-    ({dose, frequency, days, instructions}: Directions) =>
-      [
-        dose,
-        wording.frequency(frequency),
-        days > 0 && t('units.days', {count: days}),
-        wording.instructions(instructions),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+  return useMemo(
+    () =>
+      weakMapMemoize(({dose, frequency, days, instructions}: Directions) =>
+        [
+          dose,
+          wording.frequency(frequency),
+          days > 0 && t('units.days', {count: days}),
+          wording.instructions(instructions),
+        ]
+          .filter(Boolean)
+          .join(' · '),
+      ),
     [t, wording],
   );
 };

@@ -10,7 +10,7 @@ import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
-import {useCheckedDraft} from './useCheckedDraft';
+import {useOpenDraft} from './useOpenDraft';
 import {usePharmacy} from './usePharmacy';
 
 /** `finalise` resolves with whether the draft was queued. Only the server's answer says "sent". */
@@ -20,7 +20,7 @@ export const useFinalise = (subject: VisitSubject, patient: Patient) => {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toaster = useToaster();
-  const {draft, items, warnings} = useCheckedDraft(subject.visitId, patient);
+  const {draft, items, check} = useOpenDraft(subject.visitId, patient);
   const pharmacy = usePharmacy(draft?.pharmacyId);
 
   const askAbout = (found: Warning[]) =>
@@ -51,6 +51,7 @@ export const useFinalise = (subject: VisitSubject, patient: Patient) => {
   };
 
   const finalise = async () => {
+    const {warnings} = check(items);
     if (!draft || (warnings.length > 0 && !(await askAbout(warnings)))) {
       return false;
     }

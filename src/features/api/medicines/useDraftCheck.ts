@@ -7,26 +7,22 @@ import {
 import {useSafetyKnowledge} from './medicinesApi';
 import {useFindMedicine} from './useFindMedicine';
 
-type Draft = Pick<SafetyCheck, 'today' | 'items' | 'runningCourses'> &
-  Partial<Pick<SafetyCheck, 'patient'>>;
+type Grounds = Pick<SafetyCheck, 'patient' | 'today' | 'runningCourses'>;
 
-/** A draft's warnings and notes. Null until the device holds the patient and the safety data. */
-export const useDraftCheck = ({patient, today, items, runningCourses}: Draft) => {
+/** Returns a check that gives a draft's warnings and notes, once the device holds the safety data. */
+export const useDraftCheck = ({
+  patient: {dob, allergies, weightKg},
+  today,
+  runningCourses,
+}: Grounds) => {
   const knowledge = useSafetyKnowledge();
   const findMedicine = useFindMedicine();
-  const {dob, allergies, weightKg} = patient ?? {};
 
   return useMemo(() => {
-    if (!knowledge || !dob || !allergies) {
-      return null;
-    }
-    return checkPrescription({
-      patient: {dob, allergies, weightKg},
-      today,
-      items,
-      runningCourses,
-      findMedicine,
-      knowledge,
-    });
-  }, [dob, allergies, weightKg, today, items, runningCourses, findMedicine, knowledge]);
+    const grounds = {patient: {dob, allergies, weightKg}, today, runningCourses, findMedicine};
+    return (
+      knowledge &&
+      ((items: SafetyCheck['items']) => checkPrescription({...grounds, items, knowledge}))
+    );
+  }, [dob, allergies, weightKg, today, runningCourses, findMedicine, knowledge]);
 };

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {shallowEqual} from 'react-redux';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -11,27 +12,28 @@ import {useAppSelector} from '../../features/redux/hooks';
 
 const NO_ITEMS: PrescriptionItem[] = [];
 
-/** A visit's draft, with what the safety checks say about it. */
-export const useCheckedDraft = (visitId: string, patient: Patient) => {
-  const open = useAppSelector(state => selectDraftOf(state, visitId), shallowEqual);
-  const items = open?.draft.items ?? NO_ITEMS;
+/** A visit's draft, and `check`, which runs the safety checks against this patient's record. */
+export const useOpenDraft = (visitId: string, patient: Patient) => {
+  const {draft, refused} =
+    useAppSelector(state => selectDraftOf(state, visitId), shallowEqual) ?? {};
   const history = useHistory(patient.id);
-  const check = useDraftCheck({
+  const checkOnDevice = useDraftCheck({
     patient: {...patient, weightKg: useLastWeighing(patient.id)?.weightKg},
     today: useToday(),
-    items,
     runningCourses: useRunningCourses(history.known),
   });
   // The server may know of an allergy or a course that this device has not heard of yet.
-  const found = [...(check?.warnings ?? []), ...(open?.refused?.warnings ?? [])];
-  return {
-    draft: open?.draft,
-    refused: open?.refused,
-    items,
-    warnings: [...new Map(found.map(warning => [warning.key, warning])).values()],
-    notes: check?.notes ?? [],
-    isFullyChecked: check !== null && history.items !== undefined,
-  };
-};
+  const held = refused?.warnings;
 
-export type CheckedDraft = ReturnType<typeof useCheckedDraft>;
+  const check = useCallback(
+    (items: PrescriptionItem[]) => {
+      const {warnings = [], notes = []} = checkOnDevice?.(items) ?? {};
+      const byKey = new Map([...warnings, ...(held ?? [])].map(warning => [warning.key, warning]));
+      return {warnings: [...byKey.values()], notes};
+    },
+    [checkOnDevice, held],
+  );
+
+  const canCheckFully = Boolean(checkOnDevice && history.items);
+  return {draft, refused, items: draft?.items ?? NO_ITEMS, check, canCheckFully};
+};
