@@ -93,7 +93,7 @@ test('failed rows come back as text in a file that imports once it is fixed', as
   });
 
   const toFix = (await clinic.desk.call('GET', `/imports/${id}/failed-rows`)).bytes.toString();
-  expect(toFix).toContain(`"'=1+1","q","40","5"`);
+  expect(toFix).toContain(`other.","'=1+1","q","40"`);
   await importFile(clinic.desk, 'patients', toFix.replace('"q"', 'm'));
   expect((await find(clinic, '')).map(({name}) => name).sort()).toEqual(['=1+1', 'Asha']);
 });

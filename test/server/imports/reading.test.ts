@@ -193,3 +193,11 @@ test('a frequency that a spreadsheet made into a date fails', async () => {
   const {problems} = await read('Name,Frequency\nDolo 650,01-01-2001', {}, 'medicines');
   expect(problems).toMatchObject([{code: 'import_became_date', column: 'Frequency'}]);
 });
+
+test('dates that a spreadsheet converted in the wrong order fail', async () => {
+  const dates = ['23/04/1981', ...[2, 3, 4, 5, 6].map(month => new Date(`1990-0${month}-01`))];
+  const rows = [['Name', 'Sex', 'DOB'], ...dates.map(date => ['Asha', 'f', date])];
+  const {saved, problems} = await read(await writeXlsx({sheets: [{name: 'List', rows}]}));
+  expect(saved).toMatchObject([{dob: '1981-04-23'}]);
+  expect(problems.map(({code}) => code)).toEqual(Array(5).fill('import_date_swapped'));
+});

@@ -32,7 +32,7 @@ export const describeFailures = (table: Table, failed: FailedRow[]) => {
     ADDED_HEADINGS.includes(heading) ? [] : at,
   );
   const line = (cells: string[], added: string[]) =>
-    [...kept.map(at => cells[at] ?? ''), ...added].map(cell => guardCell(cell));
+    [...added, ...kept.map(at => cells[at] ?? '')].map(cell => guardCell(cell));
   const lines = [
     line(table.headings, ADDED_HEADINGS),
     ...inOrder.map(({cells, problem}) => line(cells, [String(problem.row), problem.message])),

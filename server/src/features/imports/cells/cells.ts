@@ -65,7 +65,7 @@ export const legible = (text: string, field: ColumnField) => {
 };
 
 export const isMarkedGone = (table: Table, row: SheetRow) =>
-  cellsOf(table, row, 'goneMark').some(mark => !saysNo(mark)) ||
+  cellsOf(table, row, 'goneMark').some(mark => !saysNo(mark) && !/^unknown$/i.test(mark)) ||
   cellsOf(table, row, 'status').some(status => GONE.test(status));
 
 /** Holds a row to the rules of the form that would otherwise have made the record. */

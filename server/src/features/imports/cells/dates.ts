@@ -18,6 +18,8 @@ const MONTHS = [...monthNames('en'), ...monthNames('hi')];
 const SERIAL_ZERO = '1899-12-30';
 // Below this a number is more likely an age or a year than a count of days.
 const FIRST_SERIAL = 2200;
+// With fewer, all of them may fall in the first twelve days of a month by chance.
+const MIN_CONVERTED = 5;
 const ZONED = /^\d{4}-\d\d-\d\d[t ][\d:.]+(?:z|[+-]\d\d:?\d\d)$/;
 const TIME = /(?:t|,? |:)\d\d?:\d\d[\d:.]*(?: ?[ap]m)?(?: ?(?:z|utc|gmt|ist))?(?: ?[+-][\d:]+)?/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
@@ -94,6 +96,7 @@ export const readDate = (cell: string, {today, timezone}: ClinicFacts): DateRead
 /** A column has an order when some of its dates fit only that one, and none fits only the other. */
 export const surveyDates = (cells: string[], clinic: ClinicFacts) => {
   const orders = new Set<DateOrder>();
+  const converted = new Set<string>();
   let unclear = null;
   let hasShortYears = false;
   for (const text of new Set(cells)) {
@@ -104,7 +107,19 @@ export const surveyDates = (cells: string[], clinic: ClinicFacts) => {
       orders.add(dayFirst ? 'dayFirst' : 'monthFirst');
     }
     hasShortYears ||= hasShortYear;
+    if (text === dayFirst) {
+      converted.add(text);
+    }
   }
   const [order] = orders.size === 1 ? orders : [];
-  return {order, unclear: order ? null : unclear, hasShortYears};
+  // A spreadsheet that opens text dates in the wrong order converts only those that it can swap.
+  const isHalfConverted =
+    order &&
+    !unclear &&
+    converted.size >= MIN_CONVERTED &&
+    [...converted].every(date => date.slice(8) <= '12');
+  const swapped = new Set(
+    isHalfConverted ? [...converted].filter(date => date.slice(5, 7) !== date.slice(8)) : [],
+  );
+  return {order, unclear: order ? null : unclear, hasShortYears, swapped};
 };

@@ -18,6 +18,7 @@ const measure = (sizes: Record<Unit, number>) => (cell: string) => {
   let count = 0;
   const rest = plain(cell)
     .replace(/^(?:about|approx\.?|~)|old$|\(s\)/g, '')
+    .replace(/^[\d.]+e[+-]\d+$/, number => String(Number(number)))
     .replace(/(\d) 1\/2/, '$1.5')
     .replace(PART, (_part, amount: string, word: string) => {
       const unit = UNIT_NAMES.find(name => UNITS[name].test(word));

@@ -32,10 +32,7 @@ const USUAL = [
     'oldNumber',
     `(?:old)?(?:patient|pt|registration|regn?|file|card|case|chart|opd?|mr|mrd|hospital|(?:medical)?record|old)(?:${NUMBER}|id|code)|(?:id|pid|uhid|mrn)${NUMBER}?|code|${OWN}identifier|formercodes|पंजीकरण(?:संख्या|नंबर)`,
   ),
-  headingRule(
-    'allergies',
-    '(?:known)?(?:drug|food|medicine)?allerg(?:y|ies|ens?|icto)(?:history)?|एलर्जी',
-  ),
+  headingRule('allergies', '.*(?:all?erg|एलर्जी).*'),
   headingRule('language', '(?:preferred)?language|भाषा'),
   headingRule('lastVisitDate', '(?:dateof)?last(?:visit|visited|seen)(?:date|on)?'),
   headingRule('status', `(?:record|vital|${OWN})status|स्थिति`),

@@ -1,47 +1,14 @@
 import {randomUUID} from 'node:crypto';
 
-import type {Problem} from '../../../../../contract/problems/problems';
 import {allergiesNotIn, applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
-import type {ColumnField} from '../../../../../contract/schemas/imports';
 import {digest} from '../../../shared/access/secrets';
 import {isMarkedGone, readEachRow, RowFault} from '../cells/cells';
-import {surveyDates} from '../cells/dates';
 import {type ListPlan, type PlanRequest, PREVIEW_RECORDS} from '../plan';
 import type {Table} from '../sheet/readTable';
 import type {SheetRow} from '../sheet/sheet';
 import {type KnownPatient, matchPatients, nameKeyOf, numbersOf} from './matchPatients';
 import {type FilePatient, readPatient} from './readPatient';
 import type {PatientChange} from './savePatients';
-
-const DATE_FIELDS = ['dob', 'dobOrAge', 'lastVisitDate'] as const;
-
-const NEEDS: [Problem['code'], ColumnField[]][] = [
-  ['import_needs_name', ['name', 'firstName', 'lastName']],
-  ['import_needs_sex', ['sex', 'ageAndSex']],
-  ['import_needs_birth', ['dob', 'age', 'dobOrAge', 'ageAndSex']],
-];
-
-const surveyColumns = (table: Table, {choices, clinic}: PlanRequest) => {
-  const surveys = DATE_FIELDS.map(field => {
-    const columns = table.columnsOf.get(field) ?? [];
-    const cells = columns.flatMap(at => table.rows.map(row => row.cells[at] ?? ''));
-    return {field, column: table.headings[columns[0] ?? 0] ?? '', ...surveyDates(cells, clinic)};
-  });
-  const {unclear = null, column = ''} = surveys.find(survey => survey.unclear) ?? {};
-  const questions = NEEDS.filter(
-    ([, fields]) => !fields.some(field => table.columnsOf.has(field)),
-  ).map(([code]): Problem => ({code}));
-  if (unclear && !choices.dateOrder) {
-    questions.push({code: 'import_needs_date_order', values: {column, example: unclear.text}});
-  }
-  return {
-    question: questions[0],
-    dates: {unclearDate: unclear, hasShortYears: surveys.some(survey => survey.hasShortYears)},
-    // With no order found and none asked for, every date of the column reads the same both ways.
-    orderOf: (field: ColumnField) =>
-      surveys.find(survey => survey.field === field)?.order ?? choices.dateOrder ?? 'dayFirst',
-  };
-};
 
 /** Rows with the same identity are one person. With only a name and an age, the whole row must agree. */
 const identityOf = (patient: FilePatient, nameKey: string, {cells}: SheetRow) => {
@@ -60,7 +27,7 @@ export const planPatients = (
   request: PlanRequest,
   origins: Map<string, string>,
 ): ListPlan<PatientChange> => {
-  const {question, dates, orderOf} = surveyColumns(table, request);
+  const {question, dates, checkNotSwapped, orderOf} = surveyColumns(table, request);
   if (question) {
     return {question, dates};
   }
@@ -72,6 +39,7 @@ export const planPatients = (
       skippedAs.gone++;
       return;
     }
+    checkNotSwapped(row);
     const patient = readPatient(table, row, orderOf, request.clinic);
     const nameKey = nameKeyOf(patient.name);
     const identity = identityOf(patient, nameKey, row);

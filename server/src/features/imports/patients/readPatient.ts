@@ -48,7 +48,8 @@ const joinName = (whole: string[], first: string[], rest: string[]) => {
 };
 
 const readSex = (cell?: Cell) => {
-  const [sex] = SEX_SPELLINGS.find(([, spelling]) => spelling.test(cell?.text ?? '')) ?? [];
+  const [sex] =
+    SEX_SPELLINGS.find(([, spelling]) => spelling.test(cell?.text.normalize('NFKC') ?? '')) ?? [];
   if (!sex) {
     throw new RowFault({code: 'import_sex_unknown'}, cell?.field ?? 'sex');
   }

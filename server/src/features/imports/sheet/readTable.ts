@@ -19,6 +19,9 @@ const OLD_OFFICE_START = 'd0cf11e0';
 // Other programs write ="0123" to stop a spreadsheet from dropping the zero.
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
+// A row of dashes or asterisks is as blank as an empty one.
+const SAYS_SOMETHING = /[\p{L}\p{N}?]/u;
+
 const tidy = (cell: string) => unguardCell(cell.trim().replace(TEXT_FORMULA, '$1')).trim();
 const tooManyRows = () => new Refusal(413, 'import_too_many_rows');
 
@@ -34,7 +37,7 @@ const readSheet = async (bytes: Uint8Array, choices: ImportInput, rate: RateRows
     if (width > MAX_IMPORT_COLUMNS) {
       throw new Refusal(413, 'import_too_many_columns', {values: {limit: MAX_IMPORT_COLUMNS}});
     }
-    if (width > 0) {
+    if (cells.some(cell => SAYS_SOMETHING.test(cell))) {
       rows.push({number, cells: cells.slice(0, width).map(tidy)});
     }
     if (rows.length > MAX_IMPORT_ROWS + TOP_ROWS) {
