@@ -21,6 +21,7 @@ import {ChecklistCard} from '../../widgets/admin/ChecklistCard';
 import {ClinicProfileCard} from '../../widgets/admin/ClinicProfileCard';
 import {ManageCard} from '../../widgets/admin/ManageCard';
 import {QueueSettingsCard} from '../../widgets/admin/QueueSettingsCard';
+import {RecordsSection} from '../../widgets/admin/RecordsSection';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 
 export const AdminScreen = ({navigation}: RouteProps<'Admin'>) => {
@@ -74,6 +75,7 @@ export const AdminScreen = ({navigation}: RouteProps<'Admin'>) => {
               <>
                 <SectionHeading title={t('manage.title')} />
                 <ManageCard />
+                <RecordsSection />
               </>
             )}
             <SectionHeading title={member.displayName} />
