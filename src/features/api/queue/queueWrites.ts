@@ -15,7 +15,10 @@ export const checkIn = defineWrite<CheckIn, WaitEntry>('checkIn', ({patient, ...
   body,
   creates: [body.id],
   needs: [body.patientId],
-  title: {key: 'queue:writes.checkIn', values: {name: patient.name}},
+  title: {
+    key: body.visitId ? 'queue:writes.in_consultation' : 'queue:writes.checkIn',
+    values: {name: patient.name},
+  },
   caveat: {key: 'queue:notInQueueYet'},
   onEarlierDay: 'drop',
 }));
