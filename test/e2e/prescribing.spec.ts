@@ -234,3 +234,35 @@ test('at a desk: keyboard, dose editor, own medicine, a second device, then canc
   await phone.expectText('Visit finished');
   expect((await clinic.doctor.get('/prescriptions?status=draft')).items).toEqual([]);
 });
+
+test('a doctor sets their details, keeps a group and records vitals', async ({clinic, openAs}) => {
+  const {doctor, patient} = await startConsulting(clinic);
+  const screen = consultationOn(await openAs(doctor, {path: 'settings'}));
+  const save = async (name, text) => {
+    await screen.page.getByRole('textbox', {name}).fill(text);
+    await screen.tap('Save');
+  };
+  await screen.tap(/^Qualification/);
+  await save('Qualification', 'MBBS');
+  await screen.tap(/^Default pharmacy/);
+  await screen.tap('No pharmacy (print)');
+  await expect
+    .poll(async () => (await doctor.get('/auth/session')).member)
+    .toMatchObject({qualification: 'MBBS', defaultPharmacyId: null});
+
+  await screen.tap('Medicine groups');
+  await screen.tap('New group');
+  await screen.add(CETIRIZINE);
+  await save('Group name', 'Cold');
+  await screen.tap(/^Cold/);
+  expect((await doctor.get('/groups')).items).toMatchObject([{name: 'Cold', items: [CETIRIZINE]}]);
+  await screen.tap('Delete group');
+  await screen.tap('Delete');
+  await screen.expectText('A group adds up to 20 medicines in one tap.');
+
+  await screen.page.goto(`patients/${patient.id}`);
+  await screen.tap('More');
+  await screen.tap('Add vitals');
+  await save('Weight (kg)', '61,5');
+  await screen.expectText('Weight: 61.5 kg (Today)');
+});

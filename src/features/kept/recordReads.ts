@@ -16,7 +16,9 @@ export const recordReads: KeptReads = ({role}, state) => {
     return [];
   }
   const {current, waiting = []} = selectOwnLine(state) ?? {};
-  const patientIds = [...(current ? [current] : []), ...waiting].map(entry => entry.patientId);
+  const patientIds = [...(current ? [current] : []), ...waiting]
+    .filter(entry => entry.patient.code !== '')
+    .map(entry => entry.patientId);
   return [
     keep(groups, undefined),
     keep(habits, undefined),

@@ -6,6 +6,7 @@ import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
 import {useListedRecord} from '../useListedRecord';
 import {usePagedSource, useRecordSource} from '../useSource';
+import {NO_RECORDS, useIsUnregistered} from '../visits/useIsUnregistered';
 import {
   prescriptionsApi,
   usePrescriptionQuery,
@@ -54,10 +55,11 @@ const withCancel = (shown: ShownPrescription, cancels: QueuedCancels): ShownPres
 
 /** A patient's finalised prescriptions, newest first. `known` holds the queued ones even offline. */
 export const useHistory = (patientId: string) => {
-  const source = usePagedSource<Prescription>(usePrescriptionsInfiniteQuery({patientId}));
+  const skip = useIsUnregistered(patientId);
+  const source = usePagedSource<Prescription>(usePrescriptionsInfiniteQuery({patientId}, {skip}));
   const finalised = useAppSelector(finalise.selectAll);
   const cancels = useAppSelector(cancelPrescription.selectPending);
-  const stored = source.items;
+  const stored = skip ? NO_RECORDS : source.items;
 
   const known = useMemo(() => {
     const queued = finalised

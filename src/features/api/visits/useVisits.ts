@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import type {ListedVisit} from '../../../../contract/schemas/visits';
 import {useAppSelector} from '../../redux/hooks';
 import {usePagedSource} from '../useSource';
+import {useIsUnregistered} from './useIsUnregistered';
 import {useOpenVisitsQuery, usePatientVisitsInfiniteQuery} from './visitsApi';
 import {finishVisit, saveVisitText, startVisit} from './visitWrites';
 
@@ -31,9 +32,13 @@ const useWithQueued = (known: readonly ListedVisit[] | undefined, patientId?: st
 };
 
 export const usePatientVisits = (patientId: string) => {
-  const source = usePagedSource<ListedVisit>(usePatientVisitsInfiniteQuery(patientId));
+  const skip = useIsUnregistered(patientId);
+  const source = usePagedSource<ListedVisit>(usePatientVisitsInfiniteQuery(patientId, {skip}));
   const known = useWithQueued(source.items, patientId);
-  return useMemo(() => ({...source, items: source.items && known, known}), [source, known]);
+  return useMemo(
+    () => ({...source, items: skip || source.items ? known : undefined, known}),
+    [skip, source, known],
+  );
 };
 
 /** The signed-in doctor's visits that are not finished. */

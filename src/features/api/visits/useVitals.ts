@@ -1,12 +1,14 @@
 import {useMemo} from 'react';
 
 import {useAppSelector} from '../../redux/hooks';
+import {useIsUnregistered} from './useIsUnregistered';
 import {useVitalsQuery} from './visitsApi';
 import {recordVitals, removeVitals} from './visitWrites';
 
 /** A patient's readings, newest first, with those still queued. */
 export const useVitals = (patientId: string) => {
-  const known = useVitalsQuery(patientId).currentData?.items;
+  const skip = useIsUnregistered(patientId);
+  const known = useVitalsQuery(patientId, {skip}).currentData?.items;
   const recorded = useAppSelector(recordVitals.selectPending);
   const removed = useAppSelector(removeVitals.selectPending);
 
