@@ -1,4 +1,7 @@
+import {Hono} from 'hono';
+
 import {readSettings, settingsSchema, StartError} from '../server/src/settings';
+import type {HttpEnv} from '../server/src/shared/http/route';
 import {startServer} from '../server/src/startServer';
 import {createDatabaseIfMissing, databaseUrl} from './database';
 import {seedDemoOnce} from './demo/seedDemo';
@@ -8,6 +11,15 @@ import {createStandIns} from './standIns';
 
 const devSettings = settingsSchema.partial({PUBLIC_URL: true, SMTP_URL: true, MAIL_FROM: true});
 const isServerOnly = process.argv.includes('--server-only');
+
+let seeding: Promise<void> | undefined;
+
+// The demo is made through the API, so a clock moved meanwhile would end its sessions.
+const holdClock = () =>
+  new Hono<HttpEnv>().use('/dev/clock', async (_http, next) => {
+    await seeding;
+    await next();
+  });
 
 try {
   const settings = readSettings(devSettings, {
@@ -19,10 +31,12 @@ try {
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const standIns = createStandIns(settings.LOG_LEVEL);
   const server = await startServer(settings, standIns.surroundings, [
+    holdClock,
     services => devRoutes(services, standIns),
     ...(isServerOnly ? [] : [() => liveBrowserApp(settings.HOST)]),
   ]);
-  await seedDemoOnce({...server.services, publicUrl: server.url});
+  seeding = seedDemoOnce({...server.services, publicUrl: server.url});
+  await seeding;
   console.log(`Turnwell is running at ${server.url}${isServerOnly ? '' : '/app/'}`);
   console.log(`Demo logins, and caught mail and SMS: ${server.url}/dev`);
 } catch (error) {
