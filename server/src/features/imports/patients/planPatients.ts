@@ -9,6 +9,7 @@ import type {SheetRow} from '../sheet/sheet';
 import {type KnownPatient, matchPatients, nameKeyOf, numbersOf} from './matchPatients';
 import {type FilePatient, readPatient} from './readPatient';
 import type {PatientChange} from './savePatients';
+import {surveyColumns} from './surveyColumns';
 
 /** Rows with the same identity are one person. With only a name and an age, the whole row must agree. */
 const identityOf = (patient: FilePatient, nameKey: string, {cells}: SheetRow) => {
