@@ -7,7 +7,9 @@ const PAUSE_MS = 1500;
 /** Queues unfinished work once `latest` has rested, and when its screen closes. */
 export const useQueueSoon = (queue: () => Promise<void>, latest: unknown) => {
   const toaster = useToaster();
-  const queueNow = useCallback(() => void queue().catch(toaster.problem), [queue, toaster]);
+  const queueNow = useCallback(() => {
+    queue().catch(toaster.problem);
+  }, [queue, toaster]);
 
   useEffect(() => {
     const timer = latest ? setTimeout(queueNow, PAUSE_MS) : undefined;
