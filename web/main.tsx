@@ -1,4 +1,5 @@
 import {createRoot} from 'react-dom/client';
+import * as z from 'zod';
 
 import {App} from '../App';
 import {translator} from '../src/features/localisation/translator';
@@ -6,6 +7,8 @@ import {createBrowserDevice} from './device/createBrowserDevice';
 import {listenForControlKeys} from './listenForControlKeys';
 import {returnFocusFromModals} from './returnFocusFromModals';
 
+// Zod would try `new Function`, which the content security policy refuses and reports.
+z.config({jitless: true});
 listenForControlKeys();
 returnFocusFromModals();
 translator.on('languageChanged', language => {

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StatusBar} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {LanguageProvider} from '../features/localisation/LanguageProvider';
@@ -16,18 +15,16 @@ const TOP_LAYER = (
   </>
 );
 
-/** What the control kit needs above it: gestures, safe areas, text, toasts and questions. */
+/** What the control kit needs above it: safe areas, text, toasts and questions. */
 export const KitProviders = ({children}: {children: ReactNode}) => (
-  <GestureHandlerRootView>
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle="dark-content" />
-      <LanguageProvider>
-        <ToasterProvider>
-          <ConfirmProvider>
-            <TopLayerProvider content={TOP_LAYER}>{children}</TopLayerProvider>
-          </ConfirmProvider>
-        </ToasterProvider>
-      </LanguageProvider>
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <StatusBar barStyle="dark-content" />
+    <LanguageProvider>
+      <ToasterProvider>
+        <ConfirmProvider>
+          <TopLayerProvider content={TOP_LAYER}>{children}</TopLayerProvider>
+        </ConfirmProvider>
+      </ToasterProvider>
+    </LanguageProvider>
+  </SafeAreaProvider>
 );

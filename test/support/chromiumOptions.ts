@@ -4,9 +4,9 @@ import {delimiter, join} from 'node:path';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const findOnPath = () =>
-  NAMES.flatMap(name => process.env.PATH.split(delimiter).map(folder => join(folder, name))).find(
-    path => existsSync(path),
-  );
+  NAMES.flatMap(name =>
+    (process.env.PATH ?? '').split(delimiter).map(folder => join(folder, name)),
+  ).find(path => existsSync(path));
 
 export const chromiumOptions = () => {
   const executablePath = process.env.CHROMIUM_PATH ?? findOnPath();

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
@@ -38,32 +39,34 @@ export const WaitlistScreen = () => {
       subtitle={weekdayDate(today)}
       actions={<NoticeBell />}
       width="full">
-      <Animated.ScrollView
-        ref={scrollRef}
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.content}>
-        {source.data === undefined ? (
-          <NotLoaded source={source} />
-        ) : (
-          <>
-            <StaleBanner source={source} />
-            {lines.length === 0 && (
-              <EmptyState icon={Stethoscope} title={t('noDoctors')} text={t('noDoctorsHelp')} />
-            )}
-            <View style={[styles.columns, isWide && styles.sideBySide]}>
-              {lines.map(line => (
-                <DoctorColumn
-                  key={line.doctorId}
-                  line={line}
-                  scrollRef={scrollRef}
-                  onDraggingChange={setIsDragging}
-                  style={isWide && styles.column}
-                />
-              ))}
-            </View>
-          </>
-        )}
-      </Animated.ScrollView>
+      <GestureHandlerRootView>
+        <Animated.ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}>
+          {source.data === undefined ? (
+            <NotLoaded source={source} />
+          ) : (
+            <>
+              <StaleBanner source={source} />
+              {lines.length === 0 && (
+                <EmptyState icon={Stethoscope} title={t('noDoctors')} text={t('noDoctorsHelp')} />
+              )}
+              <View style={[styles.columns, isWide && styles.sideBySide]}>
+                {lines.map(line => (
+                  <DoctorColumn
+                    key={line.doctorId}
+                    line={line}
+                    scrollRef={scrollRef}
+                    onDraggingChange={setIsDragging}
+                    style={isWide && styles.column}
+                  />
+                ))}
+              </View>
+            </>
+          )}
+        </Animated.ScrollView>
+      </GestureHandlerRootView>
     </Screen>
   );
 };

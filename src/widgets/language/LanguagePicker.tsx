@@ -1,20 +1,27 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import Languages from 'lucide-react-native/icons/languages';
 import {useTranslation} from 'react-i18next';
 
 import {LANGUAGES} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
+import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
-import {LanguageSheet} from './LanguageSheet';
 
 /** A row for a settings card, or a small button for screens seen before sign-in. */
 export const LanguagePicker = ({variant = 'row'}: {variant?: 'row' | 'link' | 'white'}) => {
   const {t} = useTranslation();
   const language = useLanguage();
-  const [isOpen, setIsOpen] = useState(false);
+  const toaster = useToaster();
+  const [sheet, setSheet] = useState<ReactNode>();
   const {label} = LANGUAGES.find(({value}) => value === language) ?? LANGUAGES[0];
-  const handleOpen = () => setIsOpen(true);
+
+  // Fetched when asked for, which keeps sheets and gestures out of sign-in's and a token link's code.
+  const handleOpen = () =>
+    import('./LanguageSheet').then(
+      ({LanguageSheet}) => setSheet(<LanguageSheet onClose={() => setSheet(null)} />),
+      () => toaster.error(t('states.noConnection')),
+    );
 
   return (
     <>
@@ -35,7 +42,7 @@ export const LanguagePicker = ({variant = 'row'}: {variant?: 'row' | 'link' | 'w
           onPress={handleOpen}
         />
       )}
-      {isOpen && <LanguageSheet onClose={() => setIsOpen(false)} />}
+      {sheet}
     </>
   );
 };
