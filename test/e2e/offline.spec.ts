@@ -220,7 +220,7 @@ test('seven tabs stall nothing, send a write once and all hear of it', async ({
   clinic,
   openAs,
 }) => {
-  const {desk, doctor} = clinic;
+  const {desk} = clinic;
   const patient = await clinic.addPatient();
   const screen = drive(await openAs(desk));
   const context = screen.page.context();

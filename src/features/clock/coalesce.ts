@@ -8,5 +8,9 @@ export const coalesce = (task: () => Promise<void>) => {
     return task();
   };
 
-  return () => (next ??= last = last.then(run, run));
+  return () => {
+    next ??= last.then(run, run);
+    last = next;
+    return next;
+  };
 };

@@ -19,6 +19,8 @@ const SUBJECTS = [
   orderReads,
 ];
 const REVIEW_DELAY_MS = 250;
+/** The queue is read at once. The rest, long lists among them, wait for it to be drawn. */
+const FIRST_PAINT_MS = 900;
 /** Leaves most of the connection to whatever the user is doing. */
 const READS_AT_ONCE = 3;
 const PREFETCH_FRESH_MS = 10 * MINUTE_MS;
@@ -28,6 +30,7 @@ export const keepReads = ({store, events, signal, onClose}: MemberScope) => {
   const held = new Map<string, Subscription>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let loadingCount = 0;
+  let subjects = [queueReads];
 
   const forgetPrefetches = (isStale: (key: string, time: number) => boolean) =>
     prefetchedAt.forEach((time, key) => isStale(key, time) && prefetchedAt.delete(key));
@@ -54,7 +57,7 @@ export const keepReads = ({store, events, signal, onClose}: MemberScope) => {
     if (!member || signal.aborted) {
       return;
     }
-    const reads = SUBJECTS.flatMap(subject => subject(member, state));
+    const reads = subjects.flatMap(subject => subject(member, state));
     const liveKeys = new Set(reads.filter(read => read.isLive).map(read => read.key));
     held.forEach((subscription, key) => {
       if (!liveKeys.has(key)) {
@@ -82,5 +85,10 @@ export const keepReads = ({store, events, signal, onClose}: MemberScope) => {
   onClose(store.subscribe(reviewSoon));
   onClose(events.subscribe(({id}) => id && forgetPrefetches(key => key.includes(id))));
   onClose(() => clearTimeout(timer));
-  reviewSoon();
+  timer = setTimeout(() => {
+    timer = undefined;
+    subjects = SUBJECTS;
+    review();
+  }, FIRST_PAINT_MS);
+  review();
 };

@@ -23,6 +23,12 @@ const hasCaughtUp = (state: RootState, {refreshes = []}: QueuedWrite, since: num
     return isAnswered && entry.startedTimeStamp >= since;
   });
 
+/** Until its first answer a read has no tags, so it may be one that a write has outdated. */
+const hasFirstReadPending = (state: RootState) =>
+  Object.values(state.api.queries).some(
+    entry => entry?.status === 'pending' && entry.data === undefined,
+  );
+
 /** Refetches what each sent write changed, and keeps the write until the cache shows it. */
 export const retireSentWrites = (scope: MemberScope, log: WriteLog) => {
   const {store, events, onClose} = scope;
@@ -58,7 +64,7 @@ export const retireSentWrites = (scope: MemberScope, log: WriteLog) => {
 
     const state = store.getState();
     const done = sent.filter(write => hasCaughtUp(state, write, refreshedAt.get(write.key) ?? 0));
-    if (done.length > 0 && state.health.isReachable) {
+    if (done.length > 0 && state.health.isReachable && !hasFirstReadPending(state)) {
       done.forEach(({key}) => refreshedAt.delete(key));
       log.retire(done);
       retired.push(...done);

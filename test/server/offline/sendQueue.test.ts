@@ -1,5 +1,6 @@
 import {afterEach, expect, test} from 'vitest';
 
+import {patientsApi} from '../../../src/features/api/patients/patientsApi';
 import {selectPatient} from '../../../src/features/api/patients/selectPatients';
 import {queueApi} from '../../../src/features/api/queue/queueApi';
 import {changeEntry, checkIn} from '../../../src/features/api/queue/queueWrites';
@@ -188,6 +189,7 @@ test('a sent write is drawn at every moment until the cache holds it', async () 
   const queued = () => queueApi.endpoints.queue.select()(store.getState()).data?.items;
   reconnect();
   await expect.poll(queued).toEqual([]);
+  store.dispatch(patientsApi.endpoints.patientList.initiate());
 
   const asha = registration('Asha');
   await tab.enqueue(asha);

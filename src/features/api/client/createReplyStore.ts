@@ -52,6 +52,9 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     const name = PREFIX + axios.getUri({url: request.path, params: request.params});
     const known =
       recent.get(name) ?? (isSaved ? (await cache.read<SavedReply>([name]))[0] : undefined);
+    if (known && !recent.has(name)) {
+      remember(name, known);
+    }
     const answer = fetchReply(name, request, isSaved, known);
     if (isShown || !known || !isSaved) {
       return answer;
