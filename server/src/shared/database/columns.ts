@@ -1,6 +1,10 @@
 import {type AnyPgColumn, customType, foreignKey, uuid} from 'drizzle-orm/pg-core';
 
-export const toIsoInstant = (stored: string) => new Date(stored).toISOString();
+// A queue holds hundreds of these, and text in UTC needs only rearranging.
+export const toIsoInstant = (stored: string) =>
+  stored.endsWith('+00')
+    ? `${stored.slice(0, 10)}T${stored.slice(11, 19)}.${`${stored.slice(20, -3)}000`.slice(0, 3)}Z`
+    : new Date(stored).toISOString();
 
 /** A moment, read and written as the ISO text that the API carries. */
 export const instant = customType<{data: string; driverData: string}>({

@@ -28,20 +28,46 @@ export const createPool = (config: pg.PoolConfig) =>
     .on('error', ignore)
     .on('connect', client => client.on('error', ignore));
 
+/** The statements that `send` starts go out in one packet, and so cost one round trip. */
+const together = <Result>({connection: {stream}}: pg.PoolClient, send: () => Result) => {
+  stream.cork();
+  try {
+    return send();
+  } finally {
+    stream.uncork();
+  }
+};
+
+/** Statements that travel with a transaction's BEGIN and COMMIT. */
+type Riders<First, Result> = {
+  /** Must only read, since it is sent before BEGIN is known to have worked. */
+  readFirst?: (db: Database) => Promise<First>;
+  /** If it fails, PostgreSQL turns the COMMIT behind it into a rollback. */
+  lastStatement?: (result: Result) => pg.QueryConfig | undefined;
+};
+
 export const connect = (databaseUrl: string, poolSize: number) => {
-  const pool = createPool({connectionString: databaseUrl, max: poolSize, types});
+  const pool = createPool({connectionString: databaseUrl, max: poolSize, types, pipeline: true});
 
   // Drizzle ties a prepared statement to one instance, so each connection keeps its own for life.
   const instances = new WeakMap<pg.PoolClient, Database>();
 
-  const inTransaction = async <Result>(run: (db: Database) => Promise<Result>) => {
+  const inTransaction = async <Result, First = undefined>(
+    run: (db: Database, first?: First) => Promise<Result>,
+    {readFirst, lastStatement}: Riders<First, Result> = {},
+  ) => {
     const client = await pool.connect();
     const db = instances.get(client) ?? wrap(client);
     instances.set(client, db);
     try {
-      await client.query('begin');
-      const result = await run(db);
-      const {command} = await client.query('commit');
+      const [, first] = await together(client, () =>
+        Promise.all([client.query('begin'), readFirst?.(db)]),
+      );
+      const result = await run(db, first);
+      const last = lastStatement?.(result);
+      const [, {command}] = await together(client, () =>
+        Promise.all([last && client.query(last), client.query('commit')]),
+      );
       if (command !== 'COMMIT') {
         throw new Error('The transaction had already failed');
       }

@@ -1,6 +1,6 @@
 import {fillPlaceholders, type SQL, sql} from 'drizzle-orm';
 import {PgDialect} from 'drizzle-orm/pg-core';
-import type {QueryResultRow} from 'pg';
+import type {QueryConfig, QueryResultRow} from 'pg';
 
 import type {Database} from './connect';
 
@@ -27,16 +27,16 @@ export const prepared = <Result>(build: (db: Database) => Preparable<Result>) =>
   };
 };
 
-/** The same, for a statement that the query builder cannot express. */
-export const preparedSql = <Row extends QueryResultRow>(statement: SQL) => {
+/** Turns values into a prepared statement that is ready to send. */
+export const preparedText = (statement: SQL) => {
   const name = nextName();
   const {sql: text, params} = dialect.sqlToQuery(statement);
-  return async (db: Database, values: Values = {}) => {
-    const {rows} = await db.$client.query<Row>({
-      name,
-      text,
-      values: fillPlaceholders(params, values),
-    });
-    return rows;
-  };
+  return (values: Values): QueryConfig => ({name, text, values: fillPlaceholders(params, values)});
+};
+
+/** Like `prepared`, for a statement that the query builder cannot express. */
+export const preparedSql = <Row extends QueryResultRow>(statement: SQL) => {
+  const withValues = preparedText(statement);
+  return async (db: Database, values: Values = {}) =>
+    (await db.$client.query<Row>(withValues(values))).rows;
 };

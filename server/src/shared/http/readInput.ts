@@ -2,6 +2,7 @@ import {bodyLimit} from 'hono/body-limit';
 
 import {Refusal} from '../refusals/Refusal';
 import {validate} from '../refusals/validate';
+import {compiled} from './compiled';
 import {readUpload} from './readUpload';
 import type {Http, Route, RouteInput} from './route';
 
@@ -30,9 +31,10 @@ const readJson = async (http: Http): Promise<unknown> => {
 };
 
 export const readInput = async (route: Route, http: Http): Promise<RouteInput> => {
-  const params = route.params && validate(route.params, http.req.param());
-  const query = route.query && validate(route.query, http.req.query());
+  const params = route.params && validate(compiled(route.params), http.req.param());
+  const query = route.query && validate(compiled(route.query), http.req.query());
   const upload = route.upload && (await readUpload(http.env.incoming, route.upload.maxBytes));
-  const body = route.body && validate(route.body, upload?.fields ?? (await readJson(http)));
+  const body =
+    route.body && validate(compiled(route.body), upload?.fields ?? (await readJson(http)));
   return {params, query, body, file: upload?.file};
 };

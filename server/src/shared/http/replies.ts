@@ -1,4 +1,5 @@
 import {Refusal} from '../refusals/Refusal';
+import {compiled} from './compiled';
 import {type Route, WithStatus} from './route';
 
 export type JsonReply = {status: number; body: string | null};
@@ -11,7 +12,7 @@ export const toJsonReply = ({reply, status}: Route, result: unknown): JsonReply 
     return {status: status ?? 204, body: null};
   }
   const answer = result instanceof WithStatus ? result : {status: status ?? 200, body: result};
-  return {status: answer.status, body: JSON.stringify(reply.parse(answer.body))};
+  return {status: answer.status, body: JSON.stringify(compiled(reply).parse(answer.body))};
 };
 
 export const jsonResponse = ({status, body}: JsonReply, headers: Record<string, string> = {}) =>

@@ -1,9 +1,10 @@
 import {IDLE_LIMIT_MS, timesOutWhenIdle} from '../../../../contract/rules/sessionLimits';
 import type {Caller} from '../access/actor';
+import type {Database} from '../database/connect';
 import {databaseErrorOf} from '../database/errors';
 import {findFirstReply, KEY_LIFETIME_MS, readKeyedRequest} from '../idempotency/replay';
 import {later} from '../time/later';
-import {saveEffects} from '../work/saveEffects';
+import {toStatement} from '../work/saveEffects';
 import {jsonResponse, toJsonReply} from './replies';
 import {type Request, runBefore, startCall} from './startCall';
 
@@ -21,28 +22,31 @@ const extensionsFor = (actor: Caller | null, now: Date) =>
 export const runWrite = async (request: Request) => {
   const {route, http, services, actor, input} = request;
   const keyed = actor?.role && !route.holdsSecret ? readKeyedRequest(http, actor, input) : null;
-  const findReplay = async () => (keyed ? findFirstReply(services, keyed) : undefined);
+  const findReplay = async (db = services.db) => (keyed ? findFirstReply(db, keyed) : undefined);
 
-  const commit = (before: unknown) =>
-    services.inTransaction(async db => {
-      const {call, effects} = startCall(request, db);
-      const reply = toJsonReply(route, await route.handle(call, {...input, before}));
-      const kept = keyed &&
-        reply.status < 400 && {
-          ...reply,
-          memberId: keyed.actor.memberId,
-          key: keyed.key,
-          requestHash: keyed.requestHash,
-          clinicId: keyed.actor.clinicId ?? effects.audits[0]?.clinicId,
-          expiresAt: later(call.now, KEY_LIFETIME_MS),
-        };
-      await saveEffects(db, {
-        ...effects,
-        replies: kept ? [kept] : [],
-        extensions: extensionsFor(actor, call.now),
-      });
-      return reply;
-    });
+  const handle = async (db: Database, before: unknown) => {
+    const {call, effects} = startCall(request, db);
+    const reply = toJsonReply(route, await route.handle(call, {...input, before}));
+    const kept = keyed &&
+      reply.status < 400 && {
+        ...reply,
+        memberId: keyed.actor.memberId,
+        key: keyed.key,
+        requestHash: keyed.requestHash,
+        clinicId: keyed.actor.clinicId ?? effects.audits[0]?.clinicId,
+        expiresAt: later(call.now, KEY_LIFETIME_MS),
+      };
+    const extensions = extensionsFor(actor, call.now);
+    return {reply, effects: toStatement({...effects, replies: kept ? [kept] : [], extensions})};
+  };
+
+  const commit = async (before: unknown) => {
+    const {reply} = await services.inTransaction(
+      async (db, replay) => (replay ? {reply: replay, effects: undefined} : handle(db, before)),
+      {readFirst: findReplay, lastStatement: ({effects}) => effects},
+    );
+    return reply;
+  };
 
   const write = async () => {
     const before = await runBefore(request);
@@ -54,5 +58,7 @@ export const runWrite = async (request: Request) => {
   // Of two copies in flight at once, the loser fails on the winner's rows and takes its answer.
   const recover = async (error: unknown) => (await findReplay()) ?? Promise.reject(error);
 
-  return jsonResponse((await findReplay()) ?? (await write().catch(recover)));
+  // A replay must not repeat the step that runs ahead of the transaction.
+  const replay = route.before && (await findReplay());
+  return jsonResponse(replay ?? (await write().catch(recover)));
 };

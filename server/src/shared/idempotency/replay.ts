@@ -5,12 +5,12 @@ import {requiredTextInput} from '../../../../contract/schemas/common';
 import type {Actor} from '../access/actor';
 import {ownedInClinic, preparedInReach} from '../access/reach';
 import {digest} from '../access/secrets';
+import type {Database} from '../database/connect';
 import {given} from '../database/prepared';
 import type {JsonReply} from '../http/replies';
 import type {Http, RouteInput} from '../http/route';
 import {accessDenied, Refusal} from '../refusals/Refusal';
 import {validate} from '../refusals/validate';
-import type {Services} from '../services';
 import {idempotencyKeys} from './tables';
 
 export const KEY_LIFETIME_MS = 30 * 24 * 60 * 60_000;
@@ -50,7 +50,7 @@ const selectReply = preparedInReach((db, inReach) =>
 
 /** The answer that this request got the first time, if it has been made before. */
 export const findFirstReply = async (
-  {db}: Services,
+  db: Database,
   {actor, key, requestHash}: KeyedRequest,
 ): Promise<JsonReply | undefined> => {
   const [first] = await selectReply({db, actor}, {memberId: actor.memberId, key});

@@ -5,7 +5,7 @@ import type {Caller} from '../access/actor';
 import {sessions} from '../access/tables';
 import {auditLog} from '../audit/tables';
 import type {Database} from '../database/connect';
-import {given, preparedSql} from '../database/prepared';
+import {given, preparedText} from '../database/prepared';
 import type {Audience} from '../events/audiences';
 import {type Broadcast, EVENT_CHANNEL} from '../events/listen';
 import {idempotencyKeys} from '../idempotency/tables';
@@ -57,29 +57,36 @@ const PARTS: Record<Part, SQL> = {
 
 const PART_NAMES = Object.keys(PARTS) as Part[];
 
-const statements = new Map<string, ReturnType<typeof preparedSql>>();
+const statements = new Map<string, ReturnType<typeof preparedText>>();
 
 const combine = (parts: Part[]) => {
   const steps = parts.map(part => sql`${sql.identifier(`saved_${part}`)} as (${PARTS[part]})`);
   // PostgreSQL skips a step that writes no table unless its rows are read.
   const counts = parts.map(part => sql`(select count(*) from ${sql.identifier(`saved_${part}`)})`);
-  return preparedSql(sql`with ${sql.join(steps, sql`, `)} select ${sql.join(counts, sql` + `)}`);
+  return preparedText(sql`with ${sql.join(steps, sql`, `)} select ${sql.join(counts, sql` + `)}`);
 };
 
-/** Everything that goes with a write, in a single round trip. */
-export const saveEffects = async (db: Database, effects: Effects) => {
+/** Everything that goes with a write, as a single statement. */
+export const toStatement = (effects: Effects) => {
   const parts = PART_NAMES.filter(part => effects[part]?.length);
   if (parts.length === 0) {
-    return;
+    return undefined;
   }
   const key = parts.join();
   const statement = statements.get(key) ?? combine(parts);
   statements.set(key, statement);
-  await statement(db, {
+  return statement({
     at: effects.at,
     clinicId: effects.caller?.clinicId,
     userId: effects.caller?.userId,
     memberId: effects.caller?.memberId,
     ...Object.fromEntries(parts.map(part => [part, JSON.stringify(effects[part])])),
   });
+};
+
+export const saveEffects = async (db: Database, effects: Effects) => {
+  const statement = toStatement(effects);
+  if (statement) {
+    await db.$client.query(statement);
+  }
 };
