@@ -34,13 +34,12 @@ module.exports = {
         '@typescript-eslint/no-restricted-imports': [
           'error',
           {
-            paths: [
-              {
-                name: 'lucide-react-native',
-                allowTypeImports: true,
-                message: 'Import each icon by its own path; the root adds every icon to the bundle.',
-              },
-            ],
+            paths: ['lucide-react-native', 'date-fns'].map(name => ({
+              name,
+              allowTypeImports: true,
+              message:
+                'Import each part by its own path; the root adds them all to a phone bundle.',
+            })),
           },
         ],
       },

@@ -20,7 +20,7 @@ const MISSING_FEATURES: MissingFeature[] = [
       /\bIntl\.(DisplayNames|DurationFormat|ListFormat|Locale|RelativeTimeFormat|Segmenter|supportedValuesOf)\b/,
     guardedIn: ['i18next'],
   },
-  {pattern: /\bcrypto\.(randomUUID|subtle)\b/, guardedIn: ['uuid']},
+  {pattern: /\bcrypto\.(randomUUID|subtle)\b/, guardedIn: ['uuid', 'react-hook-form']},
   {pattern: /\bstructuredClone\(/, guardedIn: ['react-native']},
   {
     pattern:
@@ -29,12 +29,13 @@ const MISSING_FEATURES: MissingFeature[] = [
   {
     pattern:
       /\b((Object|Map)\.groupBy|Array\.fromAsync|Promise\.try|RegExp\.escape|Iterator\.from|Uint8Array\.from(Base64|Hex))\(/,
+    guardedIn: ['@noble/ciphers'],
   },
   {
     pattern:
       /\.(keys|values|entries)\(\)\.(map|filter|find|some|every|flatMap|reduce|forEach|take|drop|toArray)\(/,
   },
-  {pattern: /\b(AbortSignal\.(any|timeout)|URL\.(canParse|parse))\(/},
+  {pattern: /\b(AbortSignal\.(any|timeout)|URL\.(canParse|parse))\(/, guardedIn: ['zod']},
   {
     pattern:
       /\bnew (FinalizationRegistry|ReadableStream|TransformStream|CompressionStream|BroadcastChannel)\b/,

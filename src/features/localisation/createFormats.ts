@@ -1,4 +1,7 @@
-import {addMinutes, differenceInCalendarDays, format, parseISO} from 'date-fns';
+import {addMinutes} from 'date-fns/addMinutes';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import {enIN} from 'date-fns/locale/en-IN';
 import {hi} from 'date-fns/locale/hi';
 import type {TFunction} from 'i18next';

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {addMinutes, roundToNearestMinutes} from 'date-fns';
+import {addMinutes} from 'date-fns/addMinutes';
+import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
 
 import type {Doctor} from '../../../contract/schemas/clinics';
 import {setDoctorAway} from '../../features/api/clinic/clinicWrites';

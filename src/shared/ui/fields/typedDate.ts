@@ -1,4 +1,4 @@
-import {isExists} from 'date-fns';
+import {isExists} from 'date-fns/isExists';
 
 const ISO_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;
 const DAY_FIRST = /^(\d{2})\/(\d{2})\/(\d{4})$/;
