@@ -36,7 +36,7 @@ export const addCast = async (place: Place) => {
     timezone: DEMO_TIMEZONE,
     country: 'IN',
     address: '14 Prabhat Road, Erandwane, Pune 411004',
-    phone: '+912025550142',
+    phone: '020 2555 0142',
     remoteJoin: true,
   });
   const login = (name: keyof typeof LOGINS) => {

@@ -8,14 +8,15 @@ import type {RefreshControlProps} from '../../src/shared/device/controls';
 import {colors, shadows} from '../../src/shared/theme/colors';
 import {radii, sizes, space} from '../../src/shared/theme/metrics';
 import {Icon} from '../../src/shared/ui/Icon';
-import {IconButton} from '../../src/shared/ui/IconButton';
+import {useHeaderRefresh} from '../../src/shared/ui/screen/HeaderRefresh';
 import {Spinner} from '../../src/shared/ui/Spinner';
 import './controls.css';
 
 const PULL_SLACK = 12;
 const FULL_PULL = 110;
+const TOUCH = matchMedia('(pointer: coarse)');
 
-/** A finger pulls the list down. A mouse or a keyboard gets a button in the list's corner. */
+/** A finger pulls the list down. A mouse or a keyboard gets a button in the screen's header. */
 export const BrowserRefreshControl = ({
   refreshing,
   onRefresh,
@@ -27,6 +28,7 @@ export const BrowserRefreshControl = ({
   const startY = useRef<number>(undefined);
   const [pull, setPull] = useState(0);
   const {flex, flexGrow = flex ?? 1} = StyleSheet.flatten(style) ?? {};
+  useHeaderRefresh(onRefresh, !TOUCH.matches);
 
   const handleTouchStart = ({currentTarget, target, touches}: TouchEvent) => {
     const list = currentTarget.firstElementChild;
@@ -64,7 +66,7 @@ export const BrowserRefreshControl = ({
       onTouchCancel={() => setPull(0)}>
       {children}
       {(refreshing || pull > 0) && (
-        <View style={[styles.disc, styles.indicator, !refreshing && pulled]}>
+        <View style={[styles.indicator, !refreshing && pulled]}>
           {refreshing ? (
             <Spinner />
           ) : (
@@ -72,15 +74,11 @@ export const BrowserRefreshControl = ({
           )}
         </View>
       )}
-      <div className="refresh-button">
-        <IconButton icon={RefreshCw} label={t('refresh')} onPress={onRefresh} style={styles.disc} />
-      </div>
     </div>
   );
 };
 
 const styles = StyleSheet.create({
-  disc: {borderRadius: radii.pill, backgroundColor: colors.surface, ...shadows.raised},
   indicator: {
     position: 'absolute',
     top: space.gutter,
@@ -89,6 +87,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.control,
     height: sizes.control,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
     pointerEvents: 'none',
+    ...shadows.raised,
   },
 });

@@ -22,26 +22,3 @@ html:has(.refreshable),
 body:has(.refreshable) {
   overscroll-behavior-y: none;
 }
-
-.refresh-button {
-  position: absolute;
-  bottom: 16px;
-  left: 12px;
-  opacity: 0;
-}
-
-.refresh-button:has(:focus-visible) {
-  opacity: 1;
-}
-
-@media (hover: hover) {
-  .refreshable:hover > .refresh-button {
-    opacity: 1;
-  }
-}
-
-@media (pointer: coarse) {
-  .refresh-button:not(:focus-within) {
-    clip-path: inset(50%);
-  }
-}

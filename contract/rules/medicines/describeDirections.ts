@@ -4,14 +4,15 @@ export type DirectionsLanguage = 'en' | 'hi';
 
 const WORDS = {
   en: {
-    morning: 'in the morning',
-    afternoon: 'in the afternoon',
-    evening: 'in the evening',
-    night: 'at night',
+    morning: 'morning',
+    afternoon: 'afternoon',
+    evening: 'evening',
+    night: 'night',
     and: 'and',
     asNeeded: 'when needed',
     singleDose: 'one dose only',
     slot: (amount: string, time: string) => `${amount} ${time}`,
+    during: (time: string) => (time === 'night' ? 'at night' : `in the ${time}`),
     times: (count: string) =>
       ({1: 'once', 2: 'twice', 3: 'three times', 4: 'four times'})[count] ?? `${count} times`,
     aDay: (times: string) => `${times} a day`,
@@ -29,6 +30,7 @@ const WORDS = {
     asNeeded: 'ज़रूरत होने पर',
     singleDose: 'सिर्फ़ एक बार',
     slot: (amount: string, time: string) => `${time} ${amount}`,
+    during: (time: string) => time,
     times: (count: string) => `${{1: 'एक', 2: 'दो', 3: 'तीन', 4: 'चार'}[count] ?? count} बार`,
     aDay: (times: string) => `दिन में ${times}`,
     aWeek: (times: string) => `हफ़्ते में ${times}`,
@@ -50,9 +52,13 @@ const describeDay = ({slots, everyHours, leastPerDay, mostPerDay}: Frequency, wo
     return words.aDay(words.times(range(leastPerDay, mostPerDay)));
   }
   const hasAmounts = slots.some(slot => slot.amount !== 1);
-  const parts = slots.map(({time, amount}) =>
-    hasAmounts ? words.slot(amount === 0.5 ? '1/2' : `${amount}`, words[time]) : words[time],
-  );
+  const parts = slots.map(({time, amount}) => {
+    if (hasAmounts) {
+      return words.slot(amount === 0.5 ? '1/2' : `${amount}`, words.during(words[time]));
+    }
+    // A bare list, "morning and night", fits a row's one line.
+    return slots.length > 1 ? words[time] : words.during(words[time]);
+  });
   const last = parts.pop();
   return [parts.join(', '), last].filter(Boolean).join(` ${words.and} `);
 };

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
 import {useAsk} from '../../features/api/accounts/useAsk';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
@@ -50,7 +51,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
     return (
       <RequestSheet
         title={t('code.title')}
-        subtitle={sent.phone}
+        subtitle={formatPhone(sent.phone)}
         form={codeForm}
         submitLabel={t('common:actions.confirm')}
         onClose={onClose}>

@@ -9,6 +9,7 @@ import type {DeskCode} from '../../../contract/schemas/members';
 import {membersApi, usePatientAccessQuery} from '../../features/api/accounts/membersApi';
 import {useAsk} from '../../features/api/accounts/useAsk';
 import {useRecordSource} from '../../features/api/useSource';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
@@ -68,7 +69,7 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
           detail={t(hasPhone ? 'access.byPhone' : 'access.noPhone')}
         />
         {links.map(({id, email, phone, createdAt}) => {
-          const who = email ?? phone ?? t('access.formerPhone');
+          const who = email ?? (formatPhone(phone) || t('access.formerPhone'));
           return (
             <ListRow
               key={id}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Account} from '../../../contract/schemas/members';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
@@ -19,7 +20,7 @@ export const SignInDetailsCard = ({account: {email, phone}}: {account: Account})
         {!!email && <SettingsRow label={t('fields.email')} value={email} />}
         <SettingsRow
           label={t('fields.phone')}
-          value={phone}
+          value={formatPhone(phone)}
           placeholder={t('common:states.notSet')}
           onPress={email ? () => setEditing('phone') : undefined}
         />

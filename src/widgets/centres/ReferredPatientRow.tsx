@@ -2,6 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 
 import type {Order} from '../../../contract/schemas/orders';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -22,7 +23,7 @@ export const ReferredPatientRow = ({
     age.isEstimate ? t('units.about', {amount}) : amount,
     t(`sex.${sex}`),
     code,
-    phone,
+    formatPhone(phone),
   ];
 
   return (

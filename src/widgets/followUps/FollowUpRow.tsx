@@ -2,6 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 
 import type {ShownFollowUp} from '../../features/api/followUps/useFollowUps';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -20,7 +21,9 @@ export const FollowUpRow = ({followUp, onPress}: FollowUpRowProps) => {
   return (
     <ListRow
       title={name}
-      subtitle={[followUp.doctorName, phone, followUp.note].filter(Boolean).join(' · ')}
+      subtitle={[followUp.doctorName, formatPhone(phone), followUp.note]
+        .filter(Boolean)
+        .join(' · ')}
       leading={<InitialsBadge name={name} />}
       hasChevron={false}
       onPress={onPress}

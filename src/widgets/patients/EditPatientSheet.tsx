@@ -7,6 +7,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import type {ApiError} from '../../features/api/client/apiError';
 import {useEditPatient} from '../../features/api/patients/useEditPatient';
 import {useToday} from '../../features/clock/useClock';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {LANGUAGES} from '../../features/localisation/languages';
 import {Button} from '../../shared/ui/Button';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
@@ -34,7 +35,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
     address,
     language,
     wantsNotices,
-    phone: patient.phone ?? '',
+    phone: formatPhone(patient.phone),
     dob: dobIsEstimate ? '' : dob,
     ageYears: dobIsEstimate ? Number((ageInMonths(dob, today) / 12).toFixed(1)) : null,
   });

@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 
 import type {ShownPatient} from '../../features/api/patients/selectPatients';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
@@ -18,7 +18,7 @@ type PatientRowProps = {
 export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) => {
   const {t} = useTranslation();
   const factsOf = usePatientFacts();
-  const phone = parsePhoneNumberFromString(patient.phone ?? '')?.formatInternational();
+  const phone = formatPhone(patient.phone);
   return (
     <ListRow
       title={patient.name}

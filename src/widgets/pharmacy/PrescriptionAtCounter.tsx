@@ -3,6 +3,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useTranslation} from 'react-i18next';
 
 import type {CounterPrescription} from '../../features/api/pharmacy/dispensing';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {sizes} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
@@ -85,7 +86,7 @@ export const PrescriptionAtCounter = ({
             prescriber.qualification,
             prescriber.registrationNumber,
             clinic.name,
-            clinic.phone,
+            formatPhone(clinic.phone),
           ]
             .filter(Boolean)
             .join(' · ')}>

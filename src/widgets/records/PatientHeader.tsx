@@ -10,6 +10,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {useHistory, useRunningCourses} from '../../features/api/prescriptions/useHistory';
 import {useLastWeighing} from '../../features/api/visits/useVitals';
 import {useToday} from '../../features/clock/useClock';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
@@ -71,7 +72,7 @@ export const PatientHeader = memo(({patient, showsContact = false}: PatientHeade
         )}
         {!!runningText && <Fact label={t('header.running')} value={runningText} />}
         {showsContact && !!patient.phone && (
-          <Fact label={t('header.phone')} value={patient.phone} />
+          <Fact label={t('header.phone')} value={formatPhone(patient.phone)} />
         )}
         {showsContact && !!patient.address && (
           <Fact label={t('header.address')} value={patient.address} />

@@ -1,6 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -16,9 +16,20 @@ import {FollowUpChips} from '../followUps/FollowUpChips';
 import {OrderTestSheet} from '../orders/OrderTestSheet';
 import {ClosingButtons} from './ClosingButtons';
 
-type ConsultationActionsProps = {subject: VisitSubject; patient: Patient; doctorId: string};
+type ConsultationActionsProps = {
+  subject: VisitSubject;
+  patient: Patient;
+  doctorId: string;
+  /** Stands just above the buttons. */
+  children?: ReactNode;
+};
 
-export const ConsultationActions = ({subject, patient, doctorId}: ConsultationActionsProps) => {
+export const ConsultationActions = ({
+  subject,
+  patient,
+  doctorId,
+  children,
+}: ConsultationActionsProps) => {
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
   const [isFollowUpShown, setIsFollowUpShown] = useState(false);
@@ -42,6 +53,7 @@ export const ConsultationActions = ({subject, patient, doctorId}: ConsultationAc
           <FollowUpChips {...subject} doctorId={doctorId} />
         </View>
       )}
+      {children}
       {hasTwoPanes && (
         <View style={styles.row}>
           {extras.map(extra => (

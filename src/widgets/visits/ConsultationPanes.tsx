@@ -10,8 +10,10 @@ import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useScrollPast} from '../../shared/ui/screen/useScrollPast';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {DraftCard} from '../prescribing/DraftCard';
+import {DraftSummary} from '../prescribing/DraftSummary';
 import {PrescribePanel} from '../prescribing/PrescribePanel';
 import {useDraftList} from '../prescribing/useDraftList';
 import {useAddItems} from '../prescribing/usePickMedicine';
@@ -40,12 +42,20 @@ export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesPr
     [addItems],
   );
 
+  const draftScroll = useScrollPast();
+  const showDraft = () => {
+    setTab('prescribe');
+    draftScroll.scroll();
+  };
+
   const header = <PatientHeader patient={patient} />;
   const record = {tab: recordTab, patient, consulting: {visit, subject, onRepeat}};
   const picker = <PrescribePanel subject={subject} visit={visit} patient={patient} />;
   const draft = <DraftCard subject={subject} patient={patient} />;
   const actions = (
-    <ConsultationActions subject={subject} patient={patient} doctorId={visit.doctorId} />
+    <ConsultationActions subject={subject} patient={patient} doctorId={visit.doctorId}>
+      {!hasTwoPanes && <DraftSummary visitId={visit.id} onPress={showDraft} />}
+    </ConsultationActions>
   );
 
   if (hasTwoPanes) {
@@ -76,9 +86,11 @@ export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesPr
         />
       </Gutter>
       {tab === 'prescribe' ? (
-        <FormFrame>
-          {header}
-          {picker}
+        <FormFrame ref={draftScroll.frame}>
+          <View onLayout={draftScroll.onLayout} style={styles.aboveDraft}>
+            {header}
+            {picker}
+          </View>
           {draft}
           <FinalisedInVisit subject={subject} />
         </FormFrame>
@@ -94,5 +106,6 @@ const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row', gap: space.md},
   pane: {flex: 1},
   record: {gap: space.gutter},
+  aboveDraft: {gap: space.md},
   tabs: {paddingBottom: space.gutter},
 });

@@ -30,8 +30,8 @@ test.each([
 });
 
 test.each([
-  ['1-0-1', 'In the morning and at night', 'सुबह और रात को'],
-  ['1 - 1 - 1', 'In the morning, in the afternoon and at night', 'सुबह, दोपहर और रात को'],
+  ['1-0-1', 'Morning and night', 'सुबह और रात को'],
+  ['1 - 1 - 1', 'Morning, afternoon and night', 'सुबह, दोपहर और रात को'],
   ['2-0-½', '2 in the morning and 1/2 at night', 'सुबह 2 और रात को 1/2'],
   ['OD', 'Once a day', 'दिन में एक बार'],
   ['b.i.d.', 'Twice a day', 'दिन में दो बार'],

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
 
@@ -7,11 +7,16 @@ import {space} from '../../theme/metrics';
 // The screen already shrinks for the keyboard, so the scroll view must not make room again.
 const NO_INSET = {bottom: 0};
 
-type FormFrameProps = {children: ReactNode; contentStyle?: StyleProp<ViewStyle>};
+type FormFrameProps = {
+  children: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<KeyboardAwareScrollView>;
+};
 
 /** Scrolls its children, 16 apart, and keeps the focused field clear of the keyboard. */
-export const FormFrame = ({children, contentStyle}: FormFrameProps) => (
+export const FormFrame = ({children, contentStyle, ref}: FormFrameProps) => (
   <KeyboardAwareScrollView
+    ref={ref}
     contentInset={NO_INSET}
     enableResetScrollToCoords={false}
     keyboardShouldPersistTaps="handled"

@@ -9,6 +9,7 @@ import {radii, sizes, space} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {GradientFill} from '../GradientFill';
 import {Text} from '../Text';
+import {HeaderRefresh} from './HeaderRefresh';
 
 const CURVE_HEIGHT = 26;
 
@@ -37,6 +38,7 @@ export const HomeTop = ({title, subtitle, actions, children}: HomeTopProps) => {
               </Text>
             )}
           </View>
+          <HeaderRefresh variant="glass" />
           {actions}
         </View>
         {children}

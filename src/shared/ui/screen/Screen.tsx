@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../theme/colors';
 import {space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
+import {HeaderRefreshProvider} from './HeaderRefresh';
 import {ScreenHeader} from './ScreenHeader';
 import {useScreenPlace} from './useScreenPlace';
 
@@ -50,15 +51,17 @@ export const Screen = ({
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.column, isWide && [styles.wide, {maxWidth: widths[width]}]]}>
-        {title !== undefined && (
-          <ScreenHeader
-            title={title}
-            subtitle={subtitle}
-            actions={actions}
-            onBack={onBack ?? goBack}
-          />
-        )}
-        <View style={styles.content}>{children}</View>
+        <HeaderRefreshProvider>
+          {title !== undefined && (
+            <ScreenHeader
+              title={title}
+              subtitle={subtitle}
+              actions={actions}
+              onBack={onBack ?? goBack}
+            />
+          )}
+          <View style={styles.content}>{children}</View>
+        </HeaderRefreshProvider>
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -7,6 +7,7 @@ import {sizes, space} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {HeaderRefresh} from './HeaderRefresh';
 
 type ScreenHeaderProps = {
   title: string;
@@ -39,6 +40,7 @@ export const ScreenHeader = ({title, subtitle, onBack, actions}: ScreenHeaderPro
           </Text>
         )}
       </View>
+      <HeaderRefresh />
       {actions}
     </View>
   );
