@@ -43,6 +43,6 @@ test('an admin previews, corrects and imports a register saved by Excel', async 
   const downloading = page.waitForEvent('download');
   await page.getByRole('button', {name: 'Download rows to fix'}).click();
   expect(await readFile(await (await downloading).path(), 'utf8')).toMatch(
-    /Meena Rao.*scientific notation/,
+    /scientific notation.*Meena Rao/,
   );
 });

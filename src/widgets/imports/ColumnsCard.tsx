@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {
   type ColumnField,
@@ -8,6 +9,7 @@ import {
   type ImportPreview,
 } from '../../../contract/schemas/imports';
 import type {ImportDraft} from '../../features/api/imports/useImportDraft';
+import {space} from '../../shared/theme/metrics';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -43,6 +45,7 @@ export const ColumnsCard = ({kind, preview, draft: {choices, choose}}: ColumnsCa
               />
             }
             hasChevron
+            style={styles.row}
             onPress={() => setEditedAt(at)}
           />
         ))}
@@ -67,3 +70,7 @@ export const ColumnsCard = ({kind, preview, draft: {choices, choose}}: ColumnsCa
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {paddingLeft: space.sm},
+});

@@ -1,9 +1,11 @@
+import Pill from 'lucide-react-native/icons/pill';
 import {useTranslation} from 'react-i18next';
 
 import type {ImportPreview} from '../../../contract/schemas/imports';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {IconDisc} from '../../shared/ui/IconDisc';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
@@ -16,7 +18,10 @@ export const RecordsCard = ({records}: Pick<ImportPreview, 'records'>) => {
   return (
     <GroupedCard caption={t('records.caption')} variant="rows">
       {records.map(({name, sex, dob, dobIsEstimate, allergies = [], details}, at) => (
-        <ListRow key={at} title={name} leading={sex && <InitialsBadge name={name} />}>
+        <ListRow
+          key={at}
+          title={name}
+          leading={sex ? <InitialsBadge name={name} /> : <IconDisc icon={Pill} />}>
           <Text variant="small" tone="secondary">
             {[
               sex && t(`common:sex.${sex}`),

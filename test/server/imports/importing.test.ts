@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
+import {AMOXICILLIN, startConsulting} from '../../support/consulting';
 import {importFile, postImport, waitForImport} from '../../support/importFile';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -140,4 +141,14 @@ test('brands arrive with their ingredients, once', async () => {
   expect((await doctor.get('/medicines?source=clinic')).items).toMatchObject([
     {name: 'Zymox 500', defaultDays: 7, ingredients: [{name: 'amoxicillin', amount: 500}]},
   ]);
+});
+
+test('a new allergy for someone with prescriptions is handed back, to be added on their record', async () => {
+  const {desk, patient, prescribe} = await startConsulting(await server.createClinic());
+  await prescribe([AMOXICILLIN]);
+  const file = lines('Name,Sex,DOB,Allergy details', `${patient.name},f,${patient.dob},Penicillin`);
+  expect(await importFile(desk, 'patients', file)).toMatchObject({
+    created: 0,
+    problems: [{row: 2, code: 'import_allergy_missing', values: {code: patient.code}}],
+  });
 });

@@ -1,4 +1,4 @@
-import {and, eq, inArray, isNotNull, type SQL, sql} from 'drizzle-orm';
+import {and, inArray, isNotNull, type SQL, sql} from 'drizzle-orm';
 
 import type {Database} from '../../shared/database/connect';
 import {importBatches, imports} from './tables';

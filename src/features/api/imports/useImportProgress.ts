@@ -1,9 +1,13 @@
+import {isPassing, toApiError} from '../client/apiError';
 import {useImportQuery} from './importsApi';
 
 const POLL_MS = 700;
 
 /** Follows an import until it ends. */
 export const useImportProgress = (id: string) => {
-  const {currentData} = useImportQuery(id);
-  return useImportQuery(id, {pollingInterval: currentData?.status === 'running' ? POLL_MS : 0});
+  const {currentData, error} = useImportQuery(id);
+  const mayBeRunning = currentData
+    ? currentData.status === 'running'
+    : isPassing(toApiError(error));
+  return useImportQuery(id, {pollingInterval: mayBeRunning ? POLL_MS : 0});
 };
