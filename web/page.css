@@ -22,14 +22,33 @@ body {
   scrollbar-color: #c7c6d9 transparent;
 }
 
-/* Drawn inside the control, where no card can clip it, and in ink, which shows on every ground. */
+/* As on a phone, an icon keeps its size and a long word breaks at its container's edge. */
+svg {
+  flex-shrink: 0;
+}
+
+:where([dir='auto']) {
+  max-width: 100%;
+}
+
+@media (hover: hover) {
+  :where(button, [role='radio'], [role='switch'], [role='checkbox']):where(
+    :hover:not([aria-disabled='true'])
+  ) {
+    box-shadow: inset 0 0 0 200px rgb(29 26 73 / 3%);
+  }
+}
+
+/* Drawn inside the control, where no card can clip it. Ink lined with white shows on any ground. */
 :focus-visible {
   outline: 2px solid #1d1a49;
   outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px #fff;
 }
 
 /* A field shows its focus with its own border. */
 input:focus-visible,
 textarea:focus-visible {
   outline: none;
+  box-shadow: none;
 }

@@ -2,6 +2,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import {colors} from '../shared/theme/colors';
+import {FIXED_PART_SCALE} from '../shared/theme/largeText';
 import {radii, space} from '../shared/theme/metrics';
 import {durationsMs, useEasing} from '../shared/theme/motion';
 import {CountBadge} from '../shared/ui/CountBadge';
@@ -42,7 +43,7 @@ export const TabItem = ({entry, isActive, isInRail, onPress}: TabItemProps) => {
             variant="caption"
             tone={isActive ? 'accent' : 'secondary'}
             isCentred
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={FIXED_PART_SCALE}
             style={styles.label}>
             {label}
           </Text>

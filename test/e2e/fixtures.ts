@@ -55,7 +55,11 @@ export const test = base.extend({
 });
 
 export const expectAccessible = async page => {
-  const {violations} = await new AxeBuilder({page}).analyze();
+  // The app has no frames, so axe can skip the extra page in which it joins their results.
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    .analyze();
   const findings = violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .map(({id, nodes}) => `${id}: ${nodes[0].html}`);

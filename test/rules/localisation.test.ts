@@ -26,7 +26,7 @@ test.each(['Pacific/Kiritimati', 'America/Sao_Paulo', 'Pacific/Pago_Pago'])(
   zone => {
     vi.stubEnv('TZ', zone);
     expect(formats.date('2018-11-04')).toBe('4 Nov 2018');
-    expect(formats.dateTime('2026-03-31T19:00:00Z', 330)).toBe('1 Apr 2026, 12:30 am');
+    expect(formats.dateTime('2026-03-31T19:00:00Z', 330)).toBe('1 Apr 2026, 12:30\u00a0am');
     expect(formats.day('2026-03-01', '2026-02-28')).toBe('Tomorrow');
   },
 );

@@ -65,3 +65,12 @@ export const totalQuantity = (
 
 export const describeQuantity = ({amount, unit}: Quantity, language: DirectionsLanguage) =>
   `${amount} ${UNIT_WORDS[unit][language][amount === 1 ? 0 : 1]}`;
+
+/** A plain count such as "2 tablets" in Hindi. Any other dose stays as the doctor typed it. */
+export const describeDose = (text: string, language: DirectionsLanguage) => {
+  const [, amount = '', word = ''] = /^([\d./½]+) ?([a-z]+)$/.exec(text.toLowerCase()) ?? [];
+  const words = Object.values(UNIT_WORDS).find(({en}) => en.includes(word));
+  return words && language !== 'en'
+    ? `${amount} ${words[language][Number(amount) > 1 ? 1 : 0]}`
+    : text;
+};

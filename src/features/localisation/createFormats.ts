@@ -36,7 +36,7 @@ export const createFormats = (t: TFunction, language: Language) => {
 
   const time = (instant: string | number, utcOffsetMin?: number) => {
     const clock = wallClock(instant, utcOffsetMin).slice(11, 16);
-    return format(parseISO(`2000-01-01T${clock}`), 'h:mm aaa');
+    return format(parseISO(`2000-01-01T${clock}`), 'h:mm\u00a0aaa');
   };
 
   return {

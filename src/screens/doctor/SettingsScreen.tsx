@@ -12,6 +12,7 @@ import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {EditableRow} from '../../widgets/accounts/EditableRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
@@ -37,41 +38,50 @@ export const SettingsScreen = () => {
     <ScrollScreen
       title={t('common:tabs.settings')}
       subtitle={profile?.displayName}
-      actions={<NoticeBell />}>
-      <GroupedCard variant="rows" caption={t('settings.prescribing')}>
-        <SettingsRow
-          icon={Layers}
-          label={t('groups.title')}
-          onPress={() => navigation.navigate('Groups')}
-        />
-        <SettingsRow
-          icon={Pill}
-          label={t('medicine.title')}
-          onPress={() => navigation.navigate('ClinicMedicines')}
-        />
-        <SettingsRow
-          icon={CENTRE_ICONS.pharmacy}
-          label={t('settings.defaultPharmacy')}
-          value={pharmacy.name}
-          onPress={() => setIsChoosing(true)}
-        />
-      </GroupedCard>
-      <GroupedCard variant="rows" caption={t('settings.printed')}>
-        {PRINTED_FIELDS.map(field => (
-          <EditableRow
-            key={field}
-            label={t(`settings.${field}`)}
-            value={profile?.[field] ?? null}
-            schema={profileFields[field]}
-            onSave={text => changeProfile({[field]: text})}
-          />
-        ))}
-      </GroupedCard>
-      <Card variant="rows">
-        <AccountRow />
-        {memberships.length > 1 && <SwitchMemberRow />}
-        <SignOutRow />
-      </Card>
+      actions={<NoticeBell />}
+      width="full">
+      <SideBySide
+        first={
+          <>
+            <GroupedCard variant="rows" caption={t('settings.prescribing')}>
+              <SettingsRow
+                icon={Layers}
+                label={t('groups.title')}
+                onPress={() => navigation.navigate('Groups')}
+              />
+              <SettingsRow
+                icon={Pill}
+                label={t('medicine.title')}
+                onPress={() => navigation.navigate('ClinicMedicines')}
+              />
+              <SettingsRow
+                icon={CENTRE_ICONS.pharmacy}
+                label={t('settings.defaultPharmacy')}
+                value={pharmacy.name}
+                onPress={() => setIsChoosing(true)}
+              />
+            </GroupedCard>
+            <GroupedCard variant="rows" caption={t('settings.printed')}>
+              {PRINTED_FIELDS.map(field => (
+                <EditableRow
+                  key={field}
+                  label={t(`settings.${field}`)}
+                  value={profile?.[field] ?? null}
+                  schema={profileFields[field]}
+                  onSave={text => changeProfile({[field]: text})}
+                />
+              ))}
+            </GroupedCard>
+          </>
+        }
+        second={
+          <Card variant="rows">
+            <AccountRow />
+            {memberships.length > 1 && <SwitchMemberRow />}
+            <SignOutRow />
+          </Card>
+        }
+      />
       {isChoosing && (
         <PharmacySheet
           value={pharmacy.id}

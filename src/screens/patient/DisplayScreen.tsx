@@ -63,8 +63,14 @@ export const DisplayScreen = ({route: {params}}: RouteProps<'Display'>) => {
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.accent},
   content: {flexGrow: 1, gap: space.lg, padding: space.lg},
-  bar: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xl},
-  name: {flex: 1},
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    alignItems: 'center',
+    paddingHorizontal: space.xl,
+  },
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: 220},
   columns: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {useSessionQuery} from '../../features/api/accounts/accountApi';
@@ -14,6 +14,7 @@ import {Card} from '../../shared/ui/Card';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
@@ -44,7 +45,6 @@ export const AdminScreen = ({navigation}: RouteProps<'Admin'>) => {
   if (!member || !clinic) {
     return null;
   }
-  const columnStyle = [styles.column, hasTwoPanes && styles.half];
   return (
     <Screen
       title={t('common:tabs.admin')}
@@ -56,35 +56,39 @@ export const AdminScreen = ({navigation}: RouteProps<'Admin'>) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         <StaleBanner source={progress} />
-        <View style={[styles.column, hasTwoPanes && styles.sideBySide]}>
-          <View style={columnStyle}>
-            {member.isAdmin && progress.data && (
-              <ChecklistCard clinic={clinic} progress={progress.data} />
-            )}
-            <SectionHeading title={t('queue.title')} />
-            <QueueSettingsCard clinic={clinic} progress={progress.data} />
-            {member.isAdmin && (
-              <>
-                <SectionHeading title={t('profile.title')} />
-                <ClinicProfileCard clinic={clinic} />
-              </>
-            )}
-          </View>
-          <View style={columnStyle}>
-            {member.isAdmin && (
-              <>
-                <SectionHeading title={t('manage.title')} />
-                <ManageCard />
-                <RecordsSection />
-              </>
-            )}
-            <SectionHeading title={member.displayName} />
-            <Card variant="rows">
-              <AccountRow />
-              <SignOutRow />
-            </Card>
-          </View>
-        </View>
+        <SideBySide
+          first={
+            <>
+              {member.isAdmin && progress.data && (
+                <ChecklistCard clinic={clinic} progress={progress.data} />
+              )}
+              <SectionHeading title={t('queue.title')} />
+              <QueueSettingsCard clinic={clinic} progress={progress.data} />
+              {member.isAdmin && (
+                <>
+                  <SectionHeading title={t('profile.title')} />
+                  <ClinicProfileCard clinic={clinic} />
+                </>
+              )}
+            </>
+          }
+          second={
+            <>
+              {member.isAdmin && (
+                <>
+                  <SectionHeading title={t('manage.title')} />
+                  <ManageCard />
+                  <RecordsSection />
+                </>
+              )}
+              <SectionHeading title={member.displayName} />
+              <Card variant="rows">
+                <AccountRow />
+                <SignOutRow />
+              </Card>
+            </>
+          }
+        />
       </ScrollView>
     </Screen>
   );
@@ -92,7 +96,4 @@ export const AdminScreen = ({navigation}: RouteProps<'Admin'>) => {
 
 const styles = StyleSheet.create({
   content: {gap: space.md, paddingBottom: space.xl},
-  column: {gap: space.md},
-  sideBySide: {flexDirection: 'row', gap: space.xl},
-  half: {flex: 1},
 });

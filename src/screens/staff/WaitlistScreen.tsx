@@ -20,7 +20,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {DoctorColumn} from '../../widgets/queue/DoctorColumn';
 
-const MIN_COLUMN_WIDTH = 340;
+const MIN_COLUMN_WIDTH = 320;
 
 export const WaitlistScreen = () => {
   const {t} = useTranslation(['queue', 'common']);

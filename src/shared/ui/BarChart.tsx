@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../theme/colors';
+import {FIXED_PART_SCALE} from '../theme/largeText';
 import {space} from '../theme/metrics';
 import {ChartFrame} from './ChartFrame';
 import {Text} from './Text';
@@ -59,7 +60,7 @@ export const BarChart = ({title, bars, color, format, tallestCaption}: BarChartP
             index % barsPerTick === 0 && (
               <View key={label} style={{flex: Math.min(barsPerTick, bars.length - index)}}>
                 {bars.length - index > barsPerTick / 2 && (
-                  <Text variant="caption" tone="secondary">
+                  <Text variant="caption" tone="secondary" maxFontSizeMultiplier={FIXED_PART_SCALE}>
                     {label}
                   </Text>
                 )}

@@ -1,6 +1,7 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {colors} from '../theme/colors';
+import {FIXED_PART_SCALE} from '../theme/largeText';
 import {radii} from '../theme/metrics';
 import {Text} from './Text';
 
@@ -11,7 +12,11 @@ type CountBadgeProps = {count: number; style?: StyleProp<ViewStyle>};
 export const CountBadge = ({count, style}: CountBadgeProps) =>
   count > 0 && (
     <View style={[styles.badge, style]}>
-      <Text variant="caption" tone="inverse" maxFontSizeMultiplier={1.3} style={styles.count}>
+      <Text
+        variant="caption"
+        tone="inverse"
+        maxFontSizeMultiplier={FIXED_PART_SCALE}
+        style={styles.count}>
         {count > HIGHEST_SHOWN ? `${HIGHEST_SHOWN}+` : count}
       </Text>
     </View>

@@ -6,13 +6,15 @@ import {badgeHues} from '../theme/colors';
 // React Native and the browser draw the same gradient under different names.
 const BACKGROUND_IMAGE = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
 
+const DOCTOR_TITLE = /^(dr|डॉ)[.\s]+(?=\p{L})/iu;
+
 const seedOf = (name: string) =>
   [...name].reduce((seed, letter) => (seed * 31 + letter.charCodeAt(0)) % 65521, 7);
 
 const initialsOf = (name: string) => {
-  const [first = [], second] = (name.match(/\p{L}[\p{L}\p{M}]*/gu) ?? [name]).map(word => [
-    ...word,
-  ]);
+  const [first = [], second] = (
+    name.replace(DOCTOR_TITLE, '').match(/\p{L}[\p{L}\p{M}]*/gu) ?? [name]
+  ).map(word => [...word]);
   return [first[0], second ? second[0] : first[1]].join('').toUpperCase();
 };
 

@@ -53,16 +53,18 @@ export const Notice = ({
       role={isDanger ? 'alert' : 'status'}
       style={[styles.notice, {backgroundColor: tones[tone].wash}, style]}>
       <Icon icon={icon} color={tones[tone].text} />
-      <View style={styles.words}>
-        {!!title && (
-          <Text variant="label" tone={textTone}>
-            {title}
-          </Text>
-        )}
-        <Text tone={textTone}>{text}</Text>
-        {children}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          {!!title && (
+            <Text variant="label" tone={textTone}>
+              {title}
+            </Text>
+          )}
+          <Text tone={textTone}>{text}</Text>
+          {children}
+        </View>
+        {action && <Button variant="link" {...action} style={styles.action} />}
       </View>
-      {action && <Button variant="link" {...action} style={styles.action} />}
       {onClose && <IconButton icon={X} label={t('actions.dismiss')} onPress={onClose} />}
     </View>
   );
@@ -77,6 +79,14 @@ const styles = StyleSheet.create({
     paddingRight: 2,
     borderRadius: radii.control,
   },
-  words: {flex: 1, gap: 2, paddingHorizontal: 10, paddingVertical: space.gutter},
-  action: {maxWidth: '45%'},
+  // The action drops under the words when it would squeeze them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: space.gutter,
+  },
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2, paddingHorizontal: 10},
+  action: {maxWidth: '100%', marginVertical: -space.sm, paddingHorizontal: 10},
 });

@@ -2,6 +2,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import {colors} from '../theme/colors';
+import {FIXED_PART_SCALE} from '../theme/largeText';
 import {radii, sizes, space} from '../theme/metrics';
 import {durationsMs, useEasing} from '../theme/motion';
 import {CountBadge} from './CountBadge';
@@ -9,6 +10,7 @@ import {Tappable} from './Tappable';
 import {Text} from './Text';
 
 const TRACK_PADDING = 2;
+const CROWDED_SCALE = 1.15;
 
 type SegmentedTabsProps<Value> = {
   options: readonly {value: Value; label: string; count?: number}[];
@@ -44,6 +46,7 @@ export const SegmentedTabs = <Value extends string>({
               variant="label"
               tone={index === chosenIndex ? 'accent' : 'secondary'}
               isCentred
+              maxFontSizeMultiplier={options.length > 3 ? CROWDED_SCALE : FIXED_PART_SCALE}
               style={styles.label}>
               {option.label}
             </Text>

@@ -5,12 +5,14 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Pill from 'lucide-react-native/icons/pill';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
 import {useFormats} from '../../features/localisation/useFormats';
+import {colors} from '../../shared/theme/colors';
+import {radii} from '../../shared/theme/metrics';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
-import {StatusTag} from '../../shared/ui/StatusTag';
 import {isAlarming} from './isAlarming';
 import {useNoticeWording} from './useNoticeWording';
 import {useOpenNotice} from './useOpenNotice';
@@ -41,9 +43,14 @@ export const NoticeRow = ({notice, utcOffsetMin}: {notice: Notice; utcOffsetMin?
           tone={isAlarming(notice) ? 'danger' : 'accent'}
         />
       }
-      hasChevron={false}
-      onPress={() => open(notice)}>
-      {!notice.readAt && <StatusTag tone="accent" label={t('unread')} />}
-    </ListRow>
+      trailing={
+        !notice.readAt && <View role="img" aria-label={t('unread')} style={styles.unread} />
+      }
+      onPress={() => open(notice)}
+    />
   );
 };
+
+const styles = StyleSheet.create({
+  unread: {width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.unread},
+});

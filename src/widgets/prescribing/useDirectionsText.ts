@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {Directions} from '../../../contract/schemas/prescriptions';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 
-/** One line such as "1 tablet · Morning and night · 5 days · After food". The dose stays as typed. */
+/** One line such as "1 tablet · Morning and night · 5 days · After food". */
 export const useDirectionsText = () => {
   const {t} = useTranslation();
   const wording = useSafetyWording();
@@ -13,7 +13,7 @@ export const useDirectionsText = () => {
     () =>
       weakMapMemoize(({dose, frequency, days, instructions}: Directions) =>
         [
-          dose,
+          wording.dose(dose),
           wording.frequency(frequency),
           days > 0 && t('units.days', {count: days}),
           wording.instructions(instructions),

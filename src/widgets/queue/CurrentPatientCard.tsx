@@ -47,7 +47,12 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
         <Text tone="inverse">{factsOf(current.patient)}</Text>
       </View>
       <View style={styles.actions}>
-        <Button variant="white" label={t('resume')} onPress={() => openEntry(current)} />
+        <Button
+          variant="white"
+          label={t('resume')}
+          onPress={() => openEntry(current)}
+          style={styles.resume}
+        />
         <IconButton
           variant="glass"
           icon={Undo2}
@@ -62,5 +67,6 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.gutter},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2},
-  actions: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  resume: {flexShrink: 1},
+  actions: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
 });

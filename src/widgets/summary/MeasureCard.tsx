@@ -64,7 +64,7 @@ export const MeasureCard = ({measure, summary}: MeasureCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, flexShrink: 1, flexBasis: 360},
+  card: {flexGrow: 1, flexShrink: 1, flexBasis: 320},
   top: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.gutter},
   figure: {flexGrow: 1},
   earlier: {alignItems: 'flex-end', gap: space.xs},

@@ -78,4 +78,6 @@ export const ClosingButtons = ({subject, patient}: ClosingButtonsProps) => {
   );
 };
 
-const styles = StyleSheet.create({button: {flex: 1, paddingHorizontal: space.sm}});
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, minWidth: 84, paddingHorizontal: space.sm},
+});

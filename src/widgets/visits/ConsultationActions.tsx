@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   },
   caption: {paddingHorizontal: space.gutter, paddingTop: space.xs},
   extra: {flex: 1, paddingHorizontal: space.sm},
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm},
 });

@@ -7,7 +7,11 @@ import {
   describeInstructions,
 } from '../../../contract/rules/medicines/describeDirections';
 import {readDose} from '../../../contract/rules/medicines/readDose';
-import {describeQuantity, totalQuantity} from '../../../contract/rules/medicines/totalQuantity';
+import {
+  describeDose,
+  describeQuantity,
+  totalQuantity,
+} from '../../../contract/rules/medicines/totalQuantity';
 import {findMedicine, item, own, prescribe} from '../safety/prescribe';
 
 test.each([
@@ -120,4 +124,16 @@ test('no text makes a check throw or print a number that is not one', () => {
     }),
     {seed: 6, numRuns: 1000},
   );
+});
+
+test.each([
+  ['1 tablet', '1 गोली'],
+  ['2 Tablets', '2 गोलियाँ'],
+  ['1/2 tablet', '1/2 गोली'],
+  ['2.5ml', '2.5 मि.ली.'],
+  ['500 mg', '500 mg'],
+  ['1 tablet, crushed', '1 tablet, crushed'],
+])('the dose "%s" reads "%s" in Hindi, and as typed in English', (typed, inHindi) => {
+  expect(describeDose(typed, 'hi')).toBe(inHindi);
+  expect(describeDose(typed, 'en')).toBe(typed);
 });

@@ -4,7 +4,11 @@ import {
   describeFrequency,
   describeInstructions,
 } from '../../../../contract/rules/medicines/describeDirections';
-import {describeQuantity, type Quantity} from '../../../../contract/rules/medicines/totalQuantity';
+import {
+  describeDose,
+  describeQuantity,
+  type Quantity,
+} from '../../../../contract/rules/medicines/totalQuantity';
 import {isSafetyRule, wordFinding} from '../../../../contract/rules/safety/findings';
 import type {Warning} from '../../../../contract/schemas/prescriptions';
 import {useLanguage} from '../../localisation/useLanguage';
@@ -17,6 +21,7 @@ export const useSafetyWording = () => {
       /** A rule from a newer server keeps the server's English. */
       finding: ({rule, values, message}: Pick<Warning, 'rule' | 'values' | 'message'>) =>
         isSafetyRule(rule) ? wordFinding(rule, values, language) : message,
+      dose: (text: string) => describeDose(text, language),
       frequency: (text: string) => describeFrequency(text, language),
       instructions: (text: string) => describeInstructions(text, language),
       quantity: (quantity: Quantity) => describeQuantity(quantity, language),

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 
+import {hasLargeText} from '../../theme/largeText';
 import {sizes, space} from '../../theme/metrics';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -29,33 +30,42 @@ export const ListRow = ({
   hasChevron = false,
   children,
   ...frame
-}: ListRowProps) => (
-  <RowFrame {...frame} contentStyle={styles.row}>
-    {leading}
-    <View style={styles.words}>
-      <Text variant="rowTitle" numberOfLines={2}>
-        {title}
-      </Text>
-      {!!subtitle && (
-        <Text variant="small" tone="secondary" style={styles.subtitle}>
-          {subtitle}
+}: ListRowProps) => {
+  const isStacked = hasLargeText();
+  const aside = (
+    <>
+      {!!note && (
+        <Text variant="small" tone="secondary" style={!isStacked && styles.note}>
+          {note}
         </Text>
       )}
-      {children}
-    </View>
-    {!!note && (
-      <Text variant="small" tone="secondary" style={styles.note}>
-        {note}
-      </Text>
-    )}
-    {trailing}
-    {hasChevron && <Icon icon={ChevronRight} />}
-  </RowFrame>
-);
+      {trailing}
+    </>
+  );
+
+  return (
+    <RowFrame {...frame} contentStyle={styles.row}>
+      {leading}
+      <View style={styles.words}>
+        <Text variant="rowTitle" numberOfLines={isStacked ? undefined : 3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" tone="secondary">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+        {isStacked && aside}
+      </View>
+      {!isStacked && aside}
+      {hasChevron && <Icon icon={ChevronRight} />}
+    </RowFrame>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {minHeight: sizes.listRow, gap: 10, padding: space.gutter},
   words: {flex: 1, alignItems: 'flex-start', gap: 3},
-  subtitle: {maxWidth: '100%'},
   note: {maxWidth: '35%', marginRight: space.xs, textAlign: 'right'},
 });

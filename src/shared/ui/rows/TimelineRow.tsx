@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, type Tone} from '../../theme/colors';
+import {hasLargeText} from '../../theme/largeText';
 import {sizes, space} from '../../theme/metrics';
 import {Text} from '../Text';
 import {RowFrame, type RowProps} from './RowFrame';
@@ -35,7 +36,7 @@ export const TimelineRow = ({
       <Text variant="label" tone={statusTone}>
         {status}
       </Text>
-      <Text variant="rowTitle" numberOfLines={2}>
+      <Text variant="rowTitle" numberOfLines={hasLargeText() ? undefined : 3}>
         {title}
       </Text>
       {!!subtitle && (

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
 
 import {colors} from '../../theme/colors';
+import {FIXED_PART_SCALE} from '../../theme/largeText';
 import {radii, sizes, space} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {GradientFill} from '../GradientFill';
@@ -29,7 +30,12 @@ export const HomeTop = ({title, subtitle, actions, children}: HomeTopProps) => {
       <View style={[styles.content, isWide && styles.wideContent]}>
         <View style={styles.bar}>
           <View style={styles.words}>
-            <Text role="heading" variant="headline" tone="inverse" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="headline"
+              maxFontSizeMultiplier={FIXED_PART_SCALE}
+              tone="inverse"
+              numberOfLines={2}>
               {title}
             </Text>
             {!!subtitle && (

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../theme/colors';
 import {space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
+import {Gutter} from './Gutter';
 import {HeaderRefreshProvider} from './HeaderRefresh';
 import {ScreenHeader} from './ScreenHeader';
 import {useScreenPlace} from './useScreenPlace';
@@ -62,7 +63,7 @@ export const Screen = ({
           )}
           <View style={styles.content}>{children}</View>
         </HeaderRefreshProvider>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && <Gutter style={styles.footer}>{footer}</Gutter>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -73,5 +74,5 @@ const styles = StyleSheet.create({
   column: {flex: 1, width: '100%', alignSelf: 'center'},
   wide: {paddingHorizontal: space.xl},
   content: {flex: 1},
-  footer: {gap: space.gutter, padding: space.gutter, paddingBottom: space.md},
+  footer: {paddingTop: space.gutter, paddingBottom: space.md},
 });

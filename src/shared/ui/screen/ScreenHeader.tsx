@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {FIXED_PART_SCALE} from '../../theme/largeText';
 import {sizes, space} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {IconButton} from '../IconButton';
@@ -31,11 +32,19 @@ export const ScreenHeader = ({title, subtitle, onBack, actions}: ScreenHeaderPro
         />
       )}
       <View style={styles.words}>
-        <Text role="heading" variant={isWide ? 'headline' : 'header'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isWide ? 'headline' : 'header'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={FIXED_PART_SCALE}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" tone="secondary" numberOfLines={2}>
+          <Text
+            variant="small"
+            tone="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={FIXED_PART_SCALE}>
             {subtitle}
           </Text>
         )}
@@ -53,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
   },
   wide: {minHeight: 84},
   back: {marginHorizontal: -space.sm},
