@@ -76,7 +76,6 @@ export const importInput = z.object({
     .pipe(z.array(columnField))
     .optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
-  encoding: z.enum(['utf-8', 'windows-1252']).optional(),
   hasHeadings: z.stringbool().optional(),
   sheet: z.coerce.number().int().min(0).optional(),
 });

@@ -41,14 +41,10 @@ export const PreviewStep = ({kind, file, draft, onStart}: PreviewStepProps) => {
 
   const cautions = [
     question && question.code !== 'import_needs_date_order' && describe(question),
-    choices.encoding && t('file.checkLetters'),
     preview?.hasShortYears && t('dates.shortYears'),
   ].flatMap(text => text || []);
 
   const mainAction = () => {
-    if (problem?.code === 'import_not_unicode') {
-      return {label: t('file.readAsWindows'), onPress: () => choose({encoding: 'windows-1252'})};
-    }
     if (problem && (isPassing(problem) || problem.code === 'import_running')) {
       return {label: t('common:actions.retry'), onPress: () => choose({})};
     }

@@ -40,6 +40,7 @@ describe('files as people save them', () => {
     ['a separator line', `sep=|\r\n${CLEAN.replaceAll(',', '|')}`],
     ['a byte-order mark', `\ufeff${CLEAN}`],
     ['UTF-16 with tabs', Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
+    ['Windows-1252', Buffer.from(CLEAN.replace('’', '\x92'), 'latin1')],
     ['titles with commas', `${'Rao Clinic, Pune\n'.repeat(6)}\n${CLEAN.replaceAll(',', ';')}`],
     ['blank rows and a total', `${CLEAN.replaceAll('\n', '\n,,,\n\n')}Total,2`],
     ['headings on each page', CLEAN.replace('Zoë', 'Name,Sex,DOB,Phone\nZoë')],
@@ -48,10 +49,12 @@ describe('files as people save them', () => {
     expect(await read(content)).toMatchObject({saved: PEOPLE, failed: 0});
   });
 
-  test('Windows-1252 is refused by name, and read when it is chosen', async () => {
-    const bytes = Buffer.from(CLEAN.replace('’', '\x92'), 'latin1');
-    expect(await refusalOf(bytes)).toBe('400 import_not_unicode');
-    expect((await read(bytes, {encoding: 'windows-1252'})).saved).toMatchObject(PEOPLE);
+  test('a name in another code page fails instead of being saved garbled', async () => {
+    const ivanInWindows1251 = Buffer.from('Name,Sex,Age\n\xc8\xe2\xe0\xed,M,30\n', 'latin1');
+    expect(await read(ivanInWindows1251)).toMatchObject({
+      saved: [],
+      problems: [{code: 'import_letters_lost'}],
+    });
   });
 
   test('a workbook with a cover sheet, real dates and phones as numbers', async () => {

@@ -56,9 +56,11 @@ export const withUnit = (cell: string, heading: string) => {
   return unit ? `${cell} ${unit}` : cell;
 };
 
-/** Excel's plain CSV writes a question mark for each letter that its encoding lacks. */
+// Excel's plain CSV turns other scripts into question marks, or into runs of accented letters.
+const LOST_LETTERS = /(?:^|\s)\?{2,}(?:\s|$)|[\xa1-\xff]{4}|[ÃÂà][\xa1-\xbf]|\ufffd/;
+
 export const legible = (text: string, field: ColumnField) => {
-  if (/(?:^|\s)\?{2,}(?:\s|$)/.test(text)) {
+  if (LOST_LETTERS.test(text)) {
     throw new RowFault({code: 'import_letters_lost'}, field);
   }
   return text;

@@ -1,9 +1,12 @@
-import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {ensureString} from 'ensure-string';
 import {detectDelimiter, streamCsvRows} from 'hucre/csv';
 
-import type {ImportInput} from '../../../../../contract/schemas/imports';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {type RateRows, type Sheet, TOP_ROWS} from './sheet';
+
+// Node 20's own decoder drops the curly quotes and dashes of Windows-1252, which is Excel's CSV.
+Object.assign(globalThis, {TextDecoder});
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const END_MARK = '\0';
@@ -20,15 +23,10 @@ function* readRows(text: string, delimiter: string) {
   throw new Refusal(400, 'import_quote_open', {values: {row: number}});
 }
 
-export const openCsv = (bytes: Uint8Array, {encoding}: ImportInput, rate: RateRows): Sheet => {
-  const text = legacyHookDecode(bytes, encoding);
+export const openCsv = (bytes: Uint8Array, rate: RateRows): Sheet => {
+  const text = ensureString(bytes);
   if (text.includes('\0') || text.startsWith('%PDF-')) {
     throw new Refusal(415, 'import_not_a_sheet');
-  }
-  const damageAt = encoding ? -1 : text.indexOf('\ufffd');
-  if (damageAt >= 0) {
-    const line = text.slice(0, damageAt).split('\n').length;
-    throw new Refusal(400, 'import_not_unicode', {values: {line}});
   }
 
   // A title with commas in it can mislead the library, so the headings have the last word.

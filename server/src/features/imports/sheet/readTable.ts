@@ -30,7 +30,8 @@ const readSheet = async (bytes: Uint8Array, choices: ImportInput, rate: RateRows
   if (start === OLD_OFFICE_START) {
     throw new Refusal(415, 'import_old_or_locked');
   }
-  const sheet = await (start === ZIP_START ? openWorkbook : openCsv)(bytes, choices, rate);
+  const sheet =
+    start === ZIP_START ? await openWorkbook(bytes, choices, rate) : openCsv(bytes, rate);
   const rows: SheetRow[] = [];
   for await (const {number, cells} of sheet.rows) {
     const width = cells.findLastIndex(cell => cell.trim()) + 1;
