@@ -19,7 +19,7 @@ export const deskScreens: ScreenEntry[] = [
     load: () => import('../../screens/staff/WaitlistScreen').then(m => m.WaitlistScreen),
     path: 'waitlist',
     titleKey: 'common:tabs.waitlist',
-    audience: ['staff'],
+    audience: TEAM,
     tab: {icon: ListOrdered},
   },
   {

@@ -1,4 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -10,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
+import {useClinic} from '../../features/api/clinic/useClinic';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {useStartVisit} from '../../features/api/visits/useStartVisit';
 import {useOpenVisits} from '../../features/api/visits/useVisits';
@@ -29,6 +31,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
+import {PatientFollowUpSheet} from '../../widgets/followUps/PatientFollowUpSheet';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {PatientHeader} from '../../widgets/records/PatientHeader';
@@ -36,7 +39,7 @@ import {RecordPane} from '../../widgets/records/RecordPane';
 import {type RecordTab, useRecordTabs} from '../../widgets/records/useRecordTabs';
 import {VitalsSheet} from '../../widgets/visits/VitalsSheet';
 
-type Task = 'menu' | 'edit' | 'vitals' | 'access' | 'export';
+type Task = 'menu' | 'edit' | 'vitals' | 'followUp' | 'access' | 'export';
 
 const StartVisitButton = ({patient}: {patient: Patient}) => {
   const {t} = useTranslation('records');
@@ -66,6 +69,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
   const navigation = useAppNavigation();
   const describePatient = usePatientFacts();
   const member = useMember();
+  const hasDoctors = !!useClinic()?.doctors.length;
   const tabs = useRecordTabs(patient.id);
   const [tab, setTab] = useState<RecordTab>('history');
   const [task, setTask] = useState<Task>();
@@ -73,6 +77,9 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
 
   const menu = [
     {value: 'vitals' as const, label: t('vitals.add'), icon: Activity},
+    ...(hasDoctors
+      ? [{value: 'followUp' as const, label: t('patient.followUp'), icon: CalendarClock}]
+      : []),
     {value: 'access' as const, label: t('patient.access'), icon: KeyRound},
     {value: 'merge' as const, label: t('patient.merge'), icon: Merge},
     ...(member?.isAdmin
@@ -116,6 +123,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       />
       {task === 'edit' && <EditPatientSheet patient={patient} onClose={handleClose} />}
       {task === 'vitals' && <VitalsSheet patient={patient} onClose={handleClose} />}
+      <PatientFollowUpSheet isOpen={task === 'followUp'} patient={patient} onClose={handleClose} />
       <Sheet isOpen={task === 'access'} title={patient.name} onClose={handleClose}>
         <PatientAccessCard patientId={patient.id} />
       </Sheet>

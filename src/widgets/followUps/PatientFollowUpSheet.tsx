@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import {useClinic} from '../../features/api/clinic/useClinic';
+import {useFollowUps} from '../../features/api/followUps/useFollowUps';
+import {useMember} from '../../features/session/useSession';
+import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {FollowUpSheet} from './FollowUpSheet';
+
+type PatientFollowUpSheetProps = {patient: Patient; isOpen: boolean; onClose: () => void};
+
+/** Sets or moves a follow-up outside a visit. It asks for the doctor only when there is a choice. */
+export const PatientFollowUpSheet = ({patient, isOpen, onClose}: PatientFollowUpSheetProps) => {
+  const {t} = useTranslation('followUps');
+  const member = useMember();
+  const doctors = (useClinic()?.doctors ?? []).filter(
+    ({id}) => member?.role !== 'doctor' || id === member.id,
+  );
+  const {known} = useFollowUps({view: 'active', patientId: patient.id});
+  const [chosenId, setChosenId] = useState<string>();
+  const doctorId = isOpen && doctors.length === 1 ? doctors[0]?.id : chosenId;
+
+  const handleClose = () => {
+    setChosenId(undefined);
+    onClose();
+  };
+
+  if (doctorId) {
+    return (
+      <FollowUpSheet
+        patientId={patient.id}
+        patientName={patient.name}
+        doctorId={doctorId}
+        current={known.find(followUp => followUp.doctorId === doctorId)}
+        onClose={handleClose}
+      />
+    );
+  }
+  return (
+    <OptionSheet
+      isOpen={isOpen}
+      title={t('whichDoctor')}
+      subtitle={patient.name}
+      options={doctors.map(({id, displayName}) => ({value: id, label: displayName}))}
+      onSelect={setChosenId}
+      onClose={onClose}
+    />
+  );
+};
