@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 
 import type {Settings} from '../settings';
+import {createAuthenticate} from './access/authenticate';
 import {connect} from './database/connect';
 import {createHub} from './events/createHub';
 import type {Mailer} from './mail/mailer';
@@ -27,6 +28,7 @@ export const openServices = async (settings: ServiceSettings, surroundings: Surr
   return {
     ...surroundings,
     ...connection,
+    authenticate: createAuthenticate(connection.db, surroundings.clock),
     hub: await createHub(settings.DATABASE_URL, connection.db, surroundings.clock),
     publicUrl: settings.PUBLIC_URL,
     isSignUpOpen: settings.CLINIC_SIGNUP === 'open',

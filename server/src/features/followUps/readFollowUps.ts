@@ -2,10 +2,12 @@ import {and, eq, getTableColumns, gte, lt, type SQL, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
 import {dateInput, idInput} from '../../../../contract/schemas/common';
-import type {FollowUpQuery} from '../../../../contract/schemas/followUps';
+import type {FollowUpQuery, FollowUpView} from '../../../../contract/schemas/followUps';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
+import {preparedInReach} from '../../shared/access/reach';
+import type {Database} from '../../shared/database/connect';
 import {readCursor, toPage} from '../../shared/database/paging';
+import {byShape, given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -25,7 +27,7 @@ const smsFailed = sql<boolean>`(
   select latest.status = 'failed' from ${patientTexts} latest
   where latest.subject_id = ${followUps.id} order by latest.created_at desc limit 1) is true`;
 
-const selectFollowUps = ({db, actor}: Reader, ...conditions: (SQL | undefined)[]) =>
+const selectFollowUps = (db: Database, ...conditions: (SQL | undefined)[]) =>
   db
     .select({
       ...getTableColumns(followUps),
@@ -37,37 +39,57 @@ const selectFollowUps = ({db, actor}: Reader, ...conditions: (SQL | undefined)[]
     .from(followUps)
     .innerJoin(patients, eq(patients.id, followUps.patientId))
     .innerJoin(members, eq(members.id, followUps.doctorId))
-    .where(and(reach(actor, followUps), ...conditions));
+    .where(and(...conditions));
+
+const selectHeld = preparedInReach((db, inReach) =>
+  selectFollowUps(db, inReach(followUps), eq(followUps.id, given('id'))).for('no key update', {
+    of: followUps,
+  }),
+);
 
 export const holdFollowUp = async (call: Reader, id: string) =>
-  foundOrDenied(
-    await selectFollowUps(call, eq(followUps.id, id)).for('no key update', {of: followUps}),
+  foundOrDenied(await selectHeld(call, {id}));
+
+const IN_VIEW = {
+  all: undefined,
+  active: isActive,
+  upcoming: and(isActive, gte(followUps.dueDate, given('today'))),
+  overdue: and(isActive, lt(followUps.dueDate, given('today'))),
+};
+
+type Shape = {view: FollowUpView; isOfPatient: boolean; isFirstPage: boolean};
+
+const selectPage = byShape(({view, isOfPatient, isFirstPage}: Shape) => {
+  // The most recently missed are the ones still worth a call.
+  const [direction, comparison] = view === 'overdue' ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
+  const last = sql`(${given('cursorDate')}, ${given('cursorId')})`;
+  return preparedInReach((db, inReach) =>
+    selectFollowUps(
+      db,
+      inReach(followUps),
+      IN_VIEW[view],
+      isOfPatient ? eq(followUps.patientId, given('patientId')) : undefined,
+      isFirstPage ? undefined : sql`(${followUps.dueDate}, ${followUps.id}) ${comparison} ${last}`,
+    )
+      .orderBy(sql`${followUps.dueDate} ${direction}`, sql`${followUps.id} ${direction}`)
+      .limit(sql.placeholder('fetchCount')),
   );
+});
 
 export const listFollowUps = async (
   call: Reader,
   {view, patientId, cursor, limit}: FollowUpQuery,
 ) => {
   const {today} = clinicDay(call.actor.clinic.timezone, call.now);
-  const inView = {
-    all: undefined,
-    active: isActive,
-    upcoming: and(isActive, gte(followUps.dueDate, today)),
-    overdue: and(isActive, lt(followUps.dueDate, today)),
-  }[view];
   const patient = patientId ? await findPatient(call, patientId) : undefined;
-  const after = readCursor(cursor, cursorSchema);
-  // The most recently missed are the ones still worth a call.
-  const [direction, comparison] = view === 'overdue' ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
-  const rows = await selectFollowUps(
-    call,
-    inView,
-    patient && eq(followUps.patientId, patient.id),
-    after
-      ? sql`(${followUps.dueDate}, ${followUps.id}) ${comparison} (${after[0]}, ${after[1]})`
-      : undefined,
-  )
-    .orderBy(sql`${followUps.dueDate} ${direction}`, sql`${followUps.id} ${direction}`)
-    .limit(limit + 1);
+  const [cursorDate, cursorId] = readCursor(cursor, cursorSchema) ?? [];
+  const select = selectPage({view, isOfPatient: Boolean(patient), isFirstPage: !cursorId});
+  const rows = await select(call, {
+    today,
+    patientId: patient?.id,
+    cursorDate,
+    cursorId,
+    fetchCount: limit + 1,
+  });
   return toPage(rows, limit, row => [row.dueDate, row.id]);
 };

@@ -23,11 +23,17 @@ const BY_ADMIN = {allow: TEAM, adminOnly: true} as const;
 
 const followLobby = (
   {services, http}: PublicCall,
-  {id, clinicId, endsAt}: {id: string; clinicId: string; endsAt?: Date},
+  {
+    id,
+    clinicId,
+    doctorId,
+    endsAt,
+  }: {id: string; clinicId: string; doctorId?: string; endsAt?: Date},
 ) =>
   services.hub.subscribe(http.env.outgoing, {
     holder: toLink(id),
     audiences: [toLobby(clinicId)],
+    doctorId,
     endsAt,
   });
 

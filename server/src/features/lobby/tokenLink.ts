@@ -8,6 +8,7 @@ import {Refusal} from '../../shared/refusals/Refusal';
 import {atClinicTime, shiftDate} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';
+import {queueDates} from '../queue/entries';
 import {waitEntries} from '../queue/tables';
 import {readLobby} from './readLobby';
 
@@ -15,7 +16,15 @@ const CLOSING_TIME = `${String(QUEUE_CLOSING_HOUR).padStart(2, '0')}:00`;
 
 const selectByKey = prepared(db =>
   db
-    .select({entry: waitEntries, timezone: clinics.timezone})
+    .select({
+      id: waitEntries.id,
+      clinicId: waitEntries.clinicId,
+      doctorId: waitEntries.doctorId,
+      date: waitEntries.date,
+      token: waitEntries.token,
+      status: waitEntries.status,
+      timezone: clinics.timezone,
+    })
     .from(waitEntries)
     .innerJoin(clinics, eq(clinics.id, waitEntries.clinicId))
     .where(eq(waitEntries.linkKey, given('key'))),
@@ -24,18 +33,21 @@ const selectByKey = prepared(db =>
 export const linkEnded = () => new Refusal(403, 'link_ended');
 
 /** The entry behind a link, until its day's queue closes. */
-export const findTokenLink = async ({db, now}: Work, key: string) => {
-  const [found] = idInput.safeParse(key).success ? await selectByKey(db, {key}) : [];
-  const endsAt =
-    found && atClinicTime(found.timezone, shiftDate(found.entry.date, 1), CLOSING_TIME);
-  if (!endsAt || endsAt <= now) {
+const findEntry = async ({db, now}: Work, key: string) => {
+  const [entry] = idInput.safeParse(key).success ? await selectByKey(db, {key}) : [];
+  if (!entry || entry.date < queueDates(entry.timezone, now).openFrom) {
     throw linkEnded();
   }
-  return {...found.entry, endsAt};
+  return entry;
+};
+
+export const findTokenLink = async (work: Work, key: string) => {
+  const entry = await findEntry(work, key);
+  return {...entry, endsAt: atClinicTime(entry.timezone, shiftDate(entry.date, 1), CLOSING_TIME)};
 };
 
 export const readTokenPage = async (work: Work, key: string) => {
-  const {id, clinicId, doctorId, token, status} = await findTokenLink(work, key);
+  const {id, clinicId, doctorId, token, status} = await findEntry(work, key);
   const lobby = await readLobby(work, clinicId);
   const doctor = lobby.doctors.find(each => each.id === doctorId);
   if (!doctor) {

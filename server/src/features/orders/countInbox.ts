@@ -1,25 +1,33 @@
-import {and, eq, inArray} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 
 import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/orders';
-import {reach} from '../../shared/access/reach';
+import {preparedInReach} from '../../shared/access/reach';
+import {given, isOneOf, rowsOf} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {prescriptionOwners} from '../prescriptions/findPrescription';
 import {prescriptions} from '../prescriptions/tables';
 import {awaitsDoctor} from '../reports/readReports';
 import {reports} from '../reports/tables';
 import {orders} from './tables';
 
+const selectCount = preparedInReach((db, inReach, role) =>
+  rowsOf<{count: number}>(
+    db,
+    role === 'doctor'
+      ? sql`
+        select count(*)::int from ${reports}
+        where ${inReach(reports)} and ${awaitsDoctor(given('memberId'))}`
+      : sql`
+        select count(*)::int from (
+          select from ${orders}
+          where ${inReach(orders)} and ${isOneOf(orders.status, OPEN_ORDER_STATUSES)}
+          union all
+          select from ${prescriptions} where ${inReach(prescriptionOwners)} and status = 'sent'
+        ) waiting`,
+  ),
+);
+
 /** A number alone, so that a tab's badge is not logged as a view of every record behind it. */
-export const countInbox = async ({db, actor}: Call<'doctor' | 'centre'>) => {
-  if (actor.role === 'doctor') {
-    return {count: await db.$count(reports, and(reach(actor, reports), awaitsDoctor(actor)))};
-  }
-  const [orderCount, prescriptionCount] = await Promise.all([
-    db.$count(orders, and(reach(actor, orders), inArray(orders.status, OPEN_ORDER_STATUSES))),
-    db.$count(
-      prescriptions,
-      and(reach(actor, prescriptionOwners), eq(prescriptions.status, 'sent')),
-    ),
-  ]);
-  return {count: orderCount + prescriptionCount};
-};
+export const countInbox = async (call: Call<'doctor' | 'centre'>) =>
+  foundOrDenied(await selectCount(call, {memberId: call.actor.memberId}));

@@ -1,28 +1,26 @@
-import {and, desc, eq, getTableColumns, inArray, like, or, type SQL, sql} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
 import {ageOn} from '../../../../contract/rules/patients/age';
-import {searchTermsOf} from '../../../../contract/rules/patients/searchKeys';
-import type {Order, OrderQuery} from '../../../../contract/schemas/orders';
-import {reach} from '../../shared/access/reach';
+import {type Order, ORDER_STATUSES, type OrderQuery} from '../../../../contract/schemas/orders';
+import {preparedInReach, reach} from '../../shared/access/reach';
+import type {Database} from '../../shared/database/connect';
 import {newestFirst, toPage} from '../../shared/database/paging';
+import {byShape, given, isOneOf} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {centreLinks, centres} from '../centres/tables';
 import {clinics} from '../clinics/tables';
-import {patients, patientSearchKeys} from '../patients/tables';
+import {isNamed, planSearch, type SearchWay} from '../patients/namedPatients';
+import {patients} from '../patients/tables';
 import {readPatientRows} from '../visits/readPatientRows';
 import {orders} from './tables';
 
 const {name, code, dob, dobIsEstimate, sex, phone} = patients;
 
-export const readOrders = async (
-  {db, actor, now}: Call,
-  where: SQL | undefined,
-  limit: number,
-): Promise<Order[]> => {
-  const rows = await db
+const withNames = (db: Database) =>
+  db
     .select({
       ...getTableColumns(orders),
       patient: {name, code, dob, dobIsEstimate, sex, phone},
@@ -41,12 +39,10 @@ export const readOrders = async (
     .leftJoin(
       centreLinks,
       and(eq(centreLinks.centreId, orders.centreId), eq(centreLinks.clinicId, orders.clinicId)),
-    )
-    .where(and(reach(actor, orders), where))
-    .orderBy(desc(orders.createdAt), desc(orders.id))
-    .limit(limit);
+    );
 
-  return rows.map(({patient, timezone, linkedAt, ...order}) => ({
+const present = ({actor, now}: Call, rows: Awaited<ReturnType<typeof withNames>>): Order[] =>
+  rows.map(({patient, timezone, linkedAt, ...order}) => ({
     ...order,
     note: actor.role === 'patient' ? '' : order.note,
     isUnlinked: !linkedAt,
@@ -58,39 +54,49 @@ export const readOrders = async (
       },
     },
   }));
-};
+
+export const readOrders = async (call: Call, where: SQL | undefined, limit: number) =>
+  present(
+    call,
+    await withNames(call.db)
+      .where(and(reach(call.actor, orders), where))
+      .limit(limit),
+  );
+
+const selectOne = preparedInReach((db, inReach) =>
+  withNames(db).where(and(inReach(orders), eq(orders.id, given('id')))),
+);
 
 export const findOrder = async (call: Call, id: string) =>
-  foundOrDenied(await readOrders(call, eq(orders.id, id), 1));
+  foundOrDenied(present(call, await selectOne(call, {id})));
 
-const namesPatient = ({db, actor}: Call, q: string) => {
-  const terms = searchTermsOf(q);
-  const {clinicId, patientId, key, allKeys} = patientSearchKeys;
-  const centreId = actor.role === 'centre' ? sql`${actor.centreId}::uuid` : undefined;
-  const named = db
-    .select({patientId})
-    .from(patientSearchKeys)
-    .where(
-      and(
-        reach(actor, {clinicId, patientId, centreId}),
-        or(sql`false`, ...(terms[0] ?? []).map(start => like(key, `${start}%`))),
-        sql`${allKeys} ~ all (${sql.param(terms.map(term => ` (${term.join('|')})`))})`,
-      ),
-    );
-  return inArray(orders.patientId, named);
-};
+type Shape = {statuses: string[]; isOfPatient: boolean; search: SearchWay};
+
+const selectPage = byShape(({statuses, isOfPatient, search}: Shape) =>
+  preparedInReach((db, inReach) =>
+    withNames(db)
+      .where(
+        and(
+          inReach(orders),
+          statuses.length > 0 ? isOneOf(orders.status, statuses) : undefined,
+          isOfPatient ? eq(orders.patientId, given('patientId')) : undefined,
+          isNamed(orders.patientId, search),
+          sql`(${orders.createdAt}, ${orders.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
+        ),
+      )
+      .orderBy(desc(orders.createdAt), desc(orders.id))
+      .limit(sql.placeholder('fetchCount')),
+  ),
+);
 
 export const listOrders = async (call: Call, {status, patientId, q, ...page}: OrderQuery) => {
-  const {cursorAt, cursorId, fetchCount} = newestFirst(page);
-  const filter = and(
-    status?.length ? inArray(orders.status, status) : undefined,
-    q ? namesPatient(call, q) : undefined,
-    sql`(${orders.createdAt}, ${orders.id}) < (${cursorAt}, ${cursorId})`,
-  );
-  const rows = await (patientId
-    ? readPatientRows(call, patientId, id =>
-        readOrders(call, and(filter, eq(orders.patientId, id)), fetchCount),
-      )
-    : readOrders(call, filter, fetchCount));
-  return toPage(rows, page.limit, order => [order.createdAt, order.id]);
+  const search = await planSearch(call, q);
+  const select = selectPage({
+    statuses: ORDER_STATUSES.filter(each => status?.includes(each)),
+    isOfPatient: Boolean(patientId),
+    search: search.way,
+  });
+  const selectOf = (id?: string) => select(call, {patientId: id, ...search, ...newestFirst(page)});
+  const rows = await (patientId ? readPatientRows(call, patientId, selectOf) : selectOf());
+  return toPage(present(call, rows), page.limit, order => [order.createdAt, order.id]);
 };

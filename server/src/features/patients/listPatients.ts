@@ -6,7 +6,7 @@ import type {PatientQuery} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
 import {preparedInReach} from '../../shared/access/reach';
 import {readCursor, toPage} from '../../shared/database/paging';
-import {given} from '../../shared/database/prepared';
+import {given, unseen} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {clinics} from '../clinics/tables';
 import {patients, patientSearchKeys} from './tables';
@@ -23,10 +23,6 @@ const selectRecent = preparedInReach((db, inReach) =>
     .orderBy(desc(patients.revision))
     .limit(sql.placeholder('fetchCount')),
 );
-
-// Behind a sub-select a value cannot sway the plan, so PostgreSQL stops planning each search anew.
-const unseen = (name: string, type: string) =>
-  sql`(select ${given(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 
 const selectMatches = preparedInReach((db, inReach) => {
   const earlierKeys = sql`left(all_keys, strpos(all_keys || ' ', ' ' || key || ' '))`;
@@ -56,7 +52,7 @@ const selectMatches = preparedInReach((db, inReach) => {
 
 // Keys hold only letters, digits and marks that mean nothing in a pattern.
 const toLike = (start: string) => `% ${start}%`;
-const toRegex = (term: SearchTerm) => ` (${term.join('|')})`;
+export const toRegex = (term: SearchTerm) => ` (${term.join('|')})`;
 
 /** Without a search, the most recently active come first. */
 export const listPatients = async (call: Call<TeamRole>, {q, limit, cursor}: PatientQuery) => {

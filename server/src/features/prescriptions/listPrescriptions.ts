@@ -1,75 +1,60 @@
-import {and, desc, eq, inArray, isNull, sql} from 'drizzle-orm';
+import {and, desc, eq, isNull, sql} from 'drizzle-orm';
 
-import {searchTermsOf} from '../../../../contract/rules/patients/searchKeys';
-import type {PrescriptionQuery} from '../../../../contract/schemas/prescriptions';
-import {preparedInReach, reach} from '../../shared/access/reach';
+import {
+  PRESCRIPTION_STATUSES,
+  type PrescriptionQuery,
+} from '../../../../contract/schemas/prescriptions';
+import {preparedInReach} from '../../shared/access/reach';
 import {newestFirst, toPage} from '../../shared/database/paging';
-import {given} from '../../shared/database/prepared';
+import {byShape, given, isOneOf} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
-import {patients} from '../patients/tables';
+import {isNamed, planSearch, type SearchWay} from '../patients/namedPatients';
 import {readPatientRows} from '../visits/readPatientRows';
 import {columnsFor, isFinalised, prescriptionOwners} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
 import {prescriptions} from './tables';
 
-const selectHistory = preparedInReach((db, inReach, role) =>
-  db
-    .select(columnsFor(role))
-    .from(prescriptions)
-    .where(
-      and(
-        eq(prescriptions.patientId, given('patientId')),
-        inReach(prescriptionOwners),
-        isFinalised,
-        sql`(${prescriptions.sentAt}, ${prescriptions.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
-      ),
-    )
-    .orderBy(desc(prescriptions.sentAt), desc(prescriptions.id))
-    .limit(sql.placeholder('fetchCount')),
+type Shape = {statuses?: string[]; isOfPatient: boolean; search: SearchWay};
+
+const isOwnDraft = and(
+  eq(prescriptions.doctorId, given('memberId')),
+  isNull(prescriptions.sentAt),
+  sql`${prescriptions.items} <> '[]'`,
 );
 
-const namesPatient = (q: string) => {
-  const patterns = searchTermsOf(q).map(term => ` (${term.join('|')})`);
-  return sql`exists (
-    select from ${patients} patient
-    where patient.id = prescriptions.patient_id and patient.search_keys ~ all (${sql.param(patterns)}))`;
-};
-
-const selectFiltered = ({db, actor}: Call, {patientId, status, q, ...page}: PrescriptionQuery) => {
-  const {cursorAt, cursorId, fetchCount} = newestFirst(page);
-  const wantsDrafts = status?.every(wanted => wanted === 'draft');
-  const isOwnDraft = and(
-    eq(prescriptions.doctorId, actor.memberId),
-    isNull(prescriptions.sentAt),
-    sql`${prescriptions.items} <> '[]'`,
-  );
+const selectPage = byShape(({statuses, isOfPatient, search}: Shape) => {
+  const wantsDrafts = statuses?.every(wanted => wanted === 'draft');
   const orderedBy = wantsDrafts ? prescriptions.createdAt : prescriptions.sentAt;
-  return db
-    .select(columnsFor(actor.role))
-    .from(prescriptions)
-    .where(
-      and(
-        reach(actor, prescriptionOwners),
-        wantsDrafts ? isOwnDraft : isFinalised,
-        status && inArray(prescriptions.status, status),
-        patientId ? eq(prescriptions.patientId, patientId) : undefined,
-        q ? namesPatient(q) : undefined,
-        sql`(${orderedBy}, ${prescriptions.id}) < (${cursorAt}, ${cursorId})`,
-      ),
-    )
-    .orderBy(desc(orderedBy), desc(prescriptions.id))
-    .limit(fetchCount);
-};
+  return preparedInReach((db, inReach, role) =>
+    db
+      .select(columnsFor(role))
+      .from(prescriptions)
+      .where(
+        and(
+          inReach(prescriptionOwners),
+          wantsDrafts ? isOwnDraft : isFinalised,
+          statuses && isOneOf(prescriptions.status, statuses),
+          isOfPatient ? eq(prescriptions.patientId, given('patientId')) : undefined,
+          isNamed(prescriptions.patientId, search),
+          sql`(${orderedBy}, ${prescriptions.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
+        ),
+      )
+      .orderBy(desc(orderedBy), desc(prescriptions.id))
+      .limit(sql.placeholder('fetchCount')),
+  );
+});
 
 export const listPrescriptions = async (call: Call, query: PrescriptionQuery) => {
   const {patientId, status, q, limit} = query;
-  const selectOf = (id: string) =>
-    status || q
-      ? selectFiltered(call, {...query, patientId: id})
-      : selectHistory(call, {patientId: id, ...newestFirst(query)});
-  const rows = await (patientId
-    ? readPatientRows(call, patientId, selectOf)
-    : selectFiltered(call, query));
+  const search = await planSearch(call, q);
+  const select = selectPage({
+    statuses: status && PRESCRIPTION_STATUSES.filter(each => status.includes(each)),
+    isOfPatient: Boolean(patientId),
+    search: search.way,
+  });
+  const selectOf = (id?: string) =>
+    select(call, {patientId: id, memberId: call.actor.memberId, ...search, ...newestFirst(query)});
+  const rows = await (patientId ? readPatientRows(call, patientId, selectOf) : selectOf());
   const page = toPage(rows, limit, row => [row.sentAt ?? row.createdAt, row.id]);
   return {...page, items: page.items.map(row => presentPrescription(call, row))};
 };

@@ -24,13 +24,11 @@ export const auditPrescription = (
   detail?: string,
 ) => work.audit({action: `prescription.${action}`, entityId: id, clinicId, patientId, detail});
 
-const summarise = ({patient, ...signed}: SignedDetails) => ({
-  ...signed,
-  patient: {
-    ...patient,
-    age: {...ageOn(patient.dob, signed.date), isEstimate: patient.dobIsEstimate},
-  },
-});
+const summarise = (signed: SignedDetails) => {
+  const {count, unit} = ageOn(signed.patient.dob, signed.date);
+  const age = {count, unit, isEstimate: signed.patient.dobIsEstimate};
+  return {...signed, patient: Object.assign({}, signed.patient, {age})};
+};
 
 /** The only way from a row to a reply, so that nothing is returned without its audit entry. */
 export const presentPrescription = (

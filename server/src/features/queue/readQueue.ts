@@ -1,9 +1,9 @@
-import {and, eq, getTableColumns, gte, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
-import {withPlaces} from '../../../../contract/rules/queue/places';
+import {type Place, withPlaces} from '../../../../contract/rules/queue/places';
 import type {QueueQuery, WaitEntry} from '../../../../contract/schemas/queue';
 import {ownedInClinic, preparedInReach} from '../../shared/access/reach';
-import {given} from '../../shared/database/prepared';
+import {given, nested, rowsOf, selection, unseen} from '../../shared/database/prepared';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
 import {patients} from '../patients/tables';
@@ -12,42 +12,26 @@ import {waitEntries} from './tables';
 
 const {closedAt, wasToldTwoAhead, wasToldTurn, ...entryColumns} = getTableColumns(waitEntries);
 
+const {name, code, dob, dobIsEstimate, sex} = patients;
+
+type Row = Omit<WaitEntry, keyof Place | 'patient'> & {patient: WaitEntry['patient'] | null};
+
 // A patient's place depends on everyone's entries, but only their own comes with a patient.
+// PostgreSQL takes a range with two ends to be short, and so reads it from the index.
 const selectEntries = preparedInReach((db, inReach) => {
-  const {name, code, dob, dobIsEstimate, sex} = patients;
-  const patient = db
-    .select({name, code, dob, dobIsEstimate, sex})
-    .from(patients)
-    .where(and(eq(patients.id, waitEntries.patientId), inReach(waitEntries)))
-    // The limit keeps this a look-up for each entry, never a join over the clinic's patients.
-    .limit(1)
-    .as('patient');
-  return db
-    .select({
-      ...entryColumns,
-      patient: {
-        name: patient.name,
-        code: patient.code,
-        dob: patient.dob,
-        dobIsEstimate: patient.dobIsEstimate,
-        sex: patient.sex,
-      },
-    })
-    .from(waitEntries)
-    .leftJoinLateral(patient, sql`true`)
-    .where(
-      and(
-        inReach(ownedInClinic(waitEntries.clinicId)),
-        gte(waitEntries.date, given('openFrom')),
-        sql`(${waitEntries.doctorId} = (select ${given('doctorId')}::uuid)) is not false`,
-        sql`(${IS_ACTIVE} or (select ${given('withClosed')}::boolean))`,
-      ),
-    )
-    .orderBy(
-      waitEntries.doctorId,
-      sql`${waitEntries.status} <> 'in_consultation'`,
-      waitEntries.orderKey,
-    );
+  const patient = sql`(
+    select ${nested({name, code, dob, dobIsEstimate, sex})} from ${patients}
+    where ${patients.id} = ${waitEntries.patientId} and ${inReach(waitEntries)})`;
+  return rowsOf<Row>(
+    db,
+    sql`
+      select ${selection({...entryColumns, patient})} from ${waitEntries}
+      where ${inReach(ownedInClinic(waitEntries.clinicId))}
+        and date between ${unseen('openFrom', 'date')} and 'infinity'
+        and (doctor_id = ${unseen('doctorId', 'uuid')}) is not false
+        and (${IS_ACTIVE} or ${unseen('withClosed', 'boolean')})
+      order by doctor_id, status <> 'in_consultation', order_key`,
+  );
 });
 
 const selectDoctor = preparedInReach((db, inReach) =>

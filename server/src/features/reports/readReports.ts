@@ -1,6 +1,7 @@
 import {and, desc, eq, getTableColumns, isNull, not, or, type SQL, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
+import type {Role} from '../../../../contract/schemas/accounts';
 import {
   idInput,
   instantInput,
@@ -8,9 +9,10 @@ import {
   type PageQuery,
 } from '../../../../contract/schemas/common';
 import type {ReportQuery} from '../../../../contract/schemas/reports';
-import type {Actor} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
+import {preparedInReach, reach} from '../../shared/access/reach';
+import type {Database} from '../../shared/database/connect';
 import {newestFirst, readCursor, toPage} from '../../shared/database/paging';
+import {byShape, given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
@@ -24,19 +26,33 @@ import {reports} from './tables';
 const NEWEST_FIRST = [desc(reports.resultedAt), desc(reports.id)];
 const urgentCursor = z.tuple([z.stringbool(), instantInput, idInput]);
 
-const selectReports = ({db, actor}: Call, where: SQL | undefined) =>
+const visibleTo = (db: Database, role: Role, where: SQL | undefined) =>
   db
     .select({...getTableColumns(reports), patientName: patients.name, centreName: centres.name})
     .from(reports)
     .innerJoin(patients, eq(patients.id, reports.patientId))
     .leftJoin(centres, eq(centres.id, reports.centreId))
-    .where(
+    .where(and(role === 'patient' ? isNull(reports.withdrawnAt) : undefined, where));
+
+const selectReports = ({db, actor}: Call, where: SQL | undefined) =>
+  visibleTo(db, actor.role, and(reach(actor, reports), where));
+
+const selectPage = byShape(({isOfPatient, isOfOrder}: {isOfPatient: boolean; isOfOrder: boolean}) =>
+  preparedInReach((db, inReach, role) =>
+    visibleTo(
+      db,
+      role,
       and(
-        reach(actor, reports),
-        actor.role === 'patient' ? isNull(reports.withdrawnAt) : undefined,
-        where,
+        inReach(reports),
+        isOfPatient ? eq(reports.patientId, given('patientId')) : undefined,
+        isOfOrder ? eq(reports.orderId, given('orderId')) : undefined,
+        sql`(${reports.resultedAt}, ${reports.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
       ),
-    );
+    )
+      .orderBy(...NEWEST_FIRST)
+      .limit(sql.placeholder('fetchCount')),
+  ),
+);
 
 /** Does not audit: pass the row through `presentReport`. */
 export const findReport = async (call: Call, id: string) =>
@@ -48,18 +64,8 @@ const presentPage = (call: Call, page: Page<Awaited<ReturnType<typeof findReport
 });
 
 export const listReports = async (call: Call, {patientId, orderId, ...page}: ReportQuery) => {
-  const {cursorAt, cursorId, fetchCount} = newestFirst(page);
-  const select = (ownerId?: string) =>
-    selectReports(
-      call,
-      and(
-        ownerId ? eq(reports.patientId, ownerId) : undefined,
-        orderId ? eq(reports.orderId, orderId) : undefined,
-        sql`(${reports.resultedAt}, ${reports.id}) < (${cursorAt}, ${cursorId})`,
-      ),
-    )
-      .orderBy(...NEWEST_FIRST)
-      .limit(fetchCount);
+  const statement = selectPage({isOfPatient: Boolean(patientId), isOfOrder: Boolean(orderId)});
+  const select = (id?: string) => statement(call, {patientId: id, orderId, ...newestFirst(page)});
   const rows = await (patientId ? readPatientRows(call, patientId, select) : select());
   if (orderId && rows.length === 0) {
     await findOrder(call, orderId);
@@ -71,12 +77,12 @@ export const listReports = async (call: Call, {patientId, orderId, ...page}: Rep
 };
 
 /** A doctor's own unseen results, and those that must not wait for one person: urgent, or nobody's. */
-export const awaitsDoctor = ({memberId}: Actor<'doctor'>) =>
+export const awaitsDoctor = (doctorId: string | SQL) =>
   and(
     not(reports.seenByDoctor),
     isNull(reports.withdrawnAt),
     or(
-      eq(reports.doctorId, memberId),
+      eq(reports.doctorId, doctorId),
       reports.isUrgent,
       sql`not exists (select from ${members} doctor where doctor.id = reports.doctor_id and doctor.is_active)`,
     ),
@@ -87,7 +93,7 @@ export const listUnseenReports = async (call: Call<'doctor'>, {cursor, limit}: P
   const isOnPage = after
     ? sql`(${reports.isUrgent}, ${reports.resultedAt}, ${reports.id}) < ${after}`
     : undefined;
-  const rows = await selectReports(call, and(awaitsDoctor(call.actor), isOnPage))
+  const rows = await selectReports(call, and(awaitsDoctor(call.actor.memberId), isOnPage))
     .orderBy(desc(reports.isUrgent), ...NEWEST_FIRST)
     .limit(limit + 1);
   return presentPage(

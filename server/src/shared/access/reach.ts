@@ -58,5 +58,5 @@ export const preparedInReach = <Result>(
     ReturnType<typeof forRole>
   >;
   return ({db, actor}: {db: Database; actor: Actor}, values: Values = {}) =>
-    statements[actor.role](db, {...values, ...idsOf(actor)});
+    statements[actor.role](db, Object.assign({}, values, idsOf(actor)));
 };

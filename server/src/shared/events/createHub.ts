@@ -18,6 +18,8 @@ type Subscription = {
   audiences: Audience[];
   sessionId?: string;
   endsAt?: Date;
+  /** Follows this doctor's queue alone, so that the others' moves cause no refetch. */
+  doctorId?: string;
 };
 
 type Stream = Subscription & {response: ServerResponse};
@@ -53,7 +55,9 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
       return;
     }
     const text = frame(broadcast.type, {id: broadcast.id});
-    reached.forEach(stream => send(stream, text));
+    const concerns = ({doctorId}: Stream) =>
+      broadcast.type !== 'waitlist.changed' || !doctorId || doctorId === broadcast.id;
+    reached.forEach(stream => concerns(stream) && send(stream, text));
   };
 
   // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.

@@ -1,5 +1,4 @@
 import type {Caller} from '../access/actor';
-import {authenticate} from '../access/authenticate';
 import {auditRefusal} from '../audit/auditRefusal';
 import {accessDenied, Refusal} from '../refusals/Refusal';
 import type {Services} from '../services';
@@ -29,7 +28,7 @@ export const serveRoute = (route: Route, services: Services) => async (http: Htt
   const actor =
     route.allow === 'anyone'
       ? null
-      : await authenticate(services.db, services.clock(), http.env.incoming.headers.authorization);
+      : await services.authenticate(http.env.incoming.headers.authorization);
   const run = async () => {
     const request = {route, http, services, actor, input: await readInput(route, http)};
     return route.method === 'get' ? runRead(request) : runWrite(request);

@@ -16,7 +16,7 @@ export type Request = {
 
 export const startCall = ({services, actor, http}: Request, db: Database) => {
   const {work, effects} = startWork(services, db, actor);
-  const call: AnyCall = {...work, actor, http};
+  const call: AnyCall = Object.assign(work, {actor, http});
   return {call, effects};
 };
 

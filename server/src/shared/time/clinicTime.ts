@@ -1,4 +1,5 @@
-import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 
 const MINUTE_MS = 60_000;
 
