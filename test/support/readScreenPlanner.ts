@@ -6,7 +6,9 @@ const LISTS = /^\.\/|\/contract\//;
 const listsOnly = {
   name: 'lists-only',
   setup: ({onResolve, onLoad}) => {
-    onResolve({filter: /./}, ({path}) => (LISTS.test(path) ? null : {path, namespace: 'left-out'}));
+    onResolve({filter: /./}, ({path, importer}) =>
+      LISTS.test(path) || !importer.includes('/src/app/') ? null : {path, namespace: 'left-out'},
+    );
     onLoad({filter: /./, namespace: 'left-out'}, () => ({contents: 'module.exports = {};'}));
   },
 };

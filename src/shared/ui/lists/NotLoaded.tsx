@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Unlink from 'lucide-react-native/icons/unlink';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../EmptyState';
@@ -27,6 +29,15 @@ export const NotLoaded = ({source, skeleton = <SkeletonRows />, notSavedText}: N
         text={notSavedText ?? t('states.notSaved')}
         action={retry}
       />
+    );
+  }
+  // Trying again cannot mend a broken link or open someone else's record.
+  if (source.problem?.code === 'invalid') {
+    return <EmptyState icon={Unlink} title={t('states.badLink')} text={t('states.badLinkHelp')} />;
+  }
+  if (source.problem?.code === 'access_denied') {
+    return (
+      <EmptyState icon={Lock} title={describe(source.problem)} text={t('states.deniedHelp')} />
     );
   }
   if (source.problem) {
