@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAppDispatch} from '../redux/hooks';
@@ -9,19 +9,30 @@ import type {NewWrite} from './write';
 /**
  * Queues a write for someone who is looking at the result. Resolves with the server's reply, or
  * with `undefined` after saying "Will send when online". A prompt refusal rejects with its
- * `ApiError` and leaves the queue, since the caller still holds what was entered.
+ * `ApiError` and leaves the queue, since the caller still holds what was entered. If the caller
+ * has closed by then, the write stays in "Needs attention".
  */
 export const useSend = () => {
   const dispatch = useAppDispatch();
   const toaster = useToaster();
   const {t} = useTranslation();
+  const isCallerShown = useRef(true);
+
+  useEffect(() => {
+    isCallerShown.current = true;
+    return () => {
+      isCallerShown.current = false;
+    };
+  }, []);
 
   return useCallback(
     async <Reply>(write: NewWrite<unknown, Reply>) => {
       const receipt = await dispatch(enqueue(write));
       const answer = await receipt.answer;
       if (answer.status === 'refused') {
-        await dispatch(discardWrite(receipt.key));
+        if (isCallerShown.current) {
+          await dispatch(discardWrite(receipt.key));
+        }
         throw answer.error;
       }
       if (answer.status === 'waiting') {
