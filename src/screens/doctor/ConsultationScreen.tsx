@@ -1,9 +1,12 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Patient} from '../../../contract/schemas/patients';
+import type {Visit} from '../../../contract/schemas/visits';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
+import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {useVisit} from '../../features/api/visits/useVisits';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
@@ -14,20 +17,41 @@ import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {ConsultationPanes} from '../../widgets/visits/ConsultationPanes';
 import {FinishedVisit} from '../../widgets/visits/FinishedVisit';
 
+type OpenedVisitProps = {patient: Patient; visit: Visit};
+
+const OpenedVisit = ({patient, visit}: OpenedVisitProps) => {
+  const describePatient = usePatientFacts();
+  const isOver = useAppSelector(
+    state => visit.status === 'done' && !selectHasDraft(state, visit.id),
+  );
+  const subject = useMemo(
+    () => ({visitId: visit.id, patientId: patient.id, patientName: patient.name}),
+    [visit.id, patient.id, patient.name],
+  );
+  useReportHistoryViews(patient.id);
+
+  return (
+    <Screen
+      title={patient.name}
+      subtitle={describePatient(patient)}
+      width={isOver ? 'form' : 'full'}>
+      {isOver ? (
+        <FinishedVisit subject={subject} />
+      ) : (
+        <ConsultationPanes subject={subject} visit={visit} patient={patient} />
+      )}
+    </Screen>
+  );
+};
+
 const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route']['params']) => {
   const {t} = useTranslation('prescribing');
-  const describePatient = usePatientFacts();
   const doctorId = useMember()?.id;
   const patientSource = usePatient(patientId);
   const visitSource = useVisit(visitId, patientId);
   useOwnDraftsQuerySubscription();
   const patient = patientSource.data;
   const visit = visitSource.data;
-  const isOver = useAppSelector(
-    state => visit?.status === 'done' && !selectHasDraft(state, visitId),
-  );
-  const {id = patientId, name = ''} = patient ?? {};
-  const subject = useMemo(() => ({visitId, patientId: id, patientName: name}), [visitId, id, name]);
 
   if (!patient || !visit || visit.doctorId !== doctorId) {
     const source = patient ? visitSource : patientSource;
@@ -41,18 +65,7 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
       </Screen>
     );
   }
-  return (
-    <Screen
-      title={patient.name}
-      subtitle={describePatient(patient)}
-      width={isOver ? 'form' : 'full'}>
-      {isOver ? (
-        <FinishedVisit subject={subject} />
-      ) : (
-        <ConsultationPanes subject={subject} visit={visit} patient={patient} />
-      )}
-    </Screen>
-  );
+  return <OpenedVisit patient={patient} visit={visit} />;
 };
 
 // The key gives each visit a fresh tree, so that nothing of one patient shows under the next.

@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {type ComponentProps, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {useMember} from '../../features/session/useSession';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
@@ -11,11 +12,16 @@ import {ResultsList} from '../../widgets/reports/ResultsList';
 
 const KINDS = ['prescriptions', 'reports'] as const;
 
+const OwnPrescriptions = (list: ComponentProps<typeof HistoryList>) => {
+  useReportHistoryViews(list.patientId);
+  return <HistoryList {...list} />;
+};
+
 export const MyRecordsScreen = () => {
   const {t} = useTranslation(['wait', 'common']);
   const member = useMember();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('prescriptions');
-  const List = kind === 'prescriptions' ? HistoryList : ResultsList;
+  const List = kind === 'prescriptions' ? OwnPrescriptions : ResultsList;
 
   return (
     <Screen

@@ -13,6 +13,7 @@ import {StyleSheet} from 'react-native';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {usePatient} from '../../features/api/patients/usePatient';
+import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {useStartVisit} from '../../features/api/visits/useStartVisit';
 import {useOpenVisits} from '../../features/api/visits/useVisits';
 import {useToday} from '../../features/clock/useClock';
@@ -71,6 +72,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
   const member = useMember();
   const hasDoctors = !!useClinic()?.doctors.length;
   const tabs = useRecordTabs(patient.id);
+  useReportHistoryViews(patient.id);
   const [tab, setTab] = useState<RecordTab>('history');
   const [task, setTask] = useState<Task>();
   const handleClose = () => setTask(undefined);

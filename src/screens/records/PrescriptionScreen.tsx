@@ -2,7 +2,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {useReportViews} from '../../features/api/audit/useReportViews';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {usePrescription} from '../../features/api/prescriptions/useHistory';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -33,7 +32,6 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
   const {prescriptionId} = route.params;
   const source = usePrescription(prescriptionId);
   const prescription = source.data;
-  useReportViews('prescription', prescriptionId, prescription && [prescription]);
 
   if (!prescription?.signed) {
     return (

@@ -4,6 +4,7 @@ import {listRunningCourses} from '../../../../contract/rules/safety/runningCours
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
+import {useReportViews} from '../audit/useReportViews';
 import {useListedRecord} from '../useListedRecord';
 import {usePagedSource, useRecordSource} from '../useSource';
 import {NO_RECORDS, useIsUnregistered} from '../visits/useIsUnregistered';
@@ -73,6 +74,10 @@ export const useHistory = (patientId: string) => {
   return useMemo(() => ({...source, items: stored && known, known}), [source, stored, known]);
 };
 
+/** Opening a patient's record counts as a view of their prescriptions, whichever tab shows. */
+export const useReportHistoryViews = (patientId: string) =>
+  useReportViews('prescription', patientId, useHistory(patientId).items);
+
 export const useRunningCourses = (history: readonly ShownPrescription[]) => {
   const today = useToday();
   return useMemo(() => {
@@ -91,5 +96,6 @@ export const usePrescription = (id: string) => {
     prescriptionsApi.endpoints.prescriptions,
   );
   const cancels = useAppSelector(cancelPrescription.selectPending);
+  useReportViews('prescription', id, source.data && [source.data]);
   return {...source, data: source.data && withCancel(source.data, cancels)};
 };
