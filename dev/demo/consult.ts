@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
 import {eq, sql} from 'drizzle-orm';
 
@@ -17,7 +18,6 @@ import {centres} from '../../server/src/features/centres/tables';
 import {LASTING_AILMENTS, PASSING_AILMENTS} from './ailments';
 import {type Cast, LOGINS} from './cast';
 
-const DAY_MS = 24 * 60 * 60_000;
 const LEFT_AT_PHARMACY_DAYS = 3;
 
 /** One adult's past visits, newest first. The same patient always gets the same story. */
@@ -56,7 +56,7 @@ export const seedConsult = async ({place: {db, clock}, clinicId, ...cast}: Cast)
     .where(eq(patients.clinicId, clinicId))
     .orderBy(patients.code);
   const dateOf = (daysAgo: number) =>
-    clinicDay(clinic.timezone, new Date(clock().getTime() - daysAgo * DAY_MS)).today;
+    clinicDay(clinic.timezone, new Date(clock().getTime() - daysAgo * millisecondsInDay)).today;
 
   const groups = [...PASSING_AILMENTS, ...LASTING_AILMENTS].map(ailment => ({
     id: randomUUID(),

@@ -1,3 +1,4 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {eq} from 'drizzle-orm';
 
 import type {RegisterPatientInput, Sex} from '../../contract/schemas/patients';
@@ -10,8 +11,7 @@ import {later} from '../../server/src/shared/time/later';
 import type {Person} from '../people';
 import {type Cast, PATIENT_PHONE} from './cast';
 
-const MINUTE_MS = 60_000;
-const YEAR_MS = 365.25 * 24 * 60 * MINUTE_MS;
+const YEAR_MS = 365.25 * millisecondsInDay;
 
 type Row = [
   name: string,
@@ -111,7 +111,7 @@ export const seedDesk = async ({
   const {db} = place;
   const now = place.clock();
   const {today} = clinicDay('Asia/Kolkata', now);
-  const ago = (minutes: number) => later(now, -minutes * MINUTE_MS);
+  const ago = (minutes: number) => later(now, -minutes * millisecondsInMinute);
 
   const registered = await insertPatients(
     {db, at: now.toISOString()},

@@ -1,8 +1,9 @@
 import {eq} from 'drizzle-orm';
 
+import {shiftDate} from '../../contract/rules/calendar';
 import {followUps} from '../../server/src/features/followUps/tables';
 import {patients} from '../../server/src/features/patients/tables';
-import {clinicDay, shiftDate} from '../../server/src/shared/time/clinicTime';
+import {clinicDay} from '../../server/src/shared/time/clinicTime';
 import {type Cast, DEMO_TIMEZONE, LOGINS} from './cast';
 
 const PLANS = [

@@ -1,6 +1,8 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
 import {and, eq, lt, sql} from 'drizzle-orm';
 
+import {shiftDate} from '../../contract/rules/calendar';
 import {periodOf, shiftPeriod} from '../../contract/rules/periods';
 import {followUps} from '../../server/src/features/followUps/tables';
 import {orders} from '../../server/src/features/orders/tables';
@@ -11,7 +13,7 @@ import {waitEntries} from '../../server/src/features/queue/tables';
 import {reports} from '../../server/src/features/reports/tables';
 import {visits} from '../../server/src/features/visits/tables';
 import {fileChunks} from '../../server/src/shared/files/tables';
-import {atClinicTime, clinicDay, shiftDate} from '../../server/src/shared/time/clinicTime';
+import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
 import {later} from '../../server/src/shared/time/later';
 import {drawReportPdf} from '../drawReportPdf';
 import {PASSING_AILMENTS} from './ailments';
@@ -19,7 +21,6 @@ import {type Cast, DEMO_TIMEZONE} from './cast';
 import {insertMany} from './insertMany';
 import {listTownspeople} from './townspeople';
 
-const MINUTE_MS = 60_000;
 const ARRIVALS_BY_WEEKDAY = [0, 19, 14, 13, 14, 15, 21];
 const SURGERY_MIN = 190;
 const TEST = {
@@ -36,7 +37,7 @@ const holdSurgery = (date: string, opensAt: string, share: number) => {
   let seed = (Date.parse(date) / 1e5) * share;
   const between = (least: number, most: number) => least + scatter(seed++) * (most - least);
   const opening = atClinicTime(DEMO_TIMEZONE, date, opensAt);
-  const at = (minute: number) => later(opening, minute * MINUTE_MS);
+  const at = (minute: number) => later(opening, minute * millisecondsInMinute);
   const count = Math.round(
     (ARRIVALS_BY_WEEKDAY[new Date(date).getUTCDay()] ?? 0) * share * between(0.8, 1.25),
   );

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {shiftDate} from '../../server/src/shared/time/clinicTime';
+import {shiftDate} from '../../contract/rules/calendar';
 
 const GIVEN_NAMES = {
   f: 'Aditi Bhavna Chitra Gauri Jyoti Madhuri Nasreen Pallavi Shalini Usha'.split(' '),

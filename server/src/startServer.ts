@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
@@ -22,8 +23,8 @@ const DRAIN_MS = 20_000;
 // Longer than proxies keep an idle connection, so that it is never closed under them.
 const KEEP_ALIVE_MS = 75_000;
 // A 20 MB report on a weak line takes a while.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
-const STALLED_SOCKET_MS = 2 * 60_000;
+const REQUEST_TIMEOUT_MS = 30 * millisecondsInMinute;
+const STALLED_SOCKET_MS = 2 * millisecondsInMinute;
 
 type ServerSettings = Omit<ServiceSettings, 'PUBLIC_URL'> &
   Pick<Settings, 'HOST' | 'PORT'> & {PUBLIC_URL?: string};

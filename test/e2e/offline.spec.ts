@@ -1,3 +1,5 @@
+import {millisecondsInMinute} from 'date-fns/constants';
+
 import {AMOXICILLIN, PARACETAMOL, startConsulting} from '../support/consulting';
 import {signInBrowser} from '../support/signInBrowser';
 import {consultationOn, visitPath} from './consultation';
@@ -5,7 +7,6 @@ import {expect, expectAccessible, test, WIDE} from './fixtures';
 
 const WILL_SEND = 'Will send when online';
 const OFFLINE = 'Offline, showing saved data';
-const MINUTE_MS = 60_000;
 
 test.afterEach(({server}) => server.moveClock(new Date()));
 
@@ -83,9 +84,9 @@ test('Acceptance check 10: after a 40-minute outage, a new sign-in sends it', as
   openAs,
 }) => {
   const {screen, pharmacy, expectSentOnce} = await finaliseOffline(clinic, openAs);
-  await server.moveClock(new Date(Date.now() + 20 * MINUTE_MS));
+  await server.moveClock(new Date(Date.now() + 20 * millisecondsInMinute));
   await pharmacy.post('/auth/activity');
-  await server.moveClock(new Date(Date.now() + 40 * MINUTE_MS));
+  await server.moveClock(new Date(Date.now() + 40 * millisecondsInMinute));
 
   await screen.reconnect();
   await screen.unlock(clinic.doctor);
@@ -172,7 +173,7 @@ test('the lock warns, hides the record, and gives back the draft and the note', 
   const {visit} = await startConsulting(clinic);
   const screen = drive(await openAs(clinic.doctor, {path: visitPath(visit), ...WIDE}));
   const {page} = screen;
-  const jumpTo = minutes => page.clock.setSystemTime(Date.now() + minutes * MINUTE_MS);
+  const jumpTo = minutes => page.clock.setSystemTime(Date.now() + minutes * millisecondsInMinute);
   await screen.add(PARACETAMOL);
   await screen.openTab('Notes');
   await jumpTo(20);

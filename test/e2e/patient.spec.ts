@@ -1,4 +1,4 @@
-import {shiftDate} from '../../server/src/shared/time/clinicTime';
+import {shiftDate} from '../../contract/rules/calendar';
 import {SAMPLE_ITEM} from '../support/fillClinic';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
 

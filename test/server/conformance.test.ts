@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {randomInt, randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
@@ -189,10 +190,10 @@ describe.each([
 
   test('ends a session after 30 minutes without a write, whatever it reads', async () => {
     const {desk, doctor} = await api.createClinic();
-    await api.moveClock(new Date(Date.now() + 20 * 60_000));
+    await api.moveClock(new Date(Date.now() + 20 * millisecondsInMinute));
     await desk.get('/queue');
     await doctor.post('/auth/activity');
-    await api.moveClock(new Date(Date.now() + 31 * 60_000));
+    await api.moveClock(new Date(Date.now() + 31 * millisecondsInMinute));
     expect(await desk.call('get', '/queue')).toMatchObject(refusal(401, 'session_expired'));
     expect(await doctor.call('get', '/queue')).toMatchObject({status: 200});
   });

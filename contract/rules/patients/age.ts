@@ -1,6 +1,7 @@
+import {dateAt, daysBetween} from '../calendar';
+
 export type Age = {unit: 'days' | 'months' | 'years'; count: number};
 
-const DAY_MS = 24 * 60 * 60_000;
 const INFANT_MONTHS = 24;
 
 const partsOf = (date: string) => {
@@ -18,7 +19,7 @@ export const ageInMonths = (dob: string, today: string) => {
 export const ageOn = (dob: string, today: string): Age => {
   const months = ageInMonths(dob, today);
   if (months === 0) {
-    return {unit: 'days', count: Math.max(0, (Date.parse(today) - Date.parse(dob)) / DAY_MS)};
+    return {unit: 'days', count: Math.max(0, daysBetween(dob, today))};
   }
   return months < INFANT_MONTHS
     ? {unit: 'months', count: months}
@@ -29,11 +30,10 @@ export const ageOn = (dob: string, today: string): Age => {
 const estimateDob = (ageYears: number, today: string) => {
   const {months, day} = partsOf(today);
   const born = months - Math.round(ageYears * 12);
-  return new Date(
+  return dateAt(
     Date.UTC(Math.floor(born / 12), born % 12, born === months ? day : Math.min(day, 28)),
-  )
-    .toISOString()
-    .slice(0, 10);
+    0,
+  );
 };
 
 /** What is stored for a birth date or an age, or nothing when neither is given. */

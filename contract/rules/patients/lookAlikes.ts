@@ -1,6 +1,7 @@
 import {distance} from 'fastest-levenshtein';
 
 import type {Patient} from '../../schemas/patients';
+import {daysBetween} from '../calendar';
 import {nameWords} from './searchKeys';
 
 /** As much of a new patient as has been typed. The phone is in E.164. */
@@ -8,7 +9,7 @@ export type Newcomer = Pick<Patient, 'name'> &
   Partial<Pick<Patient, 'phone' | 'dob' | 'dobIsEstimate'>>;
 
 const MAX_LOOK_ALIKES = 3;
-const ESTIMATE_SLACK_MS = 3 * 366 * 24 * 60 * 60_000;
+const ESTIMATE_SLACK_DAYS = 3 * 366;
 const LETTERS_PER_SLIP = 4;
 
 const isSameWord = (a: string, b: string) =>
@@ -37,8 +38,7 @@ export const findLookAlikes = <Known extends Required<Newcomer>>(
     const sharesPhone = Boolean(newcomer.phone) && patient.phone === newcomer.phone;
     const sharesBirth =
       newcomer.dob !== undefined &&
-      Math.abs(Date.parse(patient.dob) - Date.parse(newcomer.dob)) <=
-        (isEstimate ? ESTIMATE_SLACK_MS : 0);
+      Math.abs(daysBetween(patient.dob, newcomer.dob)) <= (isEstimate ? ESTIMATE_SLACK_DAYS : 0);
     if (!isSameName(words, theirWords)) {
       // A changed name, or a twin.
       return Number(sharesPhone && sharesBirth && !isEstimate);

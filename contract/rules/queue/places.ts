@@ -1,15 +1,15 @@
+import {millisecondsInMinute} from 'date-fns/constants';
+
 import type {WaitEntry} from '../../schemas/queue';
 
 export type Place = Pick<WaitEntry, 'position' | 'peopleAhead' | 'estimatedWaitMin'>;
 type Queued = Pick<WaitEntry, 'doctorId' | 'status' | 'calledAt'>;
 type Pace = {avgConsultMin: number; now: Date};
 
-const MINUTE_MS = 60_000;
-
 export const NO_PLACE: Place = {position: 0, peopleAhead: 0, estimatedWaitMin: 0};
 
 export const minutesSince = (instant: string, now: Date) =>
-  Math.max(0, Math.floor((now.getTime() - Date.parse(instant)) / MINUTE_MS));
+  Math.max(0, Math.floor((now.getTime() - Date.parse(instant)) / millisecondsInMinute));
 
 /** `calledAt` is when the doctor's current consultation began, if there is one. */
 export const placeBehind = (

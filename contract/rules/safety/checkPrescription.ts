@@ -1,6 +1,7 @@
 import {v5 as nameBasedUuid} from 'uuid';
 
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {daysBetween} from '../calendar';
 import {checkAge} from './checkAge';
 import {checkDose} from './checkDose';
 import {checkDuplicate, noteReplacement, renews} from './checkDuplicates';
@@ -10,7 +11,7 @@ import {factsOf, readExposure, type CheckedItem, type Exposure} from './exposure
 import {wordFinding, type Finding, type SafetyNote, type SafetyWarning} from './findings';
 import {matchAllergy} from './matchAllergy';
 import {resolveAllergy, type ResolvedAllergy} from './resolveAllergy';
-import {daysBetween, type RunningCourse} from './runningCourses';
+import type {RunningCourse} from './runningCourses';
 
 export type SafetyCheck = {
   /** Weight adds quiet notes only, so warnings and their keys do not depend on it. */

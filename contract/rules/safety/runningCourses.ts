@@ -1,15 +1,7 @@
+import {shiftDate} from '../calendar';
 import type {CheckedItem} from './exposure';
 
 export type RunningCourse<Item = CheckedItem> = Item & {startDate: string; endDate: string};
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-// A plain date parses as UTC midnight, so none of this depends on the device's zone.
-export const daysBetween = (from: string, to: string) =>
-  (Date.parse(to) - Date.parse(from)) / DAY_MS;
-
-const lastDayOf = (startDate: string, days: number) =>
-  new Date(Date.parse(startDate) + (days - 1) * DAY_MS).toISOString().slice(0, 10);
 
 /**
  * The items of sent or dispensed prescriptions whose days include today, newest first. A medicine
@@ -25,7 +17,7 @@ export const listRunningCourses = <Item extends CheckedItem>(
   const seen = new Set<string>();
   return prescriptions
     .flatMap(({date, items}) =>
-      items.map(item => ({...item, startDate: date, endDate: lastDayOf(date, item.days)})),
+      items.map(item => ({...item, startDate: date, endDate: shiftDate(date, item.days - 1)})),
     )
     .filter(course => course.endDate >= today)
     .sort((a, b) => (orderOf(a) < orderOf(b) ? 1 : -1))

@@ -1,8 +1,10 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
 
+import {dateAt} from '../../../contract/rules/calendar';
 import {useDevice} from '../../shared/device/useDevice';
 import {useAppSelector, useAppStore} from '../redux/hooks';
-import {dateAt, MINUTE_MS, serverNow} from './serverTime';
+import {serverNow} from './serverTime';
 
 /** Re-renders only when the value read from the server's time differs as a minute turns. */
 const useEachMinute = <Value>(read: (time: number) => Value) => {
@@ -13,7 +15,10 @@ const useEachMinute = <Value>(read: (time: number) => Value) => {
     (onTick: () => void) => {
       let timer: ReturnType<typeof setTimeout>;
       const tick = () => {
-        timer = setTimeout(tick, MINUTE_MS - ((Date.now() + offsetMs) % MINUTE_MS));
+        timer = setTimeout(
+          tick,
+          millisecondsInMinute - ((Date.now() + offsetMs) % millisecondsInMinute),
+        );
         onTick();
       };
       tick();
@@ -38,7 +43,7 @@ export const useServerClock = () => {
 /** The server's time, read afresh once a minute. Use it in a leaf. */
 export const useNow = () => {
   const clock = useServerClock();
-  const minuteStart = useEachMinute(time => time - (time % MINUTE_MS));
+  const minuteStart = useEachMinute(time => time - (time % millisecondsInMinute));
   return useMemo(() => new Date(Math.max(minuteStart, clock().getTime())), [clock, minuteStart]);
 };
 

@@ -1,4 +1,5 @@
-import {MINUTE_MS} from '../clock/serverTime';
+import {millisecondsInMinute} from 'date-fns/constants';
+
 import type {MemberScope} from '../session/memberScope';
 import {accountReads} from './accountReads';
 import type {KeptRead, Subscription} from './keep';
@@ -23,7 +24,7 @@ const REVIEW_DELAY_MS = 250;
 const FIRST_PAINT_MS = 900;
 /** Leaves most of the connection to whatever the user is doing. */
 const READS_AT_ONCE = 3;
-const PREFETCH_FRESH_MS = 10 * MINUTE_MS;
+const PREFETCH_FRESH_MS = 10 * millisecondsInMinute;
 
 export const keepReads = ({store, events, signal, onClose}: MemberScope) => {
   const prefetchedAt = new Map<string, number>();

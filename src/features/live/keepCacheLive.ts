@@ -1,8 +1,9 @@
+import {millisecondsInMinute} from 'date-fns/constants';
+
 import type {EventType} from '../../../contract/schemas/events';
 import {api} from '../api/api';
 import {TAG_TYPES} from '../api/tags';
 import type {TagType} from '../api/tags';
-import {MINUTE_MS} from '../clock/serverTime';
 import type {MemberScope} from '../session/memberScope';
 import {followChanges, POLL_MS} from './followChanges';
 import {hasFailedReads} from './hasFailedReads';
@@ -72,7 +73,7 @@ export const keepCacheLive = (scope: MemberScope, token: string) => {
         events.emit({type: 'missed'});
       },
       onPoll: () => {
-        if (++pollCount % (MINUTE_MS / POLL_MS) === 0) {
+        if (++pollCount % (millisecondsInMinute / POLL_MS) === 0) {
           refresh(TAG_TYPES);
         } else if (device.isForeground.get()) {
           refresh(POLLED_TAGS);

@@ -1,11 +1,10 @@
-import {addMinutes} from 'date-fns/addMinutes';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {enIN} from 'date-fns/locale/en-IN';
 import {hi} from 'date-fns/locale/hi';
 import type {TFunction} from 'i18next';
 
+import {clockAt, dateAt, daysBetween} from '../../../contract/rules/calendar';
 import {ageOn} from '../../../contract/rules/patients/age';
 import type {Language} from './languages';
 
@@ -16,17 +15,9 @@ const KIB = 1024;
 // Noon exists on every day in every zone, so the date reads back as it was written.
 const readDate = (date: string) => parseISO(`${date}T12:00`);
 
-/** `YYYY-MM-DDTHH:mm…` on a clock that is `utcOffsetMin` ahead of UTC, or on the device's. */
-const wallClock = (
-  instant: string | number,
-  utcOffsetMin = -new Date(instant).getTimezoneOffset(),
-) => addMinutes(instant, utcOffsetMin).toISOString();
-
 /** The calendar date of an instant. A plain date is returned as it is. */
 export const calendarDate = (when: string | number, utcOffsetMin?: number) =>
-  typeof when === 'string' && when.length === 10
-    ? when
-    : wallClock(when, utcOffsetMin).slice(0, 10);
+  typeof when === 'string' && when.length === 10 ? when : dateAt(when, utcOffsetMin);
 
 export const createFormats = (t: TFunction, language: Language) => {
   const inPattern = (pattern: string) => (when: string | number, utcOffsetMin?: number) =>
@@ -35,7 +26,7 @@ export const createFormats = (t: TFunction, language: Language) => {
   const date = inPattern('d MMM yyyy');
 
   const time = (instant: string | number, utcOffsetMin?: number) => {
-    const clock = wallClock(instant, utcOffsetMin).slice(11, 16);
+    const clock = clockAt(instant, utcOffsetMin).slice(11, 16);
     return format(parseISO(`2000-01-01T${clock}`), 'h:mm\u00a0aaa');
   };
 
@@ -49,7 +40,7 @@ export const createFormats = (t: TFunction, language: Language) => {
       `${date(instant, utcOffsetMin)}, ${time(instant, utcOffsetMin)}`,
     /** Today, Yesterday, Tomorrow, or else the date. */
     day: (day: string, today: string) => {
-      const key = NEAR_DAYS[differenceInCalendarDays(readDate(day), readDate(today)) + 1];
+      const key = NEAR_DAYS[daysBetween(today, day) + 1];
       return key ? t(key) : date(day);
     },
     age: (dob: string, today: string, isEstimated = false) => {
@@ -72,5 +63,3 @@ export const createFormats = (t: TFunction, language: Language) => {
       bytes < KIB * KIB ? `${Math.ceil(bytes / KIB)} kB` : `${(bytes / KIB / KIB).toFixed(1)} MB`,
   };
 };
-
-export type Formats = ReturnType<typeof createFormats>;

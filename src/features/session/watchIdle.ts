@@ -1,6 +1,7 @@
+import {millisecondsInMinute} from 'date-fns/constants';
+
 import {IDLE_LIMIT_MS} from '../../../contract/rules/sessionLimits';
 import type {Signal} from '../../shared/device/subscriptions';
-import {MINUTE_MS} from '../clock/serverTime';
 
 const REPORT_GAP_MS = 30_000;
 /** Timers stand still while a device sleeps, so the clock is compared often. It draws nothing. */
@@ -31,7 +32,7 @@ export const watchIdle = (options: IdleOptions, signal: AbortSignal) => {
       options.onIdle();
       return;
     }
-    if (isNear !== idleMsSince(lastActiveAt) >= IDLE_LIMIT_MS - MINUTE_MS) {
+    if (isNear !== idleMsSince(lastActiveAt) >= IDLE_LIMIT_MS - millisecondsInMinute) {
       isNear = !isNear;
       options.onNearChange(isNear);
     }

@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {shiftPeriod} from '../../../contract/rules/periods';
+import {shiftDate} from '../../../contract/rules/calendar';
 import {type DateRange, dateRangeForm} from '../../../contract/schemas/audit';
 import {useToday} from '../../features/clock/useClock';
 import {space} from '../../shared/theme/metrics';
@@ -20,7 +20,7 @@ type DateRangeSheetProps = {onPick: (range: DateRange) => void; onClose: () => v
 export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
   const {t} = useTranslation(['transfers', 'common']);
   const today = useToday();
-  const yesterday = shiftPeriod('day', today, -1);
+  const yesterday = shiftDate(today, -1);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(dateRangeForm),
     defaultValues: {from: '', to: today},
@@ -30,7 +30,7 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
     {label: t('common:day.yesterday'), from: yesterday, to: yesterday},
     ...RECENT_SPANS_DAYS.map(days => ({
       label: t('audit.lastDays', {days}),
-      from: shiftPeriod('day', today, 1 - days),
+      from: shiftDate(today, 1 - days),
       to: today,
     })),
   ];

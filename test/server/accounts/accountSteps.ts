@@ -1,8 +1,6 @@
 import {randomInt, randomUUID} from 'node:crypto';
 
 export const PASSWORD = 'a long enough password';
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 export const newPhone = () => `+919${randomInt(1e8, 1e9)}`;

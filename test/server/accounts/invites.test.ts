@@ -1,7 +1,8 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {expect, test} from 'vitest';
 
 import {serverForFile} from '../../support/serverForFile';
-import {accountSteps, DAY_MS, MINUTE_MS, newEmail, outcome, PASSWORD} from './accountSteps';
+import {accountSteps, newEmail, outcome, PASSWORD} from './accountSteps';
 
 const server = await serverForFile();
 const {anonymous} = server;
@@ -68,12 +69,12 @@ test('an invite lasts seven days, then shows as expired, then is cleared', async
   const {desk} = await server.createClinic();
   const email = newEmail();
   await desk.post('/invites', {email, role: 'doctor'});
-  await passTime(7 * DAY_MS + MINUTE_MS);
+  await passTime(7 * millisecondsInDay + millisecondsInMinute);
   expect(await tryToAccept(await mailedToken(email))).toBe('401 invite_expired');
   expect((await (await desk.signIn()).get('/invites')).items).toMatchObject([
     {email, isExpired: true},
   ]);
-  await passTime(7 * DAY_MS);
+  await passTime(7 * millisecondsInDay);
   expect((await (await desk.signIn()).get('/invites')).items).toEqual([]);
 });
 
@@ -98,7 +99,7 @@ test('an existing user gives their password, and then switches between clinics',
   const there = await accept(doctor.email, doctor.password);
   expect([there.clinic.id, there.memberships.length]).toEqual([second.id, 2]);
 
-  await passTime(10 * MINUTE_MS);
+  await passTime(10 * millisecondsInMinute);
   expect(await outcome(there, '/auth/switch', {memberId: second.doctor.id})).toBe(
     '403 access_denied',
   );

@@ -1,15 +1,8 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {expect, test} from 'vitest';
 
 import {serverForFile} from '../../support/serverForFile';
-import {
-  accountSteps,
-  DAY_MS,
-  MINUTE_MS,
-  newEmail,
-  newPhone,
-  outcome,
-  PASSWORD,
-} from './accountSteps';
+import {accountSteps, newEmail, newPhone, outcome, PASSWORD} from './accountSteps';
 
 const server = await serverForFile();
 const {accept, isSignedIn, link, login, passTime, signInByPhone} = accountSteps(server);
@@ -84,7 +77,7 @@ test("an estimated birth date links nothing, and a desk code lasts a day and nee
   expect(await tryLink(session, {dob: records[0].dob})).toBe(DATE_REFUSED);
   const code = await deskCode(desk, records[0]);
   expect(await tryLink((await withPhone({})).session, code)).toBe(CODE_REFUSED);
-  await passTime(DAY_MS + MINUTE_MS);
+  await passTime(millisecondsInDay + millisecondsInMinute);
   expect(await tryLink(await signInByPhone(phone), code)).toBe(CODE_REFUSED);
 });
 
@@ -98,7 +91,7 @@ test('there are five wrong tries a day, whatever succeeds between them', async (
   expect(await tryLink(await signInByPhone(phone), {dob: '2019-09-09'})).toBe(
     '429 link_tries_used',
   );
-  await passTime(DAY_MS + MINUTE_MS);
+  await passTime(millisecondsInDay + millisecondsInMinute);
   expect(await tryLink(linked, {dob: '2019-09-09'})).toBe('200');
 });
 

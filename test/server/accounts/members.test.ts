@@ -1,10 +1,11 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
 import {auditLog} from '../../../server/src/shared/audit/tables';
 import {openEvents} from '../../support/openEvents';
 import {serverForFile} from '../../support/serverForFile';
-import {accountSteps, MINUTE_MS, newEmail, outcome} from './accountSteps';
+import {accountSteps, newEmail, outcome} from './accountSteps';
 
 const server = await serverForFile();
 const {accept, isSignedIn, login, passTime} = accountSteps(server);
@@ -86,11 +87,13 @@ test("a doctor's default pharmacy must be a pharmacy linked to the clinic", asyn
 test('the desk marks a doctor away, everyone hears, and it lapses by itself', async () => {
   const {id, desk, doctor} = await server.createClinic();
   const stream = await openEvents(server.url, doctor.token);
-  const awayUntil = new Date(server.services.clock().getTime() + 10 * MINUTE_MS).toISOString();
+  const awayUntil = new Date(
+    server.services.clock().getTime() + 10 * millisecondsInMinute,
+  ).toISOString();
   await desk.patch(`/doctors/${doctor.id}`, {awayUntil});
   await expect.poll(() => stream.events).toContainEqual({type: 'clinic.changed', id});
   expect((await desk.get('/clinic')).doctors).toMatchObject([{awayUntil}]);
-  await passTime(11 * MINUTE_MS);
+  await passTime(11 * millisecondsInMinute);
   expect((await desk.get('/clinic')).doctors).toMatchObject([{awayUntil: null}]);
   stream.close();
 });
@@ -105,7 +108,7 @@ test('the measured consultation is the median, once there are five', async () =>
       await desk.signIn()
     ).post('/waitlist/checkin', {patientId: patient.id, doctorId: doctor.id});
     await doctor.patch(`/waitlist/${entry.id}`, {status: 'in_consultation'});
-    await passTime(minutes * MINUTE_MS);
+    await passTime(minutes * millisecondsInMinute);
     await doctor.patch(`/waitlist/${entry.id}`, {status: 'done'});
   }
   expect(await doctor.get('/clinic/progress')).toMatchObject({

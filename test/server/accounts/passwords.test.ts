@@ -1,9 +1,10 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
 import {users} from '../../../server/src/features/accounts/tables';
 import {serverForFile} from '../../support/serverForFile';
-import {accountSteps, MINUTE_MS, newEmail, outcome, PASSWORD} from './accountSteps';
+import {accountSteps, newEmail, outcome, PASSWORD} from './accountSteps';
 
 const server = await serverForFile();
 const {anonymous} = server;
@@ -40,16 +41,16 @@ test('ten wrong passwords pause one account and no other', async () => {
   );
   expect(await outcome(anonymous, '/auth/login', {email, password})).toBe('429 too_many_tries');
   expect((await login(desk)).member.id).toBe(desk.id);
-  await passTime(16 * MINUTE_MS);
+  await passTime(16 * millisecondsInMinute);
   expect((await login(doctor)).member.id).toBe(doctor.id);
 });
 
 test('activity keeps a session open and reading does not', async () => {
   const {doctor, desk} = await server.createClinic();
-  await passTime(20 * MINUTE_MS);
+  await passTime(20 * millisecondsInMinute);
   await doctor.post('/auth/activity');
   await desk.get('/auth/session');
-  await passTime(11 * MINUTE_MS);
+  await passTime(11 * millisecondsInMinute);
   expect([await isSignedIn(doctor), await isSignedIn(desk)]).toEqual([true, false]);
 });
 
@@ -75,7 +76,7 @@ test('a reset link works once, and ends the other sessions', async () => {
 test('a reset link lasts an hour', async () => {
   const {doctor} = await server.createClinic();
   await anonymous.post('/auth/password/forgot', {email: doctor.email});
-  await passTime(61 * MINUTE_MS);
+  await passTime(61 * millisecondsInMinute);
   const body = {token: await mailedToken(doctor.email), password: PASSWORD};
   expect(await outcome(anonymous, '/auth/password/reset', body)).toBe('401 reset_expired');
 });

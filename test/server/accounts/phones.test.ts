@@ -1,7 +1,8 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {expect, test} from 'vitest';
 
 import {serverForFile} from '../../support/serverForFile';
-import {accountSteps, MINUTE_MS, newPhone, otherThan, outcome} from './accountSteps';
+import {accountSteps, newPhone, otherThan, outcome} from './accountSteps';
 
 const server = await serverForFile();
 const {anonymous} = server;
@@ -24,7 +25,7 @@ test('a code works once, and for ten minutes', async () => {
     '401 code_wrong',
   ]);
   const late = await requestCode(phone);
-  await passTime(10 * MINUTE_MS + 1000);
+  await passTime(10 * millisecondsInMinute + 1000);
   expect(await verify(phone, late)).toBe('401 code_wrong');
 });
 
@@ -34,7 +35,7 @@ test('twenty tries at once are counted as five, and a resend gives no more', asy
   const outcomes = await Promise.all(Array.from({length: 20}, () => verify(phone, wrong)));
   expect(outcomes.filter(each => each === '401 code_wrong')).toHaveLength(5);
   expect(await verify(phone, await requestCode(phone))).toBe('429 too_many_tries');
-  await passTime(16 * MINUTE_MS);
+  await passTime(16 * millisecondsInMinute);
   expect(await verify(phone, await requestCode(phone))).toBe('200');
 });
 

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
 import {eq, sql} from 'drizzle-orm';
 import {Hono} from 'hono';
@@ -70,7 +71,7 @@ const probeFor = (clinic, text = 'hello') => ({id: randomUUID(), clinicId: clini
 const sendKeyed = (person, body, key = 'one') =>
   person.call('POST', '/probe', {body, headers: {'idempotency-key': key}});
 const minutesOn = minutes =>
-  server.moveClock(new Date(server.services.clock().getTime() + minutes * 60_000));
+  server.moveClock(new Date(server.services.clock().getTime() + minutes * millisecondsInMinute));
 
 describe('a write', () => {
   test('commits with its audit entry, event and job, or with none of them', async () => {

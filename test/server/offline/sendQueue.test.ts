@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {afterEach, expect, test} from 'vitest';
 
 import {patientsApi} from '../../../src/features/api/patients/patientsApi';
@@ -35,7 +36,7 @@ const workOffline = async (role = 'doctor') => {
     reconnect: () => machine.controls.setOnline(true),
     names: async () => (await read('/patients/changes')).map(({name}) => name).slice(1),
     returnAfter: async days => {
-      await server.moveClock(new Date(Date.now() + days * 86_400_000));
+      await server.moveClock(new Date(Date.now() + days * millisecondsInDay));
       machine.controls.setOnline(true);
       await expect.poll(tab.status).toBe('locked');
       await tab.signIn(clinic[role]);

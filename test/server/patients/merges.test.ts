@@ -1,6 +1,7 @@
 import {getTableName, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
+import {dateAt, shiftDate} from '../../../contract/rules/calendar';
 import {RECORD_KINDS} from '../../../server/src/features/merges/moveRecords';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -19,7 +20,7 @@ const setUp = async () => {
   const [{id: medicineId, name}] = (await doctor.get('/medicines?q=paracetamol 500')).items;
   const items = [{medicineId, name, dose: '500 mg', frequency: '1-0-1', days: 3, instructions: ''}];
   await doctor.post('/prescriptions', {visitId: visit.id, items, status: 'sent'});
-  const dueDate = new Date(Date.now() + 7 * 86_400_000).toISOString().slice(0, 10);
+  const dueDate = shiftDate(dateAt(Date.now()), 7);
   await doctor.post('/followups', {patientId: duplicate.id, doctorId: doctor.id, dueDate});
   return {
     clinic,

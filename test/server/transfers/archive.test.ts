@@ -5,6 +5,7 @@ import {buffer} from 'node:stream/consumers';
 import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
+import {dateAt, shiftDate} from '../../../contract/rules/calendar';
 import {unguardCell} from '../../../contract/rules/formulaGuard';
 import {insertPatients} from '../../../server/src/features/patients/insertPatients';
 import {CETIRIZINE, PARACETAMOL} from '../../support/consulting';
@@ -28,7 +29,7 @@ const busyClinic = async () => {
   await desk.post('/waitlist/checkin', withDoctor);
   await desk.post('/followups', {
     ...withDoctor,
-    dueDate: new Date(Date.now() + 9e8).toISOString().slice(0, 10),
+    dueDate: shiftDate(dateAt(Date.now()), 10),
   });
   return {
     ...clinic,

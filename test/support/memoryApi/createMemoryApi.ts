@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import axios from 'axios';
 
-import {dateAt} from '../../../src/features/clock/serverTime';
+import {dateAt} from '../../../contract/rules/calendar';
 import {saveSession} from '../../../src/features/session/savedSession';
 import {addMember, openSession} from './accountRoutes';
 import {answer} from './answer';

@@ -1,12 +1,13 @@
 import {and, eq, gte, inArray, lt, or, type SQL, sql} from 'drizzle-orm';
 
+import {shiftDate} from '../../../../contract/rules/calendar';
 import type {AuditFilters} from '../../../../contract/schemas/audit';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {auditLog} from '../../shared/audit/tables';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {atClinicTime, shiftDate} from '../../shared/time/clinicTime';
+import {atClinicTime} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {followUps} from '../followUps/tables';
 import {medicines} from '../medicines/tables';

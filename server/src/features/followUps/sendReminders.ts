@@ -1,7 +1,8 @@
 import {and, eq, inArray, sql} from 'drizzle-orm';
 
+import {shiftDate} from '../../../../contract/rules/calendar';
 import type {Sweep} from '../../shared/jobs/job';
-import {atClinicTime, clinicDay, shiftDate} from '../../shared/time/clinicTime';
+import {atClinicTime, clinicDay} from '../../shared/time/clinicTime';
 import {runWork} from '../../shared/work/startWork';
 import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';

@@ -1,11 +1,12 @@
 import {eq} from 'drizzle-orm';
 
+import {shiftDate} from '../../../../contract/rules/calendar';
 import {NO_PLACE, placeBehind} from '../../../../contract/rules/queue/places';
 import {QUEUE_CLOSING_HOUR} from '../../../../contract/rules/queue/queueDay';
 import {idInput} from '../../../../contract/schemas/common';
 import {given, prepared} from '../../shared/database/prepared';
 import {Refusal} from '../../shared/refusals/Refusal';
-import {atClinicTime, shiftDate} from '../../shared/time/clinicTime';
+import {atClinicTime} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';
 import {queueDates} from '../queue/entries';

@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
 
 import type {CheckInInput} from '../../../../contract/schemas/queue';
@@ -9,7 +10,7 @@ import {type QueueCall, queueDates} from './entries';
 import {joinQueue} from './joinQueue';
 
 // Joining and leaving over and over would use up tokens and send a text each time.
-const remoteJoins = rateLimit('remoteJoins', {max: 10, windowMs: 12 * 60 * 60_000});
+const remoteJoins = rateLimit('remoteJoins', {max: 10, windowMs: 12 * millisecondsInHour});
 
 export const checkIn = async (
   call: QueueCall,

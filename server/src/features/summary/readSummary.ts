@@ -1,8 +1,9 @@
+import {shiftDate} from '../../../../contract/rules/calendar';
 import {periodOf, shiftPeriod} from '../../../../contract/rules/periods';
 import type {Figures, Summary, SummaryQuery} from '../../../../contract/schemas/summary';
 import type {TeamRole} from '../../shared/access/actor';
 import type {Call} from '../../shared/http/route';
-import {atClinicTime, clinicDay, shiftDate} from '../../shared/time/clinicTime';
+import {atClinicTime, clinicDay} from '../../shared/time/clinicTime';
 import {selectFigures} from './selectFigures';
 
 const USUAL_HOURS = [9, 20];

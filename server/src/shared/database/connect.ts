@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
@@ -6,7 +7,7 @@ import {toIsoInstant} from './columns';
 export type Database = NodePgDatabase & {$client: pg.Pool | pg.PoolClient};
 
 export const CONNECT_TIMEOUT_MS = 5000;
-const IDLE_CONNECTION_MS = 5 * 60_000;
+const IDLE_CONNECTION_MS = 5 * millisecondsInMinute;
 
 // Hand-written statements then return dates as the table definitions do.
 const types = new pg.TypeOverrides();

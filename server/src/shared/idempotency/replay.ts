@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {and, eq, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
@@ -13,7 +14,7 @@ import {accessDenied, Refusal} from '../refusals/Refusal';
 import {validate} from '../refusals/validate';
 import {idempotencyKeys} from './tables';
 
-export const KEY_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+export const KEY_LIFETIME_MS = 30 * millisecondsInDay;
 
 export const keyHeader = z.object({'idempotency-key': requiredTextInput(200).optional()});
 

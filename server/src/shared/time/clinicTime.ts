@@ -1,20 +1,19 @@
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
-
-const MINUTE_MS = 60_000;
+import {millisecondsInMinute} from 'date-fns/constants';
 
 // Zone look-ups are slow and nearly every request needs one; offsets change only on the minute.
 const latest = new Map<string, {minute: number; today: string; utcOffsetMin: number}>();
 
 export const clinicDay = (timezone: string, now: Date) => {
-  const minute = Math.floor(now.getTime() / MINUTE_MS);
+  const minute = Math.floor(now.getTime() / millisecondsInMinute);
   let day = latest.get(timezone);
   if (day?.minute !== minute) {
     const wallClock = formatInTimeZone(now, timezone, "yyyy-MM-dd'T'HH:mm'Z'");
     day = {
       minute,
       today: wallClock.slice(0, 10),
-      utcOffsetMin: Date.parse(wallClock) / MINUTE_MS - minute,
+      utcOffsetMin: Date.parse(wallClock) / millisecondsInMinute - minute,
     };
     latest.set(timezone, day);
   }
@@ -24,6 +23,3 @@ export const clinicDay = (timezone: string, now: Date) => {
 /** The moment when the clinic's clock shows `time` (HH:mm) on `date`. */
 export const atClinicTime = (timezone: string, date: string, time: string) =>
   fromZonedTime(`${date}T${time}:00`, timezone);
-
-export const shiftDate = (date: string, days: number) =>
-  new Date(Date.parse(date) + days * 24 * 60 * MINUTE_MS).toISOString().slice(0, 10);

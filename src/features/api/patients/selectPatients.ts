@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {dateAt} from '../../../../contract/rules/calendar';
 import {birthFrom} from '../../../../contract/rules/patients/age';
 import {
   allergiesAtRegistration,
@@ -8,7 +9,6 @@ import {
 import {toE164} from '../../../../contract/rules/toE164';
 import type {Clinic} from '../../../../contract/schemas/clinics';
 import type {EditPatientInput, Patient} from '../../../../contract/schemas/patients';
-import {dateAt} from '../../clock/serverTime';
 import type {QueuedWrite} from '../../outbox/write';
 import type {RootState} from '../../redux/rootReducer';
 import {selectClinic} from '../../session/sessionSlice';

@@ -1,4 +1,5 @@
 import {ZipWriter} from '@zip.js/zip.js';
+import {millisecondsInHour} from 'date-fns/constants';
 
 import type {TeamRole} from '../../../shared/access/actor';
 import {rateLimit} from '../../../shared/access/rateLimit';
@@ -21,7 +22,7 @@ const SHARE_OF_POOL = 1 / 4;
 const exportingClinics = new Set<string>();
 
 // Each archive adds an audit entry for every prescription and report.
-const archivesPerClinic = rateLimit('archive', {max: 10, windowMs: 60 * 60_000});
+const archivesPerClinic = rateLimit('archive', {max: 10, windowMs: millisecondsInHour});
 
 async function* writeSheet({services, actor}: Call, snapshot: Database, {rows, auditAs}: Sheet) {
   let isStart = true;

@@ -5,11 +5,11 @@ import type {
   ServiceRequest,
 } from '@medplum/fhirtypes';
 
+import {shiftDate} from '../../../../../contract/rules/calendar';
 import {
   describeFrequency,
   describeInstructions,
 } from '../../../../../contract/rules/medicines/describeDirections';
-import {shiftDate} from '../../../shared/time/clinicTime';
 import {hl7Code, idOfPart, ifAny, measured, referTo, urnOf} from './elements';
 import type {Chart} from './readChart';
 

@@ -1,8 +1,8 @@
 import {isExists} from 'date-fns/isExists';
 import {formatInTimeZone} from 'date-fns-tz';
 
+import {shiftDate} from '../../../../../contract/rules/calendar';
 import type {DateOrder} from '../../../../../contract/schemas/imports';
-import {shiftDate} from '../../../shared/time/clinicTime';
 import type {ClinicFacts} from '../plan';
 import {plain} from './cells';
 

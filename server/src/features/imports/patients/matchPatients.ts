@@ -1,3 +1,4 @@
+import {daysBetween} from '../../../../../contract/rules/calendar';
 import {nameWords} from '../../../../../contract/rules/patients/searchKeys';
 import type {Patient} from '../../../../../contract/schemas/patients';
 import type {FilePatient} from './readPatient';
@@ -15,7 +16,7 @@ export type KnownPatient = Person &
 
 export type Candidate = {patient: FilePatient; nameKey: string; importedAs?: string};
 
-const YEAR_MS = 366 * 24 * 60 * 60_000;
+const ESTIMATE_SLACK_DAYS = 366;
 
 /** The same for a name in any case, with or without accents, and in any order of words. */
 export const nameKeyOf = (name: string) => nameWords(name).sort().join(' ') || name;
@@ -28,7 +29,7 @@ const differ = (a: string | null, b: string | null) => Boolean(a && b) && a !== 
 
 const isBornAlike = (a: Person, b: Person) =>
   a.sex === b.sex &&
-  (isEstimated(a, b) ? Math.abs(Date.parse(a.dob) - Date.parse(b.dob)) < YEAR_MS : a.dob === b.dob);
+  (isEstimated(a, b) ? Math.abs(daysBetween(a.dob, b.dob)) < ESTIMATE_SLACK_DAYS : a.dob === b.dob);
 
 /** For two people of one name. Old numbers that agree have been paired before this is asked. */
 const mayBeOne = (a: Person, b: Person) =>
