@@ -3,7 +3,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
 import type {OpenSession} from '../../../contract/schemas/members';
 import {accountApi, useOpenSessionsInfiniteQuery} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
 import {usePagedSource} from '../../features/api/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';

@@ -5,14 +5,14 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import {OWNER_ROLES, newClinicInput} from '../../../contract/schemas/clinicSettings';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {RegionRow} from '../../widgets/admin/RegionRow';
 import {readDeviceRegion} from '../../widgets/admin/regions';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
-import {useRequestForm} from '../../widgets/signIn/useRequestForm';
 
 export const CreateClinicScreen = () => {
   const {t} = useTranslation(['accounts', 'admin', 'common']);

@@ -4,12 +4,12 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import {forgotPasswordInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {useSession} from '../../features/session/useSession';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
-import {useRequestForm} from '../../widgets/signIn/useRequestForm';
 
 export const ForgotPasswordScreen = () => {
   const {t} = useTranslation('accounts');

@@ -4,12 +4,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import {codeRequestInput} from '../../../contract/schemas/signIn';
 import {signInApi, useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {CodeStep} from '../../widgets/signIn/CodeStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
-import {useRequestForm} from '../../widgets/signIn/useRequestForm';
 
 export const PhoneSignInScreen = () => {
   const {t} = useTranslation('accounts');

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import {resetPasswordInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import type {RouteProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {NewPasswordField} from '../../widgets/signIn/NewPasswordField';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
-import {useRequestForm} from '../../widgets/signIn/useRequestForm';
 import {useTakeOver} from '../../widgets/signIn/useTakeOver';
 
 export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPassword'>) => {

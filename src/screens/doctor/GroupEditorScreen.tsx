@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
@@ -8,7 +8,6 @@ import {v4 as newId} from 'uuid';
 import {mayEditGroup} from '../../../contract/rules/prescribing/mayEditGroup';
 import type {Member} from '../../../contract/schemas/accounts';
 import {type Group, saveGroupInput} from '../../../contract/schemas/groups';
-import {type ApiError, toApiError} from '../../features/api/client/apiError';
 import {deleteGroup, saveGroup} from '../../features/api/groups/groupWrites';
 import {useGroups} from '../../features/api/groups/useGroups';
 import type {RouteProps} from '../../features/navigation/routes';
@@ -26,8 +25,9 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
-import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
+import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
 import {TickBox} from '../../shared/ui/TickBox';
+import {useSaving} from '../../shared/ui/useSaving';
 import {GroupItemsField} from '../../widgets/prescribing/GroupItemsField';
 
 type GroupFormProps = {member: Member; group?: Group};
@@ -37,8 +37,6 @@ const GroupForm = ({member, group}: GroupFormProps) => {
   const navigation = useAppNavigation();
   const send = useSend();
   const confirm = useConfirm();
-  const [problem, setProblem] = useState<ApiError>();
-  const [isDone, setIsDone] = useState(false);
   const editable = group && mayEditGroup(member, group) ? group : undefined;
   const isCopy = group !== editable;
   const {control, handleSubmit, formState} = useForm({
@@ -52,21 +50,11 @@ const GroupForm = ({member, group}: GroupFormProps) => {
   const items = useController({control, name: 'items'});
   const sharing = useController({control, name: 'isShared'}).field;
 
-  useLeaveGuard(formState.isDirty && !isDone);
-  useEffect(() => {
-    if (isDone) {
-      navigation.popTo('Groups');
-    }
-  }, [isDone, navigation]);
-
-  const leaveAfter = (saving: Promise<unknown>) =>
-    saving.then(
-      () => setIsDone(true),
-      error => setProblem(toApiError(error)),
-    );
+  const leave = useLeaveWhenDone(formState.isDirty);
+  const {problem, closeAfter} = useSaving(() => leave(() => navigation.popTo('Groups')));
 
   const handleSave = handleSubmit(({isShared, ...values}) =>
-    leaveAfter(
+    closeAfter(
       send(
         saveGroup({
           ...values,
@@ -80,7 +68,7 @@ const GroupForm = ({member, group}: GroupFormProps) => {
   const handleDelete = async ({id, name}: Group) => {
     const question = {title: t('groups.deleteTitle', {name}), text: t('groups.deleteText')};
     if (await confirm({...question, confirmLabel: t('common:actions.delete'), isDanger: true})) {
-      await leaveAfter(send(deleteGroup({id, name})));
+      await closeAfter(send(deleteGroup({id, name})));
     }
   };
 

@@ -13,11 +13,11 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
-import {useLeaveWhenDone} from '../../widgets/patients/useLeaveWhenDone';
 import {useRegistration} from '../../widgets/patients/useRegistration';
 
 const PANES = ['known', 'new'] as const;

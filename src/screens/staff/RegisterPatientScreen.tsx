@@ -3,8 +3,8 @@ import {StackActions} from '@react-navigation/native';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
-import {useLeaveWhenDone} from '../../widgets/patients/useLeaveWhenDone';
 import {useRegistration} from '../../widgets/patients/useRegistration';
 
 export const RegisterPatientScreen = () => {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {LinkFields} from '../signIn/LinkFields';
 import {useLinkForm} from '../signIn/useLinkForm';
-import {RequestSheet} from './RequestSheet';
 
 type AddRecordSheetProps = {onClose: () => void};
 
@@ -10,13 +10,13 @@ export const AddRecordSheet = ({onClose}: AddRecordSheetProps) => {
   const {t} = useTranslation('accounts');
   const form = useLinkForm(onClose);
   return (
-    <RequestSheet
+    <FormSheet
       title={t('switcher.add')}
       subtitle={t('switcher.addText')}
       form={form}
       submitLabel={t('link.open')}
       onClose={onClose}>
       <LinkFields form={form} />
-    </RequestSheet>
+    </FormSheet>
   );
 };

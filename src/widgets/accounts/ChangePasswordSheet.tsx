@@ -3,15 +3,15 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import {changePasswordInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {useToaster} from '../../features/toasts/useToaster';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {NewPasswordField} from '../signIn/NewPasswordField';
-import {useRequestForm} from '../signIn/useRequestForm';
-import {RequestSheet} from './RequestSheet';
 
 export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
-  const {t} = useTranslation(['accounts', 'common']);
+  const {t} = useTranslation('accounts');
   const toaster = useToaster();
   const change = useAsk(accountApi.endpoints.changePassword);
   const form = useRequestForm(
@@ -24,11 +24,10 @@ export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
     },
   );
   return (
-    <RequestSheet
+    <FormSheet
       title={t('password.title')}
       subtitle={t('password.text')}
       form={form}
-      submitLabel={t('common:actions.save')}
       onClose={onClose}>
       <FormTextField
         control={form.control}
@@ -40,6 +39,6 @@ export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
         onSubmitEditing={form.submit}
       />
       <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
-    </RequestSheet>
+    </FormSheet>
   );
 };

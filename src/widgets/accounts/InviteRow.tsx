@@ -6,7 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 
 import type {Invite} from '../../../contract/schemas/members';
 import {membersApi} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {IconDisc} from '../../shared/ui/IconDisc';

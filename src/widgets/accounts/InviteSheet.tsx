@@ -3,14 +3,14 @@ import {useWatch} from 'react-hook-form';
 
 import {inviteInput} from '../../../contract/schemas/members';
 import {membersApi} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {TickBox} from '../../shared/ui/TickBox';
-import {useRequestForm} from '../signIn/useRequestForm';
-import {RequestSheet} from './RequestSheet';
 
 const TEAM_ROLES = ['doctor', 'staff'] as const;
 
@@ -37,7 +37,7 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
   );
   const isAdmin = useWatch({control: form.control, name: 'isAdmin'});
   return (
-    <RequestSheet
+    <FormSheet
       title={t('invites.title')}
       subtitle={t('invites.text')}
       form={form}
@@ -67,6 +67,6 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
           onChange={value => form.setValue('isAdmin', value)}
         />
       )}
-    </RequestSheet>
+    </FormSheet>
   );
 };

@@ -6,7 +6,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {needsPasswordToSwitch} from '../../../contract/rules/needsPasswordToSwitch';
 import type {Member} from '../../../contract/schemas/accounts';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';

@@ -3,16 +3,16 @@ import {useTranslation} from 'react-i18next';
 
 import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {CodeField} from '../signIn/CodeField';
 import {ResendLink} from '../signIn/ResendLink';
-import {useRequestForm} from '../signIn/useRequestForm';
 import {ConfirmPasswordSheet} from './ConfirmPasswordSheet';
-import {RequestSheet} from './RequestSheet';
 
 type OwnPhoneSheetProps = {hasPhone: boolean; onClose: () => void};
 
@@ -49,7 +49,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
   }
   if (sent) {
     return (
-      <RequestSheet
+      <FormSheet
         title={t('code.title')}
         subtitle={formatPhone(sent.phone)}
         form={codeForm}
@@ -62,11 +62,11 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
           onComplete={codeForm.submit}
         />
         <ResendLink onResend={() => requestCode(sent)} />
-      </RequestSheet>
+      </FormSheet>
     );
   }
   return (
-    <RequestSheet
+    <FormSheet
       title={t('ownPhone.title')}
       subtitle={t('ownPhone.text')}
       form={phoneForm}
@@ -91,6 +91,6 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
       {hasPhone && (
         <Button variant="link" label={t('ownPhone.remove')} onPress={() => setIsRemoving(true)} />
       )}
-    </RequestSheet>
+    </FormSheet>
   );
 };

@@ -7,7 +7,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import type {DeskCode} from '../../../contract/schemas/members';
 import {membersApi, usePatientAccessQuery} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
 import {useRecordSource} from '../../features/api/useSource';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';

@@ -7,7 +7,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 import type {Colleague} from '../../../contract/schemas/members';
 import {membersApi} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';

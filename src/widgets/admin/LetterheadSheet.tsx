@@ -2,15 +2,15 @@ import {useTranslation} from 'react-i18next';
 
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {clinicChangeInput} from '../../../contract/schemas/clinicSettings';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {RequestSheet} from '../accounts/RequestSheet';
-import {useRequestForm} from '../signIn/useRequestForm';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {useChangeClinic} from './useChangeClinic';
 
 type LetterheadSheetProps = {clinic: Clinic; onClose: () => void};
 
 export const LetterheadSheet = ({clinic: {address, phone}, onClose}: LetterheadSheetProps) => {
-  const {t} = useTranslation(['admin', 'common']);
+  const {t} = useTranslation('admin');
   const {save} = useChangeClinic();
   const form = useRequestForm(
     clinicChangeInput.pick({address: true, phone: true}),
@@ -21,11 +21,10 @@ export const LetterheadSheet = ({clinic: {address, phone}, onClose}: LetterheadS
     },
   );
   return (
-    <RequestSheet
+    <FormSheet
       title={t('checklist.profile')}
       subtitle={t('profile.printed')}
       form={form}
-      submitLabel={t('common:actions.save')}
       onClose={onClose}>
       <FormTextField
         control={form.control}
@@ -41,6 +40,6 @@ export const LetterheadSheet = ({clinic: {address, phone}, onClose}: LetterheadS
         label={t('profile.phone')}
         onSubmitEditing={form.submit}
       />
-    </RequestSheet>
+    </FormSheet>
   );
 };

@@ -1,17 +1,14 @@
-import {useState} from 'react';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {type FollowUp, followUpForm} from '../../../contract/schemas/followUps';
-import {type ApiError, toApiError} from '../../features/api/client/apiError';
 import {useToday} from '../../features/clock/useClock';
 import {Button} from '../../shared/ui/Button';
-import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {FormDateField} from '../../shared/ui/fields/FormDateField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {Sheet} from '../../shared/ui/modals/Sheet';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
+import {useSaving} from '../../shared/ui/useSaving';
 import {IntervalChips} from './IntervalChips';
 import {type FollowUpTarget, useFollowUpActions} from './useFollowUpActions';
 
@@ -25,30 +22,23 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
   const {t} = useTranslation(['followUps', 'common']);
   const today = useToday();
   const {setDate, change} = useFollowUpActions();
-  const [problem, setProblem] = useState<ApiError>();
+  const {problem, closeAfter} = useSaving(onClose);
   const {control, handleSubmit, setValue, watch, formState} = useForm({
     resolver: zodResolver(followUpForm(today)),
     defaultValues: {dueDate: current?.dueDate ?? '', note: ''},
   });
 
-  const closeAfter = (saving: Promise<unknown>) =>
-    saving.then(onClose, error => setProblem(toApiError(error)));
   const handleSave = handleSubmit(({dueDate, note}) =>
     closeAfter(setDate(target, current, dueDate, note)),
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(current ? 'actions.reschedule' : 'title')}
       subtitle={target.patientName}
-      isDirty={!!formState.dirtyFields.note}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button variant="grey" label={t('common:actions.close')} onPress={onClose} />
-          <Button label={t('common:actions.save')} onPress={handleSave} />
-        </ButtonRow>
-      }>
+      cancelLabel={t('common:actions.close')}
+      form={{submit: handleSave, isDirty: !!formState.dirtyFields.note, problem}}>
       <IntervalChips
         dueDate={watch('dueDate')}
         onChoose={date => setValue('dueDate', date, {shouldValidate: true})}
@@ -68,7 +58,6 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
           hint={t('fields.noteHint')}
         />
       )}
-      <ProblemNotice problem={problem} />
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {allergiesNotIn} from '../../../contract/rules/patients/allergies';
 import type {Patient} from '../../../contract/schemas/patients';
-import type {ApiError} from '../../features/api/client/apiError';
 import {changeAllergies} from '../../features/api/patients/patientWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Notice} from '../../shared/ui/Notice';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useSaving} from '../../shared/ui/useSaving';
 import {allergiesOf, AllergyField} from './AllergyField';
 
 export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () => void}) => {
@@ -22,7 +22,7 @@ export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () 
     isNoneKnown: shown.allergiesAsked,
     typed: '',
   });
-  const [problem, setProblem] = useState<ApiError>();
+  const {problem, closeAfter} = useSaving(onClose);
 
   const change = {
     add: allergiesNotIn(allergiesOf(answer), shown.allergies),
@@ -33,7 +33,7 @@ export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () 
 
   const handleSave = () =>
     isDirty
-      ? send(changeAllergies({id: shown.id, name: shown.name, change})).then(onClose, setProblem)
+      ? closeAfter(send(changeAllergies({id: shown.id, name: shown.name, change})))
       : onClose();
 
   return (

@@ -1,10 +1,8 @@
-import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {ageInMonths} from '../../../contract/rules/patients/age';
 import type {Patient} from '../../../contract/schemas/patients';
-import type {ApiError} from '../../features/api/client/apiError';
 import {useEditPatient} from '../../features/api/patients/useEditPatient';
 import {useToday} from '../../features/clock/useClock';
 import {formatPhone} from '../../features/localisation/formatPhone';
@@ -16,6 +14,7 @@ import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Notice} from '../../shared/ui/Notice';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
+import {useSaving} from '../../shared/ui/useSaving';
 import {PatientFields} from './PatientFields';
 import {usePatientForm} from './usePatientForm';
 
@@ -23,7 +22,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
   const {t} = useTranslation(['patients', 'common']);
   const editPatient = useEditPatient();
   const today = useToday();
-  const [problem, setProblem] = useState<ApiError>();
+  const {problem, closeAfter} = useSaving(onClose);
   const {name, sex, address, language, wantsNotices, dob, dobIsEstimate} = patient;
   const {
     control,
@@ -47,9 +46,8 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
       Object.entries(values).filter(([field]) => field in dirtyFields),
     );
     return isDirty
-      ? editPatient(patient, {...changes, ...('ageYears' in changes && {dob: values.dob})}).then(
-          onClose,
-          setProblem,
+      ? closeAfter(
+          editPatient(patient, {...changes, ...('ageYears' in changes && {dob: values.dob})}),
         )
       : onClose();
   });

@@ -6,7 +6,7 @@ import {recordSupply, type Supply} from '../../features/api/pharmacy/dispensing'
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
-import {useLeaveWhenDone} from '../patients/useLeaveWhenDone';
+import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
 
 /** Marks stay on the screen until they are sent, so that a slip of the thumb alerts no doctor. */
 export const useSupply = ({

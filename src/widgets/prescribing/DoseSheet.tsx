@@ -20,11 +20,10 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
-import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {Sheet} from '../../shared/ui/modals/Sheet';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {TickBox} from '../../shared/ui/TickBox';
 
 type DoseSheetProps = {
@@ -73,16 +72,10 @@ export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
   const field = {control, onSubmitEditing: () => handleSave()};
 
   return (
-    <Sheet
+    <FormSheet
       title={name}
       onClose={onClose}
-      isDirty={formState.isDirty}
-      footer={
-        <ButtonRow>
-          <Button variant="grey" label={t('common:actions.cancel')} onPress={onClose} />
-          <Button label={t('common:actions.save')} onPress={handleSave} />
-        </ButtonRow>
-      }>
+      form={{submit: handleSave, isDirty: formState.isDirty}}>
       <FormTextField
         {...field}
         name="dose"
@@ -143,7 +136,7 @@ export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
       {hasOwnDefault && (
         <Button variant="link" label={t('dose.forgetDefault')} onPress={() => queueDefault(null)} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,19 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {createMedicineInput, type Medicine} from '../../../contract/schemas/medicines';
-import {type ApiError, toApiError} from '../../features/api/client/apiError';
 import {useSaveMedicine} from '../../features/api/medicines/useSaveMedicine';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
-import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {Sheet} from '../../shared/ui/modals/Sheet';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
+import {useSaving} from '../../shared/ui/useSaving';
 
 type MedicineSheetProps = {
   /** Left out, a new medicine is added. */
@@ -29,9 +26,9 @@ export const MedicineSheet = ({
   onAdded,
   onClose,
 }: MedicineSheetProps) => {
-  const {t} = useTranslation(['prescribing', 'common']);
+  const {t} = useTranslation('prescribing');
   const {add, edit} = useSaveMedicine();
-  const [problem, setProblem] = useState<ApiError>();
+  const {problem, closeAfter} = useSaving(onClose);
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(createMedicineInput),
     defaultValues: {
@@ -45,26 +42,15 @@ export const MedicineSheet = ({
     },
   });
 
-  const closeAfter = (saving: Promise<unknown>) =>
-    saving.then(onClose, error => setProblem(toApiError(error)));
   const handleSave = handleSubmit(values =>
     closeAfter(medicine ? edit(medicine.id, values) : add(values).then(onAdded)),
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(medicine ? 'medicine.edit' : 'medicine.add')}
       onClose={onClose}
-      isDirty={formState.isDirty}
-      footer={
-        <>
-          <ProblemNotice problem={problem} />
-          <ButtonRow>
-            <Button variant="grey" label={t('common:actions.cancel')} onPress={onClose} />
-            <Button label={t('common:actions.save')} onPress={handleSave} />
-          </ButtonRow>
-        </>
-      }>
+      form={{submit: handleSave, isDirty: formState.isDirty, problem}}>
       <FormTextField
         control={control}
         name="name"
@@ -121,7 +107,7 @@ export const MedicineSheet = ({
           onPress={() => closeAfter(edit(medicine.id, {isRetired: !medicine.isRetired}))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 };
 

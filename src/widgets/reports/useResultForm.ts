@@ -7,7 +7,7 @@ import {resultForm} from '../../../contract/schemas/reports';
 import {uploadReport} from '../../features/api/reports/reportWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
-import {useLeaveWhenDone} from '../patients/useLeaveWhenDone';
+import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
 import {useReportUpload} from './useReportUpload';
 
 export const useResultForm = ({

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import {codeAnswerInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Notice} from '../../shared/ui/Notice';
 import {CodeField} from './CodeField';
 import {ResendLink} from './ResendLink';
 import {SignInFrame} from './SignInFrame';
-import {useRequestForm} from './useRequestForm';
 
 type CodeStepProps = {phone: string; onResend: () => Promise<unknown>; onBack: () => void};
 

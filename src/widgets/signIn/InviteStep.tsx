@@ -9,7 +9,8 @@ import {
   acceptInviteInput,
 } from '../../../contract/schemas/members';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
@@ -18,7 +19,6 @@ import {TextField} from '../../shared/ui/fields/TextField';
 import {Notice} from '../../shared/ui/Notice';
 import {NewPasswordField} from './NewPasswordField';
 import {SignInFrame} from './SignInFrame';
-import {useRequestForm} from './useRequestForm';
 import {useTakeOver} from './useTakeOver';
 
 type InviteStepProps = {token: string; invite: InvitePreview};

@@ -5,13 +5,13 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import {loginInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {SignInFrame} from './SignInFrame';
-import {useRequestForm} from './useRequestForm';
 
 type PasswordStepProps = {
   title: string;

@@ -14,7 +14,7 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Text} from '../../shared/ui/Text';
 import {Wordmark} from '../identity/Wordmark';
-import type {RequestState} from './useRequestForm';
+import type {RequestState} from '../../features/api/useRequestForm';
 
 type SignInFrameProps = {
   title: string;

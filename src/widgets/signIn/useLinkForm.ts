@@ -3,9 +3,9 @@ import * as z from 'zod';
 import {dateInput} from '../../../contract/schemas/common';
 import {codeInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/accounts/useAsk';
+import {useAsk} from '../../features/api/useAsk';
+import {useRequestForm} from '../../features/api/useRequestForm';
 import {useSessionControl} from '../../features/session/useSession';
-import {useRequestForm} from './useRequestForm';
 
 const linkForm = z.discriminatedUnion('proof', [
   z.object({proof: z.literal('dob'), dob: dateInput}),

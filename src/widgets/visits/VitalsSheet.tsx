@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -12,17 +11,15 @@ import {
   NO_MEASURES,
   type Vitals,
 } from '../../../contract/schemas/visits';
-import {type ApiError, toApiError} from '../../features/api/client/apiError';
 import {recordVitals, removeVitals} from '../../features/api/visits/visitWrites';
 import {useServerClock, useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
-import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
-import {Sheet} from '../../shared/ui/modals/Sheet';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
+import {useSaving} from '../../shared/ui/useSaving';
 
 const FIELD_PAIRS: Measure[][] = [
   ['weightKg', 'heightCm'],
@@ -40,19 +37,16 @@ type VitalsSheetProps = {
 };
 
 export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
-  const {t} = useTranslation(['records', 'common']);
+  const {t} = useTranslation('records');
   const send = useSend();
   const today = useToday();
   const clock = useServerClock();
-  const [problem, setProblem] = useState<ApiError>();
+  const {problem, closeAfter} = useSaving(onClose);
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(measuresInput),
     defaultValues: reading ?? NO_MEASURES,
   });
   const patientName = patient.name;
-
-  const closeAfter = (saving: Promise<unknown>) =>
-    saving.then(onClose, error => setProblem(toApiError(error)));
 
   const handleSave = handleSubmit(measures => {
     const base = reading ?? {
@@ -67,20 +61,11 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
   const {handlePress, isRunning} = useLockedPress(handleSave);
 
   return (
-    <Sheet
+    <FormSheet
       title={t('vitals.title')}
       subtitle={patientName}
       onClose={onClose}
-      isDirty={formState.isDirty}
-      footer={
-        <>
-          <ProblemNotice problem={problem} />
-          <ButtonRow>
-            <Button variant="grey" label={t('common:actions.cancel')} onPress={onClose} />
-            <Button label={t('common:actions.save')} isBusy={isRunning} onPress={handlePress} />
-          </ButtonRow>
-        </>
-      }>
+      form={{submit: handlePress, isBusy: isRunning, isDirty: formState.isDirty, problem}}>
       {FIELD_PAIRS.map(pair => (
         <View key={pair[0]} style={styles.pair}>
           {pair.map(name => (
@@ -104,7 +89,7 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
           onPress={() => closeAfter(send(removeVitals({vitals: reading, patientName})))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,16 +1,12 @@
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
 
-import {Button} from '../Button';
-import {ButtonRow} from '../ButtonRow';
 import {FormTextField} from '../fields/FormTextField';
 import type {TextFieldProps} from '../fields/TextField';
-import {ProblemNotice} from '../ProblemNotice';
 import {useLockedPress} from '../useLockedPress';
-import type {ShownProblem} from '../useProblemText';
-import {Sheet} from './Sheet';
+import {useSaving} from '../useSaving';
+import {FormSheet} from './FormSheet';
 
 type EditSheetProps<Value> = {
   isOpen?: boolean;
@@ -40,7 +36,7 @@ const OpenEditSheet = <Value,>({
   field,
 }: EditSheetProps<Value>) => {
   const {t} = useTranslation();
-  const [problem, setProblem] = useState<ShownProblem>();
+  const {problem, closeAfter} = useSaving(onClose);
   const {control, handleSubmit, setError, formState} = useForm({
     defaultValues: {text: initialText ?? ''},
   });
@@ -52,26 +48,16 @@ const OpenEditSheet = <Value,>({
         setError('text', {message: parsed.error.issues[0]?.message}, {shouldFocus: true});
         return;
       }
-      try {
-        await onSave(parsed.data);
-        onClose();
-      } catch (error) {
-        setProblem(error as ShownProblem);
-      }
+      await closeAfter(Promise.resolve(parsed.data).then(onSave));
     }),
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
       onClose={onClose}
-      isDirty={formState.isDirty}
-      footer={
-        <ButtonRow>
-          <Button variant="grey" label={t('actions.cancel')} onPress={onClose} />
-          <Button label={saveLabel ?? t('actions.save')} isBusy={isRunning} onPress={handleSave} />
-        </ButtonRow>
-      }>
+      submitLabel={saveLabel}
+      form={{submit: handleSave, isBusy: isRunning, isDirty: formState.isDirty, problem}}>
       <FormTextField
         autoFocus
         label={label}
@@ -80,8 +66,7 @@ const OpenEditSheet = <Value,>({
         control={control}
         name="text"
       />
-      <ProblemNotice problem={problem} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
+import {useLeaveGuard} from './useLeaveGuard';
 
 /** Guards a form against being left, and gives a way to leave it unasked once it is saved. */
 export const useLeaveWhenDone = (isDirty: boolean) => {

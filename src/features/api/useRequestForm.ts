@@ -3,7 +3,7 @@ import {type DefaultValues, type FieldPath, type FieldValues, useForm} from 'rea
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ZodType} from 'zod';
 
-import {type ApiError, toApiError} from '../../features/api/client/apiError';
+import {type ApiError, toApiError} from './client/apiError';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
 
 export type RequestState = {

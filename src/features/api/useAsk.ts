@@ -1,5 +1,5 @@
-import {useAppDispatch} from '../../redux/hooks';
-import type {AppThunk} from '../../redux/rootReducer';
+import {useAppDispatch} from '../redux/hooks';
+import type {AppThunk} from '../redux/rootReducer';
 
 type Endpoint<Input, Reply> = {
   initiate: (input: Input, options: {track: boolean}) => AppThunk<{unwrap: () => Promise<Reply>}>;
