@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import centres from './centres.json';
 import common from './common.json';
+import exporting from './exports.json';
 import followUps from './followUps.json';
 import imports from './imports.json';
 import medicines from './medicines.json';
@@ -8,7 +9,6 @@ import patients from './patients.json';
 import prescribing from './prescribing.json';
 import queue from './queue.json';
 import sending from './sending.json';
-import transfers from './transfers.json';
 
 /** Everything that a form or the server can object to, by code, in English. */
 export const PROBLEMS = {
@@ -20,9 +20,9 @@ export const PROBLEMS = {
   ...medicines,
   ...prescribing,
   ...centres,
+  ...exporting,
   ...followUps,
   ...sending,
-  ...transfers,
 };
 
 export type ProblemCode = keyof typeof PROBLEMS;

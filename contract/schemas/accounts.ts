@@ -4,6 +4,7 @@ import {clinicSchema} from './clinics';
 import {idField, instantField} from './common';
 
 export const ROLES = ['doctor', 'staff', 'patient', 'centre'] as const;
+export const TEAM = ['doctor', 'staff'] as const;
 export const CLINICAL_ROLES = ['doctor', 'staff', 'centre'] as const;
 
 export const memberSchema = z.object({

@@ -4,18 +4,18 @@ import {clinics} from '../../server/src/features/clinics/tables';
 import type {Place} from '../people';
 import {addCast, DEMO_CLINIC_ID} from './cast';
 import {seedCentres} from './centres';
-import {seedConsult} from './consult';
-import {seedDesk} from './desk';
 import {seedFollowUps} from './followUps';
 import {seedPastDays} from './pastDays';
+import {seedPatientsAndQueue} from './patientsAndQueue';
+import {seedPrescribing} from './prescribing';
 
 export const seedDemoOnce = async (place: Place) => {
   if (await place.db.$count(clinics, eq(clinics.id, DEMO_CLINIC_ID))) {
     return;
   }
   const cast = await addCast(place);
-  await seedDesk(cast);
-  await seedConsult(cast);
+  await seedPatientsAndQueue(cast);
+  await seedPrescribing(cast);
   await seedCentres(cast);
   await seedFollowUps(cast);
   await seedPastDays(cast);

@@ -1,23 +1,21 @@
 import type {Member, Role} from '../../contract/schemas/accounts';
 import type {Audience, ScreenEntry, TabEntry} from './screenEntry';
-import {accountsScreens} from './screenLists/accountsScreens';
-import {centresScreens} from './screenLists/centresScreens';
-import {consultScreens} from './screenLists/consultScreens';
-import {deskScreens} from './screenLists/deskScreens';
-import {importsScreens} from './screenLists/importsScreens';
-import {outboxScreens} from './screenLists/outboxScreens';
+import {accountScreens} from './screenLists/accountScreens';
+import {adminScreens} from './screenLists/adminScreens';
+import {centreScreens} from './screenLists/centreScreens';
 import {patientScreens} from './screenLists/patientScreens';
-import {transfersScreens} from './screenLists/transfersScreens';
+import {prescribingScreens} from './screenLists/prescribingScreens';
+import {queueScreens} from './screenLists/queueScreens';
+import {signInScreens} from './screenLists/signInScreens';
 
 const ALL_SCREENS = [
-  ...accountsScreens,
-  ...deskScreens,
-  ...consultScreens,
-  ...centresScreens,
+  ...signInScreens,
+  ...queueScreens,
+  ...prescribingScreens,
   ...patientScreens,
-  ...transfersScreens,
-  ...importsScreens,
-  ...outboxScreens,
+  ...centreScreens,
+  ...adminScreens,
+  ...accountScreens,
 ];
 
 const TAB_ORDER: Record<Role, readonly string[]> = {

@@ -1,19 +1,41 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 
-import {ROLES} from '../../../contract/schemas/accounts';
+import {TEAM} from '../../../contract/schemas/accounts';
 import type {ScreenEntry} from '../screenEntry';
 
 export const patientScreens: ScreenEntry[] = [
   {
-    name: 'Wait',
-    load: () => import('../../screens/patient/WaitScreen').then(m => m.WaitScreen),
-    path: 'wait',
-    titleKey: 'common:tabs.wait',
-    audience: ['patient'],
-    tab: {icon: Hourglass},
+    name: 'Patients',
+    load: () => import('../../screens/staff/PatientsScreen').then(m => m.PatientsScreen),
+    path: 'patients',
+    titleKey: 'common:tabs.patients',
+    audience: TEAM,
+    tab: {icon: Users},
+  },
+  {
+    name: 'PatientDetail',
+    load: () =>
+      import('../../screens/records/PatientDetailScreen').then(m => m.PatientDetailScreen),
+    path: 'patients/:patientId',
+    titleKey: 'records:patient.title',
+    audience: TEAM,
+  },
+  {
+    name: 'RegisterPatient',
+    load: () =>
+      import('../../screens/staff/RegisterPatientScreen').then(m => m.RegisterPatientScreen),
+    path: 'register',
+    titleKey: 'patients:register',
+    audience: TEAM,
+  },
+  {
+    name: 'MergePatients',
+    load: () => import('../../screens/staff/MergePatientsScreen').then(m => m.MergePatientsScreen),
+    path: 'patients/:patientId/merge',
+    titleKey: 'patients:merge.title',
+    audience: TEAM,
   },
   {
     name: 'MyRecords',
@@ -24,55 +46,11 @@ export const patientScreens: ScreenEntry[] = [
     tab: {icon: FolderHeart},
   },
   {
-    name: 'Profile',
-    load: () => import('../../screens/patient/ProfileScreen').then(m => m.ProfileScreen),
-    path: 'profile',
-    titleKey: 'common:tabs.profile',
-    audience: ['patient'],
-    tab: {icon: UserRound},
-  },
-  {
-    name: 'Notices',
-    load: () => import('../../screens/records/NoticesScreen').then(m => m.NoticesScreen),
-    path: 'notices',
-    titleKey: 'notices:title',
-    audience: ROLES,
-  },
-  {
     name: 'FollowUps',
     load: () => import('../../screens/staff/FollowUpsScreen').then(m => m.FollowUpsScreen),
     path: 'follow-ups',
     titleKey: 'common:tabs.followUps',
-    audience: ['staff', 'doctor'],
+    audience: TEAM,
     tab: {icon: CalendarDays},
-  },
-  {
-    name: 'DisplayLinks',
-    load: () => import('../../screens/staff/DisplayLinksScreen').then(m => m.DisplayLinksScreen),
-    path: 'displays',
-    titleKey: 'wait:displayLinks.title',
-    audience: ['admin'],
-  },
-  {
-    name: 'PrescriptionPdf',
-    load: () =>
-      import('../../screens/records/PrescriptionPdfScreen').then(m => m.PrescriptionPdfScreen),
-    path: 'prescriptions/:prescriptionId/pdf',
-    titleKey: 'wait:pdf.title',
-    audience: ROLES,
-  },
-  {
-    name: 'TokenLink',
-    load: () => import('../../screens/patient/TokenLinkScreen').then(m => m.TokenLinkScreen),
-    path: 't/:key',
-    titleKey: 'wait:token',
-    audience: ['public'],
-  },
-  {
-    name: 'Display',
-    load: () => import('../../screens/patient/DisplayScreen').then(m => m.DisplayScreen),
-    path: 'display/:key',
-    titleKey: 'wait:display.title',
-    audience: ['public'],
   },
 ];

@@ -1,24 +1,67 @@
 import type {NavigatorScreenParams, ParamListBase} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {AccountsRoutes} from './accountsRoutes';
-import type {CentresRoutes} from './centresRoutes';
-import type {ConsultRoutes} from './consultRoutes';
-import type {DeskRoutes} from './deskRoutes';
-import type {ImportsRoutes} from './importsRoutes';
-import type {OutboxRoutes} from './outboxRoutes';
-import type {PatientRoutes} from './patientRoutes';
-import type {TransfersRoutes} from './transfersRoutes';
+import type {ImportKind} from '../../../contract/schemas/imports';
 
 /** Every screen by name, with its parameters. `Home` is the member's tabs. */
-export type Routes = {Home: NavigatorScreenParams<ParamListBase> | undefined} & AccountsRoutes &
-  DeskRoutes &
-  ConsultRoutes &
-  CentresRoutes &
-  PatientRoutes &
-  TransfersRoutes &
-  ImportsRoutes &
-  OutboxRoutes;
+export type Routes = {
+  Home: NavigatorScreenParams<ParamListBase> | undefined;
+
+  Start: undefined;
+  Lock: undefined;
+  LinkRecord: undefined;
+  EmailSignIn: undefined;
+  PhoneSignIn: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: {token?: string} | undefined;
+  AcceptInvite: {token?: string} | undefined;
+  CreateClinic: undefined;
+
+  Queue: undefined;
+  Waitlist: undefined;
+  CheckIn: {doctorId?: string} | undefined;
+  Wait: undefined;
+  TokenLink: {key: string};
+  Display: {key: string};
+
+  Consultation: {visitId: string; patientId: string};
+  Prescription: {prescriptionId: string};
+  PrescriptionPdf: {prescriptionId: string};
+  Settings: undefined;
+  Groups: undefined;
+  GroupEditor: {groupId?: string} | undefined;
+  ClinicMedicines: undefined;
+
+  Patients: undefined;
+  PatientDetail: {patientId: string};
+  RegisterPatient: undefined;
+  MergePatients: {patientId: string};
+  MyRecords: undefined;
+  FollowUps: undefined;
+
+  Orders: undefined;
+  Incoming: undefined;
+  Done: undefined;
+  Order: {orderId: string};
+  Report: {reportId: string};
+  Dispense: {prescriptionId: string};
+  OwnCentre: undefined;
+
+  Admin: undefined;
+  Members: undefined;
+  Centres: undefined;
+  DisplayLinks: undefined;
+  Summary: undefined;
+  AuditLog: undefined;
+  Import: {kind: ImportKind; importId?: string};
+  Export: undefined;
+
+  Account: undefined;
+  Profile: undefined;
+  Sessions: undefined;
+  Notices: undefined;
+  Outbox: undefined;
+};
 
 export type RouteName = keyof Routes;
 

@@ -15,7 +15,7 @@ import {AuditRow} from '../../widgets/audit/AuditRow';
 import {foldRepeats} from '../../widgets/audit/foldRepeats';
 
 export const AuditLogScreen = () => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('audit');
   const {day} = useFormats();
   const today = useToday();
   const [filters, setFilters] = useState<ChosenFilters>({});
@@ -27,14 +27,14 @@ export const AuditLogScreen = () => {
   const empty =
     patient || member || dates
       ? {
-          title: t('audit.noMatch'),
-          text: t('audit.noMatchHelp'),
-          action: {label: t('audit.clearFilters'), onPress: () => setFilters({})},
+          title: t('noMatch'),
+          text: t('noMatchHelp'),
+          action: {label: t('clearFilters'), onPress: () => setFilters({})},
         }
-      : {title: t('audit.empty'), text: t('audit.emptyHelp')};
+      : {title: t('empty'), text: t('emptyHelp')};
 
   return (
-    <Screen title={t('audit.title')}>
+    <Screen title={t('title')}>
       <DataList
         source={{...source, items}}
         header={<AuditFilterBar value={filters} onChange={setFilters} />}

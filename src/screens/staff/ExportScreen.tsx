@@ -23,26 +23,26 @@ const CONTENTS = [
 ] as const;
 
 export const ExportScreen = () => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('exports');
   const {progress, downloadClinic} = useDownload();
 
   return (
-    <ScrollScreen title={t('export.title')} width="form">
+    <ScrollScreen title={t('title')} width="form">
       <Card variant="text">
-        <Text variant="title">{t('export.heading')}</Text>
-        <Text tone="secondary">{t('export.intro')}</Text>
+        <Text variant="title">{t('heading')}</Text>
+        <Text tone="secondary">{t('intro')}</Text>
         {CONTENTS.map(({part, icon}) => (
           <ListRow
             key={part}
             leading={<IconDisc icon={icon} />}
-            title={t(`export.contents.${part}.title`)}
-            subtitle={t(`export.contents.${part}.text`)}
+            title={t(`contents.${part}.title`)}
+            subtitle={t(`contents.${part}.text`)}
             style={styles.part}
           />
         ))}
-        <Notice tone="warning" text={t('export.caution')} />
+        <Notice tone="warning" text={t('caution')} />
         <Button
-          label={t('export.download')}
+          label={t('download')}
           icon={Download}
           onPress={downloadClinic}
           style={styles.button}

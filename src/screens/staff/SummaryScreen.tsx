@@ -16,7 +16,7 @@ import {type ChosenPeriod, PeriodPicker} from '../../widgets/summary/PeriodPicke
 import {SummaryFigures} from '../../widgets/summary/SummaryFigures';
 
 export const SummaryScreen = () => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('summary');
   const today = useToday();
   const page = useRef<ScrollView>(null);
   const [{period, date}, choose] = useState<ChosenPeriod>({period: 'day', date: today});
@@ -29,7 +29,7 @@ export const SummaryScreen = () => {
   };
 
   return (
-    <Screen title={t('summary.title')} width="full">
+    <Screen title={t('title')} width="full">
       <ScrollView ref={page} refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <Gutter>
           <PeriodPicker period={period} date={date} onChange={choose} />

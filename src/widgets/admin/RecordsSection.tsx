@@ -11,34 +11,38 @@ import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 
 export const RecordsSection = () => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation(['admin', 'audit', 'exports', 'summary']);
   const {navigate} = useAppNavigation();
 
   return (
     <>
-      <SectionHeading title={t('rows.title')} />
+      <SectionHeading title={t('records.title')} />
       <Card variant="rows">
         <SettingsRow
           icon={ChartColumn}
-          label={t('summary.title')}
+          label={t('summary:title')}
           onPress={() => navigate('Summary')}
         />
         <SettingsRow
           icon={ScrollText}
-          label={t('audit.title')}
+          label={t('audit:title')}
           onPress={() => navigate('AuditLog')}
         />
         <SettingsRow
           icon={FileUser}
-          label={t('rows.importPatients')}
+          label={t('records.importPatients')}
           onPress={() => navigate('Import', {kind: 'patients'})}
         />
         <SettingsRow
           icon={FileUp}
-          label={t('rows.importMedicines')}
+          label={t('records.importMedicines')}
           onPress={() => navigate('Import', {kind: 'medicines'})}
         />
-        <SettingsRow icon={Download} label={t('export.title')} onPress={() => navigate('Export')} />
+        <SettingsRow
+          icon={Download}
+          label={t('exports:title')}
+          onPress={() => navigate('Export')}
+        />
       </Card>
     </>
   );

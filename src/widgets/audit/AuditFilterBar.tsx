@@ -23,7 +23,7 @@ export type ChosenFilters = {patient?: Person; member?: Person; dates?: DateRang
 type AuditFilterBarProps = {value: ChosenFilters; onChange: (filters: ChosenFilters) => void};
 
 export const AuditFilterBar = ({value, onChange}: AuditFilterBarProps) => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('audit');
   const {date} = useFormats();
   const [open, setOpen] = useState<Filter>();
   const {patient, member, dates} = value;
@@ -48,8 +48,8 @@ export const AuditFilterBar = ({value, onChange}: AuditFilterBarProps) => {
         tone="accent"
         isCompact
         isSelected={!!name}
-        label={name ?? t(`audit.filters.${filter}`)}
-        accessibilityLabel={name && t('audit.removeFilter', {name})}
+        label={name ?? t(`filters.${filter}`)}
+        accessibilityLabel={name && t('removeFilter', {name})}
         trailingIcon={name ? X : ChevronDown}
         onPress={() => (name ? change({[filter]: undefined}) : setOpen(filter))}
       />
@@ -60,7 +60,7 @@ export const AuditFilterBar = ({value, onChange}: AuditFilterBarProps) => {
     <Gutter>
       <ChipRow>{FILTERS.map(renderChip)}</ChipRow>
       {open === 'patient' && (
-        <Sheet title={t('audit.filters.patient')} onClose={close} hasList>
+        <Sheet title={t('filters.patient')} onClose={close} hasList>
           <PatientPicker onPick={picked => change({patient: picked})} />
         </Sheet>
       )}

@@ -18,7 +18,7 @@ const RECENT_SPANS_DAYS = [7, 30];
 type DateRangeSheetProps = {onPick: (range: DateRange) => void; onClose: () => void};
 
 export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
-  const {t} = useTranslation(['transfers', 'common']);
+  const {t} = useTranslation(['audit', 'common']);
   const today = useToday();
   const yesterday = shiftDate(today, -1);
   const {control, handleSubmit} = useForm({
@@ -29,7 +29,7 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
     {label: t('common:day.today'), from: today, to: today},
     {label: t('common:day.yesterday'), from: yesterday, to: yesterday},
     ...RECENT_SPANS_DAYS.map(days => ({
-      label: t('audit.lastDays', {days}),
+      label: t('lastDays', {days}),
       from: shiftDate(today, 1 - days),
       to: today,
     })),
@@ -37,16 +37,16 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
 
   return (
     <Sheet
-      title={t('audit.filters.dates')}
+      title={t('filters.dates')}
       onClose={onClose}
-      footer={<Button label={t('audit.show')} onPress={handleSubmit(range => onPick(range))} />}>
+      footer={<Button label={t('show')} onPress={handleSubmit(range => onPick(range))} />}>
       <ChipRow style={styles.shortcuts}>
         {shortcuts.map(({label, ...range}) => (
           <Chip key={label} label={label} isCompact onPress={() => onPick(range)} />
         ))}
       </ChipRow>
-      <FormDateField control={control} name="from" label={t('audit.from')} max={today} />
-      <FormDateField control={control} name="to" label={t('audit.to')} max={today} />
+      <FormDateField control={control} name="from" label={t('from')} max={today} />
+      <FormDateField control={control} name="to" label={t('to')} max={today} />
     </Sheet>
   );
 };

@@ -15,11 +15,11 @@ type MemberFilterSheetProps = {
 };
 
 export const MemberFilterSheet = ({onPick, onClose}: MemberFilterSheetProps) => {
-  const {t} = useTranslation(['transfers', 'common']);
+  const {t} = useTranslation(['audit', 'common']);
   const source = useListSource<AuditedMember>(useAuditedMembersQuery());
 
   return (
-    <Sheet title={t('audit.filters.member')} onClose={onClose} hasList>
+    <Sheet title={t('filters.member')} onClose={onClose} hasList>
       <DataList
         source={source}
         keyOf={member => member.id}
@@ -31,7 +31,7 @@ export const MemberFilterSheet = ({onPick, onClose}: MemberFilterSheetProps) => 
             onPress={() => onPick({id, name})}
           />
         )}
-        empty={{icon: UsersRound, text: t('audit.noMembers')}}
+        empty={{icon: UsersRound, text: t('noMembers')}}
       />
     </Sheet>
   );

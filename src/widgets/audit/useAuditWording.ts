@@ -4,7 +4,7 @@ import type {AuditLogEntry} from '../../../contract/schemas/audit';
 import {useFormats} from '../../features/localisation/useFormats';
 
 export const useAuditWording = (entry: AuditLogEntry) => {
-  const {t, i18n} = useTranslation(['transfers', 'common']);
+  const {t, i18n} = useTranslation(['audit', 'common']);
   const formats = useFormats();
   const {action, member} = entry;
 
@@ -12,18 +12,18 @@ export const useAuditWording = (entry: AuditLogEntry) => {
     if (member) {
       return `${member.displayName} · ${entry.centreName ?? t(`common:roles.${member.role}`)}`;
     }
-    return entry.isOutsider ? t('audit.outsider') : undefined;
+    return entry.isOutsider ? t('outsider') : undefined;
   };
 
   const describeDetail = (detail: string) => {
     if (action.endsWith('.viewedOffline')) {
-      return t('audit.viewedAt', {time: formats.dateTime(detail, entry.utcOffsetMin)});
+      return t('viewedAt', {time: formats.dateTime(detail, entry.utcOffsetMin)});
     }
     if (action.startsWith('followUp.')) {
-      return t('audit.due', {date: formats.date(detail)});
+      return t('due', {date: formats.date(detail)});
     }
     if (action === 'clinic.edited' || action.startsWith('import.')) {
-      const subjects: Record<string, string> = t('audit.subjects', {returnObjects: true});
+      const subjects: Record<string, string> = t('subjects', {returnObjects: true});
       return detail.replace(/\w+/g, name => subjects[name] ?? name);
     }
     return detail;
@@ -31,7 +31,7 @@ export const useAuditWording = (entry: AuditLogEntry) => {
 
   return {
     // A phone can be a release behind its server.
-    what: i18n.exists(`transfers:audit.actions.${action}`) ? t(`audit.actions.${action}`) : action,
+    what: i18n.exists(`audit:actions.${action}`) ? t(`actions.${action}`) : action,
     who: describeActor(),
     detail: entry.detail && describeDetail(entry.detail),
     time: formats.time(entry.at, entry.utcOffsetMin),

@@ -16,7 +16,7 @@ type ExportPatientCardProps = {
 
 /** Shown only to an admin. */
 export const ExportPatientCard = ({patient}: ExportPatientCardProps) => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('exports');
   const member = useMember();
   const {progress, downloadPatient} = useDownload();
   const [isPicking, setIsPicking] = useState(false);
@@ -30,12 +30,12 @@ export const ExportPatientCard = ({patient}: ExportPatientCardProps) => {
     <Card>
       <SettingsRow
         icon={FileDown}
-        label={t(patient ? 'export.thisPatient' : 'export.onePatient')}
-        detail={progress ?? t('export.bundle')}
+        label={t(patient ? 'thisPatient' : 'onePatient')}
+        detail={progress ?? t('bundle')}
         onPress={() => !progress && start()}
       />
       {isPicking && (
-        <Sheet title={t('export.onePatient')} onClose={() => setIsPicking(false)} hasList>
+        <Sheet title={t('onePatient')} onClose={() => setIsPicking(false)} hasList>
           <PatientPicker
             onPick={picked => {
               setIsPicking(false);

@@ -18,7 +18,7 @@ const REFUSALS = new Map([
 ]);
 
 export const useDownload = () => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('exports');
   const {fileSize} = useFormats();
   const {output} = useDevice();
   const {getToken} = useSessionControl();
@@ -28,7 +28,7 @@ export const useDownload = () => {
 
   const showFailure = (status: number | null) => {
     if (status === null || status === 429) {
-      toaster.error(t(status ? 'export.tooOften' : 'export.cutOff'));
+      toaster.error(t(status ? 'tooOften' : 'cutOff'));
     } else {
       toaster.problem({code: REFUSALS.get(status) ?? 'server_fault'});
     }
@@ -41,7 +41,7 @@ export const useDownload = () => {
       if (
         (await output.download({...file, path, token: getToken() ?? '', onProgress})) === 'done'
       ) {
-        toaster.success(t('export.saved', {name: file.name}));
+        toaster.success(t('saved', {name: file.name}));
       }
     } catch (error) {
       showFailure(error instanceof DownloadError ? error.status : null);
@@ -51,7 +51,7 @@ export const useDownload = () => {
 
   return {
     /** A sentence, while a download runs. */
-    progress: receivedSize && t('export.received', {size: receivedSize}),
+    progress: receivedSize && t('received', {size: receivedSize}),
     downloadClinic: () => download('/exports/clinic', archiveFile(today)),
     downloadPatient: ({id, code}: {id: string; code: string}) =>
       download(`/exports/patients/${id}`, bundleFile(code)),

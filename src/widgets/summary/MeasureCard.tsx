@@ -15,7 +15,7 @@ import {useSlotName} from './useSlotName';
 type MeasureCardProps = {measure: Measure; summary: Summary};
 
 export const MeasureCard = ({measure, summary}: MeasureCardProps) => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('summary');
   const nameOf = useSlotName();
   const {title, icon, tone, read, format, explain} = measure;
   const {period, total, earlier, slots} = summary;
@@ -39,14 +39,14 @@ export const MeasureCard = ({measure, summary}: MeasureCardProps) => {
         {hasActivity(earlier) && read(earlier) !== null && (
           <View style={styles.earlier}>
             <Text variant="caption" tone="secondary">
-              {t(`summary.earlier.${period}`)}
+              {t(`earlier.${period}`)}
             </Text>
             <Text variant="label">{showMeasure(measure, earlier)}</Text>
           </View>
         )}
       </View>
       <Text variant="small" tone="secondary" style={hasBars && styles.aboveChart}>
-        {value === null ? t('summary.notes.none') : explain(total)}
+        {value === null ? t('notes.none') : explain(total)}
       </Text>
       {hasBars && (
         <BarChart
@@ -54,7 +54,7 @@ export const MeasureCard = ({measure, summary}: MeasureCardProps) => {
           bars={bars}
           color={tones[tone].text}
           format={format}
-          tallestCaption={t('summary.highest')}
+          tallestCaption={t('highest')}
         />
       )}
       {/* Follow-ups have no hour, so a day shows their share as a single bar. */}

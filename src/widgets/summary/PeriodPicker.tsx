@@ -20,7 +20,7 @@ export type ChosenPeriod = {period: SummaryPeriod; date: string};
 type PeriodPickerProps = ChosenPeriod & {onChange: (chosen: ChosenPeriod) => void};
 
 export const PeriodPicker = ({period, date, onChange}: PeriodPickerProps) => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('summary');
   const {DatePicker} = useDevice();
   const {month, weekdayDate} = useFormats();
   const today = useToday();
@@ -31,7 +31,7 @@ export const PeriodPicker = ({period, date, onChange}: PeriodPickerProps) => {
   return (
     <View style={styles.picker}>
       <SegmentedTabs
-        options={SUMMARY_PERIODS.map(value => ({value, label: t(`summary.periods.${value}`)}))}
+        options={SUMMARY_PERIODS.map(value => ({value, label: t(`periods.${value}`)}))}
         value={period}
         onChange={chosen => onChange({period: chosen, date})}
         style={styles.half}
@@ -40,7 +40,7 @@ export const PeriodPicker = ({period, date, onChange}: PeriodPickerProps) => {
         <IconButton
           icon={ChevronLeft}
           variant="tint"
-          label={t(`summary.previous.${period}`)}
+          label={t(`previous.${period}`)}
           onPress={() => goTo(shiftPeriod(period, date, -1))}
         />
         <Chip
@@ -53,14 +53,14 @@ export const PeriodPicker = ({period, date, onChange}: PeriodPickerProps) => {
         <IconButton
           icon={ChevronRight}
           variant="tint"
-          label={t(`summary.next.${period}`)}
+          label={t(`next.${period}`)}
           isDisabled={periodOf(period, date).to >= today}
           onPress={() => goTo(shiftPeriod(period, date, 1))}
         />
       </View>
       <DatePicker
         isOpen={isPicking}
-        title={t('summary.pickDay')}
+        title={t('pickDay')}
         value={date}
         max={today}
         onPick={day => {

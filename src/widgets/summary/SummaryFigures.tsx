@@ -16,16 +16,14 @@ import {useSlotName} from './useSlotName';
 type SummaryFiguresProps = {summary: Summary; onOpenDay: (date: string) => void};
 
 export const SummaryFigures = ({summary, onOpenDay}: SummaryFiguresProps) => {
-  const {t} = useTranslation('transfers');
+  const {t} = useTranslation('summary');
   const {weekdayDate} = useFormats();
   const nameOf = useSlotName();
   const measures = Object.values(useMeasures());
   const slots = summary.slots.filter(hasActivity);
 
   if (!hasActivity(summary.total)) {
-    return (
-      <EmptyState icon={ChartColumn} title={t('summary.empty')} text={t('summary.emptyHelp')} />
-    );
+    return <EmptyState icon={ChartColumn} title={t('empty')} text={t('emptyHelp')} />;
   }
   return (
     <>
@@ -36,7 +34,7 @@ export const SummaryFigures = ({summary, onOpenDay}: SummaryFiguresProps) => {
       </View>
       {summary.doctors.length > 1 && (
         <>
-          <SectionHeading title={t('summary.byDoctor')} />
+          <SectionHeading title={t('byDoctor')} />
           <Card variant="rows">
             {summary.doctors.map(doctor => (
               <FigureRow key={doctor.id} name={doctor.displayName} figures={doctor} />
@@ -44,7 +42,7 @@ export const SummaryFigures = ({summary, onOpenDay}: SummaryFiguresProps) => {
           </Card>
         </>
       )}
-      {slots.length > 0 && <SectionHeading title={t(`summary.bySlot.${summary.period}`)} />}
+      {slots.length > 0 && <SectionHeading title={t(`bySlot.${summary.period}`)} />}
       <Card variant="rows">
         {slots.map(slot =>
           slot.hour === null ? (

@@ -31,7 +31,7 @@ export const hasActivity = ({seen, tokens, waitMin, followUpsDue, results}: Figu
   seen + tokens + followUpsDue + results > 0 || waitMin !== null;
 
 export const useMeasures = () => {
-  const {t} = useTranslation('transfers', {keyPrefix: 'summary'});
+  const {t} = useTranslation('summary');
   const {minutes, number} = useFormats();
 
   return {

@@ -4,9 +4,9 @@ import {validate} from '../../../server/src/shared/refusals/validate';
 import {accountRoutes} from './accountRoutes';
 import {centreRoutes} from './centreRoutes';
 import {consultingRoutes} from './consultingRoutes';
-import {deskRoutes} from './deskRoutes';
+import {patientAndQueueRoutes} from './patientAndQueueRoutes';
 
-const ROUTES = {...accountRoutes, ...deskRoutes, ...consultingRoutes, ...centreRoutes};
+const ROUTES = {...accountRoutes, ...patientAndQueueRoutes, ...consultingRoutes, ...centreRoutes};
 const ID = /[0-9a-f-]{36}/;
 
 const authorise = ({data, now, token}, roles) => {

@@ -1,8 +1,10 @@
 import accounts from './accounts.json';
 import admin from './admin.json';
+import audit from './audit.json';
 import centres from './centres.json';
 import common from './common.json';
 import device from './device.json';
+import exporting from './exports.json';
 import followUps from './followUps.json';
 import imports from './imports.json';
 import medicines from './medicines.json';
@@ -12,16 +14,18 @@ import patients from './patients.json';
 import prescribing from './prescribing.json';
 import queue from './queue.json';
 import records from './records.json';
-import transfers from './transfers.json';
+import summary from './summary.json';
 import wait from './wait.json';
 import {problems} from './problems/problems';
 
 export const hindi = {
   accounts,
   admin,
+  audit,
   centres,
   common,
   device,
+  exports: exporting,
   followUps,
   imports,
   medicines,
@@ -31,7 +35,7 @@ export const hindi = {
   prescribing,
   queue,
   records,
-  transfers,
+  summary,
   wait,
   problems,
 };

@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import centres from './centres.json';
 import common from './common.json';
+import exporting from './exports.json';
 import followUps from './followUps.json';
 import imports from './imports.json';
 import medicines from './medicines.json';
@@ -8,12 +9,12 @@ import patients from './patients.json';
 import prescribing from './prescribing.json';
 import queue from './queue.json';
 import sending from './sending.json';
-import transfers from './transfers.json';
 
 export const problems = {
   ...accounts,
   ...centres,
   ...common,
+  ...exporting,
   ...followUps,
   ...imports,
   ...medicines,
@@ -21,5 +22,4 @@ export const problems = {
   ...prescribing,
   ...queue,
   ...sending,
-  ...transfers,
 };

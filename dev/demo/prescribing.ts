@@ -45,7 +45,7 @@ const storyOf = (patient: PatientRow, place: number, years: number) => {
 };
 
 // Past days cannot be made through the API, so these rows are written directly.
-export const seedConsult = async ({place: {db, clock}, clinicId, ...cast}: Cast) => {
+export const seedPrescribing = async ({place: {db, clock}, clinicId, ...cast}: Cast) => {
   const clinic = foundOrDenied(await db.select().from(clinics).where(eq(clinics.id, clinicId)));
   const pharmacy = foundOrDenied(
     await db.select().from(centres).where(eq(centres.id, cast.pharmacy.centreId)),

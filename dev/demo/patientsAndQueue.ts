@@ -100,7 +100,7 @@ const SECOND_QUEUE: Arrival[] = [
 
 const CONSULTATION_MIN = 9;
 
-export const seedDesk = async ({
+export const seedPatientsAndQueue = async ({
   place,
   clinicId,
   desk,

@@ -21,7 +21,7 @@ const placed = ({data, now, clinic}) => withPlaces(data.entries, {...clinic, now
 
 const present = (call, entry) => find(call, placed(call), entry.id);
 
-export const deskRoutes = {
+export const patientAndQueueRoutes = {
   'GET /patients': {
     allow: TEAM,
     handle: (call, {q}) => {

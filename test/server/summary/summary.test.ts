@@ -21,19 +21,17 @@ const openClinic = async () => {
   const addToken = async (date, status, ...times) => {
     const [arrivedAt, calledAt, closedAt] = times.map(time => inIndia(date, time));
     const joinedAt = inIndia(date, '00:00');
-    await db
-      .insert(waitEntries)
-      .values({
-        ...owners,
-        date,
-        token: ++token,
-        orderKey: token,
-        status,
-        joinedAt,
-        arrivedAt,
-        calledAt,
-        closedAt,
-      });
+    await db.insert(waitEntries).values({
+      ...owners,
+      date,
+      token: ++token,
+      orderKey: token,
+      status,
+      joinedAt,
+      arrivedAt,
+      calledAt,
+      closedAt,
+    });
     if (status === 'done') {
       await db.insert(visits).values({...owners, date, status, createdAt: calledAt});
     }
@@ -85,19 +83,17 @@ test('a follow-up is missed only once its day has passed', async () => {
   const {owners, summary} = await openClinic();
   const {from: today} = await summary('');
   const at = new Date().toISOString();
-  await db
-    .insert(followUps)
-    .values(
-      ['2024-02-10', today].flatMap(dueDate =>
-        ['completed', 'scheduled', 'rescheduled', 'cancelled'].map(status => ({
-          ...owners,
-          dueDate,
-          status,
-          datedAt: at,
-          createdAt: at,
-        })),
-      ),
-    );
+  await db.insert(followUps).values(
+    ['2024-02-10', today].flatMap(dueDate =>
+      ['completed', 'scheduled', 'rescheduled', 'cancelled'].map(status => ({
+        ...owners,
+        dueDate,
+        status,
+        datedAt: at,
+        createdAt: at,
+      })),
+    ),
+  );
 
   expect((await summary('date=2024-02-10')).total).toMatchObject({
     followUpsDue: 3,

@@ -2,10 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Inbox from 'lucide-react-native/icons/inbox';
 
+import {ROLES} from '../../../contract/schemas/accounts';
 import {useInboxCount} from '../../features/api/orders/useInboxCount';
 import type {ScreenEntry} from '../screenEntry';
 
-export const centresScreens: ScreenEntry[] = [
+export const centreScreens: ScreenEntry[] = [
   {
     name: 'Orders',
     load: () => import('../../screens/doctor/OrdersScreen').then(m => m.OrdersScreen),
@@ -42,7 +43,7 @@ export const centresScreens: ScreenEntry[] = [
     load: () => import('../../screens/records/ReportScreen').then(m => m.ReportScreen),
     path: 'reports/:reportId',
     titleKey: 'centres:report.title',
-    audience: ['doctor', 'staff', 'patient', 'centre'],
+    audience: ROLES,
   },
   {
     name: 'Dispense',
@@ -57,12 +58,5 @@ export const centresScreens: ScreenEntry[] = [
     path: 'centre',
     titleKey: 'centres:own.title',
     audience: ['centre'],
-  },
-  {
-    name: 'Centres',
-    load: () => import('../../screens/staff/CentresScreen').then(m => m.CentresScreen),
-    path: 'centres',
-    titleKey: 'centres:partners.title',
-    audience: ['admin'],
   },
 ];

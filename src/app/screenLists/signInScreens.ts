@@ -1,8 +1,6 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-
 import type {ScreenEntry} from '../screenEntry';
 
-export const accountsScreens: ScreenEntry[] = [
+export const signInScreens: ScreenEntry[] = [
   {
     name: 'Start',
     load: () => import('../../screens/auth/StartScreen').then(m => m.StartScreen),
@@ -65,34 +63,5 @@ export const accountsScreens: ScreenEntry[] = [
     path: 'new-clinic',
     titleKey: 'accounts:newClinic.title',
     audience: ['signedOut'],
-  },
-  {
-    name: 'Admin',
-    load: () => import('../../screens/staff/AdminScreen').then(m => m.AdminScreen),
-    path: 'admin',
-    titleKey: 'common:tabs.admin',
-    audience: ['staff', 'admin'],
-    tab: {icon: ShieldCheck},
-  },
-  {
-    name: 'Members',
-    load: () => import('../../screens/staff/MembersScreen').then(m => m.MembersScreen),
-    path: 'members',
-    titleKey: 'admin:members.title',
-    audience: ['admin', 'centreAdmin'],
-  },
-  {
-    name: 'Account',
-    load: () => import('../../screens/account/AccountScreen').then(m => m.AccountScreen),
-    path: 'account',
-    titleKey: 'accounts:account.title',
-    audience: ['doctor', 'staff', 'patient', 'centre'],
-  },
-  {
-    name: 'Sessions',
-    load: () => import('../../screens/account/SessionsScreen').then(m => m.SessionsScreen),
-    path: 'sessions',
-    titleKey: 'accounts:sessions.title',
-    audience: ['doctor', 'staff', 'patient', 'centre'],
   },
 ];

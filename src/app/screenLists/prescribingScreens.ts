@@ -1,8 +1,9 @@
 import Settings from 'lucide-react-native/icons/settings';
 
+import {ROLES} from '../../../contract/schemas/accounts';
 import type {ScreenEntry} from '../screenEntry';
 
-export const consultScreens: ScreenEntry[] = [
+export const prescribingScreens: ScreenEntry[] = [
   {
     name: 'Consultation',
     load: () => import('../../screens/doctor/ConsultationScreen').then(m => m.ConsultationScreen),
@@ -11,19 +12,19 @@ export const consultScreens: ScreenEntry[] = [
     audience: ['doctor'],
   },
   {
-    name: 'PatientDetail',
-    load: () =>
-      import('../../screens/records/PatientDetailScreen').then(m => m.PatientDetailScreen),
-    path: 'patients/:patientId',
-    titleKey: 'records:patient.title',
-    audience: ['doctor', 'staff'],
-  },
-  {
     name: 'Prescription',
     load: () => import('../../screens/records/PrescriptionScreen').then(m => m.PrescriptionScreen),
     path: 'prescriptions/:prescriptionId',
     titleKey: 'records:prescription.title',
     audience: ['doctor', 'staff', 'patient'],
+  },
+  {
+    name: 'PrescriptionPdf',
+    load: () =>
+      import('../../screens/records/PrescriptionPdfScreen').then(m => m.PrescriptionPdfScreen),
+    path: 'prescriptions/:prescriptionId/pdf',
+    titleKey: 'wait:pdf.title',
+    audience: ROLES,
   },
   {
     name: 'Settings',

@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 
 import {ROUTES} from '../../../server/src/features/features';
 import {auditLog} from '../../../server/src/shared/audit/tables';
-import text from '../../../src/features/localisation/en/transfers.json';
+import text from '../../../src/features/localisation/en/audit.json';
 import {PARACETAMOL, startConsulting} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -119,5 +119,5 @@ test("dates are the clinic's, and pages lose nothing among entries of one moment
 // The type check covers every other action.
 test('the app has words for each kind of refusal that a route logs', () => {
   const subjects = ROUTES.flatMap(route => route.auditRefusals?.subject ?? []);
-  expect(subjects.filter(subject => !text.audit.actions[subject]?.refused)).toEqual([]);
+  expect(subjects.filter(subject => !text.actions[subject]?.refused)).toEqual([]);
 });

@@ -1,8 +1,0 @@
-export type DeskRoutes = {
-  Waitlist: undefined;
-  Queue: undefined;
-  Patients: undefined;
-  CheckIn: {doctorId?: string} | undefined;
-  RegisterPatient: undefined;
-  MergePatients: {patientId: string};
-};

@@ -1,1 +1,0 @@
-export type OutboxRoutes = {Outbox: undefined};

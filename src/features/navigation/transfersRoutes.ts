@@ -1,1 +1,0 @@
-export type TransfersRoutes = {AuditLog: undefined; Summary: undefined; Export: undefined};
