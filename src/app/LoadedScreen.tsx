@@ -6,11 +6,32 @@ import {ScreenBoundary, ScreenFailure} from './ScreenBoundary';
 
 type NavigatorProps = {route: unknown; navigation: unknown};
 
+const FIRST_SCREEN_MS = 1500;
+
 const loaded = new Map<ScreenEntry, ComponentType<NavigatorProps>>();
 
-export const loadScreen = async (entry: ScreenEntry) => {
+const loadScreen = async (entry: ScreenEntry) => {
   // The entry's own type has already matched the component to its route.
   loaded.set(entry, (await entry.load()) as ComponentType<NavigatorProps>);
+};
+
+/**
+ * So that no tap waits for code. One at a time, after the first screen, which leaves the connection
+ * to its reads. A screen that fails here is tried again when opened. Returns its stop.
+ */
+export const loadScreensAhead = (entries: ScreenEntry[]) => {
+  let isStopped = false;
+  const timer = setTimeout(async () => {
+    for (const entry of entries) {
+      if (!isStopped) {
+        await loadScreen(entry).catch(() => {});
+      }
+    }
+  }, FIRST_SCREEN_MS);
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+  };
 };
 
 /**

@@ -14,7 +14,7 @@ import type {Routes} from '../features/navigation/routes';
 import {useDevice} from '../shared/device/useDevice';
 import {colors} from '../shared/theme/colors';
 import {firstRouteOf, isOnPublicScreen, linkConfigOf} from './linking';
-import {loadScreen} from './LoadedScreen';
+import {loadScreensAhead} from './LoadedScreen';
 import {openTab} from './openTab';
 import type {ScreenPlan} from './planScreens';
 import {RootStack} from './RootStack';
@@ -86,10 +86,7 @@ export const Navigation = ({plan, memberId, trail, children}: NavigationProps) =
     trail.hasStarted = true;
     if (memberId) {
       trail.waitingPath = undefined;
-      // Fetched ahead, so that no tap waits for code. A screen that fails here retries when opened.
-      void Promise.allSettled(plan.tabs.map(loadScreen)).then(() =>
-        Promise.allSettled(plan.stack.map(loadScreen)),
-      );
+      return loadScreensAhead([...plan.tabs, ...plan.stack]);
     }
   }, [trail, memberId, plan]);
 

@@ -45,7 +45,7 @@ const scoreMisspelt = (sound: string, postings: Postings) => {
   return fewest === 1 ? SCORES.slip : SCORES.twoSlips;
 };
 
-const indexWords = (entries: readonly Searchable[]) => {
+const createWordIndex = () => {
   const byWord = new Map<string, Postings>();
   const byInitial = new Map<string, Postings[]>();
   const postingsOf = (word: string) => {
@@ -66,15 +66,19 @@ const indexWords = (entries: readonly Searchable[]) => {
     phrases.set(phrase, words);
     words.forEach(postings => postings.places[2].push(at));
   };
-  entries.forEach(({name, form = '', strength, synonyms, ingredients = []}, at) => {
+  const add = ({name, form = '', strength, synonyms, ingredients = []}: Searchable, at: number) => {
     splitWords(name).forEach((word, place) => postingsOf(word).places[place ? 1 : 0].push(at));
     addPhrase(form, at);
     addPhrase(strength ?? '', at);
     synonyms.forEach(synonym => addPhrase(synonym, at));
     ingredients.forEach(ingredient => addPhrase(ingredient.name, at));
-  });
-  return byInitial;
+  };
+  return {byInitial, add};
 };
+
+const leaningOf = ({source, ingredients = []}: Searchable) =>
+  (source === 'clinic' ? OWN_MEDICINE_BONUS : 0) -
+  EXTRA_INGREDIENT_COST * Math.min(4, Math.max(0, ingredients.length - 1));
 
 /** Misspellings are tried only for a term that starts no word, so look-alikes stay out of sight. */
 const matchWords = (term: string, byInitial: Map<string, Postings[]>) => {
@@ -96,16 +100,18 @@ const matchWords = (term: string, byInitial: Map<string, Postings[]>) => {
 
 /**
  * Indexes medicines and returns their search: best first, by name, brand, synonym or ingredient,
- * in any word order. Equal matches keep the list's order.
+ * in any word order. Equal matches keep the list's order. The first search indexes whatever
+ * `indexMore` has not.
  */
 export const createMedicineSearch = <Entry extends Searchable>(entries: readonly Entry[]) => {
-  const byInitial = indexWords(entries);
-  const leanings = Int8Array.from(
-    entries,
-    ({source, ingredients = []}) =>
-      (source === 'clinic' ? OWN_MEDICINE_BONUS : 0) -
-      EXTRA_INGREDIENT_COST * Math.min(4, Math.max(0, ingredients.length - 1)),
-  );
+  const {byInitial, add} = createWordIndex();
+  const leanings: number[] = [];
+
+  const indexMore = (count: number) =>
+    entries.slice(leanings.length, leanings.length + count).forEach(entry => {
+      add(entry, leanings.length);
+      leanings.push(leaningOf(entry));
+    });
 
   const scoreTerm = (term: string) => {
     const scores = new Uint8Array(entries.length);
@@ -139,13 +145,16 @@ export const createMedicineSearch = <Entry extends Searchable>(entries: readonly
     return byScore.reverse().flat().slice(0, limit);
   };
 
-  return (query: string, limit: number): Entry[] => {
+  const search = (query: string, limit: number): Entry[] => {
+    indexMore(entries.length);
     const terms = splitQuery(query);
     const found = rank(terms, limit);
     // A medicine is still offered when the list has it in another strength or form.
     const names = terms.filter(term => !isNumber(term) && !FORM_OR_UNIT.test(term));
     return found.length === 0 && names.length < terms.length ? rank(names, limit) : found;
   };
+
+  return Object.assign(search, {indexMore});
 };
 
 /** The brand or synonym that a query found a medicine by, to show beside its name. */

@@ -24,6 +24,7 @@ export type RecordSource<Data> = LoadState & {data: Data | undefined};
 export const useRecordSource = <Data>(query: Query<Data>): RecordSource<Data> => {
   const {currentData, error, isFetching, isUninitialized, refetch} = query;
   const isOffline = useIsOffline() || isUnreachable(error);
+  const isLoading = isFetching && currentData === undefined && !error;
   const refresh = useCallback(
     () => (isUninitialized ? undefined : refetch()),
     [isUninitialized, refetch],
@@ -32,9 +33,8 @@ export const useRecordSource = <Data>(query: Query<Data>): RecordSource<Data> =>
   return useMemo(() => {
     const problem = error && !isUnreachable(error) ? toApiError(error) : undefined;
     const data = problem?.status === 403 ? undefined : currentData;
-    const isLoading = isFetching && data === undefined && !error;
     return {data, isLoading, isOffline, problem, refresh};
-  }, [currentData, error, isFetching, isOffline, refresh]);
+  }, [currentData, error, isLoading, isOffline, refresh]);
 };
 
 export const useListSource = <Item>(query: Query<{items: readonly Item[]}>): ListSource<Item> => {

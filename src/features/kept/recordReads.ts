@@ -24,7 +24,9 @@ export const recordReads: KeptReads = ({role}, state) => {
     keep(habits, undefined),
     keep(openVisits, undefined),
     keep(ownDrafts, undefined),
-    ...patientIds.map(patientId => prefetch(prescriptions, {patientId})),
+    // Held in memory, so that calling the next patient draws their history in the first frame.
+    ...patientIds.slice(0, 1).map(patientId => keep(prescriptions, {patientId})),
+    ...patientIds.slice(1).map(patientId => prefetch(prescriptions, {patientId})),
     ...patientIds.flatMap(patientId => [
       prefetch(patientVisits, patientId),
       prefetch(vitals, patientId),

@@ -1,5 +1,6 @@
 import {createReplyStore} from '../api/client/createReplyStore';
 import {keepDrafts} from '../drafts/keepDrafts';
+import {keepIndexes} from '../kept/keepIndexes';
 import {keepReads} from '../kept/keepReads';
 import {keepCacheLive} from '../live/keepCacheLive';
 import {openOutbox} from '../outbox/openOutbox';
@@ -31,6 +32,7 @@ export const openMember = async (
 
   return () => {
     void outbox.sendNow();
+    keepIndexes(scope);
     keepReads(scope);
     keepCacheLive(scope, credentials.token);
     void sweepFiles();

@@ -1,11 +1,11 @@
-import {useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Coffee from 'lucide-react-native/icons/coffee';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
-import {selectOwnLine} from '../../features/api/queue/selectQueue';
+import {type Line, selectOwnLine} from '../../features/api/queue/selectQueue';
 import {useQueueSource} from '../../features/api/queue/useQueue';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
@@ -26,12 +26,12 @@ import {useEntryMenu} from '../../widgets/queue/useEntryMenu';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
 import {UnfinishedVisits} from '../../widgets/visits/UnfinishedVisits';
 
-export const QueueScreen = () => {
+type OwnLineProps = {source: ReturnType<typeof useQueueSource>; line?: Line};
+
+const OwnLine = memo(({source, line}: OwnLineProps) => {
   const {t} = useTranslation(['queue', 'common']);
   const navigation = useAppNavigation();
   const {isWide} = useLayout();
-  const source = useQueueSource();
-  const line = useAppSelector(selectOwnLine);
   const openEntry = useOpenEntry();
   const {menu, openMenu} = useEntryMenu();
   const [isSettingAway, setIsSettingAway] = useState(false);
@@ -96,6 +96,13 @@ export const QueueScreen = () => {
       )}
     </Screen>
   );
+});
+
+// Opening a patient moves every row. Deferred, that waits until the consultation has been drawn.
+export const QueueScreen = () => {
+  const source = useDeferredValue(useQueueSource());
+  const line = useDeferredValue(useAppSelector(selectOwnLine));
+  return <OwnLine source={source} line={line} />;
 };
 
 const styles = StyleSheet.create({

@@ -6,11 +6,14 @@ import Users from 'lucide-react-native/icons/users';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {usePatientSearch} from '../../features/api/patients/usePatientSearch';
+import {useSettled} from '../../features/clock/useSettled';
 import {space} from '../../shared/theme/metrics';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {PatientRow} from './PatientRow';
+
+const SHOWN_WHILE_TYPING = 8;
 
 type PatientPickerProps = {
   onPick: (patient: Patient) => void;
@@ -30,7 +33,10 @@ export const PatientPicker = ({
   const {t} = useTranslation('patients');
   const [text, setText] = useState('');
   const source = usePatientSearch(text);
-  const items = source.items?.filter(patient => patient.id !== exceptId);
+  const isTyping = useSettled(text) !== text;
+  const items = source.items
+    ?.filter(patient => patient.id !== exceptId)
+    .slice(0, isTyping ? SHOWN_WHILE_TYPING : undefined);
   const action = onRegister && {label: t('register'), onPress: () => onRegister(text.trim())};
 
   const handleSubmit = () => {
@@ -54,8 +60,9 @@ export const PatientPicker = ({
         />
       </Gutter>
       <DataList
-        source={{...source, items}}
-        keyOf={patient => patient.id}
+        source={{...source, items, loadMore: isTyping ? undefined : source.loadMore}}
+        // By place, so that a keystroke rewrites the rows and builds none.
+        keyOf={(_patient, place) => String(place)}
         renderRow={patient => <PatientRow patient={patient} onPress={onPick} />}
         empty={
           text.trim()

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -19,7 +19,7 @@ import {useOpenDraft} from './useOpenDraft';
 
 type DraftCardProps = {subject: VisitSubject; patient: Patient};
 
-export const DraftCard = ({subject, patient}: DraftCardProps) => {
+export const DraftCard = memo(({subject, patient}: DraftCardProps) => {
   const {t} = useTranslation('prescribing');
   const describeProblem = useProblemText();
   const dispatch = useAppDispatch();
@@ -59,7 +59,7 @@ export const DraftCard = ({subject, patient}: DraftCardProps) => {
       </View>
     </GroupedCard>
   );
-};
+});
 
 const styles = StyleSheet.create({
   notice: {margin: space.gutter, marginBottom: 0},

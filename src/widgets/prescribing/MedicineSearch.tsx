@@ -81,7 +81,8 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
       matchedSynonym(medicine, typed) ?? (medicine.source === 'clinic' && medicine.composition);
     return (
       <MedicineResultRow
-        key={medicine.id}
+        // By place, so that a keystroke rewrites the rows and builds none.
+        key={index}
         medicine={medicine}
         subtitle={[alias, isReady ? describe(item) : t('search.needsDose')]
           .filter(Boolean)

@@ -1,3 +1,5 @@
+import {memo} from 'react';
+
 import {ageInMonths} from '../../../contract/rules/patients/age';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
@@ -12,7 +14,7 @@ import {usePickMedicine} from './usePickMedicine';
 
 type PrescribePanelProps = {subject: VisitSubject; visit: Visit; patient: Patient};
 
-export const PrescribePanel = ({subject, visit, patient}: PrescribePanelProps) => {
+export const PrescribePanel = memo(({subject, visit, patient}: PrescribePanelProps) => {
   const ageYears = ageInMonths(patient.dob, useToday()) / 12;
   const {pick, addItems, doseSheet} = usePickMedicine(useDraftList(subject), ageYears);
   const diagnosis =
@@ -32,4 +34,4 @@ export const PrescribePanel = ({subject, visit, patient}: PrescribePanelProps) =
       {doseSheet}
     </>
   );
-};
+});

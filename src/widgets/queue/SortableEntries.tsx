@@ -12,6 +12,7 @@ import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes} from '../../shared/theme/metrics';
 import {Icon} from '../../shared/ui/Icon';
+import {useInSlices} from '../../shared/ui/lists/useInSlices';
 import {EntryRow} from './EntryRow';
 
 // A handle takes the drag at once, however fast the hand sets off.
@@ -48,14 +49,16 @@ export const SortableEntries = ({
   const changeEntry = useChangeEntry();
   const [resets, setResets] = useState(0);
   const placed = useMemo(() => line.waiting.filter(entry => !entry.joiningKey), [line.waiting]);
+  const drawn = useInSlices(placed);
 
   const handleDrop = async ({data, fromIndex, toIndex}: SortableGridDragEndParams<ShownEntry>) => {
     onDraggingChange(false);
     const moved = data[toIndex];
+    const follower = data[toIndex + 1] ?? placed[data.length];
     if (
       moved &&
       fromIndex !== toIndex &&
-      !(await changeEntry(moved, {beforeId: data[toIndex + 1]?.id ?? null}))
+      !(await changeEntry(moved, {beforeId: follower?.id ?? null}))
     ) {
       // The grid keeps the dropped order by itself, even one that the server did not take.
       setResets(count => count + 1);
@@ -66,7 +69,7 @@ export const SortableEntries = ({
     <>
       <Sortable.Grid
         key={resets}
-        data={placed}
+        data={drawn}
         keyExtractor={entry => entry.id}
         renderItem={({item, index}) => (
           <View style={styles.row}>

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Pill from 'lucide-react-native/icons/pill';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +14,7 @@ type HistoryListProps = {
   onRepeat?: (items: PrescriptionItem[]) => void;
 };
 
-export const HistoryList = ({patientId, header, onRepeat}: HistoryListProps) => {
+export const HistoryList = memo(({patientId, header, onRepeat}: HistoryListProps) => {
   const {t} = useTranslation('records');
   const history = useHistory(patientId);
   const renderCard = (prescription: ShownPrescription) => (
@@ -41,4 +42,4 @@ export const HistoryList = ({patientId, header, onRepeat}: HistoryListProps) => 
       notSavedText={t('history.notSaved')}
     />
   );
-};
+});

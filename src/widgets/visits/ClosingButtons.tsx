@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -19,7 +19,7 @@ import {useFinalise} from '../prescribing/useFinalise';
 type ClosingButtonsProps = {subject: VisitSubject; patient: Patient};
 
 /** Finish and Finalise. Neither waits for the server, so the doctor can carry straight on. */
-export const ClosingButtons = ({subject, patient}: ClosingButtonsProps) => {
+export const ClosingButtons = memo(({subject, patient}: ClosingButtonsProps) => {
   const {t} = useTranslation(['prescribing', 'common']);
   const dispatch = useAppDispatch();
   const toaster = useToaster();
@@ -76,7 +76,7 @@ export const ClosingButtons = ({subject, patient}: ClosingButtonsProps) => {
       />
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   button: {flexGrow: 1, minWidth: 84, paddingHorizontal: space.sm},

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -26,7 +26,7 @@ import {FinalisedInVisit} from './FinalisedInVisit';
 type ConsultationPanesProps = {subject: VisitSubject; visit: Visit; patient: Patient};
 
 /** Record, search and draft stand side by side when wide. On a phone, Prescribe is the first tab. */
-export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesProps) => {
+export const ConsultationPanes = memo(({subject, visit, patient}: ConsultationPanesProps) => {
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
   const recordTabs = useRecordTabs(patient.id);
@@ -100,7 +100,7 @@ export const ConsultationPanes = ({subject, visit, patient}: ConsultationPanesPr
       {actions}
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row', gap: space.md},

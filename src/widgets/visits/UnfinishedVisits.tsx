@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import {useTranslation} from 'react-i18next';
 
@@ -45,8 +46,10 @@ export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
   const {t} = useTranslation('prescribing');
   useOwnDraftsQuerySubscription();
   const drafts = useAppSelector(selectDrafts).filter(({draft}) => draft.items.length > 0);
+  // A visit is on disk a moment before the queue knows of it.
+  const openVisits = useDeferredValue(useOpenVisits());
   const rows: UnfinishedRowProps[] = [
-    ...useOpenVisits().map(({id, patientId}) => ({
+    ...openVisits.map(({id, patientId}) => ({
       visitId: id,
       patientId,
       detail: t('unfinished.open'),

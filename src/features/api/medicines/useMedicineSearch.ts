@@ -1,19 +1,11 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useEffect, useMemo} from 'react';
 
-import {createMedicineSearch} from '../../../../contract/rules/medicines/searchMedicines';
-import type {Medicine} from '../../../../contract/schemas/medicines';
 import {toApiError} from '../client/apiError';
 import {medicinesApi, useMedicineListQuery} from './medicinesApi';
+import {searchOf} from './searchOf';
 import {useMedicines} from './useMedicines';
 
 const ASK_SERVER_AFTER_MS = 400;
-/** After the screen has been drawn, and before anyone can have typed. */
-const INDEX_AFTER_MS = 500;
-
-const searchOf = weakMapMemoize((items: readonly Medicine[]) =>
-  createMedicineSearch(items.filter(({isRetired}) => !isRetired)),
-);
 
 /** Searches the device's list. The server is asked only while that has nothing to offer. */
 export const useMedicineSearch = (query: string, limit = 30) => {
@@ -29,11 +21,6 @@ export const useMedicineSearch = (query: string, limit = 30) => {
     }
     return searchOf([...held.filter(({id}) => !overlay.has(id)), ...overlay.values()])(text, limit);
   }, [list, overlay, text, limit]);
-
-  useEffect(() => {
-    const timer = list && setTimeout(() => searchOf(list.items), INDEX_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [list]);
 
   const needsServer = text !== '' && (!list || (medicines.length === 0 && !source.isOffline));
   useEffect(() => {

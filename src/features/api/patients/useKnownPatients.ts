@@ -1,28 +1,11 @@
-import {useCallback, useEffect} from 'react';
+import {useCallback} from 'react';
 
-import {indexPatients} from '../../../../contract/rules/patients/searchPatients';
 import type {Patient} from '../../../../contract/schemas/patients';
 import {useSettled} from '../../clock/useSettled';
 import {useAppSelector} from '../../redux/hooks';
 import {useRecordSource} from '../useSource';
 import {usePatientListQuery, usePatientSearchQuery} from './patientsApi';
 import {selectDrawPatient, selectTouchedPatients} from './selectPatients';
-
-const ROWS_PER_SLICE = 250;
-
-/** Works out the search keys a slice at a time, so that the first keystroke does not have to. */
-const useIndexing = (patients: readonly Patient[] | undefined) =>
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const indexFrom = (start: number) => {
-      if (patients && start < patients.length) {
-        indexPatients(patients.slice(start, start + ROWS_PER_SLICE));
-        timer = setTimeout(() => indexFrom(start + ROWS_PER_SLICE), 0);
-      }
-    };
-    indexFrom(0);
-    return () => clearTimeout(timer);
-  }, [patients]);
 
 /** The device's list, and a way to widen its matches with the server's and with unsent records. */
 export const useKnownPatients = (query: string) => {
@@ -31,7 +14,6 @@ export const useKnownPatients = (query: string) => {
   const server = useRecordSource(usePatientSearchQuery(asked, {skip: !asked}));
   const touched = useAppSelector(selectTouchedPatients);
   const draw = useAppSelector(selectDrawPatient);
-  useIndexing(list.data?.items);
 
   const widen = useCallback(
     (onDevice: readonly Patient[]) => {

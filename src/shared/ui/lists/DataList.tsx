@@ -18,9 +18,12 @@ import {SkeletonRows} from './SkeletonRows';
 import {StaleBanner} from './StaleBanner';
 import {useRefreshControl} from './useRefreshControl';
 
+/** About a screenful. */
+const ITEMS_AT_ONCE = {rows: 8, cards: 2};
+
 type DataListProps<Item> = {
   source: ListSource<Item>;
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, index: number) => string;
   renderRow: (item: Item, index: number) => ReactNode;
   empty: EmptyStateProps;
   /** `rows` joins the items into one white card; `cards` spaces items that draw their own. */
@@ -81,8 +84,9 @@ export const DataList = <Item,>({
         data={items}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        initialNumToRender={12}
-        windowSize={7}
+        initialNumToRender={ITEMS_AT_ONCE[layout]}
+        maxToRenderPerBatch={ITEMS_AT_ONCE[layout]}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onEndReached={items?.length && !isLoadingMore ? () => loadMore?.() : undefined}

@@ -1,0 +1,52 @@
+import {lexiconOf} from '../../../contract/rules/medicines/lexicon';
+import {indexPatients} from '../../../contract/rules/patients/searchPatients';
+import {medicinesApi} from '../api/medicines/medicinesApi';
+import {searchOf} from '../api/medicines/searchOf';
+import {patientsApi} from '../api/patients/patientsApi';
+import type {RootState} from '../redux/rootReducer';
+import {watchState} from '../redux/watchState';
+import type {MemberScope} from '../session/memberScope';
+
+/** Few enough to pass between two keystrokes on a slow phone. */
+const ROWS_PER_SLICE = 200;
+
+const selectPatients = patientsApi.endpoints.patientList.select();
+const selectMedicines = medicinesApi.endpoints.medicineList.select();
+const selectKnowledge = medicinesApi.endpoints.safetyKnowledge.select();
+
+/** Indexes the device's lists a slice at a time as they change, so that no keystroke has to. */
+export const keepIndexes = ({store, onClose}: MemberScope) => {
+  const inSlices = <Row>(
+    select: (state: RootState) => readonly Row[] | undefined,
+    index: (rows: readonly Row[], start: number) => unknown,
+  ) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const indexFrom = (start: number, rows: readonly Row[] = []) => {
+      clearTimeout(timer);
+      if (start < rows.length) {
+        timer = setTimeout(() => {
+          index(rows, start);
+          indexFrom(start + ROWS_PER_SLICE, rows);
+        }, 0);
+      }
+    };
+    onClose(watchState(store, select, rows => indexFrom(0, rows)));
+    onClose(() => clearTimeout(timer));
+  };
+
+  inSlices(
+    state => selectMedicines(state).data?.items,
+    rows => searchOf(rows).indexMore(ROWS_PER_SLICE),
+  );
+  inSlices(
+    state => selectPatients(state).data?.items,
+    (rows, start) => indexPatients(rows.slice(start, start + ROWS_PER_SLICE)),
+  );
+  onClose(
+    watchState(
+      store,
+      state => selectKnowledge(state).data,
+      knowledge => knowledge && lexiconOf(knowledge),
+    ),
+  );
+};
