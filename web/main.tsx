@@ -4,11 +4,13 @@ import * as z from 'zod';
 import {App} from '../App';
 import {translator} from '../src/features/localisation/translator';
 import {createBrowserDevice} from './device/createBrowserDevice';
+import {keepSheetsUnscrolled} from './keepSheetsUnscrolled';
 import {listenForControlKeys} from './listenForControlKeys';
 import {returnFocusFromModals} from './returnFocusFromModals';
 
 // Zod would try `new Function`, which the content security policy refuses and reports.
 z.config({jitless: true});
+keepSheetsUnscrolled();
 listenForControlKeys();
 returnFocusFromModals();
 translator.on('languageChanged', language => {

@@ -5,7 +5,7 @@ import {expect, expectAccessible, test} from './fixtures';
 
 const SMALL_PHONE = {viewport: {width: 360, height: 740}, reducedMotion: 'reduce'};
 const LONG_NAME = 'Venkatanarasimharajuvaripeta Thiruvananthapuram';
-const FAILURE = /could not be shown|Could not load this|No connection|This link has ended/;
+const FAILURE = /could not be shown|Could not load this|No connection|This link |Access denied/;
 const PARAMETER = /:(\w+)/g;
 
 const VIEWERS = {
@@ -82,27 +82,40 @@ const openLink = async (page, path) => {
   await expect(main.locator('[aria-busy=true]').filter({visible: true})).toHaveCount(0);
 };
 
-/** Runs in the page. */
-const findLayoutFaults = () => {
-  const shown = selector =>
-    [...document.querySelectorAll(selector)].filter(element => element.checkVisibility());
-  const nameOf = element => element.ariaLabel ?? element.textContent;
-  const scrollsSideways = element =>
-    element &&
-    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+const measure = (page, selector) =>
+  page
+    .locator(selector)
+    .filter({visible: true})
+    .evaluateAll(elements =>
+      elements.map(element => {
+        let scroller = element;
+        while (scroller && getComputedStyle(scroller).overflowX !== 'auto') {
+          scroller = scroller.parentElement;
+        }
+        const {left, right, width, height} = element.getBoundingClientRect();
+        return {
+          name: element.ariaLabel ?? element.textContent,
+          size: Math.round(Math.min(width, height)),
+          isOffTheSide: !scroller && (left < -1 || right > window.innerWidth + 1),
+        };
+      }),
+    );
 
-  const small = shown('button, input, textarea, [role][tabindex="0"]').filter(element => {
-    const {width, height} = element.getBoundingClientRect();
-    return Math.round(Math.min(width, height)) < 44;
-  });
-  const outside = shown('button, input, [dir]').filter(element => {
-    const {left, right} = element.getBoundingClientRect();
-    return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
-  });
-  return [
-    ...small.map(element => `under 44 points: ${nameOf(element)}`),
-    ...outside.map(element => `off the side: ${nameOf(element)}`),
-  ];
+const expectToFit = async (page, name) => {
+  const targets = await measure(page, 'button, input, textarea, [role][tabindex="0"]');
+  const parts = [...targets, ...(await measure(page, '[dir]'))];
+  expect
+    .soft(
+      targets.filter(({size}) => size < 44),
+      `small targets in ${name}`,
+    )
+    .toEqual([]);
+  expect
+    .soft(
+      parts.filter(part => part.isOffTheSide),
+      `overflow in ${name}`,
+    )
+    .toEqual([]);
 };
 
 for (const {who, screens} of rounds) {
@@ -124,8 +137,18 @@ for (const {who, screens} of rounds) {
         await expect(page).toHaveURL(path);
         await expect(page.getByText(FAILURE).filter({visible: true})).toHaveCount(0);
         await expectAccessible(page);
-        expect.soft(await page.evaluate(findLayoutFaults), screen.name).toEqual([]);
+        await expectToFit(page, screen.name);
       });
     }
   });
 }
+
+test('a broken link says so, and Back leads home from it', async ({openAs}) => {
+  const page = await openAs(people.doctor, {path: `patients/${parameters.patientId.slice(0, 20)}`});
+  await expect(page.getByText('This link does not work')).toBeVisible();
+  await page.getByRole('button', {name: 'Back'}).click();
+  await expect(page).toHaveURL('queue');
+
+  await page.goto('prescriptions');
+  await expect(page).toHaveURL('queue');
+});

@@ -9,7 +9,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import type {DatePickerProps} from '../../src/shared/device/controls';
 import {fromPickerDate, toPickerDate} from '../../src/shared/device/pickerDates';
 import {colors} from '../../src/shared/theme/colors';
-import {space} from '../../src/shared/theme/metrics';
+import {sizes, space} from '../../src/shared/theme/metrics';
 import {Button} from '../../src/shared/ui/Button';
 import {CentredPanel} from '../../src/shared/ui/modals/CentredPanel';
 import {ModalLayer} from '../../src/shared/ui/modals/ModalLayer';
@@ -30,6 +30,8 @@ const CALENDAR_STYLE = {
   '--rdp-nav_button-height': '44px',
   '--rdp-disabled-opacity': 0.35,
 };
+
+const PART_STYLES = {caption_label: {minHeight: sizes.target, paddingLeft: space.sm}};
 
 export const CalendarDialog = ({value, min, max, title, onPick, onCancel}: DatePickerProps) => {
   const {t, i18n} = useTranslation();
@@ -56,6 +58,7 @@ export const CalendarDialog = ({value, min, max, title, onPick, onCancel}: DateP
             disabled={[first ? {before: first} : false, last ? {after: last} : false]}
             onSelect={date => onPick(fromPickerDate(date))}
             style={CALENDAR_STYLE}
+            styles={PART_STYLES}
           />
           <Button variant="grey" label={t('actions.cancel')} onPress={onCancel} />
         </ScrollView>

@@ -60,7 +60,11 @@ export const ClinicMedicinesScreen = () => {
             <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
           </Gutter>
         }
-        empty={{icon: Pill, text: typed ? t('search.none', {query: typed}) : t('medicine.empty')}}
+        empty={
+          typed
+            ? {icon: Pill, text: t('search.none', {query: typed})}
+            : {icon: Pill, title: t('medicine.none'), text: t('medicine.empty')}
+        }
       />
       <FloatingAdd label={t('medicine.add')} onPress={() => setSheet({})} />
       {sheet && (

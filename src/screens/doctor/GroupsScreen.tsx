@@ -38,7 +38,7 @@ export const GroupsScreen = () => {
         keyOf={group => group.id}
         captionOf={group => t(group.ownerDoctorId ? 'groups.own' : 'groups.shared')}
         renderRow={renderGroup}
-        empty={{icon: Layers, text: t('groups.empty')}}
+        empty={{icon: Layers, title: t('groups.none'), text: t('groups.empty')}}
       />
       <FloatingAdd label={t('groups.new')} onPress={() => navigation.navigate('GroupEditor')} />
     </Screen>

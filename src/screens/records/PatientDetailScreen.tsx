@@ -8,7 +8,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {useClinic} from '../../features/api/clinic/useClinic';
@@ -21,23 +20,21 @@ import type {RouteProps} from '../../features/navigation/routes';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
-import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
 import {IconButton} from '../../shared/ui/IconButton';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {Sheet} from '../../shared/ui/modals/Sheet';
-import {Gutter} from '../../shared/ui/screen/Gutter';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Screen} from '../../shared/ui/screen/Screen';
-import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {PatientFollowUpSheet} from '../../widgets/followUps/PatientFollowUpSheet';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
-import {PatientHeader} from '../../widgets/records/PatientHeader';
-import {RecordPane} from '../../widgets/records/RecordPane';
-import {type RecordTab, useRecordTabs} from '../../widgets/records/useRecordTabs';
+import {PatientPanes} from '../../widgets/records/PatientPanes';
 import {VitalsSheet} from '../../widgets/visits/VitalsSheet';
 
 type Task = 'menu' | 'edit' | 'vitals' | 'followUp' | 'access' | 'export';
@@ -71,9 +68,8 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
   const describePatient = usePatientFacts();
   const member = useMember();
   const hasDoctors = !!useClinic()?.doctors.length;
-  const tabs = useRecordTabs(patient.id);
+  const {hasTwoPanes} = useLayout();
   useReportHistoryViews(patient.id);
-  const [tab, setTab] = useState<RecordTab>('history');
   const [task, setTask] = useState<Task>();
   const handleClose = () => setTask(undefined);
 
@@ -88,39 +84,53 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       ? [{value: 'export' as const, label: t('patient.export'), icon: Download}]
       : []),
   ];
+  const handleChoice = (chosen: Task | 'merge') =>
+    chosen === 'merge'
+      ? navigation.navigate('MergePatients', {patientId: patient.id})
+      : setTask(chosen);
+  const startButton = member?.role === 'doctor' && <StartVisitButton patient={patient} />;
 
   return (
     <Screen
+      width="full"
       title={patient.name}
       subtitle={describePatient(patient)}
       actions={
         <>
           <IconButton icon={Pencil} label={t('patient.edit')} onPress={() => setTask('edit')} />
-          <IconButton
-            icon={Ellipsis}
-            label={t('common:actions.more')}
-            onPress={() => setTask('menu')}
-          />
+          {!hasTwoPanes && (
+            <IconButton
+              icon={Ellipsis}
+              label={t('common:actions.more')}
+              onPress={() => setTask('menu')}
+            />
+          )}
         </>
       }
-      footer={member?.role === 'doctor' && <StartVisitButton patient={patient} />}>
-      <Gutter style={styles.tabs}>
-        <SegmentedTabs options={tabs} value={tab} onChange={setTab} />
-      </Gutter>
-      <RecordPane
-        tab={tab}
+      footer={!hasTwoPanes && startButton}>
+      <PatientPanes
         patient={patient}
-        header={<PatientHeader patient={patient} showsContact />}
+        aside={
+          <>
+            {startButton}
+            <Card variant="rows">
+              {menu.map(({value, label, icon}) => (
+                <SettingsRow
+                  key={value}
+                  label={label}
+                  icon={icon}
+                  onPress={() => handleChoice(value)}
+                />
+              ))}
+            </Card>
+          </>
+        }
       />
       <OptionSheet
         isOpen={task === 'menu'}
         title={patient.name}
         options={menu}
-        onSelect={chosen =>
-          chosen === 'merge'
-            ? navigation.navigate('MergePatients', {patientId: patient.id})
-            : setTask(chosen)
-        }
+        onSelect={handleChoice}
         onClose={handleClose}
       />
       {task === 'edit' && <EditPatientSheet patient={patient} onClose={handleClose} />}
@@ -148,5 +158,3 @@ export const PatientDetailScreen = ({route}: RouteProps<'PatientDetail'>) => {
   }
   return <PatientDetail key={source.data.id} patient={source.data} />;
 };
-
-const styles = StyleSheet.create({tabs: {paddingBottom: space.gutter}});

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
     borderRadius: radii.control,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     justifyContent: 'center',
     overflow: 'hidden',

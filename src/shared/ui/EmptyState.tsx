@@ -49,7 +49,7 @@ export const EmptyState = ({
       <Text tone="secondary" isCentred style={styles.sentence}>
         {text}
       </Text>
-      {action && <Button variant="tint" {...action} />}
+      {action && <Button variant="tint" {...action} style={styles.action} />}
     </View>
   );
 };
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     gap: space.gutter,
     padding: space.xl,
   },
+  action: {marginTop: space.sm},
   sentence: {maxWidth: 340},
   inline: {
     flexDirection: 'row',

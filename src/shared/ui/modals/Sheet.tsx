@@ -94,11 +94,11 @@ const OpenSheet = ({
 export const Sheet = ({isOpen = true, ...sheet}: SheetProps) => isOpen && <OpenSheet {...sheet} />;
 
 const styles = StyleSheet.create({
-  body: {flexShrink: 1, gap: space.sm, paddingBottom: space.md},
+  body: {flexShrink: 1, gap: space.gutter, paddingBottom: space.md},
   wideBody: {paddingTop: space.md, paddingHorizontal: space.gutter, paddingBottom: space.xl},
   head: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm},
   titles: {flex: 1, gap: 2, marginLeft: sizes.target},
   content: {gap: space.sm, paddingHorizontal: space.gutter},
   list: {height: LIST_HEIGHT, flexShrink: 1, gap: space.sm},
-  footer: {gap: space.gutter, paddingHorizontal: space.gutter, paddingTop: space.xs},
+  footer: {gap: space.gutter, paddingHorizontal: space.gutter},
 });

@@ -60,11 +60,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.control + space.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: 2,
     paddingHorizontal: space.gutter,
     paddingVertical: 6,
   },
   wide: {minHeight: 84},
-  back: {marginHorizontal: -space.sm},
+  back: {marginLeft: -space.sm},
   words: {flex: 1},
 });

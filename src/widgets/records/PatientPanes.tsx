@@ -1,0 +1,50 @@
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import {space, widths} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {FormFrame} from '../../shared/ui/screen/FormFrame';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {PatientHeader} from './PatientHeader';
+import {RecordPane} from './RecordPane';
+import {type RecordTab, useRecordTabs} from './useRecordTabs';
+
+type PatientPanesProps = {
+  patient: Patient;
+  /** Shown only where the patient's facts have a pane of their own. */
+  aside: ReactNode;
+};
+
+export const PatientPanes = ({patient, aside}: PatientPanesProps) => {
+  const {hasTwoPanes} = useLayout();
+  const tabs = useRecordTabs(patient.id);
+  const [tab, setTab] = useState<RecordTab>('history');
+  const header = <PatientHeader patient={patient} showsContact />;
+
+  return (
+    <View style={styles.panes}>
+      {hasTwoPanes && (
+        <View style={styles.aside}>
+          <FormFrame>
+            {header}
+            {aside}
+          </FormFrame>
+        </View>
+      )}
+      <View style={styles.record}>
+        <Gutter>
+          <SegmentedTabs options={tabs} value={tab} onChange={setTab} />
+        </Gutter>
+        <RecordPane tab={tab} patient={patient} header={!hasTwoPanes && header} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row', gap: space.xl},
+  aside: {width: '36%', maxWidth: widths.dialog},
+  record: {flex: 1, gap: space.gutter},
+});
