@@ -2,9 +2,9 @@ import {isSupportedCountry} from 'libphonenumber-js/min';
 import * as z from 'zod';
 
 import {problem} from '../problems/problems';
+import {TEAM} from './accounts';
 import {emailInput, requiredTextInput, textInput} from './common';
 
-export const OWNER_ROLES = ['doctor', 'staff'] as const;
 export const MAX_CONSULT_MIN = 180;
 
 export const clinicProfileFields = {
@@ -36,7 +36,7 @@ export const clinicChangeInput = z
 export const newClinicInput = z
   .object(clinicProfileFields)
   .pick({name: true, timezone: true, country: true})
-  .extend({ownerEmail: emailInput, ownerRole: z.enum(OWNER_ROLES)});
+  .extend({ownerEmail: emailInput, ownerRole: z.enum(TEAM)});
 
 export const CHECKLIST_STEPS = ['profile', 'team', 'patient', 'centre', 'visit'] as const;
 

@@ -13,9 +13,9 @@ import {
   requiredTextInput,
   textInput,
 } from './common';
+import {LANGUAGES} from './languages';
 
 export const SEXES = ['m', 'f', 'other'] as const;
-export const LANGUAGES = ['en', 'hi'] as const;
 export const MAX_ALLERGIES = 50;
 export const MAX_ALLERGY_LENGTH = 200;
 export const MAX_AGE_YEARS = 120;
@@ -117,6 +117,5 @@ export type PatientChangesQuery = z.infer<typeof patientChangesQuery>;
 export type MergeInput = z.infer<typeof mergeInput>;
 export type Merge = z.infer<typeof mergeSchema>;
 export type Sex = (typeof SEXES)[number];
-export type Language = (typeof LANGUAGES)[number];
 export type Patient = z.infer<typeof patientSchema>;
 export type PatientChanges = z.infer<typeof patientChangesSchema>;

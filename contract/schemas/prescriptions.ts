@@ -10,7 +10,8 @@ import {
   requiredTextInput,
   textInput,
 } from './common';
-import {LANGUAGES, SEXES} from './patients';
+import {LANGUAGES} from './languages';
+import {SEXES} from './patients';
 
 export const PRESCRIPTION_STATUSES = ['draft', 'sent', 'dispensed', 'cancelled'] as const;
 export const WARNING_KINDS = ['allergy', 'interaction', 'duplicate', 'age', 'dose'] as const;

@@ -1,6 +1,6 @@
 import {EventSourceParserStream} from 'eventsource-parser/stream';
 
-import {HEARTBEAT_EVENT} from '../../src/shared/device/eventStream';
+import {HEARTBEAT_EVENT} from '../../contract/schemas/events';
 import type {EventStreamOptions, OpenEventStream} from '../../src/shared/device/eventStream';
 
 /** Resolves with the status of a refusal, or with null once the stream ends. */

@@ -1,6 +1,5 @@
+import type {Language} from '../../schemas/languages';
 import {readFrequency, type Frequency} from './readFrequency';
-
-export type DirectionsLanguage = 'en' | 'hi';
 
 const WORDS = {
   en: {
@@ -40,7 +39,7 @@ const WORDS = {
   },
 };
 
-type Words = (typeof WORDS)[DirectionsLanguage];
+type Words = (typeof WORDS)[Language];
 
 const range = (from: number, to: number) => (from === to ? `${from}` : `${from}–${to}`);
 
@@ -71,7 +70,7 @@ const describeInterval = (everyDays: number, words: Words) => {
 };
 
 /** "1-0-1" or "TDS" in words. Text with anything that is not understood is returned as written. */
-export const describeFrequency = (text: string, language: DirectionsLanguage) => {
+export const describeFrequency = (text: string, language: Language) => {
   const frequency = readFrequency(text);
   // Rewording "5 ml-0-5 ml" would drop its unit.
   if (!frequency?.isFullyRead || (frequency.slots && /\d ?(ml|u)/i.test(text))) {
@@ -125,7 +124,7 @@ const STANDARD_INSTRUCTIONS: [en: string, hi: string, alsoWritten?: RegExp][] = 
 ];
 
 /** Puts the standard instructions in the reader's language, and leaves the doctor's own as typed. */
-export const describeInstructions = (text: string, language: DirectionsLanguage) =>
+export const describeInstructions = (text: string, language: Language) =>
   text.replace(/[^,;\s][^,;\n]*/g, part => {
     const written = part.trim().replace(/\.$/, '').toLowerCase();
     const standard = STANDARD_INSTRUCTIONS.find(

@@ -1,5 +1,5 @@
+import type {Language} from '../../schemas/languages';
 import type {Medicine} from '../../schemas/medicines';
-import type {DirectionsLanguage} from './describeDirections';
 import {readCountedUnit, type Dose} from './readDose';
 import {
   isStepped,
@@ -63,11 +63,11 @@ export const totalQuantity = (
   return {amount: Math.ceil(Number((mostDaily * size * dosingDays).toFixed(6))), unit};
 };
 
-export const describeQuantity = ({amount, unit}: Quantity, language: DirectionsLanguage) =>
+export const describeQuantity = ({amount, unit}: Quantity, language: Language) =>
   `${amount} ${UNIT_WORDS[unit][language][amount === 1 ? 0 : 1]}`;
 
 /** A plain count such as "2 tablets" in Hindi. Any other dose stays as the doctor typed it. */
-export const describeDose = (text: string, language: DirectionsLanguage) => {
+export const describeDose = (text: string, language: Language) => {
   const [, amount = '', word = ''] = /^([\d./½]+) ?([a-z]+)$/.exec(text.toLowerCase()) ?? [];
   const words = Object.values(UNIT_WORDS).find(({en}) => en.includes(word));
   return words && language !== 'en'

@@ -1,6 +1,6 @@
+import type {Language} from '../../schemas/languages';
 import type {Warning} from '../../schemas/prescriptions';
 import type {Severity} from '../../schemas/safetyKnowledge';
-import type {DirectionsLanguage} from '../medicines/describeDirections';
 import MESSAGES from './messages.json';
 
 export type SafetyRule = keyof typeof MESSAGES;
@@ -26,5 +26,5 @@ export type SafetyNote = Pick<SafetyWarning, 'key' | 'kind' | 'rule' | 'values' 
 export const isSafetyRule = (rule: string): rule is SafetyRule =>
   Object.keys(MESSAGES).includes(rule);
 
-export const wordFinding = (rule: SafetyRule, values: Values, language: DirectionsLanguage) =>
+export const wordFinding = (rule: SafetyRule, values: Values, language: Language) =>
   MESSAGES[rule][language].replace(/\{\{(\w+)\}\}/g, (_, name: string) => `${values[name] ?? ''}`);

@@ -1,3 +1,4 @@
+import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import {medicinesApi} from '../api/medicines/medicinesApi';
 import {keep} from './keep';
 import type {KeptReads} from './keep';
@@ -6,6 +7,6 @@ const {medicineList, safetyKnowledge} = medicinesApi.endpoints;
 
 /** The desk needs the knowledge too, for allergy suggestions. */
 export const medicineReads: KeptReads = ({role}) => [
-  ...(role === 'doctor' || role === 'staff' ? [keep(safetyKnowledge, undefined)] : []),
+  ...(isOnTeam(role) ? [keep(safetyKnowledge, undefined)] : []),
   ...(role === 'doctor' ? [keep(medicineList, undefined)] : []),
 ];

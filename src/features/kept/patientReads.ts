@@ -1,6 +1,7 @@
+import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import {patientsApi} from '../api/patients/patientsApi';
 import {keep} from './keep';
 import type {KeptReads} from './keep';
 
 export const patientReads: KeptReads = ({role}) =>
-  role === 'doctor' || role === 'staff' ? [keep(patientsApi.endpoints.patientList, undefined)] : [];
+  isOnTeam(role) ? [keep(patientsApi.endpoints.patientList, undefined)] : [];

@@ -1,6 +1,7 @@
+import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import {queueApi} from '../api/queue/queueApi';
 import {keep} from './keep';
 import type {KeptReads} from './keep';
 
 export const queueReads: KeptReads = ({role}) =>
-  role === 'doctor' || role === 'staff' ? [keep(queueApi.endpoints.queue, undefined)] : [];
+  isOnTeam(role) ? [keep(queueApi.endpoints.queue, undefined)] : [];

@@ -6,7 +6,7 @@ import type {TFunction} from 'i18next';
 
 import {clockAt, dateAt, daysBetween} from '../../../contract/rules/calendar';
 import {ageOn} from '../../../contract/rules/patients/age';
-import type {Language} from './languages';
+import type {Language} from '../../../contract/schemas/languages';
 
 const LOCALES = {en: enIN, hi};
 const NEAR_DAYS = ['day.yesterday', 'day.today', 'day.tomorrow'] as const;

@@ -1,17 +1,15 @@
+import {type Language, LANGUAGES} from '../../../contract/schemas/languages';
 import type {Device} from '../../shared/device/device';
 import {translator} from './translator';
 
 const STORAGE_KEY = 'language';
 
-export const LANGUAGES = [
-  {value: 'en', label: 'English'},
-  {value: 'hi', label: 'हिन्दी'},
-] as const;
+export const LANGUAGE_NAMES: Record<Language, string> = {en: 'English', hi: 'हिन्दी'};
 
-export type Language = (typeof LANGUAGES)[number]['value'];
+export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}));
 
 export const isLanguage = (code: unknown): code is Language =>
-  LANGUAGES.some(({value}) => value === code);
+  LANGUAGES.some(known => known === code);
 
 const speak = async (language: Language) => {
   if (language === 'hi') {

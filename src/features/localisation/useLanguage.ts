@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {isLanguage, type Language} from './languages';
+import type {Language} from '../../../contract/schemas/languages';
+import {isLanguage} from './languages';
 
 export const useLanguage = (): Language => {
   const {language} = useTranslation().i18n;

@@ -1,6 +1,5 @@
-import {millisecondsInDay} from 'date-fns/constants';
-
 import {dateAt} from '../../../contract/rules/calendar';
+import {KEY_LIFETIME_MS} from '../../../contract/rules/keyLifetime';
 import {isPassing, toApiError} from '../api/client/apiError';
 import type {ApiError} from '../api/client/apiError';
 import {clinicToday, serverNow} from '../clock/serverTime';
@@ -8,9 +7,6 @@ import type {MemberScope} from '../session/memberScope';
 import {uploadMoved} from './outboxSlice';
 import {readFile} from './savedFile';
 import type {QueuedWrite} from './write';
-
-/** After this the server has forgotten the key, and could not tell a replay from a new write. */
-const KEY_LIFETIME_MS = 30 * millisecondsInDay;
 
 export type Outcome =
   | {status: 'sent'; reply: unknown}

@@ -1,4 +1,4 @@
-import {v4 as uuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import type {FileContent} from '../../shared/device/files';
 import {serverNow} from '../clock/serverTime';
@@ -60,7 +60,7 @@ export const openOutbox = (scope: MemberScope) => {
   const outbox: Outbox = {
     sendNow,
     enqueue: async ({file: content, ...plan}) => {
-      const key = uuid();
+      const key = newId();
       const queuedAt = new Date(serverNow(store.getState())).toISOString();
       const write = {...plan, key, queuedAt, status: 'waiting' as const};
       const receipt = await (content ? appendWithFile(write, content) : append(write));

@@ -1,4 +1,4 @@
-import {v4 as uuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import type {ReadCache} from './readCache';
 
@@ -56,7 +56,7 @@ export const saveList = async <Item extends Row>(
 
   let isSaved = true;
   for (let start = 0; isSaved && start < rows.length; start += CHUNK_ROWS) {
-    const chunk = `${name}/rows/${uuid()}`;
+    const chunk = `${name}/rows/${newId()}`;
     chunks.push(chunk);
     isSaved = await cache.write({[chunk]: rows.slice(start, start + CHUNK_ROWS)});
   }

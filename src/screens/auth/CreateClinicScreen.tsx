@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Mail from 'lucide-react-native/icons/mail';
 
-import {OWNER_ROLES, newClinicInput} from '../../../contract/schemas/clinicSettings';
+import {TEAM} from '../../../contract/schemas/accounts';
+import {newClinicInput} from '../../../contract/schemas/clinicSettings';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useAsk} from '../../features/api/useAsk';
 import {useRequestForm} from '../../features/api/useRequestForm';
@@ -64,7 +65,7 @@ export const CreateClinicScreen = () => {
         control={form.control}
         name="ownerRole"
         label={t('newClinic.role')}
-        options={OWNER_ROLES.map(value => ({value, label: t(`common:roles.${value}`)}))}
+        options={TEAM.map(value => ({value, label: t(`common:roles.${value}`)}))}
       />
       <RegionRow region={region} onChange={setRegion} />
     </SignInFrame>

@@ -1,6 +1,3 @@
-/** The name of the event that the server sends to show that the stream is alive. */
-export const HEARTBEAT_EVENT = 'heartbeat';
-
 export type StreamMessage = {type: string; data: string};
 
 export type EventStreamOptions = {

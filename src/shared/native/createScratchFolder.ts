@@ -1,6 +1,6 @@
 import {fromByteArray} from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
-import {v4 as uuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import type {FileContent} from '../device/files';
 
@@ -24,7 +24,7 @@ export const createScratchFolder = () => {
 
   const reserve = async (name: string) => {
     await emptied;
-    const folder = `${root}/${uuid()}`;
+    const folder = `${root}/${newId()}`;
     await fs.mkdir(folder);
     return `${folder}/${toSafeName(name)}`;
   };

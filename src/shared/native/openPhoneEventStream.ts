@@ -1,6 +1,6 @@
 import EventSource from 'react-native-sse';
 
-import {HEARTBEAT_EVENT} from '../device/eventStream';
+import {HEARTBEAT_EVENT} from '../../../contract/schemas/events';
 import type {EventStreamOptions} from '../device/eventStream';
 
 /** The request keeps all that it has received, so a long-lived stream is ended to free it. */

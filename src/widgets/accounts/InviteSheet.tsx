@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useWatch} from 'react-hook-form';
 
+import {TEAM} from '../../../contract/schemas/accounts';
 import {inviteInput} from '../../../contract/schemas/members';
 import {membersApi} from '../../features/api/accounts/membersApi';
 import {useAsk} from '../../features/api/useAsk';
@@ -11,8 +12,6 @@ import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {TickBox} from '../../shared/ui/TickBox';
-
-const TEAM_ROLES = ['doctor', 'staff'] as const;
 
 type InviteSheetProps = {
   /** Invites this patient to their record, and not a colleague. */
@@ -56,7 +55,7 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
           control={form.control}
           name="role"
           label={t('invites.role')}
-          options={TEAM_ROLES.map(value => ({value, label: t(`common:roles.${value}`)}))}
+          options={TEAM.map(value => ({value, label: t(`common:roles.${value}`)}))}
         />
       )}
       {!patientId && (

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {v4 as uuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import {CENTRE_TYPES, inviteCentreInput} from '../../../contract/schemas/centres';
 import {useInviteCentreMutation} from '../../features/api/centres/centresApi';
@@ -16,7 +16,7 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 export const InviteCentreSheet = ({onClose}: {onClose: () => void}) => {
   const {t} = useTranslation('centres');
   const toaster = useToaster();
-  const [id] = useState(() => uuid());
+  const [id] = useState(() => newId());
   const [invite, {error}] = useInviteCentreMutation();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(inviteCentreInput),

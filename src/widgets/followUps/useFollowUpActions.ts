@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {v4 as uuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import type {ChangeFollowUpInput, FollowUp} from '../../../contract/schemas/followUps';
 import {changeFollowUp, setFollowUp} from '../../features/api/followUps/followUpWrites';
@@ -37,7 +37,7 @@ export const useFollowUpActions = () => {
       ? change(current, {status: 'rescheduled', dueDate})
       : send(
           setFollowUp({
-            id: uuid(),
+            id: newId(),
             patientId,
             patientName,
             doctorId,

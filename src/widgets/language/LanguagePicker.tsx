@@ -2,7 +2,7 @@ import {type ReactNode, useState} from 'react';
 import Languages from 'lucide-react-native/icons/languages';
 import {useTranslation} from 'react-i18next';
 
-import {LANGUAGES} from '../../features/localisation/languages';
+import {LANGUAGE_NAMES} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
@@ -14,7 +14,7 @@ export const LanguagePicker = ({variant = 'row'}: {variant?: 'row' | 'link' | 'w
   const language = useLanguage();
   const toaster = useToaster();
   const [sheet, setSheet] = useState<ReactNode>();
-  const {label} = LANGUAGES.find(({value}) => value === language) ?? LANGUAGES[0];
+  const label = LANGUAGE_NAMES[language];
 
   // Fetched when asked for, which keeps sheets and gestures out of sign-in's and a token link's code.
   const handleOpen = () =>

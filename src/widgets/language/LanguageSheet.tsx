@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {chooseLanguage, LANGUAGES} from '../../features/localisation/languages';
+import {chooseLanguage, LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
@@ -15,7 +15,7 @@ export const LanguageSheet = ({onClose}: {onClose: () => void}) => {
   return (
     <OptionSheet
       title={t('language.title')}
-      options={LANGUAGES}
+      options={LANGUAGE_OPTIONS}
       value={language}
       onClose={onClose}
       onSelect={chosen =>

@@ -6,7 +6,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {useEditPatient} from '../../features/api/patients/useEditPatient';
 import {useToday} from '../../features/clock/useClock';
 import {formatPhone} from '../../features/localisation/formatPhone';
-import {LANGUAGES} from '../../features/localisation/languages';
+import {LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {Button} from '../../shared/ui/Button';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
@@ -73,7 +73,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
         control={control}
         name="language"
         label={t('fields.language')}
-        options={LANGUAGES}
+        options={LANGUAGE_OPTIONS}
       />
       <SwitchRow
         label={t('fields.wantsNotices')}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import type {Report} from '../../../contract/schemas/reports';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
@@ -18,7 +19,7 @@ export const ReportSummary = ({report}: {report: Report}) => {
   const {navigate} = useAppNavigation();
   const when = useWhen();
   const role = useMember()?.role;
-  const isOnTeam = role === 'doctor' || role === 'staff';
+
   const {patientId, patientName, summary, withdrawalReason} = report;
 
   return (
@@ -27,8 +28,8 @@ export const ReportSummary = ({report}: {report: Report}) => {
         title={patientName}
         subtitle={`${report.centreName ?? t('outside.source')} · ${when.dayAndTime(report.resultedAt)}`}
         leading={<InitialsBadge name={patientName} />}
-        hasChevron={isOnTeam}
-        onPress={isOnTeam ? () => navigate('PatientDetail', {patientId}) : undefined}>
+        hasChevron={isOnTeam(role)}
+        onPress={isOnTeam(role) ? () => navigate('PatientDetail', {patientId}) : undefined}>
         <ReportTags report={report} />
       </ListRow>
       {!!(withdrawalReason ?? summary) && (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import type {Report} from '../../../contract/schemas/reports';
 import {isNewReport, useIsWithdrawalUnsent} from '../../features/api/reports/useReports';
 import {useMember} from '../../features/session/useSession';
@@ -16,9 +17,7 @@ export const ReportTags = ({report}: {report: Report}) => {
   return (
     <TagRow>
       {report.isUrgent && <StatusTag tone="danger" label={t('urgent')} />}
-      {(role === 'doctor' || role === 'staff') && isNewReport(report) && (
-        <StatusTag tone="accent" label={t('new')} />
-      )}
+      {isOnTeam(role) && isNewReport(report) && <StatusTag tone="accent" label={t('new')} />}
       {role === 'centre' && (
         <StatusTag
           tone={report.seenByDoctor ? 'success' : 'neutral'}

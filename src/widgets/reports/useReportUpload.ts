@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {v4 as uuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import type {Problem} from '../../../contract/problems/problems';
 import {judgeReportFile} from '../../../contract/rules/judgeReportFile';
@@ -30,7 +30,7 @@ const readChecked = async ({name, size, readBytes}: PickedFile): Promise<FileCon
 export const useReportUpload = (earlierId?: string) => {
   const send = useSend();
   const toaster = useToaster();
-  const [id] = useState(() => earlierId ?? uuid());
+  const [id] = useState(() => earlierId ?? newId());
   const [file, setFile] = useState<FileContent>();
   const [problem, setProblem] = useState<ShownProblem>();
 

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {EditPatientInput} from '../../../contract/schemas/patients';
 import {useEditPatient} from '../../features/api/patients/useEditPatient';
 import {usePatient} from '../../features/api/patients/usePatient';
-import {LANGUAGES} from '../../features/localisation/languages';
+import {LANGUAGE_NAMES, LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
@@ -64,14 +64,14 @@ export const OwnRecordCards = ({
         />
         <SettingsRow
           label={t('messageLanguage')}
-          value={LANGUAGES.find(({value}) => value === patient.language)?.label}
+          value={LANGUAGE_NAMES[patient.language]}
           onPress={() => setIsChoosing(true)}
         />
       </Card>
       <OptionSheet
         isOpen={isChoosing}
         title={t('messageLanguage')}
-        options={LANGUAGES}
+        options={LANGUAGE_OPTIONS}
         value={patient.language}
         onSelect={language => change({language})}
         onClose={() => setIsChoosing(false)}

@@ -1,10 +1,10 @@
 import {createHash, randomInt, randomUUID} from 'node:crypto';
 
 import {CLINICAL_SESSION_MS} from '../../../contract/rules/sessionLimits';
-import {sessionSchema} from '../../../contract/schemas/accounts';
+import {sessionSchema, TEAM} from '../../../contract/schemas/accounts';
 import {codeRequestInput, codeSignInInput, loginInput} from '../../../contract/schemas/signIn';
 import {Refusal} from '../../../server/src/shared/refusals/Refusal';
-import {EVERYONE, insert, page, TEAM} from './records';
+import {EVERYONE, insert, page} from './records';
 
 export const addMember = (data, fields) => {
   data.members.push({

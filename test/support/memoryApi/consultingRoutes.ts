@@ -2,12 +2,13 @@ import {createMedicineSearch} from '../../../contract/rules/medicines/searchMedi
 import {ageOn} from '../../../contract/rules/patients/age';
 import {checkPrescription} from '../../../contract/rules/safety/checkPrescription';
 import {listRunningCourses} from '../../../contract/rules/safety/runningCourses';
+import {TEAM} from '../../../contract/schemas/accounts';
 import {saveGroupInput} from '../../../contract/schemas/groups';
 import {savePrescriptionInput} from '../../../contract/schemas/prescriptions';
 import {changeVisitInput, startVisitInput} from '../../../contract/schemas/visits';
 import {Refusal} from '../../../server/src/shared/refusals/Refusal';
 import {knowledge, medicines} from './catalogue';
-import {EVERYONE, find, insert, list, page, TEAM} from './records';
+import {EVERYONE, find, insert, list, page} from './records';
 
 const DOCTOR = ['doctor'];
 const ALWAYS_EMPTY = {allow: EVERYONE, handle: () => page([])};

@@ -9,11 +9,12 @@ import {searchPatients} from '../../../contract/rules/patients/searchPatients';
 import {isActive, maySetStatus, moveBetween} from '../../../contract/rules/queue/moves';
 import {withPlaces} from '../../../contract/rules/queue/places';
 import {toE164} from '../../../contract/rules/toE164';
+import {TEAM} from '../../../contract/schemas/accounts';
 import {changeAllergiesInput, registerPatientInput} from '../../../contract/schemas/patients';
 import {changeEntryInput, checkInInput} from '../../../contract/schemas/queue';
 import {accessDenied, Refusal} from '../../../server/src/shared/refusals/Refusal';
 import {startVisit} from './consultingRoutes';
-import {find, inReach, insert, page, TEAM} from './records';
+import {find, inReach, insert, page} from './records';
 
 const CLINIC = [...TEAM, 'patient'];
 

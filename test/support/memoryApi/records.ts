@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
+import {TEAM} from '../../../contract/schemas/accounts';
 import {foundOrDenied} from '../../../server/src/shared/refusals/Refusal';
 
-export const TEAM = ['doctor', 'staff'];
 export const EVERYONE = [...TEAM, 'patient', 'centre'];
 
 export const page = items => ({items, nextCursor: null});

@@ -1,4 +1,4 @@
-import {ROLES} from '../../../../contract/schemas/accounts';
+import {ROLES, TEAM} from '../../../../contract/schemas/accounts';
 import {
   auditedMemberSchema,
   auditEntrySchema,
@@ -6,7 +6,6 @@ import {
   savedViewsInput,
 } from '../../../../contract/schemas/audit';
 import {pageOf} from '../../../../contract/schemas/common';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {listAuditedMembers} from './listAuditedMembers';
 import {listAuditLog} from './listAuditLog';

@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {
   centreListSchema,
   centreSchema,
@@ -6,7 +7,6 @@ import {
   linkCodeSchema,
 } from '../../../../contract/schemas/centres';
 import {idParams} from '../../../../contract/schemas/common';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {clearExpired} from '../../shared/jobs/clearExpired';
 import {inviteCentre, inviteCentreAgain} from './inviteCentre';

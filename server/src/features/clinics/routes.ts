@@ -1,10 +1,10 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {clinicSchema} from '../../../../contract/schemas/clinics';
 import {
   clinicChangeInput,
   clinicProgressSchema,
   newClinicInput,
 } from '../../../../contract/schemas/clinicSettings';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {spendAddressMessage} from '../accounts/limits';

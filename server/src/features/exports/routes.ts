@@ -1,6 +1,6 @@
 import {ARCHIVE_TYPE, BUNDLE_TYPE} from '../../../../contract/rules/exportFiles';
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams} from '../../../../contract/schemas/common';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {exportClinic} from './archive/exportClinic';
 import {exportPatient} from './fhir/exportPatient';

@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {
   changeFollowUpInput,
@@ -5,7 +6,6 @@ import {
   followUpQuery,
   followUpSchema,
 } from '../../../../contract/schemas/followUps';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {listFollowUps} from './readFollowUps';
 import {sendReminders} from './sendReminders';

@@ -1,4 +1,4 @@
-import type {Language} from '../../../../contract/schemas/patients';
+import type {Language} from '../../../../contract/schemas/languages';
 import {toPatient} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';
 import {textPatient} from '../notices/textPatient';

@@ -1,7 +1,7 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {groupSchema, habitsSchema, saveGroupInput} from '../../../../contract/schemas/groups';
 import {directionsInput} from '../../../../contract/schemas/prescriptions';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {deleteGroup, saveGroup} from './changeGroups';
 import {listGroups} from './listGroups';

@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams} from '../../../../contract/schemas/common';
 import {
   IMPORT_KINDS,
@@ -5,7 +6,6 @@ import {
   importSchema,
   MAX_IMPORT_BYTES,
 } from '../../../../contract/schemas/imports';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {clearExpired} from '../../shared/jobs/clearExpired';
 import {downloadFailedRows, findImport} from './findImport';

@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {
   displayLinkInput,
@@ -6,7 +7,6 @@ import {
   lobbySchema,
   tokenPageSchema,
 } from '../../../../contract/schemas/lobby';
-import {TEAM} from '../../shared/access/actor';
 import {toLink, toLobby} from '../../shared/events/audiences';
 import {type Feature, type PublicCall, route} from '../../shared/http/route';
 import {

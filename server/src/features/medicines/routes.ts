@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {
   createMedicineInput,
@@ -15,8 +16,6 @@ import {createMedicine} from './createMedicine';
 import {editMedicine} from './editMedicine';
 import {listMedicineChanges} from './listMedicineChanges';
 import {listMedicines} from './listMedicines';
-
-const TEAM = ['doctor', 'staff'] as const;
 
 const asDoctorOrAdmin = (call: Call<'doctor' | 'staff'>) => {
   if (call.actor.role !== 'doctor' && !call.actor.isAdmin) {

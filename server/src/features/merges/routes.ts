@@ -1,6 +1,6 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {mergeInput, mergeQuery, mergeSchema} from '../../../../contract/schemas/patients';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {listMerges} from './listMerges';
 import {mergePatients} from './mergePatients';

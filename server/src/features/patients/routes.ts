@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {
   changeAllergiesInput,
@@ -8,7 +9,6 @@ import {
   patientSchema,
   registerPatientInput,
 } from '../../../../contract/schemas/patients';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {changeAllergies} from './changeAllergies';
 import {editPatient} from './editPatient';

@@ -12,7 +12,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import {LANGUAGES, SEXES} from '../../../../contract/schemas/patients';
+import {LANGUAGES} from '../../../../contract/schemas/languages';
+import {SEXES} from '../../../../contract/schemas/patients';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import {owningClinic} from '../clinics/tables';
 

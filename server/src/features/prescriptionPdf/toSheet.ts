@@ -4,8 +4,8 @@ import {
 } from '../../../../contract/rules/medicines/describeDirections';
 import {describeQuantity, totalQuantity} from '../../../../contract/rules/medicines/totalQuantity';
 import {ageOn} from '../../../../contract/rules/patients/age';
+import type {Language} from '../../../../contract/schemas/languages';
 import type {Medicine} from '../../../../contract/schemas/medicines';
-import type {Language} from '../../../../contract/schemas/patients';
 import type {prescriptions} from '../prescriptions/tables';
 
 type Stored = typeof prescriptions.$inferSelect;

@@ -1,5 +1,6 @@
 import {and, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
+import {isOnTeam} from '../../../../contract/rules/isOnTeam';
 import type {Role} from '../../../../contract/schemas/accounts';
 import {preparedInReach} from '../../shared/access/reach';
 import {given} from '../../shared/database/prepared';
@@ -27,7 +28,7 @@ export const columnsFor = (role: Role) => ({
 
 /** Narrows a role's reach: drafts never leave the clinic's team. */
 export const visibleTo = (role: Role, inReach: SQL) =>
-  role === 'doctor' || role === 'staff' ? inReach : and(inReach, isFinalised);
+  isOnTeam(role) ? inReach : and(inReach, isFinalised);
 
 const selectOne = preparedInReach((db, inReach, role) =>
   db

@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams} from '../../../../contract/schemas/common';
 import {
   changeEntryInput,
@@ -6,7 +7,6 @@ import {
   queueSchema,
   waitEntrySchema,
 } from '../../../../contract/schemas/queue';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {changeEntry} from './changeEntry';
 import {checkIn} from './checkIn';

@@ -1,4 +1,4 @@
-import type {Language} from '../../../../contract/schemas/patients';
+import type {Language} from '../../../../contract/schemas/languages';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
 import {textPatient} from '../notices/textPatient';
 import {findPatient} from '../patients/findPatient';

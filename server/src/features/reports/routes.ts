@@ -1,4 +1,4 @@
-import {ROLES} from '../../../../contract/schemas/accounts';
+import {ROLES, TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf, pageQuery} from '../../../../contract/schemas/common';
 import {
   MAX_REPORT_BYTES,
@@ -8,7 +8,6 @@ import {
   resultInput,
   withdrawalInput,
 } from '../../../../contract/schemas/reports';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {findOrder} from '../orders/readOrders';
 import {findPatient} from '../patients/findPatient';

@@ -1,5 +1,5 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {summaryQuery, summarySchema} from '../../../../contract/schemas/summary';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {readSummary} from './readSummary';
 

@@ -1,3 +1,4 @@
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {
   changeVisitInput,
@@ -9,7 +10,6 @@ import {
   vitalsQuery,
   vitalsSchema,
 } from '../../../../contract/schemas/visits';
-import {TEAM} from '../../shared/access/actor';
 import {type Feature, route} from '../../shared/http/route';
 import {changeVisit} from './changeVisit';
 import {listVisits, readVisit} from './listVisits';

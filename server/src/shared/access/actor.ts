@@ -1,4 +1,4 @@
-import type {Role} from '../../../../contract/schemas/accounts';
+import {type Role, TEAM} from '../../../../contract/schemas/accounts';
 import type {clinics} from '../../features/clinics/tables';
 import type {sessions} from './tables';
 
@@ -36,5 +36,4 @@ export type Actor<Roles extends Role = Role> = ActorByRole[Roles];
 type Unlinked = SignedIn & {role: null; memberId: null; clinicId: null; isAdmin: null};
 export type Caller = Actor | Unlinked;
 
-export const TEAM = ['doctor', 'staff'] as const;
 export type TeamRole = (typeof TEAM)[number];

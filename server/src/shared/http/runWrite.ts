@@ -1,8 +1,9 @@
+import {KEY_LIFETIME_MS} from '../../../../contract/rules/keyLifetime';
 import {IDLE_LIMIT_MS, timesOutWhenIdle} from '../../../../contract/rules/sessionLimits';
 import type {Caller} from '../access/actor';
 import type {Database} from '../database/connect';
 import {databaseErrorOf} from '../database/errors';
-import {findFirstReply, KEY_LIFETIME_MS, readKeyedRequest} from '../idempotency/replay';
+import {findFirstReply, readKeyedRequest} from '../idempotency/replay';
 import {later} from '../time/later';
 import {toStatement} from '../work/saveEffects';
 import {jsonResponse, toJsonReply} from './replies';

@@ -1,4 +1,3 @@
-import {millisecondsInDay} from 'date-fns/constants';
 import {and, eq, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
@@ -13,8 +12,6 @@ import type {Http, RouteInput} from '../http/route';
 import {accessDenied, Refusal} from '../refusals/Refusal';
 import {validate} from '../refusals/validate';
 import {idempotencyKeys} from './tables';
-
-export const KEY_LIFETIME_MS = 30 * millisecondsInDay;
 
 export const keyHeader = z.object({'idempotency-key': requiredTextInput(200).optional()});
 

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {v4 as randomUuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
 import type {
@@ -35,7 +35,7 @@ export const useSaveMedicine = () => {
   return useMemo(
     () => ({
       add: async (typed: CreateMedicineInput): Promise<Medicine> => {
-        const input = {...typed, id: typed.id ?? randomUuid()};
+        const input = {...typed, id: typed.id ?? newId()};
         return (await send(addMedicine(input))) ?? toClinicMedicine(input, knowledge);
       },
       edit: (id: string, changes: EditMedicineInput) =>

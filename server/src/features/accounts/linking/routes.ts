@@ -1,8 +1,7 @@
-import {sessionSchema} from '../../../../../contract/schemas/accounts';
+import {sessionSchema, TEAM} from '../../../../../contract/schemas/accounts';
 import {idInput, idParams} from '../../../../../contract/schemas/common';
 import {deskCodeSchema, patientAccessSchema} from '../../../../../contract/schemas/members';
 import {linkInput} from '../../../../../contract/schemas/signIn';
-import {TEAM} from '../../../shared/access/actor';
 import {route} from '../../../shared/http/route';
 import {issueDeskCode} from './deskCodes';
 import {linkRecord} from './linkRecord';

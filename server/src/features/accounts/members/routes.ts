@@ -1,4 +1,4 @@
-import {CLINICAL_ROLES, memberSchema} from '../../../../../contract/schemas/accounts';
+import {CLINICAL_ROLES, memberSchema, TEAM} from '../../../../../contract/schemas/accounts';
 import {doctorSchema} from '../../../../../contract/schemas/clinics';
 import {idParams, pageOf, pageQuery} from '../../../../../contract/schemas/common';
 import {
@@ -7,7 +7,6 @@ import {
   colleagueSchema,
   profileInput,
 } from '../../../../../contract/schemas/members';
-import {TEAM} from '../../../shared/access/actor';
 import {route} from '../../../shared/http/route';
 import {changeAccess} from './changeAccess';
 import {changeProfile, setDoctorAway} from './changeProfile';

@@ -1,5 +1,5 @@
 import type {ResourceType} from '@medplum/fhirtypes';
-import {v5 as uuidFromName} from 'uuid';
+import {v5 as nameBasedUuid} from 'uuid';
 
 export const urnOf = (id: string) => `urn:uuid:${id}`;
 
@@ -7,7 +7,7 @@ export const referTo = (type: ResourceType, id: string) => ({reference: `${type}
 
 /** For a resource made from a part of one record. It is the same in every export. */
 export const idOfPart = (recordId: string, part: string | number) =>
-  uuidFromName(`${urnOf(recordId)}#${part}`, uuidFromName.URL);
+  nameBasedUuid(`${urnOf(recordId)}#${part}`, nameBasedUuid.URL);
 
 /** FHIR allows no empty text or list, so such an element is left out. */
 export const ifAny = <Value extends {length: number}, Element>(
