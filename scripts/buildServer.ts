@@ -7,8 +7,11 @@ import {build} from 'esbuild';
 import manifest from '../server/package.json';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
-// The server starts this in a process of its own, and looks for it beside itself.
-const IMPORT_READER = 'server/src/features/imports/importReader.ts';
+// The server starts these in processes of their own, and looks for them beside itself.
+const CHILD_PROCESSES = [
+  'server/src/features/imports/importReader.ts',
+  'server/src/features/prescriptionPdf/typesetter.ts',
+];
 const DATA_FOLDERS = ['catalogue', 'migrations', 'templates'];
 // Libraries name these as dependencies, but only a compiler reads them.
 const COMPILE_TIME_ONLY = /node_modules[\\/](@types[\\/]|typescript$|undici-types$)/;
@@ -27,7 +30,7 @@ const listRuntimePackages = () =>
 export const bundleServer = async (folder: string, entryPoints: string[]) => {
   const {metafile} = await build({
     absWorkingDir: ROOT,
-    entryPoints: [...entryPoints, IMPORT_READER],
+    entryPoints: [...entryPoints, ...CHILD_PROCESSES],
     entryNames: '[name]',
     outdir: join(folder, 'src'),
     bundle: true,

@@ -1,25 +1,17 @@
-import {fork} from 'node:child_process';
-import {extname} from 'node:path';
 import {Semaphore} from 'async-mutex';
 
 import {IMPORT_READ_LIMIT_MS} from '../../../../contract/schemas/imports';
+import {forkBeside} from '../../shared/processes/forkBeside';
 import {Refusal} from '../../shared/refusals/Refusal';
 import type {PlanRequest, ReaderAnswer} from './plan';
 
 const MAX_HEAP_MB = 2048;
 
-// The reader lies beside this code, both as source and in the build.
-const EXTENSION = extname(import.meta.url);
-const READER = new URL(`./importReader${EXTENSION}`, import.meta.url);
-const LOADER = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
-
 const readers = new Semaphore(2);
 
 const runReader = (request: PlanRequest) => {
-  const reader = fork(READER, {
-    execArgv: [...LOADER, `--max-old-space-size=${MAX_HEAP_MB}`],
-    serialization: 'advanced',
-    stdio: 'ignore',
+  const reader = forkBeside(import.meta.url, 'importReader', {
+    execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
     timeout: IMPORT_READ_LIMIT_MS,
   });
   return new Promise<ReaderAnswer>((resolve, reject) => {

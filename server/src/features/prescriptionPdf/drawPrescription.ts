@@ -6,10 +6,8 @@ import {Refusal} from '../../shared/refusals/Refusal';
 import {followUps} from '../followUps/tables';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {findPrescription} from '../prescriptions/findPrescription';
-import {createTypesetter} from './createTypesetter';
+import {askTypesetter} from './askTypesetter';
 import {toSheet} from './toSheet';
-
-let typesetter: ReturnType<typeof createTypesetter> | undefined;
 
 // The desk sets a follow-up without naming the visit, as the patient leaves.
 const isSetAlongside = and(
@@ -39,9 +37,7 @@ export const drawPrescription = async (call: Call, id: string) => {
   if (!signed) {
     throw new Refusal(409, 'pdf_needs_finalising');
   }
-  typesetter ??= createTypesetter();
-  const [typeset, [followUp], findMedicine] = await Promise.all([
-    typesetter,
+  const [[followUp], findMedicine] = await Promise.all([
     selectFollowUp(call.db, prescription),
     lookUpMedicines(
       call.db,
@@ -51,7 +47,9 @@ export const drawPrescription = async (call: Call, id: string) => {
   ]);
   call.audit({action: 'prescription.downloaded', entityId: id, patientId, clinicId});
   return new Response(
-    typeset(toSheet({prescription, signed, followUpDate: followUp?.dueDate, findMedicine})),
+    await askTypesetter(
+      toSheet({prescription, signed, followUpDate: followUp?.dueDate, findMedicine}),
+    ),
     {
       headers: {
         'content-type': 'application/pdf',

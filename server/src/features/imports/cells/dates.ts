@@ -1,5 +1,5 @@
 import {isExists} from 'date-fns/isExists';
-import {formatInTimeZone} from 'date-fns-tz';
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 
 import {shiftDate} from '../../../../../contract/rules/calendar';
 import type {DateOrder} from '../../../../../contract/schemas/imports';
