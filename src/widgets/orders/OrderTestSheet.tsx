@@ -21,7 +21,8 @@ export const OrderTestSheet = ({onClose, ...target}: OrderTarget & {onClose: () 
   const source = useCentres();
   const centres = source.items?.filter(({type}) => type !== 'pharmacy') ?? [];
   const form = useOrderForm(target, centres, onClose);
-  const {centre, control, count} = form;
+  const {centre, control} = form;
+  const count = form.tests.length;
   const sheet = {title: t('title'), subtitle: target.patientName, onClose};
 
   if (!centre) {

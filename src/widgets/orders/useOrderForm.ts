@@ -63,14 +63,14 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
   return {
     control,
     centre,
-    tests,
+    /** Everything that will be ordered, with what is typed and not yet added. */
+    tests: withTyped,
     problem,
     submit,
-    count: withTyped.length,
     isDirty: formState.isDirty,
     /** Chosen tests stay in sight while typing narrows the rest. */
     offered: [
-      ...tests.filter(test => !common.includes(test)),
+      ...withTyped.filter(test => !common.includes(test)),
       ...common.filter(
         test => tests.includes(test) || test.toLowerCase().includes(typed.toLowerCase()),
       ),

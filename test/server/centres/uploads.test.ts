@@ -73,6 +73,18 @@ describe('a good file', () => {
     expect(headers.get('content-disposition')).toContain(encodeURIComponent(kept));
   });
 
+  test('from a large camera is kept at about 12 megapixels', async () => {
+    const bytes = await sharp({
+      create: {width: 6000, height: 4500, channels: 3, background: 'white'},
+    })
+      .withMetadata({orientation: 8})
+      .jpeg()
+      .toBuffer();
+    const {width, height} = await sharp((await store({bytes})).bytes).metadata();
+    expect(width).toBeCloseTo(3072, -1);
+    expect(height).toBeCloseTo(4096, -1);
+  });
+
   test('sent twice under one key makes one report', async () => {
     const {id} = await order();
     const headers = {'idempotency-key': randomUUID()};
