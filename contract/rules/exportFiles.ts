@@ -1,3 +1,5 @@
+import type {ImportKind} from '../schemas/imports';
+
 export const ARCHIVE_TYPE = 'application/zip';
 export const BUNDLE_TYPE = 'application/fhir+json';
 
@@ -11,3 +13,5 @@ export const bundleFile = (patientCode: string) => ({
   name: `${patientCode.replace(/[^\w-]/g, '_')}.fhir.json`,
   mimeType: BUNDLE_TYPE,
 });
+
+export const failedRowsName = (kind: ImportKind) => `${kind}-to-fix.csv`;

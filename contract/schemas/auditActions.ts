@@ -3,7 +3,7 @@ import type {OrderStatus} from './orders';
 
 type Access = 'viewed' | 'viewedOffline' | 'refused' | 'exported' | 'exportedWithClinic';
 
-type Verbs = {
+export type AuditVerbs = {
   allergy: 'added' | 'removed';
   centre: 'linked' | 'unlinked' | 'codeMade';
   clinic: 'created' | 'edited' | 'exported';
@@ -50,4 +50,6 @@ type Verbs = {
 };
 
 /** Everything that the server may log. The app does not compile until it has words for each. */
-export type AuditAction = {[Subject in keyof Verbs]: `${Subject}.${Verbs[Subject]}`}[keyof Verbs];
+export type AuditAction = {
+  [Subject in keyof AuditVerbs]: `${Subject}.${AuditVerbs[Subject]}`;
+}[keyof AuditVerbs];

@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {failedRowsName} from '../../../contract/rules/exportFiles';
 import type {Import} from '../../../contract/schemas/imports';
 import {toApiError} from '../../features/api/client/apiError';
 import {useFailedRowsMutation} from '../../features/api/imports/importsApi';
@@ -25,7 +26,7 @@ export const FailedRowsCard = ({result: {id, kind, problems}}: {result: Import})
   const download = async () => {
     try {
       const {bytes} = await fetchFailedRows(id).unwrap();
-      await output.save({name: `${kind}-to-fix.csv`, mimeType: 'text/csv', bytes});
+      await output.save({name: failedRowsName(kind), mimeType: 'text/csv', bytes});
     } catch (error) {
       toaster.problem(toApiError(error));
     }

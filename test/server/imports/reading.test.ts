@@ -1,4 +1,4 @@
-import {zipSync} from 'fflate';
+import {Uint8ArrayReader, Uint8ArrayWriter, ZipWriter} from '@zip.js/zip.js';
 import {writeXlsx} from 'hucre/xlsx';
 import {describe, expect, test} from 'vitest';
 
@@ -79,9 +79,9 @@ describe('files as people save them', () => {
   });
 
   test('what cannot be read is refused with its cause', async () => {
-    const swollen = Buffer.from(
-      zipSync({'xl/sharedStrings.xml': new Uint8Array(1000)}, {level: 0}),
-    );
+    const zip = new ZipWriter(new Uint8ArrayWriter(), {level: 0, useWebWorkers: false});
+    await zip.add('xl/sharedStrings.xml', new Uint8ArrayReader(new Uint8Array(1000)));
+    const swollen = Buffer.from(await zip.close());
     swollen.writeUInt32LE(2 ** 30, swollen.indexOf('PK\x01\x02') + 24);
     expect(await refusalOf(swollen)).toBe('413 import_unpacks_too_large');
     expect(await refusalOf(`Name\n${'a\n'.repeat(500_001)}`)).toBe('413 import_too_many_rows');

@@ -1,6 +1,5 @@
 import {eq} from 'drizzle-orm';
 
-import {toE164} from '../../../../contract/rules/toE164';
 import {
   type ClinicChangeInput,
   queueSettingFields,
@@ -8,18 +7,11 @@ import {
 import type {TeamRole} from '../../shared/access/actor';
 import {toLobby, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
-import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {accessDenied} from '../../shared/refusals/Refusal';
+import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {readClinic} from './readClinic';
 import {requireTimezone} from './requireTimezone';
 import {clinics} from './tables';
-
-const toStoredPhone = (text: string | null, country: string) => {
-  const phone = text ? toE164(text, country) : null;
-  if (text && !phone) {
-    throw new Refusal(400, 'phone_invalid', {field: 'phone'});
-  }
-  return phone;
-};
 
 export const changeClinic = async (call: Call<TeamRole>, change: ClinicChangeInput) => {
   const {clinicId, clinic: before, isAdmin} = call.actor;

@@ -1,5 +1,6 @@
 import {finished} from 'node:stream';
 
+import {fileHeaders} from '../../shared/http/fileHeaders';
 import type {Call} from '../../shared/http/route';
 
 /**
@@ -8,7 +9,7 @@ import type {Call} from '../../shared/http/route';
  */
 export const streamDownload = (
   {http, services}: Call,
-  {name, mimeType}: {name: string; mimeType: string},
+  file: {name: string; mimeType: string},
   write: (sink: WritableStream<Uint8Array>) => Promise<unknown>,
 ) => {
   const {outgoing} = http.env;
@@ -24,10 +25,6 @@ export const streamDownload = (
     }
   });
   return new Response(readable, {
-    headers: {
-      'content-type': mimeType,
-      'content-disposition': `attachment; filename="${name}"`,
-      'transfer-encoding': 'chunked',
-    },
+    headers: {...fileHeaders(file), 'transfer-encoding': 'chunked'},
   });
 };

@@ -1,8 +1,6 @@
-import {stringify} from 'csv-stringify/sync';
-
 import {describeProblem} from '../../../../contract/problems/problems';
-import {guardCell} from '../../../../contract/rules/formulaGuard';
 import type {ImportProblem} from '../../../../contract/schemas/imports';
+import {toCsv} from '../../shared/files/toCsv';
 import type {FailedRow} from './cells/cells';
 import type {Table} from './sheet/readTable';
 
@@ -31,8 +29,7 @@ export const describeFailures = (table: Table, failed: FailedRow[]) => {
   const kept = table.headings.flatMap((heading, at) =>
     ADDED_HEADINGS.includes(heading) ? [] : at,
   );
-  const line = (cells: string[], added: string[]) =>
-    [...added, ...kept.map(at => cells[at] ?? '')].map(cell => guardCell(cell));
+  const line = (cells: string[], added: string[]) => [...added, ...kept.map(at => cells[at] ?? '')];
   const lines = [
     line(table.headings, ADDED_HEADINGS),
     ...inOrder.map(({cells, problem}) => line(cells, [String(problem.row), problem.message])),
@@ -40,8 +37,6 @@ export const describeFailures = (table: Table, failed: FailedRow[]) => {
   return {
     failed: failed.length,
     problems: inOrder.slice(0, MAX_PROBLEMS_LISTED).map(({problem}) => problem),
-    failedRows: Buffer.from(
-      stringify(lines, {bom: true, quoted: true, record_delimiter: 'windows'}),
-    ),
+    failedRows: Buffer.from(toCsv(lines, {quoted: true})),
   };
 };

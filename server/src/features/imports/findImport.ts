@@ -1,9 +1,11 @@
 import {and, eq} from 'drizzle-orm';
 
 import {describeProblem} from '../../../../contract/problems/problems';
+import {failedRowsName} from '../../../../contract/rules/exportFiles';
 import type {Import} from '../../../../contract/schemas/imports';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
+import {fileHeaders} from '../../shared/http/fileHeaders';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {isStalled} from './stalledImports';
@@ -43,9 +45,6 @@ export const downloadFailedRows = async (call: Call<TeamRole>, id: string) => {
   );
   call.audit({action: 'import.downloaded', entityId: id, detail: kind});
   return new Response(file, {
-    headers: {
-      'content-type': 'text/csv; charset=utf-8',
-      'content-disposition': `attachment; filename="${kind}-to-fix.csv"`,
-    },
+    headers: fileHeaders({name: failedRowsName(kind), mimeType: 'text/csv; charset=utf-8'}),
   });
 };

@@ -1,4 +1,4 @@
-import {millisecondsInDay} from 'date-fns/constants';
+import {millisecondsInWeek} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
 import {and, eq, sql} from 'drizzle-orm';
 
@@ -18,7 +18,7 @@ import {importBatches, importFailures, imports} from './tables';
 
 type Prepared = Awaited<ReturnType<typeof prepareImport>>;
 
-const FAILURES_KEPT_MS = 7 * millisecondsInDay;
+const FAILURES_KEPT_MS = millisecondsInWeek;
 
 const ofList = ({actor}: Call<TeamRole>, kind: ImportKind) =>
   and(eq(imports.clinicId, actor.clinicId), eq(imports.kind, kind));

@@ -1,9 +1,10 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
 import {given, prepared} from '../../shared/database/prepared';
 import type {Work} from '../../shared/work/work';
 import {readClinic} from '../clinics/readClinic';
+import {IS_ACTIVE} from '../queue/entries';
 import {waitEntries} from '../queue/tables';
 
 const NEXT_TOKENS_SHOWN = 6;
@@ -14,12 +15,7 @@ const selectActive = prepared(db =>
   db
     .select({id, doctorId, date, token, status, calledAt})
     .from(waitEntries)
-    .where(
-      and(
-        eq(waitEntries.clinicId, given('clinicId')),
-        sql`${status} in ('waiting', 'in_consultation')`,
-      ),
-    )
+    .where(and(eq(waitEntries.clinicId, given('clinicId')), IS_ACTIVE))
     .orderBy(orderKey),
 );
 

@@ -1,4 +1,5 @@
 import type {CreateMedicineInput} from '../../../../contract/schemas/medicines';
+import type {TeamRole} from '../../shared/access/actor';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
@@ -6,10 +7,7 @@ import {starterById} from './catalogue';
 import {buildMedicineRows, toMedicine} from './medicineRows';
 import {medicines} from './tables';
 
-export const createMedicine = async (
-  call: Call<'doctor' | 'staff'>,
-  input: CreateMedicineInput,
-) => {
+export const createMedicine = async (call: Call<TeamRole>, input: CreateMedicineInput) => {
   const {db, actor} = call;
   if (input.id && starterById.has(input.id)) {
     throw accessDenied();

@@ -1,6 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
 import type {EditMedicineInput} from '../../../../contract/schemas/medicines';
+import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
@@ -10,7 +11,7 @@ import {takeRevisions, toMedicine, toMedicineRow} from './medicineRows';
 import {medicines} from './tables';
 
 export const editMedicine = async (
-  call: Call<'doctor' | 'staff'>,
+  call: Call<TeamRole>,
   id: string,
   changes: EditMedicineInput,
 ) => {

@@ -9,6 +9,7 @@ import {
   medicineSchema,
 } from '../../../../contract/schemas/medicines';
 import {safetyKnowledgeSchema} from '../../../../contract/schemas/safetyKnowledge';
+import type {TeamRole} from '../../shared/access/actor';
 import {type Call, type Feature, route} from '../../shared/http/route';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {safetyKnowledge} from './catalogue';
@@ -17,7 +18,7 @@ import {editMedicine} from './editMedicine';
 import {listMedicineChanges} from './listMedicineChanges';
 import {listMedicines} from './listMedicines';
 
-const asDoctorOrAdmin = (call: Call<'doctor' | 'staff'>) => {
+const asDoctorOrAdmin = (call: Call<TeamRole>) => {
   if (call.actor.role !== 'doctor' && !call.actor.isAdmin) {
     throw accessDenied();
   }

@@ -2,7 +2,7 @@ import {and, count, desc, isNull, sql} from 'drizzle-orm';
 
 import type {PageQuery} from '../../../../contract/schemas/common';
 import {ownedInClinic, preparedInReach} from '../../shared/access/reach';
-import {newestFirst, toPage} from '../../shared/database/paging';
+import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
 import {audiencesOf} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
@@ -19,7 +19,7 @@ const selectPage = preparedInReach((db, inReach) =>
       and(
         isAddressed,
         inReach(ownedInClinic(notices.clinicId)),
-        sql`(${notices.createdAt}, ${notices.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
+        isPastCursor(notices.createdAt, notices.id),
       ),
     )
     .orderBy(desc(notices.createdAt), desc(notices.id))

@@ -5,6 +5,7 @@ import {reach} from '../../shared/access/reach';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
+import {notifyAbout} from '../../shared/work/notifyAbout';
 import type {Work} from '../../shared/work/work';
 import {findOrder} from './readOrders';
 import {orders} from './tables';
@@ -34,11 +35,8 @@ export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'r
   work.emit('order.changed', id, toTeam(clinicId), toPatient(patientId), ...itsCentre(order));
 };
 
-export const tellCentre = (
-  work: Work,
-  {id, clinicId, patientId, centreId}: Order,
-  kind: 'orderPlaced' | 'orderCancelled',
-) => work.notify(toCentre(centreId), {kind, subjectId: id, clinicId, patientId});
+export const tellCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>
+  notifyAbout(work, order, kind, [toCentre(order.centreId)]);
 
 export const moveOrder = async (work: Work, order: Order, status: OrderStatus) => {
   await work.db.update(orders).set({status}).where(eq(orders.id, order.id));

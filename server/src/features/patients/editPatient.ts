@@ -2,11 +2,12 @@ import type {EditPatientInput} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
 import type {Call} from '../../shared/http/route';
 import {accessDenied} from '../../shared/refusals/Refusal';
+import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {announceEntriesOf} from '../queue/announce';
 import {findPatient} from './findPatient';
-import {storedBirth, storedPhone} from './patientDetails';
+import {storedBirth} from './patientDetails';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
@@ -31,7 +32,7 @@ export const editPatient = async (
   const patient = await updatePatient(call, before, {
     ...details,
     ...storedBirth({dob, ageYears}, clinicDay(clinic.timezone, call.now).today),
-    phone: phone === undefined ? undefined : storedPhone(phone, clinic.country),
+    phone: phone === undefined ? undefined : toStoredPhone(phone, clinic.country),
   });
   if (patient.phone !== before.phone) {
     await revokePatientLinks(call, [patient.id]);

@@ -1,17 +1,9 @@
 import {birthFrom} from '../../../../contract/rules/patients/age';
 import {allergiesAtRegistration} from '../../../../contract/rules/patients/allergies';
-import {toE164} from '../../../../contract/rules/toE164';
 import type {EditPatientInput, RegisterPatientInput} from '../../../../contract/schemas/patients';
 import {Refusal} from '../../shared/refusals/Refusal';
+import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import type {NewPatient} from './insertPatients';
-
-export const storedPhone = (typed: string | null | undefined, country: string) => {
-  const phone = typed ? toE164(typed, country) : null;
-  if (typed && !phone) {
-    throw new Refusal(400, 'phone_invalid', {field: 'phone'});
-  }
-  return phone;
-};
 
 export const storedBirth = (input: EditPatientInput, today: string) => {
   const birth = birthFrom(input, today);
@@ -34,6 +26,6 @@ export const toNewPatient = (
     ...details,
     ...birth,
     ...allergiesAtRegistration(allergies),
-    phone: storedPhone(phone, country),
+    phone: toStoredPhone(phone, country),
   };
 };

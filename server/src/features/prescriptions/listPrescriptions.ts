@@ -5,7 +5,7 @@ import {
   type PrescriptionQuery,
 } from '../../../../contract/schemas/prescriptions';
 import {preparedInReach} from '../../shared/access/reach';
-import {newestFirst, toPage} from '../../shared/database/paging';
+import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {byShape, given, isOneOf} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {isNamed, planSearch, type SearchWay} from '../patients/namedPatients';
@@ -36,7 +36,7 @@ const selectPage = byShape(({statuses, isOfPatient, search}: Shape) => {
           statuses && isOneOf(prescriptions.status, statuses),
           isOfPatient ? eq(prescriptions.patientId, given('patientId')) : undefined,
           isNamed(prescriptions.patientId, search),
-          sql`(${orderedBy}, ${prescriptions.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
+          isPastCursor(orderedBy, prescriptions.id),
         ),
       )
       .orderBy(desc(orderedBy), desc(prescriptions.id))

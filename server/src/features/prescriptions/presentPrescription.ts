@@ -1,19 +1,10 @@
 import {ageOn} from '../../../../contract/rules/patients/age';
+import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import type {Prescription, SignedDetails} from '../../../../contract/schemas/prescriptions';
 import type {Work} from '../../shared/work/work';
 import type {PrescriptionRow} from './tables';
 
-type Action =
-  | 'viewed'
-  | 'drafted'
-  | 'held'
-  | 'discarded'
-  | 'sent'
-  | 'warningConfirmed'
-  | 'dispensed'
-  | 'cancelled'
-  | 'supplyChanged'
-  | 'allergyFlagged';
+type Action = AuditVerbs['prescription'];
 
 type Row = PrescriptionRow & {currentAllergies?: string[] | null};
 

@@ -5,12 +5,13 @@ import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
 import {findPatient} from '../patients/findPatient';
 import type {AcceptedFile} from './acceptFile';
+import {itsDoctors} from './itsDoctors';
 import {presentReport} from './presentReport';
 import {reports} from './tables';
-import {itsDoctors, tellAboutReport} from './tellAboutReport';
 
 type NewReport = Omit<
   typeof reports.$inferInsert,
@@ -72,13 +73,8 @@ export const addResult = async (
   if (order.status !== 'resulted') {
     await moveOrder(call, order, 'resulted');
   }
-  tellAboutReport(
-    call,
-    row,
-    isUrgent ? 'reportUrgent' : 'reportReady',
-    await itsDoctors(call, row),
-  );
-  tellAboutReport(call, row, 'reportReady', [toPatient(patientId)]);
+  notifyAbout(call, row, isUrgent ? 'reportUrgent' : 'reportReady', await itsDoctors(call, row));
+  notifyAbout(call, row, 'reportReady', [toPatient(patientId)]);
   return presentReport(call, {...row, patientName: order.patient.name, centreName}, 'uploaded');
 };
 

@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import type {Metadata, Sharp} from 'sharp';
 
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -50,11 +51,7 @@ const clean = async (bytes: Buffer) => {
   return bytes;
 };
 
-let lastTurn = Promise.resolve();
+const turns = new Mutex();
 
 /** Turns a photo upright and drops its tags. One at a time, since a decoded photo is large. */
-export const cleanImage = (bytes: Buffer) => {
-  const cleaned = lastTurn.then(() => clean(bytes));
-  lastTurn = Promise.allSettled([cleaned]).then(() => {});
-  return cleaned;
-};
+export const cleanImage = (bytes: Buffer) => turns.runExclusive(() => clean(bytes));

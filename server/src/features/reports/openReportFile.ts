@@ -4,20 +4,21 @@ import {eq} from 'drizzle-orm';
 import {toTeam} from '../../shared/events/audiences';
 import {streamFile} from '../../shared/files/storedFiles';
 import type {Call} from '../../shared/http/route';
-import {saveEffects} from '../../shared/work/saveEffects';
-import {startWork} from '../../shared/work/startWork';
+import {runWork} from '../../shared/work/startWork';
 import {auditReport} from './presentReport';
 import {findReport} from './readReports';
 import {type ReportRow, reports} from './tables';
 
 const markSeen = ({services, actor}: Call, report: ReportRow) =>
-  services.inTransaction(async db => {
-    const {work, effects} = startWork(services, db, actor);
-    await db.update(reports).set({seenByDoctor: true}).where(eq(reports.id, report.id));
-    auditReport(work, 'seen', report);
-    work.emit('order.changed', report.orderId ?? report.id, toTeam(report.clinicId));
-    await saveEffects(db, effects);
-  });
+  runWork(
+    services,
+    async work => {
+      await work.db.update(reports).set({seenByDoctor: true}).where(eq(reports.id, report.id));
+      auditReport(work, 'seen', report);
+      work.emit('order.changed', report.orderId ?? report.id, toTeam(report.clinicId));
+    },
+    actor,
+  );
 
 /** A report counts as seen once all of it has gone to a doctor, so a broken download leaves it new. */
 async function* deliver(call: Call, report: ReportRow) {

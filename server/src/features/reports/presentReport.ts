@@ -1,8 +1,9 @@
+import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import type {Report} from '../../../../contract/schemas/reports';
 import type {Work} from '../../shared/work/work';
 import type {ReportRow} from './tables';
 
-type Action = 'viewed' | 'opened' | 'seen' | 'uploaded' | 'attached' | 'withdrawn';
+type Action = AuditVerbs['report'];
 
 export const auditReport = (work: Work, action: Action, {id, clinicId, patientId}: ReportRow) =>
   work.audit({action: `report.${action}`, entityId: id, clinicId, patientId});

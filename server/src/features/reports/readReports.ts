@@ -11,7 +11,7 @@ import {
 import type {ReportQuery} from '../../../../contract/schemas/reports';
 import {preparedInReach, reach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
-import {newestFirst, readCursor, toPage} from '../../shared/database/paging';
+import {isPastCursor, newestFirst, readCursor, toPage} from '../../shared/database/paging';
 import {byShape, given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -46,7 +46,7 @@ const selectPage = byShape(({isOfPatient, isOfOrder}: {isOfPatient: boolean; isO
         inReach(reports),
         isOfPatient ? eq(reports.patientId, given('patientId')) : undefined,
         isOfOrder ? eq(reports.orderId, given('orderId')) : undefined,
-        sql`(${reports.resultedAt}, ${reports.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
+        isPastCursor(reports.resultedAt, reports.id),
       ),
     )
       .orderBy(...NEWEST_FIRST)

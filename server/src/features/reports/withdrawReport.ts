@@ -4,11 +4,12 @@ import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
 import {accessDenied} from '../../shared/refusals/Refusal';
+import {notifyAbout} from '../../shared/work/notifyAbout';
 import {itsCentre, lockOrder, moveOrder} from '../orders/orderMoves';
+import {itsDoctors} from './itsDoctors';
 import {presentReport} from './presentReport';
 import {findReport} from './readReports';
 import {reports} from './tables';
-import {itsDoctors, tellAboutReport} from './tellAboutReport';
 
 const isStanding = isNull(reports.withdrawnAt);
 
@@ -49,6 +50,6 @@ export const withdrawReport = async (
   const others = [...(await itsDoctors(call, row)), ...centre].filter(
     audience => audience !== self,
   );
-  tellAboutReport(call, row, 'reportWithdrawn', others);
+  notifyAbout(call, row, 'reportWithdrawn', others);
   return presentReport(call, {...report, ...row}, 'withdrawn');
 };

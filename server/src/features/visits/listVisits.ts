@@ -4,7 +4,7 @@ import type {VisitQuery} from '../../../../contract/schemas/visits';
 import type {TeamRole} from '../../shared/access/actor';
 import {preparedInReach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
-import {newestFirst, toPage} from '../../shared/database/paging';
+import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -25,13 +25,7 @@ const withNames = (db: Database) =>
 const pageWhere = (condition: SQL) =>
   preparedInReach((db, inReach) =>
     withNames(db)
-      .where(
-        and(
-          condition,
-          inReach(visits),
-          sql`(${visits.createdAt}, ${visits.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
-        ),
-      )
+      .where(and(condition, inReach(visits), isPastCursor(visits.createdAt, visits.id)))
       .orderBy(desc(visits.createdAt), desc(visits.id))
       .limit(sql.placeholder('fetchCount')),
   );

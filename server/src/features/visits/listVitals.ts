@@ -3,7 +3,7 @@ import {and, desc, eq, sql} from 'drizzle-orm';
 import type {VitalsQuery} from '../../../../contract/schemas/visits';
 import type {TeamRole} from '../../shared/access/actor';
 import {preparedInReach} from '../../shared/access/reach';
-import {newestFirst, toPage} from '../../shared/database/paging';
+import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {readPatientRows} from './readPatientRows';
@@ -17,7 +17,7 @@ const selectPage = preparedInReach((db, inReach) =>
       and(
         eq(vitals.patientId, given('patientId')),
         inReach(vitals),
-        sql`(${vitals.takenAt}, ${vitals.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
+        isPastCursor(vitals.takenAt, vitals.id),
       ),
     )
     .orderBy(desc(vitals.takenAt), desc(vitals.id))

@@ -6,6 +6,3 @@ export const databaseErrorOf = (error: unknown): pg.DatabaseError | undefined =>
   }
   return error instanceof Error ? databaseErrorOf(error.cause) : undefined;
 };
-
-export const violates = (error: unknown, constraint: string) =>
-  databaseErrorOf(error)?.constraint === constraint;

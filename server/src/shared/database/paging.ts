@@ -1,7 +1,9 @@
+import {sql, type SQLWrapper} from 'drizzle-orm';
 import * as z from 'zod';
 
 import {idInput, instantInput, type Page} from '../../../../contract/schemas/common';
 import {Refusal} from '../refusals/Refusal';
+import {given} from './prepared';
 
 const SEPARATOR = '|';
 const instantAndId = z.tuple([instantInput, idInput]);
@@ -27,6 +29,10 @@ export const newestFirst = ({cursor, limit}: {cursor?: string; limit: number}) =
   const [cursorAt, cursorId] = readCursor(cursor, instantAndId) ?? BEFORE_EVERYTHING;
   return {cursorAt, cursorId, fetchCount: limit + 1};
 };
+
+/** That condition, for a prepared statement that is given the values of `newestFirst`. */
+export const isPastCursor = (at: SQLWrapper, id: SQLWrapper) =>
+  sql`(${at}, ${id}) < (${given('cursorAt')}, ${given('cursorId')})`;
 
 /** Takes one row more than the limit, which shows whether another page follows. */
 export const toPage = <Row>(

@@ -28,10 +28,14 @@ export const startWork = (services: Services, db: Database, caller: Caller | nul
   return {work, effects};
 };
 
-/** One transaction outside a request: for jobs, sweeps and commands. */
-export const runWork = <Result>(services: Services, run: (work: Work) => Promise<Result>) =>
+/** One transaction outside a route's own: for jobs, sweeps, commands and streamed replies. */
+export const runWork = <Result>(
+  services: Services,
+  run: (work: Work) => Promise<Result>,
+  caller: Caller | null = null,
+) =>
   services.inTransaction(async db => {
-    const {work, effects} = startWork(services, db, null);
+    const {work, effects} = startWork(services, db, caller);
     const result = await run(work);
     await saveEffects(db, effects);
     return result;

@@ -1,5 +1,6 @@
 import {and, eq, gt, inArray, isNotNull, isNull, or, sql} from 'drizzle-orm';
 
+import {ageInMonths} from '../../../../../contract/rules/patients/age';
 import {clinicDay} from '../../../shared/time/clinicTime';
 import type {Work} from '../../../shared/work/work';
 import {clinics} from '../../clinics/tables';
@@ -9,8 +10,7 @@ import {members, patientClaims} from '../tables';
 
 const ADULT_YEARS = 18;
 
-const isAdultOn = (today: string, dob: string) =>
-  `${Number(dob.slice(0, 4)) + ADULT_YEARS}${dob.slice(4)}` <= today;
+const isAdultOn = (today: string, dob: string) => ageInMonths(dob, today) >= ADULT_YEARS * 12;
 
 /** The records for which a user has the first proof: their phone is on it, or they were invited. */
 export const findCandidates = async ({db, at, now}: Work, user: User) => {

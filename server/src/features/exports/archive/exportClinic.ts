@@ -5,6 +5,7 @@ import type {TeamRole} from '../../../shared/access/actor';
 import {rateLimit} from '../../../shared/access/rateLimit';
 import type {Database} from '../../../shared/database/connect';
 import {type StoredFile, streamFile} from '../../../shared/files/storedFiles';
+import {toCsv} from '../../../shared/files/toCsv';
 import type {Call} from '../../../shared/http/route';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {saveEffects} from '../../../shared/work/saveEffects';
@@ -15,7 +16,6 @@ import {archiveFile} from '../../../../../contract/rules/exportFiles';
 import {clinicDay} from '../../../shared/time/clinicTime';
 import {readInBatches} from './readInBatches';
 import {listSheets, selectReportFiles, type Sheet} from './sheets';
-import {toCsv} from './toCsv';
 
 // An archive holds a database connection for as long as it downloads.
 const SHARE_OF_POOL = 1 / 4;
@@ -36,7 +36,7 @@ async function* writeSheet({services, actor}: Call, snapshot: Database, {rows, a
       await saveEffects(services.db, effects);
     }
     const columns = batch.fields.map(field => field.name);
-    yield Buffer.from(toCsv(batch.rows, columns, isStart));
+    yield Buffer.from(toCsv(batch.rows, {columns, header: isStart, bom: isStart}));
     isStart = false;
   }
 }

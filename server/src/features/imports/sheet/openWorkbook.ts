@@ -1,4 +1,4 @@
-import {unzipSync} from 'fflate';
+import {Uint8ArrayReader, ZipReader} from '@zip.js/zip.js';
 import type {CellValue} from 'hucre';
 import {readXlsx, streamXlsxRows} from 'hucre/xlsx';
 
@@ -11,14 +11,15 @@ const EMPTY_PART_BYTES = 16;
 const MAX_SHEETS_RATED = 10;
 
 /** Reads only the archive's directory. The workbook reader holds each part to its stated size. */
-const checkUnpackedSize = (bytes: Uint8Array) => {
+const checkUnpackedSize = async (bytes: Uint8Array) => {
   let total = 0;
-  unzipSync(bytes, {
-    filter: ({size, originalSize}) => {
-      total += originalSize === 0 && size > EMPTY_PART_BYTES ? Infinity : originalSize;
-      return false;
-    },
+  const parts = new ZipReader(new Uint8ArrayReader(bytes)).getEntriesGenerator({
+    filenameValidation: 'tolerant',
   });
+  for await (const {compressedSize, uncompressedSize} of parts) {
+    total +=
+      uncompressedSize === 0 && compressedSize > EMPTY_PART_BYTES ? Infinity : uncompressedSize;
+  }
   if (total > MAX_UNPACKED_BYTES) {
     throw new Refusal(413, 'import_unpacks_too_large');
   }
@@ -63,7 +64,7 @@ export const openWorkbook = async (
   choices: ImportInput,
   rate: RateRows,
 ): Promise<Sheet> => {
-  checkUnpackedSize(bytes);
+  await checkUnpackedSize(bytes);
   const sheets = await listVisibleSheets(bytes);
   const chosen = sheets.find(({index}) => index === choices.sheet);
   const index = (chosen ?? (await findList(bytes, sheets, rate)))?.index ?? 0;

@@ -1,7 +1,6 @@
 import {and, eq} from 'drizzle-orm';
 
-import type {NoticeKind} from '../../../../contract/schemas/notices';
-import {type Audience, toMember} from '../../shared/events/audiences';
+import {toMember} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';
 import {members} from '../accounts/tables';
 import type {ReportRow} from './tables';
@@ -17,11 +16,3 @@ export const itsDoctors = async ({db}: Work, {clinicId, doctorId}: ReportRow) =>
   const own = doctors.filter(({id}) => id === doctorId);
   return (own.length > 0 ? own : doctors).map(({id}) => toMember(id));
 };
-
-export const tellAboutReport = (
-  work: Work,
-  {id, clinicId, patientId}: ReportRow,
-  kind: NoticeKind,
-  audiences: Audience[],
-) =>
-  audiences.forEach(audience => work.notify(audience, {kind, subjectId: id, clinicId, patientId}));
