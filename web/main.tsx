@@ -6,12 +6,14 @@ import {translator} from '../src/features/localisation/translator';
 import {createBrowserDevice} from './device/createBrowserDevice';
 import {keepSheetsUnscrolled} from './keepSheetsUnscrolled';
 import {listenForControlKeys} from './listenForControlKeys';
+import {moveFocusBetweenScreens} from './moveFocusBetweenScreens';
 import {returnFocusFromModals} from './returnFocusFromModals';
 
 // Zod would try `new Function`, which the content security policy refuses and reports.
 z.config({jitless: true});
 keepSheetsUnscrolled();
 listenForControlKeys();
+moveFocusBetweenScreens();
 returnFocusFromModals();
 translator.on('languageChanged', language => {
   document.documentElement.lang = language;

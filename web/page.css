@@ -46,7 +46,8 @@ svg {
   box-shadow: inset 0 0 0 4px #fff;
 }
 
-/* A field shows its focus with its own border. */
+/* A field shows its focus with its own border, and a title is no control. */
+h1:focus-visible,
 input:focus-visible,
 textarea:focus-visible {
   outline: none;

@@ -1,12 +1,18 @@
 import {useState} from 'react';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {ORDER_STATUSES} from '../../../contract/schemas/orders';
 import {useOrders} from '../../features/api/orders/useOrders';
 import {useSettled} from '../../features/clock/useSettled';
+import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
+import {EmptyState} from '../../shared/ui/EmptyState';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
@@ -20,6 +26,7 @@ const FILTERS = ['all', ...ORDER_STATUSES] as const;
 export const OrdersScreen = () => {
   const {t} = useTranslation(['centres', 'common']);
   const when = useWhen();
+  const {hasTwoPanes} = useLayout();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [text, setText] = useState('');
   const q = useSettled(text.trim()) || undefined;
@@ -27,36 +34,58 @@ export const OrdersScreen = () => {
   const source = useOrders({status, q});
 
   return (
-    <Screen title={t('common:tabs.orders')} actions={<NoticeBell />}>
-      <DataList
-        source={source}
-        header={
-          <>
-            <UnseenResults />
-            <Gutter>
-              <SearchField label={t('search.label')} value={text} onChangeText={setText} />
-              <ChoiceChips
-                isCompact
-                isSingleLine
-                label={t('orders.filter')}
-                options={FILTERS.map(value => ({value, label: t(`statuses.${value}`)}))}
-                value={filter}
-                onChange={setFilter}
+    <Screen title={t('common:tabs.orders')} actions={<NoticeBell />} width="full">
+      <View style={styles.panes}>
+        {hasTwoPanes && (
+          <View style={styles.results}>
+            <FormFrame>
+              <UnseenResults
+                whenNone={
+                  <EmptyState
+                    icon={FileCheck}
+                    title={t('results.allSeen')}
+                    text={t('results.allSeenHelp')}
+                  />
+                }
               />
-            </Gutter>
-          </>
-        }
-        keyOf={order => order.id}
-        captionOf={order => when.day(order.createdAt)}
-        renderRow={order => (
-          <OrderRow namesPatient order={order} note={when.time(order.createdAt)} />
+            </FormFrame>
+          </View>
         )}
-        empty={{
-          icon: CENTRE_ICONS.lab,
-          title: t(q || status ? 'search.noMatch' : 'orders.empty'),
-          text: t(q || status ? 'orders.noMatchHelp' : 'orders.emptyHelp'),
-        }}
-      />
+        <DataList
+          source={source}
+          header={
+            <>
+              {!hasTwoPanes && <UnseenResults />}
+              <Gutter>
+                <SearchField label={t('search.label')} value={text} onChangeText={setText} />
+                <ChoiceChips
+                  isCompact
+                  isSingleLine
+                  label={t('orders.filter')}
+                  options={FILTERS.map(value => ({value, label: t(`statuses.${value}`)}))}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </Gutter>
+            </>
+          }
+          keyOf={order => order.id}
+          captionOf={order => when.day(order.createdAt)}
+          renderRow={order => (
+            <OrderRow namesPatient order={order} note={when.time(order.createdAt)} />
+          )}
+          empty={{
+            icon: CENTRE_ICONS.lab,
+            title: t(q || status ? 'search.noMatch' : 'orders.empty'),
+            text: t(q || status ? 'orders.noMatchHelp' : 'orders.emptyHelp'),
+          }}
+        />
+      </View>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row', gap: space.xl},
+  results: {flex: 1},
+});

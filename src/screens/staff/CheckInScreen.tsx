@@ -16,6 +16,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {Text} from '../../shared/ui/Text';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
 import {useRegistration} from '../../widgets/patients/useRegistration';
@@ -66,14 +67,21 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
       width={hasTwoPanes ? 'full' : 'form'}>
       <Gutter style={styles.choices}>
         {doctors.length > 1 && (
-          <ChoiceChips
-            isCompact
-            isSingleLine
-            label={t('checkIn.doctor')}
-            options={doctors.map(({id, displayName}) => ({value: id, label: displayName}))}
-            value={doctorId}
-            onChange={setDoctorId}
-          />
+          <View style={styles.doctors}>
+            <Text aria-hidden tone="secondary">
+              {t('checkIn.doctor')}
+            </Text>
+            <View style={styles.pane}>
+              <ChoiceChips
+                isCompact
+                isSingleLine
+                label={t('checkIn.doctor')}
+                options={doctors.map(({id, displayName}) => ({value: id, label: displayName}))}
+                value={doctorId}
+                onChange={setDoctorId}
+              />
+            </View>
+          </View>
         )}
         {!hasTwoPanes && (
           <SegmentedTabs
@@ -108,6 +116,12 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
 
 const styles = StyleSheet.create({
   choices: {gap: space.sm, paddingBottom: space.gutter},
+  doctors: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gutter,
+    paddingLeft: space.gutter,
+  },
   pane: {flex: 1},
   panes: {flex: 1, flexDirection: 'row', gap: space.xl},
 });

@@ -2,8 +2,8 @@ import type {LucideIcon} from 'lucide-react-native';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Bone from 'lucide-react-native/icons/bone';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Pill from 'lucide-react-native/icons/pill';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Store from 'lucide-react-native/icons/store';
 
 import type {CentreType} from '../../../contract/schemas/centres';
 
@@ -12,5 +12,5 @@ export const CENTRE_ICONS: Record<CentreType, LucideIcon> = {
   xray: Bone,
   sonography: AudioWaveform,
   ct: ScanLine,
-  pharmacy: Pill,
+  pharmacy: Store,
 };

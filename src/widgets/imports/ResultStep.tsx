@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ImportKind} from '../../../contract/schemas/imports';
 import {useImportProgress} from '../../features/api/imports/useImportProgress';
 import {toApiError} from '../../features/api/client/apiError';
+import {useRecordSource} from '../../features/api/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';
 import {Announcer} from '../../shared/ui/Announcer';
@@ -14,8 +15,10 @@ import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Card} from '../../shared/ui/Card';
 import {IconDisc} from '../../shared/ui/IconDisc';
+import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
+import {Screen} from '../../shared/ui/screen/Screen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
 import {FailedRowsCard} from './FailedRowsCard';
@@ -38,9 +41,19 @@ const LOOKS = {
 export const ResultStep = ({kind, importId, onAnother, onRetry, onDone}: ResultStepProps) => {
   const {t} = useTranslation(['imports', 'common']);
   const formats = useFormats();
-  const {currentData: result, error} = useImportProgress(importId);
+  const progress = useImportProgress(importId);
+  const source = useRecordSource(progress);
+  const {currentData: result, error} = progress;
   const {status = 'running', created = 0, toCreate = 0} = result ?? {};
   const heading = t(`result.${status}`);
+
+  if (!result && error) {
+    return (
+      <Screen title={t(`titles.${kind}`)}>
+        <NotLoaded source={source} />
+      </Screen>
+    );
+  }
 
   const footer = status !== 'running' && (
     <ButtonRow>

@@ -14,6 +14,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {ResultFields} from '../reports/ResultFields';
 import {useResultForm} from '../reports/useResultForm';
 import {WaitingUploads} from '../reports/WaitingUploads';
@@ -38,6 +39,7 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
     <ScrollScreen
       title={t('order.title')}
       subtitle={order.patient.name}
+      width={showsForm ? 'full' : 'reading'}
       footer={
         showsForm ? (
           <>
@@ -61,9 +63,17 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
           <Notice tone="danger" text={t('order.cancelled')} />
         </Gutter>
       )}
-      <OrderDetails order={order} otherParty={order.clinicName} />
-      <WaitingUploads isShown={report => report.orderId === id && report.id !== form.upload.id} />
-      {showsForm && <ResultFields form={form} patient={order.patient} />}
+      <SideBySide
+        first={
+          <>
+            <OrderDetails order={order} otherParty={order.clinicName} />
+            <WaitingUploads
+              isShown={report => report.orderId === id && report.id !== form.upload.id}
+            />
+          </>
+        }
+        second={showsForm && <ResultFields form={form} patient={order.patient} />}
+      />
     </ScrollScreen>
   );
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {SEXES} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
+import {hasLargeText} from '../../shared/theme/largeText';
 import {space} from '../../shared/theme/metrics';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
 import {FormDateField} from '../../shared/ui/fields/FormDateField';
@@ -44,7 +45,7 @@ export const PatientFields = ({control, autoFocus, onSubmit}: PatientFieldsProps
           name="dob"
           label={t('fields.dob')}
           max={today}
-          style={styles.dob}
+          style={[styles.dob, hasLargeText() && styles.wholeLine]}
         />
         <FormNumberField
           {...typed}
@@ -66,6 +67,7 @@ export const PatientFields = ({control, autoFocus, onSubmit}: PatientFieldsProps
 
 const styles = StyleSheet.create({
   pair: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter},
+  wholeLine: {flexBasis: '100%'},
   dob: {flexGrow: 3, flexBasis: 180},
   age: {flexGrow: 1, flexBasis: 140},
 });

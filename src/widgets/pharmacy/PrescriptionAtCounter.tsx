@@ -16,6 +16,7 @@ import type {LoadState} from '../../shared/ui/lists/listSource';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {TagRow} from '../../shared/ui/TagRow';
 import {ReferredPatientRow} from '../centres/ReferredPatientRow';
 import {useWhen} from '../orders/useWhen';
@@ -76,39 +77,48 @@ export const PrescriptionAtCounter = ({
           onPress={() => navigate('PrescriptionPdf', {prescriptionId: id})}
         />
       }
+      width="full"
       footer={footers[status]}>
-      <Card variant="rows">
-        <ReferredPatientRow patient={patient} />
-        <ListRow
-          leading={<IconDisc icon={Stethoscope} size={sizes.control} />}
-          title={prescriber.name}
-          subtitle={[
-            prescriber.qualification,
-            prescriber.registrationNumber,
-            clinic.name,
-            formatPhone(clinic.phone),
-          ]
-            .filter(Boolean)
-            .join(' · ')}>
-          <TagRow>
-            <SupplyTags prescription={prescription} />
-          </TagRow>
-        </ListRow>
-      </Card>
-      <SafetyNotices prescription={prescription} />
-      <GroupedCard
-        variant="rows"
-        caption={[t('medicines', {count: items.length}), when.dayAndTime(sentAt ?? createdAt)]}>
-        {items.map((item, index) => (
-          <SupplyItem
-            key={index}
-            item={item}
-            status={status}
-            isMissing={supply.notSupplied.includes(item.medicineId)}
-            onToggle={() => supply.toggle(item.medicineId)}
-          />
-        ))}
-      </GroupedCard>
+      <SideBySide
+        first={
+          <>
+            <Card variant="rows">
+              <ReferredPatientRow patient={patient} />
+              <ListRow
+                leading={<IconDisc icon={Stethoscope} size={sizes.control} />}
+                title={prescriber.name}
+                subtitle={[
+                  prescriber.qualification,
+                  prescriber.registrationNumber,
+                  clinic.name,
+                  formatPhone(clinic.phone),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}>
+                <TagRow>
+                  <SupplyTags prescription={prescription} />
+                </TagRow>
+              </ListRow>
+            </Card>
+            <SafetyNotices prescription={prescription} />
+          </>
+        }
+        second={
+          <GroupedCard
+            variant="rows"
+            caption={[t('medicines', {count: items.length}), when.dayAndTime(sentAt ?? createdAt)]}>
+            {items.map((item, index) => (
+              <SupplyItem
+                key={index}
+                item={item}
+                status={status}
+                isMissing={supply.notSupplied.includes(item.medicineId)}
+                onToggle={() => supply.toggle(item.medicineId)}
+              />
+            ))}
+          </GroupedCard>
+        }
+      />
     </ScrollScreen>
   );
 };

@@ -1,12 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {createMedicineInput, type Medicine} from '../../../contract/schemas/medicines';
 import {useSaveMedicine} from '../../features/api/medicines/useSaveMedicine';
-import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
+import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {FormSheet} from '../../shared/ui/modals/FormSheet';
@@ -66,14 +65,13 @@ export const MedicineSheet = ({
         hint={t('medicine.compositionHint')}
         autoCorrect={false}
       />
-      <View style={styles.pair}>
+      <FieldPair>
         <FormTextField
           control={control}
           name="form"
           label={t('medicine.form')}
           placeholder={t('medicine.formExample')}
           autoCapitalize="none"
-          style={styles.half}
         />
         <FormTextField
           control={control}
@@ -81,24 +79,17 @@ export const MedicineSheet = ({
           label={t('dose.dose')}
           placeholder={t('dose.doseExample')}
           autoCapitalize="none"
-          style={styles.half}
         />
-      </View>
-      <View style={styles.pair}>
+      </FieldPair>
+      <FieldPair>
         <FormTextField
           control={control}
           name="defaultFrequency"
           label={t('dose.frequency')}
           placeholder="1-0-1"
-          style={styles.half}
         />
-        <FormNumberField
-          control={control}
-          name="defaultDays"
-          label={t('dose.days')}
-          style={styles.half}
-        />
-      </View>
+        <FormNumberField control={control} name="defaultDays" label={t('dose.days')} />
+      </FieldPair>
       <FormTextField control={control} name="defaultInstructions" label={t('dose.instructions')} />
       {medicine && (
         <Button
@@ -110,8 +101,3 @@ export const MedicineSheet = ({
     </FormSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  pair: {flexDirection: 'row', gap: space.gutter},
-  half: {flex: 1},
-});

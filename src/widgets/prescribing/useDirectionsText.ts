@@ -15,7 +15,7 @@ export const useDirectionsText = () => {
         [
           wording.dose(dose),
           wording.frequency(frequency),
-          days > 0 && t('units.days', {count: days}),
+          days > 0 && t('units.days', {count: days}).replace(' ', '\u00a0'),
           wording.instructions(instructions),
         ]
           .filter(Boolean)

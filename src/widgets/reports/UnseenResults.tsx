@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useInboxCount} from '../../features/api/orders/useInboxCount';
@@ -10,29 +10,27 @@ import {ReportRow} from './ReportRow';
 const SHOWN_AT_FIRST = 3;
 
 /** The first page only: opening a result takes it off, and the next one moves up. */
-export const UnseenResults = () => {
+export const UnseenResults = ({whenNone}: {whenNone?: ReactNode}) => {
   const {t} = useTranslation('centres');
-  const {items = []} = useReports({isUnseen: true});
+  const source = useReports({isUnseen: true});
+  const {items = []} = source;
   const count = useInboxCount() ?? items.length;
   const [isExpanded, setIsExpanded] = useState(false);
   const shown = items.filter(
     (report, index) => isExpanded || report.isUrgent || index < SHOWN_AT_FIRST,
   );
 
+  if (items.length === 0) {
+    return source.items && whenNone;
+  }
   return (
-    items.length > 0 && (
-      <GroupedCard variant="rows" caption={t('results.unseen', {count})}>
-        {shown.map(report => (
-          <ReportRow key={report.id} namesPatient report={report} />
-        ))}
-        {shown.length < items.length && (
-          <Button
-            variant="link"
-            label={t('results.showMore')}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </GroupedCard>
-    )
+    <GroupedCard variant="rows" caption={t('results.unseen', {count})}>
+      {shown.map(report => (
+        <ReportRow key={report.id} namesPatient report={report} />
+      ))}
+      {shown.length < items.length && (
+        <Button variant="link" label={t('results.showMore')} onPress={() => setIsExpanded(true)} />
+      )}
+    </GroupedCard>
   );
 };

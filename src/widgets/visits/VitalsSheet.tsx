@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {v4 as newId} from 'uuid';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -14,8 +13,8 @@ import {
 import {recordVitals, removeVitals} from '../../features/api/visits/visitWrites';
 import {useServerClock, useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
-import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
+import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
 import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
@@ -67,7 +66,7 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
       onClose={onClose}
       form={{submit: handlePress, isBusy: isRunning, isDirty: formState.isDirty, problem}}>
       {FIELD_PAIRS.map(pair => (
-        <View key={pair[0]} style={styles.pair}>
+        <FieldPair key={pair[0]}>
           {pair.map(name => (
             <FormNumberField
               key={name}
@@ -77,10 +76,9 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
               kind={DECIMALS.includes(name) ? 'decimal' : 'integer'}
               autoFocus={name === 'weightKg'}
               onSubmitEditing={handlePress}
-              style={styles.half}
             />
           ))}
-        </View>
+        </FieldPair>
       ))}
       {reading && (
         <Button
@@ -92,8 +90,3 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
     </FormSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  pair: {flexDirection: 'row', gap: space.gutter},
-  half: {flex: 1},
-});

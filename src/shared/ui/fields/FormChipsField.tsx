@@ -1,4 +1,5 @@
 import {type FieldValues, useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 
 import {ChoiceChips} from '../ChoiceChips';
 import type {Option} from '../option';
@@ -15,10 +16,12 @@ export const FormChipsField = <Values extends FieldValues, Output, Value>({
   isCompact,
   ...shell
 }: BoundField<Values, Output> & ChipsProps<Value>) => {
+  const {t} = useTranslation();
   const {field, fieldState} = useController({control, name});
+  const error = fieldState.error?.message;
 
   return (
-    <FieldShell error={fieldState.error?.message} {...shell}>
+    <FieldShell error={error === 'required' ? t('fields.chooseOne') : error} {...shell}>
       <ChoiceChips<Value>
         label={shell.label}
         options={options}

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {FIXED_PART_SCALE} from '../../theme/largeText';
 import {sizes, space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {IconButton} from '../IconButton';
@@ -54,11 +55,16 @@ const OpenSheet = ({
     <View style={[styles.body, isWide && styles.wideBody]}>
       <View style={styles.head}>
         <View style={styles.titles}>
-          <Text role="heading" aria-level={2} variant="title" isCentred>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            isCentred
+            maxFontSizeMultiplier={FIXED_PART_SCALE}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text tone="secondary" isCentred>
+            <Text tone="secondary" isCentred maxFontSizeMultiplier={FIXED_PART_SCALE}>
               {subtitle}
             </Text>
           )}

@@ -39,7 +39,7 @@ export const HomeTop = ({title, subtitle, actions, children}: HomeTopProps) => {
               {title}
             </Text>
             {!!subtitle && (
-              <Text tone="inverse" numberOfLines={2}>
+              <Text tone="inverse" numberOfLines={2} maxFontSizeMultiplier={FIXED_PART_SCALE}>
                 {subtitle}
               </Text>
             )}

@@ -39,7 +39,7 @@ export const Screen = ({
 }: ScreenProps) => {
   const {top, left, right} = useSafeAreaInsets();
   const {goBack, bottomInset} = useScreenPlace();
-  const {isWide} = useLayout();
+  const {isWide, hasTwoPanes} = useLayout();
   const safeArea = {
     paddingTop: isUnderStatusBar ? 0 : top,
     paddingBottom: bottomInset,
@@ -63,7 +63,11 @@ export const Screen = ({
           )}
           <View style={styles.content}>{children}</View>
         </HeaderRefreshProvider>
-        {!!footer && <Gutter style={styles.footer}>{footer}</Gutter>}
+        {!!footer && (
+          <Gutter style={[styles.footer, hasTwoPanes && width === 'full' && styles.underLastPane]}>
+            {footer}
+          </Gutter>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -74,5 +78,6 @@ const styles = StyleSheet.create({
   column: {flex: 1, width: '100%', alignSelf: 'center'},
   wide: {paddingHorizontal: space.xl},
   content: {flex: 1},
+  underLastPane: {width: '50%', alignSelf: 'flex-end', paddingLeft: space.gutter},
   footer: {paddingTop: space.gutter, paddingBottom: space.md},
 });
