@@ -3,11 +3,12 @@ body,
 #root {
   height: 100%;
   margin: 0;
+  /* Keeps the browser's own pull from reloading the page. */
+  overscroll-behavior-y: none;
 }
 
 body {
   overflow: hidden;
-  overscroll-behavior-y: none;
   background: #f7f6fb;
   -webkit-font-smoothing: antialiased;
 }

@@ -18,9 +18,9 @@ export const consultationOn = page => {
         .getByRole('group', {name: 'Matching medicines'})
         .getByRole('button')
         .filter({has: page.getByText(name, {exact: true})}),
-    tap: async target => {
+    tap: async (target, options = {}) => {
       screen.actions++;
-      await (target.click ? target : button(target)).click();
+      await (target.click ? target : button(target)).click(options);
     },
     add: async ({name}) => {
       screen.actions++;

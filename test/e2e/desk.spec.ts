@@ -1,4 +1,4 @@
-import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
 
 const button = (place, name) => place.getByRole('button', {name, exact: typeof name === 'string'});
 const field = (page, name) => page.getByRole('textbox', {name, exact: true});
@@ -26,7 +26,7 @@ const choose = async (page, name, action) => {
   await page.getByRole('dialog', {name}).getByText(action).click();
 };
 
-test('Acceptance check 1: a quick-registered patient gets token 1, position 1 and no wait', async ({
+test('Acceptance check 1: a quick-registered patient gets token 1, position 1 and no wait @actions', async ({
   clinic,
   openAs,
 }) => {
@@ -43,7 +43,7 @@ test('Acceptance check 1: a quick-registered patient gets token 1, position 1 an
     () => button(page, 'Register and check in').click(),
   );
 
-  expect(actions).toBeLessThanOrEqual(6);
+  expectActions('Register and queue, from the open form', actions, 6);
   await expect(waitingRows(page)).toHaveText(/^1Waiting.*Test PatientPosition 1 · Est. wait 0 min/);
   expect(await readQueue(clinic)).toMatchObject([{token: 1, patient: {dob: '2017-11-01'}}]);
   await expectAccessible(page);
@@ -69,7 +69,7 @@ test('Acceptance check 3: the doctor opens token 1, and it is in consultation at
   await expect(doctor.getByText('Finish the current consultation first')).toBeVisible();
 });
 
-test('the desk queues a known patient in three actions, and makes every move', async ({
+test('the desk queues a known patient in three actions, and makes every move @actions', async ({
   clinic,
   openAs,
 }) => {
@@ -87,11 +87,12 @@ test('the desk queues a known patient in three actions, and makes every move', a
     );
   };
 
-  await countActions(
+  const actions = await countActions(
     () => button(column('Doctor A'), 'Check in').click(),
     () => page.getByRole('searchbox').fill('brien zoe'),
     () => button(page, /Zoé O'Brien/).click(),
   );
+  expectActions('Queue a known patient', actions, 3);
   await expectTokens(1, 2, 3);
 
   const handles = page.getByTestId('drag-handle');

@@ -66,4 +66,12 @@ export const expectAccessible = async page => {
   expect(findings).toEqual([]);
 };
 
+/** Holds a job to its number of taps and typed fields, and notes the count for the benchmark. */
+export const expectActions = (job, actions, target) => {
+  test
+    .info()
+    .annotations.push({type: 'actions', description: JSON.stringify({job, actions, target})});
+  expect(actions, job).toBeLessThanOrEqual(target);
+};
+
 export {expect};

@@ -6,14 +6,14 @@ import {
   startConsulting,
 } from '../support/consulting';
 import {consultationOn, visitPath} from './consultation';
-import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
 
 const FEVER = {name: 'Fever', items: [PARACETAMOL, CETIRIZINE, PANTOPRAZOLE]};
 
 const open = async (openAs, {doctor, visit}, options = {}) =>
   consultationOn(await openAs(doctor, {path: visitPath(visit), ...options}));
 
-test('Acceptance check 4: a group chip adds its three items, and is sent in two actions', async ({
+test('Acceptance check 4: a group chip adds its three items, and is sent in two actions @actions', async ({
   clinic,
   openAs,
 }) => {
@@ -27,7 +27,7 @@ test('Acceptance check 4: a group chip adds its three items, and is sent in two 
   await screen.tap('Finalise');
   await screen.expectText('Sent to Test pharmacy');
   expect(await consulting.inbox()).toMatchObject([{items: FEVER.items}]);
-  expect(screen.actions).toBe(2);
+  expectActions('A group, sent', screen.actions, 2);
 });
 
 test('Acceptance check 5: the same medicine again says "Already added"', async ({
@@ -74,7 +74,7 @@ test('Acceptance check 6: an allergen, by search, group or repeat, is sent only 
   await expect.poll(() => inbox()).toMatchObject([{confirmedWarnings: [{kind: 'allergy'}]}]);
 });
 
-test('Acceptance check 7: Finalise is disabled while the draft is empty; search sends in three actions, a frequent medicine in two', async ({
+test('Acceptance check 7: Finalise is disabled while the draft is empty; search sends in three actions, a frequent medicine in two @actions', async ({
   clinic,
   openAs,
 }) => {
@@ -86,12 +86,14 @@ test('Acceptance check 7: Finalise is disabled while the draft is empty; search 
   await screen.add(CETIRIZINE);
   await screen.tap('Finalise');
   await expect.poll(() => consulting.inbox()).toHaveLength(1);
-  expect(screen.actions).toBe(3);
+  expectActions('Any medicine by search, sent', screen.actions, 3);
   await expect(screen.button('Finalise')).toBeDisabled();
 
+  screen.actions = 0;
   await screen.tap(CETIRIZINE.name);
   await expect(screen.draft).not.toContainText('Starter dose');
-  await screen.button('Finalise').dblclick();
+  await screen.tap('Finalise', {clickCount: 2});
+  expectActions('One frequent medicine, sent', screen.actions, 2);
   await expect(screen.page.getByText('Sent', {exact: true})).toHaveCount(2);
   expect(await consulting.inbox()).toHaveLength(2);
 });
@@ -111,7 +113,7 @@ test('Acceptance check 12: History lists five past prescriptions, newest first, 
   await expect(screen.history).toContainText(doses.reverse());
 });
 
-test('a whole repeat visit takes six actions, and nothing of it shows under the next patient', async ({
+test('a whole repeat visit takes six actions, and nothing of it shows under the next patient @actions', async ({
   clinic,
   openAs,
 }) => {
@@ -125,14 +127,16 @@ test('a whole repeat visit takes six actions, and nothing of it shows under the 
   const {page} = screen;
 
   await screen.tap(page.getByRole('button', {name: /Test Patient/}).first());
+  const toOpen = screen.actions;
   await screen.tap(/^Repeat last/);
   const delayed = [];
   await page.route(`**/prescriptions?patientId=${patient.id}*`, route => delayed.push(route));
   await screen.tap('Finalise');
+  expectActions('The last prescription again, sent', screen.actions - toOpen, 2);
   await screen.tap('Follow-up');
   await screen.tap(page.getByRole('radio', {name: '1 week'}));
   await screen.tap('Finish');
-  expect(screen.actions).toBe(6);
+  expectActions('A whole repeat visit', screen.actions, 6);
 
   await screen.tap('Open token 2: Second Patient');
   await screen.openTab('History');

@@ -16,9 +16,3 @@
   min-width: 0;
   min-height: 0;
 }
-
-/* Keeps the browser's own pull from reloading the page. */
-html:has(.refreshable),
-body:has(.refreshable) {
-  overscroll-behavior-y: none;
-}

@@ -4,6 +4,7 @@ import type {EventType} from '../../../contract/schemas/events';
 import {api} from '../api/api';
 import {TAG_TYPES} from '../api/tags';
 import type {TagType} from '../api/tags';
+import {selectRefetchPatience} from '../outbox/outboxSlice';
 import type {MemberScope} from '../session/memberScope';
 import {followChanges, POLL_MS} from './followChanges';
 import {hasFailedReads} from './hasFailedReads';
@@ -49,7 +50,7 @@ export const keepCacheLive = (scope: MemberScope, token: string) => {
   const flush = () => {
     timer = undefined;
     if (staleTags.size > 0) {
-      timer = setTimeout(flush, BURST_GAP_MS);
+      timer = setTimeout(flush, BURST_GAP_MS * selectRefetchPatience(store.getState()));
       store.dispatch(api.util.invalidateTags([...staleTags]));
       staleTags.clear();
     }

@@ -75,3 +75,13 @@ export const selectUploadShare = ({outbox}: State, key: string | undefined) =>
 export const selectListedWrites = createSelector([selectWrites], writes =>
   writes.filter(({title, status}) => title && status !== 'sent'),
 );
+
+const LONG_BACKLOG = 20;
+const BACKLOG_PATIENCE = 6;
+
+/** How many times longer refetches are gathered, which would otherwise slow a long backlog. */
+export const selectRefetchPatience = ({outbox}: State) =>
+  outbox.writes.filter(({status}) => status === 'waiting').length > LONG_BACKLOG &&
+  !outbox.isStalled
+    ? BACKLOG_PATIENCE
+    : 1;

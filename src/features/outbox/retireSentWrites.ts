@@ -3,7 +3,7 @@ import {isPassing, toApiError} from '../api/client/apiError';
 import type {RootState} from '../redux/rootReducer';
 import type {MemberScope} from '../session/memberScope';
 import type {WriteLog} from './openWriteLog';
-import {selectWrites} from './outboxSlice';
+import {selectRefetchPatience, selectWrites} from './outboxSlice';
 import type {QueuedWrite} from './write';
 
 /** While a backlog drains, its refetches are gathered. */
@@ -77,7 +77,10 @@ export const retireSentWrites = (scope: MemberScope, log: WriteLog) => {
       return;
     }
     if (listWith('waiting').length > 0) {
-      reviewTimer ??= setTimeout(review, BACKLOG_DELAY_MS);
+      reviewTimer ??= setTimeout(
+        review,
+        BACKLOG_DELAY_MS * selectRefetchPatience(store.getState()),
+      );
     } else {
       clearTimeout(reviewTimer);
       reviewTimer = setTimeout(review, 0);

@@ -8,6 +8,7 @@ import type {Visit} from '../../../contract/schemas/visits';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {useScrollPast} from '../../shared/ui/screen/useScrollPast';
@@ -67,11 +68,15 @@ export const ConsultationPanes = memo(({subject, visit, patient}: ConsultationPa
           <RecordPane {...record} />
         </View>
         <View style={styles.pane}>
-          <FormFrame>{picker}</FormFrame>
+          <AfterPaint>
+            <FormFrame>{picker}</FormFrame>
+          </AfterPaint>
         </View>
         <View style={styles.pane}>
-          <FormFrame>{draft}</FormFrame>
-          {actions}
+          <AfterPaint>
+            <FormFrame>{draft}</FormFrame>
+            {actions}
+          </AfterPaint>
         </View>
       </View>
     );
