@@ -53,7 +53,8 @@ const send = async ({store, device, vault, http}: MemberScope, write: QueuedWrit
 /** Makes one try, and says what should become of the write. */
 export const deliver = async (scope: MemberScope, write: QueuedWrite): Promise<Outcome> => {
   try {
-    const tooOld = write.isConfirmed ? undefined : await checkAge(scope, write);
+    const tooOld =
+      write.isConfirmed || write.isSafeToRepeat ? undefined : await checkAge(scope, write);
     return tooOld ?? {status: 'sent', reply: (await send(scope, write)).data};
   } catch (thrown) {
     const error = toApiError(thrown);

@@ -25,6 +25,8 @@ export type WritePlan = {
   onConflict?: 'yield';
   /** If it is still unsent after the clinic's day has ended: ask first, or drop it. */
   onEarlierDay?: 'confirm' | 'drop';
+  /** It does no harm if it lands twice, so it is sent however long it has waited. */
+  isSafeToRepeat?: boolean;
   /** The screen where a refusal can be put right. */
   fix?: {screen: string; params?: Record<string, string>};
 };

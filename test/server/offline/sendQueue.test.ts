@@ -1,6 +1,7 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {afterEach, expect, test} from 'vitest';
 
+import {savedViews} from '../../../src/features/api/audit/auditWrites';
 import {patientsApi} from '../../../src/features/api/patients/patientsApi';
 import {selectPatient} from '../../../src/features/api/patients/selectPatients';
 import {queueApi} from '../../../src/features/api/queue/queueApi';
@@ -212,4 +213,15 @@ test("a Wi-Fi sign-in page's 200 is not taken for the server's answer", async ()
   await tab.enqueue(registration('Asha'));
   await tab.sendNow();
   await expectUnsent(tab, ['waiting']);
+});
+
+test('a view from the device reaches the audit log however long it waited', async () => {
+  const {tab, desk, prescribe, returnAfter} = await workOffline();
+  const {id} = await prescribe([CETIRIZINE]);
+  await tab.enqueue(savedViews([{subject: 'prescription', id, at: new Date().toISOString()}]));
+
+  await returnAfter(40);
+  await expectUnsent(tab, []);
+  const {items} = await (await desk.signIn()).get(`/audit?entityId=${id}`);
+  expect(items.map(({action}) => action)).toContain('prescription.viewedOffline');
 });

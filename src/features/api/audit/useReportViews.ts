@@ -3,16 +3,10 @@ import {useEffect, useRef} from 'react';
 import type {SavedView} from '../../../../contract/schemas/audit';
 import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {serverNow} from '../../clock/serverTime';
-import {defineWrite} from '../../outbox/defineWrite';
 import {enqueue} from '../../outbox/outboxActions';
 import {useAppDispatch} from '../../redux/hooks';
 import type {AppThunk} from '../../redux/rootReducer';
-
-const savedViews = defineWrite<SavedView[]>('savedViews', views => ({
-  method: 'POST',
-  path: '/audit/views',
-  body: {views},
-}));
+import {savedViews} from './auditWrites';
 
 const reportViews =
   (subject: SavedView['subject'], ids: string[]): AppThunk =>
