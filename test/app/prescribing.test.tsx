@@ -61,3 +61,13 @@ test('an allergen is marked in search, and sent only once its warning is confirm
   expect(await screen.findByText('Prescription finalised')).toBeOnTheScreen();
   expect(await sent()).toMatchObject([{confirmedWarnings: [{kind: 'allergy'}]}]);
 });
+
+test("Enter leaves a phone's keyboard open for the next medicine or allergy", async () => {
+  await openConsultation({allergies: []});
+  expect(await screen.findByLabelText('Search medicines')).toHaveProp('submitBehavior', 'submit');
+  await press('Allergies: None known');
+  expect(screen.getByPlaceholderText('Medicine, class or food')).toHaveProp(
+    'submitBehavior',
+    'submit',
+  );
+});

@@ -47,7 +47,7 @@ export const AllergyField = ({value, autoFocus, onChange}: AllergyFieldProps) =>
         autoFocus={autoFocus}
         autoComplete="off"
         autoCorrect={false}
-        blurOnSubmit={false}
+        submitBehavior="submit"
         onChangeText={text => onChange({...value, typed: text})}
         onSubmitEditing={() => add(typed)}
         trailing={

@@ -54,7 +54,7 @@ export const PatientPicker = ({
           maxLength={200}
           autoComplete="off"
           autoFocus={autoFocus}
-          blurOnSubmit={false}
+          submitBehavior="submit"
           onChangeText={setText}
           onSubmitEditing={handleSubmit}
         />

@@ -101,7 +101,7 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
         value={query}
         maxLength={200}
         autoFocus={hasTwoPanes}
-        blurOnSubmit={false}
+        submitBehavior="submit"
         onChangeText={text => setSearch({...UNTOUCHED, query: text})}
         onKeyPress={handleKeyPress}
         onSubmitEditing={handleSubmit}
