@@ -20,7 +20,6 @@ const DocumentSurface = ({label, onStatus}: DocumentSurfaceProps) => {
 export const createStandInDevice = (overrides: Partial<Device> = {}) => {
   const {controls, parts} = createStandInParts();
   const device: Device = {
-    kind: 'phone',
     serverUrl: 'http://localhost',
     languages: ['en'],
     tabs: createLoneTab(),

@@ -18,7 +18,6 @@ const watch = (target: EventTarget, events: string[], read: () => boolean) => {
 };
 
 export const createBrowserDevice = (): Device => ({
-  kind: 'browser',
   serverUrl: window.location.origin,
   languages: navigator.languages,
   secureStore: browserSecureStore,

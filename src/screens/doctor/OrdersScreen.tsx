@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {ORDER_STATUSES} from '../../../contract/schemas/orders';
 import {useOrders} from '../../features/api/orders/useOrders';
 import {useSettled} from '../../features/clock/useSettled';
+import {useWhen} from '../../features/clock/useWhen';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
@@ -18,7 +19,6 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {OrderRow} from '../../widgets/orders/OrderRow';
-import {useWhen} from '../../widgets/orders/useWhen';
 import {UnseenResults} from '../../widgets/reports/UnseenResults';
 
 const FILTERS = ['all', ...ORDER_STATUSES] as const;

@@ -4,11 +4,8 @@ import {useTranslation} from 'react-i18next';
 
 import {readNotices} from '../../features/api/notices/noticesApi';
 import {useNotices} from '../../features/api/notices/useNotices';
-import {useToday} from '../../features/clock/useClock';
-import {calendarDate} from '../../features/localisation/createFormats';
-import {useFormats} from '../../features/localisation/useFormats';
+import {useWhen} from '../../features/clock/useWhen';
 import {useSend} from '../../features/outbox/useSend';
-import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
@@ -18,12 +15,10 @@ import {NoticeRow} from '../../widgets/notices/NoticeRow';
 
 export const NoticesScreen = () => {
   const {t} = useTranslation('notices');
-  const {day} = useFormats();
-  const today = useToday();
+  const {day} = useWhen();
   const send = useSend();
   const toaster = useToaster();
   const source = useNotices();
-  const utcOffsetMin = useSession().clinic?.utcOffsetMin;
 
   return (
     <Screen
@@ -42,8 +37,8 @@ export const NoticesScreen = () => {
         source={source}
         header={<EnableBannersNotice />}
         keyOf={notice => notice.id}
-        captionOf={notice => day(calendarDate(notice.createdAt, utcOffsetMin), today)}
-        renderRow={notice => <NoticeRow notice={notice} utcOffsetMin={utcOffsetMin} />}
+        captionOf={notice => day(notice.createdAt)}
+        renderRow={notice => <NoticeRow notice={notice} />}
         empty={{icon: Bell, title: t('emptyTitle'), text: t('emptyText')}}
       />
     </Screen>

@@ -20,7 +20,6 @@ export type Tabs = {
 
 /** Everything that the app needs from the machine it runs on. Each entry point builds its own. */
 export type Device = {
-  kind: 'phone' | 'browser';
   /** The API's origin, with no trailing slash. */
   serverUrl: string;
   /** Replaces the network underneath axios. */

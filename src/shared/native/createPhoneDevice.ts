@@ -44,7 +44,6 @@ export const createPhoneDevice = (apiUrl: string): Device => {
   const scratch = createScratchFolder();
 
   return {
-    kind: 'phone',
     serverUrl,
     languages: getLocales().map(locale => locale.languageTag),
     secureStore: keychainStore,

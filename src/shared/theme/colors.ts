@@ -24,7 +24,6 @@ export const colors = {
   accent5: 'rgba(35, 142, 235, 0.05)',
   accent10: 'rgba(35, 142, 235, 0.1)',
   accent15: 'rgba(35, 142, 235, 0.15)',
-  accent20: 'rgba(35, 142, 235, 0.2)',
   accent25: 'rgba(35, 142, 235, 0.25)',
   danger10: 'rgba(245, 33, 33, 0.1)',
   warning10: 'rgba(255, 128, 0, 0.1)',

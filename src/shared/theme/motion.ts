@@ -4,7 +4,6 @@ export const durationsMs = {
   standard: 180,
   press: 110,
   thumb: 260,
-  expand: 280,
   shimmer: 1400,
   spinnerDelay: 1000,
   toast: 3000,

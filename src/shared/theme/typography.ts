@@ -8,7 +8,6 @@ export const typography = {
   figure: {fontSize: 16, fontWeight: '700'},
   title: {fontSize: 18, fontWeight: '500'},
   header: {fontSize: 18, fontWeight: '600'},
-  largeFigure: {fontSize: 20, fontWeight: '700'},
   headline: {fontSize: 24, fontWeight: '700'},
   display: {fontSize: 28, fontWeight: '600'},
 } as const;

@@ -1,21 +1,18 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {space} from '../theme/metrics';
-import {Button} from './Button';
 import {Text} from './Text';
 
 type SectionHeadingProps = {
   title: string;
-  action?: {label: string; onPress: () => unknown};
   style?: StyleProp<ViewStyle>;
 };
 
-export const SectionHeading = ({title, action, style}: SectionHeadingProps) => (
+export const SectionHeading = ({title, style}: SectionHeadingProps) => (
   <View style={[styles.row, style]}>
     <Text role="heading" aria-level={2} tone="secondary" style={styles.title}>
       {title}
     </Text>
-    {action && <Button variant="link" {...action} />}
   </View>
 );
 

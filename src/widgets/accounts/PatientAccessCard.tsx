@@ -19,17 +19,16 @@ import {Card} from '../../shared/ui/Card';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
-import {Dialog} from '../../shared/ui/modals/Dialog';
+import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
-import {Text} from '../../shared/ui/Text';
 import {InviteRow} from './InviteRow';
 import {InviteSheet} from './InviteSheet';
 
 /** Who can open this record in the patient's app, and the desk's ways to let someone in. */
 export const PatientAccessCard = ({patientId}: {patientId: string}) => {
-  const {t} = useTranslation(['accounts', 'admin', 'common']);
+  const {t} = useTranslation(['accounts', 'admin']);
   const formats = useFormats();
   const toaster = useToaster();
   const confirm = useConfirm();
@@ -109,17 +108,12 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
       </Card>
       {isInviting && <InviteSheet patientId={patientId} onClose={() => setIsInviting(false)} />}
       {deskCode && (
-        <Dialog
+        <CodeDialog
           title={t('link.code')}
           text={t('access.codeText', {when: formats.dateTime(deskCode.expiresAt)})}
-          confirmLabel={t('common:actions.done')}
-          cancelLabel={null}
-          onConfirm={() => setDeskCode(undefined)}
-          onClose={() => setDeskCode(undefined)}>
-          <Text selectable variant="display" tone="accent" isCentred style={styles.code}>
-            {deskCode.code}
-          </Text>
-        </Dialog>
+          code={deskCode.code}
+          onClose={() => setDeskCode(undefined)}
+        />
       )}
     </>
   );
@@ -127,5 +121,4 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
 
 const styles = StyleSheet.create({
   buttons: {padding: space.gutter},
-  code: {letterSpacing: space.sm},
 });

@@ -33,7 +33,7 @@ export const RegionSheet = ({onSelect, onClose}: RegionSheetProps) => {
         style={styles.search}
       />
       <DataList
-        isHeld
+        canRefresh={false}
         source={{...BUILT_IN, items}}
         keyOf={({country, timezone}) => country + timezone}
         empty={{icon: Globe, text: t('region.none')}}

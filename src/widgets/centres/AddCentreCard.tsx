@@ -7,13 +7,12 @@ import {useMakeLinkCodeMutation} from '../../features/api/centres/centresApi';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
-import {Dialog} from '../../shared/ui/modals/Dialog';
+import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
-import {Text} from '../../shared/ui/Text';
 import {InviteCentreSheet} from './InviteCentreSheet';
 
 export const AddCentreCard = () => {
-  const {t} = useTranslation(['centres', 'common']);
+  const {t} = useTranslation('centres');
   const {date} = useFormats();
   const toaster = useToaster();
   const [isInviting, setIsInviting] = useState(false);
@@ -37,17 +36,12 @@ export const AddCentreCard = () => {
       </Card>
       {isInviting && <InviteCentreSheet onClose={() => setIsInviting(false)} />}
       {made && (
-        <Dialog
+        <CodeDialog
           title={t('partners.code')}
           text={t('partners.codeHelp', {date: date(made.expiresAt)})}
-          confirmLabel={t('common:actions.done')}
-          cancelLabel={null}
-          onConfirm={reset}
-          onClose={reset}>
-          <Text selectable isCentred variant="display" tone="accent">
-            {made.code}
-          </Text>
-        </Dialog>
+          code={made.code}
+          onClose={reset}
+        />
       )}
     </>
   );

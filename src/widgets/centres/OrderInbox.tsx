@@ -4,12 +4,12 @@ import type {Order} from '../../../contract/schemas/orders';
 import {useOrdersInfiniteQuery} from '../../features/api/orders/ordersApi';
 import {uploadReport} from '../../features/api/reports/reportWrites';
 import {usePagedSource} from '../../features/api/useSource';
+import {useWhen} from '../../features/clock/useWhen';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {OrderTags} from '../orders/OrderTags';
-import {useWhen} from '../orders/useWhen';
 import type {InboxListProps} from './inboxList';
 import {InboxRow} from './InboxRow';
 

@@ -1,7 +1,7 @@
 import {useCounterPrescriptions} from '../../features/api/pharmacy/dispensing';
+import {useWhen} from '../../features/clock/useWhen';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {useWhen} from '../orders/useWhen';
 import {SupplyTags} from '../pharmacy/SupplyTags';
 import type {InboxListProps} from './inboxList';
 import {InboxRow} from './InboxRow';

@@ -1,13 +1,10 @@
-import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 
 import type {Order} from '../../../contract/schemas/orders';
 import {formatPhone} from '../../features/localisation/formatPhone';
-import {useToaster} from '../../features/toasts/useToaster';
-import {useDevice} from '../../shared/device/useDevice';
-import {IconButton} from '../../shared/ui/IconButton';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {CallButton} from '../patients/CallButton';
 
 type ReferredPatientRowProps = {patient: Order['patient']; onPress?: () => void};
 
@@ -15,9 +12,7 @@ export const ReferredPatientRow = ({
   patient: {name, code, age, sex, phone},
   onPress,
 }: ReferredPatientRowProps) => {
-  const {t} = useTranslation(['common', 'centres']);
-  const {placeCall} = useDevice();
-  const toaster = useToaster();
+  const {t} = useTranslation();
   const amount = t(`units.${age.unit}`, {count: age.count});
   const facts = [
     age.isEstimate ? t('units.about', {amount}) : amount,
@@ -32,16 +27,7 @@ export const ReferredPatientRow = ({
       subtitle={facts.filter(Boolean).join(' · ')}
       leading={<InitialsBadge name={name} />}
       onPress={onPress}
-      actions={
-        phone && (
-          <IconButton
-            variant="tint"
-            icon={Phone}
-            label={t('centres:order.call', {name})}
-            onPress={() => placeCall(phone).catch(toaster.problem)}
-          />
-        )
-      }
+      actions={phone && <CallButton name={name} phone={phone} />}
     />
   );
 };

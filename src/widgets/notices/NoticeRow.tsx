@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
-import {useFormats} from '../../features/localisation/useFormats';
+import {useWhen} from '../../features/clock/useWhen';
 import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {IconDisc} from '../../shared/ui/IconDisc';
@@ -26,9 +26,9 @@ const ICONS = {
   patient: MessageSquareWarning,
 };
 
-export const NoticeRow = ({notice, utcOffsetMin}: {notice: Notice; utcOffsetMin?: number}) => {
+export const NoticeRow = ({notice}: {notice: Notice}) => {
   const {t} = useTranslation('notices');
-  const {time} = useFormats();
+  const {time} = useWhen();
   const open = useOpenNotice();
   const {title, body} = useNoticeWording()(notice);
 
@@ -36,7 +36,7 @@ export const NoticeRow = ({notice, utcOffsetMin}: {notice: Notice; utcOffsetMin?
     <ListRow
       title={title}
       subtitle={body}
-      note={time(notice.createdAt, utcOffsetMin)}
+      note={time(notice.createdAt)}
       leading={
         <IconDisc
           icon={ICONS[NOTICE_SUBJECTS[notice.kind]]}

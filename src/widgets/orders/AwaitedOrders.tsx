@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
 import {useOrders} from '../../features/api/orders/useOrders';
+import {useWhen} from '../../features/clock/useWhen';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {OrderRow} from './OrderRow';
-import {useWhen} from './useWhen';
 
 export const AwaitedOrders = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation('centres');

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ShownOrder} from '../../features/api/orders/useOrders';
 import {useReports} from '../../features/api/reports/useReports';
+import {useWhen} from '../../features/clock/useWhen';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
@@ -13,7 +14,6 @@ import {Text} from '../../shared/ui/Text';
 import {ReferredPatientRow} from '../centres/ReferredPatientRow';
 import {ReportRow} from '../reports/ReportRow';
 import {OrderTags} from './OrderTags';
-import {useWhen} from './useWhen';
 
 type OrderDetailsProps = {order: ShownOrder; otherParty: string; onOpenPatient?: () => void};
 

@@ -3,6 +3,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useTranslation} from 'react-i18next';
 
 import type {CounterPrescription} from '../../features/api/pharmacy/dispensing';
+import {useWhen} from '../../features/clock/useWhen';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {sizes} from '../../shared/theme/metrics';
@@ -19,7 +20,6 @@ import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {TagRow} from '../../shared/ui/TagRow';
 import {ReferredPatientRow} from '../centres/ReferredPatientRow';
-import {useWhen} from '../orders/useWhen';
 import {SafetyNotices} from './SafetyNotices';
 import {SupplyItem} from './SupplyItem';
 import {SupplyTags} from './SupplyTags';

@@ -3,12 +3,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import {useTranslation} from 'react-i18next';
 
 import type {Report} from '../../../contract/schemas/reports';
+import {useWhen} from '../../features/clock/useWhen';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {sizes} from '../../shared/theme/metrics';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
-import {useWhen} from '../orders/useWhen';
 import {ReportTags} from './ReportTags';
 
 export const ReportRow = ({

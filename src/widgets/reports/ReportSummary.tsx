@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import type {Report} from '../../../contract/schemas/reports';
+import {useWhen} from '../../features/clock/useWhen';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
@@ -11,7 +12,6 @@ import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
-import {useWhen} from '../orders/useWhen';
 import {ReportTags} from './ReportTags';
 
 export const ReportSummary = ({report}: {report: Report}) => {

@@ -33,11 +33,10 @@ type DataListProps<Item> = {
   /** These scroll with the list, in every state. */
   header?: ReactNode;
   footer?: ReactNode;
-  skeleton?: ReactNode;
   /** What to say offline when the device holds none of this list. */
   notSavedText?: string;
-  /** Holds scrolling and pull-to-refresh while a row is dragged. */
-  isHeld?: boolean;
+  /** Turn it off for a list that has nothing to fetch. */
+  canRefresh?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -50,13 +49,12 @@ export const DataList = <Item,>({
   captionOf,
   header,
   footer,
-  skeleton,
   notSavedText,
-  isHeld = false,
+  canRefresh = true,
   style,
 }: DataListProps<Item>) => {
   const {items, loadMore, isLoadingMore} = source;
-  const refreshControl = useRefreshControl(source.refresh, !isHeld);
+  const refreshControl = useRefreshControl(source.refresh, canRefresh);
 
   const captionAt = (index: number) => {
     const item = items?.[index];
@@ -102,7 +100,7 @@ export const DataList = <Item,>({
           items ? (
             <EmptyState {...empty} />
           ) : (
-            <NotLoaded source={source} skeleton={skeleton} notSavedText={notSavedText} />
+            <NotLoaded source={source} notSavedText={notSavedText} />
           )
         }
         ListFooterComponent={

@@ -15,8 +15,6 @@ export type ScreenProps = {
   title?: string;
   subtitle?: string;
   actions?: ReactNode;
-  /** A pushed screen goes back by itself; this replaces that. */
-  onBack?: () => void;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
   /** The most that the content stretches on a wide screen. */
@@ -31,7 +29,6 @@ export const Screen = ({
   title,
   subtitle,
   actions,
-  onBack,
   footer,
   width = 'reading',
   isUnderStatusBar = false,
@@ -54,12 +51,7 @@ export const Screen = ({
         style={[styles.column, isWide && [styles.wide, {maxWidth: widths[width]}]]}>
         <HeaderRefreshProvider>
           {title !== undefined && (
-            <ScreenHeader
-              title={title}
-              subtitle={subtitle}
-              actions={actions}
-              onBack={onBack ?? goBack}
-            />
+            <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={goBack} />
           )}
           <View style={styles.content}>{children}</View>
         </HeaderRefreshProvider>

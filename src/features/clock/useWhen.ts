@@ -1,7 +1,7 @@
-import {useToday} from '../../features/clock/useClock';
-import {calendarDate} from '../../features/localisation/createFormats';
-import {useFormats} from '../../features/localisation/useFormats';
-import {useSession} from '../../features/session/useSession';
+import {useToday} from './useClock';
+import {calendarDate} from '../localisation/createFormats';
+import {useFormats} from '../localisation/useFormats';
+import {useSession} from '../session/useSession';
 
 /** Words an instant on the clinic's clock, or on the device's at a centre. */
 export const useWhen = () => {
