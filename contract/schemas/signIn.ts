@@ -4,7 +4,7 @@ import {problem} from '../problems/problems';
 import {sessionSchema} from './accounts';
 import {dateInput, emailInput, idInput, requiredTextInput} from './common';
 
-export const CODE_LENGTH = 6;
+export const CODE_DIGIT_COUNT = 6;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 const MIN_PHONE_DIGITS = 6;
@@ -16,7 +16,7 @@ export const linkTokenInput = requiredTextInput(200);
 export const codeInput = z
   .string()
   .overwrite(text => text.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), problem('code_format'));
+  .regex(new RegExp(`^\\d{${CODE_DIGIT_COUNT}}$`), problem('code_format'));
 
 /** As typed. Only the server knows which countries a number without its code may be from. */
 const typedPhoneInput = requiredTextInput(40).refine(

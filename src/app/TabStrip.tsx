@@ -5,7 +5,7 @@ import {colors} from '../shared/theme/colors';
 import {sizes, space, widths} from '../shared/theme/metrics';
 import {Mark} from '../widgets/identity/Mark';
 import type {TabEntry} from './screenEntry';
-import {TabItem} from './TabItem';
+import {TabTarget} from './TabTarget';
 
 type TabStripProps = {
   tabs: TabEntry[];
@@ -18,7 +18,7 @@ type TabStripProps = {
 export const TabStrip = ({tabs, activeIndex, isRail = false, onSelect}: TabStripProps) => {
   const {top, bottom, left} = useSafeAreaInsets();
   const items = tabs.map((entry, index) => (
-    <TabItem
+    <TabTarget
       key={entry.name}
       entry={entry}
       isActive={index === activeIndex}

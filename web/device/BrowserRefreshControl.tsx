@@ -33,8 +33,8 @@ export const BrowserRefreshControl = ({
   const handleTouchStart = ({currentTarget, target, touches}: TouchEvent) => {
     const list = currentTarget.firstElementChild;
     // A sheet opened from a row sends its touches here too, though it is drawn elsewhere.
-    const isAtTop = list?.scrollTop === 0 && target instanceof Node && list.contains(target);
-    startY.current = isAtTop ? touches[0]?.clientY : undefined;
+    const isUnscrolled = list?.scrollTop === 0 && target instanceof Node && list.contains(target);
+    startY.current = isUnscrolled ? touches[0]?.clientY : undefined;
   };
 
   const handleTouchMove = ({touches}: TouchEvent) => {

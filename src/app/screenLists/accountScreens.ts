@@ -13,7 +13,7 @@ export const accountScreens: ScreenEntry[] = [
   },
   {
     name: 'Profile',
-    load: () => import('../../screens/patient/ProfileScreen').then(m => m.ProfileScreen),
+    load: () => import('../../screens/patient/OwnProfileScreen').then(m => m.OwnProfileScreen),
     path: 'profile',
     titleKey: 'common:tabs.profile',
     audience: ['patient'],

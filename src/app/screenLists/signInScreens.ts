@@ -3,7 +3,7 @@ import type {ScreenEntry} from '../screenEntry';
 export const signInScreens: ScreenEntry[] = [
   {
     name: 'Start',
-    load: () => import('../../screens/auth/StartScreen').then(m => m.StartScreen),
+    load: () => import('../../screens/auth/WaysInScreen').then(m => m.WaysInScreen),
     path: 'start',
     titleKey: 'common:appName',
     audience: ['signedOut'],

@@ -15,10 +15,10 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {ChosenListCard} from './ChosenListCard';
 import {ColumnsCard} from './ColumnsCard';
 import {DateQuestion} from './DateQuestion';
 import {FailedRowsCard} from './FailedRowsCard';
-import {FileCard} from './FileCard';
 import {ImportCounts} from './ImportCounts';
 import {RecordsCard} from './RecordsCard';
 
@@ -72,7 +72,7 @@ export const PreviewStep = ({kind, file, draft, onStart}: PreviewStepProps) => {
       }>
       <View style={[styles.stack, isSplit && styles.split]}>
         <View style={[styles.stack, isSplit && styles.pane]}>
-          <FileCard file={file} draft={draft} />
+          <ChosenListCard file={file} draft={draft} />
           {!preview && (
             <Gutter>
               <ProblemNotice problem={problem} />

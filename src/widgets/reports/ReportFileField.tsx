@@ -11,8 +11,8 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
-import {FileCard} from './FileCard';
 import {FileSourceSheet} from './FileSourceSheet';
+import {UploadRow} from './UploadRow';
 import type {ReportUpload} from './useReportUpload';
 
 export const ReportFileField = ({upload: {id, file, choose, remove}}: {upload: ReportUpload}) => {
@@ -29,7 +29,7 @@ export const ReportFileField = ({upload: {id, file, choose, remove}}: {upload: R
         onHoverChange={setIsHovered}
         style={[styles.zone, file && styles.filled, isHovered && styles.hovered]}>
         {file ? (
-          <FileCard reportId={id} name={file.name} size={file.bytes.length} onRemove={remove} />
+          <UploadRow reportId={id} name={file.name} size={file.bytes.length} onRemove={remove} />
         ) : (
           <Tappable style={styles.prompt} onPress={() => setIsChoosing(true)}>
             <IconDisc icon={FileUp} />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {type NewReport, uploadReport} from '../../features/api/reports/reportWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
-import {FileCard} from './FileCard';
+import {UploadRow} from './UploadRow';
 
 export const WaitingUploads = ({isShown}: {isShown: (report: NewReport) => boolean}) => {
   const {t} = useTranslation('centres');
@@ -14,7 +14,7 @@ export const WaitingUploads = ({isShown}: {isShown: (report: NewReport) => boole
     waiting.length > 0 && (
       <GroupedCard variant="rows" caption={t('file.waiting')}>
         {waiting.map(({key, input}) => (
-          <FileCard key={key} reportId={input.id} name={input.fileName} size={input.fileSize} />
+          <UploadRow key={key} reportId={input.id} name={input.fileName} size={input.fileSize} />
         ))}
       </GroupedCard>
     )

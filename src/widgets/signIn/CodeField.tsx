@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {type FieldValues, useController} from 'react-hook-form';
 
-import {CODE_LENGTH} from '../../../contract/schemas/signIn';
+import {CODE_DIGIT_COUNT} from '../../../contract/schemas/signIn';
 import {space} from '../../shared/theme/metrics';
 import type {BoundField} from '../../shared/ui/fields/boundField';
 import {CodeCircles} from '../../shared/ui/fields/CodeCircles';
@@ -20,7 +20,7 @@ export const CodeField = <Values extends FieldValues, Output>({
     <View style={styles.field}>
       <CodeCircles
         label={label}
-        length={CODE_LENGTH}
+        length={CODE_DIGIT_COUNT}
         value={field.value ?? ''}
         isInvalid={fieldState.invalid}
         onChange={field.onChange}

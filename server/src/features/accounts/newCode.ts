@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
 
-import {CODE_LENGTH} from '../../../../contract/schemas/signIn';
+import {CODE_DIGIT_COUNT} from '../../../../contract/schemas/signIn';
 
-export const newCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+export const newCode = () =>
+  String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');

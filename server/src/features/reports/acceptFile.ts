@@ -13,7 +13,7 @@ const MAX_NAME_LENGTH = 60;
 export type AcceptedFile = {bytes: Buffer; fileName: string; fileType: ReportFileType};
 
 /** Only letters, digits and hyphens, so that it is safe in a header, a path and an archive. */
-const safeName = (name: string, type: ReportFileType) => {
+const toSafeFileName = (name: string, type: ReportFileType) => {
   const words = name.replace(/\.\w{1,5}$/, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['report'];
   return `${[...words.join('-')].slice(0, MAX_NAME_LENGTH).join('')}.${EXTENSIONS[type]}`;
 };
@@ -26,7 +26,7 @@ export const acceptFile = async ({name, bytes}: UploadedFile): Promise<AcceptedF
   if ('fault' in judged) {
     throw refusal(judged.fault);
   }
-  const described = {fileName: safeName(name, judged.type), fileType: judged.type};
+  const described = {fileName: toSafeFileName(name, judged.type), fileType: judged.type};
   if (judged.type !== 'application/pdf') {
     return {...described, bytes: await cleanImage(bytes)};
   }

@@ -9,11 +9,11 @@ export const clinicDay = (timezone: string, now: Date) => {
   const minute = Math.floor(now.getTime() / millisecondsInMinute);
   let day = latest.get(timezone);
   if (day?.minute !== minute) {
-    const wallClock = formatInTimeZone(now, timezone, "yyyy-MM-dd'T'HH:mm'Z'");
+    const clinicClock = formatInTimeZone(now, timezone, "yyyy-MM-dd'T'HH:mm'Z'");
     day = {
       minute,
-      today: wallClock.slice(0, 10),
-      utcOffsetMin: Date.parse(wallClock) / millisecondsInMinute - minute,
+      today: clinicClock.slice(0, 10),
+      utcOffsetMin: Date.parse(clinicClock) / millisecondsInMinute - minute,
     };
     latest.set(timezone, day);
   }

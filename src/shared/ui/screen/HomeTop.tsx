@@ -12,7 +12,7 @@ import {GradientFill} from '../GradientFill';
 import {Text} from '../Text';
 import {HeaderRefresh} from './HeaderRefresh';
 
-const CURVE_HEIGHT = 26;
+const LOWER_EDGE_HEIGHT = 26;
 
 type HomeTopProps = {title: string; subtitle?: string; actions?: ReactNode; children?: ReactNode};
 
@@ -51,7 +51,11 @@ export const HomeTop = ({title, subtitle, actions, children}: HomeTopProps) => {
       </View>
       {!isWide && (
         <View aria-hidden style={styles.curve}>
-          <Svg width="100%" height={CURVE_HEIGHT} viewBox="0 0 100 26" preserveAspectRatio="none">
+          <Svg
+            width="100%"
+            height={LOWER_EDGE_HEIGHT}
+            viewBox="0 0 100 26"
+            preserveAspectRatio="none">
             <Path d="M0 8Q50 42 100 8V26H0Z" fill={colors.page} />
           </Svg>
         </View>

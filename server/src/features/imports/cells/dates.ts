@@ -9,12 +9,12 @@ import {plain} from './cells';
 /** A cell's date under each order. They are the same where the spelling leaves no doubt. */
 export type DateReadings = Partial<Record<DateOrder, string>> & {hasShortYear?: boolean};
 
-const monthNames = (locale: string) =>
+const monthsIn = (locale: string) =>
   Array.from({length: 12}, (_, month) =>
     plain(new Date(2000, month).toLocaleString(locale, {month: 'long'})),
   );
 
-const MONTHS = [...monthNames('en'), ...monthNames('hi')];
+const MONTHS = [...monthsIn('en'), ...monthsIn('hi')];
 const SERIAL_ZERO = '1899-12-30';
 // Below this a number is more likely an age or a year than a count of days.
 const FIRST_SERIAL = 2200;
@@ -29,7 +29,7 @@ const monthOf = (word: string) =>
   word.length < 3 ? 0 : (MONTHS.findIndex(name => name.startsWith(word)) % 12) + 1;
 
 /** A two-digit year is the latest one that does not put the date in the future. */
-const toDate = (today: string, yearText: string, month: number, day: number) => {
+const toRealDate = (today: string, yearText: string, month: number, day: number) => {
   const inYear = (year: number) =>
     `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
   let year = Number(yearText);
@@ -55,14 +55,14 @@ const fromParts = (parts: string[], today: string): DateReadings => {
   if (word) {
     const [a = '', b = ''] = parts.filter(part => part !== word);
     const [day, year] = a.length === 4 ? [b, a] : [a, b];
-    return certain(toDate(today, year, monthOf(word), Number(day)), year.length === 2);
+    return certain(toRealDate(today, year, monthOf(word), Number(day)), year.length === 2);
   }
   if (first.length === 4) {
-    return certain(toDate(today, first, Number(second), Number(third)));
+    return certain(toRealDate(today, first, Number(second), Number(third)));
   }
   return {
-    dayFirst: toDate(today, third, Number(second), Number(first)),
-    monthFirst: toDate(today, third, Number(first), Number(second)),
+    dayFirst: toRealDate(today, third, Number(second), Number(first)),
+    monthFirst: toRealDate(today, third, Number(first), Number(second)),
     hasShortYear: third.length === 2,
   };
 };

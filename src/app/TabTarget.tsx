@@ -13,9 +13,9 @@ import {useTextOf} from './useTextOf';
 
 const useNoBadge = () => undefined;
 
-type TabItemProps = {entry: TabEntry; isActive: boolean; isInRail: boolean; onPress: () => void};
+type TabTargetProps = {entry: TabEntry; isActive: boolean; isInRail: boolean; onPress: () => void};
 
-export const TabItem = ({entry, isActive, isInRail, onPress}: TabItemProps) => {
+export const TabTarget = ({entry, isActive, isInRail, onPress}: TabTargetProps) => {
   const {icon, labelKey = entry.titleKey, useBadge = useNoBadge} = entry.tab;
   const label = useTextOf()(labelKey);
   const count = useBadge() ?? 0;

@@ -14,9 +14,9 @@ import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 
-type FileCardProps = {reportId: string; name: string; size: number; onRemove?: () => void};
+type UploadRowProps = {reportId: string; name: string; size: number; onRemove?: () => void};
 
-export const FileCard = ({reportId, name, size, onRemove}: FileCardProps) => {
+export const UploadRow = ({reportId, name, size, onRemove}: UploadRowProps) => {
   const {t} = useTranslation(['centres', 'common']);
   const {fileSize} = useFormats();
   const isOffline = useIsOffline();

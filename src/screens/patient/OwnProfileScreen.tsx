@@ -11,7 +11,7 @@ import {EnableBannersNotice} from '../../widgets/notices/EnableBannersNotice';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {OwnRecordCards} from '../../widgets/wait/OwnRecordCards';
 
-export const ProfileScreen = () => {
+export const OwnProfileScreen = () => {
   const {t} = useTranslation();
   const member = useMember();
 

@@ -16,7 +16,7 @@ import {Wordmark} from '../../widgets/identity/Wordmark';
 import {LanguagePicker} from '../../widgets/language/LanguagePicker';
 import {StartArt} from '../../widgets/signIn/StartArt';
 
-export const StartScreen = ({navigation}: RouteProps<'Start'>) => {
+export const WaysInScreen = ({navigation}: RouteProps<'Start'>) => {
   const {t} = useTranslation('accounts');
   const {top, bottom} = useSafeAreaInsets();
   const {hasTwoPanes} = useLayout();

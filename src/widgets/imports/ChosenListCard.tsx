@@ -15,9 +15,9 @@ import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 import {usePickList} from './usePickList';
 
-type FileCardProps = {file: PickedFile; draft: ImportDraft};
+type ChosenListCardProps = {file: PickedFile; draft: ImportDraft};
 
-export const FileCard = ({file, draft}: FileCardProps) => {
+export const ChosenListCard = ({file, draft}: ChosenListCardProps) => {
   const {t} = useTranslation('imports');
   const formats = useFormats();
   const pick = usePickList(draft.setFile);
