@@ -15,6 +15,7 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {HomeTop} from '../../shared/ui/screen/HomeTop';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {AwayNotice} from '../../widgets/queue/AwayNotice';
 import {AwaySheet} from '../../widgets/queue/AwaySheet';
@@ -33,6 +34,7 @@ const OwnLine = memo(({source, line}: OwnLineProps) => {
   const navigation = useAppNavigation();
   const {isWide} = useLayout();
   const openEntry = useOpenEntry();
+  const getStarted = useGetStartedAction();
   const {menu, openMenu} = useEntryMenu();
   const [isSettingAway, setIsSettingAway] = useState(false);
   const {doctor, current, waiting = []} = line ?? {};
@@ -85,7 +87,7 @@ const OwnLine = memo(({source, line}: OwnLineProps) => {
             onMore={openMenu}
           />
         )}
-        empty={{icon: Armchair, title: t('empty'), text: t('emptyForDoctor')}}
+        empty={{icon: Armchair, title: t('empty'), text: t('emptyForDoctor'), action: getStarted}}
         header={header}
         footer={line && <ClosedEntries line={line} />}
       />

@@ -17,6 +17,7 @@ import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {DoctorColumn} from '../../widgets/queue/DoctorColumn';
 
@@ -28,6 +29,7 @@ export const WaitlistScreen = () => {
   const today = useToday();
   const {isWide} = useLayout();
   const source = useQueueSource();
+  const getStarted = useGetStartedAction();
   const lines = useAppSelector(selectLines);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isDragging, setIsDragging] = useState(false);
@@ -50,7 +52,12 @@ export const WaitlistScreen = () => {
             <>
               <StaleBanner source={source} />
               {lines.length === 0 && (
-                <EmptyState icon={Stethoscope} title={t('noDoctors')} text={t('noDoctorsHelp')} />
+                <EmptyState
+                  icon={Stethoscope}
+                  title={t('noDoctors')}
+                  text={t('noDoctorsHelp')}
+                  action={getStarted}
+                />
               )}
               <View style={[styles.columns, isWide && styles.sideBySide]}>
                 {lines.map(line => (

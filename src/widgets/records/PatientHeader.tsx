@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
+import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useHistory, useRunningCourses} from '../../features/api/prescriptions/useHistory';
 import {useLastWeighing} from '../../features/api/visits/useVitals';
 import {useToday} from '../../features/clock/useClock';
@@ -32,6 +33,16 @@ const Fact = ({label, value}: {label: string; value: string}) => (
     {value}
   </Text>
 );
+
+const FollowUpFact = ({patientId}: {patientId: string}) => {
+  const {t} = useTranslation('followUps');
+  const {day} = useFormats();
+  const today = useToday();
+  const dates = useFollowUps({view: 'active', patientId}).known.map(({dueDate}) =>
+    day(dueDate, today),
+  );
+  return dates.length > 0 && <Fact label={t('title')} value={dates.join(' · ')} />;
+};
 
 /** What must be known before prescribing. The name and age are in the screen's title. */
 export const PatientHeader = memo(({patient, showsContact = false}: PatientHeaderProps) => {
@@ -71,6 +82,7 @@ export const PatientHeader = memo(({patient, showsContact = false}: PatientHeade
           />
         )}
         {!!runningText && <Fact label={t('header.running')} value={runningText} />}
+        {showsContact && <FollowUpFact patientId={patient.id} />}
         {showsContact && !!patient.phone && (
           <Fact label={t('header.phone')} value={formatPhone(patient.phone)} />
         )}

@@ -6,7 +6,7 @@ import {given, preparedSql} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
-import {members} from '../accounts/tables';
+import {invites, members} from '../accounts/tables';
 import {centreLinks} from '../centres/tables';
 import {patients} from '../patients/tables';
 import {waitEntries} from '../queue/tables';
@@ -26,7 +26,8 @@ const selectProgress = preparedSql<Row>(sql`
   select
     percentile_cont(0.5) within group (order by extract(epoch from closed_at - called_at) / 60) as median,
     count(*)::int as count,
-    (select count(*) > 1 from ${members} where ${inClinic} and role in ('doctor', 'staff')) as team,
+    (select count(*) > 1 from ${members} where ${inClinic} and role in ('doctor', 'staff'))
+      or exists (select from ${invites} where ${inClinic} and role in ('doctor', 'staff')) as team,
     exists (select from ${patients} where ${inClinic}) as patient,
     exists (select from ${centreLinks} where ${inClinic}) as centre,
     exists (select from ${visits} where ${inClinic} and status = 'done') as visit

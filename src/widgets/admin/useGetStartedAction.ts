@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+
+import {useClinicProgressQuery} from '../../features/api/clinic/clinicApi';
+import {useClinic} from '../../features/api/clinic/useClinic';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useMember} from '../../features/session/useSession';
+
+/** Leads a new clinic's admin from an empty queue to the checklist, until its first step is done. */
+export const useGetStartedAction = () => {
+  const {t} = useTranslation('admin');
+  const {navigate} = useAppNavigation();
+  const clinic = useClinic();
+  const isNew = !!useMember()?.isAdmin && !clinic?.address;
+  const {data} = useClinicProgressQuery(undefined, {skip: !isNew});
+
+  return isNew && data?.isChecklistHidden === false
+    ? {label: t('checklist.title'), onPress: () => navigate('Admin')}
+    : undefined;
+};
