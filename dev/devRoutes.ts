@@ -9,7 +9,7 @@ import {foundOrDenied} from '../server/src/shared/refusals/Refusal';
 import {validate} from '../server/src/shared/refusals/validate';
 import type {Services} from '../server/src/shared/services';
 import {devPage} from './devPage';
-import {runDueWork} from './runDueWork';
+import {runDueWork, waitForJobs} from './runDueWork';
 import type {StandIns} from './standIns';
 
 const clockInput = z.object({now: instantInput});
@@ -21,7 +21,10 @@ export const devRoutes = (services: Services, {messages, setClock}: StandIns) =>
         'content-security-policy': "default-src 'self'; style-src 'unsafe-inline'",
       }),
     )
-    .get('/dev/messages', http => http.json({items: messages}))
+    .get('/dev/messages', async http => {
+      await waitForJobs(services);
+      return http.json({items: messages});
+    })
     .post('/dev/clock', async http => {
       setClock(validate(clockInput, await http.req.json().catch(() => ({}))).now);
       await runDueWork(services);

@@ -2,17 +2,26 @@ import type {ReportFileType} from '../schemas/reports';
 
 // PDF readers accept stray bytes before the header and after the end mark, so real files have them.
 const HEAD_BYTES = 1024;
+const END_MARK = '%%EOF';
 const TAIL_BYTES = 16 * 1024;
 
 type Judgement = {type: ReportFileType} | {fault: 'file_type_wrong' | 'file_damaged'};
 
 const asText = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
+// Readers accept any padding after the end, so the mark is looked for all the way back.
+const findLastEndMark = (bytes: Uint8Array) => {
+  let at = bytes.length;
+  do {
+    at = bytes.subarray(0, at).lastIndexOf(END_MARK.charCodeAt(0));
+  } while (at >= 0 && asText(bytes.subarray(at, at + END_MARK.length)) !== END_MARK);
+  return at;
+};
+
 /** A PDF may hold several end marks. One that was cut off has none, or begins an object after the last. */
 const isWholePdf = (bytes: Uint8Array) => {
-  const tail = asText(bytes.subarray(-TAIL_BYTES));
-  const end = tail.lastIndexOf('%%EOF');
-  return end >= 0 && !/\d\sobj\b/.test(tail.slice(end));
+  const end = findLastEndMark(bytes);
+  return end >= 0 && !/\d\sobj\b/.test(asText(bytes.subarray(end, end + TAIL_BYTES)));
 };
 
 /** What a file is by its content. Only decoding, on the server, shows whether an image is whole. */

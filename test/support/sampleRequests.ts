@@ -28,6 +28,7 @@ const KIND_BY_PATH = {
   centres: 'lab',
   'display-links': 'display',
   doctors: 'doctor',
+  exports: 'patient',
   followups: 'followUp',
   groups: 'group',
   habits: 'medicine',

@@ -11,6 +11,7 @@ import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {announcePrescription, itsPatientAndPharmacy} from './announcePrescription';
 import {finaliseDraft} from './finaliseDraft';
+import {findHeldDraftId} from './findHeldDraftId';
 import {findPrescription} from './findPrescription';
 import {auditPrescription, presentPrescription} from './presentPrescription';
 import {type PrescribingRecord, readPrescribingRecord} from './readPrescribingRecord';
@@ -62,7 +63,8 @@ export const savePrescription = async (
   input: SavePrescriptionInput,
 ): Promise<Answer> => {
   const {actor, db, at} = call;
-  const {id = randomUUID(), pharmacyId = actor.defaultPharmacyId, visitId, items, groupIds} = input;
+  const id = input.id ?? (await findHeldDraftId(call, input)) ?? randomUUID();
+  const {pharmacyId = actor.defaultPharmacyId, visitId, items, groupIds} = input;
   const {today} = clinicDay(actor.clinic.timezone, call.now);
   const startAgain = () => savePrescription(call, {...input, id});
 
