@@ -47,6 +47,10 @@ export const useNow = () => {
   return useMemo(() => new Date(Math.max(minuteStart, clock().getTime())), [clock, minuteStart]);
 };
 
+/** Whether an instant is still to come. It re-renders only when that changes. */
+export const useIsAhead = (instant?: string | null) =>
+  useEachMinute(time => !!instant && Date.parse(instant) > time);
+
 /** The clinic's date, `YYYY-MM-DD`. */
 export const useToday = () => {
   const utcOffsetMin = useAppSelector(state => state.session.clinic?.utcOffsetMin);

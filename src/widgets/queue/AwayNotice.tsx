@@ -4,7 +4,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 
 import {setDoctorAway} from '../../features/api/clinic/clinicWrites';
 import {useClinic} from '../../features/api/clinic/useClinic';
-import {useNow} from '../../features/clock/useClock';
+import {useIsAhead} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -18,11 +18,11 @@ export const AwayNotice = ({doctorId, style}: AwayNoticeProps) => {
   const formats = useFormats();
   const send = useSend();
   const toaster = useToaster();
-  const now = useNow();
   const clinic = useClinic();
   const doctor = clinic?.doctors.find(({id}) => id === doctorId);
+  const isAway = useIsAhead(doctor?.awayUntil);
 
-  if (!doctor?.awayUntil || doctor.awayUntil <= now.toISOString()) {
+  if (!doctor?.awayUntil || !isAway) {
     return null;
   }
   return (
