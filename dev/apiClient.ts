@@ -1,7 +1,5 @@
 type CallOptions = {body?: unknown; headers?: Record<string, string>};
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 /** Speaks HTTP as one signed-in person. `call` gives any answer; the rest throw on a refusal. */
 export const createApiClient = (url: string, token?: string) => {
   const call = async <Reply>(method: string, path: string, {body, headers}: CallOptions = {}) => {

@@ -5,7 +5,7 @@ import type {Report} from '../../contract/schemas/reports';
 import {patients} from '../../server/src/features/patients/tables';
 import {visits} from '../../server/src/features/visits/tables';
 import {drawReportPdf} from '../drawReportPdf';
-import {reportForm} from '../reportForm';
+import {uploadForm} from '../uploadForm';
 import {type Cast, LOGINS} from './cast';
 import {type Referral, REFERRALS} from './referrals';
 
@@ -48,7 +48,7 @@ const seedCentre = async (
     const fields = {summary: result.summary, isUrgent: String(isUrgent)};
     const report = await centre.post<Report>(
       `/orders/${id}/report`,
-      reportForm(pdf, `${result.title}.pdf`, fields),
+      uploadForm(pdf, `${result.title}.pdf`, fields),
     );
     if (isSeen) {
       await doctor.get(report.fileUrl);

@@ -1,6 +1,7 @@
-import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+import {daysInYear, millisecondsInMinute} from 'date-fns/constants';
 import {eq} from 'drizzle-orm';
 
+import {shiftDate} from '../../contract/rules/calendar';
 import type {RegisterPatientInput, Sex} from '../../contract/schemas/patients';
 import type {WaitEntry, WaitStatus} from '../../contract/schemas/queue';
 import {insertPatients} from '../../server/src/features/patients/insertPatients';
@@ -9,9 +10,7 @@ import {waitEntries} from '../../server/src/features/queue/tables';
 import {clinicDay} from '../../server/src/shared/time/clinicTime';
 import {later} from '../../server/src/shared/time/later';
 import type {Person} from '../people';
-import {type Cast, PATIENT_PHONE} from './cast';
-
-const YEAR_MS = 365.25 * millisecondsInDay;
+import {type Cast, DEMO_TIMEZONE, PATIENT_PHONE} from './cast';
 
 type Row = [
   name: string,
@@ -110,7 +109,7 @@ export const seedPatientsAndQueue = async ({
 }: Cast) => {
   const {db} = place;
   const now = place.clock();
-  const {today} = clinicDay('Asia/Kolkata', now);
+  const {today} = clinicDay(DEMO_TIMEZONE, now);
   const ago = (minutes: number) => later(now, -minutes * millisecondsInMinute);
 
   const registered = await insertPatients(
@@ -118,7 +117,14 @@ export const seedPatientsAndQueue = async ({
     clinicId,
     PATIENTS.map(([name, sex, age, phone, more]) =>
       toNewPatient(
-        {name, sex, phone, dob: later(now, -age * YEAR_MS).slice(0, 10), allergies: [], ...more},
+        {
+          name,
+          sex,
+          phone,
+          dob: shiftDate(today, -Math.round(age * daysInYear)),
+          allergies: [],
+          ...more,
+        },
         {country: 'IN', today},
       ),
     ),

@@ -35,8 +35,6 @@ type ServerSettings = Omit<ServiceSettings, 'PUBLIC_URL'> &
 
 type Mount = (services: Services) => Hono<HttpEnv> | Promise<Hono<HttpEnv>>;
 
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;
-
 /** Migrates, then serves the API and whatever the entry point mounts beside it. */
 export const startServer = async (
   settings: ServerSettings,

@@ -14,6 +14,7 @@ import {prescriptionSchema} from '../../contract/schemas/prescriptions';
 import {queueSchema} from '../../contract/schemas/queue';
 import {reportSchema} from '../../contract/schemas/reports';
 import {listedVisitSchema} from '../../contract/schemas/visits';
+import {uploadForm} from '../../dev/uploadForm';
 import {itemNamed} from '../support/memoryApi/catalogue';
 import {createMemoryApi} from '../support/memoryApi/createMemoryApi';
 import {serverForFile} from '../support/serverForFile';
@@ -136,9 +137,7 @@ describe.each([
     const referral = {visitId: visit.id, centreId: lab.centreId, testType: 'CBC'};
     const order = orderSchema.parse(await doctor.post('/orders', referral));
     const upload = (centre, content) => {
-      const form = new FormData();
-      form.append('summary', 'Normal');
-      form.append('file', new File([content], 'report.pdf', {type: 'application/pdf'}));
+      const form = uploadForm(content, 'report.pdf', {summary: 'Normal'});
       return send(centre, 'post', `/orders/${order.id}/report`, form);
     };
 

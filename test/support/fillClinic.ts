@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import sharp from 'sharp';
 
+import {uploadForm} from '../../dev/uploadForm';
 import {starterMedicines} from '../../server/src/features/medicines/catalogue';
 
 export const SAMPLE_ITEM = {
@@ -10,15 +11,6 @@ export const SAMPLE_ITEM = {
   frequency: '1-0-1',
   days: 3,
   instructions: '',
-};
-
-export const formWith = (bytes, name, fields = {}) => {
-  const form = new FormData();
-  Object.entries(fields).forEach(([field, value]) =>
-    form.append(field, typeof value === 'object' ? JSON.stringify(value) : value),
-  );
-  form.append('file', new Blob([bytes]), name);
-  return form;
 };
 
 export const samplePicture = () =>
@@ -64,12 +56,12 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
   const order = await idOf(
     doctor.post('/orders', {visitId, centreId: lab.centreId, testType: `${mark} panel`}),
   );
-  const report = formWith(await samplePicture(), `${mark}.png`, {summary: `${mark} raised`});
+  const report = uploadForm(await samplePicture(), `${mark}.png`, {summary: `${mark} raised`});
   const [keptId, duplicateId] = [
     await idOf(clinic.addPatient({name: `${mark} twice`})),
     await idOf(clinic.addPatient({name: `${mark} twice`})),
   ];
-  const spreadsheet = formWith(
+  const spreadsheet = uploadForm(
     'Name,Sex,Date of birth\nImported One,F,1980-02-23\n',
     'patients.csv',
   );

@@ -1,12 +1,15 @@
 import {setTimeout as pause} from 'node:timers/promises';
 
+import {uploadForm} from '../../dev/uploadForm';
+
 /** Uploads a list, and gives whatever the server answers. */
-export const postImport = (person, kind, content, choices = {}) => {
-  const body = new FormData();
-  Object.entries(choices).forEach(([name, value]) => body.append(name, String(value)));
-  body.append('file', new Blob([content]), 'list');
-  return person.call('POST', `/imports/${kind}`, {body});
-};
+export const postImport = (person, kind, content, choices = {}) =>
+  person.call('POST', `/imports/${kind}`, {
+    body: uploadForm(content, 'list', {
+      ...choices,
+      ...(choices.columns && {columns: choices.columns.join()}),
+    }),
+  });
 
 export const waitForImport = async (person, started) => {
   let latest = started;

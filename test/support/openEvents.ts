@@ -1,3 +1,7 @@
+import {EventSourceParserStream} from 'eventsource-parser/stream';
+
+import {HEARTBEAT_EVENT} from '../../contract/schemas/events';
+
 /** Opens an event stream and collects what arrives in `events`, as `{type, id}`. */
 export const openEvents = async (url, token, path = '/events') => {
   const abort = new AbortController();
@@ -8,15 +12,12 @@ export const openEvents = async (url, token, path = '/events') => {
   const stream = {status: response.status, events: [], isClosed: false, close: () => abort.abort()};
 
   const read = async () => {
-    let unread = '';
-    for await (const text of response.body.pipeThrough(new TextDecoderStream())) {
-      const frames = (unread + text).split('\n\n');
-      unread = frames.pop();
-      for (const frame of frames) {
-        const [, type, data] = /^event: (.*)\ndata: (.*)$/.exec(frame);
-        if (type !== 'heartbeat') {
-          stream.events.push({type, ...JSON.parse(data)});
-        }
+    const messages = response.body
+      .pipeThrough(new TextDecoderStream())
+      .pipeThrough(new EventSourceParserStream());
+    for await (const {event: type, data} of messages) {
+      if (type !== HEARTBEAT_EVENT) {
+        stream.events.push({type, ...JSON.parse(data)});
       }
     }
   };

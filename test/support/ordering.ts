@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 
 import {drawReportPdf} from '../../dev/drawReportPdf';
-import {reportForm} from '../../dev/reportForm';
+import {uploadForm} from '../../dev/uploadForm';
 import {auditLog} from '../../server/src/shared/audit/tables';
 
 export const REPORT_PDF = drawReportPdf({
@@ -18,7 +18,7 @@ export const upload = (
   {bytes = REPORT_PDF, name = 'report.pdf', headers = {}, ...fields} = {},
 ) =>
   centre.call('post', `/orders/${orderId}/report`, {
-    body: reportForm(bytes, name, {summary: 'Normal', ...fields}),
+    body: uploadForm(bytes, name, {summary: 'Normal', ...fields}),
     headers,
   });
 

@@ -13,3 +13,6 @@ export const readArchive = async bytes => {
   }
   return {files, rowsOf: name => parse(files.get(`${name}.csv`), {bom: true, columns: true})};
 };
+
+export const exportOf = async ({desk}) =>
+  readArchive((await desk.call('get', '/exports/clinic')).bytes);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import {formWith, SAMPLE_ITEM, samplePicture} from './fillClinic';
+import {uploadForm} from '../../dev/uploadForm';
+import {SAMPLE_ITEM, samplePicture} from './fillClinic';
 
 export const nameOf = route => `${route.method.toUpperCase()} ${route.path}`;
 
@@ -156,6 +157,6 @@ export const sendRequest = async (person, route, {params, query = {}, body}) => 
   const search = new URLSearchParams(
     Object.entries(query).map(([name, value]) => [name, asText(value)]),
   );
-  const content = route.upload ? formWith(await samplePicture(), 'scan.png', body) : body;
+  const content = route.upload ? uploadForm(await samplePicture(), 'scan.png', body) : body;
   return person.call(route.method, `${path}?${search}`, {body: content});
 };

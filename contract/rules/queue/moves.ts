@@ -1,4 +1,4 @@
-import type {Role} from '../../schemas/accounts';
+import {type Role, TEAM} from '../../schemas/accounts';
 import type {WaitStatus} from '../../schemas/queue';
 
 type Move = {from: readonly WaitStatus[]; to: WaitStatus; by: readonly Role[]};
@@ -7,9 +7,9 @@ type Move = {from: readonly WaitStatus[]; to: WaitStatus; by: readonly Role[]};
 export const STATUS_MOVES = {
   open: {from: ['waiting'], to: 'in_consultation', by: ['doctor']},
   finish: {from: ['in_consultation'], to: 'done', by: ['doctor']},
-  sendBack: {from: ['in_consultation'], to: 'waiting', by: ['doctor', 'staff']},
-  restore: {from: ['no_show', 'removed'], to: 'waiting', by: ['doctor', 'staff']},
-  noShow: {from: ['waiting'], to: 'no_show', by: ['doctor', 'staff']},
+  sendBack: {from: ['in_consultation'], to: 'waiting', by: TEAM},
+  restore: {from: ['no_show', 'removed'], to: 'waiting', by: TEAM},
+  noShow: {from: ['waiting'], to: 'no_show', by: TEAM},
   remove: {from: ['waiting'], to: 'removed', by: ['doctor', 'staff', 'patient']},
 } as const satisfies Record<string, Move>;
 

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {v4 as uuid} from 'uuid';
+import {v4 as newId} from 'uuid';
 
 import {COMMON_TESTS} from '../../../contract/rules/commonTests';
 import type {Centre} from '../../../contract/schemas/centres';
@@ -48,7 +48,7 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
     }
     const {id: centreId, name: centreName, type: centreType} = centre;
     try {
-      const wanted = withTyped.map(testType => ({id: uuid(), testType}));
+      const wanted = withTyped.map(testType => ({id: newId(), testType}));
       if (
         await send(placeOrders({...target, centreId, centreName, centreType, note, tests: wanted}))
       ) {

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
-import {reportForm} from '../../../dev/reportForm';
+import {uploadForm} from '../../../dev/uploadForm';
 import {auditEntriesOf, REPORT_PDF, startOrdering, upload} from '../../support/ordering';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -154,7 +154,7 @@ describe('reports', () => {
 
   test('staff attach an outside report, which no centre sees', async () => {
     const {desk, doctor, lab, patient} = await start();
-    const form = reportForm(REPORT_PDF, 'old.pdf', {patientId: patient.id, title: 'Old ECG'});
+    const form = uploadForm(REPORT_PDF, 'old.pdf', {patientId: patient.id, title: 'Old ECG'});
     const report = await desk.post('/reports', form);
     expect(report).toMatchObject({title: 'Old ECG', orderId: null, centreId: null});
     expect(await idsAt(doctor, '/inbox/reports')).toEqual([report.id]);

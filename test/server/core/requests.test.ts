@@ -6,6 +6,7 @@ import {describe, expect, test} from 'vitest';
 import * as z from 'zod';
 
 import {idInput, requiredTextInput} from '../../../contract/schemas/common';
+import {uploadForm} from '../../../dev/uploadForm';
 import {centreLinks} from '../../../server/src/features/centres/tables';
 import {endSessions} from '../../../server/src/shared/access/sessions';
 import {sessions} from '../../../server/src/shared/access/tables';
@@ -131,8 +132,7 @@ describe('a write', () => {
     [0, 400],
   ])('with a file of %i bytes gets %i', async (size, status) => {
     const {desk} = await server.createClinic();
-    const body = new FormData();
-    body.append('file', new Blob([Buffer.alloc(size, 1)]), 'scan.pdf');
+    const body = uploadForm(Buffer.alloc(size, 1), 'scan.pdf');
     expect((await desk.call('POST', '/probe/file', {body})).status).toBe(status);
   });
 });

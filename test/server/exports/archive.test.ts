@@ -10,7 +10,7 @@ import {unguardCell} from '../../../contract/rules/formulaGuard';
 import {insertPatients} from '../../../server/src/features/patients/insertPatients';
 import {CETIRIZINE, PARACETAMOL} from '../../support/consulting';
 import {REPORT_PDF, startOrdering, upload} from '../../support/ordering';
-import {readArchive} from '../../support/readArchive';
+import {exportOf, readArchive} from '../../support/readArchive';
 import {serverForFile} from '../../support/serverForFile';
 
 const server = await serverForFile();
@@ -20,7 +20,6 @@ const NOT_RECORDS =
   /^(centre_codes|desk_codes|display_links|idempotency_keys|invites|patient_claims|\w+_counters|patient_search_keys|notices|patient_texts|import\w+)$/;
 
 const query = async statement => (await server.db.execute(statement)).rows;
-const exportOf = async ({desk}) => readArchive((await desk.call('get', '/exports/clinic')).bytes);
 
 const busyClinic = async () => {
   const clinic = await startOrdering(await server.createClinic());

@@ -1,12 +1,11 @@
 import {expect, test} from 'vitest';
 
 import {importFile} from '../../support/importFile';
-import {readArchive} from '../../support/readArchive';
+import {exportOf} from '../../support/readArchive';
 import {serverForFile} from '../../support/serverForFile';
 
 const server = await serverForFile();
 
-const exportOf = async ({desk}) => readArchive((await desk.call('get', '/exports/clinic')).bytes);
 const withoutIds = rows => rows.map(row => ({...row, id: undefined}));
 
 test('exported patients and medicines import into a new clinic unchanged', async () => {

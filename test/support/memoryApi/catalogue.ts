@@ -1,5 +1,7 @@
 import {execFileSync} from 'node:child_process';
 
+import {proposeItem} from '../../../contract/rules/prescribing/proposeItem';
+
 // The server's reader is an ES module, which Jest cannot load, so it runs in a process of its own.
 export const {knowledge, medicines} = JSON.parse(
   execFileSync(process.execPath, ['--import', 'tsx', 'test/support/memoryApi/printCatalogue.ts'], {
@@ -9,14 +11,8 @@ export const {knowledge, medicines} = JSON.parse(
 );
 
 /** A prescription item with the catalogue's default directions. */
-export const itemNamed = name => {
-  const medicine = medicines.find(each => each.name === name);
-  return {
-    medicineId: medicine.id,
-    name,
-    dose: medicine.defaultDose,
-    frequency: medicine.defaultFrequency,
-    days: medicine.defaultDays,
-    instructions: medicine.defaultInstructions,
-  };
-};
+export const itemNamed = name =>
+  proposeItem(
+    medicines.find(each => each.name === name),
+    [],
+  ).item;

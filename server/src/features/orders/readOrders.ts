@@ -4,7 +4,7 @@ import {ageOn} from '../../../../contract/rules/patients/age';
 import {type Order, ORDER_STATUSES, type OrderQuery} from '../../../../contract/schemas/orders';
 import {preparedInReach, reach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
-import {newestFirst, toPage} from '../../shared/database/paging';
+import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {byShape, given, isOneOf} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -81,7 +81,7 @@ const selectPage = byShape(({statuses, isOfPatient, search}: Shape) =>
           statuses.length > 0 ? isOneOf(orders.status, statuses) : undefined,
           isOfPatient ? eq(orders.patientId, given('patientId')) : undefined,
           isNamed(orders.patientId, search),
-          sql`(${orders.createdAt}, ${orders.id}) < (${given('cursorAt')}, ${given('cursorId')})`,
+          isPastCursor(orders.createdAt, orders.id),
         ),
       )
       .orderBy(desc(orders.createdAt), desc(orders.id))

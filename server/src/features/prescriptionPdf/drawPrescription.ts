@@ -1,6 +1,7 @@
 import {and, desc, eq, isNull, ne, or, sql} from 'drizzle-orm';
 
 import {given, prepared} from '../../shared/database/prepared';
+import {fileHeaders} from '../../shared/http/fileHeaders';
 import type {Call} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {followUps} from '../followUps/tables';
@@ -46,15 +47,9 @@ export const drawPrescription = async (call: Call, id: string) => {
     ),
   ]);
   call.audit({action: 'prescription.downloaded', entityId: id, patientId, clinicId});
-  return new Response(
-    await askTypesetter(
-      toSheet({prescription, signed, followUpDate: followUp?.dueDate, findMedicine}),
-    ),
-    {
-      headers: {
-        'content-type': 'application/pdf',
-        'content-disposition': `inline; filename="prescription-${signed.patient.code}-${signed.date}.pdf"`,
-      },
-    },
-  );
+  const sheet = toSheet({prescription, signed, followUpDate: followUp?.dueDate, findMedicine});
+  const name = `prescription-${signed.patient.code}-${signed.date}.pdf`;
+  return new Response(await askTypesetter(sheet), {
+    headers: fileHeaders({name, mimeType: 'application/pdf'}, 'inline'),
+  });
 };
