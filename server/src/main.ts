@@ -1,5 +1,5 @@
 import {logger, realSurroundings} from './realSurroundings';
-import {serverFile} from './serverFile';
+import {shippedFile} from './shippedFile';
 import {readSettings, settingsSchema, StartError} from './settings';
 import {browserApp} from './shared/http/browserApp';
 import {startServer} from './startServer';
@@ -15,7 +15,7 @@ process.on('uncaughtException', error => {
 
 const settings = readSettings(settingsSchema, process.env);
 const server = await startServer(settings, realSurroundings(settings), [
-  () => browserApp(serverFile('web')),
+  () => browserApp(shippedFile('web')),
 ]);
 logger.info({url: server.url}, 'listening');
 

@@ -1,5 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 
+import {fromHindiDigits} from '../fromHindiDigits';
 import {remember} from './remember';
 
 const NOT_ASCII = /[\u0080-\uffff]/;
@@ -10,7 +11,7 @@ export const foldMedicineText = (text: string) => {
   if (!NOT_ASCII.test(lower)) {
     return lower;
   }
-  return lower
+  return fromHindiDigits(lower)
     .replace(/[®™]/g, '')
     .replace(/(\d)([¼½¾])/g, '$1 $2')
     .normalize('NFKD')
@@ -20,8 +21,7 @@ export const foldMedicineText = (text: string) => {
     .replace(/β/g, 'beta ')
     .replace(/×/g, 'x')
     .replace(/[‘’]/g, "'")
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[०-९]/g, digit => String('०१२३४५६७८९'.indexOf(digit)));
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
 };
 
 export const LETTERS = 'a-z\\u00df-\\u0963\\u0970-\\u1fff';

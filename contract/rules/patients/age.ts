@@ -26,6 +26,12 @@ export const ageOn = (dob: string, today: string): Age => {
     : {unit: 'years', count: Math.floor(months / 12)};
 };
 
+/** The age that a prescription or an order states in place of the birth date. */
+export const statedAge = (patient: {dob: string; dobIsEstimate: boolean}, date: string) => {
+  const {count, unit} = ageOn(patient.dob, date);
+  return {count, unit, isEstimate: patient.dobIsEstimate};
+};
+
 /** A birth date that makes someone this old today. Every month has a 28th. */
 const estimateDob = (ageYears: number, today: string) => {
   const {months, day} = partsOf(today);

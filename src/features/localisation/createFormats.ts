@@ -5,7 +5,7 @@ import {hi} from 'date-fns/locale/hi';
 import type {TFunction} from 'i18next';
 
 import {clockAt, dateAt, daysBetween} from '../../../contract/rules/calendar';
-import {ageOn} from '../../../contract/rules/patients/age';
+import {type Age, ageOn} from '../../../contract/rules/patients/age';
 import type {Language} from '../../../contract/schemas/languages';
 
 const LOCALES = {en: enIN, hi};
@@ -30,6 +30,11 @@ export const createFormats = (t: TFunction, language: Language) => {
     return format(parseISO(`2000-01-01T${clock}`), 'h:mm\u00a0aaa');
   };
 
+  const statedAge = ({unit, count, isEstimate}: Age & {isEstimate: boolean}) => {
+    const amount = t(`units.${unit}`, {count});
+    return isEstimate ? t('units.about', {amount}) : amount;
+  };
+
   return {
     date,
     shortDate: inPattern('d MMM'),
@@ -43,11 +48,9 @@ export const createFormats = (t: TFunction, language: Language) => {
       const key = NEAR_DAYS[daysBetween(today, day) + 1];
       return key ? t(key) : date(day);
     },
-    age: (dob: string, today: string, isEstimated = false) => {
-      const {unit, count} = ageOn(dob, today);
-      const amount = t(`units.${unit}`, {count});
-      return isEstimated ? t('units.about', {amount}) : amount;
-    },
+    statedAge,
+    age: (dob: string, today: string, isEstimate = false) =>
+      statedAge({...ageOn(dob, today), isEstimate}),
     minutes: (total: number) => {
       const hours = Math.floor(Math.round(total) / 60);
       const minutes = Math.round(total) % 60;

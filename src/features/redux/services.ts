@@ -7,7 +7,7 @@ import type {ReplyStore} from '../api/client/createReplyStore';
 import type {Http} from '../api/client/request';
 import type {Outbox} from '../outbox/write';
 import type {ReadCache} from '../saved/readCache';
-import type {SessionDetails} from '../session/sessionSlice';
+import type {ShownSession} from '../session/sessionSlice';
 
 /**
  * Beside the server's events: `missed` follows each reconnect and each poll, for whatever went
@@ -24,7 +24,7 @@ export type MemberServices = {
 export type SessionControl = {
   /** Takes up the reply to any sign-in, link or switch. `email` is offered again after a lock. */
   adopt: (session: Session, email?: string) => Promise<void>;
-  update: (details: Partial<SessionDetails>) => void;
+  update: (details: Partial<ShownSession>) => void;
   /** Works without the server. Wipes the read cache, and keeps unsent writes and drafts. */
   signOut: () => Promise<void>;
   lock: () => Promise<void>;

@@ -6,12 +6,12 @@ import type {Member, Session} from '../../../contract/schemas/accounts';
 export type SessionStatus = 'starting' | 'signedOut' | 'locked' | 'unlinked' | 'signedIn';
 
 /** The token and the data key stay out of the store. */
-export type SessionDetails = Pick<Session, 'member' | 'memberships' | 'clinic'>;
+export type ShownSession = Pick<Session, 'member' | 'memberships' | 'clinic'>;
 
 /** All that the lock screen knows. */
 export type LockedMember = Pick<Member, 'id' | 'displayName' | 'placeName'> & {email?: string};
 
-type SessionState = SessionDetails & {status: SessionStatus; locked: LockedMember | null};
+type SessionState = ShownSession & {status: SessionStatus; locked: LockedMember | null};
 
 const initialState: SessionState = {
   status: 'starting',
@@ -27,7 +27,7 @@ export const sessionSlice = createSlice({
   reducers: {
     /** Like `sessionClosed`, it empties every slice that holds a member's data. */
     sessionOpening: state => (state.member ? initialState : state),
-    sessionOpened: (_state, {payload}: PayloadAction<SessionDetails>): SessionState => ({
+    sessionOpened: (_state, {payload}: PayloadAction<ShownSession>): SessionState => ({
       ...payload,
       status: payload.member ? 'signedIn' : 'unlinked',
       locked: null,

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Order} from '../../../contract/schemas/orders';
 import {formatPhone} from '../../features/localisation/formatPhone';
+import {useFormats} from '../../features/localisation/useFormats';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {CallButton} from '../patients/CallButton';
@@ -13,13 +14,8 @@ export const ReferredPatientRow = ({
   onPress,
 }: ReferredPatientRowProps) => {
   const {t} = useTranslation();
-  const amount = t(`units.${age.unit}`, {count: age.count});
-  const facts = [
-    age.isEstimate ? t('units.about', {amount}) : amount,
-    t(`sex.${sex}`),
-    code,
-    formatPhone(phone),
-  ];
+  const {statedAge} = useFormats();
+  const facts = [statedAge(age), t(`sex.${sex}`), code, formatPhone(phone)];
 
   return (
     <ListRow

@@ -1,5 +1,5 @@
 import {createMedicineSearch} from '../../../contract/rules/medicines/searchMedicines';
-import {ageOn} from '../../../contract/rules/patients/age';
+import {statedAge} from '../../../contract/rules/patients/age';
 import {checkPrescription} from '../../../contract/rules/safety/checkPrescription';
 import {listRunningCourses} from '../../../contract/rules/safety/runningCourses';
 import {TEAM} from '../../../contract/schemas/accounts';
@@ -16,7 +16,7 @@ const searchMedicines = createMedicineSearch(medicines);
 
 export const withAge = (call, patient) => ({
   ...patient,
-  age: {...ageOn(patient.dob, call.today), isEstimate: patient.dobIsEstimate},
+  age: statedAge(patient, call.today),
 });
 
 export const startVisit = (call, {id, patientId, date = call.today}) =>

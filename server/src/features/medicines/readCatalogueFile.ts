@@ -2,13 +2,13 @@ import {readFileSync} from 'node:fs';
 
 import {parse} from 'csv-parse/sync';
 
-import {serverFile} from '../../serverFile';
+import {shippedFile} from '../../shippedFile';
 
 /** An empty cell is left out. */
 export type CatalogueRow = Partial<Record<string, string>>;
 
 export const readCatalogueFile = (name: string) =>
-  parse<CatalogueRow>(readFileSync(serverFile(`catalogue/${name}.csv`)), {
+  parse<CatalogueRow>(readFileSync(shippedFile(`catalogue/${name}.csv`)), {
     bom: true,
     columns: true,
     comment: '#',

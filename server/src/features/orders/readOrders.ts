@@ -1,6 +1,6 @@
 import {and, desc, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
-import {ageOn} from '../../../../contract/rules/patients/age';
+import {statedAge} from '../../../../contract/rules/patients/age';
 import {type Order, ORDER_STATUSES, type OrderQuery} from '../../../../contract/schemas/orders';
 import {preparedInReach, reach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
@@ -48,10 +48,7 @@ const present = ({actor, now}: Call, rows: Awaited<ReturnType<typeof withNames>>
     isUnlinked: !linkedAt,
     patient: {
       ...patient,
-      age: {
-        ...ageOn(patient.dob, clinicDay(timezone, now).today),
-        isEstimate: patient.dobIsEstimate,
-      },
+      age: statedAge(patient, clinicDay(timezone, now).today),
     },
   }));
 

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 
-import {serverFile} from '../../serverFile';
+import {shippedFile} from '../../shippedFile';
 
 const SCRIPTS = [
   'Devanagari',
@@ -42,7 +42,7 @@ export const createTypesetter = async () => {
       .flatMap(font => ('characterSet' in font ? font.characterSet : [])),
   );
   const compiler = NodeCompiler.create({
-    workspace: serverFile('templates'),
+    workspace: shippedFile('templates'),
     fontArgs: [{fontBlobs: [...regular, ...bold]}],
   });
 
@@ -58,7 +58,7 @@ export const createTypesetter = async () => {
     const typed = JSON.stringify(sheet);
     const drawn = typed.replace(/[^\p{ASCII}\p{Default_Ignorable_Code_Point}]/gu, nameIfUndrawable);
     const pdf = compiler.pdf({
-      mainFilePath: serverFile('templates/prescription.typ'),
+      mainFilePath: shippedFile('templates/prescription.typ'),
       inputs: {
         sheet: JSON.stringify({...JSON.parse(drawn), fonts: families, hasCodes: drawn !== typed}),
       },

@@ -1,4 +1,4 @@
-import {ageOn} from '../../../../contract/rules/patients/age';
+import {statedAge} from '../../../../contract/rules/patients/age';
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import type {Prescription, SignedDetails} from '../../../../contract/schemas/prescriptions';
 import type {Work} from '../../shared/work/work';
@@ -16,8 +16,7 @@ export const auditPrescription = (
 ) => work.audit({action: `prescription.${action}`, entityId: id, clinicId, patientId, detail});
 
 const summarise = (signed: SignedDetails) => {
-  const {count, unit} = ageOn(signed.patient.dob, signed.date);
-  const age = {count, unit, isEstimate: signed.patient.dobIsEstimate};
+  const age = statedAge(signed.patient, signed.date);
   return {...signed, patient: Object.assign({}, signed.patient, {age})};
 };
 

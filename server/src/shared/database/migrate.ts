@@ -3,7 +3,7 @@ import {migrate as applyMigrations} from 'drizzle-orm/node-postgres/migrator';
 import {Logger, runMigrations} from 'graphile-worker';
 import pg from 'pg';
 
-import {serverFile} from '../../serverFile';
+import {shippedFile} from '../../shippedFile';
 import {StartError} from '../../settings';
 import {CONNECT_TIMEOUT_MS} from './connect';
 
@@ -32,5 +32,5 @@ export const migrate = (databaseUrl: string) =>
   withClient(databaseUrl, async client => {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runMigrations({connectionString: databaseUrl, logger: new Logger(() => () => {})});
-    await applyMigrations(drizzle({client}), {migrationsFolder: serverFile('migrations')});
+    await applyMigrations(drizzle({client}), {migrationsFolder: shippedFile('migrations')});
   });

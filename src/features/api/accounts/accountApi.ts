@@ -9,6 +9,7 @@ import type {
   SwitchInput,
 } from '../../../../contract/schemas/signIn';
 import type {Services} from '../../redux/services';
+import type {ShownSession} from '../../session/sessionSlice';
 import {BY_CURSOR, api} from '../api';
 
 const post = (path: string) => (body: object) => ({method: 'POST', path, body}) as const;
@@ -16,7 +17,7 @@ const post = (path: string) => (body: object) => ({method: 'POST', path, body}) 
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     /** Keeps the saved session's member and clinic current. */
-    session: build.query<Pick<Session, 'member' | 'memberships' | 'clinic'>, void>({
+    session: build.query<ShownSession, void>({
       query: () => '/auth/session',
       extraOptions: {isSaved: false},
       providesTags: ['Session', 'Clinic', 'Centre'],

@@ -1,16 +1,15 @@
 import {isExists} from 'date-fns/isExists';
 
+import {fromHindiDigits} from '../../../../contract/rules/fromHindiDigits';
+
 const ISO_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;
 const DAY_FIRST = /^(\d{2})\/(\d{2})\/(\d{4})$/;
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 export const showDate = (value: string) => value.replace(ISO_DATE, '$3/$2/$1');
 
 /** Shapes typing into DD/MM/YYYY: `03041990`, `3/4/1990` and a pasted `1990-04-03` all agree. */
 export const shapeTypedDate = (typed: string) => {
-  const text = showDate(typed.trimStart()).replace(/[०-९]/g, digit =>
-    String(DEVANAGARI_DIGITS.indexOf(digit)),
-  );
+  const text = fromHindiDigits(showDate(typed.trimStart()));
   const [, day = '', afterDay, month = '', afterMonth, year = ''] =
     /^(\d{1,2})([-/. ]*)(?:(\d{1,2})([-/. ]*)(\d{0,4}))?/.exec(text) ?? [];
 

@@ -1,4 +1,4 @@
 import {fileURLToPath} from 'node:url';
 
 /** A file that ships beside the code. The build keeps the code one folder down, as it is here. */
-export const serverFile = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+export const shippedFile = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));

@@ -1,0 +1,2 @@
+export const fromHindiDigits = (text: string) =>
+  text.replace(/[०-९]/g, digit => String('०१२३४५६७८९'.indexOf(digit)));
