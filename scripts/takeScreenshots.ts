@@ -90,6 +90,7 @@ const server = await startTestServer({mounts: [() => browserApp(BROWSER_APP_FOLD
 try {
   await server.moveClock(MID_MORNING);
   await seedDemoOnce({...server.services, publicUrl: server.url});
+  // Every page stays open, so that what it queued is sent and shows in the later scenes.
   for (const [name, scene] of Object.entries(SCENES)) {
     const page = await browser.newPage({
       baseURL: `${server.url}/app/`,
@@ -103,7 +104,6 @@ try {
       .png({palette: true, effort: 10})
       .toFile(`${FOLDER}/${name}.png`);
     console.log(`${FOLDER}/${name}.png  ${Math.round(size / 1024)} KiB`);
-    await page.close();
   }
 } finally {
   await browser.close();

@@ -63,7 +63,7 @@ test('the desk sets and moves a follow-up, exports and merges from a patient’s
 
   await desk.press('More', 'Export the record');
   const download = desk.page.waitForEvent('download');
-  await desk.inDialog().press(/FHIR|Download|Export/);
+  await desk.inDialog().press(/FHIR/);
   expect((await download).suggestedFilename()).toMatch(/\.json$/);
   await desk.inDialog().press('Close');
   await desk.press('More', 'Merge a duplicate');
