@@ -1,7 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useRef, useState} from 'react';
 import type {TouchEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RefreshControlProps} from '../../src/shared/device/controls';
@@ -24,7 +23,6 @@ export const BrowserRefreshControl = ({
   children,
   style,
 }: RefreshControlProps) => {
-  const {t} = useTranslation('device');
   const startY = useRef<number>(undefined);
   const [pull, setPull] = useState(0);
   const {flex, flexGrow = flex ?? 1} = StyleSheet.flatten(style) ?? {};

@@ -1,4 +1,4 @@
-import {type Role, TEAM} from '../../../../contract/schemas/accounts';
+import type {Role, TEAM} from '../../../../contract/schemas/accounts';
 import type {clinics} from '../../features/clinics/tables';
 import type {sessions} from './tables';
 

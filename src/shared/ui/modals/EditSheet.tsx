@@ -1,5 +1,4 @@
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
 
 import {FormTextField} from '../fields/FormTextField';
@@ -35,7 +34,6 @@ const OpenEditSheet = <Value,>({
   saveLabel,
   field,
 }: EditSheetProps<Value>) => {
-  const {t} = useTranslation();
   const {problem, closeAfter} = useSaving(onClose);
   const {control, handleSubmit, setError, formState} = useForm({
     defaultValues: {text: initialText ?? ''},
