@@ -184,6 +184,8 @@ test('a whole day, from an empty clinic, through the screens alone', async ({ser
   await test.step('the desk finds the follow-up; the owner reads the summary and the log', async () => {
     await desk.openTab('Follow-ups');
     await desk.sees('Dr Vikram Sen');
+    await desk.openTab('Admin');
+    await desk.sees('4 Hill Road, Pune');
 
     await owner.press(/^Summary/);
     await expect(owner.find('img', /^Patients seen: 1 /)).toBeVisible();

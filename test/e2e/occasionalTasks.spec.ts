@@ -28,14 +28,15 @@ test('a doctor with the admin flag does the desk’s work too', async ({clinic, 
     await doctor.press('Back');
   }
 
-  await doctor.openTab('Queue');
-  await doctor.press(/^Call next patient/);
+  await doctor.openTab('Patients');
+  await doctor.press(/Test Patient/, 'Start a visit');
   await consultationOn(doctor.page).add(PARACETAMOL);
   await doctor.press('Change pharmacy: No pharmacy (print)', 'Test pharmacy', 'Finish');
   await doctor.inDialog().press('Finalise');
   await doctor.sees('Does this visit complete the follow-up?');
   await doctor.press('Mark completed');
   await doctor.sees('Follow-up completed');
+  expect((await owner.get('/queue')).items).toEqual([]);
   expect((await pharmacy.get('/prescriptions')).items).toHaveLength(1);
 });
 

@@ -13,11 +13,13 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
+import {selectOwnLine} from '../../features/api/queue/selectQueue';
 import {useStartVisit} from '../../features/api/visits/useStartVisit';
 import {useOpenVisits} from '../../features/api/visits/useVisits';
 import {useToday} from '../../features/clock/useClock';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useLayout} from '../../shared/theme/useLayout';
@@ -34,6 +36,7 @@ import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {PatientFollowUpSheet} from '../../widgets/followUps/PatientFollowUpSheet';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
+import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
 import {PatientPanes} from '../../widgets/records/PatientPanes';
 import {VitalsSheet} from '../../widgets/visits/VitalsSheet';
 
@@ -48,8 +51,16 @@ const StartVisitButton = ({patient}: {patient: Patient}) => {
   const open = useOpenVisits().find(
     visit => visit.patientId === patient.id && visit.date === today,
   );
+  const openEntry = useOpenEntry();
+  const entry = useAppSelector(state =>
+    selectOwnLine(state)?.waiting.find(({patientId}) => patientId === patient.id),
+  );
 
   const consult = async () => {
+    // Someone who is waiting is called in, or their token would outlast the visit.
+    if (entry && (!open || open.id === entry.visitId)) {
+      return openEntry(entry);
+    }
     const visitId = open?.id ?? (await startVisit(patient.id, patient.name));
     navigation.navigate('Consultation', {visitId, patientId: patient.id});
   };

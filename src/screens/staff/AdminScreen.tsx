@@ -64,12 +64,8 @@ export const AdminScreen = ({navigation}: RouteProps<'Admin'>) => {
               )}
               <SectionHeading title={t('queue.title')} />
               <QueueSettingsCard clinic={clinic} progress={progress.data} />
-              {member.isAdmin && (
-                <>
-                  <SectionHeading title={t('profile.title')} />
-                  <ClinicProfileCard clinic={clinic} />
-                </>
-              )}
+              <SectionHeading title={t('profile.title')} />
+              <ClinicProfileCard clinic={clinic} isEditable={member.isAdmin} />
             </>
           }
           second={

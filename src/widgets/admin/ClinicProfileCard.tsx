@@ -2,15 +2,38 @@ import {useTranslation} from 'react-i18next';
 
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {clinicProfileFields} from '../../../contract/schemas/clinicSettings';
+import {formatPhone} from '../../features/localisation/formatPhone';
 import {Card} from '../../shared/ui/Card';
+import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {EditableRow} from '../accounts/EditableRow';
 import {RegionRow} from './RegionRow';
 import {useChangeClinic} from './useChangeClinic';
 
-export const ClinicProfileCard = ({clinic}: {clinic: Clinic}) => {
-  const {t} = useTranslation('admin');
+type ClinicProfileCardProps = {clinic: Clinic; isEditable: boolean};
+
+export const ClinicProfileCard = ({clinic, isEditable}: ClinicProfileCardProps) => {
+  const {t} = useTranslation(['admin', 'common']);
   const {save, apply} = useChangeClinic();
   const hint = t('profile.printed');
+
+  if (!isEditable) {
+    const placeholder = t('common:states.notSet');
+    return (
+      <Card variant="rows">
+        <SettingsRow label={t('profile.name')} value={clinic.name} />
+        <SettingsRow
+          label={t('profile.address')}
+          value={clinic.address}
+          placeholder={placeholder}
+        />
+        <SettingsRow
+          label={t('profile.phone')}
+          value={formatPhone(clinic.phone)}
+          placeholder={placeholder}
+        />
+      </Card>
+    );
+  }
   return (
     <Card variant="rows">
       <EditableRow
