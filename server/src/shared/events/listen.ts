@@ -26,7 +26,7 @@ export const listen = async (databaseUrl: string, {onBroadcast, onLost}: Listene
       query_timeout: CONNECT_TIMEOUT_MS,
     });
     client.on('notification', ({payload = ''}) => onBroadcast(JSON.parse(payload)));
-    client.on('error', () => void client.end());
+    client.on('error', () => client.end());
     client.once('end', () => {
       listening = null;
       onLost();
