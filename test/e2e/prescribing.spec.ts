@@ -206,7 +206,7 @@ test('at a desk: keyboard, dose editor, own medicine, a second device, then canc
   await page.getByRole('textbox', {name: 'Days'}).fill('3');
   await screen.tap('Save');
   await expect(screen.draft).toContainText([
-    /1\/2 tablet.*30 days.*After food/,
+    /1\/2 tablet.*30\sdays.*After food/,
     /Checked by name only/i,
   ]);
   await screen.tap('Save as group');
