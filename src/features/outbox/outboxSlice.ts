@@ -81,7 +81,6 @@ const BACKLOG_PATIENCE = 6;
 
 /** How many times longer refetches are gathered, which would otherwise slow a long backlog. */
 export const selectRefetchPatience = ({outbox}: State) =>
-  outbox.writes.filter(({status}) => status === 'waiting').length > LONG_BACKLOG &&
-  !outbox.isStalled
+  outbox.writes.filter(({status}) => status === 'waiting').length > LONG_BACKLOG
     ? BACKLOG_PATIENCE
     : 1;
