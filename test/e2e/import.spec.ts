@@ -22,7 +22,6 @@ test('an admin previews, corrects and imports a register saved by Excel', async 
   const choosing = page.waitForEvent('filechooser');
   await page.getByRole('button', {name: 'Choose a file'}).click();
   await (await choosing).setFiles({name: 'register.csv', mimeType: 'text/csv', buffer: REGISTER});
-  await page.getByRole('button', {name: 'Read as Windows-1252'}).click();
 
   await page.getByRole('button', {name: 'Who: Not imported'}).click();
   await page.getByRole('dialog', {name: 'Who'}).getByText('Name', {exact: true}).click();
