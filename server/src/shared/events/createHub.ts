@@ -1,4 +1,5 @@
 import type {ServerResponse} from 'node:http';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {RESPONSE_ALREADY_SENT} from '@hono/node-server/utils/response';
 
 import {HEARTBEAT_EVENT, HEARTBEAT_MS} from '../../../../contract/schemas/events';
@@ -10,6 +11,7 @@ import {type Broadcast, listen} from './listen';
 
 const MAX_STREAMS = 20_000;
 const MAX_STREAMS_PER_HOLDER = 10;
+const HEARTBEATS_AT_ONCE = 50;
 const MAX_UNREAD_BYTES = 64 * 1024;
 
 type Subscription = {
@@ -79,8 +81,19 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
       .forEach(close);
   };
 
+  // Ten thousand writes in one go would hold up every request for almost half a second.
+  const sendHeartbeats = async () => {
+    let sent = 0;
+    for (const stream of streams) {
+      send(stream, HEARTBEAT);
+      if (++sent % HEARTBEATS_AT_ONCE === 0) {
+        await nextTurn();
+      }
+    }
+  };
+
   const heartbeat = setInterval(() => {
-    streams.forEach(stream => send(stream, HEARTBEAT));
+    void sendHeartbeats();
     void listener.probe();
     closeExpired().catch(closeAll);
   }, HEARTBEAT_MS);
