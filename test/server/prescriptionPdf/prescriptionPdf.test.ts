@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 
 import {starterMedicines} from '../../../server/src/features/medicines/catalogue';
+import {PARACETAMOL, startConsulting} from '../../support/consulting';
 import {readPdf} from '../../support/readPdf';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -127,4 +128,23 @@ test('it stays as it was signed, and only its own patient can open it', async ()
   expect([(await own.call('GET', path)).status, (await other.call('GET', path)).status]).toEqual([
     200, 403,
   ]);
+});
+
+test("the pharmacy's copy has neither the patient's address nor the follow-up", async () => {
+  const {
+    doctor,
+    patient,
+    pharmacy,
+    prescribe: send,
+  } = await startConsulting(await server.createClinic(), {address: '7 Lane 3, Kothrud'});
+  const {id} = await send([PARACETAMOL]);
+  await doctor.post('/followups', {
+    patientId: patient.id,
+    doctorId: doctor.id,
+    dueDate: '2099-03-04',
+  });
+  const [{text}] = await readPdf((await pharmacy.call('GET', `/prescriptions/${id}/pdf`)).bytes);
+
+  expect(text).toContain(PARACETAMOL.name);
+  expect(text).not.toMatch(/Kothrud|2099/);
 });

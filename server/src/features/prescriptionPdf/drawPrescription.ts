@@ -47,7 +47,12 @@ export const drawPrescription = async (call: Call, id: string) => {
     ),
   ]);
   call.audit({action: 'prescription.downloaded', entityId: id, patientId, clinicId});
-  const sheet = toSheet({prescription, signed, followUpDate: followUp?.dueDate, findMedicine});
+  // A pharmacy learns no more of the patient from the page than from its inbox.
+  const shown =
+    call.actor.role === 'centre'
+      ? {signed: {...signed, patient: {...signed.patient, address: ''}}}
+      : {signed, followUpDate: followUp?.dueDate};
+  const sheet = toSheet({prescription, findMedicine, ...shown});
   const name = `prescription-${signed.patient.code}-${signed.date}.pdf`;
   return new Response(await askTypesetter(sheet), {
     headers: fileHeaders({name, mimeType: 'application/pdf'}, 'inline'),
