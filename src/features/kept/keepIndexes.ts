@@ -2,7 +2,7 @@ import {lexiconOf} from '../../../contract/rules/medicines/lexicon';
 import {indexPatients} from '../../../contract/rules/patients/searchPatients';
 import {medicinesApi} from '../api/medicines/medicinesApi';
 import {searchOf} from '../api/medicines/searchOf';
-import {patientsApi} from '../api/patients/patientsApi';
+import {selectPatientList} from '../api/patients/selectPatients';
 import type {RootState} from '../redux/rootReducer';
 import {watchState} from '../redux/watchState';
 import type {MemberScope} from '../session/memberScope';
@@ -10,7 +10,6 @@ import type {MemberScope} from '../session/memberScope';
 /** Few enough to pass between two keystrokes on a slow phone. */
 const ROWS_PER_SLICE = 200;
 
-const selectPatients = patientsApi.endpoints.patientList.select();
 const selectMedicines = medicinesApi.endpoints.medicineList.select();
 const selectKnowledge = medicinesApi.endpoints.safetyKnowledge.select();
 
@@ -39,7 +38,7 @@ export const keepIndexes = ({store, onClose}: MemberScope) => {
     rows => searchOf(rows).indexMore(ROWS_PER_SLICE),
   );
   inSlices(
-    state => selectPatients(state).data?.items,
+    state => selectPatientList(state)?.items,
     (rows, start) => indexPatients(rows.slice(start, start + ROWS_PER_SLICE)),
   );
   onClose(

@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {usePrescription} from '../../features/api/prescriptions/useHistory';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -52,7 +53,7 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
     confirmedWarnings,
   } = prescription;
   const mayCancel = member?.role === 'doctor' && status === 'sent' && !queued;
-  const isTeam = member?.role !== 'patient';
+  const isTeam = isOnTeam(member?.role);
   const when = (instant: string) => formats.dateTime(instant, clinic?.utcOffsetMin);
 
   return (
