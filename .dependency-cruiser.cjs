@@ -17,10 +17,18 @@ module.exports = {
     forbid('shipped-imports-tooling', '', '^(dev|test|bench|scripts)/'),
     forbid('app-imports-server', '^(src/|web/|App|index)', '^server/'),
     forbid('app-imports-browser-entry', '^(src/|App|index)', '^web/'),
-    forbid('screens-import-phone-device', '^(web/|App|src/(?!shared/native/))', '^src/shared/native/'),
+    forbid(
+      'screens-import-phone-device',
+      '^(web/|App|src/(?!shared/native/))',
+      '^src/shared/native/',
+    ),
     forbid('server-imports-app', '^server/', '^(src/|web/|node_modules/react)'),
     forbid('contract-imports-a-side', '^contract/', '^(src|web|server)/'),
-    forbid('server-shared-imports-a-feature', '^server/src/shared/', '^server/src/features/(?!.*tables)'),
+    forbid(
+      'server-shared-imports-a-feature',
+      '^server/src/shared/',
+      '^server/src/features/(?!.*tables)',
+    ),
   ],
   options: {
     doNotFollow: {path: 'node_modules'},

@@ -3,6 +3,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['dist/', 'android/', 'ios/', 'test-results/'],
   env: {es2022: true},
+  parserOptions: {ecmaVersion: 2022},
   rules: {
     curly: 'error',
     'no-void': ['error', {allowAsStatement: true}],

@@ -6,6 +6,7 @@ import {v4 as newId} from 'uuid';
 import type {Patient} from '../../../contract/schemas/patients';
 import {
   type Measure,
+  type Measures,
   measuresInput,
   NO_MEASURES,
   type Vitals,
@@ -41,9 +42,10 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
   const today = useToday();
   const clock = useServerClock();
   const {problem, closeAfter} = useSaving(onClose);
+  const defaultValues: Measures = reading ?? NO_MEASURES;
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(measuresInput),
-    defaultValues: reading ?? NO_MEASURES,
+    defaultValues,
   });
   const patientName = patient.name;
 
