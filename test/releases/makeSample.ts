@@ -13,6 +13,13 @@ const clinic = await server.createClinic();
 const ids = await fillClinic(clinic, await addCase(clinic, 'लक्ष्मी'));
 await server.moveClock(new Date());
 
+// Opening the file marks it seen, so that comes before the reads.
+const [{fileUrl}] = (await clinic.doctor.get('/reports')).items;
+const file = {
+  url: fileUrl,
+  base64: (await clinic.doctor.call('GET', fileUrl)).bytes.toString('base64'),
+};
+
 const ofPatient = ['prescriptions', 'visits', 'vitals', 'reports', 'followups'];
 const paths = [
   ...ofPatient.map(kind => `/${kind}?patientId=${ids.patient}`),
@@ -28,11 +35,6 @@ const replies = {};
 for (const path of paths) {
   replies[path] = await clinic.doctor.get(path);
 }
-const [{fileUrl}] = replies[`/reports?patientId=${ids.patient}`].items;
-const file = {
-  url: fileUrl,
-  base64: (await clinic.doctor.call('GET', fileUrl)).bytes.toString('base64'),
-};
 const {email, password} = clinic.doctor;
 
 mkdirSync(folder, {recursive: true});

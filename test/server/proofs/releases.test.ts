@@ -1,0 +1,39 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import {expect, onTestFinished, test} from 'vitest';
+
+import {createDatabaseIfMissing, dropDatabase} from '../../../dev/database';
+import manifest from '../../../package.json';
+import {withClient} from '../../../server/src/shared/database/migrate';
+import {readTables} from '../../support/readTables';
+import {newDatabaseUrl, startTestServer} from '../../support/startTestServer';
+
+const FOLDER = new URL('../../releases/', import.meta.url);
+const RELEASES = readdirSync(FOLDER).filter(name => /^\d/.test(name));
+
+test('this release has a stored sample', () => {
+  expect(RELEASES).toContain(manifest.version);
+});
+
+test.each(RELEASES)('the database of release %s opens whole', async release => {
+  const read = name => readFileSync(new URL(`${release}/${name}`, FOLDER), 'utf8');
+  const {now, login, replies, file} = JSON.parse(read('reads.json'));
+  const DATABASE_URL = newDatabaseUrl();
+  await createDatabaseIfMissing(DATABASE_URL);
+  onTestFinished(() => dropDatabase(DATABASE_URL));
+  await withClient(DATABASE_URL, client => client.query(read('database.sql')));
+  const stored = await readTables(DATABASE_URL);
+
+  const server = await startTestServer({
+    settings: {DATABASE_URL},
+    surroundings: {clock: () => new Date(now)},
+  });
+  onTestFinished(server.stop);
+  const counts = Object.entries(stored).map(([table, {count}]) => [table, {count}]);
+  expect(await readTables(DATABASE_URL)).toMatchObject(Object.fromEntries(counts));
+
+  const doctor = server.as((await server.anonymous.post('/auth/login', login)).token);
+  for (const [path, reply] of Object.entries(replies)) {
+    expect(await doctor.get(path), path).toMatchObject(reply);
+  }
+  expect((await doctor.call('GET', file.url)).bytes.toString('base64')).toBe(file.base64);
+});
