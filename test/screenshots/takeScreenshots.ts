@@ -2,15 +2,15 @@ import {mkdir} from 'node:fs/promises';
 import {chromium, type Page} from '@playwright/test';
 import sharp from 'sharp';
 
-import {DEMO_TIMEZONE, LOGINS} from '../dev/demo/cast';
-import {seedDemoOnce} from '../dev/demo/seedDemo';
-import {PASSWORD} from '../dev/people';
-import {browserApp} from '../server/src/shared/http/browserApp';
-import {atClinicTime} from '../server/src/shared/time/clinicTime';
-import buildBrowserApp, {BROWSER_APP_FOLDER} from '../test/support/buildBrowserApp';
-import {chromiumOptions} from '../test/support/chromiumOptions';
-import {signInBrowser} from '../test/support/signInBrowser';
-import {startTestServer} from '../test/support/startTestServer';
+import {DEMO_TIMEZONE, LOGINS} from '../../dev/demo/cast';
+import {seedDemoOnce} from '../../dev/demo/seedDemo';
+import {PASSWORD} from '../../dev/people';
+import {browserApp} from '../../server/src/shared/http/browserApp';
+import {atClinicTime} from '../../server/src/shared/time/clinicTime';
+import buildBrowserApp, {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
+import {chromiumOptions} from '../support/chromiumOptions';
+import {signInBrowser} from '../support/signInBrowser';
+import {startTestServer} from '../support/startTestServer';
 
 const FOLDER = 'docs/images';
 const MID_MORNING = atClinicTime(DEMO_TIMEZONE, '2026-11-24', '10:40');
