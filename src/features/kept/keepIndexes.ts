@@ -2,7 +2,7 @@ import {lexiconOf} from '../../../contract/rules/medicines/lexicon';
 import {indexPatients} from '../../../contract/rules/patients/searchPatients';
 import {medicinesApi} from '../api/medicines/medicinesApi';
 import {searchOf} from '../api/medicines/searchOf';
-import {selectPatientList} from '../api/patients/selectPatients';
+import {selectPatientList} from '../api/patients/selectPatientList';
 import type {RootState} from '../redux/rootReducer';
 import {watchState} from '../redux/watchState';
 import type {MemberScope} from '../session/memberScope';

@@ -12,8 +12,8 @@ import type {EditPatientInput, Patient} from '../../../../contract/schemas/patie
 import type {QueuedWrite} from '../../outbox/write';
 import type {RootState} from '../../redux/rootReducer';
 import {selectClinic} from '../../session/sessionSlice';
-import {patientsApi} from './patientsApi';
 import {changeAllergies, editPatient, registerPatient} from './patientWrites';
+import {selectPatientList} from './selectPatientList';
 
 /** Until the server has registered a patient, their `code` is empty. */
 export type ShownPatient = Patient & {isUnsent?: boolean};
@@ -75,10 +75,6 @@ const selectChanges = createSelector(
       })),
     ].sort((first, second) => first.write.order - second.write.order),
 );
-
-const selectList = patientsApi.endpoints.patientList.select();
-
-export const selectPatientList = (state: RootState) => selectList(state).data;
 
 const newerOf = (first?: ShownPatient, second?: ShownPatient) =>
   !first || (second && second.revision > first.revision) ? second : first;
