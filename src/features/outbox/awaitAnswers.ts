@@ -2,6 +2,7 @@ import type {ApiError} from '../api/client/apiError';
 import {watchState} from '../redux/watchState';
 import type {MemberScope} from '../session/memberScope';
 import {selectWrites} from './outboxSlice';
+import type {PlacedWrite} from './placeWrites';
 import type {Answer, QueuedWrite} from './write';
 
 const WAITING: Answer = {status: 'waiting'};
@@ -47,14 +48,14 @@ export const awaitAnswers = (scope: MemberScope) => {
 
   return {
     releaseAll,
-    /** Saves a write by the given step. Callers of the writes that it replaces get its answer. */
-    expect: async (key: string, replacedKeys: string[], save: () => Promise<void>) => {
+    /** Resolves once the write is saved. Callers of the writes that it replaces get its answer. */
+    expect: async ({write: {key}, replaced}: PlacedWrite, saving: Promise<void>) => {
       let settle: (answer: Answer | Promise<Answer>) => void = () => {};
       const answer = new Promise<Answer>(resolve => {
         settle = resolve;
       });
-      replacedKeys.forEach(replaced => give(replaced, answer));
-      await save().finally(() => {
+      replaced.forEach(older => give(older.key, answer));
+      await saving.finally(() => {
         callers.set(key, settle);
         review();
       });

@@ -27,11 +27,11 @@ export const createSender = (scope: MemberScope, log: WriteLog, options: SenderO
     log.editOne(key, async write => {
       if (outcome.status === 'dropped') {
         options.onDrop({...write, error: outcome.error});
-        await log.commit(null, [write]);
+        await log.commit([], [write]);
       } else if (outcome.status === 'sent') {
         await log.markSent({...write, error: undefined, ...outcome});
       } else if (outcome.status !== 'waiting' || outcome.error.code !== write.error?.code) {
-        await log.commit({...write, ...outcome});
+        await log.commit([{...write, ...outcome}]);
       }
     });
 

@@ -9,10 +9,11 @@ import {createSender} from './createSender';
 import {listDependants} from './dependants';
 import {openWriteLog} from './openWriteLog';
 import {writeDropped} from './outboxSlice';
+import {placeWrites, type UnplacedWrite} from './placeWrites';
 import {retireSentWrites} from './retireSentWrites';
 import {removeOtherFiles, saveFile} from './savedFile';
 import {needsAttention} from './write';
-import type {Outbox, QueuedWrite} from './write';
+import type {NewWrite, Outbox, Receipt} from './write';
 
 /** The one path that writes take, online or not. */
 export const openOutbox = (scope: MemberScope) => {
@@ -32,22 +33,33 @@ export const openOutbox = (scope: MemberScope) => {
     },
   });
 
-  const append = (write: Omit<QueuedWrite, 'order'>) =>
-    log.edit(writes => {
-      const replaced = writes.filter(
-        ({slot, status}) => slot !== undefined && slot === write.slot && status !== 'sent',
-      );
-      // It goes last, unless other writes wait for the one that it replaces.
-      const awaited = replaced.find(older => listDependants(writes, older).length > 0);
-      const order = awaited?.order ?? Math.max(Date.now(), (writes.at(-1)?.order ?? 0) + 1);
-      const replacedKeys = replaced.map(({key}) => key);
-      return answers.expect(write.key, replacedKeys, () => log.commit({...write, order}, replaced));
-    });
+  const stamp = (plan: Omit<NewWrite, 'file'>): UnplacedWrite => ({
+    ...plan,
+    key: newId(),
+    queuedAt: new Date(serverNow(store.getState())).toISOString(),
+    status: 'waiting',
+  });
 
-  const appendWithFile = (write: Omit<QueuedWrite, 'order'>, content: FileContent) =>
+  const append = async (added: UnplacedWrite[]) => {
+    const receipts = await log.edit(writes => {
+      const placed = placeWrites(writes, added);
+      const saving = log.commit(
+        placed.map(({write}) => write),
+        placed.flatMap(({replaced}) => replaced),
+      );
+      return Promise.all(placed.map(each => answers.expect(each, saving)));
+    });
+    if (selectIsOffline(store.getState())) {
+      answers.releaseAll();
+    }
+    void sendNow();
+    return receipts;
+  };
+
+  const appendWithFile = (write: UnplacedWrite, content: FileContent) =>
     scope
       .withLock('files', async () =>
-        append({...write, file: await saveFile(vault, write.key, content)}),
+        append([{...write, file: await saveFile(vault, write.key, content)}]),
       )
       .catch(error => sweepFiles().then(() => Promise.reject(error)));
 
@@ -59,21 +71,15 @@ export const openOutbox = (scope: MemberScope) => {
 
   const outbox: Outbox = {
     sendNow,
-    enqueue: async ({file: content, ...plan}) => {
-      const key = newId();
-      const queuedAt = new Date(serverNow(store.getState())).toISOString();
-      const write = {...plan, key, queuedAt, status: 'waiting' as const};
-      const receipt = await (content ? appendWithFile(write, content) : append(write));
-      if (selectIsOffline(store.getState())) {
-        answers.releaseAll();
-      }
-      void sendNow();
-      return receipt;
+    enqueue: async ({file, ...plan}) => {
+      const [receipt] = await (file ? appendWithFile(stamp(plan), file) : append([stamp(plan)]));
+      return receipt as Receipt;
     },
+    enqueueTogether: plans => append(plans.map(stamp)),
     retry: async key => {
       await log.editOne(key, async write => {
         if (needsAttention(write)) {
-          await log.commit({...write, status: 'waiting', error: undefined, isConfirmed: true});
+          await log.commit([{...write, status: 'waiting', error: undefined, isConfirmed: true}]);
         }
       });
       void sendNow();
@@ -82,7 +88,7 @@ export const openOutbox = (scope: MemberScope) => {
       await log.edit(async writes => {
         const write = writes.find(each => each.key === key && each.status !== 'sent');
         if (write) {
-          await log.commit(null, [write, ...listDependants(writes, write)]);
+          await log.commit([], [write, ...listDependants(writes, write)]);
         }
       });
       void sendNow();

@@ -84,22 +84,21 @@ export const openWriteLog = (scope: MemberScope) => {
   };
 
   /** Call it inside `edit` or `editOne`. */
-  const commit = async (write: QueuedWrite | null, gone: readonly QueuedWrite[] = []) => {
-    const removedKeys = gone.map(({key}) => key);
-    if (write) {
-      await scope.saveWork({[nameOf(write.key)]: write});
+  const commit = async (saved: QueuedWrite[], gone: readonly QueuedWrite[] = []) => {
+    if (saved.length > 0) {
+      await scope.saveWork(Object.fromEntries(saved.map(write => [nameOf(write.key), write])));
     }
-    // Once the new write is saved, a failure to remove the one it replaces must not deny that.
-    await (write ? erase(gone).catch(scope.reportFault) : erase(gone));
-    show({saved: write ? [write] : [], removedKeys});
-    tellTabs(write ? [write.key, ...removedKeys] : removedKeys);
+    // Once a new write is saved, a failure to remove the one it replaces must not deny that.
+    await (saved.length > 0 ? erase(gone).catch(scope.reportFault) : erase(gone));
+    show({saved, removedKeys: gone.map(({key}) => key)});
+    tellTabs([...saved, ...gone].map(({key}) => key));
   };
 
   return {
     commit,
     /** With no room for the reply, the write is erased instead, so a full device still drains. */
     markSent: (write: QueuedWrite) =>
-      commit(write).catch(async () => {
+      commit([write]).catch(async () => {
         await erase([write]);
         show({saved: [write], removedKeys: []});
         tellTabs([write.key]);

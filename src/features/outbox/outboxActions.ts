@@ -12,6 +12,9 @@ const withOutbox =
 export const enqueue = <Reply>(write: NewWrite<unknown, Reply>) =>
   withOutbox(outbox => outbox.enqueue(write) as Promise<Receipt<Reply>>);
 
+export const enqueueTogether = (writes: Omit<NewWrite, 'file'>[]) =>
+  withOutbox(outbox => outbox.enqueueTogether(writes));
+
 export const retryWrite = (key: string) => withOutbox(outbox => outbox.retry(key));
 
 export const discardWrite = (key: string) => withOutbox(outbox => outbox.discard(key));

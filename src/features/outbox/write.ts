@@ -70,6 +70,8 @@ export type Receipt<Reply = unknown> = {key: string; answer: Promise<Answer<Repl
 export type Outbox = {
   /** Resolves once the write is on disk. */
   enqueue: (write: NewWrite) => Promise<Receipt>;
+  /** Saves all of them or none, in one trip to the disk. They are still sent one by one. */
+  enqueueTogether: (writes: Omit<NewWrite, 'file'>[]) => Promise<Receipt[]>;
   /** Sends a refused write again, or confirms a held one. */
   retry: (key: string) => Promise<void>;
   /** Also discards the writes that depend on it. */

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import type {ShownEntry} from '../../features/api/queue/drawQueue';
 import {changeEntry, checkIn} from '../../features/api/queue/queueWrites';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
-import {useStartVisit} from '../../features/api/visits/useStartVisit';
+import {newVisitWrite} from '../../features/api/visits/useStartVisit';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
-import {enqueue} from '../../features/outbox/outboxActions';
+import {enqueueTogether} from '../../features/outbox/outboxActions';
 import {useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
@@ -30,7 +30,6 @@ const showConsultation = ({visitId, patientId}: Pick<ShownEntry, 'visitId' | 'pa
 export const useOpenEntry = () => {
   const {t} = useTranslation('queue');
   const store = useAppStore();
-  const startVisit = useStartVisit();
   const confirm = useConfirm();
   const toaster = useToaster();
   const isOpening = useRef(false);
@@ -39,8 +38,10 @@ export const useOpenEntry = () => {
     async (entry: ShownEntry) => {
       const current = selectOwnLine(store.getState())?.current;
       if (!current) {
-        const visitId = entry.visitId ?? (await startVisit(entry.patientId, entry.patient.name));
-        await store.dispatch(enqueue(openingWrite(entry, visitId)));
+        const visit = newVisitWrite(store.getState(), entry.patientId, entry.patient.name);
+        const visitId = entry.visitId ?? visit.input.id;
+        const opening = openingWrite(entry, visitId);
+        await store.dispatch(enqueueTogether(entry.visitId ? [opening] : [visit, opening]));
         showConsultation({...entry, visitId});
         return;
       }
@@ -53,7 +54,7 @@ export const useOpenEntry = () => {
         showConsultation(current);
       }
     },
-    [confirm, startVisit, store, t],
+    [confirm, store, t],
   );
 
   return useCallback(

@@ -7,7 +7,11 @@ import {selectPatient} from '../../../src/features/api/patients/selectPatients';
 import {queueApi} from '../../../src/features/api/queue/queueApi';
 import {changeEntry, checkIn} from '../../../src/features/api/queue/queueWrites';
 import {clinicToday} from '../../../src/features/clock/serverTime';
-import {discardWrite, retryWrite} from '../../../src/features/outbox/outboxActions';
+import {
+  discardWrite,
+  enqueueTogether,
+  retryWrite,
+} from '../../../src/features/outbox/outboxActions';
 import {AMOXICILLIN, CETIRIZINE, startConsulting} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 import {
@@ -99,8 +103,9 @@ test('a no-show wins over the wait entry alone: the visit and prescription still
   const entry = await desk.post('/waitlist/checkin', {patientId: patient.id, doctorId: doctor.id});
   const visit = visitOf(patient);
   const change = {status: 'in_consultation', visitId: visit.input.id};
-  await tab.enqueue(visit);
-  await tab.enqueue(changeEntry({id: entry.id, name: patient.name, change}));
+  const opening = changeEntry({id: entry.id, name: patient.name, change});
+  await tab.store.dispatch(enqueueTogether([visit, opening]));
+  expect(tab.unsent().map(({kind}) => kind)).toEqual(['startVisit', 'changeEntry']);
   await (
     await tab.enqueue(finaliseIn(visit.input))
   ).answer;

@@ -1,39 +1,36 @@
-import {useCallback} from 'react';
 import {v4 as newId} from 'uuid';
 
 import {clinicToday, serverNow} from '../../clock/serverTime';
 import {enqueue} from '../../outbox/outboxActions';
 import {useAppStore} from '../../redux/hooks';
+import type {RootState} from '../../redux/rootReducer';
 import {startVisit} from './visitWrites';
+
+/** The write that starts a visit of the signed-in doctor's, now. */
+export const newVisitWrite = (state: RootState, patientId: string, patientName: string) => {
+  const {member} = state.session;
+  return startVisit({
+    id: newId(),
+    clinicId: member?.clinicId ?? '',
+    patientId,
+    patientName,
+    doctorId: member?.id ?? '',
+    doctorName: member?.displayName ?? '',
+    date: clinicToday(state),
+    notes: '',
+    diagnosis: '',
+    status: 'open',
+    createdAt: new Date(serverNow(state)).toISOString(),
+    finishedAt: null,
+  });
+};
 
 /** Resolves with the new visit's ID once it is on disk, with or without a connection. */
 export const useStartVisit = () => {
   const store = useAppStore();
-  return useCallback(
-    async (patientId: string, patientName = '') => {
-      const state = store.getState();
-      const {member} = state.session;
-      const id = newId();
-      await store.dispatch(
-        enqueue(
-          startVisit({
-            id,
-            clinicId: member?.clinicId ?? '',
-            patientId,
-            patientName,
-            doctorId: member?.id ?? '',
-            doctorName: member?.displayName ?? '',
-            date: clinicToday(state),
-            notes: '',
-            diagnosis: '',
-            status: 'open',
-            createdAt: new Date(serverNow(state)).toISOString(),
-            finishedAt: null,
-          }),
-        ),
-      );
-      return id;
-    },
-    [store],
-  );
+  return async (patientId: string, patientName = '') => {
+    const write = newVisitWrite(store.getState(), patientId, patientName);
+    await store.dispatch(enqueue(write));
+    return write.input.id;
+  };
 };
