@@ -25,6 +25,22 @@ const list = source => (
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+test('a press is dropped when its row turns to another record under the finger', async () => {
+  const pick = jest.fn();
+  const row = name => <ListRow title={name} recordId={name} onPress={() => pick(name)} />;
+  await renderInKit(row('Asha'));
+
+  fireEvent(button('Asha'), 'pressIn');
+  screen.rerender(row('Bina'));
+  fireEvent.press(button('Bina'));
+  expect(pick).not.toHaveBeenCalled();
+
+  await userEvent.press(button('Bina'));
+  screen.rerender(row('Chitra'));
+  fireEvent.press(button('Chitra'));
+  expect(pick.mock.calls).toEqual([['Bina'], ['Chitra']]);
+});
+
 test('a button locks at once and shows its spinner after a second', async () => {
   const save = jest.fn(() => new Promise(resolve => setTimeout(resolve, 2000)));
   await renderInKit(<Button label="Save" onPress={save} />);

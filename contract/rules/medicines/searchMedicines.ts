@@ -115,33 +115,33 @@ export const createMedicineSearch = <Entry extends Searchable>(entries: readonly
 
   const scoreTerm = (term: string) => {
     const scores = new Uint8Array(entries.length);
+    const matched: number[] = [];
     for (const {postings, score} of matchWords(term, byInitial)) {
       PLACE_SCORES.forEach((placeScore, place) =>
         postings.places[place]?.forEach(at => {
+          if (!scores[at]) {
+            matched.push(at);
+          }
           scores[at] = Math.max(scores[at] ?? 0, score + placeScore);
         }),
       );
     }
-    return scores;
+    return {scores, matched};
   };
 
   const rank = (terms: string[], limit: number) => {
-    const [first, ...others] = terms.map(scoreTerm);
+    const scored = terms.map(scoreTerm);
     const byScore: Entry[][] = [];
-    first?.forEach((score, at) => {
-      let total = score;
-      for (let term = 0; total > 0 && term < others.length; term += 1) {
-        const next = others[term]?.[at];
-        total = next ? total + next : 0;
-      }
+    for (const at of new Uint32Array(scored[0]?.matched ?? []).sort()) {
       const entry = entries[at];
-      if (total > 0 && entry) {
-        const equals = (byScore[total + (leanings[at] ?? 0)] ??= []);
+      if (entry && scored.every(({scores}) => scores[at])) {
+        const total = scored.reduce((sum, {scores}) => sum + (scores[at] ?? 0), leanings[at] ?? 0);
+        const equals = (byScore[total] ??= []);
         if (equals.length < limit) {
           equals.push(entry);
         }
       }
-    });
+    }
     return byScore.reverse().flat().slice(0, limit);
   };
 

@@ -2,8 +2,13 @@ import {type Searchable, searchKeysOf, searchTermsOf} from './searchKeys';
 
 type Listed = Searchable & {mergedIntoId?: string | null};
 
+/** Each patient's keys, and the places in the list where each beginning of a key is found. */
+type Index = {keys: string[]; places: Map<string, number[]>};
+
+const INDEXED_LETTERS = 3;
+
 const knownKeys = new WeakMap<Listed, string>();
-const knownLists = new WeakMap<readonly Listed[], string[]>();
+const knownLists = new WeakMap<readonly Listed[], Index>();
 
 const keysOf = (patient: Listed) => {
   const keys = knownKeys.get(patient) ?? (patient.mergedIntoId ? '' : searchKeysOf(patient));
@@ -11,11 +16,32 @@ const keysOf = (patient: Listed) => {
   return keys;
 };
 
-/** Works out a list's keys once. Call it ahead of the first keystroke. */
-export const indexPatients = (patients: readonly Listed[]) => {
-  const index = knownLists.get(patients) ?? patients.map(keysOf);
+/** Indexes `count` more of a list, ahead of the first keystroke. A search indexes what is left. */
+export const indexPatients = (patients: readonly Listed[], count = patients.length) => {
+  const index: Index = knownLists.get(patients) ?? {keys: [], places: new Map()};
   knownLists.set(patients, index);
+  for (const patient of patients.slice(index.keys.length, index.keys.length + count)) {
+    const keys = keysOf(patient);
+    for (const key of keys.split(' ').slice(1)) {
+      const beginning = key.slice(0, INDEXED_LETTERS);
+      const places = index.places.get(beginning) ?? [];
+      index.places.set(beginning, places);
+      places.push(index.keys.length);
+    }
+    index.keys.push(keys);
+  }
   return index;
+};
+
+const markCandidates = (index: Index, starts: string[]) => {
+  const isCandidate = new Uint8Array(index.keys.length);
+  const beginnings = starts.map(start => start.trim().slice(0, INDEXED_LETTERS));
+  index.places.forEach((places, indexed) => {
+    if (beginnings.some(beginning => indexed.startsWith(beginning))) {
+      places.forEach(place => (isCandidate[place] = 1));
+    }
+  });
+  return isCandidate;
 };
 
 const firstMatch = (keys: string, starts: string[]) => {
@@ -42,10 +68,13 @@ export const searchPatients = <Found extends Listed>(
   type Hit = {key: string; keys: string; place: number};
   const isBefore = (a: Hit, b: Hit) => (a.key === b.key ? a.keys < b.keys : a.key < b.key);
   const best: Hit[] = [];
-  indexPatients(patients).forEach((keys, place) => {
+  const index = indexPatients(patients);
+  const isCandidate = markCandidates(index, lead);
+  for (let place = isCandidate.indexOf(1); place >= 0; place = isCandidate.indexOf(1, place + 1)) {
+    const keys = index.keys[place] ?? '';
     const at = firstMatch(keys, lead);
     if (at < 0 || others.some(term => firstMatch(keys, term) < 0)) {
-      return;
+      continue;
     }
     const end = keys.indexOf(' ', at + 1);
     const hit = {key: keys.slice(at, end < 0 ? undefined : end), keys, place};
@@ -55,6 +84,6 @@ export const searchPatients = <Found extends Listed>(
       best.splice(rank < 0 ? best.length : rank, 0, hit);
       best.splice(limit);
     }
-  });
+  }
   return best.flatMap(({place}) => patients[place] ?? []);
 };

@@ -12,11 +12,24 @@ type Query<Data> = {
   refetch: () => unknown;
 };
 
-type PagedQuery<Item> = Query<{pages: {items: readonly Item[]}[]}> & {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage: () => unknown;
-};
+type Paging = {hasNextPage: boolean; isFetchingNextPage: boolean};
+
+type PagedQuery<Item> = Query<{pages: {items: readonly Item[]}[]}> &
+  Paging & {fetchNextPage: () => unknown};
+
+/** For `selectFromResult`. Events refetch all day; with it, only a changed answer re-renders. */
+export const pickShown = <Data>(read: Omit<Query<Data>, 'refetch'>) => ({
+  currentData: read.currentData,
+  error: read.error,
+  isFetching: read.isFetching && read.currentData === undefined,
+  isUninitialized: read.isUninitialized,
+});
+
+export const pickShownPages = <Data>(read: Omit<Query<Data>, 'refetch'> & Paging) => ({
+  ...pickShown(read),
+  hasNextPage: read.hasNextPage,
+  isFetchingNextPage: read.isFetchingNextPage,
+});
 
 export type RecordSource<Data> = LoadState & {data: Data | undefined};
 

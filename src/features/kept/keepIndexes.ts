@@ -1,6 +1,6 @@
 import {lexiconOf} from '../../../contract/rules/medicines/lexicon';
 import {indexPatients} from '../../../contract/rules/patients/searchPatients';
-import {medicinesApi} from '../api/medicines/medicinesApi';
+import {selectMedicineList, selectSafetyKnowledge} from '../api/medicines/medicinesApi';
 import {searchOf} from '../api/medicines/searchOf';
 import {selectPatientList} from '../api/patients/selectPatientList';
 import type {RootState} from '../redux/rootReducer';
@@ -10,21 +10,18 @@ import type {MemberScope} from '../session/memberScope';
 /** Few enough to pass between two keystrokes on a slow phone. */
 const ROWS_PER_SLICE = 200;
 
-const selectMedicines = medicinesApi.endpoints.medicineList.select();
-const selectKnowledge = medicinesApi.endpoints.safetyKnowledge.select();
-
 /** Indexes the device's lists a slice at a time as they change, so that no keystroke has to. */
 export const keepIndexes = ({store, onClose}: MemberScope) => {
   const inSlices = <Row>(
     select: (state: RootState) => readonly Row[] | undefined,
-    index: (rows: readonly Row[], start: number) => unknown,
+    indexMore: (rows: readonly Row[]) => unknown,
   ) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const indexFrom = (start: number, rows: readonly Row[] = []) => {
       clearTimeout(timer);
       if (start < rows.length) {
         timer = setTimeout(() => {
-          index(rows, start);
+          indexMore(rows);
           indexFrom(start + ROWS_PER_SLICE, rows);
         }, 0);
       }
@@ -34,18 +31,12 @@ export const keepIndexes = ({store, onClose}: MemberScope) => {
   };
 
   inSlices(
-    state => selectMedicines(state).data?.items,
+    state => selectMedicineList(state)?.items,
     rows => searchOf(rows).indexMore(ROWS_PER_SLICE),
   );
   inSlices(
     state => selectPatientList(state)?.items,
-    (rows, start) => indexPatients(rows.slice(start, start + ROWS_PER_SLICE)),
+    rows => indexPatients(rows, ROWS_PER_SLICE),
   );
-  onClose(
-    watchState(
-      store,
-      state => selectKnowledge(state).data,
-      knowledge => knowledge && lexiconOf(knowledge),
-    ),
-  );
+  onClose(watchState(store, selectSafetyKnowledge, knowledge => knowledge && lexiconOf(knowledge)));
 };

@@ -2,6 +2,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 
 import type {MemberScope} from '../session/memberScope';
 import {accountReads} from './accountReads';
+import {habitReads} from './habitReads';
 import type {KeptRead, Subscription} from './keep';
 import {medicineReads} from './medicineReads';
 import {orderReads} from './orderReads';
@@ -10,8 +11,10 @@ import {queueReads} from './queueReads';
 import {recordReads} from './recordReads';
 import {waitReads} from './waitReads';
 
+/** Habits hold a doctor's own default doses, so they must be here before any medicine is. */
+const FIRST_SUBJECTS = [queueReads, habitReads];
 const SUBJECTS = [
-  queueReads,
+  ...FIRST_SUBJECTS,
   accountReads,
   waitReads,
   patientReads,
@@ -20,7 +23,7 @@ const SUBJECTS = [
   orderReads,
 ];
 const REVIEW_DELAY_MS = 250;
-/** The queue is read at once. The rest, long lists among them, wait for it to be drawn. */
+/** The other subjects, long lists among them, wait for the queue to be drawn. */
 const FIRST_PAINT_MS = 900;
 /** Leaves most of the connection to whatever the user is doing. */
 const READS_AT_ONCE = 3;
@@ -31,7 +34,7 @@ export const keepReads = ({store, events, signal, onClose}: MemberScope) => {
   const held = new Map<string, Subscription>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let loadingCount = 0;
-  let subjects = [queueReads];
+  let subjects = FIRST_SUBJECTS;
 
   const forgetPrefetches = (isStale: (key: string, time: number) => boolean) =>
     prefetchedAt.forEach((time, key) => isStale(key, time) && prefetchedAt.delete(key));

@@ -8,7 +8,6 @@ import {keep, type KeptReads, prefetch} from './keep';
 
 const {prescriptions, ownDrafts} = prescriptionsApi.endpoints;
 const {patientVisits, openVisits, vitals} = visitsApi.endpoints;
-const {groups, habits} = groupsApi.endpoints;
 
 /** What a doctor needs to see everyone in their queue without a connection. Histories come first. */
 export const recordReads: KeptReads = ({role}, state) => {
@@ -20,8 +19,7 @@ export const recordReads: KeptReads = ({role}, state) => {
     .filter(entry => entry.patient.code !== '')
     .map(entry => entry.patientId);
   return [
-    keep(groups, undefined),
-    keep(habits, undefined),
+    keep(groupsApi.endpoints.groups, undefined),
     keep(openVisits, undefined),
     keep(ownDrafts, undefined),
     // Held in memory, so that calling the next patient draws their history in the first frame.

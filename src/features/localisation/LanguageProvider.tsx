@@ -1,12 +1,14 @@
 import {type ReactNode, useEffect, useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
+import {I18nextProvider, useTranslation} from 'react-i18next';
 
 import {useDevice} from '../../shared/device/useDevice';
-import {restoreLanguage} from './languages';
+import {isLanguage, restoreLanguage} from './languages';
 import {translator} from './translator';
+import {LanguageContext} from './useLanguage';
 
 export const LanguageProvider = ({children}: {children: ReactNode}) => {
   const device = useDevice();
+  const {language} = useTranslation('common', {i18n: translator}).i18n;
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -15,5 +17,11 @@ export const LanguageProvider = ({children}: {children: ReactNode}) => {
     restoreLanguage(device).then(open, open);
   }, [device]);
 
-  return <I18nextProvider i18n={translator}>{isReady && children}</I18nextProvider>;
+  return (
+    <I18nextProvider i18n={translator}>
+      <LanguageContext value={isLanguage(language) ? language : 'en'}>
+        {isReady && children}
+      </LanguageContext>
+    </I18nextProvider>
+  );
 };

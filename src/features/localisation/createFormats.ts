@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {enIN} from 'date-fns/locale/en-IN';
@@ -7,6 +8,7 @@ import type {TFunction} from 'i18next';
 import {clockAt, dateAt, daysBetween} from '../../../contract/rules/calendar';
 import {type Age, ageOn} from '../../../contract/rules/patients/age';
 import type {Language} from '../../../contract/schemas/languages';
+import type {Patient} from '../../../contract/schemas/patients';
 
 const LOCALES = {en: enIN, hi};
 const NEAR_DAYS = ['day.yesterday', 'day.today', 'day.tomorrow'] as const;
@@ -30,8 +32,14 @@ export const createFormats = (t: TFunction, language: Language) => {
     return format(parseISO(`2000-01-01T${clock}`), 'h:mm\u00a0aaa');
   };
 
+  // Row after row asks for these, and a translation is slow to look up.
+  const duration = weakMapMemoize((count: number, unit: Age['unit']) =>
+    t(`units.${unit}`, {count}),
+  );
+  const sex = weakMapMemoize((code: Patient['sex']) => t(`sex.${code}`));
+
   const statedAge = ({unit, count, isEstimate}: Age & {isEstimate: boolean}) => {
-    const amount = t(`units.${unit}`, {count});
+    const amount = duration(count, unit);
     return isEstimate ? t('units.about', {amount}) : amount;
   };
 
@@ -48,6 +56,8 @@ export const createFormats = (t: TFunction, language: Language) => {
       const key = NEAR_DAYS[daysBetween(today, day) + 1];
       return key ? t(key) : date(day);
     },
+    duration,
+    sex,
     statedAge,
     age: (dob: string, today: string, isEstimate = false) =>
       statedAge({...ageOn(dob, today), isEstimate}),

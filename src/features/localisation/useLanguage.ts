@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
+import {createContext, useContext} from 'react';
 
 import type {Language} from '../../../contract/schemas/languages';
-import {isLanguage} from './languages';
 
-export const useLanguage = (): Language => {
-  const {language} = useTranslation().i18n;
-  return isLanguage(language) ? language : 'en';
-};
+export const LanguageContext = createContext<Language>('en');
+
+/** Much lighter than `useTranslation`, which matters in the rows of a list. */
+export const useLanguage = () => useContext(LanguageContext);

@@ -1,6 +1,6 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useContext} from 'react';
 
-import {type ShownProblem, useProblemText} from '../../shared/ui/useProblemText';
+import type {ShownProblem} from '../../shared/ui/useProblemText';
 
 export type ToastAction = {label: string; onPress: () => void};
 
@@ -10,27 +10,29 @@ export type Toast = {
   action?: ToastAction;
 };
 
-export const RaiseToastContext = createContext<(toast: Toast) => void>(() => {
+export const createToaster = (
+  raise: (toast: Toast) => void,
+  describe: (problem: ShownProblem) => string,
+) => {
+  const inTone = (tone: Toast['tone']) => (text: string, action?: ToastAction) =>
+    raise({tone, text, action});
+
+  return {
+    success: inTone('success'),
+    info: inTone('accent'),
+    warning: inTone('warning'),
+    error: inTone('danger'),
+    /** Takes whatever a failed call threw. */
+    problem: (problem: unknown) =>
+      raise({tone: 'danger', text: describe((problem ?? {}) as ShownProblem)}),
+  };
+};
+
+const lackProvider = () => {
   throw new Error('useToaster needs a ToasterProvider above it.');
-});
+};
+
+export const ToasterContext = createContext(createToaster(lackProvider, lackProvider));
 
 /** The caller does not re-render as toasts come and go. */
-export const useToaster = () => {
-  const raise = useContext(RaiseToastContext);
-  const describe = useProblemText();
-
-  return useMemo(() => {
-    const inTone = (tone: Toast['tone']) => (text: string, action?: ToastAction) =>
-      raise({tone, text, action});
-
-    return {
-      success: inTone('success'),
-      info: inTone('accent'),
-      warning: inTone('warning'),
-      error: inTone('danger'),
-      /** Takes whatever a failed call threw. */
-      problem: (problem: unknown) =>
-        raise({tone: 'danger', text: describe((problem ?? {}) as ShownProblem)}),
-    };
-  }, [raise, describe]);
-};
+export const useToaster = () => useContext(ToasterContext);

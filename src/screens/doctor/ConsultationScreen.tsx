@@ -1,9 +1,10 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
 import {usePatient} from '../../features/api/patients/usePatient';
+import {type PatientPast, usePatientPast} from '../../features/api/patients/usePatientPast';
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
@@ -17,9 +18,9 @@ import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {ConsultationPanes} from '../../widgets/visits/ConsultationPanes';
 import {FinishedVisit} from '../../widgets/visits/FinishedVisit';
 
-type OpenedVisitProps = {patient: Patient; visit: Visit};
+type OpenedVisitProps = {patient: Patient; visit: Visit; past: PatientPast};
 
-const OpenedVisit = ({patient, visit}: OpenedVisitProps) => {
+const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
   const describePatient = usePatientFacts();
   const isOver = useAppSelector(
     state => visit.status === 'done' && !selectHasDraft(state, visit.id),
@@ -28,7 +29,7 @@ const OpenedVisit = ({patient, visit}: OpenedVisitProps) => {
     () => ({visitId: visit.id, patientId: patient.id, patientName: patient.name}),
     [visit.id, patient.id, patient.name],
   );
-  useReportHistoryViews(patient.id);
+  useReportHistoryViews(patient.id, past.history);
 
   return (
     <Screen
@@ -36,19 +37,20 @@ const OpenedVisit = ({patient, visit}: OpenedVisitProps) => {
       subtitle={describePatient(patient)}
       width={isOver ? 'form' : 'full'}>
       {isOver ? (
-        <FinishedVisit subject={subject} />
+        <FinishedVisit visitId={visit.id} history={past.history.known} />
       ) : (
-        <ConsultationPanes subject={subject} visit={visit} patient={patient} />
+        <ConsultationPanes subject={subject} visit={visit} patient={patient} past={past} />
       )}
     </Screen>
   );
-};
+});
 
 const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route']['params']) => {
   const {t} = useTranslation('prescribing');
   const doctorId = useMember()?.id;
   const patientSource = usePatient(patientId);
   const visitSource = useVisit(visitId, patientId);
+  const past = usePatientPast(patientSource.data?.id ?? patientId);
   useOwnDraftsQuerySubscription();
   const patient = patientSource.data;
   const visit = visitSource.data;
@@ -65,7 +67,7 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
       </Screen>
     );
   }
-  return <OpenedVisit patient={patient} visit={visit} />;
+  return <OpenedVisit patient={patient} visit={visit} past={past} />;
 };
 
 // The key gives each visit a fresh tree, so that nothing of one patient shows under the next.

@@ -1,7 +1,7 @@
 import {type ComponentProps, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
+import {useHistory, useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {useMember} from '../../features/session/useSession';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
@@ -13,7 +13,7 @@ import {ResultsList} from '../../widgets/reports/ResultsList';
 const KINDS = ['prescriptions', 'reports'] as const;
 
 const OwnPrescriptions = (list: ComponentProps<typeof HistoryList>) => {
-  useReportHistoryViews(list.patientId);
+  useReportHistoryViews(list.patientId, useHistory(list.patientId));
   return <HistoryList {...list} />;
 };
 

@@ -12,7 +12,6 @@ import {useTranslation} from 'react-i18next';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {usePatient} from '../../features/api/patients/usePatient';
-import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
 import {useStartVisit} from '../../features/api/visits/useStartVisit';
 import {useOpenVisits} from '../../features/api/visits/useVisits';
@@ -80,7 +79,6 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
   const member = useMember();
   const hasDoctors = !!useClinic()?.doctors.length;
   const {hasTwoPanes} = useLayout();
-  useReportHistoryViews(patient.id);
   const [task, setTask] = useState<Task>();
   const handleClose = () => setTask(undefined);
 

@@ -45,10 +45,10 @@ export const tones: Record<Tone, {text: string; wash: string}> = {
 };
 
 export const gradients = {
-  button: {stops: ['#8C5CDA', '#2079C7', '#8C5CDA'], from: [0, 0], to: [1, 0]},
-  home: {stops: ['#8E55EB', '#0076DE', '#D6BEFF'], from: [0, 0], to: [1, 1]},
-  start: {stops: ['#7A3FD8', '#4DACFF'], from: [0, 1], to: [1, 0]},
-  shimmer: {stops: [colors.field, '#F9F8FD', colors.field], from: [0, 0], to: [1, 0]},
+  button: {stops: ['#8C5CDA', '#2079C7', '#8C5CDA'], direction: 'to right'},
+  home: {stops: ['#8E55EB', '#0076DE', '#D6BEFF'], direction: 'to bottom right'},
+  start: {stops: ['#7A3FD8', '#4DACFF'], direction: 'to top right'},
+  shimmer: {stops: [colors.field, '#F9F8FD', colors.field], direction: 'to right'},
 } as const;
 
 export const badgeHues = [

@@ -1,10 +1,8 @@
 import {memo} from 'react';
-import {Platform, StyleSheet, Text, View, type ViewStyle} from 'react-native';
+import {StyleSheet, Text, View, type ViewStyle} from 'react-native';
 
 import {badgeHues} from '../theme/colors';
-
-// React Native and the browser draw the same gradient under different names.
-const BACKGROUND_IMAGE = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
+import {gradientStyle} from '../theme/gradientStyle';
 
 const DOCTOR_TITLE = /^(dr|डॉ)[.\s]+(?=\p{L})/iu;
 
@@ -69,9 +67,10 @@ const SHAPES = Object.values(shapeStyles);
 
 const hueStyles = badgeHues.map(({wash, strength, text}) =>
   StyleSheet.create({
-    wash: {
-      [BACKGROUND_IMAGE]: `linear-gradient(135deg, ${withOpacity(wash, 0.05)}, ${withOpacity(wash, strength)})`,
-    },
+    wash: gradientStyle({
+      direction: '135deg',
+      stops: [withOpacity(wash, 0.05), withOpacity(wash, strength)],
+    }),
     text: {color: text, fontWeight: '700'},
   }),
 );

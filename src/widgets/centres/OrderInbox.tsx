@@ -1,25 +1,24 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Order} from '../../../contract/schemas/orders';
 import {useOrdersInfiniteQuery} from '../../features/api/orders/ordersApi';
 import {uploadReport} from '../../features/api/reports/reportWrites';
-import {usePagedSource} from '../../features/api/useSource';
+import {pickShownPages, usePagedSource} from '../../features/api/useSource';
 import {useWhen} from '../../features/clock/useWhen';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {StatusTag} from '../../shared/ui/StatusTag';
 import {OrderTags} from '../orders/OrderTags';
+import {WillSendTag} from '../outbox/WillSendTag';
 import type {InboxListProps} from './inboxList';
 import {InboxRow} from './InboxRow';
 
 const STATUSES = {incoming: 'ordered,received', done: 'resulted,cancelled'};
 
 export const OrderInbox = ({view, q, ...list}: InboxListProps) => {
-  const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const when = useWhen();
-  const source = usePagedSource<Order>(useOrdersInfiniteQuery({status: STATUSES[view], q}));
+  const source = usePagedSource<Order>(
+    useOrdersInfiniteQuery({status: STATUSES[view], q}, {selectFromResult: pickShownPages}),
+  );
   const uploads = useAppSelector(uploadReport.selectPending);
 
   return (
@@ -37,7 +36,7 @@ export const OrderInbox = ({view, q, ...list}: InboxListProps) => {
           onPress={() => navigate('Order', {orderId: order.id})}>
           <OrderTags order={order} />
           {uploads.some(({input, reply}) => input.orderId === order.id && !reply) && (
-            <StatusTag tone="warning" label={t('states.willSend')} />
+            <WillSendTag />
           )}
         </InboxRow>
       )}

@@ -5,12 +5,13 @@ import {formatPhone} from '../../features/localisation/formatPhone';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {WillSendTag} from '../outbox/WillSendTag';
 import {CallButton} from '../patients/CallButton';
 
 type FollowUpRowProps = {followUp: ShownFollowUp; onPress: () => void};
 
 export const FollowUpRow = ({followUp, onPress}: FollowUpRowProps) => {
-  const {t} = useTranslation(['followUps', 'common']);
+  const {t} = useTranslation('followUps');
   const {patientName: name, patientPhone: phone} = followUp;
 
   return (
@@ -23,7 +24,7 @@ export const FollowUpRow = ({followUp, onPress}: FollowUpRowProps) => {
       hasChevron={false}
       onPress={onPress}
       actions={phone && <CallButton name={name} phone={phone} />}>
-      {followUp.isUnsent && <StatusTag tone="warning" label={t('common:states.willSend')} />}
+      {followUp.isUnsent && <WillSendTag />}
       {followUp.smsFailed && <StatusTag tone="danger" label={t('smsFailed')} />}
     </ListRow>
   );

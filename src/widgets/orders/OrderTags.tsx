@@ -4,6 +4,7 @@ import {OPEN_ORDER_STATUSES, type OrderStatus} from '../../../contract/schemas/o
 import type {ListedOrder} from '../../features/api/orders/useOrders';
 import type {Tone} from '../../shared/theme/colors';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {WillSendTag} from '../outbox/WillSendTag';
 
 const TONES: Record<OrderStatus, Tone> = {
   ordered: 'accent',
@@ -13,11 +14,11 @@ const TONES: Record<OrderStatus, Tone> = {
 };
 
 export const OrderTags = ({order: {status, isUnlinked, isUnsent}}: {order: ListedOrder}) => {
-  const {t} = useTranslation(['centres', 'common']);
+  const {t} = useTranslation('centres');
   return (
     <>
       <StatusTag tone={TONES[status]} label={t(`statuses.${status}`)} />
-      {isUnsent && <StatusTag tone="warning" label={t('common:states.willSend')} />}
+      {isUnsent && <WillSendTag />}
       {isUnlinked && OPEN_ORDER_STATUSES.includes(status) && (
         <StatusTag tone="danger" label={t('order.unlinked')} />
       )}

@@ -61,8 +61,8 @@ export const PatientPicker = ({
       </Gutter>
       <DataList
         source={{...source, items, loadMore: isTyping ? undefined : source.loadMore}}
-        // Rows reused by place would be quicker, but one could change patient under a finger.
-        keyOf={patient => patient.id}
+        // By place, so that a keystroke rewrites the rows and builds none.
+        keyOf={(_patient, place) => String(place)}
         renderRow={patient => <PatientRow patient={patient} onPress={onPick} />}
         empty={
           text.trim()

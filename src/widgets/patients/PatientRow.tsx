@@ -1,12 +1,11 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {ShownPatient} from '../../features/api/patients/selectPatients';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
-import {StatusTag} from '../../shared/ui/StatusTag';
+import {WillSendTag} from '../outbox/WillSendTag';
 import {usePatientFacts} from './usePatientFacts';
 
 type PatientRowProps = {
@@ -16,7 +15,6 @@ type PatientRowProps = {
 };
 
 export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) => {
-  const {t} = useTranslation();
   const factsOf = usePatientFacts();
   const phone = formatPhone(patient.phone);
   return (
@@ -24,10 +22,10 @@ export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) =>
       title={patient.name}
       subtitle={[factsOf(patient), phone].filter(Boolean).join('\n')}
       leading={<InitialsBadge name={patient.name} />}
-      hasChevron={false}
+      recordId={patient.id}
       actions={actions}
       onPress={onPress && (() => onPress(patient))}>
-      {patient.isUnsent && <StatusTag label={t('states.willSend')} tone="warning" />}
+      {patient.isUnsent && <WillSendTag />}
     </ListRow>
   );
 });

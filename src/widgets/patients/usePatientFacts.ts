@@ -1,13 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Patient} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 
 /** What tells namesakes apart, in one line: age, sex and code. */
 export const usePatientFacts = () => {
-  const {t} = useTranslation();
-  const {age} = useFormats();
+  const formats = useFormats();
   const today = useToday();
   return ({
     dob,
@@ -15,5 +12,5 @@ export const usePatientFacts = () => {
     sex,
     code,
   }: Pick<Patient, 'dob' | 'dobIsEstimate' | 'sex' | 'code'>) =>
-    [age(dob, today, dobIsEstimate), t(`sex.${sex}`), code].filter(Boolean).join(' · ');
+    [formats.age(dob, today, dobIsEstimate), formats.sex(sex), code].filter(Boolean).join(' · ');
 };

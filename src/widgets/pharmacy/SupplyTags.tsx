@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {CounterPrescription} from '../../features/api/pharmacy/dispensing';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {WillSendTag} from '../outbox/WillSendTag';
 
 const TONES = {sent: 'accent', dispensed: 'success', cancelled: 'danger'} as const;
 
@@ -10,7 +11,7 @@ export const SupplyTags = ({
 }: {
   prescription: CounterPrescription;
 }) => {
-  const {t} = useTranslation(['centres', 'common']);
+  const {t} = useTranslation('centres');
   const hasWarnings = lateAllergies.length + confirmedWarnings.length > 0;
   return (
     <>
@@ -26,7 +27,7 @@ export const SupplyTags = ({
           label={t('dispense.notSuppliedCount', {number: notSupplied.length})}
         />
       )}
-      {isUnsent && <StatusTag tone="warning" label={t('common:states.willSend')} />}
+      {isUnsent && <WillSendTag />}
     </>
   );
 };

@@ -1,12 +1,16 @@
 import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 
-import type {Patient} from '../../../contract/schemas/patients';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
 import {queueDraft} from '../../features/api/prescriptions/draftActions';
+import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
-import {useAppDispatch, useIsOffline} from '../../features/redux/hooks';
+import {useAppDispatch, useAppSelector, useIsOffline} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
@@ -15,16 +19,19 @@ import {useQueueSoon} from '../visits/useQueueSoon';
 import {DraftItems} from './DraftItems';
 import {PharmacyChoice} from './PharmacyChoice';
 import {SaveAsGroupButton} from './SaveAsGroupButton';
-import {useOpenDraft} from './useOpenDraft';
 
-type DraftCardProps = {subject: VisitSubject; patient: Patient};
+const NO_ITEMS: PrescriptionItem[] = [];
 
-export const DraftCard = memo(({subject, patient}: DraftCardProps) => {
+type DraftCardProps = {subject: VisitSubject; check: DraftCheck};
+
+export const DraftCard = memo(({subject, check}: DraftCardProps) => {
   const {t} = useTranslation('prescribing');
   const describeProblem = useProblemText();
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
-  const {draft, items, refused, check, canCheckFully} = useOpenDraft(subject.visitId, patient);
+  const {draft, refused} =
+    useAppSelector(state => selectDraftOf(state, subject.visitId), shallowEqual) ?? {};
+  const items = draft?.items ?? NO_ITEMS;
   const isEmpty = items.length === 0;
   useQueueSoon(
     useCallback(() => dispatch(queueDraft(subject)), [dispatch, subject]),
@@ -44,7 +51,7 @@ export const DraftCard = memo(({subject, patient}: DraftCardProps) => {
           style={styles.notice}
         />
       )}
-      {!isEmpty && !canCheckFully && isOffline && (
+      {!isEmpty && !check.isComplete && isOffline && (
         <Notice tone="warning" text={t('draft.partlyChecked')} style={styles.notice} />
       )}
       {isEmpty && (
@@ -52,10 +59,12 @@ export const DraftCard = memo(({subject, patient}: DraftCardProps) => {
           {t('draft.empty')}
         </Text>
       )}
-      <DraftItems subject={subject} items={items} check={check} />
+      <DraftItems subject={subject} items={items} check={check} held={refused?.warnings} />
       <View style={[styles.choices, isEmpty && styles.hidden]}>
-        <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
-        <SaveAsGroupButton subject={subject} />
+        <AfterPaint>
+          <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
+          <SaveAsGroupButton subject={subject} />
+        </AfterPaint>
       </View>
     </GroupedCard>
   );

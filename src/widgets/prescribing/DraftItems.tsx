@@ -4,27 +4,31 @@ import {View} from 'react-native';
 
 import {replaceItem, withoutItem} from '../../../contract/rules/prescribing/mergeItems';
 import {isStarterDose} from '../../../contract/rules/prescribing/sameItems';
-import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import type {PrescriptionItem, Warning} from '../../../contract/schemas/prescriptions';
 import {useHabits} from '../../features/api/groups/useHabits';
-import {useFindMedicine} from '../../features/api/medicines/useFindMedicine';
+import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
+import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {useAppSelector} from '../../features/redux/hooks';
 import {DoseSheet} from './DoseSheet';
 import {ItemRow} from './ItemRow';
-import type {useOpenDraft} from './useOpenDraft';
 import {useDirectionsText} from './useDirectionsText';
 import {useDraftList} from './useDraftList';
 
-type DraftItemsProps = {subject: VisitSubject} & Pick<
-  ReturnType<typeof useOpenDraft>,
-  'items' | 'check'
->;
+type DraftItemsProps = {
+  subject: VisitSubject;
+  items: PrescriptionItem[];
+  check: DraftCheck;
+  /** The warnings that the server would not send it with. */
+  held?: Warning[];
+};
 
-export const DraftItems = ({subject, items, check}: DraftItemsProps) => {
+export const DraftItems = ({subject, items, check, held}: DraftItemsProps) => {
   const {t} = useTranslation('prescribing');
   const {finding} = useSafetyWording();
   const describe = useDirectionsText();
-  const findMedicine = useFindMedicine();
+  const findMedicine = useAppSelector(selectFindMedicine);
   const {sentStarterIds} = useHabits();
   const {read, write} = useDraftList(subject);
   const [edited, setEdited] = useState<PrescriptionItem>();
@@ -34,7 +38,10 @@ export const DraftItems = ({subject, items, check}: DraftItemsProps) => {
   );
   // Rows are drawn first and their notes a moment later. Finalise runs the checks for itself.
   const checkedItems = useDeferredValue(items);
-  const {warnings, notes} = useMemo(() => check(checkedItems), [check, checkedItems]);
+  const {warnings, notes} = useMemo(
+    () => check.run(checkedItems, held),
+    [check, checkedItems, held],
+  );
   const starterMark = t('draft.starterDose');
 
   const renderItem = (item: PrescriptionItem) => {

@@ -22,6 +22,7 @@ export const MedicineResultRow = memo(
       title={medicine.name}
       subtitle={subtitle}
       leading={<InitialsBadge name={medicine.name.split(' ', 1).join()} size={36} />}
+      recordId={medicine.id}
       isSelected={isHighlighted}
       onPress={() => onPick(medicine)}
       style={styles.row}>

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import {type ReactNode, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInputKeyPressEvent, View} from 'react-native';
@@ -12,13 +11,13 @@ import {useMedicineSearch} from '../../features/api/medicines/useMedicineSearch'
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Announcer} from '../../shared/ui/Announcer';
-import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
 import {MedicineResultRow} from './MedicineResultRow';
 import {MedicineSheet} from './MedicineSheet';
+import {SearchLinks} from './SearchLinks';
 import {useDirectionsText} from './useDirectionsText';
 
 const RESULTS_SHOWN = 6;
@@ -51,6 +50,13 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
       onPick(medicine);
     },
     [onPick],
+  );
+
+  const handleType = useCallback((text: string) => setSearch({...UNTOUCHED, query: text}), []);
+  const handleAdd = useCallback(() => setIsAdding(true), []);
+  const handleMore = useCallback(
+    () => setSearch(search => ({...search, limit: RESULTS_EXPANDED})),
+    [],
   );
 
   const moveHighlight = (step: number) =>
@@ -102,7 +108,7 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
         maxLength={200}
         autoFocus={hasTwoPanes}
         submitBehavior="submit"
-        onChangeText={text => setSearch({...UNTOUCHED, query: text})}
+        onChangeText={handleType}
         onKeyPress={handleKeyPress}
         onSubmitEditing={handleSubmit}
       />
@@ -122,21 +128,10 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
               action={{label: t('common:actions.retry'), onPress: retry}}
             />
           )}
-          <View style={styles.links}>
-            <Button
-              variant="link"
-              icon={Plus}
-              label={t('medicine.add')}
-              onPress={() => setIsAdding(true)}
-            />
-            {medicines.length > limit && limit < RESULTS_EXPANDED && (
-              <Button
-                variant="link"
-                label={t('search.more')}
-                onPress={() => setSearch({query, highlighted, limit: RESULTS_EXPANDED})}
-              />
-            )}
-          </View>
+          <SearchLinks
+            onAdd={handleAdd}
+            onMore={medicines.length > limit && limit < RESULTS_EXPANDED ? handleMore : undefined}
+          />
           <Announcer text={results[highlighted]?.name ?? ''} />
         </View>
       )}
@@ -156,5 +151,4 @@ const styles = StyleSheet.create({
   picks: {gap: space.sm},
   hidden: {display: 'none'},
   message: {padding: space.md},
-  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
 });

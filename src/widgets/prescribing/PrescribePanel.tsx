@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {ageInMonths} from '../../../contract/rules/patients/age';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
+import {isWithdrawn, type ShownPrescription} from '../../features/api/prescriptions/useHistory';
 import {typedText} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useToday} from '../../features/clock/useClock';
@@ -12,9 +13,14 @@ import {QuickPicks} from './QuickPicks';
 import {useDraftList} from './useDraftList';
 import {usePickMedicine} from './usePickMedicine';
 
-type PrescribePanelProps = {subject: VisitSubject; visit: Visit; patient: Patient};
+type PrescribePanelProps = {
+  subject: VisitSubject;
+  visit: Visit;
+  patient: Patient;
+  history: readonly ShownPrescription[];
+};
 
-export const PrescribePanel = memo(({subject, visit, patient}: PrescribePanelProps) => {
+export const PrescribePanel = memo(({subject, visit, patient, history}: PrescribePanelProps) => {
   const ageYears = ageInMonths(patient.dob, useToday()) / 12;
   const {pick, addItems, doseSheet} = usePickMedicine(useDraftList(subject), ageYears);
   const diagnosis =
@@ -25,7 +31,7 @@ export const PrescribePanel = memo(({subject, visit, patient}: PrescribePanelPro
       <MedicineSearch allergies={patient.allergies} onPick={pick}>
         <QuickPicks
           patient={patient}
-          visitId={visit.id}
+          last={history.find(past => past.visitId !== visit.id && !isWithdrawn(past))}
           diagnosis={diagnosis}
           onPick={pick}
           onAddItems={addItems}

@@ -10,14 +10,14 @@ import type {Patient} from '../../../contract/schemas/patients';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {useGroups} from '../../features/api/groups/useGroups';
 import {useHabits} from '../../features/api/groups/useHabits';
+import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAllergenTest} from '../../features/api/medicines/useAllergenTest';
-import {useFindMedicine} from '../../features/api/medicines/useFindMedicine';
 import {
   dateOfPrescription,
-  isWithdrawn,
-  useHistory,
+  type ShownPrescription,
 } from '../../features/api/prescriptions/useHistory';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useAppSelector} from '../../features/redux/hooks';
 import {radii, sizes, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Chip} from '../../shared/ui/Chip';
@@ -30,7 +30,8 @@ const FREQUENT_SHOWN = 10;
 
 type QuickPicksProps = {
   patient: Patient;
-  visitId: string;
+  /** The last prescription of an earlier visit. */
+  last?: ShownPrescription;
   diagnosis: string;
   onPick: (medicine: Medicine) => void;
   onAddItems: (items: PrescriptionItem[], groupId?: string) => void;
@@ -44,17 +45,14 @@ const Caption = ({text}: {text: string}) => (
 
 /** What can be prescribed in one tap, before any typing. */
 export const QuickPicks = memo(
-  ({patient, visitId, diagnosis, onPick, onAddItems}: QuickPicksProps) => {
+  ({patient, last, diagnosis, onPick, onAddItems}: QuickPicksProps) => {
     const {t} = useTranslation('prescribing');
     const formats = useFormats();
     const {isWide, hasTwoPanes} = useLayout();
     const habits = useHabits();
-    const findMedicine = useFindMedicine();
+    const findMedicine = useAppSelector(selectFindMedicine);
     const findAllergy = useAllergenTest(patient.allergies);
     const groups = orderGroups(useGroups().items ?? [], habits.diagnoses, diagnosis);
-    const last = useHistory(patient.id).known.find(
-      past => past.visitId !== visitId && !isWithdrawn(past),
-    );
     const frequent = habits.frequentMedicineIds
       .flatMap(id => findMedicine(id) ?? [])
       .filter(medicine => !medicine.isRetired)

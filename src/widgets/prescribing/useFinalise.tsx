@@ -1,27 +1,28 @@
 import {useTranslation} from 'react-i18next';
 
-import type {Patient} from '../../../contract/schemas/patients';
 import type {Prescription, Warning} from '../../../contract/schemas/prescriptions';
+import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {finaliseDraft} from '../../features/api/prescriptions/draftActions';
+import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import type {Answer} from '../../features/outbox/write';
-import {useAppDispatch} from '../../features/redux/hooks';
+import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
-import {useOpenDraft} from './useOpenDraft';
 import {usePharmacy} from './usePharmacy';
 
-/** `finalise` resolves with whether the draft was queued. Only the server's answer says "sent". */
-export const useFinalise = (subject: VisitSubject, patient: Patient) => {
+/** The result resolves with whether the draft was queued. Only the server's answer says "sent". */
+export const useFinalise = (subject: VisitSubject, check: DraftCheck) => {
   const {t} = useTranslation(['prescribing', 'common']);
   const {finding} = useSafetyWording();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const confirm = useConfirm();
   const toaster = useToaster();
-  const {draft, items, check} = useOpenDraft(subject.visitId, patient);
-  const pharmacy = usePharmacy(draft?.pharmacyId);
+  const pharmacy = usePharmacy(
+    useAppSelector(state => selectDraftOf(state, subject.visitId)?.draft.pharmacyId),
+  );
 
   const askAbout = (found: Warning[]) =>
     confirm({
@@ -50,17 +51,16 @@ export const useFinalise = (subject: VisitSubject, patient: Patient) => {
     }
   };
 
-  const finalise = async () => {
-    const {warnings} = check(items);
+  return async () => {
+    const {draft, refused} = selectDraftOf(store.getState(), subject.visitId) ?? {};
+    const {warnings} = check.run(draft?.items ?? [], refused?.warnings);
     if (!draft || (warnings.length > 0 && !(await askAbout(warnings)))) {
       return false;
     }
-    const {answer} = await dispatch(
+    const {answer} = await store.dispatch(
       finaliseDraft({...draft, pharmacyId: pharmacy.id}, warnings, subject.patientName),
     );
     void answer.then(report);
     return true;
   };
-
-  return {finalise, itemCount: items.length};
 };

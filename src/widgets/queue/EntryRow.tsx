@@ -11,6 +11,7 @@ import type {Tone} from '../../shared/theme/colors';
 import {IconButton} from '../../shared/ui/IconButton';
 import {TimelineRow} from '../../shared/ui/rows/TimelineRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {WillSendTag} from '../outbox/WillSendTag';
 import {MinutesSince, PlaceInLine} from './EntryTimes';
 
 const STATUS_TONES: Record<WaitStatus, Tone> = {
@@ -22,10 +23,7 @@ const STATUS_TONES: Record<WaitStatus, Tone> = {
 };
 
 // Online, a change is sent within a blink, and the tag would only flicker.
-const WillSendTag = () => {
-  const {t} = useTranslation();
-  return useIsOffline() && <StatusTag label={t('states.willSend')} tone="warning" />;
-};
+const UnsentTag = () => useIsOffline() && <WillSendTag />;
 
 type EntryRowProps = {
   entry: ShownEntry;
@@ -85,7 +83,7 @@ export const EntryRow = memo(
           <StatusTag label={t('notArrived')} tone="warning" />
         )}
         {status === 'waiting' && !!entry.visitId && <StatusTag label={t('visitOpen')} />}
-        {entry.isUnsent && <WillSendTag />}
+        {entry.isUnsent && <UnsentTag />}
       </TimelineRow>
     );
   },

@@ -8,8 +8,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
-import {useHistory, useRunningCourses} from '../../features/api/prescriptions/useHistory';
-import {useLastWeighing} from '../../features/api/visits/useVitals';
+import type {PatientPast} from '../../features/api/patients/usePatientPast';
 import {useToday} from '../../features/clock/useClock';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -25,7 +24,7 @@ const ALLERGY_LOOKS = {
   notAsked: {tone: 'warning', icon: CircleQuestionMark},
 } as const;
 
-type PatientHeaderProps = {patient: Patient; showsContact?: boolean};
+type PatientHeaderProps = {patient: Patient; past: PatientPast; showsContact?: boolean};
 
 const Fact = ({label, value}: {label: string; value: string}) => (
   <Text style={styles.fact}>
@@ -45,13 +44,12 @@ const FollowUpFact = ({patientId}: {patientId: string}) => {
 };
 
 /** What must be known before prescribing. The name and age are in the screen's title. */
-export const PatientHeader = memo(({patient, showsContact = false}: PatientHeaderProps) => {
+export const PatientHeader = memo(({patient, past, showsContact = false}: PatientHeaderProps) => {
   const {t} = useTranslation('records');
   const formats = useFormats();
   const today = useToday();
-  const history = useHistory(patient.id);
-  const running = useRunningCourses(history.known).map(course => course.name);
-  const weighing = useLastWeighing(patient.id);
+  const {history, runningCourses, weighing} = past;
+  const running = runningCourses.map(course => course.name);
   const [isEditing, setIsEditing] = useState(false);
   const {allergies, allergiesAsked, lastVisitDate} = patient;
   const emptyState = allergiesAsked ? 'noneKnown' : 'notAsked';

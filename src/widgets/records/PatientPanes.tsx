@@ -2,6 +2,8 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
+import {usePatientPast} from '../../features/api/patients/usePatientPast';
+import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
@@ -20,8 +22,10 @@ type PatientPanesProps = {
 export const PatientPanes = ({patient, aside}: PatientPanesProps) => {
   const {hasTwoPanes} = useLayout();
   const tabs = useRecordTabs(patient.id);
+  const past = usePatientPast(patient.id);
+  useReportHistoryViews(patient.id, past.history);
   const [tab, setTab] = useState<RecordTab>('history');
-  const header = <PatientHeader patient={patient} showsContact />;
+  const header = <PatientHeader patient={patient} past={past} showsContact />;
 
   return (
     <View style={styles.panes}>

@@ -12,12 +12,12 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
-import {StatusTag} from '../../shared/ui/StatusTag';
+import {WillSendTag} from '../outbox/WillSendTag';
 
 type UploadRowProps = {reportId: string; name: string; size: number; onRemove?: () => void};
 
 export const UploadRow = ({reportId, name, size, onRemove}: UploadRowProps) => {
-  const {t} = useTranslation(['centres', 'common']);
+  const {t} = useTranslation('centres');
   const {fileSize} = useFormats();
   const isOffline = useIsOffline();
   const write = useAppSelector(uploadReport.selectPending).find(({input}) => input.id === reportId);
@@ -40,7 +40,7 @@ export const UploadRow = ({reportId, name, size, onRemove}: UploadRowProps) => {
       {isMoving && (
         <ProgressBar label={t('file.uploading')} fraction={share} style={styles.progress} />
       )}
-      {write && isOffline && <StatusTag tone="warning" label={t('common:states.willSend')} />}
+      {write && isOffline && <WillSendTag />}
     </ListRow>
   );
 };

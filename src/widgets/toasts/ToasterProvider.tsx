@@ -1,7 +1,8 @@
 import {createContext, type ReactNode, useCallback, useEffect, useMemo, useState} from 'react';
 
-import {RaiseToastContext, type Toast} from '../../features/toasts/useToaster';
+import {createToaster, type Toast, ToasterContext} from '../../features/toasts/useToaster';
 import {durationsMs} from '../../shared/theme/motion';
+import {useProblemText} from '../../shared/ui/useProblemText';
 
 const MOST_AT_ONCE = 5;
 const READING_MS_PER_LETTER = 60;
@@ -17,6 +18,7 @@ const stayMs = ({text, action}: Toast) =>
   Math.max(durationsMs.toast * (action ? 2 : 1), text.length * READING_MS_PER_LETTER);
 
 export const ToasterProvider = ({children}: {children: ReactNode}) => {
+  const describe = useProblemText();
   const [toasts, setToasts] = useState<TimedToast[]>([]);
 
   const raise = useCallback((toast: Toast) => {
@@ -36,11 +38,12 @@ export const ToasterProvider = ({children}: {children: ReactNode}) => {
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [toasts, dismiss]);
 
+  const toaster = useMemo(() => createToaster(raise, describe), [raise, describe]);
   const pile = useMemo(() => ({toasts, dismiss}), [toasts, dismiss]);
 
   return (
-    <RaiseToastContext value={raise}>
+    <ToasterContext value={toaster}>
       <ToastPileContext value={pile}>{children}</ToastPileContext>
-    </RaiseToastContext>
+    </ToasterContext>
   );
 };

@@ -2,12 +2,13 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {Patient} from '../../../contract/schemas/patients';
+import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
 import {discardDraft} from '../../features/api/prescriptions/draftActions';
+import {selectDraftOf, selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {queueTypedText} from '../../features/api/visits/typedText';
 import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWrites';
 import {enqueue} from '../../features/outbox/outboxActions';
-import {useAppDispatch} from '../../features/redux/hooks';
+import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
@@ -16,15 +17,30 @@ import {useLockedPress} from '../../shared/ui/useLockedPress';
 import {useOfferDueFollowUps} from '../followUps/useOfferDueFollowUps';
 import {useFinalise} from '../prescribing/useFinalise';
 
-type ClosingButtonsProps = {subject: VisitSubject; patient: Patient};
+type FinaliseButtonProps = {visitId: string; isBusy: boolean; onPress: () => void};
+
+const FinaliseButton = ({visitId, ...button}: FinaliseButtonProps) => {
+  const label = useTranslation('prescribing').t('consultation.finalise');
+  const count = useAppSelector(state => selectDraftOf(state, visitId)?.draft.items.length);
+  return (
+    <Button
+      {...button}
+      label={count ? `${label} (${count})` : label}
+      accessibilityLabel={label}
+      isDisabled={!count}
+      style={styles.button}
+    />
+  );
+};
+
+type ClosingButtonsProps = {subject: VisitSubject; check: DraftCheck};
 
 /** Finish and Finalise. Neither waits for the server, so the doctor can carry straight on. */
-export const ClosingButtons = memo(({subject, patient}: ClosingButtonsProps) => {
+export const ClosingButtons = memo(({subject, check}: ClosingButtonsProps) => {
   const {t} = useTranslation(['prescribing', 'common']);
-  const dispatch = useAppDispatch();
+  const {dispatch, getState} = useAppStore();
   const toaster = useToaster();
-  const {finalise, itemCount} = useFinalise(subject, patient);
-  const hasDraft = itemCount > 0;
+  const finalise = useFinalise(subject, check);
   const offerDueFollowUps = useOfferDueFollowUps(subject.patientId, subject.visitId);
   const [isAsking, setIsAsking] = useState(false);
 
@@ -41,6 +57,11 @@ export const ClosingButtons = memo(({subject, patient}: ClosingButtonsProps) => 
     }
   };
 
+  const handleFinish = () =>
+    selectHasDraft(getState(), subject.visitId)
+      ? setIsAsking(true)
+      : finish().catch(toaster.problem);
+
   const {handlePress: handleFinalise, isRunning: isFinalising} = useLockedPress(() =>
     finalise().catch(toaster.problem),
   );
@@ -51,29 +72,21 @@ export const ClosingButtons = memo(({subject, patient}: ClosingButtonsProps) => 
         variant="grey"
         label={t('consultation.finish')}
         isBusy={isFinalising}
-        onPress={() => (hasDraft ? setIsAsking(true) : finish().catch(toaster.problem))}
+        onPress={handleFinish}
         style={styles.button}
       />
-      <Button
-        label={
-          hasDraft ? `${t('consultation.finalise')} (${itemCount})` : t('consultation.finalise')
-        }
-        accessibilityLabel={t('consultation.finalise')}
-        isDisabled={!hasDraft}
-        isBusy={isFinalising}
-        onPress={handleFinalise}
-        style={styles.button}
-      />
-      <Dialog
-        isOpen={isAsking}
-        title={t('consultation.unsentTitle')}
-        text={t('consultation.unsentText')}
-        confirmLabel={t('consultation.finalise')}
-        cancelLabel={t('common:actions.discard')}
-        onConfirm={() => finishAfter(finalise).catch(toaster.problem)}
-        onCancel={() => finishAfter(() => dispatch(discardDraft(subject))).catch(toaster.problem)}
-        onClose={() => setIsAsking(false)}
-      />
+      <FinaliseButton visitId={subject.visitId} isBusy={isFinalising} onPress={handleFinalise} />
+      {isAsking && (
+        <Dialog
+          title={t('consultation.unsentTitle')}
+          text={t('consultation.unsentText')}
+          confirmLabel={t('consultation.finalise')}
+          cancelLabel={t('common:actions.discard')}
+          onConfirm={() => finishAfter(finalise).catch(toaster.problem)}
+          onCancel={() => finishAfter(() => dispatch(discardDraft(subject))).catch(toaster.problem)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
     </>
   );
 });

@@ -4,7 +4,7 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {Patient} from '../../../contract/schemas/patients';
+import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
@@ -18,7 +18,7 @@ import {ClosingButtons} from './ClosingButtons';
 
 type ConsultationActionsProps = {
   subject: VisitSubject;
-  patient: Patient;
+  check: DraftCheck;
   doctorId: string;
   /** Stands just above the buttons. */
   children?: ReactNode;
@@ -26,7 +26,7 @@ type ConsultationActionsProps = {
 
 export const ConsultationActions = ({
   subject,
-  patient,
+  check,
   doctorId,
   children,
 }: ConsultationActionsProps) => {
@@ -64,7 +64,7 @@ export const ConsultationActions = ({
       <View style={styles.row}>
         {!hasTwoPanes &&
           extras.map(extra => <IconButton key={extra.label} variant="tint" {...extra} />)}
-        <ClosingButtons subject={subject} patient={patient} />
+        <ClosingButtons subject={subject} check={check} />
       </View>
       {isOrdering && <OrderTestSheet {...subject} onClose={() => setIsOrdering(false)} />}
     </View>

@@ -5,6 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import type {Visit} from '../../../contract/schemas/visits';
+import {useDraftCheck} from '../../features/api/medicines/useDraftCheck';
+import type {PatientPast} from '../../features/api/patients/usePatientPast';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
@@ -24,13 +26,19 @@ import {type RecordTab, useRecordTabs} from '../records/useRecordTabs';
 import {ConsultationActions} from './ConsultationActions';
 import {FinalisedInVisit} from './FinalisedInVisit';
 
-type ConsultationPanesProps = {subject: VisitSubject; visit: Visit; patient: Patient};
+type ConsultationPanesProps = {
+  subject: VisitSubject;
+  visit: Visit;
+  patient: Patient;
+  past: PatientPast;
+};
 
 /** Record, search and draft stand side by side when wide. On a phone, Prescribe is the first tab. */
-export const ConsultationPanes = memo(({subject, visit, patient}: ConsultationPanesProps) => {
+export const ConsultationPanes = memo(({subject, visit, patient, past}: ConsultationPanesProps) => {
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
   const recordTabs = useRecordTabs(patient.id);
+  const check = useDraftCheck(patient, past);
   const addItems = useAddItems(useDraftList(subject));
   const [tab, setTab] = useState<RecordTab | 'prescribe'>('prescribe');
   const recordTab = tab === 'prescribe' ? 'history' : tab;
@@ -49,12 +57,15 @@ export const ConsultationPanes = memo(({subject, visit, patient}: ConsultationPa
     draftScroll.scroll();
   };
 
-  const header = <PatientHeader patient={patient} />;
+  const history = past.history.known;
+  const header = <PatientHeader patient={patient} past={past} />;
   const record = {tab: recordTab, patient, consulting: {visit, subject, onRepeat}};
-  const picker = <PrescribePanel subject={subject} visit={visit} patient={patient} />;
-  const draft = <DraftCard subject={subject} patient={patient} />;
+  const picker = (
+    <PrescribePanel subject={subject} visit={visit} patient={patient} history={history} />
+  );
+  const draft = <DraftCard subject={subject} check={check} />;
   const actions = (
-    <ConsultationActions subject={subject} patient={patient} doctorId={visit.doctorId}>
+    <ConsultationActions subject={subject} check={check} doctorId={visit.doctorId}>
       {!hasTwoPanes && <DraftSummary visitId={visit.id} onPress={showDraft} />}
     </ConsultationActions>
   );
@@ -97,7 +108,7 @@ export const ConsultationPanes = memo(({subject, visit, patient}: ConsultationPa
             {picker}
           </View>
           {draft}
-          <FinalisedInVisit subject={subject} />
+          <FinalisedInVisit visitId={visit.id} history={history} />
         </FormFrame>
       ) : (
         <RecordPane {...record} header={header} />

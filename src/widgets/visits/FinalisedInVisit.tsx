@@ -1,8 +1,9 @@
-import {useHistory} from '../../features/api/prescriptions/useHistory';
-import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import type {ShownPrescription} from '../../features/api/prescriptions/useHistory';
 import {PrescriptionCard} from '../records/PrescriptionCard';
 
-export const FinalisedInVisit = ({subject}: {subject: VisitSubject}) =>
-  useHistory(subject.patientId)
-    .known.filter(({visitId}) => visitId === subject.visitId)
+type FinalisedInVisitProps = {visitId: string; history: readonly ShownPrescription[]};
+
+export const FinalisedInVisit = ({visitId, history}: FinalisedInVisitProps) =>
+  history
+    .filter(prescription => prescription.visitId === visitId)
     .map(prescription => <PrescriptionCard key={prescription.id} prescription={prescription} />);

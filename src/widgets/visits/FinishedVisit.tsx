@@ -2,7 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWrites';
+import type {ShownPrescription} from '../../features/api/prescriptions/useHistory';
+import {finishVisit} from '../../features/api/visits/visitWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector, useIsOffline} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
@@ -14,14 +15,16 @@ import {Text} from '../../shared/ui/Text';
 import {useNextPatient} from '../queue/useNextPatient';
 import {FinalisedInVisit} from './FinalisedInVisit';
 
+type FinishedVisitProps = {visitId: string; history: readonly ShownPrescription[]};
+
 /** Finish never opens the next patient by itself. It offers to. */
-export const FinishedVisit = ({subject}: {subject: VisitSubject}) => {
+export const FinishedVisit = ({visitId, history}: FinishedVisitProps) => {
   const {t} = useTranslation(['prescribing', 'common']);
   const navigation = useAppNavigation();
   const {next, open} = useNextPatient();
   const isOffline = useIsOffline();
   const isQueued = useAppSelector(finishVisit.selectPending).some(
-    ({input, status}) => input.visitId === subject.visitId && status === 'waiting',
+    ({input, status}) => input.visitId === visitId && status === 'waiting',
   );
 
   return (
@@ -58,7 +61,7 @@ export const FinishedVisit = ({subject}: {subject: VisitSubject}) => {
           onPress={() => navigation.navigate('Queue')}
         />
       </Card>
-      <FinalisedInVisit subject={subject} />
+      <FinalisedInVisit visitId={visitId} history={history} />
     </FormFrame>
   );
 };

@@ -1,11 +1,12 @@
 import type {Centre} from '../../../../contract/schemas/centres';
 import {useAppSelector} from '../../redux/hooks';
 import {placeOrders} from '../orders/orderWrites';
-import {useListSource} from '../useSource';
+import {pickShown, useListSource} from '../useSource';
 import {useCentresQuery} from './centresApi';
 
 /** A clinic's linked centres. A centre's user gets their own alone. */
-export const useCentres = () => useListSource<Centre>(useCentresQuery());
+export const useCentres = () =>
+  useListSource<Centre>(useCentresQuery(undefined, {selectFromResult: pickShown}));
 
 export const useLastCentreId = () => {
   const unsent = useAppSelector(placeOrders.selectPending).at(-1);

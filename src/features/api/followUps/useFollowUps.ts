@@ -4,7 +4,7 @@ import {isActiveFollowUp} from '../../../../contract/rules/followUps';
 import type {FollowUp} from '../../../../contract/schemas/followUps';
 import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
-import {usePagedSource} from '../useSource';
+import {pickShownPages, usePagedSource} from '../useSource';
 import {type FollowUpFilter, useFollowUpsInfiniteQuery} from './followUpsApi';
 import {changeFollowUp, setFollowUp} from './followUpWrites';
 
@@ -14,7 +14,9 @@ export type ShownFollowUp = FollowUp & {isUnsent?: boolean};
 export const useFollowUps = (filter: FollowUpFilter) => {
   const {view, patientId} = filter;
   const today = useToday();
-  const source = usePagedSource<FollowUp>(useFollowUpsInfiniteQuery(filter));
+  const source = usePagedSource<FollowUp>(
+    useFollowUpsInfiniteQuery(filter, {selectFromResult: pickShownPages}),
+  );
   const added = useAppSelector(setFollowUp.selectPending);
   const changed = useAppSelector(changeFollowUp.selectPending);
   const stored = source.items;

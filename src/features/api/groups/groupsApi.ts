@@ -9,4 +9,4 @@ export const groupsApi = api.injectEndpoints({
   }),
 });
 
-export const {useGroupsQuery, useHabitsQuery} = groupsApi;
+export const {useGroupsQuery} = groupsApi;

@@ -2,13 +2,13 @@ import {useMemo} from 'react';
 
 import type {Group} from '../../../../contract/schemas/groups';
 import {useAppSelector} from '../../redux/hooks';
-import {useListSource} from '../useSource';
+import {pickShown, useListSource} from '../useSource';
 import {useGroupsQuery} from './groupsApi';
 import {deleteGroup, saveGroup} from './groupWrites';
 
 /** The member's own groups and the clinic's shared ones, with queued changes. */
 export const useGroups = () => {
-  const source = useListSource<Group>(useGroupsQuery());
+  const source = useListSource<Group>(useGroupsQuery(undefined, {selectFromResult: pickShown}));
   const saves = useAppSelector(saveGroup.selectPending);
   const deletions = useAppSelector(deleteGroup.selectPending);
   const stored = source.items;

@@ -1,9 +1,9 @@
-import {useMemo} from 'react';
+import {createSelector} from '@reduxjs/toolkit';
 
 import type {Habits} from '../../../../contract/schemas/groups';
 import {useAppSelector} from '../../redux/hooks';
-import {useMember} from '../../session/useSession';
-import {useHabitsQuery} from './groupsApi';
+import type {RootState} from '../../redux/rootReducer';
+import {groupsApi} from './groupsApi';
 import {setOwnDefault} from './groupWrites';
 
 const NO_HABITS: Habits = {
@@ -13,20 +13,19 @@ const NO_HABITS: Habits = {
   diagnoses: [],
 };
 
-export const useHabits = (): Habits => {
-  const isDoctor = useMember()?.role === 'doctor';
-  const {habits} = useHabitsQuery(undefined, {
-    skip: !isDoctor,
-    selectFromResult: ({currentData}) => ({habits: currentData ?? NO_HABITS}),
-  });
-  const changes = useAppSelector(setOwnDefault.selectPending);
+const selectRead = groupsApi.endpoints.habits.select();
 
-  return useMemo(() => {
+const selectHabits = createSelector(
+  [(state: RootState) => selectRead(state).data ?? NO_HABITS, setOwnDefault.selectPending],
+  (habits, changes): Habits => {
     let {ownDefaults} = habits;
     for (const {medicineId, directions} of changes.map(write => write.input)) {
       const others = ownDefaults.filter(own => own.medicineId !== medicineId);
       ownDefaults = directions ? [...others, {...directions, medicineId}] : others;
     }
     return {...habits, ownDefaults};
-  }, [habits, changes]);
-};
+  },
+);
+
+/** A doctor's are kept from the start of the session. Nobody else has any. */
+export const useHabits = () => useAppSelector(selectHabits);

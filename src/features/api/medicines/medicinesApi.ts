@@ -1,9 +1,11 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Medicine, MedicineChanges} from '../../../../contract/schemas/medicines';
 import type {SafetyKnowledge} from '../../../../contract/schemas/safetyKnowledge';
+import type {RootState} from '../../redux/rootReducer';
 import type {DeviceList} from '../../saved/savedList';
 import {api} from '../api';
 import {deviceList} from '../deviceList';
+import {pickShown} from '../useSource';
 
 export const medicinesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -29,9 +31,22 @@ export const medicinesApi = api.injectEndpoints({
   }),
 });
 
+const selectListRead = medicinesApi.endpoints.medicineList.select();
+const selectKnowledgeRead = medicinesApi.endpoints.safetyKnowledge.select();
+
+export const selectMedicineList = (state: RootState) => selectListRead(state).data;
+
+export const selectSafetyKnowledge = (state: RootState) => selectKnowledgeRead(state).data;
+
 /** Both are kept current by events, so opening a screen sends no request. */
 const KEPT = {refetchOnMountOrArgChange: false};
 
-export const useMedicineListQuery = () => medicinesApi.useMedicineListQuery(undefined, KEPT);
+/** With the knowledge, without which an unsent medicine cannot be drawn over the list. */
+export const useMedicineListQuery = () => {
+  medicinesApi.endpoints.safetyKnowledge.useQuerySubscription(undefined, KEPT);
+  return medicinesApi.useMedicineListQuery(undefined, {...KEPT, selectFromResult: pickShown});
+};
 
-export const useSafetyKnowledge = () => medicinesApi.useSafetyKnowledgeQuery(undefined, KEPT).data;
+export const useSafetyKnowledge = () =>
+  medicinesApi.useSafetyKnowledgeQuery(undefined, {...KEPT, selectFromResult: pickShown})
+    .currentData;

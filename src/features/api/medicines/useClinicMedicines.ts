@@ -2,13 +2,18 @@ import {useMemo} from 'react';
 
 import type {Medicine} from '../../../../contract/schemas/medicines';
 import type {ListSource} from '../../../shared/ui/lists/listSource';
-import {useMedicines} from './useMedicines';
+import {useAppSelector} from '../../redux/hooks';
+import {useRecordSource} from '../useSource';
+import {useMedicineListQuery} from './medicinesApi';
+import {selectMedicineOverlay} from './selectMedicines';
 
 const {compare} = new Intl.Collator('en', {numeric: true});
 
 /** The clinic's own medicines by name, with the retired ones last. */
 export const useClinicMedicines = (): ListSource<Medicine> => {
-  const {source, list, overlay} = useMedicines();
+  const source = useRecordSource(useMedicineListQuery());
+  const overlay = useAppSelector(selectMedicineOverlay);
+  const list = source.data;
   const items = useMemo(
     () =>
       list &&

@@ -1,28 +1,35 @@
 import {useMemo} from 'react';
 
-import {
-  checkPrescription,
-  type SafetyCheck,
-} from '../../../../contract/rules/safety/checkPrescription';
+import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
+import type {Patient} from '../../../../contract/schemas/patients';
+import type {PrescriptionItem, Warning} from '../../../../contract/schemas/prescriptions';
+import {useToday} from '../../clock/useClock';
+import {useAppSelector} from '../../redux/hooks';
+import type {PatientPast} from '../patients/usePatientPast';
 import {useSafetyKnowledge} from './medicinesApi';
-import {useFindMedicine} from './useFindMedicine';
+import {selectFindMedicine} from './selectMedicines';
 
-type Grounds = Pick<SafetyCheck, 'patient' | 'today' | 'runningCourses'>;
-
-/** Returns a check that gives a draft's warnings and notes, once the device holds the safety data. */
-export const useDraftCheck = ({
-  patient: {dob, allergies, weightKg},
-  today,
-  runningCourses,
-}: Grounds) => {
+/** The safety checks against one patient's record, as far as the device holds what they need. */
+export const useDraftCheck = (
+  {dob, allergies}: Patient,
+  {history, runningCourses, weighing}: PatientPast,
+) => {
   const knowledge = useSafetyKnowledge();
-  const findMedicine = useFindMedicine();
+  const findMedicine = useAppSelector(selectFindMedicine);
+  const today = useToday();
+  const weightKg = weighing?.weightKg;
+  const isComplete = Boolean(knowledge && history.items);
 
   return useMemo(() => {
     const grounds = {patient: {dob, allergies, weightKg}, today, runningCourses, findMedicine};
-    return (
-      knowledge &&
-      ((items: SafetyCheck['items']) => checkPrescription({...grounds, items, knowledge}))
-    );
-  }, [dob, allergies, weightKg, today, runningCourses, findMedicine, knowledge]);
+    /** `held` are the server's warnings: it may know of what this device has not heard of yet. */
+    const run = (items: PrescriptionItem[], held: Warning[] = []) => {
+      const found = knowledge && checkPrescription({...grounds, items, knowledge});
+      const byKey = new Map([...(found?.warnings ?? []), ...held].map(each => [each.key, each]));
+      return {warnings: [...byKey.values()], notes: found?.notes ?? []};
+    };
+    return {run, isComplete};
+  }, [dob, allergies, weightKg, today, runningCourses, findMedicine, knowledge, isComplete]);
 };
+
+export type DraftCheck = ReturnType<typeof useDraftCheck>;

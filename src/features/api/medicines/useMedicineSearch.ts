@@ -1,17 +1,21 @@
 import {useEffect, useMemo} from 'react';
 
+import {useAppSelector} from '../../redux/hooks';
 import {toApiError} from '../client/apiError';
+import {useRecordSource} from '../useSource';
 import {medicinesApi, useMedicineListQuery} from './medicinesApi';
 import {searchOf} from './searchOf';
-import {useMedicines} from './useMedicines';
+import {selectMedicineOverlay} from './selectMedicines';
 
 const ASK_SERVER_AFTER_MS = 400;
 
 /** Searches the device's list. The server is asked only while that has nothing to offer. */
 export const useMedicineSearch = (query: string, limit = 30) => {
-  const {source, list, overlay} = useMedicines();
-  const {error} = useMedicineListQuery();
+  const read = useMedicineListQuery();
+  const source = useRecordSource(read);
+  const overlay = useAppSelector(selectMedicineOverlay);
   const askServer = medicinesApi.usePrefetch('medicineSearch');
+  const list = source.data;
   const text = query.trim();
 
   const medicines = useMemo(() => {
@@ -32,7 +36,7 @@ export const useMedicineSearch = (query: string, limit = 30) => {
   return {
     medicines,
     isLoading: hasNothing && source.isLoading,
-    error: hasNothing && error ? toApiError(error) : undefined,
+    error: hasNothing && read.error ? toApiError(read.error) : undefined,
     retry: source.refresh,
   };
 };

@@ -9,9 +9,10 @@ import type {
 } from '../../../../contract/schemas/medicines';
 import type {SafetyKnowledge} from '../../../../contract/schemas/safetyKnowledge';
 import {useSend} from '../../outbox/useSend';
+import {useAppSelector} from '../../redux/hooks';
 import {useSafetyKnowledge} from './medicinesApi';
 import {addMedicine, editMedicine} from './medicineWrites';
-import {useFindMedicine} from './useFindMedicine';
+import {selectFindMedicine} from './selectMedicines';
 
 /** With this, a medicine added before the first sync reads as "checked by name only". */
 const NO_KNOWLEDGE: SafetyKnowledge = {
@@ -30,7 +31,7 @@ const NO_KNOWLEDGE: SafetyKnowledge = {
 export const useSaveMedicine = () => {
   const send = useSend();
   const knowledge = useSafetyKnowledge() ?? NO_KNOWLEDGE;
-  const findMedicine = useFindMedicine();
+  const findMedicine = useAppSelector(selectFindMedicine);
 
   return useMemo(
     () => ({

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {OPEN_ORDER_STATUSES, type Order} from '../../../../contract/schemas/orders';
 import {useAppSelector} from '../../redux/hooks';
 import {useListedRecord} from '../useListedRecord';
-import {usePagedSource, useRecordSource} from '../useSource';
+import {pickShownPages, usePagedSource, useRecordSource} from '../useSource';
 import {type OrderFilter, ordersApi, useOrderQuery, useOrdersInfiniteQuery} from './ordersApi';
 import {cancelOrder, placeOrders} from './orderWrites';
 
@@ -37,7 +37,9 @@ const drawCancel = <Shown extends ListedOrder>(
 /** Orders with queued writes drawn over them. `known` holds those even when no list is saved. */
 export const useOrders = (filter: OrderFilter) => {
   const {status, patientId, q} = filter;
-  const source = usePagedSource<Order>(useOrdersInfiniteQuery(filter));
+  const source = usePagedSource<Order>(
+    useOrdersInfiniteQuery(filter, {selectFromResult: pickShownPages}),
+  );
   const placed = useAppSelector(placeOrders.selectPending);
   const cancels = useAppSelector(cancelOrder.selectPending);
   const stored = source.items;

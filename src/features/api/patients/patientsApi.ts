@@ -5,6 +5,7 @@ import type {DeviceList} from '../../saved/savedList';
 import {api} from '../api';
 import {deviceList} from '../deviceList';
 import {readTags} from '../tags';
+import {pickShown} from '../useSource';
 
 export const SEARCH_LIMIT = 30;
 
@@ -36,4 +37,8 @@ export const {usePatientSearchQuery, usePatientQuery} = patientsApi;
 
 /** Events keep the list current, so opening a screen sends no request. */
 export const usePatientListQuery = (skip = false) =>
-  patientsApi.usePatientListQuery(undefined, {skip, refetchOnMountOrArgChange: false});
+  patientsApi.usePatientListQuery(undefined, {
+    selectFromResult: pickShown,
+    skip,
+    refetchOnMountOrArgChange: false,
+  });

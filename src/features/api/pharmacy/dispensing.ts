@@ -11,7 +11,7 @@ import {
 } from '../prescriptions/prescriptionsApi';
 import {changeTags} from '../tags';
 import {useListedRecord} from '../useListedRecord';
-import {usePagedSource, useRecordSource} from '../useSource';
+import {pickShownPages, usePagedSource, useRecordSource} from '../useSource';
 
 export type Supply = {status?: 'dispensed'; notSupplied: string[]};
 export type CounterPrescription = Prescription & {isUnsent?: boolean};
@@ -42,7 +42,9 @@ const drawSupply = (
 };
 
 export const useCounterPrescriptions = (filter: {status: string; q?: string}) => {
-  const source = usePagedSource<Prescription>(usePrescriptionsInfiniteQuery(filter));
+  const source = usePagedSource<Prescription>(
+    usePrescriptionsInfiniteQuery(filter, {selectFromResult: pickShownPages}),
+  );
   const writes = useAppSelector(recordSupply.selectPending);
   const items = useMemo(
     () => source.items?.map(item => drawSupply(item, writes)),

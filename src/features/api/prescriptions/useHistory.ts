@@ -6,7 +6,7 @@ import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
 import {useReportViews} from '../audit/useReportViews';
 import {useListedRecord} from '../useListedRecord';
-import {usePagedSource, useRecordSource} from '../useSource';
+import {pickShownPages, usePagedSource, useRecordSource} from '../useSource';
 import {NO_RECORDS, useIsUnregistered} from '../visits/useIsUnregistered';
 import {
   prescriptionsApi,
@@ -57,7 +57,9 @@ const withCancel = (shown: ShownPrescription, cancels: QueuedCancels): ShownPres
 /** A patient's finalised prescriptions, newest first. `known` holds the queued ones even offline. */
 export const useHistory = (patientId: string) => {
   const skip = useIsUnregistered(patientId);
-  const source = usePagedSource<Prescription>(usePrescriptionsInfiniteQuery({patientId}, {skip}));
+  const source = usePagedSource<Prescription>(
+    usePrescriptionsInfiniteQuery({patientId}, {selectFromResult: pickShownPages, skip}),
+  );
   const finalised = useAppSelector(finalise.selectAll);
   const cancels = useAppSelector(cancelPrescription.selectPending);
   const stored = skip ? NO_RECORDS : source.items;
@@ -75,8 +77,8 @@ export const useHistory = (patientId: string) => {
 };
 
 /** Opening a patient's record counts as a view of their prescriptions, whichever tab shows. */
-export const useReportHistoryViews = (patientId: string) =>
-  useReportViews('prescription', patientId, useHistory(patientId).items);
+export const useReportHistoryViews = (patientId: string, {items}: ReturnType<typeof useHistory>) =>
+  useReportViews('prescription', patientId, items);
 
 export const useRunningCourses = (history: readonly ShownPrescription[]) => {
   const today = useToday();

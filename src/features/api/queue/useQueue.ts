@@ -8,13 +8,14 @@ import {useSend} from '../../outbox/useSend';
 import {useAppStore} from '../../redux/hooks';
 import {useToaster} from '../../toasts/useToaster';
 import {api} from '../api';
-import {useRecordSource} from '../useSource';
+import {pickShown, useRecordSource} from '../useSource';
 import type {ShownEntry} from './drawQueue';
 import {queueApi} from './queueApi';
 import {changeEntry, checkIn} from './queueWrites';
 
 /** How the read is going. The entries themselves come from the selectors. */
-export const useQueueSource = () => useRecordSource(queueApi.useQueueQuery());
+export const useQueueSource = () =>
+  useRecordSource(queueApi.useQueueQuery(undefined, {selectFromResult: pickShown}));
 
 /** Resolves with the entry, or with nothing while it waits to be sent. */
 export const useCheckIn = () => {

@@ -2,20 +2,24 @@ import type {Report} from '../../../../contract/schemas/reports';
 import {useAppSelector} from '../../redux/hooks';
 import {useReportViews} from '../audit/useReportViews';
 import {useListedRecord} from '../useListedRecord';
-import {usePagedSource, useRecordSource} from '../useSource';
+import {pickShownPages, usePagedSource, useRecordSource} from '../useSource';
 import {type ReportFilter, reportsApi, useReportQuery, useReportsInfiniteQuery} from './reportsApi';
 import {withdrawReport} from './reportWrites';
 
 export const isNewReport = (report: Report) => !report.seenByDoctor && !report.withdrawnAt;
 
 export const useReports = (filter: ReportFilter) => {
-  const source = usePagedSource<Report>(useReportsInfiniteQuery(filter));
+  const source = usePagedSource<Report>(
+    useReportsInfiniteQuery(filter, {selectFromResult: pickShownPages}),
+  );
   useReportViews('report', JSON.stringify(filter), source.items);
   return source;
 };
 
 export const useUnseenReportCount = (patientId: string) =>
-  usePagedSource<Report>(useReportsInfiniteQuery({patientId})).items?.filter(isNewReport).length;
+  usePagedSource<Report>(
+    useReportsInfiniteQuery({patientId}, {selectFromResult: pickShownPages}),
+  ).items?.filter(isNewReport).length;
 
 export const useReport = (id: string) => {
   const source = useListedRecord(

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 
 import type {ListedVisit} from '../../../../contract/schemas/visits';
 import {useAppSelector} from '../../redux/hooks';
-import {usePagedSource} from '../useSource';
+import {pickShown, pickShownPages, usePagedSource} from '../useSource';
 import {useIsUnregistered} from './useIsUnregistered';
 import {useOpenVisitsQuery, usePatientVisitsInfiniteQuery} from './visitsApi';
 import {finishVisit, saveVisitText, startVisit} from './visitWrites';
@@ -33,7 +33,9 @@ const useWithQueued = (known: readonly ListedVisit[] | undefined, patientId?: st
 
 export const usePatientVisits = (patientId: string) => {
   const skip = useIsUnregistered(patientId);
-  const source = usePagedSource<ListedVisit>(usePatientVisitsInfiniteQuery(patientId, {skip}));
+  const source = usePagedSource<ListedVisit>(
+    usePatientVisitsInfiniteQuery(patientId, {selectFromResult: pickShownPages, skip}),
+  );
   const known = useWithQueued(source.items, patientId);
   return useMemo(
     () => ({...source, items: skip || source.items ? known : undefined, known}),
@@ -43,7 +45,9 @@ export const usePatientVisits = (patientId: string) => {
 
 /** The signed-in doctor's visits that are not finished. */
 export const useOpenVisits = () => {
-  const visits = useWithQueued(useOpenVisitsQuery().currentData?.items);
+  const visits = useWithQueued(
+    useOpenVisitsQuery(undefined, {selectFromResult: pickShown}).currentData?.items,
+  );
   return useMemo(() => visits.filter(visit => visit.status === 'open'), [visits]);
 };
 

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 
 import {useAppSelector} from '../../redux/hooks';
+import {pickShown} from '../useSource';
 import {useIsUnregistered} from './useIsUnregistered';
 import {useVitalsQuery} from './visitsApi';
 import {recordVitals, removeVitals} from './visitWrites';
@@ -8,7 +9,7 @@ import {recordVitals, removeVitals} from './visitWrites';
 /** A patient's readings, newest first, with those still queued. */
 export const useVitals = (patientId: string) => {
   const skip = useIsUnregistered(patientId);
-  const known = useVitalsQuery(patientId, {skip}).currentData?.items;
+  const known = useVitalsQuery(patientId, {selectFromResult: pickShown, skip}).currentData?.items;
   const recorded = useAppSelector(recordVitals.selectPending);
   const removed = useAppSelector(removeVitals.selectPending);
 
@@ -21,6 +22,3 @@ export const useVitals = (patientId: string) => {
     return [...byId.values()].sort((a, b) => (a.takenAt < b.takenAt ? 1 : -1));
   }, [known, recorded, removed, patientId]);
 };
-
-export const useLastWeighing = (patientId: string) =>
-  useVitals(patientId).find(vitals => vitals.weightKg !== null);

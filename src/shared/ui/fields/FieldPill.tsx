@@ -1,12 +1,14 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import type {LucideIcon} from 'lucide-react-native';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import {colors} from '../../theme/colors';
 import {radii, sizes, space} from '../../theme/metrics';
 import {useEasing} from '../../theme/motion';
 import {Icon} from '../Icon';
+
+const BORDER_WIDTH = 2;
 
 type FieldPillProps = {
   icon?: LucideIcon;
@@ -16,36 +18,46 @@ type FieldPillProps = {
   children: ReactNode;
 };
 
-export const FieldPill = ({icon, isFocused, isInvalid, style, children}: FieldPillProps) => {
+// Apart from the input, so that a keystroke does not run the animation's set-up again.
+const Border = memo(({isFocused, isInvalid}: Pick<FieldPillProps, 'isFocused' | 'isInvalid'>) => {
   const easing = useEasing(['borderColor']);
-
   return (
     <Animated.View
       style={[
-        styles.pill,
-        icon && styles.withIcon,
+        StyleSheet.absoluteFill,
+        styles.border,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
         easing,
-        style,
-      ]}>
-      {icon && <Icon icon={icon} />}
-      {children}
-    </Animated.View>
+      ]}
+    />
   );
-};
+});
+
+export const FieldPill = ({icon, style, children, ...border}: FieldPillProps) => (
+  <View style={[styles.pill, icon && styles.withIcon, style]}>
+    <Border {...border} />
+    {icon && <Icon icon={icon} />}
+    {children}
+  </View>
+);
 
 const styles = StyleSheet.create({
   pill: {
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 2,
+    padding: BORDER_WIDTH,
     borderRadius: radii.control,
-    borderColor: colors.field,
     backgroundColor: colors.field,
   },
-  withIcon: {paddingLeft: space.gutter},
+  withIcon: {paddingLeft: BORDER_WIDTH + space.gutter},
+  border: {
+    borderWidth: BORDER_WIDTH,
+    borderRadius: radii.control,
+    borderColor: colors.field,
+    pointerEvents: 'none',
+  },
   focused: {borderColor: colors.focus},
   invalid: {borderColor: colors.danger},
 });

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../IconButton';
@@ -7,23 +8,20 @@ import {PillInput, type PillInputProps} from './PillInput';
 
 type SearchFieldProps = PillInputProps & {value: string; onChangeText: (text: string) => void};
 
-export const SearchField = (input: SearchFieldProps) => {
+const ClearButton = memo(({onChangeText}: Pick<SearchFieldProps, 'onChangeText'>) => {
   const {t} = useTranslation();
+  return <IconButton icon={X} label={t('actions.clear')} onPress={() => onChangeText('')} />;
+});
 
-  return (
-    <PillInput
-      role="searchbox"
-      icon={Search}
-      placeholder={input.label}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      trailing={
-        input.value !== '' && (
-          <IconButton icon={X} label={t('actions.clear')} onPress={() => input.onChangeText('')} />
-        )
-      }
-      {...input}
-    />
-  );
-};
+export const SearchField = (input: SearchFieldProps) => (
+  <PillInput
+    role="searchbox"
+    icon={Search}
+    placeholder={input.label}
+    autoCapitalize="none"
+    autoCorrect={false}
+    enterKeyHint="search"
+    trailing={input.value !== '' && <ClearButton onChangeText={input.onChangeText} />}
+    {...input}
+  />
+);

@@ -23,7 +23,7 @@ const ITEMS_AT_ONCE = {rows: 8, cards: 2};
 
 type DataListProps<Item> = {
   source: ListSource<Item>;
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, index: number) => string;
   renderRow: (item: Item, index: number) => ReactNode;
   empty: EmptyStateProps;
   /** `rows` joins the items into one white card; `cards` spaces items that draw their own. */

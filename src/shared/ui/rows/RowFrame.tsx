@@ -4,9 +4,12 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {colors} from '../../theme/colors';
 import {radii, space} from '../../theme/metrics';
 import {Tappable} from '../Tappable';
+import {useRecordPress} from './useRecordPress';
 
 export type RowProps = {
   onPress?: () => void;
+  /** Give it where rows are keyed by place, so that a row may change under a finger. */
+  recordId?: string;
   /** Buttons at the end of the row. They sit beside its own target, never inside it. */
   actions?: ReactNode;
   isSelected?: boolean;
@@ -18,6 +21,7 @@ type RowFrameProps = RowProps & {contentStyle: StyleProp<ViewStyle>; children: R
 
 export const RowFrame = ({
   onPress,
+  recordId,
   actions,
   isSelected,
   accessibilityLabel,
@@ -25,10 +29,11 @@ export const RowFrame = ({
   contentStyle,
   children,
 }: RowFrameProps) => {
+  const press = useRecordPress(recordId, onPress);
   const outerStyle = [isSelected && styles.selected, style];
   const bodyStyle = [styles.row, contentStyle, actions ? styles.besideActions : outerStyle];
   const body = onPress ? (
-    <Tappable aria-label={accessibilityLabel} onPress={onPress} style={bodyStyle}>
+    <Tappable aria-label={accessibilityLabel} {...press} style={bodyStyle}>
       {children}
     </Tappable>
   ) : (

@@ -1,14 +1,11 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 
 import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
 import type {Page} from '../../../../contract/schemas/common';
 import type {Medicine} from '../../../../contract/schemas/medicines';
-import {useAppSelector} from '../../redux/hooks';
 import type {RootState} from '../../redux/rootReducer';
-import {useRecordSource} from '../useSource';
-import {medicinesApi, useMedicineListQuery, useSafetyKnowledge} from './medicinesApi';
+import {medicinesApi, selectMedicineList, selectSafetyKnowledge} from './medicinesApi';
 import {addMedicine, editMedicine} from './medicineWrites';
 
 const selectSearched = createSelector(
@@ -21,18 +18,18 @@ const selectSearched = createSelector(
 );
 
 /**
- * The device's list, and the few medicines that lie over it: unsent additions and edits, and any
- * that a search of the server found first.
+ * The few medicines that lie over the device's list: unsent additions and edits, and any that a
+ * search of the server found first.
  */
-export const useMedicines = () => {
-  const source = useRecordSource(useMedicineListQuery());
-  const knowledge = useSafetyKnowledge();
-  const searched = useAppSelector(selectSearched);
-  const added = useAppSelector(addMedicine.selectPending);
-  const edited = useAppSelector(editMedicine.selectPending);
-  const list = source.data;
-
-  const overlay = useMemo(() => {
+export const selectMedicineOverlay = createSelector(
+  [
+    selectMedicineList,
+    selectSafetyKnowledge,
+    selectSearched,
+    addMedicine.selectPending,
+    editMedicine.selectPending,
+  ],
+  (list, knowledge, searched, added, edited) => {
     const byId = new Map(
       searched.filter(({id}) => !list?.byId.has(id)).map(found => [found.id, found]),
     );
@@ -48,7 +45,11 @@ export const useMedicines = () => {
       }
     }
     return byId;
-  }, [list, knowledge, searched, added, edited]);
+  },
+);
 
-  return {source, list, overlay};
-};
+/** Looks a medicine up on the device, with no request. Retired ones are found too. */
+export const selectFindMedicine = createSelector(
+  [selectMedicineList, selectMedicineOverlay],
+  (list, overlay) => (id: string) => overlay.get(id) ?? list?.byId.get(id),
+);

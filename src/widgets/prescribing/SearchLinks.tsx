@@ -1,0 +1,23 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../shared/ui/Button';
+
+type SearchLinksProps = {onAdd: () => void; onMore?: () => void};
+
+/** The ways on when the medicine is not among those found. */
+export const SearchLinks = memo(({onAdd, onMore}: SearchLinksProps) => {
+  const {t} = useTranslation('prescribing');
+  return (
+    <View style={styles.links}>
+      <Button variant="link" icon={Plus} label={t('medicine.add')} onPress={onAdd} />
+      {onMore && <Button variant="link" label={t('search.more')} onPress={onMore} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
+});
