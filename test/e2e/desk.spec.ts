@@ -122,6 +122,45 @@ test('the desk queues a known patient in three actions, and makes every move @ac
   await expect(page.getByText(/Away until \d/)).toBeHidden();
 });
 
+test('a long Waitlist draws rows as they near the screen, and a finger drags one past its edge', async ({
+  clinic,
+  openAs,
+}) => {
+  await queueUp(clinic, ...Array.from({length: 30}, (_, index) => `Patient ${index + 1}`));
+  const page = await openAs(clinic.desk, {path: 'waitlist', hasTouch: true, isMobile: true});
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', {type, touchPoints});
+  const readTokens = async () => (await readQueue(clinic)).map(({token}) => token);
+  const row = token => button(page, new RegExp(`^${token} Waiting`));
+  const dragFirstTo = async toY => {
+    const {x, y} = await page.getByTestId('drag-handle').first().boundingBox();
+    await touch('touchStart', {x: x + 20, y: y + 20});
+    await touch('touchMove', {x: x + 20, y: y + 50});
+    await touch('touchMove', {x: x + 20, y: toY});
+  };
+  await expect(row(1)).toBeVisible();
+  await expect(row(30)).toHaveCount(0);
+
+  await dragFirstTo(500);
+  await expect.poll(async () => (await row(1).boundingBox()).y).toBeGreaterThan(400);
+  await touch('touchCancel');
+  await expect.poll(async () => (await row(1).boundingBox()).y).toBeLessThan(200);
+
+  await dragFirstTo(760);
+  const [, second] = await readQueue(clinic);
+  await clinic.desk.patch(`/waitlist/${second.id}`, {status: 'no_show'});
+  await expect(row(30)).toBeInViewport({ratio: 1});
+  await expect
+    .poll(async () => (await row(1).boundingBox()).y - (await row(30).boundingBox()).y)
+    .toBeGreaterThan(40);
+  await touch('touchEnd');
+
+  await expect.poll(readTokens).toEqual([...Array.from({length: 28}, (_, index) => index + 3), 1]);
+  await expect(waitingRows(page).last()).toContainText('Patient 1Position 29');
+  await expect(row(1)).toBeInViewport();
+});
+
 test('offline, a doctor registers, checks in and opens a patient, who gets a token later', async ({
   clinic,
   openAs,

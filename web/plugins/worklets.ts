@@ -6,7 +6,7 @@ import type {Plugin} from 'vite';
 
 const SOURCE_FILE = /\.(m?js|tsx?)$/;
 const OTHER_LIBRARY =
-  /node_modules\/(?!@gorhom|react-native-(reanimated|worklets|gesture-handler|sortables))/;
+  /node_modules\/(?!@gorhom|react-native-(reanimated|worklets|gesture-handler))/;
 const HAS_WORKLET =
   /['"]worklet['"]|\buse(Animated[A-Z]\w+|DerivedValue|FrameCallback|\w+Gesture)\(|\bGesture\./;
 

@@ -1,8 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import {selectLines} from '../../features/api/queue/selectQueue';
@@ -16,10 +15,12 @@ import {EmptyState} from '../../shared/ui/EmptyState';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
+import {useScroller} from '../../shared/ui/reorder/useScroller';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {DoctorColumn} from '../../widgets/queue/DoctorColumn';
+import {ENTRY_ROW_HEIGHT} from '../../widgets/queue/EntryRow';
 
 const MIN_COLUMN_WIDTH = 320;
 
@@ -31,9 +32,15 @@ export const WaitlistScreen = () => {
   const source = useQueueSource();
   const getStarted = useGetStartedAction();
   const lines = useAppSelector(selectLines);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const {scroller, onScroll, reach} = useScroller();
   const [isDragging, setIsDragging] = useState(false);
   const refreshControl = useRefreshControl(source.refresh, !isDragging);
+
+  // On a phone each column stands under those before it.
+  const reachOf = (column: number) => {
+    const above = isWide ? [] : lines.slice(0, column).flatMap(({waiting}) => waiting);
+    return Math.max(reach - above.length * ENTRY_ROW_HEIGHT, 0);
+  };
 
   return (
     <Screen
@@ -42,8 +49,10 @@ export const WaitlistScreen = () => {
       actions={<NoticeBell />}
       width="full">
       <GestureHandlerRootView>
-        <Animated.ScrollView
-          ref={scrollRef}
+        <ScrollView
+          ref={scroller.view}
+          onScroll={onScroll}
+          scrollEventThrottle={1}
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}>
           {source.data === undefined ? (
@@ -60,19 +69,20 @@ export const WaitlistScreen = () => {
                 />
               )}
               <View style={[styles.columns, isWide && styles.sideBySide]}>
-                {lines.map(line => (
+                {lines.map((line, index) => (
                   <DoctorColumn
                     key={line.doctorId}
                     line={line}
-                    scrollRef={scrollRef}
-                    onDraggingChange={setIsDragging}
+                    scroller={scroller}
+                    reach={reachOf(index)}
+                    onHoldChange={setIsDragging}
                     style={isWide && styles.column}
                   />
                 ))}
               </View>
             </>
           )}
-        </Animated.ScrollView>
+        </ScrollView>
       </GestureHandlerRootView>
     </Screen>
   );

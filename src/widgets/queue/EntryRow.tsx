@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 
@@ -9,10 +8,13 @@ import type {ShownEntry} from '../../features/api/queue/drawQueue';
 import {useIsOffline} from '../../features/redux/hooks';
 import type {Tone} from '../../shared/theme/colors';
 import {IconButton} from '../../shared/ui/IconButton';
+import {DragHandle} from '../../shared/ui/reorder/DragHandle';
 import {TimelineRow} from '../../shared/ui/rows/TimelineRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {MinutesSince, PlaceInLine} from './EntryTimes';
+
+export const ENTRY_ROW_HEIGHT = 80;
 
 const STATUS_TONES: Record<WaitStatus, Tone> = {
   waiting: 'accent',
@@ -30,13 +32,13 @@ type EntryRowProps = {
   /** For a waiting entry, with the start of the consultation under way. */
   peopleAhead?: number;
   calledAt?: string | null;
-  handle?: ReactNode;
+  hasHandle?: boolean;
   onPress: (entry: ShownEntry) => void;
   onMore: (entryId: string) => void;
 };
 
 export const EntryRow = memo(
-  ({entry, peopleAhead, calledAt, handle, onPress, onMore}: EntryRowProps) => {
+  ({entry, peopleAhead, calledAt, hasHandle, onPress, onMore}: EntryRowProps) => {
     const {t} = useTranslation('queue');
     const {status, patient, joiningKey} = entry;
     const since = status === 'waiting' ? entry.joinedAt : entry.calledAt;
@@ -71,7 +73,7 @@ export const EntryRow = memo(
         onPress={() => onPress(entry)}
         actions={
           <>
-            {handle}
+            {hasHandle && <DragHandle rowId={entry.id} />}
             <IconButton
               icon={EllipsisVertical}
               label={t('actionsFor', {name: patient.name})}
