@@ -9,6 +9,13 @@ import {worklets} from './plugins/worklets.ts';
 
 const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
+// Each takes all that it imports. Split by use alone, a first screen waits for some fifty files.
+const FIRST_DOWNLOADS = [
+  {name: 'start', tags: ['$initial' as const]},
+  {name: 'visitor', test: /(WaysIn|SignIn|TokenLink)Screen/},
+  {name: 'queue', test: /(Queue|Waitlist)Screen/},
+];
+
 export default defineConfig({
   root: fromHere('.'),
   base: '/app/',
@@ -32,5 +39,6 @@ export default defineConfig({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1800,
+    rolldownOptions: {output: {codeSplitting: {groups: FIRST_DOWNLOADS}}},
   },
 });
