@@ -28,5 +28,6 @@ export const moveFocusBetweenScreens = () => {
     }
     target?.focus({preventScroll: true});
   };
-  rootNavigation.addListener('state', () => requestAnimationFrame(moveFocus));
+  // Only once the new screen has been painted, since focusing lays the page out again.
+  rootNavigation.addListener('state', () => requestAnimationFrame(() => setTimeout(moveFocus)));
 };

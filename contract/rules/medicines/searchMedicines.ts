@@ -7,6 +7,7 @@ type Searchable = Pick<Medicine, 'name' | 'synonyms'> &
 /** The positions of the entries that hold a word: first in the name, in the name, or elsewhere. */
 type Postings = {word: string; sound?: string; places: [number[], number[], number[]]};
 
+const PLACES = [0, 1, 2] as const;
 const PLACE_SCORES = [30, 16, 14] as const;
 const SCORES = {whole: 60, start: 50, sound: 25, slip: 12, twoSlips: 1};
 const OWN_MEDICINE_BONUS = 2;
@@ -113,30 +114,31 @@ export const createMedicineSearch = <Entry extends Searchable>(entries: readonly
       leanings.push(leaningOf(entry));
     });
 
+  // Plain loops: a first letter matches thousands of entries, and this runs on each keystroke.
   const scoreTerm = (term: string) => {
     const scores = new Uint8Array(entries.length);
-    const matched: number[] = [];
     for (const {postings, score} of matchWords(term, byInitial)) {
-      PLACE_SCORES.forEach((placeScore, place) =>
-        postings.places[place]?.forEach(at => {
-          if (!scores[at]) {
-            matched.push(at);
-          }
-          scores[at] = Math.max(scores[at] ?? 0, score + placeScore);
-        }),
-      );
+      for (const place of PLACES) {
+        for (const at of postings.places[place]) {
+          scores[at] = Math.max(scores[at] ?? 0, score + PLACE_SCORES[place]);
+        }
+      }
     }
-    return {scores, matched};
+    return scores;
   };
 
   const rank = (terms: string[], limit: number) => {
-    const scored = terms.map(scoreTerm);
+    const [first = [], ...others] = terms.map(scoreTerm);
     const byScore: Entry[][] = [];
-    for (const at of new Uint32Array(scored[0]?.matched ?? []).sort()) {
-      const entry = entries[at];
-      if (entry && scored.every(({scores}) => scores[at])) {
-        const total = scored.reduce((sum, {scores}) => sum + (scores[at] ?? 0), leanings[at] ?? 0);
-        const equals = (byScore[total] ??= []);
+    for (let at = 0; at < first.length; at += 1) {
+      let total = first[at] ?? 0;
+      for (let term = 0; total > 0 && term < others.length; term += 1) {
+        const next = others[term]?.[at];
+        total = next ? total + next : 0;
+      }
+      const entry = total > 0 && entries[at];
+      if (entry) {
+        const equals = (byScore[total + (leanings[at] ?? 0)] ??= []);
         if (equals.length < limit) {
           equals.push(entry);
         }

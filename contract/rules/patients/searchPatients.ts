@@ -7,13 +7,16 @@ type Index = {keys: string[]; places: Map<string, number[]>};
 
 const INDEXED_LETTERS = 3;
 
-const knownKeys = new WeakMap<Listed, string>();
+const knownKeys = new WeakMap<Listed, {keys: string; beginnings: string[]}>();
 const knownLists = new WeakMap<readonly Listed[], Index>();
 
-const keysOf = (patient: Listed) => {
-  const keys = knownKeys.get(patient) ?? (patient.mergedIntoId ? '' : searchKeysOf(patient));
-  knownKeys.set(patient, keys);
-  return keys;
+const beginningOf = (key: string) => key.slice(0, INDEXED_LETTERS);
+
+const learnKeys = (patient: Listed) => {
+  const keys = patient.mergedIntoId ? '' : searchKeysOf(patient);
+  const known = {keys, beginnings: keys.split(' ').slice(1).map(beginningOf)};
+  knownKeys.set(patient, known);
+  return known;
 };
 
 /** Indexes `count` more of a list, ahead of the first keystroke. A search indexes what is left. */
@@ -21,12 +24,11 @@ export const indexPatients = (patients: readonly Listed[], count = patients.leng
   const index: Index = knownLists.get(patients) ?? {keys: [], places: new Map()};
   knownLists.set(patients, index);
   for (const patient of patients.slice(index.keys.length, index.keys.length + count)) {
-    const keys = keysOf(patient);
-    for (const key of keys.split(' ').slice(1)) {
-      const beginning = key.slice(0, INDEXED_LETTERS);
-      const places = index.places.get(beginning) ?? [];
-      index.places.set(beginning, places);
-      places.push(index.keys.length);
+    const {keys, beginnings} = knownKeys.get(patient) ?? learnKeys(patient);
+    for (const beginning of beginnings) {
+      if (!index.places.get(beginning)?.push(index.keys.length)) {
+        index.places.set(beginning, [index.keys.length]);
+      }
     }
     index.keys.push(keys);
   }
@@ -35,7 +37,7 @@ export const indexPatients = (patients: readonly Listed[], count = patients.leng
 
 const markCandidates = (index: Index, starts: string[]) => {
   const isCandidate = new Uint8Array(index.keys.length);
-  const beginnings = starts.map(start => start.trim().slice(0, INDEXED_LETTERS));
+  const beginnings = starts.map(start => beginningOf(start.trim()));
   index.places.forEach((places, indexed) => {
     if (beginnings.some(beginning => indexed.startsWith(beginning))) {
       places.forEach(place => (isCandidate[place] = 1));

@@ -13,7 +13,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {PatientRow} from './PatientRow';
 
-const SHOWN_WHILE_TYPING = 8;
+const SHOWN_WHILE_TYPING = 6;
 
 type PatientPickerProps = {
   onPick: (patient: Patient) => void;

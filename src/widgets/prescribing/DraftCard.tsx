@@ -10,7 +10,6 @@ import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppDispatch, useAppSelector, useIsOffline} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
-import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
@@ -61,10 +60,8 @@ export const DraftCard = memo(({subject, check}: DraftCardProps) => {
       )}
       <DraftItems subject={subject} items={items} check={check} held={refused?.warnings} />
       <View style={[styles.choices, isEmpty && styles.hidden]}>
-        <AfterPaint>
-          <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
-          <SaveAsGroupButton subject={subject} />
-        </AfterPaint>
+        <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
+        <SaveAsGroupButton subject={subject} />
       </View>
     </GroupedCard>
   );

@@ -37,11 +37,10 @@ export const DraftItems = ({subject, items, check, held}: DraftItemsProps) => {
     [read, write],
   );
   // Rows are drawn first and their notes a moment later. Finalise runs the checks for itself.
-  const checkedItems = useDeferredValue(items);
-  const {warnings, notes} = useMemo(
-    () => check.run(checkedItems, held),
-    [check, checkedItems, held],
+  const runCheck = useDeferredValue(
+    useCallback(() => check.run(items, held), [check, items, held]),
   );
+  const {warnings, notes} = runCheck();
   const starterMark = t('draft.starterDose');
 
   const renderItem = (item: PrescriptionItem) => {

@@ -10,6 +10,7 @@ import {useAllergenTest} from '../../features/api/medicines/useAllergenTest';
 import {useMedicineSearch} from '../../features/api/medicines/useMedicineSearch';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Announcer} from '../../shared/ui/Announcer';
 import {Card} from '../../shared/ui/Card';
 import {SearchField} from '../../shared/ui/fields/SearchField';
@@ -128,11 +129,13 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
               action={{label: t('common:actions.retry'), onPress: retry}}
             />
           )}
-          <SearchLinks
-            onAdd={handleAdd}
-            onMore={medicines.length > limit && limit < RESULTS_EXPANDED ? handleMore : undefined}
-          />
-          <Announcer text={results[highlighted]?.name ?? ''} />
+          <AfterPaint>
+            <SearchLinks
+              onAdd={handleAdd}
+              onMore={medicines.length > limit && limit < RESULTS_EXPANDED ? handleMore : undefined}
+            />
+            <Announcer text={results[highlighted]?.name ?? ''} />
+          </AfterPaint>
         </View>
       )}
       {isAdding && (

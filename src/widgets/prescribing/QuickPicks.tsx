@@ -20,6 +20,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
 import {radii, sizes, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {IconDisc} from '../../shared/ui/IconDisc';
@@ -107,14 +108,14 @@ export const QuickPicks = memo(
           </>
         )}
         {frequent.length > 0 ? (
-          <>
+          <AfterPaint>
             <Caption text={t('picks.frequent')} />
             {lines.map((line, index) => (
               <ChipRow key={index} isSingleLine>
                 {line.map(renderMedicine)}
               </ChipRow>
             ))}
-          </>
+          </AfterPaint>
         ) : (
           <Text variant="small" tone="secondary" style={styles.caption}>
             {t('picks.none')}

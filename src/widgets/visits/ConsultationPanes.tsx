@@ -107,13 +107,15 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
             {header}
             {picker}
           </View>
-          {draft}
-          <FinalisedInVisit visitId={visit.id} history={history} />
+          <AfterPaint>
+            {draft}
+            <FinalisedInVisit visitId={visit.id} history={history} />
+          </AfterPaint>
         </FormFrame>
       ) : (
         <RecordPane {...record} header={header} />
       )}
-      {actions}
+      <AfterPaint>{actions}</AfterPaint>
     </>
   );
 });

@@ -33,6 +33,10 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     isSaved: boolean,
     known?: SavedReply,
   ) => {
+    if (known) {
+      // Starting a request takes long enough to hold back the screen that asked for it.
+      await pause();
+    }
     const {status, data, etag} = await http({...request, etag: known?.etag}).catch(error => {
       if (error.status === 403 && known) {
         recent.delete(name);

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
@@ -23,11 +24,11 @@ export const useDraftCheck = (
   return useMemo(() => {
     const grounds = {patient: {dob, allergies, weightKg}, today, runningCourses, findMedicine};
     /** `held` are the server's warnings: it may know of what this device has not heard of yet. */
-    const run = (items: PrescriptionItem[], held: Warning[] = []) => {
+    const run = weakMapMemoize((items: PrescriptionItem[], held: Warning[] = []) => {
       const found = knowledge && checkPrescription({...grounds, items, knowledge});
       const byKey = new Map([...(found?.warnings ?? []), ...held].map(each => [each.key, each]));
       return {warnings: [...byKey.values()], notes: found?.notes ?? []};
-    };
+    });
     return {run, isComplete};
   }, [dob, allergies, weightKg, today, runningCourses, findMedicine, knowledge, isComplete]);
 };

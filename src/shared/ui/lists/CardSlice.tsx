@@ -25,9 +25,10 @@ export const CardSlice = ({isFirst, isLast, caption, children}: CardSliceProps) 
 
 const styles = StyleSheet.create({
   caption: {paddingBottom: radii.card, marginBottom: -radii.card, backgroundColor: colors.field},
-  slice: {overflow: 'hidden', backgroundColor: colors.surface},
-  first: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+  slice: {backgroundColor: colors.surface},
+  first: {overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
   last: {
+    overflow: 'hidden',
     marginBottom: space.md,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
