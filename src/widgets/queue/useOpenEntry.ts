@@ -1,6 +1,7 @@
 import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsApi';
 import type {ShownEntry} from '../../features/api/queue/drawQueue';
 import {changeEntry, checkIn} from '../../features/api/queue/queueWrites';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
@@ -8,6 +9,7 @@ import {newVisitWrite} from '../../features/api/visits/useStartVisit';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
 import {enqueueTogether} from '../../features/outbox/outboxActions';
 import {useAppStore} from '../../features/redux/hooks';
+import type {AppThunk} from '../../features/redux/rootReducer';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 
@@ -19,6 +21,17 @@ const openingWrite = (
   joiningKey
     ? checkIn({id, doctorId, patientId, patient, date, visitId})
     : changeEntry({id, name: patient.name, change: {status: 'in_consultation', visitId}});
+
+// Only the next patient's history is held ready. One who has no code yet has no history either.
+const readHistoryAhead =
+  ({patientId, patient}: ShownEntry): AppThunk =>
+  dispatch => {
+    if (patient.code !== '') {
+      void dispatch(
+        prescriptionsApi.endpoints.prescriptions.initiate({patientId}, {subscribe: false}),
+      );
+    }
+  };
 
 const showConsultation = ({visitId, patientId}: Pick<ShownEntry, 'visitId' | 'patientId'>) => {
   if (visitId) {
@@ -38,6 +51,7 @@ export const useOpenEntry = () => {
     async (entry: ShownEntry) => {
       const current = selectOwnLine(store.getState())?.current;
       if (!current) {
+        store.dispatch(readHistoryAhead(entry));
         const visit = newVisitWrite(store.getState(), entry.patientId, entry.patient.name);
         const visitId = entry.visitId ?? visit.input.id;
         const opening = openingWrite(entry, visitId);

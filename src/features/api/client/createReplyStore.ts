@@ -7,6 +7,8 @@ import type {ApiRequest, Http} from './request';
 const PREFIX = 'reply';
 /** On a good connection the answer comes first, and nothing stale is ever drawn. */
 const HEAD_START_MS = 50;
+/** A disk that is busy saving a long list must not keep the server from being asked. */
+const DISK_PATIENCE_MS = 300;
 const JUST_NOW_MS = 2000;
 const MAX_IN_MEMORY = 400;
 const MAX_ON_DEVICE = 1500;
@@ -38,7 +40,7 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
       await pause();
     }
     const {status, data, etag} = await http({...request, etag: known?.etag}).catch(error => {
-      if (error.status === 403 && known) {
+      if (error.status === 403) {
         recent.delete(name);
         void cache.remove([name]);
       }
@@ -52,21 +54,31 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     return {data: reply.data, isFromDevice: false};
   };
 
+  const readFromDisk = async (name: string) => {
+    const [reply] = await cache.read<SavedReply>([name]);
+    return reply;
+  };
+
   const read = async (request: ApiRequest, {isSaved, isShown}: ReadOptions) => {
     const name = PREFIX + axios.getUri({url: request.path, params: request.params});
-    const known =
-      recent.get(name) ?? (isSaved ? (await cache.read<SavedReply>([name]))[0] : undefined);
+    const onDisk = isSaved && !recent.has(name) ? readFromDisk(name) : undefined;
+    const known = onDisk
+      ? ((await Promise.race([onDisk, pause(DISK_PATIENCE_MS)])) ?? undefined)
+      : recent.get(name);
     if (known && !recent.has(name)) {
       remember(name, known);
     }
     const answer = fetchReply(name, request, isSaved, known);
-    if (isShown || !known || !isSaved) {
+    if (isShown || !isSaved) {
       return answer;
     }
-    const saved = {data: known.data, isFromDevice: true};
+    const fallBack = async () => {
+      const saved = known ?? (await onDisk);
+      return saved ? {data: saved.data, isFromDevice: true} : answer;
+    };
     return Promise.race([
-      answer.catch(error => (error.status === 403 ? Promise.reject(error) : saved)),
-      pause(HEAD_START_MS).then(() => saved),
+      answer.catch(error => (error.status === 403 ? Promise.reject(error) : fallBack())),
+      pause(HEAD_START_MS).then(fallBack),
     ]);
   };
 
