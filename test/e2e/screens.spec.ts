@@ -1,6 +1,8 @@
 import {accountSteps, newPhone} from '../server/accounts/accountSteps';
+import {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
 import {addCase, fillClinic} from '../support/fillClinic';
 import {readScreenPlanner} from '../support/readScreenPlanner';
+import {MAX_KILOBYTES, weighScripts} from '../support/weighScripts';
 import {expect, expectAccessible, test} from './fixtures';
 
 const SMALL_PHONE = {viewport: {width: 360, height: 740}, reducedMotion: 'reduce'};
@@ -151,4 +153,12 @@ test('a broken link says so, and Back leads home from it', async ({openAs}) => {
 
   await page.goto('prescriptions');
   await expect(page).toHaveURL('queue');
+});
+
+test('a visitor reaches sign-in within the budget for JavaScript', async ({openAs}) => {
+  const page = await openAs(null, {path: 'sign-in'});
+  await expect(page.getByLabel('Password', {exact: true})).toBeVisible();
+  const kilobytes = await weighScripts(page, BROWSER_APP_FOLDER);
+  expect(kilobytes).toBeGreaterThan(0);
+  expect(kilobytes).toBeLessThanOrEqual(MAX_KILOBYTES);
 });

@@ -1,0 +1,16 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {gzipSync} from 'node:zlib';
+import type {Page} from '@playwright/test';
+
+/** The most that a visitor may have to fetch to reach sign-in or a token link. */
+export const MAX_KILOBYTES = 500;
+
+const SCRIPTS_FETCHED = `performance.getEntriesByType('resource')
+  .map(({name}) => new URL(name).pathname).filter(path => path.endsWith('.js'))`;
+
+/** The gzipped kilobytes of JavaScript that a page has fetched so far. */
+export const weighScripts = async (page: Page, webFolder: string) =>
+  [...new Set(await page.evaluate<string[]>(SCRIPTS_FETCHED))]
+    .map(path => gzipSync(readFileSync(join(webFolder, path.slice('/app'.length)))).length)
+    .reduce((sum, bytes) => sum + bytes / 1000, 0);
