@@ -14,7 +14,7 @@ import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {MinutesSince, PlaceInLine} from './EntryTimes';
 
-export const ENTRY_ROW_HEIGHT = 80;
+export const ENTRY_ROW_HEIGHT = 76;
 
 const STATUS_TONES: Record<WaitStatus, Tone> = {
   waiting: 'accent',
