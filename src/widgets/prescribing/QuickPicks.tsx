@@ -111,7 +111,7 @@ export const QuickPicks = memo(
           <AfterPaint>
             <Caption text={t('picks.frequent')} />
             {lines.map((line, index) => (
-              <ChipRow key={index} isSingleLine>
+              <ChipRow key={index} role="group" aria-label={t('picks.frequent')} isSingleLine>
                 {line.map(renderMedicine)}
               </ChipRow>
             ))}
