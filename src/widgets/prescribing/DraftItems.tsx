@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
