@@ -28,7 +28,7 @@ afterEach(() => jest.useRealTimers());
 test('a group is added once with no request, then finalised, and the visit finished', async () => {
   const {api, sent} = await openConsultation({allergies: []});
   expect(await screen.findByText('Allergies: None known')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Finalise'})).toBeDisabled();
+  expect(await screen.findByRole('button', {name: 'Finalise'})).toBeDisabled();
 
   await press('Fever');
   FEVER.forEach(name => expect(screen.getByText(name)).toBeOnTheScreen());

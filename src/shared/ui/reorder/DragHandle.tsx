@@ -22,6 +22,7 @@ export const DragHandle = memo(({rowId}: {rowId: string}) => {
     // It takes the touch at once, before the scroll view around it can.
     minDistance: 0,
     disableReanimated: true,
+    testID: rowId,
     onBegin: ({absoluteY}) => listener.current?.move(absoluteY),
     onActivate: ({absoluteY}) => listener.current?.grab(rowId, absoluteY),
     onUpdate: ({absoluteY}) => listener.current?.move(absoluteY),
