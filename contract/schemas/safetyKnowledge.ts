@@ -1,8 +1,19 @@
 import * as z from 'zod';
 
+import {MEDICINE_ROUTES} from './medicines';
+
 const names = z.array(z.string());
 const severitySchema = z.enum(['block', 'note']);
 const limit = z.number().positive().optional();
+
+/** The shortest usual gap between doses of a long-acting form, optionally from a given dose up. */
+const intervalSchema = z.object({
+  route: z.enum(MEDICINE_ROUTES).optional(),
+  fromDose: limit,
+  leastDays: z.number().positive(),
+  /** A course no longer than this may have its doses closer together. */
+  loadingDays: limit,
+});
 
 export const ingredientSchema = z.object({
   name: z.string().min(1),
@@ -16,6 +27,8 @@ export const ingredientSchema = z.object({
   maxOngoing: limit,
   maxDose: limit,
   childMaxDailyPerKg: limit,
+  /** The first that fits applies. */
+  intervals: z.array(intervalSchema).optional(),
 });
 
 export const drugClassSchema = z.object({

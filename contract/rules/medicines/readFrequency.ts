@@ -35,7 +35,11 @@ const HOURLY = new RegExp(
 const TIMES = new RegExp(`${RANGE} ?(?:(?:times?|doses?|x)\\b(?! ?\\d)|बार|(?=/ ?day))`);
 const TIMES_A_WEEK =
   /(\d+) ?(?:times?|x|days?) ?(?:an?|per|in a|every|each|\/)? ?(?:week(?:ly)?|wk)\b/;
-const EVERY_PERIOD = /(?:1 times )?\b(?:every|q|in) ?(\d+) ?(d|days?|w|wks?|weeks?|months?)\b/;
+// "Once in 2 weeks" is an interval, and "review in 2 weeks" is not.
+const EVERY_PERIOD =
+  /(?:1 times )?\b(?:every|q|(?<=^ *|(?:times?|doses?|\d) )in) ?(\d+) ?(d|days?|w|wks?|weeks?|months?)\b/;
+// "3 weekly" can be meant two ways, so it stays among the words that were not understood.
+const PERIODS_APART = /^([3-9]|\d\d)[ -]?(weekly|monthly)\b/;
 const WEEKDAY =
   /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?|mon|tues?|wed|thu|thurs|fri|sat|sun)\b/g;
 
@@ -46,6 +50,8 @@ const INTERVALS: [RegExp, number][] = [
     7,
   ],
   [/\bmonthly\b|(times an?|times in a|\bper|\bevery|\beach|\/) ?month\b|महीने में/, 30],
+  [/^(1 times )?quarterly\b/, 90],
+  [/^(1 times )?(yearly|annually)\b|(times an?|times in a|times per|^every) year\b/, 365],
   [/\b(alt|alternate|every other|every second) (days?|nights?)\b|\b(qod|eod)\b/, 2],
 ];
 
@@ -91,7 +97,7 @@ const readEveryDays = ({take, peek}: Reader) => {
   if (timesAWeek > 0) {
     return 7 / timesAWeek;
   }
-  const [, count, period = ''] = take(EVERY_PERIOD) ?? [];
+  const [, count, period = ''] = take(EVERY_PERIOD) ?? peek(PERIODS_APART) ?? [];
   if (Number(count) > 0) {
     return Number(count) * ({w: 7, m: 30}[period.charAt(0)] ?? 1);
   }
@@ -170,7 +176,8 @@ export const readFrequency = remember((text): Frequency | null => {
     return null;
   }
   const isContradictory = (saysOnce && isRepeated) || (isDaily && everyDays !== undefined);
-  const isApproximate = /\d ?month/.test(folded) || (SLOT_PATTERN.test(folded) && !count?.slots);
+  const isApproximate =
+    /\d ?month|quarter|year|annual/.test(folded) || (SLOT_PATTERN.test(folded) && !count?.slots);
   return {
     ...(count ?? exactly(1)),
     everyDays: everyDays ?? 1,

@@ -70,12 +70,42 @@ const isOngoing = ({item, schedule}: Exposure) =>
   !schedule.frequency.isSingleDose &&
   !isStepped(item);
 
+/** A dose that cannot be read is taken to be one of the product. */
+const amountAtOnce = ({contents, schedule}: Exposure, ingredient: Ingredient, size?: number) =>
+  size
+    ? size * schedule.single
+    : (contents.ingredients.find(({name}) => name === ingredient.name)?.amount ?? 0);
+
+const checkInterval = (
+  exposure: Exposure,
+  ingredient: Ingredient,
+  size: number | undefined,
+): DoseFinding | undefined => {
+  const {item, contents, schedule} = exposure;
+  const {frequency, dose} = schedule;
+  const takenBy = dose?.unit === 'patch' ? 'patch' : contents.route;
+  const interval = ingredient.intervals?.find(
+    ({route = takenBy, fromDose = 0}) =>
+      route === takenBy &&
+      amountAtOnce(exposure, ingredient, size) * ROUNDING_ALLOWANCE >= fromDose,
+  );
+  if (!interval || !frequency?.isCounted || frequency.isSingleDose) {
+    return undefined;
+  }
+  const gapDays = frequency.everyDays / frequency.mostPerDay;
+  const isRepeated = item.days > Math.max(gapDays, interval.loadingDays ?? 0);
+  return isRepeated && gapDays * ROUNDING_ALLOWANCE < interval.leastDays
+    ? {severity: 'block', rule: 'repeatedTooSoon', values: {}}
+    : undefined;
+};
+
 const checkWeekly = (
-  {item, contents, schedule}: Exposure,
+  exposure: Exposure,
   ingredient: Ingredient,
   size: number | undefined,
   knowledge: SafetyKnowledge,
 ): DoseFinding | 'weekly' | undefined => {
+  const {item, contents, schedule} = exposure;
   const rule = knowledge.weekly.find(entry => entry.ingredient === ingredient.name);
   if (!rule) {
     return undefined;
@@ -87,8 +117,7 @@ const checkWeekly = (
   if (rule.isInjectionOnly && !isInjected) {
     return undefined;
   }
-  const strength = contents.ingredients.find(({name}) => name === ingredient.name)?.amount ?? 0;
-  if (rule.fromDose && (size ? size * schedule.single : strength) < rule.fromDose) {
+  if (rule.fromDose && amountAtOnce(exposure, ingredient, size) < rule.fromDose) {
     return undefined;
   }
   const {everyDays = 1, isSingleDose = false} = schedule.frequency ?? {};
@@ -117,8 +146,9 @@ const checkSubstance = (
   const unit = UNIT_LABELS[ingredient.unit];
   const size = perDoseUnit && perDoseUnit / (toAmount(1, ingredient.unit)?.amount ?? 1);
   const weekly = checkWeekly(exposure, ingredient, size, knowledge);
-  if (weekly) {
-    return weekly === 'weekly' ? undefined : weekly;
+  const tooSoon = checkInterval(exposure, ingredient, size);
+  if (weekly || tooSoon) {
+    return typeof weekly === 'object' ? weekly : tooSoon;
   }
   const notRead: DoseFinding | undefined =
     maxDaily && item.dose.trim() ? {severity: 'note', rule: 'doseNotRead', values: {}} : undefined;
@@ -147,7 +177,7 @@ const checkSubstance = (
   );
 };
 
-/** Daily and single maxima, children's limits, and weekly medicines written daily. */
+/** Daily and single maxima, children's limits, and long-acting medicines written too often. */
 export const checkDose = (
   exposure: Exposure,
   body: Body,

@@ -67,6 +67,9 @@ test.each([
   'TDS x 1 week',
   'daily weekly',
   'every 3 months',
+  '3 weekly',
+  'quarterly',
+  'once a year',
   '1-1-1-1-2',
 ])('the frequency "%s" is left as written, since rewording could lose something', text => {
   expect(describeFrequency(text, 'hi')).toBe(text);

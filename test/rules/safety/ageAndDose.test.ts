@@ -94,6 +94,7 @@ describe('doses', () => {
     'Uprise D3 60K; 1 cap; 0-0-1',
     'Ozempic; 0.5 mg; daily',
     'Methotrexate; 7.5 mg; Mon-Fri',
+    'Methotrexate; 7.5 mg; OD, review in 2 weeks',
     'Atorvastatin 80 mg; 1 po; 1/0/1',
   ])('%s blocks', written => {
     expect(kindsOf(prescribe([written]))).toEqual(['dose']);
@@ -143,5 +144,52 @@ describe('doses', () => {
     expect(rulesOf(prescribe(['Paracetamol; 1-2 tablets; q4-6h']).notes)).toEqual([
       'mayPassDailyMaximum',
     ]);
+  });
+});
+
+describe('long-acting medicines', () => {
+  const rulesFor = written => rulesOf(prescribe([written]).warnings);
+
+  test.each([
+    'Buprenorphine 10 mcg/hour; 1 patch; daily; 28',
+    'Buprenorphine 10 mcg/hour; 1 patch; twice a week; 28',
+    'Buprenorphine 10 mcg/hour; apply; 0-0-1; 3',
+    'Butrans; 1 patch; OD; 28',
+    'Fentanyl 25 mcg/hour; 1 patch; daily; 15',
+    'Estradiol 50 mcg patch; 1 patch; OD; 28',
+    'Clonidine patch; 1 patch; alternate days; 28',
+    'Dulaglutide; 1.5 mg; twice a week; 28',
+    'Risedronate 35 mg; 1 tablet; twice a week; 28',
+    'Mefloquine; 1 tablet; twice a week; 28',
+    'Ibandronate; 1 tablet; weekly; 28',
+    'Actonel 150 mg tablet; 1 tablet; every Sunday; 28',
+    'Zoledronic acid 5 mg infusion; 5 mg; monthly; 90',
+    'Medroxyprogesterone 150 mg/ml; 1 ml; monthly; 90',
+    'Benzathine benzylpenicillin; 1 vial; OD; 5',
+    'Haloperidol decanoate 50 mg/ml injection; 1 ml; daily; 30',
+  ])('%s is repeated too soon', written => {
+    expect(rulesFor(written)).toEqual(['repeatedTooSoon']);
+  });
+
+  test.each([
+    'Buprenorphine 10 mcg/hour; 1 patch; weekly; 28',
+    'Buprenorphine 10 mcg/hour; 1 patch; 1-0-0; 28; every Sunday',
+    'Buprenorphine 35 mcg/hour patch; 1 patch; twice a week; 28',
+    'Subutex 2 mg tablet; 1 tablet; OD; 7',
+    'Fentanyl 25 mcg/hour; 1 patch; every 72 hours; 15',
+    'Estradiol 50 mcg patch; 1 patch; twice weekly; 28',
+    'Progynova 2 mg tablet; 1 tablet; OD; 28',
+    'Nicotine patch; 1 patch; daily; 28',
+    'Mefloquine; 1 tablet; OD; 3',
+    'Ibandronate; 1 tablet; once in 4 weeks; 84',
+    'Zoledronic acid 5 mg infusion; 5 mg; once a year; 365',
+    'Medroxyprogesterone 150 mg/ml; 1 ml; OD; 1',
+    'Medroxyprogesterone 150 mg/ml; 1 ml; stat; 90',
+    'Medroxyprogesterone 150 mg/ml; 1 ml; 3 monthly; 180',
+    'Medroxyprogesterone 150 mg/ml; 1 ml; 12-weekly; 180',
+    'Benzathine benzylpenicillin; 1 vial; weekly; 21',
+    'Haloperidol 5 mg/ml injection; 1 ml; BD; 2',
+  ])('%s does not block', written => {
+    expect(rulesFor(written)).toEqual([]);
   });
 });

@@ -9,6 +9,7 @@ import {
   safetyKnowledge as knowledge,
   starterMedicines as products,
 } from '../../../server/src/features/medicines/catalogue';
+import {readCatalogueFile} from '../../../server/src/features/medicines/readCatalogueFile';
 import {prescribe} from './prescribe';
 
 const repeated = list => list.filter((entry, index) => list.indexOf(entry) !== index);
@@ -101,6 +102,7 @@ describe('the knowledge', () => {
     const parts = [
       ...knowledge.combinations.flatMap(entry => entry.parts.map(({name}) => name)),
       ...knowledge.weekly.map(({ingredient}) => ingredient),
+      ...readCatalogueFile('intervals').map(({ingredient}) => ingredient),
     ];
     expect(missingFrom(classes, memberships)).toEqual([]);
     expect(missingFrom(memberships, classes)).toEqual([]);

@@ -21,18 +21,40 @@ const readWords = () => {
   return byKind;
 };
 
+/** By ingredient, with the rule for the highest dose first. */
+const readIntervals = () => {
+  const byIngredient: Record<string, object[]> = {};
+  for (const {ingredient = '', ...row} of readCatalogueFile('intervals').sort(
+    (a, b) => Number(b.fromDose ?? 0) - Number(a.fromDose ?? 0),
+  )) {
+    (byIngredient[ingredient] ??= []).push({
+      route: row.route,
+      fromDose: numberIn(row.fromDose),
+      leastDays: numberIn(row.leastDays),
+      loadingDays: numberIn(row.loadingDays),
+    });
+  }
+  return byIngredient;
+};
+
+const readIngredients = () => {
+  const intervals = readIntervals();
+  return readCatalogueFile('ingredients').map(row => ({
+    ...row,
+    synonyms: listIn(row.synonyms),
+    brands: listIn(row.brands),
+    classes: listIn(row.classes),
+    maxDaily: numberIn(row.maxDaily),
+    maxOngoing: numberIn(row.maxOngoing),
+    maxDose: numberIn(row.maxDose),
+    childMaxDailyPerKg: numberIn(row.childMaxDailyPerKg),
+    intervals: intervals[row.name ?? ''],
+  }));
+};
+
 export const readKnowledge = () =>
   safetyKnowledgeSchema.parse({
-    ingredients: readCatalogueFile('ingredients').map(row => ({
-      ...row,
-      synonyms: listIn(row.synonyms),
-      brands: listIn(row.brands),
-      classes: listIn(row.classes),
-      maxDaily: numberIn(row.maxDaily),
-      maxOngoing: numberIn(row.maxOngoing),
-      maxDose: numberIn(row.maxDose),
-      childMaxDailyPerKg: numberIn(row.childMaxDailyPerKg),
-    })),
+    ingredients: readIngredients(),
     classes: readCatalogueFile('classes').map(row => ({
       ...row,
       words: listIn(row.words),
