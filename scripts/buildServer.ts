@@ -12,6 +12,10 @@ const CHILD_PROCESSES = [
   'server/src/features/imports/importReader.ts',
   'server/src/features/prescriptionPdf/typesetter.ts',
 ];
+// These come as hundreds of modules, and the few that are used load faster and take less memory.
+const BUNDLED = /^(@hono\/.*|hono|date-fns.*|drizzle-orm|hucre|libphonenumber-js|uuid|zod)$/;
+/** Node sizes the space for new objects by the machine, and more than this buys no speed. */
+export const SERVER_FLAG = '--max-semi-space-size=8';
 const DATA_FOLDERS = ['catalogue', 'migrations', 'templates'];
 // Libraries name these as dependencies, but only a compiler reads them.
 const COMPILE_TIME_ONLY = /node_modules[\\/](@types[\\/]|typescript$|undici-types$)/;
@@ -34,7 +38,8 @@ export const bundleServer = async (folder: string, entryPoints: string[]) => {
     entryNames: '[name]',
     outdir: join(folder, 'src'),
     bundle: true,
-    packages: 'external',
+    splitting: true,
+    external: Object.keys(manifest.dependencies).filter(name => !BUNDLED.test(name)),
     platform: 'node',
     target: 'node20',
     format: 'esm',
@@ -52,7 +57,10 @@ export const buildServer = async (folder: string) => {
     'server/src/main.ts',
     'server/src/createClinicCommand.ts',
   ]);
-  const scripts = {serve: 'node src/main.js', 'create-clinic': 'node src/createClinicCommand.js'};
+  const scripts = {
+    serve: `node ${SERVER_FLAG} src/main.js`,
+    'create-clinic': 'node src/createClinicCommand.js',
+  };
   await writeFile(join(folder, 'package.json'), JSON.stringify({...manifest, scripts}, null, 2));
   for (const path of listRuntimePackages()) {
     await cp(join(ROOT, path), join(folder, path.slice(path.indexOf('node_modules'))), {

@@ -1,9 +1,7 @@
-import {OpenAPIHono} from '@hono/zod-openapi';
+import {Hono} from 'hono';
 import {routePath} from 'hono/route';
 
-import manifest from '../package.json';
 import {ROUTES} from './features/features';
-import {describeRoute} from './shared/http/describeRoute';
 import {jsonResponse} from './shared/http/replies';
 import type {HttpEnv} from './shared/http/route';
 import {serveRoute} from './shared/http/serveRoute';
@@ -19,7 +17,7 @@ const refuse = ({status, body}: Refusal) =>
 
 export const createApp = (services: Services) => {
   const {logger} = services;
-  const app = new OpenAPIHono<HttpEnv>();
+  const app = new Hono<HttpEnv>();
 
   // Only the route's pattern is logged: a real path or query can hold a name or a link's key.
   app.use(async (http, next) => {
@@ -34,21 +32,14 @@ export const createApp = (services: Services) => {
 
   // Fixed paths go first, so that `/patients/changes` is never taken for a patient's ID.
   const hasParameter = ({path}: {path: string}) => Number(path.includes(':'));
-  for (const route of ROUTES.toSorted((a, b) => hasParameter(a) - hasParameter(b))) {
-    app.openAPIRegistry.registerPath(describeRoute(route));
+  const routes = ROUTES.toSorted((a, b) => hasParameter(a) - hasParameter(b));
+  for (const route of routes) {
     app.on(route.method, route.path, serveRoute(route, services));
   }
 
-  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
-    type: 'http',
-    scheme: 'bearer',
-  });
   let description: object | undefined;
-  app.get('/openapi.json', http => {
-    description ??= app.getOpenAPI31Document({
-      openapi: '3.1.0',
-      info: {title: 'Turnwell', version: manifest.version},
-    });
+  app.get('/openapi.json', async http => {
+    description ??= (await import('./shared/http/describeApi')).describeApi(routes);
     return http.json(description);
   });
   app.on('get', ['/', '/app'], http => http.redirect('/app/'));

@@ -25,7 +25,9 @@ test('the build holds only the server, the contract and their packages', async (
     name => !serverManifest.dependencies[name],
   );
 
-  expect(built.sources.filter(source => !/^(server|contract)\//.test(source))).toEqual([]);
+  expect(built.sources.filter(source => !/^(server|contract|node_modules)\//.test(source))).toEqual(
+    [],
+  );
   expect(
     packages.filter(name => name.startsWith('react') || forDevelopment.includes(name)),
   ).toEqual([]);

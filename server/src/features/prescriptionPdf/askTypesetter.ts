@@ -7,7 +7,11 @@ import type {TypesetterAnswer} from './typesetter';
 const GIVE_UP_MS = 30_000;
 
 const start = () => {
-  const child = forkBeside(import.meta.url, 'typesetter');
+  const child = forkBeside(import.meta.url, 'typesetter', {
+    execArgv: ['--max-semi-space-size=1'],
+    // Left to itself, glibc raises this threshold and then keeps the blocks that a page has freed.
+    env: {...process.env, MALLOC_MMAP_THRESHOLD_: String(128 * 1024)},
+  });
   const ended = new AbortController();
   child.on('exit', () => ended.abort()).on('error', () => ended.abort());
   // It ends when the server does, and must not keep the server from ending.

@@ -1,5 +1,7 @@
-import {readFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
+import {dirname} from 'node:path';
+import {NodeCompiler} from '@myriaddreamin/typst-ts-node-compiler';
+import {openSync} from 'fontkit';
 
 import {shippedFile} from '../../shippedFile';
 
@@ -18,32 +20,29 @@ const SCRIPTS = [
 const TEXT_FAMILIES = ['Noto Sans', ...SCRIPTS.map(script => `Noto Sans ${script}`)];
 // Holds the arrows and comparison signs that doctors type, in one weight.
 const SIGNS_FAMILY = 'Noto Sans Math';
-const RENDERS_KEPT_IN_CACHE = 5;
+const RENDERS_KEPT_IN_CACHE = 1;
 
 const {resolve} = createRequire(import.meta.url);
 
-const readFont = (family: string, weight: string) => {
+const fontFile = (family: string, weight: string) => {
   const fontPackage = `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}`;
-  return readFile(resolve(`${fontPackage}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`));
+  return resolve(`${fontPackage}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`);
 };
 
-/** Loads Typst and the fonts, which cost memory that a server spends only once a PDF is asked for. */
-export const createTypesetter = async () => {
+const listCharacters = (file: string) => {
+  const font = openSync(file);
+  return 'characterSet' in font ? font.characterSet : [];
+};
+
+export const createTypesetter = () => {
   const families = [...TEXT_FAMILIES, SIGNS_FAMILY];
-  const [{NodeCompiler}, fontkit, regular, bold] = await Promise.all([
-    import('@myriaddreamin/typst-ts-node-compiler'),
-    import('fontkit'),
-    Promise.all(families.map(family => readFont(family, '400Regular'))),
-    Promise.all(TEXT_FAMILIES.map(family => readFont(family, '700Bold'))),
-  ]);
-  const drawable = new Set(
-    regular
-      .map(bytes => fontkit.create(bytes))
-      .flatMap(font => ('characterSet' in font ? font.characterSet : [])),
-  );
+  const regular = families.map(family => fontFile(family, '400Regular'));
+  const bold = TEXT_FAMILIES.map(family => fontFile(family, '700Bold'));
+  const drawable = new Set(regular.flatMap(listCharacters));
   const compiler = NodeCompiler.create({
     workspace: shippedFile('templates'),
-    fontArgs: [{fontBlobs: [...regular, ...bold]}],
+    // Given folders, Typst holds a font in memory only once a page needs it.
+    fontArgs: [{fontPaths: [...regular, ...bold].map(dirname)}],
   });
 
   // Typst would draw an empty box for a character that no font has, and say nothing.

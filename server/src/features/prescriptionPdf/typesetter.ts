@@ -4,7 +4,7 @@ import {createTypesetter} from './createTypesetter';
 
 export type TypesetterAnswer = {pdf: Buffer} | {fault: unknown};
 
-const typeset = await createTypesetter();
+const typeset = createTypesetter();
 
 const answer = (sheet: object): TypesetterAnswer => {
   try {

@@ -1,4 +1,4 @@
-import {ZipWriter} from '@zip.js/zip.js';
+import type {ZipWriter} from '@zip.js/zip.js';
 import {millisecondsInHour} from 'date-fns/constants';
 
 import type {TeamRole} from '../../../shared/access/actor';
@@ -64,6 +64,7 @@ export const exportClinic = async (call: Call<TeamRole>) => {
   const {services, actor, now} = call;
   const {clinicId} = actor;
   await archivesPerClinic.spend(call, clinicId);
+  const zipJs = await import('@zip.js/zip.js');
   if (exportingClinics.has(clinicId)) {
     throw new Refusal(409, 'export_running');
   }
@@ -76,7 +77,7 @@ export const exportClinic = async (call: Call<TeamRole>) => {
     call,
     archiveFile(clinicDay(actor.clinic.timezone, now).today),
     async sink => {
-      const zip = new ZipWriter(sink, {useWebWorkers: false, lastModDate: now});
+      const zip = new zipJs.ZipWriter(sink, {useWebWorkers: false, lastModDate: now});
       exportingClinics.add(clinicId);
       await inSnapshot(services, snapshot => fillArchive(call, snapshot, zip)).finally(() =>
         exportingClinics.delete(clinicId),

@@ -1,7 +1,8 @@
-import {createRoute} from '@hono/zod-openapi';
+import {createRoute, OpenAPIHono} from '@hono/zod-openapi';
 import * as z from 'zod';
 
 import {refusalSchema} from '../../../../contract/schemas/common';
+import manifest from '../../../package.json';
 import {keyHeader} from '../idempotency/replay';
 import type {Route} from './route';
 
@@ -27,8 +28,7 @@ const replyContent = ({reply}: Route) =>
     ? {[reply]: {schema: binary}}
     : reply && {'application/json': {schema: reply}};
 
-/** The route as `/openapi.json` shows it. */
-export const describeRoute = (route: Route) => {
+const describeRoute = (route: Route) => {
   const content = bodyContent(route);
   const takesKey = route.method !== 'get' && route.allow !== 'anyone' && !route.holdsSecret;
   return createRoute({
@@ -50,5 +50,19 @@ export const describeRoute = (route: Route) => {
       },
       default: {description: 'Refused', content: {'application/json': {schema: refusalSchema}}},
     },
+  });
+};
+
+/** What `/openapi.json` holds. */
+export const describeApi = (routes: Route[]) => {
+  const api = new OpenAPIHono();
+  routes.forEach(route => api.openAPIRegistry.registerPath(describeRoute(route)));
+  api.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  return api.getOpenAPI31Document({
+    openapi: '3.1.0',
+    info: {title: 'Turnwell', version: manifest.version},
   });
 };
