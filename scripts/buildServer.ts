@@ -11,10 +11,11 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const CHILD_PROCESSES = [
   'server/src/features/imports/importReader.ts',
   'server/src/features/prescriptionPdf/typesetter.ts',
+  'server/src/features/reports/imageCleaner.ts',
 ];
 // These come as hundreds of modules, and the few that are used load faster and take less memory.
 const BUNDLED = /^(@hono\/.*|hono|date-fns.*|drizzle-orm|hucre|libphonenumber-js|uuid|zod)$/;
-/** Node sizes the space for new objects by the machine, and more than this buys no speed. */
+/** Node sizes the space for new objects by the machine, and more than this buys little speed. */
 export const SERVER_FLAG = '--max-semi-space-size=8';
 const DATA_FOLDERS = ['catalogue', 'migrations', 'templates'];
 // Libraries name these as dependencies, but only a compiler reads them.

@@ -1,57 +1,34 @@
+import {once} from 'node:events';
 import {Mutex} from 'async-mutex';
-import type {Metadata, Sharp} from 'sharp';
 
-import {Refusal} from '../../shared/refusals/Refusal';
+import {forkBeside} from '../../shared/processes/forkBeside';
+import {fromOutcome, type Outcome} from '../../shared/processes/outcome';
 
-// Cameras sold as 50 megapixels make slightly more.
-const MAX_MEGAPIXELS = 51;
-// A progressive picture cannot be decoded a strip at a time.
-const MAX_PROGRESSIVE_MEGAPIXELS = 25;
-// An A4 page at 360 dots an inch. Turning a picture holds all of it in memory.
-const KEPT_PIXELS = 4096 * 3072;
+const GIVE_UP_MS = 60_000;
 
-const refuseAsDamaged = () => {
-  throw new Refusal(400, 'file_damaged', {field: 'file'});
-};
-
-const hasTags = ({format, exif, xmp, iptc}: Metadata, bytes: Buffer) =>
-  // A PNG may keep its tags after the pixels, where the header does not show them.
-  format === 'png'
-    ? ['eXIf', 'iTXt', 'zTXt', 'tEXt'].some(chunk => bytes.includes(chunk))
-    : Boolean(exif ?? xmp ?? iptc);
-
-const redraw = (image: Sharp, {autoOrient: {width, height}}: Metadata) =>
-  image
-    .autoOrient()
-    .resize({width: Math.ceil(width * Math.min(1, Math.sqrt(KEPT_PIXELS / (width * height))))})
-    .keepIccProfile()
-    .jpeg({quality: 90, optimiseCoding: false, force: false})
-    .toBuffer();
-
-const readLastPixel = (image: Sharp, {width, height}: Metadata) =>
-  image
-    .extract({left: width - 1, top: height - 1, width: 1, height: 1})
-    .raw()
-    .toBuffer();
-
-const clean = async (bytes: Buffer) => {
-  const {default: sharp} = await import('sharp');
-  sharp.cache(false);
-  const image = sharp(bytes, {failOn: 'error', limitInputPixels: false});
-  const header = await image.metadata().catch(refuseAsDamaged);
-  const limit = header.isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS;
-  if (header.width * header.height > limit * 1e6) {
-    throw new Refusal(413, 'image_too_large', {field: 'file', values: {limit}});
+const askCleaner = async (bytes: Buffer) => {
+  const cleaner = forkBeside(import.meta.url, 'imageCleaner', {
+    // The picture goes by pipe, since a message would copy it.
+    stdio: ['pipe', 'pipe', 'ignore', 'ipc'],
+    timeout: GIVE_UP_MS,
+  });
+  let outcome: Outcome<{isRedrawn: boolean}> | undefined;
+  cleaner.once('message', (message: typeof outcome) => (outcome = message));
+  cleaner.stdin?.on('error', () => cleaner.kill()).end(bytes);
+  const [chunks = [], [status, signal]] = await Promise.all([
+    cleaner.stdout?.toArray(),
+    once(cleaner, 'close'),
+  ]);
+  if (status !== 0 || !outcome) {
+    throw new Error(`The image cleaner ended with ${signal ?? status}`);
   }
-  if (hasTags(header, bytes)) {
-    return redraw(image, header).catch(refuseAsDamaged);
-  }
-  // With nothing to remove it is kept byte for byte, once it has proved to be whole.
-  await readLastPixel(image, header).catch(refuseAsDamaged);
-  return bytes;
+  return fromOutcome(outcome).isRedrawn ? Buffer.concat(chunks) : bytes;
 };
 
 const turns = new Mutex();
 
-/** Turns a photo upright and drops its tags. One at a time, since a decoded photo is large. */
-export const cleanImage = (bytes: Buffer) => turns.runExclusive(() => clean(bytes));
+/**
+ * Turns a photo upright and drops its tags. A decoded photo is large and the decoder's threads keep
+ * that memory, so photos take turns, each in a process of its own.
+ */
+export const cleanImage = (bytes: Buffer) => turns.runExclusive(() => askCleaner(bytes));

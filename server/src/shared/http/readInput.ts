@@ -30,10 +30,14 @@ const readJson = async (http: Http): Promise<unknown> => {
   }
 };
 
-export const readInput = async (route: Route, http: Http): Promise<RouteInput> => {
+export const readInput = async (
+  route: Route,
+  http: Http,
+  fileMemory?: ArrayBuffer,
+): Promise<RouteInput> => {
   const params = route.params && validate(compiled(route.params), http.req.param());
   const query = route.query && validate(compiled(route.query), http.req.query());
-  const upload = route.upload && (await readUpload(http.env.incoming, route.upload.maxBytes));
+  const upload = fileMemory && (await readUpload(http.env.incoming, fileMemory));
   const body =
     route.body && validate(compiled(route.body), upload?.fields ?? (await readJson(http)));
   return {params, query, body, file: upload?.file};

@@ -18,9 +18,10 @@ const startParser = ({headers}: IncomingMessage) => {
   return new Busboy({headers: {'content-type': contentType}, limits: {parts: MAX_PARTS, files: 1}});
 };
 
-/** Reads a multipart request, and stops reading as soon as it is over the limit. */
-export const readUpload = (request: IncomingMessage, maxBytes: number) =>
+/** Reads a multipart request's file into `memory`, and stops reading as soon as it cannot fit. */
+export const readUpload = (request: IncomingMessage, memory: ArrayBuffer) =>
   new Promise<Upload>((resolve, reject) => {
+    const maxBytes = memory.maxByteLength;
     const tooLarge = () =>
       new Refusal(413, 'file_too_large', {field: 'file', values: {limit: maxBytes / MIB}});
     const maxBodyBytes = maxBytes + OTHER_PARTS_BYTES;
@@ -35,8 +36,8 @@ export const readUpload = (request: IncomingMessage, maxBytes: number) =>
     };
     const cutOff = () => refuse(new Refusal(400, 'upload_cut_off', {field: 'file'}));
 
-    // Filling one buffer takes half the memory of joining the chunks afterwards.
-    const bytes = Buffer.allocUnsafe(Math.min(declaredBytes, maxBytes));
+    memory.resize(Math.min(declaredBytes, maxBytes));
+    const bytes = Buffer.from(memory, 0, memory.byteLength);
     const fields = new Map<string, string>();
     let name: string | undefined;
     let fileBytes = 0;
