@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
+import {ageOn} from '../../../contract/rules/patients/age';
 import {AMOXICILLIN, startConsulting} from '../../support/consulting';
 import {importFile, postImport, waitForImport} from '../../support/importFile';
 import {serverForFile} from '../../support/serverForFile';
@@ -82,6 +83,29 @@ test('someone registered at the desk gains the old number and allergy, and no se
   expect(await find(clinic, 'asha')).toContainEqual(
     expect.objectContaining({id, formerCodes: ['K-2'], allergies: ['Penicillin']}),
   );
+});
+
+test('a short file, which looks up only namesakes, finds the same people as a long one', async () => {
+  const clinic = await server.createClinic();
+  const register = name => clinic.addPatient({name, phone: null});
+  const [kept, duplicate] = [await register('Meera Nair'), await register('Mira Nayar')];
+  await clinic.desk.post('/merges', {keptId: kept.id, duplicateId: duplicate.id});
+  await Promise.all(["Zoë Mary D'Souza", 'Kamla', 'Lal Lal', 'Tara Sen'].map(register));
+  await importFile(clinic.desk, 'patients', 'UHID,Name,Sex,DOB\n07,Usha Rao,f,1960-01-01');
+  const file = lines(
+    'UHID,Name,Sex,DOB,Age',
+    ',DSOUZA ZOE MARY,f,1990-04-12,',
+    ',kamla,f,1990-04-12,',
+    ',Lal Lal,f,1990-04-12,',
+    ',Mira Nayar,f,1990-04-12,',
+    `,Sen Tara,f,,${ageOn('1990-04-12', kept.createdAt.slice(0, 10)).count}`,
+    '7,Usha Rao,f,1975-01-01,',
+    ',Kamla,f,1970-04-12,',
+  );
+  const strangers = Array.from({length: 2000}, (_, at) => `,Person ${at},f,,30`);
+  const preview = content => importFile(clinic.desk, 'patients', content, {dryRun: true});
+  expect(await preview(file)).toMatchObject({created: 1, skippedAs: {known: 6}});
+  expect(await preview(lines(file, ...strangers))).toMatchObject({skippedAs: {known: 6}});
 });
 
 test('failed rows come back as text in a file that imports once it is fixed', async () => {

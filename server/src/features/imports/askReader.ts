@@ -2,20 +2,29 @@ import {Semaphore} from 'async-mutex';
 
 import {IMPORT_READ_LIMIT_MS} from '../../../../contract/schemas/imports';
 import {forkBeside} from '../../shared/processes/forkBeside';
-import {Refusal} from '../../shared/refusals/Refusal';
-import type {PlanRequest, ReaderAnswer} from './plan';
+import {fromOutcome, type Outcome} from '../../shared/processes/outcome';
+import type {ListKnown, Plan, PlanRequest, ReaderMessage} from './plan';
 
 const MAX_HEAP_MB = 2048;
 
 const readers = new Semaphore(2);
 
-const runReader = (request: PlanRequest) => {
+const runReader = async (request: PlanRequest, listKnown: ListKnown) => {
   const reader = forkBeside(import.meta.url, 'importReader', {
     execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
     timeout: IMPORT_READ_LIMIT_MS,
   });
-  return new Promise<ReaderAnswer>((resolve, reject) => {
-    reader.once('message', resolve).on('error', reject);
+  const batches: Plan['batches'] = [];
+  const outcome = await new Promise<Outcome<Omit<Plan, 'batches'>>>((resolve, reject) => {
+    reader.on('error', reject).on('message', (message: ReaderMessage) => {
+      if ('outcome' in message) {
+        resolve(message.outcome);
+      } else if ('batch' in message) {
+        batches.push(message.batch);
+      } else {
+        listKnown(message.sought).then(pages => reader.send(pages), reject);
+      }
+    });
     // A signal means that it ran out of memory or of time.
     reader.once('exit', (status, signal) =>
       signal
@@ -24,17 +33,9 @@ const runReader = (request: PlanRequest) => {
     );
     reader.send(request);
   }).finally(() => reader.kill());
+  return {...fromOutcome(outcome), batches};
 };
 
 /** Reads a file in a process of its own, so that no file can stall the server or use up its memory. */
-export const askReader = async (request: PlanRequest) => {
-  const answer = await readers.runExclusive(() => runReader(request));
-  if ('fault' in answer) {
-    throw answer.fault;
-  }
-  if ('refusal' in answer) {
-    const {status, code, values} = answer.refusal;
-    throw new Refusal(status, code, {field: 'file', values});
-  }
-  return answer.plan;
-};
+export const askReader = async (request: PlanRequest, listKnown: ListKnown) =>
+  readers.runExclusive(() => runReader(request, listKnown));

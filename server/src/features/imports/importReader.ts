@@ -1,17 +1,26 @@
-import {isProblemCode} from '../../../../contract/problems/problems';
-import {Refusal} from '../../shared/refusals/Refusal';
-import type {PlanRequest, ReaderAnswer} from './plan';
+import {once} from 'node:events';
+
+import {toOutcome} from '../../shared/processes/outcome';
+import type {ListKnown, PlanRequest, ReaderMessage} from './plan';
 import {planImport} from './planImport';
 
-// The entry of the process that `askReader` starts.
+// The entry of the process that `askReader` starts, and ends.
 
-const toAnswer = (error: unknown): ReaderAnswer => {
-  if (error instanceof Refusal && isProblemCode(error.body.code)) {
-    return {refusal: {status: error.status, code: error.body.code, values: error.body.values}};
-  }
-  return {fault: error};
+const tell = (message: ReaderMessage) => process.send?.(message);
+
+const listKnown: ListKnown = async sought => {
+  tell({sought});
+  const [pages] = await once(process, 'message');
+  return pages;
 };
 
-process.on('message', async (request: PlanRequest) => {
-  process.send?.(await planImport(request).then((plan): ReaderAnswer => ({plan}), toAnswer));
-});
+const read = async (request: PlanRequest) => {
+  const {batches, ...plan} = await planImport(request, listKnown);
+  batches.forEach(batch => tell({batch}));
+  return plan;
+};
+
+process.channel?.ref();
+process.once('message', async (request: PlanRequest) =>
+  tell({outcome: await toOutcome(read(request))}),
+);

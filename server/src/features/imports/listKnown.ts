@@ -3,8 +3,10 @@ import {and, eq, isNull, sql} from 'drizzle-orm';
 import type {ImportKind} from '../../../../contract/schemas/imports';
 import type {Database} from '../../shared/database/connect';
 import {medicines} from '../medicines/tables';
-import {patients} from '../patients/tables';
+import {patients, patientSearchKeys} from '../patients/tables';
 import {prescriptions} from '../prescriptions/tables';
+import {ESTIMATE_SLACK_DAYS} from './patients/matchPatients';
+import type {Sought} from './plan';
 import {importBatches, imports} from './tables';
 
 const RECORDS = {
@@ -18,12 +20,41 @@ const RECORDS = {
   medicines: sql`select id, name, form, strength, composition, revision from ${medicines} own`,
 };
 
-/** What the clinic already has, and which rows of earlier files it came from, as pages of JSON. */
-export const listKnown = async (db: Database, clinicId: string, kind: ImportKind) => {
-  const {rows: pages} = await db.execute<{page: string}>(sql`
-    select json_agg(known)::text as page
-    from (${RECORDS[kind]} where own.clinic_id = ${clinicId}) known
-    group by revision / 2000`);
+// A merged record has no search keys, so every one of them is listed.
+const isSought = (clinicId: string, {ids, names}: Sought) => sql`
+  own.id = any(array(
+    select unnest(${sql.param(ids)}::uuid[])
+    union
+    select id from ${patients} where clinic_id = ${clinicId} and merged_into_id is not null
+    union
+    select namesake.patient_id
+    from (select distinct * from json_to_recordset(${JSON.stringify(names)})
+      as listed(key text, start text, dob date)) sought, lateral (
+      select patient_id from ${patientSearchKeys}
+      where clinic_id = ${clinicId} and key = sought.key
+        and all_keys >= sought.start and all_keys < sought.start || chr(1114111)
+      order by all_keys) namesake
+    where sought.dob is null or (
+      select abs(dob - sought.dob) < ${ESTIMATE_SLACK_DAYS} from ${patients}
+      where id = namesake.patient_id)))`;
+
+/** What the clinic already has, as pages of JSON. */
+export const listKnownRecords = async (
+  db: Database,
+  clinicId: string,
+  kind: ImportKind,
+  sought?: Sought,
+) => {
+  const {rows} = await db.execute<{page: string}>(sql`
+    select json_agg(known order by revision)::text as page
+    from (${RECORDS[kind]}
+      where ${and(sql`own.clinic_id = ${clinicId}`, sought && isSought(clinicId, sought))}) known
+    group by revision / 2000 order by revision / 2000`);
+  return rows.map(({page}) => page);
+};
+
+/** Which rows of earlier files the clinic's records came from, as pages of JSON. */
+export const listKnownOrigins = async (db: Database, clinicId: string, kind: ImportKind) => {
   const saved = await db
     .select({origins: importBatches.origins})
     .from(importBatches)
@@ -31,8 +62,5 @@ export const listKnown = async (db: Database, clinicId: string, kind: ImportKind
     .where(
       and(eq(imports.clinicId, clinicId), eq(imports.kind, kind), isNull(importBatches.records)),
     );
-  return {
-    knownRecords: pages.map(({page}) => page),
-    knownOrigins: saved.map(({origins}) => origins),
-  };
+  return saved.map(({origins}) => origins);
 };

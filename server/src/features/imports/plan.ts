@@ -5,7 +5,7 @@ import type {
   ImportKind,
   ImportPreview,
 } from '../../../../contract/schemas/imports';
-import type {Refusal} from '../../shared/refusals/Refusal';
+import type {Outcome} from '../../shared/processes/outcome';
 import type {FailedRow} from './cells/cells';
 
 export const PREVIEW_RECORDS = 5;
@@ -18,9 +18,14 @@ export type PlanRequest = {
   bytes: Uint8Array;
   choices: ImportInput;
   clinic: ClinicFacts;
-  knownRecords: string[];
   knownOrigins: string[];
 };
+
+/** The patients that a file's rows could be: by ID, or by how their search keys begin and their birth. */
+export type Sought = {ids: string[]; names: {key: string; start: string; dob?: string}[]};
+
+/** The clinic's records as pages of JSON: all of them, or at least those that are sought. */
+export type ListKnown = (sought?: Sought) => Promise<string[]>;
 
 /** What comes of one kind of list. With a question, no row has been read. */
 export type ListPlan<Change> = Partial<
@@ -44,5 +49,6 @@ export type Plan = Pick<Import, 'toCreate' | 'skippedAs' | 'amended' | 'failed' 
   lastNumber: number;
 };
 
-export type ReaderAnswer =
-  {plan: Plan} | {fault: unknown} | {refusal: Problem & {status: Refusal['status']}};
+/** Batches come one by one, since the server would hold a long message three times over. */
+export type ReaderMessage =
+  {sought?: Sought} | {batch: Plan['batches'][number]} | {outcome: Outcome<Omit<Plan, 'batches'>>};

@@ -4,7 +4,7 @@ import {medicineHeadings} from './medicines/medicineHeadings';
 import {planMedicines} from './medicines/planMedicines';
 import {patientHeadings} from './patients/patientHeadings';
 import {planPatients} from './patients/planPatients';
-import type {ListPlan, Plan, PlanRequest} from './plan';
+import type {ListKnown, ListPlan, Plan, PlanRequest} from './plan';
 import {readTable} from './sheet/readTable';
 
 // A batch is as much as the server can save without other requests feeling it.
@@ -13,13 +13,13 @@ const LISTS = {
   medicines: {rulesFor: medicineHeadings, planList: planMedicines, batchSize: 100},
 };
 
-export const planImport = async (request: PlanRequest): Promise<Plan> => {
+export const planImport = async (request: PlanRequest, listKnown: ListKnown): Promise<Plan> => {
   const {rulesFor, planList, batchSize} = LISTS[request.kind];
   const table = await readTable(request.bytes, request.choices, rulesFor);
   const origins = new Map(
     request.knownOrigins.flatMap((batch): [string, string][] => JSON.parse(batch)),
   );
-  const list: ListPlan<unknown> = planList(table, request, origins);
+  const list: ListPlan<unknown> = await planList(table, origins, listKnown, request);
   const {question, steps = [], amended = 0} = list;
 
   const batchCount = request.choices.dryRun ? 0 : Math.ceil(steps.length / batchSize);

@@ -10,7 +10,7 @@ import {clinicDay} from '../../shared/time/clinicTime';
 import {later} from '../../shared/time/later';
 import {askReader} from './askReader';
 import {findImport} from './findImport';
-import {listKnown} from './listKnown';
+import {listKnownOrigins, listKnownRecords} from './listKnown';
 import {reserveCodes} from './patients/savePatients';
 import {continueImport, saveNextBatch} from './saveNextBatch';
 import {failStalledImports} from './stalledImports';
@@ -41,15 +41,20 @@ export const prepareImport = async (
   {bytes}: UploadedFile,
   choices: ImportInput,
 ) => {
+  const {db} = call;
+  const {clinicId} = call.actor;
   const {country, timezone} = call.actor.clinic;
   const {batchesSaved} = await surveyImports(call, kind);
-  const plan = await askReader({
-    kind,
-    bytes,
-    choices,
-    clinic: {country, timezone, today: clinicDay(timezone, call.now).today},
-    ...(await listKnown(call.db, call.actor.clinicId, kind)),
-  });
+  const plan = await askReader(
+    {
+      kind,
+      bytes,
+      choices,
+      clinic: {country, timezone, today: clinicDay(timezone, call.now).today},
+      knownOrigins: await listKnownOrigins(db, clinicId, kind),
+    },
+    sought => listKnownRecords(db, clinicId, kind, sought),
+  );
   const dryRun = choices.dryRun ?? false;
   if (plan.question && !dryRun) {
     const {code, values} = plan.question;

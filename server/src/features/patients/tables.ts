@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -46,6 +47,9 @@ export const patients = pgTable(
     unique('patients_code').on(table.clinicId, table.code),
     index('patients_by_revision').on(table.clinicId, table.revision),
     index('patients_by_phone').on(table.phone),
+    index('patients_merged')
+      .on(table.clinicId)
+      .where(sql`merged_into_id is not null`),
     withinClinic('patients_merged_into', [table.clinicId, table.mergedIntoId], table),
   ],
 );

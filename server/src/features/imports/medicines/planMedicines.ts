@@ -17,7 +17,7 @@ import {
   withUnit,
 } from '../cells/cells';
 import {readDays} from '../cells/durations';
-import {type ListPlan, type PlanRequest, PREVIEW_RECORDS} from '../plan';
+import {type ListKnown, type ListPlan, PREVIEW_RECORDS} from '../plan';
 import type {Table} from '../sheet/readTable';
 import type {SheetRow} from '../sheet/sheet';
 import {splitFormulations} from './splitFormulations';
@@ -69,16 +69,16 @@ const readMedicines = (table: Table, row: SheetRow) => {
   );
 };
 
-export const planMedicines = (
+export const planMedicines = async (
   table: Table,
-  {knownRecords}: PlanRequest,
   origins: Map<string, string>,
-): ListPlan<CreateMedicineInput> => {
+  listKnown: ListKnown,
+): Promise<ListPlan<CreateMedicineInput>> => {
   if (!table.columnsOf.has('name') && !table.columnsOf.has('composition')) {
     return {question: {code: 'import_needs_name'}};
   }
   const known = new Set(
-    knownRecords
+    (await listKnown())
       .flatMap((page): CreateMedicineInput[] => JSON.parse(page))
       .flatMap(medicine => [medicine.id, identityOf(medicine)]),
   );

@@ -16,7 +16,7 @@ export type KnownPatient = Person &
 
 export type Candidate = {patient: FilePatient; nameKey: string; importedAs?: string};
 
-const ESTIMATE_SLACK_DAYS = 366;
+export const ESTIMATE_SLACK_DAYS = 366;
 
 /** The same for a name in any case, with or without accents, and in any order of words. */
 export const nameKeyOf = (name: string) => nameWords(name).sort().join(' ') || name;

@@ -3,9 +3,10 @@ import {randomUUID} from 'node:crypto';
 import {allergiesNotIn, applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
 import {digest} from '../../../shared/access/secrets';
 import {isMarkedGone, readEachRow, RowFault} from '../cells/cells';
-import {type ListPlan, type PlanRequest, PREVIEW_RECORDS} from '../plan';
+import {type ListKnown, type ListPlan, type PlanRequest, PREVIEW_RECORDS} from '../plan';
 import type {Table} from '../sheet/readTable';
 import type {SheetRow} from '../sheet/sheet';
+import {describeSought} from './describeSought';
 import {type KnownPatient, matchPatients, nameKeyOf, numbersOf} from './matchPatients';
 import {type FilePatient, readPatient} from './readPatient';
 import type {PatientChange} from './savePatients';
@@ -23,11 +24,12 @@ const highestNumber = (patients: FilePatient[]) =>
     .flatMap(({code, formerCodes}) => (code ? [code, ...formerCodes] : []))
     .reduce((most, code) => Math.max(most, Number(/^P-(\d{6,8})$/.exec(code)?.[1] ?? 0)), 0);
 
-export const planPatients = (
+export const planPatients = async (
   table: Table,
-  request: PlanRequest,
   origins: Map<string, string>,
-): ListPlan<PatientChange> => {
+  listKnown: ListKnown,
+  request: PlanRequest,
+): Promise<ListPlan<PatientChange>> => {
   const {question, dates, checkNotSwapped, orderOf} = surveyColumns(table, request);
   if (question) {
     return {question, dates};
@@ -64,7 +66,8 @@ export const planPatients = (
     const rowDigest = digest([...used.filter(Boolean), ...person.patient.allergies].join('\0'));
     return {...person, rowDigest, importedAs: origins.get(rowDigest)};
   });
-  const known = request.knownRecords.flatMap((page): KnownPatient[] => JSON.parse(page));
+  const pages = await listKnown(describeSought(candidates));
+  const known = pages.flatMap((page): KnownPatient[] => JSON.parse(page));
   const matches = matchPatients(candidates, known);
 
   const steps = [];

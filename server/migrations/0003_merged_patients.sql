@@ -1,0 +1,1 @@
+CREATE INDEX "patients_merged" ON "patients" USING btree ("clinic_id") WHERE merged_into_id is not null;
