@@ -111,6 +111,24 @@ describe('searching', () => {
     expect([ids.length, new Set(ids).size]).toEqual([count, count]);
   });
 
+  test('a common name beside a rare one finds the same people, in order, as a device does', async () => {
+    const clinic = await server.createClinic();
+    const everyone = await insertPatients(
+      work,
+      clinic.id,
+      [
+        ...Array(1100).fill('Asha Kumar'),
+        ...['Zoya Kumari', 'Kumar Zoya', 'Zoe Zoya Kumar', 'Kumari Zoya Kumar', 'Zoya Rao'],
+        ...['Asha Zoya Kumar', 'Zoya Rajkumar'],
+      ].map(name => ({...PERSON, name})),
+    );
+    expect(await search(clinic, 'kumar zo')).toHaveLength(5);
+    for (const q of ['kumar zo', 'kumar asha zo', 'kumar asha', 'kumari zo', 'kumar qq']) {
+      const ids = list => list.map(({id}) => id);
+      expect(ids(await search(clinic, q)), q).toEqual(ids(searchPatients(everyone, q, 20)));
+    }
+  });
+
   test('a first sync takes the 10,000 most recently active, and later ones only changes', async () => {
     const clinic = await server.createClinic();
     const [oldest] = await insertPatients(work, clinic.id, Array(10_002).fill(PERSON));

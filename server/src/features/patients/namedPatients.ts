@@ -5,7 +5,7 @@ import {ownedInClinic, preparedInReach} from '../../shared/access/reach';
 import {given, rowsOf, unseen} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {clinics} from '../clinics/tables';
-import {toRegex} from './listPatients';
+import {toRegex} from './findMatches';
 import {patients, patientSearchKeys} from './tables';
 
 const FEW = 1000;
