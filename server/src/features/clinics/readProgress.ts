@@ -1,14 +1,16 @@
 import {sql} from 'drizzle-orm';
 
-import {type ClinicProgress, MAX_CONSULT_MIN} from '../../../../contract/schemas/clinicSettings';
+import {shiftDate} from '../../../../contract/rules/calendar';
+import type {ClinicProgress} from '../../../../contract/schemas/clinicSettings';
 import type {TeamRole} from '../../shared/access/actor';
-import {given, preparedSql} from '../../shared/database/prepared';
+import {preparedSql, unseen} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {invites, members} from '../accounts/tables';
 import {centreLinks} from '../centres/tables';
 import {patients} from '../patients/tables';
+import {consultationMinutes, isTimedConsultation} from '../queue/consultationTime';
 import {waitEntries} from '../queue/tables';
 import {visits} from '../visits/tables';
 
@@ -20,23 +22,22 @@ type Row = {median: number | null; count: number} & Record<
   boolean
 >;
 
-const inClinic = sql`clinic_id = ${given('clinicId')}`;
+const inClinic = sql`clinic_id = ${unseen('clinicId', 'uuid')}`;
 
+// Asking for the newest uses an index, where `exists` may read through every other clinic's rows.
 const selectProgress = preparedSql<Row>(sql`
   select
-    percentile_cont(0.5) within group (order by extract(epoch from closed_at - called_at) / 60) as median,
+    percentile_cont(0.5) within group (order by ${consultationMinutes}) as median,
     count(*)::int as count,
     (select count(*) > 1 from ${members} where ${inClinic} and role in ('doctor', 'staff'))
       or exists (select from ${invites} where ${inClinic} and role in ('doctor', 'staff')) as team,
-    exists (select from ${patients} where ${inClinic}) as patient,
+    (select max(revision) from ${patients} where ${inClinic}) is not null as patient,
     exists (select from ${centreLinks} where ${inClinic}) as centre,
-    exists (select from ${visits} where ${inClinic} and status = 'done') as visit
+    (select max(date) from ${visits} where ${inClinic} and status = 'done') is not null as visit
   from ${waitEntries}
-  where doctor_id in (select id from ${members} where ${inClinic} and role = 'doctor')
-    and date > ${given('today')}::date - ${MEASURED_DAYS}::int
-    and status = 'done' and closed_at > called_at
-    -- An entry that was left open for hours says nothing of how long a consultation takes.
-    and closed_at <= called_at + make_interval(mins => ${MAX_CONSULT_MIN})`);
+  where ${inClinic} and ${isTimedConsultation}
+    and date > ${unseen('since', 'date')} and date <= ${unseen('today', 'date')}
+    and doctor_id = any(array(select id from ${members} where ${inClinic} and role = 'doctor'))`);
 
 export const readProgress = async ({
   db,
@@ -44,7 +45,10 @@ export const readProgress = async ({
   actor: {clinicId, clinic},
 }: Call<TeamRole>): Promise<ClinicProgress> => {
   const {today} = clinicDay(clinic.timezone, now);
-  const {median, count, ...steps} = foundOrDenied(await selectProgress(db, {clinicId, today}));
+  const since = shiftDate(today, -MEASURED_DAYS);
+  const {median, count, ...steps} = foundOrDenied(
+    await selectProgress(db, {clinicId, since, today}),
+  );
   return {
     measuredConsultMin:
       median !== null && count >= MIN_MEASURED_COUNT ? Math.max(1, Math.round(median)) : null,
