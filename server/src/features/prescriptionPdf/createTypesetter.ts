@@ -1,7 +1,8 @@
+import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {dirname} from 'node:path';
 import {NodeCompiler} from '@myriaddreamin/typst-ts-node-compiler';
-import {openSync} from 'fontkit';
+import * as fontkit from 'fontkit';
 
 import {shippedFile} from '../../shippedFile';
 
@@ -30,7 +31,7 @@ const fontFile = (family: string, weight: string) => {
 };
 
 const listCharacters = (file: string) => {
-  const font = openSync(file);
+  const font = fontkit.create(readFileSync(file));
   return 'characterSet' in font ? font.characterSet : [];
 };
 
