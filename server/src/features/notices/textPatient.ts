@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {eq, sql} from 'drizzle-orm';
 
+import {given, prepared} from '../../shared/database/prepared';
 import {toTeam} from '../../shared/events/audiences';
 import type {Job} from '../../shared/jobs/job';
 import type {Services} from '../../shared/services';
@@ -78,14 +79,28 @@ export const sendPatientText: Job<{id: string; text: string}> = {
   },
 };
 
+const insertText = prepared(db =>
+  db.insert(patientTexts).values({
+    id: given('id'),
+    clinicId: given('clinicId'),
+    patientId: given('patientId'),
+    subjectId: given('subjectId'),
+    createdAt: given('at'),
+  }),
+);
+
 /** Queues an SMS if the patient has a phone and wants notices. It must hold no name or clinical detail. */
 export const textPatient = async (work: Work, {patient, subjectId, text}: NewText) => {
   if (!work.services.sms || !patient.phone || !patient.wantsNotices) {
     return;
   }
   const id = randomUUID();
-  await work.db
-    .insert(patientTexts)
-    .values({id, clinicId: patient.clinicId, patientId: patient.id, subjectId, createdAt: work.at});
+  await insertText(work.db, {
+    id,
+    clinicId: patient.clinicId,
+    patientId: patient.id,
+    subjectId,
+    at: work.at,
+  });
   work.enqueue(sendPatientText, {id, text: text.replace(/\s+/g, ' ')});
 };

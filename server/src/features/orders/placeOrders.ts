@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq, inArray} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 
 import type {PlaceOrdersInput} from '../../../../contract/schemas/orders';
-import {reach} from '../../shared/access/reach';
+import {preparedInReach} from '../../shared/access/reach';
+import {given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {selectLinkedCentres} from '../centres/listCentres';
@@ -12,16 +13,18 @@ import {announceOrder, tellCentre} from './orderMoves';
 import {readOrders} from './readOrders';
 import {orders} from './tables';
 
+const selectVisit = preparedInReach((db, inReach) =>
+  db
+    .select({patientId: visits.patientId})
+    .from(visits)
+    .where(and(eq(visits.id, given('visitId')), inReach(visits))),
+);
+
 /** One order for each test, and one notice for them all. A test sent again under its ID is left as it is. */
 export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: PlaceOrdersInput) => {
   const {db, actor, at} = call;
   const {visitId, centreId} = referral;
-  const visit = foundOrDenied(
-    await db
-      .select({patientId: visits.patientId})
-      .from(visits)
-      .where(and(eq(visits.id, visitId), reach(actor, visits))),
-  );
+  const visit = foundOrDenied(await selectVisit(call, {visitId}));
   if (foundOrDenied(await selectLinkedCentres(call, centreId)).type === 'pharmacy') {
     throw new Refusal(400, 'centre_takes_no_tests', {field: 'centreId'});
   }
@@ -40,14 +43,13 @@ export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: Pl
     .onConflictDoNothing()
     .returning({id: orders.id});
 
-  const ids = rows.map(row => row.id);
   const stored = await readOrders(
     call,
-    and(inArray(orders.id, ids), eq(orders.visitId, visitId), eq(orders.centreId, centreId)),
-    ids.length,
+    rows.map(row => row.id),
   );
+  const referred = stored.filter(order => order.visitId === visitId && order.centreId === centreId);
   const placed = rows.map(({id, testType}) =>
-    foundOrDenied(stored.filter(order => order.id === id && order.testType === testType)),
+    foundOrDenied(referred.filter(order => order.id === id && order.testType === testType)),
   );
 
   const fresh = placed.filter(order => inserted.some(({id}) => id === order.id));

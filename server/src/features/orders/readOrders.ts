@@ -1,11 +1,11 @@
-import {and, desc, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, sql} from 'drizzle-orm';
 
 import {statedAge} from '../../../../contract/rules/patients/age';
 import {type Order, ORDER_STATUSES, type OrderQuery} from '../../../../contract/schemas/orders';
-import {preparedInReach, reach} from '../../shared/access/reach';
+import {preparedInReach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
 import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
-import {byShape, given, isOneOf} from '../../shared/database/prepared';
+import {byShape, given, isOneOf, unseen} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -52,13 +52,12 @@ const present = ({actor, now}: Call, rows: Awaited<ReturnType<typeof withNames>>
     },
   }));
 
-export const readOrders = async (call: Call, where: SQL | undefined, limit: number) =>
-  present(
-    call,
-    await withNames(call.db)
-      .where(and(reach(call.actor, orders), where))
-      .limit(limit),
-  );
+const selectSeveral = preparedInReach((db, inReach) =>
+  withNames(db).where(and(inReach(orders), sql`${orders.id} = any(${unseen('ids', 'uuid[]')})`)),
+);
+
+export const readOrders = async (call: Call, ids: string[]) =>
+  present(call, await selectSeveral(call, {ids}));
 
 const selectOne = preparedInReach((db, inReach) =>
   withNames(db).where(and(inReach(orders), eq(orders.id, given('id')))),

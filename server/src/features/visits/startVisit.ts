@@ -3,12 +3,28 @@ import {and, eq} from 'drizzle-orm';
 
 import type {StartVisitInput} from '../../../../contract/schemas/visits';
 import type {TeamRole} from '../../shared/access/actor';
+import {given, prepared} from '../../shared/database/prepared';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';
 import {visits} from './tables';
+
+const insertVisit = prepared(db =>
+  db
+    .insert(visits)
+    .values({
+      id: given('id'),
+      clinicId: given('clinicId'),
+      patientId: given('patientId'),
+      doctorId: given('doctorId'),
+      date: given('date'),
+      createdAt: given('at'),
+    })
+    .onConflictDoNothing()
+    .returning(),
+);
 
 /** Starting the same visit again returns it as it stands. */
 export const startVisit = async (
@@ -22,11 +38,14 @@ export const startVisit = async (
   const date = input.date && input.date < today ? input.date : today;
   const {id: patientId} = await findPatient(call, input.patientId);
 
-  const [started] = await db
-    .insert(visits)
-    .values({id, clinicId: actor.clinicId, patientId, doctorId, date, createdAt: at})
-    .onConflictDoNothing()
-    .returning();
+  const [started] = await insertVisit(db, {
+    id,
+    clinicId: actor.clinicId,
+    patientId,
+    doctorId,
+    date,
+    at,
+  });
   if (started) {
     call.emit('visit.changed', id, toTeam(actor.clinicId));
     return started;
