@@ -1,10 +1,12 @@
 import {addClinic, addLinkedCentre, addPerson} from '../../dev/people';
 
+export const TEST_TIMEZONE = 'Asia/Kolkata';
+
 /** A fresh, empty clinic with an admin at the desk and one doctor, both signed in. */
 export const createClinic = async (place, fields = {}) => {
   const clinic = await addClinic(place, {
     name: 'Test Clinic',
-    timezone: 'Asia/Kolkata',
+    timezone: TEST_TIMEZONE,
     country: 'IN',
     ...fields,
   });
