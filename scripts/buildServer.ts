@@ -15,8 +15,12 @@ const CHILD_PROCESSES = [
 ];
 // These come as hundreds of modules, and the few that are used load faster and take less memory.
 const BUNDLED = /^(@hono\/.*|hono|date-fns.*|drizzle-orm|hucre|libphonenumber-js|uuid|zod)$/;
-/** Node sizes the space for new objects by the machine, and more than this buys little speed. */
-export const SERVER_FLAG = '--max-semi-space-size=8';
+/** Node's defaults suit a larger program: more heap and helper threads buy no speed here. */
+export const SERVER_FLAGS = [
+  '--max-semi-space-size=8',
+  '--heap-growing-percent=50',
+  '--v8-pool-size=1',
+];
 const DATA_FOLDERS = ['catalogue', 'migrations', 'templates'];
 // Libraries name these as dependencies, but only a compiler reads them.
 const COMPILE_TIME_ONLY = /node_modules[\\/](@types[\\/]|typescript$|undici-types$)/;
@@ -59,7 +63,7 @@ export const buildServer = async (folder: string) => {
     'server/src/createClinicCommand.ts',
   ]);
   const scripts = {
-    serve: `node ${SERVER_FLAG} src/main.js`,
+    serve: `node ${SERVER_FLAGS.join(' ')} src/main.js`,
     'create-clinic': 'node src/createClinicCommand.js',
   };
   await writeFile(join(folder, 'package.json'), JSON.stringify({...manifest, scripts}, null, 2));

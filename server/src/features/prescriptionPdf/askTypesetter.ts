@@ -8,7 +8,7 @@ const GIVE_UP_MS = 30_000;
 
 const start = () => {
   const child = forkBeside(import.meta.url, 'typesetter', {
-    execArgv: ['--max-semi-space-size=1'],
+    execArgv: ['--optimize-for-size'],
     // Left to itself, glibc raises this threshold and then keeps the blocks that a page has freed.
     env: {...process.env, MALLOC_MMAP_THRESHOLD_: String(128 * 1024)},
   });
