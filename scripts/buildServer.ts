@@ -11,6 +11,15 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const CHILD_PROCESSES = [
   'server/src/features/imports/importReader.ts',
   'server/src/features/prescriptionPdf/typesetter.ts',
+  'server/src/features/reports/imageCleaner.ts',
+];
+// These come as hundreds of modules, and the few that are used load faster and take less memory.
+const BUNDLED = /^(@hono\/.*|hono|date-fns.*|drizzle-orm|hucre|libphonenumber-js|uuid|zod)$/;
+/** Node's defaults suit a larger program: more heap and helper threads buy no speed here. */
+export const SERVER_FLAGS = [
+  '--max-semi-space-size=8',
+  '--heap-growing-percent=50',
+  '--v8-pool-size=1',
 ];
 const DATA_FOLDERS = ['catalogue', 'migrations', 'templates'];
 // Libraries name these as dependencies, but only a compiler reads them.
@@ -34,7 +43,8 @@ export const bundleServer = async (folder: string, entryPoints: string[]) => {
     entryNames: '[name]',
     outdir: join(folder, 'src'),
     bundle: true,
-    packages: 'external',
+    splitting: true,
+    external: Object.keys(manifest.dependencies).filter(name => !BUNDLED.test(name)),
     platform: 'node',
     target: 'node20',
     format: 'esm',
@@ -52,7 +62,10 @@ export const buildServer = async (folder: string) => {
     'server/src/main.ts',
     'server/src/createClinicCommand.ts',
   ]);
-  const scripts = {serve: 'node src/main.js', 'create-clinic': 'node src/createClinicCommand.js'};
+  const scripts = {
+    serve: `node ${SERVER_FLAGS.join(' ')} src/main.js`,
+    'create-clinic': 'node src/createClinicCommand.js',
+  };
   await writeFile(join(folder, 'package.json'), JSON.stringify({...manifest, scripts}, null, 2));
   for (const path of listRuntimePackages()) {
     await cp(join(ROOT, path), join(folder, path.slice(path.indexOf('node_modules'))), {
