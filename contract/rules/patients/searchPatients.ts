@@ -5,7 +5,7 @@ type Listed = Searchable & {mergedIntoId?: string | null};
 /** Each patient's keys, and the places in the list where each beginning of a key is found. */
 type Index = {keys: string[]; places: Map<string, number[]>};
 
-const INDEXED_LETTERS = 3;
+const INDEXED_LETTERS = 4;
 
 const knownKeys = new WeakMap<Listed, {keys: string; beginnings: string[]}>();
 const knownLists = new WeakMap<readonly Listed[], Index>();
@@ -35,14 +35,15 @@ export const indexPatients = (patients: readonly Listed[], count = patients.leng
   return index;
 };
 
-const markCandidates = (index: Index, starts: string[]) => {
-  const isCandidate = new Uint8Array(index.keys.length);
-  const beginnings = starts.map(start => beginningOf(start.trim()));
-  index.places.forEach((places, indexed) => {
-    if (beginnings.some(beginning => indexed.startsWith(beginning))) {
-      places.forEach(place => (isCandidate[place] = 1));
-    }
-  });
+const markCandidates = ({keys, places}: Index, starts: string[]) => {
+  const isCandidate = new Uint8Array(keys.length);
+  for (const typed of starts.map(start => beginningOf(start.trim()))) {
+    const beginnings =
+      typed.length === INDEXED_LETTERS
+        ? [typed]
+        : [...places.keys()].filter(beginning => beginning.startsWith(typed));
+    beginnings.forEach(beginning => places.get(beginning)?.forEach(at => (isCandidate[at] = 1)));
+  }
   return isCandidate;
 };
 

@@ -26,6 +26,7 @@ export const watchIdle = (options: IdleOptions, signal: AbortSignal) => {
   let reportedAt = lastActiveAt;
   let hasUnreportedInput = false;
   let isNear = false;
+  let reportTimer: ReturnType<typeof setTimeout> | undefined;
 
   const check = () => {
     if (hasIdledOut(lastActiveAt)) {
@@ -47,17 +48,23 @@ export const watchIdle = (options: IdleOptions, signal: AbortSignal) => {
   const unsubscribe = options.isForeground.subscribe(check);
   signal.addEventListener('abort', () => {
     clearInterval(timer);
+    clearTimeout(reportTimer);
     unsubscribe();
   });
 
   return {
     /** The touch that wakes a device after the limit locks it, and extends nothing. */
     noteInput: () => {
-      if (!hasIdledOut(lastActiveAt)) {
-        lastActiveAt = Date.now();
-        hasUnreportedInput = true;
+      if (hasIdledOut(lastActiveAt)) {
+        options.onIdle();
+        return;
       }
-      check();
+      lastActiveAt = Date.now();
+      // A report made within the input's own handler would delay what the input draws.
+      if (!hasUnreportedInput) {
+        hasUnreportedInput = true;
+        reportTimer = setTimeout(check, 0);
+      }
     },
     noteInputElsewhere: (time: number) => {
       lastActiveAt = Math.max(lastActiveAt, time);

@@ -1,4 +1,4 @@
-import {memo, useCallback} from 'react';
+import {memo, useCallback, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
@@ -32,6 +32,7 @@ export const DraftCard = memo(({subject, check}: DraftCardProps) => {
     useAppSelector(state => selectDraftOf(state, subject.visitId), shallowEqual) ?? {};
   const items = draft?.items ?? NO_ITEMS;
   const isEmpty = items.length === 0;
+  const hasChoices = useDeferredValue(!isEmpty) && !isEmpty;
   useQueueSoon(
     useCallback(() => dispatch(queueDraft(subject)), [dispatch, subject]),
     draft,
@@ -59,7 +60,7 @@ export const DraftCard = memo(({subject, check}: DraftCardProps) => {
         </Text>
       )}
       <DraftItems subject={subject} items={items} check={check} held={refused?.warnings} />
-      <View style={[styles.choices, isEmpty && styles.hidden]}>
+      <View style={[styles.choices, !hasChoices && styles.hidden]}>
         <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
         <SaveAsGroupButton subject={subject} />
       </View>

@@ -15,6 +15,7 @@ import {Announcer} from '../../shared/ui/Announcer';
 import {Card} from '../../shared/ui/Card';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Notice} from '../../shared/ui/Notice';
+import {Stowable} from '../../shared/ui/Stowable';
 import {Text} from '../../shared/ui/Text';
 import {MedicineResultRow} from './MedicineResultRow';
 import {MedicineSheet} from './MedicineSheet';
@@ -113,9 +114,13 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
         onKeyPress={handleKeyPress}
         onSubmitEditing={handleSubmit}
       />
-      {!!children && <View style={[styles.picks, typed !== '' && styles.hidden]}>{children}</View>}
+      {!!children && (
+        <Stowable isStowed={typed !== ''}>
+          <View style={styles.picks}>{children}</View>
+        </Stowable>
+      )}
       {typed !== '' && (
-        <View role="group" aria-label={t('search.results')}>
+        <View role="group" aria-label={t('search.results')} style={styles.results}>
           {results.map(renderResult)}
           {results.length === 0 && !error && (
             <Text tone="secondary" isCentred style={styles.message}>
@@ -150,8 +155,8 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
 };
 
 const styles = StyleSheet.create({
-  card: {gap: space.sm, padding: space.gutter},
-  picks: {gap: space.sm},
-  hidden: {display: 'none'},
+  card: {padding: space.gutter},
+  picks: {gap: space.sm, paddingTop: space.sm},
+  results: {paddingTop: space.sm},
   message: {padding: space.md},
 });

@@ -8,8 +8,10 @@ import {typedText} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useToday} from '../../features/clock/useClock';
 import {useAppSelector} from '../../features/redux/hooks';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {MedicineSearch} from './MedicineSearch';
 import {QuickPicks} from './QuickPicks';
+import {RepeatLastRow} from './RepeatLastRow';
 import {useDraftList} from './useDraftList';
 import {usePickMedicine} from './usePickMedicine';
 
@@ -25,17 +27,15 @@ export const PrescribePanel = memo(({subject, visit, patient, history}: Prescrib
   const {pick, addItems, doseSheet} = usePickMedicine(useDraftList(subject), ageYears);
   const diagnosis =
     useAppSelector(state => typedText.select(state, visit.id)?.diagnosis) ?? visit.diagnosis;
+  const last = history.find(past => past.visitId !== visit.id && !isWithdrawn(past));
 
   return (
     <>
       <MedicineSearch allergies={patient.allergies} onPick={pick}>
-        <QuickPicks
-          patient={patient}
-          last={history.find(past => past.visitId !== visit.id && !isWithdrawn(past))}
-          diagnosis={diagnosis}
-          onPick={pick}
-          onAddItems={addItems}
-        />
+        {last && <RepeatLastRow last={last} onPress={() => addItems(last.items)} />}
+        <AfterPaint>
+          <QuickPicks patient={patient} diagnosis={diagnosis} onPick={pick} onAddItems={addItems} />
+        </AfterPaint>
       </MedicineSearch>
       {doseSheet}
     </>

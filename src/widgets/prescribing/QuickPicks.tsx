@@ -12,30 +12,20 @@ import {useGroups} from '../../features/api/groups/useGroups';
 import {useHabits} from '../../features/api/groups/useHabits';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAllergenTest} from '../../features/api/medicines/useAllergenTest';
-import {
-  dateOfPrescription,
-  type ShownPrescription,
-} from '../../features/api/prescriptions/useHistory';
-import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
-import {radii, sizes, space} from '../../shared/theme/metrics';
+import {radii, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
-import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
-import {IconDisc} from '../../shared/ui/IconDisc';
-import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 
 const FREQUENT_SHOWN = 10;
 
 type QuickPicksProps = {
   patient: Patient;
-  /** The last prescription of an earlier visit. */
-  last?: ShownPrescription;
   diagnosis: string;
   onPick: (medicine: Medicine) => void;
-  onAddItems: (items: PrescriptionItem[], groupId?: string) => void;
+  onAddItems: (items: PrescriptionItem[], groupId: string) => void;
 };
 
 const Caption = ({text}: {text: string}) => (
@@ -45,89 +35,74 @@ const Caption = ({text}: {text: string}) => (
 );
 
 /** What can be prescribed in one tap, before any typing. */
-export const QuickPicks = memo(
-  ({patient, last, diagnosis, onPick, onAddItems}: QuickPicksProps) => {
-    const {t} = useTranslation('prescribing');
-    const formats = useFormats();
-    const {isWide, hasTwoPanes} = useLayout();
-    const habits = useHabits();
-    const findMedicine = useAppSelector(selectFindMedicine);
-    const findAllergy = useAllergenTest(patient.allergies);
-    const groups = orderGroups(useGroups().items ?? [], habits.diagnoses, diagnosis);
-    const frequent = habits.frequentMedicineIds
-      .flatMap(id => findMedicine(id) ?? [])
-      .filter(medicine => !medicine.isRetired)
-      .slice(0, FREQUENT_SHOWN);
-    const lines = isWide
-      ? [frequent]
-      : [0, 1].map(line => frequent.filter((_, index) => index % 2 === line));
+export const QuickPicks = memo(({patient, diagnosis, onPick, onAddItems}: QuickPicksProps) => {
+  const {t} = useTranslation('prescribing');
+  const {isWide, hasTwoPanes} = useLayout();
+  const habits = useHabits();
+  const findMedicine = useAppSelector(selectFindMedicine);
+  const findAllergy = useAllergenTest(patient.allergies);
+  const groups = orderGroups(useGroups().items ?? [], habits.diagnoses, diagnosis);
+  const frequent = habits.frequentMedicineIds
+    .flatMap(id => findMedicine(id) ?? [])
+    .filter(medicine => !medicine.isRetired)
+    .slice(0, FREQUENT_SHOWN);
+  const lines = isWide
+    ? [frequent]
+    : [0, 1].map(line => frequent.filter((_, index) => index % 2 === line));
 
-    const renderMedicine = (medicine: Medicine) => {
-      const allergy = findAllergy(medicine);
-      return (
-        <Chip
-          key={medicine.id}
-          isCompact
-          label={medicine.name}
-          accessibilityLabel={allergy && `${medicine.name}. ${t('search.allergen', {allergy})}`}
-          tone={allergy ? 'danger' : 'neutral'}
-          icon={allergy ? TriangleAlert : undefined}
-          onPress={() => onPick(medicine)}
-          style={hasTwoPanes && styles.tile}
-        />
-      );
-    };
-
+  const renderMedicine = (medicine: Medicine) => {
+    const allergy = findAllergy(medicine);
     return (
-      <>
-        {last && (
-          <ListRow
-            title={t('picks.repeatLast', {date: formats.shortDate(dateOfPrescription(last))})}
-            leading={<IconDisc icon={Repeat} size={36} />}
-            onPress={() => onAddItems(last.items)}
-            style={styles.repeat}>
-            <Text variant="small" tone="secondary" numberOfLines={1}>
-              {last.items.map(item => item.name).join(', ')}
-            </Text>
-          </ListRow>
-        )}
-        {groups.length > 0 && (
-          <>
-            <Caption text={t('picks.groups')} />
-            <ChipRow isSingleLine>
-              {groups.map(group => (
-                <Chip
-                  key={group.id}
-                  isCompact
-                  tone="accent"
-                  label={group.name}
-                  onPress={() => onAddItems(group.items, group.id)}
-                />
-              ))}
-            </ChipRow>
-          </>
-        )}
-        {frequent.length > 0 ? (
-          <AfterPaint>
-            <Caption text={t('picks.frequent')} />
-            {lines.map((line, index) => (
-              <ChipRow key={index} role="group" aria-label={t('picks.frequent')} isSingleLine>
-                {line.map(renderMedicine)}
-              </ChipRow>
-            ))}
-          </AfterPaint>
-        ) : (
-          <Text variant="small" tone="secondary" style={styles.caption}>
-            {t('picks.none')}
-          </Text>
-        )}
-      </>
+      <Chip
+        key={medicine.id}
+        isCompact
+        label={medicine.name}
+        accessibilityLabel={allergy && `${medicine.name}. ${t('search.allergen', {allergy})}`}
+        tone={allergy ? 'danger' : 'neutral'}
+        icon={allergy ? TriangleAlert : undefined}
+        onPress={() => onPick(medicine)}
+        style={hasTwoPanes && styles.tile}
+      />
     );
-  },
-);
+  };
+
+  return (
+    <>
+      {groups.length > 0 && (
+        <>
+          <Caption text={t('picks.groups')} />
+          <ChipRow isSingleLine>
+            {groups.map(group => (
+              <Chip
+                key={group.id}
+                isCompact
+                tone="accent"
+                label={group.name}
+                onPress={() => onAddItems(group.items, group.id)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      )}
+      {frequent.length > 0 ? (
+        <>
+          <Caption text={t('picks.frequent')} />
+          {lines.map((line, index) => (
+            <ChipRow key={index} role="group" aria-label={t('picks.frequent')} isSingleLine>
+              {line.map(renderMedicine)}
+            </ChipRow>
+          ))}
+        </>
+      ) : (
+        <Text variant="small" tone="secondary" style={styles.caption}>
+          {t('picks.none')}
+        </Text>
+      )}
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   caption: {paddingHorizontal: space.sm},
   tile: {flexGrow: 1, flexBasis: '40%', borderRadius: radii.row},
-  repeat: {minHeight: sizes.control, paddingVertical: space.xs, paddingHorizontal: space.xs},
 });

@@ -1,6 +1,7 @@
 import {useDeferredValue} from 'react';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectDrafts} from '../../features/api/prescriptions/selectDrafts';
@@ -45,9 +46,19 @@ const UnfinishedRow = ({visitId, patientId, detail, isRefused}: UnfinishedRowPro
 export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
   const {t} = useTranslation('prescribing');
   useOwnDraftsQuerySubscription();
-  const drafts = useAppSelector(selectDrafts).filter(({draft}) => draft.items.length > 0);
-  // A visit is on disk a moment before the queue knows of it.
-  const openVisits = useDeferredValue(useOpenVisits());
+  // Filtered in the selector, so that editing the open draft does not re-render this behind it.
+  const drafts = useAppSelector(
+    state =>
+      selectDrafts(state).filter(
+        ({draft, refused}) =>
+          draft.items.length > 0 && (refused || !exceptVisitIds.includes(draft.visitId)),
+      ),
+    shallowEqual,
+  );
+  // Deferred like the queue, or a visit that it is about to show would flash here.
+  const openVisits = useDeferredValue(useOpenVisits()).filter(
+    ({id}) => !exceptVisitIds.includes(id),
+  );
   const rows: UnfinishedRowProps[] = [
     ...openVisits.map(({id, patientId}) => ({
       visitId: id,
@@ -61,9 +72,7 @@ export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
       isRefused: Boolean(refused),
     })),
   ];
-  const shown = [...new Map(rows.map(row => [row.visitId, row])).values()].filter(
-    row => row.isRefused || !exceptVisitIds.includes(row.visitId),
-  );
+  const shown = [...new Map(rows.map(row => [row.visitId, row])).values()];
 
   return (
     shown.length > 0 && (

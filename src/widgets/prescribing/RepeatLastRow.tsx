@@ -1,0 +1,35 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {
+  dateOfPrescription,
+  type ShownPrescription,
+} from '../../features/api/prescriptions/useHistory';
+import {useFormats} from '../../features/localisation/useFormats';
+import {sizes, space} from '../../shared/theme/metrics';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {Text} from '../../shared/ui/Text';
+
+type RepeatLastRowProps = {last: ShownPrescription; onPress: () => void};
+
+export const RepeatLastRow = ({last, onPress}: RepeatLastRowProps) => {
+  const {t} = useTranslation('prescribing');
+  const {shortDate} = useFormats();
+  return (
+    <ListRow
+      title={t('picks.repeatLast', {date: shortDate(dateOfPrescription(last))})}
+      leading={<IconDisc icon={Repeat} size={36} />}
+      onPress={onPress}
+      style={styles.row}>
+      <Text variant="small" tone="secondary" numberOfLines={1}>
+        {last.items.map(item => item.name).join(', ')}
+      </Text>
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {minHeight: sizes.control, paddingVertical: space.xs, paddingHorizontal: space.xs},
+});
