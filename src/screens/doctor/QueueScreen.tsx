@@ -102,9 +102,12 @@ const OwnLine = memo(({source, line}: OwnLineProps) => {
 
 // Opening a patient moves every row. Deferred, that waits until the consultation has been drawn.
 export const QueueScreen = () => {
-  const source = useDeferredValue(useQueueSource());
-  const line = useDeferredValue(useAppSelector(selectOwnLine));
-  return <OwnLine source={source} line={line} />;
+  const source = useQueueSource();
+  const line = useAppSelector(selectOwnLine);
+  const latest = useMemo(() => ({source, line}), [source, line]);
+  const deferred = useDeferredValue(latest);
+  // The first rows must not wait, least of all behind the long lists that load after a start.
+  return <OwnLine {...(deferred.source.data ? deferred : latest)} />;
 };
 
 const styles = StyleSheet.create({

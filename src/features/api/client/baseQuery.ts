@@ -10,7 +10,10 @@ type ReadOptions = {isSaved?: boolean};
 
 export type ReadMeta = {isFromDevice?: boolean};
 
-type CacheState = {api: {queries: Record<string, {data?: unknown} | undefined>}};
+type CacheState = {
+  api: {queries: Record<string, {data?: unknown} | undefined>};
+  health: {isReachable: boolean | null};
+};
 
 export const baseQuery: BaseQueryFn<
   ApiRequest | string,
@@ -26,9 +29,11 @@ export const baseQuery: BaseQueryFn<
     if (!member || type === 'mutation' || method !== 'GET' || isPublic || wantsFile) {
       return {data: (await http(request)).data};
     }
+    const {api, health} = getState() as CacheState;
     const {data, isFromDevice} = await member.replies.read(request, {
       isSaved: options?.isSaved ?? !(params?.q || params?.cursor),
-      isShown: (getState() as CacheState).api.queries[queryCacheKey]?.data !== undefined,
+      isShown: api.queries[queryCacheKey]?.data !== undefined,
+      isReachable: health.isReachable === true,
     });
     return {data, meta: {isFromDevice}};
   } catch (error) {
