@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -15,7 +16,7 @@ type TabStripProps = {
 };
 
 /** The member's tabs: a bar along the bottom, or a rail down the side. */
-export const TabStrip = ({tabs, activeIndex, isRail = false, onSelect}: TabStripProps) => {
+export const TabStrip = memo(({tabs, activeIndex, isRail = false, onSelect}: TabStripProps) => {
   const {top, bottom, left} = useSafeAreaInsets();
   const items = tabs.map((entry, index) => (
     <TabTarget
@@ -42,7 +43,7 @@ export const TabStrip = ({tabs, activeIndex, isRail = false, onSelect}: TabStrip
       </ScrollView>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -33,7 +33,7 @@ export const baseQuery: BaseQueryFn<
     const {data, isFromDevice} = await member.replies.read(request, {
       isSaved: options?.isSaved ?? !(params?.q || params?.cursor),
       isShown: api.queries[queryCacheKey]?.data !== undefined,
-      isReachable: health.isReachable === true,
+      hasHeadStart: health.isReachable === true && !request.showsSavedAtOnce,
     });
     return {data, meta: {isFromDevice}};
   } catch (error) {

@@ -14,7 +14,7 @@ const MAX_IN_MEMORY = 400;
 const MAX_ON_DEVICE = 1500;
 
 type SavedReply = {data: unknown; etag?: string; savedAt: number};
-type ReadOptions = {isSaved: boolean; isShown: boolean; isReachable: boolean};
+type ReadOptions = {isSaved: boolean; isShown: boolean; hasHeadStart: boolean};
 
 /** The last answer to each read: it makes the next one conditional, and stands in for it offline. */
 export const createReplyStore = (http: Http, cache: ReadCache) => {
@@ -59,7 +59,7 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     return reply;
   };
 
-  const read = async (request: ApiRequest, {isSaved, isShown, isReachable}: ReadOptions) => {
+  const read = async (request: ApiRequest, {isSaved, isShown, hasHeadStart}: ReadOptions) => {
     const name = PREFIX + axios.getUri({url: request.path, params: request.params});
     const onDisk = isSaved && !recent.has(name) ? readFromDisk(name) : undefined;
     const known = onDisk
@@ -78,7 +78,7 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     };
     return Promise.race([
       answer.catch(error => (error.status === 403 ? Promise.reject(error) : fallBack())),
-      isReachable ? pause(HEAD_START_MS).then(fallBack) : fallBack(),
+      hasHeadStart ? pause(HEAD_START_MS).then(fallBack) : fallBack(),
     ]);
   };
 

@@ -17,6 +17,8 @@ export type ApiRequest = {
   patienceMs?: number;
   idempotencyKey?: string;
   etag?: string;
+  /** The device's copy is drawn without first giving the server a moment to answer. */
+  showsSavedAtOnce?: boolean;
   signal?: AbortSignal;
 };
 

@@ -12,6 +12,7 @@ export const prescriptionsApi = api.injectEndpoints({
       query: ({queryArg, pageParam: cursor}) => ({
         path: '/prescriptions',
         params: {...queryArg, cursor},
+        showsSavedAtOnce: queryArg.patientId !== undefined,
       }),
       providesTags: (_page, _error, {patientId}) => readTags('Prescription', patientId),
     }),
