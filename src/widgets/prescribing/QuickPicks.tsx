@@ -1,4 +1,3 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
