@@ -50,10 +50,7 @@ const UnmemoisedSlot = <Item extends {id: string}>({
 
 const Slot = memo(UnmemoisedSlot) as typeof UnmemoisedSlot;
 
-/**
- * Rows that are dragged into order by a `DragHandle`. Several lists may share one scroll view.
- * The libraries for this keep every row animated, which makes a long list slow even at rest.
- */
+/** Rows that are dragged into order by a `DragHandle`. Several lists may share one scroll view. */
 export const ReorderList = <Item extends {id: string}>({
   items,
   renderRow,
