@@ -154,10 +154,12 @@ const expectEachWriteOnce = async (clinic, users) => {
   expect(entries.map(({token}) => token)).toEqual(
     users.flatMap(user => user.checkedInIds).map((_id, index) => index + 1),
   );
-  for (const {audits, checkedInIds, stuck, tabs} of users) {
+  for (const {audits, checkedInIds, stuck, tabs, signIn} of users) {
     const theirs = logged.filter(({entityId}) => audits.some(([, id]) => id === entityId));
     expect(theirs.map(({action, entityId}) => [action, entityId])).toEqual(audits);
     expect(entries.map(({id}) => id).filter(id => checkedInIds.includes(id))).toEqual(checkedInIds);
+    // A tab may learn only now that its session has ended, and a locked tab lists nothing.
+    await signIn(tabs[0]);
     expect(tabs[0].unsent().map(({status}) => status)).toEqual(stuck);
   }
 };
