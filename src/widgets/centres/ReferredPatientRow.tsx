@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Order} from '../../../contract/schemas/orders';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -13,9 +11,8 @@ export const ReferredPatientRow = ({
   patient: {name, code, age, sex, phone},
   onPress,
 }: ReferredPatientRowProps) => {
-  const {t} = useTranslation();
-  const {statedAge} = useFormats();
-  const facts = [statedAge(age), t(`sex.${sex}`), code, formatPhone(phone)];
+  const formats = useFormats();
+  const facts = [formats.statedAge(age), formats.sex(sex), code, formatPhone(phone)];
 
   return (
     <ListRow

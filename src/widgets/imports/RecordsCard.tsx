@@ -11,7 +11,7 @@ import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 
 export const RecordsCard = ({records}: Pick<ImportPreview, 'records'>) => {
-  const {t} = useTranslation(['imports', 'common']);
+  const {t} = useTranslation('imports');
   const formats = useFormats();
   const today = useToday();
 
@@ -24,7 +24,7 @@ export const RecordsCard = ({records}: Pick<ImportPreview, 'records'>) => {
           leading={sex ? <InitialsBadge name={name} /> : <IconDisc icon={Pill} />}>
           <Text variant="small" tone="secondary">
             {[
-              sex && t(`common:sex.${sex}`),
+              sex && formats.sex(sex),
               dob && (dobIsEstimate ? formats.age(dob, today, true) : formats.date(dob)),
               ...details,
             ]

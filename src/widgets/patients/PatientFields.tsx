@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {SEXES} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
 import {hasLargeText} from '../../shared/theme/largeText';
 import {space} from '../../shared/theme/metrics';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
@@ -18,7 +19,8 @@ type PatientFieldsProps = {
 };
 
 export const PatientFields = ({control, autoFocus, onSubmit}: PatientFieldsProps) => {
-  const {t} = useTranslation(['patients', 'common']);
+  const {t} = useTranslation('patients');
+  const formats = useFormats();
   const today = useToday();
   // A shared computer must not offer one patient's details for the next.
   const typed = {control, autoComplete: 'off', onSubmitEditing: onSubmit} as const;
@@ -59,7 +61,7 @@ export const PatientFields = ({control, autoFocus, onSubmit}: PatientFieldsProps
         control={control}
         name="sex"
         label={t('fields.sex')}
-        options={SEXES.map(value => ({value, label: t(`common:sex.${value}`)}))}
+        options={SEXES.map(value => ({value, label: formats.sex(value)}))}
       />
     </View>
   );

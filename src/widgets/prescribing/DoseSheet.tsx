@@ -13,6 +13,7 @@ import {directionsInput, type PrescriptionItem} from '../../../contract/schemas/
 import {setOwnDefault} from '../../features/api/groups/groupWrites';
 import {useHabits} from '../../features/api/groups/useHabits';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import {useFormats} from '../../features/localisation/useFormats';
 import {enqueue} from '../../features/outbox/outboxActions';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
@@ -43,7 +44,8 @@ const withFood = (instructions: string, food: string) => {
 };
 
 export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
-  const {t} = useTranslation(['prescribing', 'common']);
+  const {t} = useTranslation('prescribing');
+  const formats = useFormats();
   const wording = useSafetyWording();
   const dispatch = useAppDispatch();
   const toaster = useToaster();
@@ -110,7 +112,7 @@ export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
         label={t('dose.usualDurations')}
         options={DURATION_CHIPS_DAYS.map(value => ({
           value,
-          label: t('common:units.days', {count: value}),
+          label: formats.duration(value, 'days'),
         }))}
         value={days}
         onChange={value => setValue('days', value, touched)}
