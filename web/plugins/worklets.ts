@@ -13,13 +13,19 @@ const HAS_WORKLET =
 const CACHE = new URL('../../.cache/worklets/', import.meta.url);
 const LOCKFILE = new URL('../../package-lock.json', import.meta.url);
 
+// Vite's dependency scan hands over TypeScript before it is compiled.
+const syntaxOf = (filename: string) => [
+  ...(/\.tsx?$/.test(filename) ? ['typescript' as const] : []),
+  ...(filename.endsWith('.ts') ? [] : ['jsx' as const]),
+];
+
 const compile = async (source: string, filename: string) => {
   const result = await transformAsync(source, {
     filename,
     babelrc: false,
     configFile: false,
     sourceMaps: true,
-    parserOpts: {plugins: ['jsx']},
+    parserOpts: {plugins: syntaxOf(filename)},
     plugins: [
       ['react-native-worklets/plugin', {omitNativeOnlyData: true, disableSourceMaps: true}],
     ],
