@@ -2,6 +2,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {expect, onTestFinished, test} from 'vitest';
 
 import {createDatabaseIfMissing, dropDatabase} from '../../../dev/database';
+import {PASSWORD} from '../../../dev/people';
 import manifest from '../../../package.json';
 import {withClient} from '../../../server/src/shared/database/migrate';
 import {readTables} from '../../support/readTables';
@@ -31,7 +32,8 @@ test.each(RELEASES)('the database of release %s opens whole', async release => {
   const counts = Object.entries(stored).map(([table, {count}]) => [table, {count}]);
   expect(await readTables(DATABASE_URL)).toMatchObject(Object.fromEntries(counts));
 
-  const doctor = server.as((await server.anonymous.post('/auth/login', login)).token);
+  const {token} = await server.anonymous.post('/auth/login', {...login, password: PASSWORD});
+  const doctor = server.as(token);
   for (const [path, reply] of Object.entries(replies)) {
     expect(await doctor.get(path), path).toMatchObject(reply);
   }
