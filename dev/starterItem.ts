@@ -1,9 +1,9 @@
 import {proposeItem} from '../contract/rules/prescribing/proposeItem';
-import type {Directions} from '../contract/schemas/prescriptions';
+import type {TypedDirections} from '../contract/schemas/prescriptions';
 import {starterMedicines} from '../server/src/features/medicines/catalogue';
 
 /** A prescription item for the starter medicine of that name, with its default directions. */
-export const starterItem = (name: string, directions: Partial<Directions> = {}) => {
+export const starterItem = (name: string, directions: Partial<TypedDirections> = {}) => {
   const medicine = starterMedicines.find(starter => starter.name === name);
   if (!medicine) {
     throw new Error(`The starter catalogue has no "${name}"`);

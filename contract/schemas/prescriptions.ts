@@ -105,14 +105,14 @@ export const prescriptionSchema = z.object({
   closedAt: instantField.nullable(),
 });
 
-export const directionsInput = z.object({
+export const typedDirectionsInput = z.object({
   dose: requiredTextInput(100),
   frequency: textInput(100).default(''),
   days: z.number().int().min(1).max(MAX_COURSE_DAYS),
   instructions: textInput(500).default(''),
 });
 
-export const itemInput = directionsInput.extend({
+export const itemInput = typedDirectionsInput.extend({
   medicineId: idInput,
   name: requiredTextInput(300),
 });
@@ -169,7 +169,7 @@ export const prescriptionQuery = pageQuery.extend({
 });
 
 export type PrescriptionItem = z.infer<typeof prescriptionItemSchema>;
-export type Directions = z.infer<typeof directionsInput>;
+export type TypedDirections = z.infer<typeof typedDirectionsInput>;
 export type Warning = z.infer<typeof warningSchema>;
 export type LateAllergy = z.infer<typeof lateAllergySchema>;
 export type SignedDetails = z.infer<typeof signedDetailsSchema>;

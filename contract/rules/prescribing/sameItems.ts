@@ -1,5 +1,5 @@
 import type {Medicine} from '../../schemas/medicines';
-import type {Directions, PrescriptionItem} from '../../schemas/prescriptions';
+import type {TypedDirections, PrescriptionItem} from '../../schemas/prescriptions';
 
 const wordsOf = (items: readonly PrescriptionItem[]) =>
   JSON.stringify(
@@ -17,7 +17,7 @@ export const areSameItems = (a: readonly PrescriptionItem[], b: readonly Prescri
   wordsOf(a) === wordsOf(b);
 
 /** Whether the amount is still the one that came with the starter catalogue. */
-export const isStarterDose = (directions: Directions, medicine: Medicine | undefined) =>
+export const isStarterDose = (directions: TypedDirections, medicine: Medicine | undefined) =>
   medicine?.source === 'starter' &&
   directions.dose === medicine.defaultDose &&
   directions.frequency === medicine.defaultFrequency;

@@ -9,7 +9,7 @@ import {
   FOOD_CHIPS,
   FREQUENCY_CHIPS,
 } from '../../../contract/rules/medicines/chips';
-import {directionsInput, type PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import {typedDirectionsInput, type PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {setOwnDefault} from '../../features/api/groups/groupWrites';
 import {useHabits} from '../../features/api/groups/useHabits';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
@@ -55,7 +55,7 @@ export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
   const [isToBeDefault, setIsToBeDefault] = useState(false);
   const {medicineId, name, ...defaultValues} = item;
   const {control, handleSubmit, setValue, formState} = useForm({
-    resolver: zodResolver(directionsInput),
+    resolver: zodResolver(typedDirectionsInput),
     defaultValues: {...defaultValues, days: item.days || undefined},
   });
   const {frequency, days, instructions = ''} = useWatch({control});

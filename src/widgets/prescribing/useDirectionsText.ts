@@ -1,4 +1,4 @@
-import type {Directions} from '../../../contract/schemas/prescriptions';
+import type {TypedDirections} from '../../../contract/schemas/prescriptions';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {useFormats} from '../../features/localisation/useFormats';
 
@@ -6,7 +6,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 export const useDirectionsText = () => {
   const {duration} = useFormats();
   const wording = useSafetyWording();
-  return ({dose, frequency, days, instructions}: Directions) =>
+  return ({dose, frequency, days, instructions}: TypedDirections) =>
     [
       wording.dose(dose),
       wording.frequency(frequency),

@@ -1,7 +1,7 @@
 import {TEAM} from '../../../../contract/schemas/accounts';
 import {idParams, pageOf} from '../../../../contract/schemas/common';
 import {groupSchema, habitsSchema, saveGroupInput} from '../../../../contract/schemas/groups';
-import {directionsInput} from '../../../../contract/schemas/prescriptions';
+import {typedDirectionsInput} from '../../../../contract/schemas/prescriptions';
 import {type Feature, route} from '../../shared/http/route';
 import {deleteGroup, saveGroup} from './changeGroups';
 import {listGroups} from './listGroups';
@@ -50,7 +50,7 @@ export const groupsFeature: Feature = {
       summary: 'Set your own default directions for a medicine',
       allow: ['doctor'],
       params: idParams,
-      body: directionsInput,
+      body: typedDirectionsInput,
       handle: (call, {params, body}) => setOwnDefault(call, params.id, body),
     }),
     route({

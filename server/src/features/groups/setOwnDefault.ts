@@ -1,4 +1,4 @@
-import type {Directions} from '../../../../contract/schemas/prescriptions';
+import type {TypedDirections} from '../../../../contract/schemas/prescriptions';
 import {toMember} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/route';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
@@ -9,7 +9,7 @@ import {doctorDoses} from './tables';
 export const setOwnDefault = async (
   call: Call<'doctor'>,
   medicineId: string,
-  ownDefault: Directions | null,
+  ownDefault: TypedDirections | null,
 ) => {
   const {clinicId, memberId: doctorId} = call.actor;
   requireMedicines([{medicineId}], await lookUpMedicines(call.db, clinicId, [medicineId]));

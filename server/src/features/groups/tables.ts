@@ -1,6 +1,6 @@
 import {boolean, index, jsonb, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 
-import type {Directions, PrescriptionItem} from '../../../../contract/schemas/prescriptions';
+import type {TypedDirections, PrescriptionItem} from '../../../../contract/schemas/prescriptions';
 import {primaryId, withinClinic} from '../../shared/database/columns';
 import {members} from '../accounts/tables';
 import {owningClinic} from '../clinics/tables';
@@ -27,7 +27,7 @@ export const doctorDoses = pgTable(
     clinicId: uuid().notNull(),
     doctorId: uuid().notNull(),
     medicineId: uuid().notNull(),
-    ownDefault: jsonb().$type<Directions>(),
+    ownDefault: jsonb().$type<TypedDirections>(),
     hasSentStarter: boolean().notNull().default(false),
   },
   table => [

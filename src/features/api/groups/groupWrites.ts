@@ -1,9 +1,9 @@
 import type {Group} from '../../../../contract/schemas/groups';
-import type {Directions} from '../../../../contract/schemas/prescriptions';
+import type {TypedDirections} from '../../../../contract/schemas/prescriptions';
 import {defineWrite} from '../../outbox/defineWrite';
 import {writeTitle} from '../visits/visitWrites';
 
-type OwnDefault = {medicineId: string; name: string; directions: Directions | null};
+type OwnDefault = {medicineId: string; name: string; directions: TypedDirections | null};
 
 export const saveGroup = defineWrite<Group, Group>(
   'saveGroup',
