@@ -37,18 +37,30 @@ const readIntervals = () => {
   return byIngredient;
 };
 
-const readIngredients = () => {
+const byIngredient = (file: string) =>
+  new Map(readCatalogueFile(file).map(row => [row.ingredient, row]));
+
+const readLimits = () => {
   const intervals = readIntervals();
+  const rows = byIngredient('dose-limits');
+  return (name = '') => ({
+    maxDaily: numberIn(rows.get(name)?.maxDaily),
+    maxOngoing: numberIn(rows.get(name)?.maxOngoing),
+    maxDose: numberIn(rows.get(name)?.maxDose),
+    childMaxDailyPerKg: numberIn(rows.get(name)?.childMaxDailyPerKg),
+    intervals: intervals[name],
+  });
+};
+
+const readIngredients = () => {
+  const limitsOf = readLimits();
+  const brands = byIngredient('brands');
   return readCatalogueFile('ingredients').map(row => ({
     ...row,
+    ...limitsOf(row.name),
     synonyms: listIn(row.synonyms),
-    brands: listIn(row.brands),
     classes: listIn(row.classes),
-    maxDaily: numberIn(row.maxDaily),
-    maxOngoing: numberIn(row.maxOngoing),
-    maxDose: numberIn(row.maxDose),
-    childMaxDailyPerKg: numberIn(row.childMaxDailyPerKg),
-    intervals: intervals[row.name ?? ''],
+    brands: listIn(brands.get(row.name)?.brands),
   }));
 };
 
