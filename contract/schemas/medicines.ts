@@ -32,6 +32,10 @@ export const medicineSchema = z.object({
   source: z.enum(MEDICINE_SOURCES),
   rxcui: z.string().nullable(),
   name: z.string(),
+  /** What a brand contains, printed with its name. Null where the name already says it. */
+  genericName: z.string().nullable(),
+  /** A starter brand without its strength and form: "Dolo" for "Dolo 650 tablet". */
+  brand: z.string().nullable(),
   form: z.string(),
   route: z.enum(MEDICINE_ROUTES),
   strength: z.string().nullable(),

@@ -1,5 +1,6 @@
 import type {CreateMedicineInput, Medicine} from '../../schemas/medicines';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {genericNameOf} from './genericNameOf';
 import {lexiconOf} from './lexicon';
 import {resolveComposition} from './resolveComposition';
 import {isSystemic} from './routes';
@@ -34,6 +35,8 @@ export const toClinicMedicine = (
     source: 'clinic',
     rxcui: null,
     name,
+    genericName: genericNameOf(name, input.composition),
+    brand: null,
     form,
     strength: input.strength || null,
     composition: input.composition || null,

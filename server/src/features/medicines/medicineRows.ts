@@ -32,14 +32,24 @@ export const toMedicineRow = (
   clinicId: string,
   revision: number,
 ): MedicineRow => {
-  const {source, rxcui, route, ingredients, unresolved, synonyms, defaultFromAge, ...columns} =
-    toClinicMedicine({...typed, id: typed.id ?? randomUUID()}, safetyKnowledge);
+  const {
+    source,
+    rxcui,
+    brand,
+    genericName,
+    route,
+    ingredients,
+    unresolved,
+    synonyms,
+    defaultFromAge,
+    ...columns
+  } = toClinicMedicine({...typed, id: typed.id ?? randomUUID()}, safetyKnowledge);
   const texts = [columns.name, columns.form, ...synonyms, ...ingredients.map(({name}) => name)];
   return {
     ...columns,
     clinicId,
     revision,
-    reading: {route, ingredients, unresolved, synonyms, defaultFromAge},
+    reading: {genericName, route, ingredients, unresolved, synonyms, defaultFromAge},
     readWith: catalogueVersion,
     searchText: ` ${splitWords([...texts, columns.strength].join(' ')).join(' ')}`,
   };
@@ -55,6 +65,6 @@ export const buildMedicineRows = async (db: Database, clinicId: string, list: Ty
 export const toMedicine = (row: MedicineRow): Medicine => {
   const {clinicId, reading, readWith, searchText, revision, ...typed} = row;
   return readWith === catalogueVersion
-    ? {...typed, ...reading, source: 'clinic', rxcui: null}
+    ? {...typed, ...reading, source: 'clinic', rxcui: null, brand: null}
     : toClinicMedicine(typed, safetyKnowledge);
 };

@@ -6,7 +6,7 @@ import {owningClinic} from '../clinics/tables';
 
 type Reading = Pick<
   Medicine,
-  'route' | 'ingredients' | 'unresolved' | 'synonyms' | 'defaultFromAge'
+  'genericName' | 'route' | 'ingredients' | 'unresolved' | 'synonyms' | 'defaultFromAge'
 >;
 
 /** A clinic's own medicines. The starter catalogue is read from its files. */
