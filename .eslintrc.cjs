@@ -41,6 +41,13 @@ module.exports = {
               message:
                 'Import each part by its own path; the root adds them all to a phone bundle.',
             })),
+            patterns: [
+              {
+                group: ['**/contract/endpoints/*'],
+                allowTypeImports: true,
+                message: 'Import only types; the table itself adds every schema to the download.',
+              },
+            ],
           },
         ],
       },

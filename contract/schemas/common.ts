@@ -58,7 +58,7 @@ export const emailInput = z
 export const idParams = z.object({id: idInput});
 
 export const pageQuery = z.object({
-  limit: z.coerce.number().int().min(1).max(PAGE_LIMIT).default(50),
+  limit: z.coerce.number<number>().int().min(1).max(PAGE_LIMIT).default(50),
   cursor: textInput(500).optional(),
 });
 

@@ -77,7 +77,7 @@ export const importInput = z.object({
     .optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
   hasHeadings: z.stringbool().optional(),
-  sheet: z.coerce.number().int().min(0).optional(),
+  sheet: z.coerce.number<number>().int().min(0).optional(),
 });
 
 const importProblemSchema = z.object({

@@ -78,7 +78,7 @@ export const medicineChangesQuery = z.object({
   /** The `version` of the list that the device holds. Left out, everything is sent. */
   since: textInput(200).optional(),
 
-  limit: z.coerce.number().int().min(1).max(MEDICINE_SYNC_PAGE).default(MEDICINE_SYNC_PAGE),
+  limit: z.coerce.number<number>().int().min(1).max(MEDICINE_SYNC_PAGE).default(MEDICINE_SYNC_PAGE),
 });
 
 export const medicineChangesSchema = z.object({

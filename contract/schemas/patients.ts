@@ -87,15 +87,15 @@ export const changeAllergiesInput = z.object({
 
 export const patientQuery = pageQuery.extend({
   q: textInput(200).default(''),
-  limit: z.coerce.number().int().min(1).max(PAGE_LIMIT).default(20),
+  limit: z.coerce.number<number>().int().min(1).max(PAGE_LIMIT).default(20),
 });
 
-const revisionInput = z.coerce.number().int().min(0).optional();
+const revisionInput = z.coerce.number<number>().int().min(0).optional();
 
 export const patientChangesQuery = z.object({
   since: revisionInput,
   cursor: revisionInput,
-  limit: z.coerce.number().int().min(1).max(PATIENT_SYNC_PAGE).default(PATIENT_SYNC_PAGE),
+  limit: z.coerce.number<number>().int().min(1).max(PATIENT_SYNC_PAGE).default(PATIENT_SYNC_PAGE),
 });
 
 export const mergeInput = z.object({keptId: idInput, duplicateId: idInput});

@@ -1,0 +1,39 @@
+import {TEAM} from '../schemas/accounts';
+import {idParams, pageOf} from '../schemas/common';
+import {
+  changeVisitInput,
+  listedVisitSchema,
+  startVisitInput,
+  visitQuery,
+  visitSchema,
+} from '../schemas/visits';
+import type {EndpointTable} from './endpoint';
+
+export const visitEndpoints = {
+  'POST /visits': {
+    summary: 'Start a visit with no token',
+    allow: ['doctor'],
+    body: startVisitInput,
+    reply: visitSchema,
+    status: 201,
+  },
+  'GET /visits': {
+    summary: "List a patient's visits, or your own open ones",
+    allow: TEAM,
+    query: visitQuery,
+    reply: pageOf(listedVisitSchema),
+  },
+  'GET /visits/:id': {
+    summary: 'Read a visit',
+    allow: TEAM,
+    params: idParams,
+    reply: listedVisitSchema,
+  },
+  'PATCH /visits/:id': {
+    summary: 'Write the notes or diagnosis of your own visit, or finish it',
+    allow: ['doctor'],
+    params: idParams,
+    body: changeVisitInput,
+    reply: visitSchema,
+  },
+} as const satisfies EndpointTable;
