@@ -10,6 +10,23 @@ const upwardImports = LAYERS.slice(1).map((layer, index) =>
   ),
 );
 
+/**
+ * Keeps the folders under `root` free of circles. `layers` names, lowest first, those that others
+ * import: each may import only the ones before it. A folder left out may import any that is named,
+ * and none may import it. Types and table definitions may come from anywhere.
+ */
+const folderLayers = (root, layers) =>
+  [...layers, `(?!(?:${layers.join('|')})/)[^/]+`].map((folder, index) => ({
+    name: 'folder-imports-upward',
+    severity: 'error',
+    from: {path: `^${root}/(${folder})/`},
+    to: {
+      path: `^${root}/[^/]+/`,
+      pathNot: [`^${root}/(${['$1', ...layers.slice(0, index)].join('|')})/`, '/tables\\.ts$'],
+      dependencyTypesNot: ['type-only'],
+    },
+  }));
+
 module.exports = {
   forbidden: [
     {name: 'cycle', severity: 'error', from: {}, to: {circular: true}},
