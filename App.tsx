@@ -1,7 +1,7 @@
-import {KitProviders} from './src/app/KitProviders';
+import {UiProviders} from './src/app/UiProviders';
 import {SessionGate} from './src/app/SessionGate';
 import type {PushChannel} from './src/features/push/pushChannel';
-import {DataProvider} from './src/features/redux/DataProvider';
+import {StoreProvider} from './src/app/store/StoreProvider';
 import type {Device} from './src/shared/device/device';
 import {DeviceProvider} from './src/shared/device/DeviceProvider';
 
@@ -13,10 +13,10 @@ type AppProps = {
 
 export const App = ({device, pushChannel}: AppProps) => (
   <DeviceProvider device={device}>
-    <DataProvider pushChannel={pushChannel}>
-      <KitProviders>
+    <StoreProvider pushChannel={pushChannel}>
+      <UiProviders>
         <SessionGate />
-      </KitProviders>
-    </DataProvider>
+      </UiProviders>
+    </StoreProvider>
   </DeviceProvider>
 );

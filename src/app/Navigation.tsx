@@ -14,7 +14,7 @@ import type {Routes} from '../features/navigation/routes';
 import {useDevice} from '../shared/device/useDevice';
 import {colors} from '../shared/theme/colors';
 import {firstRouteOf, isOnPublicScreen, linkConfigOf} from './linking';
-import {loadScreensAhead} from './LoadedScreen';
+import {preloadScreens} from './LazyScreen';
 import {openTab} from './openTab';
 import type {ScreenPlan} from './planScreens';
 import {RootStack} from './RootStack';
@@ -86,7 +86,7 @@ export const Navigation = ({plan, memberId, trail, children}: NavigationProps) =
     trail.hasStarted = true;
     if (memberId) {
       trail.waitingPath = undefined;
-      return loadScreensAhead([...plan.tabs, ...plan.stack]);
+      return preloadScreens([...plan.tabs, ...plan.stack]);
     }
   }, [trail, memberId, plan]);
 

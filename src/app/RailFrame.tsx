@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../shared/theme/useLayout';
 import {openTab} from './openTab';
 import type {TabEntry} from './screenEntry';
-import {TabStrip} from './TabStrip';
+import {TabBar} from './TabBar';
 
 type RailFrameProps = {tabs: TabEntry[]; state: NavigationState; children: ReactNode};
 
@@ -22,7 +22,7 @@ export const RailFrame = ({tabs, state, children}: RailFrameProps) => {
   return (
     <View style={styles.frame}>
       {isWide && tabs.length > 0 && (
-        <TabStrip isRail tabs={tabs} activeIndex={activeIndex} onSelect={openTab} />
+        <TabBar isRail tabs={tabs} activeIndex={activeIndex} onSelect={openTab} />
       )}
       <View role="main" style={styles.main}>
         {children}

@@ -1,24 +1,20 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {useLayout} from '../shared/theme/useLayout';
-import {LoadedScreen} from './LoadedScreen';
+import {LazyScreen} from './LazyScreen';
 import type {TabEntry} from './screenEntry';
-import {TabStrip} from './TabStrip';
-import {useTextOf} from './useTextOf';
+import {TabBar} from './TabBar';
+import {useTranslateKey} from './useTranslateKey';
 
 const Tabs = createBottomTabNavigator();
 
 export const RoleTabs = ({tabs}: {tabs: TabEntry[]}) => {
   const {isWide} = useLayout();
-  const textOf = useTextOf();
+  const textOf = useTranslateKey();
 
   const renderBar = ({state, navigation}: BottomTabBarProps) =>
     !isWide && (
-      <TabStrip
-        tabs={tabs}
-        activeIndex={state.index}
-        onSelect={name => navigation.navigate(name)}
-      />
+      <TabBar tabs={tabs} activeIndex={state.index} onSelect={name => navigation.navigate(name)} />
     );
 
   return (
@@ -28,7 +24,7 @@ export const RoleTabs = ({tabs}: {tabs: TabEntry[]}) => {
       screenOptions={{headerShown: false}}>
       {tabs.map(entry => (
         <Tabs.Screen key={entry.name} name={entry.name} options={{title: textOf(entry.titleKey)}}>
-          {props => <LoadedScreen entry={entry} {...props} />}
+          {props => <LazyScreen entry={entry} {...props} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -2,17 +2,17 @@ import type {ReactNode} from 'react';
 import type {NavigationState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
-import {LoadedScreen} from './LoadedScreen';
+import {LazyScreen} from './LazyScreen';
 import {isOnPublicScreen} from './linking';
 import type {ScreenPlan} from './planScreens';
 import {RailFrame} from './RailFrame';
 import {RoleTabs} from './RoleTabs';
-import {useTextOf} from './useTextOf';
+import {useTranslateKey} from './useTranslateKey';
 
 const Stack = createNativeStackNavigator();
 
 export const RootStack = ({plan}: {plan: ScreenPlan}) => {
-  const textOf = useTextOf();
+  const textOf = useTranslateKey();
 
   const renderFrame = ({state, children}: {state: NavigationState; children: ReactNode}) => (
     <RailFrame tabs={isOnPublicScreen(plan, state) ? [] : plan.tabs} state={state}>
@@ -27,7 +27,7 @@ export const RootStack = ({plan}: {plan: ScreenPlan}) => {
       )}
       {plan.stack.map(entry => (
         <Stack.Screen key={entry.name} name={entry.name} options={{title: textOf(entry.titleKey)}}>
-          {props => <LoadedScreen entry={entry} {...props} />}
+          {props => <LazyScreen entry={entry} {...props} />}
         </Stack.Screen>
       ))}
     </Stack.Navigator>

@@ -3,12 +3,12 @@ import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 
 import {toClinicMedicine} from '../../contract/rules/medicines/toClinicMedicine';
-import {api} from '../../src/features/api/api';
+import {api} from '../../src/features/cache/api';
 import {addMedicine, editMedicine} from '../../src/features/api/medicines/medicineWrites';
 import {useAllergenTest} from '../../src/features/api/medicines/useAllergenTest';
 import {useMedicineSearch} from '../../src/features/api/medicines/useMedicineSearch';
 import {writesChanged} from '../../src/features/outbox/outboxSlice';
-import {rootReducer} from '../../src/features/redux/rootReducer';
+import {rootReducer} from '../../src/app/store/rootReducer';
 
 const knowledge = {
   ingredients: [{name: 'amoxicillin', synonyms: [], brands: [], classes: [], unit: 'mg'}],

@@ -4,7 +4,7 @@ import {Provider} from 'react-redux';
 import {registerPatient} from '../../src/features/api/patients/patientWrites';
 import '../../src/features/localisation/translator';
 import {useSend} from '../../src/features/outbox/useSend';
-import {createData} from '../../src/features/redux/createData';
+import {createAppStore} from '../../src/app/store/createAppStore';
 import {createStandInDevice} from '../support/createStandInDevice';
 import {createMemoryApi} from '../support/memoryApi/createMemoryApi';
 
@@ -18,7 +18,7 @@ test.each([
   const api = createMemoryApi();
   const device = createStandInDevice({httpAdapter: api.adapter});
   await (await api.createClinic()).desk.signInOn(device);
-  const {store, start, stop} = createData(device);
+  const {store, start, stop} = createAppStore(device);
   await start();
   const form = renderHook(useSend, {
     wrapper: ({children}) => <Provider store={store}>{children}</Provider>,

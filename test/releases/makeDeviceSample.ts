@@ -20,7 +20,7 @@ const machine = createMachine(server);
 const tab = await machine.openTab();
 const {email, password} = doctor;
 const session = await server.anonymous.post('/auth/login', {email, password});
-await tab.services.session.adopt(session);
+await tab.services.session.startSession(session);
 machine.controls.setOnline(false);
 
 const [patientId, visitId, patientName] = [randomUUID(), randomUUID(), 'Asha Rao'];

@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import {enqueue} from '../../src/features/outbox/outboxActions';
 import {selectWrites} from '../../src/features/outbox/outboxSlice';
-import {createData} from '../../src/features/redux/createData';
+import {createAppStore} from '../../src/app/store/createAppStore';
 import {createLoneTab} from '../../src/shared/device/createLoneTab';
 import {createListeners} from '../../src/shared/device/subscriptions';
 import {createStandInParts} from './createStandInParts';
@@ -34,7 +34,7 @@ export const createMachine = server => {
     const mortal = methods =>
       Object.fromEntries(Object.entries(methods).map(([name, task]) => [name, whileAlive(task)]));
 
-    const data = createData({
+    const data = createAppStore({
       ...parts,
       serverUrl: server.url,
       isForeground: own.parts.isForeground,
@@ -69,7 +69,9 @@ export const createMachine = server => {
       enqueue: write => store.dispatch(enqueue(write)),
       sendNow: () => services.member?.outbox.sendNow(),
       signIn: async ({email, password}) =>
-        services.session.adopt(await server.anonymous.post('/auth/login', {email, password})),
+        services.session.startSession(
+          await server.anonymous.post('/auth/login', {email, password}),
+        ),
       kill: () => {
         isAlive = false;
         deaths.emit();

@@ -1,6 +1,6 @@
 import {act, render} from '@testing-library/react-native';
 
-import {KitProviders} from '../../src/app/KitProviders';
+import {UiProviders} from '../../src/app/UiProviders';
 import {DeviceProvider} from '../../src/shared/device/DeviceProvider';
 import {createStandInDevice} from './createStandInDevice';
 
@@ -8,7 +8,7 @@ import {createStandInDevice} from './createStandInDevice';
 export const renderInKit = async (element, device = createStandInDevice()) => {
   const wrapper = ({children}) => (
     <DeviceProvider device={device}>
-      <KitProviders>{children}</KitProviders>
+      <UiProviders>{children}</UiProviders>
     </DeviceProvider>
   );
   render(element, {wrapper});

@@ -1,5 +1,5 @@
 import {dateAt} from '../../../contract/rules/calendar';
-import type {RootState} from '../redux/rootReducer';
+import type {RootState} from '../redux/storeTypes';
 
 /** Milliseconds by the server's clock. It reads the time, so it is not for `useAppSelector`. */
 export const serverNow = (state: RootState) => Date.now() + state.health.clockOffsetMs;

@@ -1,4 +1,4 @@
-import type {AppThunk, RootState} from '../redux/rootReducer';
+import type {AppThunk, RootState} from '../redux/storeTypes';
 import {draftChanged} from './draftsSlice';
 
 const NONE = {};

@@ -1,8 +1,8 @@
 import type {EventType} from '../../../contract/schemas/events';
 import type {Device} from '../../shared/device/device';
 import {openTabChannel} from '../session/openTabChannel';
-import {holdStream, SILENCE_MS} from './holdStream';
-import type {StreamNews, StreamTarget} from './holdStream';
+import {openSharedStream, SILENCE_MS} from './openSharedStream';
+import type {StreamMessage, StreamTarget} from './openSharedStream';
 
 export const POLL_MS = 10_000;
 
@@ -22,7 +22,7 @@ export const followChanges = (device: Device, target: StreamTarget, handlers: Ch
   let isLost = false;
   let release: (() => void) | undefined;
 
-  const hear = (news: StreamNews) => {
+  const hear = (news: StreamMessage) => {
     const wasLost = isLost;
     isLost = news.type === 'lost';
     heardAt = isLost ? undefined : Date.now();
@@ -41,7 +41,7 @@ export const followChanges = (device: Device, target: StreamTarget, handlers: Ch
     release?.();
     release = heardAt = undefined;
     if (device.isForeground.get()) {
-      release = holdStream(device, target, news => {
+      release = openSharedStream(device, target, news => {
         channel.tell(news);
         hear(news);
       });

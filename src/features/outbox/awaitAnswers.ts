@@ -1,8 +1,8 @@
-import type {ApiError} from '../api/client/apiError';
+import type {ApiError} from '../http/apiError';
 import {watchState} from '../redux/watchState';
 import type {MemberScope} from '../session/memberScope';
 import {selectWrites} from './outboxSlice';
-import type {PlacedWrite} from './placeWrites';
+import type {OrderedWrite} from './orderWrites';
 import type {Answer, QueuedWrite} from './write';
 
 const WAITING: Answer = {status: 'waiting'};
@@ -49,7 +49,7 @@ export const awaitAnswers = (scope: MemberScope) => {
   return {
     releaseAll,
     /** Resolves once the write is saved. Callers of the writes that it replaces get its answer. */
-    expect: async ({write: {key}, replaced}: PlacedWrite, saving: Promise<void>) => {
+    expect: async ({write: {key}, replaced}: OrderedWrite, saving: Promise<void>) => {
       let settle: (answer: Answer | Promise<Answer>) => void = () => {};
       const answer = new Promise<Answer>(resolve => {
         settle = resolve;

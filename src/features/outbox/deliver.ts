@@ -1,7 +1,7 @@
 import {dateAt} from '../../../contract/rules/calendar';
 import {KEY_LIFETIME_MS} from '../../../contract/rules/keyLifetime';
-import {isPassing, toApiError} from '../api/client/apiError';
-import type {ApiError} from '../api/client/apiError';
+import {isTransient, toApiError} from '../http/apiError';
+import type {ApiError} from '../http/apiError';
 import {clinicToday, serverNow} from '../clock/serverTime';
 import type {MemberScope} from '../session/memberScope';
 import {uploadMoved} from './outboxSlice';
@@ -58,7 +58,7 @@ export const deliver = async (scope: MemberScope, write: QueuedWrite): Promise<O
     return tooOld ?? {status: 'sent', reply: (await send(scope, write)).data};
   } catch (thrown) {
     const error = toApiError(thrown);
-    if (isPassing(error) || error.status === 401) {
+    if (isTransient(error) || error.status === 401) {
       return {status: 'waiting', error};
     }
     const givesWay = !write.title || (error.status === 409 && write.onConflict === 'yield');

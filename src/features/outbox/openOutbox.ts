@@ -9,8 +9,8 @@ import {createSender} from './createSender';
 import {listDependants} from './dependants';
 import {openWriteLog} from './openWriteLog';
 import {writeDropped} from './outboxSlice';
-import {placeWrites, type UnplacedWrite} from './placeWrites';
-import {retireSentWrites} from './retireSentWrites';
+import {orderWrites, type UnorderedWrite} from './orderWrites';
+import {clearSentWrites} from './clearSentWrites';
 import {removeOtherFiles, saveFile} from './savedFile';
 import {needsAttention} from './write';
 import type {NewWrite, Outbox, Receipt} from './write';
@@ -20,7 +20,7 @@ export const openOutbox = (scope: MemberScope) => {
   const {store, vault, signal} = scope;
   const log = openWriteLog(scope);
   const answers = awaitAnswers(scope);
-  const refresh = retireSentWrites(scope, log);
+  const refresh = clearSentWrites(scope, log);
 
   const sendNow = createSender(scope, log, {
     onStall: answers.releaseAll,
@@ -33,16 +33,16 @@ export const openOutbox = (scope: MemberScope) => {
     },
   });
 
-  const stamp = (plan: Omit<NewWrite, 'file'>): UnplacedWrite => ({
+  const stamp = (plan: Omit<NewWrite, 'file'>): UnorderedWrite => ({
     ...plan,
     key: newId(),
     queuedAt: new Date(serverNow(store.getState())).toISOString(),
     status: 'waiting',
   });
 
-  const append = async (added: UnplacedWrite[]) => {
+  const append = async (added: UnorderedWrite[]) => {
     const receipts = await log.edit(writes => {
-      const placed = placeWrites(writes, added);
+      const placed = orderWrites(writes, added);
       const saving = log.commit(
         placed.map(({write}) => write),
         placed.flatMap(({replaced}) => replaced),
@@ -56,7 +56,7 @@ export const openOutbox = (scope: MemberScope) => {
     return receipts;
   };
 
-  const appendWithFile = (write: UnplacedWrite, content: FileContent) =>
+  const appendWithFile = (write: UnorderedWrite, content: FileContent) =>
     scope
       .withLock('files', async () =>
         append([{...write, file: await saveFile(vault, write.key, content)}]),

@@ -1,4 +1,4 @@
-import {DAMAGED} from '../saved/vault';
+import {DAMAGED} from '../storage/vault';
 import type {MemberScope} from '../session/memberScope';
 import {applyChange, writesChanged} from './outboxSlice';
 import type {Change} from './outboxSlice';

@@ -1,5 +1,5 @@
-import {toApiError} from '../api/client/apiError';
-import type {AppThunk} from '../redux/rootReducer';
+import {toApiError} from '../http/apiError';
+import type {AppThunk} from '../redux/storeTypes';
 import {requireMember} from '../redux/services';
 import type {NewWrite, Outbox, Receipt} from './write';
 

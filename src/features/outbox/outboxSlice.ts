@@ -80,7 +80,7 @@ const LONG_BACKLOG = 20;
 const BACKLOG_PATIENCE = 6;
 
 /** How many times longer refetches are gathered, which would otherwise slow a long backlog. */
-export const selectRefetchPatience = ({outbox}: State) =>
+export const selectRefetchDelayFactor = ({outbox}: State) =>
   outbox.writes.filter(({status}) => status === 'waiting').length > LONG_BACKLOG
     ? BACKLOG_PATIENCE
     : 1;

@@ -2,7 +2,7 @@ import {concatBytes} from '@noble/ciphers/utils.js';
 import {fromByteArray, toByteArray} from 'base64-js';
 
 import type {FileContent} from '../../shared/device/files';
-import type {Vault} from '../saved/vault';
+import type {Vault} from '../storage/vault';
 import type {QueuedWrite} from './write';
 
 const PREFIX = 'files/';

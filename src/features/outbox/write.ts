@@ -1,6 +1,6 @@
 import type {FileContent} from '../../shared/device/files';
-import type {ApiError} from '../api/client/apiError';
-import type {Tag} from '../api/tags';
+import type {ApiError} from '../http/apiError';
+import type {Tag} from '../cache/tags';
 
 /** A text key with its namespace, such as `queue:writes.checkIn`, worded when it is shown. */
 export type Wording = {key: string; values?: Record<string, string | number>};

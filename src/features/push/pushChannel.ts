@@ -18,7 +18,7 @@ export const PushChannelContext = createContext<PushChannel | null>(null);
 export const usePushChannel = () => {
   const channel = useContext(PushChannelContext);
   if (!channel) {
-    throw new Error('usePushChannel needs a DataProvider above it');
+    throw new Error('usePushChannel needs a StoreProvider above it');
   }
   return channel;
 };

@@ -1,4 +1,4 @@
-import type {AppStore} from '../redux/rootReducer';
+import type {AppStore} from '../redux/storeTypes';
 import type {Services} from '../redux/services';
 import {watchState} from '../redux/watchState';
 import type {PushChannel} from './pushChannel';

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import {selectIsOffline} from './healthSlice';
-import type {AppDispatch, AppStore, RootState} from './rootReducer';
+import type {AppDispatch, AppStore, RootState} from './storeTypes';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -2,11 +2,11 @@ import type {Session} from '../../../contract/schemas/accounts';
 import type {EventType} from '../../../contract/schemas/events';
 import type {Device} from '../../shared/device/device';
 import type {createListeners} from '../../shared/device/subscriptions';
-import type {ApiError} from '../api/client/apiError';
-import type {ReplyStore} from '../api/client/createReplyStore';
-import type {Http} from '../api/client/request';
+import type {ApiError} from '../http/apiError';
+import type {ReplyStore} from '../cache/createReplyStore';
+import type {Http} from '../http/request';
 import type {Outbox} from '../outbox/write';
-import type {ReadCache} from '../saved/readCache';
+import type {ReadCache} from '../storage/readCache';
 import type {ShownSession} from '../session/sessionSlice';
 
 /**
@@ -23,7 +23,7 @@ export type MemberServices = {
 
 export type SessionControl = {
   /** Takes up the reply to any sign-in, link or switch. `email` is offered again after a lock. */
-  adopt: (session: Session, email?: string) => Promise<void>;
+  startSession: (session: Session, email?: string) => Promise<void>;
   update: (details: Partial<ShownSession>) => void;
   /** Works without the server. Wipes the read cache, and keeps unsent writes and drafts. */
   signOut: () => Promise<void>;

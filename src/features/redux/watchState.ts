@@ -1,4 +1,4 @@
-import type {AppStore, RootState} from './rootReducer';
+import type {AppStore, RootState} from './storeTypes';
 
 /** Calls the listener each time that the selected value changes. */
 export const watchState = <Value>(

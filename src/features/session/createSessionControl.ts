@@ -1,11 +1,11 @@
 import {timesOutWhenIdle} from '../../../contract/rules/sessionLimits';
 import type {Session} from '../../../contract/schemas/accounts';
-import {api} from '../api/api';
+import {api} from '../cache/api';
 import {healthChanged, storageFailed} from '../redux/healthSlice';
-import type {AppStore} from '../redux/rootReducer';
+import type {AppStore} from '../redux/storeTypes';
 import type {Services, SessionControl} from '../redux/services';
-import {wipeReadCache} from '../saved/vault';
-import {openMember} from './openMember';
+import {wipeReadCache} from '../storage/vault';
+import type {OpenMember} from './memberScope';
 import {openTabChannel} from './openTabChannel';
 import {forgetSession, readSavedSession, saveSession} from './savedSession';
 import type {OpenSession} from './savedSession';
@@ -14,7 +14,7 @@ import type {LockedMember} from './sessionSlice';
 import {hasIdledOut, watchIdle} from './watchIdle';
 
 /** A duplicated tab shares its session, which `endsAt` tells from the member's other ones. */
-type TabNews = {type: 'signedOut'} | {type: 'active'; endsAt: string; time: number};
+type TabMessage = {type: 'signedOut'} | {type: 'active'; endsAt: string; time: number};
 
 const canLock = ({member}: Session) => member !== null && timesOutWhenIdle(member.role);
 
@@ -27,12 +27,16 @@ const toLocked = ({session, email}: OpenSession): LockedMember | null => {
 };
 
 /** The one owner of the token and the data key. */
-export const createSessionControl = (store: AppStore, getServices: () => Services) => {
+export const createSessionControl = (
+  store: AppStore,
+  getServices: () => Services,
+  openMember: OpenMember,
+) => {
   const {dispatch, getState} = store;
   let current: OpenSession | undefined;
   let lifetime = new AbortController();
   let idle: ReturnType<typeof watchIdle> | undefined;
-  let tellTabs: ((news: TabNews) => void) | undefined;
+  let tellTabs: ((news: TabMessage) => void) | undefined;
 
   const device = () => getServices().device;
   const reportFault = (error: unknown) => {
@@ -100,7 +104,7 @@ export const createSessionControl = (store: AppStore, getServices: () => Service
       opened.lastActiveAt = Math.max(time, opened.lastActiveAt);
       void save();
     };
-    const channel = openTabChannel<TabNews>(device().tabs, `session/${member?.id}`, news => {
+    const channel = openTabChannel<TabMessage>(device().tabs, `session/${member?.id}`, news => {
       if (news.type === 'signedOut') {
         void end(null);
       } else if (news.endsAt === endsAt) {
@@ -148,7 +152,7 @@ export const createSessionControl = (store: AppStore, getServices: () => Service
   };
 
   const control: SessionControl = {
-    adopt: (session, email) => {
+    startSession: (session, email) => {
       const isSameUser = session.member?.userId === current?.session.member?.userId;
       const knownEmail = email ?? (isSameUser ? current?.email : undefined);
       return open({session, email: knownEmail, lastActiveAt: Date.now()});

@@ -1,9 +1,9 @@
 import {createListeners} from '../../shared/device/subscriptions';
-import type {Http} from '../api/client/request';
+import type {Http} from '../http/request';
 import {storageFailed} from '../redux/healthSlice';
-import type {AppStore} from '../redux/rootReducer';
+import type {AppStore} from '../redux/storeTypes';
 import type {Services} from '../redux/services';
-import {CACHE, openVault} from '../saved/vault';
+import {CACHE, openVault} from '../storage/vault';
 import {openTabChannel} from './openTabChannel';
 
 /** What the background work of one signed-in member shares. All of it stops with `signal`. */
@@ -57,3 +57,11 @@ export const createMemberScope = (
 };
 
 export type MemberScope = ReturnType<typeof createMemberScope>;
+
+/** Restores a member's unsent work. The result starts their sending, prefetching and updates. */
+export type OpenMember = (
+  store: AppStore,
+  services: Services,
+  credentials: {memberId: string; dataKey: string; token: string},
+  signal: AbortSignal,
+) => Promise<() => void>;

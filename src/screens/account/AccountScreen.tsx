@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {displayNameInput} from '../../../contract/schemas/members';
 import {useAccountQuery} from '../../features/api/accounts/accountApi';
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
-import {useRecordSource} from '../../features/api/useSource';
+import {useRecordSource} from '../../features/cache/useSource';
 import {Card} from '../../shared/ui/Card';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';

@@ -3,8 +3,8 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
 import type {OpenSession} from '../../../contract/schemas/members';
 import {accountApi, useOpenSessionsInfiniteQuery} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/useAsk';
-import {usePagedSource} from '../../features/api/useSource';
+import {useRequest} from '../../features/cache/useRequest';
+import {usePagedSource} from '../../features/cache/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
@@ -21,8 +21,8 @@ export const SessionsScreen = () => {
   const source = usePagedSource<OpenSession>(
     useOpenSessionsInfiniteQuery(undefined, {refetchOnMountOrArgChange: true}),
   );
-  const endSession = useAsk(accountApi.endpoints.endSession);
-  const endOthers = useAsk(accountApi.endpoints.endOtherSessions);
+  const endSession = useRequest(accountApi.endpoints.endSession);
+  const endOthers = useRequest(accountApi.endpoints.endOtherSessions);
   const hasOthers = source.items?.some(({isCurrent}) => !isCurrent);
 
   const renderRow = ({id, deviceName, createdAt, isCurrent}: OpenSession) => {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useInvitePreviewQuery} from '../../features/api/accounts/signInApi';
-import {useRecordSource} from '../../features/api/useSource';
+import {useRecordSource} from '../../features/cache/useSource';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';

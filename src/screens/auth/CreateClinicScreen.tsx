@@ -6,8 +6,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import {TEAM} from '../../../contract/schemas/accounts';
 import {newClinicInput} from '../../../contract/schemas/clinicSettings';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {RegionRow} from '../../widgets/admin/RegionRow';
@@ -17,7 +17,7 @@ import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 
 export const CreateClinicScreen = () => {
   const {t} = useTranslation(['accounts', 'admin', 'common']);
-  const create = useAsk(signInApi.endpoints.createClinic);
+  const create = useRequest(signInApi.endpoints.createClinic);
   const [region, setRegion] = useState(readDeviceRegion);
   const [sentTo, setSentTo] = useState<string>();
   const form = useRequestForm(

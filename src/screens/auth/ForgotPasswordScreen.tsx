@@ -4,8 +4,8 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import {forgotPasswordInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useSession} from '../../features/session/useSession';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';
@@ -14,7 +14,7 @@ import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 export const ForgotPasswordScreen = () => {
   const {t} = useTranslation('accounts');
   const {locked} = useSession();
-  const askForLink = useAsk(signInApi.endpoints.forgotPassword);
+  const askForLink = useRequest(signInApi.endpoints.forgotPassword);
   const [sentTo, setSentTo] = useState<string>();
   const form = useRequestForm(forgotPasswordInput, {email: locked?.email ?? ''}, async values => {
     await askForLink(values);

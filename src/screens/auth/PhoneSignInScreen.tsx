@@ -4,8 +4,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import {codeRequestInput} from '../../../contract/schemas/signIn';
 import {signInApi, useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {CodeStep} from '../../widgets/signIn/CodeStep';
@@ -14,7 +14,7 @@ import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 export const PhoneSignInScreen = () => {
   const {t} = useTranslation('accounts');
   const {data: options} = useSignInOptionsQuery();
-  const requestCode = useAsk(signInApi.endpoints.requestCode);
+  const requestCode = useRequest(signInApi.endpoints.requestCode);
   // Both steps share one route, so the number never shows in a browser's address or history.
   const [sentTo, setSentTo] = useState<string>();
   const form = useRequestForm(codeRequestInput, {phone: ''}, async values => {

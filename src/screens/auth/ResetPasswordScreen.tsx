@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {resetPasswordInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import type {RouteProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
@@ -15,7 +15,7 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
   const {t} = useTranslation('accounts');
   const token = route.params?.token ?? '';
   const takeOver = useTakeOver();
-  const reset = useAsk(signInApi.endpoints.resetPassword);
+  const reset = useRequest(signInApi.endpoints.resetPassword);
   const form = useRequestForm(
     resetPasswordInput.pick({password: true}),
     {password: ''},

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCounterPrescription} from '../../features/api/pharmacy/dispensing';
+import {useCounterPrescription} from '../../features/api/prescriptions/dispensing';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Screen} from '../../shared/ui/screen/Screen';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
 import {usePatient} from '../../features/api/patients/usePatient';
-import {type PatientPast, usePatientPast} from '../../features/api/patients/usePatientPast';
+import {type PatientPast, usePatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';

@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {ORDER_STATUSES} from '../../../contract/schemas/orders';
 import {useOrders} from '../../features/api/orders/useOrders';
-import {useSettled} from '../../features/clock/useSettled';
-import {useWhen} from '../../features/clock/useWhen';
+import {useDebounced} from '../../features/clock/useDebounced';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
@@ -25,11 +25,11 @@ const FILTERS = ['all', ...ORDER_STATUSES] as const;
 
 export const OrdersScreen = () => {
   const {t} = useTranslation(['centres', 'common']);
-  const when = useWhen();
+  const when = useTimeFormats();
   const {hasTwoPanes} = useLayout();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [text, setText] = useState('');
-  const q = useSettled(text.trim()) || undefined;
+  const q = useDebounced(text.trim()) || undefined;
   const status = filter === 'all' ? undefined : filter;
   const source = useOrders({status, q});
 

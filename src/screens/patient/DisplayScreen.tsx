@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {linkPath, useDisplayQuery} from '../../features/api/lobby/lobbyApi';
-import {useLinkedPage} from '../../features/api/lobby/useLinkedPage';
+import {linkPath, useDisplayQuery} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {RouteProps} from '../../features/navigation/routes';

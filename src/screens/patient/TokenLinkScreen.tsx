@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {linkPath, useTokenPageQuery} from '../../features/api/lobby/lobbyApi';
-import {useLinkedPage} from '../../features/api/lobby/useLinkedPage';
+import {linkPath, useTokenPageQuery} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
 import type {RouteProps} from '../../features/navigation/routes';
 import {space} from '../../shared/theme/metrics';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';

@@ -3,8 +3,11 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 
 import type {WaitEntry} from '../../../contract/schemas/queue';
-import {useLobbyQuery, useOwnEntriesQuery} from '../../features/api/lobby/lobbyApi';
-import {useListSource, useRecordSource} from '../../features/api/useSource';
+import {
+  useWaitingRoomQuery,
+  useOwnEntriesQuery,
+} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useListSource, useRecordSource} from '../../features/cache/useSource';
 import {useMember} from '../../features/session/useSession';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -25,7 +28,7 @@ export const WaitScreen = () => {
   const member = useMember();
   const [isSwitching, setIsSwitching] = useState(false);
   const entries = useListSource<WaitEntry>(useOwnEntriesQuery());
-  const lobbySource = useRecordSource(useLobbyQuery());
+  const lobbySource = useRecordSource(useWaitingRoomQuery());
   const lobby = lobbySource.data;
   const patientId = member?.patientId ?? '';
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {readNotices} from '../../features/api/notices/noticesApi';
 import {useNotices} from '../../features/api/notices/useNotices';
-import {useWhen} from '../../features/clock/useWhen';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -15,7 +15,7 @@ import {NoticeRow} from '../../widgets/notices/NoticeRow';
 
 export const NoticesScreen = () => {
   const {t} = useTranslation('notices');
-  const {day} = useWhen();
+  const {day} = useTimeFormats();
   const send = useSend();
   const toaster = useToaster();
   const source = useNotices();

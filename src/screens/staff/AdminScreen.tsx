@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useSessionQuery} from '../../features/api/accounts/accountApi';
 import {useClinicProgressQuery} from '../../features/api/clinic/clinicApi';
 import {useClinic} from '../../features/api/clinic/useClinic';
-import {useRecordSource} from '../../features/api/useSource';
+import {useRecordSource} from '../../features/cache/useSource';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {AuditLogEntry} from '../../../contract/schemas/audit';
 import {useAuditLogInfiniteQuery} from '../../features/api/audit/auditApi';
-import {usePagedSource} from '../../features/api/useSource';
+import {usePagedSource} from '../../features/cache/useSource';
 import {useToday} from '../../features/clock/useClock';
 import {calendarDate} from '../../features/localisation/createFormats';
 import {useFormats} from '../../features/localisation/useFormats';

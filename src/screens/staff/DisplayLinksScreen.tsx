@@ -9,8 +9,8 @@ import {
   useCreateDisplayLinkMutation,
   useDisplayLinksQuery,
   useRevokeDisplayLinkMutation,
-} from '../../features/api/lobby/lobbyApi';
-import {useListSource} from '../../features/api/useSource';
+} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useListSource} from '../../features/cache/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';

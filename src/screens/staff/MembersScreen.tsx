@@ -4,8 +4,8 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
 import type {Colleague, Invite} from '../../../contract/schemas/members';
-import {useColleaguesInfiniteQuery, useInvitesQuery} from '../../features/api/accounts/membersApi';
-import {useListSource, usePagedSource} from '../../features/api/useSource';
+import {useColleaguesInfiniteQuery, useInvitesQuery} from '../../features/api/members/membersApi';
+import {useListSource, usePagedSource} from '../../features/cache/useSource';
 import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';

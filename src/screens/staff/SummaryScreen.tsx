@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {periodOf} from '../../../contract/rules/periods';
 import {useSummaryQuery} from '../../features/api/summary/summaryApi';
-import {useRecordSource} from '../../features/api/useSource';
+import {useRecordSource} from '../../features/cache/useSource';
 import {useToday} from '../../features/clock/useClock';
 import {space} from '../../shared/theme/metrics';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';

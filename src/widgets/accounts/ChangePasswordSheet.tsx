@@ -3,8 +3,8 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import {changePasswordInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useToaster} from '../../features/toasts/useToaster';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {FormSheet} from '../../shared/ui/modals/FormSheet';
@@ -13,7 +13,7 @@ import {NewPasswordField} from '../signIn/NewPasswordField';
 export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
   const {t} = useTranslation('accounts');
   const toaster = useToaster();
-  const change = useAsk(accountApi.endpoints.changePassword);
+  const change = useRequest(accountApi.endpoints.changePassword);
   const form = useRequestForm(
     changePasswordInput,
     {currentPassword: '', password: ''},

@@ -5,8 +5,8 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 
 import type {Invite} from '../../../contract/schemas/members';
-import {membersApi} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/useAsk';
+import {membersApi} from '../../features/api/members/membersApi';
+import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {IconDisc} from '../../shared/ui/IconDisc';
@@ -19,8 +19,8 @@ export const InviteRow = ({invite: {id, email, role, isExpired, expiresAt}}: {in
   const toaster = useToaster();
   const [isOpen, setIsOpen] = useState(false);
   const actions = {
-    resend: useAsk(membersApi.endpoints.resendInvite),
-    revoke: useAsk(membersApi.endpoints.revokeInvite),
+    resend: useRequest(membersApi.endpoints.resendInvite),
+    revoke: useRequest(membersApi.endpoints.revokeInvite),
   };
   const state = t(isExpired ? 'invites.expired' : 'invites.until', {
     date: formats.shortDate(expiresAt),

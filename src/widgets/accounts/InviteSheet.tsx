@@ -3,9 +3,9 @@ import {useWatch} from 'react-hook-form';
 
 import {TEAM} from '../../../contract/schemas/accounts';
 import {inviteInput} from '../../../contract/schemas/members';
-import {membersApi} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {membersApi} from '../../features/api/members/membersApi';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
@@ -23,7 +23,7 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
   const {t} = useTranslation(['admin', 'accounts', 'common']);
   const toaster = useToaster();
   const isCentre = useMember()?.role === 'centre';
-  const send = useAsk(membersApi.endpoints.sendInvite);
+  const send = useRequest(membersApi.endpoints.sendInvite);
   const colleagueRole = isCentre ? 'centre' : 'doctor';
   const form = useRequestForm(
     inviteInput,

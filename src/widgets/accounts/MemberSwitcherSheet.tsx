@@ -6,7 +6,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {needsPasswordToSwitch} from '../../../contract/rules/needsPasswordToSwitch';
 import type {Member} from '../../../contract/schemas/accounts';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/useAsk';
+import {useRequest} from '../../features/cache/useRequest';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
@@ -22,8 +22,8 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
   const {t} = useTranslation(['accounts', 'common']);
   const toaster = useToaster();
   const {member: current, memberships} = useSession();
-  const {adopt} = useSessionControl();
-  const askToSwitch = useAsk(accountApi.endpoints.switchMember);
+  const {startSession} = useSessionControl();
+  const askToSwitch = useRequest(accountApi.endpoints.switchMember);
   const [guarded, setGuarded] = useState<Member>();
   const [chosenId, setChosenId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
@@ -31,7 +31,7 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
   const switchTo = async (memberId: string, password?: string) => {
     const session = await askToSwitch({memberId, password});
     onClose();
-    await adopt(session);
+    await startSession(session);
   };
 
   const handleChoose = async (member: Member) => {

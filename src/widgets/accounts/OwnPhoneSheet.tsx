@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
@@ -19,9 +19,9 @@ type OwnPhoneSheetProps = {hasPhone: boolean; onClose: () => void};
 export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
   const {t} = useTranslation(['accounts', 'common']);
   const toaster = useToaster();
-  const requestCode = useAsk(accountApi.endpoints.requestOwnCode);
-  const verify = useAsk(accountApi.endpoints.verifyOwnPhone);
-  const remove = useAsk(accountApi.endpoints.removeOwnPhone);
+  const requestCode = useRequest(accountApi.endpoints.requestOwnCode);
+  const verify = useRequest(accountApi.endpoints.verifyOwnPhone);
+  const remove = useRequest(accountApi.endpoints.removeOwnPhone);
   const [sent, setSent] = useState<OwnPhoneInput>();
   const [isRemoving, setIsRemoving] = useState(false);
   const phoneForm = useRequestForm(ownPhoneInput, {phone: '', password: ''}, async values => {

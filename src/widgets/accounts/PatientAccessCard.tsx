@@ -6,9 +6,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import type {DeskCode} from '../../../contract/schemas/members';
-import {membersApi, usePatientAccessQuery} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRecordSource} from '../../features/api/useSource';
+import {membersApi, usePatientAccessQuery} from '../../features/api/members/membersApi';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRecordSource} from '../../features/cache/useSource';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -33,8 +33,8 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
   const toaster = useToaster();
   const confirm = useConfirm();
   const source = useRecordSource(usePatientAccessQuery(patientId));
-  const issueCode = useAsk(membersApi.endpoints.issueDeskCode);
-  const unlink = useAsk(membersApi.endpoints.unlinkSignIn);
+  const issueCode = useRequest(membersApi.endpoints.issueDeskCode);
+  const unlink = useRequest(membersApi.endpoints.unlinkSignIn);
   const [deskCode, setDeskCode] = useState<DeskCode>();
   const [isInviting, setIsInviting] = useState(false);
 

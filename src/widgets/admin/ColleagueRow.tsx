@@ -6,8 +6,8 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 import type {Colleague} from '../../../contract/schemas/members';
-import {membersApi} from '../../features/api/accounts/membersApi';
-import {useAsk} from '../../features/api/useAsk';
+import {membersApi} from '../../features/api/members/membersApi';
+import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
@@ -31,7 +31,7 @@ export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
   const formats = useFormats();
   const toaster = useToaster();
   const confirm = useConfirm();
-  const changeAccess = useAsk(membersApi.endpoints.changeAccess);
+  const changeAccess = useRequest(membersApi.endpoints.changeAccess);
   const [isOpen, setIsOpen] = useState(false);
   const offered: Change[] = isActive
     ? [isAdmin ? 'demote' : 'promote', 'deactivate']

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {clinicChangeInput} from '../../../contract/schemas/clinicSettings';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {FormSheet} from '../../shared/ui/modals/FormSheet';
 import {useChangeClinic} from './useChangeClinic';

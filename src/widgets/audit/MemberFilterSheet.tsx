@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {AuditedMember} from '../../../contract/schemas/audit';
 import {useAuditedMembersQuery} from '../../features/api/audit/auditApi';
-import {useListSource} from '../../features/api/useSource';
+import {useListSource} from '../../features/cache/useSource';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Sheet} from '../../shared/ui/modals/Sheet';

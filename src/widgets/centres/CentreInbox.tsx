@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 
 import {useCentres} from '../../features/api/centres/useCentres';
-import {useSettled} from '../../features/clock/useSettled';
+import {useDebounced} from '../../features/clock/useDebounced';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -20,7 +20,7 @@ export const CentreInbox = ({view}: {view: InboxView}) => {
   const {t} = useTranslation(['centres', 'common']);
   const {navigate} = useAppNavigation();
   const [text, setText] = useState('');
-  const q = useSettled(text.trim()) || undefined;
+  const q = useDebounced(text.trim()) || undefined;
   const centres = useCentres();
   const centre = centres.items?.[0];
   const isPharmacy = centre?.type === 'pharmacy';

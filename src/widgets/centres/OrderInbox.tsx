@@ -1,8 +1,8 @@
 import type {Order} from '../../../contract/schemas/orders';
 import {useOrdersInfiniteQuery} from '../../features/api/orders/ordersApi';
 import {uploadReport} from '../../features/api/reports/reportWrites';
-import {pickShownPages, usePagedSource} from '../../features/api/useSource';
-import {useWhen} from '../../features/clock/useWhen';
+import {pickShownPages, usePagedSource} from '../../features/cache/useSource';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
 import {DataList} from '../../shared/ui/lists/DataList';
@@ -15,7 +15,7 @@ const STATUSES = {incoming: 'ordered,received', done: 'resulted,cancelled'};
 
 export const OrderInbox = ({view, q, ...list}: InboxListProps) => {
   const {navigate} = useAppNavigation();
-  const when = useWhen();
+  const when = useTimeFormats();
   const source = usePagedSource<Order>(
     useOrdersInfiniteQuery({status: STATUSES[view], q}, {selectFromResult: pickShownPages}),
   );

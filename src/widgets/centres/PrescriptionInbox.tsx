@@ -1,5 +1,5 @@
-import {useCounterPrescriptions} from '../../features/api/pharmacy/dispensing';
-import {useWhen} from '../../features/clock/useWhen';
+import {useCounterPrescriptions} from '../../features/api/prescriptions/dispensing';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {SupplyTags} from '../pharmacy/SupplyTags';
@@ -10,7 +10,7 @@ const STATUSES = {incoming: 'sent', done: 'dispensed,cancelled'};
 
 export const PrescriptionInbox = ({view, q, ...list}: InboxListProps) => {
   const {navigate} = useAppNavigation();
-  const when = useWhen();
+  const when = useTimeFormats();
   const source = useCounterPrescriptions({status: STATUSES[view], q});
 
   return (

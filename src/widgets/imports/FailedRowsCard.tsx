@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {failedRowsName} from '../../../contract/rules/exportFiles';
 import type {Import} from '../../../contract/schemas/imports';
-import {toApiError} from '../../features/api/client/apiError';
+import {toApiError} from '../../features/http/apiError';
 import {useFailedRowsMutation} from '../../features/api/imports/importsApi';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';

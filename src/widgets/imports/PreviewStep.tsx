@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ImportKind} from '../../../contract/schemas/imports';
-import {isPassing} from '../../features/api/client/apiError';
+import {isTransient} from '../../features/http/apiError';
 import type {ImportDraft} from '../../features/api/imports/useImportDraft';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {PickedFile} from '../../shared/device/files';
@@ -45,7 +45,7 @@ export const PreviewStep = ({kind, file, draft, onStart}: PreviewStepProps) => {
   ].flatMap(text => text || []);
 
   const mainAction = () => {
-    if (problem && (isPassing(problem) || problem.code === 'import_running')) {
+    if (problem && (isTransient(problem) || problem.code === 'import_running')) {
       return {label: t('common:actions.retry'), onPress: () => choose({})};
     }
     if (!ready || problem) {

@@ -6,8 +6,8 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ImportKind} from '../../../contract/schemas/imports';
 import {useImportProgress} from '../../features/api/imports/useImportProgress';
-import {toApiError} from '../../features/api/client/apiError';
-import {useRecordSource} from '../../features/api/useSource';
+import {toApiError} from '../../features/http/apiError';
+import {useRecordSource} from '../../features/cache/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';
 import {Announcer} from '../../shared/ui/Announcer';

@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
-import {useWhen} from '../../features/clock/useWhen';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {IconDisc} from '../../shared/ui/IconDisc';
@@ -28,7 +28,7 @@ const ICONS = {
 
 export const NoticeRow = ({notice}: {notice: Notice}) => {
   const {t} = useTranslation('notices');
-  const {time} = useWhen();
+  const {time} = useTimeFormats();
   const open = useOpenNotice();
   const {title, body} = useNoticeWording()(notice);
 

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
 import {useOrders} from '../../features/api/orders/useOrders';
-import {useWhen} from '../../features/clock/useWhen';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {OrderRow} from './OrderRow';
 
 export const AwaitedOrders = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation('centres');
-  const when = useWhen();
+  const when = useTimeFormats();
   const {known} = useOrders({patientId, status: OPEN_ORDER_STATUSES.join()});
   return (
     known.length > 0 && (

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ShownOrder} from '../../features/api/orders/useOrders';
 import {useReports} from '../../features/api/reports/useReports';
-import {useWhen} from '../../features/clock/useWhen';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
@@ -19,7 +19,7 @@ type OrderDetailsProps = {order: ShownOrder; otherParty: string; onOpenPatient?:
 
 export const OrderDetails = ({order, otherParty, onOpenPatient}: OrderDetailsProps) => {
   const {t} = useTranslation('centres');
-  const when = useWhen();
+  const when = useTimeFormats();
   const reports = useReports({orderId: order.id});
 
   return (

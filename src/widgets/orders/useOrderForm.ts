@@ -8,7 +8,7 @@ import {COMMON_TESTS} from '../../../contract/rules/commonTests';
 import type {Centre} from '../../../contract/schemas/centres';
 import {orderForm} from '../../../contract/schemas/orders';
 import {useLastCentreId} from '../../features/api/centres/useCentres';
-import {toApiError} from '../../features/api/client/apiError';
+import {toApiError} from '../../features/http/apiError';
 import {placeOrders} from '../../features/api/orders/orderWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';

@@ -11,7 +11,7 @@ import {selectListedWrites} from '../../features/outbox/outboxSlice';
 import {needsAttention} from '../../features/outbox/write';
 import {healthChanged, selectIsOffline} from '../../features/redux/healthSlice';
 import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
-import type {RootState} from '../../features/redux/rootReducer';
+import type {RootState} from '../../features/redux/storeTypes';
 import type {StatusStripProps} from './StatusStrip';
 
 const countNeedingAttention = (state: RootState) =>

@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {usePatientSearch} from '../../features/api/patients/usePatientSearch';
-import {useSettled} from '../../features/clock/useSettled';
+import {useDebounced} from '../../features/clock/useDebounced';
 import {space} from '../../shared/theme/metrics';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {DataList} from '../../shared/ui/lists/DataList';
@@ -33,7 +33,7 @@ export const PatientPicker = ({
   const {t} = useTranslation('patients');
   const [text, setText] = useState('');
   const source = usePatientSearch(text);
-  const isTyping = useSettled(text) !== text;
+  const isTyping = useDebounced(text) !== text;
   const items = source.items
     ?.filter(patient => patient.id !== exceptId)
     .slice(0, isTyping ? SHOWN_WHILE_TYPING : undefined);

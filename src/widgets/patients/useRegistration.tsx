@@ -7,7 +7,7 @@ import {birthFrom} from '../../../contract/rules/patients/age';
 import {toE164} from '../../../contract/rules/toE164';
 import {patientDetailsInput} from '../../../contract/schemas/patients';
 import type {Patient} from '../../../contract/schemas/patients';
-import type {ApiError} from '../../features/api/client/apiError';
+import type {ApiError} from '../../features/http/apiError';
 import {registerPatient} from '../../features/api/patients/patientWrites';
 import {selectPatient} from '../../features/api/patients/selectPatients';
 import {useLookAlikes} from '../../features/api/patients/useLookAlikes';

@@ -2,8 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useTranslation} from 'react-i18next';
 
-import type {CounterPrescription} from '../../features/api/pharmacy/dispensing';
-import {useWhen} from '../../features/clock/useWhen';
+import type {CounterPrescription} from '../../features/api/prescriptions/dispensing';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {sizes} from '../../shared/theme/metrics';
@@ -38,7 +38,7 @@ export const PrescriptionAtCounter = ({
 }: PrescriptionAtCounterProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
   const {navigate} = useAppNavigation();
-  const when = useWhen();
+  const when = useTimeFormats();
   const supply = useSupply(prescription);
   const {id, status, items, sentAt, createdAt} = prescription;
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {CounterPrescription} from '../../features/api/pharmacy/dispensing';
+import type {CounterPrescription} from '../../features/api/prescriptions/dispensing';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
 

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useQueueSource} from '../../features/api/queue/useQueue';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';

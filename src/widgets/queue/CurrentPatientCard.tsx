@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {colors} from '../../shared/theme/colors';

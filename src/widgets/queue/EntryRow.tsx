@@ -4,7 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 
 import {isActive} from '../../../contract/rules/queue/moves';
 import type {WaitStatus} from '../../../contract/schemas/queue';
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {useIsOffline} from '../../features/redux/hooks';
 import type {Tone} from '../../shared/theme/colors';
 import {IconButton} from '../../shared/ui/IconButton';

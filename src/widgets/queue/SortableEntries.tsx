@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {ReorderList} from '../../shared/ui/reorder/ReorderList';

@@ -10,7 +10,7 @@ import X from 'lucide-react-native/icons/x';
 
 import {moveBetween} from '../../../contract/rules/queue/moves';
 import type {ChangeEntryInput} from '../../../contract/schemas/queue';
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {discardWrite} from '../../features/outbox/outboxActions';

@@ -5,7 +5,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import QrCode from 'lucide-react-native/icons/qr-code';
 
 import {isActive} from '../../../contract/rules/queue/moves';
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {selectLines, selectQueue} from '../../features/api/queue/selectQueue';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';

@@ -2,14 +2,14 @@ import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsApi';
-import type {ShownEntry} from '../../features/api/queue/drawQueue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {changeEntry, checkIn} from '../../features/api/queue/queueWrites';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
 import {newVisitWrite} from '../../features/api/visits/useStartVisit';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
 import {enqueueTogether} from '../../features/outbox/outboxActions';
 import {useAppStore} from '../../features/redux/hooks';
-import type {AppThunk} from '../../features/redux/rootReducer';
+import type {AppThunk} from '../../features/redux/storeTypes';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 

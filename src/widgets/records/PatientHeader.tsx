@@ -8,7 +8,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
-import type {PatientPast} from '../../features/api/patients/usePatientPast';
+import type {PatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {useToday} from '../../features/clock/useClock';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';

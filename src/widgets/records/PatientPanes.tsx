@@ -2,7 +2,7 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import {usePatientPast} from '../../features/api/patients/usePatientPast';
+import {usePatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';

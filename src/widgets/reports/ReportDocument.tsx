@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import type {Report} from '../../../contract/schemas/reports';
 import {useReportFileQuery} from '../../features/api/reports/reportsApi';
-import {useRecordSource} from '../../features/api/useSource';
+import {useRecordSource} from '../../features/cache/useSource';
 import {space} from '../../shared/theme/metrics';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {DocumentViewer} from '../documents/DocumentViewer';

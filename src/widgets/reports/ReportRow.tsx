@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import {useTranslation} from 'react-i18next';
 
 import type {Report} from '../../../contract/schemas/reports';
-import {useWhen} from '../../features/clock/useWhen';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {sizes} from '../../shared/theme/metrics';
 import {IconDisc} from '../../shared/ui/IconDisc';
@@ -20,7 +20,7 @@ export const ReportRow = ({
 }) => {
   const {t} = useTranslation('centres');
   const {navigate} = useAppNavigation();
-  const when = useWhen();
+  const when = useTimeFormats();
   const standingTone = report.isUrgent ? 'danger' : 'accent';
 
   return (

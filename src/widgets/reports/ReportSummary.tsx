@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import type {Report} from '../../../contract/schemas/reports';
-import {useWhen} from '../../features/clock/useWhen';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
@@ -17,7 +17,7 @@ import {ReportTags} from './ReportTags';
 export const ReportSummary = ({report}: {report: Report}) => {
   const {t} = useTranslation('centres');
   const {navigate} = useAppNavigation();
-  const when = useWhen();
+  const when = useTimeFormats();
   const role = useMember()?.role;
 
   const {patientId, patientName, summary, withdrawalReason} = report;

@@ -4,7 +4,7 @@ import {v4 as newId} from 'uuid';
 import type {Problem} from '../../../contract/problems/problems';
 import {judgeReportFile} from '../../../contract/rules/judgeReportFile';
 import {MAX_REPORT_BYTES, MAX_REPORT_MB} from '../../../contract/schemas/reports';
-import {toApiError} from '../../features/api/client/apiError';
+import {toApiError} from '../../features/http/apiError';
 import {type NewReport, uploadReport} from '../../features/api/reports/reportWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {codeAnswerInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Notice} from '../../shared/ui/Notice';
 import {CodeField} from './CodeField';
@@ -15,10 +15,10 @@ type CodeStepProps = {phone: string; onResend: () => Promise<unknown>; onBack: (
 export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
   const {t} = useTranslation('accounts');
   const {locked} = useSession();
-  const {adopt} = useSessionControl();
-  const signIn = useAsk(signInApi.endpoints.signInByCode);
+  const {startSession} = useSessionControl();
+  const signIn = useRequest(signInApi.endpoints.signInByCode);
   const form = useRequestForm(codeAnswerInput.pick({code: true}), {code: ''}, async ({code}) =>
-    adopt(await signIn({phone, code, memberId: locked?.id})),
+    startSession(await signIn({phone, code, memberId: locked?.id})),
   );
   return (
     <SignInFrame

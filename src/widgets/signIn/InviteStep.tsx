@@ -9,8 +9,8 @@ import {
   acceptInviteInput,
 } from '../../../contract/schemas/members';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
@@ -31,7 +31,7 @@ export const InviteStep = ({
   const navigation = useAppNavigation();
   const member = useMember();
   const takeOver = useTakeOver();
-  const accept = useAsk(signInApi.endpoints.acceptInvite);
+  const accept = useRequest(signInApi.endpoints.acceptInvite);
   const schema = hasAccount ? acceptInviteInput : acceptAsNewUserInput;
   const form = useRequestForm(
     schema.omit({token: true}),

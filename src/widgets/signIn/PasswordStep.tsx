@@ -5,8 +5,8 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import {loginInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
@@ -25,11 +25,11 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
   const {t} = useTranslation('accounts');
   const navigation = useAppNavigation();
   const {locked} = useSession();
-  const {adopt} = useSessionControl();
-  const login = useAsk(signInApi.endpoints.login);
+  const {startSession} = useSessionControl();
+  const login = useRequest(signInApi.endpoints.login);
   const knownEmail = locked?.email ?? '';
   const form = useRequestForm(loginInput, {email: knownEmail, password: ''}, async values =>
-    adopt(await login({...values, memberId: locked?.id}), values.email),
+    startSession(await login({...values, memberId: locked?.id}), values.email),
   );
   return (
     <SignInFrame {...frame} form={form} submitLabel={t('signIn')}>

@@ -3,7 +3,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {isUnreachable} from '../../features/api/client/apiError';
+import {isUnreachable} from '../../features/http/apiError';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {colors} from '../../shared/theme/colors';
 import {radii, space, widths} from '../../shared/theme/metrics';
@@ -14,7 +14,7 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Text} from '../../shared/ui/Text';
 import {Wordmark} from '../identity/Wordmark';
-import type {RequestState} from '../../features/api/useRequestForm';
+import type {RequestState} from '../../features/forms/useRequestForm';
 
 type SignInFrameProps = {
   title: string;

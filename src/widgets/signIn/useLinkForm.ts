@@ -3,8 +3,8 @@ import * as z from 'zod';
 import {dateInput} from '../../../contract/schemas/common';
 import {codeInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
-import {useAsk} from '../../features/api/useAsk';
-import {useRequestForm} from '../../features/api/useRequestForm';
+import {useRequest} from '../../features/cache/useRequest';
+import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useSessionControl} from '../../features/session/useSession';
 
 const linkForm = z.discriminatedUnion('proof', [
@@ -15,12 +15,12 @@ const linkForm = z.discriminatedUnion('proof', [
 const BLANK = {proof: 'dob', dob: '', code: ''} as const;
 
 export const useLinkForm = (onLinked?: () => void) => {
-  const {adopt} = useSessionControl();
-  const link = useAsk(accountApi.endpoints.linkRecord);
+  const {startSession} = useSessionControl();
+  const link = useRequest(accountApi.endpoints.linkRecord);
   return useRequestForm(linkForm, BLANK, async ({proof, ...answer}) => {
     const session = await link(answer);
     onLinked?.();
-    await adopt(session);
+    await startSession(session);
   });
 };
 

@@ -6,12 +6,12 @@ import {useSession, useSessionControl} from '../../features/session/useSession';
 export const useTakeOver = () => {
   const navigation = useAppNavigation();
   const {status} = useSession();
-  const {adopt, signOut} = useSessionControl();
+  const {startSession, signOut} = useSessionControl();
   return async (session: Session, email: string) => {
     if (status !== 'signedOut') {
       navigation.popToTop();
       await signOut();
     }
-    await adopt(session, email);
+    await startSession(session, email);
   };
 };

@@ -6,7 +6,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import type {Visit} from '../../../contract/schemas/visits';
 import {useDraftCheck} from '../../features/api/medicines/useDraftCheck';
-import type {PatientPast} from '../../features/api/patients/usePatientPast';
+import type {PatientPast} from '../../features/api/prescriptions/usePatientPast';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Measure, Vitals} from '../../../contract/schemas/visits';
-import {useVitals} from '../../features/api/visits/useVitals';
+import {useVitals} from '../../features/api/vitals/useVitals';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';

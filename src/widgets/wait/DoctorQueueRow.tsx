@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {placeBehind} from '../../../contract/rules/queue/places';
 import type {DoctorQueue, Lobby} from '../../../contract/schemas/lobby';
-import {joinQueue} from '../../features/api/lobby/ownPlaceWrites';
+import {joinQueue} from '../../features/api/waitingRoom/ownEntryWrites';
 import {useNow, useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';

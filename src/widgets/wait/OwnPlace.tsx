@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {TokenPage} from '../../../contract/schemas/lobby';
 import type {WaitEntry} from '../../../contract/schemas/queue';
-import {leaveQueue} from '../../features/api/lobby/ownPlaceWrites';
+import {leaveQueue} from '../../features/api/waitingRoom/ownEntryWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';

@@ -1,6 +1,6 @@
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 
-import {createReplyStore} from '../../../src/features/api/client/createReplyStore';
+import {createReplyStore} from '../../../src/features/cache/createReplyStore';
 import {pause} from '../../../src/features/clock/pause';
 
 beforeEach(() => vi.useFakeTimers());

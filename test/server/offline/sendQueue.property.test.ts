@@ -37,7 +37,11 @@ const createUser = async (doctor, fates) => {
   const machine = createMachine(server);
   const session = await doctor.get('/auth/session');
   const signIn = async tab =>
-    tab.services.session.adopt({...session, ...(await doctor.signIn()), dataKey: '5a'.repeat(32)});
+    tab.services.session.startSession({
+      ...session,
+      ...(await doctor.signIn()),
+      dataKey: '5a'.repeat(32),
+    });
   const opened = [await machine.openTab(), await machine.openTab()];
   await Promise.all(opened.map(signIn));
 

@@ -29,7 +29,7 @@ test.each(RELEASES)('opens and sends what release %s left unsent', async release
   const tab = await machine.openTab();
   const body = {email: doctor.email, password: doctor.password};
   const {data: session} = await tab.services.http({method: 'POST', path: '/auth/login', body});
-  await tab.services.session.adopt({...session, dataKey});
+  await tab.services.session.startSession({...session, dataKey});
   expect(tab.unsent()).toHaveLength(5);
   await expectUnsent(tab, []);
 

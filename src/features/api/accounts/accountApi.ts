@@ -10,7 +10,7 @@ import type {
 } from '../../../../contract/schemas/signIn';
 import type {Services} from '../../redux/services';
 import type {ShownSession} from '../../session/sessionSlice';
-import {BY_CURSOR, api} from '../api';
+import {BY_CURSOR, api} from '../../cache/api';
 
 const post = (path: string) => (body: object) => ({method: 'POST', path, body}) as const;
 

@@ -10,7 +10,7 @@ import type {
   ResetSession,
   SignInOptions,
 } from '../../../../contract/schemas/signIn';
-import {api} from '../api';
+import {api} from '../../cache/api';
 
 const asVisitor = (path: string) => ({
   query: (body: object) => ({method: 'POST', path, body, isPublic: true}) as const,

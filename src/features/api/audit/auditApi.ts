@@ -1,6 +1,6 @@
 import type {AuditedMember, AuditFilters, AuditLogEntry} from '../../../../contract/schemas/audit';
 import type {Page} from '../../../../contract/schemas/common';
-import {api, BY_CURSOR} from '../api';
+import {api, BY_CURSOR} from '../../cache/api';
 
 export const {useAuditLogInfiniteQuery, useAuditedMembersQuery} = api.injectEndpoints({
   endpoints: build => ({

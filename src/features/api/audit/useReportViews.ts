@@ -5,7 +5,7 @@ import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {serverNow} from '../../clock/serverTime';
 import {enqueue} from '../../outbox/outboxActions';
 import {useAppDispatch} from '../../redux/hooks';
-import type {AppThunk} from '../../redux/rootReducer';
+import type {AppThunk} from '../../redux/storeTypes';
 import {savedViews} from './auditWrites';
 
 const reportViews =

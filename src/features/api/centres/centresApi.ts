@@ -4,7 +4,7 @@ import type {
   InviteCentreInput,
   LinkCode,
 } from '../../../../contract/schemas/centres';
-import {api} from '../api';
+import {api} from '../../cache/api';
 
 export const centresApi = api.injectEndpoints({
   endpoints: build => ({

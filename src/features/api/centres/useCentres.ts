@@ -1,7 +1,7 @@
 import type {Centre} from '../../../../contract/schemas/centres';
 import {useAppSelector} from '../../redux/hooks';
 import {placeOrders} from '../orders/orderWrites';
-import {pickShown, useListSource} from '../useSource';
+import {pickShown, useListSource} from '../../cache/useSource';
 import {useCentresQuery} from './centresApi';
 
 /** A clinic's linked centres. A centre's user gets their own alone. */

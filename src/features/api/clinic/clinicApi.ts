@@ -1,5 +1,5 @@
 import type {ClinicProgress} from '../../../../contract/schemas/clinicSettings';
-import {api} from '../api';
+import {api} from '../../cache/api';
 
 const clinicApi = api.injectEndpoints({
   endpoints: build => ({

@@ -4,7 +4,7 @@ import type {
   FollowUp,
 } from '../../../../contract/schemas/followUps';
 import {defineWrite} from '../../outbox/defineWrite';
-import {changeTags} from '../tags';
+import {changeTags} from '../../cache/tags';
 
 type NewFollowUp = CreateFollowUpInput & {id: string; patientName: string};
 type Change = {followUp: FollowUp; change: ChangeFollowUpInput};

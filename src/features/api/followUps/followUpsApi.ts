@@ -1,7 +1,7 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {FollowUp, FollowUpView} from '../../../../contract/schemas/followUps';
-import {api, BY_CURSOR} from '../api';
-import {readTags} from '../tags';
+import {api, BY_CURSOR} from '../../cache/api';
+import {readTags} from '../../cache/tags';
 
 export type FollowUpFilter = {view: Exclude<FollowUpView, 'all'>; patientId?: string};
 

@@ -4,7 +4,7 @@ import {isActiveFollowUp} from '../../../../contract/rules/followUps';
 import type {FollowUp} from '../../../../contract/schemas/followUps';
 import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
-import {pickShownPages, usePagedSource} from '../useSource';
+import {pickShownPages, usePagedSource} from '../../cache/useSource';
 import {type FollowUpFilter, useFollowUpsInfiniteQuery} from './followUpsApi';
 import {changeFollowUp, setFollowUp} from './followUpWrites';
 

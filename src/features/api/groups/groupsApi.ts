@@ -1,6 +1,6 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Group, Habits} from '../../../../contract/schemas/groups';
-import {api} from '../api';
+import {api} from '../../cache/api';
 
 export const groupsApi = api.injectEndpoints({
   endpoints: build => ({

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 
 import type {Group} from '../../../../contract/schemas/groups';
 import {useAppSelector} from '../../redux/hooks';
-import {pickShown, useListSource} from '../useSource';
+import {pickShown, useListSource} from '../../cache/useSource';
 import {useGroupsQuery} from './groupsApi';
 import {deleteGroup, saveGroup} from './groupWrites';
 

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import type {Habits} from '../../../../contract/schemas/groups';
 import {useAppSelector} from '../../redux/hooks';
-import type {RootState} from '../../redux/rootReducer';
+import type {RootState} from '../../redux/storeTypes';
 import {groupsApi} from './groupsApi';
 import {setOwnDefault} from './groupWrites';
 

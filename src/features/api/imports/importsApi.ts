@@ -5,9 +5,9 @@ import {
   type ImportKind,
 } from '../../../../contract/schemas/imports';
 import type {PickedFile} from '../../../shared/device/files';
-import {api} from '../api';
-import {TIMEOUT_MS} from '../client/createHttp';
-import type {FileReply} from '../client/request';
+import {api} from '../../cache/api';
+import {TIMEOUT_MS} from '../../http/createHttp';
+import type {FileReply} from '../../http/request';
 
 type Upload = {
   kind: ImportKind;
@@ -25,7 +25,7 @@ export const {useSendImportMutation, useImportQuery, useFailedRowsMutation} = ap
         body: {...choices, columns: choices.columns?.join()},
         file,
         onProgress,
-        patienceMs: IMPORT_READ_LIMIT_MS + TIMEOUT_MS,
+        timeoutMs: IMPORT_READ_LIMIT_MS + TIMEOUT_MS,
       }),
     }),
     import: build.query<Import, string>({

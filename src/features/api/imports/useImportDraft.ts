@@ -8,7 +8,7 @@ import {
   MAX_IMPORT_MB,
 } from '../../../../contract/schemas/imports';
 import type {PickedFile} from '../../../shared/device/files';
-import {type ApiError, toApiError} from '../client/apiError';
+import {type ApiError, toApiError} from '../../http/apiError';
 import {useSendImportMutation} from './importsApi';
 
 type Draft = {

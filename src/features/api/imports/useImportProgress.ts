@@ -1,4 +1,4 @@
-import {isPassing, toApiError} from '../client/apiError';
+import {isTransient, toApiError} from '../../http/apiError';
 import {useImportQuery} from './importsApi';
 
 const POLL_MS = 700;
@@ -8,6 +8,6 @@ export const useImportProgress = (id: string) => {
   const {currentData, error} = useImportQuery(id);
   const mayBeRunning = currentData
     ? currentData.status === 'running'
-    : isPassing(toApiError(error));
+    : isTransient(toApiError(error));
   return useImportQuery(id, {pollingInterval: mayBeRunning ? POLL_MS : 0});
 };

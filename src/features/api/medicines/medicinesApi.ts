@@ -1,11 +1,11 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Medicine, MedicineChanges} from '../../../../contract/schemas/medicines';
 import type {SafetyKnowledge} from '../../../../contract/schemas/safetyKnowledge';
-import type {RootState} from '../../redux/rootReducer';
-import type {DeviceList} from '../../saved/savedList';
-import {api} from '../api';
-import {deviceList} from '../deviceList';
-import {pickShown} from '../useSource';
+import type {RootState} from '../../redux/storeTypes';
+import type {DeviceList} from '../../storage/savedList';
+import {api} from '../../cache/api';
+import {deviceList} from '../../cache/deviceList';
+import {pickShown} from '../../cache/useSource';
 
 export const medicinesApi = api.injectEndpoints({
   endpoints: build => ({

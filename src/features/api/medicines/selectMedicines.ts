@@ -4,7 +4,7 @@ import {shallowEqual} from 'react-redux';
 import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
 import type {Page} from '../../../../contract/schemas/common';
 import type {Medicine} from '../../../../contract/schemas/medicines';
-import type {RootState} from '../../redux/rootReducer';
+import type {RootState} from '../../redux/storeTypes';
 import {medicinesApi, selectMedicineList, selectSafetyKnowledge} from './medicinesApi';
 import {addMedicine, editMedicine} from './medicineWrites';
 

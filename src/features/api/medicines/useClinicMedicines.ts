@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import type {Medicine} from '../../../../contract/schemas/medicines';
 import type {ListSource} from '../../../shared/ui/lists/listSource';
 import {useAppSelector} from '../../redux/hooks';
-import {useRecordSource} from '../useSource';
+import {useRecordSource} from '../../cache/useSource';
 import {useMedicineListQuery} from './medicinesApi';
 import {selectMedicineOverlay} from './selectMedicines';
 

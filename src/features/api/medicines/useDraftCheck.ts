@@ -6,7 +6,7 @@ import type {Patient} from '../../../../contract/schemas/patients';
 import type {PrescriptionItem, Warning} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
-import type {PatientPast} from '../patients/usePatientPast';
+import type {PatientPast} from '../prescriptions/usePatientPast';
 import {useSafetyKnowledge} from './medicinesApi';
 import {selectFindMedicine} from './selectMedicines';
 

@@ -1,8 +1,8 @@
 import {useEffect, useMemo} from 'react';
 
 import {useAppSelector} from '../../redux/hooks';
-import {toApiError} from '../client/apiError';
-import {useRecordSource} from '../useSource';
+import {toApiError} from '../../http/apiError';
+import {useRecordSource} from '../../cache/useSource';
 import {medicinesApi, useMedicineListQuery} from './medicinesApi';
 import {searchOf} from './searchOf';
 import {selectMedicineOverlay} from './selectMedicines';

@@ -1,6 +1,6 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Merge, MergeInput} from '../../../../contract/schemas/patients';
-import {api} from '../api';
+import {api} from '../../cache/api';
 
 const MOVED_BY_A_MERGE = [
   'Merge',

@@ -1,6 +1,6 @@
 import type {NoticePage} from '../../../../contract/schemas/notices';
 import {defineWrite} from '../../outbox/defineWrite';
-import {api, BY_CURSOR} from '../api';
+import {api, BY_CURSOR} from '../../cache/api';
 
 export const {useNoticesInfiniteQuery} = api.injectEndpoints({
   endpoints: build => ({

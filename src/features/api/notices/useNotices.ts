@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 
 import type {Notice} from '../../../../contract/schemas/notices';
 import {useAppSelector} from '../../redux/hooks';
-import {usePagedSource} from '../useSource';
+import {usePagedSource} from '../../cache/useSource';
 import {readNotices, useNoticesInfiniteQuery} from './noticesApi';
 
 export const useNotices = () => {

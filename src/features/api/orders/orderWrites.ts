@@ -1,7 +1,7 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Order, PlaceOrdersInput} from '../../../../contract/schemas/orders';
 import {defineWrite} from '../../outbox/defineWrite';
-import {changeTags} from '../tags';
+import {changeTags} from '../../cache/tags';
 
 type NewOrders = Omit<PlaceOrdersInput, 'tests'> &
   Pick<Order, 'patientId' | 'centreName' | 'centreType'> & {

@@ -1,7 +1,7 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Inbox, Order} from '../../../../contract/schemas/orders';
-import {api, BY_CURSOR} from '../api';
-import {readTags} from '../tags';
+import {api, BY_CURSOR} from '../../cache/api';
+import {readTags} from '../../cache/tags';
 
 export type OrderFilter = {status?: string; patientId?: string; q?: string};
 

@@ -2,8 +2,8 @@ import {useMemo} from 'react';
 
 import {OPEN_ORDER_STATUSES, type Order} from '../../../../contract/schemas/orders';
 import {useAppSelector} from '../../redux/hooks';
-import {useListedRecord} from '../useListedRecord';
-import {pickShownPages, usePagedSource, useRecordSource} from '../useSource';
+import {useListedRecord} from '../../cache/useListedRecord';
+import {pickShownPages, usePagedSource, useRecordSource} from '../../cache/useSource';
 import {type OrderFilter, ordersApi, useOrderQuery, useOrdersInfiniteQuery} from './ordersApi';
 import {cancelOrder, placeOrders} from './orderWrites';
 

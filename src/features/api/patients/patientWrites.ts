@@ -5,7 +5,7 @@ import type {
   RegisterPatientInput,
 } from '../../../../contract/schemas/patients';
 import {defineWrite} from '../../outbox/defineWrite';
-import {changeTags} from '../tags';
+import {changeTags} from '../../cache/tags';
 
 type Named = Pick<Patient, 'id' | 'name'>;
 

@@ -1,11 +1,11 @@
 import type {Page} from '../../../../contract/schemas/common';
 import {PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
 import type {Patient, PatientChanges} from '../../../../contract/schemas/patients';
-import type {DeviceList} from '../../saved/savedList';
-import {api} from '../api';
-import {deviceList} from '../deviceList';
-import {readTags} from '../tags';
-import {pickShown} from '../useSource';
+import type {DeviceList} from '../../storage/savedList';
+import {api} from '../../cache/api';
+import {deviceList} from '../../cache/deviceList';
+import {readTags} from '../../cache/tags';
+import {pickShown} from '../../cache/useSource';
 
 export const SEARCH_LIMIT = 30;
 

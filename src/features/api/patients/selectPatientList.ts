@@ -1,4 +1,4 @@
-import type {RootState} from '../../redux/rootReducer';
+import type {RootState} from '../../redux/storeTypes';
 import {patientsApi} from './patientsApi';
 
 const selectList = patientsApi.endpoints.patientList.select();

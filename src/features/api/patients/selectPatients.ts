@@ -10,7 +10,7 @@ import {toE164} from '../../../../contract/rules/toE164';
 import type {Clinic} from '../../../../contract/schemas/clinics';
 import type {EditPatientInput, Patient} from '../../../../contract/schemas/patients';
 import type {QueuedWrite} from '../../outbox/write';
-import type {RootState} from '../../redux/rootReducer';
+import type {RootState} from '../../redux/storeTypes';
 import {selectClinic} from '../../session/sessionSlice';
 import {changeAllergies, editPatient, registerPatient} from './patientWrites';
 import {selectPatientList} from './selectPatientList';
@@ -80,7 +80,7 @@ const newerOf = (first?: ShownPatient, second?: ShownPatient) =>
   !first || (second && second.revision > first.revision) ? second : first;
 
 /** Gives the newest copy of a record that the device has, with its unsent changes drawn over it. */
-export const selectDrawPatient = createSelector(
+export const selectFindPatient = createSelector(
   [selectPatientList, selectRegistered, selectChanges],
   (list, registered, changes) => {
     const drawn = new WeakMap<Patient, ShownPatient>();
@@ -111,11 +111,11 @@ export const selectDrawPatient = createSelector(
 );
 
 /** Follows a merge to the record that was kept. */
-export const selectPatient = (state: RootState, id: string) => selectDrawPatient(state)(id);
+export const selectPatient = (state: RootState, id: string) => selectFindPatient(state)(id);
 
 /** The patients that this device has registered or changed, and the list may not show yet. */
 export const selectTouchedPatients = createSelector(
-  [selectRegistered, selectChanges, selectDrawPatient],
+  [selectRegistered, selectChanges, selectFindPatient],
   (registered, changes, draw) =>
     [...new Set([...registered.keys(), ...changes.map(({write}) => write.input.id)])]
       .flatMap(id => draw(id) ?? [])

@@ -1,19 +1,19 @@
 import {useCallback} from 'react';
 
 import type {Patient} from '../../../../contract/schemas/patients';
-import {useSettled} from '../../clock/useSettled';
+import {useDebounced} from '../../clock/useDebounced';
 import {useAppSelector} from '../../redux/hooks';
-import {useRecordSource} from '../useSource';
+import {useRecordSource} from '../../cache/useSource';
 import {usePatientListQuery, usePatientSearchQuery} from './patientsApi';
-import {selectDrawPatient, selectTouchedPatients} from './selectPatients';
+import {selectFindPatient, selectTouchedPatients} from './selectPatients';
 
 /** The device's list, and a way to widen its matches with the server's and with unsent records. */
 export const useKnownPatients = (query: string) => {
   const list = useRecordSource(usePatientListQuery());
-  const asked = useSettled(query);
+  const asked = useDebounced(query);
   const server = useRecordSource(usePatientSearchQuery(asked, {skip: !asked}));
   const touched = useAppSelector(selectTouchedPatients);
-  const draw = useAppSelector(selectDrawPatient);
+  const draw = useAppSelector(selectFindPatient);
 
   const widen = useCallback(
     (onDevice: readonly Patient[]) => {

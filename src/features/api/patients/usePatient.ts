@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 
 import {useAppSelector} from '../../redux/hooks';
-import {useRecordSource} from '../useSource';
-import type {RecordSource} from '../useSource';
+import {useRecordSource} from '../../cache/useSource';
+import type {RecordSource} from '../../cache/useSource';
 import {usePatientListQuery, usePatientQuery} from './patientsApi';
-import {selectDrawPatient, selectPatient} from './selectPatients';
+import {selectFindPatient, selectPatient} from './selectPatients';
 import type {ShownPatient} from './selectPatients';
 
 /** One patient: from the device's list at once where they are on it, otherwise from the server. */
@@ -13,7 +13,7 @@ export const usePatient = (id: string): RecordSource<ShownPatient> => {
   const list = useRecordSource(usePatientListQuery(hasNoList));
   const isOnDevice = useAppSelector(state => selectPatient(state, id) !== undefined);
   const fetched = useRecordSource(usePatientQuery(id, {skip: isOnDevice}));
-  const data = useAppSelector(state => selectDrawPatient(state)(id, fetched.data));
+  const data = useAppSelector(state => selectFindPatient(state)(id, fetched.data));
   const source = isOnDevice || (list.isLoading && !data) ? list : fetched;
 
   return useMemo(() => ({...source, data, isLoading: source.isLoading && !data}), [source, data]);

@@ -4,7 +4,7 @@ import type {Prescription, Warning} from '../../../../contract/schemas/prescript
 import {clinicToday} from '../../clock/serverTime';
 import {discardWrite, enqueue} from '../../outbox/outboxActions';
 import type {Receipt} from '../../outbox/write';
-import type {AppThunk} from '../../redux/rootReducer';
+import type {AppThunk} from '../../redux/storeTypes';
 import type {VisitSubject} from '../visits/visitWrites';
 import {deleteDraft, type Draft, finalise, saveDraft} from './prescriptionWrites';
 import {editedDrafts, selectDraftOf} from './selectDrafts';

@@ -1,5 +1,5 @@
-import {api} from '../api';
-import type {FileReply} from '../client/request';
+import {api} from '../../cache/api';
+import type {FileReply} from '../../http/request';
 
 export const {usePrescriptionPdfQuery} = api.injectEndpoints({
   endpoints: build => ({

@@ -5,7 +5,7 @@ import type {
 } from '../../../../contract/schemas/prescriptions';
 import {defineWrite} from '../../outbox/defineWrite';
 import type {WritePlan} from '../../outbox/write';
-import {changeTags, readTags} from '../tags';
+import {changeTags, readTags} from '../../cache/tags';
 import {writeTitle} from '../visits/visitWrites';
 
 export type Draft = {

@@ -1,7 +1,7 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
-import {api, BY_CURSOR} from '../api';
-import {readTags} from '../tags';
+import {api, BY_CURSOR} from '../../cache/api';
+import {readTags} from '../../cache/tags';
 
 type Filter = {patientId?: string; status?: string; q?: string};
 

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import type {Prescription, Warning} from '../../../../contract/schemas/prescriptions';
 import {defineDraft} from '../../drafts/defineDraft';
-import type {RootState} from '../../redux/rootReducer';
+import type {RootState} from '../../redux/storeTypes';
 import {prescriptionsApi} from './prescriptionsApi';
 import {type Draft, finalise, saveDraft} from './prescriptionWrites';
 

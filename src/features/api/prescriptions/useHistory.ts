@@ -5,9 +5,9 @@ import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
 import {useReportViews} from '../audit/useReportViews';
-import {useListedRecord} from '../useListedRecord';
-import {pickShownPages, usePagedSource, useRecordSource} from '../useSource';
-import {NO_RECORDS, useIsUnregistered} from '../visits/useIsUnregistered';
+import {useListedRecord} from '../../cache/useListedRecord';
+import {pickShownPages, usePagedSource, useRecordSource} from '../../cache/useSource';
+import {NO_RECORDS, useIsUnregistered} from '../patients/useIsUnregistered';
 import {
   prescriptionsApi,
   usePrescriptionQuery,

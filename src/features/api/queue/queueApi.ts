@@ -1,6 +1,6 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
-import {api} from '../api';
+import {api} from '../../cache/api';
 
 export const queueApi = api.injectEndpoints({
   endpoints: build => ({

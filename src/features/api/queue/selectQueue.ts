@@ -3,10 +3,10 @@ import {createSelector} from '@reduxjs/toolkit';
 import {isActive} from '../../../../contract/rules/queue/moves';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
 import {serverNow} from '../../clock/serverTime';
-import type {RootState} from '../../redux/rootReducer';
+import type {RootState} from '../../redux/storeTypes';
 import {finishVisit} from '../visits/visitWrites';
-import {drawChange, drawCheckIn, drawFinish, inQueueOrder} from './drawQueue';
-import type {ShownEntry} from './drawQueue';
+import {applyEntryChange, applyCheckIn, applyFinish, inQueueOrder} from './applyPendingToQueue';
+import type {ShownEntry} from './applyPendingToQueue';
 import {queueApi} from './queueApi';
 import {changeEntry, checkIn} from './queueWrites';
 
@@ -36,9 +36,9 @@ export const selectQueue = createSelector(
   (stored, checkIns, changes, finishes, openFrom) =>
     inQueueOrder(
       [
-        ...steps(checkIns, drawCheckIn),
-        ...steps(changes, drawChange),
-        ...steps(finishes, drawFinish),
+        ...steps(checkIns, applyCheckIn),
+        ...steps(changes, applyEntryChange),
+        ...steps(finishes, applyFinish),
       ]
         .sort((a, b) => a.order - b.order)
         .reduce<ShownEntry[]>(

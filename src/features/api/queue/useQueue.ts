@@ -7,9 +7,9 @@ import {clinicToday} from '../../clock/serverTime';
 import {useSend} from '../../outbox/useSend';
 import {useAppStore} from '../../redux/hooks';
 import {useToaster} from '../../toasts/useToaster';
-import {api} from '../api';
-import {pickShown, useRecordSource} from '../useSource';
-import type {ShownEntry} from './drawQueue';
+import {api} from '../../cache/api';
+import {pickShown, useRecordSource} from '../../cache/useSource';
+import type {ShownEntry} from './applyPendingToQueue';
 import {queueApi} from './queueApi';
 import {changeEntry, checkIn} from './queueWrites';
 

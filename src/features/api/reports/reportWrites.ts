@@ -1,6 +1,6 @@
 import type {Report} from '../../../../contract/schemas/reports';
 import {defineWrite} from '../../outbox/defineWrite';
-import {changeTags} from '../tags';
+import {changeTags} from '../../cache/tags';
 
 export type NewReport = Pick<
   Report,

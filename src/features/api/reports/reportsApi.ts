@@ -1,8 +1,8 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {Report} from '../../../../contract/schemas/reports';
-import {api, BY_CURSOR} from '../api';
-import type {FileReply} from '../client/request';
-import {readTags} from '../tags';
+import {api, BY_CURSOR} from '../../cache/api';
+import type {FileReply} from '../../http/request';
+import {readTags} from '../../cache/tags';
 
 export type ReportFilter = {patientId?: string; orderId?: string; isUnseen?: boolean};
 

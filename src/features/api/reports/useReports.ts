@@ -1,8 +1,8 @@
 import type {Report} from '../../../../contract/schemas/reports';
 import {useAppSelector} from '../../redux/hooks';
 import {useReportViews} from '../audit/useReportViews';
-import {useListedRecord} from '../useListedRecord';
-import {pickShownPages, usePagedSource, useRecordSource} from '../useSource';
+import {useListedRecord} from '../../cache/useListedRecord';
+import {pickShownPages, usePagedSource, useRecordSource} from '../../cache/useSource';
 import {type ReportFilter, reportsApi, useReportQuery, useReportsInfiniteQuery} from './reportsApi';
 import {withdrawReport} from './reportWrites';
 

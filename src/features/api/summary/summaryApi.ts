@@ -1,5 +1,5 @@
 import type {Summary, SummaryQuery} from '../../../../contract/schemas/summary';
-import {api} from '../api';
+import {api} from '../../cache/api';
 
 export const {useSummaryQuery} = api.injectEndpoints({
   endpoints: build => ({

@@ -1,7 +1,7 @@
 import type {Visit} from '../../../../contract/schemas/visits';
 import {defineDraft} from '../../drafts/defineDraft';
 import {enqueue} from '../../outbox/outboxActions';
-import type {AppThunk, RootState} from '../../redux/rootReducer';
+import type {AppThunk, RootState} from '../../redux/storeTypes';
 import {saveVisitText, type VisitSubject, type VisitText} from './visitWrites';
 
 /** By visit: notes and a diagnosis that have been typed and not yet queued. */

@@ -3,7 +3,7 @@ import {v4 as newId} from 'uuid';
 import {clinicToday, serverNow} from '../../clock/serverTime';
 import {enqueue} from '../../outbox/outboxActions';
 import {useAppStore} from '../../redux/hooks';
-import type {RootState} from '../../redux/rootReducer';
+import type {RootState} from '../../redux/storeTypes';
 import {startVisit} from './visitWrites';
 
 /** The write that starts a visit of the signed-in doctor's, now. */

@@ -2,8 +2,8 @@ import {useMemo} from 'react';
 
 import type {ListedVisit} from '../../../../contract/schemas/visits';
 import {useAppSelector} from '../../redux/hooks';
-import {pickShown, pickShownPages, usePagedSource} from '../useSource';
-import {useIsUnregistered} from './useIsUnregistered';
+import {pickShown, pickShownPages, usePagedSource} from '../../cache/useSource';
+import {useIsUnregistered} from '../patients/useIsUnregistered';
 import {useOpenVisitsQuery, usePatientVisitsInfiniteQuery} from './visitsApi';
 import {finishVisit, saveVisitText, startVisit} from './visitWrites';
 

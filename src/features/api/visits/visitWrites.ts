@@ -5,7 +5,7 @@ import type {
   Vitals,
 } from '../../../../contract/schemas/visits';
 import {defineWrite} from '../../outbox/defineWrite';
-import {changeTags} from '../tags';
+import {changeTags} from '../../cache/tags';
 
 /** Which visit a write belongs to, and whose name the send queue shows for it. */
 export type VisitSubject = {visitId: string; patientId: string; patientName: string};

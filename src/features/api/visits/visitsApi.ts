@@ -1,7 +1,7 @@
 import type {Page} from '../../../../contract/schemas/common';
 import type {ListedVisit, Vitals} from '../../../../contract/schemas/visits';
-import {api, BY_CURSOR} from '../api';
-import {readTags} from '../tags';
+import {api, BY_CURSOR} from '../../cache/api';
+import {readTags} from '../../cache/tags';
 
 export const visitsApi = api.injectEndpoints({
   endpoints: build => ({

@@ -1,0 +1,72 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import {colors} from '../shared/theme/colors';
+import {FIXED_PART_SCALE} from '../shared/theme/largeText';
+import {radii, space} from '../shared/theme/metrics';
+import {durationsMs, useEasing} from '../shared/theme/motion';
+import {CountBadge} from '../shared/ui/CountBadge';
+import {Icon} from '../shared/ui/Icon';
+import {Text} from '../shared/ui/Text';
+import type {TabEntry} from './screenEntry';
+import {useTranslateKey} from './useTranslateKey';
+
+const useNoBadge = () => undefined;
+
+type TabButtonProps = {entry: TabEntry; isActive: boolean; isInRail: boolean; onPress: () => void};
+
+export const TabButton = ({entry, isActive, isInRail, onPress}: TabButtonProps) => {
+  const {icon, labelKey = entry.titleKey, useBadge = useNoBadge} = entry.tab;
+  const label = useTranslateKey()(labelKey);
+  const count = useBadge() ?? 0;
+  const easing = useEasing(['transform', 'opacity'], durationsMs.press);
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.target, !isInRail && styles.share]}>
+      {({pressed}) => (
+        <Animated.View style={[styles.content, pressed && styles.pressed, easing]}>
+          <View style={[styles.iconWell, isActive && styles.activeWell]}>
+            <Icon
+              icon={icon}
+              size={26}
+              strokeWidth={isActive ? 2 : undefined}
+              color={isActive ? colors.accent : colors.icon}
+            />
+            <CountBadge count={count} style={styles.count} />
+          </View>
+          <Text
+            variant="caption"
+            tone={isActive ? 'accent' : 'secondary'}
+            isCentred
+            maxFontSizeMultiplier={FIXED_PART_SCALE}
+            style={styles.label}>
+            {label}
+          </Text>
+        </Animated.View>
+      )}
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {paddingVertical: space.gutter, borderRadius: radii.row},
+  share: {flex: 1},
+  content: {alignItems: 'center', gap: 3, transform: [{scale: 1}]},
+  pressed: {opacity: 0.82, transform: [{scale: 0.92}]},
+  iconWell: {
+    width: 56,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  activeWell: {backgroundColor: colors.accent15},
+  count: {position: 'absolute', top: -4, left: 34},
+  label: {fontWeight: '500'},
+});

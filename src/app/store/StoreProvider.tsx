@@ -1,0 +1,34 @@
+import {useEffect, useMemo, useState} from 'react';
+import type {ReactNode} from 'react';
+import {Provider} from 'react-redux';
+
+import {useDevice} from '../../shared/device/useDevice';
+import {createStreamPushChannel} from '../../features/push/createStreamPushChannel';
+import {PushChannelContext} from '../../features/push/pushChannel';
+import type {PushChannel} from '../../features/push/pushChannel';
+import {registerOnSignIn} from '../../features/push/registerOnSignIn';
+import {createAppStore} from './createAppStore';
+
+type StoreProviderProps = {pushChannel?: PushChannel; children: ReactNode};
+
+export const StoreProvider = ({pushChannel, children}: StoreProviderProps) => {
+  const device = useDevice();
+  const [{store, services, start, stop}] = useState(() => createAppStore(device));
+  const channel = useMemo(
+    () => pushChannel ?? createStreamPushChannel(services),
+    [pushChannel, services],
+  );
+
+  useEffect(() => registerOnSignIn(store, services, channel), [store, services, channel]);
+
+  useEffect(() => {
+    void start();
+    return stop;
+  }, [start, stop]);
+
+  return (
+    <Provider store={store}>
+      <PushChannelContext value={channel}>{children}</PushChannelContext>
+    </Provider>
+  );
+};

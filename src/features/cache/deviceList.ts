@@ -1,0 +1,86 @@
+import type {BaseQueryApi} from '@reduxjs/toolkit/query';
+
+import type {RootState} from '../redux/storeTypes';
+import {requireMember} from '../redux/services';
+import type {Services} from '../redux/services';
+import {readList, saveList, toDeviceList} from '../storage/savedList';
+import type {DeviceList, Row} from '../storage/savedList';
+import {toApiError} from '../http/apiError';
+import type {Http} from '../http/request';
+
+type Since = DeviceList<Row>['since'];
+
+type Changes<Item> = {
+  items: readonly Item[];
+  since: Since;
+  hasMore: boolean;
+  /** Picks out rows that the device holds and must drop, before `items` are added. */
+  drops?: (held: Item) => boolean;
+};
+
+type FetchChanges<Item> = (http: Http, since: Since | undefined) => Promise<Changes<Item>>;
+
+const catchUp = async <Item extends Row>(
+  fetchChanges: (since: Since | undefined) => Promise<Changes<Item>>,
+  held: DeviceList<Item> | undefined,
+  maxRows: number,
+): Promise<{list: DeviceList<Item>; change?: {since: Since; rows: Item[]}}> => {
+  let page = await fetchChanges(held?.since);
+  if (held && page.items.length === 0 && !page.drops && !page.hasMore) {
+    return {list: held};
+  }
+  const byId = new Map(held?.byId);
+  const rows: Item[] = [];
+  let hasDropped = false;
+  for (;;) {
+    if (page.drops) {
+      [...byId.values()].filter(page.drops).forEach(row => byId.delete(row.id));
+      hasDropped = true;
+    }
+    for (const row of page.items) {
+      byId.set(row.id, row);
+      rows.push(row);
+    }
+    if (held && byId.size > maxRows) {
+      return catchUp(fetchChanges, undefined, maxRows);
+    }
+    // A weak connection keeps what it has fetched, and the next try carries on from there.
+    const next = page.hasMore && (await fetchChanges(page.since).catch(() => undefined));
+    if (!next) {
+      const change = held && !hasDropped ? {since: held.since, rows} : undefined;
+      return {list: toDeviceList(byId, page.since), change};
+    }
+    page = next;
+  }
+};
+
+/**
+ * Spread into `build.query<DeviceList<Item>, void>` for a long list that lives on the device: it is
+ * saved in chunks, and a refetch brings only the changes. Past `maxRows` it starts afresh.
+ */
+export const deviceList = <Item extends Row>(
+  name: string,
+  fetchChanges: FetchChanges<Item>,
+  maxRows = Infinity,
+) => ({
+  structuralSharing: false,
+  queryFn: async (_argument: void, {extra, getState, queryCacheKey = ''}: BaseQueryApi) => {
+    try {
+      const {http, device} = extra as Services;
+      const {cache} = requireMember(extra as Services);
+      const entry = (getState() as RootState).api.queries[queryCacheKey];
+      const held = entry?.data as DeviceList<Item> | undefined;
+      const saved = !held && (await device.tabs.withLock(name, () => readList<Item>(cache, name)));
+      if (saved) {
+        return {data: saved, meta: {isFromDevice: true}};
+      }
+      const {list, change} = await catchUp(since => fetchChanges(http, since), held, maxRows);
+      if (list !== held) {
+        void device.tabs.withLock(name, () => saveList(cache, name, list, change));
+      }
+      return {data: list};
+    } catch (error) {
+      return {error: toApiError(error)};
+    }
+  },
+});

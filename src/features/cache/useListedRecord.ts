@@ -1,0 +1,26 @@
+import {useAppSelector} from '../redux/hooks';
+import type {RootState} from '../redux/storeTypes';
+import type {RecordSource} from './useSource';
+
+type Pages<Item> = {pages: {items: Item[]}[]} | undefined;
+
+const findListed = <Item extends {id: string}>(state: RootState, lists: string[], id: string) =>
+  Object.values(state.api.queries)
+    .filter(entry => lists.some(name => name === entry?.endpointName))
+    .flatMap(entry => (entry?.data as Pages<Item>)?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(item => item.id === id);
+
+/** Until a record's own read answers, and offline, shows its copy from a paged list that holds it. */
+export const useListedRecord = <Item extends {id: string}>(
+  source: RecordSource<Item>,
+  id: string,
+  ...lists: {name: string}[]
+): RecordSource<Item> => {
+  const isWanted = !source.data && !source.problem;
+  const names = lists.map(list => list.name);
+  const listed = useAppSelector(state =>
+    isWanted ? findListed<Item>(state, names, id) : undefined,
+  );
+  return listed ? {...source, data: listed, isLoading: false} : source;
+};

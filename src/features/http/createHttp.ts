@@ -1,0 +1,115 @@
+import axios from 'axios';
+import type {AxiosResponse} from 'axios';
+
+import type {Device} from '../../shared/device/device';
+import type {ApiError} from './apiError';
+import type {ApiRequest, Http} from './request';
+
+export const TIMEOUT_MS = 15_000;
+
+type HttpOptions = {
+  device: Pick<Device, 'serverUrl' | 'httpAdapter'>;
+  getToken: () => string | undefined;
+  onAnswer: (serverTime: number) => void;
+  onSilence: () => void;
+  onSessionEnd: (token: string) => void;
+};
+
+const toForm = ({body = {}, file}: ApiRequest) => {
+  const form = new FormData();
+  Object.entries(body)
+    .filter(([, value]) => value !== undefined && value !== null)
+    .forEach(([name, value]) => form.append(name, String(value)));
+  file?.appendTo(form, 'file');
+  return form;
+};
+
+/** Aborts after a silence. A transfer that keeps moving keeps putting that off. */
+const watchForStall = ({signal: callerSignal, timeoutMs = TIMEOUT_MS}: ApiRequest) => {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  let timer = setTimeout(abort, timeoutMs);
+  callerSignal?.addEventListener('abort', abort);
+  return {
+    signal: controller.signal,
+    postpone: () => {
+      clearTimeout(timer);
+      timer = setTimeout(abort, timeoutMs);
+    },
+    stop: () => {
+      clearTimeout(timer);
+      callerSignal?.removeEventListener('abort', abort);
+    },
+  };
+};
+
+const readData = ({status, data, headers}: AxiosResponse, {wantsFile}: ApiRequest) => {
+  if (!wantsFile) {
+    return data === '' ? null : data;
+  }
+  const bytes = new Uint8Array(data);
+  return status < 400
+    ? {bytes, mimeType: headers['content-type']}
+    : JSON.parse(new TextDecoder().decode(bytes));
+};
+
+export const createHttp = (options: HttpOptions): Http => {
+  const {device, getToken, onAnswer, onSilence, onSessionEnd} = options;
+  const client = axios.create({
+    baseURL: device.serverUrl,
+    adapter: device.httpAdapter,
+    allowAbsoluteUrls: false,
+    validateStatus: null,
+  });
+
+  return async request => {
+    const {path, method = 'GET', params, body, file, wantsFile, onProgress} = request;
+    const token = request.isPublic ? undefined : getToken();
+    const stall = watchForStall(request);
+    const response = await client
+      .request({
+        url: path,
+        method,
+        params,
+        data: file ? toForm(request) : body,
+        headers: {
+          Authorization: token && `Bearer ${token}`,
+          'Idempotency-Key': request.idempotencyKey,
+          'If-None-Match': request.etag,
+          ...(file && {'Content-Type': 'multipart/form-data'}),
+        },
+        responseType: wantsFile ? 'arraybuffer' : undefined,
+        signal: stall.signal,
+        onDownloadProgress: stall.postpone,
+        onUploadProgress:
+          file &&
+          (({progress = 0}) => {
+            stall.postpone();
+            onProgress?.(progress);
+          }),
+      })
+      .catch(() => undefined)
+      .finally(stall.stop);
+
+    // A proxy's error page or a Wi-Fi sign-in page is not the server's answer.
+    const serverTime = response?.headers['x-server-time'];
+    if (!response || !serverTime) {
+      if (request.signal?.aborted) {
+        throw {status: null, code: 'cancelled'} satisfies ApiError;
+      }
+      onSilence();
+      throw {status: null, code: stall.signal.aborted ? 'timed_out' : 'offline'} satisfies ApiError;
+    }
+    onAnswer(Date.parse(serverTime));
+
+    const {status, headers} = response;
+    const data = readData(response, request);
+    if (status < 400) {
+      return {status, data, etag: headers.etag};
+    }
+    if (token && status === 401 && data?.code === 'session_expired') {
+      onSessionEnd(token);
+    }
+    throw {code: 'server_fault', ...data, status} satisfies ApiError;
+  };
+};

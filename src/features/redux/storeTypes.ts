@@ -1,0 +1,23 @@
+import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+
+import type {api} from '../cache/api';
+import type {draftsSlice} from '../drafts/draftsSlice';
+import type {outboxSlice} from '../outbox/outboxSlice';
+import type {sessionSlice} from '../session/sessionSlice';
+import type {healthSlice} from './healthSlice';
+import type {Services} from './services';
+
+export type RootState = {
+  api: ReturnType<typeof api.reducer>;
+  session: ReturnType<typeof sessionSlice.reducer>;
+  health: ReturnType<typeof healthSlice.reducer>;
+  outbox: ReturnType<typeof outboxSlice.reducer>;
+  drafts: ReturnType<typeof draftsSlice.reducer>;
+};
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppStore = {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+  subscribe: (listener: () => void) => () => void;
+};
