@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import {idInput, instantInput} from '../contract/schemas/common';
 import {patients} from '../server/src/features/patients/tables';
-import type {HttpEnv} from '../server/src/shared/http/route';
+import type {HttpEnv} from '../server/src/shared/http/call';
 import {foundOrDenied} from '../server/src/shared/refusals/Refusal';
 import {validate} from '../server/src/shared/refusals/validate';
 import type {Services} from '../server/src/shared/services';

@@ -5,7 +5,7 @@ import {fileURLToPath} from 'node:url';
 import {RESPONSE_ALREADY_SENT} from '@hono/node-server/utils/response';
 import {Hono} from 'hono';
 
-import type {HttpEnv} from '../server/src/shared/http/route';
+import type {HttpEnv} from '../server/src/shared/http/call';
 
 /** The browser app straight from source, reloading as it is edited. */
 export const liveBrowserApp = async (host: string) => {

@@ -1,7 +1,7 @@
 import {Hono} from 'hono';
 
 import {readSettings, settingsSchema, StartError} from '../server/src/settings';
-import type {HttpEnv} from '../server/src/shared/http/route';
+import type {HttpEnv} from '../server/src/shared/http/call';
 import {startServer} from '../server/src/startServer';
 import {createDatabaseIfMissing, databaseUrl} from './database';
 import {seedDemoOnce} from './demo/seedDemo';

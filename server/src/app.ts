@@ -3,7 +3,7 @@ import {routePath} from 'hono/route';
 
 import {ROUTES} from './features/features';
 import {jsonResponse} from './shared/http/replies';
-import type {HttpEnv} from './shared/http/route';
+import type {HttpEnv} from './shared/http/call';
 import {serveRoute} from './shared/http/serveRoute';
 import {Refusal} from './shared/refusals/Refusal';
 import {toRefusal} from './shared/refusals/toRefusal';

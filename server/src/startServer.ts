@@ -10,7 +10,7 @@ import {createApp} from './app';
 import {JOBS, SWEEPS} from './features/features';
 import {type Settings, StartError} from './settings';
 import {migrate} from './shared/database/migrate';
-import type {HttpEnv} from './shared/http/route';
+import type {HttpEnv} from './shared/http/call';
 import {DEFAULT_HEADERS} from './shared/http/securityHeaders';
 import {startWorker} from './shared/jobs/startWorker';
 import {

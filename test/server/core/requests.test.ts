@@ -12,7 +12,6 @@ import {endSessions} from '../../../server/src/shared/access/sessions';
 import {sessions} from '../../../server/src/shared/access/tables';
 import {auditLog} from '../../../server/src/shared/audit/tables';
 import {toTeam} from '../../../server/src/shared/events/audiences';
-import {route} from '../../../server/src/shared/http/route';
 import {serveRoute} from '../../../server/src/shared/http/serveRoute';
 import {sendMail} from '../../../server/src/shared/mail/sendMail';
 import {Refusal} from '../../../server/src/shared/refusals/Refusal';
@@ -22,7 +21,7 @@ import {serverForFile} from '../../support/serverForFile';
 
 // Small routes of the test's own show what every route gets from the shared request path.
 const PROBES = [
-  route({
+  {
     method: 'post',
     path: '/probe',
     allow: ['staff', 'centre'],
@@ -37,8 +36,8 @@ const PROBES = [
       }
       return {answer: randomUUID(), undeclared: 'private'};
     },
-  }),
-  route({
+  },
+  {
     method: 'get',
     path: '/probe',
     allow: ['staff'],
@@ -48,15 +47,15 @@ const PROBES = [
       call.audit({action: 'probe.viewed', entityId: query.id});
       return query;
     },
-  }),
-  route({
+  },
+  {
     method: 'post',
     path: '/probe/file',
     allow: ['staff'],
     upload: {maxBytes: 1024 ** 2},
     reply: z.object({size: z.number()}),
     handle: (_call, {file}) => ({size: file.bytes.length}),
-  }),
+  },
 ];
 
 const mountProbes = services =>

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
+import {ENDPOINTS} from '../../../contract/endpoints/endpoints';
 import {ROLES} from '../../../contract/schemas/accounts';
 import {ROUTES} from '../../../server/src/features/features';
 import {openSession} from '../../../server/src/shared/access/sessions';
@@ -95,6 +96,10 @@ test('every route declares who may call it, and only the listed ones are open', 
       .map(nameOf)
       .sort(),
   ).toEqual(OPEN_TO_ANYONE.sort());
+});
+
+test('every endpoint of the contract has exactly one handler', () => {
+  expect(ROUTES.map(nameOf).sort()).toEqual(Object.keys(ENDPOINTS).sort());
 });
 
 test('the table of allowed callers has every route, and no other', () => {

@@ -2,7 +2,7 @@ import {millisecondsInDay, millisecondsInHour, millisecondsInMinute} from 'date-
 
 import {rateLimit} from '../../shared/access/rateLimit';
 import {clientAddress} from '../../shared/http/clientAddress';
-import type {AnyCall} from '../../shared/http/route';
+import type {AnyCall} from '../../shared/http/call';
 
 const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
 

@@ -5,7 +5,7 @@ import type {AuditFilters} from '../../../../contract/schemas/audit';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {auditLog} from '../../shared/audit/tables';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {atClinicTime} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';

@@ -7,7 +7,7 @@ import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {auditLog} from '../../shared/audit/tables';
 import {readCursor, toPage} from '../../shared/database/paging';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';

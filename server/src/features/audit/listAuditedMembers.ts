@@ -1,7 +1,7 @@
 import {and, eq, ne, sql} from 'drizzle-orm';
 
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';
 import {isOfClinicOrItsCentres} from './outsiders';

@@ -2,7 +2,7 @@ import {and, inArray} from 'drizzle-orm';
 
 import type {SavedView} from '../../../../contract/schemas/audit';
 import {reach} from '../../shared/access/reach';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {prescriptions} from '../prescriptions/tables';
 import {reports} from '../reports/tables';
 

@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 
 import type {InviteCentreInput} from '../../../../contract/schemas/centres';
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {sendInvite} from '../accounts/invites/sendInvite';
 import {announceMembers} from '../accounts/members/announceMembers';

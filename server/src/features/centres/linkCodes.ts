@@ -6,7 +6,7 @@ import {LINK_CODE_LENGTH} from '../../../../contract/schemas/centres';
 import type {TeamRole} from '../../shared/access/actor';
 import {rateLimit} from '../../shared/access/rateLimit';
 import {digest} from '../../shared/access/secrets';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {later} from '../../shared/time/later';
 import {linkCentre} from './links';

@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {toCentre, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
 import {readPlaceName} from '../accounts/places';

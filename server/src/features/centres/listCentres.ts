@@ -3,7 +3,7 @@ import {and, desc, eq, getTableColumns, gt, inArray, sql} from 'drizzle-orm';
 import type {Centre, CentreList} from '../../../../contract/schemas/centres';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
 import {invites, members, users} from '../accounts/tables';

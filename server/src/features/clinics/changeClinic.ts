@@ -6,7 +6,7 @@ import {
 } from '../../../../contract/schemas/clinicSettings';
 import type {TeamRole} from '../../shared/access/actor';
 import {toLobby, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {readClinic} from './readClinic';

@@ -4,7 +4,7 @@ import {shiftDate} from '../../../../contract/rules/calendar';
 import type {ClinicProgress} from '../../../../contract/schemas/clinicSettings';
 import type {TeamRole} from '../../shared/access/actor';
 import {preparedSql, unseen} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {invites, members} from '../accounts/tables';

@@ -1,7 +1,7 @@
 import {finished} from 'node:stream';
 
 import {fileHeaders} from '../../shared/http/fileHeaders';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 
 /**
  * A file that is sent as it is written. Writes wait for the reader and fail once it has gone. If

@@ -8,7 +8,7 @@ import {preparedInReach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
 import {readCursor, toPage} from '../../shared/database/paging';
 import {byShape, given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';

@@ -12,7 +12,7 @@ import type {TeamRole} from '../../shared/access/actor';
 import {preparedInReach} from '../../shared/access/reach';
 import {given, prepared} from '../../shared/database/prepared';
 import {toPatient, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {validate} from '../../shared/refusals/validate';
 import {clinicDay} from '../../shared/time/clinicTime';

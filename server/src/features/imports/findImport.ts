@@ -6,7 +6,7 @@ import type {Import} from '../../../../contract/schemas/imports';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {fileHeaders} from '../../shared/http/fileHeaders';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {isStalled} from './stalledImports';
 import {importFailures, imports} from './tables';

@@ -4,7 +4,8 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import type {ImportInput, ImportKind} from '../../../../contract/schemas/imports';
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call, UploadedFile} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
+import type {UploadedFile} from '../../shared/http/route';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {later} from '../../shared/time/later';

@@ -7,7 +7,7 @@ import {reach} from '../../shared/access/reach';
 import {newSecret} from '../../shared/access/secrets';
 import {given, prepared} from '../../shared/database/prepared';
 import {toLink} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
 import {displayLinks} from './tables';

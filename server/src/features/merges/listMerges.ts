@@ -2,7 +2,7 @@ import {and, desc, eq, getTableColumns, isNull, type SQL} from 'drizzle-orm';
 
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
 import {patients} from '../patients/tables';
 import {patientMerges} from './tables';

@@ -3,7 +3,7 @@ import {and, inArray, sql} from 'drizzle-orm';
 import {allergiesNotIn} from '../../../../contract/rules/patients/allergies';
 import type {MergeInput} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from '../patients/findPatient';

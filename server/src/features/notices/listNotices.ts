@@ -5,7 +5,7 @@ import {ownedInClinic, preparedInReach} from '../../shared/access/reach';
 import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
 import {audiencesOf} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {patients} from '../patients/tables';
 import {notices} from './tables';
 

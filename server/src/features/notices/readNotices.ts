@@ -1,7 +1,7 @@
 import {and, inArray, isNull} from 'drizzle-orm';
 
 import {audiencesOf} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {notices} from './tables';
 
 export const readNotices = ({db, actor, at}: Call, ids?: string[]) =>

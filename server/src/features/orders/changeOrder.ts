@@ -1,5 +1,5 @@
 import type {ChangeOrderInput, Order} from '../../../../contract/schemas/orders';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {lockOrder, moveOrder, refuseIfOrderIs, tellCentre} from './orderMoves';
 

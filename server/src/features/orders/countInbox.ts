@@ -3,7 +3,7 @@ import {sql} from 'drizzle-orm';
 import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/orders';
 import {preparedInReach} from '../../shared/access/reach';
 import {given, isOneOf, rowsOf} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {prescriptionOwners} from '../prescriptions/findPrescription';
 import {prescriptions} from '../prescriptions/tables';

@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import {type Order, orderSchema, type OrderStatus} from '../../../../contract/schemas/orders';
 import {reach} from '../../shared/access/reach';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {notifyAbout} from '../../shared/work/notifyAbout';
 import type {Work} from '../../shared/work/work';

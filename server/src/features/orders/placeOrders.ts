@@ -4,7 +4,7 @@ import {and, eq} from 'drizzle-orm';
 import type {PlaceOrdersInput} from '../../../../contract/schemas/orders';
 import {preparedInReach} from '../../shared/access/reach';
 import {given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {selectLinkedCentres} from '../centres/listCentres';
 import {findPatient} from '../patients/findPatient';

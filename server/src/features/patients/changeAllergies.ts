@@ -1,7 +1,7 @@
 import {allergiesNotIn, applyAllergyChange} from '../../../../contract/rules/patients/allergies';
 import {type ChangeAllergiesInput, MAX_ALLERGIES} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {alertAboutAllergies} from '../prescriptions/alertAboutAllergies';
 import {findPatient} from './findPatient';

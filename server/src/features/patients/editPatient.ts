@@ -1,6 +1,6 @@
 import type {EditPatientInput} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {clinicDay} from '../../shared/time/clinicTime';

@@ -3,7 +3,7 @@ import {eq, type SQL, sql} from 'drizzle-orm';
 import {type SearchTerm, searchTermsOf} from '../../../../contract/rules/patients/searchKeys';
 import {preparedInReach} from '../../shared/access/reach';
 import {unseen} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {clinics} from '../clinics/tables';
 import {patients, patientSearchKeys} from './tables';
 

@@ -2,7 +2,7 @@ import {and, eq} from 'drizzle-orm';
 
 import {preparedInReach} from '../../shared/access/reach';
 import {given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {patients} from './tables';
 

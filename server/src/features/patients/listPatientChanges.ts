@@ -4,7 +4,7 @@ import {type PatientChangesQuery, PATIENTS_ON_DEVICE} from '../../../../contract
 import type {TeamRole} from '../../shared/access/actor';
 import {preparedInReach} from '../../shared/access/reach';
 import {given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {patients} from './tables';
 
 const selectNewestLeftOut = preparedInReach((db, inReach) =>

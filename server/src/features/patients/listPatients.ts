@@ -6,7 +6,7 @@ import type {TeamRole} from '../../shared/access/actor';
 import {preparedInReach} from '../../shared/access/reach';
 import {readCursor, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {findMatches} from './findMatches';
 import {patients} from './tables';
 

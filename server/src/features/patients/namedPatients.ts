@@ -3,7 +3,7 @@ import {sql, type SQLWrapper} from 'drizzle-orm';
 import {searchTermsOf} from '../../../../contract/rules/patients/searchKeys';
 import {ownedInClinic, preparedInReach} from '../../shared/access/reach';
 import {given, rowsOf, unseen} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {clinics} from '../clinics/tables';
 import {toRegex} from './findMatches';
 import {patients, patientSearchKeys} from './tables';

@@ -6,7 +6,7 @@ import {patientSchema} from '../../../../contract/schemas/patients';
 import type {TeamRole} from '../../shared/access/actor';
 import {given, prepared} from '../../shared/database/prepared';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from './findPatient';

@@ -2,7 +2,7 @@ import {and, eq} from 'drizzle-orm';
 
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {IS_ACTIVE} from './entries';
 import {lockQueue} from './lockQueue';
 import {closeEntry} from './saveEntry';

@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {waitEntries} from './tables';
 

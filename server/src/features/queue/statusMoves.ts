@@ -1,7 +1,7 @@
 import {sql} from 'drizzle-orm';
 
 import type {StatusMove} from '../../../../contract/rules/queue/moves';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {finishVisit} from '../visits/finishVisit';
 import {startVisit} from '../visits/startVisit';

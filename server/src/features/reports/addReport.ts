@@ -3,7 +3,7 @@ import type {OutsideReportInput, ResultInput} from '../../../../contract/schemas
 import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';

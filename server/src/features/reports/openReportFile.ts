@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 
 import {toTeam} from '../../shared/events/audiences';
 import {streamFile} from '../../shared/files/storedFiles';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {runWork} from '../../shared/work/startWork';
 import {auditReport} from './presentReport';
 import {findReport} from './readReports';

@@ -13,7 +13,7 @@ import {preparedInReach, reach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
 import {isPastCursor, newestFirst, readCursor, toPage} from '../../shared/database/paging';
 import {byShape, given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';

@@ -2,7 +2,7 @@ import {and, eq, isNull} from 'drizzle-orm';
 
 import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {notifyAbout} from '../../shared/work/notifyAbout';
 import {itsCentre, lockOrder, moveOrder} from '../orders/orderMoves';

@@ -2,7 +2,7 @@ import {shiftDate} from '../../../../contract/rules/calendar';
 import {periodOf, shiftPeriod} from '../../../../contract/rules/periods';
 import type {Figures, Summary, SummaryQuery} from '../../../../contract/schemas/summary';
 import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {atClinicTime, clinicDay} from '../../shared/time/clinicTime';
 import {selectFigures} from './selectFigures';
 

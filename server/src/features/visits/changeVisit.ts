@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import {mergeNotes} from '../../../../contract/rules/visits/mergeNotes';
 import type {ChangeVisitInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {closeEntryOfVisit} from '../queue/closeEntryOfVisit';
 import {finishVisit} from './finishVisit';

@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {recordLastVisit} from '../patients/updatePatient';
 import {visits} from './tables';
 

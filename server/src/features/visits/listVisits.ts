@@ -6,7 +6,7 @@ import {preparedInReach} from '../../shared/access/reach';
 import type {Database} from '../../shared/database/connect';
 import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
 import {patients} from '../patients/tables';

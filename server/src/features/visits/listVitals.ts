@@ -5,7 +5,7 @@ import type {TeamRole} from '../../shared/access/actor';
 import {preparedInReach} from '../../shared/access/reach';
 import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {readPatientRows} from './readPatientRows';
 import {vitals} from './tables';
 

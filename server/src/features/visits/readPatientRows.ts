@@ -1,4 +1,4 @@
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
 
 /**

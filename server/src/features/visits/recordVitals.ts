@@ -4,7 +4,7 @@ import {NO_MEASURES, type RecordVitalsInput} from '../../../../contract/schemas/
 import type {TeamRole} from '../../shared/access/actor';
 import {reach} from '../../shared/access/reach';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';

@@ -5,7 +5,7 @@ import type {StartVisitInput} from '../../../../contract/schemas/visits';
 import type {TeamRole} from '../../shared/access/actor';
 import {given, prepared} from '../../shared/database/prepared';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';

@@ -3,7 +3,8 @@ import * as z from 'zod';
 
 import {idInput} from '../../../../contract/schemas/common';
 import type {Caller} from '../access/actor';
-import type {Http, Route} from '../http/route';
+import type {Http} from '../http/call';
+import type {Route} from '../http/route';
 import type {Services} from '../services';
 import {saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';

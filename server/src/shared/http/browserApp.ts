@@ -1,7 +1,7 @@
 import {serveStatic} from '@hono/node-server/serve-static';
 import {Hono} from 'hono';
 
-import type {HttpEnv} from './route';
+import type {HttpEnv} from './call';
 import {BROWSER_APP_POLICY} from './securityHeaders';
 
 const ASSETS_PATH = '/app/assets/';

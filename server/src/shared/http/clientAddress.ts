@@ -1,4 +1,4 @@
-import type {AnyCall} from './route';
+import type {AnyCall} from './call';
 
 /** Each trusted proxy appends the address that it heard from; anything further left is hearsay. */
 export const clientAddress = ({http, services}: AnyCall) => {

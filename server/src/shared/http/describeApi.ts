@@ -30,7 +30,7 @@ const replyContent = ({reply}: Route) =>
 
 const describeRoute = (route: Route) => {
   const content = bodyContent(route);
-  const takesKey = route.method !== 'get' && route.allow !== 'anyone' && !route.holdsSecret;
+  const takesKey = route.method !== 'get' && route.allow !== 'anyone' && !route.hasSecret;
   return createRoute({
     method: route.method,
     path: route.path.replace(/:(\w+)/g, '{$1}'),

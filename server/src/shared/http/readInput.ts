@@ -4,7 +4,8 @@ import {Refusal} from '../refusals/Refusal';
 import {validate} from '../refusals/validate';
 import {compiled} from './compiled';
 import {readUpload} from './readUpload';
-import type {Http, Route, RouteInput} from './route';
+import type {Http} from './call';
+import type {Route, RouteInput} from './route';
 
 const MAX_JSON_KB = 256;
 const MAX_JSON_BYTES = MAX_JSON_KB * 1024;

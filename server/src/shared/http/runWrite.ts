@@ -22,7 +22,7 @@ const extensionsFor = (actor: Caller | null, now: Date) =>
 /** A write, its audit entries, idempotency key, events and jobs commit together. */
 export const runWrite = async (request: Request) => {
   const {route, http, services, actor, input} = request;
-  const keyed = actor?.role && !route.holdsSecret ? readKeyedRequest(http, actor, input) : null;
+  const keyed = actor?.role && !route.hasSecret ? readKeyedRequest(http, actor, input) : null;
   const findReplay = async (db = services.db) => (keyed ? findFirstReply(db, keyed) : undefined);
 
   const handle = async (db: Database, before: unknown) => {

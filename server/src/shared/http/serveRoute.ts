@@ -4,7 +4,8 @@ import {accessDenied, Refusal} from '../refusals/Refusal';
 import type {Services} from '../services';
 import {inUploadSlot} from './inUploadSlot';
 import {readInput} from './readInput';
-import type {Http, Route} from './route';
+import type {Http} from './call';
+import type {Route} from './route';
 import {runRead} from './runRead';
 import {runWrite} from './runWrite';
 

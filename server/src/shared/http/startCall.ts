@@ -3,7 +3,8 @@ import type {Database} from '../database/connect';
 import type {Services} from '../services';
 import {saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';
-import type {AnyCall, Http, Route, RouteInput} from './route';
+import type {AnyCall, Http} from './call';
+import type {Route, RouteInput} from './route';
 
 /** A request that has passed its guard and its validator. */
 export type Request = {

@@ -7,7 +7,7 @@ import {
   type AcceptInviteInput,
 } from '../../../../../contract/schemas/members';
 import {digest} from '../../../shared/access/secrets';
-import type {PublicCall} from '../../../shared/http/route';
+import type {PublicCall} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {validate} from '../../../shared/refusals/validate';
 import {later} from '../../../shared/time/later';

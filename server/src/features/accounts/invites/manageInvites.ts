@@ -5,7 +5,7 @@ import type {PageQuery} from '../../../../../contract/schemas/common';
 import type {InviteInput} from '../../../../../contract/schemas/members';
 import type {Actor} from '../../../shared/access/actor';
 import {newestFirst, toPage} from '../../../shared/database/paging';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {accessDenied, foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {readLinkablePatient} from '../linking/readLinkablePatient';
 import {atPlace, auditAccess, workingAt} from '../places';

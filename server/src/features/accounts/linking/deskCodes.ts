@@ -2,7 +2,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 import {and, gt, inArray} from 'drizzle-orm';
 
 import {digest} from '../../../shared/access/secrets';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {later} from '../../../shared/time/later';
 import type {Work} from '../../../shared/work/work';
 import {newCode} from '../newCode';

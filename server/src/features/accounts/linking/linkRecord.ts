@@ -4,7 +4,7 @@ import {and, eq, gt, or, sql} from 'drizzle-orm';
 
 import type {LinkInput} from '../../../../../contract/schemas/signIn';
 import {toTeam} from '../../../shared/events/audiences';
-import type {SignedInCall} from '../../../shared/http/route';
+import type {SignedInCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {later} from '../../../shared/time/later';
 import {lockUser, type User} from '../findUser';

@@ -2,7 +2,7 @@ import {and, desc, eq} from 'drizzle-orm';
 
 import {PAGE_LIMIT} from '../../../../../contract/schemas/common';
 import {toTeam} from '../../../shared/events/audiences';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {inviteColumns} from '../invites/manageInvites';
 import {invites, members, users} from '../tables';

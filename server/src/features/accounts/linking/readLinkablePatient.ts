@@ -1,7 +1,7 @@
 import {and, eq, isNull} from 'drizzle-orm';
 
 import {reach} from '../../../shared/access/reach';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {patients} from '../../patients/tables';
 

@@ -3,7 +3,7 @@ import {and, eq, ne, sql} from 'drizzle-orm';
 import type {AccessChangeInput} from '../../../../../contract/schemas/members';
 import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {auditAccess, lockPlace, workingAt} from '../places';
 import {invites, members} from '../tables';

@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import type {AwayInput, ProfileInput} from '../../../../../contract/schemas/members';
 import type {TeamRole} from '../../../shared/access/actor';
 import {reach} from '../../../shared/access/reach';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../../shared/refusals/Refusal';
 import {centreLinks, centres} from '../../centres/tables';
 import {auditAccess} from '../places';

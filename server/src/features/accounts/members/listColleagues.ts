@@ -2,7 +2,7 @@ import {and, desc, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
 import type {PageQuery} from '../../../../../contract/schemas/common';
 import {newestFirst, toPage} from '../../../shared/database/paging';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {workingAt} from '../places';
 import {members, users} from '../tables';
 

@@ -1,6 +1,6 @@
 import {hash, verify} from '@node-rs/argon2';
 
-import type {AnyCall, SignedInCall} from '../../../shared/http/route';
+import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import type {Work} from '../../../shared/work/work';
 import {findUserByEmail, lockUser, readUser, type User} from '../findUser';

@@ -4,7 +4,7 @@ import {and, eq, gt} from 'drizzle-orm';
 
 import type {ResetPasswordInput} from '../../../../../contract/schemas/signIn';
 import {digest, newSecret} from '../../../shared/access/secrets';
-import type {PublicCall} from '../../../shared/http/route';
+import type {PublicCall} from '../../../shared/http/call';
 import {sendMail} from '../../../shared/mail/sendMail';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {later} from '../../../shared/time/later';

@@ -2,7 +2,7 @@ import {eq, sql} from 'drizzle-orm';
 
 import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
-import type {AnyCall} from '../../../shared/http/route';
+import type {AnyCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {auditForUser} from '../members/auditForUser';
 import {passwordResets, users} from '../tables';

@@ -1,7 +1,7 @@
 import {and, eq, gt} from 'drizzle-orm';
 
 import type {LoginInput} from '../../../../../contract/schemas/signIn';
-import type {PublicCall} from '../../../shared/http/route';
+import type {PublicCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import type {User} from '../findUser';
 import {listMemberships} from '../sessions/listMemberships';

@@ -2,7 +2,7 @@ import {and, eq, notInArray, sql} from 'drizzle-orm';
 
 import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {auditForUser} from '../members/auditForUser';
 import {listMemberships} from '../sessions/listMemberships';
 import {readAccount} from '../sessions/ownSessions';

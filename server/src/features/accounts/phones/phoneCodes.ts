@@ -2,7 +2,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 
 import {digest} from '../../../shared/access/secrets';
-import type {AnyCall} from '../../../shared/http/route';
+import type {AnyCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {queueSms} from '../../../shared/sms/sendSms';
 import {later} from '../../../shared/time/later';

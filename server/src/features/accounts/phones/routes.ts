@@ -1,11 +1,3 @@
-import {ROLES, sessionSchema} from '../../../../../contract/schemas/accounts';
-import {accountSchema} from '../../../../../contract/schemas/members';
-import {
-  codeAnswerInput,
-  codeRequestInput,
-  codeSignInInput,
-  ownPhoneInput,
-} from '../../../../../contract/schemas/signIn';
 import {route} from '../../../shared/http/route';
 import {codesByUser} from '../limits';
 import {confirmOwnPassword} from '../passwords/checkPassword';
@@ -15,13 +7,7 @@ import {countCodeRequest, countCodeTry, requireSms, sendCode} from './phoneCodes
 import {signInByCode} from './signInByCode';
 
 export const phoneRoutes = [
-  route({
-    method: 'post',
-    path: '/auth/otp/request',
-    summary: 'Ask for a sign-in code by SMS',
-    allow: 'anyone',
-    body: codeRequestInput,
-    status: 202,
+  route('POST /auth/otp/request', {
     before: async (call, {body}) => {
       requireSms(call);
       const found = await findPhone(call, body.phone);
@@ -30,14 +16,7 @@ export const phoneRoutes = [
     },
     handle: (call, {before: {phone, isKnown}}) => isKnown && sendCode(call, phone),
   }),
-  route({
-    method: 'post',
-    path: '/auth/otp/verify',
-    summary: 'Sign in with a phone code',
-    allow: 'anyone',
-    holdsSecret: true,
-    body: codeSignInInput,
-    reply: sessionSchema,
+  route('POST /auth/otp/verify', {
     before: async (call, {body}) => {
       const found = await findPhone(call, body.phone);
       await countCodeTry(call, found.phone);
@@ -45,14 +24,7 @@ export const phoneRoutes = [
     },
     handle: (call, {body, before}) => signInByCode(call, before, body),
   }),
-  route({
-    method: 'post',
-    path: '/me/phone/request',
-    summary: 'Ask for a code to verify your own phone',
-    allow: ROLES,
-    holdsSecret: true,
-    body: ownPhoneInput,
-    status: 202,
+  route('POST /me/phone/request', {
     before: async (call, {body}) => {
       requireSms(call);
       const phone = await readOwnPhone(call, body.phone);
@@ -63,14 +35,7 @@ export const phoneRoutes = [
     },
     handle: (call, {before}) => sendCode(call, before),
   }),
-  route({
-    method: 'post',
-    path: '/me/phone/verify',
-    summary: 'Verify your own phone, so that it can sign you in',
-    allow: ROLES,
-    holdsSecret: true,
-    body: codeAnswerInput,
-    reply: accountSchema,
+  route('POST /me/phone/verify', {
     before: async (call, {body}) => {
       const phone = await readOwnPhone(call, body.phone);
       await countCodeTry(call, phone);
@@ -78,13 +43,7 @@ export const phoneRoutes = [
     },
     handle: (call, {body, before}) => verifyOwnPhone(call, before, body.code),
   }),
-  route({
-    method: 'post',
-    path: '/me/phone/remove',
-    summary: 'Stop your phone from signing you in',
-    allow: ROLES,
-    holdsSecret: true,
-    body: ownPhoneInput.pick({password: true}),
+  route('POST /me/phone/remove', {
     before: (call, {body}) => confirmOwnPassword(call, body.password),
     handle: call => setPhone(call, call.actor.userId, null),
   }),

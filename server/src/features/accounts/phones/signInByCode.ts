@@ -1,5 +1,5 @@
 import type {CodeSignInInput} from '../../../../../contract/schemas/signIn';
-import type {PublicCall} from '../../../shared/http/route';
+import type {PublicCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {listMemberships} from '../sessions/listMemberships';
 import {chooseMember, startSession} from '../sessions/startSession';

@@ -6,7 +6,7 @@ import type {Caller} from '../../../shared/access/actor';
 import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
 import {newestFirst, toPage} from '../../../shared/database/paging';
-import type {SignedInCall} from '../../../shared/http/route';
+import type {SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {readUser} from '../findUser';
 

@@ -5,7 +5,7 @@ import type {Session, SessionDetails} from '../../../../../contract/schemas/acco
 import {digest} from '../../../shared/access/secrets';
 import {endSessions, openSession} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
-import type {AnyCall, SignedInCall} from '../../../shared/http/route';
+import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import type {Work} from '../../../shared/work/work';
 import {readClinic} from '../../clinics/readClinic';

@@ -1,5 +1,5 @@
 import {needsPasswordToSwitch} from '../../../../../contract/rules/needsPasswordToSwitch';
-import type {SignedInCall} from '../../../shared/http/route';
+import type {SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {listMemberships} from './listMemberships';
 import {replaceSession} from './startSession';

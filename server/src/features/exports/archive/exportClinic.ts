@@ -6,7 +6,7 @@ import {rateLimit} from '../../../shared/access/rateLimit';
 import type {Database} from '../../../shared/database/connect';
 import {type StoredFile, streamFile} from '../../../shared/files/storedFiles';
 import {toCsv} from '../../../shared/files/toCsv';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {saveEffects} from '../../../shared/work/saveEffects';
 import {startWork} from '../../../shared/work/startWork';

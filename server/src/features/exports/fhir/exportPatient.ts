@@ -5,7 +5,7 @@ import type {Resource} from '@medplum/fhirtypes';
 import {bundleFile} from '../../../../../contract/rules/exportFiles';
 import type {TeamRole} from '../../../shared/access/actor';
 import {streamFile} from '../../../shared/files/storedFiles';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {clinicDay} from '../../../shared/time/clinicTime';
 import {findPatient} from '../../patients/findPatient';
 import {streamDownload} from '../streamDownload';

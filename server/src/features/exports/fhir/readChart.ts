@@ -3,7 +3,7 @@ import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
 import type {TeamRole} from '../../../shared/access/actor';
 import {reach} from '../../../shared/access/reach';
-import type {Call} from '../../../shared/http/route';
+import type {Call} from '../../../shared/http/call';
 import {members} from '../../accounts/tables';
 import {centres} from '../../centres/tables';
 import {followUps} from '../../followUps/tables';
