@@ -5,7 +5,7 @@ import {requiredTextInput} from '../../contract/schemas/common';
 import {useToaster} from '../../src/features/toasts/useToaster';
 import {Button} from '../../src/shared/ui/Button';
 import {DataList} from '../../src/shared/ui/lists/DataList';
-import {EditSheet} from '../../src/shared/ui/modals/EditSheet';
+import {EditSheet} from '../../src/widgets/forms/EditSheet';
 import {ListRow} from '../../src/shared/ui/rows/ListRow';
 import {LanguagePicker} from '../../src/widgets/language/LanguagePicker';
 import {renderInKit} from '../support/renderInKit';
@@ -76,7 +76,7 @@ test('a list looks empty only when it is known to be empty', async () => {
 
 test('an edit sheet explains what is wrong and never drops the text unasked', async () => {
   const onClose = jest.fn();
-  const onSave = jest.fn().mockRejectedValueOnce({code: 'access_denied'});
+  const onSave = jest.fn().mockRejectedValueOnce({status: 403, code: 'access_denied'});
   await renderInKit(
     <EditSheet
       title="Rename"

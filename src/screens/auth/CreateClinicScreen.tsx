@@ -7,27 +7,27 @@ import {TEAM} from '../../../contract/schemas/accounts';
 import {newClinicInput} from '../../../contract/schemas/clinicSettings';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
-import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {RegionRow} from '../../widgets/admin/RegionRow';
 import {readDeviceRegion} from '../../widgets/admin/regions';
+import {FormChipsField} from '../../widgets/forms/FormChipsField';
+import {FormTextField} from '../../widgets/forms/FormTextField';
+import {useAppForm} from '../../widgets/forms/useAppForm';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 
 export const CreateClinicScreen = () => {
   const {t} = useTranslation(['accounts', 'admin', 'common']);
   const create = useRequest(signInApi.endpoints.createClinic);
-  const [region, setRegion] = useState(readDeviceRegion);
+
   const [sentTo, setSentTo] = useState<string>();
-  const form = useRequestForm(
-    newClinicInput.omit({country: true, timezone: true}),
-    {name: '', ownerEmail: '', ownerRole: 'doctor'},
-    async values => {
-      await create({...values, ...region});
+  const form = useAppForm({
+    schema: newClinicInput,
+    defaultValues: {name: '', ownerEmail: '', ownerRole: 'doctor', ...readDeviceRegion()},
+    onSubmit: async values => {
+      await create(values);
       setSentTo(values.ownerEmail);
     },
-  );
+  });
 
   if (sentTo) {
     return (
@@ -44,30 +44,34 @@ export const CreateClinicScreen = () => {
       form={form}
       submitLabel={t('newClinic.create')}>
       <FormTextField
-        control={form.control}
+        form={form}
         name="name"
         kind="name"
         icon={Hospital}
         label={t('admin:profile.name')}
         autoFocus
-        onSubmitEditing={form.submit}
       />
       <FormTextField
-        control={form.control}
+        form={form}
         name="ownerEmail"
         kind="email"
         icon={Mail}
         label={t('newClinic.email')}
         autoComplete="email"
-        onSubmitEditing={form.submit}
       />
       <FormChipsField
-        control={form.control}
+        form={form}
         name="ownerRole"
         label={t('newClinic.role')}
         options={TEAM.map(value => ({value, label: t(`common:roles.${value}`)}))}
       />
-      <RegionRow region={region} onChange={setRegion} />
+      <RegionRow
+        region={{country: form.watch('country'), timezone: form.watch('timezone')}}
+        onChange={({country, timezone}) => {
+          form.setValue('country', country);
+          form.setValue('timezone', timezone);
+        }}
+      />
     </SignInFrame>
   );
 };

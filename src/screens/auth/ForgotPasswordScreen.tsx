@@ -5,9 +5,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import {forgotPasswordInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useSession} from '../../features/session/useSession';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {FormTextField} from '../../widgets/forms/FormTextField';
+import {useAppForm} from '../../widgets/forms/useAppForm';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 
@@ -16,9 +16,13 @@ export const ForgotPasswordScreen = () => {
   const {locked} = useSession();
   const askForLink = useRequest(signInApi.endpoints.forgotPassword);
   const [sentTo, setSentTo] = useState<string>();
-  const form = useRequestForm(forgotPasswordInput, {email: locked?.email ?? ''}, async values => {
-    await askForLink(values);
-    setSentTo(values.email);
+  const form = useAppForm({
+    schema: forgotPasswordInput,
+    defaultValues: {email: locked?.email ?? ''},
+    onSubmit: async values => {
+      await askForLink(values);
+      setSentTo(values.email);
+    },
   });
 
   if (sentTo) {
@@ -36,14 +40,13 @@ export const ForgotPasswordScreen = () => {
       form={form}
       submitLabel={t('forgot.send')}>
       <FormTextField
-        control={form.control}
+        form={form}
         name="email"
         kind="email"
         icon={Mail}
         label={t('fields.email')}
         autoComplete="email"
         autoFocus
-        onSubmitEditing={form.submit}
       />
     </SignInFrame>
   );

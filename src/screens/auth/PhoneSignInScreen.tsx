@@ -5,9 +5,9 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import {codeRequestInput} from '../../../contract/schemas/signIn';
 import {signInApi, useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {FormTextField} from '../../widgets/forms/FormTextField';
+import {useAppForm} from '../../widgets/forms/useAppForm';
 import {CodeStep} from '../../widgets/signIn/CodeStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 
@@ -17,9 +17,13 @@ export const PhoneSignInScreen = () => {
   const requestCode = useRequest(signInApi.endpoints.requestCode);
   // Both steps share one route, so the number never shows in a browser's address or history.
   const [sentTo, setSentTo] = useState<string>();
-  const form = useRequestForm(codeRequestInput, {phone: ''}, async values => {
-    await requestCode(values);
-    setSentTo(values.phone);
+  const form = useAppForm({
+    schema: codeRequestInput,
+    defaultValues: {phone: ''},
+    onSubmit: async values => {
+      await requestCode(values);
+      setSentTo(values.phone);
+    },
   });
 
   if (options?.hasSms === false) {
@@ -45,14 +49,13 @@ export const PhoneSignInScreen = () => {
       form={form}
       submitLabel={t('phone.send')}>
       <FormTextField
-        control={form.control}
+        form={form}
         name="phone"
         kind="phone"
         icon={Smartphone}
         label={t('fields.phone')}
         autoComplete="tel"
         autoFocus
-        onSubmitEditing={form.submit}
       />
     </SignInFrame>
   );

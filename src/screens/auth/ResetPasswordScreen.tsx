@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {resetPasswordInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import type {RouteProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useAppForm} from '../../widgets/forms/useAppForm';
 import {NewPasswordField} from '../../widgets/signIn/NewPasswordField';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 import {useTakeOver} from '../../widgets/signIn/useTakeOver';
@@ -16,14 +16,14 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
   const token = route.params?.token ?? '';
   const takeOver = useTakeOver();
   const reset = useRequest(signInApi.endpoints.resetPassword);
-  const form = useRequestForm(
-    resetPasswordInput.pick({password: true}),
-    {password: ''},
-    async ({password}) => {
+  const form = useAppForm({
+    schema: resetPasswordInput.pick({password: true}),
+    defaultValues: {password: ''},
+    onSubmit: async ({password}) => {
       const {email, ...session} = await reset({token, password});
       await takeOver(session, email);
     },
-  );
+  });
 
   if (!token || form.problem?.code === 'reset_expired') {
     return (
@@ -43,12 +43,7 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
       text={t('password.text')}
       form={form}
       submitLabel={t('reset.save')}>
-      <NewPasswordField
-        control={form.control}
-        name="password"
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField form={form} name="password" autoFocus />
     </SignInFrame>
   );
 };

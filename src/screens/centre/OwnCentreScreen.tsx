@@ -12,12 +12,12 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
+import {EditSheet} from '../../widgets/forms/EditSheet';
 
 export const OwnCentreScreen = ({navigation}: RouteProps<'OwnCentre'>) => {
   const {t} = useTranslation('centres', {keyPrefix: 'own'});

@@ -53,7 +53,7 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   };
 
   const registration = useRegistration(handleCheckIn);
-  const leave = useLeaveWhenDone(registration.isDirty);
+  const leave = useLeaveWhenDone(registration.form.isDirty);
 
   const handleRegister = (typed: string) => {
     registration.startFrom(typed);

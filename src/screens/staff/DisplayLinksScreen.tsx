@@ -17,10 +17,10 @@ import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {EditSheet} from '../../widgets/forms/EditSheet';
 import {LinkSheet} from '../../widgets/tokenLink/LinkSheet';
 
 export const DisplayLinksScreen = () => {

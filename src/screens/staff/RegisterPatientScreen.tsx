@@ -13,7 +13,7 @@ export const RegisterPatientScreen = () => {
   const registration = useRegistration(({id}): void =>
     leave(() => navigation.dispatch(StackActions.replace('PatientDetail', {patientId: id}))),
   );
-  const leave = useLeaveWhenDone(registration.isDirty);
+  const leave = useLeaveWhenDone(registration.form.isDirty);
 
   return (
     <Screen title={t('register')} width="form">

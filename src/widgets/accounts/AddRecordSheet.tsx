@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {FormSheet} from '../../shared/ui/modals/FormSheet';
+import {FormSheet} from '../forms/FormSheet';
 import {LinkFields} from '../signIn/LinkFields';
 import {useLinkForm} from '../signIn/useLinkForm';
 

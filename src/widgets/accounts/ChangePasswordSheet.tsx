@@ -4,25 +4,25 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {changePasswordInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useToaster} from '../../features/toasts/useToaster';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {FormSheet} from '../../shared/ui/modals/FormSheet';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
 import {NewPasswordField} from '../signIn/NewPasswordField';
 
 export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
   const {t} = useTranslation('accounts');
   const toaster = useToaster();
   const change = useRequest(accountApi.endpoints.changePassword);
-  const form = useRequestForm(
-    changePasswordInput,
-    {currentPassword: '', password: ''},
-    async values => {
+  const form = useAppForm({
+    schema: changePasswordInput,
+    defaultValues: {currentPassword: '', password: ''},
+    onSubmit: async values => {
       await change(values);
       toaster.success(t('password.changed'));
-      onClose();
     },
-  );
+    onSuccess: onClose,
+  });
   return (
     <FormSheet
       title={t('password.title')}
@@ -30,15 +30,14 @@ export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
       form={form}
       onClose={onClose}>
       <FormTextField
-        control={form.control}
+        form={form}
         name="currentPassword"
         kind="password"
         icon={LockKeyhole}
         label={t('fields.currentPassword')}
         autoFocus
-        onSubmitEditing={form.submit}
       />
-      <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
+      <NewPasswordField form={form} name="password" />
     </FormSheet>
   );
 };

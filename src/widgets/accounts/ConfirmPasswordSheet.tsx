@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {passwordInput} from '../../../contract/schemas/signIn';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
+import {EditSheet} from '../forms/EditSheet';
 
 type ConfirmPasswordSheetProps = {
   title: string;

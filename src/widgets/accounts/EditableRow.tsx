@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
 
 import type {TextFieldProps} from '../../shared/ui/fields/TextField';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {EditSheet} from '../forms/EditSheet';
 
 type EditableRowProps<Value> = {
   label: string;

@@ -1,17 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useWatch} from 'react-hook-form';
 
 import {TEAM} from '../../../contract/schemas/accounts';
 import {inviteInput} from '../../../contract/schemas/members';
 import {membersApi} from '../../features/api/members/membersApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
-import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {FormSheet} from '../../shared/ui/modals/FormSheet';
-import {TickBox} from '../../shared/ui/TickBox';
+import {FormCheckbox} from '../forms/FormCheckbox';
+import {FormChipsField} from '../forms/FormChipsField';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
 
 type InviteSheetProps = {
   /** Invites this patient to their record, and not a colleague. */
@@ -25,16 +24,20 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
   const isCentre = useMember()?.role === 'centre';
   const send = useRequest(membersApi.endpoints.sendInvite);
   const colleagueRole = isCentre ? 'centre' : 'doctor';
-  const form = useRequestForm(
-    inviteInput,
-    {email: '', role: patientId ? 'patient' : colleagueRole, isAdmin: false, patientId},
-    async values => {
+  const form = useAppForm({
+    schema: inviteInput,
+    defaultValues: {
+      email: '',
+      role: patientId ? 'patient' : colleagueRole,
+      isAdmin: false,
+      patientId,
+    },
+    onSubmit: async values => {
       await send(values);
       toaster.success(t('invites.sent', {email: values.email}));
-      onClose();
     },
-  );
-  const isAdmin = useWatch({control: form.control, name: 'isAdmin'});
+    onSuccess: onClose,
+  });
   return (
     <FormSheet
       title={t('invites.title')}
@@ -43,27 +46,26 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
       submitLabel={t('invites.send')}
       onClose={onClose}>
       <FormTextField
-        control={form.control}
+        form={form}
         name="email"
         kind="email"
         label={t('accounts:fields.email')}
         autoFocus
-        onSubmitEditing={form.submit}
       />
       {!patientId && !isCentre && (
         <FormChipsField
-          control={form.control}
+          form={form}
           name="role"
           label={t('invites.role')}
           options={TEAM.map(value => ({value, label: t(`common:roles.${value}`)}))}
         />
       )}
       {!patientId && (
-        <TickBox
+        <FormCheckbox
+          form={form}
+          name="isAdmin"
           label={t('members.admin')}
           detail={t(isCentre ? 'members.centreAdminDetail' : 'members.adminDetail')}
-          isChecked={Boolean(isAdmin)}
-          onChange={value => form.setValue('isAdmin', value)}
         />
       )}
     </FormSheet>

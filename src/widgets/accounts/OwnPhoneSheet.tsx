@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {FormSheet} from '../../shared/ui/modals/FormSheet';
-import {CodeField} from '../signIn/CodeField';
+import {FormCodeField} from '../forms/FormCodeField';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
 import {ResendLink} from '../signIn/ResendLink';
 import {ConfirmPasswordSheet} from './ConfirmPasswordSheet';
 
@@ -24,19 +24,23 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
   const remove = useRequest(accountApi.endpoints.removeOwnPhone);
   const [sent, setSent] = useState<OwnPhoneInput>();
   const [isRemoving, setIsRemoving] = useState(false);
-  const phoneForm = useRequestForm(ownPhoneInput, {phone: '', password: ''}, async values => {
-    await requestCode(values);
-    setSent(values);
+  const phoneForm = useAppForm({
+    schema: ownPhoneInput,
+    defaultValues: {phone: '', password: ''},
+    onSubmit: async values => {
+      await requestCode(values);
+      setSent(values);
+    },
   });
-  const codeForm = useRequestForm(
-    codeAnswerInput.pick({code: true}),
-    {code: ''},
-    async ({code}) => {
+  const codeForm = useAppForm({
+    schema: codeAnswerInput.pick({code: true}),
+    defaultValues: {code: ''},
+    onSubmit: async ({code}) => {
       await verify({phone: sent?.phone ?? '', code});
       toaster.success(t('ownPhone.verified'));
-      onClose();
     },
-  );
+    onSuccess: onClose,
+  });
 
   if (isRemoving) {
     return (
@@ -55,12 +59,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
         form={codeForm}
         submitLabel={t('common:actions.confirm')}
         onClose={onClose}>
-        <CodeField
-          control={codeForm.control}
-          name="code"
-          label={t('fields.code')}
-          onComplete={codeForm.submit}
-        />
+        <FormCodeField form={codeForm} name="code" label={t('fields.code')} />
         <ResendLink onResend={() => requestCode(sent)} />
       </FormSheet>
     );
@@ -73,20 +72,18 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
       submitLabel={t('phone.send')}
       onClose={onClose}>
       <FormTextField
-        control={phoneForm.control}
+        form={phoneForm}
         name="phone"
         kind="phone"
         label={t('fields.phone')}
         autoComplete="tel"
         autoFocus
-        onSubmitEditing={phoneForm.submit}
       />
       <FormTextField
-        control={phoneForm.control}
+        form={phoneForm}
         name="password"
         kind="password"
         label={t('fields.password')}
-        onSubmitEditing={phoneForm.submit}
       />
       {hasPhone && (
         <Button variant="link" label={t('ownPhone.remove')} onPress={() => setIsRemoving(true)} />

@@ -7,9 +7,9 @@ import {useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
+import {EditSheet} from '../forms/EditSheet';
 import {useChangeClinic} from './useChangeClinic';
 
 type QueueSettingsCardProps = {clinic: Clinic; progress?: ClinicProgress};

@@ -1,5 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -7,11 +5,11 @@ import {shiftDate} from '../../../contract/rules/calendar';
 import {type DateRange, dateRangeForm} from '../../../contract/schemas/audit';
 import {useToday} from '../../features/clock/useClock';
 import {space} from '../../shared/theme/metrics';
-import {Button} from '../../shared/ui/Button';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
-import {FormDateField} from '../../shared/ui/fields/FormDateField';
-import {Sheet} from '../../shared/ui/modals/Sheet';
+import {FormDateField} from '../forms/FormDateField';
+import {FormSheet} from '../forms/FormSheet';
+import {useAppForm} from '../forms/useAppForm';
 
 const RECENT_SPANS_DAYS = [7, 30];
 
@@ -21,9 +19,10 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
   const {t} = useTranslation(['audit', 'common']);
   const today = useToday();
   const yesterday = shiftDate(today, -1);
-  const {control, handleSubmit} = useForm({
-    resolver: zodResolver(dateRangeForm),
+  const form = useAppForm({
+    schema: dateRangeForm,
     defaultValues: {from: '', to: today},
+    onSubmit: onPick,
   });
   const shortcuts = [
     {label: t('common:day.today'), from: today, to: today},
@@ -36,18 +35,21 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
   ];
 
   return (
-    <Sheet
+    <FormSheet
       title={t('filters.dates')}
-      onClose={onClose}
-      footer={<Button label={t('show')} onPress={handleSubmit(range => onPick(range))} />}>
+      form={form}
+      isDirty={false}
+      submitLabel={t('show')}
+      cancelLabel={null}
+      onClose={onClose}>
       <ChipRow style={styles.shortcuts}>
         {shortcuts.map(({label, ...range}) => (
           <Chip key={label} label={label} isCompact onPress={() => onPick(range)} />
         ))}
       </ChipRow>
-      <FormDateField control={control} name="from" label={t('from')} max={today} />
-      <FormDateField control={control} name="to" label={t('to')} max={today} />
-    </Sheet>
+      <FormDateField form={form} name="from" label={t('from')} max={today} />
+      <FormDateField form={form} name="to" label={t('to')} max={today} />
+    </FormSheet>
   );
 };
 

@@ -14,11 +14,11 @@ import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {EditSheet} from '../forms/EditSheet';
 import {CENTRE_ICONS} from './centreIcons';
 
 export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Centre}) => {

@@ -1,13 +1,14 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
+import * as z from 'zod';
 
 import {colors} from '../../shared/theme/colors';
 import {radii, space, widths} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
-import {TextField} from '../../shared/ui/fields/TextField';
 import {Text} from '../../shared/ui/Text';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
 
 type DocumentPasswordCardProps = {
   isWrong: boolean;
@@ -17,9 +18,11 @@ type DocumentPasswordCardProps = {
 
 export const DocumentPasswordCard = ({isWrong, onSubmit, style}: DocumentPasswordCardProps) => {
   const {t} = useTranslation('device');
-  const [password, setPassword] = useState('');
-
-  const handleSubmit = () => password && onSubmit(password);
+  const form = useAppForm({
+    schema: z.object({password: z.string()}),
+    defaultValues: {password: ''},
+    onSubmit: ({password}) => password && onSubmit(password),
+  });
 
   return (
     <ScrollView
@@ -34,17 +37,17 @@ export const DocumentPasswordCard = ({isWrong, onSubmit, style}: DocumentPasswor
         <Text tone="secondary" isCentred>
           {t('viewer.lockedText')}
         </Text>
-        <TextField
+        <FormTextField
+          form={form}
+          name="password"
           autoFocus
           kind="password"
           autoComplete="off"
           label={t('viewer.password')}
-          value={password}
-          error={isWrong && !password ? t('viewer.wrongPassword') : undefined}
-          onChangeText={setPassword}
-          onSubmitEditing={handleSubmit}
+
+          error={isWrong && !form.isDirty ? t('viewer.wrongPassword') : undefined}
         />
-        <Button label={t('viewer.open')} isDisabled={!password} onPress={handleSubmit} />
+        <Button label={t('viewer.open')} isDisabled={!form.isDirty} onPress={form.submit} />
       </View>
     </ScrollView>
   );

@@ -1,14 +1,12 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {type FollowUp, followUpForm} from '../../../contract/schemas/followUps';
 import {useToday} from '../../features/clock/useClock';
 import {Button} from '../../shared/ui/Button';
-import {FormDateField} from '../../shared/ui/fields/FormDateField';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {FormSheet} from '../../shared/ui/modals/FormSheet';
-import {useSaving} from '../../shared/ui/useSaving';
+import {FormDateField} from '../forms/FormDateField';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
 import {IntervalChips} from './IntervalChips';
 import {type FollowUpTarget, useFollowUpActions} from './useFollowUpActions';
 
@@ -22,15 +20,12 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
   const {t} = useTranslation(['followUps', 'common']);
   const today = useToday();
   const {setDate, change} = useFollowUpActions();
-  const {problem, closeAfter} = useSaving(onClose);
-  const {control, handleSubmit, setValue, watch, formState} = useForm({
-    resolver: zodResolver(followUpForm(today)),
+  const form = useAppForm({
+    schema: followUpForm(today),
     defaultValues: {dueDate: current?.dueDate ?? '', note: ''},
+    onSubmit: ({dueDate, note}) => setDate(target, current, dueDate, note),
+    onSuccess: onClose,
   });
-
-  const handleSave = handleSubmit(({dueDate, note}) =>
-    closeAfter(setDate(target, current, dueDate, note)),
-  );
 
   return (
     <FormSheet
@@ -38,21 +33,22 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
       subtitle={target.patientName}
       onClose={onClose}
       cancelLabel={t('common:actions.close')}
-      form={{submit: handleSave, isDirty: !!formState.dirtyFields.note, problem}}>
+      form={form}
+      isDirty={Boolean(form.formState.dirtyFields.note)}>
       <IntervalChips
-        dueDate={watch('dueDate')}
-        onChoose={date => setValue('dueDate', date, {shouldValidate: true})}
+        dueDate={form.watch('dueDate')}
+        onChoose={date => form.setValue('dueDate', date, {shouldValidate: true})}
       />
-      <FormDateField control={control} name="dueDate" label={t('fields.dueDate')} min={today} />
+      <FormDateField form={form} name="dueDate" label={t('fields.dueDate')} min={today} />
       {current ? (
         <Button
           variant="link"
           label={t('actions.cancel')}
-          onPress={() => closeAfter(change(current, {status: 'cancelled'}))}
+          onPress={() => form.run(() => change(current, {status: 'cancelled'}))}
         />
       ) : (
         <FormTextField
-          control={control}
+          form={form}
           name="note"
           label={t('fields.note')}
           hint={t('fields.noteHint')}

@@ -11,10 +11,10 @@ import {Button} from '../../shared/ui/Button';
 import type {LoadState} from '../../shared/ui/lists/listSource';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {Notice} from '../../shared/ui/Notice';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
+import {FormFooter} from '../forms/FormFooter';
 import {ResultFields} from '../reports/ResultFields';
 import {useResultForm} from '../reports/useResultForm';
 import {WaitingUploads} from '../reports/WaitingUploads';
@@ -24,7 +24,7 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
   const {t} = useTranslation('centres');
   const dispatch = useAppDispatch();
   const toaster = useToaster();
-  const form = useResultForm(order);
+  const {form, reportId} = useResultForm(order);
   const [isAdding, setIsAdding] = useState(false);
   const {id, patientId, status} = order;
   const showsForm = status !== 'cancelled' && (status !== 'resulted' || isAdding || form.isDirty);
@@ -42,10 +42,7 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
       width={showsForm ? 'full' : 'reading'}
       footer={
         showsForm ? (
-          <>
-            <ProblemNotice problem={form.problem} />
-            <Button label={t('result.submit')} onPress={form.submit} />
-          </>
+          <FormFooter form={form} submitLabel={t('result.submit')} />
         ) : (
           status === 'resulted' && (
             <Button
@@ -67,12 +64,12 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
         first={
           <>
             <OrderDetails order={order} otherParty={order.clinicName} />
-            <WaitingUploads
-              isShown={report => report.orderId === id && report.id !== form.upload.id}
-            />
+            <WaitingUploads isShown={report => report.orderId === id && report.id !== reportId} />
           </>
         }
-        second={showsForm && <ResultFields form={form} patient={order.patient} />}
+        second={
+          showsForm && <ResultFields form={form} reportId={reportId} patient={order.patient} />
+        }
       />
     </ScrollScreen>
   );

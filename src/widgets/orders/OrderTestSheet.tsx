@@ -4,25 +4,27 @@ import {StyleSheet} from 'react-native';
 import {MAX_TEST_NAME_LENGTH} from '../../../contract/schemas/orders';
 import {useCentres} from '../../features/api/centres/useCentres';
 import {space} from '../../shared/theme/metrics';
-import {Button} from '../../shared/ui/Button';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {EmptyState} from '../../shared/ui/EmptyState';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Sheet} from '../../shared/ui/modals/Sheet';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {CENTRE_ICONS} from '../centres/centreIcons';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
 import {type OrderTarget, useOrderForm} from './useOrderForm';
 
 export const OrderTestSheet = ({onClose, ...target}: OrderTarget & {onClose: () => void}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'ordering'});
   const source = useCentres();
   const centres = source.items?.filter(({type}) => type !== 'pharmacy') ?? [];
-  const form = useOrderForm(target, centres, onClose);
-  const {centre, control} = form;
-  const count = form.tests.length;
+  const {form, centre, tests, offered, addTyped, toggle, chooseCentre} = useOrderForm(
+    target,
+    centres,
+    onClose,
+  );
+  const count = tests.length;
   const sheet = {title: t('title'), subtitle: target.patientName, onClose};
 
   if (!centre) {
@@ -37,15 +39,11 @@ export const OrderTestSheet = ({onClose, ...target}: OrderTarget & {onClose: () 
     );
   }
   return (
-    <Sheet
+    <FormSheet
       {...sheet}
-      isDirty={form.isDirty}
-      footer={
-        <>
-          <ProblemNotice problem={form.problem} />
-          <Button label={count > 0 ? t('send', {count}) : t('sendNone')} onPress={form.submit} />
-        </>
-      }>
+      form={form}
+      submitLabel={count > 0 ? t('send', {count}) : t('sendNone')}
+      cancelLabel={null}>
       <ChoiceChips
         isCompact
         label={t('centre')}
@@ -55,32 +53,32 @@ export const OrderTestSheet = ({onClose, ...target}: OrderTarget & {onClose: () 
           icon: CENTRE_ICONS[type],
         }))}
         value={centre.id}
-        onChange={form.chooseCentre}
+        onChange={chooseCentre}
         style={styles.group}
       />
       <FormTextField
-        control={control}
+        form={form}
         name="typed"
         label={t('test')}
         placeholder={t('testHint')}
         maxLength={MAX_TEST_NAME_LENGTH}
         submitBehavior="submit"
-        onSubmitEditing={form.addTyped}
+        onSubmitEditing={addTyped}
       />
       <ChipRow style={styles.group}>
-        {form.offered.map(test => (
+        {offered.map(test => (
           <Chip
             key={test}
             isCompact
             role="checkbox"
             label={test}
-            isSelected={form.tests.includes(test)}
-            onPress={() => form.toggle(test)}
+            isSelected={tests.includes(test)}
+            onPress={() => toggle(test)}
           />
         ))}
       </ChipRow>
-      <FormTextField control={control} name="note" label={t('note')} />
-    </Sheet>
+      <FormTextField form={form} name="note" label={t('note')} />
+    </FormSheet>
   );
 };
 

@@ -1,18 +1,15 @@
-import {useState} from 'react';
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
+import * as z from 'zod';
 
 import {COMMON_TESTS} from '../../../contract/rules/commonTests';
 import type {Centre} from '../../../contract/schemas/centres';
 import {orderForm} from '../../../contract/schemas/orders';
 import {useLastCentreId} from '../../features/api/centres/useCentres';
-import {toApiError} from '../../features/http/apiError';
 import {placeOrders} from '../../features/api/orders/orderWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
-import type {ShownProblem} from '../../shared/ui/useProblemText';
+import {useAppForm} from '../forms/useAppForm';
 
 export type OrderTarget = {visitId: string; patientId: string; patientName: string};
 
@@ -21,12 +18,14 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
   const send = useSend();
   const toaster = useToaster();
   const lastId = useLastCentreId();
-  const [chosenId, setChosenId] = useState<string>();
-  const [problem, setProblem] = useState<ShownProblem>();
-  const {control, handleSubmit, setValue, watch, formState} = useForm({
-    resolver: zodResolver(orderForm),
-    defaultValues: {tests: [], typed: '', note: ''},
+  const form = useAppForm({
+    schema: orderForm.safeExtend({centreId: z.string().optional()}),
+    defaultValues: {centreId: undefined, tests: [], typed: '', note: ''},
+    onSubmit: ({note}): Promise<void> => sendOrders(note),
+    onSuccess: onSent,
   });
+  const {setValue, watch, formState} = form;
+  const chosenId = watch('centreId');
   const centre =
     centres.find(({id}) => id === (chosenId ?? lastId)) ??
     centres.find(({type}) => type === 'lab') ??
@@ -42,33 +41,25 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
     setValue('typed', '', {shouldValidate: formState.isSubmitted});
   };
 
-  const submit = handleSubmit(async ({note}) => {
+  const sendOrders = async (note: string) => {
     if (!centre) {
       return;
     }
     const {id: centreId, name: centreName, type: centreType} = centre;
-    try {
-      const wanted = withTyped.map(testType => ({id: newId(), testType}));
-      if (
-        await send(placeOrders({...target, centreId, centreName, centreType, note, tests: wanted}))
-      ) {
-        toaster.success(t('ordering.sent', {centre: centreName}));
-      }
-      onSent();
-    } catch (error) {
-      setProblem(toApiError(error));
+    const wanted = withTyped.map(testType => ({id: newId(), testType}));
+    if (
+      await send(placeOrders({...target, centreId, centreName, centreType, note, tests: wanted}))
+    ) {
+      toaster.success(t('ordering.sent', {centre: centreName}));
     }
-  });
+  };
 
   return {
-    control,
+    form,
     centre,
     /** Everything that will be ordered, with what is typed and not yet added. */
     tests: withTyped,
-    problem,
-    submit,
-    isDirty: formState.isDirty,
-    /** Chosen tests stay in sight while typing narrows the rest. */
+    /** Typing filters the common tests, but chosen ones stay listed. */
     offered: [
       ...withTyped.filter(test => !common.includes(test)),
       ...common.filter(
@@ -79,8 +70,8 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
     toggle: (test: string) =>
       setTests(tests.includes(test) ? tests.filter(other => other !== test) : [...tests, test]),
     chooseCentre: (id: string) => {
-      setChosenId(id);
-      // A blood test must not follow the doctor to an X-ray centre.
+      setValue('centreId', id);
+      // Common tests of one type of centre do not apply to another.
       if (centres.find(other => other.id === id)?.type !== centre?.type) {
         setValue(
           'tests',

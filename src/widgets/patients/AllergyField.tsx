@@ -1,7 +1,9 @@
+import {type FieldPathByValue, type FieldValues, useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import * as z from 'zod';
 
 import {allergiesNotIn} from '../../../contract/rules/patients/allergies';
 import {MAX_ALLERGY_LENGTH} from '../../../contract/schemas/patients';
@@ -13,28 +15,49 @@ import {ChipRow} from '../../shared/ui/ChipRow';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
+import type {AppForm} from '../forms/useAppForm';
 
-export type AllergyAnswer = {allergies: string[]; isNoneKnown: boolean; typed: string};
+const allergyAnswer = z.object({
+  allergies: z.array(z.string()),
+  isNoneKnown: z.boolean(),
+  typed: z.string(),
+});
+
+export const allergyForm = z.object({allergyAnswer});
+
+export type AllergyAnswer = z.infer<typeof allergyAnswer>;
+
+export const NOT_ASKED: AllergyAnswer = {allergies: [], isNoneKnown: false, typed: ''};
 
 /** An allergy that was typed but not yet added counts too. */
 export const allergiesOf = ({allergies, typed}: AllergyAnswer) =>
   allergiesNotIn([...allergies, typed.trim()], []);
 
-type AllergyFieldProps = {
-  value: AllergyAnswer;
+type AllergyFieldProps<Values extends FieldValues, Output> = {
+  form: AppForm<Values, Output>;
+  name: FieldPathByValue<Values, AllergyAnswer>;
   autoFocus?: boolean;
-  onChange: (value: AllergyAnswer) => void;
+  /** Whether the record already has an answer, so that "Not asked" is no longer possible. */
+  wasAsked?: boolean;
 };
 
-export const AllergyField = ({value, autoFocus, onChange}: AllergyFieldProps) => {
+export const AllergyField = <Values extends FieldValues, Output>({
+  form: {control},
+  name,
+  autoFocus,
+  wasAsked = false,
+}: AllergyFieldProps<Values, Output>) => {
   const {t} = useTranslation('patients');
+  const {field} = useController({control, name});
+  const value: AllergyAnswer = field.value;
   const {allergies, isNoneKnown, typed} = value;
   const suggestions = allergiesNotIn(useAllergySuggestions(typed), allergies);
   const nameOnly = allergies.filter(useIsAllergyNameOnly());
   const hasNone = allergiesOf(value).length === 0;
 
+  const change = (changes: Partial<AllergyAnswer>) => field.onChange({...value, ...changes});
   const add = (allergy: string) =>
-    onChange({...value, allergies: allergiesOf({...value, typed: allergy}), typed: ''});
+    change({allergies: allergiesOf({...value, typed: allergy}), typed: ''});
 
   return (
     <View style={styles.field}>
@@ -48,7 +71,7 @@ export const AllergyField = ({value, autoFocus, onChange}: AllergyFieldProps) =>
         autoComplete="off"
         autoCorrect={false}
         submitBehavior="submit"
-        onChangeText={text => onChange({...value, typed: text})}
+        onChangeText={text => change({typed: text})}
         onSubmitEditing={() => add(typed)}
         trailing={
           !!typed.trim() && (
@@ -65,7 +88,7 @@ export const AllergyField = ({value, autoFocus, onChange}: AllergyFieldProps) =>
             label={allergy}
             trailingIcon={X}
             accessibilityLabel={t('allergies.remove', {allergy})}
-            onPress={() => onChange({...value, allergies: allergiesNotIn(allergies, [allergy])})}
+            onPress={() => change({allergies: allergiesNotIn(allergies, [allergy])})}
           />
         ))}
         {!!typed.trim() &&
@@ -84,7 +107,7 @@ export const AllergyField = ({value, autoFocus, onChange}: AllergyFieldProps) =>
             role="checkbox"
             label={t('allergies.noneKnown')}
             isSelected={isNoneKnown}
-            onPress={() => onChange({...value, isNoneKnown: !isNoneKnown})}
+            onPress={() => change({isNoneKnown: wasAsked || !isNoneKnown})}
           />
         )}
       </ChipRow>

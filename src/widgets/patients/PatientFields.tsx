@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
@@ -6,36 +7,42 @@ import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {hasLargeText} from '../../shared/theme/largeText';
 import {space} from '../../shared/theme/metrics';
-import {FormChipsField} from '../../shared/ui/fields/FormChipsField';
-import {FormDateField} from '../../shared/ui/fields/FormDateField';
-import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import type {PatientForm} from './usePatientForm';
+import {FormChipsField} from '../forms/FormChipsField';
+import {FormDateField} from '../forms/FormDateField';
+import {FormNumberField} from '../forms/FormNumberField';
+import {FormTextField} from '../forms/FormTextField';
+import type {PatientForm} from './usePatientSchema';
 
-type PatientFieldsProps = {
-  control: PatientForm['control'];
-  autoFocus?: boolean;
-  onSubmit: () => void;
-};
+type PatientFieldsProps = {form: PatientForm; autoFocus?: boolean};
 
-export const PatientFields = ({control, autoFocus, onSubmit}: PatientFieldsProps) => {
+export const PatientFields = ({form, autoFocus}: PatientFieldsProps) => {
   const {t} = useTranslation('patients');
   const formats = useFormats();
   const today = useToday();
-  // A shared computer must not offer one patient's details for the next.
-  const typed = {control, autoComplete: 'off', onSubmitEditing: onSubmit} as const;
+  const {watch, getFieldState, trigger} = form;
+
+  // An age also settles the error under the date of birth.
+  useEffect(
+    () =>
+      watch((_values, {name}) => {
+        if (name === 'ageYears' && getFieldState('dob').invalid) {
+          void trigger('dob');
+        }
+      }).unsubscribe,
+    [watch, getFieldState, trigger],
+  );
 
   return (
     <View>
       <FormTextField
-        {...typed}
+        form={form}
         name="name"
         kind="name"
         label={t('fields.name')}
         autoFocus={autoFocus}
       />
       <FormTextField
-        {...typed}
+        form={form}
         name="phone"
         kind="phone"
         label={t('fields.phone')}
@@ -43,14 +50,14 @@ export const PatientFields = ({control, autoFocus, onSubmit}: PatientFieldsProps
       />
       <View style={styles.pair}>
         <FormDateField
-          {...typed}
+          form={form}
           name="dob"
           label={t('fields.dob')}
           max={today}
           style={[styles.dob, hasLargeText() && styles.wholeLine]}
         />
         <FormNumberField
-          {...typed}
+          form={form}
           name="ageYears"
           kind="decimal"
           label={t('fields.age')}
@@ -58,7 +65,7 @@ export const PatientFields = ({control, autoFocus, onSubmit}: PatientFieldsProps
         />
       </View>
       <FormChipsField
-        control={control}
+        form={form}
         name="sex"
         label={t('fields.sex')}
         options={SEXES.map(value => ({value, label: formats.sex(value)}))}

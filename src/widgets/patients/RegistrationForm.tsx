@@ -2,12 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {space} from '../../shared/theme/metrics';
-import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {FormFooter} from '../forms/FormFooter';
 import {AllergyField} from './AllergyField';
 import {PatientFields} from './PatientFields';
 import {PatientRow} from './PatientRow';
@@ -17,13 +16,13 @@ type RegistrationFormProps = {registration: Registration; submitLabel: string; a
 
 export const RegistrationForm = ({registration, submitLabel, autoFocus}: RegistrationFormProps) => {
   const {t} = useTranslation('patients');
-  const {control, answer, setAnswer, lookAlikes, problem, isSaving, submit, onDone} = registration;
+  const {form, lookAlikes, onDone} = registration;
 
   return (
     <View style={styles.form}>
       <FormFrame>
         <Card variant="form">
-          <PatientFields control={control} autoFocus={autoFocus} onSubmit={submit} />
+          <PatientFields form={form} autoFocus={autoFocus} />
         </Card>
         {lookAlikes.length > 0 && (
           <GroupedCard caption={t('lookAlikes.title')} variant="rows">
@@ -33,12 +32,11 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
           </GroupedCard>
         )}
         <Card variant="form">
-          <AllergyField value={answer} onChange={setAnswer} />
+          <AllergyField form={form} name="allergyAnswer" />
         </Card>
       </FormFrame>
       <Gutter style={styles.foot}>
-        <ProblemNotice problem={problem} />
-        <Button label={submitLabel} isBusy={isSaving} onPress={submit} />
+        <FormFooter form={form} submitLabel={submitLabel} />
       </Gutter>
     </View>
   );

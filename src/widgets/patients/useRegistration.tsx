@@ -5,9 +5,7 @@ import {v4 as newId} from 'uuid';
 
 import {birthFrom} from '../../../contract/rules/patients/age';
 import {toE164} from '../../../contract/rules/toE164';
-import {patientDetailsInput} from '../../../contract/schemas/patients';
-import type {Patient} from '../../../contract/schemas/patients';
-import type {ApiError} from '../../features/http/apiError';
+import {type Patient, patientDetailsInput} from '../../../contract/schemas/patients';
 import {registerPatient} from '../../features/api/patients/patientWrites';
 import {selectPatient} from '../../features/api/patients/selectPatients';
 import {useLookAlikes} from '../../features/api/patients/useLookAlikes';
@@ -16,17 +14,17 @@ import {useSend} from '../../features/outbox/useSend';
 import {useAppStore} from '../../features/redux/hooks';
 import {useSession} from '../../features/session/useSession';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
-import {useLockedPress} from '../../shared/ui/useLockedPress';
-import {allergiesOf} from './AllergyField';
-import type {AllergyAnswer} from './AllergyField';
+import {useAppForm} from '../forms/useAppForm';
+import {allergiesOf, NOT_ASKED} from './AllergyField';
 import {PatientRow} from './PatientRow';
-import {usePatientForm} from './usePatientForm';
-import type {PatientForm} from './usePatientForm';
+import {type PatientForm, usePatientSchema} from './usePatientSchema';
 
 const useTypedLookAlikes = (control: PatientForm['control']) => {
   const today = useToday();
   const {clinic} = useSession();
-  const {name = '', phone, dob, ageYears} = useDeferredValue(useWatch({control}));
+  const [name, phone, dob, ageYears] = useDeferredValue(
+    useWatch({control, name: ['name', 'phone', 'dob', 'ageYears']}),
+  );
   const {shape} = patientDetailsInput;
   const birth = birthFrom(
     {dob: shape.dob.safeParse(dob).data, ageYears: shape.ageYears.safeParse(ageYears).data},
@@ -41,16 +39,28 @@ export const useRegistration = (onDone: (patient: Patient) => unknown) => {
   const send = useSend();
   const store = useAppStore();
   const confirm = useConfirm();
-  const form = usePatientForm({name: '', phone: '', dob: '', ageYears: null});
   const [id] = useState(() => newId());
-  const [answer, setAnswer] = useState<AllergyAnswer>({
-    allergies: [],
-    isNoneKnown: false,
-    typed: '',
+  const form: PatientForm = useAppForm({
+    schema: usePatientSchema(),
+    defaultValues: {
+      name: '',
+      phone: '',
+      dob: '',
+      ageYears: null,
+      sex: undefined,
+      allergyAnswer: NOT_ASKED,
+    },
+    onSubmit: async ({allergyAnswer, ...details}) => {
+      if (await isReallyNew()) {
+        const listed = allergiesOf(allergyAnswer);
+        const allergies = listed.length > 0 || allergyAnswer.isNoneKnown ? listed : undefined;
+        const reply = await send(registerPatient({...details, id, allergies}));
+        const patient = reply ?? selectPatient(store.getState(), id);
+        return patient && onDone(patient);
+      }
+    },
   });
-  const [problem, setProblem] = useState<ApiError>();
   const lookAlikes = useTypedLookAlikes(form.control).filter(patient => patient.id !== id);
-  const allergies = allergiesOf(answer);
 
   const isReallyNew = () =>
     lookAlikes.length === 0 ||
@@ -70,38 +80,12 @@ export const useRegistration = (onDone: (patient: Patient) => unknown) => {
       )),
     });
 
-  const {handlePress: submit, isRunning: isSaving} = useLockedPress(
-    form.handleSubmit(async details => {
-      if (await isReallyNew()) {
-        const wasAsked = allergies.length > 0 || answer.isNoneKnown;
-        await send(
-          registerPatient({...details, id, allergies: wasAsked ? allergies : undefined}),
-        ).then(reply => {
-          const patient = reply ?? selectPatient(store.getState(), id);
-          return patient && onDone(patient);
-        }, setProblem);
-      }
-    }),
-  );
-
   /** Carries over what was typed into a search that found nobody. */
   const startFrom = (typed: string) =>
     typed &&
     form.setValue(/^[\d\s()+-]+$/.test(typed) ? 'phone' : 'name', typed, {shouldDirty: true});
 
-  const isDirty = Object.keys(form.formState.dirtyFields).length > 0 || allergies.length > 0;
-  return {
-    control: form.control,
-    answer,
-    setAnswer,
-    lookAlikes,
-    problem,
-    isDirty,
-    isSaving,
-    submit,
-    startFrom,
-    onDone,
-  };
+  return {form, lookAlikes, startFrom, onDone};
 };
 
 export type Registration = ReturnType<typeof useRegistration>;

@@ -9,7 +9,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
+import {EditSheet} from '../forms/EditSheet';
 import {useDraftList} from './useDraftList';
 
 export const SaveAsGroupButton = memo(({subject}: {subject: VisitSubject}) => {

@@ -1,54 +1,48 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
 
 import {outsideReportInput} from '../../../contract/schemas/reports';
 import {usePatient} from '../../features/api/patients/usePatient';
-import {Button} from '../../shared/ui/Button';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {Sheet} from '../../shared/ui/modals/Sheet';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useSend} from '../../features/outbox/useSend';
+import {useToaster} from '../../features/toasts/useToaster';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
+import {reportFileInput, toUpload} from './reportFile';
 import {ReportFileField} from './ReportFileField';
-import {useReportUpload} from './useReportUpload';
 
-export const AttachReportSheet = ({
-  patientId,
-  onClose,
-}: {
-  patientId: string;
-  onClose: () => void;
-}) => {
+type AttachReportSheetProps = {patientId: string; onClose: () => void};
+
+export const AttachReportSheet = ({patientId, onClose}: AttachReportSheetProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'outside'});
   const patientName = usePatient(patientId).data?.name ?? '';
-  const upload = useReportUpload();
-  const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(outsideReportInput),
-    defaultValues: {patientId, title: '', summary: ''},
-  });
-
-  const handleAttach = handleSubmit(async input => {
-    if (
-      await upload.submit({...input, patientName, orderId: null, isUrgent: false}, t('attached'))
-    ) {
-      onClose();
-    }
+  const send = useSend();
+  const toaster = useToaster();
+  const [id] = useState(() => newId());
+  const form = useAppForm({
+    schema: outsideReportInput.extend({file: reportFileInput}),
+    defaultValues: {patientId, title: '', summary: '', file: null},
+    onSubmit: async values => {
+      if (await send(toUpload({...values, id, patientName, orderId: null, isUrgent: false}))) {
+        toaster.success(t('attached'));
+      }
+    },
+    onSuccess: onClose,
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('attach')}
       subtitle={patientName}
-      isDirty={(formState.isDirty || !!upload.file) && !formState.isSubmitting}
-      onClose={onClose}
-      footer={
-        <>
-          <ProblemNotice problem={upload.problem} />
-          <Button label={t('save')} onPress={handleAttach} />
-        </>
-      }>
-      <ReportFileField upload={upload} />
-      <FormTextField control={control} name="title" label={t('name')} placeholder={t('nameHint')} />
-      <FormTextField multiline control={control} name="summary" label={t('summary')} />
-    </Sheet>
+      form={form}
+      isDirty={form.isDirty && !form.isBusy}
+      submitLabel={t('save')}
+      cancelLabel={null}
+      onClose={onClose}>
+      <ReportFileField form={form} name="file" reportId={id} />
+      <FormTextField form={form} name="title" label={t('name')} placeholder={t('nameHint')} />
+      <FormTextField multiline form={form} name="summary" label={t('summary')} />
+    </FormSheet>
   );
 };

@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import FileUp from 'lucide-react-native/icons/file-up';
+import {type FieldPathByValue, type FieldValues, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {MAX_REPORT_MB} from '../../../contract/schemas/reports';
+import type {PickedFile} from '../../shared/device/files';
 import {useDevice} from '../../shared/device/useDevice';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
@@ -11,16 +13,36 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import type {AppForm} from '../forms/useAppForm';
 import {FileSourceSheet} from './FileSourceSheet';
+import {readReportFile, type ReportFile} from './reportFile';
 import {UploadRow} from './UploadRow';
-import type {ReportUpload} from './useReportUpload';
 
-export const ReportFileField = ({upload: {id, file, choose, remove}}: {upload: ReportUpload}) => {
+type ReportFileFieldProps<Values extends FieldValues, Output> = {
+  form: AppForm<Values, Output>;
+  name: FieldPathByValue<Values, ReportFile | null>;
+  reportId: string;
+};
+
+export const ReportFileField = <Values extends FieldValues, Output>({
+  form: {control, setProblem},
+  name,
+  reportId,
+}: ReportFileFieldProps<Values, Output>) => {
   const {t} = useTranslation('centres', {keyPrefix: 'file'});
   const {DropZone} = useDevice();
   const {isWide} = useLayout();
   const [isChoosing, setIsChoosing] = useState(false);
   const [isHovered, setIsHovered] = useState(false);
+  const {field} = useController({control, name});
+  const file: ReportFile | null = field.value;
+
+  const choose = async (picked: PickedFile) => {
+    const read = await readReportFile(picked).catch(() => ({code: 'file_not_opened'}));
+    field.onChange('code' in read ? null : read);
+    setProblem('code' in read ? read : undefined);
+    await picked.release();
+  };
 
   return (
     <>
@@ -29,7 +51,12 @@ export const ReportFileField = ({upload: {id, file, choose, remove}}: {upload: R
         onHoverChange={setIsHovered}
         style={[styles.zone, file && styles.filled, isHovered && styles.hovered]}>
         {file ? (
-          <UploadRow reportId={id} name={file.name} size={file.bytes.length} onRemove={remove} />
+          <UploadRow
+            reportId={reportId}
+            name={file.name}
+            size={file.size}
+            onRemove={() => field.onChange(null)}
+          />
         ) : (
           <Tappable style={styles.prompt} onPress={() => setIsChoosing(true)}>
             <IconDisc icon={FileUp} />

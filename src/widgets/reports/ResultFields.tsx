@@ -1,47 +1,45 @@
 import Siren from 'lucide-react-native/icons/siren';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Order} from '../../../contract/schemas/orders';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
-import {TickBox} from '../../shared/ui/TickBox';
+import {FormCheckbox} from '../forms/FormCheckbox';
+import {FormSwitch} from '../forms/FormSwitch';
+import {FormTextField} from '../forms/FormTextField';
 import {ReportFileField} from './ReportFileField';
 import type {useResultForm} from './useResultForm';
 
-type ResultFieldsProps = {form: ReturnType<typeof useResultForm>; patient: Order['patient']};
+type ResultFieldsProps = ReturnType<typeof useResultForm> & {patient: Order['patient']};
 
-export const ResultFields = ({form: {control, upload}, patient}: ResultFieldsProps) => {
+export const ResultFields = ({form, reportId, patient}: ResultFieldsProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'result'});
-  const urgent = useController({control, name: 'isUrgent'}).field;
-  const confirmed = useController({control, name: 'isPatientConfirmed'}).field;
 
   return (
     <Card variant="form">
-      <ReportFileField upload={upload} />
+      <ReportFileField form={form} name="file" reportId={reportId} />
       <FormTextField
         multiline
-        control={control}
+        form={form}
         name="summary"
         label={t('summary')}
         hint={t('summaryHint')}
       />
-      <TickBox
+      <FormCheckbox
+        form={form}
+        name="isPatientConfirmed"
         label={t('confirm', {name: patient.name})}
         detail={patient.code}
-        isChecked={confirmed.value}
-        onChange={confirmed.onChange}
+
         style={styles.confirm}
       />
-      <SwitchRow
+      <FormSwitch
+        form={form}
+        name="isUrgent"
         icon={Siren}
         label={t('urgent')}
         detail={t('urgentHelp')}
-        isOn={urgent.value}
-        onChange={urgent.onChange}
       />
     </Card>
   );

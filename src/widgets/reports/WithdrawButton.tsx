@@ -8,7 +8,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
-import {EditSheet} from '../../shared/ui/modals/EditSheet';
+import {EditSheet} from '../forms/EditSheet';
 
 export const WithdrawButton = ({report}: {report: Report}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'withdrawal'});

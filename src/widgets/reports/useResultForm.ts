@@ -1,14 +1,17 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
 
 import type {Order} from '../../../contract/schemas/orders';
 import {resultForm} from '../../../contract/schemas/reports';
 import {uploadReport} from '../../features/api/reports/reportWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useSend} from '../../features/outbox/useSend';
 import {useAppSelector} from '../../features/redux/hooks';
+import {useToaster} from '../../features/toasts/useToaster';
 import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
-import {useReportUpload} from './useReportUpload';
+import {useAppForm} from '../forms/useAppForm';
+import {reportFileInput, toUpload} from './reportFile';
 
 export const useResultForm = ({
   id: orderId,
@@ -23,33 +26,28 @@ export const useResultForm = ({
   const refused = useAppSelector(uploadReport.selectNeedingAttention).find(
     write => write.status === 'refused' && write.input.orderId === orderId,
   )?.input;
-  const upload = useReportUpload(refused?.id);
-  const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(resultForm),
+  const send = useSend();
+  const toaster = useToaster();
+  // Reusing a refused upload's ID replaces it.
+  const [id] = useState(() => refused?.id ?? newId());
+  const form = useAppForm({
+    schema: resultForm.extend({file: reportFileInput}),
     defaultValues: {
       summary: refused?.summary ?? '',
       isUrgent: refused?.isUrgent ?? false,
       isPatientConfirmed: false,
+      file: null,
     },
+    onSubmit: async ({summary, isUrgent, file}) => {
+      const report = {id, orderId, patientId, patientName: patient.name, title: testType};
+      if (await send(toUpload({...report, summary, isUrgent, file}))) {
+        toaster.success(t('result.sent', {doctor: doctorName}));
+      }
+    },
+    onSuccess: (): void => leave(() => navigation.goBack()),
   });
-  const isDirty = formState.isDirty || !!upload.file;
-  // An upload that is under way carries on in the send queue, so leaving then loses nothing.
-  const leave = useLeaveWhenDone(isDirty && !formState.isSubmitting && status !== 'cancelled');
+  // An upload that is under way continues in the outbox, so leaving then loses nothing.
+  const leave = useLeaveWhenDone(form.isDirty && !form.isBusy && status !== 'cancelled');
 
-  const submit = handleSubmit(async ({summary, isUrgent}) => {
-    const report = {
-      orderId,
-      patientId,
-      patientName: patient.name,
-      title: testType,
-      summary,
-      isUrgent,
-    };
-    if (await upload.submit(report, t('result.sent', {doctor: doctorName}))) {
-      leave(() => navigation.goBack());
-    }
-  });
-
-  const problem = upload.problem ?? formState.errors.isPatientConfirmed?.message;
-  return {control, upload, problem, isDirty, submit};
+  return {form, reportId: id};
 };

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {codeAnswerInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Notice} from '../../shared/ui/Notice';
-import {CodeField} from './CodeField';
+import {FormCodeField} from '../forms/FormCodeField';
+import {useAppForm} from '../forms/useAppForm';
 import {ResendLink} from './ResendLink';
 import {SignInFrame} from './SignInFrame';
 
@@ -17,9 +17,11 @@ export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
   const {locked} = useSession();
   const {startSession} = useSessionControl();
   const signIn = useRequest(signInApi.endpoints.signInByCode);
-  const form = useRequestForm(codeAnswerInput.pick({code: true}), {code: ''}, async ({code}) =>
-    startSession(await signIn({phone, code, memberId: locked?.id})),
-  );
+  const form = useAppForm({
+    schema: codeAnswerInput.pick({code: true}),
+    defaultValues: {code: ''},
+    onSubmit: async ({code}) => startSession(await signIn({phone, code, memberId: locked?.id})),
+  });
   return (
     <SignInFrame
       title={t('code.title')}
@@ -27,12 +29,7 @@ export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
       form={form}
       submitLabel={t('signIn')}
       wayOut={{label: t('code.changeNumber'), onPress: onBack}}>
-      <CodeField
-        control={form.control}
-        name="code"
-        label={t('fields.code')}
-        onComplete={form.submit}
-      />
+      <FormCodeField form={form} name="code" label={t('fields.code')} />
       <ResendLink onResend={onResend} />
       <Notice text={t('code.help')} />
     </SignInFrame>

@@ -10,13 +10,13 @@ import {
 } from '../../../contract/schemas/members';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {Notice} from '../../shared/ui/Notice';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
 import {NewPasswordField} from './NewPasswordField';
 import {SignInFrame} from './SignInFrame';
 import {useTakeOver} from './useTakeOver';
@@ -33,12 +33,11 @@ export const InviteStep = ({
   const takeOver = useTakeOver();
   const accept = useRequest(signInApi.endpoints.acceptInvite);
   const schema = hasAccount ? acceptInviteInput : acceptAsNewUserInput;
-  const form = useRequestForm(
-    schema.omit({token: true}),
-    {displayName: '', password: ''},
-    async values => takeOver(await accept({...values, token}), email),
-  );
-  const password = {control: form.control, name: 'password', onSubmitEditing: form.submit} as const;
+  const form = useAppForm({
+    schema: schema.omit({token: true}),
+    defaultValues: {displayName: '', password: ''},
+    onSubmit: async values => takeOver(await accept({...values, token}), email),
+  });
   return (
     <SignInFrame
       title={t('invite.join', {place: placeName})}
@@ -54,7 +53,7 @@ export const InviteStep = ({
         value={email}
       />
       <FormTextField
-        control={form.control}
+        form={form}
         name="displayName"
         kind="name"
         icon={UserRound}
@@ -62,12 +61,12 @@ export const InviteStep = ({
         hint={role === 'doctor' ? t('invite.doctorNameHint') : undefined}
         autoComplete="name"
         autoFocus
-        onSubmitEditing={form.submit}
       />
       {hasAccount ? (
         <>
           <FormTextField
-            {...password}
+            form={form}
+            name="password"
             kind="password"
             icon={LockKeyhole}
             label={t('fields.password')}
@@ -80,7 +79,7 @@ export const InviteStep = ({
           />
         </>
       ) : (
-        <NewPasswordField {...password} />
+        <NewPasswordField form={form} name="password" />
       )}
       {member && <Notice text={t('invite.signedIn', {name: member.displayName})} />}
     </SignInFrame>

@@ -3,13 +3,11 @@ import type {FieldValues} from 'react-hook-form';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import {MIN_PASSWORD_LENGTH} from '../../../contract/schemas/signIn';
-import type {BoundField} from '../../shared/ui/fields/boundField';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-
-type NewPasswordFieldProps = {autoFocus?: boolean; onSubmitEditing: () => void};
+import {FormTextField} from '../forms/FormTextField';
+import type {BoundField} from '../forms/useField';
 
 export const NewPasswordField = <Values extends FieldValues, Output>(
-  field: BoundField<Values, Output> & NewPasswordFieldProps,
+  field: BoundField<Values, Output> & {autoFocus?: boolean},
 ) => {
   const {t} = useTranslation('accounts');
   return (

@@ -6,11 +6,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import {loginInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
 import {SignInFrame} from './SignInFrame';
 
 type PasswordStepProps = {
@@ -28,30 +28,31 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
   const {startSession} = useSessionControl();
   const login = useRequest(signInApi.endpoints.login);
   const knownEmail = locked?.email ?? '';
-  const form = useRequestForm(loginInput, {email: knownEmail, password: ''}, async values =>
-    startSession(await login({...values, memberId: locked?.id}), values.email),
-  );
+  const form = useAppForm({
+    schema: loginInput,
+    defaultValues: {email: knownEmail, password: ''},
+    onSubmit: async values =>
+      startSession(await login({...values, memberId: locked?.id}), values.email),
+  });
   return (
     <SignInFrame {...frame} form={form} submitLabel={t('signIn')}>
       <FormTextField
-        control={form.control}
+        form={form}
         name="email"
         kind="email"
         icon={Mail}
         label={t('fields.email')}
         autoComplete="username"
         autoFocus={!knownEmail}
-        onSubmitEditing={form.submit}
       />
       <FormTextField
-        control={form.control}
+        form={form}
         name="password"
         kind="password"
         icon={LockKeyhole}
         label={t('fields.password')}
         autoFocus={Boolean(knownEmail)}
         enterKeyHint="go"
-        onSubmitEditing={form.submit}
       />
       <Button
         variant="link"

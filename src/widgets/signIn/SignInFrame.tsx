@@ -9,17 +9,17 @@ import {colors} from '../../shared/theme/colors';
 import {radii, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
-import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Text} from '../../shared/ui/Text';
+import {FormButtons} from '../forms/FormFooter';
+import type {FormStatus} from '../forms/useAppForm';
 import {Wordmark} from '../identity/Wordmark';
-import type {RequestState} from '../../features/forms/useRequestForm';
 
 type SignInFrameProps = {
   title: string;
   text?: string;
-  form?: RequestState;
+  form?: FormStatus;
   submitLabel?: string;
   /** Replaces going back. */
   wayOut?: {label: string; onPress: () => unknown};
@@ -40,6 +40,7 @@ export const SignInFrame = ({
   const {top, bottom} = useSafeAreaInsets();
   const {isWide} = useLayout();
   const problem = isUnreachable(form?.problem) ? t('connect') : form?.problem;
+  const back = wayOut ?? {label: t('common:actions.back'), onPress: navigation.goBack};
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, {paddingTop: top}]}>
       <FormFrame contentStyle={[styles.content, isWide && styles.wideContent]}>
@@ -60,21 +61,11 @@ export const SignInFrame = ({
             {children}
             <ProblemNotice problem={problem} />
           </View>
-          <ButtonRow>
-            <Button
-              variant="grey"
-              label={t('common:actions.back')}
-              onPress={navigation.goBack}
-              {...wayOut}
-            />
-            {form && (
-              <Button
-                label={submitLabel ?? t('common:actions.continue')}
-                isBusy={form.isBusy}
-                onPress={form.submit}
-              />
-            )}
-          </ButtonRow>
+          {form ? (
+            <FormButtons form={form} submitLabel={submitLabel} cancel={back} />
+          ) : (
+            <Button variant="grey" {...back} />
+          )}
         </View>
       </FormFrame>
     </KeyboardAvoidingView>

@@ -4,8 +4,8 @@ import {dateInput} from '../../../contract/schemas/common';
 import {codeInput} from '../../../contract/schemas/signIn';
 import {accountApi} from '../../features/api/accounts/accountApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useRequestForm} from '../../features/forms/useRequestForm';
 import {useSessionControl} from '../../features/session/useSession';
+import {useAppForm} from '../forms/useAppForm';
 
 const linkForm = z.discriminatedUnion('proof', [
   z.object({proof: z.literal('dob'), dob: dateInput}),
@@ -17,10 +17,14 @@ const BLANK = {proof: 'dob', dob: '', code: ''} as const;
 export const useLinkForm = (onLinked?: () => void) => {
   const {startSession} = useSessionControl();
   const link = useRequest(accountApi.endpoints.linkRecord);
-  return useRequestForm(linkForm, BLANK, async ({proof, ...answer}) => {
-    const session = await link(answer);
-    onLinked?.();
-    await startSession(session);
+  return useAppForm({
+    schema: linkForm,
+    defaultValues: BLANK,
+    onSubmit: async ({proof, ...answer}) => {
+      const session = await link(answer);
+      onLinked?.();
+      await startSession(session);
+    },
   });
 };
 

@@ -1,5 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
@@ -16,10 +14,9 @@ import {useServerClock, useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
-import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
-import {FormSheet} from '../../shared/ui/modals/FormSheet';
-import {useLockedPress} from '../../shared/ui/useLockedPress';
-import {useSaving} from '../../shared/ui/useSaving';
+import {FormNumberField} from '../forms/FormNumberField';
+import {FormSheet} from '../forms/FormSheet';
+import {useAppForm} from '../forms/useAppForm';
 
 const FIELD_PAIRS: Measure[][] = [
   ['weightKg', 'heightCm'],
@@ -41,43 +38,36 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
   const send = useSend();
   const today = useToday();
   const clock = useServerClock();
-  const {problem, closeAfter} = useSaving(onClose);
   const defaultValues: Measures = reading ?? NO_MEASURES;
-  const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(measuresInput),
-    defaultValues,
-  });
   const patientName = patient.name;
-
-  const handleSave = handleSubmit(measures => {
-    const base = reading ?? {
-      ...NO_MEASURES,
-      id: newId(),
-      patientId: patient.id,
-      date: today,
-      takenAt: clock().toISOString(),
-    };
-    return closeAfter(send(recordVitals({vitals: {...base, ...measures}, patientName})));
+  const form = useAppForm({
+    schema: measuresInput,
+    defaultValues,
+    onSubmit: measures => {
+      const base = reading ?? {
+        ...NO_MEASURES,
+        id: newId(),
+        patientId: patient.id,
+        date: today,
+        takenAt: clock().toISOString(),
+      };
+      return send(recordVitals({vitals: {...base, ...measures}, patientName}));
+    },
+    onSuccess: onClose,
   });
-  const {handlePress, isRunning} = useLockedPress(handleSave);
 
   return (
-    <FormSheet
-      title={t('vitals.title')}
-      subtitle={patientName}
-      onClose={onClose}
-      form={{submit: handlePress, isBusy: isRunning, isDirty: formState.isDirty, problem}}>
+    <FormSheet title={t('vitals.title')} subtitle={patientName} onClose={onClose} form={form}>
       {FIELD_PAIRS.map(pair => (
         <FieldPair key={pair[0]}>
           {pair.map(name => (
             <FormNumberField
               key={name}
-              control={control}
+              form={form}
               name={name}
               label={t(`vitals.fields.${name}`)}
               kind={DECIMALS.includes(name) ? 'decimal' : 'integer'}
               autoFocus={name === 'weightKg'}
-              onSubmitEditing={handlePress}
             />
           ))}
         </FieldPair>
@@ -86,7 +76,7 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
         <Button
           variant="link"
           label={t('vitals.remove')}
-          onPress={() => closeAfter(send(removeVitals({vitals: reading, patientName})))}
+          onPress={() => form.run(() => send(removeVitals({vitals: reading, patientName})))}
         />
       )}
     </FormSheet>

@@ -1,6 +1,3 @@
-import {useEffect} from 'react';
-import {useForm} from 'react-hook-form';
-import {zodResolver} from '@hookform/resolvers/zod';
 import * as z from 'zod';
 
 import {problem} from '../../../contract/problems/problems';
@@ -8,6 +5,8 @@ import {toE164} from '../../../contract/rules/toE164';
 import {patientDetailsInput} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {useSession} from '../../features/session/useSession';
+import type {AppForm} from '../forms/useAppForm';
+import {allergyForm} from './AllergyField';
 
 // Checked even while another field is wrong, so that one try shows every fault.
 const at = (field: string, error: string) => ({path: [field], error, when: () => true});
@@ -19,6 +18,7 @@ const formSchema = (country: string | undefined, today: string) =>
         .string()
         .transform((typed): string | null | undefined => typed || null)
         .pipe(patientDetailsInput.shape.dob),
+      ...allergyForm.shape,
     })
     .refine(
       ({dob, ageYears}) => dob || typeof ageYears === 'number',
@@ -27,26 +27,7 @@ const formSchema = (country: string | undefined, today: string) =>
     .refine(({dob}) => !dob || dob <= today, at('dob', problem('dob_in_future')))
     .refine(({phone}) => !phone || toE164(phone, country), at('phone', problem('phone_invalid')));
 
+export const usePatientSchema = () => formSchema(useSession().clinic?.country, useToday());
+
 type Schema = ReturnType<typeof formSchema>;
-export type PatientForm = ReturnType<typeof usePatientForm>;
-
-export const usePatientForm = (defaultValues: Partial<z.input<Schema>>) => {
-  const today = useToday();
-  const {clinic} = useSession();
-  const form = useForm<z.input<Schema>, unknown, z.output<Schema>>({
-    resolver: zodResolver(formSchema(clinic?.country, today)),
-    defaultValues,
-  });
-
-  // An age answers the error that is shown under the date of birth.
-  useEffect(
-    () =>
-      form.watch((_values, {name}) => {
-        if (name === 'ageYears' && form.getFieldState('dob').invalid) {
-          void form.trigger('dob');
-        }
-      }).unsubscribe,
-    [form],
-  );
-  return form;
-};
+export type PatientForm = AppForm<z.input<Schema>, z.output<Schema>>;

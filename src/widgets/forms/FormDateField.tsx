@@ -1,26 +1,30 @@
-import {useState} from 'react';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {useState} from 'react';
+import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {useDevice} from '../../device/useDevice';
-import {IconButton} from '../IconButton';
-import {TextField, type TextFieldProps} from './TextField';
-import {readTypedDate, shapeTypedDate, showDate} from './typedDate';
+import {useDevice} from '../../shared/device/useDevice';
+import {TextField} from '../../shared/ui/fields/TextField';
+import {readTypedDate, shapeTypedDate, showDate} from '../../shared/ui/fields/typedDate';
+import {IconButton} from '../../shared/ui/IconButton';
+import {type BoundInputProps, useField} from './useField';
 
-export type DateFieldProps = Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> & {
-  /** `YYYY-MM-DD` once it is a real date; until then what was typed, which a schema refuses. */
-  value: string;
-  onChange: (value: string) => void;
-  /** Limits for the calendar. Typed dates are left to the form's schema. */
-  min?: string;
-  max?: string;
-};
+/** Limits for the calendar. Typed dates are left to the form's schema. */
+type DateLimits = {min?: string; max?: string};
 
-export const DateField = ({value, onChange, min, max, ...field}: DateFieldProps) => {
+/** Its value is `YYYY-MM-DD` once it is a real date, and until then the typed text. */
+export const FormDateField = <Values extends FieldValues, Output>({
+  form,
+  name,
+  min,
+  max,
+  ...rest
+}: BoundInputProps<Values, Output> & DateLimits) => {
   const {t} = useTranslation();
   const {DatePicker} = useDevice();
+  const {value, onChange, inputProps} = useField(form, name);
   const [isPicking, setIsPicking] = useState(false);
-  const shown = showDate(value);
+  const shown = showDate(String(value ?? ''));
 
   const handleType = (typed: string) => {
     const text = shapeTypedDate(typed);
@@ -44,13 +48,14 @@ export const DateField = ({value, onChange, min, max, ...field}: DateFieldProps)
             onPress={() => setIsPicking(true)}
           />
         }
-        {...field}
+        {...inputProps}
+        {...rest}
         value={shown}
         onChangeText={handleType}
       />
       <DatePicker
         isOpen={isPicking}
-        title={field.label}
+        title={rest.label}
         value={readTypedDate(shown)}
         min={min}
         max={max}

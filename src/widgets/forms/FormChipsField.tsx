@@ -1,0 +1,32 @@
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {ChoiceChips} from '../../shared/ui/ChoiceChips';
+import {type FieldProps, FieldShell} from '../../shared/ui/fields/FieldShell';
+import type {Option} from '../../shared/ui/option';
+import {type BoundField, useField} from './useField';
+
+type ChipsProps = FieldProps & {options: readonly Option<unknown>[]; isCompact?: boolean};
+
+export const FormChipsField = <Values extends FieldValues, Output>({
+  form,
+  name,
+  options,
+  isCompact,
+  ...shell
+}: BoundField<Values, Output> & ChipsProps) => {
+  const {t} = useTranslation();
+  const {value, onChange, error} = useField(form, name);
+
+  return (
+    <FieldShell error={error === 'required' ? t('fields.chooseOne') : error} {...shell}>
+      <ChoiceChips
+        label={shell.label}
+        options={options}
+        isCompact={isCompact}
+        value={value}
+        onChange={onChange}
+      />
+    </FieldShell>
+  );
+};

@@ -1,0 +1,40 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {FormFooter} from './FormFooter';
+import type {FormStatus} from './useAppForm';
+
+type FormSheetProps = {
+  title: string;
+  subtitle?: string;
+  form: FormStatus;
+  /** Whether dismissing the sheet asks first. By default it asks after any change. */
+  isDirty?: boolean;
+  submitLabel?: string;
+  /** `null` leaves only the submit button. */
+  cancelLabel?: string | null;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+export const FormSheet = ({
+  form,
+  isDirty = form.isDirty,
+  submitLabel,
+  cancelLabel,
+  ...sheet
+}: FormSheetProps) => {
+  const {t} = useTranslation();
+  const cancel =
+    cancelLabel === null
+      ? undefined
+      : {label: cancelLabel ?? t('actions.cancel'), onPress: sheet.onClose};
+  return (
+    <Sheet
+      {...sheet}
+      isDirty={isDirty}
+      footer={<FormFooter form={form} submitLabel={submitLabel} cancel={cancel} />}
+    />
+  );
+};
