@@ -5,6 +5,7 @@ import {
   editMedicineInput,
   medicineChangesQuery,
   medicineChangesSchema,
+  medicineMatchSchema,
   medicineQuery,
   medicineSchema,
 } from '../schemas/medicines';
@@ -16,7 +17,7 @@ export const medicineEndpoints = {
     summary: "Search or list the starter catalogue and the clinic's own medicines",
     allow: TEAM,
     query: medicineQuery,
-    reply: pageOf(medicineSchema),
+    reply: pageOf(medicineMatchSchema),
   },
   'GET /medicines/changes': {
     summary: "Fill a device's medicine list, or fetch what changed since its version",

@@ -54,6 +54,14 @@ export const medicineSchema = z.object({
   isRetired: z.boolean(),
 });
 
+export const medicineMatchSchema = medicineSchema.extend({
+  /**
+   * `otherProduct`: the name is the one typed, but the suffix, strength or form is not.
+   * `guess`: the name only resembles the one typed.
+   */
+  match: z.enum(['exact', 'otherProduct', 'guess']),
+});
+
 const medicineFields = {
   name: requiredTextInput(200),
   form: textInput(100),
@@ -72,6 +80,8 @@ export const editMedicineInput = z.object({...medicineFields, isRetired: z.boole
 export const medicineQuery = pageQuery.extend({
   q: textInput(200).default(''),
   source: z.enum(MEDICINE_SOURCES).optional(),
+  /** The patient's age. A child's search puts liquids first. */
+  ageYears: z.coerce.number().min(0).max(150).optional(),
 });
 
 export const medicineChangesQuery = z.object({
@@ -91,6 +101,7 @@ export const medicineChangesSchema = z.object({
 });
 
 export type Medicine = z.infer<typeof medicineSchema>;
+export type MedicineMatch = z.infer<typeof medicineMatchSchema>;
 export type MedicineIngredient = z.infer<typeof medicineIngredientSchema>;
 export type MedicineRoute = Medicine['route'];
 export type CreateMedicineInput = z.infer<typeof createMedicineInput>;

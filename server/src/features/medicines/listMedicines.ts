@@ -1,11 +1,13 @@
 import {and, desc, eq, or, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
+import {createMedicineSearch} from '../../../../contract/rules/medicines/searchMedicines';
 import {
-  createMedicineSearch,
+  isNumber,
+  isStrengthOrForm,
   splitQuery,
-} from '../../../../contract/rules/medicines/searchMedicines';
-import type {MedicineQuery} from '../../../../contract/schemas/medicines';
+} from '../../../../contract/rules/medicines/searchTerms';
+import type {Medicine, MedicineMatch, MedicineQuery} from '../../../../contract/schemas/medicines';
 import {preparedInReach} from '../../shared/access/reach';
 import {readCursor, toPage} from '../../shared/database/paging';
 import {given} from '../../shared/database/prepared';
@@ -54,15 +56,18 @@ const selectByName = preparedInReach((db, inReach) =>
 );
 
 /** The database narrows a clinic's own list down; the ranking is the one that devices use. */
-const search = async (call: Call, {q, source}: MedicineQuery) => {
+const search = async (call: Call, {q, source, ageYears}: MedicineQuery) => {
   const words = splitQuery(q);
-  const values = {text: words.join(' '), patterns: words.map(word => `% ${word}%`)};
+  // Forms are left to the ranking, where "syrup" also finds a suspension.
+  const needed = words.filter(word => isNumber(word) || !isStrengthOrForm(word));
+  const patterns = (needed.length > 0 ? needed : words).map(word => `% ${word}%`);
+  const values = {text: words.join(' '), patterns};
   const findOwn = async (isLenient: boolean) =>
     source === 'starter' ? [] : selectCandidates(call, {...values, isLenient});
   const exact = await findOwn(false);
   const own = exact.length > 0 ? exact : await findOwn(true);
-  const starter = source === 'clinic' ? [] : searchStarter(q, MOST_MATCHES);
-  return createMedicineSearch([...starter, ...own.map(toMedicine)])(q, MOST_MATCHES);
+  const starter = source === 'clinic' ? [] : searchStarter(q, MOST_MATCHES, {ageYears});
+  return createMedicineSearch([...starter, ...own.map(toMedicine)])(q, MOST_MATCHES, {ageYears});
 };
 
 /** The starter catalogue, then the clinic's own by name. */
@@ -79,11 +84,13 @@ const browse = async (call: Call, {source}: MedicineQuery, offset: number, count
   return [...first, ...own.map(toMedicine)];
 };
 
+const asExactMatch = (medicine: Medicine): MedicineMatch => ({...medicine, match: 'exact'});
+
 export const listMedicines = async (call: Call, query: MedicineQuery) => {
   const [offset] = readCursor(query.cursor, offsetCursor) ?? [0];
   const count = query.limit + 1;
   const found = query.q
     ? (await search(call, query)).slice(offset, offset + count)
-    : await browse(call, query, offset, count);
+    : (await browse(call, query, offset, count)).map(asExactMatch);
   return toPage(found, query.limit, () => [offset + query.limit]);
 };

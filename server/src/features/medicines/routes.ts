@@ -5,6 +5,7 @@ import {
   editMedicineInput,
   medicineChangesQuery,
   medicineChangesSchema,
+  medicineMatchSchema,
   medicineQuery,
   medicineSchema,
 } from '../../../../contract/schemas/medicines';
@@ -33,7 +34,7 @@ export const medicinesFeature: Feature = {
       summary: "Search or list the starter catalogue and the clinic's own medicines",
       allow: TEAM,
       query: medicineQuery,
-      reply: pageOf(medicineSchema),
+      reply: pageOf(medicineMatchSchema),
       handle: (call, {query}) => listMedicines(call, query),
     }),
     route({

@@ -10,7 +10,7 @@ import {selectMedicineOverlay} from './selectMedicines';
 const ASK_SERVER_AFTER_MS = 400;
 
 /** Searches the device's list. The server is asked only while that has nothing to offer. */
-export const useMedicineSearch = (query: string, limit = 30) => {
+export const useMedicineSearch = (query: string, limit = 30, ageYears?: number) => {
   const read = useMedicineListQuery();
   const source = useRecordSource(read);
   const overlay = useAppSelector(selectMedicineOverlay);
@@ -19,12 +19,13 @@ export const useMedicineSearch = (query: string, limit = 30) => {
   const text = query.trim();
 
   const medicines = useMemo(() => {
-    const held = list && text ? searchOf(list.items)(text, limit) : [];
+    const held = list && text ? searchOf(list.items)(text, limit, {ageYears}) : [];
     if (overlay.size === 0) {
       return held;
     }
-    return searchOf([...held.filter(({id}) => !overlay.has(id)), ...overlay.values()])(text, limit);
-  }, [list, overlay, text, limit]);
+    const merged = [...held.filter(({id}) => !overlay.has(id)), ...overlay.values()];
+    return searchOf(merged)(text, limit, {ageYears});
+  }, [list, overlay, text, limit, ageYears]);
 
   const needsServer = text !== '' && (!list || (medicines.length === 0 && !source.isOffline));
   useEffect(() => {

@@ -1,0 +1,37 @@
+import type {Medicine} from '../../schemas/medicines';
+import {kindOfForm} from './kindOfForm';
+import {isStrengthOrForm, splitQuery} from './searchTerms';
+
+const contentsKey = ({ingredients, unresolved}: Medicine) =>
+  [...ingredients.map(({name}) => name), ...unresolved].sort().join();
+
+/** A clinic's own medicine has no `brand`, so its name without strength and form stands in. */
+const familyOf = ({source, brand, name}: Medicine) =>
+  source === 'starter'
+    ? brand
+    : splitQuery(name)
+        .filter(word => !isStrengthOrForm(word))
+        .join();
+
+const amountOf = ({ingredients}: Medicine) =>
+  ingredients.reduce((sum, {amount, perMl}) => sum + (amount ?? 0) / (perMl ?? 1), 0);
+
+/** For a strength in per cent, which gives no amount. */
+const figureOf = ({strength}: Medicine) => parseFloat(strength ?? '') || 0;
+
+/** The medicine and its other strengths, weakest first: one brand, contents and kind of form. */
+export const siblingStrengths = (medicine: Medicine, list: readonly Medicine[]) => {
+  const [contents, family, kind] = [contentsKey, familyOf, kindOfForm].map(of => of(medicine));
+  const isSibling = (other: Medicine) =>
+    other.id !== medicine.id &&
+    !other.isRetired &&
+    other.source === medicine.source &&
+    other.ingredients.length === medicine.ingredients.length &&
+    contentsKey(other) === contents &&
+    familyOf(other) === family &&
+    kindOfForm(other) === kind;
+  return [medicine, ...list.filter(isSibling)].sort(
+    (a, b) =>
+      amountOf(a) - amountOf(b) || figureOf(a) - figureOf(b) || a.name.localeCompare(b.name),
+  );
+};
