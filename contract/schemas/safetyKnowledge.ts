@@ -15,6 +15,21 @@ const intervalSchema = z.object({
   loadingDays: limit,
 });
 
+/** The usual dose for a child, by weight (`perKg`) or by age (`dose`), in the ingredient's unit. */
+const childDoseSchema = z.object({
+  /** The other ingredients that the product must have. */
+  partners: names,
+  route: z.enum(MEDICINE_ROUTES),
+  fromYears: z.number(),
+  underYears: limit,
+  perKg: limit,
+  dose: limit,
+  maxDose: limit,
+  frequency: z.string(),
+  days: z.number().int().positive(),
+  instructions: z.string(),
+});
+
 export const ingredientSchema = z.object({
   name: z.string().min(1),
   synonyms: names,
@@ -29,6 +44,7 @@ export const ingredientSchema = z.object({
   childMaxDailyPerKg: limit,
   /** The first that fits applies. */
   intervals: z.array(intervalSchema).optional(),
+  childDoses: z.array(childDoseSchema).optional(),
 });
 
 export const drugClassSchema = z.object({
@@ -85,6 +101,7 @@ export const safetyKnowledgeSchema = z.object({
 
 export type SafetyKnowledge = z.infer<typeof safetyKnowledgeSchema>;
 export type Ingredient = z.infer<typeof ingredientSchema>;
+export type ChildDose = z.infer<typeof childDoseSchema>;
 export type DrugClass = z.infer<typeof drugClassSchema>;
 export type Subject = z.infer<typeof subjectSchema>;
 export type Severity = z.infer<typeof severitySchema>;

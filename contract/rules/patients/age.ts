@@ -2,6 +2,7 @@ import {dateAt, daysBetween} from '../calendar';
 
 export type Age = {unit: 'days' | 'months' | 'years'; count: number};
 
+export const ADULT_YEARS = 18;
 const INFANT_MONTHS = 24;
 
 const partsOf = (date: string) => {
@@ -13,6 +14,13 @@ export const ageInMonths = (dob: string, today: string) => {
   const born = partsOf(dob);
   const now = partsOf(today);
   return Math.max(0, now.months - born.months - Number(now.day < born.day));
+};
+
+/** Whole on each birthday, so that "under 12" ends on the right day. */
+export const ageInYears = (dob: string, today: string) => {
+  const years = Number(today.slice(0, 4)) - Number(dob.slice(0, 4));
+  const daysPastBirthday = daysBetween(`2000${dob.slice(4)}`, `2000${today.slice(4)}`);
+  return Math.max(0, years + daysPastBirthday / 366);
 };
 
 /** An age as a clinic says it: days for a newborn, months under two, then years. */

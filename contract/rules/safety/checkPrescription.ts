@@ -2,6 +2,7 @@ import {v5 as nameBasedUuid} from 'uuid';
 
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween} from '../calendar';
+import {ageInYears} from '../patients/age';
 import {checkAge} from './checkAge';
 import {checkDose} from './checkDose';
 import {checkDuplicate, noteReplacement, renews} from './checkDuplicates';
@@ -26,13 +27,6 @@ export type SafetyCheck = {
 export type SafetyResult = {warnings: SafetyWarning[]; notes: SafetyNote[]};
 
 const KEY_NAMESPACE = '3b0c8f0e-5d0a-4b56-9a4e-7f1c2d6e8a90';
-
-/** Whole on each birthday, so that "under 12" ends on the right day. */
-const ageInYears = (dob: string, today: string) => {
-  const years = Number(today.slice(0, 4)) - Number(dob.slice(0, 4));
-  const daysPastBirthday = daysBetween(`2000${dob.slice(4)}`, `2000${today.slice(4)}`);
-  return Math.max(0, years + daysPastBirthday / 366);
-};
 
 const checkAllergies = (
   {item, contents}: Exposure,

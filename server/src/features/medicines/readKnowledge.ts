@@ -1,5 +1,6 @@
 import {safetyKnowledgeSchema} from '../../../../contract/schemas/safetyKnowledge';
 import {listIn, numberIn, readCatalogueFile} from './readCatalogueFile';
+import {readLimits} from './readLimits';
 
 const subjectsIn = (cell?: string) =>
   listIn(cell).map(subject => {
@@ -21,36 +22,8 @@ const readWords = () => {
   return byKind;
 };
 
-/** By ingredient, with the rule for the highest dose first. */
-const readIntervals = () => {
-  const byIngredient: Record<string, object[]> = {};
-  for (const {ingredient = '', ...row} of readCatalogueFile('intervals').sort(
-    (a, b) => Number(b.fromDose ?? 0) - Number(a.fromDose ?? 0),
-  )) {
-    (byIngredient[ingredient] ??= []).push({
-      route: row.route,
-      fromDose: numberIn(row.fromDose),
-      leastDays: numberIn(row.leastDays),
-      loadingDays: numberIn(row.loadingDays),
-    });
-  }
-  return byIngredient;
-};
-
 const byIngredient = (file: string) =>
   new Map(readCatalogueFile(file).map(row => [row.ingredient, row]));
-
-const readLimits = () => {
-  const intervals = readIntervals();
-  const rows = byIngredient('dose-limits');
-  return (name = '') => ({
-    maxDaily: numberIn(rows.get(name)?.maxDaily),
-    maxOngoing: numberIn(rows.get(name)?.maxOngoing),
-    maxDose: numberIn(rows.get(name)?.maxDose),
-    childMaxDailyPerKg: numberIn(rows.get(name)?.childMaxDailyPerKg),
-    intervals: intervals[name],
-  });
-};
 
 const readIngredients = () => {
   const limitsOf = readLimits();
