@@ -6,14 +6,14 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';
 import {createPhoneDevice} from './src/shared/native/createPhoneDevice';
-import {SlipEasel} from './src/shared/native/SlipEasel';
+import {SlipRenderer} from './src/shared/native/SlipRenderer';
 
 const device = createPhoneDevice(API_URL);
 
 const PhoneApp = () => (
   <>
     <App device={device} />
-    <SlipEasel />
+    <SlipRenderer />
   </>
 );
 

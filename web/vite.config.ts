@@ -12,7 +12,7 @@ const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url))
 // Each takes all that it imports. Split by use alone, a first screen waits for some fifty files.
 const FIRST_DOWNLOADS = [
   {name: 'start', tags: ['$initial' as const]},
-  {name: 'visitor', test: /(WaysIn|SignIn|TokenLink)Screen/},
+  {name: 'visitor', test: /(Start|SignIn|TokenLink)Screen/},
   {name: 'queue', test: /(Queue|Waitlist)Screen/},
 ];
 

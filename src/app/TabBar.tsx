@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../shared/theme/colors';
 import {sizes, space, widths} from '../shared/theme/metrics';
-import {Mark} from '../widgets/identity/Mark';
+import {LogoMark} from '../widgets/brand/LogoMark';
 import type {TabEntry} from './screenEntry';
 import {TabButton} from './TabButton';
 
@@ -38,7 +38,7 @@ export const TabBar = memo(({tabs, activeIndex, isRail = false, onSelect}: TabBa
   return (
     <View style={[styles.rail, {paddingTop: top, paddingBottom: bottom, paddingLeft: left}]}>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.railContent}>
-        <Mark size={44} style={styles.mark} />
+        <LogoMark size={44} style={styles.mark} />
         <View role="tablist">{items}</View>
       </ScrollView>
     </View>

@@ -4,7 +4,7 @@ import {createFormats} from '../../src/features/localisation/createFormats';
 import {english} from '../../src/features/localisation/en/english';
 import {hindi} from '../../src/features/localisation/hi/hindi';
 import {translator} from '../../src/features/localisation/translator';
-import {readTypedDate, shapeTypedDate} from '../../src/shared/ui/fields/typedDate';
+import {parseTypedDate, maskTypedDate} from '../../src/shared/ui/fields/typedDate';
 
 const formats = createFormats(translator.getFixedT('en'), 'en');
 
@@ -43,10 +43,10 @@ test.each([
 test.each(['03041990', '3/4/1990', '3.4.1990', '1990-04-03', '०३०४१९९०'])(
   '%s is read as 3 April 1990',
   typed => {
-    expect(readTypedDate(shapeTypedDate(typed))).toBe('1990-04-03');
+    expect(parseTypedDate(maskTypedDate(typed))).toBe('1990-04-03');
   },
 );
 
 test.each(['31021990', '3/4/90', ''])('"%s" is not taken for a date', typed => {
-  expect(readTypedDate(shapeTypedDate(typed))).toBeUndefined();
+  expect(parseTypedDate(maskTypedDate(typed))).toBeUndefined();
 });

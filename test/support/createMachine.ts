@@ -3,7 +3,7 @@ import axios from 'axios';
 import {enqueue} from '../../src/features/outbox/outboxActions';
 import {selectWrites} from '../../src/features/outbox/outboxSlice';
 import {createAppStore} from '../../src/app/store/createAppStore';
-import {createLoneTab} from '../../src/shared/device/createLoneTab';
+import {createSingleTab} from '../../src/shared/device/createSingleTab';
 import {createListeners} from '../../src/shared/device/subscriptions';
 import {createStandInParts} from './createStandInParts';
 
@@ -16,7 +16,7 @@ const never = () => new Promise(() => {});
  */
 export const createMachine = server => {
   const {controls, parts} = createStandInParts();
-  const locks = createLoneTab();
+  const locks = createSingleTab();
   const broadcasts = createListeners();
   const tabs = new Set();
 

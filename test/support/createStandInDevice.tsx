@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {RefreshControl, TextInput, View} from 'react-native';
 
 import type {DatePickerProps} from '../../src/shared/device/controls';
-import {createLoneTab} from '../../src/shared/device/createLoneTab';
+import {createSingleTab} from '../../src/shared/device/createSingleTab';
 import type {Device} from '../../src/shared/device/device';
 import type {DocumentSurfaceProps} from '../../src/shared/device/documents';
 import {createStandInParts} from './createStandInParts';
@@ -22,7 +22,7 @@ export const createStandInDevice = (overrides: Partial<Device> = {}) => {
   const device: Device = {
     serverUrl: 'http://localhost',
     languages: ['en'],
-    tabs: createLoneTab(),
+    tabs: createSingleTab(),
     DatePicker,
     RefreshControl,
     DropZone: View,

@@ -3,7 +3,7 @@ import type {ScreenEntry} from '../screenEntry';
 export const signInScreens: ScreenEntry[] = [
   {
     name: 'Start',
-    load: () => import('../../screens/auth/WaysInScreen').then(m => m.WaysInScreen),
+    load: () => import('../../screens/auth/StartScreen').then(m => m.StartScreen),
     path: 'start',
     titleKey: 'common:appName',
     audience: ['signedOut'],

@@ -11,10 +11,10 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
-import {EditableRow} from '../../widgets/accounts/EditableRow';
 import {SignInDetailsCard} from '../../widgets/accounts/SignInDetailsCard';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
+import {EditableRow} from '../../widgets/forms/EditableRow';
 import {LanguagePicker} from '../../widgets/language/LanguagePicker';
 
 export const AccountScreen = () => {

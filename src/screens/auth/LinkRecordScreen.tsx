@@ -4,24 +4,24 @@ import {useTranslation} from 'react-i18next';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {MemberSwitcherSheet} from '../../widgets/accounts/MemberSwitcherSheet';
-import {LinkFields} from '../../widgets/signIn/LinkFields';
+import {LinkRecordFields} from '../../widgets/signIn/LinkRecordFields';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
-import {useLinkForm} from '../../widgets/signIn/useLinkForm';
+import {useLinkRecordForm} from '../../widgets/signIn/useLinkRecordForm';
 
 export const LinkRecordScreen = () => {
   const {t} = useTranslation('accounts');
   const {memberships} = useSession();
   const {signOut} = useSessionControl();
   const [isSwitching, setIsSwitching] = useState(false);
-  const form = useLinkForm();
+  const form = useLinkRecordForm();
   return (
     <SignInFrame
       title={t('link.title')}
       text={t('link.text')}
       form={form}
       submitLabel={t('link.open')}
-      wayOut={{label: t('signOut'), onPress: signOut}}>
-      <LinkFields form={form} />
+      backAction={{label: t('signOut'), onPress: signOut}}>
+      <LinkRecordFields form={form} />
       {memberships.length > 0 && (
         <Button variant="link" label={t('switcher.title')} onPress={() => setIsSwitching(true)} />
       )}

@@ -13,7 +13,7 @@ export const LockScreen = ({navigation}: RouteProps<'Lock'>) => {
     <PasswordStep
       title={t('lock.title')}
       text={t('lock.text', {name: locked?.displayName, place: locked?.placeName})}
-      wayOut={{label: t('signOut'), onPress: signOut}}>
+      backAction={{label: t('signOut'), onPress: signOut}}>
       <Button
         variant="link"
         label={t('start.phone')}

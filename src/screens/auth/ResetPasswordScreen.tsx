@@ -9,12 +9,12 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {NewPasswordField} from '../../widgets/signIn/NewPasswordField';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
-import {useTakeOver} from '../../widgets/signIn/useTakeOver';
+import {useReplaceSession} from '../../widgets/signIn/useReplaceSession';
 
 export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPassword'>) => {
   const {t} = useTranslation('accounts');
   const token = route.params?.token ?? '';
-  const takeOver = useTakeOver();
+  const takeOver = useReplaceSession();
   const reset = useRequest(signInApi.endpoints.resetPassword);
   const form = useAppForm({
     schema: resetPasswordInput.pick({password: true}),

@@ -1,3 +1,3 @@
-import {CentreInbox} from '../../widgets/centres/CentreInbox';
+import {CentreInbox} from '../../widgets/inbox/CentreInbox';
 
 export const DoneScreen = () => <CentreInbox view="done" />;

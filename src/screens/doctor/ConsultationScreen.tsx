@@ -4,19 +4,19 @@ import {useTranslation} from 'react-i18next';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
 import {usePatient} from '../../features/api/patients/usePatient';
-import {type PatientPast, usePatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
+import {type PatientPast, usePatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {useVisit} from '../../features/api/visits/useVisits';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {ConsultationPanes} from '../../widgets/consultation/ConsultationPanes';
+import {FinishedVisit} from '../../widgets/consultation/FinishedVisit';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
-import {ConsultationPanes} from '../../widgets/visits/ConsultationPanes';
-import {FinishedVisit} from '../../widgets/visits/FinishedVisit';
 
 type OpenedVisitProps = {patient: Patient; visit: Visit; past: PatientPast};
 
@@ -70,7 +70,7 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
   return <OpenedVisit patient={patient} visit={visit} past={past} />;
 };
 
-// The key gives each visit a fresh tree, so that nothing of one patient shows under the next.
+// The key gives each visit a fresh tree, so that no state carries over to the next patient.
 export const ConsultationScreen = ({route: {params}}: RouteProps<'Consultation'>) => (
   <Consultation key={`${params.visitId} ${params.patientId}`} {...params} />
 );

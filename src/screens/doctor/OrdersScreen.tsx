@@ -13,8 +13,8 @@ import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
@@ -38,7 +38,7 @@ export const OrdersScreen = () => {
       <View style={styles.panes}>
         {hasTwoPanes && (
           <View style={styles.results}>
-            <FormFrame>
+            <KeyboardScrollView>
               <UnseenResults
                 whenNone={
                   <EmptyState
@@ -48,7 +48,7 @@ export const OrdersScreen = () => {
                   />
                 }
               />
-            </FormFrame>
+            </KeyboardScrollView>
           </View>
         )}
         <DataList

@@ -13,7 +13,7 @@ import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {HomeTop} from '../../shared/ui/screen/HomeTop';
+import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
@@ -22,14 +22,14 @@ import {AwaySheet} from '../../widgets/queue/AwaySheet';
 import {ClosedEntries} from '../../widgets/queue/ClosedEntries';
 import {CurrentPatientCard} from '../../widgets/queue/CurrentPatientCard';
 import {EntryRow} from '../../widgets/queue/EntryRow';
-import {LineAnnouncer} from '../../widgets/queue/LineAnnouncer';
+import {QueueAnnouncer} from '../../widgets/queue/QueueAnnouncer';
 import {useEntryMenu} from '../../widgets/queue/useEntryMenu';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
 import {UnfinishedVisits} from '../../widgets/visits/UnfinishedVisits';
 
-type OwnLineProps = {source: ReturnType<typeof useQueueSource>; line?: Line};
+type OwnQueueProps = {source: ReturnType<typeof useQueueSource>; line?: Line};
 
-const OwnLine = memo(({source, line}: OwnLineProps) => {
+const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   const {t} = useTranslation(['queue', 'common']);
   const navigation = useAppNavigation();
   const {isWide} = useLayout();
@@ -46,7 +46,7 @@ const OwnLine = memo(({source, line}: OwnLineProps) => {
 
   const header = (
     <View style={styles.header}>
-      <HomeTop
+      <HomeHeader
         title={t('common:tabs.queue')}
         subtitle={isKnown ? t('waitingCount', {count: waiting.length}) : undefined}
         actions={
@@ -67,7 +67,7 @@ const OwnLine = memo(({source, line}: OwnLineProps) => {
           </>
         }>
         {(isKnown || current) && <CurrentPatientCard current={current} />}
-      </HomeTop>
+      </HomeHeader>
       {doctor && <AwayNotice doctorId={doctor.id} style={!isWide && styles.gutter} />}
       <UnfinishedVisits exceptVisitIds={shownVisitIds} />
     </View>
@@ -91,7 +91,7 @@ const OwnLine = memo(({source, line}: OwnLineProps) => {
         header={header}
         footer={line && <ClosedEntries line={line} />}
       />
-      {line && <LineAnnouncer line={line} />}
+      {line && <QueueAnnouncer line={line} />}
       {menu}
       {isSettingAway && doctor && (
         <AwaySheet doctor={doctor} onClose={() => setIsSettingAway(false)} />
@@ -100,14 +100,14 @@ const OwnLine = memo(({source, line}: OwnLineProps) => {
   );
 });
 
-// Opening a patient moves every row. Deferred, that waits until the consultation has been drawn.
+// Opening a patient moves every row, which is deferred until the consultation has rendered.
 export const QueueScreen = () => {
   const source = useQueueSource();
   const line = useAppSelector(selectOwnLine);
   const latest = useMemo(() => ({source, line}), [source, line]);
   const deferred = useDeferredValue(latest);
-  // The first rows must not wait, least of all behind the long lists that load after a start.
-  return <OwnLine {...(deferred.source.data ? deferred : latest)} />;
+  // The first rows are not deferred, or the large lists that load at start would delay them.
+  return <OwnQueue {...(deferred.source.data ? deferred : latest)} />;
 };
 
 const styles = StyleSheet.create({

@@ -14,11 +14,11 @@ import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
-import {EditableRow} from '../../widgets/accounts/EditableRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
 import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
 import {PharmacySheet} from '../../widgets/centres/PharmacySheet';
+import {EditableRow} from '../../widgets/forms/EditableRow';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {usePharmacy} from '../../widgets/prescribing/usePharmacy';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {linkPath, useDisplayQuery} from '../../features/api/waitingRoom/waitingRoomApi';
 import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
+import {linkPath, useDisplayQuery} from '../../features/api/waitingRoom/waitingRoomApi';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {RouteProps} from '../../features/navigation/routes';
@@ -11,11 +11,11 @@ import {space} from '../../shared/theme/metrics';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {GradientFill} from '../../shared/ui/GradientFill';
 import {Text} from '../../shared/ui/Text';
-import {DisplayColumn} from '../../widgets/wait/DisplayColumn';
-import {LinkUnavailable} from '../../widgets/wait/LinkUnavailable';
+import {DisplayColumn} from '../../widgets/waitingRoom/DisplayColumn';
+import {LinkUnavailable} from '../../widgets/waitingRoom/LinkUnavailable';
 
-const SMALLEST_TEXT = 14;
-const MOST_ABREAST = 4;
+const MIN_FONT_SIZE = 14;
+const MAX_COLUMNS = 4;
 
 export const DisplayScreen = ({route: {params}}: RouteProps<'Display'>) => {
   const {t} = useTranslation('wait');
@@ -28,8 +28,8 @@ export const DisplayScreen = ({route: {params}}: RouteProps<'Display'>) => {
     return <LinkUnavailable source={source} />;
   }
   const {clinicName, doctors, utcOffsetMin} = source.data;
-  const rowCount = Math.ceil(doctors.length / MOST_ABREAST);
-  const unit = Math.max(SMALLEST_TEXT, Math.min(width / 56, height / (8 + 20 * rowCount)));
+  const rowCount = Math.ceil(doctors.length / MAX_COLUMNS);
+  const unit = Math.max(MIN_FONT_SIZE, Math.min(width / 56, height / (8 + 20 * rowCount)));
   const heading = {fontSize: 1.5 * unit};
   const isLive = !source.isOffline && !source.problem;
 

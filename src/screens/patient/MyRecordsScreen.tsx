@@ -8,7 +8,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {HistoryList} from '../../widgets/records/HistoryList';
-import {ResultsList} from '../../widgets/reports/ResultsList';
+import {ResultsList} from '../../widgets/records/ResultsList';
 
 const KINDS = ['prescriptions', 'reports'] as const;
 

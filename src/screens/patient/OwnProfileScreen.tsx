@@ -4,12 +4,12 @@ import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
-import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
+import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
 import {LanguagePicker} from '../../widgets/language/LanguagePicker';
 import {EnableBannersNotice} from '../../widgets/notices/EnableBannersNotice';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
-import {OwnRecordCards} from '../../widgets/wait/OwnRecordCards';
+import {OwnRecordCards} from '../../widgets/patients/OwnRecordCards';
 
 export const OwnProfileScreen = () => {
   const {t} = useTranslation();

@@ -1,19 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {linkPath, useTokenPageQuery} from '../../features/api/waitingRoom/waitingRoomApi';
 import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
+import {linkPath, useTokenPageQuery} from '../../features/api/waitingRoom/waitingRoomApi';
 import type {RouteProps} from '../../features/navigation/routes';
 import {space} from '../../shared/theme/metrics';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
-import {HomeTop} from '../../shared/ui/screen/HomeTop';
+import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
-import {Wordmark} from '../../widgets/identity/Wordmark';
+import {Wordmark} from '../../widgets/brand/Wordmark';
 import {LanguagePicker} from '../../widgets/language/LanguagePicker';
-import {LinkUnavailable} from '../../widgets/wait/LinkUnavailable';
-import {PlaceCard} from '../../widgets/wait/PlaceCard';
-import {TokenCard} from '../../widgets/wait/TokenCard';
+import {LinkUnavailable} from '../../widgets/waitingRoom/LinkUnavailable';
+import {PositionCard} from '../../widgets/waitingRoom/PositionCard';
+import {TokenCard} from '../../widgets/waitingRoom/TokenCard';
 
 export const TokenLinkScreen = ({route: {params}}: RouteProps<'TokenLink'>) => {
   const {t} = useTranslation('wait');
@@ -25,11 +25,11 @@ export const TokenLinkScreen = ({route: {params}}: RouteProps<'TokenLink'>) => {
   }
   return (
     <ScrollScreen isUnderStatusBar>
-      <HomeTop title={page.clinicName}>
+      <HomeHeader title={page.clinicName}>
         <TokenCard page={page} />
-      </HomeTop>
+      </HomeHeader>
       <StaleBanner source={source} />
-      {page.status === 'waiting' && <PlaceCard page={page} />}
+      {page.status === 'waiting' && <PositionCard page={page} />}
       <View style={styles.foot}>
         <Text tone="secondary" isCentred>
           {t(`linkHelp.${page.status}`)}

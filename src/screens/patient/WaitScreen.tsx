@@ -12,16 +12,16 @@ import {useMember} from '../../features/session/useSession';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {HomeTop} from '../../shared/ui/screen/HomeTop';
+import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {Text} from '../../shared/ui/Text';
 import {MemberSwitcherSheet} from '../../widgets/accounts/MemberSwitcherSheet';
 import {OwnFollowUps} from '../../widgets/followUps/OwnFollowUps';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
-import {DoctorQueueRow} from '../../widgets/wait/DoctorQueueRow';
-import {OwnPlace} from '../../widgets/wait/OwnPlace';
-import {TokenCard} from '../../widgets/wait/TokenCard';
+import {DoctorQueueRow} from '../../widgets/waitingRoom/DoctorQueueRow';
+import {OwnPositionCard} from '../../widgets/waitingRoom/OwnPositionCard';
+import {TokenCard} from '../../widgets/waitingRoom/TokenCard';
 
 export const WaitScreen = () => {
   const {t} = useTranslation('wait');
@@ -46,7 +46,7 @@ export const WaitScreen = () => {
 
   const header = (
     <>
-      <HomeTop
+      <HomeHeader
         title={member?.displayName ?? ''}
         subtitle={member?.placeName}
         actions={
@@ -71,14 +71,14 @@ export const WaitScreen = () => {
             {lobby && <Text tone="inverse">{t(lobby.remoteJoin ? 'joinHelp' : 'deskHelp')}</Text>}
           </GlassCard>
         )}
-      </HomeTop>
+      </HomeHeader>
       {pages
         .filter(page => page.status === 'waiting')
         .flatMap(page => [
           pages.length > 1 && (
             <SectionHeading key={page.doctorId} title={page.doctor.displayName} />
           ),
-          <OwnPlace key={page.id} page={page} />,
+          <OwnPositionCard key={page.id} page={page} />,
         ])}
       <OwnFollowUps patientId={patientId} />
     </>

@@ -37,7 +37,7 @@ import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
 import {PatientPanes} from '../../widgets/records/PatientPanes';
-import {VitalsSheet} from '../../widgets/visits/VitalsSheet';
+import {VitalsSheet} from '../../widgets/vitals/VitalsSheet';
 
 type Task = 'menu' | 'edit' | 'vitals' | 'followUp' | 'access' | 'export';
 
@@ -56,7 +56,7 @@ const StartVisitButton = ({patient}: {patient: Patient}) => {
   );
 
   const consult = async () => {
-    // Someone who is waiting is called in, or their token would outlast the visit.
+    // A waiting patient's entry is opened, or it would stay in the queue after the visit.
     if (entry && (!open || open.id === entry.visitId)) {
       return openEntry(entry);
     }

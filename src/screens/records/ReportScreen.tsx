@@ -33,7 +33,7 @@ export const ReportScreen = ({route: {params}}: RouteProps<'Report'>) => {
 
   return (
     <Screen width="full" title={report.title} actions={<WithdrawButton report={report} />}>
-      <View style={[styles.panes, hasTwoPanes && styles.abreast]}>
+      <View style={[styles.panes, hasTwoPanes && styles.row]}>
         <ScrollView
           style={hasTwoPanes ? styles.beside : styles.above}
           contentContainerStyle={styles.summary}>
@@ -58,7 +58,7 @@ export const ReportScreen = ({route: {params}}: RouteProps<'Report'>) => {
 
 const styles = StyleSheet.create({
   panes: {flex: 1, gap: space.gutter},
-  abreast: {flexDirection: 'row', gap: space.md},
+  row: {flexDirection: 'row', gap: space.md},
   above: {flexGrow: 0, maxHeight: '38%'},
   beside: {flexGrow: 0, width: SUMMARY_WIDTH},
   summary: {gap: space.gutter},

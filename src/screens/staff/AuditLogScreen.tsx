@@ -12,7 +12,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {AuditFilterBar, type ChosenFilters} from '../../widgets/audit/AuditFilterBar';
 import {AuditRow} from '../../widgets/audit/AuditRow';
-import {foldRepeats} from '../../widgets/audit/foldRepeats';
+import {collapseRepeats} from '../../widgets/audit/collapseRepeats';
 
 export const AuditLogScreen = () => {
   const {t} = useTranslation('audit');
@@ -23,7 +23,7 @@ export const AuditLogScreen = () => {
   const source = usePagedSource<AuditLogEntry>(
     useAuditLogInfiniteQuery({patientId: patient?.id, memberId: member?.id, ...dates}),
   );
-  const items = useMemo(() => source.items && foldRepeats(source.items), [source.items]);
+  const items = useMemo(() => source.items && collapseRepeats(source.items), [source.items]);
   const empty =
     patient || member || dates
       ? {

@@ -21,7 +21,7 @@ import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {EditSheet} from '../../widgets/forms/EditSheet';
-import {LinkSheet} from '../../widgets/tokenLink/LinkSheet';
+import {QrLinkSheet} from '../../widgets/tokenLink/QrLinkSheet';
 
 export const DisplayLinksScreen = () => {
   const {t} = useTranslation('wait', {keyPrefix: 'displayLinks'});
@@ -83,7 +83,7 @@ export const DisplayLinksScreen = () => {
         onClose={() => setIsAdding(false)}
       />
       {shown && !isAdding && (
-        <LinkSheet
+        <QrLinkSheet
           title={shown.name}
           link={shown.url}
           help={t('help')}

@@ -32,14 +32,14 @@ export const WaitlistScreen = () => {
   const source = useQueueSource();
   const getStarted = useGetStartedAction();
   const lines = useAppSelector(selectLines);
-  const {scroller, onScroll, reach} = useScroller();
+  const {scroller, onScroll, renderDepth} = useScroller();
   const [isDragging, setIsDragging] = useState(false);
   const refreshControl = useRefreshControl(source.refresh, !isDragging);
 
-  // On a phone each column stands under those before it.
-  const reachOf = (column: number) => {
+  // On a phone the columns are stacked.
+  const renderDepthOf = (column: number) => {
     const above = isWide ? [] : lines.slice(0, column).flatMap(({waiting}) => waiting);
-    return Math.max(reach - above.length * ENTRY_ROW_HEIGHT, 0);
+    return Math.max(renderDepth - above.length * ENTRY_ROW_HEIGHT, 0);
   };
 
   return (
@@ -74,8 +74,8 @@ export const WaitlistScreen = () => {
                     key={line.doctorId}
                     line={line}
                     scroller={scroller}
-                    reach={reachOf(index)}
-                    onHoldChange={setIsDragging}
+                    renderDepth={renderDepthOf(index)}
+                    onDragChange={setIsDragging}
                     style={isWide && styles.column}
                   />
                 ))}

@@ -16,7 +16,7 @@ export const createPdfOpener = (addresses: Record<string, string>) => {
 
   return (bytes: Uint8Array, password?: string) =>
     getDocument({
-      // pdf.js takes the buffer away from its caller.
+      // pdf.js detaches the buffer that it is given.
       data: bytes.slice(),
       password,
       BinaryDataFactory: BundledFiles,

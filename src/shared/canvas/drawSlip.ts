@@ -11,13 +11,18 @@ const LINE_SPACING = 1.35;
 
 type Line = {text: string; font: string; height: number};
 
-const wrap = (pen: CanvasRenderingContext2D, text: string, size: number, weight = 400): Line[] => {
+const wrap = (
+  context: CanvasRenderingContext2D,
+  text: string,
+  size: number,
+  weight = 400,
+): Line[] => {
   const font = `${weight} ${size}px system-ui, sans-serif`;
-  pen.font = font;
+  context.font = font;
   const lines: string[] = [];
   for (const word of text.split(/\s+/).filter(Boolean)) {
     const joined = `${lines[lines.length - 1]} ${word}`;
-    if (lines.length > 0 && pen.measureText(joined).width <= TEXT_WIDTH) {
+    if (lines.length > 0 && context.measureText(joined).width <= TEXT_WIDTH) {
       lines[lines.length - 1] = joined;
     } else {
       lines.push(word);
@@ -28,35 +33,35 @@ const wrap = (pen: CanvasRenderingContext2D, text: string, size: number, weight 
 
 export const drawSlip = async (slip: Slip) => {
   const canvas = document.createElement('canvas');
-  const pen = canvas.getContext('2d');
-  if (!pen) {
+  const context = canvas.getContext('2d');
+  if (!context) {
     throw new Error('The slip could not be drawn');
   }
   const rows = [
-    ...wrap(pen, slip.title, 38, 700),
-    ...wrap(pen, slip.subtitle, 30),
-    {text: '', font: pen.font, height: MARGIN},
-    ...wrap(pen, slip.figureLabel, 30),
-    ...wrap(pen, slip.figure, 130, 700),
+    ...wrap(context, slip.title, 38, 700),
+    ...wrap(context, slip.subtitle, 30),
+    {text: '', font: context.font, height: MARGIN},
+    ...wrap(context, slip.figureLabel, 30),
+    ...wrap(context, slip.figure, 130, 700),
     await toCanvas(slip.link, {width: CODE_SIZE}),
-    ...slip.notes.flatMap(note => wrap(pen, note, 26)),
+    ...slip.notes.flatMap(note => wrap(context, note, 26)),
   ];
 
   canvas.width = WIDTH;
   canvas.height = rows.reduce((total, row) => total + row.height, 2 * MARGIN);
-  pen.fillStyle = 'white';
-  pen.fillRect(0, 0, canvas.width, canvas.height);
-  pen.fillStyle = 'black';
-  pen.textAlign = 'center';
-  pen.textBaseline = 'middle';
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillStyle = 'black';
+  context.textAlign = 'center';
+  context.textBaseline = 'middle';
 
   let top = MARGIN;
   for (const row of rows) {
     if ('text' in row) {
-      pen.font = row.font;
-      pen.fillText(row.text, WIDTH / 2, top + row.height / 2, TEXT_WIDTH);
+      context.font = row.font;
+      context.fillText(row.text, WIDTH / 2, top + row.height / 2, TEXT_WIDTH);
     } else {
-      pen.drawImage(row, Math.round((WIDTH - row.width) / 2), Math.round(top));
+      context.drawImage(row, Math.round((WIDTH - row.width) / 2), Math.round(top));
     }
     top += row.height;
   }

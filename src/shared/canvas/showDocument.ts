@@ -20,7 +20,7 @@ const showImage = async (column: HTMLElement, {bytes, mimeType, label}: Document
 };
 
 /**
- * Fills a scrolling element with a PDF or an image, and returns the way to empty it.
+ * Fills a scrolling element with a PDF or an image, and returns a function that empties it.
  * This folder runs in a browser and in the phone's WebView, never in React Native itself.
  */
 export const showDocument = (

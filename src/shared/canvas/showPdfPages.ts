@@ -7,7 +7,7 @@ const REDRAW_DELAY_MS = 150;
 /** Pixels for each point of a page's width. Two or more keep a pinched page sharp. */
 const MIN_DENSITY = 2;
 
-const createSheet = (page: PDFPageProxy) => {
+const createPageView = (page: PDFPageProxy) => {
   const {width, height} = page.getViewport({scale: 1});
   const element = document.createElement('div');
   element.style.cssText = `aspect-ratio: ${width} / ${height}; background: ${colors.surface}`;
@@ -50,20 +50,20 @@ export const showPdfPages = async (
   const pages = await Promise.all(
     Array.from({length: pdf.numPages}, (_, index) => pdf.getPage(index + 1)),
   );
-  const sheets = pages.map(createSheet);
-  column.append(...sheets.map(sheet => sheet.element));
-  await sheets[0]?.draw();
+  const pageViews = pages.map(createPageView);
+  column.append(...pageViews.map(view => view.element));
+  await pageViews[0]?.draw();
   if (signal.aborted) {
     return;
   }
 
   const nearElements = new Set<Element>();
   const redraw = () =>
-    sheets.forEach(sheet =>
-      nearElements.has(sheet.element) ? sheet.draw().catch(onFailure) : sheet.clear(),
+    pageViews.forEach(view =>
+      nearElements.has(view.element) ? view.draw().catch(onFailure) : view.clear(),
     );
 
-  const nearness = new IntersectionObserver(
+  const visibilityObserver = new IntersectionObserver(
     entries => {
       entries.forEach(({target, isIntersecting}) =>
         isIntersecting ? nearElements.add(target) : nearElements.delete(target),
@@ -72,18 +72,18 @@ export const showPdfPages = async (
     },
     {root: scroller, rootMargin: '100%'},
   );
-  sheets.forEach(sheet => nearness.observe(sheet.element));
+  pageViews.forEach(view => visibilityObserver.observe(view.element));
 
   let redrawTimer: number | undefined;
-  const resizing = new ResizeObserver(() => {
+  const resizeObserver = new ResizeObserver(() => {
     window.clearTimeout(redrawTimer);
     redrawTimer = window.setTimeout(redraw, REDRAW_DELAY_MS);
   });
-  resizing.observe(column);
+  resizeObserver.observe(column);
 
   signal.addEventListener('abort', () => {
-    nearness.disconnect();
-    resizing.disconnect();
+    visibilityObserver.disconnect();
+    resizeObserver.disconnect();
     window.clearTimeout(redrawTimer);
   });
 };

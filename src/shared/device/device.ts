@@ -9,9 +9,9 @@ import type {Notifications} from './notifications';
 import type {SecureStore, Storage} from './storage';
 import type {Signal, Unsubscribe} from './subscriptions';
 
-/** Coordination between a browser's tabs. A phone runs one copy, so it never hears a message. */
+/** Coordination between a browser's tabs. A phone runs one copy, so it never receives a message. */
 export type Tabs = {
-  /** Runs the task once no other holder of this name, here or in another tab, is running. */
+  /** Runs the task once no other task with this name, here or in another tab, is running. */
   withLock: <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;
   /** Reaches every other tab, never this one. The message must be plain data. */
   broadcast: (message: unknown) => void;
@@ -24,7 +24,7 @@ export type Device = {
   serverUrl: string;
   /** Replaces the network underneath axios. */
   httpAdapter?: AxiosAdapter;
-  /** BCP 47 tags, most wanted first. */
+  /** BCP 47 tags, in order of preference. */
   languages: readonly string[];
   secureStore: SecureStore;
   storage: Storage;

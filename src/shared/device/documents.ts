@@ -1,6 +1,6 @@
 export type DocumentStatus = 'loading' | 'shown' | 'needsPassword' | 'wrongPassword' | 'unreadable';
 
-/** The bare pages of a PDF or an image. `DocumentViewer` adds the controls around them. */
+/** Only the pages of a PDF or an image. `DocumentViewer` adds the controls around them. */
 export type DocumentSurfaceProps = {
   bytes: Uint8Array;
   mimeType: string;

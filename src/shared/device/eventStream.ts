@@ -9,7 +9,7 @@ export type EventStreamOptions = {
   onOpen: () => void;
   onMessage: (message: StreamMessage) => void;
   onHeartbeat: () => void;
-  /** Called once, last. `status` is the HTTP status of a refusal, or null for a cut or an end. */
+  /** Called once, last. `status` is the HTTP status of a refusal, or null if the stream ended or broke. */
   onClose: (status: number | null) => void;
 };
 

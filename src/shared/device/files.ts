@@ -2,7 +2,7 @@ export type FileContent = {name: string; mimeType: string; bytes: Uint8Array};
 
 export type PickedFile = {
   name: string;
-  /** What the device believes; the server judges by content. */
+  /** As the device reports it. The server checks the content. */
   mimeType: string;
   size: number;
   appendTo: (form: FormData, field: string) => void;
@@ -81,7 +81,7 @@ export type Slip = {
 
 export type OutputResult = 'done' | 'cancelled';
 
-/** Ways for a document to leave the app. Call them straight from a press, as browsers require. */
+/** Sharing, saving and printing. Call them directly from a press, as browsers require. */
 export type Output = {
   share: (content: FileContent) => Promise<OutputResult>;
   save: (content: FileContent) => Promise<OutputResult>;

@@ -16,11 +16,11 @@ export const createListeners = <Value>() => {
       };
     },
     emit: (value: Value) => [...listeners].forEach(listener => listener(value)),
-    isHeard: () => listeners.size > 0,
+    hasListeners: () => listeners.size > 0,
   };
 };
 
-/** Listeners hear only real changes. */
+/** Listeners are called only when the value changes. */
 export const createSignal = <Value>(initial: Value) => {
   const {subscribe, emit} = createListeners<Value>();
   let current = initial;

@@ -14,7 +14,7 @@ type DocumentWebViewProps = {
   onReport: (report: PageReport) => void;
 };
 
-/** The bundled page that draws documents. It has no way to reach the network or the phone's files. */
+/** The bundled page that draws documents. It cannot access the network or the phone's files. */
 export const DocumentWebView = ({onReady, onReport}: DocumentWebViewProps) => {
   const webView = useRef<WebView>(null);
 

@@ -8,7 +8,7 @@ import {fromPickerDate, toPickerDate} from '../device/pickerDates';
 import {colors} from '../theme/colors';
 
 /** iOS confirms the date that it was given if the user moves nothing, so that date must be allowed. */
-const firstShown = (value?: string, min?: string, max?: string) => {
+const initialDate = (value?: string, min?: string, max?: string) => {
   const wanted = value || fromPickerDate(new Date());
   if (min && wanted < min) {
     return min;
@@ -26,7 +26,7 @@ export const PhoneDatePicker = ({
   onCancel,
 }: DatePickerProps) => {
   const {t, i18n} = useTranslation(['device', 'common']);
-  const shown = firstShown(value, min, max);
+  const shown = initialDate(value, min, max);
   const date = useMemo(() => toPickerDate(shown), [shown]);
   const last = toPickerDate(max);
 

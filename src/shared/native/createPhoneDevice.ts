@@ -2,14 +2,14 @@ import NetInfo from '@react-native-community/netinfo';
 import {AppState, Linking} from 'react-native';
 import {getLocales} from 'react-native-localize';
 
-import {createLoneTab} from '../device/createLoneTab';
+import {createSingleTab} from '../device/createSingleTab';
 import type {Device} from '../device/device';
 import {createSignal} from '../device/subscriptions';
 import {createPhoneFiles} from './createPhoneFiles';
 import {createPhoneNotifications} from './createPhoneNotifications';
 import {createPhoneOutput} from './createPhoneOutput';
 import {createPhoneStorage} from './createPhoneStorage';
-import {createScratchFolder} from './createScratchFolder';
+import {createTempFolder} from './createTempFolder';
 import {keychainStore} from './keychainStore';
 import {openPhoneEventStream} from './openPhoneEventStream';
 import {PhoneDatePicker} from './PhoneDatePicker';
@@ -19,7 +19,7 @@ import {PhoneRefreshControl} from './PhoneRefreshControl';
 
 const watchConnection = (serverUrl: string) => {
   const isOnline = createSignal(true);
-  // Left alone, netinfo asks a Google address.
+  // By default, netinfo polls a Google address.
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/healthz`,
     reachabilityTest: async response => response.ok,
@@ -41,19 +41,19 @@ const watchForeground = () => {
 export const createPhoneDevice = (apiUrl: string): Device => {
   const serverUrl = apiUrl.replace(/\/+$/, '');
   const storage = createPhoneStorage();
-  const scratch = createScratchFolder();
+  const tempFolder = createTempFolder();
 
   return {
     serverUrl,
     languages: getLocales().map(locale => locale.languageTag),
     secureStore: keychainStore,
     storage,
-    tabs: createLoneTab(),
+    tabs: createSingleTab(),
     isOnline: watchConnection(serverUrl),
     isForeground: watchForeground(),
     openEventStream: options => openPhoneEventStream(serverUrl, options),
-    files: createPhoneFiles(scratch),
-    output: createPhoneOutput(serverUrl, scratch),
+    files: createPhoneFiles(tempFolder),
+    output: createPhoneOutput(serverUrl, tempFolder),
     notifications: createPhoneNotifications(storage),
     placeCall: phone => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
     DatePicker: PhoneDatePicker,

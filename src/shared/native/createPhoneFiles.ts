@@ -8,8 +8,8 @@ import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 
 import {FILE_KINDS} from '../device/files';
 import type {FileKind, Files, PickedFile, PickResult} from '../device/files';
-import {toFileUri} from './createScratchFolder';
-import type {ScratchFolder} from './createScratchFolder';
+import {toFileUri} from './createTempFolder';
+import type {TempFolder} from './createTempFolder';
 import {isPickerCancelled} from './isPickerCancelled';
 
 const APPLE_TYPES: Record<FileKind, string[]> = {
@@ -32,12 +32,16 @@ const PHOTO_OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
-const explainFailure = (error: unknown): PickResult => ({
+const toFailedPick = (error: unknown): PickResult => ({
   status: isPickerCancelled(error) ? 'cancelled' : 'unavailable',
 });
 
-export const createPhoneFiles = (scratch: ScratchFolder): Files => {
-  const describe = async (path: string, name: string, mimeType: string): Promise<PickedFile> => ({
+export const createPhoneFiles = (tempFolder: TempFolder): Files => {
+  const toPickedFile = async (
+    path: string,
+    name: string,
+    mimeType: string,
+  ): Promise<PickedFile> => ({
     name,
     mimeType,
     size: Number((await BlobUtil.fs.stat(path)).size),
@@ -45,15 +49,15 @@ export const createPhoneFiles = (scratch: ScratchFolder): Files => {
     appendTo: (form, field) =>
       form.append(field, {uri: toFileUri(path), name, type: mimeType} as unknown as Blob),
     readBytes: async () => toByteArray(await BlobUtil.fs.readFile(path, 'base64')),
-    release: () => scratch.remove(path),
+    release: () => tempFolder.remove(path),
   });
 
-  const adopt = async (uri: string, name: string, mimeType: string): Promise<PickResult> => ({
+  const importFile = async (uri: string, name: string, mimeType: string): Promise<PickResult> => ({
     status: 'picked',
-    file: await describe(await scratch.moveIn(uri, name), name, mimeType),
+    file: await toPickedFile(await tempFolder.moveIn(uri, name), name, mimeType),
   });
 
-  const adoptPhoto = async ({
+  const importPhoto = async ({
     didCancel,
     errorCode,
     assets,
@@ -67,8 +71,8 @@ export const createPhoneFiles = (scratch: ScratchFolder): Files => {
     }
     // The picker reports the original's type, though all but PNG have become JPEG.
     return photo.type === 'image/png'
-      ? adopt(photo.uri, 'photo.png', 'image/png')
-      : adopt(photo.uri, 'photo.jpg', 'image/jpeg');
+      ? importFile(photo.uri, 'photo.png', 'image/png')
+      : importFile(photo.uri, 'photo.jpg', 'image/jpeg');
   };
 
   const takePhoto = async (): Promise<PickResult> => {
@@ -77,7 +81,7 @@ export const createPhoneFiles = (scratch: ScratchFolder): Files => {
     if (access !== RESULTS.GRANTED) {
       return {status: access === RESULTS.UNAVAILABLE ? 'unavailable' : 'denied'};
     }
-    return adoptPhoto(await launchCamera(PHOTO_OPTIONS));
+    return importPhoto(await launchCamera(PHOTO_OPTIONS));
   };
 
   const pickFile = async (kinds: readonly FileKind[]): Promise<PickResult> => {
@@ -88,24 +92,24 @@ export const createPhoneFiles = (scratch: ScratchFolder): Files => {
     });
     const name = picked.name ?? 'document';
     const mimeType = picked.type ?? 'application/octet-stream';
-    // iOS hands over a copy; Android lends the original for a while.
+    // iOS returns a copy; Android grants temporary access to the original.
     if (Platform.OS === 'ios') {
-      return adopt(picked.uri, name, mimeType);
+      return importFile(picked.uri, name, mimeType);
     }
     const [copy] = await keepLocalCopy({
       files: [{uri: picked.uri, fileName: 'picked'}],
       destination: 'cachesDirectory',
     });
     return copy.status === 'success'
-      ? adopt(copy.localUri, name, mimeType)
+      ? importFile(copy.localUri, name, mimeType)
       : {status: 'unavailable'};
   };
 
   return {
-    takePhoto: () => takePhoto().catch(explainFailure),
-    pickPhoto: () => launchImageLibrary(PHOTO_OPTIONS).then(adoptPhoto).catch(explainFailure),
-    pickFile: kinds => pickFile(kinds).catch(explainFailure),
+    takePhoto: () => takePhoto().catch(toFailedPick),
+    pickPhoto: () => launchImageLibrary(PHOTO_OPTIONS).then(importPhoto).catch(toFailedPick),
+    pickFile: kinds => pickFile(kinds).catch(toFailedPick),
     fromBytes: async content =>
-      describe(await scratch.write(content), content.name, content.mimeType),
+      toPickedFile(await tempFolder.write(content), content.name, content.mimeType),
   };
 };

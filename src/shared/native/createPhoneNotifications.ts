@@ -20,7 +20,7 @@ export const createPhoneNotifications = (storage: Storage): Notifications => {
     const tap = Object.fromEntries(
       Object.entries(data).map(([key, value]) => [key, String(value)]),
     );
-    waitingTap = taps.isHeard() ? undefined : tap;
+    waitingTap = taps.hasListeners() ? undefined : tap;
     taps.emit(tap);
   };
 

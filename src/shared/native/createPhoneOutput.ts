@@ -5,14 +5,14 @@ import Share from 'react-native-share';
 
 import {DownloadError} from '../device/files';
 import type {Download, FileContent, Output, OutputResult} from '../device/files';
-import {toFileUri} from './createScratchFolder';
-import type {ScratchFolder} from './createScratchFolder';
+import {toFileUri} from './createTempFolder';
+import type {TempFolder} from './createTempFolder';
 import {isPickerCancelled} from './isPickerCancelled';
 import {requestSlipPicture} from './slipRequests';
 
-export const createPhoneOutput = (serverUrl: string, scratch: ScratchFolder): Output => {
+export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Output => {
   const share = async (content: FileContent): Promise<OutputResult> => {
-    const path = await scratch.write(content);
+    const path = await tempFolder.write(content);
     const {success} = await Share.open({
       url: toFileUri(path),
       type: content.mimeType,
@@ -20,7 +20,7 @@ export const createPhoneOutput = (serverUrl: string, scratch: ScratchFolder): Ou
     });
     // Android answers as soon as an app is chosen, before that app has read the file.
     if (Platform.OS === 'ios') {
-      await scratch.remove(path);
+      await tempFolder.remove(path);
     }
     return success ? 'done' : 'cancelled';
   };
@@ -66,8 +66,8 @@ export const createPhoneOutput = (serverUrl: string, scratch: ScratchFolder): Ou
   return {
     share,
     save: async content => {
-      const path = await scratch.write(content);
-      return saveAs(path, content).finally(() => scratch.remove(path));
+      const path = await tempFolder.write(content);
+      return saveAs(path, content).finally(() => tempFolder.remove(path));
     },
     printPdf: print,
     printPicture: print,
@@ -79,14 +79,14 @@ export const createPhoneOutput = (serverUrl: string, scratch: ScratchFolder): Ou
       });
     },
     download: async download => {
-      const path = await scratch.reserve(download.name);
+      const path = await tempFolder.reserve(download.name);
       try {
         await fetchTo(path, download);
         return await saveAs(path, download);
       } catch (error) {
         throw error instanceof DownloadError ? error : new DownloadError(null, error);
       } finally {
-        await scratch.remove(path);
+        await tempFolder.remove(path);
       }
     },
   };

@@ -34,10 +34,10 @@ const toRows = ([key, value]: [string, string]) => {
 
 export const createPhoneStorage = (): Storage => {
   const database = createAsyncStorage('turnwell');
-  const turns = new Mutex();
+  const mutex = new Mutex();
 
-  const inTurn = <Result>(task: () => Promise<Result>) =>
-    turns.runExclusive(task).catch(error => {
+  const runExclusive = <Result>(task: () => Promise<Result>) =>
+    mutex.runExclusive(task).catch(error => {
       throw new StorageError(
         /disk is full|SQLITE_FULL|no space/i.test(String(error)) ? 'full' : 'damaged',
         error,
@@ -77,12 +77,12 @@ export const createPhoneStorage = (): Storage => {
 
   return {
     keys: prefix =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const rowKeys = await database.getAllKeys();
         return rowKeys.filter(key => key.startsWith(prefix) && !key.includes(PART_MARK)).sort();
       }),
     getMany: keys =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const firstRows = await readRows(keys);
         return Promise.all(
           keys.map((key, index) => {
@@ -92,7 +92,7 @@ export const createPhoneStorage = (): Storage => {
         );
       }),
     setMany: entries =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const rows: Record<string, string> = Object.fromEntries(
           Object.entries(entries).flatMap(toRows),
         );
@@ -100,6 +100,6 @@ export const createPhoneStorage = (): Storage => {
         (await listParts(Object.keys(entries))).forEach(key => (rows[key] ??= ''));
         await database.setMany(rows);
       }),
-    removeMany: keys => inTurn(async () => removeRows([...keys, ...(await listParts(keys))])),
+    removeMany: keys => runExclusive(async () => removeRows([...keys, ...(await listParts(keys))])),
   };
 };

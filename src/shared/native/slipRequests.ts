@@ -12,7 +12,7 @@ export const slipRequest = createSignal<SlipRequest | null>(null);
 
 let lastId = 0;
 
-/** `SlipEasel` answers with the slip as a PNG. */
+/** `SlipRenderer` answers with the slip as a PNG. */
 export const requestSlipPicture = (slip: Slip) =>
   new Promise<Uint8Array>((resolve, reject) =>
     slipRequest.set({id: ++lastId, slip, resolve, reject}),

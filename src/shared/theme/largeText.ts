@@ -2,7 +2,7 @@ import {PixelRatio} from 'react-native';
 
 const LARGE_FROM = 1.4;
 
-/** Headers, tabs and other fixed parts grow only this far, which leaves the room to the content. */
+/** The largest font scale for headers, tabs and other parts that do not scroll. */
 export const FIXED_PART_SCALE = 1.3;
 
 /** Whether the phone's text is so large that things side by side have to stack. */

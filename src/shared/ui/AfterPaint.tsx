@@ -1,6 +1,6 @@
 import {type ReactNode, useEffect, useState} from 'react';
 
-/** Draws its children a frame late, so that a heavy screen first shows what the user came for. */
+/** Renders its children one frame later, so that the rest of a heavy screen appears first. */
 export const AfterPaint = ({children}: {children: ReactNode}) => {
   const [isDue, setIsDue] = useState(false);
 

@@ -3,24 +3,24 @@ import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 
 import {Text} from './Text';
 
-/** iOS has no live regions, so text in one has to be spoken by hand there. */
-export const useSpokenOnIos = (text: string) =>
+/** iOS has no live regions, so their text is announced explicitly. */
+export const useAnnounceOnIos = (text: string) =>
   useEffect(() => {
     if (Platform.OS === 'ios' && text) {
       AccessibilityInfo.announceForAccessibility(text);
     }
   }, [text]);
 
-/** Unseen text that a screen reader speaks whenever it changes. */
+/** Hidden text that a screen reader speaks whenever it changes. */
 export const Announcer = ({text}: {text: string}) => {
-  useSpokenOnIos(text);
+  useAnnounceOnIos(text);
   return (
-    <Text aria-live="polite" style={styles.unseen}>
+    <Text aria-live="polite" style={styles.hidden}>
       {text}
     </Text>
   );
 };
 
 const styles = StyleSheet.create({
-  unseen: {position: 'absolute', width: 1, height: 1, overflow: 'hidden'},
+  hidden: {position: 'absolute', width: 1, height: 1, overflow: 'hidden'},
 });

@@ -24,7 +24,7 @@ type BarChartProps = {
   tallestCaption: string;
 };
 
-/** Bars from zero. The tallest stands out, and its value gives the scale. */
+/** Bars start at zero. The tallest is highlighted and labelled with its value. */
 export const BarChart = ({title, bars, color, format, tallestCaption}: BarChartProps) => {
   const barsPerTick = Math.floor(bars.length / TICK_COUNT);
   const most = Math.max(...bars.map(bar => bar.value ?? 0));

@@ -13,12 +13,12 @@ import {useIsSlow} from './useIsSlow';
 import {useLockedPress} from './useLockedPress';
 
 const VARIANTS = {
-  gradient: {ground: colors.accent, tone: 'inverse'},
-  grey: {ground: colors.track, tone: 'ink'},
-  tint: {ground: colors.accent15, tone: 'accent'},
-  danger: {ground: colors.danger, tone: 'inverse'},
-  white: {ground: colors.surface, tone: 'accent'},
-  link: {ground: colors.clear, tone: 'accent'},
+  gradient: {background: colors.accent, tone: 'inverse'},
+  grey: {background: colors.track, tone: 'ink'},
+  tint: {background: colors.accent15, tone: 'accent'},
+  danger: {background: colors.danger, tone: 'inverse'},
+  white: {background: colors.surface, tone: 'accent'},
+  link: {background: colors.clear, tone: 'accent'},
 } as const;
 
 type ButtonProps = {
@@ -48,7 +48,7 @@ export const Button = ({
   const {handlePress, isRunning} = useLockedPress(onPress);
   const isPending = isBusy || isRunning;
   const isSlow = useIsSlow(isPending);
-  const {ground, tone} = VARIANTS[variant];
+  const {background, tone} = VARIANTS[variant];
 
   return (
     <Tappable
@@ -59,7 +59,7 @@ export const Button = ({
       style={[
         styles.button,
         (isCompact || variant === 'link') && styles.compact,
-        {backgroundColor: ground},
+        {backgroundColor: background},
         (isDisabled || isSlow) && styles.dimmed,
         style,
       ]}>

@@ -6,7 +6,7 @@ import {space} from '../theme/metrics';
 
 type ButtonRowProps = {children: ReactNode; style?: StyleProp<ViewStyle>};
 
-/** Buttons that share the width. The way out goes first. */
+/** Buttons of equal width. Put Cancel or Back first. */
 export const ButtonRow = ({children, style}: ButtonRowProps) => (
   <View style={[hasLargeText() ? styles.stack : styles.row, style]}>
     {Children.map(

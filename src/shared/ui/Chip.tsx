@@ -11,7 +11,7 @@ import {Text} from './Text';
 type ChipProps = {
   label: string;
   onPress: () => void;
-  /** Leave out for a chip that acts; give it for a chip that is one of a choice. */
+  /** Makes the chip a radio button. Omit it for a plain button. */
   isSelected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   tone?: Tone;

@@ -5,7 +5,7 @@ import {FIXED_PART_SCALE} from '../theme/largeText';
 import {radii} from '../theme/metrics';
 import {Text} from './Text';
 
-const HIGHEST_SHOWN = 99;
+const MAX_COUNT = 99;
 
 type CountBadgeProps = {count: number; style?: StyleProp<ViewStyle>};
 
@@ -17,7 +17,7 @@ export const CountBadge = ({count, style}: CountBadgeProps) =>
         tone="inverse"
         maxFontSizeMultiplier={FIXED_PART_SCALE}
         style={styles.count}>
-        {count > HIGHEST_SHOWN ? `${HIGHEST_SHOWN}+` : count}
+        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
     </View>
   );

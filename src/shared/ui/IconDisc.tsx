@@ -7,7 +7,7 @@ import {Icon} from './Icon';
 
 type IconDiscProps = {icon: LucideIcon; tone?: Tone; size?: number};
 
-/** Stands where a badge would, for a thing that has no name. */
+/** An icon in a tinted circle, the size of an `InitialsBadge`. */
 export const IconDisc = ({icon, tone = 'accent', size = sizes.control}: IconDiscProps) => (
   <View style={[styles.disc, {width: size, height: size, backgroundColor: tones[tone].wash}]}>
     <Icon icon={icon} size={size / 2} color={tones[tone].text} />

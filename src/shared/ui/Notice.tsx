@@ -54,7 +54,7 @@ export const Notice = ({
       style={[styles.notice, {backgroundColor: tones[tone].wash}, style]}>
       <Icon icon={icon} color={tones[tone].text} />
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           {!!title && (
             <Text variant="label" tone={textTone}>
               {title}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingRight: 2,
     borderRadius: radii.control,
   },
-  // The action drops under the words when it would squeeze them.
+  // The action wraps under the text when there is no room beside it.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: space.gutter,
   },
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2, paddingHorizontal: 10},
+  textBlock: {flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2, paddingHorizontal: 10},
   action: {maxWidth: '100%', marginVertical: -space.sm, paddingHorizontal: 10},
 });

@@ -15,7 +15,7 @@ type TappableProps = Omit<PressableProps, 'style'> & {
   ref?: Ref<View>;
 };
 
-/** The base of everything that can be pressed: a button by default, dimmed while held. */
+/** The base of everything that can be pressed: a button by default, dimmed while pressed. */
 export const Tappable = ({role = 'button', style, ...rest}: TappableProps) => (
   <Pressable {...rest} role={role} style={({pressed}) => [style, pressed && styles.pressed]} />
 );

@@ -12,11 +12,14 @@ type TextProps = NativeTextProps & {
 };
 
 // Headlines are large already: doubled, they would break every word in two.
-const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = {headline: 1.5, display: 1.4};
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  headline: 1.5,
+  display: 1.4,
+};
 
 export const Text = ({variant = 'body', tone = 'ink', isCentred, style, ...rest}: TextProps) => (
   <NativeText
-    maxFontSizeMultiplier={MOST_GROWTH[variant]}
+    maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
     {...rest}
     style={[variantStyles[variant], toneStyles[tone], isCentred && styles.centred, style]}
   />

@@ -34,7 +34,7 @@ export const TickBox = ({
     <View style={[styles.box, isChecked && styles.checked]}>
       {isChecked && <Icon icon={Check} size={16} strokeWidth={3} color={colors.inverse} />}
     </View>
-    <View style={styles.words}>
+    <View style={styles.textBlock}>
       <Text>{label}</Text>
       {!!detail && (
         <Text variant="small" tone="secondary">
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     borderColor: colors.icon,
   },
   checked: {borderColor: colors.accent, backgroundColor: colors.accent},
-  words: {flexShrink: 1, gap: 2},
+  textBlock: {flexShrink: 1, gap: 2},
   disabled: {opacity: DIMMED_OPACITY},
 });

@@ -8,7 +8,7 @@ export type ShownProblem = {code?: string; message?: string; values?: Record<str
 const readMessage = (message: string): ShownProblem =>
   message.includes(' ') ? {message} : readProblem(message);
 
-/** Words a refusal or a schema's error code. A finished sentence is passed through. */
+/** Translates a server or validation error. A sentence is returned unchanged. */
 export const useProblemText = () => {
   const {t} = useTranslation();
 

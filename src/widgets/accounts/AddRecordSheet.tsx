@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import {FormSheet} from '../forms/FormSheet';
-import {LinkFields} from '../signIn/LinkFields';
-import {useLinkForm} from '../signIn/useLinkForm';
+import {LinkRecordFields} from '../signIn/LinkRecordFields';
+import {useLinkRecordForm} from '../signIn/useLinkRecordForm';
 
 type AddRecordSheetProps = {onClose: () => void};
 
 export const AddRecordSheet = ({onClose}: AddRecordSheetProps) => {
   const {t} = useTranslation('accounts');
-  const form = useLinkForm(onClose);
+  const form = useLinkRecordForm(onClose);
   return (
     <FormSheet
       title={t('switcher.add')}
@@ -16,7 +16,7 @@ export const AddRecordSheet = ({onClose}: AddRecordSheetProps) => {
       form={form}
       submitLabel={t('link.open')}
       onClose={onClose}>
-      <LinkFields form={form} />
+      <LinkRecordFields form={form} />
     </FormSheet>
   );
 };

@@ -23,13 +23,13 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
   const toaster = useToaster();
   const {member: current, memberships} = useSession();
   const {startSession} = useSessionControl();
-  const askToSwitch = useRequest(accountApi.endpoints.switchMember);
-  const [guarded, setGuarded] = useState<Member>();
+  const switchMember = useRequest(accountApi.endpoints.switchMember);
+  const [needingPassword, setNeedingPassword] = useState<Member>();
   const [chosenId, setChosenId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
 
   const switchTo = async (memberId: string, password?: string) => {
-    const session = await askToSwitch({memberId, password});
+    const session = await switchMember({memberId, password});
     onClose();
     await startSession(session);
   };
@@ -38,7 +38,7 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
     if (member.id === current?.id) {
       onClose();
     } else if (needsPasswordToSwitch(current?.role, member.role)) {
-      setGuarded(member);
+      setNeedingPassword(member);
     } else if (!chosenId) {
       setChosenId(member.id);
       await switchTo(member.id).catch(toaster.problem);
@@ -49,11 +49,11 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
   if (isAdding) {
     return <AddRecordSheet onClose={onClose} />;
   }
-  if (guarded) {
+  if (needingPassword) {
     return (
       <ConfirmPasswordSheet
-        title={t('switcher.open', {place: guarded.placeName})}
-        onSave={password => switchTo(guarded.id, password)}
+        title={t('switcher.open', {place: needingPassword.placeName})}
+        onSave={password => switchTo(needingPassword.id, password)}
         onClose={onClose}
       />
     );

@@ -26,7 +26,7 @@ import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {InviteRow} from './InviteRow';
 import {InviteSheet} from './InviteSheet';
 
-/** Who can open this record in the patient's app, and the desk's ways to let someone in. */
+/** Who can open this record in the patient's app, with buttons to grant access. */
 export const PatientAccessCard = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation(['accounts', 'admin']);
   const formats = useFormats();

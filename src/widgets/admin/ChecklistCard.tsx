@@ -42,7 +42,7 @@ const SCREENS = {
 
 type ChecklistCardProps = {clinic: Clinic; progress: ClinicProgress};
 
-/** A new clinic's first steps. It goes once they are done, or when an admin hides it. */
+/** A new clinic's first steps. Hidden once they are done, or by an admin. */
 export const ChecklistCard = ({
   clinic,
   progress: {checklist, isChecklistHidden},

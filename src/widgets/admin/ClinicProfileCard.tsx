@@ -5,7 +5,7 @@ import {clinicProfileFields} from '../../../contract/schemas/clinicSettings';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
-import {EditableRow} from '../accounts/EditableRow';
+import {EditableRow} from '../forms/EditableRow';
 import {RegionRow} from './RegionRow';
 import {useChangeClinic} from './useChangeClinic';
 

@@ -12,7 +12,7 @@ import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 
-/** The way to every screen that needs the admin flag. */
+/** Links to every screen that needs the admin flag. */
 export const ManageCard = () => {
   const {t} = useTranslation(['admin', 'common']);
   const {navigate} = useAppNavigation();

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
-import {type Region, nameCountry, nameTimezone} from './regions';
+import {type Region, countryName, timezoneName} from './regions';
 import {RegionSheet} from './RegionSheet';
 
 type RegionRowProps = {region: Region; onChange: (region: Region) => void};
@@ -14,7 +14,7 @@ export const RegionRow = ({region, onChange}: RegionRowProps) => {
     <>
       <SettingsRow
         label={t('region.title')}
-        value={`${nameCountry(region.country)} · ${nameTimezone(region.timezone)}`}
+        value={`${countryName(region.country)} · ${timezoneName(region.timezone)}`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <RegionSheet onSelect={onChange} onClose={() => setIsOpen(false)} />}

@@ -12,16 +12,16 @@ import {type Region, listRegions} from './regions';
 
 type RegionSheetProps = {onSelect: (region: Region) => void; onClose: () => void};
 
-const BUILT_IN = {isLoading: false, isOffline: false, refresh: () => {}};
+const LOADED = {isLoading: false, isOffline: false, refresh: () => {}};
 
 export const RegionSheet = ({onSelect, onClose}: RegionSheetProps) => {
   const {t} = useTranslation('admin');
   const [regions] = useState(listRegions);
   const [query, setQuery] = useState('');
-  const wanted = query.trim().toLowerCase();
-  const isNamed = ({title}: {title: string}) => Number(title.toLowerCase().startsWith(wanted));
+  const search = query.trim().toLowerCase();
+  const isNamed = ({title}: {title: string}) => Number(title.toLowerCase().startsWith(search));
   const items = regions
-    .filter(({title, subtitle}) => `${title} ${subtitle}`.toLowerCase().includes(wanted))
+    .filter(({title, subtitle}) => `${title} ${subtitle}`.toLowerCase().includes(search))
     .sort((a, b) => isNamed(b) - isNamed(a));
   return (
     <Sheet title={t('region.title')} subtitle={t('region.text')} hasList onClose={onClose}>
@@ -34,7 +34,7 @@ export const RegionSheet = ({onSelect, onClose}: RegionSheetProps) => {
       />
       <DataList
         canRefresh={false}
-        source={{...BUILT_IN, items}}
+        source={{...LOADED, items}}
         keyOf={({country, timezone}) => country + timezone}
         empty={{icon: Globe, text: t('region.none')}}
         renderRow={({title, subtitle, ...region}) => (

@@ -15,9 +15,9 @@ export const readDeviceRegion = (): Region => {
   return zone && country ? {country, timezone: zone.aliasOf ?? zone.name} : HOME_REGION;
 };
 
-export const nameCountry = (country: string) => getCountry(country)?.name ?? country;
+export const countryName = (country: string) => getCountry(country)?.name ?? country;
 
-export const nameTimezone = (timezone: string) => timezone.replaceAll('_', ' ');
+export const timezoneName = (timezone: string) => timezone.replaceAll('_', ' ');
 
 /** Each country once for each of its zones, so that one choice settles both. */
 export const listRegions = () =>
@@ -28,6 +28,6 @@ export const listRegions = () =>
         country: id,
         timezone: zone.name,
         title: name,
-        subtitle: `${nameTimezone(zone.name)} (UTC${zone.utcOffsetStr})`,
+        subtitle: `${timezoneName(zone.name)} (UTC${zone.utcOffsetStr})`,
       })),
     );

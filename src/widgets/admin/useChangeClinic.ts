@@ -3,7 +3,7 @@ import {changeClinic} from '../../features/api/clinic/clinicWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 
-/** `save` is for a sheet that shows its own refusal; `apply` is for a single tap. */
+/** `save` rejects on failure, for a form. `apply` shows a toast instead. */
 export const useChangeClinic = () => {
   const send = useSend();
   const toaster = useToaster();

@@ -5,7 +5,7 @@ import {useClinic} from '../../features/api/clinic/useClinic';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 
-/** Leads a new clinic's admin from an empty queue to the checklist, until its first step is done. */
+/** An empty queue's link to the checklist, for a new clinic's admin, until its first step is done. */
 export const useGetStartedAction = () => {
   const {t} = useTranslation('admin');
   const {navigate} = useAppNavigation();

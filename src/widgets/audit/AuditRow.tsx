@@ -8,11 +8,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
-import type {FoldedEntry} from './foldRepeats';
+import type {CollapsedEntry} from './collapseRepeats';
 import {useAuditWording} from './useAuditWording';
 
-const CHANGE = {icon: PenLine, tone: 'accent'} as const;
-const MARKS = [
+const DEFAULT_ICON = {icon: PenLine, tone: 'accent'} as const;
+const ICONS = [
   {verbs: /\.refused/, icon: ShieldX, tone: 'danger'},
   {
     verbs: /\.(held|warningConfirmed|allergyFlagged|withdrawn)/,
@@ -23,9 +23,9 @@ const MARKS = [
   {verbs: /\.(viewed|previewed|opened|seen)/, icon: Eye, tone: 'neutral'},
 ] as const;
 
-export const AuditRow = memo(({entry}: {entry: FoldedEntry}) => {
+export const AuditRow = memo(({entry}: {entry: CollapsedEntry}) => {
   const {what, who, detail, time} = useAuditWording(entry);
-  const {icon, tone} = MARKS.find(({verbs}) => verbs.test(entry.action)) ?? CHANGE;
+  const {icon, tone} = ICONS.find(({verbs}) => verbs.test(entry.action)) ?? DEFAULT_ICON;
   const {patient, count} = entry;
 
   return (

@@ -23,7 +23,7 @@ type DocumentViewerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Shows a PDF, JPEG or PNG in all the room that it is given, and scrolls by itself. */
+/** Shows a PDF, JPEG or PNG in its own scroll view, which fills its parent. */
 export const DocumentViewer = ({style, ...source}: DocumentViewerProps) => {
   const {t} = useTranslation('device');
   const {DocumentSurface} = useDevice();

@@ -7,7 +7,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {useFollowUpActions} from './useFollowUpActions';
 
-/** For the end of a visit: offers to complete the follow-ups that it has answered. */
+/** For the end of a visit: offers to complete the follow-ups that were due. */
 export const useOfferDueFollowUps = (patientId: string, visitId?: string) => {
   const {t} = useTranslation('followUps');
   const {date} = useFormats();

@@ -46,6 +46,6 @@ const OpenEditSheet = <Value,>({
   );
 };
 
-/** Edits one value. It starts afresh from `initialText` each time that it opens. */
+/** Edits one value. It resets to `initialText` each time that it opens. */
 export const EditSheet = <Value,>({isOpen = true, ...sheet}: EditSheetProps<Value>) =>
   isOpen && <OpenEditSheet {...sheet} />;

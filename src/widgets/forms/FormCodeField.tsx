@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {CODE_DIGIT_COUNT} from '../../../contract/schemas/signIn';
 import {space} from '../../shared/theme/metrics';
-import {CodeCircles} from '../../shared/ui/fields/CodeCircles';
+import {CodeInput} from '../../shared/ui/fields/CodeInput';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {type BoundField, useField} from './useField';
 
@@ -16,7 +16,7 @@ export const FormCodeField = <Values extends FieldValues, Output>({
   const {value, onChange, error} = useField(form, name);
   return (
     <View style={styles.field}>
-      <CodeCircles
+      <CodeInput
         label={label}
         length={CODE_DIGIT_COUNT}
         value={String(value ?? '')}

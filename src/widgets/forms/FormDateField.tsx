@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useDevice} from '../../shared/device/useDevice';
 import {TextField} from '../../shared/ui/fields/TextField';
-import {readTypedDate, shapeTypedDate, showDate} from '../../shared/ui/fields/typedDate';
+import {parseTypedDate, maskTypedDate, toDayFirst} from '../../shared/ui/fields/typedDate';
 import {IconButton} from '../../shared/ui/IconButton';
 import {type BoundInputProps, useField} from './useField';
 
@@ -24,11 +24,11 @@ export const FormDateField = <Values extends FieldValues, Output>({
   const {DatePicker} = useDevice();
   const {value, onChange, inputProps} = useField(form, name);
   const [isPicking, setIsPicking] = useState(false);
-  const shown = showDate(String(value ?? ''));
+  const shown = toDayFirst(String(value ?? ''));
 
   const handleType = (typed: string) => {
-    const text = shapeTypedDate(typed);
-    onChange(readTypedDate(text) ?? text);
+    const text = maskTypedDate(typed);
+    onChange(parseTypedDate(text) ?? text);
   };
 
   const handlePick = (date: string) => {
@@ -56,7 +56,7 @@ export const FormDateField = <Values extends FieldValues, Output>({
       <DatePicker
         isOpen={isPicking}
         title={rest.label}
-        value={readTypedDate(shown)}
+        value={parseTypedDate(shown)}
         min={min}
         max={max}
         onPick={handlePick}

@@ -16,7 +16,7 @@ import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
-import {usePickList} from './usePickList';
+import {usePickSpreadsheet} from './usePickSpreadsheet';
 
 type ChooseFileStepProps = {kind: ImportKind; onPick: (file: PickedFile) => void};
 
@@ -25,7 +25,7 @@ export const ChooseFileStep = ({kind, onPick}: ChooseFileStepProps) => {
   const {DropZone} = useDevice();
   const {isWide} = useLayout();
   const [isHovering, setIsHovering] = useState(false);
-  const pick = usePickList(onPick);
+  const pick = usePickSpreadsheet(onPick);
 
   return (
     <ScrollScreen title={t(`titles.${kind}`)} width="reading">

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ImportKind} from '../../../contract/schemas/imports';
-import {isTransient} from '../../features/http/apiError';
 import type {ImportDraft} from '../../features/api/imports/useImportDraft';
+import {isTransient} from '../../features/http/apiError';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {PickedFile} from '../../shared/device/files';
 import {space, widths} from '../../shared/theme/metrics';
@@ -15,7 +15,7 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {useProblemText} from '../../shared/ui/useProblemText';
-import {ChosenListCard} from './ChosenListCard';
+import {ChosenFileCard} from './ChosenFileCard';
 import {ColumnsCard} from './ColumnsCard';
 import {DateQuestion} from './DateQuestion';
 import {FailedRowsCard} from './FailedRowsCard';
@@ -72,7 +72,7 @@ export const PreviewStep = ({kind, file, draft, onStart}: PreviewStepProps) => {
       }>
       <View style={[styles.stack, isSplit && styles.split]}>
         <View style={[styles.stack, isSplit && styles.pane]}>
-          <ChosenListCard file={file} draft={draft} />
+          <ChosenFileCard file={file} draft={draft} />
           {!preview && (
             <Gutter>
               <ProblemNotice problem={problem} />

@@ -6,8 +6,8 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ImportKind} from '../../../contract/schemas/imports';
 import {useImportProgress} from '../../features/api/imports/useImportProgress';
-import {toApiError} from '../../features/http/apiError';
 import {useRecordSource} from '../../features/cache/useSource';
+import {toApiError} from '../../features/http/apiError';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';
 import {Announcer} from '../../shared/ui/Announcer';
@@ -32,7 +32,7 @@ type ResultStepProps = {
   onDone: () => void;
 };
 
-const LOOKS = {
+const ICONS = {
   running: {icon: FileUp, tone: 'accent'},
   done: {icon: CircleCheck, tone: 'success'},
   failed: {icon: TriangleAlert, tone: 'danger'},
@@ -70,7 +70,7 @@ export const ResultStep = ({kind, importId, onAnother, onRetry, onDone}: ResultS
     <ScrollScreen title={t(`titles.${kind}`)} width="reading" footer={footer}>
       <Card variant="text">
         <View style={styles.disc}>
-          <IconDisc {...LOOKS[status]} size={72} />
+          <IconDisc {...ICONS[status]} size={72} />
         </View>
         <Text variant="title" role="heading" isCentred>
           {heading}

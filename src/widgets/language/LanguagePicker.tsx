@@ -16,7 +16,7 @@ export const LanguagePicker = ({variant = 'row'}: {variant?: 'row' | 'link' | 'w
   const [sheet, setSheet] = useState<ReactNode>();
   const label = LANGUAGE_NAMES[language];
 
-  // Fetched when asked for, which keeps sheets and gestures out of sign-in's and a token link's code.
+  // Loaded on demand, to keep sheets and gestures out of the first download.
   const handleOpen = () =>
     import('./LanguageSheet').then(
       ({LanguageSheet}) => setSheet(<LanguageSheet onClose={() => setSheet(null)} />),

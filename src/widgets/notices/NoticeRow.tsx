@@ -13,7 +13,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
-import {isAlarming} from './isAlarming';
+import {isCriticalNotice} from './isCriticalNotice';
 import {useNoticeWording} from './useNoticeWording';
 import {useOpenNotice} from './useOpenNotice';
 
@@ -40,7 +40,7 @@ export const NoticeRow = ({notice}: {notice: Notice}) => {
       leading={
         <IconDisc
           icon={ICONS[NOTICE_SUBJECTS[notice.kind]]}
-          tone={isAlarming(notice) ? 'danger' : 'accent'}
+          tone={isCriticalNotice(notice) ? 'danger' : 'accent'}
         />
       }
       trailing={

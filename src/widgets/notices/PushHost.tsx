@@ -5,7 +5,7 @@ import {noticeSchema} from '../../../contract/schemas/notices';
 import {type PushMessage, usePushChannel} from '../../features/push/pushChannel';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
-import {isAlarming} from './isAlarming';
+import {isCriticalNotice} from './isCriticalNotice';
 import {useNoticeWording} from './useNoticeWording';
 import {useOpenNotice} from './useOpenNotice';
 
@@ -23,7 +23,7 @@ export const PushHost = () => {
   const handleMessage = useEffectEvent(({notice, wantsBanner}: PushMessage) => {
     if (wantsBanner) {
       const words = word(notice);
-      toaster[isAlarming(notice) ? 'error' : 'info'](words.title, {
+      toaster[isCriticalNotice(notice) ? 'error' : 'info'](words.title, {
         label: t('open'),
         onPress: () => open(notice),
       });

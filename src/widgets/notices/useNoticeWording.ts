@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Notice} from '../../../contract/schemas/notices';
 import {useFormats} from '../../features/localisation/useFormats';
 
-/** The same words serve the list and the system's banner, so they name no patient or medicine. */
+/** The text is also used for system banners, so it names no patient or medicine. */
 export const useNoticeWording = () => {
   const {t} = useTranslation('notices');
   const {weekdayDate} = useFormats();

@@ -25,7 +25,7 @@ export const DiscardButton = ({write}: {write: QueuedWrite}) => {
     const dependants = listDependants(selectWrites(store.getState()), write)
       .map(dependant => word(dependant.title))
       .filter(Boolean);
-    const isWanted = await confirm({
+    const isConfirmed = await confirm({
       title: t('discard.title'),
       text: t(write.status === 'waiting' ? 'discard.waitingText' : 'discard.text', {title}),
       confirmLabel: action,
@@ -34,7 +34,7 @@ export const DiscardButton = ({write}: {write: QueuedWrite}) => {
         <Notice tone="warning" title={t('discard.dependants')} text={dependants.join('\n')} />
       ),
     });
-    if (isWanted) {
+    if (isConfirmed) {
       await store.dispatch(discardWrite(write.key)).catch(toaster.problem);
     }
   };

@@ -14,9 +14,9 @@ import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {DiscardButton} from './DiscardButton';
 import {useWording} from './useWording';
 import {WriteActions} from './WriteActions';
-import {DiscardButton} from './DiscardButton';
 
 export const WriteCard = ({write}: {write: QueuedWrite}) => {
   const {t} = useTranslation('outbox');
@@ -35,7 +35,7 @@ export const WriteCard = ({write}: {write: QueuedWrite}) => {
     <View style={styles.card}>
       <View style={styles.row}>
         <IconDisc icon={isStuck ? CircleAlert : CloudUpload} tone={isStuck ? 'danger' : 'accent'} />
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           <Text variant="rowTitle">{word(write.title)}</Text>
           {!!queuedAt && (
             <Text variant="small" tone="secondary">
@@ -56,6 +56,6 @@ export const WriteCard = ({write}: {write: QueuedWrite}) => {
 const styles = StyleSheet.create({
   card: {gap: space.gutter, paddingHorizontal: space.gutter, paddingVertical: space.md},
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: space.gutter},
-  words: {flex: 1, gap: space.xs},
+  textBlock: {flex: 1, gap: space.xs},
   caveat: {alignSelf: 'flex-start'},
 });

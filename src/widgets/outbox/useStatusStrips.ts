@@ -17,11 +17,11 @@ import type {StatusStripProps} from './StatusStrip';
 const countNeedingAttention = (state: RootState) =>
   selectListedWrites(state).filter(needsAttention).length;
 
-// On a good connection a write waits for a blink, which is not worth a strip.
+// On a good connection writes are sent at once, and a strip would only flicker.
 const countDelayed = (state: RootState) =>
   state.outbox.isStalled || selectIsOffline(state) ? selectListedWrites(state).length : 0;
 
-const subscribeToMoves = (onMove: () => void) => rootNavigation.addListener('state', onMove);
+const subscribeToRoute = (onChange: () => void) => rootNavigation.addListener('state', onChange);
 
 const getIsOnOutbox = () =>
   rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name === 'Outbox';
@@ -38,7 +38,7 @@ export const useStatusStrips = () => {
   const storageFault = useAppSelector(state => state.health.storageFault);
   const attentionCount = useAppSelector(countNeedingAttention);
   const delayedCount = useAppSelector(countDelayed);
-  const isOnOutbox = useSyncExternalStore(subscribeToMoves, getIsOnOutbox);
+  const isOnOutbox = useSyncExternalStore(subscribeToRoute, getIsOnOutbox);
   const strips: (StatusStripProps & {name: string})[] = [];
 
   if (storageFault) {

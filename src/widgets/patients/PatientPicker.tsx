@@ -61,8 +61,8 @@ export const PatientPicker = ({
       </Gutter>
       <DataList
         source={{...source, items, loadMore: isTyping ? undefined : source.loadMore}}
-        // By place, so that a keystroke rewrites the rows and builds none.
-        keyOf={(_patient, place) => String(place)}
+        // Keyed by index, so that typing updates the rows without remounting them.
+        keyOf={(_patient, index) => String(index)}
         renderRow={patient => <PatientRow patient={patient} onPress={onPick} />}
         empty={
           text.trim()

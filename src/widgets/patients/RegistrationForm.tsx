@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
-import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {FormFooter} from '../forms/FormFooter';
 import {AllergyField} from './AllergyField';
 import {PatientFields} from './PatientFields';
@@ -20,7 +20,7 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
 
   return (
     <View style={styles.form}>
-      <FormFrame>
+      <KeyboardScrollView>
         <Card variant="form">
           <PatientFields form={form} autoFocus={autoFocus} />
         </Card>
@@ -34,7 +34,7 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
         <Card variant="form">
           <AllergyField form={form} name="allergyAnswer" />
         </Card>
-      </FormFrame>
+      </KeyboardScrollView>
       <Gutter style={styles.foot}>
         <FormFooter form={form} submitLabel={submitLabel} />
       </Gutter>

@@ -2,7 +2,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 
-/** What tells namesakes apart, in one line: age, sex and code. */
+/** Age, sex and code in one line. */
 export const usePatientFacts = () => {
   const formats = useFormats();
   const today = useToday();

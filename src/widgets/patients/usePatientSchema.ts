@@ -8,7 +8,7 @@ import {useSession} from '../../features/session/useSession';
 import type {AppForm} from '../forms/useAppForm';
 import {allergyForm} from './AllergyField';
 
-// Checked even while another field is wrong, so that one try shows every fault.
+// Checked even while another field is wrong, so that one submit shows every error.
 const at = (field: string, error: string) => ({path: [field], error, when: () => true});
 
 const formSchema = (country: string | undefined, today: string) =>

@@ -14,7 +14,7 @@ import {MinutesSince} from './EntryTimes';
 import {useNextPatient} from './useNextPatient';
 import {useOpenEntry} from './useOpenEntry';
 
-/** Who is with the doctor now, or else the way to call the next token. */
+/** The current patient, or a button to call the next token. */
 export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
   const {t} = useTranslation('queue');
   const factsOf = usePatientFacts();
@@ -25,7 +25,7 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
   if (!current) {
     return (
       <GlassCard style={styles.card}>
-        <Text variant="title" tone="inverse" style={styles.words}>
+        <Text variant="title" tone="inverse" style={styles.textBlock}>
           {t('nobodyInside')}
         </Text>
         {next && <Button variant="white" label={t('callNext')} onPress={open} />}
@@ -35,7 +35,7 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
 
   return (
     <GlassCard style={styles.card}>
-      <View style={styles.words}>
+      <View style={styles.textBlock}>
         <Text variant="label" tone="inverse">
           {!current.joiningKey && `${t('token', {token: current.token})} · `}
           {`${t('status.in_consultation')} · `}
@@ -66,7 +66,7 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.gutter},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2},
+  textBlock: {flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2},
   resume: {flexShrink: 1},
   actions: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
 });

@@ -19,7 +19,7 @@ import {AwayNotice} from './AwayNotice';
 import {AwaySheet} from './AwaySheet';
 import {ClosedEntries} from './ClosedEntries';
 import {EntryRow} from './EntryRow';
-import {LineAnnouncer} from './LineAnnouncer';
+import {QueueAnnouncer} from './QueueAnnouncer';
 import {SortableEntries} from './SortableEntries';
 import type {Dragging} from './SortableEntries';
 import {useEntryMenu} from './useEntryMenu';
@@ -42,7 +42,7 @@ export const DoctorColumn = memo(({line, style, ...dragging}: DoctorColumnProps)
   return (
     <View role="region" aria-label={name} style={[styles.column, style]}>
       <View style={styles.head}>
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           <Text role="heading" aria-level={2} variant="rowTitle">
             {name}
           </Text>
@@ -79,7 +79,7 @@ export const DoctorColumn = memo(({line, style, ...dragging}: DoctorColumnProps)
         )}
       </Card>
       <ClosedEntries line={line} />
-      <LineAnnouncer line={line} />
+      <QueueAnnouncer line={line} />
       {menu}
       {isSettingAway && doctor && (
         <AwaySheet doctor={doctor} onClose={() => setIsSettingAway(false)} />
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     padding: space.gutter,
     paddingLeft: space.lg,
   },
-  words: {flexGrow: 1, flexBasis: 120},
+  textBlock: {flexGrow: 1, flexBasis: 120},
   away: {
     marginHorizontal: space.gutter,
     marginBottom: space.gutter,

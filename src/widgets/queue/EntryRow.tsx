@@ -12,7 +12,7 @@ import {DragHandle} from '../../shared/ui/reorder/DragHandle';
 import {TimelineRow} from '../../shared/ui/rows/TimelineRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
-import {MinutesSince, PlaceInLine} from './EntryTimes';
+import {MinutesSince, QueuePosition} from './EntryTimes';
 
 export const ENTRY_ROW_HEIGHT = 76;
 
@@ -24,7 +24,7 @@ const STATUS_TONES: Record<WaitStatus, Tone> = {
   removed: 'neutral',
 };
 
-// Online, a change is sent within a blink, and the tag would only flicker.
+// Online, a change is sent at once, and the tag would only flicker.
 const UnsentTag = () => useIsOffline() && <WillSendTag />;
 
 type EntryRowProps = {
@@ -67,7 +67,7 @@ export const EntryRow = memo(
           peopleAhead === undefined || joiningKey ? (
             patient.code
           ) : (
-            <PlaceInLine peopleAhead={peopleAhead} calledAt={calledAt} />
+            <QueuePosition peopleAhead={peopleAhead} calledAt={calledAt} />
           )
         }
         onPress={() => onPress(entry)}

@@ -10,9 +10,9 @@ import {useAppSelector} from '../../features/redux/hooks';
 export const MinutesSince = ({instant}: {instant: string}) =>
   useFormats().minutes(minutesSince(instant, useNow()));
 
-type PlaceInLineProps = {peopleAhead: number; calledAt?: string | null};
+type QueuePositionProps = {peopleAhead: number; calledAt?: string | null};
 
-export const PlaceInLine = ({peopleAhead, calledAt}: PlaceInLineProps) => {
+export const QueuePosition = ({peopleAhead, calledAt}: QueuePositionProps) => {
   const {t} = useTranslation('queue');
   const formats = useFormats();
   const avgConsultMin = useAppSelector(state => state.session.clinic?.avgConsultMin ?? 0);

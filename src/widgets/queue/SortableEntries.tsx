@@ -7,7 +7,7 @@ import {ReorderList} from '../../shared/ui/reorder/ReorderList';
 import type {DragOptions} from '../../shared/ui/reorder/useRowDrag';
 import {ENTRY_ROW_HEIGHT, EntryRow} from './EntryRow';
 
-export type Dragging = Omit<DragOptions, 'onDrop'> & {reach: number};
+export type Dragging = Omit<DragOptions, 'onDrop'> & {renderDepth: number};
 
 type SortableEntriesProps = Dragging & {
   line: Line;
@@ -17,9 +17,9 @@ type SortableEntriesProps = Dragging & {
 
 export const SortableEntries = ({line, onPress, onMore, ...dragging}: SortableEntriesProps) => {
   const changeEntry = useChangeEntry();
-  const placed = line.waiting.filter(entry => !entry.joiningKey);
+  const sortable = line.waiting.filter(entry => !entry.joiningKey);
   const calledAt = line.current?.calledAt;
-  const hasHandle = placed.length > 1;
+  const hasHandle = sortable.length > 1;
 
   const renderRow = useCallback(
     (entry: ShownEntry, index: number) => (
@@ -36,7 +36,7 @@ export const SortableEntries = ({line, onPress, onMore, ...dragging}: SortableEn
   );
 
   const handleDrop = async (id: string, beforeId: string | null) => {
-    const moved = placed.find(entry => entry.id === id);
+    const moved = sortable.find(entry => entry.id === id);
     return moved && changeEntry(moved, {beforeId});
   };
 
@@ -44,7 +44,7 @@ export const SortableEntries = ({line, onPress, onMore, ...dragging}: SortableEn
     <>
       <ReorderList
         {...dragging}
-        items={placed}
+        items={sortable}
         renderRow={renderRow}
         rowHeight={ENTRY_ROW_HEIGHT}
         onDrop={handleDrop}

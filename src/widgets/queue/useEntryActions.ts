@@ -28,10 +28,10 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
   const toaster = useToaster();
   const {joiningKey} = entry;
   const waiting = line.waiting.filter(other => !other.joiningKey);
-  const place = waiting.findIndex(other => other.id === entry.id);
-  const isWaiting = place >= 0;
-  const behind = isWaiting ? waiting.length - place - 1 : 0;
-  const wayBack = moveBetween(entry.status, 'waiting');
+  const position = waiting.findIndex(other => other.id === entry.id);
+  const isWaiting = position >= 0;
+  const behind = isWaiting ? waiting.length - position - 1 : 0;
+  const moveToWaiting = moveBetween(entry.status, 'waiting');
 
   const change = (input: ChangeEntryInput) => () => changeEntry(entry, input);
   const moveBefore = (index: number) => change({beforeId: waiting[index]?.id ?? null});
@@ -52,14 +52,14 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
       run: change({arrived: true}),
     },
     {
-      label: t(wayBack === 'restore' ? 'moves.restore' : 'moves.sendBack'),
+      label: t(moveToWaiting === 'restore' ? 'moves.restore' : 'moves.sendBack'),
       icon: Undo2,
-      isOffered: !!wayBack,
+      isOffered: !!moveToWaiting,
       run: change({status: 'waiting'}),
     },
-    {label: t('moves.toFront'), icon: ArrowUpToLine, isOffered: place > 1, run: moveBefore(0)},
-    {label: t('moves.up'), icon: ArrowUp, isOffered: place > 0, run: moveBefore(place - 1)},
-    {label: t('moves.down'), icon: ArrowDown, isOffered: behind > 0, run: moveBefore(place + 2)},
+    {label: t('moves.toFront'), icon: ArrowUpToLine, isOffered: position > 1, run: moveBefore(0)},
+    {label: t('moves.up'), icon: ArrowUp, isOffered: position > 0, run: moveBefore(position - 1)},
+    {label: t('moves.down'), icon: ArrowDown, isOffered: behind > 0, run: moveBefore(position + 2)},
     {
       label: t('moves.toEnd'),
       icon: ArrowDownToLine,

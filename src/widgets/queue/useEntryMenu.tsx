@@ -13,7 +13,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {TokenSlipSheet} from '../tokenLink/TokenSlipSheet';
-import {VitalsSheet} from '../visits/VitalsSheet';
+import {VitalsSheet} from '../vitals/VitalsSheet';
 import {useEntryActions} from './useEntryActions';
 
 type Step = 'menu' | 'transfer' | 'slip' | 'vitals';
@@ -32,7 +32,7 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
   const changeEntry = useChangeEntry();
   const {staying, leaving} = useEntryActions(entry, line);
   const {name} = entry.patient;
-  const hasPlace = isActive(entry) && !entry.joiningKey;
+  const isInQueue = isActive(entry) && !entry.joiningKey;
   const otherDoctors = useAppSelector(selectLines).flatMap(({doctor, waiting}) =>
     doctor && doctor.id !== entry.doctorId
       ? {
@@ -74,11 +74,11 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
     {
       label: t('moves.transfer'),
       icon: ArrowRightLeft,
-      isOffered: hasPlace && otherDoctors.length > 0,
+      isOffered: isInQueue && otherDoctors.length > 0,
       run: () => onStep('transfer'),
     },
     {label: t('vitals'), icon: HeartPulse, isOffered: true, run: () => onStep('vitals')},
-    {label: t('slip'), icon: QrCode, isOffered: hasPlace, run: () => onStep('slip')},
+    {label: t('slip'), icon: QrCode, isOffered: isInQueue, run: () => onStep('slip')},
     ...leaving,
   ].filter(action => action.isOffered);
 

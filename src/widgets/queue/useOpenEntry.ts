@@ -22,8 +22,8 @@ const openingWrite = (
     ? checkIn({id, doctorId, patientId, patient, date, visitId})
     : changeEntry({id, name: patient.name, change: {status: 'in_consultation', visitId}});
 
-// Only the next patient's history is held ready. One who has no code yet has no history either.
-const readHistoryAhead =
+// Only the next patient's history is prefetched. A patient with no code has none yet.
+const prefetchHistory =
   ({patientId, patient}: ShownEntry): AppThunk =>
   dispatch => {
     if (patient.code !== '') {
@@ -51,7 +51,7 @@ export const useOpenEntry = () => {
     async (entry: ShownEntry) => {
       const current = selectOwnLine(store.getState())?.current;
       if (!current) {
-        store.dispatch(readHistoryAhead(entry));
+        store.dispatch(prefetchHistory(entry));
         const visit = newVisitWrite(store.getState(), entry.patientId, entry.patient.name);
         const visitId = entry.visitId ?? visit.input.id;
         const opening = openingWrite(entry, visitId);

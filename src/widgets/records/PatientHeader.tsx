@@ -18,7 +18,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {Text} from '../../shared/ui/Text';
 import {AllergySheet} from '../patients/AllergySheet';
 
-const ALLERGY_LOOKS = {
+const ALLERGY_CHIPS = {
   listed: {tone: 'danger', icon: TriangleAlert},
   noneKnown: {tone: 'neutral', icon: Check},
   notAsked: {tone: 'warning', icon: CircleQuestionMark},
@@ -43,7 +43,7 @@ const FollowUpFact = ({patientId}: {patientId: string}) => {
   return dates.length > 0 && <Fact label={t('title')} value={dates.join(' · ')} />;
 };
 
-/** What must be known before prescribing. The name and age are in the screen's title. */
+/** Allergies, weight and current medicines. The name and age are in the screen's title. */
 export const PatientHeader = memo(({patient, past, showsContact = false}: PatientHeaderProps) => {
   const {t} = useTranslation('records');
   const formats = useFormats();
@@ -61,7 +61,7 @@ export const PatientHeader = memo(({patient, past, showsContact = false}: Patien
   return (
     <Card style={styles.card}>
       <Chip
-        {...ALLERGY_LOOKS[allergies.length > 0 ? 'listed' : emptyState]}
+        {...ALLERGY_CHIPS[allergies.length > 0 ? 'listed' : emptyState]}
         isCompact
         label={t('header.allergies', {list: allergies.join(', ') || t(`header.${emptyState}`)})}
         trailingIcon={Pencil}

@@ -2,12 +2,12 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import {usePatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
+import {usePatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
-import {FormFrame} from '../../shared/ui/screen/FormFrame';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {PatientHeader} from './PatientHeader';
 import {RecordPane} from './RecordPane';
@@ -31,10 +31,10 @@ export const PatientPanes = ({patient, aside}: PatientPanesProps) => {
     <View style={styles.panes}>
       {hasTwoPanes && (
         <View style={styles.aside}>
-          <FormFrame>
+          <KeyboardScrollView>
             {header}
             {aside}
-          </FormFrame>
+          </KeyboardScrollView>
         </View>
       )}
       <View style={styles.record}>

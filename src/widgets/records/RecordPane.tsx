@@ -4,10 +4,10 @@ import type {Patient} from '../../../contract/schemas/patients';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import type {Visit} from '../../../contract/schemas/visits';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
-import {ResultsList} from '../reports/ResultsList';
 import {NotesEditor} from '../visits/NotesEditor';
 import {NotesList} from '../visits/NotesList';
 import {HistoryList} from './HistoryList';
+import {ResultsList} from './ResultsList';
 import type {RecordTab} from './useRecordTabs';
 
 type RecordPaneProps = {

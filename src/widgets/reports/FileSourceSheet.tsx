@@ -13,7 +13,7 @@ import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 
 type FileSourceSheetProps = {onPick: (file: PickedFile) => void; onClose: () => void};
 
-/** It stays open until a file is picked, so a denied camera leaves the other ways in reach. */
+/** It stays open until a file is picked, so that another source can be tried after a failure. */
 export const FileSourceSheet = ({onPick, onClose}: FileSourceSheetProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'file'});
   const {files} = useDevice();

@@ -21,7 +21,7 @@ export const ReportRow = ({
   const {t} = useTranslation('centres');
   const {navigate} = useAppNavigation();
   const when = useTimeFormats();
-  const standingTone = report.isUrgent ? 'danger' : 'accent';
+  const activeTone = report.isUrgent ? 'danger' : 'accent';
 
   return (
     <ListRow
@@ -31,7 +31,7 @@ export const ReportRow = ({
       leading={
         <IconDisc
           icon={report.fileType === 'application/pdf' ? FileText : FileImage}
-          tone={report.withdrawnAt ? 'neutral' : standingTone}
+          tone={report.withdrawnAt ? 'neutral' : activeTone}
           size={sizes.control}
         />
       }

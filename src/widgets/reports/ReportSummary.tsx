@@ -33,7 +33,7 @@ export const ReportSummary = ({report}: {report: Report}) => {
         <ReportTags report={report} />
       </ListRow>
       {!!(withdrawalReason ?? summary) && (
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           {withdrawalReason ? (
             <Notice tone="danger" title={t('withdrawal.warning')} text={withdrawalReason} />
           ) : (
@@ -47,4 +47,6 @@ export const ReportSummary = ({report}: {report: Report}) => {
   );
 };
 
-const styles = StyleSheet.create({words: {paddingHorizontal: space.lg, paddingVertical: space.md}});
+const styles = StyleSheet.create({
+  textBlock: {paddingHorizontal: space.lg, paddingVertical: space.md},
+});

@@ -11,7 +11,7 @@ import {StatusStrip} from '../outbox/StatusStrip';
 import {useStatusStrips} from '../outbox/useStatusStrips';
 import {IdleWarning} from './IdleWarning';
 
-/** Notices real input anywhere inside it, and keeps unsent work in sight above every screen. */
+/** Reports user input to the idle timer, and shows the outbox's status above every screen. */
 export const SessionFrame = ({children}: {children: ReactNode}) => {
   const {noteActivity} = useSessionControl();
   const strips = useStatusStrips();
@@ -22,7 +22,7 @@ export const SessionFrame = ({children}: {children: ReactNode}) => {
     [hasStrips, insets],
   );
 
-  // A phone raises only the first of these.
+  // A phone fires only the first of these.
   const inputHandlers = {
     onTouchStart: noteActivity,
     onPointerDown: noteActivity,

@@ -15,7 +15,7 @@ export const useSignOut = () => {
 
   return useCallback(async () => {
     const count = selectListedWrites(store.getState()).length;
-    const isWanted =
+    const isConfirmed =
       count === 0 ||
       (await confirm({
         title: t('signOut.title', {count}),
@@ -24,7 +24,7 @@ export const useSignOut = () => {
         cancelLabel: t('signOut.stay'),
         isDanger: true,
       }));
-    if (isWanted) {
+    if (isConfirmed) {
       await signOut();
     }
   }, [store, confirm, signOut, t]);

@@ -28,7 +28,7 @@ export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
       text={t('code.text', {phone})}
       form={form}
       submitLabel={t('signIn')}
-      wayOut={{label: t('code.changeNumber'), onPress: onBack}}>
+      backAction={{label: t('code.changeNumber'), onPress: onBack}}>
       <FormCodeField form={form} name="code" label={t('fields.code')} />
       <ResendLink onResend={onResend} />
       <Notice text={t('code.help')} />

@@ -19,7 +19,7 @@ import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {NewPasswordField} from './NewPasswordField';
 import {SignInFrame} from './SignInFrame';
-import {useTakeOver} from './useTakeOver';
+import {useReplaceSession} from './useReplaceSession';
 
 type InviteStepProps = {token: string; invite: InvitePreview};
 
@@ -30,7 +30,7 @@ export const InviteStep = ({
   const {t} = useTranslation('accounts');
   const navigation = useAppNavigation();
   const member = useMember();
-  const takeOver = useTakeOver();
+  const takeOver = useReplaceSession();
   const accept = useRequest(signInApi.endpoints.acceptInvite);
   const schema = hasAccount ? acceptInviteInput : acceptAsNewUserInput;
   const form = useAppForm({

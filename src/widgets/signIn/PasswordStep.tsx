@@ -16,7 +16,7 @@ import {SignInFrame} from './SignInFrame';
 type PasswordStepProps = {
   title: string;
   text?: string;
-  wayOut?: {label: string; onPress: () => unknown};
+  backAction?: {label: string; onPress: () => unknown};
   children?: ReactNode;
 };
 

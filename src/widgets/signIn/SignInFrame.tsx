@@ -10,11 +10,11 @@ import {radii, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
-import {FormFrame} from '../../shared/ui/screen/FormFrame';
+import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Text} from '../../shared/ui/Text';
+import {Wordmark} from '../brand/Wordmark';
 import {FormButtons} from '../forms/FormFooter';
 import type {FormStatus} from '../forms/useAppForm';
-import {Wordmark} from '../identity/Wordmark';
 
 type SignInFrameProps = {
   title: string;
@@ -22,7 +22,7 @@ type SignInFrameProps = {
   form?: FormStatus;
   submitLabel?: string;
   /** Replaces going back. */
-  wayOut?: {label: string; onPress: () => unknown};
+  backAction?: {label: string; onPress: () => unknown};
   children?: ReactNode;
 };
 
@@ -32,7 +32,7 @@ export const SignInFrame = ({
   text,
   form,
   submitLabel,
-  wayOut,
+  backAction,
   children,
 }: SignInFrameProps) => {
   const {t} = useTranslation(['accounts', 'common']);
@@ -40,14 +40,14 @@ export const SignInFrame = ({
   const {top, bottom} = useSafeAreaInsets();
   const {isWide} = useLayout();
   const problem = isUnreachable(form?.problem) ? t('connect') : form?.problem;
-  const back = wayOut ?? {label: t('common:actions.back'), onPress: navigation.goBack};
+  const back = backAction ?? {label: t('common:actions.back'), onPress: navigation.goBack};
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, {paddingTop: top}]}>
-      <FormFrame contentStyle={[styles.content, isWide && styles.wideContent]}>
+      <KeyboardScrollView contentStyle={[styles.content, isWide && styles.wideContent]}>
         <Wordmark height={32} style={styles.wordmark} />
         <View
           style={[styles.panel, {paddingBottom: bottom + space.md}, isWide && styles.widePanel]}>
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text role="heading" variant="headline" isCentred>
               {title}
             </Text>
@@ -67,7 +67,7 @@ export const SignInFrame = ({
             <Button variant="grey" {...back} />
           )}
         </View>
-      </FormFrame>
+      </KeyboardScrollView>
     </KeyboardAvoidingView>
   );
 };
@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.xxl,
     borderRadius: radii.card,
   },
-  words: {gap: space.gutter, paddingHorizontal: space.gutter},
+  textBlock: {gap: space.gutter, paddingHorizontal: space.gutter},
   fields: {flexGrow: 1, gap: space.sm},
 });

@@ -5,14 +5,14 @@ import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {RowFrame} from '../../shared/ui/rows/RowFrame';
 import {Text} from '../../shared/ui/Text';
-import {showMeasure, useMeasures} from './useMeasures';
+import {formatMetric, useMetrics} from './useMetrics';
 
 type FigureRowProps = {name: string; figures: Figures; onPress?: () => void};
 
 /** All six figures for one doctor, day or hour. */
 export const FigureRow = ({name, figures, onPress}: FigureRowProps) => {
   const {hasTwoPanes} = useLayout();
-  const measures = Object.values(useMeasures());
+  const metrics = Object.values(useMetrics());
 
   return (
     <RowFrame onPress={onPress} contentStyle={styles.row}>
@@ -22,12 +22,12 @@ export const FigureRow = ({name, figures, onPress}: FigureRowProps) => {
         style={hasTwoPanes ? styles.nameBeside : styles.nameAbove}>
         {name}
       </Text>
-      {measures.map(measure => (
-        <View key={measure.title} style={[styles.cell, hasTwoPanes ? styles.column : styles.third]}>
+      {metrics.map(metric => (
+        <View key={metric.title} style={[styles.cell, hasTwoPanes ? styles.column : styles.third]}>
           <Text variant="caption" tone="secondary">
-            {measure.title}
+            {metric.title}
           </Text>
-          <Text variant="label">{showMeasure(measure, figures)}</Text>
+          <Text variant="label">{formatMetric(metric, figures)}</Text>
         </View>
       ))}
     </RowFrame>

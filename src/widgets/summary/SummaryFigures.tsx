@@ -9,8 +9,8 @@ import {Card} from '../../shared/ui/Card';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {FigureRow} from './FigureRow';
-import {MeasureCard} from './MeasureCard';
-import {hasActivity, useMeasures} from './useMeasures';
+import {MetricCard} from './MetricCard';
+import {hasActivity, useMetrics} from './useMetrics';
 import {useSlotName} from './useSlotName';
 
 type SummaryFiguresProps = {summary: Summary; onOpenDay: (date: string) => void};
@@ -19,7 +19,7 @@ export const SummaryFigures = ({summary, onOpenDay}: SummaryFiguresProps) => {
   const {t} = useTranslation('summary');
   const {weekdayDate} = useFormats();
   const nameOf = useSlotName();
-  const measures = Object.values(useMeasures());
+  const metrics = Object.values(useMetrics());
   const slots = summary.slots.filter(hasActivity);
 
   if (!hasActivity(summary.total)) {
@@ -28,8 +28,8 @@ export const SummaryFigures = ({summary, onOpenDay}: SummaryFiguresProps) => {
   return (
     <>
       <View style={styles.cards}>
-        {measures.map(measure => (
-          <MeasureCard key={measure.title} measure={measure} summary={summary} />
+        {metrics.map(metric => (
+          <MetricCard key={metric.title} metric={metric} summary={summary} />
         ))}
       </View>
       {summary.doctors.length > 1 && (

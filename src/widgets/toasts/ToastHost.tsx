@@ -3,15 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {space} from '../../shared/theme/metrics';
-import {ToastPileContext} from './ToasterProvider';
+import {ToastListContext} from './ToasterProvider';
 import {ToastPill} from './ToastPill';
 
 export const ToastHost = () => {
-  const {toasts, dismiss} = useContext(ToastPileContext);
+  const {toasts, dismiss} = useContext(ToastListContext);
   const {top} = useSafeAreaInsets();
 
   return (
-    <View style={[styles.pile, {top: top + space.sm}]}>
+    <View style={[styles.list, {top: top + space.sm}]}>
       {toasts.map(toast => (
         <ToastPill key={toast.text} toast={toast} onDismiss={() => dismiss(toast)} />
       ))}
@@ -20,7 +20,7 @@ export const ToastHost = () => {
 };
 
 const styles = StyleSheet.create({
-  pile: {
+  list: {
     position: 'absolute',
     left: space.gutter,
     right: space.gutter,

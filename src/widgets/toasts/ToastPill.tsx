@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import type {Toast} from '../../features/toasts/useToaster';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space, widths} from '../../shared/theme/metrics';
-import {useSpokenOnIos} from '../../shared/ui/Announcer';
-import {Appear} from '../../shared/ui/Appear';
+import {useAnnounceOnIos} from '../../shared/ui/Announcer';
 import {Button} from '../../shared/ui/Button';
+import {FadeIn} from '../../shared/ui/FadeIn';
 import {Icon} from '../../shared/ui/Icon';
 import {TONE_ICONS} from '../../shared/ui/Notice';
 import {Tappable} from '../../shared/ui/Tappable';
@@ -15,13 +15,13 @@ import {Text} from '../../shared/ui/Text';
 
 type ToastPillProps = {toast: Toast; onDismiss: () => void};
 
-/** Taps pass through all but its buttons, so a toast never holds up the header under it. */
+/** Taps pass through all but its buttons, so a toast never blocks the header under it. */
 export const ToastPill = ({toast: {tone, text, action}, onDismiss}: ToastPillProps) => {
   const {t} = useTranslation();
-  useSpokenOnIos(text);
+  useAnnounceOnIos(text);
 
   return (
-    <Appear style={[styles.pill, {backgroundColor: colors[tone]}]}>
+    <FadeIn style={[styles.pill, {backgroundColor: colors[tone]}]}>
       <View style={styles.message}>
         <Icon icon={TONE_ICONS[tone]} color={colors.inverse} />
         <Text role="alert" aria-live="polite" variant="label" tone="inverse" style={styles.text}>
@@ -42,7 +42,7 @@ export const ToastPill = ({toast: {tone, text, action}, onDismiss}: ToastPillPro
       <Tappable aria-label={t('actions.dismiss')} onPress={onDismiss} style={styles.dismiss}>
         <Icon icon={X} size={20} color={colors.inverse} />
       </Tappable>
-    </Appear>
+    </FadeIn>
   );
 };
 

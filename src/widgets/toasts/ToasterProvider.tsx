@@ -4,27 +4,27 @@ import {createToaster, type Toast, ToasterContext} from '../../features/toasts/u
 import {durationsMs} from '../../shared/theme/motion';
 import {useProblemText} from '../../shared/ui/useProblemText';
 
-const MOST_AT_ONCE = 5;
+const MAX_TOASTS = 5;
 const READING_MS_PER_LETTER = 60;
 
 type TimedToast = Toast & {endsAt: number};
 
-export const ToastPileContext = createContext<{toasts: Toast[]; dismiss: (toast: Toast) => void}>({
+export const ToastListContext = createContext<{toasts: Toast[]; dismiss: (toast: Toast) => void}>({
   toasts: [],
   dismiss: () => {},
 });
 
-const stayMs = ({text, action}: Toast) =>
+const durationMsOf = ({text, action}: Toast) =>
   Math.max(durationsMs.toast * (action ? 2 : 1), text.length * READING_MS_PER_LETTER);
 
 export const ToasterProvider = ({children}: {children: ReactNode}) => {
   const describe = useProblemText();
   const [toasts, setToasts] = useState<TimedToast[]>([]);
 
-  const raise = useCallback((toast: Toast) => {
-    const timed = {...toast, endsAt: Date.now() + stayMs(toast)};
+  const show = useCallback((toast: Toast) => {
+    const timed = {...toast, endsAt: Date.now() + durationMsOf(toast)};
     setToasts(shown =>
-      [timed, ...shown.filter(({text}) => text !== toast.text)].slice(0, MOST_AT_ONCE),
+      [timed, ...shown.filter(({text}) => text !== toast.text)].slice(0, MAX_TOASTS),
     );
   }, []);
 
@@ -38,12 +38,12 @@ export const ToasterProvider = ({children}: {children: ReactNode}) => {
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [toasts, dismiss]);
 
-  const toaster = useMemo(() => createToaster(raise, describe), [raise, describe]);
-  const pile = useMemo(() => ({toasts, dismiss}), [toasts, dismiss]);
+  const toaster = useMemo(() => createToaster(show, describe), [show, describe]);
+  const list = useMemo(() => ({toasts, dismiss}), [toasts, dismiss]);
 
   return (
     <ToasterContext value={toaster}>
-      <ToastPileContext value={pile}>{children}</ToastPileContext>
+      <ToastListContext value={list}>{children}</ToastListContext>
     </ToasterContext>
   );
 };

@@ -7,7 +7,7 @@ import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {Button} from '../../shared/ui/Button';
-import {LinkSheet} from './LinkSheet';
+import {QrLinkSheet} from './QrLinkSheet';
 
 type TokenSlipSheetProps = {
   entry: Pick<WaitEntry, 'token' | 'linkKey' | 'doctorId' | 'date'>;
@@ -36,7 +36,7 @@ export const TokenSlipSheet = ({entry, onClose}: TokenSlipSheetProps) => {
       .catch(toaster.problem);
 
   return (
-    <LinkSheet
+    <QrLinkSheet
       title={t('tokenNumber', {token: entry.token})}
       subtitle={doctorName}
       link={link}

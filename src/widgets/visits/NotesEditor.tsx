@@ -40,10 +40,10 @@ export const NotesEditor = ({visit, subject}: NotesEditorProps) => {
     !isWaiting && typed,
   );
 
-  const wanted = diagnosis.trim().toLowerCase();
+  const search = diagnosis.trim().toLowerCase();
   const suggestions = useHabits()
     .diagnoses.map(known => known.diagnosis)
-    .filter(known => known.toLowerCase().includes(wanted) && known.toLowerCase() !== wanted)
+    .filter(known => known.toLowerCase().includes(search) && known.toLowerCase() !== search)
     .slice(0, SUGGESTIONS_SHOWN);
 
   return (

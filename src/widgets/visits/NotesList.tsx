@@ -10,7 +10,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Text} from '../../shared/ui/Text';
-import {VitalsCard} from './VitalsCard';
+import {VitalsCard} from '../vitals/VitalsCard';
 
 type NotesListProps = {
   patient: Patient;

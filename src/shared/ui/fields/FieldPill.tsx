@@ -18,7 +18,7 @@ type FieldPillProps = {
   children: ReactNode;
 };
 
-// Apart from the input, so that a keystroke does not run the animation's set-up again.
+// Separate from the input, so that a keystroke does not run the animation's set-up again.
 const Border = memo(({isFocused, isInvalid}: Pick<FieldPillProps, 'isFocused' | 'isInvalid'>) => {
   const easing = useEasing(['borderColor']);
   return (

@@ -13,7 +13,7 @@ export type FieldProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** A label above, and a line below that is always there, so that an error moves nothing. */
+/** A field's label and its error line, which is always reserved so that nothing shifts. */
 export const FieldShell = ({
   label,
   error,

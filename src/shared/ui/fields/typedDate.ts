@@ -5,11 +5,11 @@ import {fromHindiDigits} from '../../../../contract/rules/fromHindiDigits';
 const ISO_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;
 const DAY_FIRST = /^(\d{2})\/(\d{2})\/(\d{4})$/;
 
-export const showDate = (value: string) => value.replace(ISO_DATE, '$3/$2/$1');
+export const toDayFirst = (value: string) => value.replace(ISO_DATE, '$3/$2/$1');
 
-/** Shapes typing into DD/MM/YYYY: `03041990`, `3/4/1990` and a pasted `1990-04-03` all agree. */
-export const shapeTypedDate = (typed: string) => {
-  const text = fromHindiDigits(showDate(typed.trimStart()));
+/** Formats as DD/MM/YYYY: `03041990`, `3/4/1990` and a pasted `1990-04-03` all agree. */
+export const maskTypedDate = (typed: string) => {
+  const text = fromHindiDigits(toDayFirst(typed.trimStart()));
   const [, day = '', afterDay, month = '', afterMonth, year = ''] =
     /^(\d{1,2})([-/. ]*)(?:(\d{1,2})([-/. ]*)(\d{0,4}))?/.exec(text) ?? [];
 
@@ -22,8 +22,8 @@ export const shapeTypedDate = (typed: string) => {
   return `${day.padStart(2, '0')}/${month.padStart(2, '0')}/${year}`;
 };
 
-/** The `YYYY-MM-DD` that shaped text stands for, if it is whole and on the calendar. */
-export const readTypedDate = (text: string) => {
+/** Returns `YYYY-MM-DD` if the text is a complete, valid DD/MM/YYYY date. */
+export const parseTypedDate = (text: string) => {
   const [, day, month, year] = DAY_FIRST.exec(text) ?? [];
   return isExists(Number(year), Number(month) - 1, Number(day))
     ? `${year}-${month}-${day}`

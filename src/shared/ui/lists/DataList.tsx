@@ -11,7 +11,7 @@ import {
 import {sizes, space} from '../../theme/metrics';
 import {type Caption, joinCaption} from '../CaptionStrip';
 import {EmptyState, type EmptyStateProps} from '../EmptyState';
-import {CardSlice} from './CardSlice';
+import {CardSegment} from './CardSegment';
 import type {ListSource} from './listSource';
 import {NotLoaded} from './NotLoaded';
 import {SkeletonRows} from './SkeletonRows';
@@ -67,12 +67,12 @@ export const DataList = <Item,>({
     }
     const caption = captionAt(index);
     return (
-      <CardSlice
+      <CardSegment
         caption={caption}
         isFirst={captionAt(index - 1) !== caption}
         isLast={captionAt(index + 1) !== caption}>
         {renderRow(item, index)}
-      </CardSlice>
+      </CardSegment>
     );
   };
 

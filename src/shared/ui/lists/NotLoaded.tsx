@@ -12,7 +12,7 @@ import {SkeletonRows} from './SkeletonRows';
 
 type NotLoadedProps = {source: LoadState; skeleton?: ReactNode; notSavedText?: string};
 
-/** Stands in for data that is not here: it is on its way, was refused, or needs a connection. */
+/** Shown instead of data that is loading, has failed or needs a connection. */
 export const NotLoaded = ({source, skeleton = <SkeletonRows />, notSavedText}: NotLoadedProps) => {
   const {t} = useTranslation();
   const describe = useProblemText();
@@ -31,7 +31,7 @@ export const NotLoaded = ({source, skeleton = <SkeletonRows />, notSavedText}: N
       />
     );
   }
-  // Trying again cannot mend a broken link or open someone else's record.
+  // These two offer no retry, since it cannot succeed.
   if (source.problem?.code === 'invalid') {
     return <EmptyState icon={Unlink} title={t('states.badLink')} text={t('states.badLinkHelp')} />;
   }

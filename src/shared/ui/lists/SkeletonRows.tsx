@@ -6,7 +6,7 @@ import {SkeletonBlock} from '../SkeletonBlock';
 import {Spinner} from '../Spinner';
 import {useIsSlow} from '../useIsSlow';
 
-/** The twin of a card of list rows. A spinner joins it after a second. */
+/** A placeholder for list rows. It adds a spinner after a second. */
 export const SkeletonRows = ({count = 4}: {count?: number}) => {
   const isSlow = useIsSlow(true);
 

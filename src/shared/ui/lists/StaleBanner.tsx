@@ -8,7 +8,7 @@ import type {LoadState} from './listSource';
 
 type StaleBannerProps = {source: LoadState; style?: StyleProp<ViewStyle>};
 
-/** Says that the data on show may be out of date, or nothing when it is current. */
+/** Shown when the data may be out of date. */
 export const StaleBanner = ({source, style}: StaleBannerProps) => {
   const {t} = useTranslation();
 

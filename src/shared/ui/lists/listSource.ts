@@ -1,6 +1,5 @@
 import type {ShownProblem} from '../useProblemText';
 
-/** How a read is going. */
 export type LoadState = {
   isLoading: boolean;
   isOffline: boolean;

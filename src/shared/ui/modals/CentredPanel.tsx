@@ -7,13 +7,13 @@ import {radii, space} from '../../theme/metrics';
 type CentredPanelProps = {maxWidth: number; children: ReactNode};
 
 export const CentredPanel = ({maxWidth, children}: CentredPanelProps) => (
-  <View style={styles.stage}>
+  <View style={styles.container}>
     <View style={[styles.panel, {maxWidth}]}>{children}</View>
   </View>
 );
 
 const styles = StyleSheet.create({
-  stage: {
+  container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

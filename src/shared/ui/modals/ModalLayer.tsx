@@ -3,7 +3,7 @@ import {Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View} from 
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../../theme/colors';
-import {Appear} from '../Appear';
+import {FadeIn} from '../FadeIn';
 import {TopLayerSlot} from './TopLayer';
 
 type ModalLayerProps = {label: string; onDismiss: () => void; children: ReactNode};
@@ -35,14 +35,14 @@ export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
       // A phone hides a covered modal by itself.
       aria-hidden={Platform.OS === 'web' && coverCount > 0}
       onRequestClose={handleDismiss}>
-      <Appear style={StyleSheet.absoluteFill}>
+      <FadeIn style={StyleSheet.absoluteFill}>
         <View
           aria-hidden
           onStartShouldSetResponder={claimTouch}
           onResponderRelease={handleDismiss}
           style={styles.backdrop}
         />
-      </Appear>
+      </FadeIn>
       <CoverContext value={cover}>
         <KeyboardAvoidingView
           behavior="padding"

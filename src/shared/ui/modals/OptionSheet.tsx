@@ -51,7 +51,7 @@ export const OptionSheet = <Value,>({
               {option.icon && (
                 <Icon icon={option.icon} color={option.isDanger ? colors.danger : colors.icon} />
               )}
-              <View style={styles.words}>
+              <View style={styles.textBlock}>
                 <Text variant="value" tone={option.isDanger ? 'danger' : 'ink'}>
                   {option.label}
                 </Text>
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   chosen: {backgroundColor: colors.accent10},
-  words: {flex: 1, gap: 2},
+  textBlock: {flex: 1, gap: 2},
 });

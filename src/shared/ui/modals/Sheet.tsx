@@ -8,9 +8,9 @@ import {sizes, space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {BottomPanel} from './BottomPanel';
 import {CentredPanel} from './CentredPanel';
 import {ModalLayer} from './ModalLayer';
-import {RisingPanel} from './RisingPanel';
 import {useConfirmDiscard} from './useConfirm';
 
 const LIST_HEIGHT = 560;
@@ -25,7 +25,7 @@ type SheetProps = {
   footer?: ReactNode;
   /** Asks before a dismissal throws away what was typed. */
   isDirty?: boolean;
-  /** For content that scrolls by itself, such as a `DataList`: a tall body of steady height. */
+  /** For content that scrolls by itself, such as a `DataList`: gives the body a fixed height. */
   hasList?: boolean;
   children?: ReactNode;
 };
@@ -90,13 +90,13 @@ const OpenSheet = ({
       {isWide ? (
         <CentredPanel maxWidth={widths.form}>{body}</CentredPanel>
       ) : (
-        <RisingPanel onDraggedAway={handleDismiss}>{body}</RisingPanel>
+        <BottomPanel onSwipeDown={handleDismiss}>{body}</BottomPanel>
       )}
     </ModalLayer>
   );
 };
 
-/** Rises from the bottom of a phone and stands in the middle of a wide screen. */
+/** A modal: a bottom sheet on a phone, and centred on a wide screen. */
 export const Sheet = ({isOpen = true, ...sheet}: SheetProps) => isOpen && <OpenSheet {...sheet} />;
 
 const styles = StyleSheet.create({

@@ -12,17 +12,17 @@ type ReorderListProps<Item> = DragOptions & {
   items: Item[];
   /** Keep its identity, or every row re-renders with each frame of a drag. */
   renderRow: (item: Item, index: number) => ReactNode;
-  /** The least that a row measures. */
+  /** A row's minimum height. */
   rowHeight: number;
-  /** How far down the list rows are drawn. Empty space stands in for the rest. */
-  reach: number;
+  /** How far down the list rows are rendered. Padding replaces the rest. */
+  renderDepth: number;
 };
 
 type SlotProps<Item> = Pick<ReorderListProps<Item>, 'renderRow'> & {
   item: Item;
   index: number;
   shift?: number;
-  motion?: 'held' | 'givingWay';
+  motion?: 'dragged' | 'displaced';
   onMeasure: (id: string, height: number) => void;
 };
 
@@ -40,8 +40,8 @@ const UnmemoisedSlot = <Item extends {id: string}>({
       onLayout={({nativeEvent}) => onMeasure(item.id, nativeEvent.layout.height)}
       style={[
         shift !== undefined && {transform: [{translateY: shift}]},
-        motion === 'givingWay' && easing,
-        motion === 'held' && styles.held,
+        motion === 'displaced' && easing,
+        motion === 'dragged' && styles.dragged,
       ]}>
       {renderRow(item, index)}
     </Animated.View>
@@ -55,7 +55,7 @@ export const ReorderList = <Item extends {id: string}>({
   items,
   renderRow,
   rowHeight,
-  reach,
+  renderDepth,
   ...options
 }: ReorderListProps<Item>) => {
   const heights = useRef(new Map<string, number>());
@@ -64,14 +64,14 @@ export const ReorderList = <Item extends {id: string}>({
     [],
   );
   const ids = items.map(({id}) => id);
-  const {listener, heldId, shiftOf} = useRowDrag(
+  const {listener, draggedId, shiftOf} = useRowDrag(
     ids,
     id => heights.current.get(id) || rowHeight,
     options,
   );
   const drawn = items.slice(
     0,
-    Math.max(Math.ceil(reach / rowHeight), ids.indexOf(heldId ?? '') + 1),
+    Math.max(Math.ceil(renderDepth / rowHeight), ids.indexOf(draggedId ?? '') + 1),
   );
 
   return (
@@ -83,7 +83,7 @@ export const ReorderList = <Item extends {id: string}>({
             item={item}
             index={index}
             shift={shiftOf(index)}
-            motion={heldId ? (item.id === heldId ? 'held' : 'givingWay') : undefined}
+            motion={draggedId ? (item.id === draggedId ? 'dragged' : 'displaced') : undefined}
             renderRow={renderRow}
             onMeasure={handleMeasure}
           />
@@ -94,5 +94,10 @@ export const ReorderList = <Item extends {id: string}>({
 };
 
 const styles = StyleSheet.create({
-  held: {zIndex: 1, borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.raised},
+  dragged: {
+    zIndex: 1,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
 });

@@ -1,6 +1,6 @@
 export const totalOf = (heights: number[]) => heights.reduce((sum, height) => sum + height, 0);
 
-/** With one row's top edge held at `top`: the place that it would take, and how the rest give way. */
+/** For a row dragged to `top`: its new index, and how far each row shifts. */
 export const arrangeRows = (heights: number[], from: number, top: number) => {
   const others = heights.filter((_height, index) => index !== from);
   const gap = heights[from] ?? 0;
@@ -14,10 +14,10 @@ export const arrangeRows = (heights: number[], from: number, top: number) => {
     to++;
   }
 
-  const shiftOf = (index: number, isHeld: boolean) => {
+  const shiftOf = (index: number, isDragging: boolean) => {
     if (index === from) {
-      const heldTop = Math.min(Math.max(top, 0), totalOf(others));
-      return (isHeld ? heldTop : gapTop) - totalOf(heights.slice(0, from));
+      const draggedTop = Math.min(Math.max(top, 0), totalOf(others));
+      return (isDragging ? draggedTop : gapTop) - totalOf(heights.slice(0, from));
     }
     const isPassed = index >= Math.min(from, to) && index <= Math.max(from, to);
     return isPassed ? Math.sign(from - to) * gap : 0;

@@ -3,12 +3,12 @@ import {type RefObject, useEffect, useEffectEvent} from 'react';
 import type {Scroller} from './useScroller';
 
 const EDGE_HEIGHT = 72;
-const FASTEST_POINTS_PER_MS = 1;
-const LONGEST_FRAME_MS = 50;
+const MAX_POINTS_PER_MS = 1;
+const MAX_FRAME_MS = 50;
 
 type Room = {hasRoomAbove: boolean; hasRoomBelow: boolean};
 
-const shareOfEdge = (distance: number) => Math.min(Math.max(1 - distance / EDGE_HEIGHT, 0), 1);
+const edgeProximity = (distance: number) => Math.min(Math.max(1 - distance / EDGE_HEIGHT, 0), 1);
 
 /** While `room` is given, scrolls as the finger nears an edge, and calls `onFrame` each frame. */
 export const useEdgeScroll = (
@@ -18,10 +18,10 @@ export const useEdgeScroll = (
   onFrame: () => void,
 ) => {
   const step = useEffectEvent((top: number, bottom: number, elapsedMs: number) => {
-    const up = room?.hasRoomAbove ? shareOfEdge(fingerY.current - top) : 0;
-    const down = room?.hasRoomBelow ? shareOfEdge(bottom - fingerY.current) : 0;
+    const up = room?.hasRoomAbove ? edgeProximity(fingerY.current - top) : 0;
+    const down = room?.hasRoomBelow ? edgeProximity(bottom - fingerY.current) : 0;
     if (up !== down) {
-      const distance = (down - up) * FASTEST_POINTS_PER_MS * Math.min(elapsedMs, LONGEST_FRAME_MS);
+      const distance = (down - up) * MAX_POINTS_PER_MS * Math.min(elapsedMs, MAX_FRAME_MS);
       view.current?.scrollTo({y: Math.max(offset.current + distance, 0), animated: false});
     }
     onFrame();

@@ -7,42 +7,46 @@ import type {Scroller} from './useScroller';
 
 export type DragOptions = {
   scroller: Scroller;
-  onHoldChange: (isHeld: boolean) => void;
+  onDragChange: (isDragging: boolean) => void;
   /** The row stays where it was dropped until this settles. `beforeId` is null at the end. */
   onDrop: (id: string, beforeId: string | null) => Promise<unknown>;
 };
 
 /** `top` is that of the row, from the top of its list. */
-type Drag = {id: string; top: number; isHeld: boolean};
+type Drag = {id: string; top: number; isDragging: boolean};
 
 export const useRowDrag = (
   ids: string[],
   heightOf: (id: string) => number,
-  {scroller, onHoldChange, onDrop}: DragOptions,
+  {scroller, onDragChange, onDrop}: DragOptions,
 ) => {
   const [drag, setDrag] = useState<Drag>();
   const listener = useRef<DragListener>(null);
   const fingerY = useRef(0);
   const grip = useRef<{id: string; belowTop: number}>(undefined);
 
-  // Worked out from the rows as they now stand, since they may change during a drag.
+  // Computed from the current rows, since they may change during a drag.
   const arrange = ({id, top}: Drag) =>
     ids.includes(id) ? arrangeRows(ids.map(heightOf), ids.indexOf(id), top) : undefined;
   const readDepth = () => fingerY.current + scroller.offset.current;
-  const readHeld = () =>
-    grip.current && {id: grip.current.id, top: readDepth() - grip.current.belowTop, isHeld: true};
+  const readDrag = () =>
+    grip.current && {
+      id: grip.current.id,
+      top: readDepth() - grip.current.belowTop,
+      isDragging: true,
+    };
 
   const release = async (isCancelled: boolean) => {
-    const held = readHeld();
-    const to = held && arrange(held)?.to;
+    const dragged = readDrag();
+    const to = dragged && arrange(dragged)?.to;
     grip.current = undefined;
-    if (!held || to === undefined || isCancelled || ids[to] === held.id) {
+    if (!dragged || to === undefined || isCancelled || ids[to] === dragged.id) {
       setDrag(undefined);
       return;
     }
-    const dropped = {...held, isHeld: false};
+    const dropped = {...dragged, isDragging: false};
     setDrag(dropped);
-    await onDrop(held.id, ids.filter(id => id !== held.id)[to] ?? null);
+    await onDrop(dragged.id, ids.filter(id => id !== dragged.id)[to] ?? null);
     setDrag(latest => (latest === dropped ? undefined : latest));
   };
 
@@ -51,7 +55,7 @@ export const useRowDrag = (
       const top = totalOf(ids.slice(0, ids.indexOf(id)).map(heightOf));
       grip.current = {id, belowTop: readDepth() - top};
       fingerY.current = y;
-      setDrag(readHeld());
+      setDrag(readDrag());
     },
     move: y => {
       fingerY.current = y;
@@ -60,24 +64,24 @@ export const useRowDrag = (
   }));
 
   const arranged = drag && arrange(drag);
-  const isHeld = Boolean(arranged && drag?.isHeld);
-  useEdgeScroll(scroller, fingerY, isHeld ? arranged : undefined, () => {
-    const held = readHeld();
-    if (held && held.top !== drag?.top) {
-      setDrag(held);
+  const isDragging = Boolean(arranged && drag?.isDragging);
+  useEdgeScroll(scroller, fingerY, isDragging ? arranged : undefined, () => {
+    const dragged = readDrag();
+    if (dragged && dragged.top !== drag?.top) {
+      setDrag(dragged);
     }
   });
 
   useEffect(() => {
-    if (isHeld) {
-      onHoldChange(true);
-      return () => onHoldChange(false);
+    if (isDragging) {
+      onDragChange(true);
+      return () => onDragChange(false);
     }
-  }, [isHeld, onHoldChange]);
+  }, [isDragging, onDragChange]);
 
   return {
     listener,
-    heldId: isHeld ? drag?.id : undefined,
-    shiftOf: (index: number) => arranged?.shiftOf(index, isHeld),
+    draggedId: isDragging ? drag?.id : undefined,
+    shiftOf: (index: number) => arranged?.shiftOf(index, isDragging),
   };
 };

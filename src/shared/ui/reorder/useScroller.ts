@@ -7,11 +7,11 @@ import {
 } from 'react-native';
 
 const DEPTH_STEP = 200;
-const SCREENS_IN_REACH = 1.5;
+const SCREENS_RENDERED = 1.5;
 
 export type Scroller = {view: RefObject<ScrollView | null>; offset: RefObject<number>};
 
-/** For a scroll view that holds `ReorderList`s. `reach` is how far down it rows are worth drawing. */
+/** For a scroll view that holds `ReorderList`s. `renderDepth` is how far down to render rows. */
 export const useScroller = () => {
   const {height} = useWindowDimensions();
   const view = useRef<ScrollView>(null);
@@ -24,5 +24,5 @@ export const useScroller = () => {
     setDepth(Math.ceil(offset.current / DEPTH_STEP) * DEPTH_STEP);
   };
 
-  return {scroller, onScroll, reach: depth + height * SCREENS_IN_REACH};
+  return {scroller, onScroll, renderDepth: depth + height * SCREENS_RENDERED};
 };

@@ -46,7 +46,7 @@ export const ListRow = ({
   return (
     <RowFrame {...frame} contentStyle={styles.row}>
       {leading}
-      <View style={styles.words}>
+      <View style={styles.textBlock}>
         <Text variant="rowTitle" numberOfLines={isStacked ? undefined : 3}>
           {title}
         </Text>
@@ -66,6 +66,6 @@ export const ListRow = ({
 
 const styles = StyleSheet.create({
   row: {minHeight: sizes.listRow, gap: 10, padding: space.gutter},
-  words: {flex: 1, alignItems: 'flex-start', gap: 3},
+  textBlock: {flex: 1, alignItems: 'flex-start', gap: 3},
   note: {maxWidth: '35%', marginRight: space.xs, textAlign: 'right'},
 });

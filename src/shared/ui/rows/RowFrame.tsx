@@ -8,7 +8,7 @@ import {useRecordPress} from './useRecordPress';
 
 export type RowProps = {
   onPress?: () => void;
-  /** Give it where rows are keyed by place, so that a row may change under a finger. */
+  /** For rows keyed by index, whose record can change during a press. */
   recordId?: string;
   /** Buttons at the end of the row. They sit beside its own target, never inside it. */
   actions?: ReactNode;

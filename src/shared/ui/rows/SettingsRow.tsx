@@ -11,7 +11,7 @@ import {RowFrame, type RowProps} from './RowFrame';
 
 type SettingsRowProps = RowProps & {
   label: string;
-  /** With a value or a placeholder, the label shrinks and stands above it. */
+  /** With a value or a placeholder, the label is shown smaller, above it. */
   value?: string | null;
   placeholder?: string;
   detail?: string;
@@ -32,7 +32,7 @@ export const SettingsRow = ({
 }: SettingsRowProps) => (
   <RowFrame {...frame} contentStyle={styles.row}>
     {icon && <Icon icon={icon} color={isDanger ? colors.danger : colors.icon} />}
-    <View style={styles.words}>
+    <View style={styles.textBlock}>
       {value || placeholder ? (
         <>
           <Text tone="secondary">{label}</Text>
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.gutter,
   },
-  words: {flex: 1, gap: space.xs},
+  textBlock: {flex: 1, gap: space.xs},
 });

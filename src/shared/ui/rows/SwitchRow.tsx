@@ -3,8 +3,8 @@ import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
 import {radii} from '../../theme/metrics';
 import {DIMMED_OPACITY} from '../../theme/motion';
+import {SwitchIndicator} from '../SwitchIndicator';
 import {Tappable} from '../Tappable';
-import {ToggleMark} from '../ToggleMark';
 import {SettingsRow} from './SettingsRow';
 
 type SwitchRowProps = {
@@ -26,7 +26,7 @@ export const SwitchRow = ({isOn, onChange, isDisabled = false, ...row}: SwitchRo
     disabled={isDisabled}
     onPress={() => onChange(!isOn)}
     style={[styles.target, isDisabled && styles.disabled]}>
-    <SettingsRow {...row} trailing={<ToggleMark isOn={isOn} />} />
+    <SettingsRow {...row} trailing={<SwitchIndicator isOn={isOn} />} />
   </Tappable>
 );
 

@@ -32,7 +32,7 @@ export const TimelineRow = ({
     <Text variant="rowTitle" tone="secondary" isCentred style={styles.marker}>
       {marker}
     </Text>
-    <View style={styles.words}>
+    <View style={styles.textBlock}>
       <Text variant="label" tone={statusTone}>
         {status}
       </Text>
@@ -53,7 +53,7 @@ export const TimelineRow = ({
 const styles = StyleSheet.create({
   row: {minHeight: sizes.listRow, paddingVertical: space.gutter, paddingRight: space.md},
   marker: {minWidth: 58, paddingHorizontal: space.gutter, fontVariant: ['tabular-nums']},
-  words: {
+  textBlock: {
     flex: 1,
     alignItems: 'flex-start',
     gap: 2,

@@ -3,7 +3,7 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {space} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 
-/** Keeps controls that lie on the page off a phone's edges, and in line with cards when wide. */
+/** Side padding on a phone, for controls that are not in a card. */
 export const Gutter = ({style, ...rest}: ViewProps) => {
   const {isWide} = useLayout();
   return <View {...rest} style={[styles.stack, !isWide && styles.inset, style]} />;

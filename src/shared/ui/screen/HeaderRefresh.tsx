@@ -14,49 +14,49 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../IconButton';
 
-type Offers = RefObject<() => void>[];
+type Handlers = RefObject<() => void>[];
 
-const OffersContext = createContext<Offers>([]);
-const SetOffersContext = createContext<Dispatch<SetStateAction<Offers>>>(() => {});
+const HandlersContext = createContext<Handlers>([]);
+const SetHandlersContext = createContext<Dispatch<SetStateAction<Handlers>>>(() => {});
 
 export const HeaderRefreshProvider = ({children}: {children: ReactNode}) => {
-  const [offers, setOffers] = useState<Offers>([]);
+  const [handlers, setHandlers] = useState<Handlers>([]);
   return (
-    <SetOffersContext value={setOffers}>
-      <OffersContext value={offers}>{children}</OffersContext>
-    </SetOffersContext>
+    <SetHandlersContext value={setHandlers}>
+      <HandlersContext value={handlers}>{children}</HandlersContext>
+    </SetHandlersContext>
   );
 };
 
 /** For a list that cannot be pulled down: asks its screen's header for a refresh button. */
-export const useHeaderRefresh = (onRefresh: () => void, isWanted: boolean) => {
-  const setOffers = useContext(SetOffersContext);
-  const offer = useRef(onRefresh);
+export const useHeaderRefresh = (onRefresh: () => void, isEnabled: boolean) => {
+  const setHandlers = useContext(SetHandlersContext);
+  const handler = useRef(onRefresh);
 
   useEffect(() => {
-    offer.current = onRefresh;
+    handler.current = onRefresh;
   });
   useEffect(() => {
-    if (!isWanted) {
+    if (!isEnabled) {
       return undefined;
     }
-    setOffers(offers => [...offers, offer]);
-    return () => setOffers(offers => offers.filter(other => other !== offer));
-  }, [setOffers, isWanted]);
+    setHandlers(handlers => [...handlers, handler]);
+    return () => setHandlers(handlers => handlers.filter(other => other !== handler));
+  }, [setHandlers, isEnabled]);
 };
 
 /** Refreshes every list on the screen that asked for it, and is absent when none did. */
 export const HeaderRefresh = ({variant}: {variant?: 'glass'}) => {
   const {t} = useTranslation('device');
-  const offers = useContext(OffersContext);
+  const handlers = useContext(HandlersContext);
 
   return (
-    offers.length > 0 && (
+    handlers.length > 0 && (
       <IconButton
         icon={RefreshCw}
         variant={variant}
         label={t('refresh')}
-        onPress={() => offers.forEach(offer => offer.current())}
+        onPress={() => handlers.forEach(handler => handler.current())}
       />
     )
   );

@@ -8,7 +8,7 @@ import {useLayout} from '../../theme/useLayout';
 import {Gutter} from './Gutter';
 import {HeaderRefreshProvider} from './HeaderRefresh';
 import {ScreenHeader} from './ScreenHeader';
-import {useScreenPlace} from './useScreenPlace';
+import {useScreenNavigation} from './useScreenNavigation';
 
 export type ScreenProps = {
   /** Without a title there is no header. */
@@ -19,7 +19,7 @@ export type ScreenProps = {
   footer?: ReactNode;
   /** The most that the content stretches on a wide screen. */
   width?: 'form' | 'reading' | 'full';
-  /** For a screen that starts with `HomeTop`, which runs under the status bar. */
+  /** For a screen that starts with `HomeHeader`, which runs under the status bar. */
   isUnderStatusBar?: boolean;
   children: ReactNode;
 };
@@ -35,7 +35,7 @@ export const Screen = ({
   children,
 }: ScreenProps) => {
   const {top, left, right} = useSafeAreaInsets();
-  const {goBack, bottomInset} = useScreenPlace();
+  const {goBack, bottomInset} = useScreenNavigation();
   const {isWide, hasTwoPanes} = useLayout();
   const safeArea = {
     paddingTop: isUnderStatusBar ? 0 : top,

@@ -31,7 +31,7 @@ export const ScreenHeader = ({title, subtitle, onBack, actions}: ScreenHeaderPro
           style={styles.back}
         />
       )}
-      <View style={styles.words}>
+      <View style={styles.textBlock}>
         <Text
           role="heading"
           variant={isWide ? 'headline' : 'header'}
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   },
   wide: {minHeight: 84},
   back: {marginLeft: -space.sm},
-  words: {flex: 1},
+  textBlock: {flex: 1},
 });

@@ -1,9 +1,9 @@
-import {FormFrame} from './FormFrame';
+import {KeyboardScrollView} from './KeyboardScrollView';
 import {Screen, type ScreenProps} from './Screen';
 
 /** A screen of cards or fields that scrolls as a whole. */
 export const ScrollScreen = ({children, ...screen}: ScreenProps) => (
   <Screen {...screen}>
-    <FormFrame>{children}</FormFrame>
+    <KeyboardScrollView>{children}</KeyboardScrollView>
   </Screen>
 );

@@ -6,21 +6,21 @@ import {useLayout} from '../../theme/useLayout';
 
 type SideBySideProps = {first: ReactNode; second: ReactNode};
 
-/** Two runs of cards that scroll as one: abreast where there is room, else one after the other. */
+/** Two columns of cards that scroll together. They stack on a narrow screen. */
 export const SideBySide = ({first, second}: SideBySideProps) => {
   const {hasTwoPanes} = useLayout();
-  const runStyle = [styles.run, hasTwoPanes && styles.half];
+  const columnStyle = [styles.column, hasTwoPanes && styles.half];
 
   return (
-    <View style={hasTwoPanes ? styles.abreast : styles.run}>
-      <View style={runStyle}>{first}</View>
-      {!!second && <View style={runStyle}>{second}</View>}
+    <View style={hasTwoPanes ? styles.row : styles.column}>
+      <View style={columnStyle}>{first}</View>
+      {!!second && <View style={columnStyle}>{second}</View>}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  run: {gap: space.md},
-  abreast: {flexDirection: 'row', gap: space.xl},
+  column: {gap: space.md},
+  row: {flexDirection: 'row', gap: space.xl},
   half: {flex: 1},
 });

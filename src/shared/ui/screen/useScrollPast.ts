@@ -3,16 +3,16 @@ import type {LayoutChangeEvent} from 'react-native';
 import type {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
 import {useReducedMotion} from 'react-native-reanimated';
 
-/** Scrolls a `FormFrame` past its first child, which takes `onLayout`, as soon as it is on show. */
+/** Scrolls a `KeyboardScrollView` past its first child, which takes `onLayout`, once it is mounted. */
 export const useScrollPast = () => {
-  const isStill = useReducedMotion();
-  const frame = useRef<KeyboardAwareScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const ref = useRef<KeyboardAwareScrollView>(null);
   const height = useRef(0);
   const isWaiting = useRef(false);
 
   const scroll = () => {
-    isWaiting.current = !frame.current;
-    frame.current?.scrollToPosition(0, height.current, !isStill);
+    isWaiting.current = !ref.current;
+    ref.current?.scrollToPosition(0, height.current, !isMotionReduced);
   };
   const onLayout = ({nativeEvent}: LayoutChangeEvent) => {
     height.current = nativeEvent.layout.height;
@@ -21,5 +21,5 @@ export const useScrollPast = () => {
     }
   };
 
-  return {frame, onLayout, scroll};
+  return {ref, onLayout, scroll};
 };

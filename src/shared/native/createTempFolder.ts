@@ -1,0 +1,46 @@
+import {fromByteArray} from 'base64-js';
+import BlobUtil from 'react-native-blob-util';
+import {v4 as newId} from 'uuid';
+
+import type {FileContent} from '../device/files';
+
+/** A file's name may take 255 bytes, and a Devanagari letter takes three. */
+const MAX_NAME_LENGTH = 60;
+
+export type TempFolder = ReturnType<typeof createTempFolder>;
+
+export const toFileUri = (path: string) => `file://${encodeURI(path)}`;
+
+const toSafeName = (name: string) =>
+  [...name.replace(/[\s/\\:*?"<>|#%]+/g, '-')].slice(-MAX_NAME_LENGTH).join('');
+
+/** Holds picked and shared files. They are not encrypted, so each start empties it. */
+export const createTempFolder = () => {
+  const {fs} = BlobUtil;
+  const root = `${fs.dirs.CacheDir}/scratch`;
+  // A file that cannot be deleted now is deleted at the next start.
+  const remove = (path: string) => fs.unlink(path).catch(() => {});
+  const emptied = remove(root);
+
+  const reserve = async (name: string) => {
+    await emptied;
+    const folder = `${root}/${newId()}`;
+    await fs.mkdir(folder);
+    return `${folder}/${toSafeName(name)}`;
+  };
+
+  return {
+    reserve,
+    remove,
+    write: async ({name, bytes}: FileContent) => {
+      const path = await reserve(name);
+      await fs.writeFile(path, fromByteArray(bytes), 'base64');
+      return path;
+    },
+    moveIn: async (fileUri: string, name: string) => {
+      const path = await reserve(name);
+      await fs.mv(decodeURIComponent(fileUri.replace(/^file:\/+/, '/')), path);
+      return path;
+    },
+  };
+};

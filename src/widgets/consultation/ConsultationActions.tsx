@@ -1,0 +1,86 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
+import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {colors} from '../../shared/theme/colors';
+import {radii, space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {Button} from '../../shared/ui/Button';
+import {IconButton} from '../../shared/ui/IconButton';
+import {Text} from '../../shared/ui/Text';
+import {FollowUpChips} from '../followUps/FollowUpChips';
+import {OrderTestSheet} from '../orders/OrderTestSheet';
+import {FinishButtons} from './FinishButtons';
+
+type ConsultationActionsProps = {
+  subject: VisitSubject;
+  check: DraftCheck;
+  doctorId: string;
+  /** Shown just above the buttons. */
+  children?: ReactNode;
+};
+
+export const ConsultationActions = ({
+  subject,
+  check,
+  doctorId,
+  children,
+}: ConsultationActionsProps) => {
+  const {t} = useTranslation('prescribing');
+  const {hasTwoPanes} = useLayout();
+  const [isFollowUpShown, setIsFollowUpShown] = useState(false);
+  const [isOrdering, setIsOrdering] = useState(false);
+  const extras = [
+    {icon: FlaskConical, label: t('consultation.orderTest'), onPress: () => setIsOrdering(true)},
+    {
+      icon: CalendarClock,
+      label: t('consultation.followUp'),
+      onPress: () => setIsFollowUpShown(!isFollowUpShown),
+    },
+  ];
+
+  return (
+    <View style={[styles.bar, !hasTwoPanes && styles.phoneBar]}>
+      {isFollowUpShown && (
+        <View style={styles.followUp}>
+          <Text variant="small" tone="secondary" style={styles.caption}>
+            {t('consultation.followUp')}
+          </Text>
+          <FollowUpChips {...subject} doctorId={doctorId} />
+        </View>
+      )}
+      {children}
+      {hasTwoPanes && (
+        <View style={styles.row}>
+          {extras.map(extra => (
+            <Button key={extra.label} variant="tint" isCompact style={styles.extra} {...extra} />
+          ))}
+        </View>
+      )}
+      <View style={styles.row}>
+        {!hasTwoPanes &&
+          extras.map(extra => <IconButton key={extra.label} variant="tint" {...extra} />)}
+        <FinishButtons subject={subject} check={check} />
+      </View>
+      {isOrdering && <OrderTestSheet {...subject} onClose={() => setIsOrdering(false)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {gap: space.sm, paddingVertical: space.gutter},
+  phoneBar: {paddingHorizontal: space.gutter},
+  followUp: {
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  caption: {paddingHorizontal: space.gutter, paddingTop: space.xs},
+  extra: {flex: 1, paddingHorizontal: space.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm},
+});

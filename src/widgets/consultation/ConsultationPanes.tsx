@@ -1,0 +1,129 @@
+import {memo, useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import type {Visit} from '../../../contract/schemas/visits';
+import {useDraftCheck} from '../../features/api/medicines/useDraftCheck';
+import type {PatientPast} from '../../features/api/prescriptions/usePatientPast';
+import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
+import {useScrollPast} from '../../shared/ui/screen/useScrollPast';
+import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {DraftCard} from '../prescribing/DraftCard';
+import {DraftSummary} from '../prescribing/DraftSummary';
+import {PrescribePanel} from '../prescribing/PrescribePanel';
+import {useDraftList} from '../prescribing/useDraftList';
+import {useAddItems} from '../prescribing/usePickMedicine';
+import {PatientHeader} from '../records/PatientHeader';
+import {RecordPane} from '../records/RecordPane';
+import {type RecordTab, useRecordTabs} from '../records/useRecordTabs';
+import {ConsultationActions} from './ConsultationActions';
+import {FinalisedInVisit} from './FinalisedInVisit';
+
+type ConsultationPanesProps = {
+  subject: VisitSubject;
+  visit: Visit;
+  patient: Patient;
+  past: PatientPast;
+};
+
+/** Record, search and draft are side by side when wide. On a phone, Prescribe is the first tab. */
+export const ConsultationPanes = memo(({subject, visit, patient, past}: ConsultationPanesProps) => {
+  const {t} = useTranslation('prescribing');
+  const {hasTwoPanes} = useLayout();
+  const recordTabs = useRecordTabs(patient.id);
+  const check = useDraftCheck(patient, past);
+  const addItems = useAddItems(useDraftList(subject));
+  const [tab, setTab] = useState<RecordTab | 'prescribe'>('prescribe');
+  const recordTab = tab === 'prescribe' ? 'history' : tab;
+
+  const onRepeat = useCallback(
+    (items: PrescriptionItem[]) => {
+      addItems(items);
+      setTab('prescribe');
+    },
+    [addItems],
+  );
+
+  const draftScroll = useScrollPast();
+  const showDraft = () => {
+    setTab('prescribe');
+    draftScroll.scroll();
+  };
+
+  const history = past.history.known;
+  const header = <PatientHeader patient={patient} past={past} />;
+  const record = {tab: recordTab, patient, consulting: {visit, subject, onRepeat}};
+  const picker = (
+    <PrescribePanel subject={subject} visit={visit} patient={patient} history={history} />
+  );
+  const draft = <DraftCard subject={subject} check={check} />;
+  const actions = (
+    <ConsultationActions subject={subject} check={check} doctorId={visit.doctorId}>
+      {!hasTwoPanes && <DraftSummary visitId={visit.id} onPress={showDraft} />}
+    </ConsultationActions>
+  );
+
+  if (hasTwoPanes) {
+    return (
+      <View style={styles.panes}>
+        <View style={[styles.pane, styles.record]}>
+          {header}
+          <SegmentedTabs options={recordTabs} value={recordTab} onChange={setTab} />
+          <RecordPane {...record} />
+        </View>
+        <View style={styles.pane}>
+          <AfterPaint>
+            <KeyboardScrollView>{picker}</KeyboardScrollView>
+          </AfterPaint>
+        </View>
+        <View style={styles.pane}>
+          <AfterPaint>
+            <KeyboardScrollView>{draft}</KeyboardScrollView>
+            {actions}
+          </AfterPaint>
+        </View>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Gutter style={styles.tabs}>
+        <SegmentedTabs
+          options={[{value: 'prescribe', label: t('consultation.prescribe')}, ...recordTabs]}
+          value={tab}
+          onChange={setTab}
+        />
+      </Gutter>
+      {tab === 'prescribe' ? (
+        <KeyboardScrollView ref={draftScroll.ref}>
+          <View onLayout={draftScroll.onLayout} style={styles.aboveDraft}>
+            {header}
+            {picker}
+          </View>
+          <AfterPaint>
+            {draft}
+            <FinalisedInVisit visitId={visit.id} history={history} />
+          </AfterPaint>
+        </KeyboardScrollView>
+      ) : (
+        <RecordPane {...record} header={header} />
+      )}
+      <AfterPaint>{actions}</AfterPaint>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row', gap: space.md},
+  pane: {flex: 1},
+  record: {gap: space.gutter},
+  aboveDraft: {gap: space.md},
+  tabs: {paddingBottom: space.gutter},
+});

@@ -1,0 +1,72 @@
+import Check from 'lucide-react-native/icons/check';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {ShownPrescription} from '../../features/api/prescriptions/useHistory';
+import {finishVisit} from '../../features/api/visits/visitWrites';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useAppSelector, useIsOffline} from '../../features/redux/hooks';
+import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
+import {IconDisc} from '../../shared/ui/IconDisc';
+import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
+import {Text} from '../../shared/ui/Text';
+import {useNextPatient} from '../queue/useNextPatient';
+import {FinalisedInVisit} from './FinalisedInVisit';
+
+type FinishedVisitProps = {visitId: string; history: readonly ShownPrescription[]};
+
+/** Offers the next patient, who is never opened automatically. */
+export const FinishedVisit = ({visitId, history}: FinishedVisitProps) => {
+  const {t} = useTranslation(['prescribing', 'common']);
+  const navigation = useAppNavigation();
+  const {next, open} = useNextPatient();
+  const isOffline = useIsOffline();
+  const isQueued = useAppSelector(finishVisit.selectPending).some(
+    ({input, status}) => input.visitId === visitId && status === 'waiting',
+  );
+
+  return (
+    <KeyboardScrollView>
+      <Card style={styles.card}>
+        <View style={styles.head}>
+          <IconDisc icon={Check} tone="success" />
+          <Text role="heading" aria-level={2} variant="title" isCentred>
+            {t('finished.title')}
+          </Text>
+          {isOffline && isQueued && (
+            <Text tone="warning" isCentred>
+              {t('common:states.willSend')}
+            </Text>
+          )}
+          {!next && (
+            <Text tone="secondary" isCentred>
+              {t('finished.nobody')}
+            </Text>
+          )}
+        </View>
+        {next && (
+          <Button
+            label={t(next.token ? 'finished.nextToken' : 'finished.next', {
+              token: next.token,
+              name: next.patient.name,
+            })}
+            onPress={open}
+          />
+        )}
+        <Button
+          variant={next ? 'grey' : 'gradient'}
+          label={t('finished.toQueue')}
+          onPress={() => navigation.navigate('Queue')}
+        />
+      </Card>
+      <FinalisedInVisit visitId={visitId} history={history} />
+    </KeyboardScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: space.gutter, padding: space.lg},
+  head: {alignItems: 'center', gap: space.sm, paddingBottom: space.sm},
+});

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+import {dateInput} from '../../../contract/schemas/common';
+import {codeInput} from '../../../contract/schemas/signIn';
+import {accountApi} from '../../features/api/accounts/accountApi';
+import {useRequest} from '../../features/cache/useRequest';
+import {useSessionControl} from '../../features/session/useSession';
+import {useAppForm} from '../forms/useAppForm';
+
+const linkRecordForm = z.discriminatedUnion('proof', [
+  z.object({proof: z.literal('dob'), dob: dateInput}),
+  z.object({proof: z.literal('code'), code: codeInput}),
+]);
+
+const BLANK = {proof: 'dob', dob: '', code: ''} as const;
+
+export const useLinkRecordForm = (onLinked?: () => void) => {
+  const {startSession} = useSessionControl();
+  const link = useRequest(accountApi.endpoints.linkRecord);
+  return useAppForm({
+    schema: linkRecordForm,
+    defaultValues: BLANK,
+    onSubmit: async ({proof, ...answer}) => {
+      const session = await link(answer);
+      onLinked?.();
+      await startSession(session);
+    },
+  });
+};
+
+export type LinkRecordForm = ReturnType<typeof useLinkRecordForm>;
