@@ -91,9 +91,18 @@ export const medicineChangesQuery = z.object({
   limit: z.coerce.number<number>().int().min(1).max(MEDICINE_SYNC_PAGE).default(MEDICINE_SYNC_PAGE),
 });
 
+const starterBrandSchema = z.object({
+  id: idField,
+  name: z.string(),
+  brand: z.string(),
+  /** The position in `starter` of the product that gives it every other field. */
+  productIndex: z.number(),
+});
+
 export const medicineChangesSchema = z.object({
-  /** The whole starter catalogue. When it is sent, it replaces the device's copy. */
+  /** The starter catalogue's generics. When sent, they and `brands` replace the device's copy. */
   starter: z.array(medicineSchema).nullable(),
+  brands: z.array(starterBrandSchema),
   /** The clinic's own medicines that were added, edited or retired. */
   items: z.array(medicineSchema),
   version: z.string(),
@@ -102,6 +111,7 @@ export const medicineChangesSchema = z.object({
 
 export type Medicine = z.infer<typeof medicineSchema>;
 export type MedicineMatch = z.infer<typeof medicineMatchSchema>;
+export type StarterBrand = z.infer<typeof starterBrandSchema>;
 export type MedicineIngredient = z.infer<typeof medicineIngredientSchema>;
 export type MedicineRoute = Medicine['route'];
 export type CreateMedicineInput = z.infer<typeof createMedicineInput>;

@@ -51,7 +51,7 @@ const openSearch = (query, changes) => {
   return {...view, http, queue, names: () => view.result.current.medicines.map(({name}) => name)};
 };
 
-const LIST = {starter: [], items: [feverex], version: 'a.1', hasMore: false};
+const LIST = {starter: [], brands: [], items: [feverex], version: 'a.1', hasMore: false};
 
 test('a filled list is searched with no request', async () => {
   const {http, names, rerender} = openSearch('fev', LIST);

@@ -33,6 +33,7 @@ test("a clinic's own medicine gets its ingredients and is found by name, typo or
   const {doctor} = await server.createClinic();
   expect(await doctor.post('/medicines', BRAND)).toMatchObject({
     source: 'clinic',
+    genericName: BRAND.composition,
     defaultDose: null,
     unresolved: [],
     ingredients: [
@@ -43,6 +44,24 @@ test("a clinic's own medicine gets its ingredients and is found by name, typo or
   for (const q of ['zyx', '625 zyx', 'zyxclev', 'amoxicillin']) {
     expect(await namesAt(doctor, `/medicines?q=${q}`), q).toContain(BRAND.name);
   }
+});
+
+test('search gives brands with their generic names, and marks what it only guessed', async () => {
+  const {doctor} = await server.createClinic();
+  const first = async query => (await doctor.get(`/medicines?${query}`)).items[0];
+  expect(await first('q=dolo 650')).toMatchObject({
+    name: 'Dolo 650 tablet',
+    genericName: 'Paracetamol 650 mg tablet',
+    match: 'exact',
+  });
+  expect(await first('q=Liv 52')).toMatchObject({name: 'Livogen tablet', match: 'guess'});
+  expect(await first('q=Pan L')).toBeUndefined();
+  expect((await first('q=dolo&ageYears=3')).name).toBe('Dolo 250 suspension');
+
+  await doctor.post('/medicines', {name: 'Liv 52', form: 'Suspension'});
+  expect((await doctor.get('/medicines?q=liv 52 syrup')).items).toMatchObject([
+    {name: 'Liv 52', match: 'exact'},
+  ]);
 });
 
 test('paging lists every medicine once', async () => {
@@ -64,7 +83,7 @@ test('a device fills its list, then fetches only changes, retirements included',
   );
   const first = await doctor.get('/medicines/changes?limit=2');
   const second = await doctor.get(`/medicines/changes?limit=2&since=${first.version}`);
-  expect([first.starter.length, first.items.length, first.hasMore]).toEqual([
+  expect([first.starter.length + first.brands.length, first.items.length, first.hasMore]).toEqual([
     starterMedicines.length,
     2,
     true,

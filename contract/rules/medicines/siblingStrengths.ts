@@ -30,8 +30,15 @@ export const siblingStrengths = (medicine: Medicine, list: readonly Medicine[]) 
     contentsKey(other) === contents &&
     familyOf(other) === family &&
     kindOfForm(other) === kind;
-  return [medicine, ...list.filter(isSibling)].sort(
-    (a, b) =>
-      amountOf(a) - amountOf(b) || figureOf(a) - figureOf(b) || a.name.localeCompare(b.name),
+  const siblings = list.filter(isSibling);
+  // One for each strength: the medicine itself, or else one in the very same form.
+  const byStrength = new Map(
+    [...siblings, ...siblings.filter(({form}) => form === medicine.form), medicine].map(each => [
+      each.strength ?? amountOf(each),
+      each,
+    ]),
+  );
+  return [...byStrength.values()].sort(
+    (a, b) => amountOf(a) - amountOf(b) || figureOf(a) - figureOf(b),
   );
 };

@@ -7,7 +7,7 @@ import MESSAGES from '../../../contract/rules/safety/messages.json';
 import {medicineSchema} from '../../../contract/schemas/medicines';
 import {
   safetyKnowledge as knowledge,
-  starterMedicines as products,
+  starterProducts as products,
 } from '../../../server/src/features/medicines/catalogue';
 import {readCatalogueFile} from '../../../server/src/features/medicines/readCatalogueFile';
 import {prescribe} from './prescribe';

@@ -74,6 +74,7 @@ export const consultingRoutes = {
     allow: TEAM,
     handle: (_call, {since}) => ({
       starter: since ? null : medicines,
+      brands: [],
       items: [],
       version: 'starter.0',
       hasMore: false,

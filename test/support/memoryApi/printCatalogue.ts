@@ -1,3 +1,3 @@
-import {safetyKnowledge, starterMedicines} from '../../../server/src/features/medicines/catalogue';
+import {safetyKnowledge, starterProducts} from '../../../server/src/features/medicines/catalogue';
 
-process.stdout.write(JSON.stringify({knowledge: safetyKnowledge, medicines: starterMedicines}));
+process.stdout.write(JSON.stringify({knowledge: safetyKnowledge, medicines: starterProducts}));

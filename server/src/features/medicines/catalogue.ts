@@ -1,10 +1,19 @@
+import {toBrandMedicines} from '../../../../contract/rules/medicines/toBrandMedicines';
 import {digest} from '../../shared/access/secrets';
+import {readBrands} from './readBrands';
 import {readKnowledge} from './readKnowledge';
 import {readProducts} from './readProducts';
 
 export const safetyKnowledge = readKnowledge();
 
-export const starterMedicines = readProducts(safetyKnowledge);
+export const starterProducts = readProducts(safetyKnowledge);
+
+export const starterBrands = readBrands(starterProducts);
+
+export const starterMedicines = [
+  ...starterProducts,
+  ...toBrandMedicines(starterBrands, starterProducts),
+];
 
 export const starterById = new Map(starterMedicines.map(medicine => [medicine.id, medicine]));
 

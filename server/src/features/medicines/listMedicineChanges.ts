@@ -4,7 +4,7 @@ import type {MedicineChanges, MedicineChangesQuery} from '../../../../contract/s
 import {preparedInReach} from '../../shared/access/reach';
 import {given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
-import {catalogueVersion, starterMedicines} from './catalogue';
+import {catalogueVersion, starterBrands, starterProducts} from './catalogue';
 import {toMedicine} from './medicineRows';
 import {medicines} from './tables';
 
@@ -27,7 +27,8 @@ export const listMedicineChanges = async (
   const after = isCurrent ? Number(heldRevision) : 0;
   const rows = await selectChanged(call, {after, limit});
   return {
-    starter: isCurrent ? null : starterMedicines,
+    starter: isCurrent ? null : starterProducts,
+    brands: isCurrent ? [] : starterBrands,
     items: rows.map(toMedicine),
     version: `${catalogueVersion}.${rows.at(-1)?.revision ?? after}`,
     hasMore: rows.length === limit,

@@ -27,7 +27,7 @@ const byIngredient = (file: string) =>
 
 const readIngredients = () => {
   const limitsOf = readLimits();
-  const brands = byIngredient('brands');
+  const brands = byIngredient('brand-words');
   return readCatalogueFile('ingredients').map(row => ({
     ...row,
     ...limitsOf(row.name),

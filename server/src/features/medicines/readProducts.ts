@@ -13,31 +13,30 @@ import {numberIn, readCatalogueFile} from './readCatalogueFile';
 /** Prescriptions and groups hold IDs made from this and a product's code, so neither may change. */
 const ID_NAMESPACE = 'a6f2c1de-7b39-4c85-b0e4-52d9f8a31c67';
 
-/** A combination's brands fit any strength, unless another row gives this product's exactly. */
-const combinationBrands = (ingredients: MedicineIngredient[], {combinations}: SafetyKnowledge) => {
+export const starterId = (code: string) => nameBasedUuid(code, ID_NAMESPACE);
+
+/** Such as co-amoxiclav. In combinations.csv, only a brand starts with a capital. */
+const combinationNames = (ingredients: MedicineIngredient[], {combinations}: SafetyKnowledge) => {
   const amounts = new Map(ingredients.map(({name, amount}) => [name, amount]));
   const alike = combinations.filter(
     ({parts}) => parts.length === amounts.size && parts.every(({name}) => amounts.has(name)),
   );
   const exact = alike.filter(({parts}) => parts.every(({name, mg}) => amounts.get(name) === mg));
-  return (exact.length > 0 ? exact : alike).flatMap(({names}) => names);
+  return (exact.length > 0 ? exact : alike.slice(0, 1))
+    .flatMap(({names}) => names)
+    .filter(name => /^[a-z]/.test(name));
 };
 
-const synonymsOf = (ingredients: MedicineIngredient[], knowledge: SafetyKnowledge) => {
-  const listed = ingredients.flatMap(({name}) => lexiconOf(knowledge).ingredients.get(name) ?? []);
-  return [
-    ...listed.flatMap(({synonyms}) => synonyms),
-    ...(listed.length > 1
-      ? combinationBrands(ingredients, knowledge)
-      : listed.flatMap(({brands}) => brands)),
-  ];
-};
+const synonymsOf = (ingredients: MedicineIngredient[], knowledge: SafetyKnowledge) => [
+  ...ingredients.flatMap(({name}) => lexiconOf(knowledge).ingredients.get(name)?.synonyms ?? []),
+  ...(ingredients.length > 1 ? combinationNames(ingredients, knowledge) : []),
+];
 
 export const readProducts = (knowledge: SafetyKnowledge) =>
   readCatalogueFile('products').map(({code = '', name = '', form = '', ...row}): Medicine => {
     const medicine = toClinicMedicine(
       {
-        id: nameBasedUuid(code, ID_NAMESPACE),
+        id: starterId(code),
         name,
         form,
         composition: row.composition,
@@ -52,6 +51,7 @@ export const readProducts = (knowledge: SafetyKnowledge) =>
     return {
       ...medicine,
       source: 'starter',
+      genericName: null,
       rxcui: row.rxcui ?? null,
       synonyms: synonymsOf(medicine.ingredients, knowledge),
       defaultFromAge:

@@ -1,3 +1,4 @@
+import {toBrandMedicines} from '../../../../contract/rules/medicines/toBrandMedicines';
 import type {Page} from '../../../../contract/schemas/common';
 import type {Medicine, MedicineChanges} from '../../../../contract/schemas/medicines';
 import type {SafetyKnowledge} from '../../../../contract/schemas/safetyKnowledge';
@@ -12,8 +13,9 @@ export const medicinesApi = api.injectEndpoints({
     medicineList: build.query<DeviceList<Medicine>, void>({
       ...deviceList<Medicine>('medicines', async (http, since) => {
         const {data} = await http<MedicineChanges>({path: '/medicines/changes', params: {since}});
+        const starter = data.starter ?? [];
         return {
-          items: [...(data.starter ?? []), ...data.items],
+          items: [...starter, ...toBrandMedicines(data.brands, starter), ...data.items],
           since: data.version,
           hasMore: data.hasMore,
           drops: data.starter ? held => held.source === 'starter' : undefined,
