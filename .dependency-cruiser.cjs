@@ -33,7 +33,7 @@ module.exports = {
     ...upwardImports,
     ...folderLayers('src/widgets', [
       'forms',
-      'brand',
+      'logo',
       'outbox',
       'notices',
       'documents',

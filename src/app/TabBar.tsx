@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../shared/theme/colors';
 import {sizes, space, widths} from '../shared/theme/metrics';
-import {LogoMark} from '../widgets/brand/LogoMark';
+import {LogoMark} from '../widgets/logo/LogoMark';
 import type {TabEntry} from './screenEntry';
 import {TabButton} from './TabButton';
 

@@ -5,7 +5,6 @@ import {useAccountQuery} from '../../features/api/accounts/accountApi';
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
 import {useRecordSource} from '../../features/cache/useSource';
 import {Card} from '../../shared/ui/Card';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -30,7 +29,7 @@ export const AccountScreen = () => {
       {source.data && <StaleBanner source={source} />}
       <Card variant="rows">
         <ListRow
-          leading={<InitialsBadge name={member.displayName} />}
+          hasInitials
           title={member.displayName}
           subtitle={`${t(`common:roles.${member.role}`)} · ${member.placeName}`}
         />

@@ -8,7 +8,6 @@ import {usePagedSource} from '../../features/cache/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
@@ -29,7 +28,8 @@ export const SessionsScreen = () => {
     const device = deviceName || t('sessions.unknown');
     return (
       <ListRow
-        leading={<IconDisc icon={MonitorSmartphone} tone={isCurrent ? 'accent' : 'neutral'} />}
+        icon={MonitorSmartphone}
+        iconTone={isCurrent ? 'accent' : 'neutral'}
         title={device}
         subtitle={t('sessions.since', {when: formats.dateTime(createdAt)})}
         trailing={isCurrent && <StatusTag tone="accent" label={t('sessions.current')} />}

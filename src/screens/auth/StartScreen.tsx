@@ -12,8 +12,8 @@ import {radii, sizes, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {Text} from '../../shared/ui/Text';
-import {Wordmark} from '../../widgets/brand/Wordmark';
 import {LanguagePicker} from '../../widgets/language/LanguagePicker';
+import {Wordmark} from '../../widgets/logo/Wordmark';
 import {StartBackground} from '../../widgets/signIn/StartBackground';
 
 export const StartScreen = ({navigation}: RouteProps<'Start'>) => {

@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useCounterPrescription} from '../../features/api/prescriptions/dispensing';
 import type {RouteProps} from '../../features/navigation/routes';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
-import {Screen} from '../../shared/ui/screen/Screen';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {PrescriptionAtCounter} from '../../widgets/pharmacy/PrescriptionAtCounter';
 
 export const DispenseScreen = ({route: {params}}: RouteProps<'Dispense'>) => {
@@ -19,8 +18,6 @@ export const DispenseScreen = ({route: {params}}: RouteProps<'Dispense'>) => {
       source={source}
     />
   ) : (
-    <Screen title={t('dispense.title')}>
-      <NotLoaded source={source} />
-    </Screen>
+    <NotLoadedScreen title={t('dispense.title')} source={source} />
   );
 };

@@ -12,7 +12,7 @@ import {useVisit} from '../../features/api/visits/useVisits';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {ConsultationPanes} from '../../widgets/consultation/ConsultationPanes';
 import {FinishedVisit} from '../../widgets/consultation/FinishedVisit';
@@ -58,13 +58,12 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
   if (!patient || !visit || visit.doctorId !== doctorId) {
     const source = patient ? visitSource : patientSource;
     return (
-      <Screen title={t('consultation.title')}>
-        <NotLoaded
-          source={
-            patient && visitSource.items ? {...source, problem: {code: 'access_denied'}} : source
-          }
-        />
-      </Screen>
+      <NotLoadedScreen
+        title={t('consultation.title')}
+        source={
+          patient && visitSource.items ? {...source, problem: {code: 'access_denied'}} : source
+        }
+      />
     );
   }
   return <OpenedVisit patient={patient} visit={visit} past={past} />;

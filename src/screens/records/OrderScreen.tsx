@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useOrder} from '../../features/api/orders/useOrders';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
-import {Screen} from '../../shared/ui/screen/Screen';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {CentreOrder} from '../../widgets/orders/CentreOrder';
 import {ClinicOrder} from '../../widgets/orders/ClinicOrder';
 
@@ -16,8 +15,6 @@ export const OrderScreen = ({route: {params}}: RouteProps<'Order'>) => {
   return source.data ? (
     <Order key={source.data.id} order={source.data} source={source} />
   ) : (
-    <Screen title={t('order.title')}>
-      <NotLoaded source={source} />
-    </Screen>
+    <NotLoadedScreen title={t('order.title')} source={source} />
   );
 };

@@ -25,10 +25,10 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {IconButton} from '../../shared/ui/IconButton';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
@@ -159,11 +159,7 @@ export const PatientDetailScreen = ({route}: RouteProps<'PatientDetail'>) => {
   const {t} = useTranslation('records');
   const source = usePatient(route.params.patientId);
   if (!source.data) {
-    return (
-      <Screen title={t('patient.title')}>
-        <NotLoaded source={source} />
-      </Screen>
-    );
+    return <NotLoadedScreen title={t('patient.title')} source={source} />;
   }
   return <PatientDetail key={source.data.id} patient={source.data} />;
 };

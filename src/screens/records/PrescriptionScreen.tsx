@@ -12,12 +12,10 @@ import {useSession} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
-import {Screen} from '../../shared/ui/screen/Screen';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
 import {CancelButtons} from '../../widgets/records/CancelButtons';
@@ -36,11 +34,10 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
 
   if (!prescription?.signed) {
     return (
-      <Screen title={t('prescription.title')}>
-        <NotLoaded
-          source={prescription ? {...source, problem: {code: 'prescription_draft'}} : source}
-        />
-      </Screen>
+      <NotLoadedScreen
+        title={t('prescription.title')}
+        source={prescription ? {...source, problem: {code: 'prescription_draft'}} : source}
+      />
     );
   }
   const {
@@ -67,7 +64,7 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
         <ListRow
           title={patient.name}
           subtitle={patient.code}
-          leading={<InitialsBadge name={patient.name} />}
+          hasInitials
           hasChevron={isTeam}
           onPress={isTeam ? () => navigation.navigate('PatientDetail', {patientId}) : undefined}
         />

@@ -8,8 +8,8 @@ import type {RouteProps} from '../../features/navigation/routes';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {EmptyState} from '../../shared/ui/EmptyState';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {ReportDocument} from '../../widgets/reports/ReportDocument';
 import {ReportSummary} from '../../widgets/reports/ReportSummary';
@@ -24,11 +24,7 @@ export const ReportScreen = ({route: {params}}: RouteProps<'Report'>) => {
   const [revealedId, setRevealedId] = useState<string>();
   const report = source.data;
   if (!report) {
-    return (
-      <Screen title={t('report.title')}>
-        <NotLoaded source={source} />
-      </Screen>
-    );
+    return <NotLoadedScreen title={t('report.title')} source={source} />;
   }
 
   return (

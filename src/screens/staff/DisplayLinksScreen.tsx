@@ -15,7 +15,6 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -59,8 +58,7 @@ export const DisplayLinksScreen = () => {
           <ListRow
             title={link.name}
             subtitle={t('added', {date: date(link.createdAt)})}
-            leading={<IconDisc icon={Tv} />}
-            hasChevron={false}
+            icon={Tv}
             onPress={() => setShown(link)}
             actions={
               <IconButton

@@ -5,14 +5,14 @@ import Hospital from 'lucide-react-native/icons/hospital';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
-import {IconDisc} from '../../shared/ui/IconDisc';
+import {DetailText} from '../../shared/ui/DetailText';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
-import {space} from '../../shared/theme/metrics';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {useDownload} from '../../widgets/exports/useDownload';
 
@@ -34,7 +34,7 @@ export const ExportScreen = () => {
         {CONTENTS.map(({part, icon}) => (
           <ListRow
             key={part}
-            leading={<IconDisc icon={icon} />}
+            icon={icon}
             title={t(`contents.${part}.title`)}
             subtitle={t(`contents.${part}.text`)}
             style={styles.part}
@@ -47,11 +47,7 @@ export const ExportScreen = () => {
           onPress={downloadClinic}
           style={styles.button}
         />
-        {!!progress && (
-          <Text variant="small" tone="secondary" style={styles.progress}>
-            {progress}
-          </Text>
-        )}
+        <DetailText style={styles.progress}>{progress}</DetailText>
       </Card>
       <ExportPatientCard />
     </ScrollScreen>

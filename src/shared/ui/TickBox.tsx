@@ -4,6 +4,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {colors} from '../theme/colors';
 import {radii, sizes, space} from '../theme/metrics';
 import {DIMMED_OPACITY} from '../theme/motion';
+import {DetailText} from './DetailText';
 import {Icon} from './Icon';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
@@ -36,11 +37,7 @@ export const TickBox = ({
     </View>
     <View style={styles.textBlock}>
       <Text>{label}</Text>
-      {!!detail && (
-        <Text variant="small" tone="secondary">
-          {detail}
-        </Text>
-      )}
+      <DetailText>{detail}</DetailText>
     </View>
   </Tappable>
 );

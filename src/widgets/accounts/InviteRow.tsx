@@ -9,7 +9,6 @@ import {membersApi} from '../../features/api/members/membersApi';
 import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 
@@ -29,7 +28,8 @@ export const InviteRow = ({invite: {id, email, role, isExpired, expiresAt}}: {in
     <>
       <ListRow
         hasChevron
-        leading={<IconDisc icon={Mail} tone={isExpired ? 'warning' : 'neutral'} />}
+        icon={Mail}
+        iconTone={isExpired ? 'warning' : 'neutral'}
         title={email}
         subtitle={`${t(`common:roles.${role}`)} · ${state}`}
         onPress={() => setIsOpen(true)}

@@ -16,7 +16,6 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Card} from '../../shared/ui/Card';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
 import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
@@ -72,7 +71,8 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
           return (
             <ListRow
               key={id}
-              leading={<IconDisc icon={email ? Mail : Smartphone} tone="success" />}
+              icon={email ? Mail : Smartphone}
+              iconTone="success"
               title={who}
               subtitle={t('access.since', {date: formats.date(createdAt)})}
               actions={

@@ -10,7 +10,6 @@ import {membersApi} from '../../features/api/members/membersApi';
 import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -58,7 +57,7 @@ export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
     <>
       <ListRow
         hasChevron
-        leading={<InitialsBadge name={name} />}
+        hasInitials
         title={name}
         subtitle={`${t(`common:roles.${role}`)} · ${email}`}
         trailing={

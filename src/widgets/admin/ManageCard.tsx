@@ -12,6 +12,19 @@ import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 
+const DESK_LINKS = [
+  {screen: 'Waitlist', icon: ListOrdered, label: 'manage.waitlist'},
+  {screen: 'FollowUps', icon: CalendarClock, label: 'common:tabs.followUps'},
+] as const;
+
+const ADMIN_LINKS = [
+  {screen: 'Members', icon: UsersRound, label: 'members.title'},
+  {screen: 'Centres', icon: FlaskConical, label: 'manage.centres'},
+  {screen: 'Groups', icon: Layers, label: 'manage.groups'},
+  {screen: 'ClinicMedicines', icon: Pill, label: 'manage.medicines'},
+  {screen: 'DisplayLinks', icon: Tv, label: 'manage.displays'},
+] as const;
+
 /** Links to every screen that needs the admin flag. */
 export const ManageCard = () => {
   const {t} = useTranslation(['admin', 'common']);
@@ -19,41 +32,9 @@ export const ManageCard = () => {
   const lacksDeskTabs = useMember()?.role === 'doctor';
   return (
     <Card variant="rows">
-      {lacksDeskTabs && (
-        <SettingsRow
-          icon={ListOrdered}
-          label={t('manage.waitlist')}
-          onPress={() => navigate('Waitlist')}
-        />
-      )}
-      {lacksDeskTabs && (
-        <SettingsRow
-          icon={CalendarClock}
-          label={t('common:tabs.followUps')}
-          onPress={() => navigate('FollowUps')}
-        />
-      )}
-      <SettingsRow
-        icon={UsersRound}
-        label={t('members.title')}
-        onPress={() => navigate('Members')}
-      />
-      <SettingsRow
-        icon={FlaskConical}
-        label={t('manage.centres')}
-        onPress={() => navigate('Centres')}
-      />
-      <SettingsRow icon={Layers} label={t('manage.groups')} onPress={() => navigate('Groups')} />
-      <SettingsRow
-        icon={Pill}
-        label={t('manage.medicines')}
-        onPress={() => navigate('ClinicMedicines')}
-      />
-      <SettingsRow
-        icon={Tv}
-        label={t('manage.displays')}
-        onPress={() => navigate('DisplayLinks')}
-      />
+      {[...(lacksDeskTabs ? DESK_LINKS : []), ...ADMIN_LINKS].map(({screen, icon, label}) => (
+        <SettingsRow key={screen} icon={icon} label={t(label)} onPress={() => navigate(screen)} />
+      ))}
     </Card>
   );
 };

@@ -5,7 +5,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 import type {CollapsedEntry} from './collapseRepeats';
@@ -30,7 +29,8 @@ export const AuditRow = memo(({entry}: {entry: CollapsedEntry}) => {
 
   return (
     <ListRow
-      leading={<IconDisc icon={icon} tone={tone} />}
+      icon={icon}
+      iconTone={tone}
       title={count > 1 ? `${what} × ${count}` : what}
       subtitle={who}
       note={time}>

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import type {AuditedMember} from '../../../contract/schemas/audit';
 import {useAuditedMembersQuery} from '../../features/api/audit/auditApi';
 import {useListSource} from '../../features/cache/useSource';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -25,7 +24,7 @@ export const MemberFilterSheet = ({onPick, onClose}: MemberFilterSheetProps) => 
         keyOf={member => member.id}
         renderRow={({id, displayName: name, role, centreName}) => (
           <ListRow
-            leading={<InitialsBadge name={name} />}
+            hasInitials
             title={name}
             subtitle={centreName ?? t(`common:roles.${role}`)}
             onPress={() => onPick({id, name})}

@@ -12,7 +12,6 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {sizes} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -52,7 +51,7 @@ export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Cent
     <>
       <Card variant="rows">
         <ListRow
-          leading={<IconDisc icon={CENTRE_ICONS[type]} size={sizes.control} />}
+          icon={CENTRE_ICONS[type]}
           title={name}
           subtitle={t(`types.${type}`)}
           actions={

@@ -1,7 +1,6 @@
 import type {Order} from '../../../contract/schemas/orders';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {CallButton} from '../patients/CallButton';
 
@@ -12,13 +11,12 @@ export const ReferredPatientRow = ({
   onPress,
 }: ReferredPatientRowProps) => {
   const formats = useFormats();
-  const facts = [formats.statedAge(age), formats.sex(sex), code, formatPhone(phone)];
 
   return (
     <ListRow
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      leading={<InitialsBadge name={name} />}
+      subtitle={[formats.statedAge(age), formats.sex(sex), code, formatPhone(phone)]}
+      hasInitials
       onPress={onPress}
       actions={phone && <CallButton name={name} phone={phone} />}
     />

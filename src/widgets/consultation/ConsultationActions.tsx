@@ -10,8 +10,8 @@ import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
+import {DetailText} from '../../shared/ui/DetailText';
 import {IconButton} from '../../shared/ui/IconButton';
-import {Text} from '../../shared/ui/Text';
 import {FollowUpChips} from '../followUps/FollowUpChips';
 import {OrderTestSheet} from '../orders/OrderTestSheet';
 import {FinishButtons} from './FinishButtons';
@@ -47,9 +47,7 @@ export const ConsultationActions = ({
     <View style={[styles.bar, !hasTwoPanes && styles.phoneBar]}>
       {isFollowUpShown && (
         <View style={styles.followUp}>
-          <Text variant="small" tone="secondary" style={styles.caption}>
-            {t('consultation.followUp')}
-          </Text>
+          <DetailText style={styles.caption}>{t('consultation.followUp')}</DetailText>
           <FollowUpChips {...subject} doctorId={doctorId} />
         </View>
       )}

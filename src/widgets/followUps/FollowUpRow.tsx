@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 
 import type {ShownFollowUp} from '../../features/api/followUps/useFollowUps';
 import {formatPhone} from '../../features/localisation/formatPhone';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
@@ -17,11 +16,8 @@ export const FollowUpRow = ({followUp, onPress}: FollowUpRowProps) => {
   return (
     <ListRow
       title={name}
-      subtitle={[followUp.doctorName, formatPhone(phone), followUp.note]
-        .filter(Boolean)
-        .join(' · ')}
-      leading={<InitialsBadge name={name} />}
-      hasChevron={false}
+      subtitle={[followUp.doctorName, formatPhone(phone), followUp.note]}
+      hasInitials
       onPress={onPress}
       actions={phone && <CallButton name={name} phone={phone} />}>
       {followUp.isUnsent && <WillSendTag />}

@@ -5,7 +5,6 @@ import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 
@@ -22,8 +21,8 @@ export const OwnFollowUps = ({patientId}: {patientId: string}) => {
           <ListRow
             key={id}
             title={weekdayDate(dueDate)}
-            subtitle={[doctorName, note].filter(Boolean).join(' · ')}
-            leading={<IconDisc icon={CalendarDays} />}
+            subtitle={[doctorName, note]}
+            icon={CalendarDays}
             trailing={dueDate < today && <StatusTag tone="warning" label={t('views.overdue')} />}
           />
         ))}

@@ -28,7 +28,7 @@ export const ChooseFileStep = ({kind, onPick}: ChooseFileStepProps) => {
   const pick = usePickSpreadsheet(onPick);
 
   return (
-    <ScrollScreen title={t(`titles.${kind}`)} width="reading">
+    <ScrollScreen title={t(`titles.${kind}`)}>
       <Gutter>
         <DropZone
           onDrop={onPick}

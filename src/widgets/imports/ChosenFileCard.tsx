@@ -9,7 +9,6 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
@@ -30,7 +29,7 @@ export const ChosenFileCard = ({file, draft}: ChosenFileCardProps) => {
       <ListRow
         title={file.name}
         subtitle={draft.isBusy ? activity : formats.fileSize(file.size)}
-        leading={<IconDisc icon={FileSpreadsheet} />}
+        icon={FileSpreadsheet}
         actions={
           <Button
             variant="link"

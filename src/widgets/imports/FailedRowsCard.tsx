@@ -4,12 +4,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {failedRowsName} from '../../../contract/rules/exportFiles';
 import type {Import} from '../../../contract/schemas/imports';
-import {toApiError} from '../../features/http/apiError';
 import {useFailedRowsMutation} from '../../features/api/imports/importsApi';
+import {toApiError} from '../../features/http/apiError';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
+import {DetailText} from '../../shared/ui/DetailText';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
@@ -42,9 +43,7 @@ export const FailedRowsCard = ({result: {id, kind, problems}}: {result: Import})
             <Text variant="label">
               {[t('problems.row', {row}), column, cell].filter(Boolean).join(' · ')}
             </Text>
-            <Text variant="small" tone="secondary">
-              {describe(problem)}
-            </Text>
+            <DetailText>{describe(problem)}</DetailText>
           </View>
         ))}
       <View style={[styles.row, styles.end]}>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ImportPreview} from '../../../contract/schemas/imports';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
+import {DetailText} from '../../shared/ui/DetailText';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
@@ -22,7 +23,7 @@ export const RecordsCard = ({records}: Pick<ImportPreview, 'records'>) => {
           key={at}
           title={name}
           leading={sex ? <InitialsBadge name={name} /> : <IconDisc icon={Pill} />}>
-          <Text variant="small" tone="secondary">
+          <DetailText>
             {[
               sex && formats.sex(sex),
               dob && (dobIsEstimate ? formats.age(dob, today, true) : formats.date(dob)),
@@ -30,7 +31,7 @@ export const RecordsCard = ({records}: Pick<ImportPreview, 'records'>) => {
             ]
               .filter(Boolean)
               .join(' · ')}
-          </Text>
+          </DetailText>
           {allergies.length > 0 && (
             <Text variant="small" tone="danger">
               {t('records.allergies', {list: allergies.join(', ')})}

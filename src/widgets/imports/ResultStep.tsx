@@ -14,11 +14,11 @@ import {Announcer} from '../../shared/ui/Announcer';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Card} from '../../shared/ui/Card';
+import {DetailText} from '../../shared/ui/DetailText';
 import {IconDisc} from '../../shared/ui/IconDisc';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
-import {Screen} from '../../shared/ui/screen/Screen';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
 import {FailedRowsCard} from './FailedRowsCard';
@@ -48,11 +48,7 @@ export const ResultStep = ({kind, importId, onAnother, onRetry, onDone}: ResultS
   const heading = t(`result.${status}`);
 
   if (!result && error) {
-    return (
-      <Screen title={t(`titles.${kind}`)}>
-        <NotLoaded source={source} />
-      </Screen>
-    );
+    return <NotLoadedScreen title={t(`titles.${kind}`)} source={source} />;
   }
 
   const footer = status !== 'running' && (
@@ -67,7 +63,7 @@ export const ResultStep = ({kind, importId, onAnother, onRetry, onDone}: ResultS
   );
 
   return (
-    <ScrollScreen title={t(`titles.${kind}`)} width="reading" footer={footer}>
+    <ScrollScreen title={t(`titles.${kind}`)} footer={footer}>
       <Card variant="text">
         <View style={styles.disc}>
           <IconDisc {...ICONS[status]} size={72} />
@@ -86,9 +82,7 @@ export const ResultStep = ({kind, importId, onAnother, onRetry, onDone}: ResultS
         {status === 'running' && (
           <>
             <ProgressBar label={heading} fraction={created / Math.max(toCreate, 1)} />
-            <Text variant="small" tone="secondary" isCentred>
-              {t('result.mayLeave')}
-            </Text>
+            <DetailText isCentred>{t('result.mayLeave')}</DetailText>
           </>
         )}
         <ProblemNotice

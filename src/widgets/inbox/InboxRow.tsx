@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
+import {DetailText} from '../../shared/ui/DetailText';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {TagRow} from '../../shared/ui/TagRow';
 import {Text} from '../../shared/ui/Text';
@@ -22,15 +22,9 @@ export const InboxRow = ({
   onPress,
   children,
 }: InboxRowProps) => (
-  <ListRow
-    title={patientName}
-    leading={<InitialsBadge name={patientName} />}
-    note={time}
-    onPress={onPress}>
+  <ListRow title={patientName} hasInitials note={time} onPress={onPress}>
     <Text numberOfLines={2}>{request}</Text>
-    <Text variant="small" tone="secondary">
-      {sender}
-    </Text>
+    <DetailText>{sender}</DetailText>
     <TagRow>{children}</TagRow>
   </ListRow>
 );

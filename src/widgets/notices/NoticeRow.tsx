@@ -11,7 +11,6 @@ import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {isCriticalNotice} from './isCriticalNotice';
 import {useNoticeWording} from './useNoticeWording';
@@ -37,12 +36,8 @@ export const NoticeRow = ({notice}: {notice: Notice}) => {
       title={title}
       subtitle={body}
       note={time(notice.createdAt)}
-      leading={
-        <IconDisc
-          icon={ICONS[NOTICE_SUBJECTS[notice.kind]]}
-          tone={isCriticalNotice(notice) ? 'danger' : 'accent'}
-        />
-      }
+      icon={ICONS[NOTICE_SUBJECTS[notice.kind]]}
+      iconTone={isCriticalNotice(notice) ? 'danger' : 'accent'}
       trailing={
         !notice.readAt && <View role="img" aria-label={t('unread')} style={styles.unread} />
       }

@@ -6,6 +6,7 @@ import {useReports} from '../../features/api/reports/useReports';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
+import {DetailText} from '../../shared/ui/DetailText';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Notice} from '../../shared/ui/Notice';
@@ -30,9 +31,9 @@ export const OrderDetails = ({order, otherParty, onOpenPatient}: OrderDetailsPro
           <Text role="heading" aria-level={2} variant="title">
             {order.testType}
           </Text>
-          <Text variant="small" tone="secondary">
+          <DetailText>
             {[otherParty, order.doctorName, when.dayAndTime(order.createdAt)].join(' · ')}
-          </Text>
+          </DetailText>
           <TagRow>
             <OrderTags order={order} />
           </TagRow>

@@ -1,7 +1,5 @@
 import type {ListedOrder} from '../../features/api/orders/useOrders';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
-import {sizes} from '../../shared/theme/metrics';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {TagRow} from '../../shared/ui/TagRow';
 import {CENTRE_ICONS} from '../centres/centreIcons';
@@ -15,7 +13,7 @@ export const OrderRow = ({order, note, namesPatient = false}: OrderRowProps) => 
     <ListRow
       title={namesPatient ? order.patient.name : order.testType}
       subtitle={namesPatient ? `${order.testType} · ${order.centreName}` : order.centreName}
-      leading={<IconDisc icon={CENTRE_ICONS[order.centreType]} size={sizes.control} />}
+      icon={CENTRE_ICONS[order.centreType]}
       note={note}
       onPress={() =>
         order.isUnsent ? navigate('Outbox') : navigate('Order', {orderId: order.id})

@@ -9,6 +9,7 @@ import {needsAttention} from '../../features/outbox/write';
 import type {QueuedWrite} from '../../features/outbox/write';
 import {useAppSelector} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
+import {DetailText} from '../../shared/ui/DetailText';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {StatusTag} from '../../shared/ui/StatusTag';
@@ -37,11 +38,7 @@ export const WriteCard = ({write}: {write: QueuedWrite}) => {
         <IconDisc icon={isStuck ? CircleAlert : CloudUpload} tone={isStuck ? 'danger' : 'accent'} />
         <View style={styles.textBlock}>
           <Text variant="rowTitle">{word(write.title)}</Text>
-          {!!queuedAt && (
-            <Text variant="small" tone="secondary">
-              {formats.dateTime(queuedAt, utcOffsetMin)}
-            </Text>
-          )}
+          {!!queuedAt && <DetailText>{formats.dateTime(queuedAt, utcOffsetMin)}</DetailText>}
           {!!reason && <Text tone={status === 'blocked' ? 'secondary' : 'danger'}>{reason}</Text>}
           {caveat && <StatusTag label={word(caveat)} tone="warning" style={styles.caveat} />}
         </View>

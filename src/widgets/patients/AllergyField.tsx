@@ -12,9 +12,9 @@ import {useIsAllergyNameOnly} from '../../features/api/medicines/useIsAllergyNam
 import {space} from '../../shared/theme/metrics';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {DetailText} from '../../shared/ui/DetailText';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {IconButton} from '../../shared/ui/IconButton';
-import {Text} from '../../shared/ui/Text';
 import type {AppForm} from '../forms/useAppForm';
 
 const allergyAnswer = z.object({
@@ -112,9 +112,9 @@ export const AllergyField = <Values extends FieldValues, Output>({
         )}
       </ChipRow>
       {nameOnly.length > 0 && (
-        <Text variant="small" tone="secondary" style={styles.note}>
+        <DetailText style={styles.note}>
           {t('allergies.nameOnly', {allergies: nameOnly.join(', ')})}
-        </Text>
+        </DetailText>
       )}
     </View>
   );

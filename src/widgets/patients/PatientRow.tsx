@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 
 import type {ShownPatient} from '../../features/api/patients/selectPatients';
 import {formatPhone} from '../../features/localisation/formatPhone';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {usePatientFacts} from './usePatientFacts';
@@ -21,7 +20,7 @@ export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) =>
     <ListRow
       title={patient.name}
       subtitle={[factsOf(patient), phone].filter(Boolean).join('\n')}
-      leading={<InitialsBadge name={patient.name} />}
+      hasInitials
       recordId={patient.id}
       actions={actions}
       onPress={onPress && (() => onPress(patient))}>

@@ -12,6 +12,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
+import {DetailText} from '../../shared/ui/DetailText';
 import {Divider} from '../../shared/ui/Divider';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
@@ -46,9 +47,7 @@ export const DoctorColumn = memo(({line, style, ...dragging}: DoctorColumnProps)
           <Text role="heading" aria-level={2} variant="rowTitle">
             {name}
           </Text>
-          <Text variant="small" tone="secondary">
-            {t('waitingCount', {count: waiting.length})}
-          </Text>
+          <DetailText>{t('waitingCount', {count: waiting.length})}</DetailText>
         </View>
         {doctor && (
           <>

@@ -5,8 +5,8 @@ import type {ShownPrescription} from '../../features/api/prescriptions/useHistor
 import {useIsOffline} from '../../features/redux/hooks';
 import type {Tone} from '../../shared/theme/colors';
 import {space} from '../../shared/theme/metrics';
+import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
-import {Text} from '../../shared/ui/Text';
 
 const TONES: Record<NonNullable<ShownPrescription['queued']> | ShownPrescription['status'], Tone> =
   {
@@ -36,11 +36,7 @@ export const PrescriptionStatus = ({prescription}: {prescription: ShownPrescript
           `prescription.states.${(isForPrint && 'issued') || (isOnItsWay && 'sending') || state}`,
         )}
       />
-      {!!detail && (
-        <Text variant="small" tone="secondary" style={styles.detail}>
-          {detail}
-        </Text>
-      )}
+      <DetailText style={styles.detail}>{detail}</DetailText>
     </View>
   );
 };

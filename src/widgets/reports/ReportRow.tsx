@@ -5,8 +5,6 @@ import {useTranslation} from 'react-i18next';
 import type {Report} from '../../../contract/schemas/reports';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
-import {sizes} from '../../shared/theme/metrics';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 import {ReportTags} from './ReportTags';
@@ -28,13 +26,8 @@ export const ReportRow = ({
       hasChevron
       title={namesPatient ? `${report.patientName} · ${report.title}` : report.title}
       subtitle={`${report.centreName ?? t('outside.source')} · ${when.dayAndTime(report.resultedAt)}`}
-      leading={
-        <IconDisc
-          icon={report.fileType === 'application/pdf' ? FileText : FileImage}
-          tone={report.withdrawnAt ? 'neutral' : activeTone}
-          size={sizes.control}
-        />
-      }
+      icon={report.fileType === 'application/pdf' ? FileText : FileImage}
+      iconTone={report.withdrawnAt ? 'neutral' : activeTone}
       onPress={() => navigate('Report', {reportId: report.id})}>
       {!!(report.withdrawalReason ?? report.summary) && (
         <Text numberOfLines={3}>{report.withdrawalReason ?? report.summary}</Text>

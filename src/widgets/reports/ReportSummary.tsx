@@ -8,7 +8,6 @@ import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
@@ -27,7 +26,7 @@ export const ReportSummary = ({report}: {report: Report}) => {
       <ListRow
         title={patientName}
         subtitle={`${report.centreName ?? t('outside.source')} · ${when.dayAndTime(report.resultedAt)}`}
-        leading={<InitialsBadge name={patientName} />}
+        hasInitials
         hasChevron={isOnTeam(role)}
         onPress={isOnTeam(role) ? () => navigate('PatientDetail', {patientId}) : undefined}>
         <ReportTags report={report} />

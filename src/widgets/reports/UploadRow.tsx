@@ -7,9 +7,8 @@ import {uploadReport} from '../../features/api/reports/reportWrites';
 import {useFormats} from '../../features/localisation/useFormats';
 import {selectUploadShare} from '../../features/outbox/outboxSlice';
 import {useAppSelector, useIsOffline} from '../../features/redux/hooks';
-import {sizes, space} from '../../shared/theme/metrics';
+import {space} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/IconButton';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {WillSendTag} from '../outbox/WillSendTag';
@@ -33,7 +32,7 @@ export const UploadRow = ({reportId, name, size, onRemove}: UploadRowProps) => {
           ? t('file.progress', {percent: Math.round(share * 100), size: fileSize(size)})
           : fileSize(size)
       }
-      leading={<IconDisc icon={FileText} size={sizes.control} />}
+      icon={FileText}
       actions={
         onRemove && !write && <IconButton icon={X} label={t('file.remove')} onPress={onRemove} />
       }>

@@ -10,13 +10,12 @@ import {
 } from '../../../contract/schemas/members';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
-import {Button} from '../../shared/ui/Button';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {Notice} from '../../shared/ui/Notice';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
+import {ForgotPasswordLink} from './ForgotPasswordLink';
 import {NewPasswordField} from './NewPasswordField';
 import {SignInFrame} from './SignInFrame';
 import {useReplaceSession} from './useReplaceSession';
@@ -28,7 +27,6 @@ export const InviteStep = ({
   invite: {email, role, placeName, hasAccount},
 }: InviteStepProps) => {
   const {t} = useTranslation('accounts');
-  const navigation = useAppNavigation();
   const member = useMember();
   const takeOver = useReplaceSession();
   const accept = useRequest(signInApi.endpoints.acceptInvite);
@@ -72,11 +70,7 @@ export const InviteStep = ({
             label={t('fields.password')}
             hint={t('invite.existing')}
           />
-          <Button
-            variant="link"
-            label={t('forgot.link')}
-            onPress={() => navigation.navigate('ForgotPassword')}
-          />
+          <ForgotPasswordLink />
         </>
       ) : (
         <NewPasswordField form={form} name="password" />

@@ -6,11 +6,10 @@ import Mail from 'lucide-react-native/icons/mail';
 import {loginInput} from '../../../contract/schemas/signIn';
 import {signInApi} from '../../features/api/accounts/signInApi';
 import {useRequest} from '../../features/cache/useRequest';
-import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSession, useSessionControl} from '../../features/session/useSession';
-import {Button} from '../../shared/ui/Button';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
+import {ForgotPasswordLink} from './ForgotPasswordLink';
 import {SignInFrame} from './SignInFrame';
 
 type PasswordStepProps = {
@@ -23,7 +22,6 @@ type PasswordStepProps = {
 /** Signs in by e-mail and password. After a lock it asks for the member who was locked. */
 export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
   const {t} = useTranslation('accounts');
-  const navigation = useAppNavigation();
   const {locked} = useSession();
   const {startSession} = useSessionControl();
   const login = useRequest(signInApi.endpoints.login);
@@ -54,11 +52,7 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
         autoFocus={Boolean(knownEmail)}
         enterKeyHint="go"
       />
-      <Button
-        variant="link"
-        label={t('forgot.link')}
-        onPress={() => navigation.navigate('ForgotPassword')}
-      />
+      <ForgotPasswordLink />
       {children}
     </SignInFrame>
   );

@@ -12,9 +12,9 @@ import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Text} from '../../shared/ui/Text';
-import {Wordmark} from '../brand/Wordmark';
 import {FormButtons} from '../forms/FormFooter';
 import type {FormStatus} from '../forms/useAppForm';
+import {Wordmark} from '../logo/Wordmark';
 
 type SignInFrameProps = {
   title: string;

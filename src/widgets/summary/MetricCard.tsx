@@ -6,6 +6,7 @@ import {tones} from '../../shared/theme/colors';
 import {space} from '../../shared/theme/metrics';
 import {BarChart} from '../../shared/ui/BarChart';
 import {Card} from '../../shared/ui/Card';
+import {DetailText} from '../../shared/ui/DetailText';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {Text} from '../../shared/ui/Text';
@@ -45,9 +46,9 @@ export const MetricCard = ({metric, summary}: MetricCardProps) => {
           </View>
         )}
       </View>
-      <Text variant="small" tone="secondary" style={hasBars && styles.aboveChart}>
+      <DetailText style={hasBars && styles.aboveChart}>
         {value === null ? t('notes.none') : explain(total)}
-      </Text>
+      </DetailText>
       {hasBars && (
         <BarChart
           title={title}

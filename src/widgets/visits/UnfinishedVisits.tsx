@@ -11,7 +11,6 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 
@@ -32,7 +31,8 @@ const UnfinishedRow = ({visitId, patientId, detail, isRefused}: UnfinishedRowPro
     <ListRow
       title={visit?.patientName ?? t('patient.title')}
       note={visit && formats.day(visit.date, today)}
-      leading={<IconDisc icon={FilePenLine} tone={isRefused ? 'danger' : 'warning'} />}
+      icon={FilePenLine}
+      iconTone={isRefused ? 'danger' : 'warning'}
       hasChevron
       onPress={() => navigation.navigate('Consultation', {visitId, patientId})}>
       <Text variant="small" tone={isRefused ? 'danger' : 'secondary'}>

@@ -9,7 +9,6 @@ import {useSend} from '../../features/outbox/useSend';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
-import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {useAwayText} from './useAwayText';
@@ -49,7 +48,7 @@ export const DoctorQueueRow = ({lobby, doctor, patientId, ownToken}: DoctorQueue
           ? t('queueLength', {people: waitingCount, wait: minutes(estimatedWaitMin)})
           : t('nobodyWaiting')
       }
-      leading={<InitialsBadge name={name} />}
+      hasInitials
       trailing={token && <StatusTag tone="accent" label={t('tokenNumber', {token})} />}
       actions={
         lobby.remoteJoin &&

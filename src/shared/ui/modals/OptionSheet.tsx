@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors} from '../../theme/colors';
 import {radii, sizes, space} from '../../theme/metrics';
 import {Button} from '../Button';
+import {DetailText} from '../DetailText';
 import {Icon} from '../Icon';
 import type {Option} from '../option';
 import {Tappable} from '../Tappable';
@@ -55,11 +56,7 @@ export const OptionSheet = <Value,>({
                 <Text variant="value" tone={option.isDanger ? 'danger' : 'ink'}>
                   {option.label}
                 </Text>
-                {!!option.detail && (
-                  <Text variant="small" tone="secondary">
-                    {option.detail}
-                  </Text>
-                )}
+                <DetailText>{option.detail}</DetailText>
               </View>
               {isChosen && <Icon icon={Check} color={colors.accent} />}
             </Tappable>

@@ -1,17 +1,26 @@
 import type {ReactNode} from 'react';
+import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 
+import type {Tone} from '../../theme/colors';
 import {hasLargeText} from '../../theme/largeText';
 import {sizes, space} from '../../theme/metrics';
+import {DetailText} from '../DetailText';
 import {Icon} from '../Icon';
+import {IconDisc} from '../IconDisc';
+import {InitialsBadge} from '../InitialsBadge';
 import {Text} from '../Text';
 import {RowFrame, type RowProps} from './RowFrame';
 
 type ListRowProps = RowProps & {
   title: string;
-  subtitle?: string;
-  /** Usually an `InitialsBadge` or an `IconDisc`. */
+  /** A list is joined with dots, without its empty parts. */
+  subtitle?: string | (string | null | undefined)[];
+  icon?: LucideIcon;
+  iconTone?: Tone;
+  /** Starts the row with a badge of the title's initials. */
+  hasInitials?: boolean;
   leading?: ReactNode;
   note?: string;
   /** A tag or a figure. Buttons go in `actions`. */
@@ -24,6 +33,9 @@ type ListRowProps = RowProps & {
 export const ListRow = ({
   title,
   subtitle,
+  icon,
+  iconTone,
+  hasInitials,
   leading,
   note,
   trailing,
@@ -45,16 +57,14 @@ export const ListRow = ({
 
   return (
     <RowFrame {...frame} contentStyle={styles.row}>
+      {icon && <IconDisc icon={icon} tone={iconTone} />}
+      {hasInitials && <InitialsBadge name={title} />}
       {leading}
       <View style={styles.textBlock}>
         <Text variant="rowTitle" numberOfLines={isStacked ? undefined : 3}>
           {title}
         </Text>
-        {!!subtitle && (
-          <Text variant="small" tone="secondary">
-            {subtitle}
-          </Text>
-        )}
+        <DetailText>{[subtitle].flat().filter(Boolean).join(' · ')}</DetailText>
         {children}
         {isStacked && aside}
       </View>

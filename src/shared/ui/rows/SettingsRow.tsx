@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../../theme/colors';
 import {sizes, space} from '../../theme/metrics';
+import {DetailText} from '../DetailText';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {RowFrame, type RowProps} from './RowFrame';
@@ -45,11 +46,7 @@ export const SettingsRow = ({
           {label}
         </Text>
       )}
-      {!!detail && (
-        <Text variant="small" tone="secondary">
-          {detail}
-        </Text>
-      )}
+      <DetailText>{detail}</DetailText>
     </View>
     {trailing}
     {frame.onPress && !isDanger && <Icon icon={ChevronRight} />}

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, type Tone} from '../../theme/colors';
 import {hasLargeText} from '../../theme/largeText';
 import {sizes, space} from '../../theme/metrics';
+import {DetailText} from '../DetailText';
 import {Text} from '../Text';
 import {RowFrame, type RowProps} from './RowFrame';
 
@@ -39,11 +40,7 @@ export const TimelineRow = ({
       <Text variant="rowTitle" numberOfLines={hasLargeText() ? undefined : 3}>
         {title}
       </Text>
-      {!!subtitle && (
-        <Text variant="small" tone="secondary">
-          {subtitle}
-        </Text>
-      )}
+      <DetailText>{subtitle}</DetailText>
       {children}
     </View>
     {trailing}
