@@ -31,6 +31,21 @@ module.exports = {
   forbidden: [
     {name: 'cycle', severity: 'error', from: {}, to: {circular: true}},
     ...upwardImports,
+    ...folderLayers('src/features', [
+      'localisation',
+      'toasts',
+      'http',
+      'storage',
+      'redux',
+      'clock',
+      'cache',
+      'session',
+      'drafts',
+      'outbox',
+      'subjects',
+      'live',
+    ]),
+    ...folderLayers('src/features/api', ['audit', 'patients', 'visits', 'vitals', 'orders']),
     ...folderLayers('src/widgets', [
       'forms',
       'logo',

@@ -59,6 +59,7 @@ export const createStandInParts = () => {
   };
 
   const parts = {
+    decodeUtf8: bytes => Buffer.from(bytes).toString(),
     isOnline,
     isForeground,
     secureStore: {

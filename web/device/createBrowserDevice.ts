@@ -22,6 +22,7 @@ export const createBrowserDevice = (): Device => ({
   languages: navigator.languages,
   secureStore: browserSecureStore,
   storage: createBrowserStorage(),
+  decodeUtf8: bytes => new TextDecoder().decode(bytes),
   tabs: createBrowserTabs(),
   isOnline: watch(window, ['online', 'offline'], () => navigator.onLine),
   isForeground: watch(document, ['visibilitychange'], () => !document.hidden),

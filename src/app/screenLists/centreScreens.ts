@@ -3,7 +3,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Inbox from 'lucide-react-native/icons/inbox';
 
 import {ROLES} from '../../../contract/schemas/accounts';
-import {useInboxCount} from '../../features/api/orders/useInboxCount';
+import {useCentreInboxCount, useDoctorInboxCount} from '../../features/api/orders/useInboxCount';
 import type {ScreenEntry} from '../screenEntry';
 
 export const centreScreens: ScreenEntry[] = [
@@ -13,7 +13,7 @@ export const centreScreens: ScreenEntry[] = [
     path: 'orders',
     titleKey: 'common:tabs.orders',
     audience: ['doctor'],
-    tab: {icon: FlaskConical, useBadge: useInboxCount},
+    tab: {icon: FlaskConical, useBadge: useDoctorInboxCount},
   },
   {
     name: 'Incoming',
@@ -21,7 +21,7 @@ export const centreScreens: ScreenEntry[] = [
     path: 'incoming',
     titleKey: 'common:tabs.incoming',
     audience: ['centre'],
-    tab: {icon: Inbox, useBadge: useInboxCount},
+    tab: {icon: Inbox, useBadge: useCentreInboxCount},
   },
   {
     name: 'Done',

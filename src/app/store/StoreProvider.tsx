@@ -6,7 +6,6 @@ import {useDevice} from '../../shared/device/useDevice';
 import {createStreamPushChannel} from '../../features/push/createStreamPushChannel';
 import {PushChannelContext} from '../../features/push/pushChannel';
 import type {PushChannel} from '../../features/push/pushChannel';
-import {registerOnSignIn} from '../../features/push/registerOnSignIn';
 import {createAppStore} from './createAppStore';
 
 type StoreProviderProps = {pushChannel?: PushChannel; children: ReactNode};
@@ -19,7 +18,14 @@ export const StoreProvider = ({pushChannel, children}: StoreProviderProps) => {
     [pushChannel, services],
   );
 
-  useEffect(() => registerOnSignIn(store, services, channel), [store, services, channel]);
+  useEffect(
+    () =>
+      store.listen({
+        predicate: (_action, {session}, before) => !!session.member && !before.session.member,
+        effect: () => channel.register(services.session.getToken() ?? ''),
+      }),
+    [store, services, channel],
+  );
 
   useEffect(() => {
     void start();

@@ -1,5 +1,6 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 
+import type {AppDispatch, RootState} from '../../features/redux/storeTypes';
 import type {Device} from '../../shared/device/device';
 import {createListeners} from '../../shared/device/subscriptions';
 import {api} from '../../features/cache/api';
@@ -10,6 +11,7 @@ import {healthChanged} from '../../features/redux/healthSlice';
 import {openMember} from './openMember';
 import {rootReducer} from './rootReducer';
 import type {Services} from '../../features/redux/services';
+import {SUBJECTS} from './subjects';
 
 /** Smaller differences are the network's delay, and would only redraw the minute counters. */
 const CLOCK_TOLERANCE_MS = 5000;
@@ -34,12 +36,13 @@ export const createAppStore = (device: Device) => {
   const services: Services = {
     device,
     events: createListeners(),
+    tagTypes: SUBJECTS.map(({tag}) => tag),
     member: null,
     http: createHttp({
       device,
       getToken: () => services.session.getToken(),
       onAnswer: handleAnswer,
-      onSilence: () => setReachable(false),
+      onUnreachable: () => setReachable(false),
       onSessionEnd: token => session.handleRefusedToken(token),
     }),
     get session() {
@@ -47,7 +50,8 @@ export const createAppStore = (device: Device) => {
     },
   };
 
-  const store = configureStore({
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  const reduxStore = configureStore({
     reducer: rootReducer,
     // A browser extension must not be handed patients' records.
     devTools: false,
@@ -57,10 +61,13 @@ export const createAppStore = (device: Device) => {
         thunk: {extraArgument: services},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(refetchWhenStale, api.middleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(refetchWhenStale, api.middleware),
   });
 
-  const session = createSessionControl(store, () => services, openMember);
+  const store = {...reduxStore, listen: listeners.startListening};
+  const session = createSessionControl(store, services, openMember);
 
   return {store, services, start: session.resume, stop: session.stop};
 };

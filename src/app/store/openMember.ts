@@ -1,28 +1,23 @@
+import {selectQueuedPatientIds} from '../../features/api/queue/selectQueue';
+import {invalidateTags} from '../../features/cache/api';
 import {createReplyStore} from '../../features/cache/createReplyStore';
 import {persistDrafts} from '../../features/drafts/persistDrafts';
-import {keepIndexes} from '../../features/prefetch/keepIndexes';
-import {startPrefetching} from '../../features/prefetch/startPrefetching';
 import {startLiveUpdates} from '../../features/live/startLiveUpdates';
 import {openOutbox} from '../../features/outbox/openOutbox';
-import type {AppStore} from '../../features/redux/storeTypes';
-import type {Services} from '../../features/redux/services';
+import {startPrefetching} from '../../features/prefetch/startPrefetching';
+import type {OpenMember} from '../../features/session/memberScope';
 import {openReadCache} from '../../features/storage/readCache';
-import {createMemberScope} from '../../features/session/memberScope';
+import {startIndexing} from './startIndexing';
+import {SUBJECTS} from './subjects';
 
-type Credentials = {memberId: string; dataKey: string; token: string};
-
-/** Restores a member's unsent work. The result starts their sending, prefetching and updates. */
-export const openMember = async (
-  store: AppStore,
-  services: Services,
-  credentials: Credentials,
-  signal: AbortSignal,
-) => {
-  const scope = createMemberScope(store, services, credentials, signal);
+export const openMember: OpenMember = async (scope, services) => {
   const cache = openReadCache(scope.vault, scope.reportFault);
-  const replies = createReplyStore(scope.http, cache);
+  const replies = createReplyStore(scope.http, cache, tags =>
+    scope.store.dispatch(invalidateTags(tags)),
+  );
   const {outbox, restore, sweepFiles} = openOutbox(scope);
   services.member = {cache, replies, outbox};
+  scope.listen({actionCreator: invalidateTags, effect: ({payload}) => replies.markStale(payload)});
   scope.onClose(() => {
     cache.close();
     services.member = null;
@@ -32,10 +27,10 @@ export const openMember = async (
 
   return () => {
     void outbox.sendNow();
-    keepIndexes(scope);
-    startPrefetching(scope);
-    startLiveUpdates(scope, credentials.token);
+    startIndexing(scope);
+    startPrefetching(scope, SUBJECTS, selectQueuedPatientIds);
+    startLiveUpdates(scope, SUBJECTS, replies);
     void sweepFiles();
-    void cache.dropOlderShapes().then(replies.prune);
+    void cache.removeOtherVersions().then(replies.prune);
   };
 };

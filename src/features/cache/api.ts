@@ -1,20 +1,23 @@
+import {createAction} from '@reduxjs/toolkit';
 import {createApi} from '@reduxjs/toolkit/query/react';
 
 import {baseQuery} from './baseQuery';
-import {TAG_TYPES} from './tags';
+import type {Tag, TagType} from './tags';
 
-/** The one cache. Each resource's module injects its endpoints. */
+/** The one cache. `defineSubject` adds each subject's tag and reads. */
 export const api = createApi({
   baseQuery,
-  tagTypes: TAG_TYPES,
-  // By default one slow read would hold back every live update. See `refetchWhenStale`.
+  tagTypes: [] as TagType[],
+  // By default one slow read would delay every live update. See `refetchWhenStale`.
   invalidationBehavior: 'immediately',
   keepUnusedDataFor: 120,
   refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),
 });
 
-/** `infiniteQueryOptions` for any list that takes a cursor. */
+/** Every event, poll and write refreshes through this action, so saved replies can follow it. */
+export const invalidateTags = createAction<readonly Tag[]>(api.util.invalidateTags.type);
+
 export const BY_CURSOR = {
   initialPageParam: null as string | null,
   getNextPageParam: (page: {nextCursor: string | null}) => page.nextCursor,

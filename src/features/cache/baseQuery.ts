@@ -1,12 +1,9 @@
 import type {BaseQueryFn} from '@reduxjs/toolkit/query';
 
-import type {Services} from '../redux/services';
-import {toApiError} from '../http/apiError';
-import type {ApiError} from '../http/apiError';
+import {type ApiError, toApiError} from '../http/apiError';
 import type {ApiRequest} from '../http/request';
-
-/** Reads are saved on the device, except searches, later pages and those that opt out here. */
-type ReadOptions = {isSaved?: boolean};
+import type {Services} from '../redux/services';
+import type {SaveOptions} from './createReplyStore';
 
 export type ReadMeta = {isFromDevice?: boolean};
 
@@ -16,24 +13,25 @@ type CacheState = {
 };
 
 export const baseQuery: BaseQueryFn<
-  ApiRequest | string,
+  (Partial<ApiRequest> & {path: string} & SaveOptions) | string,
   unknown,
   ApiError,
-  ReadOptions,
+  object,
   ReadMeta
-> = async (target, {extra, signal, type, queryCacheKey = '', getState}, options) => {
+> = async (target, {extra, signal, queryCacheKey = '', getState}) => {
+  const read = {method: 'GET' as const, ...(typeof target === 'string' ? {path: target} : target)};
   const {http, member} = extra as Services;
-  const request: ApiRequest = {...(typeof target === 'string' ? {path: target} : target), signal};
-  const {method = 'GET', params, isPublic, wantsFile} = request;
+  const request = {...read, signal};
   try {
-    if (!member || type === 'mutation' || method !== 'GET' || isPublic || wantsFile) {
+    if (!member || read.isPublic || read.wantsFile) {
       return {data: (await http(request)).data};
     }
     const {api, health} = getState() as CacheState;
     const {data, isFromDevice} = await member.replies.read(request, {
-      isSaved: options?.isSaved ?? !(params?.q || params?.cursor),
+      isSaved: !(read.params?.q || read.params?.cursor),
+      ...read,
       isShown: api.queries[queryCacheKey]?.data !== undefined,
-      hasHeadStart: health.isReachable === true && !request.showsSavedAtOnce,
+      isOnline: health.isReachable === true,
     });
     return {data, meta: {isFromDevice}};
   } catch (error) {

@@ -1,24 +1,42 @@
 import axios from 'axios';
 
 import {pause} from '../clock/pause';
-import type {ReadCache} from '../storage/readCache';
 import type {ApiRequest, Http} from '../http/request';
+import type {ReadCache} from '../storage/readCache';
+import {type Tag, tagToText} from './tags';
 
 const PREFIX = 'reply';
-/** On a good connection the answer comes first, and nothing stale is ever drawn. */
+/** How long the server gets to answer before a saved copy is shown. */
 const HEAD_START_MS = 50;
-/** A disk that is busy saving a long list must not keep the server from being asked. */
-const DISK_PATIENCE_MS = 300;
+const STALE_HEAD_START_MS = 500;
+/** A disk that is busy saving a long list must not delay the request. */
+const DISK_TIMEOUT_MS = 300;
 const JUST_NOW_MS = 2000;
 const MAX_IN_MEMORY = 400;
 const MAX_ON_DEVICE = 1500;
 
-type SavedReply = {data: unknown; etag?: string; savedAt: number};
-type ReadOptions = {isSaved: boolean; isShown: boolean; hasHeadStart: boolean};
+export type SaveOptions = {
+  tags?: readonly Tag[];
+  /** True by default, except for searches and later pages. */
+  isSaved?: boolean;
+  /** Gives the server no head start, unless the saved copy is stale. */
+  showsSavedAtOnce?: boolean;
+};
 
-/** The last answer to each read: it makes the next one conditional, and stands in for it offline. */
-export const createReplyStore = (http: Http, cache: ReadCache) => {
+type ReadOptions = SaveOptions & {isShown: boolean; isOnline: boolean};
+type SavedReply = {data: unknown; etag?: string; savedAt: number; checkedAt?: number};
+
+/**
+ * The last reply to each read, for conditional requests and for use offline. A reply's name ends
+ * with its tags, so it can be found by tag without being decrypted.
+ */
+export const createReplyStore = (
+  http: Http,
+  cache: ReadCache,
+  onPurge: (tags: readonly Tag[]) => void,
+) => {
   const recent = new Map<string, SavedReply>();
+  const changedAt = new Map<string, number>();
 
   const remember = (name: string, reply: SavedReply) => {
     recent.delete(name);
@@ -29,46 +47,71 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     }
   };
 
+  const remove = (names: string[]) => {
+    names.forEach(name => recent.delete(name));
+    return cache.remove(names);
+  };
+
+  /** Deletes every saved reply under these tags. Those that are in use are then fetched again. */
+  const purge = async (tags: readonly Tag[]) => {
+    const names = [...(await cache.list(PREFIX)), ...recent.keys()];
+    await remove(names.filter(name => tags.some(tag => name.includes(tagToText(tag)))));
+    onPurge(tags);
+  };
+
+  /** A bare type, as from a poll, says only that something may have changed, and marks no copy. */
+  const markStale = (tags: readonly Tag[]) =>
+    tags.forEach(tag => changedAt.set(tagToText(tag), Date.now()));
+
+  const headStartMs = ({tags = [], showsSavedAtOnce}: ReadOptions, checkedAt = 0) => {
+    if (tags.some(tag => (changedAt.get(tagToText(tag)) ?? 0) > checkedAt)) {
+      return STALE_HEAD_START_MS;
+    }
+    return showsSavedAtOnce ? 0 : HEAD_START_MS;
+  };
+
   const fetchReply = async (
     name: string,
     request: ApiRequest,
-    isSaved: boolean,
+    {tags = [], isSaved}: ReadOptions,
     known?: SavedReply,
   ) => {
     if (known) {
-      // Starting a request takes long enough to hold back the screen that asked for it.
+      // Lets the screen render first, since starting a request is slow.
       await pause();
     }
+    const checkedAt = Date.now();
     const {status, data, etag} = await http({...request, etag: known?.etag}).catch(error => {
       if (error.status === 403) {
-        recent.delete(name);
-        void cache.remove([name]);
+        // Access that has been revoked may cover other replies under the same tags.
+        void Promise.all([remove([name]), known && purge(tags)]);
       }
       throw error;
     });
     const reply = status === 304 && known ? known : {data, etag, savedAt: Date.now()};
-    remember(name, reply);
-    if (isSaved && reply !== known) {
+    if (isSaved && (reply !== known || !recent.has(name))) {
       cache.writeSoon(name, reply);
     }
+    remember(name, {...reply, checkedAt});
     return {data: reply.data, isFromDevice: false};
   };
 
-  const readFromDisk = async (name: string) => {
-    const [reply] = await cache.read<SavedReply>([name]);
-    return reply;
-  };
+  const readFromDisk = async (name: string) => (await cache.read<SavedReply>([name]))[0];
 
-  const read = async (request: ApiRequest, {isSaved, isShown, hasHeadStart}: ReadOptions) => {
-    const name = PREFIX + axios.getUri({url: request.path, params: request.params});
+  const read = async (request: ApiRequest, options: ReadOptions) => {
+    const {tags = [], isSaved, isShown, isOnline} = options;
+    const name =
+      PREFIX +
+      axios.getUri({url: request.path, params: request.params}) +
+      tags.map(tagToText).join('');
     const onDisk = isSaved && !recent.has(name) ? readFromDisk(name) : undefined;
     const known = onDisk
-      ? ((await Promise.race([onDisk, pause(DISK_PATIENCE_MS)])) ?? undefined)
+      ? ((await Promise.race([onDisk, pause(DISK_TIMEOUT_MS)])) ?? undefined)
       : recent.get(name);
     if (known && !recent.has(name)) {
       remember(name, known);
     }
-    const answer = fetchReply(name, request, isSaved, known);
+    const answer = fetchReply(name, request, options, known);
     if (isShown || !isSaved) {
       return answer;
     }
@@ -76,13 +119,14 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
       const saved = known ?? (await onDisk);
       return saved ? {data: saved.data, isFromDevice: true} : answer;
     };
+    const waitMs = isOnline && headStartMs(options, known?.checkedAt);
     return Promise.race([
       answer.catch(error => (error.status === 403 ? Promise.reject(error) : fallBack())),
-      hasHeadStart ? pause(HEAD_START_MS).then(fallBack) : fallBack(),
+      waitMs ? pause(waitMs).then(fallBack) : fallBack(),
     ]);
   };
 
-  /** Drops the older half once the device holds too many. */
+  /** Deletes the older half once the device has too many. */
   const prune = async () => {
     const names = await cache.list(PREFIX);
     if (names.length <= MAX_ON_DEVICE) {
@@ -90,8 +134,7 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
     }
     const ages = [];
     for (const name of names.filter(each => !recent.has(each))) {
-      const [reply] = await cache.read<SavedReply>([name]);
-      ages.push({name, savedAt: reply?.savedAt ?? 0});
+      ages.push({name, savedAt: (await readFromDisk(name))?.savedAt ?? 0});
     }
     ages.sort((first, second) => second.savedAt - first.savedAt);
     await cache.remove(ages.slice(MAX_ON_DEVICE / 2).map(({name}) => name));
@@ -107,7 +150,7 @@ export const createReplyStore = (http: Http, cache: ReadCache) => {
       );
     });
 
-  return {read, prune, hasJustFetched};
+  return {read, markStale, purge, prune, hasJustFetched};
 };
 
 export type ReplyStore = ReturnType<typeof createReplyStore>;

@@ -10,26 +10,26 @@ import type {Http} from '../http/request';
 
 type Since = DeviceList<Row>['since'];
 
-type Changes<Item> = {
+export type Changes<Item> = {
   items: readonly Item[];
   since: Since;
   hasMore: boolean;
-  /** Picks out rows that the device holds and must drop, before `items` are added. */
-  drops?: (held: Item) => boolean;
+  /** Selects the cached rows to delete, before `items` are added. */
+  drops?: (cached: Item) => boolean;
 };
 
 type FetchChanges<Item> = (http: Http, since: Since | undefined) => Promise<Changes<Item>>;
 
 const catchUp = async <Item extends Row>(
   fetchChanges: (since: Since | undefined) => Promise<Changes<Item>>,
-  held: DeviceList<Item> | undefined,
+  cached: DeviceList<Item> | undefined,
   maxRows: number,
 ): Promise<{list: DeviceList<Item>; change?: {since: Since; rows: Item[]}}> => {
-  let page = await fetchChanges(held?.since);
-  if (held && page.items.length === 0 && !page.drops && !page.hasMore) {
-    return {list: held};
+  let page = await fetchChanges(cached?.since);
+  if (cached && page.items.length === 0 && !page.drops && !page.hasMore) {
+    return {list: cached};
   }
-  const byId = new Map(held?.byId);
+  const byId = new Map(cached?.byId);
   const rows: Item[] = [];
   let hasDropped = false;
   for (;;) {
@@ -41,13 +41,13 @@ const catchUp = async <Item extends Row>(
       byId.set(row.id, row);
       rows.push(row);
     }
-    if (held && byId.size > maxRows) {
+    if (cached && byId.size > maxRows) {
       return catchUp(fetchChanges, undefined, maxRows);
     }
     // A weak connection keeps what it has fetched, and the next try carries on from there.
     const next = page.hasMore && (await fetchChanges(page.since).catch(() => undefined));
     if (!next) {
-      const change = held && !hasDropped ? {since: held.since, rows} : undefined;
+      const change = cached && !hasDropped ? {since: cached.since, rows} : undefined;
       return {list: toDeviceList(byId, page.since), change};
     }
     page = next;
@@ -55,8 +55,8 @@ const catchUp = async <Item extends Row>(
 };
 
 /**
- * Spread into `build.query<DeviceList<Item>, void>` for a long list that lives on the device: it is
- * saved in chunks, and a refetch brings only the changes. Past `maxRows` it starts afresh.
+ * A query for a long list that is saved on the device in chunks. A refetch brings only the changes.
+ * Past `maxRows` it starts again from nothing.
  */
 export const deviceList = <Item extends Row>(
   name: string,
@@ -69,13 +69,14 @@ export const deviceList = <Item extends Row>(
       const {http, device} = extra as Services;
       const {cache} = requireMember(extra as Services);
       const entry = (getState() as RootState).api.queries[queryCacheKey];
-      const held = entry?.data as DeviceList<Item> | undefined;
-      const saved = !held && (await device.tabs.withLock(name, () => readList<Item>(cache, name)));
+      const cached = entry?.data as DeviceList<Item> | undefined;
+      const saved =
+        !cached && (await device.tabs.withLock(name, () => readList<Item>(cache, name)));
       if (saved) {
         return {data: saved, meta: {isFromDevice: true}};
       }
-      const {list, change} = await catchUp(since => fetchChanges(http, since), held, maxRows);
-      if (list !== held) {
+      const {list, change} = await catchUp(since => fetchChanges(http, since), cached, maxRows);
+      if (list !== cached) {
         void device.tabs.withLock(name, () => saveList(cache, name, list, change));
       }
       return {data: list};

@@ -2,11 +2,9 @@ import {isAsyncThunkAction, isPending} from '@reduxjs/toolkit';
 import type {Middleware} from '@reduxjs/toolkit';
 
 import type {AppDispatch, AppThunk, RootState} from '../redux/storeTypes';
-import {api} from './api';
+import {api, invalidateTags} from './api';
 import type {ReadMeta} from './baseQuery';
-import {TAG_TYPES} from './tags';
-
-type Tags = Parameters<typeof api.util.invalidateTags>[0];
+import type {Tag} from './tags';
 
 type Settled = {
   arg: {type: string; endpointName: string; queryCacheKey: string; originalArgs: unknown};
@@ -18,12 +16,12 @@ type Endpoints = Record<string, {initiate: (argument: unknown, options: object) 
 
 /**
  * Reads again as soon as a read settles with an answer that may be stale: one from the device, or
- * one that was on its way when its tags were invalidated, which RTK Query lets pass.
+ * one that was in flight when its tags were invalidated, which RTK Query ignores.
  */
 export const refetchWhenStale: Middleware<object, RootState, AppDispatch> = store => {
-  const missed = new Map<string, Tags>();
+  const missed = new Map<string, Tag[]>();
 
-  const noteMissed = (tags: Tags) =>
+  const noteMissed = (tags: readonly Tag[]) =>
     Object.entries(store.getState().api.queries)
       .filter(([, entry]) => entry?.status === 'pending')
       .forEach(([key]) => missed.set(key, [...(missed.get(key) ?? []), ...tags]));
@@ -46,10 +44,8 @@ export const refetchWhenStale: Middleware<object, RootState, AppDispatch> = stor
   return next => action => {
     const settled =
       isAsyncThunkAction(action) && !isPending(action) ? (action.meta as Settled) : undefined;
-    if (api.util.invalidateTags.match(action)) {
+    if (invalidateTags.match(action)) {
       noteMissed(action.payload);
-    } else if (settled?.arg.type === 'mutation') {
-      noteMissed([...TAG_TYPES]);
     }
     const result = next(action);
     if (settled?.arg.type === 'query' && !settled.condition) {

@@ -1,43 +1,43 @@
-export const TAG_TYPES = [
-  'Session',
-  'Clinic',
-  'Member',
-  'Invite',
-  'Patient',
-  'PatientLink',
-  'Merge',
-  'Queue',
-  'Visit',
-  'Prescription',
-  'Group',
-  'Medicine',
-  'Habit',
-  'Centre',
-  'Order',
-  'Report',
-  'FollowUp',
-  'Notice',
-  'DisplayLink',
-  'Import',
-  'Audit',
-  'Summary',
-] as const;
+/** One for each subject. `app/store/subjects.ts` does not compile until the subject is declared. */
+export type TagType =
+  | 'Audit'
+  | 'Centre'
+  | 'Clinic'
+  | 'DisplayLink'
+  | 'FollowUp'
+  | 'Group'
+  | 'Habit'
+  | 'Import'
+  | 'Medicine'
+  | 'Member'
+  | 'Merge'
+  | 'Notice'
+  | 'Order'
+  | 'Patient'
+  | 'Prescription'
+  | 'Queue'
+  | 'Report'
+  | 'Session'
+  | 'Summary'
+  | 'Visit'
+  | 'Vitals';
 
-export type TagType = (typeof TAG_TYPES)[number];
+/** A bare type covers every read of a subject; with an ID, only those about one patient. */
 export type Tag = TagType | {type: TagType; id: string};
 
-const ANY_PATIENT = 'any';
+/** The ID in the tag of a read that is not limited to one patient. */
+export const ANY_PATIENT = 'any';
 
-/**
- * For `providesTags`. A read about one patient is refetched only when that patient's records
- * change; without a patient, it is refetched whenever any record of the type does.
- */
-export const readTags = (type: TagType, patientId?: string | null): Tag[] => [
-  {type, id: patientId ?? ANY_PATIENT},
-];
-
-/** What a change to one patient's record refreshes. A bare type refreshes every read of it. */
+/** The reads that a change to one patient's record makes stale. */
 export const changeTags = (type: TagType, patientId: string): Tag[] => [
   {type, id: patientId},
   {type, id: ANY_PATIENT},
 ];
+
+export const readTags = (type: TagType, patientId?: string | null): Tag[] => [
+  {type, id: patientId ?? ANY_PATIENT},
+];
+
+/** A bare type's text is a prefix of the text of each tag that it covers. */
+export const tagToText = (tag: Tag) =>
+  typeof tag === 'string' ? `#${tag}:` : `#${tag.type}:${tag.id}`;

@@ -1,12 +1,36 @@
+import type {EndpointName} from '../../../contract/endpoints/endpoints';
+import {toApiError} from '../http/apiError';
+import {toRequest} from '../http/request';
+import type {ApiRequest, DataOf, FlagsOf, InputOf, OptionalArgument} from '../http/request';
 import {useAppDispatch} from '../redux/hooks';
 import type {AppThunk} from '../redux/storeTypes';
+import {invalidateTags} from './api';
+import type {Tag} from './tags';
 
-type Endpoint<Input, Reply> = {
-  initiate: (input: Input, options: {track: boolean}) => AppThunk<{unwrap: () => Promise<Reply>}>;
-};
+type RequestOptions = {refreshes?: readonly Tag[] | 'everything'; timeoutMs?: number};
+type Upload = Pick<ApiRequest, 'file' | 'onProgress' | 'signal'>;
 
-/** Makes a request that needs its answer now. Neither a password nor a token is kept in the store. */
-export const useRequest = <Input, Reply>(endpoint: Endpoint<Input, Reply>) => {
+/** Declares a request that is sent at once, never queued. Its input and reply stay out of the store. */
+export const defineRequest =
+  <Name extends EndpointName>(
+    name: Name,
+    ...[options]: OptionalArgument<RequestOptions & FlagsOf<Name>>
+  ) =>
+  (input: InputOf<Name>, upload?: Upload): AppThunk<Promise<DataOf<Name>>> =>
+  (dispatch, _getState, {http, tagTypes}) => {
+    const {refreshes = [], ...flags}: RequestOptions = options ?? {};
+    return http({...toRequest(name, input), ...flags, ...upload})
+      .then(
+        ({data}) => data,
+        error => Promise.reject(toApiError(error)),
+      )
+      .finally(() => dispatch(invalidateTags(refreshes === 'everything' ? tagTypes : refreshes)));
+  };
+
+/** The result resolves with the reply, or rejects with an `ApiError`. */
+export const useRequest = <Inputs extends unknown[], Reply>(
+  request: (...inputs: Inputs) => AppThunk<Reply>,
+) => {
   const dispatch = useAppDispatch();
-  return (input: Input) => dispatch(endpoint.initiate(input, {track: false})).unwrap();
+  return (...inputs: Inputs) => dispatch(request(...inputs));
 };

@@ -1,5 +1,4 @@
 import {coalesce} from '../clock/coalesce';
-import {watchState} from '../redux/watchState';
 import {DAMAGED} from '../storage/vault';
 import type {MemberScope} from '../session/memberScope';
 import {draftsRestored} from './draftsSlice';
@@ -79,15 +78,12 @@ export const persistDrafts = async (scope: MemberScope) => {
   );
 
   onClose(() => clearTimeout(retryTimer));
-  onClose(
-    watchState(
-      store,
-      state => state.drafts,
-      latest => {
-        drafts = latest;
-        return save();
-      },
-    ),
-  );
+  scope.listen({
+    predicate: (_action, state) => state.drafts !== drafts,
+    effect: () => {
+      ({drafts} = store.getState());
+      return save();
+    },
+  });
   await load(await vault.list(PREFIX));
 };

@@ -8,10 +8,10 @@ import type {ApiRequest, Http} from './request';
 export const TIMEOUT_MS = 15_000;
 
 type HttpOptions = {
-  device: Pick<Device, 'serverUrl' | 'httpAdapter'>;
+  device: Pick<Device, 'serverUrl' | 'httpAdapter' | 'decodeUtf8'>;
   getToken: () => string | undefined;
   onAnswer: (serverTime: number) => void;
-  onSilence: () => void;
+  onUnreachable: () => void;
   onSessionEnd: (token: string) => void;
 };
 
@@ -24,7 +24,7 @@ const toForm = ({body = {}, file}: ApiRequest) => {
   return form;
 };
 
-/** Aborts after a silence. A transfer that keeps moving keeps putting that off. */
+/** Aborts a request that makes no progress for `timeoutMs`. */
 const watchForStall = ({signal: callerSignal, timeoutMs = TIMEOUT_MS}: ApiRequest) => {
   const controller = new AbortController();
   const abort = () => controller.abort();
@@ -43,18 +43,20 @@ const watchForStall = ({signal: callerSignal, timeoutMs = TIMEOUT_MS}: ApiReques
   };
 };
 
-const readData = ({status, data, headers}: AxiosResponse, {wantsFile}: ApiRequest) => {
+const readData = (
+  {status, data, headers}: AxiosResponse,
+  {wantsFile}: ApiRequest,
+  {decodeUtf8}: HttpOptions['device'],
+) => {
   if (!wantsFile) {
     return data === '' ? null : data;
   }
   const bytes = new Uint8Array(data);
-  return status < 400
-    ? {bytes, mimeType: headers['content-type']}
-    : JSON.parse(new TextDecoder().decode(bytes));
+  return status < 400 ? {bytes, mimeType: headers['content-type']} : JSON.parse(decodeUtf8(bytes));
 };
 
 export const createHttp = (options: HttpOptions): Http => {
-  const {device, getToken, onAnswer, onSilence, onSessionEnd} = options;
+  const {device, getToken, onAnswer, onUnreachable, onSessionEnd} = options;
   const client = axios.create({
     baseURL: device.serverUrl,
     adapter: device.httpAdapter,
@@ -63,7 +65,7 @@ export const createHttp = (options: HttpOptions): Http => {
   });
 
   return async request => {
-    const {path, method = 'GET', params, body, file, wantsFile, onProgress} = request;
+    const {path, method, params, body, file, wantsFile, onProgress} = request;
     const token = request.isPublic ? undefined : getToken();
     const stall = watchForStall(request);
     const response = await client
@@ -97,13 +99,13 @@ export const createHttp = (options: HttpOptions): Http => {
       if (request.signal?.aborted) {
         throw {status: null, code: 'cancelled'} satisfies ApiError;
       }
-      onSilence();
+      onUnreachable();
       throw {status: null, code: stall.signal.aborted ? 'timed_out' : 'offline'} satisfies ApiError;
     }
     onAnswer(Date.parse(serverTime));
 
     const {status, headers} = response;
-    const data = readData(response, request);
+    const data = readData(response, request, device);
     if (status < 400) {
       return {status, data, etag: headers.etag};
     }

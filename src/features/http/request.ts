@@ -1,9 +1,19 @@
+import type {Method} from '../../../contract/endpoints/endpoint';
+import type {
+  BodyOf,
+  EndpointName,
+  IsPublic,
+  ParamsOf,
+  QueryOf,
+  ReplyOf,
+  TakesFile,
+} from '../../../contract/endpoints/endpoints';
 import type {PickedFile} from '../../shared/device/files';
 
-export type ApiRequest = {
+export type ApiRequest<Reply = unknown> = {
   path: string;
-  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  params?: Record<string, string | number | boolean | null | undefined>;
+  method: Method;
+  params?: Record<string, unknown>;
   /** JSON, or the other parts of the form when there is a file. */
   body?: object;
   file?: PickedFile;
@@ -11,20 +21,59 @@ export type ApiRequest = {
   onProgress?: (share: number) => void;
   /** The reply is a `FileReply`. */
   wantsFile?: boolean;
-  /** Sent without the session, so a 401 (a wrong password or code) ends nothing. */
+  /** Sent without the session, so a 401 (a wrong password or code) does not sign out. */
   isPublic?: boolean;
-  /** How long a silence may last, for work that keeps the server busy for a while. */
+  /** How long the request may make no progress. */
   timeoutMs?: number;
   idempotencyKey?: string;
   etag?: string;
-  /** The device's copy is drawn without first giving the server a moment to answer. */
-  showsSavedAtOnce?: boolean;
   signal?: AbortSignal;
+  /** Carries the reply's type. */
+  reply?: Reply;
 };
 
-export type ApiReply<Data> = {status: number; data: Data; etag?: string};
+/** Rejects with an `ApiError`. */
+export type Http = <Reply>(
+  request: ApiRequest<Reply>,
+) => Promise<{status: number; data: Reply; etag?: string}>;
 
 export type FileReply = {bytes: Uint8Array; mimeType: string};
 
-/** Rejects with an `ApiError`. */
-export type Http = <Data>(request: ApiRequest) => Promise<ApiReply<Data>>;
+export type DataOf<Name extends EndpointName> = ReplyOf<Name, FileReply>;
+
+type Fields<Part> = [Part] extends [object] ? Part : {};
+type FormParts<Body> = {[Key in keyof Body]: Body[Key] | number | boolean};
+type VoidIfOptional<Input> = {} extends Input ? Input | void : Input;
+
+/** An endpoint's path parameters together with its query or body. */
+export type InputOf<Name extends EndpointName> = VoidIfOptional<
+  Fields<ParamsOf<Name>> &
+    Fields<QueryOf<Name>> &
+    Fields<TakesFile<Name> extends true ? FormParts<BodyOf<Name>> : BodyOf<Name>>
+>;
+
+/** The endpoint table is not downloaded, so a caller must repeat these two facts from it. */
+export type FlagsOf<Name extends EndpointName> = (IsPublic<Name> extends true
+  ? {isPublic: true}
+  : {isPublic?: never}) &
+  (DataOf<Name> extends FileReply ? {wantsFile: true} : {wantsFile?: never});
+
+/** A last argument that may be left out when none of its fields is required. */
+export type OptionalArgument<Value> = {} extends Value ? [Value?] : [Value];
+
+/** Fills the endpoint's path from the input, and sends the other fields as its query or body. */
+export const toRequest = <Name extends EndpointName>(
+  name: Name,
+  input: InputOf<Name>,
+): Pick<ApiRequest<DataOf<Name>>, 'method' | 'path' | 'params' | 'body' | 'reply'> => {
+  const [method, pattern] = name.split(' ') as [Method, string];
+  const fields: Record<string, unknown> = {...(input as object)};
+  const path = pattern.replace(/:(\w+)/g, (_match, key: string) => {
+    const value = String(fields[key]);
+    delete fields[key];
+    return encodeURIComponent(value);
+  });
+  return method === 'GET' || method === 'DELETE'
+    ? {method, path, params: fields}
+    : {method, path, body: fields};
+};

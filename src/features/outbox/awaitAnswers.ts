@@ -1,7 +1,6 @@
 import type {ApiError} from '../http/apiError';
-import {watchState} from '../redux/watchState';
 import type {MemberScope} from '../session/memberScope';
-import {selectWrites} from './outboxSlice';
+import {selectWrites, writesChanged} from './outboxSlice';
 import type {OrderedWrite} from './orderWrites';
 import type {Answer, QueuedWrite} from './write';
 
@@ -22,28 +21,28 @@ export const awaitAnswers = (scope: MemberScope) => {
   const callers = new Map<string, (answer: Answer | Promise<Answer>) => void>();
 
   /** Returns whether anyone in this tab was waiting. */
-  const give = (key: string, answer: Answer | Promise<Answer>) => {
+  const settleCaller = (key: string, answer: Answer | Promise<Answer>) => {
     callers.get(key)?.(answer);
     return callers.delete(key);
   };
 
-  const review = () => {
+  const settleAnswered = () => {
     const writes = selectWrites(scope.store.getState());
     callers.forEach((_caller, key) => {
       const answer = answerOf(writes.find(write => write.key === key));
       if (answer) {
-        give(key, answer);
+        settleCaller(key, answer);
       }
     });
   };
 
-  const releaseAll = () => callers.forEach((_caller, key) => give(key, WAITING));
+  const releaseAll = () => callers.forEach((_caller, key) => settleCaller(key, WAITING));
 
   const tellTabs = scope.joinTabs<{key: string; error: ApiError}>('refusals', ({key, error}) =>
-    give(key, {status: 'refused', error}),
+    settleCaller(key, {status: 'refused', error}),
   );
 
-  scope.onClose(watchState(scope.store, selectWrites, review));
+  scope.listen({actionCreator: writesChanged, effect: settleAnswered});
   scope.onClose(releaseAll);
 
   return {
@@ -54,16 +53,16 @@ export const awaitAnswers = (scope: MemberScope) => {
       const answer = new Promise<Answer>(resolve => {
         settle = resolve;
       });
-      replaced.forEach(older => give(older.key, answer));
+      replaced.forEach(older => settleCaller(older.key, answer));
       await saving.finally(() => {
         callers.set(key, settle);
-        review();
+        settleAnswered();
       });
       return {key, answer};
     },
     refuse: (key: string, error: ApiError) => {
       tellTabs({key, error: {status: error.status, code: error.code}});
-      return give(key, {status: 'refused', error});
+      return settleCaller(key, {status: 'refused', error});
     },
   };
 };

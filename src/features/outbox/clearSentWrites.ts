@@ -1,4 +1,4 @@
-import {api} from '../cache/api';
+import {api, invalidateTags} from '../cache/api';
 import {isTransient, toApiError} from '../http/apiError';
 import type {RootState} from '../redux/storeTypes';
 import type {MemberScope} from '../session/memberScope';
@@ -6,7 +6,7 @@ import type {WriteLog} from './openWriteLog';
 import {selectRefetchDelayFactor, selectWrites} from './outboxSlice';
 import type {QueuedWrite} from './write';
 
-/** While a backlog drains, its refetches are gathered. */
+/** While a backlog drains, its refetches are batched. */
 const BACKLOG_DELAY_MS = 500;
 /** Time for other tabs to read the reply, and for the fresh reads to reach the disk. */
 const ERASE_DELAY_MS = 2000;
@@ -31,7 +31,7 @@ const hasFirstReadPending = (state: RootState) =>
 
 /** Refetches what each sent write changed, and keeps the write until the cache shows it. */
 export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
-  const {store, events, onClose} = scope;
+  const {store, onClose} = scope;
   const refreshedAt = new Map<string, number>();
   let retired: QueuedWrite[] = [];
   let reviewTimer: ReturnType<typeof setTimeout> | undefined;
@@ -43,8 +43,7 @@ export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
   const refresh = (writes: readonly QueuedWrite[]) => {
     const tags = writes.flatMap(write => write.refreshes ?? []);
     if (tags.length > 0) {
-      tags.forEach(tag => typeof tag === 'object' && events.emit({type: 'written', id: tag.id}));
-      store.dispatch(api.util.invalidateTags(tags));
+      store.dispatch(invalidateTags(tags));
     }
   };
 

@@ -1,5 +1,4 @@
 import {coalesce} from '../clock/coalesce';
-import {watchState} from '../redux/watchState';
 import type {MemberScope} from '../session/memberScope';
 import {deliver} from './deliver';
 import type {Outcome} from './deliver';
@@ -18,10 +17,8 @@ export const createSender = (scope: MemberScope, log: WriteLog, options: SenderO
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
 
-  const findNext = () =>
-    signal.aborted
-      ? undefined
-      : selectWrites(store.getState()).find(({status}) => status === 'waiting');
+  const findNext = (state = store.getState()) =>
+    signal.aborted ? undefined : selectWrites(state).find(({status}) => status === 'waiting');
 
   const record = (key: string, outcome: Outcome) =>
     log.editOne(key, async write => {
@@ -63,18 +60,22 @@ export const createSender = (scope: MemberScope, log: WriteLog, options: SenderO
       return;
     }
     options.onStall();
-    // The spread keeps a clinic's devices from all returning in the same instant.
+    // Jitter, so that a clinic's devices do not all retry at once.
     retryTimer = setTimeout(sendNow, retryMs * (1 + Math.random() / 4));
     retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
   });
 
-  const sendIfSo = (isSo: boolean | null) => isSo && findNext() && sendNow();
+  const sendIf = (isReady: boolean | null) => isReady && findNext() && sendNow();
   onClose(() => clearTimeout(retryTimer));
-  onClose(device.isOnline.subscribe(sendIfSo));
-  onClose(device.isForeground.subscribe(sendIfSo));
-  onClose(watchState(store, state => state.health.isReachable, sendIfSo));
-  // The tab that queued a write may close before it is sent.
-  onClose(watchState(store, () => findNext() !== undefined, sendIfSo));
+  onClose(device.isOnline.subscribe(sendIf));
+  onClose(device.isForeground.subscribe(sendIf));
+  scope.listen({
+    // A write from another tab counts too, since that tab may close before sending it.
+    predicate: (_action, state, before) =>
+      (!!state.health.isReachable && !before.health.isReachable) ||
+      (!!findNext(state) && !findNext(before)),
+    effect: () => findNext() && sendNow(),
+  });
 
   return sendNow;
 };

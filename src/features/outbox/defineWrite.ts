@@ -1,29 +1,18 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
-
 import type {FileContent} from '../../shared/device/files';
-import {selectWrites} from './outboxSlice';
+import {createWritesSelector} from './outboxSlice';
 import {needsAttention} from './write';
 import type {NewWrite, QueuedWrite, WritePlan} from './write';
 
 /**
- * Declares a kind of write. Call the result to make one for `useSend` or `enqueue`. Its selectors
- * keep their identity while no write of this kind changes.
+ * Declares a queued write. Call the result to make one for `useSend` or `enqueue`. The kind and the
+ * input are stored on devices, so a later release must still understand them.
  */
 export const defineWrite = <Input, Reply = unknown>(
   kind: string,
-  plan: (input: Input) => WritePlan,
+  plan: (input: Input) => WritePlan<Reply>,
 ) => {
   const selectWhere = (isWanted: (write: QueuedWrite) => boolean) =>
-    createSelector(
-      [selectWrites],
-      writes =>
-        writes.filter(write => write.kind === kind && isWanted(write)) as QueuedWrite<
-          Input,
-          Reply
-        >[],
-      {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
-    );
+    createWritesSelector<Input, Reply>(write => write.kind === kind && isWanted(write));
 
   const make = (input: Input, file?: FileContent): NewWrite<Input, Reply> => ({
     ...plan(input),
@@ -33,8 +22,9 @@ export const defineWrite = <Input, Reply = unknown>(
   });
 
   return Object.assign(make, {
+    kind,
     selectAll: selectWhere(() => true),
-    /** Waiting, or sent and not yet in the cache. The cache may hold it already: match by ID. */
+    /** Waiting, or sent and not yet in the cache. The cache may have it already: match by ID. */
     selectPending: selectWhere(write => !needsAttention(write)),
     selectNeedingAttention: selectWhere(needsAttention),
   });

@@ -3,6 +3,7 @@ import {KEY_LIFETIME_MS} from '../../../contract/rules/keyLifetime';
 import {isTransient, toApiError} from '../http/apiError';
 import type {ApiError} from '../http/apiError';
 import {clinicToday, serverNow} from '../clock/serverTime';
+import {toRequest} from '../http/request';
 import type {MemberScope} from '../session/memberScope';
 import {uploadMoved} from './outboxSlice';
 import {readFile} from './savedFile';
@@ -20,7 +21,7 @@ const checkAge = async ({store, http}: MemberScope, write: QueuedWrite) => {
     dateAt(queuedAt, state.session.clinic?.utcOffsetMin) < clinicToday(state);
   if (write.onEarlierDay && isFromEarlierDay) {
     // If only its reply was lost, it has already happened, and a replay fetches that reply.
-    const {data} = await http<{isReceived: boolean}>({path: `/writes/${write.key}`});
+    const {data} = await http(toRequest('GET /writes/:key', {key: write.key}));
     if (!data.isReceived) {
       const status = write.onEarlierDay === 'drop' ? 'dropped' : 'held';
       return {status, error: {status: null, code: 'write_from_earlier_day'}} satisfies Outcome;
@@ -61,7 +62,7 @@ export const deliver = async (scope: MemberScope, write: QueuedWrite): Promise<O
     if (isTransient(error) || error.status === 401) {
       return {status: 'waiting', error};
     }
-    const givesWay = !write.title || (error.status === 409 && write.onConflict === 'yield');
-    return {status: givesWay ? 'dropped' : 'refused', error};
+    const isDropped = !write.title || (error.status === 409 && write.onConflict === 'yield');
+    return {status: isDropped ? 'dropped' : 'refused', error};
   }
 };

@@ -42,12 +42,12 @@ export const openOutbox = (scope: MemberScope) => {
 
   const append = async (added: UnorderedWrite[]) => {
     const receipts = await log.edit(writes => {
-      const placed = orderWrites(writes, added);
+      const ordered = orderWrites(writes, added);
       const saving = log.commit(
-        placed.map(({write}) => write),
-        placed.flatMap(({replaced}) => replaced),
+        ordered.map(({write}) => write),
+        ordered.flatMap(({replaced}) => replaced),
       );
-      return Promise.all(placed.map(each => answers.expect(each, saving)));
+      return Promise.all(ordered.map(each => answers.expect(each, saving)));
     });
     if (selectIsOffline(store.getState())) {
       answers.releaseAll();
@@ -56,10 +56,10 @@ export const openOutbox = (scope: MemberScope) => {
     return receipts;
   };
 
-  const appendWithFile = (write: UnorderedWrite, content: FileContent) =>
+  const appendWithFile = (write: UnorderedWrite, content: FileContent, others: UnorderedWrite[]) =>
     scope
       .withLock('files', async () =>
-        append([{...write, file: await saveFile(vault, write.key, content)}]),
+        append([{...write, file: await saveFile(vault, write.key, content)}, ...others]),
       )
       .catch(error => sweepFiles().then(() => Promise.reject(error)));
 
@@ -71,11 +71,13 @@ export const openOutbox = (scope: MemberScope) => {
 
   const outbox: Outbox = {
     sendNow,
-    enqueue: async ({file, ...plan}) => {
-      const [receipt] = await (file ? appendWithFile(stamp(plan), file) : append([stamp(plan)]));
+    enqueue: async ({file, ...plan}, ...more) => {
+      const [write, others] = [stamp(plan), more.map(stamp)];
+      const [receipt] = await (file
+        ? appendWithFile(write, file, others)
+        : append([write, ...others]));
       return receipt as Receipt;
     },
-    enqueueTogether: plans => append(plans.map(stamp)),
     retry: async key => {
       await log.editOne(key, async write => {
         if (needsAttention(write)) {

@@ -8,12 +8,14 @@ const withOutbox =
   async (_dispatch, _getState, services) =>
     task(requireMember(services).outbox).catch(error => Promise.reject(toApiError(error)));
 
-/** Resolves once the write is on disk. Rejects with an `ApiError` if it could not be saved. */
-export const enqueue = <Reply>(write: NewWrite<unknown, Reply>) =>
-  withOutbox(outbox => outbox.enqueue(write) as Promise<Receipt<Reply>>);
-
-export const enqueueTogether = (writes: Omit<NewWrite, 'file'>[]) =>
-  withOutbox(outbox => outbox.enqueueTogether(writes));
+/**
+ * Saves the writes to the send queue, all or none, and resolves with the first one's receipt.
+ * Rejects with an `ApiError` if they could not be saved.
+ */
+export const enqueue = <Reply>(
+  write: NewWrite<unknown, Reply>,
+  ...more: Omit<NewWrite, 'file'>[]
+) => withOutbox(outbox => outbox.enqueue(write, ...more) as Promise<Receipt<Reply>>);
 
 export const retryWrite = (key: string) => withOutbox(outbox => outbox.retry(key));
 

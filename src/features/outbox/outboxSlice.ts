@@ -1,5 +1,6 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice, lruMemoize} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 
 import {needsAttention} from './write';
 import type {QueuedWrite} from './write';
@@ -8,7 +9,7 @@ type OutboxState = {
   /** A copy of what is on disk, in order. */
   writes: QueuedWrite[];
   upload: {key: string; share: number} | null;
-  /** The last try got no lasting answer. */
+  /** The last try failed, and will be retried. */
   isStalled: boolean;
   /** Writes that gave way to the server's version, until the user has been told. */
   dropped: QueuedWrite[];
@@ -67,6 +68,13 @@ export const selectWrites = createSelector([(state: State) => state.outbox.write
   });
 });
 
+/** Its result keeps its identity while none of the wanted writes changes. */
+export const createWritesSelector = <Input, Reply>(isWanted: (write: QueuedWrite) => boolean) =>
+  createSelector([selectWrites], writes => writes.filter(isWanted) as QueuedWrite<Input, Reply>[], {
+    memoize: lruMemoize,
+    memoizeOptions: {resultEqualityCheck: shallowEqual},
+  });
+
 /** From 0 to 1 while this write's file is on its way. */
 export const selectUploadShare = ({outbox}: State, key: string | undefined) =>
   outbox.upload?.key === key ? outbox.upload?.share : undefined;
@@ -79,7 +87,7 @@ export const selectListedWrites = createSelector([selectWrites], writes =>
 const LONG_BACKLOG = 20;
 const BACKLOG_PATIENCE = 6;
 
-/** How many times longer refetches are gathered, which would otherwise slow a long backlog. */
+/** Refetches are spaced out during a long backlog, which they would otherwise slow. */
 export const selectRefetchDelayFactor = ({outbox}: State) =>
   outbox.writes.filter(({status}) => status === 'waiting').length > LONG_BACKLOG
     ? BACKLOG_PATIENCE

@@ -7,9 +7,9 @@ import {discardWrite, enqueue} from './outboxActions';
 import type {NewWrite} from './write';
 
 /**
- * Queues a write for someone who is looking at the result. Resolves with the server's reply, or
+ * Enqueues a write and waits for its answer. Resolves with the server's reply, or
  * with `undefined` after saying "Will send when online". A prompt refusal rejects with its
- * `ApiError` and leaves the queue, since the caller still holds what was entered. If the caller
+ * `ApiError` and leaves the queue, since the caller still has what was entered. If the caller
  * has closed by then, the write stays in "Needs attention".
  */
 export const useSend = () => {

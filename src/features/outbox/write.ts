@@ -1,15 +1,18 @@
 import type {FileContent} from '../../shared/device/files';
 import type {ApiError} from '../http/apiError';
 import type {Tag} from '../cache/tags';
+import type {ApiRequest} from '../http/request';
+import type {TextKey} from '../localisation/translator';
+import type {RouteName, Routes} from '../navigation/routes';
 
-/** A text key with its namespace, such as `queue:writes.checkIn`, worded when it is shown. */
-export type Wording = {key: string; values?: Record<string, string | number>};
+/** A text key with its namespace, such as `queue:writes.checkIn`, translated when it is shown. */
+export type Wording = {key: TextKey; values?: Record<string, string | number>};
 
 /** Everything that the send queue needs to know about a write. It is stored as it stands. */
-export type WritePlan = {
-  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  path: string;
-  body?: object;
+export type WritePlan<Reply = unknown> = Pick<
+  ApiRequest<Reply>,
+  'method' | 'path' | 'body' | 'reply'
+> & {
   /** IDs that exist on the server only once this write has landed. */
   creates?: readonly string[];
   /** It waits behind any earlier write that creates one of these and needs attention. */
@@ -19,7 +22,7 @@ export type WritePlan = {
   title?: Wording;
   /** What is not true yet: "Not in the queue yet". */
   caveat?: Wording;
-  /** A newer write with the same slot takes the place of an unsent or refused older one. */
+  /** A newer write with the same slot replaces an unsent or refused older one. */
   slot?: string;
   /** On a 409, `yield` drops the write and says so: the server's version wins. */
   onConflict?: 'yield';
@@ -27,21 +30,19 @@ export type WritePlan = {
   onEarlierDay?: 'confirm' | 'drop';
   /** It does no harm if it lands twice, so it is sent however long it has waited. */
   isSafeToRepeat?: boolean;
-  /** The screen where a refusal can be put right. */
-  fix?: {screen: string; params?: Record<string, string>};
+  /** The screen where a refusal can be corrected. */
+  fix?: {[Name in RouteName]: {screen: Name; params: Routes[Name]}}[RouteName];
 };
 
-export type NewWrite<Input = unknown, Reply = unknown> = WritePlan & {
+export type NewWrite<Input = unknown, Reply = unknown> = WritePlan<Reply> & {
   kind: string;
-  /** What its owner needs in order to draw it over the cache. */
+  /** What `definePending` needs in order to show it in a list. */
   input: Input;
   file?: FileContent;
-  /** The server's answer, once it is sent. */
-  reply?: Reply;
 };
 
 /**
- * `waiting` will be sent. `sent` has landed, and is drawn until the cache shows it. The others need
+ * `waiting` will be sent. `sent` has landed, and stays in lists until the cache has it. The others need
  * attention: `refused` by the server, `held` for its age, or `blocked` behind one of those.
  */
 export type WriteStatus = 'waiting' | 'sent' | 'refused' | 'held' | 'blocked';
@@ -68,10 +69,7 @@ export type Answer<Reply = unknown> =
 export type Receipt<Reply = unknown> = {key: string; answer: Promise<Answer<Reply>>};
 
 export type Outbox = {
-  /** Resolves once the write is on disk. */
-  enqueue: (write: NewWrite) => Promise<Receipt>;
-  /** Saves all of them or none, in one trip to the disk. They are still sent one by one. */
-  enqueueTogether: (writes: Omit<NewWrite, 'file'>[]) => Promise<Receipt[]>;
+  enqueue: (write: NewWrite, ...more: Omit<NewWrite, 'file'>[]) => Promise<Receipt>;
   /** Sends a refused write again, or confirms a held one. */
   retry: (key: string) => Promise<void>;
   /** Also discards the writes that depend on it. */

@@ -1,48 +1,37 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
+import {invalidateTags} from '../cache/api';
+import type {RootState} from '../redux/storeTypes';
 import type {MemberScope} from '../session/memberScope';
-import {accountReads} from './accountReads';
-import {habitReads} from './habitReads';
-import type {KeptRead, Subscription} from './offlineRead';
-import {medicineReads} from './medicineReads';
-import {orderReads} from './orderReads';
-import {patientReads} from './patientReads';
-import {queueReads} from './queueReads';
-import {recordReads} from './recordReads';
-import {waitReads} from './waitReads';
+import type {Subject} from '../subjects/defineSubject';
+import {AT_START, type OfflineRead, type Subscription} from '../subjects/offlineRead';
 
-/** Habits hold a doctor's own default doses, so they must be here before any medicine is. */
-const FIRST_SUBJECTS = [queueReads, habitReads];
-const SUBJECTS = [
-  ...FIRST_SUBJECTS,
-  accountReads,
-  waitReads,
-  patientReads,
-  medicineReads,
-  recordReads,
-  orderReads,
-];
-const REVIEW_DELAY_MS = 250;
-/** The other subjects, long lists among them, wait for the queue to be drawn. */
+const UPDATE_DELAY_MS = 250;
+/** Most reads, long lists among them, wait this long for the first screen to render. */
 const FIRST_PAINT_MS = 900;
 /** Leaves most of the connection to whatever the user is doing. */
 const READS_AT_ONCE = 3;
 const PREFETCH_FRESH_MS = 10 * millisecondsInMinute;
 
-export const startPrefetching = ({store, events, signal, onClose}: MemberScope) => {
+/** Fetches what each subject declares that the member needs offline, and keeps it current. */
+export const startPrefetching = (
+  {store, signal, listen, onClose}: MemberScope,
+  subjects: readonly Subject[],
+  selectPatientIds: (state: RootState) => string[],
+) => {
   const prefetchedAt = new Map<string, number>();
-  const held = new Map<string, Subscription>();
+  const live = new Map<string, Subscription>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let loadingCount = 0;
-  let subjects = FIRST_SUBJECTS;
+  let hasPainted = false;
 
-  const forgetPrefetches = (isStale: (key: string, time: number) => boolean) =>
+  const expire = (isStale: (key: string, time: number) => boolean) =>
     prefetchedAt.forEach((time, key) => isStale(key, time) && prefetchedAt.delete(key));
 
-  const load = async ({key, subscribe, isLive}: KeptRead) => {
+  const load = async ({key, subscribe, isLive}: OfflineRead) => {
     const subscription = store.dispatch(subscribe());
     if (isLive) {
-      held.set(key, subscription);
+      live.set(key, subscription);
     } else {
       prefetchedAt.set(key, Date.now());
     }
@@ -52,47 +41,53 @@ export const startPrefetching = ({store, events, signal, onClose}: MemberScope) 
     if (!isLive) {
       subscription.unsubscribe();
     }
-    review();
+    update();
   };
 
-  const review = () => {
+  const update = () => {
     const state = store.getState();
     const {member} = state.session;
     if (!member || signal.aborted) {
       return;
     }
-    const reads = subjects.flatMap(subject => subject(member, state));
-    const liveKeys = new Set(reads.filter(read => read.isLive).map(read => read.key));
-    held.forEach((subscription, key) => {
-      if (!liveKeys.has(key)) {
+    const patientIds = selectPatientIds(state);
+    const reads = subjects
+      .flatMap(
+        subject => subject.listOfflineReads(patientIds)?.[member.role] ?? ([] as OfflineRead[]),
+      )
+      .filter(read => hasPainted || read.priority === AT_START)
+      .sort((first, second) => first.priority - second.priority);
+    live.forEach((subscription, key) => {
+      if (!reads.some(read => read.isLive && read.key === key)) {
         subscription.unsubscribe();
-        held.delete(key);
+        live.delete(key);
       }
     });
     const {isReachable} = state.health;
-    forgetPrefetches((_key, time) => !isReachable || Date.now() - time > PREFETCH_FRESH_MS);
+    expire((_key, time) => !isReachable || Date.now() - time > PREFETCH_FRESH_MS);
     for (const read of reads) {
-      const isDue = read.isLive ? !held.has(read.key) : isReachable && !prefetchedAt.has(read.key);
+      const isDue = read.isLive ? !live.has(read.key) : isReachable && !prefetchedAt.has(read.key);
       if (isDue && (read.isLive || loadingCount < READS_AT_ONCE)) {
         void load(read);
       }
     }
   };
 
-  const reviewSoon = () => {
+  const updateAfter = (delayMs: number) => {
     timer ??= setTimeout(() => {
       timer = undefined;
-      review();
-    }, REVIEW_DELAY_MS);
+      hasPainted = true;
+      update();
+    }, delayMs);
   };
 
-  onClose(store.subscribe(reviewSoon));
-  onClose(events.subscribe(({id}) => id && forgetPrefetches(key => key.includes(id))));
+  listen({
+    actionCreator: invalidateTags,
+    effect: ({payload}) =>
+      payload.forEach(tag => typeof tag === 'object' && expire(key => key.includes(`"${tag.id}"`))),
+  });
+  onClose(store.subscribe(() => updateAfter(UPDATE_DELAY_MS)));
   onClose(() => clearTimeout(timer));
-  timer = setTimeout(() => {
-    timer = undefined;
-    subjects = SUBJECTS;
-    review();
-  }, FIRST_PAINT_MS);
-  review();
+  updateAfter(FIRST_PAINT_MS);
+  update();
 };

@@ -1,10 +1,10 @@
-import type {NoticePage} from '../../../contract/schemas/notices';
 import {createListeners} from '../../shared/device/subscriptions';
 import {coalesce} from '../clock/coalesce';
+import {toRequest} from '../http/request';
 import type {Services} from '../redux/services';
 import type {PushChannel, PushMessage} from './pushChannel';
 
-const NEWEST = {path: '/notices', params: {limit: 20}};
+const NEWEST = toRequest('GET /notices', {limit: 20});
 
 /** `seenIds` is missing until the first read, whose notices were there before and raise nothing. */
 type Registration = {
@@ -24,7 +24,7 @@ export const createStreamPushChannel = ({device, http, events, session}: Service
     if (!reader || reader.token !== session.getToken()) {
       return;
     }
-    const reply = await http<NoticePage>({...NEWEST, etag: reader.etag}).catch(() => undefined);
+    const reply = await http({...NEWEST, etag: reader.etag}).catch(() => undefined);
     if (reply?.status !== 200 || reader.token !== session.getToken()) {
       return;
     }

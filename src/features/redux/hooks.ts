@@ -6,7 +6,7 @@ import type {AppDispatch, AppStore, RootState} from './storeTypes';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
-export const useAppStore = (): AppStore => useStore<RootState>();
+export const useAppStore = (): Omit<AppStore, 'listen'> => useStore<RootState>();
 
 export const useServices = () => {
   const dispatch = useAppDispatch();

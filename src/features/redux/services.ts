@@ -2,6 +2,7 @@ import type {Session} from '../../../contract/schemas/accounts';
 import type {EventType} from '../../../contract/schemas/events';
 import type {Device} from '../../shared/device/device';
 import type {createListeners} from '../../shared/device/subscriptions';
+import type {TagType} from '../cache/tags';
 import type {ApiError} from '../http/apiError';
 import type {ReplyStore} from '../cache/createReplyStore';
 import type {Http} from '../http/request';
@@ -9,11 +10,8 @@ import type {Outbox} from '../outbox/write';
 import type {ReadCache} from '../storage/readCache';
 import type {ShownSession} from '../session/sessionSlice';
 
-/**
- * Beside the server's events: `missed` follows each reconnect and each poll, for whatever went
- * unheard, and `written` names a patient whose records this device has just changed.
- */
-export type LiveEvent = {type: EventType | 'missed' | 'written'; id?: string};
+/** The server's events, and `missed` after each reconnect and poll. */
+export type LiveEvent = {type: EventType | 'missed'; id?: string};
 
 export type MemberServices = {
   cache: ReadCache;
@@ -22,7 +20,7 @@ export type MemberServices = {
 };
 
 export type SessionControl = {
-  /** Takes up the reply to any sign-in, link or switch. `email` is offered again after a lock. */
+  /** Takes the reply to a sign-in, link or switch. `email` is offered again after a lock. */
   startSession: (session: Session, email?: string) => Promise<void>;
   update: (details: Partial<ShownSession>) => void;
   /** Works without the server. Wipes the read cache, and keeps unsent writes and drafts. */
@@ -39,6 +37,7 @@ export type Services = {
   http: Http;
   session: SessionControl;
   events: ReturnType<typeof createListeners<LiveEvent>>;
+  tagTypes: readonly TagType[];
   member: MemberServices | null;
 };
 

@@ -1,4 +1,9 @@
-import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 
 import type {api} from '../cache/api';
 import type {draftsSlice} from '../drafts/draftsSlice';
@@ -20,4 +25,6 @@ export type AppStore = {
   dispatch: AppDispatch;
   getState: () => RootState;
   subscribe: (listener: () => void) => () => void;
+  /** RTK's listener middleware. */
+  listen: TypedStartListening<RootState, AppDispatch>;
 };

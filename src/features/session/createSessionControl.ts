@@ -1,11 +1,12 @@
 import {timesOutWhenIdle} from '../../../contract/rules/sessionLimits';
 import type {Session} from '../../../contract/schemas/accounts';
 import {api} from '../cache/api';
+import {toRequest} from '../http/request';
 import {healthChanged, storageFailed} from '../redux/healthSlice';
 import type {AppStore} from '../redux/storeTypes';
 import type {Services, SessionControl} from '../redux/services';
 import {wipeReadCache} from '../storage/vault';
-import type {OpenMember} from './memberScope';
+import {createMemberScope, type OpenMember} from './memberScope';
 import {openTabChannel} from './openTabChannel';
 import {forgetSession, readSavedSession, saveSession} from './savedSession';
 import type {OpenSession} from './savedSession';
@@ -13,7 +14,7 @@ import {sessionClosed, sessionOpened, sessionOpening} from './sessionSlice';
 import type {LockedMember} from './sessionSlice';
 import {hasIdledOut, watchIdle} from './watchIdle';
 
-/** A duplicated tab shares its session, which `endsAt` tells from the member's other ones. */
+/** A duplicated tab shares its session, and `endsAt` identifies that session. */
 type TabMessage = {type: 'signedOut'} | {type: 'active'; endsAt: string; time: number};
 
 const canLock = ({member}: Session) => member !== null && timesOutWhenIdle(member.role);
@@ -29,29 +30,27 @@ const toLocked = ({session, email}: OpenSession): LockedMember | null => {
 /** The one owner of the token and the data key. */
 export const createSessionControl = (
   store: AppStore,
-  getServices: () => Services,
+  services: Services,
   openMember: OpenMember,
 ) => {
   const {dispatch, getState} = store;
+  const {device, http} = services;
   let current: OpenSession | undefined;
   let lifetime = new AbortController();
   let idle: ReturnType<typeof watchIdle> | undefined;
   let tellTabs: ((news: TabMessage) => void) | undefined;
 
-  const device = () => getServices().device;
   const reportFault = (error: unknown) => {
     dispatch(storageFailed(error));
   };
-  const tellServer = (path: string) => {
-    getServices()
-      .http({method: 'POST', path})
-      .catch(() => {});
+  const notifyServer = (name: 'POST /auth/logout' | 'POST /auth/activity') => {
+    http(toRequest(name, undefined)).catch(() => {});
   };
 
   const save = async () => {
     const {clockOffsetMs} = getState().health;
     if (current) {
-      await saveSession(device().secureStore, {open: current, clockOffsetMs}).catch(reportFault);
+      await saveSession(device.secureStore, {open: current, clockOffsetMs}).catch(reportFault);
     }
   };
 
@@ -71,7 +70,7 @@ export const createSessionControl = (
   };
 
   const close = async (locked: LockedMember | null) => {
-    const {secureStore, storage} = device();
+    const {secureStore, storage} = device;
     const token = current?.session.token;
     const memberId = (current?.session.member ?? getState().session.locked)?.id;
     empty(sessionClosed(locked));
@@ -91,7 +90,7 @@ export const createSessionControl = (
 
   const end = (locked: LockedMember | null) => {
     if (current) {
-      tellServer('/auth/logout');
+      notifyServer('POST /auth/logout');
     }
     return close(locked).catch(reportFault);
   };
@@ -104,7 +103,7 @@ export const createSessionControl = (
       opened.lastActiveAt = Math.max(time, opened.lastActiveAt);
       void save();
     };
-    const channel = openTabChannel<TabMessage>(device().tabs, `session/${member?.id}`, news => {
+    const channel = openTabChannel<TabMessage>(device.tabs, `session/${member?.id}`, news => {
       if (news.type === 'signedOut') {
         void end(null);
       } else if (news.endsAt === endsAt) {
@@ -120,11 +119,11 @@ export const createSessionControl = (
     idle = watchIdle(
       {
         lastActiveAt: opened.lastActiveAt,
-        isForeground: device().isForeground,
+        isForeground: device.isForeground,
         onActive: time => {
           noteActive(time);
           channel.tell({type: 'active', endsAt, time});
-          tellServer('/auth/activity');
+          notifyServer('POST /auth/activity');
         },
         onNearChange: isLockNear => dispatch(healthChanged({isLockNear})),
         onIdle: lock,
@@ -139,11 +138,11 @@ export const createSessionControl = (
     lifetime = new AbortController();
     const {signal} = lifetime;
     const {member, dataKey, token} = opened.session;
-    const credentials = member && dataKey ? {memberId: member.id, dataKey, token} : undefined;
-    const [start] = await Promise.all([
-      credentials && openMember(store, getServices(), credentials, signal),
-      save(),
-    ]);
+    const scope =
+      member && dataKey
+        ? createMemberScope(store, services, {member, dataKey, token}, signal)
+        : undefined;
+    const [start] = await Promise.all([scope && openMember(scope, services), save()]);
     if (!signal.aborted) {
       show(opened.session);
       watch(opened, signal);
@@ -185,7 +184,7 @@ export const createSessionControl = (
     resume: async () => {
       lifetime = new AbortController();
       const {signal} = lifetime;
-      const {open: saved, locked, clockOffsetMs = 0} = await readSavedSession(device().secureStore);
+      const {open: saved, locked, clockOffsetMs = 0} = await readSavedSession(device.secureStore);
       if (signal.aborted) {
         return;
       }

@@ -1,3 +1,4 @@
+import type {Member} from '../../../contract/schemas/accounts';
 import {createListeners} from '../../shared/device/subscriptions';
 import type {Http} from '../http/request';
 import {storageFailed} from '../redux/healthSlice';
@@ -10,13 +11,17 @@ import {openTabChannel} from './openTabChannel';
 export const createMemberScope = (
   store: AppStore,
   {device, http, events}: Services,
-  {memberId, dataKey}: {memberId: string; dataKey: string},
+  credentials: {member: Member; dataKey: string; token: string},
   signal: AbortSignal,
 ) => {
-  const vault = openVault(device.storage, memberId, dataKey);
+  const memberId = credentials.member.id;
+  const vault = openVault(device, memberId, credentials.dataKey);
   const closing = createListeners<void>();
   signal.addEventListener('abort', () => closing.emit());
   const onClose = closing.subscribe;
+
+  const listen = ((options: never) =>
+    onClose(store.listen(options) as () => void)) as AppStore['listen'];
 
   const reportFault = (error: unknown) => {
     store.dispatch(storageFailed(error));
@@ -30,8 +35,10 @@ export const createMemberScope = (
     store,
     device,
     events,
+    credentials,
     vault,
     signal,
+    listen,
     onClose,
     reportFault,
     http: memberHttp,
@@ -47,7 +54,7 @@ export const createMemberScope = (
       }),
     withLock: <Result>(name: string, task: () => Promise<Result>) =>
       device.tabs.withLock(`${name}/${memberId}`, task),
-    /** Listens to this member's other tabs, and returns the way to tell them. */
+    /** Listens to this member's other tabs, and returns a function that posts to them. */
     joinTabs: <Message>(topic: string, listener: (message: Message) => void) => {
       const channel = openTabChannel(device.tabs, `${topic}/${memberId}`, listener);
       onClose(channel.close);
@@ -59,9 +66,4 @@ export const createMemberScope = (
 export type MemberScope = ReturnType<typeof createMemberScope>;
 
 /** Restores a member's unsent work. The result starts their sending, prefetching and updates. */
-export type OpenMember = (
-  store: AppStore,
-  services: Services,
-  credentials: {memberId: string; dataKey: string; token: string},
-  signal: AbortSignal,
-) => Promise<() => void>;
+export type OpenMember = (scope: MemberScope, services: Services) => Promise<() => void>;

@@ -1,9 +1,8 @@
+import {REPLY_VERSION} from '../../../contract/replyVersion';
 import {CACHE, DAMAGED} from './vault';
 import type {Vault} from './vault';
 
-/** Raise it when a reply's shape changes: what older releases saved is then fetched again. */
-const SHAPE_VERSION = 1;
-const ROOT = `${CACHE}${SHAPE_VERSION}/`;
+const ROOT = `${CACHE}${REPLY_VERSION}/`;
 const WRITE_DELAY_MS = 100;
 
 /** Saved copies of the server's data. A failure here is reported, and never fails a read. */
@@ -36,7 +35,7 @@ export const openReadCache = (vault: Vault, onFault: (error: unknown) => void) =
 
   return {
     write,
-    /** Gathers a burst of replies into one trip to the disk, after they have been drawn. */
+    /** Batches a burst of replies into one write, after they have rendered. */
     writeSoon: (name: string, value: unknown) => {
       unwritten[name] = value;
       timer ??= setTimeout(flush, WRITE_DELAY_MS);
@@ -51,8 +50,11 @@ export const openReadCache = (vault: Vault, onFault: (error: unknown) => void) =
     },
     list: async (prefix: string) =>
       (await vault.list(ROOT + prefix).catch(() => [])).map(name => name.slice(ROOT.length)),
-    remove: (names: readonly string[]) => vault.remove(toNames(names)).catch(onFault),
-    dropOlderShapes: () =>
+    remove: (names: readonly string[]) => {
+      names.forEach(name => delete unwritten[name]);
+      return vault.remove(toNames(names)).catch(onFault);
+    },
+    removeOtherVersions: () =>
       vault
         .list(CACHE)
         .then(names => names.filter(name => !name.startsWith(ROOT)))

@@ -2,6 +2,7 @@ import {xchacha20poly1305} from '@noble/ciphers/chacha.js';
 import {hexToBytes, managedNonce} from '@noble/ciphers/utils.js';
 import {fromByteArray, toByteArray} from 'base64-js';
 
+import type {Device} from '../../shared/device/device';
 import type {Storage} from '../../shared/device/storage';
 
 /** Leads every stored value. A release that changes the format must still open the older ones. */
@@ -20,24 +21,27 @@ export const wipeReadCache = async (storage: Storage, memberId: string) =>
   storage.removeMany(await storage.keys(rootOf(memberId) + CACHE));
 
 /** One member's part of the device's storage, encrypted with their key. */
-export const openVault = (storage: Storage, memberId: string, dataKey: string) => {
+export const openVault = (
+  {storage, decodeUtf8}: Pick<Device, 'storage' | 'decodeUtf8'>,
+  memberId: string,
+  dataKey: string,
+) => {
   const key = hexToBytes(dataKey);
   const root = rootOf(memberId);
   const encoder = new TextEncoder();
-  const decoder = new TextDecoder();
   const toKeys = (names: readonly string[]) => names.map(name => root + name);
 
   // The name is authenticated too, so a value moved under another name does not open.
   const cipherFor = (name: string) =>
     managedNonce(xchacha20poly1305)(key, encoder.encode(root + name));
 
-  const seal = (name: string, value: unknown) =>
+  const encrypt = (name: string, value: unknown) =>
     FORMAT_VERSION + fromByteArray(cipherFor(name).encrypt(encoder.encode(JSON.stringify(value))));
 
-  const unseal = <Value>(name: string, sealed: string): Value | typeof DAMAGED => {
+  const decrypt = <Value>(name: string, encrypted: string): Value | typeof DAMAGED => {
     try {
-      const bytes = toByteArray(sealed.slice(FORMAT_VERSION.length));
-      return JSON.parse(decoder.decode(cipherFor(name).decrypt(bytes)));
+      const bytes = toByteArray(encrypted.slice(FORMAT_VERSION.length));
+      return JSON.parse(decodeUtf8(cipherFor(name).decrypt(bytes)));
     } catch {
       return DAMAGED;
     }
@@ -56,14 +60,14 @@ export const openVault = (storage: Storage, memberId: string, dataKey: string) =
     read: async <Value>(names: readonly string[]) => {
       const stored = await storage.getMany(toKeys(names));
       return names.map((name, index) => {
-        const sealed = stored[index];
-        return typeof sealed === 'string' ? unseal<Value>(name, sealed) : undefined;
+        const encrypted = stored[index];
+        return typeof encrypted === 'string' ? decrypt<Value>(name, encrypted) : undefined;
       });
     },
     write: (values: Record<string, unknown>) =>
       storage.setMany(
         Object.fromEntries(
-          Object.entries(values).map(([name, value]) => [root + name, seal(name, value)]),
+          Object.entries(values).map(([name, value]) => [root + name, encrypt(name, value)]),
         ),
       ),
   };

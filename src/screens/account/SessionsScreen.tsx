@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
 import type {OpenSession} from '../../../contract/schemas/members';
-import {accountApi, useOpenSessionsInfiniteQuery} from '../../features/api/accounts/accountApi';
+import {useOpenSessionsInfiniteQuery} from '../../features/api/accounts/accountApi';
+import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {usePagedSource} from '../../features/cache/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -20,8 +21,8 @@ export const SessionsScreen = () => {
   const source = usePagedSource<OpenSession>(
     useOpenSessionsInfiniteQuery(undefined, {refetchOnMountOrArgChange: true}),
   );
-  const endSession = useRequest(accountApi.endpoints.endSession);
-  const endOthers = useRequest(accountApi.endpoints.endOtherSessions);
+  const endSession = useRequest(accountRequests.endSession);
+  const endOthers = useRequest(accountRequests.endOtherSessions);
   const hasOthers = source.items?.some(({isCurrent}) => !isCurrent);
 
   const renderRow = ({id, deviceName, createdAt, isCurrent}: OpenSession) => {
@@ -39,7 +40,7 @@ export const SessionsScreen = () => {
               variant="link"
               label={t('signOut')}
               accessibilityLabel={t('sessions.end', {device})}
-              onPress={() => endSession(id).catch(toaster.problem)}
+              onPress={() => endSession({id}).catch(toaster.problem)}
             />
           )
         }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useInvitePreviewQuery} from '../../features/api/accounts/signInApi';
+import {useInvitePreviewQuery} from '../../features/api/accounts/accountApi';
 import {useRecordSource} from '../../features/cache/useSource';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';

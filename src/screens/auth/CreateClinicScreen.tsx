@@ -5,7 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 
 import {TEAM} from '../../../contract/schemas/accounts';
 import {newClinicInput} from '../../../contract/schemas/clinicSettings';
-import {signInApi} from '../../features/api/accounts/signInApi';
+import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {RegionRow} from '../../widgets/admin/RegionRow';
 import {readDeviceRegion} from '../../widgets/admin/regions';
@@ -17,7 +17,7 @@ import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 
 export const CreateClinicScreen = () => {
   const {t} = useTranslation(['accounts', 'admin', 'common']);
-  const create = useRequest(signInApi.endpoints.createClinic);
+  const create = useRequest(signInRequests.createClinic);
 
   const [sentTo, setSentTo] = useState<string>();
   const form = useAppForm({

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Mail from 'lucide-react-native/icons/mail';
 
 import {forgotPasswordInput} from '../../../contract/schemas/signIn';
-import {signInApi} from '../../features/api/accounts/signInApi';
+import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useSession} from '../../features/session/useSession';
 import {FormTextField} from '../../widgets/forms/FormTextField';
@@ -14,7 +14,7 @@ import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 export const ForgotPasswordScreen = () => {
   const {t} = useTranslation('accounts');
   const {locked} = useSession();
-  const askForLink = useRequest(signInApi.endpoints.forgotPassword);
+  const askForLink = useRequest(signInRequests.forgotPassword);
   const [sentTo, setSentTo] = useState<string>();
   const form = useAppForm({
     schema: forgotPasswordInput,

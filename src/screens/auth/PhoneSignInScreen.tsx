@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import {codeRequestInput} from '../../../contract/schemas/signIn';
-import {signInApi, useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
+import {useSignInOptionsQuery} from '../../features/api/accounts/accountApi';
+import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {FormTextField} from '../../widgets/forms/FormTextField';
@@ -14,7 +15,7 @@ import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 export const PhoneSignInScreen = () => {
   const {t} = useTranslation('accounts');
   const {data: options} = useSignInOptionsQuery();
-  const requestCode = useRequest(signInApi.endpoints.requestCode);
+  const requestCode = useRequest(signInRequests.requestCode);
   // Both steps share one route, so the number never shows in a browser's address or history.
   const [sentTo, setSentTo] = useState<string>();
   const form = useAppForm({

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {resetPasswordInput} from '../../../contract/schemas/signIn';
-import {signInApi} from '../../features/api/accounts/signInApi';
+import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import type {RouteProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/Button';
@@ -15,7 +15,7 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
   const {t} = useTranslation('accounts');
   const token = route.params?.token ?? '';
   const takeOver = useReplaceSession();
-  const reset = useRequest(signInApi.endpoints.resetPassword);
+  const reset = useRequest(signInRequests.resetPassword);
   const form = useAppForm({
     schema: resetPasswordInput.pick({password: true}),
     defaultValues: {password: ''},

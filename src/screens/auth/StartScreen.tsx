@@ -5,7 +5,7 @@ import {useIsFocused} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import {useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
+import {useSignInOptionsQuery} from '../../features/api/accounts/accountApi';
 import type {RouteProps} from '../../features/navigation/routes';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space, widths} from '../../shared/theme/metrics';

@@ -4,8 +4,9 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 
 import {linkCentreInput} from '../../../contract/schemas/centres';
-import {useLinkClinicMutation} from '../../features/api/centres/centresApi';
+import {centreRequests} from '../../features/api/centres/centreRequests';
 import {useCentres} from '../../features/api/centres/useCentres';
+import {useRequest} from '../../features/cache/useRequest';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -23,11 +24,11 @@ export const OwnCentreScreen = ({navigation}: RouteProps<'OwnCentre'>) => {
   const member = useMember();
   const toaster = useToaster();
   const centres = useCentres();
-  const [link] = useLinkClinicMutation();
+  const link = useRequest(centreRequests.linkClinic);
   const [isLinking, setIsLinking] = useState(false);
 
   const handleLink = async (code: string) => {
-    await link(code).unwrap();
+    await link({code});
     toaster.success(t('linked'));
   };
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
-import {linkPath, useDisplayQuery} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useDisplayQuery} from '../../features/api/waitingRoom/waitingRoomApi';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {RouteProps} from '../../features/navigation/routes';
@@ -22,7 +22,7 @@ export const DisplayScreen = ({route: {params}}: RouteProps<'Display'>) => {
   const {time} = useFormats();
   const now = useNow();
   const {width, height} = useWindowDimensions();
-  const source = useLinkedPage(linkPath('displays', params.key), useDisplayQuery(params.key));
+  const source = useLinkedPage('displays', params.key, useDisplayQuery({key: params.key}));
 
   if (!source.data) {
     return <LinkUnavailable source={source} />;

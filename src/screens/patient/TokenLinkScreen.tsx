@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
-import {linkPath, useTokenPageQuery} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useTokenPageQuery} from '../../features/api/waitingRoom/waitingRoomApi';
 import type {RouteProps} from '../../features/navigation/routes';
 import {space} from '../../shared/theme/metrics';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
@@ -17,7 +17,7 @@ import {TokenCard} from '../../widgets/waitingRoom/TokenCard';
 
 export const TokenLinkScreen = ({route: {params}}: RouteProps<'TokenLink'>) => {
   const {t} = useTranslation('wait');
-  const source = useLinkedPage(linkPath('tokens', params.key), useTokenPageQuery(params.key));
+  const source = useLinkedPage('tokens', params.key, useTokenPageQuery({key: params.key}));
   const page = source.data;
 
   if (!page) {

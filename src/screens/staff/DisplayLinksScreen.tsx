@@ -5,11 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
 import {type DisplayLink, displayLinkInput} from '../../../contract/schemas/lobby';
-import {
-  useCreateDisplayLinkMutation,
-  useDisplayLinksQuery,
-  useRevokeDisplayLinkMutation,
-} from '../../features/api/waitingRoom/waitingRoomApi';
+import {displayLinkRequests} from '../../features/api/waitingRoom/displayLinkRequests';
+import {useDisplayLinksQuery} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useRequest} from '../../features/cache/useRequest';
 import {useListSource} from '../../features/cache/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -28,8 +26,8 @@ export const DisplayLinksScreen = () => {
   const confirm = useConfirm();
   const toaster = useToaster();
   const source = useListSource<DisplayLink>(useDisplayLinksQuery());
-  const [create] = useCreateDisplayLinkMutation();
-  const [revoke] = useRevokeDisplayLinkMutation();
+  const create = useRequest(displayLinkRequests.create);
+  const revoke = useRequest(displayLinkRequests.revoke);
   const [isAdding, setIsAdding] = useState(false);
   const [shown, setShown] = useState<DisplayLink>();
 
@@ -42,7 +40,7 @@ export const DisplayLinksScreen = () => {
         isDanger: true,
       })
     ) {
-      await revoke(id).unwrap().catch(toaster.problem);
+      await revoke({id}).catch(toaster.problem);
     }
   };
 
@@ -77,7 +75,7 @@ export const DisplayLinksScreen = () => {
         label={t('name')}
         initialText={t('usualName')}
         schema={displayLinkInput.shape.name}
-        onSave={async name => setShown(await create(name).unwrap())}
+        onSave={async name => setShown(await create({name}))}
         onClose={() => setIsAdding(false)}
       />
       {shown && !isAdding && (

@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import Search from 'lucide-react-native/icons/search';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import {useMergePatientsMutation} from '../../features/api/merges/mergesApi';
+import {mergeRequests} from '../../features/api/merges/mergeRequests';
 import {useLookAlikes} from '../../features/api/patients/useLookAlikes';
 import {usePatient} from '../../features/api/patients/usePatient';
+import {useRequest} from '../../features/cache/useRequest';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
@@ -27,7 +28,7 @@ const MergeInto = ({kept}: {kept: Patient}) => {
   const {t} = useTranslation('patients');
   const confirm = useConfirm();
   const toaster = useToaster();
-  const [mergePatients] = useMergePatientsMutation();
+  const mergePatients = useRequest(mergeRequests.merge);
   const [duplicate, setDuplicate] = useState<Patient>();
   const [isPicking, setIsPicking] = useState(false);
   const likely = useLookAlikes(kept).filter(patient => patient.id !== kept.id);
@@ -44,12 +45,10 @@ const MergeInto = ({kept}: {kept: Patient}) => {
         confirmLabel: t('merge.confirm'),
       })
     ) {
-      await mergePatients({keptId: kept.id, duplicateId: id})
-        .unwrap()
-        .then(() => {
-          setDuplicate(undefined);
-          toaster.success(t('merge.done'));
-        }, toaster.problem);
+      await mergePatients({keptId: kept.id, duplicateId: id}).then(() => {
+        setDuplicate(undefined);
+        toaster.success(t('merge.done'));
+      }, toaster.problem);
     }
   };
 

@@ -28,6 +28,8 @@ export type Device = {
   languages: readonly string[];
   secureStore: SecureStore;
   storage: Storage;
+  /** Hermes has no `TextDecoder`. */
+  decodeUtf8: (bytes: Uint8Array) => string;
   tabs: Tabs;
   /** A hint for when to try again; only a request proves that the server can be reached. */
   isOnline: Signal<boolean>;

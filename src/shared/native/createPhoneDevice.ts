@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {Buffer} from 'buffer';
 import {AppState, Linking} from 'react-native';
 import {getLocales} from 'react-native-localize';
 
@@ -49,6 +50,7 @@ export const createPhoneDevice = (apiUrl: string): Device => {
     secureStore: keychainStore,
     storage,
     tabs: createSingleTab(),
+    decodeUtf8: bytes => Buffer.from(bytes).toString(),
     isOnline: watchConnection(serverUrl),
     isForeground: watchForeground(),
     openEventStream: options => openPhoneEventStream(serverUrl, options),

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import {changePasswordInput} from '../../../contract/schemas/signIn';
-import {accountApi} from '../../features/api/accounts/accountApi';
+import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useToaster} from '../../features/toasts/useToaster';
 import {FormSheet} from '../forms/FormSheet';
@@ -13,7 +13,7 @@ import {NewPasswordField} from '../signIn/NewPasswordField';
 export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
   const {t} = useTranslation('accounts');
   const toaster = useToaster();
-  const change = useRequest(accountApi.endpoints.changePassword);
+  const change = useRequest(accountRequests.changePassword);
   const form = useAppForm({
     schema: changePasswordInput,
     defaultValues: {currentPassword: '', password: ''},

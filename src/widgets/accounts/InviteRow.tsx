@@ -5,7 +5,7 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 
 import type {Invite} from '../../../contract/schemas/members';
-import {membersApi} from '../../features/api/members/membersApi';
+import {memberRequests} from '../../features/api/members/memberRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -18,8 +18,8 @@ export const InviteRow = ({invite: {id, email, role, isExpired, expiresAt}}: {in
   const toaster = useToaster();
   const [isOpen, setIsOpen] = useState(false);
   const actions = {
-    resend: useRequest(membersApi.endpoints.resendInvite),
-    revoke: useRequest(membersApi.endpoints.revokeInvite),
+    resend: useRequest(memberRequests.resendInvite),
+    revoke: useRequest(memberRequests.revokeInvite),
   };
   const state = t(isExpired ? 'invites.expired' : 'invites.until', {
     date: formats.shortDate(expiresAt),
@@ -42,7 +42,7 @@ export const InviteRow = ({invite: {id, email, role, isExpired, expiresAt}}: {in
           {value: 'revoke', label: t('invites.revoke'), icon: MailX, isDanger: true},
         ]}
         onSelect={action =>
-          actions[action](id).then(
+          actions[action]({id}).then(
             () =>
               toaster.success(t(action === 'resend' ? 'invites.sent' : 'invites.revoked', {email})),
             toaster.problem,

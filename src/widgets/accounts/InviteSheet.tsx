@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {TEAM} from '../../../contract/schemas/accounts';
 import {inviteInput} from '../../../contract/schemas/members';
-import {membersApi} from '../../features/api/members/membersApi';
+import {memberRequests} from '../../features/api/members/memberRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -22,7 +22,7 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
   const {t} = useTranslation(['admin', 'accounts', 'common']);
   const toaster = useToaster();
   const isCentre = useMember()?.role === 'centre';
-  const send = useRequest(membersApi.endpoints.sendInvite);
+  const send = useRequest(memberRequests.sendInvite);
   const colleagueRole = isCentre ? 'centre' : 'doctor';
   const form = useAppForm({
     schema: inviteInput,

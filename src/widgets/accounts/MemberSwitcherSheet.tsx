@@ -5,7 +5,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 
 import {needsPasswordToSwitch} from '../../../contract/rules/needsPasswordToSwitch';
 import type {Member} from '../../../contract/schemas/accounts';
-import {accountApi} from '../../features/api/accounts/accountApi';
+import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -22,7 +22,7 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
   const toaster = useToaster();
   const {member: current, memberships} = useSession();
   const {startSession} = useSessionControl();
-  const switchMember = useRequest(accountApi.endpoints.switchMember);
+  const switchMember = useRequest(accountRequests.switchMember);
   const [needingPassword, setNeedingPassword] = useState<Member>();
   const [chosenId, setChosenId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
-import {accountApi} from '../../features/api/accounts/accountApi';
+import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -19,9 +19,9 @@ type OwnPhoneSheetProps = {hasPhone: boolean; onClose: () => void};
 export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
   const {t} = useTranslation(['accounts', 'common']);
   const toaster = useToaster();
-  const requestCode = useRequest(accountApi.endpoints.requestOwnCode);
-  const verify = useRequest(accountApi.endpoints.verifyOwnPhone);
-  const remove = useRequest(accountApi.endpoints.removeOwnPhone);
+  const requestCode = useRequest(accountRequests.requestOwnCode);
+  const verify = useRequest(accountRequests.verifyOwnPhone);
+  const remove = useRequest(accountRequests.removeOwnPhone);
   const [sent, setSent] = useState<OwnPhoneInput>();
   const [isRemoving, setIsRemoving] = useState(false);
   const phoneForm = useAppForm({

@@ -6,7 +6,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import type {DeskCode} from '../../../contract/schemas/members';
-import {membersApi, usePatientAccessQuery} from '../../features/api/members/membersApi';
+import {memberRequests} from '../../features/api/members/memberRequests';
+import {usePatientAccessQuery} from '../../features/api/members/membersApi';
 import {useRequest} from '../../features/cache/useRequest';
 import {useRecordSource} from '../../features/cache/useSource';
 import {formatPhone} from '../../features/localisation/formatPhone';
@@ -31,9 +32,9 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
   const formats = useFormats();
   const toaster = useToaster();
   const confirm = useConfirm();
-  const source = useRecordSource(usePatientAccessQuery(patientId));
-  const issueCode = useRequest(membersApi.endpoints.issueDeskCode);
-  const unlink = useRequest(membersApi.endpoints.unlinkSignIn);
+  const source = useRecordSource(usePatientAccessQuery({id: patientId}));
+  const issueCode = useRequest(memberRequests.issueDeskCode);
+  const unlink = useRequest(memberRequests.unlinkSignIn);
   const [deskCode, setDeskCode] = useState<DeskCode>();
   const [isInviting, setIsInviting] = useState(false);
 
@@ -46,7 +47,7 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
         isDanger: true,
       })
     ) {
-      await unlink({patientId, id}).catch(toaster.problem);
+      await unlink({id: patientId, memberId: id}).catch(toaster.problem);
     }
   };
 
@@ -95,7 +96,7 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
             isCompact
             icon={KeyRound}
             label={t('access.code')}
-            onPress={() => issueCode(patientId).then(setDeskCode, toaster.problem)}
+            onPress={() => issueCode({id: patientId}).then(setDeskCode, toaster.problem)}
           />
           <Button
             variant="tint"

@@ -6,7 +6,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 import type {Colleague} from '../../../contract/schemas/members';
-import {membersApi} from '../../features/api/members/membersApi';
+import {memberRequests} from '../../features/api/members/memberRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -30,7 +30,7 @@ export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
   const formats = useFormats();
   const toaster = useToaster();
   const confirm = useConfirm();
-  const changeAccess = useRequest(membersApi.endpoints.changeAccess);
+  const changeAccess = useRequest(memberRequests.changeAccess);
   const [isOpen, setIsOpen] = useState(false);
   const offered: Change[] = isActive
     ? [isAdmin ? 'demote' : 'promote', 'deactivate']

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {type ClinicProgress, queueSettingFields} from '../../../contract/schemas/clinicSettings';
-import {useSignInOptionsQuery} from '../../features/api/accounts/signInApi';
+import {useSignInOptionsQuery} from '../../features/api/accounts/accountApi';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';

@@ -3,7 +3,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import {useTranslation} from 'react-i18next';
 
-import {useMakeLinkCodeMutation} from '../../features/api/centres/centresApi';
+import type {LinkCode} from '../../../contract/schemas/centres';
+import {centreRequests} from '../../features/api/centres/centreRequests';
+import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
@@ -16,7 +18,8 @@ export const AddCentreCard = () => {
   const {date} = useFormats();
   const toaster = useToaster();
   const [isInviting, setIsInviting] = useState(false);
-  const [makeCode, {data: made, reset}] = useMakeLinkCodeMutation();
+  const [made, setMade] = useState<LinkCode>();
+  const makeCode = useRequest(centreRequests.makeLinkCode);
 
   return (
     <>
@@ -31,7 +34,7 @@ export const AddCentreCard = () => {
           icon={KeyRound}
           label={t('partners.link')}
           detail={t('partners.linkDetail')}
-          onPress={() => makeCode().unwrap().catch(toaster.problem)}
+          onPress={() => makeCode().then(setMade, toaster.problem)}
         />
       </Card>
       {isInviting && <InviteCentreSheet onClose={() => setIsInviting(false)} />}
@@ -40,7 +43,7 @@ export const AddCentreCard = () => {
           title={t('partners.code')}
           text={t('partners.codeHelp', {date: date(made.expiresAt)})}
           code={made.code}
-          onClose={reset}
+          onClose={() => setMade(undefined)}
         />
       )}
     </>

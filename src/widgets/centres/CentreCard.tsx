@@ -4,10 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {type Centre, inviteCentreInput} from '../../../contract/schemas/centres';
-import {
-  useInviteCentreAgainMutation,
-  useUnlinkCentreMutation,
-} from '../../features/api/centres/centresApi';
+import {centreRequests} from '../../features/api/centres/centreRequests';
+import {useRequest} from '../../features/cache/useRequest';
 import {useToaster} from '../../features/toasts/useToaster';
 import {sizes} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
@@ -24,8 +22,8 @@ export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Cent
   const {t} = useTranslation('centres');
   const toaster = useToaster();
   const confirm = useConfirm();
-  const [unlink] = useUnlinkCentreMutation();
-  const [inviteAgain] = useInviteCentreAgainMutation();
+  const unlink = useRequest(centreRequests.unlink);
+  const inviteAgain = useRequest(centreRequests.inviteAgain);
   const [isInviting, setIsInviting] = useState(false);
 
   const handleUnlink = async () => {
@@ -38,12 +36,12 @@ export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Cent
         isDanger: true,
       })
     ) {
-      await unlink(id).unwrap().catch(toaster.problem);
+      await unlink({id}).catch(toaster.problem);
     }
   };
 
   const handleInvite = async (email: string) => {
-    await inviteAgain({id, email}).unwrap();
+    await inviteAgain({id, email});
     toaster.success(t('partners.invited', {email}));
   };
 

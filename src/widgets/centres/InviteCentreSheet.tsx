@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {CENTRE_TYPES, inviteCentreInput} from '../../../contract/schemas/centres';
-import {useInviteCentreMutation} from '../../features/api/centres/centresApi';
+import {centreRequests} from '../../features/api/centres/centreRequests';
+import {useRequest} from '../../features/cache/useRequest';
 import {useToaster} from '../../features/toasts/useToaster';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormSheet} from '../forms/FormSheet';
@@ -14,12 +15,12 @@ export const InviteCentreSheet = ({onClose}: {onClose: () => void}) => {
   const {t} = useTranslation('centres');
   const toaster = useToaster();
   const [id] = useState(() => newId());
-  const [invite] = useInviteCentreMutation();
+  const invite = useRequest(centreRequests.invite);
   const form = useAppForm({
     schema: inviteCentreInput,
     defaultValues: {name: '', type: undefined, email: ''},
     onSubmit: async input => {
-      await invite({...input, id}).unwrap();
+      await invite({...input, id});
       toaster.success(t('partners.invited', {email: input.email}));
     },
     onSuccess: onClose,

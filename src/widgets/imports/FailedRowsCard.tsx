@@ -4,7 +4,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {failedRowsName} from '../../../contract/rules/exportFiles';
 import type {Import} from '../../../contract/schemas/imports';
-import {useFailedRowsMutation} from '../../features/api/imports/importsApi';
+import {importRequests} from '../../features/api/imports/importRequests';
+import {useRequest} from '../../features/cache/useRequest';
 import {toApiError} from '../../features/http/apiError';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
@@ -22,11 +23,11 @@ export const FailedRowsCard = ({result: {id, kind, problems}}: {result: Import})
   const {output} = useDevice();
   const toaster = useToaster();
   const describe = useProblemText();
-  const [fetchFailedRows] = useFailedRowsMutation();
+  const fetchFailedRows = useRequest(importRequests.failedRows);
 
   const download = async () => {
     try {
-      const {bytes} = await fetchFailedRows(id).unwrap();
+      const {bytes} = await fetchFailedRows({id});
       await output.save({name: failedRowsName(kind), mimeType: 'text/csv', bytes});
     } catch (error) {
       toaster.problem(toApiError(error));

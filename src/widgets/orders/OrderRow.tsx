@@ -1,4 +1,4 @@
-import type {ListedOrder} from '../../features/api/orders/useOrders';
+import type {ListedOrder} from '../../features/api/orders/ordersApi';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {TagRow} from '../../shared/ui/TagRow';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {OPEN_ORDER_STATUSES, type OrderStatus} from '../../../contract/schemas/orders';
-import type {ListedOrder} from '../../features/api/orders/useOrders';
+import type {ListedOrder} from '../../features/api/orders/ordersApi';
 import type {Tone} from '../../shared/theme/colors';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';

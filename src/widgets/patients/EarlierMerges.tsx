@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Merge} from '../../../contract/schemas/patients';
-import {useMergesQuery, useUndoMergeMutation} from '../../features/api/merges/mergesApi';
+import {mergeRequests} from '../../features/api/merges/mergeRequests';
+import {useMergesQuery} from '../../features/api/merges/mergesApi';
+import {useRequest} from '../../features/cache/useRequest';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
@@ -13,8 +15,8 @@ export const EarlierMerges = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation(['patients', 'common']);
   const confirm = useConfirm();
   const toaster = useToaster();
-  const merges = useMergesQuery(patientId).currentData?.items ?? [];
-  const [undoMerge] = useUndoMergeMutation();
+  const merges = useMergesQuery({patientId}).currentData?.items ?? [];
+  const undoMerge = useRequest(mergeRequests.undo);
 
   const handleUndo = async ({id, duplicate: {code}}: Merge) => {
     if (
@@ -24,9 +26,7 @@ export const EarlierMerges = ({patientId}: {patientId: string}) => {
         confirmLabel: t('merge.undo'),
       })
     ) {
-      await undoMerge(id)
-        .unwrap()
-        .then(() => toaster.success(t('merge.undone')), toaster.problem);
+      await undoMerge({id}).then(() => toaster.success(t('merge.undone')), toaster.problem);
     }
   };
 

@@ -9,8 +9,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import X from 'lucide-react-native/icons/x';
 
 import {moveBetween} from '../../../contract/rules/queue/moves';
-import type {ChangeEntryInput} from '../../../contract/schemas/queue';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
+import type {QueueChange} from '../../features/api/queue/queueWrites';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {discardWrite} from '../../features/outbox/outboxActions';
@@ -33,7 +33,7 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
   const behind = isWaiting ? waiting.length - position - 1 : 0;
   const moveToWaiting = moveBetween(entry.status, 'waiting');
 
-  const change = (input: ChangeEntryInput) => () => changeEntry(entry, input);
+  const change = (input: QueueChange) => () => changeEntry(entry, input);
   const moveBefore = (index: number) => change({beforeId: waiting[index]?.id ?? null});
   const close = (status: 'no_show' | 'removed') => async () => {
     if (await changeEntry(entry, {status})) {

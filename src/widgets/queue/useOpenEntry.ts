@@ -7,7 +7,7 @@ import {changeEntry, checkIn} from '../../features/api/queue/queueWrites';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
 import {newVisitWrite} from '../../features/api/visits/useStartVisit';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
-import {enqueueTogether} from '../../features/outbox/outboxActions';
+import {enqueue} from '../../features/outbox/outboxActions';
 import {useAppStore} from '../../features/redux/hooks';
 import type {AppThunk} from '../../features/redux/storeTypes';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -55,7 +55,9 @@ export const useOpenEntry = () => {
         const visit = newVisitWrite(store.getState(), entry.patientId, entry.patient.name);
         const visitId = entry.visitId ?? visit.input.id;
         const opening = openingWrite(entry, visitId);
-        await store.dispatch(enqueueTogether(entry.visitId ? [opening] : [visit, opening]));
+        await (entry.visitId
+          ? store.dispatch(enqueue(opening))
+          : store.dispatch(enqueue(visit, opening)));
         showConsultation({...entry, visitId});
         return;
       }

@@ -11,7 +11,7 @@ import {PrintAndShare} from '../documents/PrintAndShare';
 
 export const ReportDocument = ({report}: {report: Report}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'report'});
-  const source = useRecordSource(useReportFileQuery(report.fileUrl));
+  const source = useRecordSource(useReportFileQuery({id: report.id}));
   if (!source.data) {
     return <NotLoaded source={source} notSavedText={t('fileOffline')} />;
   }

@@ -10,7 +10,7 @@ import {TagRow} from '../../shared/ui/TagRow';
 export const ReportTags = ({report}: {report: Report}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'report'});
   const role = useMember()?.role;
-  const isWithdrawing = useIsWithdrawalUnsent(report.id);
+  const isWithdrawing = useIsWithdrawalUnsent(report);
   if (report.withdrawnAt || isWithdrawing) {
     return <StatusTag tone="warning" label={t(report.withdrawnAt ? 'withdrawn' : 'withdrawing')} />;
   }

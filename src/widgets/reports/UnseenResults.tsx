@@ -1,8 +1,8 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useInboxCount} from '../../features/api/orders/useInboxCount';
-import {useReports} from '../../features/api/reports/useReports';
+import {useDoctorInboxCount} from '../../features/api/orders/useInboxCount';
+import {useUnseenReports} from '../../features/api/reports/useReports';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {ReportRow} from './ReportRow';
@@ -12,9 +12,9 @@ const SHOWN_AT_FIRST = 3;
 /** The first page only: opening a result takes it off, and the next one moves up. */
 export const UnseenResults = ({whenNone}: {whenNone?: ReactNode}) => {
   const {t} = useTranslation('centres');
-  const source = useReports({isUnseen: true});
+  const source = useUnseenReports();
   const {items = []} = source;
-  const count = useInboxCount() ?? items.length;
+  const count = useDoctorInboxCount() ?? items.length;
   const [isExpanded, setIsExpanded] = useState(false);
   const shown = items.filter(
     (report, index) => isExpanded || report.isUrgent || index < SHOWN_AT_FIRST,

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {codeAnswerInput} from '../../../contract/schemas/signIn';
-import {signInApi} from '../../features/api/accounts/signInApi';
+import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Notice} from '../../shared/ui/Notice';
@@ -16,7 +16,7 @@ export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
   const {t} = useTranslation('accounts');
   const {locked} = useSession();
   const {startSession} = useSessionControl();
-  const signIn = useRequest(signInApi.endpoints.signInByCode);
+  const signIn = useRequest(signInRequests.signInByCode);
   const form = useAppForm({
     schema: codeAnswerInput.pick({code: true}),
     defaultValues: {code: ''},

@@ -8,7 +8,7 @@ import {
   acceptAsNewUserInput,
   acceptInviteInput,
 } from '../../../contract/schemas/members';
-import {signInApi} from '../../features/api/accounts/signInApi';
+import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useMember} from '../../features/session/useSession';
 import {TextField} from '../../shared/ui/fields/TextField';
@@ -29,7 +29,7 @@ export const InviteStep = ({
   const {t} = useTranslation('accounts');
   const member = useMember();
   const takeOver = useReplaceSession();
-  const accept = useRequest(signInApi.endpoints.acceptInvite);
+  const accept = useRequest(signInRequests.acceptInvite);
   const schema = hasAccount ? acceptInviteInput : acceptAsNewUserInput;
   const form = useAppForm({
     schema: schema.omit({token: true}),

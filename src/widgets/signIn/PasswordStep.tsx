@@ -4,7 +4,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 
 import {loginInput} from '../../../contract/schemas/signIn';
-import {signInApi} from '../../features/api/accounts/signInApi';
+import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {FormTextField} from '../forms/FormTextField';
@@ -24,7 +24,7 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
   const {t} = useTranslation('accounts');
   const {locked} = useSession();
   const {startSession} = useSessionControl();
-  const login = useRequest(signInApi.endpoints.login);
+  const login = useRequest(signInRequests.login);
   const knownEmail = locked?.email ?? '';
   const form = useAppForm({
     schema: loginInput,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {dateInput} from '../../../contract/schemas/common';
 import {codeInput} from '../../../contract/schemas/signIn';
-import {accountApi} from '../../features/api/accounts/accountApi';
+import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useSessionControl} from '../../features/session/useSession';
 import {useAppForm} from '../forms/useAppForm';
@@ -16,7 +16,7 @@ const BLANK = {proof: 'dob', dob: '', code: ''} as const;
 
 export const useLinkRecordForm = (onLinked?: () => void) => {
   const {startSession} = useSessionControl();
-  const link = useRequest(accountApi.endpoints.linkRecord);
+  const link = useRequest(accountRequests.linkRecord);
   return useAppForm({
     schema: linkRecordForm,
     defaultValues: BLANK,

@@ -9,7 +9,7 @@ import {
   NO_MEASURES,
   type Vitals,
 } from '../../../contract/schemas/visits';
-import {recordVitals, removeVitals} from '../../features/api/visits/visitWrites';
+import {recordVitals, removeVitals} from '../../features/api/vitals/vitalsWrites';
 import {useServerClock, useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';

@@ -14,7 +14,7 @@ const readWithSlowDisk = http => {
   };
   const settled = vi.fn();
   createReplyStore(http, cache)
-    .read({path: '/queue'}, {isSaved: true, isShown: false, hasHeadStart: true})
+    .read({path: '/queue'}, {isSaved: true, isShown: false, isOnline: true})
     .then(settled, settled);
   return {cache, settled};
 };

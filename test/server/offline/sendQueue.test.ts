@@ -7,11 +7,7 @@ import {selectPatient} from '../../../src/features/api/patients/selectPatients';
 import {queueApi} from '../../../src/features/api/queue/queueApi';
 import {changeEntry, checkIn} from '../../../src/features/api/queue/queueWrites';
 import {clinicToday} from '../../../src/features/clock/serverTime';
-import {
-  discardWrite,
-  enqueueTogether,
-  retryWrite,
-} from '../../../src/features/outbox/outboxActions';
+import {discardWrite, enqueue, retryWrite} from '../../../src/features/outbox/outboxActions';
 import {AMOXICILLIN, CETIRIZINE, startConsulting} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 import {
@@ -104,7 +100,7 @@ test('a no-show wins over the wait entry alone: the visit and prescription still
   const visit = visitOf(patient);
   const change = {status: 'in_consultation', visitId: visit.input.id};
   const opening = changeEntry({id: entry.id, name: patient.name, change});
-  await tab.store.dispatch(enqueueTogether([visit, opening]));
+  await tab.store.dispatch(enqueue(visit, opening));
   expect(tab.unsent().map(({kind}) => kind)).toEqual(['startVisit', 'changeEntry']);
   await (
     await tab.enqueue(finaliseIn(visit.input))

@@ -1,68 +1,47 @@
-import type {Session, SessionDetails} from '../../../../contract/schemas/accounts';
-import type {Page} from '../../../../contract/schemas/common';
-import type {Account, OpenSession} from '../../../../contract/schemas/members';
-import type {
-  ChangePasswordInput,
-  CodeAnswerInput,
-  LinkInput,
-  OwnPhoneInput,
-  SwitchInput,
-} from '../../../../contract/schemas/signIn';
-import type {Services} from '../../redux/services';
-import type {ShownSession} from '../../session/sessionSlice';
-import {BY_CURSOR, api} from '../../cache/api';
+import type {Member} from '../../../../contract/schemas/accounts';
+import type {ProfileInput} from '../../../../contract/schemas/members';
+import {toRequest} from '../../http/request';
+import {definePending} from '../../outbox/definePending';
+import {defineWrite} from '../../outbox/defineWrite';
+import {defineSubject} from '../../subjects/defineSubject';
+import {keepLive} from '../../subjects/offlineRead';
 
-const post = (path: string) => (body: object) => ({method: 'POST', path, body}) as const;
+export const changeProfile = defineWrite('changeProfile', (input: ProfileInput) => ({
+  ...toRequest('PATCH /me', input),
+  refreshes: ['Clinic'],
+  title: {key: 'accounts:writes.profile'},
+}));
 
-export const accountApi = api.injectEndpoints({
-  endpoints: build => ({
-    /** Keeps the saved session's member and clinic current. */
-    session: build.query<ShownSession, void>({
-      query: () => '/auth/session',
-      extraOptions: {isSaved: false},
-      providesTags: ['Session', 'Clinic', 'Centre'],
-      transformResponse: ({member, memberships, clinic}: SessionDetails) => ({
-        member,
-        memberships,
-        clinic,
-      }),
-      onQueryStarted: async (_nothing, {queryFulfilled, extra}) => {
-        const reply = await queryFulfilled.catch(() => null);
-        if (reply) {
-          (extra as Services).session.update(reply.data);
-        }
-      },
+export const accountApi = defineSubject({
+  tag: 'Session',
+  events: ['clinic.changed', 'centre.changed'],
+  polling: 'slow',
+  reads: ({read, pagedRead}) => ({
+    session: read('GET /auth/session', {
+      tags: ['Session', 'Clinic', 'Centre'],
+      isSaved: false,
+      // The key must stay out of the store.
+      transformResponse: details => ({...details, dataKey: null}),
+      onReply: (details, {session}) => session.update(details),
     }),
-    account: build.query<Account, void>({query: () => '/me/account', providesTags: ['Session']}),
-    openSessions: build.infiniteQuery<Page<OpenSession>, void, string | null>({
-      query: ({pageParam}) => ({path: '/me/sessions', params: {cursor: pageParam}}),
-      infiniteQueryOptions: BY_CURSOR,
-      providesTags: ['Session'],
-    }),
-    endSession: build.mutation<void, string>({
-      query: id => ({method: 'DELETE', path: `/me/sessions/${id}`}),
-      invalidatesTags: ['Session'],
-    }),
-    endOtherSessions: build.mutation<void, void>({
-      query: () => ({method: 'DELETE', path: '/me/sessions'}),
-      invalidatesTags: ['Session'],
-    }),
-    linkRecord: build.mutation<Session, LinkInput>({query: post('/auth/link')}),
-    switchMember: build.mutation<Session, SwitchInput>({query: post('/auth/switch')}),
-    changePassword: build.mutation<void, ChangePasswordInput>({
-      query: post('/auth/password/change'),
-      invalidatesTags: ['Session'],
-    }),
-    requestOwnCode: build.mutation<void, OwnPhoneInput>({query: post('/me/phone/request')}),
-    verifyOwnPhone: build.mutation<Account, CodeAnswerInput>({
-      query: post('/me/phone/verify'),
-      invalidatesTags: ['Session'],
-    }),
-    removeOwnPhone: build.mutation<void, {password: string}>({
-      query: post('/me/phone/remove'),
-      invalidatesTags: ['Session'],
-    }),
+    account: read('GET /me/account'),
+    openSessions: pagedRead('GET /me/sessions'),
+    signInOptions: read('GET /auth/options', {isPublic: true}),
+    invitePreview: read('POST /auth/invite/preview', {isPublic: true}),
   }),
+  offline: ({session}) => {
+    const reads = [keepLive(session, undefined)];
+    return {doctor: reads, staff: reads, patient: reads, centre: reads};
+  },
+  pending: definePending<Member>(({transform}) => [
+    transform(changeProfile, (members, {input}) => members.map(member => ({...member, ...input}))),
+  ]),
 });
 
-export const {useSessionQuery, useAccountQuery, useOpenSessionsInfiniteQuery} = accountApi;
+export const {
+  useSessionQuery,
+  useAccountQuery,
+  useOpenSessionsInfiniteQuery,
+  useSignInOptionsQuery,
+  useInvitePreviewQuery,
+} = accountApi;

@@ -1,9 +1,8 @@
 import type {SavedView} from '../../../../contract/schemas/audit';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 
-export const savedViews = defineWrite<SavedView[]>('savedViews', views => ({
-  method: 'POST',
-  path: '/audit/views',
-  body: {views},
+export const savedViews = defineWrite('savedViews', (views: SavedView[]) => ({
+  ...toRequest('POST /audit/views', {views}),
   isSafeToRepeat: true,
 }));

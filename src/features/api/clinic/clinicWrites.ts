@@ -1,22 +1,18 @@
-import type {Clinic, Doctor} from '../../../../contract/schemas/clinics';
 import type {ClinicChangeInput} from '../../../../contract/schemas/clinicSettings';
 import type {AwayInput} from '../../../../contract/schemas/members';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 
-export const changeClinic = defineWrite<ClinicChangeInput, Clinic>('changeClinic', body => ({
-  method: 'PATCH',
-  path: '/clinic',
-  body,
+export const changeClinic = defineWrite('changeClinic', (body: ClinicChangeInput) => ({
+  ...toRequest('PATCH /clinic', body),
   refreshes: ['Clinic', 'Queue'],
   title: {key: 'accounts:writes.clinic'},
 }));
 
-export const setDoctorAway = defineWrite<AwayInput & {doctorId: string}, Doctor>(
+export const setDoctorAway = defineWrite(
   'setDoctorAway',
-  ({doctorId, awayUntil}) => ({
-    method: 'PATCH',
-    path: `/doctors/${doctorId}`,
-    body: {awayUntil},
+  ({doctorId, awayUntil}: AwayInput & {doctorId: string}) => ({
+    ...toRequest('PATCH /doctors/:id', {id: doctorId, awayUntil}),
     slot: `away:${doctorId}`,
     onEarlierDay: 'drop',
     refreshes: ['Clinic'],

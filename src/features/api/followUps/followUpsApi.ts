@@ -1,21 +1,38 @@
-import type {Page} from '../../../../contract/schemas/common';
-import type {FollowUp, FollowUpView} from '../../../../contract/schemas/followUps';
-import {api, BY_CURSOR} from '../../cache/api';
-import {readTags} from '../../cache/tags';
+import type {FollowUp} from '../../../../contract/schemas/followUps';
+import {definePending} from '../../outbox/definePending';
+import {defineSubject} from '../../subjects/defineSubject';
+import {keepLive, prefetch} from '../../subjects/offlineRead';
+import {changeFollowUp, setFollowUp} from './followUpWrites';
 
-export type FollowUpFilter = {view: Exclude<FollowUpView, 'all'>; patientId?: string};
-
-export const followUpsApi = api.injectEndpoints({
-  endpoints: build => ({
-    followUps: build.infiniteQuery<Page<FollowUp>, FollowUpFilter, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({queryArg, pageParam: cursor}) => ({
-        path: '/followups',
-        params: {...queryArg, cursor},
-      }),
-      providesTags: (_page, _error, {patientId}) => readTags('FollowUp', patientId),
-    }),
+export const followUpsApi = defineSubject({
+  tag: 'FollowUp',
+  events: ['followup.changed'],
+  polling: 'fast',
+  reads: ({pagedRead}) => ({followUps: pagedRead('GET /followups')}),
+  offline: ({followUps}, patientIds) => ({
+    doctor: patientIds.map((patientId, position) =>
+      prefetch(followUps, {view: 'active', patientId}, position),
+    ),
+    staff: [keepLive(followUps, {view: 'upcoming'}), keepLive(followUps, {view: 'overdue'})],
   }),
+  pending: definePending<FollowUp>(({add, update}) => [
+    add(setFollowUp, ({input, reply, queuedAt}) => [
+      reply ?? {
+        ...input,
+        visitId: input.visitId ?? null,
+        status: 'scheduled',
+        createdAt: queuedAt,
+        patientPhone: null,
+        doctorName: '',
+        smsFailed: false,
+      },
+    ]),
+    // A new date can move a follow-up into another list.
+    add(changeFollowUp, ({input}) => [input.followUp]),
+    update(
+      changeFollowUp,
+      ({followUp}) => followUp.id,
+      ({input, reply}) => reply ?? input.change,
+    ),
+  ]),
 });
-
-export const {useFollowUpsInfiniteQuery} = followUpsApi;

@@ -8,8 +8,9 @@ import {
   MAX_IMPORT_MB,
 } from '../../../../contract/schemas/imports';
 import type {PickedFile} from '../../../shared/device/files';
+import {useRequest} from '../../cache/useRequest';
 import {type ApiError, toApiError} from '../../http/apiError';
-import {useSendImportMutation} from './importsApi';
+import {importRequests} from './importRequests';
 
 type Draft = {
   file?: PickedFile;
@@ -27,9 +28,9 @@ const TOO_LARGE = {status: null, code: 'file_too_large', values: {limit: MAX_IMP
 
 /** A chosen file and the choices about it. Each change is tried on the server; `start` imports it. */
 export const useImportDraft = (kind: ImportKind) => {
-  const [sendImport] = useSendImportMutation();
+  const sendImport = useRequest(importRequests[kind]);
   const [draft, setDraft] = useState<Draft>({choices: {}});
-  const latest = useRef<{abort: () => void}>(undefined);
+  const latest = useRef<AbortController>(undefined);
 
   useEffect(
     () => () => {
@@ -39,35 +40,29 @@ export const useImportDraft = (kind: ImportKind) => {
   );
 
   const send = async ({file, choices, trial}: Draft, dryRun: boolean) => {
-    const kept = {file, choices, trial};
     latest.current?.abort();
-    latest.current = undefined;
+    latest.current = new AbortController();
+    const {signal} = latest.current;
+    const update = (changes: Partial<Draft>) =>
+      !signal.aborted && setDraft({file, choices, trial, ...changes});
     if (!file || file.size > MAX_IMPORT_BYTES) {
-      setDraft({...kept, problem: file && TOO_LARGE});
+      update({problem: file && TOO_LARGE});
       return undefined;
     }
-    setDraft({...kept, sentShare: 0});
-    const request = sendImport({
-      kind,
-      file,
-      choices: {...choices, dryRun},
-      onProgress: sentShare => {
-        if (latest.current === request) {
-          setDraft({...kept, sentShare});
-        }
-      },
-    });
-    latest.current = request;
-    const {data, error} = await request;
-    if (latest.current === request) {
-      latest.current = undefined;
-      setDraft({
-        ...kept,
-        ...(dryRun && data && {trial: data}),
-        problem: error && toApiError(error),
+    update({sentShare: 0});
+    try {
+      const input = {...choices, columns: choices.columns?.join(), dryRun};
+      const result = await sendImport(input, {
+        file,
+        signal,
+        onProgress: sentShare => update({sentShare}),
       });
+      update(dryRun ? {trial: result} : {});
+      return result;
+    } catch (error) {
+      update({problem: toApiError(error)});
+      return undefined;
     }
-    return data;
   };
 
   return {

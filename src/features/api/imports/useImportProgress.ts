@@ -5,9 +5,9 @@ const POLL_MS = 700;
 
 /** Follows an import until it ends. */
 export const useImportProgress = (id: string) => {
-  const {currentData, error} = useImportQuery(id);
+  const {currentData, error} = useImportQuery({id});
   const mayBeRunning = currentData
     ? currentData.status === 'running'
     : isTransient(toApiError(error));
-  return useImportQuery(id, {pollingInterval: mayBeRunning ? POLL_MS : 0});
+  return useImportQuery({id}, {pollingInterval: mayBeRunning ? POLL_MS : 0});
 };

@@ -12,7 +12,11 @@ export const medicinesApi = api.injectEndpoints({
   endpoints: build => ({
     medicineList: build.query<DeviceList<Medicine>, void>({
       ...deviceList<Medicine>('medicines', async (http, since) => {
-        const {data} = await http<MedicineChanges>({path: '/medicines/changes', params: {since}});
+        const {data} = await http<MedicineChanges>({
+          method: 'GET',
+          path: '/medicines/changes',
+          params: {since},
+        });
         const starter = data.starter ?? [];
         return {
           items: [...starter, ...toBrandMedicines(data.brands, starter), ...data.items],

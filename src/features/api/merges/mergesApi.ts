@@ -1,36 +1,12 @@
-import type {Page} from '../../../../contract/schemas/common';
-import type {Merge, MergeInput} from '../../../../contract/schemas/patients';
-import {api} from '../../cache/api';
+import {defineSubject} from '../../subjects/defineSubject';
 
-const MOVED_BY_A_MERGE = [
-  'Merge',
-  'Patient',
-  'PatientLink',
-  'Queue',
-  'Visit',
-  'Prescription',
-  'Order',
-  'Report',
-  'FollowUp',
-] as const;
+export const mergesApi = defineSubject({
+  tag: 'Merge',
+  events: ['patient.changed'],
+  polling: 'slow',
+  reads: ({read}) => ({merges: read('GET /merges', {isSaved: false})}),
+  offline: null,
+  pending: null,
+});
 
-// A merge needs its answer at once, so it never waits in the send queue.
-export const {useMergesQuery, useMergePatientsMutation, useUndoMergeMutation} = api.injectEndpoints(
-  {
-    endpoints: build => ({
-      merges: build.query<Page<Merge>, string>({
-        query: patientId => ({path: '/merges', params: {patientId}}),
-        providesTags: ['Merge'],
-        extraOptions: {isSaved: false},
-      }),
-      mergePatients: build.mutation<Merge, MergeInput>({
-        query: body => ({path: '/merges', method: 'POST', body}),
-        invalidatesTags: MOVED_BY_A_MERGE,
-      }),
-      undoMerge: build.mutation<Merge, string>({
-        query: id => ({path: `/merges/${id}/undo`, method: 'POST'}),
-        invalidatesTags: MOVED_BY_A_MERGE,
-      }),
-    }),
-  },
-);
+export const {useMergesQuery} = mergesApi;

@@ -1,21 +1,29 @@
-import type {NoticePage} from '../../../../contract/schemas/notices';
+import type {Notice} from '../../../../contract/schemas/notices';
+import {toRequest} from '../../http/request';
+import {definePending} from '../../outbox/definePending';
 import {defineWrite} from '../../outbox/defineWrite';
-import {api, BY_CURSOR} from '../../cache/api';
-
-export const {useNoticesInfiniteQuery} = api.injectEndpoints({
-  endpoints: build => ({
-    notices: build.infiniteQuery<NoticePage, void, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({pageParam: cursor}) => ({path: '/notices', params: {cursor}}),
-      providesTags: ['Notice'],
-    }),
-  }),
-});
+import {defineSubject} from '../../subjects/defineSubject';
 
 /** Without `ids`, every notice. */
-export const readNotices = defineWrite<{ids?: string[]}>('readNotices', body => ({
-  method: 'POST',
-  path: '/notices/read',
-  body,
+export const readNotices = defineWrite('readNotices', (input: {ids?: string[]}) => ({
+  ...toRequest('POST /notices/read', input),
   refreshes: ['Notice'],
 }));
+
+export const noticesApi = defineSubject({
+  tag: 'Notice',
+  events: ['notice.created', 'centre.changed'],
+  revokedBy: {centre: 'centre.changed'},
+  polling: 'fast',
+  reads: ({pagedRead}) => ({notices: pagedRead('GET /notices')}),
+  offline: null,
+  pending: definePending<Notice>(({transform}) => [
+    transform(readNotices, (notices, {input: {ids}, queuedAt}) =>
+      notices.map(notice =>
+        notice.readAt || ids?.includes(notice.id) === false
+          ? notice
+          : {...notice, readAt: queuedAt},
+      ),
+    ),
+  ]),
+});

@@ -1,5 +1,5 @@
-import type {Page} from '../../../../contract/schemas/common';
 import type {Order, PlaceOrdersInput} from '../../../../contract/schemas/orders';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 import {changeTags} from '../../cache/tags';
 
@@ -9,14 +9,12 @@ type NewOrders = Omit<PlaceOrdersInput, 'tests'> &
     patientName: string;
   };
 
-const NOT_TOLD = {key: 'centres:writes.centreNotTold'};
+const NOT_TOLD = {key: 'centres:writes.centreNotTold'} as const;
 
-export const placeOrders = defineWrite<NewOrders, Page<Order>>(
+export const placeOrders = defineWrite(
   'placeOrders',
-  ({visitId, centreId, note, tests, patientId, patientName}) => ({
-    method: 'POST',
-    path: '/orders/batch',
-    body: {visitId, centreId, note, tests},
+  ({visitId, centreId, note, tests, patientId, patientName}: NewOrders) => ({
+    ...toRequest('POST /orders/batch', {visitId, centreId, note, tests}),
     creates: tests.map(test => test.id),
     needs: [visitId],
     refreshes: [...changeTags('Order', patientId), 'Centre'],
@@ -29,23 +27,19 @@ export const placeOrders = defineWrite<NewOrders, Page<Order>>(
   }),
 );
 
-export const receiveOrder = defineWrite<Pick<Order, 'id' | 'patientId'>, Order>(
+export const receiveOrder = defineWrite(
   'receiveOrder',
-  ({id, patientId}) => ({
-    method: 'PATCH',
-    path: `/orders/${id}`,
-    body: {status: 'received'},
+  ({id, patientId}: Pick<Order, 'id' | 'patientId'>) => ({
+    ...toRequest('PATCH /orders/:id', {id, status: 'received'}),
     slot: `receive:${id}`,
     refreshes: changeTags('Order', patientId),
   }),
 );
 
-export const cancelOrder = defineWrite<Order, Order>(
+export const cancelOrder = defineWrite(
   'cancelOrder',
-  ({id, patientId, patient, testType}) => ({
-    method: 'PATCH',
-    path: `/orders/${id}`,
-    body: {status: 'cancelled'},
+  ({id, patientId, patient, testType}: Order) => ({
+    ...toRequest('PATCH /orders/:id', {id, status: 'cancelled'}),
     refreshes: changeTags('Order', patientId),
     title: {key: 'centres:writes.cancel', values: {name: patient.name, test: testType}},
     caveat: NOT_TOLD,

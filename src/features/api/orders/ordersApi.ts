@@ -1,27 +1,45 @@
-import type {Page} from '../../../../contract/schemas/common';
-import type {Inbox, Order} from '../../../../contract/schemas/orders';
-import {api, BY_CURSOR} from '../../cache/api';
-import {readTags} from '../../cache/tags';
+import {OPEN_ORDER_STATUSES, type Order} from '../../../../contract/schemas/orders';
+import {definePending, type MaybeUnsent} from '../../outbox/definePending';
+import {defineSubject} from '../../subjects/defineSubject';
+import {cancelOrder, placeOrders} from './orderWrites';
 
-export type OrderFilter = {status?: string; patientId?: string; q?: string};
+/** What a row needs, which is also all that is known of an order that has not been sent. */
+export type ListedOrder = MaybeUnsent<{patient: {name: string}}> &
+  Pick<Order, 'id' | 'patientId' | 'testType' | 'status' | 'createdAt'> &
+  Pick<Order, 'centreName' | 'centreType' | 'isUnlinked'>;
 
-export const ordersApi = api.injectEndpoints({
-  endpoints: build => ({
-    orders: build.infiniteQuery<Page<Order>, OrderFilter, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({queryArg, pageParam: cursor}) => ({path: '/orders', params: {...queryArg, cursor}}),
-      providesTags: (_page, _error, {patientId}) => readTags('Order', patientId),
-    }),
-    order: build.query<Order, string>({
-      query: id => `/orders/${encodeURIComponent(id)}`,
-      providesTags: readTags('Order'),
-    }),
-    inbox: build.query<Inbox, {isCentre: boolean}>({
-      query: () => '/inbox',
-      providesTags: (_inbox, _error, {isCentre}) =>
-        isCentre ? [...readTags('Order'), ...readTags('Prescription')] : readTags('Report'),
-    }),
+export const ordersApi = defineSubject({
+  tag: 'Order',
+  events: ['order.changed', 'report.resulted', 'centre.changed'],
+  revokedBy: {centre: 'centre.changed'},
+  polling: 'fast',
+  reads: ({read, pagedRead}) => ({
+    orders: pagedRead('GET /orders'),
+    order: read('GET /orders/:id'),
+    doctorInbox: read('GET /inbox', {tags: ['Report']}),
+    centreInbox: read('GET /inbox', {tags: ['Order', 'Prescription']}),
   }),
+  offline: null,
+  pending: definePending<ListedOrder>(({add, update}) => [
+    add(
+      placeOrders,
+      ({input, reply, queuedAt}) =>
+        reply?.items ??
+        input.tests.map(test => ({
+          ...input,
+          ...test,
+          status: 'ordered',
+          createdAt: queuedAt,
+          patient: {name: input.patientName},
+          isUnlinked: false,
+        })),
+    ),
+    update(
+      cancelOrder,
+      ({id}) => id,
+      (_write, {status}) => OPEN_ORDER_STATUSES.includes(status) && {status: 'cancelled'},
+    ),
+  ]),
 });
 
-export const {useOrdersInfiniteQuery, useOrderQuery, useInboxQuery} = ordersApi;
+export const {useOrdersInfiniteQuery, useOrderQuery} = ordersApi;

@@ -1,5 +1,5 @@
-import {useMember} from '../../session/useSession';
-import {useInboxQuery} from './ordersApi';
+import {ordersApi} from './ordersApi';
 
-export const useInboxCount = () =>
-  useInboxQuery({isCentre: useMember()?.role === 'centre'}).data?.count;
+export const useDoctorInboxCount = () => ordersApi.useDoctorInboxQuery().data?.count;
+
+export const useCentreInboxCount = () => ordersApi.useCentreInboxQuery().data?.count;

@@ -4,48 +4,44 @@ import type {
   Patient,
   RegisterPatientInput,
 } from '../../../../contract/schemas/patients';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 import {changeTags} from '../../cache/tags';
 
 type Named = Pick<Patient, 'id' | 'name'>;
 
-const about = (action: string, {id, name}: Named) => ({
-  title: {key: `outbox:patientWrites.${action}`, values: {name}},
-  refreshes: [...changeTags('Patient', id), 'Queue' as const],
-  fix: {screen: 'PatientDetail', params: {patientId: id}},
-});
+const describe = (action: 'register' | 'edit' | 'allergies', {id, name}: Named) =>
+  ({
+    title: {key: `outbox:patientWrites.${action}`, values: {name}},
+    refreshes: [...changeTags('Patient', id), 'Queue'],
+    fix: {screen: 'PatientDetail', params: {patientId: id}},
+  }) as const;
 
-/** Queued again with the same ID, it takes the place of a refused registration. */
-export const registerPatient = defineWrite<RegisterPatientInput & Named, Patient>(
+/** Queued again with the same ID, it replaces a refused registration. */
+export const registerPatient = defineWrite(
   'registerPatient',
-  body => ({
-    ...about('register', body),
-    method: 'POST',
-    path: '/patients',
-    body,
+  (body: RegisterPatientInput & Named) => ({
+    ...describe('register', body),
+    ...toRequest('POST /patients', body),
     creates: [body.id],
     slot: `register:${body.id}`,
   }),
 );
 
-export const editPatient = defineWrite<Named & {changes: EditPatientInput}, Patient>(
+export const editPatient = defineWrite(
   'editPatient',
-  ({changes, ...patient}) => ({
-    ...about('edit', patient),
-    method: 'PATCH',
-    path: `/patients/${patient.id}`,
-    body: changes,
+  ({changes, ...patient}: Named & {changes: EditPatientInput}) => ({
+    ...describe('edit', patient),
+    ...toRequest('PATCH /patients/:id', {...changes, id: patient.id}),
     needs: [patient.id],
   }),
 );
 
-export const changeAllergies = defineWrite<Named & {change: ChangeAllergiesInput}, Patient>(
+export const changeAllergies = defineWrite(
   'changeAllergies',
-  ({change, ...patient}) => ({
-    ...about('allergies', patient),
-    method: 'POST',
-    path: `/patients/${patient.id}/allergies`,
-    body: change,
+  ({change, ...patient}: Named & {change: ChangeAllergiesInput}) => ({
+    ...describe('allergies', patient),
+    ...toRequest('POST /patients/:id/allergies', {...change, id: patient.id}),
     needs: [patient.id],
     caveat: {key: 'outbox:patientWrites.allergiesCaveat'},
   }),

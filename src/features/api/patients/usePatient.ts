@@ -12,7 +12,7 @@ export const usePatient = (id: string): RecordSource<ShownPatient> => {
   const hasNoList = useAppSelector(state => state.session.member?.role === 'patient');
   const list = useRecordSource(usePatientListQuery(hasNoList));
   const isOnDevice = useAppSelector(state => selectPatient(state, id) !== undefined);
-  const fetched = useRecordSource(usePatientQuery(id, {skip: isOnDevice}));
+  const fetched = useRecordSource(usePatientQuery({id}, {skip: isOnDevice}));
   const data = useAppSelector(state => selectFindPatient(state)(id, fetched.data));
   const source = isOnDevice || (list.isLoading && !data) ? list : fetched;
 

@@ -28,13 +28,13 @@ type Cancelling = {
 };
 
 const caveatFor = (pharmacyId: Draft['pharmacyId']) =>
-  pharmacyId ? {key: 'records:prescription.pharmacyNotTold'} : undefined;
+  pharmacyId ? ({key: 'records:prescription.pharmacyNotTold'} as const) : undefined;
 
 const post = (
   {patientId, ...draft}: Draft,
   status: 'draft' | 'sent',
   confirmed: Warning[] = [],
-): WritePlan => ({
+): WritePlan<Prescription> => ({
   method: 'POST',
   path: '/prescriptions',
   body: {...draft, status, confirmedWarnings: confirmed.map(warning => warning.key)},

@@ -1,32 +1,34 @@
 import {isActive, moveBefore, moveBetween} from '../../../../contract/rules/queue/moves';
 import {NO_PLACE} from '../../../../contract/rules/queue/places';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
+import type {MaybeUnsent} from '../../outbox/definePending';
 import type {QueuedWrite} from '../../outbox/write';
 import type {CheckIn, EntryChange} from './queueWrites';
 
-export type ShownEntry = Omit<WaitEntry, 'clinicId'> & {
-  /** It shows a change that the server has not had yet. */
-  isUnsent?: boolean;
-  /** The unsent write that will give it a token. */
+export type ShownEntry = MaybeUnsent<Omit<WaitEntry, 'clinicId'>> & {
+  /** The key of the unsent write that will give it a token. */
   joiningKey?: string;
 };
 
-type Draw<Input> = (entries: ShownEntry[], write: QueuedWrite<Input, WaitEntry>) => ShownEntry[];
+type Apply<Input> = (
+  entries: readonly ShownEntry[],
+  write: QueuedWrite<Input, WaitEntry>,
+) => readonly ShownEntry[];
 
-const changeOne = (entries: ShownEntry[], id: string, changes: Partial<ShownEntry>) =>
+const changeOne = (entries: readonly ShownEntry[], id: string, changes: Partial<ShownEntry>) =>
   entries.map(entry => (entry.id === id ? {...entry, ...changes} : entry));
 
-export const inQueueOrder = (entries: ShownEntry[]) =>
+export const inQueueOrder = (entries: readonly ShownEntry[]) =>
   [...entries].sort((a, b) => a.orderKey - b.orderKey);
 
-export const applyCheckIn: Draw<CheckIn> = (entries, {input, reply, key, queuedAt}) => {
+export const applyCheckIn: Apply<CheckIn> = (entries, {input, reply, key, queuedAt}) => {
   const {visitId, ...joining} = input;
-  const held = entries.find(
+  const existing = entries.find(
     entry =>
       entry.id === (reply ?? input).id ||
       (isActive(entry) && entry.patientId === input.patientId && entry.doctorId === input.doctorId),
   );
-  const entry: ShownEntry = held ??
+  const entry: ShownEntry = existing ??
     reply ?? {
       ...joining,
       ...NO_PLACE,
@@ -41,7 +43,7 @@ export const applyCheckIn: Draw<CheckIn> = (entries, {input, reply, key, queuedA
       isUnsent: true,
       joiningKey: key,
     };
-  const joined = held ? entries : [...entries, entry];
+  const joined = existing ? entries : [...entries, entry];
   return visitId && entry.status === 'waiting'
     ? changeOne(joined, entry.id, {
         status: 'in_consultation',
@@ -52,8 +54,8 @@ export const applyCheckIn: Draw<CheckIn> = (entries, {input, reply, key, queuedA
     : joined;
 };
 
-/** A change that no longer fits the entry is not drawn, since the server will refuse it too. */
-export const applyEntryChange: Draw<EntryChange> = (entries, write) => {
+/** A change that no longer fits the entry is skipped, since the server will refuse it too. */
+export const applyEntryChange: Apply<EntryChange> = (entries, write) => {
   const {id, change} = write.input;
   const entry = entries.find(other => other.id === id);
   const isUnsent = write.status !== 'sent';
@@ -89,7 +91,7 @@ export const applyEntryChange: Draw<EntryChange> = (entries, write) => {
 };
 
 export const applyFinish = (
-  entries: ShownEntry[],
+  entries: readonly ShownEntry[],
   {input, status}: QueuedWrite<{visitId: string}>,
 ) => {
   const entry = entries.find(other => other.visitId === input.visitId && isActive(other));

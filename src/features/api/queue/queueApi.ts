@@ -1,13 +1,22 @@
-import type {Page} from '../../../../contract/schemas/common';
-import type {WaitEntry} from '../../../../contract/schemas/queue';
-import {api} from '../../cache/api';
+import {definePending} from '../../outbox/definePending';
+import {defineSubject} from '../../subjects/defineSubject';
+import {AT_START, keepLive} from '../../subjects/offlineRead';
+import {finishVisit} from '../visits/visitWrites';
+import {applyCheckIn, applyEntryChange, applyFinish, type ShownEntry} from './applyPendingToQueue';
+import {changeEntry, checkIn} from './queueWrites';
 
-export const queueApi = api.injectEndpoints({
-  endpoints: build => ({
-    /** Every doctor's entries of today, the closed ones too. */
-    queue: build.query<Page<WaitEntry>, void>({
-      query: () => ({path: '/queue', params: {include: 'closed'}}),
-      providesTags: ['Queue'],
-    }),
+export const queueApi = defineSubject({
+  tag: 'Queue',
+  events: ['waitlist.changed', 'clinic.changed'],
+  polling: 'fast',
+  reads: ({read}) => ({queue: read('GET /queue', {input: {include: 'closed'}})}),
+  offline: ({queue}) => ({
+    doctor: [keepLive(queue, undefined, AT_START)],
+    staff: [keepLive(queue, undefined, AT_START)],
   }),
+  pending: definePending<ShownEntry>(({transform}) => [
+    transform(checkIn, applyCheckIn),
+    transform(changeEntry, applyEntryChange),
+    transform(finishVisit, applyFinish),
+  ]),
 });

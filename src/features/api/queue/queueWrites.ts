@@ -1,18 +1,22 @@
-import type {ChangeEntryInput, WaitEntry} from '../../../../contract/schemas/queue';
+import type {ChangeEntryInput, WaitEntry, WaitStatus} from '../../../../contract/schemas/queue';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 
 export type CheckIn = Pick<WaitEntry, 'id' | 'doctorId' | 'patientId' | 'patient' | 'date'> & {
   visitId?: string;
 };
-export type EntryChange = {id: string; name: string; change: ChangeEntryInput};
+/** An entry becomes `done` only when its visit is finished. */
+export type QueueChange = ChangeEntryInput & {status?: Exclude<WaitStatus, 'done'>};
+export type EntryChange = {id: string; name: string; change: QueueChange};
 
 const SERVER_WINS = {refreshes: ['Queue'], onConflict: 'yield'} as const;
 
-export const checkIn = defineWrite<CheckIn, WaitEntry>('checkIn', ({patient, ...body}) => ({
+const nameOfChange = ({status, doctorId, arrived}: QueueChange) =>
+  status ?? (doctorId ? 'doctorId' : arrived ? 'arrived' : 'beforeId');
+
+export const checkIn = defineWrite('checkIn', ({patient, ...body}: CheckIn) => ({
   ...SERVER_WINS,
-  method: 'POST',
-  path: '/waitlist/checkin',
-  body,
+  ...toRequest('POST /waitlist/checkin', body),
   creates: [body.id],
   needs: [body.patientId],
   title: {
@@ -23,15 +27,10 @@ export const checkIn = defineWrite<CheckIn, WaitEntry>('checkIn', ({patient, ...
   onEarlierDay: 'drop',
 }));
 
-export const changeEntry = defineWrite<EntryChange, WaitEntry>(
-  'changeEntry',
-  ({id, name, change}) => ({
-    ...SERVER_WINS,
-    method: 'PATCH',
-    path: `/waitlist/${id}`,
-    body: change,
-    needs: [id],
-    title: {key: `queue:writes.${change.status ?? Object.keys(change)[0]}`, values: {name}},
-    onEarlierDay: 'drop',
-  }),
-);
+export const changeEntry = defineWrite('changeEntry', ({id, name, change}: EntryChange) => ({
+  ...SERVER_WINS,
+  ...toRequest('PATCH /waitlist/:id', {id, ...change}),
+  needs: [id],
+  title: {key: `queue:writes.${nameOfChange(change)}`, values: {name}},
+  onEarlierDay: 'drop',
+}));

@@ -4,48 +4,26 @@ import {isActive} from '../../../../contract/rules/queue/moves';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
 import {serverNow} from '../../clock/serverTime';
 import type {RootState} from '../../redux/storeTypes';
-import {finishVisit} from '../visits/visitWrites';
-import {applyEntryChange, applyCheckIn, applyFinish, inQueueOrder} from './applyPendingToQueue';
+import {inQueueOrder} from './applyPendingToQueue';
 import type {ShownEntry} from './applyPendingToQueue';
 import {queueApi} from './queueApi';
-import {changeEntry, checkIn} from './queueWrites';
 
 const selectRead = queueApi.endpoints.queue.select();
 
 const selectOpenFrom = (state: RootState) =>
   oldestOpenDate(new Date(serverNow(state)), state.session.clinic?.utcOffsetMin ?? 0);
 
-const steps = <Write extends {order: number}>(
-  writes: Write[],
-  draw: (entries: ShownEntry[], write: Write) => ShownEntry[],
-) =>
-  writes.map(write => ({
-    order: write.order,
-    draw: (entries: ShownEntry[]) => draw(entries, write),
-  }));
-
-/** Today's entries in order, with the unsent writes drawn over them. */
+/** Today's entries in order, with queued writes applied. */
 export const selectQueue = createSelector(
   [
     (state: RootState) => selectRead(state).data?.items,
-    checkIn.selectPending,
-    changeEntry.selectPending,
-    finishVisit.selectPending,
+    queueApi.pending.selectWrites,
     selectOpenFrom,
   ],
-  (stored, checkIns, changes, finishes, openFrom) =>
-    inQueueOrder(
-      [
-        ...steps(checkIns, applyCheckIn),
-        ...steps(changes, applyEntryChange),
-        ...steps(finishes, applyFinish),
-      ]
-        .sort((a, b) => a.order - b.order)
-        .reduce<ShownEntry[]>(
-          (entries, step) => step.draw(entries),
-          (stored ?? []).filter(entry => entry.date >= openFrom),
-        ),
-    ).filter(entry => entry.date >= openFrom),
+  (stored = [], writes, openFrom) => {
+    const isToday = (entry: ShownEntry) => entry.date >= openFrom;
+    return inQueueOrder(queueApi.pending.apply(stored.filter(isToday), writes)).filter(isToday);
+  },
 );
 
 /** One line for each doctor, and for anyone deactivated while patients still wait for them. */
@@ -75,3 +53,9 @@ export type Line = Omit<ReturnType<typeof selectLines>[number], 'current'> & {cu
 
 export const selectOwnLine = (state: RootState): Line | undefined =>
   selectLines(state).find(line => line.doctorId === state.session.member?.id);
+
+/** The registered patients in the signed-in doctor's line, in order. */
+export const selectQueuedPatientIds = (state: RootState) => {
+  const {current, waiting = []} = selectOwnLine(state) ?? {};
+  return [current, ...waiting].flatMap(entry => (entry?.patient.code ? entry.patientId : []));
+};

@@ -2,18 +2,17 @@ import {useCallback} from 'react';
 import {v4 as newId} from 'uuid';
 
 import type {Patient} from '../../../../contract/schemas/patients';
-import type {ChangeEntryInput} from '../../../../contract/schemas/queue';
 import {clinicToday} from '../../clock/serverTime';
 import {useSend} from '../../outbox/useSend';
 import {useAppStore} from '../../redux/hooks';
 import {useToaster} from '../../toasts/useToaster';
-import {api} from '../../cache/api';
+import {invalidateTags} from '../../cache/api';
 import {pickShown, useRecordSource} from '../../cache/useSource';
 import type {ShownEntry} from './applyPendingToQueue';
 import {queueApi} from './queueApi';
-import {changeEntry, checkIn} from './queueWrites';
+import {changeEntry, checkIn, type QueueChange} from './queueWrites';
 
-/** How the read is going. The entries themselves come from the selectors. */
+/** The read's loading state. The entries themselves come from the selectors. */
 export const useQueueSource = () =>
   useRecordSource(queueApi.useQueueQuery(undefined, {selectFromResult: pickShown}));
 
@@ -40,10 +39,10 @@ export const useChangeEntry = () => {
   const store = useAppStore();
   const toaster = useToaster();
   return useCallback(
-    ({id, patient}: ShownEntry, change: ChangeEntryInput) =>
+    ({id, patient}: ShownEntry, change: QueueChange) =>
       send(changeEntry({id, name: patient.name, change})).catch(error => {
         toaster.problem(error);
-        store.dispatch(api.util.invalidateTags(['Queue']));
+        store.dispatch(invalidateTags(['Queue']));
         return undefined;
       }),
     [send, store, toaster],

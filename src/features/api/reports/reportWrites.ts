@@ -1,4 +1,5 @@
 import type {Report} from '../../../../contract/schemas/reports';
+import {type InputOf, toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 import {changeTags} from '../../cache/tags';
 
@@ -20,13 +21,19 @@ const tagsOf = (patientId: string) => [
   ...changeTags('Order', patientId),
 ];
 
+// Both the path and the body have an `id`.
+const toResultRequest = (orderId: string, body: InputOf<'POST /orders/:id/report'>) => ({
+  ...toRequest('POST /orders/:id/report', {...body, id: orderId}),
+  body,
+});
+
 /** A centre's result or, with no order, a report from outside. */
-export const uploadReport = defineWrite<NewReport, Report>(
+export const uploadReport = defineWrite(
   'uploadReport',
-  ({id, orderId, patientId, patientName, title, summary, isUrgent}) => ({
-    method: 'POST',
-    path: orderId ? `/orders/${orderId}/report` : '/reports',
-    body: orderId ? {id, summary, isUrgent} : {id, summary, patientId, title},
+  ({id, orderId, patientId, patientName, title, summary, isUrgent}: NewReport) => ({
+    ...(orderId
+      ? toResultRequest(orderId, {id, summary, isUrgent})
+      : toRequest('POST /reports', {id, summary, patientId, title})),
     needs: [patientId],
     slot: `report:${id}`,
     refreshes: tagsOf(patientId),
@@ -36,12 +43,10 @@ export const uploadReport = defineWrite<NewReport, Report>(
   }),
 );
 
-export const withdrawReport = defineWrite<{report: Report; reason: string}, Report>(
+export const withdrawReport = defineWrite(
   'withdrawReport',
-  ({report, reason}) => ({
-    method: 'POST',
-    path: `/reports/${report.id}/withdrawal`,
-    body: {reason},
+  ({report, reason}: {report: Report; reason: string}) => ({
+    ...toRequest('POST /reports/:id/withdrawal', {id: report.id, reason}),
     slot: `withdraw:${report.id}`,
     refreshes: tagsOf(report.patientId),
     title: {key: 'centres:writes.withdraw', values: {name: report.patientName, test: report.title}},

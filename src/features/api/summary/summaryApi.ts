@@ -1,12 +1,14 @@
-import type {Summary, SummaryQuery} from '../../../../contract/schemas/summary';
-import {api} from '../../cache/api';
+import {defineSubject} from '../../subjects/defineSubject';
 
-export const {useSummaryQuery} = api.injectEndpoints({
-  endpoints: build => ({
-    summary: build.query<Summary, SummaryQuery>({
-      query: params => ({path: '/summary', params}),
-      providesTags: ['Summary', 'Queue'],
-      keepUnusedDataFor: 0,
-    }),
+export const summaryApi = defineSubject({
+  tag: 'Summary',
+  events: [],
+  polling: 'slow',
+  reads: ({read}) => ({
+    summary: read('GET /summary', {tags: ['Summary', 'Queue'], keepUnusedDataFor: 0}),
   }),
+  offline: null,
+  pending: null,
 });
+
+export const {useSummaryQuery} = summaryApi;

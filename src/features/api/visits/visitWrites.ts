@@ -1,9 +1,5 @@
-import type {
-  ChangeVisitInput,
-  ListedVisit,
-  Visit,
-  Vitals,
-} from '../../../../contract/schemas/visits';
+import type {ChangeVisitInput, ListedVisit} from '../../../../contract/schemas/visits';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 import {changeTags} from '../../cache/tags';
 
@@ -11,68 +7,41 @@ import {changeTags} from '../../cache/tags';
 export type VisitSubject = {visitId: string; patientId: string; patientName: string};
 export type VisitText = Omit<ChangeVisitInput, 'status'>;
 
-export const writeTitle = (action: string, name: string) => ({
-  key: `prescribing:writes.${action}`,
+export const writeTitle = (
+  action: 'draft' | 'finalise' | 'cancel' | 'saveGroup' | 'deleteGroup' | 'ownDefault',
+  name: string,
+) => ({
+  key: `prescribing:writes.${action}` as const,
   values: {name},
 });
 
-export const startVisit = defineWrite<ListedVisit, Visit>(
+export const startVisit = defineWrite(
   'startVisit',
-  ({id, patientId, patientName, date}) => ({
-    method: 'POST',
-    path: '/visits',
-    body: {id, patientId, date},
+  ({id, patientId, patientName, date}: ListedVisit) => ({
+    ...toRequest('POST /visits', {id, patientId, date}),
     creates: [id],
     needs: [patientId],
     refreshes: changeTags('Visit', patientId),
-    title: writeTitle('startVisit', patientName),
+    title: {key: 'prescribing:writes.startVisit', values: {name: patientName}},
   }),
 );
 
-export const saveVisitText = defineWrite<VisitSubject & {text: VisitText}, Visit>(
+export const saveVisitText = defineWrite(
   'saveVisitText',
-  ({visitId, patientId, patientName, text}) => ({
-    method: 'PATCH',
-    path: `/visits/${visitId}`,
-    body: text,
+  ({visitId, patientId, patientName, text}: VisitSubject & {text: VisitText}) => ({
+    ...toRequest('PATCH /visits/:id', {id: visitId, ...text}),
     needs: [visitId],
     refreshes: changeTags('Visit', patientId),
-    title: writeTitle('notes', patientName),
+    title: {key: 'prescribing:writes.notes', values: {name: patientName}},
   }),
 );
 
-export const finishVisit = defineWrite<VisitSubject, Visit>(
+export const finishVisit = defineWrite(
   'finishVisit',
-  ({visitId, patientId, patientName}) => ({
-    method: 'PATCH',
-    path: `/visits/${visitId}`,
-    body: {status: 'done'},
+  ({visitId, patientId, patientName}: VisitSubject) => ({
+    ...toRequest('PATCH /visits/:id', {id: visitId, status: 'done'}),
     needs: [visitId],
     refreshes: [...changeTags('Visit', patientId), 'Queue', 'Habit'],
-    title: writeTitle('finishVisit', patientName),
-  }),
-);
-
-export const recordVitals = defineWrite<{vitals: Vitals; patientName: string}, Vitals>(
-  'recordVitals',
-  ({vitals, patientName}) => ({
-    method: 'POST',
-    path: '/vitals',
-    body: vitals,
-    creates: [vitals.id],
-    needs: [vitals.patientId],
-    refreshes: changeTags('Visit', vitals.patientId),
-    title: writeTitle('vitals', patientName),
-  }),
-);
-
-export const removeVitals = defineWrite<{vitals: Vitals; patientName: string}>(
-  'removeVitals',
-  ({vitals, patientName}) => ({
-    method: 'DELETE',
-    path: `/vitals/${vitals.id}`,
-    needs: [vitals.id],
-    refreshes: changeTags('Visit', vitals.patientId),
-    title: writeTitle('removeVitals', patientName),
+    title: {key: 'prescribing:writes.finishVisit', values: {name: patientName}},
   }),
 );

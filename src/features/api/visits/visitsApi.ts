@@ -1,27 +1,41 @@
-import type {Page} from '../../../../contract/schemas/common';
-import type {ListedVisit, Vitals} from '../../../../contract/schemas/visits';
-import {api, BY_CURSOR} from '../../cache/api';
-import {readTags} from '../../cache/tags';
+import type {ListedVisit} from '../../../../contract/schemas/visits';
+import {definePending} from '../../outbox/definePending';
+import {defineSubject} from '../../subjects/defineSubject';
+import {keepLive, prefetch} from '../../subjects/offlineRead';
+import {finishVisit, saveVisitText, startVisit} from './visitWrites';
 
-export const visitsApi = api.injectEndpoints({
-  endpoints: build => ({
-    patientVisits: build.infiniteQuery<Page<ListedVisit>, string, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({queryArg: patientId, pageParam: cursor}) => ({
-        path: '/visits',
-        params: {patientId, cursor},
-      }),
-      providesTags: (_page, _error, patientId) => readTags('Visit', patientId),
-    }),
-    openVisits: build.query<Page<ListedVisit>, void>({
-      query: () => '/visits',
-      providesTags: readTags('Visit'),
-    }),
-    vitals: build.query<Page<Vitals>, string>({
-      query: patientId => ({path: '/vitals', params: {patientId}}),
-      providesTags: (_page, _error, patientId) => readTags('Visit', patientId),
-    }),
+export const visitsApi = defineSubject({
+  tag: 'Visit',
+  events: ['visit.changed'],
+  polling: 'fast',
+  reads: ({read, pagedRead}) => ({
+    patientVisits: pagedRead('GET /visits'),
+    openVisits: read('GET /visits'),
   }),
+  offline: ({patientVisits, openVisits}, patientIds) => ({
+    doctor: [
+      keepLive(openVisits, undefined),
+      ...patientIds.map((patientId, position) => prefetch(patientVisits, {patientId}, position)),
+    ],
+  }),
+  pending: definePending<ListedVisit>(({add, update, evenIfFailed}) => [
+    evenIfFailed(add(startVisit, ({input}) => [input])),
+    evenIfFailed(
+      update(
+        saveVisitText,
+        ({visitId}) => visitId,
+        ({input, reply}, visit) => {
+          const {notes = visit.notes, diagnosis = visit.diagnosis} = reply ?? input.text;
+          return {notes, diagnosis};
+        },
+      ),
+    ),
+    update(
+      finishVisit,
+      ({visitId}) => visitId,
+      () => ({status: 'done'}),
+    ),
+  ]),
 });
 
-export const {usePatientVisitsInfiniteQuery, useOpenVisitsQuery, useVitalsQuery} = visitsApi;
+export const {usePatientVisitsInfiniteQuery, useOpenVisitsQuery} = visitsApi;

@@ -1,24 +1,15 @@
 import {useMemo} from 'react';
 
-import {useAppSelector} from '../../redux/hooks';
 import {pickShown} from '../../cache/useSource';
+import {usePendingRows} from '../../outbox/usePending';
 import {useIsUnregistered} from '../patients/useIsUnregistered';
-import {useVitalsQuery} from '../visits/visitsApi';
-import {recordVitals, removeVitals} from '../visits/visitWrites';
+import {vitalsApi} from './vitalsApi';
 
 /** A patient's readings, newest first, with those still queued. */
 export const useVitals = (patientId: string) => {
   const skip = useIsUnregistered(patientId);
-  const known = useVitalsQuery(patientId, {selectFromResult: pickShown, skip}).currentData?.items;
-  const recorded = useAppSelector(recordVitals.selectPending);
-  const removed = useAppSelector(removeVitals.selectPending);
+  const {currentData} = vitalsApi.useVitalsQuery({patientId}, {selectFromResult: pickShown, skip});
+  const rows = usePendingRows(vitalsApi.pending, currentData?.items, patientId);
 
-  return useMemo(() => {
-    const queued = recorded
-      .map(({input}) => input.vitals)
-      .filter(vitals => vitals.patientId === patientId);
-    const byId = new Map([...(known ?? []), ...queued].map(vitals => [vitals.id, vitals]));
-    removed.forEach(({input}) => byId.delete(input.vitals.id));
-    return [...byId.values()].sort((a, b) => (a.takenAt < b.takenAt ? 1 : -1));
-  }, [known, recorded, removed, patientId]);
+  return useMemo(() => [...rows].sort((a, b) => (a.takenAt < b.takenAt ? 1 : -1)), [rows]);
 };

@@ -1,12 +1,11 @@
-import type {CheckInInput, WaitEntry} from '../../../../contract/schemas/queue';
+import type {CheckInInput} from '../../../../contract/schemas/queue';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 
-export const joinQueue = defineWrite<CheckInInput & {doctorName: string}, WaitEntry>(
+export const joinQueue = defineWrite(
   'joinQueue',
-  ({doctorName, ...body}) => ({
-    method: 'POST',
-    path: '/waitlist/checkin',
-    body,
+  ({doctorName, ...body}: CheckInInput & {doctorName: string}) => ({
+    ...toRequest('POST /waitlist/checkin', body),
     slot: `join:${body.doctorId}`,
     refreshes: ['Queue'],
     onEarlierDay: 'drop',
@@ -15,10 +14,8 @@ export const joinQueue = defineWrite<CheckInInput & {doctorName: string}, WaitEn
   }),
 );
 
-export const leaveQueue = defineWrite<{id: string}, WaitEntry>('leaveQueue', ({id}) => ({
-  method: 'PATCH',
-  path: `/waitlist/${id}`,
-  body: {status: 'removed'},
+export const leaveQueue = defineWrite('leaveQueue', ({id}: {id: string}) => ({
+  ...toRequest('PATCH /waitlist/:id', {id, status: 'removed'}),
   slot: `leave:${id}`,
   refreshes: ['Queue'],
   onConflict: 'yield',

@@ -1,13 +1,18 @@
+import {toRequest} from '../../http/request';
 import {usePublicLive} from '../../live/usePublicLive';
 import {useRecordSource} from '../../cache/useSource';
 
 /** A page that is opened by link alone. It stays live until the link ends. */
 export const useLinkedPage = <Page>(
-  path: string,
+  kind: 'tokens' | 'displays',
+  key: string,
   query: Parameters<typeof useRecordSource<Page>>[0],
 ) => {
   const source = useRecordSource(query);
   const hasEnded = source.problem?.code === 'link_ended';
-  usePublicLive(hasEnded ? null : `${path}/events`, source.refresh);
+  usePublicLive(
+    hasEnded ? null : toRequest(`GET /${kind}/:key/events`, {key}).path,
+    source.refresh,
+  );
   return {...source, hasEnded};
 };

@@ -1,17 +1,22 @@
 import {lexiconOf} from '../../../contract/rules/medicines/lexicon';
 import {indexPatients} from '../../../contract/rules/patients/searchPatients';
-import {selectMedicineList, selectSafetyKnowledge} from '../api/medicines/medicinesApi';
-import {searchOf} from '../api/medicines/searchOf';
-import {selectPatientList} from '../api/patients/selectPatientList';
-import type {RootState} from '../redux/storeTypes';
-import {watchState} from '../redux/watchState';
-import type {MemberScope} from '../session/memberScope';
+import {selectMedicineList, selectSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
+import {searchOf} from '../../features/api/medicines/searchOf';
+import {selectPatientList} from '../../features/api/patients/selectPatientList';
+import type {RootState} from '../../features/redux/storeTypes';
+import type {MemberScope} from '../../features/session/memberScope';
 
 /** Few enough to pass between two keystrokes on a slow phone. */
 const ROWS_PER_SLICE = 200;
 
 /** Indexes the device's lists a slice at a time as they change, so that no keystroke has to. */
-export const keepIndexes = ({store, onClose}: MemberScope) => {
+export const startIndexing = ({listen, onClose}: MemberScope) => {
+  const onChange = <Value>(select: (state: RootState) => Value, effect: (value: Value) => void) =>
+    listen({
+      predicate: (_action, state, before) => select(state) !== select(before),
+      effect: (_action, {getState}) => effect(select(getState())),
+    });
+
   const inSlices = <Row>(
     select: (state: RootState) => readonly Row[] | undefined,
     indexMore: (rows: readonly Row[]) => unknown,
@@ -26,7 +31,7 @@ export const keepIndexes = ({store, onClose}: MemberScope) => {
         }, 0);
       }
     };
-    onClose(watchState(store, select, rows => indexFrom(0, rows)));
+    onChange(select, rows => indexFrom(0, rows));
     onClose(() => clearTimeout(timer));
   };
 
@@ -38,5 +43,5 @@ export const keepIndexes = ({store, onClose}: MemberScope) => {
     state => selectPatientList(state)?.items,
     rows => indexPatients(rows, ROWS_PER_SLICE),
   );
-  onClose(watchState(store, selectSafetyKnowledge, knowledge => knowledge && lexiconOf(knowledge)));
+  onChange(selectSafetyKnowledge, knowledge => knowledge && lexiconOf(knowledge));
 };

@@ -1,0 +1,47 @@
+import {accountApi} from '../../features/api/accounts/accountApi';
+import {auditApi} from '../../features/api/audit/auditApi';
+import {centresApi} from '../../features/api/centres/centresApi';
+import {clinicApi} from '../../features/api/clinic/clinicApi';
+import {followUpsApi} from '../../features/api/followUps/followUpsApi';
+import {importsApi} from '../../features/api/imports/importsApi';
+import {membersApi} from '../../features/api/members/membersApi';
+import {mergesApi} from '../../features/api/merges/mergesApi';
+import {noticesApi} from '../../features/api/notices/noticesApi';
+import {ordersApi} from '../../features/api/orders/ordersApi';
+import {patientsApi} from '../../features/api/patients/patientsApi';
+import {queueApi} from '../../features/api/queue/queueApi';
+import {reportsApi} from '../../features/api/reports/reportsApi';
+import {summaryApi} from '../../features/api/summary/summaryApi';
+import {visitsApi} from '../../features/api/visits/visitsApi';
+import {vitalsApi} from '../../features/api/vitals/vitalsApi';
+import {waitingRoomApi} from '../../features/api/waitingRoom/waitingRoomApi';
+import type {TagType} from '../../features/cache/tags';
+import type {Subject} from '../../features/subjects/defineSubject';
+import {groupsApi, habitsApi, medicinesApi, prescriptionsApi} from './prescribingSubjects';
+
+const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
+  Queue: queueApi,
+  Habit: habitsApi,
+  Session: accountApi,
+  Patient: patientsApi,
+  Medicine: medicinesApi,
+  Group: groupsApi,
+  Prescription: prescriptionsApi,
+  Visit: visitsApi,
+  Vitals: vitalsApi,
+  Report: reportsApi,
+  FollowUp: followUpsApi,
+  Order: ordersApi,
+  Centre: centresApi,
+  Notice: noticesApi,
+  Clinic: clinicApi,
+  Member: membersApi,
+  Merge: mergesApi,
+  DisplayLink: waitingRoomApi,
+  Import: importsApi,
+  Audit: auditApi,
+  Summary: summaryApi,
+};
+
+/** Offline reads of equal priority are fetched in this order. */
+export const SUBJECTS: readonly Subject[] = Object.values(SUBJECT_BY_TAG);

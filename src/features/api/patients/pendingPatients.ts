@@ -1,0 +1,73 @@
+import {dateAt} from '../../../../contract/rules/calendar';
+import {birthFrom} from '../../../../contract/rules/patients/age';
+import {
+  allergiesAtRegistration,
+  applyAllergyChange,
+} from '../../../../contract/rules/patients/allergies';
+import type {toE164} from '../../../../contract/rules/toE164';
+import type {Clinic} from '../../../../contract/schemas/clinics';
+import type {EditPatientInput, Patient} from '../../../../contract/schemas/patients';
+import {definePending} from '../../outbox/definePending';
+import {changeAllergies, editPatient, registerPatient} from './patientWrites';
+
+/** `readPhone` is passed in to keep the phone-number data out of the first download. */
+type Context = {clinic: Clinic | null; readPhone: typeof toE164};
+
+const withDetails = (
+  patient: Patient,
+  input: EditPatientInput,
+  queuedAt: string,
+  {clinic, readPhone}: Context,
+): Patient => ({
+  ...patient,
+  ...birthFrom(input, dateAt(Date.parse(queuedAt), clinic?.utcOffsetMin)),
+  name: input.name ?? patient.name,
+  sex: input.sex ?? patient.sex,
+  phone: input.phone === undefined ? patient.phone : readPhone(input.phone ?? '', clinic?.country),
+  address: input.address ?? patient.address,
+  language: input.language ?? patient.language,
+  wantsNotices: input.wantsNotices ?? patient.wantsNotices,
+});
+
+export const pendingPatients = definePending<Patient, Context>(({add, update, evenIfFailed}) => [
+  evenIfFailed(
+    add(registerPatient, ({input, reply, queuedAt}, context) => {
+      const blank: Patient = {
+        ...allergiesAtRegistration(input.allergies),
+        id: input.id,
+        name: input.name,
+        sex: input.sex,
+        clinicId: context.clinic?.id ?? '',
+        code: '',
+        formerCodes: [],
+        phone: null,
+        dob: '',
+        dobIsEstimate: false,
+        address: '',
+        language: 'en',
+        wantsNotices: true,
+        lastVisitDate: null,
+        mergedIntoId: null,
+        revision: 0,
+        createdAt: queuedAt,
+      };
+      return [reply ?? withDetails(blank, input, queuedAt, context)];
+    }),
+  ),
+  update(
+    editPatient,
+    ({id}) => id,
+    ({input, reply, queuedAt}, patient, context) =>
+      reply
+        ? reply.revision > patient.revision && reply
+        : withDetails(patient, input.changes, queuedAt, context),
+  ),
+  update(
+    changeAllergies,
+    ({id}) => id,
+    ({input, reply}, patient) =>
+      reply
+        ? reply.revision > patient.revision && reply
+        : applyAllergyChange(patient, input.change),
+  ),
+]);

@@ -1,5 +1,0 @@
-import {groupsApi} from '../api/groups/groupsApi';
-import {keep, type KeptReads} from './offlineRead';
-
-export const habitReads: KeptReads = ({role}) =>
-  role === 'doctor' ? [keep(groupsApi.endpoints.habits, undefined)] : [];

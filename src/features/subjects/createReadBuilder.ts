@@ -1,0 +1,104 @@
+import type {EndpointBuilder} from '@reduxjs/toolkit/query';
+
+import type {EndpointName, RoleOf} from '../../../contract/endpoints/endpoints';
+import type {baseQuery} from '../cache/baseQuery';
+import type {SaveOptions} from '../cache/createReplyStore';
+import {type Changes, deviceList} from '../cache/deviceList';
+import {ANY_PATIENT, type TagType} from '../cache/tags';
+import {toRequest} from '../http/request';
+import type {ApiRequest, DataOf, FlagsOf, InputOf, OptionalArgument} from '../http/request';
+import type {Services} from '../redux/services';
+import type {DeviceList, Row} from '../storage/savedList';
+import type {AllowedFor} from './offlineRead';
+
+type ReadOptions<Name extends EndpointName> = Omit<SaveOptions, 'tags'> &
+  Pick<ApiRequest, 'isPublic' | 'wantsFile'> & {
+    /** Replaces the subject's own tag. Files and public reads have none. */
+    tags?: readonly TagType[];
+    /** Sent with every request. */
+    input?: InputOf<Name>;
+    keepUnusedDataFor?: number;
+    transformResponse?: (data: DataOf<Name>) => DataOf<Name>;
+    onReply?: (data: DataOf<Name>, services: Services) => void;
+  };
+
+type Arguments<Name extends EndpointName> = OptionalArgument<ReadOptions<Name> & FlagsOf<Name>>;
+
+/** A read whose input has a `patientId` is refetched only for that patient's changes. */
+const tagsFor = (types: readonly TagType[], input?: unknown) =>
+  types.map(type => ({type, id: (input as {patientId?: string})?.patientId ?? ANY_PATIENT}));
+
+const withRoles = <Name extends EndpointName, Definition>(_name: Name, definition: Definition) =>
+  definition as Definition & AllowedFor<RoleOf<Name>>;
+
+/** Makes RTK Query endpoints whose input, reply and roles are typed by the endpoint table. */
+export const createReadBuilder = (
+  build: EndpointBuilder<typeof baseQuery, TagType, 'api'>,
+  tag: TagType,
+) => {
+  const define = <Name extends EndpointName>(name: Name, options: ReadOptions<Name> = {}) => {
+    const {tags = options.isPublic || options.wantsFile ? [] : [tag], keepUnusedDataFor} = options;
+    return {
+      keepUnusedDataFor,
+      query: (input: InputOf<Name>, cursor?: string | null) => ({
+        ...options,
+        ...toRequest(name, {...options.input, ...input, cursor}),
+        tags: tagsFor(tags, input),
+      }),
+      providesTags: (_data: unknown, _error: unknown, input: InputOf<Name>) => tagsFor(tags, input),
+    };
+  };
+
+  return {
+    read: <Name extends EndpointName>(name: Name, ...[options]: Arguments<Name>) =>
+      withRoles(
+        name,
+        build.query<DataOf<Name>, InputOf<Name>>({
+          ...define(name, options),
+          transformResponse: options?.transformResponse,
+          onQueryStarted:
+            options?.onReply &&
+            ((_input, {queryFulfilled, extra}) =>
+              queryFulfilled.then(
+                ({data}) => options.onReply?.(data, extra as Services),
+                () => {},
+              )),
+        }),
+      ),
+
+    /** For a list that takes a cursor. */
+    pagedRead: <Name extends EndpointName>(name: Name, ...[options]: Arguments<Name>) => {
+      const definition = define(name, options);
+      return withRoles(
+        name,
+        build.infiniteQuery<DataOf<Name>, InputOf<Name>, string | null>({
+          ...definition,
+          query: ({queryArg, pageParam}) => definition.query(queryArg, pageParam),
+          infiniteQueryOptions: {
+            initialPageParam: null,
+            getNextPageParam: page => (page as {nextCursor: string | null}).nextCursor,
+          },
+        }),
+      );
+    },
+
+    /** For a long list that is saved on the device and updated by its changes. See `deviceList`. */
+    syncedList: <Name extends EndpointName & `GET ${string}/changes`, Item extends Row>(
+      name: Name,
+      toChanges: (data: DataOf<Name>) => Changes<Item>,
+      maxRows?: number,
+    ) =>
+      withRoles(
+        name,
+        build.query<DeviceList<Item>, void>({
+          ...deviceList(
+            name.slice('GET /'.length, -'/changes'.length),
+            async (http, since) =>
+              toChanges((await http(toRequest(name, {since} as object as InputOf<Name>))).data),
+            maxRows,
+          ),
+          providesTags: tagsFor([tag]),
+        }),
+      ),
+  };
+};

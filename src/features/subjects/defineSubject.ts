@@ -1,0 +1,59 @@
+import type {EndpointDefinitions} from '@reduxjs/toolkit/query';
+
+import type {Role} from '../../../contract/schemas/accounts';
+import type {EventType} from '../../../contract/schemas/events';
+import {api} from '../cache/api';
+import type {TagType} from '../cache/tags';
+import {createReadBuilder} from './createReadBuilder';
+import type {AllowedFor, OfflineRead} from './offlineRead';
+
+type OfflineReads = {[Each in Role]?: OfflineRead<Each>[]};
+type ReadDefinitions = Record<string, EndpointDefinitions[string] & AllowedFor<never>>;
+type DefineReads<Reads> = (builder: ReturnType<typeof createReadBuilder>) => Reads;
+
+export type Subject<Type extends TagType = TagType> = {
+  tag: Type;
+  /** The server's events that make its reads stale. */
+  events: readonly EventType[];
+  /** The event after which a role may have lost access, so that its saved replies are purged. */
+  revokedBy?: {[Each in Role]?: EventType};
+  /** With no event stream: every ten seconds, or once a minute. */
+  polling: 'fast' | 'slow';
+  listOfflineReads: (queuedPatientIds: string[]) => OfflineReads | undefined;
+};
+
+const injectReads = <Reads extends ReadDefinitions>(tag: TagType, reads: DefineReads<Reads>) => {
+  api.enhanceEndpoints({addTagTypes: [tag]});
+  const injected = api.injectEndpoints({endpoints: build => reads(createReadBuilder(build, tag))});
+  return injected as typeof injected & {
+    endpoints: {[Key in keyof Reads]: Pick<Reads[Key], 'allowedFor'>};
+  };
+};
+
+type Endpoints<Reads extends ReadDefinitions> = ReturnType<typeof injectReads<Reads>>['endpoints'];
+
+type Declaration<Type extends TagType, Reads extends ReadDefinitions, Pending> = Omit<
+  Subject<Type>,
+  'listOfflineReads'
+> & {
+  reads: DefineReads<Reads>;
+  /** What each role needs offline. The IDs are of the patients in a doctor's own queue, in order. */
+  offline: ((reads: Endpoints<Reads>, patientIds: string[]) => OfflineReads) | null;
+  /** How queued writes change its list, from `definePending`. */
+  pending: Pending;
+};
+
+/** Returns the subject's RTK Query endpoints and hooks, with its declaration. */
+export const defineSubject = <Type extends TagType, Reads extends ReadDefinitions, Pending>({
+  reads,
+  offline,
+  ...subject
+}: Declaration<Type, Reads, Pending>) => {
+  const injected = injectReads(subject.tag, reads);
+  return {
+    ...injected,
+    ...subject,
+    listOfflineReads: (patientIds: string[]) =>
+      offline?.(injected.endpoints as Endpoints<Reads>, patientIds),
+  };
+};

@@ -1,0 +1,39 @@
+import type {Role} from '../../../contract/schemas/accounts';
+import type {AppThunk} from '../redux/storeTypes';
+
+export type Subscription = Promise<unknown> & {unsubscribe: () => void};
+
+/** A type only. It makes listing a read under a role that may not call it a compile error. */
+export type AllowedFor<Allowed extends Role> = {allowedFor?: (role: Allowed) => void};
+
+type Read<Input> = {name: string; initiate: (input: Input) => AppThunk<Subscription>};
+
+/** A read that is fetched and saved with no screen open. Lower priorities are fetched first. */
+export type OfflineRead<Allowed extends Role = never> = AllowedFor<Allowed> & {
+  key: string;
+  subscribe: () => AppThunk<Subscription>;
+  isLive: boolean;
+  priority: number;
+};
+
+/** The priority of a read that does not wait for the first screen to render. */
+export const AT_START = -1;
+
+const offlineRead =
+  (isLive: boolean) =>
+  <Input, Allowed extends Role>(
+    read: Read<Input> & AllowedFor<Allowed>,
+    input: NoInfer<Input>,
+    priority = 0,
+  ): OfflineRead<NoInfer<Allowed>> => ({
+    key: `${read.name} ${JSON.stringify(input)}`,
+    subscribe: () => read.initiate(input),
+    isLive,
+    priority,
+  });
+
+/** Stays in memory and is refetched on every change, as if it were on screen. */
+export const keepLive = offlineRead(true);
+
+/** Refetched only when its patient's records change, after an outage, and every few minutes. */
+export const prefetch = offlineRead(false);
