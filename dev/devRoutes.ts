@@ -33,6 +33,6 @@ export const devRoutes = (services: Services, {messages, setClock}: StandIns) =>
     .get('/dev/baseline', async http => {
       const id = validate(idInput, http.req.query('patientId'));
       return http.json(
-        foundOrDenied(await services.db.select().from(patients).where(eq(patients.id, id))),
+        foundOrDenied(await services.unscopedDb.select().from(patients).where(eq(patients.id, id))),
       );
     });

@@ -35,7 +35,11 @@ try {
     services => devRoutes(services, standIns),
     ...(isServerOnly ? [] : [() => liveBrowserApp(settings.HOST)]),
   ]);
-  seeding = seedDemoOnce({...server.services, publicUrl: server.url});
+  seeding = seedDemoOnce({
+    ...server.services,
+    db: server.services.unscopedDb,
+    publicUrl: server.url,
+  });
   await seeding;
   console.log(`Turnwell is running at ${server.url}${isServerOnly ? '' : '/app/'}`);
   console.log(`Demo logins, and caught mail and SMS: ${server.url}/dev`);

@@ -5,6 +5,7 @@ import {members, users} from '../server/src/features/accounts/tables';
 import {centreLinks, centres} from '../server/src/features/centres/tables';
 import {clinics} from '../server/src/features/clinics/tables';
 import {openSession} from '../server/src/shared/access/sessions';
+import type {Database} from '../server/src/shared/database/connect';
 import type {Services} from '../server/src/shared/services';
 import {createApiClient} from './apiClient';
 
@@ -12,7 +13,7 @@ export const PASSWORD = 'turnwell-demo';
 
 let passwordHash: Promise<string> | undefined;
 
-export type Place = Pick<Services, 'db' | 'clock' | 'publicUrl'>;
+export type Place = Pick<Services, 'clock' | 'publicUrl'> & {db: Database};
 export type Person = Awaited<ReturnType<typeof addPerson>>;
 
 type Fields<Table extends {$inferInsert: object}> = Omit<
@@ -54,7 +55,7 @@ export const addPerson = async (
 
   const signIn = async () => {
     const {token} = await openSession(
-      {db, now: clock()},
+      {unscopedDb: db, now: clock()},
       {userId: member.userId, member, provedBy: 'password'},
     );
     return {token, ...createApiClient(publicUrl, token)};

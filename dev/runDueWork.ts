@@ -9,11 +9,11 @@ const POLL_MS = 10;
 const MAX_WAIT_MS = 10_000;
 
 /** Waits until the worker has run every job that is ready. */
-export const waitForJobs = async ({db}: Services) => {
+export const waitForJobs = async ({unscopedDb}: Services) => {
   const deadline = Date.now() + MAX_WAIT_MS;
   const unfinished = sql`select from graphile_worker.jobs
     where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
-  while ((await db.execute(unfinished)).rowCount && Date.now() < deadline) {
+  while ((await unscopedDb.execute(unfinished)).rowCount && Date.now() < deadline) {
     await sleep(POLL_MS);
   }
 };
@@ -22,7 +22,7 @@ export const runDueWork = async (services: Services) => {
   await runSweeps(services, SWEEPS);
   await services.hub.closeExpired();
   // Retries wait by the database's clock, which cannot be moved, so they are brought forward.
-  await services.db.execute(sql`select from graphile_worker.reschedule_jobs(
+  await services.unscopedDb.execute(sql`select from graphile_worker.reschedule_jobs(
     array(select id from graphile_worker.jobs where attempts between 1 and max_attempts - 1), run_at => now())`);
   await waitForJobs(services);
 };

@@ -49,6 +49,11 @@ export type AuditVerbs = {
   vitals: 'recorded' | 'removed';
 };
 
+/** The subjects whose every read is logged. */
+export type AuditedReadSubject = {
+  [Subject in keyof AuditVerbs]: Access extends AuditVerbs[Subject] ? Subject : never;
+}[keyof AuditVerbs];
+
 /** Everything that the server may log. The app does not compile until it has words for each. */
 export type AuditAction = {
   [Subject in keyof AuditVerbs]: `${Subject}.${AuditVerbs[Subject]}`;

@@ -1,5 +1,5 @@
-import {millisecondsInMinute} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {and, eq, lt, sql} from 'drizzle-orm';
 
 import {shiftDate} from '../../contract/rules/calendar';
@@ -12,6 +12,7 @@ import {takeNumbers} from '../../server/src/features/patients/takeNumbers';
 import {waitEntries} from '../../server/src/features/queue/tables';
 import {reports} from '../../server/src/features/reports/tables';
 import {visits} from '../../server/src/features/visits/tables';
+import {clinicScope} from '../../server/src/shared/access/accessScope';
 import {fileChunks} from '../../server/src/shared/files/tables';
 import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
 import {later} from '../../server/src/shared/time/later';
@@ -100,13 +101,13 @@ export const seedPastDays = async ({
   const lastVisits = new Map(seen.map(({owners, date}) => [owners.patientId, date]));
 
   const [first] = await insertPatients(
-    {db, at: `${from}T03:30:00Z`},
+    {unscopedDb: db, at: `${from}T03:30:00Z`},
     clinicId,
     people.map(person => ({...person, lastVisitDate: lastVisits.get(person.id)})),
   );
   // The patients who have a story stay at the top of the recent list.
   const storied = first?.revision ?? 0;
-  const next = await takeNumbers(db, clinicId, {revisions: storied});
+  const next = await takeNumbers(clinicScope({unscopedDb: db}, clinicId), {revisions: storied});
   await db
     .update(patients)
     .set({revision: sql`revision + ${next.revision}`})

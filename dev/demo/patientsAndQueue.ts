@@ -113,7 +113,7 @@ export const seedPatientsAndQueue = async ({
   const ago = (minutes: number) => later(now, -minutes * millisecondsInMinute);
 
   const registered = await insertPatients(
-    {db, at: now.toISOString()},
+    {unscopedDb: db, at: now.toISOString()},
     clinicId,
     PATIENTS.map(([name, sex, age, phone, more]) =>
       toNewPatient(

@@ -1,20 +1,20 @@
-import {millisecondsInDay} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
+import {millisecondsInDay} from 'date-fns/constants';
 import {eq, sql} from 'drizzle-orm';
 
 import {ageInMonths} from '../../contract/rules/patients/age';
 import {itemsMatchingAllergies} from '../../contract/rules/safety/matchAllergy';
 import {signedDetailsSchema} from '../../contract/schemas/prescriptions';
+import {centres} from '../../server/src/features/centres/tables';
 import {clinics} from '../../server/src/features/clinics/tables';
 import {doctorDoses, medicineGroups} from '../../server/src/features/groups/tables';
 import {safetyKnowledge, starterById} from '../../server/src/features/medicines/catalogue';
-import type {PatientRow} from '../../server/src/features/patients/findPatient';
-import {patients} from '../../server/src/features/patients/tables';
+import {vitals} from '../../server/src/features/observations/tables';
+import {type PatientRow, patients} from '../../server/src/features/patients/tables';
 import {prescriptions} from '../../server/src/features/prescriptions/tables';
-import {visits, vitals} from '../../server/src/features/visits/tables';
+import {visits} from '../../server/src/features/visits/tables';
 import {foundOrDenied} from '../../server/src/shared/refusals/Refusal';
 import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
-import {centres} from '../../server/src/features/centres/tables';
 import {LASTING_AILMENTS, PASSING_AILMENTS} from './ailments';
 import {type Cast, LOGINS} from './cast';
 

@@ -2,6 +2,7 @@ import {parseArgs} from 'node:util';
 
 import {newClinicInput} from '../../contract/schemas/clinicSettings';
 import {createClinic} from './features/clinics/createClinic';
+import {REGISTRY} from './features/features';
 import {realSurroundings} from './realSurroundings';
 import {readSettings, settingsSchema} from './settings';
 import {migrate} from './shared/database/migrate';
@@ -22,7 +23,7 @@ try {
   const input = validate(newClinicInput, values);
   const settings = readSettings(settingsSchema, process.env);
   await migrate(settings.DATABASE_URL);
-  const services = await openServices(settings, realSurroundings(settings));
+  const services = await openServices(settings, realSurroundings(settings), REGISTRY);
   console.log(await runWork(services, work => createClinic(work, input)));
   await services.hub.stop();
   await services.pool.end();

@@ -1,13 +1,13 @@
-import {millisecondsInMinute} from 'date-fns/constants';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {setFlagsFromString} from 'node:v8';
 import {getRequestListener} from '@hono/node-server';
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {Hono} from 'hono';
 
 import {createApp} from './app';
-import {JOBS, SWEEPS} from './features/features';
+import {JOBS, REGISTRY, SWEEPS} from './features/features';
 import {type Settings, StartError} from './settings';
 import {migrate} from './shared/database/migrate';
 import type {HttpEnv} from './shared/http/call';
@@ -15,8 +15,8 @@ import {DEFAULT_HEADERS} from './shared/http/securityHeaders';
 import {startWorker} from './shared/jobs/startWorker';
 import {
   openServices,
-  type ServiceSettings,
   type Services,
+  type ServiceSettings,
   type Surroundings,
 } from './shared/services';
 
@@ -56,7 +56,7 @@ export const startServer = async (
   const url = `http://${HOST}:${(server.address() as AddressInfo).port}`;
 
   const prepare = async () => {
-    const services = await openServices({PUBLIC_URL: url, ...settings}, surroundings);
+    const services = await openServices({PUBLIC_URL: url, ...settings}, surroundings, REGISTRY);
     const app = createApp(services);
     for (const mount of mounts) {
       app.route('/', await mount(services));

@@ -35,11 +35,12 @@ export const startTestServer = async ({settings = {}, surroundings = {}, mounts 
   return {
     url,
     services,
-    db: services.db,
+    db: services.unscopedDb,
     databaseUrl: DATABASE_URL,
     anonymous: createApiClient(url),
     as: token => ({token, ...createApiClient(url, token)}),
-    createClinic: fields => createClinic({...services, publicUrl: url}, fields),
+    createClinic: fields =>
+      createClinic({...services, db: services.unscopedDb, publicUrl: url}, fields),
     /** Moves the clock and runs what is due. Idle sessions end, so use `person.signIn()` after. */
     moveClock: async now => {
       standIns.setClock(now);

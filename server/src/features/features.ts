@@ -3,11 +3,13 @@ import type {Feature} from '../shared/http/route';
 import {idempotencyKeys} from '../shared/idempotency/tables';
 import {clearExpired} from '../shared/jobs/clearExpired';
 import {sendMail} from '../shared/mail/sendMail';
+import type {Registry} from '../shared/services';
 import {sendSms} from '../shared/sms/sendSms';
 import {accountsFeature} from './accounts/routes';
 import {auditFeature} from './audit/routes';
 import {centresFeature} from './centres/routes';
 import {clinicsFeature} from './clinics/routes';
+import {prescriptionRecord} from './exports/prescriptionRecord';
 import {exportsFeature} from './exports/routes';
 import {followUpsFeature} from './followUps/routes';
 import {groupsFeature} from './groups/routes';
@@ -17,9 +19,12 @@ import {lobbyFeature} from './lobby/routes';
 import {medicinesFeature} from './medicines/routes';
 import {mergesFeature} from './merges/routes';
 import {noticesFeature} from './notices/routes';
+import {observationsFeature} from './observations/routes';
 import {ordersFeature} from './orders/routes';
+import {allergiesAdded} from './patients/hooks';
 import {patientsFeature} from './patients/routes';
 import {prescriptionPdfFeature} from './prescriptionPdf/routes';
+import {alertAboutAllergies} from './prescriptions/alertAboutAllergies';
 import {prescriptionsFeature} from './prescriptions/routes';
 import {queueFeature} from './queue/routes';
 import {reportsFeature} from './reports/routes';
@@ -33,7 +38,7 @@ const upkeep: Feature = {
   sweeps: [clearExpired(sessions, rateLimits, idempotencyKeys)],
 };
 
-const FEATURES = [
+const FEATURES: Feature[] = [
   upkeep,
   liveFeature,
   writesFeature,
@@ -43,9 +48,18 @@ const FEATURES = [
   mergesFeature,
   queueFeature,
   visitsFeature,
+  observationsFeature,
   medicinesFeature,
   groupsFeature,
-  prescriptionsFeature,
+  {
+    ...prescriptionsFeature,
+    recordKinds: [prescriptionRecord],
+    listeners: [
+      allergiesAdded.listen((call, {patientId, allergies}) =>
+        alertAboutAllergies(call, patientId, allergies),
+      ),
+    ],
+  },
   prescriptionPdfFeature,
   centresFeature,
   ordersFeature,
@@ -59,6 +73,10 @@ const FEATURES = [
   summaryFeature,
 ];
 
+export const REGISTRY: Registry = {
+  recordKinds: FEATURES.flatMap(feature => feature.recordKinds ?? []),
+  listeners: FEATURES.flatMap(feature => feature.listeners ?? []),
+};
 export const ROUTES = FEATURES.flatMap(feature => feature.routes);
 export const JOBS = FEATURES.flatMap(feature => feature.jobs ?? []);
 export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

@@ -5,7 +5,9 @@ import {createAuthenticate} from './access/authenticate';
 import {connect} from './database/connect';
 import {createHub} from './events/createHub';
 import type {Mailer} from './mail/mailer';
+import type {RecordKind} from './records/recordKind';
 import type {SmsSender} from './sms/smsSender';
+import type {Listener} from './work/hook';
 
 export type Clock = () => Date;
 
@@ -23,13 +25,23 @@ export type ServiceSettings = Pick<
   'DATABASE_URL' | 'DATABASE_POOL_SIZE' | 'PUBLIC_URL' | 'CLINIC_SIGNUP' | 'TRUSTED_PROXIES'
 >;
 
-export const openServices = async (settings: ServiceSettings, surroundings: Surroundings) => {
-  const connection = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+/** What the features have declared for each other. */
+export type Registry = {recordKinds: RecordKind[]; listeners: Listener[]};
+
+export const openServices = async (
+  settings: ServiceSettings,
+  surroundings: Surroundings,
+  registry: Registry,
+) => {
+  const {clock} = surroundings;
+  const {db, ...connection} = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, clock);
   return {
     ...surroundings,
+    ...registry,
     ...connection,
-    authenticate: createAuthenticate(connection.db, surroundings.clock),
-    hub: await createHub(settings.DATABASE_URL, connection.db, surroundings.clock),
+    unscopedDb: db,
+    authenticate: createAuthenticate(db, clock),
+    hub: await createHub(settings.DATABASE_URL, db, clock),
     publicUrl: settings.PUBLIC_URL,
     isSignUpOpen: settings.CLINIC_SIGNUP === 'open',
     trustedProxies: settings.TRUSTED_PROXIES,

@@ -45,7 +45,7 @@ const busyClinic = async () => {
 const stallDownload = async () => {
   const clinic = await busyClinic();
   await insertPatients(
-    {db: server.db, at: new Date().toISOString()},
+    {unscopedDb: server.db, at: new Date().toISOString()},
     clinic.id,
     Array.from({length: 1999}, () => ({
       name: 'Filler',

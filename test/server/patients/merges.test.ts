@@ -2,7 +2,7 @@ import {getTableName, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
 import {dateAt, shiftDate} from '../../../contract/rules/calendar';
-import {RECORD_KINDS} from '../../../server/src/features/merges/moveRecords';
+import {REGISTRY} from '../../../server/src/features/features';
 import {serverForFile} from '../../support/serverForFile';
 
 const server = await serverForFile();
@@ -110,10 +110,11 @@ test('merges cannot form a loop or cross clinics, and are undone newest first', 
 test('every table that names a patient is either moved by a merge or left on purpose', async () => {
   const signIn = ['members', 'invites', 'desk_codes', 'patient_claims', 'failed_links'];
   const known = [
-    ...RECORD_KINDS.map(({table}) => getTableName(table)),
+    ...REGISTRY.recordKinds.map(({table}) => getTableName(table)),
     ...signIn,
     'notices',
     'audit_log',
+    'record_history',
   ];
   const {rows} = await server.db.execute(
     sql`select table_name from information_schema.columns where column_name = 'patient_id'`,

@@ -6,7 +6,7 @@ import {insertPatients} from '../../../server/src/features/patients/insertPatien
 import {serverForFile} from '../../support/serverForFile';
 
 const server = await serverForFile();
-const work = {db: server.db, at: new Date().toISOString()};
+const work = {unscopedDb: server.db, at: new Date().toISOString()};
 const PERSON = {name: 'Asha Rao', sex: 'f', dob: '1990-04-12'};
 
 const search = async (clinic, q) =>

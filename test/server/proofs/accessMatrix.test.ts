@@ -62,7 +62,7 @@ const targetIds = await fillClinic(clinic, target);
 await server.moveClock(new Date());
 
 const {token: unlinkedToken} = await openSession(
-  {db: server.db, now: new Date()},
+  {unscopedDb: server.db, now: new Date()},
   {userId: stranger.patient.userId, member: null, provedBy: 'phone'},
 );
 const EVERYONE = [

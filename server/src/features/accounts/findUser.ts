@@ -6,12 +6,12 @@ import {users} from './tables';
 
 export type User = typeof users.$inferSelect;
 
-export const findUserByEmail = async ({db}: Work, email: string) =>
-  (await db.select().from(users).where(eq(users.email, email))).at(0);
+export const findUserByEmail = async ({unscopedDb}: Work, email: string) =>
+  (await unscopedDb.select().from(users).where(eq(users.email, email))).at(0);
 
-export const readUser = async ({db}: Work, id: string) =>
-  foundOrDenied(await db.select().from(users).where(eq(users.id, id)));
+export const readUser = async ({unscopedDb}: Work, id: string) =>
+  foundOrDenied(await unscopedDb.select().from(users).where(eq(users.id, id)));
 
 /** Makes changes to one user's sign-in wait for each other. */
-export const lockUser = async ({db}: Work, id: string) =>
-  foundOrDenied(await db.select().from(users).where(eq(users.id, id)).for('no key update'));
+export const lockUser = async ({unscopedDb}: Work, id: string) =>
+  foundOrDenied(await unscopedDb.select().from(users).where(eq(users.id, id)).for('no key update'));

@@ -18,9 +18,9 @@ export const atPlace = (table: PlacedTable, {clinicId, centreId}: Place) =>
 export const workingAt = (table: PlacedTable, place: Place) =>
   sql`(${atPlace(table, place)} and ${table.role} in ('doctor', 'staff', 'centre'))`;
 
-const selectPlace = ({db}: Work, {clinicId, centreId}: Place) => {
+const selectPlace = ({unscopedDb}: Work, {clinicId, centreId}: Place) => {
   const table = centreId ? centres : clinics;
-  return db
+  return unscopedDb
     .select({name: table.name})
     .from(table)
     .where(sql`${table.id} = ${centreId ?? clinicId}`);
@@ -33,11 +33,14 @@ export const lockPlace = (work: Work, place: Place) =>
   selectPlace(work, place).for('no key update');
 
 /** Who can sign in at a centre matters to every clinic that is linked to it. */
-export const findConcernedClinicIds = async ({db}: Work, {clinicId, centreId}: Place) => {
+export const findConcernedClinicIds = async ({unscopedDb}: Work, {clinicId, centreId}: Place) => {
   if (!centreId) {
     return clinicId ? [clinicId] : [];
   }
-  const links = await db.select().from(centreLinks).where(eq(centreLinks.centreId, centreId));
+  const links = await unscopedDb
+    .select()
+    .from(centreLinks)
+    .where(eq(centreLinks.centreId, centreId));
   return links.map(link => link.clinicId);
 };
 

@@ -1,52 +1,32 @@
-import {and, eq, gte, inArray, lt, or, type SQL, sql} from 'drizzle-orm';
+import {and, eq, gte, inArray, lt, or, sql, type SQL} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
 import type {AuditFilters} from '../../../../contract/schemas/audit';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
 import {auditLog} from '../../shared/audit/tables';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {atClinicTime} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
-import {followUps} from '../followUps/tables';
 import {medicines} from '../medicines/tables';
-import {patientMerges} from '../merges/tables';
-import {orders} from '../orders/tables';
-import {findPatient} from '../patients/findPatient';
-import {patients} from '../patients/tables';
-import {prescriptions} from '../prescriptions/tables';
-import {waitEntries} from '../queue/tables';
-import {reports} from '../reports/tables';
-import {visits} from '../visits/tables';
+import {listMergedIds} from '../merges/listMerges';
 import {isNotRefusal, isOfClinicOrItsCentres} from './outsiders';
 
-const RECORDS = [
-  patients,
-  members,
-  waitEntries,
-  visits,
-  prescriptions,
-  orders,
-  reports,
-  followUps,
-  medicines,
-];
-
-const requireAny = async ({db}: Call, proofs: SQL[]) => {
+const requireAny = async ({unscopedDb}: Call, proofs: SQL[]) => {
   const isProved = or(...proofs.map(proof => sql`exists (select from ${proof})`));
-  foundOrDenied((await db.execute(sql`select 1 where ${isProved}`)).rows);
+  foundOrDenied((await unscopedDb.execute(sql`select 1 where ${isProved}`)).rows);
 };
 
 // A refusal can name any ID at all, so it does not show that the ID is the clinic's.
-const loggedIn = ({actor}: Call, isAbout: SQL) =>
-  sql`${auditLog} where ${and(reach(actor, auditLog), isAbout, isNotRefusal)}`;
+const loggedIn = ({scope}: Call, isAbout: SQL) =>
+  sql`${auditLog} where ${and(scope.covers(auditLog), isAbout, isNotRefusal)}`;
 
 const aboutEntity = async (call: Call<TeamRole>, id: string) => {
   const isAbout = eq(auditLog.entityId, id);
+  const tables = [members, medicines, ...call.services.recordKinds.map(({table}) => table)];
   await requireAny(call, [
     loggedIn(call, isAbout),
-    ...RECORDS.map(table => sql`${table} where ${and(eq(table.id, id), reach(call.actor, table))}`),
+    ...tables.map(table => sql`${table} where ${and(eq(table.id, id), call.scope.covers(table))}`),
   ]);
   return isAbout;
 };
@@ -62,15 +42,7 @@ const byMember = async (call: Call<TeamRole>, id: string) => {
 
 /** The log is never rewritten, so entries from before a merge still name the duplicate. */
 const aboutPatient = async (call: Call<TeamRole>, patientId: string) => {
-  const patient = await findPatient(call, patientId);
-  const {rows} = await call.db.execute<{id: string}>(sql`
-    with recursive same_person(id) as (
-      select ${patient.id}::uuid
-      union
-      select duplicate_id from ${patientMerges} join same_person on kept_id = same_person.id
-      where undone_at is null)
-    select id from same_person`);
-  const ids = rows.map(({id}) => id);
+  const ids = await listMergedIds(call, patientId);
   return or(inArray(auditLog.patientId, ids), inArray(auditLog.entityId, ids));
 };
 

@@ -4,7 +4,6 @@ import * as z from 'zod';
 import type {AuditQuery} from '../../../../contract/schemas/audit';
 import {instantInput} from '../../../../contract/schemas/common';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
 import {auditLog} from '../../shared/audit/tables';
 import {readCursor, toPage} from '../../shared/database/paging';
 import type {Call} from '../../shared/http/call';
@@ -15,17 +14,20 @@ import {patients} from '../patients/tables';
 import {matchFilters} from './auditFilters';
 import {mayNameActor} from './outsiders';
 
-const place = z.tuple([instantInput, z.coerce.number().int()]);
+const cursorSchema = z.tuple([instantInput, z.coerce.number().int()]);
 
 export const listAuditLog = async (
   call: Call<TeamRole>,
   {cursor, limit, ...filters}: AuditQuery,
 ) => {
-  const {db, actor} = call;
-  const last = readCursor(cursor, place);
+  const {scope, actor} = call;
+  const last = readCursor(cursor, cursorSchema);
   const mayBeNamed = mayNameActor(actor.clinicId);
-  const rows = await db
-    .select({
+  const isOnPage = last
+    ? sql`(${auditLog.at}, ${auditLog.sequence}) < (${last[0]}, ${last[1]})`
+    : undefined;
+  const rows = await scope
+    .select(auditLog, and(await matchFilters(call, filters), isOnPage), {
       id: auditLog.id,
       sequence: auditLog.sequence,
       clinicId: auditLog.clinicId,
@@ -41,7 +43,7 @@ export const listAuditLog = async (
       centreName: centres.name,
       patient: {name: patients.name, code: patients.code},
     })
-    .from(auditLog)
+
     .leftJoin(members, and(eq(members.id, auditLog.memberId), mayBeNamed))
     .leftJoin(centres, eq(centres.id, members.centreId))
     .leftJoin(
@@ -49,14 +51,7 @@ export const listAuditLog = async (
       and(
         // A refused list names its patient as the entity.
         eq(patients.id, sql`coalesce(${auditLog.patientId}, ${auditLog.entityId})`),
-        reach(actor, patients),
-      ),
-    )
-    .where(
-      and(
-        reach(actor, auditLog),
-        await matchFilters(call, filters),
-        last ? sql`(${auditLog.at}, ${auditLog.sequence}) < (${last[0]}, ${last[1]})` : undefined,
+        scope.covers(patients),
       ),
     )
     .orderBy(desc(auditLog.at), desc(auditLog.sequence))

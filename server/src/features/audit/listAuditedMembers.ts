@@ -9,8 +9,8 @@ import {isOfClinicOrItsCentres} from './outsiders';
 const MAX_LISTED = 2000;
 
 /** The clinic's team, then its centres' users, with those who have since left. */
-export const listAuditedMembers = async ({db, actor}: Call<TeamRole>) => ({
-  items: await db
+export const listAuditedMembers = async ({unscopedDb, actor}: Call<TeamRole>) => ({
+  items: await unscopedDb
     .select({
       id: members.id,
       displayName: members.displayName,

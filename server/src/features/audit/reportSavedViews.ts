@@ -1,40 +1,23 @@
-import {and, inArray} from 'drizzle-orm';
+import {inArray} from 'drizzle-orm';
 
 import type {SavedView} from '../../../../contract/schemas/audit';
-import {reach} from '../../shared/access/reach';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import type {Call} from '../../shared/http/call';
-import {prescriptions} from '../prescriptions/tables';
-import {reports} from '../reports/tables';
-
-const SOURCES = [
-  {subject: 'prescription', table: prescriptions, centreId: prescriptions.pharmacyId},
-  {subject: 'report', table: reports, centreId: reports.centreId},
-] as const;
+import {keyColumns} from '../../shared/records/recordKind';
 
 /**
- * Logs records that were opened from a device's saved copy. One that has since passed out of reach
- * is skipped like an unknown one, because refusing would lose the rest of the batch.
+ * Logs records that were opened from a device's saved copy. One that is now out of scope is skipped
+ * like an unknown one, because refusing would lose the rest of the batch.
  */
 export const reportSavedViews = async (call: Call, views: SavedView[]) => {
-  for (const {subject, table, centreId} of SOURCES) {
-    const ofSubject = views.filter(view => view.subject === subject);
-    const owners = {clinicId: table.clinicId, patientId: table.patientId};
-    const records = await call.db
-      .select({entityId: table.id, ...owners})
-      .from(table)
-      .where(
-        and(
-          inArray(
-            table.id,
-            ofSubject.map(view => view.id),
-          ),
-          reach(call.actor, {...owners, centreId}),
-        ),
-      );
-    for (const {id, at} of ofSubject) {
-      const record = records.find(({entityId}) => entityId === id);
+  for (const kind of call.services.recordKinds.filter(({auditSubject}) => auditSubject)) {
+    const ofKind = views.filter(view => view.subject === kind.auditSubject);
+    const ids = ofKind.map(view => view.id);
+    const records = await call.scope.select(kind, inArray(kind.table.id, ids), keyColumns(kind));
+    for (const {subject, id, at} of ofKind) {
+      const record = records.find(each => each.id === id);
       if (record) {
-        call.audit({action: `${subject}.viewedOffline`, ...record, detail: at});
+        auditRecord(call, `${subject}.viewedOffline`, record, at);
       }
     }
   }

@@ -17,7 +17,7 @@ const inviteFirstUser = (call: Call, centreId: string, email: string) =>
 export const inviteCentre = async (call: Call<TeamRole>, {email, ...fields}: InviteCentreInput) => {
   const {clinicId} = call.actor;
   const centre = foundOrDenied(
-    await call.db
+    await call.unscopedDb
       .insert(centres)
       .values({...fields, createdAt: call.at})
       .returning(),
@@ -31,8 +31,8 @@ export const inviteCentre = async (call: Call<TeamRole>, {email, ...fields}: Inv
 export const inviteCentreAgain = async (call: Call<TeamRole>, centreId: string, email: string) => {
   foundOrDenied(await selectLinkedCentres(call, centreId));
   // Deleting first waits for an acceptance that is under way, which the count then sees.
-  await call.db.delete(invites).where(eq(invites.centreId, centreId));
-  if (await call.db.$count(members, eq(members.centreId, centreId))) {
+  await call.unscopedDb.delete(invites).where(eq(invites.centreId, centreId));
+  if (await call.unscopedDb.$count(members, eq(members.centreId, centreId))) {
     throw accessDenied();
   }
   await inviteFirstUser(call, centreId, email);

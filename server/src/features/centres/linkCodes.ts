@@ -27,16 +27,14 @@ export const createLinkCode = async (call: Call<TeamRole>) => {
   await codesByClinic.spend(call, clinicId);
   const halves = [randomHalf(), randomHalf()];
   const expiresAt = later(call.now, millisecondsInWeek);
-  await call.db
-    .insert(centreCodes)
-    .values({codeHash: digest(halves.join('')), clinicId, expiresAt});
+  await call.scope.insert(centreCodes, {codeHash: digest(halves.join('')), expiresAt});
   call.audit({action: 'centre.codeMade', entityId: clinicId});
   return {code: halves.join('-'), expiresAt};
 };
 
 export const redeemLinkCode = async (call: Call<'centre'>, code: string) => {
   const {centreId} = call.actor;
-  const [redeemed] = await call.db
+  const [redeemed] = await call.unscopedDb
     .delete(centreCodes)
     .where(and(eq(centreCodes.codeHash, digest(code)), gt(centreCodes.expiresAt, call.at)))
     .returning();

@@ -1,7 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
+import {clinicScope} from '../../shared/access/accessScope';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
 import {toCentre, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -23,30 +23,21 @@ const announceLink = async (
 };
 
 export const linkCentre = async (work: Work, link: Link) => {
-  await work.db
-    .insert(centreLinks)
-    .values({...link, createdAt: work.at})
+  await clinicScope(work, link.clinicId)
+    .insert(centreLinks, {centreId: link.centreId, createdAt: work.at})
     .onConflictDoNothing();
   await announceLink(work, 'linked', link);
 };
 
 export const unlinkCentre = async (call: Call<TeamRole>, centreId: string) => {
-  const {db, actor} = call;
+  const {scope} = call;
   const link = foundOrDenied(
-    await db
-      .delete(centreLinks)
-      .where(and(eq(centreLinks.centreId, centreId), reach(actor, centreLinks)))
-      .returning(),
+    await scope.delete(centreLinks, eq(centreLinks.centreId, centreId)).returning(),
   );
-  await db
-    .update(members)
-    .set({defaultPharmacyId: null})
-    .where(
-      and(
-        reach(actor, members),
-        eq(members.role, 'doctor'),
-        eq(members.defaultPharmacyId, centreId),
-      ),
-    );
+  await scope.update(
+    members,
+    and(eq(members.role, 'doctor'), eq(members.defaultPharmacyId, centreId)),
+    {defaultPharmacyId: null},
+  );
   await announceLink(call, 'unlinked', link);
 };

@@ -2,7 +2,6 @@ import {and, desc, eq, getTableColumns, gt, inArray, sql} from 'drizzle-orm';
 
 import type {Centre, CentreList} from '../../../../contract/schemas/centres';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
@@ -12,17 +11,17 @@ import {orders} from '../orders/tables';
 import {centreLinks, centres} from './tables';
 
 /** The centres of the caller's clinic, or the one with this ID. */
-export const selectLinkedCentres = ({db, actor}: Call, id?: string) =>
-  db
-    .select(getTableColumns(centres))
-    .from(centreLinks)
+export const selectLinkedCentres = ({scope}: Call, id?: string) =>
+  scope
+    .select(centreLinks, id ? eq(centres.id, id) : undefined, getTableColumns(centres))
     .innerJoin(centres, eq(centres.id, centreLinks.centreId))
-    .where(and(reach(actor, centreLinks), id ? eq(centres.id, id) : undefined))
     .orderBy(centres.name, centres.id);
 
-export const readOwnCentre = async ({db}: Work, centreId: string): Promise<Centre> => {
-  const centre = foundOrDenied(await db.select().from(centres).where(eq(centres.id, centreId)));
-  const linked = await db
+export const readOwnCentre = async ({unscopedDb}: Work, centreId: string): Promise<Centre> => {
+  const centre = foundOrDenied(
+    await unscopedDb.select().from(centres).where(eq(centres.id, centreId)),
+  );
+  const linked = await unscopedDb
     .select({id: clinics.id, name: clinics.name})
     .from(centreLinks)
     .innerJoin(clinics, eq(clinics.id, centreLinks.clinicId))
@@ -32,8 +31,8 @@ export const readOwnCentre = async ({db}: Work, centreId: string): Promise<Centr
 };
 
 /** Everyone who can sign in at these centres, or could by accepting an invite. */
-const selectPeople = async ({db, at}: Work, centreIds: string[]) => [
-  ...(await db
+const selectPeople = async ({unscopedDb, at}: Work, centreIds: string[]) => [
+  ...(await unscopedDb
     .select({
       id: members.id,
       centreId: members.centreId,
@@ -45,7 +44,7 @@ const selectPeople = async ({db, at}: Work, centreIds: string[]) => [
     .innerJoin(users, eq(users.id, members.userId))
     .where(and(inArray(members.centreId, centreIds), eq(members.isActive, true)))
     .orderBy(members.createdAt, members.id)),
-  ...(await db
+  ...(await unscopedDb
     .select({
       id: invites.id,
       centreId: invites.centreId,
@@ -58,11 +57,9 @@ const selectPeople = async ({db, at}: Work, centreIds: string[]) => [
     .orderBy(invites.email)),
 ];
 
-const selectLastUsed = ({db, actor}: Call) =>
-  db
-    .select({centreId: orders.centreId})
-    .from(orders)
-    .where(eq(orders.doctorId, actor.memberId))
+const selectLastUsed = ({scope, actor}: Call) =>
+  scope
+    .select(orders, eq(orders.doctorId, actor.memberId), {centreId: orders.centreId})
     .orderBy(desc(orders.createdAt))
     .limit(1);
 

@@ -9,7 +9,7 @@ import {toLobby, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
-import {readClinic} from './readClinic';
+import {readClinic} from '../accounts/readClinic';
 import {requireTimezone} from './requireTimezone';
 import {clinics} from './tables';
 
@@ -28,7 +28,7 @@ export const changeClinic = async (call: Call<TeamRole>, change: ClinicChangeInp
       change.phone === undefined
         ? undefined
         : toStoredPhone(change.phone, change.country ?? before.country);
-    await call.db
+    await call.unscopedDb
       .update(clinics)
       .set({...change, phone})
       .where(eq(clinics.id, clinicId));

@@ -13,7 +13,7 @@ export const createClinic = async (
 ) => {
   requireTimezone(profile.timezone);
   const clinicId = randomUUID();
-  await work.db.insert(clinics).values({...profile, id: clinicId, createdAt: work.at});
+  await work.unscopedDb.insert(clinics).values({...profile, id: clinicId, createdAt: work.at});
   work.audit({action: 'clinic.created', entityId: clinicId, clinicId});
   const {link} = await sendInvite(work, {
     clinicId,

@@ -3,7 +3,8 @@ import {sql} from 'drizzle-orm';
 import {shiftDate} from '../../../../contract/rules/calendar';
 import type {ClinicProgress} from '../../../../contract/schemas/clinicSettings';
 import type {TeamRole} from '../../shared/access/actor';
-import {preparedSql, unseen} from '../../shared/database/prepared';
+import {preparedSql} from '../../shared/access/prepared';
+import {opaque} from '../../shared/database/fragments';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -22,10 +23,11 @@ type Row = {median: number | null; count: number} & Record<
   boolean
 >;
 
-const inClinic = sql`clinic_id = ${unseen('clinicId', 'uuid')}`;
-
 // Asking for the newest uses an index, where `exists` may read through every other clinic's rows.
-const selectProgress = preparedSql<Row>(sql`
+const selectProgress = preparedSql<Row, {since: string; today: string}>(
+  ({access}, {since, today}) => {
+    const inClinic = sql`clinic_id = ${opaque(sql`${access.clinicId}`, 'uuid')}`;
+    return sql`
   select
     percentile_cont(0.5) within group (order by ${consultationMinutes}) as median,
     count(*)::int as count,
@@ -36,19 +38,19 @@ const selectProgress = preparedSql<Row>(sql`
     (select max(date) from ${visits} where ${inClinic} and status = 'done') is not null as visit
   from ${waitEntries}
   where ${inClinic} and ${isTimedConsultation}
-    and date > ${unseen('since', 'date')} and date <= ${unseen('today', 'date')}
-    and doctor_id = any(array(select id from ${members} where ${inClinic} and role = 'doctor'))`);
+    and date > ${opaque(since, 'date')} and date <= ${opaque(today, 'date')}
+    and doctor_id = any(array(select id from ${members} where ${inClinic} and role = 'doctor'))`;
+  },
+);
 
 export const readProgress = async ({
-  db,
+  scope,
   now,
-  actor: {clinicId, clinic},
+  actor: {clinic},
 }: Call<TeamRole>): Promise<ClinicProgress> => {
   const {today} = clinicDay(clinic.timezone, now);
   const since = shiftDate(today, -MEASURED_DAYS);
-  const {median, count, ...steps} = foundOrDenied(
-    await selectProgress(db, {clinicId, since, today}),
-  );
+  const {median, count, ...steps} = foundOrDenied(await selectProgress(scope, {since, today}));
   return {
     measuredConsultMin:
       median !== null && count >= MIN_MEASURED_COUNT ? Math.max(1, Math.round(median)) : null,

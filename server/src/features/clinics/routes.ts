@@ -1,9 +1,9 @@
 import {type Feature, route} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {spendAddressMessage} from '../accounts/limits';
+import {readClinic} from '../accounts/readClinic';
 import {changeClinic} from './changeClinic';
 import {createClinic} from './createClinic';
-import {readClinic} from './readClinic';
 import {readProgress} from './readProgress';
 
 export const clinicsFeature: Feature = {

@@ -1,13 +1,13 @@
-import {and, eq, getTableColumns, gte, lt, type SQL, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, gte, lt, type Placeholder, sql, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 
 import {dateInput, idInput} from '../../../../contract/schemas/common';
 import type {FollowUpQuery, FollowUpView} from '../../../../contract/schemas/followUps';
+import type {AccessScope} from '../../shared/access/accessScope';
 import type {TeamRole} from '../../shared/access/actor';
-import {preparedInReach} from '../../shared/access/reach';
-import type {Database} from '../../shared/database/connect';
+import {prepared} from '../../shared/access/prepared';
 import {readCursor, toPage} from '../../shared/database/paging';
-import {byShape, given} from '../../shared/database/prepared';
+import {byShape, type Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -21,60 +21,61 @@ type Reader = Call<TeamRole | 'patient'>;
 
 const cursorSchema = z.tuple([dateInput, idInput]);
 
-export const isActive = sql`${followUps.status} in ('scheduled', 'rescheduled')`;
+const isActive = sql`${followUps.status} in ('scheduled', 'rescheduled')`;
 
 const smsFailed = sql<boolean>`(
   select latest.status = 'failed' from ${patientTexts} latest
   where latest.subject_id = ${followUps.id} order by latest.created_at desc limit 1) is true`;
 
-const selectFollowUps = (db: Database, ...conditions: (SQL | undefined)[]) =>
-  db
-    .select({
-      ...getTableColumns(followUps),
-      patientName: patients.name,
-      patientPhone: patients.phone,
-      doctorName: members.displayName,
-      smsFailed,
-    })
-    .from(followUps)
-    .innerJoin(patients, eq(patients.id, followUps.patientId))
-    .innerJoin(members, eq(members.id, followUps.doctorId))
-    .where(and(...conditions));
-
-const selectHeld = preparedInReach((db, inReach) =>
-  selectFollowUps(db, inReach(followUps), eq(followUps.id, given('id'))).for('no key update', {
-    of: followUps,
-  }),
-);
-
-export const holdFollowUp = async (call: Reader, id: string) =>
-  foundOrDenied(await selectHeld(call, {id}));
-
-const IN_VIEW = {
-  all: undefined,
-  active: isActive,
-  upcoming: and(isActive, gte(followUps.dueDate, given('today'))),
-  overdue: and(isActive, lt(followUps.dueDate, given('today'))),
+const WITH_NAMES = {
+  ...getTableColumns(followUps),
+  patientName: patients.name,
+  patientPhone: patients.phone,
+  doctorName: members.displayName,
+  smsFailed,
 };
 
-type Shape = {view: FollowUpView; isOfPatient: boolean; isFirstPage: boolean};
+const selectFollowUps = (scope: AccessScope, ...conditions: (SQL | undefined)[]) =>
+  scope
+    .select(followUps, and(...conditions), WITH_NAMES)
+    .innerJoin(patients, eq(patients.id, followUps.patientId))
+    .innerJoin(members, eq(members.id, followUps.doctorId));
 
-const selectPage = byShape(({view, isOfPatient, isFirstPage}: Shape) => {
-  // The most recently missed are the ones still worth a call.
-  const [direction, comparison] = view === 'overdue' ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
-  const last = sql`(${given('cursorDate')}, ${given('cursorId')})`;
-  return preparedInReach((db, inReach) =>
-    selectFollowUps(
-      db,
-      inReach(followUps),
-      IN_VIEW[view],
-      isOfPatient ? eq(followUps.patientId, given('patientId')) : undefined,
-      isFirstPage ? undefined : sql`(${followUps.dueDate}, ${followUps.id}) ${comparison} ${last}`,
+const selectOne = prepared((scope, {id}: Params<{id: string}>) =>
+  selectFollowUps(scope, eq(followUps.id, id)),
+);
+
+export const findFollowUp = async ({scope}: Reader, id: string) =>
+  foundOrDenied(await selectOne(scope, {id}));
+
+const isInView = (view: FollowUpView, today: Placeholder) =>
+  ({
+    all: undefined,
+    active: isActive,
+    upcoming: and(isActive, gte(followUps.dueDate, today)),
+    overdue: and(isActive, lt(followUps.dueDate, today)),
+  })[view];
+
+type Shape = {view: FollowUpView; isOfPatient: boolean; isFirstPage: boolean};
+type Values = {today: string; fetchCount: number} & Partial<
+  Record<'patientId' | 'cursorDate' | 'cursorId', string>
+>;
+
+const selectPage = byShape(({view, isOfPatient, isFirstPage}: Shape) =>
+  prepared((scope, {today, patientId, cursorDate, cursorId, fetchCount}: Params<Values>) => {
+    // The most recently missed are the ones still worth a call.
+    const [direction, comparison] = view === 'overdue' ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
+    const isOnPage = sql`(${followUps.dueDate}, ${followUps.id}) ${comparison} (${cursorDate}, ${cursorId})`;
+    return selectFollowUps(
+      scope,
+      isInView(view, today),
+      isOfPatient ? eq(followUps.patientId, patientId) : undefined,
+      isFirstPage ? undefined : isOnPage,
     )
       .orderBy(sql`${followUps.dueDate} ${direction}`, sql`${followUps.id} ${direction}`)
-      .limit(sql.placeholder('fetchCount')),
-  );
-});
+      .limit(fetchCount);
+  }),
+);
 
 export const listFollowUps = async (
   call: Reader,
@@ -84,7 +85,7 @@ export const listFollowUps = async (
   const patient = patientId ? await findPatient(call, patientId) : undefined;
   const [cursorDate, cursorId] = readCursor(cursor, cursorSchema) ?? [];
   const select = selectPage({view, isOfPatient: Boolean(patient), isFirstPage: !cursorId});
-  const rows = await select(call, {
+  const rows = await select(call.scope, {
     today,
     patientId: patient?.id,
     cursorDate,

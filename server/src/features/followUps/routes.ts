@@ -1,5 +1,8 @@
+import {toTeam} from '../../shared/events/audiences';
 import {type Feature, route} from '../../shared/http/route';
+import {textStatusChanged} from '../notices/hooks';
 import {listFollowUps} from './readFollowUps';
+import {followUpRecord} from './record';
 import {sendReminders} from './sendReminders';
 import {changeFollowUp, createFollowUp} from './writeFollowUp';
 
@@ -10,4 +13,11 @@ export const followUpsFeature: Feature = {
     route('PATCH /followups/:id', (call, {params, body}) => changeFollowUp(call, params.id, body)),
   ],
   sweeps: [sendReminders],
+  recordKinds: [followUpRecord],
+  listeners: [
+    // A follow-up shows whether its text failed.
+    textStatusChanged.listen((work, {subjectId, clinicId}) =>
+      work.emit('followup.changed', subjectId, toTeam(clinicId)),
+    ),
+  ],
 };

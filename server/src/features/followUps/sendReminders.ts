@@ -1,6 +1,7 @@
 import {and, eq, inArray, sql} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
+import {lockPatientOf} from '../../shared/access/accessScope';
 import type {Sweep} from '../../shared/jobs/job';
 import {atClinicTime, clinicDay} from '../../shared/time/clinicTime';
 import {runWork} from '../../shared/work/startWork';
@@ -18,9 +19,9 @@ type Due = {timezone: string; dueDate: string};
 const reminderTimeOf = ({timezone, dueDate}: Due) =>
   atClinicTime(timezone, shiftDate(dueDate, -1), REMINDER_TIME);
 
-/** Clearing the debt and queueing the message commit together, so no second server repeats it. */
+/** Clearing the flag and queueing the message commit together, so no second server repeats it. */
 const remindSome = async (work: Work, due: Due) => {
-  const batch = await work.db
+  const batch = await work.unscopedDb
     .select({followUp: followUps, patient: patients, clinicName: clinics.name})
     .from(followUps)
     .innerJoin(clinics, eq(clinics.id, followUps.clinicId))
@@ -30,11 +31,12 @@ const remindSome = async (work: Work, due: Due) => {
         sql`${followUps.isReminderOwed}`,
         eq(followUps.dueDate, due.dueDate),
         eq(clinics.timezone, due.timezone),
+        lockPatientOf(followUps),
       ),
     )
     .limit(BATCH_SIZE)
     .for('no key update', {of: followUps, skipLocked: true});
-  await work.db
+  await work.unscopedDb
     .update(followUps)
     .set({isReminderOwed: false})
     .where(
@@ -56,7 +58,7 @@ const remindSome = async (work: Work, due: Due) => {
 
 export const sendReminders: Sweep = async services => {
   const now = services.clock();
-  const soon = await services.db
+  const soon = await services.unscopedDb
     .selectDistinct({timezone: clinics.timezone, dueDate: followUps.dueDate})
     .from(followUps)
     .innerJoin(clinics, eq(clinics.id, followUps.clinicId))

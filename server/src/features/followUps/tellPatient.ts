@@ -2,7 +2,7 @@ import type {Language} from '../../../../contract/schemas/languages';
 import {toPatient} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';
 import {textPatient} from '../notices/textPatient';
-import type {PatientRow} from '../patients/findPatient';
+import type {PatientRow} from '../patients/tables';
 
 const TEXTS = {
   followUpSet: {

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 
 import {isActiveFollowUp} from '../../../../contract/rules/followUps';
 import {
@@ -9,17 +9,17 @@ import {
   followUpForm,
 } from '../../../../contract/schemas/followUps';
 import type {TeamRole} from '../../shared/access/actor';
-import {preparedInReach} from '../../shared/access/reach';
-import {given, prepared} from '../../shared/database/prepared';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import {toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
-import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
 import {validate} from '../../shared/refusals/validate';
 import {clinicDay} from '../../shared/time/clinicTime';
-import {members} from '../accounts/tables';
-import {findPatient, type PatientRow} from '../patients/findPatient';
+import {requireDoctor} from '../accounts/members/requireDoctor';
+import {findPatient} from '../patients/findPatient';
+import type {PatientRow} from '../patients/tables';
 import {visits} from '../visits/tables';
-import {holdFollowUp} from './readFollowUps';
+import {findFollowUp} from './readFollowUps';
 import {followUps} from './tables';
 import {tellPatient} from './tellPatient';
 
@@ -34,7 +34,7 @@ const requireTodayOrLater = ({actor, now}: Call<TeamRole>, dueDate: string) =>
 
 const announce = async (call: Call<TeamRole>, followUp: FollowUp, known?: PatientRow) => {
   const {id, patientId, status} = followUp;
-  call.audit({action: `followUp.${status}`, entityId: id, patientId, detail: followUp.dueDate});
+  auditRecord(call, `followUp.${status}`, followUp, followUp.dueDate);
   call.emit('followup.changed', id, toTeam(call.actor.clinicId), toPatient(patientId));
   if (status !== 'completed') {
     const patient = known ?? (await findPatient(call, patientId));
@@ -43,52 +43,24 @@ const announce = async (call: Call<TeamRole>, followUp: FollowUp, known?: Patien
   return followUp;
 };
 
-const isOwnVisitIfAny = sql`(${given('visitId')}::uuid is null or exists (
-  select from ${visits} visit
-  where visit.id = ${given('visitId')} and visit.patient_id = ${given('patientId')}))`;
-
-const selectDoctorForVisit = preparedInReach((db, inReach) =>
-  db
-    .select({id: members.id})
-    .from(members)
-    .where(
-      and(
-        eq(members.id, given('doctorId')),
-        eq(members.role, 'doctor'),
-        inReach(members),
-        isOwnVisitIfAny,
-      ),
-    ),
-);
-
-const insertFollowUp = prepared(db =>
-  db
-    .insert(followUps)
-    .values({
-      id: given('id'),
-      clinicId: given('clinicId'),
-      patientId: given('patientId'),
-      doctorId: given('doctorId'),
-      visitId: given('visitId'),
-      dueDate: given('dueDate'),
-      note: given('note'),
-      datedAt: given('at'),
-      createdAt: given('at'),
-    })
-    .onConflictDoNothing(),
-);
-
 export const createFollowUp = async (
   call: Call<TeamRole>,
   {id = randomUUID(), visitId, ...input}: CreateFollowUpInput,
 ) => {
-  const {db, actor, at} = call;
+  const {scope, at} = call;
   const patient = await findPatient(call, input.patientId);
-  const values = {...input, id, visitId, patientId: patient.id, clinicId: actor.clinicId, at};
-  foundOrDenied(await selectDoctorForVisit(call, values));
+  await requireDoctor(scope, input.doctorId);
+  if (
+    visitId &&
+    !(await scope.count(visits, and(eq(visits.id, visitId), eq(visits.patientId, patient.id))))
+  ) {
+    throw accessDenied();
+  }
   requireTodayOrLater(call, input.dueDate);
-  const {rowCount} = await insertFollowUp(db, values);
-  const followUp = await holdFollowUp(call, id);
+  const {rowCount} = await scope
+    .insert(followUps, {...input, id, visitId, patientId: patient.id, datedAt: at, createdAt: at})
+    .onConflictDoNothing();
+  const followUp = await findFollowUp(call, id);
   return rowCount ? announce(call, followUp, patient) : followUp;
 };
 
@@ -97,7 +69,8 @@ export const changeFollowUp = async (
   id: string,
   input: ChangeFollowUpInput,
 ) => {
-  const current = await holdFollowUp(call, id);
+  await call.scope.lock(followUps, eq(followUps.id, id), {id: followUps.id});
+  const current = await findFollowUp(call, id);
   const {status, dueDate = current.dueDate} = input;
   const isMove = status === 'rescheduled';
   if (
@@ -111,9 +84,11 @@ export const changeFollowUp = async (
   if (isMove) {
     requireTodayOrLater(call, dueDate);
   }
-  await call.db
-    .update(followUps)
-    .set({status, dueDate, datedAt: call.at, isReminderOwed: isMove})
-    .where(eq(followUps.id, id));
+  await call.scope.update(followUps, eq(followUps.id, id), {
+    status,
+    dueDate,
+    datedAt: call.at,
+    isReminderOwed: isMove,
+  });
   return announce(call, {...current, status, dueDate, smsFailed: false});
 };

@@ -1,12 +1,11 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import {describeProblem} from '../../../../contract/problems/problems';
 import {failedRowsName} from '../../../../contract/rules/exportFiles';
 import type {Import} from '../../../../contract/schemas/imports';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
-import {fileHeaders} from '../../shared/http/fileHeaders';
 import type {Call} from '../../shared/http/call';
+import {fileHeaders} from '../../shared/http/fileHeaders';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {isStalled} from './stalledImports';
 import {importFailures, imports} from './tables';
@@ -17,13 +16,15 @@ const INTERRUPTED = {
   message: describeProblem({code: 'import_interrupted'}),
 };
 
-export const findImport = async ({db, actor}: Call<TeamRole>, id: string): Promise<Import> => {
+export const findImport = async ({scope}: Call<TeamRole>, id: string): Promise<Import> => {
   const {found, problems, hasStalled} = foundOrDenied(
-    await db
-      .select({found: imports, problems: importFailures.problems, hasStalled: isStalled})
-      .from(imports)
-      .leftJoin(importFailures, eq(importFailures.importId, imports.id))
-      .where(and(eq(imports.id, id), reach(actor, imports))),
+    await scope
+      .select(imports, eq(imports.id, id), {
+        found: imports,
+        problems: importFailures.problems,
+        hasStalled: isStalled,
+      })
+      .leftJoin(importFailures, eq(importFailures.importId, imports.id)),
   );
   const {known, repeated, gone} = found.skippedAs;
   const status = hasStalled ? 'failed' : found.status;
@@ -37,11 +38,9 @@ export const findImport = async ({db, actor}: Call<TeamRole>, id: string): Promi
 
 export const downloadFailedRows = async (call: Call<TeamRole>, id: string) => {
   const {file, kind} = foundOrDenied(
-    await call.db
-      .select({file: importFailures.file, kind: imports.kind})
-      .from(importFailures)
-      .innerJoin(imports, eq(importFailures.importId, imports.id))
-      .where(and(eq(imports.id, id), reach(call.actor, imports))),
+    await call.scope
+      .select(imports, eq(imports.id, id), {file: importFailures.file, kind: imports.kind})
+      .innerJoin(importFailures, eq(importFailures.importId, imports.id)),
   );
   call.audit({action: 'import.downloaded', entityId: id, detail: kind});
   return new Response(file, {

@@ -1,5 +1,6 @@
 import {and, eq, not, sql} from 'drizzle-orm';
 
+import {clinicScope} from '../../shared/access/accessScope';
 import {toTeam} from '../../shared/events/audiences';
 import type {Job} from '../../shared/jobs/job';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -20,8 +21,7 @@ const BATCHES_PER_JOB = 20;
 
 /** Saves one batch together with the import's progress. Returns whether more are left. */
 export const saveNextBatch = async (work: Work, id: string) => {
-  const {db} = work;
-  const [running] = await db
+  const [running] = await work.unscopedDb
     .select()
     .from(imports)
     .where(and(eq(imports.id, id), eq(imports.status, 'running'), not(isStalled)))
@@ -30,23 +30,21 @@ export const saveNextBatch = async (work: Work, id: string) => {
     return false;
   }
   const {clinicId, kind, batchesSaved, batchCount} = running;
+  const scope = clinicScope(work, clinicId);
   const isNext = and(eq(importBatches.importId, id), eq(importBatches.position, batchesSaved));
   const {records} = foundOrDenied(
-    await db.select({records: importBatches.records}).from(importBatches).where(isNext),
+    await scope.select(importBatches, isNext, {records: importBatches.records}),
   );
   const created = await LISTS[kind].save(work, clinicId, JSON.parse(records ?? '[]'));
   const hasMore = batchesSaved + 1 < batchCount;
 
-  await db.update(importBatches).set({records: null}).where(isNext);
-  await db
-    .update(imports)
-    .set({
-      status: hasMore ? 'running' : 'done',
-      created: running.created + created,
-      batchesSaved: batchesSaved + 1,
-      movedAt: sql`clock_timestamp()`,
-    })
-    .where(eq(imports.id, id));
+  await scope.update(importBatches, isNext, {records: null});
+  await scope.update(imports, eq(imports.id, id), {
+    status: hasMore ? 'running' : 'done',
+    created: running.created + created,
+    batchesSaved: batchesSaved + 1,
+    movedAt: sql`clock_timestamp()`,
+  });
   if (!hasMore) {
     work.emit(LISTS[kind].event, id, toTeam(clinicId));
     work.audit({action: 'import.finished', clinicId, entityId: id, detail: kind});

@@ -21,18 +21,12 @@ type Prepared = Awaited<ReturnType<typeof prepareImport>>;
 
 const FAILURES_KEPT_MS = millisecondsInWeek;
 
-const ofList = ({actor}: Call<TeamRole>, kind: ImportKind) =>
-  and(eq(imports.clinicId, actor.clinicId), eq(imports.kind, kind));
-
 const surveyImports = async (call: Call<TeamRole>, kind: ImportKind) =>
   foundOrDenied(
-    await call.db
-      .select({
-        batchesSaved: sql`coalesce(sum(${imports.batchesSaved}), 0)`.mapWith(Number),
-        isRunning: sql<boolean | null>`bool_or(${imports.status} = 'running')`,
-      })
-      .from(imports)
-      .where(ofList(call, kind)),
+    await call.scope.select(imports, eq(imports.kind, kind), {
+      batchesSaved: sql`coalesce(sum(${imports.batchesSaved}), 0)`.mapWith(Number),
+      isRunning: sql<boolean | null>`bool_or(${imports.status} = 'running')`,
+    }),
   );
 
 /** The slow part, which needs no transaction: works out what the file would change. */
@@ -42,8 +36,6 @@ export const prepareImport = async (
   {bytes}: UploadedFile,
   choices: ImportInput,
 ) => {
-  const {db} = call;
-  const {clinicId} = call.actor;
   const {country, timezone} = call.actor.clinic;
   const {batchesSaved} = await surveyImports(call, kind);
   const plan = await askReader(
@@ -52,9 +44,9 @@ export const prepareImport = async (
       bytes,
       choices,
       clinic: {country, timezone, today: clinicDay(timezone, call.now).today},
-      knownOrigins: await listKnownOrigins(db, clinicId, kind),
+      knownOrigins: await listKnownOrigins(call.scope, kind),
     },
-    sought => listKnownRecords(db, clinicId, kind, sought),
+    sought => listKnownRecords(call.scope, kind, sought),
   );
   const dryRun = choices.dryRun ?? false;
   if (plan.question && !dryRun) {
@@ -68,8 +60,11 @@ export const prepareImport = async (
 /** A plan holds only while no other import has added to the list that it was made against. */
 const claimList = async (call: Call<TeamRole>, {kind, batchesSaved}: Prepared) => {
   const name = `import ${kind} ${call.actor.clinicId}`;
-  await call.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
-  await failStalledImports(call.db, ofList(call, kind));
+  await call.unscopedDb.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+  await failStalledImports(
+    call.unscopedDb,
+    and(call.scope.covers(imports), eq(imports.kind, kind)),
+  );
   const others = await surveyImports(call, kind);
   if (others.isRunning || others.batchesSaved !== batchesSaved) {
     throw new Refusal(409, 'import_running');
@@ -77,8 +72,7 @@ const claimList = async (call: Call<TeamRole>, {kind, batchesSaved}: Prepared) =
 };
 
 export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
-  const {db} = call;
-  const {clinicId} = call.actor;
+  const {scope} = call;
   const {kind, plan, dryRun} = prepared;
   const {toCreate, skippedAs, amended, failed, problems, batches} = plan;
   const id = randomUUID();
@@ -87,9 +81,8 @@ export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
   }
 
   const status = batches.length > 0 ? 'running' : 'done';
-  await db.insert(imports).values({
+  await scope.insert(imports, {
     id,
-    clinicId,
     kind,
     dryRun,
     status: plan.question ? 'failed' : status,
@@ -101,9 +94,8 @@ export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
     batchCount: batches.length,
     movedAt: sql`clock_timestamp()`,
   });
-  await db.insert(importFailures).values({
+  await scope.insert(importFailures, {
     importId: id,
-    clinicId,
     problems,
     file: plan.failedRows,
     expiresAt: later(call.now, FAILURES_KEPT_MS),
@@ -114,14 +106,11 @@ export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
   }
 
   for (const [position, batch] of batches.entries()) {
-    await db.insert(importBatches).values({importId: id, clinicId, position, ...batch});
+    await scope.insert(importBatches, {importId: id, position, ...batch});
   }
-  await db
-    .update(imports)
-    .set({movedAt: sql`clock_timestamp()`})
-    .where(eq(imports.id, id));
+  await scope.update(imports, eq(imports.id, id), {movedAt: sql`clock_timestamp()`});
   if (plan.lastNumber > 0) {
-    await reserveCodes(call, clinicId, plan.lastNumber);
+    await reserveCodes(scope, plan.lastNumber);
   }
   // A small file is finished by the time of the reply.
   if (await saveNextBatch(call, id)) {

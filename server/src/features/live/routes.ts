@@ -16,8 +16,8 @@ export const liveFeature: Feature = {
       }),
     ),
     route('GET /healthz', () => OK),
-    route('GET /readyz', async ({db, services}) => {
-      const answer = await db.execute(sql`select`).catch(() => null);
+    route('GET /readyz', async ({unscopedDb, services}) => {
+      const answer = await unscopedDb.execute(sql`select`).catch(() => null);
       if (!answer || !services.hub.isListening()) {
         throw new Refusal(503, 'server_busy');
       }

@@ -1,11 +1,9 @@
-import {randomUUID} from 'node:crypto';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import {MAX_DISPLAY_LINKS} from '../../../../contract/schemas/lobby';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
 import {newSecret} from '../../shared/access/secrets';
-import {given, prepared} from '../../shared/database/prepared';
+import {type Params, preparedUnscoped} from '../../shared/database/statements';
 import {toLink} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
@@ -16,11 +14,8 @@ import {linkEnded} from './tokenLink';
 // 96 random bits: unguessable, and short enough to type with a TV's remote.
 const KEY_LENGTH = 16;
 
-const selectByKey = prepared(db =>
-  db
-    .select()
-    .from(displayLinks)
-    .where(eq(displayLinks.key, given('key'))),
+const selectByKey = preparedUnscoped((db, {key}: Params<{key: string}>) =>
+  db.select().from(displayLinks).where(eq(displayLinks.key, key)),
 );
 
 const withUrl = ({services}: Work, link: typeof displayLinks.$inferSelect) => ({
@@ -28,8 +23,8 @@ const withUrl = ({services}: Work, link: typeof displayLinks.$inferSelect) => ({
   url: `${services.publicUrl}/app/display/${link.key}`,
 });
 
-export const findDisplayLink = async ({db}: Work, key: string) => {
-  const [link] = await selectByKey(db, {key});
+export const findDisplayLink = async ({unscopedDb}: Work, key: string) => {
+  const [link] = await selectByKey(unscopedDb, {key});
   if (!link) {
     throw linkEnded();
   }
@@ -37,37 +32,26 @@ export const findDisplayLink = async ({db}: Work, key: string) => {
 };
 
 export const listDisplayLinks = async (call: Call<TeamRole>) => {
-  const links = await call.db
-    .select()
-    .from(displayLinks)
-    .where(reach(call.actor, displayLinks))
-    .orderBy(displayLinks.createdAt);
+  const links = await call.scope.select(displayLinks).orderBy(displayLinks.createdAt);
   return {items: links.map(link => withUrl(call, link)), nextCursor: null};
 };
 
 export const createDisplayLink = async (call: Call<TeamRole>, name: string) => {
-  const {db, actor, at} = call;
-  if ((await db.$count(displayLinks, reach(actor, displayLinks))) >= MAX_DISPLAY_LINKS) {
+  const {scope, at} = call;
+  if ((await scope.count(displayLinks)) >= MAX_DISPLAY_LINKS) {
     throw new Refusal(409, 'too_many_displays', {values: {limit: MAX_DISPLAY_LINKS}});
   }
-  const link = {
-    id: randomUUID(),
-    clinicId: actor.clinicId,
-    name,
-    key: newSecret().slice(0, KEY_LENGTH),
-    createdAt: at,
-  };
-  await db.insert(displayLinks).values(link);
+  const key = newSecret().slice(0, KEY_LENGTH);
+  const link = foundOrDenied(
+    await scope.insert(displayLinks, {name, key, createdAt: at}).returning(),
+  );
   call.audit({action: 'display.created', entityId: link.id, detail: name});
   return withUrl(call, link);
 };
 
 export const revokeDisplayLink = async (call: Call<TeamRole>, id: string) => {
   const {name} = foundOrDenied(
-    await call.db
-      .delete(displayLinks)
-      .where(and(eq(displayLinks.id, id), reach(call.actor, displayLinks)))
-      .returning(),
+    await call.scope.delete(displayLinks, eq(displayLinks.id, id)).returning(),
   );
   call.audit({action: 'display.revoked', entityId: id, detail: name});
   call.closeStreams(toLink(id));

@@ -1,9 +1,8 @@
-import {and, eq} from 'drizzle-orm';
-
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
-import {given, prepared} from '../../shared/database/prepared';
+import {clinicScope} from '../../shared/access/accessScope';
+import {prepared} from '../../shared/access/prepared';
 import type {Work} from '../../shared/work/work';
-import {readClinic} from '../clinics/readClinic';
+import {readClinic} from '../accounts/readClinic';
 import {IS_ACTIVE} from '../queue/entries';
 import {waitEntries} from '../queue/tables';
 
@@ -11,11 +10,9 @@ const NEXT_TOKENS_SHOWN = 6;
 
 const {id, doctorId, date, token, status, calledAt, orderKey} = waitEntries;
 
-const selectActive = prepared(db =>
-  db
-    .select({id, doctorId, date, token, status, calledAt})
-    .from(waitEntries)
-    .where(and(eq(waitEntries.clinicId, given('clinicId')), IS_ACTIVE))
+const selectActive = prepared(scope =>
+  scope
+    .select(waitEntries, IS_ACTIVE, {id, doctorId, date, token, status, calledAt})
     .orderBy(orderKey),
 );
 
@@ -23,7 +20,7 @@ const selectActive = prepared(db =>
 export const readLobby = async (work: Work, clinicId: string) => {
   const [clinic, active] = await Promise.all([
     readClinic(work, clinicId),
-    selectActive(work.db, {clinicId}),
+    selectActive(clinicScope(work, clinicId), {}),
   ]);
   const oldest = oldestOpenDate(work.now, clinic.utcOffsetMin);
   const doctors = clinic.doctors.map(doctor => {

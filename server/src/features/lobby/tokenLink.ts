@@ -4,7 +4,7 @@ import {shiftDate} from '../../../../contract/rules/calendar';
 import {NO_PLACE, placeBehind} from '../../../../contract/rules/queue/places';
 import {QUEUE_CLOSING_HOUR} from '../../../../contract/rules/queue/queueDay';
 import {idInput} from '../../../../contract/schemas/common';
-import {given, prepared} from '../../shared/database/prepared';
+import {type Params, preparedUnscoped} from '../../shared/database/statements';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {atClinicTime} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
@@ -15,7 +15,7 @@ import {readLobby} from './readLobby';
 
 const CLOSING_TIME = `${String(QUEUE_CLOSING_HOUR).padStart(2, '0')}:00`;
 
-const selectByKey = prepared(db =>
+const selectByKey = preparedUnscoped((db, {key}: Params<{key: string}>) =>
   db
     .select({
       id: waitEntries.id,
@@ -28,14 +28,14 @@ const selectByKey = prepared(db =>
     })
     .from(waitEntries)
     .innerJoin(clinics, eq(clinics.id, waitEntries.clinicId))
-    .where(eq(waitEntries.linkKey, given('key'))),
+    .where(eq(waitEntries.linkKey, key)),
 );
 
 export const linkEnded = () => new Refusal(403, 'link_ended');
 
 /** The entry behind a link, until its day's queue closes. */
-const findEntry = async ({db, now}: Work, key: string) => {
-  const [entry] = idInput.safeParse(key).success ? await selectByKey(db, {key}) : [];
+const findEntry = async ({unscopedDb, now}: Work, key: string) => {
+  const [entry] = idInput.safeParse(key).success ? await selectByKey(unscopedDb, {key}) : [];
   if (!entry || entry.date < queueDates(entry.timezone, now).openFrom) {
     throw linkEnded();
   }

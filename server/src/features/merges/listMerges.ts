@@ -1,21 +1,19 @@
-import {and, desc, eq, getTableColumns, isNull, type SQL} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, isNull, sql, type SQL} from 'drizzle-orm';
 
+import type {AccessScope} from '../../shared/access/accessScope';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
 import type {Call} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
 import {patients} from '../patients/tables';
 import {patientMerges} from './tables';
 
-export const selectMerges = ({db, actor}: Call<TeamRole>, where: SQL | undefined) =>
-  db
-    .select({...getTableColumns(patientMerges), duplicate: patients})
-    .from(patientMerges)
+export const selectMerges = ({scope}: Call<TeamRole>, where: SQL | undefined) =>
+  scope
+    .select(patientMerges, where, {...getTableColumns(patientMerges), duplicate: patients})
     .innerJoin(patients, eq(patients.id, patientMerges.duplicateId))
-    .where(and(where, reach(actor, patientMerges)))
     .orderBy(desc(patients.revision));
 
-/** The merges into this patient that still stand, newest first. */
+/** The merges into this patient that have not been undone, newest first. */
 export const listMerges = async (call: Call<TeamRole>, patientId: string) => {
   const {id} = await findPatient(call, patientId);
   const items = await selectMerges(
@@ -23,4 +21,17 @@ export const listMerges = async (call: Call<TeamRole>, patientId: string) => {
     and(eq(patientMerges.keptId, id), isNull(patientMerges.undoneAt)),
   );
   return {items, nextCursor: null};
+};
+
+/** The patient's ID and those merged into it, which append-only tables still name. */
+export const listMergedIds = async ({scope}: {scope: AccessScope}, patientId: string) => {
+  const patient = await findPatient({scope}, patientId);
+  const {rows} = await scope.unscopedDb.execute<{id: string}>(sql`
+    with recursive same_person(id) as (
+      select ${patient.id}::uuid
+      union
+      select duplicate_id from ${patientMerges} join same_person on kept_id = same_person.id
+      where ${scope.covers(patientMerges)} and undone_at is null)
+    select id from same_person`);
+  return rows.map(({id}) => id);
 };

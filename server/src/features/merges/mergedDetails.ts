@@ -1,5 +1,5 @@
 import {allergiesNotIn, applyAllergyChange} from '../../../../contract/rules/patients/allergies';
-import type {PatientRow} from '../patients/findPatient';
+import type {PatientRow} from '../patients/tables';
 import type {MergedDetails} from './tables';
 
 export const detailsOf = ({

@@ -1,49 +1,39 @@
-import {and, eq, getTableName, or, type SQL, sql} from 'drizzle-orm';
-import type {AnyPgColumn, PgTable} from 'drizzle-orm/pg-core';
+import {and, eq, getTableName, or, sql} from 'drizzle-orm';
+import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
-import type {EventType} from '../../../../contract/schemas/events';
 import {toTeam} from '../../shared/events/audiences';
-import type {Work} from '../../shared/work/work';
-import {followUps} from '../followUps/tables';
-import {patientTexts} from '../notices/tables';
-import {orders} from '../orders/tables';
-import type {PatientRow} from '../patients/findPatient';
-import {prescriptions} from '../prescriptions/tables';
-import {waitEntries} from '../queue/tables';
-import {reports} from '../reports/tables';
-import {visits, vitals} from '../visits/tables';
+import type {Call} from '../../shared/http/call';
+import {keyColumns, type RecordKind} from '../../shared/records/recordKind';
+import type {PatientRow} from '../patients/tables';
 
+/** Row IDs by table name. */
 type Moved = Record<string, string[]>;
-type PatientTable = PgTable & Record<'id' | 'patientId', AnyPgColumn>;
-type RecordKind = {table: PatientTable; event?: EventType; parent?: [AnyPgColumn, PatientTable]};
 
-/** Everything that belongs to a patient, parents first. */
-export const RECORD_KINDS: RecordKind[] = [
-  {table: visits, event: 'visit.changed'},
-  {table: vitals},
-  {table: prescriptions, event: 'prescription.changed', parent: [prescriptions.visitId, visits]},
-  {table: orders, event: 'order.changed', parent: [orders.visitId, visits]},
-  {table: reports, parent: [reports.orderId, orders]},
-  {table: followUps, event: 'followup.changed', parent: [followUps.visitId, visits]},
-  {table: waitEntries, event: 'waitlist.changed', parent: [waitEntries.visitId, visits]},
-  {table: patientTexts},
-];
+const depthOf = ({parent}: RecordKind): number => (parent ? depthOf(parent.kind) + 1 : 0);
+
+const isAmong = (column: AnyPgColumn, ids: Moved, {table}: RecordKind) =>
+  sql`${column} = any (${sql.param(ids[getTableName(table)] ?? [])}::uuid[])`;
 
 /** With `only`, moves those rows and whatever has since been added under them, such as a result. */
-export const moveRecords = async (work: Work, from: PatientRow, to: PatientRow, only?: Moved) => {
+export const moveRecords = async (call: Call, from: PatientRow, to: PatientRow, only?: Moved) => {
   const moved: Moved = {};
-  const isAmong = (column: AnyPgColumn, ids: Moved, table: PgTable): SQL =>
-    sql`${column} = any (${sql.param(ids[getTableName(table)] ?? [])}::uuid[])`;
-
-  for (const {table, event, parent} of RECORD_KINDS) {
+  for (const kind of call.services.recordKinds.toSorted((a, b) => depthOf(a) - depthOf(b))) {
+    const {table, event, parent} = kind;
+    if (!table.patientId) {
+      continue;
+    }
     const isChosen =
-      only && or(isAmong(table.id, only, table), parent && isAmong(parent[0], moved, parent[1]));
-    const {rows} = await work.db.execute<{id: string}>(
-      sql`update ${table} set patient_id = ${to.id} where ${and(eq(table.patientId, from.id), isChosen)} returning id`,
-    );
+      only &&
+      or(
+        isAmong(table.id, only, kind),
+        parent ? isAmong(parent.column, moved, parent.kind) : undefined,
+      );
+    const rows = await call.scope
+      .update(table, and(eq(table.patientId, from.id), isChosen), {patientId: to.id})
+      .returning({id: keyColumns(kind).id});
     moved[getTableName(table)] = rows.map(row => row.id);
     if (event) {
-      rows.forEach(row => work.emit(event, row.id, toTeam(to.clinicId)));
+      rows.forEach(row => call.emit(event, row.id, toTeam(to.clinicId)));
     }
   }
   return moved;

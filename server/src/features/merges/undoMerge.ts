@@ -1,28 +1,26 @@
-import {eq, sql} from 'drizzle-orm';
+import {eq, inArray, sql} from 'drizzle-orm';
 
 import type {TeamRole} from '../../shared/access/actor';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from '../patients/findPatient';
-import {lockPatients} from '../patients/takeNumbers';
 import {updatePatient} from '../patients/updatePatient';
 import {waitEntries} from '../queue/tables';
 import {visits} from '../visits/tables';
 import {listMerges, selectMerges} from './listMerges';
 import {separateDetails} from './mergedDetails';
+import {lockClinicForMerge, lockPatientRows} from './mergeLocks';
 import {moveRecords} from './moveRecords';
 import {patientMerges} from './tables';
 
-const lastVisitOf = (patientId: string) =>
-  sql`(select max(date) from ${visits} where patient_id = ${patientId} and status = 'done')`;
+const lastVisitDate = sql`(
+  select max(date) from ${visits}
+  where patient_id = patients.id and clinic_id = patients.clinic_id and status = 'done')`;
 
 /** A token that moved in the merge takes along the visit that it has opened since. */
-const withVisitsOpenedSince = async ({db}: Call<TeamRole>, moved: Record<string, string[]>) => {
-  const opened = await db
-    .select({visitId: waitEntries.visitId})
-    .from(waitEntries)
-    .where(sql`${waitEntries.id} = any (${sql.param(moved.wait_entries ?? [])}::uuid[])`);
+const withVisitsOpenedSince = async ({scope}: Call<TeamRole>, moved: Record<string, string[]>) => {
+  const opened = await scope.select(waitEntries, inArray(waitEntries.id, moved.wait_entries ?? []));
   return {
     ...moved,
     visits: [...(moved.visits ?? []), ...opened.flatMap(({visitId}) => visitId ?? [])],
@@ -31,7 +29,7 @@ const withVisitsOpenedSince = async ({db}: Call<TeamRole>, moved: Record<string,
 
 /** Merges are undone newest first. Other visits made since stay with the kept record. */
 export const undoMerge = async (call: Call<TeamRole>, id: string) => {
-  await lockPatients(call.db, call.actor.clinicId);
+  await lockClinicForMerge(call);
   const merge = foundOrDenied(await selectMerges(call, eq(patientMerges.id, id)));
   if (merge.undoneAt) {
     return merge;
@@ -44,15 +42,16 @@ export const undoMerge = async (call: Call<TeamRole>, id: string) => {
   const bothIds = [kept.id, merge.duplicateId];
   const details = separateDetails(kept, merge.keptBefore, merge.duplicate);
 
+  await lockPatientRows(call, bothIds);
   await revokePatientLinks(call, bothIds);
   await moveRecords(call, kept, merge.duplicate, await withVisitsOpenedSince(call, merge.moved));
-  await updatePatient(call, kept, {...details.kept, lastVisitDate: lastVisitOf(kept.id)});
+  await updatePatient(call, kept, {...details.kept, lastVisitDate});
   const duplicate = await updatePatient(call, merge.duplicate, {
     ...details.duplicate,
     mergedIntoId: null,
-    lastVisitDate: lastVisitOf(merge.duplicateId),
+    lastVisitDate,
   });
-  await call.db.update(patientMerges).set({undoneAt: call.at}).where(eq(patientMerges.id, id));
+  await call.scope.update(patientMerges, eq(patientMerges.id, id), {undoneAt: call.at});
 
   const detail = `${duplicate.code} → ${kept.code}`;
   bothIds.forEach(patientId =>

@@ -6,9 +6,9 @@ import {notices, patientTexts} from './tables';
 
 const KEPT_DAYS = 90;
 
-export const clearOldNotices: Sweep = async ({db, clock}) => {
+export const clearOldNotices: Sweep = async ({unscopedDb, clock}) => {
   const oldest = subDays(clock(), KEPT_DAYS).toISOString();
   for (const table of [notices, patientTexts]) {
-    await db.delete(table).where(lt(table.createdAt, oldest));
+    await unscopedDb.delete(table).where(lt(table.createdAt, oldest));
   }
 };

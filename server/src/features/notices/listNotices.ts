@@ -1,56 +1,49 @@
 import {and, count, desc, isNull, sql} from 'drizzle-orm';
 
 import type {PageQuery} from '../../../../contract/schemas/common';
-import {ownedInClinic, preparedInReach} from '../../shared/access/reach';
-import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
-import {given} from '../../shared/database/prepared';
+import {prepared} from '../../shared/access/prepared';
+import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
+import type {Params} from '../../shared/database/statements';
 import {audiencesOf} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
+import {patientRecord} from '../patients/record';
 import {patients} from '../patients/tables';
-import {notices} from './tables';
+import {clinicNotices, notices} from './tables';
 
-const isAddressed = sql`${notices.audience} = any(${given('audiences')})`;
+type Addressees = {audiences: string[]};
 
-const selectPage = preparedInReach((db, inReach) =>
-  db
-    .select()
-    .from(notices)
-    .where(
-      and(
-        isAddressed,
-        inReach(ownedInClinic(notices.clinicId)),
-        isPastCursor(notices.createdAt, notices.id),
-      ),
+const isAddressedTo = ({audiences}: Params<Addressees>) =>
+  sql`${notices.audience} = any(${audiences})`;
+
+const selectPage = prepared((scope, page: Params<PageValues & Addressees>) =>
+  scope
+    .select(
+      clinicNotices,
+      and(isAddressedTo(page), isPastCursor(notices.createdAt, notices.id, page)),
     )
     .orderBy(desc(notices.createdAt), desc(notices.id))
-    .limit(sql.placeholder('fetchCount')),
+    .limit(page.fetchCount),
 );
 
-const selectStanding = preparedInReach((db, inReach, role) =>
-  db
-    .select({
-      unreadCount: count(),
-      wantsBanners:
-        role === 'patient'
-          ? sql<boolean>`${db
-              .select({wants: patients.wantsNotices})
-              .from(patients)
-              .where(inReach({clinicId: patients.clinicId, patientId: patients.id}))}`
-          : sql<boolean>`true`,
-    })
-    .from(notices)
-    .where(and(isAddressed, inReach(ownedInClinic(notices.clinicId)), isNull(notices.readAt))),
+const selectBadge = prepared((scope, params: Params<Addressees>) =>
+  scope.select(clinicNotices, and(isAddressedTo(params), isNull(notices.readAt)), {
+    unreadCount: count(),
+    wantsBanners:
+      scope.access.level === 'patient'
+        ? sql<boolean>`${scope.select(patientRecord, undefined, {wants: patients.wantsNotices})}`
+        : sql<boolean>`true`,
+  }),
 );
 
 export const listNotices = async (call: Call, query: PageQuery) => {
   const audiences = audiencesOf(call.actor);
-  const [rows, [standing]] = await Promise.all([
-    selectPage(call, {audiences, ...newestFirst(query)}),
-    selectStanding(call, {audiences}),
+  const [rows, [badge]] = await Promise.all([
+    selectPage(call.scope, {audiences, ...newestFirst(query)}),
+    selectBadge(call.scope, {audiences}),
   ]);
   return {
     ...toPage(rows, query.limit, row => [row.createdAt, row.id]),
-    unreadCount: standing?.unreadCount ?? 0,
-    wantsBanners: standing?.wantsBanners ?? true,
+    unreadCount: badge?.unreadCount ?? 0,
+    wantsBanners: badge?.wantsBanners ?? true,
   };
 };

@@ -2,6 +2,7 @@ import {type Feature, route} from '../../shared/http/route';
 import {clearOldNotices} from './clearOldNotices';
 import {listNotices} from './listNotices';
 import {readNotices} from './readNotices';
+import {patientTextRecord} from './record';
 import {sendPatientText} from './textPatient';
 
 export const noticesFeature: Feature = {
@@ -11,4 +12,5 @@ export const noticesFeature: Feature = {
   ],
   jobs: [sendPatientText],
   sweeps: [clearOldNotices],
+  recordKinds: [patientTextRecord],
 };

@@ -29,6 +29,9 @@ export const notices = pgTable(
   ],
 );
 
+/** For a scope: a notice is addressed by its audience, which each query must check. */
+export const clinicNotices = {table: notices, owners: {isClinicWide: true}};
+
 export const patientTexts = pgTable(
   'patient_texts',
   {

@@ -1,20 +1,21 @@
 import {randomUUID} from 'node:crypto';
-import {eq, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
-import {given, prepared} from '../../shared/database/prepared';
+import {clinicScope, lockPatientOf} from '../../shared/access/accessScope';
 import {toTeam} from '../../shared/events/audiences';
 import type {Job} from '../../shared/jobs/job';
 import type {Services} from '../../shared/services';
 import {runWork} from '../../shared/work/startWork';
 import type {Work} from '../../shared/work/work';
 import {patients} from '../patients/tables';
+import {textStatusChanged} from './hooks';
 import {patientTexts} from './tables';
 
 const TRIES_BEFORE_TELLING_STAFF = 2;
 
 type NewText = {
   patient: Pick<typeof patients.$inferSelect, 'id' | 'clinicId' | 'phone' | 'wantsNotices'>;
-  /** The follow-up or wait entry that the text is about. */
+  /** The record that the text is about. */
   subjectId: string;
   text: string;
 };
@@ -31,13 +32,14 @@ const setStatus = (
   status: typeof patientTexts.$inferSelect.status,
 ) =>
   runWork(services, async work => {
-    const changed = await work.db
+    const changed = await work.unscopedDb
       .update(patientTexts)
       .set({status})
-      .where(eq(patientTexts.id, id))
+      .where(and(eq(patientTexts.id, id), lockPatientOf(patientTexts)))
       .returning();
-    for (const {clinicId, patientId, subjectId} of changed) {
-      work.emit('followup.changed', subjectId, toTeam(clinicId));
+    for (const text of changed) {
+      const {clinicId, patientId} = text;
+      await textStatusChanged.run(work, text);
       if (status === 'failed') {
         work.notify(toTeam(clinicId), {
           kind: 'smsFailed',
@@ -53,7 +55,7 @@ export const sendPatientText: Job<{id: string; text: string}> = {
   name: 'sendPatientText',
   run: async (services, {id, text}, attempt) => {
     // Read on every try, so that a corrected phone or a "stop" applies to a text still waiting.
-    const [waiting] = await services.db
+    const [waiting] = await services.unscopedDb
       .select({
         status: patientTexts.status,
         phone: patients.phone,
@@ -79,28 +81,17 @@ export const sendPatientText: Job<{id: string; text: string}> = {
   },
 };
 
-const insertText = prepared(db =>
-  db.insert(patientTexts).values({
-    id: given('id'),
-    clinicId: given('clinicId'),
-    patientId: given('patientId'),
-    subjectId: given('subjectId'),
-    createdAt: given('at'),
-  }),
-);
-
 /** Queues an SMS if the patient has a phone and wants notices. It must hold no name or clinical detail. */
 export const textPatient = async (work: Work, {patient, subjectId, text}: NewText) => {
   if (!work.services.sms || !patient.phone || !patient.wantsNotices) {
     return;
   }
   const id = randomUUID();
-  await insertText(work.db, {
+  await clinicScope(work, patient.clinicId).insert(patientTexts, {
     id,
-    clinicId: patient.clinicId,
     patientId: patient.id,
     subjectId,
-    at: work.at,
+    createdAt: work.at,
   });
   work.enqueue(sendPatientText, {id, text: text.replace(/\s+/g, ' ')});
 };

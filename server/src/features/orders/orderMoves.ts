@@ -1,7 +1,7 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import {type Order, orderSchema, type OrderStatus} from '../../../../contract/schemas/orders';
-import {reach} from '../../shared/access/reach';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -12,11 +12,7 @@ import {orders} from './tables';
 
 /** Every change to an order or its reports starts here, so that a cancel and an upload take turns. */
 export const lockOrder = async (call: Call, id: string) => {
-  await call.db
-    .select({id: orders.id})
-    .from(orders)
-    .where(and(eq(orders.id, id), reach(call.actor, orders)))
-    .for('update');
+  await call.scope.lock(orders, eq(orders.id, id), {id: orders.id});
   return findOrder(call, id);
 };
 
@@ -31,14 +27,14 @@ export const itsCentre = (order: Order) => (order.isUnlinked ? [] : [toCentre(or
 
 export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'reopened') => {
   const {id, clinicId, patientId} = order;
-  work.audit({action: `order.${action}`, entityId: id, clinicId, patientId});
+  auditRecord(work, `order.${action}`, order);
   work.emit('order.changed', id, toTeam(clinicId), toPatient(patientId), ...itsCentre(order));
 };
 
 export const tellCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>
   notifyAbout(work, order, kind, [toCentre(order.centreId)]);
 
-export const moveOrder = async (work: Work, order: Order, status: OrderStatus) => {
-  await work.db.update(orders).set({status}).where(eq(orders.id, order.id));
-  announceOrder(work, order, order.status === 'resulted' ? 'reopened' : status);
+export const moveOrder = async (call: Call, order: Order, status: OrderStatus) => {
+  await call.scope.update(orders, eq(orders.id, order.id), {status});
+  announceOrder(call, order, order.status === 'resulted' ? 'reopened' : status);
 };

@@ -1,45 +1,29 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import type {PlaceOrdersInput} from '../../../../contract/schemas/orders';
-import {preparedInReach} from '../../shared/access/reach';
-import {given} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {selectLinkedCentres} from '../centres/listCentres';
-import {findPatient} from '../patients/findPatient';
 import {visits} from '../visits/tables';
 import {announceOrder, tellCentre} from './orderMoves';
 import {readOrders} from './readOrders';
 import {orders} from './tables';
 
-const selectVisit = preparedInReach((db, inReach) =>
-  db
-    .select({patientId: visits.patientId})
-    .from(visits)
-    .where(and(eq(visits.id, given('visitId')), inReach(visits))),
-);
-
 /** One order for each test, and one notice for them all. A test sent again under its ID is left as it is. */
 export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: PlaceOrdersInput) => {
-  const {db, actor, at} = call;
+  const {scope, actor, at} = call;
   const {visitId, centreId} = referral;
-  const visit = foundOrDenied(await selectVisit(call, {visitId}));
+  const {patientId} = foundOrDenied(
+    await scope.lock(visits, eq(visits.id, visitId), {patientId: visits.patientId}),
+  );
   if (foundOrDenied(await selectLinkedCentres(call, centreId)).type === 'pharmacy') {
     throw new Refusal(400, 'centre_takes_no_tests', {field: 'centreId'});
   }
-  const patient = await findPatient(call, visit.patientId);
-  const shared = {
-    ...referral,
-    clinicId: actor.clinicId,
-    patientId: patient.id,
-    doctorId: actor.memberId,
-    createdAt: at,
-  };
+  const shared = {...referral, patientId, doctorId: actor.memberId, createdAt: at};
   const rows = tests.map(({id = randomUUID(), testType}) => ({...shared, id, testType}));
-  const inserted = await db
-    .insert(orders)
-    .values(rows)
+  const inserted = await scope
+    .insert(orders, ...rows)
     .onConflictDoNothing()
     .returning({id: orders.id});
 

@@ -1,27 +1,33 @@
-import {and, desc, eq, getTableColumns, sql} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
 
 import {statedAge} from '../../../../contract/rules/patients/age';
 import {type Order, ORDER_STATUSES, type OrderQuery} from '../../../../contract/schemas/orders';
-import {preparedInReach} from '../../shared/access/reach';
-import type {Database} from '../../shared/database/connect';
-import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
-import {byShape, given, isOneOf, unseen} from '../../shared/database/prepared';
+import type {AccessScope} from '../../shared/access/accessScope';
+import {prepared} from '../../shared/access/prepared';
+import {isOneOf, opaque} from '../../shared/database/fragments';
+import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
+import {byShape, type Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {centreLinks, centres} from '../centres/tables';
 import {clinics} from '../clinics/tables';
-import {isNamed, planSearch, type SearchWay} from '../patients/namedPatients';
+import {
+  matchesSearch,
+  planSearch,
+  type SearchStrategy,
+  type SearchValues,
+} from '../patients/patientFilter';
+import {readPatientRows} from '../patients/readPatientRows';
 import {patients} from '../patients/tables';
-import {readPatientRows} from '../visits/readPatientRows';
 import {orders} from './tables';
 
 const {name, code, dob, dobIsEstimate, sex, phone} = patients;
 
-const withNames = (db: Database) =>
-  db
-    .select({
+const withNames = (scope: AccessScope, where?: SQL) =>
+  scope
+    .select(orders, where, {
       ...getTableColumns(orders),
       patient: {name, code, dob, dobIsEstimate, sex, phone},
       doctorName: members.displayName,
@@ -31,7 +37,7 @@ const withNames = (db: Database) =>
       centreType: centres.type,
       linkedAt: centreLinks.createdAt,
     })
-    .from(orders)
+
     .innerJoin(patients, eq(patients.id, orders.patientId))
     .innerJoin(members, eq(members.id, orders.doctorId))
     .innerJoin(clinics, eq(clinics.id, orders.clinicId))
@@ -52,36 +58,35 @@ const present = ({actor, now}: Call, rows: Awaited<ReturnType<typeof withNames>>
     },
   }));
 
-const selectSeveral = preparedInReach((db, inReach) =>
-  withNames(db).where(and(inReach(orders), sql`${orders.id} = any(${unseen('ids', 'uuid[]')})`)),
+const selectSeveral = prepared((scope, {ids}: Params<{ids: string[]}>) =>
+  withNames(scope, sql`${orders.id} = any(${opaque(ids, 'uuid[]')})`),
 );
 
 export const readOrders = async (call: Call, ids: string[]) =>
-  present(call, await selectSeveral(call, {ids}));
+  present(call, await selectSeveral(call.scope, {ids}));
 
-const selectOne = preparedInReach((db, inReach) =>
-  withNames(db).where(and(inReach(orders), eq(orders.id, given('id')))),
+const selectOne = prepared((scope, {id}: Params<{id: string}>) =>
+  withNames(scope, eq(orders.id, id)),
 );
 
 export const findOrder = async (call: Call, id: string) =>
-  foundOrDenied(present(call, await selectOne(call, {id})));
+  foundOrDenied(present(call, await selectOne(call.scope, {id})));
 
-type Shape = {statuses: string[]; isOfPatient: boolean; search: SearchWay};
+type Shape = {statuses: string[]; isOfPatient: boolean; search: SearchStrategy};
 
 const selectPage = byShape(({statuses, isOfPatient, search}: Shape) =>
-  preparedInReach((db, inReach) =>
-    withNames(db)
-      .where(
-        and(
-          inReach(orders),
-          statuses.length > 0 ? isOneOf(orders.status, statuses) : undefined,
-          isOfPatient ? eq(orders.patientId, given('patientId')) : undefined,
-          isNamed(orders.patientId, search),
-          isPastCursor(orders.createdAt, orders.id),
-        ),
-      )
+  prepared((scope, page: Params<PageValues & SearchValues & {patientId?: string}>) =>
+    withNames(
+      scope,
+      and(
+        statuses.length > 0 ? isOneOf(orders.status, statuses) : undefined,
+        isOfPatient ? eq(orders.patientId, page.patientId) : undefined,
+        matchesSearch(orders.patientId, search, page),
+        isPastCursor(orders.createdAt, orders.id, page),
+      ),
+    )
       .orderBy(desc(orders.createdAt), desc(orders.id))
-      .limit(sql.placeholder('fetchCount')),
+      .limit(page.fetchCount),
   ),
 );
 
@@ -90,9 +95,10 @@ export const listOrders = async (call: Call, {status, patientId, q, ...page}: Or
   const select = selectPage({
     statuses: ORDER_STATUSES.filter(each => status?.includes(each)),
     isOfPatient: Boolean(patientId),
-    search: search.way,
+    search: search.strategy,
   });
-  const selectOf = (id?: string) => select(call, {patientId: id, ...search, ...newestFirst(page)});
+  const selectOf = (id?: string) =>
+    select(call.scope, {patientId: id, ...search, ...newestFirst(page)});
   const rows = await (patientId ? readPatientRows(call, patientId, selectOf) : selectOf());
   return toPage(present(call, rows), page.limit, order => [order.createdAt, order.id]);
 };

@@ -1,9 +1,9 @@
 import {type Feature, route} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {changeOrder} from './changeOrder';
-import {countInbox} from './countInbox';
 import {placeOrders} from './placeOrders';
 import {findOrder, listOrders} from './readOrders';
+import {orderRecord} from './record';
 
 export const ordersFeature: Feature = {
   routes: [
@@ -17,6 +17,6 @@ export const ordersFeature: Feature = {
     route('GET /orders', (call, {query}) => listOrders(call, query)),
     route('GET /orders/:id', (call, {params}) => findOrder(call, params.id)),
     route('PATCH /orders/:id', (call, {params, body}) => changeOrder(call, params.id, body)),
-    route('GET /inbox', countInbox),
   ],
+  recordKinds: [orderRecord],
 };

@@ -3,8 +3,8 @@ import {type ChangeAllergiesInput, MAX_ALLERGIES} from '../../../../contract/sch
 import type {TeamRole} from '../../shared/access/actor';
 import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
-import {alertAboutAllergies} from '../prescriptions/alertAboutAllergies';
 import {findPatient} from './findPatient';
+import {allergiesAdded} from './hooks';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
@@ -13,7 +13,7 @@ export const changeAllergies = async (
   id: string,
   change: ChangeAllergiesInput,
 ) => {
-  await lockPatients(call.db, call.actor.clinicId);
+  await lockPatients(call.scope);
   const before = await findPatient(call, id);
   const record = applyAllergyChange(before, change);
   const added = allergiesNotIn(record.allergies, before.allergies);
@@ -27,6 +27,6 @@ export const changeAllergies = async (
   allergiesNotIn(before.allergies, record.allergies).forEach(detail =>
     call.audit({action: 'allergy.removed', ...about, detail}),
   );
-  await alertAboutAllergies(call, patient.id, added);
+  await allergiesAdded.run(call, {patientId: patient.id, allergies: added});
   return patient;
 };

@@ -5,8 +5,8 @@ import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
-import {announceEntriesOf} from '../queue/announce';
 import {findPatient} from './findPatient';
+import {patientEdited} from './hooks';
 import {storedBirth} from './patientDetails';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
@@ -26,8 +26,8 @@ export const editPatient = async (
     throw accessDenied();
   }
   const {dob, ageYears, phone, ...details} = input;
-  const {clinic, clinicId} = call.actor;
-  await lockPatients(call.db, clinicId);
+  const {clinic} = call.actor;
+  await lockPatients(call.scope);
   const before = await findPatient(call, id);
   const patient = await updatePatient(call, before, {
     ...details,
@@ -37,7 +37,7 @@ export const editPatient = async (
   if (patient.phone !== before.phone) {
     await revokePatientLinks(call, [patient.id]);
   }
-  await announceEntriesOf(call, patient.id);
+  await patientEdited.run(call, patient);
   call.audit({action: 'patient.edited', entityId: patient.id, patientId: patient.id});
   return patient;
 };

@@ -1,39 +1,27 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
-import {preparedInReach} from '../../shared/access/reach';
-import {given} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/call';
+import type {AccessScope} from '../../shared/access/accessScope';
+import {prepared} from '../../shared/access/prepared';
+import {byShape, type Params} from '../../shared/database/statements';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {patients} from './tables';
+import {patientRecord} from './record';
+import {type PatientRow, patients} from './tables';
 
-export type PatientRow = typeof patients.$inferSelect;
-
-const selectPatient = (isHeld: boolean) =>
-  preparedInReach((db, inReach) => {
-    const query = db
-      .select()
-      .from(patients)
-      .where(
-        and(
-          eq(patients.id, given('id')),
-          inReach({clinicId: patients.clinicId, patientId: patients.id}),
-        ),
-      );
-    return isHeld ? query.for('key share') : query;
-  });
-
-const readPatient = selectPatient(false);
-const holdPatient = selectPatient(true);
+const selectPatient = byShape((isLocked: boolean) =>
+  prepared((scope, {id}: Params<{id: string}>) => {
+    const query = scope.select(patientRecord, eq(patients.id, id));
+    return isLocked ? query.for('key share') : query;
+  }),
+);
 
 /**
- * The patient, or the record that they were merged into; 403 if out of reach. Inside a write it
- * also holds off a merge until the commit, so that nothing is left behind on the old record.
+ * The patient, or the record that they were merged into; 403 if out of scope. In a transaction it
+ * also makes a merge wait for the commit, so that nothing is left behind on the old record.
  */
 export const findPatient = async (
-  call: Pick<Call, 'db' | 'actor' | 'services'>,
+  {scope}: {scope: AccessScope},
   id: string,
 ): Promise<PatientRow> => {
-  const select = call.db === call.services.db ? readPatient : holdPatient;
-  const patient = foundOrDenied(await select(call, {id}));
-  return patient.mergedIntoId ? findPatient(call, patient.mergedIntoId) : patient;
+  const patient = foundOrDenied(await selectPatient(scope.isInTransaction)(scope, {id}));
+  return patient.mergedIntoId ? findPatient({scope}, patient.mergedIntoId) : patient;
 };

@@ -3,10 +3,10 @@ import {getTableColumns, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 
 import {searchKeysOf} from '../../../../contract/rules/patients/searchKeys';
-import {given, preparedSql} from '../../shared/database/prepared';
+import {clinicScope} from '../../shared/access/accessScope';
+import {type Params, preparedUnscoped, rawRows} from '../../shared/database/statements';
 import type {Work} from '../../shared/work/work';
-import type {PatientRow} from './findPatient';
-import {patients, patientSearchKeys} from './tables';
+import {type PatientRow, patients, patientSearchKeys} from './tables';
 import {takeNumbers} from './takeNumbers';
 
 export type NewPatient = Omit<
@@ -25,21 +25,26 @@ const jsonFields = sql.raw(
 );
 
 // One JSON value carries any number of rows, so one prepared statement serves the desk and an import.
-const insertRows = preparedSql(sql`
+const insertRows = preparedUnscoped((db, {rows}: Params<{rows: string}>) =>
+  rawRows(
+    db,
+    sql`
   with added as (
     insert into ${patients} (${columnNames})
-    select * from json_to_recordset(${given('rows')}) as patient(${jsonFields})
+    select * from json_to_recordset(${rows}) as patient(${jsonFields})
     returning id, clinic_id, search_keys)
   insert into ${patientSearchKeys} (clinic_id, key, all_keys, patient_id)
-  select clinic_id, unnest(string_to_array(ltrim(search_keys), ' ')), search_keys, id from added`);
+  select clinic_id, unnest(string_to_array(ltrim(search_keys), ' ')), search_keys, id from added`,
+  ),
+);
 
 /** Gives each patient the next code and makes them searchable, in two round trips however many. */
 export const insertPatients = async (
-  {db, at}: Pick<Work, 'db' | 'at'>,
+  work: Pick<Work, 'unscopedDb' | 'at'>,
   clinicId: string,
   newcomers: NewPatient[],
 ) => {
-  const first = await takeNumbers(db, clinicId, {
+  const first = await takeNumbers(clinicScope(work, clinicId), {
     codes: newcomers.filter(({code}) => !code).length,
     revisions: newcomers.length,
   });
@@ -61,10 +66,10 @@ export const insertPatients = async (
       lastVisitDate: newcomer.lastVisitDate ?? null,
       mergedIntoId: null,
       revision: first.revision + index,
-      createdAt: newcomer.createdAt ?? at,
+      createdAt: newcomer.createdAt ?? work.at,
     };
     return {...row, searchKeys: searchKeysOf(row)};
   });
-  await insertRows(db, {rows: JSON.stringify(rows)});
+  await insertRows(work.unscopedDb, {rows: JSON.stringify(rows)});
   return rows;
 };

@@ -4,6 +4,7 @@ import {editPatient} from './editPatient';
 import {findPatient} from './findPatient';
 import {listPatientChanges} from './listPatientChanges';
 import {listPatients} from './listPatients';
+import {patientRecord} from './record';
 import {registerPatient} from './registerPatient';
 
 export const patientsFeature: Feature = {
@@ -17,4 +18,5 @@ export const patientsFeature: Feature = {
       changeAllergies(call, params.id, body),
     ),
   ],
+  recordKinds: [patientRecord],
 };

@@ -82,3 +82,5 @@ export const patientSearchKeys = pgTable(
     }),
   ],
 );
+
+export type PatientRow = typeof patients.$inferSelect;

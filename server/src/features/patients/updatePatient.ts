@@ -2,39 +2,38 @@ import {and, eq, inArray, sql} from 'drizzle-orm';
 import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 
 import {searchKeysOf} from '../../../../contract/rules/patients/searchKeys';
+import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
 import {toPatient, toTeam} from '../../shared/events/audiences';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
-import type {PatientRow} from './findPatient';
-import {patients, patientSearchKeys} from './tables';
+import {type PatientRow, patients, patientSearchKeys} from './tables';
 import {takeNumbers} from './takeNumbers';
 
 type PatientKey = Pick<PatientRow, 'id' | 'clinicId'>;
 
 const eachKey = (keys: string) => keys.split(' ').slice(1);
 
-const refreshSearchKeys = async ({db}: Work, patient: PatientRow) => {
-  const {id: patientId, clinicId, searchKeys: oldKeys} = patient;
+const refreshSearchKeys = async (scope: AccessScope, patient: PatientRow) => {
+  const {id: patientId, searchKeys: oldKeys} = patient;
   const allKeys = patient.mergedIntoId ? '' : searchKeysOf(patient);
   if (allKeys === oldKeys) {
     return;
   }
-  await db
-    .delete(patientSearchKeys)
-    .where(
-      and(
-        eq(patientSearchKeys.clinicId, clinicId),
-        inArray(patientSearchKeys.key, eachKey(oldKeys)),
-        eq(patientSearchKeys.allKeys, oldKeys),
-        eq(patientSearchKeys.patientId, patientId),
-      ),
-    );
+  await scope.delete(
+    patientSearchKeys,
+    and(
+      inArray(patientSearchKeys.key, eachKey(oldKeys)),
+      eq(patientSearchKeys.allKeys, oldKeys),
+      eq(patientSearchKeys.patientId, patientId),
+    ),
+  );
   if (allKeys) {
-    await db
-      .insert(patientSearchKeys)
-      .values(eachKey(allKeys).map(key => ({clinicId, key, allKeys, patientId})));
+    await scope.insert(
+      patientSearchKeys,
+      ...eachKey(allKeys).map(key => ({key, allKeys, patientId})),
+    );
   }
-  await db.update(patients).set({searchKeys: allKeys}).where(eq(patients.id, patientId));
+  await scope.update(patients, eq(patients.id, patientId), {searchKeys: allKeys});
 };
 
 /** The one way to change a patient: it keeps the search and every device's list current. */
@@ -43,15 +42,12 @@ export const updatePatient = async (
   {id, clinicId}: PatientKey,
   changes: PgUpdateSetSource<typeof patients> = {},
 ) => {
-  const {revision} = await takeNumbers(work.db, clinicId, {revisions: 1});
+  const scope = clinicScope(work, clinicId);
+  const {revision} = await takeNumbers(scope, {revisions: 1});
   const patient = foundOrDenied(
-    await work.db
-      .update(patients)
-      .set({...changes, revision})
-      .where(and(eq(patients.id, id), eq(patients.clinicId, clinicId)))
-      .returning(),
+    await scope.update(patients, eq(patients.id, id), {...changes, revision}).returning(),
   );
-  await refreshSearchKeys(work, patient);
+  await refreshSearchKeys(scope, patient);
   work.emit('patient.changed', id, toTeam(clinicId), toPatient(id));
   return patient;
 };

@@ -9,7 +9,7 @@ import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
 import {byShape, given, isOneOf} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {isNamed, planSearch, type SearchWay} from '../patients/namedPatients';
-import {readPatientRows} from '../visits/readPatientRows';
+import {readPatientRows} from '../patients/readPatientRows';
 import {columnsFor, isFinalised, prescriptionOwners} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
 import {prescriptions} from './tables';

@@ -1,7 +1,9 @@
 import {and, eq} from 'drizzle-orm';
 
 import {toLobby, toTeam} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/call';
 import type {Work} from '../../shared/work/work';
+import type {PatientRow} from '../patients/tables';
 import {type EntryRow, IS_ACTIVE} from './entries';
 import {waitEntries} from './tables';
 
@@ -14,11 +16,11 @@ export const announce = (
   work.emit('waitlist.changed', doctorId, toLobby(clinicId));
 };
 
-/** Entries show the patient's name and age, so an edit or a merge changes them too. */
-export const announceEntriesOf = async (work: Work, patientId: string) => {
-  const entries = await work.db
-    .select()
-    .from(waitEntries)
-    .where(and(eq(waitEntries.patientId, patientId), IS_ACTIVE));
-  entries.forEach(entry => announce(work, entry));
+/** Entries show the patient's name and age, so an edit changes them too. */
+export const announceEntriesOf = async (call: Call, patient: PatientRow) => {
+  const entries = await call.scope.select(
+    waitEntries,
+    and(eq(waitEntries.patientId, patient.id), IS_ACTIVE),
+  );
+  entries.forEach(entry => announce(call, entry));
 };

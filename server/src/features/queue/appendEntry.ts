@@ -3,11 +3,13 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import {placeBehind} from '../../../../contract/rules/queue/places';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
-import {given, preparedSql} from '../../shared/database/prepared';
-import {members} from '../accounts/tables';
+import {clinicWide} from '../../shared/access/access';
+import {preparedSql} from '../../shared/access/prepared';
+import {patientRecord} from '../patients/record';
 import {patients} from '../patients/tables';
 import {announce} from './announce';
 import {IS_ACTIVE, type QueueCall, queueDates} from './entries';
+import {queueLocks} from './lockQueues';
 import {tokenCounters, waitEntries} from './tables';
 import {textTokenLink} from './textTokenLink';
 
@@ -17,53 +19,57 @@ type Outcome = Pick<WaitEntry, 'patient' | 'token' | 'peopleAhead' | 'calledAt'>
   orderKey: number | null;
 };
 
-// The order key counts days first, so those still waiting after midnight stay ahead. Tokens that
-// were taken while this statement waited its turn are not in its snapshot, but are ahead as well.
-const insertEntry = preparedSql<Outcome>(sql`
-  with patient as (
-    select name, code, dob, dob_is_estimate as "dobIsEstimate", sex from ${patients}
-    where id = ${given('patientId')} and clinic_id = ${given('clinicId')} and merged_into_id is null
-    for key share),
-  active as (
-    select patient_id, status, called_at, date from ${waitEntries}
-    where clinic_id = ${given('clinicId')} and doctor_id = ${given('doctorId')} and ${IS_ACTIVE}),
-  seen as (
-    select coalesce(max(token), 0) + 1 as next_token from ${waitEntries}
-    where doctor_id = ${given('doctorId')} and date = ${given('today')}),
-  counter as (
-    insert into ${tokenCounters} (doctor_id, date, last_token)
-    select id, ${given('today')}, next_token from ${members}, patient, seen
-    where id = ${given('doctorId')} and clinic_id = ${given('clinicId')} and role = 'doctor' and is_active
-    on conflict (doctor_id, date)
-      do update set last_token = greatest(${tokenCounters.lastToken} + 1, excluded.last_token)
-    returning doctor_id, date, last_token),
-  added as (
-    insert into ${waitEntries}
-      (id, clinic_id, doctor_id, patient_id, date, token, order_key, link_key, joined_at, arrived_at)
-    select ${given('id')}, ${given('clinicId')}, doctor_id, ${given('patientId')}, date, last_token,
-      (date - date '2000-01-01') * 1e6 + last_token, ${given('linkKey')}, ${given('joinedAt')}, ${given('arrivedAt')}
-    from counter
-    on conflict do nothing
-    returning order_key)
-  select to_json(patient) as patient, last_token as token, (select order_key from added) as "orderKey",
-    (select count(*)::int from active where status = 'waiting' and date >= ${given('openFrom')})
-      + last_token - next_token as "peopleAhead",
-    (select called_at from active where status = 'in_consultation' and date >= ${given('openFrom')}) as "calledAt"
-  from patient, counter, seen`);
+type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom', string>;
 
-/** Checks patient and doctor, takes a token, adds the entry and finds its place in one statement. */
+// The order key counts days first, so those still waiting after midnight stay ahead. Tokens that
+// were taken while this statement waited for its lock are not in its snapshot, but are ahead too.
+const insertEntry = preparedSql<Outcome, Values>(
+  (scope, {id, patientId, doctorId, linkKey, joinedAt, arrivedAt, today, openFrom}) => sql`
+    with doctor as materialized (${queueLocks(scope, sql`id = ${doctorId} and is_active`)}),
+    patient as (
+      select name, code, dob, dob_is_estimate as "dobIsEstimate", sex from ${patients}, doctor
+      where patients.id = ${patientId} and ${scope.covers(patientRecord)} and merged_into_id is null
+      for key share of patients),
+    active as (
+      select patient_id, status, called_at, date from ${waitEntries}
+      where ${scope.covers(clinicWide(waitEntries.clinicId))} and doctor_id = ${doctorId} and ${IS_ACTIVE}),
+    seen as (
+      select coalesce(max(token), 0) + 1 as next_token from ${waitEntries}
+      where doctor_id = (select id from doctor) and date = ${today}),
+    counter as (
+      insert into ${tokenCounters} (doctor_id, date, last_token)
+      select id, ${today}, next_token from doctor, patient, seen
+      on conflict (doctor_id, date)
+        do update set last_token = greatest(${tokenCounters.lastToken} + 1, excluded.last_token)
+      returning doctor_id, date, last_token),
+    added as (
+      insert into ${waitEntries}
+        (id, clinic_id, doctor_id, patient_id, date, token, order_key, link_key, joined_at, arrived_at)
+      select ${id}, ${scope.access.clinicId}, doctor_id, ${patientId}, date, last_token,
+        (date - date '2000-01-01') * 1e6 + last_token, ${linkKey}, ${joinedAt}, ${arrivedAt}
+      from counter
+      on conflict do nothing
+      returning order_key)
+    select to_json(patient) as patient, last_token as token, (select order_key from added) as "orderKey",
+      (select count(*)::int from active where status = 'waiting' and date >= ${openFrom})
+        + last_token - next_token as "peopleAhead",
+      (select called_at from active where status = 'in_consultation' and date >= ${openFrom}) as "calledAt"
+    from patient, counter, seen`,
+);
+
+/** Locks the queue, checks patient and doctor, takes a token and adds the entry, in one statement. */
 export const appendEntry = async (call: QueueCall, newEntry: NewEntry) => {
   const {clinicId, clinic} = call.actor;
   const {today, openFrom} = queueDates(clinic.timezone, call.now);
   const fields = {...newEntry, clinicId, linkKey: randomUUID()};
-  const [outcome] = await insertEntry(call.db, {...fields, today, openFrom});
+  const [outcome] = await insertEntry(call.scope, {...fields, today, openFrom});
   if (!outcome) {
     return null;
   }
   const {patient, token, orderKey, peopleAhead, calledAt} = outcome;
   if (orderKey === null) {
     // The counter is still locked, so the unused token can be put back.
-    await call.db
+    await call.unscopedDb
       .update(tokenCounters)
       .set({lastToken: token - 1})
       .where(and(eq(tokenCounters.doctorId, fields.doctorId), eq(tokenCounters.date, today)));

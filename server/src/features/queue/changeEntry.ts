@@ -1,12 +1,13 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import {maySetStatus, moveBetween} from '../../../../contract/rules/queue/moves';
 import type {ChangeEntryInput} from '../../../../contract/schemas/queue';
-import {preparedInReach} from '../../shared/access/reach';
-import {given} from '../../shared/database/prepared';
+import {prepared} from '../../shared/access/prepared';
+import type {Params} from '../../shared/database/statements';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
+import {readActiveEntries} from './activeEntries';
 import {type EntryRow, type QueueCall, queueDates} from './entries';
-import {lockQueue} from './lockQueue';
+import {lockQueues} from './lockQueues';
 import {conflictWith, presentEntry} from './presentEntry';
 import {reorderEntry} from './reorderEntry';
 import {saveEntry} from './saveEntry';
@@ -15,15 +16,12 @@ import {waitEntries} from './tables';
 import {transferEntry} from './transferEntry';
 import {tellThoseNearlyThere} from './turnNotices';
 
-const selectEntry = preparedInReach((db, inReach) =>
-  db
-    .select()
-    .from(waitEntries)
-    .where(and(eq(waitEntries.id, given('id')), inReach(waitEntries))),
+const selectEntry = prepared((scope, {id}: Params<{id: string}>) =>
+  scope.select(waitEntries, eq(waitEntries.id, id)),
 );
 
-const findEntry = async (call: QueueCall, id: string) =>
-  foundOrDenied(await selectEntry(call, {id}));
+const findEntry = async ({scope}: QueueCall, id: string) =>
+  foundOrDenied(await selectEntry(scope, {id}));
 
 const applyChange = async (
   call: QueueCall,
@@ -55,7 +53,8 @@ export const changeEntry = async (call: QueueCall, id: string, change: ChangeEnt
     throw accessDenied();
   }
   const {doctorId} = await findEntry(call, id);
-  const queue = await lockQueue(call, doctorId);
+  await lockQueues(call.scope, [doctorId, change.doctorId ?? doctorId]);
+  const queue = await readActiveEntries(call, doctorId);
   const entry = queue.find(other => other.id === id) ?? (await findEntry(call, id));
   const result = change.doctorId
     ? await transferEntry(call, entry, change.doctorId)

@@ -1,15 +1,15 @@
 import {and, eq} from 'drizzle-orm';
 
-import {reach} from '../../shared/access/reach';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {findPatient} from '../patients/findPatient';
+import {readActiveEntries} from './activeEntries';
 import {appendEntry, type NewEntry} from './appendEntry';
 import type {QueueCall} from './entries';
-import {lockQueue} from './lockQueue';
+import {lockQueues} from './lockQueues';
 import {presentEntry} from './presentEntry';
 import {waitEntries} from './tables';
 
-/** Gives the patient a place with this doctor, or the one that they already hold. */
+/** Adds the patient to this doctor's queue, or returns the entry that they already have there. */
 export const joinQueue = async (call: QueueCall, newEntry: NewEntry) => {
   const entry = await appendEntry(call, newEntry);
   if (entry) {
@@ -17,27 +17,25 @@ export const joinQueue = async (call: QueueCall, newEntry: NewEntry) => {
   }
 
   // The rare cases: already queued, a merged record, or last night's entry still in the way.
+  await lockQueues(call.scope, [newEntry.doctorId]);
   const {id: patientId} = await findPatient(call, newEntry.patientId);
-  const findHeld = async () =>
-    (await lockQueue(call, newEntry.doctorId)).find(other => other.patientId === patientId);
-  const retried = (await findHeld()) ? null : await appendEntry(call, {...newEntry, patientId});
+  const findExisting = async () =>
+    (await readActiveEntries(call, newEntry.doctorId)).find(other => other.patientId === patientId);
+  const retried = (await findExisting()) ? null : await appendEntry(call, {...newEntry, patientId});
   if (retried) {
     return {entry: retried, isNew: true};
   }
   const existing =
-    (await findHeld()) ??
+    (await findExisting()) ??
     foundOrDenied(
-      await call.db
-        .select()
-        .from(waitEntries)
-        .where(
-          and(
-            eq(waitEntries.id, newEntry.id),
-            eq(waitEntries.patientId, patientId),
-            eq(waitEntries.doctorId, newEntry.doctorId),
-            reach(call.actor, waitEntries),
-          ),
+      await call.scope.select(
+        waitEntries,
+        and(
+          eq(waitEntries.id, newEntry.id),
+          eq(waitEntries.patientId, patientId),
+          eq(waitEntries.doctorId, newEntry.doctorId),
         ),
+      ),
     );
   return {entry: await presentEntry(call, existing), isNew: false};
 };

@@ -1,11 +1,12 @@
-import {and, eq, getTableColumns, sql} from 'drizzle-orm';
+import {getTableColumns, sql} from 'drizzle-orm';
 
 import {type Place, withPlaces} from '../../../../contract/rules/queue/places';
 import type {QueueQuery, WaitEntry} from '../../../../contract/schemas/queue';
-import {ownedInClinic, preparedInReach} from '../../shared/access/reach';
-import {given, nested, rowsOf, selection, unseen} from '../../shared/database/prepared';
-import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {members} from '../accounts/tables';
+import {clinicWide} from '../../shared/access/access';
+import {clinicScope} from '../../shared/access/accessScope';
+import {preparedSql} from '../../shared/access/prepared';
+import {nested, opaque, selection} from '../../shared/database/fragments';
+import {requireDoctor} from '../accounts/members/requireDoctor';
 import {patients} from '../patients/tables';
 import {IS_ACTIVE, type QueueCall, queueDates} from './entries';
 import {waitEntries} from './tables';
@@ -16,47 +17,33 @@ const {name, code, dob, dobIsEstimate, sex} = patients;
 
 type Row = Omit<WaitEntry, keyof Place | 'patient'> & {patient: WaitEntry['patient'] | null};
 
-// A patient's place depends on everyone's entries, but only their own comes with a patient.
+type Values = {openFrom: string; doctorId: string | null; withClosed: boolean};
+
+// A patient's position depends on everyone's entries, but only their own comes with a patient.
 // PostgreSQL takes a range with two ends to be short, and so reads it from the index.
-const selectEntries = preparedInReach((db, inReach) => {
+const selectEntries = preparedSql<Row, Values>((scope, {openFrom, doctorId, withClosed}) => {
   const patient = sql`(
     select ${nested({name, code, dob, dobIsEstimate, sex})} from ${patients}
-    where ${patients.id} = ${waitEntries.patientId} and ${inReach(waitEntries)})`;
-  return rowsOf<Row>(
-    db,
-    sql`
-      select ${selection({...entryColumns, patient})} from ${waitEntries}
-      where ${inReach(ownedInClinic(waitEntries.clinicId))}
-        and date between ${unseen('openFrom', 'date')} and 'infinity'
-        and (doctor_id = ${unseen('doctorId', 'uuid')}) is not false
-        and (${IS_ACTIVE} or ${unseen('withClosed', 'boolean')})
-      order by doctor_id, status <> 'in_consultation', order_key`,
-  );
+    where ${patients.id} = ${waitEntries.patientId} and ${scope.covers(waitEntries)})`;
+  return sql`
+    select ${selection({...entryColumns, patient})} from ${waitEntries}
+    where ${scope.covers(clinicWide(waitEntries.clinicId))}
+      and date between ${opaque(openFrom, 'date')} and 'infinity'
+      and (doctor_id = ${opaque(doctorId, 'uuid')}) is not false
+      and (${IS_ACTIVE} or ${opaque(withClosed, 'boolean')})
+    order by doctor_id, status <> 'in_consultation', order_key`;
 });
-
-const selectDoctor = preparedInReach((db, inReach) =>
-  db
-    .select({id: members.id})
-    .from(members)
-    .where(
-      and(
-        eq(members.id, given('doctorId')),
-        eq(members.role, 'doctor'),
-        inReach(ownedInClinic(members.clinicId)),
-      ),
-    ),
-);
 
 /** Entries past their 04:00 close are left out, whether or not anything has closed them yet. */
 export const readQueue = async (call: QueueCall, {doctorId, include}: QueueQuery) => {
   const {timezone, avgConsultMin} = call.actor.clinic;
-  const rows = await selectEntries(call, {
+  const rows = await selectEntries(call.scope, {
     openFrom: queueDates(timezone, call.now).openFrom,
     doctorId: doctorId ?? null,
     withClosed: include === 'closed',
   });
   if (doctorId && rows.length === 0) {
-    foundOrDenied(await selectDoctor(call, {doctorId}));
+    await requireDoctor(clinicScope(call, call.actor.clinicId), doctorId);
   }
   return withPlaces(rows, {avgConsultMin, now: call.now}).filter(
     (entry): entry is WaitEntry => entry.patient !== null,

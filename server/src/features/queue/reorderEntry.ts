@@ -1,16 +1,10 @@
-import {sql} from 'drizzle-orm';
+import {inArray, sql} from 'drizzle-orm';
 
 import {moveBefore} from '../../../../contract/rules/queue/moves';
-import {given, preparedSql} from '../../shared/database/prepared';
 import {announce} from './announce';
 import type {EntryRow, QueueCall} from './entries';
 import {conflictWith} from './presentEntry';
 import {waitEntries} from './tables';
-
-const saveOrder = preparedSql(sql`
-  update ${waitEntries}
-  set order_key = (${given('keys')}::float8[])[array_position(${given('ids')}::uuid[], id)]
-  where id = any (${given('ids')}::uuid[])`);
 
 export const reorderEntry = async (
   call: QueueCall,
@@ -25,9 +19,9 @@ export const reorderEntry = async (
   if (!moved) {
     throw await conflictWith(call, 'entry_moved', entry);
   }
-  await saveOrder(call.db, {
-    ids: moved.map(({id}) => id),
-    keys: moved.map(({orderKey}) => orderKey),
+  const keys = Object.fromEntries(moved.map(({id, orderKey}) => [id, orderKey]));
+  await call.scope.update(waitEntries, inArray(waitEntries.id, Object.keys(keys)), {
+    orderKey: sql`(${JSON.stringify(keys)}::jsonb -> ${waitEntries.id}::text)::float8`,
   });
   announce(call, entry);
   return entry;

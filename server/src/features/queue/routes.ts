@@ -1,8 +1,13 @@
 import {type Feature, route} from '../../shared/http/route';
+import {patientEdited} from '../patients/hooks';
+import {visitFinishing} from '../visits/hooks';
+import {announceEntriesOf} from './announce';
 import {changeEntry} from './changeEntry';
 import {checkIn} from './checkIn';
+import {closeEntryOfVisit} from './closeEntryOfVisit';
 import {closeOvernight} from './closeOvernight';
 import {readQueue} from './readQueue';
+import {waitEntryRecord} from './record';
 
 export const queueFeature: Feature = {
   routes: [
@@ -14,4 +19,6 @@ export const queueFeature: Feature = {
     route('PATCH /waitlist/:id', (call, {params, body}) => changeEntry(call, params.id, body)),
   ],
   sweeps: [closeOvernight],
+  recordKinds: [waitEntryRecord],
+  listeners: [patientEdited.listen(announceEntriesOf), visitFinishing.listen(closeEntryOfVisit)],
 };

@@ -3,6 +3,7 @@ import {sql} from 'drizzle-orm';
 import type {StatusMove} from '../../../../contract/rules/queue/moves';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
+import {lockPatients} from '../patients/takeNumbers';
 import {finishVisit} from '../visits/finishVisit';
 import {startVisit} from '../visits/startVisit';
 import {visits} from '../visits/tables';
@@ -52,6 +53,7 @@ const open: Operation = async (call, entry, {queue, visitId}) => {
 const finish: Operation = async (call, entry) => {
   const doctorCall = asItsDoctor(call, entry);
   if (entry.visitId) {
+    await lockPatients(call.scope);
     await finishVisit(doctorCall, entry.visitId);
   }
   return closeEntry(call, entry, 'done');
@@ -66,7 +68,9 @@ const restore: Operation = async (call, entry, {queue}) => {
   if (newer) {
     throw await conflictWith(call, 'already_in_queue', newer);
   }
-  const visitId = sql`(select id from ${visits} where id = ${entry.visitId} and status = 'open')`;
+  const visitId = sql`(
+    select id from ${visits}
+    where id = ${entry.visitId} and ${call.scope.covers(visits)} and status = 'open')`;
   return saveEntry(call, entry, {status: 'waiting', closedAt: null, visitId});
 };
 

@@ -1,9 +1,10 @@
 import {eq} from 'drizzle-orm';
 
+import {clinicScope} from '../../shared/access/accessScope';
 import {toPatient} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';
+import {readActiveEntries} from './activeEntries';
 import type {EntryRow, QueueCall} from './entries';
-import {lockQueue} from './lockQueue';
 import {waitEntries} from './tables';
 
 const NEARLY_THERE_AHEAD = 2;
@@ -36,12 +37,11 @@ export const tellThoseNearlyThere = async (
   if (wereFurtherBack.length === 0) {
     return;
   }
-  for (const entry of nearlyThere(await lockQueue(call, doctorId))) {
+  for (const entry of nearlyThere(await readActiveEntries(call, doctorId))) {
     if (!entry.wasToldTwoAhead && wereFurtherBack.some(({id}) => id === entry.id)) {
-      await call.db
-        .update(waitEntries)
-        .set({wasToldTwoAhead: true})
-        .where(eq(waitEntries.id, entry.id));
+      await clinicScope(call, entry.clinicId).update(waitEntries, eq(waitEntries.id, entry.id), {
+        wasToldTwoAhead: true,
+      });
       tellPatient(call, 'twoAhead', entry);
     }
   }

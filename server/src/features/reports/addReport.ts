@@ -1,5 +1,6 @@
 import type {Order} from '../../../../contract/schemas/orders';
 import type {OutsideReportInput, ResultInput} from '../../../../contract/schemas/reports';
+import {clinicScope} from '../../shared/access/accessScope';
 import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
@@ -19,11 +20,10 @@ type NewReport = Omit<
 >;
 
 const insertReport = async (call: Call, fields: NewReport, {bytes, ...file}: AcceptedFile) => {
-  const stored = await storeFile(call.db, bytes);
+  const stored = await storeFile(call.unscopedDb, bytes);
   const row = foundOrDenied(
-    await call.db
-      .insert(reports)
-      .values({...fields, ...file, ...stored, resultedAt: call.at})
+    await clinicScope(call, fields.clinicId)
+      .insert(reports, {...fields, ...file, ...stored, resultedAt: call.at})
       .onConflictDoNothing()
       .returning(),
   );

@@ -1,11 +1,12 @@
 import {ReadableStream} from 'node:stream/web';
 import {eq} from 'drizzle-orm';
 
+import {clinicScope} from '../../shared/access/accessScope';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import {toTeam} from '../../shared/events/audiences';
 import {streamFile} from '../../shared/files/storedFiles';
 import type {Call} from '../../shared/http/call';
 import {runWork} from '../../shared/work/startWork';
-import {auditReport} from './presentReport';
 import {findReport} from './readReports';
 import {type ReportRow, reports} from './tables';
 
@@ -13,8 +14,10 @@ const markSeen = ({services, actor}: Call, report: ReportRow) =>
   runWork(
     services,
     async work => {
-      await work.db.update(reports).set({seenByDoctor: true}).where(eq(reports.id, report.id));
-      auditReport(work, 'seen', report);
+      await clinicScope(work, report.clinicId).update(reports, eq(reports.id, report.id), {
+        seenByDoctor: true,
+      });
+      auditRecord(work, 'report.seen', report);
       work.emit('order.changed', report.orderId ?? report.id, toTeam(report.clinicId));
     },
     actor,
@@ -22,7 +25,7 @@ const markSeen = ({services, actor}: Call, report: ReportRow) =>
 
 /** A report counts as seen once all of it has gone to a doctor, so a broken download leaves it new. */
 async function* deliver(call: Call, report: ReportRow) {
-  yield* streamFile(call.db, report);
+  yield* streamFile(call.unscopedDb, report);
   if (call.actor.role === 'doctor' && !report.seenByDoctor) {
     await markSeen(call, report);
   }
@@ -30,7 +33,7 @@ async function* deliver(call: Call, report: ReportRow) {
 
 export const openReportFile = async (call: Call, id: string) => {
   const report = await findReport(call, id);
-  auditReport(call, 'opened', report);
+  auditRecord(call, 'report.opened', report);
   return new Response(ReadableStream.from(deliver(call, report)), {
     headers: {
       'content-type': report.fileType,

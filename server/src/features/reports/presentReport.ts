@@ -1,12 +1,10 @@
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import type {Report} from '../../../../contract/schemas/reports';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import type {Work} from '../../shared/work/work';
 import type {ReportRow} from './tables';
 
 type Action = AuditVerbs['report'];
-
-export const auditReport = (work: Work, action: Action, {id, clinicId, patientId}: ReportRow) =>
-  work.audit({action: `report.${action}`, entityId: id, clinicId, patientId});
 
 /** The only way from a row to a reply, so that nothing is returned without its audit entry. */
 export const presentReport = (
@@ -14,6 +12,6 @@ export const presentReport = (
   row: ReportRow & Pick<Report, 'patientName' | 'centreName'>,
   action: Action = 'viewed',
 ): Report => {
-  auditReport(work, action, row);
+  auditRecord(work, `report.${action}`, row);
   return {...row, fileUrl: `/reports/${row.id}/file`};
 };

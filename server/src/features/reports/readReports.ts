@@ -1,7 +1,17 @@
-import {and, desc, eq, getTableColumns, isNull, not, or, type SQL, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNull,
+  not,
+  or,
+  type Placeholder,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import * as z from 'zod';
 
-import type {Role} from '../../../../contract/schemas/accounts';
 import {
   idInput,
   instantInput,
@@ -9,54 +19,61 @@ import {
   type PageQuery,
 } from '../../../../contract/schemas/common';
 import type {ReportQuery} from '../../../../contract/schemas/reports';
-import {preparedInReach, reach} from '../../shared/access/reach';
-import type {Database} from '../../shared/database/connect';
-import {isPastCursor, newestFirst, readCursor, toPage} from '../../shared/database/paging';
-import {byShape, given} from '../../shared/database/prepared';
+import type {AccessScope} from '../../shared/access/accessScope';
+import {prepared} from '../../shared/access/prepared';
+import {
+  isPastCursor,
+  newestFirst,
+  type PageValues,
+  readCursor,
+  toPage,
+} from '../../shared/database/paging';
+import {byShape, type Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';
 import {findOrder} from '../orders/readOrders';
+import {readPatientRows} from '../patients/readPatientRows';
 import {patients} from '../patients/tables';
-import {readPatientRows} from '../visits/readPatientRows';
 import {presentReport} from './presentReport';
 import {reports} from './tables';
 
 const NEWEST_FIRST = [desc(reports.resultedAt), desc(reports.id)];
 const urgentCursor = z.tuple([z.stringbool(), instantInput, idInput]);
 
-const visibleTo = (db: Database, role: Role, where: SQL | undefined) =>
-  db
-    .select({...getTableColumns(reports), patientName: patients.name, centreName: centres.name})
-    .from(reports)
-    .innerJoin(patients, eq(patients.id, reports.patientId))
-    .leftJoin(centres, eq(centres.id, reports.centreId))
-    .where(and(role === 'patient' ? isNull(reports.withdrawnAt) : undefined, where));
+const WITH_NAMES = {
+  ...getTableColumns(reports),
+  patientName: patients.name,
+  centreName: centres.name,
+};
 
-const selectReports = ({db, actor}: Call, where: SQL | undefined) =>
-  visibleTo(db, actor.role, and(reach(actor, reports), where));
+const selectReports = (scope: AccessScope, where: SQL | undefined) => {
+  const isVisible = scope.access.level === 'patient' ? isNull(reports.withdrawnAt) : undefined;
+  return scope
+    .select(reports, and(isVisible, where), WITH_NAMES)
+    .innerJoin(patients, eq(patients.id, reports.patientId))
+    .leftJoin(centres, eq(centres.id, reports.centreId));
+};
 
 const selectPage = byShape(({isOfPatient, isOfOrder}: {isOfPatient: boolean; isOfOrder: boolean}) =>
-  preparedInReach((db, inReach, role) =>
-    visibleTo(
-      db,
-      role,
+  prepared((scope, page: Params<PageValues & {patientId?: string; orderId?: string}>) =>
+    selectReports(
+      scope,
       and(
-        inReach(reports),
-        isOfPatient ? eq(reports.patientId, given('patientId')) : undefined,
-        isOfOrder ? eq(reports.orderId, given('orderId')) : undefined,
-        isPastCursor(reports.resultedAt, reports.id),
+        isOfPatient ? eq(reports.patientId, page.patientId) : undefined,
+        isOfOrder ? eq(reports.orderId, page.orderId) : undefined,
+        isPastCursor(reports.resultedAt, reports.id, page),
       ),
     )
       .orderBy(...NEWEST_FIRST)
-      .limit(sql.placeholder('fetchCount')),
+      .limit(page.fetchCount),
   ),
 );
 
 /** Does not audit: pass the row through `presentReport`. */
 export const findReport = async (call: Call, id: string) =>
-  foundOrDenied(await selectReports(call, eq(reports.id, id)));
+  foundOrDenied(await selectReports(call.scope, eq(reports.id, id)));
 
 const presentPage = (call: Call, page: Page<Awaited<ReturnType<typeof findReport>>>) => ({
   ...page,
@@ -65,7 +82,8 @@ const presentPage = (call: Call, page: Page<Awaited<ReturnType<typeof findReport
 
 export const listReports = async (call: Call, {patientId, orderId, ...page}: ReportQuery) => {
   const statement = selectPage({isOfPatient: Boolean(patientId), isOfOrder: Boolean(orderId)});
-  const select = (id?: string) => statement(call, {patientId: id, orderId, ...newestFirst(page)});
+  const select = (id?: string) =>
+    statement(call.scope, {patientId: id, orderId, ...newestFirst(page)});
   const rows = await (patientId ? readPatientRows(call, patientId, select) : select());
   if (orderId && rows.length === 0) {
     await findOrder(call, orderId);
@@ -77,7 +95,7 @@ export const listReports = async (call: Call, {patientId, orderId, ...page}: Rep
 };
 
 /** A doctor's own unseen results, and those that must not wait for one person: urgent, or nobody's. */
-export const awaitsDoctor = (doctorId: string | SQL) =>
+export const awaitsDoctor = (doctorId: string | Placeholder) =>
   and(
     not(reports.seenByDoctor),
     isNull(reports.withdrawnAt),
@@ -93,7 +111,7 @@ export const listUnseenReports = async (call: Call<'doctor'>, {cursor, limit}: P
   const isOnPage = after
     ? sql`(${reports.isUrgent}, ${reports.resultedAt}, ${reports.id}) < ${after}`
     : undefined;
-  const rows = await selectReports(call, and(awaitsDoctor(call.actor.memberId), isOnPage))
+  const rows = await selectReports(call.scope, and(awaitsDoctor(call.actor.memberId), isOnPage))
     .orderBy(desc(reports.isUrgent), ...NEWEST_FIRST)
     .limit(limit + 1);
   return presentPage(

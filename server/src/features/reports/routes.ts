@@ -3,9 +3,11 @@ import {findOrder} from '../orders/readOrders';
 import {findPatient} from '../patients/findPatient';
 import {acceptFile} from './acceptFile';
 import {addResult, attachOutsideReport, requireFitForResult} from './addReport';
+import {countInbox} from './countInbox';
 import {openReportFile} from './openReportFile';
 import {presentReport} from './presentReport';
 import {findReport, listReports, listUnseenReports} from './readReports';
+import {reportRecord} from './record';
 import {reports} from './tables';
 import {withdrawReport} from './withdrawReport';
 
@@ -31,6 +33,7 @@ export const reportsFeature: Feature = {
       auditRefusals,
       handle: (call, {query}) => listReports(call, query),
     }),
+    route('GET /inbox', countInbox),
     route('GET /inbox/reports', (call, {query}) => listUnseenReports(call, query)),
     route('GET /reports/:id', {
       auditRefusals,
@@ -45,4 +48,5 @@ export const reportsFeature: Feature = {
       handle: (call, {params, body}) => withdrawReport(call, params.id, body.reason),
     }),
   ],
+  recordKinds: [reportRecord],
 };

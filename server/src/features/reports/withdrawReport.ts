@@ -1,5 +1,6 @@
 import {and, eq, isNull} from 'drizzle-orm';
 
+import {lockPatientOf} from '../../shared/access/accessScope';
 import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
@@ -19,23 +20,24 @@ export const withdrawReport = async (
   id: string,
   reason: string,
 ) => {
-  const {db, actor, at} = call;
+  const {scope, actor, at} = call;
   const report = await findReport(call, id);
   if (actor.role === 'staff' && report.orderId) {
     throw accessDenied();
   }
   const order = report.orderId ? await lockOrder(call, report.orderId) : undefined;
-  const [row] = await db
-    .update(reports)
-    .set({withdrawnAt: at, withdrawalReason: reason})
-    .where(and(eq(reports.id, id), isStanding))
+  const [row] = await scope
+    .update(reports, and(eq(reports.id, id), isStanding, lockPatientOf(reports)), {
+      withdrawnAt: at,
+      withdrawalReason: reason,
+    })
     .returning();
   if (!row) {
     return presentReport(call, await findReport(call, id));
   }
 
   const centre = order ? itsCentre(order) : [];
-  if (order && (await db.$count(reports, and(eq(reports.orderId, order.id), isStanding))) === 0) {
+  if (order && (await scope.count(reports, and(eq(reports.orderId, order.id), isStanding))) === 0) {
     await moveOrder(call, order, 'received');
   } else {
     call.emit(

@@ -28,7 +28,7 @@ const spanning = (numbers: number[]) => {
 };
 
 export const readSummary = async (
-  {db, actor, now}: Call<TeamRole>,
+  {scope, actor, now}: Call<TeamRole>,
   {period, date}: SummaryQuery,
 ): Promise<Summary> => {
   const {timezone} = actor.clinic;
@@ -36,8 +36,7 @@ export const readSummary = async (
 
   const measure = async (day: string) => {
     const {from, to} = periodOf(period, day);
-    const rows = await selectFigures(db, {
-      clinicId: actor.clinicId,
+    const rows = await selectFigures(scope, {
       timezone,
       today,
       period,

@@ -1,7 +1,8 @@
-import {type SQL, sql} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 
 import type {Figures} from '../../../../contract/schemas/summary';
-import {given, preparedSql} from '../../shared/database/prepared';
+import {preparedSql} from '../../shared/access/prepared';
+import type {Params} from '../../shared/database/statements';
 import {members} from '../accounts/tables';
 import {followUps} from '../followUps/tables';
 import {orders} from '../orders/tables';
@@ -17,11 +18,15 @@ type Row = Figures & {
   displayName: string | null;
 };
 
-const isInClinic = (clinicId = sql`clinic_id`) => sql`${clinicId} = ${given('clinicId')}`;
-const isInPeriod = (date: SQL) => sql`${date} between ${given('from')} and ${given('to')}`;
-const onClinicClock = (instant: SQL) => sql`(${instant} at time zone ${given('timezone')})`;
-const slotOf = (date: SQL, instant: SQL) => sql`
-  case when ${given('period')} = 'day' then date_part('hour', ${onClinicClock(instant)})
+type Values = Record<'period' | 'timezone' | 'today' | 'from' | 'to', string> &
+  Record<'startsAt' | 'endsAt', Date>;
+type Range = Params<Values>;
+
+const isInPeriod = (range: Range, date: SQL) => sql`${date} between ${range.from} and ${range.to}`;
+const onClinicClock = (range: Range, instant: SQL) =>
+  sql`(${instant} at time zone ${range.timezone})`;
+const slotOf = (range: Range, date: SQL, instant: SQL) => sql`
+  case when ${range.period} = 'day' then date_part('hour', ${onClinicClock(range, instant)})
     else date_part('day', ${date}) end::int`;
 
 const count = (...kinds: string[]) =>
@@ -32,32 +37,33 @@ const median = (column: SQL) => sql`percentile_cont(0.5) within group (order by 
  * One row for the period, one for each slot and one for each doctor. Every table is read through
  * an index on clinic and date, so earlier years cost nothing.
  */
-export const selectFigures = preparedSql<Row>(sql`
+export const selectFigures = preparedSql<Row, Values>(
+  (scope, range) => sql`
   with facts (kind, doctor_id, slot, amount, wait, consultation, turnaround) as (
-    select status, doctor_id, ${slotOf(sql`date`, sql`coalesce(called_at, closed_at, joined_at)`)}, 1,
+    select status, doctor_id, ${slotOf(range, sql`date`, sql`coalesce(called_at, closed_at, joined_at)`)}, 1,
       case when status <> 'no_show' and called_at is not null
         then greatest(${minutes(sql`called_at - arrived_at`)}, 0) end,
       case when ${isTimedConsultation} then ${consultationMinutes} end,
       null::float8
-    from ${waitEntries} where ${isInClinic()} and ${isInPeriod(sql`date`)}
+    from ${waitEntries} where ${scope.covers(waitEntries)} and ${isInPeriod(range, sql`date`)}
       and (status in ('done', 'no_show') or status = 'in_consultation' and called_at is not null)
     union all
-    select 'seen', doctor_id, ${slotOf(sql`date`, sql`created_at`)} as slot, count(*)::int,
+    select 'seen', doctor_id, ${slotOf(range, sql`date`, sql`created_at`)} as slot, count(*)::int,
       null, null, null
-    from ${visits} where ${isInClinic()} and ${isInPeriod(sql`date`)} and status = 'done'
+    from ${visits} where ${scope.covers(visits)} and ${isInPeriod(range, sql`date`)} and status = 'done'
     group by doctor_id, slot
     union all
     select case when status = 'completed' then 'kept' else 'missed' end, doctor_id,
-      ${slotOf(sql`due_date`, sql`null::timestamptz`)}, 1, null, null, null
-    from ${followUps} where ${isInClinic()} and ${isInPeriod(sql`due_date`)}
-      and status <> 'cancelled' and (status = 'completed' or due_date < ${given('today')})
+      ${slotOf(range, sql`due_date`, sql`null::timestamptz`)}, 1, null, null, null
+    from ${followUps} where ${scope.covers(followUps)} and ${isInPeriod(range, sql`due_date`)}
+      and status <> 'cancelled' and (status = 'completed' or due_date < ${range.today})
     union all
     select 'result', test.doctor_id,
-      ${slotOf(onClinicClock(sql`report.resulted_at`), sql`report.resulted_at`)}, 1,
+      ${slotOf(range, onClinicClock(range, sql`report.resulted_at`), sql`report.resulted_at`)}, 1,
       null, null, ${minutes(sql`report.resulted_at - test.created_at`)}
     from ${reports} report join ${orders} test on test.id = report.order_id
-    where ${isInClinic(sql`report.clinic_id`)}
-      and report.resulted_at >= ${given('startsAt')} and report.resulted_at < ${given('endsAt')}
+    where ${scope.covers({clinicId: sql`report.clinic_id`})}
+      and report.resulted_at >= ${range.startsAt} and report.resulted_at < ${range.endsAt}
       and report.id = (
         select id from ${reports} where order_id = report.order_id and withdrawn_at is null
         order by resulted_at, id limit 1)
@@ -78,4 +84,5 @@ export const selectFigures = preparedSql<Row>(sql`
   group by grouping sets ((), slot, doctor_id)
   -- A follow-up has no hour.
   having slot is not null or grouping(slot) = 1
-  order by seen desc, "displayName"`);
+  order by seen desc, "displayName"`,
+);

@@ -5,19 +5,20 @@ import type {ChangeVisitInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {closeEntryOfVisit} from '../queue/closeEntryOfVisit';
+import {lockPatients} from '../patients/takeNumbers';
 import {finishVisit} from './finishVisit';
+import {visitFinishing} from './hooks';
 import {visits} from './tables';
 
 /** Notes are taken after Finish too, since another device may have been offline. */
 export const changeVisit = async (call: Call<'doctor'>, id: string, input: ChangeVisitInput) => {
-  const {db, actor} = call;
-  // The queue is locked before the visit, as in every queue move. A refusal below undoes this.
+  const {scope, actor} = call;
   if (input.status === 'done') {
-    await closeEntryOfVisit(call, id);
+    await visitFinishing.run(call, {visitId: id});
+    await lockPatients(scope);
   }
   const isOwn = and(eq(visits.id, id), eq(visits.doctorId, actor.memberId));
-  const visit = foundOrDenied(await db.select().from(visits).where(isOwn).for('no key update'));
+  const visit = foundOrDenied(await scope.lock(visits, isOwn));
 
   const {diagnosis = visit.diagnosis} = input;
   const notes =
@@ -25,7 +26,7 @@ export const changeVisit = async (call: Call<'doctor'>, id: string, input: Chang
       ? visit.notes
       : mergeNotes(visit.notes, input.notes, input.notesBefore);
   if (notes !== visit.notes || diagnosis !== visit.diagnosis) {
-    await db.update(visits).set({notes, diagnosis}).where(isOwn);
+    await scope.update(visits, isOwn, {notes, diagnosis});
     call.emit('visit.changed', id, toTeam(actor.clinicId));
   }
   if (input.status !== 'done') {

@@ -1,19 +1,17 @@
 import {and, eq} from 'drizzle-orm';
 
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {recordLastVisit} from '../patients/updatePatient';
 import {visits} from './tables';
 
-/** Marks a visit done, if it is not already. Its wait entry is the queue's to close. */
+/** Marks an open visit done. Call `lockPatients` first, since this changes the patient too. */
 export const finishVisit = async (call: Call<TeamRole>, id: string) => {
-  const {db, actor, at} = call;
-  const [finished] = await db
-    .update(visits)
-    .set({status: 'done', finishedAt: at})
-    .where(and(eq(visits.id, id), eq(visits.status, 'open'), reach(actor, visits)))
+  const {scope, actor, at} = call;
+  const isOpen = and(eq(visits.id, id), eq(visits.status, 'open'));
+  const [finished] = await scope
+    .update(visits, isOpen, {status: 'done', finishedAt: at})
     .returning();
   if (finished) {
     await recordLastVisit(call, {id: finished.patientId, clinicId: actor.clinicId}, finished.date);

@@ -1,51 +1,48 @@
-import {and, desc, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, type Placeholder, sql, type SQL} from 'drizzle-orm';
 
 import type {VisitQuery} from '../../../../contract/schemas/visits';
 import type {TeamRole} from '../../shared/access/actor';
-import {preparedInReach} from '../../shared/access/reach';
-import type {Database} from '../../shared/database/connect';
-import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
-import {given} from '../../shared/database/prepared';
+import {prepared} from '../../shared/access/prepared';
+import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
+import type {Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
+import {readPatientRows} from '../patients/readPatientRows';
 import {patients} from '../patients/tables';
-import {readPatientRows} from './readPatientRows';
 import {visits} from './tables';
 
-const withNames = (db: Database) =>
-  db
-    .select({
-      ...getTableColumns(visits),
-      doctorName: sql<string>`(select display_name from ${members} where id = visits.doctor_id)`,
-      patientName: sql<string>`(select name from ${patients} where id = visits.patient_id)`,
-    })
-    .from(visits);
+const WITH_NAMES = {
+  ...getTableColumns(visits),
+  doctorName: sql<string>`(select display_name from ${members} where id = visits.doctor_id)`,
+  patientName: sql<string>`(select name from ${patients} where id = visits.patient_id)`,
+};
 
-const pageWhere = (condition: SQL) =>
-  preparedInReach((db, inReach) =>
-    withNames(db)
-      .where(and(condition, inReach(visits), isPastCursor(visits.createdAt, visits.id)))
+const preparePage = (isListed: (id: Placeholder) => SQL) =>
+  prepared((scope, page: Params<PageValues & {id: string}>) =>
+    scope
+      .select(
+        visits,
+        and(isListed(page.id), isPastCursor(visits.createdAt, visits.id, page)),
+        WITH_NAMES,
+      )
       .orderBy(desc(visits.createdAt), desc(visits.id))
-      .limit(sql.placeholder('fetchCount')),
+      .limit(page.fetchCount),
   );
 
-const selectOfPatient = pageWhere(eq(visits.patientId, given('patientId')));
-const selectOpen = pageWhere(
-  sql`${visits.doctorId} = ${given('doctorId')} and ${visits.status} = 'open'`,
-);
-const selectOne = preparedInReach((db, inReach) =>
-  withNames(db).where(and(eq(visits.id, given('id')), inReach(visits))),
+const selectOfPatient = preparePage(id => eq(visits.patientId, id));
+const selectOpenOfDoctor = preparePage(
+  id => sql`${visits.doctorId} = ${id} and ${visits.status} = 'open'`,
 );
 
 export const listVisits = async (call: Call<TeamRole>, {patientId, ...page}: VisitQuery) => {
   const rows = patientId
     ? await readPatientRows(call, patientId, id =>
-        selectOfPatient(call, {patientId: id, ...newestFirst(page)}),
+        selectOfPatient(call.scope, {id, ...newestFirst(page)}),
       )
-    : await selectOpen(call, {doctorId: call.actor.memberId, ...newestFirst(page)});
+    : await selectOpenOfDoctor(call.scope, {id: call.actor.memberId, ...newestFirst(page)});
   return toPage(rows, page.limit, row => [row.createdAt, row.id]);
 };
 
-export const readVisit = async (call: Call<TeamRole>, id: string) =>
-  foundOrDenied(await selectOne(call, {id}));
+export const readVisit = async ({scope}: Call<TeamRole>, id: string) =>
+  foundOrDenied(await scope.select(visits, eq(visits.id, id), WITH_NAMES));

@@ -1,14 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {
-  date,
-  doublePrecision,
-  index,
-  pgTable,
-  smallint,
-  text,
-  unique,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import {date, index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
 
 import {VISIT_STATUSES} from '../../../../contract/schemas/visits';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
@@ -38,28 +29,5 @@ export const visits = pgTable(
       .where(sql`status = 'open'`),
     withinClinic('visits_patient', [table.clinicId, table.patientId], patients),
     withinClinic('visits_doctor', [table.clinicId, table.doctorId], members),
-  ],
-);
-
-/** A reading belongs to the patient, since the desk takes it before any visit has begun. */
-export const vitals = pgTable(
-  'vitals',
-  {
-    id: primaryId(),
-    clinicId: uuid().notNull(),
-    patientId: uuid().notNull(),
-    date: date().notNull(),
-    takenAt: instant().notNull(),
-    weightKg: doublePrecision(),
-    heightCm: doublePrecision(),
-    systolic: smallint(),
-    diastolic: smallint(),
-    pulse: smallint(),
-    temperature: doublePrecision(),
-    spo2: smallint('spo2'),
-  },
-  table => [
-    index('vitals_by_patient').on(table.patientId, table.takenAt),
-    withinClinic('vitals_patient', [table.clinicId, table.patientId], patients),
   ],
 );

@@ -5,8 +5,8 @@ import {idempotencyKeys} from '../../shared/idempotency/tables';
 
 export const writesFeature: Feature = {
   routes: [
-    route('GET /writes/:key', async ({db, actor}, {params}) => {
-      const count = await db.$count(
+    route('GET /writes/:key', async ({unscopedDb, actor}, {params}) => {
+      const count = await unscopedDb.$count(
         idempotencyKeys,
         and(eq(idempotencyKeys.memberId, actor.memberId), eq(idempotencyKeys.key, params.key)),
       );

@@ -1,10 +1,11 @@
 import DataLoader from 'dataloader';
-import {and, eq, getTableColumns, gt, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, gt, type Placeholder, sql} from 'drizzle-orm';
 
 import {members} from '../../features/accounts/tables';
 import {clinics} from '../../features/clinics/tables';
 import type {Database} from '../database/connect';
-import {given, nested, prepared, preparedSql, selection, unseen} from '../database/prepared';
+import {nested, opaque, selection} from '../database/fragments';
+import {type Params, preparedUnscoped, rawRows} from '../database/statements';
 import {Refusal} from '../refusals/Refusal';
 import type {Caller} from './actor';
 import {digest} from './secrets';
@@ -12,7 +13,8 @@ import {sessions} from './tables';
 
 const {id, createdAt, ...clinicColumns} = getTableColumns(clinics);
 
-const isLive = and(gt(sessions.expiresAt, given('now')), sql`${members.isActive} is not false`);
+const isLive = (now: string | Placeholder) =>
+  and(gt(sessions.expiresAt, now), sql`${members.isActive} is not false`);
 
 const CALLER = selection({
   sessionId: sessions.id,
@@ -34,18 +36,17 @@ const CALLER = selection({
 });
 
 // The limit keeps this a look-up for each token, never a join over every session.
-const selectCallers = preparedSql<Caller & {place: number}>(sql`
-  select caller.*, place::int - 1 as place
-  from unnest(${unseen('tokenHashes', 'text[]')}) with ordinality as asked(token_hash, place), lateral (
-    select ${CALLER} from ${sessions} left join ${members} on ${eq(members.id, sessions.memberId)}
-    where ${sessions.tokenHash} = asked.token_hash and ${isLive} limit 1) caller`);
-
-const selectLive = prepared(db =>
-  db
-    .select({id: sessions.id})
-    .from(sessions)
-    .leftJoin(members, eq(members.id, sessions.memberId))
-    .where(and(sql`${sessions.id} = any(${given('ids')})`, isLive)),
+const selectCallers = preparedUnscoped(
+  (db, {tokenHashes, now}: Params<{tokenHashes: readonly string[]; now: string}>) =>
+    rawRows<Caller & {index: number}>(
+      db,
+      sql`
+        select caller.*, number::int - 1 as index
+        from unnest(${opaque(tokenHashes, 'text[]')}) with ordinality as asked(token_hash, number), lateral (
+          select ${CALLER} from ${sessions} left join ${members} on ${eq(members.id, sessions.memberId)}
+          where ${sessions.tokenHash} = asked.token_hash and ${isLive(now)}
+          limit 1) caller`,
+    ),
 );
 
 /**
@@ -55,8 +56,8 @@ const selectLive = prepared(db =>
 export const createAuthenticate = (db: Database, clock: () => Date) => {
   const findCallers = async (tokenHashes: readonly string[]) => {
     const found = await selectCallers(db, {tokenHashes, now: clock().toISOString()});
-    const byPlace = new Map<number, Caller>(found.map(caller => [caller.place, caller]));
-    return tokenHashes.map((_hash, place) => byPlace.get(place));
+    const byIndex = new Map<number, Caller>(found.map(caller => [caller.index, caller]));
+    return tokenHashes.map((_hash, index) => byIndex.get(index));
   };
   const callers = new DataLoader(findCallers, {cache: false, batchScheduleFn: setImmediate});
 
@@ -70,5 +71,11 @@ export const createAuthenticate = (db: Database, clock: () => Date) => {
   };
 };
 
-export const findLiveSessionIds = async (db: Database, now: Date, ids: string[]) =>
-  new Set((await selectLive(db, {ids, now})).map(session => session.id));
+export const findLiveSessionIds = async (db: Database, now: Date, ids: string[]) => {
+  const live = await db
+    .select({id: sessions.id})
+    .from(sessions)
+    .leftJoin(members, eq(members.id, sessions.memberId))
+    .where(and(sql`${sessions.id} = any(${sql.param(ids)})`, isLive(now.toISOString())));
+  return new Set(live.map(session => session.id));
+};

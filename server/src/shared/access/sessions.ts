@@ -18,13 +18,13 @@ type NewSession = Pick<typeof sessions.$inferInsert, 'userId' | 'provedBy' | 'de
 };
 
 export const openSession = async (
-  {db, now}: Pick<Work, 'db' | 'now'>,
+  {unscopedDb, now}: Pick<Work, 'unscopedDb' | 'now'>,
   {member, ...session}: NewSession,
 ) => {
   const token = newSecret();
   const timesOut = timesOutWhenIdle(member?.role);
   const endsAt = later(now, timesOut ? CLINICAL_SESSION_MS : PATIENT_SESSION_MS);
-  await db.insert(sessions).values({
+  await unscopedDb.insert(sessions).values({
     ...session,
     memberId: member?.id,
     tokenHash: digest(token),
@@ -37,7 +37,7 @@ export const openSession = async (
 
 /** Ends the matching sessions, and closes their event streams on every server. */
 export const endSessions = async (work: Work, where: SQL) => {
-  const ended = await work.db.delete(sessions).where(where).returning({id: sessions.id});
+  const ended = await work.unscopedDb.delete(sessions).where(where).returning({id: sessions.id});
   ended.forEach(({id}) => work.closeStreams(toSession(id)));
   return ended;
 };

@@ -8,27 +8,29 @@ import type {Route} from '../http/route';
 import type {Services} from '../services';
 import {saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';
+import {auditRecord} from './auditRecord';
 
-const askedFor = idInput.or(z.undefined()).catch(undefined);
+const optionalId = idInput.or(z.undefined()).catch(undefined);
 
 /** Logged in the record's own clinic, whose admin is the one who needs to know. */
 export const auditRefusal = async (
   services: Services,
-  {subject, table}: NonNullable<Route['auditRefusals']>,
+  kind: NonNullable<Route['auditRefusals']>,
   caller: Caller,
   http: Http,
 ) => {
-  const entityId = askedFor.parse(http.req.param('id') ?? http.req.query('patientId'));
-  if (!entityId) {
+  const {unscopedDb} = services;
+  const id = optionalId.parse(http.req.param('id') ?? http.req.query('patientId'));
+  if (!id) {
     return;
   }
-  const [record] = await services.db
-    .select({clinicId: table.clinicId, patientId: table.patientId})
-    .from(table)
-    .where(eq(table.id, entityId));
+  const [record] = await unscopedDb
+    .select({id: kind.table.id, clinicId: kind.table.clinicId, patientId: kind.table.patientId})
+    .from(kind.table)
+    .where(eq(kind.table.id, id));
   if (record || caller.clinicId) {
-    const {work, effects} = startWork(services, services.db, caller);
-    work.audit({action: `${subject}.refused`, entityId, ...record});
-    await saveEffects(services.db, effects);
+    const {work, effects} = startWork(services, unscopedDb, caller);
+    auditRecord(work, `${kind.subject}.refused`, record ?? {id});
+    await saveEffects(unscopedDb, effects);
   }
 };

@@ -30,7 +30,7 @@ export const createPool = (config: pg.PoolConfig) =>
     .on('connect', client => client.on('error', ignore));
 
 /** The statements that `send` starts go out in one packet, and so cost one round trip. */
-const together = <Result>({connection: {stream}}: pg.PoolClient, send: () => Result) => {
+const pipelined = <Result>({connection: {stream}}: pg.PoolClient, send: () => Result) => {
   stream.cork();
   try {
     return send();
@@ -39,15 +39,24 @@ const together = <Result>({connection: {stream}}: pg.PoolClient, send: () => Res
   }
 };
 
-/** Statements that travel with a transaction's BEGIN and COMMIT. */
-type Riders<First, Result> = {
-  /** Must only read, since it is sent before BEGIN is known to have worked. */
+// Read by the trigger that writes history.
+const SET_AUTHOR = {
+  name: 'turnwell_author',
+  text: "select set_config('turnwell.member_id', $1, true), set_config('turnwell.at', $2, true)",
+};
+
+type TransactionOptions<First, Result> = {
+  /** Who history names for the transaction's changes. None for the server's own work. */
+  memberId?: string | null;
+  /** Read-only, and every read sees the database as it was at the start. */
+  isSnapshot?: boolean;
+  /** Pipelined with BEGIN. It must only read, since BEGIN may yet fail. */
   readFirst?: (db: Database) => Promise<First>;
-  /** If it fails, PostgreSQL turns the COMMIT behind it into a rollback. */
+  /** Pipelined with COMMIT, which becomes a rollback if this fails. */
   lastStatement?: (result: Result) => pg.QueryConfig | undefined;
 };
 
-export const connect = (databaseUrl: string, poolSize: number) => {
+export const connect = (databaseUrl: string, poolSize: number, clock = () => new Date()) => {
   const pool = createPool({connectionString: databaseUrl, max: poolSize, types, pipeline: true});
 
   // Drizzle ties a prepared statement to one instance, so each connection keeps its own for life.
@@ -55,18 +64,20 @@ export const connect = (databaseUrl: string, poolSize: number) => {
 
   const inTransaction = async <Result, First = undefined>(
     run: (db: Database, first?: First) => Promise<Result>,
-    {readFirst, lastStatement}: Riders<First, Result> = {},
+    {memberId, isSnapshot, readFirst, lastStatement}: TransactionOptions<First, Result> = {},
   ) => {
     const client = await pool.connect();
     const db = instances.get(client) ?? wrap(client);
     instances.set(client, db);
     try {
-      const [, first] = await together(client, () =>
-        Promise.all([client.query('begin'), readFirst?.(db)]),
+      const begin = isSnapshot ? 'begin isolation level repeatable read, read only' : 'begin';
+      const author = {...SET_AUTHOR, values: [memberId ?? '', clock().toISOString()]};
+      const [, , first] = await pipelined(client, () =>
+        Promise.all([client.query(begin), client.query(author), readFirst?.(db)]),
       );
       const result = await run(db, first);
       const last = lastStatement?.(result);
-      const [, {command}] = await together(client, () =>
+      const [, {command}] = await pipelined(client, () =>
         Promise.all([last && client.query(last), client.query('commit')]),
       );
       if (command !== 'COMMIT') {

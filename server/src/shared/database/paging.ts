@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import {idInput, instantInput, type Page} from '../../../../contract/schemas/common';
 import {Refusal} from '../refusals/Refusal';
-import {given} from './prepared';
+import type {Params} from './statements';
 
 const SEPARATOR = '|';
 const instantAndId = z.tuple([instantInput, idInput]);
@@ -30,9 +30,19 @@ export const newestFirst = ({cursor, limit}: {cursor?: string; limit: number}) =
   return {cursorAt, cursorId, fetchCount: limit + 1};
 };
 
-/** That condition, for a prepared statement that is given the values of `newestFirst`. */
-export const isPastCursor = (at: SQLWrapper, id: SQLWrapper) =>
-  sql`(${at}, ${id}) < (${given('cursorAt')}, ${given('cursorId')})`;
+export type PageValues = ReturnType<typeof newestFirst>;
+
+export const isPastCursor = (
+  at: SQLWrapper,
+  id: SQLWrapper,
+  {cursorAt, cursorId}: PageValues | Params<PageValues> = UNTYPED,
+) => sql`(${at}, ${id}) < (${cursorAt}, ${cursorId})`;
+
+const UNTYPED = {
+  cursorAt: sql.placeholder('cursorAt'),
+  cursorId: sql.placeholder('cursorId'),
+  fetchCount: sql.placeholder('fetchCount'),
+};
 
 /** Takes one row more than the limit, which shows whether another page follows. */
 export const toPage = <Row>(

@@ -11,7 +11,7 @@ export type Preparable<Result> = {prepare: (name: string) => Statement<Result>};
 const dialect = new PgDialect({casing: 'snake_case'});
 
 let statementCount = 0;
-const nextName = () => `turnwell_${++statementCount}`;
+const nextName = () => `turnwell_untyped_${++statementCount}`;
 
 /** A value that a prepared statement is given each time it runs. */
 export const given = (name: string) => sql`${sql.placeholder(name)}`;

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {and, eq} from 'drizzle-orm';
 
 import type {Database} from '../database/connect';
-import {given, prepared} from '../database/prepared';
+import {type Params, preparedUnscoped} from '../database/statements';
 import {fileChunks} from './tables';
 
 // The driver copies what it sends and reads bytes back as hex, so a whole file is never one value.
@@ -10,17 +10,18 @@ const CHUNK_BYTES = 256 * 1024;
 
 export type StoredFile = {fileId: string; fileSize: number};
 
-const insertChunk = prepared(db =>
-  db
-    .insert(fileChunks)
-    .values({fileId: given('fileId'), start: given('start'), content: given('content')}),
+type ChunkKey = {fileId: string; start: number};
+
+const insertChunk = preparedUnscoped(
+  (db, {fileId, start, content}: Params<ChunkKey & {content: Buffer}>) =>
+    db.insert(fileChunks).values({fileId, start, content}),
 );
 
-const selectChunk = prepared(db =>
+const selectChunk = preparedUnscoped((db, {fileId, start}: Params<ChunkKey>) =>
   db
     .select({content: fileChunks.content})
     .from(fileChunks)
-    .where(and(eq(fileChunks.fileId, given('fileId')), eq(fileChunks.start, given('start')))),
+    .where(and(eq(fileChunks.fileId, fileId), eq(fileChunks.start, start))),
 );
 
 /** Call it in the transaction that stores the file's owner, so that neither exists alone. */

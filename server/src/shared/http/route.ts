@@ -9,7 +9,9 @@ import {
 } from '../../../../contract/endpoints/endpoints';
 import type {Role} from '../../../../contract/schemas/accounts';
 import type {Job, Sweep} from '../jobs/job';
+import type {RecordKind} from '../records/recordKind';
 import type {Refusal} from '../refusals/Refusal';
+import type {Listener} from '../work/hook';
 import type {AnyCall, Call, PublicCall, SignedInCall} from './call';
 
 export type {Call};
@@ -104,4 +106,10 @@ type Inline = <const Allow, Params, Query, Body, Upload, Reply, Before>(
 export const route = ((name: EndpointName, handlers: never) =>
   handlers ? bind(name, handlers) : name) as typeof bind & Inline;
 
-export type Feature = {routes: Route[]; jobs?: Job<never>[]; sweeps?: Sweep[]};
+export type Feature = {
+  routes: Route[];
+  jobs?: Job<never>[];
+  sweeps?: Sweep[];
+  recordKinds?: RecordKind[];
+  listeners?: Listener[];
+};

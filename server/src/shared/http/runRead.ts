@@ -7,10 +7,10 @@ import {type Request, runBefore, startCall} from './startCall';
 export const runRead = async (request: Request) => {
   const {route, http, services, input} = request;
   const before = await runBefore(request);
-  const {call, effects} = startCall(request, services.db);
+  const {call, effects} = startCall(request, services.unscopedDb);
   const result = await route.handle(call, {...input, before});
   if (typeof route.reply === 'string') {
-    await saveEffects(services.db, effects);
+    await saveEffects(services.unscopedDb, effects);
     return result as Response;
   }
   const reply = toJsonReply(route, result);
@@ -19,6 +19,6 @@ export const runRead = async (request: Request) => {
   if (http.env.incoming.headers['if-none-match']?.includes(etag)) {
     return jsonResponse({status: 304, body: null}, {etag});
   }
-  await saveEffects(services.db, effects);
+  await saveEffects(services.unscopedDb, effects);
   return jsonResponse(reply, {etag});
 };

@@ -23,7 +23,8 @@ const extensionsFor = (actor: Caller | null, now: Date) =>
 export const runWrite = async (request: Request) => {
   const {route, http, services, actor, input} = request;
   const keyed = actor?.role && !route.hasSecret ? readKeyedRequest(http, actor, input) : null;
-  const findReplay = async (db = services.db) => (keyed ? findFirstReply(db, keyed) : undefined);
+  const findReplay = async (db = services.unscopedDb) =>
+    keyed ? findFirstReply(db, keyed) : undefined;
 
   const handle = async (db: Database, before: unknown) => {
     const {call, effects} = startCall(request, db);
@@ -44,7 +45,7 @@ export const runWrite = async (request: Request) => {
   const commit = async (before: unknown) => {
     const {reply} = await services.inTransaction(
       async (db, replay) => (replay ? {reply: replay, effects: undefined} : handle(db, before)),
-      {readFirst: findReplay, lastStatement: ({effects}) => effects},
+      {memberId: actor?.memberId, readFirst: findReplay, lastStatement: ({effects}) => effects},
     );
     return reply;
   };

@@ -1,3 +1,5 @@
+import {accessOf} from '../access/access';
+import {createScope} from '../access/accessScope';
 import type {Caller} from '../access/actor';
 import type {Database} from '../database/connect';
 import type {Services} from '../services';
@@ -17,7 +19,8 @@ export type Request = {
 
 export const startCall = ({services, actor, http}: Request, db: Database) => {
   const {work, effects} = startWork(services, db, actor);
-  const call: AnyCall = Object.assign(work, {actor, http});
+  const scope = actor?.role ? createScope(db, accessOf(actor)) : undefined;
+  const call: AnyCall = Object.assign(work, {actor, http, scope});
   return {call, effects};
 };
 
@@ -26,8 +29,8 @@ export const runBefore = async (request: Request) => {
   if (!route.before) {
     return undefined;
   }
-  const {call, effects} = startCall(request, services.db);
+  const {call, effects} = startCall(request, services.unscopedDb);
   const result = await route.before(call, input);
-  await saveEffects(services.db, effects);
+  await saveEffects(services.unscopedDb, effects);
   return result;
 };

@@ -2,13 +2,15 @@ import {and, eq, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
 import {requiredTextInput} from '../../../../contract/schemas/common';
+import {accessOf, clinicWide} from '../access/access';
+import {createScope} from '../access/accessScope';
 import type {Actor} from '../access/actor';
-import {ownedInClinic, preparedInReach} from '../access/reach';
+import {prepared} from '../access/prepared';
 import {digest} from '../access/secrets';
 import type {Database} from '../database/connect';
-import {given} from '../database/prepared';
-import type {JsonReply} from '../http/replies';
+import type {Params} from '../database/statements';
 import type {Http} from '../http/call';
+import type {JsonReply} from '../http/replies';
 import type {RouteInput} from '../http/route';
 import {accessDenied, Refusal} from '../refusals/Refusal';
 import {validate} from '../refusals/validate';
@@ -33,18 +35,16 @@ export const readKeyedRequest = (
 
 const {clinicId} = idempotencyKeys;
 
-const selectReply = preparedInReach((db, inReach) =>
-  db
+const selectReply = prepared((scope, {memberId, key}: Params<{memberId: string; key: string}>) =>
+  scope.unscopedDb
     .select({
       requestHash: idempotencyKeys.requestHash,
       status: idempotencyKeys.status,
       body: idempotencyKeys.body,
-      isInReach: sql<boolean>`${clinicId} is null or ${inReach(ownedInClinic(clinicId))}`,
+      isInScope: sql<boolean>`${clinicId} is null or ${scope.covers(clinicWide(clinicId))}`,
     })
     .from(idempotencyKeys)
-    .where(
-      and(eq(idempotencyKeys.memberId, given('memberId')), eq(idempotencyKeys.key, given('key'))),
-    ),
+    .where(and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key))),
 );
 
 /** The answer that this request got the first time, if it has been made before. */
@@ -52,8 +52,11 @@ export const findFirstReply = async (
   db: Database,
   {actor, key, requestHash}: KeyedRequest,
 ): Promise<JsonReply | undefined> => {
-  const [first] = await selectReply({db, actor}, {memberId: actor.memberId, key});
-  if (first && !first.isInReach) {
+  const [first] = await selectReply(createScope(db, accessOf(actor)), {
+    memberId: actor.memberId,
+    key,
+  });
+  if (first && !first.isInScope) {
     throw accessDenied();
   }
   if (first && first.requestHash !== requestHash) {

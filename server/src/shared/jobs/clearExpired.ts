@@ -6,8 +6,8 @@ import type {Sweep} from './job';
 /** A sweep that deletes the rows of these tables whose `expiresAt` has passed. */
 export const clearExpired =
   (...tables: (PgTable & {expiresAt: AnyPgColumn})[]): Sweep =>
-  async ({db, clock}) => {
+  async ({unscopedDb, clock}) => {
     for (const table of tables) {
-      await db.delete(table).where(lt(table.expiresAt, clock().toISOString()));
+      await unscopedDb.delete(table).where(lt(table.expiresAt, clock().toISOString()));
     }
   };

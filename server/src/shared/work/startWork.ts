@@ -12,6 +12,7 @@ export const startWork = (services: Services, db: Database, caller: Caller | nul
   const effects: Effects = {at, caller, audits: [], broadcasts: [], notices: [], jobs: []};
   const work: Work = {
     services,
+    unscopedDb: db,
     db,
     now,
     at,
@@ -34,9 +35,12 @@ export const runWork = <Result>(
   run: (work: Work) => Promise<Result>,
   caller: Caller | null = null,
 ) =>
-  services.inTransaction(async db => {
-    const {work, effects} = startWork(services, db, caller);
-    const result = await run(work);
-    await saveEffects(db, effects);
-    return result;
-  });
+  services.inTransaction(
+    async db => {
+      const {work, effects} = startWork(services, db, caller);
+      const result = await run(work);
+      await saveEffects(db, effects);
+      return result;
+    },
+    {memberId: caller?.memberId},
+  );

@@ -27,6 +27,8 @@ export type NewNotice = {
 /** One unit of work. What it audits, emits, notifies and enqueues commits with it or not at all. */
 export type Work = {
   services: Services;
+  /** Every clinic's rows. For a clinic's own tables, use the call's `scope` or `clinicScope`. */
+  unscopedDb: Database;
   db: Database;
   now: Date;
   /** `now`, as it is stored. */

@@ -35,8 +35,8 @@ const foundOrExpired = ([invite]: StoredInvite[]) => {
   return invite;
 };
 
-const findInvite = async ({db, at}: PublicCall, token: string) =>
-  foundOrExpired(await db.select().from(invites).where(isLiveInvite(token, at)));
+const findInvite = async ({unscopedDb, at}: PublicCall, token: string) =>
+  foundOrExpired(await unscopedDb.select().from(invites).where(isLiveInvite(token, at)));
 
 export const previewInvite = async (call: PublicCall, token: string) => {
   const invite = await findInvite(call, token);
@@ -65,11 +65,11 @@ export const checkInvitePassword = async (
 };
 
 const claimRecord = async (
-  {db, now}: PublicCall,
+  {unscopedDb, now}: PublicCall,
   claim: {userId: string; clinicId: string; patientId: string},
 ) => {
   const expiresAt = later(now, CLAIM_LIFETIME_MS);
-  await db
+  await unscopedDb
     .insert(patientClaims)
     .values({...claim, expiresAt})
     .onConflictDoUpdate({
@@ -87,7 +87,7 @@ const join = async (
   displayName: string,
 ) => {
   const {role, isAdmin, clinicId, centreId} = invite;
-  const [earlier] = await call.db
+  const [earlier] = await call.unscopedDb
     .update(members)
     .set({isActive: true, isAdmin, displayName})
     .where(and(eq(members.userId, userId), atPlace(members, invite), eq(members.role, role)))
@@ -95,7 +95,7 @@ const join = async (
   const {id} =
     earlier ??
     foundOrDenied(
-      await call.db
+      await call.unscopedDb
         .insert(members)
         .values({userId, role, isAdmin, clinicId, centreId, displayName, createdAt: call.at})
         .returning(),
@@ -110,16 +110,16 @@ export const acceptInvite = async (
   {token, displayName}: AcceptInviteInput,
   credentials: Credentials,
 ) => {
-  const {db, at} = call;
+  const {unscopedDb, at} = call;
   const invite = foundOrExpired(
-    await db.delete(invites).where(isLiveInvite(token, at)).returning(),
+    await unscopedDb.delete(invites).where(isLiveInvite(token, at)).returning(),
   );
   const {email, clinicId, patientId} = invite;
   const {id: userId} =
     'user' in credentials
       ? await holdPassword(call, credentials.user)
       : foundOrDenied(
-          await db
+          await unscopedDb
             .insert(users)
             .values({...credentials, email, createdAt: at})
             .returning(),

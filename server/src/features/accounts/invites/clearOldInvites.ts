@@ -6,6 +6,8 @@ import {later} from '../../../shared/time/later';
 import {invites} from '../tables';
 
 /** An expired invite stays listed for a week, so that its sender can see it and send it again. */
-export const clearOldInvites: Sweep = async ({db, clock}) => {
-  await db.delete(invites).where(lt(invites.expiresAt, later(clock(), -millisecondsInWeek)));
+export const clearOldInvites: Sweep = async ({unscopedDb, clock}) => {
+  await unscopedDb
+    .delete(invites)
+    .where(lt(invites.expiresAt, later(clock(), -millisecondsInWeek)));
 };

@@ -4,7 +4,7 @@ import type {Role} from '../../../../../contract/schemas/accounts';
 import type {PageQuery} from '../../../../../contract/schemas/common';
 import type {InviteInput} from '../../../../../contract/schemas/members';
 import type {Actor} from '../../../shared/access/actor';
-import {newestFirst, toPage} from '../../../shared/database/paging';
+import {isPastCursor, newestFirst, toPage} from '../../../shared/database/paging';
 import type {Call} from '../../../shared/http/call';
 import {accessDenied, foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {readLinkablePatient} from '../linking/readLinkablePatient';
@@ -21,8 +21,8 @@ export const inviteColumns = (at: string) => ({
 const mayInvite = (actor: Actor, role: Role) =>
   (actor.role === 'centre') === (role === 'centre') && (actor.isAdmin || role === 'patient');
 
-const isMemberAlready = async ({db, actor}: Call, {email, role}: InviteInput) => {
-  const found = await db
+const isMemberAlready = async ({unscopedDb, actor}: Call, {email, role}: InviteInput) => {
+  const found = await unscopedDb
     .select({id: members.id})
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
@@ -57,24 +57,19 @@ export const createInvite = async (call: Call, input: InviteInput) => {
   return invite;
 };
 
-export const listInvites = async ({db, actor, at}: Call, query: PageQuery) => {
-  const {cursorAt, cursorId, fetchCount} = newestFirst(query);
-  const rows = await db
+export const listInvites = async ({unscopedDb, actor, at}: Call, query: PageQuery) => {
+  const page = newestFirst(query);
+  const rows = await unscopedDb
     .select(inviteColumns(at))
     .from(invites)
-    .where(
-      and(
-        workingAt(invites, actor),
-        sql`(${invites.createdAt}, ${invites.id}) < (${cursorAt}, ${cursorId})`,
-      ),
-    )
+    .where(and(workingAt(invites, actor), isPastCursor(invites.createdAt, invites.id, page)))
     .orderBy(desc(invites.createdAt), desc(invites.id))
-    .limit(fetchCount);
+    .limit(page.fetchCount);
   return toPage(rows, query.limit, row => [row.createdAt, row.id]);
 };
 
-const takeBack = async ({db, actor}: Call, id: string) => {
-  const deleted = await db
+const takeBack = async ({unscopedDb, actor}: Call, id: string) => {
+  const deleted = await unscopedDb
     .delete(invites)
     .where(and(eq(invites.id, id), atPlace(invites, actor)))
     .returning();

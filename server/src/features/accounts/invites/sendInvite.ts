@@ -33,13 +33,13 @@ export const sendInvite = async (
   work: Work,
   {email, role, isAdmin, patientId, invitedBy, clinicId, centreId}: NewInvite,
 ) => {
-  const {db, now, at, services} = work;
+  const {unscopedDb, now, at, services} = work;
   const place = centreId ? {centreId} : {clinicId};
   await invitesToEmail.spend(work, email);
   if (invitedBy) {
     await invitesByMember.spend(work, invitedBy.memberId);
   }
-  await db
+  await unscopedDb
     .delete(invites)
     .where(
       and(
@@ -51,7 +51,7 @@ export const sendInvite = async (
     );
   const token = newSecret();
   const invite = foundOrDenied(
-    await db
+    await unscopedDb
       .insert(invites)
       .values({
         ...place,

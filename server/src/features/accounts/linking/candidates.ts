@@ -13,28 +13,32 @@ const ADULT_YEARS = 18;
 const isAdultOn = (today: string, dob: string) => ageInMonths(dob, today) >= ADULT_YEARS * 12;
 
 /** The records for which a user has the first proof: their phone is on it, or they were invited. */
-export const findCandidates = async ({db, at, now}: Work, user: User) => {
-  const claims = await db
-    .select()
-    .from(patientClaims)
-    .where(and(eq(patientClaims.userId, user.id), gt(patientClaims.expiresAt, at)))
-    .for('update');
-  const invitedIds = claims.map(({patientId}) => patientId);
+export const findCandidates = async ({unscopedDb, at, now}: Work, user: User) => {
+  const selectClaims = () =>
+    unscopedDb
+      .select({id: patientClaims.patientId})
+      .from(patientClaims)
+      .where(and(eq(patientClaims.userId, user.id), gt(patientClaims.expiresAt, at)));
   const {id, clinicId, name, phone, dob, dobIsEstimate} = patients;
-  const records = await db
+  const locked = await unscopedDb
     .select({id, clinicId, name, phone, dob, dobIsEstimate, timezone: clinics.timezone})
     .from(patients)
     .innerJoin(clinics, eq(clinics.id, clinicId))
     .where(
       and(
-        or(sql`${phone} = ${user.phone}`, inArray(id, invitedIds)),
+        or(sql`${phone} = ${user.phone}`, sql`${id} = any(array${selectClaims()})`),
         isNull(patients.mergedIntoId),
       ),
     )
     .orderBy(patients.createdAt, id)
     // A phone change or a merge then comes wholly before this link, or after it and revokes it.
     .for('share', {of: patients});
-  const unlinked = await db
+  // Read again once the patients are locked, since a merge may just have revoked one.
+  const invitedIds = (await selectClaims().for('update')).map(claim => claim.id);
+  const records = locked.filter(
+    record => (record.phone && record.phone === user.phone) || invitedIds.includes(record.id),
+  );
+  const unlinked = await unscopedDb
     .select({patientId: members.patientId})
     .from(members)
     .where(

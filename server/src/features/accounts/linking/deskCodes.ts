@@ -13,12 +13,11 @@ const hashOf = (patientId: string, code: string) => digest(`${patientId}:${code}
 
 /** A record has one code at a time, so a new one voids the last. */
 export const issueDeskCode = async (call: Call, patientId: string) => {
-  const {clinicId} = await readLinkablePatient(call, patientId);
+  await readLinkablePatient(call, patientId);
   const code = newCode();
   const stored = {codeHash: hashOf(patientId, code), expiresAt: later(call.now, millisecondsInDay)};
-  await call.db
-    .insert(deskCodes)
-    .values({patientId, clinicId, ...stored})
+  await call.scope
+    .insert(deskCodes, {patientId, ...stored})
     .onConflictDoUpdate({target: deskCodes.patientId, set: stored});
   call.audit({action: 'patient.code_issued', entityId: patientId, patientId});
   return {code, expiresAt: stored.expiresAt};
@@ -26,13 +25,13 @@ export const issueDeskCode = async (call: Call, patientId: string) => {
 
 /** Uses the code up, and gives whichever of these records it was issued for. */
 export const redeemDeskCode = async <Candidate extends {id: string}>(
-  {db, at}: Work,
+  {unscopedDb, at}: Work,
   candidates: Candidate[],
   code: string,
 ) => {
   const ids = candidates.map(({id}) => id);
   const hashes = ids.map(id => hashOf(id, code));
-  const used = await db
+  const used = await unscopedDb
     .delete(deskCodes)
     .where(
       and(

@@ -17,8 +17,8 @@ import {redeemDeskCode} from './deskCodes';
 const WRONG_TRIES_A_DAY = 5;
 
 // A right answer neither counts nor clears the count: linking one's own record buys no guesses.
-const requireTryLeft = async ({db, at, now}: SignedInCall, user: User) => {
-  const failures = await db
+const requireTryLeft = async ({unscopedDb, at, now}: SignedInCall, user: User) => {
+  const failures = await unscopedDb
     .select()
     .from(failedLinks)
     .where(
@@ -39,14 +39,14 @@ const requireTryLeft = async ({db, at, now}: SignedInCall, user: User) => {
 
 const addLink = async (call: SignedInCall, {id: patientId, clinicId, name}: Candidate) => {
   const {
-    db,
+    unscopedDb,
     at,
     actor: {userId},
   } = call;
-  await db
+  await unscopedDb
     .delete(patientClaims)
     .where(and(eq(patientClaims.userId, userId), eq(patientClaims.patientId, patientId)));
-  const added = await db
+  const added = await unscopedDb
     .insert(members)
     .values({userId, clinicId, patientId, role: 'patient', displayName: name, createdAt: at})
     .onConflictDoNothing()
@@ -67,7 +67,7 @@ export const linkRecord = async (call: SignedInCall, {dob, code}: LinkInput) => 
     : matchBirthDate(candidates, dob);
   const [first] = proved;
   if (!first) {
-    await call.db
+    await call.unscopedDb
       .insert(failedLinks)
       .values({userId: user.id, phone: user.phone, expiresAt: later(call.now, millisecondsInDay)});
     return code

@@ -10,26 +10,24 @@ import {readLinkablePatient} from './readLinkablePatient';
 import {endLinks} from './revokePatientLinks';
 
 export const readPatientAccess = async (call: Call, patientId: string) => {
-  const {db, at} = call;
+  const {scope, at} = call;
   const {phone} = await readLinkablePatient(call, patientId);
   return {
     hasPhone: phone !== null,
-    links: await db
-      .select({
+    links: await scope
+      .select(members, and(eq(members.patientId, patientId), eq(members.isActive, true)), {
         id: members.id,
         createdAt: members.createdAt,
         email: users.email,
         phone: users.phone,
       })
-      .from(members)
+
       .innerJoin(users, eq(users.id, members.userId))
-      .where(and(eq(members.patientId, patientId), eq(members.isActive, true)))
+
       .orderBy(desc(members.createdAt))
       .limit(PAGE_LIMIT),
-    invites: await db
-      .select(inviteColumns(at))
-      .from(invites)
-      .where(eq(invites.patientId, patientId))
+    invites: await scope
+      .select(invites, eq(invites.patientId, patientId), inviteColumns(at))
       .orderBy(desc(invites.createdAt))
       .limit(PAGE_LIMIT),
   };

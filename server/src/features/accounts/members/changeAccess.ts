@@ -13,7 +13,7 @@ import {selectColleagues} from './listColleagues';
 const isActiveAdmin = ({isAdmin, isActive}: AccessChangeInput) => isAdmin && isActive;
 
 export const changeAccess = async (call: Call, id: string, change: AccessChangeInput) => {
-  const {db, actor} = call;
+  const {unscopedDb, actor} = call;
   // Two admins who remove each other at once take turns, and the second is no longer an admin.
   await lockPlace(call, actor);
   const colleagues = await selectColleagues(call);
@@ -26,16 +26,16 @@ export const changeAccess = async (call: Call, id: string, change: AccessChangeI
     throw new Refusal(409, 'last_admin');
   }
 
-  await db.update(members).set({isAdmin, isActive}).where(eq(members.id, id));
+  await unscopedDb.update(members).set({isAdmin, isActive}).where(eq(members.id, id));
   if (!isActiveAdmin(after)) {
     // An invite that they sent to another address of their own would be a way back in.
-    await db
+    await unscopedDb
       .delete(invites)
       .where(and(eq(invites.invitedById, id), isActive ? ne(invites.role, 'patient') : undefined));
   }
   if (isActive !== before.isActive) {
     await endSessions(call, eq(sessions.memberId, id));
-    await db
+    await unscopedDb
       .delete(invites)
       .where(and(workingAt(invites, actor), sql`${invites.email} = ${before.email}`));
     await auditAccess(call, actor, {

@@ -2,7 +2,6 @@ import {and, eq} from 'drizzle-orm';
 
 import type {AwayInput, ProfileInput} from '../../../../../contract/schemas/members';
 import type {TeamRole} from '../../../shared/access/actor';
-import {reach} from '../../../shared/access/reach';
 import type {Call} from '../../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../../shared/refusals/Refusal';
 import {centreLinks, centres} from '../../centres/tables';
@@ -11,17 +10,15 @@ import {listMemberships} from '../sessions/listMemberships';
 import {members} from '../tables';
 import {announceMembers} from './announceMembers';
 
-const requireLinkedPharmacy = async ({db, actor}: Call, id: string) =>
+const requireLinkedPharmacy = async ({scope}: Call, id: string) =>
   foundOrDenied(
-    await db
-      .select({id: centres.id})
-      .from(centreLinks)
-      .innerJoin(centres, eq(centres.id, centreLinks.centreId))
-      .where(and(reach(actor, centreLinks), eq(centres.id, id), eq(centres.type, 'pharmacy'))),
+    await scope
+      .select(centreLinks, and(eq(centres.id, id), eq(centres.type, 'pharmacy')))
+      .innerJoin(centres, eq(centres.id, centreLinks.centreId)),
   );
 
 export const changeProfile = async (call: Call, change: ProfileInput) => {
-  const {db, actor} = call;
+  const {unscopedDb, actor} = call;
   const {displayName, ...doctorsOwn} = change;
   if (actor.role !== 'doctor' && Object.keys(doctorsOwn).length > 0) {
     throw accessDenied();
@@ -30,7 +27,7 @@ export const changeProfile = async (call: Call, change: ProfileInput) => {
     await requireLinkedPharmacy(call, change.defaultPharmacyId);
   }
   if (Object.keys(change).length > 0) {
-    await db.update(members).set(change).where(eq(members.id, actor.memberId));
+    await unscopedDb.update(members).set(change).where(eq(members.id, actor.memberId));
     await announceMembers(call, actor);
   }
   if (displayName && displayName !== actor.displayName) {
@@ -46,10 +43,8 @@ export const changeProfile = async (call: Call, change: ProfileInput) => {
 
 export const setDoctorAway = async (call: Call<TeamRole>, id: string, {awayUntil}: AwayInput) => {
   const doctor = foundOrDenied(
-    await call.db
-      .update(members)
-      .set({awayUntil})
-      .where(and(eq(members.id, id), eq(members.role, 'doctor'), reach(call.actor, members)))
+    await call.scope
+      .update(members, and(eq(members.id, id), eq(members.role, 'doctor')), {awayUntil})
       .returning(),
   );
   await announceMembers(call, call.actor);

@@ -25,7 +25,7 @@ export const sendResetLink = async (call: PublicCall, email: string) => {
   }
   const token = newSecret();
   const reset = {tokenHash: digest(token), expiresAt: later(call.now, millisecondsInHour)};
-  await call.db
+  await call.unscopedDb
     .insert(passwordResets)
     .values({userId: user.id, ...reset})
     .onConflictDoUpdate({target: passwordResets.userId, set: reset});
@@ -37,14 +37,14 @@ export const hashResetPassword = async (
   {token, password}: ResetPasswordInput,
 ) => {
   await spendAddressTry(call);
-  if ((await call.db.$count(passwordResets, isLiveReset(token, call.at))) === 0) {
+  if ((await call.unscopedDb.$count(passwordResets, isLiveReset(token, call.at))) === 0) {
     throw new Refusal(401, 'reset_expired');
   }
   return hash(password);
 };
 
 export const resetPassword = async (call: PublicCall, token: string, passwordHash: string) => {
-  const [reset] = await call.db
+  const [reset] = await call.unscopedDb
     .delete(passwordResets)
     .where(isLiveReset(token, call.at))
     .returning();

@@ -9,13 +9,13 @@ import {passwordResets, users} from '../tables';
 
 /** Ends every session of the user's but the caller's own. */
 export const setPassword = async (call: AnyCall, userId: string, passwordHash: string) => {
-  const {db, actor} = call;
-  const changed = await db
+  const {unscopedDb, actor} = call;
+  const changed = await unscopedDb
     .update(users)
     .set({passwordHash})
     .where(eq(users.id, userId))
     .returning();
-  await db.delete(passwordResets).where(eq(passwordResets.userId, userId));
+  await unscopedDb.delete(passwordResets).where(eq(passwordResets.userId, userId));
   await endSessions(
     call,
     sql`${sessions.userId} = ${userId} and ${sessions.id} is distinct from ${actor?.sessionId ?? null}`,

@@ -17,8 +17,8 @@ export const checkLogin = async (call: PublicCall, {email, password}: LoginInput
   return user;
 };
 
-const hasRecordToLink = async ({db, at}: PublicCall, userId: string) =>
-  (await db.$count(
+const hasRecordToLink = async ({unscopedDb, at}: PublicCall, userId: string) =>
+  (await unscopedDb.$count(
     patientClaims,
     and(eq(patientClaims.userId, userId), gt(patientClaims.expiresAt, at)),
   )) > 0;

@@ -7,8 +7,8 @@ import {clinics} from '../../clinics/tables';
 import {patients} from '../../patients/tables';
 import {members, users} from '../tables';
 
-const listClinicCountries = async ({db}: Work) => {
-  const rows = await db
+const listClinicCountries = async ({unscopedDb}: Work) => {
+  const rows = await unscopedDb
     .select({country: clinics.country})
     .from(clinics)
     .groupBy(clinics.country)
@@ -31,11 +31,11 @@ export const readTypedPhone = async (work: Work, text: string, country?: string)
 /** A number with no country code is read in each country that has a clinic here. */
 export const findPhone = async (work: Work, text: string) => {
   const readings = await readTypedPhone(work, text);
-  const onRecords = await work.db
+  const onRecords = await work.unscopedDb
     .selectDistinct({phone: patients.phone})
     .from(patients)
     .where(and(inArray(patients.phone, [...readings]), isNull(patients.mergedIntoId)));
-  const verified = await work.db
+  const verified = await work.unscopedDb
     .selectDistinct({phone: users.phone})
     .from(users)
     .innerJoin(members, and(eq(members.userId, users.id), eq(members.isActive, true)))

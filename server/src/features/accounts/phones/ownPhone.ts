@@ -17,7 +17,7 @@ export const readOwnPhone = async (call: Call, text: string) =>
 
 /** Sessions that the earlier number opened end with it. */
 export const setPhone = async (call: Call, userId: string, phone: string | null) => {
-  await call.db.update(users).set({phone}).where(eq(users.id, userId));
+  await call.unscopedDb.update(users).set({phone}).where(eq(users.id, userId));
   await endSessions(
     call,
     sql`${sessions.userId} = ${userId} and ${sessions.provedBy} = 'phone' and ${sessions.id} <> ${call.actor.sessionId}`,
@@ -29,7 +29,7 @@ export const setPhone = async (call: Call, userId: string, phone: string | null)
 const adoptRecords = async (call: Call, fromUserId: string) => {
   const {userId} = call.actor;
   const ownIds = (await listMemberships(call, userId)).flatMap(({patientId}) => patientId ?? []);
-  await call.db
+  await call.unscopedDb
     .update(members)
     .set({userId})
     .where(and(eq(members.userId, fromUserId), notInArray(members.patientId, ownIds)));
@@ -39,7 +39,11 @@ export const verifyOwnPhone = async (call: Call, phone: string, code: string) =>
   if (!(await redeemCode(call, phone, code))) {
     return wrongCode(403);
   }
-  const [holder] = await call.db.select().from(users).where(eq(users.phone, phone)).for('update');
+  const [holder] = await call.unscopedDb
+    .select()
+    .from(users)
+    .where(eq(users.phone, phone))
+    .for('update');
   if (holder && holder.id !== call.actor.userId) {
     if (!holder.email) {
       await adoptRecords(call, holder.id);

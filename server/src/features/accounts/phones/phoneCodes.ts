@@ -52,7 +52,7 @@ export const sendCode = async (call: AnyCall, phone: string) => {
     tries: 0,
     expiresAt: later(call.now, LIFETIME_MIN * millisecondsInMinute),
   };
-  await call.db
+  await call.unscopedDb
     .insert(phoneCodes)
     .values({phone, ...stored})
     .onConflictDoUpdate({target: phoneCodes.phone, set: stored});
@@ -66,7 +66,7 @@ export const sendCode = async (call: AnyCall, phone: string) => {
 /** Whether the code is right. A right one is used up; a wrong try must still be committed. */
 export const redeemCode = async (call: AnyCall, phone: string, code: string) => {
   const isForPhone = eq(phoneCodes.phone, phone);
-  const [live] = await call.db
+  const [live] = await call.unscopedDb
     .update(phoneCodes)
     .set({tries: sql`${phoneCodes.tries} + 1`})
     .where(and(isForPhone, lt(phoneCodes.tries, MAX_TRIES), gt(phoneCodes.expiresAt, call.at)))
@@ -74,7 +74,7 @@ export const redeemCode = async (call: AnyCall, phone: string, code: string) => 
   if (live?.codeHash !== hashOf(call, phone, code)) {
     return false;
   }
-  await call.db.delete(phoneCodes).where(isForPhone);
+  await call.unscopedDb.delete(phoneCodes).where(isForPhone);
   for (const limit of [codeTries, dailyCodeTries, codesToPhone]) {
     await limit.reset(call, phone);
   }

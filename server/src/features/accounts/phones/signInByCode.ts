@@ -16,7 +16,7 @@ export const signInByCode = async (
     return wrongCode(401);
   }
   const {id: userId} = foundOrDenied(
-    await call.db
+    await call.unscopedDb
       .insert(users)
       .values({phone, createdAt: call.at})
       .onConflictDoUpdate({target: users.phone, set: {phone}})

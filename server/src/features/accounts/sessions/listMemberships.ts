@@ -1,13 +1,13 @@
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
-import {given, prepared} from '../../../shared/database/prepared';
+import {type Params, preparedUnscoped} from '../../../shared/database/statements';
 import type {Work} from '../../../shared/work/work';
 import {centres} from '../../centres/tables';
 import {clinics} from '../../clinics/tables';
 import {patients} from '../../patients/tables';
 import {members} from '../tables';
 
-const selectMemberships = prepared(db =>
+const selectMemberships = preparedUnscoped((db, {userId}: Params<{userId: string}>) =>
   db
     .select({
       ...getTableColumns(members),
@@ -18,7 +18,7 @@ const selectMemberships = prepared(db =>
     .leftJoin(clinics, eq(clinics.id, members.clinicId))
     .leftJoin(centres, eq(centres.id, members.centreId))
     .leftJoin(patients, eq(patients.id, members.patientId))
-    .where(and(eq(members.userId, given('userId')), eq(members.isActive, true)))
+    .where(and(eq(members.userId, userId), eq(members.isActive, true)))
     .orderBy(
       sql`${members.role} = 'patient'`,
       sql`${members.lastSignedInAt} desc nulls last`,
@@ -30,4 +30,5 @@ const selectMemberships = prepared(db =>
 export type Membership = Awaited<ReturnType<typeof selectMemberships>>[number];
 
 /** A user's active Members: clinical ones first, then by last use. */
-export const listMemberships = ({db}: Work, userId: string) => selectMemberships(db, {userId});
+export const listMemberships = ({unscopedDb}: Work, userId: string) =>
+  selectMemberships(unscopedDb, {userId});

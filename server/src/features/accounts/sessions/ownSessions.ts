@@ -1,11 +1,11 @@
-import {desc, eq, gt, sql} from 'drizzle-orm';
+import {and, desc, eq, gt, sql} from 'drizzle-orm';
 
 import {isClinical} from '../../../../../contract/rules/needsPasswordToSwitch';
 import type {PageQuery} from '../../../../../contract/schemas/common';
 import type {Caller} from '../../../shared/access/actor';
 import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
-import {newestFirst, toPage} from '../../../shared/database/paging';
+import {isPastCursor, newestFirst, toPage} from '../../../shared/database/paging';
 import type {SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {readUser} from '../findUser';
@@ -23,17 +23,15 @@ export const readAccount = async (call: SignedInCall) => {
   return {email: holdsOnlyThePhone(call.actor) ? null : email, phone};
 };
 
-export const listOwnSessions = async ({db, actor, at}: SignedInCall, query: PageQuery) => {
-  const {cursorAt, cursorId, fetchCount} = newestFirst(query);
+export const listOwnSessions = async ({unscopedDb, actor, at}: SignedInCall, query: PageQuery) => {
+  const page = newestFirst(query);
   const {id, deviceName, createdAt, expiresAt} = sessions;
-  const rows = await db
+  const rows = await unscopedDb
     .select({id, deviceName, createdAt, isCurrent: sql<boolean>`${id} = ${actor.sessionId}`})
     .from(sessions)
-    .where(
-      sql`${ownedBy(actor)} and ${gt(expiresAt, at)} and (${createdAt}, ${id}) < (${cursorAt}, ${cursorId})`,
-    )
+    .where(and(ownedBy(actor), gt(expiresAt, at), isPastCursor(createdAt, id, page)))
     .orderBy(desc(createdAt), desc(id))
-    .limit(fetchCount);
+    .limit(page.fetchCount);
   return toPage(rows, query.limit, row => [row.createdAt, row.id]);
 };
 

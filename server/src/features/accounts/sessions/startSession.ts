@@ -8,7 +8,7 @@ import {sessions} from '../../../shared/access/tables';
 import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import type {Work} from '../../../shared/work/work';
-import {readClinic} from '../../clinics/readClinic';
+import {readClinic} from '../readClinic';
 import {members} from '../tables';
 import {describeDevice} from './describeDevice';
 import {listMemberships, type Membership} from './listMemberships';
@@ -40,7 +40,7 @@ export const startSession = async (
 ): Promise<Session> => {
   const {member} = choice;
   if (member) {
-    const stamped = await call.db
+    const stamped = await call.unscopedDb
       .update(members)
       .set({lastSignedInAt: call.at})
       .where(eq(members.id, member.id))
@@ -57,7 +57,7 @@ export const startSession = async (
 
 /** Swaps the caller's session for one as another Member. Only a new proof buys more time. */
 export const replaceSession = async (call: SignedInCall, choice: Choice, newProof?: Proof) => {
-  const {actor, db} = call;
+  const {actor, unscopedDb} = call;
   const ended = await endSessions(call, eq(sessions.id, actor.sessionId));
   if (ended.length === 0) {
     throw new Refusal(401, 'session_expired');
@@ -67,7 +67,7 @@ export const replaceSession = async (call: SignedInCall, choice: Choice, newProo
     return session;
   }
   const {endsAt} = actor;
-  await db
+  await unscopedDb
     .update(sessions)
     .set({endsAt, expiresAt: sql`least(${sessions.expiresAt}, ${endsAt})`})
     .where(eq(sessions.tokenHash, digest(session.token)));

@@ -1,21 +1,24 @@
 import type {ZipWriter} from '@zip.js/zip.js';
 import {millisecondsInHour} from 'date-fns/constants';
+import {sql} from 'drizzle-orm';
 
+import {archiveFile} from '../../../../../contract/rules/exportFiles';
+import {type AccessScope, createScope} from '../../../shared/access/accessScope';
 import type {TeamRole} from '../../../shared/access/actor';
 import {rateLimit} from '../../../shared/access/rateLimit';
+import {auditRecord} from '../../../shared/audit/auditRecord';
 import type {Database} from '../../../shared/database/connect';
 import {type StoredFile, streamFile} from '../../../shared/files/storedFiles';
 import {toCsv} from '../../../shared/files/toCsv';
 import type {Call} from '../../../shared/http/call';
+import type {RecordKind} from '../../../shared/records/recordKind';
 import {Refusal} from '../../../shared/refusals/Refusal';
+import {clinicDay} from '../../../shared/time/clinicTime';
 import {saveEffects} from '../../../shared/work/saveEffects';
 import {startWork} from '../../../shared/work/startWork';
-import {inSnapshot} from '../inSnapshot';
 import {streamDownload} from '../streamDownload';
-import {archiveFile} from '../../../../../contract/rules/exportFiles';
-import {clinicDay} from '../../../shared/time/clinicTime';
+import {type ArchivedRow, type AuditedFile, listCsvFiles} from './listCsvFiles';
 import {readInBatches} from './readInBatches';
-import {listSheets, selectReportFiles, type Sheet} from './sheets';
 
 // An archive holds a database connection for as long as it downloads.
 const SHARE_OF_POOL = 1 / 4;
@@ -24,39 +27,51 @@ const exportingClinics = new Set<string>();
 // Each archive adds an audit entry for every prescription and report.
 const archivesPerClinic = rateLimit('archive', {max: 10, windowMs: millisecondsInHour});
 
-async function* writeSheet({services, actor}: Call, snapshot: Database, {rows, auditAs}: Sheet) {
+async function* writeCsv(
+  {services, actor}: Call,
+  snapshot: Database,
+  {rows, recordOf}: AuditedFile,
+) {
   let isStart = true;
-  for await (const batch of readInBatches<{id: string; patient_id: string}>(snapshot, rows)) {
-    if (auditAs) {
-      // Outside the snapshot, so that the entries outlive a dropped download.
-      const {work, effects} = startWork(services, services.db, actor);
-      batch.rows.forEach(row =>
-        work.audit({action: auditAs, entityId: row.id, patientId: row.patient_id}),
-      );
-      await saveEffects(services.db, effects);
+  for await (const batch of readInBatches<ArchivedRow>(snapshot, rows)) {
+    // Outside the snapshot, so that the entries outlive a dropped download.
+    const {work, effects} = startWork(services, services.unscopedDb, actor);
+    for (const row of batch.rows) {
+      const record = recordOf?.(row);
+      if (record?.kind?.auditSubject) {
+        const action = `${record.kind.auditSubject}.exportedWithClinic` as const;
+        auditRecord(work, action, {id: record.id, patientId: row.patient_id});
+      }
     }
+    await saveEffects(services.unscopedDb, effects);
     const columns = batch.fields.map(field => field.name);
     yield Buffer.from(toCsv(batch.rows, {columns, header: isStart, bom: isStart}));
     isStart = false;
   }
 }
 
-const fillArchive = async (call: Call<TeamRole>, snapshot: Database, zip: ZipWriter<unknown>) => {
-  for (const sheet of listSheets(call.actor)) {
-    await zip.add(`${sheet.name}.csv`, ReadableStream.from(writeSheet(call, snapshot, sheet)));
-  }
-  const batches = readInBatches<StoredFile & {path: string}>(
-    snapshot,
-    selectReportFiles(call.actor),
-  );
-  for await (const {rows} of batches) {
-    for (const file of rows) {
-      const content = {
-        readable: ReadableStream.from(streamFile(snapshot, file)),
-        size: file.fileSize,
-      };
-      await zip.add(file.path, content, {level: 0});
+async function* listStoredFiles(scope: AccessScope, kinds: RecordKind[]) {
+  for (const {table, archive, orderBy} of kinds.filter(kind => kind.archive?.filePath)) {
+    const files = sql`
+      select ${archive?.filePath} as path, file_id as "fileId", file_size as "fileSize"
+      from ${table} where ${scope.covers(table)} order by ${orderBy}`;
+    for await (const {rows} of readInBatches<StoredFile & {path: string}>(
+      scope.unscopedDb,
+      files,
+    )) {
+      yield* rows;
     }
+  }
+}
+
+const fillArchive = async (call: Call<TeamRole>, snapshot: Database, zip: ZipWriter<unknown>) => {
+  const scope = createScope(snapshot, call.scope.access);
+  for (const file of listCsvFiles(call, scope)) {
+    await zip.add(`${file.name}.csv`, ReadableStream.from(writeCsv(call, snapshot, file)));
+  }
+  for await (const file of listStoredFiles(scope, call.services.recordKinds)) {
+    const readable = ReadableStream.from(streamFile(snapshot, file));
+    await zip.add(file.path, {readable, size: file.fileSize}, {level: 0});
   }
 };
 
@@ -79,9 +94,9 @@ export const exportClinic = async (call: Call<TeamRole>) => {
     async sink => {
       const zip = new zipJs.ZipWriter(sink, {useWebWorkers: false, lastModDate: now});
       exportingClinics.add(clinicId);
-      await inSnapshot(services, snapshot => fillArchive(call, snapshot, zip)).finally(() =>
-        exportingClinics.delete(clinicId),
-      );
+      await services
+        .inTransaction(snapshot => fillArchive(call, snapshot, zip), {isSnapshot: true})
+        .finally(() => exportingClinics.delete(clinicId));
       await zip.close();
     },
   );

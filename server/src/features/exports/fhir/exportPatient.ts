@@ -1,73 +1,98 @@
 import {randomUUID} from 'node:crypto';
-import {buffer} from 'node:stream/consumers';
-import type {Resource} from '@medplum/fhirtypes';
+import {and, eq, inArray} from 'drizzle-orm';
 
 import {bundleFile} from '../../../../../contract/rules/exportFiles';
+import {createScope} from '../../../shared/access/accessScope';
 import type {TeamRole} from '../../../shared/access/actor';
-import {streamFile} from '../../../shared/files/storedFiles';
+import {auditRecord} from '../../../shared/audit/auditRecord';
 import type {Call} from '../../../shared/http/call';
+import {keyColumns, type RecordKind} from '../../../shared/records/recordKind';
 import {clinicDay} from '../../../shared/time/clinicTime';
+import {members} from '../../accounts/tables';
+import {centres} from '../../centres/tables';
 import {findPatient} from '../../patients/findPatient';
 import {streamDownload} from '../streamDownload';
-import {
-  toDiagnosticReport,
-  toEncounter,
-  toFollowUpRequest,
-  toMedicationRequests,
-  toTestRequest,
-} from './care';
-import {toObservations} from './observations';
-import {toAllergyIntolerances, toOrganization, toPatient, toPractitioner} from './people';
-import {type Chart, readChart} from './readChart';
+import {toOrganization, toPractitioner} from './providers';
 
-/** Reports carry their files, so only one of them is in memory at a time. */
-async function* writeBundle(
-  {db, at, services}: Call,
-  resources: Resource[],
-  reports: Chart['reports'],
+const CHUNK_LENGTH = 64 * 1024;
+
+type Chart = {kind: RecordKind; rows: Record<string, unknown>[]}[];
+
+const readChart = ({services, scope: {access}}: Call, patientId: string) =>
+  services.inTransaction(
+    async db => {
+      const chart: Chart = [];
+      for (const kind of services.recordKinds.filter(({fhir}) => fhir)) {
+        const isExported = and(eq(keyColumns(kind).patientId, patientId), kind.fhir?.where);
+        const rows = await createScope(db, access).select(kind, isExported).orderBy(kind.orderBy);
+        chart.push({kind, rows});
+      }
+      return chart;
+    },
+    {isSnapshot: true},
+  );
+
+/** The chart, then the doctors and organisations that `references` has gathered from it. */
+async function* listResources(
+  {scope, unscopedDb, actor, now}: Call<TeamRole>,
+  chart: Chart,
+  references: Set<string>,
 ) {
-  const toEntry = (resource: Resource) =>
-    JSON.stringify({
-      fullUrl: `${services.publicUrl}/fhir/${resource.resourceType}/${resource.id}`,
-      resource,
-    });
-  const head = `"resourceType":"Bundle","id":"${randomUUID()}","type":"collection","timestamp":"${at}"`;
-  yield Buffer.from(`{${head},"entry":[\n${resources.map(toEntry).join(',\n')}`);
-  for (const report of reports) {
-    const file = await buffer(streamFile(db, report));
-    yield Buffer.from(`,\n${toEntry(toDiagnosticReport(report, file))}`);
+  const {today} = clinicDay(actor.clinic.timezone, now);
+  for (const {kind, rows} of chart) {
+    yield* kind.fhir?.toResources(rows, {scope, today}) ?? [];
   }
-  yield Buffer.from('\n]}\n');
+  const idsOf = (type: string) => [...references].flatMap(text => text.split(`${type}/`)[1] ?? []);
+  const [doctors, performers] = await Promise.all([
+    scope.select(members, inArray(members.id, idsOf('Practitioner'))),
+    unscopedDb
+      .select()
+      .from(centres)
+      .where(inArray(centres.id, idsOf('Organization'))),
+  ]);
+  yield* [{...actor.clinic, id: actor.clinicId}, ...performers].map(toOrganization);
+  yield* doctors.map(toPractitioner);
+}
+
+/** Written in chunks, so that only one report's file is in memory at a time. */
+async function* writeBundle(call: Call<TeamRole>, chart: Chart) {
+  const references = new Set<string>();
+  const gatherReference = (key: string, value: unknown) => {
+    if (key === 'reference') {
+      references.add(String(value));
+    }
+    return value;
+  };
+  let text = `{"resourceType":"Bundle","id":"${randomUUID()}","type":"collection","timestamp":"${call.at}","entry":[`;
+  let separator = '\n';
+  for await (const resource of listResources(call, chart, references)) {
+    const fullUrl = `${call.services.publicUrl}/fhir/${resource.resourceType}/${resource.id}`;
+    text += separator + JSON.stringify({fullUrl, resource}, gatherReference);
+    separator = ',\n';
+    if (text.length > CHUNK_LENGTH) {
+      yield Buffer.from(text);
+      text = '';
+    }
+  }
+  yield Buffer.from(`${text}\n]}\n`);
 }
 
 export const exportPatient = async (call: Call<TeamRole>, id: string) => {
-  const {clinic, clinicId} = call.actor;
-  const {today} = clinicDay(clinic.timezone, call.now);
-  const patient = await findPatient(call, id);
-  const patientId = patient.id;
+  const {id: patientId, code} = await findPatient(call, id);
   const chart = await readChart(call, patientId);
-  const resources = [
-    toPatient(patient),
-    toOrganization({...clinic, id: clinicId}),
-    ...chart.centres.map(toOrganization),
-    ...chart.doctors.map(toPractitioner),
-    ...toAllergyIntolerances(patient),
-    ...chart.visits.map(toEncounter),
-    ...chart.vitals.flatMap(toObservations),
-    ...chart.prescriptions.flatMap(row => toMedicationRequests(row, chart.findMedicine, today)),
-    ...chart.orders.map(toTestRequest),
-    ...chart.followUps.map(toFollowUpRequest),
-  ];
+  for (const {
+    kind: {auditSubject},
+    rows,
+  } of chart) {
+    if (auditSubject) {
+      rows.forEach(row =>
+        auditRecord(call, `${auditSubject}.exported`, {id: String(row.id), patientId}),
+      );
+    }
+  }
+  auditRecord(call, 'patient.exported', {id: patientId, patientId});
 
-  chart.prescriptions.forEach(row =>
-    call.audit({action: 'prescription.exported', entityId: row.id, patientId}),
-  );
-  chart.reports.forEach(row =>
-    call.audit({action: 'report.exported', entityId: row.id, patientId}),
-  );
-  call.audit({action: 'patient.exported', entityId: patientId, patientId});
-
-  return streamDownload(call, bundleFile(patient.code), sink =>
-    ReadableStream.from(writeBundle(call, resources, chart.reports)).pipeTo(sink),
+  return streamDownload(call, bundleFile(code), sink =>
+    ReadableStream.from(writeBundle(call, chart)).pipeTo(sink),
   );
 };

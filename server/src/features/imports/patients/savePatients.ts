@@ -1,6 +1,7 @@
-import {and, eq, inArray} from 'drizzle-orm';
+import {eq, inArray} from 'drizzle-orm';
 
 import {applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
+import {type AccessScope, clinicScope} from '../../../shared/access/accessScope';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import type {Work} from '../../../shared/work/work';
 import {insertPatients, type NewPatient} from '../../patients/insertPatients';
@@ -12,18 +13,17 @@ type Amendment = {id: string; allergies: string[]; formerCodes: string[]};
 export type PatientChange = {newcomer: NewPatient} | Amendment;
 
 /** Keeps new registrations clear of the codes that an export brings along. */
-export const reserveCodes = async ({db}: Work, clinicId: string, lastNumber: number) => {
-  const {number: next} = await lockPatients(db, clinicId);
-  await takeNumbers(db, clinicId, {codes: Math.max(0, lastNumber - next + 1)});
+export const reserveCodes = async (scope: AccessScope, lastNumber: number) => {
+  const {number: next} = await lockPatients(scope);
+  await takeNumbers(scope, {codes: Math.max(0, lastNumber - next + 1)});
 };
 
 /** An exported code that someone here already has becomes an old number. */
-const withFreeCodes = async ({db}: Work, clinicId: string, newcomers: NewPatient[]) => {
+const withFreeCodes = async (scope: AccessScope, newcomers: NewPatient[]) => {
   const codes = newcomers.flatMap(({code}) => code ?? []);
-  const holders = await db
-    .select({code: patients.code})
-    .from(patients)
-    .where(and(eq(patients.clinicId, clinicId), inArray(patients.code, codes)));
+  const holders = await scope.select(patients, inArray(patients.code, codes), {
+    code: patients.code,
+  });
   const taken = new Set(holders.map(({code}) => code));
   return newcomers.map(newcomer => {
     const {code, formerCodes = []} = newcomer;
@@ -35,10 +35,7 @@ const withFreeCodes = async ({db}: Work, clinicId: string, newcomers: NewPatient
 
 const amend = async (work: Work, clinicId: string, {id, allergies, formerCodes}: Amendment) => {
   const patient = foundOrDenied(
-    await work.db
-      .select()
-      .from(patients)
-      .where(and(eq(patients.id, id), eq(patients.clinicId, clinicId))),
+    await clinicScope(work, clinicId).select(patients, eq(patients.id, id)),
   );
   await updatePatient(work, patient, {
     ...applyAllergyChange(patient, {add: allergies}),
@@ -52,7 +49,8 @@ const amend = async (work: Work, clinicId: string, {id, allergies, formerCodes}:
 };
 
 export const savePatients = async (work: Work, clinicId: string, changes: PatientChange[]) => {
-  await lockPatients(work.db, clinicId);
+  const scope = clinicScope(work, clinicId);
+  await lockPatients(scope);
   const newcomers = [];
   for (const change of changes) {
     if ('newcomer' in change) {
@@ -61,6 +59,6 @@ export const savePatients = async (work: Work, clinicId: string, changes: Patien
       await amend(work, clinicId, change);
     }
   }
-  await insertPatients(work, clinicId, await withFreeCodes(work, clinicId, newcomers));
+  await insertPatients(work, clinicId, await withFreeCodes(scope, newcomers));
   return newcomers.length;
 };

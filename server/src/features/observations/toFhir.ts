@@ -1,8 +1,8 @@
 import type {Observation} from '@medplum/fhirtypes';
 
-import {temperatureUnit} from '../../../../../contract/rules/visits/temperatureUnit';
-import {hl7Code, idOfPart, measured, referTo} from './elements';
-import type {Chart} from './readChart';
+import {temperatureUnit} from '../../../../contract/rules/visits/temperatureUnit';
+import {hl7Code, idOfPart, measured, referTo} from '../../shared/fhir/elements';
+import type {vitals} from './tables';
 
 const loinc = (text: string, ...codes: string[]) => ({
   coding: codes.map(code => ({system: 'http://loinc.org', code})),
@@ -17,7 +17,7 @@ const finding = (
 ) => (value === null ? [] : [{code, valueQuantity: measured(value, unit, ucum)}]);
 
 /** With the codes and units of FHIR's vital signs profile. */
-export const toObservations = (reading: Chart['vitals'][number]) => {
+export const toObservations = (reading: typeof vitals.$inferSelect) => {
   const {temperature} = reading;
   const isCelsius = temperature !== null && temperatureUnit(temperature) === '°C';
   const pressures = [

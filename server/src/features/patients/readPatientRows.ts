@@ -1,10 +1,7 @@
 import type {Call} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
 
-/**
- * Any row proves that its patient is in reach, so only an empty list costs a second look. That
- * look refuses a stranger, and follows a merged record so that its history never seems empty.
- */
+/** Looks the patient up only if the list is empty: to refuse an unknown ID, or follow a merge. */
 export const readPatientRows = async <Row>(
   call: Call,
   patientId: string,

@@ -2,7 +2,7 @@ import {and, eq} from 'drizzle-orm';
 
 import {NO_MEASURES, type RecordVitalsInput} from '../../../../contract/schemas/visits';
 import type {TeamRole} from '../../shared/access/actor';
-import {reach} from '../../shared/access/reach';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -15,43 +15,32 @@ const announce = (
   action: 'recorded' | 'removed',
   row: typeof vitals.$inferSelect,
 ) => {
-  call.audit({action: `vitals.${action}`, entityId: row.id, patientId: row.patientId});
+  auditRecord(call, `vitals.${action}`, row);
   call.emit('visit.changed', row.id, toTeam(row.clinicId));
   return row;
 };
 
 export const recordVitals = async (
   call: Call<TeamRole>,
-  {id, patientId: givenPatientId, takenAt, ...readings}: RecordVitalsInput,
+  {id, patientId: requestedId, takenAt, ...readings}: RecordVitalsInput,
 ) => {
-  const {db, actor, now} = call;
-  const {id: patientId} = await findPatient(call, givenPatientId);
+  const {scope, actor, now} = call;
+  const {id: patientId} = await findPatient(call, requestedId);
   const taken = takenAt && new Date(takenAt) < now ? new Date(takenAt) : now;
   const {today: date} = clinicDay(actor.clinic.timezone, taken);
   const measures = {...NO_MEASURES, ...readings};
-  const rows = await db
-    .insert(vitals)
-    .values({
-      id,
-      clinicId: actor.clinicId,
-      patientId,
-      date,
-      takenAt: taken.toISOString(),
-      ...measures,
-    })
+  const rows = await scope
+    .insert(vitals, {id, patientId, date, takenAt: taken.toISOString(), ...measures})
     .onConflictDoUpdate({
       target: vitals.id,
       set: measures,
-      setWhere: eq(vitals.patientId, patientId),
+      setWhere: and(scope.covers(vitals), eq(vitals.patientId, patientId)),
     })
     .returning();
   return announce(call, 'recorded', foundOrDenied(rows));
 };
 
 export const removeVitals = async (call: Call<TeamRole>, id: string) => {
-  const rows = await call.db
-    .delete(vitals)
-    .where(and(eq(vitals.id, id), reach(call.actor, vitals)))
-    .returning();
+  const rows = await call.scope.delete(vitals, eq(vitals.id, id)).returning();
   announce(call, 'removed', foundOrDenied(rows));
 };

@@ -1,14 +1,14 @@
 import {and, eq} from 'drizzle-orm';
 
 import type {Clinic} from '../../../../contract/schemas/clinics';
-import {given, prepared} from '../../shared/database/prepared';
+import {type Params, preparedUnscoped} from '../../shared/database/statements';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
 import {members} from '../accounts/tables';
-import {clinics} from './tables';
+import {clinics} from '../clinics/tables';
 
-const selectClinicByDoctor = prepared(db =>
+const selectClinicByDoctor = preparedUnscoped((db, {clinicId}: Params<{clinicId: string}>) =>
   db
     .select({
       clinic: clinics,
@@ -19,12 +19,15 @@ const selectClinicByDoctor = prepared(db =>
       members,
       and(eq(members.clinicId, clinics.id), eq(members.role, 'doctor'), eq(members.isActive, true)),
     )
-    .where(eq(clinics.id, given('clinicId')))
+    .where(eq(clinics.id, clinicId))
     .orderBy(members.createdAt, members.id),
 );
 
-export const readClinic = async ({db, now, at}: Work, clinicId: string): Promise<Clinic> => {
-  const rows = await selectClinicByDoctor(db, {clinicId});
+export const readClinic = async (
+  {unscopedDb, now, at}: Work,
+  clinicId: string,
+): Promise<Clinic> => {
+  const rows = await selectClinicByDoctor(unscopedDb, {clinicId});
   const {clinic} = foundOrDenied(rows);
   const doctors = rows
     .flatMap(({doctor}) => doctor ?? [])

@@ -26,3 +26,31 @@ export const measured = (value: number, unit: string, code = unit) => ({
   system: 'http://unitsofmeasure.org',
   code,
 });
+
+export type Contact = {phone?: string | null; address?: string};
+
+export const toContact = ({phone, address}: Contact) => ({
+  telecom: ifAny(phone, value => [{system: 'phone' as const, value}]),
+  address: ifAny(address, text => [{text}]),
+});
+
+export const toNotes = (...texts: (string | false)[]) =>
+  ifAny(
+    texts.flatMap(text => (text ? {text} : [])),
+    notes => notes,
+  );
+
+type Request = Record<'id' | 'patientId' | 'doctorId' | 'createdAt' | 'note', string> & {
+  visitId: string | null;
+};
+
+/** The elements that every ServiceRequest has. */
+export const serviceRequest = (request: Request) => ({
+  resourceType: 'ServiceRequest' as const,
+  id: request.id,
+  subject: referTo('Patient', request.patientId),
+  encounter: ifAny(request.visitId, id => referTo('Encounter', id)),
+  authoredOn: request.createdAt,
+  requester: referTo('Practitioner', request.doctorId),
+  note: toNotes(request.note),
+});

@@ -1,8 +1,7 @@
-import type {AllergyIntolerance, Organization, Patient, Practitioner} from '@medplum/fhirtypes';
+import type {AllergyIntolerance, Patient} from '@medplum/fhirtypes';
 
-import type {PatientRow} from '../../patients/findPatient';
-import {hl7Code, idOfPart, ifAny, referTo, urnOf} from './elements';
-import type {Chart} from './readChart';
+import {hl7Code, idOfPart, referTo, toContact, urnOf} from '../../shared/fhir/elements';
+import type {PatientRow} from './tables';
 
 const GENDERS = {m: 'male', f: 'female', other: 'other'} as const;
 const NO_KNOWN_ALLERGY = {
@@ -11,35 +10,11 @@ const NO_KNOWN_ALLERGY = {
   display: 'No known allergy',
 };
 
-type Contact = {phone?: string | null; address?: string};
-
-const toContact = ({phone, address}: Contact) => ({
-  telecom: ifAny(phone, value => [{system: 'phone' as const, value}]),
-  address: ifAny(address, text => [{text}]),
-});
-
-export const toOrganization = (place: Contact & {id: string; name: string}): Organization => ({
-  resourceType: 'Organization',
-  id: place.id,
-  name: place.name,
-  ...toContact(place),
-});
-
-export const toPractitioner = (doctor: Chart['doctors'][number]): Practitioner => ({
-  resourceType: 'Practitioner',
-  id: doctor.id,
-  identifier: ifAny(doctor.registrationNumber, value => [
-    {type: {coding: [hl7Code('v2-0203', 'MD')]}, value},
-  ]),
-  name: [{text: doctor.displayName}],
-  qualification: ifAny(doctor.qualification, text => [{code: {text}}]),
-});
-
-export const toPatient = (patient: PatientRow): Patient => ({
+export const toPatientResource = (patient: PatientRow): Patient => ({
   resourceType: 'Patient',
   id: patient.id,
-  identifier: [patient.code, ...patient.formerCodes].map((value, place) => ({
-    use: place === 0 ? 'usual' : 'old',
+  identifier: [patient.code, ...patient.formerCodes].map((value, index) => ({
+    use: index === 0 ? 'usual' : 'old',
     type: {coding: [hl7Code('v2-0203', 'MR')]},
     system: urnOf(patient.clinicId),
     value,

@@ -1,0 +1,27 @@
+import {date, doublePrecision, index, pgTable, smallint, uuid} from 'drizzle-orm/pg-core';
+
+import {instant, primaryId, withinClinic} from '../../shared/database/columns';
+import {patients} from '../patients/tables';
+
+/** A reading belongs to the patient, since the desk takes it before any visit has begun. */
+export const vitals = pgTable(
+  'vitals',
+  {
+    id: primaryId(),
+    clinicId: uuid().notNull(),
+    patientId: uuid().notNull(),
+    date: date().notNull(),
+    takenAt: instant().notNull(),
+    weightKg: doublePrecision(),
+    heightCm: doublePrecision(),
+    systolic: smallint(),
+    diastolic: smallint(),
+    pulse: smallint(),
+    temperature: doublePrecision(),
+    spo2: smallint('spo2'),
+  },
+  table => [
+    index('vitals_by_patient').on(table.patientId, table.takenAt),
+    withinClinic('vitals_patient', [table.clinicId, table.patientId], patients),
+  ],
+);

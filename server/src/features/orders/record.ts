@@ -1,0 +1,31 @@
+import type {ServiceRequest} from '@medplum/fhirtypes';
+
+import {referTo, serviceRequest} from '../../shared/fhir/elements';
+import type {RecordKind} from '../../shared/records/recordKind';
+import {visitRecord} from '../visits/record';
+import {orders} from './tables';
+
+const FHIR_STATUSES = {
+  ordered: 'active',
+  received: 'active',
+  resulted: 'completed',
+  cancelled: 'revoked',
+} as const;
+
+const toServiceRequest = (order: typeof orders.$inferSelect): ServiceRequest => ({
+  ...serviceRequest(order),
+  status: FHIR_STATUSES[order.status],
+  intent: 'order',
+  code: {text: order.testType},
+  performer: [referTo('Organization', order.centreId)],
+});
+
+export const orderRecord: RecordKind<typeof orders> = {
+  table: orders,
+  parent: {kind: visitRecord, column: orders.visitId},
+  event: 'order.changed',
+  auditSubject: null,
+  orderBy: orders.createdAt,
+  archive: {},
+  fhir: {toResources: rows => rows.map(toServiceRequest)},
+};

@@ -1,0 +1,17 @@
+import type {RecordKind} from '../../shared/records/recordKind';
+import {patients} from './tables';
+import {toAllergyIntolerances, toPatientResource} from './toFhir';
+
+export const patientRecord: RecordKind<typeof patients> = {
+  table: patients,
+  owners: {patientId: patients.id},
+  parent: null,
+  event: 'patient.changed',
+  auditSubject: null,
+  orderBy: patients.code,
+  archive: {omit: ['searchKeys', 'revision']},
+  fhir: {
+    toResources: rows =>
+      rows.flatMap(row => [toPatientResource(row), ...toAllergyIntolerances(row)]),
+  },
+};

@@ -1,0 +1,13 @@
+import type {RecordKind} from '../../shared/records/recordKind';
+import {visitRecord} from '../visits/record';
+import {waitEntries} from './tables';
+
+export const waitEntryRecord: RecordKind<typeof waitEntries> = {
+  table: waitEntries,
+  parent: {kind: visitRecord, column: waitEntries.visitId},
+  event: 'waitlist.changed',
+  auditSubject: null,
+  orderBy: waitEntries.joinedAt,
+  archive: {omit: ['linkKey', 'orderKey', 'wasToldTwoAhead', 'wasToldTurn']},
+  fhir: null,
+};

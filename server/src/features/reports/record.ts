@@ -1,0 +1,51 @@
+import {buffer} from 'node:stream/consumers';
+import type {DiagnosticReport} from '@medplum/fhirtypes';
+import {isNull, sql} from 'drizzle-orm';
+
+import {ifAny, referTo} from '../../shared/fhir/elements';
+import {streamFile} from '../../shared/files/storedFiles';
+import type {RecordKind} from '../../shared/records/recordKind';
+import {orderRecord} from '../orders/record';
+import {type ReportRow, reports} from './tables';
+
+const toDiagnosticReport = (report: ReportRow, file: Buffer): DiagnosticReport => ({
+  resourceType: 'DiagnosticReport',
+  id: report.id,
+  basedOn: ifAny(report.orderId, id => [referTo('ServiceRequest', id)]),
+  status: 'final',
+  code: {text: report.title},
+  subject: referTo('Patient', report.patientId),
+  issued: report.resultedAt,
+  performer: ifAny(report.centreId, id => [referTo('Organization', id)]),
+  conclusion: report.summary || undefined,
+  presentedForm: [
+    {
+      contentType: report.fileType,
+      title: report.fileName,
+      size: file.length,
+      data: file.toString('base64'),
+    },
+  ],
+});
+
+// Made of nothing that a user typed, so it is safe to unpack anywhere.
+const filePath = sql`'reports/' || ${reports.id} || '.' || split_part(${reports.fileType}, '/', 2)`;
+
+export const reportRecord: RecordKind<typeof reports> = {
+  table: reports,
+  parent: {kind: orderRecord, column: reports.orderId},
+  // `report.resulted` would say that a new result has come.
+  event: 'order.changed',
+  auditSubject: 'report',
+  orderBy: reports.resultedAt,
+  archive: {omit: ['fileId'], filePath},
+  fhir: {
+    // A withdrawn report may be someone else's.
+    where: isNull(reports.withdrawnAt),
+    async *toResources(rows, {scope}) {
+      for (const report of rows) {
+        yield toDiagnosticReport(report, await buffer(streamFile(scope.unscopedDb, report)));
+      }
+    },
+  },
+};

@@ -1,0 +1,29 @@
+import type {Encounter} from '@medplum/fhirtypes';
+
+import {hl7Code, ifAny, referTo} from '../../shared/fhir/elements';
+import type {RecordKind} from '../../shared/records/recordKind';
+import {visits} from './tables';
+
+/** The bundle is made to be handed over, so the doctor's own notes stay out of it. */
+const toEncounter = (visit: typeof visits.$inferSelect): Encounter => ({
+  resourceType: 'Encounter',
+  id: visit.id,
+  status: visit.status === 'done' ? 'finished' : 'in-progress',
+  class: hl7Code('v3-ActCode', 'AMB'),
+  subject: referTo('Patient', visit.patientId),
+  participant: [{individual: referTo('Practitioner', visit.doctorId)}],
+  // A visit made offline is stored later than it happened, so only its date is certain.
+  period: {start: visit.date},
+  reasonCode: ifAny(visit.diagnosis, text => [{text}]),
+  serviceProvider: referTo('Organization', visit.clinicId),
+});
+
+export const visitRecord: RecordKind<typeof visits> = {
+  table: visits,
+  parent: null,
+  event: 'visit.changed',
+  auditSubject: null,
+  orderBy: visits.createdAt,
+  archive: {},
+  fhir: {toResources: rows => rows.map(toEncounter)},
+};

@@ -1,0 +1,53 @@
+import type {Resource} from '@medplum/fhirtypes';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import type {AnyPgColumn} from 'drizzle-orm/pg-core';
+
+import type {AuditedReadSubject} from '../../../../contract/schemas/auditActions';
+import type {EventType} from '../../../../contract/schemas/events';
+import type {AccessScope, ClinicTable} from '../access/accessScope';
+
+export type RecordTable = ClinicTable & {id: AnyPgColumn; patientId?: AnyPgColumn};
+
+export type CsvFile = {name: string; rows: SQLWrapper};
+
+export type FhirContext = {scope: AccessScope; today: string};
+
+/**
+ * One kind of patient record. Access, merge and undo, the archive, FHIR, the audit log and history
+ * all work from this. A part that does not apply is null, so that none can be left out by mistake.
+ */
+export type RecordKind<Table extends RecordTable = RecordTable> = {
+  table: Table;
+  /** Needed only where the columns are not named `patientId` and `centreId`. */
+  owners?: {patientId?: AnyPgColumn; centreId?: AnyPgColumn};
+  /** The record that this one is added under, and follows back when a merge is undone. */
+  parent: {kind: RecordKind; column: AnyPgColumn} | null;
+  /** Emitted for each row that a merge or its undo moves. */
+  event: EventType | null;
+  /** Set where every view, export and refusal of a record must be logged. */
+  auditSubject: AuditedReadSubject | null;
+  /** The order of rows in an export. */
+  orderBy: AnyPgColumn;
+  /** Null only for rows that expire. They keep no history either. */
+  archive: {
+    omit?: string[];
+
+    moreFiles?: (scope: AccessScope) => CsvFile[];
+    /** Where each row's stored file goes, for a table with `fileId` and `fileSize`. */
+    filePath?: SQL;
+  } | null;
+  fhir: {
+    where?: SQL;
+    toResources(
+      rows: Table['$inferSelect'][],
+      context: FhirContext,
+    ): Iterable<Resource> | AsyncIterable<Resource>;
+  } | null;
+};
+
+/** The columns that an audit entry about one of these records is made from. */
+export const keyColumns = ({table, owners}: RecordKind) => ({
+  id: sql<string>`${table.id}`,
+  clinicId: sql<string>`${table.clinicId}`,
+  patientId: sql<string>`${owners?.patientId ?? table.patientId}`,
+});

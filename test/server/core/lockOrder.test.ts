@@ -1,0 +1,77 @@
+import pg from 'pg';
+import {afterEach, expect, test, vi} from 'vitest';
+
+import {shiftDate} from '../../../contract/rules/calendar';
+import {PARACETAMOL} from '../../support/consulting';
+import {startOrdering, upload} from '../../support/ordering';
+import {serverForFile} from '../../support/serverForFile';
+
+const server = await serverForFile();
+
+// A write is tried again after a deadlock, so its reply alone would not show one.
+const queries = vi.spyOn(pg.Client.prototype, 'query');
+const countDeadlocks = () =>
+  queries.mock.settledResults.filter(result => result?.value?.code === '40P01').length;
+afterEach(() => queries.mockClear());
+
+const times = (count, make) => Promise.all(Array.from({length: count}, (_, index) => make(index)));
+
+test('check-ins and transfers in both directions never deadlock', async () => {
+  const clinic = await server.createClinic();
+  const doctors = [
+    clinic.doctor,
+    await clinic.addMember({role: 'doctor', displayName: 'Doctor B'}),
+  ];
+  const patients = await times(3, () => clinic.addPatient());
+  const statuses = new Set();
+
+  await times(8, async client => {
+    for (let round = 0; round < 12; round++) {
+      const [from, to] = (client + round) % 2 ? doctors : doctors.toReversed();
+      const patientId = patients[(client + round) % patients.length].id;
+      const entry = await clinic.desk.post('/waitlist/checkin', {patientId, doctorId: from.id});
+      const moved = await clinic.desk.call('patch', `/waitlist/${entry.id}`, {
+        body: {doctorId: to.id},
+      });
+      statuses.add(moved.status);
+    }
+  });
+  expect(countDeadlocks()).toBe(0);
+  expect([...statuses].filter(status => status !== 409)).toEqual([200]);
+}, 120_000);
+
+test('a merge never deadlocks with work on the duplicate, and leaves none of it behind', async () => {
+  const base = await server.createClinic();
+  const other = await base.addMember({role: 'doctor', displayName: 'Doctor B'});
+  for (let round = 0; round < 8; round++) {
+    const {desk, doctor, lab, patient, visit, order, addPatient} = await startOrdering(base);
+    const withDoctor = {patientId: patient.id, doctorId: doctor.id};
+    const [kept, placed, entry, followUp] = await Promise.all([
+      addPatient(),
+      order(),
+      desk.post('/waitlist/checkin', withDoctor),
+      desk.post('/followups', {...withDoctor, dueDate: shiftDate(visit.date, 5)}),
+      doctor.post('/prescriptions', {visitId: visit.id, status: 'sent', items: [PARACETAMOL]}),
+    ]);
+    await doctor.patch(`/waitlist/${entry.id}`, {status: 'in_consultation', visitId: visit.id});
+    const writes = [
+      () =>
+        doctor.patch(round % 2 ? `/visits/${visit.id}` : `/waitlist/${entry.id}`, {status: 'done'}),
+      () => desk.patch(`/followups/${followUp.id}`, {status: 'cancelled'}),
+      () => desk.post('/waitlist/checkin', {patientId: patient.id, doctorId: other.id}),
+      () => upload(lab, placed.id),
+      () => order(),
+    ];
+    const merge = () => desk.post('/merges', {keptId: kept.id, duplicateId: patient.id});
+    await Promise.all(writes.toSpliced(round, 0, merge).map(write => write()));
+
+    const {rows} = await server.services.pool.query(
+      `select id from wait_entries where patient_id = $1
+       union select id from orders where patient_id = $1
+       union select id from reports where patient_id = $1`,
+      [patient.id],
+    );
+    expect(rows).toEqual([]);
+  }
+  expect(countDeadlocks()).toBe(0);
+}, 120_000);

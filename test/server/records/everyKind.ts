@@ -1,0 +1,23 @@
+import {getTableName} from 'drizzle-orm';
+
+import {shiftDate} from '../../../contract/rules/calendar';
+import {REGISTRY} from '../../../server/src/features/features';
+import {PARACETAMOL} from '../../support/consulting';
+import {startOrdering, upload} from '../../support/ordering';
+
+export const KIND_NAMES = REGISTRY.recordKinds.map(({table}) => getTableName(table));
+
+export const kindNamed = name => REGISTRY.recordKinds[KIND_NAMES.indexOf(name)];
+
+/** A clinic with one patient, who has a record of every kind. */
+export const clinicWithEveryKind = async server => {
+  const clinic = await startOrdering(await server.createClinic());
+  const {desk, doctor, lab, patient, visit} = clinic;
+  const withDoctor = {patientId: patient.id, doctorId: doctor.id};
+  await desk.patch(`/patients/${patient.id}`, {phone: '9822055501'});
+  await desk.post('/waitlist/checkin', withDoctor);
+  await desk.post('/vitals', {patientId: patient.id, pulse: 70});
+  await desk.post('/followups', {...withDoctor, dueDate: shiftDate(visit.date, 10)});
+  await doctor.post('/prescriptions', {visitId: visit.id, status: 'sent', items: [PARACETAMOL]});
+  return {...clinic, report: (await upload(lab, (await clinic.order()).id)).body};
+};
