@@ -30,7 +30,7 @@ try {
   });
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const standIns = createStandIns(settings.LOG_LEVEL);
-  const server = await startServer(settings, standIns.surroundings, [
+  const server = await startServer(settings, standIns.dependencies, [
     holdClock,
     services => devRoutes(services, standIns),
     ...(isServerOnly ? [] : [() => liveBrowserApp(settings.HOST)]),

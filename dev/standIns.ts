@@ -1,6 +1,6 @@
 import {type LevelWithSilent, pino, stdSerializers} from 'pino';
 
-import type {Surroundings} from '../server/src/shared/services';
+import type {Dependencies} from '../server/src/shared/services';
 
 const MAX_MESSAGES = 5000;
 
@@ -23,7 +23,7 @@ export const createStandIns = (level: LevelWithSilent) => {
     messages.splice(MAX_MESSAGES);
   };
 
-  const surroundings: Surroundings = {
+  const dependencies: Dependencies = {
     clock: () => new Date(Date.now() + offsetMs),
     mailer: mail => catchMessage({channel: 'mail', ...mail}),
     sms: ({to, text}) => catchMessage({channel: 'sms', to, text}),
@@ -34,5 +34,5 @@ export const createStandIns = (level: LevelWithSilent) => {
     offsetMs = new Date(now).getTime() - Date.now();
   };
 
-  return {surroundings, messages, setClock};
+  return {dependencies, messages, setClock};
 };

@@ -4,7 +4,7 @@ import {
   displayLinkInput,
   displayLinkSchema,
   linkKeyParams,
-  lobbySchema,
+  waitingRoomSchema,
   tokenPageSchema,
 } from '../schemas/lobby';
 import type {EndpointTable} from './endpoint';
@@ -13,7 +13,7 @@ export const waitingRoomEndpoints = {
   'GET /lobby': {
     summary: "Get the length of each doctor's queue",
     allow: [...TEAM, 'patient'],
-    reply: lobbySchema,
+    reply: waitingRoomSchema,
   },
   'GET /tokens/:key': {
     summary: "Get one token's place, by its link",
@@ -31,7 +31,7 @@ export const waitingRoomEndpoints = {
     summary: 'Get what a waiting-room display shows',
     allow: 'anyone',
     params: linkKeyParams,
-    reply: lobbySchema,
+    reply: waitingRoomSchema,
   },
   'GET /displays/:key/events': {
     summary: 'Follow the queue, by a display link',

@@ -15,7 +15,7 @@ export const doctorQueueSchema = doctorSchema.extend({
 });
 
 /** What anyone in the waiting room could see for themselves: tokens, never names. */
-export const lobbySchema = z.object({
+export const waitingRoomSchema = z.object({
   clinicName: z.string(),
   avgConsultMin: z.number(),
   utcOffsetMin: z.number(),
@@ -23,7 +23,7 @@ export const lobbySchema = z.object({
   doctors: z.array(doctorQueueSchema),
 });
 
-export const tokenPageSchema = lobbySchema.omit({doctors: true, remoteJoin: true}).extend({
+export const tokenPageSchema = waitingRoomSchema.omit({doctors: true, remoteJoin: true}).extend({
   doctor: doctorQueueSchema,
   ...waitEntrySchema.pick({
     token: true,
@@ -45,6 +45,6 @@ export const linkKeyParams = z.object({key: textInput(100)});
 export const displayLinkInput = z.object({name: requiredTextInput(60)});
 
 export type DoctorQueue = z.infer<typeof doctorQueueSchema>;
-export type Lobby = z.infer<typeof lobbySchema>;
+export type WaitingRoom = z.infer<typeof waitingRoomSchema>;
 export type TokenPage = z.infer<typeof tokenPageSchema>;
 export type DisplayLink = z.infer<typeof displayLinkSchema>;

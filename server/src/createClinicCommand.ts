@@ -3,7 +3,7 @@ import {parseArgs} from 'node:util';
 import {newClinicInput} from '../../contract/schemas/clinicSettings';
 import {createClinic} from './features/clinics/createClinic';
 import {REGISTRY} from './features/features';
-import {realSurroundings} from './realSurroundings';
+import {realDependencies} from './realDependencies';
 import {readSettings, settingsSchema} from './settings';
 import {migrate} from './shared/database/migrate';
 import {Refusal} from './shared/refusals/Refusal';
@@ -23,7 +23,7 @@ try {
   const input = validate(newClinicInput, values);
   const settings = readSettings(settingsSchema, process.env);
   await migrate(settings.DATABASE_URL);
-  const services = await openServices(settings, realSurroundings(settings), REGISTRY);
+  const services = await openServices(settings, realDependencies(settings), REGISTRY);
   console.log(await runWork(services, work => createClinic(work, input)));
   await services.hub.stop();
   await services.pool.end();

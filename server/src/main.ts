@@ -1,4 +1,4 @@
-import {logger, realSurroundings} from './realSurroundings';
+import {logger, realDependencies} from './realDependencies';
 import {shippedFile} from './shippedFile';
 import {readSettings, settingsSchema, StartError} from './settings';
 import {browserApp} from './shared/http/browserApp';
@@ -14,7 +14,7 @@ process.on('uncaughtException', error => {
 });
 
 const settings = readSettings(settingsSchema, process.env);
-const server = await startServer(settings, realSurroundings(settings), [
+const server = await startServer(settings, realDependencies(settings), [
   () => browserApp(shippedFile('web')),
 ]);
 logger.info({url: server.url}, 'listening');

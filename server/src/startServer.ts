@@ -17,7 +17,7 @@ import {
   openServices,
   type Services,
   type ServiceSettings,
-  type Surroundings,
+  type Dependencies,
 } from './shared/services';
 
 const DRAIN_MS = 20_000;
@@ -39,7 +39,7 @@ type Mount = (services: Services) => Hono<HttpEnv> | Promise<Hono<HttpEnv>>;
 /** Migrates, then serves the API and whatever the entry point mounts beside it. */
 export const startServer = async (
   settings: ServerSettings,
-  surroundings: Surroundings,
+  dependencies: Dependencies,
   mounts: Mount[] = [],
 ) => {
   const {DATABASE_URL, HOST, PORT} = settings;
@@ -56,7 +56,7 @@ export const startServer = async (
   const url = `http://${HOST}:${(server.address() as AddressInfo).port}`;
 
   const prepare = async () => {
-    const services = await openServices({PUBLIC_URL: url, ...settings}, surroundings, REGISTRY);
+    const services = await openServices({PUBLIC_URL: url, ...settings}, dependencies, REGISTRY);
     const app = createApp(services);
     for (const mount of mounts) {
       app.route('/', await mount(services));
@@ -69,7 +69,7 @@ export const startServer = async (
   server.on('request', async (request, response) => {
     response
       .setHeaders(DEFAULT_HEADERS)
-      .setHeader('x-server-time', surroundings.clock().toISOString());
+      .setHeader('x-server-time', dependencies.clock().toISOString());
     await (await prepared).handleRequest(request, response);
   });
   const {services} = await prepared;

@@ -4,7 +4,7 @@ import {expect, test} from 'vitest';
 import {ageOn, birthFrom} from '../../contract/rules/patients/age';
 import {findLookAlikes} from '../../contract/rules/patients/lookAlikes';
 import {searchPatients} from '../../contract/rules/patients/searchPatients';
-import {placeBehind} from '../../contract/rules/queue/places';
+import {positionBehind} from '../../contract/rules/queue/positions';
 
 test.each([
   ['2027-02-20', 8, 'days'],
@@ -65,5 +65,5 @@ test.each([
   [2, '2027-01-07T09:30:00Z', 20],
 ])('%i ahead and a consultation since %s is a wait of %i minutes', (ahead, calledAt, minutes) => {
   const pace = {avgConsultMin: 10, now: new Date('2027-01-07T10:00:00Z')};
-  expect(placeBehind(ahead, calledAt, pace).estimatedWaitMin).toBe(minutes);
+  expect(positionBehind(ahead, calledAt, pace).estimatedWaitMin).toBe(minutes);
 });

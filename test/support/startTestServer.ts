@@ -12,9 +12,9 @@ export const newDatabaseUrl = () => databaseUrl(`turnwell_test_${randomBytes(6).
 
 /**
  * The real server on a free port. It gets a database of its own, unless `settings.DATABASE_URL`
- * names another test server's. `surroundings` replaces stand-ins; `mounts` adds routes.
+ * names another test server's. `dependencies` replaces stand-ins; `mounts` adds routes.
  */
-export const startTestServer = async ({settings = {}, surroundings = {}, mounts = []} = {}) => {
+export const startTestServer = async ({settings = {}, dependencies = {}, mounts = []} = {}) => {
   const DATABASE_URL = settings.DATABASE_URL ?? newDatabaseUrl();
   await createDatabaseIfMissing(DATABASE_URL);
   const standIns = createStandIns('error');
@@ -28,7 +28,7 @@ export const startTestServer = async ({settings = {}, surroundings = {}, mounts 
       ...settings,
       DATABASE_URL,
     },
-    {...standIns.surroundings, ...surroundings},
+    {...standIns.dependencies, ...dependencies},
     [started => devRoutes(started, standIns), ...mounts],
   );
 

@@ -15,7 +15,7 @@ import {followUpsFeature} from './followUps/routes';
 import {groupsFeature} from './groups/routes';
 import {importsFeature} from './imports/routes';
 import {liveFeature} from './live/routes';
-import {lobbyFeature} from './lobby/routes';
+import {waitingRoomFeature} from './waitingRoom/routes';
 import {medicinesFeature} from './medicines/routes';
 import {mergesFeature} from './merges/routes';
 import {noticesFeature} from './notices/routes';
@@ -32,14 +32,14 @@ import {summaryFeature} from './summary/routes';
 import {visitsFeature} from './visits/routes';
 import {writesFeature} from './writes/routes';
 
-const upkeep: Feature = {
+const sharedJobs: Feature = {
   routes: [],
   jobs: [sendMail, sendSms],
   sweeps: [clearExpired(sessions, rateLimits, idempotencyKeys)],
 };
 
 const FEATURES: Feature[] = [
-  upkeep,
+  sharedJobs,
   liveFeature,
   writesFeature,
   accountsFeature,
@@ -65,7 +65,7 @@ const FEATURES: Feature[] = [
   ordersFeature,
   reportsFeature,
   followUpsFeature,
-  lobbyFeature,
+  waitingRoomFeature,
   noticesFeature,
   importsFeature,
   exportsFeature,

@@ -12,7 +12,7 @@ import type {Listener} from './work/hook';
 export type Clock = () => Date;
 
 /** What an entry point hands to the server. */
-export type Surroundings = {
+export type Dependencies = {
   clock: Clock;
   mailer: Mailer;
   /** Null when no gateway is set. */
@@ -30,13 +30,13 @@ export type Registry = {recordKinds: RecordKind[]; listeners: Listener[]};
 
 export const openServices = async (
   settings: ServiceSettings,
-  surroundings: Surroundings,
+  dependencies: Dependencies,
   registry: Registry,
 ) => {
-  const {clock} = surroundings;
+  const {clock} = dependencies;
   const {db, ...connection} = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, clock);
   return {
-    ...surroundings,
+    ...dependencies,
     ...registry,
     ...connection,
     unscopedDb: db,

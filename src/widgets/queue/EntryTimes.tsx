@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {minutesSince, placeBehind} from '../../../contract/rules/queue/places';
+import {minutesSince, positionBehind} from '../../../contract/rules/queue/positions';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
@@ -16,7 +16,7 @@ export const QueuePosition = ({peopleAhead, calledAt}: QueuePositionProps) => {
   const {t} = useTranslation('queue');
   const formats = useFormats();
   const avgConsultMin = useAppSelector(state => state.session.clinic?.avgConsultMin ?? 0);
-  const {position, estimatedWaitMin} = placeBehind(peopleAhead, calledAt, {
+  const {position, estimatedWaitMin} = positionBehind(peopleAhead, calledAt, {
     avgConsultMin,
     now: useNow(),
   });

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {placeBehind} from '../../../contract/rules/queue/places';
-import type {DoctorQueue, Lobby} from '../../../contract/schemas/lobby';
+import {positionBehind} from '../../../contract/rules/queue/positions';
+import type {DoctorQueue, WaitingRoom} from '../../../contract/schemas/lobby';
 import {joinQueue} from '../../features/api/waitingRoom/ownEntryWrites';
 import {useNow, useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -14,7 +14,7 @@ import {StatusTag} from '../../shared/ui/StatusTag';
 import {useAwayText} from './useAwayText';
 
 type DoctorQueueRowProps = {
-  lobby: Lobby;
+  lobby: WaitingRoom;
   doctor: DoctorQueue;
   patientId: string;
   ownToken?: number;
@@ -28,7 +28,7 @@ export const DoctorQueueRow = ({lobby, doctor, patientId, ownToken}: DoctorQueue
   const date = useToday();
   const {id: doctorId, displayName: name, waitingCount} = doctor;
   const awayText = useAwayText(doctor.awayUntil, lobby.utcOffsetMin);
-  const {estimatedWaitMin} = placeBehind(waitingCount, doctor.calledAt, {
+  const {estimatedWaitMin} = positionBehind(waitingCount, doctor.calledAt, {
     avgConsultMin: lobby.avgConsultMin,
     now: useNow(),
   });

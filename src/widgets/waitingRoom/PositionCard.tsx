@@ -3,7 +3,7 @@ import {addMinutes} from 'date-fns/addMinutes';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {placeBehind} from '../../../contract/rules/queue/places';
+import {positionBehind} from '../../../contract/rules/queue/positions';
 import type {TokenPage} from '../../../contract/schemas/lobby';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -20,10 +20,14 @@ export const PositionCard = ({page, children}: {page: TokenPage; children?: Reac
   const now = useNow();
   const awayText = useAwayText(doctor.awayUntil, utcOffsetMin);
   // Computed on the device, so that it counts down between events.
-  const {position, peopleAhead, estimatedWaitMin} = placeBehind(page.peopleAhead, doctor.calledAt, {
-    avgConsultMin,
-    now,
-  });
+  const {position, peopleAhead, estimatedWaitMin} = positionBehind(
+    page.peopleAhead,
+    doctor.calledAt,
+    {
+      avgConsultMin,
+      now,
+    },
+  );
   const resumesAt = awayText && doctor.awayUntil ? doctor.awayUntil : now;
 
   const figures = [

@@ -46,7 +46,7 @@ test('an invite goes out by SMTP, with markup and line breaks in a name kept as 
     `smtp://${await listen(smtp.server)}`,
     'Turnwell <clinic@example.com>',
   );
-  const {anonymous} = await start({surroundings: {mailer}});
+  const {anonymous} = await start({dependencies: {mailer}});
 
   await anonymous.post('/clinics', {...CLINIC, name: '<b>Hill</b>\r\nBcc: other@example.com'});
   await expect.poll(() => received, ARRIVAL).toMatchObject([{to: [CLINIC.ownerEmail]}]);
@@ -73,7 +73,7 @@ test('a code goes out through the SMS gateway', async () => {
     response.end();
   });
   const sms = createSmsGateway(`http://${await listen(gateway)}/send`, 'gateway-token');
-  const server = await start({surroundings: {sms}});
+  const server = await start({dependencies: {sms}});
   const phone = newPhone();
   await (await server.createClinic()).addMember({role: 'staff', displayName: 'Desk B', phone});
 
@@ -86,7 +86,7 @@ test('a code goes out through the SMS gateway', async () => {
 });
 
 test('a server with no gateway and closed sign-up says so', async () => {
-  const {anonymous} = await start({settings: {CLINIC_SIGNUP: 'closed'}, surroundings: {sms: null}});
+  const {anonymous} = await start({settings: {CLINIC_SIGNUP: 'closed'}, dependencies: {sms: null}});
   expect(await anonymous.get('/auth/options')).toEqual({isSignUpOpen: false, hasSms: false});
   expect(await outcome(anonymous, '/auth/otp/request', {phone: newPhone()})).toBe(
     '403 phone_sign_in_unavailable',

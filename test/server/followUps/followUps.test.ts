@@ -141,7 +141,7 @@ test('a gateway that is down delays the message, and staff see it until it goes'
   let isDown = true;
   const sms = async message =>
     isDown ? Promise.reject(new Error('down')) : delivered.push(message);
-  const shaky = await startTestServer({surroundings: {sms}});
+  const shaky = await startTestServer({dependencies: {sms}});
   const clinic = await shaky.createClinic();
   const patient = await clinic.addPatient({phone: '9822012345'});
   await clinic.desk.post('/followups', {

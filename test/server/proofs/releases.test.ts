@@ -26,7 +26,7 @@ test.each(RELEASES)('the database of release %s opens whole', async release => {
 
   const server = await startTestServer({
     settings: {DATABASE_URL},
-    surroundings: {clock: () => new Date(now)},
+    dependencies: {clock: () => new Date(now)},
   });
   onTestFinished(server.stop);
   const counts = Object.entries(stored).map(([table, {count}]) => [table, {count}]);

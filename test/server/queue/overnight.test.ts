@@ -9,7 +9,7 @@ import {serverForFile} from '../../support/serverForFile';
 
 // A clock of the test's own, since moving the usual one also runs the sweeps.
 let clinicTime = '2031-03-10T23:30';
-const server = await serverForFile({surroundings: {clock: () => new Date(`${clinicTime}+05:30`)}});
+const server = await serverForFile({dependencies: {clock: () => new Date(`${clinicTime}+05:30`)}});
 
 const leaveQueueUntil = async time => {
   clinicTime = '2031-03-10T23:30';

@@ -7,7 +7,7 @@ import {
 } from '../../../contract/rules/patients/allergies';
 import {searchPatients} from '../../../contract/rules/patients/searchPatients';
 import {isActive, maySetStatus, moveBetween} from '../../../contract/rules/queue/moves';
-import {withPlaces} from '../../../contract/rules/queue/places';
+import {withPositions} from '../../../contract/rules/queue/positions';
 import {toE164} from '../../../contract/rules/toE164';
 import {TEAM} from '../../../contract/schemas/accounts';
 import {changeAllergiesInput, registerPatientInput} from '../../../contract/schemas/patients';
@@ -18,7 +18,7 @@ import {find, inReach, insert, page} from './records';
 
 const CLINIC = [...TEAM, 'patient'];
 
-const placed = ({data, now, clinic}) => withPlaces(data.entries, {...clinic, now});
+const placed = ({data, now, clinic}) => withPositions(data.entries, {...clinic, now});
 
 const present = (call, entry) => find(call, placed(call), entry.id);
 

@@ -22,7 +22,7 @@ export const invitesByMember = rateLimit('invitesByMember', {
   windowMs: millisecondsInHour,
 });
 
-// A whole clinic and its waiting room share one address, so these stop only floods.
+// A whole clinic and its waiting room share one IP address, so these stop only floods.
 const perAddress = (name: string, max: number) => {
   const limit = rateLimit(name, {max, windowMs: QUARTER_HOUR_MS});
   return (call: AnyCall) => limit.spend(call, clientAddress(call));

@@ -57,7 +57,7 @@ export const matchFilters = async (call: Call<TeamRole>, filters: AuditFilters) 
     memberId ? await byMember(call, memberId) : undefined,
     from ? gte(auditLog.at, startOf(from)) : undefined,
     to ? lt(auditLog.at, startOf(shiftDate(to, 1))) : undefined,
-    // An archive's entries, one for every record, would bury everything else.
+    // An archive logs every record, so its entries show only under a record or a patient.
     entityId || patientId ? undefined : eq(auditLog.isFromArchive, false),
   );
 };

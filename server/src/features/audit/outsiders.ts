@@ -11,8 +11,8 @@ export const isOfClinicOrItsCentres = (clinicId: string) =>
     select link.centre_id from ${centreLinks} link where link.clinic_id = ${clinicId})))`;
 
 /**
- * For the log joined to its member. Only a refusal can come from another clinic's user, and who
- * they are is that clinic's business.
+ * For the log joined to its member. A refusal can come from another clinic's user, who must not
+ * be named.
  */
 export const mayNameActor = (clinicId: string) =>
   sql`(${isNotRefusal} or ${isOfClinicOrItsCentres(clinicId)})`;

@@ -6,7 +6,7 @@ import {toCentre, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
-import {readPlaceName} from '../accounts/places';
+import {readOrganisationName} from '../accounts/organisations';
 import {members} from '../accounts/tables';
 import {centreLinks} from './tables';
 
@@ -17,7 +17,7 @@ const announceLink = async (
   change: 'linked' | 'unlinked',
   {clinicId, centreId}: Link,
 ) => {
-  const detail = await readPlaceName(work, {centreId});
+  const detail = await readOrganisationName(work, {centreId});
   work.audit({action: `centre.${change}`, entityId: centreId, clinicId, detail});
   work.emit('centre.changed', centreId, toTeam(clinicId), toCentre(centreId));
 };

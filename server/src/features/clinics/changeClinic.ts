@@ -5,7 +5,7 @@ import {
   queueSettingFields,
 } from '../../../../contract/schemas/clinicSettings';
 import type {TeamRole} from '../../shared/access/actor';
-import {toLobby, toTeam} from '../../shared/events/audiences';
+import {toWaitingRoom, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
@@ -15,7 +15,7 @@ import {clinics} from './tables';
 
 export const changeClinic = async (call: Call<TeamRole>, change: ClinicChangeInput) => {
   const {clinicId, clinic: before, isAdmin} = call.actor;
-  const everyone = [toTeam(clinicId), toLobby(clinicId)];
+  const everyone = [toTeam(clinicId), toWaitingRoom(clinicId)];
   const fields = Object.keys(change);
   if (!isAdmin && !fields.every(field => field in queueSettingFields)) {
     throw accessDenied();

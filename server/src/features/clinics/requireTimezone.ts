@@ -1,6 +1,6 @@
 import {Refusal} from '../../shared/refusals/Refusal';
 
-/** Checked here and not in the contract, since phones do not know every zone by name. */
+/** Not in the contract, since phones lack some time zone names. */
 export const requireTimezone = (timeZone: string) => {
   try {
     Intl.DateTimeFormat('en', {timeZone});

@@ -9,7 +9,7 @@ import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';
 import {patients} from '../patients/tables';
 import {followUps} from './tables';
-import {tellPatient} from './tellPatient';
+import {notifyPatient} from './notifyPatient';
 
 const REMINDER_TIME = '09:00';
 const BATCH_SIZE = 100;
@@ -48,9 +48,9 @@ const remindSome = async (work: Work, due: Due) => {
 
   const hasPassed = due.dueDate < clinicDay(due.timezone, work.now).today;
   const remindAt = reminderTimeOf(due).toISOString();
-  for (const news of batch) {
-    if (!hasPassed && news.followUp.datedAt < remindAt) {
-      await tellPatient(work, 'followUpReminder', news);
+  for (const notice of batch) {
+    if (!hasPassed && notice.followUp.datedAt < remindAt) {
+      await notifyPatient(work, 'followUpReminder', notice);
     }
   }
   return batch.length;

@@ -21,9 +21,9 @@ import type {PatientRow} from '../patients/tables';
 import {visits} from '../visits/tables';
 import {findFollowUp} from './readFollowUps';
 import {followUps} from './tables';
-import {tellPatient} from './tellPatient';
+import {notifyPatient} from './notifyPatient';
 
-const NEWS = {
+const NOTICE_KINDS = {
   scheduled: 'followUpSet',
   rescheduled: 'followUpMoved',
   cancelled: 'followUpCancelled',
@@ -38,7 +38,11 @@ const announce = async (call: Call<TeamRole>, followUp: FollowUp, known?: Patien
   call.emit('followup.changed', id, toTeam(call.actor.clinicId), toPatient(patientId));
   if (status !== 'completed') {
     const patient = known ?? (await findPatient(call, patientId));
-    await tellPatient(call, NEWS[status], {followUp, patient, clinicName: call.actor.clinic.name});
+    await notifyPatient(call, NOTICE_KINDS[status], {
+      followUp,
+      patient,
+      clinicName: call.actor.clinic.name,
+    });
   }
   return followUp;
 };

@@ -16,12 +16,12 @@ const toProblem = (table: Table, {row, fault: {problem, field}}: FailedRow): Imp
   const at = columns.find(each => row.cells[each]) ?? columns[0] ?? -1;
   const column = shorten(table.headings[at] ?? '');
   const cell = shorten(row.cells[at] ?? '');
-  const place = [column, cell && `“${cell}”`].filter(Boolean).join(' ');
-  const message = [place, describeProblem(problem)].filter(Boolean).join(': ');
+  const location = [column, cell && `“${cell}”`].filter(Boolean).join(' ');
+  const message = [location, describeProblem(problem)].filter(Boolean).join(': ');
   return {row: row.number, ...problem, message, column, cell};
 };
 
-/** The reasons, and the rows as a file that can be fixed and imported in its turn. */
+/** The reasons, and the rows as a file that can be fixed and imported again. */
 export const describeFailures = (table: Table, failed: FailedRow[]) => {
   const inOrder = failed
     .toSorted((a, b) => a.row.number - b.row.number)

@@ -7,7 +7,7 @@ import {planPatients} from './patients/planPatients';
 import type {ListKnown, ListPlan, Plan, PlanRequest} from './plan';
 import {readTable} from './sheet/readTable';
 
-// A batch is as much as the server can save without other requests feeling it.
+// Small enough that saving one does not delay other requests.
 const LISTS = {
   patients: {rulesFor: patientHeadings, planList: planPatients, batchSize: 500},
   medicines: {rulesFor: medicineHeadings, planList: planMedicines, batchSize: 100},

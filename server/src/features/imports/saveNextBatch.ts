@@ -16,7 +16,7 @@ const LISTS = {
   medicines: {save: saveMedicines, event: 'medicine.changed'},
 } as const;
 
-// A job ends after this many, so that mail is not held up and a server can stop promptly.
+// A job ends after this many, so that mail is not delayed and a server can stop promptly.
 const BATCHES_PER_JOB = 20;
 
 /** Saves one batch together with the import's progress. Returns whether more are left. */

@@ -3,7 +3,7 @@ import {and, inArray, isNotNull, type SQL, sql} from 'drizzle-orm';
 import type {Database} from '../../shared/database/connect';
 import {importBatches, imports} from './tables';
 
-/** A running import saves several batches a second, so one that is this quiet has lost its server. */
+/** A running import saves several batches a second, so one idle for this long has lost its server. */
 export const isStalled = sql<boolean>`(${imports.status} = 'running'
   and ${imports.movedAt} < clock_timestamp() - interval '30 seconds')`;
 

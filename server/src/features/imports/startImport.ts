@@ -19,7 +19,7 @@ import {importBatches, importFailures, imports} from './tables';
 
 type Prepared = Awaited<ReturnType<typeof prepareImport>>;
 
-const FAILURES_KEPT_MS = millisecondsInWeek;
+const FAILURES_RETENTION_MS = millisecondsInWeek;
 
 const surveyImports = async (call: Call<TeamRole>, kind: ImportKind) =>
   foundOrDenied(
@@ -57,7 +57,7 @@ export const prepareImport = async (
   return {kind, plan, dryRun, batchesSaved};
 };
 
-/** A plan holds only while no other import has added to the list that it was made against. */
+/** A plan is valid only while no other import has added to the list that it was made against. */
 const claimList = async (call: Call<TeamRole>, {kind, batchesSaved}: Prepared) => {
   const name = `import ${kind} ${call.actor.clinicId}`;
   await call.unscopedDb.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
@@ -98,7 +98,7 @@ export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
     importId: id,
     problems,
     file: plan.failedRows,
-    expiresAt: later(call.now, FAILURES_KEPT_MS),
+    expiresAt: later(call.now, FAILURES_RETENTION_MS),
   });
   call.audit({action: dryRun ? 'import.previewed' : 'import.started', entityId: id, detail: kind});
   if (dryRun) {

@@ -10,7 +10,7 @@ export const liveFeature: Feature = {
   routes: [
     route('GET /events', ({actor, http, services}) =>
       services.hub.subscribe(http.env.outgoing, {
-        holder: toSession(actor.sessionId),
+        owner: toSession(actor.sessionId),
         audiences: audiencesOf(actor),
         sessionId: actor.sessionId,
       }),

@@ -27,7 +27,7 @@ export const combineDetails = (kept: MergedDetails, duplicate: PatientRow): Merg
   wantsNotices: kept.wantsNotices && duplicate.wantsNotices,
 });
 
-/** Takes back what the merge gave the kept record, and leaves what was entered since. */
+/** Reverts what the merge added to the kept record, except where it has been edited since. */
 export const separateDetails = (
   kept: MergedDetails,
   before: MergedDetails,

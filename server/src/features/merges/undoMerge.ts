@@ -18,7 +18,7 @@ const lastVisitDate = sql`(
   select max(date) from ${visits}
   where patient_id = patients.id and clinic_id = patients.clinic_id and status = 'done')`;
 
-/** A token that moved in the merge takes along the visit that it has opened since. */
+/** Adds the visits that moved wait entries have opened since the merge. */
 const withVisitsOpenedSince = async ({scope}: Call<TeamRole>, moved: Record<string, string[]>) => {
   const opened = await scope.select(waitEntries, inArray(waitEntries.id, moved.wait_entries ?? []));
   return {

@@ -11,7 +11,7 @@ import {patients} from '../patients/tables';
 import {textStatusChanged} from './hooks';
 import {patientTexts} from './tables';
 
-const TRIES_BEFORE_TELLING_STAFF = 2;
+const TRIES_BEFORE_FAILED = 2;
 
 type NewText = {
   patient: Pick<typeof patients.$inferSelect, 'id' | 'clinicId' | 'phone' | 'wantsNotices'>;
@@ -21,7 +21,7 @@ type NewText = {
 };
 
 // A delayed "booked" that arrived after its "moved" would leave the patient with the wrong date.
-const isOvertaken = sql<boolean>`exists (
+const isSuperseded = sql<boolean>`exists (
   select from ${patientTexts} newer
   where newer.subject_id = ${patientTexts.subjectId}
     and newer.created_at > ${patientTexts.createdAt} and newer.status = 'sent')`;
@@ -60,7 +60,7 @@ export const sendPatientText: Job<{id: string; text: string}> = {
         status: patientTexts.status,
         phone: patients.phone,
         wantsNotices: patients.wantsNotices,
-        isOvertaken,
+        isSuperseded,
       })
       .from(patientTexts)
       .innerJoin(patients, eq(patients.id, patientTexts.patientId))
@@ -68,11 +68,11 @@ export const sendPatientText: Job<{id: string; text: string}> = {
     if (!waiting || waiting.status === 'sent') {
       return;
     }
-    if (!waiting.phone || !waiting.wantsNotices || waiting.isOvertaken || !services.sms) {
+    if (!waiting.phone || !waiting.wantsNotices || waiting.isSuperseded || !services.sms) {
       return setStatus(services, id, 'dropped');
     }
     await services.sms({id, to: waiting.phone, text}).catch(async error => {
-      if (attempt >= TRIES_BEFORE_TELLING_STAFF && waiting.status !== 'failed') {
+      if (attempt >= TRIES_BEFORE_FAILED && waiting.status !== 'failed') {
         await setStatus(services, id, 'failed');
       }
       throw error;
@@ -81,7 +81,7 @@ export const sendPatientText: Job<{id: string; text: string}> = {
   },
 };
 
-/** Queues an SMS if the patient has a phone and wants notices. It must hold no name or clinical detail. */
+/** Queues an SMS if the patient has a phone and wants notices. It must contain no name or clinical detail. */
 export const textPatient = async (work: Work, {patient, subjectId, text}: NewText) => {
   if (!work.services.sms || !patient.phone || !patient.wantsNotices) {
     return;

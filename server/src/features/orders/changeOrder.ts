@@ -1,7 +1,7 @@
 import type {ChangeOrderInput, Order} from '../../../../contract/schemas/orders';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
-import {lockOrder, moveOrder, refuseIfOrderIs, tellCentre} from './orderMoves';
+import {lockOrder, moveOrder, refuseIfOrderIs, notifyCentre} from './orderMoves';
 
 const receive = async (call: Call, order: Order): Promise<Order> => {
   refuseIfOrderIs('cancelled', order);
@@ -19,7 +19,7 @@ const cancel = async (call: Call, order: Order): Promise<Order> => {
   }
   await moveOrder(call, order, 'cancelled');
   if (!order.isUnlinked) {
-    tellCentre(call, order, 'orderCancelled');
+    notifyCentre(call, order, 'orderCancelled');
   }
   return {...order, status: 'cancelled'};
 };

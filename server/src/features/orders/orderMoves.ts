@@ -22,16 +22,17 @@ export const refuseIfOrderIs = (status: 'cancelled' | 'resulted', order: Order) 
   }
 };
 
-/** An unlinked centre hears nothing more. */
-export const itsCentre = (order: Order) => (order.isUnlinked ? [] : [toCentre(order.centreId)]);
+/** An unlinked centre gets no events. */
+export const centreAudiences = (order: Order) =>
+  order.isUnlinked ? [] : [toCentre(order.centreId)];
 
 export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'reopened') => {
   const {id, clinicId, patientId} = order;
   auditRecord(work, `order.${action}`, order);
-  work.emit('order.changed', id, toTeam(clinicId), toPatient(patientId), ...itsCentre(order));
+  work.emit('order.changed', id, toTeam(clinicId), toPatient(patientId), ...centreAudiences(order));
 };
 
-export const tellCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>
+export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>
   notifyAbout(work, order, kind, [toCentre(order.centreId)]);
 
 export const moveOrder = async (call: Call, order: Order, status: OrderStatus) => {

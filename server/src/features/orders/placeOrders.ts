@@ -6,7 +6,7 @@ import type {Call} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {selectLinkedCentres} from '../centres/listCentres';
 import {visits} from '../visits/tables';
-import {announceOrder, tellCentre} from './orderMoves';
+import {announceOrder, notifyCentre} from './orderMoves';
 import {readOrders} from './readOrders';
 import {orders} from './tables';
 
@@ -39,7 +39,7 @@ export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: Pl
   const fresh = placed.filter(order => inserted.some(({id}) => id === order.id));
   fresh.forEach(order => announceOrder(call, order, 'ordered'));
   if (fresh[0]) {
-    tellCentre(call, fresh[0], 'orderPlaced');
+    notifyCentre(call, fresh[0], 'orderPlaced');
   }
   return placed;
 };

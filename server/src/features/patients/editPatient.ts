@@ -11,7 +11,7 @@ import {storedBirth} from './patientDetails';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
-const OWN_CHOICES = ['wantsNotices', 'language'];
+const PATIENT_EDITABLE = ['wantsNotices', 'language'];
 
 /** Changes only the fields that are given. */
 export const editPatient = async (
@@ -21,7 +21,7 @@ export const editPatient = async (
 ) => {
   if (
     call.actor.role === 'patient' &&
-    Object.keys(input).some(field => !OWN_CHOICES.includes(field))
+    Object.keys(input).some(field => !PATIENT_EDITABLE.includes(field))
   ) {
     throw accessDenied();
   }

@@ -42,31 +42,31 @@ const insertRows = preparedUnscoped((db, {rows}: Params<{rows: string}>) =>
 export const insertPatients = async (
   work: Pick<Work, 'unscopedDb' | 'at'>,
   clinicId: string,
-  newcomers: NewPatient[],
+  newPatients: NewPatient[],
 ) => {
   const first = await takeNumbers(clinicScope(work, clinicId), {
-    codes: newcomers.filter(({code}) => !code).length,
-    revisions: newcomers.length,
+    codes: newPatients.filter(({code}) => !code).length,
+    revisions: newPatients.length,
   });
   let nextNumber = first.number;
-  const rows = newcomers.map((newcomer, index): PatientRow => {
+  const rows = newPatients.map((newPatient, index): PatientRow => {
     const row = {
-      ...newcomer,
-      id: newcomer.id ?? randomUUID(),
+      ...newPatient,
+      id: newPatient.id ?? randomUUID(),
       clinicId,
-      code: newcomer.code ?? `P-${String(nextNumber++).padStart(CODE_DIGITS, '0')}`,
-      formerCodes: newcomer.formerCodes ?? [],
-      phone: newcomer.phone ?? null,
-      dobIsEstimate: newcomer.dobIsEstimate ?? false,
-      address: newcomer.address ?? '',
-      language: newcomer.language ?? 'en',
-      allergies: newcomer.allergies ?? [],
-      allergiesAsked: newcomer.allergiesAsked ?? false,
-      wantsNotices: newcomer.wantsNotices ?? true,
-      lastVisitDate: newcomer.lastVisitDate ?? null,
+      code: newPatient.code ?? `P-${String(nextNumber++).padStart(CODE_DIGITS, '0')}`,
+      formerCodes: newPatient.formerCodes ?? [],
+      phone: newPatient.phone ?? null,
+      dobIsEstimate: newPatient.dobIsEstimate ?? false,
+      address: newPatient.address ?? '',
+      language: newPatient.language ?? 'en',
+      allergies: newPatient.allergies ?? [],
+      allergiesAsked: newPatient.allergiesAsked ?? false,
+      wantsNotices: newPatient.wantsNotices ?? true,
+      lastVisitDate: newPatient.lastVisitDate ?? null,
       mergedIntoId: null,
       revision: first.revision + index,
-      createdAt: newcomer.createdAt ?? work.at,
+      createdAt: newPatient.createdAt ?? work.at,
     };
     return {...row, searchKeys: searchKeysOf(row)};
   });

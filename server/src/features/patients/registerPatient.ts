@@ -15,19 +15,19 @@ import {patients} from './tables';
 export const registerPatient = async (call: Call<TeamRole>, input: RegisterPatientInput) => {
   const {clinicId, clinic} = call.actor;
   const {today} = clinicDay(clinic.timezone, call.now);
-  const newcomer = toNewPatient(input, {country: clinic.country, today});
+  const newPatient = toNewPatient(input, {country: clinic.country, today});
 
   // Unscoped, so that another clinic's ID gets the 403 of `findPatient` and not a conflict.
   if (input.id && (await call.unscopedDb.$count(patients, eq(patients.id, input.id)))) {
     const current = await findPatient(call, input.id);
-    const newAllergies = allergiesNotIn(newcomer.allergies ?? [], current.allergies);
+    const newAllergies = allergiesNotIn(newPatient.allergies ?? [], current.allergies);
     if (current.name !== input.name || newAllergies.length > 0) {
       throw new Refusal(409, 'conflict', {current: patientSchema.parse(current)});
     }
     return current;
   }
 
-  const patient = foundOrDenied(await insertPatients(call, clinicId, [newcomer]));
+  const patient = foundOrDenied(await insertPatients(call, clinicId, [newPatient]));
   call.audit({action: 'patient.registered', entityId: patient.id, patientId: patient.id});
   call.emit('patient.changed', patient.id, toTeam(clinicId));
   return patient;

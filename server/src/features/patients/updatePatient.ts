@@ -36,7 +36,7 @@ const refreshSearchKeys = async (scope: AccessScope, patient: PatientRow) => {
   await scope.update(patients, eq(patients.id, patientId), {searchKeys: allKeys});
 };
 
-/** The one way to change a patient: it keeps the search and every device's list current. */
+/** Every change to a patient goes through this, which keeps the search and every device's list current. */
 export const updatePatient = async (
   work: Work,
   {id, clinicId}: PatientKey,
@@ -52,6 +52,6 @@ export const updatePatient = async (
   return patient;
 };
 
-/** A visit that arrives late never moves the date back. */
+/** A visit that is sent late never moves the date back. */
 export const recordLastVisit = (work: Work, patient: PatientKey, date: string) =>
   updatePatient(work, patient, {lastVisitDate: sql`greatest(${patients.lastVisitDate}, ${date})`});

@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, sql} from 'drizzle-orm';
 
-import {placeBehind} from '../../../../contract/rules/queue/places';
+import {positionBehind} from '../../../../contract/rules/queue/positions';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
 import {clinicWide} from '../../shared/access/access';
 import {preparedSql} from '../../shared/access/prepared';
 import {patientRecord} from '../patients/record';
 import {patients} from '../patients/tables';
-import {announce} from './announce';
+import {announceEntry} from './announceEntry';
 import {IS_ACTIVE, type QueueCall, queueDates} from './entries';
 import {queueLocks} from './lockQueues';
 import {tokenCounters, waitEntries} from './tables';
@@ -77,7 +77,7 @@ export const appendEntry = async (call: QueueCall, newEntry: NewEntry) => {
   }
   const entry: WaitEntry = {
     ...fields,
-    ...placeBehind(peopleAhead, calledAt, {avgConsultMin: clinic.avgConsultMin, now: call.now}),
+    ...positionBehind(peopleAhead, calledAt, {avgConsultMin: clinic.avgConsultMin, now: call.now}),
     patient,
     token,
     orderKey,
@@ -86,7 +86,7 @@ export const appendEntry = async (call: QueueCall, newEntry: NewEntry) => {
     visitId: null,
     calledAt: null,
   };
-  announce(call, entry);
+  announceEntry(call, entry);
   if (clinic.tokenSms) {
     await textTokenLink(call, entry);
   }

@@ -14,7 +14,7 @@ import {saveEntry} from './saveEntry';
 import {STATUS_OPERATIONS} from './statusMoves';
 import {waitEntries} from './tables';
 import {transferEntry} from './transferEntry';
-import {tellThoseNearlyThere} from './turnNotices';
+import {notifyNearFront} from './turnNotices';
 
 const selectEntry = prepared((scope, {id}: Params<{id: string}>) =>
   scope.select(waitEntries, eq(waitEntries.id, id)),
@@ -59,6 +59,6 @@ export const changeEntry = async (call: QueueCall, id: string, change: ChangeEnt
   const result = change.doctorId
     ? await transferEntry(call, entry, change.doctorId)
     : await presentEntry(call, await applyChange(call, entry, queue, change));
-  await tellThoseNearlyThere(call, doctorId, queue);
+  await notifyNearFront(call, doctorId, queue);
   return result;
 };

@@ -7,7 +7,7 @@ import {IS_ACTIVE} from './entries';
 import {lockQueues} from './lockQueues';
 import {closeEntry} from './saveEntry';
 import {waitEntries} from './tables';
-import {tellThoseNearlyThere} from './turnNotices';
+import {notifyNearFront} from './turnNotices';
 
 /** A finished visit ends its token, also one that was sent back to wait. A closed entry is left alone. */
 export const closeEntryOfVisit = async (call: Call<TeamRole>, {visitId}: {visitId: string}) => {
@@ -25,6 +25,6 @@ export const closeEntryOfVisit = async (call: Call<TeamRole>, {visitId}: {visitI
   const entry = queue.find(other => other.visitId === visitId);
   if (entry) {
     await closeEntry(call, entry, 'done');
-    await tellThoseNearlyThere(call, entry.doctorId, queue);
+    await notifyNearFront(call, entry.doctorId, queue);
   }
 };

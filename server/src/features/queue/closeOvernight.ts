@@ -5,7 +5,7 @@ import type {Sweep} from '../../shared/jobs/job';
 import {runWork} from '../../shared/work/startWork';
 import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';
-import {announce} from './announce';
+import {announceEntry} from './announceEntry';
 import {IS_ACTIVE, queueDates} from './entries';
 import {lockQueues} from './lockQueues';
 import {waitEntries} from './tables';
@@ -25,7 +25,7 @@ export const closeEntriesBefore = async (
   const closed = await clinicScope(work, clinicId)
     .update(waitEntries, isLeftOver, {status})
     .returning();
-  closed.forEach(entry => announce(work, entry));
+  closed.forEach(entry => announceEntry(work, entry));
 };
 
 export const closeOvernight: Sweep = async services => {

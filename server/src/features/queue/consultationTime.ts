@@ -10,6 +10,6 @@ export const minutes = (interval: SQL) => sql`date_part('epoch', ${interval}) / 
 
 export const consultationMinutes = minutes(sql`${closedAt} - ${calledAt}`);
 
-/** An entry that was left open for hours says nothing of how long a consultation takes. */
+/** Leaves out entries that were left open for hours. */
 export const isTimedConsultation = sql`${status} = 'done' and ${closedAt} > ${calledAt}
   and ${closedAt} <= ${calledAt} + ${`${MAX_CONSULT_MIN} min`}::interval`;

@@ -1,18 +1,18 @@
-import {NO_PLACE} from '../../../../contract/rules/queue/places';
+import {NO_POSITION} from '../../../../contract/rules/queue/positions';
 import {waitEntrySchema} from '../../../../contract/schemas/queue';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from '../patients/findPatient';
 import type {EntryRow, QueueCall} from './entries';
 import {readQueue} from './readQueue';
 
-/** An entry with its patient and its place as they now stand. */
+/** An entry with its patient and its current position. */
 export const presentEntry = async (call: QueueCall, entry: EntryRow) => {
   const queue = await readQueue(call, {doctorId: entry.doctorId});
   return (
     queue.find(({id}) => id === entry.id) ??
     waitEntrySchema.parse({
       ...entry,
-      ...NO_PLACE,
+      ...NO_POSITION,
       patient: await findPatient(call, entry.patientId),
     })
   );

@@ -1,6 +1,6 @@
 import {getTableColumns, sql} from 'drizzle-orm';
 
-import {type Place, withPlaces} from '../../../../contract/rules/queue/places';
+import {type QueuePosition, withPositions} from '../../../../contract/rules/queue/positions';
 import type {QueueQuery, WaitEntry} from '../../../../contract/schemas/queue';
 import {clinicWide} from '../../shared/access/access';
 import {clinicScope} from '../../shared/access/accessScope';
@@ -15,7 +15,9 @@ const {closedAt, wasToldTwoAhead, wasToldTurn, ...entryColumns} = getTableColumn
 
 const {name, code, dob, dobIsEstimate, sex} = patients;
 
-type Row = Omit<WaitEntry, keyof Place | 'patient'> & {patient: WaitEntry['patient'] | null};
+type Row = Omit<WaitEntry, keyof QueuePosition | 'patient'> & {
+  patient: WaitEntry['patient'] | null;
+};
 
 type Values = {openFrom: string; doctorId: string | null; withClosed: boolean};
 
@@ -45,7 +47,7 @@ export const readQueue = async (call: QueueCall, {doctorId, include}: QueueQuery
   if (doctorId && rows.length === 0) {
     await requireDoctor(clinicScope(call, call.actor.clinicId), doctorId);
   }
-  return withPlaces(rows, {avgConsultMin, now: call.now}).filter(
+  return withPositions(rows, {avgConsultMin, now: call.now}).filter(
     (entry): entry is WaitEntry => entry.patient !== null,
   );
 };

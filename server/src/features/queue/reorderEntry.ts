@@ -1,7 +1,7 @@
 import {inArray, sql} from 'drizzle-orm';
 
 import {moveBefore} from '../../../../contract/rules/queue/moves';
-import {announce} from './announce';
+import {announceEntry} from './announceEntry';
 import type {EntryRow, QueueCall} from './entries';
 import {conflictWith} from './presentEntry';
 import {waitEntries} from './tables';
@@ -23,6 +23,6 @@ export const reorderEntry = async (
   await call.scope.update(waitEntries, inArray(waitEntries.id, Object.keys(keys)), {
     orderKey: sql`(${JSON.stringify(keys)}::jsonb -> ${waitEntries.id}::text)::float8`,
   });
-  announce(call, entry);
+  announceEntry(call, entry);
   return entry;
 };

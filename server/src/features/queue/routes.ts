@@ -1,7 +1,7 @@
 import {type Feature, route} from '../../shared/http/route';
 import {patientEdited} from '../patients/hooks';
 import {visitFinishing} from '../visits/hooks';
-import {announceEntriesOf} from './announce';
+import {announceEntriesOf} from './announceEntry';
 import {changeEntry} from './changeEntry';
 import {checkIn} from './checkIn';
 import {closeEntryOfVisit} from './closeEntryOfVisit';

@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {announce} from './announce';
+import {announceEntry} from './announceEntry';
 import type {EntryRow, QueueCall} from './entries';
 import {waitEntries} from './tables';
 
@@ -11,7 +11,7 @@ export const saveEntry = async (
   entry: EntryRow,
   changes: PgUpdateSetSource<typeof waitEntries>,
 ) => {
-  announce(call, entry);
+  announceEntry(call, entry);
   return foundOrDenied(
     await call.scope.update(waitEntries, eq(waitEntries.id, entry.id), changes).returning(),
   );

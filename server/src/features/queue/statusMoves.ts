@@ -10,7 +10,7 @@ import {visits} from '../visits/tables';
 import type {EntryRow, QueueCall} from './entries';
 import {conflictWith} from './presentEntry';
 import {closeEntry, saveEntry} from './saveEntry';
-import {tellPatient} from './turnNotices';
+import {notifyPatient} from './turnNotices';
 
 /** `queue` is the doctor's active entries, locked. */
 type Operation = (
@@ -19,7 +19,7 @@ type Operation = (
   context: {queue: EntryRow[]; visitId?: string},
 ) => Promise<EntryRow>;
 
-const asItsDoctor = ({actor, ...call}: QueueCall, entry: EntryRow): Call<'doctor'> => {
+const asEntryDoctor = ({actor, ...call}: QueueCall, entry: EntryRow): Call<'doctor'> => {
   if (actor.role !== 'doctor' || actor.memberId !== entry.doctorId) {
     throw accessDenied();
   }
@@ -27,7 +27,7 @@ const asItsDoctor = ({actor, ...call}: QueueCall, entry: EntryRow): Call<'doctor
 };
 
 const open: Operation = async (call, entry, {queue, visitId}) => {
-  const doctorCall = asItsDoctor(call, entry);
+  const doctorCall = asEntryDoctor(call, entry);
   const current = queue.find(other => other.status === 'in_consultation');
   if (current) {
     throw await conflictWith(call, 'finish_current_first', current);
@@ -39,7 +39,7 @@ const open: Operation = async (call, entry, {queue, visitId}) => {
     doctorId,
   });
   if (!entry.wasToldTurn) {
-    tellPatient(call, 'yourTurn', entry);
+    notifyPatient(call, 'yourTurn', entry);
   }
   return saveEntry(call, entry, {
     status: 'in_consultation',
@@ -51,7 +51,7 @@ const open: Operation = async (call, entry, {queue, visitId}) => {
 };
 
 const finish: Operation = async (call, entry) => {
-  const doctorCall = asItsDoctor(call, entry);
+  const doctorCall = asEntryDoctor(call, entry);
   if (entry.visitId) {
     await lockPatients(call.scope);
     await finishVisit(doctorCall, entry.visitId);
@@ -59,7 +59,7 @@ const finish: Operation = async (call, entry) => {
   return closeEntry(call, entry, 'done');
 };
 
-/** The entry keeps its place at the front, and its visit stays open. */
+/** The entry stays at the front, and its visit stays open. */
 const sendBack: Operation = (call, entry) =>
   saveEntry(call, entry, {status: 'waiting', calledAt: null});
 

@@ -7,9 +7,9 @@ import {readActiveEntries} from './activeEntries';
 import type {EntryRow, QueueCall} from './entries';
 import {waitEntries} from './tables';
 
-const NEARLY_THERE_AHEAD = 2;
+const NEAR_FRONT_AHEAD = 2;
 
-export const tellPatient = (
+export const notifyPatient = (
   work: Work,
   kind: 'twoAhead' | 'yourTurn',
   {id, clinicId, patientId, token}: EntryRow,
@@ -22,27 +22,23 @@ export const tellPatient = (
     values: {token: String(token)},
   });
 
-const nearlyThere = (queue: EntryRow[]) =>
-  queue.filter(entry => entry.status === 'waiting').slice(0, NEARLY_THERE_AHEAD + 1);
+const nearFront = (queue: EntryRow[]) =>
+  queue.filter(entry => entry.status === 'waiting').slice(0, NEAR_FRONT_AHEAD + 1);
 
 /** After a move, tells those who were further back and now have at most two people ahead. */
-export const tellThoseNearlyThere = async (
-  call: QueueCall,
-  doctorId: string,
-  before: EntryRow[],
-) => {
+export const notifyNearFront = async (call: QueueCall, doctorId: string, before: EntryRow[]) => {
   const wereFurtherBack = before
     .filter(entry => entry.status === 'waiting')
-    .slice(NEARLY_THERE_AHEAD + 1);
+    .slice(NEAR_FRONT_AHEAD + 1);
   if (wereFurtherBack.length === 0) {
     return;
   }
-  for (const entry of nearlyThere(await readActiveEntries(call, doctorId))) {
+  for (const entry of nearFront(await readActiveEntries(call, doctorId))) {
     if (!entry.wasToldTwoAhead && wereFurtherBack.some(({id}) => id === entry.id)) {
       await clinicScope(call, entry.clinicId).update(waitEntries, eq(waitEntries.id, entry.id), {
         wasToldTwoAhead: true,
       });
-      tellPatient(call, 'twoAhead', entry);
+      notifyPatient(call, 'twoAhead', entry);
     }
   }
 };

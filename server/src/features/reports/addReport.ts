@@ -10,7 +10,7 @@ import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
 import {findPatient} from '../patients/findPatient';
 import type {AcceptedFile} from './acceptFile';
-import {itsDoctors} from './itsDoctors';
+import {doctorAudiences} from './doctorAudiences';
 import {presentReport} from './presentReport';
 import {reports} from './tables';
 
@@ -27,18 +27,18 @@ const insertReport = async (call: Call, fields: NewReport, {bytes, ...file}: Acc
       .onConflictDoNothing()
       .returning(),
   );
-  const itsCentre = row.centreId ? [toCentre(row.centreId)] : [];
+  const centreAudiences = row.centreId ? [toCentre(row.centreId)] : [];
   call.emit(
     'report.resulted',
     row.id,
     toTeam(row.clinicId),
     toPatient(row.patientId),
-    ...itsCentre,
+    ...centreAudiences,
   );
   return row;
 };
 
-export const requireFitForResult = (order: Order, {patientCode}: ResultInput) => {
+export const requireAcceptsResult = (order: Order, {patientCode}: ResultInput) => {
   refuseIfOrderIs('cancelled', order);
   if (patientCode && patientCode.toUpperCase() !== order.patient.code) {
     throw new Refusal(409, 'order_of_another_patient', {field: 'patientCode'});
@@ -52,7 +52,7 @@ export const addResult = async (
   file: AcceptedFile,
 ) => {
   const order = await lockOrder(call, orderId);
-  requireFitForResult(order, input);
+  requireAcceptsResult(order, input);
   const {id, summary, isUrgent} = input;
   const {clinicId, patientId, centreId, doctorId, centreName} = order;
   const row = await insertReport(
@@ -73,7 +73,12 @@ export const addResult = async (
   if (order.status !== 'resulted') {
     await moveOrder(call, order, 'resulted');
   }
-  notifyAbout(call, row, isUrgent ? 'reportUrgent' : 'reportReady', await itsDoctors(call, row));
+  notifyAbout(
+    call,
+    row,
+    isUrgent ? 'reportUrgent' : 'reportReady',
+    await doctorAudiences(call, row),
+  );
   notifyAbout(call, row, 'reportReady', [toPatient(patientId)]);
   return presentReport(call, {...row, patientName: order.patient.name, centreName}, 'uploaded');
 };

@@ -94,7 +94,7 @@ export const listReports = async (call: Call, {patientId, orderId, ...page}: Rep
   );
 };
 
-/** A doctor's own unseen results, and those that must not wait for one person: urgent, or nobody's. */
+/** Unseen results that are this doctor's, urgent, or without an active doctor. */
 export const awaitsDoctor = (doctorId: string | Placeholder) =>
   and(
     not(reports.seenByDoctor),

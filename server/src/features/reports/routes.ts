@@ -2,7 +2,7 @@ import {type Feature, route} from '../../shared/http/route';
 import {findOrder} from '../orders/readOrders';
 import {findPatient} from '../patients/findPatient';
 import {acceptFile} from './acceptFile';
-import {addResult, attachOutsideReport, requireFitForResult} from './addReport';
+import {addResult, attachOutsideReport, requireAcceptsResult} from './addReport';
 import {countInbox} from './countInbox';
 import {openReportFile} from './openReportFile';
 import {presentReport} from './presentReport';
@@ -17,7 +17,7 @@ export const reportsFeature: Feature = {
   routes: [
     route('POST /orders/:id/report', {
       before: async (call, {params, body, file}) => {
-        requireFitForResult(await findOrder(call, params.id), body);
+        requireAcceptsResult(await findOrder(call, params.id), body);
         return acceptFile(file);
       },
       handle: (call, {params, body, before}) => addResult(call, params.id, body, before),

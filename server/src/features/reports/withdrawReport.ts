@@ -6,13 +6,13 @@ import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audienc
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {notifyAbout} from '../../shared/work/notifyAbout';
-import {itsCentre, lockOrder, moveOrder} from '../orders/orderMoves';
-import {itsDoctors} from './itsDoctors';
+import {centreAudiences, lockOrder, moveOrder} from '../orders/orderMoves';
+import {doctorAudiences} from './doctorAudiences';
 import {presentReport} from './presentReport';
 import {findReport} from './readReports';
 import {reports} from './tables';
 
-const isStanding = isNull(reports.withdrawnAt);
+const isNotWithdrawn = isNull(reports.withdrawnAt);
 
 /** An order that is left with no report goes back to the centre's inbox. */
 export const withdrawReport = async (
@@ -27,7 +27,7 @@ export const withdrawReport = async (
   }
   const order = report.orderId ? await lockOrder(call, report.orderId) : undefined;
   const [row] = await scope
-    .update(reports, and(eq(reports.id, id), isStanding, lockPatientOf(reports)), {
+    .update(reports, and(eq(reports.id, id), isNotWithdrawn, lockPatientOf(reports)), {
       withdrawnAt: at,
       withdrawalReason: reason,
     })
@@ -36,8 +36,11 @@ export const withdrawReport = async (
     return presentReport(call, await findReport(call, id));
   }
 
-  const centre = order ? itsCentre(order) : [];
-  if (order && (await scope.count(reports, and(eq(reports.orderId, order.id), isStanding))) === 0) {
+  const centre = order ? centreAudiences(order) : [];
+  if (
+    order &&
+    (await scope.count(reports, and(eq(reports.orderId, order.id), isNotWithdrawn))) === 0
+  ) {
     await moveOrder(call, order, 'received');
   } else {
     call.emit(
@@ -49,7 +52,7 @@ export const withdrawReport = async (
     );
   }
   const self = actor.role === 'centre' ? toCentre(actor.centreId) : toMember(actor.memberId);
-  const others = [...(await itsDoctors(call, row)), ...centre].filter(
+  const others = [...(await doctorAudiences(call, row)), ...centre].filter(
     audience => audience !== self,
   );
   notifyAbout(call, row, 'reportWithdrawn', others);

@@ -9,7 +9,7 @@ import {selectFigures} from './selectFigures';
 const USUAL_HOURS = [9, 20];
 const EARLIER_BY = {day: 7, month: 1};
 
-const NOTHING: Figures = {
+const NO_FIGURES: Figures = {
   seen: 0,
   waitMin: null,
   longestWaitMin: null,
@@ -45,14 +45,19 @@ export const readSummary = async (
       startsAt: atClinicTime(timezone, from, '00:00'),
       endsAt: atClinicTime(timezone, shiftDate(to, 1), '00:00'),
     });
-    return {from, to, rows, total: rows.find(row => row.slot === null && !row.doctorId) ?? NOTHING};
+    return {
+      from,
+      to,
+      rows,
+      total: rows.find(row => row.slot === null && !row.doctorId) ?? NO_FIGURES,
+    };
   };
 
   const [{from, to, rows, total}, earlier] = await Promise.all([
     measure(date ?? today),
     measure(shiftPeriod(period, date ?? today, -EARLIER_BY[period])),
   ]);
-  const figuresOf = (slot: number) => rows.find(row => row.slot === slot) ?? NOTHING;
+  const figuresOf = (slot: number) => rows.find(row => row.slot === slot) ?? NO_FIGURES;
   const listHours = () =>
     spanning([...USUAL_HOURS, ...rows.flatMap(row => row.slot ?? [])]).map(hour => ({
       ...figuresOf(hour),

@@ -7,7 +7,7 @@ export type Audience =
 export const toTeam = (clinicId: string): Audience => `team:${clinicId}`;
 
 /** A clinic's patients, token links and displays. Send them a doctor's ID, never an entry's. */
-export const toLobby = (clinicId: string): Audience => `lobby:${clinicId}`;
+export const toWaitingRoom = (clinicId: string): Audience => `lobby:${clinicId}`;
 
 export const toPatient = (patientId: string): Audience => `patient:${patientId}`;
 export const toCentre = (centreId: string): Audience => `centre:${centreId}`;
@@ -21,7 +21,7 @@ export const audiencesOf = (actor: Actor): Audience[] => {
   const self = toMember(actor.memberId);
   switch (actor.role) {
     case 'patient':
-      return [self, toPatient(actor.patientId), toLobby(actor.clinicId)];
+      return [self, toPatient(actor.patientId), toWaitingRoom(actor.clinicId)];
     case 'centre':
       return [self, toCentre(actor.centreId)];
     default:

@@ -10,13 +10,13 @@ import type {Audience} from './audiences';
 import {type Broadcast, listen} from './listen';
 
 const MAX_STREAMS = 20_000;
-const MAX_STREAMS_PER_HOLDER = 10;
+const MAX_STREAMS_PER_OWNER = 10;
 const HEARTBEATS_AT_ONCE = 50;
 const MAX_UNREAD_BYTES = 64 * 1024;
 
 type Subscription = {
   /** The session or link that opened the stream; closing this audience ends it. */
-  holder: Audience;
+  owner: Audience;
   audiences: Audience[];
   sessionId?: string;
   endsAt?: Date;
@@ -36,7 +36,7 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
 
   const close = (stream: Stream) => {
     streams.delete(stream);
-    for (const audience of [stream.holder, ...stream.audiences]) {
+    for (const audience of [stream.owner, ...stream.audiences]) {
       const listeners = byAudience.get(audience);
       if (listeners?.delete(stream) && listeners.size === 0) {
         byAudience.delete(audience);
@@ -49,17 +49,17 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
     response.writableLength > MAX_UNREAD_BYTES ? response.destroy() : response.write(text);
 
   const onBroadcast = (broadcast: Broadcast) => {
-    const reached = new Set(
+    const recipients = new Set(
       broadcast.to.flatMap(audience => [...(byAudience.get(audience) ?? [])]),
     );
     if (broadcast.type === 'close') {
-      reached.forEach(close);
+      recipients.forEach(close);
       return;
     }
     const text = frame(broadcast.type, {id: broadcast.id});
     const concerns = ({doctorId}: Stream) =>
       broadcast.type !== 'waitlist.changed' || !doctorId || doctorId === broadcast.id;
-    reached.forEach(stream => concerns(stream) && send(stream, text));
+    recipients.forEach(stream => concerns(stream) && send(stream, text));
   };
 
   // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.
@@ -81,7 +81,7 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
       .forEach(close);
   };
 
-  // Ten thousand writes in one go would hold up every request for almost half a second.
+  // Ten thousand writes in one go would delay every request for almost half a second.
   const sendHeartbeats = async () => {
     let sent = 0;
     for (const stream of streams) {
@@ -103,13 +103,13 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
     if (!listener.isListening() || streams.size >= MAX_STREAMS || response.destroyed) {
       throw new Refusal(503, 'server_busy');
     }
-    const [oldest, ...others] = byAudience.get(subscription.holder) ?? [];
-    if (oldest && others.length + 1 >= MAX_STREAMS_PER_HOLDER) {
+    const [oldest, ...others] = byAudience.get(subscription.owner) ?? [];
+    if (oldest && others.length + 1 >= MAX_STREAMS_PER_OWNER) {
       close(oldest);
     }
     const stream = {...subscription, response};
     streams.add(stream);
-    for (const audience of [stream.holder, ...stream.audiences]) {
+    for (const audience of [stream.owner, ...stream.audiences]) {
       byAudience.set(audience, (byAudience.get(audience) ?? new Set()).add(stream));
     }
     response.once('close', () => close(stream));

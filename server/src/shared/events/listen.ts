@@ -11,7 +11,7 @@ export type Broadcast = {to: Audience[]} & ({type: EventType; id: string} | {typ
 
 type Listener = {onBroadcast: (broadcast: Broadcast) => void; onLost: () => void};
 
-/** Holds one connection on LISTEN, and opens another whenever it is cut. */
+/** Keeps one connection on LISTEN, and opens another whenever it is cut. */
 export const listen = async (databaseUrl: string, {onBroadcast, onLost}: Listener) => {
   let listening: pg.Client | null = null;
   let isStopped = false;

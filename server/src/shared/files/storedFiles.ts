@@ -33,7 +33,7 @@ export const storeFile = async (db: Database, bytes: Buffer): Promise<StoredFile
   return {fileId, fileSize: bytes.length};
 };
 
-/** Holds no connection between chunks, so a slow reader costs the server nothing. */
+/** Takes a connection for each chunk, so that a slow reader ties none up. */
 export async function* streamFile(db: Database, {fileId, fileSize}: StoredFile) {
   let start = 0;
   while (start < fileSize) {

@@ -29,7 +29,7 @@ export const runWrite = async (request: Request) => {
   const handle = async (db: Database, before: unknown) => {
     const {call, effects} = startCall(request, db);
     const reply = toJsonReply(route, await route.handle(call, {...input, before}));
-    const kept = keyed &&
+    const stored = keyed &&
       reply.status < 400 && {
         ...reply,
         memberId: keyed.actor.memberId,
@@ -39,7 +39,7 @@ export const runWrite = async (request: Request) => {
         expiresAt: later(call.now, KEY_LIFETIME_MS),
       };
     const extensions = extensionsFor(actor, call.now);
-    return {reply, effects: toStatement({...effects, replies: kept ? [kept] : [], extensions})};
+    return {reply, effects: toStatement({...effects, replies: stored ? [stored] : [], extensions})};
   };
 
   const commit = async (before: unknown) => {

@@ -8,5 +8,5 @@ export type Job<Payload> = {
   run: (services: Services, payload: Payload, attempt: number) => Promise<void>;
 };
 
-/** Does whatever is due by the handed-in clock. It runs each minute and must bear running twice. */
+/** Does whatever is due by the injected clock. It runs each minute, and must be idempotent. */
 export type Sweep = (services: Services) => Promise<void>;

@@ -6,7 +6,7 @@ import type {Job, Sweep} from './job';
 
 const CONCURRENCY = 4;
 
-/** One sweep's failure does not hold up the rest; it gets another turn in a minute. */
+/** A failed sweep does not stop the rest, and runs again in a minute. */
 export const runSweeps = async (services: Services, sweeps: Sweep[]) => {
   for (const sweep of sweeps) {
     await sweep(services).catch(error =>

@@ -1,6 +1,6 @@
 type Described = {type: string; code?: unknown; frames?: string[]; cause?: Described};
 
-/** Messages quote queries, addresses and typed text, so a log gets only the kind and the place. */
+/** Messages quote queries, addresses and typed text, so a log gets only the type and the stack. */
 export const describeError = (error: unknown): Described => {
   if (!(error instanceof Error)) {
     return {type: typeof error};

@@ -23,7 +23,7 @@ export class Refusal extends Error {
 
 export const accessDenied = () => new Refusal(403, 'access_denied');
 
-/** A record that is out of reach and one that does not exist get the same answer. */
+/** A record that is out of scope and one that does not exist get the same answer. */
 export const foundOrDenied = <Row>([row]: Row[]) => {
   if (row === undefined) {
     throw accessDenied();

@@ -1,5 +1,5 @@
 import {isActive, moveBefore, moveBetween} from '../../../../contract/rules/queue/moves';
-import {NO_PLACE} from '../../../../contract/rules/queue/places';
+import {NO_POSITION} from '../../../../contract/rules/queue/positions';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
 import type {MaybeUnsent} from '../../outbox/definePending';
 import type {QueuedWrite} from '../../outbox/write';
@@ -31,7 +31,7 @@ export const applyCheckIn: Apply<CheckIn> = (entries, {input, reply, key, queued
   const entry: ShownEntry = existing ??
     reply ?? {
       ...joining,
-      ...NO_PLACE,
+      ...NO_POSITION,
       token: 0,
       linkKey: '',
       status: 'waiting',

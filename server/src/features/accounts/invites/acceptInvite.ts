@@ -14,8 +14,8 @@ import {later} from '../../../shared/time/later';
 import {findUserByEmail, type User} from '../findUser';
 import {spendAddressTry} from '../limits';
 import {announceMembers} from '../members/announceMembers';
-import {checkPassword, holdPassword} from '../passwords/checkPassword';
-import {atPlace, auditAccess, readPlaceName} from '../places';
+import {checkPassword, lockCheckedUser} from '../passwords/checkPassword';
+import {inOrganisation, auditAccess, readOrganisationName} from '../organisations';
 import {listMemberships} from '../sessions/listMemberships';
 import {startSession} from '../sessions/startSession';
 import {invites, members, patientClaims, users} from '../tables';
@@ -42,7 +42,7 @@ export const previewInvite = async (call: PublicCall, token: string) => {
   const invite = await findInvite(call, token);
   return {
     ...invite,
-    placeName: await readPlaceName(call, invite),
+    placeName: await readOrganisationName(call, invite),
     hasAccount: Boolean(await findUserByEmail(call, invite.email)),
   };
 };
@@ -90,7 +90,7 @@ const join = async (
   const [earlier] = await call.unscopedDb
     .update(members)
     .set({isActive: true, isAdmin, displayName})
-    .where(and(eq(members.userId, userId), atPlace(members, invite), eq(members.role, role)))
+    .where(and(eq(members.userId, userId), inOrganisation(members, invite), eq(members.role, role)))
     .returning();
   const {id} =
     earlier ??
@@ -117,7 +117,7 @@ export const acceptInvite = async (
   const {email, clinicId, patientId} = invite;
   const {id: userId} =
     'user' in credentials
-      ? await holdPassword(call, credentials.user)
+      ? await lockCheckedUser(call, credentials.user)
       : foundOrDenied(
           await unscopedDb
             .insert(users)

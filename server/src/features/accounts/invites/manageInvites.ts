@@ -8,7 +8,7 @@ import {isPastCursor, newestFirst, toPage} from '../../../shared/database/paging
 import type {Call} from '../../../shared/http/call';
 import {accessDenied, foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {readLinkablePatient} from '../linking/readLinkablePatient';
-import {atPlace, auditAccess, workingAt} from '../places';
+import {inOrganisation, auditAccess, workingAt} from '../organisations';
 import {invites, members, users} from '../tables';
 import {sendInvite} from './sendInvite';
 
@@ -17,7 +17,7 @@ export const inviteColumns = (at: string) => ({
   isExpired: sql<boolean>`${invites.expiresAt} <= ${at}`,
 });
 
-/** Anyone on the team invites a patient. Only an admin invites colleagues, and to their own place. */
+/** Anyone on the team invites a patient. Only an admin invites colleagues, to their own organisation. */
 const mayInvite = (actor: Actor, role: Role) =>
   (actor.role === 'centre') === (role === 'centre') && (actor.isAdmin || role === 'patient');
 
@@ -28,7 +28,7 @@ const isMemberAlready = async ({unscopedDb, actor}: Call, {email, role}: InviteI
     .innerJoin(users, eq(users.id, members.userId))
     .where(
       and(
-        atPlace(members, actor),
+        inOrganisation(members, actor),
         eq(users.email, email),
         eq(members.role, role),
         eq(members.isActive, true),
@@ -68,19 +68,19 @@ export const listInvites = async ({unscopedDb, actor, at}: Call, query: PageQuer
   return toPage(rows, query.limit, row => [row.createdAt, row.id]);
 };
 
-const takeBack = async ({unscopedDb, actor}: Call, id: string) => {
+const deleteInvite = async ({unscopedDb, actor}: Call, id: string) => {
   const deleted = await unscopedDb
     .delete(invites)
-    .where(and(eq(invites.id, id), atPlace(invites, actor)))
+    .where(and(eq(invites.id, id), inOrganisation(invites, actor)))
     .returning();
   return foundOrDenied(deleted.filter(({role}) => mayInvite(actor, role)));
 };
 
 export const resendInvite = async (call: Call, id: string) =>
-  createInvite(call, await takeBack(call, id));
+  createInvite(call, await deleteInvite(call, id));
 
 export const revokeInvite = async (call: Call, id: string) => {
-  const invite = await takeBack(call, id);
+  const invite = await deleteInvite(call, id);
   await auditAccess(call, invite, {
     action: 'invite.revoked',
     entityId: id,

@@ -10,12 +10,17 @@ import {later} from '../../../shared/time/later';
 import type {Work} from '../../../shared/work/work';
 import {invitesByMember, invitesToEmail} from '../limits';
 import {inviteMail} from '../mail/inviteMail';
-import {atPlace, auditAccess, type Place, readPlaceName} from '../places';
+import {
+  inOrganisation,
+  auditAccess,
+  type Organisation,
+  readOrganisationName,
+} from '../organisations';
 import {invites} from '../tables';
 
 const LIFETIME_DAYS = 7;
 
-type NewInvite = Place & {
+type NewInvite = Organisation & {
   email: string;
   role: Role;
   isAdmin?: boolean;
@@ -34,7 +39,7 @@ export const sendInvite = async (
   {email, role, isAdmin, patientId, invitedBy, clinicId, centreId}: NewInvite,
 ) => {
   const {unscopedDb, now, at, services} = work;
-  const place = centreId ? {centreId} : {clinicId};
+  const organisation = centreId ? {centreId} : {clinicId};
   await invitesToEmail.spend(work, email);
   if (invitedBy) {
     await invitesByMember.spend(work, invitedBy.memberId);
@@ -43,7 +48,7 @@ export const sendInvite = async (
     .delete(invites)
     .where(
       and(
-        atPlace(invites, place),
+        inOrganisation(invites, organisation),
         eq(invites.email, email),
         eq(invites.role, role),
         patientId ? eq(invites.patientId, patientId) : undefined,
@@ -54,7 +59,7 @@ export const sendInvite = async (
     await unscopedDb
       .insert(invites)
       .values({
-        ...place,
+        ...organisation,
         email,
         role,
         isAdmin,
@@ -68,15 +73,15 @@ export const sendInvite = async (
   );
 
   // The link names its clinic and role, but only the stored invite decides them.
-  const placeParameter = centreId ? `centreId=${centreId}` : `clinicId=${clinicId}`;
-  const link = `${services.publicUrl}/app/invite?${placeParameter}&role=${role}&token=${token}`;
-  const placeName = await readPlaceName(work, place);
+  const idParameter = centreId ? `centreId=${centreId}` : `clinicId=${clinicId}`;
+  const link = `${services.publicUrl}/app/invite?${idParameter}&role=${role}&token=${token}`;
+  const placeName = await readOrganisationName(work, organisation);
   const inviterName = invitedBy && nameInviter(invitedBy, role);
   work.enqueue(
     sendMail,
     inviteMail({email, role, placeName, inviterName, link, days: LIFETIME_DAYS}),
   );
-  await auditAccess(work, place, {
+  await auditAccess(work, organisation, {
     action: 'invite.sent',
     entityId: invite.id,
     patientId,

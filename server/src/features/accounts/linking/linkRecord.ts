@@ -16,7 +16,7 @@ import {redeemDeskCode} from './deskCodes';
 
 const WRONG_TRIES_A_DAY = 5;
 
-// A right answer neither counts nor clears the count: linking one's own record buys no guesses.
+// A right answer neither counts nor clears the count: linking one's own record gives no more tries.
 const requireTryLeft = async ({unscopedDb, at, now}: SignedInCall, user: User) => {
   const failures = await unscopedDb
     .select()

@@ -3,7 +3,7 @@ import {and, eq, inArray, type SQL} from 'drizzle-orm';
 import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
 import type {Call} from '../../../shared/http/call';
-import {auditAccess} from '../places';
+import {auditAccess} from '../organisations';
 import {deskCodes, invites, members, patientClaims} from '../tables';
 
 export const endLinks = async (call: Call, where: SQL | undefined, unlinkedAt?: string) => {
@@ -25,7 +25,7 @@ export const endLinks = async (call: Call, where: SQL | undefined, unlinkedAt?: 
   return ended;
 };
 
-/** Ends every way into these records: sign-ins with their sessions, invites and desk codes. */
+/** Ends all access to these records: sign-ins with their sessions, invites and desk codes. */
 export const revokePatientLinks = async (call: Call, patientIds: string[]) => {
   for (const table of [invites, patientClaims, deskCodes]) {
     await call.scope.delete(table, inArray(table.patientId, patientIds));

@@ -2,7 +2,14 @@ import {html} from 'hono/html';
 
 import type {Mail} from '../../../shared/mail/mailer';
 
-type Letter = {to: string; title: string; body: string; action: string; link: string; note: string};
+type MailContent = {
+  to: string;
+  title: string;
+  body: string;
+  action: string;
+  link: string;
+  note: string;
+};
 
 const INK = '#1D1A49';
 const SECONDARY = '#67648E';
@@ -14,7 +21,7 @@ const GRADIENT = 'linear-gradient(90deg, #8C5CDA, #2079C7, #8C5CDA)';
 const onOneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
 // Mail programs take only tables and inline styles. The `html` tag escapes every value.
-const toHtml = ({title, body, action, link, note}: Letter) =>
+const toHtml = ({title, body, action, link, note}: MailContent) =>
   html`<!doctype html>
     <html lang="en">
       <head>
@@ -57,14 +64,14 @@ const toHtml = ({title, body, action, link, note}: Letter) =>
       </body>
     </html>`;
 
-/** A letter with one thing to do, as plain text and as HTML. */
-export const composeMail = (draft: Letter): Mail => {
-  const letter = {...draft, title: onOneLine(draft.title), body: onOneLine(draft.body)};
-  const {to, title, body, action, link, note} = letter;
+/** A mail with one link to follow, as plain text and as HTML. */
+export const composeMail = (draft: MailContent): Mail => {
+  const content = {...draft, title: onOneLine(draft.title), body: onOneLine(draft.body)};
+  const {to, title, body, action, link, note} = content;
   return {
     to,
     subject: title,
     text: `${body}\n\n${action}:\n${link}\n\n${note}\n\nTurnwell\n`,
-    html: String(toHtml(letter)),
+    html: String(toHtml(content)),
   };
 };

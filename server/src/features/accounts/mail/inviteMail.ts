@@ -1,7 +1,7 @@
 import type {Role} from '../../../../../contract/schemas/accounts';
 import {composeMail} from './composeMail';
 
-type InviteFacts = {
+type InviteDetails = {
   email: string;
   role: Role;
   placeName: string;
@@ -17,7 +17,7 @@ const AS_ROLE = {
   centre: 'to receive orders and prescriptions from clinics',
 };
 
-const wordsFor = ({role, placeName, inviterName}: InviteFacts) => {
+const wordsFor = ({role, placeName, inviterName}: InviteDetails) => {
   // The address may be mistyped, so a patient's invite does not say whose record it is.
   if (role === 'patient') {
     return {
@@ -40,10 +40,10 @@ const wordsFor = ({role, placeName, inviterName}: InviteFacts) => {
   };
 };
 
-export const inviteMail = (facts: InviteFacts) =>
+export const inviteMail = (details: InviteDetails) =>
   composeMail({
-    ...wordsFor(facts),
-    to: facts.email,
-    link: facts.link,
-    note: `The link works once, for ${facts.days} days. If you were not expecting it, ignore this mail.`,
+    ...wordsFor(details),
+    to: details.email,
+    link: details.link,
+    note: `The link works once, for ${details.days} days. If you were not expecting it, ignore this mail.`,
   });

@@ -1,5 +1,5 @@
 import type {AuditEntry, Work} from '../../../shared/work/work';
-import {auditAccess} from '../places';
+import {auditAccess} from '../organisations';
 import {listMemberships} from '../sessions/listMemberships';
 
 /** A change to how a user signs in is logged wherever they are a member. */

@@ -5,7 +5,7 @@ import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
 import type {Call} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
-import {auditAccess, lockPlace, workingAt} from '../places';
+import {auditAccess, lockOrganisation, workingAt} from '../organisations';
 import {invites, members} from '../tables';
 import {announceMembers} from './announceMembers';
 import {selectColleagues} from './listColleagues';
@@ -15,7 +15,7 @@ const isActiveAdmin = ({isAdmin, isActive}: AccessChangeInput) => isAdmin && isA
 export const changeAccess = async (call: Call, id: string, change: AccessChangeInput) => {
   const {unscopedDb, actor} = call;
   // Two admins who remove each other at once take turns, and the second is no longer an admin.
-  await lockPlace(call, actor);
+  await lockOrganisation(call, actor);
   const colleagues = await selectColleagues(call);
   const admins = colleagues.filter(isActiveAdmin);
   foundOrDenied(admins.filter(admin => admin.id === actor.memberId));
@@ -28,7 +28,7 @@ export const changeAccess = async (call: Call, id: string, change: AccessChangeI
 
   await unscopedDb.update(members).set({isAdmin, isActive}).where(eq(members.id, id));
   if (!isActiveAdmin(after)) {
-    // An invite that they sent to another address of their own would be a way back in.
+    // An invite that they sent to another address of their own would restore their access.
     await unscopedDb
       .delete(invites)
       .where(and(eq(invites.invitedById, id), isActive ? ne(invites.role, 'patient') : undefined));

@@ -5,7 +5,7 @@ import type {TeamRole} from '../../../shared/access/actor';
 import type {Call} from '../../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../../shared/refusals/Refusal';
 import {centreLinks, centres} from '../../centres/tables';
-import {auditAccess} from '../places';
+import {auditAccess} from '../organisations';
 import {listMemberships} from '../sessions/listMemberships';
 import {members} from '../tables';
 import {announceMembers} from './announceMembers';

@@ -3,7 +3,7 @@ import {and, desc, eq, getTableColumns, type SQL} from 'drizzle-orm';
 import type {PageQuery} from '../../../../../contract/schemas/common';
 import {isPastCursor, newestFirst, toPage} from '../../../shared/database/paging';
 import type {Call} from '../../../shared/http/call';
-import {workingAt} from '../places';
+import {workingAt} from '../organisations';
 import {members, users} from '../tables';
 
 export const selectColleagues = ({unscopedDb, actor}: Call, where?: SQL) =>

@@ -38,7 +38,7 @@ export const confirmOwnPassword = async (
 };
 
 /** Refuses if the password was replaced between its check and this transaction. */
-export const holdPassword = async (work: Work, checked: User) => {
+export const lockCheckedUser = async (work: Work, checked: User) => {
   const user = await lockUser(work, checked.id);
   if (user.passwordHash !== checked.passwordHash) {
     throw new Refusal(401, 'sign_in_refused');

@@ -2,7 +2,7 @@ import {hash} from '@node-rs/argon2';
 
 import {route} from '../../../shared/http/route';
 import {resetsToEmail, spendAddressMessage} from '../limits';
-import {confirmOwnPassword, holdPassword} from './checkPassword';
+import {confirmOwnPassword, lockCheckedUser} from './checkPassword';
 import {hashResetPassword, resetPassword, sendResetLink} from './resetPassword';
 import {setPassword} from './setPassword';
 import {checkLogin, signInByPassword} from './signInByPassword';
@@ -11,7 +11,7 @@ export const passwordRoutes = [
   route('POST /auth/login', {
     before: (call, {body}) => checkLogin(call, body),
     handle: async (call, {body, before}) =>
-      signInByPassword(call, await holdPassword(call, before), body.memberId),
+      signInByPassword(call, await lockCheckedUser(call, before), body.memberId),
   }),
   route('POST /auth/password/forgot', {
     before: async (call, {body}) => {
@@ -30,7 +30,7 @@ export const passwordRoutes = [
       passwordHash: await hash(body.password),
     }),
     handle: async (call, {before: {user, passwordHash}}) => {
-      await holdPassword(call, user);
+      await lockCheckedUser(call, user);
       await setPassword(call, user.id, passwordHash);
     },
   }),

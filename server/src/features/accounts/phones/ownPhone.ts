@@ -39,16 +39,16 @@ export const verifyOwnPhone = async (call: Call, phone: string, code: string) =>
   if (!(await redeemCode(call, phone, code))) {
     return wrongCode(403);
   }
-  const [holder] = await call.unscopedDb
+  const [owner] = await call.unscopedDb
     .select()
     .from(users)
     .where(eq(users.phone, phone))
     .for('update');
-  if (holder && holder.id !== call.actor.userId) {
-    if (!holder.email) {
-      await adoptRecords(call, holder.id);
+  if (owner && owner.id !== call.actor.userId) {
+    if (!owner.email) {
+      await adoptRecords(call, owner.id);
     }
-    await setPhone(call, holder.id, null);
+    await setPhone(call, owner.id, null);
   }
   await setPhone(call, call.actor.userId, phone);
   return readAccount(call);

@@ -23,7 +23,7 @@ export const signInByCode = async (
       .returning(),
   );
   const memberships = await listMemberships(call, userId);
-  // A phone on a patient's record may be in anyone's hand at home.
+  // A phone on a patient's record may be shared, so it opens only patient members.
   const choices = memberships.filter(({role}) => !isOnRecord || role === 'patient');
   return startSession(
     call,

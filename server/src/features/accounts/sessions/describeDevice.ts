@@ -4,7 +4,7 @@ const MAX_AGENT_LENGTH = 300;
 
 /** A name by which someone can tell their sessions apart, such as "Chrome, Windows". */
 export const describeDevice = (userAgent = '') => {
-  // The phone app speaks through each platform's own HTTP client.
+  // The phone app sends its platform's default user agent.
   if (userAgent.startsWith('okhttp')) {
     return 'Turnwell, Android';
   }

@@ -10,17 +10,17 @@ import type {SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {readUser} from '../findUser';
 
-/** Whoever holds a family's phone gets nothing of the password account that verified it. */
-const holdsOnlyThePhone = ({provedBy, role}: Caller) => provedBy === 'phone' && !isClinical(role);
+/** A family's phone is shared, so it gives no access to the password account that verified it. */
+const isPhoneOnly = ({provedBy, role}: Caller) => provedBy === 'phone' && !isClinical(role);
 
 const ownedBy = (caller: Caller) =>
-  holdsOnlyThePhone(caller)
+  isPhoneOnly(caller)
     ? sql`${sessions.userId} = ${caller.userId} and ${sessions.provedBy} = 'phone'`
     : eq(sessions.userId, caller.userId);
 
 export const readAccount = async (call: SignedInCall) => {
   const {email, phone} = await readUser(call, call.actor.userId);
-  return {email: holdsOnlyThePhone(call.actor) ? null : email, phone};
+  return {email: isPhoneOnly(call.actor) ? null : email, phone};
 };
 
 export const listOwnSessions = async ({unscopedDb, actor, at}: SignedInCall, query: PageQuery) => {

@@ -55,7 +55,7 @@ export const startSession = async (
   };
 };
 
-/** Swaps the caller's session for one as another Member. Only a new proof buys more time. */
+/** Swaps the caller's session for one as another Member. Only a new proof extends it. */
 export const replaceSession = async (call: SignedInCall, choice: Choice, newProof?: Proof) => {
   const {actor, unscopedDb} = call;
   const ended = await endSessions(call, eq(sessions.id, actor.sessionId));

@@ -20,7 +20,7 @@ import {streamDownload} from '../streamDownload';
 import {type ArchivedRow, type AuditedFile, listCsvFiles} from './listCsvFiles';
 import {readInBatches} from './readInBatches';
 
-// An archive holds a database connection for as long as it downloads.
+// An archive uses a database connection for as long as it downloads.
 const SHARE_OF_POOL = 1 / 4;
 const exportingClinics = new Set<string>();
 

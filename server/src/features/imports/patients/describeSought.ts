@@ -15,7 +15,7 @@ const startsOf = (words: string[]) =>
       : words.filter(next => next !== key).map(next => ({key, start: ` ${key} ${next} `})),
   );
 
-/** Takes in everyone that `matchPatients` could pair with these rows. Undefined stands for all. */
+/** Covers everyone that `matchPatients` could pair with these rows. Undefined means all. */
 export const describeSought = (candidates: Candidate[]): Sought | undefined => {
   if (candidates.length > MAX_ROWS) {
     return undefined;

@@ -37,7 +37,7 @@ const mayBeOne = (a: Person, b: Person) =>
   !differ(a.phone, b.phone) &&
   (a.formerCodes.length === 0 || b.formerCodes.length === 0);
 
-/** Finds each row's registered patient, surest evidence first. No patient answers for two rows. */
+/** Finds each row's registered patient, surest evidence first. No patient matches two rows. */
 export const matchPatients = (candidates: Candidate[], known: KnownPatient[]) => {
   const index = new Map<string, KnownPatient[]>();
   for (const patient of known) {

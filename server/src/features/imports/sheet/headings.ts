@@ -16,7 +16,7 @@ const fold = (heading: string) =>
 
 const MAX_HEADING_LENGTH = 100;
 
-/** The place of the first rule that knows this heading, or -1. */
+/** The index of the first rule that matches this heading, or -1. */
 export const rankHeading = (rules: HeadingRule[], heading: string) => {
   const folded = fold(heading.slice(0, MAX_HEADING_LENGTH));
   return rules.findIndex(([, pattern]) => pattern.test(folded));

@@ -1,4 +1,4 @@
-/** `number` is the row's place as a spreadsheet program shows it. */
+/** `number` is the row number as a spreadsheet program shows it. */
 export type SheetRow = {number: number; cells: string[]};
 
 export type Sheet = {
@@ -8,7 +8,7 @@ export type Sheet = {
   rows: Iterable<SheetRow> | AsyncIterable<SheetRow>;
 };
 
-/** Says how much some first rows look like the list that is wanted. */
+/** Scores how well a worksheet's first rows match the expected headings. */
 export type RateRows = (rows: string[][]) => number;
 
 /** Headings are looked for this far down. */

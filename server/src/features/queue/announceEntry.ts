@@ -1,19 +1,19 @@
 import {and, eq} from 'drizzle-orm';
 
-import {toLobby, toTeam} from '../../shared/events/audiences';
+import {toWaitingRoom, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import type {Work} from '../../shared/work/work';
 import type {PatientRow} from '../patients/tables';
 import {type EntryRow, IS_ACTIVE} from './entries';
 import {waitEntries} from './tables';
 
-/** The team hears which entry changed; the lobby hears only whose queue. */
-export const announce = (
+/** The team is told which entry changed; the waiting room only whose queue. */
+export const announceEntry = (
   work: Work,
   {id, clinicId, doctorId}: Pick<EntryRow, 'id' | 'clinicId' | 'doctorId'>,
 ) => {
   work.emit('waitlist.changed', id, toTeam(clinicId));
-  work.emit('waitlist.changed', doctorId, toLobby(clinicId));
+  work.emit('waitlist.changed', doctorId, toWaitingRoom(clinicId));
 };
 
 /** Entries show the patient's name and age, so an edit changes them too. */
@@ -22,5 +22,5 @@ export const announceEntriesOf = async (call: Call, patient: PatientRow) => {
     waitEntries,
     and(eq(waitEntries.patientId, patient.id), IS_ACTIVE),
   );
-  entries.forEach(entry => announce(call, entry));
+  entries.forEach(entry => announceEntry(call, entry));
 };

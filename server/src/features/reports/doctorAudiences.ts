@@ -7,7 +7,7 @@ import {members} from '../accounts/tables';
 import type {ReportRow} from './tables';
 
 /** The doctor who ordered it. If there is none, or they have left, every doctor of the clinic. */
-export const itsDoctors = async (work: Work, {clinicId, doctorId}: ReportRow) => {
+export const doctorAudiences = async (work: Work, {clinicId, doctorId}: ReportRow) => {
   const doctors = await clinicScope(work, clinicId).select(
     members,
     and(eq(members.role, 'doctor'), eq(members.isActive, true)),

@@ -2,21 +2,21 @@ import {millisecondsInMinute} from 'date-fns/constants';
 
 import type {WaitEntry} from '../../schemas/queue';
 
-export type Place = Pick<WaitEntry, 'position' | 'peopleAhead' | 'estimatedWaitMin'>;
+export type QueuePosition = Pick<WaitEntry, 'position' | 'peopleAhead' | 'estimatedWaitMin'>;
 type Queued = Pick<WaitEntry, 'doctorId' | 'status' | 'calledAt'>;
 type Pace = {avgConsultMin: number; now: Date};
 
-export const NO_PLACE: Place = {position: 0, peopleAhead: 0, estimatedWaitMin: 0};
+export const NO_POSITION: QueuePosition = {position: 0, peopleAhead: 0, estimatedWaitMin: 0};
 
 export const minutesSince = (instant: string, now: Date) =>
   Math.max(0, Math.floor((now.getTime() - Date.parse(instant)) / millisecondsInMinute));
 
 /** `calledAt` is when the doctor's current consultation began, if there is one. */
-export const placeBehind = (
+export const positionBehind = (
   peopleAhead: number,
   calledAt: string | null | undefined,
   {avgConsultMin, now}: Pace,
-): Place => ({
+): QueuePosition => ({
   position: peopleAhead + 1,
   peopleAhead,
   estimatedWaitMin:
@@ -24,11 +24,11 @@ export const placeBehind = (
     (calledAt ? Math.max(0, avgConsultMin - minutesSince(calledAt, now)) : 0),
 });
 
-/** Gives each entry its place. The entries are in queue order, and may be several doctors'. */
-export const withPlaces = <Entry extends Queued>(
+/** Gives each entry its position. The entries are in queue order, and may be several doctors'. */
+export const withPositions = <Entry extends Queued>(
   entries: readonly Entry[],
   pace: Pace,
-): (Entry & Place)[] => {
+): (Entry & QueuePosition)[] => {
   const calledAt = new Map(
     entries
       .filter(entry => entry.status === 'in_consultation')
@@ -38,10 +38,14 @@ export const withPlaces = <Entry extends Queued>(
   // Node takes fifteen times as long to add fields to a spread copy.
   return entries.map(entry => {
     if (entry.status !== 'waiting') {
-      return Object.assign({}, entry, NO_PLACE);
+      return Object.assign({}, entry, NO_POSITION);
     }
     const peopleAhead = counted.get(entry.doctorId) ?? 0;
     counted.set(entry.doctorId, peopleAhead + 1);
-    return Object.assign({}, entry, placeBehind(peopleAhead, calledAt.get(entry.doctorId), pace));
+    return Object.assign(
+      {},
+      entry,
+      positionBehind(peopleAhead, calledAt.get(entry.doctorId), pace),
+    );
   });
 };

@@ -35,13 +35,17 @@ const DATE_FORMATS = {
   hi: new Intl.DateTimeFormat('hi', DATE_STYLE),
 };
 
-type News = {followUp: {id: string; dueDate: string}; patient: PatientRow; clinicName: string};
+type FollowUpNotice = {
+  followUp: {id: string; dueDate: string};
+  patient: PatientRow;
+  clinicName: string;
+};
 
 /** In the app and by SMS, since push reaches only an app that is open. */
-export const tellPatient = (
+export const notifyPatient = (
   work: Work,
   kind: keyof typeof TEXTS,
-  {followUp, patient, clinicName}: News,
+  {followUp, patient, clinicName}: FollowUpNotice,
 ) => {
   const {id: patientId, clinicId, language} = patient;
   const {id: subjectId, dueDate: date} = followUp;

@@ -16,8 +16,8 @@ const selectActive = prepared(scope =>
     .orderBy(orderKey),
 );
 
-/** Every doctor's queue in figures. `waitingIds` is for the server's own use; no reply names it. */
-export const readLobby = async (work: Work, clinicId: string) => {
+/** Each doctor's tokens and counts. `waitingIds` is for the server's own use; no reply names it. */
+export const readWaitingRoom = async (work: Work, clinicId: string) => {
   const [clinic, active] = await Promise.all([
     readClinic(work, clinicId),
     selectActive(clinicScope(work, clinicId), {}),

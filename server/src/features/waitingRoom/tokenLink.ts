@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
-import {NO_PLACE, placeBehind} from '../../../../contract/rules/queue/places';
+import {NO_POSITION, positionBehind} from '../../../../contract/rules/queue/positions';
 import {QUEUE_CLOSING_HOUR} from '../../../../contract/rules/queue/queueDay';
 import {idInput} from '../../../../contract/schemas/common';
 import {type Params, preparedUnscoped} from '../../shared/database/statements';
@@ -11,7 +11,7 @@ import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';
 import {queueDates} from '../queue/entries';
 import {waitEntries} from '../queue/tables';
-import {readLobby} from './readLobby';
+import {readWaitingRoom} from './readWaitingRoom';
 
 const CLOSING_TIME = `${String(QUEUE_CLOSING_HOUR).padStart(2, '0')}:00`;
 
@@ -49,18 +49,18 @@ export const findTokenLink = async (work: Work, key: string) => {
 
 export const readTokenPage = async (work: Work, key: string) => {
   const {id, clinicId, doctorId, token, status} = await findEntry(work, key);
-  const lobby = await readLobby(work, clinicId);
-  const doctor = lobby.doctors.find(each => each.id === doctorId);
+  const waitingRoom = await readWaitingRoom(work, clinicId);
+  const doctor = waitingRoom.doctors.find(each => each.id === doctorId);
   if (!doctor) {
     throw linkEnded();
   }
   const peopleAhead = doctor.waitingIds.indexOf(id);
-  const pace = {avgConsultMin: lobby.avgConsultMin, now: work.now};
+  const pace = {avgConsultMin: waitingRoom.avgConsultMin, now: work.now};
   return {
-    ...lobby,
+    ...waitingRoom,
     doctor,
     token,
     status,
-    ...(peopleAhead < 0 ? NO_PLACE : placeBehind(peopleAhead, doctor.calledAt, pace)),
+    ...(peopleAhead < 0 ? NO_POSITION : positionBehind(peopleAhead, doctor.calledAt, pace)),
   };
 };

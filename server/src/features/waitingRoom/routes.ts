@@ -1,4 +1,4 @@
-import {toLink, toLobby} from '../../shared/events/audiences';
+import {toLink, toWaitingRoom} from '../../shared/events/audiences';
 import type {PublicCall} from '../../shared/http/call';
 import {type Feature, route} from '../../shared/http/route';
 import {
@@ -7,10 +7,10 @@ import {
   listDisplayLinks,
   revokeDisplayLink,
 } from './displayLinks';
-import {readLobby} from './readLobby';
+import {readWaitingRoom} from './readWaitingRoom';
 import {findTokenLink, readTokenPage} from './tokenLink';
 
-const followLobby = (
+const followWaitingRoom = (
   {services, http}: PublicCall,
   {
     id,
@@ -20,24 +20,24 @@ const followLobby = (
   }: {id: string; clinicId: string; doctorId?: string; endsAt?: Date},
 ) =>
   services.hub.subscribe(http.env.outgoing, {
-    holder: toLink(id),
-    audiences: [toLobby(clinicId)],
+    owner: toLink(id),
+    audiences: [toWaitingRoom(clinicId)],
     doctorId,
     endsAt,
   });
 
-export const lobbyFeature: Feature = {
+export const waitingRoomFeature: Feature = {
   routes: [
-    route('GET /lobby', call => readLobby(call, call.actor.clinicId)),
+    route('GET /lobby', call => readWaitingRoom(call, call.actor.clinicId)),
     route('GET /tokens/:key', (call, {params}) => readTokenPage(call, params.key)),
     route('GET /tokens/:key/events', async (call, {params}) =>
-      followLobby(call, await findTokenLink(call, params.key)),
+      followWaitingRoom(call, await findTokenLink(call, params.key)),
     ),
     route('GET /displays/:key', async (call, {params}) =>
-      readLobby(call, (await findDisplayLink(call, params.key)).clinicId),
+      readWaitingRoom(call, (await findDisplayLink(call, params.key)).clinicId),
     ),
     route('GET /displays/:key/events', async (call, {params}) =>
-      followLobby(call, await findDisplayLink(call, params.key)),
+      followWaitingRoom(call, await findDisplayLink(call, params.key)),
     ),
     route('GET /display-links', listDisplayLinks),
     route('POST /display-links', (call, {body}) => createDisplayLink(call, body.name)),
