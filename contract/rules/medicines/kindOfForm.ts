@@ -29,3 +29,10 @@ export const kindOfForm = (medicine: Medicine) => {
     /sublingual/i.test(label),
   ].join();
 };
+
+/** A form with the other words that doctors search for it by. */
+export const wordsOfForm = remember(form =>
+  [form, SLOW_RELEASE.test(form) && 'sr er xr xl cr', /dispersible/i.test(form) && 'dt']
+    .filter(Boolean)
+    .join(' '),
+);

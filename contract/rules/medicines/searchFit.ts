@@ -23,12 +23,16 @@ export const readSearch = (
   plainBrands: ReadonlySet<string>,
 ) => {
   const words = splitQuery(text);
-  const name = words.find(word => !isStrengthOrForm(word));
+  const names = words.filter(word => !isStrengthOrForm(word));
+  const [name] = names;
+  // The T of "T Dolo 650" is a tablet, but the O of "O2" is no ondansetron.
+  const isStart = (word: string) =>
+    words.length === 1 || (word === name && names.some(({length}) => length > LONGEST_SUFFIX));
   const terms = words.map(word => ({
     ...index.find(word),
     word,
     isOptional: name !== undefined && isStrengthOrForm(word),
-    mustBeWhole: word !== (name ?? words[0]) && (isNumber(word) || word.length <= LONGEST_SUFFIX),
+    mustBeWhole: !isStart(word) && (isNumber(word) || word.length <= LONGEST_SUFFIX),
   }));
   return {
     words,

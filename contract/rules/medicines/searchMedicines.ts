@@ -1,5 +1,5 @@
 import type {Medicine, MedicineMatch} from '../../schemas/medicines';
-import {oralKindOf} from './kindOfForm';
+import {oralKindOf, wordsOfForm} from './kindOfForm';
 import {FIT, fitOf, matchOf, readSearch} from './searchFit';
 import {isNumber, splitLabel} from './searchTerms';
 import {splitWords} from './spelling';
@@ -53,7 +53,10 @@ export const createMedicineSearch = <Entry extends Searchable>(entries: readonly
     if (brand) {
       addBrand(brand, at);
     }
-    index.addPhrase(kind === 'solid' ? form : `${form} ${LIQUID_WORDS}`, at);
+    index.addPhrase(wordsOfForm(form), at);
+    if (kind !== 'solid') {
+      index.addPhrase(LIQUID_WORDS, at);
+    }
     index.addPhrase(strength ?? '', at);
     synonyms.forEach(synonym => index.addPhrase(synonym, at));
     ingredients.forEach(ingredient => index.addPhrase(ingredient.name, at));

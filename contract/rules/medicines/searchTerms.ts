@@ -2,7 +2,8 @@ import {splitWords} from './spelling';
 
 const MOST_TERMS = 12;
 const PER_VOLUME = /(\/|\bper\b) ?\d+ ?(?=ml\b)/gi;
-const UNIT = /^(mg|mcg|g|ml|iu|k)$/;
+const THOUSANDS = /(\d)k\b/gi;
+const UNIT = /^(mg|mcg|g|ml|iu)$/;
 const FORM =
   /^(tab|tablet|cap|capsule|syrup|susp|suspension|liquid|drops?|inj|injection|cream|gel|ointment)$/;
 const RELEASE = /^(sr|er|xr|xl|cr|dt|md)$/;
@@ -16,9 +17,11 @@ const USUAL_WORDS = new Map([
   ['gm', 'g'],
 ]);
 
-/** Leaves out the 5 of "250 mg/5 ml", which is no strength. */
+/** Leaves out the 5 of "250 mg/5 ml", which is no strength, and reads "60K" as 60000. */
 export const splitLabel = (text: string) =>
-  splitWords(text.replace(PER_VOLUME, ' ')).map(word => USUAL_WORDS.get(word) ?? word);
+  splitWords(text.replace(PER_VOLUME, ' ').replace(THOUSANDS, (_, figure) => `${figure}000`)).map(
+    word => USUAL_WORDS.get(word) ?? word,
+  );
 
 export const splitQuery = (query: string) => splitLabel(query).slice(0, MOST_TERMS);
 

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {sql} from 'drizzle-orm';
 
-import {splitWords} from '../../../../contract/rules/medicines/spelling';
+import {splitLabel} from '../../../../contract/rules/medicines/searchTerms';
 import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
 import type {CreateMedicineInput, Medicine} from '../../../../contract/schemas/medicines';
 import type {Database} from '../../shared/database/connect';
@@ -51,7 +51,7 @@ export const toMedicineRow = (
     revision,
     reading: {genericName, route, ingredients, unresolved, synonyms, defaultFromAge},
     readWith: catalogueVersion,
-    searchText: ` ${splitWords([...texts, columns.strength].join(' ')).join(' ')}`,
+    searchText: ` ${splitLabel([...texts, columns.strength].join(' ')).join(' ')}`,
   };
 };
 
