@@ -7,7 +7,7 @@ import {Button} from '../../src/shared/ui/Button';
 import {DataList} from '../../src/shared/ui/lists/DataList';
 import {EditSheet} from '../../src/widgets/forms/EditSheet';
 import {ListRow} from '../../src/shared/ui/rows/ListRow';
-import {LanguagePicker} from '../../src/widgets/language/LanguagePicker';
+import {LanguageRow} from '../../src/widgets/language/LanguageRow';
 import {renderInKit} from '../support/renderInKit';
 
 const button = name => screen.getByRole('button', {name});
@@ -121,7 +121,7 @@ test('a toast shows once, leaves by itself and does not redraw its caller', asyn
 });
 
 test('a chosen language applies at once and is saved on the device', async () => {
-  const {device} = await renderInKit(<LanguagePicker />);
+  const {device} = await renderInKit(<LanguageRow />);
 
   await userEvent.press(button(/Language/));
   await userEvent.press(button('हिन्दी'));

@@ -5,6 +5,7 @@ import {useAccountQuery} from '../../features/api/accounts/accountApi';
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
 import {useRecordSource} from '../../features/cache/useSource';
 import {Card} from '../../shared/ui/Card';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -14,7 +15,7 @@ import {SignInDetailsCard} from '../../widgets/accounts/SignInDetailsCard';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
 import {EditableRow} from '../../widgets/forms/EditableRow';
-import {LanguagePicker} from '../../widgets/language/LanguagePicker';
+import {LanguageRow} from '../../widgets/language/LanguageRow';
 
 export const AccountScreen = () => {
   const {t} = useTranslation(['accounts', 'common']);
@@ -29,7 +30,7 @@ export const AccountScreen = () => {
       {source.data && <StaleBanner source={source} />}
       <Card variant="rows">
         <ListRow
-          hasInitials
+          leading={<InitialsBadge name={member.displayName} />}
           title={member.displayName}
           subtitle={`${t(`common:roles.${member.role}`)} · ${member.placeName}`}
         />
@@ -46,7 +47,7 @@ export const AccountScreen = () => {
       <SectionHeading title={t('account.signIn')} />
       {source.data ? <SignInDetailsCard account={source.data} /> : <NotLoaded source={source} />}
       <Card variant="rows">
-        <LanguagePicker />
+        <LanguageRow />
         <SwitchMemberRow />
         <SignOutRow />
       </Card>

@@ -12,7 +12,7 @@ import {radii, sizes, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {Text} from '../../shared/ui/Text';
-import {LanguagePicker} from '../../widgets/language/LanguagePicker';
+import {LanguageButton} from '../../widgets/language/LanguageButton';
 import {Wordmark} from '../../widgets/logo/Wordmark';
 import {StartBackground} from '../../widgets/signIn/StartBackground';
 
@@ -32,7 +32,7 @@ export const StartScreen = ({navigation}: RouteProps<'Start'>) => {
         <StartBackground />
         <Wordmark isInverse height={hasTwoPanes ? 72 : 52} />
         <View style={[styles.language, {top: top + space.gutter}]}>
-          <LanguagePicker variant="white" />
+          <LanguageButton variant="white" />
         </View>
       </View>
       <View

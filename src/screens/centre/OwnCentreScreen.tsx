@@ -11,6 +11,7 @@ import type {RouteProps} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
@@ -38,7 +39,7 @@ export const OwnCentreScreen = ({navigation}: RouteProps<'OwnCentre'>) => {
         source={{...centres, items: centres.items?.[0]?.clinics}}
         keyOf={clinic => clinic.id}
         captionOf={() => t('clinics')}
-        renderRow={({name}) => <ListRow title={name} hasInitials />}
+        renderRow={({name}) => <ListRow title={name} leading={<InitialsBadge name={name} />} />}
         empty={{icon: KeyRound, title: t('noClinics'), text: t('codeHint')}}
         header={
           <Card variant="rows">

@@ -6,7 +6,7 @@ import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';
-import {LanguagePicker} from '../../widgets/language/LanguagePicker';
+import {LanguageRow} from '../../widgets/language/LanguageRow';
 import {EnableBannersNotice} from '../../widgets/notices/EnableBannersNotice';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {OwnRecordCards} from '../../widgets/patients/OwnRecordCards';
@@ -23,7 +23,7 @@ export const OwnProfileScreen = () => {
       )}
       <Card variant="rows">
         <SwitchMemberRow />
-        <LanguagePicker />
+        <LanguageRow />
         <AccountRow />
         <SignOutRow />
       </Card>

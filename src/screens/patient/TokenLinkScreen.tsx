@@ -9,7 +9,7 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
-import {LanguagePicker} from '../../widgets/language/LanguagePicker';
+import {LanguageButton} from '../../widgets/language/LanguageButton';
 import {Wordmark} from '../../widgets/logo/Wordmark';
 import {LinkUnavailable} from '../../widgets/waitingRoom/LinkUnavailable';
 import {PositionCard} from '../../widgets/waitingRoom/PositionCard';
@@ -34,7 +34,7 @@ export const TokenLinkScreen = ({route: {params}}: RouteProps<'TokenLink'>) => {
         <Text tone="secondary" isCentred>
           {t(`linkHelp.${page.status}`)}
         </Text>
-        <LanguagePicker variant="link" />
+        <LanguageButton variant="link" />
         <Wordmark height={24} />
       </View>
     </ScrollScreen>

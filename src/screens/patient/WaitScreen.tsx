@@ -28,20 +28,20 @@ export const WaitScreen = () => {
   const member = useMember();
   const [isSwitching, setIsSwitching] = useState(false);
   const entries = useListSource<WaitEntry>(useOwnEntriesQuery());
-  const lobbySource = useRecordSource(useWaitingRoomQuery());
-  const lobby = lobbySource.data;
+  const roomSource = useRecordSource(useWaitingRoomQuery());
+  const room = roomSource.data;
   const patientId = member?.patientId ?? '';
 
   const pages = (entries.items ?? []).flatMap(entry => {
-    const doctor = lobby?.doctors.find(({id}) => id === entry.doctorId);
-    return lobby && doctor ? {...lobby, ...entry, doctor} : [];
+    const doctor = room?.doctors.find(({id}) => id === entry.doctorId);
+    return room && doctor ? {...room, ...entry, doctor} : [];
   });
 
   const source = {
-    ...lobbySource,
-    items: entries.items && lobby?.doctors,
-    problem: entries.problem ?? lobbySource.problem,
-    refresh: () => Promise.all([entries.refresh(), lobbySource.refresh()]),
+    ...roomSource,
+    items: entries.items && room?.doctors,
+    problem: entries.problem ?? roomSource.problem,
+    refresh: () => Promise.all([entries.refresh(), roomSource.refresh()]),
   };
 
   const header = (
@@ -68,7 +68,7 @@ export const WaitScreen = () => {
             <Text variant="header" tone="inverse">
               {t('notInQueue')}
             </Text>
-            {lobby && <Text tone="inverse">{t(lobby.remoteJoin ? 'joinHelp' : 'deskHelp')}</Text>}
+            {room && <Text tone="inverse">{t(room.remoteJoin ? 'joinHelp' : 'deskHelp')}</Text>}
           </GlassCard>
         )}
       </HomeHeader>
@@ -92,9 +92,9 @@ export const WaitScreen = () => {
         keyOf={doctor => doctor.id}
         captionOf={() => t('doctorsToday')}
         renderRow={doctor =>
-          lobby && (
+          room && (
             <DoctorQueueRow
-              lobby={lobby}
+              room={room}
               doctor={doctor}
               patientId={patientId}
               ownToken={pages.find(page => page.doctorId === doctor.id)?.token}

@@ -12,6 +12,7 @@ import {useSession} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
@@ -64,7 +65,7 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
         <ListRow
           title={patient.name}
           subtitle={patient.code}
-          hasInitials
+          leading={<InitialsBadge name={patient.name} />}
           hasChevron={isTeam}
           onPress={isTeam ? () => navigation.navigate('PatientDetail', {patientId}) : undefined}
         />

@@ -10,11 +10,11 @@ import {useDisplayLinksQuery} from '../../features/api/waitingRoom/waitingRoomAp
 import {useRequest} from '../../features/cache/useRequest';
 import {useListSource} from '../../features/cache/useSource';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {EditSheet} from '../../widgets/forms/EditSheet';
@@ -23,7 +23,7 @@ import {QrLinkSheet} from '../../widgets/tokenLink/QrLinkSheet';
 export const DisplayLinksScreen = () => {
   const {t} = useTranslation('wait', {keyPrefix: 'displayLinks'});
   const {date} = useFormats();
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const toaster = useToaster();
   const source = useListSource<DisplayLink>(useDisplayLinksQuery());
   const create = useRequest(displayLinkRequests.create);
@@ -31,18 +31,14 @@ export const DisplayLinksScreen = () => {
   const [isAdding, setIsAdding] = useState(false);
   const [shown, setShown] = useState<DisplayLink>();
 
-  const handleRevoke = async ({id, name}: DisplayLink) => {
-    if (
-      await confirm({
-        title: t('revokeTitle', {name}),
-        text: t('revokeText'),
-        confirmLabel: t('revoke'),
-        isDanger: true,
-      })
-    ) {
-      await revoke({id}).catch(toaster.problem);
-    }
-  };
+  const handleRevoke = ({id, name}: DisplayLink) =>
+    confirmAndRun({
+      title: t('revokeTitle', {name}),
+      text: t('revokeText'),
+      confirmLabel: t('revoke'),
+      isDanger: true,
+      action: () => revoke({id}),
+    });
 
   return (
     <Screen

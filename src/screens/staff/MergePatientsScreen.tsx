@@ -8,12 +8,12 @@ import {useLookAlikes} from '../../features/api/patients/useLookAlikes';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {useRequest} from '../../features/cache/useRequest';
 import type {RouteProps} from '../../features/navigation/routes';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Sheet} from '../../shared/ui/modals/Sheet';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
@@ -26,7 +26,7 @@ const disagree = (a: Patient, b: Patient) =>
 
 const MergeInto = ({kept}: {kept: Patient}) => {
   const {t} = useTranslation('patients');
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const toaster = useToaster();
   const mergePatients = useRequest(mergeRequests.merge);
   const [duplicate, setDuplicate] = useState<Patient>();
@@ -38,19 +38,16 @@ const MergeInto = ({kept}: {kept: Patient}) => {
     setIsPicking(false);
   };
 
-  const handleMerge = async ({id, code}: Patient) => {
-    if (
-      await confirm({
-        title: t('merge.question', {duplicate: code, kept: kept.code}),
-        confirmLabel: t('merge.confirm'),
-      })
-    ) {
-      await mergePatients({keptId: kept.id, duplicateId: id}).then(() => {
-        setDuplicate(undefined);
-        toaster.success(t('merge.done'));
-      }, toaster.problem);
-    }
-  };
+  const handleMerge = ({id, code}: Patient) =>
+    confirmAndRun({
+      title: t('merge.question', {duplicate: code, kept: kept.code}),
+      confirmLabel: t('merge.confirm'),
+      action: () =>
+        mergePatients({keptId: kept.id, duplicateId: id}).then(() => {
+          setDuplicate(undefined);
+          toaster.success(t('merge.done'));
+        }),
+    });
 
   return (
     <ScrollScreen

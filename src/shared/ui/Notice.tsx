@@ -4,15 +4,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {type Tone, tones} from '../theme/colors';
 import {radii, sizes, space} from '../theme/metrics';
 import {Button} from './Button';
 import {Icon} from './Icon';
-import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 export const TONE_ICONS: Record<Tone, LucideIcon> = {
@@ -29,7 +26,6 @@ type NoticeProps = {
   tone?: Tone;
   icon?: LucideIcon;
   action?: {label: string; onPress: () => unknown};
-  onClose?: () => void;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
@@ -40,11 +36,9 @@ export const Notice = ({
   tone = 'accent',
   icon = TONE_ICONS[tone],
   action,
-  onClose,
   children,
   style,
 }: NoticeProps) => {
-  const {t} = useTranslation();
   const isDanger = tone === 'danger';
   const textTone = isDanger ? 'danger' : 'ink';
 
@@ -65,7 +59,6 @@ export const Notice = ({
         </View>
         {action && <Button variant="link" {...action} style={styles.action} />}
       </View>
-      {onClose && <IconButton icon={X} label={t('actions.dismiss')} onPress={onClose} />}
     </View>
   );
 };

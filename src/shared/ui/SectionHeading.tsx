@@ -1,15 +1,10 @@
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {space} from '../theme/metrics';
 import {Text} from './Text';
 
-type SectionHeadingProps = {
-  title: string;
-  style?: StyleProp<ViewStyle>;
-};
-
-export const SectionHeading = ({title, style}: SectionHeadingProps) => (
-  <View style={[styles.row, style]}>
+export const SectionHeading = ({title}: {title: string}) => (
+  <View style={styles.row}>
     <Text role="heading" aria-level={2} tone="secondary" style={styles.title}>
       {title}
     </Text>

@@ -1,4 +1,4 @@
-import {type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {type DimensionValue, StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 
 import {colors} from '../theme/colors';
@@ -17,24 +17,18 @@ const SWEEP = {
   animationTimingFunction: 'linear',
 } as const;
 
-type SkeletonBlockProps = {
-  width?: DimensionValue;
-  height?: number;
-  radius?: number;
-  style?: StyleProp<ViewStyle>;
-};
+type SkeletonBlockProps = {width?: DimensionValue; height?: number; radius?: number};
 
 /** Starts to shimmer only when the wait is long, so that a quick load pays for no animation. */
 export const SkeletonBlock = ({
   width = '100%',
   height = 14,
   radius = radii.skeleton,
-  style,
 }: SkeletonBlockProps) => {
   const isShimmering = useIsSlow(!useReducedMotion());
 
   return (
-    <View aria-hidden style={[styles.block, {width, height, borderRadius: radius}, style]}>
+    <View aria-hidden style={[styles.block, {width, height, borderRadius: radius}]}>
       {isShimmering && (
         <Animated.View style={[StyleSheet.absoluteFill, SWEEP]}>
           <GradientFill gradient="shimmer" />

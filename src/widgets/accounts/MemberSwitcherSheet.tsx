@@ -10,6 +10,7 @@ import {useRequest} from '../../features/cache/useRequest';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {AddRecordSheet} from './AddRecordSheet';
@@ -75,7 +76,7 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
         {memberships.map(member => (
           <ListRow
             key={member.id}
-            hasInitials
+            leading={<InitialsBadge name={member.displayName} />}
             title={member.displayName}
             subtitle={`${t(`common:roles.${member.role}`)} · ${member.placeName}`}
             note={member.id === current?.id ? t('switcher.current') : undefined}

@@ -12,6 +12,7 @@ import {useRequest} from '../../features/cache/useRequest';
 import {useRecordSource} from '../../features/cache/useSource';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
@@ -20,7 +21,6 @@ import {Card} from '../../shared/ui/Card';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
 import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {InviteRow} from './InviteRow';
@@ -31,25 +31,21 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation(['accounts', 'admin']);
   const formats = useFormats();
   const toaster = useToaster();
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const source = useRecordSource(usePatientAccessQuery({id: patientId}));
   const issueCode = useRequest(memberRequests.issueDeskCode);
   const unlink = useRequest(memberRequests.unlinkSignIn);
   const [deskCode, setDeskCode] = useState<DeskCode>();
   const [isInviting, setIsInviting] = useState(false);
 
-  const handleUnlink = async (id: string, who: string) => {
-    if (
-      await confirm({
-        title: t('access.unlinkWho', {who}),
-        text: t('access.unlinkText'),
-        confirmLabel: t('access.unlink'),
-        isDanger: true,
-      })
-    ) {
-      await unlink({id: patientId, memberId: id}).catch(toaster.problem);
-    }
-  };
+  const handleUnlink = (id: string, who: string) =>
+    confirmAndRun({
+      title: t('access.unlinkWho', {who}),
+      text: t('access.unlinkText'),
+      confirmLabel: t('access.unlink'),
+      isDanger: true,
+      action: () => unlink({id: patientId, memberId: id}),
+    });
 
   if (!source.data) {
     return (

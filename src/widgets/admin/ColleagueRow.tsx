@@ -10,6 +10,7 @@ import {memberRequests} from '../../features/api/members/memberRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -57,7 +58,7 @@ export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
     <>
       <ListRow
         hasChevron
-        hasInitials
+        leading={<InitialsBadge name={name} />}
         title={name}
         subtitle={`${t(`common:roles.${role}`)} · ${email}`}
         trailing={

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {AuditedMember} from '../../../contract/schemas/audit';
 import {useAuditedMembersQuery} from '../../features/api/audit/auditApi';
 import {useListSource} from '../../features/cache/useSource';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -24,7 +25,7 @@ export const MemberFilterSheet = ({onPick, onClose}: MemberFilterSheetProps) => 
         keyOf={member => member.id}
         renderRow={({id, displayName: name, role, centreName}) => (
           <ListRow
-            hasInitials
+            leading={<InitialsBadge name={name} />}
             title={name}
             subtitle={centreName ?? t(`common:roles.${role}`)}
             onPress={() => onPick({id, name})}

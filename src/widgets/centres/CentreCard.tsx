@@ -6,12 +6,12 @@ import {StyleSheet, View} from 'react-native';
 import {type Centre, inviteCentreInput} from '../../../contract/schemas/centres';
 import {centreRequests} from '../../features/api/centres/centreRequests';
 import {useRequest} from '../../features/cache/useRequest';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {useToaster} from '../../features/toasts/useToaster';
 import {sizes} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
@@ -21,24 +21,19 @@ import {CENTRE_ICONS} from './centreIcons';
 export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Centre}) => {
   const {t} = useTranslation('centres');
   const toaster = useToaster();
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const unlink = useRequest(centreRequests.unlink);
   const inviteAgain = useRequest(centreRequests.inviteAgain);
   const [isInviting, setIsInviting] = useState(false);
 
-  const handleUnlink = async () => {
-    const text = t(type === 'pharmacy' ? 'partners.unlinkPharmacyHelp' : 'partners.unlinkHelp');
-    if (
-      await confirm({
-        title: t('partners.unlinkQuestion', {name}),
-        text,
-        confirmLabel: t('partners.unlink'),
-        isDanger: true,
-      })
-    ) {
-      await unlink({id}).catch(toaster.problem);
-    }
-  };
+  const handleUnlink = () =>
+    confirmAndRun({
+      title: t('partners.unlinkQuestion', {name}),
+      text: t(type === 'pharmacy' ? 'partners.unlinkPharmacyHelp' : 'partners.unlinkHelp'),
+      confirmLabel: t('partners.unlink'),
+      isDanger: true,
+      action: () => unlink({id}),
+    });
 
   const handleInvite = async (email: string) => {
     await inviteAgain({id, email});

@@ -1,6 +1,7 @@
 import type {Order} from '../../../contract/schemas/orders';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {CallButton} from '../patients/CallButton';
 
@@ -16,7 +17,7 @@ export const ReferredPatientRow = ({
     <ListRow
       title={name}
       subtitle={[formats.statedAge(age), formats.sex(sex), code, formatPhone(phone)]}
-      hasInitials
+      leading={<InitialsBadge name={name} />}
       onPress={onPress}
       actions={phone && <CallButton name={name} phone={phone} />}
     />

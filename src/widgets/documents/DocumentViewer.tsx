@@ -2,7 +2,6 @@ import FileX from 'lucide-react-native/icons/file-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {StyleProp, ViewStyle} from 'react-native';
 
 import type {DocumentStatus} from '../../shared/device/documents';
 import {useDevice} from '../../shared/device/useDevice';
@@ -20,11 +19,10 @@ type DocumentViewerProps = {
   bytes: Uint8Array;
   mimeType: string;
   label: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Shows a PDF, JPEG or PNG in its own scroll view, which fills its parent. */
-export const DocumentViewer = ({style, ...source}: DocumentViewerProps) => {
+export const DocumentViewer = (source: DocumentViewerProps) => {
   const {t} = useTranslation('device');
   const {DocumentSurface} = useDevice();
   const [status, setStatus] = useState<DocumentStatus>('loading');
@@ -38,7 +36,7 @@ export const DocumentViewer = ({style, ...source}: DocumentViewerProps) => {
   };
 
   return (
-    <View style={[styles.viewer, style]}>
+    <View style={styles.viewer}>
       <DocumentSurface
         key={attempt.number}
         {...source}

@@ -8,9 +8,9 @@ import {useTranslation} from 'react-i18next';
 import type {FollowUp} from '../../../contract/schemas/followUps';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {FollowUpSheet} from './FollowUpSheet';
 import {useFollowUpActions} from './useFollowUpActions';
 
@@ -27,7 +27,7 @@ export const FollowUpMenu = ({followUp, onClose}: FollowUpMenuProps) => {
   const {t} = useTranslation('followUps');
   const {weekdayDate} = useFormats();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const toaster = useToaster();
   const {change} = useFollowUpActions();
   const [moving, setMoving] = useState<FollowUp>();
@@ -36,22 +36,15 @@ export const FollowUpMenu = ({followUp, onClose}: FollowUpMenuProps) => {
     reschedule: setMoving,
     complete: (chosen: FollowUp) => change(chosen, {status: 'completed'}).catch(toaster.problem),
     openPatient: ({patientId}: FollowUp) => navigation.navigate('PatientDetail', {patientId}),
-    cancel: async (chosen: FollowUp) => {
-      const question = {
+    cancel: (chosen: FollowUp) =>
+      confirmAndRun({
         title: t('cancel.title', {name: chosen.patientName}),
         text: t('cancel.text'),
-      };
-      if (
-        await confirm({
-          ...question,
-          confirmLabel: t('actions.cancel'),
-          cancelLabel: t('cancel.keep'),
-          isDanger: true,
-        })
-      ) {
-        await change(chosen, {status: 'cancelled'}).catch(toaster.problem);
-      }
-    },
+        confirmLabel: t('actions.cancel'),
+        cancelLabel: t('cancel.keep'),
+        isDanger: true,
+        action: () => change(chosen, {status: 'cancelled'}),
+      }),
   };
 
   return (

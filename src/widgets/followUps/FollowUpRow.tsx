@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ShownFollowUp} from '../../features/api/followUps/useFollowUps';
 import {formatPhone} from '../../features/localisation/formatPhone';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
@@ -17,7 +18,7 @@ export const FollowUpRow = ({followUp, onPress}: FollowUpRowProps) => {
     <ListRow
       title={name}
       subtitle={[followUp.doctorName, formatPhone(phone), followUp.note]}
-      hasInitials
+      leading={<InitialsBadge name={name} />}
       onPress={onPress}
       actions={phone && <CallButton name={name} phone={phone} />}>
       {followUp.isUnsent && <WillSendTag />}

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {DetailText} from '../../shared/ui/DetailText';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {TagRow} from '../../shared/ui/TagRow';
 import {Text} from '../../shared/ui/Text';
@@ -22,7 +23,11 @@ export const InboxRow = ({
   onPress,
   children,
 }: InboxRowProps) => (
-  <ListRow title={patientName} hasInitials note={time} onPress={onPress}>
+  <ListRow
+    title={patientName}
+    leading={<InitialsBadge name={patientName} />}
+    note={time}
+    onPress={onPress}>
     <Text numberOfLines={2}>{request}</Text>
     <DetailText>{sender}</DetailText>
     <TagRow>{children}</TagRow>

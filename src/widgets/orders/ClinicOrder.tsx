@@ -6,11 +6,10 @@ import type {ShownOrder} from '../../features/api/orders/useOrders';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
-import {useToaster} from '../../features/toasts/useToaster';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {Button} from '../../shared/ui/Button';
 import type {LoadState} from '../../shared/ui/lists/listSource';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
@@ -19,18 +18,19 @@ import {OrderDetails} from './OrderDetails';
 export const ClinicOrder = ({order, source}: {order: ShownOrder; source: LoadState}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'order'});
   const {navigate} = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const send = useSend();
-  const toaster = useToaster();
   const isDoctor = useMember()?.role === 'doctor';
   const isOpen = OPEN_ORDER_STATUSES.includes(order.status);
 
-  const handleCancel = async () => {
-    const title = t('cancelQuestion', {test: order.testType, name: order.patient.name});
-    if (await confirm({title, confirmLabel: t('cancel'), cancelLabel: t('keep'), isDanger: true})) {
-      await send(cancelOrder(order)).catch(toaster.problem);
-    }
-  };
+  const handleCancel = () =>
+    confirmAndRun({
+      title: t('cancelQuestion', {test: order.testType, name: order.patient.name}),
+      confirmLabel: t('cancel'),
+      cancelLabel: t('keep'),
+      isDanger: true,
+      action: () => send(cancelOrder(order)),
+    });
 
   return (
     <ScrollScreen

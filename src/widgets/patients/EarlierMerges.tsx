@@ -4,31 +4,27 @@ import type {Merge} from '../../../contract/schemas/patients';
 import {mergeRequests} from '../../features/api/merges/mergeRequests';
 import {useMergesQuery} from '../../features/api/merges/mergesApi';
 import {useRequest} from '../../features/cache/useRequest';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {PatientRow} from './PatientRow';
 
 /** The records merged into a patient. The newest can be separated again. */
 export const EarlierMerges = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation(['patients', 'common']);
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const toaster = useToaster();
   const merges = useMergesQuery({patientId}).currentData?.items ?? [];
   const undoMerge = useRequest(mergeRequests.undo);
 
-  const handleUndo = async ({id, duplicate: {code}}: Merge) => {
-    if (
-      await confirm({
-        title: t('merge.undoQuestion', {code}),
-        text: t('merge.undoHelp'),
-        confirmLabel: t('merge.undo'),
-      })
-    ) {
-      await undoMerge({id}).then(() => toaster.success(t('merge.undone')), toaster.problem);
-    }
-  };
+  const handleUndo = ({id, duplicate: {code}}: Merge) =>
+    confirmAndRun({
+      title: t('merge.undoQuestion', {code}),
+      text: t('merge.undoHelp'),
+      confirmLabel: t('merge.undo'),
+      action: () => undoMerge({id}).then(() => toaster.success(t('merge.undone'))),
+    });
 
   return (
     merges.length > 0 && (

@@ -8,6 +8,7 @@ import {usePatient} from '../../features/api/patients/usePatient';
 import {LANGUAGE_NAMES, LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
@@ -39,7 +40,11 @@ export const OwnRecordCards = ({
     <>
       <StaleBanner source={source} />
       <Card variant="rows">
-        <ListRow title={patient.name} subtitle={clinicName} hasInitials />
+        <ListRow
+          title={patient.name}
+          subtitle={clinicName}
+          leading={<InitialsBadge name={patient.name} />}
+        />
         <SettingsRow label={t('code')} value={patient.code} />
         <SettingsRow
           label={t('allergies')}

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 
 import type {ShownPatient} from '../../features/api/patients/selectPatients';
 import {formatPhone} from '../../features/localisation/formatPhone';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {usePatientFacts} from './usePatientFacts';
@@ -20,7 +21,7 @@ export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) =>
     <ListRow
       title={patient.name}
       subtitle={[factsOf(patient), phone].filter(Boolean).join('\n')}
-      hasInitials
+      leading={<InitialsBadge name={patient.name} />}
       recordId={patient.id}
       actions={actions}
       onPress={onPress && (() => onPress(patient))}>

@@ -8,6 +8,7 @@ import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
@@ -26,7 +27,7 @@ export const ReportSummary = ({report}: {report: Report}) => {
       <ListRow
         title={patientName}
         subtitle={`${report.centreName ?? t('outside.source')} · ${when.dayAndTime(report.resultedAt)}`}
-        hasInitials
+        leading={<InitialsBadge name={patientName} />}
         hasChevron={isOnTeam(role)}
         onPress={isOnTeam(role) ? () => navigate('PatientDetail', {patientId}) : undefined}>
         <ReportTags report={report} />

@@ -9,27 +9,28 @@ import {useSend} from '../../features/outbox/useSend';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {useAwayText} from './useAwayText';
 
 type DoctorQueueRowProps = {
-  lobby: WaitingRoom;
+  room: WaitingRoom;
   doctor: DoctorQueue;
   patientId: string;
   ownToken?: number;
 };
 
-export const DoctorQueueRow = ({lobby, doctor, patientId, ownToken}: DoctorQueueRowProps) => {
+export const DoctorQueueRow = ({room, doctor, patientId, ownToken}: DoctorQueueRowProps) => {
   const {t} = useTranslation('wait');
   const {minutes} = useFormats();
   const send = useSend();
   const toaster = useToaster();
   const date = useToday();
   const {id: doctorId, displayName: name, waitingCount} = doctor;
-  const awayText = useAwayText(doctor.awayUntil, lobby.utcOffsetMin);
+  const awayText = useAwayText(doctor.awayUntil, room.utcOffsetMin);
   const {estimatedWaitMin} = positionBehind(waitingCount, doctor.calledAt, {
-    avgConsultMin: lobby.avgConsultMin,
+    avgConsultMin: room.avgConsultMin,
     now: useNow(),
   });
   const joining = useAppSelector(joinQueue.selectPending).find(
@@ -48,10 +49,10 @@ export const DoctorQueueRow = ({lobby, doctor, patientId, ownToken}: DoctorQueue
           ? t('queueLength', {people: waitingCount, wait: minutes(estimatedWaitMin)})
           : t('nobodyWaiting')
       }
-      hasInitials
+      leading={<InitialsBadge name={name} />}
       trailing={token && <StatusTag tone="accent" label={t('tokenNumber', {token})} />}
       actions={
-        lobby.remoteJoin &&
+        room.remoteJoin &&
         !token &&
         !joining && (
           <Button

@@ -4,31 +4,25 @@ import type {TokenPage} from '../../../contract/schemas/lobby';
 import type {WaitEntry} from '../../../contract/schemas/queue';
 import {leaveQueue} from '../../features/api/waitingRoom/ownEntryWrites';
 import {useSend} from '../../features/outbox/useSend';
-import {useToaster} from '../../features/toasts/useToaster';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {Button} from '../../shared/ui/Button';
-import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
 import {PositionCard} from './PositionCard';
 
 export const OwnPositionCard = ({page}: {page: TokenPage & WaitEntry}) => {
   const {t} = useTranslation('wait');
   const send = useSend();
-  const confirm = useConfirm();
-  const toaster = useToaster();
+  const confirmAndRun = useConfirmedAction();
 
-  const handleLeave = async () => {
-    const question = {title: t('leave.title', {token: page.token}), text: t('leave.text')};
-    if (
-      await confirm({
-        ...question,
-        confirmLabel: t('leave.action'),
-        cancelLabel: t('leave.stay'),
-        isDanger: true,
-      })
-    ) {
-      await send(leaveQueue({id: page.id})).catch(toaster.problem);
-    }
-  };
+  const handleLeave = () =>
+    confirmAndRun({
+      title: t('leave.title', {token: page.token}),
+      text: t('leave.text'),
+      confirmLabel: t('leave.action'),
+      cancelLabel: t('leave.stay'),
+      isDanger: true,
+      action: () => send(leaveQueue({id: page.id})),
+    });
 
   return (
     <PositionCard page={page}>

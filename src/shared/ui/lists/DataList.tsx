@@ -1,12 +1,5 @@
 import type {ReactNode} from 'react';
-import {
-  FlatList,
-  type ListRenderItemInfo,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {FlatList, type ListRenderItemInfo, StyleSheet, View} from 'react-native';
 
 import {sizes, space} from '../../theme/metrics';
 import {type Caption, joinCaption} from '../CaptionStrip';
@@ -37,7 +30,6 @@ type DataListProps<Item> = {
   notSavedText?: string;
   /** Turn it off for a list that has nothing to fetch. */
   canRefresh?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 export const DataList = <Item,>({
@@ -51,7 +43,6 @@ export const DataList = <Item,>({
   footer,
   notSavedText,
   canRefresh = true,
-  style,
 }: DataListProps<Item>) => {
   const {items, loadMore, isLoadingMore} = source;
   const refreshControl = useRefreshControl(source.refresh, canRefresh);
@@ -77,7 +68,7 @@ export const DataList = <Item,>({
   };
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       <FlatList
         data={items}
         keyExtractor={keyOf}

@@ -21,7 +21,6 @@ export type Question = {
 };
 
 type DialogProps = Question & {
-  isOpen?: boolean;
   onConfirm: () => unknown;
   onClose: () => void;
   /** What the grey button does, where that is more than closing. */
@@ -29,7 +28,6 @@ type DialogProps = Question & {
 };
 
 export const Dialog = ({
-  isOpen = true,
   title,
   text,
   confirmLabel,
@@ -42,9 +40,6 @@ export const Dialog = ({
 }: DialogProps) => {
   const {t} = useTranslation();
 
-  if (!isOpen) {
-    return null;
-  }
   return (
     <ModalLayer label={title} onDismiss={onClose}>
       <CentredPanel maxWidth={widths.dialog}>

@@ -9,7 +9,6 @@ import {sizes, space} from '../../theme/metrics';
 import {DetailText} from '../DetailText';
 import {Icon} from '../Icon';
 import {IconDisc} from '../IconDisc';
-import {InitialsBadge} from '../InitialsBadge';
 import {Text} from '../Text';
 import {RowFrame, type RowProps} from './RowFrame';
 
@@ -19,8 +18,6 @@ type ListRowProps = RowProps & {
   subtitle?: string | (string | null | undefined)[];
   icon?: LucideIcon;
   iconTone?: Tone;
-  /** Starts the row with a badge of the title's initials. */
-  hasInitials?: boolean;
   leading?: ReactNode;
   note?: string;
   /** A tag or a figure. Buttons go in `actions`. */
@@ -35,7 +32,6 @@ export const ListRow = ({
   subtitle,
   icon,
   iconTone,
-  hasInitials,
   leading,
   note,
   trailing,
@@ -58,7 +54,6 @@ export const ListRow = ({
   return (
     <RowFrame {...frame} contentStyle={styles.row}>
       {icon && <IconDisc icon={icon} tone={iconTone} />}
-      {hasInitials && <InitialsBadge name={title} />}
       {leading}
       <View style={styles.textBlock}>
         <Text variant="rowTitle" numberOfLines={isStacked ? undefined : 3}>

@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {radii} from '../../theme/metrics';
 import {DIMMED_OPACITY} from '../../theme/motion';
@@ -14,7 +14,6 @@ type SwitchRowProps = {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 export const SwitchRow = ({isOn, onChange, isDisabled = false, ...row}: SwitchRowProps) => (

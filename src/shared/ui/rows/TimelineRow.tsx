@@ -15,7 +15,6 @@ type TimelineRowProps = RowProps & {
   statusTone?: Tone;
   title: string;
   subtitle?: ReactNode;
-  trailing?: ReactNode;
   children?: ReactNode;
 };
 
@@ -25,7 +24,6 @@ export const TimelineRow = ({
   statusTone = 'neutral',
   title,
   subtitle,
-  trailing,
   children,
   ...frame
 }: TimelineRowProps) => (
@@ -43,7 +41,6 @@ export const TimelineRow = ({
       <DetailText>{subtitle}</DetailText>
       {children}
     </View>
-    {trailing}
   </RowFrame>
 );
 

@@ -6,10 +6,8 @@ import {LANGUAGE_NAMES} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
-import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 
-/** A row for a settings card, or a small button for screens seen before sign-in. */
-export const LanguagePicker = ({variant = 'row'}: {variant?: 'row' | 'link' | 'white'}) => {
+export const LanguageButton = ({variant}: {variant: 'link' | 'white'}) => {
   const {t} = useTranslation();
   const language = useLanguage();
   const toaster = useToaster();
@@ -25,23 +23,14 @@ export const LanguagePicker = ({variant = 'row'}: {variant?: 'row' | 'link' | 'w
 
   return (
     <>
-      {variant === 'row' ? (
-        <SettingsRow
-          icon={Languages}
-          label={t('language.title')}
-          value={label}
-          onPress={handleOpen}
-        />
-      ) : (
-        <Button
-          variant={variant}
-          isCompact
-          icon={Languages}
-          label={label}
-          accessibilityLabel={`${t('language.title')}: ${label}`}
-          onPress={handleOpen}
-        />
-      )}
+      <Button
+        variant={variant}
+        isCompact
+        icon={Languages}
+        label={label}
+        accessibilityLabel={`${t('language.title')}: ${label}`}
+        onPress={handleOpen}
+      />
       {sheet}
     </>
   );
