@@ -16,8 +16,8 @@ const loadScreen = async (entry: ScreenEntry) => {
 };
 
 /**
- * So that no tap waits for code. One at a time, after the first screen, which leaves the connection
- * to its reads. A screen that fails here is tried again when opened. Returns its stop.
+ * Loads screens one at a time, once the first has had time for its reads. One that fails is loaded
+ * again when it is opened. Returns a function that cancels.
  */
 export const preloadScreens = (entries: ScreenEntry[]) => {
   let isStopped = false;
@@ -35,17 +35,17 @@ export const preloadScreens = (entries: ScreenEntry[]) => {
 };
 
 /**
- * Not `React.lazy`: that suspends once even when the code is already here, holds its fallback for
+ * Not `React.lazy`: that suspends once even when the code is already here, shows its fallback for
  * 300 ms, and remembers a failed fetch for good.
  */
 export const LazyScreen = ({entry, ...props}: NavigatorProps & {entry: ScreenEntry}) => {
   const [hasFailed, setHasFailed] = useState(false);
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const [, rerender] = useReducer((count: number) => count + 1, 0);
   const Component = loaded.get(entry);
 
   useEffect(() => {
     if (!Component && !hasFailed) {
-      loadScreen(entry).then(redraw, () => setHasFailed(true));
+      loadScreen(entry).then(rerender, () => setHasFailed(true));
     }
   }, [Component, entry, hasFailed]);
 

@@ -29,41 +29,49 @@ const THEME = {
   },
 };
 
-/** What outlives a sign-in or a lock, each of which builds the navigation afresh. */
-export type Trail = {
+/** Kept across a sign-in or a lock, each of which remounts the navigation. */
+export type NavigationMemory = {
   hasStarted?: boolean;
   /** A link that has to wait for a sign-in. */
   waitingPath?: string;
   /** Where the last member was, so that unlocking returns there. */
-  place?: {memberId: string; state: InitialState};
+  lastScreen?: {memberId: string; state: InitialState};
   /** A public screen, such as the waiting-room display, stays up when the session locks. */
   publicRoute?: {name: string; params?: object};
 };
 
-const resume = (trail: Trail, plan: ScreenPlan, memberId?: string): InitialState => {
+const resume = (memory: NavigationMemory, plan: ScreenPlan, memberId?: string): InitialState => {
   const first = {name: firstRouteOf(plan)};
   if (!memberId) {
-    return {routes: trail.publicRoute ? [first, trail.publicRoute] : [first]};
+    return {routes: memory.publicRoute ? [first, memory.publicRoute] : [first]};
   }
-  const linked = trail.waitingPath && getStateFromPath(trail.waitingPath, linkConfigOf(plan));
-  return linked || (trail.place?.memberId === memberId ? trail.place.state : {routes: [first]});
+  const linked = memory.waitingPath && getStateFromPath(memory.waitingPath, linkConfigOf(plan));
+  return (
+    linked ||
+    (memory.lastScreen?.memberId === memberId ? memory.lastScreen.state : {routes: [first]})
+  );
 };
 
-// Home's parameters name the last tab that was asked for, which would win over the one on show.
+// Home's parameters name the last tab that was asked for, which would win over the current one.
 const withoutTabRequest = (state: InitialState): InitialState => ({
   routes: state.routes.map(route =>
     route.name === 'Home' && route.state ? {...route, params: undefined} : route,
   ),
 });
 
-type NavigationProps = {plan: ScreenPlan; memberId?: string; trail: Trail; children?: ReactNode};
+type NavigationProps = {
+  plan: ScreenPlan;
+  memberId?: string;
+  memory: NavigationMemory;
+  children?: ReactNode;
+};
 
-export const Navigation = ({plan, memberId, trail, children}: NavigationProps) => {
+export const Navigation = ({plan, memberId, memory, children}: NavigationProps) => {
   const {t} = useTranslation();
   const {serverUrl} = useDevice();
   // Only the first navigation reads the address: an invite must not reopen once it is accepted.
   const [initialState] = useState(() =>
-    trail.hasStarted ? resume(trail, plan, memberId) : undefined,
+    memory.hasStarted ? resume(memory, plan, memberId) : undefined,
   );
 
   const linking = useMemo<LinkingOptions<Routes>>(
@@ -74,30 +82,30 @@ export const Navigation = ({plan, memberId, trail, children}: NavigationProps) =
       getStateFromPath: (path, config) => {
         const state = getStateFromPath(path, config);
         if (!state && !memberId && !initialState) {
-          trail.waitingPath = path;
+          memory.waitingPath = path;
         }
         return state;
       },
     }),
-    [serverUrl, plan, memberId, trail, initialState],
+    [serverUrl, plan, memberId, memory, initialState],
   );
 
   useEffect(() => {
-    trail.hasStarted = true;
+    memory.hasStarted = true;
     if (memberId) {
-      trail.waitingPath = undefined;
+      memory.waitingPath = undefined;
       return preloadScreens([...plan.tabs, ...plan.stack]);
     }
-  }, [trail, memberId, plan]);
+  }, [memory, memberId, plan]);
 
-  const handleMove = () => {
+  const handleStateChange = () => {
     const state: InitialState = rootNavigation.getRootState() ?? {routes: []};
     const top = state.routes.at(-1);
     const isPublic = isOnPublicScreen(plan, state);
-    trail.publicRoute =
+    memory.publicRoute =
       memberId && isPublic && top ? {name: top.name, params: top.params} : undefined;
     if (memberId) {
-      trail.place = isPublic ? undefined : {memberId, state: withoutTabRequest(state)};
+      memory.lastScreen = isPublic ? undefined : {memberId, state: withoutTabRequest(state)};
     }
   };
 
@@ -119,8 +127,8 @@ export const Navigation = ({plan, memberId, trail, children}: NavigationProps) =
         formatter: options =>
           [...new Set([options?.title, t('appName')])].filter(Boolean).join(' · '),
       }}
-      onReady={handleMove}
-      onStateChange={handleMove}
+      onReady={handleStateChange}
+      onStateChange={handleStateChange}
       onUnhandledAction={handleUnhandled}>
       <RootStack plan={plan} />
       {children}

@@ -9,7 +9,7 @@ import {TabBar} from './TabBar';
 
 type RailFrameProps = {tabs: TabEntry[]; state: NavigationState; children: ReactNode};
 
-/** The rail stands outside the stack, so that it stays in reach from every screen. */
+/** The rail is outside the stack, so that every screen shows it. */
 export const RailFrame = ({tabs, state, children}: RailFrameProps) => {
   const {isWide} = useLayout();
   const tabState = state.routes[0]?.state;

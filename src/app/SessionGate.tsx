@@ -5,14 +5,14 @@ import {useConfirm} from '../shared/ui/modals/useConfirm';
 import {PushHost} from '../widgets/notices/PushHost';
 import {SessionFrame} from '../widgets/session/SessionFrame';
 import {BlankPage} from './BlankPage';
-import {Navigation, type Trail} from './Navigation';
+import {Navigation, type NavigationMemory} from './Navigation';
 import {planScreens} from './planScreens';
 
-/** Builds the navigation afresh for each member, so that no screen outlives its session. */
+/** Remounts the navigation for each member, so that no screen outlives its session. */
 export const SessionGate = () => {
   const {status, member} = useSession();
   const confirm = useConfirm();
-  const [trail] = useState<Trail>({});
+  const [memory] = useState<NavigationMemory>({});
   const {id, role, isAdmin = false} = (status === 'signedIn' && member) || {};
   const identity = id ?? status;
 
@@ -36,7 +36,7 @@ export const SessionGate = () => {
   }
   return (
     <SessionFrame key={identity}>
-      <Navigation plan={plan} memberId={id} trail={trail}>
+      <Navigation plan={plan} memberId={id} memory={memory}>
         {id && <PushHost />}
       </Navigation>
     </SessionFrame>

@@ -15,7 +15,7 @@ const TOP_LAYER = (
   </>
 );
 
-/** What the control kit needs above it: safe areas, text, toasts and questions. */
+/** Safe areas, translations, toasts and confirmation dialogs. */
 export const UiProviders = ({children}: {children: ReactNode}) => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>
     <StatusBar barStyle="dark-content" />

@@ -1,47 +1,48 @@
-import {lexiconOf} from '../../../contract/rules/medicines/lexicon';
-import {indexPatients} from '../../../contract/rules/patients/searchPatients';
 import {selectMedicineList, selectSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
-import {searchOf} from '../../features/api/medicines/searchOf';
-import {selectPatientList} from '../../features/api/patients/selectPatientList';
+import {selectPatientList} from '../../features/api/patients/patientsApi';
 import type {RootState} from '../../features/redux/storeTypes';
 import type {MemberScope} from '../../features/session/memberScope';
 
-/** Few enough to pass between two keystrokes on a slow phone. */
-const ROWS_PER_SLICE = 200;
+/** Few enough to index between two keystrokes on a slow phone. */
+const ROWS_PER_STEP = 200;
 
-/** Indexes the device's lists a slice at a time as they change, so that no keystroke has to. */
-export const startIndexing = ({listen, onClose}: MemberScope) => {
-  const onChange = <Value>(select: (state: RootState) => Value, effect: (value: Value) => void) =>
+/**
+ * Indexes the device's lists in small steps as they change, so that no keystroke has to. The code is
+ * not in the first download. If it fails to load, the first search builds the index itself.
+ */
+export const startIndexing = ({listen}: MemberScope) => {
+  const indexOnChange = <Value extends object>(
+    select: (state: RootState) => Value | undefined,
+    step: (value: Value) => Promise<unknown>,
+  ) =>
     listen({
       predicate: (_action, state, before) => select(state) !== select(before),
-      effect: (_action, {getState}) => effect(select(getState())),
+      effect: async (_action, {getState, cancelActiveListeners, delay}) => {
+        cancelActiveListeners();
+        const value = select(getState());
+        const rowCount = Array.isArray(value) ? value.length : 1;
+        for (let start = 0; value && start < rowCount; start += ROWS_PER_STEP) {
+          await delay(0);
+          await step(value).catch(() => {});
+        }
+      },
     });
 
-  const inSlices = <Row>(
-    select: (state: RootState) => readonly Row[] | undefined,
-    indexMore: (rows: readonly Row[]) => unknown,
-  ) => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const indexFrom = (start: number, rows: readonly Row[] = []) => {
-      clearTimeout(timer);
-      if (start < rows.length) {
-        timer = setTimeout(() => {
-          indexMore(rows);
-          indexFrom(start + ROWS_PER_SLICE, rows);
-        }, 0);
-      }
-    };
-    onChange(select, rows => indexFrom(0, rows));
-    onClose(() => clearTimeout(timer));
-  };
-
-  inSlices(
+  indexOnChange(
     state => selectMedicineList(state)?.items,
-    rows => searchOf(rows).indexMore(ROWS_PER_SLICE),
+    rows =>
+      import('../../features/api/medicines/searchOf').then(m =>
+        m.searchOf(rows).indexMore(ROWS_PER_STEP),
+      ),
   );
-  inSlices(
+  indexOnChange(
     state => selectPatientList(state)?.items,
-    rows => indexPatients(rows, ROWS_PER_SLICE),
+    rows =>
+      import('../../../contract/rules/patients/searchPatients').then(m =>
+        m.indexPatients(rows, ROWS_PER_STEP),
+      ),
   );
-  onChange(selectSafetyKnowledge, knowledge => knowledge && lexiconOf(knowledge));
+  indexOnChange(selectSafetyKnowledge, knowledge =>
+    import('../../../contract/rules/medicines/lexicon').then(m => m.lexiconOf(knowledge)),
+  );
 };

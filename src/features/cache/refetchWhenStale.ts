@@ -21,12 +21,12 @@ type Endpoints = Record<string, {initiate: (argument: unknown, options: object) 
 export const refetchWhenStale: Middleware<object, RootState, AppDispatch> = store => {
   const missed = new Map<string, Tag[]>();
 
-  const noteMissed = (tags: readonly Tag[]) =>
+  const recordMissed = (tags: readonly Tag[]) =>
     Object.entries(store.getState().api.queries)
       .filter(([, entry]) => entry?.status === 'pending')
       .forEach(([key]) => missed.set(key, [...(missed.get(key) ?? []), ...tags]));
 
-  const review = ({arg, baseQueryMeta}: Settled) => {
+  const refetchIfStale = ({arg, baseQueryMeta}: Settled) => {
     const tags = missed.get(arg.queryCacheKey) ?? [];
     missed.delete(arg.queryCacheKey);
     const state = store.getState();
@@ -45,11 +45,11 @@ export const refetchWhenStale: Middleware<object, RootState, AppDispatch> = stor
     const settled =
       isAsyncThunkAction(action) && !isPending(action) ? (action.meta as Settled) : undefined;
     if (invalidateTags.match(action)) {
-      noteMissed(action.payload);
+      recordMissed(action.payload);
     }
     const result = next(action);
     if (settled?.arg.type === 'query' && !settled.condition) {
-      review(settled);
+      refetchIfStale(settled);
     }
     return result;
   };

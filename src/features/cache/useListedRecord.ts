@@ -11,7 +11,7 @@ const findListed = <Item extends {id: string}>(state: RootState, lists: string[]
     .flatMap(page => page.items)
     .find(item => item.id === id);
 
-/** Until a record's own read answers, and offline, shows its copy from a paged list that holds it. */
+/** Falls back to a record's row in a cached list while its own read has no data. */
 export const useListedRecord = <Item extends {id: string}>(
   source: RecordSource<Item>,
   id: string,

@@ -33,7 +33,7 @@ export const pickShownPages = <Data>(read: Omit<Query<Data>, 'refetch'> & Paging
 
 export type RecordSource<Data> = LoadState & {data: Data | undefined};
 
-/** A query's state for the screen. It never holds another argument's data, or data since denied. */
+/** A query's state for the screen. It has no data from another argument, or after a 403. */
 export const useRecordSource = <Data>(query: Query<Data>): RecordSource<Data> => {
   const {currentData, error, isFetching, isUninitialized, refetch} = query;
   const isOffline = useIsOffline() || isUnreachable(error);

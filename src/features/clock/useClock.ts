@@ -40,7 +40,7 @@ export const useServerClock = () => {
   return useCallback(() => new Date(serverNow(store.getState())), [store]);
 };
 
-/** The server's time, read afresh once a minute. Use it in a leaf. */
+/** The server's time, updated once a minute. Use it in a small component. */
 export const useNow = () => {
   const clock = useServerClock();
   const minuteStart = useEachMinute(time => time - (time % millisecondsInMinute));

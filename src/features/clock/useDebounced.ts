@@ -1,15 +1,15 @@
 import {useEffect, useState} from 'react';
 
-const SETTLE_MS = 250;
+const DELAY_MS = 250;
 
 /** The value once it has stopped changing, such as a search that is still being typed. */
 export const useDebounced = <Value>(value: Value) => {
-  const [settled, setSettled] = useState(value);
+  const [debounced, setDebounced] = useState(value);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), SETTLE_MS);
+    const timer = setTimeout(() => setDebounced(value), DELAY_MS);
     return () => clearTimeout(timer);
   }, [value]);
 
-  return settled;
+  return debounced;
 };

@@ -49,7 +49,7 @@ export const persistDrafts = async (scope: MemberScope) => {
     store.dispatch(draftsRestored(changes));
   };
 
-  const tellTabs = scope.joinTabs<string[]>('drafts', names => load(names).catch(reportFault));
+  const postToTabs = scope.openChannel<string[]>('drafts', names => load(names).catch(reportFault));
 
   const saveChanges = async () => {
     const inStore = listDrafts();
@@ -60,12 +60,12 @@ export const persistDrafts = async (scope: MemberScope) => {
     if (changed.length > 0) {
       await scope.saveWork(Object.fromEntries(changed));
       changed.forEach(([name, value]) => onDisk.set(name, value));
-      tellTabs(changed.map(([name]) => name));
+      postToTabs(changed.map(([name]) => name));
     }
     if (removed.length > 0) {
       await vault.remove(removed);
       removed.forEach(name => onDisk.delete(name));
-      tellTabs(removed);
+      postToTabs(removed);
     }
   };
 

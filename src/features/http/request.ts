@@ -45,11 +45,15 @@ type Fields<Part> = [Part] extends [object] ? Part : {};
 type FormParts<Body> = {[Key in keyof Body]: Body[Key] | number | boolean};
 type VoidIfOptional<Input> = {} extends Input ? Input | void : Input;
 
-/** An endpoint's path parameters together with its query or body. */
+type Body<Name extends EndpointName> = Fields<
+  TakesFile<Name> extends true ? FormParts<BodyOf<Name>> : BodyOf<Name>
+>;
+type WithBody<Params, Rest> = Params &
+  (keyof Params & keyof Rest extends never ? Rest : {$body: Rest});
+
+/** Path parameters with the query or body. A body that reuses a parameter's name goes in `$body`. */
 export type InputOf<Name extends EndpointName> = VoidIfOptional<
-  Fields<ParamsOf<Name>> &
-    Fields<QueryOf<Name>> &
-    Fields<TakesFile<Name> extends true ? FormParts<BodyOf<Name>> : BodyOf<Name>>
+  WithBody<Fields<ParamsOf<Name>>, Body<Name>> & Fields<QueryOf<Name>>
 >;
 
 /** The endpoint table is not downloaded, so a caller must repeat these two facts from it. */
@@ -67,7 +71,7 @@ export const toRequest = <Name extends EndpointName>(
   input: InputOf<Name>,
 ): Pick<ApiRequest<DataOf<Name>>, 'method' | 'path' | 'params' | 'body' | 'reply'> => {
   const [method, pattern] = name.split(' ') as [Method, string];
-  const fields: Record<string, unknown> = {...(input as object)};
+  const fields: Record<string, unknown> & {$body?: object} = {...(input as object)};
   const path = pattern.replace(/:(\w+)/g, (_match, key: string) => {
     const value = String(fields[key]);
     delete fields[key];
@@ -75,5 +79,5 @@ export const toRequest = <Name extends EndpointName>(
   });
   return method === 'GET' || method === 'DELETE'
     ? {method, path, params: fields}
-    : {method, path, body: fields};
+    : {method, path, body: fields.$body ?? fields};
 };

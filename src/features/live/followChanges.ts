@@ -10,40 +10,40 @@ type ChangeHandlers = {
   onEvent: (type: EventType, id: string) => void;
   /** Events may have been missed: the stream has opened, or the app has come back into view. */
   onGap: () => void;
-  /** Every ten seconds while no stream is heard, or while `hasFailedReads`. */
+  /** Every ten seconds while the stream is down, or while `hasFailedReads`. */
   onPoll: () => void;
   hasFailedReads: () => boolean;
 };
 
-/** Follows a stream through cuts, silence and sleep, and polls meanwhile. Returns its stop. */
+/** Keeps a stream connected, and polls while it is not. Returns a function that stops both. */
 export const followChanges = (device: Device, target: StreamTarget, handlers: ChangeHandlers) => {
-  let heardAt: number | undefined;
+  let lastMessageAt: number | undefined;
   let tickedAt = Date.now();
   let isLost = false;
   let release: (() => void) | undefined;
 
-  const hear = (news: StreamMessage) => {
+  const handleMessage = (message: StreamMessage) => {
     const wasLost = isLost;
-    isLost = news.type === 'lost';
-    heardAt = isLost ? undefined : Date.now();
-    if ('id' in news) {
-      handlers.onEvent(news.type, news.id);
-    } else if (news.type === 'opened') {
+    isLost = message.type === 'lost';
+    lastMessageAt = isLost ? undefined : Date.now();
+    if ('id' in message) {
+      handlers.onEvent(message.type, message.id);
+    } else if (message.type === 'opened') {
       handlers.onGap();
     } else if (isLost && !wasLost) {
       handlers.onPoll();
     }
   };
 
-  const channel = openTabChannel(device.tabs, `stream/${target.name}`, hear);
+  const channel = openTabChannel(device.tabs, `stream/${target.name}`, handleMessage);
 
   const restart = () => {
     release?.();
-    release = heardAt = undefined;
+    release = lastMessageAt = undefined;
     if (device.isForeground.get()) {
-      release = openSharedStream(device, target, news => {
-        channel.tell(news);
-        hear(news);
+      release = openSharedStream(device, target, message => {
+        channel.post(message);
+        handleMessage(message);
       });
     }
   };
@@ -55,7 +55,11 @@ export const followChanges = (device: Device, target: StreamTarget, handlers: Ch
     if (hasSlept) {
       restart();
     }
-    if (heardAt === undefined || now - heardAt > SILENCE_MS || handlers.hasFailedReads()) {
+    if (
+      lastMessageAt === undefined ||
+      now - lastMessageAt > SILENCE_MS ||
+      handlers.hasFailedReads()
+    ) {
       handlers.onPoll();
     }
   }, POLL_MS);

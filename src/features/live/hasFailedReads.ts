@@ -2,7 +2,7 @@ import {isTransient, toApiError} from '../http/apiError';
 import {selectIsOffline} from '../redux/healthSlice';
 import type {RootState} from '../redux/storeTypes';
 
-/** A request can fail while the stream lives on, and no event would bring it back. */
+/** A request can fail while the stream stays open, and no event would retry it. */
 export const hasFailedReads = (state: RootState) =>
   selectIsOffline(state) ||
   Object.values(state.api.queries).some(

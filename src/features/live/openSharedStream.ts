@@ -20,7 +20,7 @@ export type StreamTarget = {
 const stayConnected = (
   device: Device,
   {path, token = ''}: StreamTarget,
-  onNews: (news: StreamMessage) => void,
+  onMessage: (message: StreamMessage) => void,
 ) => {
   let stream: {close: () => void} | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -33,16 +33,16 @@ const stayConnected = (
 
   const handleLoss = () => {
     stream?.close();
-    // The spread keeps a restarted server from meeting every client at once.
+    // Jitter, so that clients do not all reconnect to a restarted server at once.
     schedule(connect, retryMs * (0.5 + Math.random()));
     retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
-    onNews({type: 'lost'});
+    onMessage({type: 'lost'});
   };
 
-  const hear = (news: StreamMessage) => {
+  const handleMessage = (message: StreamMessage) => {
     retryMs = FIRST_RETRY_MS;
     schedule(handleLoss, SILENCE_MS);
-    onNews(news);
+    onMessage(message);
   };
 
   const connect = () => {
@@ -52,9 +52,10 @@ const stayConnected = (
       path,
       token,
       eventTypes: EVENT_TYPES,
-      onOpen: () => hear({type: 'opened'}),
-      onHeartbeat: () => hear({type: 'alive'}),
-      onMessage: ({type, data}) => hear({type: type as EventType, id: JSON.parse(data).id}),
+      onOpen: () => handleMessage({type: 'opened'}),
+      onHeartbeat: () => handleMessage({type: 'alive'}),
+      onMessage: ({type, data}) =>
+        handleMessage({type: type as EventType, id: JSON.parse(data).id}),
       onClose: handleLoss,
     });
   };
@@ -74,7 +75,7 @@ const stayConnected = (
 export const openSharedStream = (
   device: Device,
   target: StreamTarget,
-  onNews: (news: StreamMessage) => void,
+  onMessage: (message: StreamMessage) => void,
 ) => {
   let isWanted = true;
   let disconnect: (() => void) | undefined;
@@ -85,7 +86,7 @@ export const openSharedStream = (
 
   const takeSlot = async () => {
     if (isWanted && !disconnect) {
-      disconnect = stayConnected(device, target, onNews);
+      disconnect = stayConnected(device, target, onMessage);
       await released;
     }
   };

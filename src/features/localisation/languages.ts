@@ -11,7 +11,7 @@ export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({value, label: LANGUAGE_
 export const isLanguage = (code: unknown): code is Language =>
   LANGUAGES.some(known => known === code);
 
-const speak = async (language: Language) => {
+const loadLanguage = async (language: Language) => {
   if (language === 'hi') {
     const {hindi} = await import('./hi/hindi');
     Object.entries(hindi).forEach(([namespace, texts]) =>
@@ -22,12 +22,12 @@ const speak = async (language: Language) => {
 };
 
 export const chooseLanguage = async ({storage}: Device, language: Language) => {
-  await speak(language);
+  await loadLanguage(language);
   await storage.setMany({[STORAGE_KEY]: language});
 };
 
-/** The saved choice, else the first of the device's own languages that the app speaks. */
+/** The saved choice, else the first of the device's own languages that the app supports. */
 export const restoreLanguage = async ({storage, languages}: Device) => {
   const [saved] = await storage.getMany([STORAGE_KEY]);
-  await speak([saved, ...languages.map(tag => tag.split('-')[0])].find(isLanguage) ?? 'en');
+  await loadLanguage([saved, ...languages.map(tag => tag.split('-')[0])].find(isLanguage) ?? 'en');
 };

@@ -15,6 +15,6 @@ void translator.use(initReactI18next).init({
   defaultNS: 'common',
   resources: {en: english},
   initAsync: false,
-  // React escapes what it draws.
+  // React escapes what it renders.
   interpolation: {escapeValue: false},
 });

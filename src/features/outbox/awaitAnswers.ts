@@ -38,7 +38,7 @@ export const awaitAnswers = (scope: MemberScope) => {
 
   const releaseAll = () => callers.forEach((_caller, key) => settleCaller(key, WAITING));
 
-  const tellTabs = scope.joinTabs<{key: string; error: ApiError}>('refusals', ({key, error}) =>
+  const postToTabs = scope.openChannel<{key: string; error: ApiError}>('refusals', ({key, error}) =>
     settleCaller(key, {status: 'refused', error}),
   );
 
@@ -61,7 +61,7 @@ export const awaitAnswers = (scope: MemberScope) => {
       return {key, answer};
     },
     refuse: (key: string, error: ApiError) => {
-      tellTabs({key, error: {status: error.status, code: error.code}});
+      postToTabs({key, error: {status: error.status, code: error.code}});
       return settleCaller(key, {status: 'refused', error});
     },
   };

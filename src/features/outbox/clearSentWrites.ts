@@ -33,8 +33,8 @@ const hasFirstReadPending = (state: RootState) =>
 export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
   const {store, onClose} = scope;
   const refreshedAt = new Map<string, number>();
-  let retired: QueuedWrite[] = [];
-  let reviewTimer: ReturnType<typeof setTimeout> | undefined;
+  let cleared: QueuedWrite[] = [];
+  let checkTimer: ReturnType<typeof setTimeout> | undefined;
   let eraseTimer: ReturnType<typeof setTimeout> | undefined;
 
   const listWith = (status: QueuedWrite['status']) =>
@@ -50,12 +50,12 @@ export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
   const erase = () => {
     clearTimeout(eraseTimer);
     eraseTimer = undefined;
-    log.eraseRetired(retired).catch(scope.reportFault);
-    retired = [];
+    log.eraseCleared(cleared).catch(scope.reportFault);
+    cleared = [];
   };
 
-  const review = () => {
-    reviewTimer = undefined;
+  const check = () => {
+    checkTimer = undefined;
     const sent = listWith('sent');
     const fresh = sent.filter(({key}) => !refreshedAt.has(key));
     fresh.forEach(({key}) => refreshedAt.set(key, Date.now()));
@@ -65,30 +65,30 @@ export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
     const done = sent.filter(write => hasCaughtUp(state, write, refreshedAt.get(write.key) ?? 0));
     if (done.length > 0 && state.health.isReachable && !hasFirstReadPending(state)) {
       done.forEach(({key}) => refreshedAt.delete(key));
-      log.retire(done);
-      retired.push(...done);
+      log.clear(done);
+      cleared.push(...done);
       eraseTimer ??= setTimeout(erase, ERASE_DELAY_MS);
     }
   };
 
-  const reviewSoon = () => {
+  const checkSoon = () => {
     if (listWith('sent').length === 0) {
       return;
     }
     if (listWith('waiting').length > 0) {
-      reviewTimer ??= setTimeout(
-        review,
+      checkTimer ??= setTimeout(
+        check,
         BACKLOG_DELAY_MS * selectRefetchDelayFactor(store.getState()),
       );
     } else {
-      clearTimeout(reviewTimer);
-      reviewTimer = setTimeout(review, 0);
+      clearTimeout(checkTimer);
+      checkTimer = setTimeout(check, 0);
     }
   };
 
-  onClose(store.subscribe(reviewSoon));
+  onClose(store.subscribe(checkSoon));
   onClose(() => {
-    clearTimeout(reviewTimer);
+    clearTimeout(checkTimer);
     erase();
   });
 

@@ -27,12 +27,12 @@ const toUnreadable = (key: string): QueuedWrite => ({
 export const openWriteLog = (scope: MemberScope) => {
   const {store, vault, signal} = scope;
   /** Sent writes that this tab's cache already shows, which may still be on disk. */
-  const retiredKeys = new Set<string>();
+  const clearedKeys = new Set<string>();
   let writes: QueuedWrite[] = [];
 
   const find = (key: string) => writes.find(write => write.key === key);
 
-  const show = (change: Change) => {
+  const publish = (change: Change) => {
     if (change.saved.length + change.removedKeys.length > 0) {
       writes = applyChange(writes, change);
       if (!signal.aborted) {
@@ -48,8 +48,8 @@ export const openWriteLog = (scope: MemberScope) => {
       const known = find(key);
       const value = values[index];
       const stored = value === DAMAGED ? (known ?? toUnreadable(key)) : value;
-      // Each tab stops drawing a sent write when its own cache has caught up.
-      if (retiredKeys.has(key) || known?.status === 'sent') {
+      // Each tab drops a sent write when its own cache has caught up.
+      if (clearedKeys.has(key) || known?.status === 'sent') {
         return;
       }
       if (!stored) {
@@ -58,13 +58,13 @@ export const openWriteLog = (scope: MemberScope) => {
         change.saved.push(stored);
       }
     });
-    show(change);
+    publish(change);
   };
 
   const reloadDifferences = async () => {
     const stored = new Set((await vault.list(PREFIX)).map(name => name.slice(PREFIX.length)));
     const missing = writes.map(({key}) => key).filter(key => !stored.delete(key));
-    const keys = [...stored, ...missing].filter(key => !retiredKeys.has(key));
+    const keys = [...stored, ...missing].filter(key => !clearedKeys.has(key));
     if (keys.length > 0) {
       await reload(keys);
     }
@@ -72,7 +72,7 @@ export const openWriteLog = (scope: MemberScope) => {
 
   const locked = <Result>(task: () => Promise<Result>) => scope.withLock('outbox', task);
 
-  const tellTabs = scope.joinTabs<string[]>('outbox', keys =>
+  const postToTabs = scope.openChannel<string[]>('outbox', keys =>
     locked(() => reload(keys)).catch(scope.reportFault),
   );
 
@@ -88,10 +88,10 @@ export const openWriteLog = (scope: MemberScope) => {
     if (saved.length > 0) {
       await scope.saveWork(Object.fromEntries(saved.map(write => [nameOf(write.key), write])));
     }
-    // Once a new write is saved, a failure to remove the one it replaces must not deny that.
+    // Once a new write is saved, failing to remove the one that it replaces must not reject.
     await (saved.length > 0 ? erase(gone).catch(scope.reportFault) : erase(gone));
-    show({saved, removedKeys: gone.map(({key}) => key)});
-    tellTabs([...saved, ...gone].map(({key}) => key));
+    publish({saved, removedKeys: gone.map(({key}) => key)});
+    postToTabs([...saved, ...gone].map(({key}) => key));
   };
 
   return {
@@ -100,8 +100,8 @@ export const openWriteLog = (scope: MemberScope) => {
     markSent: (write: QueuedWrite) =>
       commit([write]).catch(async () => {
         await erase([write]);
-        show({saved: [write], removedKeys: []});
-        tellTabs([write.key]);
+        publish({saved: [write], removedKeys: []});
+        postToTabs([write.key]);
       }),
     /** Runs the task on the queue as it is on disk, with no other tab changing it. */
     edit: <Result>(task: (current: QueuedWrite[]) => Promise<Result> | Result) =>
@@ -113,12 +113,12 @@ export const openWriteLog = (scope: MemberScope) => {
         const write = find(key);
         return write && task(write);
       }),
-    retire: (sent: readonly QueuedWrite[]) => {
-      sent.forEach(({key}) => retiredKeys.add(key));
-      show({saved: [], removedKeys: sent.map(({key}) => key)});
+    clear: (sent: readonly QueuedWrite[]) => {
+      sent.forEach(({key}) => clearedKeys.add(key));
+      publish({saved: [], removedKeys: sent.map(({key}) => key)});
     },
-    eraseRetired: (sent: readonly QueuedWrite[]) =>
-      locked(() => erase(sent).then(() => sent.forEach(({key}) => retiredKeys.delete(key)))),
+    eraseCleared: (sent: readonly QueuedWrite[]) =>
+      locked(() => erase(sent).then(() => sent.forEach(({key}) => clearedKeys.delete(key)))),
   };
 };
 

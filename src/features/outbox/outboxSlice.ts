@@ -11,7 +11,7 @@ type OutboxState = {
   upload: {key: string; share: number} | null;
   /** The last try failed, and will be retried. */
   isStalled: boolean;
-  /** Writes that gave way to the server's version, until the user has been told. */
+  /** Writes dropped in favour of the server's version, until the user has been told. */
   dropped: QueuedWrite[];
 };
 
@@ -75,7 +75,7 @@ export const createWritesSelector = <Input, Reply>(isWanted: (write: QueuedWrite
     memoizeOptions: {resultEqualityCheck: shallowEqual},
   });
 
-/** From 0 to 1 while this write's file is on its way. */
+/** From 0 to 1 while this write's file is uploading. */
 export const selectUploadShare = ({outbox}: State, key: string | undefined) =>
   outbox.upload?.key === key ? outbox.upload?.share : undefined;
 

@@ -8,7 +8,7 @@ import type {RouteName, Routes} from '../navigation/routes';
 /** A text key with its namespace, such as `queue:writes.checkIn`, translated when it is shown. */
 export type Wording = {key: TextKey; values?: Record<string, string | number>};
 
-/** Everything that the send queue needs to know about a write. It is stored as it stands. */
+/** Everything that the send queue needs to know about a write. It is stored as it is. */
 export type WritePlan<Reply = unknown> = Pick<
   ApiRequest<Reply>,
   'method' | 'path' | 'body' | 'reply'

@@ -10,7 +10,7 @@ type HealthState = {
   /** The server's clock less the device's. */
   clockOffsetMs: number;
   storageFault: StorageFault | null;
-  /** The session is about to lock for want of input. */
+  /** The session is idle and about to lock. */
   isLockNear: boolean;
 };
 

@@ -38,7 +38,7 @@ export const createSessionControl = (
   let current: OpenSession | undefined;
   let lifetime = new AbortController();
   let idle: ReturnType<typeof watchIdle> | undefined;
-  let tellTabs: ((news: TabMessage) => void) | undefined;
+  let postToTabs: ((message: TabMessage) => void) | undefined;
 
   const reportFault = (error: unknown) => {
     dispatch(storageFailed(error));
@@ -59,7 +59,7 @@ export const createSessionControl = (
 
   const stop = () => {
     lifetime.abort();
-    current = idle = tellTabs = undefined;
+    current = idle = postToTabs = undefined;
   };
 
   const empty = (action: ReturnType<typeof sessionOpening | typeof sessionClosed>) => {
@@ -99,20 +99,20 @@ export const createSessionControl = (
 
   const watch = (opened: OpenSession, signal: AbortSignal) => {
     const {member, endsAt} = opened.session;
-    const noteActive = (time: number) => {
+    const recordActive = (time: number) => {
       opened.lastActiveAt = Math.max(time, opened.lastActiveAt);
       void save();
     };
-    const channel = openTabChannel<TabMessage>(device.tabs, `session/${member?.id}`, news => {
-      if (news.type === 'signedOut') {
+    const channel = openTabChannel<TabMessage>(device.tabs, `session/${member?.id}`, message => {
+      if (message.type === 'signedOut') {
         void end(null);
-      } else if (news.endsAt === endsAt) {
-        noteActive(news.time);
-        idle?.noteInputElsewhere(news.time);
+      } else if (message.endsAt === endsAt) {
+        recordActive(message.time);
+        idle?.recordOtherTabInput(message.time);
       }
     });
     signal.addEventListener('abort', channel.close);
-    tellTabs = channel.tell;
+    postToTabs = channel.post;
     if (!canLock(opened.session)) {
       return;
     }
@@ -121,8 +121,8 @@ export const createSessionControl = (
         lastActiveAt: opened.lastActiveAt,
         isForeground: device.isForeground,
         onActive: time => {
-          noteActive(time);
-          channel.tell({type: 'active', endsAt, time});
+          recordActive(time);
+          channel.post({type: 'active', endsAt, time});
           notifyServer('POST /auth/activity');
         },
         onNearChange: isLockNear => dispatch(healthChanged({isLockNear})),
@@ -168,11 +168,11 @@ export const createSessionControl = (
       }
     },
     signOut: () => {
-      tellTabs?.({type: 'signedOut'});
+      postToTabs?.({type: 'signedOut'});
       return end(null);
     },
     lock,
-    noteActivity: () => idle?.noteInput(),
+    noteActivity: () => idle?.recordInput(),
     getToken: () => current?.session.token,
   };
 

@@ -20,8 +20,10 @@ export const createMemberScope = (
   signal.addEventListener('abort', () => closing.emit());
   const onClose = closing.subscribe;
 
-  const listen = ((options: never) =>
-    onClose(store.listen(options) as () => void)) as AppStore['listen'];
+  const listen = ((options: never) => {
+    const stop = store.listen(options);
+    return onClose(() => stop({cancelActive: true}));
+  }) as AppStore['listen'];
 
   const reportFault = (error: unknown) => {
     store.dispatch(storageFailed(error));
@@ -55,10 +57,10 @@ export const createMemberScope = (
     withLock: <Result>(name: string, task: () => Promise<Result>) =>
       device.tabs.withLock(`${name}/${memberId}`, task),
     /** Listens to this member's other tabs, and returns a function that posts to them. */
-    joinTabs: <Message>(topic: string, listener: (message: Message) => void) => {
+    openChannel: <Message>(topic: string, listener: (message: Message) => void) => {
       const channel = openTabChannel(device.tabs, `${topic}/${memberId}`, listener);
       onClose(channel.close);
-      return channel.tell;
+      return channel.post;
     },
   };
 };

@@ -4,7 +4,7 @@ import {IDLE_LIMIT_MS} from '../../../contract/rules/sessionLimits';
 import type {Signal} from '../../shared/device/subscriptions';
 
 const REPORT_GAP_MS = 30_000;
-/** Timers stand still while a device sleeps, so the clock is compared often. It draws nothing. */
+/** Timers pause while a device sleeps, so the clock is checked often. */
 const CHECK_MS = 2000;
 
 type IdleOptions = {
@@ -54,19 +54,19 @@ export const watchIdle = (options: IdleOptions, signal: AbortSignal) => {
 
   return {
     /** The touch that wakes a device after the limit locks it, and extends nothing. */
-    noteInput: () => {
+    recordInput: () => {
       if (hasIdledOut(lastActiveAt)) {
         options.onIdle();
         return;
       }
       lastActiveAt = Date.now();
-      // A report made within the input's own handler would delay what the input draws.
+      // Reporting inside the input's own handler would delay its render.
       if (!hasUnreportedInput) {
         hasUnreportedInput = true;
         reportTimer = setTimeout(check, 0);
       }
     },
-    noteInputElsewhere: (time: number) => {
+    recordOtherTabInput: (time: number) => {
       lastActiveAt = Math.max(lastActiveAt, time);
       check();
     },

@@ -6,7 +6,10 @@ export type Subscription = Promise<unknown> & {unsubscribe: () => void};
 /** A type only. It makes listing a read under a role that may not call it a compile error. */
 export type AllowedFor<Allowed extends Role> = {allowedFor?: (role: Allowed) => void};
 
-type Read<Input> = {name: string; initiate: (input: Input) => AppThunk<Subscription>};
+type Read<Input> = {
+  name: string;
+  initiate: (input: Input, options: {forceRefetch?: boolean}) => AppThunk<Subscription>;
+};
 
 /** A read that is fetched and saved with no screen open. Lower priorities are fetched first. */
 export type OfflineRead<Allowed extends Role = never> = AllowedFor<Allowed> & {
@@ -27,7 +30,7 @@ const offlineRead =
     priority = 0,
   ): OfflineRead<NoInfer<Allowed>> => ({
     key: `${read.name} ${JSON.stringify(input)}`,
-    subscribe: () => read.initiate(input),
+    subscribe: () => read.initiate(input, isLive ? {} : {forceRefetch: true}),
     isLive,
     priority,
   });

@@ -37,3 +37,22 @@ test('a refusal removes the saved copy, even one that has not been read yet', as
   expect(settled).toHaveBeenCalledWith({status: 403});
   expect(cache.remove).toHaveBeenCalledWith(['reply/queue']);
 });
+
+test.each([
+  ['a poll', 'Report', 'saved'],
+  ["another patient's change", {type: 'Report', id: 'other'}, 'saved'],
+  ["its own patient's change", {type: 'Report', id: 'asha'}, 'fresh'],
+])('a saved copy is shown first unless it is known to be stale: %s', async (_cause, tag, data) => {
+  const cache = {read: async () => [{data: 'saved'}], writeSoon: vi.fn()};
+  const replies = createReplyStore(
+    () => pause(300).then(() => ({status: 200, data: 'fresh'})),
+    cache,
+  );
+  replies.markStale([tag]);
+  const shown = replies.read(
+    {path: '/reports'},
+    {tags: [{type: 'Report', id: 'asha'}], isSaved: true, isOnline: true},
+  );
+  await vi.advanceTimersByTimeAsync(400);
+  expect(await shown).toMatchObject({data});
+});

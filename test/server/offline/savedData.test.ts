@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 
-import {selectPatientList} from '../../../src/features/api/patients/selectPatientList';
+import {selectPatientList} from '../../../src/features/api/patients/patientsApi';
 import {prescriptionsApi} from '../../../src/features/api/prescriptions/prescriptionsApi';
 import {queueApi} from '../../../src/features/api/queue/queueApi';
 import {defineDraft} from '../../../src/features/drafts/defineDraft';

@@ -17,7 +17,7 @@ type Draft = {
   choices: ImportInput;
   /** The latest dry run. */
   trial?: Import;
-  /** How much of the file has gone, while a request is under way. */
+  /** Upload progress from 0 to 1, while a request is in flight. */
   sentShare?: number;
   problem?: ApiError;
 };

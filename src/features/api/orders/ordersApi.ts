@@ -1,4 +1,4 @@
-import {OPEN_ORDER_STATUSES, type Order} from '../../../../contract/schemas/orders';
+import type {Order} from '../../../../contract/schemas/orders';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
 import {cancelOrder, placeOrders} from './orderWrites';
@@ -37,7 +37,7 @@ export const ordersApi = defineSubject({
     update(
       cancelOrder,
       ({id}) => id,
-      (_write, {status}) => OPEN_ORDER_STATUSES.includes(status) && {status: 'cancelled'},
+      (_write, {status}) => status !== 'resulted' && {status: 'cancelled'},
     ),
   ]),
 });

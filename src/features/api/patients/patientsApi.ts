@@ -1,5 +1,6 @@
 import {PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
 import {pickShown} from '../../cache/useSource';
+import type {RootState} from '../../redux/storeTypes';
 import {defineSubject} from '../../subjects/defineSubject';
 import {keepLive} from '../../subjects/offlineRead';
 import {pendingPatients} from './pendingPatients';
@@ -27,6 +28,10 @@ export const patientsApi = defineSubject({
 });
 
 export const {usePatientSearchQuery, usePatientQuery} = patientsApi;
+
+const selectList = patientsApi.endpoints.patientList.select();
+
+export const selectPatientList = (state: RootState) => selectList(state).data;
 
 /** Events keep the list current, so opening a screen sends no request. */
 export const usePatientListQuery = (skip = false) =>

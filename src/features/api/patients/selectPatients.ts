@@ -6,8 +6,8 @@ import type {MaybeUnsent} from '../../outbox/definePending';
 import type {QueuedWrite} from '../../outbox/write';
 import type {RootState} from '../../redux/storeTypes';
 import {selectClinic} from '../../session/sessionSlice';
+import {selectPatientList} from './patientsApi';
 import {pendingPatients} from './pendingPatients';
-import {selectPatientList} from './selectPatientList';
 
 /** Until the server has registered a patient, their `code` is empty. */
 export type ShownPatient = MaybeUnsent<Patient>;

@@ -3,7 +3,7 @@ import {registerPatient} from './patientWrites';
 
 export const NO_RECORDS: never[] = [];
 
-/** A patient whom the server has yet to hear of has no past records, and reading them is refused. */
+/** True while the registration is unsent. The server would refuse any read about the patient. */
 export const useIsUnregistered = (patientId: string) =>
   useAppSelector(state =>
     registerPatient

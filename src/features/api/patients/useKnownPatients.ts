@@ -7,15 +7,15 @@ import {useRecordSource} from '../../cache/useSource';
 import {usePatientListQuery, usePatientSearchQuery} from './patientsApi';
 import {selectFindPatient, selectChangedPatients} from './selectPatients';
 
-/** The device's list, and a way to widen its matches with the server's and with unsent records. */
+/** The device's list, and a function that adds the server's matches and unsent records. */
 export const useKnownPatients = (query: string) => {
   const list = useRecordSource(usePatientListQuery());
-  const asked = useDebounced(query);
-  const server = useRecordSource(usePatientSearchQuery({q: asked}, {skip: !asked}));
+  const debounced = useDebounced(query);
+  const server = useRecordSource(usePatientSearchQuery({q: debounced}, {skip: !debounced}));
   const changed = useAppSelector(selectChangedPatients);
   const find = useAppSelector(selectFindPatient);
 
-  const widen = useCallback(
+  const addOtherMatches = useCallback(
     (onDevice: readonly Patient[]) => {
       const all = [...changed, ...onDevice, ...(server.data?.items ?? [])];
       const found = all.flatMap(patient => find(patient.id, patient) ?? []);
@@ -24,6 +24,6 @@ export const useKnownPatients = (query: string) => {
     [changed, server.data, find],
   );
 
-  const isAsking = !!query && !list.isOffline && (asked !== query || server.isLoading);
-  return {list, widen, isAsking, hasAnswer: server.data !== undefined};
+  const isSearchingServer = !!query && !list.isOffline && (debounced !== query || server.isLoading);
+  return {list, addOtherMatches, isSearchingServer, hasAnswer: server.data !== undefined};
 };

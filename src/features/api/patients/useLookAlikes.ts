@@ -10,7 +10,7 @@ const MAX_NAMESAKES = 300;
 
 /** The records that someone being registered may already have. */
 export const useLookAlikes = ({name, phone, dob, dobIsEstimate}: Newcomer) => {
-  const {list, widen} = useKnownPatients(phone || name.trim());
+  const {list, addOtherMatches} = useKnownPatients(phone || name.trim());
   const onDevice = list.data?.items;
 
   return useMemo(() => {
@@ -21,6 +21,6 @@ export const useLookAlikes = ({name, phone, dob, dobIsEstimate}: Newcomer) => {
       ...searchPatients(onDevice ?? [], beginnings.join(' '), MAX_NAMESAKES),
       ...searchPatients(onDevice ?? [], name, MAX_NAMESAKES),
     ];
-    return findLookAlikes(widen(candidates), {name, phone, dob, dobIsEstimate});
-  }, [name, phone, dob, dobIsEstimate, onDevice, widen]);
+    return findLookAlikes(addOtherMatches(candidates), {name, phone, dob, dobIsEstimate});
+  }, [name, phone, dob, dobIsEstimate, onDevice, addOtherMatches]);
 };

@@ -10,7 +10,7 @@ import {useKnownPatients} from './useKnownPatients';
 /** Matches on the device at once, joined by the server's. With no text, the most recent patients. */
 export const usePatientSearch = (text: string): ListSource<ShownPatient> => {
   const query = text.trim();
-  const {list, widen, isAsking, hasAnswer} = useKnownPatients(query);
+  const {list, addOtherMatches, isSearchingServer, hasAnswer} = useKnownPatients(query);
   const [longer, setLonger] = useState({query, limit: SEARCH_LIMIT});
   const limit = longer.query === query ? longer.limit : SEARCH_LIMIT;
   const onDevice = list.data?.items;
@@ -26,19 +26,24 @@ export const usePatientSearch = (text: string): ListSource<ShownPatient> => {
   const found = useMemo(
     () =>
       query
-        ? searchPatients(widen(searchPatients(onDevice ?? [], query, limit)), query, limit)
-        : widen(recent.slice(0, limit)),
-    [query, onDevice, recent, limit, widen],
+        ? searchPatients(
+            addOtherMatches(searchPatients(onDevice ?? [], query, limit)),
+            query,
+            limit,
+          )
+        : addOtherMatches(recent.slice(0, limit)),
+    [query, onDevice, recent, limit, addOtherMatches],
   );
 
   // "Nobody found" is said only once it is known, or the desk would register someone twice.
   const isWholeClinic = onDevice !== undefined && onDevice.length < PATIENTS_ON_DEVICE;
-  const isKnown = found.length > 0 || isWholeClinic || (!isAsking && (hasAnswer || !!onDevice));
+  const isKnown =
+    found.length > 0 || isWholeClinic || (!isSearchingServer && (hasAnswer || !!onDevice));
 
   return {
     ...list,
     items: isKnown ? found : undefined,
-    isLoading: !isKnown && (list.isLoading || isAsking),
+    isLoading: !isKnown && (list.isLoading || isSearchingServer),
     loadMore:
       found.length < limit ? undefined : () => setLonger({query, limit: limit + SEARCH_LIMIT}),
   };

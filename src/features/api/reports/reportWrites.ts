@@ -1,5 +1,5 @@
 import type {Report} from '../../../../contract/schemas/reports';
-import {type InputOf, toRequest} from '../../http/request';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 import {changeTags} from '../../cache/tags';
 
@@ -21,18 +21,12 @@ const tagsOf = (patientId: string) => [
   ...changeTags('Order', patientId),
 ];
 
-// Both the path and the body have an `id`.
-const toResultRequest = (orderId: string, body: InputOf<'POST /orders/:id/report'>) => ({
-  ...toRequest('POST /orders/:id/report', {...body, id: orderId}),
-  body,
-});
-
 /** A centre's result or, with no order, a report from outside. */
 export const uploadReport = defineWrite(
   'uploadReport',
   ({id, orderId, patientId, patientName, title, summary, isUrgent}: NewReport) => ({
     ...(orderId
-      ? toResultRequest(orderId, {id, summary, isUrgent})
+      ? toRequest('POST /orders/:id/report', {id: orderId, $body: {id, summary, isUrgent}})
       : toRequest('POST /reports', {id, summary, patientId, title})),
     needs: [patientId],
     slot: `report:${id}`,
