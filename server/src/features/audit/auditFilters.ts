@@ -2,9 +2,8 @@ import {and, eq, gte, inArray, lt, or, sql, type SQL} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
 import type {AuditFilters} from '../../../../contract/schemas/audit';
-import type {TeamRole} from '../../shared/access/actor';
 import {auditLog} from '../../shared/audit/tables';
-import type {Call} from '../../shared/http/call';
+import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {atClinicTime} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
@@ -21,7 +20,7 @@ const requireAny = async ({unscopedDb}: Call, proofs: SQL[]) => {
 const loggedIn = ({scope}: Call, isAbout: SQL) =>
   sql`${auditLog} where ${and(scope.covers(auditLog), isAbout, isNotRefusal)}`;
 
-const aboutEntity = async (call: Call<TeamRole>, id: string) => {
+const aboutEntity = async (call: TeamCall, id: string) => {
   const isAbout = eq(auditLog.entityId, id);
   const tables = [members, medicines, ...call.services.recordKinds.map(({table}) => table)];
   await requireAny(call, [
@@ -31,7 +30,7 @@ const aboutEntity = async (call: Call<TeamRole>, id: string) => {
   return isAbout;
 };
 
-const byMember = async (call: Call<TeamRole>, id: string) => {
+const byMember = async (call: TeamCall, id: string) => {
   const isBy = eq(auditLog.memberId, id);
   await requireAny(call, [
     sql`${members} where ${and(eq(members.id, id), isOfClinicOrItsCentres(call.actor.clinicId))}`,
@@ -41,13 +40,13 @@ const byMember = async (call: Call<TeamRole>, id: string) => {
 };
 
 /** The log is never rewritten, so entries from before a merge still name the duplicate. */
-const aboutPatient = async (call: Call<TeamRole>, patientId: string) => {
+const aboutPatient = async (call: TeamCall, patientId: string) => {
   const ids = await listMergedIds(call, patientId);
   return or(inArray(auditLog.patientId, ids), inArray(auditLog.entityId, ids));
 };
 
 /** The filters as one condition. An ID that is not the clinic's is refused. */
-export const matchFilters = async (call: Call<TeamRole>, filters: AuditFilters) => {
+export const matchFilters = async (call: TeamCall, filters: AuditFilters) => {
   const {entityId, patientId, memberId, from, to} = filters;
   const startOf = (date: string) =>
     atClinicTime(call.actor.clinic.timezone, date, '00:00').toISOString();

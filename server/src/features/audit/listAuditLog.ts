@@ -3,10 +3,9 @@ import * as z from 'zod';
 
 import type {AuditQuery} from '../../../../contract/schemas/audit';
 import {instantInput} from '../../../../contract/schemas/common';
-import type {TeamRole} from '../../shared/access/actor';
 import {auditLog} from '../../shared/audit/tables';
 import {readCursor, toPage} from '../../shared/database/paging';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';
@@ -16,10 +15,7 @@ import {mayNameActor} from './outsiders';
 
 const cursorSchema = z.tuple([instantInput, z.coerce.number().int()]);
 
-export const listAuditLog = async (
-  call: Call<TeamRole>,
-  {cursor, limit, ...filters}: AuditQuery,
-) => {
+export const listAuditLog = async (call: TeamCall, {cursor, limit, ...filters}: AuditQuery) => {
   const {scope, actor} = call;
   const last = readCursor(cursor, cursorSchema);
   const mayBeNamed = mayNameActor(actor.clinicId);

@@ -1,7 +1,6 @@
 import {and, eq, ne, sql} from 'drizzle-orm';
 
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';
 import {isOfClinicOrItsCentres} from './outsiders';
@@ -9,7 +8,7 @@ import {isOfClinicOrItsCentres} from './outsiders';
 const MAX_LISTED = 2000;
 
 /** The clinic's team, then its centres' users, with those who have since left. */
-export const listAuditedMembers = async ({unscopedDb, actor}: Call<TeamRole>) => ({
+export const listAuditedMembers = async ({unscopedDb, actor}: TeamCall) => ({
   items: await unscopedDb
     .select({
       id: members.id,

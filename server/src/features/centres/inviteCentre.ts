@@ -1,8 +1,7 @@
 import {eq} from 'drizzle-orm';
 
 import type {InviteCentreInput} from '../../../../contract/schemas/centres';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {Call, TeamCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {sendInvite} from '../accounts/invites/sendInvite';
 import {announceMembers} from '../accounts/members/announceMembers';
@@ -14,7 +13,7 @@ import {centres} from './tables';
 const inviteFirstUser = (call: Call, centreId: string, email: string) =>
   sendInvite(call, {email, role: 'centre', centreId, isAdmin: true, invitedBy: call.actor});
 
-export const inviteCentre = async (call: Call<TeamRole>, {email, ...fields}: InviteCentreInput) => {
+export const inviteCentre = async (call: TeamCall, {email, ...fields}: InviteCentreInput) => {
   const {clinicId} = call.actor;
   const centre = foundOrDenied(
     await call.unscopedDb
@@ -28,7 +27,7 @@ export const inviteCentre = async (call: Call<TeamRole>, {email, ...fields}: Inv
 };
 
 /** Replaces a lost or misaddressed first invite. Once someone has joined, only they add users. */
-export const inviteCentreAgain = async (call: Call<TeamRole>, centreId: string, email: string) => {
+export const inviteCentreAgain = async (call: TeamCall, centreId: string, email: string) => {
   foundOrDenied(await selectLinkedCentres(call, centreId));
   // Deleting first waits for an acceptance that is under way, which the count then sees.
   await call.unscopedDb.delete(invites).where(eq(invites.centreId, centreId));

@@ -3,10 +3,9 @@ import {millisecondsInHour, millisecondsInWeek} from 'date-fns/constants';
 import {and, eq, gt} from 'drizzle-orm';
 
 import {LINK_CODE_LENGTH} from '../../../../contract/schemas/centres';
-import type {TeamRole} from '../../shared/access/actor';
 import {rateLimit} from '../../shared/access/rateLimit';
 import {digest} from '../../shared/access/secrets';
-import type {Call} from '../../shared/http/call';
+import type {Call, TeamCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {later} from '../../shared/time/later';
 import {linkCentre} from './links';
@@ -22,7 +21,7 @@ export const triesByCentre = rateLimit('centreCodeTries', {max: 10, windowMs: mi
 const randomHalf = () =>
   Array.from({length: LINK_CODE_LENGTH / 2}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
-export const createLinkCode = async (call: Call<TeamRole>) => {
+export const createLinkCode = async (call: TeamCall) => {
   const {clinicId} = call.actor;
   await codesByClinic.spend(call, clinicId);
   const halves = [randomHalf(), randomHalf()];

@@ -1,9 +1,8 @@
 import {and, eq} from 'drizzle-orm';
 
 import {clinicScope} from '../../shared/access/accessScope';
-import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
 import {readOrganisationName} from '../accounts/organisations';
@@ -29,7 +28,7 @@ export const linkCentre = async (work: Work, link: Link) => {
   await announceLink(work, 'linked', link);
 };
 
-export const unlinkCentre = async (call: Call<TeamRole>, centreId: string) => {
+export const unlinkCentre = async (call: TeamCall, centreId: string) => {
   const {scope} = call;
   const link = foundOrDenied(
     await scope.delete(centreLinks, eq(centreLinks.centreId, centreId)).returning(),

@@ -1,7 +1,6 @@
 import {and, desc, eq, getTableColumns, gt, inArray, sql} from 'drizzle-orm';
 
 import type {Centre, CentreList} from '../../../../contract/schemas/centres';
-import type {TeamRole} from '../../shared/access/actor';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
@@ -63,7 +62,9 @@ const selectLastUsed = ({scope, actor}: Call) =>
     .orderBy(desc(orders.createdAt))
     .limit(1);
 
-export const listCentres = async (call: Call<TeamRole | 'centre'>): Promise<CentreList> => {
+export const listCentres = async (
+  call: Call<'doctor' | 'staff' | 'centre'>,
+): Promise<CentreList> => {
   const {actor} = call;
   if (actor.role === 'centre') {
     return {items: [await readOwnCentre(call, actor.centreId)], nextCursor: null, lastUsedId: null};

@@ -4,16 +4,15 @@ import {
   type ClinicChangeInput,
   queueSettingFields,
 } from '../../../../contract/schemas/clinicSettings';
-import type {TeamRole} from '../../shared/access/actor';
-import {toWaitingRoom, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
+import {toTeam, toWaitingRoom} from '../../shared/events/audiences';
+import type {TeamCall} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {readClinic} from '../accounts/readClinic';
 import {requireTimezone} from './requireTimezone';
 import {clinics} from './tables';
 
-export const changeClinic = async (call: Call<TeamRole>, change: ClinicChangeInput) => {
+export const changeClinic = async (call: TeamCall, change: ClinicChangeInput) => {
   const {clinicId, clinic: before, isAdmin} = call.actor;
   const everyone = [toTeam(clinicId), toWaitingRoom(clinicId)];
   const fields = Object.keys(change);

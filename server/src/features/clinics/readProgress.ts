@@ -2,12 +2,10 @@ import {sql} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
 import type {ClinicProgress} from '../../../../contract/schemas/clinicSettings';
-import type {TeamRole} from '../../shared/access/actor';
 import {preparedSql} from '../../shared/access/prepared';
 import {opaque} from '../../shared/database/fragments';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {invites, members} from '../accounts/tables';
 import {centreLinks} from '../centres/tables';
 import {patients} from '../patients/tables';
@@ -43,12 +41,8 @@ const selectProgress = preparedSql<Row, {since: string; today: string}>(
   },
 );
 
-export const readProgress = async ({
-  scope,
-  now,
-  actor: {clinic},
-}: Call<TeamRole>): Promise<ClinicProgress> => {
-  const {today} = clinicDay(clinic.timezone, now);
+export const readProgress = async ({scope, today, actor}: TeamCall): Promise<ClinicProgress> => {
+  const {clinic} = actor;
   const since = shiftDate(today, -MEASURED_DAYS);
   const {median, count, ...steps} = foundOrDenied(await selectProgress(scope, {since, today}));
   return {

@@ -4,20 +4,16 @@ import * as z from 'zod';
 import {dateInput, idInput} from '../../../../contract/schemas/common';
 import type {FollowUpQuery, FollowUpView} from '../../../../contract/schemas/followUps';
 import type {AccessScope} from '../../shared/access/accessScope';
-import type {TeamRole} from '../../shared/access/actor';
 import {prepared} from '../../shared/access/prepared';
 import {readCursor, toPage} from '../../shared/database/paging';
 import {byShape, type Params} from '../../shared/database/statements';
-import type {Call} from '../../shared/http/call';
+import type {ClinicCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
 import {patientTexts} from '../notices/tables';
 import {findPatient} from '../patients/findPatient';
 import {patients} from '../patients/tables';
 import {followUps} from './tables';
-
-type Reader = Call<TeamRole | 'patient'>;
 
 const cursorSchema = z.tuple([dateInput, idInput]);
 
@@ -45,7 +41,7 @@ const selectOne = prepared((scope, {id}: Params<{id: string}>) =>
   selectFollowUps(scope, eq(followUps.id, id)),
 );
 
-export const findFollowUp = async ({scope}: Reader, id: string) =>
+export const findFollowUp = async ({scope}: ClinicCall, id: string) =>
   foundOrDenied(await selectOne(scope, {id}));
 
 const isInView = (view: FollowUpView, today: Placeholder) =>
@@ -78,15 +74,14 @@ const selectPage = byShape(({view, isOfPatient, isFirstPage}: Shape) =>
 );
 
 export const listFollowUps = async (
-  call: Reader,
+  call: ClinicCall,
   {view, patientId, cursor, limit}: FollowUpQuery,
 ) => {
-  const {today} = clinicDay(call.actor.clinic.timezone, call.now);
   const patient = patientId ? await findPatient(call, patientId) : undefined;
   const [cursorDate, cursorId] = readCursor(cursor, cursorSchema) ?? [];
   const select = selectPage({view, isOfPatient: Boolean(patient), isFirstPage: !cursorId});
   const rows = await select(call.scope, {
-    today,
+    today: call.today,
     patientId: patient?.id,
     cursorDate,
     cursorId,

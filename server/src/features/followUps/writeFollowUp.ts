@@ -8,20 +8,18 @@ import {
   type FollowUp,
   followUpForm,
 } from '../../../../contract/schemas/followUps';
-import type {TeamRole} from '../../shared/access/actor';
 import {auditRecord} from '../../shared/audit/auditRecord';
 import {toPatient, toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
-import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import type {TeamCall} from '../../shared/http/call';
+import {Refusal} from '../../shared/refusals/Refusal';
 import {validate} from '../../shared/refusals/validate';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {requireDoctor} from '../accounts/members/requireDoctor';
 import {findPatient} from '../patients/findPatient';
 import type {PatientRow} from '../patients/tables';
 import {visits} from '../visits/tables';
+import {notifyPatient} from './notifyPatient';
 import {findFollowUp} from './readFollowUps';
 import {followUps} from './tables';
-import {notifyPatient} from './notifyPatient';
 
 const NOTICE_KINDS = {
   scheduled: 'followUpSet',
@@ -29,10 +27,7 @@ const NOTICE_KINDS = {
   cancelled: 'followUpCancelled',
 } as const;
 
-const requireTodayOrLater = ({actor, now}: Call<TeamRole>, dueDate: string) =>
-  validate(followUpForm(clinicDay(actor.clinic.timezone, now).today), {dueDate});
-
-const announce = async (call: Call<TeamRole>, followUp: FollowUp, known?: PatientRow) => {
+const announce = async (call: TeamCall, followUp: FollowUp, known?: PatientRow) => {
   const {id, patientId, status} = followUp;
   auditRecord(call, `followUp.${status}`, followUp, followUp.dueDate);
   call.emit('followup.changed', id, toTeam(call.actor.clinicId), toPatient(patientId));
@@ -48,19 +43,16 @@ const announce = async (call: Call<TeamRole>, followUp: FollowUp, known?: Patien
 };
 
 export const createFollowUp = async (
-  call: Call<TeamRole>,
+  call: TeamCall,
   {id = randomUUID(), visitId, ...input}: CreateFollowUpInput,
 ) => {
   const {scope, at} = call;
   const patient = await findPatient(call, input.patientId);
   await requireDoctor(scope, input.doctorId);
-  if (
-    visitId &&
-    !(await scope.count(visits, and(eq(visits.id, visitId), eq(visits.patientId, patient.id))))
-  ) {
-    throw accessDenied();
+  if (visitId) {
+    await scope.find(visits, and(eq(visits.id, visitId), eq(visits.patientId, patient.id)));
   }
-  requireTodayOrLater(call, input.dueDate);
+  validate(followUpForm(call.today), {dueDate: input.dueDate});
   const {rowCount} = await scope
     .insert(followUps, {...input, id, visitId, patientId: patient.id, datedAt: at, createdAt: at})
     .onConflictDoNothing();
@@ -68,12 +60,8 @@ export const createFollowUp = async (
   return rowCount ? announce(call, followUp, patient) : followUp;
 };
 
-export const changeFollowUp = async (
-  call: Call<TeamRole>,
-  id: string,
-  input: ChangeFollowUpInput,
-) => {
-  await call.scope.lock(followUps, eq(followUps.id, id), {id: followUps.id});
+export const changeFollowUp = async (call: TeamCall, id: string, input: ChangeFollowUpInput) => {
+  await call.scope.lock(followUps, id);
   const current = await findFollowUp(call, id);
   const {status, dueDate = current.dueDate} = input;
   const isMove = status === 'rescheduled';
@@ -86,9 +74,9 @@ export const changeFollowUp = async (
     throw new Refusal(409, 'follow_up_closed', {current});
   }
   if (isMove) {
-    requireTodayOrLater(call, dueDate);
+    validate(followUpForm(call.today), {dueDate});
   }
-  await call.scope.update(followUps, eq(followUps.id, id), {
+  await call.scope.update(followUps, id, {
     status,
     dueDate,
     datedAt: call.at,

@@ -3,8 +3,7 @@ import {eq} from 'drizzle-orm';
 import {describeProblem} from '../../../../contract/problems/problems';
 import {failedRowsName} from '../../../../contract/rules/exportFiles';
 import type {Import} from '../../../../contract/schemas/imports';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {fileHeaders} from '../../shared/http/fileHeaders';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {isStalled} from './stalledImports';
@@ -16,7 +15,7 @@ const INTERRUPTED = {
   message: describeProblem({code: 'import_interrupted'}),
 };
 
-export const findImport = async ({scope}: Call<TeamRole>, id: string): Promise<Import> => {
+export const findImport = async ({scope}: TeamCall, id: string): Promise<Import> => {
   const {found, problems, hasStalled} = foundOrDenied(
     await scope
       .select(imports, eq(imports.id, id), {
@@ -36,7 +35,7 @@ export const findImport = async ({scope}: Call<TeamRole>, id: string): Promise<I
   };
 };
 
-export const downloadFailedRows = async (call: Call<TeamRole>, id: string) => {
+export const downloadFailedRows = async (call: TeamCall, id: string) => {
   const {file, kind} = foundOrDenied(
     await call.scope
       .select(imports, eq(imports.id, id), {file: importFailures.file, kind: imports.kind})

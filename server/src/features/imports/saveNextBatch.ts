@@ -3,7 +3,6 @@ import {and, eq, not, sql} from 'drizzle-orm';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toTeam} from '../../shared/events/audiences';
 import type {Job} from '../../shared/jobs/job';
-import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {runWork} from '../../shared/work/startWork';
 import type {Work} from '../../shared/work/work';
 import {saveMedicines} from './medicines/saveMedicines';
@@ -32,14 +31,12 @@ export const saveNextBatch = async (work: Work, id: string) => {
   const {clinicId, kind, batchesSaved, batchCount} = running;
   const scope = clinicScope(work, clinicId);
   const isNext = and(eq(importBatches.importId, id), eq(importBatches.position, batchesSaved));
-  const {records} = foundOrDenied(
-    await scope.select(importBatches, isNext, {records: importBatches.records}),
-  );
+  const {records} = await scope.find(importBatches, isNext);
   const created = await LISTS[kind].save(work, clinicId, JSON.parse(records ?? '[]'));
   const hasMore = batchesSaved + 1 < batchCount;
 
   await scope.update(importBatches, isNext, {records: null});
-  await scope.update(imports, eq(imports.id, id), {
+  await scope.update(imports, id, {
     status: hasMore ? 'running' : 'done',
     created: running.created + created,
     batchesSaved: batchesSaved + 1,

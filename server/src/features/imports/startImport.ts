@@ -1,13 +1,11 @@
-import {millisecondsInWeek} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
+import {millisecondsInWeek} from 'date-fns/constants';
 import {and, eq, sql} from 'drizzle-orm';
 
 import type {ImportInput, ImportKind} from '../../../../contract/schemas/imports';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import type {UploadedFile} from '../../shared/http/route';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {later} from '../../shared/time/later';
 import {askReader} from './askReader';
 import {findImport} from './findImport';
@@ -21,7 +19,7 @@ type Prepared = Awaited<ReturnType<typeof prepareImport>>;
 
 const FAILURES_RETENTION_MS = millisecondsInWeek;
 
-const surveyImports = async (call: Call<TeamRole>, kind: ImportKind) =>
+const surveyImports = async (call: TeamCall, kind: ImportKind) =>
   foundOrDenied(
     await call.scope.select(imports, eq(imports.kind, kind), {
       batchesSaved: sql`coalesce(sum(${imports.batchesSaved}), 0)`.mapWith(Number),
@@ -31,7 +29,7 @@ const surveyImports = async (call: Call<TeamRole>, kind: ImportKind) =>
 
 /** The slow part, which needs no transaction: works out what the file would change. */
 export const prepareImport = async (
-  call: Call<TeamRole>,
+  call: TeamCall,
   kind: ImportKind,
   {bytes}: UploadedFile,
   choices: ImportInput,
@@ -43,7 +41,7 @@ export const prepareImport = async (
       kind,
       bytes,
       choices,
-      clinic: {country, timezone, today: clinicDay(timezone, call.now).today},
+      clinic: {country, timezone, today: call.today},
       knownOrigins: await listKnownOrigins(call.scope, kind),
     },
     sought => listKnownRecords(call.scope, kind, sought),
@@ -58,7 +56,7 @@ export const prepareImport = async (
 };
 
 /** A plan is valid only while no other import has added to the list that it was made against. */
-const claimList = async (call: Call<TeamRole>, {kind, batchesSaved}: Prepared) => {
+const claimList = async (call: TeamCall, {kind, batchesSaved}: Prepared) => {
   const name = `import ${kind} ${call.actor.clinicId}`;
   await call.unscopedDb.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
   await failStalledImports(
@@ -71,7 +69,7 @@ const claimList = async (call: Call<TeamRole>, {kind, batchesSaved}: Prepared) =
   }
 };
 
-export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
+export const startImport = async (call: TeamCall, prepared: Prepared) => {
   const {scope} = call;
   const {kind, plan, dryRun} = prepared;
   const {toCreate, skippedAs, amended, failed, problems, batches} = plan;
@@ -108,7 +106,7 @@ export const startImport = async (call: Call<TeamRole>, prepared: Prepared) => {
   for (const [position, batch] of batches.entries()) {
     await scope.insert(importBatches, {importId: id, position, ...batch});
   }
-  await scope.update(imports, eq(imports.id, id), {movedAt: sql`clock_timestamp()`});
+  await scope.update(imports, id, {movedAt: sql`clock_timestamp()`});
   if (plan.lastNumber > 0) {
     await reserveCodes(scope, plan.lastNumber);
   }

@@ -1,20 +1,19 @@
 import {and, desc, eq, getTableColumns, isNull, sql, type SQL} from 'drizzle-orm';
 
 import type {AccessScope} from '../../shared/access/accessScope';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
 import {patients} from '../patients/tables';
 import {patientMerges} from './tables';
 
-export const selectMerges = ({scope}: Call<TeamRole>, where: SQL | undefined) =>
+export const selectMerges = ({scope}: TeamCall, where: SQL | undefined) =>
   scope
     .select(patientMerges, where, {...getTableColumns(patientMerges), duplicate: patients})
     .innerJoin(patients, eq(patients.id, patientMerges.duplicateId))
     .orderBy(desc(patients.revision));
 
 /** The merges into this patient that have not been undone, newest first. */
-export const listMerges = async (call: Call<TeamRole>, patientId: string) => {
+export const listMerges = async (call: TeamCall, patientId: string) => {
   const {id} = await findPatient(call, patientId);
   const items = await selectMerges(
     call,

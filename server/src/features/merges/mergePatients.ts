@@ -2,8 +2,7 @@ import {sql} from 'drizzle-orm';
 
 import {allergiesNotIn} from '../../../../contract/rules/patients/allergies';
 import type {MergeInput} from '../../../../contract/schemas/patients';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from '../patients/findPatient';
@@ -16,7 +15,7 @@ import {lockClinicForMerge, lockPatientRows} from './mergeLocks';
 import {moveRecords} from './moveRecords';
 import {patientMerges} from './tables';
 
-export const mergePatients = async (call: Call<TeamRole>, {keptId, duplicateId}: MergeInput) => {
+export const mergePatients = async (call: TeamCall, {keptId, duplicateId}: MergeInput) => {
   await lockClinicForMerge(call);
   const kept = await findPatient(call, keptId);
   const duplicate = await findPatient(call, duplicateId);

@@ -1,7 +1,6 @@
 import {eq, inArray, sql} from 'drizzle-orm';
 
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from '../patients/findPatient';
@@ -19,7 +18,7 @@ const lastVisitDate = sql`(
   where patient_id = patients.id and clinic_id = patients.clinic_id and status = 'done')`;
 
 /** Adds the visits that moved wait entries have opened since the merge. */
-const withVisitsOpenedSince = async ({scope}: Call<TeamRole>, moved: Record<string, string[]>) => {
+const withVisitsOpenedSince = async ({scope}: TeamCall, moved: Record<string, string[]>) => {
   const opened = await scope.select(waitEntries, inArray(waitEntries.id, moved.wait_entries ?? []));
   return {
     ...moved,
@@ -28,7 +27,7 @@ const withVisitsOpenedSince = async ({scope}: Call<TeamRole>, moved: Record<stri
 };
 
 /** Merges are undone newest first. Other visits made since stay with the kept record. */
-export const undoMerge = async (call: Call<TeamRole>, id: string) => {
+export const undoMerge = async (call: TeamCall, id: string) => {
   await lockClinicForMerge(call);
   const merge = foundOrDenied(await selectMerges(call, eq(patientMerges.id, id)));
   if (merge.undoneAt) {
@@ -51,7 +50,7 @@ export const undoMerge = async (call: Call<TeamRole>, id: string) => {
     mergedIntoId: null,
     lastVisitDate,
   });
-  await call.scope.update(patientMerges, eq(patientMerges.id, id), {undoneAt: call.at});
+  await call.scope.update(patientMerges, id, {undoneAt: call.at});
 
   const detail = `${duplicate.code} → ${kept.code}`;
   bothIds.forEach(patientId =>

@@ -1,11 +1,10 @@
 import {and, desc, eq} from 'drizzle-orm';
 
 import type {VitalsQuery} from '../../../../contract/schemas/visits';
-import type {TeamRole} from '../../shared/access/actor';
 import {prepared} from '../../shared/access/prepared';
 import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
 import type {Params} from '../../shared/database/statements';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {readPatientRows} from '../patients/readPatientRows';
 import {vitals} from './tables';
 
@@ -19,7 +18,7 @@ const selectPage = prepared((scope, page: Params<PageValues & {patientId: string
     .limit(page.fetchCount),
 );
 
-export const listVitals = async (call: Call<TeamRole>, {patientId, ...page}: VitalsQuery) => {
+export const listVitals = async (call: TeamCall, {patientId, ...page}: VitalsQuery) => {
   const rows = await readPatientRows(call, patientId, id =>
     selectPage(call.scope, {patientId: id, ...newestFirst(page)}),
   );

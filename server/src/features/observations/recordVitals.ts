@@ -1,17 +1,16 @@
 import {and, eq} from 'drizzle-orm';
 
 import {NO_MEASURES, type RecordVitalsInput} from '../../../../contract/schemas/visits';
-import type {TeamRole} from '../../shared/access/actor';
 import {auditRecord} from '../../shared/audit/auditRecord';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';
 import {vitals} from './tables';
 
 const announce = (
-  call: Call<TeamRole>,
+  call: TeamCall,
   action: 'recorded' | 'removed',
   row: typeof vitals.$inferSelect,
 ) => {
@@ -21,7 +20,7 @@ const announce = (
 };
 
 export const recordVitals = async (
-  call: Call<TeamRole>,
+  call: TeamCall,
   {id, patientId: requestedId, takenAt, ...readings}: RecordVitalsInput,
 ) => {
   const {scope, actor, now} = call;
@@ -40,7 +39,7 @@ export const recordVitals = async (
   return announce(call, 'recorded', foundOrDenied(rows));
 };
 
-export const removeVitals = async (call: Call<TeamRole>, id: string) => {
-  const rows = await call.scope.delete(vitals, eq(vitals.id, id)).returning();
+export const removeVitals = async (call: TeamCall, id: string) => {
+  const rows = await call.scope.delete(vitals, id).returning();
   announce(call, 'removed', foundOrDenied(rows));
 };

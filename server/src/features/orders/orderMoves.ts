@@ -1,5 +1,3 @@
-import {eq} from 'drizzle-orm';
-
 import {type Order, orderSchema, type OrderStatus} from '../../../../contract/schemas/orders';
 import {auditRecord} from '../../shared/audit/auditRecord';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
@@ -12,7 +10,7 @@ import {orders} from './tables';
 
 /** Every change to an order or its reports starts here, so that a cancel and an upload take turns. */
 export const lockOrder = async (call: Call, id: string) => {
-  await call.scope.lock(orders, eq(orders.id, id), {id: orders.id});
+  await call.scope.lock(orders, id);
   return findOrder(call, id);
 };
 
@@ -36,6 +34,6 @@ export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'or
   notifyAbout(work, order, kind, [toCentre(order.centreId)]);
 
 export const moveOrder = async (call: Call, order: Order, status: OrderStatus) => {
-  await call.scope.update(orders, eq(orders.id, order.id), {status});
+  await call.scope.update(orders, order.id, {status});
   announceOrder(call, order, order.status === 'resulted' ? 'reopened' : status);
 };

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {eq} from 'drizzle-orm';
 
 import type {PlaceOrdersInput} from '../../../../contract/schemas/orders';
 import type {Call} from '../../shared/http/call';
@@ -14,9 +13,7 @@ import {orders} from './tables';
 export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: PlaceOrdersInput) => {
   const {scope, actor, at} = call;
   const {visitId, centreId} = referral;
-  const {patientId} = foundOrDenied(
-    await scope.lock(visits, eq(visits.id, visitId), {patientId: visits.patientId}),
-  );
+  const {patientId} = await scope.lock(visits, visitId);
   if (foundOrDenied(await selectLinkedCentres(call, centreId)).type === 'pharmacy') {
     throw new Refusal(400, 'centre_takes_no_tests', {field: 'centreId'});
   }

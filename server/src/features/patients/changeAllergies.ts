@@ -1,18 +1,13 @@
 import {allergiesNotIn, applyAllergyChange} from '../../../../contract/rules/patients/allergies';
 import {type ChangeAllergiesInput, MAX_ALLERGIES} from '../../../../contract/schemas/patients';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from './findPatient';
 import {allergiesAdded} from './hooks';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
-export const changeAllergies = async (
-  call: Call<TeamRole>,
-  id: string,
-  change: ChangeAllergiesInput,
-) => {
+export const changeAllergies = async (call: TeamCall, id: string, change: ChangeAllergiesInput) => {
   await lockPatients(call.scope);
   const before = await findPatient(call, id);
   const record = applyAllergyChange(before, change);

@@ -1,9 +1,7 @@
 import type {EditPatientInput} from '../../../../contract/schemas/patients';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {ClinicCall} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from './findPatient';
 import {patientEdited} from './hooks';
@@ -14,11 +12,7 @@ import {updatePatient} from './updatePatient';
 const PATIENT_EDITABLE = ['wantsNotices', 'language'];
 
 /** Changes only the fields that are given. */
-export const editPatient = async (
-  call: Call<TeamRole | 'patient'>,
-  id: string,
-  input: EditPatientInput,
-) => {
+export const editPatient = async (call: ClinicCall, id: string, input: EditPatientInput) => {
   if (
     call.actor.role === 'patient' &&
     Object.keys(input).some(field => !PATIENT_EDITABLE.includes(field))
@@ -31,7 +25,7 @@ export const editPatient = async (
   const before = await findPatient(call, id);
   const patient = await updatePatient(call, before, {
     ...details,
-    ...storedBirth({dob, ageYears}, clinicDay(clinic.timezone, call.now).today),
+    ...storedBirth({dob, ageYears}, call.today),
     phone: phone === undefined ? undefined : toStoredPhone(phone, clinic.country),
   });
   if (patient.phone !== before.phone) {

@@ -1,10 +1,9 @@
 import {desc, gt, isNull} from 'drizzle-orm';
 
 import {type PatientChangesQuery, PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
-import type {TeamRole} from '../../shared/access/actor';
 import {prepared} from '../../shared/access/prepared';
 import type {Params} from '../../shared/database/statements';
-import type {Call} from '../../shared/http/call';
+import type {Call, TeamCall} from '../../shared/http/call';
 import {patients} from './tables';
 
 const selectNewestLeftOut = ({scope}: Call) =>
@@ -24,7 +23,7 @@ const selectChanged = prepared(
 
 /** Merged records are included, so that a device can drop them and follow them. */
 export const listPatientChanges = async (
-  call: Call<TeamRole>,
+  call: TeamCall,
   {limit, ...query}: PatientChangesQuery,
 ) => {
   const since =

@@ -2,16 +2,15 @@ import {and, desc, isNull, lt} from 'drizzle-orm';
 import * as z from 'zod';
 
 import type {PatientQuery} from '../../../../contract/schemas/patients';
-import type {TeamRole} from '../../shared/access/actor';
 import {readCursor, toPage} from '../../shared/database/paging';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {findMatches} from './findMatches';
 import {patients} from './tables';
 
 const numberCursor = z.tuple([z.coerce.number().int().min(0)]);
 
 /** Without a search, the most recently active come first. */
-export const listPatients = async (call: Call<TeamRole>, {q, limit, cursor}: PatientQuery) => {
+export const listPatients = async (call: TeamCall, {q, limit, cursor}: PatientQuery) => {
   const [after] = readCursor(cursor, numberCursor) ?? [];
   const fetchCount = limit + 1;
   if (!q) {

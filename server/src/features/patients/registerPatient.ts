@@ -2,20 +2,18 @@ import {eq} from 'drizzle-orm';
 
 import {allergiesNotIn} from '../../../../contract/rules/patients/allergies';
 import {patientSchema, type RegisterPatientInput} from '../../../../contract/schemas/patients';
-import type {TeamRole} from '../../shared/access/actor';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from './findPatient';
 import {insertPatients} from './insertPatients';
 import {toNewPatient} from './patientDetails';
 import {patients} from './tables';
 
-export const registerPatient = async (call: Call<TeamRole>, input: RegisterPatientInput) => {
+export const registerPatient = async (call: TeamCall, input: RegisterPatientInput) => {
   const {clinicId, clinic} = call.actor;
-  const {today} = clinicDay(clinic.timezone, call.now);
-  const newPatient = toNewPatient(input, {country: clinic.country, today});
+
+  const newPatient = toNewPatient(input, {country: clinic.country, today: call.today});
 
   // Unscoped, so that another clinic's ID gets the 403 of `findPatient` and not a conflict.
   if (input.id && (await call.unscopedDb.$count(patients, eq(patients.id, input.id)))) {

@@ -33,7 +33,7 @@ const refreshSearchKeys = async (scope: AccessScope, patient: PatientRow) => {
       ...eachKey(allKeys).map(key => ({key, allKeys, patientId})),
     );
   }
-  await scope.update(patients, eq(patients.id, patientId), {searchKeys: allKeys});
+  await scope.update(patients, patientId, {searchKeys: allKeys});
 };
 
 /** Every change to a patient goes through this, which keeps the search and every device's list current. */
@@ -45,7 +45,7 @@ export const updatePatient = async (
   const scope = clinicScope(work, clinicId);
   const {revision} = await takeNumbers(scope, {revisions: 1});
   const patient = foundOrDenied(
-    await scope.update(patients, eq(patients.id, id), {...changes, revision}).returning(),
+    await scope.update(patients, id, {...changes, revision}).returning(),
   );
   await refreshSearchKeys(scope, patient);
   work.emit('patient.changed', id, toTeam(clinicId), toPatient(id));

@@ -3,8 +3,9 @@ import {and, eq} from 'drizzle-orm';
 import {clinicScope} from '../../shared/access/accessScope';
 import {prepared} from '../../shared/access/prepared';
 import type {Params} from '../../shared/database/statements';
+import type {ClinicCall} from '../../shared/http/call';
 import {closeEntriesBefore} from './closeOvernight';
-import {IS_ACTIVE, type QueueCall, queueDates} from './entries';
+import {IS_ACTIVE, queueDates} from './entries';
 import {waitEntries} from './tables';
 
 const selectActive = prepared((scope, {doctorId}: Params<{doctorId: string}>) =>
@@ -14,7 +15,7 @@ const selectActive = prepared((scope, {doctorId}: Params<{doctorId: string}>) =>
 );
 
 /** A locked queue's active entries in order, other patients' too. Closes any left from last night. */
-export const readActiveEntries = async (call: QueueCall, doctorId: string) => {
+export const readActiveEntries = async (call: ClinicCall, doctorId: string) => {
   const {clinicId, clinic} = call.actor;
   const {openFrom} = queueDates(clinic.timezone, call.now);
   const entries = await selectActive(clinicScope(call, clinicId), {doctorId});

@@ -5,10 +5,11 @@ import {positionBehind} from '../../../../contract/rules/queue/positions';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
 import {clinicWide} from '../../shared/access/access';
 import {preparedSql} from '../../shared/access/prepared';
+import type {ClinicCall} from '../../shared/http/call';
 import {patientRecord} from '../patients/record';
 import {patients} from '../patients/tables';
 import {announceEntry} from './announceEntry';
-import {IS_ACTIVE, type QueueCall, queueDates} from './entries';
+import {IS_ACTIVE, queueDates} from './entries';
 import {queueLocks} from './lockQueues';
 import {tokenCounters, waitEntries} from './tables';
 import {textTokenLink} from './textTokenLink';
@@ -58,7 +59,7 @@ const insertEntry = preparedSql<Outcome, Values>(
 );
 
 /** Locks the queue, checks patient and doctor, takes a token and adds the entry, in one statement. */
-export const appendEntry = async (call: QueueCall, newEntry: NewEntry) => {
+export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
   const {clinicId, clinic} = call.actor;
   const {today, openFrom} = queueDates(clinic.timezone, call.now);
   const fields = {...newEntry, clinicId, linkKey: randomUUID()};

@@ -4,9 +4,10 @@ import {maySetStatus, moveBetween} from '../../../../contract/rules/queue/moves'
 import type {ChangeEntryInput} from '../../../../contract/schemas/queue';
 import {prepared} from '../../shared/access/prepared';
 import type {Params} from '../../shared/database/statements';
+import type {ClinicCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {readActiveEntries} from './activeEntries';
-import {type EntryRow, type QueueCall, queueDates} from './entries';
+import {type EntryRow, queueDates} from './entries';
 import {lockQueues} from './lockQueues';
 import {conflictWith, presentEntry} from './presentEntry';
 import {reorderEntry} from './reorderEntry';
@@ -20,11 +21,11 @@ const selectEntry = prepared((scope, {id}: Params<{id: string}>) =>
   scope.select(waitEntries, eq(waitEntries.id, id)),
 );
 
-const findEntry = async ({scope}: QueueCall, id: string) =>
+const findEntry = async ({scope}: ClinicCall, id: string) =>
   foundOrDenied(await selectEntry(scope, {id}));
 
 const applyChange = async (
-  call: QueueCall,
+  call: ClinicCall,
   entry: EntryRow,
   queue: EntryRow[],
   {status, visitId, beforeId, arrived}: ChangeEntryInput,
@@ -47,7 +48,7 @@ const applyChange = async (
 };
 
 /** Asking for what is already so changes nothing; a move that no longer fits gets 409. */
-export const changeEntry = async (call: QueueCall, id: string, change: ChangeEntryInput) => {
+export const changeEntry = async (call: ClinicCall, id: string, change: ChangeEntryInput) => {
   const {role} = call.actor;
   if (change.status ? !maySetStatus(role, change.status) : role === 'patient') {
     throw accessDenied();

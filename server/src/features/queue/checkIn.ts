@@ -1,19 +1,20 @@
-import {millisecondsInHour} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
+import {millisecondsInHour} from 'date-fns/constants';
 
 import type {CheckInInput} from '../../../../contract/schemas/queue';
 import {rateLimit} from '../../shared/access/rateLimit';
+import type {ClinicCall} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
 import {changeEntry} from './changeEntry';
-import {type QueueCall, queueDates} from './entries';
+import {queueDates} from './entries';
 import {joinQueue} from './joinQueue';
 
 // Joining and leaving over and over would use up tokens and send a text each time.
 const remoteJoins = rateLimit('remoteJoins', {max: 10, windowMs: 12 * millisecondsInHour});
 
 export const checkIn = async (
-  call: QueueCall,
+  call: ClinicCall,
   {id = randomUUID(), patientId, doctorId, date, visitId}: CheckInInput,
 ) => {
   const {actor, at} = call;

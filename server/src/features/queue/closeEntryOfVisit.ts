@@ -1,7 +1,6 @@
 import {and, eq} from 'drizzle-orm';
 
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {readActiveEntries} from './activeEntries';
 import {IS_ACTIVE} from './entries';
 import {lockQueues} from './lockQueues';
@@ -10,7 +9,7 @@ import {waitEntries} from './tables';
 import {notifyNearFront} from './turnNotices';
 
 /** A finished visit ends its token, also one that was sent back to wait. A closed entry is left alone. */
-export const closeEntryOfVisit = async (call: Call<TeamRole>, {visitId}: {visitId: string}) => {
+export const closeEntryOfVisit = async (call: TeamCall, {visitId}: {visitId: string}) => {
   const {doctorId} = waitEntries;
   const [found] = await call.scope.select(
     waitEntries,

@@ -1,13 +1,10 @@
 import {sql} from 'drizzle-orm';
 
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {waitEntries} from './tables';
 
 export type EntryRow = typeof waitEntries.$inferSelect;
-export type QueueCall = Call<TeamRole | 'patient'>;
 
 // Written out, not passed as values, so that a prepared plan can use the index of active entries.
 export const IS_ACTIVE = sql`${waitEntries.status} in ('waiting', 'in_consultation')`;

@@ -1,16 +1,15 @@
 import {and, eq} from 'drizzle-orm';
 
-import {foundOrDenied} from '../../shared/refusals/Refusal';
+import type {ClinicCall} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
 import {readActiveEntries} from './activeEntries';
 import {appendEntry, type NewEntry} from './appendEntry';
-import type {QueueCall} from './entries';
 import {lockQueues} from './lockQueues';
 import {presentEntry} from './presentEntry';
 import {waitEntries} from './tables';
 
 /** Adds the patient to this doctor's queue, or returns the entry that they already have there. */
-export const joinQueue = async (call: QueueCall, newEntry: NewEntry) => {
+export const joinQueue = async (call: ClinicCall, newEntry: NewEntry) => {
   const entry = await appendEntry(call, newEntry);
   if (entry) {
     return {entry, isNew: true};
@@ -25,17 +24,11 @@ export const joinQueue = async (call: QueueCall, newEntry: NewEntry) => {
   if (retried) {
     return {entry: retried, isNew: true};
   }
-  const existing =
-    (await findExisting()) ??
-    foundOrDenied(
-      await call.scope.select(
-        waitEntries,
-        and(
-          eq(waitEntries.id, newEntry.id),
-          eq(waitEntries.patientId, patientId),
-          eq(waitEntries.doctorId, newEntry.doctorId),
-        ),
-      ),
-    );
+  const isRepeat = and(
+    eq(waitEntries.id, newEntry.id),
+    eq(waitEntries.patientId, patientId),
+    eq(waitEntries.doctorId, newEntry.doctorId),
+  );
+  const existing = (await findExisting()) ?? (await call.scope.find(waitEntries, isRepeat));
   return {entry: await presentEntry(call, existing), isNew: false};
 };

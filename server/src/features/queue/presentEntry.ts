@@ -1,12 +1,13 @@
 import {NO_POSITION} from '../../../../contract/rules/queue/positions';
 import {waitEntrySchema} from '../../../../contract/schemas/queue';
+import type {ClinicCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from '../patients/findPatient';
-import type {EntryRow, QueueCall} from './entries';
+import type {EntryRow} from './entries';
 import {readQueue} from './readQueue';
 
 /** An entry with its patient and its current position. */
-export const presentEntry = async (call: QueueCall, entry: EntryRow) => {
+export const presentEntry = async (call: ClinicCall, entry: EntryRow) => {
   const queue = await readQueue(call, {doctorId: entry.doctorId});
   return (
     queue.find(({id}) => id === entry.id) ??
@@ -19,7 +20,7 @@ export const presentEntry = async (call: QueueCall, entry: EntryRow) => {
 };
 
 export const conflictWith = async (
-  call: QueueCall,
+  call: ClinicCall,
   code: 'entry_moved' | 'finish_current_first' | 'already_in_queue',
   entry: EntryRow,
 ) =>

@@ -6,9 +6,10 @@ import {clinicWide} from '../../shared/access/access';
 import {clinicScope} from '../../shared/access/accessScope';
 import {preparedSql} from '../../shared/access/prepared';
 import {nested, opaque, selection} from '../../shared/database/fragments';
+import type {ClinicCall} from '../../shared/http/call';
 import {requireDoctor} from '../accounts/members/requireDoctor';
 import {patients} from '../patients/tables';
-import {IS_ACTIVE, type QueueCall, queueDates} from './entries';
+import {IS_ACTIVE, queueDates} from './entries';
 import {waitEntries} from './tables';
 
 const {closedAt, wasToldTwoAhead, wasToldTurn, ...entryColumns} = getTableColumns(waitEntries);
@@ -37,7 +38,7 @@ const selectEntries = preparedSql<Row, Values>((scope, {openFrom, doctorId, with
 });
 
 /** Entries past their 04:00 close are left out, whether or not anything has closed them yet. */
-export const readQueue = async (call: QueueCall, {doctorId, include}: QueueQuery) => {
+export const readQueue = async (call: ClinicCall, {doctorId, include}: QueueQuery) => {
   const {timezone, avgConsultMin} = call.actor.clinic;
   const rows = await selectEntries(call.scope, {
     openFrom: queueDates(timezone, call.now).openFrom,

@@ -1,14 +1,13 @@
 import {and, inArray, sql} from 'drizzle-orm';
 
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {closeEntriesBefore} from './closeOvernight';
 import {IS_ACTIVE, queueDates} from './entries';
 import {closeEntry} from './saveEntry';
 import {waitEntries} from './tables';
 
 /** Where two records of one person are in one doctor's queue, the entry further ahead stays. */
-export const removeDuplicateEntries = async (call: Call<TeamRole>, patientIds: string[]) => {
+export const removeDuplicateEntries = async (call: TeamCall, patientIds: string[]) => {
   const {clinicId, clinic} = call.actor;
   await closeEntriesBefore(call, queueDates(clinic.timezone, call.now).openFrom, {clinicId});
   const entries = await call.scope

@@ -1,13 +1,14 @@
 import {inArray, sql} from 'drizzle-orm';
 
 import {moveBefore} from '../../../../contract/rules/queue/moves';
+import type {ClinicCall} from '../../shared/http/call';
 import {announceEntry} from './announceEntry';
-import type {EntryRow, QueueCall} from './entries';
+import type {EntryRow} from './entries';
 import {conflictWith} from './presentEntry';
 import {waitEntries} from './tables';
 
 export const reorderEntry = async (
-  call: QueueCall,
+  call: ClinicCall,
   entry: EntryRow,
   queue: EntryRow[],
   beforeId: string | null,

@@ -1,25 +1,25 @@
 import {sql} from 'drizzle-orm';
 
 import type {StatusMove} from '../../../../contract/rules/queue/moves';
-import type {Call} from '../../shared/http/call';
+import type {Call, ClinicCall} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {lockPatients} from '../patients/takeNumbers';
 import {finishVisit} from '../visits/finishVisit';
 import {startVisit} from '../visits/startVisit';
 import {visits} from '../visits/tables';
-import type {EntryRow, QueueCall} from './entries';
+import type {EntryRow} from './entries';
 import {conflictWith} from './presentEntry';
 import {closeEntry, saveEntry} from './saveEntry';
 import {notifyPatient} from './turnNotices';
 
 /** `queue` is the doctor's active entries, locked. */
 type Operation = (
-  call: QueueCall,
+  call: ClinicCall,
   entry: EntryRow,
   context: {queue: EntryRow[]; visitId?: string},
 ) => Promise<EntryRow>;
 
-const asEntryDoctor = ({actor, ...call}: QueueCall, entry: EntryRow): Call<'doctor'> => {
+const asEntryDoctor = ({actor, ...call}: ClinicCall, entry: EntryRow): Call<'doctor'> => {
   if (actor.role !== 'doctor' || actor.memberId !== entry.doctorId) {
     throw accessDenied();
   }

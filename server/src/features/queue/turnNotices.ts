@@ -1,10 +1,9 @@
-import {eq} from 'drizzle-orm';
-
 import {clinicScope} from '../../shared/access/accessScope';
 import {toPatient} from '../../shared/events/audiences';
+import type {ClinicCall} from '../../shared/http/call';
 import type {Work} from '../../shared/work/work';
 import {readActiveEntries} from './activeEntries';
-import type {EntryRow, QueueCall} from './entries';
+import type {EntryRow} from './entries';
 import {waitEntries} from './tables';
 
 const NEAR_FRONT_AHEAD = 2;
@@ -26,7 +25,7 @@ const nearFront = (queue: EntryRow[]) =>
   queue.filter(entry => entry.status === 'waiting').slice(0, NEAR_FRONT_AHEAD + 1);
 
 /** After a move, tells those who were further back and now have at most two people ahead. */
-export const notifyNearFront = async (call: QueueCall, doctorId: string, before: EntryRow[]) => {
+export const notifyNearFront = async (call: ClinicCall, doctorId: string, before: EntryRow[]) => {
   const wereFurtherBack = before
     .filter(entry => entry.status === 'waiting')
     .slice(NEAR_FRONT_AHEAD + 1);
@@ -35,7 +34,7 @@ export const notifyNearFront = async (call: QueueCall, doctorId: string, before:
   }
   for (const entry of nearFront(await readActiveEntries(call, doctorId))) {
     if (!entry.wasToldTwoAhead && wereFurtherBack.some(({id}) => id === entry.id)) {
-      await clinicScope(call, entry.clinicId).update(waitEntries, eq(waitEntries.id, entry.id), {
+      await clinicScope(call, entry.clinicId).update(waitEntries, entry.id, {
         wasToldTwoAhead: true,
       });
       notifyPatient(call, 'twoAhead', entry);

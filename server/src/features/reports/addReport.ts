@@ -1,10 +1,9 @@
 import type {Order} from '../../../../contract/schemas/orders';
 import type {OutsideReportInput, ResultInput} from '../../../../contract/schemas/reports';
 import {clinicScope} from '../../shared/access/accessScope';
-import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
-import type {Call} from '../../shared/http/call';
+import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
@@ -84,7 +83,7 @@ export const addResult = async (
 };
 
 export const attachOutsideReport = async (
-  call: Call<TeamRole>,
+  call: TeamCall,
   input: OutsideReportInput,
   file: AcceptedFile,
 ) => {

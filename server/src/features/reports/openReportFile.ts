@@ -1,5 +1,4 @@
 import {ReadableStream} from 'node:stream/web';
-import {eq} from 'drizzle-orm';
 
 import {clinicScope} from '../../shared/access/accessScope';
 import {auditRecord} from '../../shared/audit/auditRecord';
@@ -14,7 +13,7 @@ const markSeen = ({services, actor}: Call, report: ReportRow) =>
   runWork(
     services,
     async work => {
-      await clinicScope(work, report.clinicId).update(reports, eq(reports.id, report.id), {
+      await clinicScope(work, report.clinicId).update(reports, report.id, {
         seenByDoctor: true,
       });
       auditRecord(work, 'report.seen', report);

@@ -1,7 +1,6 @@
 import {and, eq, isNull} from 'drizzle-orm';
 
 import {lockPatientOf} from '../../shared/access/accessScope';
-import type {TeamRole} from '../../shared/access/actor';
 import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
@@ -16,7 +15,7 @@ const isNotWithdrawn = isNull(reports.withdrawnAt);
 
 /** An order that is left with no report goes back to the centre's inbox. */
 export const withdrawReport = async (
-  call: Call<TeamRole | 'centre'>,
+  call: Call<'doctor' | 'staff' | 'centre'>,
   id: string,
   reason: string,
 ) => {

@@ -1,9 +1,8 @@
 import {shiftDate} from '../../../../contract/rules/calendar';
 import {periodOf, shiftPeriod} from '../../../../contract/rules/periods';
 import type {Figures, Summary, SummaryQuery} from '../../../../contract/schemas/summary';
-import type {TeamRole} from '../../shared/access/actor';
-import type {Call} from '../../shared/http/call';
-import {atClinicTime, clinicDay} from '../../shared/time/clinicTime';
+import type {TeamCall} from '../../shared/http/call';
+import {atClinicTime} from '../../shared/time/clinicTime';
 import {selectFigures} from './selectFigures';
 
 const USUAL_HOURS = [9, 20];
@@ -28,11 +27,10 @@ const spanning = (numbers: number[]) => {
 };
 
 export const readSummary = async (
-  {scope, actor, now}: Call<TeamRole>,
+  {scope, actor, today}: TeamCall,
   {period, date}: SummaryQuery,
 ): Promise<Summary> => {
   const {timezone} = actor.clinic;
-  const {today} = clinicDay(timezone, now);
 
   const measure = async (day: string) => {
     const {from, to} = periodOf(period, day);

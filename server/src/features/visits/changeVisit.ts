@@ -4,7 +4,6 @@ import {mergeNotes} from '../../../../contract/rules/visits/mergeNotes';
 import type {ChangeVisitInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
-import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {lockPatients} from '../patients/takeNumbers';
 import {finishVisit} from './finishVisit';
 import {visitFinishing} from './hooks';
@@ -18,7 +17,7 @@ export const changeVisit = async (call: Call<'doctor'>, id: string, input: Chang
     await lockPatients(scope);
   }
   const isOwn = and(eq(visits.id, id), eq(visits.doctorId, actor.memberId));
-  const visit = foundOrDenied(await scope.lock(visits, isOwn));
+  const visit = await scope.lock(visits, isOwn);
 
   const {diagnosis = visit.diagnosis} = input;
   const notes =

@@ -1,13 +1,12 @@
 import {and, eq} from 'drizzle-orm';
 
-import type {TeamRole} from '../../shared/access/actor';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {recordLastVisit} from '../patients/updatePatient';
 import {visits} from './tables';
 
 /** Marks an open visit done. Call `lockPatients` first, since this changes the patient too. */
-export const finishVisit = async (call: Call<TeamRole>, id: string) => {
+export const finishVisit = async (call: TeamCall, id: string) => {
   const {scope, actor, at} = call;
   const isOpen = and(eq(visits.id, id), eq(visits.status, 'open'));
   const [finished] = await scope

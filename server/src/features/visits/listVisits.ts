@@ -1,11 +1,10 @@
 import {and, desc, eq, getTableColumns, type Placeholder, sql, type SQL} from 'drizzle-orm';
 
 import type {VisitQuery} from '../../../../contract/schemas/visits';
-import type {TeamRole} from '../../shared/access/actor';
 import {prepared} from '../../shared/access/prepared';
 import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
 import type {Params} from '../../shared/database/statements';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
 import {readPatientRows} from '../patients/readPatientRows';
@@ -35,7 +34,7 @@ const selectOpenOfDoctor = preparePage(
   id => sql`${visits.doctorId} = ${id} and ${visits.status} = 'open'`,
 );
 
-export const listVisits = async (call: Call<TeamRole>, {patientId, ...page}: VisitQuery) => {
+export const listVisits = async (call: TeamCall, {patientId, ...page}: VisitQuery) => {
   const rows = patientId
     ? await readPatientRows(call, patientId, id =>
         selectOfPatient(call.scope, {id, ...newestFirst(page)}),
@@ -44,5 +43,5 @@ export const listVisits = async (call: Call<TeamRole>, {patientId, ...page}: Vis
   return toPage(rows, page.limit, row => [row.createdAt, row.id]);
 };
 
-export const readVisit = async ({scope}: Call<TeamRole>, id: string) =>
+export const readVisit = async ({scope}: TeamCall, id: string) =>
   foundOrDenied(await scope.select(visits, eq(visits.id, id), WITH_NAMES));

@@ -2,21 +2,15 @@ import {randomUUID} from 'node:crypto';
 import {and, eq} from 'drizzle-orm';
 
 import type {StartVisitInput} from '../../../../contract/schemas/visits';
-import type {TeamRole} from '../../shared/access/actor';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
-import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {clinicDay} from '../../shared/time/clinicTime';
+import type {TeamCall} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
 import {visits} from './tables';
 
 /** Starting the same visit again returns it as it stands. */
-export const startVisit = async (
-  call: Call<TeamRole>,
-  input: StartVisitInput & {doctorId: string},
-) => {
-  const {scope, actor, at} = call;
-  const {today} = clinicDay(actor.clinic.timezone, call.now);
+export const startVisit = async (call: TeamCall, input: StartVisitInput & {doctorId: string}) => {
+  const {scope, actor, at, today} = call;
+
   const {id = randomUUID(), doctorId} = input;
   // A device whose clock runs ahead must not lose its visit, nor date it in the future.
   const date = input.date && input.date < today ? input.date : today;
@@ -30,10 +24,6 @@ export const startVisit = async (
     call.emit('visit.changed', id, toTeam(actor.clinicId));
     return started;
   }
-  return foundOrDenied(
-    await scope.select(
-      visits,
-      and(eq(visits.id, id), eq(visits.patientId, patientId), eq(visits.doctorId, doctorId)),
-    ),
-  );
+  const isSame = and(eq(visits.patientId, patientId), eq(visits.doctorId, doctorId));
+  return scope.find(visits, and(eq(visits.id, id), isSame));
 };

@@ -1,11 +1,10 @@
 import {eq} from 'drizzle-orm';
 
 import {MAX_DISPLAY_LINKS} from '../../../../contract/schemas/lobby';
-import type {TeamRole} from '../../shared/access/actor';
 import {newSecret} from '../../shared/access/secrets';
 import {type Params, preparedUnscoped} from '../../shared/database/statements';
 import {toLink} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
 import {displayLinks} from './tables';
@@ -31,12 +30,12 @@ export const findDisplayLink = async ({unscopedDb}: Work, key: string) => {
   return link;
 };
 
-export const listDisplayLinks = async (call: Call<TeamRole>) => {
+export const listDisplayLinks = async (call: TeamCall) => {
   const links = await call.scope.select(displayLinks).orderBy(displayLinks.createdAt);
   return {items: links.map(link => withUrl(call, link)), nextCursor: null};
 };
 
-export const createDisplayLink = async (call: Call<TeamRole>, name: string) => {
+export const createDisplayLink = async (call: TeamCall, name: string) => {
   const {scope, at} = call;
   if ((await scope.count(displayLinks)) >= MAX_DISPLAY_LINKS) {
     throw new Refusal(409, 'too_many_displays', {values: {limit: MAX_DISPLAY_LINKS}});
@@ -49,10 +48,8 @@ export const createDisplayLink = async (call: Call<TeamRole>, name: string) => {
   return withUrl(call, link);
 };
 
-export const revokeDisplayLink = async (call: Call<TeamRole>, id: string) => {
-  const {name} = foundOrDenied(
-    await call.scope.delete(displayLinks, eq(displayLinks.id, id)).returning(),
-  );
+export const revokeDisplayLink = async (call: TeamCall, id: string) => {
+  const {name} = foundOrDenied(await call.scope.delete(displayLinks, id).returning());
   call.audit({action: 'display.revoked', entityId: id, detail: name});
   call.closeStreams(toLink(id));
 };

@@ -1,29 +1,46 @@
-import {and, getTableColumns, is, sql, type SQL} from 'drizzle-orm';
-import {
-  type AnyPgColumn,
-  type PgInsertValue,
-  type PgSelectBase,
-  type PgSelectWithout,
+import assert from 'node:assert';
+import {and, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import type {
+  AnyPgColumn,
+  PgInsertValue,
+  PgSelectBase,
+  PgSelectWithout,
   PgTable,
-  type PgUpdateSetSource,
-  type SelectedFields,
+  PgUpdateSetSource,
+  SelectedFields,
 } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 import {patients} from '../../features/patients/tables';
 import type {Database} from '../database/connect';
+import {foundOrDenied} from '../refusals/Refusal';
 import {type Access, isAccessible, type Owners} from './access';
 
 export type ClinicTable = PgTable & {clinicId: AnyPgColumn};
 
 /** A table, or a kind of record whose owner columns have other names. */
-type Source<Table extends ClinicTable> = Table | {table: Table; owners?: Partial<Owners>};
+type Source<Table extends ClinicTable = ClinicTable> =
+  Table | {table: Table; owners?: Partial<Owners>};
+
+/** A row's ID, or a condition. Undefined matches nothing. */
+type Target = string | SQL | undefined;
+
+type NewRow<Table extends PgTable> = Omit<PgInsertValue<Table>, 'clinicId'>;
+type Columns<Table extends PgTable> = Table['_']['columns'];
+type Query<Table extends PgTable, Fields extends SelectedFields> = PgSelectBase<
+  Table['_']['name'],
+  NoInfer<Fields>,
+  'partial'
+>;
 
 const tableOf = <Table extends ClinicTable>(source: Source<Table>) =>
-  (is(source, PgTable) ? source : source.table) as Table;
+  ('table' in source ? source.table : source) as Table;
 
-const ownersOf = (source: Source<ClinicTable> | Owners): Owners =>
+const ownersOf = (source: Source | Owners): Owners =>
   'table' in source ? {...source.table, ...source.owners} : source;
+
+const toCondition = (source: Source, target: Target = sql`false`) =>
+  typeof target === 'string' ? sql`${tableOf(source)}.id = ${target}` : target;
 
 /** As a condition of a write, it locks the row's patient before the row, as the lock order asks. */
 export const lockPatientOf = ({clinicId, patientId}: Owners) =>
@@ -31,38 +48,34 @@ export const lockPatientOf = ({clinicId, patientId}: Owners) =>
   sql`(select true from ${patients} owner
     where owner.id = ${patientId} and owner.clinic_id = ${clinicId} for key share)`;
 
-/** Queries that see only the rows that `access` allows. Joins and ordering can follow each. */
+/** Queries that see only the rows that `access` allows. */
 export const createScope = (db: Database, access: Access) => {
   const isInTransaction = !(db.$client instanceof pg.Pool);
 
   /** The scope as a condition, for a join or hand-written SQL. */
-  const covers = (source: Source<ClinicTable> | Owners) => isAccessible(access, ownersOf(source));
+  const covers = (source: Source | Owners) => isAccessible(access, ownersOf(source));
 
   // The brackets keep an `or` in hand-written SQL from escaping the scope.
-  const within = (source: Source<ClinicTable>, where?: SQL) =>
-    and(covers(source), where && sql`(${where})`);
+  const within = (source: Source, where?: SQL) => and(covers(source), where && sql`(${where})`);
 
-  // History learns who made a change from its transaction.
-  const transaction = () => {
-    if (!isInTransaction) {
-      throw new Error('A change needs a transaction');
-    }
-    return db;
+  const changing = (source: Source, target: Target) => {
+    // History learns who made a change from its transaction.
+    assert(isInTransaction, 'A change needs a transaction');
+    return within(source, toCondition(source, target));
   };
 
-  const select = <Table extends ClinicTable, Fields extends SelectedFields = Table['_']['columns']>(
+  /** Joins, ordering and limits can follow; a second `where` cannot. */
+  const select = <Table extends ClinicTable, Fields extends SelectedFields = Columns<Table>>(
     source: Source<Table>,
     where?: SQL,
     fields = getTableColumns<PgTable>(tableOf(source)) as Fields,
-  ) =>
-    db
-      .select(fields)
+  ) => {
+    const query = db
+      .select<SelectedFields>(fields)
       .from<PgTable>(tableOf(source))
-      .where(within(source, where)) as unknown as PgSelectWithout<
-      PgSelectBase<Table['_']['name'], NoInfer<Fields>, 'partial'>,
-      false,
-      'where'
-    >;
+      .where(within(source, where));
+    return query as unknown as PgSelectWithout<Query<Table, Fields>, false, 'where'>;
+  };
 
   return {
     access,
@@ -70,31 +83,29 @@ export const createScope = (db: Database, access: Access) => {
     isInTransaction,
     covers,
     select,
-    count: (source: Source<ClinicTable>, where?: SQL) =>
-      db.$count(tableOf(source), within(source, where)),
-    insert: <Table extends ClinicTable>(
-      table: Table,
-      ...rows: Omit<PgInsertValue<Table>, 'clinicId'>[]
-    ) =>
-      db
-        .insert(table)
-        .values(rows.map(row => ({...row, clinicId: access.clinicId}) as PgInsertValue<Table>)),
+    /** The row, or a 403. */
+    find: async <Table extends ClinicTable>(source: Source<Table>, target: Target) =>
+      foundOrDenied<Table['$inferSelect']>(
+        await select<ClinicTable>(source, toCondition(source, target)),
+      ),
+    /** Like `find`, and locks the row and its patient until the transaction ends. */
+    lock: async <Table extends ClinicTable>(source: Source<Table>, target: Target) => {
+      const where = and(changing(source, target), lockPatientOf(ownersOf(source)));
+      const query = db.select().from<PgTable>(tableOf(source)).where(where);
+      return foundOrDenied<Table['$inferSelect']>(await query.for('no key update'));
+    },
+    count: (source: Source, where?: SQL) => db.$count(tableOf(source), within(source, where)),
+    insert: <Table extends ClinicTable>(table: Table, ...rows: NewRow<Table>[]) => {
+      const values = rows.map(row => ({...row, clinicId: access.clinicId}) as PgInsertValue<Table>);
+      return db.insert(table).values(values);
+    },
     update: <Table extends ClinicTable>(
       source: Source<Table>,
-      where: SQL | undefined,
+      target: Target,
       changes: PgUpdateSetSource<Table>,
-    ) => transaction().update(tableOf(source)).set(changes).where(within(source, where)),
-    delete: <Table extends ClinicTable>(source: Source<Table>, where: SQL | undefined) =>
-      transaction().delete(tableOf(source)).where(within(source, where)),
-    /** Selects rows and locks them until the transaction ends. */
-    lock: ((source, where, fields) =>
-      select<ClinicTable, SelectedFields>(
-        source,
-        and(where, lockPatientOf(ownersOf(source))),
-        fields,
-      ).for('no key update', {
-        of: tableOf<ClinicTable>(source),
-      }) as unknown) as typeof select,
+    ) => db.update(tableOf(source)).set(changes).where(changing(source, target)),
+    delete: <Table extends ClinicTable>(source: Source<Table>, target: Target) =>
+      db.delete(tableOf(source)).where(changing(source, target)),
   };
 };
 

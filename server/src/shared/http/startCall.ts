@@ -3,6 +3,7 @@ import {createScope} from '../access/accessScope';
 import type {Caller} from '../access/actor';
 import type {Database} from '../database/connect';
 import type {Services} from '../services';
+import {clinicDay} from '../time/clinicTime';
 import {saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';
 import type {AnyCall, Http} from './call';
@@ -20,7 +21,8 @@ export type Request = {
 export const startCall = ({services, actor, http}: Request, db: Database) => {
   const {work, effects} = startWork(services, db, actor);
   const scope = actor?.role ? createScope(db, accessOf(actor)) : undefined;
-  const call: AnyCall = Object.assign(work, {actor, http, scope});
+  const today = actor?.clinicId ? clinicDay(actor.clinic.timezone, work.now).today : undefined;
+  const call: AnyCall = Object.assign(work, {actor, http, scope, today});
   return {call, effects};
 };
 

@@ -1,8 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
 import type {AwayInput, ProfileInput} from '../../../../../contract/schemas/members';
-import type {TeamRole} from '../../../shared/access/actor';
-import type {Call} from '../../../shared/http/call';
+import type {Call, TeamCall} from '../../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../../shared/refusals/Refusal';
 import {centreLinks, centres} from '../../centres/tables';
 import {auditAccess} from '../organisations';
@@ -41,7 +40,7 @@ export const changeProfile = async (call: Call, change: ProfileInput) => {
   return foundOrDenied(memberships.filter(({id}) => id === actor.memberId));
 };
 
-export const setDoctorAway = async (call: Call<TeamRole>, id: string, {awayUntil}: AwayInput) => {
+export const setDoctorAway = async (call: TeamCall, id: string, {awayUntil}: AwayInput) => {
   const doctor = foundOrDenied(
     await call.scope
       .update(members, and(eq(members.id, id), eq(members.role, 'doctor')), {awayUntil})

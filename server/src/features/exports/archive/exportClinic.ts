@@ -4,16 +4,14 @@ import {sql} from 'drizzle-orm';
 
 import {archiveFile} from '../../../../../contract/rules/exportFiles';
 import {type AccessScope, createScope} from '../../../shared/access/accessScope';
-import type {TeamRole} from '../../../shared/access/actor';
 import {rateLimit} from '../../../shared/access/rateLimit';
 import {auditRecord} from '../../../shared/audit/auditRecord';
 import type {Database} from '../../../shared/database/connect';
 import {type StoredFile, streamFile} from '../../../shared/files/storedFiles';
 import {toCsv} from '../../../shared/files/toCsv';
-import type {Call} from '../../../shared/http/call';
+import type {Call, TeamCall} from '../../../shared/http/call';
 import type {RecordKind} from '../../../shared/records/recordKind';
 import {Refusal} from '../../../shared/refusals/Refusal';
-import {clinicDay} from '../../../shared/time/clinicTime';
 import {saveEffects} from '../../../shared/work/saveEffects';
 import {startWork} from '../../../shared/work/startWork';
 import {streamDownload} from '../streamDownload';
@@ -64,7 +62,7 @@ async function* listStoredFiles(scope: AccessScope, kinds: RecordKind[]) {
   }
 }
 
-const fillArchive = async (call: Call<TeamRole>, snapshot: Database, zip: ZipWriter<unknown>) => {
+const fillArchive = async (call: TeamCall, snapshot: Database, zip: ZipWriter<unknown>) => {
   const scope = createScope(snapshot, call.scope.access);
   for (const file of listCsvFiles(call, scope)) {
     await zip.add(`${file.name}.csv`, ReadableStream.from(writeCsv(call, snapshot, file)));
@@ -75,7 +73,7 @@ const fillArchive = async (call: Call<TeamRole>, snapshot: Database, zip: ZipWri
   }
 };
 
-export const exportClinic = async (call: Call<TeamRole>) => {
+export const exportClinic = async (call: TeamCall) => {
   const {services, actor, now} = call;
   const {clinicId} = actor;
   await archivesPerClinic.spend(call, clinicId);
@@ -88,16 +86,12 @@ export const exportClinic = async (call: Call<TeamRole>) => {
   }
   call.audit({action: 'clinic.exported', entityId: clinicId});
 
-  return streamDownload(
-    call,
-    archiveFile(clinicDay(actor.clinic.timezone, now).today),
-    async sink => {
-      const zip = new zipJs.ZipWriter(sink, {useWebWorkers: false, lastModDate: now});
-      exportingClinics.add(clinicId);
-      await services
-        .inTransaction(snapshot => fillArchive(call, snapshot, zip), {isSnapshot: true})
-        .finally(() => exportingClinics.delete(clinicId));
-      await zip.close();
-    },
-  );
+  return streamDownload(call, archiveFile(call.today), async sink => {
+    const zip = new zipJs.ZipWriter(sink, {useWebWorkers: false, lastModDate: now});
+    exportingClinics.add(clinicId);
+    await services
+      .inTransaction(snapshot => fillArchive(call, snapshot, zip), {isSnapshot: true})
+      .finally(() => exportingClinics.delete(clinicId));
+    await zip.close();
+  });
 };

@@ -2,9 +2,8 @@ import {eq, getTableColumns, getTableName, inArray, or, sql} from 'drizzle-orm';
 import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
 import type {AccessScope, ClinicTable} from '../../../shared/access/accessScope';
-import type {TeamRole} from '../../../shared/access/actor';
 import {auditLog} from '../../../shared/audit/tables';
-import type {Call} from '../../../shared/http/call';
+import type {TeamCall} from '../../../shared/http/call';
 import type {CsvFile, RecordKind} from '../../../shared/records/recordKind';
 import {members, users} from '../../accounts/tables';
 import {mayNameActor} from '../../audit/outsiders';
@@ -108,7 +107,7 @@ const selectAuditLog = (scope: AccessScope, clinicId: string) => {
 
 /** The archive's CSV files, in the order that they are written. */
 export const listCsvFiles = (
-  {actor: {clinicId}, services: {recordKinds}}: Call<TeamRole>,
+  {actor: {clinicId}, services: {recordKinds}}: TeamCall,
   scope: AccessScope,
 ): AuditedFile[] => [
   {name: 'clinic', rows: scope.unscopedDb.select().from(clinics).where(eq(clinics.id, clinicId))},

@@ -3,11 +3,9 @@ import {and, eq, inArray} from 'drizzle-orm';
 
 import {bundleFile} from '../../../../../contract/rules/exportFiles';
 import {createScope} from '../../../shared/access/accessScope';
-import type {TeamRole} from '../../../shared/access/actor';
 import {auditRecord} from '../../../shared/audit/auditRecord';
-import type {Call} from '../../../shared/http/call';
+import type {Call, TeamCall} from '../../../shared/http/call';
 import {keyColumns, type RecordKind} from '../../../shared/records/recordKind';
-import {clinicDay} from '../../../shared/time/clinicTime';
 import {members} from '../../accounts/tables';
 import {centres} from '../../centres/tables';
 import {findPatient} from '../../patients/findPatient';
@@ -34,11 +32,10 @@ const readChart = ({services, scope: {access}}: Call, patientId: string) =>
 
 /** The chart, then the doctors and organisations that `references` has gathered from it. */
 async function* listResources(
-  {scope, unscopedDb, actor, now}: Call<TeamRole>,
+  {scope, unscopedDb, actor, today}: TeamCall,
   chart: Chart,
   references: Set<string>,
 ) {
-  const {today} = clinicDay(actor.clinic.timezone, now);
   for (const {kind, rows} of chart) {
     yield* kind.fhir?.toResources(rows, {scope, today}) ?? [];
   }
@@ -55,7 +52,7 @@ async function* listResources(
 }
 
 /** Written in chunks, so that only one report's file is in memory at a time. */
-async function* writeBundle(call: Call<TeamRole>, chart: Chart) {
+async function* writeBundle(call: TeamCall, chart: Chart) {
   const references = new Set<string>();
   const gatherReference = (key: string, value: unknown) => {
     if (key === 'reference') {
@@ -77,7 +74,7 @@ async function* writeBundle(call: Call<TeamRole>, chart: Chart) {
   yield Buffer.from(`${text}\n]}\n`);
 }
 
-export const exportPatient = async (call: Call<TeamRole>, id: string) => {
+export const exportPatient = async (call: TeamCall, id: string) => {
   const {id: patientId, code} = await findPatient(call, id);
   const chart = await readChart(call, patientId);
   for (const {

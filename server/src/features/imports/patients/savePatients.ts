@@ -1,8 +1,8 @@
-import {eq, inArray} from 'drizzle-orm';
+import {inArray} from 'drizzle-orm';
 
 import {applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
 import {type AccessScope, clinicScope} from '../../../shared/access/accessScope';
-import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import {auditRecord} from '../../../shared/audit/auditRecord';
 import type {Work} from '../../../shared/work/work';
 import {insertPatients, type NewPatient} from '../../patients/insertPatients';
 import {patients} from '../../patients/tables';
@@ -34,17 +34,15 @@ const withFreeCodes = async (scope: AccessScope, newcomers: NewPatient[]) => {
 };
 
 const amend = async (work: Work, clinicId: string, {id, allergies, formerCodes}: Amendment) => {
-  const patient = foundOrDenied(
-    await clinicScope(work, clinicId).select(patients, eq(patients.id, id)),
-  );
+  const patient = await clinicScope(work, clinicId).find(patients, id);
   await updatePatient(work, patient, {
     ...applyAllergyChange(patient, {add: allergies}),
     formerCodes: [...patient.formerCodes, ...formerCodes],
   });
-  const about = {clinicId, entityId: id, patientId: id};
-  allergies.forEach(detail => work.audit({action: 'allergy.added', ...about, detail}));
+  const about = {id, clinicId, patientId: id};
+  allergies.forEach(allergy => auditRecord(work, 'allergy.added', about, allergy));
   if (formerCodes.length > 0) {
-    work.audit({action: 'patient.edited', ...about});
+    auditRecord(work, 'patient.edited', about);
   }
 };
 
