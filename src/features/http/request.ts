@@ -42,7 +42,7 @@ export type FileReply = {bytes: Uint8Array; mimeType: string};
 export type DataOf<Name extends EndpointName> = ReplyOf<Name, FileReply>;
 
 type Fields<Part> = [Part] extends [object] ? Part : {};
-type FormParts<Body> = {[Key in keyof Body]: Body[Key] | number | boolean};
+type FormParts<Parts> = {[Key in keyof Parts]: Parts[Key] | number | boolean};
 type VoidIfOptional<Input> = {} extends Input ? Input | void : Input;
 
 type Body<Name extends EndpointName> = Fields<
