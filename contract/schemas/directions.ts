@@ -16,7 +16,7 @@ export const PIECE_UNITS = [
   'enema',
 ] as const;
 
-/** What a device or a spoon gives out. */
+/** What a device or a spoon gives out. `dose` is one of a product whose form is not known. */
 export const MEASURED_UNITS = [
   'ml',
   'puff',
@@ -25,6 +25,7 @@ export const MEASURED_UNITS = [
   'scoop',
   'teaspoon',
   'tablespoon',
+  'dose',
 ] as const;
 
 /** An amount of the ingredient itself. */
@@ -77,6 +78,15 @@ export const SYMPTOMS = [
   'giddiness',
   'anxiety',
   'sleep',
+  'bodyAche',
+  'migraine',
+  'cramps',
+  'gas',
+  'allergy',
+  'sneezing',
+  'blockedNose',
+  'dryness',
+  'eachLooseStool',
 ] as const;
 
 /** Equal unless it is a range, as in "1-2 tablets" or "every 4-6 hours". */
@@ -84,13 +94,16 @@ const rangeSchema = z.object({least: z.number(), most: z.number()});
 
 const doseSchema = rangeSchema.extend({unit: z.enum(DOSE_UNITS), isPerKg: z.boolean().optional()});
 
+/** `clock` is `HH:MM`. */
+const dayTimeSchema = z.object({time: z.enum(TIMES_OF_DAY), clock: z.string().optional()});
+
 /** The doses of one day on which the medicine is taken. */
 const dailyDosesSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('times'), dose: doseSchema, times: rangeSchema}),
   z.object({kind: z.literal('hours'), dose: doseSchema, hours: rangeSchema}),
   z.object({
     kind: z.literal('slots'),
-    slots: z.array(z.object({time: z.enum(TIMES_OF_DAY), dose: doseSchema})),
+    slots: z.array(dayTimeSchema.extend({dose: doseSchema})),
   }),
 ]);
 
@@ -104,17 +117,20 @@ const repeatSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('daysIn'), count: z.number(), period: z.enum(['week', 'month'])}),
 ]);
 
+/** A single dose's `days` are those until the next step, and 0 if that starts the same day. */
 const stepSchema = z.object({doses: dailyDosesSchema, repeat: repeatSchema, days: z.number()});
 
 const asNeededSchema = z.object({
   dose: doseSchema,
   symptoms: z.array(z.enum(SYMPTOMS)).optional(),
-  times: z.array(z.enum(TIMES_OF_DAY)).optional(),
+  /** In Fahrenheit if over 50, else in Celsius. */
+  feverAbove: z.number().optional(),
+  times: z.array(dayTimeSchema).optional(),
   hoursApart: rangeSchema.optional(),
   /** In one day, not counting the steps' fixed doses. */
   maxDoses: z.number().optional(),
-  /** In one day, counting the steps' fixed doses. */
-  maxAmount: doseSchema.optional(),
+  /** They begin when the steps end. Otherwise they are extra to the steps' doses. */
+  isAfterSteps: z.boolean().optional(),
 });
 
 const foodSchema = z.object({
@@ -126,9 +142,11 @@ const foodSchema = z.object({
 
 /** How a medicine is to be taken, after FHIR's Dosage. It has steps, as-needed doses, or both. */
 export const directionsSchema = z.object({
-  /** One after the other. Their days add up to `days`. */
+  /** One after the other. Their days add up to `days`, unless as-needed doses follow them. */
   steps: z.array(stepSchema),
   asNeeded: asNeededSchema.optional(),
+  /** The most in one day, of fixed and as-needed doses together. */
+  maxAmount: doseSchema.optional(),
   days: z.number(),
   route: z.enum(ADMINISTRATION_ROUTES).optional(),
   site: z.object({part: z.enum(BODY_PARTS), side: z.enum(SIDES)}).optional(),
@@ -143,6 +161,7 @@ export type Range = z.infer<typeof rangeSchema>;
 export type Dose = z.infer<typeof doseSchema>;
 export type DoseUnit = Dose['unit'];
 export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
+export type DayTime = z.infer<typeof dayTimeSchema>;
 export type Meal = (typeof MEALS)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
 export type AdministrationRoute = (typeof ADMINISTRATION_ROUTES)[number];

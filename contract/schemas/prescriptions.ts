@@ -10,6 +10,7 @@ import {
   requiredTextInput,
   textInput,
 } from './common';
+import {directionsSchema, QUANTITY_UNITS, quantitySchema} from './directions';
 import {LANGUAGES} from './languages';
 import {SEXES} from './patients';
 
@@ -18,6 +19,7 @@ export const WARNING_KINDS = ['allergy', 'interaction', 'duplicate', 'age', 'dos
 
 export const MAX_PRESCRIPTION_ITEMS = 50;
 export const MAX_COURSE_DAYS = 365;
+const MAX_DOSE_LENGTH = 200;
 
 export const prescriptionItemSchema = z.object({
   medicineId: idField,
@@ -26,6 +28,17 @@ export const prescriptionItemSchema = z.object({
   frequency: z.string(),
   days: z.number(),
   instructions: z.string(),
+  /** The doctor's own figure, in place of the one that the directions give. */
+  quantityOverride: quantitySchema.optional(),
+});
+
+/** What Finalise adds to an item. Every later reader uses these, and none reads the text again. */
+const printedSchema = z.object({
+  genericName: z.string().nullable(),
+  /** Null if the text was not read wholly. It is then printed as typed, in both languages. */
+  directions: directionsSchema.nullable(),
+  wording: z.record(z.enum(LANGUAGES), z.string()),
+  quantity: quantitySchema.nullable(),
 });
 
 export const warningSchema = z.object({
@@ -52,6 +65,8 @@ export const signedDetailsSchema = z.object({
     language: z.enum(LANGUAGES),
     allergies: z.array(z.string()),
     allergiesAsked: z.boolean(),
+    /** A child's recent weight. */
+    weightKg: z.number().optional(),
   }),
   prescriber: z.object({
     name: z.string(),
@@ -65,7 +80,15 @@ export const signedDetailsSchema = z.object({
 /** What a reply shows of them: no more of the patient than a pharmacy may see. */
 const signedSummarySchema = signedDetailsSchema.extend({
   patient: signedDetailsSchema.shape.patient
-    .pick({name: true, code: true, sex: true, phone: true, allergies: true, allergiesAsked: true})
+    .pick({
+      name: true,
+      code: true,
+      sex: true,
+      phone: true,
+      allergies: true,
+      allergiesAsked: true,
+      weightKg: true,
+    })
     .extend({
       age: z.object({
         count: z.number(),
@@ -84,7 +107,8 @@ export const prescriptionSchema = z.object({
   patientId: idField,
   doctorId: idField,
   pharmacyId: idField.nullable(),
-  items: z.array(prescriptionItemSchema),
+  /** A draft's items have only what was typed. */
+  items: z.array(prescriptionItemSchema.extend(printedSchema.partial().shape)),
   status: z.enum(PRESCRIPTION_STATUSES),
   /** Null on a draft. */
   signed: signedSummarySchema.nullable(),
@@ -106,8 +130,8 @@ export const prescriptionSchema = z.object({
 });
 
 export const typedDirectionsInput = z.object({
-  dose: requiredTextInput(100),
-  frequency: textInput(100).default(''),
+  dose: requiredTextInput(MAX_DOSE_LENGTH),
+  frequency: textInput(1000).default(''),
   days: z.number().int().min(1).max(MAX_COURSE_DAYS),
   instructions: textInput(500).default(''),
 });
@@ -115,6 +139,9 @@ export const typedDirectionsInput = z.object({
 export const itemInput = typedDirectionsInput.extend({
   medicineId: idInput,
   name: requiredTextInput(300),
+  quantityOverride: z
+    .object({amount: z.number().positive().max(100_000), unit: z.enum(QUANTITY_UNITS)})
+    .optional(),
 });
 
 export const savePrescriptionInput = z
@@ -122,7 +149,9 @@ export const savePrescriptionInput = z
     id: idInput.optional(),
     visitId: idInput,
     status: z.enum(['draft', 'sent']),
-    items: z.array(itemInput.extend({dose: textInput(100)})).max(MAX_PRESCRIPTION_ITEMS),
+    items: z
+      .array(itemInput.extend({dose: textInput(MAX_DOSE_LENGTH)}))
+      .max(MAX_PRESCRIPTION_ITEMS),
     /** Null means no pharmacy. Left out, it is the doctor's default. */
     pharmacyId: idInput.nullish(),
     confirmedWarnings: z.array(requiredTextInput(100)).max(2000).default([]),
@@ -169,6 +198,7 @@ export const prescriptionQuery = pageQuery.extend({
 });
 
 export type PrescriptionItem = z.infer<typeof prescriptionItemSchema>;
+export type PrintedItem = PrescriptionItem & z.infer<typeof printedSchema>;
 export type TypedDirections = z.infer<typeof typedDirectionsInput>;
 export type Warning = z.infer<typeof warningSchema>;
 export type LateAllergy = z.infer<typeof lateAllergySchema>;

@@ -10,6 +10,8 @@ const wordsOf = (items: readonly PrescriptionItem[]) =>
       item.frequency,
       item.days,
       item.instructions,
+      item.quantityOverride?.amount,
+      item.quantityOverride?.unit,
     ]),
   );
 
