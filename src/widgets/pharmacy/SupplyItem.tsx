@@ -3,17 +3,16 @@ import SquareX from 'lucide-react-native/icons/square-x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {totalQuantity} from '../../../contract/rules/medicines/totalQuantity';
-import type {Prescription, PrescriptionItem} from '../../../contract/schemas/prescriptions';
-import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {space} from '../../shared/theme/metrics';
 import {Chip} from '../../shared/ui/Chip';
+import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
-import {useDirectionsText} from '../prescribing/useDirectionsText';
+import {type ShownItem, useItemText} from '../prescribing/useItemText';
 
 type SupplyItemProps = {
-  item: PrescriptionItem;
+  item: ShownItem;
   status: Prescription['status'];
   isMissing: boolean;
   onToggle: () => void;
@@ -21,9 +20,7 @@ type SupplyItemProps = {
 
 export const SupplyItem = ({item, status, isMissing, onToggle}: SupplyItemProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
-  const describe = useDirectionsText();
-  const wording = useSafetyWording();
-  const quantity = totalQuantity(item);
+  const {genericName, wording, quantity} = useItemText()(item);
 
   return (
     <View style={styles.row}>
@@ -31,10 +28,9 @@ export const SupplyItem = ({item, status, isMissing, onToggle}: SupplyItemProps)
         <Text variant="rowTitle" style={(isMissing || status === 'cancelled') && styles.struck}>
           {item.name}
         </Text>
-        <Text tone="secondary">{describe(item)}</Text>
-        {quantity && (
-          <Text variant="label">{t('quantity', {quantity: wording.quantity(quantity)})}</Text>
-        )}
+        <DetailText>{genericName}</DetailText>
+        <Text>{wording}</Text>
+        {!!quantity && <Text variant="label">{t('quantity', {quantity})}</Text>}
       </View>
       {status === 'sent' ? (
         <Chip

@@ -12,7 +12,6 @@ import {
 import {typedDirectionsInput, type PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {setOwnDefault} from '../../features/api/groups/groupWrites';
 import {useHabits} from '../../features/api/groups/useHabits';
-import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {useFormats} from '../../features/localisation/useFormats';
 import {enqueue} from '../../features/outbox/outboxActions';
 import {useAppDispatch} from '../../features/redux/hooks';
@@ -46,7 +45,6 @@ const withFood = (instructions: string, food: string) => {
 export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
   const {t} = useTranslation('prescribing');
   const formats = useFormats();
-  const wording = useSafetyWording();
   const dispatch = useAppDispatch();
   const toaster = useToaster();
   const {isWide} = useLayout();
@@ -87,19 +85,14 @@ export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
         autoFocus={isWide || item.dose === ''}
         selectTextOnFocus
       />
-      <FormTextField
-        {...field}
-        name="frequency"
-        label={t('dose.frequency')}
-        hint={frequency && wording.frequency(frequency)}
-      />
+      <FormTextField {...field} name="frequency" label={t('dose.frequency')} />
       <ChoiceChips<string>
         isCompact
         isSingleLine
         label={t('dose.usualFrequencies')}
         options={FREQUENCY_CHIPS.map(value => ({
           value,
-          label: /^\d/.test(value) ? value : wording.frequency(value),
+          label: value,
         }))}
         value={frequency}
         onChange={value => setValue('frequency', value, touched)}
@@ -123,7 +116,7 @@ export const DoseSheet = ({item, onSave, onClose}: DoseSheetProps) => {
         isCompact
         isSingleLine
         label={t('dose.food')}
-        options={FOOD_CHIPS.map(value => ({value, label: wording.instructions(value)}))}
+        options={FOOD_CHIPS.map(value => ({value, label: value}))}
         value={partsOf(instructions).find(isFood)}
         onChange={food => setValue('instructions', withFood(instructions, food), touched)}
         style={styles.chips}

@@ -13,7 +13,7 @@ import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {DoseSheet} from './DoseSheet';
 import {ItemRow} from './ItemRow';
-import {useDirectionsText} from './useDirectionsText';
+import {useItemText} from './useItemText';
 import {useDraftList} from './useDraftList';
 
 type DraftItemsProps = {
@@ -27,7 +27,7 @@ type DraftItemsProps = {
 export const DraftItems = ({subject, items, check, held}: DraftItemsProps) => {
   const {t} = useTranslation('prescribing');
   const {finding} = useSafetyWording();
-  const describe = useDirectionsText();
+  const describe = useItemText();
   const findMedicine = useAppSelector(selectFindMedicine);
   const {sentStarterIds} = useHabits();
   const {read, write} = useDraftList(subject);
@@ -51,7 +51,7 @@ export const DraftItems = ({subject, items, check, held}: DraftItemsProps) => {
       <ItemRow
         key={medicineId}
         item={item}
-        directions={describe(item)}
+        directions={describe(item).summary}
         removeLabel={t('draft.remove', {name})}
         warningText={warnings
           .filter(warning => warning.medicineIds.includes(medicineId))

@@ -11,7 +11,7 @@ import {Text} from '../../shared/ui/Text';
 import {DoseSheet} from './DoseSheet';
 import {ItemRow} from './ItemRow';
 import {MedicineSearch} from './MedicineSearch';
-import {useDirectionsText} from './useDirectionsText';
+import {useItemText} from './useItemText';
 import {usePickMedicine} from './usePickMedicine';
 
 type GroupItemsFieldProps = {
@@ -21,7 +21,7 @@ type GroupItemsFieldProps = {
 
 export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
   const {t} = useTranslation('prescribing');
-  const describe = useDirectionsText();
+  const describe = useItemText();
   const [edited, setEdited] = useState<PrescriptionItem>();
   const {pick, doseSheet} = usePickMedicine({
     read: () => items,
@@ -43,7 +43,7 @@ export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
             <ItemRow
               key={item.medicineId}
               item={item}
-              directions={describe(item)}
+              directions={describe(item).summary}
               removeLabel={t('draft.remove', {name: item.name})}
               onEdit={setEdited}
               onRemove={() => onChange(withoutItem(items, item))}

@@ -20,7 +20,7 @@ import {Text} from '../../shared/ui/Text';
 import {MedicineResultRow} from './MedicineResultRow';
 import {MedicineSheet} from './MedicineSheet';
 import {SearchLinks} from './SearchLinks';
-import {useDirectionsText} from './useDirectionsText';
+import {useItemText} from './useItemText';
 
 const RESULTS_SHOWN = 6;
 const RESULTS_EXPANDED = 30;
@@ -42,7 +42,7 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
   const {medicines, isLoading, error, retry} = useMedicineSearch(query, limit + 1);
   const {ownDefaults} = useHabits();
   const findAllergy = useAllergenTest(allergies);
-  const describe = useDirectionsText();
+  const describe = useItemText();
   const results = medicines.slice(0, limit);
   const typed = query.trim();
 
@@ -92,7 +92,7 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
         // By place, so that a keystroke rewrites the rows and builds none.
         key={index}
         medicine={medicine}
-        subtitle={[alias, isReady ? describe(item) : t('search.needsDose')]
+        subtitle={[alias, isReady ? describe(item).summary : t('search.needsDose')]
           .filter(Boolean)
           .join(' · ')}
         allergyText={allergy && t('search.allergen', {allergy})}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {mergeItems} from '../../../contract/rules/prescribing/mergeItems';
 import {proposeItem} from '../../../contract/rules/prescribing/proposeItem';
+import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Medicine} from '../../../contract/schemas/medicines';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {useHabits} from '../../features/api/groups/useHabits';
@@ -22,7 +23,10 @@ export const useAddItems = ({read, write, limit}: ItemList) => {
   return useCallback(
     (offered: readonly PrescriptionItem[], groupId?: string) => {
       const before = read();
-      const {items, hadRepeats} = mergeItems(before, offered);
+      const {items, hadRepeats} = mergeItems(
+        before,
+        offered.map(item => toDraftItem(item)),
+      );
       if (items.length > limit) {
         toaster.problem({code: 'too_many', values: {limit}});
         return;

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
+import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Prescription} from '../../../contract/schemas/prescriptions';
+import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {putDraft} from '../../features/api/prescriptions/draftActions';
 import {cancelPrescription} from '../../features/api/prescriptions/prescriptionWrites';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
@@ -27,7 +29,7 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
   const confirm = useConfirm();
   const toaster = useToaster();
   const startVisit = useStartVisit();
-  const {id, patientId, pharmacyId, items} = prescription;
+  const {id, patientId, pharmacyId} = prescription;
   const isOwn = useMember()?.id === prescription.doctorId;
   const openVisit = useOpenVisits().find(visit => visit.patientId === patientId);
 
@@ -35,6 +37,8 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
     const candidate = openVisit?.id ?? (isOwn ? prescription.visitId : undefined);
     const isFree = candidate && !selectHasDraft(store.getState(), candidate);
     const visitId = isFree ? candidate : await startVisit(patientId, patientName);
+    const findMedicine = selectFindMedicine(store.getState());
+    const items = prescription.items.map(item => toDraftItem(item, findMedicine(item.medicineId)));
     store.dispatch(putDraft({id: copyId, visitId, patientId, pharmacyId, items, groupIds: []}));
     navigation.popTo('Consultation', {visitId, patientId});
   };

@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
+import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
-import {useDirectionsText} from '../prescribing/useDirectionsText';
+import {useItemText} from '../prescribing/useItemText';
 
 type PrescribedItemsProps = {prescription: Prescription};
 
@@ -11,16 +12,15 @@ export const PrescribedItems = ({
   prescription: {items, status, notSupplied, lateAllergies},
 }: PrescribedItemsProps) => {
   const {t} = useTranslation('records');
-  const describe = useDirectionsText();
+  const describe = useItemText();
 
   return items.map((item, index) => (
     <View key={index} style={styles.item}>
       <Text variant="rowTitle" style={status === 'cancelled' && styles.struck}>
         {item.name}
       </Text>
-      <Text variant="small" tone="secondary">
-        {describe(item)}
-      </Text>
+      <DetailText>{describe(item).genericName}</DetailText>
+      <Text variant="small">{describe(item).summary}</Text>
       {notSupplied.includes(item.medicineId) && (
         <Text variant="small" tone="warning">
           {t('prescription.notSupplied')}

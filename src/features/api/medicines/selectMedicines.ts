@@ -53,3 +53,10 @@ export const selectFindMedicine = createSelector(
   [selectMedicineList, selectMedicineOverlay],
   (list, overlay) => (id: string) => overlay.get(id) ?? list?.byId.get(id),
 );
+
+/** Every medicine on the device, retired ones too. Undefined until the list has loaded. */
+export const selectAllMedicines = createSelector(
+  [selectMedicineList, selectMedicineOverlay],
+  (list, overlay) =>
+    list && [...list.items.filter(({id}) => !overlay.has(id)), ...overlay.values()],
+);

@@ -5,22 +5,20 @@ import type {ListSource} from '../../../shared/ui/lists/listSource';
 import {useAppSelector} from '../../redux/hooks';
 import {useRecordSource} from '../../cache/useSource';
 import {useMedicineListQuery} from './medicinesApi';
-import {selectMedicineOverlay} from './selectMedicines';
+import {selectAllMedicines} from './selectMedicines';
 
 const {compare} = new Intl.Collator('en', {numeric: true});
 
 /** The clinic's own medicines by name, with the retired ones last. */
 export const useClinicMedicines = (): ListSource<Medicine> => {
   const source = useRecordSource(useMedicineListQuery());
-  const overlay = useAppSelector(selectMedicineOverlay);
-  const list = source.data;
+  const all = useAppSelector(selectAllMedicines);
   const items = useMemo(
     () =>
-      list &&
-      [...list.items.filter(({id}) => !overlay.has(id)), ...overlay.values()]
-        .filter(medicine => medicine.source === 'clinic')
+      all
+        ?.filter(medicine => medicine.source === 'clinic')
         .sort((a, b) => Number(a.isRetired) - Number(b.isRetired) || compare(a.name, b.name)),
-    [list, overlay],
+    [all],
   );
   return useMemo(() => ({...source, items}), [source, items]);
 };

@@ -1,6 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 
+import {recentWeight} from '../../../../contract/rules/patients/recentWeight';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
 import type {Patient} from '../../../../contract/schemas/patients';
 import type {PrescriptionItem, Warning} from '../../../../contract/schemas/prescriptions';
@@ -18,7 +19,7 @@ export const useDraftCheck = (
   const knowledge = useSafetyKnowledge();
   const findMedicine = useAppSelector(selectFindMedicine);
   const today = useToday();
-  const weightKg = weighing?.weightKg;
+  const weightKg = recentWeight(dob, today, weighing);
   const isComplete = Boolean(knowledge && history.items);
 
   return useMemo(() => {

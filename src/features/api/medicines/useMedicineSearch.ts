@@ -1,5 +1,6 @@
 import {useEffect, useMemo} from 'react';
 
+import {splitOrderLine} from '../../../../contract/rules/directions/splitOrderLine';
 import {useAppSelector} from '../../redux/hooks';
 import {toApiError} from '../../http/apiError';
 import {useRecordSource} from '../../cache/useSource';
@@ -9,32 +10,40 @@ import {selectMedicineOverlay} from './selectMedicines';
 
 const ASK_SERVER_AFTER_MS = 400;
 
-/** Searches the device's list. The server is asked only while that has nothing to offer. */
-export const useMedicineSearch = (query: string, limit = 30, ageYears?: number) => {
+/**
+ * Searches the device's list for a name, which directions may follow. The server is asked only
+ * while that list has nothing to offer.
+ */
+export const useMedicineSearch = (line: string, limit = 30, ageYears?: number) => {
   const read = useMedicineListQuery();
   const source = useRecordSource(read);
   const overlay = useAppSelector(selectMedicineOverlay);
   const askServer = medicinesApi.usePrefetch('medicineSearch');
   const list = source.data;
-  const text = query.trim();
 
-  const medicines = useMemo(() => {
-    const held = list && text ? searchOf(list.items)(text, limit, {ageYears}) : [];
-    if (overlay.size === 0) {
-      return held;
-    }
-    const merged = [...held.filter(({id}) => !overlay.has(id)), ...overlay.values()];
-    return searchOf(merged)(text, limit, {ageYears});
-  }, [list, overlay, text, limit, ageYears]);
+  const {query, directions, medicines} = useMemo(() => {
+    const search = (text: string) => {
+      const held = list && text ? searchOf(list.items)(text, limit, {ageYears}) : [];
+      if (overlay.size === 0) {
+        return held;
+      }
+      const merged = [...held.filter(({id}) => !overlay.has(id)), ...overlay.values()];
+      return searchOf(merged)(text, limit, {ageYears});
+    };
+    const parts = splitOrderLine(line.trim(), search);
+    return {...parts, medicines: search(parts.query)};
+  }, [list, overlay, line, limit, ageYears]);
 
-  const needsServer = text !== '' && (!list || (medicines.length === 0 && !source.isOffline));
+  const needsServer = query !== '' && (!list || (medicines.length === 0 && !source.isOffline));
   useEffect(() => {
-    const timer = needsServer ? setTimeout(() => askServer(text), ASK_SERVER_AFTER_MS) : undefined;
+    const timer = needsServer ? setTimeout(() => askServer(query), ASK_SERVER_AFTER_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [needsServer, askServer, text]);
+  }, [needsServer, askServer, query]);
 
   const hasNothing = !list && medicines.length === 0;
   return {
+    query,
+    directions,
     medicines,
     isLoading: hasNothing && source.isLoading,
     error: hasNothing && read.error ? toApiError(read.error) : undefined,

@@ -1,0 +1,37 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
+import {toPrintedItem} from '../../../contract/rules/directions/toPrintedItem';
+import {wordQuantity} from '../../../contract/rules/directions/wording/wordAmounts';
+import type {Prescription, PrintedItem} from '../../../contract/schemas/prescriptions';
+import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
+import {useLanguage} from '../../features/localisation/useLanguage';
+import {useAppSelector} from '../../features/redux/hooks';
+
+export type ShownItem = Prescription['items'][number];
+
+const print = weakMapMemoize(toPrintedItem);
+
+const isSent = (item: ShownItem): item is PrintedItem => item.wording !== undefined;
+
+/** An item in the reader's language: as Finalise stored it, or else as it will be printed. */
+export const useItemText = () => {
+  const language = useLanguage();
+  const findMedicine = useAppSelector(selectFindMedicine);
+
+  return (item: ShownItem) => {
+    const {genericName, directions, wording, quantity} = isSent(item)
+      ? item
+      : print(item, findMedicine(item.medicineId));
+    const quantityText = quantity && wordQuantity(quantity, language);
+    return {
+      genericName,
+      wording: wording[language],
+      quantity: quantityText,
+      /** The wording and the quantity together. */
+      summary: [wording[language], quantityText?.replace(' ', '\u00a0')]
+        .filter(Boolean)
+        .join(' · '),
+      isRead: directions !== null,
+    };
+  };
+};
