@@ -1,6 +1,7 @@
+import {toPrintedItem} from '../contract/rules/directions/toPrintedItem';
 import {proposeItem} from '../contract/rules/prescribing/proposeItem';
-import type {TypedDirections} from '../contract/schemas/prescriptions';
-import {starterMedicines} from '../server/src/features/medicines/catalogue';
+import type {PrescriptionItem, TypedDirections} from '../contract/schemas/prescriptions';
+import {starterById, starterMedicines} from '../server/src/features/medicines/catalogue';
 
 /** A prescription item for the starter medicine of that name, with its default directions. */
 export const starterItem = (name: string, directions: Partial<TypedDirections> = {}) => {
@@ -10,3 +11,7 @@ export const starterItem = (name: string, directions: Partial<TypedDirections> =
   }
   return {...proposeItem(medicine, []).item, ...directions};
 };
+
+/** The item as Finalise would store it. */
+export const printedStarter = (item: PrescriptionItem) =>
+  toPrintedItem(item, starterById.get(item.medicineId));

@@ -15,6 +15,7 @@ import {prescriptions} from '../../server/src/features/prescriptions/tables';
 import {visits} from '../../server/src/features/visits/tables';
 import {foundOrDenied} from '../../server/src/shared/refusals/Refusal';
 import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
+import {printedStarter} from '../starterItem';
 import {LASTING_AILMENTS, PASSING_AILMENTS} from './ailments';
 import {type Cast, LOGINS} from './cast';
 
@@ -102,7 +103,7 @@ export const seedPrescribing = async ({place: {db, clock}, clinicId, ...cast}: C
           ...owners,
           visitId: visit.id,
           pharmacyId: pharmacy.id,
-          items: ailment.items.filter(item => !allergens.includes(item)),
+          items: ailment.items.filter(item => !allergens.includes(item)).map(printedStarter),
           groupIds: groups.filter(group => group.name === ailment.group).map(group => group.id),
           status: isWaiting ? 'sent' : 'dispensed',
           signed: signedDetailsSchema.parse({

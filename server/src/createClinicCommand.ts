@@ -2,7 +2,7 @@ import {parseArgs} from 'node:util';
 
 import {newClinicInput} from '../../contract/schemas/clinicSettings';
 import {createClinic} from './features/clinics/createClinic';
-import {REGISTRY} from './features/features';
+import {DATA_MIGRATIONS, REGISTRY} from './features/features';
 import {realDependencies} from './realDependencies';
 import {readSettings, settingsSchema} from './settings';
 import {migrate} from './shared/database/migrate';
@@ -22,7 +22,7 @@ try {
   });
   const input = validate(newClinicInput, values);
   const settings = readSettings(settingsSchema, process.env);
-  await migrate(settings.DATABASE_URL);
+  await migrate(settings.DATABASE_URL, DATA_MIGRATIONS);
   const services = await openServices(settings, realDependencies(settings), REGISTRY);
   console.log(await runWork(services, work => createClinic(work, input)));
   await services.hub.stop();

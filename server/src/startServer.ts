@@ -7,7 +7,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import type {Hono} from 'hono';
 
 import {createApp} from './app';
-import {JOBS, REGISTRY, SWEEPS} from './features/features';
+import {DATA_MIGRATIONS, JOBS, REGISTRY, SWEEPS} from './features/features';
 import {type Settings, StartError} from './settings';
 import {migrate} from './shared/database/migrate';
 import type {HttpEnv} from './shared/http/call';
@@ -43,7 +43,7 @@ export const startServer = async (
   mounts: Mount[] = [],
 ) => {
   const {DATABASE_URL, HOST, PORT} = settings;
-  await migrate(DATABASE_URL);
+  await migrate(DATABASE_URL, DATA_MIGRATIONS);
 
   const server = createServer({
     keepAliveTimeout: KEEP_ALIVE_MS,

@@ -58,19 +58,24 @@
 )
 #line(length: 100%, stroke: 1.2pt + accent)
 
+#let facts = (
+  ("Code", sheet.patient.code),
+  ("Age", sheet.patient.age),
+  ("Weight", sheet.patient.weight),
+  ("Sex", sheet.patient.sex),
+  ("Date", sheet.date),
+).filter(((_, value)) => value != "")
+
 #block(fill: rgb("#F7F6FB"), radius: 8pt, inset: 12pt, grid(
-  columns: (1fr, auto, auto, auto, auto),
+  columns: (1fr,) + (auto,) * facts.len(),
   column-gutter: 22pt,
   row-gutter: 12pt,
   labelled("Patient", sheet.patient.name, weight: "bold"),
-  labelled("Code", sheet.patient.code),
-  labelled("Age", sheet.patient.age),
-  labelled("Sex", sheet.patient.sex),
-  labelled("Date", sheet.date),
+  ..facts.map(fact => labelled(..fact)),
   ..if sheet.patient.address != "" {
-    (grid.cell(colspan: 5, labelled("Address", sheet.patient.address)),)
+    (grid.cell(colspan: facts.len() + 1, labelled("Address", sheet.patient.address)),)
   },
-  grid.cell(colspan: 5, labelled(
+  grid.cell(colspan: facts.len() + 1, labelled(
     "Allergies",
     sheet.patient.allergies,
     ..if sheet.patient.hasAllergies { (fill: danger, weight: "bold") },
@@ -80,34 +85,28 @@
 #text(16pt, weight: "bold", fill: accent)[Rx]
 #v(-8pt)
 
-#let item-rows(index, item) = {
-  let has-notes = item.instructions.first() != "" or item.isNotSupplied
-  (
-    table.hline(stroke: rule),
-    // Spanning both rows keeps a medicine on the same page as its instructions.
-    table.cell(rowspan: if has-notes { 2 } else { 1 }, breakable: false, field(str(index + 1), fill: secondary)),
-    field(item.name, weight: "bold"),
-    field(item.dose),
-    with-translation(item.frequency),
-    with-translation(item.duration),
-    with-translation(item.quantity),
-  )
-  if has-notes {
-    (
-      table.cell(colspan: 5, inset: (top: 1pt), {
-        with-translation(item.instructions)
-        if item.isNotSupplied { field("Not supplied by the pharmacy", fill: danger) }
-      }),
-    )
-  }
-}
+#let item-row(index, item) = (
+  table.hline(stroke: rule),
+  // One cell that cannot break keeps a medicine on the same page as its directions.
+  table.cell(breakable: false, field(str(index + 1), fill: secondary)),
+  {
+    field(item.name, weight: "bold")
+    quiet(item.genericName)
+  },
+  {
+    with-translation(item.directions)
+    item.asTyped.map(field).join()
+    if item.isNotSupplied { field("Not supplied by the pharmacy", fill: danger) }
+  },
+  with-translation(item.quantity),
+)
 
 #table(
-  columns: (auto, 3.2fr, 1.4fr, 3.2fr, 1.1fr, 1.5fr),
+  columns: (auto, 3.4fr, 5.8fr, 1.6fr),
   stroke: none,
   inset: (x: 5pt, y: 8pt),
-  table.header(..("", "Medicine", "Dose", "How often", "For", "Quantity").map(quiet)),
-  ..sheet.items.enumerate().map(((index, item)) => item-rows(index, item)).flatten(),
+  table.header(..("", "Medicine", "Directions", "Quantity").map(quiet)),
+  ..sheet.items.enumerate().map(((index, item)) => item-row(index, item)).flatten(),
   table.hline(stroke: rule),
 )
 

@@ -26,6 +26,7 @@ import {patientsFeature} from './patients/routes';
 import {prescriptionPdfFeature} from './prescriptionPdf/routes';
 import {alertAboutAllergies} from './prescriptions/alertAboutAllergies';
 import {prescriptionsFeature} from './prescriptions/routes';
+import {wordEarlierPrescriptions} from './prescriptions/wordEarlierPrescriptions';
 import {queueFeature} from './queue/routes';
 import {reportsFeature} from './reports/routes';
 import {summaryFeature} from './summary/routes';
@@ -77,6 +78,7 @@ export const REGISTRY: Registry = {
   recordKinds: FEATURES.flatMap(feature => feature.recordKinds ?? []),
   listeners: FEATURES.flatMap(feature => feature.listeners ?? []),
 };
+export const DATA_MIGRATIONS = [wordEarlierPrescriptions];
 export const ROUTES = FEATURES.flatMap(feature => feature.routes);
 export const JOBS = FEATURES.flatMap(feature => feature.jobs ?? []);
 export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

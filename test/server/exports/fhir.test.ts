@@ -111,3 +111,35 @@ test("is for the admins of the patient's clinic", async () => {
     expect((await person.call('get', `/exports/patients/${patient.id}`)).status).toBe(403);
   }
 });
+
+test('steps, times of day and as-needed doses become Dosage elements', async () => {
+  const clinic = await startOrdering(await server.createClinic());
+  const items = [
+    {
+      ...PANTOPRAZOLE,
+      frequency: 'BD for 3 days then OD on alternate days',
+      days: 9,
+      instructions: 'ac',
+    },
+    {...PARACETAMOL, frequency: '2-0-1 and 1 tab SOS for fever, max 6 tablets a day'},
+  ];
+  await clinic.doctor.post('/prescriptions', {visitId: clinic.visit.id, status: 'sent', items});
+  const [stepped, mixed] = (await bundleOf(clinic, clinic.patient)).all('MedicationRequest');
+  const doseOf = value => [{doseQuantity: {value}}];
+
+  expect(stepped).toMatchObject({
+    dosageInstruction: [
+      {sequence: 1, timing: {repeat: {frequency: 2, period: 1, boundsDuration: {value: 3}}}},
+      {sequence: 2, timing: {repeat: {frequency: 1, period: 2, boundsDuration: {value: 6}}}},
+    ],
+    dispenseRequest: {quantity: {value: 9, unit: 'tablets'}},
+  });
+  expect(mixed.dosageInstruction).toMatchObject([
+    {sequence: 1, timing: {repeat: {when: ['MORN']}}, doseAndRate: doseOf(2)},
+    {sequence: 1, timing: {repeat: {when: ['NIGHT']}}, doseAndRate: doseOf(1)},
+    {
+      asNeededCodeableConcept: {text: 'when needed for fever'},
+      maxDosePerPeriod: {numerator: {value: 6}},
+    },
+  ]);
+});

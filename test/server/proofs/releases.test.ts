@@ -15,7 +15,7 @@ test('this release has a stored sample', () => {
   expect(RELEASES).toContain(manifest.version);
 });
 
-test.each(RELEASES)('the database of release %s opens whole', async release => {
+const openRelease = async release => {
   const read = name => readFileSync(new URL(`${release}/${name}`, FOLDER), 'utf8');
   const {now, login, replies, file} = JSON.parse(read('reads.json'));
   const DATABASE_URL = newDatabaseUrl();
@@ -33,9 +33,28 @@ test.each(RELEASES)('the database of release %s opens whole', async release => {
   expect(await readTables(DATABASE_URL)).toMatchObject(Object.fromEntries(counts));
 
   const {token} = await server.anonymous.post('/auth/login', {...login, password: PASSWORD});
-  const doctor = server.as(token);
+  return {doctor: server.as(token), replies, file};
+};
+
+test.each(RELEASES)('the database of release %s opens whole', async release => {
+  const {doctor, replies, file} = await openRelease(release);
   for (const [path, reply] of Object.entries(replies)) {
     expect(await doctor.get(path), path).toMatchObject(reply);
   }
   expect((await doctor.call('GET', file.url)).bytes.toString('base64')).toBe(file.base64);
+});
+
+test('what 1.1.0 sent is reworded only where it is read wholly, and then stays so', async () => {
+  const {doctor} = await openRelease('1.1.0');
+  const typed = async () =>
+    (await doctor.get('/prescriptions')).items.find(({items}) => items.length > 1).items;
+  const [own] = await typed();
+  await doctor.patch(`/medicines/${own.medicineId}`, {composition: 'Paracetamol 500 mg'});
+
+  expect(await typed()).toMatchObject([
+    {frequency: 'TDS', genericName: 'Paracetamol 250 mg', quantity: {amount: 18}},
+    {frequency: '1x1', wording: {en: '1 tablet once a day for 30 days'}, quantity: {amount: 30}},
+    {dose: '4-3-2-1', quantity: {amount: 30}},
+    {wording: {hi: expect.stringMatching(/^1 tablet; as on the chart; for/)}, quantity: null},
+  ]);
 });

@@ -44,7 +44,8 @@ const parseInstructions = remember(text => {
   }
   const sentences = (text.match(SENTENCE) ?? []).map(separateAdvice);
   const {clauses, rest} = parseClauses(sentences.flatMap(({directions}) => directions).join(', '));
-  const advice = sentences.flatMap(sentence => sentence.advice);
+  const isAllAdvice = sentences.every(({directions}) => directions.length === 0);
+  const advice = isAllAdvice ? [text.trim()] : sentences.flatMap(sentence => sentence.advice);
   return {
     clauses: [...clauses, ...advice.map((line): Clause => ({kind: 'advice', text: line}))],
     rest,

@@ -1,4 +1,4 @@
-import type {Directions, Food} from '../../../schemas/directions';
+import type {Directions, Food, Site} from '../../../schemas/directions';
 import type {Language} from '../../../schemas/languages';
 import type {TypedDirections} from '../../../schemas/prescriptions';
 import {ROUTE_TERMS, SITE_TERMS} from '../terms/administration';
@@ -26,17 +26,20 @@ export const wordFood = ({relation, meals, minutes}: Food, language: Language) =
     : words.food(relation, joinList(names, words.and), minutes);
 };
 
-const wordAdministration = ({route, site, food}: Directions, language: Language) => {
-  const siteTerm = SITE_TERMS.find(([{part, side}]) => part === site?.part && side === site.side);
-  return joinPresent(
+export const wordSite = (site: Site, language: Language) => {
+  const found = SITE_TERMS.find(([{part, side}]) => part === site.part && side === site.side);
+  return found && wordTerm(found[1], language);
+};
+
+const wordAdministration = ({route, site, food}: Directions, language: Language) =>
+  joinPresent(
     [
       route && wordTerm(ROUTE_TERMS[route], language),
-      siteTerm && wordTerm(siteTerm[1], language),
+      site && wordSite(site, language),
       food && wordFood(food, language),
     ],
     ', ',
   );
-};
 
 /** The whole of the directions, as they are printed. */
 export const wordDirections = (directions: Directions, language: Language) => {

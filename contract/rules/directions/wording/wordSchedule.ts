@@ -99,7 +99,10 @@ const wordStep = ({doses, repeat}: Step, earlier: Step | undefined, language: La
   };
 };
 
-const wordNeed = ({symptoms = [], feverAbove, times, hoursApart}: AsNeeded, language: Language) => {
+export const wordNeed = (
+  {symptoms = [], feverAbove, times, hoursApart}: AsNeeded,
+  language: Language,
+) => {
   const words = PHRASES[language];
   const names = symptoms.flatMap(symptom => {
     if (symptom === 'fever' && feverAbove) {

@@ -2,18 +2,20 @@ import {ne, sql} from 'drizzle-orm';
 
 import type {AccessScope} from '../../shared/access/accessScope';
 import type {RecordKind} from '../../shared/records/recordKind';
-import {lookUpMedicines} from '../medicines/lookUpMedicines';
-import {prescriptions} from '../prescriptions/tables';
+import {prescriptions, wasSent} from '../prescriptions/tables';
 import {visitRecord} from '../visits/record';
 import {toMedicationRequests} from './fhir/care';
 
 const itemsFile = (scope: AccessScope) => ({
   name: 'prescription_items',
   rows: sql`
-    select id as prescription_id, patient_id, line, medicine_id, name, dose, frequency, days, instructions
+    select id as prescription_id, patient_id, line, medicine_id, name, dose, frequency, days, instructions,
+      generic_name, wording ->> 'en' as wording, quantity ->> 'amount' as quantity, quantity ->> 'unit' as quantity_unit
     from ${prescriptions}, rows from (jsonb_to_recordset(items)
-      as ("medicineId" text, name text, dose text, frequency text, days int, instructions text))
-      with ordinality as item (medicine_id, name, dose, frequency, days, instructions, line)
+      as ("medicineId" text, name text, dose text, frequency text, days int, instructions text,
+        "genericName" text, wording jsonb, quantity jsonb))
+      with ordinality as item (medicine_id, name, dose, frequency, days, instructions,
+        generic_name, wording, quantity, line)
     where ${scope.covers(prescriptions)}
     order by created_at, id, line`,
 });
@@ -28,14 +30,8 @@ export const prescriptionRecord: RecordKind<typeof prescriptions> = {
   archive: {omit: ['items'], moreFiles: scope => [itemsFile(scope)]},
   fhir: {
     where: ne(prescriptions.status, 'draft'),
-    async *toResources(rows, {scope, today}) {
-      const medicineIds = rows.flatMap(({items}) => items.map(item => item.medicineId));
-      const findMedicine = await lookUpMedicines(
-        scope.unscopedDb,
-        String(scope.access.clinicId),
-        medicineIds,
-      );
-      yield* rows.flatMap(row => toMedicationRequests(row, findMedicine, today));
+    async *toResources(rows, {today}) {
+      yield* rows.filter(wasSent).flatMap(row => toMedicationRequests(row, today));
     },
   },
 };

@@ -5,8 +5,8 @@ import {fileHeaders} from '../../shared/http/fileHeaders';
 import type {Call} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {followUps} from '../followUps/tables';
-import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {findPrescription} from '../prescriptions/findPrescription';
+import {wasSent} from '../prescriptions/tables';
 import {askTypesetter} from './askTypesetter';
 import {toSheet} from './toSheet';
 
@@ -34,25 +34,17 @@ const selectFollowUp = prepared(db =>
 
 export const drawPrescription = async (call: Call, id: string) => {
   const prescription = await findPrescription(call, id);
-  const {signed, clinicId, patientId, items} = prescription;
-  if (!signed) {
+  if (!wasSent(prescription)) {
     throw new Refusal(409, 'pdf_needs_finalising');
   }
-  const [[followUp], findMedicine] = await Promise.all([
-    selectFollowUp(call.db, prescription),
-    lookUpMedicines(
-      call.db,
-      clinicId,
-      items.map(item => item.medicineId),
-    ),
-  ]);
+  const {signed, clinicId, patientId} = prescription;
+  const [followUp] = await selectFollowUp(call.db, prescription);
   call.audit({action: 'prescription.downloaded', entityId: id, patientId, clinicId});
   // A pharmacy learns no more of the patient from the page than from its inbox.
-  const shown =
+  const sheet =
     call.actor.role === 'centre'
-      ? {signed: {...signed, patient: {...signed.patient, address: ''}}}
-      : {signed, followUpDate: followUp?.dueDate};
-  const sheet = toSheet({prescription, findMedicine, ...shown});
+      ? toSheet({...prescription, signed: {...signed, patient: {...signed.patient, address: ''}}})
+      : toSheet(prescription, followUp?.dueDate);
   const name = `prescription-${signed.patient.code}-${signed.date}.pdf`;
   return new Response(await askTypesetter(sheet), {
     headers: fileHeaders({name, mimeType: 'application/pdf'}, 'inline'),

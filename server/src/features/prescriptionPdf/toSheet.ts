@@ -1,22 +1,9 @@
-import {
-  describeFrequency,
-  describeInstructions,
-} from '../../../../contract/rules/medicines/describeDirections';
-import {describeQuantity, totalQuantity} from '../../../../contract/rules/medicines/totalQuantity';
+import {PHRASES} from '../../../../contract/rules/directions/wording/phrases';
+import {wordQuantity} from '../../../../contract/rules/directions/wording/wordAmounts';
 import {ageOn} from '../../../../contract/rules/patients/age';
 import type {Language} from '../../../../contract/schemas/languages';
-import type {Medicine} from '../../../../contract/schemas/medicines';
-import type {prescriptions} from '../prescriptions/tables';
-
-type Stored = typeof prescriptions.$inferSelect;
-type Signed = NonNullable<Stored['signed']>;
-
-type Sources = {
-  prescription: Pick<Stored, 'items' | 'status' | 'notSupplied'>;
-  signed: Signed;
-  followUpDate?: string;
-  findMedicine: (id: string) => Medicine | undefined;
-};
+import type {SignedDetails} from '../../../../contract/schemas/prescriptions';
+import type {SentPrescriptionRow} from '../prescriptions/tables';
 
 const SEXES = {m: 'Male', f: 'Female', other: 'Other'};
 const STATUSES = {
@@ -32,13 +19,14 @@ const describeDate = (date: string) => DATE_FORMAT.format(Date.parse(date));
 const countOf = (count: number, plural: string) =>
   `${count} ${count === 1 ? plural.slice(0, -1) : plural}`;
 
-const describeAge = ({date, patient}: Signed) => {
+const describeAge = ({date, patient}: SignedDetails) => {
   const {count, unit} = ageOn(patient.dob, date);
   return `${patient.dobIsEstimate ? 'About ' : ''}${countOf(count, unit)}`;
 };
 
-/** The words on the page. Standard directions also appear in the patient's language. */
-export const toSheet = ({prescription, signed, followUpDate, findMedicine}: Sources) => {
+/** The words on the page. Directions that were read also appear in the patient's language. */
+export const toSheet = (prescription: SentPrescriptionRow, followUpDate?: string) => {
+  const {signed} = prescription;
   const {patient, prescriber, clinic} = signed;
   const inBothLanguages = (word: (language: Language) => string) => [
     ...new Set([word('en'), word(patient.language)]),
@@ -60,29 +48,23 @@ export const toSheet = ({prescription, signed, followUpDate, findMedicine}: Sour
       code: patient.code,
       age: describeAge(signed),
       sex: SEXES[patient.sex],
+      weight: patient.weightKg ? `${patient.weightKg} kg` : '',
       address: patient.address,
       hasAllergies: patient.allergies.length > 0,
       allergies:
         patient.allergies.join(', ') || (patient.allergiesAsked ? 'None known' : 'Not asked'),
     },
-    items: prescription.items.map(item => {
-      const quantity = totalQuantity(item, findMedicine(item.medicineId));
-      return {
-        name: item.name,
-        dose: item.dose,
-        frequency: inBothLanguages(language => describeFrequency(item.frequency, language)),
-        duration: inBothLanguages(language =>
-          language === 'hi' ? `${item.days} दिन` : countOf(item.days, 'days'),
-        ),
-        quantity: inBothLanguages(language =>
-          quantity ? describeQuantity(quantity, language) : '',
-        ),
-        instructions: inBothLanguages(language =>
-          describeInstructions(item.instructions, language),
-        ),
-        isNotSupplied: prescription.notSupplied.includes(item.medicineId),
-      };
-    }),
+    items: prescription.items.map(({quantity, ...item}) => ({
+      name: item.name,
+      genericName: item.genericName ?? '',
+      // Typed fields stay apart, since right-to-left text would reorder the figures after it.
+      asTyped: item.directions
+        ? []
+        : [item.dose, item.frequency, PHRASES.en.forDays(item.days), item.instructions],
+      directions: item.directions ? inBothLanguages(language => item.wording[language]) : [''],
+      quantity: inBothLanguages(language => (quantity ? wordQuantity(quantity, language) : '')),
+      isNotSupplied: prescription.notSupplied.includes(item.medicineId),
+    })),
     closing: [
       [
         inBothLanguages(language => (language === 'hi' ? 'फ़ॉलो-अप' : 'Follow-up')).join(' / '),

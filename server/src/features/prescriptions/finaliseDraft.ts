@@ -1,3 +1,6 @@
+import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
+import {ADULT_YEARS, ageInMonths} from '../../../../contract/rules/patients/age';
+import {recentWeight} from '../../../../contract/rules/patients/recentWeight';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
 import type {FindMedicine} from '../../../../contract/rules/safety/contents';
 import type {RunningCourse} from '../../../../contract/rules/safety/runningCourses';
@@ -21,9 +24,11 @@ export const finaliseDraft = (
   draft: PrescriptionRow,
   {record, confirmedKeys, ...grounds}: Grounds,
 ): PrescriptionRow => {
+  const {today, findMedicine} = grounds;
+  const weightKg = recentWeight(record.dob, today, record.weighing);
   const {warnings} = checkPrescription({
     ...grounds,
-    patient: record,
+    patient: {...record, weightKg},
     items: draft.items,
     knowledge: safetyKnowledge,
   });
@@ -31,12 +36,14 @@ export const finaliseDraft = (
   if (!warnings.every(warning => confirmed.has(warning.key))) {
     return {...draft, heldWarnings: warnings};
   }
+  const isChild = ageInMonths(record.dob, today) < 12 * ADULT_YEARS;
   const signed = signedDetailsSchema.parse({
-    date: grounds.today,
-    patient: record,
+    date: today,
+    patient: isChild && weightKg ? {...record, weightKg} : record,
     prescriber: {...actor, name: actor.displayName},
     clinic: actor.clinic,
     pharmacyName: record.centre?.name ?? null,
   });
-  return {...draft, status: 'sent', sentAt: at, signed, confirmedWarnings: warnings};
+  const items = draft.items.map(item => toPrintedItem(item, findMedicine(item.medicineId)));
+  return {...draft, items, status: 'sent', sentAt: at, signed, confirmedWarnings: warnings};
 };

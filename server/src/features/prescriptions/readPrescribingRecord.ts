@@ -9,6 +9,7 @@ import {given, preparedSql} from '../../shared/database/prepared';
 import type {Call} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {centreLinks, centres} from '../centres/tables';
+import {vitals} from '../observations/tables';
 import {patients} from '../patients/tables';
 import {visits} from '../visits/tables';
 import {type PrescriptionRow, prescriptions} from './tables';
@@ -18,6 +19,7 @@ export type PrescribingRecord = SignedDetails['patient'] & {
   isMerged: boolean;
   recent: {date: string; items: PrescriptionItem[]}[];
   recentCount: number;
+  weighing: {weightKg: number; date: string} | null;
   existing: Pick<PrescriptionRow, 'status' | 'visitId'> | null;
   centre: {name: string; type: string} | null;
 };
@@ -34,6 +36,9 @@ const selectRecord = preparedSql<PrescribingRecord>(sql`
     patient.sex, patient.phone, patient.address, patient.language,
     patient.allergies, patient.allergies_asked as "allergiesAsked",
     past.recent, past.count as "recentCount",
+    (select json_build_object('weightKg', weight_kg, 'date', date) from ${vitals}
+      where patient_id = patient.id and weight_kg is not null
+      order by taken_at desc, id desc limit 1) as weighing,
     (select json_build_object('status', status, 'visitId', visit_id)
       from ${prescriptions} where id = ${given('id')}) as existing,
     (select json_build_object('name', centre.name, 'type', centre.type)

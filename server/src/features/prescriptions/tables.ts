@@ -5,6 +5,7 @@ import {
   type LateAllergy,
   PRESCRIPTION_STATUSES,
   type PrescriptionItem,
+  type PrintedItem,
   type SignedDetails,
   type Warning,
 } from '../../../../contract/schemas/prescriptions';
@@ -50,3 +51,10 @@ export const prescriptions = pgTable(
 );
 
 export type PrescriptionRow = typeof prescriptions.$inferSelect;
+export type SentPrescriptionRow = Omit<PrescriptionRow, 'items'> & {
+  items: PrintedItem[];
+  signed: SignedDetails;
+};
+
+/** The database refuses a sent prescription whose items have no wording. */
+export const wasSent = (row: PrescriptionRow): row is SentPrescriptionRow => row.signed !== null;

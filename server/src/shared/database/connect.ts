@@ -4,7 +4,7 @@ import pg from 'pg';
 
 import {toIsoInstant} from './columns';
 
-export type Database = NodePgDatabase & {$client: pg.Pool | pg.PoolClient};
+export type Database = NodePgDatabase & {$client: pg.Pool | pg.ClientBase};
 
 export const CONNECT_TIMEOUT_MS = 5000;
 const IDLE_CONNECTION_MS = 5 * millisecondsInMinute;

@@ -5,7 +5,7 @@ import pg from 'pg';
 
 import {shippedFile} from '../../shippedFile';
 import {StartError} from '../../settings';
-import {CONNECT_TIMEOUT_MS} from './connect';
+import {CONNECT_TIMEOUT_MS, type Database} from './connect';
 
 const MIGRATION_LOCK = 8_876_935;
 
@@ -27,10 +27,17 @@ export const withClient = async <Result>(
   return run(client).finally(() => client.end());
 };
 
+/** A change to stored rows that SQL cannot make. It runs in a transaction at each start, and does nothing once it is done. */
+export type DataMigration = (db: Database) => Promise<void>;
+
 /** The lock makes a second server wait until the first has finished. */
-export const migrate = (databaseUrl: string) =>
+export const migrate = (databaseUrl: string, dataMigrations: DataMigration[]) =>
   withClient(databaseUrl, async client => {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runMigrations({connectionString: databaseUrl, logger: new Logger(() => () => {})});
-    await applyMigrations(drizzle({client}), {migrationsFolder: shippedFile('migrations')});
+    const db = drizzle({client, casing: 'snake_case'});
+    await applyMigrations(db, {migrationsFolder: shippedFile('migrations')});
+    for (const change of dataMigrations) {
+      await db.transaction(() => change(db));
+    }
   });

@@ -1,0 +1,45 @@
+import {sql} from 'drizzle-orm';
+
+import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
+import type {DataMigration} from '../../shared/database/migrate';
+import {lookUpMedicines} from '../medicines/lookUpMedicines';
+import {type PrescriptionRow, prescriptions} from './tables';
+
+type Sent = Pick<PrescriptionRow, 'id' | 'clinicId' | 'items'>;
+
+/** Releases up to 1.1.0 stored only the typed fields. Those stay as they are. */
+export const wordEarlierPrescriptions: DataMigration = async db => {
+  const {rowCount: isDue} = await db.execute(
+    sql`select from pg_constraint where conname = 'sent_items_are_printed' and not convalidated`,
+  );
+  if (!isDue) {
+    return;
+  }
+  // Its triggers refuse any change to a sent prescription, and would put this one in its history.
+  await db.execute(sql`alter table ${prescriptions} disable trigger user`);
+  await db.execute(sql`
+    declare sent cursor for
+    select id, clinic_id as "clinicId", items from ${prescriptions}
+    where status <> 'draft' order by clinic_id`);
+  const fetchMore = async () => (await db.execute<Sent>(sql`fetch 2000 from sent`)).rows;
+
+  for (let rows = await fetchMore(); rows.length > 0; rows = await fetchMore()) {
+    for (const clinicId of new Set(rows.map(row => row.clinicId))) {
+      const own = rows.filter(row => row.clinicId === clinicId);
+      const medicineIds = own.flatMap(({items}) => items.map(item => item.medicineId));
+      const findMedicine = await lookUpMedicines(db, clinicId, medicineIds);
+      const worded = own.map(({id, items}) => ({
+        id,
+        items: items.map(item => toPrintedItem(item, findMedicine(item.medicineId))),
+      }));
+      await db.execute(sql`
+        update ${prescriptions} set items = worded.items
+        from jsonb_to_recordset(${JSON.stringify(worded)}) as worded (id uuid, items jsonb)
+        where prescriptions.id = worded.id`);
+    }
+  }
+  await db.execute(sql`close sent`);
+  await db.execute(
+    sql`alter table ${prescriptions} enable trigger user, validate constraint sent_items_are_printed`,
+  );
+};
