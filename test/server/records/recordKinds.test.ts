@@ -67,17 +67,17 @@ test.each(KIND_NAMES)(
           [
             await scope.select(kind, isIt),
             await scope.select(kind, sql`${isIt} or ${isIt}`),
-            
+
             await scope.update(kind, isIt, {id}).returning(),
             await scope.delete(kind, isIt).returning(),
           ].flat(),
         ).toEqual([]);
         expect(await scope.count(kind, isIt)).toBe(0);
-await expect(scope.find(kind, id)).rejects.toThrow('access_denied');
-await expect(scope.lock(kind, id)).rejects.toThrow('access_denied');
+        await expect(scope.find(kind, id)).rejects.toThrow('access_denied');
+        await expect(scope.lock(kind, id)).rejects.toThrow('access_denied');
       }
       expect(await clinicScope(work, clinic.id).lock(kind, id)).toMatchObject({id});
-expect(await clinicScope(work, clinic.id).delete(kind, undefined).returning()).toEqual([]);
+      expect(await clinicScope(work, clinic.id).delete(kind, undefined).returning()).toEqual([]);
     });
   },
 );

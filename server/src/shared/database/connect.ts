@@ -39,11 +39,11 @@ const pipelined = <Result>({connection: {stream}}: pg.PoolClient, send: () => Re
   }
 };
 
-// Read by the trigger that writes history.
-const SET_AUTHOR = {
-  name: 'turnwell_author',
-  text: "select set_config('turnwell.member_id', $1, true), set_config('turnwell.at', $2, true)",
-};
+/** The settings tell the trigger that writes history who is making the changes, and when. */
+const begin = (at: Date, {memberId, isSnapshot}: TransactionOptions<unknown, never>) => `
+  begin ${isSnapshot ? 'isolation level repeatable read, read only' : ''};
+  set local turnwell.member_id = ${pg.escapeLiteral(memberId ?? '')};
+  set local turnwell.at = '${at.toISOString()}'`;
 
 type TransactionOptions<First, Result> = {
   /** Who history names for the transaction's changes. None for the server's own work. */
@@ -64,19 +64,17 @@ export const connect = (databaseUrl: string, poolSize: number, clock = () => new
 
   const inTransaction = async <Result, First = undefined>(
     run: (db: Database, first?: First) => Promise<Result>,
-    {memberId, isSnapshot, readFirst, lastStatement}: TransactionOptions<First, Result> = {},
+    options: TransactionOptions<First, Result> = {},
   ) => {
     const client = await pool.connect();
     const db = instances.get(client) ?? wrap(client);
     instances.set(client, db);
     try {
-      const begin = isSnapshot ? 'begin isolation level repeatable read, read only' : 'begin';
-      const author = {...SET_AUTHOR, values: [memberId ?? '', clock().toISOString()]};
-      const [, , first] = await pipelined(client, () =>
-        Promise.all([client.query(begin), client.query(author), readFirst?.(db)]),
+      const [, first] = await pipelined(client, () =>
+        Promise.all([client.query(begin(clock(), options)), options.readFirst?.(db)]),
       );
       const result = await run(db, first);
-      const last = lastStatement?.(result);
+      const last = options.lastStatement?.(result);
       const [, {command}] = await pipelined(client, () =>
         Promise.all([last && client.query(last), client.query('commit')]),
       );
