@@ -1,26 +1,16 @@
-import {once} from 'node:events';
-
-import {toOutcome} from '../../shared/processes/outcome';
-import type {ListKnown, PlanRequest, ReaderMessage} from './plan';
+import {serveTask} from '../../shared/processes/serveTask';
+import type {ListKnown, Plan, PlanRequest} from './plan';
 import {planImport} from './planImport';
 
-// The entry of the process that `askReader` starts, and ends.
+type Callbacks = {listKnown: ListKnown; addBatch: (batch: Plan['batches'][number]) => unknown};
 
-const tell = (message: ReaderMessage) => process.send?.(message);
-
-const listKnown: ListKnown = async sought => {
-  tell({sought});
-  const [pages] = await once(process, 'message');
-  return pages;
-};
-
-const read = async (request: PlanRequest) => {
+export const readImport = async (request: PlanRequest, {listKnown, addBatch}: Callbacks) => {
   const {batches, ...plan} = await planImport(request, listKnown);
-  batches.forEach(batch => tell({batch}));
+  // Sent one by one, since receiving a message takes three times its size in memory.
+  for (const batch of batches) {
+    await addBatch(batch);
+  }
   return plan;
 };
 
-process.channel?.ref();
-process.once('message', async (request: PlanRequest) =>
-  tell({outcome: await toOutcome(read(request))}),
-);
+void serveTask(readImport);

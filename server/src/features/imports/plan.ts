@@ -5,7 +5,6 @@ import type {
   ImportKind,
   ImportPreview,
 } from '../../../../contract/schemas/imports';
-import type {Outcome} from '../../shared/processes/outcome';
 import type {FailedRow} from './cells/cells';
 
 export const PREVIEW_RECORDS = 5;
@@ -48,7 +47,3 @@ export type Plan = Pick<Import, 'toCreate' | 'skippedAs' | 'amended' | 'failed' 
   /** The highest patient number that our own export brings along. */
   lastNumber: number;
 };
-
-/** Batches come one by one, since the server would hold a long message three times over. */
-export type ReaderMessage =
-  {sought?: Sought} | {batch: Plan['batches'][number]} | {outcome: Outcome<Omit<Plan, 'batches'>>};
