@@ -17,7 +17,7 @@ module.exports = {
   roots: ['<rootDir>/test/app', '<rootDir>/src'],
   cacheDirectory: '<rootDir>/.cache/jest',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setClock.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
   transform: {
     '^.+\\.(js|ts|tsx)$': ['babel-jest', {plugins: ['@babel/plugin-transform-dynamic-import']}],

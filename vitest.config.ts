@@ -4,7 +4,7 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
     include: ['test/{rules,server}/**/*.test.ts'],
-    setupFiles: ['test/support/waitOutDayChange.ts'],
+    setupFiles: ['test/support/setClock.ts'],
     // Files share loaded modules, which is most of their start-up time; each has its own database.
     isolate: false,
     maxWorkers: 2,

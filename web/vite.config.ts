@@ -1,3 +1,4 @@
+import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
@@ -20,7 +21,7 @@ export default defineConfig({
   root: fromHere('.'),
   base: '/app/',
   // Plugins take anything outside a node_modules folder for source, and would compile it again.
-  cacheDir: fromHere('../.cache/vite/node_modules'),
+  cacheDir: join(process.env.DEV_CACHE_DIR ?? fromHere('../.cache/vite'), 'node_modules'),
   plugins: [svgr({include: '**/*.svg'}), rnw(), worklets(), refuseShims(), offlineApp()],
   optimizeDeps: {
     // Every source file is scanned at start, so no screen finds a new library and reloads the page.

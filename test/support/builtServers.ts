@@ -10,6 +10,7 @@ import {createDatabaseIfMissing, dropDatabase} from '../../dev/database';
 import {buildServer} from '../../scripts/buildServer';
 import {connect} from '../../server/src/shared/database/connect';
 import {createClinic} from './createClinic';
+import {CLOCK_ENV} from './setClock';
 import {newDatabaseUrl} from './startTestServer';
 
 /** The production server, built outside the checkout, with an empty database and a mail server that refuses. */
@@ -34,6 +35,7 @@ export const prepareBuiltServers = async () => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   const settings = {
+    ...CLOCK_ENV,
     DATABASE_URL: databaseUrl,
     PGPASSWORD: process.env.PGPASSWORD,
     DATABASE_POOL_SIZE: '6',

@@ -1,0 +1,28 @@
+// Importing this sets the process's clock, which then runs on. Timers are left alone.
+
+/** A Tuesday afternoon in the test clinics, hours from any change of date. */
+const START = '2026-11-24T14:00:00+05:30';
+
+// It uses nothing outside itself, since browsers and child processes are given its source.
+const shiftDateBy = ms => {
+  const RealDate = Date.prototype.constructor;
+  globalThis.Date = new Proxy(RealDate, {
+    get(target, key) {
+      return key === 'now' ? () => RealDate.now() + ms : target[key];
+    },
+    construct(target, args, newTarget) {
+      return Reflect.construct(target, args.length > 0 ? args : [RealDate.now() + ms], newTarget);
+    },
+  });
+};
+
+const offsetMs = Date.parse(START) - Date.prototype.constructor.now();
+shiftDateBy(offsetMs);
+
+/** Gives a page the same clock. */
+export const CLOCK_SCRIPT = `(${shiftDateBy})(${offsetMs})`;
+
+/** Gives a Node process the same clock. */
+export const CLOCK_ENV = {
+  NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(CLOCK_SCRIPT)}`,
+};
