@@ -25,7 +25,7 @@ module.exports = {
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   moduleNameMapper: {
-    '\\.svg$': '<rootDir>/test/support/Drawing.ts',
+    '\\.svg$': '<rootDir>/test/support/svgStandIn.ts',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   // A file's first test also compiles the screens that it opens.

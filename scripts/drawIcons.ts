@@ -14,7 +14,7 @@ const mark = await readFile('assets/images/mark.svg', 'utf8');
 const wordmark = await readFile('assets/images/wordmark.svg', 'utf8');
 
 /** Centres a drawing across the picture, in a square of the given size. */
-const place = (drawing: string, size: number, color: string, top = (SIDE - size) / 2) =>
+const centred = (drawing: string, size: number, color: string, top = (SIDE - size) / 2) =>
   drawing.replace(
     '<svg ',
     `<svg x="${(SIDE - size) / 2}" y="${top}" width="${size}" height="${size}" color="${color}" `,
@@ -29,13 +29,13 @@ const tile = (corner: number, markSize: number) =>
   ${gradients.start.stops.map((color, offset) => `<stop offset="${offset}" stop-color="${color}"/>`).join('')}
 </linearGradient>
 <rect width="${SIDE}" height="${SIDE}" rx="${corner}" fill="url(#ground)"/>
-${place(mark, markSize, colors.inverse)}`);
+${centred(mark, markSize, colors.inverse)}`);
 
 const roundedIcon = tile(30, 66);
 const squareIcon = tile(0, 64);
-const bareMark = (size: number) => picture(place(mark, size, colors.inverse));
+const bareMark = (size: number) => picture(centred(mark, size, colors.inverse));
 const launchLogo = picture(
-  place(roundedIcon, 48, colors.ink, 10) + place(wordmark, 84, colors.ink, 36),
+  centred(roundedIcon, 48, colors.ink, 10) + centred(wordmark, 84, colors.ink, 36),
 );
 
 const save = async (path: string, content: string | Buffer) => {

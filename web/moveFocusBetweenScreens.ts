@@ -3,8 +3,8 @@ import {rootNavigation} from '../src/features/navigation/rootNavigation';
 const isShown = (element: Element) => element.getClientRects().length > 0;
 
 /**
- * A covered screen takes the focus out of sight with it. It moves to the new screen's title, and on
- * the way back to the control that was used.
+ * Moves the focus to a new screen's title, and on return to the control that opened that screen.
+ * Otherwise it would stay on the hidden screen.
  */
 export const moveFocusBetweenScreens = () => {
   let openers: HTMLElement[] = [];

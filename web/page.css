@@ -40,7 +40,7 @@ svg {
   }
 }
 
-/* Drawn inside the control, where no card can clip it. Ink lined with white shows on any ground. */
+/* Drawn inside the control, where no card can clip it. Dark with a white line shows on any background. */
 :focus-visible {
   outline: 2px solid #1d1a49;
   outline-offset: -2px;

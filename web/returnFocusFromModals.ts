@@ -3,7 +3,7 @@ const MODAL = '[aria-modal]';
 /** react-native-web forgets what opened a modal when a field inside takes the focus by itself. */
 export const returnFocusFromModals = () => {
   const openers = new Map<Element, HTMLElement>();
-  // Not the event's `relatedTarget`: a button that locks while it asks has lost the focus by then.
+  // Not the event's `relatedTarget`: a button that disables itself has lost the focus by then.
   let lastFocused: EventTarget | null = null;
 
   document.addEventListener('focusin', ({target}) => {

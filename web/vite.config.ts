@@ -10,7 +10,7 @@ import {worklets} from './plugins/worklets.ts';
 
 const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-// Each takes all that it imports. Split by use alone, a first screen waits for some fifty files.
+// Each chunk includes its imports. With automatic splitting, a first screen needs about fifty files.
 const FIRST_DOWNLOADS = [
   {name: 'start', tags: ['$initial' as const]},
   {name: 'visitor', test: /(Start|SignIn|TokenLink)Screen/},
@@ -36,7 +36,7 @@ export default defineConfig({
   build: {
     outDir: fromHere('../dist/web'),
     emptyOutDir: true,
-    // Nothing becomes a data address, which the content security policy would refuse.
+    // No asset is inlined as a data URL, which the content security policy would refuse.
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1800,

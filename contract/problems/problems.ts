@@ -10,7 +10,7 @@ import prescribing from './prescribing.json';
 import queue from './queue.json';
 import sending from './sending.json';
 
-/** Everything that a form or the server can object to, by code, in English. */
+/** The English message for each validation error and refusal, by code. */
 export const PROBLEMS = {
   ...common,
   ...accounts,
@@ -31,7 +31,7 @@ export type Problem = {code: ProblemCode; values?: ProblemValues};
 
 export const isProblemCode = (text: string): text is ProblemCode => Object.hasOwn(PROBLEMS, text);
 
-/** A schema's error message. Form libraries pass only a string on, so a limit rides along in it. */
+/** A schema's error message. Form libraries pass only a string on, so any limit is appended. */
 export const problem = (code: ProblemCode, limit?: number | bigint) =>
   limit === undefined ? code : `${code}:${limit}`;
 

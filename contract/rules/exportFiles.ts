@@ -8,7 +8,7 @@ export const archiveFile = (today: string) => ({
   mimeType: ARCHIVE_TYPE,
 });
 
-/** Named by code, since a file's name shows in places where its content does not. */
+/** Uses the patient's code, since a name would show in download lists and file browsers. */
 export const bundleFile = (patientCode: string) => ({
   name: `${patientCode.replace(/[^\w-]/g, '_')}.fhir.json`,
   mimeType: BUNDLE_TYPE,

@@ -19,7 +19,7 @@ export const clinicSchema = z.object({
   remoteJoin: z.boolean(),
   tokenSms: z.boolean(),
   createdAt: instantField,
-  // Phones cannot be trusted with zone names, so the server works these two out.
+  // Some phones reject valid time zone names, so the server computes these two.
   today: dateField,
   utcOffsetMin: z.number(),
   doctors: z.array(doctorSchema),

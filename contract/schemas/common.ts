@@ -38,15 +38,15 @@ export const textInput = (maxLength: number) =>
 
 export const requiredTextInput = (maxLength: number) => textInput(maxLength).min(1);
 
-const isInLivingMemory = (date: string) => date >= '1900' && date < '2200';
+const isPlausibleDate = (date: string) => date >= '1900' && date < '2200';
 
 export const dateInput = z.iso
   .date(problem('date_invalid'))
-  .refine(isInLivingMemory, problem('date_invalid'));
+  .refine(isPlausibleDate, problem('date_invalid'));
 
 export const instantInput = z.iso
   .datetime({offset: true, error: problem('date_invalid')})
-  .refine(isInLivingMemory, problem('date_invalid'));
+  .refine(isPlausibleDate, problem('date_invalid'));
 
 export const emailInput = z
   .string()
@@ -63,7 +63,7 @@ export const pageQuery = z.object({
 });
 
 // Replies pass through their schemas to drop undeclared fields. They come from our own database,
-// so these describe the format without paying to check it.
+// so these describe the format but do not check it.
 export const idField = z.string().meta({format: 'uuid'});
 export const dateField = z.string().meta({format: 'date'});
 export const instantField = z.string().meta({format: 'date-time'});

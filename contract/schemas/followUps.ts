@@ -36,7 +36,7 @@ export const createFollowUpInput = z.object({
   note: textInput(500).default(''),
 });
 
-/** What is typed, held to the clinic's date. */
+/** `today` is the clinic's date. */
 export const followUpForm = (today: string) =>
   z.object({
     dueDate: dateInput.refine(date => date >= today, problem('follow_up_in_past')),

@@ -38,7 +38,7 @@ export const listedVisitSchema = visitSchema.extend({
 export const startVisitInput = z.object({
   id: idInput.optional(),
   patientId: idInput,
-  /** The day on which it took place, for a visit that was held offline. */
+  /** The day on which it took place, for a visit that was recorded offline. */
   date: dateInput.optional(),
 });
 

@@ -1,6 +1,6 @@
 import {addClinic, addLinkedCentre, addPerson} from '../../dev/people';
 
-export const TEST_TIMEZONE = 'Asia/Kolkata';
+const TEST_TIMEZONE = 'Asia/Kolkata';
 
 /** A fresh, empty clinic with an admin at the desk and one doctor, both signed in. */
 export const createClinic = async (place, fields = {}) => {

@@ -13,7 +13,7 @@ const saveFile = (file: File) => {
   return 'done' as const;
 };
 
-/** Browsers keep a large blob on disk, and a cut download leaves no half file behind. */
+/** Browsers keep a large blob on disk, and an interrupted download leaves no partial file. */
 const fetchFile = async ({path, token, name, mimeType, onProgress}: Download) => {
   const response = await fetch(path, {headers: {Authorization: `Bearer ${token}`}});
   if (!response.ok || !response.body) {

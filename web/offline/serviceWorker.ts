@@ -9,7 +9,7 @@ const listTabs = async () => {
   return tabs.filter(tab => tab.url.startsWith(self.registration.scope));
 };
 
-// Only the app's own files and its pages have routes, so no API reply is ever held here.
+// Only the app's own files and its pages have routes, so no API reply is ever cached here.
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 
@@ -22,7 +22,7 @@ self.addEventListener('message', event => {
   }
 });
 
-const passOnTap = async ({data}: Notification) => {
+const forwardTap = async ({data}: Notification) => {
   const tabs = await listTabs();
   // Each tab has its own session, so the tap goes back to the one that showed the banner.
   const tab = tabs.find(({id}) => id === data.tabId);
@@ -40,5 +40,5 @@ self.addEventListener('message', event => {
 
 self.addEventListener('notificationclick', event => {
   event.notification.close();
-  event.waitUntil(passOnTap(event.notification));
+  event.waitUntil(forwardTap(event.notification));
 });

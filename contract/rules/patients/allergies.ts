@@ -2,12 +2,12 @@ import type {ChangeAllergiesInput, Patient} from '../../schemas/patients';
 
 export type AllergyRecord = Pick<Patient, 'allergies' | 'allergiesAsked'>;
 
-const sameness = (allergy: string) => allergy.trim().replace(/\s+/g, ' ').toLowerCase();
+const normalise = (allergy: string) => allergy.trim().replace(/\s+/g, ' ').toLowerCase();
 
 /** Those of `allergies` that `others` lacks, whatever their case and spacing. */
 export const allergiesNotIn = (allergies: string[], others: string[]) => {
-  const seen = new Set(['', ...others.map(sameness)]);
-  return allergies.filter(allergy => !seen.has(sameness(allergy)) && seen.add(sameness(allergy)));
+  const seen = new Set(['', ...others.map(normalise)]);
+  return allergies.filter(allergy => !seen.has(normalise(allergy)) && seen.add(normalise(allergy)));
 };
 
 export const applyAllergyChange = (
@@ -20,8 +20,8 @@ export const applyAllergyChange = (
 };
 
 /** No list means that nobody asked, and an empty one that none are known. */
-export const allergiesAtRegistration = (given?: string[] | null) =>
+export const allergiesAtRegistration = (allergies?: string[] | null) =>
   applyAllergyChange(
     {allergies: [], allergiesAsked: false},
-    {add: given ?? [], noneKnown: given?.length === 0},
+    {add: allergies ?? [], noneKnown: allergies?.length === 0},
   );

@@ -2,7 +2,7 @@ import type {Patient} from '../../schemas/patients';
 
 export type Searchable = Pick<Patient, 'name' | 'code' | 'formerCodes' | 'phone'>;
 
-/** The beginnings of keys, any one of which satisfies one word of a search. */
+/** Key prefixes, any one of which satisfies one word of a search. */
 export type SearchTerm = string[];
 
 // These keep a patient's keys within what one index entry can hold.

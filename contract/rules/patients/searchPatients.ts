@@ -2,32 +2,32 @@ import {type Searchable, searchKeysOf, searchTermsOf} from './searchKeys';
 
 type Listed = Searchable & {mergedIntoId?: string | null};
 
-/** Each patient's keys, and the places in the list where each beginning of a key is found. */
-type Index = {keys: string[]; places: Map<string, number[]>};
+/** Each patient's keys, and the positions in the list at which each key's prefix occurs. */
+type Index = {keys: string[]; positions: Map<string, number[]>};
 
 const INDEXED_LETTERS = 4;
 
-const knownKeys = new WeakMap<Listed, {keys: string; beginnings: string[]}>();
-const knownLists = new WeakMap<readonly Listed[], Index>();
+const keyCache = new WeakMap<Listed, {keys: string; prefixes: string[]}>();
+const indexCache = new WeakMap<readonly Listed[], Index>();
 
-const beginningOf = (key: string) => key.slice(0, INDEXED_LETTERS);
+const prefixOf = (key: string) => key.slice(0, INDEXED_LETTERS);
 
-const learnKeys = (patient: Listed) => {
+const cacheKeys = (patient: Listed) => {
   const keys = patient.mergedIntoId ? '' : searchKeysOf(patient);
-  const known = {keys, beginnings: keys.split(' ').slice(1).map(beginningOf)};
-  knownKeys.set(patient, known);
-  return known;
+  const cached = {keys, prefixes: keys.split(' ').slice(1).map(prefixOf)};
+  keyCache.set(patient, cached);
+  return cached;
 };
 
 /** Indexes `count` more of a list, ahead of the first keystroke. A search indexes what is left. */
 export const indexPatients = (patients: readonly Listed[], count = patients.length) => {
-  const index: Index = knownLists.get(patients) ?? {keys: [], places: new Map()};
-  knownLists.set(patients, index);
+  const index: Index = indexCache.get(patients) ?? {keys: [], positions: new Map()};
+  indexCache.set(patients, index);
   for (const patient of patients.slice(index.keys.length, index.keys.length + count)) {
-    const {keys, beginnings} = knownKeys.get(patient) ?? learnKeys(patient);
-    for (const beginning of beginnings) {
-      if (!index.places.get(beginning)?.push(index.keys.length)) {
-        index.places.set(beginning, [index.keys.length]);
+    const {keys, prefixes} = keyCache.get(patient) ?? cacheKeys(patient);
+    for (const prefix of prefixes) {
+      if (!index.positions.get(prefix)?.push(index.keys.length)) {
+        index.positions.set(prefix, [index.keys.length]);
       }
     }
     index.keys.push(keys);
@@ -35,14 +35,14 @@ export const indexPatients = (patients: readonly Listed[], count = patients.leng
   return index;
 };
 
-const markCandidates = ({keys, places}: Index, starts: string[]) => {
+const markCandidates = ({keys, positions}: Index, starts: string[]) => {
   const isCandidate = new Uint8Array(keys.length);
-  for (const typed of starts.map(start => beginningOf(start.trim()))) {
-    const beginnings =
+  for (const typed of starts.map(start => prefixOf(start.trim()))) {
+    const prefixes =
       typed.length === INDEXED_LETTERS
         ? [typed]
-        : [...places.keys()].filter(beginning => beginning.startsWith(typed));
-    beginnings.forEach(beginning => places.get(beginning)?.forEach(at => (isCandidate[at] = 1)));
+        : [...positions.keys()].filter(prefix => prefix.startsWith(typed));
+    prefixes.forEach(prefix => positions.get(prefix)?.forEach(at => (isCandidate[at] = 1)));
   }
   return isCandidate;
 };
@@ -68,19 +68,23 @@ export const searchPatients = <Found extends Listed>(
   if (!lead) {
     return [];
   }
-  type Hit = {key: string; keys: string; place: number};
+  type Hit = {key: string; keys: string; position: number};
   const isBefore = (a: Hit, b: Hit) => (a.key === b.key ? a.keys < b.keys : a.key < b.key);
   const best: Hit[] = [];
   const index = indexPatients(patients);
   const isCandidate = markCandidates(index, lead);
-  for (let place = isCandidate.indexOf(1); place >= 0; place = isCandidate.indexOf(1, place + 1)) {
-    const keys = index.keys[place] ?? '';
+  for (
+    let position = isCandidate.indexOf(1);
+    position >= 0;
+    position = isCandidate.indexOf(1, position + 1)
+  ) {
+    const keys = index.keys[position] ?? '';
     const at = firstMatch(keys, lead);
     if (at < 0 || others.some(term => firstMatch(keys, term) < 0)) {
       continue;
     }
     const end = keys.indexOf(' ', at + 1);
-    const hit = {key: keys.slice(at, end < 0 ? undefined : end), keys, place};
+    const hit = {key: keys.slice(at, end < 0 ? undefined : end), keys, position};
     const worst = best[limit - 1];
     if (!worst || isBefore(hit, worst)) {
       const rank = best.findIndex(other => isBefore(hit, other));
@@ -88,5 +92,5 @@ export const searchPatients = <Found extends Listed>(
       best.splice(limit);
     }
   }
-  return best.flatMap(({place}) => patients[place] ?? []);
+  return best.flatMap(({position}) => patients[position] ?? []);
 };

@@ -37,13 +37,13 @@ export const moveBefore = <Entry extends {id: string; orderKey: number}>(
 ) => {
   const moved = waiting.find(entry => entry.id === id);
   const order = waiting.filter(entry => entry !== moved);
-  const place =
+  const position =
     beforeId === null
       ? order.length
       : (beforeId === id ? waiting : order).findIndex(entry => entry.id === beforeId);
-  if (!moved || place < 0) {
+  if (!moved || position < 0) {
     return null;
   }
-  order.splice(place, 0, moved);
+  order.splice(position, 0, moved);
   return order.map((entry, index) => ({...entry, orderKey: (waiting[index] ?? entry).orderKey}));
 };

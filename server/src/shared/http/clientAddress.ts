@@ -1,6 +1,6 @@
 import type {AnyCall} from './call';
 
-/** Each trusted proxy appends the address that it heard from; anything further left is hearsay. */
+/** Each trusted proxy appends its client's address. Entries further left can be forged. */
 export const clientAddress = ({http, services}: AnyCall) => {
   const forwarded = http.req.header('x-forwarded-for')?.split(',') ?? [];
   const direct = http.env.incoming.socket.remoteAddress ?? '';

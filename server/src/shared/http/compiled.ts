@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
-const known = new WeakMap<z.ZodType, z.ZodType>();
+const cache = new WeakMap<z.ZodType, z.ZodType>();
 
 /** The same schema as generated code, made on first use. */
 export const compiled = <Schema extends z.ZodType>(schema: Schema) => {
-  if (!known.has(schema)) {
-    known.set(schema, z.compile(schema));
+  if (!cache.has(schema)) {
+    cache.set(schema, z.compile(schema));
   }
-  return known.get(schema) as Schema;
+  return cache.get(schema) as Schema;
 };

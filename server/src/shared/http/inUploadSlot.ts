@@ -4,7 +4,7 @@ const MAX_UPLOADS_AT_ONCE = 16;
 let uploadCount = 0;
 
 /**
- * Lends a request the memory for its file, which must not be used after `run` has ended. A
+ * Allocates the buffer for an uploaded file, which must not be used after `run` has ended. A
  * resizable buffer goes back to the system at once, where a plain one waits for the collector.
  */
 export const inUploadSlot = async (
