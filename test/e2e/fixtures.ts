@@ -3,7 +3,7 @@ import {test as base, expect} from '@playwright/test';
 
 import {browserApp} from '../../server/src/shared/http/browserApp';
 import {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
-import {CLOCK_SCRIPT} from '../support/setClock';
+import {clockScript} from '../support/setClock';
 import {signInBrowser} from '../support/signInBrowser';
 import {startTestServer} from '../support/startTestServer';
 
@@ -36,7 +36,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
-      await context.addInitScript(CLOCK_SCRIPT);
+      await context.addInitScript(clockScript());
       context.on('weberror', failure => errors.push(failure.error().stack));
       context.on('console', message => {
         if (message.type() === 'error' && !EXPECTED.test(message.text())) {

@@ -1,6 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
 import {AMOXICILLIN, PARACETAMOL, startConsulting} from '../support/consulting';
+import {clockScript} from '../support/setClock';
 import {signInBrowser} from '../support/signInBrowser';
 import {consultationOn, visitPath} from './consultation';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
@@ -173,7 +174,7 @@ test('the lock warns, hides the record, and gives back the draft and the note', 
   const {visit} = await startConsulting(clinic);
   const screen = drive(await openAs(clinic.doctor, {path: visitPath(visit), ...WIDE}));
   const {page} = screen;
-  const jumpTo = minutes => page.clock.setSystemTime(Date.now() + minutes * millisecondsInMinute);
+  const jumpTo = minutes => page.evaluate(clockScript(minutes * millisecondsInMinute));
   await screen.add(PARACETAMOL);
   await screen.openTab('Notes');
   await jumpTo(20);

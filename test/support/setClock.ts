@@ -19,10 +19,10 @@ const shiftDateBy = ms => {
 const offsetMs = Date.parse(START) - Date.prototype.constructor.now();
 shiftDateBy(offsetMs);
 
-/** Gives a page the same clock. */
-export const CLOCK_SCRIPT = `(${shiftDateBy})(${offsetMs})`;
+/** Gives a page the same clock, or one that is ahead of it. */
+export const clockScript = (aheadMs = 0) => `(${shiftDateBy})(${offsetMs + aheadMs})`;
 
 /** Gives a Node process the same clock. */
 export const CLOCK_ENV = {
-  NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(CLOCK_SCRIPT)}`,
+  NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(clockScript())}`,
 };
