@@ -6,6 +6,7 @@ import {expect, test} from 'vitest';
 import {safetyKnowledge, starterMedicines} from '../../server/src/features/medicines/catalogue';
 import {lookUpMedicines} from '../../server/src/features/medicines/lookUpMedicines';
 import {medicines} from '../../server/src/features/medicines/tables';
+import {clinicScope} from '../../server/src/shared/access/accessScope';
 import {serverForFile} from '../support/serverForFile';
 
 const server = await serverForFile();
@@ -115,7 +116,7 @@ test('a medicine stored under an older catalogue is read with the current one', 
     .update(medicines)
     .set({readWith: 'older', reading: {ingredients: []}})
     .where(eq(medicines.id, id));
-  const findMedicine = await lookUpMedicines(server.db, clinic.id, [id]);
+  const findMedicine = await lookUpMedicines(clinicScope(server.services, clinic.id), [id]);
   expect(findMedicine(id).ingredients).toHaveLength(2);
 });
 
@@ -136,7 +137,7 @@ test('only doctors and admins write, and only in their own clinic', async () => 
   expect(replies.map(({status}) => status)).toEqual(replies.map(() => 403));
   expect(await namesAt(other.doctor, '/medicines?q=zyxclav')).toEqual([]);
   expect(await namesAt(other.doctor, '/medicines/changes')).toEqual([]);
-  expect((await lookUpMedicines(server.db, other.id, [id]))(id)).toBeUndefined();
+  expect((await lookUpMedicines(clinicScope(server.services, other.id), [id]))(id)).toBeUndefined();
 });
 
 test.each([

@@ -9,28 +9,24 @@ import {accountsFeature} from './accounts/routes';
 import {auditFeature} from './audit/routes';
 import {centresFeature} from './centres/routes';
 import {clinicsFeature} from './clinics/routes';
-import {prescriptionRecord} from './exports/prescriptionRecord';
 import {exportsFeature} from './exports/routes';
 import {followUpsFeature} from './followUps/routes';
 import {groupsFeature} from './groups/routes';
 import {importsFeature} from './imports/routes';
 import {liveFeature} from './live/routes';
-import {waitingRoomFeature} from './waitingRoom/routes';
 import {medicinesFeature} from './medicines/routes';
 import {mergesFeature} from './merges/routes';
 import {noticesFeature} from './notices/routes';
 import {observationsFeature} from './observations/routes';
 import {ordersFeature} from './orders/routes';
-import {allergiesAdded} from './patients/hooks';
 import {patientsFeature} from './patients/routes';
 import {prescriptionPdfFeature} from './prescriptionPdf/routes';
-import {alertAboutAllergies} from './prescriptions/alertAboutAllergies';
 import {prescriptionsFeature} from './prescriptions/routes';
-import {wordEarlierPrescriptions} from './prescriptions/wordEarlierPrescriptions';
 import {queueFeature} from './queue/routes';
 import {reportsFeature} from './reports/routes';
 import {summaryFeature} from './summary/routes';
 import {visitsFeature} from './visits/routes';
+import {waitingRoomFeature} from './waitingRoom/routes';
 import {writesFeature} from './writes/routes';
 
 const sharedJobs: Feature = {
@@ -52,15 +48,7 @@ const FEATURES: Feature[] = [
   observationsFeature,
   medicinesFeature,
   groupsFeature,
-  {
-    ...prescriptionsFeature,
-    recordKinds: [prescriptionRecord],
-    listeners: [
-      allergiesAdded.listen((call, {patientId, allergies}) =>
-        alertAboutAllergies(call, patientId, allergies),
-      ),
-    ],
-  },
+  prescriptionsFeature,
   prescriptionPdfFeature,
   centresFeature,
   ordersFeature,
@@ -78,7 +66,7 @@ export const REGISTRY: Registry = {
   recordKinds: FEATURES.flatMap(feature => feature.recordKinds ?? []),
   listeners: FEATURES.flatMap(feature => feature.listeners ?? []),
 };
-export const DATA_MIGRATIONS = [wordEarlierPrescriptions];
+export const DATA_MIGRATIONS = FEATURES.flatMap(feature => feature.dataMigrations ?? []);
 export const ROUTES = FEATURES.flatMap(feature => feature.routes);
 export const JOBS = FEATURES.flatMap(feature => feature.jobs ?? []);
 export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

@@ -1,8 +1,8 @@
 import {sql} from 'drizzle-orm';
 
 import type {Habits} from '../../../../contract/schemas/groups';
-import {given, preparedSql} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
+import {preparedSql} from '../../shared/access/prepared';
+import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {prescriptions} from '../prescriptions/tables';
 import {visits} from '../visits/tables';
@@ -13,14 +13,16 @@ const RECENT_PRESCRIPTIONS = sql.raw('300');
 const FREQUENT_MEDICINES = sql.raw('24');
 const DIAGNOSES = sql.raw('60');
 
-const selectHabits = preparedSql<Habits>(sql`
+const selectHabits = preparedSql<Habits, {doctorId: string}>(
+  (scope, {doctorId}) => sql`
   with recent as (
     select items, group_ids, sent_at, (select diagnosis from ${visits} where id = visit_id)
     from ${prescriptions}
-    where doctor_id = ${given('doctorId')} and sent_at is not null and status <> 'cancelled'
+    where doctor_id = ${doctorId} and ${scope.covers(prescriptions)}
+      and sent_at is not null and status <> 'cancelled'
     order by sent_at desc limit ${RECENT_PRESCRIPTIONS}
   ), doses as (
-    select * from ${doctorDoses} where doctor_id = ${given('doctorId')}
+    select * from ${doctorDoses} where doctor_id = ${doctorId} and ${scope.covers(doctorDoses)}
   )
   select
     array(
@@ -39,7 +41,8 @@ const selectHabits = preparedSql<Habits>(sql`
       where diagnosis <> ''
       group by lower(diagnosis)
       order by count(*) desc, lower(diagnosis) limit ${DIAGNOSES}
-    ) as diagnoses`);
+    ) as diagnoses`,
+);
 
-export const readHabits = async ({db, actor}: Call<'doctor'>) =>
-  foundOrDenied(await selectHabits(db, {doctorId: actor.memberId}));
+export const readHabits = async ({scope, actor}: Call<'doctor'>) =>
+  foundOrDenied(await selectHabits(scope, {doctorId: actor.memberId}));

@@ -1,6 +1,6 @@
 import type {TypedDirections} from '../../../../contract/schemas/prescriptions';
 import {toMember} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {requireMedicines} from '../prescriptions/requireMedicines';
 import {doctorDoses} from './tables';
@@ -11,14 +11,11 @@ export const setOwnDefault = async (
   medicineId: string,
   ownDefault: TypedDirections | null,
 ) => {
-  const {clinicId, memberId: doctorId} = call.actor;
-  requireMedicines([{medicineId}], await lookUpMedicines(call.db, clinicId, [medicineId]));
-  await call.db
-    .insert(doctorDoses)
-    .values({clinicId, doctorId, medicineId, ownDefault})
-    .onConflictDoUpdate({
-      target: [doctorDoses.doctorId, doctorDoses.medicineId],
-      set: {ownDefault},
-    });
+  const doctorId = call.actor.memberId;
+  requireMedicines([{medicineId}], await lookUpMedicines(call.scope, [medicineId]));
+  await call.scope.insert(doctorDoses, {doctorId, medicineId, ownDefault}).onConflictDoUpdate({
+    target: [doctorDoses.doctorId, doctorDoses.medicineId],
+    set: {ownDefault},
+  });
   call.emit('group.changed', medicineId, toMember(doctorId));
 };

@@ -1,21 +1,16 @@
 import type {CreateMedicineInput} from '../../../../contract/schemas/medicines';
-import type {TeamRole} from '../../shared/access/actor';
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {TeamCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {starterById} from './catalogue';
-import {buildMedicineRows, toMedicine} from './medicineRows';
-import {medicines} from './tables';
+import {insertMedicines, toMedicine} from './medicineRows';
 
-export const createMedicine = async (call: Call<TeamRole>, input: CreateMedicineInput) => {
-  const {db, actor} = call;
+export const createMedicine = async (call: TeamCall, input: CreateMedicineInput) => {
+  const {scope, actor} = call;
   if (input.id && starterById.has(input.id)) {
     throw accessDenied();
   }
-  const rows = await buildMedicineRows(db, actor.clinicId, [input]);
-  const row = foundOrDenied(
-    await db.insert(medicines).values(rows).onConflictDoNothing().returning(),
-  );
+  const row = foundOrDenied(await insertMedicines(scope, [input]));
   call.audit({action: 'medicine.created', entityId: row.id});
   call.emit('medicine.changed', row.id, toTeam(actor.clinicId));
   return toMedicine(row);

@@ -1,32 +1,24 @@
-import {and, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 
 import type {FindMedicine} from '../../../../contract/rules/safety/contents';
-import type {Database} from '../../shared/database/connect';
-import {given, prepared} from '../../shared/database/prepared';
+import type {AccessScope} from '../../shared/access/accessScope';
+import {prepared} from '../../shared/access/prepared';
+import type {Params} from '../../shared/database/statements';
 import {starterById} from './catalogue';
 import {toMedicine} from './medicineRows';
 import {medicines} from './tables';
 
-const selectByIds = prepared(db =>
-  db
-    .select()
-    .from(medicines)
-    .where(
-      and(
-        sql`${medicines.clinicId} = ${given('clinicId')}`,
-        sql`${medicines.id} = any(${given('ids')})`,
-      ),
-    ),
+const selectByIds = prepared((scope, {ids}: Params<{ids: string[]}>) =>
+  scope.select(medicines, sql`${medicines.id} = any(${ids})`),
 );
 
 /** Finds a clinic's medicines, retired ones too, in one round trip; in none if all are starters. */
 export const lookUpMedicines = async (
-  db: Database,
-  clinicId: string,
+  scope: AccessScope,
   medicineIds: readonly string[],
 ): Promise<FindMedicine> => {
   const ids = medicineIds.filter(id => !starterById.has(id));
-  const rows = ids.length > 0 ? await selectByIds(db, {clinicId, ids}) : [];
+  const rows = ids.length > 0 ? await selectByIds(scope, {ids}) : [];
   const own = new Map(rows.map(row => [row.id, toMedicine(row)]));
   return id => starterById.get(id) ?? own.get(id);
 };

@@ -1,23 +1,21 @@
 import {randomUUID} from 'node:crypto';
-
 import {sql} from 'drizzle-orm';
 
 import {splitLabel} from '../../../../contract/rules/medicines/searchTerms';
 import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
 import type {CreateMedicineInput, Medicine} from '../../../../contract/schemas/medicines';
-import type {Database} from '../../shared/database/connect';
-import {foundOrDenied} from '../../shared/refusals/Refusal';
+import type {AccessScope} from '../../shared/access/accessScope';
+import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {catalogueVersion, safetyKnowledge} from './catalogue';
-import {medicineCounters, type MedicineRow} from './tables';
+import {medicineCounters, type MedicineRow, medicines} from './tables';
 
 type TypedMedicine = CreateMedicineInput & {isRetired?: boolean};
 
 /** Gives the first of `count` new revisions, and makes the clinic's other medicine writes wait. */
-export const takeRevisions = async (db: Database, clinicId: string, count: number) => {
+export const takeRevisions = async (scope: AccessScope, count: number) => {
   const {lastRevision} = foundOrDenied(
-    await db
-      .insert(medicineCounters)
-      .values({clinicId, lastRevision: count})
+    await scope
+      .insert(medicineCounters, {lastRevision: count})
       .onConflictDoUpdate({
         target: medicineCounters.clinicId,
         set: {lastRevision: sql`${medicineCounters.lastRevision} + ${count}`},
@@ -27,11 +25,7 @@ export const takeRevisions = async (db: Database, clinicId: string, count: numbe
   return lastRevision - count + 1;
 };
 
-export const toMedicineRow = (
-  typed: TypedMedicine,
-  clinicId: string,
-  revision: number,
-): MedicineRow => {
+export const toMedicineRow = (typed: TypedMedicine, revision: number) => {
   const {
     source,
     rxcui,
@@ -47,7 +41,6 @@ export const toMedicineRow = (
   const texts = [columns.name, columns.form, ...synonyms, ...ingredients.map(({name}) => name)];
   return {
     ...columns,
-    clinicId,
     revision,
     reading: {genericName, route, ingredients, unresolved, synonyms, defaultFromAge},
     readWith: catalogueVersion,
@@ -55,14 +48,19 @@ export const toMedicineRow = (
   };
 };
 
-/** Rows ready to insert, with their ingredients and revisions. Call it inside the transaction. */
-export const buildMedicineRows = async (db: Database, clinicId: string, list: TypedMedicine[]) => {
-  const first = await takeRevisions(db, clinicId, list.length);
-  return list.map((typed, index) => toMedicineRow(typed, clinicId, first + index));
+/** An ID that is taken gets a 403, since it may be another clinic's. */
+export const insertMedicines = async (scope: AccessScope, list: TypedMedicine[]) => {
+  const first = await takeRevisions(scope, list.length);
+  const rows = list.map((typed, index) => toMedicineRow(typed, first + index));
+  const {rowCount} = await scope.insert(medicines, ...rows).onConflictDoNothing();
+  if (rowCount !== rows.length) {
+    throw accessDenied();
+  }
+  return rows;
 };
 
 /** A row read by an older catalogue is read again, since this one may know more of it. */
-export const toMedicine = (row: MedicineRow): Medicine => {
+export const toMedicine = (row: Omit<MedicineRow, 'clinicId'> & {clinicId?: string}): Medicine => {
   const {clinicId, reading, readWith, searchText, revision, ...typed} = row;
   return readWith === catalogueVersion
     ? {...typed, ...reading, source: 'clinic', rxcui: null, brand: null}

@@ -10,8 +10,8 @@ import {
   medicineSchema,
 } from '../../../../contract/schemas/medicines';
 import {safetyKnowledgeSchema} from '../../../../contract/schemas/safetyKnowledge';
-import type {TeamRole} from '../../shared/access/actor';
-import {type Call, type Feature, route} from '../../shared/http/route';
+import type {TeamCall} from '../../shared/http/call';
+import {type Feature, route} from '../../shared/http/route';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {safetyKnowledge} from './catalogue';
 import {createMedicine} from './createMedicine';
@@ -19,7 +19,7 @@ import {editMedicine} from './editMedicine';
 import {listMedicineChanges} from './listMedicineChanges';
 import {listMedicines} from './listMedicines';
 
-const asDoctorOrAdmin = (call: Call<TeamRole>) => {
+const asDoctorOrAdmin = (call: TeamCall) => {
   if (call.actor.role !== 'doctor' && !call.actor.isAdmin) {
     throw accessDenied();
   }

@@ -1,7 +1,7 @@
 import {ROLES} from '../../../../contract/schemas/accounts';
 import {idParams} from '../../../../contract/schemas/common';
 import {type Feature, route} from '../../shared/http/route';
-import {prescriptions} from '../prescriptions/tables';
+import {prescriptionRecord} from '../prescriptions/record';
 import {drawPrescription} from './drawPrescription';
 
 export const prescriptionPdfFeature: Feature = {
@@ -13,7 +13,7 @@ export const prescriptionPdfFeature: Feature = {
       allow: ROLES,
       params: idParams,
       reply: 'application/pdf',
-      auditRefusals: {subject: 'prescription', table: prescriptions},
+      auditRefusals: prescriptionRecord,
       handle: (call, {params}) => drawPrescription(call, params.id),
     }),
   ],

@@ -2,55 +2,40 @@ import {and, eq, or} from 'drizzle-orm';
 
 import {itemsMatchingAllergies} from '../../../../contract/rules/safety/matchAllergy';
 import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
-import type {TeamRole} from '../../shared/access/actor';
-import {preparedInReach} from '../../shared/access/reach';
-import {given} from '../../shared/database/prepared';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import {toMember} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
-import {clinicDay} from '../../shared/time/clinicTime';
+import type {TeamCall} from '../../shared/http/call';
 import {notifyAbout} from '../../shared/work/notifyAbout';
 import {safetyKnowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
-import {announcePrescription, itsPharmacy} from './announcePrescription';
-import {auditPrescription} from './presentPrescription';
+import {announcePrescription, pharmacyAudiences} from './announcePrescription';
 import {isRecent} from './readPrescribingRecord';
 import {prescriptions} from './tables';
 
-const selectLive = preparedInReach((db, inReach) =>
-  db
-    .select()
-    .from(prescriptions)
-    .where(
-      and(
-        eq(prescriptions.patientId, given('patientId')),
-        inReach(prescriptions),
-        or(eq(prescriptions.status, 'sent'), and(eq(prescriptions.status, 'dispensed'), isRecent)),
-      ),
-    )
-    .for('update'),
-);
+const isLive = (at: string) =>
+  or(eq(prescriptions.status, 'sent'), and(eq(prescriptions.status, 'dispensed'), isRecent(at)));
 
 /**
  * Tells the prescriber about matching courses that still run, and the pharmacy about matching
- * ones that it has yet to dispense. Call it after the patient's row has been updated.
+ * ones that it has yet to dispense.
  */
 export const alertAboutAllergies = async (
-  call: Call<TeamRole>,
-  patientId: string,
-  addedAllergies: readonly string[],
+  call: TeamCall,
+  {patientId, allergies}: {patientId: string; allergies: string[]},
 ) => {
-  if (addedAllergies.length === 0) {
+  if (allergies.length === 0) {
     return;
   }
-  const {db, actor, at} = call;
-  const {today} = clinicDay(actor.clinic.timezone, call.now);
-  const rows = await selectLive(call, {patientId, at});
+  const {scope, at, today} = call;
+  const rows = await scope
+    .select(prescriptions, and(eq(prescriptions.patientId, patientId), isLive(at)))
+    .for('update');
   const medicineIds = rows.flatMap(row => row.items.map(item => item.medicineId));
-  const findMedicine = await lookUpMedicines(db, actor.clinicId, medicineIds);
+  const findMedicine = await lookUpMedicines(scope, medicineIds);
 
   for (const row of rows) {
-    const pharmacy = row.status === 'sent' ? itsPharmacy(row) : [];
-    const matches = addedAllergies.flatMap(allergy =>
+    const pharmacy = row.status === 'sent' ? pharmacyAudiences(row) : [];
+    const matches = allergies.flatMap(allergy =>
       itemsMatchingAllergies(row.items, [allergy], findMedicine, safetyKnowledge).map(
         ({medicineId}) => ({medicineId, allergy}),
       ),
@@ -59,15 +44,12 @@ export const alertAboutAllergies = async (
       [{date: row.signed?.date ?? today, items: row.items}],
       today,
     ).some(course => matches.some(match => match.medicineId === course.medicineId));
-    const told = [...(isRunning ? [toMember(row.doctorId)] : []), ...pharmacy];
-    if (matches.length > 0 && told.length > 0) {
-      const earlier = row.lateAllergies.filter(({allergy}) => !addedAllergies.includes(allergy));
-      await db
-        .update(prescriptions)
-        .set({lateAllergies: [...earlier, ...matches]})
-        .where(eq(prescriptions.id, row.id));
-      auditPrescription(call, 'allergyFlagged', row);
-      notifyAbout(call, row, 'allergyAfterSending', told);
+    const audiences = [...(isRunning ? [toMember(row.doctorId)] : []), ...pharmacy];
+    if (matches.length > 0 && audiences.length > 0) {
+      const earlier = row.lateAllergies.filter(({allergy}) => !allergies.includes(allergy));
+      await scope.update(prescriptions, row.id, {lateAllergies: [...earlier, ...matches]});
+      auditRecord(call, 'prescription.allergyFlagged', row);
+      notifyAbout(call, row, 'allergyAfterSending', audiences);
       announcePrescription(call, row);
     } else if (pharmacy.length > 0) {
       // The pharmacy's screen lists the patient's allergies, matching or not.

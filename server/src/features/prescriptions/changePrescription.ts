@@ -1,14 +1,15 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import type {ChangePrescriptionInput} from '../../../../contract/schemas/prescriptions';
-import {reach} from '../../shared/access/reach';
+import {lockPatientOf} from '../../shared/access/accessScope';
 import {toMember} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {notifyAbout} from '../../shared/work/notifyAbout';
-import {announcePrescription, itsPatientAndPharmacy} from './announcePrescription';
-import {columnsFor, prescriptionOwners, visibleTo} from './findPrescription';
+import {announcePrescription, patientAndPharmacy} from './announcePrescription';
+import {selectPrescriptions} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
+import {prescriptionRecord} from './record';
 import {refuseInState} from './refuseInState';
 import {prescriptions} from './tables';
 
@@ -18,19 +19,14 @@ export const changePrescription = async (
   id: string,
   {status, notSupplied}: ChangePrescriptionInput,
 ) => {
-  const {db, actor, at} = call;
+  const {scope, actor, at} = call;
   const isAllowed =
     actor.role === 'doctor' ? status === 'cancelled' && !notSupplied : status !== 'cancelled';
   if (!isAllowed) {
     throw accessDenied();
   }
-  const before = foundOrDenied(
-    await db
-      .select(columnsFor(actor.role))
-      .from(prescriptions)
-      .where(and(eq(prescriptions.id, id), visibleTo(actor.role, reach(actor, prescriptionOwners))))
-      .for('update'),
-  );
+  const query = selectPrescriptions(scope, eq(prescriptions.id, id), lockPatientOf(prescriptions));
+  const before = foundOrDenied(await query.for('update'));
   if (before.status === 'cancelled' && status === 'cancelled') {
     return presentPrescription(call, before);
   }
@@ -47,12 +43,12 @@ export const changePrescription = async (
     closedAt: status ? at : null,
     notSupplied: [...new Set(notSupplied ?? before.notSupplied)],
   };
-  await db.update(prescriptions).set(change).where(eq(prescriptions.id, id));
+  await scope.update(prescriptionRecord, id, change);
   const row = {...before, ...change};
   announcePrescription(call, row);
   if (status === 'cancelled') {
     const prescriber = row.doctorId === actor.memberId ? [] : [toMember(row.doctorId)];
-    notifyAbout(call, row, 'prescriptionCancelled', [...itsPatientAndPharmacy(row), ...prescriber]);
+    notifyAbout(call, row, 'prescriptionCancelled', [...patientAndPharmacy(row), ...prescriber]);
   }
   if (row.notSupplied.some(medicineId => !before.notSupplied.includes(medicineId))) {
     notifyAbout(call, row, 'itemsNotSupplied', [toMember(row.doctorId)]);

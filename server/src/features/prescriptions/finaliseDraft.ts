@@ -5,12 +5,12 @@ import {checkPrescription} from '../../../../contract/rules/safety/checkPrescrip
 import type {FindMedicine} from '../../../../contract/rules/safety/contents';
 import type {RunningCourse} from '../../../../contract/rules/safety/runningCourses';
 import {signedDetailsSchema} from '../../../../contract/schemas/prescriptions';
-import type {Call} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
 import {safetyKnowledge} from '../medicines/catalogue';
 import type {PrescribingRecord} from './readPrescribingRecord';
 import type {PrescriptionRow} from './tables';
 
-type Grounds = {
+type CheckInputs = {
   record: PrescribingRecord;
   today: string;
   runningCourses: RunningCourse[];
@@ -18,16 +18,16 @@ type Grounds = {
   confirmedKeys: string[];
 };
 
-/** The draft signed and sent, or else held with its warnings if any one is unconfirmed. */
+/** Signs and sends the draft. If a warning is unconfirmed, it stays a draft, with its warnings. */
 export const finaliseDraft = (
   {actor, at}: Call<'doctor'>,
   draft: PrescriptionRow,
-  {record, confirmedKeys, ...grounds}: Grounds,
+  {record, confirmedKeys, ...inputs}: CheckInputs,
 ): PrescriptionRow => {
-  const {today, findMedicine} = grounds;
+  const {today, findMedicine} = inputs;
   const weightKg = recentWeight(record.dob, today, record.weighing);
   const {warnings} = checkPrescription({
-    ...grounds,
+    ...inputs,
     patient: {...record, weightKg},
     items: draft.items,
     knowledge: safetyKnowledge,

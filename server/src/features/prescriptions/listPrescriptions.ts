@@ -1,46 +1,49 @@
-import {and, desc, eq, isNull, sql} from 'drizzle-orm';
+import {and, desc, eq, isNull, type Placeholder, sql} from 'drizzle-orm';
 
 import {
   PRESCRIPTION_STATUSES,
   type PrescriptionQuery,
 } from '../../../../contract/schemas/prescriptions';
-import {preparedInReach} from '../../shared/access/reach';
-import {isPastCursor, newestFirst, toPage} from '../../shared/database/paging';
-import {byShape, given, isOneOf} from '../../shared/database/prepared';
-import type {Call} from '../../shared/http/route';
-import {isNamed, planSearch, type SearchWay} from '../patients/namedPatients';
+import {prepared} from '../../shared/access/prepared';
+import {isOneOf} from '../../shared/database/fragments';
+import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
+import {byShape, type Params} from '../../shared/database/statements';
+import type {Call} from '../../shared/http/call';
+import {
+  matchesSearch,
+  planSearch,
+  type SearchStrategy,
+  type SearchValues,
+} from '../patients/patientFilter';
 import {readPatientRows} from '../patients/readPatientRows';
-import {columnsFor, isFinalised, prescriptionOwners} from './findPrescription';
+import {isFinalised, selectPrescriptions} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
 import {prescriptions} from './tables';
 
-type Shape = {statuses?: string[]; isOfPatient: boolean; search: SearchWay};
+type Shape = {statuses?: string[]; isOfPatient: boolean; search: SearchStrategy};
+type Values = PageValues & SearchValues & {patientId?: string; memberId: string};
 
-const isOwnDraft = and(
-  eq(prescriptions.doctorId, given('memberId')),
-  isNull(prescriptions.sentAt),
-  sql`${prescriptions.items} <> '[]'`,
-);
+const isDraftOf = (doctorId: Placeholder) =>
+  and(
+    eq(prescriptions.doctorId, doctorId),
+    isNull(prescriptions.sentAt),
+    sql`${prescriptions.items} <> '[]'`,
+  );
 
 const selectPage = byShape(({statuses, isOfPatient, search}: Shape) => {
   const wantsDrafts = statuses?.every(wanted => wanted === 'draft');
   const orderedBy = wantsDrafts ? prescriptions.createdAt : prescriptions.sentAt;
-  return preparedInReach((db, inReach, role) =>
-    db
-      .select(columnsFor(role))
-      .from(prescriptions)
-      .where(
-        and(
-          inReach(prescriptionOwners),
-          wantsDrafts ? isOwnDraft : isFinalised,
-          statuses && isOneOf(prescriptions.status, statuses),
-          isOfPatient ? eq(prescriptions.patientId, given('patientId')) : undefined,
-          isNamed(prescriptions.patientId, search),
-          isPastCursor(orderedBy, prescriptions.id),
-        ),
-      )
+  return prepared((scope, page: Params<Values>) =>
+    selectPrescriptions(
+      scope,
+      wantsDrafts ? isDraftOf(page.memberId) : isFinalised,
+      statuses && isOneOf(prescriptions.status, statuses),
+      isOfPatient ? eq(prescriptions.patientId, page.patientId) : undefined,
+      matchesSearch(prescriptions.patientId, search, page),
+      isPastCursor(orderedBy, prescriptions.id, page),
+    )
       .orderBy(desc(orderedBy), desc(prescriptions.id))
-      .limit(sql.placeholder('fetchCount')),
+      .limit(page.fetchCount),
   );
 });
 
@@ -50,10 +53,10 @@ export const listPrescriptions = async (call: Call, query: PrescriptionQuery) =>
   const select = selectPage({
     statuses: status && PRESCRIPTION_STATUSES.filter(each => status.includes(each)),
     isOfPatient: Boolean(patientId),
-    search: search.way,
+    search: search.strategy,
   });
-  const selectOf = (id?: string) =>
-    select(call, {patientId: id, memberId: call.actor.memberId, ...search, ...newestFirst(query)});
+  const values = {memberId: call.actor.memberId, ...search, ...newestFirst(query)};
+  const selectOf = (id?: string) => select(call.scope, {...values, patientId: id});
   const rows = await (patientId ? readPatientRows(call, patientId, selectOf) : selectOf());
   const page = toPage(rows, limit, row => [row.sentAt ?? row.createdAt, row.id]);
   return {...page, items: page.items.map(row => presentPrescription(call, row))};

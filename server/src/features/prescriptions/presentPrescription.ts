@@ -1,19 +1,13 @@
 import {statedAge} from '../../../../contract/rules/patients/age';
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import type {Prescription, SignedDetails} from '../../../../contract/schemas/prescriptions';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import type {Work} from '../../shared/work/work';
 import type {PrescriptionRow} from './tables';
 
 type Action = AuditVerbs['prescription'];
 
 type Row = PrescriptionRow & {currentAllergies?: string[] | null};
-
-export const auditPrescription = (
-  work: Work,
-  action: Action,
-  {id, clinicId, patientId}: Pick<Row, 'id' | 'clinicId' | 'patientId'>,
-  detail?: string,
-) => work.audit({action: `prescription.${action}`, entityId: id, clinicId, patientId, detail});
 
 const summarise = (signed: SignedDetails) => {
   const age = statedAge(signed.patient, signed.date);
@@ -26,7 +20,7 @@ export const presentPrescription = (
   row: Row,
   action: Action = 'viewed',
 ): Prescription => {
-  auditPrescription(work, action, row);
+  auditRecord(work, `prescription.${action}`, row);
   return {
     ...row,
     signed: row.signed && summarise(row.signed),

@@ -7,15 +7,18 @@ import {
   savePrescriptionInput,
 } from '../../../../contract/schemas/prescriptions';
 import {type Feature, route} from '../../shared/http/route';
+import {allergiesAdded} from '../patients/hooks';
+import {alertAboutAllergies} from './alertAboutAllergies';
 import {changePrescription} from './changePrescription';
 import {discardDraft} from './discardDraft';
 import {findPrescription} from './findPrescription';
 import {listPrescriptions} from './listPrescriptions';
 import {presentPrescription} from './presentPrescription';
+import {prescriptionRecord} from './record';
 import {savePrescription} from './savePrescription';
-import {prescriptions} from './tables';
+import {wordEarlierPrescriptions} from './wordEarlierPrescriptions';
 
-const auditRefusals = {subject: 'prescription', table: prescriptions};
+const auditRefusals = prescriptionRecord;
 
 export const prescriptionsFeature: Feature = {
   routes: [
@@ -72,4 +75,7 @@ export const prescriptionsFeature: Feature = {
       handle: (call, {params}) => discardDraft(call, params.id),
     }),
   ],
+  recordKinds: [prescriptionRecord],
+  listeners: [allergiesAdded.listen(alertAboutAllergies)],
+  dataMigrations: [wordEarlierPrescriptions],
 };

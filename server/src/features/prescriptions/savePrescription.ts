@@ -3,17 +3,18 @@ import {randomUUID} from 'node:crypto';
 import {areSameItems, isStarterDose} from '../../../../contract/rules/prescribing/sameItems';
 import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
 import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
+import {auditRecord} from '../../shared/audit/auditRecord';
 import {toMember} from '../../shared/events/audiences';
-import {type Call, WithStatus} from '../../shared/http/route';
+import type {Call} from '../../shared/http/call';
+import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
-import {announcePrescription, itsPatientAndPharmacy} from './announcePrescription';
+import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {finaliseDraft} from './finaliseDraft';
-import {findHeldDraftId} from './findHeldDraftId';
+import {findBlockedDraftId} from './findBlockedDraftId';
 import {findPrescription} from './findPrescription';
-import {auditPrescription, presentPrescription} from './presentPrescription';
+import {presentPrescription} from './presentPrescription';
 import {type PrescribingRecord, readPrescribingRecord} from './readPrescribingRecord';
 import {refuseInState} from './refuseInState';
 import {requireMedicines} from './requireMedicines';
@@ -41,10 +42,10 @@ const requirePharmacy = ({centre}: PrescribingRecord) => {
 
 const answerSent = (call: Call, row: PrescriptionRow) => {
   for (const warning of row.confirmedWarnings) {
-    auditPrescription(call, 'warningConfirmed', row, warning.message);
+    auditRecord(call, 'prescription.warningConfirmed', row, warning.message);
   }
   announcePrescription(call, row);
-  notifyAbout(call, row, 'prescriptionSent', itsPatientAndPharmacy(row));
+  notifyAbout(call, row, 'prescriptionSent', patientAndPharmacy(row));
   return presentPrescription(call, row, 'sent');
 };
 
@@ -62,13 +63,12 @@ export const savePrescription = async (
   call: Call<'doctor'>,
   input: SavePrescriptionInput,
 ): Promise<Answer> => {
-  const {actor, db, at} = call;
-  const id = input.id ?? (await findHeldDraftId(call, input)) ?? randomUUID();
+  const {actor, scope, at, today} = call;
+  const id = input.id ?? (await findBlockedDraftId(call, input)) ?? randomUUID();
   const {pharmacyId = actor.defaultPharmacyId, visitId, items, groupIds} = input;
-  const {today} = clinicDay(actor.clinic.timezone, call.now);
   const startAgain = () => savePrescription(call, {...input, id});
 
-  const record = await readPrescribingRecord(call, {id, visitId, pharmacyId, today});
+  const record = await readPrescribingRecord(call, {id, visitId, pharmacyId});
   if (record.existing && record.existing.visitId !== visitId) {
     throw accessDenied();
   }
@@ -85,7 +85,7 @@ export const savePrescription = async (
 
   const runningCourses = listRunningCourses(record.recent, today);
   const medicineIds = [...items, ...runningCourses].map(item => item.medicineId);
-  const findMedicine = await lookUpMedicines(db, actor.clinicId, medicineIds);
+  const findMedicine = await lookUpMedicines(scope, medicineIds);
   requireMedicines(items, findMedicine);
 
   const draft: PrescriptionRow = {
@@ -107,14 +107,14 @@ export const savePrescription = async (
     sentAt: null,
     closedAt: null,
   };
-  const grounds = {
+  const inputs = {
     record,
     today,
     runningCourses,
     findMedicine,
     confirmedKeys: input.confirmedWarnings,
   };
-  const next = input.status === 'sent' ? finaliseDraft(call, draft, grounds) : draft;
+  const next = input.status === 'sent' ? finaliseDraft(call, draft, inputs) : draft;
   const sentStarterIds = items
     .filter(item => next.status === 'sent' && isStarterDose(item, findMedicine(item.medicineId)))
     .map(item => item.medicineId);

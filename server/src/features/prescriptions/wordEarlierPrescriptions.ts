@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 
 import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
+import {clinicScope} from '../../shared/access/accessScope';
 import type {DataMigration} from '../../shared/database/migrate';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {type PrescriptionRow, prescriptions} from './tables';
@@ -27,7 +28,10 @@ export const wordEarlierPrescriptions: DataMigration = async db => {
     for (const clinicId of new Set(rows.map(row => row.clinicId))) {
       const own = rows.filter(row => row.clinicId === clinicId);
       const medicineIds = own.flatMap(({items}) => items.map(item => item.medicineId));
-      const findMedicine = await lookUpMedicines(db, clinicId, medicineIds);
+      const findMedicine = await lookUpMedicines(
+        clinicScope({unscopedDb: db}, clinicId),
+        medicineIds,
+      );
       const worded = own.map(({id, items}) => ({
         id,
         items: items.map(item => toPrintedItem(item, findMedicine(item.medicineId))),

@@ -22,21 +22,23 @@ type Outcome = Pick<WaitEntry, 'patient' | 'token' | 'peopleAhead' | 'calledAt'>
 
 type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom', string>;
 
-// The order key counts days first, so those still waiting after midnight stay ahead. Tokens that
-// were taken while this statement waited for its lock are not in its snapshot, but are ahead too.
+// The order key counts days first, so those still waiting after midnight stay ahead. The queue is
+// read before it is locked, to keep the lock short. Tokens taken in between are ahead too.
 const insertEntry = preparedSql<Outcome, Values>(
   (scope, {id, patientId, doctorId, linkKey, joinedAt, arrivedAt, today, openFrom}) => sql`
-    with doctor as materialized (${queueLocks(scope, sql`id = ${doctorId} and is_active`)}),
+    with seen as materialized (
+      select count(*) filter (where status = 'waiting' and date >= ${openFrom})::int as waiting,
+        max(called_at) filter (where status = 'in_consultation' and date >= ${openFrom}) as called_at,
+        (select coalesce(max(token), 0) + 1 from ${waitEntries}
+          where doctor_id = ${doctorId} and date = ${today}) as next_token
+      from ${waitEntries}
+      where ${scope.covers(clinicWide(waitEntries.clinicId))} and doctor_id = ${doctorId} and ${IS_ACTIVE}),
+    doctor as materialized (
+      ${queueLocks(scope, sql`id = ${doctorId} and is_active and exists (select from seen)`)}),
     patient as (
       select name, code, dob, dob_is_estimate as "dobIsEstimate", sex from ${patients}, doctor
       where patients.id = ${patientId} and ${scope.covers(patientRecord)} and merged_into_id is null
       for key share of patients),
-    active as (
-      select patient_id, status, called_at, date from ${waitEntries}
-      where ${scope.covers(clinicWide(waitEntries.clinicId))} and doctor_id = ${doctorId} and ${IS_ACTIVE}),
-    seen as (
-      select coalesce(max(token), 0) + 1 as next_token from ${waitEntries}
-      where doctor_id = (select id from doctor) and date = ${today}),
     counter as (
       insert into ${tokenCounters} (doctor_id, date, last_token)
       select id, ${today}, next_token from doctor, patient, seen
@@ -52,9 +54,7 @@ const insertEntry = preparedSql<Outcome, Values>(
       on conflict do nothing
       returning order_key)
     select to_json(patient) as patient, last_token as token, (select order_key from added) as "orderKey",
-      (select count(*)::int from active where status = 'waiting' and date >= ${openFrom})
-        + last_token - next_token as "peopleAhead",
-      (select called_at from active where status = 'in_consultation' and date >= ${openFrom}) as "calledAt"
+      waiting + last_token - next_token as "peopleAhead", called_at as "calledAt"
     from patient, counter, seen`,
 );
 

@@ -6,7 +6,7 @@ import {isOneOf} from '../../shared/database/fragments';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {orders} from '../orders/tables';
-import {prescriptionOwners} from '../prescriptions/findPrescription';
+import {prescriptionRecord} from '../prescriptions/record';
 import {prescriptions} from '../prescriptions/tables';
 import {awaitsDoctor} from '../reports/readReports';
 import {reports} from '../reports/tables';
@@ -21,7 +21,7 @@ const selectCount = preparedSql<{count: number}, {memberId: string}>((scope, {me
           select from ${orders}
           where ${scope.covers(orders)} and ${isOneOf(orders.status, OPEN_ORDER_STATUSES)}
           union all
-          select from ${prescriptions} where ${scope.covers(prescriptionOwners)} and status = 'sent'
+          select from ${prescriptions} where ${scope.covers(prescriptionRecord)} and status = 'sent'
         ) waiting`,
 );
 

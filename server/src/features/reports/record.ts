@@ -4,7 +4,7 @@ import {isNull, sql} from 'drizzle-orm';
 
 import {ifAny, referTo} from '../../shared/fhir/elements';
 import {streamFile} from '../../shared/files/storedFiles';
-import type {RecordKind} from '../../shared/records/recordKind';
+import type {AuditedKind} from '../../shared/records/recordKind';
 import {orderRecord} from '../orders/record';
 import {type ReportRow, reports} from './tables';
 
@@ -31,7 +31,7 @@ const toDiagnosticReport = (report: ReportRow, file: Buffer): DiagnosticReport =
 // Made of nothing that a user typed, so it is safe to unpack anywhere.
 const filePath = sql`'reports/' || ${reports.id} || '.' || split_part(${reports.fileType}, '/', 2)`;
 
-export const reportRecord: RecordKind<typeof reports> = {
+export const reportRecord: AuditedKind<typeof reports> = {
   table: reports,
   parent: {kind: orderRecord, column: reports.orderId},
   // `report.resulted` would say that a new result has come.

@@ -8,10 +8,9 @@ import {openReportFile} from './openReportFile';
 import {presentReport} from './presentReport';
 import {findReport, listReports, listUnseenReports} from './readReports';
 import {reportRecord} from './record';
-import {reports} from './tables';
 import {withdrawReport} from './withdrawReport';
 
-const auditRefusals = {subject: 'report', table: reports};
+const auditRefusals = reportRecord;
 
 export const reportsFeature: Feature = {
   routes: [

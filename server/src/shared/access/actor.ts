@@ -1,4 +1,4 @@
-import type {Role, TEAM} from '../../../../contract/schemas/accounts';
+import type {Role} from '../../../../contract/schemas/accounts';
 import type {clinics} from '../../features/clinics/tables';
 import type {sessions} from './tables';
 
@@ -35,5 +35,3 @@ export type Actor<Roles extends Role = Role> = ActorByRole[Roles];
 /** Someone who has proved a phone and not yet linked a record. */
 type Unlinked = SignedIn & {role: null; memberId: null; clinicId: null; isAdmin: null};
 export type Caller = Actor | Unlinked;
-
-export type TeamRole = (typeof TEAM)[number];

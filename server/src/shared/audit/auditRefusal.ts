@@ -4,7 +4,7 @@ import * as z from 'zod';
 import {idInput} from '../../../../contract/schemas/common';
 import type {Caller} from '../access/actor';
 import type {Http} from '../http/call';
-import type {Route} from '../http/route';
+import {type AuditedKind, keyColumns} from '../records/recordKind';
 import type {Services} from '../services';
 import {saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';
@@ -15,7 +15,7 @@ const optionalId = idInput.or(z.undefined()).catch(undefined);
 /** Logged in the record's own clinic, whose admin is the one who needs to know. */
 export const auditRefusal = async (
   services: Services,
-  kind: NonNullable<Route['auditRefusals']>,
+  kind: AuditedKind,
   caller: Caller,
   http: Http,
 ) => {
@@ -25,12 +25,12 @@ export const auditRefusal = async (
     return;
   }
   const [record] = await unscopedDb
-    .select({id: kind.table.id, clinicId: kind.table.clinicId, patientId: kind.table.patientId})
+    .select(keyColumns(kind))
     .from(kind.table)
     .where(eq(kind.table.id, id));
   if (record || caller.clinicId) {
     const {work, effects} = startWork(services, unscopedDb, caller);
-    auditRecord(work, `${kind.subject}.refused`, record ?? {id});
+    auditRecord(work, `${kind.auditSubject}.refused`, record ?? {id});
     await saveEffects(unscopedDb, effects);
   }
 };

@@ -35,14 +35,8 @@ export type PageValues = ReturnType<typeof newestFirst>;
 export const isPastCursor = (
   at: SQLWrapper,
   id: SQLWrapper,
-  {cursorAt, cursorId}: PageValues | Params<PageValues> = UNTYPED,
+  {cursorAt, cursorId}: PageValues | Params<PageValues>,
 ) => sql`(${at}, ${id}) < (${cursorAt}, ${cursorId})`;
-
-const UNTYPED = {
-  cursorAt: sql.placeholder('cursorAt'),
-  cursorId: sql.placeholder('cursorId'),
-  fetchCount: sql.placeholder('fetchCount'),
-};
 
 /** Takes one row more than the limit, which shows whether another page follows. */
 export const toPage = <Row>(

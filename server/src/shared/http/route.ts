@@ -1,4 +1,3 @@
-import type {AnyPgColumn, PgTable} from 'drizzle-orm/pg-core';
 import type * as z from 'zod';
 
 import type {Endpoint, Method} from '../../../../contract/endpoints/endpoint';
@@ -8,8 +7,9 @@ import {
   ENDPOINTS,
 } from '../../../../contract/endpoints/endpoints';
 import type {Role} from '../../../../contract/schemas/accounts';
+import type {DataMigration} from '../database/migrate';
 import type {Job, Sweep} from '../jobs/job';
-import type {RecordKind} from '../records/recordKind';
+import type {AuditedKind, RecordKind} from '../records/recordKind';
 import type {Refusal} from '../refusals/Refusal';
 import type {Listener} from '../work/hook';
 import type {AnyCall, Call, PublicCall, SignedInCall} from './call';
@@ -43,8 +43,8 @@ type ResultFor<Declared> = Declared extends {reply: infer Reply extends z.ZodTyp
     : unknown;
 
 type Handlers<Declared, Before> = {
-  /** A 403 from this route is logged as `<subject>.refused`. */
-  auditRefusals?: Route['auditRefusals'];
+  /** A 403 from this route is logged as a refusal of this kind of record. */
+  auditRefusals?: AuditedKind;
   /** Runs before the transaction: for slow work, and for counts that a refusal must not undo. */
   before?: (call: CallFor<Declared>, input: InputFor<Declared>) => Promise<Before>;
   /** One transaction, unless a GET. A thrown refusal rolls it back; a returned one commits it. */
@@ -59,11 +59,7 @@ export type RouteInput = {params: unknown; query: unknown; body: unknown; file?:
 export type Route = Endpoint & {
   method: Lowercase<Method>;
   path: string;
-  auditRefusals?: {
-    subject: string;
-    table: PgTable &
-      Record<'id' | 'clinicId' | 'patientId', AnyPgColumn<{data: string; notNull: true}>>;
-  };
+  auditRefusals?: AuditedKind;
   before?: (call: AnyCall, input: RouteInput) => Promise<unknown>;
   handle: (call: AnyCall, input: RouteInput & {before: unknown}) => unknown;
 };
@@ -112,4 +108,5 @@ export type Feature = {
   sweeps?: Sweep[];
   recordKinds?: RecordKind[];
   listeners?: Listener[];
+  dataMigrations?: DataMigration[];
 };

@@ -45,6 +45,10 @@ export type RecordKind<Table extends RecordTable = RecordTable> = {
   } | null;
 };
 
+export type AuditedKind<Table extends RecordTable = RecordTable> = RecordKind<Table> & {
+  auditSubject: AuditedReadSubject;
+};
+
 /** The columns that an audit entry about one of these records is made from. */
 export const keyColumns = ({table, owners}: RecordKind) => ({
   id: sql<string>`${table.id}`,

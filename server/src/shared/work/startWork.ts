@@ -13,7 +13,6 @@ export const startWork = (services: Services, db: Database, caller: Caller | nul
   const work: Work = {
     services,
     unscopedDb: db,
-    db,
     now,
     at,
     audit: entry => effects.audits.push(entry),

@@ -8,7 +8,7 @@ import type {Services} from '../services';
 
 export type AuditEntry = {
   /** Subject and past tense, such as `prescription.viewed`. */
-  action: AuditAction | `${string}.refused`;
+  action: AuditAction;
   entityId: string;
   patientId?: string | null;
   /** The record's clinic. Needed only when the actor has none: a centre, or a job. */
@@ -29,7 +29,6 @@ export type Work = {
   services: Services;
   /** Every clinic's rows. For a clinic's own tables, use the call's `scope` or `clinicScope`. */
   unscopedDb: Database;
-  db: Database;
   now: Date;
   /** `now`, as it is stored. */
   at: string;

@@ -1,9 +1,9 @@
 import type {CreateMedicineInput} from '../../../../../contract/schemas/medicines';
+import {clinicScope} from '../../../shared/access/accessScope';
 import type {Work} from '../../../shared/work/work';
-import {buildMedicineRows} from '../../medicines/medicineRows';
-import {medicines} from '../../medicines/tables';
+import {insertMedicines} from '../../medicines/medicineRows';
 
-export const saveMedicines = async ({db}: Work, clinicId: string, list: CreateMedicineInput[]) => {
-  await db.insert(medicines).values(await buildMedicineRows(db, clinicId, list));
+export const saveMedicines = async (work: Work, clinicId: string, list: CreateMedicineInput[]) => {
+  await insertMedicines(clinicScope(work, clinicId), list);
   return list.length;
 };

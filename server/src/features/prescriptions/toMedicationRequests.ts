@@ -1,15 +1,15 @@
 import type {MedicationRequest} from '@medplum/fhirtypes';
 
-import {shiftDate} from '../../../../../contract/rules/calendar';
-import {idOfPart, ifAny, measured, referTo, toNotes, urnOf} from '../../../shared/fhir/elements';
-import type {SentPrescriptionRow} from '../../prescriptions/tables';
-import {toDosages, toFhirQuantity} from '../../prescriptions/toDosages';
+import {shiftDate} from '../../../../contract/rules/calendar';
+import {idOfPart, ifAny, measured, referTo, toNotes, urnOf} from '../../shared/fhir/elements';
+import type {SentPrescriptionRow} from './tables';
+import {toDosages, toFhirQuantity} from './toDosages';
 
 /** One request for each medicine, grouped by the prescription's ID. */
 export const toMedicationRequests = (prescription: SentPrescriptionRow, today: string) =>
   prescription.items.map((item, line): MedicationRequest => {
     const {medicineId, days, genericName, quantity} = item;
-    const hasRunOut = shiftDate(prescription.signed?.date ?? today, days) <= today;
+    const hasRunOut = shiftDate(prescription.signed.date, days) <= today;
     const courseStatus = hasRunOut ? 'completed' : 'active';
     return {
       resourceType: 'MedicationRequest',

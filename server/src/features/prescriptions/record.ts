@@ -1,10 +1,10 @@
 import {ne, sql} from 'drizzle-orm';
 
 import type {AccessScope} from '../../shared/access/accessScope';
-import type {RecordKind} from '../../shared/records/recordKind';
-import {prescriptions, wasSent} from '../prescriptions/tables';
+import type {AuditedKind} from '../../shared/records/recordKind';
 import {visitRecord} from '../visits/record';
-import {toMedicationRequests} from './fhir/care';
+import {prescriptions, wasSent} from './tables';
+import {toMedicationRequests} from './toMedicationRequests';
 
 const itemsFile = (scope: AccessScope) => ({
   name: 'prescription_items',
@@ -20,7 +20,7 @@ const itemsFile = (scope: AccessScope) => ({
     order by created_at, id, line`,
 });
 
-export const prescriptionRecord: RecordKind<typeof prescriptions> = {
+export const prescriptionRecord: AuditedKind<typeof prescriptions> = {
   table: prescriptions,
   owners: {centreId: prescriptions.pharmacyId},
   parent: {kind: visitRecord, column: prescriptions.visitId},
@@ -30,8 +30,7 @@ export const prescriptionRecord: RecordKind<typeof prescriptions> = {
   archive: {omit: ['items'], moreFiles: scope => [itemsFile(scope)]},
   fhir: {
     where: ne(prescriptions.status, 'draft'),
-    async *toResources(rows, {today}) {
-      yield* rows.filter(wasSent).flatMap(row => toMedicationRequests(row, today));
-    },
+    toResources: (rows, {today}) =>
+      rows.filter(wasSent).flatMap(row => toMedicationRequests(row, today)),
   },
 };
