@@ -1,9 +1,9 @@
-import type {ChildProcess, ForkOptions} from 'node:child_process';
+import {type ChildProcess, fork, type ForkOptions} from 'node:child_process';
 import {on} from 'node:events';
+import {extname} from 'node:path';
 import {Semaphore} from 'async-mutex';
 
 import {Refusal} from '../refusals/Refusal';
-import {forkBeside} from './forkBeside';
 import type {ChildMessage, Task} from './messages';
 
 type Options = Pick<ForkOptions, 'execArgv' | 'env'> & {
@@ -17,17 +17,23 @@ type Options = Pick<ForkOptions, 'execArgv' | 'env'> & {
 
 type Callbacks = Record<string, (argument: unknown) => unknown>;
 
-/** Gives a function that calls the task served by the module `name`, in a child process. */
+/** Calls the task served by the module `name`, which is beside its caller in source and build alike. */
 export const inChildProcess = <Served extends Task>(
   callerUrl: string,
   name: string,
-  {timeoutMs, concurrency = 1, isReused, killedError, ...forkOptions}: Options,
+  {timeoutMs, concurrency = 1, isReused, killedError, execArgv = [], env}: Options,
 ) => {
   const slots = new Semaphore(concurrency);
   const idle: ChildProcess[] = [];
 
   const start = () => {
-    const child = forkBeside(callerUrl, name, forkOptions);
+    const extension = extname(callerUrl);
+    const child = fork(new URL(`./${name}${extension}`, callerUrl), {
+      serialization: 'advanced',
+      stdio: 'ignore',
+      env,
+      execArgv: extension === '.ts' ? ['--import', 'tsx', ...execArgv] : execArgv,
+    });
     // An idle child must neither keep the server running nor crash it.
     child.on('error', () => {}).unref();
     child.channel?.unref();
