@@ -1,11 +1,3 @@
-import {ROLES} from '../../../../contract/schemas/accounts';
-import {idParams, pageOf} from '../../../../contract/schemas/common';
-import {
-  changePrescriptionInput,
-  prescriptionQuery,
-  prescriptionSchema,
-  savePrescriptionInput,
-} from '../../../../contract/schemas/prescriptions';
 import {type Feature, route} from '../../shared/http/route';
 import {allergiesAdded} from '../patients/hooks';
 import {alertAboutAllergies} from './alertAboutAllergies';
@@ -22,55 +14,24 @@ const auditRefusals = prescriptionRecord;
 
 export const prescriptionsFeature: Feature = {
   routes: [
-    route({
-      method: 'post',
-      path: '/prescriptions',
-      summary: 'Save a draft, or finalise it once every warning is confirmed',
-      allow: ['doctor'],
-      body: savePrescriptionInput,
-      reply: prescriptionSchema,
-      status: 201,
+    route('POST /prescriptions', {
       auditRefusals,
       handle: (call, {body}) => savePrescription(call, body),
     }),
-    route({
-      method: 'get',
-      path: '/prescriptions',
-      summary: "List finalised prescriptions, newest first, or a doctor's own drafts",
-      allow: ROLES,
-      query: prescriptionQuery,
-      reply: pageOf(prescriptionSchema),
+    route('GET /prescriptions', {
       auditRefusals,
       handle: (call, {query}) => listPrescriptions(call, query),
     }),
-    route({
-      method: 'get',
-      path: '/prescriptions/:id',
-      summary: 'Read a prescription',
-      allow: ROLES,
-      params: idParams,
-      reply: prescriptionSchema,
+    route('GET /prescriptions/:id', {
       auditRefusals,
       handle: async (call, {params}) =>
         presentPrescription(call, await findPrescription(call, params.id)),
     }),
-    route({
-      method: 'patch',
-      path: '/prescriptions/:id',
-      summary: 'Cancel (a doctor), or dispense and mark items not supplied (its pharmacy)',
-      allow: ['doctor', 'centre'],
-      params: idParams,
-      body: changePrescriptionInput,
-      reply: prescriptionSchema,
+    route('PATCH /prescriptions/:id', {
       auditRefusals,
       handle: (call, {params, body}) => changePrescription(call, params.id, body),
     }),
-    route({
-      method: 'delete',
-      path: '/prescriptions/:id',
-      summary: 'Discard your own draft',
-      allow: ['doctor'],
-      params: idParams,
+    route('DELETE /prescriptions/:id', {
       auditRefusals,
       handle: (call, {params}) => discardDraft(call, params.id),
     }),

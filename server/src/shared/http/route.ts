@@ -14,8 +14,6 @@ import type {Refusal} from '../refusals/Refusal';
 import type {Listener} from '../work/hook';
 import type {AnyCall, Call, PublicCall, SignedInCall} from './call';
 
-export type {Call};
-
 export type UploadedFile = {name: string; bytes: Buffer};
 
 /** A reply whose status differs from the route's usual one. */
@@ -65,7 +63,7 @@ export type Route = Endpoint & {
 };
 
 /** Binds an endpoint of the contract to its handler. */
-const bind = <Name extends EndpointName, Before = undefined>(
+export const route = <Name extends EndpointName, Before = undefined>(
   name: Name,
   handlers: Handlers<EndpointOf<Name>, Before> | Handlers<EndpointOf<Name>, undefined>['handle'],
 ) => {
@@ -77,30 +75,6 @@ const bind = <Name extends EndpointName, Before = undefined>(
     path,
   } as unknown as Route;
 };
-
-type Inline = <const Allow, Params, Query, Body, Upload, Reply, Before>(
-  declaration: Pick<Route, 'method' | 'path' | 'summary' | 'adminOnly' | 'status'> & {
-    allow: Allow;
-    params?: Params;
-    query?: Query;
-    body?: Body;
-    upload?: Upload;
-    reply?: Reply;
-  } & Handlers<
-      NoInfer<{
-        allow: Allow;
-        params: Params;
-        query: Query;
-        body: Body;
-        upload: Upload;
-        reply: Reply;
-      }>,
-      Before
-    >,
-) => Route;
-
-export const route = ((name: EndpointName, handlers: never) =>
-  handlers ? bind(name, handlers) : name) as typeof bind & Inline;
 
 export type Feature = {
   routes: Route[];
