@@ -6,7 +6,7 @@ import {
   linkKeyParams,
   waitingRoomSchema,
   tokenPageSchema,
-} from '../schemas/lobby';
+} from '../schemas/waitingRoom';
 import type {EndpointTable} from './endpoint';
 
 export const waitingRoomEndpoints = {

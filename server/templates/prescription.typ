@@ -1,5 +1,5 @@
 // Every value arrives as JSON text, so nothing that a user typed is read as markup.
-#let sheet = json(bytes(sys.inputs.sheet))
+#let data = json(bytes(sys.inputs.content))
 
 #let ink = rgb("#1D1A49")
 #let secondary = rgb("#67648E")
@@ -23,21 +23,21 @@
   lines.slice(1).map(field.with(fill: secondary)).join()
 }
 
-#set document(title: "Prescription " + sheet.patient.code, date: none)
-#set text(font: sheet.fonts, fallback: false, size: 10pt, fill: ink)
+#set document(title: "Prescription " + data.patient.code, date: none)
+#set text(font: data.fonts, fallback: false, size: 10pt, fill: ink)
 #set par(leading: 0.75em)
 #set page(
   paper: "a4",
   margin: (x: 18mm, top: 18mm, bottom: 28mm),
-  foreground: if sheet.isCancelled {
+  foreground: if data.isCancelled {
     rotate(-30deg, text(72pt, weight: "bold", fill: danger.transparentize(82%))[CANCELLED])
   },
   footer: context grid(
     columns: (auto, 1fr, auto, auto),
     column-gutter: 12pt,
-    quiet(sheet.patient.code),
-    quiet(sheet.patient.name),
-    quiet(sheet.date),
+    quiet(data.patient.code),
+    quiet(data.patient.name),
+    quiet(data.date),
     quiet[Page #counter(page).display("1 of 1", both: true)],
   ),
 )
@@ -46,39 +46,39 @@
   columns: (1fr, 1fr),
   column-gutter: 16pt,
   {
-    field(sheet.clinic.name, size: 16pt, weight: "bold", fill: accent)
+    field(data.clinic.name, size: 16pt, weight: "bold", fill: accent)
     v(3pt)
-    sheet.clinic.lines.map(quiet).join()
+    data.clinic.lines.map(quiet).join()
   },
   align(right, {
-    field(sheet.prescriber.name, size: 12pt, weight: "bold")
+    field(data.prescriber.name, size: 12pt, weight: "bold")
     v(3pt)
-    sheet.prescriber.lines.map(quiet).join()
+    data.prescriber.lines.map(quiet).join()
   }),
 )
 #line(length: 100%, stroke: 1.2pt + accent)
 
 #let facts = (
-  ("Code", sheet.patient.code),
-  ("Age", sheet.patient.age),
-  ("Weight", sheet.patient.weight),
-  ("Sex", sheet.patient.sex),
-  ("Date", sheet.date),
+  ("Code", data.patient.code),
+  ("Age", data.patient.age),
+  ("Weight", data.patient.weight),
+  ("Sex", data.patient.sex),
+  ("Date", data.date),
 ).filter(((_, value)) => value != "")
 
 #block(fill: rgb("#F7F6FB"), radius: 8pt, inset: 12pt, grid(
   columns: (1fr,) + (auto,) * facts.len(),
   column-gutter: 22pt,
   row-gutter: 12pt,
-  labelled("Patient", sheet.patient.name, weight: "bold"),
+  labelled("Patient", data.patient.name, weight: "bold"),
   ..facts.map(fact => labelled(..fact)),
-  ..if sheet.patient.address != "" {
-    (grid.cell(colspan: facts.len() + 1, labelled("Address", sheet.patient.address)),)
+  ..if data.patient.address != "" {
+    (grid.cell(colspan: facts.len() + 1, labelled("Address", data.patient.address)),)
   },
   grid.cell(colspan: facts.len() + 1, labelled(
     "Allergies",
-    sheet.patient.allergies,
-    ..if sheet.patient.hasAllergies { (fill: danger, weight: "bold") },
+    data.patient.allergies,
+    ..if data.patient.hasAllergies { (fill: danger, weight: "bold") },
   )),
 ))
 
@@ -106,7 +106,7 @@
   stroke: none,
   inset: (x: 5pt, y: 8pt),
   table.header(..("", "Medicine", "Directions", "Quantity").map(quiet)),
-  ..sheet.items.enumerate().map(((index, item)) => item-row(index, item)).flatten(),
+  ..data.items.enumerate().map(((index, item)) => item-row(index, item)).flatten(),
   table.hline(stroke: rule),
 )
 
@@ -114,15 +114,15 @@
   grid(
     columns: (1fr, 62mm),
     column-gutter: 24pt,
-    stack(spacing: 12pt, ..sheet.closing.map(((label, value)) => labelled(label, value))),
+    stack(spacing: 12pt, ..data.closing.map(((label, value)) => labelled(label, value))),
     align(center, {
       v(20mm)
       line(length: 100%, stroke: 0.6pt + ink)
       quiet("Signature")
-      field(sheet.prescriber.name)
+      field(data.prescriber.name)
     }),
   )
-  if sheet.hasCodes {
+  if data.hasCodes {
     v(12pt)
     quiet("A code such as [U+4E2D] stands for a character that this page cannot draw. The app shows the full text.")
   }

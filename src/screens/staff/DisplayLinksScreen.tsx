@@ -4,7 +4,7 @@ import Tv from 'lucide-react-native/icons/tv';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
-import {type DisplayLink, displayLinkInput} from '../../../contract/schemas/lobby';
+import {type DisplayLink, displayLinkInput} from '../../../contract/schemas/waitingRoom';
 import {displayLinkRequests} from '../../features/api/waitingRoom/displayLinkRequests';
 import {useDisplayLinksQuery} from '../../features/api/waitingRoom/waitingRoomApi';
 import {useRequest} from '../../features/cache/useRequest';

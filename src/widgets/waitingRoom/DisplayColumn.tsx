@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DoctorQueue} from '../../../contract/schemas/lobby';
+import type {DoctorQueue} from '../../../contract/schemas/waitingRoom';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {positionBehind} from '../../../contract/rules/queue/positions';
-import type {DoctorQueue, WaitingRoom} from '../../../contract/schemas/lobby';
+import type {DoctorQueue, WaitingRoom} from '../../../contract/schemas/waitingRoom';
 import {joinQueue} from '../../features/api/waitingRoom/ownEntryWrites';
 import {useNow, useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';

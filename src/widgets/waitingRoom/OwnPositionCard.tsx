@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {TokenPage} from '../../../contract/schemas/lobby';
+import type {TokenPage} from '../../../contract/schemas/waitingRoom';
 import type {WaitEntry} from '../../../contract/schemas/queue';
 import {leaveQueue} from '../../features/api/waitingRoom/ownEntryWrites';
 import {useSend} from '../../features/outbox/useSend';

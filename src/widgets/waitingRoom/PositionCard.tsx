@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {positionBehind} from '../../../contract/rules/queue/positions';
-import type {TokenPage} from '../../../contract/schemas/lobby';
+import type {TokenPage} from '../../../contract/schemas/waitingRoom';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {TokenPage} from '../../../contract/schemas/lobby';
+import type {TokenPage} from '../../../contract/schemas/waitingRoom';
 import {space} from '../../shared/theme/metrics';
 import {useAnnounceOnIos} from '../../shared/ui/Announcer';
 import {GlassCard} from '../../shared/ui/GlassCard';

@@ -54,13 +54,13 @@ export const createTypesetter = () => {
       : `[U+${code.toString(16).toUpperCase().padStart(4, '0')}]`;
   };
 
-  return (sheet: object) => {
-    const typed = JSON.stringify(sheet);
+  return (content: object) => {
+    const typed = JSON.stringify(content);
     const drawn = typed.replace(/[^\p{ASCII}\p{Default_Ignorable_Code_Point}]/gu, nameIfUndrawable);
     const pdf = compiler.pdf({
       mainFilePath: shippedFile('templates/prescription.typ'),
       inputs: {
-        sheet: JSON.stringify({...JSON.parse(drawn), fonts: families, hasCodes: drawn !== typed}),
+        content: JSON.stringify({...JSON.parse(drawn), fonts: families, hasCodes: drawn !== typed}),
       },
     });
     compiler.evictCache(RENDERS_KEPT_IN_CACHE);

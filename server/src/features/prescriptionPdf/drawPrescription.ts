@@ -8,7 +8,7 @@ import {followUps} from '../followUps/tables';
 import {findPrescription} from '../prescriptions/findPrescription';
 import {type PrescriptionRow, wasSent} from '../prescriptions/tables';
 import {askTypesetter} from './askTypesetter';
-import {toSheet} from './toSheet';
+import {toPageContent} from './toPageContent';
 
 const selectFollowUp = ({scope}: Call, {patientId, visitId, doctorId, sentAt}: PrescriptionRow) => {
   // The desk sets a follow-up without naming the visit, as the patient leaves.
@@ -34,12 +34,15 @@ export const drawPrescription = async (call: Call, id: string) => {
   const [followUp] = await selectFollowUp(call, prescription);
   auditRecord(call, 'prescription.downloaded', prescription);
   // A pharmacy learns no more of the patient from the page than from its inbox.
-  const sheet =
+  const content =
     call.actor.role === 'centre'
-      ? toSheet({...prescription, signed: {...signed, patient: {...signed.patient, address: ''}}})
-      : toSheet(prescription, followUp?.dueDate);
+      ? toPageContent({
+          ...prescription,
+          signed: {...signed, patient: {...signed.patient, address: ''}},
+        })
+      : toPageContent(prescription, followUp?.dueDate);
   const name = `prescription-${signed.patient.code}-${signed.date}.pdf`;
-  return new Response(await askTypesetter(sheet), {
+  return new Response(await askTypesetter(content), {
     headers: fileHeaders({name, mimeType: 'application/pdf'}, 'inline'),
   });
 };

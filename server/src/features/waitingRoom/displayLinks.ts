@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
 
-import {MAX_DISPLAY_LINKS} from '../../../../contract/schemas/lobby';
+import {MAX_DISPLAY_LINKS} from '../../../../contract/schemas/waitingRoom';
 import {newSecret} from '../../shared/access/secrets';
 import {type Params, preparedUnscoped} from '../../shared/database/statements';
 import {toLink} from '../../shared/events/audiences';

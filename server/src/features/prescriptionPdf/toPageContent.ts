@@ -25,7 +25,7 @@ const describeAge = ({date, patient}: SignedDetails) => {
 };
 
 /** The words on the page. Directions that were read also appear in the patient's language. */
-export const toSheet = (prescription: SentPrescriptionRow, followUpDate?: string) => {
+export const toPageContent = (prescription: SentPrescriptionRow, followUpDate?: string) => {
   const {signed} = prescription;
   const {patient, prescriber, clinic} = signed;
   const inBothLanguages = (word: (language: Language) => string) => [
