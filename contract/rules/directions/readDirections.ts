@@ -30,17 +30,23 @@ const settle = (clause: Clause, {choose}: Context): Clause[] => {
     : [clause];
 };
 
-/** "2 tablets daily" as the dose, with "BD" as the frequency, may be the day's total or each dose. */
-const markDailyTotal = ([dose = [], ...others]: Clause[][], {choose}: Context): Clause[][] => {
-  const later = others.flat();
+/** "2 tablets daily" with "BD" may be the day's total or each dose. */
+const markDailyTotal = (fields: Clause[][], {choose}: Context) => {
+  const clauses = fields.flat();
   const isSeveralADay =
-    ofKind(later, 'times').some(({times}) => times.most > 1) ||
-    ofKind(later, 'pattern').some(({amounts}) => amounts.filter(Boolean).length > 1) ||
-    ofKind(later, 'dayTimes').some(({times}) => times.length > 1) ||
-    hasKind(later, 'hours');
-  const endsDaily = dose.at(-1)?.kind === 'daily' && dose.at(-2)?.kind === 'dose';
-  const mayBeTotal = endsDaily && isSeveralADay && !hasKind(later, 'dailyTotal');
-  return [mayBeTotal && choose([true, false]) ? [...dose, {kind: 'dailyTotal'}] : dose, ...others];
+    ofKind(clauses, 'times').some(({times}) => times.most > 1) ||
+    ofKind(clauses, 'pattern').some(({amounts}) => amounts.filter(Boolean).length > 1) ||
+    ofKind(clauses, 'dayTimes').some(({times}) => times.length > 1) ||
+    ofKind(clauses, 'food').some(({food}) => food.meals?.[1]) ||
+    hasKind(clauses, 'hours');
+  const daily = clauses.findIndex(({kind}) => kind === 'daily');
+  const before = clauses[daily - 1];
+  const mayBeTotal =
+    before?.kind === 'dose' &&
+    before.dose.most > 1 &&
+    isSeveralADay &&
+    !hasKind(clauses, 'dailyTotal', 'then');
+  return mayBeTotal && choose([true, false]) ? fields.concat([[{kind: 'dailyTotal'}]]) : fields;
 };
 
 const toDirections = (written: Clause[][], context: Context): Directions => {

@@ -37,10 +37,12 @@ const doseIn = unit => rangeOf(amountIn(unit)).map(range => ({...range, unit}));
 const exactDoseIn = unit => amountIn(unit).map(amount => ({least: amount, most: amount, unit}));
 
 const dayTimes = fc.oneof(
-  fc.subarray(
-    TIMES_OF_DAY.map(time => ({time})),
-    {minLength: 1},
-  ),
+  fc
+    .subarray(
+      TIMES_OF_DAY.map(time => ({time})),
+      {minLength: 1},
+    )
+    .filter(times => times.at(-2)?.time !== 'night'),
   fc.subarray(
     [
       {time: 'morning', clock: '08:00'},
@@ -108,7 +110,7 @@ const food = fc.oneof(
 
 // A line such as "For fever" is advice only where it cannot belong to the schedule.
 const ADVICE = ADVICE_TERMS.map(([en]) => en.replaceAll('#', '5')).filter(
-  line => !/^(For |On an empty)/.test(line),
+  line => !/^(For |On an empty|Not every)/.test(line),
 );
 
 export const anyDirections = fc

@@ -98,7 +98,7 @@ test('a character that no font has is named, and markup stays text', async () =>
 });
 
 test('twenty items are not cut, and each page names the patient and its number', async () => {
-  const instructions = `${'Take with plenty of water. '.repeat(6)}${'W'.repeat(134)} END`;
+  const instructions = `${'Take with a bowl of yogurt. '.repeat(6)}${'W'.repeat(134)} END`;
   const items = Array.from({length: 20}, (_item, index) =>
     itemOf(index, index === 9 ? {instructions} : {}),
   );

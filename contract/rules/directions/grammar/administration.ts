@@ -27,7 +27,7 @@ const MIX = 'mix|mixed|dissolve|dissolved|dilute|diluted';
 const MIXED_IN_HINDI = 'घोलकर|घोल कर|घोलें|मिलाकर|मिला कर|ghol kar|gholkar|milakar|mila kar';
 
 export const administrationClauses = anyOf<Clause[]>(
-  rule([food], found => [{kind: 'food', food: found}]),
+  rule([optional('/'), food], (_, found) => [{kind: 'food', food: found}]),
   rule([oneOf(spellingsOf(ROUTE_TERMS))], route => [{kind: 'route', route}]),
   rule([optional('in|into|to|on|over'), optional('the'), site], (_, __, found) => [
     {kind: 'site', site: found},

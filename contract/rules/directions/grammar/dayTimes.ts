@@ -49,9 +49,16 @@ const isLate = (time: TimeOfDay) => time !== 'morning' && time !== 'afternoon';
 
 const dayTime = anyOf<DayTime>(
   rule([timeOfDay], time => ({time})),
+  rule(
+    [timeOfDay, optional(','), timeOfDay],
+    (first, _, time) => first === 'night' && time === 'bedtime' && {time},
+  ),
   // "1 am" and "2 pm" are also how one tablet in the morning and two at night are written.
   rule([p.not(oneOf([[true, '1 am|2 am|3 am|1 pm']])), clockTime], (_, found) => found),
-  rule([timeOfDay, clockTime], (time, found) => isLate(time) === isLate(found.time) && found),
+  rule(
+    [timeOfDay, clockTime],
+    (time, found) => (time === found.time || (isLate(time) && isLate(found.time))) && found,
+  ),
   rule(
     [timeOfDay, dial, "बजे|baje|o'clock"],
     (time, {am, pm}) =>

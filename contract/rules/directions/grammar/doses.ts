@@ -1,6 +1,6 @@
 import * as p from 'peberminta';
 
-import {exactly, isStrengthUnit} from '../schedule';
+import {exactly, isPieceUnit, isStrengthUnit} from '../schedule';
 import {spellingsOf} from '../terms/term';
 import {isUncounted, UNIT_TERMS} from '../terms/units';
 import type {Clause, WrittenDose} from './clause';
@@ -16,6 +16,17 @@ export const writtenDose = anyOf<WrittenDose>(
   rule([rangeOf(amount), optional(unit)], (range, of) => ({...range, unit: of})),
   rule([fractional, 'a|an|of a|of', unit], (value, _, of) => ({...exactly(value), unit: of})),
   rule(['a|an|01', unit], (_, of) => ({...exactly(1), unit: of})),
+  rule(
+    [
+      oneOf([
+        [1, 'i'],
+        [2, 'ii'],
+        [3, 'iii'],
+      ]),
+      unit,
+    ],
+    (pieces, of) => isPieceUnit(of) && {...exactly(pieces), unit: of},
+  ),
   rule([anyUnit], of => isUncounted(of) && {...exactly(1), unit: of}),
   rule([amount, 'miu'], millions => ({...exactly(Math.round(millions * 1e6)), unit: 'unit'})),
   rule(
@@ -71,7 +82,7 @@ export const doseClauses = anyOf<Clause[]>(
   rule([amount, optional('mg'), '/|+', amount, 'mg'], (first, _, __, second) => [
     {kind: 'strength', amounts: [first, second], unit: 'mg'},
   ]),
-  ...['-|--', '+', '/'].map(patternWith),
+  ...['-|--|_', '+', '/', ':'].map(patternWith),
   rule([unit], of => of !== 'dose' && [{kind: 'unit', unit: of}]),
   rule(['apply|to apply|to be applied|लगाएँ|लगायें|लगाना|लगाओ|lagaye|lagayein|lagana|lagao'], () => [
     {kind: 'apply'},

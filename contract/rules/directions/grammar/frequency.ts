@@ -10,7 +10,7 @@ import {anyOf, oneOf, optional, rule} from './parsers';
 const MOST_TIMES_IN_SHORTHAND = 4;
 
 export const DAILY =
-  'daily|dly|everyday|every day|each day|रोज़|रोज़ाना|हर रोज़|हर दिन|प्रतिदिन|roz|roj|rozana|rojana|har roz|har din';
+  'daily|dly|dialy|everyday|every day|each day|रोज़|रोज़ाना|हर रोज़|हर दिन|प्रतिदिन|roz|roj|rozana|rojana|har roz|har din';
 export const A_DAY = `a day|per day|/day|/d|in a day|in day|day|in 24 hours|in 24 hrs|in 24 h|/24 h|/24 hrs|per 24 hours|${DAILY}`;
 export const IN_A_DAY = `दिन में|एक दिन में|24 घंटे में|din me|din mein|din mai|din m|${DAILY}`;
 
@@ -86,7 +86,7 @@ const hours = anyOf<Range>(
 );
 
 export const frequencyClauses = anyOf<Clause[]>(
-  rule([abbreviatedTimes], range => [aDay(range)]),
+  rule([optional('x'), abbreviatedTimes], (_, range) => [aDay(range)]),
   rule([times], range => [{kind: 'times', times: range, isADay: false}]),
   rule(['as a single dose|as single dose|as one dose'], () => [
     {kind: 'times', times: exactly(1), isADay: false},
@@ -100,5 +100,6 @@ export const frequencyClauses = anyOf<Clause[]>(
     {kind: 'bareCount', count: range.most},
   ]),
   shorthand,
+  rule(['half hourly|1/2 hourly'], () => [{kind: 'hours', hours: exactly(0.5)}]),
   rule([hours], range => [{kind: 'hours', hours: range}]),
 );

@@ -13,7 +13,7 @@ const DOSE_WORDS = wordSet(`
   teaspoons ml mg mcg gm iu unit units dose doses dosage half halve halved quarter double doubled triple
   extra additional another max maximum exceed taper tapering tapered titrate reduce reducing decrease
   increase adjust gradually repeat again then skip omit except alternate alternately alt od bd bid tds
-  tid qid qds hs sos prn stat needed required necessary iv im sc intravenous intravenously sliding chart
+  tid qid qds qod eod tiw biw hs sos prn stat needed required necessary iv im sc intravenous intravenously sliding chart
   गोलियाँ चम्मच बूँद ख़ुराक मात्रा आधी आधा डेढ़ ढाई दुगनी दोगुनी घटाएँ बढ़ाएँ फिर दोबारा छोड़कर छोड़ ज़रूरत
   goli chammach aadhi aadha adhi phir dobara chhod chod zarurat jarurat`);
 
@@ -73,11 +73,11 @@ const isCalendarWord = (token: string) =>
 const subject = oneOf([
   [
     'anyTime',
-    'review|follow up|follow-up|f/u|revisit|come back|come|return|report|consult|call|see doctor|go to|seek|check|recheck|monitor|blood test|test|get|inr|cbc|tsh|lft|see a doctor|contact|discard|use within|wash off|avoid driving|do not drive|avoid sun|avoid sunlight|use sunscreen|may cause|causes|can cause|rotate|walk|exercise|steam|drink plenty|plenty of',
+    'review|follow up|follow-up|f/u|revisit|come back|come|return|report|consult|call|see doctor|go to|seek|check|recheck|monitor|blood test|test|get|inr|cbc|tsh|lft|kft|rft|fbs|ppbs|hba1c|lipid profile|creatinine|ecg|eye check|bp check|bp chart|see a doctor|contact|discard|use within|wash off|avoid driving|do not drive|avoid sun|avoid sunlight|use sunscreen|may cause|causes|can cause|rotate|walk|exercise|steam|saline gargles|warm saline|salt water|warm water|hot fomentation|sitz bath|ors|sips of|drink plenty|plenty of',
   ],
   [
     'spans',
-    'shake|rinse|wash|leave|keep on|spit|swish|stay|remain|sit|wait|do not lie|do not eat|do not drink|no food|no tea|no milk|nothing to eat|avoid|hold breath|clean|dry|massage|store|dilute|dissolve|mix|drink water|drink lots',
+    'shake|rinse|wash|leave|keep on|spit|swish|stay|remain|sit|lie|wait|after cleaning|after washing|after drying|do not lie|do not eat|do not drink|no food|no tea|no milk|nothing to eat|avoid|hold breath|clean|dry|massage|store|dilute|dissolve|mix|drink water|drink lots',
   ],
   ['stopping', 'stop if|stop when|stop in case|stop and|discontinue if|do not stop'],
 ]);
@@ -87,6 +87,9 @@ export const isPlainAdvice = (phrase: string) => {
   const tokens = tokenise(
     phrase
       .replace(REPEATED_TEST, 'recheck ')
+      .replace(/^drink [\d\s.-]+(litres?|liters?|l|glasses) (of )?water/i, 'drink plenty')
+      .replace(/^wait (.+) between (puffs|drops)$/i, 'wait $1')
+      .replace(/^give (?=sips|ors)/i, '')
       .replace(/\bthen (rinse|wash|spit)\b/i, '$1')
       .replace(/^if (.+) (come|return|report|consult|call|contact|see|go to|stop)\b/i, '$2 if $1'),
   );
@@ -99,9 +102,11 @@ export const isPlainAdvice = (phrase: string) => {
     allows !== 'stopping' &&
     tokens.some(token => /^(stop|discontinue|withhold|बंद|band)$/.test(token));
   const isAboutOther = allows && !speaksOfTaking && !stops;
+  const isShorthand = !/[a-z]{4}|[\u0900-\u0963]/i.test(phrase);
   const takesForSymptom = speaksOfTaking && tokens.some(token => SYMPTOM_WORDS.has(token));
   return (
     !takesForSymptom &&
+    !isShorthand &&
     tokens.every(token => {
       if (DOSE_WORDS.has(token) || OTHER_SCRIPT.test(token)) {
         return false;

@@ -45,7 +45,10 @@ const fraction = oneOf<number>([
     0.25,
     '1/4|1/4th|quarter|a quarter|one-quarter|one quarter|one fourth|one-fourth|चौथाई|एक चौथाई',
   ],
-  [0.75, '3/4|3/4th|three quarters|three-quarters|three fourth|three-fourths|पौन|पौनी|तीन चौथाई'],
+  [
+    0.75,
+    '3/4|3/4th|three quarter|three quarters|three fourths|three-quarters|three fourth|three-fourths|पौन|पौनी|तीन चौथाई',
+  ],
 ]);
 
 /** An amount that only a count of tablets or spoons would be written as. */

@@ -1,6 +1,5 @@
 import type {TypedDirections} from '../../../schemas/prescriptions';
 import {remember} from '../../medicines/remember';
-import type {Clause} from './clause';
 import {isPlainAdvice} from './isPlainAdvice';
 import {parseClauses} from './parseClauses';
 import {tokenise} from './tokenise';
@@ -45,11 +44,16 @@ const parseInstructions = remember(text => {
   const sentences = (text.match(SENTENCE) ?? []).map(separateAdvice);
   const {clauses, rest} = parseClauses(sentences.flatMap(({directions}) => directions).join(', '));
   const isAllAdvice = sentences.every(({directions}) => directions.length === 0);
-  const advice = isAllAdvice ? [text.trim()] : sentences.flatMap(sentence => sentence.advice);
-  return {
-    clauses: [...clauses, ...advice.map((line): Clause => ({kind: 'advice', text: line}))],
-    rest,
-  };
+  const advice = isAllAdvice ? text.trim() : sentences.flatMap(part => part.advice).join('. ');
+  return {clauses: advice ? clauses.concat({kind: 'advice', text: advice}) : clauses, rest};
+});
+
+/** "Apply over the knee" names a place that no list could hold. */
+const parseDose = remember(text => {
+  const [, apply = '', place] = /^(apply) ((?:on|over|to) .+)$/i.exec(text) ?? [];
+  return place && !isWhollyRead(text) && isPlainAdvice(place)
+    ? {clauses: parseClauses(apply).clauses.concat({kind: 'advice', text: place}), rest: ''}
+    : parseClauses(text);
 });
 
 /** "101", "1 0 1" and "ON" are frequencies only where they fill the field. */
@@ -58,10 +62,10 @@ const parseFrequency = remember(text => {
   const joined = tokens.join('');
   const isPattern =
     tokens.length === 1
-      ? /^([01]{3}|[0-2](,[0-2]){2})$/.test(joined)
+      ? /^([01]{3}|[0-2](,[0-2]){2}|[0-2](\.[0-2]){2})$/.test(joined)
       : /^[0-2]( [0-2]){2,3}$/.test(tokens.join(' '));
   if (isPattern) {
-    return parseClauses([...joined.replace(/,/g, '')].join('-'));
+    return parseClauses([...joined.replace(/[,.]/g, '')].join('-'));
   }
   return parseClauses(joined === 'on' ? 'at night' : text);
 });
@@ -72,7 +76,7 @@ export const parseFields = ({
   frequency,
   instructions = '',
 }: Pick<TypedDirections, 'dose' | 'frequency'> & {instructions?: string}) => {
-  const parsed = [parseClauses(dose), parseFrequency(frequency), parseInstructions(instructions)];
+  const parsed = [parseDose(dose), parseFrequency(frequency), parseInstructions(instructions)];
   return {
     fields: parsed.map(({clauses}) => clauses),
     unknownWords: parsed.find(({rest}) => rest)?.rest,

@@ -1,3 +1,5 @@
+import * as p from 'peberminta';
+
 import type {Repeat} from '../../../schemas/directions';
 import {WEEKDAY_TERMS} from '../terms/times';
 import type {Clause} from './clause';
@@ -60,6 +62,7 @@ const weekdays = anyOf<number[]>(
   listOf(weekday, `,|/|${AND}`),
   oneOf<number[]>([
     [[1, 3, 5], 'mwf|m/w/f|m-w-f'],
+    [[1, 2, 3, 4, 5], 'weekdays'],
     [[6, 7], 'weekends'],
   ]),
 );
@@ -126,6 +129,8 @@ export const repeatClauses = anyOf<Clause[]>(
     [count, period, 'में एक बार|me ek baar|mein ek baar'],
     (number, of) => number > 1 && every(number, of),
   ),
+  // In the south of India, "3 days once" is once in three days.
+  rule([count, period, 'once', p.end], (number, of) => either(every(number, of))),
   // "3 monthly" is every third month, but "3 weekly" is as often three times a week.
   rule([count, optional('-'), adverb], (number, _, of) => {
     const isPlain = number >= (of === 'week' ? 7 : 3);
@@ -135,8 +140,8 @@ export const repeatClauses = anyOf<Clause[]>(
   }),
   rule(
     [
-      optional('on|every'),
-      'alternate|alt|alternative|every other|every second|every 2nd',
+      optional('on'),
+      'every alternate|every alt|alternate|alt|alternative|every other|every second|every 2nd',
       anyOf<Clause[]>(
         rule([period], of => every(2, of)),
         rule(
@@ -158,7 +163,8 @@ export const repeatClauses = anyOf<Clause[]>(
   rule(['except|except on|not on|skip|skip on|all days except', weekdays], (_, skipped) =>
     allBut(skipped),
   ),
-  rule([weekdays, optional('को|ko'), 'छोड़कर|छोड़ कर|के अलावा|chhod ke|chhodkar'], skipped =>
-    allBut(skipped),
+  rule(
+    [weekdays, optional('को|ko'), 'छोड़कर|छोड़ कर|के अलावा|chhod ke|chhodkar|off|नहीं|nahi'],
+    skipped => allBut(skipped),
   ),
 );

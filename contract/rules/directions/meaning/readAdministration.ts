@@ -6,7 +6,8 @@ import {
   type Site,
 } from '../../../schemas/directions';
 import {type Clause, ofKind} from '../grammar/clause';
-import {dosesOf, timesADay} from '../schedule';
+import {dosesOf, isEveryDay, timesADay} from '../schedule';
+import {NOT_EVERY_DAY} from '../terms/advice';
 import {SYMPTOM_TERMS} from '../terms/symptoms';
 import {TIME_OF_MEAL} from '../terms/times';
 import {agreed, refuse} from './choices';
@@ -78,6 +79,10 @@ export const readAdministration = (clauses: Clause[], schedule: Schedule, contex
           : `For ${SYMPTOM_TERMS[symptom][0]}`,
       );
   });
+  const isDaily = schedule.steps.some(({repeat}) => isEveryDay(repeat));
+  if (isDaily && advice.includes(NOT_EVERY_DAY)) {
+    return refuse('conflict');
+  }
   return {
     ...(route && {route}),
     ...(site && {site}),

@@ -52,7 +52,9 @@ const withMaxDoses = (
   });
   // "Max 8 a day" beside "2 puffs" may count puffs or doses.
   const mayCountUnits = isBare && dose.most !== 1 && dose.most <= count && dose.unit !== 'ml';
-  if (mayCountUnits && choose([true, false])) {
+  // After "2 now", the day's 8 include those two.
+  const includesFirstDose = isBare && steps.at(-1)?.days === 0 && dose.most === 1;
+  if (includesFirstDose || (mayCountUnits && choose([true, false]))) {
     return limitAmount(count);
   }
   const fixedDoses = Math.max(0, ...fixed.map(step => timesADay(step.doses).most));

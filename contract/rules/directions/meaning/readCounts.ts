@@ -5,6 +5,9 @@ import {refuse} from './choices';
 import type {Context} from './context';
 import {MOST_PIECES_AT_ONCE, resolveDose, unitOfBare} from './resolveDose';
 
+export const isFalling = (amounts: number[]) =>
+  amounts.every((amount, index) => amount > (amounts[index + 1] ?? 0));
+
 /** The units in which the figures could agree with the dose beside them. */
 const agreeingUnits = (counts: number[], dose: Dose, {product}: Context): DoseUnit[] => {
   if (dose.least !== dose.most || dose.isPerKg) {
@@ -14,7 +17,7 @@ const agreeingUnits = (counts: number[], dose: Dose, {product}: Context): DoseUn
   const isCounted = !isStrengthUnit(dose.unit) && dose.unit !== 'ml';
   const restatesDose =
     dose.least === largest ||
-    (isCounted && dose.least === 1 && largest < 10) ||
+    (isCounted && dose.least === 1 && (largest <= MOST_PIECES_AT_ONCE || isFalling(counts))) ||
     (dose.unit === 'unit' && dose.least === sum(counts));
   const piece = formUnitOf(product);
   const measure = measureOf(dose, product);
@@ -58,5 +61,8 @@ export const readCounts = (
   }
   const ownUnit = () =>
     unit ?? (isStrengthUnit(dose.unit) || largest >= 10 ? unitOfBare(bare, context) : dose.unit);
-  return context.choose([() => inUnit(ownUnit()), asWritten])();
+  const asMultiples = () =>
+    counts.map(amount => resolveDose({...dose, ...exactly(amount * dose.most)}, context));
+  const maySpoon = dose.unit === 'ml' && !unit && largest <= 2;
+  return context.choose([() => inUnit(ownUnit()), asWritten, ...(maySpoon ? [asMultiples] : [])])();
 };

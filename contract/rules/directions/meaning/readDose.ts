@@ -93,5 +93,8 @@ export const readDose = (
   if (!first || !second) {
     return first;
   }
-  return (others.length === 0 && reconcile(first, second, context)) || context.choose(doses);
+  const reconciled = others.length === 0 && reconcile(first, second, context);
+  // With "2 tablets on Sundays" both doses are meant, which one step cannot hold.
+  const mayBothHold = hasKind(clauses, 'repeat', 'duration');
+  return reconciled || (mayBothHold ? refuse('conflict') : context.choose(doses));
 };

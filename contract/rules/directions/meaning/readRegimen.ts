@@ -7,7 +7,7 @@ import {readCounts} from './readCounts';
 import {loneUnitOf, readDose} from './readDose';
 import {readRepeat} from './readRepeat';
 import {inOrderOfDay, readTimes, type Times} from './readTimes';
-import {resolveDose} from './resolveDose';
+import {resolveDose, unitOfBare} from './resolveDose';
 
 /** A step before its days are known. `hasCounts` is set if figures such as 2-0-2 gave its amounts. */
 export type Regimen = Omit<Step, 'days'> & {hasCounts?: boolean};
@@ -65,7 +65,14 @@ export const readAmounts = (clauses: Clause[], context: Context, earlier?: Regim
   }
   const {amounts, unit, isInWords} = counts;
   if (own) {
-    return readCounts(amounts, unit, own, context);
+    // In words, "one in the morning and one at night" counts tablets, whatever the dose says.
+    const isOneEach = isInWords && amounts.every(amount => amount === 1);
+    return readCounts(
+      amounts,
+      unit ?? (isOneEach ? unitOfBare(exactly(1), context) : undefined),
+      own,
+      context,
+    );
   }
   if (unit) {
     return amounts.map(amount => resolveDose({...exactly(amount), unit}, context));

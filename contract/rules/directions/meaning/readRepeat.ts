@@ -47,6 +47,6 @@ export const readRepeat = (clauses: Clause[], {choose, days}: Context): Repeat |
     return choose([repeat, EVERY_DAY]);
   }
   // "BD weekly" may be twice a week.
-  const isCountOfDays = repeat.kind !== 'weekdays' && repeat.period !== 'day';
+  const isCountOfDays = repeat.kind !== 'weekdays' && (repeat.period !== 'day' || repeat.count > 2);
   return isCountOfDays && isSeveralADay && !saysDaily ? refuse('conflict') : repeat;
 };

@@ -4,16 +4,13 @@ import {isInjectedInUnits, measureOf} from '../product';
 import {EVERY_DAY, exactly, isEveryDay, isStrengthUnit, timesADay} from '../schedule';
 import {agreed, refuse} from './choices';
 import type {Context} from './context';
-import {readCounts} from './readCounts';
+import {isFalling, readCounts} from './readCounts';
 import {loneUnitOf, readDose} from './readDose';
 import {onlyDoseOf, readRegimen, toDailyDoses} from './readRegimen';
 import {readTimes} from './readTimes';
 import {resolveDose} from './resolveDose';
 
 export const MOST_STEPS = 12;
-
-const isFalling = (amounts: number[]) =>
-  amounts.every((amount, index) => amount > (amounts[index + 1] ?? 0));
 
 /** "4-3-2-1" may be four times of day or four steps. Insulin is often written so, and never tapered so. */
 export const isTaper = (clauses: Clause[], {product, choose}: Context) =>
@@ -47,7 +44,8 @@ const sizeOfChange = (by: WrittenDose, dose: Dose, context: Context) => {
     {...by, unit: by.unit ?? (isStrengthUnit(dose.unit) ? undefined : dose.unit)},
     context,
   );
-  if (change.least !== change.most || change.isPerKg || dose.isPerKg) {
+  // "By half" may halve the dose, or take half a tablet off it.
+  if (by.isFraction || change.least !== change.most || change.isPerKg || dose.isPerKg) {
     return refuse('amount');
   }
   if (change.unit === dose.unit) {

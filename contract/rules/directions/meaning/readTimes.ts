@@ -21,7 +21,9 @@ export const isSameTime = (a: TimeOfDay, b: TimeOfDay) =>
 
 export const inOrderOfDay = <Slot extends DayTime>(slots: Slot[]) => {
   const orderOf = ({time, clock = ''}: DayTime) => `${TIMES_OF_DAY.indexOf(time)}${clock}`;
-  return distinct(slots.map(orderOf)).length < slots.length
+  // "Night" with "bedtime" is far more often one dose said twice than two doses.
+  const isNightTwice = ['night', 'bedtime'].every(name => slots.some(({time}) => time === name));
+  return isNightTwice || distinct(slots.map(orderOf)).length < slots.length
     ? refuse('conflict')
     : [...slots].sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
 };

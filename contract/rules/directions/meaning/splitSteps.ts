@@ -48,6 +48,13 @@ const splitAtThen = (clauses: Clause[]) => {
   return parts;
 };
 
+/** "1 week every month" is a cycle, which steps cannot hold. */
+const statesCycle = (field: Clause[]) =>
+  field.some(
+    (clause, index) =>
+      clause.kind === 'duration' && !clause.firstDay && field[index + 1]?.kind === 'repeat',
+  );
+
 /** Two amounts in one field must stand together with their units, as in "5 ml (250 mg)". */
 const checkRepeatedDoses = (part: Clause[]) => {
   const doses = ofKind(part, 'dose');
@@ -72,6 +79,9 @@ const checkRepeatedDoses = (part: Clause[]) => {
  */
 export const splitSteps = (written: Clause[][]) => {
   const fields = written.map(markSteps);
+  if (fields.some(statesCycle)) {
+    return refuse('days');
+  }
   fields.flatMap(splitAtThen).forEach(checkRepeatedDoses);
   const stepped = fields.map(field => hasKind(field, 'then')).lastIndexOf(true);
   if (stepped < 0) {

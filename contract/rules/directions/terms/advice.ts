@@ -1,6 +1,8 @@
 import {SYMPTOM_TERMS} from './symptoms';
 import type {Term} from './term';
 
+export const NOT_EVERY_DAY = 'Not every day';
+
 /** Advice that has a translation. `#` stands for a number. */
 export const ADVICE_TERMS: Term[] = [
   ['With milk', 'दूध के साथ', 'दूध से|doodh ke saath|doodh ke sath|dudh ke sath'],
@@ -20,6 +22,21 @@ export const ADVICE_TERMS: Term[] = [
     'not on empty stomach|do not take on empty stomach|do not take on an empty stomach|never on empty stomach|never on an empty stomach|avoid empty stomach',
   ],
   ['Stay upright for # minutes', '# मिनट तक न लेटें', 'stay upright for # min|stay upright # min'],
+  ['# minutes before tea', 'चाय से # मिनट पहले', '# min before tea|# mins before tea'],
+  ['Over # minutes', '# मिनट में', 'over # min|over # mins'],
+  [NOT_EVERY_DAY, 'रोज़ नहीं', 'not daily|never daily|do not take daily|roz nahi'],
+  [
+    'At the start of a meal',
+    'खाना शुरू करते समय',
+    'at start of meal|at the start of meals|with first bite|with the first bite|with first bite of meal|with first bite of food|with the first bite of food',
+  ],
+  [
+    'After a full meal',
+    'भरपेट खाने के बाद',
+    'after full meal|after full meals|after heavy meal|after a heavy meal',
+  ],
+  ['After a fatty meal', 'चिकनाई वाले खाने के बाद', 'after fatty meal|after fatty food'],
+  ['After brushing', 'ब्रश करने के बाद', 'after brushing teeth'],
   ['Swallow whole', 'साबुत निगलें'],
   ['Do not crush or chew', 'तोड़ें या चबाएँ नहीं', 'do not chew or crush'],
   [

@@ -26,7 +26,7 @@ export const UNIT_TERMS: Record<DoseUnit, Term> = {
   ],
   puff: ['puff|puffs', 'पफ़', 'inhalation|inhalations|कश'],
   spray: ['spray|sprays', 'स्प्रे'],
-  drop: ['drop|drops', 'बूँद|बूँदें', 'gtt|gtts|drp|drps|boond|boonde|bund|बून्द'],
+  drop: ['drop|drops', 'बूँद|बूँदें', 'gtt|gtts|°|drp|drps|boond|boonde|bund|बून्द'],
   scoop: ['scoop|scoops', 'स्कूप'],
   teaspoon: [
     'teaspoon|teaspoons',

@@ -69,7 +69,7 @@ const wordRepeat = (repeat: Repeat, isOneDose: boolean, language: Language) => {
     const every = isOneDose ? words.onceEvery : words.oneDayEvery;
     return count === 2 && period === 'day' ? words.alternateDays : every(count, period);
   }
-  if (!isOneDose) {
+  if (!isOneDose || count > 3) {
     return words.onDaysIn(count, period);
   }
   const times = words.per(words.times(String(count)), period);
