@@ -1,6 +1,6 @@
 import {html} from 'hono/html';
 
-import {LOGINS, PATIENT_PHONE} from './demo/cast';
+import {LOGINS, PATIENT_PHONE} from './demo/demoClinic';
 import {PASSWORD} from './people';
 import type {CaughtMessage} from './standIns';
 

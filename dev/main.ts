@@ -15,7 +15,7 @@ const isServerOnly = process.argv.includes('--server-only');
 let seeding: Promise<void> | undefined;
 
 // The demo is made through the API, so a clock moved meanwhile would end its sessions.
-const holdClock = () =>
+const delayClockUntilSeeded = () =>
   new Hono<HttpEnv>().use('/dev/clock', async (_http, next) => {
     await seeding;
     await next();
@@ -31,7 +31,7 @@ try {
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const standIns = createStandIns(settings.LOG_LEVEL);
   const server = await startServer(settings, standIns.dependencies, [
-    holdClock,
+    delayClockUntilSeeded,
     services => devRoutes(services, standIns),
     ...(isServerOnly ? [] : [() => liveBrowserApp(settings.HOST)]),
   ]);

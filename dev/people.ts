@@ -13,7 +13,7 @@ export const PASSWORD = 'turnwell-demo';
 
 let passwordHash: Promise<string> | undefined;
 
-export type Place = Pick<Services, 'clock' | 'publicUrl'> & {db: Database};
+export type SeedTarget = Pick<Services, 'clock' | 'publicUrl'> & {db: Database};
 export type Person = Awaited<ReturnType<typeof addPerson>>;
 
 type Fields<Table extends {$inferInsert: object}> = Omit<
@@ -22,14 +22,14 @@ type Fields<Table extends {$inferInsert: object}> = Omit<
 >;
 type PersonFields = Fields<typeof members> & {email?: string; phone?: string};
 
-export const addClinic = async ({db, clock}: Place, fields: Fields<typeof clinics>) => {
+export const addClinic = async ({db, clock}: SeedTarget, fields: Fields<typeof clinics>) => {
   const clinic = {id: randomUUID(), ...fields, createdAt: clock().toISOString()};
   await db.insert(clinics).values(clinic);
   return clinic;
 };
 
 export const addLinkedCentre = async (
-  {db, clock}: Place,
+  {db, clock}: SeedTarget,
   clinicId: string,
   fields: Fields<typeof centres>,
 ) => {
@@ -41,7 +41,7 @@ export const addLinkedCentre = async (
 
 /** A member who is already signed in, made without the invite mail. `id` is the Member's. */
 export const addPerson = async (
-  {db, clock, publicUrl}: Place,
+  {db, clock, publicUrl}: SeedTarget,
   {email = `${randomUUID()}@example.com`, phone, ...fields}: PersonFields,
 ) => {
   const now = clock();

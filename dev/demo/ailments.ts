@@ -7,7 +7,7 @@ const ailment = (group: string, diagnosis: string, notes: string, medicines: str
   items: medicines.map(name => starterItem(name)),
 });
 
-export const PASSING_AILMENTS = [
+export const ACUTE_AILMENTS = [
   ailment(
     'Fever',
     'Viral fever',
@@ -34,7 +34,7 @@ export const PASSING_AILMENTS = [
   ),
 ];
 
-export const LASTING_AILMENTS = [
+export const CHRONIC_AILMENTS = [
   ailment(
     'Blood pressure',
     'Hypertension',

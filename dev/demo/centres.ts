@@ -6,14 +6,14 @@ import {patients} from '../../server/src/features/patients/tables';
 import {visits} from '../../server/src/features/visits/tables';
 import {drawReportPdf} from '../drawReportPdf';
 import {uploadForm} from '../uploadForm';
-import {type Cast, LOGINS} from './cast';
+import {type DemoClinic, LOGINS} from './demoClinic';
 import {type Referral, REFERRALS} from './referrals';
 
 const PATIENTS_PER_CENTRE = 7;
 
 /** Each patient's latest visit. The patient with a login is first, and so gets the first result. */
-const findVisits = async ({place, clinicId}: Cast) => {
-  const latest = await place.db
+const findVisits = async ({target, clinicId}: DemoClinic) => {
+  const latest = await target.db
     .selectDistinctOn([patients.code], {id: visits.id, name: patients.name})
     .from(visits)
     .innerJoin(patients, eq(patients.id, visits.patientId))
@@ -24,12 +24,12 @@ const findVisits = async ({place, clinicId}: Cast) => {
 };
 
 const seedCentre = async (
-  cast: Cast,
+  demo: DemoClinic,
   referral: Referral,
   nextVisitId: () => string | undefined,
 ) => {
-  const {doctor} = cast;
-  const centre = cast[referral.centre];
+  const {doctor} = demo;
+  const centre = demo[referral.centre];
   const order = (testType: string, note = '') =>
     doctor.post<Order>('/orders', {
       visitId: nextVisitId(),
@@ -61,12 +61,12 @@ const seedCentre = async (
   await doctor.patch(`/orders/${cancelled?.id}`, {status: 'cancelled'});
 };
 
-export const seedCentres = async (cast: Cast) => {
-  const past = await findVisits(cast);
+export const seedCentres = async (demo: DemoClinic) => {
+  const past = await findVisits(demo);
   await Promise.all(
     REFERRALS.map((referral, index) => {
       let turn = index * PATIENTS_PER_CENTRE;
-      return seedCentre(cast, referral, () => past[turn++ % past.length]?.id);
+      return seedCentre(demo, referral, () => past[turn++ % past.length]?.id);
     }),
   );
 };

@@ -4,7 +4,7 @@ import {shiftDate} from '../../contract/rules/calendar';
 import {followUps} from '../../server/src/features/followUps/tables';
 import {patients} from '../../server/src/features/patients/tables';
 import {clinicDay} from '../../server/src/shared/time/clinicTime';
-import {type Cast, DEMO_TIMEZONE, LOGINS} from './cast';
+import {type DemoClinic, DEMO_TIMEZONE, LOGINS} from './demoClinic';
 
 const PLANS = [
   [5, 'Bring the thyroid report'],
@@ -17,7 +17,12 @@ const PLANS = [
   [-9, 'Sugar review'],
 ] as const;
 
-export const seedFollowUps = async ({place: {db, clock}, clinicId, doctor, secondDoctor}: Cast) => {
+export const seedFollowUps = async ({
+  target: {db, clock},
+  clinicId,
+  doctor,
+  secondDoctor,
+}: DemoClinic) => {
   const at = clock().toISOString();
   const {today} = clinicDay(DEMO_TIMEZONE, clock());
   const everyone = await db

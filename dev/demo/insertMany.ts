@@ -13,7 +13,7 @@ export const insertMany = async <Table extends PgTable>(
   const names = Object.keys(rows[0] ?? {}).map(toSnakeCase);
   const columns = sql.raw(names.join());
   const renamed = rows.map(row =>
-    Object.fromEntries(Object.values(row).map((value, place) => [names[place], value])),
+    Object.fromEntries(Object.values(row).map((value, index) => [names[index], value])),
   );
   await db.execute(sql`
     insert into ${table} (${columns})

@@ -17,41 +17,41 @@ import {fileChunks} from '../../server/src/shared/files/tables';
 import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
 import {later} from '../../server/src/shared/time/later';
 import {drawReportPdf} from '../drawReportPdf';
-import {PASSING_AILMENTS} from './ailments';
-import {type Cast, DEMO_TIMEZONE} from './cast';
+import {ACUTE_AILMENTS} from './ailments';
+import {type DemoClinic, DEMO_TIMEZONE} from './demoClinic';
 import {insertMany} from './insertMany';
-import {listTownspeople} from './townspeople';
+import {listBackgroundPatients} from './backgroundPatients';
 
 const ARRIVALS_BY_WEEKDAY = [0, 19, 14, 13, 14, 15, 21];
-const SURGERY_MIN = 190;
+const SHIFT_MIN = 190;
 const TEST = {
   title: 'Haemoglobin',
   summary: 'Within the normal range.',
   rows: [['Haemoglobin', '13.6 g/dL', '12.0 - 16.0']],
 };
 
-/** Scattered between 0 and 1, and the same on every run. */
-const scatter = (seed: number) => Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
+/** Between 0 and 1, and the same on every run. */
+const pseudoRandom = (seed: number) => Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
 
-/** One doctor's surgery, in which each patient waits for the one before. */
-const holdSurgery = (date: string, opensAt: string, share: number) => {
+/** One doctor's shift, in which each patient waits for the one before. */
+const simulateShift = (date: string, opensAt: string, share: number) => {
   let seed = (Date.parse(date) / 1e5) * share;
-  const between = (least: number, most: number) => least + scatter(seed++) * (most - least);
+  const between = (least: number, most: number) => least + pseudoRandom(seed++) * (most - least);
   const opening = atClinicTime(DEMO_TIMEZONE, date, opensAt);
   const at = (minute: number) => later(opening, minute * millisecondsInMinute);
   const count = Math.round(
     (ARRIVALS_BY_WEEKDAY[new Date(date).getUTCDay()] ?? 0) * share * between(0.8, 1.25),
   );
   let freeAt = between(10, 25);
-  return Array.from({length: count}, () => between(0, 1) ** 1.5 * SURGERY_MIN * share)
+  return Array.from({length: count}, () => between(0, 1) ** 1.5 * SHIFT_MIN * share)
     .sort((a, b) => a - b)
-    .map((arrival, place) => {
+    .map((arrival, index) => {
       const isSeen = between(0, 1) > 0.06;
       const call = Math.max(arrival + 2, freeAt);
       freeAt = call + (isSeen ? between(5, 15) : 1);
       return {
         date,
-        token: place + 1,
+        token: index + 1,
         isSeen,
         arrivedAt: at(arrival),
         calledAt: at(call),
@@ -63,35 +63,35 @@ const holdSurgery = (date: string, opensAt: string, share: number) => {
 
 /** Every day since the first of last month, so that the summary has something to show. */
 export const seedPastDays = async ({
-  place: {db, clock},
+  target: {db, clock},
   clinicId,
   doctor,
   secondDoctor,
   lab,
-}: Cast) => {
+}: DemoClinic) => {
   const {today} = clinicDay(DEMO_TIMEZONE, clock());
   const {from} = periodOf('month', shiftPeriod('month', today, -1));
-  const people = listTownspeople(today);
+  const people = listBackgroundPatients(today);
   const turns = [];
   for (let date = from; date < today; date = shiftDate(date, 1)) {
     turns.push(
-      ...holdSurgery(date, '09:30', 1).map(turn => ({...turn, doctorId: doctor.id})),
-      ...holdSurgery(date, '16:30', 0.6).map(turn => ({...turn, doctorId: secondDoctor.id})),
+      ...simulateShift(date, '09:30', 1).map(turn => ({...turn, doctorId: doctor.id})),
+      ...simulateShift(date, '16:30', 0.6).map(turn => ({...turn, doctorId: secondDoctor.id})),
     );
   }
-  const tokens = turns.map(({doctorId, ...turn}, place) => {
-    const {id: patientId = '', name = ''} = people[(place * 137) % people.length] ?? {};
+  const tokens = turns.map(({doctorId, ...turn}, index) => {
+    const {id: patientId = '', name = ''} = people[(index * 137) % people.length] ?? {};
     return {
       ...turn,
       name,
       owners: {clinicId, doctorId, patientId},
       visitId: randomUUID(),
-      luck: scatter(place + 1),
+      chance: pseudoRandom(index + 1),
     };
   });
   const seen = tokens.filter(token => token.isSeen);
   const tested = seen
-    .filter(({luck}) => luck < 0.12)
+    .filter(({chance}) => chance < 0.12)
     .map(visit => ({
       ...visit,
       orderId: randomUUID(),
@@ -105,13 +105,15 @@ export const seedPastDays = async ({
     clinicId,
     people.map(person => ({...person, lastVisitDate: lastVisits.get(person.id)})),
   );
-  // The patients who have a story stay at the top of the recent list.
-  const storied = first?.revision ?? 0;
-  const next = await takeNumbers(clinicScope({unscopedDb: db}, clinicId), {revisions: storied});
+  // The demo's featured patients stay at the top of the recent list.
+  const firstFeaturedRevision = first?.revision ?? 0;
+  const next = await takeNumbers(clinicScope({unscopedDb: db}, clinicId), {
+    revisions: firstFeaturedRevision,
+  });
   await db
     .update(patients)
     .set({revision: sql`revision + ${next.revision}`})
-    .where(and(eq(patients.clinicId, clinicId), lt(patients.revision, storied)));
+    .where(and(eq(patients.clinicId, clinicId), lt(patients.revision, firstFeaturedRevision)));
   // Today's results were submitted in the same second as their orders.
   await db
     .update(orders)
@@ -121,8 +123,8 @@ export const seedPastDays = async ({
   await insertMany(
     db,
     visits,
-    seen.map(({owners, visitId, date, calledAt, closedAt}, place) => {
-      const {notes, diagnosis} = PASSING_AILMENTS[place % PASSING_AILMENTS.length] ?? {};
+    seen.map(({owners, visitId, date, calledAt, closedAt}, index) => {
+      const {notes, diagnosis} = ACUTE_AILMENTS[index % ACUTE_AILMENTS.length] ?? {};
       return {
         ...owners,
         id: visitId,
@@ -155,14 +157,14 @@ export const seedPastDays = async ({
     db,
     followUps,
     seen
-      .filter(({luck, date}) => luck > 0.84 && shiftDate(date, 7) <= today)
+      .filter(({chance, date}) => chance > 0.84 && shiftDate(date, 7) <= today)
       .map(
-        ({owners, visitId, date, closedAt, luck}) =>
+        ({owners, visitId, date, closedAt, chance}) =>
           ({
             ...owners,
             visitId,
             dueDate: shiftDate(date, 7),
-            status: luck > 0.98 ? 'scheduled' : 'completed',
+            status: chance > 0.98 ? 'scheduled' : 'completed',
             isReminderOwed: false,
             datedAt: closedAt,
             createdAt: closedAt,

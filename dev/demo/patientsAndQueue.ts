@@ -10,7 +10,7 @@ import {waitEntries} from '../../server/src/features/queue/tables';
 import {clinicDay} from '../../server/src/shared/time/clinicTime';
 import {later} from '../../server/src/shared/time/later';
 import type {Person} from '../people';
-import {type Cast, DEMO_TIMEZONE, PATIENT_PHONE} from './cast';
+import {type DemoClinic, DEMO_TIMEZONE, PATIENT_PHONE} from './demoClinic';
 
 type Row = [
   name: string,
@@ -100,15 +100,15 @@ const SECOND_QUEUE: Arrival[] = [
 const CONSULTATION_MIN = 9;
 
 export const seedPatientsAndQueue = async ({
-  place,
+  target,
   clinicId,
   desk,
   doctor,
   secondDoctor,
   linkPatient,
-}: Cast) => {
-  const {db} = place;
-  const now = place.clock();
+}: DemoClinic) => {
+  const {db} = target;
+  const now = target.clock();
   const {today} = clinicDay(DEMO_TIMEZONE, now);
   const ago = (minutes: number) => later(now, -minutes * millisecondsInMinute);
 

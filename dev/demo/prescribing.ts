@@ -16,40 +16,40 @@ import {visits} from '../../server/src/features/visits/tables';
 import {foundOrDenied} from '../../server/src/shared/refusals/Refusal';
 import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
 import {printedStarter} from '../starterItem';
-import {LASTING_AILMENTS, PASSING_AILMENTS} from './ailments';
-import {type Cast, LOGINS} from './cast';
+import {CHRONIC_AILMENTS, ACUTE_AILMENTS} from './ailments';
+import {type DemoClinic, LOGINS} from './demoClinic';
 
 const LEFT_AT_PHARMACY_DAYS = 3;
 
-/** One adult's past visits, newest first. The same patient always gets the same story. */
-const storyOf = (patient: PatientRow, place: number, years: number) => {
+/** One adult's past visits, newest first. The same patient always gets the same ones. */
+const historyOf = (patient: PatientRow, index: number, years: number) => {
   const isRegular = years >= 45;
-  const count = isRegular || patient.name === LOGINS.patient.displayName ? 5 : place % 3;
-  const lastSeenDaysAgo = place % 9 === 4 ? 1 + (place % 2) : 16 + (place % 12);
+  const count = isRegular || patient.name === LOGINS.patient.displayName ? 5 : index % 3;
+  const lastSeenDaysAgo = index % 9 === 4 ? 1 + (index % 2) : 16 + (index % 12);
   return Array.from({length: count}, (_, back) => {
-    const ailments = isRegular && back !== 2 ? LASTING_AILMENTS : PASSING_AILMENTS;
-    const sway = ((place + back * 3) % 5) - 2;
+    const ailments = isRegular && back !== 2 ? CHRONIC_AILMENTS : ACUTE_AILMENTS;
+    const variation = ((index + back * 3) % 5) - 2;
     return ailments
-      .slice((place + (isRegular ? 0 : back)) % ailments.length)
+      .slice((index + (isRegular ? 0 : back)) % ailments.length)
       .slice(0, 1)
       .map(ailment => ({
         ailment,
         daysAgo: lastSeenDaysAgo + back * 31,
         measures: {
-          weightKg: (patient.sex === 'm' ? 68 : 55) + (place % 14) + (back + sway) / 2,
-          systolic: (isRegular ? 130 + back * 4 : 118) + sway * 2,
-          diastolic: (isRegular ? 82 + back * 2 : 76) + sway,
-          pulse: 76 + sway * 3,
+          weightKg: (patient.sex === 'm' ? 68 : 55) + (index % 14) + (back + variation) / 2,
+          systolic: (isRegular ? 130 + back * 4 : 118) + variation * 2,
+          diastolic: (isRegular ? 82 + back * 2 : 76) + variation,
+          pulse: 76 + variation * 3,
         },
       }));
   }).flat();
 };
 
 // Past days cannot be made through the API, so these rows are written directly.
-export const seedPrescribing = async ({place: {db, clock}, clinicId, ...cast}: Cast) => {
+export const seedPrescribing = async ({target: {db, clock}, clinicId, ...demo}: DemoClinic) => {
   const clinic = foundOrDenied(await db.select().from(clinics).where(eq(clinics.id, clinicId)));
   const pharmacy = foundOrDenied(
-    await db.select().from(centres).where(eq(centres.id, cast.pharmacy.centreId)),
+    await db.select().from(centres).where(eq(centres.id, demo.pharmacy.centreId)),
   );
   const everyone = await db
     .select()
@@ -59,25 +59,25 @@ export const seedPrescribing = async ({place: {db, clock}, clinicId, ...cast}: C
   const dateOf = (daysAgo: number) =>
     clinicDay(clinic.timezone, new Date(clock().getTime() - daysAgo * millisecondsInDay)).today;
 
-  const groups = [...PASSING_AILMENTS, ...LASTING_AILMENTS].map(ailment => ({
+  const groups = [...ACUTE_AILMENTS, ...CHRONIC_AILMENTS].map(ailment => ({
     id: randomUUID(),
     clinicId,
-    ownerDoctorId: LASTING_AILMENTS.includes(ailment) ? cast.doctor.id : null,
+    ownerDoctorId: CHRONIC_AILMENTS.includes(ailment) ? demo.doctor.id : null,
     name: ailment.group,
     items: ailment.items,
   }));
   await db.insert(medicineGroups).values(groups);
 
-  const past = everyone.flatMap((patient, place) => {
+  const past = everyone.flatMap((patient, index) => {
     const years = ageInMonths(patient.dob, dateOf(0)) / 12;
-    return (years < 18 ? [] : storyOf(patient, place, years)).map(
+    return (years < 18 ? [] : historyOf(patient, index, years)).map(
       ({ailment, daysAgo, measures}) => {
-        const doctor = (place + daysAgo) % 4 === 1 ? cast.secondDoctor : cast.doctor;
+        const doctor = (index + daysAgo) % 4 === 1 ? demo.secondDoctor : demo.doctor;
         const date = dateOf(daysAgo);
         const at = atClinicTime(
           clinic.timezone,
           date,
-          `1${place % 3}:${10 + (place % 50)}`,
+          `1${index % 3}:${10 + (index % 50)}`,
         ).toISOString();
         const owners = {clinicId, patientId: patient.id, doctorId: doctor.id};
         const {notes, diagnosis} = ailment;

@@ -1,22 +1,22 @@
 import {eq} from 'drizzle-orm';
 
 import {clinics} from '../../server/src/features/clinics/tables';
-import type {Place} from '../people';
-import {addCast, DEMO_CLINIC_ID} from './cast';
+import type {SeedTarget} from '../people';
+import {addDemoClinic, DEMO_CLINIC_ID} from './demoClinic';
 import {seedCentres} from './centres';
 import {seedFollowUps} from './followUps';
 import {seedPastDays} from './pastDays';
 import {seedPatientsAndQueue} from './patientsAndQueue';
 import {seedPrescribing} from './prescribing';
 
-export const seedDemoOnce = async (place: Place) => {
-  if (await place.db.$count(clinics, eq(clinics.id, DEMO_CLINIC_ID))) {
+export const seedDemoOnce = async (target: SeedTarget) => {
+  if (await target.db.$count(clinics, eq(clinics.id, DEMO_CLINIC_ID))) {
     return;
   }
-  const cast = await addCast(place);
-  await seedPatientsAndQueue(cast);
-  await seedPrescribing(cast);
-  await seedCentres(cast);
-  await seedFollowUps(cast);
-  await seedPastDays(cast);
+  const demo = await addDemoClinic(target);
+  await seedPatientsAndQueue(demo);
+  await seedPrescribing(demo);
+  await seedCentres(demo);
+  await seedFollowUps(demo);
+  await seedPastDays(demo);
 };

@@ -4,7 +4,7 @@ import {rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
 
 import {dropDatabase} from '../../dev/database';
-import {LOGINS} from '../../dev/demo/cast';
+import {LOGINS} from '../../dev/demo/demoClinic';
 import {PASSWORD} from '../../dev/people';
 import {CLOCK_ENV} from '../support/setClock';
 import {newDatabaseUrl} from '../support/startTestServer';

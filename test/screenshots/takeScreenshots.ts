@@ -2,7 +2,7 @@ import {mkdir} from 'node:fs/promises';
 import {chromium, type Page} from '@playwright/test';
 import sharp from 'sharp';
 
-import {DEMO_TIMEZONE, LOGINS} from '../../dev/demo/cast';
+import {DEMO_TIMEZONE, LOGINS} from '../../dev/demo/demoClinic';
 import {seedDemoOnce} from '../../dev/demo/seedDemo';
 import {PASSWORD} from '../../dev/people';
 import {browserApp} from '../../server/src/shared/http/browserApp';

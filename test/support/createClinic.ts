@@ -3,14 +3,14 @@ import {addClinic, addLinkedCentre, addPerson} from '../../dev/people';
 const TEST_TIMEZONE = 'Asia/Kolkata';
 
 /** A fresh, empty clinic with an admin at the desk and one doctor, both signed in. */
-export const createClinic = async (place, fields = {}) => {
-  const clinic = await addClinic(place, {
+export const createClinic = async (target, fields = {}) => {
+  const clinic = await addClinic(target, {
     name: 'Test Clinic',
     timezone: TEST_TIMEZONE,
     country: 'IN',
     ...fields,
   });
-  const addMember = member => addPerson(place, {clinicId: clinic.id, ...member});
+  const addMember = member => addPerson(target, {clinicId: clinic.id, ...member});
   const desk = await addMember({role: 'staff', displayName: 'Desk A', isAdmin: true});
 
   return {
@@ -24,8 +24,8 @@ export const createClinic = async (place, fields = {}) => {
     linkPatient: ({id, name}) => addMember({role: 'patient', patientId: id, displayName: name}),
     /** A linked centre's admin, who has its `centreId`. */
     addCentre: async (type, name = `Test ${type}`) => {
-      const centre = await addLinkedCentre(place, clinic.id, {name, type});
-      return addPerson(place, {
+      const centre = await addLinkedCentre(target, clinic.id, {name, type});
+      return addPerson(target, {
         role: 'centre',
         centreId: centre.id,
         isAdmin: true,

@@ -1,6 +1,6 @@
 const VERSION_BREAK = '\n\n― ― ―\n\n';
 
-export const holdsTwoVersions = (notes: string) => notes.includes(VERSION_BREAK);
+export const hasTwoVersions = (notes: string) => notes.includes(VERSION_BREAK);
 
 /** An edit replaces only the text that it began from. Whatever else was written meanwhile stays. */
 export const mergeNotes = (stored: string, edited: string, before = stored) => {

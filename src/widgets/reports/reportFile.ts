@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import {type Problem, problem} from '../../../contract/problems/problems';
-import {judgeReportFile} from '../../../contract/rules/judgeReportFile';
+import {detectReportFile} from '../../../contract/rules/detectReportFile';
 import {MAX_REPORT_BYTES, MAX_REPORT_MB} from '../../../contract/schemas/reports';
 import {type NewReport, uploadReport} from '../../features/api/reports/reportWrites';
 import type {FileContent, PickedFile} from '../../shared/device/files';
@@ -26,10 +26,10 @@ export const readReportFile = async ({
   if (bytes.length === 0) {
     return {code: 'file_empty'};
   }
-  const judged = judgeReportFile(bytes);
-  return 'fault' in judged
-    ? {code: judged.fault}
-    : {name, size: bytes.length, read: () => ({name, bytes, mimeType: judged.type})};
+  const detected = detectReportFile(bytes);
+  return 'fault' in detected
+    ? {code: detected.fault}
+    : {name, size: bytes.length, read: () => ({name, bytes, mimeType: detected.type})};
 };
 
 export const toUpload = ({

@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {holdsTwoVersions} from '../../../contract/rules/visits/mergeNotes';
+import {hasTwoVersions} from '../../../contract/rules/visits/mergeNotes';
 import {MAX_DIAGNOSIS_LENGTH, MAX_NOTES_LENGTH, type Visit} from '../../../contract/schemas/visits';
 import {useHabits} from '../../features/api/groups/useHabits';
 import {
@@ -75,7 +75,7 @@ export const NotesEditor = ({visit, subject}: NotesEditorProps) => {
         maxLength={MAX_NOTES_LENGTH}
         onChangeText={text => dispatch(typeNotes(visit, text))}
       />
-      {holdsTwoVersions(notes) && <Notice text={t('notes.twoVersions')} />}
+      {hasTwoVersions(notes) && <Notice text={t('notes.twoVersions')} />}
     </Card>
   );
 };

@@ -14,7 +14,7 @@ import {changeAllergiesInput, registerPatientInput} from '../../../contract/sche
 import {changeEntryInput, checkInInput} from '../../../contract/schemas/queue';
 import {accessDenied, Refusal} from '../../../server/src/shared/refusals/Refusal';
 import {startVisit} from './consultingRoutes';
-import {find, inReach, insert, page} from './records';
+import {find, inScope, insert, page} from './records';
 
 const CLINIC = [...TEAM, 'patient'];
 
@@ -26,14 +26,14 @@ export const patientAndQueueRoutes = {
   'GET /patients': {
     allow: TEAM,
     handle: (call, {q}) => {
-      const patients = inReach(call, call.data.patients);
+      const patients = inScope(call, call.data.patients);
       return page(q ? searchPatients(patients, q) : patients);
     },
   },
   'GET /patients/changes': {
     allow: TEAM,
     handle: (call, {since = 0}) => ({
-      ...page(inReach(call, call.data.patients).filter(({revision}) => revision > Number(since))),
+      ...page(inScope(call, call.data.patients).filter(({revision}) => revision > Number(since))),
       revision: call.data.revision,
     }),
   },
@@ -49,7 +49,7 @@ export const patientAndQueueRoutes = {
         ...input,
         ...birthFrom(input, call.today),
         ...allergiesAtRegistration(input.allergies),
-        code: `P-${String(inReach(call, call.data.patients).length + 1).padStart(6, '0')}`,
+        code: `P-${String(inScope(call, call.data.patients).length + 1).padStart(6, '0')}`,
         phone: toE164(input.phone ?? '', call.clinic.country),
         formerCodes: [],
         lastVisitDate: null,
@@ -70,7 +70,7 @@ export const patientAndQueueRoutes = {
     allow: CLINIC,
     handle: (call, {doctorId, include}) =>
       page(
-        inReach(call, placed(call))
+        inScope(call, placed(call))
           .filter(entry => !doctorId || entry.doctorId === doctorId)
           .filter(entry => include || isActive(entry)),
       ),

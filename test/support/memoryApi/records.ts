@@ -7,7 +7,7 @@ export const EVERYONE = [...TEAM, 'patient', 'centre'];
 
 export const page = items => ({items, nextCursor: null});
 
-export const inReach = ({member}, rows) =>
+export const inScope = ({member}, rows) =>
   rows.filter(row => {
     if (member.role === 'centre') {
       return (row.centreId ?? row.pharmacyId) === member.centreId && row.status !== 'draft';
@@ -19,11 +19,11 @@ export const inReach = ({member}, rows) =>
   });
 
 export const find = (call, rows, id) =>
-  foundOrDenied(inReach(call, rows).filter(row => row.id === id));
+  foundOrDenied(inScope(call, rows).filter(row => row.id === id));
 
-/** The rows in reach that have each of the given values, newest first. */
+/** The rows in the caller's scope that have each of the given values, newest first. */
 export const list = (call, rows, wanted = {}) =>
-  inReach(call, rows)
+  inScope(call, rows)
     .filter(row => Object.entries(wanted).every(([key, value]) => !value || row[key] === value))
     .reverse();
 

@@ -1,6 +1,6 @@
 import {fileTypeFromBuffer} from 'file-type';
 
-import {judgeReportFile} from '../../../../contract/rules/judgeReportFile';
+import {detectReportFile} from '../../../../contract/rules/detectReportFile';
 import type {ReportFileType} from '../../../../contract/schemas/reports';
 import type {UploadedFile} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -22,12 +22,12 @@ const refusal = (fault: keyof typeof STATUSES) =>
   new Refusal(STATUSES[fault], fault, {field: 'file'});
 
 export const acceptFile = async ({name, bytes}: UploadedFile): Promise<AcceptedFile> => {
-  const judged = judgeReportFile(bytes);
-  if ('fault' in judged) {
-    throw refusal(judged.fault);
+  const detected = detectReportFile(bytes);
+  if ('fault' in detected) {
+    throw refusal(detected.fault);
   }
-  const described = {fileName: toSafeFileName(name, judged.type), fileType: judged.type};
-  if (judged.type !== 'application/pdf') {
+  const described = {fileName: toSafeFileName(name, detected.type), fileType: detected.type};
+  if (detected.type !== 'application/pdf') {
     return {...described, bytes: await cleanImage(bytes)};
   }
   // The bytes before a PDF's header may be the start of something else, such as an archive.

@@ -11,15 +11,15 @@ const FAMILY_NAMES =
   Mane Naik Oak Paranjape Rane Sane Sawant Shetty Tambe Thakur Vaidya Wagh`.split(/\s+/);
 
 /** Five hundred ordinary patients, who fill the clinic's past days. */
-export const listTownspeople = (today: string) =>
+export const listBackgroundPatients = (today: string) =>
   FAMILY_NAMES.flatMap(family =>
     (['f', 'm'] as const).flatMap(sex =>
       GIVEN_NAMES[sex].map(given => ({name: `${given} ${family}`, sex})),
     ),
-  ).map((person, place) => ({
+  ).map((person, index) => ({
     ...person,
     id: randomUUID(),
-    dob: shiftDate(today, -2000 - ((place * 7919) % 26_000)),
-    phone: `+91900000${1000 + place}`,
+    dob: shiftDate(today, -2000 - ((index * 7919) % 26_000)),
+    phone: `+91900000${1000 + index}`,
     allergiesAsked: true,
   }));

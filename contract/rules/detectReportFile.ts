@@ -5,7 +5,7 @@ const HEAD_BYTES = 1024;
 const END_MARK = '%%EOF';
 const TAIL_BYTES = 16 * 1024;
 
-type Judgement = {type: ReportFileType} | {fault: 'file_type_wrong' | 'file_damaged'};
+type Detected = {type: ReportFileType} | {fault: 'file_type_wrong' | 'file_damaged'};
 
 const asText = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
@@ -25,7 +25,7 @@ const isWholePdf = (bytes: Uint8Array) => {
 };
 
 /** What a file is by its content. Only decoding, on the server, shows whether an image is whole. */
-export const judgeReportFile = (bytes: Uint8Array): Judgement => {
+export const detectReportFile = (bytes: Uint8Array): Detected => {
   const head = asText(bytes.subarray(0, HEAD_BYTES));
   if (head.startsWith('\xff\xd8\xff')) {
     return {type: 'image/jpeg'};

@@ -1,4 +1,4 @@
-import {addClinic, addLinkedCentre, addPerson, type Place} from '../people';
+import {addClinic, addLinkedCentre, addPerson, type SeedTarget} from '../people';
 
 export const DEMO_CLINIC_ID = '5f0c1e0a-7b1d-4c57-9a53-0d6f3a2b8c11';
 export const DEMO_TIMEZONE = 'Asia/Kolkata';
@@ -25,12 +25,12 @@ export const LOGINS = {
 
 export const PATIENT_PHONE = '+919000000101';
 
-export type Cast = Awaited<ReturnType<typeof addCast>>;
+export type DemoClinic = Awaited<ReturnType<typeof addDemoClinic>>;
 
 /** The demo clinic with its team and centres, each signed in. */
-export const addCast = async (place: Place) => {
+export const addDemoClinic = async (target: SeedTarget) => {
   const clinicId = DEMO_CLINIC_ID;
-  await addClinic(place, {
+  await addClinic(target, {
     id: clinicId,
     name: 'Gulmohar Family Clinic',
     timezone: DEMO_TIMEZONE,
@@ -47,39 +47,39 @@ export const addCast = async (place: Place) => {
     type: 'lab' | 'xray' | 'sonography' | 'ct' | 'pharmacy',
     name: string,
   ) => {
-    const {id: centreId} = await addLinkedCentre(place, clinicId, {name, type});
+    const {id: centreId} = await addLinkedCentre(target, clinicId, {name, type});
     return {
-      ...(await addPerson(place, {...login(type), role: 'centre', centreId, isAdmin: true})),
+      ...(await addPerson(target, {...login(type), role: 'centre', centreId, isAdmin: true})),
       centreId,
     };
   };
   const pharmacy = await addCentre('pharmacy', 'Oswal Medical Stores');
   const doctor = {role: 'doctor', clinicId, defaultPharmacyId: pharmacy.centreId} as const;
   return {
-    place,
+    target,
     clinicId,
     pharmacy,
     lab: await addCentre('lab', 'Deccan Pathology Lab'),
     xray: await addCentre('xray', 'Karve Road X-ray'),
     sonography: await addCentre('sonography', 'Kothrud Sonography'),
     ct: await addCentre('ct', 'Riverside CT Scan'),
-    doctor: await addPerson(place, {
+    doctor: await addPerson(target, {
       ...login('doctor'),
       ...doctor,
       isAdmin: true,
       qualification: 'MBBS, MD (Medicine)',
       registrationNumber: 'MMC 2009/04/1873',
     }),
-    secondDoctor: await addPerson(place, {
+    secondDoctor: await addPerson(target, {
       ...login('secondDoctor'),
       ...doctor,
       qualification: 'MBBS, DCH',
       registrationNumber: 'MMC 2014/08/3526',
     }),
-    desk: await addPerson(place, {...login('desk'), role: 'staff', clinicId, isAdmin: true}),
+    desk: await addPerson(target, {...login('desk'), role: 'staff', clinicId, isAdmin: true}),
     /** Gives a registered patient the demo's patient login. */
     linkPatient: (patientId: string) =>
-      addPerson(place, {
+      addPerson(target, {
         ...login('patient'),
         role: 'patient',
         clinicId,
