@@ -28,7 +28,7 @@ const PROBES = [
     body: z.object({id: idInput, clinicId: idInput, text: requiredTextInput(10)}),
     reply: z.object({answer: z.string()}),
     handle: (call, {body: {id, clinicId, text}}) => {
-      call.audit({action: 'probe.made', entityId: id, clinicId});
+      call.audit('probe.made', {id, clinicId});
       call.emit('clinic.changed', id, toTeam(clinicId));
       call.enqueue(sendMail, {to: id, subject: '', text, html: ''});
       if (text === 'refuse') {
@@ -44,7 +44,7 @@ const PROBES = [
     query: z.object({id: idInput}),
     reply: z.object({id: z.string()}),
     handle: (call, {query}) => {
-      call.audit({action: 'probe.viewed', entityId: query.id});
+      call.audit('probe.viewed', {id: query.id});
       return query;
     },
   },

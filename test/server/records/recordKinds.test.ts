@@ -45,7 +45,7 @@ test.each(KIND_NAMES)('%s names as its parent a record that it refers to', async
     where conrelid = ${name}::regclass and confrelid not in (conrelid, 'patients'::regclass)`);
   const candidates = referred.filter(each => KIND_NAMES.includes(each));
   const {parent} = kindNamed(name);
-  expect(candidates.length > 0 ? candidates : [null]).toContain(
+  expect(candidates.length > 0 ? candidates : [undefined]).toContain(
     parent && getTableName(parent.kind.table),
   );
 });

@@ -1,7 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
 
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import type {AuditEntry, Work} from '../../shared/work/work';
+import type {Work} from '../../shared/work/work';
 import {centreLinks, centres} from '../centres/tables';
 import {clinics} from '../clinics/tables';
 import type {invites, members} from './tables';
@@ -47,8 +47,12 @@ export const findAffectedClinicIds = async (
   return links.map(link => link.clinicId);
 };
 
-export const auditAccess = async (work: Work, organisation: Organisation, entry: AuditEntry) => {
+export const auditAccess = async (
+  work: Work,
+  organisation: Organisation,
+  ...[action, record, detail]: Parameters<Work['audit']>
+) => {
   for (const clinicId of await findAffectedClinicIds(work, organisation)) {
-    work.audit({...entry, clinicId});
+    work.audit(action, {...record, clinicId}, detail);
   }
 };

@@ -1,7 +1,6 @@
 import {inArray} from 'drizzle-orm';
 
 import type {SavedView} from '../../../../contract/schemas/audit';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import type {Call} from '../../shared/http/call';
 import {keyColumns} from '../../shared/records/recordKind';
 
@@ -17,7 +16,7 @@ export const reportSavedViews = async (call: Call, views: SavedView[]) => {
     for (const {subject, id, at} of ofKind) {
       const record = records.find(each => each.id === id);
       if (record) {
-        auditRecord(call, `${subject}.viewedOffline`, record, at);
+        call.audit(`${subject}.viewedOffline`, record, at);
       }
     }
   }

@@ -27,7 +27,7 @@ export const createLinkCode = async (call: TeamCall) => {
   const halves = [randomHalf(), randomHalf()];
   const expiresAt = later(call.now, millisecondsInWeek);
   await call.scope.insert(centreCodes, {codeHash: digest(halves.join('')), expiresAt});
-  call.audit({action: 'centre.codeMade', entityId: clinicId});
+  call.audit('centre.codeMade', {id: clinicId});
   return {code: halves.join('-'), expiresAt};
 };
 

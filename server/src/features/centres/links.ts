@@ -17,7 +17,7 @@ const announceLink = async (
   {clinicId, centreId}: Link,
 ) => {
   const detail = await readOrganisationName(work, {centreId});
-  work.audit({action: `centre.${change}`, entityId: centreId, clinicId, detail});
+  work.audit(`centre.${change}`, {id: centreId, clinicId}, detail);
   work.emit('centre.changed', centreId, toTeam(clinicId), toCentre(centreId));
 };
 

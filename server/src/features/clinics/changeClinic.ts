@@ -31,7 +31,7 @@ export const changeClinic = async (call: TeamCall, change: ClinicChangeInput) =>
       .update(clinics)
       .set({...change, phone})
       .where(eq(clinics.id, clinicId));
-    call.audit({action: 'clinic.edited', entityId: clinicId, detail: fields.join(', ')});
+    call.audit('clinic.edited', {id: clinicId}, fields.join(', '));
     call.emit('clinic.changed', clinicId, ...everyone);
   }
   const clinic = await readClinic(call, clinicId);

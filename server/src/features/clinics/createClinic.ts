@@ -14,7 +14,7 @@ export const createClinic = async (
   requireTimezone(profile.timezone);
   const clinicId = randomUUID();
   await work.unscopedDb.insert(clinics).values({...profile, id: clinicId, createdAt: work.at});
-  work.audit({action: 'clinic.created', entityId: clinicId, clinicId});
+  work.audit('clinic.created', {id: clinicId, clinicId});
   const {link} = await sendInvite(work, {
     clinicId,
     email: ownerEmail,

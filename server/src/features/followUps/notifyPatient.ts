@@ -49,7 +49,7 @@ export const notifyPatient = (
 ) => {
   const {id: patientId, clinicId, language} = patient;
   const {id: subjectId, dueDate: date} = followUp;
-  work.notify(toPatient(patientId), {kind, clinicId, patientId, subjectId, values: {date}});
+  work.notify(kind, {id: subjectId, clinicId, patientId}, [toPatient(patientId)], {date});
   const sentence = TEXTS[kind][language](DATE_FORMATS[language].format(Date.parse(date)));
   return textPatient(work, {patient, subjectId, text: `${clinicName}: ${sentence}`});
 };

@@ -24,7 +24,6 @@ export const followUpRecord: RecordKind<typeof followUps> = {
   table: followUps,
   parent: {kind: visitRecord, column: followUps.visitId},
   event: 'followup.changed',
-  auditSubject: null,
   orderBy: followUps.dueDate,
   archive: {omit: ['isReminderOwed']},
   fhir: {toResources: rows => rows.map(toServiceRequest)},

@@ -36,15 +36,11 @@ const remindSome = async (work: Work, due: Due) => {
     )
     .limit(BATCH_SIZE)
     .for('no key update', {of: followUps, skipLocked: true});
+  const ids = batch.map(({followUp}) => followUp.id);
   await work.unscopedDb
     .update(followUps)
     .set({isReminderOwed: false})
-    .where(
-      inArray(
-        followUps.id,
-        batch.map(({followUp}) => followUp.id),
-      ),
-    );
+    .where(inArray(followUps.id, ids));
 
   const hasPassed = due.dueDate < clinicDay(due.timezone, work.now).today;
   const remindAt = reminderTimeOf(due).toISOString();

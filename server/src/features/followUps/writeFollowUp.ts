@@ -8,7 +8,6 @@ import {
   type FollowUp,
   followUpForm,
 } from '../../../../contract/schemas/followUps';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {toPatient, toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -29,7 +28,7 @@ const NOTICE_KINDS = {
 
 const announce = async (call: TeamCall, followUp: FollowUp, known?: PatientRow) => {
   const {id, patientId, status} = followUp;
-  auditRecord(call, `followUp.${status}`, followUp, followUp.dueDate);
+  call.audit(`followUp.${status}`, followUp, followUp.dueDate);
   call.emit('followup.changed', id, toTeam(call.actor.clinicId), toPatient(patientId));
   if (status !== 'completed') {
     const patient = known ?? (await findPatient(call, patientId));

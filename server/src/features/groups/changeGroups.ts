@@ -20,7 +20,7 @@ const lockGroup = ({scope}: Call, id: string) =>
   scope.select(medicineGroups, eq(medicineGroups.id, id)).for('update');
 
 const announce = (call: TeamCall, action: 'saved' | 'deleted', id: string) => {
-  call.audit({action: `group.${action}`, entityId: id});
+  call.audit(`group.${action}`, {id});
   call.emit('group.changed', id, toTeam(call.actor.clinicId));
 };
 

@@ -3,7 +3,6 @@ import {toSnakeCase} from 'drizzle-orm/casing';
 import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
 import type {AccessScope} from '../../shared/access/accessScope';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {keyColumns, type RecordKind, type RecordTable} from '../../shared/records/recordKind';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
@@ -55,7 +54,7 @@ export const readHistory = async <Table extends RecordTable>(
 
   if (kind.auditSubject) {
     for (const id of new Set(changes.map(change => change.recordId))) {
-      auditRecord(call, `${kind.auditSubject}.viewed`, {id, patientId});
+      call.audit(`${kind.auditSubject}.viewed`, {id, patientId});
     }
   }
   return changes.map(change => ({...change, before: toRowFields(kind.table, change.before)}));

@@ -41,7 +41,7 @@ export const downloadFailedRows = async (call: TeamCall, id: string) => {
       .select(imports, eq(imports.id, id), {file: importFailures.file, kind: imports.kind})
       .innerJoin(importFailures, eq(importFailures.importId, imports.id)),
   );
-  call.audit({action: 'import.downloaded', entityId: id, detail: kind});
+  call.audit('import.downloaded', {id}, kind);
   return new Response(file, {
     headers: fileHeaders({name: failedRowsName(kind), mimeType: 'text/csv; charset=utf-8'}),
   });

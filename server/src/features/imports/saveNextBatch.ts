@@ -44,7 +44,7 @@ export const saveNextBatch = async (work: Work, id: string) => {
   });
   if (!hasMore) {
     work.emit(LISTS[kind].event, id, toTeam(clinicId));
-    work.audit({action: 'import.finished', clinicId, entityId: id, detail: kind});
+    work.audit('import.finished', {id, clinicId}, kind);
   }
   return hasMore;
 };

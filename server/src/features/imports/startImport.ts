@@ -98,7 +98,7 @@ export const startImport = async (call: TeamCall, prepared: Prepared) => {
     file: plan.failedRows,
     expiresAt: later(call.now, FAILURES_RETENTION_MS),
   });
-  call.audit({action: dryRun ? 'import.previewed' : 'import.started', entityId: id, detail: kind});
+  call.audit(dryRun ? 'import.previewed' : 'import.started', {id}, kind);
   if (dryRun) {
     return {...(await findImport(call, id)), preview: plan.preview};
   }

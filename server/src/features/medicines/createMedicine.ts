@@ -11,7 +11,7 @@ export const createMedicine = async (call: TeamCall, input: CreateMedicineInput)
     throw accessDenied();
   }
   const row = foundOrDenied(await insertMedicines(scope, [input]));
-  call.audit({action: 'medicine.created', entityId: row.id});
+  call.audit('medicine.created', {id: row.id});
   call.emit('medicine.changed', row.id, toTeam(actor.clinicId));
   return toMedicine(row);
 };

@@ -15,7 +15,7 @@ export const editMedicine = async (call: TeamCall, id: string, changes: EditMedi
   const revision = await takeRevisions(scope, 1);
   const row = toMedicineRow({...(await scope.find(medicines, id)), ...changes}, revision);
   await scope.update(medicines, id, row);
-  call.audit({action: changes.isRetired ? 'medicine.retired' : 'medicine.edited', entityId: id});
+  call.audit(changes.isRetired ? 'medicine.retired' : 'medicine.edited', {id});
   call.emit('medicine.changed', id, toTeam(actor.clinicId));
   return toMedicine(row);
 };

@@ -43,9 +43,7 @@ export const mergePatients = async (call: TeamCall, {keptId, duplicateId}: Merge
   });
 
   const detail = `${duplicate.code} → ${kept.code}`;
-  bothIds.forEach(id =>
-    call.audit({action: 'patient.merged', entityId: id, patientId: id, detail}),
-  );
+  bothIds.forEach(id => call.audit('patient.merged', {id, patientId: id}, detail));
   const merge = foundOrDenied(
     await call.scope
       .insert(patientMerges, {

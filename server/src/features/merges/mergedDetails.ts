@@ -2,21 +2,10 @@ import {allergiesNotIn, applyAllergyChange} from '../../../../contract/rules/pat
 import type {PatientRow} from '../patients/tables';
 import type {MergedDetails} from './tables';
 
-export const detailsOf = ({
-  formerCodes,
-  allergies,
-  allergiesAsked,
-  phone,
-  address,
-  wantsNotices,
-}: MergedDetails): MergedDetails => ({
-  formerCodes,
-  allergies,
-  allergiesAsked,
-  phone,
-  address,
-  wantsNotices,
-});
+export const detailsOf = (patient: PatientRow): MergedDetails => {
+  const {formerCodes, allergies, allergiesAsked, phone, address, wantsNotices} = patient;
+  return {formerCodes, allergies, allergiesAsked, phone, address, wantsNotices};
+};
 
 /** The kept record gains every code and allergy, and whatever it had left blank. */
 export const combineDetails = (kept: MergedDetails, duplicate: PatientRow): MergedDetails => ({

@@ -53,8 +53,6 @@ export const undoMerge = async (call: TeamCall, id: string) => {
   await call.scope.update(patientMerges, id, {undoneAt: call.at});
 
   const detail = `${duplicate.code} → ${kept.code}`;
-  bothIds.forEach(patientId =>
-    call.audit({action: 'patient.unmerged', entityId: patientId, patientId, detail}),
-  );
+  bothIds.forEach(patientId => call.audit('patient.unmerged', {id: patientId, patientId}, detail));
   return {...merge, duplicate, undoneAt: call.at};
 };

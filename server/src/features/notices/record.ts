@@ -4,9 +4,7 @@ import {patientTexts} from './tables';
 /** A waiting text follows a merge, so that it goes to the kept record's phone. */
 export const patientTextRecord: RecordKind<typeof patientTexts> = {
   table: patientTexts,
-  parent: null,
   event: null,
-  auditSubject: null,
   orderBy: patientTexts.createdAt,
   archive: null,
   fhir: null,

@@ -41,12 +41,7 @@ const setStatus = (
       const {clinicId, patientId} = text;
       await textStatusChanged.run(work, text);
       if (status === 'failed') {
-        work.notify(toTeam(clinicId), {
-          kind: 'smsFailed',
-          clinicId,
-          patientId,
-          subjectId: patientId,
-        });
+        work.notify('smsFailed', {id: patientId, clinicId, patientId}, [toTeam(clinicId)]);
       }
     }
   });

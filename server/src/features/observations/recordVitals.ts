@@ -1,7 +1,6 @@
 import {and, eq} from 'drizzle-orm';
 
 import {NO_MEASURES, type RecordVitalsInput} from '../../../../contract/schemas/visits';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -14,7 +13,7 @@ const announce = (
   action: 'recorded' | 'removed',
   row: typeof vitals.$inferSelect,
 ) => {
-  auditRecord(call, `vitals.${action}`, row);
+  call.audit(`vitals.${action}`, row);
   call.emit('visit.changed', row.id, toTeam(row.clinicId));
   return row;
 };

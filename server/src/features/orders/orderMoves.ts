@@ -1,9 +1,7 @@
 import {type Order, orderSchema, type OrderStatus} from '../../../../contract/schemas/orders';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
-import {notifyAbout} from '../../shared/work/notifyAbout';
 import type {Work} from '../../shared/work/work';
 import {findOrder} from './readOrders';
 import {orders} from './tables';
@@ -26,12 +24,12 @@ export const centreAudiences = (order: Order) =>
 
 export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'reopened') => {
   const {id, clinicId, patientId} = order;
-  auditRecord(work, `order.${action}`, order);
+  work.audit(`order.${action}`, order);
   work.emit('order.changed', id, toTeam(clinicId), toPatient(patientId), ...centreAudiences(order));
 };
 
 export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>
-  notifyAbout(work, order, kind, [toCentre(order.centreId)]);
+  work.notify(kind, order, [toCentre(order.centreId)]);
 
 export const moveOrder = async (call: Call, order: Order, status: OrderStatus) => {
   await call.scope.update(orders, order.id, {status});

@@ -24,7 +24,6 @@ export const orderRecord: RecordKind<typeof orders> = {
   table: orders,
   parent: {kind: visitRecord, column: orders.visitId},
   event: 'order.changed',
-  auditSubject: null,
   orderBy: orders.createdAt,
   archive: {},
   fhir: {toResources: rows => rows.map(toServiceRequest)},

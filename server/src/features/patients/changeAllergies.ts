@@ -17,11 +17,11 @@ export const changeAllergies = async (call: TeamCall, id: string, change: Change
   }
   const patient = await updatePatient(call, before, record);
 
-  const about = {entityId: patient.id, patientId: patient.id};
-  added.forEach(detail => call.audit({action: 'allergy.added', ...about, detail}));
-  allergiesNotIn(before.allergies, record.allergies).forEach(detail =>
-    call.audit({action: 'allergy.removed', ...about, detail}),
-  );
+  const about = {id: patient.id, patientId: patient.id};
+  const removed = allergiesNotIn(before.allergies, record.allergies);
+  added.forEach(allergy => call.audit('allergy.added', about, allergy));
+  removed.forEach(allergy => call.audit('allergy.removed', about, allergy));
+
   await allergiesAdded.run(call, {patientId: patient.id, allergies: added});
   return patient;
 };

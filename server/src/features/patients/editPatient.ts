@@ -32,6 +32,6 @@ export const editPatient = async (call: ClinicCall, id: string, input: EditPatie
     await revokePatientLinks(call, [patient.id]);
   }
   await patientEdited.run(call, patient);
-  call.audit({action: 'patient.edited', entityId: patient.id, patientId: patient.id});
+  call.audit('patient.edited', {id: patient.id, patientId: patient.id});
   return patient;
 };

@@ -5,9 +5,7 @@ import {toAllergyIntolerances, toPatientResource} from './toFhir';
 export const patientRecord: RecordKind<typeof patients> = {
   table: patients,
   owners: {patientId: patients.id},
-  parent: null,
   event: 'patient.changed',
-  auditSubject: null,
   orderBy: patients.code,
   archive: {omit: ['searchKeys', 'revision']},
   fhir: {

@@ -26,7 +26,7 @@ export const registerPatient = async (call: TeamCall, input: RegisterPatientInpu
   }
 
   const patient = foundOrDenied(await insertPatients(call, clinicId, [newPatient]));
-  call.audit({action: 'patient.registered', entityId: patient.id, patientId: patient.id});
+  call.audit('patient.registered', {id: patient.id, patientId: patient.id});
   call.emit('patient.changed', patient.id, toTeam(clinicId));
   return patient;
 };

@@ -1,6 +1,5 @@
 import {and, desc, eq, isNull, ne, or, sql} from 'drizzle-orm';
 
-import {auditRecord} from '../../shared/audit/auditRecord';
 import type {Call} from '../../shared/http/call';
 import {fileHeaders} from '../../shared/http/fileHeaders';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -32,7 +31,7 @@ export const drawPrescription = async (call: Call, id: string) => {
   }
   const {signed} = prescription;
   const [followUp] = await selectFollowUp(call, prescription);
-  auditRecord(call, 'prescription.downloaded', prescription);
+  call.audit('prescription.downloaded', prescription);
   // A pharmacy learns no more of the patient from the page than from its inbox.
   const content =
     call.actor.role === 'centre'

@@ -2,10 +2,8 @@ import {and, eq, or} from 'drizzle-orm';
 
 import {itemsMatchingAllergies} from '../../../../contract/rules/safety/matchAllergy';
 import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {toMember} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
-import {notifyAbout} from '../../shared/work/notifyAbout';
 import {safetyKnowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {announcePrescription, pharmacyAudiences} from './announcePrescription';
@@ -48,8 +46,8 @@ export const alertAboutAllergies = async (
     if (matches.length > 0 && audiences.length > 0) {
       const earlier = row.lateAllergies.filter(({allergy}) => !allergies.includes(allergy));
       await scope.update(prescriptions, row.id, {lateAllergies: [...earlier, ...matches]});
-      auditRecord(call, 'prescription.allergyFlagged', row);
-      notifyAbout(call, row, 'allergyAfterSending', audiences);
+      call.audit('prescription.allergyFlagged', row);
+      call.notify('allergyAfterSending', row, audiences);
       announcePrescription(call, row);
     } else if (pharmacy.length > 0) {
       // The pharmacy's screen lists the patient's allergies, matching or not.

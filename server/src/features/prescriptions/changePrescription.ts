@@ -5,7 +5,6 @@ import {lockPatientOf} from '../../shared/access/accessScope';
 import {toMember} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
-import {notifyAbout} from '../../shared/work/notifyAbout';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {selectPrescriptions} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
@@ -48,10 +47,10 @@ export const changePrescription = async (
   announcePrescription(call, row);
   if (status === 'cancelled') {
     const prescriber = row.doctorId === actor.memberId ? [] : [toMember(row.doctorId)];
-    notifyAbout(call, row, 'prescriptionCancelled', [...patientAndPharmacy(row), ...prescriber]);
+    call.notify('prescriptionCancelled', row, [...patientAndPharmacy(row), ...prescriber]);
   }
   if (row.notSupplied.some(medicineId => !before.notSupplied.includes(medicineId))) {
-    notifyAbout(call, row, 'itemsNotSupplied', [toMember(row.doctorId)]);
+    call.notify('itemsNotSupplied', row, [toMember(row.doctorId)]);
   }
   return presentPrescription(call, row, status ?? 'supplyChanged');
 };

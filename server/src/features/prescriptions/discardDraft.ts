@@ -1,6 +1,5 @@
 import {and, eq} from 'drizzle-orm';
 
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {toMember} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {refuseInState} from './refuseInState';
@@ -13,7 +12,7 @@ export const discardDraft = async (call: Call<'doctor'>, id: string) => {
     return refuseInState(call, row);
   }
   await call.scope.delete(prescriptions, isOwn);
-  auditRecord(call, 'prescription.discarded', row);
+  call.audit('prescription.discarded', row);
   call.emit('prescription.changed', id, toMember(row.doctorId));
   return undefined;
 };

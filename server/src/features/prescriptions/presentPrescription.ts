@@ -1,7 +1,6 @@
 import {statedAge} from '../../../../contract/rules/patients/age';
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import type {Prescription, SignedDetails} from '../../../../contract/schemas/prescriptions';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import type {Work} from '../../shared/work/work';
 import type {PrescriptionRow} from './tables';
 
@@ -20,7 +19,7 @@ export const presentPrescription = (
   row: Row,
   action: Action = 'viewed',
 ): Prescription => {
-  auditRecord(work, `prescription.${action}`, row);
+  work.audit(`prescription.${action}`, row);
   return {
     ...row,
     signed: row.signed && summarise(row.signed),

@@ -3,12 +3,10 @@ import {randomUUID} from 'node:crypto';
 import {areSameItems, isStarterDose} from '../../../../contract/rules/prescribing/sameItems';
 import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
 import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {toMember} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
-import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {finaliseDraft} from './finaliseDraft';
@@ -42,10 +40,10 @@ const requirePharmacy = ({centre}: PrescribingRecord) => {
 
 const answerSent = (call: Call, row: PrescriptionRow) => {
   for (const warning of row.confirmedWarnings) {
-    auditRecord(call, 'prescription.warningConfirmed', row, warning.message);
+    call.audit('prescription.warningConfirmed', row, warning.message);
   }
   announcePrescription(call, row);
-  notifyAbout(call, row, 'prescriptionSent', patientAndPharmacy(row));
+  call.notify('prescriptionSent', row, patientAndPharmacy(row));
   return presentPrescription(call, row, 'sent');
 };
 

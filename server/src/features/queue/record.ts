@@ -6,7 +6,6 @@ export const waitEntryRecord: RecordKind<typeof waitEntries> = {
   table: waitEntries,
   parent: {kind: visitRecord, column: waitEntries.visitId},
   event: 'waitlist.changed',
-  auditSubject: null,
   orderBy: waitEntries.joinedAt,
   archive: {omit: ['linkKey', 'orderKey', 'wasToldTwoAhead', 'wasToldTurn']},
   fhir: null,

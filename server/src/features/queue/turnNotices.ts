@@ -8,18 +8,8 @@ import {waitEntries} from './tables';
 
 const NEAR_FRONT_AHEAD = 2;
 
-export const notifyPatient = (
-  work: Work,
-  kind: 'twoAhead' | 'yourTurn',
-  {id, clinicId, patientId, token}: EntryRow,
-) =>
-  work.notify(toPatient(patientId), {
-    kind,
-    clinicId,
-    patientId,
-    subjectId: id,
-    values: {token: String(token)},
-  });
+export const notifyPatient = (work: Work, kind: 'twoAhead' | 'yourTurn', entry: EntryRow) =>
+  work.notify(kind, entry, [toPatient(entry.patientId)], {token: String(entry.token)});
 
 const nearFront = (queue: EntryRow[]) =>
   queue.filter(entry => entry.status === 'waiting').slice(0, NEAR_FRONT_AHEAD + 1);

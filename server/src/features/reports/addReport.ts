@@ -5,7 +5,6 @@ import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
-import {notifyAbout} from '../../shared/work/notifyAbout';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
 import {findPatient} from '../patients/findPatient';
 import type {AcceptedFile} from './acceptFile';
@@ -54,31 +53,13 @@ export const addResult = async (
   requireAcceptsResult(order, input);
   const {id, summary, isUrgent} = input;
   const {clinicId, patientId, centreId, doctorId, centreName} = order;
-  const row = await insertReport(
-    call,
-    {
-      id,
-      summary,
-      isUrgent,
-      clinicId,
-      patientId,
-      centreId,
-      doctorId,
-      orderId,
-      title: order.testType,
-    },
-    file,
-  );
+  const ofOrder = {clinicId, patientId, centreId, doctorId, orderId, title: order.testType};
+  const row = await insertReport(call, {id, summary, isUrgent, ...ofOrder}, file);
   if (order.status !== 'resulted') {
     await moveOrder(call, order, 'resulted');
   }
-  notifyAbout(
-    call,
-    row,
-    isUrgent ? 'reportUrgent' : 'reportReady',
-    await doctorAudiences(call, row),
-  );
-  notifyAbout(call, row, 'reportReady', [toPatient(patientId)]);
+  call.notify(isUrgent ? 'reportUrgent' : 'reportReady', row, await doctorAudiences(call, row));
+  call.notify('reportReady', row, [toPatient(patientId)]);
   return presentReport(call, {...row, patientName: order.patient.name, centreName}, 'uploaded');
 };
 

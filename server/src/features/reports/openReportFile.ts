@@ -1,7 +1,6 @@
 import {ReadableStream} from 'node:stream/web';
 
 import {clinicScope} from '../../shared/access/accessScope';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import {toTeam} from '../../shared/events/audiences';
 import {streamFile} from '../../shared/files/storedFiles';
 import type {Call} from '../../shared/http/call';
@@ -16,7 +15,7 @@ const markSeen = ({services, actor}: Call, report: ReportRow) =>
       await clinicScope(work, report.clinicId).update(reports, report.id, {
         seenByDoctor: true,
       });
-      auditRecord(work, 'report.seen', report);
+      work.audit('report.seen', report);
       work.emit('order.changed', report.orderId ?? report.id, toTeam(report.clinicId));
     },
     actor,
@@ -32,7 +31,7 @@ async function* deliver(call: Call, report: ReportRow) {
 
 export const openReportFile = async (call: Call, id: string) => {
   const report = await findReport(call, id);
-  auditRecord(call, 'report.opened', report);
+  call.audit('report.opened', report);
   return new Response(ReadableStream.from(deliver(call, report)), {
     headers: {
       'content-type': report.fileType,

@@ -1,6 +1,5 @@
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import type {Report} from '../../../../contract/schemas/reports';
-import {auditRecord} from '../../shared/audit/auditRecord';
 import type {Work} from '../../shared/work/work';
 import type {ReportRow} from './tables';
 
@@ -12,6 +11,6 @@ export const presentReport = (
   row: ReportRow & Pick<Report, 'patientName' | 'centreName'>,
   action: Action = 'viewed',
 ): Report => {
-  auditRecord(work, `report.${action}`, row);
+  work.audit(`report.${action}`, row);
   return {...row, fileUrl: `/reports/${row.id}/file`};
 };

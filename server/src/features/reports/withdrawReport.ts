@@ -4,7 +4,6 @@ import {lockPatientOf} from '../../shared/access/accessScope';
 import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
-import {notifyAbout} from '../../shared/work/notifyAbout';
 import {centreAudiences, lockOrder, moveOrder} from '../orders/orderMoves';
 import {doctorAudiences} from './doctorAudiences';
 import {presentReport} from './presentReport';
@@ -54,6 +53,6 @@ export const withdrawReport = async (
   const others = [...(await doctorAudiences(call, row)), ...centre].filter(
     audience => audience !== self,
   );
-  notifyAbout(call, row, 'reportWithdrawn', others);
+  call.notify('reportWithdrawn', row, others);
   return presentReport(call, {...report, ...row}, 'withdrawn');
 };

@@ -20,9 +20,7 @@ const toEncounter = (visit: typeof visits.$inferSelect): Encounter => ({
 
 export const visitRecord: RecordKind<typeof visits> = {
   table: visits,
-  parent: null,
   event: 'visit.changed',
-  auditSubject: null,
   orderBy: visits.createdAt,
   archive: {},
   fhir: {toResources: rows => rows.map(toEncounter)},

@@ -44,12 +44,12 @@ export const createDisplayLink = async (call: TeamCall, name: string) => {
   const link = foundOrDenied(
     await scope.insert(displayLinks, {name, key, createdAt: at}).returning(),
   );
-  call.audit({action: 'display.created', entityId: link.id, detail: name});
+  call.audit('display.created', {id: link.id}, name);
   return withUrl(call, link);
 };
 
 export const revokeDisplayLink = async (call: TeamCall, id: string) => {
   const {name} = foundOrDenied(await call.scope.delete(displayLinks, id).returning());
-  call.audit({action: 'display.revoked', entityId: id, detail: name});
+  call.audit('display.revoked', {id}, name);
   call.closeStreams(toLink(id));
 };

@@ -8,7 +8,6 @@ import {type AuditedKind, keyColumns} from '../records/recordKind';
 import type {Services} from '../services';
 import {saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';
-import {auditRecord} from './auditRecord';
 
 const optionalId = idInput.or(z.undefined()).catch(undefined);
 
@@ -30,7 +29,7 @@ export const auditRefusal = async (
     .where(eq(kind.table.id, id));
   if (record || caller.clinicId) {
     const {work, effects} = startWork(services, unscopedDb, caller);
-    auditRecord(work, `${kind.auditSubject}.refused`, record ?? {id});
+    work.audit(`${kind.auditSubject}.refused`, record ?? {id});
     await saveEffects(unscopedDb, effects);
   }
 };

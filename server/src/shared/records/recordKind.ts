@@ -14,18 +14,18 @@ export type FhirContext = {scope: AccessScope; today: string};
 
 /**
  * One kind of patient record. Access, merge and undo, the archive, FHIR, the audit log and history
- * all work from this. A part that does not apply is null, so that none can be left out by mistake.
+ * all work from this. An event or export that does not apply must be null, so none is forgotten.
  */
 export type RecordKind<Table extends RecordTable = RecordTable> = {
   table: Table;
   /** Needed only where the columns are not named `patientId` and `centreId`. */
   owners?: {patientId?: AnyPgColumn; centreId?: AnyPgColumn};
   /** The record that this one is added under, and follows back when a merge is undone. */
-  parent: {kind: RecordKind; column: AnyPgColumn} | null;
+  parent?: {kind: RecordKind; column: AnyPgColumn};
   /** Emitted for each row that a merge or its undo moves. */
   event: EventType | null;
   /** Set where every view, export and refusal of a record must be logged. */
-  auditSubject: AuditedReadSubject | null;
+  auditSubject?: AuditedReadSubject;
   /** The order of rows in an export. */
   orderBy: AnyPgColumn;
   /** Null only for rows that expire. They keep no history either. */

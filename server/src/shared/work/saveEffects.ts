@@ -6,17 +6,15 @@ import {sessions} from '../access/tables';
 import {auditLog} from '../audit/tables';
 import type {Database} from '../database/connect';
 import {byShape, type Params, preparedText} from '../database/statements';
-import type {Audience} from '../events/audiences';
 import {type Broadcast, EVENT_CHANNEL} from '../events/listen';
 import {idempotencyKeys} from '../idempotency/tables';
-import type {AuditEntry, NewNotice} from './work';
 
 export type Effects = {
   at: string;
   caller: Caller | null;
-  audits: AuditEntry[];
+  audits: Partial<typeof auditLog.$inferInsert>[];
   broadcasts: Broadcast[];
-  notices: (NewNotice & {id: string; audience: Audience})[];
+  notices: Omit<typeof notices.$inferInsert, 'createdAt'>[];
   jobs: {name: string; maxAttempts?: number; payload: unknown}[];
   replies?: (typeof idempotencyKeys.$inferInsert)[];
   extensions?: {sessionId: string; expiresAt: string}[];
@@ -40,7 +38,7 @@ const STEPS: Record<Part, (params: Params<Values>) => SQL> = {
     select pg_notify(${EVENT_CHANNEL}, value::text) from json_array_elements(${params.broadcasts})`,
   notices: params => sql`
     insert into ${notices} (id, clinic_id, audience, kind, subject_id, patient_id, "values", created_at)
-    select id, "clinicId", audience, kind, "subjectId", "patientId", coalesce("values", '{}'), ${params.at}
+    select id, "clinicId", audience, kind, "subjectId", "patientId", "values", ${params.at}
     from json_to_recordset(${params.notices}) as notice(
       id uuid, "clinicId" uuid, audience text, kind text, "subjectId" uuid, "patientId" uuid, "values" jsonb)
     returning 1`,

@@ -15,13 +15,16 @@ export const startWork = (services: Services, db: Database, caller: Caller | nul
     unscopedDb: db,
     now,
     at,
-    audit: entry => effects.audits.push(entry),
+    audit: (action, {id, clinicId, patientId}, detail) =>
+      effects.audits.push({action, entityId: id, clinicId, patientId, detail}),
     emit: (type, id, ...to) => effects.broadcasts.push({type, id, to}),
     closeStreams: audience => effects.broadcasts.push({type: 'close', to: [audience]}),
-    notify: (audience, notice) => {
-      const id = randomUUID();
-      effects.notices.push({...notice, id, audience});
-      work.emit('notice.created', id, audience);
+    notify: (kind, {id: subjectId, clinicId, patientId}, to, values = {}) => {
+      for (const audience of to) {
+        const id = randomUUID();
+        effects.notices.push({id, audience, kind, subjectId, clinicId, patientId, values});
+        work.emit('notice.created', id, audience);
+      }
     },
     enqueue: ({name, maxAttempts}, payload) => effects.jobs.push({name, maxAttempts, payload}),
   };

@@ -6,23 +6,11 @@ import type {Audience} from '../events/audiences';
 import type {Job} from '../jobs/job';
 import type {Services} from '../services';
 
-export type AuditEntry = {
-  /** Subject and past tense, such as `prescription.viewed`. */
-  action: AuditAction;
-  entityId: string;
-  patientId?: string | null;
-  /** The record's clinic. Needed only when the actor has none: a centre, or a job. */
-  clinicId?: string;
-  detail?: string;
-};
+/** `clinicId` is needed only when the caller has none: a centre, or a job. */
+export type Audited = {id: string; clinicId?: string; patientId?: string | null};
 
-export type NewNotice = {
-  kind: NoticeKind;
-  clinicId: string;
-  subjectId: string;
-  patientId: string;
-  values?: Record<string, string>;
-};
+type NoticeValues = Record<string, string>;
+type PatientRecord = Record<'id' | 'clinicId' | 'patientId', string>;
 
 /** One unit of work. What it audits, emits, notifies and enqueues commits with it or not at all. */
 export type Work = {
@@ -32,10 +20,10 @@ export type Work = {
   now: Date;
   /** `now`, as it is stored. */
   at: string;
-  audit: (entry: AuditEntry) => void;
+  audit: (action: AuditAction, record: Audited, detail?: string) => void;
   emit: (type: EventType, id: string, ...to: Audience[]) => void;
   closeStreams: (audience: Audience) => void;
-  /** Stores a notice for the in-app list and pushes it to open apps. */
-  notify: (audience: Audience, notice: NewNotice) => void;
+  /** Gives each audience a notice that opens the record, and pushes it to open apps. */
+  notify: (kind: NoticeKind, record: PatientRecord, to: Audience[], values?: NoticeValues) => void;
   enqueue: <Payload>(job: Job<Payload>, payload: Payload) => void;
 };

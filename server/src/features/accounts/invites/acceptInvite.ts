@@ -100,7 +100,7 @@ const join = async (
         .values({userId, role, isAdmin, clinicId, centreId, displayName, createdAt: call.at})
         .returning(),
     );
-  await auditAccess(call, invite, {action: 'member.joined', entityId: id, detail: displayName});
+  await auditAccess(call, invite, 'member.joined', {id}, displayName);
   await announceMembers(call, invite);
   return id;
 };

@@ -81,10 +81,11 @@ export const resendInvite = async (call: Call, id: string) =>
 
 export const revokeInvite = async (call: Call, id: string) => {
   const invite = await deleteInvite(call, id);
-  await auditAccess(call, invite, {
-    action: 'invite.revoked',
-    entityId: id,
-    patientId: invite.patientId,
-    detail: invite.email,
-  });
+  await auditAccess(
+    call,
+    invite,
+    'invite.revoked',
+    {id, patientId: invite.patientId},
+    invite.email,
+  );
 };

@@ -81,11 +81,6 @@ export const sendInvite = async (
     sendMail,
     inviteMail({email, role, placeName, inviterName, link, days: LIFETIME_DAYS}),
   );
-  await auditAccess(work, organisation, {
-    action: 'invite.sent',
-    entityId: invite.id,
-    patientId,
-    detail: email,
-  });
+  await auditAccess(work, organisation, 'invite.sent', {id: invite.id, patientId}, email);
   return {invite: {...invite, isExpired: false}, link};
 };

@@ -1,14 +1,12 @@
 import {and, eq, gt, inArray, isNotNull, isNull, or, sql} from 'drizzle-orm';
 
-import {ageInMonths} from '../../../../../contract/rules/patients/age';
+import {ADULT_YEARS, ageInMonths} from '../../../../../contract/rules/patients/age';
 import {clinicDay} from '../../../shared/time/clinicTime';
 import type {Work} from '../../../shared/work/work';
 import {clinics} from '../../clinics/tables';
 import {patients} from '../../patients/tables';
 import type {User} from '../findUser';
 import {members, patientClaims} from '../tables';
-
-const ADULT_YEARS = 18;
 
 const isAdultOn = (today: string, dob: string) => ageInMonths(dob, today) >= ADULT_YEARS * 12;
 

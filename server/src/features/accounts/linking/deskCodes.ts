@@ -19,7 +19,7 @@ export const issueDeskCode = async (call: Call, patientId: string) => {
   await call.scope
     .insert(deskCodes, {patientId, ...stored})
     .onConflictDoUpdate({target: deskCodes.patientId, set: stored});
-  call.audit({action: 'patient.code_issued', entityId: patientId, patientId});
+  call.audit('patient.code_issued', {id: patientId, patientId});
   return {code, expiresAt: stored.expiresAt};
 };
 

@@ -52,7 +52,7 @@ const addLink = async (call: SignedInCall, {id: patientId, clinicId, name}: Cand
     .onConflictDoNothing()
     .returning({id: members.id});
   if (added.length > 0) {
-    call.audit({action: 'patient.linked', entityId: patientId, patientId, clinicId});
+    call.audit('patient.linked', {id: patientId, clinicId, patientId});
     call.emit('patient.changed', patientId, toTeam(clinicId));
   }
 };

@@ -16,11 +16,7 @@ export const endLinks = async (call: Call, where: SQL | undefined, unlinkedAt?: 
   for (const link of ended) {
     const {id, patientId} = link;
     await endSessions(call, eq(sessions.memberId, id));
-    await auditAccess(call, link, {
-      action: 'patient.unlinked',
-      entityId: patientId ?? id,
-      patientId,
-    });
+    await auditAccess(call, link, 'patient.unlinked', {id: patientId ?? id, patientId});
   }
   return ended;
 };

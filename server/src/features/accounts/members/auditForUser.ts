@@ -1,10 +1,11 @@
-import type {AuditEntry, Work} from '../../../shared/work/work';
+import type {AuditAction} from '../../../../../contract/schemas/auditActions';
+import type {Work} from '../../../shared/work/work';
 import {auditAccess} from '../organisations';
 import {listMemberships} from '../sessions/listMemberships';
 
 /** A change to how a user signs in is logged wherever they are a member. */
-export const auditForUser = async (work: Work, userId: string, action: AuditEntry['action']) => {
+export const auditForUser = async (work: Work, userId: string, action: AuditAction) => {
   for (const member of await listMemberships(work, userId)) {
-    await auditAccess(work, member, {action, entityId: member.id, patientId: member.patientId});
+    await auditAccess(work, member, action, {id: member.id, patientId: member.patientId});
   }
 };

@@ -38,18 +38,22 @@ export const changeAccess = async (call: Call, id: string, change: AccessChangeI
     await unscopedDb
       .delete(invites)
       .where(and(workingAt(invites, actor), sql`${invites.email} = ${before.email}`));
-    await auditAccess(call, actor, {
-      action: isActive ? 'member.reactivated' : 'member.deactivated',
-      entityId: id,
+    await auditAccess(
+      call,
+      actor,
+      isActive ? 'member.reactivated' : 'member.deactivated',
+      {id},
       detail,
-    });
+    );
   }
   if (isAdmin !== before.isAdmin) {
-    await auditAccess(call, actor, {
-      action: isAdmin ? 'member.admin_granted' : 'member.admin_removed',
-      entityId: id,
+    await auditAccess(
+      call,
+      actor,
+      isAdmin ? 'member.admin_granted' : 'member.admin_removed',
+      {id},
       detail,
-    });
+    );
   }
   await announceMembers(call, actor);
   return after;

@@ -30,11 +30,13 @@ export const changeProfile = async (call: Call, change: ProfileInput) => {
     await announceMembers(call, actor);
   }
   if (displayName && displayName !== actor.displayName) {
-    await auditAccess(call, actor, {
-      action: 'member.renamed',
-      entityId: actor.memberId,
-      detail: `${actor.displayName} → ${displayName}`,
-    });
+    await auditAccess(
+      call,
+      actor,
+      'member.renamed',
+      {id: actor.memberId},
+      `${actor.displayName} → ${displayName}`,
+    );
   }
   const memberships = await listMemberships(call, actor.userId);
   return foundOrDenied(memberships.filter(({id}) => id === actor.memberId));

@@ -1,14 +1,14 @@
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
-import {type Params, preparedUnscoped} from '../../../shared/database/statements';
 import type {Work} from '../../../shared/work/work';
 import {centres} from '../../centres/tables';
 import {clinics} from '../../clinics/tables';
 import {patients} from '../../patients/tables';
 import {members} from '../tables';
 
-const selectMemberships = preparedUnscoped((db, {userId}: Params<{userId: string}>) =>
-  db
+/** A user's active Members: clinical ones first, then by last use. */
+export const listMemberships = ({unscopedDb}: Work, userId: string) =>
+  unscopedDb
     .select({
       ...getTableColumns(members),
       displayName: sql<string>`coalesce(${patients.name}, ${members.displayName})`,
@@ -24,11 +24,6 @@ const selectMemberships = preparedUnscoped((db, {userId}: Params<{userId: string
       sql`${members.lastSignedInAt} desc nulls last`,
       members.createdAt,
       members.id,
-    ),
-);
+    );
 
-export type Membership = Awaited<ReturnType<typeof selectMemberships>>[number];
-
-/** A user's active Members: clinical ones first, then by last use. */
-export const listMemberships = ({unscopedDb}: Work, userId: string) =>
-  selectMemberships(unscopedDb, {userId});
+export type Membership = Awaited<ReturnType<typeof listMemberships>>[number];

@@ -5,7 +5,6 @@ import {sql} from 'drizzle-orm';
 import {archiveFile} from '../../../../../contract/rules/exportFiles';
 import {type AccessScope, createScope} from '../../../shared/access/accessScope';
 import {rateLimit} from '../../../shared/access/rateLimit';
-import {auditRecord} from '../../../shared/audit/auditRecord';
 import type {Database} from '../../../shared/database/connect';
 import {type StoredFile, streamFile} from '../../../shared/files/storedFiles';
 import {toCsv} from '../../../shared/files/toCsv';
@@ -38,7 +37,7 @@ async function* writeCsv(
       const record = recordOf?.(row);
       if (record?.kind?.auditSubject) {
         const action = `${record.kind.auditSubject}.exportedWithClinic` as const;
-        auditRecord(work, action, {id: record.id, patientId: row.patient_id});
+        work.audit(action, {id: record.id, patientId: row.patient_id});
       }
     }
     await saveEffects(services.unscopedDb, effects);
@@ -48,28 +47,26 @@ async function* writeCsv(
   }
 }
 
-async function* listStoredFiles(scope: AccessScope, kinds: RecordKind[]) {
-  for (const {table, archive, orderBy} of kinds.filter(kind => kind.archive?.filePath)) {
-    const files = sql`
-      select ${archive?.filePath} as path, file_id as "fileId", file_size as "fileSize"
-      from ${table} where ${scope.covers(table)} order by ${orderBy}`;
-    for await (const {rows} of readInBatches<StoredFile & {path: string}>(
-      scope.unscopedDb,
-      files,
-    )) {
-      yield* rows;
-    }
-  }
-}
+const selectStoredFiles = (scope: AccessScope, kinds: RecordKind[]) =>
+  kinds.flatMap(({table, archive, orderBy}) =>
+    archive?.filePath
+      ? sql`select ${archive.filePath} as path, file_id as "fileId", file_size as "fileSize"
+          from ${table} where ${scope.covers(table)} order by ${orderBy}`
+      : [],
+  );
 
 const fillArchive = async (call: TeamCall, snapshot: Database, zip: ZipWriter<unknown>) => {
   const scope = createScope(snapshot, call.scope.access);
   for (const file of listCsvFiles(call, scope)) {
     await zip.add(`${file.name}.csv`, ReadableStream.from(writeCsv(call, snapshot, file)));
   }
-  for await (const file of listStoredFiles(scope, call.services.recordKinds)) {
-    const readable = ReadableStream.from(streamFile(snapshot, file));
-    await zip.add(file.path, {readable, size: file.fileSize}, {level: 0});
+  for (const files of selectStoredFiles(scope, call.services.recordKinds)) {
+    for await (const {rows} of readInBatches<StoredFile & {path: string}>(snapshot, files)) {
+      for (const file of rows) {
+        const readable = ReadableStream.from(streamFile(snapshot, file));
+        await zip.add(file.path, {readable, size: file.fileSize}, {level: 0});
+      }
+    }
   }
 };
 
@@ -84,7 +81,7 @@ export const exportClinic = async (call: TeamCall) => {
   if (exportingClinics.size >= services.pool.options.max * SHARE_OF_POOL) {
     throw new Refusal(503, 'server_busy');
   }
-  call.audit({action: 'clinic.exported', entityId: clinicId});
+  call.audit('clinic.exported', {id: clinicId});
 
   return streamDownload(call, archiveFile(call.today), async sink => {
     const zip = new zipJs.ZipWriter(sink, {useWebWorkers: false, lastModDate: now});

@@ -3,7 +3,6 @@ import {and, eq, inArray} from 'drizzle-orm';
 
 import {bundleFile} from '../../../../../contract/rules/exportFiles';
 import {createScope} from '../../../shared/access/accessScope';
-import {auditRecord} from '../../../shared/audit/auditRecord';
 import type {Call, TeamCall} from '../../../shared/http/call';
 import {keyColumns, type RecordKind} from '../../../shared/records/recordKind';
 import {members} from '../../accounts/tables';
@@ -77,17 +76,13 @@ async function* writeBundle(call: TeamCall, chart: Chart) {
 export const exportPatient = async (call: TeamCall, id: string) => {
   const {id: patientId, code} = await findPatient(call, id);
   const chart = await readChart(call, patientId);
-  for (const {
-    kind: {auditSubject},
-    rows,
-  } of chart) {
+  for (const {kind, rows} of chart) {
+    const {auditSubject} = kind;
     if (auditSubject) {
-      rows.forEach(row =>
-        auditRecord(call, `${auditSubject}.exported`, {id: String(row.id), patientId}),
-      );
+      rows.forEach(row => call.audit(`${auditSubject}.exported`, {id: String(row.id), patientId}));
     }
   }
-  auditRecord(call, 'patient.exported', {id: patientId, patientId});
+  call.audit('patient.exported', {id: patientId, patientId});
 
   return streamDownload(call, bundleFile(code), sink =>
     ReadableStream.from(writeBundle(call, chart)).pipeTo(sink),

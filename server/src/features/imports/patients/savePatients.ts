@@ -2,7 +2,6 @@ import {inArray} from 'drizzle-orm';
 
 import {applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
 import {type AccessScope, clinicScope} from '../../../shared/access/accessScope';
-import {auditRecord} from '../../../shared/audit/auditRecord';
 import type {Work} from '../../../shared/work/work';
 import {insertPatients, type NewPatient} from '../../patients/insertPatients';
 import {patients} from '../../patients/tables';
@@ -40,9 +39,9 @@ const amend = async (work: Work, clinicId: string, {id, allergies, formerCodes}:
     formerCodes: [...patient.formerCodes, ...formerCodes],
   });
   const about = {id, clinicId, patientId: id};
-  allergies.forEach(allergy => auditRecord(work, 'allergy.added', about, allergy));
+  allergies.forEach(allergy => work.audit('allergy.added', about, allergy));
   if (formerCodes.length > 0) {
-    auditRecord(work, 'patient.edited', about);
+    work.audit('patient.edited', about);
   }
 };
 
