@@ -15,7 +15,14 @@ import {LANGUAGES} from './languages';
 import {SEXES} from './patients';
 
 export const PRESCRIPTION_STATUSES = ['draft', 'sent', 'dispensed', 'cancelled'] as const;
-export const WARNING_KINDS = ['allergy', 'interaction', 'duplicate', 'age', 'dose'] as const;
+export const WARNING_KINDS = [
+  'allergy',
+  'interaction',
+  'duplicate',
+  'age',
+  'dose',
+  'route',
+] as const;
 
 export const MAX_PRESCRIPTION_ITEMS = 50;
 export const MAX_COURSE_DAYS = 365;

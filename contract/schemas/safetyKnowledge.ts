@@ -1,34 +1,17 @@
 import * as z from 'zod';
 
-import {MEDICINE_ROUTES} from './medicines';
+import {
+  ageLimitSchema,
+  childDoseSchema,
+  courseLimitSchema,
+  doseLimitsSchema,
+  narrowerLimitsSchema,
+  routeLimitSchema,
+  severitySchema,
+} from './limits';
 
 const names = z.array(z.string());
-const severitySchema = z.enum(['block', 'note']);
 const limit = z.number().positive().optional();
-
-/** The shortest usual gap between doses of a long-acting form, optionally from a given dose up. */
-const intervalSchema = z.object({
-  route: z.enum(MEDICINE_ROUTES).optional(),
-  fromDose: limit,
-  leastDays: z.number().positive(),
-  /** A course no longer than this may have its doses closer together. */
-  loadingDays: limit,
-});
-
-/** The usual dose for a child, by weight (`perKg`) or by age (`dose`), in the ingredient's unit. */
-const childDoseSchema = z.object({
-  /** The other ingredients that the product must have. */
-  partners: names,
-  route: z.enum(MEDICINE_ROUTES),
-  fromYears: z.number(),
-  underYears: limit,
-  perKg: limit,
-  dose: limit,
-  maxDose: limit,
-  frequency: z.string(),
-  days: z.number().int().positive(),
-  instructions: z.string(),
-});
 
 export const ingredientSchema = z.object({
   name: z.string().min(1),
@@ -37,14 +20,11 @@ export const ingredientSchema = z.object({
   classes: names,
   /** The unit of its limits, and of a strength or dose written as a bare number. */
   unit: z.enum(['mg', 'mcg', 'iu']),
-  maxDaily: limit,
-  /** The lower daily maximum for a course that is too long to be a loading dose. */
-  maxOngoing: limit,
-  maxDose: limit,
-  childMaxDailyPerKg: limit,
-  /** The first that fits applies. */
-  intervals: z.array(intervalSchema).optional(),
-  childDoses: z.array(childDoseSchema).optional(),
+  ...doseLimitsSchema.shape,
+  /** For a route, an age or a label. Each that fits replaces, in order, the figures that it gives. */
+  narrowerLimits: z.array(narrowerLimitsSchema),
+  courseLimits: z.array(courseLimitSchema),
+  childDoses: z.array(childDoseSchema),
 });
 
 export const drugClassSchema = z.object({
@@ -77,31 +57,14 @@ export const safetyKnowledgeSchema = z.object({
       reason: z.string(),
     }),
   ),
-  ageLimits: z.array(
-    z.object({
-      subjects: names,
-      underYears: z.number().positive(),
-      isAnyRoute: z.boolean(),
-      severity: severitySchema,
-      reason: z.string(),
-    }),
-  ),
-  weekly: z.array(
-    z.object({
-      ingredient: z.string(),
-      fromDose: limit,
-      isInjectionOnly: z.boolean(),
-      maxWeekly: limit,
-      dailyForDays: z.number().int().positive(),
-    }),
-  ),
+  ageLimits: z.array(ageLimitSchema),
+  routeLimits: z.array(routeLimitSchema),
   reasons: z.record(z.string(), z.object({en: z.string().min(1), hi: z.string().min(1)})),
   words: z.object({filler: names, salt: names, reaction: names, notMedicine: names}),
 });
 
 export type SafetyKnowledge = z.infer<typeof safetyKnowledgeSchema>;
 export type Ingredient = z.infer<typeof ingredientSchema>;
-export type ChildDose = z.infer<typeof childDoseSchema>;
 export type DrugClass = z.infer<typeof drugClassSchema>;
 export type Subject = z.infer<typeof subjectSchema>;
 export type Severity = z.infer<typeof severitySchema>;

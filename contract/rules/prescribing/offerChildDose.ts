@@ -1,7 +1,10 @@
-import {PIECE_UNITS} from '../../schemas/directions';
+import type {DoseUnit} from '../../schemas/directions';
+import type {ChildDose} from '../../schemas/limits';
 import type {Medicine, MedicineIngredient} from '../../schemas/medicines';
 import type {TypedDirections} from '../../schemas/prescriptions';
-import type {ChildDose, Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {formUnitOf} from '../directions/product';
+import {isPieceUnit} from '../directions/schedule';
 import {lexiconOf} from '../medicines/lexicon';
 import {toAmount} from '../medicines/quantities';
 import {ADULT_YEARS, ageInYears} from '../patients/age';
@@ -9,7 +12,7 @@ import {checkAge} from '../safety/checkAge';
 import {checkDose} from '../safety/checkDose';
 import {readExposure} from '../safety/exposure';
 
-type Measure = {amount: number; unit: 'ml' | (typeof PIECE_UNITS)[number]};
+type Measure = {amount: number; unit: DoseUnit};
 
 /** 15 mg/kg × 12 kg = 180 mg = 3.5 ml. With no `perKg`, the dose goes by age. */
 export type ChildDoseSum = {
@@ -45,19 +48,15 @@ const stepMl = (ml: number) => {
 const tidy = (value: number) => Number(value.toFixed(3));
 
 /** The ways to measure an amount of this product, the nearest first and then the one below it. */
-const measuresOf = (
-  wanted: number,
-  {amount, perMl}: MedicineIngredient,
-  {name, form}: Medicine,
-) => {
-  const label = `${form} ${name}`.toLowerCase();
-  const unit = perMl ? 'ml' : PIECE_UNITS.find(piece => label.includes(piece));
+const measuresOf = (wanted: number, {amount, perMl}: MedicineIngredient, medicine: Medicine) => {
+  const formUnit = formUnitOf(medicine);
+  const unit = perMl ? 'ml' : isPieceUnit(formUnit) && formUnit;
   if (!amount || !unit) {
     return [];
   }
   const exact = (wanted / amount) * (perMl ?? 1);
   const [step, most] = perMl
-    ? [stepMl(exact), label.includes('drop') ? MOST_ML_BY_DROPPER : MOST_ML]
+    ? [stepMl(exact), formUnit === 'drop' ? MOST_ML_BY_DROPPER : MOST_ML]
     : [unit === 'tablet' ? 0.5 : 1, 1];
   return [Math.round, Math.floor]
     .map((round): Measure => ({amount: tidy(round(tidy(exact / step)) * step), unit}))
@@ -109,11 +108,10 @@ export const offerChildDose = (
   // A clinic's own product may hold more of a second ingredient than the usual dose allows for.
   const passesChecks = (typed: TypedDirections) => {
     const item = {medicineId: medicine.id, name: medicine.name, ...typed};
-    const exposure = readExposure(item, medicine, knowledge);
-    return [
-      ...checkAge(exposure, body.ageYears, knowledge),
-      ...checkDose(exposure, body, knowledge),
-    ].every(({severity}) => severity !== 'block');
+    const exposure = readExposure(item, medicine, body, knowledge);
+    return [...checkAge(exposure, body, knowledge), ...checkDose(exposure, body)].every(
+      ({severity}) => severity !== 'block',
+    );
   };
   return (wanted?.unit === part.unit ? measuresOf(wanted.amount, part, medicine) : [])
     .map(measure => ({

@@ -1,59 +1,107 @@
+import type {AgeLimit} from '../../schemas/limits';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
-import {readFrequency} from '../medicines/readFrequency';
+import {isSystemic} from '../medicines/routes';
 import {isSameName} from './contents';
-import {describeReason, factsOf, type Exposure} from './exposure';
-import type {Finding} from './findings';
+import {
+  describeReason,
+  directionFactsOf,
+  factsOf,
+  readExposure,
+  type Body,
+  type Exposure,
+} from './exposure';
+import {reaches} from './figures';
+import {worstOf, type Finding} from './findings';
+import {intakeOf, listDoses} from './intake';
+import {hasLabelWord} from './limitsFor';
 
-const YOUNG_CHILD_YEARS = 6;
+/** The mg in one ml or one piece. Half a tablet counts as a tablet of half the strength. */
+const strengthOf = ({contents, dosed}: Exposure, name: string) => {
+  const {amount, perMl} = contents.ingredients.find(part => part.name === name) ?? {};
+  if (perMl) {
+    return (amount ?? 0) / perMl;
+  }
+  const intake = dosed.find(({ingredient}) => ingredient.name === name)?.intake;
+  return Math.min(amount ?? 0, intake?.isKnown ? intake.peak.largest : Infinity);
+};
 
-/** For a young child, rewriting "1-1-1" as "TDS" is no edit. */
-const keepsFrequency = ({item, schedule}: Exposure, usual: string, ageYears: number) =>
-  isSameName(item.frequency, usual) ||
-  (ageYears < YOUNG_CHILD_YEARS &&
-    schedule.frequency?.mostPerDay === readFrequency(usual)?.mostPerDay);
+const applies = (limit: AgeLimit, exposure: Exposure) =>
+  (limit.isAnyRoute ? exposure.contents.substances : exposure.absorbed).some(
+    ({name, ids}) =>
+      ids.some(id => limit.subjects.includes(id)) &&
+      reaches(strengthOf(exposure, name), limit.fromStrength),
+  ) && hasLabelWord(exposure, limit.labelHas);
 
-const hasAdultDefault = (exposure: Exposure, ageYears: number) => {
-  const {item, medicine} = exposure;
+/** The doses as an amount of the first ingredient, or else as a count of their own unit. */
+const sizeOf = ({dosed, directions}: Exposure) => {
+  const intake = dosed[0]?.intake;
+  if (intake?.isKnown) {
+    return {unit: 'ingredient', ...intake.peak};
+  }
   return (
-    medicine?.defaultDose &&
-    ageYears < medicine.defaultFromAge &&
-    isSameName(item.dose, medicine.defaultDose) &&
-    keepsFrequency(exposure, medicine.defaultFrequency ?? item.frequency, ageYears)
+    directions && {
+      unit: listDoses(directions)[0]?.unit,
+      ...intakeOf(directions, ({most}) => most).peak,
+    }
   );
 };
 
-/** A medicine to avoid at this age, or else an adult default that was left as it came. */
-export const checkAge = (
-  exposure: Exposure,
-  ageYears: number,
-  knowledge: SafetyKnowledge,
-): Finding[] => {
-  const {item, contents, absorbed} = exposure;
-  const limits = knowledge.ageLimits.filter(
-    ({subjects, underYears, isAnyRoute}) =>
-      ageYears < underYears &&
-      (isAnyRoute ? contents.substances : absorbed).some(({ids}) =>
-        ids.some(id => subjects.includes(id)),
-      ),
+/** For an everyday children's medicine, the limit for a known weight is the better judge. */
+const isJudgedByWeight = ({contents, dosed, route}: Exposure, {weightKg}: Body) =>
+  Boolean(weightKg) &&
+  isSystemic(route) &&
+  contents.unresolved.length === 0 &&
+  dosed.some(({ingredient}) => ingredient.childDoses.length > 0) &&
+  dosed.every(({ingredient, intake}) => intake?.isKnown && ingredient.childMaxDailyPerKg);
+
+/** Whether a child gets the medicine's adult default or more, however it is worded. */
+const hasAdultDose = (exposure: Exposure, body: Body, knowledge: SafetyKnowledge) => {
+  const {item, medicine} = exposure;
+  if (
+    !medicine?.defaultDose ||
+    body.ageYears >= medicine.defaultFromAge ||
+    isJudgedByWeight(exposure, body)
+  ) {
+    return false;
+  }
+  const usualItem = {
+    ...item,
+    dose: medicine.defaultDose,
+    frequency: medicine.defaultFrequency ?? item.frequency,
+    days: medicine.defaultDays ?? item.days,
+    instructions: medicine.defaultInstructions,
+  };
+  const given = sizeOf(exposure);
+  const usual = sizeOf(readExposure(usualItem, medicine, body, knowledge));
+  return given && usual && given.unit === usual.unit
+    ? reaches(given.largest, usual.largest) && reaches(given.total, usual.total)
+    : isSameName(item.dose, usualItem.dose);
+};
+
+/** A medicine or strength to avoid at this age, or else an adult's dose for a child. */
+export const checkAge = (exposure: Exposure, body: Body, knowledge: SafetyKnowledge): Finding[] => {
+  const {item} = exposure;
+  const limit = worstOf(
+    knowledge.ageLimits.filter(each => body.ageYears < each.underYears && applies(each, exposure)),
   );
-  const limit = limits.find(({severity}) => severity === 'block') ?? limits[0];
-  const findings: Pick<Finding, 'severity' | 'rule' | 'values'>[] = [];
+  const findings: Omit<Finding, 'kind' | 'medicineIds'>[] = [];
   if (limit) {
     const {severity, underYears: years, reason} = limit;
     findings.push({
       severity,
       rule: years < 2 ? 'underAgeMonths' : 'underAge',
       values: {years, months: Math.round(years * 12), ...describeReason(reason, knowledge)},
+      facts: [factsOf(exposure)],
     });
   }
-  if (limit?.severity !== 'block' && hasAdultDefault(exposure, ageYears)) {
-    findings.push({severity: 'block', rule: 'adultDefault', values: {}});
+  if (limit?.severity !== 'block' && hasAdultDose(exposure, body, knowledge)) {
+    const facts = [...directionFactsOf(exposure), body.weightKg ?? ''];
+    findings.push({severity: 'block', rule: 'adultDefault', values: {}, facts});
   }
   return findings.map(finding => ({
     ...finding,
     kind: 'age',
     medicineIds: [item.medicineId],
     values: {medicine: item.name, ...finding.values},
-    facts: [factsOf(exposure)],
   }));
 };

@@ -1,198 +1,108 @@
-import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
-import {toAmount} from '../medicines/quantities';
-import {foldDirections, readDose, STATED_CEILING} from '../medicines/readDose';
-import {isStepped} from '../medicines/readSchedule';
+import type {Directions} from '../../schemas/directions';
+import type {Ingredient} from '../../schemas/safetyKnowledge';
 import {isSystemic} from '../medicines/routes';
-import {factsOf, type Exposure, type TakenSubstance} from './exposure';
-import type {Finding} from './findings';
+import {ADULT_DOSE_FROM_AGE} from '../medicines/toClinicMedicine';
+import {ADULT_YEARS} from '../patients/age';
+import {isWholeUnit} from './amountInDose';
+import {checkAmounts} from './checkAmounts';
+import {checkFreeHours, checkLength, checkSpacing, dependsOnDose} from './checkCourse';
+import {directionFactsOf, type Body, type DosedIngredient, type Exposure} from './exposure';
+import {worstOf, type Breach, type Finding} from './findings';
+import {lacksMaximum, listDoses, type Intake} from './intake';
+import {limitsFor, type Limits} from './limitsFor';
 
-export type Body = {ageYears: number; weightKg?: number | null};
-type DoseFinding = Pick<Finding, 'severity' | 'rule' | 'values'>;
+/** The doctor answers for a dose and for the length of its course apart. */
+type Breaches = {dose?: Breach; length?: Breach};
 
-/** The weight of a heavy child on each birthday, so that only a gross error is stopped. */
-const HEAVY_CHILD_KG = [4, 11.5, 14.5, 17, 20, 23, 26, 30, 34, 39, 45, 51, 58];
-const ADULT_KG = 70;
-/** Clearance grows more slowly than weight, so children take more for each kilogram. */
-const WEIGHT_EXPONENT = 0.75;
-const ROUNDING_ALLOWANCE = 1.005;
-const LOADING_DAYS = 2;
-const UNIT_LABELS = {mg: 'mg', mcg: 'mcg', iu: 'IU'};
+const MOST_USUAL_TIMES = 4;
 
-const heavyChildKg = (ageYears: number) => {
-  const [from, to] = HEAVY_CHILD_KG.slice(Math.floor(ageYears));
-  // An infant gains most of its first year's weight early.
-  const share = ageYears < 1 ? Math.sqrt(ageYears) : ageYears % 1;
-  return from && to && Math.ceil(from + (to - from) * share);
+const limitsAmount = ({maxDose, maxDaily, maxWeekly, course}: Limits) =>
+  Boolean(maxDose ?? maxDaily ?? maxWeekly) || course.some(dependsOnDose);
+
+const flagUnread = ({item, route}: Exposure, limits: Limits): Breach | undefined => {
+  const hasLimit = limitsAmount(limits) || limits.maxTimes || limits.course.length > 0;
+  const severity = isSystemic(route) || route === 'inhaled' ? 'block' : 'note';
+  return hasLimit && item.dose.trim() ? {severity, rule: 'doseNotRead', values: {}} : undefined;
 };
 
-const over = (
-  rule: Finding['rule'],
-  amount: number,
-  limit: number | undefined,
-  unit: string,
-): DoseFinding | undefined => {
-  if (!limit || amount <= limit * ROUNDING_ALLOWANCE) {
-    return undefined;
-  }
-  const show = (value: number) => `${Number(value.toPrecision(4))} ${unit}`;
-  return {severity: 'block', rule, values: {amount: show(amount), limit: show(limit)}};
-};
-
-const asNote = (finding: DoseFinding | undefined, values = {}): DoseFinding | undefined =>
-  finding && {...finding, severity: 'note', values: {...finding.values, ...values}};
-
-const limitForWeight = ({maxDaily, childMaxDailyPerKg}: Ingredient, kg: number) =>
-  childMaxDailyPerKg
-    ? childMaxDailyPerKg * kg
-    : maxDaily && Number((maxDaily * (kg / ADULT_KG) ** WEIGHT_EXPONENT).toPrecision(2));
-
-/** The day's total allowed by "max 4 doses", "up to 6 tablets" or "max 3 g", in dose units. */
-const readCeiling = ({item, schedule}: Exposure, mgPerDoseUnit: number) => {
-  const written = foldDirections(`${item.dose}; ${item.frequency}; ${item.instructions ?? ''}`);
-  const ceiling = written.match(STATED_CEILING)?.[0].split(';')[0] ?? '';
-  const doses = ceiling.match(/(\d+) ?(?:doses|times|x\b|\/ ?day|(?:a|per) day)/);
-  if (doses) {
-    return Number(doses[1]) * schedule.single;
-  }
-  const stated = readDose(ceiling);
-  if (!stated) {
-    return Infinity;
-  }
-  if (stated.unit === schedule.dose?.unit) {
-    return stated.most;
-  }
-  return stated.unit === 'mg' ? stated.most / mgPerDoseUnit : stated.most * schedule.single;
-};
-
-const isOngoing = ({item, schedule}: Exposure) =>
-  item.days > LOADING_DAYS &&
-  schedule.frequency?.everyDays === 1 &&
-  !schedule.frequency.isSingleDose &&
-  !isStepped(item);
-
-/** A dose that cannot be read is taken to be one of the product. */
-const amountAtOnce = ({contents, schedule}: Exposure, ingredient: Ingredient, size?: number) =>
-  size
-    ? size * schedule.single
-    : (contents.ingredients.find(({name}) => name === ingredient.name)?.amount ?? 0);
-
-const checkInterval = (
-  exposure: Exposure,
-  ingredient: Ingredient,
-  size: number | undefined,
-): DoseFinding | undefined => {
-  const {item, contents, schedule} = exposure;
-  const {frequency, dose} = schedule;
-  const takenBy = dose?.unit === 'patch' ? 'patch' : contents.route;
-  const interval = ingredient.intervals?.find(
-    ({route = takenBy, fromDose = 0}) =>
-      route === takenBy &&
-      amountAtOnce(exposure, ingredient, size) * ROUNDING_ALLOWANCE >= fromDose,
-  );
-  if (!interval || !frequency?.isCounted || frequency.isSingleDose) {
-    return undefined;
-  }
-  const gapDays = frequency.everyDays / frequency.mostPerDay;
-  const isRepeated = item.days > Math.max(gapDays, interval.loadingDays ?? 0);
-  return isRepeated && gapDays * ROUNDING_ALLOWANCE < interval.leastDays
-    ? {severity: 'block', rule: 'repeatedTooSoon', values: {}}
-    : undefined;
-};
-
-const checkWeekly = (
-  exposure: Exposure,
-  ingredient: Ingredient,
-  size: number | undefined,
-  knowledge: SafetyKnowledge,
-): DoseFinding | 'weekly' | undefined => {
-  const {item, contents, schedule} = exposure;
-  const rule = knowledge.weekly.find(entry => entry.ingredient === ingredient.name);
-  if (!rule) {
-    return undefined;
-  }
-  // Where no form is named, a dose as small as the weekly one shows that it is the injection.
-  const isInjected =
-    contents.route === 'injection' ||
-    (schedule.dose?.unit === 'mg' && schedule.single <= (rule.maxWeekly ?? 0));
-  if (rule.isInjectionOnly && !isInjected) {
-    return undefined;
-  }
-  if (rule.fromDose && amountAtOnce(exposure, ingredient, size) < rule.fromDose) {
-    return undefined;
-  }
-  const {everyDays = 1, isSingleDose = false} = schedule.frequency ?? {};
-  if (everyDays < 3 && !isSingleDose && item.days > rule.dailyForDays && item.frequency.trim()) {
-    return {severity: 'block', rule: 'weeklyWrittenDaily', values: {frequency: item.frequency}};
-  }
-  const daysAWeek = isSingleDose ? 1 : Math.max(1, Math.min(7, item.days) / everyDays);
-  const weekly = (size ?? 0) * schedule.leastDaily * daysAWeek;
-  return (
-    over('overWeeklyMaximum', weekly, rule.maxWeekly, UNIT_LABELS[ingredient.unit]) ?? 'weekly'
-  );
-};
-
-const checkSubstance = (
-  exposure: Exposure,
-  {ingredient, perDoseUnit}: TakenSubstance,
+/** It only notes what the maker has measured out: a puff, one tablet for an adult, or a tonic. */
+const flagUnknownAmount = (
+  {route, dosed}: Exposure,
+  directions: Directions,
+  {classes}: Ingredient,
+  {peak}: Intake,
   {ageYears, weightKg}: Body,
-  knowledge: SafetyKnowledge,
-): DoseFinding | undefined => {
-  if (!ingredient || !isSystemic(exposure.contents.route)) {
-    return undefined;
+): Breach => {
+  const doses = listDoses(directions);
+  if (!weightKg && doses.some(({isPerKg}) => isPerKg)) {
+    return {severity: 'block', rule: 'weightNotKnown', values: {}};
   }
-  const {item, schedule} = exposure;
-  const {maxDose, childMaxDailyPerKg} = ingredient;
-  const maxDaily = (isOngoing(exposure) && ingredient.maxOngoing) || ingredient.maxDaily;
-  const unit = UNIT_LABELS[ingredient.unit];
-  const size = perDoseUnit && perDoseUnit / (toAmount(1, ingredient.unit)?.amount ?? 1);
-  const weekly = checkWeekly(exposure, ingredient, size, knowledge);
-  const tooSoon = checkInterval(exposure, ingredient, size);
-  if (weekly || tooSoon) {
-    return typeof weekly === 'object' ? weekly : tooSoon;
-  }
-  const notRead: DoseFinding | undefined =
-    maxDaily && item.dose.trim() ? {severity: 'note', rule: 'doseNotRead', values: {}} : undefined;
-  if (!size || !perDoseUnit) {
-    return notRead;
-  }
-  if (schedule.dose?.isPerKg) {
-    return childMaxDailyPerKg
-      ? over('overDailyMaximum', size * schedule.leastDaily, childMaxDailyPerKg, `${unit}/kg`)
-      : notRead;
-  }
-  const heavyKg = heavyChildKg(ageYears);
-  const mayBeOver = heavyKg || size * schedule.mostDaily > (maxDaily ?? Infinity);
-  const isFlexible = schedule.frequency?.isAsNeeded || schedule.mostDaily > schedule.leastDaily;
-  const ceiling = mayBeOver && isFlexible ? readCeiling(exposure, perDoseUnit) : Infinity;
-  const daily = size * Math.min(schedule.leastDaily, Math.max(ceiling, schedule.single));
-  const atMost = size * Math.min(schedule.mostDaily, ceiling);
-  const forWeight = heavyKg && weightKg ? limitForWeight(ingredient, weightKg) : undefined;
-  return (
-    over('overDailyMaximum', daily, maxDaily, unit) ??
-    over('overSingleDose', size * schedule.single, maxDose, unit) ??
-    over('overChildDose', daily, heavyKg && limitForWeight(ingredient, heavyKg), unit) ??
-    asNote(over('overDoseForWeight', daily, forWeight, unit), {weightKg}) ??
-    asNote(over('mayPassDailyMaximum', atMost, maxDaily, unit)) ??
-    (schedule.frequency ? undefined : notRead)
-  );
+  const isOnePiece =
+    ageYears >= ADULT_DOSE_FROM_AGE &&
+    peak.times <= MOST_USUAL_TIMES &&
+    doses.every(({unit, most}) => isWholeUnit(unit) && most <= 1);
+  const isLocal =
+    !isSystemic(route) || doses.every(({unit}) => unit === 'puff' || unit === 'spray');
+  const isInTonic = dosed.length > 1 && classes.includes('overlap-is-usual');
+  const severity = isOnePiece || isLocal || isInTonic ? 'note' : 'block';
+  return {severity, rule: 'amountNotKnown', values: {}};
 };
 
-/** Daily and single maxima, children's limits, and long-acting medicines written too often. */
-export const checkDose = (
+const noteNoMaximum = (directions: Directions, {maxDaily}: Limits): Breach | undefined =>
+  maxDaily && lacksMaximum(directions)
+    ? {severity: 'note', rule: 'noDailyMaximum', values: {}}
+    : undefined;
+
+const checkIngredient = (
   exposure: Exposure,
+  {ingredient, intake}: DosedIngredient,
   body: Body,
-  knowledge: SafetyKnowledge,
-): Finding[] => {
-  const {item, absorbed} = exposure;
-  const findings = absorbed.flatMap((substance): Finding[] => {
-    const finding = checkSubstance(exposure, substance, body, knowledge);
-    if (!finding) {
-      return [];
-    }
-    const values = {medicine: item.name, ingredient: substance.name, ...finding.values};
-    const facts = [factsOf(exposure), item.days, substance.name];
-    return [{...finding, kind: 'dose', medicineIds: [item.medicineId], values, facts}];
-  });
-  const worst = findings.find(({severity}) => severity === 'block') ?? findings[0];
-  return worst ? [worst] : [];
+): Breaches => {
+  const {directions} = exposure;
+  const limits = limitsFor(ingredient, exposure, body.ageYears);
+  const {course} = limits;
+  if (!directions || !intake) {
+    return {dose: flagUnread(exposure, limits)};
+  }
+  const days = course.length > 0 ? intake.listDays() : [];
+  const isUnchecked = !intake.isKnown && limitsAmount(limits);
+  return {
+    dose: worstOf([
+      ...course.map(limit => checkSpacing(limit, days)),
+      checkAmounts(exposure, ingredient, intake, limits, body),
+      isUnchecked ? flagUnknownAmount(exposure, directions, ingredient, intake, body) : undefined,
+      ...course.map(limit => checkFreeHours(limit, directions)),
+      noteNoMaximum(directions, limits),
+    ]),
+    length: worstOf(course.map(limit => checkLength(limit, days, ingredient))),
+  };
+};
+
+/** How much, how often and how long, for each ingredient. It says so where it cannot tell. */
+export const checkDose = (exposure: Exposure, body: Body): Finding[] => {
+  const {item, dosed} = exposure;
+  const checked = dosed.map(each => ({
+    name: each.ingredient.name,
+    breaches: checkIngredient(exposure, each, body),
+  }));
+  const worst = (aspect: keyof Breaches) =>
+    worstOf(
+      checked.map(({name, breaches: {[aspect]: breach}}): Finding | undefined => {
+        if (!breach) {
+          return undefined;
+        }
+        const weightKg = (body.ageYears < ADULT_YEARS && body.weightKg) || '';
+        return {
+          ...breach,
+          kind: 'dose',
+          medicineIds: [item.medicineId],
+          values: {medicine: item.name, ingredient: name, ...breach.values},
+          facts: [...directionFactsOf(exposure), name, weightKg, ...Object.values(breach.values)],
+        };
+      }),
+    );
+  const [dose, length] = [worst('dose'), worst('length')];
+  // A dose that is too high is asked about once, not again for being kept up too long.
+  const isCovered = dose?.severity === 'block' && length?.rule === 'doseKeptTooLong';
+  return [dose, isCovered ? undefined : length].filter(finding => finding !== undefined);
 };

@@ -1,11 +1,10 @@
 import type {SafetyKnowledge, Severity} from '../../schemas/safetyKnowledge';
 import {lexiconOf} from '../medicines/lexicon';
-import {toAmount} from '../medicines/quantities';
 import {isSystemic} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
 import {isSameName} from './contents';
-import {describePair, type Exposure} from './exposure';
-import type {Finding} from './findings';
+import {dailyAmountOf, describePair, type Exposure} from './exposure';
+import {worstOf, type Finding} from './findings';
 
 const OVERLAP_IS_USUAL = 'overlap-is-usual';
 const HARMFUL_IF_DOUBLED = 'harmful-if-doubled';
@@ -58,8 +57,11 @@ export const noteReplacement = (draft: Exposure, course: Exposure): Finding[] =>
       ];
 
 /** An injection at the clinic, followed by tablets at home, is not taken twice over. */
-const isOneInjection = ({contents, schedule, item}: Exposure) =>
-  contents.route === 'injection' && (item.days === 1 || Boolean(schedule.frequency?.isSingleDose));
+const isOneInjection = ({route, directions, item}: Exposure) => {
+  const [step, ...later] = directions?.steps ?? [];
+  const isOnce = step?.repeat.kind === 'once' && later.length === 0 && !directions?.asNeeded;
+  return route === 'injection' && (item.days === 1 || isOnce);
+};
 
 /** Two strengths of warfarin or levothyroxine are the usual way to make up one dose. */
 const makeUpOneDose = (first: Exposure, second: Exposure) =>
@@ -68,10 +70,9 @@ const makeUpOneDose = (first: Exposure, second: Exposure) =>
   first.contents.ingredients[0]?.amount !== second.contents.ingredients[0]?.amount;
 
 const passMaximumTogether = (name: string, exposures: Exposure[]) =>
-  exposures.reduce((share, {absorbed, schedule}) => {
-    const {ingredient, perDoseUnit = 0} = absorbed.find(taken => taken.name === name) ?? {};
-    const maximum = ingredient?.maxDaily && toAmount(ingredient.maxDaily, ingredient.unit)?.amount;
-    return maximum ? share + (perDoseUnit * schedule.leastDaily) / maximum : share;
+  exposures.reduce((share, exposure) => {
+    const {ingredient, total = 0} = dailyAmountOf(exposure, name) ?? {};
+    return share + total / (ingredient?.maxDaily ?? Infinity);
   }, 0) > 1;
 
 /** One ingredient in both items, or two of a class that should not be doubled. */
@@ -119,5 +120,5 @@ export const checkDuplicate = (
       });
     }
   }
-  return findings.find(({severity}) => severity === 'block') ?? findings[0];
+  return worstOf(findings);
 };

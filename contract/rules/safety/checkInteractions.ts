@@ -1,5 +1,6 @@
 import type {SafetyKnowledge, Subject} from '../../schemas/safetyKnowledge';
-import {describePair, describeReason, type Exposure} from './exposure';
+import {toAmount} from '../medicines/quantities';
+import {dailyAmountOf, describePair, describeReason, type Exposure} from './exposure';
 import type {Finding} from './findings';
 
 type Interaction = SafetyKnowledge['interactions'][number];
@@ -24,11 +25,15 @@ const indexInteractions = ({interactions}: SafetyKnowledge) => {
 };
 
 /** A dose that cannot be read counts as over any threshold. */
-const holds = ({absorbed, schedule}: Exposure, {id, aboveDailyMg}: Subject) =>
-  absorbed.some(
-    ({ids, perDoseUnit}) =>
-      ids.includes(id) &&
-      (!aboveDailyMg || !perDoseUnit || perDoseUnit * schedule.leastDaily > aboveDailyMg),
+const dailyMgOf = (exposure: Exposure, name: string) => {
+  const daily = dailyAmountOf(exposure, name);
+  return (daily && toAmount(daily.total, daily.ingredient.unit)?.amount) ?? Infinity;
+};
+
+const holds = (exposure: Exposure, {id, aboveDailyMg}: Subject) =>
+  exposure.absorbed.some(
+    ({name, ids}) =>
+      ids.includes(id) && (!aboveDailyMg || dailyMgOf(exposure, name) > aboveDailyMg),
   );
 
 const holdsAny = (exposure: Exposure, subjects: Subject[]) =>

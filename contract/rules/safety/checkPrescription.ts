@@ -7,6 +7,7 @@ import {checkAge} from './checkAge';
 import {checkDose} from './checkDose';
 import {checkDuplicate, noteReplacement, renews} from './checkDuplicates';
 import {checkInteraction} from './checkInteractions';
+import {checkRoute} from './checkRoute';
 import type {FindMedicine} from './contents';
 import {factsOf, readExposure, type CheckedItem, type Exposure} from './exposure';
 import {wordFinding, type Finding, type SafetyNote, type SafetyWarning} from './findings';
@@ -15,7 +16,7 @@ import {resolveAllergy, type ResolvedAllergy} from './resolveAllergy';
 import type {RunningCourse} from './runningCourses';
 
 export type SafetyCheck = {
-  /** Weight adds quiet notes only, so warnings and their keys do not depend on it. */
+  /** `weightKg` is the result of `recentWeight`. */
   patient: {dob: string; allergies: readonly string[]; weightKg?: number | null};
   today: string;
   items: readonly CheckedItem[];
@@ -74,8 +75,11 @@ export const checkPrescription = ({
   findMedicine,
   knowledge,
 }: SafetyCheck): SafetyResult => {
-  const read = (item: CheckedItem) => readExposure(item, findMedicine(item.medicineId), knowledge);
-  const draft = items.map(read);
+  const body = {ageYears: ageInYears(patient.dob, today), weightKg: patient.weightKg};
+  const read = (item: CheckedItem) =>
+    readExposure(item, findMedicine(item.medicineId), body, knowledge);
+  // An item copied from a sent one may have been edited since its directions were read.
+  const draft = items.map(item => read({...item, directions: undefined}));
   const running = runningCourses.map(course => ({
     ...read(course),
     daysLeft: daysBetween(today, course.endDate) + 1,
@@ -83,7 +87,6 @@ export const checkPrescription = ({
   const continuing = running.filter(course => !draft.some(item => renews(item, course)));
   const taken = [...draft, ...continuing];
   const allergies = patient.allergies.map(text => resolveAllergy(text, knowledge));
-  const body = {ageYears: ageInYears(patient.dob, today), weightKg: patient.weightKg};
 
   const findings = [
     ...draft.flatMap(item => checkAllergies(item, allergies, knowledge)),
@@ -94,8 +97,9 @@ export const checkPrescription = ({
           checkInteraction(item, other, taken, knowledge),
           checkDuplicate(item, other, knowledge),
         ]),
-      ...checkAge(item, body.ageYears, knowledge),
-      ...checkDose(item, body, knowledge),
+      ...checkAge(item, body, knowledge),
+      checkRoute(item, knowledge),
+      ...checkDose(item, body),
       ...running.flatMap(course => (renews(item, course) ? noteReplacement(item, course) : [])),
       ...noteUnresolved(item),
     ]),

@@ -1,98 +1,121 @@
-import type {Medicine, MedicineIngredient, MedicineRoute} from '../../schemas/medicines';
+import type {AdministrationRoute, Directions, Dose} from '../../schemas/directions';
+import type {Medicine, MedicineRoute} from '../../schemas/medicines';
 import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {readDirections} from '../directions/readDirections';
 import {lexiconOf} from '../medicines/lexicon';
 import {toAmount} from '../medicines/quantities';
-import type {Dose} from '../medicines/readDose';
-import {
-  meaningOfBareDose,
-  readSchedule,
-  strengthMeant,
-  type Directions,
-  type Schedule,
-} from '../medicines/readSchedule';
 import {isSystemic} from '../medicines/routes';
+import {amountInDose} from './amountInDose';
 import {contentsOfItem, type Contents, type NamedItem, type Substance} from './contents';
+import {intakeOf, listDoses, type Intake} from './intake';
 
-export type CheckedItem = NamedItem & Directions & {days: number};
-
-export type TakenSubstance = Substance & {
-  ingredient?: Ingredient;
-  /** The mg or IU of it in one unit of the written dose, where that can be worked out. */
-  perDoseUnit?: number;
+export type CheckedItem = NamedItem & {
+  dose: string;
+  frequency: string;
+  days: number;
+  instructions?: string;
+  /** What a sent item was read as, or null if it was not. */
+  directions?: Directions | null;
 };
+
+export type Body = {ageYears: number; weightKg?: number | null};
+
+export type DosedIngredient = {ingredient: Ingredient; intake?: Intake};
 
 /** What one item puts into the patient. */
 export type Exposure = {
   item: CheckedItem;
   medicine?: Medicine;
   contents: Contents;
-  schedule: Schedule;
+  /** Left out where the text is unread or has two meanings, and so is each `intake`. */
+  directions?: Directions;
+  /** The route that the directions show, or else the product's. */
+  route: MedicineRoute;
   /** The substances that reach the bloodstream: none for most creams, drops and inhalers. */
-  absorbed: TakenSubstance[];
+  absorbed: Substance[];
+  dosed: DosedIngredient[];
   /** Set for a course prescribed earlier. Today counts as one. */
   daysLeft?: number;
 };
+
+const ROUTE_GIVEN_BY: Partial<Record<AdministrationRoute, MedicineRoute>> = {
+  intravenous: 'injection',
+  intramuscular: 'injection',
+  subcutaneous: 'injection',
+  intradermal: 'injection',
+  inhaled: 'inhaled',
+  nebulised: 'inhaled',
+  rectal: 'rectum',
+};
+
+const routeShownBy = (directions: Directions) =>
+  listDoses(directions).some(({unit}) => unit === 'patch')
+    ? 'patch'
+    : directions.route && ROUTE_GIVEN_BY[directions.route];
 
 const isAbsorbed = ({classes}: Substance, route: MedicineRoute) =>
   isSystemic(route) ||
   classes.includes('absorbed-by-any-route') ||
   (route === 'mouth' && classes.includes('absorbed-from-mouth'));
 
-const amountPerDoseUnit = (
-  dose: Dose,
-  part: MedicineIngredient,
-  all: MedicineIngredient[],
-  {unit: usualUnit}: Ingredient,
-): number | undefined => {
-  const meaning = dose.unit === 'bare' ? meaningOfBareDose(dose, all) : dose.unit;
-  const usual = toAmount(1, usualUnit);
-  const isByWeight = meaning === 'strength' || meaning === 'mg' || meaning === 'iu';
-  if (isByWeight && all.length === 1) {
-    if (meaning === 'strength') {
-      return usual?.amount;
-    }
-    return meaning === usual?.unit ? 1 : undefined;
+const directionsOf = (item: CheckedItem, medicine?: Medicine) => {
+  if (item.directions !== undefined) {
+    return item.directions ?? undefined;
   }
-  if (!part.amount || part.unit !== usual?.unit) {
-    return undefined;
-  }
-  if (isByWeight) {
-    const strength = strengthMeant(dose, all);
-    return strength && part.amount / strength;
-  }
-  if (meaning === 'ml') {
-    return part.perMl ? part.amount / part.perMl : undefined;
-  }
-  return part.perMl || meaning === 'drop' ? undefined : part.amount;
+  const reading = readDirections(item, medicine);
+  return reading.status === 'read' ? reading.directions : undefined;
 };
 
 export const readExposure = (
   item: CheckedItem,
   medicine: Medicine | undefined,
+  {weightKg}: Body,
   knowledge: SafetyKnowledge,
 ): Exposure => {
   const contents = contentsOfItem(item, medicine, knowledge);
-  const schedule = readSchedule(item, contents.ingredients);
-  const {route, ingredients, substances} = contents;
-  const absorbed = substances
-    .filter(substance => isAbsorbed(substance, route))
-    .map((substance): TakenSubstance => {
-      const ingredient = lexiconOf(knowledge).ingredients.get(substance.name);
-      const part = ingredients.find(({name}) => name === substance.name);
-      const perDoseUnit =
-        schedule.dose && ingredient && part
-          ? amountPerDoseUnit(schedule.dose, part, ingredients, ingredient)
-          : undefined;
-      return {...substance, ingredient, perDoseUnit};
-    });
-  return {item, medicine, contents, schedule, absorbed};
+  const directions = directionsOf(item, medicine);
+  const dosed = contents.ingredients.flatMap((part): DosedIngredient[] => {
+    const ingredient = lexiconOf(knowledge).ingredients.get(part.name);
+    const unit = ingredient && toAmount(1, ingredient.unit);
+    if (!ingredient || !unit) {
+      return [];
+    }
+    const amountOf = (dose: Dose) => {
+      const held = amountInDose(dose, part, contents);
+      const kg = dose.isPerKg ? weightKg : 1;
+      return held?.unit === unit.unit && kg ? (held.amount * kg) / unit.amount : undefined;
+    };
+    return [{ingredient, intake: directions && intakeOf(directions, amountOf)}];
+  });
+  return {
+    item,
+    medicine,
+    contents,
+    directions,
+    route: (directions && routeShownBy(directions)) ?? contents.route,
+    absorbed: contents.substances.filter(substance => isAbsorbed(substance, contents.route)),
+    dosed,
+  };
 };
 
-/** The parts of an item that a confirmation covers. */
+/** The most of an ingredient in one day, in its own unit, where that is known. */
+export const dailyAmountOf = ({dosed}: Exposure, name: string) => {
+  const {ingredient, intake} = dosed.find(each => each.ingredient.name === name) ?? {};
+  return ingredient && intake?.isKnown ? {ingredient, total: intake.peak.total} : undefined;
+};
+
+const foldFacts = (texts: string[]) => texts.map(text => text.trim().toLowerCase()).join('|');
+
+/** The parts of an item that every confirmation covers. */
 export const factsOf = ({item}: Pick<Exposure, 'item'>) =>
-  [item.medicineId, item.name, item.dose, item.frequency]
-    .map(text => text.trim().toLowerCase())
-    .join('|');
+  foldFacts([item.medicineId, item.name, item.dose, item.frequency]);
+
+/** What a confirmation covers where the whole of the directions decides the warning. */
+export const directionFactsOf = (exposure: Exposure) => [
+  factsOf(exposure),
+  exposure.item.days,
+  foldFacts([exposure.item.instructions ?? '']),
+];
 
 /** What every finding about two items shares, whichever of them was added first. */
 export const describePair = (first: Exposure, second: Exposure) => ({

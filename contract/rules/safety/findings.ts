@@ -17,11 +17,18 @@ export type Finding = {
   facts: (string | number)[];
 };
 
+/** What one rule found, before it is tied to an item. */
+export type Breach = Pick<Finding, 'severity' | 'rule' | 'values'>;
+
 export type SafetyWarning = Warning & {rule: SafetyRule};
 
 export type SafetyNote = Pick<SafetyWarning, 'key' | 'kind' | 'rule' | 'values' | 'message'> & {
   medicineId: string;
 };
+
+/** The first that blocks, or else the first note. */
+export const worstOf = <Found extends {severity: Severity}>(found: (Found | undefined)[]) =>
+  found.find(each => each?.severity === 'block') ?? found.find(Boolean);
 
 export const isSafetyRule = (rule: string): rule is SafetyRule =>
   Object.keys(MESSAGES).includes(rule);

@@ -82,7 +82,7 @@ describe('everyday prescriptions', () => {
     'Isosorbide mononitrate & Glyceryl trinitrate',
     'Diclofenac & Diclofenac 1% gel',
     'Diclofenac 75 mg/ml; 1 ml; stat; 1 & Aceclofenac',
-    'Amoxicillin; 1 g; BD; 14 & Clarithromycin & Omeprazole; 20 mg; BD',
+    'Amoxicillin; 1 g; BD; 14 & Clarithromycin & Omeprazole; 20 mg; BD; 14; Before food',
     'Calcium 500 mg + Vitamin D3 & Vitamin D3 & Alendronate',
     'Methotrexate 2.5 mg; 6 tablets; once a week & Folic acid & Hydroxychloroquine',
     'Losartan potassium 50 mg & Atorvastatin calcium 10 mg',
@@ -149,6 +149,21 @@ describe('a warning', () => {
     );
   });
 
+  test('has the key that an unsent Finalise of release 1.1.0 holds', () => {
+    const items = [
+      'Amoxicillin 500 mg capsule',
+      'Warfarin 5 mg',
+      'Ibuprofen 400 mg tablet',
+      'Naproxen 250 mg',
+    ];
+    expect(keysOf(items, {allergies: ['penicillin']})).toEqual([
+      'allergy:9e4e6e2c-4e60-5ea6-9139-e0c66b73d227',
+      'interaction:74093f40-accd-5bad-87ed-255c9b49687c',
+      'interaction:b21d49f7-eeb7-5247-b968-399bdabd551f',
+      'duplicate:7f4f9efa-54b6-5fa4-855f-32544c0e105b',
+    ]);
+  });
+
   test('gets a new key for a changed dose or a new allergy', () => {
     expect(keysOf(['Paracetamol; 3 tablets; QID'])).not.toEqual(
       keysOf(['Paracetamol; 4 tablets; QID']),
@@ -156,6 +171,23 @@ describe('a warning', () => {
     const [confirmed] = keysOf(['Amoxicillin'], {allergies: ['penicillin']});
     const later = keysOf(['Amoxicillin'], {allergies: ['penicillin', 'amoxicillin']});
     expect(later.map(key => key === confirmed)).toEqual([true, false]);
+  });
+
+  test('about a dose gets a new key for other instructions, days or weight', () => {
+    const written = 'Paracetamol 250 mg/5 ml; 10 ml; QID';
+    const keys = [
+      keysOf([`${written}; 3`], {age: 3, weightKg: 14}),
+      keysOf([`${written}; 5`], {age: 3, weightKg: 14}),
+      keysOf([`${written}; 3; After food`], {age: 3, weightKg: 14}),
+      keysOf([`${written}; 3`], {age: 3, weightKg: 12}),
+      keysOf([`${written}; 3`], {age: 3}),
+    ].flat();
+    expect(new Set(keys).size).toBe(5);
+  });
+
+  test("about an adult's dose keeps its key when they are weighed", () => {
+    const items = ['Paracetamol; 3 tablets; QID'];
+    expect(keysOf(items, {weightKg: 70})).toEqual(keysOf(items));
   });
 
   test('gives its reason in a line, in English and Hindi', () => {

@@ -1,11 +1,9 @@
 import {describe, expect, test} from 'vitest';
 
-import {shiftDate} from '../../../contract/rules/calendar';
 import {offerChildDose} from '../../../contract/rules/prescribing/offerChildDose';
-import {safetyKnowledge, starterMedicines} from '../../../server/src/features/medicines/catalogue';
-import {findMedicine, item, itemOf, own, prescribe, TODAY} from './prescribe';
+import {safetyKnowledge, starterProducts} from '../../../server/src/features/medicines/catalogue';
+import {bornYearsAgo, findMedicine, item, itemOf, own, prescribe, TODAY} from './prescribe';
 
-const bornYearsAgo = years => shiftDate(TODAY, -Math.ceil(years * 365.25) - 2);
 const productOf = name => (name.id ? name : findMedicine(item(name).medicineId));
 const offer = (product, years, weightKg?) =>
   offerChildDose(productOf(product), {dob: bornYearsAgo(years), weightKg}, TODAY, safetyKnowledge);
@@ -76,13 +74,13 @@ describe("a child's usual dose", () => {
     const weights = [undefined, 2, 3, 4.2, 5, 6.5, 8, 10, 12.5, 15, 18, 22, 27, 33, 40, 55, 90];
     const offered = new Set();
     const tripped = [];
-    for (const product of starterMedicines.filter(({brand}) => !brand)) {
+    for (const product of starterProducts) {
       for (const [years, weightKg] of ages.flatMap(age => weights.map(kg => [age, kg]))) {
         const made = offer(product, years, weightKg);
         if (made?.kind === 'offer') {
           const patient = {dob: bornYearsAgo(years), weightKg};
-          const {warnings} = prescribe([itemOf(product, made.typed)], patient);
-          tripped.push(...warnings);
+          const {warnings, notes} = prescribe([itemOf(product, made.typed)], patient);
+          tripped.push(...warnings, ...notes.filter(({kind}) => kind === 'dose'));
           offered.add(made.sum.ingredient);
         }
       }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
+import {shiftDate} from '../../../contract/rules/calendar';
 import {toClinicMedicine} from '../../../contract/rules/medicines/toClinicMedicine';
 import {checkPrescription} from '../../../contract/rules/safety/checkPrescription';
 import {listRunningCourses} from '../../../contract/rules/safety/runningCourses';
@@ -10,6 +11,8 @@ import {
 } from '../../../server/src/features/medicines/catalogue';
 
 export const TODAY = '2027-03-10';
+
+export const bornYearsAgo = years => shiftDate(TODAY, -Math.ceil(years * 365.25) - 2);
 
 const ownById = new Map();
 

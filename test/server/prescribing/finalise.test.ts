@@ -69,7 +69,12 @@ describe('Finalise', () => {
     const items = [
       {...PARACETAMOL, dose: '1/2 tablet'},
       {...CETIRIZINE, dose: '0.25 mg'},
-      {...AMOXICILLIN, dose: '2.5 ml'},
+      {
+        ...starterItem('Amoxicillin 250 mg/5 ml suspension'),
+        dose: '2.5 ml',
+        frequency: 'TDS',
+        days: 5,
+      },
     ];
     await prescribe(items);
     await doctor.patch('/me', {displayName: 'Doctor B'});

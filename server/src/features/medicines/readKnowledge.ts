@@ -1,6 +1,6 @@
 import {safetyKnowledgeSchema} from '../../../../contract/schemas/safetyKnowledge';
 import {listIn, numberIn, readCatalogueFile} from './readCatalogueFile';
-import {readLimits} from './readLimits';
+import {readAgeLimits, readLimits, readRouteLimits} from './readLimits';
 
 const subjectsIn = (cell?: string) =>
   listIn(cell).map(subject => {
@@ -60,19 +60,8 @@ export const readKnowledge = () =>
       and: subjectsIn(row.and),
       plus: subjectsIn(row.plus),
     })),
-    ageLimits: readCatalogueFile('age-limits').map(row => ({
-      ...row,
-      subjects: listIn(row.subjects),
-      underYears: numberIn(row.underYears),
-      isAnyRoute: row.anyRoute === 'yes',
-    })),
-    weekly: readCatalogueFile('weekly').map(row => ({
-      ...row,
-      fromDose: numberIn(row.fromDose),
-      isInjectionOnly: row.injectionOnly === 'yes',
-      maxWeekly: numberIn(row.maxWeekly),
-      dailyForDays: numberIn(row.dailyForDays),
-    })),
+    ageLimits: readAgeLimits(),
+    routeLimits: readRouteLimits(),
     reasons: Object.fromEntries(readCatalogueFile('reasons').map(row => [row.id, row])),
     words: readWords(),
   });

@@ -1,48 +1,57 @@
-import {listIn, numberIn, readCatalogueFile} from './readCatalogueFile';
+import {listIn, numberIn, readCatalogueFile, type CatalogueRow} from './readCatalogueFile';
 
-/** By ingredient, with the rule for the highest dose first. */
-const readIntervals = () => {
-  const byIngredient: Record<string, object[]> = {};
-  for (const {ingredient = '', ...row} of readCatalogueFile('intervals').sort(
-    (a, b) => Number(b.fromDose ?? 0) - Number(a.fromDose ?? 0),
-  )) {
-    (byIngredient[ingredient] ??= []).push({
-      route: row.route,
-      fromDose: numberIn(row.fromDose),
-      leastDays: numberIn(row.leastDays),
-      loadingDays: numberIn(row.loadingDays),
-    });
-  }
-  return byIngredient;
-};
+const numbersIn = (row: CatalogueRow) =>
+  Object.fromEntries(
+    Object.entries(row).flatMap(([column, cell]) => (cell ? [[column, Number(cell)]] : [])),
+  );
+
+/** Every column that is not named here holds a number. */
+const readLimitFile = (file: string) =>
+  readCatalogueFile(file).map(({ingredient, route, labelHas, severity, ...figures}) => ({
+    ingredient,
+    isGeneral: !route && !labelHas && !figures.underYears,
+    limit: {route, labelHas: labelHas && listIn(labelHas), severity, ...numbersIn(figures)},
+  }));
 
 const readChildDoses = () =>
-  readCatalogueFile('child-doses').map(({ingredients, instructions = '', ...row}) => {
-    const [ingredient, ...partners] = listIn(ingredients);
-    return {
-      ...row,
-      ingredient,
-      partners,
-      instructions,
-      fromYears: numberIn(row.fromYears),
-      underYears: numberIn(row.underYears),
-      perKg: numberIn(row.perKg),
-      dose: numberIn(row.dose),
-      maxDose: numberIn(row.maxDose),
-      days: numberIn(row.days),
-    };
-  });
+  readCatalogueFile('child-doses').map(
+    ({ingredients, route, frequency, instructions = '', ...figures}) => {
+      const [ingredient, ...partners] = listIn(ingredients);
+      return {ingredient, partners, route, frequency, instructions, ...numbersIn(figures)};
+    },
+  );
 
+/** Gives the fields that the limit files add to an ingredient. */
 export const readLimits = () => {
-  const intervals = readIntervals();
-  const rows = new Map(readCatalogueFile('dose-limits').map(row => [row.ingredient, row]));
+  const doseRows = readLimitFile('dose-limits');
+  const courseRows = readLimitFile('course-limits');
   const childDoses = readChildDoses();
-  return (name = '') => ({
-    maxDaily: numberIn(rows.get(name)?.maxDaily),
-    maxOngoing: numberIn(rows.get(name)?.maxOngoing),
-    maxDose: numberIn(rows.get(name)?.maxDose),
-    childMaxDailyPerKg: numberIn(rows.get(name)?.childMaxDailyPerKg),
-    intervals: intervals[name],
-    childDoses: childDoses.filter(({ingredient}) => ingredient === name),
-  });
+  return (name?: string) => {
+    const isOwn = ({ingredient}: {ingredient?: string}) => ingredient === name;
+    const own = doseRows.filter(isOwn);
+    return {
+      ...own.find(({isGeneral}) => isGeneral)?.limit,
+      narrowerLimits: own.filter(({isGeneral}) => !isGeneral).map(({limit}) => limit),
+      courseLimits: courseRows.filter(isOwn).map(({limit}) => limit),
+      childDoses: childDoses.filter(isOwn),
+    };
+  };
 };
+
+export const readAgeLimits = () =>
+  readCatalogueFile('age-limits').map(row => ({
+    ...row,
+    subjects: listIn(row.subjects),
+    underYears: numberIn(row.underYears),
+    isAnyRoute: row.anyRoute === 'yes',
+    fromStrength: numberIn(row.fromStrength),
+    labelHas: row.labelHas && listIn(row.labelHas),
+  }));
+
+export const readRouteLimits = () =>
+  readCatalogueFile('route-limits').map(({reason, ...lists}) => ({
+    reason,
+    ...Object.fromEntries(
+      Object.entries(lists).map(([column, cell]) => [column, cell && listIn(cell)]),
+    ),
+  }));

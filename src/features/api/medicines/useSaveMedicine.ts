@@ -22,7 +22,7 @@ const NO_KNOWLEDGE: SafetyKnowledge = {
   crossReactions: [],
   interactions: [],
   ageLimits: [],
-  weekly: [],
+  routeLimits: [],
   reasons: {},
   words: {filler: [], salt: [], reaction: [], notMedicine: []},
 };
