@@ -14,6 +14,7 @@ const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url))
 const FIRST_DOWNLOADS = [
   {name: 'start', tags: ['$initial' as const]},
   {name: 'visitor', test: /(Start|SignIn|TokenLink)Screen/},
+  {name: 'member', test: /openMember/},
   {name: 'queue', test: /(Queue|Waitlist)Screen/},
 ];
 

@@ -1,11 +1,9 @@
-import {useEffect, useMemo, useState} from 'react';
-import type {ReactNode} from 'react';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {Provider} from 'react-redux';
 
 import {useDevice} from '../../shared/device/useDevice';
 import {createStreamPushChannel} from '../../features/push/createStreamPushChannel';
-import {PushChannelContext} from '../../features/push/pushChannel';
-import type {PushChannel} from '../../features/push/pushChannel';
+import {PushChannelContext, type PushChannel} from '../../features/push/pushChannel';
 import {createAppStore} from './createAppStore';
 
 type StoreProviderProps = {pushChannel?: PushChannel; children: ReactNode};

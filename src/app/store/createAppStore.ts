@@ -8,10 +8,8 @@ import {createHttp} from '../../features/http/createHttp';
 import {refetchWhenStale} from '../../features/cache/refetchWhenStale';
 import {createSessionControl} from '../../features/session/createSessionControl';
 import {healthChanged} from '../../features/redux/healthSlice';
-import {openMember} from './openMember';
 import {rootReducer} from './rootReducer';
 import type {Services} from '../../features/redux/services';
-import {SUBJECTS} from './subjects';
 
 /** Smaller differences are the network's delay, and would only redraw the minute counters. */
 const CLOCK_TOLERANCE_MS = 5000;
@@ -36,7 +34,6 @@ export const createAppStore = (device: Device) => {
   const services: Services = {
     device,
     events: createListeners(),
-    tagTypes: SUBJECTS.map(({tag}) => tag),
     member: null,
     http: createHttp({
       device,
@@ -67,7 +64,11 @@ export const createAppStore = (device: Device) => {
   });
 
   const store = {...reduxStore, listen: listeners.startListening};
-  const session = createSessionControl(store, services, openMember);
+  const session = createSessionControl(store, services, async (credentials, signal) => {
+    // A visitor downloads neither the subjects nor the offline storage.
+    const {openMember} = await import('./openMember');
+    return signal.aborted ? undefined : openMember(store, services, credentials, signal);
+  });
 
   return {store, services, start: session.resume, stop: session.stop};
 };

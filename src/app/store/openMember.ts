@@ -5,18 +5,24 @@ import {persistDrafts} from '../../features/drafts/persistDrafts';
 import {startLiveUpdates} from '../../features/live/startLiveUpdates';
 import {openOutbox} from '../../features/outbox/openOutbox';
 import {startPrefetching} from '../../features/prefetch/startPrefetching';
-import type {OpenMember} from '../../features/session/memberScope';
+import type {Services} from '../../features/redux/services';
+import type {AppStore} from '../../features/redux/storeTypes';
+import {createMemberScope, type Credentials} from '../../features/session/memberScope';
 import {openReadCache} from '../../features/storage/readCache';
 import {startIndexing} from './startIndexing';
 import {SUBJECTS} from './subjects';
 
-export const openMember: OpenMember = async (scope, services) => {
+export const openMember = async (
+  store: AppStore,
+  services: Services,
+  credentials: Credentials,
+  signal: AbortSignal,
+) => {
+  const scope = createMemberScope(store, services, credentials, signal);
   const cache = openReadCache(scope.vault, scope.reportFault);
-  const replies = createReplyStore(scope.http, cache, tags =>
-    scope.store.dispatch(invalidateTags(tags)),
-  );
+  const replies = createReplyStore(scope.http, cache, tags => store.dispatch(invalidateTags(tags)));
   const {outbox, restore, sweepFiles} = openOutbox(scope);
-  services.member = {cache, replies, outbox};
+  services.member = {cache, replies, outbox, tagTypes: SUBJECTS.map(({tag}) => tag)};
   scope.listen({actionCreator: invalidateTags, effect: ({payload}) => replies.markStale(payload)});
   scope.onClose(() => {
     cache.close();

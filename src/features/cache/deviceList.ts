@@ -1,10 +1,8 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 
 import type {RootState} from '../redux/storeTypes';
-import {requireMember} from '../redux/services';
-import type {Services} from '../redux/services';
-import {readList, saveList, toDeviceList} from '../storage/savedList';
-import type {DeviceList, Row} from '../storage/savedList';
+import {requireMember, type Services} from '../redux/services';
+import {readList, saveList, toDeviceList, type DeviceList, type Row} from '../storage/savedList';
 import {toApiError} from '../http/apiError';
 import type {Http} from '../http/request';
 

@@ -1,5 +1,4 @@
-import {isAsyncThunkAction, isPending} from '@reduxjs/toolkit';
-import type {Middleware} from '@reduxjs/toolkit';
+import {isAsyncThunkAction, isPending, type Middleware} from '@reduxjs/toolkit';
 
 import type {AppDispatch, AppThunk, RootState} from '../redux/storeTypes';
 import {api, invalidateTags} from './api';

@@ -17,14 +17,15 @@ export const defineRequest =
     ...[options]: OptionalArgument<RequestOptions & FlagsOf<Name>>
   ) =>
   (input: InputOf<Name>, upload?: Upload): AppThunk<Promise<DataOf<Name>>> =>
-  (dispatch, _getState, {http, tagTypes}) => {
+  (dispatch, _getState, {http, member}) => {
     const {refreshes = [], ...flags}: RequestOptions = options ?? {};
+    const tags = refreshes === 'everything' ? (member?.tagTypes ?? []) : refreshes;
     return http({...toRequest(name, input), ...flags, ...upload})
       .then(
         ({data}) => data,
         error => Promise.reject(toApiError(error)),
       )
-      .finally(() => dispatch(invalidateTags(refreshes === 'everything' ? tagTypes : refreshes)));
+      .finally(() => dispatch(invalidateTags(tags)));
   };
 
 /** The result resolves with the reply, or rejects with an `ApiError`. */

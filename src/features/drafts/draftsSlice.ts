@@ -1,5 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
-import type {PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 /** By kind, then by ID. */
 type DraftsState = Record<string, Record<string, unknown>>;

@@ -1,8 +1,7 @@
 import {coalesce} from '../clock/coalesce';
 import {DAMAGED} from '../storage/vault';
 import type {MemberScope} from '../session/memberScope';
-import {draftsRestored} from './draftsSlice';
-import type {DraftChange} from './draftsSlice';
+import {draftsRestored, type DraftChange} from './draftsSlice';
 
 const PREFIX = 'drafts/';
 const RETRY_MS = 5000;

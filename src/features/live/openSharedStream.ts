@@ -1,5 +1,4 @@
-import {EVENT_TYPES} from '../../../contract/schemas/events';
-import type {EventType} from '../../../contract/schemas/events';
+import {EVENT_TYPES, type EventType} from '../../../contract/schemas/events';
 import type {Device} from '../../shared/device/device';
 
 export const SILENCE_MS = 35_000;

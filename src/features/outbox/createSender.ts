@@ -1,7 +1,6 @@
 import {coalesce} from '../clock/coalesce';
 import type {MemberScope} from '../session/memberScope';
-import {deliver} from './deliver';
-import type {Outcome} from './deliver';
+import {deliver, type Outcome} from './deliver';
 import type {WriteLog} from './openWriteLog';
 import {selectWrites, stallChanged} from './outboxSlice';
 import type {QueuedWrite} from './write';

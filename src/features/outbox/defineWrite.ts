@@ -1,7 +1,6 @@
 import type {FileContent} from '../../shared/device/files';
 import {createWritesSelector} from './outboxSlice';
-import {needsAttention} from './write';
-import type {NewWrite, QueuedWrite, WritePlan} from './write';
+import {needsAttention, type NewWrite, type QueuedWrite, type WritePlan} from './write';
 
 /**
  * Declares a queued write. Call the result to make one for `useSend` or `enqueue`. The kind and the

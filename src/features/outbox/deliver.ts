@@ -1,7 +1,6 @@
 import {dateAt} from '../../../contract/rules/calendar';
 import {KEY_LIFETIME_MS} from '../../../contract/rules/keyLifetime';
-import {isTransient, toApiError} from '../http/apiError';
-import type {ApiError} from '../http/apiError';
+import {isTransient, toApiError, type ApiError} from '../http/apiError';
 import {clinicToday, serverNow} from '../clock/serverTime';
 import {toRequest} from '../http/request';
 import type {MemberScope} from '../session/memberScope';

@@ -12,8 +12,7 @@ import {writeDropped} from './outboxSlice';
 import {orderWrites, type UnorderedWrite} from './orderWrites';
 import {clearSentWrites} from './clearSentWrites';
 import {removeOtherFiles, saveFile} from './savedFile';
-import {needsAttention} from './write';
-import type {NewWrite, Outbox, Receipt} from './write';
+import {needsAttention, type NewWrite, type Outbox, type Receipt} from './write';
 
 /** The one path that writes take, online or not. */
 export const openOutbox = (scope: MemberScope) => {

@@ -1,7 +1,6 @@
 import {DAMAGED} from '../storage/vault';
 import type {MemberScope} from '../session/memberScope';
-import {applyChange, writesChanged} from './outboxSlice';
-import type {Change} from './outboxSlice';
+import {applyChange, writesChanged, type Change} from './outboxSlice';
 import {removeFile} from './savedFile';
 import type {QueuedWrite} from './write';
 

@@ -1,9 +1,7 @@
-import {createSelector, createSlice, lruMemoize} from '@reduxjs/toolkit';
-import type {PayloadAction} from '@reduxjs/toolkit';
+import {createSelector, createSlice, lruMemoize, type PayloadAction} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
-import {needsAttention} from './write';
-import type {QueuedWrite} from './write';
+import {needsAttention, type QueuedWrite} from './write';
 
 type OutboxState = {
   /** A copy of what is on disk, in order. */

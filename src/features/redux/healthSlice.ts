@@ -1,8 +1,6 @@
-import {createSlice} from '@reduxjs/toolkit';
-import type {PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {StorageError} from '../../shared/device/storage';
-import type {StorageFault} from '../../shared/device/storage';
+import {StorageError, type StorageFault} from '../../shared/device/storage';
 
 type HealthState = {
   /** Whether the last request got an answer; null before the first. */

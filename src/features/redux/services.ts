@@ -17,6 +17,7 @@ export type MemberServices = {
   cache: ReadCache;
   replies: ReplyStore;
   outbox: Outbox;
+  tagTypes: readonly TagType[];
 };
 
 export type SessionControl = {
@@ -37,7 +38,6 @@ export type Services = {
   http: Http;
   session: SessionControl;
   events: ReturnType<typeof createListeners<LiveEvent>>;
-  tagTypes: readonly TagType[];
   member: MemberServices | null;
 };
 

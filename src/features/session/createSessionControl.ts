@@ -6,12 +6,10 @@ import {healthChanged, storageFailed} from '../redux/healthSlice';
 import type {AppStore} from '../redux/storeTypes';
 import type {Services, SessionControl} from '../redux/services';
 import {wipeReadCache} from '../storage/vault';
-import {createMemberScope, type OpenMember} from './memberScope';
+import type {OpenMember} from './memberScope';
 import {openTabChannel} from './openTabChannel';
-import {forgetSession, readSavedSession, saveSession} from './savedSession';
-import type {OpenSession} from './savedSession';
-import {sessionClosed, sessionOpened, sessionOpening} from './sessionSlice';
-import type {LockedMember} from './sessionSlice';
+import {forgetSession, readSavedSession, saveSession, type OpenSession} from './savedSession';
+import {sessionClosed, sessionOpened, sessionOpening, type LockedMember} from './sessionSlice';
 import {hasIdledOut, watchIdle} from './watchIdle';
 
 /** A duplicated tab shares its session, and `endsAt` identifies that session. */
@@ -138,11 +136,8 @@ export const createSessionControl = (
     lifetime = new AbortController();
     const {signal} = lifetime;
     const {member, dataKey, token} = opened.session;
-    const scope =
-      member && dataKey
-        ? createMemberScope(store, services, {member, dataKey, token}, signal)
-        : undefined;
-    const [start] = await Promise.all([scope && openMember(scope, services), save()]);
+    const credentials = member && dataKey ? {member, dataKey, token} : undefined;
+    const [start] = await Promise.all([credentials && openMember(credentials, signal), save()]);
     if (!signal.aborted) {
       show(opened.session);
       watch(opened, signal);
@@ -194,7 +189,7 @@ export const createSessionControl = (
       } else if (canLock(saved.session) && hasIdledOut(saved.lastActiveAt)) {
         await close(toLocked(saved)).catch(reportFault);
       } else {
-        await open(saved);
+        await open(saved).catch(() => empty(sessionClosed(toLocked(saved))));
       }
     },
     handleRefusedToken: (token: string) => {

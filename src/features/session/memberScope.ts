@@ -7,11 +7,13 @@ import type {Services} from '../redux/services';
 import {CACHE, openVault} from '../storage/vault';
 import {openTabChannel} from './openTabChannel';
 
+export type Credentials = {member: Member; dataKey: string; token: string};
+
 /** What the background work of one signed-in member shares. All of it stops with `signal`. */
 export const createMemberScope = (
   store: AppStore,
   {device, http, events}: Services,
-  credentials: {member: Member; dataKey: string; token: string},
+  credentials: Credentials,
   signal: AbortSignal,
 ) => {
   const memberId = credentials.member.id;
@@ -68,4 +70,7 @@ export const createMemberScope = (
 export type MemberScope = ReturnType<typeof createMemberScope>;
 
 /** Restores a member's unsent work. The result starts their sending, prefetching and updates. */
-export type OpenMember = (scope: MemberScope, services: Services) => Promise<() => void>;
+export type OpenMember = (
+  credentials: Credentials,
+  signal: AbortSignal,
+) => Promise<(() => void) | undefined>;

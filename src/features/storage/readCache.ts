@@ -1,6 +1,5 @@
 import {REPLY_VERSION} from '../../../contract/replyVersion';
-import {CACHE, DAMAGED} from './vault';
-import type {Vault} from './vault';
+import {CACHE, DAMAGED, type Vault} from './vault';
 
 const ROOT = `${CACHE}${REPLY_VERSION}/`;
 const WRITE_DELAY_MS = 100;

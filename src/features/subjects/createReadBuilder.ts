@@ -22,6 +22,8 @@ type ReadOptions<Name extends EndpointName> = Omit<SaveOptions, 'tags'> &
     onReply?: (data: DataOf<Name>, services: Services) => void;
   };
 
+type Paged = {nextCursor: string | null};
+type PagedName = {[Name in EndpointName]: DataOf<Name> extends Paged ? Name : never}[EndpointName];
 type Arguments<Name extends EndpointName> = OptionalArgument<ReadOptions<Name> & FlagsOf<Name>>;
 
 /** A read whose input has a `patientId` is refetched only for that patient's changes. */
@@ -67,7 +69,7 @@ export const createReadBuilder = (
       ),
 
     /** For a list that takes a cursor. */
-    pagedRead: <Name extends EndpointName>(name: Name, ...[options]: Arguments<Name>) => {
+    pagedRead: <Name extends PagedName>(name: Name, ...[options]: Arguments<Name>) => {
       const definition = define(name, options);
       return withRoles(
         name,
@@ -76,7 +78,7 @@ export const createReadBuilder = (
           query: ({queryArg, pageParam}) => definition.query(queryArg, pageParam),
           infiniteQueryOptions: {
             initialPageParam: null,
-            getNextPageParam: page => (page as {nextCursor: string | null}).nextCursor,
+            getNextPageParam: page => (page as Paged).nextCursor,
           },
         }),
       );

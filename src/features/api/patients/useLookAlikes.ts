@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
 
-import {findLookAlikes} from '../../../../contract/rules/patients/lookAlikes';
-import type {Newcomer} from '../../../../contract/rules/patients/lookAlikes';
+import {findLookAlikes, type Newcomer} from '../../../../contract/rules/patients/lookAlikes';
 import {nameWords} from '../../../../contract/rules/patients/searchKeys';
 import {searchPatients} from '../../../../contract/rules/patients/searchPatients';
 import {useKnownPatients} from './useKnownPatients';

@@ -1,11 +1,9 @@
 import {useMemo} from 'react';
 
 import {useAppSelector} from '../../redux/hooks';
-import {useRecordSource} from '../../cache/useSource';
-import type {RecordSource} from '../../cache/useSource';
+import {useRecordSource, type RecordSource} from '../../cache/useSource';
 import {usePatientListQuery, usePatientQuery} from './patientsApi';
-import {selectFindPatient, selectPatient} from './selectPatients';
-import type {ShownPatient} from './selectPatients';
+import {selectFindPatient, selectPatient, type ShownPatient} from './selectPatients';
 
 /** One patient: from the device's list at once where they are on it, otherwise from the server. */
 export const usePatient = (id: string): RecordSource<ShownPatient> => {

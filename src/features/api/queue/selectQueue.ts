@@ -4,8 +4,7 @@ import {isActive} from '../../../../contract/rules/queue/moves';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
 import {serverNow} from '../../clock/serverTime';
 import type {RootState} from '../../redux/storeTypes';
-import {inQueueOrder} from './applyPendingToQueue';
-import type {ShownEntry} from './applyPendingToQueue';
+import {inQueueOrder, type ShownEntry} from './applyPendingToQueue';
 import {queueApi} from './queueApi';
 
 const selectRead = queueApi.endpoints.queue.select();
