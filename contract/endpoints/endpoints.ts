@@ -60,7 +60,6 @@ export const ENDPOINTS = {
 
 export type EndpointName = keyof typeof ENDPOINTS;
 export type ReadName = Extract<EndpointName, `GET ${string}`>;
-export type WriteName = Exclude<EndpointName, ReadName>;
 export type EndpointOf<Name extends EndpointName> = (typeof ENDPOINTS)[Name];
 
 type Sent<Name extends EndpointName, Part extends string> =

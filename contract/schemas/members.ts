@@ -104,4 +104,3 @@ export type ProfileInput = z.infer<typeof profileInput>;
 export type Account = z.infer<typeof accountSchema>;
 export type OpenSession = z.infer<typeof openSessionSchema>;
 export type DeskCode = z.infer<typeof deskCodeSchema>;
-export type PatientAccess = z.infer<typeof patientAccessSchema>;

@@ -47,4 +47,3 @@ export const noticePageSchema = pageOf(noticeSchema).extend({
 export const readNoticesInput = z.object({ids: z.array(idInput).max(PAGE_LIMIT).optional()});
 
 export type Notice = z.infer<typeof noticeSchema>;
-export type NoticePage = z.infer<typeof noticePageSchema>;

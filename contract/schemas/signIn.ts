@@ -52,14 +52,7 @@ export const resetSessionSchema = sessionSchema.extend({email: z.string()});
 export const signInOptionsSchema = z.object({isSignUpOpen: z.boolean(), hasSms: z.boolean()});
 
 export type LoginInput = z.infer<typeof loginInput>;
-export type CodeRequestInput = z.infer<typeof codeRequestInput>;
-export type CodeAnswerInput = z.infer<typeof codeAnswerInput>;
 export type CodeSignInInput = z.infer<typeof codeSignInInput>;
 export type OwnPhoneInput = z.infer<typeof ownPhoneInput>;
-export type SwitchInput = z.infer<typeof switchInput>;
-export type ForgotPasswordInput = z.infer<typeof forgotPasswordInput>;
 export type ResetPasswordInput = z.infer<typeof resetPasswordInput>;
-export type ChangePasswordInput = z.infer<typeof changePasswordInput>;
-export type ResetSession = z.infer<typeof resetSessionSchema>;
 export type LinkInput = z.infer<typeof linkInput>;
-export type SignInOptions = z.infer<typeof signInOptionsSchema>;
