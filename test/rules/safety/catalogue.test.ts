@@ -44,6 +44,12 @@ describe('the products', () => {
     ).toEqual([]);
   });
 
+  test('state a daily maximum for an as-needed default, but for rehydration salts', () => {
+    expect(
+      namesWhere(({defaultFrequency}) => /needed(?!, max \d doses? a day)/.test(defaultFrequency)),
+    ).toEqual(['Oral rehydration salts sachet for 1 litre']);
+  });
+
   test('have a whole default or none', () => {
     expect(
       namesWhere(
