@@ -12,6 +12,7 @@ export const consultationOn = page => {
     draft: page.getByRole('list', {name: 'Draft'}).getByRole('listitem'),
     history: page.getByRole('article'),
     dialog: page.getByRole('dialog'),
+    preview: page.getByRole('group', {name: 'Prints as'}),
     searchBox: page.getByRole('searchbox', {name: 'Search medicines'}),
     result: name =>
       page
@@ -22,9 +23,18 @@ export const consultationOn = page => {
       screen.actions++;
       await (target.click ? target : button(target)).click(options);
     },
-    add: async ({name}) => {
+    field: name => page.getByRole('textbox', {name, exact: true}),
+    chip: name => page.getByRole('radio', {name, exact: true}),
+    type: async (field, text) => {
       screen.actions++;
-      await screen.searchBox.fill(name);
+      await (field.fill ? field : screen.field(field)).fill(text);
+    },
+    enter: async () => {
+      screen.actions++;
+      await page.keyboard.press('Enter');
+    },
+    add: async ({name}) => {
+      await screen.type(screen.searchBox, name);
       await screen.tap(screen.result(name));
     },
     openTab: name => page.getByRole('tab', {name}).click(),
@@ -33,3 +43,6 @@ export const consultationOn = page => {
   };
   return screen;
 };
+
+export const openConsultation = async (openAs, {doctor, visit}, options = {}) =>
+  consultationOn(await openAs(doctor, {path: visitPath(visit), ...options}));

@@ -5,13 +5,10 @@ import {
   PARACETAMOL,
   startConsulting,
 } from '../support/consulting';
-import {consultationOn, visitPath} from './consultation';
+import {consultationOn, openConsultation} from './consultation';
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
 
 const FEVER = {name: 'Fever', items: [PARACETAMOL, CETIRIZINE, PANTOPRAZOLE]};
-
-const open = async (openAs, {doctor, visit}, options = {}) =>
-  consultationOn(await openAs(doctor, {path: visitPath(visit), ...options}));
 
 test('Acceptance check 4: a group chip adds its three items, and is sent in two actions @actions', async ({
   clinic,
@@ -19,7 +16,7 @@ test('Acceptance check 4: a group chip adds its three items, and is sent in two 
 }) => {
   const consulting = await startConsulting(clinic);
   await clinic.doctor.post('/groups', FEVER);
-  const screen = await open(openAs, consulting);
+  const screen = await openConsultation(openAs, consulting);
 
   await screen.tap('Fever');
   await expect(screen.draft).toContainText(FEVER.items.map(item => item.name));
@@ -34,7 +31,7 @@ test('Acceptance check 5: the same medicine again says "Already added"', async (
   clinic,
   openAs,
 }) => {
-  const screen = await open(openAs, await startConsulting(clinic));
+  const screen = await openConsultation(openAs, await startConsulting(clinic));
   await screen.add(PARACETAMOL);
   await screen.add(PARACETAMOL);
   await screen.expectText('Already added');
@@ -50,7 +47,7 @@ test('Acceptance check 6: an allergen, by search, group or repeat, is sent only 
   await prescribe([AMOXICILLIN], {pharmacyId: null});
   await doctor.post(`/patients/${patient.id}/allergies`, {add: ['amoxicillin']});
   await doctor.post('/groups', {name: 'Throat', items: [AMOXICILLIN]});
-  const screen = await open(openAs, {
+  const screen = await openConsultation(openAs, {
     doctor,
     visit: await doctor.post('/visits', {patientId: patient.id}),
   });
@@ -79,7 +76,7 @@ test('Acceptance check 7: Finalise is disabled while the draft is empty; search 
   openAs,
 }) => {
   const consulting = await startConsulting(clinic);
-  const screen = await open(openAs, consulting);
+  const screen = await openConsultation(openAs, consulting);
   await screen.expectText('Allergies: Not asked');
   await expect(screen.button('Finalise')).toBeDisabled();
 
@@ -107,7 +104,7 @@ test('Acceptance check 12: History lists five past prescriptions, newest first, 
   for (const dose of doses) {
     await consulting.prescribe([{...PARACETAMOL, dose}]);
   }
-  const screen = await open(openAs, consulting);
+  const screen = await openConsultation(openAs, consulting);
   await screen.openTab('History');
   await expect(screen.history).toHaveCount(5);
   await expect(screen.history).toContainText(doses.reverse());
@@ -158,7 +155,7 @@ test('an allergy recorded while Finalise waits offline leaves a lasting "Not sen
   openAs,
 }) => {
   const consulting = await startConsulting(clinic);
-  const screen = await open(openAs, consulting);
+  const screen = await openConsultation(openAs, consulting);
   const {page} = screen;
   await screen.add(AMOXICILLIN);
   await page.context().setOffline(true);
@@ -186,7 +183,7 @@ test('at a desk: keyboard, dose editor, own medicine, a second device, then canc
   openAs,
 }) => {
   const consulting = await startConsulting(clinic);
-  const screen = await open(openAs, consulting, WIDE);
+  const screen = await openConsultation(openAs, consulting, WIDE);
   const {page} = screen;
   await expect(screen.searchBox).toBeFocused();
   await page.keyboard.type('warfarin 5');
@@ -203,10 +200,11 @@ test('at a desk: keyboard, dose editor, own medicine, a second device, then canc
   await screen.searchBox.fill('Zorvix');
   await screen.tap('Add a medicine');
   await page.getByRole('textbox', {name: 'Dose'}).fill('2.5 ml');
+  await page.getByRole('textbox', {name: 'Frequency'}).fill('BD');
   await page.getByRole('textbox', {name: 'Days'}).fill('3');
   await screen.tap('Save');
   await expect(screen.draft).toContainText([
-    /1\/2 tablet.*30\sdays.*After food/,
+    /1\/2 tablet.*30\sdays.*after food.*15\stablets/,
     /Checked by name only/i,
   ]);
   await screen.tap('Save as group');
@@ -218,7 +216,7 @@ test('at a desk: keyboard, dose editor, own medicine, a second device, then canc
     .poll(async () => (await clinic.doctor.get('/habits')).ownDefaults)
     .toMatchObject([{dose: '1/2 tablet'}]);
 
-  const phone = await open(openAs, consulting);
+  const phone = await openConsultation(openAs, consulting);
   await expect(phone.draft).toHaveCount(2);
   await expect(phone.button('Clots')).toBeVisible();
   await phone.openTab('Notes');

@@ -10,8 +10,18 @@ export const mergeItems = (
   return {items: [...items, ...added], hadRepeats: added.length < offered.length};
 };
 
-export const replaceItem = (items: readonly PrescriptionItem[], edited: PrescriptionItem) =>
-  items.map(item => (item.medicineId === edited.medicineId ? edited : item));
+/** If the edit switched to a strength that is already listed, it replaces that item too. */
+export const replaceItem = (
+  items: readonly PrescriptionItem[],
+  {medicineId}: PrescriptionItem,
+  edited: PrescriptionItem,
+) =>
+  items.flatMap(item => {
+    if (item.medicineId === medicineId) {
+      return edited;
+    }
+    return item.medicineId === edited.medicineId ? [] : item;
+  });
 
 export const withoutItem = (items: readonly PrescriptionItem[], {medicineId}: PrescriptionItem) =>
   items.filter(item => item.medicineId !== medicineId);

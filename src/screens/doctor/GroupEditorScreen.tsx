@@ -1,34 +1,37 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {mayEditGroup} from '../../../contract/rules/prescribing/mayEditGroup';
+import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Member} from '../../../contract/schemas/accounts';
 import {type Group, saveGroupInput} from '../../../contract/schemas/groups';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {deleteGroup, saveGroup} from '../../features/api/groups/groupWrites';
 import {useGroups} from '../../features/api/groups/useGroups';
+import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
+import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
-import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {IconButton} from '../../shared/ui/IconButton';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
-import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
-import {TickBox} from '../../shared/ui/TickBox';
-import {useSaving} from '../../shared/ui/useSaving';
+import {FormCheckbox} from '../../widgets/forms/FormCheckbox';
+import {FormFooter} from '../../widgets/forms/FormFooter';
+import {FormTextField} from '../../widgets/forms/FormTextField';
+import {useAppForm} from '../../widgets/forms/useAppForm';
 import {GroupItemsField} from '../../widgets/prescribing/GroupItemsField';
+import {SameNameNotice} from '../../widgets/prescribing/SameNameNotice';
 
 type GroupFormProps = {member: Member; group?: Group};
 
@@ -39,36 +42,36 @@ const GroupForm = ({member, group}: GroupFormProps) => {
   const confirm = useConfirm();
   const editable = group && mayEditGroup(member, group) ? group : undefined;
   const isCopy = group !== editable;
-  const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(saveGroupInput),
+  const groups = useGroups().items;
+  const findMedicine = useAppSelector(selectFindMedicine);
+  const [groupId] = useState(() => editable?.id ?? newId());
+  const toCurrent = (item: PrescriptionItem) => toDraftItem(item, findMedicine(item.medicineId));
+
+  const form = useAppForm({
+    schema: saveGroupInput,
     defaultValues: {
       name: group?.name ?? '',
       items: group?.items ?? [],
       isShared: member.role === 'staff' || editable?.ownerDoctorId === null,
     },
-  });
-  const items = useController({control, name: 'items'});
-  const sharing = useController({control, name: 'isShared'}).field;
-
-  const leave = useLeaveWhenDone(formState.isDirty);
-  const {problem, closeAfter} = useSaving(() => leave(() => navigation.popTo('Groups')));
-
-  const handleSave = handleSubmit(({isShared, ...values}) =>
-    closeAfter(
+    onSubmit: ({name, items, isShared}) =>
       send(
         saveGroup({
-          ...values,
-          id: editable?.id ?? newId(),
+          id: groupId,
+          name,
+          items: items.map(toCurrent),
           ownerDoctorId: isShared ? null : member.id,
         }),
       ),
-    ),
-  );
+    onSuccess: (): void => leave(() => navigation.popTo('Groups')),
+  });
+  const items = useController({control: form.control, name: 'items'}).field;
+  const leave = useLeaveWhenDone(form.isDirty);
 
   const handleDelete = async ({id, name}: Group) => {
     const question = {title: t('groups.deleteTitle', {name}), text: t('groups.deleteText')};
     if (await confirm({...question, confirmLabel: t('common:actions.delete'), isDanger: true})) {
-      await closeAfter(send(deleteGroup({id, name})));
+      await form.run(() => send(deleteGroup({id, name})));
     }
   };
 
@@ -84,34 +87,27 @@ const GroupForm = ({member, group}: GroupFormProps) => {
           />
         )
       }
-      footer={
-        <>
-          <ProblemNotice problem={items.fieldState.error?.message ?? problem} />
-          <Button
-            label={t(isCopy ? 'groups.saveCopy' : 'common:actions.save')}
-            onPress={handleSave}
-          />
-        </>
-      }>
+      footer={<FormFooter form={form} submitLabel={isCopy ? t('groups.saveCopy') : undefined} />}>
       {isCopy && (
         <Gutter>
           <Notice text={t('groups.adminOnly')} />
         </Gutter>
       )}
       <Card variant="form">
-        <FormTextField control={control} name="name" label={t('groups.name')} />
+        <FormTextField form={form} name="name" label={t('groups.name')} />
+        <SameNameNotice kind="groups" name={form.watch('name')} among={groups} ownId={groupId} />
         {member.role === 'doctor' && member.isAdmin && (
-          <TickBox
+          <FormCheckbox
+            form={form}
+            name="isShared"
             label={t('groups.share')}
             detail={t('groups.shareDetail')}
-            isChecked={Boolean(sharing.value)}
-            onChange={sharing.onChange}
           />
         )}
       </Card>
       <GroupItemsField
-        items={items.field.value.map(item => ({frequency: '', instructions: '', ...item}))}
-        onChange={items.field.onChange}
+        items={items.value.map(item => toCurrent({frequency: '', instructions: '', ...item}))}
+        onChange={items.onChange}
       />
     </ScrollScreen>
   );

@@ -10,11 +10,13 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {Text} from '../../shared/ui/Text';
+import {useMedicineNames} from '../../widgets/prescribing/useMedicineNames';
 
 export const GroupsScreen = () => {
   const {t} = useTranslation('prescribing');
   const navigation = useAppNavigation();
   const groups = useGroups();
+  const listNames = useMedicineNames();
   const ownFirst = groups.items
     ?.slice()
     .sort((a, b) => Number(!a.ownerDoctorId) - Number(!b.ownerDoctorId));
@@ -26,7 +28,7 @@ export const GroupsScreen = () => {
       hasChevron
       onPress={() => navigation.navigate('GroupEditor', {groupId: id})}>
       <Text variant="small" tone="secondary" numberOfLines={2}>
-        {items.map(item => item.name).join(', ')}
+        {listNames(items)}
       </Text>
     </ListRow>
   );

@@ -15,4 +15,11 @@ export const sizes = {
   iconStroke: 1.5,
 } as const;
 
-export const widths = {dialog: 440, form: 560, reading: 800, full: 1480, rail: 104} as const;
+export const widths = {
+  dialog: 440,
+  form: 560,
+  reading: 800,
+  editor: 1240,
+  full: 1480,
+  rail: 104,
+} as const;

@@ -18,6 +18,7 @@ import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {DraftCard} from '../prescribing/DraftCard';
 import {DraftSummary} from '../prescribing/DraftSummary';
 import {PrescribePanel} from '../prescribing/PrescribePanel';
+import {useDosedPatient} from '../prescribing/useDosedPatient';
 import {useDraftList} from '../prescribing/useDraftList';
 import {useAddItems} from '../prescribing/usePickMedicine';
 import {PatientHeader} from '../records/PatientHeader';
@@ -39,6 +40,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
   const {hasTwoPanes} = useLayout();
   const recordTabs = useRecordTabs(patient.id);
   const check = useDraftCheck(patient, past);
+  const dosed = useDosedPatient(patient, past);
   const addItems = useAddItems(useDraftList(subject));
   const [tab, setTab] = useState<RecordTab | 'prescribe'>('prescribe');
   const recordTab = tab === 'prescribe' ? 'history' : tab;
@@ -61,9 +63,9 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
   const header = <PatientHeader patient={patient} past={past} />;
   const record = {tab: recordTab, patient, consulting: {visit, subject, onRepeat}};
   const picker = (
-    <PrescribePanel subject={subject} visit={visit} patient={patient} history={history} />
+    <PrescribePanel subject={subject} visit={visit} patient={dosed} history={history} />
   );
-  const draft = <DraftCard subject={subject} check={check} />;
+  const draft = <DraftCard subject={subject} patient={dosed} check={check} />;
   const actions = (
     <ConsultationActions subject={subject} check={check} doctorId={visit.doctorId}>
       {!hasTwoPanes && <DraftSummary visitId={visit.id} onPress={showDraft} />}

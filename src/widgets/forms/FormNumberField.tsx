@@ -10,8 +10,9 @@ const parseNumber = (text: string) => (text.trim() === '' ? null : Number(text.r
 export const FormNumberField = <Values extends FieldValues, Output>({
   form,
   name,
+  onChangeNumber,
   ...rest
-}: BoundInputProps<Values, Output>) => {
+}: BoundInputProps<Values, Output> & {onChangeNumber?: (value: number | null) => void}) => {
   const {value, onChange, inputProps} = useField(form, name);
   // The text is kept as typed, or "37." would lose its point.
   const [typed, setTyped] = useState('');
@@ -25,6 +26,7 @@ export const FormNumberField = <Values extends FieldValues, Output>({
       onChangeText={text => {
         setTyped(text);
         onChange(parseNumber(text));
+        onChangeNumber?.(parseNumber(text));
       }}
     />
   );

@@ -83,7 +83,7 @@ export const PrescriptionAtCounter = ({
         first={
           <>
             <Card variant="rows">
-              <ReferredPatientRow patient={patient} />
+              <ReferredPatientRow patient={patient} weightKg={patient.weightKg} />
               <ListRow
                 leading={<IconDisc icon={Stethoscope} size={sizes.control} />}
                 title={prescriber.name}

@@ -1,8 +1,9 @@
-import {memo, useCallback, useDeferredValue} from 'react';
+import {memo, useCallback, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
+import {areSameItems} from '../../../contract/rules/prescribing/sameItems';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
 import {queueDraft} from '../../features/api/prescriptions/draftActions';
@@ -15,15 +16,17 @@ import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
 import {useQueueSoon} from '../visits/useQueueSoon';
+import {AllDaysButton, type DaysChange} from './AllDaysButton';
 import {DraftItems} from './DraftItems';
 import {PharmacyChoice} from './PharmacyChoice';
 import {SaveAsGroupButton} from './SaveAsGroupButton';
+import type {DosedPatient} from './useDosedPatient';
 
 const NO_ITEMS: PrescriptionItem[] = [];
 
-type DraftCardProps = {subject: VisitSubject; check: DraftCheck};
+type DraftCardProps = {subject: VisitSubject; patient: DosedPatient; check: DraftCheck};
 
-export const DraftCard = memo(({subject, check}: DraftCardProps) => {
+export const DraftCard = memo(({subject, patient, check}: DraftCardProps) => {
   const {t} = useTranslation('prescribing');
   const describeProblem = useProblemText();
   const dispatch = useAppDispatch();
@@ -32,6 +35,8 @@ export const DraftCard = memo(({subject, check}: DraftCardProps) => {
     useAppSelector(state => selectDraftOf(state, subject.visitId), shallowEqual) ?? {};
   const items = draft?.items ?? NO_ITEMS;
   const isEmpty = items.length === 0;
+  const [daysChange, setDaysChange] = useState<DaysChange>();
+  const leftAlone = daysChange && areSameItems(daysChange.items, items) ? daysChange.leftAlone : [];
   const hasChoices = useDeferredValue(!isEmpty) && !isEmpty;
   useQueueSoon(
     useCallback(() => dispatch(queueDraft(subject)), [dispatch, subject]),
@@ -59,8 +64,25 @@ export const DraftCard = memo(({subject, check}: DraftCardProps) => {
           {t('draft.empty')}
         </Text>
       )}
-      <DraftItems subject={subject} items={items} check={check} held={refused?.warnings} />
+      <DraftItems
+        subject={subject}
+        patient={patient}
+        items={items}
+        check={check}
+        held={refused?.warnings}
+      />
+      {leftAlone.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('allDays.leftAlone')}
+          text={leftAlone
+            .map(({name, reason}) => t(`allDays.reasons.${reason}`, {name}))
+            .join('\n')}
+          style={styles.notice}
+        />
+      )}
       <View style={[styles.choices, !hasChoices && styles.hidden]}>
+        <AllDaysButton subject={subject} onChanged={setDaysChange} />
         <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
         <SaveAsGroupButton subject={subject} />
       </View>
@@ -75,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: space.sm,
     padding: space.gutter,
   },
   hidden: {display: 'none'},

@@ -11,23 +11,25 @@ import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
-import {DoseSheet} from './DoseSheet';
+import {DoseSheet} from './dose/DoseSheet';
 import {ItemRow} from './ItemRow';
-import {useItemText} from './useItemText';
+import {useItemRow} from './useItemRow';
+import type {DosedPatient} from './useDosedPatient';
 import {useDraftList} from './useDraftList';
 
 type DraftItemsProps = {
   subject: VisitSubject;
+  patient: DosedPatient;
   items: PrescriptionItem[];
   check: DraftCheck;
   /** The warnings that the server would not send it with. */
   held?: Warning[];
 };
 
-export const DraftItems = ({subject, items, check, held}: DraftItemsProps) => {
+export const DraftItems = ({subject, patient, items, check, held}: DraftItemsProps) => {
   const {t} = useTranslation('prescribing');
   const {finding} = useSafetyWording();
-  const describe = useItemText();
+  const describe = useItemRow();
   const findMedicine = useAppSelector(selectFindMedicine);
   const {sentStarterIds} = useHabits();
   const {read, write} = useDraftList(subject);
@@ -44,15 +46,13 @@ export const DraftItems = ({subject, items, check, held}: DraftItemsProps) => {
   const starterMark = t('draft.starterDose');
 
   const renderItem = (item: PrescriptionItem) => {
-    const {medicineId, name} = item;
+    const {medicineId} = item;
     const isUntried =
       isStarterDose(item, findMedicine(medicineId)) && !sentStarterIds.includes(medicineId);
     return (
       <ItemRow
         key={medicineId}
-        item={item}
-        directions={describe(item).summary}
-        removeLabel={t('draft.remove', {name})}
+        {...describe(item)}
         warningText={warnings
           .filter(warning => warning.medicineIds.includes(medicineId))
           .map(finding)
@@ -76,7 +76,9 @@ export const DraftItems = ({subject, items, check, held}: DraftItemsProps) => {
       {edited && (
         <DoseSheet
           item={edited}
-          onSave={item => write(replaceItem(read(), item))}
+          listed={items}
+          patient={patient}
+          onSave={item => write(replaceItem(read(), edited, item))}
           onClose={() => setEdited(undefined)}
         />
       )}

@@ -8,10 +8,10 @@ import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {space} from '../../shared/theme/metrics';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
-import {DoseSheet} from './DoseSheet';
+import {DoseSheet} from './dose/DoseSheet';
 import {ItemRow} from './ItemRow';
 import {MedicineSearch} from './MedicineSearch';
-import {useItemText} from './useItemText';
+import {useItemRow} from './useItemRow';
 import {usePickMedicine} from './usePickMedicine';
 
 type GroupItemsFieldProps = {
@@ -21,9 +21,9 @@ type GroupItemsFieldProps = {
 
 export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
   const {t} = useTranslation('prescribing');
-  const describe = useItemText();
+  const describe = useItemRow();
   const [edited, setEdited] = useState<PrescriptionItem>();
-  const {pick, doseSheet} = usePickMedicine({
+  const {propose, take, doseSheet} = usePickMedicine({
     read: () => items,
     write: next => onChange(next),
     limit: MAX_GROUP_ITEMS,
@@ -31,7 +31,7 @@ export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
 
   return (
     <>
-      <MedicineSearch onPick={pick} />
+      <MedicineSearch propose={propose} onTake={take} />
       <GroupedCard caption={t('groups.count', {used: items.length, limit: MAX_GROUP_ITEMS})}>
         {items.length === 0 && (
           <Text tone="secondary" isCentred style={styles.empty}>
@@ -42,9 +42,7 @@ export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
           {items.map(item => (
             <ItemRow
               key={item.medicineId}
-              item={item}
-              directions={describe(item).summary}
-              removeLabel={t('draft.remove', {name: item.name})}
+              {...describe(item)}
               onEdit={setEdited}
               onRemove={() => onChange(withoutItem(items, item))}
             />
@@ -55,7 +53,8 @@ export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
       {edited && (
         <DoseSheet
           item={edited}
-          onSave={item => onChange(replaceItem(items, item))}
+          listed={items}
+          onSave={item => onChange(replaceItem(items, edited, item))}
           onClose={() => setEdited(undefined)}
         />
       )}

@@ -4,14 +4,18 @@ import {StyleSheet, View} from 'react-native';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {colors} from '../../shared/theme/colors';
 import {sizes, space} from '../../shared/theme/metrics';
+import {DetailText} from '../../shared/ui/DetailText';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
 
 type ItemRowProps = {
   item: PrescriptionItem;
+  genericName: string | null;
   /** The item's directions in words. A group draws twenty rows at once, so rows use no hooks. */
   directions: string;
   removeLabel: string;
+  /** Why the item itself needs a look: unread directions, or a retired medicine. */
+  flagText: string;
   /** Blocking warnings, a line each. */
   warningText?: string;
   noteText?: string;
@@ -23,7 +27,9 @@ type ItemRowProps = {
 export const ItemRow = memo(
   ({
     item,
+    genericName,
     directions,
+    flagText,
     removeLabel,
     warningText,
     noteText,
@@ -34,10 +40,16 @@ export const ItemRow = memo(
     <View role="listitem" style={styles.row}>
       <Tappable onPress={() => onEdit(item)} style={styles.words}>
         <Text variant="rowTitle">{item.name}</Text>
-        <Text variant="small" tone="secondary">
+        {!!genericName && <DetailText>{genericName}</DetailText>}
+        <Text variant="small">
           {directions}
           {!!mark && <Text variant="small" tone="accent">{` · ${mark}`}</Text>}
         </Text>
+        {!!flagText && (
+          <DetailText tone="warning" style={styles.flag}>
+            {flagText}
+          </DetailText>
+        )}
         {!!warningText && (
           <Text variant="small" tone="danger">
             {warningText}
@@ -67,6 +79,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.field,
   },
   words: {flex: 1, gap: 2, paddingVertical: space.gutter},
+  flag: {fontWeight: '600'},
   remove: {width: sizes.control, alignItems: 'center', justifyContent: 'center'},
   cross: {fontSize: sizes.icon},
 });

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
-import type {Medicine} from '../../../contract/schemas/medicines';
+import type {Proposal} from '../../../contract/rules/prescribing/proposeOrder';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space} from '../../shared/theme/metrics';
 import {useRecordPress} from '../../shared/ui/rows/useRecordPress';
@@ -11,23 +11,41 @@ import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
 
 type MedicineResultRowProps = {
-  medicine: Medicine;
-  subtitle: string;
+  proposal: Proposal;
+  /** Its generic name, or the other spelling that was typed. */
+  alias?: string | null;
+  /** What a tap adds, or else what it asks for. */
+  outcome: string;
+  /** Why it may not be the medicine that was typed. */
+  matchText?: string;
   allergyText?: string;
   isHighlighted: boolean;
-  onPick: (medicine: Medicine) => void;
+  onTake: (proposal: Proposal) => void;
 };
 
 /** Leaner than a `ListRow`, since each keystroke redraws six. */
 export const MedicineResultRow = memo(
-  ({medicine, subtitle, allergyText, isHighlighted, onPick}: MedicineResultRowProps) => {
-    const press = useRecordPress(medicine.id, () => onPick(medicine));
+  ({
+    proposal,
+    alias,
+    outcome,
+    matchText,
+    allergyText,
+    isHighlighted,
+    onTake,
+  }: MedicineResultRowProps) => {
+    const press = useRecordPress(proposal.item.medicineId, () => onTake(proposal));
     return (
       <Tappable {...press} style={[styles.row, isHighlighted && styles.highlighted]}>
-        <Text variant="rowTitle">{medicine.name}</Text>
-        <Text variant="small" tone="secondary">
-          {subtitle}
+        <Text variant="rowTitle">{proposal.item.name}</Text>
+        <Text variant="small" tone={isHighlighted ? 'ink' : 'secondary'}>
+          {alias ? `${alias}\n${outcome}` : outcome}
         </Text>
+        {!!matchText && (
+          <Text variant="small" tone="warning" style={styles.match}>
+            {matchText}
+          </Text>
+        )}
         {!!allergyText && (
           <StatusTag tone="danger" icon={TriangleAlert} label={allergyText} style={styles.tag} />
         )}
@@ -45,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   highlighted: {backgroundColor: colors.accent10},
+  match: {fontWeight: '600'},
   tag: {alignSelf: 'flex-start', marginTop: space.xs},
 });

@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInputKeyPressEvent, View} from 'react-native';
 
 import {matchedSynonym} from '../../../contract/rules/medicines/searchMedicines';
-import {proposeItem} from '../../../contract/rules/prescribing/proposeItem';
-import type {Medicine} from '../../../contract/schemas/medicines';
-import {useHabits} from '../../features/api/groups/useHabits';
+import type {Proposal} from '../../../contract/rules/prescribing/proposeOrder';
+import type {MedicineMatch} from '../../../contract/schemas/medicines';
 import {useAllergenTest} from '../../features/api/medicines/useAllergenTest';
 import {useMedicineSearch} from '../../features/api/medicines/useMedicineSearch';
 import {space} from '../../shared/theme/metrics';
@@ -20,41 +19,48 @@ import {Text} from '../../shared/ui/Text';
 import {MedicineResultRow} from './MedicineResultRow';
 import {MedicineSheet} from './MedicineSheet';
 import {SearchLinks} from './SearchLinks';
+import type {DosedPatient} from './useDosedPatient';
 import {useItemText} from './useItemText';
+import type {Propose} from './usePickMedicine';
 
 const RESULTS_SHOWN = 6;
 const RESULTS_EXPANDED = 30;
 const ARROW_STEPS: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
-const UNTOUCHED = {query: '', highlighted: -1, limit: RESULTS_SHOWN};
+const UNTOUCHED = {line: '', movedTo: -1, limit: RESULTS_SHOWN};
 
 type MedicineSearchProps = {
-  allergies?: readonly string[];
-  onPick: (medicine: Medicine) => void;
+  patient?: DosedPatient;
+  propose: Propose;
+  onTake: (proposal: Proposal) => void;
   /** Shown until something is typed. */
   children?: ReactNode;
 };
 
-export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProps) => {
+export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSearchProps) => {
   const {t} = useTranslation(['prescribing', 'common']);
   const {hasTwoPanes} = useLayout();
-  const [{query, highlighted, limit}, setSearch] = useState(UNTOUCHED);
+  const [{line, movedTo, limit}, setSearch] = useState(UNTOUCHED);
   const [isAdding, setIsAdding] = useState(false);
-  const {medicines, isLoading, error, retry} = useMedicineSearch(query, limit + 1);
-  const {ownDefaults} = useHabits();
-  const findAllergy = useAllergenTest(allergies);
+  const {query, directions, medicines, isLoading, error, retry} = useMedicineSearch(
+    line,
+    limit + 1,
+    patient?.ageYears,
+  );
+  const findAllergy = useAllergenTest(patient?.allergies);
   const describe = useItemText();
   const results = medicines.slice(0, limit);
-  const typed = query.trim();
+  const isFirstExact = results[0]?.match === 'exact';
+  const highlighted = movedTo < 0 && directions && isFirstExact ? 0 : movedTo;
 
-  const handlePick = useCallback(
-    (medicine: Medicine) => {
+  const handleTake = useCallback(
+    (proposal: Proposal) => {
       setSearch(UNTOUCHED);
-      onPick(medicine);
+      onTake(proposal);
     },
-    [onPick],
+    [onTake],
   );
 
-  const handleType = useCallback((text: string) => setSearch({...UNTOUCHED, query: text}), []);
+  const handleType = useCallback((text: string) => setSearch({...UNTOUCHED, line: text}), []);
   const handleAdd = useCallback(() => setIsAdding(true), []);
   const handleMore = useCallback(
     () => setSearch(search => ({...search, limit: RESULTS_EXPANDED})),
@@ -63,9 +69,9 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
 
   const moveHighlight = (step: number) =>
     setSearch({
-      query,
+      line,
       limit,
-      highlighted: Math.min(Math.max(highlighted + step, 0), results.length - 1),
+      movedTo: Math.min(Math.max(highlighted + step, 0), results.length - 1),
     });
 
   const handleKeyPress = (event: TextInputKeyPressEvent) => {
@@ -76,28 +82,45 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
     }
   };
 
-  // The search forgives typos, so Enter takes only a row that the doctor has seen highlighted.
+  // Enter adds only an exact match that the doctor has seen highlighted.
   const handleSubmit = () => {
     const chosen = results[highlighted];
-    return chosen ? handlePick(chosen) : moveHighlight(1);
+    if (chosen) {
+      const proposal = propose(chosen, directions);
+      handleTake(chosen.match === 'exact' ? proposal : {...proposal, isReady: false});
+    } else if (isFirstExact) {
+      moveHighlight(1);
+    }
   };
 
-  const renderResult = (medicine: Medicine, index: number) => {
-    const {item, isReady} = proposeItem(medicine, ownDefaults);
+  const describeOutcome = ({item, isReady, offer}: Proposal) => {
+    if (isReady) {
+      return directions ? describe(item).summary : describe(item).wording;
+    }
+    if (directions) {
+      return t('search.needsEditor', {directions});
+    }
+    if (offer?.kind === 'offer') {
+      return t('search.childDose', {directions: describe(item).wording});
+    }
+    return t(offer ? 'search.needsWeight' : 'search.needsDose');
+  };
+
+  const renderResult = (medicine: MedicineMatch, index: number) => {
+    const {match, genericName} = medicine;
+    const proposal = propose(medicine, directions);
     const allergy = findAllergy(medicine);
-    const alias =
-      matchedSynonym(medicine, typed) ?? (medicine.source === 'clinic' && medicine.composition);
     return (
       <MedicineResultRow
         // By place, so that a keystroke rewrites the rows and builds none.
         key={index}
-        medicine={medicine}
-        subtitle={[alias, isReady ? describe(item).summary : t('search.needsDose')]
-          .filter(Boolean)
-          .join(' · ')}
+        proposal={proposal}
+        alias={genericName ?? matchedSynonym(medicine, query)}
+        outcome={describeOutcome(proposal)}
+        matchText={match === 'exact' ? undefined : t(`search.matches.${match}`)}
         allergyText={allergy && t('search.allergen', {allergy})}
         isHighlighted={index === highlighted}
-        onPick={handlePick}
+        onTake={handleTake}
       />
     );
   };
@@ -106,7 +129,7 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
     <Card style={styles.card}>
       <SearchField
         label={t('search.label')}
-        value={query}
+        value={line}
         maxLength={200}
         autoFocus={hasTwoPanes}
         submitBehavior="submit"
@@ -115,16 +138,16 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
         onSubmitEditing={handleSubmit}
       />
       {!!children && (
-        <Stowable isStowed={typed !== ''}>
+        <Stowable isStowed={query !== ''}>
           <View style={styles.picks}>{children}</View>
         </Stowable>
       )}
-      {typed !== '' && (
+      {query !== '' && (
         <View role="group" aria-label={t('search.results')} style={styles.results}>
           {results.map(renderResult)}
           {results.length === 0 && !error && (
             <Text tone="secondary" isCentred style={styles.message}>
-              {isLoading ? t('common:states.loading') : t('search.none', {query: typed})}
+              {isLoading ? t('common:states.loading') : t('search.none', {query})}
             </Text>
           )}
           {error && (
@@ -145,8 +168,8 @@ export const MedicineSearch = ({allergies, onPick, children}: MedicineSearchProp
       )}
       {isAdding && (
         <MedicineSheet
-          initialName={typed}
-          onAdded={handlePick}
+          initialName={query}
+          onAdded={medicine => handleTake(propose(medicine, directions))}
           onClose={() => setIsAdding(false)}
         />
       )}

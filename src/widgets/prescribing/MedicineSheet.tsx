@@ -1,15 +1,19 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
 
 import {createMedicineInput, type Medicine} from '../../../contract/schemas/medicines';
+import {selectAllMedicines} from '../../features/api/medicines/selectMedicines';
 import {useSaveMedicine} from '../../features/api/medicines/useSaveMedicine';
+import {useAppSelector} from '../../features/redux/hooks';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Button} from '../../shared/ui/Button';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
-import {FormNumberField} from '../../shared/ui/fields/FormNumberField';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
-import {FormSheet} from '../../shared/ui/modals/FormSheet';
-import {useSaving} from '../../shared/ui/useSaving';
+import {FormNumberField} from '../forms/FormNumberField';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
+import {SameNameNotice} from './SameNameNotice';
 
 type MedicineSheetProps = {
   /** Left out, a new medicine is added. */
@@ -27,9 +31,10 @@ export const MedicineSheet = ({
 }: MedicineSheetProps) => {
   const {t} = useTranslation('prescribing');
   const {add, edit} = useSaveMedicine();
-  const {problem, closeAfter} = useSaving(onClose);
-  const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(createMedicineInput),
+  const medicines = useAppSelector(selectAllMedicines);
+  const [id] = useState(() => medicine?.id ?? newId());
+  const form = useAppForm({
+    schema: createMedicineInput,
     defaultValues: {
       name: medicine?.name ?? initialName,
       form: medicine?.form ?? '',
@@ -39,26 +44,24 @@ export const MedicineSheet = ({
       defaultDays: medicine?.defaultDays ?? null,
       defaultInstructions: medicine?.defaultInstructions ?? '',
     },
+    onSubmit: values => (medicine ? edit(id, values) : add({...values, id}).then(onAdded)),
+    onSuccess: onClose,
   });
 
-  const handleSave = handleSubmit(values =>
-    closeAfter(medicine ? edit(medicine.id, values) : add(values).then(onAdded)),
-  );
-
   return (
-    <FormSheet
-      title={t(medicine ? 'medicine.edit' : 'medicine.add')}
-      onClose={onClose}
-      form={{submit: handleSave, isDirty: formState.isDirty, problem}}>
+    <FormSheet title={t(medicine ? 'medicine.edit' : 'medicine.add')} onClose={onClose} form={form}>
       <FormTextField
-        control={control}
+        form={form}
         name="name"
         kind="name"
         label={t('medicine.name')}
         autoFocus={!medicine}
       />
+      <AfterPaint>
+        <SameNameNotice kind="medicine" name={form.watch('name')} among={medicines} ownId={id} />
+      </AfterPaint>
       <FormTextField
-        control={control}
+        form={form}
         name="composition"
         label={t('medicine.composition')}
         placeholder={t('medicine.compositionExample')}
@@ -67,14 +70,14 @@ export const MedicineSheet = ({
       />
       <FieldPair>
         <FormTextField
-          control={control}
+          form={form}
           name="form"
           label={t('medicine.form')}
           placeholder={t('medicine.formExample')}
           autoCapitalize="none"
         />
         <FormTextField
-          control={control}
+          form={form}
           name="defaultDose"
           label={t('dose.dose')}
           placeholder={t('dose.doseExample')}
@@ -83,19 +86,19 @@ export const MedicineSheet = ({
       </FieldPair>
       <FieldPair>
         <FormTextField
-          control={control}
+          form={form}
           name="defaultFrequency"
           label={t('dose.frequency')}
           placeholder="1-0-1"
         />
-        <FormNumberField control={control} name="defaultDays" label={t('dose.days')} />
+        <FormNumberField form={form} name="defaultDays" label={t('dose.days')} />
       </FieldPair>
-      <FormTextField control={control} name="defaultInstructions" label={t('dose.instructions')} />
+      <FormTextField form={form} name="defaultInstructions" label={t('dose.instructions')} />
       {medicine && (
         <Button
           variant="link"
           label={t(medicine.isRetired ? 'medicine.restore' : 'medicine.retire')}
-          onPress={() => closeAfter(edit(medicine.id, {isRetired: !medicine.isRetired}))}
+          onPress={() => form.run(() => edit(id, {isRetired: !medicine.isRetired}))}
         />
       )}
     </FormSheet>

@@ -1,37 +1,37 @@
 import {memo} from 'react';
 
-import {ageInMonths} from '../../../contract/rules/patients/age';
-import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
 import {isWithdrawn, type ShownPrescription} from '../../features/api/prescriptions/useHistory';
 import {typedText} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
-import {useToday} from '../../features/clock/useClock';
 import {useAppSelector} from '../../features/redux/hooks';
 import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {MedicineSearch} from './MedicineSearch';
 import {QuickPicks} from './QuickPicks';
 import {RepeatLastRow} from './RepeatLastRow';
+import type {DosedPatient} from './useDosedPatient';
 import {useDraftList} from './useDraftList';
 import {usePickMedicine} from './usePickMedicine';
 
 type PrescribePanelProps = {
   subject: VisitSubject;
   visit: Visit;
-  patient: Patient;
+  patient: DosedPatient;
   history: readonly ShownPrescription[];
 };
 
 export const PrescribePanel = memo(({subject, visit, patient, history}: PrescribePanelProps) => {
-  const ageYears = ageInMonths(patient.dob, useToday()) / 12;
-  const {pick, addItems, doseSheet} = usePickMedicine(useDraftList(subject), ageYears);
+  const {propose, take, pick, addItems, doseSheet} = usePickMedicine(
+    useDraftList(subject),
+    patient,
+  );
   const diagnosis =
     useAppSelector(state => typedText.select(state, visit.id)?.diagnosis) ?? visit.diagnosis;
   const last = history.find(past => past.visitId !== visit.id && !isWithdrawn(past));
 
   return (
     <>
-      <MedicineSearch allergies={patient.allergies} onPick={pick}>
+      <MedicineSearch patient={patient} propose={propose} onTake={take}>
         {last && <RepeatLastRow last={last} onPress={() => addItems(last.items)} />}
         <AfterPaint>
           <QuickPicks patient={patient} diagnosis={diagnosis} onPick={pick} onAddItems={addItems} />

@@ -11,12 +11,14 @@ import {sizes, space} from '../../shared/theme/metrics';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
+import {useMedicineNames} from './useMedicineNames';
 
 type RepeatLastRowProps = {last: ShownPrescription; onPress: () => void};
 
 export const RepeatLastRow = ({last, onPress}: RepeatLastRowProps) => {
   const {t} = useTranslation('prescribing');
   const {shortDate} = useFormats();
+  const listNames = useMedicineNames();
   return (
     <ListRow
       title={t('picks.repeatLast', {date: shortDate(dateOfPrescription(last))})}
@@ -24,7 +26,7 @@ export const RepeatLastRow = ({last, onPress}: RepeatLastRowProps) => {
       onPress={onPress}
       style={styles.row}>
       <Text variant="small" tone="secondary" numberOfLines={1}>
-        {last.items.map(item => item.name).join(', ')}
+        {listNames(last.items)}
       </Text>
     </ListRow>
   );

@@ -2,46 +2,66 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
+import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import {MAX_GROUP_ITEMS, saveGroupInput} from '../../../contract/schemas/groups';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {saveGroup} from '../../features/api/groups/groupWrites';
+import {useGroups} from '../../features/api/groups/useGroups';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
-import {EditSheet} from '../forms/EditSheet';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
+import {SameNameNotice} from './SameNameNotice';
 import {useDraftList} from './useDraftList';
+
+const nameInput = saveGroupInput.pick({name: true});
+
+type NewGroup = {id: string; items: PrescriptionItem[]};
+
+const NameGroupSheet = ({group, onClose}: {group: NewGroup; onClose: () => void}) => {
+  const {t} = useTranslation('prescribing');
+  const toaster = useToaster();
+  const send = useSend();
+  const groups = useGroups().items;
+  const ownerDoctorId = useMember()?.id ?? null;
+  const form = useAppForm({
+    schema: nameInput,
+    defaultValues: {name: ''},
+    onSubmit: async ({name}) => {
+      if (await send(saveGroup({...group, ownerDoctorId, name}))) {
+        toaster.success(t('groups.saved'));
+      }
+    },
+    onSuccess: onClose,
+  });
+
+  return (
+    <FormSheet title={t('draft.saveAsGroup')} form={form} onClose={onClose}>
+      <FormTextField form={form} name="name" label={t('groups.name')} autoFocus />
+      <SameNameNotice kind="groups" name={form.watch('name')} among={groups} ownId={group.id} />
+    </FormSheet>
+  );
+};
 
 export const SaveAsGroupButton = memo(({subject}: {subject: VisitSubject}) => {
   const {t} = useTranslation('prescribing');
   const toaster = useToaster();
-  const send = useSend();
-  const ownerDoctorId = useMember()?.id ?? null;
   const {read} = useDraftList(subject);
-  const [isNaming, setIsNaming] = useState(false);
+  const [group, setGroup] = useState<NewGroup>();
 
   const handleOpen = () =>
     read().length > MAX_GROUP_ITEMS
       ? toaster.problem({code: 'too_many', values: {limit: MAX_GROUP_ITEMS}})
-      : setIsNaming(true);
-
-  const handleSave = async (name: string) => {
-    if (await send(saveGroup({id: newId(), ownerDoctorId, name, items: read()}))) {
-      toaster.success(t('groups.saved'));
-    }
-  };
+      : setGroup({id: newId(), items: read().map(item => toDraftItem(item))});
 
   return (
     <>
       <Button variant="link" label={t('draft.saveAsGroup')} onPress={handleOpen} />
-      <EditSheet
-        isOpen={isNaming}
-        title={t('draft.saveAsGroup')}
-        label={t('groups.name')}
-        schema={saveGroupInput.shape.name}
-        onSave={handleSave}
-        onClose={() => setIsNaming(false)}
-      />
+      {group && <NameGroupSheet group={group} onClose={() => setGroup(undefined)} />}
     </>
   );
 });

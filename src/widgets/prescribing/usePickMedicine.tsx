@@ -1,14 +1,18 @@
-import {useCallback, useState} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {mergeItems} from '../../../contract/rules/prescribing/mergeItems';
-import {proposeItem} from '../../../contract/rules/prescribing/proposeItem';
+import {type Proposal, proposeOrder} from '../../../contract/rules/prescribing/proposeOrder';
 import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Medicine} from '../../../contract/schemas/medicines';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {useHabits} from '../../features/api/groups/useHabits';
+import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
+import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
-import {DoseSheet} from './DoseSheet';
+import {DoseSheet} from './dose/DoseSheet';
+import type {DosedPatient} from './useDosedPatient';
 
 type ItemList = {
   read: () => readonly PrescriptionItem[];
@@ -16,54 +20,71 @@ type ItemList = {
   limit: number;
 };
 
-/** Adds to a draft or a group, and says so when a medicine is there already or the list is full. */
+export type Propose = (medicine: Medicine, directions?: string) => Proposal;
+
+/** Adds to a draft or a group, and says if a medicine is there already or retired, or the list full. */
 export const useAddItems = ({read, write, limit}: ItemList) => {
   const {t} = useTranslation('prescribing');
   const toaster = useToaster();
+  const findMedicine = useAppSelector(selectFindMedicine);
   return useCallback(
     (offered: readonly PrescriptionItem[], groupId?: string) => {
       const before = read();
-      const {items, hadRepeats} = mergeItems(
-        before,
-        offered.map(item => toDraftItem(item)),
-      );
+      const copies = offered.map(item => toDraftItem(item, findMedicine(item.medicineId)));
+      const {items, hadRepeats} = mergeItems(before, copies);
       if (items.length > limit) {
         toaster.problem({code: 'too_many', values: {limit}});
         return;
       }
+      const added = items.slice(before.length);
+      const retired = added.filter(item => findMedicine(item.medicineId)?.isRetired);
+      if (retired.length > 0) {
+        toaster.warning(t('draft.addedRetired', {names: retired.map(({name}) => name).join(', ')}));
+      }
       if (hadRepeats) {
         toaster.warning(t('draft.alreadyAdded'));
       }
-      if (items.length > before.length) {
+      if (added.length > 0) {
         write(items, groupId);
       }
     },
-    [read, write, limit, toaster, t],
+    [read, write, limit, findMedicine, toaster, t],
   );
 };
 
-/** One tap adds a medicine with its default dose, or opens `doseSheet` where it has none. */
-export const usePickMedicine = (list: ItemList, ageYears?: number) => {
+/** One tap adds a medicine with its usual dose, or opens `doseSheet` where that needs the doctor. */
+export const usePickMedicine = (list: ItemList, patient?: DosedPatient) => {
   const addItems = useAddItems(list);
   const {ownDefaults} = useHabits();
+  const findMedicine = useAppSelector(selectFindMedicine);
   const [unfinished, setUnfinished] = useState<PrescriptionItem>();
   const {read} = list;
 
-  const pick = useCallback(
-    (medicine: Medicine) => {
-      const {item, isReady} = proposeItem(medicine, ownDefaults, ageYears);
-      const isListed = read().some(({medicineId}) => medicineId === medicine.id);
+  const propose = useMemo((): Propose => {
+    const context = {ownDefaults, ageYears: patient?.ageYears, offerDose: patient?.offerDose};
+    const proposeOnce = weakMapMemoize(proposeOrder);
+    // Each search makes new objects, so the list's own is the key.
+    return (medicine, directions = '') =>
+      proposeOnce(findMedicine(medicine.id) ?? medicine, directions, context);
+  }, [ownDefaults, patient, findMedicine]);
+
+  const take = useCallback(
+    ({item, isReady}: Proposal) => {
+      const isListed = read().some(({medicineId}) => medicineId === item.medicineId);
       return isReady || isListed ? addItems([item]) : setUnfinished(item);
     },
-    [ownDefaults, ageYears, read, addItems],
+    [read, addItems],
   );
+  const pick = useCallback((medicine: Medicine) => take(propose(medicine)), [take, propose]);
 
   const doseSheet = unfinished && (
     <DoseSheet
       item={unfinished}
+      listed={read()}
+      patient={patient}
       onSave={item => addItems([item])}
       onClose={() => setUnfinished(undefined)}
     />
   );
-  return {pick, addItems, doseSheet};
+  return {propose, take, pick, addItems, doseSheet};
 };

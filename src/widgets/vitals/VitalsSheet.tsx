@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {v4 as newId} from 'uuid';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {
@@ -9,8 +8,8 @@ import {
   NO_MEASURES,
   type Vitals,
 } from '../../../contract/schemas/visits';
+import {useNewVitals} from '../../features/api/vitals/useNewVitals';
 import {recordVitals, removeVitals} from '../../features/api/vitals/vitalsWrites';
-import {useServerClock, useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
@@ -36,21 +35,14 @@ type VitalsSheetProps = {
 export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
   const {t} = useTranslation('records');
   const send = useSend();
-  const today = useToday();
-  const clock = useServerClock();
+  const newVitals = useNewVitals();
   const defaultValues: Measures = reading ?? NO_MEASURES;
   const patientName = patient.name;
   const form = useAppForm({
     schema: measuresInput,
     defaultValues,
     onSubmit: measures => {
-      const base = reading ?? {
-        ...NO_MEASURES,
-        id: newId(),
-        patientId: patient.id,
-        date: today,
-        takenAt: clock().toISOString(),
-      };
+      const base = reading ?? newVitals(patient.id);
       return send(recordVitals({vitals: {...base, ...measures}, patientName}));
     },
     onSuccess: onClose,

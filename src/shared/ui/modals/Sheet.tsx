@@ -27,6 +27,8 @@ type SheetProps = {
   isDirty?: boolean;
   /** For content that scrolls by itself, such as a `DataList`: gives the body a fixed height. */
   hasList?: boolean;
+  /** On a wide screen. */
+  maxWidth?: number;
   children?: ReactNode;
 };
 
@@ -37,6 +39,7 @@ const OpenSheet = ({
   footer,
   isDirty = false,
   hasList = false,
+  maxWidth = widths.form,
   children,
 }: SheetProps) => {
   const {t} = useTranslation();
@@ -88,7 +91,7 @@ const OpenSheet = ({
   return (
     <ModalLayer label={title} onDismiss={handleDismiss}>
       {isWide ? (
-        <CentredPanel maxWidth={widths.form}>{body}</CentredPanel>
+        <CentredPanel maxWidth={maxWidth}>{body}</CentredPanel>
       ) : (
         <BottomPanel onSwipeDown={handleDismiss}>{body}</BottomPanel>
       )}

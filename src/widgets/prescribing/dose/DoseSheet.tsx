@@ -1,0 +1,113 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import type {PrescriptionItem} from '../../../../contract/schemas/prescriptions';
+import {useToday} from '../../../features/clock/useClock';
+import {useFormats} from '../../../features/localisation/useFormats';
+import {space, widths} from '../../../shared/theme/metrics';
+import {useLayout} from '../../../shared/theme/useLayout';
+import {Sheet} from '../../../shared/ui/modals/Sheet';
+import {useIsCramped} from '../../../shared/ui/screen/useIsCramped';
+import {FormFooter} from '../../forms/FormFooter';
+import {ChildDose} from './ChildDose';
+import {DefaultChoice} from './DefaultChoice';
+import {DosePreview} from './DosePreview';
+import {InstructionsField} from './InstructionsField';
+import {QuantityField} from './QuantityField';
+import {StepsField} from './StepsField';
+import {StrengthChips} from './StrengthChips';
+import {type DoseEditorOptions, useDoseEditor} from './useDoseEditor';
+
+type DoseSheetProps = DoseEditorOptions & {
+  /** The draft or group that the item is in, or will join. */
+  listed: readonly PrescriptionItem[];
+};
+
+/** Two columns at a desk. On a phone the sentence is pinned above Save, where typing cannot hide it. */
+export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
+  const {t} = useTranslation(['prescribing', 'records', 'common']);
+  const formats = useFormats();
+  const today = useToday();
+  const {hasTwoPanes} = useLayout();
+  const isCramped = useIsCramped() && !hasTwoPanes;
+  const editor = useDoseEditor(options);
+  const {form, values, medicine} = editor;
+  const {item, patient, onClose} = options;
+  const weighing = patient?.weighing;
+
+  const facts = [
+    !isCramped && medicine?.genericName,
+    patient && formats.age(patient.dob, today, patient.dobIsEstimate),
+    patient &&
+      (weighing
+        ? `${t('records:vitals.kg', {value: weighing.weightKg})} (${formats.day(weighing.date, today)})`
+        : t('dose.noWeight')),
+  ];
+  const preview = (
+    <DosePreview
+      editor={editor}
+      openedId={item.medicineId}
+      patientLanguage={patient?.language}
+      isBrief={isCramped}
+    />
+  );
+  const defaultChoice = <DefaultChoice editor={editor} />;
+
+  return (
+    <Sheet
+      title={values.name}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      maxWidth={hasTwoPanes ? widths.editor : undefined}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      footer={
+        <View style={hasTwoPanes ? [styles.columns, styles.foot] : styles.stack}>
+          {hasTwoPanes ? (
+            <View style={styles.main}>{defaultChoice}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={isCramped ? styles.crampedPin : styles.pin}>
+              {preview}
+            </ScrollView>
+          )}
+          <View style={[styles.stack, hasTwoPanes && styles.side]}>
+            <FormFooter
+              form={form}
+              cancel={{label: t('common:actions.cancel'), onPress: onClose}}
+            />
+          </View>
+        </View>
+      }>
+      <View style={hasTwoPanes ? styles.columns : styles.sections}>
+        <View style={[styles.stack, hasTwoPanes && styles.main]}>
+          {medicine && (
+            <StrengthChips
+              medicine={medicine}
+              takenIds={listed.map(each => each.medicineId).filter(id => id !== item.medicineId)}
+              onChange={editor.switchTo}
+            />
+          )}
+          {patient && <ChildDose editor={editor} patient={patient} />}
+          <StepsField editor={editor} />
+        </View>
+        <View style={[styles.sections, hasTwoPanes && styles.side]}>
+          <InstructionsField editor={editor} />
+          <QuantityField editor={editor} />
+          {hasTwoPanes ? preview : defaultChoice}
+        </View>
+      </View>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row', gap: space.xl},
+  foot: {alignItems: 'flex-end'},
+  stack: {gap: space.sm},
+  sections: {gap: space.gutter},
+  main: {flex: 3},
+  side: {flex: 2},
+  pin: {maxHeight: 240},
+  crampedPin: {maxHeight: 96},
+});

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {capitalise} from '../../../../contract/rules/directions/wording/phrases';
+import {wordFood} from '../../../../contract/rules/directions/wording/wordDirections';
+import {foodChipsOf, siteChipsOf} from '../../../../contract/rules/medicines/chips';
+import {
+  readInstructions,
+  withFood,
+  withSite,
+} from '../../../../contract/rules/prescribing/editInstructions';
+import {useLanguage} from '../../../features/localisation/useLanguage';
+import {ChoiceChips} from '../../../shared/ui/ChoiceChips';
+import {FormTextField} from '../../forms/FormTextField';
+import type {DoseEditor} from './useDoseEditor';
+
+/** Free text, with chips for food or for a side. Tapping the chosen chip clears it. */
+export const InstructionsField = ({editor}: {editor: DoseEditor}) => {
+  const {t} = useTranslation('prescribing');
+  const language = useLanguage();
+  const {form, product, change} = editor;
+  const {instructions} = editor.values;
+  const {relation, side} = readInstructions(instructions);
+  const foods = foodChipsOf(product);
+  const sites = siteChipsOf(product);
+
+  return (
+    <View>
+      <FormTextField form={form} name="instructions" label={t('dose.instructions')} />
+      {foods.length > 0 && (
+        <ChoiceChips
+          isCompact
+          isSingleLine
+          label={t('dose.food')}
+          options={foods.map(value => ({
+            value,
+            label: capitalise(wordFood({relation: value}, language)),
+          }))}
+          value={relation}
+          onChange={next =>
+            change({instructions: withFood(instructions, next === relation ? undefined : next)})
+          }
+        />
+      )}
+      {sites.length > 0 && (
+        <ChoiceChips<string>
+          isCompact
+          label={t('dose.side')}
+          options={sites.map(site => ({value: site.side, label: t(`dose.sides.${site.side}`)}))}
+          value={side}
+          onChange={next => {
+            const site = sites.find(each => each.side === next && next !== side);
+            change({instructions: withSite(instructions, site)});
+          }}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,114 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {UNKNOWN_PRODUCT} from '../../../../contract/rules/directions/product';
+import {toDoseFields} from '../../../../contract/rules/prescribing/doseFields';
+import type {ChildDoseOffer} from '../../../../contract/rules/prescribing/offerChildDose';
+import type {Medicine} from '../../../../contract/schemas/medicines';
+import {
+  type PrescriptionItem,
+  typedDirectionsInput,
+} from '../../../../contract/schemas/prescriptions';
+import {setOwnDefault} from '../../../features/api/groups/groupWrites';
+import {selectFindMedicine} from '../../../features/api/medicines/selectMedicines';
+import {useNewVitals} from '../../../features/api/vitals/useNewVitals';
+import {recordVitals} from '../../../features/api/vitals/vitalsWrites';
+import {enqueue} from '../../../features/outbox/outboxActions';
+import {useAppDispatch, useAppSelector} from '../../../features/redux/hooks';
+import {useAppForm} from '../../forms/useAppForm';
+import type {DosedPatient} from '../useDosedPatient';
+import {
+  doseFormInput,
+  type DoseValues,
+  readDoseValues,
+  toDoseValues,
+  weightInput,
+} from './doseValues';
+
+export type DoseEditorOptions = {
+  item: PrescriptionItem;
+  /** Left out in a group, which is written for nobody in particular. */
+  patient?: DosedPatient;
+  onSave: (item: PrescriptionItem) => void;
+  onClose: () => void;
+};
+
+export const useDoseEditor = ({item: opened, patient, onSave, onClose}: DoseEditorOptions) => {
+  const {t} = useTranslation('prescribing');
+  const dispatch = useAppDispatch();
+  const newVitals = useNewVitals();
+  const findMedicine = useAppSelector(selectFindMedicine);
+
+  const form = useAppForm({
+    schema: doseFormInput(findMedicine, missing => t(`dose.missing.${missing}`)),
+    defaultValues: toDoseValues(opened, findMedicine(opened.medicineId)),
+    onSubmit: async ({item, weightKg, isToBeDefault}) => {
+      // Queued ahead of Finalise, so that the server checks the dose with the same weight.
+      if (patient && weightKg) {
+        const vitals = {...newVitals(patient.id), weightKg};
+        await dispatch(enqueue(recordVitals({vitals, patientName: patient.name})));
+      }
+      if (isToBeDefault) {
+        const {medicineId, name} = item;
+        const directions = typedDirectionsInput.parse(item);
+        await dispatch(enqueue(setOwnDefault({medicineId, name, directions})));
+      }
+      onSave(item);
+    },
+    onSuccess: onClose,
+  });
+  const values = form.watch();
+  const medicine = findMedicine(values.medicineId);
+
+  // One field can mend another's error, so after a refusal every change checks them all again.
+  const {trigger} = form;
+  const refusedValues = form.formState.isSubmitted && JSON.stringify(values);
+  useEffect(() => {
+    if (refusedValues) {
+      void trigger();
+    }
+  }, [refusedValues, trigger]);
+
+  const change = (changes: Partial<DoseValues>) =>
+    form.setValues({...form.getValues(), ...changes}, {shouldDirty: true});
+
+  const offerOf = (product?: Medicine, typedWeight?: number | null) =>
+    product && patient?.offerDose(product, weightInput.safeParse(typedWeight).data ?? undefined);
+  const offer = offerOf(medicine, values.weightKg);
+  const [step, ...laterSteps] = values.steps;
+  const hasOfferedDose =
+    offer?.kind === 'offer' && step?.dose === offer.typed.dose && laterSteps.length === 0;
+
+  /** The offered dose and timing, with the days and instructions that are already there. */
+  const fieldsOf = ({typed}: Extract<ChildDoseOffer, {kind: 'offer'}>) =>
+    toDoseFields({
+      ...typed,
+      days: Number(step?.days) || typed.days,
+      instructions: values.instructions || typed.instructions,
+    });
+
+  /** A blank or offered dose follows the weight and the strength. The doctor's own does not. */
+  const follow = (next?: ChildDoseOffer) => {
+    if (step && hasOfferedDose) {
+      return {steps: [{...step, dose: next?.kind === 'offer' ? next.typed.dose : ''}]};
+    }
+    return !step?.dose && laterSteps.length === 0 && next?.kind === 'offer' ? fieldsOf(next) : {};
+  };
+
+  return {
+    form,
+    values,
+    medicine,
+    product: medicine ?? UNKNOWN_PRODUCT,
+    ...readDoseValues(values, medicine),
+    change,
+    offer,
+    hasOfferedDose,
+    takeOffer: () => offer?.kind === 'offer' && change(fieldsOf(offer)),
+    followWeight: (weightKg: number | null) => change(follow(offerOf(medicine, weightKg))),
+    switchTo: (next: Medicine) =>
+      change({medicineId: next.id, name: next.name, ...follow(offerOf(next, values.weightKg))}),
+  };
+};
+
+export type DoseEditor = ReturnType<typeof useDoseEditor>;
