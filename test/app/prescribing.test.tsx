@@ -62,6 +62,26 @@ test('an allergen is marked in search, and sent only once its warning is confirm
   expect(await sent()).toMatchObject([{confirmedWarnings: [{kind: 'allergy'}]}]);
 });
 
+test('the dose editor reads its fields live, and what it showed is what is sent', async () => {
+  const {sent} = await openConsultation({allergies: []});
+  await press('Fever');
+  await press(/^Cetirizine 10 mg tablet/);
+  await userEvent.press(await screen.findByRole('tab', {name: 'Weekly'}));
+  await userEvent.press(screen.getByRole('checkbox', {name: 'Sun'}));
+  await userEvent.press(screen.getByRole('radio', {name: '14 days'}));
+  const sentence = /^1 tablet every Sunday.* for 14 days/;
+  expect(screen.getByText(sentence)).toBeOnTheScreen();
+
+  await press('Save');
+  await press('Finalise');
+  expect(await screen.findByText('Prescription finalised')).toBeOnTheScreen();
+  expect((await sent())[0].items[1]).toMatchObject({
+    frequency: expect.stringMatching(/^Every Sunday/),
+    days: 14,
+  });
+  expect(screen.getByText(sentence)).toBeOnTheScreen();
+});
+
 test("Enter leaves a phone's keyboard open for the next medicine or allergy", async () => {
   await openConsultation({allergies: []});
   expect(await screen.findByLabelText('Search medicines')).toHaveProp('submitBehavior', 'submit');

@@ -134,6 +134,7 @@ test('one typed line shows its reading and is sent in three actions; Enter takes
   await screen.type(screen.searchBox, 'dolo 650 biweekly 28d');
   await screen.enter();
   await expect(screen.field('Frequency')).toHaveValue('biweekly 28d');
+  await expect(screen.button(/^1 tablet once every 2 weeks for 28 days/)).toBeVisible();
   await screen.tap('Cancel');
   await expect(screen.draft).toHaveCount(0);
 

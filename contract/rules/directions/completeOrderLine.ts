@@ -36,7 +36,7 @@ const withUsualAdvice = (own: Directions, usual?: Directions): Directions => ({
  */
 export const completeOrderLine = (line: string, usual: TypedDirections, product: Product) => {
   const {clauses} = parseClauses(line);
-  const hasTiming = statesTiming(clauses) || hasKind(clauses, 'asNeeded');
+  const hasTiming = statesTiming(clauses) || hasKind(clauses, 'asNeeded', 'either');
   const dose = impliedDose(clauses, usual.dose, product);
   const timing = hasTiming ? '' : usual.frequency;
   const typed = {
@@ -56,7 +56,13 @@ export const completeOrderLine = (line: string, usual: TypedDirections, product:
     reading.status !== 'read' ||
     (reading !== byOwnDays && isDaily(reading.directions) !== isDaily(standard))
   ) {
-    return {typed, isReady: false};
+    const lacksDose = !dose && !hasKind(clauses, 'dose', 'slots') && reading.status === 'unread';
+    const unfinished = {
+      ...(lacksDose ? {dose: '', frequency: joinPresent([timing, line], ', ')} : typed),
+      days: hasKind(clauses, 'duration') ? 0 : usual.days,
+      instructions: hasKind(clauses, 'food', 'site', 'side', 'route') ? '' : usual.instructions,
+    };
+    return {typed: unfinished, isReady: false};
   }
   const merged = toTypedDirections(withUsualAdvice(reading.directions, standard));
   const check = readDirections(merged, product);

@@ -2,6 +2,7 @@ import type {Directions, Dose} from '../../schemas/directions';
 import {readDirections} from '../directions/readDirections';
 import {exactly, isEveryDay, timesADay} from '../directions/schedule';
 import {toTypedDirections} from '../directions/wording/wordDirections';
+import {wordSchedule} from '../directions/wording/wordSchedule';
 import {remember} from '../medicines/remember';
 
 export const TIMING_KINDS = ['daily', 'hours', 'weekly', 'asNeeded'] as const;
@@ -19,10 +20,10 @@ const readTiming = remember(frequency => {
 const toFrequency = ({steps, asNeeded}: Pick<Directions, 'steps' | 'asNeeded'>) =>
   toTypedDirections({steps, asNeeded, days: ANY_DAYS, advice: []}).frequency;
 
-/** One text for every way to say a timing: "q8h" and "8 hourly" are both "Every 8 hours". */
+/** One key for every way to say a timing, such as "q8h" and "8 hourly". */
 const standardise = remember(frequency => {
   const timing = readTiming(frequency);
-  return timing ? toFrequency(timing) : frequency;
+  return timing ? JSON.stringify(wordSchedule(timing, 'en', false)) : frequency;
 });
 
 export const isSameTiming = (a: string, b: string) => standardise(a) === standardise(b);

@@ -4,15 +4,15 @@ import type {FieldValues} from 'react-hook-form';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {type BoundInputProps, useField} from './useField';
 
-const parseNumber = (text: string) => (text.trim() === '' ? null : Number(text.replace(',', '.')));
+export const parseNumber = (text: string) =>
+  text.trim() === '' ? null : Number(text.replace(',', '.'));
 
 /** Its value is a number, or `null` while it is empty. */
 export const FormNumberField = <Values extends FieldValues, Output>({
   form,
   name,
-  onChangeNumber,
   ...rest
-}: BoundInputProps<Values, Output> & {onChangeNumber?: (value: number | null) => void}) => {
+}: BoundInputProps<Values, Output>) => {
   const {value, onChange, inputProps} = useField(form, name);
   // The text is kept as typed, or "37." would lose its point.
   const [typed, setTyped] = useState('');
@@ -26,7 +26,6 @@ export const FormNumberField = <Values extends FieldValues, Output>({
       onChangeText={text => {
         setTyped(text);
         onChange(parseNumber(text));
-        onChangeNumber?.(parseNumber(text));
       }}
     />
   );

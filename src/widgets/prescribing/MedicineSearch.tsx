@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInputKeyPressEvent, View} from 'react-native';
 
 import {matchedSynonym} from '../../../contract/rules/medicines/searchMedicines';
+import {namesOtherStrength} from '../../../contract/rules/prescribing/namesOtherStrength';
 import type {Proposal} from '../../../contract/rules/prescribing/proposeOrder';
 import type {MedicineMatch} from '../../../contract/schemas/medicines';
 import {useAllergenTest} from '../../features/api/medicines/useAllergenTest';
@@ -48,7 +49,12 @@ export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSea
   );
   const findAllergy = useAllergenTest(patient?.allergies);
   const describe = useItemText();
-  const results = medicines.slice(0, limit);
+  const isOtherStrength = namesOtherStrength(query, directions);
+  const results = medicines
+    .slice(0, limit)
+    .map((found): MedicineMatch =>
+      isOtherStrength && found.match === 'exact' ? {...found, match: 'otherProduct'} : found,
+    );
   const isFirstExact = results[0]?.match === 'exact';
   const highlighted = movedTo < 0 && directions && isFirstExact ? 0 : movedTo;
 

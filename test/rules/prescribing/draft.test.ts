@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 
 import {createNameFinder} from '../../../contract/rules/prescribing/createNameFinder';
 import {replaceItem} from '../../../contract/rules/prescribing/mergeItems';
+import {namesOtherStrength} from '../../../contract/rules/prescribing/namesOtherStrength';
 import {proposeOrder} from '../../../contract/rules/prescribing/proposeOrder';
 import {setAllDays} from '../../../contract/rules/prescribing/setAllDays';
 import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
@@ -76,6 +77,29 @@ test.each([null, 'biweekly'])(
     expect(proposeOrder(medicine, '', {ownDefaults: []}).isReady).toBe(false);
   },
 );
+
+test('a line that is not ready keeps what was typed, with its own days', () => {
+  const syrup = find(starterItem('Paracetamol 250 mg/5 ml suspension').medicineId);
+  expect(proposeOrder(syrup, 'tds 3d', {ownDefaults: []}).item).toMatchObject({
+    dose: '',
+    frequency: 'tds 3d',
+  });
+  expect(
+    proposeOrder(find(PARACETAMOL.medicineId), 'biweekly 28d', {ownDefaults: []}).item,
+  ).toEqual({...PARACETAMOL, frequency: 'biweekly 28d', days: 0});
+});
+
+test.each([
+  ['dolo', '750mg bd 5d', true],
+  ['pan', '4 od', true],
+  ['liv', '52 bd 5d', true],
+  ['combiflam', '1 bd', false],
+  ['wysolone 10', '40 mg od', false],
+  ['calpol syrup', '5 ml tds', false],
+  ['lantus', '10 units hs', false],
+])('after "%s", "%s" may name another strength: %s', (query, directions, expected) => {
+  expect(namesOtherStrength(query, directions)).toBe(expected);
+});
 
 test('a name is found whatever its case and spacing', () => {
   const findName = createNameFinder([{name: 'Zorvix 2.5 mg'}, {name: 'बुख़ार'}]);

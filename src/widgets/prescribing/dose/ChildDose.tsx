@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {exactly} from '../../../../contract/rules/directions/schedule';
+import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
 import {wordDose} from '../../../../contract/rules/directions/wording/wordAmounts';
-import {ADULT_YEARS} from '../../../../contract/rules/patients/age';
 import {isSameTiming} from '../../../../contract/rules/prescribing/editTiming';
 import type {ChildDoseSum} from '../../../../contract/rules/prescribing/offerChildDose';
 import {useLanguage} from '../../../features/localisation/useLanguage';
@@ -14,18 +14,17 @@ import {Button} from '../../../shared/ui/Button';
 import {DetailText} from '../../../shared/ui/DetailText';
 import {Icon} from '../../../shared/ui/Icon';
 import {Text} from '../../../shared/ui/Text';
-import {FormNumberField} from '../../forms/FormNumberField';
-import type {DosedPatient} from '../useDosedPatient';
 import type {DoseEditor} from './useDoseEditor';
 
-type ChildDoseProps = {editor: DoseEditor; patient: DosedPatient};
-
-/** A child's weight, if none is recent, and the usual dose with the sum that gives it. */
-export const ChildDose = ({editor, patient}: ChildDoseProps) => {
-  const {t} = useTranslation(['prescribing', 'records']);
+/** A child's usual dose, with the sum that gives it. */
+export const ChildDose = ({editor}: {editor: DoseEditor}) => {
+  const {t} = useTranslation('prescribing');
   const language = useLanguage();
-  const {form, values, offer, hasOfferedDose} = editor;
-  const {dose = '', frequency = ''} = values.steps[0] ?? {};
+  const {values, item, medicine, offer, hasOfferedDose, takeOffer} = editor;
+  if (offer?.kind !== 'offer' || values.steps.length > 1) {
+    return null;
+  }
+  const isTaken = hasOfferedDose && isSameTiming(item.frequency, offer.typed.frequency);
 
   const wordSum = ({perKg, weightKg, amount, unit, isCapped, measure}: ChildDoseSum) => {
     const figures = {
@@ -40,39 +39,29 @@ export const ChildDose = ({editor, patient}: ChildDoseProps) => {
   };
 
   return (
-    <>
-      {patient.ageYears < ADULT_YEARS && patient.weightKg === null && (
-        <FormNumberField
-          form={form}
-          name="weightKg"
-          kind="decimal"
-          label={t('records:vitals.fields.weightKg')}
-          hint={t('dose.child.weigh')}
-          autoFocus={offer?.kind === 'needsWeight' && !dose}
-          onChangeNumber={editor.followWeight}
-        />
+    <View style={styles.offer}>
+      <View style={styles.words}>
+        <DetailText>
+          {t(offer.sum.perKg ? 'dose.child.byWeight' : 'dose.child.byAge', offer.sum)}
+        </DetailText>
+        <Text variant="rowTitle">{wordSum(offer.sum)}</Text>
+        {!isTaken && (
+          <DetailText>
+            {
+              toPrintedItem(
+                {...item, ...offer.typed, days: item.days || offer.typed.days, instructions: ''},
+                medicine,
+              ).wording[language]
+            }
+          </DetailText>
+        )}
+      </View>
+      {isTaken ? (
+        <Icon icon={Check} color={colors.success} />
+      ) : (
+        <Button variant="grey" isCompact label={t('dose.child.use')} onPress={takeOffer} />
       )}
-      {offer?.kind === 'offer' && (
-        <View style={styles.offer}>
-          <View style={styles.words}>
-            <DetailText>
-              {t(offer.sum.perKg ? 'dose.child.byWeight' : 'dose.child.byAge', offer.sum)}
-            </DetailText>
-            <Text variant="rowTitle">{wordSum(offer.sum)}</Text>
-          </View>
-          {hasOfferedDose && isSameTiming(frequency, offer.typed.frequency) ? (
-            <Icon icon={Check} color={colors.success} />
-          ) : (
-            <Button
-              variant="tint"
-              isCompact
-              label={t('dose.child.use')}
-              onPress={editor.takeOffer}
-            />
-          )}
-        </View>
-      )}
-    </>
+    </View>
   );
 };
 

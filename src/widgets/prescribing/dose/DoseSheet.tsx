@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {isSystemic} from '../../../../contract/rules/medicines/routes';
+import {ADULT_YEARS} from '../../../../contract/rules/patients/age';
 import type {PrescriptionItem} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../../features/clock/useClock';
 import {useFormats} from '../../../features/localisation/useFormats';
@@ -17,6 +19,7 @@ import {QuantityField} from './QuantityField';
 import {StepsField} from './StepsField';
 import {StrengthChips} from './StrengthChips';
 import {type DoseEditorOptions, useDoseEditor} from './useDoseEditor';
+import {WeightField} from './WeightField';
 
 type DoseSheetProps = DoseEditorOptions & {
   /** The draft or group that the item is in, or will join. */
@@ -36,13 +39,17 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
   const weighing = patient?.weighing;
 
   const facts = [
-    !isCramped && medicine?.genericName,
     patient && formats.age(patient.dob, today, patient.dobIsEstimate),
     patient &&
       (weighing
         ? `${t('records:vitals.kg', {value: weighing.weightKg})} (${formats.day(weighing.date, today)})`
         : t('dose.noWeight')),
   ];
+  const subtitle = [!isCramped && medicine?.genericName, patient && facts.join(' · ')];
+  const asksWeight =
+    patient?.weightKg === null &&
+    patient.ageYears < ADULT_YEARS &&
+    isSystemic(editor.product.route);
   const preview = (
     <DosePreview
       editor={editor}
@@ -56,7 +63,7 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
   return (
     <Sheet
       title={values.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={subtitle.filter(Boolean).join(hasTwoPanes ? ' · ' : '\n')}
       maxWidth={hasTwoPanes ? widths.editor : undefined}
       isDirty={form.isDirty}
       onClose={onClose}
@@ -79,16 +86,19 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
           </View>
         </View>
       }>
-      <View style={hasTwoPanes ? styles.columns : styles.sections}>
+      <View style={hasTwoPanes ? [styles.columns, styles.body] : styles.sections}>
         <View style={[styles.stack, hasTwoPanes && styles.main]}>
-          {medicine && (
-            <StrengthChips
-              medicine={medicine}
-              takenIds={listed.map(each => each.medicineId).filter(id => id !== item.medicineId)}
-              onChange={editor.switchTo}
-            />
-          )}
-          {patient && <ChildDose editor={editor} patient={patient} />}
+          <View style={[styles.stack, hasTwoPanes && styles.topLine]}>
+            {medicine && (
+              <StrengthChips
+                medicine={medicine}
+                takenIds={listed.map(each => each.medicineId).filter(id => id !== item.medicineId)}
+                onChange={editor.switchTo}
+              />
+            )}
+            {asksWeight && <WeightField editor={editor} />}
+          </View>
+          <ChildDose editor={editor} />
           <StepsField editor={editor} />
         </View>
         <View style={[styles.sections, hasTwoPanes && styles.side]}>
@@ -102,12 +112,15 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
 };
 
 const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', gap: space.xl},
+  columns: {flexDirection: 'row', gap: space.lg},
+  // Tall enough for most sentences, so that chips do not move under the pointer.
+  body: {minHeight: 380},
+  topLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
   foot: {alignItems: 'flex-end'},
   stack: {gap: space.sm},
   sections: {gap: space.gutter},
-  main: {flex: 3},
-  side: {flex: 2},
+  main: {flex: 10},
+  side: {flex: 7},
   pin: {maxHeight: 240},
   crampedPin: {maxHeight: 96},
 });

@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {capitalise} from '../../../../contract/rules/directions/wording/phrases';
-import {wordFood} from '../../../../contract/rules/directions/wording/wordDirections';
 import {foodChipsOf, siteChipsOf} from '../../../../contract/rules/medicines/chips';
 import {
   readInstructions,
   withFood,
   withSite,
 } from '../../../../contract/rules/prescribing/editInstructions';
-import {useLanguage} from '../../../features/localisation/useLanguage';
 import {ChoiceChips} from '../../../shared/ui/ChoiceChips';
 import {FormTextField} from '../../forms/FormTextField';
 import type {DoseEditor} from './useDoseEditor';
@@ -17,7 +14,6 @@ import type {DoseEditor} from './useDoseEditor';
 /** Free text, with chips for food or for a side. Tapping the chosen chip clears it. */
 export const InstructionsField = ({editor}: {editor: DoseEditor}) => {
   const {t} = useTranslation('prescribing');
-  const language = useLanguage();
   const {form, product, change} = editor;
   const {instructions} = editor.values;
   const {relation, side} = readInstructions(instructions);
@@ -34,7 +30,7 @@ export const InstructionsField = ({editor}: {editor: DoseEditor}) => {
           label={t('dose.food')}
           options={foods.map(value => ({
             value,
-            label: capitalise(wordFood({relation: value}, language)),
+            label: t(`dose.foods.${value}`),
           }))}
           value={relation}
           onChange={next =>

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {siblingStrengths} from '../../../../contract/rules/medicines/siblingStrengths';
 import type {Medicine} from '../../../../contract/schemas/medicines';
@@ -37,9 +38,11 @@ export const StrengthChips = ({medicine, takenIds, onChange}: StrengthChipsProps
 
   return (
     strengths.length > 1 && (
-      <ChipRow role="radiogroup" aria-label={t('dose.strength')} isSingleLine>
+      <ChipRow role="radiogroup" aria-label={t('dose.strength')} isSingleLine style={styles.chips}>
         {strengths.map(renderStrength)}
       </ChipRow>
     )
   );
 };
+
+const styles = StyleSheet.create({chips: {flexShrink: 1}});

@@ -16,8 +16,12 @@ import {
   typedDirectionsInput,
 } from '../../../../contract/schemas/prescriptions';
 import {measuresInput} from '../../../../contract/schemas/visits';
+import {parseNumber} from '../../forms/FormNumberField';
 
-export const weightInput = measuresInput.shape.weightKg;
+export const weightInput = z
+  .string()
+  .transform((text): number | null | undefined => parseNumber(text))
+  .pipe(measuresInput.shape.weightKg);
 
 const doseValues = z.object({
   medicineId: z.string(),
@@ -33,10 +37,11 @@ const doseValues = z.object({
   isToBeDefault: z.boolean(),
 });
 
-export type DoseValues = z.infer<typeof doseValues>;
+export type DoseValues = z.input<typeof doseValues>;
+type ItemValues = Omit<DoseValues, 'weightKg'>;
 
 /** A single dose may have 0 days until the next step. */
-const listBadDays = ({steps}: DoseValues) =>
+const listBadDays = ({steps}: ItemValues) =>
   steps.flatMap(({days, frequency}, index) => {
     const isExempt = !days.trim() || (Number(days) === 0 && isSingleDose(frequency));
     const issue = typedDirectionsInput.shape.days.safeParse(Number(days)).error?.issues[0];
@@ -44,7 +49,7 @@ const listBadDays = ({steps}: DoseValues) =>
   });
 
 /** What the editor's fields come to. */
-export const readDoseValues = (values: DoseValues, medicine?: Medicine) => {
+export const readDoseValues = (values: ItemValues, medicine?: Medicine) => {
   const {medicineId, name, quantityAmount, quantityUnit, quantityCourse} = values;
   const typed = joinSteps(values, medicine);
   const reading = readDirections(typed, medicine);
@@ -80,7 +85,7 @@ export const toDoseValues = (item: PrescriptionItem, medicine?: Medicine): DoseV
     quantityAmount: String(quantityOverride?.amount ?? ''),
     quantityUnit: quantityOverride?.unit ?? null,
     quantityCourse: '',
-    weightKg: null,
+    weightKg: '',
     isToBeDefault: false,
   };
   return quantityOverride

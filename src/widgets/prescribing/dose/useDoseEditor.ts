@@ -72,7 +72,7 @@ export const useDoseEditor = ({item: opened, patient, onSave, onClose}: DoseEdit
   const change = (changes: Partial<DoseValues>) =>
     form.setValues({...form.getValues(), ...changes}, {shouldDirty: true});
 
-  const offerOf = (product?: Medicine, typedWeight?: number | null) =>
+  const offerOf = (product: Medicine | undefined, typedWeight: string) =>
     product && patient?.offerDose(product, weightInput.safeParse(typedWeight).data ?? undefined);
   const offer = offerOf(medicine, values.weightKg);
   const [step, ...laterSteps] = values.steps;
@@ -89,10 +89,13 @@ export const useDoseEditor = ({item: opened, patient, onSave, onClose}: DoseEdit
 
   /** A blank or offered dose follows the weight and the strength. The doctor's own does not. */
   const follow = (next?: ChildDoseOffer) => {
-    if (step && hasOfferedDose) {
-      return {steps: [{...step, dose: next?.kind === 'offer' ? next.typed.dose : ''}]};
+    if (!step || laterSteps.length > 0 || (step.dose && !hasOfferedDose)) {
+      return {};
     }
-    return !step?.dose && laterSteps.length === 0 && next?.kind === 'offer' ? fieldsOf(next) : {};
+    if (next?.kind !== 'offer') {
+      return {steps: [{...step, dose: ''}]};
+    }
+    return step.frequency ? {steps: [{...step, dose: next.typed.dose}]} : fieldsOf(next);
   };
 
   return {
@@ -105,7 +108,7 @@ export const useDoseEditor = ({item: opened, patient, onSave, onClose}: DoseEdit
     offer,
     hasOfferedDose,
     takeOffer: () => offer?.kind === 'offer' && change(fieldsOf(offer)),
-    followWeight: (weightKg: number | null) => change(follow(offerOf(medicine, weightKg))),
+    setWeight: (weightKg: string) => change({weightKg, ...follow(offerOf(medicine, weightKg))}),
     switchTo: (next: Medicine) =>
       change({medicineId: next.id, name: next.name, ...follow(offerOf(next, values.weightKg))}),
   };
