@@ -10,7 +10,7 @@ const MAX_UNPACKED_BYTES = 300 * 1024 ** 2;
 const EMPTY_PART_BYTES = 16;
 const MAX_SHEETS_RATED = 10;
 
-/** Reads only the archive's directory. The workbook reader holds each part to its stated size. */
+/** Reads only the archive's directory. The workbook reader limits each part to its stated size. */
 const checkUnpackedSize = async (bytes: Uint8Array) => {
   let total = 0;
   const parts = new ZipReader(new Uint8ArrayReader(bytes)).getEntriesGenerator({
