@@ -3,12 +3,15 @@ import {auditApi} from '../../features/api/audit/auditApi';
 import {centresApi} from '../../features/api/centres/centresApi';
 import {clinicApi} from '../../features/api/clinic/clinicApi';
 import {followUpsApi} from '../../features/api/followUps/followUpsApi';
+import {groupsApi, habitsApi} from '../../features/api/groups/groupsApi';
 import {importsApi} from '../../features/api/imports/importsApi';
+import {medicinesApi} from '../../features/api/medicines/medicinesApi';
 import {membersApi} from '../../features/api/members/membersApi';
 import {mergesApi} from '../../features/api/merges/mergesApi';
 import {noticesApi} from '../../features/api/notices/noticesApi';
 import {ordersApi} from '../../features/api/orders/ordersApi';
 import {patientsApi} from '../../features/api/patients/patientsApi';
+import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsApi';
 import {queueApi} from '../../features/api/queue/queueApi';
 import {reportsApi} from '../../features/api/reports/reportsApi';
 import {summaryApi} from '../../features/api/summary/summaryApi';
@@ -17,7 +20,6 @@ import {vitalsApi} from '../../features/api/vitals/vitalsApi';
 import {waitingRoomApi} from '../../features/api/waitingRoom/waitingRoomApi';
 import type {TagType} from '../../features/cache/tags';
 import type {Subject} from '../../features/subjects/defineSubject';
-import {groupsApi, habitsApi, medicinesApi, prescriptionsApi} from './prescribingSubjects';
 
 const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   Queue: queueApi,

@@ -17,8 +17,3 @@ export const api = createApi({
 
 /** Every event, poll and write refreshes through this action, so saved replies can follow it. */
 export const invalidateTags = createAction<readonly Tag[]>(api.util.invalidateTags.type);
-
-export const BY_CURSOR = {
-  initialPageParam: null as string | null,
-  getNextPageParam: (page: {nextCursor: string | null}) => page.nextCursor,
-};

@@ -7,19 +7,16 @@ import type {SaveOptions} from './createReplyStore';
 
 export type ReadMeta = {isFromDevice?: boolean};
 
+type Read = ApiRequest & SaveOptions;
 type CacheState = {
   api: {queries: Record<string, {data?: unknown} | undefined>};
   health: {isReachable: boolean | null};
 };
 
-export const baseQuery: BaseQueryFn<
-  (Partial<ApiRequest> & {path: string} & SaveOptions) | string,
-  unknown,
-  ApiError,
-  object,
-  ReadMeta
-> = async (target, {extra, signal, queryCacheKey = '', getState}) => {
-  const read = {method: 'GET' as const, ...(typeof target === 'string' ? {path: target} : target)};
+export const baseQuery: BaseQueryFn<Read, unknown, ApiError, object, ReadMeta> = async (
+  read,
+  {extra, signal, queryCacheKey = '', getState},
+) => {
   const {http, member} = extra as Services;
   const request = {...read, signal};
   try {

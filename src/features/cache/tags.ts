@@ -26,7 +26,7 @@ export type TagType =
 export type Tag = TagType | {type: TagType; id: string};
 
 /** The ID in the tag of a read that is not limited to one patient. */
-export const ANY_PATIENT = 'any';
+const ANY_PATIENT = 'any';
 
 /** The reads that a change to one patient's record makes stale. */
 export const changeTags = (type: TagType, patientId: string): Tag[] => [

@@ -4,7 +4,7 @@ import type {EndpointName, RoleOf} from '../../../contract/endpoints/endpoints';
 import type {baseQuery} from '../cache/baseQuery';
 import type {SaveOptions} from '../cache/createReplyStore';
 import {type Changes, deviceList} from '../cache/deviceList';
-import {ANY_PATIENT, type TagType} from '../cache/tags';
+import {readTags, type TagType} from '../cache/tags';
 import {toRequest} from '../http/request';
 import type {ApiRequest, DataOf, FlagsOf, InputOf, OptionalArgument} from '../http/request';
 import type {Services} from '../redux/services';
@@ -28,7 +28,7 @@ type Arguments<Name extends EndpointName> = OptionalArgument<ReadOptions<Name> &
 
 /** A read whose input has a `patientId` is refetched only for that patient's changes. */
 const tagsFor = (types: readonly TagType[], input?: unknown) =>
-  types.map(type => ({type, id: (input as {patientId?: string})?.patientId ?? ANY_PATIENT}));
+  types.flatMap(type => readTags(type, (input as {patientId?: string})?.patientId));
 
 const withRoles = <Name extends EndpointName, Definition>(_name: Name, definition: Definition) =>
   definition as Definition & AllowedFor<RoleOf<Name>>;
@@ -39,9 +39,10 @@ export const createReadBuilder = (
   tag: TagType,
 ) => {
   const define = <Name extends EndpointName>(name: Name, options: ReadOptions<Name> = {}) => {
-    const {tags = options.isPublic || options.wantsFile ? [] : [tag], keepUnusedDataFor} = options;
+    const {tags = options.isPublic || options.wantsFile ? [] : [tag]} = options;
     return {
-      keepUnusedDataFor,
+      // A file is fetched each time that it is opened, so that it is current and the view is audited.
+      keepUnusedDataFor: options.wantsFile ? 0 : options.keepUnusedDataFor,
       query: (input: InputOf<Name>, cursor?: string | null) => ({
         ...options,
         ...toRequest(name, {...options.input, ...input, cursor}),

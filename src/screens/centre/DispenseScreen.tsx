@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCounterPrescription} from '../../features/api/prescriptions/dispensing';
+import {usePrescription} from '../../features/api/prescriptions/useHistory';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {PrescriptionAtCounter} from '../../widgets/pharmacy/PrescriptionAtCounter';
 
 export const DispenseScreen = ({route: {params}}: RouteProps<'Dispense'>) => {
   const {t} = useTranslation('centres');
-  const source = useCounterPrescription(params.prescriptionId);
+  const source = usePrescription(params.prescriptionId, {refetchOnMountOrArgChange: true});
   const prescription = source.data;
 
   return prescription?.signed ? (

@@ -45,12 +45,11 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
     signed: {patient, prescriber},
     patientId,
     status,
-    queued,
     sentAt,
     closedAt,
     confirmedWarnings,
   } = prescription;
-  const mayCancel = member?.role === 'doctor' && status === 'sent' && !queued;
+  const mayCancel = member?.role === 'doctor' && status === 'sent';
   const isTeam = isOnTeam(member?.role);
   const when = (instant: string) => formats.dateTime(instant, clinic?.utcOffsetMin);
 

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
-import {recordSupply, type Supply} from '../../features/api/prescriptions/dispensing';
+import {recordSupply, type Supply} from '../../features/api/prescriptions/prescriptionWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';

@@ -30,7 +30,7 @@ type PrescriptionCardProps = {
 export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCardProps) => {
   const {t} = useTranslation('records');
   const navigation = useAppNavigation();
-  const {id, signed, items, queued} = prescription;
+  const {id, signed, items, isStuck} = prescription;
   const date = useFormats().day(dateOfPrescription(prescription), useToday());
 
   return (
@@ -40,7 +40,7 @@ export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCard
       caption={signed ? [date, signed.prescriber.name] : date}>
       <View style={styles.items}>
         <PrescribedItems prescription={prescription} />
-        {queued === 'stuck' && (
+        {isStuck && (
           <Text variant="small" tone="danger">
             {t('prescription.stuck')}
           </Text>

@@ -8,25 +8,31 @@ import {space} from '../../shared/theme/metrics';
 import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
 
-const TONES: Record<NonNullable<ShownPrescription['queued']> | ShownPrescription['status'], Tone> =
-  {
-    draft: 'neutral',
-    sent: 'accent',
-    dispensed: 'success',
-    cancelled: 'danger',
-    finalise: 'warning',
-    stuck: 'danger',
-    cancel: 'warning',
-  };
+const stateOf = ({status, isUnsent, isStuck}: ShownPrescription) => {
+  if (isUnsent && status === 'draft') {
+    return isStuck ? 'stuck' : 'finalise';
+  }
+  return isUnsent && status === 'cancelled' ? 'cancel' : status;
+};
+
+const TONES: Record<ReturnType<typeof stateOf>, Tone> = {
+  draft: 'neutral',
+  sent: 'accent',
+  dispensed: 'success',
+  cancelled: 'danger',
+  finalise: 'warning',
+  stuck: 'danger',
+  cancel: 'warning',
+};
 
 export const PrescriptionStatus = ({prescription}: {prescription: ShownPrescription}) => {
   const {t} = useTranslation('records');
   const isOffline = useIsOffline();
-  const {queued, status, pharmacyId, signed} = prescription;
-  const state = queued ?? status;
+  const {isUnsent, pharmacyId, signed} = prescription;
+  const state = stateOf(prescription);
   const isForPrint = state === 'sent' && !pharmacyId;
   const isOnItsWay = state === 'finalise' && !isOffline;
-  const detail = queued && pharmacyId ? t('prescription.pharmacyNotTold') : signed?.pharmacyName;
+  const detail = isUnsent && pharmacyId ? t('prescription.pharmacyNotTold') : signed?.pharmacyName;
 
   return (
     <View style={styles.row}>

@@ -1,41 +1,35 @@
 import type {Group} from '../../../../contract/schemas/groups';
 import type {TypedDirections} from '../../../../contract/schemas/prescriptions';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
-import {writeTitle} from '../visits/visitWrites';
 
 type OwnDefault = {medicineId: string; name: string; directions: TypedDirections | null};
 
-export const saveGroup = defineWrite<Group, Group>(
-  'saveGroup',
-  ({id, name, items, ownerDoctorId}) => ({
-    method: 'POST',
-    path: '/groups',
-    body: {id, name, items, isShared: ownerDoctorId === null},
-    creates: [id],
-    needs: items.map(item => item.medicineId),
-    slot: `group:${id}`,
-    refreshes: ['Group'],
-    title: writeTitle('saveGroup', name),
-  }),
-);
-
-export const deleteGroup = defineWrite<Pick<Group, 'id' | 'name'>>('deleteGroup', ({id, name}) => ({
-  method: 'DELETE',
-  path: `/groups/${id}`,
-  needs: [id],
+export const saveGroup = defineWrite('saveGroup', ({id, name, items, ownerDoctorId}: Group) => ({
+  ...toRequest('POST /groups', {id, name, items, isShared: ownerDoctorId === null}),
+  creates: [id],
+  needs: items.map(item => item.medicineId),
+  slot: `group:${id}`,
   refreshes: ['Group'],
-  title: writeTitle('deleteGroup', name),
+  title: {key: 'prescribing:writes.saveGroup', values: {name}},
 }));
 
-export const setOwnDefault = defineWrite<OwnDefault>(
+export const deleteGroup = defineWrite('deleteGroup', ({id, name}: Pick<Group, 'id' | 'name'>) => ({
+  ...toRequest('DELETE /groups/:id', {id}),
+  needs: [id],
+  refreshes: ['Group'],
+  title: {key: 'prescribing:writes.deleteGroup', values: {name}},
+}));
+
+export const setOwnDefault = defineWrite(
   'setOwnDefault',
-  ({medicineId, name, directions}) => ({
-    method: directions ? 'PUT' : 'DELETE',
-    path: `/habits/defaults/${medicineId}`,
-    body: directions ?? undefined,
+  ({medicineId, name, directions}: OwnDefault) => ({
+    ...(directions
+      ? toRequest('PUT /habits/defaults/:id', {...directions, id: medicineId})
+      : toRequest('DELETE /habits/defaults/:id', {id: medicineId})),
     needs: [medicineId],
     slot: `default:${medicineId}`,
     refreshes: ['Habit'],
-    title: writeTitle('ownDefault', name),
+    title: {key: 'prescribing:writes.ownDefault', values: {name}},
   }),
 );

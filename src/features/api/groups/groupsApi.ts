@@ -1,12 +1,34 @@
-import type {Page} from '../../../../contract/schemas/common';
 import type {Group, Habits} from '../../../../contract/schemas/groups';
-import {api} from '../../cache/api';
+import {definePending} from '../../outbox/definePending';
+import {defineSubject} from '../../subjects/defineSubject';
+import {AT_START, keepLive} from '../../subjects/offlineRead';
+import {deleteGroup, saveGroup, setOwnDefault} from './groupWrites';
 
-export const groupsApi = api.injectEndpoints({
-  endpoints: build => ({
-    groups: build.query<Page<Group>, void>({query: () => '/groups', providesTags: ['Group']}),
-    habits: build.query<Habits, void>({query: () => '/habits', providesTags: ['Habit', 'Group']}),
-  }),
+export const groupsApi = defineSubject({
+  tag: 'Group',
+  events: ['group.changed'],
+  polling: 'slow',
+  reads: ({read}) => ({groups: read('GET /groups')}),
+  offline: ({groups}) => ({doctor: [keepLive(groups, undefined)]}),
+  pending: definePending<Group>(({transform, remove}) => [
+    transform(saveGroup, (groups, {input}) => [
+      ...new Map([...groups, input].map(group => [group.id, group])).values(),
+    ]),
+    remove(deleteGroup, ({id}) => id),
+  ]),
 });
 
-export const {useGroupsQuery} = groupsApi;
+export const habitsApi = defineSubject({
+  tag: 'Habit',
+  events: ['group.changed'],
+  polling: 'slow',
+  reads: ({read}) => ({habits: read('GET /habits', {tags: ['Habit', 'Group']})}),
+  // Habits include a doctor's own default doses, which must arrive before any medicine does.
+  offline: ({habits}) => ({doctor: [keepLive(habits, undefined, AT_START)]}),
+  pending: definePending<Habits['ownDefaults'][number]>(({transform}) => [
+    transform(setOwnDefault, (defaults, {input: {medicineId, directions}}) => {
+      const others = defaults.filter(own => own.medicineId !== medicineId);
+      return directions ? [...others, {...directions, medicineId}] : others;
+    }),
+  ]),
+});

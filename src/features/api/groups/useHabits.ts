@@ -3,8 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {Habits} from '../../../../contract/schemas/groups';
 import {useAppSelector} from '../../redux/hooks';
 import type {RootState} from '../../redux/storeTypes';
-import {groupsApi} from './groupsApi';
-import {setOwnDefault} from './groupWrites';
+import {habitsApi} from './groupsApi';
 
 const NO_HABITS: Habits = {
   frequentMedicineIds: [],
@@ -13,19 +12,15 @@ const NO_HABITS: Habits = {
   diagnoses: [],
 };
 
-const selectRead = groupsApi.endpoints.habits.select();
+const selectRead = habitsApi.endpoints.habits.select();
 
 const selectHabits = createSelector(
-  [(state: RootState) => selectRead(state).data ?? NO_HABITS, setOwnDefault.selectPending],
-  (habits, changes): Habits => {
-    let {ownDefaults} = habits;
-    for (const {medicineId, directions} of changes.map(write => write.input)) {
-      const others = ownDefaults.filter(own => own.medicineId !== medicineId);
-      ownDefaults = directions ? [...others, {...directions, medicineId}] : others;
-    }
-    return {...habits, ownDefaults};
-  },
+  [(state: RootState) => selectRead(state).data ?? NO_HABITS, habitsApi.pending.selectWrites],
+  (habits, writes) => ({
+    ...habits,
+    ownDefaults: [...habitsApi.pending.apply(habits.ownDefaults, writes)],
+  }),
 );
 
-/** A doctor's are kept from the start of the session. Nobody else has any. */
+/** Empty for anyone but a doctor. */
 export const useHabits = () => useAppSelector(selectHabits);

@@ -1,16 +1,11 @@
-import type {
-  CreateMedicineInput,
-  EditMedicineInput,
-  Medicine,
-} from '../../../../contract/schemas/medicines';
+import type {CreateMedicineInput, EditMedicineInput} from '../../../../contract/schemas/medicines';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 
-export const addMedicine = defineWrite<CreateMedicineInput & {id: string}, Medicine>(
+export const addMedicine = defineWrite(
   'addMedicine',
-  input => ({
-    method: 'POST',
-    path: '/medicines',
-    body: input,
+  (input: CreateMedicineInput & {id: string}) => ({
+    ...toRequest('POST /medicines', input),
     creates: [input.id],
     refreshes: ['Medicine'],
     title: {key: 'medicines:writes.add', values: {name: input.name}},
@@ -20,18 +15,13 @@ export const addMedicine = defineWrite<CreateMedicineInput & {id: string}, Medic
 
 type MedicineEdit = {id: string; name: string; changes: EditMedicineInput};
 
-export const editMedicine = defineWrite<MedicineEdit, Medicine>(
-  'editMedicine',
-  ({id, name, changes}) => ({
-    method: 'PATCH',
-    path: `/medicines/${id}`,
-    body: changes,
-    needs: [id],
-    refreshes: ['Medicine'],
-    title: {
-      key: changes.isRetired ? 'medicines:writes.retire' : 'medicines:writes.edit',
-      values: {name},
-    },
-    caveat: {key: 'medicines:writes.onlyHere'},
-  }),
-);
+export const editMedicine = defineWrite('editMedicine', ({id, name, changes}: MedicineEdit) => ({
+  ...toRequest('PATCH /medicines/:id', {...changes, id}),
+  needs: [id],
+  refreshes: ['Medicine'],
+  title: {
+    key: changes.isRetired ? 'medicines:writes.retire' : 'medicines:writes.edit',
+    values: {name},
+  },
+  caveat: {key: 'medicines:writes.onlyHere'},
+}));

@@ -1,40 +1,41 @@
 import {toBrandMedicines} from '../../../../contract/rules/medicines/toBrandMedicines';
-import type {Page} from '../../../../contract/schemas/common';
-import type {Medicine, MedicineChanges} from '../../../../contract/schemas/medicines';
-import type {SafetyKnowledge} from '../../../../contract/schemas/safetyKnowledge';
+import type {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
+import type {Medicine} from '../../../../contract/schemas/medicines';
+import {definePending} from '../../outbox/definePending';
 import type {RootState} from '../../redux/storeTypes';
-import type {DeviceList} from '../../storage/savedList';
-import {api} from '../../cache/api';
-import {deviceList} from '../../cache/deviceList';
 import {pickShown} from '../../cache/useSource';
+import {defineSubject} from '../../subjects/defineSubject';
+import {keepLive} from '../../subjects/offlineRead';
+import {addMedicine, editMedicine} from './medicineWrites';
 
-export const medicinesApi = api.injectEndpoints({
-  endpoints: build => ({
-    medicineList: build.query<DeviceList<Medicine>, void>({
-      ...deviceList<Medicine>('medicines', async (http, since) => {
-        const {data} = await http<MedicineChanges>({
-          method: 'GET',
-          path: '/medicines/changes',
-          params: {since},
-        });
-        const starter = data.starter ?? [];
-        return {
-          items: [...starter, ...toBrandMedicines(data.brands, starter), ...data.items],
-          since: data.version,
-          hasMore: data.hasMore,
-          drops: data.starter ? held => held.source === 'starter' : undefined,
-        };
-      }),
-      providesTags: ['Medicine'],
-    }),
-    medicineSearch: build.query<Page<Medicine>, string>({
-      query: q => ({path: '/medicines', params: {q}}),
-    }),
-    safetyKnowledge: build.query<SafetyKnowledge, void>({
-      query: () => '/medicines/knowledge',
-      providesTags: ['Medicine'],
-    }),
+type Resolve = (entered: Parameters<typeof toClinicMedicine>[0]) => Medicine;
+
+export const medicinesApi = defineSubject({
+  tag: 'Medicine',
+  events: ['medicine.changed'],
+  polling: 'slow',
+  reads: ({read, syncedList}) => ({
+    medicineList: syncedList('GET /medicines/changes', ({starter, brands, items, ...page}) => ({
+      items: starter ? [...starter, ...toBrandMedicines(brands, starter), ...items] : items,
+      since: page.version,
+      hasMore: page.hasMore,
+      drops: starter ? (cached: Medicine) => cached.source === 'starter' : undefined,
+    })),
+    medicineSearch: read('GET /medicines', {tags: []}),
+    safetyKnowledge: read('GET /medicines/knowledge'),
   }),
+  offline: ({medicineList, safetyKnowledge}) => ({
+    doctor: [keepLive(safetyKnowledge, undefined), keepLive(medicineList, undefined)],
+    staff: [keepLive(safetyKnowledge, undefined)],
+  }),
+  pending: definePending<Medicine, Resolve>(({add, update}) => [
+    add(addMedicine, ({input}, resolve) => [resolve(input)]),
+    update(
+      editMedicine,
+      ({id}) => id,
+      ({input}, medicine, resolve) => resolve({...medicine, ...input.changes}),
+    ),
+  ]),
 });
 
 const selectListRead = medicinesApi.endpoints.medicineList.select();
@@ -45,14 +46,14 @@ export const selectMedicineList = (state: RootState) => selectListRead(state).da
 export const selectSafetyKnowledge = (state: RootState) => selectKnowledgeRead(state).data;
 
 /** Both are kept current by events, so opening a screen sends no request. */
-const KEPT = {refetchOnMountOrArgChange: false};
+const NO_REFETCH = {refetchOnMountOrArgChange: false};
 
-/** With the knowledge, without which an unsent medicine cannot be drawn over the list. */
+/** Also loads the knowledge, which is needed to show an unsent medicine. */
 export const useMedicineListQuery = () => {
-  medicinesApi.endpoints.safetyKnowledge.useQuerySubscription(undefined, KEPT);
-  return medicinesApi.useMedicineListQuery(undefined, {...KEPT, selectFromResult: pickShown});
+  medicinesApi.endpoints.safetyKnowledge.useQuerySubscription(undefined, NO_REFETCH);
+  return medicinesApi.useMedicineListQuery(undefined, {...NO_REFETCH, selectFromResult: pickShown});
 };
 
 export const useSafetyKnowledge = () =>
-  medicinesApi.useSafetyKnowledgeQuery(undefined, {...KEPT, selectFromResult: pickShown})
+  medicinesApi.useSafetyKnowledgeQuery(undefined, {...NO_REFETCH, selectFromResult: pickShown})
     .currentData;

@@ -2,49 +2,32 @@ import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
 import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
-import type {Page} from '../../../../contract/schemas/common';
 import type {Medicine} from '../../../../contract/schemas/medicines';
+import type {DataOf} from '../../http/request';
 import type {RootState} from '../../redux/storeTypes';
 import {medicinesApi, selectMedicineList, selectSafetyKnowledge} from './medicinesApi';
-import {addMedicine, editMedicine} from './medicineWrites';
 
 const selectSearched = createSelector(
   [(state: RootState) => state.api.queries],
   queries =>
     Object.values(queries)
       .filter(entry => entry?.endpointName === medicinesApi.endpoints.medicineSearch.name)
-      .flatMap(entry => (entry?.data as Page<Medicine> | undefined)?.items ?? []),
+      .flatMap(entry => (entry?.data as DataOf<'GET /medicines'> | undefined)?.items ?? []),
   {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-/**
- * The few medicines that lie over the device's list: unsent additions and edits, and any that a
- * search of the server found first.
- */
+/** Medicines that override the device's list: unsent ones, and those found only on the server. */
 export const selectMedicineOverlay = createSelector(
-  [
-    selectMedicineList,
-    selectSafetyKnowledge,
-    selectSearched,
-    addMedicine.selectPending,
-    editMedicine.selectPending,
-  ],
-  (list, knowledge, searched, added, edited) => {
-    const byId = new Map(
-      searched.filter(({id}) => !list?.byId.has(id)).map(found => [found.id, found]),
-    );
-    for (const {input} of added) {
-      if (knowledge) {
-        byId.set(input.id, toClinicMedicine(input, knowledge));
-      }
-    }
-    for (const {input} of edited) {
-      const held = byId.get(input.id) ?? list?.byId.get(input.id);
-      if (held && knowledge) {
-        byId.set(input.id, toClinicMedicine({...held, ...input.changes}, knowledge));
-      }
-    }
-    return byId;
+  [selectMedicineList, selectSafetyKnowledge, selectSearched, medicinesApi.pending.selectWrites],
+  (list, knowledge, searched, writes) => {
+    const stored = [
+      ...searched.filter(({id}) => !list?.byId.has(id)),
+      ...writes.flatMap(({input}) => list?.byId.get((input as Medicine).id) ?? []),
+    ];
+    const rows = knowledge
+      ? medicinesApi.pending.apply(stored, writes, input => toClinicMedicine(input, knowledge))
+      : stored;
+    return new Map(rows.map(row => [row.id, row]));
   },
 );
 

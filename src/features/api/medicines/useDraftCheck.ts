@@ -11,7 +11,7 @@ import type {PatientPast} from '../prescriptions/usePatientPast';
 import {useSafetyKnowledge} from './medicinesApi';
 import {selectFindMedicine} from './selectMedicines';
 
-/** The safety checks against one patient's record, as far as the device holds what they need. */
+/** The safety checks against one patient's record, as far as the device has what they need. */
 export const useDraftCheck = (
   {dob, allergies}: Patient,
   {history, runningCourses, weighing}: PatientPast,
@@ -23,11 +23,13 @@ export const useDraftCheck = (
   const isComplete = Boolean(knowledge && history.items);
 
   return useMemo(() => {
-    const grounds = {patient: {dob, allergies, weightKg}, today, runningCourses, findMedicine};
-    /** `held` are the server's warnings: it may know of what this device has not heard of yet. */
-    const run = weakMapMemoize((items: PrescriptionItem[], held: Warning[] = []) => {
-      const found = knowledge && checkPrescription({...grounds, items, knowledge});
-      const byKey = new Map([...(found?.warnings ?? []), ...held].map(each => [each.key, each]));
+    const facts = {patient: {dob, allergies, weightKg}, today, runningCourses, findMedicine};
+    // The server's warnings may rest on facts that this device does not have yet.
+    const run = weakMapMemoize((items: PrescriptionItem[], fromServer: Warning[] = []) => {
+      const found = knowledge && checkPrescription({...facts, items, knowledge});
+      const byKey = new Map(
+        [...(found?.warnings ?? []), ...fromServer].map(each => [each.key, each]),
+      );
       return {warnings: [...byKey.values()], notes: found?.notes ?? []};
     });
     return {run, isComplete};

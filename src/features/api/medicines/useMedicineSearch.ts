@@ -23,11 +23,11 @@ export const useMedicineSearch = (line: string, limit = 30, ageYears?: number) =
 
   const {query, directions, medicines} = useMemo(() => {
     const search = (text: string) => {
-      const held = list && text ? searchOf(list.items)(text, limit, {ageYears}) : [];
+      const onDevice = list && text ? searchOf(list.items)(text, limit, {ageYears}) : [];
       if (overlay.size === 0) {
-        return held;
+        return onDevice;
       }
-      const merged = [...held.filter(({id}) => !overlay.has(id)), ...overlay.values()];
+      const merged = [...onDevice.filter(({id}) => !overlay.has(id)), ...overlay.values()];
       return searchOf(merged)(text, limit, {ageYears});
     };
     const parts = splitOrderLine(line.trim(), search);
@@ -36,7 +36,9 @@ export const useMedicineSearch = (line: string, limit = 30, ageYears?: number) =
 
   const needsServer = query !== '' && (!list || (medicines.length === 0 && !source.isOffline));
   useEffect(() => {
-    const timer = needsServer ? setTimeout(() => askServer(query), ASK_SERVER_AFTER_MS) : undefined;
+    const timer = needsServer
+      ? setTimeout(() => askServer({q: query}), ASK_SERVER_AFTER_MS)
+      : undefined;
     return () => clearTimeout(timer);
   }, [needsServer, askServer, query]);
 

@@ -11,7 +11,7 @@ import {editedDrafts, selectDraftOf} from './selectDrafts';
 
 const TAKEN_ID_CODES = ['prescription_sent', 'prescription_dispensed', 'prescription_cancelled'];
 
-/** The visit's draft as it stands, or a new, empty one. */
+/** The visit's current draft, or a new, empty one. */
 export const readDraft =
   ({visitId, patientId}: Pick<VisitSubject, 'visitId' | 'patientId'>): AppThunk<Draft> =>
   (_dispatch, getState) =>
@@ -26,7 +26,7 @@ export const readDraft =
 /** Changes the store at once, with no request. `queueDraft` passes it on later. */
 export const putDraft = (draft: Draft) => editedDrafts.put(draft.visitId, draft);
 
-/** A refused Finalise gives way to the doctor's next version of that draft. */
+/** A refused Finalise is replaced by the doctor's next version of that draft. */
 const supersedeRefusal =
   <Result>(draft: Draft, queue: (next: Draft) => Promise<Result>): AppThunk<Promise<Result>> =>
   async (dispatch, getState) => {

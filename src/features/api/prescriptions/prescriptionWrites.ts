@@ -3,10 +3,10 @@ import type {
   PrescriptionItem,
   Warning,
 } from '../../../../contract/schemas/prescriptions';
+import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 import type {WritePlan} from '../../outbox/write';
 import {changeTags, readTags} from '../../cache/tags';
-import {writeTitle} from '../visits/visitWrites';
 
 export type Draft = {
   id: string;
@@ -35,51 +35,61 @@ const post = (
   status: 'draft' | 'sent',
   confirmed: Warning[] = [],
 ): WritePlan<Prescription> => ({
-  method: 'POST',
-  path: '/prescriptions',
-  body: {...draft, status, confirmedWarnings: confirmed.map(warning => warning.key)},
+  ...toRequest('POST /prescriptions', {
+    ...draft,
+    status,
+    confirmedWarnings: confirmed.map(({key}) => key),
+  }),
   needs: [draft.visitId, draft.id, ...draft.items.map(item => item.medicineId)],
   slot: `${status}:${draft.id}`,
   fix: {screen: 'Consultation', params: {visitId: draft.visitId, patientId}},
 });
 
-export const saveDraft = defineWrite<{draft: Draft; patientName: string}, Prescription>(
+export const saveDraft = defineWrite(
   'saveDraft',
-  ({draft, patientName}) => ({
+  ({draft, patientName}: {draft: Draft; patientName: string}) => ({
     ...post(draft, 'draft'),
     refreshes: readTags('Prescription'),
-    title: writeTitle('draft', patientName),
+    title: {key: 'prescribing:writes.draft', values: {name: patientName}},
   }),
 );
 
-export const finalise = defineWrite<Finalising, Prescription>(
-  'finalise',
-  ({draft, confirmed, patientName}) => ({
-    ...post(draft, 'sent', confirmed),
-    refreshes: [...changeTags('Prescription', draft.patientId), 'Habit'],
-    title: writeTitle('finalise', patientName),
-    caveat: caveatFor(draft.pharmacyId),
-    onEarlierDay: 'confirm',
-  }),
-);
+export const finalise = defineWrite('finalise', ({draft, confirmed, patientName}: Finalising) => ({
+  ...post(draft, 'sent', confirmed),
+  refreshes: [...changeTags('Prescription', draft.patientId), 'Habit'],
+  title: {key: 'prescribing:writes.finalise', values: {name: patientName}},
+  caveat: caveatFor(draft.pharmacyId),
+  onEarlierDay: 'confirm',
+}));
 
-export const deleteDraft = defineWrite<Draft>('deleteDraft', draft => ({
-  method: 'DELETE',
-  path: `/prescriptions/${draft.id}`,
+export const deleteDraft = defineWrite('deleteDraft', (draft: Draft) => ({
+  ...toRequest('DELETE /prescriptions/:id', {id: draft.id}),
   needs: [draft.visitId, draft.id],
   refreshes: readTags('Prescription'),
 }));
 
-export const cancelPrescription = defineWrite<Cancelling, Prescription>(
+export const cancelPrescription = defineWrite(
   'cancelPrescription',
-  ({prescription, patientName, copyId}) => ({
-    method: 'PATCH',
-    path: `/prescriptions/${prescription.id}`,
-    body: {status: 'cancelled'},
+  ({prescription, patientName, copyId}: Cancelling) => ({
+    ...toRequest('PATCH /prescriptions/:id', {id: prescription.id, status: 'cancelled'}),
     creates: copyId ? [copyId] : [],
     refreshes: changeTags('Prescription', prescription.patientId),
-    title: writeTitle('cancel', patientName),
+    title: {key: 'prescribing:writes.cancel', values: {name: patientName}},
     caveat: caveatFor(prescription.pharmacyId),
     fix: {screen: 'Prescription', params: {prescriptionId: prescription.id}},
+  }),
+);
+
+export type Supply = {status?: 'dispensed'; notSupplied: string[]};
+type Supplying = Pick<Prescription, 'id' | 'patientId'> & {patientName: string; supply: Supply};
+
+export const recordSupply = defineWrite(
+  'recordSupply',
+  ({id, patientId, patientName, supply}: Supplying) => ({
+    ...toRequest('PATCH /prescriptions/:id', {id, ...supply}),
+    refreshes: changeTags('Prescription', patientId),
+    title: {key: `centres:writes.${supply.status ?? 'notSupplied'}`, values: {name: patientName}},
+    caveat: {key: supply.status ? 'centres:dispense.unchecked' : 'centres:writes.doctorNotTold'},
+    fix: {screen: 'Dispense', params: {prescriptionId: id}},
   }),
 );

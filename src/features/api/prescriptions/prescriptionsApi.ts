@@ -1,32 +1,69 @@
-import type {Page} from '../../../../contract/schemas/common';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
-import {api, BY_CURSOR} from '../../cache/api';
-import {readTags} from '../../cache/tags';
+import {definePending, type MaybeUnsent} from '../../outbox/definePending';
+import {defineSubject} from '../../subjects/defineSubject';
+import {keepLive, prefetch} from '../../subjects/offlineRead';
+import {cancelPrescription, finalise, recordSupply} from './prescriptionWrites';
 
-type Filter = {patientId?: string; status?: string; q?: string};
+/** An unsent Finalise has the status `draft`. It is stuck if it needs attention in the send queue. */
+export type ShownPrescription = MaybeUnsent<Prescription> & {isStuck?: boolean; writtenOn?: string};
 
-export const prescriptionsApi = api.injectEndpoints({
-  endpoints: build => ({
-    prescriptions: build.infiniteQuery<Page<Prescription>, Filter, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({queryArg, pageParam: cursor}) => ({
-        path: '/prescriptions',
-        params: {...queryArg, cursor},
-        showsSavedAtOnce: queryArg.patientId !== undefined,
-      }),
-      providesTags: (_page, _error, {patientId}) => readTags('Prescription', patientId),
-    }),
-    prescription: build.query<Prescription, string>({
-      query: id => `/prescriptions/${encodeURIComponent(id)}`,
-      providesTags: found => readTags('Prescription', found?.patientId),
-    }),
-    ownDrafts: build.query<Page<Prescription>, void>({
-      query: () => ({path: '/prescriptions', params: {status: 'draft'}}),
-      providesTags: readTags('Prescription'),
-    }),
+export const prescriptionsApi = defineSubject({
+  tag: 'Prescription',
+  events: ['prescription.changed', 'centre.changed'],
+  revokedBy: {centre: 'centre.changed'},
+  polling: 'fast',
+  reads: ({read, pagedRead}) => ({
+    prescriptions: pagedRead('GET /prescriptions', {showsSavedAtOnce: true}),
+    pharmacyInbox: pagedRead('GET /prescriptions'),
+    ownDrafts: read('GET /prescriptions', {input: {status: 'draft'}}),
+    prescription: read('GET /prescriptions/:id'),
+    prescriptionPdf: read('GET /prescriptions/:id/pdf', {wantsFile: true}),
   }),
+  offline: ({prescriptions, ownDrafts}, patientIds) => ({
+    doctor: [
+      keepLive(ownDrafts, undefined),
+      // In memory, so that calling the next patient shows their history in the first frame.
+      ...patientIds.slice(0, 1).map(patientId => keepLive(prescriptions, {patientId})),
+      ...patientIds.slice(1).map(patientId => prefetch(prescriptions, {patientId})),
+    ],
+  }),
+  pending: definePending<ShownPrescription>(({add, update, evenIfFailed}) => [
+    evenIfFailed(
+      add(finalise, ({input, reply, status, queuedAt}) => {
+        const unsent: ShownPrescription = {
+          ...input.draft,
+          clinicId: '',
+          doctorId: '',
+          pharmacyId: input.draft.pharmacyId ?? null,
+          status: 'draft',
+          isStuck: status !== 'waiting',
+          writtenOn: input.date,
+          signed: null,
+          confirmedWarnings: input.confirmed,
+          heldWarnings: [],
+          lateAllergies: [],
+          notSupplied: [],
+          createdAt: queuedAt,
+          sentAt: null,
+          closedAt: null,
+        };
+        // A refused one becomes a draft again: see `selectDrafts`.
+        return status === 'refused' ? [] : [reply ?? unsent];
+      }),
+    ),
+    update(
+      cancelPrescription,
+      ({prescription}) => prescription.id,
+      ({reply}, {status}) => status === 'sent' && (reply ?? {status: 'cancelled'}),
+    ),
+    update(
+      recordSupply,
+      ({id}) => id,
+      ({input}, {status}) => status === 'sent' && input.supply,
+    ),
+  ]),
 });
 
-export const {usePrescriptionsInfiniteQuery, usePrescriptionQuery} = prescriptionsApi;
+export const {usePrescriptionsInfiniteQuery, usePrescriptionPdfQuery} = prescriptionsApi;
 export const useOwnDraftsQuerySubscription =
   prescriptionsApi.endpoints.ownDrafts.useQuerySubscription;

@@ -13,8 +13,7 @@ export const reportsApi = defineSubject({
     reports: pagedRead('GET /reports'),
     unseenReports: pagedRead('GET /inbox/reports'),
     report: read('GET /reports/:id'),
-    // Fetched at each opening, so that each is audited and a withdrawn file stays on no device.
-    reportFile: read('GET /reports/:id/file', {wantsFile: true, keepUnusedDataFor: 0}),
+    reportFile: read('GET /reports/:id/file', {wantsFile: true}),
   }),
   offline: ({reports}, patientIds) => ({
     doctor: patientIds.map((patientId, position) => prefetch(reports, {patientId}, position)),

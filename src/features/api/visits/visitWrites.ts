@@ -7,14 +7,6 @@ import {changeTags} from '../../cache/tags';
 export type VisitSubject = {visitId: string; patientId: string; patientName: string};
 export type VisitText = Omit<ChangeVisitInput, 'status'>;
 
-export const writeTitle = (
-  action: 'draft' | 'finalise' | 'cancel' | 'saveGroup' | 'deleteGroup' | 'ownDefault',
-  name: string,
-) => ({
-  key: `prescribing:writes.${action}` as const,
-  values: {name},
-});
-
 export const startVisit = defineWrite(
   'startVisit',
   ({id, patientId, patientName, date}: ListedVisit) => ({
