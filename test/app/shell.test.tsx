@@ -34,13 +34,13 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('unlocking returns a member to their place, and anyone else starts at the first tab', async () => {
-  const trail = {};
+  const memory = {};
   const as = memberId => (
     <Navigation
       key={memberId}
       plan={memberId ? SIGNED_IN : LOCKED}
       memberId={memberId}
-      trail={trail}
+      memory={memory}
     />
   );
   await renderInKit(as('meera'));
