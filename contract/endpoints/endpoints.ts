@@ -59,7 +59,6 @@ export const ENDPOINTS = {
 };
 
 export type EndpointName = keyof typeof ENDPOINTS;
-export type ReadName = Extract<EndpointName, `GET ${string}`>;
 export type EndpointOf<Name extends EndpointName> = (typeof ENDPOINTS)[Name];
 
 type Sent<Name extends EndpointName, Part extends string> =

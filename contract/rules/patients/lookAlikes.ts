@@ -5,7 +5,7 @@ import {daysBetween} from '../calendar';
 import {nameWords} from './searchKeys';
 
 /** As much of a new patient as has been typed. The phone is in E.164. */
-export type Newcomer = Pick<Patient, 'name'> &
+export type TypedPatient = Pick<Patient, 'name'> &
   Partial<Pick<Patient, 'phone' | 'dob' | 'dobIsEstimate'>>;
 
 const MAX_LOOK_ALIKES = 3;
@@ -25,9 +25,9 @@ const isSameName = (a: string[], b: string[]) => {
 };
 
 /** Existing records that may be the patient being registered, likeliest first. */
-export const findLookAlikes = <Known extends Required<Newcomer>>(
+export const findLookAlikes = <Known extends Required<TypedPatient>>(
   patients: readonly Known[],
-  typed: Newcomer,
+  typed: TypedPatient,
 ) => {
   const words = nameWords(typed.name);
   const spelling = [...words].sort().join(' ');

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {findLookAlikes, type Newcomer} from '../../../../contract/rules/patients/lookAlikes';
+import {findLookAlikes, type TypedPatient} from '../../../../contract/rules/patients/lookAlikes';
 import {nameWords} from '../../../../contract/rules/patients/searchKeys';
 import {searchPatients} from '../../../../contract/rules/patients/searchPatients';
 import {useKnownPatients} from './useKnownPatients';
@@ -8,7 +8,7 @@ import {useKnownPatients} from './useKnownPatients';
 const MAX_NAMESAKES = 300;
 
 /** The records that someone being registered may already have. */
-export const useLookAlikes = ({name, phone, dob, dobIsEstimate}: Newcomer) => {
+export const useLookAlikes = ({name, phone, dob, dobIsEstimate}: TypedPatient) => {
   const {list, addOtherMatches} = useKnownPatients(phone || name.trim());
   const onDevice = list.data?.items;
 
