@@ -35,6 +35,11 @@ test.each([
   expect(prescribe([written]).warnings).toEqual([]);
 });
 
+test.each(['inject into the vein', 'in saline drip'])('“%s” does not pass as advice', words => {
+  const {warnings} = prescribe([`Benzathine benzylpenicillin; 1 vial; stat; 1; ${words}`]);
+  expect(warnings).toHaveLength(1);
+});
+
 test('a medicine of no stated form may be injected', () => {
   const medicine = own('Emeset', 'Ondansetron 4 mg', {form: 'other'});
   const written = itemOf(medicine, {dose: '4 mg IV', frequency: 'stat', days: 1});

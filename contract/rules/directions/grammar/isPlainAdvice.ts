@@ -14,6 +14,7 @@ const DOSE_WORDS = wordSet(`
   extra additional another max maximum exceed taper tapering tapered titrate reduce reducing decrease
   increase adjust gradually repeat again then skip omit except alternate alternately alt od bd bid tds
   tid qid qds qod eod tiw biw hs sos prn stat needed required necessary iv im sc intravenous intravenously sliding chart
+  vein veins drip infusion नस
   गोलियाँ चम्मच बूँद ख़ुराक मात्रा आधी आधा डेढ़ ढाई दुगनी दोगुनी घटाएँ बढ़ाएँ फिर दोबारा छोड़कर छोड़ ज़रूरत
   goli chammach aadhi aadha adhi phir dobara chhod chod zarurat jarurat`);
 

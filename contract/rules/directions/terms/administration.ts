@@ -8,11 +8,15 @@ export const ROUTE_TERMS: Record<AdministrationRoute, Term> = {
     'जीभ के नीचे',
     'sl|s/l|sublingual|sublingually|under tongue|jeebh ke neeche',
   ],
-  intravenous: ['into a vein (IV)', 'नस में', 'iv|i/v|intravenous|intravenously|into a vein'],
+  intravenous: [
+    'into a vein (IV)',
+    'नस में',
+    'iv|i/v|intravenous|intravenously|into a vein|into the vein',
+  ],
   intramuscular: [
     'into a muscle (IM)',
     'मांसपेशी में',
-    'im|i/m|intramuscular|intramuscularly|into a muscle',
+    'im|i/m|intramuscular|intramuscularly|into a muscle|into the muscle',
   ],
   subcutaneous: [
     'under the skin',
