@@ -70,7 +70,7 @@ describe('the products', () => {
   });
 
   test('have no adult default that trips a check by itself', () => {
-    const findings = withDefaults.flatMap(product => prescribe([product]).warnings);
+    const findings = withDefaults.flatMap(product => Object.values(prescribe([product])).flat());
     expect(findings.map(({message, values}) => `${values.medicine}: ${message}`)).toEqual([]);
   });
 

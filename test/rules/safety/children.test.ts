@@ -74,6 +74,8 @@ describe('children', () => {
   });
 
   test.each([
+    [3, 'Xylometazoline 0.1%; 1 drop; BD; 3'],
+    [4, 'Oxymetazoline 0.05%; 1 spray; OD; 3'],
     [14, 'Montelukast 10 mg'],
     [13, 'Montelukast 10 mg + Levocetirizine'],
     [10, 'Tacrolimus 0.1%; Thin layer; OD'],
