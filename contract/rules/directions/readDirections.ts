@@ -1,5 +1,6 @@
 import type {Directions} from '../../schemas/directions';
 import {MAX_COURSE_DAYS, type TypedDirections} from '../../schemas/prescriptions';
+import {remember} from '../medicines/remember';
 import {type Clause, hasKind, ofKind} from './grammar/clause';
 import {parseFields} from './grammar/parseFields';
 import {refuse, tryEachChoice, type UnreadReason} from './meaning/choices';
@@ -61,8 +62,7 @@ const toDirections = (written: Clause[][], context: Context): Directions => {
   };
 };
 
-/** Reads dose, frequency, days and instructions together, wholly or not at all. */
-export const readDirections = (typed: Typed, product: Product = UNKNOWN_PRODUCT): Reading => {
+const read = (typed: Typed, product: Product): Reading => {
   const {fields, unknownWords} = parseFields(typed);
   if (unknownWords) {
     return {status: 'unread', reason: 'words', words: unknownWords};
@@ -76,3 +76,17 @@ export const readDirections = (typed: Typed, product: Product = UNKNOWN_PRODUCT)
   }
   return mustAsk ? {status: 'ambiguous', meanings: results} : {status: 'read', directions};
 };
+
+const readOnce = remember(key => read(...(JSON.parse(key) as [Typed, Product])));
+
+/** Reads dose, frequency, days and instructions together, wholly or not at all. */
+export const readDirections = (
+  {dose, frequency, days, instructions}: Typed,
+  {name, form, route, ingredients}: Product = UNKNOWN_PRODUCT,
+) =>
+  readOnce(
+    JSON.stringify([
+      {dose, frequency, days, instructions},
+      {name, form, route, ingredients},
+    ]),
+  );
