@@ -1,6 +1,7 @@
 import type {CreateMedicineInput, Medicine} from '../../schemas/medicines';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {genericNameOf} from './genericNameOf';
+import {isCode} from './isCode';
 import {lexiconOf} from './lexicon';
 import {resolveComposition} from './resolveComposition';
 import {isSystemic} from './routes';
@@ -35,7 +36,7 @@ export const toClinicMedicine = (
     source: 'clinic',
     rxcui: null,
     name,
-    genericName: genericNameOf(name, input.composition),
+    genericName: isCode(input.composition ?? '') ? null : genericNameOf(name, input.composition),
     brand: null,
     form,
     strength: input.strength || null,

@@ -39,6 +39,20 @@ export const contentsOfMedicine = (medicine: Medicine, knowledge: SafetyKnowledg
 export const isSameName = (a: string, b: string) =>
   a === b || splitWords(a).join(' ') === splitWords(b).join(' ');
 
+/** Drops what the medicine's own name suggests too, since its composition has settled that. */
+const withoutOverruled = (written: Composition, medicine: Medicine, knowledge: SafetyKnowledge) => {
+  const suggested = resolveComposition({name: medicine.name}, knowledge);
+  const holds = ({ingredients}: Composition, name: string) =>
+    ingredients.some(entry => entry.name === name);
+  return {
+    route: written.route,
+    ingredients: written.ingredients.filter(
+      ({name}) => holds(medicine, name) || !holds(suggested, name),
+    ),
+    unresolved: written.unresolved.filter(word => !suggested.unresolved.includes(word)),
+  };
+};
+
 /** The pharmacy reads the name, so a name that is not its medicine's is checked as well. */
 export const contentsOfItem = (
   {name, dose}: NamedItem,
@@ -49,10 +63,11 @@ export const contentsOfItem = (
     return contentsOfMedicine(medicine, knowledge);
   }
   // A dose such as "2 puffs" shows the route when the name does not.
-  const written = resolveComposition({name, form: readRoute('', name) ? '' : dose}, knowledge);
+  const byName = resolveComposition({name, form: readRoute(name) ? '' : dose}, knowledge);
   if (!medicine) {
-    return withSubstances(written, name, knowledge);
+    return withSubstances(byName, name, knowledge);
   }
+  const written = withoutOverruled(byName, medicine, knowledge);
   const ingredients = new Map(medicine.ingredients.map(entry => [entry.name, entry]));
   const addsIngredient = written.ingredients.some(entry => !ingredients.has(entry.name));
   for (const entry of written.ingredients) {

@@ -1,5 +1,6 @@
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
-import {classesByStem, lexiconOf, readTerms} from '../medicines/lexicon';
+import {classesByStem, lexiconOf, type Lexicon, type Token} from '../medicines/lexicon';
+import {readTerms} from '../medicines/readTerms';
 import {remember} from '../medicines/remember';
 import {createMedicineSearch} from '../medicines/searchMedicines';
 import {foldMedicineText} from '../medicines/spelling';
@@ -36,6 +37,19 @@ const isNarrowed = (classId: string, named: string[], knowledge: SafetyKnowledge
     return id !== classId && inside.length > members.length / 2;
   });
 
+/** An unlisted name that its stem puts in a class is not taken for a similar member of that class. */
+const preferClassToGuess = (token: Token, lexicon: Lexicon): Token => {
+  const guessed = token.kind === 'term' && token.isGuess ? token.term : undefined;
+  const isCoveredByClass =
+    guessed?.kind === 'ingredient' &&
+    classesByStem(token.text, lexicon).some(
+      id =>
+        guessed.ingredient.classes.includes(id) &&
+        lexicon.classes.get(id)?.sharesAllergy === 'block',
+    );
+  return isCoveredByClass ? {kind: 'word', text: token.text} : token;
+};
+
 const readAllergy = (text: string, knowledge: SafetyKnowledge): ResolvedAllergy => {
   const lexicon = lexiconOf(knowledge);
   const clauses = foldMedicineText(text).split(CLAUSE_BREAK);
@@ -43,7 +57,7 @@ const readAllergy = (text: string, knowledge: SafetyKnowledge): ResolvedAllergy 
     clauses.filter(part => !isTolerated(part)).join(';'),
     lexicon,
     'allergy',
-  );
+  ).map(token => preferClassToGuess(token, lexicon));
   const ingredients: string[] = [];
   const classes: string[] = [];
   const otherWords: string[] = [];
@@ -57,6 +71,9 @@ const readAllergy = (text: string, knowledge: SafetyKnowledge): ResolvedAllergy 
         ingredients.push(...term.parts.map(part => part.name));
       } else if (!isSalt) {
         ingredients.push(term.ingredient.name);
+      }
+      if (token.isGuess) {
+        otherWords.push(token.text);
       }
     } else if (token.kind === 'word' && token.text.length > 2) {
       if (!lexicon.fillers.has(token.text) && !lexicon.reactions.has(token.text)) {

@@ -41,7 +41,7 @@ const strengthOf = (text: string) =>
 export const splitFormulations = (cell: string): Formulation[] =>
   cell.split(/[\r\n]+/).flatMap(line => {
     const [, path = '', strengths = ''] = /^([^:\d]+):(.*)$/.exec(line) ?? [];
-    return path.includes('>') || readRoute(path, '')
+    return path.includes('>') || readRoute(path)
       ? strengths
           .split(BETWEEN_STRENGTHS)
           .map(text => ({form: formOf(path, text), strength: strengthOf(text)}))
