@@ -22,8 +22,9 @@ const NO = /^(?:0|0\.0+|f|false|n|no|nil|none|alive|living|active|0000-00-00.*|�
 const GONE =
   /^(?:dead|died|death|deceased|expired|removed|retired|deleted|void(?:ed)?|merged|discontinued|withdrawn|मृत)(?![a-z])/i;
 
+const BARE_NUMBERS = /^[\d.][\d.,' /+]*(?:e[+-]\d+)?$/;
 const UNIT_IN_HEADING =
-  /(years?|yrs?|months?|weeks?|days?|(?<=[([])(?:mg|mcg|µg|g|iu|ml|%)(?:\/[\d ]*ml)?)[)\]]?$/i;
+  /(years?|yrs?|months?|weeks?|days?|(?<=[([ _])(?:mg|mcg|μg|g|iu|ml|%)(?:(?: ?\/| per)[\d ]*ml)?)[)\]]?$/i;
 
 /** Lower case, with plain digits and dashes. */
 export const plain = foldMedicineText;
@@ -52,7 +53,8 @@ export const cellsOf = (
 
 /** A bare number takes the unit that its heading names, as in "Age (months)" or "Strength (mcg)". */
 export const withUnit = (cell: string, heading: string) => {
-  const unit = /^[\d.,]+$/.test(cell) && UNIT_IN_HEADING.exec(heading)?.[1];
+  const unit =
+    BARE_NUMBERS.test(plain(cell)) && UNIT_IN_HEADING.exec(heading.normalize('NFKC'))?.[1];
   return unit ? `${cell} ${unit}` : cell;
 };
 

@@ -2,6 +2,7 @@ import {headingRule, recognise} from '../sheet/headings';
 import type {RulesFor} from '../sheet/readTable';
 
 const USUAL = '(?:default|usual)?';
+const IN_UNIT = '(?:in)?(?:mg|mcg|iu|ml)';
 
 const RULES = [
   headingRule('name', '(?:brand|trade)name'),
@@ -16,9 +17,9 @@ const RULES = [
   ),
   headingRule('form', '(?:concept)?(?:dosage|dose|drug)?form|formulation|preparation'),
   headingRule('form', '(?:medicine|drug)?type'),
-  headingRule('strength', 'strength(?:units?)?|potency|concentration'),
+  headingRule('strength', `(?:strength|potency|concentration)(?:units?|${IN_UNIT})?`),
   headingRule('formulations', 'formulations|formsandstrengths'),
-  headingRule('defaultDose', `${USUAL}(?:dose|dosage)|ख़?ुराक`),
+  headingRule('defaultDose', `${USUAL}(?:dose|dosage)(?:${IN_UNIT})?|ख़?ुराक`),
   headingRule('defaultFrequency', `${USUAL}(?:frequency|freq)`),
   headingRule('defaultDays', `${USUAL}(?:days|duration(?:in)?(?:days)?)|noofdays`),
   headingRule('defaultInstructions', `${USUAL}(?:instructions?|directions?)`),
@@ -32,5 +33,18 @@ const RULES = [
 
 const EXPORTED = [headingRule('id', 'id'), headingRule('goneMark', 'isretired')];
 
-export const medicineHeadings: RulesFor = headings =>
-  recognise(EXPORTED, headings).includes('goneMark') ? [...EXPORTED, ...RULES] : RULES;
+/** Beside the strength it may hold "mcg". Anywhere else it is the unit of sale. */
+const UNIT = headingRule('strength', 'units?|uom');
+
+export const isUnitHeading = (heading: string) => recognise([UNIT], [heading])[0] === 'strength';
+
+const hasUnitAfterStrength = (headings: string[]) =>
+  recognise(RULES, headings).some(
+    (field, at) => field === 'strength' && isUnitHeading(headings[at + 1] ?? ''),
+  );
+
+export const medicineHeadings: RulesFor = headings => [
+  ...(recognise(EXPORTED, headings).includes('goneMark') ? EXPORTED : []),
+  ...RULES,
+  ...(hasUnitAfterStrength(headings) ? [UNIT] : []),
+];
