@@ -60,7 +60,13 @@ export const safetyKnowledgeSchema = z.object({
   ageLimits: z.array(ageLimitSchema),
   routeLimits: z.array(routeLimitSchema),
   reasons: z.record(z.string(), z.object({en: z.string().min(1), hi: z.string().min(1)})),
-  words: z.object({filler: names, salt: names, reaction: names, notMedicine: names}),
+  words: z.object({
+    filler: names,
+    salt: names,
+    reaction: names,
+    notMedicine: names,
+    lookAlike: names,
+  }),
 });
 
 export type SafetyKnowledge = z.infer<typeof safetyKnowledgeSchema>;

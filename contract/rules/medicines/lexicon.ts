@@ -59,7 +59,7 @@ const buildLexicon = (knowledge: SafetyKnowledge) => {
     add([name, ...synonyms, ...brands], {kind: 'ingredient', ingredient});
   }
   const wordSet = (...lists: string[][]) => new Set(lists.flat().map(foldQuantities));
-  const {filler, salt, reaction, notMedicine} = knowledge.words;
+  const {filler, salt, reaction, notMedicine, lookAlike} = knowledge.words;
   return {
     terms,
     genericKeys: new Set(
@@ -75,7 +75,7 @@ const buildLexicon = (knowledge: SafetyKnowledge) => {
     reactions: wordSet(reaction),
     notMedicines: wordSet(notMedicine),
     /** Words in their own right, which are never taken for a misspelt name. */
-    realWords: wordSet(filler, salt, reaction, notMedicine),
+    realWords: wordSet(filler, salt, reaction, notMedicine, lookAlike),
   };
 };
 

@@ -78,8 +78,8 @@ const splitAtBreaks = (tokens: Token[]) => {
 };
 
 /** The parts, strengths and unknown words in a composition, a name or a strength. */
-export const readLabel = (text: string, lexicon: Lexicon) => {
-  const tokens = readTerms(foldLabel(text), lexicon, 'medicine');
+export const readLabel = (text: string, lexicon: Lexicon, reading: 'medicine' | 'exact') => {
+  const tokens = readTerms(foldLabel(text), lexicon, reading);
   const wordsAt = (places: number[]) => places.map(at => tokens[at]?.text ?? '');
   const mentions: Mention[] = [];
   const unresolved: string[] = [];

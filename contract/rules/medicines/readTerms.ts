@@ -43,7 +43,7 @@ const findPhrase = (tokens: Token[], start: number, {terms, genericKeys}: Lexico
 };
 
 /** Splits free text into listed names, other words, numbers and the breaks between parts. */
-export const readTerms = (text: string, lexicon: Lexicon, reading: Reading) => {
+export const readTerms = (text: string, lexicon: Lexicon, reading: Reading | 'exact') => {
   const tokens = splitTokens(text);
   const taken = new Set<number>();
   const toTerm = (words: string, key: string, isGuess: boolean): Token[] => {
@@ -65,7 +65,8 @@ export const readTerms = (text: string, lexicon: Lexicon, reading: Reading) => {
       phrase.used.forEach(index => taken.add(index));
       return toTerm(phrase.used.map(index => tokens[index]?.text).join(' '), phrase.key, false);
     }
-    const meant = isRealWord ? [] : findMisspelt(token.text, lexicon, reading);
+    const meant =
+      isRealWord || reading === 'exact' ? [] : findMisspelt(token.text, lexicon, reading);
     return meant.length > 0
       ? meant.flatMap(({key, isGuess}) => toTerm(token.text, key, isGuess))
       : [token];

@@ -50,12 +50,15 @@ const joinRehydrationSalts = (ingredients: MedicineIngredient[]): MedicineIngred
  * and the name can only add a strength or a form.
  */
 export const resolveComposition = (label: Label, knowledge: SafetyKnowledge): Composition => {
-  const read = (text?: string | null) => readLabel(text ?? '', lexiconOf(knowledge));
+  const lexicon = lexiconOf(knowledge);
   const written = label.composition?.trim() ?? '';
-  const composition = read(isCode(written) || SAYS_NOTHING.test(written) ? '' : written);
-  const [name, strength] = [read(label.name), read(label.strength)];
+  const stated = isCode(written) || SAYS_NOTHING.test(written) ? '' : written;
+  const composition = readLabel(stated, lexicon, 'medicine');
+  const hasComposition = namesAPart(composition);
+  const name = readLabel(label.name, lexicon, hasComposition ? 'exact' : 'medicine');
+  const strength = readLabel(label.strength ?? '', lexicon, 'exact');
 
-  const {mentions, unresolved} = namesAPart(composition) ? composition : name;
+  const {mentions, unresolved} = hasComposition ? composition : name;
   const parts = partsOf(mentions);
   const listed = parts.flatMap(({ingredient}) => ingredient ?? []);
   const form = SHORT_FORMS.get(splitWords(label.form ?? '').join(' ')) ?? label.form;

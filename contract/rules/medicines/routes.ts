@@ -72,7 +72,7 @@ const assumeRoute = (label: string, ingredients: Ingredient[]): MedicineRoute =>
     return usual;
   }
   if (/\b(vaccine|toxoid)\b/i.test(label)) {
-    return 'injection';
+    return /\b(drops?|rotavirus|opv)\b/i.test(label) ? 'oral' : 'injection';
   }
   const looksLocal = /%|\bspray\b/i.test(label);
   const isLocal =

@@ -44,19 +44,22 @@ const checkAllergies = (
     return [{...match, kind: 'allergy', medicineIds: [item.medicineId], values, facts}];
   });
 
-const noteUnresolved = ({item, contents}: Exposure): Finding[] =>
-  contents.unresolved.length === 0
+const noteUnresolved = ({item, medicine, contents}: Exposure): Finding[] => {
+  const ruleIfPartlyKnown = medicine?.composition ? 'partlyNameOnly' : 'notFullyKnown';
+  const ingredients = contents.ingredients.map(({name}) => name).join(', ');
+  return contents.unresolved.length === 0
     ? []
     : [
         {
           severity: 'note',
           kind: 'allergy',
-          rule: contents.ingredients.length > 0 ? 'partlyNameOnly' : 'nameOnly',
+          rule: ingredients ? ruleIfPartlyKnown : 'nameOnly',
           medicineIds: [item.medicineId],
-          values: {unresolved: contents.unresolved.join(', ')},
+          values: {unresolved: contents.unresolved.join(', '), ingredients},
           facts: [item.medicineId],
         },
       ];
+};
 
 const describe = ({kind, rule, medicineIds, facts, ...finding}: Finding): SafetyWarning => {
   const values = Object.fromEntries(

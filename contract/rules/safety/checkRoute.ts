@@ -31,7 +31,7 @@ const statedRouteOf = (exposure: Exposure) => {
   const isStated =
     medicine?.source === 'starter' ||
     contents.route === 'injection' ||
-    readRoute(medicine?.form ?? '', item.name) ||
+    readRoute(`${item.name} ${medicine?.form ?? ''}`) ||
     (contents.route === 'oral' &&
       (hasLabelWord(exposure, ORAL_FORMS) || doseUnit === 'tablet' || doseUnit === 'capsule'));
   return isStated ? contents.route : undefined;

@@ -142,7 +142,7 @@ test.each(['CIEL:71160', 'J01CA04', '27658006', 'N/A', 'see pack', 'Antibiotic',
 );
 
 test.each(
-  'aspoxicillin cefbuperazone clocapramine clotiazepam enalaprilat janagliflozin sarafloxacin streptozocin temafloxacin'.split(
+  'aspoxicillin cefbuperazone chlorphenoxamine clocapramine clonixin clotiazepam enalaprilat hydroquinine janagliflozin sarafloxacin streptozocin tacrine temafloxacin'.split(
     ' ',
   ),
 )('the real medicine %s is not taken for a listed one', composition => {

@@ -15,11 +15,26 @@ test('a composition overrules its name in the checks, also after the medicine is
 test("a brand with an unknown suffix says so, and its usual ingredient's allergy blocks", () => {
   const {warnings, notes} = prescribe([own('Omez L')], {allergies: ['omeprazole']});
   expect(rulesOf(warnings)).toEqual(['allergyIngredient']);
-  expect(rulesOf(notes)).toContain('partlyNameOnly');
+  expect(notes.map(({message}) => message)).toContain(
+    'Not fully known: checked as omeprazole, but it may be another product.',
+  );
+});
+
+test("a dose in ml asks for a second look when the liquid's volume is not stated", () => {
+  const kindsFor = composition =>
+    kindsOf(
+      prescribe([
+        itemOf(own('Zyx', composition, {form: 'syrup'}), {dose: '5 ml', frequency: 'TDS', days: 3}),
+      ]),
+    );
+  expect(kindsFor('Paracetamol 250 mg')).toEqual(['dose']);
+  expect(kindsFor('Paracetamol 250 mg/5 ml')).toEqual([]);
 });
 
 test.each([
   ['temafloxacin', [], ['quinolone']],
+  ['cefatrizine', [], ['cephalosporin']],
+  ['clonixin', [], []],
   ['seasonal allergy', [], []],
   ['amoxycilin', ['amoxicillin'], []],
   ['amoksisilin', ['amoxicillin'], []],

@@ -24,7 +24,7 @@ const NO_KNOWLEDGE: SafetyKnowledge = {
   ageLimits: [],
   routeLimits: [],
   reasons: {},
-  words: {filler: [], salt: [], reaction: [], notMedicine: []},
+  words: {filler: [], salt: [], reaction: [], notMedicine: [], lookAlike: []},
 };
 
 /** Both writes queue while offline, and a new medicine can be prescribed at once. */
