@@ -1,14 +1,5 @@
 import {foldMedicineText} from './spelling';
 
-/** Matches `2`, `0.25`, `.5`, `1/2` and `1 1/2`, but not the two strengths in `500/125`. */
-export const NUMBER = '(?:(?:\\d )?[13]/[234](?![\\d.])|\\d*\\.\\d+|\\d+)';
-
-export const readNumber = (text: string) =>
-  text.split(' ').reduce((sum, part) => {
-    const [top, bottom = 1] = part.split('/');
-    return sum + Number(top) / Number(bottom);
-  }, 0);
-
 /** Folds text further: `60,000` and `60k` read as 60000, `2,5` as 2.5, and `b.i.d` as bid. */
 export const foldQuantities = (text: string) =>
   foldMedicineText(text)
