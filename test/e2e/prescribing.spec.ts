@@ -1,3 +1,4 @@
+import {starterItem} from '../../dev/starterItem';
 import {
   AMOXICILLIN,
   CETIRIZINE,
@@ -8,6 +9,7 @@ import {
 import {consultationOn, openConsultation} from './consultation';
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
 
+const SUSPENSION = starterItem('Amoxicillin 250 mg/5 ml suspension');
 const FEVER = {name: 'Fever', items: [PARACETAMOL, CETIRIZINE, PANTOPRAZOLE]};
 
 test('Acceptance check 4: a group chip adds its three items, and is sent in two actions @actions', async ({
@@ -102,7 +104,8 @@ test('Acceptance check 12: History lists five past prescriptions, newest first, 
   const consulting = await startConsulting(clinic);
   const doses = ['0.25 mg', '2.5 ml', '1/2 tablet', '1 tablet', '250 mg'];
   for (const dose of doses) {
-    await consulting.prescribe([{...PARACETAMOL, dose}]);
+    const {medicineId, name} = dose.endsWith('ml') ? SUSPENSION : PARACETAMOL;
+    await consulting.prescribe([{...PARACETAMOL, medicineId, name, dose}]);
   }
   const screen = await openConsultation(openAs, consulting);
   await screen.openTab('History');
