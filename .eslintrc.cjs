@@ -43,6 +43,11 @@ module.exports = {
             })),
             patterns: [
               {
+                group: ['react-hook-form'],
+                importNames: ['useForm'],
+                message: 'Build a form with useAppForm.',
+              },
+              {
                 group: ['**/contract/endpoints/*'],
                 allowTypeImports: true,
                 message: 'Import only types; the table itself adds every schema to the download.',

@@ -16,7 +16,7 @@ import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
 import {MedicineSheet} from '../../widgets/prescribing/MedicineSheet';
 
-const MOST_MATCHES = 100;
+const MAX_MATCHES = 100;
 
 export const ClinicMedicinesScreen = () => {
   const {t} = useTranslation(['prescribing', 'medicines']);
@@ -51,7 +51,7 @@ export const ClinicMedicinesScreen = () => {
       <DataList
         source={{
           ...medicines,
-          items: typed && medicines.items ? search(typed, MOST_MATCHES) : medicines.items,
+          items: typed && medicines.items ? search(typed, MAX_MATCHES) : medicines.items,
         }}
         keyOf={medicine => medicine.id}
         renderRow={renderMedicine}

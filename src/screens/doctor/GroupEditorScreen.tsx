@@ -19,13 +19,12 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {IconButton} from '../../shared/ui/IconButton';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
-import {Screen} from '../../shared/ui/screen/Screen';
+import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
-import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
+import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {FormCheckbox} from '../../widgets/forms/FormCheckbox';
 import {FormFooter} from '../../widgets/forms/FormFooter';
 import {FormTextField} from '../../widgets/forms/FormTextField';
@@ -66,7 +65,7 @@ const GroupForm = ({member, group}: GroupFormProps) => {
     onSuccess: (): void => leave(() => navigation.popTo('Groups')),
   });
   const items = useController({control: form.control, name: 'items'}).field;
-  const leave = useLeaveWhenDone(form.isDirty);
+  const leave = useLeaveGuard(form.isDirty);
 
   const handleDelete = async ({id, name}: Group) => {
     const question = {title: t('groups.deleteTitle', {name}), text: t('groups.deleteText')};
@@ -127,9 +126,10 @@ export const GroupEditorScreen = ({route}: RouteProps<'GroupEditor'>) => {
 
   if (!member || (groupId && !group)) {
     return (
-      <Screen title={t('groups.group')}>
-        <NotLoaded source={groups.items ? {...groups, problem: {code: 'access_denied'}} : groups} />
-      </Screen>
+      <NotLoadedScreen
+        title={t('groups.group')}
+        source={groups.items ? {...groups, problem: {code: 'access_denied'}} : groups}
+      />
     );
   }
   return <GroupForm key={group?.id} member={member} group={group} />;

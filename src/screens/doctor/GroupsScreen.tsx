@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import type {Group} from '../../../contract/schemas/groups';
 import {useGroups} from '../../features/api/groups/useGroups';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {DetailText} from '../../shared/ui/DetailText';
 import {FloatingAdd} from '../../shared/ui/FloatingAdd';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
-import {Text} from '../../shared/ui/Text';
 import {useMedicineNames} from '../../widgets/prescribing/useMedicineNames';
 
 export const GroupsScreen = () => {
@@ -27,9 +27,7 @@ export const GroupsScreen = () => {
       leading={<InitialsBadge name={name} />}
       hasChevron
       onPress={() => navigation.navigate('GroupEditor', {groupId: id})}>
-      <Text variant="small" tone="secondary" numberOfLines={2}>
-        {listNames(items)}
-      </Text>
+      <DetailText numberOfLines={2}>{listNames(items)}</DetailText>
     </ListRow>
   );
 

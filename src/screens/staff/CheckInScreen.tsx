@@ -13,7 +13,7 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
-import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
+import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {Text} from '../../shared/ui/Text';
@@ -53,7 +53,7 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   };
 
   const registration = useRegistration(handleCheckIn);
-  const leave = useLeaveWhenDone(registration.form.isDirty);
+  const leave = useLeaveGuard(registration.form.isDirty);
 
   const handleRegister = (typed: string) => {
     registration.startFrom(typed);

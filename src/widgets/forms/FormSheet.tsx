@@ -14,6 +14,9 @@ type FormSheetProps = {
   submitLabel?: string;
   /** `null` leaves only the submit button. */
   cancelLabel?: string | null;
+  maxWidth?: number;
+  /** Lays out more content around the buttons. */
+  renderFooter?: (buttons: ReactNode) => ReactNode;
   onClose: () => void;
   children: ReactNode;
 };
@@ -23,6 +26,7 @@ export const FormSheet = ({
   isDirty = form.isDirty,
   submitLabel,
   cancelLabel,
+  renderFooter = buttons => buttons,
   ...sheet
 }: FormSheetProps) => {
   const {t} = useTranslation();
@@ -34,7 +38,7 @@ export const FormSheet = ({
     <Sheet
       {...sheet}
       isDirty={isDirty}
-      footer={<FormFooter form={form} submitLabel={submitLabel} cancel={cancel} />}
+      footer={renderFooter(<FormFooter form={form} submitLabel={submitLabel} cancel={cancel} />)}
     />
   );
 };

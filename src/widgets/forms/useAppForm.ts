@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import {type DefaultValues, type FieldPath, type FieldValues, useForm} from 'react-hook-form';
 import type {ZodType} from 'zod';
 

@@ -6,13 +6,11 @@ import type {CounterPrescription} from '../../features/api/prescriptions/dispens
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
-import {sizes} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconButton} from '../../shared/ui/IconButton';
-import {IconDisc} from '../../shared/ui/IconDisc';
 import type {LoadState} from '../../shared/ui/lists/listSource';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -59,6 +57,7 @@ export const PrescriptionAtCounter = ({
           <Button
             label={t('action')}
             isDisabled={!supply.hasAnythingToGive}
+            isBusy={supply.isDispensing}
             onPress={supply.dispense}
           />
         </ButtonRow>
@@ -85,16 +84,14 @@ export const PrescriptionAtCounter = ({
             <Card variant="rows">
               <ReferredPatientRow patient={patient} weightKg={patient.weightKg} />
               <ListRow
-                leading={<IconDisc icon={Stethoscope} size={sizes.control} />}
+                icon={Stethoscope}
                 title={prescriber.name}
                 subtitle={[
                   prescriber.qualification,
                   prescriber.registrationNumber,
                   clinic.name,
                   formatPhone(clinic.phone),
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}>
+                ]}>
                 <TagRow>
                   <SupplyTags prescription={prescription} />
                 </TagRow>

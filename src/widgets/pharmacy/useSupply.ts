@@ -1,14 +1,15 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {recordSupply, type Supply} from '../../features/api/prescriptions/prescriptionWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
-import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
+import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
+import {useAppForm} from '../forms/useAppForm';
 
-/** Marks stay on the screen until they are sent, so that a slip of the thumb alerts no doctor. */
+/** Marks are sent only on a button press, so that a stray tap alerts no doctor. */
 export const useSupply = ({
   id,
   patientId,
@@ -21,12 +22,21 @@ export const useSupply = ({
   const navigation = useAppNavigation();
   const send = useSend();
   const toaster = useToaster();
-  const [marked, setMarked] = useState<string[]>();
-  const notSupplied = (status === 'sent' && marked) || stored;
+  const form = useAppForm({
+    schema: z.object({marked: z.array(z.string()).nullable()}),
+    defaultValues: {marked: null},
+    onSubmit: (): Promise<void> =>
+      record({status: 'dispensed', notSupplied}, t('done')).then(
+        () => leave(() => navigation.goBack()),
+        toaster.problem,
+      ),
+  });
+  const setMarked = (ids: string[] | null) => form.setValue('marked', ids, {shouldDirty: true});
+  const notSupplied = (status === 'sent' && form.watch('marked')) || stored;
   const isChanged = items.some(
     ({medicineId}) => notSupplied.includes(medicineId) !== stored.includes(medicineId),
   );
-  const leave = useLeaveWhenDone(isChanged);
+  const leave = useLeaveGuard(isChanged);
 
   const record = async (supply: Supply, sentText: string) => {
     if (
@@ -34,7 +44,7 @@ export const useSupply = ({
     ) {
       toaster.success(sentText);
     }
-    setMarked(undefined);
+    setMarked(null);
   };
 
   return {
@@ -48,10 +58,7 @@ export const useSupply = ({
           : [...notSupplied, medicineId],
       ),
     tellDoctor: () => record({notSupplied}, t('doctorTold')).catch(toaster.problem),
-    dispense: () =>
-      record({status: 'dispensed', notSupplied}, t('done')).then(
-        () => leave(() => navigation.goBack()),
-        toaster.problem,
-      ),
+    dispense: form.submit,
+    isDispensing: form.isBusy,
   };
 };

@@ -15,7 +15,7 @@ import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
-import {useQueueSoon} from '../visits/useQueueSoon';
+import {useAutosave} from '../visits/useAutosave';
 import {AllDaysButton, type DaysChange} from './AllDaysButton';
 import {DraftItems} from './DraftItems';
 import {PharmacyChoice} from './PharmacyChoice';
@@ -38,7 +38,7 @@ export const DraftCard = memo(({subject, patient, check}: DraftCardProps) => {
   const [daysChange, setDaysChange] = useState<DaysChange>();
   const leftAlone = daysChange && areSameItems(daysChange.items, items) ? daysChange.leftAlone : [];
   const hasChoices = useDeferredValue(!isEmpty) && !isEmpty;
-  useQueueSoon(
+  useAutosave(
     useCallback(() => dispatch(queueDraft(subject)), [dispatch, subject]),
     draft,
   );
@@ -69,7 +69,7 @@ export const DraftCard = memo(({subject, patient, check}: DraftCardProps) => {
         patient={patient}
         items={items}
         check={check}
-        held={refused?.warnings}
+        serverWarnings={refused?.warnings}
       />
       {leftAlone.length > 0 && (
         <Notice

@@ -22,11 +22,11 @@ type DraftItemsProps = {
   patient: DosedPatient;
   items: PrescriptionItem[];
   check: DraftCheck;
-  /** The warnings that the server would not send it with. */
-  held?: Warning[];
+  /** The warnings for which the server refused the draft. */
+  serverWarnings?: Warning[];
 };
 
-export const DraftItems = ({subject, patient, items, check, held}: DraftItemsProps) => {
+export const DraftItems = ({subject, patient, items, check, serverWarnings}: DraftItemsProps) => {
   const {t} = useTranslation('prescribing');
   const {finding} = useSafetyWording();
   const describe = useItemRow();
@@ -40,7 +40,7 @@ export const DraftItems = ({subject, patient, items, check, held}: DraftItemsPro
   );
   // Rows are drawn first and their notes a moment later. Finalise runs the checks for itself.
   const runCheck = useDeferredValue(
-    useCallback(() => check.run(items, held), [check, items, held]),
+    useCallback(() => check.run(items, serverWarnings), [check, items, serverWarnings]),
   );
   const {warnings, notes} = runCheck();
   const starterMark = t('draft.starterDose');

@@ -7,7 +7,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space} from '../../shared/theme/metrics';
 import {Icon} from '../../shared/ui/Icon';
-import {useIsCramped} from '../../shared/ui/screen/useIsCramped';
+import {useIsShortWindow} from '../../shared/ui/screen/useIsShortWindow';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
 
@@ -17,8 +17,8 @@ type DraftSummaryProps = {visitId: string; onPress: () => void};
 export const DraftSummary = ({visitId, onPress}: DraftSummaryProps) => {
   const {t} = useTranslation('prescribing');
   const items = useAppSelector(state => selectDraftOf(state, visitId)?.draft?.items) ?? [];
-  const isCramped = useIsCramped();
-  if (items.length === 0 || isCramped) {
+  const isShortWindow = useIsShortWindow();
+  if (items.length === 0 || isShortWindow) {
     return null;
   }
   // The newest comes first, so that a tap on a medicine always shows here.

@@ -15,7 +15,7 @@ import {Announcer} from '../../shared/ui/Announcer';
 import {Card} from '../../shared/ui/Card';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Notice} from '../../shared/ui/Notice';
-import {Stowable} from '../../shared/ui/Stowable';
+import {KeepMounted} from '../../shared/ui/KeepMounted';
 import {Text} from '../../shared/ui/Text';
 import {MedicineResultRow} from './MedicineResultRow';
 import {MedicineSheet} from './MedicineSheet';
@@ -118,7 +118,7 @@ export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSea
     const allergy = findAllergy(medicine);
     return (
       <MedicineResultRow
-        // By place, so that a keystroke rewrites the rows and builds none.
+        // Keyed by index, so that typing updates the rows without remounting them.
         key={index}
         proposal={proposal}
         alias={genericName ?? matchedSynonym(medicine, query)}
@@ -144,9 +144,9 @@ export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSea
         onSubmitEditing={handleSubmit}
       />
       {!!children && (
-        <Stowable isStowed={query !== ''}>
+        <KeepMounted isHidden={query !== ''}>
           <View style={styles.picks}>{children}</View>
-        </Stowable>
+        </KeepMounted>
       )}
       {query !== '' && (
         <View role="group" aria-label={t('search.results')} style={styles.results}>

@@ -16,6 +16,7 @@ import {radii, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
 
 const FREQUENT_SHOWN = 10;
@@ -93,9 +94,7 @@ export const QuickPicks = memo(({patient, diagnosis, onPick, onAddItems}: QuickP
           ))}
         </>
       ) : (
-        <Text variant="small" tone="secondary" style={styles.caption}>
-          {t('picks.none')}
-        </Text>
+        <DetailText style={styles.caption}>{t('picks.none')}</DetailText>
       )}
     </>
   );

@@ -8,9 +8,9 @@ import {
 } from '../../features/api/prescriptions/useHistory';
 import {useFormats} from '../../features/localisation/useFormats';
 import {sizes, space} from '../../shared/theme/metrics';
+import {DetailText} from '../../shared/ui/DetailText';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
-import {Text} from '../../shared/ui/Text';
 import {useMedicineNames} from './useMedicineNames';
 
 type RepeatLastRowProps = {last: ShownPrescription; onPress: () => void};
@@ -25,9 +25,7 @@ export const RepeatLastRow = ({last, onPress}: RepeatLastRowProps) => {
       leading={<IconDisc icon={Repeat} size={36} />}
       onPress={onPress}
       style={styles.row}>
-      <Text variant="small" tone="secondary" numberOfLines={1}>
-        {listNames(last.items)}
-      </Text>
+      <DetailText numberOfLines={1}>{listNames(last.items)}</DetailText>
     </ListRow>
   );
 };

@@ -7,7 +7,6 @@ import {Button} from '../../shared/ui/Button';
 
 type SearchLinksProps = {onAdd: () => void; onMore?: () => void};
 
-/** The ways on when the medicine is not among those found. */
 export const SearchLinks = memo(({onAdd, onMore}: SearchLinksProps) => {
   const {t} = useTranslation('prescribing');
   return (

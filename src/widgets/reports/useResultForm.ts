@@ -9,7 +9,7 @@ import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
-import {useLeaveWhenDone} from '../../shared/ui/screen/useLeaveWhenDone';
+import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {useAppForm} from '../forms/useAppForm';
 import {reportFileInput, toUpload} from './reportFile';
 
@@ -47,7 +47,7 @@ export const useResultForm = ({
     onSuccess: (): void => leave(() => navigation.goBack()),
   });
   // An upload that is under way continues in the outbox, so leaving then loses nothing.
-  const leave = useLeaveWhenDone(form.isDirty && !form.isBusy && status !== 'cancelled');
+  const leave = useLeaveGuard(form.isDirty && !form.isBusy && status !== 'cancelled');
 
   return {form, reportId: id};
 };

@@ -20,7 +20,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {Notice} from '../../shared/ui/Notice';
 import {SavedTextField} from './SavedTextField';
-import {useQueueSoon} from './useQueueSoon';
+import {useAutosave} from './useAutosave';
 
 const SUGGESTIONS_SHOWN = 4;
 
@@ -35,7 +35,7 @@ export const NotesEditor = ({visit, subject}: NotesEditorProps) => {
   const isWaiting = useAppSelector(state => selectIsTextWaiting(state, visit.id));
   const {notes = visit.notes, diagnosis = visit.diagnosis} = typed ?? {};
   // One edit waits at a time, so that an hour offline does not queue a copy for every pause.
-  useQueueSoon(
+  useAutosave(
     useCallback(() => dispatch(queueTypedText(subject)), [dispatch, subject]),
     !isWaiting && typed,
   );

@@ -16,7 +16,7 @@ import {Icon} from '../../../shared/ui/Icon';
 import {Text} from '../../../shared/ui/Text';
 import type {DoseEditor} from './useDoseEditor';
 
-/** A child's usual dose, with the sum that gives it. */
+/** A child's usual dose, with its calculation. */
 export const ChildDose = ({editor}: {editor: DoseEditor}) => {
   const {t} = useTranslation('prescribing');
   const language = useLanguage();

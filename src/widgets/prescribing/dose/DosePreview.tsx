@@ -28,7 +28,7 @@ type DosePreviewProps = {
   isBrief: boolean;
 };
 
-/** What will be printed, or what stands in the way: a blank field, or a choice of meanings. */
+/** What will be printed, or why it cannot be: a blank field, or a choice of meanings. */
 export const DosePreview = ({editor, openedId, patientLanguage, isBrief}: DosePreviewProps) => {
   const {t} = useTranslation('prescribing');
   const language = useLanguage();

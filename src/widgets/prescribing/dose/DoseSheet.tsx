@@ -8,9 +8,8 @@ import {useToday} from '../../../features/clock/useClock';
 import {useFormats} from '../../../features/localisation/useFormats';
 import {space, widths} from '../../../shared/theme/metrics';
 import {useLayout} from '../../../shared/theme/useLayout';
-import {Sheet} from '../../../shared/ui/modals/Sheet';
-import {useIsCramped} from '../../../shared/ui/screen/useIsCramped';
-import {FormFooter} from '../../forms/FormFooter';
+import {useIsShortWindow} from '../../../shared/ui/screen/useIsShortWindow';
+import {FormSheet} from '../../forms/FormSheet';
 import {ChildDose} from './ChildDose';
 import {DefaultChoice} from './DefaultChoice';
 import {DosePreview} from './DosePreview';
@@ -28,11 +27,11 @@ type DoseSheetProps = DoseEditorOptions & {
 
 /** Two columns at a desk. On a phone the sentence is pinned above Save, where typing cannot hide it. */
 export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
-  const {t} = useTranslation(['prescribing', 'records', 'common']);
+  const {t} = useTranslation(['prescribing', 'records']);
   const formats = useFormats();
   const today = useToday();
   const {hasTwoPanes} = useLayout();
-  const isCramped = useIsCramped() && !hasTwoPanes;
+  const isShortWindow = useIsShortWindow() && !hasTwoPanes;
   const editor = useDoseEditor(options);
   const {form, values, medicine} = editor;
   const {item, patient, onClose} = options;
@@ -45,7 +44,7 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
         ? `${t('records:vitals.kg', {value: weighing.weightKg})} (${formats.day(weighing.date, today)})`
         : t('dose.noWeight')),
   ];
-  const subtitle = [!isCramped && medicine?.genericName, patient && facts.join(' · ')];
+  const subtitle = [!isShortWindow && medicine?.genericName, patient && facts.join(' · ')];
   const asksWeight =
     patient?.weightKg === null &&
     patient.ageYears < ADULT_YEARS &&
@@ -55,37 +54,32 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
       editor={editor}
       openedId={item.medicineId}
       patientLanguage={patient?.language}
-      isBrief={isCramped}
+      isBrief={isShortWindow}
     />
   );
   const defaultChoice = <DefaultChoice editor={editor} />;
 
   return (
-    <Sheet
+    <FormSheet
       title={values.name}
       subtitle={subtitle.filter(Boolean).join(hasTwoPanes ? ' · ' : '\n')}
       maxWidth={hasTwoPanes ? widths.editor : undefined}
-      isDirty={form.isDirty}
+      form={form}
       onClose={onClose}
-      footer={
+      renderFooter={buttons => (
         <View style={hasTwoPanes ? [styles.columns, styles.foot] : styles.stack}>
           {hasTwoPanes ? (
             <View style={styles.main}>{defaultChoice}</View>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              style={isCramped ? styles.crampedPin : styles.pin}>
+              style={isShortWindow ? styles.shortPreview : styles.preview}>
               {preview}
             </ScrollView>
           )}
-          <View style={[styles.stack, hasTwoPanes && styles.side]}>
-            <FormFooter
-              form={form}
-              cancel={{label: t('common:actions.cancel'), onPress: onClose}}
-            />
-          </View>
+          <View style={[styles.stack, hasTwoPanes && styles.side]}>{buttons}</View>
         </View>
-      }>
+      )}>
       <View style={hasTwoPanes ? [styles.columns, styles.body] : styles.sections}>
         <View style={[styles.stack, hasTwoPanes && styles.main]}>
           <View style={[styles.stack, hasTwoPanes && styles.topLine]}>
@@ -107,7 +101,7 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
           {hasTwoPanes ? preview : defaultChoice}
         </View>
       </View>
-    </Sheet>
+    </FormSheet>
   );
 };
 
@@ -121,6 +115,6 @@ const styles = StyleSheet.create({
   sections: {gap: space.gutter},
   main: {flex: 10},
   side: {flex: 7},
-  pin: {maxHeight: 240},
-  crampedPin: {maxHeight: 96},
+  preview: {maxHeight: 240},
+  shortPreview: {maxHeight: 96},
 });

@@ -8,7 +8,7 @@ import {useProblemText} from '../../../shared/ui/useProblemText';
 import {useField} from '../../forms/useField';
 import type {DoseEditor} from './useDoseEditor';
 
-/** Asks for a child's weight. Its label stands beside it, which saves a line of the editor. */
+/** Asks for a child's weight. Its label is beside it, which saves a line of the editor. */
 export const WeightField = ({
   editor: {form, values, item, offer, setWeight},
 }: {

@@ -48,7 +48,7 @@ const listBadDays = ({steps}: ItemValues) =>
     return issue && !isExempt ? [{index, field: 'days' as const, message: issue.message}] : [];
   });
 
-/** What the editor's fields come to. */
+/** Parses the editor's fields. */
 export const readDoseValues = (values: ItemValues, medicine?: Medicine) => {
   const {medicineId, name, quantityAmount, quantityUnit, quantityCourse} = values;
   const typed = joinSteps(values, medicine);

@@ -27,7 +27,7 @@ import {
 
 export type DoseEditorOptions = {
   item: PrescriptionItem;
-  /** Left out in a group, which is written for nobody in particular. */
+  /** Omitted when editing a group. */
   patient?: DosedPatient;
   onSave: (item: PrescriptionItem) => void;
   onClose: () => void;
@@ -60,7 +60,7 @@ export const useDoseEditor = ({item: opened, patient, onSave, onClose}: DoseEdit
   const values = form.watch();
   const medicine = findMedicine(values.medicineId);
 
-  // One field can mend another's error, so after a refusal every change checks them all again.
+  // One field can fix another's error, so after a failed submit each change validates them all.
   const {trigger} = form;
   const refusedValues = form.formState.isSubmitted && JSON.stringify(values);
   useEffect(() => {

@@ -16,4 +16,4 @@ const subscribe = (onChange: () => void) => {
 const read = () => Keyboard.isVisible() || Dimensions.get('window').height < CRAMPED_BELOW;
 
 /** Whether the keyboard or a short window leaves no height for extras. */
-export const useIsCramped = () => useSyncExternalStore(subscribe, read);
+export const useIsShortWindow = () => useSyncExternalStore(subscribe, read);

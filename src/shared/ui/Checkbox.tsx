@@ -3,35 +3,25 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {colors} from '../theme/colors';
 import {radii, sizes, space} from '../theme/metrics';
-import {DIMMED_OPACITY} from '../theme/motion';
 import {DetailText} from './DetailText';
 import {Icon} from './Icon';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
 
-type TickBoxProps = {
+type CheckboxProps = {
   label: string;
   detail?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export const TickBox = ({
-  label,
-  detail,
-  isChecked,
-  onChange,
-  isDisabled = false,
-  style,
-}: TickBoxProps) => (
+export const Checkbox = ({label, detail, isChecked, onChange, style}: CheckboxProps) => (
   <Tappable
     role="checkbox"
     aria-checked={isChecked}
-    disabled={isDisabled}
     onPress={() => onChange(!isChecked)}
-    style={[styles.row, isDisabled && styles.disabled, style]}>
+    style={[styles.row, style]}>
     <View style={[styles.box, isChecked && styles.checked]}>
       {isChecked && <Icon icon={Check} size={16} strokeWidth={3} color={colors.inverse} />}
     </View>
@@ -62,5 +52,4 @@ const styles = StyleSheet.create({
   },
   checked: {borderColor: colors.accent, backgroundColor: colors.accent},
   textBlock: {flexShrink: 1, gap: 2},
-  disabled: {opacity: DIMMED_OPACITY},
 });

@@ -5,7 +5,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 const PAUSE_MS = 1500;
 
 /** Queues unfinished work once `latest` has rested, and when its screen closes. */
-export const useQueueSoon = (queue: () => Promise<void>, latest: unknown) => {
+export const useAutosave = (queue: () => Promise<void>, latest: unknown) => {
   const toaster = useToaster();
   const queueNow = useCallback(() => {
     queue().catch(toaster.problem);
