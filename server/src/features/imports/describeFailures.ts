@@ -2,7 +2,7 @@ import {describeProblem} from '../../../../contract/problems/problems';
 import type {ImportProblem} from '../../../../contract/schemas/imports';
 import {toCsv} from '../../shared/files/toCsv';
 import type {FailedRow} from './cells/cells';
-import type {Table} from './sheet/readTable';
+import type {Table} from './spreadsheet/readTable';
 
 const MAX_PROBLEMS_LISTED = 1000;
 const MAX_SHOWN_LENGTH = 80;

@@ -5,7 +5,7 @@ import {planMedicines} from './medicines/planMedicines';
 import {patientHeadings} from './patients/patientHeadings';
 import {planPatients} from './patients/planPatients';
 import type {ListKnown, ListPlan, Plan, PlanRequest} from './plan';
-import {readTable} from './sheet/readTable';
+import {readTable} from './spreadsheet/readTable';
 
 // Small enough that saving one does not delay other requests.
 const LISTS = {

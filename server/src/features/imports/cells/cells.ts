@@ -3,8 +3,8 @@ import type * as z from 'zod';
 import {type Problem, readProblem} from '../../../../../contract/problems/problems';
 import {foldMedicineText} from '../../../../../contract/rules/medicines/spelling';
 import type {ColumnField} from '../../../../../contract/schemas/imports';
-import type {Table} from '../sheet/readTable';
-import type {SheetRow} from '../sheet/sheet';
+import type {Table} from '../spreadsheet/readTable';
+import type {SheetRow} from '../spreadsheet/sheet';
 
 /** Why a row cannot be imported. Not an Error: a file may have half a million, and needs no stacks. */
 export class RowFault {
@@ -59,9 +59,13 @@ export const withUnit = (cell: string, heading: string) => {
 };
 
 // Excel's plain CSV turns other scripts into question marks, or into runs of accented letters.
-const LOST_LETTERS = /(?:^|\s)\?{2,}(?:\s|$)|[\xa1-\xff]{4}|[ÃÂà][\xa1-\xbf]|\ufffd/;
+const LOST_LETTERS = /(?:^|\s)\?{2,}(?:\s|$)|[\xa1-\xff]{4}|[ÃÂà][\xa1-\xbf]|[\x80-\x9f\ufffd]/;
 
-export const legible = (text: string, field: ColumnField) => {
+// Text that has passed through Latin-1 holds Word's quotes and dashes as control characters.
+const STRAY_MARK = /(?<![ÃÂâ])[\x91-\x97]/g;
+
+export const legible = (cell: string, field: ColumnField) => {
+  const text = cell.replace(STRAY_MARK, mark => '‘’“”•–—'.charAt(mark.charCodeAt(0) - 0x91));
   if (LOST_LETTERS.test(text)) {
     throw new RowFault({code: 'import_letters_lost'}, field);
   }

@@ -1,6 +1,6 @@
 import type {ColumnField} from '../../../../../contract/schemas/imports';
 import {RowFault} from '../cells/cells';
-import type {Table} from '../sheet/readTable';
+import type {Table} from '../spreadsheet/readTable';
 
 const AMOUNT_FIELDS: ColumnField[] = ['strength', 'defaultDose'];
 const FIELDS_WITH_FIGURES: ColumnField[] = [...AMOUNT_FIELDS, 'name', 'composition'];

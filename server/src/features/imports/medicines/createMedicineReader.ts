@@ -10,8 +10,8 @@ import {
 } from '../../../../../contract/schemas/medicines';
 import {cellsOf, checked, legible, RowFault, withUnit} from '../cells/cells';
 import {readDays} from '../cells/durations';
-import type {Table} from '../sheet/readTable';
-import type {SheetRow} from '../sheet/sheet';
+import type {Table} from '../spreadsheet/readTable';
+import type {SheetRow} from '../spreadsheet/sheet';
 import {createFigureReader} from './createFigureReader';
 import {isUnitHeading} from './medicineHeadings';
 import {splitFormulations} from './splitFormulations';

@@ -7,7 +7,7 @@ import type {CreateMedicineInput} from '../../../../../contract/schemas/medicine
 import {digest} from '../../../shared/access/secrets';
 import {cellsOf, isMarkedGone, readEachRow} from '../cells/cells';
 import {type ListKnown, type ListPlan, PREVIEW_RECORDS} from '../plan';
-import type {Table} from '../sheet/readTable';
+import type {Table} from '../spreadsheet/readTable';
 import {createMedicineReader} from './createMedicineReader';
 
 const OUT_OF_USE = /^(?:0|f|false|n|no|inactive|नहीं)$/i;

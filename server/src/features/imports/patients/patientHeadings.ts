@@ -1,5 +1,5 @@
-import {headingRule, recognise} from '../sheet/headings';
-import type {RulesFor} from '../sheet/readTable';
+import {headingRule, recognise} from '../spreadsheet/headings';
+import type {RulesFor} from '../spreadsheet/readTable';
 
 const OWN = '(?:patients?|pt)?';
 const NUMBER = '(?:no|num|number|nr)';

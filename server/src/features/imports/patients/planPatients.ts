@@ -4,8 +4,8 @@ import {allergiesNotIn, applyAllergyChange} from '../../../../../contract/rules/
 import {digest} from '../../../shared/access/secrets';
 import {isMarkedGone, readEachRow, RowFault} from '../cells/cells';
 import {type ListKnown, type ListPlan, type PlanRequest, PREVIEW_RECORDS} from '../plan';
-import type {Table} from '../sheet/readTable';
-import type {SheetRow} from '../sheet/sheet';
+import type {Table} from '../spreadsheet/readTable';
+import type {SheetRow} from '../spreadsheet/sheet';
 import {describeSought} from './describeSought';
 import {type KnownPatient, matchPatients, nameKeyOf, numbersOf} from './matchPatients';
 import {type FilePatient, readPatient} from './readPatient';

@@ -6,8 +6,8 @@ import {cellsOf, checked, legible, RowFault, saysNo, withUnit} from '../cells/ce
 import {readDate} from '../cells/dates';
 import {asTyped, readPhone} from '../cells/numbers';
 import type {ClinicFacts} from '../plan';
-import type {Table} from '../sheet/readTable';
-import type {SheetRow} from '../sheet/sheet';
+import type {Table} from '../spreadsheet/readTable';
+import type {SheetRow} from '../spreadsheet/sheet';
 import {type Cell, readBirth} from './readBirth';
 
 export type FilePatient = ReturnType<typeof readPatient>;

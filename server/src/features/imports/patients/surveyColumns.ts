@@ -3,8 +3,8 @@ import type {ColumnField} from '../../../../../contract/schemas/imports';
 import {cellsOf, RowFault} from '../cells/cells';
 import {surveyDates} from '../cells/dates';
 import type {PlanRequest} from '../plan';
-import type {Table} from '../sheet/readTable';
-import type {SheetRow} from '../sheet/sheet';
+import type {Table} from '../spreadsheet/readTable';
+import type {SheetRow} from '../spreadsheet/sheet';
 
 const DATE_FIELDS = ['dob', 'dobOrAge', 'lastVisitDate'] as const;
 

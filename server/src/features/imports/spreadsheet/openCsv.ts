@@ -1,12 +1,8 @@
-import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {ensureString} from 'ensure-string';
 import {detectDelimiter, streamCsvRows} from 'hucre/csv';
 
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {type RateRows, type Sheet, TOP_ROWS} from './sheet';
-
-// Node 20's own decoder drops the curly quotes and dashes of Windows-1252, which is Excel's CSV.
-Object.assign(globalThis, {TextDecoder});
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const END_MARK = '\0';
