@@ -53,6 +53,13 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     pharmacyId: pharmacy.centreId,
     items: [{...SAMPLE_ITEM, instructions: mark}],
   };
+  // A mark with figures in it is not read as directions, which the doctor must confirm.
+  const send = async () => {
+    const body = {...prescribing, status: 'sent'};
+    const {body: reply} = await doctor.call('POST', '/prescriptions', {body});
+    const confirmedWarnings = reply.warnings?.map(({key}) => key);
+    return reply.id ? reply : doctor.post('/prescriptions', {...body, confirmedWarnings});
+  };
   const order = await idOf(
     doctor.post('/orders', {visitId, centreId: lab.centreId, testType: `${mark} panel`}),
   );
@@ -77,7 +84,7 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     waitEntry,
     visit: visitId,
     order,
-    prescription: await idOf(doctor.post('/prescriptions', {...prescribing, status: 'sent'})),
+    prescription: await idOf(send()),
     draft: await idOf(doctor.post('/prescriptions', {...prescribing, status: 'draft'})),
     report: await idOf(lab.post(`/orders/${order}/report`, report)),
     vitals: await idOf(desk.post('/vitals', {patientId: record.id, weightKg: 61})),
