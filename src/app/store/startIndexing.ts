@@ -1,3 +1,5 @@
+import {createSelector} from '@reduxjs/toolkit';
+
 import {selectMedicineList, selectSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
 import {selectPatientList} from '../../features/api/patients/patientsApi';
 import type {RootState} from '../../features/redux/storeTypes';
@@ -6,6 +8,21 @@ import type {MemberScope} from '../../features/session/memberScope';
 /** Few enough to index between two keystrokes on a slow phone. */
 const ROWS_PER_STEP = 200;
 
+/** One starter medicine for each default. The grammar is slow on text that it has not met before. */
+const selectDistinctDefaults = createSelector(
+  [(state: RootState) => selectMedicineList(state)?.items],
+  (medicines = []) => [
+    ...new Map(
+      medicines
+        .filter(({source}) => source === 'starter')
+        .map(each => [
+          [each.defaultDose, each.defaultFrequency, each.defaultInstructions].join(),
+          each,
+        ]),
+    ).values(),
+  ],
+);
+
 /**
  * Indexes the device's lists in small steps as they change, so that no keystroke has to. The code is
  * not in the first download. If it fails to load, the first search builds the index itself.
@@ -13,7 +30,8 @@ const ROWS_PER_STEP = 200;
 export const startIndexing = ({listen}: MemberScope) => {
   const indexOnChange = <Value extends object>(
     select: (state: RootState) => Value | undefined,
-    step: (value: Value) => Promise<unknown>,
+    step: (value: Value, start: number) => Promise<unknown>,
+    rowsPerStep = ROWS_PER_STEP,
   ) =>
     listen({
       predicate: (_action, state, before) => select(state) !== select(before),
@@ -21,9 +39,9 @@ export const startIndexing = ({listen}: MemberScope) => {
         cancelActiveListeners();
         const value = select(getState());
         const rowCount = Array.isArray(value) ? value.length : 1;
-        for (let start = 0; value && start < rowCount; start += ROWS_PER_STEP) {
+        for (let start = 0; value && start < rowCount; start += rowsPerStep) {
           await delay(0);
-          await step(value).catch(() => {});
+          await step(value, start).catch(() => {});
         }
       },
     });
@@ -41,6 +59,14 @@ export const startIndexing = ({listen}: MemberScope) => {
       import('../../../contract/rules/patients/searchPatients').then(m =>
         m.indexPatients(rows, ROWS_PER_STEP),
       ),
+  );
+  indexOnChange(
+    selectDistinctDefaults,
+    (rows, index) =>
+      import('../../../contract/rules/prescribing/proposeOrder').then(
+        m => rows[index] && m.proposeOrder(rows[index], '', {ownDefaults: []}),
+      ),
+    1,
   );
   indexOnChange(selectSafetyKnowledge, knowledge =>
     import('../../../contract/rules/medicines/lexicon').then(m => m.lexiconOf(knowledge)),
