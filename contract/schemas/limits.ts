@@ -12,6 +12,9 @@ const route = z.enum(MEDICINE_ROUTES);
 
 export const severitySchema = z.enum(['block', 'note']);
 
+/** An ingredient or class, optionally only above a daily amount in mg. */
+export const subjectSchema = z.object({id: z.string(), aboveDailyMg: figure});
+
 /** When a limit holds. `labelHas` lists words of which the product's label must have one. */
 const scopeSchema = z.object({
   /** Left out, it is by mouth, injection or rectum. */

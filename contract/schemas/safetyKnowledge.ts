@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {chartKnowledgeSchema} from './chartKnowledge';
 import {
   ageLimitSchema,
   childDoseSchema,
@@ -8,6 +9,7 @@ import {
   narrowerLimitsSchema,
   routeLimitSchema,
   severitySchema,
+  subjectSchema,
 } from './limits';
 
 const names = z.array(z.string());
@@ -37,10 +39,7 @@ export const drugClassSchema = z.object({
   doubling: severitySchema.optional(),
 });
 
-/** An ingredient or class, optionally only above a daily amount in mg. */
-const subjectSchema = z.object({id: z.string(), aboveDailyMg: limit});
-
-export const safetyKnowledgeSchema = z.object({
+export const safetyKnowledgeSchema = chartKnowledgeSchema.extend({
   ingredients: z.array(ingredientSchema),
   classes: z.array(drugClassSchema),
   combinations: z.array(

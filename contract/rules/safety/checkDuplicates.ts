@@ -1,5 +1,6 @@
 import type {SafetyKnowledge, Severity} from '../../schemas/safetyKnowledge';
 import {lexiconOf} from '../medicines/lexicon';
+import {oncePer} from '../medicines/oncePer';
 import {isSystemic} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
 import {isSameName} from './contents';
@@ -10,11 +11,12 @@ const OVERLAP_IS_USUAL = 'overlap-is-usual';
 const HARMFUL_IF_DOUBLED = 'harmful-if-doubled';
 const LAST_DAYS_OF_COURSE = 2;
 
-const namesOf = ({contents}: Exposure) =>
+const namesOf = oncePer(({contents}: Exposure) =>
   contents.substances
     .map(({name}) => name)
     .sort()
-    .join();
+    .join(),
+);
 
 const goTheSameWay = ({contents: a}: Exposure, {contents: b}: Exposure) =>
   a.route === b.route || (isSystemic(a.route) && isSystemic(b.route));
@@ -43,6 +45,25 @@ export const renews = (draft: Exposure, course: Exposure) => {
     !substances.some(({classes}) => classes.includes(HARMFUL_IF_DOUBLED))
   );
 };
+
+/** A reliever, such as a nitrate under the tongue, is kept beside the regular form. */
+const isReliever = ({directions, contents}: Exposure) =>
+  directions?.steps.length === 0 &&
+  contents.substances.some(({classes}) => classes.includes(OVERLAP_IS_USUAL));
+
+/** Whether two items are one medicine, in any brand or strength. */
+export const isSameMedicine = (a: Exposure, b: Exposure) =>
+  isSameName(a.item.name, b.item.name) ||
+  (namesOf(a) === namesOf(b) &&
+    (a.item.medicineId === b.item.medicineId ||
+      (namesOf(a) !== '' &&
+        a.contents.route === b.contents.route &&
+        a.contents.unresolved.join() === b.contents.unresolved.join() &&
+        isReliever(a) === isReliever(b))));
+
+/** Whether an item does the work of another: it shares an ingredient, or a class that is not doubled. */
+export const standsInFor = (item: Exposure, other: Exposure, knowledge: SafetyKnowledge) =>
+  checkDuplicate(item, other, knowledge) !== undefined;
 
 export const noteReplacement = (draft: Exposure, course: Exposure): Finding[] =>
   isSameName(draft.item.name, course.item.name)

@@ -1,6 +1,5 @@
 import type {SafetyKnowledge, Subject} from '../../schemas/safetyKnowledge';
-import {toAmount} from '../medicines/quantities';
-import {dailyAmountOf, describePair, describeReason, type Exposure} from './exposure';
+import {dailyMgOf, describePair, describeReason, type Exposure} from './exposure';
 import type {Finding} from './findings';
 
 type Interaction = SafetyKnowledge['interactions'][number];
@@ -22,12 +21,6 @@ const indexInteractions = ({interactions}: SafetyKnowledge) => {
     add(interaction.and, interaction.between);
   });
   return sides;
-};
-
-/** A dose that cannot be read counts as over any threshold. */
-const dailyMgOf = (exposure: Exposure, name: string) => {
-  const daily = dailyAmountOf(exposure, name);
-  return (daily && toAmount(daily.total, daily.ingredient.unit)?.amount) ?? Infinity;
 };
 
 const holds = (exposure: Exposure, {id, aboveDailyMg}: Subject) =>

@@ -5,22 +5,21 @@ import {daysBetween} from '../calendar';
 import {ageInYears} from '../patients/age';
 import {checkAge} from './checkAge';
 import {checkDose} from './checkDose';
-import {checkDuplicate, noteReplacement, renews} from './checkDuplicates';
+import {checkDuplicate, noteReplacement, renews, standsInFor} from './checkDuplicates';
 import {checkInteraction} from './checkInteractions';
 import {checkRoute} from './checkRoute';
 import type {FindMedicine} from './contents';
-import {factsOf, readExposure, type CheckedItem, type Exposure} from './exposure';
+import {factsOf, readExposure, type CheckedItem, type Exposure, type TakenItem} from './exposure';
 import {wordFinding, type Finding, type SafetyNote, type SafetyWarning} from './findings';
 import {matchAllergy} from './matchAllergy';
 import {resolveAllergy, type ResolvedAllergy} from './resolveAllergy';
-import type {RunningCourse} from './runningCourses';
 
 export type SafetyCheck = {
   /** `weightKg` is the result of `recentWeight`. */
   patient: {dob: string; allergies: readonly string[]; weightKg?: number | null};
   today: string;
   items: readonly CheckedItem[];
-  runningCourses: readonly RunningCourse[];
+  runningCourses: readonly TakenItem[];
   findMedicine: FindMedicine;
   knowledge: SafetyKnowledge;
 };
@@ -83,10 +82,15 @@ export const checkPrescription = ({
     readExposure(item, findMedicine(item.medicineId), body, knowledge);
   // An item copied from a sent one may have been edited since its directions were read.
   const draft = items.map(item => read({...item, directions: undefined}));
-  const running = runningCourses.map(course => ({
-    ...read(course),
-    daysLeft: daysBetween(today, course.endDate) + 1,
-  }));
+  const running = runningCourses
+    .map(course => ({
+      ...read(course),
+      daysLeft: course.endDate ? daysBetween(today, course.endDate) + 1 : Infinity,
+      isNotSupplied: course.isNotSupplied,
+    }))
+    .filter(
+      course => !(course.isNotSupplied && draft.some(item => standsInFor(item, course, knowledge))),
+    );
   const continuing = running.filter(course => !draft.some(item => renews(item, course)));
   const taken = [...draft, ...continuing];
   const allergies = patient.allergies.map(text => resolveAllergy(text, knowledge));

@@ -16,6 +16,15 @@ export type CheckedItem = NamedItem & {
   instructions?: string;
   /** What a sent item was read as, or null if it was not. */
   directions?: Directions | null;
+  /** The doctor's word. Left out, it follows the catalogue. */
+  isLongTerm?: boolean;
+};
+
+/** What the patient already takes. A medicine from elsewhere has no `endDate`. */
+export type TakenItem = CheckedItem & {
+  endDate: string | null;
+  takenSince?: string;
+  isNotSupplied?: boolean;
 };
 
 export type Body = {ageYears: number; weightKg?: number | null};
@@ -102,6 +111,12 @@ export const readExposure = (
 export const dailyAmountOf = ({dosed}: Exposure, name: string) => {
   const {ingredient, intake} = dosed.find(each => each.ingredient.name === name) ?? {};
   return ingredient && intake?.isKnown ? {ingredient, total: intake.peak.total} : undefined;
+};
+
+/** A dose that cannot be read counts as over any threshold. */
+export const dailyMgOf = (exposure: Exposure, name: string) => {
+  const daily = dailyAmountOf(exposure, name);
+  return (daily && toAmount(daily.total, daily.ingredient.unit)?.amount) ?? Infinity;
 };
 
 const foldFacts = (texts: string[]) => texts.map(text => text.trim().toLowerCase()).join('|');

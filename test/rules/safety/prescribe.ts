@@ -49,12 +49,26 @@ export const item = written => {
   );
 };
 
-export const prescribe = (items, {age = 45, running = [], since = '2027-03-09', ...patient} = {}) =>
+export const prescribe = (
+  items,
+  {
+    age = 45,
+    running = [],
+    since = '2027-03-09',
+    runningCourses,
+    chart,
+    confirmedBefore,
+    ...patient
+  } = {},
+) =>
   checkPrescription({
     patient: {dob: `${2027 - age}-01-01`, allergies: [], ...patient},
     today: TODAY,
     items: items.map(item),
-    runningCourses: listRunningCourses([{date: since, items: running.map(item)}], TODAY),
+    chart,
+    confirmedBefore,
+    runningCourses:
+      runningCourses ?? listRunningCourses([{date: since, items: running.map(item)}], TODAY),
     findMedicine,
     knowledge: safetyKnowledge,
   });

@@ -24,3 +24,14 @@ export const readCatalogueFile = (name: string) => {
 export const listIn = (cell?: string) => cell?.split('|').map(part => part.trim()) ?? [];
 
 export const numberIn = (cell?: string) => (cell === undefined ? undefined : Number(cell));
+
+export const numbersIn = (row: CatalogueRow) =>
+  Object.fromEntries(
+    Object.entries(row).flatMap(([column, cell]) => (cell ? [[column, Number(cell)]] : [])),
+  );
+
+export const subjectsIn = (cell?: string) =>
+  listIn(cell).map(subject => {
+    const [id = '', aboveDailyMg] = subject.split('>');
+    return {id, aboveDailyMg: numberIn(aboveDailyMg)};
+  });

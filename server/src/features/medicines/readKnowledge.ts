@@ -1,12 +1,7 @@
 import {safetyKnowledgeSchema} from '../../../../contract/schemas/safetyKnowledge';
-import {listIn, numberIn, readCatalogueFile} from './readCatalogueFile';
+import {listIn, numberIn, readCatalogueFile, subjectsIn} from './readCatalogueFile';
+import {readChartKnowledge} from './readChartKnowledge';
 import {readAgeLimits, readLimits, readRouteLimits} from './readLimits';
-
-const subjectsIn = (cell?: string) =>
-  listIn(cell).map(subject => {
-    const [id, aboveDailyMg] = subject.split('>');
-    return {id, aboveDailyMg: numberIn(aboveDailyMg)};
-  });
 
 const partsIn = (cell?: string) =>
   listIn(cell).map(part => {
@@ -39,6 +34,7 @@ const readIngredients = () => {
 
 export const readKnowledge = () =>
   safetyKnowledgeSchema.parse({
+    ...readChartKnowledge(),
     ingredients: readIngredients(),
     classes: readCatalogueFile('classes').map(row => ({
       ...row,

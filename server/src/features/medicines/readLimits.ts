@@ -1,9 +1,10 @@
-import {listIn, numberIn, readCatalogueFile, type CatalogueRow} from './readCatalogueFile';
-
-const numbersIn = (row: CatalogueRow) =>
-  Object.fromEntries(
-    Object.entries(row).flatMap(([column, cell]) => (cell ? [[column, Number(cell)]] : [])),
-  );
+import {
+  listIn,
+  numberIn,
+  numbersIn,
+  readCatalogueFile,
+  type CatalogueRow,
+} from './readCatalogueFile';
 
 /** Every column that is not named here holds a number. */
 const readLimitFile = (file: string) =>

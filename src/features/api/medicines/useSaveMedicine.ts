@@ -23,6 +23,13 @@ const NO_KNOWLEDGE: SafetyKnowledge = {
   interactions: [],
   ageLimits: [],
   routeLimits: [],
+  conditions: [],
+  conditionCues: [],
+  labTests: [],
+  labPanels: [],
+  cautions: [],
+  longTerm: [],
+  monitoring: [],
   reasons: {},
   words: {filler: [], salt: [], reaction: [], notMedicine: [], lookAlike: []},
 };

@@ -1,0 +1,173 @@
+import type {Warning} from '../../schemas/prescriptions';
+import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {daysBetween, shiftDate} from '../calendar';
+import {ADULT_YEARS} from '../patients/age';
+import {isSameMedicine, standsInFor} from '../safety/checkDuplicates';
+import type {FindMedicine} from '../safety/contents';
+import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
+import {isLongTermExposure} from './isLongTerm';
+
+type Dated = {date: string; at: string};
+
+export type MedicineHistory<Item extends CheckedItem = CheckedItem> = {
+  /** Those that were sent or dispensed, however long ago. */
+  prescriptions: readonly (Dated & {
+    id: string;
+    doctorId: string;
+    items: readonly Item[];
+    notSupplied?: readonly string[];
+    confirmedWarnings?: readonly Pick<Warning, 'key' | 'medicineIds'>[];
+  })[];
+  fromElsewhere: readonly (Dated &
+    Pick<CheckedItem, 'medicineId' | 'name' | 'dose' | 'frequency'>)[];
+  stops: readonly {medicineId: string; at: string}[];
+};
+
+type Course = {
+  /** These three are null for a medicine from elsewhere. */
+  prescriptionId: string | null;
+  doctorId: string | null;
+  endDate: string | null;
+  startDate: string;
+  isNotSupplied: boolean;
+};
+
+type ItemFromElsewhere = CheckedItem & {instructions: string};
+
+export type CurrentMedicine<Item = CheckedItem> = (Item | ItemFromElsewhere) &
+  Course & {
+    /** When it was first taken, through every renewal and change of strength since. */
+    takenSince: string;
+    isLongTerm: boolean;
+    /** The days since a long-term medicine's supply ran out, or 0. */
+    refillOverdueDays: number;
+  };
+
+type Context = {today: string; findMedicine: FindMedicine; knowledge: SafetyKnowledge};
+type Started<Item> = (Item | ItemFromElsewhere) & Course;
+type Change<Item> = {order: string; started: Started<Item>[]; stoppedId?: string};
+type Entry<Item> = {medicine: CurrentMedicine<Item>; exposure: Exposure};
+
+/** A medicine from elsewhere has no length. Its directions are read, and continued, as a month's. */
+const DAYS_FROM_ELSEWHERE = 30;
+
+/** Oldest first. Every tie is broken, so that the device and the server reach the same list. */
+const listChanges = <Item extends CheckedItem>({
+  prescriptions,
+  fromElsewhere,
+  stops,
+}: MedicineHistory<Item>) => {
+  const orderOf = (at: string, rank: number, id: string) =>
+    `${new Date(at).toISOString()} ${rank} ${id}`;
+  const changes: Change<Item>[] = [
+    ...fromElsewhere.map(({medicineId, name, dose, frequency, date, at}) => ({
+      order: orderOf(at, 0, medicineId),
+      started: [
+        {
+          medicineId,
+          name,
+          dose,
+          frequency,
+          days: DAYS_FROM_ELSEWHERE,
+          instructions: '',
+          isLongTerm: true,
+          prescriptionId: null,
+          doctorId: null,
+          startDate: date,
+          endDate: null,
+          isNotSupplied: false,
+        },
+      ],
+    })),
+    ...prescriptions.map(({id, doctorId, date, at, items, notSupplied = []}) => ({
+      order: orderOf(at, 1, id),
+      started: items.map(item => ({
+        ...item,
+        prescriptionId: id,
+        doctorId,
+        startDate: date,
+        endDate: shiftDate(date, item.days - 1),
+        isNotSupplied: notSupplied.includes(item.medicineId),
+      })),
+    })),
+    ...stops.map(({medicineId, at}) => ({
+      order: orderOf(at, 2, medicineId),
+      started: [],
+      stoppedId: medicineId,
+    })),
+  ];
+  return changes.sort((a, b) => (a.order < b.order ? -1 : 1));
+};
+
+const isTakenOn = (
+  day: string,
+  {isLongTerm, endDate}: Pick<CurrentMedicine, 'isLongTerm' | 'endDate'>,
+) => isLongTerm || (endDate ?? day) >= day;
+
+const toEntry = <Item extends CheckedItem>(
+  item: Started<Item>,
+  earlier: Entry<Item>[],
+  {today, findMedicine, knowledge}: Context,
+): Entry<Item> => {
+  const exposure = readExposure(
+    item,
+    findMedicine(item.medicineId),
+    {ageYears: ADULT_YEARS},
+    knowledge,
+  );
+  const renewed = earlier
+    .filter(entry => isSameMedicine(exposure, entry.exposure))
+    .map(({medicine}) => medicine);
+  // A few days' supply of what is already taken long-term does not end it.
+  const isLongTerm =
+    item.isLongTerm ??
+    (renewed.some(old => old.isLongTerm && old.endDate && old.medicineId === item.medicineId) ||
+      isLongTermExposure(exposure, knowledge));
+  const [takenSince = item.startDate] = renewed.map(old => old.takenSince).sort();
+  const refillOverdueDays = isLongTerm ? Math.max(0, daysBetween(item.endDate ?? today, today)) : 0;
+  return {exposure, medicine: {...item, isLongTerm, takenSince, refillOverdueDays}};
+};
+
+/** A short course at another strength, such as a steroid burst, only interrupts a long-term one. */
+const replaces = <Item extends CheckedItem>(
+  next: Entry<Item>,
+  old: Entry<Item>,
+  knowledge: SafetyKnowledge,
+) => {
+  if (old.medicine.isNotSupplied && standsInFor(next.exposure, old.exposure, knowledge)) {
+    return true;
+  }
+  const isInterruption =
+    old.medicine.isLongTerm &&
+    !next.medicine.isLongTerm &&
+    next.exposure.item.isLongTerm === undefined &&
+    next.medicine.medicineId !== old.medicine.medicineId;
+  return !isInterruption && isSameMedicine(next.exposure, old.exposure);
+};
+
+/** What the patient takes today, newest first. */
+export const listCurrentMedicines = <Item extends CheckedItem>(
+  history: MedicineHistory<Item>,
+  context: Context,
+): CurrentMedicine<Item>[] => {
+  let entries: Entry<Item>[] = [];
+  for (const {started, stoppedId} of listChanges(history)) {
+    const day = started[0]?.startDate;
+    const earlier = entries.filter(
+      ({medicine}) => medicine.medicineId !== stoppedId && (!day || isTakenOn(day, medicine)),
+    );
+    const added = started.map(item => toEntry(item, earlier, context));
+    const kept = earlier.filter(old => !added.some(next => replaces(next, old, context.knowledge)));
+    entries = [...added, ...kept];
+  }
+  const taken = entries.filter(({medicine}) => isTakenOn(context.today, medicine));
+  const isInterrupted = ({medicine, exposure}: Entry<Item>, index: number) =>
+    taken
+      .slice(0, index)
+      .some(
+        newer =>
+          newer.medicine.prescriptionId !== medicine.prescriptionId &&
+          isSameMedicine(newer.exposure, exposure),
+      );
+  return taken.filter((entry, index) => !isInterrupted(entry, index)).map(({medicine}) => medicine);
+};
