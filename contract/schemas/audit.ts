@@ -47,7 +47,8 @@ export const auditEntrySchema = z.object({
   /** Null for the server's own work, and for an outsider. */
   userId: idField.nullable(),
   memberId: idField.nullable(),
-  action: z.string(),
+  // Not an enum, so that an entry with an action from an older release is still sent.
+  action: z.string() as z.ZodType<AuditAction, string>,
   entityId: idField,
   patientId: idField.nullable(),
   detail: z.string().nullable(),
@@ -64,5 +65,5 @@ export type SavedView = z.infer<typeof savedViewsInput>['views'][number];
 export type AuditFilters = z.infer<typeof auditFilters>;
 export type AuditedMember = z.infer<typeof auditedMemberSchema>;
 export type AuditQuery = z.infer<typeof auditQuery>;
-export type AuditLogEntry = z.infer<typeof auditEntrySchema> & {action: AuditAction};
+export type AuditLogEntry = z.infer<typeof auditEntrySchema>;
 export type DateRange = z.infer<typeof dateRangeForm>;

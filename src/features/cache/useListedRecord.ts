@@ -1,6 +1,6 @@
 import {useAppSelector} from '../redux/hooks';
 import type {RootState} from '../redux/storeTypes';
-import type {RecordSource} from './useSource';
+import {type Query, type RecordSource, useRecordSource} from './useSource';
 
 type Pages<Item> = {pages: {items: Item[]}[]} | undefined;
 
@@ -13,10 +13,11 @@ const findListed = <Item extends {id: string}>(state: RootState, lists: string[]
 
 /** Falls back to a record's row in a cached list while its own read has no data. */
 export const useListedRecord = <Item extends {id: string}>(
-  source: RecordSource<Item>,
+  query: Query<Item>,
   id: string,
   ...lists: {name: string}[]
 ): RecordSource<Item> => {
+  const source = useRecordSource(query);
   const isWanted = !source.data && !source.problem;
   const names = lists.map(list => list.name);
   const listed = useAppSelector(state =>

@@ -4,7 +4,7 @@ import type {ListSource, LoadState} from '../../shared/ui/lists/listSource';
 import {useIsOffline} from '../redux/hooks';
 import {isUnreachable, toApiError} from '../http/apiError';
 
-type Query<Data> = {
+export type Query<Data> = {
   currentData?: Data;
   error?: unknown;
   isFetching: boolean;
@@ -14,8 +14,7 @@ type Query<Data> = {
 
 type Paging = {hasNextPage: boolean; isFetchingNextPage: boolean};
 
-type PagedQuery<Item> = Query<{pages: {items: readonly Item[]}[]}> &
-  Paging & {fetchNextPage: () => unknown};
+type List = {items: readonly unknown[]};
 
 /** For `selectFromResult`. Events refetch all day; with it, only a changed answer re-renders. */
 export const pickShown = <Data>(read: Omit<Query<Data>, 'refetch'>) => ({
@@ -50,13 +49,16 @@ export const useRecordSource = <Data>(query: Query<Data>): RecordSource<Data> =>
   }, [currentData, error, isLoading, isOffline, refresh]);
 };
 
-export const useListSource = <Item>(query: Query<{items: readonly Item[]}>): ListSource<Item> => {
+export const useListSource = <Data extends List>(
+  query: Query<Data>,
+): ListSource<Data['items'][number]> => {
   const source = useRecordSource(query);
   return useMemo(() => ({...source, items: source.data?.items}), [source]);
 };
 
-/** For an infinite query declared with `BY_CURSOR`. */
-export const usePagedSource = <Item>(query: PagedQuery<Item>): ListSource<Item> => {
+export const usePagedSource = <Data extends {pages: List[]}>(
+  query: Query<Data> & Paging & {fetchNextPage: () => unknown},
+): ListSource<Data['pages'][number]['items'][number]> => {
   const {hasNextPage, isFetchingNextPage, fetchNextPage} = query;
   const source = useRecordSource(query);
   const items = useMemo(() => source.data?.pages.flatMap(page => page.items), [source.data]);

@@ -6,20 +6,19 @@ export type MaybeUnsent<Row> = Row & {isUnsent?: boolean};
 
 type Definition<Input, Reply> = {kind: string} & ((input: Input) => NewWrite<Input, Reply>);
 
+type Changes<Row> = Partial<Row> | false;
+type Rows<Row> = readonly MaybeUnsent<Row>[];
+
 type Rule<Row, Context> = {
   kind: string;
-  apply: (rows: readonly Row[], write: QueuedWrite, context: Context) => readonly Row[];
+  apply: (rows: Rows<Row>, write: QueuedWrite, context: Context) => Rows<Row>;
   isShownIfFailed?: boolean;
 };
 
 const createRuleBuilder = <Row extends {id?: string}, Context>() => {
   const transform = <Input, Reply>(
     {kind}: Definition<Input, Reply>,
-    apply: (
-      rows: readonly Row[],
-      write: QueuedWrite<Input, Reply>,
-      context: Context,
-    ) => readonly Row[],
+    apply: (rows: Rows<Row>, write: QueuedWrite<Input, Reply>, context: Context) => Rows<Row>,
   ) => ({kind, apply}) as Rule<Row, Context>;
 
   const mark = (row: Row, {status}: QueuedWrite) => ({...row, isUnsent: status !== 'sent'});
@@ -30,7 +29,7 @@ const createRuleBuilder = <Row extends {id?: string}, Context>() => {
     /** Puts rows first, unless the list has them already. */
     add: <Input, Reply>(
       definition: Definition<Input, Reply>,
-      toRows: (write: QueuedWrite<Input, Reply>, context: Context) => readonly Row[],
+      toRows: (write: QueuedWrite<Input, Reply>, context: Context) => Rows<Row>,
     ) =>
       transform(definition, (rows, write, context) => [
         ...toRows(write, context)
@@ -39,19 +38,14 @@ const createRuleBuilder = <Row extends {id?: string}, Context>() => {
           .reverse(),
         ...rows,
       ]),
-    /** Changes one row. `false` leaves it alone. */
+    /** Changes each row for which the function does not return `false`. */
     update: <Input, Reply>(
       definition: Definition<Input, Reply>,
-      idOf: (input: Input) => string,
-      toChanges: (
-        write: QueuedWrite<Input, Reply>,
-        row: Row,
-        context: Context,
-      ) => Partial<Row> | false,
+      toChanges: (write: QueuedWrite<Input, Reply>, row: Row, context: Context) => Changes<Row>,
     ) =>
       transform(definition, (rows, write, context) =>
         rows.map(row => {
-          const changes = row.id === idOf(write.input) && toChanges(write, row, context);
+          const changes = toChanges(write, row, context);
           return changes ? mark({...row, ...changes}, write) : row;
         }),
       ),
@@ -74,11 +68,7 @@ export const definePending = <Row extends object, Context = void>(
 
   return {
     selectWrites: createWritesSelector(write => rulesFor(write).length > 0),
-    apply: (
-      stored: readonly Row[],
-      writes: readonly QueuedWrite[],
-      context: Context,
-    ): readonly MaybeUnsent<Row>[] =>
+    apply: (stored: Rows<Row>, writes: readonly QueuedWrite[], context: Context) =>
       writes.reduce(
         (before, write) =>
           rulesFor(write).reduce((rows, rule) => rule.apply(rows, write, context), before),

@@ -53,36 +53,33 @@ export const createReadBuilder = (
   };
 
   return {
-    read: <Name extends EndpointName>(name: Name, ...[options]: Arguments<Name>) =>
-      withRoles(
-        name,
-        build.query<DataOf<Name>, InputOf<Name>>({
-          ...define(name, options),
-          transformResponse: options?.transformResponse,
-          onQueryStarted:
-            options?.onReply &&
-            ((_input, {queryFulfilled, extra}) =>
-              queryFulfilled.then(
-                ({data}) => options.onReply?.(data, extra as Services),
-                () => {},
-              )),
-        }),
-      ),
+    read: <Name extends EndpointName>(name: Name, ...[options]: Arguments<Name>) => {
+      const read = build.query<DataOf<Name>, InputOf<Name>>({
+        ...define(name, options),
+        transformResponse: options?.transformResponse,
+        onQueryStarted:
+          options?.onReply &&
+          ((_input, {queryFulfilled, extra}) =>
+            queryFulfilled.then(
+              ({data}) => options.onReply?.(data, extra as Services),
+              () => {},
+            )),
+      });
+      return withRoles(name, read);
+    },
 
     /** For a list that takes a cursor. */
     pagedRead: <Name extends PagedName>(name: Name, ...[options]: Arguments<Name>) => {
       const definition = define(name, options);
-      return withRoles(
-        name,
-        build.infiniteQuery<DataOf<Name>, InputOf<Name>, string | null>({
-          ...definition,
-          query: ({queryArg, pageParam}) => definition.query(queryArg, pageParam),
-          infiniteQueryOptions: {
-            initialPageParam: null,
-            getNextPageParam: page => (page as Paged).nextCursor,
-          },
-        }),
-      );
+      const read = build.infiniteQuery<DataOf<Name>, InputOf<Name>, string | null>({
+        ...definition,
+        query: ({queryArg, pageParam}) => definition.query(queryArg, pageParam),
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: page => (page as Paged).nextCursor,
+        },
+      });
+      return withRoles(name, read);
     },
 
     /** For a long list that is saved on the device and updated by its changes. See `deviceList`. */
@@ -90,18 +87,17 @@ export const createReadBuilder = (
       name: Name,
       toChanges: (data: DataOf<Name>) => Changes<Item>,
       maxRows?: number,
-    ) =>
-      withRoles(
-        name,
-        build.query<DeviceList<Item>, void>({
-          ...deviceList(
-            name.slice('GET /'.length, -'/changes'.length),
-            async (http, since) =>
-              toChanges((await http(toRequest(name, {since} as object as InputOf<Name>))).data),
-            maxRows,
-          ),
-          providesTags: tagsFor([tag]),
-        }),
-      ),
+    ) => {
+      const read = build.query<DeviceList<Item>, void>({
+        ...deviceList(
+          name.slice('GET /'.length, -'/changes'.length),
+          async (http, since) =>
+            toChanges((await http(toRequest(name, {since} as object as InputOf<Name>))).data),
+          maxRows,
+        ),
+        providesTags: tagsFor([tag]),
+      });
+      return withRoles(name, read);
+    },
   };
 };

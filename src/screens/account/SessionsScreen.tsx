@@ -18,7 +18,7 @@ export const SessionsScreen = () => {
   const {t} = useTranslation('accounts');
   const formats = useFormats();
   const toaster = useToaster();
-  const source = usePagedSource<OpenSession>(
+  const source = usePagedSource(
     useOpenSessionsInfiniteQuery(undefined, {refetchOnMountOrArgChange: true}),
   );
   const endSession = useRequest(accountRequests.endSession);

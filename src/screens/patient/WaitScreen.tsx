@@ -2,7 +2,6 @@ import {useState} from 'react';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 
-import type {WaitEntry} from '../../../contract/schemas/queue';
 import {
   useWaitingRoomQuery,
   useOwnEntriesQuery,
@@ -27,7 +26,7 @@ export const WaitScreen = () => {
   const {t} = useTranslation('wait');
   const member = useMember();
   const [isSwitching, setIsSwitching] = useState(false);
-  const entries = useListSource<WaitEntry>(useOwnEntriesQuery());
+  const entries = useListSource(useOwnEntriesQuery());
   const roomSource = useRecordSource(useWaitingRoomQuery());
   const room = roomSource.data;
   const patientId = member?.patientId ?? '';

@@ -2,7 +2,6 @@ import {useMemo, useState} from 'react';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {useTranslation} from 'react-i18next';
 
-import type {AuditLogEntry} from '../../../contract/schemas/audit';
 import {useAuditLogInfiniteQuery} from '../../features/api/audit/auditApi';
 import {usePagedSource} from '../../features/cache/useSource';
 import {useToday} from '../../features/clock/useClock';
@@ -20,7 +19,7 @@ export const AuditLogScreen = () => {
   const today = useToday();
   const [filters, setFilters] = useState<ChosenFilters>({});
   const {patient, member, dates} = filters;
-  const source = usePagedSource<AuditLogEntry>(
+  const source = usePagedSource(
     useAuditLogInfiniteQuery({patientId: patient?.id, memberId: member?.id, ...dates}),
   );
   const items = useMemo(() => source.items && collapseRepeats(source.items), [source.items]);

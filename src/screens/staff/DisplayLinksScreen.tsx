@@ -25,7 +25,7 @@ export const DisplayLinksScreen = () => {
   const {date} = useFormats();
   const confirmAndRun = useConfirmedAction();
   const toaster = useToaster();
-  const source = useListSource<DisplayLink>(useDisplayLinksQuery());
+  const source = useListSource(useDisplayLinksQuery());
   const create = useRequest(displayLinkRequests.create);
   const revoke = useRequest(displayLinkRequests.revoke);
   const [isAdding, setIsAdding] = useState(false);

@@ -24,8 +24,8 @@ const groupOf = (row: Colleague | Invite) => {
 
 export const MembersScreen = () => {
   const {t} = useTranslation('admin');
-  const colleagues = usePagedSource<Colleague>(useColleaguesInfiniteQuery(undefined, FRESH));
-  const invites = useListSource<Invite>(useInvitesQuery(undefined, FRESH));
+  const colleagues = usePagedSource(useColleaguesInfiniteQuery(undefined, FRESH));
+  const invites = useListSource(useInvitesQuery(undefined, FRESH));
   const [isInviting, setIsInviting] = useState(false);
 
   const byName =

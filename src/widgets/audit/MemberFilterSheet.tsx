@@ -1,7 +1,6 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 
-import type {AuditedMember} from '../../../contract/schemas/audit';
 import {useAuditedMembersQuery} from '../../features/api/audit/auditApi';
 import {useListSource} from '../../features/cache/useSource';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
@@ -16,7 +15,7 @@ type MemberFilterSheetProps = {
 
 export const MemberFilterSheet = ({onPick, onClose}: MemberFilterSheetProps) => {
   const {t} = useTranslation(['audit', 'common']);
-  const source = useListSource<AuditedMember>(useAuditedMembersQuery());
+  const source = useListSource(useAuditedMembersQuery());
 
   return (
     <Sheet title={t('filters.member')} onClose={onClose} hasList>

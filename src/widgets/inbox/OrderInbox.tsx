@@ -1,4 +1,3 @@
-import type {Order} from '../../../contract/schemas/orders';
 import {useOrdersInfiniteQuery} from '../../features/api/orders/ordersApi';
 import {uploadReport} from '../../features/api/reports/reportWrites';
 import {pickShownPages, usePagedSource} from '../../features/cache/useSource';
@@ -16,7 +15,7 @@ const STATUSES = {incoming: 'ordered,received', done: 'resulted,cancelled'};
 export const OrderInbox = ({view, q, ...list}: InboxListProps) => {
   const {navigate} = useAppNavigation();
   const when = useTimeFormats();
-  const source = usePagedSource<Order>(
+  const source = usePagedSource(
     useOrdersInfiniteQuery({status: STATUSES[view], q}, {selectFromResult: pickShownPages}),
   );
   const uploads = useAppSelector(uploadReport.selectPending);

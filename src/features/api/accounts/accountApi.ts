@@ -33,9 +33,7 @@ export const accountApi = defineSubject({
     const reads = [keepLive(session, undefined)];
     return {doctor: reads, staff: reads, patient: reads, centre: reads};
   },
-  pending: definePending<Member>(({transform}) => [
-    transform(changeProfile, (members, {input}) => members.map(member => ({...member, ...input}))),
-  ]),
+  pending: definePending<Member>(({update}) => [update(changeProfile, ({input}) => input)]),
 });
 
 export const {

@@ -1,4 +1,3 @@
-import type {Centre} from '../../../../contract/schemas/centres';
 import {useAppSelector} from '../../redux/hooks';
 import {placeOrders} from '../orders/orderWrites';
 import {pickShown, useListSource} from '../../cache/useSource';
@@ -6,7 +5,7 @@ import {useCentresQuery} from './centresApi';
 
 /** A clinic's linked centres. A centre's user gets their own alone. */
 export const useCentres = () =>
-  useListSource<Centre>(useCentresQuery(undefined, {selectFromResult: pickShown}));
+  useListSource(useCentresQuery(undefined, {selectFromResult: pickShown}));
 
 export const useLastCentreId = () => {
   const unsent = useAppSelector(placeOrders.selectPending).at(-1);

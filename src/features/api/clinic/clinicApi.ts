@@ -9,14 +9,11 @@ export const clinicApi = defineSubject({
   polling: 'slow',
   reads: ({read}) => ({clinicProgress: read('GET /clinic/progress', {tags: ['Clinic', 'Centre']})}),
   offline: null,
-  pending: definePending<Clinic>(({transform}) => [
-    transform(changeClinic, (clinics, {input}) => clinics.map(clinic => ({...clinic, ...input}))),
-    transform(setDoctorAway, (clinics, {input: {doctorId, ...away}}) =>
-      clinics.map(clinic => ({
-        ...clinic,
-        doctors: clinic.doctors.map(each => (each.id === doctorId ? {...each, ...away} : each)),
-      })),
-    ),
+  pending: definePending<Clinic>(({update}) => [
+    update(changeClinic, ({input}) => input),
+    update(setDoctorAway, ({input: {doctorId, ...away}}, {doctors}) => ({
+      doctors: doctors.map(doctor => (doctor.id === doctorId ? {...doctor, ...away} : doctor)),
+    })),
   ]),
 });
 

@@ -31,8 +31,7 @@ export const followUpsApi = defineSubject({
     add(changeFollowUp, ({input}) => [input.followUp]),
     update(
       changeFollowUp,
-      ({followUp}) => followUp.id,
-      ({input, reply}) => reply ?? input.change,
+      ({input, reply}, {id}) => id === input.followUp.id && (reply ?? input.change),
     ),
   ]),
 });

@@ -32,8 +32,7 @@ export const medicinesApi = defineSubject({
     add(addMedicine, ({input}, resolve) => [resolve(input)]),
     update(
       editMedicine,
-      ({id}) => id,
-      ({input}, medicine, resolve) => resolve({...medicine, ...input.changes}),
+      ({input}, row, resolve) => row.id === input.id && resolve({...row, ...input.changes}),
     ),
   ]),
 });

@@ -17,13 +17,11 @@ export const noticesApi = defineSubject({
   polling: 'fast',
   reads: ({pagedRead}) => ({notices: pagedRead('GET /notices')}),
   offline: null,
-  pending: definePending<Notice>(({transform}) => [
-    transform(readNotices, (notices, {input: {ids}, queuedAt}) =>
-      notices.map(notice =>
-        notice.readAt || ids?.includes(notice.id) === false
-          ? notice
-          : {...notice, readAt: queuedAt},
-      ),
+  pending: definePending<Notice>(({update}) => [
+    update(
+      readNotices,
+      ({input, queuedAt}, {id, readAt}) =>
+        !readAt && (input.ids?.includes(id) ?? true) && {readAt: queuedAt},
     ),
   ]),
 });

@@ -36,8 +36,7 @@ export const ordersApi = defineSubject({
     ),
     update(
       cancelOrder,
-      ({id}) => id,
-      (_write, {status}) => status !== 'resulted' && {status: 'cancelled'},
+      ({input}, {id, status}) => id === input.id && status !== 'resulted' && {status: 'cancelled'},
     ),
   ]),
 });

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 
 import type {Order} from '../../../../contract/schemas/orders';
 import {useListedRecord} from '../../cache/useListedRecord';
-import {pickShownPages, usePagedSource, useRecordSource} from '../../cache/useSource';
+import {pickShownPages, usePagedSource} from '../../cache/useSource';
 import type {MaybeUnsent} from '../../outbox/definePending';
 import {usePendingRecord, usePendingRows} from '../../outbox/usePending';
 import {ordersApi, useOrderQuery, useOrdersInfiniteQuery} from './ordersApi';
@@ -29,10 +29,6 @@ export const useOrders = (filter: {status?: string; patientId?: string; q?: stri
 };
 
 export const useOrder = (id: string) => {
-  const source = useListedRecord(
-    useRecordSource(useOrderQuery({id})),
-    id,
-    ordersApi.endpoints.orders,
-  );
+  const source = useListedRecord(useOrderQuery({id}), id, ordersApi.endpoints.orders);
   return {...source, data: usePendingRecord(ordersApi.pending, source.data)};
 };

@@ -29,6 +29,9 @@ const withDetails = (
   wantsNotices: input.wantsNotices ?? patient.wantsNotices,
 });
 
+const isNewTo = (row: Patient, id: string, reply?: Patient) =>
+  row.id === id && (!reply || reply.revision > row.revision);
+
 export const pendingPatients = definePending<Patient, Context>(({add, update, evenIfFailed}) => [
   evenIfFailed(
     add(registerPatient, ({input, reply, queuedAt}, context) => {
@@ -56,18 +59,13 @@ export const pendingPatients = definePending<Patient, Context>(({add, update, ev
   ),
   update(
     editPatient,
-    ({id}) => id,
-    ({input, reply, queuedAt}, patient, context) =>
-      reply
-        ? reply.revision > patient.revision && reply
-        : withDetails(patient, input.changes, queuedAt, context),
+    ({input, reply, queuedAt}, row, context) =>
+      isNewTo(row, input.id, reply) &&
+      (reply ?? withDetails(row, input.changes, queuedAt, context)),
   ),
   update(
     changeAllergies,
-    ({id}) => id,
-    ({input, reply}, patient) =>
-      reply
-        ? reply.revision > patient.revision && reply
-        : applyAllergyChange(patient, input.change),
+    ({input, reply}, row) =>
+      isNewTo(row, input.id, reply) && (reply ?? applyAllergyChange(row, input.change)),
   ),
 ]);

@@ -53,13 +53,12 @@ export const prescriptionsApi = defineSubject({
     ),
     update(
       cancelPrescription,
-      ({prescription}) => prescription.id,
-      ({reply}, {status}) => status === 'sent' && (reply ?? {status: 'cancelled'}),
+      ({input, reply}, {id, status}) =>
+        id === input.prescription.id && status === 'sent' && (reply ?? {status: 'cancelled'}),
     ),
     update(
       recordSupply,
-      ({id}) => id,
-      ({input}, {status}) => status === 'sent' && input.supply,
+      ({input}, {id, status}) => id === input.id && status === 'sent' && input.supply,
     ),
   ]),
 });

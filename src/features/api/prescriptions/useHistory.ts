@@ -5,7 +5,7 @@ import {useToday} from '../../clock/useClock';
 import {usePendingRecord, usePendingRows} from '../../outbox/usePending';
 import {useReportViews} from '../audit/useReportViews';
 import {useListedRecord} from '../../cache/useListedRecord';
-import {pickShownPages, usePagedSource, useRecordSource} from '../../cache/useSource';
+import {pickShownPages, usePagedSource} from '../../cache/useSource';
 import {NO_RECORDS, useIsUnregistered} from '../patients/useIsUnregistered';
 import {
   prescriptionsApi,
@@ -49,8 +49,8 @@ export const useRunningCourses = (history: readonly ShownPrescription[]) => {
 
 export const usePrescription = (id: string, options?: {refetchOnMountOrArgChange: true}) => {
   const {prescription, prescriptions, pharmacyInbox} = prescriptionsApi.endpoints;
-  const fetched = useRecordSource(prescription.useQuery({id}, options));
-  const source = useListedRecord(fetched, id, prescriptions, pharmacyInbox);
+  const query = prescription.useQuery({id}, options);
+  const source = useListedRecord(query, id, prescriptions, pharmacyInbox);
   useReportViews('prescription', id, source.data && [source.data]);
   return {...source, data: usePendingRecord(prescriptionsApi.pending, source.data)};
 };

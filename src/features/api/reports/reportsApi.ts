@@ -20,11 +20,7 @@ export const reportsApi = defineSubject({
   }),
   // A report is marked as unsent, and stays open until the server has its withdrawal.
   pending: definePending<Report>(({update}) => [
-    update(
-      withdrawReport,
-      ({report}) => report.id,
-      () => ({}),
-    ),
+    update(withdrawReport, ({input}, {id}) => id === input.report.id && {}),
   ]),
 });
 

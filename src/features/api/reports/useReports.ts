@@ -1,6 +1,6 @@
 import type {Report} from '../../../../contract/schemas/reports';
 import {useListedRecord} from '../../cache/useListedRecord';
-import {pickShownPages, usePagedSource, useRecordSource} from '../../cache/useSource';
+import {pickShownPages, usePagedSource} from '../../cache/useSource';
 import {usePendingRecord} from '../../outbox/usePending';
 import {useReportViews} from '../audit/useReportViews';
 import {reportsApi, useReportQuery, useReportsInfiniteQuery} from './reportsApi';
@@ -30,7 +30,7 @@ export const useUnseenReportCount = (patientId: string) =>
 
 export const useReport = (id: string) => {
   const {reports, unseenReports} = reportsApi.endpoints;
-  const source = useListedRecord(useRecordSource(useReportQuery({id})), id, reports, unseenReports);
+  const source = useListedRecord(useReportQuery({id}), id, reports, unseenReports);
   useReportViews('report', id, source.data && [source.data]);
   return source;
 };

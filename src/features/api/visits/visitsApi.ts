@@ -21,20 +21,12 @@ export const visitsApi = defineSubject({
   pending: definePending<ListedVisit>(({add, update, evenIfFailed}) => [
     evenIfFailed(add(startVisit, ({input}) => [input])),
     evenIfFailed(
-      update(
-        saveVisitText,
-        ({visitId}) => visitId,
-        ({input, reply}, visit) => {
-          const {notes = visit.notes, diagnosis = visit.diagnosis} = reply ?? input.text;
-          return {notes, diagnosis};
-        },
-      ),
+      update(saveVisitText, ({input, reply}, visit) => {
+        const {notes = visit.notes, diagnosis = visit.diagnosis} = reply ?? input.text;
+        return visit.id === input.visitId && {notes, diagnosis};
+      }),
     ),
-    update(
-      finishVisit,
-      ({visitId}) => visitId,
-      () => ({status: 'done'}),
-    ),
+    update(finishVisit, ({input}, {id}) => id === input.visitId && {status: 'done'}),
   ]),
 });
 

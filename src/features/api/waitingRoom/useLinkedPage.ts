@@ -1,12 +1,12 @@
 import {toRequest} from '../../http/request';
 import {usePublicLive} from '../../live/usePublicLive';
-import {useRecordSource} from '../../cache/useSource';
+import {type Query, useRecordSource} from '../../cache/useSource';
 
 /** A page that is opened by link alone. It stays live until the link ends. */
 export const useLinkedPage = <Page>(
   kind: 'tokens' | 'displays',
   key: string,
-  query: Parameters<typeof useRecordSource<Page>>[0],
+  query: Query<Page>,
 ) => {
   const source = useRecordSource(query);
   const hasEnded = source.problem?.code === 'link_ended';
