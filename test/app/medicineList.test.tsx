@@ -15,7 +15,7 @@ const knowledge = {
   classes: [],
   combinations: [],
   crossReactions: [],
-  words: {filler: [], salt: [], reaction: [], notMedicine: []},
+  words: {filler: [], salt: [], reaction: [], notMedicine: [], lookAlike: []},
 };
 const ALLERGIES = ['amoxicillin'];
 const feverex = toClinicMedicine({id: 'feverex', name: 'Feverex', form: 'tablet'}, knowledge);

@@ -46,6 +46,8 @@ test('Acceptance check 8: an uploaded PDF results the order, alerts the doctor a
   await submit(centre);
 
   await expect(shown(doctor, /^New result/)).toBeVisible();
+  // Awaited orders and reports are two reads, and either may answer first.
+  await expect(row.filter({hasText: 'Received'})).toHaveCount(0);
   await expect(row).toContainText(/Haemoglobin 13.1.*New/);
   await centre.getByRole('tab', {name: 'Done'}).click();
   await expect(button(centre, 'Complete blood count')).toContainText('Resulted');

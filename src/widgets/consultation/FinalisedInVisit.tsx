@@ -1,6 +1,6 @@
 import {useDeferredValue} from 'react';
 
-import type {ShownPrescription} from '../../features/api/prescriptions/useHistory';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {PrescriptionCard} from '../records/PrescriptionCard';
 
 type FinalisedInVisitProps = {visitId: string; history: readonly ShownPrescription[]};

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {ShownPrescription} from '../../features/api/prescriptions/useHistory';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {finishVisit} from '../../features/api/visits/visitWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector, useIsOffline} from '../../features/redux/hooks';

@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useTranslation} from 'react-i18next';
 
-import type {CounterPrescription} from '../../features/api/prescriptions/dispensing';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -24,8 +24,8 @@ import {SupplyTags} from './SupplyTags';
 import {useSupply} from './useSupply';
 
 type PrescriptionAtCounterProps = {
-  prescription: CounterPrescription;
-  signed: NonNullable<CounterPrescription['signed']>;
+  prescription: ShownPrescription;
+  signed: NonNullable<ShownPrescription['signed']>;
   source: LoadState;
 };
 

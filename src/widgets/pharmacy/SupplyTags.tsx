@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {CounterPrescription} from '../../features/api/prescriptions/dispensing';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
 
@@ -9,7 +9,7 @@ const TONES = {sent: 'accent', dispensed: 'success', cancelled: 'danger'} as con
 export const SupplyTags = ({
   prescription: {status, isUnsent, notSupplied, lateAllergies, confirmedWarnings},
 }: {
-  prescription: CounterPrescription;
+  prescription: ShownPrescription;
 }) => {
   const {t} = useTranslation('centres');
   const hasWarnings = lateAllergies.length + confirmedWarnings.length > 0;

@@ -1,7 +1,8 @@
 import {memo} from 'react';
 
 import type {Visit} from '../../../contract/schemas/visits';
-import {isWithdrawn, type ShownPrescription} from '../../features/api/prescriptions/useHistory';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
+import {isWithdrawn} from '../../features/api/prescriptions/useHistory';
 import {typedText} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';

@@ -2,10 +2,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {
-  dateOfPrescription,
-  type ShownPrescription,
-} from '../../features/api/prescriptions/useHistory';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
+import {dateOfPrescription} from '../../features/api/prescriptions/useHistory';
 import {useFormats} from '../../features/localisation/useFormats';
 import {sizes, space} from '../../shared/theme/metrics';
 import {DetailText} from '../../shared/ui/DetailText';

@@ -4,7 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
-import {type ShownPrescription, useHistory} from '../../features/api/prescriptions/useHistory';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
+import {useHistory} from '../../features/api/prescriptions/useHistory';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {PrescriptionCard} from './PrescriptionCard';
 

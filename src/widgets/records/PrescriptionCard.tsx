@@ -6,10 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
-import {
-  dateOfPrescription,
-  type ShownPrescription,
-} from '../../features/api/prescriptions/useHistory';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
+import {dateOfPrescription} from '../../features/api/prescriptions/useHistory';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {ShownPrescription} from '../../features/api/prescriptions/useHistory';
+import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {useIsOffline} from '../../features/redux/hooks';
 import type {Tone} from '../../shared/theme/colors';
 import {space} from '../../shared/theme/metrics';

@@ -1,11 +1,7 @@
-import type {Prescription} from '../../../../contract/schemas/prescriptions';
-import type {MaybeUnsent} from '../../outbox/definePending';
 import {usePendingRows} from '../../outbox/usePending';
 import {useReportViews} from '../audit/useReportViews';
 import {prescriptionsApi} from './prescriptionsApi';
 import {pickShownPages, usePagedSource} from '../../cache/useSource';
-
-export type CounterPrescription = MaybeUnsent<Prescription>;
 
 export const useCounterPrescriptions = (filter: {status: string; q?: string}) => {
   const source = usePagedSource(

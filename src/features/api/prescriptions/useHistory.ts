@@ -13,8 +13,6 @@ import {
   usePrescriptionsInfiniteQuery,
 } from './prescriptionsApi';
 
-export type {ShownPrescription};
-
 export const dateOfPrescription = ({signed, writtenOn, createdAt}: ShownPrescription) =>
   signed?.date ?? writtenOn ?? createdAt.slice(0, 10);
 
