@@ -22,6 +22,9 @@ export const WARNING_KINDS = [
   'age',
   'dose',
   'route',
+  'pregnancy',
+  'condition',
+  'result',
 ] as const;
 
 export const MAX_PRESCRIPTION_ITEMS = 50;

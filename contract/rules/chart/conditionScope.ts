@@ -64,7 +64,7 @@ const deniedBy = ({cue}: Term, before: Term[], after: Term[]) => {
 
 /** "Father diabetic" looks ahead. "Asthma in father" and "DM (mother)" look back. */
 const ofRelative = ({cue}: Term, before: Term[], after: Term[]) => {
-  const ahead = conditionsIn(takeUntil(after, ({cue}) => cue === 'own'));
+  const ahead = conditionsIn(takeUntil(after, term => term.cue === 'own'));
   const isIn = before[0]?.text === 'in';
   const behind = listDenied(before, term => isIn && isJoiner(term));
   const isBehind = isIn || (ahead.length === 0 && (cue === 'relative' || after.length === 0));

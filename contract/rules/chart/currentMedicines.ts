@@ -1,7 +1,6 @@
 import type {Warning} from '../../schemas/prescriptions';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween, shiftDate} from '../calendar';
-import {ADULT_YEARS} from '../patients/age';
 import {isSameMedicine, standsInFor} from '../safety/checkDuplicates';
 import type {FindMedicine} from '../safety/contents';
 import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
@@ -109,12 +108,7 @@ const toEntry = <Item extends CheckedItem>(
   earlier: Entry<Item>[],
   {today, findMedicine, knowledge}: Context,
 ): Entry<Item> => {
-  const exposure = readExposure(
-    item,
-    findMedicine(item.medicineId),
-    {ageYears: ADULT_YEARS},
-    knowledge,
-  );
+  const exposure = readExposure(item, findMedicine(item.medicineId), {}, knowledge);
   const renewed = earlier
     .filter(entry => isSameMedicine(exposure, entry.exposure))
     .map(({medicine}) => medicine);

@@ -1,6 +1,5 @@
 import type {Medicine} from '../../schemas/medicines';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
-import {ADULT_YEARS} from '../patients/age';
 import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
 import {matchProducts} from '../safety/matchProducts';
 
@@ -27,5 +26,4 @@ export const isLongTerm = (
   item: CheckedItem,
   medicine: Medicine | undefined,
   knowledge: SafetyKnowledge,
-) =>
-  isLongTermExposure(readExposure(item, medicine, {ageYears: ADULT_YEARS}, knowledge), knowledge);
+) => isLongTermExposure(readExposure(item, medicine, {}, knowledge), knowledge);

@@ -1,17 +1,20 @@
-import {v5 as nameBasedUuid} from 'uuid';
-
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween} from '../calendar';
+import {readChartFacts, type Chart} from '../chart/chartFacts';
 import {ageInYears} from '../patients/age';
 import {checkAge} from './checkAge';
+import {checkChart} from './checkChart';
 import {checkDose} from './checkDose';
 import {checkDuplicate, noteReplacement, renews, standsInFor} from './checkDuplicates';
 import {checkInteraction} from './checkInteractions';
 import {checkRoute} from './checkRoute';
+import {wasConfirmed} from './confirmedBefore';
 import type {FindMedicine} from './contents';
+import {toNotes, toWarning} from './describeFindings';
 import {factsOf, readExposure, type CheckedItem, type Exposure, type TakenItem} from './exposure';
-import {wordFinding, type Finding, type SafetyNote, type SafetyWarning} from './findings';
+import {type Finding, type SafetyNote, type SafetyWarning} from './findings';
 import {matchAllergy} from './matchAllergy';
+import {createTestCheck} from './overdueTests';
 import {resolveAllergy, type ResolvedAllergy} from './resolveAllergy';
 
 export type SafetyCheck = {
@@ -20,13 +23,14 @@ export type SafetyCheck = {
   today: string;
   items: readonly CheckedItem[];
   runningCourses: readonly TakenItem[];
+  chart?: Chart;
+  /** The result of `listConfirmedKeys`. */
+  confirmedBefore?: readonly string[];
   findMedicine: FindMedicine;
   knowledge: SafetyKnowledge;
 };
 
 export type SafetyResult = {warnings: SafetyWarning[]; notes: SafetyNote[]};
-
-const KEY_NAMESPACE = '3b0c8f0e-5d0a-4b56-9a4e-7f1c2d6e8a90';
 
 const checkAllergies = (
   {item, contents}: Exposure,
@@ -60,20 +64,14 @@ const noteUnresolved = ({item, medicine, contents}: Exposure): Finding[] => {
       ];
 };
 
-const describe = ({kind, rule, medicineIds, facts, ...finding}: Finding): SafetyWarning => {
-  const values = Object.fromEntries(
-    Object.entries(finding.values).map(([name, value]) => [name, String(value).trim()]),
-  );
-  const key = `${kind}:${nameBasedUuid(JSON.stringify([rule, ...facts]), KEY_NAMESPACE)}`;
-  return {key, kind, message: wordFinding(rule, values, 'en'), medicineIds, rule, values};
-};
-
 /** Every check on a draft. Warnings block until their keys are confirmed; notes never block. */
 export const checkPrescription = ({
   patient,
   today,
   items,
   runningCourses,
+  chart,
+  confirmedBefore = [],
   findMedicine,
   knowledge,
 }: SafetyCheck): SafetyResult => {
@@ -87,13 +85,17 @@ export const checkPrescription = ({
       ...read(course),
       daysLeft: course.endDate ? daysBetween(today, course.endDate) + 1 : Infinity,
       isNotSupplied: course.isNotSupplied,
+      takenSince: course.takenSince,
     }))
     .filter(
       course => !(course.isNotSupplied && draft.some(item => standsInFor(item, course, knowledge))),
     );
-  const continuing = running.filter(course => !draft.some(item => renews(item, course)));
+  const renewed = draft.map(item => running.filter(course => renews(item, course)));
+  const continuing = running.filter(course => !renewed.some(courses => courses.includes(course)));
   const taken = [...draft, ...continuing];
   const allergies = patient.allergies.map(text => resolveAllergy(text, knowledge));
+  const facts = chart && readChartFacts(chart, patient.dob, today, knowledge);
+  const checkTests = chart && createTestCheck({chart, today, knowledge});
 
   const findings = [
     ...draft.flatMap(item => checkAllergies(item, allergies, knowledge)),
@@ -107,16 +109,22 @@ export const checkPrescription = ({
       ...checkAge(item, body, knowledge),
       checkRoute(item, knowledge),
       ...checkDose(item, body),
-      ...running.flatMap(course => (renews(item, course) ? noteReplacement(item, course) : [])),
+      ...(facts ? checkChart(item, facts, knowledge) : []),
+      ...(renewed[index] ?? []).flatMap(course => noteReplacement(item, course)),
+      ...(checkTests?.(item, renewed[index]?.[0]?.takenSince) ?? []),
       ...noteUnresolved(item),
     ]),
   ].filter(finding => finding !== undefined);
 
-  return {
-    warnings: findings.filter(({severity}) => severity === 'block').map(describe),
-    notes: findings
-      .filter(({severity}) => severity === 'note')
-      .map(describe)
-      .flatMap(({medicineIds, ...note}) => medicineIds.map(medicineId => ({...note, medicineId}))),
-  };
+  const result: SafetyResult = {warnings: [], notes: []};
+  for (const finding of findings) {
+    if (finding.severity === 'note') {
+      result.notes.push(...toNotes(finding));
+    } else if (wasConfirmed(finding, confirmedBefore)) {
+      result.notes.push(...toNotes(finding).map(note => ({...note, isConfirmedBefore: true})));
+    } else {
+      result.warnings.push(toWarning(finding));
+    }
+  }
+  return result;
 };

@@ -78,7 +78,7 @@ const directionsOf = (item: CheckedItem, medicine?: Medicine) => {
 export const readExposure = (
   item: CheckedItem,
   medicine: Medicine | undefined,
-  {weightKg}: Body,
+  {weightKg}: Pick<Body, 'weightKg'>,
   knowledge: SafetyKnowledge,
 ): Exposure => {
   const contents = contentsOfItem(item, medicine, knowledge);

@@ -24,6 +24,8 @@ export type SafetyWarning = Warning & {rule: SafetyRule};
 
 export type SafetyNote = Pick<SafetyWarning, 'key' | 'kind' | 'rule' | 'values' | 'message'> & {
   medicineId: string;
+  /** It would block, had this doctor not confirmed it for this patient on the same facts. */
+  isConfirmedBefore?: boolean;
 };
 
 /** The first that blocks, or else the first note. */

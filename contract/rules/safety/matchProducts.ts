@@ -3,6 +3,8 @@ import {oncePer} from '../medicines/oncePer';
 import {dailyMgOf, type Exposure} from './exposure';
 import {isOver} from './figures';
 
+export type Match<Row> = {row: Row; at: number; ingredient: string; aboveDailyMg?: number};
+
 const indexOf = oncePer((rows: readonly Products[]) => {
   const positions = new Map<string, {at: number; aboveDailyMg?: number}[]>();
   rows.forEach(({subjects}, at) =>
@@ -15,7 +17,7 @@ const indexOf = oncePer((rows: readonly Products[]) => {
 
 /** The rows that are about an item, in the file's order, each with the ingredient that it names. */
 export const matchProducts = <Row extends Products>(rows: readonly Row[], exposure: Exposure) => {
-  const matches: {row: Row; at: number; ingredient: string; aboveDailyMg?: number}[] = [];
+  const matches: Match<Row>[] = [];
   const positions = indexOf(rows);
   for (const substance of exposure.contents.substances) {
     const {name, ids} = substance;

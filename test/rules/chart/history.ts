@@ -35,3 +35,7 @@ export const historyOf = (prescriptions, more = {}) => ({
 
 export const currentOf = (prescriptions, more = {}) =>
   listCurrentMedicines(historyOf(prescriptions, more), CONTEXT);
+
+export const chartOf = (facts = {}) => ({sex: 'f', ...facts});
+
+export const lab = (test, value, daysAgo) => ({test, value, takenOn: ago(daysAgo)});

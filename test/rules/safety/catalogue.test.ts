@@ -125,8 +125,10 @@ describe('the knowledge', () => {
   });
 
   test('has a worded reason for every rule, and no spare ones', () => {
-    const {interactions, ageLimits, routeLimits} = knowledge;
-    const used = new Set([...interactions, ...ageLimits, ...routeLimits].map(r => r.reason));
+    const {interactions, ageLimits, routeLimits, cautions} = knowledge;
+    const used = new Set(
+      [...interactions, ...ageLimits, ...routeLimits, ...cautions].map(r => r.reason),
+    );
     expect([...used].sort()).toEqual(Object.keys(knowledge.reasons).sort());
   });
 

@@ -7,7 +7,15 @@ import {
   type CatalogueRow,
 } from './readCatalogueFile';
 
-const CAUTION_FILES: string[] = [];
+const CAUTION_FILES = [
+  'pregnancy',
+  'breastfeeding',
+  'kidney',
+  'liver',
+  'conditions',
+  'results',
+  'old-age',
+];
 
 /** A subject with a minus before it is left out of the classes beside it. */
 const productsIn = (row: CatalogueRow) => {

@@ -1,10 +1,4 @@
-import {
-  listIn,
-  numberIn,
-  numbersIn,
-  readCatalogueFile,
-  type CatalogueRow,
-} from './readCatalogueFile';
+import {listIn, numberIn, numbersIn, readCatalogueFile} from './readCatalogueFile';
 
 /** Every column that is not named here holds a number. */
 const readLimitFile = (file: string) =>

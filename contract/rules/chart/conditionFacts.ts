@@ -1,0 +1,38 @@
+import type {ChartKnowledge} from '../../schemas/chartKnowledge';
+import {conditionIndexOf} from './conditionIndex';
+import {withDate, type Fact, type NamedFact} from './fact';
+import {readConditions} from './readConditions';
+
+export type DatedText = {text: string; date: string};
+
+const UNSTAGED_KIDNEY_DISEASE = 'ckd';
+const FACTS_OF_THEIR_OWN = ['pregnancy', 'breastfeeding'];
+
+/**
+ * Each condition under its listed name, never the typed text. A rule on liver disease then says
+ * "Liver disease" to a pharmacy, and not what caused it.
+ */
+export const listConditionFacts = ({text, date}: DatedText, knowledge: ChartKnowledge) =>
+  readConditions(text, knowledge)
+    .mentions.filter(({status}) => status === 'present')
+    .flatMap(mention =>
+      conditionIndexOf(knowledge)
+        .withImplied(mention.id)
+        .filter(({id}) => !FACTS_OF_THEIR_OWN.includes(id))
+        .flatMap(({id, name, nameHi, egfr}): NamedFact[] => {
+          const fact: Fact = {
+            kind: 'condition',
+            topic: egfr ? 'kidney' : mention.id,
+            identity: `${mention.id} ${date}`,
+            ...withDate({en: name, hi: nameHi}, date),
+          };
+          if (!egfr) {
+            return [[id, fact]];
+          }
+          const isVague = id === UNSTAGED_KIDNEY_DISEASE;
+          return [
+            [id, fact],
+            ['egfr', {...fact, isVague, figure: {number: egfr, comparator: isVague ? '<=' : null}}],
+          ];
+        }),
+    );

@@ -1,0 +1,74 @@
+import {daysBetween} from '../calendar';
+import {wordDate} from '../chart/fact';
+import {isLongTermExposure} from '../chart/isLongTerm';
+import {findLabTest, testsOfOrder} from '../chart/labTests';
+import type {SafetyCheck} from './checkPrescription';
+import {toNotes} from './describeFindings';
+import {readExposure, type Exposure} from './exposure';
+import type {Finding} from './findings';
+import {matchProducts} from './matchProducts';
+
+type Inputs = Pick<SafetyCheck, 'chart' | 'today' | 'knowledge'>;
+
+/** The last day on which each test was done. One that has been ordered counts as done today. */
+const lastTestDays = ({chart, today, knowledge}: Inputs) => {
+  const days = new Map<string | undefined, string>();
+  for (const {test, takenOn} of chart?.labValues ?? []) {
+    const id = findLabTest(test, knowledge)?.id;
+    if (takenOn > (days.get(id) ?? '')) {
+      days.set(id, takenOn);
+    }
+  }
+  for (const ordered of chart?.orderedTests ?? []) {
+    testsOfOrder(ordered, knowledge).forEach(({id}) => days.set(id, today));
+  }
+  return days;
+};
+
+/** Returns a check that notes each usual test that a long-term medicine is overdue for. */
+export const createTestCheck = (inputs: Inputs) => {
+  const {today, knowledge} = inputs;
+  const lastDays = lastTestDays(inputs);
+  return (exposure: Exposure, takenSince = today): Finding[] => {
+    const {medicineId, name} = exposure.item;
+    const overdue = new Map<string, string | undefined>();
+    for (const {row} of matchProducts(knowledge.monitoring, exposure)) {
+      const last = row.tests
+        .flatMap(id => lastDays.get(id) ?? [])
+        .sort()
+        .at(-1);
+      const isDue = daysBetween(last ?? takenSince, today) > (last ? row.everyDays : row.firstDays);
+      if (isDue && isLongTermExposure(exposure, knowledge)) {
+        overdue.set(row.order, last);
+      }
+    }
+    return [...overdue].map(([test, last]) => ({
+      severity: 'note',
+      kind: 'result',
+      rule: last ? 'testOverdue' : 'testMissing',
+      medicineIds: [medicineId],
+      values: {
+        medicine: name,
+        test,
+        ...(last && {last: wordDate(last).en, lastHi: wordDate(last).hi}),
+      },
+      facts: [medicineId, test],
+    }));
+  };
+};
+
+/** The same notes for what the patient already takes. */
+export const listOverdueTests = (
+  check: Inputs & Pick<SafetyCheck, 'runningCourses' | 'findMedicine'>,
+) => {
+  const {runningCourses, findMedicine, knowledge} = check;
+  const checkTests = createTestCheck(check);
+  return runningCourses
+    .flatMap(course =>
+      checkTests(
+        readExposure(course, findMedicine(course.medicineId), {}, knowledge),
+        course.takenSince,
+      ),
+    )
+    .flatMap(toNotes);
+};

@@ -1,0 +1,84 @@
+import {describe, expect, test} from 'vitest';
+
+import {listConfirmedKeys} from '../../../contract/rules/safety/confirmedBefore';
+import {listLateWarnings} from '../../../contract/rules/safety/lateWarnings';
+import {listOverdueTests} from '../../../contract/rules/safety/overdueTests';
+import {kindsOf, prescribe, rulesOf, TODAY} from '../safety/prescribe';
+import {ago, chartOf, CONTEXT, currentOf, historyOf, lab, noted, sent} from './history';
+
+const WARFARIN = 'Warfarin 5 mg; 1 tablet; OD; 30';
+const METFORMIN = 'Metformin 500 mg tablet; 1 tablet; BD; 30';
+
+test('a new fact flags only the items that it newly blocks', () => {
+  const items = currentOf([sent(5, ['Telmisartan 40 mg tablet', METFORMIN, 'Amlodipine 5 mg'])]);
+  const before = chartOf({conditions: [{text: 'CKD 4', date: ago(90)}]});
+  const after = {...before, labValues: [lab('Potassium', '6.2', 0)]};
+  expect(
+    listLateWarnings({...CONTEXT, patient: {dob: '1970-01-01'}, items}, before, after),
+  ).toMatchObject([{kind: 'result', medicineIds: [items[0].medicineId]}]);
+});
+
+describe('a usual test', () => {
+  const runningCourses = currentOf([sent(25, [WARFARIN])]);
+  const notesOn = facts => prescribe([WARFARIN], {runningCourses, chart: chartOf(facts)}).notes;
+
+  test('is noted when overdue, with the name to order', () => {
+    expect(notesOn({labValues: [lab('INR', '2.4', 120)]})).toMatchObject([
+      {values: {test: 'PT/INR'}, message: 'Overdue: PT/INR, last done on 10 Nov 2026.'},
+    ]);
+    expect(rulesOf(notesOn({}))).toEqual(['testMissing']);
+    expect(listOverdueTests({...CONTEXT, runningCourses, chart: chartOf()})).toEqual(notesOn({}));
+  });
+
+  test('is not noted when recent, already ordered, or for a medicine begun today', () => {
+    expect(notesOn({labValues: [lab('INR', '2.4', 20)]})).toEqual([]);
+    expect(notesOn({orderedTests: ['PT/INR']})).toEqual([]);
+    expect(prescribe([WARFARIN], {chart: chartOf()}).notes).toEqual([]);
+  });
+});
+
+describe('a warning that was confirmed before', () => {
+  const chart = chartOf({labValues: [lab('eGFR', '28', 40)]});
+
+  const renew = (
+    items,
+    facts,
+    {doctorId = 'asha', daysAgo = 30, stops = [], again = items, ...now} = {},
+  ) => {
+    const first = sent(daysAgo, items, {confirmedWarnings: prescribe(items, facts).warnings});
+    const confirmedBefore = listConfirmedKeys(historyOf([first], {stops}), doctorId, TODAY);
+    return prescribe(again, {
+      ...facts,
+      ...now,
+      confirmedBefore,
+      runningCourses: currentOf([first], {stops}),
+    });
+  };
+
+  test('is a note on renewal', () => {
+    expect(renew([METFORMIN], {chart})).toMatchObject({
+      warnings: [],
+      notes: [{kind: 'result', isConfirmedBefore: true}],
+    });
+    expect(renew([WARFARIN, 'Aspirin 75 mg'], {}, {again: [WARFARIN]})).toMatchObject({
+      warnings: [],
+      notes: [{kind: 'interaction'}],
+    });
+  });
+
+  test.each(
+    Object.entries({
+      'for another doctor': {doctorId: 'vikram'},
+      'on a new value': {chart: chartOf({labValues: [lab('eGFR', '21', 1)]})},
+      'at a new dose': {again: ['Metformin 500 mg tablet; 1 tablet; TDS; 30']},
+      'after a stop': {stops: [noted(9, METFORMIN)]},
+      'after a long gap': {daysAgo: 200},
+    }),
+  )('blocks again %s', (_, change) => {
+    expect(kindsOf(renew([METFORMIN], {chart}, change))).toEqual(['result']);
+  });
+
+  test('always blocks for an allergy', () => {
+    expect(kindsOf(renew([METFORMIN], {allergies: ['metformin']}))).toEqual(['allergy']);
+  });
+});
