@@ -1,7 +1,9 @@
 import {ROLES} from '../schemas/accounts';
 import {idParams, pageOf} from '../schemas/common';
+import {inboxPrescriptionQuery, inboxPrescriptionSchema} from '../schemas/pharmacyInbox';
 import {
   changePrescriptionInput,
+  handoverInput,
   prescriptionQuery,
   prescriptionSchema,
   savePrescriptionInput,
@@ -22,6 +24,12 @@ export const prescriptionEndpoints = {
     query: prescriptionQuery,
     reply: pageOf(prescriptionSchema),
   },
+  'GET /inbox/prescriptions': {
+    summary: "List a pharmacy's prescriptions without their clinical content",
+    allow: ['centre'],
+    query: inboxPrescriptionQuery,
+    reply: pageOf(inboxPrescriptionSchema),
+  },
   'GET /prescriptions/:id': {
     summary: 'Read a prescription',
     allow: ROLES,
@@ -29,10 +37,17 @@ export const prescriptionEndpoints = {
     reply: prescriptionSchema,
   },
   'PATCH /prescriptions/:id': {
-    summary: 'Cancel (a doctor), or dispense and mark items not supplied (its pharmacy)',
+    summary: 'Cancel (a doctor), or dispense and mark items supplied or not (its pharmacy)',
     allow: ['doctor', 'centre'],
     params: idParams,
     body: changePrescriptionInput,
+    reply: prescriptionSchema,
+  },
+  'POST /prescriptions/:id/handovers': {
+    summary: 'Record medicines that were handed over while the server could not be asked',
+    allow: ['centre'],
+    params: idParams,
+    body: handoverInput,
     reply: prescriptionSchema,
   },
   'DELETE /prescriptions/:id': {

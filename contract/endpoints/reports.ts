@@ -47,10 +47,15 @@ export const reportEndpoints = {
     reply: reportSchema,
   },
   'GET /reports/:id/file': {
-    summary: "Open a report's file. When a doctor does, the report is seen",
+    summary: "Open a report's file. When a doctor does, the report is seen, unless it is encrypted",
     allow: ROLES,
     params: idParams,
     reply: '*/*',
+  },
+  'POST /reports/:id/seen': {
+    summary: 'Mark a report seen, once its encrypted file has been opened',
+    allow: ['doctor'],
+    params: idParams,
   },
   'POST /reports/:id/withdrawal': {
     summary: 'Withdraw a wrong report. Staff may withdraw only one from outside',

@@ -44,6 +44,11 @@ export type AuditVerbs = {
     | 'dispensed'
     | 'cancelled'
     | 'supplyChanged'
+    | 'reissued'
+    | 'handedOverUnchecked'
+    | 'warningRaised'
+    | 'warningAcknowledged'
+    // Logged up to release 1.1.0.
     | 'allergyFlagged';
   report: Access | 'opened' | 'seen' | 'uploaded' | 'attached' | 'withdrawn';
   vitals: 'recorded' | 'removed';

@@ -12,6 +12,8 @@ export const centreSchema = z.object({
   type: z.enum(CENTRE_TYPES),
   /** A clinic is told only its own ID. */
   linkedClinicIds: z.array(idField),
+  /** Nobody has joined it yet. Given to a clinic. */
+  hasNoUsers: z.boolean().optional(),
   /** Given to the centre itself. */
   clinics: z.array(z.object({id: idField, name: z.string()})).optional(),
   /** Given to a clinic's admin. Someone who is only invited has no name yet. */

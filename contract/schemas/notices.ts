@@ -18,7 +18,10 @@ export const NOTICE_SUBJECTS = {
   prescriptionSent: 'prescription',
   prescriptionCancelled: 'prescription',
   itemsNotSupplied: 'prescription',
+  itemsSupplied: 'prescription',
+  /** Any late warning, not only an allergy. */
   allergyAfterSending: 'prescription',
+  handedOverUnchecked: 'prescription',
   smsFailed: 'patient',
 } as const;
 

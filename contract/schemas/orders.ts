@@ -26,6 +26,8 @@ export const orderSchema = z.object({
   note: z.string(),
   status: z.enum(ORDER_STATUSES),
   createdAt: instantField,
+  /** When it got its latest result, or was cancelled. */
+  closedAt: instantField.nullable(),
   patient: referredPatientSchema,
   doctorName: z.string(),
   clinicName: z.string(),
@@ -33,6 +35,8 @@ export const orderSchema = z.object({
   centreType: z.enum(CENTRE_TYPES),
   /** Its centre can no longer see it. */
   isUnlinked: z.boolean(),
+  /** Nobody has joined its centre yet. */
+  hasNoUsers: z.boolean(),
 });
 
 const testInput = z.object({
@@ -70,6 +74,8 @@ export const orderQuery = pageQuery.extend({
   patientId: idInput.optional(),
   /** Part of the patient's name, code or phone. */
   q: textInput(200).optional(),
+  /** By `closedAt`, only resulted and cancelled orders are listed. */
+  sort: z.enum(['createdAt', 'closedAt']).default('createdAt'),
 });
 
 /** A doctor's unseen results, or a centre's open orders and prescriptions. */

@@ -29,6 +29,7 @@ export const WARNING_KINDS = [
 
 export const MAX_PRESCRIPTION_ITEMS = 50;
 export const MAX_COURSE_DAYS = 365;
+export const OLD_PRESCRIPTION_DAYS = 30;
 const MAX_DOSE_LENGTH = 200;
 
 export const prescriptionItemSchema = z.object({
@@ -108,7 +109,17 @@ const signedSummarySchema = signedDetailsSchema.extend({
     }),
 });
 
-const lateAllergySchema = z.object({medicineId: idField, allergy: z.string()});
+const lateWarningSchema = warningSchema.extend({
+  /** The pharmacy acknowledged it, and handed the medicine over. */
+  isAcknowledged: z.boolean(),
+});
+
+const uncheckedHandoverSchema = z.object({
+  medicineIds: z.array(idField),
+  /** What would have stopped the pharmacy, had it been able to ask. */
+  conflict: z.enum(['cancelled', 'dispensed', 'warning']),
+  at: instantField,
+});
 
 export const prescriptionSchema = z.object({
   id: idField,
@@ -127,12 +138,22 @@ export const prescriptionSchema = z.object({
   heldWarnings: z.array(warningSchema),
   /** The groups that a draft was built from. */
   groupIds: z.array(idField).optional(),
-  /** Allergies recorded after sending that match an item. */
-  lateAllergies: z.array(lateAllergySchema),
-  /** The record's allergies as they are now. Given to a pharmacy until it has dispensed. */
+  /** Blocking warnings that arose after sending, and that no doctor has confirmed. */
+  lateWarnings: z.array(lateWarningSchema),
+  /** The allergies among those. */
+  lateAllergies: z.array(z.object({medicineId: idField, allergy: z.string()})),
+  /** The patient as the record has them now. These two are given to a pharmacy. */
+  currentPatient: signedSummarySchema.shape.patient.optional(),
   currentAllergies: z.array(z.string()).optional(),
   /** The medicines that the pharmacy could not supply. */
   notSupplied: z.array(idField),
+  /** Medicines that the pharmacy handed over while it had no connection, and should not have. */
+  uncheckedHandovers: z.array(uncheckedHandoverSchema),
+  /** It was sent more than 30 days ago. */
+  isOld: z.boolean(),
+  /** Why the pharmacy cannot see a prescription that waits for it. */
+  isUnlinked: z.boolean(),
+  hasNoUsers: z.boolean(),
   createdAt: instantField,
   sentAt: instantField.nullable(),
   /** When it was dispensed or cancelled. */
@@ -154,6 +175,9 @@ export const itemInput = typedDirectionsInput.extend({
     .optional(),
 });
 
+const warningKeysInput = z.array(requiredTextInput(100)).max(2000);
+const idsInput = z.array(idInput).max(MAX_PRESCRIPTION_ITEMS);
+
 export const savePrescriptionInput = z
   .object({
     id: idInput.optional(),
@@ -164,9 +188,11 @@ export const savePrescriptionInput = z
       .max(MAX_PRESCRIPTION_ITEMS),
     /** Null means no pharmacy. Left out, it is the doctor's default. */
     pharmacyId: idInput.nullish(),
-    confirmedWarnings: z.array(requiredTextInput(100)).max(2000).default([]),
+    confirmedWarnings: warningKeysInput.default([]),
+    /** Undispensed prescriptions of these medicines. Each is cancelled, and its other items reissued. */
+    replaces: idsInput.optional(),
     /** The groups that it was built from, to offer them first for the same diagnosis. */
-    groupIds: z.array(idInput).max(MAX_PRESCRIPTION_ITEMS).default([]),
+    groupIds: idsInput.default([]),
   })
   .superRefine(({status, items}, context) => {
     if (status === 'draft') {
@@ -188,13 +214,23 @@ export const savePrescriptionInput = z
 export const changePrescriptionInput = z
   .object({
     status: z.enum(['dispensed', 'cancelled']).optional(),
-    /** Every medicine that the pharmacy cannot supply. It replaces the earlier list. */
-    notSupplied: z.array(idInput).max(MAX_PRESCRIPTION_ITEMS).optional(),
+    /** Medicines that the pharmacy cannot supply. They join those already marked. */
+    notSupplied: idsInput.optional(),
+    /** Takes that mark off. On a dispensed prescription, this hands them over. */
+    supplied: idsInput.optional(),
+    /** The keys of the late warnings on whatever is handed over. */
+    acknowledgedWarnings: warningKeysInput.optional(),
   })
-  .refine(change => change.status ?? change.notSupplied, {
+  .refine(change => change.status ?? change.notSupplied ?? change.supplied, {
     path: ['status'],
     error: problem('required'),
   });
+
+export const handoverInput = z.object({
+  medicineIds: idsInput.min(1),
+  /** The `Idempotency-Key` of the request that went unanswered. If that was applied, this is not. */
+  unansweredKey: requiredTextInput(200).optional(),
+});
 
 export const prescriptionQuery = pageQuery.extend({
   patientId: idInput.optional(),
@@ -211,9 +247,11 @@ export type PrescriptionItem = z.infer<typeof prescriptionItemSchema>;
 export type PrintedItem = PrescriptionItem & z.infer<typeof printedSchema>;
 export type TypedDirections = z.infer<typeof typedDirectionsInput>;
 export type Warning = z.infer<typeof warningSchema>;
-export type LateAllergy = z.infer<typeof lateAllergySchema>;
+export type LateWarning = z.infer<typeof lateWarningSchema>;
+export type UncheckedHandover = z.infer<typeof uncheckedHandoverSchema>;
 export type SignedDetails = z.infer<typeof signedDetailsSchema>;
 export type Prescription = z.infer<typeof prescriptionSchema>;
 export type SavePrescriptionInput = z.infer<typeof savePrescriptionInput>;
 export type ChangePrescriptionInput = z.infer<typeof changePrescriptionInput>;
+export type HandoverInput = z.infer<typeof handoverInput>;
 export type PrescriptionQuery = z.infer<typeof prescriptionQuery>;

@@ -22,6 +22,8 @@ export const reportSchema = z.object({
   fileName: z.string(),
   fileType: z.enum(REPORT_FILE_TYPES),
   fileSize: z.number(),
+  /** A PDF that may need a password, so fetching it does not make it seen. */
+  isEncrypted: z.boolean(),
   resultedAt: instantField,
   withdrawnAt: instantField.nullable(),
   withdrawalReason: z.string().nullable(),

@@ -175,7 +175,7 @@ export const seedPastDays = async ({
   await insertMany(
     db,
     orders,
-    tested.map(({owners, orderId, visitId, closedAt}) => ({
+    tested.map(({owners, orderId, visitId, closedAt, resultedAt}) => ({
       ...owners,
       id: orderId,
       visitId,
@@ -183,6 +183,7 @@ export const seedPastDays = async ({
       testType: TEST.title,
       status: 'resulted' as const,
       createdAt: closedAt,
+      closedAt: resultedAt,
     })),
   );
   await db

@@ -82,6 +82,13 @@
   )),
 ))
 
+#if data.corrections.len() > 0 {
+  block(width: 100%, stroke: 1pt + danger, radius: 8pt, inset: 12pt, {
+    field("Since this was signed", weight: "bold", fill: danger)
+    data.corrections.map(field).join()
+  })
+}
+
 #text(16pt, weight: "bold", fill: accent)[Rx]
 #v(-8pt)
 

@@ -12,6 +12,15 @@ export const REPORT_PDF = drawReportPdf({
   summary: 'Normal',
 });
 
+/** Its trailer names a password that nobody knows. */
+export const LOCKED_PDF = Buffer.from(
+  REPORT_PDF.toString('latin1').replace(
+    '/Root',
+    `/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O <${'01'.repeat(32)}> /U <${'02'.repeat(32)}> >> /Root`,
+  ),
+  'latin1',
+);
+
 export const upload = (
   centre,
   orderId,

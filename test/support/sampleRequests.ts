@@ -19,7 +19,10 @@ const KIND_BY_FIELD = {
   defaultPharmacyId: 'pharmacy',
   orderId: 'order',
   medicineId: 'medicine',
+  medicineIds: 'medicine',
   notSupplied: 'medicine',
+  supplied: 'medicine',
+  replaces: 'prescription',
   groupIds: 'group',
   entityId: 'prescription',
 };

@@ -9,6 +9,7 @@ import {checkDuplicate, noteReplacement, renews, standsInFor} from './checkDupli
 import {checkInteraction} from './checkInteractions';
 import {checkRoute} from './checkRoute';
 import {wasConfirmed} from './confirmedBefore';
+import {checkUndispensed, type UndispensedItem} from './checkUndispensed';
 import type {FindMedicine} from './contents';
 import {toNotes, toWarning} from './describeFindings';
 import {factsOf, readExposure, type CheckedItem, type Exposure, type TakenItem} from './exposure';
@@ -26,6 +27,7 @@ export type SafetyCheck = {
   chart?: Chart;
   /** The result of `listConfirmedKeys`. */
   confirmedBefore?: readonly string[];
+  undispensed?: readonly UndispensedItem[];
   findMedicine: FindMedicine;
   knowledge: SafetyKnowledge;
 };
@@ -72,6 +74,7 @@ export const checkPrescription = ({
   runningCourses,
   chart,
   confirmedBefore = [],
+  undispensed = [],
   findMedicine,
   knowledge,
 }: SafetyCheck): SafetyResult => {
@@ -99,6 +102,7 @@ export const checkPrescription = ({
 
   const findings = [
     ...draft.flatMap(item => checkAllergies(item, allergies, knowledge)),
+    ...items.flatMap(item => checkUndispensed(item, undispensed, {findMedicine, knowledge})),
     ...draft.flatMap((item, index) => [
       ...taken
         .slice(index + 1)

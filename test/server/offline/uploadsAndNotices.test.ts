@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {expect, test} from 'vitest';
 
 import {createStreamPushChannel} from '../../../src/features/push/createStreamPushChannel';
-import {PARACETAMOL, startConsulting} from '../../support/consulting';
+import {AMOXICILLIN, CETIRIZINE, PARACETAMOL, startConsulting} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 import {expectUnsent, machineForTest} from './writes';
 
@@ -43,8 +43,11 @@ test('the push channel delivers each new notice once, by event or by poll, and n
   await channel.register(services.session.getToken());
 
   const sentIds = [];
-  for (const type of ['notice.created', 'missed']) {
-    sentIds.push((await prescribe([PARACETAMOL])).id);
+  for (const [type, item] of [
+    ['notice.created', CETIRIZINE],
+    ['missed', AMOXICILLIN],
+  ]) {
+    sentIds.push((await prescribe([item])).id);
     services.events.emit({type});
     await expect.poll(() => subjectIds).toEqual(sentIds);
   }

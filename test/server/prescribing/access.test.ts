@@ -78,8 +78,8 @@ describe('reading', () => {
   test('History pages newest first, and an unchanged poll is not audited', async () => {
     const {doctor, patient, prescribe} = await consult();
     const ids = [];
-    for (const days of [1, 2, 3]) {
-      ids.unshift((await prescribe([{...PARACETAMOL, days}])).id);
+    for (const item of [PARACETAMOL, CETIRIZINE, AMOXICILLIN]) {
+      ids.unshift((await prescribe([item])).id);
     }
     const path = `/prescriptions?patientId=${patient.id}&limit=2`;
     const {body, headers} = await doctor.call('get', path);

@@ -2,12 +2,18 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
 import {starterItem} from '../../../dev/starterItem';
-import {AMOXICILLIN, CETIRIZINE, PARACETAMOL, startConsulting} from '../../support/consulting';
+import {
+  AMOXICILLIN,
+  CETIRIZINE,
+  keysOf,
+  PARACETAMOL,
+  startConsulting,
+} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 
 const server = await serverForFile();
 const consult = async patient => startConsulting(await server.createClinic(), patient);
-const keysOf = ({body}) => body.warnings.map(warning => warning.key);
+const keysIn = ({body}) => keysOf(body.warnings);
 
 describe('drafts', () => {
   test("the doctor's latest version wins, and a late one leaves a sent prescription alone", async () => {
@@ -119,7 +125,7 @@ describe('safety', () => {
       });
       expect(await inbox()).toEqual([]);
 
-      await prescribe([AMOXICILLIN], {id, confirmedWarnings: keysOf(refusal)});
+      await prescribe([AMOXICILLIN], {id, confirmedWarnings: keysIn(refusal)});
       expect(await inbox()).toMatchObject([
         {id, confirmedWarnings: refusal.body.warnings, heldWarnings: []},
       ]);
@@ -144,9 +150,9 @@ describe('safety', () => {
 
   test('a confirmation does not cover an allergy recorded since', async () => {
     const {desk, patient, tryToPrescribe, inbox} = await consult({allergies: ['amoxicillin']});
-    const confirmedWarnings = keysOf(await tryToPrescribe([AMOXICILLIN]));
+    const confirmedWarnings = keysIn(await tryToPrescribe([AMOXICILLIN]));
     await desk.post(`/patients/${patient.id}/allergies`, {add: ['penicillin']});
-    expect(keysOf(await tryToPrescribe([AMOXICILLIN], {confirmedWarnings}))).toHaveLength(2);
+    expect(keysIn(await tryToPrescribe([AMOXICILLIN], {confirmedWarnings}))).toHaveLength(2);
     expect(await inbox()).toEqual([]);
   });
 

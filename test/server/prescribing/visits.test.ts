@@ -126,7 +126,7 @@ describe('groups and habits', () => {
     const group = await doctor.post('/groups', {name: 'Fever', items: [PARACETAMOL]});
     const directions = {dose: '1/2 tablet', frequency: '0-0-1', days: 4, instructions: ''};
     await prescribe([CETIRIZINE], {status: 'draft'});
-    await prescribe([PARACETAMOL], {groupIds: [group.id]});
+    await prescribe([PARACETAMOL], {groupIds: [group.id], pharmacyId: null});
     await prescribe([{...CETIRIZINE, ...directions}, PARACETAMOL]);
     await doctor.patch(`/visits/${visit.id}`, {diagnosis: 'Viral fever'});
     await doctor.put(`/habits/defaults/${CETIRIZINE.medicineId}`, directions);

@@ -36,6 +36,8 @@ export const centreRoutes = {
         centreName: centre.name,
         centreType: centre.type,
         isUnlinked: false,
+        hasNoUsers: false,
+        closedAt: null,
       });
     },
   },
@@ -67,6 +69,7 @@ export const centreRoutes = {
         title: order.testType,
         patientName: order.patient.name,
         seenByDoctor: false,
+        isEncrypted: false,
         fileUrl: `/reports/${id}/file`,
         fileName: file.name,
         fileSize: file.size,

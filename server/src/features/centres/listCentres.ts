@@ -7,12 +7,16 @@ import type {Work} from '../../shared/work/work';
 import {invites, members, users} from '../accounts/tables';
 import {clinics} from '../clinics/tables';
 import {orders} from '../orders/tables';
+import {hasNoUsers} from './hasNoUsers';
 import {centreLinks, centres} from './tables';
 
 /** The centres of the caller's clinic, or the one with this ID. */
 export const selectLinkedCentres = ({scope}: Call, id?: string) =>
   scope
-    .select(centreLinks, id ? eq(centres.id, id) : undefined, getTableColumns(centres))
+    .select(centreLinks, id ? eq(centres.id, id) : undefined, {
+      ...getTableColumns(centres),
+      hasNoUsers: hasNoUsers(sql`centres.id`),
+    })
     .innerJoin(centres, eq(centres.id, centreLinks.centreId))
     .orderBy(centres.name, centres.id);
 

@@ -1,12 +1,11 @@
 import {sql} from 'drizzle-orm';
 
-import {allergiesNotIn} from '../../../../contract/rules/patients/allergies';
 import type {MergeInput} from '../../../../contract/schemas/patients';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from '../patients/findPatient';
-import {allergiesAdded} from '../patients/hooks';
+import {factsChanged} from '../patients/hooks';
 import {patients} from '../patients/tables';
 import {updatePatient} from '../patients/updatePatient';
 import {removeDuplicateEntries} from '../queue/removeDuplicateEntries';
@@ -33,14 +32,7 @@ export const mergePatients = async (call: TeamCall, {keptId, duplicateId}: Merge
     ...combineDetails(kept, duplicate),
     lastVisitDate: sql`greatest(${patients.lastVisitDate}, ${duplicate.lastVisitDate})`,
   });
-  // Each record's running courses were prescribed without sight of the other's allergies.
-  await allergiesAdded.run(call, {
-    patientId: kept.id,
-    allergies: [
-      ...allergiesNotIn(duplicate.allergies, kept.allergies),
-      ...allergiesNotIn(kept.allergies, duplicate.allergies),
-    ],
-  });
+  await factsChanged.run(call, kept);
 
   const detail = `${duplicate.code} → ${kept.code}`;
   bothIds.forEach(id => call.audit('patient.merged', {id, patientId: id}, detail));

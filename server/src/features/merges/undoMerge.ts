@@ -4,6 +4,7 @@ import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from '../patients/findPatient';
+import {factsChanged} from '../patients/hooks';
 import {updatePatient} from '../patients/updatePatient';
 import {waitEntries} from '../queue/tables';
 import {visits} from '../visits/tables';
@@ -51,6 +52,8 @@ export const undoMerge = async (call: TeamCall, id: string) => {
     lastVisitDate,
   });
   await call.scope.update(patientMerges, id, {undoneAt: call.at});
+  await factsChanged.run(call, kept);
+  await factsChanged.run(call, duplicate);
 
   const detail = `${duplicate.code} → ${kept.code}`;
   bothIds.forEach(patientId => call.audit('patient.unmerged', {id: patientId, patientId}, detail));

@@ -6,15 +6,17 @@ import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';
+import {factsChanged} from '../patients/hooks';
 import {vitals} from './tables';
 
-const announce = (
+const announce = async (
   call: TeamCall,
   action: 'recorded' | 'removed',
   row: typeof vitals.$inferSelect,
 ) => {
   call.audit(`vitals.${action}`, row);
   call.emit('visit.changed', row.id, toTeam(row.clinicId));
+  await factsChanged.run(call, {id: row.patientId, clinicId: row.clinicId});
   return row;
 };
 

@@ -5,11 +5,7 @@ import {lockOrder, moveOrder, refuseIfOrderIs, notifyCentre} from './orderMoves'
 
 const receive = async (call: Call, order: Order): Promise<Order> => {
   refuseIfOrderIs('cancelled', order);
-  if (order.status !== 'ordered') {
-    return order;
-  }
-  await moveOrder(call, order, 'received');
-  return {...order, status: 'received'};
+  return order.status === 'ordered' ? moveOrder(call, order, 'received') : order;
 };
 
 const cancel = async (call: Call, order: Order): Promise<Order> => {
@@ -17,11 +13,10 @@ const cancel = async (call: Call, order: Order): Promise<Order> => {
   if (order.status === 'cancelled') {
     return order;
   }
-  await moveOrder(call, order, 'cancelled');
   if (!order.isUnlinked) {
     notifyCentre(call, order, 'orderCancelled');
   }
-  return {...order, status: 'cancelled'};
+  return moveOrder(call, order, 'cancelled');
 };
 
 /** The centre receives an order by opening it; a doctor cancels it. */

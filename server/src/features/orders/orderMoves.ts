@@ -1,4 +1,9 @@
-import {type Order, orderSchema, type OrderStatus} from '../../../../contract/schemas/orders';
+import {
+  OPEN_ORDER_STATUSES,
+  type Order,
+  orderSchema,
+  type OrderStatus,
+} from '../../../../contract/schemas/orders';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -31,7 +36,10 @@ export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'r
 export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>
   work.notify(kind, order, [toCentre(order.centreId)]);
 
-export const moveOrder = async (call: Call, order: Order, status: OrderStatus) => {
-  await call.scope.update(orders, order.id, {status});
-  announceOrder(call, order, order.status === 'resulted' ? 'reopened' : status);
+export const moveOrder = async (call: Call, order: Order, status: OrderStatus): Promise<Order> => {
+  const change = {status, closedAt: OPEN_ORDER_STATUSES.includes(status) ? null : call.at};
+  await call.scope.update(orders, order.id, change);
+  const isReopened = order.status === 'resulted' && status === 'received';
+  announceOrder(call, order, isReopened ? 'reopened' : status);
+  return {...order, ...change};
 };

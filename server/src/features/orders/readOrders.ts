@@ -11,6 +11,7 @@ import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {members} from '../accounts/tables';
+import {hasNoUsers} from '../centres/hasNoUsers';
 import {centreLinks, centres} from '../centres/tables';
 import {clinics} from '../clinics/tables';
 import {
@@ -36,8 +37,8 @@ const withNames = (scope: AccessScope, where?: SQL) =>
       centreName: centres.name,
       centreType: centres.type,
       linkedAt: centreLinks.createdAt,
+      hasNoUsers: sql<boolean>`orders.status = 'ordered' and ${hasNoUsers(sql`orders.centre_id`)}`,
     })
-
     .innerJoin(patients, eq(patients.id, orders.patientId))
     .innerJoin(members, eq(members.id, orders.doctorId))
     .innerJoin(clinics, eq(clinics.id, orders.clinicId))
@@ -72,9 +73,13 @@ const selectOne = prepared((scope, {id}: Params<{id: string}>) =>
 export const findOrder = async (call: Call, id: string) =>
   foundOrDenied(present(call, await selectOne(call.scope, {id})));
 
-type Shape = {statuses: string[]; isOfPatient: boolean; search: SearchStrategy};
+type Shape = Pick<OrderQuery, 'sort'> & {
+  statuses: string[];
+  isOfPatient: boolean;
+  search: SearchStrategy;
+};
 
-const selectPage = byShape(({statuses, isOfPatient, search}: Shape) =>
+const selectPage = byShape(({statuses, isOfPatient, search, sort}: Shape) =>
   prepared((scope, page: Params<PageValues & SearchValues & {patientId?: string}>) =>
     withNames(
       scope,
@@ -82,23 +87,27 @@ const selectPage = byShape(({statuses, isOfPatient, search}: Shape) =>
         statuses.length > 0 ? isOneOf(orders.status, statuses) : undefined,
         isOfPatient ? eq(orders.patientId, page.patientId) : undefined,
         matchesSearch(orders.patientId, search, page),
-        isPastCursor(orders.createdAt, orders.id, page),
+        isPastCursor(orders[sort], orders.id, page),
       ),
     )
-      .orderBy(desc(orders.createdAt), desc(orders.id))
+      .orderBy(desc(orders[sort]), desc(orders.id))
       .limit(page.fetchCount),
   ),
 );
 
-export const listOrders = async (call: Call, {status, patientId, q, ...page}: OrderQuery) => {
+export const listOrders = async (call: Call, {status, patientId, q, sort, ...page}: OrderQuery) => {
   const search = await planSearch(call, q);
   const select = selectPage({
     statuses: ORDER_STATUSES.filter(each => status?.includes(each)),
     isOfPatient: Boolean(patientId),
     search: search.strategy,
+    sort,
   });
   const selectOf = (id?: string) =>
     select(call.scope, {patientId: id, ...search, ...newestFirst(page)});
   const rows = await (patientId ? readPatientRows(call, patientId, selectOf) : selectOf());
-  return toPage(present(call, rows), page.limit, order => [order.createdAt, order.id]);
+  return toPage(present(call, rows), page.limit, order => [
+    order[sort] ?? order.createdAt,
+    order.id,
+  ]);
 };

@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
 
 import {ORDER_STATUSES} from '../../../../contract/schemas/orders';
@@ -22,6 +23,7 @@ export const orders = pgTable(
     note: text().notNull().default(''),
     status: text({enum: ORDER_STATUSES}).notNull().default('ordered'),
     createdAt: instant().notNull(),
+    closedAt: instant(),
   },
   table => [
     unique('orders_in_clinic').on(table.id, table.clinicId),
@@ -31,6 +33,9 @@ export const orders = pgTable(
     index('orders_by_clinic_status').on(table.clinicId, table.status, table.createdAt, table.id),
     index('orders_by_centre').on(table.centreId, table.createdAt, table.id),
     index('orders_by_centre_status').on(table.centreId, table.status, table.createdAt, table.id),
+    index('orders_closed')
+      .on(table.centreId, table.closedAt, table.id)
+      .where(sql`closed_at is not null`),
     withinClinic('orders_visit', [table.clinicId, table.visitId], visits),
     withinClinic('orders_patient', [table.clinicId, table.patientId], patients),
     withinClinic('orders_doctor', [table.clinicId, table.doctorId], members),

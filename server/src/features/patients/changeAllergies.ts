@@ -3,7 +3,7 @@ import {type ChangeAllergiesInput, MAX_ALLERGIES} from '../../../../contract/sch
 import type {TeamCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from './findPatient';
-import {allergiesAdded} from './hooks';
+import {factsChanged} from './hooks';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
@@ -22,6 +22,6 @@ export const changeAllergies = async (call: TeamCall, id: string, change: Change
   added.forEach(allergy => call.audit('allergy.added', about, allergy));
   removed.forEach(allergy => call.audit('allergy.removed', about, allergy));
 
-  await allergiesAdded.run(call, {patientId: patient.id, allergies: added});
+  await factsChanged.run(call, patient);
   return patient;
 };

@@ -4,12 +4,13 @@ import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from './findPatient';
-import {patientEdited} from './hooks';
+import {factsChanged, patientEdited} from './hooks';
 import {storedBirth} from './patientDetails';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
 const PATIENT_EDITABLE = ['wantsNotices', 'language'];
+const FACTS = ['name', 'phone', 'dob', 'sex'] as const;
 
 /** Changes only the fields that are given. */
 export const editPatient = async (call: ClinicCall, id: string, input: EditPatientInput) => {
@@ -32,6 +33,9 @@ export const editPatient = async (call: ClinicCall, id: string, input: EditPatie
     await revokePatientLinks(call, [patient.id]);
   }
   await patientEdited.run(call, patient);
+  if (FACTS.some(fact => patient[fact] !== before[fact])) {
+    await factsChanged.run(call, patient);
+  }
   call.audit('patient.edited', {id: patient.id, patientId: patient.id});
   return patient;
 };

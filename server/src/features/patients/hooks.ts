@@ -1,8 +1,9 @@
-import type {ClinicCall, TeamCall} from '../../shared/http/call';
+import type {ClinicCall} from '../../shared/http/call';
 import {defineHook} from '../../shared/work/hook';
+import type {Work} from '../../shared/work/work';
 import type {PatientRow} from './tables';
 
 export const patientEdited = defineHook<ClinicCall, PatientRow>();
 
-/** Runs after the patient's row has been updated. */
-export const allergiesAdded = defineHook<TeamCall, {patientId: string; allergies: string[]}>();
+/** Run it after storing anything that a prescription states or the safety checks read. */
+export const factsChanged = defineHook<Work, Pick<PatientRow, 'id' | 'clinicId'>>();

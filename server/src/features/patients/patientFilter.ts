@@ -49,7 +49,7 @@ export const planSearch = async (
   });
   return matches.length > MAX_IDS
     ? {strategy: 'rowByRow', patterns}
-    : {strategy: 'byIds', matchedIds: matches.map(({id}) => id)};
+    : {strategy: 'byIds', patterns, matchedIds: matches.map(({id}) => id)};
 };
 
 export const matchesSearch = (

@@ -1,10 +1,13 @@
 import {and, desc, eq, isNull, ne, or, sql} from 'drizzle-orm';
 
+import {clinicScope} from '../../shared/access/accessScope';
 import type {Call} from '../../shared/http/call';
 import {fileHeaders} from '../../shared/http/fileHeaders';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {followUps} from '../followUps/tables';
 import {findPrescription} from '../prescriptions/findPrescription';
+import {readFacts} from '../prescriptions/patientFacts';
+import {visibleLateWarnings} from '../prescriptions/presentPrescription';
 import {type PrescriptionRow, wasSent} from '../prescriptions/tables';
 import {askTypesetter} from './askTypesetter';
 import {toPageContent} from './toPageContent';
@@ -30,16 +33,20 @@ export const drawPrescription = async (call: Call, id: string) => {
     throw new Refusal(409, 'pdf_needs_finalising');
   }
   const {signed} = prescription;
-  const [followUp] = await selectFollowUp(call, prescription);
+  const [[followUp], current] = await Promise.all([
+    selectFollowUp(call, prescription),
+    readFacts(clinicScope(call, prescription.clinicId), prescription.patientId),
+  ]);
+  const shown = {...prescription, lateWarnings: visibleLateWarnings(call, prescription)};
   call.audit('prescription.downloaded', prescription);
   // A pharmacy learns no more of the patient from the page than from its inbox.
   const content =
     call.actor.role === 'centre'
-      ? toPageContent({
-          ...prescription,
-          signed: {...signed, patient: {...signed.patient, address: ''}},
-        })
-      : toPageContent(prescription, followUp?.dueDate);
+      ? toPageContent(
+          {...shown, signed: {...signed, patient: {...signed.patient, address: ''}}},
+          current,
+        )
+      : toPageContent(shown, current, followUp?.dueDate);
   const name = `prescription-${signed.patient.code}-${signed.date}.pdf`;
   return new Response(await askTypesetter(content), {
     headers: fileHeaders({name, mimeType: 'application/pdf'}, 'inline'),

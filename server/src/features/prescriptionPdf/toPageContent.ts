@@ -1,8 +1,10 @@
 import {PHRASES} from '../../../../contract/rules/directions/wording/phrases';
 import {wordQuantity} from '../../../../contract/rules/directions/wording/wordAmounts';
 import {ageOn} from '../../../../contract/rules/patients/age';
+import {allergiesNotIn} from '../../../../contract/rules/patients/allergies';
 import type {Language} from '../../../../contract/schemas/languages';
 import type {SignedDetails} from '../../../../contract/schemas/prescriptions';
+import {type PatientFacts, toStatedPatient} from '../prescriptions/patientFacts';
 import type {SentPrescriptionRow} from '../prescriptions/tables';
 
 const SEXES = {m: 'Male', f: 'Female', other: 'Other'};
@@ -24,13 +26,40 @@ const describeAge = ({date, patient}: SignedDetails) => {
   return `${patient.dobIsEstimate ? 'About ' : ''}${countOf(count, unit)}`;
 };
 
+/** What has since been found wrong with the signed page, which itself never changes. */
+const listCorrections = ({signed, lateWarnings}: SentPrescriptionRow, current: PatientFacts) => {
+  const patient = toStatedPatient(current, signed.date);
+  const age = describeAge({...signed, patient});
+  // A later weighing is growth, not a correction, unless it raises a warning.
+  const isReweighed = current.weighing?.date === signed.date || lateWarnings.length > 0;
+  const isWeightWrong =
+    isReweighed && patient.weightKg && patient.weightKg !== signed.patient.weightKg;
+  return [
+    ...(age === describeAge(signed) ? [] : [`Age corrected to: ${age}.`]),
+    ...(patient.sex === signed.patient.sex ? [] : [`Sex corrected to: ${SEXES[patient.sex]}.`]),
+    ...(isWeightWrong ? [`Weight now: ${patient.weightKg} kg.`] : []),
+    ...lateWarnings.map(({message}) => message),
+  ];
+};
+
 /** The words on the page. Directions that were read also appear in the patient's language. */
-export const toPageContent = (prescription: SentPrescriptionRow, followUpDate?: string) => {
+export const toPageContent = (
+  prescription: SentPrescriptionRow & {isUnlinked?: boolean},
+  current: PatientFacts,
+  followUpDate?: string,
+) => {
   const {signed} = prescription;
   const {patient, prescriber, clinic} = signed;
   const inBothLanguages = (word: (language: Language) => string) => [
     ...new Set([word('en'), word(patient.language)]),
   ];
+  const allergies = [
+    ...patient.allergies,
+    ...allergiesNotIn(current.allergies, patient.allergies).map(
+      allergy => `${allergy} (recorded after signing)`,
+    ),
+  ];
+  const isStranded = prescription.status === 'sent' && prescription.isUnlinked;
 
   return {
     date: describeDate(signed.date),
@@ -50,10 +79,10 @@ export const toPageContent = (prescription: SentPrescriptionRow, followUpDate?: 
       sex: SEXES[patient.sex],
       weight: patient.weightKg ? `${patient.weightKg} kg` : '',
       address: patient.address,
-      hasAllergies: patient.allergies.length > 0,
-      allergies:
-        patient.allergies.join(', ') || (patient.allergiesAsked ? 'None known' : 'Not asked'),
+      hasAllergies: allergies.length > 0,
+      allergies: allergies.join(', ') || (current.allergiesAsked ? 'None known' : 'Not asked'),
     },
+    corrections: listCorrections(prescription, current),
     items: prescription.items.map(({quantity, ...item}) => ({
       name: item.name,
       genericName: item.genericName ?? '',
@@ -70,7 +99,7 @@ export const toPageContent = (prescription: SentPrescriptionRow, followUpDate?: 
         inBothLanguages(language => (language === 'hi' ? 'फ़ॉलो-अप' : 'Follow-up')).join(' / '),
         followUpDate && describeDate(followUpDate),
       ],
-      ['Pharmacy', signed.pharmacyName ?? 'Any pharmacy'],
+      ['Pharmacy', (!isStranded && signed.pharmacyName) || 'Any pharmacy'],
       ['Status', STATUSES[prescription.status]],
     ].filter(([, value]) => value),
   };

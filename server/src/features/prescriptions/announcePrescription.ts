@@ -2,14 +2,17 @@ import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';
 import type {PrescriptionRow} from './tables';
 
-export const pharmacyAudiences = ({pharmacyId}: PrescriptionRow) =>
-  pharmacyId ? [toCentre(pharmacyId)] : [];
+type Row = PrescriptionRow & {isUnlinked?: boolean};
 
-export const patientAndPharmacy = (row: PrescriptionRow) => [
+/** An unlinked pharmacy gets no events or notices. */
+export const pharmacyAudiences = ({pharmacyId, isUnlinked}: Row) =>
+  pharmacyId && !isUnlinked ? [toCentre(pharmacyId)] : [];
+
+export const patientAndPharmacy = (row: Row) => [
   toPatient(row.patientId),
   ...pharmacyAudiences(row),
 ];
 
 /** Tells every open screen that shows a finalised prescription to fetch it again. */
-export const announcePrescription = (work: Work, row: PrescriptionRow) =>
+export const announcePrescription = (work: Work, row: Row) =>
   work.emit('prescription.changed', row.id, toTeam(row.clinicId), ...patientAndPharmacy(row));

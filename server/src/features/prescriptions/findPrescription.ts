@@ -1,19 +1,21 @@
 import {and, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
 
-import type {AccessScope} from '../../shared/access/accessScope';
+import {type AccessScope, lockPatientOf} from '../../shared/access/accessScope';
 import {prepared} from '../../shared/access/prepared';
 import type {Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {patients} from '../patients/tables';
+import {hasNoUsers} from '../centres/hasNoUsers';
+import {centreLinks} from '../centres/tables';
+import {currentFactsOf} from './patientFacts';
 import {prescriptionRecord} from './record';
 import {prescriptions} from './tables';
 
 export const isFinalised = sql`${prescriptions.status} <> 'draft'`;
 
-const allergiesUntilDispensed = sql<string[] | null>`(
-  select patient.allergies from ${patients} patient
-  where patient.id = prescriptions.patient_id and prescriptions.status = 'sent')`;
+const isUnlinked = sql<boolean>`pharmacy_id is not null and (
+  select true from ${centreLinks} link
+  where link.centre_id = prescriptions.pharmacy_id and link.clinic_id = prescriptions.clinic_id) is null`;
 
 /** Drafts are only for the clinic's team. */
 export const selectPrescriptions = (scope: AccessScope, ...conditions: (SQL | undefined)[]) => {
@@ -21,7 +23,10 @@ export const selectPrescriptions = (scope: AccessScope, ...conditions: (SQL | un
   const where = and(...conditions, level === 'clinic' ? undefined : isFinalised);
   return scope.select(prescriptionRecord, where, {
     ...getTableColumns(prescriptions),
-    currentAllergies: level === 'centre' ? allergiesUntilDispensed : sql<null>`null`,
+    facts: level === 'centre' ? currentFactsOf(sql`prescriptions.patient_id`) : sql<null>`null`,
+    isUnlinked,
+    hasNoUsers: sql<boolean>`
+      status = 'sent' and pharmacy_id is not null and ${hasNoUsers(sql`prescriptions.pharmacy_id`)}`,
   });
 };
 
@@ -32,3 +37,11 @@ const selectOne = prepared((scope, {id}: Params<{id: string}>) =>
 /** Does not audit: pass the row through `presentPrescription`. */
 export const findPrescription = async ({scope}: Call, id: string) =>
   foundOrDenied(await selectOne(scope, {id}));
+
+export type FoundPrescription = Awaited<ReturnType<typeof findPrescription>>;
+
+/** Every change to a sent prescription starts here, so that only one can close it. */
+export const lockPrescription = async ({scope}: Call, id: string, where?: SQL) => {
+  const conditions = [eq(prescriptions.id, id), where, lockPatientOf(prescriptions)];
+  return foundOrDenied(await selectPrescriptions(scope, ...conditions).for('update'));
+};

@@ -9,15 +9,11 @@ import {isOneOf} from '../../shared/database/fragments';
 import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
 import {byShape, type Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
-import {
-  matchesSearch,
-  planSearch,
-  type SearchStrategy,
-  type SearchValues,
-} from '../patients/patientFilter';
+import {planSearch, type SearchStrategy, type SearchValues} from '../patients/patientFilter';
 import {readPatientRows} from '../patients/readPatientRows';
 import {isFinalised, selectPrescriptions} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
+import {matchesPatient} from './signedSearchKeys';
 import {prescriptions} from './tables';
 
 type Shape = {statuses?: string[]; isOfPatient: boolean; search: SearchStrategy};
@@ -39,7 +35,7 @@ const selectPage = byShape(({statuses, isOfPatient, search}: Shape) => {
       wantsDrafts ? isDraftOf(page.memberId) : isFinalised,
       statuses && isOneOf(prescriptions.status, statuses),
       isOfPatient ? eq(prescriptions.patientId, page.patientId) : undefined,
-      matchesSearch(prescriptions.patientId, search, page),
+      matchesPatient(search, page),
       isPastCursor(orderedBy, prescriptions.id, page),
     )
       .orderBy(desc(orderedBy), desc(prescriptions.id))

@@ -1,29 +1,66 @@
+import {millisecondsInDay} from 'date-fns/constants';
+
 import {statedAge} from '../../../../contract/rules/patients/age';
+import {listOwed, warningsAbout} from '../../../../contract/rules/prescribing/supply';
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
-import type {Prescription, SignedDetails} from '../../../../contract/schemas/prescriptions';
-import type {Work} from '../../shared/work/work';
+import {
+  OLD_PRESCRIPTION_DAYS,
+  type Prescription,
+  type SignedDetails,
+} from '../../../../contract/schemas/prescriptions';
+import type {Call} from '../../shared/http/call';
+import {clinicDay} from '../../shared/time/clinicTime';
+import type {FoundPrescription} from './findPrescription';
+import {type CurrentFacts, toStatedPatient} from './patientFacts';
 import type {PrescriptionRow} from './tables';
 
 type Action = AuditVerbs['prescription'];
 
-type Row = PrescriptionRow & {currentAllergies?: string[] | null};
+const withAge = (patient: SignedDetails['patient'], date: string) =>
+  Object.assign({}, patient, {age: statedAge(patient, date)});
 
-const summarise = (signed: SignedDetails) => {
-  const age = statedAge(signed.patient, signed.date);
-  return {...signed, patient: Object.assign({}, signed.patient, {age})};
+const toCurrentPatient = (facts: CurrentFacts, now: Date) => {
+  const {today} = clinicDay(facts.timezone, now);
+  return withAge(toStatedPatient(facts, today), today);
+};
+
+export const isOld = (sentAt: string | null, now: Date) =>
+  sentAt !== null && now.getTime() - Date.parse(sentAt) > OLD_PRESCRIPTION_DAYS * millisecondsInDay;
+
+/** A pharmacy is not told what comes to light about a medicine after it has handed that over. */
+export const visibleLateWarnings = ({actor}: Call, row: PrescriptionRow) => {
+  if (actor.role !== 'centre') {
+    return row.lateWarnings;
+  }
+  const open = warningsAbout(row.lateWarnings, [
+    ...listOwed(row),
+    ...row.uncheckedHandovers.flatMap(({medicineIds}) => medicineIds),
+  ]);
+  return row.lateWarnings.filter(warning => warning.isAcknowledged || open.includes(warning));
 };
 
 /** The only way from a row to a reply, so that nothing is returned without its audit entry. */
 export const presentPrescription = (
-  work: Work,
-  row: Row,
+  call: Call,
+  row: PrescriptionRow & Partial<FoundPrescription>,
   action: Action = 'viewed',
 ): Prescription => {
-  work.audit(`prescription.${action}`, row);
+  call.audit(`prescription.${action}`, row);
+  const {signed, status, facts} = row;
+  const lateWarnings = visibleLateWarnings(call, row);
+  const currentPatient = facts ? toCurrentPatient(facts, call.now) : undefined;
   return {
     ...row,
-    signed: row.signed && summarise(row.signed),
-    groupIds: row.status === 'draft' ? row.groupIds : undefined,
-    currentAllergies: row.currentAllergies ?? undefined,
+    signed: signed && {...signed, patient: withAge(signed.patient, signed.date)},
+    groupIds: status === 'draft' ? row.groupIds : undefined,
+    lateWarnings,
+    lateAllergies: lateWarnings.flatMap(({medicineIds, values: {allergy}}) =>
+      allergy ? medicineIds.map(medicineId => ({medicineId, allergy})) : [],
+    ),
+    currentPatient,
+    currentAllergies: currentPatient?.allergies,
+    isOld: isOld(row.sentAt, call.now),
+    isUnlinked: status === 'sent' && Boolean(row.isUnlinked),
+    hasNoUsers: Boolean(row.hasNoUsers),
   };
 };

@@ -27,7 +27,7 @@ export const prescriptionRecord: AuditedKind<typeof prescriptions> = {
   event: 'prescription.changed',
   auditSubject: 'prescription',
   orderBy: prescriptions.createdAt,
-  archive: {omit: ['items'], moreFiles: scope => [itemsFile(scope)]},
+  archive: {omit: ['items', 'searchKeys'], moreFiles: scope => [itemsFile(scope)]},
   fhir: {
     where: ne(prescriptions.status, 'draft'),
     toResources: (rows, {today}) =>

@@ -1,13 +1,16 @@
 import {type Feature, route} from '../../shared/http/route';
-import {allergiesAdded} from '../patients/hooks';
-import {alertAboutAllergies} from './alertAboutAllergies';
+import {factsChanged} from '../patients/hooks';
 import {changePrescription} from './changePrescription';
 import {discardDraft} from './discardDraft';
 import {findPrescription} from './findPrescription';
+import {listInbox} from './listInbox';
 import {listPrescriptions} from './listPrescriptions';
 import {presentPrescription} from './presentPrescription';
+import {recheckPrescriptions} from './recheckPrescriptions';
 import {prescriptionRecord} from './record';
+import {recordHandover} from './recordHandover';
 import {savePrescription} from './savePrescription';
+import {keepSignedSearchKeys} from './signedSearchKeys';
 import {wordEarlierPrescriptions} from './wordEarlierPrescriptions';
 
 const auditRefusals = prescriptionRecord;
@@ -22,6 +25,7 @@ export const prescriptionsFeature: Feature = {
       auditRefusals,
       handle: (call, {query}) => listPrescriptions(call, query),
     }),
+    route('GET /inbox/prescriptions', (call, {query}) => listInbox(call, query)),
     route('GET /prescriptions/:id', {
       auditRefusals,
       handle: async (call, {params}) =>
@@ -31,12 +35,16 @@ export const prescriptionsFeature: Feature = {
       auditRefusals,
       handle: (call, {params, body}) => changePrescription(call, params.id, body),
     }),
+    route('POST /prescriptions/:id/handovers', {
+      auditRefusals,
+      handle: (call, {params, body}) => recordHandover(call, params.id, body),
+    }),
     route('DELETE /prescriptions/:id', {
       auditRefusals,
       handle: (call, {params}) => discardDraft(call, params.id),
     }),
   ],
   recordKinds: [prescriptionRecord],
-  listeners: [allergiesAdded.listen(alertAboutAllergies)],
+  listeners: [factsChanged.listen(recheckPrescriptions), factsChanged.listen(keepSignedSearchKeys)],
   dataMigrations: [wordEarlierPrescriptions],
 };

@@ -1,12 +1,18 @@
 import {randomUUID} from 'node:crypto';
 
 import {areSameItems, isStarterDose} from '../../../../contract/rules/prescribing/sameItems';
-import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
-import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
+import {listOwed} from '../../../../contract/rules/prescribing/supply';
+import {isSameMedicine} from '../../../../contract/rules/safety/checkUndispensed';
+import type {
+  Prescription,
+  PrescriptionItem,
+  SavePrescriptionInput,
+} from '../../../../contract/schemas/prescriptions';
 import {toMember} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {finaliseDraft} from './finaliseDraft';
@@ -14,7 +20,9 @@ import {findBlockedDraftId} from './findBlockedDraftId';
 import {findPrescription} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
 import {type PrescribingRecord, readPrescribingRecord} from './readPrescribingRecord';
-import {refuseInState} from './refuseInState';
+import {recheckPrescriptions} from './recheckPrescriptions';
+import {presentCurrent, refuseInState} from './refuseInState';
+import {lockReplaced, replaceEarlier} from './replaceEarlier';
 import {requireMedicines} from './requireMedicines';
 import {storePrescription} from './storePrescription';
 import type {PrescriptionRow} from './tables';
@@ -52,7 +60,7 @@ const answerDraft = (call: Call, row: PrescriptionRow) => {
   if (row.heldWarnings.length === 0) {
     return presentPrescription(call, row, 'drafted');
   }
-  const current = presentPrescription(call, row, 'held');
+  const current = presentCurrent(call, row, 'held');
   return new Refusal(409, 'warnings_unconfirmed', {warnings: row.heldWarnings, current});
 };
 
@@ -61,7 +69,7 @@ export const savePrescription = async (
   call: Call<'doctor'>,
   input: SavePrescriptionInput,
 ): Promise<Answer> => {
-  const {actor, scope, at, today} = call;
+  const {actor, scope, at} = call;
   const id = input.id ?? (await findBlockedDraftId(call, input)) ?? randomUUID();
   const {pharmacyId = actor.defaultPharmacyId, visitId, items, groupIds} = input;
   const startAgain = () => savePrescription(call, {...input, id});
@@ -73,18 +81,23 @@ export const savePrescription = async (
   if (record.existing && record.existing.status !== 'draft') {
     return answerAlreadySent(call, id, input);
   }
-  if (record.isMerged) {
-    // The visit moved to another record while this waited for the lock. A retry finds it there.
-    throw new Refusal(503, 'server_busy');
-  }
   if (input.pharmacyId) {
     requirePharmacy(record);
   }
 
-  const runningCourses = listRunningCourses(record.recent, today);
-  const medicineIds = [...items, ...runningCourses].map(item => item.medicineId);
+  const replaced = await lockReplaced(call, record.patientId, input.replaces);
+  const medicineIds = [input, ...record.earlier].flatMap(each =>
+    each.items.map(item => item.medicineId),
+  );
   const findMedicine = await lookUpMedicines(scope, medicineIds);
   requireMedicines(items, findMedicine);
+  const isRepeated = (other: PrescriptionItem) =>
+    items.some(item => isSameMedicine(item, other, {findMedicine, knowledge}));
+  const earlier = record.earlier.map(each =>
+    replaced.some(row => row.id === each.id)
+      ? {...each, items: each.items.filter(item => !isRepeated(item))}
+      : each,
+  );
 
   const draft: PrescriptionRow = {
     id,
@@ -99,19 +112,15 @@ export const savePrescription = async (
     signed: null,
     confirmedWarnings: [],
     heldWarnings: [],
-    lateAllergies: [],
+    lateWarnings: [],
     notSupplied: [],
+    uncheckedHandovers: [],
+    searchKeys: null,
     createdAt: at,
     sentAt: null,
     closedAt: null,
   };
-  const inputs = {
-    record,
-    today,
-    runningCourses,
-    findMedicine,
-    confirmedKeys: input.confirmedWarnings,
-  };
+  const inputs = {record, earlier, findMedicine, confirmedKeys: input.confirmedWarnings};
   const next = input.status === 'sent' ? finaliseDraft(call, draft, inputs) : draft;
   const sentStarterIds = items
     .filter(item => next.status === 'sent' && isStarterDose(item, findMedicine(item.medicineId)))
@@ -124,5 +133,16 @@ export const savePrescription = async (
   if (!row) {
     return startAgain();
   }
-  return row.status === 'sent' ? answerSent(call, row) : answerDraft(call, row);
+  if (row.status === 'draft') {
+    return answerDraft(call, row);
+  }
+  for (const each of replaced) {
+    await replaceEarlier(call, each, isRepeated);
+  }
+  // The pharmacy must know if something that it still owes has now been prescribed again.
+  const owing = record.earlier.filter(each => each.pharmacyId && listOwed(each).length > 0);
+  if (owing.some(each => each.items.some(isRepeated))) {
+    await recheckPrescriptions(call, {id: row.patientId, clinicId: row.clinicId});
+  }
+  return {...answerSent(call, row), hasNoUsers: record.centre?.hasNoUsers ?? false};
 };

@@ -2,11 +2,12 @@ import {sql} from 'drizzle-orm';
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {
-  type LateAllergy,
+  type LateWarning,
   PRESCRIPTION_STATUSES,
   type PrescriptionItem,
   type PrintedItem,
   type SignedDetails,
+  type UncheckedHandover,
   type Warning,
 } from '../../../../contract/schemas/prescriptions';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
@@ -29,9 +30,12 @@ export const prescriptions = pgTable(
     signed: jsonb().$type<SignedDetails>(),
     confirmedWarnings: jsonb().$type<Warning[]>().notNull().default([]),
     heldWarnings: jsonb().$type<Warning[]>().notNull().default([]),
-    lateAllergies: jsonb().$type<LateAllergy[]>().notNull().default([]),
+    lateWarnings: jsonb().$type<LateWarning[]>().notNull().default([]),
     groupIds: uuid().array().notNull().default([]),
     notSupplied: uuid().array().notNull().default([]),
+    uncheckedHandovers: jsonb().$type<UncheckedHandover[]>().notNull().default([]),
+    /** Finds it by the name, code and phone that it was signed with, once the patient's have changed. */
+    searchKeys: text(),
     createdAt: instant().notNull(),
     sentAt: instant(),
     closedAt: instant(),
@@ -44,6 +48,12 @@ export const prescriptions = pgTable(
     index('prescriptions_to_dispense')
       .on(table.pharmacyId, table.sentAt)
       .where(sql`status = 'sent'`),
+    index('prescriptions_closed')
+      .on(table.pharmacyId, table.closedAt)
+      .where(sql`closed_at is not null`),
+    index('prescriptions_renamed')
+      .on(table.pharmacyId)
+      .where(sql`search_keys is not null`),
     withinClinic('prescriptions_visit', [table.clinicId, table.visitId], visits),
     withinClinic('prescriptions_patient', [table.clinicId, table.patientId], patients),
     withinClinic('prescriptions_doctor', [table.clinicId, table.doctorId], members),
@@ -57,4 +67,5 @@ export type SentPrescriptionRow = Omit<PrescriptionRow, 'items'> & {
 };
 
 /** The database refuses a sent prescription whose items have no wording. */
-export const wasSent = (row: PrescriptionRow): row is SentPrescriptionRow => row.signed !== null;
+export const wasSent = <Row extends PrescriptionRow>(row: Row): row is Row & SentPrescriptionRow =>
+  row.signed !== null;

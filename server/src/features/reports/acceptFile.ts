@@ -1,6 +1,6 @@
 import {fileTypeFromBuffer} from 'file-type';
 
-import {detectReportFile} from '../../../../contract/rules/detectReportFile';
+import {detectReportFile, PDF_ENCRYPTION_MARK} from '../../../../contract/rules/detectReportFile';
 import type {ReportFileType} from '../../../../contract/schemas/reports';
 import type {UploadedFile} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -10,7 +10,12 @@ const EXTENSIONS = {'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 
 const STATUSES = {file_type_wrong: 415, file_damaged: 400} as const;
 const MAX_NAME_LENGTH = 60;
 
-export type AcceptedFile = {bytes: Buffer; fileName: string; fileType: ReportFileType};
+export type AcceptedFile = {
+  bytes: Buffer;
+  fileName: string;
+  fileType: ReportFileType;
+  isEncrypted?: boolean;
+};
 
 /** Only letters, digits and hyphens, so that it is safe in a header, a path and an archive. */
 const toSafeFileName = (name: string, type: ReportFileType) => {
@@ -35,5 +40,5 @@ export const acceptFile = async ({name, bytes}: UploadedFile): Promise<AcceptedF
   if (outer) {
     throw refusal('file_type_wrong');
   }
-  return {...described, bytes};
+  return {...described, bytes, isEncrypted: bytes.includes(PDF_ENCRYPTION_MARK)};
 };

@@ -5,10 +5,10 @@ import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {doctorAudiences} from '../accounts/members/doctorAudiences';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
 import {findPatient} from '../patients/findPatient';
 import type {AcceptedFile} from './acceptFile';
-import {doctorAudiences} from './doctorAudiences';
 import {presentReport} from './presentReport';
 import {reports} from './tables';
 
@@ -36,8 +36,11 @@ const insertReport = async (call: Call, fields: NewReport, {bytes, ...file}: Acc
   return row;
 };
 
-export const requireAcceptsResult = (order: Order, {patientCode}: ResultInput) => {
-  refuseIfOrderIs('cancelled', order);
+/** An urgent result is taken even for a cancelled order, since the doctor must hear of it. */
+export const requireAcceptsResult = (order: Order, {patientCode, isUrgent}: ResultInput) => {
+  if (!isUrgent) {
+    refuseIfOrderIs('cancelled', order);
+  }
   if (patientCode && patientCode.toUpperCase() !== order.patient.code) {
     throw new Refusal(409, 'order_of_another_patient', {field: 'patientCode'});
   }
@@ -55,7 +58,7 @@ export const addResult = async (
   const {clinicId, patientId, centreId, doctorId, centreName} = order;
   const ofOrder = {clinicId, patientId, centreId, doctorId, orderId, title: order.testType};
   const row = await insertReport(call, {id, summary, isUrgent, ...ofOrder}, file);
-  if (order.status !== 'resulted') {
+  if (order.status !== 'cancelled') {
     await moveOrder(call, order, 'resulted');
   }
   call.notify(isUrgent ? 'reportUrgent' : 'reportReady', row, await doctorAudiences(call, row));

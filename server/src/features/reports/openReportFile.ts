@@ -1,31 +1,20 @@
 import {ReadableStream} from 'node:stream/web';
 
-import {clinicScope} from '../../shared/access/accessScope';
-import {toTeam} from '../../shared/events/audiences';
 import {streamFile} from '../../shared/files/storedFiles';
 import type {Call} from '../../shared/http/call';
 import {runWork} from '../../shared/work/startWork';
+import {markSeen} from './markSeen';
 import {findReport} from './readReports';
-import {type ReportRow, reports} from './tables';
+import type {ReportRow} from './tables';
 
-const markSeen = ({services, actor}: Call, report: ReportRow) =>
-  runWork(
-    services,
-    async work => {
-      await clinicScope(work, report.clinicId).update(reports, report.id, {
-        seenByDoctor: true,
-      });
-      work.audit('report.seen', report);
-      work.emit('order.changed', report.orderId ?? report.id, toTeam(report.clinicId));
-    },
-    actor,
-  );
-
-/** A report counts as seen once all of it has gone to a doctor, so a broken download leaves it new. */
+/**
+ * A report counts as seen once all of it has gone to a doctor, so a broken download leaves it new.
+ * Only the doctor's device knows whether an encrypted one opened.
+ */
 async function* deliver(call: Call, report: ReportRow) {
   yield* streamFile(call.unscopedDb, report);
-  if (call.actor.role === 'doctor' && !report.seenByDoctor) {
-    await markSeen(call, report);
+  if (call.actor.role === 'doctor' && !report.seenByDoctor && !report.isEncrypted) {
+    await runWork(call.services, work => markSeen(work, report), call.actor);
   }
 }
 

@@ -4,6 +4,7 @@ import {findPatient} from '../patients/findPatient';
 import {acceptFile} from './acceptFile';
 import {addResult, attachOutsideReport, requireAcceptsResult} from './addReport';
 import {countInbox} from './countInbox';
+import {markSeen} from './markSeen';
 import {openReportFile} from './openReportFile';
 import {presentReport} from './presentReport';
 import {findReport, listReports, listUnseenReports} from './readReports';
@@ -41,6 +42,10 @@ export const reportsFeature: Feature = {
     route('GET /reports/:id/file', {
       auditRefusals,
       handle: (call, {params}) => openReportFile(call, params.id),
+    }),
+    route('POST /reports/:id/seen', {
+      auditRefusals,
+      handle: async (call, {params}) => markSeen(call, await findReport(call, params.id)),
     }),
     route('POST /reports/:id/withdrawal', {
       auditRefusals,

@@ -26,6 +26,7 @@ export const reports = pgTable(
     fileName: text().notNull(),
     fileType: text({enum: REPORT_FILE_TYPES}).notNull(),
     fileSize: integer().notNull(),
+    isEncrypted: boolean().notNull().default(false),
     resultedAt: instant().notNull(),
     withdrawnAt: instant(),
     withdrawalReason: text(),

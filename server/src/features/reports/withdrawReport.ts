@@ -4,8 +4,8 @@ import {lockPatientOf} from '../../shared/access/accessScope';
 import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
+import {doctorAudiences} from '../accounts/members/doctorAudiences';
 import {centreAudiences, lockOrder, moveOrder} from '../orders/orderMoves';
-import {doctorAudiences} from './doctorAudiences';
 import {presentReport} from './presentReport';
 import {findReport} from './readReports';
 import {reports} from './tables';
@@ -36,7 +36,7 @@ export const withdrawReport = async (
 
   const centre = order ? centreAudiences(order) : [];
   if (
-    order &&
+    order?.status === 'resulted' &&
     (await scope.count(reports, and(eq(reports.orderId, order.id), isNotWithdrawn))) === 0
   ) {
     await moveOrder(call, order, 'received');

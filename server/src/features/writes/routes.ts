@@ -1,16 +1,10 @@
-import {and, eq} from 'drizzle-orm';
-
 import {type Feature, route} from '../../shared/http/route';
-import {idempotencyKeys} from '../../shared/idempotency/tables';
+import {wasApplied} from '../../shared/idempotency/wasApplied';
 
 export const writesFeature: Feature = {
   routes: [
-    route('GET /writes/:key', async ({unscopedDb, actor}, {params}) => {
-      const count = await unscopedDb.$count(
-        idempotencyKeys,
-        and(eq(idempotencyKeys.memberId, actor.memberId), eq(idempotencyKeys.key, params.key)),
-      );
-      return {isReceived: count > 0};
-    }),
+    route('GET /writes/:key', async (call, {params}) => ({
+      isReceived: await wasApplied(call, params.key),
+    })),
   ],
 };

@@ -28,7 +28,12 @@ export const runWrite = async (request: Request) => {
 
   const handle = async (db: Database, before: unknown) => {
     const {call, effects} = startCall(request, db);
-    const reply = toJsonReply(route, await route.handle(call, {...input, before}));
+    const result = await route.handle(call, {...input, before});
+    const reply = toJsonReply(route, result);
+    // A returned refusal commits, unless its cause is a copy of this write that got in first.
+    if (reply.status >= 400 && (await findReplay(db))) {
+      throw result;
+    }
     const stored = keyed &&
       reply.status < 400 && {
         ...reply,

@@ -1,0 +1,32 @@
+import {toMember} from '../../shared/events/audiences';
+import type {Call} from '../../shared/http/call';
+import {announcePrescription, patientAndPharmacy} from './announcePrescription';
+import {findPrescription, type FoundPrescription, lockPrescription} from './findPrescription';
+import {presentPrescription} from './presentPrescription';
+import {lockFacts, recheckPrescriptions} from './recheckPrescriptions';
+import {refuseInState} from './refuseInState';
+import {prescriptions} from './tables';
+
+export const markCancelled = async (call: Call, row: FoundPrescription) => {
+  const change = {status: 'cancelled', closedAt: call.at} as const;
+  await call.scope.update(prescriptions, row.id, change);
+  announcePrescription(call, row);
+  const prescriber = row.doctorId === call.actor.memberId ? [] : [toMember(row.doctorId)];
+  call.notify('prescriptionCancelled', row, [...patientAndPharmacy(row), ...prescriber]);
+  return {...row, ...change};
+};
+
+export const cancelPrescription = async (call: Call, id: string) => {
+  await lockFacts(call.scope, (await findPrescription(call, id)).patientId);
+  const before = await lockPrescription(call, id);
+  if (before.status === 'cancelled') {
+    return presentPrescription(call, before);
+  }
+  if (before.status !== 'sent') {
+    return refuseInState(call, before);
+  }
+  const row = await markCancelled(call, before);
+  // Clears the warnings that it raised on other prescriptions.
+  await recheckPrescriptions(call, {id: row.patientId, clinicId: row.clinicId});
+  return presentPrescription(call, row, 'cancelled');
+};
