@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {problem} from '../problems/problems';
+import {toAsciiDigits} from '../rules/toAsciiDigits';
 
 const TOO_BIG = {string: 'too_long', array: 'too_many'} as const;
 const TOO_SMALL = {string: 'too_short', array: 'too_few'} as const;
@@ -40,8 +41,10 @@ export const requiredTextInput = (maxLength: number) => textInput(maxLength).min
 
 const isPlausibleDate = (date: string) => date >= '1900' && date < '2200';
 
-export const dateInput = z.iso
-  .date(problem('date_invalid'))
+export const dateInput = z
+  .string()
+  .overwrite(toAsciiDigits)
+  .check(z.iso.date(problem('date_invalid')))
   .refine(isPlausibleDate, problem('date_invalid'));
 
 export const instantInput = z.iso

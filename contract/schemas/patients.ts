@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {problem} from '../problems/problems';
+import {MAX_AGE_YEARS, readAge} from '../rules/patients/readAge';
 import {
   dateField,
   dateInput,
@@ -18,7 +19,6 @@ import {LANGUAGES} from './languages';
 export const SEXES = ['m', 'f', 'other'] as const;
 export const MAX_ALLERGIES = 50;
 export const MAX_ALLERGY_LENGTH = 200;
-export const MAX_AGE_YEARS = 120;
 export const PATIENTS_ON_DEVICE = 10_000;
 export const PATIENT_SYNC_PAGE = 2000;
 
@@ -57,7 +57,11 @@ export const patientDetailsInput = z.object({
   name: requiredTextInput(200).regex(/[^\s\u200b-\u200f\u2060]/, problem('required')),
   sex: z.enum(SEXES),
   dob: dateInput.nullish(),
-  /** Stands in for `dob`. A fraction gives an infant's age: 0.5 is six months. */
+  /** As typed: `45`, `9m`, `1y 6m` or `10d`. It stands in for `dob`, or must agree with it. */
+  age: textInput(40)
+    .refine(text => !text || readAge(text) !== undefined, problem('age_unreadable'))
+    .nullish(),
+  /** Used only without `dob` and `age`. A fraction gives an infant's age: 0.5 is six months. */
   ageYears: z.number().min(0).max(MAX_AGE_YEARS).nullish(),
   phone: textInput(40).nullish(),
   address: textInput(500).optional(),
@@ -71,7 +75,7 @@ export const registerPatientInput = patientDetailsInput
     /** Left out, nobody has asked. Empty, none are known. */
     allergies: allergyList.nullish(),
   })
-  .refine(({dob, ageYears}) => Boolean(dob) || typeof ageYears === 'number', {
+  .refine(({dob, age, ageYears}) => Boolean(dob || age) || typeof ageYears === 'number', {
     path: ['dob'],
     error: problem('dob_or_age_required'),
   });

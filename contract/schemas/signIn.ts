@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {problem} from '../problems/problems';
+import {toAsciiDigits} from '../rules/toAsciiDigits';
 import {sessionSchema} from './accounts';
 import {dateInput, emailInput, idInput, requiredTextInput} from './common';
 
@@ -15,7 +16,7 @@ export const linkTokenInput = requiredTextInput(200);
 
 export const codeInput = z
   .string()
-  .overwrite(text => text.replace(/[\s-]/g, ''))
+  .overwrite(text => toAsciiDigits(text).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_DIGIT_COUNT}}$`), problem('code_format'));
 
 /** As typed. Only the server knows which countries a number without its code may be from. */

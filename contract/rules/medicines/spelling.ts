@@ -1,6 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 
-import {fromHindiDigits} from '../fromHindiDigits';
+import {toAsciiDigits} from '../toAsciiDigits';
 import {remember} from './remember';
 
 const NOT_ASCII = /[\u0080-\uffff]/;
@@ -11,7 +11,7 @@ export const foldMedicineText = (text: string) => {
   if (!NOT_ASCII.test(lower)) {
     return lower;
   }
-  return fromHindiDigits(lower)
+  return toAsciiDigits(lower)
     .replace(/[®™]/g, '')
     .replace(/(\d)([¼½¾])/g, '$1 $2')
     .normalize('NFKD')

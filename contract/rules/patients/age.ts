@@ -1,4 +1,5 @@
 import {dateAt, daysBetween} from '../calendar';
+import {readAge} from './readAge';
 
 export type Age = {unit: 'days' | 'months' | 'years'; count: number};
 
@@ -41,24 +42,39 @@ export const statedAge = (patient: {dob: string; dobIsEstimate: boolean}, date: 
 };
 
 /** A birth date that makes someone this old today. Every month has a 28th. */
-const estimateDob = (ageYears: number, today: string) => {
+const estimateDob = (age: {months: number; days: number}, today: string) => {
   const {months, day} = partsOf(today);
-  const born = months - Math.round(ageYears * 12);
-  return dateAt(
-    Date.UTC(Math.floor(born / 12), born % 12, born === months ? day : Math.min(day, 28)),
-    0,
-  );
+  const born = months - age.months;
+  const dayOfMonth = born === months ? day : Math.min(day, 28);
+  return dateAt(Date.UTC(Math.floor(born / 12), born % 12, dayOfMonth - age.days), 0);
 };
 
+type BirthInput = {dob?: string | null; age?: string | null; ageYears?: number | null};
+
 /** What is stored for a birth date or an age, or nothing when neither is given. */
-export const birthFrom = (
-  {dob, ageYears}: {dob?: string | null; ageYears?: number | null},
-  today: string,
-) => {
+export const birthFrom = ({dob, age, ageYears}: BirthInput, today: string) => {
   if (dob) {
     return {dob, dobIsEstimate: false};
   }
-  return typeof ageYears === 'number'
-    ? {dob: estimateDob(ageYears, today), dobIsEstimate: true}
-    : undefined;
+  const span =
+    readAge(age ?? '') ??
+    (typeof ageYears === 'number' ? {months: Math.round(ageYears * 12), days: 0} : undefined);
+  return span && {dob: estimateDob(span, today), dobIsEstimate: true};
+};
+
+// Adults often give their age a few years out.
+const AGE_TOLERANCE = 0.1;
+
+/** What is wrong with a birth date, alone or beside the age that was typed with it. */
+export const findBirthProblem = ({dob, age}: BirthInput, today: string) => {
+  if (dob && dob > today) {
+    return 'dob_in_future';
+  }
+  const span = readAge(age ?? '');
+  if (!dob || !span) {
+    return undefined;
+  }
+  const estimate = estimateDob(span, today);
+  const tolerance = Math.max(span.precisionDays, daysBetween(estimate, today) * AGE_TOLERANCE);
+  return Math.abs(daysBetween(estimate, dob)) > tolerance ? 'age_disagrees' : undefined;
 };

@@ -16,7 +16,9 @@ export const applyAllergyChange = (
 ): AllergyRecord => {
   const kept = allergiesNotIn(record.allergies, remove);
   const allergies = [...kept, ...allergiesNotIn(add, kept)];
-  return {allergies, allergiesAsked: record.allergiesAsked || noneKnown || allergies.length > 0};
+  // Removing the last allergy does not say that the patient has no other.
+  const wasNoneKnown = record.allergiesAsked && record.allergies.length === 0;
+  return {allergies, allergiesAsked: wasNoneKnown || noneKnown || allergies.length > 0};
 };
 
 /** No list means that nobody asked, and an empty one that none are known. */

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {StyleSheet, TextInput, View} from 'react-native';
 
+import {toAsciiDigits} from '../../../contract/rules/toAsciiDigits';
 import {CODE_DIGIT_COUNT} from '../../../contract/schemas/signIn';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space} from '../../shared/theme/metrics';
@@ -22,7 +23,7 @@ export const FormCodeField = <Values extends FieldValues, Output>({
   const nextIndex = Math.min(value.length, CODE_DIGIT_COUNT - 1);
 
   const handleChange = (text: string) => {
-    const code = text.replace(/\D/g, '').slice(0, CODE_DIGIT_COUNT);
+    const code = toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_DIGIT_COUNT);
     onChange(code);
     if (code.length === CODE_DIGIT_COUNT && code !== value) {
       form.submit();

@@ -37,15 +37,15 @@ type AllergyFieldProps<Values extends FieldValues, Output> = {
   form: AppForm<Values, Output>;
   name: FieldPathByValue<Values, AllergyAnswer>;
   autoFocus?: boolean;
-  /** Whether the record already has an answer, so that "Not asked" is no longer possible. */
-  wasAsked?: boolean;
+  /** Whether the record already says "None known", which cannot be unticked. */
+  wasNoneKnown?: boolean;
 };
 
 export const AllergyField = <Values extends FieldValues, Output>({
   form: {control},
   name,
   autoFocus,
-  wasAsked = false,
+  wasNoneKnown = false,
 }: AllergyFieldProps<Values, Output>) => {
   const {t} = useTranslation('patients');
   const {field} = useController({control, name});
@@ -107,7 +107,7 @@ export const AllergyField = <Values extends FieldValues, Output>({
             role="checkbox"
             label={t('allergies.noneKnown')}
             isSelected={isNoneKnown}
-            onPress={() => change({isNoneKnown: wasAsked || !isNoneKnown})}
+            onPress={() => change({isNoneKnown: wasNoneKnown || !isNoneKnown})}
           />
         )}
       </ChipRow>

@@ -15,18 +15,19 @@ export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () 
   const send = useSend();
   // Changes are measured from what was shown, so an allergy added elsewhere meanwhile survives.
   const [shown] = useState(patient);
+  const wasNoneKnown = shown.allergiesAsked && shown.allergies.length === 0;
 
   const changeOf = (answer: AllergyAnswer) => {
     const add = allergiesNotIn(allergiesOf(answer), shown.allergies);
     const remove = allergiesNotIn(shown.allergies, allergiesOf(answer));
-    const noneKnown = answer.isNoneKnown && !shown.allergiesAsked;
+    const noneKnown = answer.isNoneKnown && !wasNoneKnown;
     return add.length > 0 || remove.length > 0 || noneKnown ? {add, remove, noneKnown} : undefined;
   };
 
   const form = useAppForm({
     schema: allergyForm,
     defaultValues: {
-      allergyAnswer: {allergies: shown.allergies, isNoneKnown: shown.allergiesAsked, typed: ''},
+      allergyAnswer: {allergies: shown.allergies, isNoneKnown: wasNoneKnown, typed: ''},
     },
     onSubmit: ({allergyAnswer}) => {
       const change = changeOf(allergyAnswer);
@@ -44,7 +45,7 @@ export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () 
       isDirty={Boolean(change)}
       cancelLabel={null}
       onClose={onClose}>
-      <AllergyField autoFocus form={form} name="allergyAnswer" wasAsked={shown.allergiesAsked} />
+      <AllergyField autoFocus form={form} name="allergyAnswer" wasNoneKnown={wasNoneKnown} />
       {change && change.remove.length > 0 && (
         <Notice
           tone="warning"

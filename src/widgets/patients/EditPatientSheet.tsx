@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {ageInMonths} from '../../../contract/rules/patients/age';
+import {ageOn} from '../../../contract/rules/patients/age';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useEditPatient} from '../../features/api/patients/useEditPatient';
 import {useToday} from '../../features/clock/useClock';
@@ -16,13 +16,16 @@ import {NOT_ASKED} from './AllergyField';
 import {PatientFields} from './PatientFields';
 import {type PatientForm, usePatientSchema} from './usePatientSchema';
 
+const AGE_SUFFIXES = {years: '', months: 'm', days: 'd'};
+
 export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose: () => void}) => {
   const {t} = useTranslation('patients');
   const editPatient = useEditPatient();
   const today = useToday();
   const {name, sex, address, language, wantsNotices, dob, dobIsEstimate} = patient;
+  const {count, unit} = ageOn(dob, today);
   const form: PatientForm = useAppForm({
-    schema: usePatientSchema(),
+    schema: usePatientSchema(patient.phone),
     defaultValues: {
       name,
       sex,
@@ -31,7 +34,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
       wantsNotices,
       phone: formatPhone(patient.phone),
       dob: dobIsEstimate ? '' : dob,
-      ageYears: dobIsEstimate ? Number((ageInMonths(dob, today) / 12).toFixed(1)) : null,
+      age: dobIsEstimate ? `${count}${AGE_SUFFIXES[unit]}` : '',
       // Never changed here: allergies have their own sheet.
       allergyAnswer: NOT_ASKED,
     },
@@ -40,10 +43,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
       const changes = Object.fromEntries(
         Object.entries(values).filter(([field]) => field in dirtyFields),
       );
-      return (
-        form.isDirty &&
-        editPatient(patient, {...changes, ...('ageYears' in changes && {dob: values.dob})})
-      );
+      return form.isDirty && editPatient(patient, changes);
     },
     onSuccess: onClose,
   });

@@ -9,28 +9,44 @@ import {hasLargeText} from '../../shared/theme/largeText';
 import {space} from '../../shared/theme/metrics';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormDateField} from '../forms/FormDateField';
-import {FormNumberField} from '../forms/FormNumberField';
 import {FormTextField} from '../forms/FormTextField';
 import type {PatientForm} from './usePatientSchema';
 
 type PatientFieldsProps = {form: PatientForm; autoFocus?: boolean};
 
+/** An age typed over a record's birth date replaces it, and the reverse. Erasing it brings that back. */
+const useLinkedBirthFields = ({
+  watch,
+  setValue,
+  getFieldState,
+  trigger,
+  formState,
+}: PatientForm) => {
+  const stored = formState.defaultValues;
+  useEffect(
+    () =>
+      watch((values, {name, type}) => {
+        if (type !== 'change' || (name !== 'age' && name !== 'dob')) {
+          return;
+        }
+        const other = name === 'age' ? 'dob' : 'age';
+        if (stored?.[other] && (!values[other] || values[other] === stored[other])) {
+          setValue(other, values[name] ? '' : stored[other], {shouldDirty: true});
+        }
+        // An age also settles the error under the date of birth.
+        if (getFieldState('dob').invalid) {
+          void trigger('dob');
+        }
+      }).unsubscribe,
+    [watch, setValue, getFieldState, trigger, stored],
+  );
+};
+
 export const PatientFields = ({form, autoFocus}: PatientFieldsProps) => {
   const {t} = useTranslation('patients');
   const formats = useFormats();
   const today = useToday();
-  const {watch, getFieldState, trigger} = form;
-
-  // An age also settles the error under the date of birth.
-  useEffect(
-    () =>
-      watch((_values, {name}) => {
-        if (name === 'ageYears' && getFieldState('dob').invalid) {
-          void trigger('dob');
-        }
-      }).unsubscribe,
-    [watch, getFieldState, trigger],
-  );
+  useLinkedBirthFields(form);
 
   return (
     <View>
@@ -56,11 +72,12 @@ export const PatientFields = ({form, autoFocus}: PatientFieldsProps) => {
           max={today}
           style={[styles.dob, hasLargeText() && styles.wholeLine]}
         />
-        <FormNumberField
+        <FormTextField
           form={form}
-          name="ageYears"
-          kind="decimal"
+          name="age"
+          kind="measure"
           label={t('fields.age')}
+          hint={t('fields.ageHint')}
           style={styles.age}
         />
       </View>

@@ -1,17 +1,24 @@
 import * as z from 'zod';
 
 import {problem} from '../../../contract/problems/problems';
-import {toE164} from '../../../contract/rules/toE164';
+import {findBirthProblem} from '../../../contract/rules/patients/age';
+import {hasWrongLength, toE164} from '../../../contract/rules/toE164';
 import {patientDetailsInput} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {useSession} from '../../features/session/useSession';
 import type {AppForm} from '../forms/useAppForm';
 import {allergyForm} from './AllergyField';
 
-// Checked even while another field is wrong, so that one submit shows every error.
-const at = (field: string, error: string) => ({path: [field], error, when: () => true});
+/** The number that is already stored passes, so that it blocks no other edit. */
+const findPhoneProblem = (typed?: string | null, country?: string, stored?: string | null) => {
+  const phone = typed ? toE164(typed, country) : undefined;
+  if (phone === null) {
+    return 'phone_invalid';
+  }
+  return phone && phone !== stored && hasWrongLength(phone) ? 'phone_wrong_length' : undefined;
+};
 
-const formSchema = (country: string | undefined, today: string) =>
+const formSchema = (country: string | undefined, today: string, storedPhone?: string | null) =>
   patientDetailsInput
     .extend({
       dob: z
@@ -20,14 +27,24 @@ const formSchema = (country: string | undefined, today: string) =>
         .pipe(patientDetailsInput.shape.dob),
       ...allergyForm.shape,
     })
-    .refine(
-      ({dob, ageYears}) => dob || typeof ageYears === 'number',
-      at('dob', problem('dob_or_age_required')),
-    )
-    .refine(({dob}) => !dob || dob <= today, at('dob', problem('dob_in_future')))
-    .refine(({phone}) => !phone || toE164(phone, country), at('phone', problem('phone_invalid')));
+    .superRefine(
+      ({dob, age, phone}, context) => {
+        const problems = {
+          dob: dob || age ? findBirthProblem({dob, age}, today) : 'dob_or_age_required',
+          phone: findPhoneProblem(phone, country, storedPhone),
+        } as const;
+        for (const [field, code] of Object.entries(problems)) {
+          if (code) {
+            context.addIssue({code: 'custom', path: [field], message: problem(code)});
+          }
+        }
+      },
+      // Checked even while another field is wrong, so that one submit shows every error.
+      {when: () => true},
+    );
 
-export const usePatientSchema = () => formSchema(useSession().clinic?.country, useToday());
+export const usePatientSchema = (storedPhone?: string | null) =>
+  formSchema(useSession().clinic?.country, useToday(), storedPhone);
 
 type Schema = ReturnType<typeof formSchema>;
 export type PatientForm = AppForm<z.input<Schema>, z.output<Schema>>;

@@ -22,14 +22,10 @@ import {type PatientForm, usePatientSchema} from './usePatientSchema';
 const useTypedLookAlikes = (control: PatientForm['control']) => {
   const today = useToday();
   const {clinic} = useSession();
-  const [name, phone, dob, ageYears] = useDeferredValue(
-    useWatch({control, name: ['name', 'phone', 'dob', 'ageYears']}),
+  const [name, phone, dob, age] = useDeferredValue(
+    useWatch({control, name: ['name', 'phone', 'dob', 'age']}),
   );
-  const {shape} = patientDetailsInput;
-  const birth = birthFrom(
-    {dob: shape.dob.safeParse(dob).data, ageYears: shape.ageYears.safeParse(ageYears).data},
-    today,
-  );
+  const birth = birthFrom({dob: patientDetailsInput.shape.dob.safeParse(dob).data, age}, today);
   return useLookAlikes({name, phone: toE164(phone ?? '', clinic?.country), ...birth});
 };
 
@@ -46,7 +42,7 @@ export const useRegistration = (onDone: (patient: Patient) => unknown) => {
       name: '',
       phone: '',
       dob: '',
-      ageYears: null,
+      age: '',
       sex: undefined,
       allergyAnswer: NOT_ASKED,
     },
@@ -83,7 +79,7 @@ export const useRegistration = (onDone: (patient: Patient) => unknown) => {
   /** Carries over what was typed into a search that found nobody. */
   const startFrom = (typed: string) =>
     typed &&
-    form.setValue(/^[\d\s()+-]+$/.test(typed) ? 'phone' : 'name', typed, {shouldDirty: true});
+    form.setValue(/^[\p{Nd}\s()+-]+$/u.test(typed) ? 'phone' : 'name', typed, {shouldDirty: true});
 
   return {form, lookAlikes, startFrom, onDone};
 };

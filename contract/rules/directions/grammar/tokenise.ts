@@ -1,4 +1,4 @@
-import {fromHindiDigits} from '../../fromHindiDigits';
+import {toAsciiDigits} from '../../toAsciiDigits';
 
 const FRACTIONS: Record<string, string> = {'¼': ' 1/4', '½': ' 1/2', '¾': ' 3/4'};
 
@@ -7,7 +7,7 @@ const TOKEN = /\.?\d(?:[\d.,]*\d)?|[a-z]+|[\u0900-\u0963]+|\S/g;
 
 /** Lower-case words, numbers and single marks. Nothing is dropped but spaces and a word's dots. */
 export const tokenise = (text: string): string[] =>
-  fromHindiDigits(text.normalize('NFD').toLowerCase())
+  toAsciiDigits(text.normalize('NFD').toLowerCase())
     .replace(/[\u093c\u200b-\u200d\ufeff]/g, '')
     .replace(/\u0901/g, '\u0902')
     .replace(/[¼½¾]/g, fraction => FRACTIONS[fraction] ?? fraction)

@@ -20,13 +20,13 @@ export const editPatient = async (call: ClinicCall, id: string, input: EditPatie
   ) {
     throw accessDenied();
   }
-  const {dob, ageYears, phone, ...details} = input;
+  const {dob, age, ageYears, phone, ...details} = input;
   const {clinic} = call.actor;
   await lockPatients(call.scope);
   const before = await findPatient(call, id);
   const patient = await updatePatient(call, before, {
     ...details,
-    ...storedBirth({dob, ageYears}, call.today),
+    ...storedBirth({dob, age, ageYears}, call.today),
     phone: phone === undefined ? undefined : toStoredPhone(phone, clinic.country),
   });
   if (patient.phone !== before.phone) {

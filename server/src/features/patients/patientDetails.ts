@@ -1,4 +1,4 @@
-import {birthFrom} from '../../../../contract/rules/patients/age';
+import {birthFrom, findBirthProblem} from '../../../../contract/rules/patients/age';
 import {allergiesAtRegistration} from '../../../../contract/rules/patients/allergies';
 import type {EditPatientInput, RegisterPatientInput} from '../../../../contract/schemas/patients';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -6,19 +6,19 @@ import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import type {NewPatient} from './insertPatients';
 
 export const storedBirth = (input: EditPatientInput, today: string) => {
-  const birth = birthFrom(input, today);
-  if (birth && birth.dob > today) {
-    throw new Refusal(400, 'dob_in_future', {field: 'dob'});
+  const problem = findBirthProblem(input, today);
+  if (problem) {
+    throw new Refusal(400, problem, {field: 'dob'});
   }
-  return birth;
+  return birthFrom(input, today);
 };
 
 /** A registration as it is stored. Throws a refusal that names the field at fault. */
 export const toNewPatient = (
-  {dob, ageYears, phone, allergies, ...details}: RegisterPatientInput,
+  {dob, age, ageYears, phone, allergies, ...details}: RegisterPatientInput,
   {country, today}: {country: string; today: string},
 ): NewPatient => {
-  const birth = storedBirth({dob, ageYears}, today);
+  const birth = storedBirth({dob, age, ageYears}, today);
   if (!birth) {
     throw new Refusal(400, 'dob_or_age_required', {field: 'dob'});
   }

@@ -10,10 +10,8 @@ export const useEditPatient = () => {
 
   return ({id, name}: Pick<Patient, 'id' | 'name'>, changes: EditPatientInput) => {
     const entered = refused.find(({input}) => input.id === id)?.input;
-    if (!entered) {
-      return send(editPatient({id, name, changes}));
-    }
-    const dob = typeof changes.ageYears === 'number' ? null : entered.dob;
-    return send(registerPatient({...entered, dob, ...changes}));
+    return entered
+      ? send(registerPatient({...entered, ...changes}))
+      : send(editPatient({id, name, changes}));
   };
 };

@@ -8,11 +8,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import {toAsciiDigits} from '../../../../contract/rules/toAsciiDigits';
 import {colors} from '../../theme/colors';
 import {sizes, space} from '../../theme/metrics';
 import {typography} from '../../theme/typography';
 import {FieldPill} from './FieldPill';
 import {TypingContext} from './typingContext';
+
+const NUMBER_MODES: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
 
 export type PillInputProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -53,7 +56,7 @@ export const PillInput = ({
         {...input}
         onChangeText={text => {
           noteTyping();
-          input.onChangeText?.(text);
+          input.onChangeText?.(NUMBER_MODES.includes(input.inputMode) ? toAsciiDigits(text) : text);
         }}
         onFocus={event => {
           setIsFocused(true);

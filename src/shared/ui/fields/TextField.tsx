@@ -17,6 +17,8 @@ const KINDS = {
   phone: {inputMode: 'tel'},
   integer: {inputMode: 'numeric'},
   decimal: {inputMode: 'decimal'},
+  // A number that may be followed by its unit, so the keypad must reach letters.
+  measure: {...VERBATIM, keyboardType: 'numbers-and-punctuation'},
   password: {...VERBATIM, autoComplete: 'current-password'},
 } satisfies Record<string, TextInputProps>;
 

@@ -1,6 +1,6 @@
 import {isExists} from 'date-fns/isExists';
 
-import {fromHindiDigits} from '../../../../contract/rules/fromHindiDigits';
+import {toAsciiDigits} from '../../../../contract/rules/toAsciiDigits';
 
 const ISO_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;
 const DAY_FIRST = /^(\d{2})\/(\d{2})\/(\d{4})$/;
@@ -9,7 +9,7 @@ export const toDayFirst = (value: string) => value.replace(ISO_DATE, '$3/$2/$1')
 
 /** Formats as DD/MM/YYYY: `03041990`, `3/4/1990` and a pasted `1990-04-03` all agree. */
 export const maskTypedDate = (typed: string) => {
-  const text = fromHindiDigits(toDayFirst(typed.trimStart()));
+  const text = toAsciiDigits(toDayFirst(typed.trimStart()));
   const [, day = '', afterDay, month = '', afterMonth, year = ''] =
     /^(\d{1,2})([-/. ]*)(?:(\d{1,2})([-/. ]*)(\d{0,4}))?/.exec(text) ?? [];
 

@@ -1,7 +1,7 @@
 import {shiftDate} from '../../../../../contract/rules/calendar';
 import {ageInMonths, birthFrom} from '../../../../../contract/rules/patients/age';
 import type {ColumnField, DateOrder} from '../../../../../contract/schemas/imports';
-import {MAX_AGE_YEARS} from '../../../../../contract/schemas/patients';
+import {MAX_AGE_YEARS} from '../../../../../contract/rules/patients/readAge';
 import {plain, RowFault} from '../cells/cells';
 import {readDate} from '../cells/dates';
 import {readYears} from '../cells/durations';
