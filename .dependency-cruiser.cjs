@@ -82,6 +82,7 @@ module.exports = {
       'medicines',
       'centres',
       'visits',
+      'observations',
       'queue',
       'prescriptions',
       'orders',

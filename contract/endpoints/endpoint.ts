@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import type {Role} from '../schemas/accounts';
+import type {ItemisedSubject, ReadSubject} from '../schemas/auditActions';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -10,6 +11,8 @@ export type Endpoint = {
   adminOnly?: boolean;
   /** The request or reply contains a password, token or code, so neither is stored for replay. */
   hasSecret?: boolean;
+  /** The kind of record in the reply, which is then logged as read. Itemised kinds log themselves. */
+  reads?: Exclude<ReadSubject, ItemisedSubject>;
   params?: z.ZodObject;
   query?: z.ZodObject;
   /** Takes multipart with one part named `file`; `body` then describes the other parts. */

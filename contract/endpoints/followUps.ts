@@ -12,6 +12,7 @@ export const followUpEndpoints = {
   'GET /followups': {
     summary: 'List follow-ups by due date',
     allow: [...TEAM, 'patient'],
+    reads: 'followUp',
     query: followUpQuery,
     reply: pageOf(followUpSchema),
   },

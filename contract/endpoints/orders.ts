@@ -28,12 +28,14 @@ export const orderEndpoints = {
   'GET /orders': {
     summary: 'List test orders, newest first',
     allow: ROLES,
+    reads: 'order',
     query: orderQuery,
     reply: pageOf(orderSchema),
   },
   'GET /orders/:id': {
     summary: 'Read a test order',
     allow: ROLES,
+    reads: 'order',
     params: idParams,
     reply: orderSchema,
   },

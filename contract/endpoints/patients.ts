@@ -15,12 +15,14 @@ export const patientEndpoints = {
   'GET /patients': {
     summary: 'Search patients by name, phone or code',
     allow: TEAM,
+    reads: 'patient',
     query: patientQuery,
     reply: pageOf(patientSchema),
   },
   'GET /patients/changes': {
     summary: 'List the patients changed since a revision',
     allow: TEAM,
+    reads: 'patient',
     query: patientChangesQuery,
     reply: patientChangesSchema,
   },
@@ -34,6 +36,7 @@ export const patientEndpoints = {
   'GET /patients/:id': {
     summary: 'Read a patient, or the record that they were merged into',
     allow: [...TEAM, 'patient'],
+    reads: 'patient',
     params: idParams,
     reply: patientSchema,
   },

@@ -4,6 +4,7 @@ import {
   changeVisitInput,
   listedVisitSchema,
   startVisitInput,
+  visitChangeSchema,
   visitQuery,
   visitSchema,
 } from '../schemas/visits';
@@ -20,17 +21,25 @@ export const visitEndpoints = {
   'GET /visits': {
     summary: "List a patient's visits, or your own open ones",
     allow: TEAM,
+    reads: 'visit',
     query: visitQuery,
     reply: pageOf(listedVisitSchema),
   },
   'GET /visits/:id': {
     summary: 'Read a visit',
     allow: TEAM,
+    reads: 'visit',
     params: idParams,
     reply: listedVisitSchema,
   },
+  'GET /visits/:id/history': {
+    summary: "List the earlier values of a visit's notes and diagnosis, newest first",
+    allow: TEAM,
+    params: idParams,
+    reply: pageOf(visitChangeSchema),
+  },
   'PATCH /visits/:id': {
-    summary: 'Write the notes or diagnosis of your own visit, or finish it',
+    summary: 'Write or amend the notes or diagnosis of your own visit, or finish it',
     allow: ['doctor'],
     params: idParams,
     body: changeVisitInput,

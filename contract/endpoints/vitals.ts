@@ -1,6 +1,6 @@
 import {TEAM} from '../schemas/accounts';
 import {idParams, pageOf} from '../schemas/common';
-import {recordVitalsInput, vitalsQuery, vitalsSchema} from '../schemas/visits';
+import {recordVitalsInput, vitalsChangeSchema, vitalsQuery, vitalsSchema} from '../schemas/visits';
 import type {EndpointTable} from './endpoint';
 
 export const vitalsEndpoints = {
@@ -14,11 +14,18 @@ export const vitalsEndpoints = {
   'GET /vitals': {
     summary: "List a patient's vitals, newest first",
     allow: TEAM,
+    reads: 'vitals',
     query: vitalsQuery,
     reply: pageOf(vitalsSchema),
   },
+  'GET /vitals/:id/history': {
+    summary: 'List the earlier values of a corrected reading, newest first',
+    allow: TEAM,
+    params: idParams,
+    reply: pageOf(vitalsChangeSchema),
+  },
   'DELETE /vitals/:id': {
-    summary: 'Remove vitals that were entered by mistake',
+    summary: 'Mark a reading as entered in error',
     allow: TEAM,
     params: idParams,
   },

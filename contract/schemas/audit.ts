@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {problem} from '../problems/problems';
 import {ROLES} from './accounts';
-import type {AuditAction} from './auditActions';
+import {ACTION_TYPES, type AuditAction, READ_SUBJECTS} from './auditActions';
 import {
   dateInput,
   idField,
@@ -15,7 +15,7 @@ import {
 
 export const savedViewsInput = z.object({
   views: z
-    .array(z.object({subject: z.enum(['prescription', 'report']), id: idInput, at: instantInput}))
+    .array(z.object({subject: z.enum(READ_SUBJECTS), id: idInput, at: instantInput}))
     .max(PAGE_LIMIT),
 });
 
@@ -23,6 +23,7 @@ const auditFilters = z.object({
   entityId: idInput.optional(),
   patientId: idInput.optional(),
   memberId: idInput.optional(),
+  type: z.enum(ACTION_TYPES).optional(),
   /** The first and last day, in the clinic's zone. */
   from: dateInput.optional(),
   to: dateInput.optional(),
@@ -52,7 +53,12 @@ export const auditEntrySchema = z.object({
   entityId: idField,
   patientId: idField.nullable(),
   detail: z.string().nullable(),
+  /** How many records were read, where one entry stands for a list. */
+  recordCount: z.number().nullable(),
+  /** When the server received it. */
   at: instantField,
+  /** When it was done, if it waited on a device. */
+  doneAt: instantField.nullable(),
   utcOffsetMin: z.number(),
   /** Refused, and from neither the clinic nor its centres. */
   isOutsider: z.boolean(),

@@ -1,20 +1,45 @@
 import type {FOLLOW_UP_STATUSES} from './followUps';
 import type {OrderStatus} from './orders';
 
-type Access = 'viewed' | 'viewedOffline' | 'refused' | 'exported' | 'exportedWithClinic';
+/** Each of these records gets an entry of its own when it is read, refused or exported. */
+const ITEMISED_SUBJECTS = ['prescription', 'report'] as const;
+
+/** The subjects whose every read is logged. Unless it is itemised, a list gets one entry. */
+export const READ_SUBJECTS = [
+  ...ITEMISED_SUBJECTS,
+  'followUp',
+  'order',
+  'patient',
+  'visit',
+  'vitals',
+] as const;
+
+export type ItemisedSubject = (typeof ITEMISED_SUBJECTS)[number];
+export type ReadSubject = (typeof READ_SUBJECTS)[number];
+
+export const isItemised = (subject?: string | null): subject is ItemisedSubject =>
+  ITEMISED_SUBJECTS.some(each => each === subject);
+
+/** `copied` is a fetch with no screen showing it, and `viewedOffline` a view of that copy. */
+export type ReadVerb = 'viewed' | 'viewedOffline' | 'copied';
+
+type Access = ReadVerb | 'refused' | 'exported' | 'exportedWithClinic';
 
 export type AuditVerbs = {
-  allergy: 'added' | 'removed';
+  allergy: 'added' | 'removed' | 'reviewed';
   centre: 'linked' | 'unlinked' | 'codeMade';
   clinic: 'created' | 'edited' | 'exported';
   display: 'created' | 'revoked';
-  followUp: (typeof FOLLOW_UP_STATUSES)[number];
+  followUp: ReadVerb | (typeof FOLLOW_UP_STATUSES)[number];
   group: 'saved' | 'deleted';
   import: 'previewed' | 'started' | 'finished' | 'downloaded';
   invite: 'sent' | 'revoked';
   medicine: 'created' | 'edited' | 'retired';
   member:
     | 'joined'
+    | 'signed_in'
+    | 'signed_out'
+    | 'sessions_ended'
     | 'renamed'
     | 'deactivated'
     | 'reactivated'
@@ -23,8 +48,10 @@ export type AuditVerbs = {
     | 'password_changed'
     | 'phone_verified'
     | 'phone_removed';
-  order: OrderStatus | 'reopened';
+  order: ReadVerb | OrderStatus | 'reopened';
   patient:
+    | ReadVerb
+    | 'searched'
     | 'registered'
     | 'edited'
     | 'merged'
@@ -51,15 +78,46 @@ export type AuditVerbs = {
     // Logged up to release 1.1.0.
     | 'allergyFlagged';
   report: Access | 'opened' | 'seen' | 'uploaded' | 'attached' | 'withdrawn';
-  vitals: 'recorded' | 'removed';
+  visit: ReadVerb | 'started' | 'edited' | 'amended' | 'finished';
+  vitals: ReadVerb | 'recorded' | 'corrected' | 'removed';
+  waitEntry:
+    | 'checkedIn'
+    | 'arrived'
+    | 'reordered'
+    | 'transferred'
+    | 'called'
+    | 'sentBack'
+    | 'finished'
+    | 'missed'
+    | 'removed'
+    | 'restored'
+    | 'closedOvernight';
 };
-
-/** The subjects whose every read is logged. */
-export type AuditedReadSubject = {
-  [Subject in keyof AuditVerbs]: Access extends AuditVerbs[Subject] ? Subject : never;
-}[keyof AuditVerbs];
 
 /** Everything that the server may log. The app does not compile until it has words for each. */
 export type AuditAction = {
   [Subject in keyof AuditVerbs]: `${Subject}.${AuditVerbs[Subject]}`;
 }[keyof AuditVerbs];
+
+export const ACTION_TYPES = [
+  'changes',
+  'views',
+  'copies',
+  'exports',
+  'signIns',
+  'refusals',
+] as const;
+
+export type ActionType = (typeof ACTION_TYPES)[number];
+
+/** Any other verb is a change. */
+export const VERBS_BY_TYPE: Record<
+  Exclude<ActionType, 'changes'>,
+  AuditVerbs[keyof AuditVerbs][]
+> = {
+  views: ['viewed', 'viewedOffline', 'searched', 'previewed', 'opened', 'seen'],
+  copies: ['copied'],
+  exports: ['exported', 'exportedWithClinic', 'downloaded'],
+  signIns: ['signed_in', 'signed_out', 'sessions_ended'],
+  refusals: ['refused'],
+};

@@ -28,11 +28,21 @@ export const visitSchema = z.object({
   status: z.enum(VISIT_STATUSES),
   createdAt: instantField,
   finishedAt: instantField.nullable(),
+  /** The last time that its notes or diagnosis changed after it was finished. */
+  amendedAt: instantField.nullish(),
 });
 
 export const listedVisitSchema = visitSchema.extend({
   doctorName: z.string(),
   patientName: z.string(),
+});
+
+const change = z.object({changedAt: instantField, memberName: z.string().nullable()});
+
+export const visitChangeSchema = change.extend({
+  before: visitSchema.pick({notes: true, diagnosis: true}).partial(),
+  /** False for a change made while the visit was open. */
+  isAmendment: z.boolean(),
 });
 
 export const startVisitInput = z.object({
@@ -100,15 +110,15 @@ export const recordVitalsInput = measuresInput.safeExtend({
   takenAt: instantInput.optional(),
 });
 
-export const vitalsQuery = pageQuery.extend({patientId: idInput});
+export const vitalsQuery = pageQuery.extend({
+  patientId: idInput,
+  /** `errors` adds the readings that were entered in error. */
+  include: z.enum(['errors']).optional(),
+});
 
 const reading = z.number().nullable();
 
-export const vitalsSchema = z.object({
-  id: idField,
-  patientId: idField,
-  date: dateField,
-  takenAt: instantField,
+const storedMeasures = z.object({
   weightKg: reading,
   heightCm: reading,
   systolic: reading,
@@ -118,8 +128,23 @@ export const vitalsSchema = z.object({
   spo2: reading,
 });
 
+export const vitalsSchema = z.object({
+  id: idField,
+  patientId: idField,
+  date: dateField,
+  takenAt: instantField,
+  ...storedMeasures.shape,
+  correctedAt: instantField.nullish(),
+  enteredInErrorAt: instantField.nullish(),
+  /** Who marked it as entered in error. */
+  markedByName: z.string().nullish(),
+});
+
+export const vitalsChangeSchema = change.extend({before: storedMeasures});
+
 export type Visit = z.infer<typeof visitSchema>;
 export type ListedVisit = z.infer<typeof listedVisitSchema>;
+export type VisitChange = z.infer<typeof visitChangeSchema>;
 export type StartVisitInput = z.infer<typeof startVisitInput>;
 export type ChangeVisitInput = z.infer<typeof changeVisitInput>;
 export type VisitQuery = z.infer<typeof visitQuery>;

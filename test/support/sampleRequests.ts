@@ -153,7 +153,7 @@ export const sampleRequest = (route, ids, slot, value) => {
 
 const asText = value => (typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
 
-export const sendRequest = async (person, route, {params, query = {}, body}) => {
+export const sendRequest = async (person, route, {params, query = {}, body, headers}) => {
   const path = route.path.replace(/:(\w+)/g, (_match, name) =>
     encodeURIComponent(asText(params[name])),
   );
@@ -161,5 +161,5 @@ export const sendRequest = async (person, route, {params, query = {}, body}) => 
     Object.entries(query).map(([name, value]) => [name, asText(value)]),
   );
   const content = route.upload ? uploadForm(await samplePicture(), 'scan.png', body) : body;
-  return person.call(route.method, `${path}?${search}`, {body: content});
+  return person.call(route.method, `${path}?${search}`, {body: content, headers});
 };

@@ -12,6 +12,7 @@ import {clinicsFeature} from './clinics/routes';
 import {exportsFeature} from './exports/routes';
 import {followUpsFeature} from './followUps/routes';
 import {groupsFeature} from './groups/routes';
+import {historyFeature} from './history/routes';
 import {importsFeature} from './imports/routes';
 import {liveFeature} from './live/routes';
 import {medicinesFeature} from './medicines/routes';
@@ -59,6 +60,7 @@ const FEATURES: Feature[] = [
   importsFeature,
   exportsFeature,
   auditFeature,
+  historyFeature,
   summaryFeature,
 ];
 

@@ -45,7 +45,7 @@ test("a change to a patient keeps the earlier values, who made it and the server
   expect(Math.abs(Date.parse(changes[0].changedAt) - now)).toBeLessThan(60_000);
 });
 
-test('corrected and removed vitals stay readable', async () => {
+test('vitals that are corrected, then marked as entered in error, stay readable', async () => {
   const {desk, doctor, patient} = await openClinic();
   const reading = {
     id: randomUUID(),
@@ -54,17 +54,46 @@ test('corrected and removed vitals stay readable', async () => {
     diastolic: 115,
     spo2: 91,
   };
-  const {takenAt} = await desk.post('/vitals', reading);
+  await desk.post('/vitals', reading);
   await desk.post('/vitals', {...reading, systolic: 150});
   await doctor.call('delete', `/vitals/${reading.id}`);
 
-  expect(await historyOf(doctor, 'vitals', patient.id)).toMatchObject([
+  await desk.delete(`/vitals/${reading.id}`);
+
+  const list = `/vitals?patientId=${patient.id}`;
+  expect((await doctor.get(list)).items).toEqual([]);
+  expect((await doctor.get(`${list}&include=errors`)).items).toMatchObject([
+    {systolic: 150, enteredInErrorAt: expect.any(String), markedByName: doctor.displayName},
+  ]);
+  expect((await doctor.get(`/vitals/${reading.id}/history`)).items).toMatchObject([
+    {memberName: desk.displayName, before: {systolic: 190, diastolic: 115, spo2: 91}},
+  ]);
+  expect((await desk.call('post', '/vitals', {body: reading})).body.code).toBe('vitals_in_error');
+  const bundle = await desk.call('get', `/exports/patients/${patient.id}`);
+  expect(String(bundle.bytes)).not.toContain('Observation');
+});
+
+test("an amendment shows in the visit's history, with the earlier text, who and when", async () => {
+  const {desk, doctor, visit} = await openClinic();
+  const path = `/visits/${visit.id}`;
+  await doctor.patch(path, {diagnosis: 'Flu'});
+  const finished = await doctor.patch(path, {diagnosis: 'Dengue', notes: 'Fever', status: 'done'});
+  const amendedAt = new Date(server.services.clock() - 60_000).toISOString();
+  await doctor.call('patch', path, {
+    body: {diagnosis: 'Malaria'},
+    headers: {'idempotency-key': randomUUID(), 'x-done-at': amendedAt},
+  });
+
+  expect(finished.amendedAt).toBeNull();
+  expect(await desk.get(path)).toMatchObject({diagnosis: 'Malaria', amendedAt});
+  expect((await desk.get(`${path}/history`)).items).toMatchObject([
     {
-      isRemoval: true,
-      memberId: doctor.id,
-      before: {...reading, systolic: 150, takenAt, pulse: null},
+      isAmendment: true,
+      before: {diagnosis: 'Dengue'},
+      memberName: doctor.displayName,
+      changedAt: amendedAt,
     },
-    {isRemoval: false, memberId: desk.id, before: {systolic: 190}},
+    {isAmendment: false, before: {diagnosis: 'Flu'}},
   ]);
 });
 
@@ -81,7 +110,7 @@ test('typing a note stores nothing, but overwriting or amending one does', async
   }
   const changes = await historyOf(doctor, 'visits', patient.id, visit.id);
   expect(changes.map(change => change.before)).toEqual([
-    {notes: 'Fever'},
+    {notes: 'Fever', amendedAt: null},
     {status: 'open', finishedAt: null},
     {diagnosis: 'Dengue'},
   ]);
@@ -124,6 +153,7 @@ test('history follows its record through a merge and back', async () => {
     [corrected, 70],
     [corrected, 80],
     [removed, 90],
+    [removed, 95],
   ]) {
     await desk.post('/vitals', {id, patientId: patient.id, pulse});
   }

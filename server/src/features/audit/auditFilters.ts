@@ -1,7 +1,8 @@
-import {and, eq, gte, inArray, lt, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gte, inArray, lt, notInArray, or, sql, type SQL} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
 import type {AuditFilters} from '../../../../contract/schemas/audit';
+import {type ActionType, VERBS_BY_TYPE} from '../../../../contract/schemas/auditActions';
 import {auditLog} from '../../shared/audit/tables';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -45,15 +46,23 @@ const aboutPatient = async (call: TeamCall, patientId: string) => {
   return or(inArray(auditLog.patientId, ids), inArray(auditLog.entityId, ids));
 };
 
+const verb = sql`split_part(${auditLog.action}, '.', 2)`;
+
+const isOfType = (type: ActionType) =>
+  type === 'changes'
+    ? notInArray(verb, Object.values(VERBS_BY_TYPE).flat())
+    : inArray(verb, VERBS_BY_TYPE[type]);
+
 /** The filters as one condition. An ID that is not the clinic's is refused. */
 export const matchFilters = async (call: TeamCall, filters: AuditFilters) => {
-  const {entityId, patientId, memberId, from, to} = filters;
+  const {entityId, patientId, memberId, type, from, to} = filters;
   const startOf = (date: string) =>
     atClinicTime(call.actor.clinic.timezone, date, '00:00').toISOString();
   return and(
     entityId ? await aboutEntity(call, entityId) : undefined,
     patientId ? await aboutPatient(call, patientId) : undefined,
     memberId ? await byMember(call, memberId) : undefined,
+    type ? isOfType(type) : undefined,
     from ? gte(auditLog.at, startOf(from)) : undefined,
     to ? lt(auditLog.at, startOf(shiftDate(to, 1))) : undefined,
     // An archive logs every record, so its entries show only under a record or a patient.

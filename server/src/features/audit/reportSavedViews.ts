@@ -1,6 +1,7 @@
 import {inArray} from 'drizzle-orm';
 
 import type {SavedView} from '../../../../contract/schemas/audit';
+import {auditRead} from '../../shared/audit/auditRead';
 import type {Call} from '../../shared/http/call';
 import {keyColumns} from '../../shared/records/recordKind';
 
@@ -9,15 +10,17 @@ import {keyColumns} from '../../shared/records/recordKind';
  * like an unknown one, because refusing would lose the rest of the batch.
  */
 export const reportSavedViews = async (call: Call, views: SavedView[]) => {
-  for (const kind of call.services.recordKinds.filter(({auditSubject}) => auditSubject)) {
+  for (const kind of call.services.recordKinds) {
     const ofKind = views.filter(view => view.subject === kind.auditSubject);
+    if (ofKind.length === 0) {
+      continue;
+    }
     const ids = ofKind.map(view => view.id);
     const records = await call.scope.select(kind, inArray(kind.table.id, ids), keyColumns(kind));
-    for (const {subject, id, at} of ofKind) {
-      const record = records.find(each => each.id === id);
-      if (record) {
-        call.audit(`${subject}.viewedOffline`, record, at);
-      }
+    for (const [at, subject] of new Map(ofKind.map(view => [view.at, view.subject]))) {
+      const shownIds = new Set(ofKind.filter(view => view.at === at).map(view => view.id));
+      const shown = records.filter(({id}) => shownIds.has(id));
+      auditRead(call, subject, shown, {verb: 'viewedOffline', detail: at});
     }
   }
 };

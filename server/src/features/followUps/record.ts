@@ -24,6 +24,7 @@ export const followUpRecord: RecordKind<typeof followUps> = {
   table: followUps,
   parent: {kind: visitRecord, column: followUps.visitId},
   event: 'followup.changed',
+  auditSubject: 'followUp',
   orderBy: followUps.dueDate,
   archive: {omit: ['isReminderOwed']},
   fhir: {toResources: rows => rows.map(toServiceRequest)},

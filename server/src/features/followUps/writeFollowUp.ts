@@ -45,7 +45,7 @@ export const createFollowUp = async (
   call: TeamCall,
   {id = randomUUID(), visitId, ...input}: CreateFollowUpInput,
 ) => {
-  const {scope, at} = call;
+  const {scope, at, doneAt: createdAt} = call;
   const patient = await findPatient(call, input.patientId);
   await requireDoctor(scope, input.doctorId);
   if (visitId) {
@@ -53,7 +53,7 @@ export const createFollowUp = async (
   }
   validate(followUpForm(call.today), {dueDate: input.dueDate});
   const {rowCount} = await scope
-    .insert(followUps, {...input, id, visitId, patientId: patient.id, datedAt: at, createdAt: at})
+    .insert(followUps, {...input, id, visitId, patientId: patient.id, datedAt: at, createdAt})
     .onConflictDoNothing();
   const followUp = await findFollowUp(call, id);
   return rowCount ? announce(call, followUp, patient) : followUp;

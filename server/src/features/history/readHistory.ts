@@ -2,7 +2,9 @@ import {and, desc, eq, getTableColumns, getTableName, inArray, sql, type SQL} fr
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
+import {READ_SUBJECTS} from '../../../../contract/schemas/auditActions';
 import type {AccessScope} from '../../shared/access/accessScope';
+import {auditRead} from '../../shared/audit/auditRead';
 import {keyColumns, type RecordKind, type RecordTable} from '../../shared/records/recordKind';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
@@ -52,10 +54,12 @@ export const readHistory = async <Table extends RecordTable>(
     .leftJoin(members, eq(members.id, recordHistory.memberId))
     .orderBy(desc(recordHistory.sequence));
 
-  if (kind.auditSubject) {
-    for (const id of new Set(changes.map(change => change.recordId))) {
-      call.audit(`${kind.auditSubject}.viewed`, {id, patientId});
-    }
+  const subject = READ_SUBJECTS.find(each => each === kind.auditSubject);
+  if (subject) {
+    const records = new Map(
+      changes.map(({recordId: id, clinicId}) => [id, {id, clinicId, patientId}]),
+    );
+    auditRead(call, subject, [...records.values()]);
   }
   return changes.map(change => ({...change, before: toRowFields(kind.table, change.before)}));
 };

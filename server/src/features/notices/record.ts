@@ -5,6 +5,7 @@ import {patientTexts} from './tables';
 export const patientTextRecord: RecordKind<typeof patientTexts> = {
   table: patientTexts,
   event: null,
+  auditSubject: null,
   orderBy: patientTexts.createdAt,
   archive: null,
   fhir: null,

@@ -1,3 +1,5 @@
+import {isNull} from 'drizzle-orm';
+
 import type {RecordKind} from '../../shared/records/recordKind';
 import {vitals} from './tables';
 import {toObservations} from './toFhir';
@@ -5,7 +7,8 @@ import {toObservations} from './toFhir';
 export const vitalsRecord: RecordKind<typeof vitals> = {
   table: vitals,
   event: 'visit.changed',
+  auditSubject: 'vitals',
   orderBy: vitals.takenAt,
   archive: {},
-  fhir: {toResources: rows => rows.flatMap(toObservations)},
+  fhir: {where: isNull(vitals.enteredInErrorAt), toResources: rows => rows.flatMap(toObservations)},
 };

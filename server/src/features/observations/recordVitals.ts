@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import {NO_MEASURES, type RecordVitalsInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
-import {foundOrDenied} from '../../shared/refusals/Refusal';
+import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';
 import {factsChanged} from '../patients/hooks';
@@ -11,7 +11,7 @@ import {vitals} from './tables';
 
 const announce = async (
   call: TeamCall,
-  action: 'recorded' | 'removed',
+  action: 'recorded' | 'corrected' | 'removed',
   row: typeof vitals.$inferSelect,
 ) => {
   call.audit(`vitals.${action}`, row);
@@ -24,23 +24,31 @@ export const recordVitals = async (
   call: TeamCall,
   {id, patientId: requestedId, takenAt, ...readings}: RecordVitalsInput,
 ) => {
-  const {scope, actor, now} = call;
+  const {scope, actor, now, doneAt} = call;
   const {id: patientId} = await findPatient(call, requestedId);
-  const taken = takenAt && new Date(takenAt) < now ? new Date(takenAt) : now;
+  const taken = new Date(takenAt && new Date(takenAt) < now ? takenAt : doneAt);
   const {today: date} = clinicDay(actor.clinic.timezone, taken);
   const measures = {...NO_MEASURES, ...readings};
   const rows = await scope
     .insert(vitals, {id, patientId, date, takenAt: taken.toISOString(), ...measures})
     .onConflictDoUpdate({
       target: vitals.id,
-      set: measures,
+      set: {...measures, correctedAt: doneAt},
       setWhere: and(scope.covers(vitals), eq(vitals.patientId, patientId)),
     })
     .returning();
-  return announce(call, 'recorded', foundOrDenied(rows));
+  const row = foundOrDenied(rows);
+  if (row.enteredInErrorAt) {
+    throw new Refusal(409, 'vitals_in_error');
+  }
+  return announce(call, row.correctedAt ? 'corrected' : 'recorded', row);
 };
 
-export const removeVitals = async (call: TeamCall, id: string) => {
-  const rows = await call.scope.delete(vitals, id).returning();
-  announce(call, 'removed', foundOrDenied(rows));
+export const markEnteredInError = async (call: TeamCall, id: string) => {
+  const {scope, actor, doneAt} = call;
+  const row = await scope.lock(vitals, id);
+  if (!row.enteredInErrorAt) {
+    await scope.update(vitals, id, {enteredInErrorAt: doneAt, markedById: actor.memberId});
+    await announce(call, 'removed', row);
+  }
 };

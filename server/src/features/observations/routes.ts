@@ -1,13 +1,13 @@
 import {type Feature, route} from '../../shared/http/route';
 import {listVitals} from './listVitals';
 import {vitalsRecord} from './record';
-import {recordVitals, removeVitals} from './recordVitals';
+import {markEnteredInError, recordVitals} from './recordVitals';
 
 export const observationsFeature: Feature = {
   routes: [
     route('POST /vitals', (call, {body}) => recordVitals(call, body)),
     route('GET /vitals', (call, {query}) => listVitals(call, query)),
-    route('DELETE /vitals/:id', (call, {params}) => removeVitals(call, params.id)),
+    route('DELETE /vitals/:id', (call, {params}) => markEnteredInError(call, params.id)),
   ],
   recordKinds: [vitalsRecord],
 };

@@ -37,7 +37,7 @@ export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'or
   work.notify(kind, order, [toCentre(order.centreId)]);
 
 export const moveOrder = async (call: Call, order: Order, status: OrderStatus): Promise<Order> => {
-  const change = {status, closedAt: OPEN_ORDER_STATUSES.includes(status) ? null : call.at};
+  const change = {status, closedAt: OPEN_ORDER_STATUSES.includes(status) ? null : call.doneAt};
   await call.scope.update(orders, order.id, change);
   const isReopened = order.status === 'resulted' && status === 'received';
   announceOrder(call, order, isReopened ? 'reopened' : status);

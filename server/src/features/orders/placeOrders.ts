@@ -11,13 +11,13 @@ import {orders} from './tables';
 
 /** One order for each test, and one notice for them all. A test sent again under its ID is left as it is. */
 export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: PlaceOrdersInput) => {
-  const {scope, actor, at} = call;
+  const {scope, actor, doneAt} = call;
   const {visitId, centreId} = referral;
   const {patientId} = await scope.lock(visits, visitId);
   if (foundOrDenied(await selectLinkedCentres(call, centreId)).type === 'pharmacy') {
     throw new Refusal(400, 'centre_takes_no_tests', {field: 'centreId'});
   }
-  const shared = {...referral, patientId, doctorId: actor.memberId, createdAt: at};
+  const shared = {...referral, patientId, doctorId: actor.memberId, createdAt: doneAt};
   const rows = tests.map(({id = randomUUID(), testType}) => ({...shared, id, testType}));
   const inserted = await scope
     .insert(orders, ...rows)

@@ -24,6 +24,7 @@ export const orderRecord: RecordKind<typeof orders> = {
   table: orders,
   parent: {kind: visitRecord, column: orders.visitId},
   event: 'order.changed',
+  auditSubject: 'order',
   orderBy: orders.createdAt,
   archive: {},
   fhir: {toResources: rows => rows.map(toServiceRequest)},

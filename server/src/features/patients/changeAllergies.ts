@@ -21,6 +21,9 @@ export const changeAllergies = async (call: TeamCall, id: string, change: Change
   const removed = allergiesNotIn(before.allergies, record.allergies);
   added.forEach(allergy => call.audit('allergy.added', about, allergy));
   removed.forEach(allergy => call.audit('allergy.removed', about, allergy));
+  if (added.length + removed.length === 0) {
+    call.audit('allergy.reviewed', about);
+  }
 
   await factsChanged.run(call, patient);
   return patient;

@@ -6,6 +6,7 @@ export const patientRecord: RecordKind<typeof patients> = {
   table: patients,
   owners: {patientId: patients.id},
   event: 'patient.changed',
+  auditSubject: 'patient',
   orderBy: patients.code,
   archive: {omit: ['searchKeys', 'revision']},
   fhir: {

@@ -25,7 +25,9 @@ export const registerPatient = async (call: TeamCall, input: RegisterPatientInpu
     return current;
   }
 
-  const patient = foundOrDenied(await insertPatients(call, clinicId, [newPatient]));
+  const patient = foundOrDenied(
+    await insertPatients(call, clinicId, [{...newPatient, createdAt: call.doneAt}]),
+  );
   call.audit('patient.registered', {id: patient.id, patientId: patient.id});
   call.emit('patient.changed', patient.id, toTeam(clinicId));
   return patient;

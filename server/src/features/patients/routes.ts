@@ -9,7 +9,10 @@ import {registerPatient} from './registerPatient';
 
 export const patientsFeature: Feature = {
   routes: [
-    route('GET /patients', (call, {query}) => listPatients(call, query)),
+    route('GET /patients', {
+      searchText: ({query}) => query.q,
+      handle: (call, {query}) => listPatients(call, query),
+    }),
     route('GET /patients/changes', (call, {query}) => listPatientChanges(call, query)),
     route('POST /patients', (call, {body}) => registerPatient(call, body)),
     route('GET /patients/:id', (call, {params}) => findPatient(call, params.id)),

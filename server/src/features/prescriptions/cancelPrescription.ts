@@ -8,7 +8,7 @@ import {refuseInState} from './refuseInState';
 import {prescriptions} from './tables';
 
 export const markCancelled = async (call: Call, row: FoundPrescription) => {
-  const change = {status: 'cancelled', closedAt: call.at} as const;
+  const change = {status: 'cancelled', closedAt: call.doneAt} as const;
   await call.scope.update(prescriptions, row.id, change);
   announcePrescription(call, row);
   const prescriber = row.doctorId === call.actor.memberId ? [] : [toMember(row.doctorId)];

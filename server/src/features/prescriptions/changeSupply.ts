@@ -28,7 +28,7 @@ export const storeSupply = async (
   before: FoundPrescription,
   changes: Pick<PrescriptionRow, 'status' | 'notSupplied'> & Partial<PrescriptionRow>,
 ) => {
-  const closedAt = changes.status === before.status ? before.closedAt : call.at;
+  const closedAt = changes.status === before.status ? before.closedAt : call.doneAt;
   await call.scope.update(prescriptionRecord, before.id, {...changes, closedAt});
   const row = {...before, ...changes, closedAt};
   announcePrescription(call, row);

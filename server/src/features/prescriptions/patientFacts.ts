@@ -20,7 +20,7 @@ export const factColumns = sql`
   patient.sex, patient.phone, patient.address, patient.language,
   patient.allergies, patient.allergies_asked as "allergiesAsked",
   (select json_build_object('weightKg', weight_kg, 'date', date) from ${vitals}
-    where patient_id = patient.id and weight_kg is not null
+    where patient_id = patient.id and weight_kg is not null and entered_in_error_at is null
     order by taken_at desc, id desc limit 1) as weighing`;
 
 export type CurrentFacts = PatientFacts & {timezone: string};

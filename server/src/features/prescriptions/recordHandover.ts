@@ -31,7 +31,7 @@ export const recordHandover = async (
     return presentPrescription(call, before);
   }
   const conflict = findConflict(before, medicineIds);
-  const added: UncheckedHandover[] = conflict ? [{medicineIds, conflict, at: call.at}] : [];
+  const added: UncheckedHandover[] = conflict ? [{medicineIds, conflict, at: call.doneAt}] : [];
   const missing = conflict === 'cancelled' ? before.notSupplied : listOwed(before);
   const row = await storeSupply(call, before, {
     status: conflict === 'cancelled' ? 'cancelled' : 'dispensed',

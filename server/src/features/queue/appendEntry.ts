@@ -87,7 +87,7 @@ export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
     visitId: null,
     calledAt: null,
   };
-  announceEntry(call, entry);
+  announceEntry(call, entry, 'checkedIn');
   if (clinic.tokenSms) {
     await textTokenLink(call, entry);
   }

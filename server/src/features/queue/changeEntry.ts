@@ -7,7 +7,7 @@ import type {Params} from '../../shared/database/statements';
 import type {ClinicCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {readActiveEntries} from './activeEntries';
-import {type EntryRow, queueDates} from './entries';
+import {type EntryRow, hasDayClosed, openFromWhenDone, statusBeforeClose} from './entries';
 import {lockQueues} from './lockQueues';
 import {conflictWith, presentEntry} from './presentEntry';
 import {reorderEntry} from './reorderEntry';
@@ -35,16 +35,20 @@ const applyChange = async (
     return reorderEntry(call, entry, queue, before ? before.id : null);
   }
   if (arrived) {
-    return saveEntry(call, entry, {arrivedAt: entry.arrivedAt ?? call.at});
+    return saveEntry(call, entry, 'arrived', {arrivedAt: entry.arrivedAt ?? call.doneAt});
   }
-  if (!status || status === entry.status) {
+  // A move made offline before 04:00 is judged by the entry as it then stood.
+  const wasDayOpen = entry.date >= openFromWhenDone(call);
+  const isLate = wasDayOpen && hasDayClosed(call, entry);
+  const from = isLate ? statusBeforeClose(entry) : entry.status;
+  if (!status || status === from) {
     return entry;
   }
-  const move = moveBetween(entry.status, status);
-  if (!move || entry.date < queueDates(call.actor.clinic.timezone, call.now).openFrom) {
+  const move = moveBetween(from, status);
+  if (!move || !wasDayOpen) {
     throw await conflictWith(call, 'entry_moved', entry);
   }
-  return STATUS_OPERATIONS[move](call, entry, {queue, visitId});
+  return STATUS_OPERATIONS[move](call, entry, {queue: isLate ? [] : queue, visitId});
 };
 
 /** Asking for what is already so changes nothing; a move that no longer fits gets 409. */

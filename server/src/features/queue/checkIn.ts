@@ -8,6 +8,7 @@ import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
 import {changeEntry} from './changeEntry';
 import {queueDates} from './entries';
+import {joinFinishedEntry} from './joinFinishedEntry';
 import {joinQueue} from './joinQueue';
 
 // Joining and leaving over and over would use up tokens and send a text each time.
@@ -17,7 +18,7 @@ export const checkIn = async (
   call: ClinicCall,
   {id = randomUUID(), patientId, doctorId, date, visitId}: CheckInInput,
 ) => {
-  const {actor, at} = call;
+  const {actor, at, doneAt} = call;
   const isRemote = actor.role === 'patient';
   if ((isRemote && patientId !== actor.patientId) || (visitId && doctorId !== actor.memberId)) {
     throw accessDenied();
@@ -25,16 +26,24 @@ export const checkIn = async (
   if (isRemote && !actor.clinic.remoteJoin) {
     throw new Refusal(403, 'remote_join_off');
   }
-  if (date && date < queueDates(actor.clinic.timezone, call.now).openFrom) {
+  const {timezone} = actor.clinic;
+  if (
+    (date ?? queueDates(timezone, new Date(doneAt)).today) < queueDates(timezone, call.now).openFrom
+  ) {
     throw new Refusal(409, 'check_in_expired');
+  }
+  const mayHaveBeenSeen = doneAt < at && !visitId && !isRemote;
+  const finished = mayHaveBeenSeen && (await joinFinishedEntry(call, patientId, doctorId));
+  if (finished) {
+    return new WithStatus(200, finished);
   }
 
   const {entry, isNew} = await joinQueue(call, {
     id,
     patientId,
     doctorId,
-    joinedAt: at,
-    arrivedAt: isRemote ? null : at,
+    joinedAt: doneAt,
+    arrivedAt: isRemote ? null : doneAt,
   });
   if (isRemote && isNew) {
     await remoteJoins.spend(call, patientId);

@@ -25,7 +25,7 @@ export const closeEntriesBefore = async (
   const closed = await clinicScope(work, clinicId)
     .update(waitEntries, isLeftOver, {status})
     .returning();
-  closed.forEach(entry => announceEntry(work, entry));
+  closed.forEach(entry => announceEntry(work, entry, 'closedOvernight'));
 };
 
 export const closeOvernight: Sweep = async services => {

@@ -6,6 +6,7 @@ export const waitEntryRecord: RecordKind<typeof waitEntries> = {
   table: waitEntries,
   parent: {kind: visitRecord, column: waitEntries.visitId},
   event: 'waitlist.changed',
+  auditSubject: 'waitEntry',
   orderBy: waitEntries.joinedAt,
   archive: {omit: ['linkKey', 'orderKey', 'wasToldTwoAhead', 'wasToldTurn']},
   fhir: null,

@@ -24,6 +24,6 @@ export const reorderEntry = async (
   await call.scope.update(waitEntries, inArray(waitEntries.id, Object.keys(keys)), {
     orderKey: sql`(${JSON.stringify(keys)}::jsonb -> ${waitEntries.id}::text)::float8`,
   });
-  announceEntry(call, entry);
+  announceEntry(call, entry, 'reordered');
   return entry;
 };

@@ -1,22 +1,40 @@
 import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 
+import type {WaitStatus} from '../../../../contract/schemas/queue';
 import type {ClinicCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {announceEntry} from './announceEntry';
-import type {EntryRow} from './entries';
+import {announceEntry, type EntryVerb} from './announceEntry';
+import {type EntryRow, hasDayClosed, statusAfterClose} from './entries';
 import {waitEntries} from './tables';
 
+type Changes = PgUpdateSetSource<typeof waitEntries> & {status?: WaitStatus};
+
+const CLOSED_STATUSES = {
+  finished: 'done',
+  missed: 'no_show',
+  removed: 'removed',
+  transferred: 'removed',
+} as const;
+
+/** A move that arrives after its day has closed is recorded, but puts nobody back in the queue. */
 export const saveEntry = async (
   call: ClinicCall,
   entry: EntryRow,
-  changes: PgUpdateSetSource<typeof waitEntries>,
+  verb: EntryVerb,
+  changes: Changes,
 ) => {
-  announceEntry(call, entry);
-  return foundOrDenied(await call.scope.update(waitEntries, entry.id, changes).returning());
+  const status =
+    changes.status && hasDayClosed(call, entry) ? statusAfterClose(changes.status) : changes.status;
+  announceEntry(call, entry, verb);
+  return foundOrDenied(
+    await call.scope.update(waitEntries, entry.id, {...changes, status}).returning(),
+  );
 };
 
 export const closeEntry = (
   call: ClinicCall,
   entry: EntryRow,
-  status: 'done' | 'no_show' | 'removed',
-) => saveEntry(call, entry, {status, closedAt: call.at});
+  verb: keyof typeof CLOSED_STATUSES,
+  changes?: Changes,
+) =>
+  saveEntry(call, entry, verb, {...changes, status: CLOSED_STATUSES[verb], closedAt: call.doneAt});

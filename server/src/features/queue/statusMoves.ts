@@ -10,7 +10,7 @@ import {visits} from '../visits/tables';
 import type {EntryRow} from './entries';
 import {conflictWith} from './presentEntry';
 import {closeEntry, saveEntry} from './saveEntry';
-import {notifyPatient} from './turnNotices';
+import {isTooLateToTell, notifyPatient} from './turnNotices';
 
 /** `queue` is the doctor's active entries, locked. */
 type Operation = (
@@ -38,14 +38,14 @@ const open: Operation = async (call, entry, {queue, visitId}) => {
     patientId,
     doctorId,
   });
-  if (!entry.wasToldTurn) {
+  if (!entry.wasToldTurn && !isTooLateToTell(call)) {
     notifyPatient(call, 'yourTurn', entry);
   }
-  return saveEntry(call, entry, {
+  return saveEntry(call, entry, 'called', {
     status: 'in_consultation',
     visitId: visit.id,
-    calledAt: call.at,
-    arrivedAt: entry.arrivedAt ?? call.at,
+    calledAt: call.doneAt,
+    arrivedAt: entry.arrivedAt ?? call.doneAt,
     wasToldTurn: true,
   });
 };
@@ -56,12 +56,12 @@ const finish: Operation = async (call, entry) => {
     await lockPatients(call.scope);
     await finishVisit(doctorCall, entry.visitId);
   }
-  return closeEntry(call, entry, 'done');
+  return closeEntry(call, entry, 'finished');
 };
 
 /** The entry stays at the front, and its visit stays open. */
 const sendBack: Operation = (call, entry) =>
-  saveEntry(call, entry, {status: 'waiting', calledAt: null});
+  saveEntry(call, entry, 'sentBack', {status: 'waiting', calledAt: null});
 
 const restore: Operation = async (call, entry, {queue}) => {
   const newer = queue.find(other => other.patientId === entry.patientId);
@@ -71,7 +71,7 @@ const restore: Operation = async (call, entry, {queue}) => {
   const visitId = sql`(
     select id from ${visits}
     where id = ${entry.visitId} and ${call.scope.covers(visits)} and status = 'open')`;
-  return saveEntry(call, entry, {status: 'waiting', closedAt: null, visitId});
+  return saveEntry(call, entry, 'restored', {status: 'waiting', closedAt: null, visitId});
 };
 
 export const STATUS_OPERATIONS: Record<StatusMove, Operation> = {
@@ -79,6 +79,6 @@ export const STATUS_OPERATIONS: Record<StatusMove, Operation> = {
   finish,
   sendBack,
   restore,
-  noShow: (call, entry) => closeEntry(call, entry, 'no_show'),
+  noShow: (call, entry) => closeEntry(call, entry, 'missed'),
   remove: (call, entry) => closeEntry(call, entry, 'removed'),
 };

@@ -13,7 +13,7 @@ export const transferEntry = async (call: ClinicCall, entry: EntryRow, doctorId:
     throw await conflictWith(call, 'entry_moved', entry);
   }
   if (doctorId !== entry.doctorId) {
-    await closeEntry(call, entry, 'removed');
+    await closeEntry(call, entry, 'transferred');
   }
   const {patientId, joinedAt, arrivedAt} = entry;
   const joined = await joinQueue(call, {

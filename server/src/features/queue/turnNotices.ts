@@ -1,3 +1,5 @@
+import {millisecondsInMinute} from 'date-fns/constants';
+
 import {clinicScope} from '../../shared/access/accessScope';
 import {toPatient} from '../../shared/events/audiences';
 import type {ClinicCall} from '../../shared/http/call';
@@ -7,6 +9,11 @@ import type {EntryRow} from './entries';
 import {waitEntries} from './tables';
 
 const NEAR_FRONT_AHEAD = 2;
+const TURN_NEWS_MS = 5 * millisecondsInMinute;
+
+/** After a move that waited on a device, the patient may well have been seen already. */
+export const isTooLateToTell = ({now, doneAt}: Work) =>
+  now.getTime() - Date.parse(doneAt) > TURN_NEWS_MS;
 
 export const notifyPatient = (work: Work, kind: 'twoAhead' | 'yourTurn', entry: EntryRow) =>
   work.notify(kind, entry, [toPatient(entry.patientId)], {token: String(entry.token)});
@@ -19,7 +26,7 @@ export const notifyNearFront = async (call: ClinicCall, doctorId: string, before
   const wereFurtherBack = before
     .filter(entry => entry.status === 'waiting')
     .slice(NEAR_FRONT_AHEAD + 1);
-  if (wereFurtherBack.length === 0) {
+  if (wereFurtherBack.length === 0 || isTooLateToTell(call)) {
     return;
   }
   for (const entry of nearFront(await readActiveEntries(call, doctorId))) {

@@ -21,7 +21,7 @@ const insertReport = async (call: Call, fields: NewReport, {bytes, ...file}: Acc
   const stored = await storeFile(call.unscopedDb, bytes);
   const row = foundOrDenied(
     await clinicScope(call, fields.clinicId)
-      .insert(reports, {...fields, ...file, ...stored, resultedAt: call.at})
+      .insert(reports, {...fields, ...file, ...stored, resultedAt: call.doneAt})
       .onConflictDoNothing()
       .returning(),
   );

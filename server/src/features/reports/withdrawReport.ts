@@ -18,7 +18,7 @@ export const withdrawReport = async (
   id: string,
   reason: string,
 ) => {
-  const {scope, actor, at} = call;
+  const {scope, actor, doneAt} = call;
   const report = await findReport(call, id);
   if (actor.role === 'staff' && report.orderId) {
     throw accessDenied();
@@ -26,7 +26,7 @@ export const withdrawReport = async (
   const order = report.orderId ? await lockOrder(call, report.orderId) : undefined;
   const [row] = await scope
     .update(reports, and(eq(reports.id, id), isNotWithdrawn, lockPatientOf(reports)), {
-      withdrawnAt: at,
+      withdrawnAt: doneAt,
       withdrawalReason: reason,
     })
     .returning();

@@ -9,7 +9,7 @@ import {finishVisit} from './finishVisit';
 import {visitFinishing} from './hooks';
 import {visits} from './tables';
 
-/** Notes are taken after Finish too, since another device may have been offline. */
+/** A change after Finish is an amendment. History keeps the earlier text. */
 export const changeVisit = async (call: Call<'doctor'>, id: string, input: ChangeVisitInput) => {
   const {scope, actor} = call;
   if (input.status === 'done') {
@@ -17,7 +17,7 @@ export const changeVisit = async (call: Call<'doctor'>, id: string, input: Chang
     await lockPatients(scope);
   }
   const isOwn = and(eq(visits.id, id), eq(visits.doctorId, actor.memberId));
-  const visit = await scope.lock(visits, isOwn);
+  let visit = await scope.lock(visits, isOwn);
 
   const {diagnosis = visit.diagnosis} = input;
   const notes =
@@ -25,11 +25,11 @@ export const changeVisit = async (call: Call<'doctor'>, id: string, input: Chang
       ? visit.notes
       : mergeNotes(visit.notes, input.notes, input.notesBefore);
   if (notes !== visit.notes || diagnosis !== visit.diagnosis) {
-    await scope.update(visits, isOwn, {notes, diagnosis});
+    const changes = {notes, diagnosis, amendedAt: visit.status === 'done' ? call.doneAt : null};
+    await scope.update(visits, isOwn, changes);
+    visit = {...visit, ...changes};
+    call.audit(visit.amendedAt ? 'visit.amended' : 'visit.edited', visit);
     call.emit('visit.changed', id, toTeam(actor.clinicId));
   }
-  if (input.status !== 'done') {
-    return {...visit, notes, diagnosis};
-  }
-  return {...visit, notes, diagnosis, ...(await finishVisit(call, id))};
+  return input.status === 'done' ? ((await finishVisit(call, id)) ?? visit) : visit;
 };

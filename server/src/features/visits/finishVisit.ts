@@ -7,13 +7,14 @@ import {visits} from './tables';
 
 /** Marks an open visit done. Call `lockPatients` first, since this changes the patient too. */
 export const finishVisit = async (call: TeamCall, id: string) => {
-  const {scope, actor, at} = call;
+  const {scope, actor, doneAt} = call;
   const isOpen = and(eq(visits.id, id), eq(visits.status, 'open'));
   const [finished] = await scope
-    .update(visits, isOpen, {status: 'done', finishedAt: at})
+    .update(visits, isOpen, {status: 'done', finishedAt: doneAt})
     .returning();
   if (finished) {
     await recordLastVisit(call, {id: finished.patientId, clinicId: actor.clinicId}, finished.date);
+    call.audit('visit.finished', finished);
     call.emit('visit.changed', id, toTeam(actor.clinicId));
   }
   return finished;

@@ -12,7 +12,7 @@ const toEncounter = (visit: typeof visits.$inferSelect): Encounter => ({
   class: hl7Code('v3-ActCode', 'AMB'),
   subject: referTo('Patient', visit.patientId),
   participant: [{individual: referTo('Practitioner', visit.doctorId)}],
-  // A visit made offline is stored later than it happened, so only its date is certain.
+  // Not every client says when its offline work was done, so only the date is certain.
   period: {start: visit.date},
   reasonCode: ifAny(visit.diagnosis, text => [{text}]),
   serviceProvider: referTo('Organization', visit.clinicId),
@@ -21,6 +21,7 @@ const toEncounter = (visit: typeof visits.$inferSelect): Encounter => ({
 export const visitRecord: RecordKind<typeof visits> = {
   table: visits,
   event: 'visit.changed',
+  auditSubject: 'visit',
   orderBy: visits.createdAt,
   archive: {},
   fhir: {toResources: rows => rows.map(toEncounter)},

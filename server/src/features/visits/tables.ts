@@ -19,6 +19,7 @@ export const visits = pgTable(
     status: text({enum: VISIT_STATUSES}).notNull().default('open'),
     createdAt: instant().notNull(),
     finishedAt: instant(),
+    amendedAt: instant(),
   },
   table => [
     unique('visits_in_clinic').on(table.id, table.clinicId),

@@ -1,5 +1,14 @@
 import {sql} from 'drizzle-orm';
-import {bigint, boolean, index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import {instant} from '../database/columns';
 
@@ -16,7 +25,10 @@ export const auditLog = pgTable(
     entityId: uuid().notNull(),
     patientId: uuid(),
     detail: text(),
+    recordCount: integer(),
     at: instant().notNull(),
+    /** Set for a write that waited on a device. */
+    doneAt: instant(),
     /** The clinic's archive logs every record in it. The indexes keep those entries apart. */
     isFromArchive: boolean()
       .notNull()

@@ -40,14 +40,16 @@ const pipelined = <Result>({connection: {stream}}: pg.PoolClient, send: () => Re
 };
 
 /** The settings tell the trigger that writes history who is making the changes, and when. */
-const begin = (at: Date, {memberId, isSnapshot}: TransactionOptions<unknown, never>) => `
+const begin = (now: Date, {memberId, doneAt, isSnapshot}: TransactionOptions<unknown, never>) => `
   begin ${isSnapshot ? 'isolation level repeatable read, read only' : ''};
   set local turnwell.member_id = ${pg.escapeLiteral(memberId ?? '')};
-  set local turnwell.at = '${at.toISOString()}'`;
+  set local turnwell.at = ${pg.escapeLiteral(doneAt ?? now.toISOString())}`;
 
 type TransactionOptions<First, Result> = {
   /** Who history names for the transaction's changes. None for the server's own work. */
   memberId?: string | null;
+  /** The time that history gives them, if not now. */
+  doneAt?: string;
   /** Read-only, and every read sees the database as it was at the start. */
   isSnapshot?: boolean;
   /** Pipelined with BEGIN. It must only read, since BEGIN may yet fail. */

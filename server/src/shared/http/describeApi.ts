@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {refusalSchema} from '../../../../contract/schemas/common';
 import manifest from '../../../package.json';
 import {keyHeader} from '../idempotency/replay';
+import {doneAtHeader} from '../time/readDoneAt';
 import type {Route} from './route';
 
 const binary = z.string().meta({format: 'binary'});
@@ -40,7 +41,7 @@ const describeRoute = (route: Route) => {
     request: {
       params: route.params,
       query: route.query,
-      headers: takesKey ? keyHeader : undefined,
+      headers: takesKey ? keyHeader.extend(doneAtHeader.shape) : undefined,
       body: content && {content},
     },
     responses: {

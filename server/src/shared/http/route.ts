@@ -7,6 +7,7 @@ import {
   ENDPOINTS,
 } from '../../../../contract/endpoints/endpoints';
 import type {Role} from '../../../../contract/schemas/accounts';
+import type {ReadRecord} from '../audit/auditRead';
 import type {DataMigration} from '../database/migrate';
 import type {Job, Sweep} from '../jobs/job';
 import type {AuditedKind, RecordKind} from '../records/recordKind';
@@ -34,8 +35,12 @@ type InputFor<Declared> = {
   [Part in keyof Declared & ('params' | 'query' | 'body')]: z.output<Declared[Part]>;
 } & (Declared extends {upload: object} ? {file: UploadedFile} : unknown);
 
+type Logged<Declared> = Declared extends {reads: string}
+  ? ReadRecord | {items: ReadRecord[]}
+  : unknown;
+
 type ResultFor<Declared> = Declared extends {reply: infer Reply extends z.ZodType}
-  ? z.input<Reply> | WithStatus<z.input<Reply>> | Refusal
+  ? (z.input<Reply> & Logged<Declared>) | WithStatus<z.input<Reply>> | Refusal
   : Declared extends {reply: string}
     ? Response
     : unknown;
@@ -43,6 +48,8 @@ type ResultFor<Declared> = Declared extends {reply: infer Reply extends z.ZodTyp
 type Handlers<Declared, Before> = {
   /** A 403 from this route is logged as a refusal of this kind of record. */
   auditRefusals?: AuditedKind;
+  /** For a search of patients, which is logged by its text and not by its result. */
+  searchText?: (input: InputFor<Declared>) => string | undefined;
   /** Runs before the transaction: for slow work, and for counts that a refusal must not undo. */
   before?: (call: CallFor<Declared>, input: InputFor<Declared>) => Promise<Before>;
   /** One transaction, unless a GET. A thrown refusal rolls it back; a returned one commits it. */
@@ -58,6 +65,7 @@ export type Route = Endpoint & {
   method: Lowercase<Method>;
   path: string;
   auditRefusals?: AuditedKind;
+  searchText?: (input: RouteInput) => string | undefined;
   before?: (call: AnyCall, input: RouteInput) => Promise<unknown>;
   handle: (call: AnyCall, input: RouteInput & {before: unknown}) => unknown;
 };

@@ -5,6 +5,7 @@ import type {Database} from '../database/connect';
 import {databaseErrorOf} from '../database/errors';
 import {findFirstReply, readKeyedRequest} from '../idempotency/replay';
 import {later} from '../time/later';
+import {readDoneAt} from '../time/readDoneAt';
 import {toStatement} from '../work/saveEffects';
 import {jsonResponse, toJsonReply} from './replies';
 import {type Request, runBefore, startCall} from './startCall';
@@ -23,11 +24,12 @@ const extensionsFor = (actor: Caller | null, now: Date) =>
 export const runWrite = async (request: Request) => {
   const {route, http, services, actor, input} = request;
   const keyed = actor?.role && !route.hasSecret ? readKeyedRequest(http, actor, input) : null;
+  const doneAt = keyed ? readDoneAt(http, services.clock()) : undefined;
   const findReplay = async (db = services.unscopedDb) =>
     keyed ? findFirstReply(db, keyed) : undefined;
 
   const handle = async (db: Database, before: unknown) => {
-    const {call, effects} = startCall(request, db);
+    const {call, effects} = startCall(request, db, doneAt);
     const result = await route.handle(call, {...input, before});
     const reply = toJsonReply(route, result);
     // A returned refusal commits, unless its cause is a copy of this write that got in first.
@@ -50,7 +52,12 @@ export const runWrite = async (request: Request) => {
   const commit = async (before: unknown) => {
     const {reply} = await services.inTransaction(
       async (db, replay) => (replay ? {reply: replay, effects: undefined} : handle(db, before)),
-      {memberId: actor?.memberId, readFirst: findReplay, lastStatement: ({effects}) => effects},
+      {
+        memberId: actor?.memberId,
+        doneAt,
+        readFirst: findReplay,
+        lastStatement: ({effects}) => effects,
+      },
     );
     return reply;
   };

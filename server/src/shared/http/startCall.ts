@@ -18,8 +18,8 @@ export type Request = {
   input: RouteInput;
 };
 
-export const startCall = ({services, actor, http}: Request, db: Database) => {
-  const {work, effects} = startWork(services, db, actor);
+export const startCall = ({services, actor, http}: Request, db: Database, doneAt?: string) => {
+  const {work, effects} = startWork(services, db, actor, doneAt);
   const scope = actor?.role ? createScope(db, accessOf(actor)) : undefined;
   const today = actor?.clinicId ? clinicDay(actor.clinic.timezone, work.now).today : undefined;
   const call: AnyCall = Object.assign(work, {actor, http, scope, today});

@@ -2,7 +2,7 @@ import type {Resource} from '@medplum/fhirtypes';
 import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
-import type {AuditedReadSubject} from '../../../../contract/schemas/auditActions';
+import type {ItemisedSubject, ReadSubject} from '../../../../contract/schemas/auditActions';
 import type {EventType} from '../../../../contract/schemas/events';
 import type {AccessScope, ClinicTable} from '../access/accessScope';
 
@@ -24,8 +24,8 @@ export type RecordKind<Table extends RecordTable = RecordTable> = {
   parent?: {kind: RecordKind; column: AnyPgColumn};
   /** Emitted for each row that a merge or its undo moves. */
   event: EventType | null;
-  /** Set where every view, export and refusal of a record must be logged. */
-  auditSubject?: AuditedReadSubject;
+  /** Null only for rows that expire. A wait entry is not clinical, so its reads are not logged. */
+  auditSubject: ReadSubject | 'waitEntry' | null;
   /** The order of rows in an export. */
   orderBy: AnyPgColumn;
   /** Null only for rows that expire. They keep no history either. */
@@ -46,7 +46,7 @@ export type RecordKind<Table extends RecordTable = RecordTable> = {
 };
 
 export type AuditedKind<Table extends RecordTable = RecordTable> = RecordKind<Table> & {
-  auditSubject: AuditedReadSubject;
+  auditSubject: ItemisedSubject;
 };
 
 /** The columns that an audit entry about one of these records is made from. */

@@ -11,6 +11,7 @@ import {idempotencyKeys} from '../idempotency/tables';
 
 export type Effects = {
   at: string;
+  doneAt?: string;
   caller: Caller | null;
   audits: Partial<typeof auditLog.$inferInsert>[];
   broadcasts: Broadcast[];
@@ -20,19 +21,21 @@ export type Effects = {
   extensions?: {sessionId: string; expiresAt: string}[];
 };
 
-type Part = Exclude<keyof Effects, 'at' | 'caller'>;
+type Part = Exclude<keyof Effects, 'at' | 'doneAt' | 'caller'>;
 
 type Values = {at: string} & Partial<
-  Record<Part | 'clinicId' | 'userId' | 'memberId', string | null>
+  Record<Part | 'doneAt' | 'clinicId' | 'userId' | 'memberId', string | null>
 >;
 
 const STEPS: Record<Part, (params: Params<Values>) => SQL> = {
   audits: params => sql`
-    insert into ${auditLog} (clinic_id, user_id, member_id, action, entity_id, patient_id, detail, at)
-    select coalesce("clinicId", ${params.clinicId}), ${params.userId}, ${params.memberId},
-      action, "entityId", "patientId", detail, ${params.at}
-    from json_to_recordset(${params.audits})
-      as entry("clinicId" uuid, action text, "entityId" uuid, "patientId" uuid, detail text)
+    insert into ${auditLog}
+      (clinic_id, user_id, member_id, action, entity_id, patient_id, detail, record_count, at, done_at)
+    select coalesce("clinicId", ${params.clinicId}), coalesce("userId", ${params.userId}),
+      coalesce("memberId", ${params.memberId}), action, "entityId", "patientId", detail, "recordCount",
+      ${params.at}, ${params.doneAt}
+    from json_to_recordset(${params.audits}) as entry("clinicId" uuid, "userId" uuid, "memberId" uuid,
+      action text, "entityId" uuid, "patientId" uuid, detail text, "recordCount" int)
     returning 1`,
   broadcasts: params => sql`
     select pg_notify(${EVENT_CHANNEL}, value::text) from json_array_elements(${params.broadcasts})`,
@@ -77,6 +80,7 @@ export const toStatement = (effects: Effects) => {
   }
   return statementFor(parts)({
     at: effects.at,
+    doneAt: effects.doneAt,
     clinicId: effects.caller?.clinicId,
     userId: effects.caller?.userId,
     memberId: effects.caller?.memberId,

@@ -6,17 +6,23 @@ import type {Services} from '../services';
 import {type Effects, saveEffects} from './saveEffects';
 import type {Work} from './work';
 
-export const startWork = (services: Services, db: Database, caller: Caller | null) => {
+export const startWork = (
+  services: Services,
+  db: Database,
+  caller: Caller | null,
+  doneAt?: string,
+) => {
   const now = services.clock();
   const at = now.toISOString();
-  const effects: Effects = {at, caller, audits: [], broadcasts: [], notices: [], jobs: []};
+  const effects: Effects = {at, doneAt, caller, audits: [], broadcasts: [], notices: [], jobs: []};
   const work: Work = {
     services,
     unscopedDb: db,
     now,
     at,
-    audit: (action, {id, clinicId, patientId}, detail) =>
-      effects.audits.push({action, entityId: id, clinicId, patientId, detail}),
+    doneAt: doneAt ?? at,
+    audit: (action, {id: entityId, clinicId, patientId, recordCount, actor}, detail) =>
+      effects.audits.push({action, entityId, clinicId, patientId, detail, recordCount, ...actor}),
     emit: (type, id, ...to) => effects.broadcasts.push({type, id, to}),
     closeStreams: audience => effects.broadcasts.push({type: 'close', to: [audience]}),
     notify: (kind, {id: subjectId, clinicId, patientId}, to, values = {}) => {

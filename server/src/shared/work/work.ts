@@ -6,8 +6,16 @@ import type {Audience} from '../events/audiences';
 import type {Job} from '../jobs/job';
 import type {Services} from '../services';
 
-/** `clinicId` is needed only when the caller has none: a centre, or a job. */
-export type Audited = {id: string; clinicId?: string; patientId?: string | null};
+export type Audited = {
+  id: string;
+  /** Needed only when the caller has none: a centre, or a job. */
+  clinicId?: string;
+  patientId?: string | null;
+  /** For an entry that stands for a list. */
+  recordCount?: number;
+  /** Who did it, where that is not the caller: at sign-in. */
+  actor?: {userId: string; memberId: string};
+};
 
 type NoticeValues = Record<string, string>;
 type PatientRecord = Record<'id' | 'clinicId' | 'patientId', string>;
@@ -20,6 +28,8 @@ export type Work = {
   now: Date;
   /** `now`, as it is stored. */
   at: string;
+  /** When the user did it. Earlier than `at` only for a write that waited on a device. */
+  doneAt: string;
   audit: (action: AuditAction, record: Audited, detail?: string) => void;
   emit: (type: EventType, id: string, ...to: Audience[]) => void;
   closeStreams: (audience: Audience) => void;

@@ -1,4 +1,4 @@
-import {and, desc, eq, gt, sql} from 'drizzle-orm';
+import {and, desc, eq, gt, ne, sql, type SQL} from 'drizzle-orm';
 
 import {isClinical} from '../../../../../contract/rules/needsPasswordToSwitch';
 import type {PageQuery} from '../../../../../contract/schemas/common';
@@ -9,6 +9,7 @@ import {isPastCursor, newestFirst, toPage} from '../../../shared/database/paging
 import type {SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {readUser} from '../findUser';
+import {auditAccess} from '../organisations';
 
 /** A family's phone is shared, so it gives no access to the password account that verified it. */
 const isPhoneOnly = ({provedBy, role}: Caller) => provedBy === 'phone' && !isClinical(role);
@@ -35,8 +36,25 @@ export const listOwnSessions = async ({unscopedDb, actor, at}: SignedInCall, que
   return toPage(rows, query.limit, row => [row.createdAt, row.id]);
 };
 
+const endAndAudit = async (
+  call: SignedInCall,
+  verb: 'signed_out' | 'sessions_ended',
+  where: SQL,
+) => {
+  const {actor} = call;
+  const ended = await endSessions(call, sql`${ownedBy(actor)} and ${where}`);
+  if (actor.memberId) {
+    const patientId = actor.role === 'patient' ? actor.patientId : null;
+    await auditAccess(call, actor, `member.${verb}`, {id: actor.memberId, patientId});
+  }
+  return ended;
+};
+
+export const signOut = (call: SignedInCall) =>
+  endAndAudit(call, 'signed_out', eq(sessions.id, call.actor.sessionId));
+
 export const endOwnSession = async (call: SignedInCall, id: string) =>
-  foundOrDenied(await endSessions(call, sql`${ownedBy(call.actor)} and ${sessions.id} = ${id}`));
+  foundOrDenied(await endAndAudit(call, 'sessions_ended', eq(sessions.id, id)));
 
 export const endOtherSessions = (call: SignedInCall) =>
-  endSessions(call, sql`${ownedBy(call.actor)} and ${sessions.id} <> ${call.actor.sessionId}`);
+  endAndAudit(call, 'sessions_ended', ne(sessions.id, call.actor.sessionId));

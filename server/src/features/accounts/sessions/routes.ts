@@ -1,10 +1,12 @@
-import {eq} from 'drizzle-orm';
-
-import {endSessions} from '../../../shared/access/sessions';
-import {sessions} from '../../../shared/access/tables';
 import {route} from '../../../shared/http/route';
 import {confirmOwnPassword} from '../passwords/checkPassword';
-import {endOtherSessions, endOwnSession, listOwnSessions, readAccount} from './ownSessions';
+import {
+  endOtherSessions,
+  endOwnSession,
+  listOwnSessions,
+  readAccount,
+  signOut,
+} from './ownSessions';
 import {readSession} from './startSession';
 import {switchMember} from './switchMember';
 
@@ -20,7 +22,7 @@ export const sessionRoutes = [
   }),
   // Every write extends the session, and this one has nothing else to do.
   route('POST /auth/activity', () => {}),
-  route('POST /auth/logout', call => endSessions(call, eq(sessions.id, call.actor.sessionId))),
+  route('POST /auth/logout', signOut),
   route('GET /me/account', readAccount),
   route('GET /me/sessions', (call, {query}) => listOwnSessions(call, query)),
   route('DELETE /me/sessions', endOtherSessions),

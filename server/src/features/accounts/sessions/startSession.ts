@@ -8,6 +8,7 @@ import {sessions} from '../../../shared/access/tables';
 import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import type {Work} from '../../../shared/work/work';
+import {auditAccess} from '../organisations';
 import {readClinic} from '../readClinic';
 import {members} from '../tables';
 import {describeDevice} from './describeDevice';
@@ -39,6 +40,7 @@ export const startSession = async (
   choice: Choice,
 ): Promise<Session> => {
   const {member} = choice;
+  const deviceName = describeDevice(call.http.req.header('user-agent'));
   if (member) {
     const stamped = await call.unscopedDb
       .update(members)
@@ -47,8 +49,16 @@ export const startSession = async (
       .returning({isActive: members.isActive});
     // A deactivation that commits first must not leave a session waiting for a reactivation.
     foundOrDenied(stamped.filter(({isActive}) => isActive));
+    const {id, patientId} = member;
+    const actor = {userId, memberId: id};
+    await auditAccess(
+      call,
+      member,
+      'member.signed_in',
+      {id, patientId, actor},
+      deviceName ?? undefined,
+    );
   }
-  const deviceName = describeDevice(call.http.req.header('user-agent'));
   return {
     ...(await openSession(call, {userId, provedBy, member, deviceName})),
     ...(await describe(call, choice)),

@@ -3,6 +3,7 @@ import {millisecondsInHour} from 'date-fns/constants';
 import {sql} from 'drizzle-orm';
 
 import {archiveFile} from '../../../../../contract/rules/exportFiles';
+import {isItemised} from '../../../../../contract/schemas/auditActions';
 import {type AccessScope, createScope} from '../../../shared/access/accessScope';
 import {rateLimit} from '../../../shared/access/rateLimit';
 import type {Database} from '../../../shared/database/connect';
@@ -35,9 +36,9 @@ async function* writeCsv(
     const {work, effects} = startWork(services, services.unscopedDb, actor);
     for (const row of batch.rows) {
       const record = recordOf?.(row);
-      if (record?.kind?.auditSubject) {
-        const action = `${record.kind.auditSubject}.exportedWithClinic` as const;
-        work.audit(action, {id: record.id, patientId: row.patient_id});
+      const subject = record?.kind?.auditSubject;
+      if (record && isItemised(subject)) {
+        work.audit(`${subject}.exportedWithClinic`, {id: record.id, patientId: row.patient_id});
       }
     }
     await saveEffects(services.unscopedDb, effects);

@@ -100,6 +100,8 @@ const selectAuditLog = (scope: AccessScope, clinicId: string) => {
       entityId: auditLog.entityId,
       patientId: auditLog.patientId,
       detail: auditLog.detail,
+      recordCount: auditLog.recordCount,
+      doneAt: auditLog.doneAt,
     })
     .leftJoin(members, eq(members.id, auditLog.memberId))
     .orderBy(auditLog.at, auditLog.sequence);

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {and, eq, inArray} from 'drizzle-orm';
 
 import {bundleFile} from '../../../../../contract/rules/exportFiles';
+import {isItemised} from '../../../../../contract/schemas/auditActions';
 import {createScope} from '../../../shared/access/accessScope';
 import type {Call, TeamCall} from '../../../shared/http/call';
 import {keyColumns, type RecordKind} from '../../../shared/records/recordKind';
@@ -78,7 +79,7 @@ export const exportPatient = async (call: TeamCall, id: string) => {
   const chart = await readChart(call, patientId);
   for (const {kind, rows} of chart) {
     const {auditSubject} = kind;
-    if (auditSubject) {
+    if (isItemised(auditSubject)) {
       rows.forEach(row => call.audit(`${auditSubject}.exported`, {id: String(row.id), patientId}));
     }
   }

@@ -1,0 +1,158 @@
+import {gt, max, sql} from 'drizzle-orm';
+import {expect, test} from 'vitest';
+
+import {ROUTES} from '../../../server/src/features/features';
+import {auditLog} from '../../../server/src/shared/audit/tables';
+import {addCase, fillClinic} from '../../support/fillClinic';
+import {nameOf, sampleRequest, sendRequest, slotsOf} from '../../support/sampleRequests';
+import {serverForFile} from '../../support/serverForFile';
+
+/** The routes that may write, or name a patient, with no entry. */
+const UNLOGGED = {
+  'GET /audit': 'It is the log',
+  'GET /inbox/prescriptions': 'Nothing clinical',
+  'GET /notices': 'Nothing clinical',
+  'GET /patients/:id/access': 'Nothing clinical',
+  'GET /queue': 'Nothing clinical',
+  'GET /auth/session': "The caller's own name",
+  'POST /auth/activity': 'Only extends the session',
+  'POST /notices/read': 'Not a record',
+  'PATCH /doctors/:id': 'Not a record',
+  'PATCH /me': 'Logs only a change of name',
+  'PUT /habits/defaults/:id': "A doctor's own preference",
+  'DELETE /habits/defaults/:id': "A doctor's own preference",
+  'POST /me/phone/request': 'Logged once the phone is verified',
+};
+
+/** Writes that need a password, a code, a spreadsheet or a centre that nobody has joined. */
+const NOT_SAMPLED = [
+  'POST /auth/link',
+  'POST /auth/password/change',
+  'POST /me/phone/verify',
+  'POST /me/phone/remove',
+  'POST /centres/link',
+  'POST /centres/:id/invite',
+  'POST /imports/patients',
+  'POST /imports/medicines',
+];
+
+/** Where the plain sample request would change nothing. */
+const MAKES_A_CHANGE = {
+  'PATCH /clinic': () => ({body: {avgConsultMin: 17}}),
+  'PATCH /members/:id': () => ({body: {isAdmin: true}}),
+  'POST /merges': ids => ({body: {duplicateId: ids.newcomer}}),
+  'PATCH /orders/:id': ids => ({params: {id: ids.openOrder}}),
+  'DELETE /prescriptions/:id': ids => ({params: {id: ids.draft}}),
+  'PATCH /visits/:id': () => ({body: {notes: 'Better'}}),
+  'POST /waitlist/checkin': ids => ({body: {patientId: ids.newcomer}}),
+};
+
+const MARK = 'Zorawar';
+
+const server = await serverForFile();
+
+const openClinic = async () => {
+  const clinic = await server.createClinic({remoteJoin: true});
+  const people = await addCase(clinic, MARK);
+  const ids = await fillClinic(clinic, people);
+  const referral = {visitId: ids.visit, centreId: ids.lab, testType: 'CBC'};
+  ids.openOrder = (await clinic.doctor.post('/orders', referral)).id;
+  ids.newcomer = (await clinic.addPatient()).id;
+  const callers = [clinic.doctor, clinic.desk, people.patient, people.lab, people.pharmacy];
+  return {ids, callers};
+};
+
+const loggedDuring = async send => {
+  const [{last}] = await server.db.select({last: max(auditLog.sequence)}).from(auditLog);
+  const reply = await send();
+  const entries = await server.db.select().from(auditLog).where(gt(auditLog.sequence, last));
+  return {reply, entries: entries.filter(entry => entry.memberId)};
+};
+
+const named = routes => routes.map(route => [nameOf(route), route]);
+const signedIn = ROUTES.filter(route => route.allow !== 'anyone' && !UNLOGGED[nameOf(route)]);
+const reads = signedIn.filter(
+  ({method, reply}) => method === 'get' && reply !== 'text/event-stream',
+);
+const writes = signedIn.filter(
+  route => route.method !== 'get' && !NOT_SAMPLED.includes(nameOf(route)),
+);
+const readOnly = await openClinic();
+
+test('the exceptions name routes that exist', () => {
+  expect(ROUTES.map(nameOf)).toEqual(
+    expect.arrayContaining([...Object.keys(UNLOGGED), ...NOT_SAMPLED]),
+  );
+});
+
+test.each(named(reads))(
+  '%s logs a reply that names a patient, as a view or a copy',
+  async (_name, route) => {
+    const {ids, callers} = readOnly;
+    const byPatient = slotsOf(route).find(({path}) => path.join('.') === 'query.patientId');
+    const requests = [sampleRequest(route, ids), sampleRequest(route, ids, byPatient, ids.patient)];
+    for (const person of callers) {
+      for (const request of byPatient ? requests : requests.slice(0, 1)) {
+        for (const headers of [{}, {'x-purpose': 'copy'}]) {
+          const {reply, entries} = await loggedDuring(() =>
+            sendRequest(person, route, {...request, headers}),
+          );
+          if (reply.status === 200 && new RegExp(`${MARK} Rao|${ids.patient}`).test(reply.bytes)) {
+            const actions = entries
+              .filter(({memberId}) => memberId === person.id)
+              .map(({action}) => action);
+            expect(actions, `as ${person.role}`).not.toEqual([]);
+            expect(actions.join()).not.toContain(headers['x-purpose'] ? '.viewed' : '.copied');
+          }
+        }
+      }
+    }
+  },
+);
+
+const digestRecords = async () => {
+  const digests = server.services.recordKinds
+    .filter(kind => kind.auditSubject)
+    .map(
+      ({table, auditSubject}) => sql`select ${auditSubject}::text as subject,
+        md5(string_agg(each_row::text, '' order by id)) from ${table} each_row`,
+    );
+  return (await server.db.execute(sql.join(digests, sql` union all `))).rows;
+};
+
+const tryWrite = async (route, {ids, callers}) => {
+  const sample = sampleRequest(route, ids);
+  const extra = MAKES_A_CHANGE[nameOf(route)]?.(ids);
+  const request = {...sample, ...extra, body: sample.body && {...sample.body, ...extra?.body}};
+  const before = await digestRecords();
+  let outcome;
+  for (const person of callers) {
+    outcome = {person, ...(await loggedDuring(() => sendRequest(person, route, request)))};
+    if (outcome.reply.status !== 403) {
+      break;
+    }
+  }
+  const changed = (await digestRecords()).filter(({md5}, index) => md5 !== before[index].md5);
+  const logged = outcome.entries
+    .filter(({memberId, action}) => memberId === outcome.person.id && !action.endsWith('refused'))
+    .map(({action}) => action.split('.')[0].replace('allergy', 'patient'));
+  return {...outcome, logged, changed: changed.map(({subject}) => subject)};
+};
+
+let inUse = await openClinic();
+
+test.each(named(writes))(
+  '%s logs who did it, under each kind of record that it changes',
+  async (_name, route) => {
+    let outcome = await tryWrite(route, inUse);
+    if (outcome.reply.status >= 300 || outcome.logged.length === 0) {
+      // An earlier write may have used up what this one needs.
+      inUse = await openClinic();
+      outcome = await tryWrite(route, inUse);
+    }
+    const {reply, logged, changed} = outcome;
+    expect(reply.status, `add it to MAKES_A_CHANGE: ${reply.bytes}`).toBeLessThan(300);
+    expect(logged).not.toEqual([]);
+    expect(logged).toEqual(expect.arrayContaining(changed));
+  },
+);
