@@ -18,9 +18,11 @@
   quiet(label)
   field(value, ..style)
 }
+// Each step of a taper starts a line, and a figure stays on the line of the word after it.
 #let with-translation(lines) = {
-  field(lines.first())
-  lines.slice(1).map(field.with(fill: secondary)).join()
+  show regex(", (then|फिर) "): step => [,#linebreak()#step.text.slice(2)]
+  show regex("[0-9][0-9./½]{0,6} [\\p{L}\\p{M}.]{1,14}"): box
+  lines.map(field).join()
 }
 
 #set document(title: "Prescription " + data.patient.code, date: none)
