@@ -25,6 +25,8 @@ describe("a child's usual dose", () => {
     ['Amoxicillin 400 mg + Clavulanic', 5, 18, '5 ml'],
     ['Azithromycin 200 mg/5 ml', 6, 20, '5 ml'],
     ['Ondansetron 2 mg/5 ml', 3, 14, '5.5 ml'],
+    ['Oseltamivir 12 mg/ml', 1.5, 10, '2.5 ml'],
+    ['Oseltamivir 12 mg/ml', 10, 30, '5 ml'],
     ['Albendazole 200 mg/5 ml', 1.5, undefined, '5 ml'],
     ['Cetirizine 5 mg/5 ml', 3, undefined, '2.5 ml'],
   ])('of %s at %d years and %s kg is %s', (product, years, weightKg, dose) => {
