@@ -1,10 +1,11 @@
 import {expect, test} from 'vitest';
 
+import {dropLookAlikes} from '../../../contract/rules/medicines/dropLookAlikes';
 import {
   createMedicineSearch,
   matchedSynonym,
 } from '../../../contract/rules/medicines/searchMedicines';
-import {starterMedicines} from '../../../server/src/features/medicines/catalogue';
+import {safetyKnowledge, starterMedicines} from '../../../server/src/features/medicines/catalogue';
 
 const search = createMedicineSearch(starterMedicines);
 
@@ -130,4 +131,11 @@ test.each([
   ['para', 12, 'Paracetamol 500 mg tablet'],
 ])('"%s" at the age of %d finds %s first', (query, ageYears, name) => {
   expect(search(query, 5, {ageYears})[0].name).toBe(name);
+});
+
+test("a real drug's name is never taken for a typo of another", () => {
+  const first = query => dropLookAlikes(search(query, 5), query, safetyKnowledge)[0]?.name;
+  expect(first('piracetam')).toBeUndefined();
+  expect(first('paracetmol')).toBe('Paracetamol 500 mg tablet');
+  expect(first('paracetamol cafeine')).toBe('Paracetamol 650 mg + Caffeine 50 mg tablet');
 });

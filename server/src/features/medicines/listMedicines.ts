@@ -1,6 +1,7 @@
 import {and, desc, eq, or, sql, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 
+import {dropLookAlikes} from '../../../../contract/rules/medicines/dropLookAlikes';
 import {createMedicineSearch} from '../../../../contract/rules/medicines/searchMedicines';
 import {
   isNumber,
@@ -10,7 +11,7 @@ import {
 import type {Medicine, MedicineMatch, MedicineQuery} from '../../../../contract/schemas/medicines';
 import {readCursor, toPage} from '../../shared/database/paging';
 import type {Call} from '../../shared/http/call';
-import {starterMedicines} from './catalogue';
+import {safetyKnowledge, starterMedicines} from './catalogue';
 import {toMedicine} from './medicineRows';
 import {medicines} from './tables';
 
@@ -43,7 +44,8 @@ const search = async (call: Call, {q, source, ageYears}: MedicineQuery) => {
   const exact = await findOwn(startsEveryWord);
   const own = exact.length > 0 ? exact : await findOwn(or(startsEveryWord, isSimilar));
   const starter = source === 'clinic' ? [] : searchStarter(q, MAX_MATCHES, {ageYears});
-  return createMedicineSearch([...starter, ...own.map(toMedicine)])(q, MAX_MATCHES, {ageYears});
+  const rank = createMedicineSearch([...starter, ...own.map(toMedicine)]);
+  return dropLookAlikes(rank(q, MAX_MATCHES, {ageYears}), q, safetyKnowledge);
 };
 
 /** The starter catalogue, then the clinic's own by name. */

@@ -1,10 +1,11 @@
 import {useEffect, useMemo} from 'react';
 
 import {splitOrderLine} from '../../../../contract/rules/directions/splitOrderLine';
+import {dropLookAlikes} from '../../../../contract/rules/medicines/dropLookAlikes';
 import {useAppSelector} from '../../redux/hooks';
 import {toApiError} from '../../http/apiError';
 import {useRecordSource} from '../../cache/useSource';
-import {medicinesApi, useMedicineListQuery} from './medicinesApi';
+import {medicinesApi, selectSafetyKnowledge, useMedicineListQuery} from './medicinesApi';
 import {searchOf} from './searchOf';
 import {selectMedicineOverlay} from './selectMedicines';
 
@@ -18,6 +19,7 @@ export const useMedicineSearch = (line: string, limit = 30, ageYears?: number) =
   const read = useMedicineListQuery();
   const source = useRecordSource(read);
   const overlay = useAppSelector(selectMedicineOverlay);
+  const knowledge = useAppSelector(selectSafetyKnowledge);
   const askServer = medicinesApi.usePrefetch('medicineSearch');
   const list = source.data;
 
@@ -31,8 +33,9 @@ export const useMedicineSearch = (line: string, limit = 30, ageYears?: number) =
       return searchOf(merged)(text, limit, {ageYears});
     };
     const parts = splitOrderLine(line.trim(), search);
-    return {...parts, medicines: search(parts.query)};
-  }, [list, overlay, line, limit, ageYears]);
+    const found = search(parts.query);
+    return {...parts, medicines: knowledge ? dropLookAlikes(found, parts.query, knowledge) : found};
+  }, [list, overlay, knowledge, line, limit, ageYears]);
 
   const needsServer = query !== '' && (!list || (medicines.length === 0 && !source.isOffline));
   useEffect(() => {
