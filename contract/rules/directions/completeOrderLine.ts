@@ -1,25 +1,39 @@
 import type {Directions} from '../../schemas/directions';
 import type {TypedDirections} from '../../schemas/prescriptions';
-import {type Clause, hasKind, ofKind} from './grammar/clause';
+import {type Clause, hasKind, statesAmount} from './grammar/clause';
 import {parseClauses} from './grammar/parseClauses';
 import {statesTiming} from './meaning/splitSteps';
-import {formUnitOf, type Product} from './product';
+import {formUnitOf, isInjectedInUnits, measureOf, type Product} from './product';
 import {readDirections} from './readDirections';
 import {isEveryDay, isPieceUnit} from './schedule';
 import {joinPresent} from './wording/phrases';
 import {toTypedDirections} from './wording/wordDirections';
 
+/** A figure of at least this part of a tablet's strength could be another strength. */
+const LEAST_PART_OF_STRENGTH = 0.25;
+
 const impliedDose = (clauses: Clause[], usual: string, product: Product) => {
-  const figures = [
-    ...ofKind(clauses, 'pattern').flatMap(({amounts}) => amounts),
-    ...ofKind(clauses, 'multiplier').map(({amount}) => amount),
-  ];
-  const piece = formUnitOf(product);
-  if (hasKind(clauses, 'dose', 'slots') || figures.some(figure => figure !== 0 && figure !== 1)) {
+  if (statesAmount(clauses)) {
     return '';
   }
-  return isPieceUnit(piece) && (figures.length > 0 || !usual) ? `1 ${piece}` : usual;
+  const piece = formUnitOf(product);
+  const countsPieces = isPieceUnit(piece) && !isInjectedInUnits(product);
+  return countsPieces && (hasKind(clauses, 'pattern', 'multiplier') || !usual)
+    ? `1 ${piece}`
+    : usual;
 };
+
+/** The 4 of "warfarin 4 od" may be milligrams, and the 3 of "azee 500 od 3" days. */
+const hasDoubtfulFigure = (clauses: Clause[], product: Product) =>
+  clauses.some((clause, index) => {
+    if (clause.kind !== 'dose' || clause.dose.unit || clause.dose.least <= 1) {
+      return false;
+    }
+    const measure = measureOf({least: clause.dose.least, unit: 'mg'}, product);
+    return index === 0
+      ? measure && !measure.isMl && measure.amount >= LEAST_PART_OF_STRENGTH
+      : !hasKind(clauses, 'duration', 'courseCount');
+  });
 
 /** The usual route, site, food and advice stay, unless the line has its own. */
 const withUsualAdvice = (own: Directions, usual?: Directions): Directions => ({
@@ -70,6 +84,6 @@ export const completeOrderLine = (line: string, usual: TypedDirections, product:
   const [adjusted] = check.status === 'ambiguous' ? check.meanings : [];
   return {
     typed: adjusted ? toTypedDirections(adjusted) : merged,
-    isReady: check.status !== 'unread',
+    isReady: check.status !== 'unread' && !hasDoubtfulFigure(clauses, product),
   };
 };

@@ -42,7 +42,7 @@ export const formUnitOf = ({form, name, route, ingredients}: Product): DoseUnit 
 /** Insulin and its like: drawn up in units, whatever the volume. */
 export const isInjectedInUnits = ({route, ingredients}: Product) =>
   route === 'injection' &&
-  ingredients.some(part => part.unit === 'iu' && (part.perMl || part.name.includes('insulin')));
+  ingredients.some(part => (part.unit === 'iu' && part.perMl) || part.name.includes('insulin'));
 
 const MG_IN = {mg: 1, mcg: 0.001, g: 1000, unit: 1};
 

@@ -1,5 +1,5 @@
 import type {MedicineMatch} from '../../schemas/medicines';
-import {hasKind} from './grammar/clause';
+import {hasKind, ofKind} from './grammar/clause';
 import {parseClauses} from './grammar/parseClauses';
 import {tokenise} from './grammar/tokenise';
 import {statesTiming} from './meaning/splitSteps';
@@ -43,6 +43,16 @@ const countStrengthWords = (words: string[], at: number, search: Search) => {
   return isInName(words.slice(0, at + length), wanted, search) ? length : 0;
 };
 
+/** "Cetirizine 5 ml" means the syrup, though the name alone finds the tablet first. */
+const withImpliedForm = (query: string, directions: string, search: Search) => {
+  const {clauses} = parseClauses(directions);
+  const isPoured =
+    ofKind(clauses, 'dose').some(({dose}) => dose.unit === 'ml' || dose.unit === 'teaspoon') &&
+    !hasKind(clauses, 'route', 'inject');
+  const findsSolid = isPoured && /(tablet|capsule)$/i.test(search(query)[0]?.name ?? '');
+  return findsSolid && isInName([query, 'syrup'], '', search) ? `${query} syrup` : query;
+};
+
 /** Parts "dolo 650 1-0-1 5d af" into a search and directions. A plain search has no directions. */
 export const splitOrderLine = (line: string, search: Search) => {
   const words = line
@@ -66,5 +76,6 @@ export const splitOrderLine = (line: string, search: Search) => {
   const afterStrength = start + countStrengthWords(words, start, search);
   const isFormNext = afterStrength > start && FORM.test(words[afterStrength] ?? '');
   const at = afterStrength + (isFormNext ? 1 : 0);
-  return {query: words.slice(0, at).join(' '), directions: from(at)};
+  const directions = from(at);
+  return {query: withImpliedForm(words.slice(0, at).join(' '), directions, search), directions};
 };

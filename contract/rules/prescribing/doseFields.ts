@@ -1,6 +1,6 @@
 import type {Directions} from '../../schemas/directions';
 import type {TypedDirections} from '../../schemas/prescriptions';
-import {ofKind} from '../directions/grammar/clause';
+import {ofKind, statesAmount} from '../directions/grammar/clause';
 import {parseClauses} from '../directions/grammar/parseClauses';
 import type {Product} from '../directions/product';
 import {readDirections} from '../directions/readDirections';
@@ -108,12 +108,19 @@ const joinSchedules = (steps: StepFields[], product?: Product) => {
   return parts.length === steps.length ? joinAsRead(parts) : joinAsTyped(steps);
 };
 
+const hasDoseInFrequency = ({dose, frequency}: Pick<StepFields, 'dose' | 'frequency'>) =>
+  !dose.trim() && statesAmount(parseClauses(frequency).clauses);
+
 /** The editor's rows as an item's four fields. Days that are left blank come from the text. */
 export const joinSteps = (
   {steps, instructions}: DoseFields,
   product?: Product,
 ): TypedDirections => {
-  const typed = {...joinSchedules(steps, product), instructions};
+  const joined = {...joinSchedules(steps, product), instructions};
+  // An item must have a dose, so "12-0-8" alone is stored there.
+  const typed = hasDoseInFrequency(joined)
+    ? {...joined, dose: joined.frequency, frequency: ''}
+    : joined;
   if (typed.days) {
     return typed;
   }
@@ -128,7 +135,8 @@ export const listBlankFields = (fields: DoseFields, product?: Product) => {
       .status !== 'unread';
   return fields.steps.flatMap((step, index) =>
     (['dose', 'frequency', 'days'] as const)
-      .filter(field => !step[field].trim() && (field === 'dose' || !isUnderstood(step)))
+      .filter(field => !step[field].trim())
+      .filter(field => !isUnderstood(step) || (field === 'dose' && !hasDoseInFrequency(step)))
       .map(field => ({index, field})),
   );
 };

@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 
 import {readDirections} from '../../../contract/rules/directions/readDirections';
+import {toPrintedItem} from '../../../contract/rules/directions/toPrintedItem';
 import {proposeItem} from '../../../contract/rules/prescribing/proposeItem';
 import {starterMedicines} from '../../../server/src/features/medicines/catalogue';
 import {read} from './products';
@@ -69,6 +70,13 @@ test.each([
   ['5 mg|1 tab|OD|3|after meals, stop if rash', '1 tablet once a day for 3 days, after food; stop if rash', '3 tablets'],
   ['5 mg|1 tab|OD|3|Review in 2 weeks', '1 tablet once a day for 3 days. Review in 2 weeks', '3 tablets'],
   ['5 mg|1 tab|BD|3|half an hour before food', '1 tablet twice a day for 3 days, 30 minutes before food', '6 tablets'],
+  ['5 mg|1 tab|TDS|3|If vomiting, stop', '1 tablet three times a day for 3 days. If vomiting, stop', '9 tablets'],
+  ['5 mg|1 tab|TDS|3|pc. If fever, come back', '1 tablet three times a day for 3 days, after food. If fever, come back', '9 tablets'],
+  ['5 mg|1 tab|TDS|3|Review SOS', '1 tablet three times a day for 3 days. Review SOS', '9 tablets'],
+  ['5 mg|1 tab|TDS|3|only for fever', '1 tablet when needed for fever, at most 3 doses a day, for 3 days', null],
+  ['5 mg|1 tab|OD|3|May cause drowsiness in the morning', '1 tablet once a day for 3 days. May cause drowsiness in the morning', '3 tablets'],
+  ['5 mg|1 tab|OD|3|Avoid alcohol. After food', '1 tablet once a day for 3 days, after food. Avoid alcohol', '3 tablets'],
+  ['5 mg|1 tab|HS|28|with warm milk, once a week', '1 tablet once a week, at bedtime, for 28 days; with warm milk', '4 tablets'],
   ['500 mg|1 g|q8h|2', '1 g every 8 hours for 2 days', '12 tablets'],
   ['500 mg|1,000 mg|QID|1', '1000 mg four times a day for 1 day', '8 tablets'],
   ['500 mg|2 x 500 mg|OD|2', '1000 mg once a day for 2 days', '4 tablets'],
@@ -121,6 +129,8 @@ test.each([
   ['5 mg|2 tabs|daily|4|one in the morning and one at night', '1 tablet morning and night for 4 days', '2 tablets morning and night for 4 days'],
   ['5 mg|2 tabs|daily|4|morning and night', '1 tablet morning and night for 4 days', '2 tablets morning and night for 4 days'],
   ['5 mg|1 tab|8-2-8|3', expect.stringMatching(/^8 tablets/), '1 tablet morning, afternoon and night, for 3 days'],
+  ['500 mg|500 mg x 2|BD|2', '1000 mg twice a day for 2 days', '500 mg twice a day for 2 days'],
+  ['eye|1 drop|3-2-1|21|weekly taper', expect.stringMatching(/^1 drop three times a day for 7 days, then 1 drop twice/), expect.stringMatching(/^3 drops once a day/)],
   ['drops|2|OD|5', '2 ml once a day for 5 days', '2 drops once a day for 5 days'],
   ['5 mg|2 tablets daily|BD|5', '1 tablet twice a day for 5 days', '2 tablets twice a day for 5 days'],
 ])('%s has two meanings', (written, ...meanings) => {
@@ -169,6 +179,27 @@ test.each([
   '5 mg|1 tab|OD|30|after dialysis',
   '5 mg|1 tab|OD|30|dard me hi lena',
   '5 mg|1 tab|OD|30|வாரம் ஒருமுறை',
+  '5 mg|1 tab|OD|28|Check BP, weekly',
+  '5 mg|1 tab|OD|28|physiotherapy; twice a week',
+  '5 mg|1 tab|OD|28|avoid alcohol on weekends',
+  '5 mg|1 tab|OD|28|gargle at night',
+  '5 mg|1 tab|OD|28|inform doctor, if vomiting',
+  '5 mg|1 tab|OD|28|if vomiting; stop',
+  '5 mg|1 tab|OD|28|if vomiting then stop',
+  '5 mg|1 tab|OD|28|if vomiting (call doctor)',
+  '5 mg|1 tab|OD|28|उल्टी हो तो, डॉक्टर को बताएँ',
+  '5 mg|1 tab|OD|28|if acidity, take after food',
+  '5 mg|1 tab|OD|28|after food if acidity',
+  '5 mg|1 tab|OD|28|if nausea take with milk',
+  '5 mg|1 tab|OD|28|mix in water if needed',
+  '5 mg|1 tab|OD|28|Monday - blood test',
+  '5 mg|1 tab|OD|28|at night - never',
+  '5 mg|1 tab|OD|28|saptahik',
+  '5 mg|1 tab|OD|28|दर रविवारी',
+  '5 mg|1 tab|OD|28|vaaram oru murai',
+  '5 mg|1 tab|OD|28|tapper',
+  '5 mg|1 tab|OD|28|wean off slowly',
+  '5 mg|1 tab|OD|28|dheere dheere kam karein',
   'syrup|125 mg/5 ml, 10 ml|OD|5',
   'syrup|05 ml|OD|5',
   'insulin|10 ml|HS|30',
@@ -181,6 +212,15 @@ test('the words that stopped the reading are named', () => {
     reason: 'words',
     words: 'as per chart',
   });
+});
+
+test('every starter insulin takes a bare 12-0-8 as units', () => {
+  const insulins = starterMedicines.filter(({composition}) => /insulin/i.test(composition));
+  const typed = {dose: '12-0-8', frequency: 'BD', days: 30, instructions: ''};
+  const amounts = insulins.map(
+    each => toPrintedItem({medicineId: each.id, name: each.name, ...typed}, each).quantity?.amount,
+  );
+  expect(new Set(amounts)).toEqual(new Set([600]));
 });
 
 test("every starter medicine's default is read", () => {

@@ -129,3 +129,10 @@ test.each([
   const doses = equivalentOf({least: amount, most: amount, unit}, productOf(starterItem(name)));
   expect(doses.map(dose => wordDose(dose, 'en')).join(' + ')).toBe(expected);
 });
+
+test('amounts typed under Frequency need no dose, but times alone do', () => {
+  const fields = frequency => ({steps: [{dose: '', frequency, days: '30'}], instructions: ''});
+  expect(listBlankFields(fields('12-0-8 units'))).toEqual([]);
+  expect(joinSteps(fields('12-0-8 units'))).toMatchObject({dose: '12-0-8 units', frequency: ''});
+  expect(listBlankFields(fields('1-0-1'))).toEqual([{index: 0, field: 'dose'}]);
+});

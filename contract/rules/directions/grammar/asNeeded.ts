@@ -4,7 +4,7 @@ import {AFTER_EACH_LOOSE_STOOL, SYMPTOM_TERMS} from '../terms/symptoms';
 import {spellingsOf} from '../terms/term';
 import type {Clause} from './clause';
 import {writtenDose} from './doses';
-import {HOURS} from './food';
+import {food, HOURS} from './food';
 import {A_DAY, abbreviatedTimes, IN_A_DAY, timesBeforePeriod} from './frequency';
 import {amount, countRange} from './numbers';
 import {AND, anyOf, oneOf, optional, rule} from './parsers';
@@ -67,13 +67,20 @@ const limit = anyOf<Clause>(
 const gap = rule([countRange, HOURS], (hours): Clause => ({kind: 'leastGap', hours}));
 const AT_LEAST = 'at least|atleast|min|minimum|कम से कम';
 
+/** "If acidity, take after food" makes the manner depend on the symptom, not the dose. */
+const otherConsequence = anyOf(
+  rule([optional(',|-|:'), optional('then'), 'stop|continue|take with|give with'], _ => true),
+  rule([optional(',|-|:'), optional('then'), 'take|give', food], _ => true),
+);
+
 export const asNeededClauses = anyOf<Clause[]>(
   rule([needed, optional(symptoms)], (_, named) => (named ? [AS_NEEDED, named] : [AS_NEEDED])),
   rule(
     [
-      'if|when|in case of|if there is|during|on|at onset of|at the onset of',
+      'if|when|only for|in case of|if there is|during|on|at onset of|at the onset of',
       symptoms,
       optional('occurs|comes'),
+      p.not(otherConsequence),
     ],
     (_, named) => [AS_NEEDED, named],
   ),
@@ -84,7 +91,9 @@ export const asNeededClauses = anyOf<Clause[]>(
     ],
     named => [AS_NEEDED, named],
   ),
-  rule(['for', symptoms], (_, named) => [named]),
+  rule(['for', symptoms, optional('only')], (_, named, isOnly) =>
+    isOnly ? [AS_NEEDED, named] : [named],
+  ),
   rule([symptoms, 'के लिए|ke liye'], named => [named]),
   rule([AFTER_EACH_LOOSE_STOOL.join('|')], () => [
     AS_NEEDED,

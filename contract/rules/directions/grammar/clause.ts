@@ -63,3 +63,11 @@ export const ofKind = <Kind extends ClauseKind>(clauses: readonly Clause[], kind
 
 export const hasKind = (clauses: readonly Clause[], ...kinds: ClauseKind[]) =>
   clauses.some(clause => kinds.includes(clause.kind));
+
+/** "12-0-8" gives amounts, where "1-0-1" may only mark the times. */
+export const statesAmount = (clauses: readonly Clause[]) =>
+  hasKind(clauses, 'dose', 'slots') ||
+  [
+    ...ofKind(clauses, 'pattern').flatMap(({amounts}) => amounts),
+    ...ofKind(clauses, 'multiplier').map(({amount}) => amount),
+  ].some(figure => figure !== 0 && figure !== 1);

@@ -16,6 +16,8 @@ const lengthOf = (number: number, of: keyof typeof DAYS_IN): Length => ({
 
 const length = anyOf<Length>(
   rule([count, period], lengthOf),
+  // Before other words, "5m" may be minutes or a slip for ml.
+  rule([count, 'm', p.end], number => lengthOf(number, 'month')),
   rule(
     [
       count,
@@ -123,6 +125,7 @@ export const courseClauses = anyOf<Clause[]>(
     (_, changed, __, {days}) => [{kind: 'duration', days}, {kind: 'then'}, ...changed],
   ),
   rule([TAPER, optional(interval)], (_, stepDays) => [{kind: 'taper', stepDays}]),
+  rule([interval, 'taper|tapering'], stepDays => [{kind: 'taper', stepDays}]),
   rule(['each for|each dose for|each step|each step for|each x', length], (_, {days}) => [
     {kind: 'taper', stepDays: days},
   ]),

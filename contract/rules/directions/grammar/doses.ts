@@ -75,6 +75,15 @@ export const doseClauses = anyOf<Clause[]>(
         {kind: 'strength', amounts: [size], unit: of},
       ],
   ),
+  // "500 mg x 2" is two of that strength, or one for two days.
+  rule([amount, strengthUnit, 'x', count, p.end], (size, of, _, number) => {
+    const doseOf = (total: number): Clause => ({kind: 'dose', dose: {...exactly(total), unit: of}});
+    const days: Clause = {kind: 'courseCount', count: number, isDoses: false};
+    return (
+      number > 1 &&
+      number <= 4 && [{kind: 'either', meanings: [[doseOf(size * number)], [doseOf(size), days]]}]
+    );
+  }),
   rule(
     [amount, strengthUnit, '/|per|in', optional(amount), 'ml'],
     (size, of, _, perMl = 1) => perMl > 0 && [{kind: 'strength', amounts: [size], unit: of, perMl}],

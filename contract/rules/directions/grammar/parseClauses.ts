@@ -43,3 +43,5 @@ export const parseClauses = remember(text => {
   const {value, position} = clauses({tokens, options: undefined}, 0);
   return {clauses: value.flat(), rest: tokens.slice(position).join(' ')};
 });
+
+export const isWhollyRead = (text: string) => parseClauses(text).rest === '';

@@ -13,6 +13,7 @@ import {TIME_OF_MEAL} from '../terms/times';
 import {agreed, refuse} from './choices';
 import type {Context} from './context';
 import {isSameTime} from './readTimes';
+import {isSwallowedSolid} from './resolveDose';
 
 type Schedule = Pick<Directions, 'steps' | 'asNeeded'>;
 
@@ -80,7 +81,13 @@ export const readAdministration = (clauses: Clause[], schedule: Schedule, contex
       );
   });
   const isDaily = schedule.steps.some(({repeat}) => isEveryDay(repeat));
-  if (isDaily && advice.includes(NOT_EVERY_DAY)) {
+  // Beside a tablet, "gargle three times a day" is about something else.
+  const gargleAt = clauses.findIndex(each => each.kind === 'advice' && each.text === 'Gargle');
+  const timesGargle =
+    gargleAt >= 0 &&
+    doses.some(({unit}) => isSwallowedSolid(unit)) &&
+    clauses.slice(gargleAt).some(({kind}) => kind !== 'advice');
+  if (timesGargle || (isDaily && advice.includes(NOT_EVERY_DAY))) {
     return refuse('conflict');
   }
   return {

@@ -1,4 +1,5 @@
 import type {Dose, Step} from '../../../schemas/directions';
+import {isSystemic} from '../../medicines/routes';
 import {type Clause, hasKind, ofKind, type WrittenDose} from '../grammar/clause';
 import {isInjectedInUnits, measureOf} from '../product';
 import {EVERY_DAY, exactly, isEveryDay, isStrengthUnit, timesADay} from '../schedule';
@@ -7,7 +8,7 @@ import type {Context} from './context';
 import {isFalling, readCounts} from './readCounts';
 import {loneUnitOf, readDose} from './readDose';
 import {onlyDoseOf, readRegimen, toDailyDoses} from './readRegimen';
-import {readTimes} from './readTimes';
+import {MOST_TIMES_A_DAY, readTimes} from './readTimes';
 import {resolveDose} from './resolveDose';
 
 export const MOST_STEPS = 12;
@@ -18,6 +19,8 @@ export const isTaper = (clauses: Clause[], {product, choose}: Context) =>
   (ofKind(clauses, 'pattern').some(({amounts, unit}) => isFalling(amounts) && unit !== 'unit') &&
     !isInjectedInUnits(product) &&
     choose([true, false]));
+
+const isTimesADay = (count: number) => Number.isInteger(count) && count <= MOST_TIMES_A_DAY;
 
 const stepsOfPattern = (
   clauses: Clause[],
@@ -32,9 +35,20 @@ const stepsOfPattern = (
   const evenDays = (context.days ?? 0) / amounts.length;
   const days =
     stated ?? (evenDays === 1 ? 1 : context.choose([Math.round(evenDays) || refuse('days')]));
-  const times = readTimes(others) ?? {kind: 'times', times: exactly(1)};
-  return readCounts(amounts, unit ?? loneUnitOf(others), readDose(others, context), context).map(
-    dose => ({doses: toDailyDoses(times, [dose]), repeat: EVERY_DAY, days}),
+  const times = readTimes(others);
+  const written = readDose(others, context);
+  const stepOf = (dose: Dose, count: number): Step => ({
+    doses: toDailyDoses(times ?? {kind: 'times', times: exactly(count)}, [dose]),
+    repeat: EVERY_DAY,
+    days,
+  });
+  // Eye drops and creams are tapered by how often they are used.
+  const mayCountTimes = !times && !unit && written && !isSystemic(context.product.route);
+  if (mayCountTimes && amounts.every(isTimesADay) && context.choose([true, false])) {
+    return amounts.map(count => stepOf(written, count));
+  }
+  return readCounts(amounts, unit ?? loneUnitOf(others), written, context).map(dose =>
+    stepOf(dose, 1),
   );
 };
 

@@ -13,7 +13,7 @@ const PATTERN_TIMES: Record<number, TimeOfDay[]> = {
 };
 
 const LATE: TimeOfDay[] = ['evening', 'night', 'bedtime'];
-const MOST_TIMES_A_DAY = 24;
+export const MOST_TIMES_A_DAY = 24;
 
 /** The last figure of "1-0-1" is any time from the evening on. */
 export const isSameTime = (a: TimeOfDay, b: TimeOfDay) =>
