@@ -5,6 +5,7 @@ import {
   editPatientInput,
   patientChangesQuery,
   patientChangesSchema,
+  patientMatchSchema,
   patientQuery,
   patientSchema,
   registerPatientInput,
@@ -13,11 +14,11 @@ import type {EndpointTable} from './endpoint';
 
 export const patientEndpoints = {
   'GET /patients': {
-    summary: 'Search patients by name, phone or code',
+    summary: 'Search patients by name, phone or code; similar names follow the exact matches',
     allow: TEAM,
     reads: 'patient',
     query: patientQuery,
-    reply: pageOf(patientSchema),
+    reply: pageOf(patientMatchSchema),
   },
   'GET /patients/changes': {
     summary: 'List the patients changed since a revision',

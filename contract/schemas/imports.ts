@@ -31,6 +31,7 @@ export const IMPORT_FIELDS = {
     'allergies',
     'language',
     'lastVisitDate',
+    'diedOn',
     'status',
     'goneMark',
   ],
@@ -67,6 +68,8 @@ const columnField = z.enum([
   ...EXPORTED_FIELDS,
 ]);
 
+const keyList = textInput(60_000).transform(text => text.split(','));
+
 /** The parts of the form beside the file. Each is worked out from the file when left out. */
 export const importInput = z.object({
   dryRun: z.stringbool().optional(),
@@ -78,6 +81,9 @@ export const importInput = z.object({
   dateOrder: z.enum(DATE_ORDERS).optional(),
   hasHeadings: z.stringbool().optional(),
   sheet: z.coerce.number<number>().int().min(0).optional(),
+  /** Answers about likely duplicates: their keys, with commas between. */
+  same: keyList.optional(),
+  different: keyList.optional(),
 });
 
 const importProblemSchema = z.object({
@@ -88,6 +94,26 @@ const importProblemSchema = z.object({
   /** The heading and text of the cell at fault. */
   column: z.string().optional(),
   cell: z.string().optional(),
+});
+
+const importRecordSchema = z.object({
+  name: z.string(),
+  sex: z.enum(SEXES).optional(),
+  dob: z.string().optional(),
+  dobIsEstimate: z.boolean().optional(),
+  diedOn: z.string().optional(),
+  allergies: z.array(z.string()).optional(),
+  details: z.array(z.string()),
+});
+
+const likelyDuplicateSchema = z.object({
+  key: z.string(),
+  row: z.number(),
+  record: importRecordSchema,
+  /** An earlier row, or a record that the clinic has. */
+  other: importRecordSchema.extend({row: z.number().optional(), code: z.string().optional()}),
+  isJoined: z.boolean(),
+  isAnswered: z.boolean(),
 });
 
 const importPreviewSchema = z.object({
@@ -101,14 +127,12 @@ const importPreviewSchema = z.object({
     .nullable(),
   hasShortYears: z.boolean(),
   /** The first few records, as they would be saved. */
-  records: z.array(
+  records: z.array(importRecordSchema),
+  /** What would change in the first 500 medicines that the file corrects. */
+  corrections: z.array(
     z.object({
       name: z.string(),
-      sex: z.enum(SEXES).optional(),
-      dob: z.string().optional(),
-      dobIsEstimate: z.boolean().optional(),
-      allergies: z.array(z.string()).optional(),
-      details: z.array(z.string()),
+      changes: z.array(z.object({field: columnField, from: z.string(), to: z.string()})),
     }),
   ),
 });
@@ -123,11 +147,14 @@ export const importSchema = z.object({
   toCreate: z.number(),
   skipped: z.number(),
   skippedAs: z.object({known: z.number(), repeated: z.number(), gone: z.number()}),
-  /** Known patients who gain an old number or an allergy. They count as skipped too. */
+  /** Known records that the file changes. They count as skipped too. */
   amended: z.number(),
   failed: z.number(),
   /** The first thousand. `GET /imports/:id/failed-rows` has them all. */
   problems: z.array(importProblemSchema),
+  likelyDuplicateCount: z.number(),
+  /** The first 500. */
+  likelyDuplicates: z.array(likelyDuplicateSchema),
   /** Only in the reply to a dry run. */
   preview: importPreviewSchema.optional(),
 });
@@ -137,5 +164,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export type ColumnField = z.infer<typeof columnField>;
 export type ImportInput = z.infer<typeof importInput>;
 export type ImportProblem = z.infer<typeof importProblemSchema>;
+export type ImportRecord = z.infer<typeof importRecordSchema>;
+export type LikelyDuplicate = z.infer<typeof likelyDuplicateSchema>;
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 export type Import = z.infer<typeof importSchema>;

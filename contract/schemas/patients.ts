@@ -46,6 +46,11 @@ export const patientSchema = z.object({
   createdAt: instantField,
 });
 
+export const patientMatchSchema = patientSchema.extend({
+  /** Only in a search. Every `exact` match comes before the first `similar` name. */
+  match: z.enum(['exact', 'similar']).optional(),
+});
+
 /** `GET /patients/changes?since=`: pass `revision` as `since` until `nextCursor` is null. */
 export const patientChangesSchema = pageOf(patientSchema).extend({revision: z.number()});
 

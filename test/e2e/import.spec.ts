@@ -14,14 +14,18 @@ const REGISTER = Buffer.from(
   'latin1',
 );
 
+const chooseFile = async (page, buffer) => {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: 'Choose a file'}).click();
+  await (await choosing).setFiles({name: 'register.csv', mimeType: 'text/csv', buffer});
+};
+
 test('an admin previews, corrects and imports a register saved by Excel', async ({
   clinic,
   openAs,
 }) => {
   const page = await openAs(clinic.desk, {path: 'import/patients'});
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: 'Choose a file'}).click();
-  await (await choosing).setFiles({name: 'register.csv', mimeType: 'text/csv', buffer: REGISTER});
+  await chooseFile(page, REGISTER);
 
   await page.getByRole('button', {name: 'Who: Not imported'}).click();
   await page.getByRole('dialog', {name: 'Who'}).getByText('Name', {exact: true}).click();
@@ -44,4 +48,33 @@ test('an admin previews, corrects and imports a register saved by Excel', async 
   expect(await readFile(await (await downloading).path(), 'utf8')).toMatch(
     /scientific notation.*Meena Rao/,
   );
+});
+
+test('the preview asks about likely duplicates, and the desk then finds another spelling', async ({
+  clinic,
+  openAs,
+}) => {
+  await clinic.addPatient({name: 'Lakshmi Iyer', sex: 'f', dob: '1975-03-08', phone: null});
+  const rows = [
+    'Name,Sex,Age or DOB,Village,Allergies',
+    'Laxmi Iyer,F,1975-08-03,Kothrud,Sulfa',
+    'Bapu Kale,M,55,Uruli,',
+    'Bapu Kale,M,55,Uruli,',
+  ];
+  const page = await openAs(clinic.desk, {path: 'import/patients'});
+  await chooseFile(page, Buffer.from(rows.join('\n')));
+
+  await expect(page.getByRole('button', {name: 'Import 2 patients'})).toBeVisible();
+  const question = page.getByRole('radiogroup', {name: 'Is row 2 the same as Lakshmi Iyer?'});
+  await expect(question.getByRole('radio', {name: 'Two people'})).toBeChecked();
+  await expectAccessible(page);
+  await question.getByRole('radio', {name: 'Same person'}).click();
+  await page.getByRole('button', {name: 'Import 1 patient'}).click();
+  await expect(page.getByText('Joined as one person')).toHaveCount(2);
+
+  const desk = await openAs(clinic.desk, {path: 'patients'});
+  await desk.getByLabel('Search by name, phone or code').fill('लक्ष्मी अय्यर');
+  await expect(desk.getByText('Similar name')).toBeVisible();
+  await desk.getByText('Lakshmi Iyer').click();
+  await expect(desk.getByText('Sulfa')).toBeVisible();
 });

@@ -1,10 +1,10 @@
 const MOST_REMEMBERED = 2000;
 
 /** Doctors write the same few doses and allergies all day, so each text is read only once. */
-export const remember = <Result>(read: (text: string) => Result) => {
+export const remember = <Result>(read: (text: string) => Result, most = MOST_REMEMBERED) => {
   const results = new Map<string, {result: Result}>();
   return (text: string) => {
-    if (results.size >= MOST_REMEMBERED) {
+    if (results.size >= most) {
       results.clear();
     }
     const known = results.get(text) ?? {result: read(text)};

@@ -1,56 +1,105 @@
-import {distance} from 'fastest-levenshtein';
-
 import type {Patient} from '../../schemas/patients';
-import {daysBetween} from '../calendar';
-import {nameWords} from './searchKeys';
+import {remember} from '../medicines/remember';
+import {compareNames, isAtLeast, type NameLikeness} from '../names/compareNames';
+import {readName} from '../names/readName';
+import {type BirthLikeness, compareBirths, readBirthDate} from './compareBirths';
 
 /** As much of a new patient as has been typed. The phone is in E.164. */
 export type TypedPatient = Pick<Patient, 'name'> &
-  Partial<Pick<Patient, 'phone' | 'dob' | 'dobIsEstimate'>>;
+  Partial<Pick<Patient, 'phone' | 'dob' | 'dobIsEstimate' | 'sex'>>;
+
+export type Person = ReturnType<typeof readPerson>;
 
 const MAX_LOOK_ALIKES = 3;
-const ESTIMATE_SLACK_DAYS = 3 * 366;
-const LETTERS_PER_TYPO = 4;
 
-const isSameWord = (a: string, b: string) =>
-  a[0] === b[0] &&
-  (a.length === 1 ||
-    b.length === 1 ||
-    distance(a, b) <= Math.max(a.length, b.length) / LETTERS_PER_TYPO);
+/** Two records look alike from this many points. */
+export const LOOK_ALIKE_POINTS = 10;
 
-/** Allows for word order, initials, a missing middle name and small typos. */
-const isSameName = (a: string[], b: string[]) => {
-  const [fewer, more] = a.length <= b.length ? [a, b] : [b, a];
-  return fewer.length > 0 && fewer.every(word => more.some(other => isSameWord(word, other)));
+const NAME_POINTS: Record<NameLikeness, number> = {
+  same: 10,
+  regional: 10,
+  similar: 8,
+  partial: 4,
+  renamed: 3,
+};
+const BIRTH_POINTS: Record<BirthLikeness, number> = {
+  sameDate: 6,
+  swapped: 5,
+  sameAge: 3,
+  near: 2,
+  otherDate: -3,
+};
+const POINTS = {samePhone: 5, otherPhone: -2, otherSex: -9, oneWord: -2, namedSince: 2};
+
+// Among many namesakes, one of about the same age is to be expected.
+const NAMESAKES_PER_POINT = 2;
+const MAX_COMMON_NAME_POINTS = 3;
+
+export const readPerson = (
+  {name, phone, sex, dob, dobIsEstimate}: TypedPatient,
+  today: string,
+) => ({
+  name: readName(name),
+  phone,
+  sex,
+  birth: dob ? readBirthDate({dob, dobIsEstimate}, today) : undefined,
+});
+
+const pointsForName = (a: Person, b: Person, likeness?: NameLikeness) => {
+  const isAdult = Boolean(a.birth?.isAdult || b.birth?.isAdult);
+  if (!likeness) {
+    const isNamedSince = a.name.isUnnamedBaby !== b.name.isUnnamedBaby && !isAdult;
+    return isNamedSince ? POINTS.namedSince : -Infinity;
+  }
+  const isRuledOut =
+    // Brothers and twins often share their first word, so only a woman's surname may change.
+    (likeness === 'renamed' && (!isAdult || a.sex === 'm' || b.sex === 'm')) ||
+    (a.name.hasChildTitle && !a.birth && isAdult);
+  const isOneWord = [a, b].every(({name}) => name.readings.every(words => words.length < 2));
+  return isRuledOut ? -Infinity : NAME_POINTS[likeness] + (isOneWord ? POINTS.oneWord : 0);
+};
+
+/** Weighs all that two records say. Undefined where their ages rule out one person. */
+export const comparePeople = (a: Person, b: Person) => {
+  const birth = a.birth && b.birth && compareBirths(a.birth, b.birth);
+  if (a.birth && b.birth && !birth) {
+    return undefined;
+  }
+  const name = compareNames(a.name, b.name);
+  const otherPhonePoints = birth === 'sameDate' ? 0 : POINTS.otherPhone;
+  const phonePoints = a.phone === b.phone ? POINTS.samePhone : otherPhonePoints;
+  const isOtherSex = a.sex && b.sex && a.sex !== b.sex;
+  const points =
+    pointsForName(a, b, name) +
+    (birth ? BIRTH_POINTS[birth] : 0) +
+    (a.phone && b.phone ? phonePoints : 0) +
+    (isOtherSex ? POINTS.otherSex : 0);
+  // Amit and Amita are twins, whatever else they share.
+  return isOtherSex && name !== 'same' ? undefined : {name, birth, points};
 };
 
 /** Existing records that may be the patient being registered, likeliest first. */
-export const findLookAlikes = <Known extends Required<TypedPatient>>(
+export const findLookAlikes = <Known extends TypedPatient>(
   patients: readonly Known[],
   typed: TypedPatient,
+  today: string,
 ) => {
-  const words = nameWords(typed.name);
-  const spelling = [...words].sort().join(' ');
-
-  const similarity = (patient: Known) => {
-    const theirWords = nameWords(patient.name);
-    const isEstimate = patient.dobIsEstimate || typed.dobIsEstimate;
-    const sharesPhone = Boolean(typed.phone) && patient.phone === typed.phone;
-    const sharesBirth =
-      typed.dob !== undefined &&
-      Math.abs(daysBetween(patient.dob, typed.dob)) <= (isEstimate ? ESTIMATE_SLACK_DAYS : 0);
-    if (!isSameName(words, theirWords)) {
-      // A changed name, or a twin.
-      return Number(sharesPhone && sharesBirth && !isEstimate);
-    }
-    const isNamesake = !typed.dob && words.length > 1 && theirWords.sort().join(' ') === spelling;
-    return 3 * Number(sharesPhone) + 2 * Number(sharesBirth) + Number(isNamesake);
-  };
+  const newcomer = readPerson(typed, today);
+  const isNamesake = remember(name =>
+    isAtLeast(compareNames(newcomer.name, readName(name)), 'similar'),
+  );
+  const namesakes = patients.filter(({name}) => isNamesake(name)).length;
+  const commonness = Math.min(Math.floor(namesakes / NAMESAKES_PER_POINT), MAX_COMMON_NAME_POINTS);
 
   return patients
-    .map(patient => ({patient, score: similarity(patient)}))
-    .filter(({score}) => score > 0)
-    .sort((a, b) => b.score - a.score)
+    .map(patient => {
+      const {points = 0, birth} = comparePeople(newcomer, readPerson(patient, today)) ?? {};
+      const sharesPhone = typed.phone && typed.phone === patient.phone;
+      const restsOnAge = !sharesPhone && (birth === 'sameAge' || birth === 'near');
+      return {patient, points: restsOnAge ? points - commonness : points};
+    })
+    .filter(({points}) => points >= LOOK_ALIKE_POINTS)
+    .sort((a, b) => b.points - a.points)
     .slice(0, MAX_LOOK_ALIKES)
     .map(({patient}) => patient);
 };

@@ -1,15 +1,17 @@
 import type {Patient} from '../../schemas/patients';
+import {toAsciiDigits} from '../toAsciiDigits';
 
 export type Searchable = Pick<Patient, 'name' | 'code' | 'formerCodes' | 'phone'>;
 
-/** Key prefixes, any one of which satisfies one word of a search. */
-export type SearchTerm = string[];
+/** One word of a search: `count` keys must each begin in one of these ways. */
+export type SearchTerm = {starts: string[]; count: number};
 
 // These keep a patient's keys within what one index entry can hold.
 const MAX_WORD_LENGTH = 20;
 const MAX_KEYS_OF_A_KIND = 14;
 
 const ACCENTS_AND_JOINERS = /[\u0300-\u036f]|\u093c|[\u064b-\u0652]|[\u200b-\u200f]/g;
+const NOT_ASCII = /[\u0080-\uffff]/;
 const APOSTROPHES = /['`‘’ʼ´]/g;
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -21,30 +23,23 @@ const PLAIN_LETTERS: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
-const LOCAL_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g;
-const DEVANAGARI_ZERO = 0x966;
 const WORDS = /[\p{L}\p{M}]+|\d+/gu;
 const OWN_CODE = /^p[\s-]*(\d+)$/;
 // Calling codes have three digits, apart from these.
 const CALLING_CODE = /^(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
 
-const toAsciiDigit = (digit: string) => {
-  const code = digit.charCodeAt(0);
-  return String(code >= DEVANAGARI_ZERO ? code - DEVANAGARI_ZERO : code % 16);
-};
-
 const fold = (text: string) =>
-  text
+  toAsciiDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS_AND_JOINERS, '')
-    .replace(/[ßæœøłđıς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
-    .replace(LOCAL_DIGITS, toAsciiDigit);
+    .replace(/[ßæœøłđıς]/g, letter => PLAIN_LETTERS[letter] ?? letter);
 
 const shorten = (word: string) =>
   word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word;
 
-const split = (text: string) => (fold(text).match(WORDS) ?? []).map(shorten);
+const split = (text: string) =>
+  ((NOT_ASCII.test(text) ? fold(text) : text.toLowerCase()).match(WORDS) ?? []).map(shorten);
 const isNumber = (word: string) => /^\d/.test(word);
 const withoutLeadingZeros = (word: string) => word.replace(/^0+(?=\d)/, '');
 const distinct = (keys: string[]) => [...new Set(keys)].slice(0, MAX_KEYS_OF_A_KIND);
@@ -57,6 +52,10 @@ const phoneEndKey = (digits: string) => `=${[...digits].reverse().join('')}`;
 /** A name's words, without case, accents or punctuation. */
 export const nameWords = (name: string) => split(name.replace(APOSTROPHES, ''));
 
+/** "O'Brien" is found by `obrien` and by `brien`. */
+export const nameKeysOf = (name: string) =>
+  distinct(name.search(APOSTROPHES) < 0 ? split(name) : [...nameWords(name), ...split(name)]);
+
 const keysOfCode = (code: string) => {
   const words = split(OWN_CODE.exec(fold(code))?.[1] ?? code);
   return (words.every(isNumber) ? [shorten(words.join(''))] : words).map(codeKey);
@@ -67,7 +66,7 @@ export const searchKeysOf = ({name, code, formerCodes, phone}: Searchable) => {
   const digits = phone?.slice(1);
   return [
     '',
-    ...distinct([...nameWords(name), ...split(name)]),
+    ...nameKeysOf(name),
     ...distinct([code, ...formerCodes].flatMap(keysOfCode)),
     ...(digits ? [phoneStartKey(digits.replace(CALLING_CODE, '')), phoneEndKey(digits)] : []),
   ].join(' ');
@@ -76,7 +75,7 @@ export const searchKeysOf = ({name, code, formerCodes, phone}: Searchable) => {
 const MIN_PHONE_DIGITS = 4;
 const MIN_WHOLE_PHONE_DIGITS = 8;
 
-const numberTerm = (digits: string): SearchTerm => {
+const numberStarts = (digits: string) => {
   if (digits.length < MIN_PHONE_DIGITS) {
     return [codeKey(digits), digits];
   }
@@ -84,8 +83,7 @@ const numberTerm = (digits: string): SearchTerm => {
   return [codeKey(digits), digits, phoneStartKey(digits), phoneEndKey(ending)];
 };
 
-/** A patient is found when every term begins one of their keys. The first term orders the results. */
-export const searchTermsOf = (query: string): SearchTerm[] => {
+const startsOfEachWord = (query: string) => {
   const text = fold(query).trim();
   const ownNumber = OWN_CODE.exec(text)?.[1];
   if (ownNumber) {
@@ -95,7 +93,7 @@ export const searchTermsOf = (query: string): SearchTerm[] => {
   if (words.length > 0 && words.every(isNumber)) {
     const digits = shorten(words.join(''));
     const national = text.startsWith('+') && digits.replace(CALLING_CODE, '');
-    return [national ? [phoneStartKey(national)] : numberTerm(digits)];
+    return [national ? [phoneStartKey(national)] : numberStarts(digits)];
   }
   const mayBeCode = words.some(isNumber);
   return distinct(words)
@@ -105,8 +103,30 @@ export const searchTermsOf = (query: string): SearchTerm[] => {
     )
     .map(word => {
       if (isNumber(word)) {
-        return numberTerm(word);
+        return numberStarts(word);
       }
       return mayBeCode ? [codeKey(word), word] : [word];
     });
 };
+
+/** A patient is found when they have every term. The first term orders the results. */
+export const searchTermsOf = (query: string): SearchTerm[] => {
+  const all = startsOfEachWord(query);
+  const words = all.filter(starts => starts.length === 1).flat();
+  return all.map(starts => ({
+    starts,
+    // "S Singh" asks for a second word that begins with S.
+    count: starts.length === 1 ? words.filter(word => word.startsWith(starts.join())).length : 1,
+  }));
+};
+
+const hasStart = (keys: string, start: string, count: number) => {
+  let at = -1;
+  do {
+    at = keys.indexOf(` ${start}`, at + 1);
+  } while (at >= 0 && --count > 0);
+  return at >= 0;
+};
+
+export const hasTerms = (keys: string, terms: SearchTerm[]) =>
+  terms.every(({starts, count}) => starts.some(start => hasStart(keys, start, count)));

@@ -31,7 +31,7 @@ export const startIndexing = ({listen}: MemberScope) => {
   const indexOnChange = <Value extends object>(
     select: (state: RootState) => Value | undefined,
     step: (value: Value, start: number) => Promise<unknown>,
-    rowsPerStep = ROWS_PER_STEP,
+    {rowsPerStep = ROWS_PER_STEP, passes = 1} = {},
   ) =>
     listen({
       predicate: (_action, state, before) => select(state) !== select(before),
@@ -39,7 +39,7 @@ export const startIndexing = ({listen}: MemberScope) => {
         cancelActiveListeners();
         const value = select(getState());
         const rowCount = Array.isArray(value) ? value.length : 1;
-        for (let start = 0; value && start < rowCount; start += rowsPerStep) {
+        for (let start = 0; value && start < rowCount * passes; start += rowsPerStep) {
           await delay(0);
           await step(value, start).catch(() => {});
         }
@@ -59,6 +59,7 @@ export const startIndexing = ({listen}: MemberScope) => {
       import('../../../contract/rules/patients/searchPatients').then(m =>
         m.indexPatients(rows, ROWS_PER_STEP),
       ),
+    {passes: 2},
   );
   indexOnChange(
     selectDistinctDefaults,
@@ -66,7 +67,7 @@ export const startIndexing = ({listen}: MemberScope) => {
       import('../../../contract/rules/prescribing/proposeOrder').then(
         m => rows[index] && m.proposeOrder(rows[index], '', {ownDefaults: []}),
       ),
-    1,
+    {rowsPerStep: 1},
   );
   indexOnChange(selectSafetyKnowledge, knowledge =>
     import('../../../contract/rules/medicines/lexicon').then(m => m.lexiconOf(knowledge)),

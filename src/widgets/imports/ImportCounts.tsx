@@ -14,6 +14,7 @@ export const ImportCounts = ({result}: {result: Import}) => {
     {label: t('counts.amended'), count: amended},
     {label: t('counts.repeated'), count: skippedAs.repeated},
     {label: t(`counts.gone.${kind}`), count: skippedAs.gone},
+    {label: t('counts.likely'), count: result.likelyDuplicateCount},
     {label: t('counts.failed'), count: failed},
   ].filter(({count}) => count > 0);
 

@@ -17,7 +17,9 @@ import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {useProblemText} from '../../shared/ui/useProblemText';
 import {ChosenFileCard} from './ChosenFileCard';
 import {ColumnsCard} from './ColumnsCard';
+import {CorrectionsCard} from './CorrectionsCard';
 import {DateQuestion} from './DateQuestion';
+import {DuplicatesCard} from './DuplicatesCard';
 import {FailedRowsCard} from './FailedRowsCard';
 import {ImportCounts} from './ImportCounts';
 import {RecordsCard} from './RecordsCard';
@@ -91,6 +93,12 @@ export const PreviewStep = ({kind, file, draft, onStart}: PreviewStepProps) => {
             />
           )}
           {ready && <ImportCounts result={ready} />}
+          {ready && ready.likelyDuplicateCount > 0 && (
+            <DuplicatesCard result={ready} draft={draft} />
+          )}
+          {ready && preview && preview.corrections.length > 0 && (
+            <CorrectionsCard corrections={preview.corrections} total={ready.amended} />
+          )}
           {preview && preview.records.length > 0 && <RecordsCard records={preview.records} />}
           {ready && ready.failed > 0 && <FailedRowsCard result={ready} />}
         </View>

@@ -21,6 +21,7 @@ import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
+import {DuplicatesCard} from './DuplicatesCard';
 import {FailedRowsCard} from './FailedRowsCard';
 import {ImportCounts} from './ImportCounts';
 
@@ -92,6 +93,9 @@ export const ResultStep = ({kind, importId, onAnother, onRetry, onDone}: ResultS
       </Card>
       {result && status !== 'running' && <ImportCounts result={result} />}
       {result && result.failed > 0 && <FailedRowsCard result={result} />}
+      {result && status === 'done' && result.likelyDuplicates.length > 0 && (
+        <DuplicatesCard result={result} />
+      )}
     </ScrollScreen>
   );
 };

@@ -23,7 +23,7 @@ type PatientPickerProps = {
   autoFocus?: boolean;
 };
 
-/** A search box over the clinic's patients. Enter picks the match if there is only one. */
+/** A search box over the clinic's patients. Enter picks the exact match if there is only one. */
 export const PatientPicker = ({
   onPick,
   onRegister,
@@ -39,9 +39,12 @@ export const PatientPicker = ({
     .slice(0, isTyping ? SHOWN_WHILE_TYPING : undefined);
   const action = onRegister && {label: t('register'), onPress: () => onRegister(text.trim())};
 
+  const isSimilar = (patient: Patient) => source.similar.includes(patient);
+
   const handleSubmit = () => {
-    if (text.trim() && items?.length === 1) {
-      items.forEach(patient => onPick(patient));
+    const exact = items?.filter(patient => !isSimilar(patient));
+    if (text.trim() && exact?.length === 1) {
+      exact.forEach(patient => onPick(patient));
     }
   };
 
@@ -63,7 +66,9 @@ export const PatientPicker = ({
         source={{...source, items, loadMore: isTyping ? undefined : source.loadMore}}
         // Keyed by index, so that typing updates the rows without remounting them.
         keyOf={(_patient, index) => String(index)}
-        renderRow={patient => <PatientRow patient={patient} onPress={onPick} />}
+        renderRow={patient => (
+          <PatientRow patient={patient} isSimilar={isSimilar(patient)} onPress={onPick} />
+        )}
         empty={
           text.trim()
             ? {icon: UserSearch, title: t('noMatch'), text: t('noMatchHelp'), action}

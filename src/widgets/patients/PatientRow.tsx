@@ -1,20 +1,29 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import type {ShownPatient} from '../../features/api/patients/selectPatients';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {usePatientFacts} from './usePatientFacts';
 
 type PatientRowProps = {
   patient: ShownPatient;
+  /** Found by a name that is only like the one typed. */
+  isSimilar?: boolean;
   actions?: ReactNode;
   onPress?: (patient: ShownPatient) => void;
 };
 
-export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) => {
+const SimilarNameTag = () => {
+  const {t} = useTranslation('patients');
+  return <StatusTag tone="warning" label={t('similarName')} />;
+};
+
+export const PatientRow = memo(({patient, isSimilar, actions, onPress}: PatientRowProps) => {
   const factsOf = usePatientFacts();
   const phone = formatPhone(patient.phone);
   return (
@@ -25,6 +34,7 @@ export const PatientRow = memo(({patient, actions, onPress}: PatientRowProps) =>
       recordId={patient.id}
       actions={actions}
       onPress={onPress && (() => onPress(patient))}>
+      {isSimilar && <SimilarNameTag />}
       {patient.isUnsent && <WillSendTag />}
     </ListRow>
   );

@@ -22,11 +22,11 @@ import {type PatientForm, usePatientSchema} from './usePatientSchema';
 const useTypedLookAlikes = (control: PatientForm['control']) => {
   const today = useToday();
   const {clinic} = useSession();
-  const [name, phone, dob, age] = useDeferredValue(
-    useWatch({control, name: ['name', 'phone', 'dob', 'age']}),
+  const [name, phone, dob, age, sex] = useDeferredValue(
+    useWatch({control, name: ['name', 'phone', 'dob', 'age', 'sex']}),
   );
   const birth = birthFrom({dob: patientDetailsInput.shape.dob.safeParse(dob).data, age}, today);
-  return useLookAlikes({name, phone: toE164(phone ?? '', clinic?.country), ...birth});
+  return useLookAlikes({name, sex, phone: toE164(phone ?? '', clinic?.country), ...birth});
 };
 
 /** `onDone` gets the new patient, or the look-alike that was chosen instead. */

@@ -49,7 +49,7 @@ test('unclear dates are never guessed', async () => {
 test('twins and namesakes stay, and a second import adds nobody, even after an edit', async () => {
   const clinic = await server.createClinic();
   const file = lines(
-    'Card No,Name,Sex,DOB,Age,Phone,Father,Allergies,Date of death',
+    'Card No,Name,Sex,DOB,Age,Phone,Village,Allergies,Date of death',
     '7,Luv Shah,m,2020-01-15,,9876543210,,,',
     '7,Kush Shah,m,2020-01-15,,9876543210,,,',
     '8,Baby of Sita,f,2024-02-20,,9876543211,,,',

@@ -98,7 +98,8 @@ test.each([
   ['Age', '1y 6m', {dob: '2025-07-07'}],
   ['Age', '5 days', {dob: '2027-01-02'}],
   ['Age', '30-35', {problem: 'import_age_unknown'}],
-  ['Sex', '1', {problem: 'import_sex_unknown'}],
+  ...['1', 'U', 'Unknown', 'x', ''].map(cell => ['Sex', cell, {problem: 'import_sex_unknown'}]),
+  ['Sex', 'Transgender', {sex: 'other'}],
   ['Name', '???? ???', {problem: 'import_letters_lost'}],
   ['Name', '#REF!', {problem: 'import_formula_failed'}],
   ...['098765 43210', '919876543210', '9876543210.0', '9,876,543,210', '9.876543210E+09']
@@ -113,8 +114,22 @@ test.each([
     'Penicillin (rash, fever); sulfa',
     {allergies: ['Penicillin (rash, fever)', 'sulfa']},
   ],
-  ['Allergies', 'NKDA', {allergies: [], allergiesAsked: true}],
-  ['Allergies', '', {allergies: [], allergiesAsked: false}],
+  ...['NKDA', 'N.K.D.A.', 'NKDA/NKFA', 'None.', 'Not any', 'Nil known', 'Nothing', '-ve', 'NAD']
+    .concat('No known drug allergies', 'No H/O allergy', 'Not allergic to any medicine', 'Denies')
+    .concat('None reported', 'Nil significant', 'koi nahi', 'कोई एलर्जी नहीं है', 'नाही')
+    .map(cell => ['Allergies', cell, {allergies: [], allergiesAsked: true}]),
+  ...['', '?', 'N/A', 'Not known.', 'Not sure', "Don't know", 'No information', 'पता नहीं'].map(
+    cell => ['Allergies', cell, {allergies: [], allergiesAsked: false}],
+  ),
+  ...[
+    'No penicillin',
+    'None except sulfa',
+    'Yes',
+    '+ve',
+    'Drug allergy',
+    'Unknown drug',
+    'Non-veg food',
+  ].map(cell => ['Allergies', cell, {allergies: [cell]}]),
 ])('%s "%s"', async (heading, cell, expected) => {
   expect(await readCell(heading, cell)).toMatchObject(expected);
 });

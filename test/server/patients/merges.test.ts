@@ -121,5 +121,6 @@ test('every table that names a patient is either moved by a merge or left on pur
   );
   expect(rows.map(row => row.table_name).filter(name => !known.includes(name))).toEqual([
     'patient_search_keys',
+    'patient_sound_keys',
   ]);
 });

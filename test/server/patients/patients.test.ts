@@ -11,6 +11,7 @@ const PERSON = {name: 'Asha Rao', sex: 'f', dob: '1990-04-12'};
 
 const search = async (clinic, q) =>
   (await clinic.desk.get(`/patients?q=${encodeURIComponent(q)}`)).items;
+const searchOnDevice = (patients, q) => Object.values(searchPatients(patients, q, 20)).flat();
 const names = patients => patients.map(patient => patient.name);
 
 describe('registering', () => {
@@ -95,7 +96,7 @@ describe('searching', () => {
     ...['gan', '%', '_', '\\', 'zoe sharma'].map(q => [q, []]),
   ])('%s finds %j, on the server and on a device', async (q, expected) => {
     expect(names(await search(british, q))).toEqual(expected);
-    expect(names(searchPatients(onDevice, q))).toEqual(expected);
+    expect(names(searchOnDevice(onDevice, q))).toEqual(expected);
   });
 
   test.each([
@@ -122,10 +123,10 @@ describe('searching', () => {
         ...['Asha Zoya Kumar', 'Zoya Rajkumar'],
       ].map(name => ({...PERSON, name})),
     );
-    expect(await search(clinic, 'kumar zo')).toHaveLength(5);
+    expect(await search(clinic, 'kumar zo')).toHaveLength(6);
     for (const q of ['kumar zo', 'kumar asha zo', 'kumar asha', 'kumari zo', 'kumar qq']) {
       const ids = list => list.map(({id}) => id);
-      expect(ids(await search(clinic, q)), q).toEqual(ids(searchPatients(everyone, q, 20)));
+      expect(ids(await search(clinic, q)), q).toEqual(ids(searchOnDevice(everyone, q)));
     }
   });
 

@@ -42,6 +42,10 @@ test.each(RELEASES)('the database of release %s opens whole', async release => {
     expect(await doctor.get(path), path).toMatchObject(reply);
   }
   expect((await doctor.call('GET', file.url)).bytes.toString('base64')).toBe(file.base64);
+  expect((await doctor.get('/patients?q=Laxmi')).items).toMatchObject([
+    {name: 'लक्ष्मी Rao', match: 'similar'},
+    {name: 'लक्ष्मी twice', match: 'similar'},
+  ]);
 });
 
 test('what 1.1.0 sent is reworded only where it is read wholly, and then stays so', async () => {

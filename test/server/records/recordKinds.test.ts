@@ -19,6 +19,7 @@ const NOT_RECORDS = [
   'patient_claims',
   'notices',
   'patient_search_keys',
+  'patient_sound_keys',
   'audit_log',
   'record_history',
 ];

@@ -27,7 +27,7 @@ export const patientAndQueueRoutes = {
     allow: TEAM,
     handle: (call, {q}) => {
       const patients = inScope(call, call.data.patients);
-      return page(q ? searchPatients(patients, q) : patients);
+      return page(q ? Object.values(searchPatients(patients, q)).flat() : patients);
     },
   },
   'GET /patients/changes': {

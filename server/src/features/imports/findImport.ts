@@ -16,11 +16,12 @@ const INTERRUPTED = {
 };
 
 export const findImport = async ({scope}: TeamCall, id: string): Promise<Import> => {
-  const {found, problems, hasStalled} = foundOrDenied(
+  const {found, problems, likelyDuplicates, hasStalled} = foundOrDenied(
     await scope
       .select(imports, eq(imports.id, id), {
         found: imports,
         problems: importFailures.problems,
+        likelyDuplicates: importFailures.likelyDuplicates,
         hasStalled: isStalled,
       })
       .leftJoin(importFailures, eq(importFailures.importId, imports.id)),
@@ -30,6 +31,7 @@ export const findImport = async ({scope}: TeamCall, id: string): Promise<Import>
   return {
     ...found,
     status,
+    likelyDuplicates: likelyDuplicates ?? [],
     skipped: known + repeated + gone,
     problems: [...(status === 'failed' && !found.dryRun ? [INTERRUPTED] : []), ...(problems ?? [])],
   };

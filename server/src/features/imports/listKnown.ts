@@ -3,40 +3,44 @@ import {and, eq, isNull, sql} from 'drizzle-orm';
 import type {ImportKind} from '../../../../contract/schemas/imports';
 import type {AccessScope} from '../../shared/access/accessScope';
 import {medicines} from '../medicines/tables';
-import {patients, patientSearchKeys} from '../patients/tables';
+import {patients, patientSoundKeys} from '../patients/tables';
 import {prescriptions} from '../prescriptions/tables';
-import {ESTIMATE_SLACK_DAYS} from './patients/matchPatients';
 import type {Sought} from './plan';
 import {importBatches, imports} from './tables';
+
+const MAX_NAMESAKES = 2000;
 
 const RECORDS = {
   patients: sql`
     select id, code, former_codes as "formerCodes", name, sex, dob, phone, address, allergies,
-      dob_is_estimate as "dobIsEstimate", revision,
+      dob_is_estimate as "dobIsEstimate", last_visit_date as "lastVisitDate", revision,
       merged_into_id is not null or exists (
         select from ${prescriptions} where clinic_id = own.clinic_id and patient_id = own.id
       ) as "isInUse"
     from ${patients} own`,
-  medicines: sql`select id, name, form, strength, composition, revision from ${medicines} own`,
+  medicines: sql`
+    select id, name, form, strength, composition, default_dose as "defaultDose",
+      default_frequency as "defaultFrequency", default_days as "defaultDays",
+      default_instructions as "defaultInstructions", revision
+    from ${medicines} own`,
 };
 
-// A merged record has no search keys, so every one of them is listed.
-const isSought = (scope: AccessScope, {ids, names}: Sought) => sql`
-  own.id = any(array(
-    select unnest(${sql.param(ids)}::uuid[])
-    union
-    select id from ${patients} where ${scope.covers(patients)} and merged_into_id is not null
-    union
-    select namesake.patient_id
-    from (select distinct * from json_to_recordset(${JSON.stringify(names)})
-      as listed(key text, start text, dob date)) sought, lateral (
-      select patient_id from ${patientSearchKeys}
-      where ${scope.covers(patientSearchKeys)} and key = sought.key
-        and all_keys >= sought.start and all_keys < sought.start || chr(1114111)
-      order by all_keys) namesake
-    where sought.dob is null or (
-      select abs(dob - sought.dob) < ${ESTIMATE_SLACK_DAYS} from ${patients}
-      where id = namesake.patient_id)))`;
+// A merged record has no sound keys, so every one of them is listed.
+const isSought = (scope: AccessScope, {ids, starts, numbers, phones, dates}: Sought) => sql`(
+  merged_into_id is not null
+  or id = any(${sql.param(ids)}::uuid[])
+  or phone = any(${sql.param(phones)}::text[])
+  or dob = any(${sql.param(dates)}::date[])
+  or id in (
+    select namesake.patient_id from unnest(${sql.param(starts)}::text[]) as start, lateral (
+      select patient_id from ${patientSoundKeys}
+      where ${scope.covers(patientSoundKeys)} and key >= start and key < start || chr(1114111)
+      order by key limit ${MAX_NAMESAKES}) namesake
+    group by namesake.patient_id)
+  or lower(code) = any(${sql.param(numbers)}::text[])
+  or (${numbers.length > 0} and former_codes <> '{}' and exists (
+    select from unnest(former_codes) as number
+    where ltrim(lower(number), '0') = any(${sql.param(numbers)}::text[]))))`;
 
 /** What the clinic already has, as pages of JSON. */
 export const listKnownRecords = async (scope: AccessScope, kind: ImportKind, sought?: Sought) => {
@@ -48,12 +52,13 @@ export const listKnownRecords = async (scope: AccessScope, kind: ImportKind, sou
   return rows.map(({page}) => page);
 };
 
-/** Which rows of earlier files the clinic's records came from, as pages of JSON. */
+/** Which rows of earlier files the clinic's records came from, as pages of JSON, oldest first. */
 export const listKnownOrigins = async (scope: AccessScope, kind: ImportKind) => {
   const saved = await scope
     .select(imports, and(eq(imports.kind, kind), isNull(importBatches.records)), {
       origins: importBatches.origins,
     })
-    .innerJoin(importBatches, eq(imports.id, importBatches.importId));
+    .innerJoin(importBatches, eq(imports.id, importBatches.importId))
+    .orderBy(imports.movedAt, importBatches.position);
   return saved.map(({origins}) => origins);
 };

@@ -20,17 +20,26 @@ export type PlanRequest = {
   knownOrigins: string[];
 };
 
-/** The patients that a file's rows could be: by ID, or by how their search keys begin and their birth. */
-export type Sought = {ids: string[]; names: {key: string; start: string; dob?: string}[]};
+/** The patients that a file's rows could be: any with one of these. `starts` begin sound keys. */
+export type Sought = Record<'ids' | 'starts' | 'numbers' | 'phones' | 'dates', string[]>;
+
+/** For one batch of an earlier import, each row's digest and the ID of its record. */
+export type Origins = [rowDigest: string, id: string][];
+
+/** A record, what is to be done to it, and digests of the rows behind it. */
+export type Step<Change> = {rowDigests: string[]; id: string; change?: Change};
 
 /** The clinic's records as pages of JSON: all of them, or at least those that are sought. */
 export type ListKnown = (sought?: Sought) => Promise<string[]>;
 
 /** What comes of one kind of list. With a question, no row has been read. */
 export type ListPlan<Change> = Partial<
-  Pick<Plan, 'question' | 'skippedAs' | 'amended' | 'lastNumber'> & {
-    /** Each change, with the record that it makes or amends and a digest of the row behind it. */
-    steps: {rowDigest: string; id: string; change: Change}[];
+  Pick<
+    Plan,
+    'question' | 'toCreate' | 'skippedAs' | 'amended' | 'likelyDuplicates' | 'lastNumber'
+  > & {
+    steps: Step<Change>[];
+    corrections: ImportPreview['corrections'];
     failed: FailedRow[];
     records: ImportPreview['records'];
     dates: Pick<ImportPreview, 'unclearDate' | 'hasShortYears'>;
@@ -38,7 +47,16 @@ export type ListPlan<Change> = Partial<
 >;
 
 /** Everything that an import would do. */
-export type Plan = Pick<Import, 'toCreate' | 'skippedAs' | 'amended' | 'failed' | 'problems'> & {
+export type Plan = Pick<
+  Import,
+  | 'toCreate'
+  | 'skippedAs'
+  | 'amended'
+  | 'failed'
+  | 'problems'
+  | 'likelyDuplicates'
+  | 'likelyDuplicateCount'
+> & {
   preview: ImportPreview;
   /** Must be answered before anything can be imported. */
   question?: Problem;

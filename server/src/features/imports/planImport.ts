@@ -4,8 +4,10 @@ import {medicineHeadings} from './medicines/medicineHeadings';
 import {planMedicines} from './medicines/planMedicines';
 import {patientHeadings} from './patients/patientHeadings';
 import {planPatients} from './patients/planPatients';
-import type {ListKnown, ListPlan, Plan, PlanRequest} from './plan';
+import type {ListKnown, ListPlan, Origins, Plan, PlanRequest} from './plan';
 import {readTable} from './spreadsheet/readTable';
+
+const MAX_LISTED = 500;
 
 // Small enough that saving one does not delay other requests.
 const LISTS = {
@@ -16,18 +18,25 @@ const LISTS = {
 export const planImport = async (request: PlanRequest, listKnown: ListKnown): Promise<Plan> => {
   const {rulesFor, planList, batchSize} = LISTS[request.kind];
   const table = await readTable(request.bytes, request.choices, rulesFor);
-  const origins = new Map(
-    request.knownOrigins.flatMap((batch): [string, string][] => JSON.parse(batch)),
-  );
+  const origins = request.knownOrigins.map((batch): Origins => JSON.parse(batch));
   const list: ListPlan<unknown> = await planList(table, origins, listKnown, request);
-  const {question, steps = [], amended = 0} = list;
+  const {
+    question,
+    steps = [],
+    toCreate = 0,
+    amended = 0,
+    likelyDuplicates = [],
+    corrections = [],
+  } = list;
 
   const batchCount = request.choices.dryRun ? 0 : Math.ceil(steps.length / batchSize);
   const batches = Array.from({length: batchCount}, (_, position) => {
     const batch = steps.slice(position * batchSize, (position + 1) * batchSize);
     return {
-      records: JSON.stringify(batch.map(({change}) => change)),
-      origins: JSON.stringify(batch.map(({rowDigest, id}) => [rowDigest, id])),
+      records: JSON.stringify(batch.flatMap(({change}) => change ?? [])),
+      origins: JSON.stringify(
+        batch.flatMap(({rowDigests, id}) => rowDigests.map(each => [each, id])),
+      ),
     };
   });
 
@@ -39,7 +48,9 @@ export const planImport = async (request: PlanRequest, listKnown: ListKnown): Pr
     }),
     batches,
     amended,
-    toCreate: steps.length - amended,
+    toCreate,
+    likelyDuplicateCount: likelyDuplicates.length,
+    likelyDuplicates: likelyDuplicates.sort((a, b) => a.row - b.row).slice(0, MAX_LISTED),
     skippedAs: list.skippedAs ?? {known: 0, repeated: 0, gone: 0},
     lastNumber: list.lastNumber ?? 0,
     preview: {
@@ -52,6 +63,7 @@ export const planImport = async (request: PlanRequest, listKnown: ListKnown): Pr
         example: shorten(table.rows.find(({cells}) => cells[at])?.cells[at] ?? ''),
       })),
       records: list.records ?? [],
+      corrections: corrections.slice(0, MAX_LISTED),
       ...(list.dates ?? {unclearDate: null, hasShortYears: false}),
     },
   };

@@ -89,12 +89,14 @@ export const startImport = async (call: TeamCall, prepared: Prepared) => {
     skippedAs,
     amended,
     failed,
+    likelyDuplicateCount: plan.likelyDuplicateCount,
     batchCount: batches.length,
     movedAt: sql`clock_timestamp()`,
   });
   await scope.insert(importFailures, {
     importId: id,
     problems,
+    likelyDuplicates: plan.likelyDuplicates,
     file: plan.failedRows,
     expiresAt: later(call.now, FAILURES_RETENTION_MS),
   });

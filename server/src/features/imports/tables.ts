@@ -27,6 +27,7 @@ export const imports = pgTable(
     skippedAs: json().$type<Import['skippedAs']>().notNull(),
     amended: integer().notNull(),
     failed: integer().notNull(),
+    likelyDuplicateCount: integer().notNull().default(0),
     batchCount: integer().notNull(),
     batchesSaved: integer().notNull().default(0),
     /** By the database's clock, which every server shares. */
@@ -38,13 +39,14 @@ export const imports = pgTable(
   ],
 );
 
-/** Failed rows hold patients' details outside any record, so they are kept only for a while. */
+/** These hold patients' details outside any record, so they are kept only for a while. */
 export const importFailures = pgTable(
   'import_failures',
   {
     importId: uuid().primaryKey(),
     clinicId: owningClinic(),
     problems: json().$type<Import['problems']>().notNull(),
+    likelyDuplicates: json().$type<Import['likelyDuplicates']>().notNull().default([]),
     file: bytes().notNull(),
     expiresAt: instant().notNull(),
   },

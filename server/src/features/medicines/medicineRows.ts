@@ -3,7 +3,11 @@ import {sql} from 'drizzle-orm';
 
 import {splitLabel} from '../../../../contract/rules/medicines/searchTerms';
 import {toClinicMedicine} from '../../../../contract/rules/medicines/toClinicMedicine';
-import type {CreateMedicineInput, Medicine} from '../../../../contract/schemas/medicines';
+import type {
+  CreateMedicineInput,
+  EditMedicineInput,
+  Medicine,
+} from '../../../../contract/schemas/medicines';
 import type {AccessScope} from '../../shared/access/accessScope';
 import {accessDenied, foundOrDenied} from '../../shared/refusals/Refusal';
 import {catalogueVersion, safetyKnowledge} from './catalogue';
@@ -57,6 +61,18 @@ export const insertMedicines = async (scope: AccessScope, list: TypedMedicine[])
     throw accessDenied();
   }
   return rows;
+};
+
+export const updateMedicine = async (
+  scope: AccessScope,
+  id: string,
+  changes: EditMedicineInput,
+) => {
+  // Taken first, because its lock keeps two edits from reading the same old row.
+  const revision = await takeRevisions(scope, 1);
+  const row = toMedicineRow({...(await scope.find(medicines, id)), ...changes}, revision);
+  await scope.update(medicines, id, row);
+  return row;
 };
 
 /** A row read by an older catalogue is read again, since this one may know more of it. */

@@ -73,20 +73,23 @@ const selectByFirstTerm = preparePage(byFirstTerm);
 const selectByRarerWord = preparePage(byRarerWord);
 
 // Keys hold only letters, digits and marks that mean nothing in a pattern.
-const toLike = (start: string) => `% ${start}%`;
-export const toRegex = (term: SearchTerm) => ` (${term.join('|')})`;
+const toLike = ({starts, count}: SearchTerm) => `${`% ${starts.join()}`.repeat(count)}%`;
+export const toRegex = ({starts, count}: SearchTerm) =>
+  Array(count)
+    .fill(` (${starts.join('|')})`)
+    .join('.*');
 
 export const findMatches = async (call: Call, q: string, skip: number, fetchCount: number) => {
-  const [starts = [], ...others] = searchTermsOf(q);
-  const words = others.filter(term => term.length === 1).flat();
+  const [{starts = []} = {}, ...others] = searchTermsOf(q);
+  const words = others.filter(term => term.starts.length === 1);
   const select = starts.length === 1 && words.length > 0 ? selectByRarerWord : selectByFirstTerm;
   const rows = await select(call.scope, {
     starts,
     lead: starts[0],
-    leads: starts.map(toLike),
-    words,
+    leads: starts.map(start => toLike({starts: [start], count: 1})),
+    words: words.flatMap(term => term.starts),
     likes: words.map(toLike),
-    choices: others.filter(term => term.length > 1).map(toRegex),
+    choices: others.filter(term => term.starts.length > 1).map(toRegex),
     skip,
     fetchCount,
     end: skip + fetchCount,

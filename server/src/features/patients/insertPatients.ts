@@ -6,6 +6,7 @@ import {searchKeysOf} from '../../../../contract/rules/patients/searchKeys';
 import {clinicScope} from '../../shared/access/accessScope';
 import {type Params, preparedUnscoped, rawRows} from '../../shared/database/statements';
 import type {Work} from '../../shared/work/work';
+import {insertSoundKeys} from './soundKeyRows';
 import {type PatientRow, patients, patientSearchKeys} from './tables';
 import {takeNumbers} from './takeNumbers';
 
@@ -71,5 +72,6 @@ export const insertPatients = async (
     return {...row, searchKeys: searchKeysOf(row)};
   });
   await insertRows(work.unscopedDb, {rows: JSON.stringify(rows)});
+  await insertSoundKeys(work.unscopedDb, rows);
   return rows;
 };

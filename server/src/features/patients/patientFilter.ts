@@ -43,7 +43,7 @@ export const planSearch = async (
   const terms = searchTermsOf(q);
   const patterns = terms.map(toRegex);
   const matches = await selectMatches(scope, {
-    starts: terms[0] ?? [],
+    starts: terms[0]?.starts ?? [],
     patterns,
     fetchCount: MAX_IDS + 1,
   });

@@ -6,6 +6,7 @@ import {listPatientChanges} from './listPatientChanges';
 import {listPatients} from './listPatients';
 import {patientRecord} from './record';
 import {registerPatient} from './registerPatient';
+import {fillSoundKeys} from './soundKeyRows';
 
 export const patientsFeature: Feature = {
   routes: [
@@ -21,5 +22,6 @@ export const patientsFeature: Feature = {
       changeAllergies(call, params.id, body),
     ),
   ],
+  dataMigrations: [fillSoundKeys],
   recordKinds: [patientRecord],
 };

@@ -83,4 +83,21 @@ export const patientSearchKeys = pgTable(
   ],
 );
 
+/** The same for how each name sounds. It holds the name, so a search ranks without reading patients. */
+export const patientSoundKeys = pgTable(
+  'patient_sound_keys',
+  {
+    clinicId: uuid().notNull(),
+    key: bytewiseText().notNull(),
+    name: bytewiseText().notNull(),
+    patientId: uuid().notNull(),
+  },
+  table => [
+    primaryKey({
+      name: 'patient_sound_keys_in_order',
+      columns: [table.clinicId, table.key, table.name, table.patientId],
+    }),
+  ],
+);
+
 export type PatientRow = typeof patients.$inferSelect;

@@ -6,6 +6,7 @@ import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
 import {toPatient, toTeam} from '../../shared/events/audiences';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
+import {replaceSoundKeys} from './soundKeyRows';
 import {type PatientRow, patients, patientSearchKeys} from './tables';
 import {takeNumbers} from './takeNumbers';
 
@@ -44,10 +45,15 @@ export const updatePatient = async (
 ) => {
   const scope = clinicScope(work, clinicId);
   const {revision} = await takeNumbers(scope, {revisions: 1});
+  const mayBeRenamed = changes.name !== undefined || changes.mergedIntoId !== undefined;
+  const before = mayBeRenamed && (await scope.find(patients, id));
   const patient = foundOrDenied(
     await scope.update(patients, id, {...changes, revision}).returning(),
   );
   await refreshSearchKeys(scope, patient);
+  if (before) {
+    await replaceSoundKeys(scope, before, patient);
+  }
   work.emit('patient.changed', id, toTeam(clinicId), toPatient(id));
   return patient;
 };

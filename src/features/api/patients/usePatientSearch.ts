@@ -7,8 +7,13 @@ import {SEARCH_LIMIT} from './patientsApi';
 import type {ShownPatient} from './selectPatients';
 import {useKnownPatients} from './useKnownPatients';
 
+type PatientSearch = ListSource<ShownPatient> & {
+  /** The last of `items`: those whose names are only like the one typed. */
+  similar: ShownPatient[];
+};
+
 /** Matches on the device at once, joined by the server's. With no text, the most recent patients. */
-export const usePatientSearch = (text: string): ListSource<ShownPatient> => {
+export const usePatientSearch = (text: string): PatientSearch => {
   const query = text.trim();
   const {list, addOtherMatches, isSearchingServer, hasAnswer} = useKnownPatients(query);
   const [longer, setLonger] = useState({query, limit: SEARCH_LIMIT});
@@ -23,17 +28,14 @@ export const usePatientSearch = (text: string): ListSource<ShownPatient> => {
     [onDevice],
   );
 
-  const found = useMemo(
-    () =>
-      query
-        ? searchPatients(
-            addOtherMatches(searchPatients(onDevice ?? [], query, limit)),
-            query,
-            limit,
-          )
-        : addOtherMatches(recent.slice(0, limit)),
-    [query, onDevice, recent, limit, addOtherMatches],
-  );
+  const {found, similar} = useMemo(() => {
+    if (!query) {
+      return {found: addOtherMatches(recent.slice(0, limit)), similar: []};
+    }
+    const own = searchPatients(onDevice ?? [], query, limit);
+    const all = searchPatients(addOtherMatches([...own.exact, ...own.similar]), query, limit);
+    return {found: [...all.exact, ...all.similar], similar: all.similar};
+  }, [query, onDevice, recent, limit, addOtherMatches]);
 
   // "Nobody found" is said only once it is known, or the desk would register someone twice.
   const isWholeClinic = onDevice !== undefined && onDevice.length < PATIENTS_ON_DEVICE;
@@ -42,6 +44,7 @@ export const usePatientSearch = (text: string): ListSource<ShownPatient> => {
 
   return {
     ...list,
+    similar,
     items: isKnown ? found : undefined,
     isLoading: !isKnown && (list.isLoading || isSearchingServer),
     loadMore:

@@ -19,8 +19,8 @@ export type FailedRow = {row: SheetRow; fault: RowFault};
 const NOTHING = /^(?:[-–—.]+|n\/?a|n\.a\.?|#n\/a|nan|null|\\n|not (?:available|given|asked))$/i;
 const FORMULA_ERROR = /^#(?:ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
 const NO = /^(?:0|0\.0+|f|false|n|no|nil|none|alive|living|active|0000-00-00.*|नहीं)$/i;
-const GONE =
-  /^(?:dead|died|death|deceased|expired|removed|retired|deleted|void(?:ed)?|merged|discontinued|withdrawn|मृत)(?![a-z])/i;
+const DEAD = /^(?:dead|died|death|deceased|expired|मृत)(?![a-z])/i;
+const REMOVED = /^(?:removed|retired|deleted|void(?:ed)?|merged|discontinued|withdrawn)(?![a-z])/i;
 
 const BARE_NUMBERS = /^[\d.][\d.,' /+]*(?:e[+-]\d+)?$/;
 const UNIT_IN_HEADING =
@@ -72,9 +72,14 @@ export const legible = (cell: string, field: ColumnField) => {
   return text;
 };
 
-export const isMarkedGone = (table: Table, row: SheetRow) =>
-  cellsOf(table, row, 'goneMark').some(mark => !saysNo(mark) && !/^unknown$/i.test(mark)) ||
-  cellsOf(table, row, 'status').some(status => GONE.test(status));
+const isMarked = (table: Table, row: SheetRow, field: ColumnField, status: RegExp) =>
+  cellsOf(table, row, field).some(mark => !saysNo(mark) && !/^unknown$/i.test(mark)) ||
+  cellsOf(table, row, 'status').some(text => status.test(text));
+
+export const isMarkedDead = (table: Table, row: SheetRow) => isMarked(table, row, 'diedOn', DEAD);
+
+export const isMarkedRemoved = (table: Table, row: SheetRow) =>
+  isMarked(table, row, 'goneMark', REMOVED);
 
 /** Holds a row to the rules of the form that would otherwise have made the record. */
 export const checked = <Schema extends z.ZodType>(

@@ -1,38 +1,26 @@
-import {nameWords} from '../../../../../contract/rules/patients/searchKeys';
+import {sameNameStarts} from '../../../../../contract/rules/names/soundKeys';
 import {idInput} from '../../../../../contract/schemas/common';
 import type {Sought} from '../plan';
-import {type Candidate, numbersOf} from './matchPatients';
+import type {FilePerson} from './joinRows';
 
-// Past these, reading every patient is the quicker way.
-const MAX_ROWS = 2000;
-const MAX_LOOK_UPS = 20_000;
+// Past this, reading every patient is the quicker way.
+const MAX_PEOPLE = 1000;
 
-/** A namesake's keys begin with the same words, in any order. Two of them narrow it enough. */
-const startsOf = (words: string[]) =>
-  words.flatMap(key =>
-    words.length === 1
-      ? {key, start: ` ${key} `}
-      : words.filter(next => next !== key).map(next => ({key, start: ` ${key} ${next} `})),
-  );
-
-/** Covers everyone that `matchPatients` could pair with these rows. Undefined means all. */
-export const describeSought = (candidates: Candidate[]): Sought | undefined => {
-  if (candidates.length > MAX_ROWS) {
+/** Covers everyone that `matchPatients` would compare with these people. Undefined means all. */
+export const describeSought = (people: FilePerson[]): Sought | undefined => {
+  if (people.length > MAX_PEOPLE) {
     return undefined;
   }
-  const names: Sought['names'] = [];
-  for (const {patient} of candidates) {
-    const starts = startsOf([...new Set(nameWords(patient.name))]);
-    if (starts.length === 0 || names.length + starts.length > MAX_LOOK_UPS) {
-      return undefined;
-    }
-    // A number pairs two records whatever their birth dates.
-    const dob = numbersOf(patient).length > 0 ? undefined : patient.dob;
-    names.push(...starts.map(start => ({...start, dob})));
-  }
-  const ids = candidates.flatMap(({patient, importedAs}) => [
-    importedAs ?? '',
-    patient.exportedId ?? '',
-  ]);
-  return {ids: ids.filter(id => idInput.safeParse(id).success), names};
+  const gather = (pick: (person: FilePerson) => string | string[]) => [
+    ...new Set(people.flatMap(pick)),
+  ];
+  return {
+    ids: gather(({rows}) => idInput.safeParse(rows[0].recordId).data ?? []),
+    starts: gather(({entry}) => sameNameStarts(entry.person.name)),
+    numbers: gather(({entry}) => entry.numbers),
+    phones: gather(({patient}) => patient.phone ?? []),
+    dates: gather(({patient: {dob, dobIsEstimate}}) =>
+      dobIsEstimate ? [] : [dob, dob.replace(/-(\d\d)-(0\d|1[0-2])$/, '-$2-$1')],
+    ),
+  };
 };

@@ -1,95 +1,64 @@
-import {daysBetween} from '../../../../../contract/rules/calendar';
-import {nameWords} from '../../../../../contract/rules/patients/searchKeys';
 import type {Patient} from '../../../../../contract/schemas/patients';
-import type {FilePatient} from './readPatient';
+import type {Questions} from '../createQuestions';
+import {type Details, toEntry} from './compareEntries';
+import {createEntryIndex, surestFirst} from './createEntryIndex';
+import {describePatient, type FilePerson, unlessPlain} from './joinRows';
 
-type Person = Pick<
-  Patient,
-  'name' | 'sex' | 'dob' | 'dobIsEstimate' | 'phone' | 'address' | 'formerCodes'
-> & {code?: string};
-
-export type KnownPatient = Person &
-  Pick<Patient, 'id' | 'code' | 'allergies'> & {
+export type KnownPatient = Details &
+  Pick<Patient, 'id' | 'code' | 'lastVisitDate'> & {
     /** Has prescriptions, or was merged into a record that may. */
     isInUse: boolean;
   };
 
-export type Candidate = {patient: FilePatient; nameKey: string; importedAs?: string};
+const areTwo = ({patient: a}: FilePerson, {patient: b}: FilePerson) =>
+  (a.formerCodes.length > 0 && b.formerCodes.length > 0) ||
+  Boolean(a.phone && b.phone && a.phone !== b.phone);
 
-export const ESTIMATE_SLACK_DAYS = 366;
-
-/** The same for a name in any case, with or without accents, and in any order of words. */
-export const nameKeyOf = (name: string) => nameWords(name).sort().join(' ') || name;
-
-export const numbersOf = ({code, formerCodes}: Person) =>
-  [...(code ? [code] : []), ...formerCodes].map(number => number.toLowerCase().replace(/^0+/, ''));
-
-const isEstimated = (a: Person, b: Person) => a.dobIsEstimate || b.dobIsEstimate;
-const differ = (a: string | null, b: string | null) => Boolean(a && b) && a !== b;
-
-const isBornAlike = (a: Person, b: Person) =>
-  a.sex === b.sex &&
-  (isEstimated(a, b) ? Math.abs(daysBetween(a.dob, b.dob)) < ESTIMATE_SLACK_DAYS : a.dob === b.dob);
-
-/** For two people of one name. Old numbers that agree have been paired before this is asked. */
-const mayBeOne = (a: Person, b: Person) =>
-  isBornAlike(a, b) &&
-  !differ(a.phone, b.phone) &&
-  (a.formerCodes.length === 0 || b.formerCodes.length === 0);
-
-/** Finds each row's registered patient, surest evidence first. No patient matches two rows. */
-export const matchPatients = (candidates: Candidate[], known: KnownPatient[]) => {
-  const index = new Map<string, KnownPatient[]>();
-  for (const patient of known) {
-    const name = nameKeyOf(patient.name);
-    for (const key of [
-      patient.id,
-      ...numbersOf(patient).map(number => `${name}#${number}`),
-      `${name}|${patient.phone}`,
-      `${name}@${patient.dob.slice(0, 4)}`,
-    ]) {
-      const alike = index.get(key) ?? [];
-      alike.push(patient);
-      index.set(key, alike);
+/** Finds the registered patient that each person of a file is. The surest claim to one comes first. */
+export const matchPatients = (
+  people: FilePerson[],
+  known: KnownPatient[],
+  questions: Questions,
+  today: string,
+) => {
+  const byId = new Map<string | undefined, KnownPatient>(known.map(each => [each.id, each]));
+  const matches = new Map<FilePerson, KnownPatient>();
+  const claimants = new Map<KnownPatient, FilePerson>();
+  const claim = (person: FilePerson, patient?: KnownPatient) => {
+    if (patient) {
+      matches.set(person, patient);
+      claimants.set(patient, person);
     }
+  };
+
+  people.forEach(person => claim(person, byId.get(person.rows[0].recordId)));
+  const others = people.filter(person => !matches.has(person));
+  if (others.length === 0 || known.length === 0) {
+    return matches;
   }
 
-  const taken = new Set<KnownPatient>();
-  const find = (keys: (string | undefined)[], fits = (_other: KnownPatient) => true) =>
-    keys.flatMap(key => index.get(key ?? '') ?? []).find(other => !taken.has(other) && fits(other));
+  const registered = known.map(patient => ({
+    patient,
+    entry: toEntry(patient, today),
+    label: patient.code,
+    describe: () => ({...describePatient(patient), code: patient.code}),
+  }));
+  const index = createEntryIndex<(typeof registered)[number]>();
+  registered.forEach(index.add);
+  const claims = others.flatMap(person => {
+    const options = index.findAlike(person.entry);
+    return options[0] ? {person, options, best: options[0]} : [];
+  });
 
-  const byRecord = ({patient, importedAs}: Candidate) => find([importedAs, patient.exportedId]);
-  // A number alone is not enough: a family may share one, and two old systems may both count from 1.
-  const numberKeys = ({patient, nameKey}: Candidate) =>
-    numbersOf(patient).map(number => `${nameKey}#${number}`);
-  const byNumberAndBirth = (candidate: Candidate) =>
-    find(numberKeys(candidate), other => isBornAlike(candidate.patient, other));
-  const byNumber = (candidate: Candidate) =>
-    find(numberKeys(candidate), other => other.sex === candidate.patient.sex);
-  const byPhone = ({patient, nameKey}: Candidate) =>
-    find(patient.phone ? [`${nameKey}|${patient.phone}`] : [], other => mayBeOne(patient, other));
-  const byBirth = ({patient, nameKey}: Candidate) =>
-    find(
-      [0, -1, 1].map(shift => `${nameKey}@${parseInt(patient.dob, 10) + shift}`),
-      other =>
-        mayBeOne(patient, other) &&
-        !(
-          isEstimated(patient, other) &&
-          differ(nameKeyOf(patient.address), nameKeyOf(other.address))
-        ),
-    );
-
-  const matches = new Map<Candidate, KnownPatient>();
-  for (const look of known.length > 0
-    ? [byRecord, byNumberAndBirth, byNumber, byPhone, byBirth]
-    : []) {
-    for (const candidate of candidates) {
-      const match = matches.has(candidate) ? undefined : look(candidate);
-      if (match) {
-        matches.set(candidate, match);
-        taken.add(match);
+  for (const {person, options} of claims.sort((a, b) => surestFirst(a.best, b.best))) {
+    const open = options.map(option => {
+      const rival = claimants.get(option.other.patient);
+      if (rival && areTwo(person, rival)) {
+        return {...option, sameness: 'possible' as const};
       }
-    }
+      return rival || person.patient.isDead ? unlessPlain(option) : option;
+    });
+    claim(person, questions.settle(person, open.sort(surestFirst))?.patient);
   }
   return matches;
 };

@@ -37,8 +37,12 @@ const USUAL = [
   headingRule('lastVisitDate', '(?:dateof)?last(?:visit|visited|seen)(?:date|on)?'),
   headingRule('status', `(?:record|vital|${OWN})status|स्थिति`),
   headingRule(
+    'diedOn',
+    '(?:is)?(?:dead|died|deceased)(?:date|on|at)?|death(?:date)?|dateofdeath|मृत्यु(?:तिथि|कीतारीख़?)?',
+  ),
+  headingRule(
     'goneMark',
-    '(?:is)?(?:dead|died|deceased|deleted|removed|retired|voided)(?:date|on|at)?|death(?:date)?|dateofdeath|mergedinto(?:id)?',
+    '(?:is)?(?:deleted|removed|retired|voided)(?:date|on|at)?|mergedinto(?:id)?',
   ),
 ];
 

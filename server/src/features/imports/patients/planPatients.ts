@@ -1,23 +1,24 @@
 import {randomUUID} from 'node:crypto';
 
-import {allergiesNotIn, applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
-import {digest} from '../../../shared/access/secrets';
-import {isMarkedGone, readEachRow, RowFault} from '../cells/cells';
-import {type ListKnown, type ListPlan, type PlanRequest, PREVIEW_RECORDS} from '../plan';
+import {RowFault} from '../cells/cells';
+import {createQuestions} from '../createQuestions';
+import {
+  type ListKnown,
+  type ListPlan,
+  type Origins,
+  type PlanRequest,
+  PREVIEW_RECORDS,
+  type Step,
+} from '../plan';
 import type {Table} from '../spreadsheet/readTable';
-import type {SheetRow} from '../spreadsheet/sheet';
+import {amendmentOf} from './amendmentOf';
 import {describeSought} from './describeSought';
-import {type KnownPatient, matchPatients, nameKeyOf, numbersOf} from './matchPatients';
+import {describePatient, joinRows} from './joinRows';
+import {type KnownPatient, matchPatients} from './matchPatients';
 import {type FilePatient, readPatient} from './readPatient';
+import {readRows} from './readRows';
 import type {PatientChange} from './savePatients';
 import {surveyColumns} from './surveyColumns';
-
-/** Rows with the same identity are one person. With only a name and an age, the whole row must agree. */
-const identityOf = (patient: FilePatient, nameKey: string, {cells}: SheetRow) => {
-  const {sex, dob, dobIsEstimate, phone, address} = patient;
-  const mark = numbersOf(patient).join() || phone || (dobIsEstimate ? cells.join() : address);
-  return [nameKey, sex, dob, mark].join('|');
-};
 
 const highestNumber = (patients: FilePatient[]) =>
   patients
@@ -26,88 +27,73 @@ const highestNumber = (patients: FilePatient[]) =>
 
 export const planPatients = async (
   table: Table,
-  origins: Map<string, string>,
+  origins: Origins[],
   listKnown: ListKnown,
   request: PlanRequest,
 ): Promise<ListPlan<PatientChange>> => {
-  const {question, dates, checkNotSwapped, orderOf} = surveyColumns(table, request);
+  const survey = surveyColumns(table, request);
+  const {question, dates} = survey;
   if (question) {
     return {question, dates};
   }
+  const {clinic, choices} = request;
+  const {rows, failed, goneCount} = readRows(table, new Map(origins.flat()), row =>
+    readPatient(table, row, survey, clinic),
+  );
 
-  const skippedAs = {known: 0, repeated: 0, gone: 0};
-  const people = new Map<string, {patient: FilePatient; nameKey: string; row: SheetRow}>();
-  const failed = readEachRow(table, row => {
-    if (isMarkedGone(table, row)) {
-      skippedAs.gone++;
-      return;
-    }
-    checkNotSwapped(row);
-    const patient = readPatient(table, row, orderOf, request.clinic);
-    const nameKey = nameKeyOf(patient.name);
-    const identity = identityOf(patient, nameKey, row);
-    const first = people.get(identity)?.patient;
-    if (!first) {
-      people.set(identity, {patient, nameKey, row});
-      return;
-    }
-    skippedAs.repeated++;
-    const {allergies: add, allergiesAsked: noneKnown, lastVisitDate} = patient;
-    Object.assign(first, applyAllergyChange(first, {add, noneKnown}));
-    first.phone ??= patient.phone;
-    first.address ||= patient.address;
-    if (lastVisitDate && lastVisitDate > (first.lastVisitDate ?? '')) {
-      first.lastVisitDate = lastVisitDate;
-    }
-  });
-
-  const candidates = Array.from(people.values(), person => {
-    const used = table.fields.map((field, at) => field !== 'ignored' && person.row.cells[at]);
-    const rowDigest = digest([...used.filter(Boolean), ...person.patient.allergies].join('\0'));
-    return {...person, rowDigest, importedAs: origins.get(rowDigest)};
-  });
-  const pages = await listKnown(describeSought(candidates));
+  const questions = createQuestions(choices);
+  const people = joinRows(rows, questions, clinic.today);
+  const pages = await listKnown(describeSought(people));
   const known = pages.flatMap((page): KnownPatient[] => JSON.parse(page));
-  const matches = matchPatients(candidates, known);
+  const matches = matchPatients(people, known, questions, clinic.today);
+  const answered = new Set(questions.asked.flatMap(({row, isAnswered}) => (isAnswered ? row : [])));
 
-  const steps = [];
+  const skippedAs = {known: 0, repeated: rows.length - people.length, gone: goneCount};
+  const steps: Step<PatientChange>[] = [];
+  let toCreate = 0;
   let amended = 0;
-  for (const candidate of candidates) {
-    const {exportedId, ...patient} = candidate.patient;
-    const {rowDigest, row} = candidate;
-    const match = matches.get(candidate);
-    if (!match) {
+  for (const person of people) {
+    const {exportedId, isDead, ...patient} = person.patient;
+    const [{row}] = person.rows;
+    const rowDigests = person.rows.map(({rowDigest}) => rowDigest);
+    const match = matches.get(person);
+    const change = match && amendmentOf(match, person);
+    if (change instanceof RowFault) {
+      person.rows.forEach(each => failed.push({row: each.row, fault: change}));
+      skippedAs.repeated -= person.rows.length - 1;
+    } else if (match) {
+      skippedAs.known++;
+      amended += Number(change !== undefined);
+      // An answer is kept even where it changes nothing, so that it is not asked for again.
+      if (change || answered.has(row.number)) {
+        steps.push({rowDigests, id: match.id, change});
+      }
+    } else if (isDead && !exportedId) {
+      skippedAs.gone++;
+    } else {
       const id = randomUUID();
-      steps.push({rowDigest, id, change: {newcomer: {...patient, id}}});
-      continue;
-    }
-    // What has been taken off a record since this row was imported or exported stays off.
-    const isSeen = match.id === candidate.importedAs || match.id === exportedId;
-    const allergies = isSeen ? [] : allergiesNotIn(patient.allergies, match.allergies);
-    const formerCodes = isSeen || match.formerCodes.length > 0 ? [] : patient.formerCodes;
-    if (allergies.length > 0 && match.isInUse) {
-      const values = {code: match.code, allergies: allergies.join(', ')};
-      failed.push({row, fault: new RowFault({code: 'import_allergy_missing', values})});
-      continue;
-    }
-    skippedAs.known++;
-    if (allergies.length + formerCodes.length > 0) {
-      amended++;
-      steps.push({rowDigest, id: match.id, change: {id: match.id, allergies, formerCodes}});
+      steps.push({rowDigests, id, change: {newcomer: {...patient, id}}});
+      toCreate++;
     }
   }
 
-  const patients = candidates.map(({patient}) => patient);
+  // Whether a row is like an earlier one no longer matters once it has a record of its own.
+  const matchedRows = new Set([...matches.keys()].map(person => person.rows[0].row.number));
+  const patients = people.map(({patient}) => patient);
   return {
     dates,
     steps,
     failed,
     skippedAs,
     amended,
+    toCreate,
+    likelyDuplicates: questions.asked.filter(
+      ({row, other, isAnswered}) => isAnswered || !other.row || !matchedRows.has(row),
+    ),
     lastNumber: highestNumber(patients),
-    records: patients.slice(0, PREVIEW_RECORDS).map(patient => ({
-      ...patient,
-      details: [patient.phone ?? '', ...patient.formerCodes, patient.address].filter(Boolean),
-    })),
+    records: patients
+      .filter(({isDead}) => !isDead)
+      .slice(0, PREVIEW_RECORDS)
+      .map(describePatient),
   };
 };

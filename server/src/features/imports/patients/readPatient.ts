@@ -1,29 +1,25 @@
 import {allergiesAtRegistration} from '../../../../../contract/rules/patients/allergies';
 import {instantInput, textInput} from '../../../../../contract/schemas/common';
-import type {ColumnField, DateOrder} from '../../../../../contract/schemas/imports';
+import type {ColumnField} from '../../../../../contract/schemas/imports';
 import {registerPatientInput, type Sex} from '../../../../../contract/schemas/patients';
-import {cellsOf, checked, legible, RowFault, saysNo, withUnit} from '../cells/cells';
+import {cellsOf, checked, isMarkedDead, legible, RowFault, saysNo, withUnit} from '../cells/cells';
 import {readDate} from '../cells/dates';
 import {asTyped, readPhone} from '../cells/numbers';
 import type {ClinicFacts} from '../plan';
 import type {Table} from '../spreadsheet/readTable';
 import type {SheetRow} from '../spreadsheet/sheet';
+import {readAllergies} from './readAllergies';
 import {type Cell, readBirth} from './readBirth';
+import type {ColumnSurvey} from './surveyColumns';
 
 export type FilePatient = ReturnType<typeof readPatient>;
 
 const SEX_SPELLINGS: [Sex, RegExp][] = [
   ['m', /^(?:m|male|man|boy|mch|पुरुष|पुरूष|पु)\.?$/i],
   ['f', /^(?:f|fem|female|woman|girl|fch|महिला|स्त्री)\.?$/i],
-  [
-    'other',
-    /^(?:[otux]|tg|others?|trans(?:gender)?|third gender|non.?binary|intersex|unknown|अन्य)$/i,
-  ],
+  ['other', /^(?:[ot]|tg|others?|trans(?:gender)?|third gender|non.?binary|intersex|अन्य)$/i],
 ];
 const AGE_AND_SEX = /^(?:([^\d\s/,-]+)[\s/,-]*(\d.*)|(\d.*?)[\s/,-]*([^\d\s/,-]+))$/;
-const NO_ALLERGY =
-  /^(?:nkd?a|nil known|none known|no(?: known)?(?: drug)? allerg(?:y|ies)|कोई नहीं)\.?$/i;
-const NOT_ASKED = /^(?:unknown|not known|\?)$/i;
 // Not inside brackets: "Penicillin (rash, swelling)" is one allergy.
 const BETWEEN_ALLERGIES = /[\r\n]|[,;|](?![^()]{0,200}\))/;
 const LINE_BREAK = /[\r\n]+/;
@@ -56,21 +52,14 @@ const readSex = (cell?: Cell) => {
   return sex;
 };
 
-const readAllergies = (cells: string[]) => {
-  const said = split(cells, BETWEEN_ALLERGIES)
-    .map(oneLine)
-    .filter(each => !NOT_ASKED.test(each));
-  const named = said.filter(each => !saysNo(each) && !NO_ALLERGY.test(each));
-  return said.length > 0 ? named.map(each => legible(each, 'allergies')) : null;
-};
-
 /** Throws a `RowFault`. The text of our own export is taken exactly as it stands. */
 export const readPatient = (
   table: Table,
   row: SheetRow,
-  orderOf: (field: ColumnField) => DateOrder,
+  {orderOf, checkNotSwapped, readDeathDate}: ColumnSurvey,
   clinic: ClinicFacts,
 ) => {
+  checkNotSwapped(row);
   const all = (field: ColumnField) => cellsOf(table, row, field);
   const cell = (field: ColumnField, text = all(field)[0]) => (text ? {text, field} : undefined);
   const flag = (field: ColumnField) => all(field).map(text => !saysNo(text))[0];
@@ -106,7 +95,9 @@ export const readPatient = (
     sex,
     dob: birth.dob,
     address: isExported ? address : oneLine(address.replace(/,?[\r\n]+/g, ', ')),
-    allergies: isExported ? exportedAllergies : readAllergies(all('allergies')),
+    allergies: isExported
+      ? exportedAllergies
+      : readAllergies(split(all('allergies'), BETWEEN_ALLERGIES).map(oneLine)),
     oldNumber: split(all('oldNumber'), LINE_BREAK).map(text => asTyped(text, 'oldNumber')),
   });
 
@@ -126,6 +117,8 @@ export const readPatient = (
     ...allergiesAtRegistration(input.allergies),
     wantsNotices: flag('wantsNotices'),
     lastVisitDate,
+    isDead: isMarkedDead(table, row),
+    diedOn: readDeathDate(row),
     createdAt: all('createdAt').find(text => instantInput.safeParse(text).success),
   };
 };

@@ -7,8 +7,8 @@ import {insertPatients, type NewPatient} from '../../patients/insertPatients';
 import {patients} from '../../patients/tables';
 import {lockPatients, takeNumbers} from '../../patients/takeNumbers';
 import {updatePatient} from '../../patients/updatePatient';
+import type {Amendment} from './amendmentOf';
 
-type Amendment = {id: string; allergies: string[]; formerCodes: string[]};
 export type PatientChange = {newcomer: NewPatient} | Amendment;
 
 /** Keeps new registrations clear of the codes that an export brings along. */
@@ -36,7 +36,7 @@ const amend = async (work: Work, clinicId: string, {id, allergies, formerCodes}:
   const patient = await clinicScope(work, clinicId).find(patients, id);
   await updatePatient(work, patient, {
     ...applyAllergyChange(patient, {add: allergies}),
-    formerCodes: [...patient.formerCodes, ...formerCodes],
+    formerCodes: [...new Set([...patient.formerCodes, ...formerCodes])],
   });
   const about = {id, clinicId, patientId: id};
   allergies.forEach(allergy => work.audit('allergy.added', about, allergy));

@@ -1,0 +1,34 @@
+import {allergiesNotIn} from '../../../../../contract/rules/patients/allergies';
+import {RowFault} from '../cells/cells';
+import type {FilePerson} from './joinRows';
+import type {KnownPatient} from './matchPatients';
+
+export type Amendment = {id: string; allergies: string[]; formerCodes: string[]; diedOn?: string};
+
+/** What a registered patient gains from a file, or why it must be entered on their record instead. */
+export const amendmentOf = (
+  {id, code, ...known}: KnownPatient,
+  person: FilePerson,
+): Amendment | RowFault | undefined => {
+  // What has been taken off a record since a row was imported or exported stays off.
+  const unseen = person.rows.filter(row => row.recordId !== id).map(row => row.patient);
+  const allergies = allergiesNotIn(
+    unseen.flatMap(patient => patient.allergies),
+    known.allergies,
+  );
+  const formerCodes =
+    unseen.length === 0 || known.formerCodes.length > 0 ? [] : person.patient.formerCodes;
+  const hasDied = !known.diedOn && unseen.some(patient => patient.isDead);
+  const diedOn = hasDied ? person.patient.diedOn : undefined;
+
+  if (hasDied && (!diedOn || diedOn < (known.lastVisitDate ?? known.dob))) {
+    return new RowFault({code: 'import_death_unclear', values: {code}});
+  }
+  if (allergies.length > 0 && known.isInUse && !hasDied) {
+    const values = {code, allergies: allergies.join(', ')};
+    return new RowFault({code: 'import_allergy_missing', values});
+  }
+  return allergies.length + formerCodes.length > 0 || diedOn
+    ? {id, allergies, formerCodes, diedOn}
+    : undefined;
+};

@@ -1,0 +1,97 @@
+import {applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
+import type {Comparable, Questions, Sameness} from '../createQuestions';
+import type {SheetRow} from '../spreadsheet/sheet';
+import {type Details, type Entry, toEntry} from './compareEntries';
+import {createEntryIndex} from './createEntryIndex';
+import type {FilePatient} from './readPatient';
+
+export type ReadRow = {
+  row: SheetRow;
+  patient: FilePatient;
+  rowDigest: string;
+  /** The record that this row was imported as, or exported from. */
+  recordId?: string;
+};
+
+/** One person, and the rows that describe them. */
+export type FilePerson = Comparable & {
+  rows: [ReadRow, ...ReadRow[]];
+  patient: FilePatient;
+  entry: Entry;
+};
+
+export const describePatient = (patient: Details) => ({
+  name: patient.name,
+  sex: patient.sex,
+  dob: patient.dob,
+  dobIsEstimate: patient.dobIsEstimate,
+  allergies: patient.allergies,
+  diedOn: patient.diedOn ?? undefined,
+  details: [patient.phone ?? '', ...patient.formerCodes, patient.address].filter(Boolean),
+});
+
+/** A death is never put on someone by default. */
+export const unlessPlain = <Option extends {sameness: Sameness}>(option: Option): Option =>
+  option.sameness === 'plain' ? option : {...option, sameness: 'possible'};
+
+/** The first row's details, with its blanks filled from the next, and the allergies of both. */
+const combine = (first: FilePatient, next: FilePatient): FilePatient => ({
+  ...first,
+  ...applyAllergyChange(first, {add: next.allergies, noneKnown: next.allergiesAsked}),
+  ...(first.dobIsEstimate && !next.dobIsEstimate && {dob: next.dob, dobIsEstimate: false}),
+  formerCodes: [...new Set([...first.formerCodes, ...next.formerCodes])],
+  phone: first.phone ?? next.phone,
+  address: first.address || next.address,
+  language: first.language ?? next.language,
+  lastVisitDate:
+    (next.lastVisitDate ?? '') > (first.lastVisitDate ?? '')
+      ? next.lastVisitDate
+      : first.lastVisitDate,
+  isDead: first.isDead || next.isDead,
+  diedOn: first.diedOn ?? next.diedOn,
+});
+
+/** Gathers a file's rows into people. */
+export const joinRows = (rows: ReadRow[], questions: Questions, today: string) => {
+  const people: FilePerson[] = [];
+  const index = createEntryIndex<FilePerson>();
+  const byRecord = new Map<string | undefined, FilePerson>();
+
+  const findEarlier = (person: FilePerson) =>
+    questions.settle(
+      person,
+      index
+        .findAlike(person.entry)
+        .map(option =>
+          person.patient.isDead === option.other.patient.isDead ? option : unlessPlain(option),
+        ),
+    );
+
+  for (const row of rows) {
+    const person: FilePerson = {
+      rows: [row],
+      patient: row.patient,
+      entry: toEntry(row.patient, today),
+      label: String(row.row.number),
+      describe: () => ({...describePatient(person.patient), row: row.row.number}),
+    };
+    const earlier = row.recordId ? byRecord.get(row.recordId) : findEarlier(person);
+    if (!earlier) {
+      people.push(person);
+      byRecord.set(row.recordId, person);
+      index.add(person);
+      continue;
+    }
+    const before = earlier.patient;
+    const patient = combine(before, row.patient);
+    earlier.rows.push(row);
+    Object.assign(earlier, {patient, entry: toEntry(patient, today)});
+    const hasNewKeys =
+      (['phone', 'dob', 'address'] as const).some(field => patient[field] !== before[field]) ||
+      patient.formerCodes.length > before.formerCodes.length;
+    if (hasNewKeys) {
+      index.add(earlier);
+    }
+  }
+  return people;
+};

@@ -1,0 +1,40 @@
+import {digest} from '../../../shared/access/secrets';
+import {isMarkedDead, isMarkedRemoved, readEachRow} from '../cells/cells';
+import type {SheetRow} from '../spreadsheet/sheet';
+import type {Table} from '../spreadsheet/readTable';
+import type {ReadRow} from './joinRows';
+import type {FilePatient} from './readPatient';
+
+/** Reads the rows of the living and the dead. Those marked as removed are only counted. */
+export const readRows = (
+  table: Table,
+  origins: Map<string, string>,
+  read: (row: SheetRow) => FilePatient,
+) => {
+  const rows: ReadRow[] = [];
+  const dead = new Set<SheetRow>();
+  const copies = new Map<string, number>();
+  let removedCount = 0;
+
+  const faulty = readEachRow(table, row => {
+    if (isMarkedRemoved(table, row)) {
+      removedCount++;
+      return;
+    }
+    if (isMarkedDead(table, row)) {
+      dead.add(row);
+    }
+    const patient = read(row);
+    const used = table.fields.map((field, at) => field !== 'ignored' && row.cells[at]);
+    const text = [...used.filter(Boolean), ...patient.allergies].join('\0');
+    // Identical rows may have been called two people, so each copy has a digest of its own.
+    const copy = copies.get(text) ?? 0;
+    copies.set(text, copy + 1);
+    const rowDigest = digest(copy > 0 ? `${text}\0${copy}` : text);
+    rows.push({row, patient, rowDigest, recordId: origins.get(rowDigest) ?? patient.exportedId});
+  });
+
+  // Nobody is asked to mend the phone or the age of someone who has died.
+  const failed = faulty.filter(({row}) => !dead.has(row));
+  return {rows, failed, goneCount: removedCount + faulty.length - failed.length};
+};

@@ -1,0 +1,60 @@
+import {eq, sql} from 'drizzle-orm';
+
+import {
+  KEYS_PER_START,
+  type Named,
+  planSimilarSearch,
+} from '../../../../contract/rules/names/similarSearch';
+import {clinicWide} from '../../shared/access/access';
+import type {AccessScope} from '../../shared/access/accessScope';
+import {prepared, preparedSql} from '../../shared/access/prepared';
+import {opaque} from '../../shared/database/fragments';
+import type {Params} from '../../shared/database/statements';
+import {clinics} from '../clinics/tables';
+import {patients, patientSoundKeys} from './tables';
+
+const selectBySound = preparedSql<Named, {starts: string[]}>(
+  (scope, {starts}) => sql`
+    select distinct found.* from ${clinics}, unnest(${opaque(starts, 'text[]')}) as start, lateral (
+      select patient_id as id, name from ${patientSoundKeys}
+      where clinic_id = ${clinics.id} and key >= start and key < start || chr(1114111)
+      order by key, name, patient_id limit ${sql.raw(String(KEYS_PER_START))}) found
+    where ${scope.covers(clinicWide(clinics.id))}`,
+);
+
+const selectInOrder = prepared((scope, {ids}: Params<{ids: string[]}>) =>
+  scope.unscopedDb
+    .select()
+    .from(sql`unnest(${opaque(ids, 'uuid[]')}) with ordinality as hit(patient_id, position)`)
+    .crossJoinLateral(
+      scope
+        .select(patients, eq(patients.id, sql`hit.patient_id`))
+        .limit(1)
+        .as('patient'),
+    )
+    .orderBy(sql`hit.position`),
+);
+
+/** The patients whose names are like `q` without matching it, in the order that a device gives. */
+export const findSimilar = async (
+  scope: AccessScope,
+  q: string,
+  hasExact: () => Promise<boolean>,
+) => {
+  const search = planSimilarSearch(q);
+  if (!search) {
+    return [];
+  }
+  const near = await selectBySound(scope, {starts: search.starts});
+  const {similar, isSure} = search.rank(near);
+  if (isSure || (await hasExact())) {
+    return similar;
+  }
+  const wider = await selectBySound(scope, {starts: search.widerStarts()});
+  return search.rank([...near, ...wider]).similar;
+};
+
+export const readNamed = async (scope: AccessScope, named: Named[]) => {
+  const rows = named.length > 0 ? await selectInOrder(scope, {ids: named.map(({id}) => id)}) : [];
+  return rows.map(row => row.patient);
+};

@@ -1,0 +1,167 @@
+import {describe, expect, test} from 'vitest';
+
+import {importFile} from '../../support/importFile';
+import {serverForFile} from '../../support/serverForFile';
+
+const server = await serverForFile();
+
+const openClinic = async (kind, headings) => {
+  const clinic = await server.createClinic();
+  const path = kind === 'patients' ? '/patients' : '/medicines?source=clinic';
+  return {
+    ...clinic,
+    send: (rows, choices) => importFile(clinic.desk, kind, [headings, ...rows].join('\n'), choices),
+    list: async () =>
+      (await clinic.doctor.get(path)).items.sort((a, b) => a.name.localeCompare(b.name)),
+  };
+};
+
+describe('patients', () => {
+  const REGISTER = 'Card No,Name,Sex,Age or DOB,Mobile,Village,Allergies';
+
+  test('rows that are plainly one person become one record, with every allergy', async () => {
+    const {send, list} = await openClinic('patients', REGISTER);
+    const result = await send([
+      '31,DILIP MORE,m,47,,,Nil',
+      '31,Dileep More,m,49,9822000031,Saswad,Aspirin',
+      ',Smt. Lakshmi Bhat,f,66,9822000032,,Egg',
+      ',लक्ष्मी भट,f,1960-08-15,9822000032,,Sulfa',
+    ]);
+    expect(result).toMatchObject({created: 2, skippedAs: {repeated: 2}, likelyDuplicates: []});
+    expect(await list()).toMatchObject([
+      {name: 'DILIP MORE', phone: '+919822000031', address: 'Saswad', allergies: ['Aspirin']},
+      {dob: '1960-08-15', dobIsEstimate: false, allergies: ['Egg', 'Sulfa']},
+    ]);
+
+    const later = ['31,Mr Dilip More,m,50,,,', ',Laxmi Bhatt,f,67,9822000032,,Latex'];
+    expect(await send(later)).toMatchObject({created: 0, amended: 1, likelyDuplicates: []});
+    expect(await list()).toMatchObject([
+      {allergies: ['Aspirin']},
+      {allergies: ['Egg', 'Sulfa', 'Latex']},
+    ]);
+  });
+
+  test('a serial number or a visit date tells nobody apart', async () => {
+    const {send} = await openClinic('patients', 'Sr,Date,Name,Age,Sex,Village');
+    const visits = [1, 2, 3].map(day => `${day},0${day}/11/2026,Bapu Kale,55,M,Uruli`);
+    expect(await send(visits)).toMatchObject({
+      created: 1,
+      likelyDuplicates: [
+        {row: 3, other: {row: 2}, isJoined: true, isAnswered: false},
+        {row: 4, other: {row: 2}, isJoined: true, isAnswered: false},
+      ],
+    });
+    expect(await send(visits)).toMatchObject({created: 0, likelyDuplicates: []});
+  });
+
+  test('twins, and a mother and her baby, are neither joined nor asked about', async () => {
+    const {send} = await openClinic('patients', REGISTER);
+    const family = [
+      '5,Riya Shah,f,2020-01-15,9822000033,,',
+      '5,Siya Shah,f,2020-01-15,9822000033,,',
+      '5,Hema Shah,f,30,9822000033,,',
+      '5,B/O Hema Shah,f,2026-10-15,9822000033,,',
+    ];
+    expect(await send(family)).toMatchObject({created: 4, likelyDuplicates: []});
+  });
+
+  const LIKELY = [
+    ',Nanda Gokhale,f,1970-03-08,9822000034,,Sulfa',
+    ',Nanda Gokhle,f,1970-08-03,9822000035,,Egg',
+    ',Bapu Kale,m,55,,Uruli,',
+    ',Bapu Kale,m,55,,Uruli,',
+    ',K. Menon,m,1958-02-20,,,Aspirin',
+  ];
+
+  const openWithMenon = async () => {
+    const clinic = await openClinic('patients', REGISTER);
+    await clinic.addPatient({name: 'Krishnan Menon', sex: 'm', dob: '1958-02-20'});
+    return clinic;
+  };
+
+  test('with no answers, likely ones that differ are kept apart and reported', async () => {
+    const {send, desk} = await openWithMenon();
+    const {id} = await send(LIKELY);
+    expect(await desk.get(`/imports/${id}`)).toMatchObject({
+      created: 4,
+      likelyDuplicateCount: 3,
+      likelyDuplicates: [
+        {row: 3, other: {row: 2}, isJoined: false},
+        {row: 5, other: {row: 4}, isJoined: true},
+        {row: 6, other: {code: 'P-000001', name: 'Krishnan Menon'}, isJoined: false},
+      ],
+    });
+  });
+
+  test('answers are honoured, and a second import needs none', async () => {
+    const {send, list} = await openWithMenon();
+    const [nanda, bapu, menon] = (await send(LIKELY, {dryRun: true})).likelyDuplicates;
+    await send(LIKELY, {same: `${nanda.key},${menon.key}`, different: bapu.key});
+    expect(await list()).toMatchObject([
+      {name: 'Bapu Kale'},
+      {name: 'Bapu Kale'},
+      {name: 'Krishnan Menon', allergies: ['Aspirin']},
+      {name: 'Nanda Gokhale', allergies: ['Sulfa', 'Egg']},
+    ]);
+    expect(await send(LIKELY)).toMatchObject({created: 0, amended: 0, likelyDuplicates: []});
+  });
+});
+
+describe('medicines', () => {
+  const HEADINGS = 'Brand,Composition,Form,Strength,Frequency';
+  const LIST = [
+    'Alvopin,Amlodipine,Tablet,5 mg,OD',
+    'Glucoran,Metfromine,Tablet,50 mg,BD',
+    'Zymox,,Capsule,500 mg,BD',
+  ];
+  const CORRECTED = [
+    'Alvopine,Amlodipine,Tablet,5 mg,',
+    'Glucoran,Metformin,Tablet,500 mg,BD',
+    'Zymox,Amoxicillin,Capsule,500 mg,TDS',
+  ];
+
+  test('a corrected sheet updates its medicines, and shows what will change', async () => {
+    const {send, list} = await openClinic('medicines', HEADINGS);
+    await send(LIST);
+    const ids = (await list()).map(({id}) => ({id}));
+    expect((await send(CORRECTED, {dryRun: true})).preview.corrections[1]).toEqual({
+      name: 'Glucoran',
+      changes: [
+        {field: 'strength', from: '50 mg', to: '500 mg'},
+        {field: 'composition', from: 'Metfromine', to: 'Metformin'},
+      ],
+    });
+
+    expect(await send(CORRECTED)).toMatchObject({created: 0, amended: 3});
+    expect(await list()).toMatchObject(ids);
+    expect(await list()).toMatchObject([
+      {name: 'Alvopine', defaultFrequency: 'OD'},
+      {ingredients: [{name: 'metformin', amount: 500}]},
+      {ingredients: [{name: 'amoxicillin'}], defaultFrequency: 'TDS'},
+    ]);
+  });
+
+  test('another strength is added, unless the admin calls it a correction', async () => {
+    const {send, list} = await openClinic('medicines', HEADINGS);
+    await send(LIST);
+    const stronger = 'Alvopin,Amlodipine,Tablet,10 mg,OD';
+    expect(await send([stronger, ...LIST], {dryRun: true})).toMatchObject({
+      created: 1,
+      likelyDuplicates: [],
+    });
+    const alone = await send([stronger], {dryRun: true});
+    expect(alone).toMatchObject({created: 1, amended: 0, likelyDuplicates: [{isJoined: false}]});
+
+    await send([stronger], {same: alone.likelyDuplicates[0].key});
+    expect((await list()).map(({strength}) => strength)).toEqual(['10 mg', '50 mg', '500 mg']);
+  });
+
+  test("an unchanged row leaves the clinic's own edits alone", async () => {
+    const {send, list, doctor} = await openClinic('medicines', HEADINGS);
+    await send(LIST);
+    const edits = {name: 'Alvopin 5', defaultFrequency: 'HS'};
+    await doctor.patch(`/medicines/${(await list())[0].id}`, edits);
+    expect(await send(LIST)).toMatchObject({created: 0, amended: 0});
+    expect((await list())[0]).toMatchObject(edits);
+  });
+});
