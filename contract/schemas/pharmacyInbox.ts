@@ -3,6 +3,8 @@ import * as z from 'zod';
 import {instantField, pageQuery} from './common';
 import {prescriptionQuery, prescriptionSchema, signedDetailsSchema} from './prescriptions';
 
+export const INBOX_VIEWS = ['incoming', 'done'] as const;
+
 /** A prescription without clinical content: no medicine, allergy or warning. */
 export const inboxPrescriptionSchema = prescriptionSchema
   .pick({id: true, status: true, closedAt: true, isOld: true})
@@ -22,9 +24,10 @@ export const inboxPrescriptionSchema = prescriptionSchema
 
 export const inboxPrescriptionQuery = pageQuery.extend({
   /** Those that wait, by when they were sent; or the rest, by when they were closed. */
-  view: z.enum(['incoming', 'done']).default('incoming'),
+  view: z.enum(INBOX_VIEWS).default('incoming'),
   q: prescriptionQuery.shape.q,
 });
 
+export type InboxView = (typeof INBOX_VIEWS)[number];
 export type InboxPrescription = z.infer<typeof inboxPrescriptionSchema>;
 export type InboxPrescriptionQuery = z.infer<typeof inboxPrescriptionQuery>;

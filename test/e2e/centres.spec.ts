@@ -1,5 +1,5 @@
 import {AMOXICILLIN, PARACETAMOL, startConsulting} from '../support/consulting';
-import {REPORT_PDF, startOrdering, upload} from '../support/ordering';
+import {LOCKED_PDF, REPORT_PDF, startOrdering, upload} from '../support/ordering';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
 
 const button = (page, name) => page.getByRole('button', {name});
@@ -103,7 +103,7 @@ test('the pharmacy sees warnings and a cancellation live, and the doctor sees wh
   await expect(shown(counter, 'Nothing is waiting')).toBeVisible();
 
   const mistaken = await prescribe([PARACETAMOL]);
-  await button(counter, PARACETAMOL.name).click();
+  await button(counter, '1 medicine').click();
   await expect(button(counter, 'Mark dispensed')).toBeVisible();
   await clinic.doctor.patch(`/prescriptions/${mistaken.id}`, {status: 'cancelled'});
   await expect(shown(counter, 'The doctor cancelled this prescription')).toBeVisible();
@@ -112,10 +112,15 @@ test('the pharmacy sees warnings and a cancellation live, and the doctor sees wh
 
   const items = [{...AMOXICILLIN, dose: '1/2 tablet'}, PARACETAMOL];
   const {warnings} = (await tryToPrescribe(items)).body;
+  const copied = counter.waitForEvent(
+    'requestfinished',
+    request => /\/prescriptions\/./.test(request.url()) && !request.url().includes(mistaken.id),
+  );
   await prescribe(items, {confirmedWarnings: warnings.map(warning => warning.key)});
-  await expect(button(counter, AMOXICILLIN.name)).toContainText('Read the warnings');
+  await copied;
+  await expect(button(counter, '2 medicines')).toContainText('Read the warnings');
   await counter.context().setOffline(true);
-  await button(counter, AMOXICILLIN.name).click();
+  await button(counter, '2 medicines').click();
   for (const text of [
     'Could not check for a cancellation',
     'Allergies: penicillin',
@@ -132,6 +137,39 @@ test('the pharmacy sees warnings and a cancellation live, and the doctor sees wh
   await expect(shown(counter, 'Nothing is waiting')).toBeVisible();
   await expect(shown(doctor, /^Dispensed/)).toBeVisible();
   await expect(shown(doctor, /^Not supplied/)).toBeVisible();
+});
+
+test('an urgent result with a password warns the lab, outlives a cancellation and stays new', async ({
+  clinic,
+  openAs,
+}) => {
+  const {lab, order} = await startOrdering(clinic);
+  const {id} = await order();
+  const centre = await openAs(lab);
+  await expect(button(centre, 'Complete blood count')).toBeVisible();
+  await centre.context().setOffline(true);
+  await centre.getByRole('searchbox').fill('nobody');
+  await expect(shown(centre, 'Nothing matches')).toBeVisible();
+  await centre.getByRole('searchbox').fill('patient te');
+  await expect(button(centre, 'Complete blood count')).toBeVisible();
+  await centre.context().setOffline(false);
+
+  await button(centre, 'Complete blood count').click();
+  await attach(centre, LOCKED_PDF);
+  await expect(shown(centre, 'This PDF is protected')).toBeVisible();
+  await centre.context().setOffline(true);
+  await centre.getByLabel('Summary').fill('Potassium 6.8');
+  await centre.getByRole('switch', {name: 'Urgent'}).click();
+  await submit(centre);
+  await clinic.doctor.patch(`/orders/${id}`, {status: 'cancelled'});
+  await centre.context().setOffline(false);
+
+  const doctor = await openAs(clinic.doctor, {path: 'orders'});
+  await button(doctor, 'Potassium 6.8').click();
+  await expect(doctor.getByLabel(/password/i).first()).toBeVisible();
+  expect(await clinic.doctor.get('/inbox')).toEqual({count: 1});
+  await button(doctor, 'I have read it elsewhere').click();
+  await expect.poll(() => clinic.doctor.get('/inbox')).toEqual({count: 0});
 });
 
 test('an admin links a centre by code, sees its users and unlinks it', async ({

@@ -4,7 +4,11 @@ import {type Query, type RecordSource, useRecordSource} from './useSource';
 
 type Pages<Item> = {pages: {items: Item[]}[]} | undefined;
 
-const findListed = <Item extends {id: string}>(state: RootState, lists: string[], id: string) =>
+export const findListed = <Item extends {id: string}>(
+  state: RootState,
+  lists: string[],
+  id: string,
+) =>
   Object.values(state.api.queries)
     .filter(entry => lists.some(name => name === entry?.endpointName))
     .flatMap(entry => (entry?.data as Pages<Item>)?.pages ?? [])

@@ -53,7 +53,8 @@ export const startPrefetching = (
     const patientIds = selectPatientIds(state);
     const reads = subjects
       .flatMap(
-        subject => subject.listOfflineReads(patientIds)?.[member.role] ?? ([] as OfflineRead[]),
+        subject =>
+          subject.listOfflineReads(patientIds, state)?.[member.role] ?? ([] as OfflineRead[]),
       )
       .filter(read => hasPainted || read.priority === AT_START)
       .sort((first, second) => first.priority - second.priority);

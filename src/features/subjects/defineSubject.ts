@@ -4,6 +4,7 @@ import type {Role} from '../../../contract/schemas/accounts';
 import type {EventType} from '../../../contract/schemas/events';
 import {api} from '../cache/api';
 import type {TagType} from '../cache/tags';
+import type {RootState} from '../redux/storeTypes';
 import {createReadBuilder} from './createReadBuilder';
 import type {AllowedFor, OfflineRead} from './offlineRead';
 
@@ -19,7 +20,7 @@ export type Subject<Type extends TagType = TagType> = {
   revokedBy?: {[Each in Role]?: EventType};
   /** With no event stream: every ten seconds, or once a minute. */
   polling: 'fast' | 'slow';
-  listOfflineReads: (queuedPatientIds: string[]) => OfflineReads | undefined;
+  listOfflineReads: (queuedPatientIds: string[], state: RootState) => OfflineReads | undefined;
 };
 
 const injectReads = <Reads extends ReadDefinitions>(tag: TagType, reads: DefineReads<Reads>) => {
@@ -38,7 +39,8 @@ type Declaration<Type extends TagType, Reads extends ReadDefinitions, Pending> =
 > & {
   reads: DefineReads<Reads>;
   /** What each role needs offline. The IDs are of the patients in a doctor's own queue, in order. */
-  offline: ((reads: Endpoints<Reads>, patientIds: string[]) => OfflineReads) | null;
+  offline:
+    ((reads: Endpoints<Reads>, patientIds: string[], state: RootState) => OfflineReads) | null;
   /** How queued writes change its list, from `definePending`. */
   pending: Pending;
 };
@@ -53,7 +55,7 @@ export const defineSubject = <Type extends TagType, Reads extends ReadDefinition
   return {
     ...injected,
     ...subject,
-    listOfflineReads: (patientIds: string[]) =>
-      offline?.(injected.endpoints as Endpoints<Reads>, patientIds),
+    listOfflineReads: (patientIds: string[], state: RootState) =>
+      offline?.(injected.endpoints as Endpoints<Reads>, patientIds, state),
   };
 };

@@ -40,3 +40,9 @@ export const keepLive = offlineRead(true);
 
 /** Refetched only when its patient's records change, after an outage, and every few minutes. */
 export const prefetch = offlineRead(false);
+
+/** Makes a prefetch run again whenever the version that a list gives for its record changes. */
+export const atVersion = <Allowed extends Role>(version: string, read: OfflineRead<Allowed>) => ({
+  ...read,
+  key: `${read.key} ${version}`,
+});

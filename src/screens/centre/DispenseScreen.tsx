@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
-import {usePrescription} from '../../features/api/prescriptions/useHistory';
+import {useCounterPrescription} from '../../features/api/prescriptions/dispensing';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {PrescriptionAtCounter} from '../../widgets/pharmacy/PrescriptionAtCounter';
 
 export const DispenseScreen = ({route: {params}}: RouteProps<'Dispense'>) => {
   const {t} = useTranslation('centres');
-  const source = usePrescription(params.prescriptionId, {refetchOnMountOrArgChange: true});
+  const source = useCounterPrescription(params.prescriptionId);
   const prescription = source.data;
 
   return prescription?.signed ? (
@@ -15,7 +15,7 @@ export const DispenseScreen = ({route: {params}}: RouteProps<'Dispense'>) => {
       key={prescription.id}
       prescription={prescription}
       signed={prescription.signed}
-      source={source}
+      isUnchecked={source.isUnchecked}
     />
   ) : (
     <NotLoadedScreen title={t('dispense.title')} source={source} />

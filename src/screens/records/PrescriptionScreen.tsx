@@ -14,11 +14,14 @@ import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {Gutter} from '../../shared/ui/screen/Gutter';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
+import {HandoverNotices} from '../../widgets/pharmacy/HandoverNotices';
 import {CancelButtons} from '../../widgets/records/CancelButtons';
 import {PrescribedItems} from '../../widgets/records/PrescribedItems';
 import {PrescriptionStatus} from '../../widgets/records/PrescriptionStatus';
@@ -42,7 +45,7 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
     );
   }
   const {
-    signed: {patient, prescriber},
+    signed: {patient, prescriber, pharmacyName},
     patientId,
     status,
     sentAt,
@@ -60,6 +63,16 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
         mayCancel && <CancelButtons prescription={prescription} patientName={patient.name} />
       }>
       <StaleBanner source={source} />
+      {status === 'sent' && (prescription.isUnlinked || prescription.hasNoUsers) && (
+        <Gutter>
+          <Notice tone="warning" text={t('prescription.unseenHelp', {pharmacy: pharmacyName})} />
+        </Gutter>
+      )}
+      {isTeam && prescription.uncheckedHandovers.length > 0 && (
+        <Gutter>
+          <HandoverNotices prescription={prescription} />
+        </Gutter>
+      )}
       <Card>
         <ListRow
           title={patient.name}

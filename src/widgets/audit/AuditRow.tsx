@@ -14,7 +14,7 @@ const DEFAULT_ICON = {icon: PenLine, tone: 'accent'} as const;
 const ICONS = [
   {verbs: /\.refused/, icon: ShieldX, tone: 'danger'},
   {
-    verbs: /\.(held|warningConfirmed|allergyFlagged|withdrawn)/,
+    verbs: /\.(held|warning|allergyFlagged|handedOver|withdrawn)/,
     icon: TriangleAlert,
     tone: 'warning',
   },

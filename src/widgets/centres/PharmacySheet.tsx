@@ -21,9 +21,10 @@ export const PharmacySheet = (sheet: PharmacySheetProps) => {
       title={t('types.pharmacy')}
       subtitle={pharmacies?.length === 0 ? t('pharmacy.noneLinked') : undefined}
       options={[
-        ...(pharmacies ?? []).map(({id, name}) => ({
+        ...(pharmacies ?? []).map(({id, name, hasNoUsers}) => ({
           value: id,
           label: name,
+          detail: hasNoUsers ? t('partners.notJoined') : undefined,
           icon: CENTRE_ICONS.pharmacy,
         })),
         {value: null, label: t('pharmacy.none'), icon: Printer},

@@ -1,5 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -19,16 +19,24 @@ type DocumentViewerProps = {
   bytes: Uint8Array;
   mimeType: string;
   label: string;
+  onShown?: () => void;
 };
 
 /** Shows a PDF, JPEG or PNG in its own scroll view, which fills its parent. */
-export const DocumentViewer = (source: DocumentViewerProps) => {
+export const DocumentViewer = ({onShown, ...source}: DocumentViewerProps) => {
   const {t} = useTranslation('device');
   const {DocumentSurface} = useDevice();
   const [status, setStatus] = useState<DocumentStatus>('loading');
   const [attempt, setAttempt] = useState<{number: number; password?: string}>({number: 0});
   const [zoom, setZoom] = useState(1);
   const isSlow = useIsSlow(status === 'loading');
+  const handleShown = useEffectEvent(() => onShown?.());
+
+  useEffect(() => {
+    if (status === 'shown') {
+      handleShown();
+    }
+  }, [status]);
 
   const handleOpen = (password = attempt.password) => {
     setStatus('loading');

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 
+import type {InboxView} from '../../../contract/schemas/pharmacyInbox';
 import {useCentres} from '../../features/api/centres/useCentres';
 import {useDebounced} from '../../features/clock/useDebounced';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -12,7 +13,6 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 import {NoticeBell} from '../notices/NoticeBell';
-import type {InboxView} from './inboxList';
 import {OrderInbox} from './OrderInbox';
 import {PrescriptionInbox} from './PrescriptionInbox';
 

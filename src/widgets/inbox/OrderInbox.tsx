@@ -1,6 +1,5 @@
-import {useOrdersInfiniteQuery} from '../../features/api/orders/ordersApi';
+import {useStoredOrders} from '../../features/api/orders/useOrders';
 import {uploadReport} from '../../features/api/reports/reportWrites';
-import {pickShownPages, usePagedSource} from '../../features/cache/useSource';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
@@ -10,14 +9,12 @@ import {WillSendTag} from '../outbox/WillSendTag';
 import type {InboxListProps} from './inboxList';
 import {InboxRow} from './InboxRow';
 
-const STATUSES = {incoming: 'ordered,received', done: 'resulted,cancelled'};
+const FILTERS = {incoming: {status: 'ordered,received'}, done: {sort: 'closedAt'}} as const;
 
 export const OrderInbox = ({view, q, ...list}: InboxListProps) => {
   const {navigate} = useAppNavigation();
   const when = useTimeFormats();
-  const source = usePagedSource(
-    useOrdersInfiniteQuery({status: STATUSES[view], q}, {selectFromResult: pickShownPages}),
-  );
+  const source = useStoredOrders({...FILTERS[view], q});
   const uploads = useAppSelector(uploadReport.selectPending);
 
   return (
@@ -25,13 +22,13 @@ export const OrderInbox = ({view, q, ...list}: InboxListProps) => {
       {...list}
       source={source}
       keyOf={order => order.id}
-      captionOf={order => when.day(order.createdAt)}
+      captionOf={order => when.day(order.closedAt ?? order.createdAt)}
       renderRow={order => (
         <InboxRow
           patientName={order.patient.name}
           request={order.testType}
           sender={`${order.clinicName} · ${order.doctorName}`}
-          time={when.time(order.createdAt)}
+          time={when.time(order.closedAt ?? order.createdAt)}
           onPress={() => navigate('Order', {orderId: order.id})}>
           <OrderTags order={order} />
           {uploads.some(({input, reply}) => input.orderId === order.id && !reply) && (

@@ -1,4 +1,6 @@
-import {useCounterPrescriptions} from '../../features/api/prescriptions/dispensing';
+import {useTranslation} from 'react-i18next';
+
+import {usePharmacyInbox} from '../../features/api/prescriptions/dispensing';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {DataList} from '../../shared/ui/lists/DataList';
@@ -6,35 +8,33 @@ import {SupplyTags} from '../pharmacy/SupplyTags';
 import type {InboxListProps} from './inboxList';
 import {InboxRow} from './InboxRow';
 
-const STATUSES = {incoming: 'sent', done: 'dispensed,cancelled'};
-
 export const PrescriptionInbox = ({view, q, ...list}: InboxListProps) => {
+  const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
   const {navigate} = useAppNavigation();
   const when = useTimeFormats();
-  const source = useCounterPrescriptions({status: STATUSES[view], q});
+  const source = usePharmacyInbox(view, q);
 
   return (
     <DataList
       {...list}
       source={source}
       keyOf={({id}) => id}
-      captionOf={({sentAt, createdAt}) => when.day(sentAt ?? createdAt)}
-      renderRow={prescription => {
-        const {id, signed, items, sentAt} = prescription;
-        return (
-          signed &&
-          sentAt && (
-            <InboxRow
-              patientName={signed.patient.name}
-              request={items.map(item => item.name).join(', ')}
-              sender={`${signed.clinic.name} · ${signed.prescriber.name}`}
-              time={when.time(sentAt)}
-              onPress={() => navigate('Dispense', {prescriptionId: id})}>
-              <SupplyTags prescription={prescription} />
-            </InboxRow>
-          )
-        );
-      }}
+      captionOf={({closedAt, sentAt}) => when.day(closedAt ?? sentAt)}
+      renderRow={row => (
+        <InboxRow
+          patientName={row.patient.name}
+          request={[
+            t('medicines', {count: row.itemCount}),
+            ...(row.signedName === row.patient.name
+              ? []
+              : [t('signedFor', {patient: row.signedName})]),
+          ].join(' · ')}
+          sender={`${row.clinicName} · ${row.doctorName}`}
+          time={when.time(row.closedAt ?? row.sentAt)}
+          onPress={() => navigate('Dispense', {prescriptionId: row.id})}>
+          <SupplyTags {...row} />
+        </InboxRow>
+      )}
     />
   );
 };

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 
+import type {InboxView} from '../../../contract/schemas/pharmacyInbox';
 import type {EmptyStateProps} from '../../shared/ui/EmptyState';
 
-export type InboxView = 'incoming' | 'done';
 export type InboxListProps = {
   view: InboxView;
   q?: string;

@@ -5,6 +5,7 @@ const ALARMING: NoticeKind[] = [
   'reportWithdrawn',
   'allergyAfterSending',
   'prescriptionCancelled',
+  'handedOverUnchecked',
 ];
 
 export const isCriticalNotice = ({kind}: Notice) => ALARMING.includes(kind);

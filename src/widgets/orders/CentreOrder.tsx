@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
+import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
 import {receiveOrder} from '../../features/api/orders/orderWrites';
 import type {ShownOrder} from '../../features/api/orders/useOrders';
 import {enqueue} from '../../features/outbox/outboxActions';
@@ -27,7 +28,14 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
   const {form, reportId} = useResultForm(order);
   const [isAdding, setIsAdding] = useState(false);
   const {id, patientId, status} = order;
-  const showsForm = status !== 'cancelled' && (status !== 'resulted' || isAdding || form.isDirty);
+  const showsForm = OPEN_ORDER_STATUSES.includes(status) || isAdding || form.isDirty;
+
+  const handleAdd = () => {
+    setIsAdding(true);
+    if (status === 'cancelled') {
+      form.setValue('isUrgent', true);
+    }
+  };
 
   useEffect(() => {
     if (status === 'ordered') {
@@ -44,14 +52,12 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
         showsForm ? (
           <FormFooter form={form} submitLabel={t('result.submit')} />
         ) : (
-          status === 'resulted' && (
-            <Button
-              variant="tint"
-              icon={Plus}
-              label={t('result.addAnother')}
-              onPress={() => setIsAdding(true)}
-            />
-          )
+          <Button
+            variant="tint"
+            icon={Plus}
+            label={t(status === 'cancelled' ? 'result.sendUrgent' : 'result.addAnother')}
+            onPress={handleAdd}
+          />
         )
       }>
       <StaleBanner source={source} />

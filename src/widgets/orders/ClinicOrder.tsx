@@ -39,9 +39,14 @@ export const ClinicOrder = ({order, source}: {order: ShownOrder; source: LoadSta
         isDoctor && isOpen && <Button variant="grey" label={t('cancel')} onPress={handleCancel} />
       }>
       <StaleBanner source={source} />
-      {order.isUnlinked && isOpen && (
+      {(order.isUnlinked || order.hasNoUsers) && isOpen && (
         <Gutter>
-          <Notice tone="warning" text={t('unlinkedHelp', {centre: order.centreName})} />
+          <Notice
+            tone="warning"
+            text={t(order.isUnlinked ? 'unlinkedHelp' : 'notJoinedHelp', {
+              centre: order.centreName,
+            })}
+          />
         </Gutter>
       )}
       <OrderDetails

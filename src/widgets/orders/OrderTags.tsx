@@ -13,7 +13,11 @@ const TONES: Record<OrderStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export const OrderTags = ({order: {status, isUnlinked, isUnsent}}: {order: ListedOrder}) => {
+export const OrderTags = ({
+  order: {status, isUnlinked, hasNoUsers, isUnsent},
+}: {
+  order: ListedOrder;
+}) => {
   const {t} = useTranslation('centres');
   return (
     <>
@@ -21,6 +25,9 @@ export const OrderTags = ({order: {status, isUnlinked, isUnsent}}: {order: Liste
       {isUnsent && <WillSendTag />}
       {isUnlinked && OPEN_ORDER_STATUSES.includes(status) && (
         <StatusTag tone="danger" label={t('order.unlinked')} />
+      )}
+      {hasNoUsers && !isUnlinked && status === 'ordered' && (
+        <StatusTag tone="warning" label={t('order.notJoined')} />
       )}
     </>
   );

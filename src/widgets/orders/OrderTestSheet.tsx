@@ -10,6 +10,7 @@ import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Sheet} from '../../shared/ui/modals/Sheet';
+import {Notice} from '../../shared/ui/Notice';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
@@ -56,6 +57,9 @@ export const OrderTestSheet = ({onClose, ...target}: OrderTarget & {onClose: () 
         onChange={chooseCentre}
         style={styles.group}
       />
+      {centre.hasNoUsers && (
+        <Notice tone="warning" text={t('notJoined', {centre: centre.name})} style={styles.group} />
+      )}
       <FormTextField
         form={form}
         name="typed"

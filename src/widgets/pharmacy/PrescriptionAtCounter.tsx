@@ -11,7 +11,6 @@ import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconButton} from '../../shared/ui/IconButton';
-import type {LoadState} from '../../shared/ui/lists/listSource';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
@@ -26,30 +25,40 @@ import {useSupply} from './useSupply';
 type PrescriptionAtCounterProps = {
   prescription: ShownPrescription;
   signed: NonNullable<ShownPrescription['signed']>;
-  source: LoadState;
+  isUnchecked: boolean;
 };
 
 export const PrescriptionAtCounter = ({
   prescription,
-  signed: {patient, prescriber, clinic},
-  source,
+  signed,
+  isUnchecked,
 }: PrescriptionAtCounterProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
   const {navigate} = useAppNavigation();
   const when = useTimeFormats();
   const supply = useSupply(prescription);
-  const {id, status, items, sentAt, createdAt} = prescription;
+  const {
+    id,
+    status,
+    items,
+    sentAt,
+    createdAt,
+    isUnsent,
+    currentPatient: patient = signed.patient,
+  } = prescription;
+  const {prescriber, clinic} = signed;
+  const uncheckedNotice = isUnchecked && (
+    <Notice tone="warning" title={t('unchecked')} text={t('uncheckedHelp')} />
+  );
 
   // Pinned under the list, where it is seen however far the pharmacist has scrolled.
   const footers = {
     draft: null,
-    dispensed: prescription.isUnsent && <Notice tone="warning" text={t('unchecked')} />,
+    dispensed: (isUnsent || supply.notSupplied.length > 0) && uncheckedNotice,
     cancelled: <Notice tone="danger" title={t('cancelled')} text={t('cancelledHelp')} />,
     sent: (
       <>
-        {(source.isOffline || source.problem) && (
-          <Notice tone="warning" title={t('unchecked')} text={t('uncheckedHelp')} />
-        )}
+        {uncheckedNotice}
         <ButtonRow>
           {supply.isChanged && (
             <Button variant="grey" label={t('tellDoctor')} onPress={supply.tellDoctor} />
@@ -93,11 +102,15 @@ export const PrescriptionAtCounter = ({
                   formatPhone(clinic.phone),
                 ]}>
                 <TagRow>
-                  <SupplyTags prescription={prescription} />
+                  <SupplyTags
+                    status={status}
+                    isUnsent={isUnsent}
+                    notSuppliedCount={prescription.notSupplied.length}
+                  />
                 </TagRow>
               </ListRow>
             </Card>
-            <SafetyNotices prescription={prescription} />
+            <SafetyNotices prescription={prescription} patient={patient} />
           </>
         }
         second={
@@ -111,6 +124,7 @@ export const PrescriptionAtCounter = ({
                 status={status}
                 isMissing={supply.notSupplied.includes(item.medicineId)}
                 onToggle={() => supply.toggle(item.medicineId)}
+                onSupply={() => supply.supplyNow(item.medicineId)}
               />
             ))}
           </GroupedCard>

@@ -1,45 +1,54 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
-import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import {useFormats} from '../../features/localisation/useFormats';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {WarningNotices} from '../prescribing/WarningNotices';
+import {HandoverNotices} from './HandoverNotices';
+import {OldPrescriptionNotice} from './OldPrescriptionNotice';
 
-export const SafetyNotices = ({prescription}: {prescription: Prescription}) => {
+type StatedPatient = NonNullable<Prescription['currentPatient']>;
+type SafetyNoticesProps = {prescription: Prescription; patient: StatedPatient};
+
+export const SafetyNotices = ({prescription, patient}: SafetyNoticesProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
-  const wording = useSafetyWording();
-  const {signed, items, lateAllergies, confirmedWarnings} = prescription;
-  const allergies = prescription.currentAllergies ?? signed?.patient.allergies ?? [];
-  const wasAsked = signed?.patient.allergiesAsked;
+  const formats = useFormats();
+  const {signed, lateWarnings, confirmedWarnings} = prescription;
+  const {allergies, allergiesAsked} = patient;
+  const describe = ({name, age, sex, code}: StatedPatient) =>
+    [name, formats.statedAge(age), formats.sex(sex), code].join(' · ');
+  const asSigned = describe(signed?.patient ?? patient);
 
   return (
     <Gutter>
-      {lateAllergies.map(({medicineId, allergy}) => (
+      <HandoverNotices prescription={prescription} />
+      <WarningNotices
+        title={t('lateWarning')}
+        warnings={lateWarnings.filter(each => !each.isAcknowledged)}
+      />
+      <OldPrescriptionNotice prescription={prescription} />
+      {asSigned !== describe(patient) && (
         <Notice
-          key={`${medicineId} ${allergy}`}
-          tone="danger"
-          title={t('lateAllergy', {allergy})}
-          text={t('lateAllergyHelp', {
-            medicine: items.find(item => item.medicineId === medicineId)?.name,
-          })}
+          tone="warning"
+          title={t('recordChanged')}
+          text={t('signedFor', {patient: asSigned})}
         />
-      ))}
+      )}
       {allergies.length > 0 ? (
         <Notice tone="danger" text={t('allergies', {list: allergies.join(', ')})} />
       ) : (
         <Notice
-          tone={wasAsked ? 'accent' : 'warning'}
-          text={t(wasAsked ? 'noAllergies' : 'notAsked')}
+          tone={allergiesAsked ? 'accent' : 'warning'}
+          text={t(allergiesAsked ? 'noAllergies' : 'notAsked')}
         />
       )}
-      {confirmedWarnings.map(warning => (
-        <Notice
-          key={warning.key}
-          tone="warning"
-          title={t('confirmed')}
-          text={wording.finding(warning)}
-        />
-      ))}
+      <WarningNotices tone="warning" title={t('confirmed')} warnings={confirmedWarnings} />
+      <WarningNotices
+        tone="warning"
+        title={t('acknowledged')}
+        warnings={lateWarnings.filter(each => each.isAcknowledged)}
+      />
     </Gutter>
   );
 };

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
 import {Chip} from '../../shared/ui/Chip';
 import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
@@ -16,9 +17,10 @@ type SupplyItemProps = {
   status: Prescription['status'];
   isMissing: boolean;
   onToggle: () => void;
+  onSupply: () => unknown;
 };
 
-export const SupplyItem = ({item, status, isMissing, onToggle}: SupplyItemProps) => {
+export const SupplyItem = ({item, status, isMissing, onToggle, onSupply}: SupplyItemProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
   const {genericName, wording, quantity} = useItemText()(item);
 
@@ -44,6 +46,15 @@ export const SupplyItem = ({item, status, isMissing, onToggle}: SupplyItemProps)
         />
       ) : (
         isMissing && <StatusTag tone="warning" label={t('notSupplied')} />
+      )}
+      {status === 'dispensed' && isMissing && (
+        <Button
+          isCompact
+          variant="tint"
+          label={t('supplyNow')}
+          accessibilityLabel={`${t('supplyNow')}: ${item.name}`}
+          onPress={onSupply}
+        />
       )}
     </View>
   );

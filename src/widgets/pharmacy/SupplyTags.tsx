@@ -1,31 +1,33 @@
 import {useTranslation} from 'react-i18next';
 
-import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
+import type {InboxPrescription} from '../../../contract/schemas/pharmacyInbox';
+import {OLD_PRESCRIPTION_DAYS} from '../../../contract/schemas/prescriptions';
+import type {MaybeUnsent} from '../../features/outbox/definePending';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
 
 const TONES = {sent: 'accent', dispensed: 'success', cancelled: 'danger'} as const;
 
+type SupplyTagsProps = MaybeUnsent<Pick<InboxPrescription, 'status'>> &
+  Partial<Pick<InboxPrescription, 'notSuppliedCount' | 'hasWarnings' | 'isOld'>>;
+
 export const SupplyTags = ({
-  prescription: {status, isUnsent, notSupplied, lateAllergies, confirmedWarnings},
-}: {
-  prescription: ShownPrescription;
-}) => {
-  const {t} = useTranslation('centres');
-  const hasWarnings = lateAllergies.length + confirmedWarnings.length > 0;
+  status,
+  isUnsent,
+  notSuppliedCount,
+  hasWarnings,
+  isOld,
+}: SupplyTagsProps) => {
+  const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
   return (
     <>
-      {status !== 'draft' && (
-        <StatusTag tone={TONES[status]} label={t(`dispense.statuses.${status}`)} />
+      {status !== 'draft' && <StatusTag tone={TONES[status]} label={t(`statuses.${status}`)} />}
+      {status === 'sent' && hasWarnings && <StatusTag tone="danger" label={t('hasWarnings')} />}
+      {status === 'sent' && isOld && (
+        <StatusTag tone="warning" label={t('old', {days: OLD_PRESCRIPTION_DAYS})} />
       )}
-      {status === 'sent' && hasWarnings && (
-        <StatusTag tone="danger" label={t('dispense.hasWarnings')} />
-      )}
-      {notSupplied.length > 0 && (
-        <StatusTag
-          tone="warning"
-          label={t('dispense.notSuppliedCount', {number: notSupplied.length})}
-        />
+      {!!notSuppliedCount && (
+        <StatusTag tone="warning" label={t('notSuppliedCount', {number: notSuppliedCount})} />
       )}
       {isUnsent && <WillSendTag />}
     </>

@@ -1,63 +1,46 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
+import {markSupply} from '../../../contract/rules/prescribing/supply';
 import type {Prescription} from '../../../contract/schemas/prescriptions';
-import {recordSupply, type Supply} from '../../features/api/prescriptions/prescriptionWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
-import {useSend} from '../../features/outbox/useSend';
-import {useToaster} from '../../features/toasts/useToaster';
 import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {useAppForm} from '../forms/useAppForm';
+import {useRecordSupply} from './useRecordSupply';
 
 /** Marks are sent only on a button press, so that a stray tap alerts no doctor. */
-export const useSupply = ({
-  id,
-  patientId,
-  signed,
-  status,
-  items,
-  notSupplied: stored,
-}: Prescription) => {
+export const useSupply = (prescription: Prescription) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
   const navigation = useAppNavigation();
-  const send = useSend();
-  const toaster = useToaster();
+  const record = useRecordSupply(prescription);
+  // It holds only this counter's own taps, so a colleague's marks show as they arrive.
   const form = useAppForm({
-    schema: z.object({marked: z.array(z.string()).nullable()}),
-    defaultValues: {marked: null},
-    onSubmit: (): Promise<void> =>
-      record({status: 'dispensed', notSupplied}, t('done')).then(
-        () => leave(() => navigation.goBack()),
-        toaster.problem,
-      ),
+    schema: z.object({isMissing: z.record(z.string(), z.boolean())}),
+    defaultValues: {isMissing: {}},
+    onSubmit: async (): Promise<void> => {
+      if (await record({...marks, status: 'dispensed'}, t('done'))) {
+        leave(() => navigation.goBack());
+      }
+    },
   });
-  const setMarked = (ids: string[] | null) => form.setValue('marked', ids, {shouldDirty: true});
-  const notSupplied = (status === 'sent' && form.watch('marked')) || stored;
-  const isChanged = items.some(
-    ({medicineId}) => notSupplied.includes(medicineId) !== stored.includes(medicineId),
-  );
-  const leave = useLeaveGuard(isChanged);
-
-  const record = async (supply: Supply, sentText: string) => {
-    if (
-      await send(recordSupply({id, patientId, patientName: signed?.patient.name ?? '', supply}))
-    ) {
-      toaster.success(sentText);
-    }
-    setMarked(null);
+  const {status, items, notSupplied: stored} = prescription;
+  const tapped = status === 'sent' ? form.watch('isMissing') : {};
+  const marks = {
+    notSupplied: Object.keys(tapped).filter(id => tapped[id] && !stored.includes(id)),
+    supplied: stored.filter(id => tapped[id] === false),
   };
+  const notSupplied = markSupply(stored, marks);
+  const isChanged = marks.notSupplied.length + marks.supplied.length > 0;
+  const leave = useLeaveGuard(isChanged);
 
   return {
     notSupplied,
     isChanged,
     hasAnythingToGive: items.some(({medicineId}) => !notSupplied.includes(medicineId)),
-    toggle: (medicineId: string) =>
-      setMarked(
-        notSupplied.includes(medicineId)
-          ? notSupplied.filter(other => other !== medicineId)
-          : [...notSupplied, medicineId],
-      ),
-    tellDoctor: () => record({notSupplied}, t('doctorTold')).catch(toaster.problem),
+    toggle: (id: string) =>
+      form.setValue('isMissing', {...tapped, [id]: !notSupplied.includes(id)}, {shouldDirty: true}),
+    tellDoctor: async () => (await record(marks, t('doctorTold'))) && form.reset(),
+    supplyNow: (id: string) => record({supplied: [id]}, t('suppliedNow')),
     dispense: form.submit,
     isDispensing: form.isBusy,
   };

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {warningsAbout} from '../../../contract/rules/prescribing/supply';
 import type {Prescription} from '../../../contract/schemas/prescriptions';
+import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
 import {useItemText} from '../prescribing/useItemText';
@@ -9,10 +11,11 @@ import {useItemText} from '../prescribing/useItemText';
 type PrescribedItemsProps = {prescription: Prescription};
 
 export const PrescribedItems = ({
-  prescription: {items, status, notSupplied, lateAllergies},
+  prescription: {items, status, notSupplied, lateWarnings, uncheckedHandovers},
 }: PrescribedItemsProps) => {
   const {t} = useTranslation('records');
   const describe = useItemText();
+  const {finding} = useSafetyWording();
 
   return items.map((item, index) => (
     <View key={index} style={styles.item}>
@@ -26,13 +29,19 @@ export const PrescribedItems = ({
           {t('prescription.notSupplied')}
         </Text>
       )}
-      {lateAllergies
-        .filter(({medicineId}) => medicineId === item.medicineId)
-        .map(({allergy}) => (
-          <Text key={allergy} variant="small" tone="danger">
-            {t('prescription.lateAllergy', {allergy})}
-          </Text>
-        ))}
+      {warningsAbout(lateWarnings, [item.medicineId]).map(warning => (
+        <Text key={warning.key} variant="small" tone="danger">
+          {t(
+            warning.isAcknowledged ? 'prescription.dispensedDespite' : 'prescription.lateWarning',
+            {warning: finding(warning)},
+          )}
+        </Text>
+      ))}
+      {warningsAbout(uncheckedHandovers, [item.medicineId]).map(({conflict}, position) => (
+        <Text key={position} variant="small" tone="danger">
+          {t(`prescription.handovers.${conflict}`)}
+        </Text>
+      ))}
     </View>
   ));
 };

@@ -28,7 +28,7 @@ type PrescriptionCardProps = {
 export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCardProps) => {
   const {t} = useTranslation('records');
   const navigation = useAppNavigation();
-  const {id, signed, items, isStuck} = prescription;
+  const {id, signed, items, isStuck, pharmacyId, isUnlinked, hasNoUsers} = prescription;
   const date = useFormats().day(dateOfPrescription(prescription), useToday());
 
   return (
@@ -56,7 +56,7 @@ export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCard
               onPress={() => onRepeat(items)}
             />
           )}
-          {signed && !prescription.pharmacyId && (
+          {signed && (!pharmacyId || isUnlinked || hasNoUsers) && (
             <IconButton
               icon={Printer}
               label={t('prescription.pdf')}

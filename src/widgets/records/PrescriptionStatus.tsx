@@ -8,7 +8,10 @@ import {space} from '../../shared/theme/metrics';
 import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
 
-const stateOf = ({status, isUnsent, isStuck}: ShownPrescription) => {
+const stateOf = ({status, isUnsent, isStuck, isUnlinked, hasNoUsers}: ShownPrescription) => {
+  if (status === 'sent' && (isUnlinked || hasNoUsers)) {
+    return isUnlinked ? 'unlinked' : 'notJoined';
+  }
   if (isUnsent && status === 'draft') {
     return isStuck ? 'stuck' : 'finalise';
   }
@@ -23,6 +26,8 @@ const TONES: Record<ReturnType<typeof stateOf>, Tone> = {
   finalise: 'warning',
   stuck: 'danger',
   cancel: 'warning',
+  unlinked: 'danger',
+  notJoined: 'warning',
 };
 
 export const PrescriptionStatus = ({prescription}: {prescription: ShownPrescription}) => {

@@ -11,6 +11,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {IconDisc} from '../../shared/ui/IconDisc';
+import {Notice} from '../../shared/ui/Notice';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
 import type {AppForm} from '../forms/useAppForm';
@@ -69,6 +70,14 @@ export const ReportFileField = <Values extends FieldValues, Output>({
           </Tappable>
         )}
       </DropZone>
+      {file?.isEncrypted && (
+        <Notice
+          tone="warning"
+          title={t('encrypted')}
+          text={t('encryptedHelp')}
+          style={styles.notice}
+        />
+      )}
       {isChoosing && <FileSourceSheet onPick={choose} onClose={() => setIsChoosing(false)} />}
     </>
   );
@@ -83,6 +92,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accent25,
     backgroundColor: colors.accent5,
   },
+  notice: {marginBottom: space.gutter},
   filled: {borderColor: colors.clear},
   hovered: {borderColor: colors.focus, backgroundColor: colors.accent15},
   prompt: {alignItems: 'center', gap: space.xs, padding: space.md, borderRadius: radii.control},

@@ -18,6 +18,9 @@ export const ReportTags = ({report}: {report: Report}) => {
     <TagRow>
       {report.isUrgent && <StatusTag tone="danger" label={t('urgent')} />}
       {isOnTeam(role) && isNewReport(report) && <StatusTag tone="accent" label={t('new')} />}
+      {report.isEncrypted && isNewReport(report) && (
+        <StatusTag tone="warning" label={t('encrypted')} />
+      )}
       {role === 'centre' && (
         <StatusTag
           tone={report.seenByDoctor ? 'success' : 'neutral'}

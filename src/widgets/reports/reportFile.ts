@@ -1,13 +1,18 @@
 import * as z from 'zod';
 
 import {type Problem, problem} from '../../../contract/problems/problems';
-import {detectReportFile} from '../../../contract/rules/detectReportFile';
+import {detectReportFile, isEncryptedPdf} from '../../../contract/rules/detectReportFile';
 import {MAX_REPORT_BYTES, MAX_REPORT_MB} from '../../../contract/schemas/reports';
 import {type NewReport, uploadReport} from '../../features/api/reports/reportWrites';
 import type {FileContent, PickedFile} from '../../shared/device/files';
 
 /** The content is behind a function, or react-hook-form would walk every byte on each change. */
-export type ReportFile = {name: string; size: number; read: () => FileContent};
+export type ReportFile = {
+  name: string;
+  size: number;
+  isEncrypted: boolean;
+  read: () => FileContent;
+};
 
 export const reportFileInput = z
   .custom<ReportFile | null>()
@@ -29,7 +34,12 @@ export const readReportFile = async ({
   const detected = detectReportFile(bytes);
   return 'fault' in detected
     ? {code: detected.fault}
-    : {name, size: bytes.length, read: () => ({name, bytes, mimeType: detected.type})};
+    : {
+        name,
+        size: bytes.length,
+        isEncrypted: detected.type === 'application/pdf' && isEncryptedPdf(bytes),
+        read: () => ({name, bytes, mimeType: detected.type}),
+      };
 };
 
 export const toUpload = ({

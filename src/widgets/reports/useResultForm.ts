@@ -13,14 +13,7 @@ import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {useAppForm} from '../forms/useAppForm';
 import {reportFileInput, toUpload} from './reportFile';
 
-export const useResultForm = ({
-  id: orderId,
-  patientId,
-  patient,
-  testType,
-  doctorName,
-  status,
-}: Order) => {
+export const useResultForm = ({id: orderId, patientId, patient, testType, doctorName}: Order) => {
   const {t} = useTranslation('centres');
   const navigation = useAppNavigation();
   const refused = useAppSelector(uploadReport.selectNeedingAttention).find(
@@ -47,7 +40,7 @@ export const useResultForm = ({
     onSuccess: (): void => leave(() => navigation.goBack()),
   });
   // An upload that is under way continues in the outbox, so leaving then loses nothing.
-  const leave = useLeaveGuard(form.isDirty && !form.isBusy && status !== 'cancelled');
+  const leave = useLeaveGuard(form.isDirty && !form.isBusy);
 
   return {form, reportId: id};
 };

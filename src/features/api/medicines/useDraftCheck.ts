@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 
 import {recentWeight} from '../../../../contract/rules/patients/recentWeight';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
+import {listUndispensed} from '../../../../contract/rules/safety/checkUndispensed';
 import type {Patient} from '../../../../contract/schemas/patients';
 import type {PrescriptionItem, Warning} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../clock/useClock';
@@ -23,7 +24,19 @@ export const useDraftCheck = (
   const isComplete = Boolean(knowledge && history.items);
 
   return useMemo(() => {
-    const facts = {patient: {dob, allergies, weightKg}, today, runningCourses, findMedicine};
+    // A Finalise that waits in the send queue will reach the pharmacy ahead of this one.
+    const undispensed = listUndispensed(
+      history.known.map(each =>
+        each.status === 'draft' && !each.isStuck ? {...each, status: 'sent'} : each,
+      ),
+    );
+    const facts = {
+      patient: {dob, allergies, weightKg},
+      today,
+      runningCourses,
+      undispensed,
+      findMedicine,
+    };
     // The server's warnings may rest on facts that this device does not have yet.
     const run = weakMapMemoize((items: PrescriptionItem[], fromServer: Warning[] = []) => {
       const found = knowledge && checkPrescription({...facts, items, knowledge});
@@ -33,7 +46,17 @@ export const useDraftCheck = (
       return {warnings: [...byKey.values()], notes: found?.notes ?? []};
     });
     return {run, isComplete};
-  }, [dob, allergies, weightKg, today, runningCourses, findMedicine, knowledge, isComplete]);
+  }, [
+    dob,
+    allergies,
+    weightKg,
+    today,
+    runningCourses,
+    history.known,
+    findMedicine,
+    knowledge,
+    isComplete,
+  ]);
 };
 
 export type DraftCheck = ReturnType<typeof useDraftCheck>;

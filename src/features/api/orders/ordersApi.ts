@@ -6,7 +6,7 @@ import {cancelOrder, placeOrders} from './orderWrites';
 /** What a row needs, which is also all that is known of an order that has not been sent. */
 export type ListedOrder = MaybeUnsent<{patient: {name: string}}> &
   Pick<Order, 'id' | 'patientId' | 'testType' | 'status' | 'createdAt'> &
-  Pick<Order, 'centreName' | 'centreType' | 'isUnlinked'>;
+  Pick<Order, 'centreName' | 'centreType' | 'isUnlinked' | 'hasNoUsers'>;
 
 export const ordersApi = defineSubject({
   tag: 'Order',
@@ -32,6 +32,7 @@ export const ordersApi = defineSubject({
           createdAt: queuedAt,
           patient: {name: input.patientName},
           isUnlinked: false,
+          hasNoUsers: false,
         })),
     ),
     update(

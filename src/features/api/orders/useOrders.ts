@@ -1,18 +1,27 @@
 import {useMemo} from 'react';
 
-import type {Order} from '../../../../contract/schemas/orders';
+import type {Order, OrderQuery} from '../../../../contract/schemas/orders';
 import {useListedRecord} from '../../cache/useListedRecord';
 import {pickShownPages, usePagedSource} from '../../cache/useSource';
 import type {MaybeUnsent} from '../../outbox/definePending';
 import {usePendingRecord, usePendingRows} from '../../outbox/usePending';
+import {useSavedSearch} from '../patients/useSavedSearch';
 import {ordersApi, useOrderQuery, useOrdersInfiniteQuery} from './ordersApi';
 
 export type ShownOrder = MaybeUnsent<Order>;
 
+type Filter = Partial<Pick<OrderQuery, 'patientId' | 'q' | 'sort'>> & {status?: string};
+
+const useOrderPages = (filter: Filter, skip?: boolean) =>
+  usePagedSource(useOrdersInfiniteQuery(filter, {selectFromResult: pickShownPages, skip}));
+
+export const useStoredOrders = ({q, ...filter}: Filter) =>
+  useSavedSearch(q, useOrderPages({...filter, q}), useOrderPages(filter, !q));
+
 /** Orders with queued writes applied. `known` has those even when no list is saved. */
-export const useOrders = (filter: {status?: string; patientId?: string; q?: string}) => {
+export const useOrders = (filter: Filter) => {
   const {status, patientId, q} = filter;
-  const source = usePagedSource(useOrdersInfiniteQuery(filter, {selectFromResult: pickShownPages}));
+  const source = useStoredOrders(filter);
   const stored = source.items;
   const rows = usePendingRows(ordersApi.pending, stored, patientId);
 

@@ -1,12 +1,18 @@
 import {v4 as newId} from 'uuid';
 
-import type {Prescription, Warning} from '../../../../contract/schemas/prescriptions';
+import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {clinicToday} from '../../clock/serverTime';
 import {discardWrite, enqueue} from '../../outbox/outboxActions';
 import type {Receipt} from '../../outbox/write';
 import type {AppThunk} from '../../redux/storeTypes';
 import type {VisitSubject} from '../visits/visitWrites';
-import {deleteDraft, type Draft, finalise, saveDraft} from './prescriptionWrites';
+import {
+  deleteDraft,
+  type Draft,
+  finalise,
+  saveDraft,
+  type WarningAnswers,
+} from './prescriptionWrites';
 import {editedDrafts, selectDraftOf} from './selectDrafts';
 
 const TAKEN_ID_CODES = ['prescription_sent', 'prescription_dispensed', 'prescription_cancelled'];
@@ -57,14 +63,14 @@ export const queueDraft =
 export const finaliseDraft =
   (
     checked: Draft,
-    confirmed: Warning[],
+    answers: WarningAnswers,
     patientName: string,
   ): AppThunk<Promise<Receipt<Prescription>>> =>
   async (dispatch, getState) => {
     const date = clinicToday(getState());
     const receipt = await dispatch(
       supersedeRefusal(checked, draft =>
-        dispatch(enqueue(finalise({draft, confirmed, patientName, date}))),
+        dispatch(enqueue(finalise({draft, ...answers, patientName, date}))),
       ),
     );
     dispatch(editedDrafts.remove(checked.visitId));

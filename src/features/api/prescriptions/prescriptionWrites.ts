@@ -1,4 +1,6 @@
 import type {
+  ChangePrescriptionInput,
+  HandoverInput,
   Prescription,
   PrescriptionItem,
   Warning,
@@ -18,7 +20,10 @@ export type Draft = {
   pharmacyId?: string | null;
 };
 
-type Finalising = {draft: Draft; confirmed: Warning[]; patientName: string; date: string};
+/** What the doctor answered. Each of `replaced` is about an undispensed item of an earlier prescription. */
+export type WarningAnswers = {confirmed: Warning[]; replaced?: Warning[]};
+
+type Finalising = WarningAnswers & {draft: Draft; patientName: string; date: string};
 
 type Cancelling = {
   prescription: Pick<Prescription, 'id' | 'patientId' | 'pharmacyId'>;
@@ -33,12 +38,13 @@ const caveatFor = (pharmacyId: Draft['pharmacyId']) =>
 const post = (
   {patientId, ...draft}: Draft,
   status: 'draft' | 'sent',
-  confirmed: Warning[] = [],
+  {confirmed, replaced}: WarningAnswers = {confirmed: []},
 ): WritePlan<Prescription> => ({
   ...toRequest('POST /prescriptions', {
     ...draft,
     status,
     confirmedWarnings: confirmed.map(({key}) => key),
+    replaces: replaced?.flatMap(({values}) => values.prescriptionId ?? []),
   }),
   needs: [draft.visitId, draft.id, ...draft.items.map(item => item.medicineId)],
   slot: `${status}:${draft.id}`,
@@ -54,8 +60,8 @@ export const saveDraft = defineWrite(
   }),
 );
 
-export const finalise = defineWrite('finalise', ({draft, confirmed, patientName}: Finalising) => ({
-  ...post(draft, 'sent', confirmed),
+export const finalise = defineWrite('finalise', ({draft, patientName, ...answers}: Finalising) => ({
+  ...post(draft, 'sent', answers),
   refreshes: [...changeTags('Prescription', draft.patientId), 'Habit'],
   title: {key: 'prescribing:writes.finalise', values: {name: patientName}},
   caveat: caveatFor(draft.pharmacyId),
@@ -80,16 +86,32 @@ export const cancelPrescription = defineWrite(
   }),
 );
 
-export type Supply = {status?: 'dispensed'; notSupplied: string[]};
-type Supplying = Pick<Prescription, 'id' | 'patientId'> & {patientName: string; supply: Supply};
+export type Supply = ChangePrescriptionInput & {status?: 'dispensed'};
+type Supplying = Pick<Prescription, 'id' | 'patientId'> & {
+  patientName: string;
+  supply: Supply;
+  isHandover: boolean;
+};
 
 export const recordSupply = defineWrite(
   'recordSupply',
-  ({id, patientId, patientName, supply}: Supplying) => ({
+  ({id, patientId, patientName, supply, isHandover}: Supplying) => ({
     ...toRequest('PATCH /prescriptions/:id', {id, ...supply}),
     refreshes: changeTags('Prescription', patientId),
-    title: {key: `centres:writes.${supply.status ?? 'notSupplied'}`, values: {name: patientName}},
-    caveat: {key: supply.status ? 'centres:dispense.unchecked' : 'centres:writes.doctorNotTold'},
+    title: {
+      key: `centres:writes.${isHandover ? 'dispensed' : 'notSupplied'}`,
+      values: {name: patientName},
+    },
+    caveat: {key: isHandover ? 'centres:dispense.unchecked' : 'centres:writes.doctorNotTold'},
     fix: {screen: 'Dispense', params: {prescriptionId: id}},
+  }),
+);
+
+/** Follows a `recordSupply` that got no answer, so that the doctor is told if the server refuses it. */
+export const reportHandover = defineWrite(
+  'reportHandover',
+  ({patientId, ...handover}: Pick<Prescription, 'id' | 'patientId'> & HandoverInput) => ({
+    ...toRequest('POST /prescriptions/:id/handovers', handover),
+    refreshes: changeTags('Prescription', patientId),
   }),
 );

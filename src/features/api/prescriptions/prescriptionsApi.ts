@@ -1,7 +1,9 @@
+import {listOwed, markSupply} from '../../../../contract/rules/prescribing/supply';
+import {INBOX_VIEWS} from '../../../../contract/schemas/pharmacyInbox';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
-import {keepLive, prefetch} from '../../subjects/offlineRead';
+import {atVersion, keepLive, prefetch} from '../../subjects/offlineRead';
 import {cancelPrescription, finalise, recordSupply} from './prescriptionWrites';
 
 /** An unsent Finalise has the status `draft`. It is stuck if it needs attention in the send queue. */
@@ -14,18 +16,24 @@ export const prescriptionsApi = defineSubject({
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     prescriptions: pagedRead('GET /prescriptions', {showsSavedAtOnce: true}),
-    pharmacyInbox: pagedRead('GET /prescriptions'),
+    pharmacyInbox: pagedRead('GET /inbox/prescriptions'),
     ownDrafts: read('GET /prescriptions', {input: {status: 'draft'}}),
     prescription: read('GET /prescriptions/:id'),
     prescriptionPdf: read('GET /prescriptions/:id/pdf', {wantsFile: true}),
   }),
-  offline: ({prescriptions, ownDrafts}, patientIds) => ({
+  offline: ({prescription, prescriptions, ownDrafts, pharmacyInbox}, patientIds, state) => ({
     doctor: [
       keepLive(ownDrafts, undefined),
       // In memory, so that calling the next patient shows their history in the first frame.
       ...patientIds.slice(0, 1).map(patientId => keepLive(prescriptions, {patientId})),
       ...patientIds.slice(1).map(patientId => prefetch(prescriptions, {patientId})),
     ],
+    centre: INBOX_VIEWS.flatMap(view => [
+      keepLive(pharmacyInbox, {view}),
+      ...(pharmacyInbox.select({view})(state).data?.pages[0]?.items ?? [])
+        .filter(({status, notSuppliedCount}) => status === 'sent' || notSuppliedCount > 0)
+        .map(({id, version}) => atVersion(version, prefetch(prescription, {id}))),
+    ]),
   }),
   pending: definePending<ShownPrescription>(({add, update, evenIfFailed}) => [
     evenIfFailed(
@@ -56,6 +64,14 @@ export const prescriptionsApi = defineSubject({
         return status === 'refused' ? [] : [reply ?? unsent];
       }),
     ),
+    update(finalise, ({input: {replaced = []}}, {id, status, items}) => {
+      const kept = items.filter(
+        ({name}) =>
+          !replaced.some(({values}) => values.prescriptionId === id && values.other === name),
+      );
+      const isChanged = status !== 'cancelled' && kept.length < items.length;
+      return isChanged && (kept.length > 0 ? {items: kept} : {status: 'cancelled'});
+    }),
     update(
       cancelPrescription,
       ({input, reply}, {id, status}) =>
@@ -63,7 +79,12 @@ export const prescriptionsApi = defineSubject({
     ),
     update(
       recordSupply,
-      ({input}, {id, status}) => id === input.id && status === 'sent' && input.supply,
+      ({input: {id, supply}}, row) =>
+        row.id === id &&
+        listOwed(row).length > 0 && {
+          status: supply.status ?? row.status,
+          notSupplied: markSupply(row.notSupplied, supply),
+        },
     ),
   ]),
 });

@@ -45,10 +45,14 @@ export const useRunningCourses = (history: readonly ShownPrescription[]) => {
   }, [history, today]);
 };
 
-export const usePrescription = (id: string, options?: {refetchOnMountOrArgChange: true}) => {
-  const {prescription, prescriptions, pharmacyInbox} = prescriptionsApi.endpoints;
+export const usePrescription = (
+  id: string,
+  options?: {refetchOnMountOrArgChange: true; pollingInterval: number},
+) => {
+  const {prescription, prescriptions} = prescriptionsApi.endpoints;
   const query = prescription.useQuery({id}, options);
-  const source = useListedRecord(query, id, prescriptions, pharmacyInbox);
+  const source = useListedRecord(query, id, prescriptions);
   useReportViews('prescription', id, source.data && [source.data]);
-  return {...source, data: usePendingRecord(prescriptionsApi.pending, source.data)};
+  const data = usePendingRecord(prescriptionsApi.pending, source.data);
+  return {...source, data, isFetching: query.isFetching};
 };

@@ -47,3 +47,12 @@ export const withdrawReport = defineWrite(
     caveat: {key: 'centres:writes.stillOpen'},
   }),
 );
+
+export const markReportSeen = defineWrite(
+  'markReportSeen',
+  ({id, patientId}: Pick<Report, 'id' | 'patientId'>) => ({
+    ...toRequest('POST /reports/:id/seen', {id}),
+    slot: `seen:${id}`,
+    refreshes: tagsOf(patientId),
+  }),
+);

@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Warning} from '../../../contract/schemas/prescriptions';
+import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import type {Tone} from '../../shared/theme/colors';
+import {Notice} from '../../shared/ui/Notice';
+
+type WarningNoticesProps = {
+  warnings: readonly Warning[];
+  /** In place of each warning's kind. */
+  title?: string;
+  tone?: Tone;
+};
+
+export const WarningNotices = ({warnings, title, tone = 'danger'}: WarningNoticesProps) => {
+  const {t} = useTranslation('prescribing');
+  const {finding} = useSafetyWording();
+
+  return warnings.map(warning => (
+    <Notice
+      key={warning.key}
+      tone={tone}
+      title={title ?? t(`warnings.kinds.${warning.kind}`)}
+      text={finding(warning)}
+    />
+  ));
+};
