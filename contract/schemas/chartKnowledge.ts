@@ -12,6 +12,7 @@ const CUES = [
   'deniesList',
   'deniesNext',
   'deniesLast',
+  'deniesAtEnd',
   'deniesEarlier',
   'relative',
   'family',
@@ -23,6 +24,7 @@ const CUES = [
   'and',
   'or',
   'filler',
+  'lookAlike',
 ] as const;
 
 const names = z.array(z.string());
@@ -101,6 +103,8 @@ const cautionSchema = z.object({
   when: z.array(criterionSchema).min(1),
   also: z.array(criterionSchema).optional(),
   unless: z.array(criterionSchema).optional(),
+  /** Words on a product's label that exempt it, such as those for slow release. */
+  unlessLabel: names.optional(),
   overDays: days.optional(),
   severity: severitySchema,
   reason: z.string(),

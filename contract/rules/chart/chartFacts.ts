@@ -1,10 +1,11 @@
-import type {ChartKnowledge} from '../../schemas/chartKnowledge';
+import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {ageInYears} from '../patients/age';
 import {listConditionFacts, type DatedText} from './conditionFacts';
 import {sortedBy, type Fact, type NamedFact} from './fact';
 import {noticePregnancy} from './noticePregnancy';
 import {factsOfBreastfeeding, factsOfPregnancy, factsOfUndatedPregnancy} from './pregnancyFacts';
 import type {Person} from './readLabValue';
+import {readReactions, type Reaction} from './readReactions';
 import {listResultFacts, type DatedLabValue, type DatedVitals} from './resultFacts';
 
 /** What the checks know of a patient beyond age, weight and allergies. No list needs an order. */
@@ -23,7 +24,11 @@ export type Chart = {
   orderedTests?: readonly string[];
 };
 
-export type ChartFacts = ReadonlyMap<string, Fact>;
+export type ChartFacts = {
+  /** By the names that the cautions use. */
+  byId: ReadonlyMap<string, Fact>;
+  reactions: (Reaction & {date: string})[];
+};
 
 const CHILDBEARING_YEARS = {from: 12, under: 50};
 
@@ -41,7 +46,7 @@ const listAgeFacts = (age: number, sex: Person['sex']) => {
   return facts;
 };
 
-const listNoticedFacts = ({text, date}: DatedText, today: string, knowledge: ChartKnowledge) => {
+const listNoticedFacts = ({text, date}: DatedText, today: string, knowledge: SafetyKnowledge) => {
   const {pregnancy, isBreastfeeding} = noticePregnancy(text, date, knowledge);
   return [
     ...(pregnancy?.dueDate ? factsOfPregnancy(pregnancy.dueDate, today) : []),
@@ -58,12 +63,12 @@ const outranks = (id: string, fact: Fact, other: Fact) =>
     ? id === 'egfr' && (fact.figure?.number ?? 0) < (other.figure?.number ?? 0)
     : certaintyOf(fact) > certaintyOf(other);
 
-/** The facts that hold today, by the names that the cautions use. */
+/** The facts that hold today. */
 export const readChartFacts = (
   chart: Chart,
   dob: string,
   today: string,
-  knowledge: ChartKnowledge,
+  knowledge: SafetyKnowledge,
 ): ChartFacts => {
   const {sex, conditions = [], diagnosis, pregnancyDueDate, breastfeedingSince} = chart;
   const age = ageInYears(dob, today);
@@ -87,5 +92,8 @@ export const readChartFacts = (
       facts.set(id, fact);
     }
   }
-  return facts;
+  const reactions = texts.flatMap(({text, date}) =>
+    readReactions(text, knowledge).map(reaction => ({...reaction, date})),
+  );
+  return {byId: facts, reactions};
 };

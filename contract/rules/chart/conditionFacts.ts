@@ -1,12 +1,11 @@
 import type {ChartKnowledge} from '../../schemas/chartKnowledge';
-import {conditionIndexOf} from './conditionIndex';
+import {conditionIndexOf, MOTHERHOOD} from './conditionIndex';
 import {withDate, type Fact, type NamedFact} from './fact';
 import {readConditions} from './readConditions';
 
 export type DatedText = {text: string; date: string};
 
 const UNSTAGED_KIDNEY_DISEASE = 'ckd';
-const FACTS_OF_THEIR_OWN = ['pregnancy', 'breastfeeding'];
 
 /**
  * Each condition under its listed name, never the typed text. A rule on liver disease then says
@@ -18,7 +17,7 @@ export const listConditionFacts = ({text, date}: DatedText, knowledge: ChartKnow
     .flatMap(mention =>
       conditionIndexOf(knowledge)
         .withImplied(mention.id)
-        .filter(({id}) => !FACTS_OF_THEIR_OWN.includes(id))
+        .filter(({id}) => !MOTHERHOOD.includes(id))
         .flatMap(({id, name, nameHi, egfr}): NamedFact[] => {
           const fact: Fact = {
             kind: 'condition',

@@ -7,9 +7,12 @@ import {splitConditionWords} from './conditionWords';
 /** A condition, a cue, or with neither a word that is not known. */
 export type Term = {text: string; condition?: KnownCondition; cue?: Cue};
 
+/** These are read as conditions are, but are facts of their own. */
+export const MOTHERHOOD = ['pregnancy', 'breastfeeding'];
+
 const LONGEST_PHRASE = 7;
 const ONE_SLIP_FROM = 7;
-const TWO_SLIPS_FROM = 10;
+const TWO_SLIPS_FROM = 11;
 
 /** Short words are abbreviations, in which every letter counts. */
 const spell = (word: string) =>
@@ -18,16 +21,19 @@ const spell = (word: string) =>
 /** A slip never turns "hypo" into "hyper", or one stage into another. */
 const fixedPartOf = (word: string) => /^hip(?:o|er)|.*\d.*|^./.exec(word)?.[0];
 
+const slipsAllowedIn = ({length}: string) =>
+  Number(length >= ONE_SLIP_FROM) + Number(length >= TWO_SLIPS_FROM);
+
 const nearestTo = (word: string, vocabulary: ReadonlySet<string>) => {
-  const allowed = Number(word.length >= ONE_SLIP_FROM) + Number(word.length >= TWO_SLIPS_FROM);
   const sound = spell(word);
-  if (allowed === 0 || vocabulary.has(sound)) {
+  if (slipsAllowedIn(sound) === 0 || vocabulary.has(sound)) {
     return sound;
   }
+  const start = fixedPartOf(sound) ?? '';
   const [nearest] = [...vocabulary]
-    .filter(other => other[0] === sound[0] && Math.abs(other.length - sound.length) <= allowed)
+    .filter(other => other.startsWith(start))
     .map(other => ({other, slips: countSlips(sound, other)}))
-    .filter(({other, slips}) => slips <= allowed && other.startsWith(fixedPartOf(sound) ?? ''))
+    .filter(({other, slips}) => slips <= Math.min(slipsAllowedIn(sound), slipsAllowedIn(other)))
     .sort((a, b) => a.slips - b.slips);
   return nearest?.other ?? sound;
 };
@@ -40,7 +46,9 @@ export const conditionIndexOf = oncePer(({conditions, conditionCues}: ChartKnowl
     words.forEach(word => vocabulary.add(word));
     phrases.set(words.join(' '), meaning);
   };
-  conditionCues.forEach(({cue, words}) => words.forEach(word => add(word, {cue})));
+  conditionCues.forEach(({cue, words}) =>
+    words.forEach(word => add(word, cue === 'lookAlike' ? {} : {cue})),
+  );
   for (const condition of conditions) {
     [condition.name, condition.nameHi, ...condition.words].forEach(word => add(word, {condition}));
   }

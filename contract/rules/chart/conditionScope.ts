@@ -1,5 +1,5 @@
 import type {Cue} from '../../schemas/chartKnowledge';
-import type {Term} from './conditionIndex';
+import {MOTHERHOOD, type Term} from './conditionIndex';
 
 /** Only `present` is the patient's own, now. */
 export type MentionStatus = 'present' | 'denied' | 'relative' | 'past';
@@ -53,6 +53,8 @@ const deniedBy = ({cue}: Term, before: Term[], after: Term[]) => {
       return isLast ? listDenied(before, ({text}) => text === '/') : listDenied(after, isJoiner);
     case 'deniesNext':
       return conditionsIn(after.slice(0, 1));
+    case 'deniesAtEnd':
+      return after.every(term => term.cue) ? listDenied(before, () => false) : [];
     case 'deniesLast':
       return listDenied(before, ({text}) => text === '/');
     case 'deniesEarlier':
@@ -105,7 +107,12 @@ const pastBy = ({cue}: Term, before: Term[], after: Term[]) => {
   const isBehind = cue === 'ended' ? !has(before, 'past') : after.length === 0;
   const reached = isBehind && near(before).length > 0 ? near(before).slice(0, 1) : near(after);
   const inThatPregnancy = before[0]?.text === 'in' ? near(before).slice(0, 1) : [];
-  return [...reached, ...inThatPregnancy].filter(({condition}) => condition?.passes);
+  // "Previous LSCS, pregnant" may be written without its comma.
+  const isBeside = (term: Term) =>
+    [before, after].some(terms => terms.find(each => each.cue !== 'filler') === term);
+  return [...reached, ...inThatPregnancy].filter(
+    term => term.condition?.passes && (!MOTHERHOOD.includes(term.condition.id) || isBeside(term)),
+  );
 };
 
 /** The conditions of one sentence that are not the patient's own now, each with the reason. */

@@ -1,17 +1,18 @@
 import {foldMedicineText, LETTERS} from '../medicines/spelling';
 
 const ROMAN = ['i', 'ii', 'iii', 'iv', 'v'];
-const STAGE = '(iii|ii|iv|i|v|[1-5])(?: ?([ab])|d)?(?: ?a[1-3])?';
+/** Of a span such as "3-4", the later stage is taken. */
+const STAGE = '(?:[1-4] ?(?:[-/]|to) ?)?(iii|ii|iv|i|v|[1-5])(?: ?([ab])|d)?(?: ?a[1-3])?';
 const NAMED_STAGE = new RegExp(`\\b(?:(?:stage|stg|grade|gr|class|nyha|g)[ :-]*)+${STAGE}\\b`, 'g');
 const BARE_STAGE = new RegExp(`\\b(ckd|crf|(?:kidney|renal) disease)[ :(-]*${STAGE}\\b`, 'g');
 const LONG_UNIT = '(?:years?|yrs?|y|months?|mths?|mo|साल|वर्ष|महीने|saal)';
 const SHORT_UNIT = '(?:weeks?|wks?|w|days?|hours?|hrs?|दिन|हफ्ते|din)';
-const COUNT = '\\d+(?:\\.\\d+)? ?';
+const COUNT = '\\d{1,3}(?:\\.\\d+)?[ -]?';
 const LONG_AGO = new RegExp(
   `(?:${COUNT}|\\b)${LONG_UNIT} (?:ago|back|पहले|pehle)|(?<!since |from |[\\d/.-])\\b(?:19|20)\\d\\d\\b`,
   'g',
 );
-const DURATION = new RegExp(`${COUNT}(?:(${SHORT_UNIT})|${LONG_UNIT})(?![a-z])`, 'g');
+const DURATION = new RegExp(`${COUNT}(?:(${SHORT_UNIT})|${LONG_UNIT})(?![a-z])(?:[ -]old)?`, 'g');
 const DATE = /\b(?:lmp|edd)\b[ :=-]*(?:on )?[\da-z]+[ /.-]+[\da-z]+(?:[ ,/.-]+\d{2,4}\b)?/g;
 const TOKEN = new RegExp(`[${LETTERS}\\d]+|[,;/]`, 'g');
 const EGFR_STAGES = Object.entries({stage5: 15, stage4: 30, stage3b: 45, stage3a: 60});
@@ -43,6 +44,12 @@ export const splitConditionWords = (text: string): string[] =>
     .replace(LONG_AGO, ' longago ')
     .replace(DURATION, (_, short) => (short ? ' lately ' : ' '))
     .replace(/\be?gfr[ :=~-]*(?:of )?(\d+)/g, (_, egfr) => ` ${stageOfEgfr(Number(egfr))} `)
+    .replace(/\b(?:lv)?ef[ :=~<-]*(?:of )?(\d\d)/g, (_, percent) =>
+      Number(percent) <= 40 ? ' low ef ' : ' ',
+    )
+    .replace(/\bqtc[ :=~>-]*(?:of )?(\d{3})(?: ?ms\w*)?/g, (_, ms) =>
+      Number(ms) >= 480 ? ' long qt ' : ' ',
+    )
     .replace(NAMED_STAGE, (_, figure, letter) => toStage(figure, letter))
     .replace(BARE_STAGE, (_, name, figure, letter) => name + toStage(figure, letter))
     .replace(/\b(?:child|ctp)[ -]*(?:pugh)?[ -]*(?:class )?([abc])\b/g, ' child$1 ')

@@ -103,12 +103,24 @@ const isTakenOn = (
   {isLongTerm, endDate}: Pick<CurrentMedicine, 'isLongTerm' | 'endDate'>,
 ) => isLongTerm || (endDate ?? day) >= day;
 
+/** Years of renewals repeat the same few items, so each is read once. */
+const createReader = ({findMedicine, knowledge}: Context) => {
+  const exposures = new Map<string, Exposure>();
+  return (item: CheckedItem) => {
+    const {medicineId, name, dose, frequency, days, instructions, isLongTerm} = item;
+    const key = [medicineId, name, dose, frequency, days, instructions, isLongTerm].join('\n');
+    const exposure = exposures.get(key) ?? readExposure(item, findMedicine(medicineId), {}, knowledge);
+    exposures.set(key, exposure);
+    return exposure;
+  };
+};
+
 const toEntry = <Item extends CheckedItem>(
   item: Started<Item>,
+  exposure: Exposure,
   earlier: Entry<Item>[],
-  {today, findMedicine, knowledge}: Context,
+  {today, knowledge}: Context,
 ): Entry<Item> => {
-  const exposure = readExposure(item, findMedicine(item.medicineId), {}, knowledge);
   const renewed = earlier
     .filter(entry => isSameMedicine(exposure, entry.exposure))
     .map(({medicine}) => medicine);
@@ -144,13 +156,14 @@ export const listCurrentMedicines = <Item extends CheckedItem>(
   history: MedicineHistory<Item>,
   context: Context,
 ): CurrentMedicine<Item>[] => {
+  const read = createReader(context);
   let entries: Entry<Item>[] = [];
   for (const {started, stoppedId} of listChanges(history)) {
     const day = started[0]?.startDate;
     const earlier = entries.filter(
       ({medicine}) => medicine.medicineId !== stoppedId && (!day || isTakenOn(day, medicine)),
     );
-    const added = started.map(item => toEntry(item, earlier, context));
+    const added = started.map(item => toEntry(item, read(item), earlier, context));
     const kept = earlier.filter(old => !added.some(next => replaces(next, old, context.knowledge)));
     entries = [...added, ...kept];
   }

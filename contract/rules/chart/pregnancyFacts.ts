@@ -34,7 +34,7 @@ export const factsOfUndatedPregnancy = (notedOn: string, today: string) =>
   withWeeks({
     ...PREGNANCY,
     identity: `pregnant ${notedOn}`,
-    ...withDate({en: 'Pregnancy, weeks not known', hi: 'गर्भावस्था, हफ़्ते पता नहीं'}, notedOn),
+    ...withDate({en: 'Pregnancy', hi: 'गर्भावस्था'}, notedOn),
     isVague: true,
     isLapsed: daysBetween(notedOn, today) >= LONGEST_PREGNANCY_WEEKS * 7,
   });

@@ -31,6 +31,9 @@ const TOPICS: Partial<Record<string, string>> = {
   anc: 'wbc',
 };
 
+/** A value within the lab's own range raises nothing, but doses go by these two whatever it is. */
+const COUNT_WHEN_NORMAL = ['egfr', 'haemoglobin'];
+
 const SIGNS = [
   {ids: ['systolic', 'diastolic'], en: 'BP', hi: 'बीपी', unit: ''},
   {ids: ['pulse'], en: 'Pulse', hi: 'नब्ज़', unit: '/min'},
@@ -114,8 +117,11 @@ const listLabResults = (
     const series = SERIES[test.id] ?? test.id;
     // On one day, the lab's own eGFR outranks the one worked out from its creatinine.
     const order = orderOf(test.id === 'egfr' ? `${takenOn}+` : takenOn, at, value.value);
-    const read = () =>
-      factsOfValue(test, readLabValue(value, person, takenOn, knowledge), person, takenOn);
+    const read = () => {
+      const reading = readLabValue(value, person, takenOn, knowledge);
+      const isClearedByLab = value.range && reading.flag === 'normal' && !COUNT_WHEN_NORMAL.includes(series);
+      return isClearedByLab ? [] : factsOfValue(test, reading, person, takenOn);
+    };
     return [{series, order, read}];
   });
 

@@ -1,3 +1,4 @@
+import {remember} from './remember';
 import {foldMedicineText} from './spelling';
 
 /** Folds text further: `60,000` and `60k` read as 60000, `2,5` as 2.5, and `b.i.d` as bid. */
@@ -20,7 +21,15 @@ const UNITS: [RegExp, Amount][] = [
   [/^(iu|u|units?)$/, {amount: 1, unit: 'iu'}],
 ];
 
+const sizeOf = remember(unitWord => UNITS.find(([pattern]) => pattern.test(unitWord))?.[1]);
+
 export const toAmount = (value: number, unitWord: string): Amount | undefined => {
-  const size = UNITS.find(([pattern]) => pattern.test(unitWord))?.[1];
-  return size && {amount: Number((value * size.amount).toPrecision(12)), unit: size.unit};
+  const size = sizeOf(unitWord);
+  const amount = value * (size?.amount ?? 0);
+  return (
+    size && {
+      amount: Number.isInteger(amount) ? amount : Number(amount.toPrecision(12)),
+      unit: size.unit,
+    }
+  );
 };

@@ -5,17 +5,21 @@ import {isCertainly} from '../chart/compareFigure';
 import type {Fact} from '../chart/fact';
 import {sum} from '../directions/schedule';
 import {toAmount} from '../medicines/quantities';
+import {checkReactions} from './checkReactions';
 import {dailyMgOf, describeReason, factsOf, type Exposure} from './exposure';
 import {isOver, showAmount} from './figures';
-import type {Finding} from './findings';
+import {worstOf, type Finding} from './findings';
+import {hasLabelWord} from './limitsFor';
 import {matchProducts, type Match} from './matchProducts';
 
 /** `isSure` is false where the caution may hold: the stage or the amount is not known. */
 type Met = {fact: Fact; isSure: boolean};
 type Found = Met & Match<Caution>;
 
+const DOSE_TOO_HIGH = 'dose-too-high';
+
 const meet = ({id, comparator, threshold}: Criterion, facts: ChartFacts): Met | undefined => {
-  const fact = facts.get(id);
+  const fact = facts.byId.get(id);
   if (!fact) {
     return undefined;
   }
@@ -47,6 +51,7 @@ const listFound = (exposure: Exposure, match: Match<Caution>, facts: ChartFacts)
     (row.overDays && exposure.item.days <= row.overDays) ||
     row.also?.some(holds) === false ||
     row.unless?.some(holds) ||
+    (row.unlessLabel && hasLabelWord(exposure, row.unlessLabel)) ||
     (aboveDailyMg && isSpacedUnder(exposure, match))
   ) {
     return [];
@@ -55,6 +60,19 @@ const listFound = (exposure: Exposure, match: Match<Caution>, facts: ChartFacts)
   return met
     .map(({fact, isSure}) => ({...match, fact, isSure: isSure && isAmountKnown}))
     .filter(({isSure}) => isSure || row.severity === 'block');
+};
+
+/** A result that calls for a lower dose is answered by one. */
+const isAnswered = (
+  exposure: Exposure,
+  {row, ingredient}: Match<Caution>,
+  renewed: readonly Exposure[],
+) => {
+  if (row.reason !== DOSE_TOO_HIGH) {
+    return false;
+  }
+  const before = sum(renewed.map(course => dailyMgOf(course, ingredient)));
+  return before < Infinity && dailyMgOf(exposure, ingredient) < before;
 };
 
 const blocks = ({row, isSure}: Found) => isSure && row.severity === 'block';
@@ -70,11 +88,13 @@ const showCeiling = ({dosed}: Exposure, {ingredient: name, aboveDailyMg}: Found)
 const toFinding = (exposure: Exposure, found: Found, knowledge: SafetyKnowledge): Finding => {
   const {item} = exposure;
   const {row, fact, ingredient} = found;
-  const limit = showCeiling(exposure, found);
+  const needsStage = fact.isVague && !fact.isLapsed && !found.isSure;
+  const limit = needsStage ? undefined : showCeiling(exposure, found);
+  const ruleWithoutLimit = needsStage ? 'chartStageUnknown' : 'chartCaution';
   return {
     severity: blocks(found) ? 'block' : 'note',
     kind: fact.kind,
-    rule: limit ? 'chartCeiling' : 'chartCaution',
+    rule: limit ? 'chartCeiling' : ruleWithoutLimit,
     medicineIds: [item.medicineId],
     values: {
       medicine: item.name,
@@ -95,15 +115,23 @@ const toFinding = (exposure: Exposure, found: Found, knowledge: SafetyKnowledge)
 };
 
 /** One item against the patient's chart: for each topic, the first of its gravest cautions. */
-export const checkChart = (exposure: Exposure, facts: ChartFacts, knowledge: SafetyKnowledge) => {
+export const checkChart = (
+  exposure: Exposure,
+  facts: ChartFacts,
+  knowledge: SafetyKnowledge,
+  renewed: readonly Exposure[] = [],
+) => {
   const byTopic = new Map<string, Found>();
   for (const match of matchProducts(knowledge.cautions, exposure)) {
-    for (const found of listFound(exposure, match, facts)) {
+    for (const found of isAnswered(exposure, match, renewed)
+      ? []
+      : listFound(exposure, match, facts)) {
       const other = byTopic.get(found.fact.topic);
       if (!other || weightOf(found) > weightOf(other)) {
         byTopic.set(found.fact.topic, found);
       }
     }
   }
-  return [...byTopic.values()].map(found => toFinding(exposure, found, knowledge));
+  const findings = [...byTopic.values()].map(found => toFinding(exposure, found, knowledge));
+  return findings.concat(worstOf(checkReactions(exposure, facts, knowledge)) ?? []);
 };

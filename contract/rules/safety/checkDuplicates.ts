@@ -3,7 +3,7 @@ import {lexiconOf} from '../medicines/lexicon';
 import {oncePer} from '../medicines/oncePer';
 import {isSystemic} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
-import {isSameName} from './contents';
+import {isSameName, type Contents} from './contents';
 import {dailyAmountOf, describePair, type Exposure} from './exposure';
 import {worstOf, type Finding} from './findings';
 
@@ -11,8 +11,8 @@ const OVERLAP_IS_USUAL = 'overlap-is-usual';
 const HARMFUL_IF_DOUBLED = 'harmful-if-doubled';
 const LAST_DAYS_OF_COURSE = 2;
 
-const namesOf = oncePer(({contents}: Exposure) =>
-  contents.substances
+const namesOf = oncePer(({substances}: Contents) =>
+  substances
     .map(({name}) => name)
     .sort()
     .join(),
@@ -34,7 +34,7 @@ export const renews = (draft: Exposure, course: Exposure) => {
   const {substances} = draft.contents;
   if (
     substances.length === 0 ||
-    namesOf(draft) !== namesOf(course) ||
+    namesOf(draft.contents) !== namesOf(course.contents) ||
     !goTheSameWay(draft, course)
   ) {
     return false;
@@ -54,9 +54,9 @@ const isReliever = ({directions, contents}: Exposure) =>
 /** Whether two items are one medicine, in any brand or strength. */
 export const isSameMedicine = (a: Exposure, b: Exposure) =>
   isSameName(a.item.name, b.item.name) ||
-  (namesOf(a) === namesOf(b) &&
+  (namesOf(a.contents) === namesOf(b.contents) &&
     (a.item.medicineId === b.item.medicineId ||
-      (namesOf(a) !== '' &&
+      (namesOf(a.contents) !== '' &&
         a.contents.route === b.contents.route &&
         a.contents.unresolved.join() === b.contents.unresolved.join() &&
         isReliever(a) === isReliever(b))));

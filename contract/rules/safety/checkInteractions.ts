@@ -1,13 +1,13 @@
 import type {SafetyKnowledge, Subject} from '../../schemas/safetyKnowledge';
+import {oncePer} from '../medicines/oncePer';
+import type {Contents} from './contents';
 import {dailyMgOf, describePair, describeReason, type Exposure} from './exposure';
 import type {Finding} from './findings';
 
 type Interaction = SafetyKnowledge['interactions'][number];
 type Side = {subject: Subject; others: Subject[]; interaction: Interaction; row: number};
 
-const indexes = new WeakMap<SafetyKnowledge, Map<string, Side[]>>();
-
-const indexInteractions = ({interactions}: SafetyKnowledge) => {
+const sidesOf = oncePer(({interactions}: SafetyKnowledge) => {
   const sides = new Map<string, Side[]>();
   interactions.forEach((interaction, row) => {
     const add = (subjects: Subject[], others: Subject[]) =>
@@ -21,7 +21,19 @@ const indexInteractions = ({interactions}: SafetyKnowledge) => {
     add(interaction.and, interaction.between);
   });
   return sides;
-};
+});
+
+/** All that a medicine could interact with. Most pairs meet none of it, and are passed at once. */
+const partnersIn = oncePer((knowledge: SafetyKnowledge) =>
+  oncePer(
+    ({substances}: Contents) =>
+      new Set(
+        substances
+          .flatMap(({ids}) => ids.flatMap(id => sidesOf(knowledge).get(id) ?? []))
+          .flatMap(({others}) => others.map(({id}) => id)),
+      ),
+  ),
+);
 
 const holds = (exposure: Exposure, {id, aboveDailyMg}: Subject) =>
   exposure.absorbed.some(
@@ -39,8 +51,11 @@ export const checkInteraction = (
   taken: Exposure[],
   knowledge: SafetyKnowledge,
 ): Finding | undefined => {
-  const sides = indexes.get(knowledge) ?? indexInteractions(knowledge);
-  indexes.set(knowledge, sides);
+  const partners = partnersIn(knowledge)(first.contents);
+  if (!second.absorbed.some(({ids}) => ids.some(id => partners.has(id)))) {
+    return undefined;
+  }
+  const sides = sidesOf(knowledge);
   const found: Side[] = [];
   for (const {name, ids} of first.absorbed) {
     // One ingredient in both items is a duplicate, not an interaction with itself.

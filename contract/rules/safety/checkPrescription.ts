@@ -113,7 +113,7 @@ export const checkPrescription = ({
       ...checkAge(item, body, knowledge),
       checkRoute(item, knowledge),
       ...checkDose(item, body),
-      ...(facts ? checkChart(item, facts, knowledge) : []),
+      ...(facts ? checkChart(item, facts, knowledge, renewed[index]) : []),
       ...(renewed[index] ?? []).flatMap(course => noteReplacement(item, course)),
       ...(checkTests?.(item, renewed[index]?.[0]?.takenSince) ?? []),
       ...noteUnresolved(item),

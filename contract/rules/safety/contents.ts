@@ -1,6 +1,8 @@
 import type {Medicine} from '../../schemas/medicines';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {classesByStem, lexiconOf} from '../medicines/lexicon';
+import {oncePer} from '../medicines/oncePer';
+import {remember} from '../medicines/remember';
 import {resolveComposition, type Composition} from '../medicines/resolveComposition';
 import {isSystemic, readRoute} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
@@ -33,11 +35,18 @@ const withSubstances = (
   return {route, ingredients, unresolved, label, substances};
 };
 
-export const contentsOfMedicine = (medicine: Medicine, knowledge: SafetyKnowledge) =>
-  withSubstances(medicine, `${medicine.name} ${medicine.composition ?? ''}`, knowledge);
+const readerOf = oncePer((knowledge: SafetyKnowledge) =>
+  oncePer((medicine: Medicine) =>
+    withSubstances(medicine, `${medicine.name} ${medicine.composition ?? ''}`, knowledge),
+  ),
+);
 
-export const isSameName = (a: string, b: string) =>
-  a === b || splitWords(a).join(' ') === splitWords(b).join(' ');
+export const contentsOfMedicine = (medicine: Medicine, knowledge: SafetyKnowledge) =>
+  readerOf(knowledge)(medicine);
+
+const foldName = remember(name => splitWords(name).join(' '));
+
+export const isSameName = (a: string, b: string) => a === b || foldName(a) === foldName(b);
 
 /** Drops what the medicine's own name suggests too, since its composition has settled that. */
 const withoutOverruled = (written: Composition, medicine: Medicine, knowledge: SafetyKnowledge) => {

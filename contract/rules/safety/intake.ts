@@ -99,10 +99,7 @@ export const intakeOf = (directions: Directions, amountOf: AmountOf): Intake => 
     return phase;
   });
   const highest = (figure: keyof DayIntake) =>
-    Math.max(
-      dayAfterSteps[figure],
-      ...phases.flatMap(({first, usual}) => [first[figure], usual[figure]]),
-    );
+    phases.reduce((most, {first, usual}) => Math.max(most, first[figure], usual[figure]), dayAfterSteps[figure]);
 
   const listDays = () => {
     const stepDays = sum(steps.map(step => step.days));

@@ -1,6 +1,7 @@
 import type {Medicine} from '../../schemas/medicines';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {lexiconOf} from '../medicines/lexicon';
+import {oncePer} from '../medicines/oncePer';
 import {countSlips, soundOf, splitWords} from '../medicines/spelling';
 import {
   contentsOfItem,
@@ -33,8 +34,7 @@ const matchesByName = ({text, namingWords, otherWords}: ResolvedAllergy, {label}
   );
 };
 
-/** The strongest link between one allergy and one medicine, by any route. */
-export const matchAllergy = (
+const findLink = (
   allergy: ResolvedAllergy,
   contents: Contents,
   knowledge: SafetyKnowledge,
@@ -68,6 +68,19 @@ export const matchAllergy = (
   }
   return matches.find(match => match.severity === 'block') ?? matches[0];
 };
+
+const linksIn = oncePer((knowledge: SafetyKnowledge) =>
+  oncePer((allergy: ResolvedAllergy) =>
+    oncePer((contents: Contents) => findLink(allergy, contents, knowledge) ?? null),
+  ),
+);
+
+/** The strongest link between one allergy and one medicine, by any route. */
+export const matchAllergy = (
+  allergy: ResolvedAllergy,
+  contents: Contents,
+  knowledge: SafetyKnowledge,
+) => linksIn(knowledge)(allergy)(contents) ?? undefined;
 
 /** Returns a test for search rows. It gives the recorded allergy that would block the medicine. */
 export const createAllergenTest = (allergies: readonly string[], knowledge: SafetyKnowledge) => {

@@ -1,6 +1,7 @@
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {classesByStem, lexiconOf, type Lexicon, type Token} from '../medicines/lexicon';
 import {readTerms} from '../medicines/readTerms';
+import {oncePer} from '../medicines/oncePer';
 import {remember} from '../medicines/remember';
 import {createMedicineSearch} from '../medicines/searchMedicines';
 import {foldMedicineText} from '../medicines/spelling';
@@ -95,14 +96,13 @@ const readAllergy = (text: string, knowledge: SafetyKnowledge): ResolvedAllergy 
   };
 };
 
-const readers = new WeakMap<SafetyKnowledge, (text: string) => ResolvedAllergy>();
+const readerOf = oncePer((knowledge: SafetyKnowledge) =>
+  remember(typed => readAllergy(typed, knowledge)),
+);
 
 /** Reads a freely typed allergy into the ingredients and classes that it names. */
-export const resolveAllergy = (text: string, knowledge: SafetyKnowledge) => {
-  const read = readers.get(knowledge) ?? remember(typed => readAllergy(typed, knowledge));
-  readers.set(knowledge, read);
-  return read(text);
-};
+export const resolveAllergy = (text: string, knowledge: SafetyKnowledge) =>
+  readerOf(knowledge)(text);
 
 const COMMON_ALLERGIES = ['Penicillin', 'Sulfa drugs', 'NSAIDs', 'Aspirin', 'Cephalosporins'];
 

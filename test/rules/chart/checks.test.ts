@@ -51,10 +51,19 @@ test.each([
   ['Timolol', 'condition', having('asthma')],
   ['Diclofenac 50 mg', 'condition', having('h/o peptic ulcer')],
   ['Diclofenac 1% gel; apply; TDS; 7', 'silent', having('h/o peptic ulcer, CKD 4')],
+  ['Amoxicillin 500 mg', 'allergy', having('HTN, allergic to penicillin')],
+  ['Carbamazepine 200 mg', 'allergy', having('h/o SJS with carbamazepine in 2019')],
+  ['Amoxicillin 500 mg', 'silent', having('no penicillin allergy')],
+  ['Atorvastatin 10 mg', 'note', having('statin intolerance')],
+  ['Ferrous ascorbate', 'silent', having('anaemia due to iron deficiency')],
+  ['Pioglitazone 15 mg', 'condition', having('old MI, LVEF 30%')],
+  ['Atenolol 50 mg', 'silent', having('CHB s/p pacemaker')],
+  ['Atenolol 50 mg', 'condition', having('CHB, awaiting pacemaker')],
   [TELMISARTAN, 'result', tested(POTASSIUM)],
   [TELMISARTAN, 'silent', tested(lab('K+', '4.4', 0), POTASSIUM)],
   [TELMISARTAN, 'result', tested(lab('K+', 'haemolysed', 0), POTASSIUM)],
   [TELMISARTAN, 'silent', tested(lab('Potassium', '6.2', 200))],
+  [TELMISARTAN, 'silent', tested({...lab('K', '5.4', 1), range: '3.5-5.5'})],
   ['Amlodipine 5 mg', 'silent', tested(POTASSIUM)],
   ['Atenolol 50 mg', 'result', measured({pulse: 44})],
   ['Atenolol 50 mg', 'silent', measured({pulse: 44}, 30)],
@@ -67,6 +76,26 @@ test('old age counts from its birthday', () => {
   expect([64, 65].map(age => outcomeOf('Glibenclamide 5 mg', chartOf(), age))).toEqual([
     'silent',
     'age',
+  ]);
+});
+
+test('a slow-release form is exempt where only the plain one is a hazard', () => {
+  const forms = [
+    'Nifedipine 10 mg capsule; 1 capsule; BD; 30',
+    'Nifedipine 20 mg SR tablet; 1 tablet; BD; 30',
+  ];
+  expect(forms.map(form => outcomeOf(form, chartOf(), 80))).toEqual(['age', 'silent']);
+});
+
+test('a result that calls for a lower dose passes the lower dose', () => {
+  const dose = mcg => `Levothyroxine ${mcg} mcg; 1 tablet; OD; 30`;
+  const facts = {running: [dose(100)], chart: tested(lab('TSH', '<0.01', 2))};
+  expect([100, 75].map(mcg => prescribe([dose(mcg)], facts).warnings.length)).toEqual([1, 0]);
+});
+
+test('no ceiling is named while the stage is not known', () => {
+  expect(prescribe(['Sitagliptin 100 mg'], {chart: having('CKD')}).notes).toMatchObject([
+    {rule: 'chartStageUnknown'},
   ]);
 });
 

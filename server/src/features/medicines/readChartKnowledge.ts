@@ -42,6 +42,7 @@ const readCautions = () =>
     when: criteriaIn(row.when),
     also: criteriaIn(row.also),
     unless: criteriaIn(row.unless),
+    unlessLabel: row.unlessLabel && listIn(row.unlessLabel),
     overDays: numberIn(row.overDays),
   }));
 
