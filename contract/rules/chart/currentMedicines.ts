@@ -109,7 +109,8 @@ const createReader = ({findMedicine, knowledge}: Context) => {
   return (item: CheckedItem) => {
     const {medicineId, name, dose, frequency, days, instructions, isLongTerm} = item;
     const key = [medicineId, name, dose, frequency, days, instructions, isLongTerm].join('\n');
-    const exposure = exposures.get(key) ?? readExposure(item, findMedicine(medicineId), {}, knowledge);
+    const exposure =
+      exposures.get(key) ?? readExposure(item, findMedicine(medicineId), {}, knowledge);
     exposures.set(key, exposure);
     return exposure;
   };

@@ -119,7 +119,8 @@ const listLabResults = (
     const order = orderOf(test.id === 'egfr' ? `${takenOn}+` : takenOn, at, value.value);
     const read = () => {
       const reading = readLabValue(value, person, takenOn, knowledge);
-      const isClearedByLab = value.range && reading.flag === 'normal' && !COUNT_WHEN_NORMAL.includes(series);
+      const isClearedByLab =
+        value.range && reading.flag === 'normal' && !COUNT_WHEN_NORMAL.includes(series);
       return isClearedByLab ? [] : factsOfValue(test, reading, person, takenOn);
     };
     return [{series, order, read}];

@@ -99,7 +99,10 @@ export const intakeOf = (directions: Directions, amountOf: AmountOf): Intake => 
     return phase;
   });
   const highest = (figure: keyof DayIntake) =>
-    phases.reduce((most, {first, usual}) => Math.max(most, first[figure], usual[figure]), dayAfterSteps[figure]);
+    phases.reduce(
+      (most, {first, usual}) => Math.max(most, first[figure], usual[figure]),
+      dayAfterSteps[figure],
+    );
 
   const listDays = () => {
     const stepDays = sum(steps.map(step => step.days));

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 
 import {shiftDate} from '../../../contract/rules/calendar';
+import {listCurrentMedicines} from '../../../contract/rules/chart/currentMedicines';
 import {toClinicMedicine} from '../../../contract/rules/medicines/toClinicMedicine';
 import {checkPrescription} from '../../../contract/rules/safety/checkPrescription';
-import {listRunningCourses} from '../../../contract/rules/safety/runningCourses';
 import {
   safetyKnowledge,
   starterById,
@@ -49,6 +49,16 @@ export const item = written => {
   );
 };
 
+const takenFrom = (date, items) =>
+  listCurrentMedicines(
+    {
+      prescriptions: [{id: '', doctorId: '', date, at: date, items: items.map(item)}],
+      fromElsewhere: [],
+      stops: [],
+    },
+    {today: TODAY, findMedicine, knowledge: safetyKnowledge},
+  );
+
 export const prescribe = (
   items,
   {
@@ -67,8 +77,7 @@ export const prescribe = (
     items: items.map(item),
     chart,
     confirmedBefore,
-    runningCourses:
-      runningCourses ?? listRunningCourses([{date: since, items: running.map(item)}], TODAY),
+    runningCourses: runningCourses ?? takenFrom(since, running),
     findMedicine,
     knowledge: safetyKnowledge,
   });
