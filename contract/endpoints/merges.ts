@@ -1,6 +1,12 @@
 import {TEAM} from '../schemas/accounts';
 import {idParams, pageOf} from '../schemas/common';
-import {mergeInput, mergeQuery, mergeSchema} from '../schemas/patients';
+import {
+  additionSchema,
+  mergeInput,
+  mergeQuery,
+  mergeSchema,
+  undoMergeInput,
+} from '../schemas/merges';
 import type {EndpointTable} from './endpoint';
 
 export const mergeEndpoints = {
@@ -17,10 +23,17 @@ export const mergeEndpoints = {
     query: mergeQuery,
     reply: pageOf(mergeSchema),
   },
+  'GET /merges/:id/additions': {
+    summary: 'List what was added since a merge, and whose each would be if it were undone',
+    allow: TEAM,
+    params: idParams,
+    reply: pageOf(additionSchema),
+  },
   'POST /merges/:id/undo': {
     summary: 'Undo a merge',
     allow: TEAM,
     params: idParams,
+    body: undoMergeInput,
     reply: mergeSchema,
   },
 } as const satisfies EndpointTable;

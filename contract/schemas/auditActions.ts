@@ -54,6 +54,8 @@ export type AuditVerbs = {
     | 'searched'
     | 'registered'
     | 'edited'
+    | 'deathRecorded'
+    | 'deathUndone'
     | 'merged'
     | 'unmerged'
     | 'linked'

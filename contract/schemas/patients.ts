@@ -30,8 +30,11 @@ export const patientSchema = z.object({
   formerCodes: z.array(z.string()),
   name: z.string(),
   phone: z.string().nullable(),
+  /** Phones from merged records. They find the patient, but get no text and open no sign-in. */
+  otherPhones: z.array(z.string()),
   dob: dateField,
   dobIsEstimate: z.boolean(),
+  diedOn: dateField.nullable(),
   sex: z.enum(SEXES),
   address: z.string(),
   language: z.enum(LANGUAGES),
@@ -85,7 +88,13 @@ export const registerPatientInput = patientDetailsInput
     error: problem('dob_or_age_required'),
   });
 
-export const editPatientInput = patientDetailsInput.partial();
+export const editPatientInput = patientDetailsInput
+  .extend({
+    otherPhones: z.array(textInput(40)).max(20),
+    /** Null undoes a death that was recorded by mistake. */
+    diedOn: dateInput.nullable(),
+  })
+  .partial();
 
 export const changeAllergiesInput = z.object({
   add: allergyList.optional(),
@@ -107,24 +116,11 @@ export const patientChangesQuery = z.object({
   limit: z.coerce.number<number>().int().min(1).max(PATIENT_SYNC_PAGE).default(PATIENT_SYNC_PAGE),
 });
 
-export const mergeInput = z.object({keptId: idInput, duplicateId: idInput});
-export const mergeQuery = z.object({patientId: idInput});
-
-export const mergeSchema = z.object({
-  id: idField,
-  keptId: idField,
-  duplicate: patientSchema,
-  mergedAt: instantField,
-  undoneAt: instantField.nullable(),
-});
-
 export type RegisterPatientInput = z.infer<typeof registerPatientInput>;
 export type EditPatientInput = z.infer<typeof editPatientInput>;
 export type ChangeAllergiesInput = z.infer<typeof changeAllergiesInput>;
 export type PatientQuery = z.infer<typeof patientQuery>;
 export type PatientChangesQuery = z.infer<typeof patientChangesQuery>;
-export type MergeInput = z.infer<typeof mergeInput>;
-export type Merge = z.infer<typeof mergeSchema>;
 export type Sex = (typeof SEXES)[number];
 export type Patient = z.infer<typeof patientSchema>;
 export type PatientChanges = z.infer<typeof patientChangesSchema>;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {Merge} from '../../../contract/schemas/patients';
+import type {Merge} from '../../../contract/schemas/merges';
 import {mergeRequests} from '../../features/api/merges/mergeRequests';
 import {useMergesQuery} from '../../features/api/merges/mergesApi';
 import {useRequest} from '../../features/cache/useRequest';

@@ -81,6 +81,7 @@ export const ALLOWED_CALLERS = {
   'PATCH /members/:id': [...CLINIC_ADMINS, 'centre admin'],
   'GET /merges': TEAM,
   'POST /merges': TEAM,
+  'GET /merges/:id/additions': TEAM,
   'POST /merges/:id/undo': TEAM,
   'GET /notices': MEMBERS,
   'POST /notices/read': MEMBERS,

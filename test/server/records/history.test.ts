@@ -38,7 +38,7 @@ test("a change to a patient keeps the earlier values, who made it and the server
 
   const changes = await historyOf(desk, 'patients', patient.id);
   expect(changes.map(({memberId, before}) => [memberId, before])).toEqual([
-    [doctor.id, {allergies: ['penicillin']}],
+    [doctor.id, {allergies: ['penicillin'], allergiesAsked: true}],
     [desk.id, {name: patient.name, phone: patient.phone}],
   ]);
   expect(changes[0].memberName).toBe(doctor.displayName);

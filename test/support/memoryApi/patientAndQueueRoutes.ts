@@ -53,6 +53,8 @@ export const patientAndQueueRoutes = {
         phone: toE164(input.phone ?? '', call.clinic.country),
         formerCodes: [],
         lastVisitDate: null,
+        otherPhones: [],
+        diedOn: null,
         mergedIntoId: null,
         revision: ++call.data.revision,
       }),

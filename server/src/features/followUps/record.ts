@@ -1,9 +1,10 @@
 import type {ServiceRequest} from '@medplum/fhirtypes';
 
+import {isActiveFollowUp} from '../../../../contract/rules/followUps';
 import {serviceRequest} from '../../shared/fhir/elements';
 import type {RecordKind} from '../../shared/records/recordKind';
 import {visitRecord} from '../visits/record';
-import {followUps} from './tables';
+import {CANCELLED, type FollowUpRow, followUps} from './tables';
 
 const FHIR_STATUSES = {
   scheduled: 'active',
@@ -12,7 +13,7 @@ const FHIR_STATUSES = {
   cancelled: 'revoked',
 } as const;
 
-const toServiceRequest = (followUp: typeof followUps.$inferSelect): ServiceRequest => ({
+const toServiceRequest = (followUp: FollowUpRow): ServiceRequest => ({
   ...serviceRequest(followUp),
   status: FHIR_STATUSES[followUp.status],
   intent: 'plan',
@@ -20,11 +21,20 @@ const toServiceRequest = (followUp: typeof followUps.$inferSelect): ServiceReque
   occurrenceDateTime: followUp.dueDate,
 });
 
+const joinTwins = (kept: FollowUpRow, duplicate: FollowUpRow) =>
+  [kept, duplicate].every(isActiveFollowUp) &&
+  kept.doctorId === duplicate.doctorId &&
+  kept.dueDate === duplicate.dueDate && {
+    kept: {note: [...new Set([kept.note, duplicate.note])].filter(Boolean).join('; ')},
+    duplicate: CANCELLED,
+  };
+
 export const followUpRecord: RecordKind<typeof followUps> = {
   table: followUps,
   parent: {kind: visitRecord, column: followUps.visitId},
   event: 'followup.changed',
   auditSubject: 'followUp',
+  merge: {describe: row => ({at: row.createdAt, summary: row.note}), joinTwins},
   orderBy: followUps.dueDate,
   archive: {omit: ['isReminderOwed']},
   fhir: {toResources: rows => rows.map(toServiceRequest)},

@@ -1,6 +1,8 @@
 import {toTeam} from '../../shared/events/audiences';
 import {type Feature, route} from '../../shared/http/route';
 import {textStatusChanged} from '../notices/hooks';
+import {deathChanged} from '../patients/hooks';
+import {applyDeathToFollowUps} from './applyDeath';
 import {listFollowUps} from './readFollowUps';
 import {followUpRecord} from './record';
 import {sendReminders} from './sendReminders';
@@ -15,6 +17,7 @@ export const followUpsFeature: Feature = {
   sweeps: [sendReminders],
   recordKinds: [followUpRecord],
   listeners: [
+    deathChanged.listen(applyDeathToFollowUps),
     // A follow-up shows whether its text failed.
     textStatusChanged.listen((work, {subjectId, clinicId}) =>
       work.emit('followup.changed', subjectId, toTeam(clinicId)),

@@ -37,3 +37,7 @@ export const followUps = pgTable(
     withinClinic('follow_ups_visit', [table.clinicId, table.visitId], visits),
   ],
 );
+
+export type FollowUpRow = typeof followUps.$inferSelect;
+
+export const CANCELLED = {status: 'cancelled', isReminderOwed: false} as const;

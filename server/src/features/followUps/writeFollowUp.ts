@@ -8,17 +8,18 @@ import {
   type FollowUp,
   followUpForm,
 } from '../../../../contract/schemas/followUps';
-import {toPatient, toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {validate} from '../../shared/refusals/validate';
 import {requireDoctor} from '../accounts/members/requireDoctor';
 import {findPatient} from '../patients/findPatient';
+import {requireLiving} from '../patients/recordDeath';
 import type {PatientRow} from '../patients/tables';
 import {visits} from '../visits/tables';
+import {announceFollowUp} from './announceFollowUp';
 import {notifyPatient} from './notifyPatient';
 import {findFollowUp} from './readFollowUps';
-import {followUps} from './tables';
+import {type FollowUpRow, followUps} from './tables';
 
 const NOTICE_KINDS = {
   scheduled: 'followUpSet',
@@ -26,10 +27,9 @@ const NOTICE_KINDS = {
   cancelled: 'followUpCancelled',
 } as const;
 
-const announce = async (call: TeamCall, followUp: FollowUp, known?: PatientRow) => {
-  const {id, patientId, status} = followUp;
-  call.audit(`followUp.${status}`, followUp, followUp.dueDate);
-  call.emit('followup.changed', id, toTeam(call.actor.clinicId), toPatient(patientId));
+const announce = async (call: TeamCall, followUp: FollowUp & FollowUpRow, known?: PatientRow) => {
+  const {patientId, status} = followUp;
+  announceFollowUp(call, followUp);
   if (status !== 'completed') {
     const patient = known ?? (await findPatient(call, patientId));
     await notifyPatient(call, NOTICE_KINDS[status], {
@@ -46,7 +46,7 @@ export const createFollowUp = async (
   {id = randomUUID(), visitId, ...input}: CreateFollowUpInput,
 ) => {
   const {scope, at, doneAt: createdAt} = call;
-  const patient = await findPatient(call, input.patientId);
+  const patient = requireLiving(await findPatient(call, input.patientId));
   await requireDoctor(scope, input.doctorId);
   if (visitId) {
     await scope.find(visits, and(eq(visits.id, visitId), eq(visits.patientId, patient.id)));

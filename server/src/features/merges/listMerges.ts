@@ -2,15 +2,19 @@ import {and, desc, eq, getTableColumns, isNull, sql, type SQL} from 'drizzle-orm
 
 import type {AccessScope} from '../../shared/access/accessScope';
 import type {TeamCall} from '../../shared/http/call';
+import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {findPatient} from '../patients/findPatient';
 import {patients} from '../patients/tables';
 import {patientMerges} from './tables';
 
-export const selectMerges = ({scope}: TeamCall, where: SQL | undefined) =>
+const selectMerges = ({scope}: TeamCall, where: SQL | undefined) =>
   scope
     .select(patientMerges, where, {...getTableColumns(patientMerges), duplicate: patients})
     .innerJoin(patients, eq(patients.id, patientMerges.duplicateId))
     .orderBy(desc(patients.revision));
+
+export const findMerge = async (call: TeamCall, id: string) =>
+  foundOrDenied(await selectMerges(call, eq(patientMerges.id, id)));
 
 /** The merges into this patient that have not been undone, newest first. */
 export const listMerges = async (call: TeamCall, patientId: string) => {

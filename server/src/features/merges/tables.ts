@@ -1,12 +1,8 @@
 import {index, jsonb, pgTable, uuid} from 'drizzle-orm/pg-core';
 
+import type {DetailChoices, MergedFields} from '../../../../contract/rules/patients/mergeDetails';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import {patients} from '../patients/tables';
-
-export type MergedDetails = Pick<
-  typeof patients.$inferSelect,
-  'formerCodes' | 'allergies' | 'allergiesAsked' | 'phone' | 'address' | 'wantsNotices'
->;
 
 export const patientMerges = pgTable(
   'patient_merges',
@@ -15,9 +11,13 @@ export const patientMerges = pgTable(
     clinicId: uuid().notNull(),
     keptId: uuid().notNull(),
     duplicateId: uuid().notNull(),
-    /** The IDs of the rows that moved, by table, so that an undo moves back only those. */
+    /** The IDs of the rows that moved, by table. */
     moved: jsonb().$type<Record<string, string[]>>().notNull(),
-    keptBefore: jsonb().$type<MergedDetails>().notNull(),
+    /** The rows that the kept patient already had. Any others were added since. */
+    keptRecordIds: uuid().array().notNull().default([]),
+    /** It lacks the fields that patients have gained since the merge was made. */
+    keptBefore: jsonb().$type<Partial<MergedFields>>().notNull(),
+    details: jsonb().$type<DetailChoices>().notNull().default({}),
     mergedAt: instant().notNull(),
     undoneAt: instant(),
   },
@@ -27,3 +27,5 @@ export const patientMerges = pgTable(
     withinClinic('patient_merges_duplicate', [table.clinicId, table.duplicateId], patients),
   ],
 );
+
+export type MergeRow = typeof patientMerges.$inferSelect;

@@ -1,59 +1,55 @@
-import {eq, inArray, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 
+import type {MergedFields} from '../../../../contract/rules/patients/mergeDetails';
+import type {Owners} from '../../../../contract/schemas/merges';
 import type {TeamCall} from '../../shared/http/call';
-import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
-import {findPatient} from '../patients/findPatient';
-import {factsChanged} from '../patients/hooks';
+import {deathChanged, factsChanged, patientEdited} from '../patients/hooks';
+import {lockPatientRows} from '../patients/lockPatientRows';
+import type {PatientRow} from '../patients/tables';
 import {updatePatient} from '../patients/updatePatient';
-import {waitEntries} from '../queue/tables';
 import {visits} from '../visits/tables';
-import {listMerges, selectMerges} from './listMerges';
-import {separateDetails} from './mergedDetails';
-import {lockClinicForMerge, lockPatientRows} from './mergeLocks';
+import {findMerge} from './listMerges';
+import {lockClinicForMerge} from './lockClinicForMerge';
 import {moveRecords} from './moveRecords';
+import {planUndo} from './planUndo';
 import {patientMerges} from './tables';
+import {separateTwins} from './twins';
 
-const lastVisitDate = sql`(
-  select max(date) from ${visits}
-  where patient_id = patients.id and clinic_id = patients.clinic_id and status = 'done')`;
-
-/** Adds the visits that moved wait entries have opened since the merge. */
-const withVisitsOpenedSince = async ({scope}: TeamCall, moved: Record<string, string[]>) => {
-  const opened = await scope.select(waitEntries, inArray(waitEntries.id, moved.wait_entries ?? []));
-  return {
-    ...moved,
-    visits: [...(moved.visits ?? []), ...opened.flatMap(({visitId}) => visitId ?? [])],
-  };
+const restorePatient = async (call: TeamCall, row: PatientRow, fields: MergedFields) => {
+  // The earlier date counts too, since an imported one has no visit behind it.
+  const lastVisitDate = sql`greatest(${fields.lastVisitDate}::date, (
+    select max(date) from ${visits}
+    where patient_id = patients.id and clinic_id = patients.clinic_id and status = 'done'))`;
+  const patient = await updatePatient(call, row, {...fields, mergedIntoId: null, lastVisitDate});
+  await deathChanged.run(call, patient);
+  await patientEdited.run(call, patient);
+  await factsChanged.run(call, patient);
+  return patient;
 };
 
-/** Merges are undone newest first. Other visits made since stay with the kept record. */
-export const undoMerge = async (call: TeamCall, id: string) => {
+export const undoMerge = async (call: TeamCall, id: string, owners: Owners) => {
   await lockClinicForMerge(call);
-  const merge = foundOrDenied(await selectMerges(call, eq(patientMerges.id, id)));
+  const merge = await findMerge(call, id);
   if (merge.undoneAt) {
     return merge;
   }
-  const {items} = await listMerges(call, merge.keptId);
-  if (items[0]?.id !== id) {
-    throw new Refusal(409, 'merge_overtaken');
+  const bothIds = [merge.keptId, merge.duplicateId];
+  await lockPatientRows(call.scope, bothIds);
+  const {kept, records, details, additions} = await planUndo(call, merge, owners);
+  const possibleOwners = new Map(additions.map(each => [each.id, each.possibleOwners]));
+  if (Object.entries(owners).some(([key, owner]) => !possibleOwners.get(key)?.includes(owner))) {
+    throw new Refusal(400, 'merge_owner_invalid', {field: 'owners'});
   }
-  const kept = await findPatient(call, merge.keptId);
-  const bothIds = [kept.id, merge.duplicateId];
-  const details = separateDetails(kept, merge.keptBefore, merge.duplicate);
 
-  await lockPatientRows(call, bothIds);
   await revokePatientLinks(call, bothIds);
-  await moveRecords(call, kept, merge.duplicate, await withVisitsOpenedSince(call, merge.moved));
-  await updatePatient(call, kept, {...details.kept, lastVisitDate});
-  const duplicate = await updatePatient(call, merge.duplicate, {
-    ...details.duplicate,
-    mergedIntoId: null,
-    lastVisitDate,
-  });
+  const goingBack = records.filter(({owner}) => owner === 'duplicate').map(record => record.id);
+  await moveRecords(call, kept, merge.duplicate, goingBack);
+  await separateTwins(call, merge, records);
+  await restorePatient(call, kept, details.kept);
+  const duplicate = await restorePatient(call, merge.duplicate, details.duplicate);
   await call.scope.update(patientMerges, id, {undoneAt: call.at});
-  await factsChanged.run(call, kept);
-  await factsChanged.run(call, duplicate);
 
   const detail = `${duplicate.code} → ${kept.code}`;
   bothIds.forEach(patientId => call.audit('patient.unmerged', {id: patientId, patientId}, detail));

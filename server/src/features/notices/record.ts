@@ -6,6 +6,7 @@ export const patientTextRecord: RecordKind<typeof patientTexts> = {
   table: patientTexts,
   event: null,
   auditSubject: null,
+  merge: {describe: row => ({at: row.createdAt, summary: '', parentId: row.subjectId})},
   orderBy: patientTexts.createdAt,
   archive: null,
   fhir: null,

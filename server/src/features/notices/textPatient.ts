@@ -14,7 +14,10 @@ import {patientTexts} from './tables';
 const TRIES_BEFORE_FAILED = 2;
 
 type NewText = {
-  patient: Pick<typeof patients.$inferSelect, 'id' | 'clinicId' | 'phone' | 'wantsNotices'>;
+  patient: Pick<
+    typeof patients.$inferSelect,
+    'id' | 'clinicId' | 'phone' | 'wantsNotices' | 'diedOn'
+  >;
   /** The record that the text is about. */
   subjectId: string;
   text: string;
@@ -25,6 +28,9 @@ const isSuperseded = sql<boolean>`exists (
   select from ${patientTexts} newer
   where newer.subject_id = ${patientTexts.subjectId}
     and newer.created_at > ${patientTexts.createdAt} and newer.status = 'sent')`;
+
+const phoneToText = ({phone, wantsNotices, diedOn}: NewText['patient']) =>
+  wantsNotices && !diedOn ? phone : null;
 
 const setStatus = (
   services: Services,
@@ -49,12 +55,11 @@ const setStatus = (
 export const sendPatientText: Job<{id: string; text: string}> = {
   name: 'sendPatientText',
   run: async (services, {id, text}, attempt) => {
-    // Read on every try, so that a corrected phone or a "stop" applies to a text still waiting.
+    // Read on every try, so that a corrected phone, a "stop" or a death applies to a text still waiting.
     const [waiting] = await services.unscopedDb
       .select({
         status: patientTexts.status,
-        phone: patients.phone,
-        wantsNotices: patients.wantsNotices,
+        patient: patients,
         isSuperseded,
       })
       .from(patientTexts)
@@ -63,10 +68,11 @@ export const sendPatientText: Job<{id: string; text: string}> = {
     if (!waiting || waiting.status === 'sent') {
       return;
     }
-    if (!waiting.phone || !waiting.wantsNotices || waiting.isSuperseded || !services.sms) {
+    const to = phoneToText(waiting.patient);
+    if (!to || waiting.isSuperseded || !services.sms) {
       return setStatus(services, id, 'dropped');
     }
-    await services.sms({id, to: waiting.phone, text}).catch(async error => {
+    await services.sms({id, to, text}).catch(async error => {
       if (attempt >= TRIES_BEFORE_FAILED && waiting.status !== 'failed') {
         await setStatus(services, id, 'failed');
       }
@@ -76,9 +82,9 @@ export const sendPatientText: Job<{id: string; text: string}> = {
   },
 };
 
-/** Queues an SMS if the patient has a phone and wants notices. It must contain no name or clinical detail. */
+/** Queues an SMS if the patient may be texted. It must contain no name or clinical detail. */
 export const textPatient = async (work: Work, {patient, subjectId, text}: NewText) => {
-  if (!work.services.sms || !patient.phone || !patient.wantsNotices) {
+  if (!work.services.sms || !phoneToText(patient)) {
     return;
   }
   const id = randomUUID();

@@ -25,6 +25,7 @@ export const orderRecord: RecordKind<typeof orders> = {
   parent: {kind: visitRecord, column: orders.visitId},
   event: 'order.changed',
   auditSubject: 'order',
+  merge: {describe: row => ({at: row.createdAt, summary: row.testType})},
   orderBy: orders.createdAt,
   archive: {},
   fhir: {toResources: rows => rows.map(toServiceRequest)},

@@ -1,16 +1,45 @@
+import {findDeathProblem} from '../../../../contract/rules/patients/death';
+import {phonesBeside} from '../../../../contract/rules/patients/mergeDetails';
 import type {EditPatientInput} from '../../../../contract/schemas/patients';
 import type {ClinicCall} from '../../shared/http/call';
-import {accessDenied} from '../../shared/refusals/Refusal';
+import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from './findPatient';
 import {factsChanged, patientEdited} from './hooks';
-import {storedBirth} from './patientDetails';
+import {dayTyped, storedBirth} from './patientDetails';
+import {lockForDeath, recordDeath} from './recordDeath';
+import type {PatientRow} from './tables';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
 const PATIENT_EDITABLE = ['wantsNotices', 'language'];
 const FACTS = ['name', 'phone', 'dob', 'sex'] as const;
+
+const toChanges = (call: ClinicCall, before: PatientRow, input: EditPatientInput) => {
+  const {
+    dob,
+    age,
+    ageYears,
+    phone: typedPhone,
+    otherPhones,
+    diedOn = before.diedOn,
+    ...details
+  } = input;
+  const birth = storedBirth({dob, age, ageYears}, dayTyped(call));
+  const problem = findDeathProblem({...before, ...birth, diedOn}, call.today);
+  if (problem && (birth || input.diedOn)) {
+    throw new Refusal(400, problem, {field: input.diedOn ? 'diedOn' : 'dob'});
+  }
+  const toStored = (typed: string | null) => toStoredPhone(typed, call.actor.clinic.country);
+  const phone = typedPhone === undefined ? before.phone : toStored(typedPhone);
+  return {
+    ...details,
+    ...birth,
+    phone,
+    otherPhones: phonesBeside(phone, otherPhones?.map(toStored) ?? before.otherPhones),
+  };
+};
 
 /** Changes only the fields that are given. */
 export const editPatient = async (call: ClinicCall, id: string, input: EditPatientInput) => {
@@ -20,15 +49,14 @@ export const editPatient = async (call: ClinicCall, id: string, input: EditPatie
   ) {
     throw accessDenied();
   }
-  const {dob, age, ageYears, phone, ...details} = input;
-  const {clinic} = call.actor;
-  await lockPatients(call.scope);
+  const {diedOn} = input;
+  await (diedOn === undefined ? lockPatients(call.scope) : lockForDeath(call, call.actor.clinicId));
   const before = await findPatient(call, id);
-  const patient = await updatePatient(call, before, {
-    ...details,
-    ...storedBirth({dob, age, ageYears}, call.today),
-    phone: phone === undefined ? undefined : toStoredPhone(phone, clinic.country),
-  });
+  const changes = toChanges(call, before, input);
+  if (diedOn !== undefined) {
+    await recordDeath(call, before, diedOn);
+  }
+  const patient = await updatePatient(call, before, changes);
   if (patient.phone !== before.phone) {
     await revokePatientLinks(call, [patient.id]);
   }

@@ -59,6 +59,8 @@ export const insertPatients = async (
       formerCodes: newPatient.formerCodes ?? [],
       phone: newPatient.phone ?? null,
       dobIsEstimate: newPatient.dobIsEstimate ?? false,
+      otherPhones: newPatient.otherPhones ?? [],
+      diedOn: newPatient.diedOn ?? null,
       address: newPatient.address ?? '',
       language: newPatient.language ?? 'en',
       allergies: newPatient.allergies ?? [],

@@ -1,9 +1,15 @@
 import {birthFrom, findBirthProblem} from '../../../../contract/rules/patients/age';
 import {allergiesAtRegistration} from '../../../../contract/rules/patients/allergies';
 import type {EditPatientInput, RegisterPatientInput} from '../../../../contract/schemas/patients';
+import type {ClinicCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
+import {clinicDay} from '../../shared/time/clinicTime';
 import type {NewPatient} from './insertPatients';
+
+/** An age that was typed offline counts from the day on which it was typed. */
+export const dayTyped = ({actor, doneAt}: ClinicCall) =>
+  clinicDay(actor.clinic.timezone, new Date(doneAt)).today;
 
 export const storedBirth = (input: EditPatientInput, today: string) => {
   const problem = findBirthProblem(input, today);

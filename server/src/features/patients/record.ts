@@ -7,6 +7,7 @@ export const patientRecord: RecordKind<typeof patients> = {
   owners: {patientId: patients.id},
   event: 'patient.changed',
   auditSubject: 'patient',
+  merge: null,
   orderBy: patients.code,
   archive: {omit: ['searchKeys', 'revision']},
   fhir: {

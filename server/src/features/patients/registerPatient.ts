@@ -7,13 +7,13 @@ import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from './findPatient';
 import {insertPatients} from './insertPatients';
-import {toNewPatient} from './patientDetails';
+import {dayTyped, toNewPatient} from './patientDetails';
 import {patients} from './tables';
 
 export const registerPatient = async (call: TeamCall, input: RegisterPatientInput) => {
   const {clinicId, clinic} = call.actor;
 
-  const newPatient = toNewPatient(input, {country: clinic.country, today: call.today});
+  const newPatient = toNewPatient(input, {country: clinic.country, today: dayTyped(call)});
 
   // Unscoped, so that another clinic's ID gets the 403 of `findPatient` and not a conflict.
   if (input.id && (await call.unscopedDb.$count(patients, eq(patients.id, input.id)))) {

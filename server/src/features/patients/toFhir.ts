@@ -23,6 +23,7 @@ export const toPatientResource = (patient: PatientRow): Patient => ({
   gender: GENDERS[patient.sex],
   // A date worked out from an age would pass for a real birthday elsewhere.
   birthDate: patient.dobIsEstimate ? patient.dob.slice(0, 4) : patient.dob,
+  deceasedDateTime: patient.diedOn ?? undefined,
   ...toContact(patient),
   communication: [{language: {coding: [{system: 'urn:ietf:bcp:47', code: patient.language}]}}],
   managingOrganization: referTo('Organization', patient.clinicId),

@@ -26,6 +26,9 @@ export const prescriptionRecord: AuditedKind<typeof prescriptions> = {
   parent: {kind: visitRecord, column: prescriptions.visitId},
   event: 'prescription.changed',
   auditSubject: 'prescription',
+  merge: {
+    describe: row => ({at: row.createdAt, summary: row.items.map(({name}) => name).join(', ')}),
+  },
   orderBy: prescriptions.createdAt,
   archive: {omit: ['items', 'searchKeys'], moreFiles: scope => [itemsFile(scope)]},
   fhir: {

@@ -8,7 +8,7 @@ import {closeEntriesBefore} from './closeOvernight';
 import {IS_ACTIVE, queueDates} from './entries';
 import {waitEntries} from './tables';
 
-const selectActive = prepared((scope, {doctorId}: Params<{doctorId: string}>) =>
+export const selectActive = prepared((scope, {doctorId}: Params<{doctorId: string}>) =>
   scope
     .select(waitEntries, and(eq(waitEntries.doctorId, doctorId), IS_ACTIVE))
     .orderBy(waitEntries.orderKey),

@@ -37,7 +37,8 @@ const insertEntry = preparedSql<Outcome, Values>(
       ${queueLocks(scope, sql`id = ${doctorId} and is_active and exists (select from seen)`)}),
     patient as (
       select name, code, dob, dob_is_estimate as "dobIsEstimate", sex from ${patients}, doctor
-      where patients.id = ${patientId} and ${scope.covers(patientRecord)} and merged_into_id is null
+      where patients.id = ${patientId} and ${scope.covers(patientRecord)}
+        and merged_into_id is null and died_on is null
       for key share of patients),
     counter as (
       insert into ${tokenCounters} (doctor_id, date, last_token)

@@ -2,6 +2,7 @@ import {and, eq} from 'drizzle-orm';
 
 import type {ClinicCall} from '../../shared/http/call';
 import {findPatient} from '../patients/findPatient';
+import {requireLiving} from '../patients/recordDeath';
 import {readActiveEntries} from './activeEntries';
 import {appendEntry, type NewEntry} from './appendEntry';
 import {lockQueues} from './lockQueues';
@@ -15,9 +16,9 @@ export const joinQueue = async (call: ClinicCall, newEntry: NewEntry) => {
     return {entry, isNew: true};
   }
 
-  // The rare cases: already queued, a merged record, or last night's entry still in the way.
+  // The rare cases: already queued, a merged record, a death, or last night's entry in the way.
   await lockQueues(call.scope, [newEntry.doctorId]);
-  const {id: patientId} = await findPatient(call, newEntry.patientId);
+  const {id: patientId} = requireLiving(await findPatient(call, newEntry.patientId));
   const findExisting = async () =>
     (await readActiveEntries(call, newEntry.doctorId)).find(other => other.patientId === patientId);
   const retried = (await findExisting()) ? null : await appendEntry(call, {...newEntry, patientId});

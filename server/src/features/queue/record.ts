@@ -7,6 +7,7 @@ export const waitEntryRecord: RecordKind<typeof waitEntries> = {
   parent: {kind: visitRecord, column: waitEntries.visitId},
   event: 'waitlist.changed',
   auditSubject: 'waitEntry',
+  merge: {describe: row => ({at: row.joinedAt, summary: String(row.token)}), precedesVisit: true},
   orderBy: waitEntries.joinedAt,
   archive: {omit: ['linkKey', 'orderKey', 'wasToldTwoAhead', 'wasToldTurn']},
   fhir: null,

@@ -1,11 +1,14 @@
+import {clinicScope} from '../../shared/access/accessScope';
 import {type Feature, route} from '../../shared/http/route';
-import {patientEdited} from '../patients/hooks';
+import {deathChanged, deathChanging, patientEdited} from '../patients/hooks';
 import {visitFinishing} from '../visits/hooks';
 import {announceEntriesOf} from './announceEntry';
+import {applyDeathToQueues} from './applyDeath';
 import {changeEntry} from './changeEntry';
 import {checkIn} from './checkIn';
 import {closeEntryOfVisit} from './closeEntryOfVisit';
 import {closeOvernight} from './closeOvernight';
+import {lockQueues} from './lockQueues';
 import {readQueue} from './readQueue';
 import {waitEntryRecord} from './record';
 
@@ -20,5 +23,10 @@ export const queueFeature: Feature = {
   ],
   sweeps: [closeOvernight],
   recordKinds: [waitEntryRecord],
-  listeners: [patientEdited.listen(announceEntriesOf), visitFinishing.listen(closeEntryOfVisit)],
+  listeners: [
+    deathChanging.listen((work, {clinicId}) => lockQueues(clinicScope(work, clinicId))),
+    deathChanged.listen(applyDeathToQueues),
+    patientEdited.listen(announceEntriesOf),
+    visitFinishing.listen(closeEntryOfVisit),
+  ],
 };

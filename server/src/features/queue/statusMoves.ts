@@ -3,6 +3,8 @@ import {sql} from 'drizzle-orm';
 import type {StatusMove} from '../../../../contract/rules/queue/moves';
 import type {Call, ClinicCall} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
+import {findPatient} from '../patients/findPatient';
+import {requireLiving} from '../patients/recordDeath';
 import {lockPatients} from '../patients/takeNumbers';
 import {finishVisit} from '../visits/finishVisit';
 import {startVisit} from '../visits/startVisit';
@@ -64,6 +66,7 @@ const sendBack: Operation = (call, entry) =>
   saveEntry(call, entry, 'sentBack', {status: 'waiting', calledAt: null});
 
 const restore: Operation = async (call, entry, {queue}) => {
+  requireLiving(await findPatient(call, entry.patientId));
   const newer = queue.find(other => other.patientId === entry.patientId);
   if (newer) {
     throw await conflictWith(call, 'already_in_queue', newer);

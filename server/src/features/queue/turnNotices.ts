@@ -22,19 +22,26 @@ const nearFront = (queue: EntryRow[]) =>
   queue.filter(entry => entry.status === 'waiting').slice(0, NEAR_FRONT_AHEAD + 1);
 
 /** After a move, tells those who were further back and now have at most two people ahead. */
-export const notifyNearFront = async (call: ClinicCall, doctorId: string, before: EntryRow[]) => {
+export const notifyMovedUp = async (
+  work: Work,
+  before: EntryRow[],
+  readAfter: () => Promise<EntryRow[]>,
+) => {
   const wereFurtherBack = before
     .filter(entry => entry.status === 'waiting')
     .slice(NEAR_FRONT_AHEAD + 1);
-  if (wereFurtherBack.length === 0 || isTooLateToTell(call)) {
+  if (wereFurtherBack.length === 0 || isTooLateToTell(work)) {
     return;
   }
-  for (const entry of nearFront(await readActiveEntries(call, doctorId))) {
+  for (const entry of nearFront(await readAfter())) {
     if (!entry.wasToldTwoAhead && wereFurtherBack.some(({id}) => id === entry.id)) {
-      await clinicScope(call, entry.clinicId).update(waitEntries, entry.id, {
+      await clinicScope(work, entry.clinicId).update(waitEntries, entry.id, {
         wasToldTwoAhead: true,
       });
-      notifyPatient(call, 'twoAhead', entry);
+      notifyPatient(work, 'twoAhead', entry);
     }
   }
 };
+
+export const notifyNearFront = (call: ClinicCall, doctorId: string, before: EntryRow[]) =>
+  notifyMovedUp(call, before, () => readActiveEntries(call, doctorId));

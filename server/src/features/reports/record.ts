@@ -37,6 +37,7 @@ export const reportRecord: AuditedKind<typeof reports> = {
   // `report.resulted` would say that a new result has come.
   event: 'order.changed',
   auditSubject: 'report',
+  merge: {describe: row => ({at: row.resultedAt, summary: row.title}), precedesVisit: true},
   orderBy: reports.resultedAt,
   archive: {omit: ['fileId'], filePath},
   fhir: {

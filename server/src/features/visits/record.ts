@@ -22,6 +22,7 @@ export const visitRecord: RecordKind<typeof visits> = {
   table: visits,
   event: 'visit.changed',
   auditSubject: 'visit',
+  merge: {describe: row => ({at: row.createdAt, endedAt: row.finishedAt, summary: row.diagnosis})},
   orderBy: visits.createdAt,
   archive: {},
   fhir: {toResources: rows => rows.map(toEncounter)},

@@ -27,10 +27,12 @@ export const measured = (value: number, unit: string, code = unit) => ({
   code,
 });
 
-export type Contact = {phone?: string | null; address?: string};
+export type Contact = {phone?: string | null; otherPhones?: string[]; address?: string};
 
-export const toContact = ({phone, address}: Contact) => ({
-  telecom: ifAny(phone, value => [{system: 'phone' as const, value}]),
+export const toContact = ({phone, otherPhones = [], address}: Contact) => ({
+  telecom: ifAny([...(phone ? [phone] : []), ...otherPhones], phones =>
+    phones.map(value => ({system: 'phone' as const, value})),
+  ),
   address: ifAny(address, text => [{text}]),
 });
 

@@ -2,6 +2,7 @@ import type {Resource} from '@medplum/fhirtypes';
 import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
+import type {MergeSide} from '../../../../contract/rules/patients/mergeDetails';
 import type {ItemisedSubject, ReadSubject} from '../../../../contract/schemas/auditActions';
 import type {EventType} from '../../../../contract/schemas/events';
 import type {AccessScope, ClinicTable} from '../access/accessScope';
@@ -11,6 +12,18 @@ export type RecordTable = ClinicTable & {id: AnyPgColumn; patientId?: AnyPgColum
 export type CsvFile = {name: string; rows: SQLWrapper};
 
 export type FhirContext = {scope: AccessScope; today: string};
+
+type MergeRules<Row> = {
+  /**
+   * For the list of what was added since a merge. `summary` is the record's own text or figures.
+   * `parentId` is for a record that can be under more than one kind.
+   */
+  describe(row: Row): {at: string; summary: string; endedAt?: string | null; parentId?: string};
+  /** It shows that the patient has come in, so a visit that follows it is theirs. */
+  precedesVisit?: boolean;
+  /** If a row of each patient says the same, the changes that leave one. An undo reverts them. */
+  joinTwins?(kept: Row, duplicate: Row): Record<MergeSide, Partial<Row>> | false;
+};
 
 /**
  * One kind of patient record. Access, merge and undo, the archive, FHIR, the audit log and history
@@ -22,6 +35,8 @@ export type RecordKind<Table extends RecordTable = RecordTable> = {
   owners?: {patientId?: AnyPgColumn; centreId?: AnyPgColumn};
   /** The record that this one is added under, and follows back when a merge is undone. */
   parent?: {kind: RecordKind; column: AnyPgColumn};
+  /** Null only for the patient's own row, whose rules are in `mergeDetails`. */
+  merge: MergeRules<Table['$inferSelect']> | null;
   /** Emitted for each row that a merge or its undo moves. */
   event: EventType | null;
   /** Null only for rows that expire. A wait entry is not clinical, so its reads are not logged. */

@@ -44,6 +44,8 @@ export const pendingPatients = definePending<Patient, Context>(({add, update, ev
         code: '',
         formerCodes: [],
         phone: null,
+        otherPhones: [],
+        diedOn: null,
         dob: '',
         dobIsEstimate: false,
         address: '',

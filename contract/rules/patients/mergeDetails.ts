@@ -1,0 +1,94 @@
+import type {Patient} from '../../schemas/patients';
+import {applyAllergyChange} from './allergies';
+
+export const MERGE_SIDES = ['kept', 'duplicate'] as const;
+
+export type MergeSide = (typeof MERGE_SIDES)[number];
+
+/** Everything on a patient's row that a merge may change. */
+export type MergedFields = Omit<
+  Patient,
+  'id' | 'clinicId' | 'code' | 'mergedIntoId' | 'revision' | 'createdAt'
+>;
+
+type CombinedField =
+  'formerCodes' | 'otherPhones' | 'allergies' | 'allergiesAsked' | 'lastVisitDate';
+
+/** A field of which the merged record can hold only one value. */
+export type Detail = Exclude<keyof MergedFields, CombinedField | 'dobIsEstimate'>;
+
+export type DetailChoices = Partial<Record<Detail, MergeSide>>;
+
+/**
+ * By default the duplicate's value is taken where it passes this test and the kept record's does
+ * not. A new field of a patient does not compile until it is listed here.
+ */
+const IS_PREFERRED: Record<Detail, (patient: MergedFields) => boolean> = {
+  name: () => true,
+  dob: ({dobIsEstimate}) => !dobIsEstimate,
+  sex: () => true,
+  phone: ({phone}) => phone !== null,
+  address: ({address}) => address !== '',
+  // English is what a record has when nobody chose.
+  language: ({language}) => language !== 'en',
+  wantsNotices: ({wantsNotices}) => !wantsNotices,
+  diedOn: ({diedOn}) => diedOn !== null,
+};
+
+export const DETAILS = Object.keys(IS_PREFERRED) as Detail[];
+
+const fieldsOf = (detail: Detail) =>
+  detail === 'dob' ? (['dob', 'dobIsEstimate'] as const) : [detail];
+
+export const pickDetails = (patient: MergedFields, details: Detail[]): Partial<MergedFields> =>
+  Object.fromEntries(details.flatMap(fieldsOf).map(field => [field, patient[field]]));
+
+export const listDifferences = (a: MergedFields, b: MergedFields) =>
+  DETAILS.filter(detail => fieldsOf(detail).some(field => a[field] !== b[field]));
+
+/** For each detail that differs, the record that it is taken from: as chosen, or else the better. */
+export const chooseDetails = (
+  kept: MergedFields,
+  duplicate: MergedFields,
+  chosen: DetailChoices,
+): DetailChoices =>
+  Object.fromEntries(
+    listDifferences(kept, duplicate).map(detail => {
+      const isBetter = IS_PREFERRED[detail](duplicate) && !IS_PREFERRED[detail](kept);
+      return [detail, chosen[detail] ?? (isBetter ? 'duplicate' : 'kept')];
+    }),
+  );
+
+export const phonesBeside = (phone: string | null, phones: (string | null)[]) =>
+  [...new Set(phones)].flatMap(other => (other && other !== phone ? other : []));
+
+/** The kept record with the chosen details, and with every code, phone and allergy of both. */
+export const mergeDetails = (
+  kept: MergedFields,
+  duplicate: MergedFields & Pick<Patient, 'code'>,
+  chosen: DetailChoices,
+): MergedFields => {
+  const choices = chooseDetails(kept, duplicate, chosen);
+  const merged = {
+    ...kept,
+    ...pickDetails(
+      duplicate,
+      DETAILS.filter(detail => choices[detail] === 'duplicate'),
+    ),
+  };
+  const both = [kept, duplicate];
+  return {
+    ...merged,
+    ...applyAllergyChange(kept, {add: duplicate.allergies, noneKnown: duplicate.allergiesAsked}),
+    formerCodes: [...new Set([duplicate.code, ...both.flatMap(each => each.formerCodes)])],
+    otherPhones: phonesBeside(
+      merged.phone,
+      both.flatMap(each => [each.phone, ...each.otherPhones]),
+    ),
+    lastVisitDate:
+      both
+        .flatMap(each => each.lastVisitDate ?? [])
+        .sort()
+        .at(-1) ?? null,
+  };
+};
