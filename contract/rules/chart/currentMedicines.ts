@@ -1,7 +1,7 @@
 import type {Warning} from '../../schemas/prescriptions';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween, shiftDate} from '../calendar';
-import {isSameMedicine, standsInFor} from '../safety/checkDuplicates';
+import {isSameTreatment, standsInFor} from '../safety/checkDuplicates';
 import type {FindMedicine} from '../safety/contents';
 import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
 import {isLongTermExposure} from './isLongTerm';
@@ -123,7 +123,7 @@ const toEntry = <Item extends CheckedItem>(
   {today, knowledge}: Context,
 ): Entry<Item> => {
   const renewed = earlier
-    .filter(entry => isSameMedicine(exposure, entry.exposure))
+    .filter(entry => isSameTreatment(exposure, entry.exposure))
     .map(({medicine}) => medicine);
   // A few days' supply of what is already taken long-term does not end it.
   const isLongTerm =
@@ -149,7 +149,7 @@ const replaces = <Item extends CheckedItem>(
     !next.medicine.isLongTerm &&
     next.exposure.item.isLongTerm === undefined &&
     next.medicine.medicineId !== old.medicine.medicineId;
-  return !isInterruption && isSameMedicine(next.exposure, old.exposure);
+  return !isInterruption && isSameTreatment(next.exposure, old.exposure);
 };
 
 /** What the patient takes today, newest first. */
@@ -175,7 +175,7 @@ export const listCurrentMedicines = <Item extends CheckedItem>(
       .some(
         newer =>
           newer.medicine.prescriptionId !== medicine.prescriptionId &&
-          isSameMedicine(newer.exposure, exposure),
+          isSameTreatment(newer.exposure, exposure),
       );
   return taken.filter((entry, index) => !isInterrupted(entry, index)).map(({medicine}) => medicine);
 };

@@ -51,8 +51,8 @@ const isReliever = ({directions, contents}: Exposure) =>
   directions?.steps.length === 0 &&
   contents.substances.some(({classes}) => classes.includes(OVERLAP_IS_USUAL));
 
-/** Whether two items are one medicine, in any brand or strength. */
-export const isSameMedicine = (a: Exposure, b: Exposure) =>
+/** Whether two items are one treatment, in any brand or strength. */
+export const isSameTreatment = (a: Exposure, b: Exposure) =>
   isSameName(a.item.name, b.item.name) ||
   (namesOf(a.contents) === namesOf(b.contents) &&
     (a.item.medicineId === b.item.medicineId ||

@@ -1,14 +1,16 @@
+import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween} from '../calendar';
+import type {Chart} from '../chart/chartFacts';
 import {wordDate} from '../chart/fact';
 import {isLongTermExposure} from '../chart/isLongTerm';
 import {findLabTest, testsOfOrder} from '../chart/labTests';
-import type {SafetyCheck} from './checkPrescription';
+import type {FindMedicine} from './contents';
 import {toNotes} from './describeFindings';
-import {readExposure, type Exposure} from './exposure';
+import {readExposure, type Exposure, type TakenItem} from './exposure';
 import type {Finding} from './findings';
 import {matchProducts} from './matchProducts';
 
-type Inputs = Pick<SafetyCheck, 'chart' | 'today' | 'knowledge'>;
+type Inputs = {chart?: Chart; today: string; knowledge: SafetyKnowledge};
 
 /** The last day on which each test was done. One that has been ordered counts as done today. */
 const lastTestDays = ({chart, today, knowledge}: Inputs) => {
@@ -59,7 +61,7 @@ export const createTestCheck = (inputs: Inputs) => {
 
 /** The same notes for what the patient already takes. */
 export const listOverdueTests = (
-  check: Inputs & Pick<SafetyCheck, 'runningCourses' | 'findMedicine'>,
+  check: Inputs & {runningCourses: readonly TakenItem[]; findMedicine: FindMedicine},
 ) => {
   const {runningCourses, findMedicine, knowledge} = check;
   const checkTests = createTestCheck(check);

@@ -1,7 +1,6 @@
 import {describe, expect, test} from 'vitest';
 
 import {listConfirmedKeys} from '../../../contract/rules/safety/confirmedBefore';
-import {listLateWarnings} from '../../../contract/rules/safety/lateWarnings';
 import {listOverdueTests} from '../../../contract/rules/safety/overdueTests';
 import {kindsOf, prescribe, rulesOf, TODAY} from '../safety/prescribe';
 import {ago, chartOf, CONTEXT, currentOf, historyOf, lab, noted, sent} from './history';
@@ -9,13 +8,13 @@ import {ago, chartOf, CONTEXT, currentOf, historyOf, lab, noted, sent} from './h
 const WARFARIN = 'Warfarin 5 mg; 1 tablet; OD; 30';
 const METFORMIN = 'Metformin 500 mg tablet; 1 tablet; BD; 30';
 
-test('a new fact flags only the items that it newly blocks', () => {
-  const items = currentOf([sent(5, ['Telmisartan 40 mg tablet', METFORMIN, 'Amlodipine 5 mg'])]);
+test('a new fact adds its own warning, and leaves the keys of the others as they were', () => {
+  const warningsOn = chart => prescribe([METFORMIN, 'Telmisartan 40 mg tablet'], {chart}).warnings;
   const before = chartOf({conditions: [{text: 'CKD 4', date: ago(90)}]});
-  const after = {...before, labValues: [lab('Potassium', '6.2', 0)]};
-  expect(
-    listLateWarnings({...CONTEXT, patient: {dob: '1970-01-01'}, items}, before, after),
-  ).toMatchObject([{kind: 'result', medicineIds: [items[0].medicineId]}]);
+  expect(warningsOn({...before, labValues: [lab('Potassium', '6.2', 0)]})).toMatchObject([
+    {kind: 'condition', key: warningsOn(before)[0].key},
+    {kind: 'result'},
+  ]);
 });
 
 describe('a usual test', () => {

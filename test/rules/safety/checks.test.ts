@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 
 import {wordFinding} from '../../../contract/rules/safety/findings';
-import {item, kindsOf, prescribe, rulesOf} from './prescribe';
+import {kindsOf, prescribe, rulesOf} from './prescribe';
 
 const together = line => line.split(' & ');
 
