@@ -1,19 +1,22 @@
 import {useMemo} from 'react';
 
-import type {Searchable} from '../../../../contract/rules/patients/searchKeys';
-import {searchPatients} from '../../../../contract/rules/patients/searchPatients';
+import {
+  hasTerms,
+  type Searchable,
+  searchKeysOf,
+  searchTermsOf,
+} from '../../../../contract/rules/patients/searchKeys';
 import type {ListSource} from '../../../shared/ui/lists/listSource';
 
 type Named = {patient: Omit<Searchable, 'formerCodes'>; signedName?: string};
 
 const searchRows = <Row extends Named>(rows: readonly Row[], q: string) => {
-  const patients = rows.flatMap(row =>
-    [row.patient.name, row.signedName].flatMap(name =>
-      name ? {...row.patient, name, formerCodes: [], row} : [],
-    ),
-  );
-  const matched = new Set(searchPatients(patients, q, patients.length).map(({row}) => row));
-  return rows.filter(row => matched.has(row));
+  const terms = searchTermsOf(q);
+  const isMatch = ({patient, signedName = patient.name}: Row) =>
+    [patient.name, signedName].some(name =>
+      hasTerms(searchKeysOf({...patient, name, formerCodes: []}), terms),
+    );
+  return terms.length > 0 ? rows.filter(isMatch) : [];
 };
 
 /** The server's matches for `q` or, until it answers, those among the rows that the device has. */
