@@ -56,7 +56,7 @@ const subject = oneOf([
 ]);
 
 // What is avoided, or taken with a medicine, may be anything: "avoid jackfruit", "sattu ke saath".
-const BEFORE_A_THING = /^(avoid|with|no|cause|causes|over|of|or|the)$/;
+const BEFORE_A_THING = /^(avoid|with|no|cause|causes|over|of|or)$/;
 const AFTER_A_THING = /^(diet|food|foods|juice|water|ke|के|se|से)$/;
 const LESS_OF_A_FOOD = /(namak|cheeni|meetha|tel|नमक|चीनी|मीठा|तेल) (kam|कम)|less (salt|sugar|oil)/i;
 
