@@ -30,6 +30,8 @@ export const sessionSchema = z.object({
   clinic: clinicSchema.nullable(),
   /** Encrypts what the device saves for this member: 32 bytes as hex, the same at every sign-in. */
   dataKey: z.string().nullable(),
+  /** Changes whenever the member loses access to something that a device may have saved. */
+  cacheVersion: idField.nullable(),
   /** When the session ends however busy it is. */
   endsAt: instantField,
 });

@@ -28,7 +28,7 @@ type Access = ReadVerb | 'refused' | 'exported' | 'exportedWithClinic';
 export type AuditVerbs = {
   allergy: 'added' | 'removed' | 'reviewed';
   centre: 'linked' | 'unlinked' | 'codeMade';
-  clinic: 'created' | 'edited' | 'exported';
+  clinic: 'created' | 'edited' | 'restored' | 'exported';
   display: 'created' | 'revoked';
   followUp: ReadVerb | (typeof FOLLOW_UP_STATUSES)[number];
   group: 'saved' | 'deleted';

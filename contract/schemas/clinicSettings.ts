@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import {problem} from '../problems/problems';
 import {TEAM} from './accounts';
-import {emailInput, requiredTextInput, textInput} from './common';
+import {emailInput, idInput, requiredTextInput, textInput} from './common';
 
 export const MAX_CONSULT_MIN = 180;
 
@@ -36,7 +36,12 @@ export const clinicChangeInput = z
 export const newClinicInput = z
   .object(clinicProfileFields)
   .pick({name: true, timezone: true, country: true})
-  .extend({ownerEmail: emailInput, ownerRole: z.enum(TEAM)});
+  .extend({
+    ownerEmail: emailInput,
+    ownerRole: z.enum(TEAM),
+    /** A secret of the sender's. A request with the same one corrects the first, and ends its link. */
+    signUpKey: idInput.optional(),
+  });
 
 export const CHECKLIST_STEPS = ['profile', 'team', 'patient', 'centre', 'visit'] as const;
 

@@ -10,8 +10,19 @@ export const EVENT_TYPES = [
   'group.changed',
   'clinic.changed',
   'centre.changed',
+  'account.changed',
   'notice.created',
+  'notice.read',
+  /** A patient's details, which their other records show too, were corrected. */
+  'patient.edited',
+  /** Something has been taken out of this patient's record, so saved copies of it are wrong. */
+  'record.withdrawn',
+  /** The member has lost access to something. The ID is their new cache version. */
+  'cache.expired',
 ] as const;
+
+/** These concern every kind of a patient's records, and their ID is the patient's. */
+export const RECORD_EVENTS = ['patient.edited', 'record.withdrawn'] as const;
 
 export const HEARTBEAT_EVENT = 'heartbeat';
 export const HEARTBEAT_MS = 15_000;

@@ -31,6 +31,8 @@ export const inviteTokenInput = z.object({token: linkTokenInput});
 export const acceptInviteInput = inviteTokenInput.extend({
   displayName: displayNameInput,
   password: passwordInput,
+  /** Joins the invited centre, though the preview named one of the user's own. */
+  isNewCentre: z.boolean().optional(),
 });
 /** Someone with no account yet is choosing their password, not giving it. */
 export const acceptAsNewUserInput = acceptInviteInput.extend({password: newPasswordInput});
@@ -47,7 +49,12 @@ export const inviteSchema = z.object({
 
 export const invitePreviewSchema = inviteSchema
   .pick({email: true, role: true, isAdmin: true})
-  .extend({placeName: z.string(), hasAccount: z.boolean()});
+  .extend({
+    placeName: z.string(),
+    hasAccount: z.boolean(),
+    /** The user's own centre, which accepting links in place of the invited one. */
+    ownCentreName: z.string().nullable(),
+  });
 
 /** A doctor, staff member or centre user, as their admin sees them. */
 export const colleagueSchema = z.object({

@@ -23,6 +23,7 @@ export const NOTICE_SUBJECTS = {
   allergyAfterSending: 'prescription',
   handedOverUnchecked: 'prescription',
   smsFailed: 'patient',
+  backupRestored: 'member',
 } as const;
 
 export const TEXT_STATUSES = ['waiting', 'sent', 'failed', 'dropped'] as const;
@@ -33,7 +34,7 @@ export const noticeSchema = z.object({
   id: idField,
   kind: z.enum(Object.keys(NOTICE_SUBJECTS) as NoticeKind[]),
   subjectId: idField,
-  patientId: idField,
+  patientId: idField.nullable(),
   /** What the wording needs, such as a token or a date. Never a name or a clinical detail. */
   values: z.record(z.string(), z.string()),
   createdAt: instantField,

@@ -8,6 +8,7 @@ import {readSettings, settingsSchema} from './settings';
 import {migrate} from './shared/database/migrate';
 import {Refusal} from './shared/refusals/Refusal';
 import {validate} from './shared/refusals/validate';
+import {noticeRestore} from './shared/restore/noticeRestore';
 import {openServices} from './shared/services';
 import {runWork} from './shared/work/startWork';
 
@@ -24,6 +25,7 @@ try {
   const settings = readSettings(settingsSchema, process.env);
   await migrate(settings.DATABASE_URL, DATA_MIGRATIONS);
   const services = await openServices(settings, realDependencies(settings), REGISTRY);
+  await noticeRestore(services);
   console.log(await runWork(services, work => createClinic(work, input)));
   await services.hub.stop();
   await services.pool.end();

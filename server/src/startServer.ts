@@ -13,6 +13,7 @@ import {migrate} from './shared/database/migrate';
 import type {HttpEnv} from './shared/http/call';
 import {DEFAULT_HEADERS} from './shared/http/securityHeaders';
 import {startWorker} from './shared/jobs/startWorker';
+import {noticeRestore} from './shared/restore/noticeRestore';
 import {
   openServices,
   type Services,
@@ -57,6 +58,7 @@ export const startServer = async (
 
   const prepare = async () => {
     const services = await openServices({PUBLIC_URL: url, ...settings}, dependencies, REGISTRY);
+    await noticeRestore(services);
     const app = createApp(services);
     for (const mount of mounts) {
       app.route('/', await mount(services));

@@ -3,6 +3,7 @@ import type {Feature} from '../shared/http/route';
 import {idempotencyKeys} from '../shared/idempotency/tables';
 import {clearExpired} from '../shared/jobs/clearExpired';
 import {sendMail} from '../shared/mail/sendMail';
+import {noticeRestore} from '../shared/restore/noticeRestore';
 import type {Registry} from '../shared/services';
 import {sendSms} from '../shared/sms/sendSms';
 import {accountsFeature} from './accounts/routes';
@@ -33,7 +34,7 @@ import {writesFeature} from './writes/routes';
 const sharedJobs: Feature = {
   routes: [],
   jobs: [sendMail, sendSms],
-  sweeps: [clearExpired(sessions, rateLimits, idempotencyKeys)],
+  sweeps: [noticeRestore, clearExpired(sessions, rateLimits, idempotencyKeys)],
 };
 
 const FEATURES: Feature[] = [

@@ -1,6 +1,7 @@
 import {selectQueuedPatientIds} from '../../features/api/queue/selectQueue';
-import {invalidateTags} from '../../features/cache/api';
+import {api, invalidateTags} from '../../features/cache/api';
 import {createReplyStore} from '../../features/cache/createReplyStore';
+import {followCacheVersion} from '../../features/cache/followCacheVersion';
 import {persistDrafts} from '../../features/drafts/persistDrafts';
 import {startLiveUpdates} from '../../features/live/startLiveUpdates';
 import {openOutbox} from '../../features/outbox/openOutbox';
@@ -19,8 +20,15 @@ export const openMember = async (
   signal: AbortSignal,
 ) => {
   const scope = createMemberScope(store, services, credentials, signal);
-  const cache = openReadCache(scope.vault, scope.reportFault);
-  const replies = createReplyStore(scope.http, cache, tags => store.dispatch(invalidateTags(tags)));
+  const cache = openReadCache(scope.vault, credentials.cacheVersion, scope.reportFault);
+  const versioned = followCacheVersion(scope, cacheVersion => {
+    cache.changeVersion(cacheVersion);
+    void cache.removeOtherVersions();
+    replies.clear();
+    services.session.update({cacheVersion});
+    store.dispatch(api.util.resetApiState());
+  });
+  const replies = createReplyStore(versioned, cache, tags => store.dispatch(invalidateTags(tags)));
   const {outbox, restore, sweepFiles} = openOutbox(scope);
   services.member = {cache, replies, outbox, tagTypes: SUBJECTS.map(({tag}) => tag)};
   scope.listen({actionCreator: invalidateTags, effect: ({payload}) => replies.markStale(payload)});

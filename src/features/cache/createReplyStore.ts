@@ -1,8 +1,9 @@
 import axios from 'axios';
 
 import {pause} from '../clock/pause';
-import type {ApiRequest, Http} from '../http/request';
+import type {ApiRequest} from '../http/request';
 import type {ReadCache} from '../storage/readCache';
+import type {VersionedHttp} from './followCacheVersion';
 import {type Tag, tagToText} from './tags';
 
 const PREFIX = 'reply';
@@ -31,7 +32,7 @@ type SavedReply = {data: unknown; etag?: string; savedAt: number; checkedAt?: nu
  * with its tags, so it can be found by tag without being decrypted.
  */
 export const createReplyStore = (
-  http: Http,
+  {http, whenChecked}: VersionedHttp,
   cache: ReadCache,
   onPurge: (tags: readonly Tag[]) => void,
 ) => {
@@ -117,6 +118,7 @@ export const createReplyStore = (
     }
     const fallBack = async () => {
       const saved = known ?? (await onDisk);
+      await whenChecked();
       return saved ? {data: saved.data, isFromDevice: true} : answer;
     };
     const waitMs = isOnline && headStartMs(options, known?.checkedAt);
@@ -150,7 +152,7 @@ export const createReplyStore = (
       );
     });
 
-  return {read, markStale, purge, prune, hasJustFetched};
+  return {read, markStale, purge, prune, clear: () => recent.clear(), hasJustFetched};
 };
 
 export type ReplyStore = ReturnType<typeof createReplyStore>;

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import type {AxiosResponse} from 'axios';
 
+import {CACHE_VERSION_HEADER} from '../../../contract/cacheVersion';
 import type {Device} from '../../shared/device/device';
 import type {ApiError} from './apiError';
 import type {ApiRequest, Http} from './request';
@@ -107,7 +108,7 @@ export const createHttp = (options: HttpOptions): Http => {
     const {status, headers} = response;
     const data = readData(response, request, device);
     if (status < 400) {
-      return {status, data, etag: headers.etag};
+      return {status, data, etag: headers.etag, cacheVersion: headers[CACHE_VERSION_HEADER]};
     }
     if (token && status === 401 && data?.code === 'session_expired') {
       onSessionEnd(token);

@@ -35,7 +35,7 @@ export type ApiRequest<Reply = unknown> = {
 /** Rejects with an `ApiError`. */
 export type Http = <Reply>(
   request: ApiRequest<Reply>,
-) => Promise<{status: number; data: Reply; etag?: string}>;
+) => Promise<{status: number; data: Reply; etag?: string; cacheVersion?: string}>;
 
 export type FileReply = {bytes: Uint8Array; mimeType: string};
 

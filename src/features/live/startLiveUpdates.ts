@@ -3,6 +3,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {invalidateTags} from '../cache/api';
 import type {ReplyStore} from '../cache/createReplyStore';
 import {changeTags, type Tag, tagToText} from '../cache/tags';
+import {clinicToday} from '../clock/serverTime';
 import {toRequest} from '../http/request';
 import {selectRefetchDelayFactor} from '../outbox/outboxSlice';
 import type {MemberScope} from '../session/memberScope';
@@ -13,6 +14,7 @@ import {hasFailedReads} from './hasFailedReads';
 /** One write raises several events at once; a run of writes is refetched a few times a second. */
 const BATCH_MS = 10;
 const BURST_GAP_MS = 250;
+const DAY_CHECK_MS = 5000;
 
 /** Turns events and polls into refetches and purges, as each subject declares. */
 export const startLiveUpdates = (
@@ -50,13 +52,11 @@ export const startLiveUpdates = (
     {name: member.id, path: toRequest('GET /events', undefined).path, token},
     {
       onEvent: (type, id) => {
-        subjects
-          .filter(subject => subject.events.includes(type))
-          .flatMap(({tag}) => [tag, ...changeTags(tag, id)])
-          .forEach(refresh);
-        const revoked = subjects.filter(({revokedBy}) => revokedBy?.[member.role] === type);
-        if (revoked.length > 0) {
-          void replies.purge(revoked.map(({tag}) => tag));
+        const tags = subjects.filter(subject => subject.events.includes(type)).map(({tag}) => tag);
+        const patientTags = tags.flatMap(tag => changeTags(tag, id));
+        [...tags, ...patientTags].forEach(refresh);
+        if (type === 'record.withdrawn') {
+          void replies.purge(patientTags);
         }
         events.emit({type, id});
       },
@@ -71,8 +71,19 @@ export const startLiveUpdates = (
     },
   );
 
+  // No event says that a follow-up has become overdue, or that "today" is another day.
+  let today = clinicToday(store.getState());
+  const dayTimer = setInterval(() => {
+    const before = today;
+    today = clinicToday(store.getState());
+    if (today !== before) {
+      refreshMissed(() => true);
+    }
+  }, DAY_CHECK_MS);
+
   onClose(() => {
     stop();
+    clearInterval(dayTimer);
     clearTimeout(timer);
   });
 };

@@ -12,7 +12,7 @@ export type Routes = {
   LinkRecord: undefined;
   EmailSignIn: undefined;
   PhoneSignIn: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: {email?: string} | undefined;
   ResetPassword: {token?: string} | undefined;
   AcceptInvite: {token?: string} | undefined;
   CreateClinic: undefined;

@@ -1,12 +1,10 @@
-import {DAMAGED} from '../storage/vault';
+import {DAMAGED, OUTBOX} from '../storage/vault';
 import type {MemberScope} from '../session/memberScope';
 import {applyChange, writesChanged, type Change} from './outboxSlice';
 import {removeFile} from './savedFile';
 import type {QueuedWrite} from './write';
 
-const PREFIX = 'outbox/';
-
-const nameOf = (key: string) => PREFIX + key;
+const nameOf = (key: string) => OUTBOX + key;
 
 /** Listed, so that the user learns of the loss. */
 const toUnreadable = (key: string): QueuedWrite => ({
@@ -61,7 +59,7 @@ export const openWriteLog = (scope: MemberScope) => {
   };
 
   const reloadDifferences = async () => {
-    const stored = new Set((await vault.list(PREFIX)).map(name => name.slice(PREFIX.length)));
+    const stored = new Set((await vault.list(OUTBOX)).map(name => name.slice(OUTBOX.length)));
     const missing = writes.map(({key}) => key).filter(key => !stored.delete(key));
     const keys = [...stored, ...missing].filter(key => !clearedKeys.has(key));
     if (keys.length > 0) {

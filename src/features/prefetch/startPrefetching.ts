@@ -1,6 +1,6 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
-import {invalidateTags} from '../cache/api';
+import {api, invalidateTags} from '../cache/api';
 import type {RootState} from '../redux/storeTypes';
 import type {MemberScope} from '../session/memberScope';
 import type {Subject} from '../subjects/defineSubject';
@@ -86,6 +86,14 @@ export const startPrefetching = (
     actionCreator: invalidateTags,
     effect: ({payload}) =>
       payload.forEach(tag => typeof tag === 'object' && expire(key => key.includes(`"${tag.id}"`))),
+  });
+  listen({
+    actionCreator: api.util.resetApiState,
+    effect: () => {
+      live.clear();
+      prefetchedAt.clear();
+      update();
+    },
   });
   onClose(store.subscribe(() => updateAfter(UPDATE_DELAY_MS)));
   onClose(() => clearTimeout(timer));

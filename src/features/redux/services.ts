@@ -1,4 +1,4 @@
-import type {Session} from '../../../contract/schemas/accounts';
+import type {Session, SessionDetails} from '../../../contract/schemas/accounts';
 import type {EventType} from '../../../contract/schemas/events';
 import type {Device} from '../../shared/device/device';
 import type {createListeners} from '../../shared/device/subscriptions';
@@ -8,7 +8,6 @@ import type {ReplyStore} from '../cache/createReplyStore';
 import type {Http} from '../http/request';
 import type {Outbox} from '../outbox/write';
 import type {ReadCache} from '../storage/readCache';
-import type {ShownSession} from '../session/sessionSlice';
 
 /** The server's events, and `missed` after each reconnect and poll. */
 export type LiveEvent = {type: EventType | 'missed'; id?: string};
@@ -21,9 +20,11 @@ export type MemberServices = {
 };
 
 export type SessionControl = {
-  /** Takes the reply to a sign-in, link or switch. `email` is offered again after a lock. */
+  /** Takes the reply to a sign-in. `email` is offered again after a lock. */
   startSession: (session: Session, email?: string) => Promise<void>;
-  update: (details: Partial<ShownSession>) => void;
+  /** For a link or a switch, whose request ends the present token. */
+  replaceSession: (request: () => Promise<Session>) => Promise<void>;
+  update: (details: Partial<SessionDetails>) => void;
   /** Works without the server. Wipes the read cache, and keeps unsent writes and drafts. */
   signOut: () => Promise<void>;
   lock: () => Promise<void>;

@@ -1,4 +1,3 @@
-import {timesOutWhenIdle} from '../../../contract/rules/sessionLimits';
 import type {Session} from '../../../contract/schemas/accounts';
 import {api} from '../cache/api';
 import {toRequest} from '../http/request';
@@ -7,23 +6,20 @@ import type {AppStore} from '../redux/storeTypes';
 import type {Services, SessionControl} from '../redux/services';
 import {wipeReadCache} from '../storage/vault';
 import type {OpenMember} from './memberScope';
-import {openTabChannel} from './openTabChannel';
-import {forgetSession, readSavedSession, saveSession, type OpenSession} from './savedSession';
+import {
+  canLock,
+  forgetSession,
+  readSavedSession,
+  saveSession,
+  toLocked,
+  type OpenSession,
+} from './savedSession';
 import {sessionClosed, sessionOpened, sessionOpening, type LockedMember} from './sessionSlice';
-import {hasIdledOut, watchIdle} from './watchIdle';
+import {hasIdledOut} from './watchIdle';
+import {watchSession} from './watchSession';
 
-/** A duplicated tab shares its session, and `endsAt` identifies that session. */
-type TabMessage = {type: 'signedOut'} | {type: 'active'; endsAt: string; time: number};
-
-const canLock = ({member}: Session) => member !== null && timesOutWhenIdle(member.role);
-
-const toLocked = ({session, email}: OpenSession): LockedMember | null => {
-  if (!session.member || !canLock(session)) {
-    return null;
-  }
-  const {id, displayName, placeName} = session.member;
-  return {id, displayName, placeName, email};
-};
+const familyOf = (session?: Session) =>
+  session?.memberships.filter(({role}) => role === 'patient') ?? [];
 
 /** The one owner of the token and the data key. */
 export const createSessionControl = (
@@ -35,8 +31,7 @@ export const createSessionControl = (
   const {device, http} = services;
   let current: OpenSession | undefined;
   let lifetime = new AbortController();
-  let idle: ReturnType<typeof watchIdle> | undefined;
-  let postToTabs: ((message: TabMessage) => void) | undefined;
+  let watcher: ReturnType<typeof watchSession> | undefined;
 
   const reportFault = (error: unknown) => {
     dispatch(storageFailed(error));
@@ -44,6 +39,11 @@ export const createSessionControl = (
   const notifyServer = (name: 'POST /auth/logout' | 'POST /auth/activity') => {
     http(toRequest(name, undefined)).catch(() => {});
   };
+
+  const wipe = (members: {id: string}[]) =>
+    Promise.all(members.map(({id}) => wipeReadCache(device.storage, id)));
+  /** A token that is being replaced gets 401s before its successor arrives, so those must wait. */
+  const inTurn = (task: () => Promise<void>) => device.tabs.withLock('session', task);
 
   const save = async () => {
     const {clockOffsetMs} = getState().health;
@@ -57,7 +57,7 @@ export const createSessionControl = (
 
   const stop = () => {
     lifetime.abort();
-    current = idle = postToTabs = undefined;
+    current = watcher = undefined;
   };
 
   const empty = (action: ReturnType<typeof sessionOpening | typeof sessionClosed>) => {
@@ -68,21 +68,21 @@ export const createSessionControl = (
   };
 
   const close = async (locked: LockedMember | null) => {
-    const {secureStore, storage} = device;
-    const token = current?.session.token;
-    const memberId = (current?.session.member ?? getState().session.locked)?.id;
+    const {secureStore} = device;
+    const ended = current?.session;
+    const member = ended?.member ?? getState().session.locked;
     empty(sessionClosed(locked));
     if (locked) {
       await saveSession(secureStore, {locked}).catch(() => forgetSession(secureStore));
       return;
     }
-    // Patients' tabs share one saved session, and another tab may have replaced it since.
+    // Another tab may have saved its own since.
     const {open: saved} = await readSavedSession(secureStore);
-    if (!saved || saved.session.token === token) {
+    if (!saved || saved.session.token === ended?.token) {
       await forgetSession(secureStore);
     }
-    if (memberId) {
-      await wipeReadCache(storage, memberId);
+    if (member) {
+      await wipe([member, ...familyOf(ended)]);
     }
   };
 
@@ -95,39 +95,16 @@ export const createSessionControl = (
 
   const lock = async () => current && end(toLocked(current));
 
-  const watch = (opened: OpenSession, signal: AbortSignal) => {
-    const {member, endsAt} = opened.session;
-    const recordActive = (time: number) => {
-      opened.lastActiveAt = Math.max(time, opened.lastActiveAt);
+  const handlers = {
+    onActive: (isHere: boolean) => {
       void save();
-    };
-    const channel = openTabChannel<TabMessage>(device.tabs, `session/${member?.id}`, message => {
-      if (message.type === 'signedOut') {
-        void end(null);
-      } else if (message.endsAt === endsAt) {
-        recordActive(message.time);
-        idle?.recordOtherTabInput(message.time);
+      if (isHere) {
+        notifyServer('POST /auth/activity');
       }
-    });
-    signal.addEventListener('abort', channel.close);
-    postToTabs = channel.post;
-    if (!canLock(opened.session)) {
-      return;
-    }
-    idle = watchIdle(
-      {
-        lastActiveAt: opened.lastActiveAt,
-        isForeground: device.isForeground,
-        onActive: time => {
-          recordActive(time);
-          channel.post({type: 'active', endsAt, time});
-          notifyServer('POST /auth/activity');
-        },
-        onNearChange: isLockNear => dispatch(healthChanged({isLockNear})),
-        onIdle: lock,
-      },
-      signal,
-    );
+    },
+    onNearChange: (isLockNear: boolean) => dispatch(healthChanged({isLockNear})),
+    onIdle: lock,
+    onSignedOutElsewhere: () => end(null),
   };
 
   const open = async (opened: OpenSession) => {
@@ -135,13 +112,39 @@ export const createSessionControl = (
     current = opened;
     lifetime = new AbortController();
     const {signal} = lifetime;
-    const {member, dataKey, token} = opened.session;
-    const credentials = member && dataKey ? {member, dataKey, token} : undefined;
+    const {member, dataKey, token, cacheVersion} = opened.session;
+    const credentials = member && dataKey ? {member, dataKey, token, cacheVersion} : undefined;
     const [start] = await Promise.all([credentials && openMember(credentials, signal), save()]);
     if (!signal.aborted) {
       show(opened.session);
-      watch(opened, signal);
+      watcher = watchSession(device, opened, handlers, signal);
       start?.();
+    }
+  };
+
+  const switchToFamily = (unlinked: Session) =>
+    inTurn(async () => {
+      const memberId = familyOf(unlinked)[0]?.id;
+      if (memberId && unlinked.token === current?.session.token) {
+        await control.startSession((await http(toRequest('POST /auth/switch', {memberId}))).data);
+      }
+    });
+
+  const update = (opened: OpenSession, {member, memberships, clinic, cacheVersion}: Session) => {
+    const before = opened.session;
+    const session = {...before, member, memberships, clinic, cacheVersion};
+    const lost = before.memberships.filter(({id}) => !memberships.some(kept => kept.id === id));
+    wipe(lost).catch(reportFault);
+    if (before.member && !member) {
+      // The desk has unlinked this record. After a failure, the next refused read tries again.
+      switchToFamily(session).catch(() => {});
+    } else if (
+      member?.id === before.member?.id &&
+      JSON.stringify(session) !== JSON.stringify(before)
+    ) {
+      opened.session = session;
+      show(session);
+      void save();
     }
   };
 
@@ -151,23 +154,14 @@ export const createSessionControl = (
       const knownEmail = email ?? (isSameUser ? current?.email : undefined);
       return open({session, email: knownEmail, lastActiveAt: Date.now()});
     },
-    update: details => {
-      const {member, memberships, clinic} = {...getState().session, ...details};
-      if (current && member?.id === current.session.member?.id) {
-        const session = {...current.session, member, memberships, clinic};
-        if (JSON.stringify(session) !== JSON.stringify(current.session)) {
-          current.session = session;
-          show(session);
-          void save();
-        }
-      }
-    },
+    replaceSession: request => inTurn(async () => control.startSession(await request())),
+    update: details => current && update(current, {...current.session, ...details}),
     signOut: () => {
-      postToTabs?.({type: 'signedOut'});
+      watcher?.announceSignOut();
       return end(null);
     },
     lock,
-    noteActivity: () => idle?.recordInput(),
+    noteActivity: () => watcher?.recordInput(),
     getToken: () => current?.session.token,
   };
 
@@ -192,10 +186,13 @@ export const createSessionControl = (
         await open(saved).catch(() => empty(sessionClosed(toLocked(saved))));
       }
     },
-    handleRefusedToken: (token: string) => {
-      if (token === current?.session.token) {
-        void close(toLocked(current)).catch(reportFault);
-      }
-    },
+    handleRefusedToken: (token: string) =>
+      inTurn(async () => {
+        const {open: saved} = await readSavedSession(device.secureStore);
+        if (token === current?.session.token) {
+          // Patients' tabs share one saved session, and another tab may have replaced it.
+          await (saved && saved.session.token !== token ? open(saved) : close(toLocked(current)));
+        }
+      }).catch(reportFault),
   };
 };

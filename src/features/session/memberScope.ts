@@ -7,7 +7,12 @@ import type {Services} from '../redux/services';
 import {CACHE, openVault} from '../storage/vault';
 import {openTabChannel} from './openTabChannel';
 
-export type Credentials = {member: Member; dataKey: string; token: string};
+export type Credentials = {
+  member: Member;
+  dataKey: string;
+  token: string;
+  cacheVersion: string | null;
+};
 
 /** What the background work of one signed-in member shares. All of it stops with `signal`. */
 export const createMemberScope = (

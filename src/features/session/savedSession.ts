@@ -9,6 +9,16 @@ export type OpenSession = {session: Session; email?: string; lastActiveAt: numbe
 
 type SavedSession = {open?: OpenSession; locked?: LockedMember; clockOffsetMs?: number};
 
+export const canLock = ({member}: Session) => member !== null && timesOutWhenIdle(member.role);
+
+export const toLocked = ({session, email}: OpenSession): LockedMember | null => {
+  if (!session.member || !canLock(session)) {
+    return null;
+  }
+  const {id, displayName, placeName} = session.member;
+  return {id, displayName, placeName, email};
+};
+
 /** One that cannot be read means signing in again, which loses nothing. */
 export const readSavedSession = (secureStore: SecureStore): Promise<SavedSession> =>
   secureStore

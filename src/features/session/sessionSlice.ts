@@ -5,7 +5,7 @@ import type {Member, Session} from '../../../contract/schemas/accounts';
 export type SessionStatus = 'starting' | 'signedOut' | 'locked' | 'unlinked' | 'signedIn';
 
 /** The token and the data key stay out of the store. */
-export type ShownSession = Pick<Session, 'member' | 'memberships' | 'clinic'>;
+type ShownSession = Pick<Session, 'member' | 'memberships' | 'clinic'>;
 
 /** All that the lock screen knows. */
 export type LockedMember = Pick<Member, 'id' | 'displayName' | 'placeName'> & {email?: string};

@@ -16,8 +16,6 @@ export type Subject<Type extends TagType = TagType> = {
   tag: Type;
   /** The server's events that make its reads stale. */
   events: readonly EventType[];
-  /** The event after which a role may have lost access, so that its saved replies are purged. */
-  revokedBy?: {[Each in Role]?: EventType};
   /** With no event stream: every ten seconds, or once a minute. */
   polling: 'fast' | 'slow';
   listOfflineReads: (queuedPatientIds: string[], state: RootState) => OfflineReads | undefined;

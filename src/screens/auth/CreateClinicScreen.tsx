@@ -1,10 +1,12 @@
 import {useState} from 'react';
+import {millisecondsInDay} from 'date-fns/constants';
 import {useTranslation} from 'react-i18next';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Mail from 'lucide-react-native/icons/mail';
+import {v4 as newId} from 'uuid';
 
 import {TEAM} from '../../../contract/schemas/accounts';
-import {newClinicInput} from '../../../contract/schemas/clinicSettings';
+import {newClinicInput, type NewClinicInput} from '../../../contract/schemas/clinicSettings';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {RegionRow} from '../../widgets/admin/RegionRow';
@@ -14,26 +16,44 @@ import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
+import {useKeptStep} from '../../widgets/signIn/useKeptStep';
 
 export const CreateClinicScreen = () => {
   const {t} = useTranslation(['accounts', 'admin', 'common']);
   const create = useRequest(signInRequests.createClinic);
 
-  const [sentTo, setSentTo] = useState<string>();
+  const [signUpKey] = useState(() => newId());
+  const [sent, setSent] = useKeptStep<NewClinicInput>('newClinic', millisecondsInDay);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const form = useAppForm({
     schema: newClinicInput,
-    defaultValues: {name: '', ownerEmail: '', ownerRole: 'doctor', ...readDeviceRegion()},
+    defaultValues: {
+      name: '',
+      ownerEmail: '',
+      ownerRole: 'doctor',
+      signUpKey,
+      ...readDeviceRegion(),
+    },
     onSubmit: async values => {
-      await create(values);
-      setSentTo(values.ownerEmail);
+      await create(values).catch(error => {
+        if (error.code === 'clinic_taken') {
+          form.setValue('signUpKey', newId());
+        }
+        throw error;
+      });
+      setSent(values);
+      setIsCorrecting(false);
     },
   });
 
-  if (sentTo) {
+  if (sent && !isCorrecting) {
     return (
       <MailSentStep
-        text={t('newClinic.sent', {email: sentTo})}
-        onCorrect={() => setSentTo(undefined)}
+        text={t('newClinic.sent', {email: sent.ownerEmail})}
+        onCorrect={() => {
+          form.reset(sent);
+          setIsCorrecting(true);
+        }}
       />
     );
   }

@@ -5,20 +5,19 @@ import Mail from 'lucide-react-native/icons/mail';
 import {forgotPasswordInput} from '../../../contract/schemas/signIn';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
-import {useSession} from '../../features/session/useSession';
+import type {RouteProps} from '../../features/navigation/routes';
 import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 
-export const ForgotPasswordScreen = () => {
+export const ForgotPasswordScreen = ({route}: RouteProps<'ForgotPassword'>) => {
   const {t} = useTranslation('accounts');
-  const {locked} = useSession();
   const askForLink = useRequest(signInRequests.forgotPassword);
   const [sentTo, setSentTo] = useState<string>();
   const form = useAppForm({
     schema: forgotPasswordInput,
-    defaultValues: {email: locked?.email ?? ''},
+    defaultValues: {email: route.params?.email ?? ''},
     onSubmit: async values => {
       await askForLink(values);
       setSentTo(values.email);

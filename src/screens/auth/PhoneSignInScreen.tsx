@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
+import {PHONE_CODE_MS} from '../../../contract/rules/sessionLimits';
 import {codeRequestInput} from '../../../contract/schemas/signIn';
 import {useSignInOptionsQuery} from '../../features/api/accounts/accountApi';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
@@ -11,13 +11,14 @@ import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {CodeStep} from '../../widgets/signIn/CodeStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
+import {useKeptStep} from '../../widgets/signIn/useKeptStep';
 
 export const PhoneSignInScreen = () => {
   const {t} = useTranslation('accounts');
   const {data: options} = useSignInOptionsQuery();
   const requestCode = useRequest(signInRequests.requestCode);
   // Both steps share one route, so the number never shows in a browser's address or history.
-  const [sentTo, setSentTo] = useState<string>();
+  const [sentTo, setSentTo] = useKeptStep<string>('codeStep', PHONE_CODE_MS);
   const form = useAppForm({
     schema: codeRequestInput,
     defaultValues: {phone: ''},
@@ -39,7 +40,10 @@ export const PhoneSignInScreen = () => {
       <CodeStep
         phone={sentTo}
         onResend={() => requestCode({phone: sentTo})}
-        onBack={() => setSentTo(undefined)}
+        onBack={() => {
+          form.setValue('phone', sentTo);
+          setSentTo(undefined);
+        }}
       />
     );
   }

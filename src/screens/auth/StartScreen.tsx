@@ -15,6 +15,7 @@ import {Text} from '../../shared/ui/Text';
 import {LanguageButton} from '../../widgets/language/LanguageButton';
 import {Wordmark} from '../../widgets/logo/Wordmark';
 import {StartBackground} from '../../widgets/signIn/StartBackground';
+import {UnsentWorkNotice} from '../../widgets/signIn/UnsentWorkNotice';
 
 export const StartScreen = ({navigation}: RouteProps<'Start'>) => {
   const {t} = useTranslation('accounts');
@@ -48,6 +49,7 @@ export const StartScreen = ({navigation}: RouteProps<'Start'>) => {
           <Text variant="value" tone="secondary" isCentred style={styles.subtitle}>
             {t('start.text')}
           </Text>
+          <UnsentWorkNotice />
           <Button
             icon={Mail}
             label={t('start.email')}

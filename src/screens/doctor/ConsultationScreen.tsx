@@ -15,6 +15,7 @@ import {useMember} from '../../features/session/useSession';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {ConsultationPanes} from '../../widgets/consultation/ConsultationPanes';
+import {EntryMovedNotice} from '../../widgets/consultation/EntryMovedNotice';
 import {FinishedVisit} from '../../widgets/consultation/FinishedVisit';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 
@@ -36,6 +37,7 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
       title={patient.name}
       subtitle={describePatient(patient)}
       width={isOver ? 'form' : 'full'}>
+      {!isOver && <EntryMovedNotice visitId={visit.id} />}
       {isOver ? (
         <FinishedVisit visitId={visit.id} history={past.history.known} />
       ) : (

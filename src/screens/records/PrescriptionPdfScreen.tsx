@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {usePrescriptionPdfQuery} from '../../features/api/prescriptions/prescriptionsApi';
-import {useRecordSource} from '../../features/cache/useSource';
+import {usePrescriptionPdf} from '../../features/api/prescriptions/usePrescriptionPdf';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Screen} from '../../shared/ui/screen/Screen';
@@ -10,7 +9,7 @@ import {PrintAndShare} from '../../widgets/documents/PrintAndShare';
 
 export const PrescriptionPdfScreen = ({route: {params}}: RouteProps<'PrescriptionPdf'>) => {
   const {t} = useTranslation('wait', {keyPrefix: 'pdf'});
-  const source = useRecordSource(usePrescriptionPdfQuery({id: params.prescriptionId}));
+  const source = usePrescriptionPdf(params.prescriptionId);
   const file = source.data && {
     ...source.data,
     name: `prescription-${params.prescriptionId.slice(0, 8)}.pdf`,

@@ -22,17 +22,18 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
   const {t} = useTranslation(['accounts', 'common']);
   const toaster = useToaster();
   const {member: current, memberships} = useSession();
-  const {startSession} = useSessionControl();
+  const {replaceSession} = useSessionControl();
   const switchMember = useRequest(accountRequests.switchMember);
   const [needingPassword, setNeedingPassword] = useState<Member>();
   const [chosenId, setChosenId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
 
-  const switchTo = async (memberId: string, password?: string) => {
-    const session = await switchMember({memberId, password});
-    onClose();
-    await startSession(session);
-  };
+  const switchTo = (memberId: string, password?: string) =>
+    replaceSession(async () => {
+      const session = await switchMember({memberId, password});
+      onClose();
+      return session;
+    });
 
   const handleChoose = async (member: Member) => {
     if (member.id === current?.id) {

@@ -4,6 +4,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Pill from 'lucide-react-native/icons/pill';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -23,6 +24,7 @@ const ICONS = {
   order: FlaskConical,
   prescription: Pill,
   patient: MessageSquareWarning,
+  member: UsersRound,
 };
 
 export const NoticeRow = ({notice}: {notice: Notice}) => {

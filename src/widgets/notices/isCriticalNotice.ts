@@ -3,6 +3,7 @@ import type {Notice, NoticeKind} from '../../../contract/schemas/notices';
 const ALARMING: NoticeKind[] = [
   'reportUrgent',
   'reportWithdrawn',
+  'backupRestored',
   'allergyAfterSending',
   'prescriptionCancelled',
   'handedOverUnchecked',

@@ -10,17 +10,22 @@ import {useToaster} from '../../features/toasts/useToaster';
 export const useOpenNotice = () => {
   const dispatch = useAppDispatch();
   const toaster = useToaster();
-  const isCentre = useMember()?.role === 'centre';
+  const role = useMember()?.role;
 
   return ({id, kind, subjectId}: Pick<Notice, 'id' | 'kind' | 'subjectId'>) => {
     const open = {
       waitEntry: () => rootNavigation.navigate('Wait'),
       followUp: () => rootNavigation.navigate('Wait'),
-      report: () => rootNavigation.navigate('Report', {reportId: subjectId}),
+      // A patient cannot open a withdrawn report.
+      report: () =>
+        role === 'patient' && kind === 'reportWithdrawn'
+          ? rootNavigation.navigate('MyRecords')
+          : rootNavigation.navigate('Report', {reportId: subjectId}),
       order: () => rootNavigation.navigate('Order', {orderId: subjectId}),
       patient: () => rootNavigation.navigate('PatientDetail', {patientId: subjectId}),
+      member: () => rootNavigation.navigate('Members'),
       prescription: () =>
-        rootNavigation.navigate(isCentre ? 'Dispense' : 'Prescription', {
+        rootNavigation.navigate(role === 'centre' ? 'Dispense' : 'Prescription', {
           prescriptionId: subjectId,
         }),
     };

@@ -13,6 +13,7 @@ import {useRequest} from '../../features/cache/useRequest';
 import {useMember} from '../../features/session/useSession';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {Notice} from '../../shared/ui/Notice';
+import {FormChipsField} from '../forms/FormChipsField';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {ForgotPasswordLink} from './ForgotPasswordLink';
@@ -24,7 +25,7 @@ type InviteStepProps = {token: string; invite: InvitePreview};
 
 export const InviteStep = ({
   token,
-  invite: {email, role, placeName, hasAccount},
+  invite: {email, role, placeName, hasAccount, ownCentreName},
 }: InviteStepProps) => {
   const {t} = useTranslation('accounts');
   const member = useMember();
@@ -33,7 +34,7 @@ export const InviteStep = ({
   const schema = hasAccount ? acceptInviteInput : acceptAsNewUserInput;
   const form = useAppForm({
     schema: schema.omit({token: true}),
-    defaultValues: {displayName: '', password: ''},
+    defaultValues: {displayName: '', password: '', isNewCentre: false},
     onSubmit: async values => takeOver(await accept({...values, token}), email),
   });
   return (
@@ -42,6 +43,17 @@ export const InviteStep = ({
       text={t(`invite.as.${role}`)}
       form={form}
       submitLabel={t('invite.accept')}>
+      {ownCentreName && (
+        <FormChipsField
+          form={form}
+          name="isNewCentre"
+          label={t('invite.ownCentre', {name: ownCentreName})}
+          options={[
+            {value: false, label: t('invite.sameCentre')},
+            {value: true, label: t('invite.otherCentre')},
+          ]}
+        />
+      )}
       <TextField
         readOnly
         kind="email"
@@ -70,7 +82,7 @@ export const InviteStep = ({
             label={t('fields.password')}
             hint={t('invite.existing')}
           />
-          <ForgotPasswordLink />
+          <ForgotPasswordLink getEmail={() => email} />
         </>
       ) : (
         <NewPasswordField form={form} name="password" />

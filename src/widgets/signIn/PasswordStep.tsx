@@ -52,7 +52,7 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
         autoFocus={Boolean(knownEmail)}
         enterKeyHint="go"
       />
-      <ForgotPasswordLink />
+      <ForgotPasswordLink getEmail={() => form.getValues('email')} />
       {children}
     </SignInFrame>
   );

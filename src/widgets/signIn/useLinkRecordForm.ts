@@ -15,16 +15,17 @@ const linkRecordForm = z.discriminatedUnion('proof', [
 const BLANK = {proof: 'dob', dob: '', code: ''} as const;
 
 export const useLinkRecordForm = (onLinked?: () => void) => {
-  const {startSession} = useSessionControl();
+  const {replaceSession} = useSessionControl();
   const link = useRequest(accountRequests.linkRecord);
   return useAppForm({
     schema: linkRecordForm,
     defaultValues: BLANK,
-    onSubmit: async ({proof, ...answer}) => {
-      const session = await link(answer);
-      onLinked?.();
-      await startSession(session);
-    },
+    onSubmit: ({proof, ...answer}) =>
+      replaceSession(async () => {
+        const session = await link(answer);
+        onLinked?.();
+        return session;
+      }),
   });
 };
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {expect, test} from 'vitest';
 
@@ -43,11 +44,29 @@ test('a new clinic starts with an admin invite to its owner', async () => {
     isAdmin: true,
     placeName: 'Hill Clinic',
     hasAccount: false,
+    ownCentreName: null,
   });
   expect(await accept(ownerEmail)).toMatchObject({
     member: {role: 'doctor', isAdmin: true},
     clinic: {name: 'Hill Clinic', country: 'GB', avgConsultMin: 10},
   });
+});
+
+test("correcting a new clinic's address ends the first link and makes no second clinic", async () => {
+  const [mistyped, email] = [newEmail(), newEmail()];
+  const clinic = {timezone: 'Asia/Kolkata', country: 'IN', ownerRole: 'staff'};
+  const signUpKey = randomUUID();
+  const create = (name, ownerEmail) =>
+    outcome(anonymous, '/clinics', {...clinic, name, ownerEmail, signUpKey});
+  await create('Hil', mistyped);
+  await create('Hill', email);
+
+  await expect(accept(mistyped)).rejects.toThrow('401');
+  const owner = await accept(email);
+  expect(owner.clinic.name).toBe('Hill');
+  expect((await server.messagesTo(mistyped))[0].text).toContain(`clinicId=${owner.clinic.id}`);
+  expect(await create('Other', mistyped)).toBe('409 clinic_taken');
+  expect((await owner.get('/clinic')).name).toBe('Hill');
 });
 
 test('an invite works once, even when accepted twice at once, and its role cannot be changed', async () => {

@@ -32,6 +32,7 @@ test('whoever holds a mistyped phone sees nothing of the patient, not even a nam
     memberships: [],
     clinic: null,
     dataKey: null,
+    cacheVersion: null,
     endsAt: session.endsAt,
   });
   for (const path of [`/patients/${records[0].id}`, '/clinic', '/queue', '/events']) {
@@ -93,6 +94,29 @@ test('there are five wrong tries a day, whatever succeeds between them', async (
   );
   await passTime(millisecondsInDay + millisecondsInMinute);
   expect(await tryLink(linked, {dob: '2019-09-09'})).toBe('200');
+});
+
+test("the right birth date on a couple's phone uses up no tries", async () => {
+  const {session, records} = await withPhone({}, {dob: '1988-03-03'}, {dob: '2019-09-09'});
+  for (let tries = 0; tries < 6; tries++) {
+    expect(await tryLink(session, {dob: records[0].dob})).toBe(DATE_REFUSED);
+  }
+  expect(await tryLink(session, {dob: records[2].dob})).toBe('200');
+});
+
+test('with no tries left, a new desk code gets five of its own, and an older one none', async () => {
+  const {desk, session, records} = await withPhone({}, {dob: '1988-03-03'});
+  const guessFiveTimes = async proof => {
+    for (let tries = 0; tries < 5; tries++) {
+      expect(await tryLink(session, proof)).toMatch(/^403/);
+    }
+  };
+  const older = await deskCode(desk, records[1]);
+  await guessFiveTimes({dob: '2001-01-01'});
+  const guessedAt = await deskCode(desk, records[0]);
+  await guessFiveTimes(older);
+  expect(await tryLink(session, guessedAt)).toBe('429 link_tries_used');
+  expect(await tryLink(session, await deskCode(desk, records[0]))).toBe('200');
 });
 
 test('a patient invited by e-mail gives the same second proof', async () => {

@@ -73,6 +73,25 @@ test('a reset link works once, and ends the other sessions', async () => {
   expect(user.passwordHash).toMatch(/^\$argon2id\$/);
 });
 
+test("a deactivated member's reset link changes nothing, unless they are invited again", async () => {
+  const {doctor, desk} = await server.createClinic();
+  const {email} = doctor;
+  const setActive = isActive => desk.patch(`/members/${doctor.id}`, {isActive});
+  await anonymous.post('/auth/password/forgot', {email});
+  const body = {token: await mailedToken(email), password: PASSWORD};
+  await setActive(false);
+  expect(await outcome(anonymous, '/auth/password/reset', body)).toBe('403 account_inactive');
+  await anonymous.post('/auth/password/forgot', {email});
+  expect(await server.messagesTo(email)).toHaveLength(1);
+  await setActive(true);
+  expect((await login(doctor)).member.id).toBe(doctor.id);
+
+  await setActive(false);
+  await desk.post('/invites', {email, role: 'doctor'});
+  expect(await outcome(anonymous, '/auth/password/reset', body)).toBe('403 invite_waiting');
+  expect((await accountSteps(server).accept(email)).member.id).toBe(doctor.id);
+});
+
 test('a reset link lasts an hour', async () => {
   const {doctor} = await server.createClinic();
   await anonymous.post('/auth/password/forgot', {email: doctor.email});

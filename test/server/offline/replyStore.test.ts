@@ -13,7 +13,7 @@ const readWithSlowDisk = http => {
     remove: vi.fn(),
   };
   const settled = vi.fn();
-  createReplyStore(http, cache)
+  createReplyStore({http, whenChecked: vi.fn()}, cache)
     .read({path: '/queue'}, {isSaved: true, isShown: false, isOnline: true})
     .then(settled, settled);
   return {cache, settled};
@@ -45,7 +45,7 @@ test.each([
 ])('a saved copy is shown first unless it is known to be stale: %s', async (_cause, tag, data) => {
   const cache = {read: async () => [{data: 'saved'}], writeSoon: vi.fn()};
   const replies = createReplyStore(
-    () => pause(300).then(() => ({status: 200, data: 'fresh'})),
+    {http: () => pause(300).then(() => ({status: 200, data: 'fresh'})), whenChecked: vi.fn()},
     cache,
   );
   replies.markStale([tag]);

@@ -165,3 +165,11 @@ describe('live updates', () => {
     expect(await countDuring(10)).toBe(4);
   });
 });
+
+test("what is on screen is fetched again at the clinic's midnight, with no event", async () => {
+  vi.setSystemTime('2027-03-01T23:58:00+05:30');
+  const {streams, countDuring} = await start();
+  setInterval(() => streams.forEach(stream => stream.onHeartbeat()), 15_000);
+  expect(await countDuring(MINUTE + 50)).toBe(0);
+  expect(await countDuring(MINUTE)).toBe(1);
+});

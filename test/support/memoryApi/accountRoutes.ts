@@ -44,6 +44,7 @@ export const openSession = (call, member) => {
     ...detailsOf(call, member),
     token,
     dataKey: member && createHash('sha256').update(member.id).digest('hex'),
+    cacheVersion: member && member.id,
     endsAt: new Date(call.now.getTime() + CLINICAL_SESSION_MS).toISOString(),
   });
 };

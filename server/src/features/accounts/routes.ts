@@ -1,11 +1,13 @@
 import type {Feature} from '../../shared/http/route';
 import {clearExpired} from '../../shared/jobs/clearExpired';
+import {databaseRestored} from '../../shared/restore/noticeRestore';
 import {clearOldInvites} from './invites/clearOldInvites';
 import {inviteRoutes} from './invites/routes';
 import {linkingRoutes} from './linking/routes';
 import {memberRoutes} from './members/routes';
 import {passwordRoutes} from './passwords/routes';
 import {phoneRoutes} from './phones/routes';
+import {revokeAfterRestore} from './revokeAfterRestore';
 import {sessionRoutes} from './sessions/routes';
 import {deskCodes, failedLinks, passwordResets, patientClaims, phoneCodes} from './tables';
 
@@ -18,6 +20,7 @@ export const accountsFeature: Feature = {
     ...linkingRoutes,
     ...memberRoutes,
   ],
+  listeners: [databaseRestored.listen(revokeAfterRestore)],
   sweeps: [
     clearExpired(phoneCodes, deskCodes, passwordResets, patientClaims, failedLinks),
     clearOldInvites,

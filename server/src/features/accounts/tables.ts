@@ -54,6 +54,7 @@ export const members = pgTable(
     dataKey: text()
       .notNull()
       .$defaultFn(() => randomBytes(32).toString('hex')),
+    cacheVersion: uuid().notNull().defaultRandom(),
     createdAt: instant().notNull(),
   },
   table => [

@@ -1,8 +1,8 @@
 import {and, eq} from 'drizzle-orm';
 
 import {clinicScope} from '../../shared/access/accessScope';
+import {expireCaches} from '../../shared/access/expireCaches';
 import {toCentre, toTeam} from '../../shared/events/audiences';
-import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
 import {readOrganisationName} from '../accounts/organisations';
@@ -28,15 +28,21 @@ export const linkCentre = async (work: Work, link: Link) => {
   await announceLink(work, 'linked', link);
 };
 
-export const unlinkCentre = async (call: TeamCall, centreId: string) => {
-  const {scope} = call;
+/** A doctor who had it as their default pharmacy gets `successorId` instead. */
+export const unlinkCentre = async (
+  work: Work,
+  {clinicId, centreId}: Link,
+  successorId: string | null = null,
+) => {
+  const scope = clinicScope(work, clinicId);
   const link = foundOrDenied(
     await scope.delete(centreLinks, eq(centreLinks.centreId, centreId)).returning(),
   );
   await scope.update(
     members,
     and(eq(members.role, 'doctor'), eq(members.defaultPharmacyId, centreId)),
-    {defaultPharmacyId: null},
+    {defaultPharmacyId: successorId},
   );
-  await announceLink(call, 'unlinked', link);
+  await expireCaches(work, eq(members.centreId, centreId));
+  await announceLink(work, 'unlinked', link);
 };

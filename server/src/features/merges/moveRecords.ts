@@ -1,13 +1,14 @@
 import {and, eq, getTableName, sql} from 'drizzle-orm';
 
 import {toTeam} from '../../shared/events/audiences';
-import type {Call} from '../../shared/http/call';
+import type {TeamCall} from '../../shared/http/call';
 import {keyColumns} from '../../shared/records/recordKind';
+import {announceEdit} from '../patients/announceEdit';
 import type {PatientRow} from '../patients/tables';
 
 /** Moves all of a patient's records, or those with `onlyIds`. Returns their IDs by table. */
 export const moveRecords = async (
-  call: Call,
+  call: TeamCall,
   from: PatientRow,
   to: PatientRow,
   onlyIds?: string[],
@@ -27,5 +28,7 @@ export const moveRecords = async (
       rows.forEach(row => call.emit(event, row.id, toTeam(to.clinicId)));
     }
   }
+  call.emit('record.withdrawn', from.id, toTeam(from.clinicId));
+  await announceEdit(call, to);
   return moved;
 };

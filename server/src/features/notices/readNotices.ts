@@ -4,13 +4,21 @@ import {audiencesOf} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {clinicNotices, notices} from './tables';
 
-export const readNotices = ({scope, actor, at}: Call, ids?: string[]) =>
-  scope.update(
-    clinicNotices,
-    and(
-      inArray(notices.audience, audiencesOf(actor)),
-      isNull(notices.readAt),
-      ids && inArray(notices.id, ids),
-    ),
-    {readAt: at},
+export const readNotices = async (call: Call, ids?: string[]) => {
+  const {scope, actor, at} = call;
+  const read = await scope
+    .update(
+      clinicNotices,
+      and(
+        inArray(notices.audience, audiencesOf(actor)),
+        isNull(notices.readAt),
+        ids && inArray(notices.id, ids),
+      ),
+      {readAt: at},
+    )
+    .returning();
+  // One event for each audience, however many of its notices were read.
+  new Map(read.map(({audience, id}) => [audience, id])).forEach((id, audience) =>
+    call.emit('notice.read', id, audience),
   );
+};

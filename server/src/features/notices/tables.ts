@@ -3,6 +3,7 @@ import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {type NoticeKind, TEXT_STATUSES} from '../../../../contract/schemas/notices';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
+import type {Audience} from '../../shared/events/audiences';
 import {patients} from '../patients/tables';
 
 export const notices = pgTable(
@@ -11,10 +12,10 @@ export const notices = pgTable(
     id: primaryId(),
     clinicId: uuid().notNull(),
     /** Who it is for, named as for an event. */
-    audience: text().notNull(),
+    audience: text().$type<Audience>().notNull(),
     kind: text().$type<NoticeKind>().notNull(),
     subjectId: uuid().notNull(),
-    patientId: uuid().notNull(),
+    patientId: uuid(),
     values: jsonb().$type<Record<string, string>>().notNull(),
     createdAt: instant().notNull(),
     readAt: instant(),

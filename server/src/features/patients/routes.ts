@@ -1,7 +1,9 @@
 import {type Feature, route} from '../../shared/http/route';
+import {announceEdit} from './announceEdit';
 import {changeAllergies} from './changeAllergies';
 import {editPatient} from './editPatient';
 import {findPatient} from './findPatient';
+import {patientEdited} from './hooks';
 import {listPatientChanges} from './listPatientChanges';
 import {listPatients} from './listPatients';
 import {patientRecord} from './record';
@@ -24,4 +26,5 @@ export const patientsFeature: Feature = {
   ],
   dataMigrations: [fillSoundKeys],
   recordKinds: [patientRecord],
+  listeners: [patientEdited.listen(announceEdit)],
 };

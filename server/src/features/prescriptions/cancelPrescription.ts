@@ -1,4 +1,4 @@
-import {toMember} from '../../shared/events/audiences';
+import {toMember, toPatient} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {findPrescription, type FoundPrescription, lockPrescription} from './findPrescription';
@@ -11,6 +11,7 @@ export const markCancelled = async (call: Call, row: FoundPrescription) => {
   const change = {status: 'cancelled', closedAt: call.doneAt} as const;
   await call.scope.update(prescriptions, row.id, change);
   announcePrescription(call, row);
+  call.emit('record.withdrawn', row.patientId, toPatient(row.patientId));
   const prescriber = row.doctorId === call.actor.memberId ? [] : [toMember(row.doctorId)];
   call.notify('prescriptionCancelled', row, [...patientAndPharmacy(row), ...prescriber]);
   return {...row, ...change};

@@ -1,10 +1,12 @@
 import {and, eq, isNull} from 'drizzle-orm';
 
 import {lockPatientOf} from '../../shared/access/accessScope';
+import {expireCaches} from '../../shared/access/expireCaches';
 import {toCentre, toMember, toPatient, toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
+import {members} from '../accounts/tables';
 import {centreAudiences, lockOrder, moveOrder} from '../orders/orderMoves';
 import {presentReport} from './presentReport';
 import {findReport} from './readReports';
@@ -53,6 +55,9 @@ export const withdrawReport = async (
   const others = [...(await doctorAudiences(call, row)), ...centre].filter(
     audience => audience !== self,
   );
-  call.notify('reportWithdrawn', row, others);
+  call.emit('record.withdrawn', row.patientId, toTeam(row.clinicId), ...centre);
+  // It may be another person's, so the patient's devices must not keep it.
+  await expireCaches(call, eq(members.patientId, row.patientId));
+  call.notify('reportWithdrawn', row, [...others, toPatient(row.patientId)]);
   return presentReport(call, {...report, ...row}, 'withdrawn');
 };

@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 import {MAX_DISPLAY_LINKS} from '../../../../contract/schemas/waitingRoom';
 import {newSecret} from '../../shared/access/secrets';
 import {type Params, preparedUnscoped} from '../../shared/database/statements';
-import {toLink} from '../../shared/events/audiences';
+import {toLink, toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
@@ -21,6 +21,9 @@ const withUrl = ({services}: Work, link: typeof displayLinks.$inferSelect) => ({
   ...link,
   url: `${services.publicUrl}/app/display/${link.key}`,
 });
+
+const announceDisplayLinks = ({emit, actor: {clinicId}}: TeamCall) =>
+  emit('clinic.changed', clinicId, toTeam(clinicId));
 
 export const findDisplayLink = async ({unscopedDb}: Work, key: string) => {
   const [link] = await selectByKey(unscopedDb, {key});
@@ -45,6 +48,7 @@ export const createDisplayLink = async (call: TeamCall, name: string) => {
     await scope.insert(displayLinks, {name, key, createdAt: at}).returning(),
   );
   call.audit('display.created', {id: link.id}, name);
+  announceDisplayLinks(call);
   return withUrl(call, link);
 };
 
@@ -52,4 +56,10 @@ export const revokeDisplayLink = async (call: TeamCall, id: string) => {
   const {name} = foundOrDenied(await call.scope.delete(displayLinks, id).returning());
   call.audit('display.revoked', {id}, name);
   call.closeStreams(toLink(id));
+  announceDisplayLinks(call);
+};
+
+export const revokeAllDisplayLinks = async (work: Work) => {
+  const revoked = await work.unscopedDb.delete(displayLinks).returning();
+  revoked.forEach(({id}) => work.closeStreams(toLink(id)));
 };

@@ -1,10 +1,12 @@
 import {toLink, toWaitingRoom} from '../../shared/events/audiences';
 import type {PublicCall} from '../../shared/http/call';
 import {type Feature, route} from '../../shared/http/route';
+import {databaseRestored} from '../../shared/restore/noticeRestore';
 import {
   createDisplayLink,
   findDisplayLink,
   listDisplayLinks,
+  revokeAllDisplayLinks,
   revokeDisplayLink,
 } from './displayLinks';
 import {readWaitingRoom} from './readWaitingRoom';
@@ -43,4 +45,5 @@ export const waitingRoomFeature: Feature = {
     route('POST /display-links', (call, {body}) => createDisplayLink(call, body.name)),
     route('DELETE /display-links/:id', (call, {params}) => revokeDisplayLink(call, params.id)),
   ],
+  listeners: [databaseRestored.listen(revokeAllDisplayLinks)],
 };

@@ -16,6 +16,7 @@ type AsMember = SignedIn & {
   qualification: string;
   registrationNumber: string;
   defaultPharmacyId: string | null;
+  cacheVersion: string;
 };
 
 type InClinic = AsMember & {

@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import {and, eq, getTableColumns, gt, type Placeholder, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, gt, not, type Placeholder, sql} from 'drizzle-orm';
 
 import {members} from '../../features/accounts/tables';
 import {clinics} from '../../features/clinics/tables';
@@ -7,6 +7,7 @@ import type {Database} from '../database/connect';
 import {nested, opaque, selection} from '../database/fragments';
 import {type Params, preparedUnscoped, rawRows} from '../database/statements';
 import {Refusal} from '../refusals/Refusal';
+import {IS_RESTORED} from '../restore/databaseMark';
 import type {Caller} from './actor';
 import {digest} from './secrets';
 import {sessions} from './tables';
@@ -14,7 +15,7 @@ import {sessions} from './tables';
 const {id, createdAt, ...clinicColumns} = getTableColumns(clinics);
 
 const isLive = (now: string | Placeholder) =>
-  and(gt(sessions.expiresAt, now), sql`${members.isActive} is not false`);
+  and(gt(sessions.expiresAt, now), sql`${members.isActive} is not false`, not(IS_RESTORED));
 
 const CALLER = selection({
   sessionId: sessions.id,
@@ -29,6 +30,7 @@ const CALLER = selection({
   qualification: members.qualification,
   registrationNumber: members.registrationNumber,
   defaultPharmacyId: members.defaultPharmacyId,
+  cacheVersion: members.cacheVersion,
   clinicId: members.clinicId,
   centreId: members.centreId,
   patientId: members.patientId,

@@ -1,6 +1,8 @@
+import {CACHE_VERSION_HEADER} from '../../../../contract/cacheVersion';
 import type {Caller} from '../access/actor';
 import {auditRefusal} from '../audit/auditRefusal';
 import {accessDenied, Refusal} from '../refusals/Refusal';
+import {noticeRestore} from '../restore/noticeRestore';
 import type {Services} from '../services';
 import {inUploadSlot} from './inUploadSlot';
 import {readInput} from './readInput';
@@ -15,10 +17,17 @@ const mayCall = ({allow, adminOnly}: Route, caller: Caller) =>
 
 /** Guard, validator, handler. */
 export const serveRoute = (route: Route, services: Services) => async (http: Http) => {
+  if (route.allow === 'anyone' && route.method !== 'get') {
+    // After a restore under a running server, no old link or code may open a session.
+    await noticeRestore(services);
+  }
   const actor =
     route.allow === 'anyone'
       ? null
       : await services.authenticate(http.env.incoming.headers.authorization);
+  if (actor?.role) {
+    http.env.outgoing.setHeader(CACHE_VERSION_HEADER, actor.cacheVersion);
+  }
   const run = async (fileMemory?: ArrayBuffer) => {
     const request = {route, http, services, actor, input: await readInput(route, http, fileMemory)};
     return route.method === 'get' ? runRead(request) : runWrite(request);

@@ -18,7 +18,7 @@ export type Audited = {
 };
 
 type NoticeValues = Record<string, string>;
-type PatientRecord = Record<'id' | 'clinicId' | 'patientId', string>;
+type NoticeSubject = {id: string; clinicId: string; patientId: string | null};
 
 /** One unit of work. What it audits, emits, notifies and enqueues commits with it or not at all. */
 export type Work = {
@@ -34,6 +34,6 @@ export type Work = {
   emit: (type: EventType, id: string, ...to: Audience[]) => void;
   closeStreams: (audience: Audience) => void;
   /** Gives each audience a notice that opens the record, and pushes it to open apps. */
-  notify: (kind: NoticeKind, record: PatientRecord, to: Audience[], values?: NoticeValues) => void;
+  notify: (kind: NoticeKind, record: NoticeSubject, to: Audience[], values?: NoticeValues) => void;
   enqueue: <Payload>(job: Job<Payload>, payload: Payload) => void;
 };

@@ -4,7 +4,7 @@ import {toRequest} from '../../http/request';
 import {definePending} from '../../outbox/definePending';
 import {defineWrite} from '../../outbox/defineWrite';
 import {defineSubject} from '../../subjects/defineSubject';
-import {keepLive} from '../../subjects/offlineRead';
+import {AT_START, keepLive} from '../../subjects/offlineRead';
 
 export const changeProfile = defineWrite('changeProfile', (input: ProfileInput) => ({
   ...toRequest('PATCH /me', input),
@@ -14,7 +14,7 @@ export const changeProfile = defineWrite('changeProfile', (input: ProfileInput) 
 
 export const accountApi = defineSubject({
   tag: 'Session',
-  events: ['clinic.changed', 'centre.changed'],
+  events: ['clinic.changed', 'centre.changed', 'account.changed', 'patient.edited'],
   polling: 'slow',
   reads: ({read, pagedRead}) => ({
     session: read('GET /auth/session', {
@@ -31,7 +31,9 @@ export const accountApi = defineSubject({
   }),
   offline: ({session}) => {
     const reads = [keepLive(session, undefined)];
-    return {doctor: reads, staff: reads, patient: reads, centre: reads};
+    // The desk may have unlinked the record that is open.
+    const patient = [keepLive(session, undefined, AT_START)];
+    return {doctor: reads, staff: reads, patient, centre: reads};
   },
   pending: definePending<Member>(({update}) => [update(changeProfile, ({input}) => input)]),
 });

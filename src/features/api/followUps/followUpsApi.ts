@@ -1,3 +1,4 @@
+import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import type {FollowUp} from '../../../../contract/schemas/followUps';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
@@ -6,7 +7,7 @@ import {changeFollowUp, setFollowUp} from './followUpWrites';
 
 export const followUpsApi = defineSubject({
   tag: 'FollowUp',
-  events: ['followup.changed'],
+  events: ['followup.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({pagedRead}) => ({followUps: pagedRead('GET /followups')}),
   offline: ({followUps}, patientIds) => ({

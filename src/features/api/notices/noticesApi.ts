@@ -12,8 +12,7 @@ export const readNotices = defineWrite('readNotices', (input: {ids?: string[]}) 
 
 export const noticesApi = defineSubject({
   tag: 'Notice',
-  events: ['notice.created', 'centre.changed'],
-  revokedBy: {centre: 'centre.changed'},
+  events: ['notice.created', 'centre.changed', 'notice.read'],
   polling: 'fast',
   reads: ({pagedRead}) => ({notices: pagedRead('GET /notices')}),
   offline: null,

@@ -1,3 +1,4 @@
+import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import type {Order} from '../../../../contract/schemas/orders';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
@@ -10,8 +11,7 @@ export type ListedOrder = MaybeUnsent<{patient: {name: string}}> &
 
 export const ordersApi = defineSubject({
   tag: 'Order',
-  events: ['order.changed', 'report.resulted', 'centre.changed'],
-  revokedBy: {centre: 'centre.changed'},
+  events: ['order.changed', 'report.resulted', 'centre.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     orders: pagedRead('GET /orders'),

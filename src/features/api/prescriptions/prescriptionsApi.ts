@@ -1,4 +1,5 @@
 import {listOwed, markSupply} from '../../../../contract/rules/prescribing/supply';
+import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import {INBOX_VIEWS} from '../../../../contract/schemas/pharmacyInbox';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
@@ -11,8 +12,7 @@ export type ShownPrescription = MaybeUnsent<Prescription> & {isStuck?: boolean; 
 
 export const prescriptionsApi = defineSubject({
   tag: 'Prescription',
-  events: ['prescription.changed', 'centre.changed'],
-  revokedBy: {centre: 'centre.changed'},
+  events: ['prescription.changed', 'centre.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     prescriptions: pagedRead('GET /prescriptions', {showsSavedAtOnce: true}),
@@ -89,6 +89,6 @@ export const prescriptionsApi = defineSubject({
   ]),
 });
 
-export const {usePrescriptionsInfiniteQuery, usePrescriptionPdfQuery} = prescriptionsApi;
+export const {usePrescriptionsInfiniteQuery} = prescriptionsApi;
 export const useOwnDraftsQuerySubscription =
   prescriptionsApi.endpoints.ownDrafts.useQuerySubscription;

@@ -1,3 +1,4 @@
+import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import type {Report} from '../../../../contract/schemas/reports';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
@@ -6,8 +7,7 @@ import {withdrawReport} from './reportWrites';
 
 export const reportsApi = defineSubject({
   tag: 'Report',
-  events: ['report.resulted', 'order.changed', 'centre.changed'],
-  revokedBy: {centre: 'centre.changed'},
+  events: ['report.resulted', 'order.changed', 'centre.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     reports: pagedRead('GET /reports'),

@@ -1,3 +1,4 @@
+import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import type {ListedVisit} from '../../../../contract/schemas/visits';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
@@ -6,7 +7,7 @@ import {finishVisit, saveVisitText, startVisit} from './visitWrites';
 
 export const visitsApi = defineSubject({
   tag: 'Visit',
-  events: ['visit.changed'],
+  events: ['visit.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     patientVisits: pagedRead('GET /visits'),

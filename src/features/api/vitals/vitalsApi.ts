@@ -1,3 +1,4 @@
+import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import type {Vitals} from '../../../../contract/schemas/visits';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
@@ -6,7 +7,7 @@ import {recordVitals, removeVitals} from './vitalsWrites';
 
 export const vitalsApi = defineSubject({
   tag: 'Vitals',
-  events: ['visit.changed'],
+  events: ['visit.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read}) => ({vitals: read('GET /vitals')}),
   offline: ({vitals}, patientIds) => ({

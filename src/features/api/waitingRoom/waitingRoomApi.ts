@@ -2,7 +2,7 @@ import {defineSubject} from '../../subjects/defineSubject';
 
 export const waitingRoomApi = defineSubject({
   tag: 'DisplayLink',
-  events: [],
+  events: ['clinic.changed'],
   polling: 'slow',
   reads: ({read}) => ({
     waitingRoom: read('GET /lobby', {tags: ['Queue']}),

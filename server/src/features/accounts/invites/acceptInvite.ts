@@ -12,6 +12,7 @@ import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {validate} from '../../../shared/refusals/validate';
 import {later} from '../../../shared/time/later';
 import {findUserByEmail, type User} from '../findUser';
+import {centreRecognised} from '../hooks';
 import {spendAddressTry} from '../limits';
 import {announceMembers} from '../members/announceMembers';
 import {checkPassword, lockCheckedUser} from '../passwords/checkPassword';
@@ -19,6 +20,7 @@ import {inOrganisation, auditAccess, readOrganisationName} from '../organisation
 import {listMemberships} from '../sessions/listMemberships';
 import {startSession} from '../sessions/startSession';
 import {invites, members, patientClaims, users} from '../tables';
+import {findOwnCentre} from './findOwnCentre';
 
 const CLAIM_LIFETIME_MS = 30 * millisecondsInDay;
 
@@ -44,6 +46,7 @@ export const previewInvite = async (call: PublicCall, token: string) => {
     ...invite,
     placeName: await readOrganisationName(call, invite),
     hasAccount: Boolean(await findUserByEmail(call, invite.email)),
+    ownCentreName: (await findOwnCentre(call, invite))?.name ?? null,
   };
 };
 
@@ -105,9 +108,22 @@ const join = async (
   return id;
 };
 
+/** Gives the Member at the centre that now stands for the invited one, if there is such a centre. */
+const linkOwnCentre = async (call: PublicCall, invite: StoredInvite) => {
+  const own = await findOwnCentre(call, invite);
+  if (!own || !invite.centreId) {
+    return undefined;
+  }
+  if (!own.isAdmin) {
+    throw new Refusal(403, 'centre_admin_needed', {values: {name: own.name}});
+  }
+  await centreRecognised.run(call, {invitedId: invite.centreId, existingId: own.id});
+  return own.memberId;
+};
+
 export const acceptInvite = async (
   call: PublicCall,
-  {token, displayName}: AcceptInviteInput,
+  {token, displayName, isNewCentre}: AcceptInviteInput,
   credentials: Credentials,
 ) => {
   const {unscopedDb, at} = call;
@@ -124,10 +140,11 @@ export const acceptInvite = async (
             .values({...credentials, email, createdAt: at})
             .returning(),
         );
+  const ownMemberId = isNewCentre ? undefined : await linkOwnCentre(call, invite);
   const memberId =
     clinicId && patientId
       ? await claimRecord(call, {userId, clinicId, patientId})
-      : await join(call, invite, userId, displayName);
+      : (ownMemberId ?? (await join(call, invite, userId, displayName)));
   const memberships = await listMemberships(call, userId);
   const member = memberships.find(({id}) => id === memberId) ?? null;
   return startSession(call, {userId, provedBy: 'password'}, {member, memberships});

@@ -10,7 +10,7 @@ import {accessDenied, foundOrDenied, Refusal} from '../../../shared/refusals/Ref
 import {readLinkablePatient} from '../linking/readLinkablePatient';
 import {inOrganisation, auditAccess, workingAt} from '../organisations';
 import {invites, members, users} from '../tables';
-import {sendInvite} from './sendInvite';
+import {announceInvite, sendInvite} from './sendInvite';
 
 export const inviteColumns = (at: string) => ({
   ...getTableColumns(invites),
@@ -88,4 +88,5 @@ export const revokeInvite = async (call: Call, id: string) => {
     {id, patientId: invite.patientId},
     invite.email,
   );
+  await announceInvite(call, invite);
 };

@@ -4,12 +4,14 @@ import {and, eq} from 'drizzle-orm';
 import type {Role} from '../../../../../contract/schemas/accounts';
 import type {Actor} from '../../../shared/access/actor';
 import {digest, newSecret} from '../../../shared/access/secrets';
+import {toTeam} from '../../../shared/events/audiences';
 import {sendMail} from '../../../shared/mail/sendMail';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {later} from '../../../shared/time/later';
 import type {Work} from '../../../shared/work/work';
 import {invitesByMember, invitesToEmail} from '../limits';
 import {inviteMail} from '../mail/inviteMail';
+import {announceMembers} from '../members/announceMembers';
 import {
   inOrganisation,
   auditAccess,
@@ -32,6 +34,12 @@ const nameInviter = (inviter: Actor, role: Role) =>
   role === 'centre' && inviter.role !== 'centre'
     ? `${inviter.displayName} of ${inviter.clinic.name}`
     : inviter.displayName;
+
+/** A patient's invite is listed on their record, and any other with the members. */
+export const announceInvite = async (work: Work, invite: typeof invites.$inferSelect) =>
+  invite.clinicId && invite.patientId
+    ? work.emit('patient.changed', invite.patientId, toTeam(invite.clinicId))
+    : announceMembers(work, invite);
 
 /** Stores, audits and mails an invite. An earlier one for the same person and role stops working. */
 export const sendInvite = async (
@@ -82,5 +90,6 @@ export const sendInvite = async (
     inviteMail({email, role, placeName, inviterName, link, days: LIFETIME_DAYS}),
   );
   await auditAccess(work, organisation, 'invite.sent', {id: invite.id, patientId}, email);
+  await announceInvite(work, invite);
   return {invite: {...invite, isExpired: false}, link};
 };

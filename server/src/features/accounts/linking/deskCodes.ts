@@ -7,6 +7,7 @@ import {later} from '../../../shared/time/later';
 import type {Work} from '../../../shared/work/work';
 import {newCode} from '../newCode';
 import {deskCodes} from '../tables';
+import type {Candidate} from './candidates';
 import {readLinkablePatient} from './readLinkablePatient';
 
 const hashOf = (patientId: string, code: string) => digest(`${patientId}:${code}`);
@@ -23,23 +24,38 @@ export const issueDeskCode = async (call: Call, patientId: string) => {
   return {code, expiresAt: stored.expiresAt};
 };
 
+const isOutlasting = (instant: string, candidates: Candidate[]) =>
+  and(
+    inArray(
+      deskCodes.patientId,
+      candidates.map(({id}) => id),
+    ),
+    gt(deskCodes.expiresAt, instant),
+  );
+
+const ownersOf = (codes: {patientId: string}[], candidates: Candidate[]) =>
+  candidates.filter(({id}) => codes.some(({patientId}) => patientId === id));
+
+export const withCodeOutlasting = async (
+  {unscopedDb}: Work,
+  candidates: Candidate[],
+  instant: string,
+) =>
+  ownersOf(
+    await unscopedDb.select().from(deskCodes).where(isOutlasting(instant, candidates)),
+    candidates,
+  );
+
 /** Uses the code up, and gives whichever of these records it was issued for. */
-export const redeemDeskCode = async <Candidate extends {id: string}>(
+export const redeemDeskCode = async (
   {unscopedDb, at}: Work,
   candidates: Candidate[],
   code: string,
 ) => {
-  const ids = candidates.map(({id}) => id);
-  const hashes = ids.map(id => hashOf(id, code));
+  const hashes = candidates.map(({id}) => hashOf(id, code));
   const used = await unscopedDb
     .delete(deskCodes)
-    .where(
-      and(
-        inArray(deskCodes.patientId, ids),
-        inArray(deskCodes.codeHash, hashes),
-        gt(deskCodes.expiresAt, at),
-      ),
-    )
+    .where(and(isOutlasting(at, candidates), inArray(deskCodes.codeHash, hashes)))
     .returning();
-  return candidates.filter(({id}) => used.some(({patientId}) => patientId === id));
+  return ownersOf(used, candidates);
 };

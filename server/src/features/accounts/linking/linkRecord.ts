@@ -12,12 +12,12 @@ import {listMemberships} from '../sessions/listMemberships';
 import {replaceSession} from '../sessions/startSession';
 import {failedLinks, members, patientClaims} from '../tables';
 import {type Candidate, findCandidates, matchBirthDate} from './candidates';
-import {redeemDeskCode} from './deskCodes';
+import {redeemDeskCode, withCodeOutlasting} from './deskCodes';
 
 const WRONG_TRIES_A_DAY = 5;
 
 // A right answer neither counts nor clears the count: linking one's own record gives no more tries.
-const requireTryLeft = async ({unscopedDb, at, now}: SignedInCall, user: User) => {
+const findBlockedUntil = async ({unscopedDb, at}: SignedInCall, user: User) => {
   const failures = await unscopedDb
     .select()
     .from(failedLinks)
@@ -28,13 +28,25 @@ const requireTryLeft = async ({unscopedDb, at, now}: SignedInCall, user: User) =
       ),
     )
     .orderBy(failedLinks.expiresAt);
-  const blocking = failures.at(-WRONG_TRIES_A_DAY);
-  if (blocking) {
-    const minutes = differenceInMinutes(blocking.expiresAt, now, {roundingMethod: 'ceil'});
+  return failures.at(-WRONG_TRIES_A_DAY)?.expiresAt;
+};
+
+/** With no tries left, only a code that the desk has given since can be tried, so each gets five. */
+const findOpenToTry = async (call: SignedInCall, user: User, {code}: LinkInput) => {
+  const blockedUntil = await findBlockedUntil(call, user);
+  const candidates = await findCandidates(call, user);
+  if (!blockedUntil) {
+    return candidates;
+  }
+  // A code and a wrong try both last a day, so the later to expire is the later made.
+  const withNewCode = code ? await withCodeOutlasting(call, candidates, blockedUntil) : [];
+  if (withNewCode.length === 0) {
+    const minutes = differenceInMinutes(blockedUntil, call.now, {roundingMethod: 'ceil'});
     throw new Refusal(429, 'link_tries_used', {
       values: {minutes, hours: Math.ceil(minutes / minutesInHour)},
     });
   }
+  return withNewCode;
 };
 
 const addLink = async (call: SignedInCall, {id: patientId, clinicId, name}: Candidate) => {
@@ -58,18 +70,22 @@ const addLink = async (call: SignedInCall, {id: patientId, clinicId, name}: Cand
 };
 
 /** The refusal is the same whatever the cause, so it says nothing of whose records the phone is on. */
-export const linkRecord = async (call: SignedInCall, {dob, code}: LinkInput) => {
+export const linkRecord = async (call: SignedInCall, proof: LinkInput) => {
+  const {dob, code} = proof;
   const user = await lockUser(call, call.actor.userId);
-  await requireTryLeft(call, user);
-  const candidates = await findCandidates(call, user);
+  const candidates = await findOpenToTry(call, user, proof);
   const proved = code
     ? await redeemDeskCode(call, candidates, code)
     : matchBirthDate(candidates, dob);
   const [first] = proved;
   if (!first) {
-    await call.unscopedDb
-      .insert(failedLinks)
-      .values({userId: user.id, phone: user.phone, expiresAt: later(call.now, millisecondsInDay)});
+    // A right date is no wrong try, even where only a code will do.
+    if (!candidates.some(record => record.dob === dob)) {
+      const expiresAt = later(call.now, millisecondsInDay);
+      await call.unscopedDb
+        .insert(failedLinks)
+        .values({userId: user.id, phone: user.phone, expiresAt});
+    }
     return code
       ? new Refusal(403, 'link_code_refused', {field: 'code'})
       : new Refusal(403, 'link_date_refused', {field: 'dob'});

@@ -1,6 +1,7 @@
 import {and, eq, ne, sql} from 'drizzle-orm';
 
 import type {AccessChangeInput} from '../../../../../contract/schemas/members';
+import {expireCaches} from '../../../shared/access/expireCaches';
 import {endSessions} from '../../../shared/access/sessions';
 import {sessions} from '../../../shared/access/tables';
 import type {Call} from '../../../shared/http/call';
@@ -32,6 +33,9 @@ export const changeAccess = async (call: Call, id: string, change: AccessChangeI
     await unscopedDb
       .delete(invites)
       .where(and(eq(invites.invitedById, id), isActive ? ne(invites.role, 'patient') : undefined));
+  }
+  if ((before.isActive && !isActive) || (before.isAdmin && !isAdmin)) {
+    await expireCaches(call, eq(members.id, id));
   }
   if (isActive !== before.isActive) {
     await endSessions(call, eq(sessions.memberId, id));

@@ -11,16 +11,20 @@ import {later} from '../../../shared/time/later';
 import {findUserByEmail} from '../findUser';
 import {passwordTries, spendAddressTry} from '../limits';
 import {resetMail} from '../mail/resetMail';
-import {passwordResets} from '../tables';
+import {invites, passwordResets} from '../tables';
 import {setPassword} from './setPassword';
-import {signInByPassword} from './signInByPassword';
+import {hasAccess, signInByPassword} from './signInByPassword';
 
 const isLiveReset = (token: string, at: string) =>
   and(eq(passwordResets.tokenHash, digest(token)), gt(passwordResets.expiresAt, at));
 
+const isInvited = async ({unscopedDb, at}: PublicCall, email: string) =>
+  (await unscopedDb.$count(invites, and(eq(invites.email, email), gt(invites.expiresAt, at)))) > 0;
+
+/** Someone with no access gets no link, unless they need their password to accept an invite. */
 export const sendResetLink = async (call: PublicCall, email: string) => {
   const user = await findUserByEmail(call, email);
-  if (!user) {
+  if (!user || !((await hasAccess(call, user.id)) || (await isInvited(call, email)))) {
     return;
   }
   const token = newSecret();
@@ -55,5 +59,12 @@ export const resetPassword = async (call: PublicCall, token: string, passwordHas
   const email = user.email ?? '';
   await passwordTries.reset(call, email);
   const session = await signInByPassword(call, user);
-  return session instanceof Refusal ? session : {...session, email};
+  if (!(session instanceof Refusal)) {
+    return {...session, email};
+  }
+  if (await isInvited(call, email)) {
+    return new Refusal(403, 'invite_waiting');
+  }
+  // Thrown, so that the password stays as it was.
+  throw session;
 };

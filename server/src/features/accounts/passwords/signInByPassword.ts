@@ -23,6 +23,9 @@ const hasRecordToLink = async ({unscopedDb, at}: PublicCall, userId: string) =>
     and(eq(patientClaims.userId, userId), gt(patientClaims.expiresAt, at)),
   )) > 0;
 
+export const hasAccess = async (call: PublicCall, userId: string) =>
+  (await listMemberships(call, userId)).length > 0 || hasRecordToLink(call, userId);
+
 export const signInByPassword = async (call: PublicCall, {id: userId}: User, memberId?: string) => {
   const memberships = await listMemberships(call, userId);
   const member = chooseMember(memberships, memberId);

@@ -1,6 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 
+import {PHONE_CODE_MS} from '../../../../../contract/rules/sessionLimits';
 import {digest} from '../../../shared/access/secrets';
 import type {AnyCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
@@ -17,7 +18,7 @@ import {
 import {newCode} from '../newCode';
 import {phoneCodes} from '../tables';
 
-const LIFETIME_MIN = 10;
+const LIFETIME_MIN = PHONE_CODE_MS / millisecondsInMinute;
 const MAX_TRIES = 5;
 
 // The asker is in the hash, so a code for verifying one's phone signs nobody in, nor the reverse.
@@ -50,7 +51,7 @@ export const sendCode = async (call: AnyCall, phone: string) => {
   const stored = {
     codeHash: hashOf(call, phone, code),
     tries: 0,
-    expiresAt: later(call.now, LIFETIME_MIN * millisecondsInMinute),
+    expiresAt: later(call.now, PHONE_CODE_MS),
   };
   await call.unscopedDb
     .insert(phoneCodes)

@@ -22,6 +22,7 @@ const describe = async (work: Work, {member, memberships}: Choice) => ({
   memberships,
   clinic: member?.clinicId ? await readClinic(work, member.clinicId) : null,
   dataKey: member?.dataKey ?? null,
+  cacheVersion: member?.cacheVersion ?? null,
 });
 
 export const chooseMember = (choices: Membership[], wantedId?: string) =>
