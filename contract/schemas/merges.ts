@@ -19,6 +19,8 @@ export const mergeQuery = z.object({patientId: idInput});
 export const mergeSchema = z.object({
   id: idField,
   keptId: idField,
+  /** The name that the kept record had before, and gets back in an undo. */
+  keptBefore: patientSchema.pick({name: true}).partial(),
   duplicate: patientSchema,
   mergedAt: instantField,
   undoneAt: instantField.nullable(),

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Search from 'lucide-react-native/icons/search';
 
+import {chooseDetails, type DetailChoices} from '../../../contract/rules/patients/mergeDetails';
 import type {Patient} from '../../../contract/schemas/patients';
 import {mergeRequests} from '../../features/api/merges/mergeRequests';
 import {useLookAlikes} from '../../features/api/patients/useLookAlikes';
@@ -17,12 +18,10 @@ import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
-import {EarlierMerges} from '../../widgets/patients/EarlierMerges';
+import {DifferingDetails} from '../../widgets/merges/DifferingDetails';
+import {EarlierMerges} from '../../widgets/merges/EarlierMerges';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 import {PatientRow} from '../../widgets/patients/PatientRow';
-
-const disagree = (a: Patient, b: Patient) =>
-  a.sex !== b.sex || (a.dob !== b.dob && !a.dobIsEstimate && !b.dobIsEstimate);
 
 const MergeInto = ({kept}: {kept: Patient}) => {
   const {t} = useTranslation('patients');
@@ -30,11 +29,13 @@ const MergeInto = ({kept}: {kept: Patient}) => {
   const toaster = useToaster();
   const mergePatients = useRequest(mergeRequests.merge);
   const [duplicate, setDuplicate] = useState<Patient>();
+  const [details, setDetails] = useState<DetailChoices>({});
   const [isPicking, setIsPicking] = useState(false);
   const likely = useLookAlikes(kept).filter(patient => patient.id !== kept.id);
 
   const handlePick = (patient: Patient) => {
     setDuplicate(patient);
+    setDetails({});
     setIsPicking(false);
   };
 
@@ -43,7 +44,7 @@ const MergeInto = ({kept}: {kept: Patient}) => {
       title: t('merge.question', {duplicate: code, kept: kept.code}),
       confirmLabel: t('merge.confirm'),
       action: () =>
-        mergePatients({keptId: kept.id, duplicateId: id}).then(() => {
+        mergePatients({keptId: kept.id, duplicateId: id, details}).then(() => {
           setDuplicate(undefined);
           toaster.success(t('merge.done'));
         }),
@@ -64,15 +65,18 @@ const MergeInto = ({kept}: {kept: Patient}) => {
           <PatientRow patient={duplicate} />
         </GroupedCard>
       )}
-      {duplicate && disagree(kept, duplicate) && (
-        <Gutter>
-          <Notice tone="warning" text={t('merge.differs')} />
-        </Gutter>
+      {duplicate && (
+        <DifferingDetails
+          kept={kept}
+          duplicate={duplicate}
+          choices={chooseDetails(kept, duplicate, details)}
+          onChoose={(detail, side) => setDetails({...details, [detail]: side})}
+        />
       )}
       {!duplicate && likely.length > 0 && (
         <GroupedCard caption={t('merge.likely')} variant="rows">
           {likely.map(patient => (
-            <PatientRow key={patient.id} patient={patient} onPress={setDuplicate} />
+            <PatientRow key={patient.id} patient={patient} onPress={handlePick} />
           ))}
         </GroupedCard>
       )}
@@ -87,7 +91,7 @@ const MergeInto = ({kept}: {kept: Patient}) => {
       <Gutter>
         <Notice text={t('merge.help')} />
       </Gutter>
-      <EarlierMerges patientId={kept.id} />
+      <EarlierMerges kept={kept} />
       <Sheet isOpen={isPicking} title={t('merge.find')} hasList onClose={() => setIsPicking(false)}>
         <PatientPicker exceptId={kept.id} onPick={handlePick} />
       </Sheet>

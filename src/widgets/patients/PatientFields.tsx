@@ -14,24 +14,17 @@ import type {PatientForm} from './usePatientSchema';
 
 type PatientFieldsProps = {form: PatientForm; autoFocus?: boolean};
 
-/** An age typed over a record's birth date replaces it, and the reverse. Erasing it brings that back. */
-const useLinkedBirthFields = ({
-  watch,
-  setValue,
-  getFieldState,
-  trigger,
-  formState,
-}: PatientForm) => {
-  const stored = formState.defaultValues;
+/** An age typed over a record's birth date replaces it. Erasing the age brings the date back. */
+const useAgeOverBirthDate = ({watch, setValue, getFieldState, trigger, formState}: PatientForm) => {
+  const stored = formState.defaultValues?.dob;
   useEffect(
     () =>
-      watch((values, {name, type}) => {
-        if (type !== 'change' || (name !== 'age' && name !== 'dob')) {
+      watch(({age, dob}, {name, type}) => {
+        if (type !== 'change' || name !== 'age') {
           return;
         }
-        const other = name === 'age' ? 'dob' : 'age';
-        if (stored?.[other] && (!values[other] || values[other] === stored[other])) {
-          setValue(other, values[name] ? '' : stored[other], {shouldDirty: true});
+        if (stored && (!dob || dob === stored)) {
+          setValue('dob', age ? '' : stored, {shouldDirty: true});
         }
         // An age also settles the error under the date of birth.
         if (getFieldState('dob').invalid) {
@@ -46,7 +39,7 @@ export const PatientFields = ({form, autoFocus}: PatientFieldsProps) => {
   const {t} = useTranslation('patients');
   const formats = useFormats();
   const today = useToday();
-  useLinkedBirthFields(form);
+  useAgeOverBirthDate(form);
 
   return (
     <View>

@@ -23,6 +23,11 @@ const SimilarNameTag = () => {
   return <StatusTag tone="warning" label={t('similarName')} />;
 };
 
+const DeceasedTag = () => {
+  const {t} = useTranslation('patients');
+  return <StatusTag tone="danger" label={t('death.deceased')} />;
+};
+
 export const PatientRow = memo(({patient, isSimilar, actions, onPress}: PatientRowProps) => {
   const factsOf = usePatientFacts();
   const phone = formatPhone(patient.phone);
@@ -34,6 +39,7 @@ export const PatientRow = memo(({patient, isSimilar, actions, onPress}: PatientR
       recordId={patient.id}
       actions={actions}
       onPress={onPress && (() => onPress(patient))}>
+      {!!patient.diedOn && <DeceasedTag />}
       {isSimilar && <SimilarNameTag />}
       {patient.isUnsent && <WillSendTag />}
     </ListRow>

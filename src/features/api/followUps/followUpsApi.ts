@@ -1,8 +1,10 @@
 import {RECORD_EVENTS} from '../../../../contract/schemas/events';
+import {isActiveFollowUp} from '../../../../contract/rules/followUps';
 import type {FollowUp} from '../../../../contract/schemas/followUps';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
 import {keepLive, prefetch} from '../../subjects/offlineRead';
+import {recordDeath} from '../patients/patientWrites';
 import {changeFollowUp, setFollowUp} from './followUpWrites';
 
 export const followUpsApi = defineSubject({
@@ -33,6 +35,13 @@ export const followUpsApi = defineSubject({
     update(
       changeFollowUp,
       ({input, reply}, {id}) => id === input.followUp.id && (reply ?? input.change),
+    ),
+    update(
+      recordDeath,
+      ({input}, row) =>
+        !!input.diedOn &&
+        row.patientId === input.id &&
+        isActiveFollowUp(row) && {status: 'cancelled'},
     ),
   ]),
 });

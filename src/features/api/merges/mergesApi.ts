@@ -4,9 +4,12 @@ export const mergesApi = defineSubject({
   tag: 'Merge',
   events: ['patient.changed'],
   polling: 'slow',
-  reads: ({read}) => ({merges: read('GET /merges', {isSaved: false})}),
+  reads: ({read}) => ({
+    merges: read('GET /merges', {isSaved: false}),
+    mergeAdditions: read('GET /merges/:id/additions', {isSaved: false, keepUnusedDataFor: 0}),
+  }),
   offline: null,
   pending: null,
 });
 
-export const {useMergesQuery} = mergesApi;
+export const {useMergesQuery, useMergeAdditionsQuery} = mergesApi;

@@ -10,7 +10,10 @@ import {changeTags} from '../../cache/tags';
 
 type Named = Pick<Patient, 'id' | 'name'>;
 
-const describe = (action: 'register' | 'edit' | 'allergies', {id, name}: Named) =>
+const describe = (
+  action: 'register' | 'edit' | 'allergies' | 'death' | 'deathUndone',
+  {id, name}: Named,
+) =>
   ({
     title: {key: `outbox:patientWrites.${action}`, values: {name}},
     refreshes: [...changeTags('Patient', id), 'Queue'],
@@ -45,4 +48,20 @@ export const changeAllergies = defineWrite(
     needs: [patient.id],
     caveat: {key: 'outbox:patientWrites.allergiesCaveat'},
   }),
+);
+
+/** Null undoes it, and replaces a death that is still unsent. */
+export const recordDeath = defineWrite(
+  'recordDeath',
+  ({diedOn, ...patient}: Named & Pick<Patient, 'diedOn'>) => {
+    const described = describe(diedOn ? 'death' : 'deathUndone', patient);
+    return {
+      ...described,
+      ...toRequest('PATCH /patients/:id', {diedOn, id: patient.id}),
+      needs: [patient.id],
+      slot: `death:${patient.id}`,
+      refreshes: [...described.refreshes, 'FollowUp'],
+      caveat: diedOn ? {key: 'outbox:patientWrites.deathCaveat'} : undefined,
+    };
+  },
 );

@@ -8,7 +8,7 @@ import type {toE164} from '../../../../contract/rules/toE164';
 import type {Clinic} from '../../../../contract/schemas/clinics';
 import type {EditPatientInput, Patient} from '../../../../contract/schemas/patients';
 import {definePending} from '../../outbox/definePending';
-import {changeAllergies, editPatient, registerPatient} from './patientWrites';
+import {changeAllergies, editPatient, recordDeath, registerPatient} from './patientWrites';
 
 /** `readPhone` is passed in to keep the phone-number data out of the first download. */
 type Context = {clinic: Clinic | null; readPhone: typeof toE164};
@@ -24,6 +24,7 @@ const withDetails = (
   name: input.name ?? patient.name,
   sex: input.sex ?? patient.sex,
   phone: input.phone === undefined ? patient.phone : readPhone(input.phone ?? '', clinic?.country),
+  otherPhones: input.otherPhones ?? patient.otherPhones,
   address: input.address ?? patient.address,
   language: input.language ?? patient.language,
   wantsNotices: input.wantsNotices ?? patient.wantsNotices,
@@ -64,6 +65,10 @@ export const pendingPatients = definePending<Patient, Context>(({add, update, ev
     ({input, reply, queuedAt}, row, context) =>
       isNewTo(row, input.id, reply) &&
       (reply ?? withDetails(row, input.changes, queuedAt, context)),
+  ),
+  update(
+    recordDeath,
+    ({input, reply}, row) => isNewTo(row, input.id, reply) && (reply ?? {diedOn: input.diedOn}),
   ),
   update(
     changeAllergies,

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+
+import {recordDeath} from '../../features/api/patients/patientWrites';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useSend} from '../../features/outbox/useSend';
+import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
+import {Notice} from '../../shared/ui/Notice';
+
+type DeathNoticeProps = {id: string; name: string; diedOn: string};
+
+export const DeathNotice = ({id, name, diedOn}: DeathNoticeProps) => {
+  const {t} = useTranslation(['patients', 'common']);
+  const formats = useFormats();
+  const send = useSend();
+  const confirmAndRun = useConfirmedAction();
+
+  const handleUndo = () =>
+    confirmAndRun({
+      title: t('death.undoQuestion', {name}),
+      text: t('death.undoHelp'),
+      confirmLabel: t('death.undo'),
+      action: () => send(recordDeath({id, name, diedOn: null})),
+    });
+
+  return (
+    <Notice
+      tone="danger"
+      text={t('death.notice', {name, date: formats.date(diedOn)})}
+      action={{label: t('common:actions.undo'), onPress: handleUndo}}
+    />
+  );
+};
