@@ -84,6 +84,7 @@ module.exports = {
       'visits',
       'observations',
       'queue',
+      'chart',
       'prescriptions',
       'orders',
       'merges',

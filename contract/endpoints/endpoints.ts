@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import type {Role} from '../schemas/accounts';
 import {auditEndpoints} from './audit';
 import {centreEndpoints} from './centres';
+import {chartEndpoints} from './chart';
 import {clinicEndpoints} from './clinics';
 import {exportEndpoints} from './exports';
 import {followUpEndpoints} from './followUps';
@@ -32,6 +33,7 @@ import {waitingRoomEndpoints} from './waitingRoom';
 export const ENDPOINTS = {
   ...auditEndpoints,
   ...centreEndpoints,
+  ...chartEndpoints,
   ...clinicEndpoints,
   ...exportEndpoints,
   ...followUpEndpoints,

@@ -7,6 +7,7 @@ const ITEMISED_SUBJECTS = ['prescription', 'report'] as const;
 /** The subjects whose every read is logged. Unless it is itemised, a list gets one entry. */
 export const READ_SUBJECTS = [
   ...ITEMISED_SUBJECTS,
+  'chart',
   'followUp',
   'order',
   'patient',
@@ -28,6 +29,14 @@ type Access = ReadVerb | 'refused' | 'exported' | 'exportedWithClinic';
 export type AuditVerbs = {
   allergy: 'added' | 'removed' | 'reviewed';
   centre: 'linked' | 'unlinked' | 'codeMade';
+  chart:
+    | ReadVerb
+    | 'conditionAdded'
+    | 'conditionResolved'
+    | 'conditionInError'
+    | 'conditionReopened'
+    | 'medicineAdded'
+    | 'medicineStopped';
   clinic: 'created' | 'edited' | 'restored' | 'exported';
   display: 'created' | 'revoked';
   followUp: ReadVerb | (typeof FOLLOW_UP_STATUSES)[number];
@@ -56,6 +65,10 @@ export type AuditVerbs = {
     | 'edited'
     | 'deathRecorded'
     | 'deathUndone'
+    | 'pregnancyRecorded'
+    | 'pregnancyEnded'
+    | 'breastfeedingRecorded'
+    | 'breastfeedingEnded'
     | 'merged'
     | 'unmerged'
     | 'linked'

@@ -6,6 +6,7 @@ export const EVENT_TYPES = [
   'order.changed',
   'patient.changed',
   'visit.changed',
+  'chart.changed',
   'medicine.changed',
   'group.changed',
   'clinic.changed',

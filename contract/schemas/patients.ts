@@ -41,6 +41,10 @@ export const patientSchema = z.object({
   allergies: z.array(z.string()),
   /** Tells "None known" from "Not asked" when the list is empty. */
   allergiesAsked: z.boolean(),
+  pregnancyDueDate: dateField.nullable(),
+  isBreastfeeding: z.boolean(),
+  /** The day on which that was recorded, or last reviewed. */
+  breastfeedingSince: dateField.nullable(),
   wantsNotices: z.boolean(),
   lastVisitDate: dateField.nullable(),
   mergedIntoId: idField.nullable(),
@@ -93,6 +97,9 @@ export const editPatientInput = patientDetailsInput
     otherPhones: z.array(textInput(40)).max(20),
     /** Null undoes a death that was recorded by mistake. */
     diedOn: dateInput.nullable(),
+    /** Null says that the pregnancy has ended, or was recorded by mistake. */
+    pregnancyDueDate: dateInput.nullable(),
+    isBreastfeeding: z.boolean(),
   })
   .partial();
 

@@ -25,6 +25,7 @@ export const WARNING_KINDS = [
   'pregnancy',
   'condition',
   'result',
+  'stopped',
 ] as const;
 
 export const MAX_PRESCRIPTION_ITEMS = 50;
@@ -41,6 +42,8 @@ export const prescriptionItemSchema = z.object({
   instructions: z.string(),
   /** The doctor's own figure, in place of the one that the directions give. */
   quantityOverride: quantitySchema.optional(),
+  /** Whether it is taken until it is stopped. Left out, that follows the catalogue. */
+  isLongTerm: z.boolean().optional(),
 });
 
 /** What Finalise adds to an item. Every later reader uses these, and none reads the text again. */
@@ -173,6 +176,7 @@ export const itemInput = typedDirectionsInput.extend({
   quantityOverride: z
     .object({amount: z.number().positive().max(100_000), unit: z.enum(QUANTITY_UNITS)})
     .optional(),
+  isLongTerm: z.boolean().optional(),
 });
 
 const warningKeysInput = z.array(requiredTextInput(100)).max(2000);

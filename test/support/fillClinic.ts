@@ -68,6 +68,8 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     await idOf(clinic.addPatient({name: `${mark} twice`})),
     await idOf(clinic.addPatient({name: `${mark} twice`})),
   ];
+  const medicine = await idOf(doctor.post('/medicines', {name: `${mark} syrup`, form: 'syrup'}));
+  const taken = `/patients/${record.id}/medicines`;
   const spreadsheet = uploadForm(
     'Name,Sex,Date of birth\nImported One,F,1980-02-23\n',
     'patients.csv',
@@ -88,10 +90,13 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     draft: await idOf(doctor.post('/prescriptions', {...prescribing, status: 'draft'})),
     report: await idOf(lab.post(`/orders/${order}/report`, report)),
     vitals: await idOf(desk.post('/vitals', {patientId: record.id, weightKg: 61})),
+    condition: await idOf(desk.post('/conditions', {patientId: record.id, text: `${mark} fever`})),
     followUp: await idOf(
       doctor.post('/followups', {...who, visitId, dueDate: '2099-01-01', note: mark}),
     ),
-    medicine: await idOf(doctor.post('/medicines', {name: `${mark} syrup`, form: 'syrup'})),
+    medicine,
+    fromElsewhere: await idOf(desk.post(taken, {medicineId: medicine})),
+    stop: await idOf(doctor.post(`${taken}/stop`, {medicineId: medicine, reason: mark})),
     group: await idOf(doctor.post('/groups', {name: mark, items: [SAMPLE_ITEM]})),
     invite: await idOf(
       desk.post('/invites', {

@@ -30,6 +30,7 @@ const KIND_BY_FIELD = {
 const KIND_BY_PATH = {
   audit: 'prescription',
   centres: 'lab',
+  conditions: 'condition',
   'display-links': 'display',
   doctors: 'doctor',
   exports: 'patient',
@@ -50,6 +51,12 @@ const KIND_BY_PATH = {
   visits: 'visit',
   vitals: 'vitals',
   waitlist: 'waitEntry',
+};
+
+// What the body's `id` names, where the path has an `id` too.
+const KIND_CREATED = {
+  '/patients/:id/medicines': 'fromElsewhere',
+  '/patients/:id/medicines/stop': 'stop',
 };
 
 const TEXT_BY_FIELD = {
@@ -80,6 +87,9 @@ const plain = schema => schema.anyOf?.[0] ?? schema;
 const fieldIn = path => path.findLast(step => typeof step === 'string');
 
 const kindOf = (route, path) => {
+  if (path.join('.') === 'body.id' && route.path in KIND_CREATED) {
+    return KIND_CREATED[route.path];
+  }
   const isNewReport = route.upload && path[0] === 'body';
   const subject = isNewReport ? 'reports' : route.path.split('/')[1];
   return /^ids?$/.test(fieldIn(path)) ? KIND_BY_PATH[subject] : KIND_BY_FIELD[fieldIn(path)];

@@ -1,51 +1,25 @@
-import type {Warning} from '../../schemas/prescriptions';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween, shiftDate} from '../calendar';
 import {isSameTreatment, standsInFor} from '../safety/checkDuplicates';
 import type {FindMedicine} from '../safety/contents';
 import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
 import {isLongTermExposure} from './isLongTerm';
+import {
+  type Course,
+  type MedicineHistory,
+  sinceSummary,
+  type TakenMedicine,
+} from './medicineHistory';
 
-type Dated = {date: string; at: string};
-
-export type MedicineHistory<Item extends CheckedItem = CheckedItem> = {
-  /** Those that were sent or dispensed, however long ago. */
-  prescriptions: readonly (Dated & {
-    id: string;
-    doctorId: string;
-    items: readonly Item[];
-    notSupplied?: readonly string[];
-    confirmedWarnings?: readonly Pick<Warning, 'key' | 'medicineIds'>[];
-  })[];
-  fromElsewhere: readonly (Dated &
-    Pick<CheckedItem, 'medicineId' | 'name' | 'dose' | 'frequency'>)[];
-  stops: readonly {medicineId: string; at: string}[];
+export type CurrentMedicine<Item = CheckedItem> = TakenMedicine<Item> & {
+  /** The days since a long-term medicine's supply ran out, or 0. */
+  refillOverdueDays: number;
 };
 
-type Course = {
-  /** These three are null for a medicine from elsewhere. */
-  prescriptionId: string | null;
-  doctorId: string | null;
-  endDate: string | null;
-  startDate: string;
-  isNotSupplied: boolean;
-};
+export type Catalogue = {findMedicine: FindMedicine; knowledge: SafetyKnowledge};
 
-type ItemFromElsewhere = CheckedItem & {instructions: string};
-
-export type CurrentMedicine<Item = CheckedItem> = (Item | ItemFromElsewhere) &
-  Course & {
-    /** When it was first taken, through every renewal and change of strength since. */
-    takenSince: string;
-    isLongTerm: boolean;
-    /** The days since a long-term medicine's supply ran out, or 0. */
-    refillOverdueDays: number;
-  };
-
-type Context = {today: string; findMedicine: FindMedicine; knowledge: SafetyKnowledge};
-type Started<Item> = (Item | ItemFromElsewhere) & Course;
-type Change<Item> = {order: string; started: Started<Item>[]; stoppedId?: string};
-type Entry<Item> = {medicine: CurrentMedicine<Item>; exposure: Exposure};
+type Change<Item> = {order: string; started: Course<Item>[]; stoppedId?: string};
+type Entry<Item> = {medicine: TakenMedicine<Item>; exposure: Exposure};
 
 /** A medicine from elsewhere has no length. Its directions are read, and continued, as a month's. */
 const DAYS_FROM_ELSEWHERE = 30;
@@ -98,13 +72,13 @@ const listChanges = <Item extends CheckedItem>({
   return changes.sort((a, b) => (a.order < b.order ? -1 : 1));
 };
 
-const isTakenOn = (
+export const isTakenOn = (
   day: string,
   {isLongTerm, endDate}: Pick<CurrentMedicine, 'isLongTerm' | 'endDate'>,
 ) => isLongTerm || (endDate ?? day) >= day;
 
 /** Years of renewals repeat the same few items, so each is read once. */
-const createReader = ({findMedicine, knowledge}: Context) => {
+const createReader = ({findMedicine, knowledge}: Catalogue) => {
   const exposures = new Map<string, Exposure>();
   return (item: CheckedItem) => {
     const {medicineId, name, dose, frequency, days, instructions, isLongTerm} = item;
@@ -117,10 +91,10 @@ const createReader = ({findMedicine, knowledge}: Context) => {
 };
 
 const toEntry = <Item extends CheckedItem>(
-  item: Started<Item>,
+  item: Course<Item>,
   exposure: Exposure,
   earlier: Entry<Item>[],
-  {today, knowledge}: Context,
+  knowledge: SafetyKnowledge,
 ): Entry<Item> => {
   const renewed = earlier
     .filter(entry => isSameTreatment(exposure, entry.exposure))
@@ -131,8 +105,7 @@ const toEntry = <Item extends CheckedItem>(
     (renewed.some(old => old.isLongTerm && old.endDate && old.medicineId === item.medicineId) ||
       isLongTermExposure(exposure, knowledge));
   const [takenSince = item.startDate] = renewed.map(old => old.takenSince).sort();
-  const refillOverdueDays = isLongTerm ? Math.max(0, daysBetween(item.endDate ?? today, today)) : 0;
-  return {exposure, medicine: {...item, isLongTerm, takenSince, refillOverdueDays}};
+  return {exposure, medicine: {...item, isLongTerm, takenSince}};
 };
 
 /** A short course at another strength, such as a steroid burst, only interrupts a long-term one. */
@@ -152,23 +125,53 @@ const replaces = <Item extends CheckedItem>(
   return !isInterruption && isSameTreatment(next.exposure, old.exposure);
 };
 
-/** What the patient takes today, newest first. */
-export const listCurrentMedicines = <Item extends CheckedItem>(
+/** A prescription with an item not supplied is always in the history, so its marks are the latest. */
+const listSummarised = <Item extends CheckedItem>({
+  summary,
+  prescriptions,
+}: MedicineHistory<Item>) =>
+  (summary?.medicines ?? []).map(medicine => ({
+    ...medicine,
+    isNotSupplied: prescriptions.some(
+      ({id, notSupplied}) =>
+        id === medicine.prescriptionId && notSupplied?.includes(medicine.medicineId),
+    ),
+  }));
+
+const applyChanges = <Item extends CheckedItem>(
   history: MedicineHistory<Item>,
-  context: Context,
-): CurrentMedicine<Item>[] => {
-  const read = createReader(context);
-  let entries: Entry<Item>[] = [];
-  for (const {started, stoppedId} of listChanges(history)) {
+  catalogue: Catalogue,
+) => {
+  const {knowledge} = catalogue;
+  const read = createReader(catalogue);
+  let entries = listSummarised(history).map((medicine): Entry<Item> => ({
+    medicine,
+    exposure: read(medicine),
+  }));
+  for (const {started, stoppedId} of listChanges(sinceSummary(history))) {
     const day = started[0]?.startDate;
     const earlier = entries.filter(
       ({medicine}) => medicine.medicineId !== stoppedId && (!day || isTakenOn(day, medicine)),
     );
-    const added = started.map(item => toEntry(item, read(item), earlier, context));
-    const kept = earlier.filter(old => !added.some(next => replaces(next, old, context.knowledge)));
+    const added = started.map(item => toEntry(item, read(item), earlier, knowledge));
+    const kept = earlier.filter(old => !added.some(next => replaces(next, old, knowledge)));
     entries = [...added, ...kept];
   }
-  const taken = entries.filter(({medicine}) => isTakenOn(context.today, medicine));
+  return entries;
+};
+
+/** What the patient was taking after the last change, with any that a short course interrupts. */
+export const listTaken = <Item extends CheckedItem>(
+  history: MedicineHistory<Item>,
+  catalogue: Catalogue,
+) => applyChanges(history, catalogue).map(({medicine}) => medicine);
+
+/** What the patient takes today, newest first. */
+export const listCurrentMedicines = <Item extends CheckedItem>(
+  history: MedicineHistory<Item>,
+  {today, ...catalogue}: Catalogue & {today: string},
+): CurrentMedicine<Item>[] => {
+  const taken = applyChanges(history, catalogue).filter(({medicine}) => isTakenOn(today, medicine));
   const isInterrupted = ({medicine, exposure}: Entry<Item>, index: number) =>
     taken
       .slice(0, index)
@@ -177,5 +180,10 @@ export const listCurrentMedicines = <Item extends CheckedItem>(
           newer.medicine.prescriptionId !== medicine.prescriptionId &&
           isSameTreatment(newer.exposure, exposure),
       );
-  return taken.filter((entry, index) => !isInterrupted(entry, index)).map(({medicine}) => medicine);
+  return taken
+    .filter((entry, index) => !isInterrupted(entry, index))
+    .map(({medicine}) => ({
+      ...medicine,
+      refillOverdueDays: Math.max(0, daysBetween(medicine.endDate ?? today, today)),
+    }));
 };

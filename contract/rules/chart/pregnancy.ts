@@ -34,3 +34,9 @@ export const isPossibleDueDate = (dueDate: string, today: string) =>
 /** `since` is the day on which it was recorded, or last confirmed. */
 export const breastfeedingNeedsReview = (since: string, today: string) =>
   daysBetween(since, today) >= BREASTFEEDING_REVIEW_DAYS;
+
+/** Saying so again keeps the first date, unless it answers the request for a review. */
+export const setBreastfeeding = (isBreastfeeding: boolean, since: string | null, today: string) => {
+  const known = since && !breastfeedingNeedsReview(since, today) ? since : today;
+  return {isBreastfeeding, breastfeedingSince: isBreastfeeding ? known : null};
+};

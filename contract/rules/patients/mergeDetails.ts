@@ -15,15 +15,18 @@ type CombinedField =
   'formerCodes' | 'otherPhones' | 'allergies' | 'allergiesAsked' | 'lastVisitDate';
 
 /** A field of which the merged record can hold only one value. */
-export type Detail = Exclude<keyof MergedFields, CombinedField | 'dobIsEstimate'>;
+export type Detail = Exclude<
+  keyof MergedFields,
+  CombinedField | 'dobIsEstimate' | 'breastfeedingSince'
+>;
 
 export type DetailChoices = Partial<Record<Detail, MergeSide>>;
 
 /**
- * By default the duplicate's value is taken where it passes this test and the kept record's does
- * not. A new field of a patient does not compile until it is listed here.
+ * By default the duplicate's value is taken where it ranks higher than the kept record's.
+ * A new field of a patient does not compile until it is listed here.
  */
-const IS_PREFERRED: Record<Detail, (patient: MergedFields) => boolean> = {
+const RANKS: Record<Detail, (patient: MergedFields) => boolean | string> = {
   name: () => true,
   dob: ({dobIsEstimate}) => !dobIsEstimate,
   sex: () => true,
@@ -33,12 +36,18 @@ const IS_PREFERRED: Record<Detail, (patient: MergedFields) => boolean> = {
   language: ({language}) => language !== 'en',
   wantsNotices: ({wantsNotices}) => !wantsNotices,
   diedOn: ({diedOn}) => diedOn !== null,
+  pregnancyDueDate: ({pregnancyDueDate}) => pregnancyDueDate ?? '',
+  isBreastfeeding: ({breastfeedingSince}) => breastfeedingSince ?? '',
 };
 
-export const DETAILS = Object.keys(IS_PREFERRED) as Detail[];
+export const DETAILS = Object.keys(RANKS) as Detail[];
 
-const fieldsOf = (detail: Detail) =>
-  detail === 'dob' ? (['dob', 'dobIsEstimate'] as const) : [detail];
+const FIELDS_BESIDE: Partial<Record<Detail, (keyof MergedFields)[]>> = {
+  dob: ['dobIsEstimate'],
+  isBreastfeeding: ['breastfeedingSince'],
+};
+
+const fieldsOf = (detail: Detail) => [detail, ...(FIELDS_BESIDE[detail] ?? [])];
 
 export const pickDetails = (patient: MergedFields, details: Detail[]): Partial<MergedFields> =>
   Object.fromEntries(details.flatMap(fieldsOf).map(field => [field, patient[field]]));
@@ -54,7 +63,7 @@ export const chooseDetails = (
 ): DetailChoices =>
   Object.fromEntries(
     listDifferences(kept, duplicate).map(detail => {
-      const isBetter = IS_PREFERRED[detail](duplicate) && !IS_PREFERRED[detail](kept);
+      const isBetter = RANKS[detail](duplicate) > RANKS[detail](kept);
       return [detail, chosen[detail] ?? (isBetter ? 'duplicate' : 'kept')];
     }),
   );

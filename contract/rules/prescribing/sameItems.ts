@@ -12,6 +12,7 @@ const wordsOf = (items: readonly PrescriptionItem[]) =>
       item.instructions,
       item.quantityOverride?.amount,
       item.quantityOverride?.unit,
+      item.isLongTerm,
     ]),
   );
 

@@ -3,7 +3,16 @@ import type {PrescriptionItem} from '../../schemas/prescriptions';
 
 /** A copy for a draft or a group: only what was typed, under the medicine's current name. */
 export const toDraftItem = (
-  {medicineId, name, dose, frequency, days, instructions, quantityOverride}: PrescriptionItem,
+  {
+    medicineId,
+    name,
+    dose,
+    frequency,
+    days,
+    instructions,
+    quantityOverride,
+    isLongTerm,
+  }: PrescriptionItem,
   medicine?: Medicine,
 ): PrescriptionItem => ({
   medicineId,
@@ -13,4 +22,5 @@ export const toDraftItem = (
   days,
   instructions,
   ...(quantityOverride && {quantityOverride}),
+  ...(isLongTerm !== undefined && {isLongTerm}),
 });

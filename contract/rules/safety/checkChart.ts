@@ -122,16 +122,17 @@ export const checkChart = (
   renewed: readonly Exposure[] = [],
 ) => {
   const byTopic = new Map<string, Found>();
+  const answered: Finding[] = [];
   for (const match of matchProducts(knowledge.cautions, exposure)) {
-    for (const found of isAnswered(exposure, match, renewed)
-      ? []
-      : listFound(exposure, match, facts)) {
+    for (const found of listFound(exposure, match, facts)) {
       const other = byTopic.get(found.fact.topic);
-      if (!other || weightOf(found) > weightOf(other)) {
+      if (isAnswered(exposure, match, renewed)) {
+        answered.push({...toFinding(exposure, found, knowledge), isAnswered: true});
+      } else if (!other || weightOf(found) > weightOf(other)) {
         byTopic.set(found.fact.topic, found);
       }
     }
   }
   const findings = [...byTopic.values()].map(found => toFinding(exposure, found, knowledge));
-  return findings.concat(worstOf(checkReactions(exposure, facts, knowledge)) ?? []);
+  return findings.concat(answered, worstOf(checkReactions(exposure, facts, knowledge)) ?? []);
 };

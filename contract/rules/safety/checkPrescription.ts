@@ -11,7 +11,7 @@ import {checkRoute} from './checkRoute';
 import {wasConfirmed} from './confirmedBefore';
 import {checkUndispensed, type UndispensedItem} from './checkUndispensed';
 import type {FindMedicine} from './contents';
-import {toNotes, toWarning} from './describeFindings';
+import {keyOf, toNotes, toWarning} from './describeFindings';
 import {factsOf, readExposure, type CheckedItem, type Exposure, type TakenItem} from './exposure';
 import {type Finding, type SafetyNote, type SafetyWarning} from './findings';
 import {matchAllergy} from './matchAllergy';
@@ -32,7 +32,12 @@ export type SafetyCheck = {
   knowledge: SafetyKnowledge;
 };
 
-export type SafetyResult = {warnings: SafetyWarning[]; notes: SafetyNote[]};
+export type SafetyResult = {
+  warnings: SafetyWarning[];
+  notes: SafetyNote[];
+  /** The keys of what was confirmed before or is answered by the draft. A later check skips them. */
+  settledKeys: string[];
+};
 
 const checkAllergies = (
   {item, contents}: Exposure,
@@ -120,11 +125,14 @@ export const checkPrescription = ({
     ]),
   ].filter(finding => finding !== undefined);
 
-  const result: SafetyResult = {warnings: [], notes: []};
+  const result: SafetyResult = {warnings: [], notes: [], settledKeys: []};
   for (const finding of findings) {
-    if (finding.severity === 'note') {
+    if (finding.isAnswered) {
+      result.settledKeys.push(keyOf(finding, finding.rule));
+    } else if (finding.severity === 'note') {
       result.notes.push(...toNotes(finding));
     } else if (wasConfirmed(finding, confirmedBefore)) {
+      result.settledKeys.push(keyOf(finding, finding.rule));
       result.notes.push(...toNotes(finding).map(note => ({...note, isConfirmedBefore: true})));
     } else {
       result.warnings.push(toWarning(finding));

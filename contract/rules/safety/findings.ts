@@ -15,6 +15,8 @@ export type Finding = {
   values: Values;
   /** Everything that the doctor is confirming. If any of it changes, the question is a new one. */
   facts: (string | number)[];
+  /** The draft already does what it calls for, so it is not shown. */
+  isAnswered?: boolean;
 };
 
 /** What one rule found, before it is tied to an item. */

@@ -9,6 +9,7 @@ import {sendSms} from '../shared/sms/sendSms';
 import {accountsFeature} from './accounts/routes';
 import {auditFeature} from './audit/routes';
 import {centresFeature} from './centres/routes';
+import {chartFeature} from './chart/routes';
 import {clinicsFeature} from './clinics/routes';
 import {exportsFeature} from './exports/routes';
 import {followUpsFeature} from './followUps/routes';
@@ -52,6 +53,7 @@ const FEATURES: Feature[] = [
   groupsFeature,
   prescriptionsFeature,
   prescriptionPdfFeature,
+  chartFeature,
   centresFeature,
   ordersFeature,
   reportsFeature,

@@ -14,8 +14,8 @@ export const useDetailText = () => {
   const today = useToday();
 
   return (patient: Patient, detail: Detail) => {
-    const {name, dob, address, diedOn} = patient;
-    const texts: Record<Detail, string | undefined> = {
+    const {name, dob, address, diedOn, pregnancyDueDate, breastfeedingSince} = patient;
+    const texts: Record<Detail, string | null | undefined> = {
       name,
       dob: patient.dobIsEstimate ? formats.age(dob, today, true) : formats.date(dob),
       sex: formats.sex(patient.sex),
@@ -24,6 +24,8 @@ export const useDetailText = () => {
       language: LANGUAGE_OPTIONS.find(({value}) => value === patient.language)?.label,
       wantsNotices: t(patient.wantsNotices ? 'fields.on' : 'fields.off'),
       diedOn: diedOn ? t('death.diedOn', {date: formats.date(diedOn)}) : t('death.living'),
+      pregnancyDueDate: pregnancyDueDate && formats.date(pregnancyDueDate),
+      isBreastfeeding: breastfeedingSince && formats.date(breastfeedingSince),
     };
     return texts[detail] || t('common:states.notSet');
   };

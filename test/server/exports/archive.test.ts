@@ -17,7 +17,7 @@ const server = await serverForFile();
 
 // Secrets, counters, search keys, notes for an undo, messages that expire, and imports under way.
 const NOT_RECORDS =
-  /^(centre_codes|desk_codes|display_links|idempotency_keys|invites|patient_claims|\w+_counters|patient_\w+_keys|reversible_changes|notices|patient_texts|import\w+)$/;
+  /^(centre_codes|desk_codes|display_links|idempotency_keys|invites|patient_claims|\w+_counters|patient_\w+_keys|medicine_lists|reversible_changes|notices|patient_texts|import\w+)$/;
 
 const query = async statement => (await server.db.execute(statement)).rows;
 

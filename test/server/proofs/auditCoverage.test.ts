@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 
 import {ROUTES} from '../../../server/src/features/features';
 import {auditLog} from '../../../server/src/shared/audit/tables';
-import {addCase, fillClinic} from '../../support/fillClinic';
+import {addCase, fillClinic, SAMPLE_ITEM} from '../../support/fillClinic';
 import {nameOf, sampleRequest, sendRequest, slotsOf} from '../../support/sampleRequests';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -39,6 +39,8 @@ const NOT_SAMPLED = [
 /** Where the plain sample request would change nothing. */
 const MAKES_A_CHANGE = {
   'PATCH /clinic': () => ({body: {avgConsultMin: 17}}),
+  'PATCH /conditions/:id': () => ({body: {status: 'resolved'}}),
+  'POST /patients/:id/medicines/stop': () => ({body: {medicineId: SAMPLE_ITEM.medicineId}}),
   'PATCH /members/:id': () => ({body: {isAdmin: true}}),
   'POST /merges': ids => ({body: {duplicateId: ids.newcomer}}),
   'PATCH /orders/:id': ids => ({params: {id: ids.openOrder}}),

@@ -2,7 +2,7 @@ import {getTableName} from 'drizzle-orm';
 
 import {shiftDate} from '../../../contract/rules/calendar';
 import {REGISTRY} from '../../../server/src/features/features';
-import {PARACETAMOL} from '../../support/consulting';
+import {CETIRIZINE, PARACETAMOL} from '../../support/consulting';
 import {startOrdering, upload} from '../../support/ordering';
 
 export const KIND_NAMES = REGISTRY.recordKinds.map(({table}) => getTableName(table));
@@ -19,5 +19,8 @@ export const clinicWithEveryKind = async server => {
   await desk.post('/vitals', {patientId: patient.id, pulse: 70});
   await desk.post('/followups', {...withDoctor, dueDate: shiftDate(visit.date, 10)});
   await doctor.post('/prescriptions', {visitId: visit.id, status: 'sent', items: [PARACETAMOL]});
+  await desk.post('/conditions', {patientId: patient.id, text: 'T2DM'});
+  await desk.post(`/patients/${patient.id}/medicines`, {medicineId: CETIRIZINE.medicineId});
+  await doctor.post(`/patients/${patient.id}/medicines/stop`, {medicineId: CETIRIZINE.medicineId});
   return {...clinic, report: (await upload(lab, (await clinic.order()).id)).body};
 };

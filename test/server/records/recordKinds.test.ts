@@ -11,7 +11,7 @@ const server = await serverForFile();
 const clinic = await clinicWithEveryKind(server);
 const otherClinic = await server.createClinic();
 
-// Ways to sign in, which a merge ends; notices, which expire; an index; and append-only tables.
+// Ways to sign in, which a merge ends; notices, which expire; what is derived; and append-only tables.
 const NOT_RECORDS = [
   'members',
   'invites',
@@ -20,6 +20,7 @@ const NOT_RECORDS = [
   'notices',
   'patient_search_keys',
   'patient_sound_keys',
+  'medicine_lists',
   'audit_log',
   'record_history',
 ];

@@ -11,15 +11,22 @@ import {keyColumns} from '../../shared/records/recordKind';
  */
 export const reportSavedViews = async (call: Call, views: SavedView[]) => {
   for (const kind of call.services.recordKinds) {
-    const ofKind = views.filter(view => view.subject === kind.auditSubject);
+    // A whole chart has its patient's ID.
+    const ofKind = views.filter(
+      ({subject}) => (subject === 'chart' ? 'patient' : subject) === kind.auditSubject,
+    );
     if (ofKind.length === 0) {
       continue;
     }
     const ids = ofKind.map(view => view.id);
     const records = await call.scope.select(kind, inArray(kind.table.id, ids), keyColumns(kind));
-    for (const [at, subject] of new Map(ofKind.map(view => [view.at, view.subject]))) {
-      const shownIds = new Set(ofKind.filter(view => view.at === at).map(view => view.id));
-      const shown = records.filter(({id}) => shownIds.has(id));
+    for (const {at, subject} of new Map(
+      ofKind.map(view => [view.at + view.subject, view]),
+    ).values()) {
+      const shownIds = ofKind
+        .filter(view => view.at === at && view.subject === subject)
+        .map(view => view.id);
+      const shown = records.filter(({id}) => shownIds.includes(id));
       auditRead(call, subject, shown, {verb: 'viewedOffline', detail: at});
     }
   }

@@ -3,6 +3,7 @@ import type {MergeInput} from '../../../../contract/schemas/merges';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
+import {rebuildMedicineList} from '../chart/medicineLists';
 import {findPatient} from '../patients/findPatient';
 import {deathChanged, factsChanged, patientEdited} from '../patients/hooks';
 import {lockPatientRows} from '../patients/lockPatientRows';
@@ -48,6 +49,7 @@ export const mergePatients = async (call: TeamCall, {keptId, duplicateId, detail
   await deathChanged.run(call, patient);
   await joinTwins(call, merge);
   await patientEdited.run(call, patient);
+  await rebuildMedicineList(call, patient);
   await factsChanged.run(call, patient);
 
   const detail = `${duplicate.code} → ${kept.code}`;

@@ -5,6 +5,7 @@ import type {Owners} from '../../../../contract/schemas/merges';
 import type {TeamCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
+import {rebuildMedicineList} from '../chart/medicineLists';
 import {deathChanged, factsChanged, patientEdited} from '../patients/hooks';
 import {lockPatientRows} from '../patients/lockPatientRows';
 import type {PatientRow} from '../patients/tables';
@@ -25,6 +26,7 @@ const restorePatient = async (call: TeamCall, row: PatientRow, fields: MergedFie
   const patient = await updatePatient(call, row, {...fields, mergedIntoId: null, lastVisitDate});
   await deathChanged.run(call, patient);
   await patientEdited.run(call, patient);
+  await rebuildMedicineList(call, patient);
   await factsChanged.run(call, patient);
   return patient;
 };

@@ -8,13 +8,14 @@ import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from './findPatient';
 import {factsChanged, patientEdited} from './hooks';
 import {dayTyped, storedBirth} from './patientDetails';
+import {auditPregnancy, toPregnancyChanges} from './pregnancy';
 import {lockForDeath, recordDeath} from './recordDeath';
 import type {PatientRow} from './tables';
 import {lockPatients} from './takeNumbers';
 import {updatePatient} from './updatePatient';
 
 const PATIENT_EDITABLE = ['wantsNotices', 'language'];
-const FACTS = ['name', 'phone', 'dob', 'sex'] as const;
+const FACTS = ['name', 'phone', 'dob', 'sex', 'pregnancyDueDate', 'breastfeedingSince'] as const;
 
 const toChanges = (call: ClinicCall, before: PatientRow, input: EditPatientInput) => {
   const {
@@ -36,6 +37,7 @@ const toChanges = (call: ClinicCall, before: PatientRow, input: EditPatientInput
   return {
     ...details,
     ...birth,
+    ...toPregnancyChanges(call, before, input),
     phone,
     otherPhones: phonesBeside(phone, otherPhones?.map(toStored) ?? before.otherPhones),
   };
@@ -64,6 +66,7 @@ export const editPatient = async (call: ClinicCall, id: string, input: EditPatie
   if (FACTS.some(fact => patient[fact] !== before[fact])) {
     await factsChanged.run(call, patient);
   }
+  auditPregnancy(call, before, patient);
   call.audit('patient.edited', {id: patient.id, patientId: patient.id});
   return patient;
 };

@@ -1,6 +1,6 @@
 import type {RecordKind} from '../../shared/records/recordKind';
 import {patients} from './tables';
-import {toAllergyIntolerances, toPatientResource} from './toFhir';
+import {toAllergyIntolerances, toPatientResource, toPregnancyObservations} from './toFhir';
 
 export const patientRecord: RecordKind<typeof patients> = {
   table: patients,
@@ -12,6 +12,10 @@ export const patientRecord: RecordKind<typeof patients> = {
   archive: {omit: ['searchKeys', 'revision']},
   fhir: {
     toResources: rows =>
-      rows.flatMap(row => [toPatientResource(row), ...toAllergyIntolerances(row)]),
+      rows.flatMap(row => [
+        toPatientResource(row),
+        ...toAllergyIntolerances(row),
+        ...toPregnancyObservations(row),
+      ]),
   },
 };

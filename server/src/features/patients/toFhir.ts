@@ -1,4 +1,4 @@
-import type {AllergyIntolerance, Patient} from '@medplum/fhirtypes';
+import type {AllergyIntolerance, Observation, Patient} from '@medplum/fhirtypes';
 
 import {hl7Code, idOfPart, referTo, toContact, urnOf} from '../../shared/fhir/elements';
 import type {PatientRow} from './tables';
@@ -42,4 +42,29 @@ export const toAllergyIntolerances = ({id, allergies, allergiesAsked}: PatientRo
     code,
     patient: referTo('Patient', id),
   }));
+};
+
+export const toPregnancyObservations = (patient: PatientRow): Observation[] => {
+  const {id, pregnancyDueDate, breastfeedingSince} = patient;
+  const observe = (text: string, code: string, value: Partial<Observation>): Observation[] => [
+    {
+      resourceType: 'Observation',
+      id: idOfPart(id, text),
+      status: 'final',
+      code: {coding: [{system: 'http://loinc.org', code}], text},
+      subject: referTo('Patient', id),
+      ...value,
+    },
+  ];
+  return [
+    pregnancyDueDate
+      ? observe('Estimated delivery date', '11778-8', {valueDateTime: pregnancyDueDate})
+      : [],
+    breastfeedingSince
+      ? observe('Breastfeeding status', '63895-7', {
+          effectiveDateTime: breastfeedingSince,
+          valueCodeableConcept: {text: 'Breastfeeding'},
+        })
+      : [],
+  ].flat();
 };

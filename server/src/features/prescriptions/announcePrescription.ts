@@ -14,5 +14,7 @@ export const patientAndPharmacy = (row: Row) => [
 ];
 
 /** Tells every open screen that shows a finalised prescription to fetch it again. */
-export const announcePrescription = (work: Work, row: Row) =>
+export const announcePrescription = (work: Work, row: Row) => {
   work.emit('prescription.changed', row.id, toTeam(row.clinicId), ...patientAndPharmacy(row));
+  work.emit('chart.changed', row.patientId, toTeam(row.clinicId));
+};

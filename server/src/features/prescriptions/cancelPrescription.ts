@@ -1,9 +1,11 @@
 import {toMember, toPatient} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
+import {rebuildMedicineList} from '../chart/medicineLists';
+import {lockFacts} from '../patients/lockFacts';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {findPrescription, type FoundPrescription, lockPrescription} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
-import {lockFacts, recheckPrescriptions} from './recheckPrescriptions';
+import {recheckPrescriptions} from './recheckPrescriptions';
 import {refuseInState} from './refuseInState';
 import {prescriptions} from './tables';
 
@@ -27,7 +29,9 @@ export const cancelPrescription = async (call: Call, id: string) => {
     return refuseInState(call, before);
   }
   const row = await markCancelled(call, before);
+  const patient = {id: row.patientId, clinicId: row.clinicId};
+  await rebuildMedicineList(call, patient);
   // Clears the warnings that it raised on other prescriptions.
-  await recheckPrescriptions(call, {id: row.patientId, clinicId: row.clinicId});
+  await recheckPrescriptions(call, patient);
   return presentPrescription(call, row, 'cancelled');
 };

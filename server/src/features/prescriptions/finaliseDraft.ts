@@ -1,19 +1,22 @@
+import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
 import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
 import {listUndispensed} from '../../../../contract/rules/safety/checkUndispensed';
+import {listConfirmedKeys} from '../../../../contract/rules/safety/confirmedBefore';
 import type {FindMedicine} from '../../../../contract/rules/safety/contents';
-import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
+import type {StoredMedicineHistory} from '../../../../contract/schemas/chart';
 import {signedDetailsSchema} from '../../../../contract/schemas/prescriptions';
 import type {Call} from '../../shared/http/call';
-import {safetyKnowledge} from '../medicines/catalogue';
+import {type MedicineList, toMedicineList} from '../chart/medicineLists';
+import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {toCheckedPatient, toStatedPatient} from './patientFacts';
-import type {EarlierPrescription, PrescribingRecord} from './readPrescribingRecord';
+import type {PrescribingRecord} from './readPrescribingRecord';
 import type {PrescriptionRow} from './tables';
 
 type CheckInputs = {
   record: PrescribingRecord;
   /** Without the items that the draft replaces. */
-  earlier: EarlierPrescription[];
+  history: StoredMedicineHistory;
   findMedicine: FindMedicine;
   confirmedKeys: string[];
 };
@@ -22,16 +25,18 @@ type CheckInputs = {
 export const finaliseDraft = (
   {actor, at, today}: Call<'doctor'>,
   draft: PrescriptionRow,
-  {record, earlier, findMedicine, confirmedKeys}: CheckInputs,
-): PrescriptionRow => {
-  const {warnings} = checkPrescription({
+  {record, history, findMedicine, confirmedKeys}: CheckInputs,
+): PrescriptionRow & {list?: MedicineList} => {
+  const {warnings, settledKeys} = checkPrescription({
     patient: toCheckedPatient(record, today),
     today,
     items: draft.items,
-    runningCourses: listRunningCourses(earlier, today),
-    undispensed: listUndispensed(earlier),
+    runningCourses: listCurrentMedicines(history, {today, findMedicine, knowledge}),
+    chart: record,
+    confirmedBefore: listConfirmedKeys(history, actor.memberId, today),
+    undispensed: listUndispensed(history.prescriptions),
     findMedicine,
-    knowledge: safetyKnowledge,
+    knowledge,
   });
   const confirmed = new Set(confirmedKeys);
   if (!warnings.every(warning => confirmed.has(warning.key))) {
@@ -45,5 +50,8 @@ export const finaliseDraft = (
     pharmacyName: record.centre?.name ?? null,
   });
   const items = draft.items.map(item => toPrintedItem(item, findMedicine(item.medicineId)));
-  return {...draft, items, status: 'sent', sentAt: at, signed, confirmedWarnings: warnings};
+  const sent = {...draft, items, status: 'sent', confirmedWarnings: warnings} as const;
+  const prescriptions = [...history.prescriptions, {...sent, date: today, at}];
+  const list = toMedicineList({...history, prescriptions}, findMedicine);
+  return {...sent, sentAt: at, signed, settledKeys, list};
 };

@@ -1,72 +1,103 @@
+import {daysBetween} from '../../../../contract/rules/calendar';
+import type {CurrentMedicine} from '../../../../contract/rules/chart/currentMedicines';
 import {listOwed} from '../../../../contract/rules/prescribing/supply';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
 import {isSameMedicine, listUndispensed} from '../../../../contract/rules/safety/checkUndispensed';
 import type {FindMedicine} from '../../../../contract/rules/safety/contents';
 import {wordFinding} from '../../../../contract/rules/safety/findings';
-import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
 import type {Warning} from '../../../../contract/schemas/prescriptions';
+import type {CheckedChart} from '../chart/chartColumns';
 import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {type PatientFacts, toCheckedPatient} from './patientFacts';
-import type {SentPrescriptionRow as Row} from './tables';
+import type {SentPrescriptionRow} from './tables';
 
-type Chart = {
-  facts: PatientFacts;
+type Row = SentPrescriptionRow & Pick<CheckedChart, 'diagnosis'>;
+
+type Inputs = {
+  facts: PatientFacts & CheckedChart;
   today: string;
-  /** The patient's prescriptions that may be running or owed, oldest first. */
+  /** The patient's prescriptions that may be taken or owed, oldest first. */
   rows: Row[];
+  current: CurrentMedicine[];
   findMedicine: FindMedicine;
 };
+
+/** What a doctor did later to an item that the pharmacy has yet to hand over, with each one's kind. */
+export const LATER_DECISIONS = {prescribedAgain: 'duplicate', stoppedSince: 'stopped'} as const;
 
 const owedItems = (row: Row) =>
   row.items.filter(item => row.pharmacyId && listOwed(row).includes(item.medicineId));
 
-const coursesOf = (rows: Row[], today: string) =>
-  listRunningCourses(
-    rows.map(({signed, items}) => ({date: signed.date, items})),
-    today,
+const findStop = (row: Row, medicineId: string, {facts}: Inputs) =>
+  facts.medicineHistory.stops.findLast(
+    stop => stop.medicineId === medicineId && stop.at >= (row.sentAt ?? ''),
   );
 
-/** The items that the patient is still taking, or has yet to be given. */
-export const listLiveItems = (row: Row, today: string) => {
-  const live = [...owedItems(row), ...coursesOf([row], today)];
-  return row.items.filter(item => live.some(({medicineId}) => medicineId === item.medicineId));
-};
+/** The medicines that the patient is still taking, or has yet to be given. */
+const listLiveIds = (row: Row, {current}: Inputs) =>
+  [...owedItems(row), ...current.filter(each => each.prescriptionId === row.id)].map(
+    item => item.medicineId,
+  );
 
-const findPrescribedAgain = (row: Row, later: Row, findMedicine: FindMedicine) =>
-  owedItems(row).flatMap((item): Warning[] => {
-    const again = later.items.find(other => isSameMedicine(item, other, {findMedicine, knowledge}));
-    if (!again) {
-      return [];
-    }
-    const rule = 'prescribedAgain';
-    const values = {medicine: item.name, other: again.name};
-    const message = wordFinding(rule, values, 'en');
-    const key = `duplicate:${later.id}:${item.medicineId}`;
-    return [{key, kind: 'duplicate', rule, values, message, medicineIds: [item.medicineId]}];
+/** Adds those that were renewed early. The patient still has some, which matters for an allergy. */
+export const listCheckedItems = (row: Row, inputs: Inputs) =>
+  row.items.filter(
+    ({medicineId, days}) =>
+      listLiveIds(row, inputs).includes(medicineId) ||
+      (daysBetween(row.signed.date, inputs.today) < days && !findStop(row, medicineId, inputs)),
+  );
+
+const findLaterDecisions = (row: Row, later: Row[], inputs: Inputs) =>
+  owedItems(row).flatMap(item => {
+    const {medicineId, name: medicine} = item;
+    const stop = findStop(row, medicineId, inputs);
+    const warn = (rule: keyof typeof LATER_DECISIONS, id: string, more = {}): Warning => {
+      const kind = LATER_DECISIONS[rule];
+      const values = {medicine, ...more};
+      const message = wordFinding(rule, values, 'en');
+      const key = `${kind}:${id}:${medicineId}`;
+      return {key, kind, rule, values, message, medicineIds: [medicineId]};
+    };
+    return [
+      ...later.flatMap(({id, items}) => {
+        const again = items.find(other => isSameMedicine(item, other, {...inputs, knowledge}));
+        return again ? warn('prescribedAgain', id, {other: again.name}) : [];
+      }),
+      ...(stop ? [warn('stoppedSince', stop.id)] : []),
+    ];
   });
 
-/** What would block a sent prescription now, apart from what a doctor has confirmed. */
-export const findLateWarnings = (row: Row, {facts, today, rows, findMedicine}: Chart) => {
+/** What would block a sent prescription now, apart from what a doctor has confirmed or answered. */
+export const findLateWarnings = (row: Row, inputs: Inputs) => {
+  const {facts, today, rows, current, findMedicine} = inputs;
   const earlier = rows.slice(0, rows.indexOf(row));
   const later = rows.slice(rows.indexOf(row) + 1);
   // A clash between two prescriptions goes on the later, and on the earlier if that can be held back.
-  const others = listUndispensed([row]).length > 0 ? [...earlier, ...later] : earlier;
+  const leftOut = listUndispensed([row]).length > 0 ? [row] : [row, ...later];
+  const keysOf = ({settledKeys, confirmedWarnings}: Row) => [
+    ...settledKeys,
+    ...confirmedWarnings.map(({key}) => key),
+  ];
   const {warnings} = checkPrescription({
     // A weight that was recent at signing stays good for the course.
     patient: toCheckedPatient(facts, row.signed.date),
     today,
-    items: listLiveItems(row, today),
-    runningCourses: coursesOf(others, today),
+    items: listCheckedItems(row, inputs),
+    runningCourses: current.filter(each => !leftOut.some(({id}) => id === each.prescriptionId)),
+    chart: {...facts, diagnosis: row.diagnosis},
+    confirmedBefore: rows.flatMap(keysOf),
     undispensed: listUndispensed(earlier),
     findMedicine,
     knowledge,
   });
-  const isConfirmed = ({key, values}: Warning) =>
-    (values.other ? rows : [row]).some(({confirmedWarnings}) =>
-      confirmedWarnings.some(confirmed => confirmed.key === key),
-    );
+  const liveIds = listLiveIds(row, inputs);
   return [
-    ...warnings.filter(warning => !isConfirmed(warning)),
-    ...later.flatMap(other => findPrescribedAgain(row, other, findMedicine)),
+    ...warnings
+      .filter(({key}) => !keysOf(row).includes(key))
+      .filter(
+        ({kind, medicineIds}) =>
+          kind === 'allergy' || medicineIds.every(id => liveIds.includes(id)),
+      ),
+    ...findLaterDecisions(row, later, inputs),
   ];
 };

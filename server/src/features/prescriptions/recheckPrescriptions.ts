@@ -1,23 +1,49 @@
-import {eq, ne, or, sql} from 'drizzle-orm';
+import {and, eq, inArray, ne, or, sql} from 'drizzle-orm';
 
+import {daysBetween} from '../../../../contract/rules/calendar';
+import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
+import {listMedicineIds} from '../../../../contract/rules/chart/medicineHistory';
 import {listOwed, warningsAbout} from '../../../../contract/rules/prescribing/supply';
-import type {Warning} from '../../../../contract/schemas/prescriptions';
-import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
+import {MAX_COURSE_DAYS, type Warning} from '../../../../contract/schemas/prescriptions';
+import {clinicScope} from '../../shared/access/accessScope';
+import type {TeamCall} from '../../shared/http/call';
 import {clinicDay} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
+import {type CheckedChart, checkedChartColumns} from '../chart/chartColumns';
+import {readOfPatient} from '../chart/readOfPatient';
+import {clinics} from '../clinics/tables';
+import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
-import {type PatientRow, patients} from '../patients/tables';
+import {lockFacts} from '../patients/lockFacts';
+import type {PatientRow} from '../patients/tables';
+import {visits} from '../visits/tables';
 import {announcePrescription, pharmacyAudiences} from './announcePrescription';
-import {findLateWarnings, listLiveItems} from './findLateWarnings';
-import {type FoundPrescription, selectPrescriptions} from './findPrescription';
-import {readFacts} from './patientFacts';
-import {isOwed, isRecent} from './readPrescribingRecord';
-import {prescriptions, wasSent} from './tables';
+import {findLateWarnings, LATER_DECISIONS, listCheckedItems} from './findLateWarnings';
+import {type FoundPrescription, isFinalised, selectPrescriptions} from './findPrescription';
+import {type CurrentFacts, factColumns} from './patientFacts';
+import {isOwed, prescriptions, wasSent} from './tables';
 
-/** Takes turns with Finalise, which reads the record again if the row was written while it waited. */
-export const lockFacts = (scope: AccessScope, patientId: string) =>
-  scope.update(patients, patientId, {revision: sql`revision`});
+/** A result that raises the same warning as one up to this many days before is not news. */
+const REPEAT_DAYS = 7;
+
+const readWholeChart = readOfPatient<CurrentFacts & CheckedChart>(
+  at => sql`${factColumns}, ${checkedChartColumns(at)},
+    (select timezone from ${clinics} where id = patient.clinic_id) as timezone`,
+);
+
+const isRunningOn = (today: string) => sql`(
+  sent_at > ${today}::date - ${MAX_COURSE_DAYS + 1}::int
+  and jsonb_path_exists(items, '$[*] ? (@.days > $age)',
+    jsonb_build_object('age', ${today}::date - (signed ->> 'date')::date)))`;
+
+/** The same hazard on a newer fact, such as a second high blood pressure. */
+const isRepeatOf = (earlier: Warning, {kind, medicineIds, values}: Warning) =>
+  values.date !== undefined &&
+  earlier.values.date !== undefined &&
+  [kind, values.reason, ...medicineIds].join() ===
+    [earlier.kind, earlier.values.reason, ...earlier.medicineIds].join() &&
+  (kind !== 'result' || daysBetween(earlier.values.date, values.date) <= REPEAT_DAYS);
 
 const storeLateWarnings = async (work: Work, row: FoundPrescription, warnings: Warning[]) => {
   const known = new Map(row.lateWarnings.map(warning => [warning.key, warning]));
@@ -33,11 +59,11 @@ const storeLateWarnings = async (work: Work, row: FoundPrescription, warnings: W
   announcePrescription(work, row);
   raised.forEach(({message}) => work.audit('prescription.warningRaised', row, message));
 
-  // The doctor who prescribed a medicine again knows that already.
-  const isNewsToDoctor = raised.some(({rule}) => rule !== 'prescribedAgain');
+  const news = raised.filter(each => !row.lateWarnings.some(earlier => isRepeatOf(earlier, each)));
+  const isNewsToDoctor = news.some(({rule}) => !(rule in LATER_DECISIONS));
   work.notify('allergyAfterSending', row, [
     ...(isNewsToDoctor ? await doctorAudiences(work, row) : []),
-    ...(warningsAbout(raised, listOwed(row)).length > 0 ? pharmacyAudiences(row) : []),
+    ...(warningsAbout(news, listOwed(row)).length > 0 ? pharmacyAudiences(row) : []),
   ]);
 };
 
@@ -51,23 +77,47 @@ export const recheckPrescriptions = async (
 ) => {
   const scope = clinicScope(work, patient.clinicId);
   await lockFacts(scope, patient.id);
+  const facts = await readWholeChart({scope, at: work.at}, patient.id);
+  const {today} = clinicDay(facts.timezone, work.now);
+  if (facts.medicineHistory.prescriptions.length === 0) {
+    return;
+  }
+  const findMedicine = await lookUpMedicines(scope, listMedicineIds(facts.medicineHistory));
+  const current = listCurrentMedicines(facts.medicineHistory, {today, findMedicine, knowledge});
+  const takenIds = current.flatMap(each => each.prescriptionId ?? []);
   const found = await selectPrescriptions(
     scope,
     eq(prescriptions.patientId, patient.id),
     ne(prescriptions.status, 'cancelled'),
-    or(isOwed, isRecent(work.at)),
+    or(isOwed, isRunningOn(today), inArray(prescriptions.id, takenIds), sql`late_warnings <> '[]'`),
   )
     .orderBy(prescriptions.sentAt, prescriptions.id)
     .for('update');
-  const rows = found.filter(wasSent);
-  if (rows.length === 0) {
-    return;
+  const visitIds = found.map(row => row.visitId);
+  const diagnoses = await scope.select(visits, inArray(visits.id, visitIds), {
+    id: visits.id,
+    text: visits.diagnosis,
+    date: visits.date,
+  });
+  const rows = found
+    .filter(wasSent)
+    .map(row => ({...row, diagnosis: diagnoses.find(({id}) => id === row.visitId)}));
+  const inputs = {facts, today, rows, current, findMedicine};
+  for (const row of rows) {
+    // On a finished course, only what the pharmacy acknowledged stays, as a record of that.
+    const warnings =
+      listCheckedItems(row, inputs).length > 0
+        ? findLateWarnings(row, inputs)
+        : row.lateWarnings.filter(({isAcknowledged}) => isAcknowledged);
+    await storeLateWarnings(work, row, warnings);
   }
-  const facts = await readFacts(scope, patient.id);
-  const {today} = clinicDay(facts.timezone, work.now);
-  const medicineIds = rows.flatMap(row => row.items.map(item => item.medicineId));
-  const chart = {facts, today, rows, findMedicine: await lookUpMedicines(scope, medicineIds)};
-  for (const row of rows.filter(each => listLiveItems(each, today).length > 0)) {
-    await storeLateWarnings(work, row, findLateWarnings(row, chart));
+};
+
+/** A diagnosis counts for its own visit's prescriptions, also if it is written after them. */
+export const recheckVisit = async (call: TeamCall, visit: typeof visits.$inferSelect) => {
+  if (
+    await call.scope.count(prescriptions, and(eq(prescriptions.visitId, visit.id), isFinalised))
+  ) {
+    await recheckPrescriptions(call, {id: visit.patientId, clinicId: visit.clinicId});
   }
 };

@@ -2,6 +2,7 @@ import {ne, sql} from 'drizzle-orm';
 
 import type {AccessScope} from '../../shared/access/accessScope';
 import type {AuditedKind} from '../../shared/records/recordKind';
+import {lookUpStops} from '../chart/toFhir';
 import {visitRecord} from '../visits/record';
 import {prescriptions, wasSent} from './tables';
 import {toMedicationRequests} from './toMedicationRequests';
@@ -30,10 +31,12 @@ export const prescriptionRecord: AuditedKind<typeof prescriptions> = {
     describe: row => ({at: row.createdAt, summary: row.items.map(({name}) => name).join(', ')}),
   },
   orderBy: prescriptions.createdAt,
-  archive: {omit: ['items', 'searchKeys'], moreFiles: scope => [itemsFile(scope)]},
+  archive: {omit: ['items', 'searchKeys', 'settledKeys'], moreFiles: scope => [itemsFile(scope)]},
   fhir: {
     where: ne(prescriptions.status, 'draft'),
-    toResources: (rows, {today}) =>
-      rows.filter(wasSent).flatMap(row => toMedicationRequests(row, today)),
+    async *toResources(rows, {scope, today}) {
+      const findStop = await lookUpStops(scope, rows);
+      yield* rows.filter(wasSent).flatMap(row => toMedicationRequests(row, today, findStop));
+    },
   },
 };

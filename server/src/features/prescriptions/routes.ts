@@ -1,12 +1,13 @@
 import {type Feature, route} from '../../shared/http/route';
 import {factsChanged} from '../patients/hooks';
+import {diagnosisChanged} from '../visits/hooks';
 import {changePrescription} from './changePrescription';
 import {discardDraft} from './discardDraft';
 import {findPrescription} from './findPrescription';
 import {listInbox} from './listInbox';
 import {listPrescriptions} from './listPrescriptions';
 import {presentPrescription} from './presentPrescription';
-import {recheckPrescriptions} from './recheckPrescriptions';
+import {recheckPrescriptions, recheckVisit} from './recheckPrescriptions';
 import {prescriptionRecord} from './record';
 import {recordHandover} from './recordHandover';
 import {savePrescription} from './savePrescription';
@@ -45,6 +46,10 @@ export const prescriptionsFeature: Feature = {
     }),
   ],
   recordKinds: [prescriptionRecord],
-  listeners: [factsChanged.listen(recheckPrescriptions), factsChanged.listen(keepSignedSearchKeys)],
+  listeners: [
+    factsChanged.listen(recheckPrescriptions),
+    factsChanged.listen(keepSignedSearchKeys),
+    diagnosisChanged.listen(recheckVisit),
+  ],
   dataMigrations: [wordEarlierPrescriptions],
 };

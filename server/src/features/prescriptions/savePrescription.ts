@@ -1,17 +1,16 @@
 import {randomUUID} from 'node:crypto';
 
+import {listMedicineIds, withoutItems} from '../../../../contract/rules/chart/medicineHistory';
 import {areSameItems, isStarterDose} from '../../../../contract/rules/prescribing/sameItems';
 import {listOwed} from '../../../../contract/rules/prescribing/supply';
 import {isSameMedicine} from '../../../../contract/rules/safety/checkUndispensed';
-import type {
-  Prescription,
-  PrescriptionItem,
-  SavePrescriptionInput,
-} from '../../../../contract/schemas/prescriptions';
+import type {NamedItem} from '../../../../contract/rules/safety/contents';
+import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
 import {toMember} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {rebuildMedicineList} from '../chart/medicineLists';
 import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
@@ -86,17 +85,15 @@ export const savePrescription = async (
   }
 
   const replaced = await lockReplaced(call, record.patientId, input.replaces);
-  const medicineIds = [input, ...record.earlier].flatMap(each =>
-    each.items.map(item => item.medicineId),
-  );
+  const {medicineHistory} = record;
+  const medicineIds = [...items.map(item => item.medicineId), ...listMedicineIds(medicineHistory)];
   const findMedicine = await lookUpMedicines(scope, medicineIds);
   requireMedicines(items, findMedicine);
-  const isRepeated = (other: PrescriptionItem) =>
+  const isRepeated = (other: NamedItem) =>
     items.some(item => isSameMedicine(item, other, {findMedicine, knowledge}));
-  const earlier = record.earlier.map(each =>
-    replaced.some(row => row.id === each.id)
-      ? {...each, items: each.items.filter(item => !isRepeated(item))}
-      : each,
+  const history = withoutItems(
+    medicineHistory,
+    (earlierId, item) => replaced.some(row => row.id === earlierId) && isRepeated(item),
   );
 
   const draft: PrescriptionRow = {
@@ -113,6 +110,7 @@ export const savePrescription = async (
     confirmedWarnings: [],
     heldWarnings: [],
     lateWarnings: [],
+    settledKeys: [],
     notSupplied: [],
     uncheckedHandovers: [],
     searchKeys: null,
@@ -120,7 +118,7 @@ export const savePrescription = async (
     sentAt: null,
     closedAt: null,
   };
-  const inputs = {record, earlier, findMedicine, confirmedKeys: input.confirmedWarnings};
+  const inputs = {record, history, findMedicine, confirmedKeys: input.confirmedWarnings};
   const next = input.status === 'sent' ? finaliseDraft(call, draft, inputs) : draft;
   const sentStarterIds = items
     .filter(item => next.status === 'sent' && isStarterDose(item, findMedicine(item.medicineId)))
@@ -139,10 +137,17 @@ export const savePrescription = async (
   for (const each of replaced) {
     await replaceEarlier(call, each, isRepeated);
   }
+  const patient = {id: row.patientId, clinicId: row.clinicId};
+  // A request that began later may have been stored first, and summarised the history past this one.
+  if (replaced.length > 0 || at < (medicineHistory.summary?.until ?? at)) {
+    await rebuildMedicineList(call, patient);
+  }
   // The pharmacy must know if something that it still owes has now been prescribed again.
-  const owing = record.earlier.filter(each => each.pharmacyId && listOwed(each).length > 0);
+  const owing = medicineHistory.prescriptions.filter(
+    each => each.pharmacyId && listOwed(each).length > 0,
+  );
   if (owing.some(each => each.items.some(isRepeated))) {
-    await recheckPrescriptions(call, {id: row.patientId, clinicId: row.clinicId});
+    await recheckPrescriptions(call, patient);
   }
   return {...answerSent(call, row), hasNoUsers: record.centre?.hasNoUsers ?? false};
 };

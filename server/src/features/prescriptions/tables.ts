@@ -31,6 +31,8 @@ export const prescriptions = pgTable(
     confirmedWarnings: jsonb().$type<Warning[]>().notNull().default([]),
     heldWarnings: jsonb().$type<Warning[]>().notNull().default([]),
     lateWarnings: jsonb().$type<LateWarning[]>().notNull().default([]),
+    /** The warnings that Finalise did not ask about. See `SafetyResult`. */
+    settledKeys: text().array().notNull().default([]),
     groupIds: uuid().array().notNull().default([]),
     notSupplied: uuid().array().notNull().default([]),
     uncheckedHandovers: jsonb().$type<UncheckedHandover[]>().notNull().default([]),
@@ -59,6 +61,10 @@ export const prescriptions = pgTable(
     withinClinic('prescriptions_doctor', [table.clinicId, table.doctorId], members),
   ],
 );
+
+/** Its pharmacy has something left to hand over. */
+export const isOwed = sql`(
+  pharmacy_id is not null and (status = 'sent' or status = 'dispensed' and not_supplied <> '{}'))`;
 
 export type PrescriptionRow = typeof prescriptions.$inferSelect;
 export type SentPrescriptionRow = Omit<PrescriptionRow, 'items'> & {

@@ -2,15 +2,22 @@ import type {MedicationRequest} from '@medplum/fhirtypes';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
 import {idOfPart, ifAny, measured, referTo, toNotes, urnOf} from '../../shared/fhir/elements';
+import type {FindStop} from '../chart/toFhir';
 import type {SentPrescriptionRow} from './tables';
 import {toDosages, toFhirQuantity} from './toDosages';
 
 /** One request for each medicine, grouped by the prescription's ID. */
-export const toMedicationRequests = (prescription: SentPrescriptionRow, today: string) =>
+export const toMedicationRequests = (
+  prescription: SentPrescriptionRow,
+  today: string,
+  findStop: FindStop,
+) =>
   prescription.items.map((item, line): MedicationRequest => {
     const {medicineId, days, genericName, quantity} = item;
-    const hasRunOut = shiftDate(prescription.signed.date, days) <= today;
-    const courseStatus = hasRunOut ? 'completed' : 'active';
+    const stop = findStop(medicineId, prescription.sentAt ?? '');
+    const hasRunOut = shiftDate(prescription.signed.date, days) <= (stop?.date ?? today);
+    const statusBeforeEnd = stop ? 'stopped' : 'active';
+    const courseStatus = hasRunOut ? 'completed' : statusBeforeEnd;
     return {
       resourceType: 'MedicationRequest',
       id: idOfPart(prescription.id, line),

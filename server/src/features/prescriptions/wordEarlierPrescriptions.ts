@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 
 import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
 import {clinicScope} from '../../shared/access/accessScope';
+import {forEachClinicBatch} from '../../shared/database/forEachClinicBatch';
 import type {DataMigration} from '../../shared/database/migrate';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {type PrescriptionRow, prescriptions} from './tables';
@@ -18,15 +19,11 @@ export const wordEarlierPrescriptions: DataMigration = async db => {
   }
   // Its triggers refuse any change to a sent prescription, and would put this one in its history.
   await db.execute(sql`alter table ${prescriptions} disable trigger user`);
-  await db.execute(sql`
-    declare sent cursor for
-    select id, clinic_id as "clinicId", items from ${prescriptions}
-    where status <> 'draft' order by clinic_id`);
-  const fetchMore = async () => (await db.execute<Sent>(sql`fetch 2000 from sent`)).rows;
-
-  for (let rows = await fetchMore(); rows.length > 0; rows = await fetchMore()) {
-    for (const clinicId of new Set(rows.map(row => row.clinicId))) {
-      const own = rows.filter(row => row.clinicId === clinicId);
+  await forEachClinicBatch<Sent>(
+    db,
+    sql`select id, clinic_id as "clinicId", items from ${prescriptions}
+      where status <> 'draft' order by clinic_id`,
+    async (clinicId, own) => {
       const medicineIds = own.flatMap(({items}) => items.map(item => item.medicineId));
       const findMedicine = await lookUpMedicines(
         clinicScope({unscopedDb: db}, clinicId),
@@ -40,9 +37,8 @@ export const wordEarlierPrescriptions: DataMigration = async db => {
         update ${prescriptions} set items = worded.items
         from jsonb_to_recordset(${JSON.stringify(worded)}) as worded (id uuid, items jsonb)
         where prescriptions.id = worded.id`);
-    }
-  }
-  await db.execute(sql`close sent`);
+    },
+  );
   await db.execute(
     sql`alter table ${prescriptions} enable trigger user, validate constraint sent_items_are_printed`,
   );

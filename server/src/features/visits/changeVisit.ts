@@ -6,7 +6,7 @@ import {toTeam} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {lockPatients} from '../patients/takeNumbers';
 import {finishVisit} from './finishVisit';
-import {visitFinishing} from './hooks';
+import {diagnosisChanged, visitFinishing} from './hooks';
 import {visits} from './tables';
 
 /** A change after Finish is an amendment. History keeps the earlier text. */
@@ -24,12 +24,16 @@ export const changeVisit = async (call: Call<'doctor'>, id: string, input: Chang
     input.notes === undefined
       ? visit.notes
       : mergeNotes(visit.notes, input.notes, input.notesBefore);
-  if (notes !== visit.notes || diagnosis !== visit.diagnosis) {
+  const isNewDiagnosis = diagnosis !== visit.diagnosis;
+  if (notes !== visit.notes || isNewDiagnosis) {
     const changes = {notes, diagnosis, amendedAt: visit.status === 'done' ? call.doneAt : null};
     await scope.update(visits, isOwn, changes);
     visit = {...visit, ...changes};
     call.audit(visit.amendedAt ? 'visit.amended' : 'visit.edited', visit);
     call.emit('visit.changed', id, toTeam(actor.clinicId));
+  }
+  if (isNewDiagnosis) {
+    await diagnosisChanged.run(call, visit);
   }
   return input.status === 'done' ? ((await finishVisit(call, id)) ?? visit) : visit;
 };

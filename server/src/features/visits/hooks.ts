@@ -1,5 +1,8 @@
 import type {TeamCall} from '../../shared/http/call';
 import {defineHook} from '../../shared/work/hook';
+import type {visits} from './tables';
 
 /** Runs before any lock is taken, so that a listener can lock a queue. A refusal undoes its work. */
 export const visitFinishing = defineHook<TeamCall, {visitId: string}>();
+
+export const diagnosisChanged = defineHook<TeamCall, typeof visits.$inferSelect>();

@@ -18,3 +18,11 @@ export const selection = (fields: Record<string, SQLWrapper>) =>
 /** The fields as one JSON object. Not for instants, which JSON formats differently. */
 export const nested = (fields: Record<string, SQLWrapper>) =>
   sql`(select to_json(nested) from (select ${selection(fields)}) nested)`;
+
+/** A query's rows as one JSON list. */
+export const jsonList = (query: SQLWrapper) =>
+  sql`to_json(array(select found from (${query}) found))`;
+
+/** An instant as the API writes it, for use inside JSON. */
+export const isoText = (column: SQLWrapper) =>
+  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

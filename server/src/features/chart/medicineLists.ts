@@ -1,0 +1,70 @@
+import {eq, sql} from 'drizzle-orm';
+
+import {listTaken} from '../../../../contract/rules/chart/currentMedicines';
+import {listMedicineIds} from '../../../../contract/rules/chart/medicineHistory';
+import {summariseHistory} from '../../../../contract/rules/chart/summariseHistory';
+import type {FindMedicine} from '../../../../contract/rules/safety/contents';
+import type {StoredMedicineHistory} from '../../../../contract/schemas/chart';
+import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
+import {forEachClinicBatch} from '../../shared/database/forEachClinicBatch';
+import type {DataMigration} from '../../shared/database/migrate';
+import type {Work} from '../../shared/work/work';
+import {safetyKnowledge as knowledge} from '../medicines/catalogue';
+import {lookUpMedicines} from '../medicines/lookUpMedicines';
+import {lockFacts} from '../patients/lockFacts';
+import {type PatientRow, patients} from '../patients/tables';
+import {prescriptions} from '../prescriptions/tables';
+import {wholeMedicineHistory} from './chartColumns';
+import {readOfPatient} from './readOfPatient';
+import {medicineLists} from './tables';
+
+type PatientKey = Pick<PatientRow, 'id' | 'clinicId'>;
+type WithHistory = PatientKey & {history: StoredMedicineHistory};
+
+export const toMedicineList = (history: StoredMedicineHistory, findMedicine: FindMedicine) => {
+  const summary = summariseHistory(history, {findMedicine, knowledge});
+  const taken = listTaken({...history, summary}, {findMedicine, knowledge});
+  const [supplyEndsOn = null] = taken
+    .flatMap(({isLongTerm, endDate}) => (isLongTerm && endDate) || [])
+    .sort();
+  const lastDays = Object.fromEntries(
+    taken.map(each => [each.medicineId, each.isLongTerm ? null : each.endDate]),
+  );
+  return {summary, lastDays, supplyEndsOn};
+};
+
+export type MedicineList = ReturnType<typeof toMedicineList>;
+
+const insertLists = async (scope: AccessScope, rows: WithHistory[]) => {
+  const ids = new Set(rows.flatMap(({history}) => listMedicineIds(history)));
+  const findMedicine = await lookUpMedicines(scope, [...ids]);
+  await scope.insert(
+    medicineLists,
+    ...rows.map(({id, history}) => ({patientId: id, ...toMedicineList(history, findMedicine)})),
+  );
+};
+
+const readWholeHistory = readOfPatient<WithHistory>(() => sql`${wholeMedicineHistory} as history`);
+
+/** Run it after any change to what a patient takes, except adding their newest prescription. */
+export const rebuildMedicineList = async (work: Work, {id, clinicId}: PatientKey) => {
+  const scope = clinicScope(work, clinicId);
+  await lockFacts(scope, id);
+  await scope.delete(medicineLists, eq(medicineLists.patientId, id));
+  await insertLists(scope, [await readWholeHistory({scope, at: work.at}, id)]);
+};
+
+/** Releases up to 1.1.0 kept no lists. */
+export const buildFirstMedicineLists: DataMigration = async db => {
+  if ((await db.execute(sql`select from ${medicineLists} limit 1`)).rowCount) {
+    return;
+  }
+  await forEachClinicBatch<WithHistory>(
+    db,
+    sql`select id, clinic_id as "clinicId", ${wholeMedicineHistory} as history
+      from ${patients} patient
+      where exists (select from ${prescriptions} where patient_id = patient.id and sent_at is not null)
+      order by clinic_id`,
+    (clinicId, rows) => insertLists(clinicScope({unscopedDb: db}, clinicId), rows),
+  );
+};
