@@ -60,6 +60,11 @@ export const changeVisitInput = z.object({
   status: z.literal('done').optional(),
 });
 
+export const amendVisitForm = z.object({
+  diagnosis: textInput(MAX_DIAGNOSIS_LENGTH),
+  notes: textInput(MAX_NOTES_LENGTH),
+});
+
 export const visitQuery = pageQuery.extend({
   /** Left out, the caller's own open visits are listed. */
   patientId: idInput.optional(),
@@ -149,6 +154,7 @@ export type StartVisitInput = z.infer<typeof startVisitInput>;
 export type ChangeVisitInput = z.infer<typeof changeVisitInput>;
 export type VisitQuery = z.infer<typeof visitQuery>;
 export type Measures = z.infer<typeof measures>;
+export type StoredMeasures = z.infer<typeof storedMeasures>;
 export type Measure = keyof Measures;
 export type RecordVitalsInput = z.infer<typeof recordVitalsInput>;
 export type VitalsQuery = z.infer<typeof vitalsQuery>;

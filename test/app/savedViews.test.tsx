@@ -36,7 +36,8 @@ test.each(Object.keys(PLACES))(
     const device = createStandInDevice({
       httpAdapter: config => {
         if (config.url === '/audit/views' && api.connection === 'up') {
-          reported.push(...JSON.parse(config.data).views);
+          const {views} = JSON.parse(config.data);
+          reported.push(...views.filter(({subject}) => subject === 'prescription'));
         }
         return api.adapter(config);
       },

@@ -4,6 +4,7 @@ import {pause} from '../clock/pause';
 import type {ApiRequest} from '../http/request';
 import type {ReadCache} from '../storage/readCache';
 import type {VersionedHttp} from './followCacheVersion';
+import {sendRead} from './openings';
 import {type Tag, tagToText} from './tags';
 
 const PREFIX = 'reply';
@@ -12,7 +13,6 @@ const HEAD_START_MS = 50;
 const STALE_HEAD_START_MS = 500;
 /** A disk that is busy saving a long list must not delay the request. */
 const DISK_TIMEOUT_MS = 300;
-const JUST_NOW_MS = 2000;
 const MAX_IN_MEMORY = 400;
 const MAX_ON_DEVICE = 1500;
 
@@ -82,13 +82,15 @@ export const createReplyStore = (
       await pause();
     }
     const checkedAt = Date.now();
-    const {status, data, etag} = await http({...request, etag: known?.etag}).catch(error => {
-      if (error.status === 403) {
-        // Access that has been revoked may cover other replies under the same tags.
-        void Promise.all([remove([name]), known && purge(tags)]);
-      }
-      throw error;
-    });
+    const {status, data, etag} = await sendRead(http, {...request, etag: known?.etag}, tags).catch(
+      error => {
+        if (error.status === 403) {
+          // Access that has been revoked may cover other replies under the same tags.
+          void Promise.all([remove([name]), known && purge(tags)]);
+        }
+        throw error;
+      },
+    );
     const reply = status === 304 && known ? known : {data, etag, savedAt: Date.now()};
     if (isSaved && (reply !== known || !recent.has(name))) {
       cache.writeSoon(name, reply);
@@ -142,17 +144,7 @@ export const createReplyStore = (
     await cache.remove(ages.slice(MAX_ON_DEVICE / 2).map(({name}) => name));
   };
 
-  /** Whether the server has just sent this record, and so has logged the view itself. */
-  const hasJustFetched = (id: string) =>
-    [...recent.values()].some(({data, savedAt}) => {
-      const reply = data as {id?: string; items?: {id?: string}[]} | null;
-      return (
-        Date.now() - savedAt < JUST_NOW_MS &&
-        (reply?.id === id || reply?.items?.some(item => item.id === id))
-      );
-    });
-
-  return {read, markStale, purge, prune, clear: () => recent.clear(), hasJustFetched};
+  return {read, markStale, purge, prune, clear: () => recent.clear()};
 };
 
 export type ReplyStore = ReturnType<typeof createReplyStore>;

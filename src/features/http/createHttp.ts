@@ -78,6 +78,8 @@ export const createHttp = (options: HttpOptions): Http => {
         headers: {
           Authorization: token && `Bearer ${token}`,
           'Idempotency-Key': request.idempotencyKey,
+          'X-Done-At': request.doneAt,
+          'X-Purpose': request.isCopy ? 'copy' : undefined,
           'If-None-Match': request.etag,
           ...(file && {'Content-Type': 'multipart/form-data'}),
         },

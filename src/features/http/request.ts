@@ -26,6 +26,10 @@ export type ApiRequest<Reply = unknown> = {
   /** How long the request may make no progress. */
   timeoutMs?: number;
   idempotencyKey?: string;
+  /** When a queued write was made, by the server's clock. */
+  doneAt?: string;
+  /** A read that no screen is showing. */
+  isCopy?: boolean;
   etag?: string;
   signal?: AbortSignal;
   /** Carries the reply's type. */

@@ -32,8 +32,8 @@ const checkAge = async ({store, http}: MemberScope, write: QueuedWrite) => {
 };
 
 const send = async ({store, device, vault, http}: MemberScope, write: QueuedWrite) => {
-  const {key, method, path, body} = write;
-  const request = {method, path, body, idempotencyKey: key};
+  const {key, method, path, body, queuedAt} = write;
+  const request = {method, path, body, idempotencyKey: key, doneAt: queuedAt};
   if (!write.file) {
     return http(request);
   }

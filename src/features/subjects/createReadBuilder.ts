@@ -16,7 +16,7 @@ type ReadOptions<Name extends EndpointName> = Omit<SaveOptions, 'tags'> &
     /** Replaces the subject's own tag. Files and public reads have none. */
     tags?: readonly TagType[];
     /** Sent with every request. */
-    input?: InputOf<Name>;
+    input?: Partial<InputOf<Name>>;
     keepUnusedDataFor?: number;
     transformResponse?: (data: DataOf<Name>) => DataOf<Name>;
     onReply?: (data: DataOf<Name>, services: Services) => void;
@@ -92,7 +92,10 @@ export const createReadBuilder = (
         ...deviceList(
           name.slice('GET /'.length, -'/changes'.length),
           async (http, since) =>
-            toChanges((await http(toRequest(name, {since} as object as InputOf<Name>))).data),
+            toChanges(
+              (await http({...toRequest(name, {since} as object as InputOf<Name>), isCopy: true}))
+                .data,
+            ),
           maxRows,
         ),
         providesTags: tagsFor([tag]),

@@ -2,12 +2,13 @@ import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import type {Visit} from '../../../contract/schemas/visits';
+import type {ListedVisit} from '../../../contract/schemas/visits';
+import {useReportViews} from '../../features/api/audit/useReportViews';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
-import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {type PatientPast, usePatientPast} from '../../features/api/prescriptions/usePatientPast';
+import {useReportDraftViews} from '../../features/api/prescriptions/useReportDraftViews';
 import {useVisit} from '../../features/api/visits/useVisits';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
@@ -19,7 +20,7 @@ import {EntryMovedNotice} from '../../widgets/consultation/EntryMovedNotice';
 import {FinishedVisit} from '../../widgets/consultation/FinishedVisit';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 
-type OpenedVisitProps = {patient: Patient; visit: Visit; past: PatientPast};
+type OpenedVisitProps = {patient: Patient; visit: ListedVisit; past: PatientPast};
 
 const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
   const describePatient = usePatientFacts();
@@ -30,7 +31,7 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
     () => ({visitId: visit.id, patientId: patient.id, patientName: patient.name}),
     [visit.id, patient.id, patient.name],
   );
-  useReportHistoryViews(patient.id, past.history);
+  useReportDraftViews(visit.id);
 
   return (
     <Screen
@@ -39,7 +40,7 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
       width={isOver ? 'form' : 'full'}>
       {!isOver && <EntryMovedNotice visitId={visit.id} />}
       {isOver ? (
-        <FinishedVisit visitId={visit.id} history={past.history.known} />
+        <FinishedVisit visit={visit} history={past.history.known} />
       ) : (
         <ConsultationPanes subject={subject} visit={visit} patient={patient} past={past} />
       )}
@@ -56,6 +57,11 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
   useOwnDraftsQuerySubscription();
   const patient = patientSource.data;
   const visit = visitSource.data;
+  useReportViews(
+    'visit',
+    patientId,
+    visitSource.stored?.filter(({id}) => id === visitId),
+  );
 
   if (!patient || !visit || visit.doctorId !== doctorId) {
     const source = patient ? visitSource : patientSource;

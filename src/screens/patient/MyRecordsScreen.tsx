@@ -1,7 +1,6 @@
-import {type ComponentProps, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useHistory, useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {useMember} from '../../features/session/useSession';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
@@ -12,16 +11,11 @@ import {ResultsList} from '../../widgets/records/ResultsList';
 
 const KINDS = ['prescriptions', 'reports'] as const;
 
-const OwnPrescriptions = (list: ComponentProps<typeof HistoryList>) => {
-  useReportHistoryViews(list.patientId, useHistory(list.patientId));
-  return <HistoryList {...list} />;
-};
-
 export const MyRecordsScreen = () => {
   const {t} = useTranslation(['wait', 'common']);
   const member = useMember();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('prescriptions');
-  const List = kind === 'prescriptions' ? OwnPrescriptions : ResultsList;
+  const List = kind === 'prescriptions' ? HistoryList : ResultsList;
 
   return (
     <Screen

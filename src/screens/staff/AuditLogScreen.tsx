@@ -18,13 +18,13 @@ export const AuditLogScreen = () => {
   const {day} = useFormats();
   const today = useToday();
   const [filters, setFilters] = useState<ChosenFilters>({});
-  const {patient, member, dates} = filters;
+  const {patient, member, type, dates} = filters;
   const source = usePagedSource(
-    useAuditLogInfiniteQuery({patientId: patient?.id, memberId: member?.id, ...dates}),
+    useAuditLogInfiniteQuery({patientId: patient?.id, memberId: member?.id, type, ...dates}),
   );
   const items = useMemo(() => source.items && collapseRepeats(source.items), [source.items]);
   const empty =
-    patient || member || dates
+    patient || member || type || dates
       ? {
           title: t('noMatch'),
           text: t('noMatchHelp'),

@@ -4,21 +4,28 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 
 import type {DateRange} from '../../../contract/schemas/audit';
+import {ACTION_TYPES, type ActionType} from '../../../contract/schemas/auditActions';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {PatientPicker} from '../patients/PatientPicker';
 import {DateRangeSheet} from './DateRangeSheet';
 import {MemberFilterSheet} from './MemberFilterSheet';
 
-const FILTERS = ['patient', 'member', 'dates'] as const;
+const FILTERS = ['patient', 'member', 'type', 'dates'] as const;
 
 type Filter = (typeof FILTERS)[number];
 type Person = {id: string; name: string};
 
-export type ChosenFilters = {patient?: Person; member?: Person; dates?: DateRange};
+export type ChosenFilters = {
+  patient?: Person;
+  member?: Person;
+  type?: ActionType;
+  dates?: DateRange;
+};
 
 type AuditFilterBarProps = {value: ChosenFilters; onChange: (filters: ChosenFilters) => void};
 
@@ -26,10 +33,11 @@ export const AuditFilterBar = ({value, onChange}: AuditFilterBarProps) => {
   const {t} = useTranslation('audit');
   const {date} = useFormats();
   const [open, setOpen] = useState<Filter>();
-  const {patient, member, dates} = value;
+  const {patient, member, type, dates} = value;
   const names = {
     patient: patient?.name,
     member: member?.name,
+    type: type && t(`types.${type}`),
     dates: dates && [...new Set([date(dates.from), date(dates.to)])].join(' – '),
   };
 
@@ -66,6 +74,14 @@ export const AuditFilterBar = ({value, onChange}: AuditFilterBarProps) => {
       )}
       {open === 'member' && (
         <MemberFilterSheet onPick={picked => change({member: picked})} onClose={close} />
+      )}
+      {open === 'type' && (
+        <OptionSheet
+          title={t('filters.type')}
+          options={ACTION_TYPES.map(each => ({value: each, label: t(`types.${each}`)}))}
+          onSelect={picked => change({type: picked})}
+          onClose={close}
+        />
       )}
       {open === 'dates' && (
         <DateRangeSheet onPick={picked => change({dates: picked})} onClose={close} />

@@ -1,6 +1,8 @@
 import {memo} from 'react';
+import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -19,7 +21,9 @@ const ICONS = [
     tone: 'warning',
   },
   {verbs: /\.(exported|downloaded)/, icon: Download, tone: 'success'},
-  {verbs: /\.(viewed|previewed|opened|seen)/, icon: Eye, tone: 'neutral'},
+  {verbs: /\.(viewed|searched|previewed|opened|seen)/, icon: Eye, tone: 'neutral'},
+  {verbs: /\.copied/, icon: Copy, tone: 'neutral'},
+  {verbs: /\.(signed_|sessions_)/, icon: KeyRound, tone: 'neutral'},
 ] as const;
 
 export const AuditRow = memo(({entry}: {entry: CollapsedEntry}) => {

@@ -9,10 +9,11 @@ export const collapseRepeats = (entries: readonly AuditLogEntry[]) => {
   const collapsed: CollapsedEntry[] = [];
   for (const entry of entries) {
     const last = collapsed[collapsed.length - 1];
+    const count = entry.recordCount ?? 1;
     if (last && COMPARED_FIELDS.every(field => last[field] === entry[field])) {
-      last.count++;
+      last.count += count;
     } else {
-      collapsed.push({...entry, count: 1});
+      collapsed.push({...entry, count});
     }
   }
   return collapsed;

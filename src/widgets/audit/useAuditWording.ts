@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {useTranslation} from 'react-i18next';
 
 import type {AuditLogEntry} from '../../../contract/schemas/audit';
@@ -7,6 +8,9 @@ export const useAuditWording = (entry: AuditLogEntry) => {
   const {t, i18n} = useTranslation(['audit', 'common']);
   const formats = useFormats();
   const {action, member} = entry;
+  const isSavedView = action.endsWith('.viewedOffline');
+  const doneAt = isSavedView ? entry.detail : entry.doneAt;
+  const isLate = doneAt && Date.parse(entry.at) - Date.parse(doneAt) >= millisecondsInMinute;
 
   const describeActor = () => {
     if (member) {
@@ -16,8 +20,8 @@ export const useAuditWording = (entry: AuditLogEntry) => {
   };
 
   const describeDetail = (detail: string) => {
-    if (action.endsWith('.viewedOffline')) {
-      return t('viewedAt', {time: formats.dateTime(detail, entry.utcOffsetMin)});
+    if (action === 'patient.searched') {
+      return `“${detail}”`;
     }
     if (action.startsWith('followUp.')) {
       return t('due', {date: formats.date(detail)});
@@ -33,7 +37,12 @@ export const useAuditWording = (entry: AuditLogEntry) => {
     // A phone can be a release behind its server.
     what: i18n.exists(`audit:actions.${action}`) ? t(`actions.${action}`) : action,
     who: describeActor(),
-    detail: entry.detail && describeDetail(entry.detail),
+    detail: [
+      !isSavedView && entry.detail && describeDetail(entry.detail),
+      isLate && t('doneAt', {time: formats.dateTime(doneAt, entry.utcOffsetMin)}),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     time: formats.time(entry.at, entry.utcOffsetMin),
   };
 };

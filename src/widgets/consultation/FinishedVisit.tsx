@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import type {ListedVisit} from '../../../contract/schemas/visits';
 import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {finishVisit} from '../../features/api/visits/visitWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -13,18 +14,19 @@ import {IconDisc} from '../../shared/ui/IconDisc';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Text} from '../../shared/ui/Text';
 import {useNextPatient} from '../queue/useNextPatient';
+import {VisitCard} from '../visits/VisitCard';
 import {FinalisedInVisit} from './FinalisedInVisit';
 
-type FinishedVisitProps = {visitId: string; history: readonly ShownPrescription[]};
+type FinishedVisitProps = {visit: ListedVisit; history: readonly ShownPrescription[]};
 
 /** Offers the next patient, who is never opened automatically. */
-export const FinishedVisit = ({visitId, history}: FinishedVisitProps) => {
+export const FinishedVisit = ({visit, history}: FinishedVisitProps) => {
   const {t} = useTranslation(['prescribing', 'common']);
   const navigation = useAppNavigation();
   const {next, open} = useNextPatient();
   const isOffline = useIsOffline();
   const isQueued = useAppSelector(finishVisit.selectPending).some(
-    ({input, status}) => input.visitId === visitId && status === 'waiting',
+    ({input, status}) => input.visitId === visit.id && status === 'waiting',
   );
 
   return (
@@ -61,7 +63,8 @@ export const FinishedVisit = ({visitId, history}: FinishedVisitProps) => {
           onPress={() => navigation.navigate('Queue')}
         />
       </Card>
-      <FinalisedInVisit visitId={visitId} history={history} />
+      <FinalisedInVisit visitId={visit.id} history={history} />
+      <VisitCard visit={visit} />
     </KeyboardScrollView>
   );
 };

@@ -6,6 +6,7 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {latestOfDay} from '../../../contract/rules/visits/latestOfDay';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import type {PatientPast} from '../../features/api/prescriptions/usePatientPast';
@@ -17,6 +18,7 @@ import {Card} from '../../shared/ui/Card';
 import {Chip} from '../../shared/ui/Chip';
 import {Text} from '../../shared/ui/Text';
 import {AllergySheet} from '../patients/AllergySheet';
+import {useVitalsText} from '../vitals/useVitalsText';
 
 const ALLERGY_CHIPS = {
   listed: {tone: 'danger', icon: TriangleAlert},
@@ -26,7 +28,7 @@ const ALLERGY_CHIPS = {
 
 type PatientHeaderProps = {patient: Patient; past: PatientPast; showsContact?: boolean};
 
-const Fact = ({label, value}: {label: string; value: string}) => (
+const Fact = ({label, value}: {label: string; value: string | number}) => (
   <Text style={styles.fact}>
     <Text tone="secondary">{`${label}: `}</Text>
     {value}
@@ -43,12 +45,13 @@ const FollowUpFact = ({patientId}: {patientId: string}) => {
   return dates.length > 0 && <Fact label={t('title')} value={dates.join(' · ')} />;
 };
 
-/** Allergies, weight and current medicines. The name and age are in the screen's title. */
+/** Allergies, weight, today's vitals and current medicines. The name and age are in the screen's title. */
 export const PatientHeader = memo(({patient, past, showsContact = false}: PatientHeaderProps) => {
   const {t} = useTranslation('records');
   const formats = useFormats();
   const today = useToday();
-  const {history, runningCourses, weighing} = past;
+  const describeVitals = useVitalsText();
+  const {history, runningCourses, vitals, weighing} = past;
   const running = runningCourses.map(course => course.name);
   const [isEditing, setIsEditing] = useState(false);
   const {allergies, allergiesAsked, lastVisitDate} = patient;
@@ -79,6 +82,9 @@ export const PatientHeader = memo(({patient, past, showsContact = false}: Patien
             value={`${t('vitals.kg', {value: weighing.weightKg})} (${formats.day(weighing.date, today)})`}
           />
         )}
+        {describeVitals({...latestOfDay(vitals, today), weightKg: null}).map(figure => (
+          <Fact key={figure.label} {...figure} />
+        ))}
         {!!runningText && <Fact label={t('header.running')} value={runningText} />}
         {showsContact && <FollowUpFact patientId={patient.id} />}
         {showsContact && !!patient.phone && (

@@ -2,7 +2,6 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import {useReportHistoryViews} from '../../features/api/prescriptions/useHistory';
 import {usePatientPast} from '../../features/api/prescriptions/usePatientPast';
 import {space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
@@ -23,7 +22,6 @@ export const PatientPanes = ({patient, aside}: PatientPanesProps) => {
   const {hasTwoPanes} = useLayout();
   const tabs = useRecordTabs(patient.id);
   const past = usePatientPast(patient.id);
-  useReportHistoryViews(patient.id, past.history);
   const [tab, setTab] = useState<RecordTab>('history');
   const header = <PatientHeader patient={patient} past={past} showsContact />;
 

@@ -16,12 +16,13 @@ type TrendPoint = {date: string; values: number[]};
 
 type TrendChartProps = {
   title: string;
+  unit: string;
   /** Oldest first. Each point has one value for each line. */
   points: TrendPoint[];
 };
 
 /** Draws nothing until there are two points to compare. */
-export const TrendChart = ({title, points}: TrendChartProps) => {
+export const TrendChart = ({title, unit, points}: TrendChartProps) => {
   const formats = useFormats();
   const [first] = points;
   const last = points[points.length - 1];
@@ -32,7 +33,7 @@ export const TrendChart = ({title, points}: TrendChartProps) => {
   const least = Math.min(...all);
   const range = Math.max(...all) - least;
   const describe = ({date, values}: TrendPoint) =>
-    `${values.join('/')} · ${formats.shortDate(date)}`;
+    `${values.join('/')} ${unit} · ${formats.shortDate(date)}`;
 
   const renderLine = (color: string, line: number) => {
     const dots = points.map(({values}, index) => ({
@@ -59,6 +60,7 @@ export const TrendChart = ({title, points}: TrendChartProps) => {
 
   return (
     <ChartFrame title={title} readings={points.map(describe)} style={styles.chart}>
+      <Text variant="small">{`${title} (${unit})`}</Text>
       <Svg width="100%" height={HEIGHT}>
         {LINE_COLORS.slice(0, first.values.length).map(renderLine)}
       </Svg>
@@ -74,5 +76,10 @@ export const TrendChart = ({title, points}: TrendChartProps) => {
 
 const styles = StyleSheet.create({
   chart: {flexGrow: 1, flexBasis: 220, gap: space.xs, padding: space.sm},
-  ends: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

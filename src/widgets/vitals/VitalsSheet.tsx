@@ -13,6 +13,7 @@ import {recordVitals, removeVitals} from '../../features/api/vitals/vitalsWrites
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {FormNumberField} from '../forms/FormNumberField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
@@ -35,6 +36,7 @@ type VitalsSheetProps = {
 export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
   const {t} = useTranslation('records');
   const send = useSend();
+  const confirm = useConfirm();
   const newVitals = useNewVitals();
   const defaultValues: Measures = reading ?? NO_MEASURES;
   const patientName = patient.name;
@@ -47,6 +49,18 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
     },
     onSuccess: onClose,
   });
+
+  const markInError = async (vitals: Vitals) => {
+    const isSure = await confirm({
+      title: t('vitals.removeQuestion'),
+      text: t('vitals.removeHelp'),
+      confirmLabel: t('vitals.inError'),
+      isDanger: true,
+    });
+    if (isSure) {
+      await form.run(() => send(removeVitals({vitals, patientName})));
+    }
+  };
 
   return (
     <FormSheet title={t('vitals.title')} subtitle={patientName} onClose={onClose} form={form}>
@@ -65,11 +79,7 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
         </FieldPair>
       ))}
       {reading && (
-        <Button
-          variant="link"
-          label={t('vitals.remove')}
-          onPress={() => form.run(() => send(removeVitals({vitals: reading, patientName})))}
-        />
+        <Button variant="link" label={t('vitals.remove')} onPress={() => markInError(reading)} />
       )}
     </FormSheet>
   );

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
 import {temperatureUnit} from '../../../contract/rules/visits/temperatureUnit';
-import type {Vitals} from '../../../contract/schemas/visits';
+import type {StoredMeasures} from '../../../contract/schemas/visits';
 
 /** A reading's measures as label and value, leaving out those that were not taken. */
 export const useVitalsText = () => {
   const {t} = useTranslation('records');
-  return ({weightKg, heightCm, systolic, diastolic, pulse, temperature, spo2}: Vitals) =>
+  return ({weightKg, heightCm, systolic, diastolic, pulse, temperature, spo2}: StoredMeasures) =>
     [
       {label: t('vitals.weight'), value: weightKg && t('vitals.kg', {value: weightKg})},
       {label: t('vitals.pressure'), value: systolic && `${systolic}/${diastolic}`},

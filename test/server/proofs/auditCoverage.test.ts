@@ -45,6 +45,7 @@ const MAKES_A_CHANGE = {
   'POST /merges': ids => ({body: {duplicateId: ids.newcomer}}),
   'PATCH /orders/:id': ids => ({params: {id: ids.openOrder}}),
   'DELETE /prescriptions/:id': ids => ({params: {id: ids.draft}}),
+  'POST /prescriptions/:id/handovers': () => ({body: {medicineIds: [SAMPLE_ITEM.medicineId]}}),
   'PATCH /visits/:id': () => ({body: {notes: 'Better'}}),
   'POST /waitlist/checkin': ids => ({body: {patientId: ids.newcomer}}),
 };

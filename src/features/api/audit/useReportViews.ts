@@ -1,47 +1,76 @@
-import {useEffect, useRef} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useRef} from 'react';
 
 import type {SavedView} from '../../../../contract/schemas/audit';
+import type {ReadSubject} from '../../../../contract/schemas/auditActions';
 import {PAGE_LIMIT} from '../../../../contract/schemas/common';
+import {joinOpening} from '../../cache/openings';
+import type {TagType} from '../../cache/tags';
 import {serverNow} from '../../clock/serverTime';
 import {enqueue} from '../../outbox/outboxActions';
 import {useAppDispatch} from '../../redux/hooks';
 import type {AppThunk} from '../../redux/storeTypes';
 import {savedViews} from './auditWrites';
 
+const TAGS: Record<ReadSubject, TagType> = {
+  followUp: 'FollowUp',
+  order: 'Order',
+  patient: 'Patient',
+  prescription: 'Prescription',
+  report: 'Report',
+  visit: 'Visit',
+  vitals: 'Vitals',
+};
+
+const unreported: SavedView[] = [];
+
 const reportViews =
-  (subject: SavedView['subject'], ids: string[]): AppThunk =>
-  (dispatch, getState, {member}) => {
+  (subject: ReadSubject, ids: string[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
     const at = new Date(serverNow(getState())).toISOString();
-    const views = ids
-      .filter(id => !member?.replies.hasJustFetched(id))
-      .map(id => ({subject, id, at}));
-    for (let start = 0; start < views.length; start += PAGE_LIMIT) {
+    unreported.push(...ids.map(id => ({subject, id, at})));
+    // Everything that one screen opens goes in one request.
+    await Promise.resolve();
+    while (unreported.length > 0) {
       // A failure to save is already shown above every screen.
-      dispatch(enqueue(savedViews(views.slice(start, start + PAGE_LIMIT)))).catch(() => {});
+      dispatch(enqueue(savedViews(unreported.splice(0, PAGE_LIMIT)))).catch(() => {});
     }
   };
 
 /**
- * Tells the audit log about records that a screen opened from the device's copy; the server logs
- * the ones that it sends. `openingKey` names what was opened, such as the patient's ID.
+ * Says that this screen shows a read, so that the audit log has it as a view: from the server when
+ * it is fetched, and from here when `stored` came from the device's copy. `key` is a part of the
+ * read's path or a value in its query, such as the patient's ID.
  */
 export const useReportViews = (
-  subject: SavedView['subject'],
-  openingKey: string,
-  shown: readonly {id: string}[] | undefined,
+  subject: ReadSubject,
+  key: string,
+  stored?: readonly {id: string}[],
 ) => {
   const dispatch = useAppDispatch();
-  const reportedKey = useRef<string>(undefined);
+  const navigation = useContext(NavigationContext);
+  const logged = useRef(new Set<string>());
 
   useEffect(() => {
-    if (shown && reportedKey.current !== openingKey) {
-      reportedKey.current = openingKey;
-      dispatch(
-        reportViews(
-          subject,
-          shown.map(({id}) => id),
-        ),
-      );
+    const {loggedIds, leave} = joinOpening(
+      TAGS[subject],
+      key,
+      () => navigation?.isFocused() ?? true,
+    );
+    logged.current = loggedIds;
+    return leave;
+  }, [subject, key, navigation]);
+
+  useEffect(() => {
+    const report = () => {
+      const ids = (stored ?? []).map(({id}) => id).filter(id => !logged.current.has(id));
+      ids.forEach(id => logged.current.add(id));
+      void dispatch(reportViews(subject, ids));
+    };
+    if (navigation?.isFocused() === false) {
+      return navigation.addListener('focus', report);
     }
-  }, [dispatch, subject, openingKey, shown]);
+    report();
+    return undefined;
+  }, [dispatch, subject, key, navigation, stored]);
 };

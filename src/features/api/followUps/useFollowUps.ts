@@ -6,6 +6,7 @@ import {pickShownPages, usePagedSource} from '../../cache/useSource';
 import {useToday} from '../../clock/useClock';
 import type {MaybeUnsent} from '../../outbox/definePending';
 import {usePendingRows} from '../../outbox/usePending';
+import {useReportViews} from '../audit/useReportViews';
 import {followUpsApi} from './followUpsApi';
 
 export type ShownFollowUp = MaybeUnsent<FollowUp>;
@@ -18,6 +19,7 @@ export const useFollowUps = (filter: {view: Exclude<FollowUpView, 'all'>; patien
     followUpsApi.useFollowUpsInfiniteQuery(filter, {selectFromResult: pickShownPages}),
   );
   const rows = usePendingRows(followUpsApi.pending, source.items, patientId);
+  useReportViews('followUp', patientId ?? view, source.items);
 
   const known = useMemo(() => {
     const direction = view === 'overdue' ? -1 : 1;

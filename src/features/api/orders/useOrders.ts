@@ -5,6 +5,7 @@ import {useListedRecord} from '../../cache/useListedRecord';
 import {pickShownPages, usePagedSource} from '../../cache/useSource';
 import type {MaybeUnsent} from '../../outbox/definePending';
 import {usePendingRecord, usePendingRows} from '../../outbox/usePending';
+import {useReportViews} from '../audit/useReportViews';
 import {useSavedSearch} from '../patients/useSavedSearch';
 import {ordersApi, useOrderQuery, useOrdersInfiniteQuery} from './ordersApi';
 
@@ -15,8 +16,11 @@ type Filter = Partial<Pick<OrderQuery, 'patientId' | 'q' | 'sort'>> & {status?: 
 const useOrderPages = (filter: Filter, skip?: boolean) =>
   usePagedSource(useOrdersInfiniteQuery(filter, {selectFromResult: pickShownPages, skip}));
 
-export const useStoredOrders = ({q, ...filter}: Filter) =>
-  useSavedSearch(q, useOrderPages({...filter, q}), useOrderPages(filter, !q));
+export const useStoredOrders = ({q, ...filter}: Filter) => {
+  const source = useSavedSearch(q, useOrderPages({...filter, q}), useOrderPages(filter, !q));
+  useReportViews('order', filter.patientId ?? filter.status ?? 'orders', source.items);
+  return source;
+};
 
 /** Orders with queued writes applied. `known` has those even when no list is saved. */
 export const useOrders = (filter: Filter) => {
@@ -39,5 +43,6 @@ export const useOrders = (filter: Filter) => {
 
 export const useOrder = (id: string) => {
   const source = useListedRecord(useOrderQuery({id}), id, ordersApi.endpoints.orders);
+  useReportViews('order', id, source.data && [source.data]);
   return {...source, data: usePendingRecord(ordersApi.pending, source.data)};
 };

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 
 import {useAppSelector} from '../../redux/hooks';
 import {useRecordSource, type RecordSource} from '../../cache/useSource';
+import {useReportViews} from '../audit/useReportViews';
 import {usePatientListQuery, usePatientQuery} from './patientsApi';
 import {selectFindPatient, selectPatient, type ShownPatient} from './selectPatients';
 
@@ -13,6 +14,7 @@ export const usePatient = (id: string): RecordSource<ShownPatient> => {
   const fetched = useRecordSource(usePatientQuery({id}, {skip: isOnDevice}));
   const data = useAppSelector(state => selectFindPatient(state)(id, fetched.data));
   const source = isOnDevice || (list.isLoading && !data) ? list : fetched;
+  useReportViews('patient', id, data && [data]);
 
   return useMemo(() => ({...source, data, isLoading: source.isLoading && !data}), [source, data]);
 };

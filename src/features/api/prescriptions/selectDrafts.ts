@@ -13,7 +13,7 @@ export type OpenDraft = {draft: Draft; refused?: Refused};
 /** By visit: a draft that has been edited since it was last queued. */
 export const editedDrafts = defineDraft<Draft>('prescription');
 
-const selectOwnDrafts = prescriptionsApi.endpoints.ownDrafts.select();
+export const selectOwnDrafts = prescriptionsApi.endpoints.ownDrafts.select();
 
 const fromServer = ({
   id,

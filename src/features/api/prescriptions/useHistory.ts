@@ -26,13 +26,10 @@ export const useHistory = (patientId: string) => {
   );
   const stored = skip ? NO_RECORDS : source.items;
   const known = usePendingRows(prescriptionsApi.pending, stored, patientId);
+  useReportViews('prescription', patientId, source.items);
 
   return useMemo(() => ({...source, items: stored && known, known}), [source, stored, known]);
 };
-
-/** Opening a patient's record counts as a view of their prescriptions, whichever tab shows. */
-export const useReportHistoryViews = (patientId: string, {items}: ReturnType<typeof useHistory>) =>
-  useReportViews('prescription', patientId, items);
 
 export const useRunningCourses = (history: readonly ShownPrescription[]) => {
   const today = useToday();

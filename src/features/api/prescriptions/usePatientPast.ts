@@ -7,8 +7,11 @@ import {useVitals} from '../vitals/useVitals';
 export const usePatientPast = (patientId: string) => {
   const history = useHistory(patientId);
   const runningCourses = useRunningCourses(history.known);
-  const weighing = useVitals(patientId).find(vitals => vitals.weightKg !== null);
-  return useMemo(() => ({history, runningCourses, weighing}), [history, runningCourses, weighing]);
+  const vitals = useVitals(patientId);
+  return useMemo(() => {
+    const weighing = vitals.find(reading => reading.weightKg !== null);
+    return {history, runningCourses, vitals, weighing};
+  }, [history, runningCourses, vitals]);
 };
 
 export type PatientPast = ReturnType<typeof usePatientPast>;

@@ -32,5 +32,6 @@ export const changeEntry = defineWrite('changeEntry', ({id, name, change}: Entry
   ...toRequest('PATCH /waitlist/:id', {id, ...change}),
   needs: [id],
   title: {key: `queue:writes.${nameOfChange(change)}`, values: {name}},
-  onEarlierDay: 'drop',
+  // The server records a call or a no-show on its own day.
+  onEarlierDay: change.status ? undefined : 'drop',
 }));

@@ -11,7 +11,7 @@ export const useReports = (filter: {patientId?: string; orderId?: string}) => {
   const source = usePagedSource(
     useReportsInfiniteQuery(filter, {selectFromResult: pickShownPages}),
   );
-  useReportViews('report', JSON.stringify(filter), source.items);
+  useReportViews('report', filter.patientId ?? filter.orderId ?? 'reports', source.items);
   return source;
 };
 
@@ -19,7 +19,7 @@ export const useUnseenReports = () => {
   const source = usePagedSource(
     reportsApi.useUnseenReportsInfiniteQuery(undefined, {selectFromResult: pickShownPages}),
   );
-  useReportViews('report', 'unseen', source.items);
+  useReportViews('report', 'inbox', source.items);
   return source;
 };
 

@@ -12,7 +12,12 @@ export const usePatientVisits = (patientId: string) => {
   );
   const known = usePendingRows(visitsApi.pending, source.items, patientId);
   return useMemo(
-    () => ({...source, items: skip || source.items ? known : undefined, known}),
+    () => ({
+      ...source,
+      items: skip || source.items ? known : undefined,
+      known,
+      stored: source.items,
+    }),
     [skip, source, known],
   );
 };

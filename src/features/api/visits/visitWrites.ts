@@ -1,4 +1,4 @@
-import type {ChangeVisitInput, ListedVisit} from '../../../../contract/schemas/visits';
+import type {ChangeVisitInput, ListedVisit, VisitChange} from '../../../../contract/schemas/visits';
 import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 import {changeTags} from '../../cache/tags';
@@ -6,6 +6,12 @@ import {changeTags} from '../../cache/tags';
 /** Which visit a write belongs to, and whose name the send queue shows for it. */
 export type VisitSubject = {visitId: string; patientId: string; patientName: string};
 export type VisitText = Omit<ChangeVisitInput, 'status'>;
+
+type TextChange = VisitSubject & {
+  text: VisitText;
+  /** For an amendment, what it replaces. */
+  before?: VisitChange['before'];
+};
 
 export const startVisit = defineWrite(
   'startVisit',
@@ -20,7 +26,7 @@ export const startVisit = defineWrite(
 
 export const saveVisitText = defineWrite(
   'saveVisitText',
-  ({visitId, patientId, patientName, text}: VisitSubject & {text: VisitText}) => ({
+  ({visitId, patientId, patientName, text}: TextChange) => ({
     ...toRequest('PATCH /visits/:id', {id: visitId, ...text}),
     needs: [visitId],
     refreshes: changeTags('Visit', patientId),

@@ -12,6 +12,7 @@ export const visitsApi = defineSubject({
   reads: ({read, pagedRead}) => ({
     patientVisits: pagedRead('GET /visits'),
     openVisits: read('GET /visits'),
+    visitHistory: read('GET /visits/:id/history'),
   }),
   offline: ({patientVisits, openVisits}, patientIds) => ({
     doctor: [
@@ -24,7 +25,9 @@ export const visitsApi = defineSubject({
     evenIfFailed(
       update(saveVisitText, ({input, reply}, visit) => {
         const {notes = visit.notes, diagnosis = visit.diagnosis} = reply ?? input.text;
-        return visit.id === input.visitId && {notes, diagnosis};
+        return (
+          visit.id === input.visitId && {notes, diagnosis, amendedAt: (reply ?? visit).amendedAt}
+        );
       }),
     ),
     update(finishVisit, ({input}, {id}) => id === input.visitId && {status: 'done'}),

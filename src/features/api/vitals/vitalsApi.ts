@@ -9,12 +9,23 @@ export const vitalsApi = defineSubject({
   tag: 'Vitals',
   events: ['visit.changed', ...RECORD_EVENTS],
   polling: 'fast',
-  reads: ({read}) => ({vitals: read('GET /vitals')}),
+  reads: ({read, pagedRead}) => ({
+    vitals: pagedRead('GET /vitals', {input: {include: 'errors'}}),
+    vitalsHistory: read('GET /vitals/:id/history'),
+  }),
   offline: ({vitals}, patientIds) => ({
     doctor: patientIds.map((patientId, position) => prefetch(vitals, {patientId}, position)),
   }),
-  pending: definePending<Vitals>(({add, remove}) => [
+  pending: definePending<Vitals>(({add, update}) => [
     add(recordVitals, ({input}) => [input.vitals]),
-    remove(removeVitals, ({vitals}) => vitals.id),
+    update(
+      recordVitals,
+      ({input, reply}, {id}) => id === input.vitals.id && (reply ?? input.vitals),
+    ),
+    update(
+      removeVitals,
+      ({input, queuedAt}, {id, enteredInErrorAt}) =>
+        id === input.vitals.id && !enteredInErrorAt && {enteredInErrorAt: queuedAt},
+    ),
   ]),
 });

@@ -1,0 +1,56 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {ListedVisit} from '../../../contract/schemas/visits';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import type {MaybeUnsent} from '../../features/outbox/definePending';
+import {useIsOffline} from '../../features/redux/hooks';
+import {useMember} from '../../features/session/useSession';
+import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {Text} from '../../shared/ui/Text';
+import {WillSendTag} from '../outbox/WillSendTag';
+import {Amendments} from './Amendments';
+import {AmendVisitSheet} from './AmendVisitSheet';
+
+/** A visit's diagnosis and notes. Once it is finished, its own doctor can amend them. */
+export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
+  const {t} = useTranslation('records');
+  const {day} = useFormats();
+  const today = useToday();
+  const isOffline = useIsOffline();
+  const [isAmending, setIsAmending] = useState(false);
+  const {date, doctorName, diagnosis, notes} = visit;
+  const mayAmend = useMember()?.id === visit.doctorId && visit.status === 'done';
+
+  return (
+    <GroupedCard variant="text" caption={[day(date, today), doctorName]}>
+      {!!diagnosis && <Text variant="rowTitle">{diagnosis}</Text>}
+      <Text selectable tone={notes ? 'ink' : 'secondary'}>
+        {notes || t('notes.none')}
+      </Text>
+      {(!!visit.amendedAt || visit.isUnsent) && <Amendments visit={visit} />}
+      {mayAmend && (
+        <View style={styles.actions}>
+          <Button
+            variant="grey"
+            isCompact
+            icon={Pencil}
+            label={t('notes.amend')}
+            onPress={() => setIsAmending(true)}
+          />
+          {isOffline && visit.isUnsent && <WillSendTag />}
+        </View>
+      )}
+      {isAmending && <AmendVisitSheet visit={visit} onClose={() => setIsAmending(false)} />}
+    </GroupedCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm},
+});
