@@ -45,7 +45,15 @@ module.exports = {
       'subjects',
       'live',
     ]),
-    ...folderLayers('src/features/api', ['audit', 'patients', 'visits', 'vitals', 'orders']),
+    ...folderLayers('src/features/api', [
+      'audit',
+      'patients',
+      'visits',
+      'vitals',
+      'orders',
+      'reports',
+      'labValues',
+    ]),
     ...folderLayers('src/widgets', [
       'forms',
       'logo',

@@ -10,6 +10,7 @@ import {followUpEndpoints} from './followUps';
 import {groupEndpoints} from './groups';
 import {importEndpoints} from './imports';
 import {inviteEndpoints} from './invites';
+import {labValueEndpoints} from './labValues';
 import {linkingEndpoints} from './linking';
 import {medicineEndpoints} from './medicines';
 import {memberEndpoints} from './members';
@@ -40,6 +41,7 @@ export const ENDPOINTS = {
   ...groupEndpoints,
   ...importEndpoints,
   ...inviteEndpoints,
+  ...labValueEndpoints,
   ...linkingEndpoints,
   ...medicineEndpoints,
   ...memberEndpoints,

@@ -18,6 +18,12 @@ export const vitalsEndpoints = {
     query: vitalsQuery,
     reply: pageOf(vitalsSchema),
   },
+  'GET /vitals/dangerous': {
+    summary: "List today's vitals of each patient who has had a dangerous reading, newest first",
+    allow: TEAM,
+    reads: 'vitals',
+    reply: pageOf(vitalsSchema),
+  },
   'GET /vitals/:id/history': {
     summary: 'List the earlier values of a corrected reading, newest first',
     allow: TEAM,

@@ -9,6 +9,7 @@ export const READ_SUBJECTS = [
   ...ITEMISED_SUBJECTS,
   'chart',
   'followUp',
+  'labValue',
   'order',
   'patient',
   'visit',
@@ -43,6 +44,7 @@ export type AuditVerbs = {
   group: 'saved' | 'deleted';
   import: 'previewed' | 'started' | 'finished' | 'downloaded';
   invite: 'sent' | 'revoked';
+  labValue: ReadVerb | 'recorded' | 'corrected' | 'removed' | 'withdrawn';
   medicine: 'created' | 'edited' | 'retired';
   member:
     | 'joined'

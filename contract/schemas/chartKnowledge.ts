@@ -5,6 +5,7 @@ import {MEDICINE_ROUTES} from './medicines';
 import {SEXES} from './patients';
 
 export const LAB_FLAGS = ['low', 'normal', 'high', 'critical'] as const;
+export const COMPARATORS = ['<', '<=', '>', '>='] as const;
 
 /** What a word does to the conditions beside it. docs/safety-data.md describes each. */
 const CUES = [
@@ -86,7 +87,7 @@ export const labKnowledgeSchema = z.object({
 /** A condition, or a figure that is compared, as in `egfr<30`. */
 const criterionSchema = z.object({
   id: z.string(),
-  comparator: z.enum(['<', '<=', '>', '>=']).optional(),
+  comparator: z.enum(COMPARATORS).optional(),
   threshold: figure,
 });
 

@@ -4,6 +4,8 @@ export const EVENT_TYPES = [
   'followup.changed',
   'prescription.changed',
   'order.changed',
+  'observation.changed',
+  'danger.changed',
   'patient.changed',
   'visit.changed',
   'chart.changed',

@@ -12,6 +12,7 @@ export const NOTICE_SUBJECTS = {
   followUpReminder: 'followUp',
   reportReady: 'report',
   reportUrgent: 'report',
+  criticalValue: 'patient',
   reportWithdrawn: 'report',
   orderPlaced: 'order',
   orderCancelled: 'order',

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {problem} from '../problems/problems';
 import {idField, idInput, instantField, pageQuery, requiredTextInput, textInput} from './common';
+import {reportValuesShape} from './labValues';
 
 export const REPORT_FILE_TYPES = ['application/pdf', 'image/jpeg', 'image/png'] as const;
 export const MAX_REPORT_MB = 20;
@@ -37,6 +38,7 @@ export const resultInput = z.object({
   isUrgent: z.stringbool().default(false),
   /** The code on the report. If it is not the order's patient's, the upload is refused. */
   patientCode: requiredTextInput(40).optional(),
+  ...reportValuesShape,
 });
 
 export const resultForm = resultInput.pick({summary: true}).extend({
@@ -44,12 +46,14 @@ export const resultForm = resultInput.pick({summary: true}).extend({
   isPatientConfirmed: z.boolean().refine(Boolean, problem('patient_unconfirmed')),
 });
 
-export const outsideReportInput = z.object({
+export const outsideReportForm = z.object({
   id: idInput.optional(),
   patientId: idInput,
   title: requiredTextInput(200),
   summary: textInput(4000).default(''),
 });
+
+export const outsideReportInput = outsideReportForm.extend(reportValuesShape);
 
 export const withdrawalInput = z.object({reason: requiredTextInput(500)});
 

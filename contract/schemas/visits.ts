@@ -37,9 +37,9 @@ export const listedVisitSchema = visitSchema.extend({
   patientName: z.string(),
 });
 
-const change = z.object({changedAt: instantField, memberName: z.string().nullable()});
+export const changeSchema = z.object({changedAt: instantField, memberName: z.string().nullable()});
 
-export const visitChangeSchema = change.extend({
+export const visitChangeSchema = changeSchema.extend({
   before: visitSchema.pick({notes: true, diagnosis: true}).partial(),
   /** False for a change made while the visit was open. */
   isAmendment: z.boolean(),
@@ -81,6 +81,8 @@ const measures = z.object({
   /** In °C or °F, as it was read. The two ranges do not overlap. */
   temperature: z.number().refine(temperatureUnit, problem('temperature_invalid')).nullish(),
   spo2: whole(40, 100),
+  /** By glucometer, in mg/dL. */
+  sugar: whole(10, 1500),
 });
 
 export const MEASURES = measures.keyof().options;
@@ -93,6 +95,7 @@ export const NO_MEASURES = {
   pulse: null,
   temperature: null,
   spo2: null,
+  sugar: null,
 };
 
 export const measuresInput = measures.superRefine((values, context) => {
@@ -131,6 +134,7 @@ const storedMeasures = z.object({
   pulse: reading,
   temperature: reading,
   spo2: reading,
+  sugar: reading,
 });
 
 export const vitalsSchema = z.object({
@@ -145,7 +149,7 @@ export const vitalsSchema = z.object({
   markedByName: z.string().nullish(),
 });
 
-export const vitalsChangeSchema = change.extend({before: storedMeasures});
+export const vitalsChangeSchema = changeSchema.extend({before: storedMeasures});
 
 export type Visit = z.infer<typeof visitSchema>;
 export type ListedVisit = z.infer<typeof listedVisitSchema>;

@@ -97,6 +97,9 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     medicine,
     fromElsewhere: await idOf(desk.post(taken, {medicineId: medicine})),
     stop: await idOf(doctor.post(`${taken}/stop`, {medicineId: medicine, reason: mark})),
+    labValue: await idOf(
+      desk.post('/observations', {patientId: record.id, test: `${mark} level`, value: mark}),
+    ),
     group: await idOf(doctor.post('/groups', {name: mark, items: [SAMPLE_ITEM]})),
     invite: await idOf(
       desk.post('/invites', {

@@ -44,6 +44,7 @@ const KIND_BY_PATH = {
   members: 'member',
   merges: 'merge',
   notices: 'notice',
+  observations: 'labValue',
   orders: 'order',
   patients: 'patient',
   prescriptions: 'prescription',

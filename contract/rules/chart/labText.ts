@@ -1,4 +1,4 @@
-import type {Comparator, LabFlag} from '../../schemas/chartKnowledge';
+import {COMPARATORS, type LabFlag} from '../../schemas/chartKnowledge';
 import {remember} from '../medicines/remember';
 import {foldMedicineText} from '../medicines/spelling';
 
@@ -7,7 +7,6 @@ export type Bounds = {low?: number; high?: number};
 const FIGURE = '(\\d*\\.\\d+|\\d+)';
 const VALUE = new RegExp(`^([<>]=?)? ?${FIGURE}(?![\\d.,:]| ?[-+] ?\\d| ?\\+|/\\d) ?(.*)$`);
 const BETWEEN = new RegExp(`^${FIGURE} ?(?:-|to) ?${FIGURE}(.*)$`);
-const COMPARATORS: Comparator[] = ['<', '<=', '>', '>='];
 const LAB_MARK = /(?:^| )[([]?(?:h|l|high|low|critical|normal)[)\]]?$|\*+$/;
 
 const WORD_FLAGS: [RegExp, LabFlag][] = [
@@ -19,12 +18,13 @@ const WORD_FLAGS: [RegExp, LabFlag][] = [
   [/^deficien/, 'low'],
 ];
 
-/** Commas group thousands or lakhs, as in 1,50,000. Before one or two digits a comma is a point. */
+/** Commas group thousands or lakhs, as in 1,50,000. After a lone 0, or before one or two digits, it is a point. */
 const foldFigures = (text: string) =>
   foldMedicineText(text)
     .replace(/\s+/g, ' ')
     .replace(/\b[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?!\d)/g, digits => digits.replace(/,/g, ''))
     .replace(/(\d),(\d\d?)(?!\d)/g, '$1.$2')
+    .replace(/\b0,(?=\d)/g, '0.')
     .replace(/≤|up ?to/g, '<=')
     .replace(/≥/g, '>=')
     .replace(/less than|below/g, '<')
@@ -63,6 +63,10 @@ export const readFigure = remember(value => {
         unit: rest.replace(LAB_MARK, '').trim(),
       };
 });
+
+/** Nothing but digits, points and commas, and still no number: `6..2` or `1.2.3`. */
+export const isMistypedFigure = (value: string) =>
+  /^[<>= ]*[\d.,]+$/.test(foldFigures(value)) && !readFigure(value);
 
 export const flagOfWord = (value: string) =>
   WORD_FLAGS.find(([pattern]) => pattern.test(foldFigures(value)))?.[1] ?? null;

@@ -47,6 +47,9 @@ const convert = ({low, high}: Bounds, change: (number: number) => number): Bound
   ...(high !== undefined && {high: change(high)}),
 });
 
+export const toUsualRange = (range: Bounds, unit: LabUnit) =>
+  convert(range, edge => toUsual(edge, unit));
+
 /** The usual and critical figures for a patient's age and sex, in the test's usual unit. */
 export const usualRangeOf = ({ranges}: LabTest, {dob, sex}: Person, date: string): LabRange => {
   const age = ageInYears(dob, date);

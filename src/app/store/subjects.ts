@@ -5,6 +5,7 @@ import {clinicApi} from '../../features/api/clinic/clinicApi';
 import {followUpsApi} from '../../features/api/followUps/followUpsApi';
 import {groupsApi, habitsApi} from '../../features/api/groups/groupsApi';
 import {importsApi} from '../../features/api/imports/importsApi';
+import {labTestsApi, labValuesApi} from '../../features/api/labValues/labValuesApi';
 import {medicinesApi} from '../../features/api/medicines/medicinesApi';
 import {membersApi} from '../../features/api/members/membersApi';
 import {mergesApi} from '../../features/api/merges/mergesApi';
@@ -16,6 +17,7 @@ import {queueApi} from '../../features/api/queue/queueApi';
 import {reportsApi} from '../../features/api/reports/reportsApi';
 import {summaryApi} from '../../features/api/summary/summaryApi';
 import {visitsApi} from '../../features/api/visits/visitsApi';
+import {dangerApi} from '../../features/api/vitals/dangerApi';
 import {vitalsApi} from '../../features/api/vitals/vitalsApi';
 import {waitingRoomApi} from '../../features/api/waitingRoom/waitingRoomApi';
 import type {TagType} from '../../features/cache/tags';
@@ -23,6 +25,7 @@ import type {Subject} from '../../features/subjects/defineSubject';
 
 const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   Queue: queueApi,
+  Danger: dangerApi,
   Habit: habitsApi,
   Session: accountApi,
   Patient: patientsApi,
@@ -32,6 +35,8 @@ const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   Visit: visitsApi,
   Vitals: vitalsApi,
   Report: reportsApi,
+  LabValue: labValuesApi,
+  LabTest: labTestsApi,
   FollowUp: followUpsApi,
   Order: ordersApi,
   Centre: centresApi,

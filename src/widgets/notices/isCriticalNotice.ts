@@ -2,6 +2,7 @@ import type {Notice, NoticeKind} from '../../../contract/schemas/notices';
 
 const ALARMING: NoticeKind[] = [
   'reportUrgent',
+  'criticalValue',
   'reportWithdrawn',
   'backupRestored',
   'allergyAfterSending',

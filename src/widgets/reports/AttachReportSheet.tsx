@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
-import {outsideReportInput} from '../../../contract/schemas/reports';
+import {outsideReportForm} from '../../../contract/schemas/reports';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -21,7 +21,7 @@ export const AttachReportSheet = ({patientId, onClose}: AttachReportSheetProps) 
   const toaster = useToaster();
   const [id] = useState(() => newId());
   const form = useAppForm({
-    schema: outsideReportInput.extend({file: reportFileInput}),
+    schema: outsideReportForm.extend({file: reportFileInput}),
     defaultValues: {patientId, title: '', summary: '', file: null},
     onSubmit: async values => {
       if (await send(toUpload({...values, id, patientName, orderId: null, isUrgent: false}))) {

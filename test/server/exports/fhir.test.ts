@@ -87,6 +87,47 @@ test('a full record is a valid bundle whose references all resolve, and is logge
   ]);
 });
 
+test('lab values are coded Observations under their report, without the withdrawn ones', async () => {
+  const clinic = await startOrdering(await server.createClinic());
+  const {desk, lab, patient} = clinic;
+  const {id} = await clinic.order();
+  const wrong = (await upload(lab, id, {values: [{test: 'Sodium', value: '140'}]})).body;
+  await lab.post(`/reports/${wrong.id}/withdrawal`, {reason: 'Wrong patient'});
+  await upload(lab, id, {
+    values: [
+      {test: 'Creatinine', value: '176.8', unit: 'µmol/L'},
+      {test: 'K', value: '>7', unit: 'mmol/L', range: '3.5-5.3'},
+      {test: 'HBsAg', value: 'Reactive'},
+      {test: 'Zinc', value: '80'},
+    ],
+  });
+  await desk.post('/vitals', {patientId: patient.id, sugar: 212});
+
+  const {all} = await bundleOf(clinic, patient);
+  const [sugar, ...values] = all('Observation');
+  const coded = code => ({coding: [{code}]});
+  expect(sugar).toMatchObject({code: coded('41653-7'), valueQuantity: {value: 212}});
+  expect(values).toHaveLength(4);
+  expect(
+    all('DiagnosticReport')[0].result.map(({reference}) =>
+      values.find(each => reference.endsWith(each.id)),
+    ),
+  ).toMatchObject([
+    {
+      code: coded('2160-0'),
+      valueQuantity: {value: expect.closeTo(2), code: 'mg/dL'},
+      note: [{text: 'Reported as 176.8 µmol/L'}],
+    },
+    {
+      valueQuantity: {value: 7, comparator: '>'},
+      interpretation: [coded('HH')],
+      referenceRange: [{high: {value: 5.3}}],
+    },
+    {code: coded('5195-3'), valueString: 'Reactive', interpretation: [coded('A')]},
+    {code: {text: 'Zinc'}, valueQuantity: {value: 80}},
+  ]);
+});
+
 test('says only what is known of allergies and of an estimated birth date', async () => {
   const clinic = await server.createClinic();
   const asked = await bundleOf(

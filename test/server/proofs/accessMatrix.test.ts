@@ -22,7 +22,7 @@ const OPEN_TO_ANYONE = Object.keys(ALLOWED_CALLERS).filter(
 const SKIPPED_SLOTS = ['body.ids.0', 'body.views.0.id', 'body.groupIds.0', 'body.notSupplied.0'];
 // A device makes these IDs, so an unknown one is welcome. A foreign one must never be taken up.
 const isNewId = (route, slot) =>
-  ['body.id', 'body.tests.0.id'].includes(slot) ||
+  ['body.id', 'body.tests.0.id', 'body.values.0.id'].includes(slot) ||
   (route.path.startsWith('/waitlist') && slot === 'body.visitId');
 
 const MARK = 'Zorawar';

@@ -17,6 +17,7 @@ export const clinicWithEveryKind = async server => {
   await desk.patch(`/patients/${patient.id}`, {phone: '9822055501'});
   await desk.post('/waitlist/checkin', withDoctor);
   await desk.post('/vitals', {patientId: patient.id, pulse: 70});
+  await desk.post('/observations', {patientId: patient.id, test: 'Sodium', value: '140'});
   await desk.post('/followups', {...withDoctor, dueDate: shiftDate(visit.date, 10)});
   await doctor.post('/prescriptions', {visitId: visit.id, status: 'sent', items: [PARACETAMOL]});
   await desk.post('/conditions', {patientId: patient.id, text: 'T2DM'});

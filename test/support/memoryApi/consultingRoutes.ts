@@ -70,6 +70,7 @@ const finalise = (call, draft, confirmedKeys) => {
 export const consultingRoutes = {
   'GET /medicines': {allow: TEAM, handle: (_call, {q = ''}) => page(searchMedicines(q, 50))},
   'GET /medicines/knowledge': {allow: TEAM, handle: () => knowledge},
+  'GET /lab-tests': {allow: [...TEAM, 'centre'], handle: () => knowledge},
   'GET /medicines/changes': {
     allow: TEAM,
     handle: (_call, {since}) => ({
@@ -92,6 +93,8 @@ export const consultingRoutes = {
     handle: () => ({frequentMedicineIds: [], ownDefaults: [], sentStarterIds: [], diagnoses: []}),
   },
   'GET /vitals': ALWAYS_EMPTY,
+  'GET /vitals/dangerous': ALWAYS_EMPTY,
+  'GET /observations': ALWAYS_EMPTY,
   'GET /followups': ALWAYS_EMPTY,
   'GET /centres': ALWAYS_EMPTY,
   'GET /visits': {

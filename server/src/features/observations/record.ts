@@ -1,8 +1,11 @@
 import {isNull} from 'drizzle-orm';
 
 import type {RecordKind} from '../../shared/records/recordKind';
-import {vitals} from './tables';
+import {findPatient} from '../patients/findPatient';
+import {withJudgement} from './listLabValues';
+import {isValidLabValue, labValues, vitals} from './tables';
 import {toObservations} from './toFhir';
+import {toLabObservation} from './toLabObservation';
 
 const summarise = (row: typeof vitals.$inferSelect) =>
   [
@@ -12,6 +15,7 @@ const summarise = (row: typeof vitals.$inferSelect) =>
     row.pulse && `${row.pulse}/min`,
     row.temperature && `${row.temperature}°`,
     row.spo2 && `SpO₂ ${row.spo2}%`,
+    row.sugar && `${row.sugar} mg/dL`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -24,4 +28,30 @@ export const vitalsRecord: RecordKind<typeof vitals> = {
   orderBy: vitals.takenAt,
   archive: {},
   fhir: {where: isNull(vitals.enteredInErrorAt), toResources: rows => rows.flatMap(toObservations)},
+};
+
+/** Registered by the reports subject, which adds a value's report as its parent. */
+export const labValueRecord: RecordKind<typeof labValues> = {
+  table: labValues,
+  event: 'observation.changed',
+  auditSubject: 'labValue',
+  merge: {
+    describe: ({id, batchId, recordedAt, test, value, unit}) => ({
+      at: recordedAt,
+      summary: [test, value, unit].filter(Boolean).join(' '),
+      parentId: batchId === id ? undefined : batchId,
+    }),
+    precedesVisit: true,
+  },
+  orderBy: labValues.recordedAt,
+  archive: {omit: ['batchId', 'position']},
+  fhir: {
+    where: isValidLabValue,
+    async *toResources(rows, context) {
+      if (rows[0]) {
+        const patient = await findPatient(context, rows[0].patientId);
+        yield* rows.map(row => toLabObservation(withJudgement(row, patient)));
+      }
+    },
+  },
 };

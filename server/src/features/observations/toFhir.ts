@@ -4,7 +4,7 @@ import {temperatureUnit} from '../../../../contract/rules/visits/temperatureUnit
 import {hl7Code, idOfPart, measured, referTo} from '../../shared/fhir/elements';
 import type {vitals} from './tables';
 
-const loinc = (text: string, ...codes: string[]) => ({
+export const loinc = (text: string, ...codes: string[]) => ({
   coding: codes.map(code => ({system: 'http://loinc.org', code})),
   text,
 });
@@ -24,7 +24,7 @@ export const toObservations = (reading: typeof vitals.$inferSelect) => {
     ...finding(loinc('Systolic blood pressure', '8480-6'), reading.systolic, 'mmHg', 'mm[Hg]'),
     ...finding(loinc('Diastolic blood pressure', '8462-4'), reading.diastolic, 'mmHg', 'mm[Hg]'),
   ];
-  return [
+  const signs = [
     ...finding(loinc('Body weight', '29463-7'), reading.weightKg, 'kg'),
     ...finding(loinc('Body height', '8302-2'), reading.heightCm, 'cm'),
     ...finding(loinc('Heart rate', '8867-4'), reading.pulse, '/min'),
@@ -38,13 +38,18 @@ export const toObservations = (reading: typeof vitals.$inferSelect) => {
     ...(pressures.length > 0
       ? [{code: loinc('Blood pressure', '85354-9'), component: pressures}]
       : []),
-  ].map((found): Observation => ({
-    resourceType: 'Observation',
-    id: idOfPart(reading.id, found.code.text),
-    status: 'final',
-    category: [{coding: [hl7Code('observation-category', 'vital-signs')]}],
-    subject: referTo('Patient', reading.patientId),
-    effectiveDateTime: reading.takenAt,
-    ...found,
-  }));
+  ];
+  const sugar = finding(loinc('Glucose by glucometer', '41653-7'), reading.sugar, 'mg/dL');
+  const inCategory =
+    (category: string) =>
+    (found: (typeof signs)[number]): Observation => ({
+      resourceType: 'Observation',
+      id: idOfPart(reading.id, found.code.text),
+      status: 'final',
+      category: [{coding: [hl7Code('observation-category', category)]}],
+      subject: referTo('Patient', reading.patientId),
+      effectiveDateTime: reading.takenAt,
+      ...found,
+    });
+  return [...signs.map(inCategory('vital-signs')), ...sugar.map(inCategory('laboratory'))];
 };

@@ -1,3 +1,4 @@
+import {isRecentCritical} from '../../../../contract/rules/chart/labSeries';
 import type {Order} from '../../../../contract/schemas/orders';
 import type {OutsideReportInput, ResultInput} from '../../../../contract/schemas/reports';
 import {clinicScope} from '../../shared/access/accessScope';
@@ -6,6 +7,7 @@ import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
+import {prepareLabValues, storeLabValues} from '../observations/recordLabValues';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
 import {findPatient} from '../patients/findPatient';
 import type {AcceptedFile} from './acceptFile';
@@ -37,13 +39,17 @@ const insertReport = async (call: Call, fields: NewReport, {bytes, ...file}: Acc
 };
 
 /** An urgent result is taken even for a cancelled order, since the doctor must hear of it. */
-export const requireAcceptsResult = (order: Order, {patientCode, isUrgent}: ResultInput) => {
+export const acceptResult = async (call: Call, order: Order, input: ResultInput) => {
+  const {patientCode} = input;
+  const values = await prepareLabValues(call, order, input);
+  const isUrgent = input.isUrgent || values.some(value => value.flag === 'critical');
   if (!isUrgent) {
     refuseIfOrderIs('cancelled', order);
   }
   if (patientCode && patientCode.toUpperCase() !== order.patient.code) {
     throw new Refusal(409, 'order_of_another_patient', {field: 'patientCode'});
   }
+  return {values, isUrgent};
 };
 
 export const addResult = async (
@@ -53,14 +59,15 @@ export const addResult = async (
   file: AcceptedFile,
 ) => {
   const order = await lockOrder(call, orderId);
-  requireAcceptsResult(order, input);
-  const {id, summary, isUrgent} = input;
+  const {values, isUrgent} = await acceptResult(call, order, input);
+  const {id, summary} = input;
   const {clinicId, patientId, centreId, doctorId, centreName} = order;
   const ofOrder = {clinicId, patientId, centreId, doctorId, orderId, title: order.testType};
   const row = await insertReport(call, {id, summary, isUrgent, ...ofOrder}, file);
   if (order.status !== 'cancelled') {
     await moveOrder(call, order, 'resulted');
   }
+  await storeLabValues(call, values, row);
   call.notify(isUrgent ? 'reportUrgent' : 'reportReady', row, await doctorAudiences(call, row));
   call.notify('reportReady', row, [toPatient(patientId)]);
   return presentReport(call, {...row, patientName: order.patient.name, centreName}, 'uploaded');
@@ -72,6 +79,13 @@ export const attachOutsideReport = async (
   file: AcceptedFile,
 ) => {
   const {id: patientId, clinicId, name} = await findPatient(call, input.patientId);
-  const row = await insertReport(call, {...input, clinicId, patientId}, file);
+  const values = await prepareLabValues(call, {clinicId, patientId}, input);
+  const isUrgent = values.some(value => isRecentCritical(value, call.today));
+  const {id, title, summary} = input;
+  const row = await insertReport(call, {id, title, summary, isUrgent, clinicId, patientId}, file);
+  await storeLabValues(call, values, row);
+  if (isUrgent && call.actor.role !== 'doctor') {
+    call.notify('reportUrgent', row, await doctorAudiences(call, row));
+  }
   return presentReport(call, {...row, patientName: name, centreName: null}, 'attached');
 };

@@ -1,14 +1,20 @@
 import {buffer} from 'node:stream/consumers';
 import type {DiagnosticReport} from '@medplum/fhirtypes';
-import {isNull, sql} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
 
 import {ifAny, referTo} from '../../shared/fhir/elements';
 import {streamFile} from '../../shared/files/storedFiles';
-import type {AuditedKind} from '../../shared/records/recordKind';
+import type {AuditedKind, RecordKind} from '../../shared/records/recordKind';
+import {labValueRecord} from '../observations/record';
+import {isValidLabValue, labValues} from '../observations/tables';
 import {orderRecord} from '../orders/record';
 import {type ReportRow, reports} from './tables';
 
-const toDiagnosticReport = (report: ReportRow, file: Buffer): DiagnosticReport => ({
+const toDiagnosticReport = (
+  report: ReportRow,
+  file: Buffer,
+  values: {id: string}[],
+): DiagnosticReport => ({
   resourceType: 'DiagnosticReport',
   id: report.id,
   basedOn: ifAny(report.orderId, id => [referTo('ServiceRequest', id)]),
@@ -17,6 +23,7 @@ const toDiagnosticReport = (report: ReportRow, file: Buffer): DiagnosticReport =
   subject: referTo('Patient', report.patientId),
   issued: report.resultedAt,
   performer: ifAny(report.centreId, id => [referTo('Organization', id)]),
+  result: ifAny(values, all => all.map(({id}) => referTo('Observation', id))),
   conclusion: report.summary || undefined,
   presentedForm: [
     {
@@ -45,8 +52,20 @@ export const reportRecord: AuditedKind<typeof reports> = {
     where: isNull(reports.withdrawnAt),
     async *toResources(rows, {scope}) {
       for (const report of rows) {
-        yield toDiagnosticReport(report, await buffer(streamFile(scope.unscopedDb, report)));
+        const values = await scope
+          .select(labValues, and(eq(labValues.reportId, report.id), isValidLabValue))
+          .orderBy(labValues.position);
+        yield toDiagnosticReport(
+          report,
+          await buffer(streamFile(scope.unscopedDb, report)),
+          values,
+        );
       }
     },
   },
+};
+
+export const labValueUnderReport: RecordKind<typeof labValues> = {
+  ...labValueRecord,
+  parent: {kind: reportRecord, column: labValues.reportId},
 };

@@ -1,14 +1,15 @@
 import {type Feature, route} from '../../shared/http/route';
+import {listValuesOfReport} from '../observations/listLabValues';
 import {findOrder} from '../orders/readOrders';
 import {findPatient} from '../patients/findPatient';
 import {acceptFile} from './acceptFile';
-import {addResult, attachOutsideReport, requireAcceptsResult} from './addReport';
+import {acceptResult, addResult, attachOutsideReport} from './addReport';
 import {countInbox} from './countInbox';
 import {markSeen} from './markSeen';
 import {openReportFile} from './openReportFile';
 import {presentReport} from './presentReport';
 import {findReport, listReports, listUnseenReports} from './readReports';
-import {reportRecord} from './record';
+import {labValueUnderReport, reportRecord} from './record';
 import {withdrawReport} from './withdrawReport';
 
 const auditRefusals = reportRecord;
@@ -17,7 +18,7 @@ export const reportsFeature: Feature = {
   routes: [
     route('POST /orders/:id/report', {
       before: async (call, {params, body, file}) => {
-        requireAcceptsResult(await findOrder(call, params.id), body);
+        await acceptResult(call, await findOrder(call, params.id), body);
         return acceptFile(file);
       },
       handle: (call, {params, body, before}) => addResult(call, params.id, body, before),
@@ -39,6 +40,10 @@ export const reportsFeature: Feature = {
       auditRefusals,
       handle: async (call, {params}) => presentReport(call, await findReport(call, params.id)),
     }),
+    route('GET /reports/:id/observations', {
+      auditRefusals,
+      handle: async (call, {params}) => listValuesOfReport(call, await findReport(call, params.id)),
+    }),
     route('GET /reports/:id/file', {
       auditRefusals,
       handle: (call, {params}) => openReportFile(call, params.id),
@@ -52,5 +57,5 @@ export const reportsFeature: Feature = {
       handle: (call, {params, body}) => withdrawReport(call, params.id, body.reason),
     }),
   ],
-  recordKinds: [reportRecord],
+  recordKinds: [reportRecord, labValueUnderReport],
 };

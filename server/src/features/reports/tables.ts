@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {boolean, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {boolean, index, integer, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
 
 import {REPORT_FILE_TYPES} from '../../../../contract/schemas/reports';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
@@ -32,6 +32,7 @@ export const reports = pgTable(
     withdrawalReason: text(),
   },
   table => [
+    unique('reports_in_clinic').on(table.id, table.clinicId),
     index('reports_by_patient').on(table.patientId, table.resultedAt),
     index('reports_by_order').on(table.orderId),
     index('reports_by_clinic').on(table.clinicId, table.resultedAt, table.id),

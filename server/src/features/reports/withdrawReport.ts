@@ -7,6 +7,7 @@ import type {Call} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
 import {members} from '../accounts/tables';
+import {withdrawLabValues} from '../observations/changeLabValues';
 import {centreAudiences, lockOrder, moveOrder} from '../orders/orderMoves';
 import {presentReport} from './presentReport';
 import {findReport} from './readReports';
@@ -36,6 +37,7 @@ export const withdrawReport = async (
     return presentReport(call, await findReport(call, id));
   }
 
+  await withdrawLabValues(call, id);
   const centre = order ? centreAudiences(order) : [];
   if (
     order?.status === 'resulted' &&

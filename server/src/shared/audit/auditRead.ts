@@ -11,7 +11,7 @@ export type ReadRecord = {id: string; clinicId: string; patientId?: string};
 const patientOf = ({id, patientId = id}: ReadRecord) => patientId;
 
 /** A list is logged under its only record, or else its only patient, or else the clinic. */
-const summarise = (first: ReadRecord, records: ReadRecord[]) => {
+export const summariseRecords = (first: ReadRecord, records: ReadRecord[]) => {
   const {clinicId} = first;
   const isOfOnePatient = records.every(record => patientOf(record) === patientOf(first));
   const patientId = isOfOnePatient ? patientOf(first) : null;
@@ -30,6 +30,6 @@ export const auditRead = (
   const key = isItemised(subject) ? 'id' : 'clinicId';
   for (const [value, record] of new Map(records.map(each => [each[key], each]))) {
     const group = key === 'id' ? [record] : records.filter(each => each[key] === value);
-    work.audit(`${subject}.${verb}`, summarise(record, group), detail);
+    work.audit(`${subject}.${verb}`, summariseRecords(record, group), detail);
   }
 };

@@ -13,7 +13,9 @@ import type {AppThunk} from '../../redux/storeTypes';
 import {savedViews} from './auditWrites';
 
 const TAGS: Record<ReadSubject, TagType> = {
+  chart: 'Patient',
   followUp: 'FollowUp',
+  labValue: 'LabValue',
   order: 'Order',
   patient: 'Patient',
   prescription: 'Prescription',

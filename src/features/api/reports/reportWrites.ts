@@ -1,3 +1,4 @@
+import type {LabValue} from '../../../../contract/schemas/labValues';
 import type {Report} from '../../../../contract/schemas/reports';
 import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
@@ -14,27 +15,41 @@ export type NewReport = Pick<
   | 'isUrgent'
   | 'fileName'
   | 'fileSize'
->;
+> & {values?: LabValue[]};
+
+/** Leaves out what the device worked out in order to show the value before it is sent. */
+export const toTypedValue = ({id, test, value, unit, range}: LabValue) => ({
+  id,
+  test,
+  value,
+  unit,
+  range,
+});
 
 const tagsOf = (patientId: string) => [
   ...changeTags('Report', patientId),
   ...changeTags('Order', patientId),
+  ...changeTags('LabValue', patientId),
 ];
 
 /** A centre's result or, with no order, a report from outside. */
 export const uploadReport = defineWrite(
   'uploadReport',
-  ({id, orderId, patientId, patientName, title, summary, isUrgent}: NewReport) => ({
-    ...(orderId
-      ? toRequest('POST /orders/:id/report', {id: orderId, $body: {id, summary, isUrgent}})
-      : toRequest('POST /reports', {id, summary, patientId, title})),
-    needs: [patientId],
-    slot: `report:${id}`,
-    refreshes: tagsOf(patientId),
-    title: {key: 'centres:writes.upload', values: {name: patientName, test: title}},
-    caveat: {key: 'centres:writes.doctorNotTold'},
-    fix: orderId ? {screen: 'Order', params: {orderId}} : undefined,
-  }),
+  ({id, orderId, patientId, patientName, title, summary, isUrgent, values = []}: NewReport) => {
+    const parts = {id, summary, values: JSON.stringify(values.map(toTypedValue))};
+    return {
+      ...(orderId
+        ? toRequest('POST /orders/:id/report', {id: orderId, $body: {...parts, isUrgent}})
+        : toRequest('POST /reports', {...parts, patientId, title, takenOn: values[0]?.takenOn})),
+      creates: values.map(value => value.id),
+      needs: [patientId],
+      slot: `report:${id}`,
+      refreshes: tagsOf(patientId),
+      title: {key: 'centres:writes.upload', values: {name: patientName, test: title}},
+      caveat: {key: 'centres:writes.doctorNotTold'},
+      fix: orderId ? {screen: 'Order', params: {orderId}} : undefined,
+    };
+  },
 );
 
 export const withdrawReport = defineWrite(

@@ -9,13 +9,13 @@ export const recordVitals = defineWrite('recordVitals', ({vitals, patientName}: 
   ...toRequest('POST /vitals', vitals),
   creates: [vitals.id],
   needs: [vitals.patientId],
-  refreshes: changeTags('Vitals', vitals.patientId),
+  refreshes: [...changeTags('Vitals', vitals.patientId), 'Danger'],
   title: {key: 'prescribing:writes.vitals', values: {name: patientName}},
 }));
 
 export const removeVitals = defineWrite('removeVitals', ({vitals, patientName}: VitalsInput) => ({
   ...toRequest('DELETE /vitals/:id', {id: vitals.id}),
   needs: [vitals.id],
-  refreshes: changeTags('Vitals', vitals.patientId),
+  refreshes: [...changeTags('Vitals', vitals.patientId), 'Danger'],
   title: {key: 'prescribing:writes.removeVitals', values: {name: patientName}},
 }));

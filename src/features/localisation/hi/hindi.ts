@@ -7,6 +7,7 @@ import device from './device.json';
 import exporting from './exports.json';
 import followUps from './followUps.json';
 import imports from './imports.json';
+import labs from './labs.json';
 import medicines from './medicines.json';
 import notices from './notices.json';
 import outbox from './outbox.json';
@@ -28,6 +29,7 @@ export const hindi = {
   exports: exporting,
   followUps,
   imports,
+  labs,
   medicines,
   notices,
   outbox,

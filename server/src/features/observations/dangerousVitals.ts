@@ -1,0 +1,29 @@
+import {and, desc, eq, getTableColumns, gte, isNull, type SQL} from 'drizzle-orm';
+
+import {listDangerousVitals} from '../../../../contract/rules/chart/vitals';
+import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
+import type {TeamCall} from '../../shared/http/call';
+import {clinicDay} from '../../shared/time/clinicTime';
+import {patients} from '../patients/tables';
+import {vitals} from './tables';
+
+/**
+ * All of the queue day's readings of each patient who had a dangerous one, so that a device can lay
+ * its unsent changes over them. It is apart from the queue's own read, which patients share.
+ */
+export const listVitalsInDanger = async ({scope, actor, now}: TeamCall, where?: SQL) => {
+  const from = oldestOpenDate(now, clinicDay(actor.clinic.timezone, now).utcOffsetMin);
+  const rows = await scope
+    .select(vitals, and(gte(vitals.date, from), isNull(vitals.enteredInErrorAt), where), {
+      ...getTableColumns(vitals),
+      dob: patients.dob,
+    })
+    .innerJoin(patients, eq(patients.id, vitals.patientId))
+    .orderBy(desc(vitals.takenAt), desc(vitals.id));
+  const patientIds = new Set(
+    rows
+      .filter(row => listDangerousVitals(row, row.dob, row.date).length > 0)
+      .map(row => row.patientId),
+  );
+  return rows.filter(row => patientIds.has(row.patientId));
+};

@@ -1,0 +1,54 @@
+import {expect, test} from 'vitest';
+
+import {openEvents} from '../../support/openEvents';
+import {serverForFile} from '../../support/serverForFile';
+
+const server = await serverForFile();
+
+const listDangerous = async person => (await person.get('/vitals/dangerous')).items;
+
+test("the day's readings are listed for those in danger for their age, and for nobody else", async () => {
+  const {desk, doctor, addPatient} = await server.createClinic();
+  const [adult, baby, earlier] = [
+    await addPatient(),
+    await addPatient({dob: '2026-06-01'}),
+    await addPatient(),
+  ];
+  const stream = await openEvents(server.url, doctor.token);
+  const announced = () => stream.events.filter(({type}) => type === 'danger.changed');
+  await desk.post('/vitals', {patientId: baby.id, pulse: 150});
+  await desk.post('/vitals', {patientId: earlier.id, spo2: 85, takenAt: '2026-11-22T08:00:00Z'});
+  const racing = await desk.post('/vitals', {patientId: adult.id, pulse: 150});
+  await desk.post('/vitals', {patientId: adult.id, sugar: 110});
+
+  expect(await listDangerous(doctor)).toMatchObject([{sugar: 110}, {id: racing.id}]);
+  await desk.call('delete', `/vitals/${racing.id}`);
+  expect(await listDangerous(desk)).toEqual([]);
+  await expect.poll(announced).toMatchObject(Array(3).fill({id: adult.id}));
+  stream.close();
+});
+
+test('a dangerous reading changes nothing that a patient, a token link or a display gets', async () => {
+  const {desk, doctor, addPatient, linkPatient} = await server.createClinic();
+  const record = await addPatient();
+  const patient = await linkPatient(record);
+  const entry = await desk.post('/waitlist/checkin', {patientId: record.id, doctorId: doctor.id});
+  const display = await desk.post('/display-links', {name: 'Hall'});
+  const readAll = () =>
+    Promise.all([
+      patient.get('/queue'),
+      patient.get('/lobby'),
+      server.anonymous.get(`/tokens/${entry.linkKey}`),
+      server.anonymous.get(`/displays/${display.url.split('/').pop()}`),
+    ]);
+  const before = await readAll();
+  const stream = await openEvents(server.url, patient.token);
+
+  await desk.post('/vitals', {patientId: record.id, spo2: 89});
+  expect(await readAll()).toEqual(before);
+  await expect(listDangerous(patient)).rejects.toThrow('403');
+
+  await desk.patch(`/waitlist/${entry.id}`, {status: 'removed'});
+  await expect.poll(() => stream.events).toEqual([{type: 'waitlist.changed', id: doctor.id}]);
+  stream.close();
+});
