@@ -8,6 +8,7 @@ import {keepSheetsUnscrolled} from './keepSheetsUnscrolled';
 import {listenForControlKeys} from './listenForControlKeys';
 import {moveFocusBetweenScreens} from './moveFocusBetweenScreens';
 import {returnFocusFromModals} from './returnFocusFromModals';
+import {submitSheetsOnEnter} from './submitSheetsOnEnter';
 
 // Zod would try `new Function`, which the content security policy refuses and reports.
 z.config({jitless: true});
@@ -15,6 +16,7 @@ keepSheetsUnscrolled();
 listenForControlKeys();
 moveFocusBetweenScreens();
 returnFocusFromModals();
+submitSheetsOnEnter();
 translator.on('languageChanged', language => {
   document.documentElement.lang = language;
 });

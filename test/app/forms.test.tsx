@@ -19,6 +19,7 @@ const PhoneSheet = ({onSubmit, onClose}) => {
   const form = useAppForm({
     schema,
     defaultValues: {phone: '98450', patientId: 'hidden', isConfirmed: true},
+    keep: false,
     onSubmit,
     onSuccess: onClose,
   });

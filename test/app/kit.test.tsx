@@ -79,6 +79,7 @@ test('an edit sheet explains what is wrong and never drops the text unasked', as
   const onSave = jest.fn().mockRejectedValueOnce({status: 403, code: 'access_denied'});
   await renderInKit(
     <EditSheet
+      keep={false}
       title="Rename"
       label="Name"
       schema={requiredTextInput(5)}

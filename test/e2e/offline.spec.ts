@@ -5,22 +5,12 @@ import {clockScript} from '../support/setClock';
 import {signInBrowser} from '../support/signInBrowser';
 import {consultationOn, visitPath} from './consultation';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {listSaved} from './listSaved';
 
 const WILL_SEND = 'Will send when online';
 const OFFLINE = 'Offline, showing saved data';
 
 test.afterEach(({server}) => server.moveClock(new Date()));
-
-const listSaved = page =>
-  page.evaluate(
-    () =>
-      new Promise(resolve =>
-        indexedDB.open('turnwell').addEventListener('success', ({target}) => {
-          const keys = target.result.transaction('entries').objectStore('entries').getAllKeys();
-          keys.addEventListener('success', () => resolve(keys.result));
-        }),
-      ),
-  );
 
 const drive = page => {
   const screen = consultationOn(page);
@@ -154,6 +144,7 @@ test('a refused write shows its reason, and is retried, fixed or discarded', asy
 
   await screen.reconnect();
   await screen.expectText('Needs attention');
+  await expect(screen.page.getByRole('main').getByRole('alert')).toContainText(/penicillin/i);
   await expectAccessible(screen.page);
   const refusedAgain = screen.page.waitForResponse(response => response.status() === 409);
   await screen.tap(/^Try again/);

@@ -1,14 +1,20 @@
+import {configureStore} from '@reduxjs/toolkit';
 import {act, render} from '@testing-library/react-native';
+import {Provider} from 'react-redux';
 
+import {rootReducer} from '../../src/app/store/rootReducer';
 import {UiProviders} from '../../src/app/UiProviders';
 import {DeviceProvider} from '../../src/shared/device/DeviceProvider';
 import {createStandInDevice} from './createStandInDevice';
 
-/** Renders a control or a widget that needs no store and no session. */
+/** Renders a control or a widget that needs no server and no session. */
 export const renderInKit = async (element, device = createStandInDevice()) => {
+  const store = configureStore({reducer: rootReducer});
   const wrapper = ({children}) => (
     <DeviceProvider device={device}>
-      <UiProviders>{children}</UiProviders>
+      <Provider store={store}>
+        <UiProviders>{children}</UiProviders>
+      </Provider>
     </DeviceProvider>
   );
   render(element, {wrapper});

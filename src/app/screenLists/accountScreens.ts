@@ -40,4 +40,12 @@ export const accountScreens: ScreenEntry[] = [
     titleKey: 'outbox:title',
     audience: ROLES,
   },
+  {
+    name: 'UnfinishedForms',
+    load: () =>
+      import('../../screens/outbox/UnfinishedFormsScreen').then(m => m.UnfinishedFormsScreen),
+    path: 'unfinished-forms',
+    titleKey: 'outbox:forms.title',
+    audience: ROLES,
+  },
 ];

@@ -2,6 +2,8 @@ import {selectQueuedPatientIds} from '../../features/api/queue/selectQueue';
 import {api, invalidateTags} from '../../features/cache/api';
 import {createReplyStore} from '../../features/cache/createReplyStore';
 import {followCacheVersion} from '../../features/cache/followCacheVersion';
+import {formWanted} from '../../features/drafts/formsSlice';
+import {selectKeptForms} from '../../features/drafts/keptForms';
 import {persistDrafts} from '../../features/drafts/persistDrafts';
 import {startLiveUpdates} from '../../features/live/startLiveUpdates';
 import {openOutbox} from '../../features/outbox/openOutbox';
@@ -30,7 +32,13 @@ export const openMember = async (
   });
   const replies = createReplyStore(versioned, cache, tags => store.dispatch(invalidateTags(tags)));
   const {outbox, restore, sweepFiles} = openOutbox(scope);
-  services.member = {cache, replies, outbox, tagTypes: SUBJECTS.map(({tag}) => tag)};
+  services.member = {
+    cache,
+    replies,
+    outbox,
+    vault: scope.vault,
+    tagTypes: SUBJECTS.map(({tag}) => tag),
+  };
   scope.listen({actionCreator: invalidateTags, effect: ({payload}) => replies.markStale(payload)});
   scope.onClose(() => {
     cache.close();
@@ -38,6 +46,8 @@ export const openMember = async (
   });
 
   await Promise.all([restore(), persistDrafts(scope)].map(step => step.catch(scope.reportFault)));
+  // The form that a lock or a restart interrupted.
+  store.dispatch(formWanted(selectKeptForms(store.getState())[0]?.key));
 
   return () => {
     void outbox.sendNow();

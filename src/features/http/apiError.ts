@@ -1,4 +1,5 @@
 import type {RefusalBody} from '../../../contract/schemas/common';
+import type {Warning} from '../../../contract/schemas/prescriptions';
 import {StorageError} from '../../shared/device/storage';
 
 /** Every failed read, write or save. `status` is null when the server gave no answer. */
@@ -27,3 +28,6 @@ export const isTransient = (error: ApiError) =>
   error.status === 429 ||
   (error.status ?? 0) >= 500 ||
   error.code === 'upload_cut_off';
+
+/** The safety warnings for which the server refused a write. */
+export const warningsOf = (error?: ApiError) => (error?.warnings ?? []) as Warning[];

@@ -61,6 +61,7 @@ export type Routes = {
   Sessions: undefined;
   Notices: undefined;
   Outbox: undefined;
+  UnfinishedForms: undefined;
 };
 
 export type RouteName = keyof Routes;

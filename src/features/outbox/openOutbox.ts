@@ -11,7 +11,7 @@ import {openWriteLog} from './openWriteLog';
 import {writeDropped} from './outboxSlice';
 import {orderWrites, type UnorderedWrite} from './orderWrites';
 import {clearSentWrites} from './clearSentWrites';
-import {removeOtherFiles, saveFile} from './savedFile';
+import {removeUnusedFiles, saveFile} from './savedFile';
 import {needsAttention, type NewWrite, type Outbox, type Receipt} from './write';
 
 /** The one path that writes take, online or not. */
@@ -65,7 +65,11 @@ export const openOutbox = (scope: MemberScope) => {
   /** A failure or a crash can leave a file whose write was never saved. */
   const sweepFiles = () =>
     scope
-      .withLock('files', () => log.edit(writes => removeOtherFiles(vault, writes)))
+      .withLock('files', () =>
+        log.edit(writes =>
+          removeUnusedFiles(vault, key => writes.some(write => write.key === key)),
+        ),
+      )
       .catch(scope.reportFault);
 
   const outbox: Outbox = {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../redux/hooks';
 import {useToaster} from '../toasts/useToaster';
 import {discardWrite, enqueue} from './outboxActions';
+import {useWording} from './useWording';
 import type {NewWrite} from './write';
 
 /**
@@ -16,6 +17,7 @@ export const useSend = () => {
   const dispatch = useAppDispatch();
   const toaster = useToaster();
   const {t} = useTranslation();
+  const word = useWording();
   const isCallerShown = useRef(true);
 
   useEffect(() => {
@@ -36,11 +38,11 @@ export const useSend = () => {
         throw answer.error;
       }
       if (answer.status === 'waiting') {
-        toaster.info(t('states.willSend'));
+        toaster.about(word(write.title)).info(t('states.willSend'));
         return undefined;
       }
       return answer.reply;
     },
-    [dispatch, toaster, t],
+    [dispatch, toaster, word, t],
   );
 };

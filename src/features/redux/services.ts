@@ -8,6 +8,7 @@ import type {ReplyStore} from '../cache/createReplyStore';
 import type {Http} from '../http/request';
 import type {Outbox} from '../outbox/write';
 import type {ReadCache} from '../storage/readCache';
+import type {Vault} from '../storage/vault';
 
 /** The server's events, and `missed` after each reconnect and poll. */
 export type LiveEvent = {type: EventType | 'missed'; id?: string};
@@ -16,6 +17,7 @@ export type MemberServices = {
   cache: ReadCache;
   replies: ReplyStore;
   outbox: Outbox;
+  vault: Vault;
   tagTypes: readonly TagType[];
 };
 

@@ -7,6 +7,7 @@ import type {
 
 import type {api} from '../cache/api';
 import type {draftsSlice} from '../drafts/draftsSlice';
+import type {formsSlice} from '../drafts/formsSlice';
 import type {outboxSlice} from '../outbox/outboxSlice';
 import type {sessionSlice} from '../session/sessionSlice';
 import type {healthSlice} from './healthSlice';
@@ -18,6 +19,7 @@ export type RootState = {
   health: ReturnType<typeof healthSlice.reducer>;
   outbox: ReturnType<typeof outboxSlice.reducer>;
   drafts: ReturnType<typeof draftsSlice.reducer>;
+  forms: ReturnType<typeof formsSlice.reducer>;
 };
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

@@ -7,13 +7,18 @@ export type ToastAction = {label: string; onPress: () => void};
 export type Toast = {
   tone: 'success' | 'warning' | 'danger' | 'accent';
   text: string;
+  /** Whom or what it concerns, since it may show over another patient's screen. */
+  about?: string;
   action?: ToastAction;
 };
 
-export const createToaster = (
-  raise: (toast: Toast) => void,
-  describe: (problem: ShownProblem) => string,
-) => {
+/** A new toast replaces one with the same words. */
+export const wordsOf = ({text, about}: Toast) => (about ? `${text}. ${about}` : text);
+
+type Raise = (toast: Toast) => void;
+type Describe = (problem: ShownProblem) => string;
+
+const createTones = (raise: Raise, describe: Describe) => {
   const inTone = (tone: Toast['tone']) => (text: string, action?: ToastAction) =>
     raise({tone, text, action});
 
@@ -27,6 +32,12 @@ export const createToaster = (
       raise({tone: 'danger', text: describe((problem ?? {}) as ShownProblem)}),
   };
 };
+
+export const createToaster = (raise: Raise, describe: Describe) => ({
+  ...createTones(raise, describe),
+  /** For any toast about a patient: `toaster.about(name).success(text)`. */
+  about: (about: string | undefined) => createTones(toast => raise({...toast, about}), describe),
+});
 
 const lackProvider = () => {
   throw new Error('useToaster needs a ToasterProvider above it.');

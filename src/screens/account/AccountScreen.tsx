@@ -36,6 +36,7 @@ export const AccountScreen = () => {
         />
         {member.role !== 'patient' && (
           <EditableRow
+            formId={['profile', 'displayName']}
             label={t('fields.name')}
             value={member.displayName}
             schema={displayNameInput}

@@ -34,6 +34,7 @@ export const CreateClinicScreen = () => {
       signUpKey,
       ...readDeviceRegion(),
     },
+    keep: false,
     onSubmit: async values => {
       await create(values).catch(error => {
         if (error.code === 'clinic_taken') {

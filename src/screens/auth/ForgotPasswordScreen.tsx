@@ -18,6 +18,7 @@ export const ForgotPasswordScreen = ({route}: RouteProps<'ForgotPassword'>) => {
   const form = useAppForm({
     schema: forgotPasswordInput,
     defaultValues: {email: route.params?.email ?? ''},
+    keep: false,
     onSubmit: async values => {
       await askForLink(values);
       setSentTo(values.email);

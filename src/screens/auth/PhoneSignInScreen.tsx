@@ -22,6 +22,7 @@ export const PhoneSignInScreen = () => {
   const form = useAppForm({
     schema: codeRequestInput,
     defaultValues: {phone: ''},
+    keep: false,
     onSubmit: async values => {
       await requestCode(values);
       setSentTo(values.phone);

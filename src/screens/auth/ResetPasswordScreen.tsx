@@ -19,6 +19,7 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
   const form = useAppForm({
     schema: resetPasswordInput.pick({password: true}),
     defaultValues: {password: ''},
+    keep: false,
     onSubmit: async ({password}) => {
       const {email, ...session} = await reset({token, password});
       await takeOver(session, email);

@@ -63,6 +63,7 @@ export const OwnCentreScreen = ({navigation}: RouteProps<'OwnCentre'>) => {
         title={t('link')}
         label={t('code')}
         field={{hint: t('codeHint'), autoCapitalize: 'characters', autoCorrect: false}}
+        keep={false}
         schema={linkCentreInput.shape.code}
         saveLabel={t('linkAction')}
         onSave={handleLink}

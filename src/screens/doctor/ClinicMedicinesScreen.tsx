@@ -14,6 +14,7 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
+import {useReopen} from '../../widgets/forms/useReopen';
 import {MedicineSheet} from '../../widgets/prescribing/MedicineSheet';
 
 const MAX_MATCHES = 100;
@@ -23,6 +24,10 @@ export const ClinicMedicinesScreen = () => {
   const medicines = useClinicMedicines();
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<{medicine?: Medicine}>();
+  useReopen<{medicine?: Medicine; initialName: string}>(['medicine'], ({medicine, initialName}) => {
+    setQuery(initialName);
+    setSheet({medicine});
+  });
   const search = useMemo(() => createMedicineSearch(medicines.items ?? []), [medicines.items]);
   const typed = query.trim();
 

@@ -24,11 +24,11 @@ import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
-import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {FormCheckbox} from '../../widgets/forms/FormCheckbox';
 import {FormFooter} from '../../widgets/forms/FormFooter';
 import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
+import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
 import {GroupItemsField} from '../../widgets/prescribing/GroupItemsField';
 import {SameNameNotice} from '../../widgets/prescribing/SameNameNotice';
 
@@ -53,6 +53,7 @@ const GroupForm = ({member, group}: GroupFormProps) => {
       items: group?.items ?? [],
       isShared: member.role === 'staff' || editable?.ownerDoctorId === null,
     },
+    keep: {id: ['group', group?.id], title: group?.name ?? t('groups.new')},
     onSubmit: ({name, items, isShared}) =>
       send(
         saveGroup({
@@ -65,7 +66,7 @@ const GroupForm = ({member, group}: GroupFormProps) => {
     onSuccess: (): void => leave(() => navigation.popTo('Groups')),
   });
   const items = useController({control: form.control, name: 'items'}).field;
-  const leave = useLeaveGuard(form.isDirty);
+  const leave = useLeaveGuard(form);
 
   const handleDelete = async ({id, name}: Group) => {
     const question = {title: t('groups.deleteTitle', {name}), text: t('groups.deleteText')};
@@ -105,6 +106,7 @@ const GroupForm = ({member, group}: GroupFormProps) => {
         )}
       </Card>
       <GroupItemsField
+        groupId={group?.id}
         items={items.value.map(item => toCurrent({frequency: '', instructions: '', ...item}))}
         onChange={items.onChange}
       />

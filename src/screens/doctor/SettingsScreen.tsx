@@ -65,6 +65,7 @@ export const SettingsScreen = () => {
               {PRINTED_FIELDS.map(field => (
                 <EditableRow
                   key={field}
+                  formId={['profile', field]}
                   label={t(`settings.${field}`)}
                   value={profile?.[field] ?? null}
                   schema={profileFields[field]}

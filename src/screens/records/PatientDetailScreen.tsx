@@ -33,6 +33,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {PatientFollowUpSheet} from '../../widgets/followUps/PatientFollowUpSheet';
+import {useReopen} from '../../widgets/forms/useReopen';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
@@ -81,6 +82,8 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
   const {hasTwoPanes} = useLayout();
   const [task, setTask] = useState<Task>();
   const handleClose = () => setTask(undefined);
+  useReopen(['patient', patient.id], () => setTask('edit'));
+  useReopen(['invite', patient.id], () => setTask('access'));
 
   const menu = [
     {value: 'vitals' as const, label: t('vitals.add'), icon: Activity},

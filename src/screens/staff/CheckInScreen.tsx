@@ -13,10 +13,12 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
-import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {Text} from '../../shared/ui/Text';
+import {NOT_SUBMITTED} from '../../widgets/forms/useAppForm';
+import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
+import {useReopen} from '../../widgets/forms/useReopen';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
 import {useRegistration} from '../../widgets/patients/useRegistration';
@@ -30,33 +32,43 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   const checkIn = useCheckIn();
   const {hasTwoPanes} = useLayout();
   const doctors = useSession().clinic?.doctors ?? [];
-  const [doctorId, setDoctorId] = useState(route.params?.doctorId);
+  const doctorId = route.params?.doctorId;
   const [pane, setPane] = useState<(typeof PANES)[number]>('known');
   const isCheckingIn = useRef(false);
   const doctor = doctors.find(({id}) => id === doctorId || doctors.length === 1);
 
-  const handleCheckIn = async (patient: Patient): Promise<void> => {
+  const requireDoctor = () => {
     if (!doctor) {
       toaster.warning(t('checkIn.chooseDoctor'));
-    } else if (!isCheckingIn.current) {
-      isCheckingIn.current = true;
-      await checkIn(patient, doctor.id).then(entry => {
-        if (entry?.isRepeat) {
-          toaster.info(t('checkIn.repeat', {name: patient.name, token: entry.token}));
-        } else if (entry) {
-          toaster.success(t('checkIn.done', {name: patient.name, token: entry.token}));
-        }
-        leave(navigation.goBack);
-      }, toaster.problem);
-      isCheckingIn.current = false;
     }
+    return Boolean(doctor);
   };
 
-  const registration = useRegistration(handleCheckIn);
-  const leave = useLeaveGuard(registration.form.isDirty);
+  const handleCheckIn = async (patient: Patient): Promise<unknown> => {
+    if (!doctor || isCheckingIn.current) {
+      return NOT_SUBMITTED;
+    }
+    isCheckingIn.current = true;
+    const entry = await checkIn(patient, doctor.id).finally(() => {
+      isCheckingIn.current = false;
+    });
+    if (entry?.isRepeat) {
+      toaster.info(t('checkIn.repeat', {name: patient.name, token: entry.token}));
+    } else if (entry) {
+      toaster.success(t('checkIn.done', {name: patient.name, token: entry.token}));
+    }
+    leave(navigation.goBack);
+  };
+
+  const handlePick = (patient: Patient) =>
+    requireDoctor() && handleCheckIn(patient).catch(toaster.about(patient.name).problem);
+
+  const registration = useRegistration(handleCheckIn, requireDoctor);
+  const leave = useLeaveGuard(registration.form);
+  useReopen(['registration'], () => setPane('new'));
 
   const handleRegister = (typed: string) => {
-    registration.startFrom(typed);
+    void registration.startFrom(typed);
     setPane('new');
   };
 
@@ -78,7 +90,7 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
                 label={t('checkIn.doctor')}
                 options={doctors.map(({id, displayName}) => ({value: id, label: displayName}))}
                 value={doctorId}
-                onChange={setDoctorId}
+                onChange={id => navigation.setParams({doctorId: id})}
               />
             </View>
           </View>
@@ -95,7 +107,7 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
         {(hasTwoPanes || pane === 'known') && (
           <View style={styles.pane}>
             {hasTwoPanes && <SectionHeading title={t('checkIn.known')} />}
-            <PatientPicker onPick={handleCheckIn} onRegister={handleRegister} />
+            <PatientPicker onPick={handlePick} onRegister={handleRegister} />
           </View>
         )}
         {(hasTwoPanes || pane === 'new') && (

@@ -18,6 +18,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {EditSheet} from '../../widgets/forms/EditSheet';
+import {useKeptSheet} from '../../widgets/forms/useReopen';
 import {QrLinkSheet} from '../../widgets/tokenLink/QrLinkSheet';
 
 export const DisplayLinksScreen = () => {
@@ -28,7 +29,7 @@ export const DisplayLinksScreen = () => {
   const source = useListSource(useDisplayLinksQuery());
   const create = useRequest(displayLinkRequests.create);
   const revoke = useRequest(displayLinkRequests.revoke);
-  const [isAdding, setIsAdding] = useState(false);
+  const [isAdding, setIsAdding] = useKeptSheet(['displayLink']);
   const [shown, setShown] = useState<DisplayLink>();
 
   const handleRevoke = ({id, name}: DisplayLink) =>
@@ -70,6 +71,7 @@ export const DisplayLinksScreen = () => {
         title={t('add')}
         label={t('name')}
         initialText={t('usualName')}
+        keep={{id: ['displayLink']}}
         schema={displayLinkInput.shape.name}
         onSave={async name => setShown(await create({name}))}
         onClose={() => setIsAdding(false)}

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -12,6 +11,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {InviteRow} from '../../widgets/accounts/InviteRow';
 import {InviteSheet} from '../../widgets/accounts/InviteSheet';
 import {ColleagueRow} from '../../widgets/admin/ColleagueRow';
+import {useKeptSheet} from '../../widgets/forms/useReopen';
 
 const FRESH = {refetchOnMountOrArgChange: true};
 
@@ -26,7 +26,7 @@ export const MembersScreen = () => {
   const {t} = useTranslation('admin');
   const colleagues = usePagedSource(useColleaguesInfiniteQuery(undefined, FRESH));
   const invites = useListSource(useInvitesQuery(undefined, FRESH));
-  const [isInviting, setIsInviting] = useState(false);
+  const [isInviting, setIsInviting] = useKeptSheet(['invite', undefined]);
 
   const byName =
     colleagues.items &&

@@ -46,7 +46,7 @@ const MergeInto = ({kept}: {kept: Patient}) => {
       action: () =>
         mergePatients({keptId: kept.id, duplicateId: id, details}).then(() => {
           setDuplicate(undefined);
-          toaster.success(t('merge.done'));
+          toaster.about(kept.name).success(t('merge.done'));
         }),
     });
 

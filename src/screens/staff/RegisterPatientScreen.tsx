@@ -3,7 +3,7 @@ import {StackActions} from '@react-navigation/native';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Screen} from '../../shared/ui/screen/Screen';
-import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
+import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
 import {useRegistration} from '../../widgets/patients/useRegistration';
 
@@ -13,7 +13,7 @@ export const RegisterPatientScreen = () => {
   const registration = useRegistration(({id}): void =>
     leave(() => navigation.dispatch(StackActions.replace('PatientDetail', {patientId: id}))),
   );
-  const leave = useLeaveGuard(registration.form.isDirty);
+  const leave = useLeaveGuard(registration.form);
 
   return (
     <Screen title={t('register')} width="form">

@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import type {LucideIcon} from 'lucide-react-native';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
@@ -32,6 +33,8 @@ type ButtonProps = {
   isCompact?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
+  id?: string;
+  ref?: Ref<View>;
 };
 
 export const Button = ({
@@ -44,6 +47,7 @@ export const Button = ({
   isCompact = false,
   accessibilityLabel = label,
   style,
+  ...rest
 }: ButtonProps) => {
   const {handlePress, isRunning} = useLockedPress(onPress);
   const isPending = isBusy || isRunning;
@@ -52,6 +56,7 @@ export const Button = ({
 
   return (
     <Tappable
+      {...rest}
       aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}

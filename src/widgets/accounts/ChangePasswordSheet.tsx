@@ -17,6 +17,7 @@ export const ChangePasswordSheet = ({onClose}: {onClose: () => void}) => {
   const form = useAppForm({
     schema: changePasswordInput,
     defaultValues: {currentPassword: '', password: ''},
+    keep: false,
     onSubmit: async values => {
       await change(values);
       toaster.success(t('password.changed'));

@@ -15,6 +15,7 @@ export const ConfirmPasswordSheet = (sheet: ConfirmPasswordSheetProps) => {
     <EditSheet
       {...sheet}
       label={t('fields.password')}
+      keep={false}
       schema={passwordInput}
       field={{kind: 'password'}}
       saveLabel={t('common:actions.continue')}

@@ -32,6 +32,7 @@ export const InviteSheet = ({patientId, onClose}: InviteSheetProps) => {
       isAdmin: false,
       patientId,
     },
+    keep: {id: ['invite', patientId], title: t('invites.title')},
     onSubmit: async values => {
       await send(values);
       toaster.success(t('invites.sent', {email: values.email}));

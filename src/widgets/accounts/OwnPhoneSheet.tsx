@@ -27,6 +27,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
   const phoneForm = useAppForm({
     schema: ownPhoneInput,
     defaultValues: {phone: '', password: ''},
+    keep: false,
     onSubmit: async values => {
       await requestCode(values);
       setSent(values);
@@ -35,6 +36,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
   const codeForm = useAppForm({
     schema: codeAnswerInput.pick({code: true}),
     defaultValues: {code: ''},
+    keep: false,
     onSubmit: async ({code}) => {
       await verify({phone: sent?.phone ?? '', code});
       toaster.success(t('ownPhone.verified'));

@@ -23,6 +23,7 @@ import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
 import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useKeptSheet} from '../forms/useReopen';
 import {InviteRow} from './InviteRow';
 import {InviteSheet} from './InviteSheet';
 
@@ -36,7 +37,7 @@ export const PatientAccessCard = ({patientId}: {patientId: string}) => {
   const issueCode = useRequest(memberRequests.issueDeskCode);
   const unlink = useRequest(memberRequests.unlinkSignIn);
   const [deskCode, setDeskCode] = useState<DeskCode>();
-  const [isInviting, setIsInviting] = useState(false);
+  const [isInviting, setIsInviting] = useKeptSheet(['invite', patientId]);
 
   const handleUnlink = (id: string, who: string) =>
     confirmAndRun({

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Check from 'lucide-react-native/icons/check';
@@ -23,6 +22,7 @@ import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useKeptSheet} from '../forms/useReopen';
 import {LetterheadSheet} from './LetterheadSheet';
 import {useChangeClinic} from './useChangeClinic';
 
@@ -50,7 +50,7 @@ export const ChecklistCard = ({
   const {t} = useTranslation(['admin', 'common']);
   const navigation = useAppNavigation();
   const {apply} = useChangeClinic();
-  const [isEditingProfile, setIsEditingProfile] = useState(false);
+  const [isEditingProfile, setIsEditingProfile] = useKeptSheet(['letterhead']);
   const total = CHECKLIST_STEPS.length;
   const done = CHECKLIST_STEPS.filter(step => checklist[step]).length;
   if (isChecklistHidden || done === total) {

@@ -37,6 +37,7 @@ export const ClinicProfileCard = ({clinic, isEditable}: ClinicProfileCardProps) 
   return (
     <Card variant="rows">
       <EditableRow
+        formId={['clinic', 'name']}
         label={t('profile.name')}
         value={clinic.name}
         schema={clinicProfileFields.name}
@@ -44,6 +45,7 @@ export const ClinicProfileCard = ({clinic, isEditable}: ClinicProfileCardProps) 
         onSave={name => save({name})}
       />
       <EditableRow
+        formId={['clinic', 'address']}
         label={t('profile.address')}
         value={clinic.address}
         schema={clinicProfileFields.address}
@@ -51,6 +53,7 @@ export const ClinicProfileCard = ({clinic, isEditable}: ClinicProfileCardProps) 
         onSave={address => save({address})}
       />
       <EditableRow
+        formId={['clinic', 'phone']}
         label={t('profile.phone')}
         value={clinic.phone}
         schema={clinicProfileFields.phone}

@@ -15,6 +15,7 @@ export const LetterheadSheet = ({clinic: {address, phone}, onClose}: LetterheadS
   const form = useAppForm({
     schema: clinicChangeInput.pick({address: true, phone: true}),
     defaultValues: {address, phone},
+    keep: {id: ['letterhead'], title: t('checklist.profile')},
     onSubmit: save,
     onSuccess: onClose,
   });

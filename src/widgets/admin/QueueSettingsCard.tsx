@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Clinic} from '../../../contract/schemas/clinics';
@@ -10,6 +9,7 @@ import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
 import {EditSheet} from '../forms/EditSheet';
+import {useKeptSheet} from '../forms/useReopen';
 import {useChangeClinic} from './useChangeClinic';
 
 type QueueSettingsCardProps = {clinic: Clinic; progress?: ClinicProgress};
@@ -19,7 +19,7 @@ export const QueueSettingsCard = ({clinic, progress}: QueueSettingsCardProps) =>
   const formats = useFormats();
   const {save, apply} = useChangeClinic();
   const lacksSms = useSignInOptionsQuery().data?.hasSms === false;
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setIsEditing] = useKeptSheet(['averageConsultation']);
   const measured = progress?.measuredConsultMin;
   return (
     <>
@@ -73,6 +73,7 @@ export const QueueSettingsCard = ({clinic, progress}: QueueSettingsCardProps) =>
         title={t('queue.average')}
         label={t('queue.minutes')}
         initialText={String(clinic.avgConsultMin)}
+        keep={{id: ['averageConsultation']}}
         schema={queueSettingFields.avgConsultMin}
         fromText={Number}
         field={{kind: 'integer', hint: t('queue.averageHint'), selectTextOnFocus: true}}

@@ -22,6 +22,7 @@ export const DateRangeSheet = ({onPick, onClose}: DateRangeSheetProps) => {
   const form = useAppForm({
     schema: dateRangeForm,
     defaultValues: {from: '', to: today},
+    keep: false,
     onSubmit: onPick,
   });
   const shortcuts = [

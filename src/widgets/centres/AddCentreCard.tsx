@@ -11,13 +11,14 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
 import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useKeptSheet} from '../forms/useReopen';
 import {InviteCentreSheet} from './InviteCentreSheet';
 
 export const AddCentreCard = () => {
   const {t} = useTranslation('centres');
   const {date} = useFormats();
   const toaster = useToaster();
-  const [isInviting, setIsInviting] = useState(false);
+  const [isInviting, setIsInviting] = useKeptSheet(['inviteCentre']);
   const [made, setMade] = useState<LinkCode>();
   const makeCode = useRequest(centreRequests.makeLinkCode);
 

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import Send from 'lucide-react-native/icons/send';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -16,6 +15,7 @@ import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {EditSheet} from '../forms/EditSheet';
+import {useKeptSheet} from '../forms/useReopen';
 import {CENTRE_ICONS} from './centreIcons';
 
 export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Centre}) => {
@@ -24,7 +24,7 @@ export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Cent
   const confirmAndRun = useConfirmedAction();
   const unlink = useRequest(centreRequests.unlink);
   const inviteAgain = useRequest(centreRequests.inviteAgain);
-  const [isInviting, setIsInviting] = useState(false);
+  const [isInviting, setIsInviting] = useKeptSheet(['inviteCentreAgain', id]);
 
   const handleUnlink = () =>
     confirmAndRun({
@@ -92,6 +92,7 @@ export const CentreCard = ({centre: {id, name, type, users = []}}: {centre: Cent
         title={t('partners.inviteAgain')}
         label={t('partners.email')}
         initialText={users[0]?.email}
+        keep={{id: ['inviteCentreAgain', id], about: name}}
         schema={inviteCentreInput.shape.email}
         field={{kind: 'email'}}
         saveLabel={t('partners.sendInvite')}

@@ -19,6 +19,7 @@ export const InviteCentreSheet = ({onClose}: {onClose: () => void}) => {
   const form = useAppForm({
     schema: inviteCentreInput,
     defaultValues: {name: '', type: undefined, email: ''},
+    keep: {id: ['inviteCentre'], title: t('partners.invite')},
     onSubmit: async input => {
       await invite({...input, id});
       toaster.success(t('partners.invited', {email: input.email}));

@@ -1,6 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import {type ReactNode, useState} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,6 +13,7 @@ import {Button} from '../../shared/ui/Button';
 import {DetailText} from '../../shared/ui/DetailText';
 import {IconButton} from '../../shared/ui/IconButton';
 import {FollowUpChips} from '../followUps/FollowUpChips';
+import {useKeptSheet} from '../forms/useReopen';
 import {OrderTestSheet} from '../orders/OrderTestSheet';
 import {FinishButtons} from './FinishButtons';
 
@@ -32,8 +33,12 @@ export const ConsultationActions = ({
 }: ConsultationActionsProps) => {
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
-  const [isFollowUpShown, setIsFollowUpShown] = useState(false);
-  const [isOrdering, setIsOrdering] = useState(false);
+  const [isFollowUpShown, setIsFollowUpShown] = useKeptSheet([
+    'followUp',
+    subject.patientId,
+    doctorId,
+  ]);
+  const [isOrdering, setIsOrdering] = useKeptSheet(['order', subject.visitId]);
   const extras = [
     {icon: FlaskConical, label: t('consultation.orderTest'), onPress: () => setIsOrdering(true)},
     {

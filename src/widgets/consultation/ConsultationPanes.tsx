@@ -23,7 +23,7 @@ import {useDraftList} from '../prescribing/useDraftList';
 import {useAddItems} from '../prescribing/usePickMedicine';
 import {PatientHeader} from '../records/PatientHeader';
 import {RecordPane} from '../records/RecordPane';
-import {type RecordTab, useRecordTabs} from '../records/useRecordTabs';
+import {useReopenTab, type RecordTab, useRecordTabs} from '../records/useRecordTabs';
 import {ConsultationActions} from './ConsultationActions';
 import {FinalisedInVisit} from './FinalisedInVisit';
 
@@ -44,6 +44,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
   const addItems = useAddItems(useDraftList(subject));
   const [tab, setTab] = useState<RecordTab | 'prescribe'>('prescribe');
   const recordTab = tab === 'prescribe' ? 'history' : tab;
+  useReopenTab(patient.id, setTab);
 
   const onRepeat = useCallback(
     (items: PrescriptionItem[]) => {

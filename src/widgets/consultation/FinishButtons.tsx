@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -81,11 +82,18 @@ export const FinishButtons = memo(({subject, check}: FinishButtonsProps) => {
           title={t('consultation.unsentTitle')}
           text={t('consultation.unsentText')}
           confirmLabel={t('consultation.finalise')}
-          cancelLabel={t('common:actions.discard')}
+          cancelLabel={t('warnings.goBack')}
           onConfirm={() => finishAfter(finalise).catch(toaster.problem)}
-          onCancel={() => finishAfter(() => dispatch(discardDraft(subject))).catch(toaster.problem)}
-          onClose={() => setIsAsking(false)}
-        />
+          onClose={() => setIsAsking(false)}>
+          <Button
+            variant="link"
+            icon={Trash}
+            label={t('common:actions.discard')}
+            onPress={() =>
+              finishAfter(() => dispatch(discardDraft(subject))).catch(toaster.problem)
+            }
+          />
+        </Dialog>
       )}
     </>
   );

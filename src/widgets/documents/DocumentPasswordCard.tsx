@@ -21,6 +21,7 @@ export const DocumentPasswordCard = ({isWrong, onSubmit, style}: DocumentPasswor
   const form = useAppForm({
     schema: z.object({password: z.string()}),
     defaultValues: {password: ''},
+    keep: false,
     onSubmit: ({password}) => password && onSubmit(password),
   });
 

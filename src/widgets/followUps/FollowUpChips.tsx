@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
 
@@ -6,6 +6,7 @@ import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Chip} from '../../shared/ui/Chip';
+import {useKeptSheet} from '../forms/useReopen';
 import {FollowUpSheet} from './FollowUpSheet';
 import {IntervalChips} from './IntervalChips';
 import {type FollowUpTarget, useFollowUpActions} from './useFollowUpActions';
@@ -16,7 +17,7 @@ export const FollowUpChips = (target: FollowUpTarget) => {
   const {shortDate} = useFormats();
   const toaster = useToaster();
   const {setDate} = useFollowUpActions();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, setIsPicking] = useKeptSheet(['followUp', target.patientId, target.doctorId]);
   const isSaving = useRef(false);
   const {known} = useFollowUps({view: 'active', patientId: target.patientId});
   const current = known.find(({visitId}) => !target.visitId || visitId === target.visitId);

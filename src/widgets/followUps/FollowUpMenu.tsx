@@ -8,9 +8,9 @@ import {useTranslation} from 'react-i18next';
 import type {FollowUp} from '../../../contract/schemas/followUps';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
-import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useReopen} from '../forms/useReopen';
 import {FollowUpSheet} from './FollowUpSheet';
 import {useFollowUpActions} from './useFollowUpActions';
 
@@ -27,24 +27,17 @@ export const FollowUpMenu = ({followUp, onClose}: FollowUpMenuProps) => {
   const {t} = useTranslation('followUps');
   const {weekdayDate} = useFormats();
   const navigation = useAppNavigation();
-  const confirmAndRun = useConfirmedAction();
   const toaster = useToaster();
-  const {change} = useFollowUpActions();
+  const {change, confirmCancel} = useFollowUpActions();
   const [moving, setMoving] = useState<FollowUp>();
+  useReopen<{current?: FollowUp}>(['followUp'], ({current}) => setMoving(current));
 
   const handlers = {
     reschedule: setMoving,
     complete: (chosen: FollowUp) => change(chosen, {status: 'completed'}).catch(toaster.problem),
     openPatient: ({patientId}: FollowUp) => navigation.navigate('PatientDetail', {patientId}),
-    cancel: (chosen: FollowUp) =>
-      confirmAndRun({
-        title: t('cancel.title', {name: chosen.patientName}),
-        text: t('cancel.text'),
-        confirmLabel: t('actions.cancel'),
-        cancelLabel: t('cancel.keep'),
-        isDanger: true,
-        action: () => change(chosen, {status: 'cancelled'}),
-      }),
+    cancel: async (chosen: FollowUp) =>
+      (await confirmCancel(chosen)) && change(chosen, {status: 'cancelled'}).catch(toaster.problem),
   };
 
   return (

@@ -19,22 +19,30 @@ type FollowUpSheetProps = FollowUpTarget & {
 export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps) => {
   const {t} = useTranslation(['followUps', 'common']);
   const today = useToday();
-  const {setDate, change} = useFollowUpActions();
+  const {setDate, change, confirmCancel} = useFollowUpActions();
+  const title = t(current ? 'actions.reschedule' : 'title');
   const form = useAppForm({
     schema: followUpForm(today),
     defaultValues: {dueDate: current?.dueDate ?? '', note: ''},
+    keep: {
+      id: ['followUp', target.patientId, target.doctorId],
+      title,
+      about: target.patientName,
+      patientId: target.patientId,
+      openedWith: {doctorId: target.doctorId, current},
+    },
     onSubmit: ({dueDate, note}) => setDate(target, current, dueDate, note),
     onSuccess: onClose,
   });
 
   return (
     <FormSheet
-      title={t(current ? 'actions.reschedule' : 'title')}
+      title={title}
       subtitle={target.patientName}
       onClose={onClose}
       cancelLabel={t('common:actions.close')}
       form={form}
-      isDirty={Boolean(form.formState.dirtyFields.note)}>
+      isDirty={Object.keys(form.formState.dirtyFields).length > 0}>
       <IntervalChips
         dueDate={form.watch('dueDate')}
         onChoose={date => form.setValue('dueDate', date, {shouldValidate: true})}
@@ -44,7 +52,9 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
         <Button
           variant="link"
           label={t('actions.cancel')}
-          onPress={() => form.run(() => change(current, {status: 'cancelled'}))}
+          onPress={async () =>
+            (await confirmCancel(current)) && form.run(() => change(current, {status: 'cancelled'}))
+          }
         />
       ) : (
         <FormTextField

@@ -6,6 +6,7 @@ import {useClinic} from '../../features/api/clinic/useClinic';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useMember} from '../../features/session/useSession';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useReopen} from '../forms/useReopen';
 import {FollowUpSheet} from './FollowUpSheet';
 
 type PatientFollowUpSheetProps = {patient: Patient; isOpen: boolean; onClose: () => void};
@@ -19,6 +20,7 @@ export const PatientFollowUpSheet = ({patient, isOpen, onClose}: PatientFollowUp
   );
   const {known} = useFollowUps({view: 'active', patientId: patient.id});
   const [chosenId, setChosenId] = useState<string>();
+  useReopen<{doctorId: string}>(['followUp', patient.id], kept => setChosenId(kept.doctorId));
   const doctorId = isOpen && doctors.length === 1 ? doctors[0]?.id : chosenId;
 
   const handleClose = () => {

@@ -6,6 +6,7 @@ import {changeFollowUp, setFollowUp} from '../../features/api/followUps/followUp
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
 
 export type FollowUpTarget = {
   patientId: string;
@@ -19,9 +20,13 @@ export const useFollowUpActions = () => {
   const {weekdayDate} = useFormats();
   const send = useSend();
   const toaster = useToaster();
+  const confirm = useConfirm();
 
   const acknowledge = (saved?: FollowUp) =>
-    saved && toaster.success(t(`done.${saved.status}`, {date: weekdayDate(saved.dueDate)}));
+    saved &&
+    toaster
+      .about(saved.patientName)
+      .success(t(`done.${saved.status}`, {date: weekdayDate(saved.dueDate)}));
 
   const change = (followUp: FollowUp, input: ChangeFollowUpInput) =>
     send(changeFollowUp({followUp, change: input})).then(acknowledge);
@@ -47,5 +52,14 @@ export const useFollowUpActions = () => {
           }),
         ).then(acknowledge);
 
-  return {change, setDate};
+  const confirmCancel = ({patientName}: FollowUp) =>
+    confirm({
+      title: t('cancel.title', {name: patientName}),
+      text: t('cancel.text'),
+      confirmLabel: t('actions.cancel'),
+      cancelLabel: t('cancel.keep'),
+      isDanger: true,
+    });
+
+  return {change, setDate, confirmCancel};
 };

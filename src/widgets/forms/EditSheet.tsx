@@ -4,12 +4,15 @@ import type {TextFieldProps} from '../../shared/ui/fields/TextField';
 import {FormSheet} from './FormSheet';
 import {FormTextField} from './FormTextField';
 import {useAppForm} from './useAppForm';
+import type {Keep} from './useKeptValues';
 
 type EditSheetProps<Value> = {
   isOpen?: boolean;
   onClose: () => void;
   title: string;
   label: string;
+  /** `false` for a password or a code. */
+  keep: Omit<Keep, 'title'> | false;
   initialText?: string | null;
   /** The rule for this one value, such as `schema.shape.name`. */
   schema: z.ZodType<Value>;
@@ -25,6 +28,7 @@ const OpenEditSheet = <Value,>({
   onClose,
   title,
   label,
+  keep,
   initialText,
   schema,
   fromText = String,
@@ -35,6 +39,7 @@ const OpenEditSheet = <Value,>({
   const form = useAppForm({
     schema: z.object({text: z.string().transform(fromText).pipe(schema)}),
     defaultValues: {text: initialText ?? ''},
+    keep: keep && {...keep, title},
     onSubmit: ({text}) => onSave(text),
     onSuccess: onClose,
   });

@@ -1,12 +1,14 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
 
+import type {FormId} from '../../features/drafts/keptForms';
 import type {TextFieldProps} from '../../shared/ui/fields/TextField';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {EditSheet} from './EditSheet';
+import {useKeptSheet} from './useReopen';
 
 type EditableRowProps<Value> = {
+  formId: FormId;
   label: string;
   value: string | null;
   schema: ZodType<Value>;
@@ -15,9 +17,9 @@ type EditableRowProps<Value> = {
 };
 
 /** A label over its value, edited in a small sheet. */
-export const EditableRow = <Value,>({label, value, ...sheet}: EditableRowProps<Value>) => {
+export const EditableRow = <Value,>({formId, label, value, ...sheet}: EditableRowProps<Value>) => {
   const {t} = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useKeptSheet(formId);
   return (
     <>
       <SettingsRow
@@ -31,6 +33,7 @@ export const EditableRow = <Value,>({label, value, ...sheet}: EditableRowProps<V
         isOpen={isOpen}
         title={label}
         label={label}
+        keep={{id: formId}}
         initialText={value}
         onClose={() => setIsOpen(false)}
       />

@@ -1,5 +1,6 @@
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {type FieldProps, FieldShell} from '../../shared/ui/fields/FieldShell';
@@ -16,17 +17,19 @@ export const FormChipsField = <Values extends FieldValues, Output>({
   ...shell
 }: BoundField<Values, Output> & ChipsProps) => {
   const {t} = useTranslation();
-  const {value, onChange, error} = useField(form, name);
+  const {value, onChange, error, inputProps} = useField(form, name);
 
   return (
     <FieldShell error={error === 'required' ? t('fields.chooseOne') : error} {...shell}>
-      <ChoiceChips
-        label={shell.label}
-        options={options}
-        isCompact={isCompact}
-        value={value}
-        onChange={onChange}
-      />
+      <View ref={inputProps.ref} collapsable={false}>
+        <ChoiceChips
+          label={shell.label}
+          options={options}
+          isCompact={isCompact}
+          value={value}
+          onChange={onChange}
+        />
+      </View>
     </FieldShell>
   );
 };

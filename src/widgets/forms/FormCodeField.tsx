@@ -17,7 +17,7 @@ export const FormCodeField = <Values extends FieldValues, Output>({
   name,
   label,
 }: BoundField<Values, Output> & {label: string}) => {
-  const {onChange, error, ...field} = useField(form, name);
+  const {onChange, error, ...field} = useField(form, name, {isSecret: true});
   const value = String(field.value ?? '');
   const [isFocused, setIsFocused] = useState(false);
   const nextIndex = Math.min(value.length, CODE_DIGIT_COUNT - 1);

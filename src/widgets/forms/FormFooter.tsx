@@ -1,8 +1,11 @@
+import {useId} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {RestoredNotice} from './RestoredNotice';
+import {SUBMIT_ID_PREFIX} from './submitId';
 import type {FormStatus} from './useAppForm';
 
 type FormFooterProps = {
@@ -13,10 +16,16 @@ type FormFooterProps = {
 
 export const FormButtons = ({form, submitLabel, cancel}: FormFooterProps) => {
   const {t} = useTranslation();
+  const id = useId();
   return (
     <ButtonRow>
       {cancel && <Button variant="grey" {...cancel} />}
-      <Button label={submitLabel ?? t('actions.save')} isBusy={form.isBusy} onPress={form.submit} />
+      <Button
+        id={SUBMIT_ID_PREFIX + id}
+        label={submitLabel ?? t('actions.save')}
+        isBusy={form.isBusy}
+        onPress={form.submit}
+      />
     </ButtonRow>
   );
 };
@@ -24,6 +33,9 @@ export const FormButtons = ({form, submitLabel, cancel}: FormFooterProps) => {
 /** A form's buttons, under any error that no field shows. */
 export const FormFooter = (props: FormFooterProps) => (
   <>
+    {!!props.form.restoredFrom && !props.form.problem && (
+      <RestoredNotice typedAt={props.form.restoredFrom} onDiscard={props.form.reset} />
+    )}
     <ProblemNotice problem={props.form.problem} />
     <FormButtons {...props} />
   </>

@@ -27,17 +27,23 @@ export const FormSheet = ({
   submitLabel,
   cancelLabel,
   renderFooter = buttons => buttons,
+  onClose,
   ...sheet
 }: FormSheetProps) => {
   const {t} = useTranslation();
+  const handleClose = () => {
+    form.forget();
+    onClose();
+  };
   const cancel =
     cancelLabel === null
       ? undefined
-      : {label: cancelLabel ?? t('actions.cancel'), onPress: sheet.onClose};
+      : {label: cancelLabel ?? t('actions.cancel'), onPress: handleClose};
   return (
     <Sheet
       {...sheet}
       isDirty={isDirty}
+      onClose={handleClose}
       footer={renderFooter(<FormFooter form={form} submitLabel={submitLabel} cancel={cancel} />)}
     />
   );

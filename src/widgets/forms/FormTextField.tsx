@@ -8,7 +8,7 @@ export const FormTextField = <Values extends FieldValues, Output>({
   name,
   ...rest
 }: BoundInputProps<Values, Output>) => {
-  const {value, onChange, inputProps} = useField(form, name);
+  const {value, onChange, inputProps} = useField(form, name, {isSecret: rest.kind === 'password'});
   return (
     <TextField {...inputProps} {...rest} value={String(value ?? '')} onChangeText={onChange} />
   );

@@ -1,18 +1,26 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports
-import {type DefaultValues, type FieldPath, type FieldValues, useForm} from 'react-hook-form';
+import {type DefaultValues, type FieldPath, type FieldValues, get, useForm} from 'react-hook-form';
 import type {ZodType} from 'zod';
 
 import {readProblem} from '../../../contract/problems/problems';
 import {toApiError} from '../../features/http/apiError';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
 import type {ShownProblem} from '../../shared/ui/useProblemText';
+import {type Keep, useKeptValues} from './useKeptValues';
+
+/** What `onSubmit` returns if it asked a question and the user went back. */
+export const NOT_SUBMITTED = Symbol('not submitted');
+
+type ShownField = {reveal: () => void; isSecret: boolean};
 
 type AppFormOptions<Values, Output> = {
   schema: ZodType<Output, Values>;
   /** Must name every field, if only as `undefined`, or the form counts as changed from the start. */
   defaultValues: NoInfer<DefaultValues<Values>>;
+  /** How it is kept across a lock and a restart. `false` is for sign-in details and filters. */
+  keep: Keep | false;
   /** If it throws, the form shows the error and keeps its values. */
   onSubmit: (values: Output) => unknown;
   /** Called after `onSubmit`, or an action given to `run`, has succeeded. */
@@ -26,16 +34,30 @@ export type FormStatus = {
   isDirty: boolean;
   /** An error that no field shows. */
   problem?: ShownProblem;
+  /** When the values that it opened with were typed. */
+  restoredFrom?: string;
+  reset: () => void;
+  /** Drops the kept copy, on the user's word. */
+  forget: () => void;
 };
 
 export type AppForm<Values extends FieldValues, Output> = ReturnType<
   typeof useAppForm<Values, Output>
 >;
 
+/** Each error's message by its field's path, such as `steps.0.days`. */
+const listErrors = (errors: object, prefix = ''): {path: string; message: string}[] =>
+  Object.entries(errors).flatMap(([name, error]) =>
+    typeof error?.message === 'string'
+      ? {path: prefix + name, message: error.message}
+      : listErrors(error ?? {}, `${prefix}${name}.`),
+  );
+
 /** Builds every form in the app: react-hook-form's methods, with validation and submitting. */
 export const useAppForm = <Values extends FieldValues, Output>({
   schema,
   defaultValues,
+  keep,
   onSubmit,
   onSuccess,
 }: AppFormOptions<Values, Output>) => {
@@ -44,19 +66,29 @@ export const useAppForm = <Values extends FieldValues, Output>({
     defaultValues,
   });
   const [problem, setProblem] = useState<ShownProblem>();
-  const [fieldsShowingErrors] = useState(() => new Set<string>());
+  const [shownFields] = useState(() => new Map<string, ShownField>());
   const {errors, isDirty} = form.formState;
+  const {restoredFrom, forget, handOver, keepAgain} = useKeptValues(form, defaultValues, keep, () =>
+    [...shownFields.values()].some(field => field.isSecret),
+  );
 
   /** Runs another way to finish the form, such as Remove, without validating. */
   const run = async (action: () => unknown) => {
     setProblem(undefined);
     try {
-      await action();
+      if ((await handOver(action)) === NOT_SUBMITTED) {
+        keepAgain();
+        return;
+      }
+      forget();
       onSuccess?.();
     } catch (thrown) {
+      keepAgain();
       const error = toApiError(thrown);
-      if (error.field && fieldsShowingErrors.has(error.field) && !error.values) {
+      const field = shownFields.get(error.field ?? '');
+      if (field && !error.values) {
         form.setError(error.field as FieldPath<Values>, {message: error.code}, {shouldFocus: true});
+        field.reveal();
       } else {
         setProblem(error);
       }
@@ -66,17 +98,21 @@ export const useAppForm = <Values extends FieldValues, Output>({
   const {handlePress: submit, isRunning: isBusy} = useLockedPress(
     handleSubmit(
       values => run(() => onSubmit(values)),
-      () => setProblem(undefined),
+      found => {
+        setProblem(undefined);
+        [...shownFields].find(([path]) => get(found, path))?.[1].reveal();
+      },
     ),
   );
 
-  const unshown = Object.entries(errors).find(([name]) => !fieldsShowingErrors.has(name))?.[1];
-  const status: FormStatus = {
+  const unshown = listErrors(errors).find(({path}) => !shownFields.has(path));
+  const status: Omit<FormStatus, 'reset'> = {
     submit,
     isBusy,
     isDirty,
-    problem:
-      problem ?? (typeof unshown?.message === 'string' ? readProblem(unshown.message) : undefined),
+    problem: problem ?? (unshown && readProblem(unshown.message)),
+    restoredFrom,
+    forget,
   };
-  return {...form, ...status, run, setProblem, fieldsShowingErrors};
+  return {...form, ...status, run, setProblem, shownFields};
 };

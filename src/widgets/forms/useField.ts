@@ -1,7 +1,8 @@
-import {useEffect} from 'react';
+import {useCallback, useContext, useEffect, useRef} from 'react';
 import {type FieldPath, type FieldValues, useController} from 'react-hook-form';
 
 import type {TextFieldProps} from '../../shared/ui/fields/TextField';
+import {type Measurable, RevealContext} from '../../shared/ui/screen/ScrollContent';
 import type {AppForm} from './useAppForm';
 
 export type BoundField<Values extends FieldValues, Output> = {
@@ -12,21 +13,35 @@ export type BoundField<Values extends FieldValues, Output> = {
 export type BoundInputProps<Values extends FieldValues, Output> = BoundField<Values, Output> &
   Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'>;
 
-/** Binds a field that shows its own error. Any other field's error becomes the form's `problem`. */
+/**
+ * Binds a field that shows its own error. Any other field's error becomes the form's `problem`.
+ * A form with a secret field is never saved, whatever its `keep` says.
+ */
 export const useField = <Values extends FieldValues, Output>(
-  {control, submit, fieldsShowingErrors}: AppForm<Values, Output>,
+  {control, submit, shownFields}: AppForm<Values, Output>,
   name: FieldPath<Values>,
+  {isSecret = false} = {},
 ) => {
   const {field, fieldState} = useController({control, name});
-  const {value, onChange, onBlur, ref} = field;
+  const {value, onChange, onBlur, ref: register} = field;
   const error = fieldState.error?.message;
+  const reveal = useContext(RevealContext);
+  const element = useRef<Measurable>(null);
+
+  const ref = useCallback(
+    (node: Measurable | null) => {
+      element.current = node;
+      register(node);
+    },
+    [register],
+  );
 
   useEffect(() => {
-    fieldsShowingErrors.add(name);
+    shownFields.set(name, {isSecret, reveal: () => element.current && reveal(element.current)});
     return () => {
-      fieldsShowingErrors.delete(name);
+      shownFields.delete(name);
     };
-  }, [fieldsShowingErrors, name]);
+  }, [shownFields, name, isSecret, reveal]);
 
   return {value, onChange, error, inputProps: {ref, error, onBlur, onSubmitEditing: submit}};
 };

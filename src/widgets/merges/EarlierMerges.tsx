@@ -6,6 +6,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {useMergesQuery} from '../../features/api/merges/mergesApi';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useReopen} from '../forms/useReopen';
 import {PatientRow} from '../patients/PatientRow';
 import {UndoMergeSheet} from './UndoMergeSheet';
 
@@ -14,6 +15,7 @@ export const EarlierMerges = ({kept}: {kept: Patient}) => {
   const {t} = useTranslation(['patients', 'common']);
   const merges = useMergesQuery({patientId: kept.id}).currentData?.items ?? [];
   const [undoing, setUndoing] = useState<Merge>();
+  useReopen<Merge>(['undoMerge', kept.id], setUndoing);
 
   return (
     <>

@@ -35,10 +35,16 @@ export const UndoMergeSheet = ({merge, kept, onClose}: UndoMergeSheetProps) => {
   const form = useAppForm({
     schema: undoMergeInput,
     defaultValues: {owners: {}},
+    keep: {
+      id: ['undoMerge', kept.id, id],
+      title: t('merge.undo'),
+      about: kept.name,
+      openedWith: merge,
+    },
     onSubmit: async ({owners}) => {
       const shown = (additions ?? []).map(each => [each.id, ownerOf(each, owners)] as const);
       await undoMerge({id, owners: Object.fromEntries(shown)});
-      toaster.success(t('merge.undone'));
+      toaster.about(kept.name).success(t('merge.undone'));
     },
     onSuccess: onClose,
   });

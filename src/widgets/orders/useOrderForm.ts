@@ -21,6 +21,7 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
   const form = useAppForm({
     schema: orderForm.safeExtend({centreId: z.string().optional()}),
     defaultValues: {centreId: undefined, tests: [], typed: '', note: ''},
+    keep: {id: ['order', target.visitId], title: t('ordering.title'), about: target.patientName},
     onSubmit: ({note}): Promise<void> => sendOrders(note),
     onSuccess: onSent,
   });
@@ -50,7 +51,7 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
     if (
       await send(placeOrders({...target, centreId, centreName, centreType, note, tests: wanted}))
     ) {
-      toaster.success(t('ordering.sent', {centre: centreName}));
+      toaster.about(target.patientName).success(t('ordering.sent', {centre: centreName}));
     }
   };
 
@@ -66,7 +67,8 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
         test => tests.includes(test) || test.toLowerCase().includes(typed.toLowerCase()),
       ),
     ],
-    addTyped: () => setTests(withTyped),
+    /** With nothing to add, it submits. */
+    addTyped: () => (typed ? setTests(withTyped) : form.submit()),
     toggle: (test: string) =>
       setTests(tests.includes(test) ? tests.filter(other => other !== test) : [...tests, test]),
     chooseCentre: (id: string) => {

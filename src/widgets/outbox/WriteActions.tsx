@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {retryWrite} from '../../features/outbox/outboxActions';
+import {useWording} from '../../features/outbox/useWording';
 import type {QueuedWrite} from '../../features/outbox/write';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
-import {useWording} from './useWording';
 
 export const WriteActions = ({write}: {write: QueuedWrite}) => {
   const {t} = useTranslation(['outbox', 'common']);

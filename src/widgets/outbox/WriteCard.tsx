@@ -3,26 +3,30 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import {warningsOf} from '../../features/http/apiError';
 import {useFormats} from '../../features/localisation/useFormats';
 import {selectUploadShare} from '../../features/outbox/outboxSlice';
+import {useWording} from '../../features/outbox/useWording';
 import {needsAttention} from '../../features/outbox/write';
 import type {QueuedWrite} from '../../features/outbox/write';
 import {useAppSelector} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
 import {DetailText} from '../../shared/ui/DetailText';
 import {IconDisc} from '../../shared/ui/IconDisc';
+import {Notice} from '../../shared/ui/Notice';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
 import {DiscardButton} from './DiscardButton';
-import {useWording} from './useWording';
 import {WriteActions} from './WriteActions';
 
 export const WriteCard = ({write}: {write: QueuedWrite}) => {
   const {t} = useTranslation('outbox');
   const word = useWording();
   const describe = useProblemText();
+  const {finding} = useSafetyWording();
   const formats = useFormats();
   const utcOffsetMin = useAppSelector(state => state.session.clinic?.utcOffsetMin);
   const uploadShare = useAppSelector(state => selectUploadShare(state, write.key));
@@ -44,6 +48,10 @@ export const WriteCard = ({write}: {write: QueuedWrite}) => {
         </View>
         <DiscardButton write={write} />
       </View>
+      {isStuck &&
+        warningsOf(error).map(warning => (
+          <Notice key={warning.key} tone="danger" text={finding(warning)} />
+        ))}
       {uploadShare !== undefined && <ProgressBar label={t('sending')} fraction={uploadShare} />}
       {isStuck && status !== 'blocked' && <WriteActions write={write} />}
     </View>

@@ -1,11 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import X from 'lucide-react-native/icons/x';
 import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {countHiddenForms} from '../../features/drafts/keptForms';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
 import {selectListedWrites} from '../../features/outbox/outboxSlice';
 import {needsAttention} from '../../features/outbox/write';
@@ -23,8 +25,7 @@ const countDelayed = (state: RootState) =>
 
 const subscribeToRoute = (onChange: () => void) => rootNavigation.addListener('state', onChange);
 
-const getIsOnOutbox = () =>
-  rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name === 'Outbox';
+const getRouteName = () => rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name;
 
 const TO_OUTBOX = {
   name: 'outbox',
@@ -38,7 +39,8 @@ export const useStatusStrips = () => {
   const storageFault = useAppSelector(state => state.health.storageFault);
   const attentionCount = useAppSelector(countNeedingAttention);
   const delayedCount = useAppSelector(countDelayed);
-  const isOnOutbox = useSyncExternalStore(subscribeToRoute, getIsOnOutbox);
+  const formCount = useAppSelector(countHiddenForms);
+  const routeName = useSyncExternalStore(subscribeToRoute, getRouteName);
   const strips: (StatusStripProps & {name: string})[] = [];
 
   if (storageFault) {
@@ -51,7 +53,17 @@ export const useStatusStrips = () => {
       onPress: () => dispatch(healthChanged({storageFault: null})),
     });
   }
-  if (isOnOutbox) {
+  if (formCount > 0 && routeName !== 'UnfinishedForms') {
+    strips.push({
+      name: 'forms',
+      text: t('strip.forms', {count: formCount}),
+      tone: 'accent',
+      icon: FilePenLine,
+      actionIcon: ChevronRight,
+      onPress: () => rootNavigation.navigate('UnfinishedForms'),
+    });
+  }
+  if (routeName === 'Outbox') {
     return strips;
   }
   if (attentionCount > 0) {

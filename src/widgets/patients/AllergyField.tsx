@@ -42,7 +42,7 @@ type AllergyFieldProps<Values extends FieldValues, Output> = {
 };
 
 export const AllergyField = <Values extends FieldValues, Output>({
-  form: {control},
+  form: {control, submit},
   name,
   autoFocus,
   wasNoneKnown = false,
@@ -72,7 +72,7 @@ export const AllergyField = <Values extends FieldValues, Output>({
         autoCorrect={false}
         submitBehavior="submit"
         onChangeText={text => change({typed: text})}
-        onSubmitEditing={() => add(typed)}
+        onSubmitEditing={() => (typed.trim() ? add(typed) : submit())}
         trailing={
           !!typed.trim() && (
             <IconButton icon={Plus} label={t('allergies.add')} onPress={() => add(typed)} />

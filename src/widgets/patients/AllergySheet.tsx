@@ -29,6 +29,12 @@ export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () 
     defaultValues: {
       allergyAnswer: {allergies: shown.allergies, isNoneKnown: wasNoneKnown, typed: ''},
     },
+    keep: {
+      id: ['allergies', shown.id],
+      title: t('allergies.title'),
+      about: shown.name,
+      patientId: shown.id,
+    },
     onSubmit: ({allergyAnswer}) => {
       const change = changeOf(allergyAnswer);
       return change && send(changeAllergies({id: shown.id, name: shown.name, change}));

@@ -34,6 +34,7 @@ export const DeathSheet = ({patient, onClose}: {patient: Patient; onClose: () =>
   const form = useAppForm({
     schema: deathForm(patient, today),
     defaultValues: {diedOn: patient.diedOn ?? ''},
+    keep: {id: ['death', id], title: t('fields.diedOn'), about: name},
     onSubmit: ({diedOn}) => send(recordDeath({id, name, diedOn})),
     onSuccess: onClose,
   });
@@ -46,7 +47,13 @@ export const DeathSheet = ({patient, onClose}: {patient: Patient; onClose: () =>
       submitLabel={patient.diedOn ? undefined : t('death.confirm')}
       onClose={onClose}>
       {!patient.diedOn && <Notice tone="warning" text={t('death.help')} />}
-      <FormDateField autoFocus form={form} name="diedOn" label={t('fields.diedOn')} max={today} />
+      <FormDateField
+        autoFocus={!form.restoredFrom}
+        form={form}
+        name="diedOn"
+        label={t('fields.diedOn')}
+        max={today}
+      />
     </FormSheet>
   );
 };

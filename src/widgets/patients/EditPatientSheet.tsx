@@ -38,6 +38,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
       // Never changed here: allergies have their own sheet.
       allergyAnswer: NOT_ASKED,
     },
+    keep: {id: ['patient', patient.id], title: t('edit'), about: name},
     // Only changed fields are sent, so that someone else's edit to another field survives.
     onSubmit: values => {
       const changes = Object.fromEntries(

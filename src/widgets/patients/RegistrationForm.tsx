@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {FormFooter} from '../forms/FormFooter';
@@ -16,7 +17,7 @@ type RegistrationFormProps = {registration: Registration; submitLabel: string; a
 
 export const RegistrationForm = ({registration, submitLabel, autoFocus}: RegistrationFormProps) => {
   const {t} = useTranslation('patients');
-  const {form, lookAlikes, onDone} = registration;
+  const {form, lookAlikes, registeredName, pick} = registration;
 
   return (
     <View style={styles.form}>
@@ -27,7 +28,7 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
         {lookAlikes.length > 0 && (
           <GroupedCard caption={t('lookAlikes.title')} variant="rows">
             {lookAlikes.map(patient => (
-              <PatientRow key={patient.id} patient={patient} onPress={onDone} />
+              <PatientRow key={patient.id} patient={patient} onPress={pick} />
             ))}
           </GroupedCard>
         )}
@@ -36,6 +37,9 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
         </Card>
       </KeyboardScrollView>
       <Gutter style={styles.foot}>
+        {!!registeredName && !form.isBusy && (
+          <Notice tone="warning" text={t('alreadySaved', {name: registeredName})} />
+        )}
         <FormFooter form={form} submitLabel={submitLabel} />
       </Gutter>
     </View>

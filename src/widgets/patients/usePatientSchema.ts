@@ -8,6 +8,10 @@ import {useToday} from '../../features/clock/useClock';
 import {useSession} from '../../features/session/useSession';
 import type {AppForm} from '../forms/useAppForm';
 import {allergyForm} from './AllergyField';
+import type {TypedDetails} from './findDifferences';
+
+/** What a registration form has already sent, if the step after that then failed. */
+export type Registered = {id: string; details: TypedDetails; allergies: string[]};
 
 /** The number that is already stored passes, so that it blocks no other edit. */
 const findPhoneProblem = (typed?: string | null, country?: string, stored?: string | null) => {
@@ -26,6 +30,7 @@ const formSchema = (country: string | undefined, today: string, storedPhone?: st
         .transform((typed): string | null | undefined => typed || null)
         .pipe(patientDetailsInput.shape.dob),
       ...allergyForm.shape,
+      registered: z.custom<Registered>().optional(),
     })
     .superRefine(
       ({dob, age, phone}, context) => {

@@ -56,7 +56,7 @@ export const useRecordSupply = (prescription: Prescription) => {
     const supply = {...change, acknowledgedWarnings: warnings.map(({key}) => key)};
     const patientName = signed?.patient.name ?? '';
     if (await send(recordSupply({id, patientId, patientName, supply, isHandover}))) {
-      toaster.success(sentText);
+      toaster.about(patientName).success(sentText);
     } else if (isHandover) {
       const queued = recordSupply.selectAll(store.getState()).filter(({input}) => input.id === id);
       await store.dispatch(

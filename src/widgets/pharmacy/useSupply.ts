@@ -4,8 +4,8 @@ import * as z from 'zod';
 import {markSupply} from '../../../contract/rules/prescribing/supply';
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
-import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
-import {useAppForm} from '../forms/useAppForm';
+import {NOT_SUBMITTED, useAppForm} from '../forms/useAppForm';
+import {useLeaveGuard} from '../forms/useLeaveGuard';
 import {useRecordSupply} from './useRecordSupply';
 
 /** Marks are sent only on a button press, so that a stray tap alerts no doctor. */
@@ -17,11 +17,10 @@ export const useSupply = (prescription: Prescription) => {
   const form = useAppForm({
     schema: z.object({isMissing: z.record(z.string(), z.boolean())}),
     defaultValues: {isMissing: {}},
-    onSubmit: async (): Promise<void> => {
-      if (await record({...marks, status: 'dispensed'}, t('done'))) {
-        leave(() => navigation.goBack());
-      }
-    },
+    keep: {id: ['supply', prescription.id], title: t('title')},
+    onSubmit: async (): Promise<unknown> =>
+      (await record({...marks, status: 'dispensed'}, t('done'))) || NOT_SUBMITTED,
+    onSuccess: (): void => leave(() => navigation.goBack()),
   });
   const {status, items, notSupplied: stored} = prescription;
   const tapped = status === 'sent' ? form.watch('isMissing') : {};
@@ -31,7 +30,7 @@ export const useSupply = (prescription: Prescription) => {
   };
   const notSupplied = markSupply(stored, marks);
   const isChanged = marks.notSupplied.length + marks.supplied.length > 0;
-  const leave = useLeaveGuard(isChanged);
+  const leave = useLeaveGuard(form, isChanged);
 
   return {
     notSupplied,

@@ -1,5 +1,5 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {setAllDays} from '../../../contract/rules/prescribing/setAllDays';
@@ -11,6 +11,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {FormNumberField} from '../forms/FormNumberField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
+import {useKeptSheet} from '../forms/useReopen';
 import {DaysChips} from './DaysChips';
 import {useDraftList} from './useDraftList';
 
@@ -25,15 +26,17 @@ const AllDaysSheet = ({subject, onChanged, onClose}: AllDaysProps & {onClose: ()
   const findMedicine = useAppSelector(selectFindMedicine);
   const {read, write} = useDraftList(subject);
 
-  const setDays = (days: number) => {
+  const setDays = (days: number): void => {
     const change = setAllDays(read(), days, findMedicine);
     write(change.items);
     onChanged(change);
+    form.forget();
     onClose();
   };
   const form = useAppForm({
     schema: daysInput,
     defaultValues: {days: undefined},
+    keep: {id: ['allDays', subject.visitId], title: t('allDays.title'), about: subject.patientName},
     onSubmit: ({days}) => setDays(days),
   });
 
@@ -47,7 +50,7 @@ const AllDaysSheet = ({subject, onChanged, onClose}: AllDaysProps & {onClose: ()
 
 export const AllDaysButton = memo((props: AllDaysProps) => {
   const {t} = useTranslation('prescribing');
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useKeptSheet(['allDays', props.subject.visitId]);
   return (
     <>
       <Chip

@@ -76,6 +76,7 @@ export const DraftItems = ({subject, patient, items, check, serverWarnings}: Dra
       {edited && (
         <DoseSheet
           item={edited}
+          listId={subject.visitId}
           listed={items}
           patient={patient}
           onSave={item => write(replaceItem(read(), edited, item))}

@@ -15,15 +15,18 @@ import {useItemRow} from './useItemRow';
 import {usePickMedicine} from './usePickMedicine';
 
 type GroupItemsFieldProps = {
+  /** A new group has none. */
+  groupId: string | undefined;
   items: PrescriptionItem[];
   onChange: (items: PrescriptionItem[]) => void;
 };
 
-export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
+export const GroupItemsField = ({groupId, items, onChange}: GroupItemsFieldProps) => {
   const {t} = useTranslation('prescribing');
   const describe = useItemRow();
   const [edited, setEdited] = useState<PrescriptionItem>();
   const {propose, take, doseSheet} = usePickMedicine({
+    id: groupId,
     read: () => items,
     write: next => onChange(next),
     limit: MAX_GROUP_ITEMS,
@@ -53,6 +56,7 @@ export const GroupItemsField = ({items, onChange}: GroupItemsFieldProps) => {
       {edited && (
         <DoseSheet
           item={edited}
+          listId={groupId}
           listed={items}
           onSave={item => onChange(replaceItem(items, edited, item))}
           onClose={() => setEdited(undefined)}

@@ -17,6 +17,7 @@ import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Notice} from '../../shared/ui/Notice';
 import {KeepMounted} from '../../shared/ui/KeepMounted';
 import {Text} from '../../shared/ui/Text';
+import {useReopen} from '../forms/useReopen';
 import {MedicineResultRow} from './MedicineResultRow';
 import {MedicineSheet} from './MedicineSheet';
 import {SearchLinks} from './SearchLinks';
@@ -42,6 +43,10 @@ export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSea
   const {hasTwoPanes} = useLayout();
   const [{line, movedTo, limit}, setSearch] = useState(UNTOUCHED);
   const [isAdding, setIsAdding] = useState(false);
+  useReopen<{initialName: string}>(['medicine', undefined], ({initialName}) => {
+    setSearch({...UNTOUCHED, line: initialName});
+    setIsAdding(true);
+  });
   const {query, directions, medicines, isLoading, error, retry} = useMedicineSearch(
     line,
     limit + 1,

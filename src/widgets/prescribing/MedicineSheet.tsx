@@ -44,6 +44,12 @@ export const MedicineSheet = ({
       defaultDays: medicine?.defaultDays ?? null,
       defaultInstructions: medicine?.defaultInstructions ?? '',
     },
+    keep: {
+      id: ['medicine', medicine?.id, medicine ? '' : initialName],
+      title: t(medicine ? 'medicine.edit' : 'medicine.add'),
+      about: medicine?.name ?? initialName,
+      openedWith: {medicine, initialName},
+    },
     onSubmit: values => (medicine ? edit(id, values) : add({...values, id}).then(onAdded)),
     onSuccess: onClose,
   });

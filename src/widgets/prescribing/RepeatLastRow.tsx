@@ -2,8 +2,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
-import {dateOfPrescription} from '../../features/api/prescriptions/useHistory';
+import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {useFormats} from '../../features/localisation/useFormats';
 import {sizes, space} from '../../shared/theme/metrics';
 import {DetailText} from '../../shared/ui/DetailText';
@@ -11,19 +10,19 @@ import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {useMedicineNames} from './useMedicineNames';
 
-type RepeatLastRowProps = {last: ShownPrescription; onPress: () => void};
+type RepeatLastRowProps = {date: string; items: PrescriptionItem[]; onPress: () => void};
 
-export const RepeatLastRow = ({last, onPress}: RepeatLastRowProps) => {
+export const RepeatLastRow = ({date, items, onPress}: RepeatLastRowProps) => {
   const {t} = useTranslation('prescribing');
   const {shortDate} = useFormats();
   const listNames = useMedicineNames();
   return (
     <ListRow
-      title={t('picks.repeatLast', {date: shortDate(dateOfPrescription(last))})}
+      title={t('picks.repeatLast', {date: shortDate(date)})}
       leading={<IconDisc icon={Repeat} size={36} />}
       onPress={onPress}
       style={styles.row}>
-      <DetailText numberOfLines={1}>{listNames(last.items)}</DetailText>
+      <DetailText numberOfLines={1}>{listNames(items)}</DetailText>
     </ListRow>
   );
 };

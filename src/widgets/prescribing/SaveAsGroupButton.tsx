@@ -15,6 +15,7 @@ import {Button} from '../../shared/ui/Button';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
+import {useReopen} from '../forms/useReopen';
 import {SameNameNotice} from './SameNameNotice';
 import {useDraftList} from './useDraftList';
 
@@ -22,7 +23,9 @@ const nameInput = saveGroupInput.pick({name: true});
 
 type NewGroup = {id: string; items: PrescriptionItem[]};
 
-const NameGroupSheet = ({group, onClose}: {group: NewGroup; onClose: () => void}) => {
+type NameGroupSheetProps = {visitId: string; group: NewGroup; onClose: () => void};
+
+const NameGroupSheet = ({visitId, group, onClose}: NameGroupSheetProps) => {
   const {t} = useTranslation('prescribing');
   const toaster = useToaster();
   const send = useSend();
@@ -31,6 +34,7 @@ const NameGroupSheet = ({group, onClose}: {group: NewGroup; onClose: () => void}
   const form = useAppForm({
     schema: nameInput,
     defaultValues: {name: ''},
+    keep: {id: ['groupName', visitId], title: t('draft.saveAsGroup'), openedWith: group},
     onSubmit: async ({name}) => {
       if (await send(saveGroup({...group, ownerDoctorId, name}))) {
         toaster.success(t('groups.saved'));
@@ -52,6 +56,7 @@ export const SaveAsGroupButton = memo(({subject}: {subject: VisitSubject}) => {
   const toaster = useToaster();
   const {read} = useDraftList(subject);
   const [group, setGroup] = useState<NewGroup>();
+  useReopen<NewGroup>(['groupName', subject.visitId], setGroup);
 
   const handleOpen = () =>
     read().length > MAX_GROUP_ITEMS
@@ -61,7 +66,13 @@ export const SaveAsGroupButton = memo(({subject}: {subject: VisitSubject}) => {
   return (
     <>
       <Button variant="link" label={t('draft.saveAsGroup')} onPress={handleOpen} />
-      {group && <NameGroupSheet group={group} onClose={() => setGroup(undefined)} />}
+      {group && (
+        <NameGroupSheet
+          visitId={subject.visitId}
+          group={group}
+          onClose={() => setGroup(undefined)}
+        />
+      )}
     </>
   );
 });

@@ -13,6 +13,7 @@ export const useDraftList = (subject: VisitSubject) => {
   const dispatch = useAppDispatch();
   return useMemo(
     () => ({
+      id: subject.visitId,
       limit: MAX_PRESCRIPTION_ITEMS,
       read: () => dispatch(readDraft(subject)).items,
       write: (items: PrescriptionItem[], groupId?: string) => {

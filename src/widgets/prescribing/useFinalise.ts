@@ -2,9 +2,11 @@ import {useTranslation} from 'react-i18next';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
+import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {finaliseDraft} from '../../features/api/prescriptions/draftActions';
 import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {warningsOf} from '../../features/http/apiError';
 import type {Answer} from '../../features/outbox/write';
 import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -16,7 +18,8 @@ export const useFinalise = (subject: VisitSubject, check: DraftCheck) => {
   const {t} = useTranslation(['prescribing', 'common']);
   const store = useAppStore();
   const askAbout = useAskAboutWarnings();
-  const toaster = useToaster();
+  const toaster = useToaster().about(subject.patientName);
+  const {finding} = useSafetyWording();
   const pharmacy = usePharmacy(
     useAppSelector(state => selectDraftOf(state, subject.visitId)?.draft.pharmacyId),
   );
@@ -30,7 +33,8 @@ export const useFinalise = (subject: VisitSubject, check: DraftCheck) => {
     } else if (answer.status === 'waiting') {
       toaster.info(t('common:states.willSend'));
     } else {
-      toaster.error(t('draft.notSent'));
+      const [warning] = warningsOf(answer.error);
+      toaster.error([t('draft.notSent'), ...(warning ? [finding(warning)] : [])].join('\n'));
     }
   };
 

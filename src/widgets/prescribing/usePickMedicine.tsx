@@ -2,7 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {mergeItems} from '../../../contract/rules/prescribing/mergeItems';
+import {mergeItems, replaceItem} from '../../../contract/rules/prescribing/mergeItems';
 import {type Proposal, proposeOrder} from '../../../contract/rules/prescribing/proposeOrder';
 import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Medicine} from '../../../contract/schemas/medicines';
@@ -11,14 +11,19 @@ import {useHabits} from '../../features/api/groups/useHabits';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useReopen} from '../forms/useReopen';
 import {DoseSheet} from './dose/DoseSheet';
 import type {DosedPatient} from './useDosedPatient';
 
 type ItemList = {
+  id: string | undefined;
   read: () => readonly PrescriptionItem[];
   write: (items: PrescriptionItem[], groupId?: string) => void;
   limit: number;
 };
+
+const isListed = (items: readonly PrescriptionItem[], {medicineId}: PrescriptionItem) =>
+  items.some(item => item.medicineId === medicineId);
 
 export type Propose = (medicine: Medicine, directions?: string) => Proposal;
 
@@ -58,7 +63,8 @@ export const usePickMedicine = (list: ItemList, patient?: DosedPatient) => {
   const {ownDefaults} = useHabits();
   const findMedicine = useAppSelector(selectFindMedicine);
   const [unfinished, setUnfinished] = useState<PrescriptionItem>();
-  const {read} = list;
+  const {id, read, write} = list;
+  useReopen<PrescriptionItem>(['dose', id], setUnfinished);
 
   const propose = useMemo((): Propose => {
     const context = {ownDefaults, ageYears: patient?.ageYears, offerDose: patient?.offerDose};
@@ -69,20 +75,23 @@ export const usePickMedicine = (list: ItemList, patient?: DosedPatient) => {
   }, [ownDefaults, patient, findMedicine]);
 
   const take = useCallback(
-    ({item, isReady}: Proposal) => {
-      const isListed = read().some(({medicineId}) => medicineId === item.medicineId);
-      return isReady || isListed ? addItems([item]) : setUnfinished(item);
-    },
+    ({item, isReady}: Proposal) =>
+      isReady || isListed(read(), item) ? addItems([item]) : setUnfinished(item),
     [read, addItems],
   );
   const pick = useCallback((medicine: Medicine) => take(propose(medicine)), [take, propose]);
 
+  // A reopened sheet may be for a medicine that is on the list already.
+  const save = (opened: PrescriptionItem, item: PrescriptionItem) =>
+    isListed(read(), opened) ? write(replaceItem(read(), opened, item)) : addItems([item]);
+
   const doseSheet = unfinished && (
     <DoseSheet
       item={unfinished}
+      listId={id}
       listed={read()}
       patient={patient}
-      onSave={item => addItems([item])}
+      onSave={item => save(unfinished, item)}
       onClose={() => setUnfinished(undefined)}
     />
   );

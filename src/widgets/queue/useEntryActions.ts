@@ -13,10 +13,9 @@ import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {QueueChange} from '../../features/api/queue/queueWrites';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
-import {discardWrite} from '../../features/outbox/outboxActions';
-import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import type {Option} from '../../shared/ui/option';
+import {useDiscardWrite} from '../outbox/useDiscardWrite';
 
 export type EntryAction = Omit<Option<string>, 'value'> & {isOffered: boolean; run: () => unknown};
 
@@ -24,7 +23,7 @@ export type EntryAction = Omit<Option<string>, 'value'> & {isOffered: boolean; r
 export const useEntryActions = (entry: ShownEntry, line: Line) => {
   const {t} = useTranslation(['queue', 'common']);
   const changeEntry = useChangeEntry();
-  const dispatch = useAppDispatch();
+  const discardWrite = useDiscardWrite();
   const toaster = useToaster();
   const {joiningKey} = entry;
   const waiting = line.waiting.filter(other => !other.joiningKey);
@@ -37,7 +36,7 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
   const moveBefore = (index: number) => change({beforeId: waiting[index]?.id ?? null});
   const close = (status: 'no_show' | 'removed') => async () => {
     if (await changeEntry(entry, {status})) {
-      toaster.success(t(`closed.${status}`, {token: entry.token}), {
+      toaster.about(entry.patient.name).success(t(`closed.${status}`, {token: entry.token}), {
         label: t('common:actions.undo'),
         onPress: change({status: 'waiting'}),
       });
@@ -81,7 +80,7 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
       icon: X,
       isDanger: true,
       isOffered: !!joiningKey && !entry.visitId,
-      run: () => joiningKey && dispatch(discardWrite(joiningKey)).catch(toaster.problem),
+      run: () => joiningKey && discardWrite(joiningKey),
     },
   ];
   return {staying, leaving};

@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {type ReactNode} from 'react';
 import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +8,7 @@ import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useKeptSheet} from '../forms/useReopen';
 import {AwaitedOrders} from '../orders/AwaitedOrders';
 import {AttachReportSheet} from '../reports/AttachReportSheet';
 import {ReportRow} from '../reports/ReportRow';
@@ -17,7 +18,7 @@ export const ResultsList = ({patientId, header}: {patientId: string; header?: Re
   const {t} = useTranslation('centres');
   const isOwn = useMember()?.role === 'patient';
   const source = useReports({patientId});
-  const [isAttaching, setIsAttaching] = useState(false);
+  const [isAttaching, setIsAttaching] = useKeptSheet(['outsideReport', patientId]);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useUnseenReportCount} from '../../features/api/reports/useReports';
+import {useReopen} from '../forms/useReopen';
 
 export type RecordTab = 'history' | 'results' | 'notes';
 
@@ -14,4 +15,11 @@ export const useRecordTabs = (
     {value: 'results', label: t('tabs.results'), count: unseenCount},
     {value: 'notes', label: t('tabs.notes')},
   ];
+};
+
+/** Shows the tab that holds a wanted form's sheet. */
+export const useReopenTab = (patientId: string, setTab: (tab: RecordTab) => void) => {
+  useReopen(['outsideReport', patientId], () => setTab('results'));
+  useReopen(['vitals', patientId], () => setTab('notes'));
+  useReopen(['amendment', patientId], () => setTab('notes'));
 };

@@ -4,12 +4,11 @@ import {v4 as newId} from 'uuid';
 
 import {outsideReportForm} from '../../../contract/schemas/reports';
 import {usePatient} from '../../features/api/patients/usePatient';
-import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
-import {reportFileInput, toUpload} from './reportFile';
+import {reportFileInput, useUpload} from './reportFile';
 import {ReportFileField} from './ReportFileField';
 
 type AttachReportSheetProps = {patientId: string; onClose: () => void};
@@ -17,15 +16,16 @@ type AttachReportSheetProps = {patientId: string; onClose: () => void};
 export const AttachReportSheet = ({patientId, onClose}: AttachReportSheetProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'outside'});
   const patientName = usePatient(patientId).data?.name ?? '';
-  const send = useSend();
+  const upload = useUpload();
   const toaster = useToaster();
   const [id] = useState(() => newId());
   const form = useAppForm({
     schema: outsideReportForm.extend({file: reportFileInput}),
     defaultValues: {patientId, title: '', summary: '', file: null},
+    keep: {id: ['outsideReport', patientId], title: t('attach'), about: patientName, patientId},
     onSubmit: async values => {
-      if (await send(toUpload({...values, id, patientName, orderId: null, isUrgent: false}))) {
-        toaster.success(t('attached'));
+      if (await upload({...values, id, patientName, orderId: null, isUrgent: false})) {
+        toaster.about(patientName).success(t('attached'));
       }
     },
     onSuccess: onClose,

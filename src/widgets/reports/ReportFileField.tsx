@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {MAX_REPORT_MB} from '../../../contract/schemas/reports';
+import {useAppDispatch} from '../../features/redux/hooks';
 import type {PickedFile} from '../../shared/device/files';
 import {useDevice} from '../../shared/device/useDevice';
 import {colors} from '../../shared/theme/colors';
@@ -16,7 +17,7 @@ import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
 import type {AppForm} from '../forms/useAppForm';
 import {FileSourceSheet} from './FileSourceSheet';
-import {readReportFile, type ReportFile} from './reportFile';
+import {keepReportFile, type ReportFile} from './reportFile';
 import {UploadRow} from './UploadRow';
 
 type ReportFileFieldProps<Values extends FieldValues, Output> = {
@@ -32,6 +33,7 @@ export const ReportFileField = <Values extends FieldValues, Output>({
 }: ReportFileFieldProps<Values, Output>) => {
   const {t} = useTranslation('centres', {keyPrefix: 'file'});
   const {DropZone} = useDevice();
+  const dispatch = useAppDispatch();
   const {isWide} = useLayout();
   const [isChoosing, setIsChoosing] = useState(false);
   const [isHovered, setIsHovered] = useState(false);
@@ -39,7 +41,7 @@ export const ReportFileField = <Values extends FieldValues, Output>({
   const file: ReportFile | null = field.value;
 
   const choose = async (picked: PickedFile) => {
-    const read = await readReportFile(picked).catch(() => ({code: 'file_not_opened'}));
+    const read = await dispatch(keepReportFile(picked)).catch(() => ({code: 'file_not_opened'}));
     field.onChange('code' in read ? null : read);
     setProblem('code' in read ? read : undefined);
     await picked.release();

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type Report, withdrawalInput} from '../../../contract/schemas/reports';
@@ -9,6 +8,7 @@ import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {EditSheet} from '../forms/EditSheet';
+import {useKeptSheet} from '../forms/useReopen';
 
 export const WithdrawButton = ({report}: {report: Report}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'withdrawal'});
@@ -16,7 +16,7 @@ export const WithdrawButton = ({report}: {report: Report}) => {
   const send = useSend();
   const toaster = useToaster();
   const role = useMember()?.role;
-  const [isAsking, setIsAsking] = useState(false);
+  const [isAsking, setIsAsking] = useKeptSheet(['withdrawal', report.id]);
   const {orderId} = report;
   const mayWithdraw = !report.withdrawnAt && role !== 'patient' && (role !== 'staff' || !orderId);
 
@@ -39,6 +39,7 @@ export const WithdrawButton = ({report}: {report: Report}) => {
         title={t('title')}
         label={t('reason')}
         field={{hint: t('help')}}
+        keep={{id: ['withdrawal', report.id], about: report.title}}
         schema={withdrawalInput.shape.reason}
         saveLabel={t('action')}
         onSave={handleWithdraw}

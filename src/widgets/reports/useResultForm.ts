@@ -6,12 +6,11 @@ import type {Order} from '../../../contract/schemas/orders';
 import {resultForm} from '../../../contract/schemas/reports';
 import {uploadReport} from '../../features/api/reports/reportWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
-import {useSend} from '../../features/outbox/useSend';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
-import {useLeaveGuard} from '../../shared/ui/screen/useLeaveGuard';
 import {useAppForm} from '../forms/useAppForm';
-import {reportFileInput, toUpload} from './reportFile';
+import {useLeaveGuard} from '../forms/useLeaveGuard';
+import {reportFileInput, useUpload} from './reportFile';
 
 export const useResultForm = ({id: orderId, patientId, patient, testType, doctorName}: Order) => {
   const {t} = useTranslation('centres');
@@ -19,7 +18,7 @@ export const useResultForm = ({id: orderId, patientId, patient, testType, doctor
   const refused = useAppSelector(uploadReport.selectNeedingAttention).find(
     write => write.status === 'refused' && write.input.orderId === orderId,
   )?.input;
-  const send = useSend();
+  const upload = useUpload();
   const toaster = useToaster();
   // Reusing a refused upload's ID replaces it.
   const [id] = useState(() => refused?.id ?? newId());
@@ -31,16 +30,18 @@ export const useResultForm = ({id: orderId, patientId, patient, testType, doctor
       isPatientConfirmed: false,
       file: null,
     },
+    // It names no patient, since it would outlive the clinic's link to this centre.
+    keep: {id: ['result', orderId], title: testType},
     onSubmit: async ({summary, isUrgent, file}) => {
       const report = {id, orderId, patientId, patientName: patient.name, title: testType};
-      if (await send(toUpload({...report, summary, isUrgent, file}))) {
-        toaster.success(t('result.sent', {doctor: doctorName}));
+      if (await upload({...report, summary, isUrgent, file})) {
+        toaster.about(patient.name).success(t('result.sent', {doctor: doctorName}));
       }
     },
     onSuccess: (): void => leave(() => navigation.goBack()),
   });
   // An upload that is under way continues in the outbox, so leaving then loses nothing.
-  const leave = useLeaveGuard(form.isDirty && !form.isBusy);
+  const leave = useLeaveGuard(form, form.isDirty && !form.isBusy);
 
   return {form, reportId: id};
 };

@@ -20,6 +20,7 @@ export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
   const form = useAppForm({
     schema: codeAnswerInput.pick({code: true}),
     defaultValues: {code: ''},
+    keep: false,
     onSubmit: async ({code}) => startSession(await signIn({phone, code, memberId: locked?.id})),
   });
   return (

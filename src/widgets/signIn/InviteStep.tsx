@@ -35,6 +35,7 @@ export const InviteStep = ({
   const form = useAppForm({
     schema: schema.omit({token: true}),
     defaultValues: {displayName: '', password: '', isNewCentre: false},
+    keep: false,
     onSubmit: async values => takeOver(await accept({...values, token}), email),
   });
   return (

@@ -29,6 +29,7 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
   const form = useAppForm({
     schema: loginInput,
     defaultValues: {email: knownEmail, password: ''},
+    keep: false,
     onSubmit: async values =>
       startSession(await login({...values, memberId: locked?.id}), values.email),
   });

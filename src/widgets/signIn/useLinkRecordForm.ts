@@ -20,6 +20,7 @@ export const useLinkRecordForm = (onLinked?: () => void) => {
   return useAppForm({
     schema: linkRecordForm,
     defaultValues: BLANK,
+    keep: false,
     onSubmit: ({proof, ...answer}) =>
       replaceSession(async () => {
         const session = await link(answer);

@@ -1,31 +1,47 @@
 import {useContext} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {space} from '../../shared/theme/metrics';
+import {wordsOf} from '../../features/toasts/useToaster';
+import {sizes, space, widths} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {useIsOverModal} from '../../shared/ui/modals/TopLayer';
 import {ToastListContext} from './ToasterProvider';
 import {ToastPill} from './ToastPill';
 
+const FOOTER_HEIGHT = sizes.control + space.xxl;
+
+/**
+ * Toasts stay clear of the title, Back and the main button. On a screen they stand above the footer
+ * and the tabs. Over a modal they go on the backdrop, at the top.
+ */
 export const ToastHost = () => {
   const {toasts, dismiss} = useContext(ToastListContext);
-  const {top} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  const {isWide} = useLayout();
+  const place = useIsOverModal()
+    ? {marginTop: top + space.xs}
+    : [
+        styles.low,
+        isWide && styles.besideRail,
+        {marginBottom: bottom + FOOTER_HEIGHT + (isWide ? 0 : sizes.tabBar)},
+      ];
 
   return (
-    <View style={[styles.list, {top: top + space.sm}]}>
-      {toasts.map(toast => (
-        <ToastPill key={toast.text} toast={toast} onDismiss={() => dismiss(toast)} />
-      ))}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={[styles.list, isWide && styles.wide, place]}>
+        {toasts.map(toast => (
+          <ToastPill key={wordsOf(toast)} toast={toast} onDismiss={() => dismiss(toast)} />
+        ))}
+      </View>
+    </KeyboardAvoidingView>
   );
 };
 
 const styles = StyleSheet.create({
-  list: {
-    position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    alignItems: 'center',
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
+  layer: {paddingHorizontal: space.gutter, pointerEvents: 'box-none'},
+  list: {alignItems: 'center', gap: space.sm, pointerEvents: 'box-none'},
+  wide: {alignItems: 'flex-start'},
+  low: {marginTop: 'auto'},
+  besideRail: {marginLeft: widths.rail},
 });

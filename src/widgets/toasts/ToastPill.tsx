@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {Toast} from '../../features/toasts/useToaster';
+import {type Toast, wordsOf} from '../../features/toasts/useToaster';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space, widths} from '../../shared/theme/metrics';
 import {useAnnounceOnIos} from '../../shared/ui/Announcer';
@@ -15,18 +15,26 @@ import {Text} from '../../shared/ui/Text';
 
 type ToastPillProps = {toast: Toast; onDismiss: () => void};
 
-/** Taps pass through all but its buttons, so a toast never blocks the header under it. */
-export const ToastPill = ({toast: {tone, text, action}, onDismiss}: ToastPillProps) => {
+/** Taps pass through all but its buttons, so a toast never blocks what is under it. */
+export const ToastPill = ({toast, onDismiss}: ToastPillProps) => {
   const {t} = useTranslation();
-  useAnnounceOnIos(text);
+  const {tone, text, about, action} = toast;
+  useAnnounceOnIos(wordsOf(toast));
 
   return (
     <FadeIn style={[styles.pill, {backgroundColor: colors[tone]}]}>
       <View style={styles.message}>
         <Icon icon={TONE_ICONS[tone]} color={colors.inverse} />
-        <Text role="alert" aria-live="polite" variant="label" tone="inverse" style={styles.text}>
-          {text}
-        </Text>
+        <View accessible role="alert" aria-live="polite" style={styles.text}>
+          <Text variant="label" tone="inverse">
+            {text}
+          </Text>
+          {!!about && (
+            <Text variant="small" tone="inverse">
+              {about}
+            </Text>
+          )}
+        </View>
       </View>
       {action && (
         <Button
@@ -60,7 +68,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
     pointerEvents: 'none',
   },
   text: {flex: 1},

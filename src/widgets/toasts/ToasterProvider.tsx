@@ -1,6 +1,6 @@
 import {createContext, type ReactNode, useCallback, useEffect, useMemo, useState} from 'react';
 
-import {createToaster, type Toast, ToasterContext} from '../../features/toasts/useToaster';
+import {createToaster, type Toast, ToasterContext, wordsOf} from '../../features/toasts/useToaster';
 import {durationsMs} from '../../shared/theme/motion';
 import {useProblemText} from '../../shared/ui/useProblemText';
 
@@ -14,8 +14,11 @@ export const ToastListContext = createContext<{toasts: Toast[]; dismiss: (toast:
   dismiss: () => {},
 });
 
-const durationMsOf = ({text, action}: Toast) =>
-  Math.max(durationsMs.toast * (action ? 2 : 1), text.length * READING_MS_PER_LETTER);
+const durationMsOf = (toast: Toast) =>
+  Math.max(
+    durationsMs.toast * (toast.action ? 2 : 1),
+    wordsOf(toast).length * READING_MS_PER_LETTER,
+  );
 
 export const ToasterProvider = ({children}: {children: ReactNode}) => {
   const describe = useProblemText();
@@ -24,7 +27,7 @@ export const ToasterProvider = ({children}: {children: ReactNode}) => {
   const show = useCallback((toast: Toast) => {
     const timed = {...toast, endsAt: Date.now() + durationMsOf(toast)};
     setToasts(shown =>
-      [timed, ...shown.filter(({text}) => text !== toast.text)].slice(0, MAX_TOASTS),
+      [timed, ...shown.filter(other => wordsOf(other) !== wordsOf(toast))].slice(0, MAX_TOASTS),
     );
   }, []);
 

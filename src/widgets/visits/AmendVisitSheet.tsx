@@ -23,6 +23,12 @@ export const AmendVisitSheet = ({visit, onClose}: AmendVisitSheetProps) => {
   const form = useAppForm({
     schema: amendVisitForm,
     defaultValues: original,
+    keep: {
+      id: ['amendment', patientId, visitId],
+      title: t('notes.amendTitle'),
+      about: patientName,
+      patientId,
+    },
     onSubmit: async edited => {
       // An untouched field is not sent, so it cannot undo another device's change.
       const changed = amendVisitForm

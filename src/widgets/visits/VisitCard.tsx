@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,6 +12,7 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
+import {useKeptSheet} from '../forms/useReopen';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {Amendments} from './Amendments';
 import {AmendVisitSheet} from './AmendVisitSheet';
@@ -23,7 +23,7 @@ export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
   const {day} = useFormats();
   const today = useToday();
   const isOffline = useIsOffline();
-  const [isAmending, setIsAmending] = useState(false);
+  const [isAmending, setIsAmending] = useKeptSheet(['amendment', visit.patientId, visit.id]);
   const {date, doctorName, diagnosis, notes} = visit;
   const mayAmend = useMember()?.id === visit.doctorId && visit.status === 'done';
 

@@ -15,6 +15,7 @@ import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Divider} from '../../shared/ui/Divider';
 import {FigurePill} from '../../shared/ui/FigurePill';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useReopen} from '../forms/useReopen';
 import {ReadingRow} from './ReadingRow';
 import {TrendChart} from './TrendChart';
 import {useVitalsText} from './useVitalsText';
@@ -40,6 +41,7 @@ export const VitalsCard = ({patient}: {patient: Patient}) => {
   const describe = useVitalsText();
   const {all, valid, loadMore} = useVitalsList(patient.id);
   const [sheet, setSheet] = useState<{reading?: Vitals}>();
+  useReopen<{reading?: Vitals}>(['vitals', patient.id], setSheet);
   const [earlierCount, setEarlierCount] = useState(0);
   const date = valid[0]?.date;
   const shownCount = all.filter(reading => reading.date >= (date ?? today)).length + earlierCount;

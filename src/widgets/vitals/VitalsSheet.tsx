@@ -43,6 +43,13 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
   const form = useAppForm({
     schema: measuresInput,
     defaultValues,
+    keep: {
+      id: ['vitals', patient.id, reading?.id],
+      title: t('vitals.title'),
+      about: patientName,
+      patientId: patient.id,
+      openedWith: {reading},
+    },
     onSubmit: measures => {
       const base = reading ?? newVitals(patient.id);
       return send(recordVitals({vitals: {...base, ...measures}, patientName}));

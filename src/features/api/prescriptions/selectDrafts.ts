@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import type {Prescription, Warning} from '../../../../contract/schemas/prescriptions';
 import {defineDraft} from '../../drafts/defineDraft';
+import {warningsOf} from '../../http/apiError';
 import type {RootState} from '../../redux/storeTypes';
 import {prescriptionsApi} from './prescriptionsApi';
 import {type Draft, finalise, saveDraft} from './prescriptionWrites';
@@ -51,8 +52,7 @@ export const selectDrafts = createSelector(
     }
     for (const {input, status, error} of finalised) {
       if (status === 'refused' && error) {
-        const warnings = (error.warnings ?? []) as Warning[];
-        put({draft: input.draft, refused: {code: error.code, warnings}});
+        put({draft: input.draft, refused: {code: error.code, warnings: warningsOf(error)}});
       }
     }
     Object.values(edited).forEach(draft => put({draft}));

@@ -41,7 +41,7 @@ export const useChangeEntry = () => {
   return useCallback(
     ({id, patient}: ShownEntry, change: QueueChange) =>
       send(changeEntry({id, name: patient.name, change})).catch(error => {
-        toaster.problem(error);
+        toaster.about(patient.name).problem(error);
         store.dispatch(invalidateTags(['Queue']));
         return undefined;
       }),

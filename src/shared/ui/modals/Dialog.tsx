@@ -1,6 +1,6 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, type View} from 'react-native';
 
 import {space, widths} from '../../theme/metrics';
 import {Button} from '../Button';
@@ -23,10 +23,9 @@ export type Question = {
 type DialogProps = Question & {
   onConfirm: () => unknown;
   onClose: () => void;
-  /** What the grey button does, where that is more than closing. */
-  onCancel?: () => unknown;
 };
 
+/** The focus starts on the button that changes nothing, so a repeated Enter is harmless. */
 export const Dialog = ({
   title,
   text,
@@ -36,12 +35,20 @@ export const Dialog = ({
   children,
   onConfirm,
   onClose,
-  onCancel = onClose,
 }: DialogProps) => {
   const {t} = useTranslation();
+  const cancelButton = useRef<View>(null);
+  // Until then, a modal underneath would take the focus back.
+  const [isShown, setIsShown] = useState(false);
+
+  useEffect(() => {
+    if (isShown) {
+      cancelButton.current?.focus();
+    }
+  }, [isShown, title]);
 
   return (
-    <ModalLayer label={title} onDismiss={onClose}>
+    <ModalLayer label={title} onShow={() => setIsShown(true)} onDismiss={onClose}>
       <CentredPanel maxWidth={widths.dialog}>
         <ScrollView
           alwaysBounceVertical={false}
@@ -59,7 +66,12 @@ export const Dialog = ({
         </ScrollView>
         <ButtonRow style={styles.buttons}>
           {cancelLabel !== null && (
-            <Button variant="grey" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />
+            <Button
+              ref={cancelButton}
+              variant="grey"
+              label={cancelLabel ?? t('actions.cancel')}
+              onPress={onClose}
+            />
           )}
           <Button
             variant={isDanger ? 'danger' : 'gradient'}

@@ -4,16 +4,21 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../../theme/colors';
 import {FadeIn} from '../FadeIn';
+import {useIsScreenShown} from '../screen/useIsScreenShown';
 import {TopLayerSlot} from './TopLayer';
 
-type ModalLayerProps = {label: string; onDismiss: () => void; children: ReactNode};
+type ModalLayerProps = {
+  label: string;
+  onShow?: () => void;
+  onDismiss: () => void;
+  children: ReactNode;
+};
 
 const CoverContext = createContext<(change: number) => void>(() => {});
 
 const claimTouch = () => true;
 
-/** Dims the app and holds the focus. Escape, Android's back and the backdrop all dismiss it. */
-export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
+const ShownLayer = ({label, onShow, onDismiss, children}: ModalLayerProps) => {
   const {top} = useSafeAreaInsets();
   const [coverCount, cover] = useReducer((count: number, change: number) => count + change, 0);
   const coverParent = useContext(CoverContext);
@@ -34,6 +39,7 @@ export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
       aria-label={label}
       // A phone hides a covered modal by itself.
       aria-hidden={Platform.OS === 'web' && coverCount > 0}
+      onShow={onShow}
       onRequestClose={handleDismiss}>
       <FadeIn style={StyleSheet.absoluteFill}>
         <View
@@ -55,6 +61,13 @@ export const ModalLayer = ({label, onDismiss, children}: ModalLayerProps) => {
     </Modal>
   );
 };
+
+/**
+ * Dims the app and holds the focus. Escape, Android's back and the backdrop all dismiss it. It hides
+ * with its screen, or it would stand over the next one, which may be another patient's.
+ */
+export const ModalLayer = (props: ModalLayerProps) =>
+  useIsScreenShown() && <ShownLayer {...props} />;
 
 const styles = StyleSheet.create({
   backdrop: {flex: 1, backgroundColor: colors.backdrop},

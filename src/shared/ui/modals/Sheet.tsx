@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useCallback, useEffect, useRef} from 'react';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -7,6 +7,8 @@ import {FIXED_PART_SCALE} from '../../theme/largeText';
 import {sizes, space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {IconButton} from '../IconButton';
+import {ScrollContent} from '../screen/ScrollContent';
+import {useIsScreenShown} from '../screen/useIsScreenShown';
 import {Text} from '../Text';
 import {BottomPanel} from './BottomPanel';
 import {CentredPanel} from './CentredPanel';
@@ -45,6 +47,16 @@ const OpenSheet = ({
   const {t} = useTranslation();
   const {isWide} = useLayout();
   const confirmDiscard = useConfirmDiscard();
+  const scroller = useRef<ScrollView>(null);
+  const scrollTo = useCallback((y: number) => scroller.current?.scrollTo({y, animated: false}), []);
+
+  // A sheet that holds typed work only hides, and is back when its screen is.
+  const isAbandoned = !useIsScreenShown() && !isDirty;
+  useEffect(() => {
+    if (isAbandoned) {
+      onClose();
+    }
+  }, [isAbandoned, onClose]);
 
   const handleDismiss = async () => {
     const mayClose = !isDirty || (await confirmDiscard());
@@ -77,11 +89,10 @@ const OpenSheet = ({
       {hasList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
-          {children}
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <ScrollContent scrollTo={scrollTo} style={styles.content}>
+            {children}
+          </ScrollContent>
         </ScrollView>
       )}
       {!!footer && <View style={styles.footer}>{footer}</View>}

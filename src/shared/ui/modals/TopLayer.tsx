@@ -38,6 +38,8 @@ export const TopLayerProvider = ({content, children}: TopLayerProviderProps) => 
   );
 };
 
+export const useIsOverModal = () => useContext(TopLayerContext).ownerId !== undefined;
+
 export const TopLayerSlot = () => {
   const id = useId();
   const claim = useContext(ClaimContext);

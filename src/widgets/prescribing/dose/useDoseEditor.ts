@@ -27,13 +27,21 @@ import {
 
 export type DoseEditorOptions = {
   item: PrescriptionItem;
+  /** The visit or group that it is for. A new group has none. */
+  listId: string | undefined;
   /** Omitted when editing a group. */
   patient?: DosedPatient;
   onSave: (item: PrescriptionItem) => void;
   onClose: () => void;
 };
 
-export const useDoseEditor = ({item: opened, patient, onSave, onClose}: DoseEditorOptions) => {
+export const useDoseEditor = ({
+  item: opened,
+  listId,
+  patient,
+  onSave,
+  onClose,
+}: DoseEditorOptions) => {
   const {t} = useTranslation('prescribing');
   const dispatch = useAppDispatch();
   const newVitals = useNewVitals();
@@ -42,6 +50,12 @@ export const useDoseEditor = ({item: opened, patient, onSave, onClose}: DoseEdit
   const form = useAppForm({
     schema: doseFormInput(findMedicine, missing => t(`dose.missing.${missing}`)),
     defaultValues: toDoseValues(opened, findMedicine(opened.medicineId)),
+    keep: {
+      id: ['dose', listId, opened.medicineId],
+      title: opened.name,
+      about: patient?.name,
+      openedWith: opened,
+    },
     onSubmit: async ({item, weightKg, isToBeDefault}) => {
       // Queued ahead of Finalise, so that the server checks the dose with the same weight.
       if (patient && weightKg) {

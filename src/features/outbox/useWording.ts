@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Wording} from '../../features/outbox/write';
+import type {Wording} from './write';
 
 /** A write from an older release may name a text that has since gone, so there is a fallback. */
 export const useWording = () => {

@@ -1,0 +1,35 @@
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+
+import {type FormId, type KeptForm, keptForms, toFormKey} from '../../features/drafts/keptForms';
+import {useAppSelector} from '../../features/redux/hooks';
+
+/**
+ * Calls `open` when a kept form whose ID starts with `id` is wanted: after a lock or a restart, or
+ * when it is chosen in the list of unfinished forms.
+ */
+export const useReopen = <OpenedWith>(id: FormId, open: (openedWith: OpenedWith) => void) => {
+  const prefix = toFormKey(id);
+  const navigation = useContext(NavigationContext);
+  const wanted = useAppSelector(state => {
+    const {wantedKey} = state.forms;
+    return wantedKey?.startsWith(prefix) ? keptForms.select(state, wantedKey) : undefined;
+  });
+  const handleWanted = useEffectEvent(({openedWith}: KeptForm) => open(openedWith as OpenedWith));
+
+  // Listens only while a form is wanted, so that no opener re-renders on each navigation.
+  useEffect(() => {
+    if (wanted && navigation?.isFocused()) {
+      handleWanted(wanted);
+    } else if (wanted) {
+      return navigation?.addListener('focus', () => handleWanted(wanted));
+    }
+  }, [wanted, navigation]);
+};
+
+/** Whether a form's sheet is open, as `useState(false)` would hold it, but reopened when wanted. */
+export const useKeptSheet = (id: FormId) => {
+  const [isOpen, setIsOpen] = useState(false);
+  useReopen(id, () => setIsOpen(true));
+  return [isOpen, setIsOpen] as const;
+};
