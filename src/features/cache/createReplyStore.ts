@@ -1,9 +1,8 @@
 import axios from 'axios';
 
 import {pause} from '../clock/pause';
-import type {ApiRequest} from '../http/request';
+import type {ApiRequest, Http} from '../http/request';
 import type {ReadCache} from '../storage/readCache';
-import type {VersionedHttp} from './followCacheVersion';
 import {sendRead} from './openings';
 import {type Tag, tagToText} from './tags';
 
@@ -24,6 +23,7 @@ export type SaveOptions = {
   showsSavedAtOnce?: boolean;
 };
 
+type VersionedHttp = {http: Http; whenChecked: () => Promise<void> | undefined};
 type ReadOptions = SaveOptions & {isShown: boolean; isOnline: boolean};
 type SavedReply = {data: unknown; etag?: string; savedAt: number; checkedAt?: number};
 

@@ -71,5 +71,3 @@ export const followCacheVersion = (scope: MemberScope, onChange: (version: strin
     whenChecked: () => check && Promise.race([check, pause(PATIENCE_MS[credentials.member.role])]),
   };
 };
-
-export type VersionedHttp = ReturnType<typeof followCacheVersion>;
