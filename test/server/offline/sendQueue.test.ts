@@ -144,6 +144,20 @@ test("an earlier day's check-in is dropped, its visit lands, and its Finalise as
   expect(await read(`/prescriptions?patientId=${asha.input.id}`)).toHaveLength(1);
 });
 
+test("an earlier day's no-show is counted on that day", async () => {
+  const {tab, doctor, desk, patient, returnAfter} = await workOffline();
+  const {id, date} = await desk.post('/waitlist/checkin', {
+    patientId: patient.id,
+    doctorId: doctor.id,
+  });
+  await tab.enqueue(changeEntry({id, name: patient.name, change: {status: 'no_show'}}));
+
+  await returnAfter(1);
+  await expectUnsent(tab, []);
+  const summary = await (await desk.signIn()).get(`/summary?period=day&date=${date}`);
+  expect(JSON.stringify(summary)).toContain('"noShows":1');
+});
+
 test("an earlier day's Finalise whose reply was lost asks nothing", async () => {
   const {machine, tab, patient, visit, read, reconnect, returnAfter} = await workOffline();
   const {network} = machine;

@@ -86,6 +86,8 @@ test("a child's dose is held to the recorded weight, which the page gives", asyn
     ageYears: 4,
   });
   await desk.post('/vitals', {patientId: patient.id, weightKg: 13});
+  const mistake = await desk.post('/vitals', {patientId: patient.id, weightKg: 31});
+  await desk.delete(`/vitals/${mistake.id}`);
   const syrup = dose => [
     starterItem('Paracetamol 250 mg/5 ml suspension', {
       dose,
