@@ -69,7 +69,6 @@ export const auditEntrySchema = z.object({
 
 export type SavedView = z.infer<typeof savedViewsInput>['views'][number];
 export type AuditFilters = z.infer<typeof auditFilters>;
-export type AuditedMember = z.infer<typeof auditedMemberSchema>;
 export type AuditQuery = z.infer<typeof auditQuery>;
 export type AuditLogEntry = z.infer<typeof auditEntrySchema>;
 export type DateRange = z.infer<typeof dateRangeForm>;
