@@ -57,6 +57,7 @@ export const EXPORTED_FIELDS = [
   'code',
   'dobIsEstimate',
   'allergiesAsked',
+  'otherPhones',
   'wantsNotices',
   'createdAt',
 ] as const;

@@ -1,7 +1,7 @@
 import {WORD_COSTS} from './compareWords';
 import {isGivenName} from './givenNames';
 import {isInitial, type NameWord} from './nameWord';
-import {pairWords} from './pairWords';
+import {isOfWholeWords, pairWords} from './pairWords';
 import {isOptional, type Name, spell} from './readName';
 
 /** Closest first. */
@@ -27,7 +27,7 @@ const isTelling = (word: NameWord) => !isInitial(word) && !isOptional(word);
 
 const compareReadings = (ours: NameWord[], theirs: NameWord[]): NameLikeness | undefined => {
   const {pairs, oursLeft, theirsLeft} = pairWords(ours, theirs);
-  const whole = pairs.filter(pair => !isInitial(pair.ours.word) && !isInitial(pair.theirs.word));
+  const whole = pairs.filter(isOfWholeWords);
   const worst = Math.max(...whole.map(({likeness}) => WORD_COSTS[likeness]));
   const left = [...oursLeft, ...theirsLeft];
   if (whole.length === 0 || worst === WORD_COSTS.otherName) {

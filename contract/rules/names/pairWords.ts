@@ -4,29 +4,40 @@ import {isInitial, joinWords, type NameWord} from './nameWord';
 /** One word, or neighbours written as one, and where they stand in the name. */
 type Run = {word: NameWord; from: number; to: number};
 
-export type WordPair = {ours: Run; theirs: Run; likeness: WordLikeness; cost: number};
+type WordPair = {ours: Run; theirs: Run; likeness: WordLikeness; cost: number};
 
 const JOIN_COST = 10;
+const MAX_LETTERS_LOST = 2;
 
-const runsOf = (words: NameWord[]) => {
+// Reading a joined word is slow, so it is done only where the other name has one about as long.
+const mayJoinInto = (whole: NameWord, first: NameWord, second: NameWord) =>
+  !isInitial(first) &&
+  !isInitial(second) &&
+  whole.outline[0] === first.outline[0] &&
+  Math.abs(first.sound.length + second.sound.length - whole.sound.length) <= MAX_LETTERS_LOST;
+
+const runsOf = (words: NameWord[], others: NameWord[]) => {
   const runs = words.map((word, at): Run => ({word, from: at, to: at}));
-  for (let to = 1; to < words.length; to++) {
-    const neighbours = words.slice(to - 1, to + 1);
-    if (!neighbours.some(isInitial)) {
-      runs.push({word: joinWords(neighbours), from: to - 1, to});
+  words.forEach((first, from) => {
+    const second = words[from + 1];
+    if (second && others.some(other => mayJoinInto(other, first, second))) {
+      runs.push({word: joinWords([first, second]), from, to: from + 1});
     }
-  }
+  });
   return runs;
 };
 
 const isJoined = ({from, to}: Run) => to > from;
 const overlap = (a: Run, b: Run) => a.from <= b.to && b.from <= a.to;
 
+export const isOfWholeWords = ({ours, theirs}: WordPair) =>
+  !isInitial(ours.word) && !isInitial(theirs.word);
+
 /** Pairs the words of two names in any order, the closest first, and gives those left over. */
 export const pairWords = (ourWords: NameWord[], theirWords: NameWord[], compare = compareWords) => {
   const possible: WordPair[] = [];
-  const theirRuns = runsOf(theirWords);
-  for (const ours of runsOf(ourWords)) {
+  const theirRuns = runsOf(theirWords, ourWords);
+  for (const ours of runsOf(ourWords, theirWords)) {
     for (const theirs of theirRuns) {
       const joins = Number(isJoined(ours)) + Number(isJoined(theirs));
       const likeness = joins < 2 && (joins ? compareWords : compare)(ours.word, theirs.word);

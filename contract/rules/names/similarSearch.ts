@@ -2,7 +2,7 @@ import {countSlips} from '../medicines/spelling';
 import {hasTerms, nameKeysOf, nameWords, searchTermsOf} from '../patients/searchKeys';
 import {compareWords, WORD_COSTS} from './compareWords';
 import {isInitial, type NameWord} from './nameWord';
-import {pairWords} from './pairWords';
+import {isOfWholeWords, pairWords} from './pairWords';
 import {isOptional, readName} from './readName';
 import {sameNameStarts, slipStarts, unfinishedStarts} from './soundKeys';
 
@@ -36,7 +36,7 @@ const costOfLeft = (words: NameWord[], {initial, optional, other}: typeof UNTYPE
 const costOf = (typed: NameWord[], stored: NameWord[]) => {
   const {pairs, oursLeft, theirsLeft} = pairWords(typed, stored, compareTyped);
   const isContradicted = oursLeft.length > 0 && theirsLeft.length > 0;
-  if (isContradicted || pairs.every(({likeness}) => likeness === 'initial')) {
+  if (isContradicted || !pairs.some(isOfWholeWords)) {
     return Infinity;
   }
   const isReordered = pairs.some(({theirs}, at) => theirs.from < (pairs[at - 1]?.theirs.from ?? 0));

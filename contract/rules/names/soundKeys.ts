@@ -5,6 +5,7 @@ import {isOptional, type Name} from './readName';
 // before every letter, so the shortest names come first among the keys that begin alike.
 const END = '.';
 const MAX_WORDS = 4;
+const MIN_LETTERS_OF_TWO_WORDS = 6;
 
 const distinct = (keys: string[]) => [...new Set(keys)];
 const startOf = (outlines: string[]) => `${outlines.join(' ')} `;
@@ -53,14 +54,19 @@ const joinsOf = (words: NameWord[]) =>
   });
 
 // The second part may begin with a vowel or an H, or with the letter that ends the first.
-const splitsOf = (outlines: string[]) =>
-  outlines.flatMap((outline, at) =>
-    [...outline.slice(1)].flatMap((_letter, cut) =>
-      ['', 'a', 'h', outline.charAt(cut)].map(lost =>
-        replaceAt(outlines, at, 1, outline.slice(0, cut + 1), lost + outline.slice(cut + 1)),
-      ),
-    ),
+const splitsOf = (words: NameWord[]) => {
+  const {outlines} = outlinesOf(words);
+  const long = words.filter(({spelling}) => spelling.length >= MIN_LETTERS_OF_TWO_WORDS);
+  return outlines.flatMap((outline, at) =>
+    long.some(word => word.outline === outline)
+      ? [...outline.slice(1)].flatMap((_letter, cut) =>
+          ['', 'a', 'h', outline.charAt(cut)].map(lost =>
+            replaceAt(outlines, at, 1, outline.slice(0, cut + 1), lost + outline.slice(cut + 1)),
+          ),
+        )
+      : [],
   );
+};
 
 /** The name with one word left out, or with all but one or two words cut to initials. */
 const shorteningsOf = (words: NameWord[]) => {
@@ -81,8 +87,7 @@ const shorteningsOf = (words: NameWord[]) => {
 export const sameNameStarts = ({readings}: Name) =>
   distinct(
     readings.flatMap(words => {
-      const {outlines} = outlinesOf(words);
-      const orders = [...ordersOf(words), ...joinsOf(words), ...splitsOf(outlines)];
+      const orders = [...ordersOf(words), ...joinsOf(words), ...splitsOf(words)];
       return [...orders.map(startOf), ...shorteningsOf(words).map(keyOf)];
     }),
   );

@@ -16,7 +16,7 @@ export type BirthLikeness =
 
 const SAME_AGE_YEARS = 1.05;
 const SLACK_PER_YEAR_OF_AGE = 0.15;
-const MAX_SLACK_YEARS = 6;
+export const MAX_SLACK_YEARS = 6;
 const MAX_MISTYPED_YEARS = 10;
 
 export const readBirthDate = (

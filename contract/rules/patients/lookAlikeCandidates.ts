@@ -14,7 +14,9 @@ export const findLookAlikeCandidates = <Known extends Listed & TypedPatient>(
 ) => {
   const typed = readName(name);
   const sharing = patients.filter(
-    known => (phone && known.phone === phone) || (!dobIsEstimate && known.dob === dob),
+    known =>
+      (phone && (known.phone === phone || known.otherPhones?.includes(phone))) ||
+      (!dobIsEstimate && known.dob === dob),
   );
   return [
     ...new Set([

@@ -3,10 +3,11 @@ import {remember} from '../medicines/remember';
 import {compareNames, isAtLeast, type NameLikeness} from '../names/compareNames';
 import {readName} from '../names/readName';
 import {type BirthLikeness, compareBirths, readBirthDate} from './compareBirths';
+import {phonesOf} from './searchKeys';
 
 /** As much of a new patient as has been typed. The phone is in E.164. */
 export type TypedPatient = Pick<Patient, 'name'> &
-  Partial<Pick<Patient, 'phone' | 'dob' | 'dobIsEstimate' | 'sex'>>;
+  Partial<Pick<Patient, 'phone' | 'otherPhones' | 'dob' | 'dobIsEstimate' | 'sex'>>;
 
 export type Person = ReturnType<typeof readPerson>;
 
@@ -35,15 +36,23 @@ const POINTS = {samePhone: 5, otherPhone: -2, otherSex: -9, oneWord: -2, namedSi
 const NAMESAKES_PER_POINT = 2;
 const MAX_COMMON_NAME_POINTS = 3;
 
-export const readPerson = (
-  {name, phone, sex, dob, dobIsEstimate}: TypedPatient,
-  today: string,
-) => ({
-  name: readName(name),
-  phone,
-  sex,
-  birth: dob ? readBirthDate({dob, dobIsEstimate}, today) : undefined,
-});
+export const readPerson = (patient: TypedPatient, today: string) => {
+  const {name, sex, dob, dobIsEstimate} = patient;
+  return {
+    name: readName(name),
+    phones: phonesOf(patient),
+    sex,
+    birth: dob ? readBirthDate({dob, dobIsEstimate}, today) : undefined,
+  };
+};
+
+/** Undefined where either has none. */
+export const comparePhones = ({phones: ours}: Person, {phones: theirs}: Person) => {
+  if (ours.length === 0 || theirs.length === 0) {
+    return undefined;
+  }
+  return ours.some(phone => theirs.includes(phone)) ? 'samePhone' : 'otherPhone';
+};
 
 const pointsForName = (a: Person, b: Person, likeness?: NameLikeness) => {
   const isAdult = Boolean(a.birth?.isAdult || b.birth?.isAdult);
@@ -66,16 +75,16 @@ export const comparePeople = (a: Person, b: Person) => {
     return undefined;
   }
   const name = compareNames(a.name, b.name);
-  const otherPhonePoints = birth === 'sameDate' ? 0 : POINTS.otherPhone;
-  const phonePoints = a.phone === b.phone ? POINTS.samePhone : otherPhonePoints;
+  const phones = comparePhones(a, b);
+  const hasChangedPhone = phones === 'otherPhone' && birth === 'sameDate';
   const isOtherSex = a.sex && b.sex && a.sex !== b.sex;
   const points =
     pointsForName(a, b, name) +
     (birth ? BIRTH_POINTS[birth] : 0) +
-    (a.phone && b.phone ? phonePoints : 0) +
+    (phones && !hasChangedPhone ? POINTS[phones] : 0) +
     (isOtherSex ? POINTS.otherSex : 0);
   // Amit and Amita are twins, whatever else they share.
-  return isOtherSex && name !== 'same' ? undefined : {name, birth, points};
+  return isOtherSex && name !== 'same' ? undefined : {name, birth, phones, points};
 };
 
 /** Existing records that may be the patient being registered, likeliest first. */
@@ -93,9 +102,8 @@ export const findLookAlikes = <Known extends TypedPatient>(
 
   return patients
     .map(patient => {
-      const {points = 0, birth} = comparePeople(newcomer, readPerson(patient, today)) ?? {};
-      const sharesPhone = typed.phone && typed.phone === patient.phone;
-      const restsOnAge = !sharesPhone && (birth === 'sameAge' || birth === 'near');
+      const {points = 0, birth, phones} = comparePeople(newcomer, readPerson(patient, today)) ?? {};
+      const restsOnAge = phones !== 'samePhone' && (birth === 'sameAge' || birth === 'near');
       return {patient, points: restsOnAge ? points - commonness : points};
     })
     .filter(({points}) => points >= LOOK_ALIKE_POINTS)

@@ -1,7 +1,9 @@
 import type {Patient} from '../../schemas/patients';
 import {toAsciiDigits} from '../toAsciiDigits';
 
-export type Searchable = Pick<Patient, 'name' | 'code' | 'formerCodes' | 'phone'>;
+type Phones = Partial<Pick<Patient, 'phone' | 'otherPhones'>>;
+
+export type Searchable = Pick<Patient, 'name' | 'code' | 'formerCodes'> & Phones;
 
 /** One word of a search: `count` keys must each begin in one of these ways. */
 export type SearchTerm = {starts: string[]; count: number};
@@ -61,16 +63,22 @@ const keysOfCode = (code: string) => {
   return (words.every(isNumber) ? [shorten(words.join(''))] : words).map(codeKey);
 };
 
-/** Everything that finds a patient, each key after a space. Server and device search this text. */
-export const searchKeysOf = ({name, code, formerCodes, phone}: Searchable) => {
-  const digits = phone?.slice(1);
-  return [
-    '',
-    ...nameKeysOf(name),
-    ...distinct([code, ...formerCodes].flatMap(keysOfCode)),
-    ...(digits ? [phoneStartKey(digits.replace(CALLING_CODE, '')), phoneEndKey(digits)] : []),
-  ].join(' ');
+export const phonesOf = ({phone, otherPhones = []}: Phones) =>
+  phone ? [phone, ...otherPhones] : otherPhones;
+
+const keysOfPhone = (phone: string) => {
+  const digits = phone.slice(1);
+  return [phoneStartKey(digits.replace(CALLING_CODE, '')), phoneEndKey(digits)];
 };
+
+/** Everything that finds a patient, each key after a space. Server and device search this text. */
+export const searchKeysOf = (patient: Searchable) =>
+  [
+    '',
+    ...nameKeysOf(patient.name),
+    ...distinct([patient.code, ...patient.formerCodes].flatMap(keysOfCode)),
+    ...distinct(phonesOf(patient).flatMap(keysOfPhone)),
+  ].join(' ');
 
 const MIN_PHONE_DIGITS = 4;
 const MIN_WHOLE_PHONE_DIGITS = 8;

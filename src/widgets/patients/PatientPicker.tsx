@@ -8,6 +8,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {usePatientSearch} from '../../features/api/patients/usePatientSearch';
 import {useDebounced} from '../../features/clock/useDebounced';
 import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
@@ -17,7 +18,7 @@ const SHOWN_WHILE_TYPING = 6;
 
 type PatientPickerProps = {
   onPick: (patient: Patient) => void;
-  /** Offered when nobody is found, with what was typed. */
+  /** Offered when nobody matches exactly, with what was typed. */
   onRegister?: (typed: string) => void;
   exceptId?: string;
   autoFocus?: boolean;
@@ -40,6 +41,7 @@ export const PatientPicker = ({
   const action = onRegister && {label: t('register'), onPress: () => onRegister(text.trim())};
 
   const isSimilar = (patient: Patient) => source.similar.includes(patient);
+  const hasOnlySimilar = source.similar.length > 0 && !isTyping && items?.every(isSimilar);
 
   const handleSubmit = () => {
     const exact = items?.filter(patient => !isSimilar(patient));
@@ -69,6 +71,14 @@ export const PatientPicker = ({
         renderRow={patient => (
           <PatientRow patient={patient} isSimilar={isSimilar(patient)} onPress={onPick} />
         )}
+        footer={
+          action &&
+          hasOnlySimilar && (
+            <Gutter>
+              <Button variant="tint" {...action} />
+            </Gutter>
+          )
+        }
         empty={
           text.trim()
             ? {icon: UserSearch, title: t('noMatch'), text: t('noMatchHelp'), action}

@@ -91,6 +91,10 @@ test('an initial needs a word of its own', () => {
   ]);
 });
 
+test('initials alone do not make a name similar', () => {
+  expect(search(['K. S. Singh'], 'K Santhi').similar).toEqual([]);
+});
+
 test('stored sound keys are as they were, or else a migration must empty patient_sound_keys', () => {
   const names = ['Smt. Lakshmi K. Iyer', 'Rameshkumar Yadav', 'मो. इरफ़ान', 'B/O Hema 2'];
   expect(names.map(name => soundKeysOf(readName(name)).join('|'))).toMatchInlineSnapshot(`

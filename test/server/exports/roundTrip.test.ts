@@ -10,8 +10,8 @@ const withoutIds = rows => rows.map(row => ({...row, id: undefined}));
 
 test('exported patients and medicines import into a new clinic unchanged', async () => {
   const old = await server.createClinic();
-  const kept = await old.addPatient({name: 'Sachin Jadhav', allergies: []});
-  const duplicate = await old.addPatient({name: 'Sachin Jadav'});
+  const kept = await old.addPatient({name: 'Sachin Jadhav', phone: '9000000105', allergies: []});
+  const duplicate = await old.addPatient({name: 'Sachin Jadav', phone: '9000000106'});
   await old.desk.post('/merges', {keptId: kept.id, duplicateId: duplicate.id});
   for (const patient of [
     {name: '=SUM(A1)', phone: '9000000101', allergies: ['-dust, pollen', 'nuts; egg']},
@@ -26,7 +26,7 @@ test('exported patients and medicines import into a new clinic unchanged', async
   ]) {
     await old.addPatient(patient);
   }
-  await old.desk.patch(`/patients/${kept.id}`, {wantsNotices: false});
+  await old.desk.patch(`/patients/${kept.id}`, {wantsNotices: false, diedOn: '2026-10-01'});
   await old.desk.post('/medicines', {
     name: '+Relief 500',
     form: 'tablet',

@@ -94,16 +94,37 @@ describe('patients', () => {
   });
 
   test('answers are honoured, and a second import needs none', async () => {
-    const {send, list} = await openWithMenon();
+    const {send, list, desk} = await openWithMenon();
     const [nanda, bapu, menon] = (await send(LIKELY, {dryRun: true})).likelyDuplicates;
     await send(LIKELY, {same: `${nanda.key},${menon.key}`, different: bapu.key});
     expect(await list()).toMatchObject([
       {name: 'Bapu Kale'},
       {name: 'Bapu Kale'},
       {name: 'Krishnan Menon', allergies: ['Aspirin']},
-      {name: 'Nanda Gokhale', allergies: ['Sulfa', 'Egg']},
+      {name: 'Nanda Gokhale', allergies: ['Sulfa', 'Egg'], otherPhones: ['+919822000035']},
     ]);
     expect(await send(LIKELY)).toMatchObject({created: 0, amended: 0, likelyDuplicates: []});
+    expect((await desk.get('/patients?q=9822000035')).items).toMatchObject([
+      {name: 'Nanda Gokhale'},
+    ]);
+  });
+
+  test('a death reaches a registered patient only with a clear date and a plain match', async () => {
+    const {send, list} = await openClinic('patients', 'Card No,Name,Sex,Age,Status,Date of death');
+    await send(['1,Hari Lal,m,80,,', '2,Kamla Bai,f,75,,', ',Mohan Das,m,70,,']);
+    const result = await send([
+      '1,Harilal,m,80,,14/09/2026',
+      '2,Kamla Bai,f,75,Deceased,',
+      ',Mohan Das,m,70,,01/10/2026',
+      '9,Never Seen,m,90,,02/10/2026',
+    ]);
+    expect(result).toMatchObject({
+      created: 0,
+      amended: 1,
+      problems: [{row: 3, code: 'import_death_unclear'}],
+      likelyDuplicates: [{row: 4, isJoined: false, record: {diedOn: '2026-10-01'}}],
+    });
+    expect((await list()).map(({diedOn}) => diedOn)).toEqual(['2026-09-14', null, null]);
   });
 });
 
@@ -154,6 +175,13 @@ describe('medicines', () => {
 
     await send([stronger], {same: alone.likelyDuplicates[0].key});
     expect((await list()).map(({strength}) => strength)).toEqual(['10 mg', '50 mg', '500 mg']);
+  });
+
+  test('a blank strength is not filled from one of several', async () => {
+    const {send} = await openClinic('medicines', HEADINGS);
+    await send(['Alvopin,Amlodipine,Tablet,,OD', 'Zymox,,,,']);
+    const fuller = [LIST[0], 'Alvopin,Amlodipine,Tablet,10 mg,OD', LIST[2]];
+    expect(await send(fuller)).toMatchObject({created: 2, amended: 1, likelyDuplicateCount: 2});
   });
 
   test("an unchanged row leaves the clinic's own edits alone", async () => {

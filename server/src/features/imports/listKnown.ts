@@ -13,7 +13,8 @@ const MAX_NAMESAKES = 2000;
 const RECORDS = {
   patients: sql`
     select id, code, former_codes as "formerCodes", name, sex, dob, phone, address, allergies,
-      dob_is_estimate as "dobIsEstimate", last_visit_date as "lastVisitDate", revision,
+      dob_is_estimate as "dobIsEstimate", last_visit_date as "lastVisitDate",
+      other_phones as "otherPhones", died_on as "diedOn", revision,
       merged_into_id is not null or exists (
         select from ${prescriptions} where clinic_id = own.clinic_id and patient_id = own.id
       ) as "isInUse"
@@ -25,11 +26,12 @@ const RECORDS = {
     from ${medicines} own`,
 };
 
-// A merged record has no sound keys, so every one of them is listed.
+// A merged record has no sound keys, and few have other phones, so all of those are listed.
 const isSought = (scope: AccessScope, {ids, starts, numbers, phones, dates}: Sought) => sql`(
   merged_into_id is not null
   or id = any(${sql.param(ids)}::uuid[])
   or phone = any(${sql.param(phones)}::text[])
+  or other_phones <> '{}'
   or dob = any(${sql.param(dates)}::date[])
   or id in (
     select namesake.patient_id from unnest(${sql.param(starts)}::text[]) as start, lateral (

@@ -34,6 +34,18 @@ const groupBy = <Item>(items: Item[], keyOf: (item: Item) => string | undefined)
 
 const numbersIn = (text: string) => text.match(/[\d.]+/g)?.join() ?? '';
 
+const nameOf: KeyOf = medicine => textOf(medicine, 'name');
+
+/** A blank differs from nothing, and compositions differ only in their amounts. */
+const differ = (a: CreateMedicineInput, b: CreateMedicineInput, field: MedicineField) => {
+  const read = field === 'composition' ? numbersIn : String;
+  const [ours, theirs] = [a, b].map(each => read(textOf(each, field)));
+  return Boolean(ours && theirs) && ours !== theirs;
+};
+
+const conflictsOf = (a: CreateMedicineInput, b: CreateMedicineInput) =>
+  (['form', 'strength', 'composition'] as const).filter(field => differ(a, b, field));
+
 /** Finds the clinic's medicine that each of a file's is, or corrects. None answers for two. */
 export const matchMedicines = (
   listed: FileMedicine[],
@@ -78,6 +90,14 @@ export const matchMedicines = (
       },
     );
 
+  const listedByName = groupBy(listed, ({medicine}) => nameOf(medicine));
+  const knownByName = groupBy(known, ({medicine}) => nameOf(medicine));
+  const namedIds = new Set(
+    [...listedByName.keys()].flatMap(name => knownByName.get(name)?.map(({id}) => id) ?? []),
+  );
+  const isOnlyOneSoNamed = (medicine: CreateMedicineInput) =>
+    [listedByName, knownByName].every(byName => byName.get(nameOf(medicine))?.length === 1);
+
   // A file that lists a medicine's old neighbours, and not the medicine as it was, corrects it.
   // One that does not may be adding another strength.
   const judgeCorrection = ({id, origin}: KnownMedicine, mayBeAlone: boolean): Sameness => {
@@ -86,20 +106,6 @@ export const matchMedicines = (
     const isSameList = neighbours.length > 0 ? 2 * found.length >= neighbours.length : mayBeAlone;
     return origin && isSameList ? 'probable' : 'possible';
   };
-
-  const nameOf: KeyOf = medicine => textOf(medicine, 'name');
-  const names = new Set(listed.map(({medicine}) => nameOf(medicine)));
-  const namedIds = new Set(
-    known.filter(each => names.has(nameOf(each.medicine))).map(({id}) => id),
-  );
-
-  const differ = (a: CreateMedicineInput, b: CreateMedicineInput, field: MedicineField) => {
-    const read = field === 'composition' ? numbersIn : String;
-    const [ours, theirs] = [a, b].map(each => read(textOf(each, field)));
-    return Boolean(ours && theirs) && ours !== theirs;
-  };
-  const conflictsOf = (a: CreateMedicineInput, b: CreateMedicineInput) =>
-    (['form', 'strength', 'composition'] as const).filter(field => differ(a, b, field));
 
   matchBy(
     ({exportedId}) => exportedId,
@@ -110,11 +116,15 @@ export const matchMedicines = (
     ({digests}) => digests[0],
     ({origin}) => origin?.digests[0],
   );
-  matchAlike(nameOf, (ours, {medicine}) =>
-    conflictsOf(ours, medicine).length === 0 ? 'plain' : undefined,
+  matchAlike(
+    medicine => textOf(medicine, 'name', 'form', 'strength'),
+    (ours, {medicine}) => (differ(ours, medicine, 'composition') ? undefined : 'plain'),
   );
   matchAlike(nameOf, (ours, other) => {
     const conflicts = conflictsOf(ours, other.medicine);
+    if (conflicts.length === 0) {
+      return isOnlyOneSoNamed(ours) ? 'plain' : 'possible';
+    }
     const isOtherProduct = conflicts.includes('form') && conflicts.length > 1;
     return isOtherProduct ? undefined : judgeCorrection(other, conflicts[0] === 'composition');
   });

@@ -1,4 +1,5 @@
 import {allergiesNotIn} from '../../../../../contract/rules/patients/allergies';
+import {findDeathProblem} from '../../../../../contract/rules/patients/death';
 import {RowFault} from '../cells/cells';
 import type {FilePerson} from './joinRows';
 import type {KnownPatient} from './matchPatients';
@@ -9,6 +10,7 @@ export type Amendment = {id: string; allergies: string[]; formerCodes: string[];
 export const amendmentOf = (
   {id, code, ...known}: KnownPatient,
   person: FilePerson,
+  today: string,
 ): Amendment | RowFault | undefined => {
   // What has been taken off a record since a row was imported or exported stays off.
   const unseen = person.rows.filter(row => row.recordId !== id).map(row => row.patient);
@@ -21,7 +23,9 @@ export const amendmentOf = (
   const hasDied = !known.diedOn && unseen.some(patient => patient.isDead);
   const diedOn = hasDied ? person.patient.diedOn : undefined;
 
-  if (hasDied && (!diedOn || diedOn < (known.lastVisitDate ?? known.dob))) {
+  const isDeathClear =
+    diedOn && diedOn >= (known.lastVisitDate ?? '') && !findDeathProblem({...known, diedOn}, today);
+  if (hasDied && !isDeathClear) {
     return new RowFault({code: 'import_death_unclear', values: {code}});
   }
   if (allergies.length > 0 && known.isInUse && !hasDied) {

@@ -1,7 +1,10 @@
+import {remember} from '../../../../../contract/rules/medicines/remember';
 import {compareNames} from '../../../../../contract/rules/names/compareNames';
+import {isOptional} from '../../../../../contract/rules/names/readName';
 import {compareBirths} from '../../../../../contract/rules/patients/compareBirths';
 import {
   comparePeople,
+  comparePhones,
   LOOK_ALIKE_POINTS,
   readPerson,
 } from '../../../../../contract/rules/patients/lookAlikes';
@@ -11,7 +14,15 @@ import type {Sameness} from '../createQuestions';
 
 export type Details = Pick<
   Patient,
-  'name' | 'sex' | 'dob' | 'dobIsEstimate' | 'phone' | 'address' | 'formerCodes' | 'allergies'
+  | 'name'
+  | 'sex'
+  | 'dob'
+  | 'dobIsEstimate'
+  | 'phone'
+  | 'otherPhones'
+  | 'address'
+  | 'formerCodes'
+  | 'allergies'
 > & {code?: string; diedOn?: string | null};
 
 /** A row or a registered patient, ready to be compared. */
@@ -21,20 +32,32 @@ const GENERATION_YEARS = 16;
 const YEARS_BETWEEN_VISITS = 2.1;
 const SAME_NUMBER_POINTS = 6;
 
-export const toEntry = (details: Details, today: string) => ({
-  person: readPerson(details, today),
-  details,
-  numbers: [details.code ?? [], details.formerCodes]
-    .flat()
-    .map(number => number.toLowerCase().replace(/^0+/, '')),
-});
+export const toEntry = (details: Details, today: string) => {
+  const person = readPerson(details, today);
+  const [words = []] = person.name.readings;
+  return {
+    person,
+    details,
+    /** The same for most spellings of a name, in any order. */
+    nameKey: words
+      .filter(word => !isOptional(word))
+      .map(({outline}) => outline)
+      .sort()
+      .join(' '),
+    numbers: (details.code ? [details.code, ...details.formerCodes] : details.formerCodes).map(
+      number => number.toLowerCase().replace(/^0+/, ''),
+    ),
+  };
+};
+
+const wordsOf = remember(nameWords);
 
 /** "Wagholi" fits "Main Road, Wagholi". Undefined where either is blank. */
 const doAddressesFit = (a: string, b: string) => {
   if (!a || !b) {
     return undefined;
   }
-  const [fewer = [], more = []] = [a, b].map(nameWords).sort((x, y) => x.length - y.length);
+  const [fewer = [], more = []] = [a, b].map(wordsOf).sort((x, y) => x.length - y.length);
   return fewer.every(word => more.includes(word));
 };
 
@@ -43,21 +66,25 @@ export const compareEntries = (
   a: Entry,
   b: Entry,
 ): {sameness: Sameness; points: number} | undefined => {
-  const {birth: ours, phone} = a.person;
+  const {birth: ours} = a.person;
   const {birth: theirs} = b.person;
   if (!ours || !theirs) {
     return undefined;
   }
   const birth = compareBirths(ours, theirs);
   const sharesNumber = a.numbers.some(number => b.numbers.includes(number));
-  const sharesPhone = Boolean(phone) && phone === b.person.phone;
-  const hasOtherPhone = Boolean(phone && b.person.phone) && !sharesPhone;
+  const phones = comparePhones(a.person, b.person);
+  const [sharesPhone, hasOtherPhone] = [phones === 'samePhone', phones === 'otherPhone'];
   const restsOnAge = !sharesNumber && !sharesPhone && birth !== 'sameDate' && birth !== 'swapped';
   if (restsOnAge && (!birth || birth === 'otherDate')) {
     return undefined;
   }
   const addressesFit = doAddressesFit(a.details.address, b.details.address);
-  if (restsOnAge && !(addressesFit ?? !hasOtherPhone)) {
+  const isStranger = !sharesNumber && hasOtherPhone && addressesFit === false;
+  if (
+    (restsOnAge && !(addressesFit ?? !hasOtherPhone)) ||
+    (isStranger && a.nameKey !== b.nameKey)
+  ) {
     return undefined;
   }
 

@@ -1,36 +1,43 @@
-import {joinWords} from '../../../../../contract/rules/names/nameWord';
-import {isOptional} from '../../../../../contract/rules/names/readName';
+import {MAX_SLACK_YEARS} from '../../../../../contract/rules/patients/compareBirths';
 import type {Sameness} from '../createQuestions';
 import {compareEntries, type Entry} from './compareEntries';
+
+type Verdict = NonNullable<ReturnType<typeof compareEntries>>;
 
 // Only the latest are compared, so that a phone or a name on every row does not take hours.
 const MAX_NAMESAKES = 150;
 const MAX_OTHERS = 30;
 const SUREST_FIRST: Sameness[] = ['plain', 'probable', 'possible'];
 
-/** Two entries are compared only if they share one of these. */
-const keysOf = ({person: {name, phone, birth, sex}, details, numbers}: Entry) => {
+export const surestFirst = (a: Verdict, b: Verdict) =>
+  SUREST_FIRST.indexOf(a.sameness) - SUREST_FIRST.indexOf(b.sameness) || b.points - a.points;
+
+/** Two entries are compared only if they share a key. Namesakes are keyed by their band of ages. */
+const keysOf = ({person, details, nameKey, numbers}: Entry, ageShifts: number[]) => {
+  const {name, phones, birth, sex} = person;
   const [words = []] = name.readings;
-  const outlines = words.filter(word => !isOptional(word)).map(({outline}) => outline);
-  const suffix = `${name.number}|${sex}`;
-  const inAnyOrder = `~${outlines.sort().join(' ')}${suffix}`;
-  return [
-    inAnyOrder,
-    `~${joinWords(words).outline}${suffix}`,
-    `=${inAnyOrder}${details.dob}${phone}${details.address}`,
+  const asOneWord = words.reduce((text, {outline}) => text + outline, '').replace(/[ah]/g, '');
+  const keys = [
     ...numbers.map(number => `#${number}`),
-    ...(phone ? [phone] : []),
-    // The same with the day and the month swapped.
-    ...(birth && !birth.isRough ? [`@${birth.year}-${[birth.month, birth.day].sort()}`] : []),
+    `=${nameKey}${name.number}${details.dob}${details.phone}${details.address}`,
+    ...phones,
   ];
+  for (const shift of ageShifts) {
+    const band = Math.floor(((birth?.age ?? 0) + shift) / (2 * MAX_SLACK_YEARS));
+    keys.push(...[nameKey, asOneWord].map(key => `~${key}|${name.number}${sex}${band}`));
+  }
+  if (birth && !birth.isRough) {
+    // The same with the day and the month swapped.
+    keys.push(`@${birth.year}-${birth.month + birth.day}-${birth.month * birth.day}`);
+  }
+  return keys;
 };
 
 export const createEntryIndex = <Item extends {entry: Entry}>() => {
   const index = new Map<string, Item[]>();
-  const keyCache = new WeakMap<Entry, string[]>();
 
   const add = (item: Item) => {
-    for (const key of keyCache.get(item.entry) ?? keysOf(item.entry)) {
+    for (const key of keysOf(item.entry, [0])) {
       if (!index.get(key)?.push(item)) {
         index.set(key, [item]);
       }
@@ -39,27 +46,19 @@ export const createEntryIndex = <Item extends {entry: Entry}>() => {
 
   /** Those that this entry may be, surest first. */
   const findAlike = (entry: Entry) => {
-    const keys = keysOf(entry);
-    keyCache.set(entry, keys);
-    const others = new Set<Item>();
-    for (const key of keys) {
-      const latest = index.get(key)?.slice(key.startsWith('~') ? -MAX_NAMESAKES : -MAX_OTHERS);
-      latest?.forEach(other => others.add(other));
-    }
-    const alike = [];
-    for (const other of others) {
-      const verdict = compareEntries(entry, other.entry);
-      if (verdict) {
-        alike.push({other, ...verdict});
+    const alike = new Map<Item, Verdict>();
+    for (const key of keysOf(entry, [-MAX_SLACK_YEARS, MAX_SLACK_YEARS])) {
+      const most = key.startsWith('~') ? MAX_NAMESAKES : MAX_OTHERS;
+      for (const other of index.get(key)?.slice(-most) ?? []) {
+        const verdict =
+          alike.size < MAX_OTHERS && !alike.has(other) && compareEntries(entry, other.entry);
+        if (verdict) {
+          alike.set(other, verdict);
+        }
       }
     }
-    return alike.sort(surestFirst);
+    return Array.from(alike, ([other, verdict]) => ({other, ...verdict})).sort(surestFirst);
   };
 
   return {add, findAlike};
 };
-
-type Verdict = NonNullable<ReturnType<typeof compareEntries>>;
-
-export const surestFirst = (a: Verdict, b: Verdict) =>
-  SUREST_FIRST.indexOf(a.sameness) - SUREST_FIRST.indexOf(b.sameness) || b.points - a.points;

@@ -1,4 +1,5 @@
 import {applyAllergyChange} from '../../../../../contract/rules/patients/allergies';
+import {phonesOf} from '../../../../../contract/rules/patients/searchKeys';
 import type {Comparable, Questions, Sameness} from '../createQuestions';
 import type {SheetRow} from '../spreadsheet/sheet';
 import {type Details, type Entry, toEntry} from './compareEntries';
@@ -27,7 +28,7 @@ export const describePatient = (patient: Details) => ({
   dobIsEstimate: patient.dobIsEstimate,
   allergies: patient.allergies,
   diedOn: patient.diedOn ?? undefined,
-  details: [patient.phone ?? '', ...patient.formerCodes, patient.address].filter(Boolean),
+  details: [...phonesOf(patient), ...patient.formerCodes, patient.address].filter(Boolean),
 });
 
 /** A death is never put on someone by default. */
@@ -41,6 +42,7 @@ const combine = (first: FilePatient, next: FilePatient): FilePatient => ({
   ...(first.dobIsEstimate && !next.dobIsEstimate && {dob: next.dob, dobIsEstimate: false}),
   formerCodes: [...new Set([...first.formerCodes, ...next.formerCodes])],
   phone: first.phone ?? next.phone,
+  otherPhones: [...new Set([first, next].flatMap(phonesOf))].slice(1),
   address: first.address || next.address,
   language: first.language ?? next.language,
   lastVisitDate:
@@ -88,6 +90,7 @@ export const joinRows = (rows: ReadRow[], questions: Questions, today: string) =
     Object.assign(earlier, {patient, entry: toEntry(patient, today)});
     const hasNewKeys =
       (['phone', 'dob', 'address'] as const).some(field => patient[field] !== before[field]) ||
+      patient.otherPhones.length > before.otherPhones.length ||
       patient.formerCodes.length > before.formerCodes.length;
     if (hasNewKeys) {
       index.add(earlier);

@@ -1,3 +1,4 @@
+import {comparePhones} from '../../../../../contract/rules/patients/lookAlikes';
 import type {Patient} from '../../../../../contract/schemas/patients';
 import type {Questions} from '../createQuestions';
 import {type Details, toEntry} from './compareEntries';
@@ -10,9 +11,9 @@ export type KnownPatient = Details &
     isInUse: boolean;
   };
 
-const areTwo = ({patient: a}: FilePerson, {patient: b}: FilePerson) =>
-  (a.formerCodes.length > 0 && b.formerCodes.length > 0) ||
-  Boolean(a.phone && b.phone && a.phone !== b.phone);
+const areTwo = (a: FilePerson, b: FilePerson) =>
+  [a, b].every(({patient}) => patient.formerCodes.length > 0) ||
+  comparePhones(a.entry.person, b.entry.person) === 'otherPhone';
 
 /** Finds the registered patient that each person of a file is. The surest claim to one comes first. */
 export const matchPatients = (

@@ -51,6 +51,7 @@ const EXPORTED = [
   headingRule('code', 'code'),
   headingRule('dobIsEstimate', 'dobisestimate'),
   headingRule('allergiesAsked', 'allergiesasked'),
+  headingRule('otherPhones', 'otherphones'),
   headingRule('wantsNotices', 'wantsnotices'),
   headingRule('createdAt', 'createdat'),
 ];

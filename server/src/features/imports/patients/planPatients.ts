@@ -57,7 +57,7 @@ export const planPatients = async (
     const [{row}] = person.rows;
     const rowDigests = person.rows.map(({rowDigest}) => rowDigest);
     const match = matches.get(person);
-    const change = match && amendmentOf(match, person);
+    const change = match && amendmentOf(match, person, clinic.today);
     if (change instanceof RowFault) {
       person.rows.forEach(each => failed.push({row: each.row, fault: change}));
       skippedAs.repeated -= person.rows.length - 1;

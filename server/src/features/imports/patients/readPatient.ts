@@ -110,6 +110,9 @@ export const readPatient = (
     dob: birth.dob,
     dobIsEstimate: flag('dobIsEstimate') ?? birth.dobIsEstimate,
     phone: readPhone(all('phone'), clinic.country),
+    otherPhones: split(all('otherPhones'), LINE_BREAK).flatMap(
+      text => readPhone([text], clinic.country) ?? [],
+    ),
     address: input.address ?? '',
     language: /^(?:hi|hin|hindi|हिंदी|हिन्दी)$/i.test(all('language')[0] ?? '')
       ? ('hi' as const)

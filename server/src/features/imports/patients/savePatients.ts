@@ -4,7 +4,8 @@ import {applyAllergyChange} from '../../../../../contract/rules/patients/allergi
 import {type AccessScope, clinicScope} from '../../../shared/access/accessScope';
 import type {Work} from '../../../shared/work/work';
 import {insertPatients, type NewPatient} from '../../patients/insertPatients';
-import {patients} from '../../patients/tables';
+import {lockForDeath, recordDeath} from '../../patients/recordDeath';
+import {type PatientRow, patients} from '../../patients/tables';
 import {lockPatients, takeNumbers} from '../../patients/takeNumbers';
 import {updatePatient} from '../../patients/updatePatient';
 import type {Amendment} from './amendmentOf';
@@ -32,22 +33,35 @@ const withFreeCodes = async (scope: AccessScope, newcomers: NewPatient[]) => {
   });
 };
 
-const amend = async (work: Work, clinicId: string, {id, allergies, formerCodes}: Amendment) => {
-  const patient = await clinicScope(work, clinicId).find(patients, id);
-  await updatePatient(work, patient, {
-    ...applyAllergyChange(patient, {add: allergies}),
-    formerCodes: [...new Set([...patient.formerCodes, ...formerCodes])],
+const findKept = async (scope: AccessScope, id: string): Promise<PatientRow> => {
+  const patient = await scope.find(patients, id);
+  return patient.mergedIntoId ? findKept(scope, patient.mergedIntoId) : patient;
+};
+
+const amend = async (
+  work: Work,
+  clinicId: string,
+  {id, allergies, formerCodes, diedOn}: Amendment,
+) => {
+  const before = await findKept(clinicScope(work, clinicId), id);
+  const patient = await updatePatient(work, before, {
+    ...applyAllergyChange(before, {add: allergies}),
+    formerCodes: [...new Set([...before.formerCodes, ...formerCodes])],
   });
-  const about = {id, clinicId, patientId: id};
+  const about = {id: patient.id, clinicId, patientId: patient.id};
   allergies.forEach(allergy => work.audit('allergy.added', about, allergy));
   if (formerCodes.length > 0) {
     work.audit('patient.edited', about);
+  }
+  if (diedOn && !patient.diedOn) {
+    await recordDeath(work, patient, diedOn);
   }
 };
 
 export const savePatients = async (work: Work, clinicId: string, changes: PatientChange[]) => {
   const scope = clinicScope(work, clinicId);
-  await lockPatients(scope);
+  const hasDeath = changes.some(change => 'diedOn' in change);
+  await (hasDeath ? lockForDeath(work, clinicId) : lockPatients(scope));
   const newcomers = [];
   for (const change of changes) {
     if ('newcomer' in change) {

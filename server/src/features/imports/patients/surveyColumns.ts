@@ -43,13 +43,12 @@ export const surveyColumns = (table: Table, {choices, clinic}: PlanRequest) => {
         }
       }
     },
-    /** Undefined unless the row gives a past date that can be read only one way. */
+    /** Undefined unless the row gives a date that can be read only one way. */
     readDeathDate: (row: SheetRow) => {
       const [text] = cellsOf(table, row, 'diedOn');
       const readings = text ? readDate(text, clinic) : {};
       const isClear = deathOrder || readings.dayFirst === readings.monthFirst;
-      const date = readings[deathOrder ?? 'dayFirst'];
-      return isClear && date && date <= clinic.today ? date : undefined;
+      return isClear ? readings[deathOrder ?? 'dayFirst'] : undefined;
     },
     // With no order found and none asked for, every date of the column reads the same both ways.
     orderOf: (field: ColumnField) =>
