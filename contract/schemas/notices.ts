@@ -31,6 +31,16 @@ export const TEXT_STATUSES = ['waiting', 'sent', 'failed', 'dropped'] as const;
 
 export type NoticeKind = keyof typeof NOTICE_SUBJECTS;
 
+export const CRITICAL_NOTICES: NoticeKind[] = [
+  'reportUrgent',
+  'criticalValue',
+  'reportWithdrawn',
+  'backupRestored',
+  'allergyAfterSending',
+  'prescriptionCancelled',
+  'handedOverUnchecked',
+];
+
 export const noticeSchema = z.object({
   id: idField,
   kind: z.enum(Object.keys(NOTICE_SUBJECTS) as NoticeKind[]),

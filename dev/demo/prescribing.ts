@@ -3,7 +3,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 import {eq, sql} from 'drizzle-orm';
 
 import {ageInMonths} from '../../contract/rules/patients/age';
-import {itemsMatchingAllergies} from '../../contract/rules/safety/matchAllergy';
+import {createAllergenTest} from '../../contract/rules/safety/matchAllergy';
 import {signedDetailsSchema} from '../../contract/schemas/prescriptions';
 import {centres} from '../../server/src/features/centres/tables';
 import {clinics} from '../../server/src/features/clinics/tables';
@@ -91,19 +91,18 @@ export const seedPrescribing = async ({target: {db, clock}, clinicId, ...demo}: 
           createdAt: at,
           finishedAt: at,
         } as const;
-        const allergens = itemsMatchingAllergies(
-          ailment.items,
-          patient.allergies,
-          id => starterById.get(id),
-          safetyKnowledge,
-        );
+        const allergyTo = createAllergenTest(patient.allergies, safetyKnowledge);
+        const safeItems = ailment.items.filter(({medicineId}) => {
+          const medicine = starterById.get(medicineId);
+          return medicine && !allergyTo(medicine);
+        });
         const isWaiting = daysAgo < LEFT_AT_PHARMACY_DAYS;
         const prescriber = {...doctor, name: doctor.displayName};
         const prescription: typeof prescriptions.$inferInsert = {
           ...owners,
           visitId: visit.id,
           pharmacyId: pharmacy.id,
-          items: ailment.items.filter(item => !allergens.includes(item)).map(printedStarter),
+          items: safeItems.map(printedStarter),
           groupIds: groups.filter(group => group.name === ailment.group).map(group => group.id),
           status: isWaiting ? 'sent' : 'dispensed',
           signed: signedDetailsSchema.parse({

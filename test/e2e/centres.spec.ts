@@ -172,6 +172,16 @@ test('an urgent result with a password warns the lab, outlives a cancellation an
   await expect.poll(() => clinic.doctor.get('/inbox')).toEqual({count: 0});
 });
 
+test('a protected PDF is seen once its pages show', async ({clinic, openAs}) => {
+  const {lab, order} = await startOrdering(clinic);
+  const bytes = Buffer.concat([REPORT_PDF, Buffer.from('% /Encrypt')]);
+  const {body: report} = await upload(lab, (await order()).id, {bytes});
+  await openAs(clinic.doctor, {path: `reports/${report.id}`});
+  await expect
+    .poll(() => lab.get(`/reports/${report.id}`))
+    .toMatchObject({isEncrypted: true, seenByDoctor: true});
+});
+
 test('an admin links a centre by code, sees its users and unlinks it', async ({
   server,
   clinic,

@@ -3,13 +3,7 @@ import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {lexiconOf} from '../medicines/lexicon';
 import {oncePer} from '../medicines/oncePer';
 import {countSlips, soundOf, splitWords} from '../medicines/spelling';
-import {
-  contentsOfItem,
-  contentsOfMedicine,
-  type Contents,
-  type FindMedicine,
-  type NamedItem,
-} from './contents';
+import {contentsOfMedicine, type Contents} from './contents';
 import type {Finding} from './findings';
 import {resolveAllergy, type ResolvedAllergy} from './resolveAllergy';
 
@@ -90,18 +84,4 @@ export const createAllergenTest = (allergies: readonly string[], knowledge: Safe
     return resolved.find(entry => matchAllergy(entry, contents, knowledge)?.severity === 'block')
       ?.text;
   };
-};
-
-/** The items, already prescribed, that newly recorded allergies would have blocked. */
-export const itemsMatchingAllergies = <Item extends NamedItem>(
-  items: readonly Item[],
-  allergies: readonly string[],
-  findMedicine: FindMedicine,
-  knowledge: SafetyKnowledge,
-) => {
-  const resolved = allergies.map(text => resolveAllergy(text, knowledge));
-  return items.filter(item => {
-    const contents = contentsOfItem(item, findMedicine(item.medicineId), knowledge);
-    return resolved.some(entry => matchAllergy(entry, contents, knowledge)?.severity === 'block');
-  });
 };

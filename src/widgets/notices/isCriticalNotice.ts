@@ -1,13 +1,3 @@
-import type {Notice, NoticeKind} from '../../../contract/schemas/notices';
+import {CRITICAL_NOTICES, type Notice} from '../../../contract/schemas/notices';
 
-const ALARMING: NoticeKind[] = [
-  'reportUrgent',
-  'criticalValue',
-  'reportWithdrawn',
-  'backupRestored',
-  'allergyAfterSending',
-  'prescriptionCancelled',
-  'handedOverUnchecked',
-];
-
-export const isCriticalNotice = ({kind}: Notice) => ALARMING.includes(kind);
+export const isCriticalNotice = ({kind}: Notice) => CRITICAL_NOTICES.includes(kind);

@@ -157,8 +157,8 @@ test('alerts for a doctor who has left go to the other doctors, or else the admi
   expect([await alertsOf(colleague), await alertsOf(desk)]).toEqual([[id], []]);
   expect(await noticesOf(colleague, 'itemsNotSupplied')).toEqual([id]);
 
-  await colleague.post('/notices/read', {});
   await desk.patch(`/members/${colleague.id}`, {isActive: false});
+  expect(await alertsOf(desk), 'the unread one is passed on').toEqual([id]);
   await desk.post(`/patients/${clinic.patient.id}/allergies`, {add: ['Cetirizine']});
-  expect(await alertsOf(desk)).toEqual([id]);
+  expect(await alertsOf(desk)).toEqual([id, id]);
 });

@@ -15,13 +15,13 @@ test('this release has a stored sample', () => {
   expect(RELEASES).toContain(manifest.version);
 });
 
-const openRelease = async release => {
+const openRelease = async (release, extraSql = '') => {
   const read = name => readFileSync(new URL(`${release}/${name}`, FOLDER), 'utf8');
   const {now, login, replies, file} = JSON.parse(read('reads.json'));
   const DATABASE_URL = newDatabaseUrl();
   await createDatabaseIfMissing(DATABASE_URL);
   onTestFinished(() => dropDatabase(DATABASE_URL));
-  await withClient(DATABASE_URL, client => client.query(read('database.sql')));
+  await withClient(DATABASE_URL, client => client.query(read('database.sql') + extraSql));
   const stored = await readTables(DATABASE_URL);
 
   const server = await startTestServer({
@@ -61,4 +61,15 @@ test('what 1.1.0 sent is reworded only where it is read wholly, and then stays s
     {dose: '4-3-2-1', quantity: {amount: 30}},
     {wording: {hi: expect.stringMatching(/^1 tablet; as on the chart; for/)}, quantity: null},
   ]);
+});
+
+test('an allergy that 1.1.0 flagged after sending becomes a late warning', async () => {
+  const {doctor} = await openRelease(
+    '1.1.0',
+    `update public.prescriptions set late_allergies = jsonb_build_array(
+      jsonb_build_object('medicineId', items #> '{0,medicineId}', 'allergy', 'Sulfa'));`,
+  );
+  const [{items, lateAllergies, lateWarnings}] = (await doctor.get('/prescriptions')).items;
+  expect(lateAllergies).toEqual([{medicineId: items[0].medicineId, allergy: 'Sulfa'}]);
+  expect(lateWarnings).toMatchObject([{kind: 'allergy', values: {medicine: items[0].name}}]);
 });

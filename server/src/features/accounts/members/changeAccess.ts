@@ -9,6 +9,7 @@ import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {auditAccess, lockOrganisation, workingAt} from '../organisations';
 import {invites, members} from '../tables';
 import {announceMembers} from './announceMembers';
+import {leftClinic} from './hooks';
 import {selectColleagues} from './listColleagues';
 
 const isActiveAdmin = ({isAdmin, isActive}: AccessChangeInput) => isAdmin && isActive;
@@ -58,6 +59,9 @@ export const changeAccess = async (call: Call, id: string, change: AccessChangeI
       {id},
       detail,
     );
+  }
+  if (before.isActive && !isActive && actor.clinicId) {
+    await leftClinic.run(call, {memberId: id, clinicId: actor.clinicId});
   }
   await announceMembers(call, actor);
   return after;
