@@ -1,4 +1,4 @@
-import {and, desc, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, isNotNull, sql, type SQL} from 'drizzle-orm';
 
 import {statedAge} from '../../../../contract/rules/patients/age';
 import {type Order, ORDER_STATUSES, type OrderQuery} from '../../../../contract/schemas/orders';
@@ -87,6 +87,7 @@ const selectPage = byShape(({statuses, isOfPatient, search, sort}: Shape) =>
         statuses.length > 0 ? isOneOf(orders.status, statuses) : undefined,
         isOfPatient ? eq(orders.patientId, page.patientId) : undefined,
         matchesSearch(orders.patientId, search, page),
+        isNotNull(orders[sort]),
         isPastCursor(orders[sort], orders.id, page),
       ),
     )

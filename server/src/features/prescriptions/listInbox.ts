@@ -1,4 +1,4 @@
-import {and, desc, eq, sql} from 'drizzle-orm';
+import {and, desc, eq, isNotNull, sql} from 'drizzle-orm';
 
 import type {InboxPrescriptionQuery} from '../../../../contract/schemas/pharmacyInbox';
 import {prepared} from '../../shared/access/prepared';
@@ -44,6 +44,8 @@ const selectPage = byShape(({view, search}: {view: keyof typeof VIEWS; search: S
         prescriptionRecord,
         and(
           isOneOf(status, statuses),
+          // Without this, PostgreSQL does not see that the partial index applies.
+          isNotNull(orderedBy),
           matchesPatient(search, page),
           isPastCursor(orderedBy, id, page),
         ),
