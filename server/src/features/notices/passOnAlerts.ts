@@ -21,7 +21,7 @@ export const passOnAlerts = async (
     .update(notices, isUnreadAlert, {readAt: work.at})
     .returning();
   const remaining = await doctorAudiences(work, {clinicId, doctorId: null});
-  for (const {kind, subjectId, patientId} of alerts) {
-    work.notify(kind, {id: subjectId, clinicId, patientId}, remaining);
+  for (const {kind, subjectId, patientId, values} of alerts) {
+    work.notify(kind, {id: subjectId, clinicId, patientId}, remaining, values);
   }
 };
