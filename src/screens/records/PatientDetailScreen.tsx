@@ -2,6 +2,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flower2 from 'lucide-react-native/icons/flower-2';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -34,13 +35,14 @@ import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {PatientFollowUpSheet} from '../../widgets/followUps/PatientFollowUpSheet';
 import {useReopen} from '../../widgets/forms/useReopen';
+import {DeathSheet} from '../../widgets/patients/DeathSheet';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
 import {PatientPanes} from '../../widgets/records/PatientPanes';
 import {VitalsSheet} from '../../widgets/vitals/VitalsSheet';
 
-type Task = 'menu' | 'edit' | 'vitals' | 'followUp' | 'access' | 'export';
+type Task = 'menu' | 'edit' | 'vitals' | 'followUp' | 'access' | 'export' | 'death';
 
 const StartVisitButton = ({patient}: {patient: Patient}) => {
   const {t} = useTranslation('records');
@@ -74,7 +76,7 @@ const StartVisitButton = ({patient}: {patient: Patient}) => {
 };
 
 const PatientDetail = ({patient}: {patient: Patient}) => {
-  const {t} = useTranslation(['records', 'common']);
+  const {t} = useTranslation(['records', 'patients', 'common']);
   const navigation = useAppNavigation();
   const describePatient = usePatientFacts();
   const member = useMember();
@@ -83,11 +85,12 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
   const [task, setTask] = useState<Task>();
   const handleClose = () => setTask(undefined);
   useReopen(['patient', patient.id], () => setTask('edit'));
+  useReopen(['death', patient.id], () => setTask('death'));
   useReopen(['invite', patient.id], () => setTask('access'));
 
   const menu = [
     {value: 'vitals' as const, label: t('vitals.add'), icon: Activity},
-    ...(hasDoctors
+    ...(hasDoctors && !patient.diedOn
       ? [{value: 'followUp' as const, label: t('patient.followUp'), icon: CalendarClock}]
       : []),
     {value: 'access' as const, label: t('patient.access'), icon: KeyRound},
@@ -95,6 +98,11 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
     ...(member?.isAdmin
       ? [{value: 'export' as const, label: t('patient.export'), icon: Download}]
       : []),
+    {
+      value: 'death' as const,
+      label: t(patient.diedOn ? 'patients:death.correct' : 'patients:death.record'),
+      icon: Flower2,
+    },
   ];
   const handleChoice = (chosen: Task | 'merge') =>
     chosen === 'merge'
@@ -147,6 +155,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       />
       {task === 'edit' && <EditPatientSheet patient={patient} onClose={handleClose} />}
       {task === 'vitals' && <VitalsSheet patient={patient} onClose={handleClose} />}
+      {task === 'death' && <DeathSheet patient={patient} onClose={handleClose} />}
       <PatientFollowUpSheet isOpen={task === 'followUp'} patient={patient} onClose={handleClose} />
       <Sheet isOpen={task === 'access'} title={patient.name} onClose={handleClose}>
         <PatientAccessCard patientId={patient.id} />

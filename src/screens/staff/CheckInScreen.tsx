@@ -22,6 +22,7 @@ import {useReopen} from '../../widgets/forms/useReopen';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
 import {useRegistration} from '../../widgets/patients/useRegistration';
+import {useMayJoin} from '../../widgets/queue/useMayJoin';
 
 const PANES = ['known', 'new'] as const;
 
@@ -30,6 +31,7 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   const navigation = useAppNavigation();
   const toaster = useToaster();
   const checkIn = useCheckIn();
+  const mayJoin = useMayJoin();
   const {hasTwoPanes} = useLayout();
   const doctors = useSession().clinic?.doctors ?? [];
   const doctorId = route.params?.doctorId;
@@ -45,7 +47,7 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   };
 
   const handleCheckIn = async (patient: Patient): Promise<unknown> => {
-    if (!doctor || isCheckingIn.current) {
+    if (!doctor || !(await mayJoin(patient, doctor.id)) || isCheckingIn.current) {
       return NOT_SUBMITTED;
     }
     isCheckingIn.current = true;

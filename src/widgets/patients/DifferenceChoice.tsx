@@ -2,12 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import {useToday} from '../../features/clock/useClock';
-import {formatPhone} from '../../features/localisation/formatPhone';
-import {useFormats} from '../../features/localisation/useFormats';
 import {Checkbox} from '../../shared/ui/Checkbox';
 import {Notice} from '../../shared/ui/Notice';
 import type {Difference} from './findDifferences';
+import {useDetailText} from './useDetailText';
 
 type DifferenceChoiceProps = {
   patient: Patient;
@@ -21,24 +19,15 @@ export const DifferenceChoice = ({
   difference: {field, changed, fillsGap = false},
   onChange,
 }: DifferenceChoiceProps) => {
-  const {t} = useTranslation(['patients', 'common']);
-  const formats = useFormats();
-  const today = useToday();
+  const {t} = useTranslation('patients');
+  const textOf = useDetailText();
   const [isChosen, setIsChosen] = useState(fillsGap);
-
-  const valueOf = ({name, phone, dob, dobIsEstimate, sex}: Patient) =>
-    ({
-      name,
-      phone: formatPhone(phone) || t('common:states.notSet'),
-      dob: dobIsEstimate ? formats.age(dob, today, true) : formats.date(dob),
-      sex: formats.sex(sex),
-    })[field];
 
   return (
     <>
       <Checkbox
-        label={`${t(`fields.${field}`)}: ${valueOf(changed)}`}
-        detail={t('lookAlikes.onRecord', {value: valueOf(patient)})}
+        label={`${t(`fields.${field}`)}: ${textOf(changed, field)}`}
+        detail={t('lookAlikes.onRecord', {value: textOf(patient, field)})}
         isChecked={isChosen}
         onChange={next => {
           setIsChosen(next);

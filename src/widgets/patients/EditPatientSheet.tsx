@@ -13,6 +13,7 @@ import {FormSwitch} from '../forms/FormSwitch';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {NOT_ASKED} from './AllergyField';
+import {OtherPhonesField} from './OtherPhonesField';
 import {PatientFields} from './PatientFields';
 import {type PatientForm, usePatientSchema} from './usePatientSchema';
 
@@ -33,6 +34,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
       language,
       wantsNotices,
       phone: formatPhone(patient.phone),
+      otherPhones: patient.otherPhones,
       dob: dobIsEstimate ? '' : dob,
       age: dobIsEstimate ? `${count}${AGE_SUFFIXES[unit]}` : '',
       // Never changed here: allergies have their own sheet.
@@ -59,6 +61,7 @@ export const EditPatientSheet = ({patient, onClose}: {patient: Patient; onClose:
       onClose={onClose}>
       <PatientFields form={form} />
       {dirtyFields.phone && <Notice tone="warning" text={t('phoneChange')} />}
+      <OtherPhonesField form={form} />
       <FormTextField
         form={form}
         name="address"

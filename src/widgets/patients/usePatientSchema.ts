@@ -3,7 +3,7 @@ import * as z from 'zod';
 import {problem} from '../../../contract/problems/problems';
 import {findBirthProblem} from '../../../contract/rules/patients/age';
 import {hasWrongLength, toE164} from '../../../contract/rules/toE164';
-import {patientDetailsInput} from '../../../contract/schemas/patients';
+import {editPatientInput, patientDetailsInput} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {useSession} from '../../features/session/useSession';
 import type {AppForm} from '../forms/useAppForm';
@@ -29,6 +29,7 @@ const formSchema = (country: string | undefined, today: string, storedPhone?: st
         .string()
         .transform((typed): string | null | undefined => typed || null)
         .pipe(patientDetailsInput.shape.dob),
+      otherPhones: editPatientInput.shape.otherPhones,
       ...allergyForm.shape,
       registered: z.custom<Registered>().optional(),
     })

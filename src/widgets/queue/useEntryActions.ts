@@ -16,6 +16,7 @@ import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {useToaster} from '../../features/toasts/useToaster';
 import type {Option} from '../../shared/ui/option';
 import {useDiscardWrite} from '../outbox/useDiscardWrite';
+import {useMayJoin} from './useMayJoin';
 
 export type EntryAction = Omit<Option<string>, 'value'> & {isOffered: boolean; run: () => unknown};
 
@@ -25,6 +26,7 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
   const changeEntry = useChangeEntry();
   const discardWrite = useDiscardWrite();
   const toaster = useToaster();
+  const mayJoin = useMayJoin();
   const {joiningKey} = entry;
   const waiting = line.waiting.filter(other => !other.joiningKey);
   const position = waiting.findIndex(other => other.id === entry.id);
@@ -34,11 +36,14 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
 
   const change = (input: QueueChange) => () => changeEntry(entry, input);
   const moveBefore = (index: number) => change({beforeId: waiting[index]?.id ?? null});
+  const restore = async () =>
+    (await mayJoin({...entry.patient, id: entry.patientId}, entry.doctorId)) &&
+    changeEntry(entry, {status: 'waiting'});
   const close = (status: 'no_show' | 'removed') => async () => {
     if (await changeEntry(entry, {status})) {
       toaster.about(entry.patient.name).success(t(`closed.${status}`, {token: entry.token}), {
         label: t('common:actions.undo'),
-        onPress: change({status: 'waiting'}),
+        onPress: restore,
       });
     }
   };
@@ -54,7 +59,7 @@ export const useEntryActions = (entry: ShownEntry, line: Line) => {
       label: t(moveToWaiting === 'restore' ? 'moves.restore' : 'moves.sendBack'),
       icon: Undo2,
       isOffered: !!moveToWaiting,
-      run: change({status: 'waiting'}),
+      run: moveToWaiting === 'restore' ? restore : change({status: 'waiting'}),
     },
     {label: t('moves.toFront'), icon: ArrowUpToLine, isOffered: position > 1, run: moveBefore(0)},
     {label: t('moves.up'), icon: ArrowUp, isOffered: position > 0, run: moveBefore(position - 1)},

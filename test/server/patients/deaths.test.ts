@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 
 import {patientTexts} from '../../../server/src/features/notices/tables';
+import {exportOf} from '../../support/readArchive';
 import {serverForFile} from '../../support/serverForFile';
 import {startTestServer} from '../../support/startTestServer';
 
@@ -42,6 +43,7 @@ test('a death ends follow-ups, tokens and reminders in silence, and refuses new 
   expect(
     (await desk.get(`/exports/patients/${patient.id}`)).entry.map(each => each.resource),
   ).toContainEqual(expect.objectContaining({resourceType: 'Patient', deceasedDateTime: TODAY}));
+  expect((await exportOf({desk})).rowsOf('patients')).toMatchObject([{died_on: TODAY}]);
   for (const attempt of [
     book,
     checkIn,

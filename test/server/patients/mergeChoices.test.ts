@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 
+import {shiftDate} from '../../../contract/rules/calendar';
 import {uploadForm} from '../../../dev/uploadForm';
 import {PARACETAMOL} from '../../support/consulting';
 import {REPORT_PDF, upload} from '../../support/ordering';
@@ -203,4 +204,17 @@ test('allergies and edits go to whom they are given, and a prescription only wit
     {allergies: [], allergiesAsked: false, address: ''},
     {allergies: ['Latex'], address: 'Nashik'},
   ]);
+});
+
+test('a pregnancy recorded since the merge stays on both, and a condition goes with its visit', async () => {
+  const {doctor, kept, duplicate, merge, checkIn, read, list} = await setUp();
+  const entry = await checkIn(duplicate);
+  const {undo} = await merge();
+  await doctor.patch(`/waitlist/${entry.id}`, {status: 'in_consultation'});
+  const pregnancy = {pregnancyDueDate: shiftDate(entry.date, 100)};
+  await doctor.patch(`/patients/${kept.id}`, pregnancy);
+  await doctor.post('/conditions', {patientId: kept.id, text: 'Asthma'});
+  await undo();
+  expect([await read(kept), await read(duplicate)]).toMatchObject([pregnancy, pregnancy]);
+  expect(await list('conditions', duplicate)).toMatchObject([{text: 'Asthma'}]);
 });

@@ -48,6 +48,18 @@ test.each(RELEASES)('the database of release %s opens whole', async release => {
   ]);
 });
 
+test('a merge made by 1.1.0 lists no additions, and can be undone', async () => {
+  const {doctor} = await openRelease('1.1.0');
+  const {items: patients} = await doctor.get('/patients/changes');
+  const {id, code, mergedIntoId: keptId} = patients.find(each => each.mergedIntoId);
+  const [merge] = (await doctor.get(`/merges?patientId=${keptId}`)).items;
+
+  expect((await doctor.get(`/merges/${merge.id}/additions`)).items).toEqual([]);
+  await doctor.post(`/merges/${merge.id}/undo`);
+  expect(await doctor.get(`/patients/${id}`)).toMatchObject({id, code, mergedIntoId: null});
+  expect(await doctor.get(`/patients/${keptId}`)).toMatchObject({formerCodes: [], otherPhones: []});
+});
+
 test('what 1.1.0 sent is reworded only where it is read wholly, and then stays so', async () => {
   const {doctor} = await openRelease('1.1.0');
   const typed = async () =>

@@ -3,7 +3,6 @@ import {and, eq, getTableName, sql} from 'drizzle-orm';
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {keyColumns} from '../../shared/records/recordKind';
-import {announceEdit} from '../patients/announceEdit';
 import type {PatientRow} from '../patients/tables';
 
 /** Moves all of a patient's records, or those with `onlyIds`. Returns their IDs by table. */
@@ -29,6 +28,5 @@ export const moveRecords = async (
     }
   }
   call.emit('record.withdrawn', from.id, toTeam(from.clinicId));
-  await announceEdit(call, to);
   return moved;
 };

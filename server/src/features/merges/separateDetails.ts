@@ -1,5 +1,6 @@
 import {allergiesNotIn, applyAllergyChange} from '../../../../contract/rules/patients/allergies';
 import {
+  type Detail,
   listDifferences,
   type MergedFields,
   mergeDetails,
@@ -7,8 +8,8 @@ import {
   phonesBeside,
   pickDetails,
 } from '../../../../contract/rules/patients/mergeDetails';
-import {type Addition, OWNERS, type Owners} from '../../../../contract/schemas/merges';
-import {patientSchema} from '../../../../contract/schemas/patients';
+import {type Addition, type Owner, OWNERS, type Owners} from '../../../../contract/schemas/merges';
+import {patientSchema, type Sex} from '../../../../contract/schemas/patients';
 import type {PatientRow} from '../patients/tables';
 import type {MergeRow} from './tables';
 
@@ -16,6 +17,20 @@ export const mergedFieldsOf = (patient: PatientRow): MergedFields => {
   const {id, clinicId, code, mergedIntoId, revision, createdAt, ...fields} =
     patientSchema.parse(patient);
   return fields;
+};
+
+/** A pregnancy or breastfeeding guards prescribing, so it goes to whoever it could be about. */
+const usualOwner = (
+  detail: Detail,
+  kept: PatientRow,
+  keptSex: Sex,
+  duplicate: PatientRow,
+): Owner => {
+  const isGuard = (detail === 'pregnancyDueDate' || detail === 'isBreastfeeding') && kept[detail];
+  if (!isGuard || duplicate.sex === 'm') {
+    return 'kept';
+  }
+  return keptSex === 'm' ? 'duplicate' : 'both';
 };
 
 /** Each patient's details as they were before the merge, with the later changes that are theirs. */
@@ -42,7 +57,7 @@ export const separateDetails = (
     type: 'patient',
     detail,
     summary: String(kept[detail] ?? ''),
-    owner: 'kept',
+    owner: usualOwner(detail, kept, before.sex, duplicate),
   }));
 
   const restore = (side: MergeSide, earlier: MergedFields): MergedFields => {
