@@ -53,6 +53,8 @@ module.exports = {
       'orders',
       'reports',
       'labValues',
+      'medicines',
+      'prescriptions',
     ]),
     ...folderLayers('src/widgets', [
       'forms',
@@ -71,6 +73,7 @@ module.exports = {
       'reports',
       'orders',
       'prescribing',
+      'chart',
       'pharmacy',
       'records',
       'queue',

@@ -9,6 +9,8 @@ import {
   requiredTextInput,
   textInput,
 } from './common';
+import {labValueSchema} from './labValues';
+import {medicineSchema} from './medicines';
 import {prescriptionSchema, typedDirectionsInput, warningSchema} from './prescriptions';
 import {MAX_DIAGNOSIS_LENGTH} from './visits';
 
@@ -124,6 +126,14 @@ export const patientChartSchema = z.object({
   id: idField,
   conditions: z.array(conditionSchema.omit({isRecognised: true})),
   medicineHistory: medicineHistorySchema,
+  /** Those that the history names, for a device without the clinic's list. */
+  medicines: z.array(medicineSchema),
+  /** The latest of each test, for a patient whose values fill more than one page. Otherwise empty. */
+  labValues: z.array(
+    labValueSchema
+      .pick({id: true, test: true, value: true, unit: true, range: true, takenOn: true})
+      .extend({at: instantField}),
+  ),
   /** The tests of open orders. */
   orderedTests: z.array(z.string()),
 });
@@ -135,3 +145,4 @@ export type AddFromElsewhereInput = z.infer<typeof addFromElsewhereInput>;
 export type StopMedicineInput = z.infer<typeof stopMedicineInput>;
 export type StoredMedicineHistory = z.infer<typeof medicineHistorySchema>;
 export type PatientChart = z.infer<typeof patientChartSchema>;
+export type Condition = PatientChart['conditions'][number];

@@ -1,6 +1,7 @@
 import {accountApi} from '../../features/api/accounts/accountApi';
 import {auditApi} from '../../features/api/audit/auditApi';
 import {centresApi} from '../../features/api/centres/centresApi';
+import {chartApi} from '../../features/api/chart/chartApi';
 import {clinicApi} from '../../features/api/clinic/clinicApi';
 import {followUpsApi} from '../../features/api/followUps/followUpsApi';
 import {groupsApi, habitsApi} from '../../features/api/groups/groupsApi';
@@ -31,6 +32,7 @@ const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   Patient: patientsApi,
   Medicine: medicinesApi,
   Group: groupsApi,
+  Chart: chartApi,
   Prescription: prescriptionsApi,
   Visit: visitsApi,
   Vitals: vitalsApi,

@@ -2,6 +2,7 @@
 export type TagType =
   | 'Audit'
   | 'Centre'
+  | 'Chart'
   | 'Clinic'
   | 'Danger'
   | 'DisplayLink'

@@ -241,3 +241,37 @@ test('the FHIR bundle has conditions, the due date and stops, and nothing entere
   expect(ofType('MedicationRequest')).toMatchObject([{status: 'stopped'}]);
   expect(ofType('MedicationStatement')).toMatchObject([{statusReason: [{text: 'Loose stools'}]}]);
 });
+
+describe('a lab value', () => {
+  const addValue = ({desk, patient}, test, value) =>
+    desk.post('/observations', {patientId: patient.id, test, value});
+
+  test('alerts about a long-term medicine, again only after a week, and blocks its renewal', async () => {
+    const clinic = await consult();
+    const {id} = await clinic.prescribe([TELMISARTAN], ON_PAPER);
+    for (const [days, value] of [
+      [400, '6.2'],
+      [1, '6.3'],
+      [8, '6.6'],
+    ]) {
+      await clinic.passDays(days);
+      await clinic.doctor.post('/notices/read', {});
+      await addValue(clinic, 'Potassium', value);
+    }
+    expect(await alertsOf(clinic.doctor)).toEqual([id, id]);
+    expect(await clinic.warningsOn([TELMISARTAN])).toMatchObject([
+      {kind: 'result', message: expect.stringContaining('Potassium 6.6')},
+    ]);
+  });
+
+  test('that a lower dose answered is not raised by a later change to the chart', async () => {
+    const clinic = await consult();
+    const thyroxine = starterItem('Levothyroxine 100 mcg tablet', MONTHLY);
+    await clinic.prescribe([thyroxine], ON_PAPER);
+    await addValue(clinic, 'TSH', '0.02');
+    expect(await clinic.warningsOn([thyroxine])).toMatchObject([{kind: 'result'}]);
+    await clinic.prescribe([{...thyroxine, dose: '1/2 tablet'}]);
+    await clinic.addCondition('HTN');
+    expect(await clinic.history()).toMatchObject([{lateWarnings: []}, {lateWarnings: []}]);
+  });
+});

@@ -5,7 +5,7 @@ import {VITALS_DAYS} from '../../../../contract/rules/chart/resultFacts';
 import type {StoredMedicineHistory} from '../../../../contract/schemas/chart';
 import {isoText, jsonList} from '../../shared/database/fragments';
 import {members} from '../accounts/tables';
-import {vitals} from '../observations/tables';
+import {isValidLabValue, labValues, vitals} from '../observations/tables';
 import {isOwed, prescriptions} from '../prescriptions/tables';
 import {conditions, medicineLists, medicinesFromElsewhere, medicineStops} from './tables';
 
@@ -38,6 +38,14 @@ export const medicineHistory = sql`(
   select ${historyAfter(sql`list.summary`)}
   from (select) one left join ${medicineLists} list on list.patient_id = patient.id)`;
 
+/** A few of each test, since the checks pass over a value that they cannot read. */
+export const latestLabValues = jsonList(sql`
+  select id, test, value, unit, range, taken_on as "takenOn", ${isoText(sql`recorded_at`)} as at
+  from (
+    select *, rank() over (partition by test order by taken_on desc, recorded_at desc)
+    from ${labValues} where patient_id = patient.id and ${isValidLabValue}) ranked
+  where rank <= 3`);
+
 export type CheckedChart = Omit<Chart, 'sex'> & {medicineHistory: StoredMedicineHistory};
 
 /** The select list for `CheckedChart`. Vitals go back a little too far, to suit any time zone. */
@@ -48,7 +56,8 @@ export const checkedChartColumns = (at: Placeholder) => sql`
     select text, date from ${conditions}
     where patient_id = patient.id and status not in ('resolved', 'entered_in_error')`)} as conditions,
   ${jsonList(sql`
-    select date, taken_at as "takenAt", systolic, diastolic, pulse, spo2 from ${vitals}
+    select date, taken_at as "takenAt", systolic, diastolic, pulse, spo2, sugar from ${vitals}
     where patient_id = patient.id and entered_in_error_at is null
       and taken_at > ${at}::timestamptz - ${sql.raw(`interval '${VITALS_DAYS + 2} days'`)}`)} as vitals,
+  ${latestLabValues} as "labValues",
   ${medicineHistory} as "medicineHistory"`;

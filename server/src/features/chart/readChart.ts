@@ -3,17 +3,19 @@ import {sql} from 'drizzle-orm';
 import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
 import {listMedicineIds} from '../../../../contract/rules/chart/medicineHistory';
 import type {PatientChart} from '../../../../contract/schemas/chart';
+import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/orders';
 import {isOneOf, jsonList} from '../../shared/database/fragments';
 import type {TeamCall} from '../../shared/http/call';
 import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
+import {labValues} from '../observations/tables';
 import {orders} from '../orders/tables';
-import {medicineHistory} from './chartColumns';
+import {latestLabValues, medicineHistory} from './chartColumns';
 import {readOfPatient} from './readOfPatient';
 import {conditions} from './tables';
 
-const selectChart = readOfPatient<PatientChart>(
+const selectChart = readOfPatient<Omit<PatientChart, 'medicines'>>(
   () => sql`
   ${jsonList(sql`
     select id, patient_id as "patientId", text, status, date from ${conditions}
@@ -21,6 +23,8 @@ const selectChart = readOfPatient<PatientChart>(
   array(select test_type from ${orders}
     where patient_id = patient.id and ${isOneOf(orders.status, OPEN_ORDER_STATUSES)}
     order by created_at) as "orderedTests",
+  case when (select count(*) from ${labValues} where patient_id = patient.id) > ${PAGE_LIMIT}
+    then ${latestLabValues} else '[]' end as "labValues",
   ${medicineHistory} as "medicineHistory"`,
 );
 
@@ -38,7 +42,9 @@ export const readChart = async (call: TeamCall, patientId: string) => {
     ...prescriptions.map(({id}) => id),
     ...(summary?.medicines.map(each => each.prescriptionId) ?? []),
   ]);
-  return chart;
+  const ids = [...new Set(listMedicineIds(chart.medicineHistory))];
+  const findMedicine = await lookUpMedicines(call.scope, ids);
+  return {...chart, medicines: ids.flatMap(id => findMedicine(id) ?? [])};
 };
 
 /** Does not audit. */

@@ -14,6 +14,7 @@ import {savedViews} from './auditWrites';
 
 const TAGS: Record<ReadSubject, TagType> = {
   chart: 'Patient',
+  chart: 'Chart',
   followUp: 'FollowUp',
   labValue: 'LabValue',
   order: 'Order',

@@ -17,7 +17,7 @@ export const placeOrders = defineWrite(
     ...toRequest('POST /orders/batch', {visitId, centreId, note, tests}),
     creates: tests.map(test => test.id),
     needs: [visitId],
-    refreshes: [...changeTags('Order', patientId), 'Centre'],
+    refreshes: [...changeTags('Order', patientId), ...changeTags('Chart', patientId), 'Centre'],
     title: {
       key: 'centres:writes.order',
       values: {name: patientName, tests: tests.map(test => test.testType).join(', ')},

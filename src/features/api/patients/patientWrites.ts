@@ -11,7 +11,7 @@ import {changeTags} from '../../cache/tags';
 type Named = Pick<Patient, 'id' | 'name'>;
 
 const describe = (
-  action: 'register' | 'edit' | 'allergies' | 'death' | 'deathUndone',
+  action: 'register' | 'edit' | 'allergies' | 'pregnancy' | 'death' | 'deathUndone',
   {id, name}: Named,
 ) =>
   ({
@@ -47,6 +47,17 @@ export const changeAllergies = defineWrite(
     ...toRequest('POST /patients/:id/allergies', {...change, id: patient.id}),
     needs: [patient.id],
     caveat: {key: 'outbox:patientWrites.allergiesCaveat'},
+  }),
+);
+
+export type PregnancyChanges = Pick<EditPatientInput, 'pregnancyDueDate' | 'isBreastfeeding'>;
+
+export const recordPregnancy = defineWrite(
+  'recordPregnancy',
+  ({changes, ...patient}: Named & {changes: PregnancyChanges}) => ({
+    ...describe('pregnancy', patient),
+    ...toRequest('PATCH /patients/:id', {...changes, id: patient.id}),
+    needs: [patient.id],
   }),
 );
 

@@ -1,4 +1,5 @@
 import {dateAt} from '../../../../contract/rules/calendar';
+import {setBreastfeeding} from '../../../../contract/rules/chart/pregnancy';
 import {birthFrom} from '../../../../contract/rules/patients/age';
 import {
   allergiesAtRegistration,
@@ -8,7 +9,13 @@ import type {toE164} from '../../../../contract/rules/toE164';
 import type {Clinic} from '../../../../contract/schemas/clinics';
 import type {EditPatientInput, Patient} from '../../../../contract/schemas/patients';
 import {definePending} from '../../outbox/definePending';
-import {changeAllergies, editPatient, recordDeath, registerPatient} from './patientWrites';
+import {
+  changeAllergies,
+  editPatient,
+  recordDeath,
+  recordPregnancy,
+  registerPatient,
+} from './patientWrites';
 
 /** `readPhone` is passed in to keep the phone-number data out of the first download. */
 type Context = {clinic: Clinic | null; readPhone: typeof toE164};
@@ -73,6 +80,14 @@ export const pendingPatients = definePending<Patient, Context>(({add, update, ev
     recordDeath,
     ({input, reply}, row) => isNewTo(row, input.id, reply) && (reply ?? {diedOn: input.diedOn}),
   ),
+  update(recordPregnancy, ({input: {id, changes}, reply, queuedAt}, row, {clinic}) => {
+    const {isBreastfeeding} = changes;
+    const day = dateAt(queuedAt, clinic?.utcOffsetMin);
+    const breastfeeding =
+      isBreastfeeding !== undefined &&
+      setBreastfeeding(isBreastfeeding, row.breastfeedingSince, day);
+    return isNewTo(row, id, reply) && (reply ?? {...changes, ...breastfeeding});
+  }),
   update(
     changeAllergies,
     ({input, reply}, row) =>

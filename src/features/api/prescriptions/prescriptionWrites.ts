@@ -32,6 +32,17 @@ type Cancelling = {
   copyId?: string;
 };
 
+export const isReplacedBy = (
+  {replaced = []}: WarningAnswers,
+  prescriptionId: string | null,
+  {name}: {name: string},
+) => replaced.some(({values}) => values.prescriptionId === prescriptionId && values.other === name);
+
+const tagsOf = (patientId: string) => [
+  ...changeTags('Prescription', patientId),
+  ...changeTags('Chart', patientId),
+];
+
 const caveatFor = (pharmacyId: Draft['pharmacyId']) =>
   pharmacyId ? ({key: 'records:prescription.pharmacyNotTold'} as const) : undefined;
 
@@ -62,7 +73,7 @@ export const saveDraft = defineWrite(
 
 export const finalise = defineWrite('finalise', ({draft, patientName, ...answers}: Finalising) => ({
   ...post(draft, 'sent', answers),
-  refreshes: [...changeTags('Prescription', draft.patientId), 'Habit'],
+  refreshes: [...tagsOf(draft.patientId), 'Habit'],
   title: {key: 'prescribing:writes.finalise', values: {name: patientName}},
   caveat: caveatFor(draft.pharmacyId),
   onEarlierDay: 'confirm',
@@ -79,7 +90,7 @@ export const cancelPrescription = defineWrite(
   ({prescription, patientName, copyId}: Cancelling) => ({
     ...toRequest('PATCH /prescriptions/:id', {id: prescription.id, status: 'cancelled'}),
     creates: copyId ? [copyId] : [],
-    refreshes: changeTags('Prescription', prescription.patientId),
+    refreshes: tagsOf(prescription.patientId),
     title: {key: 'prescribing:writes.cancel', values: {name: patientName}},
     caveat: caveatFor(prescription.pharmacyId),
     fix: {screen: 'Prescription', params: {prescriptionId: prescription.id}},

@@ -5,7 +5,7 @@ import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
 import {atVersion, keepLive, prefetch} from '../../subjects/offlineRead';
-import {cancelPrescription, finalise, recordSupply} from './prescriptionWrites';
+import {cancelPrescription, finalise, isReplacedBy, recordSupply} from './prescriptionWrites';
 
 /** An unsent Finalise has the status `draft`. It is stuck if it needs attention in the send queue. */
 export type ShownPrescription = MaybeUnsent<Prescription> & {isStuck?: boolean; writtenOn?: string};
@@ -64,11 +64,8 @@ export const prescriptionsApi = defineSubject({
         return status === 'refused' ? [] : [reply ?? unsent];
       }),
     ),
-    update(finalise, ({input: {replaced = []}}, {id, status, items}) => {
-      const kept = items.filter(
-        ({name}) =>
-          !replaced.some(({values}) => values.prescriptionId === id && values.other === name),
-      );
+    update(finalise, ({input}, {id, status, items}) => {
+      const kept = items.filter(item => !isReplacedBy(input, id, item));
       const isChanged = status !== 'cancelled' && kept.length < items.length;
       return isChanged && (kept.length > 0 ? {items: kept} : {status: 'cancelled'});
     }),

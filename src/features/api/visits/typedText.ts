@@ -13,6 +13,9 @@ export const typeNotes = (visit: Visit, notes: string) =>
 export const typeDiagnosis = (visit: Visit, diagnosis: string) =>
   typedText.update(visit.id, typed => ({...typed, diagnosis}));
 
+export const selectDiagnosis = (state: RootState, visit: Visit) =>
+  typedText.select(state, visit.id)?.diagnosis ?? visit.diagnosis;
+
 export const selectIsTextWaiting = (state: RootState, visitId: string) =>
   saveVisitText
     .selectAll(state)

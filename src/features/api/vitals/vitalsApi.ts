@@ -7,7 +7,7 @@ import {recordVitals, removeVitals} from './vitalsWrites';
 
 export const vitalsApi = defineSubject({
   tag: 'Vitals',
-  events: ['visit.changed', ...RECORD_EVENTS],
+  events: ['visit.changed', 'chart.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     vitals: pagedRead('GET /vitals', {input: {include: 'errors'}}),

@@ -2,6 +2,7 @@ import accounts from './accounts.json';
 import admin from './admin.json';
 import audit from './audit.json';
 import centres from './centres.json';
+import chart from './chart.json';
 import common from './common.json';
 import device from './device.json';
 import exporting from './exports.json';
@@ -24,6 +25,7 @@ export const hindi = {
   admin,
   audit,
   centres,
+  chart,
   common,
   device,
   exports: exporting,
