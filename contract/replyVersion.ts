@@ -1,4 +1,4 @@
 // Written by `npm run reply-version`.
 
 /** A hash of the reads' reply schemas. The app discards replies that it saved under another. */
-export const REPLY_VERSION = '484b9d09';
+export const REPLY_VERSION = '484d570f';

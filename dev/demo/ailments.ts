@@ -48,3 +48,26 @@ export const CHRONIC_AILMENTS = [
     ['Metformin 500 mg tablet', 'Atorvastatin 10 mg tablet'],
   ),
 ];
+
+/** By patient, in place of the usual ones. Neither has a group. */
+export const OWN_AILMENTS: Record<string, ReturnType<typeof ailment>> = {
+  'Ramesh Joshi': ailment(
+    '',
+    'T2DM, HTN, IHD',
+    'No low sugars or chest pain. Feet examined, sensation intact. Walks daily.',
+    [
+      'Metformin 500 mg tablet',
+      'Sitagliptin 100 mg tablet',
+      'Telmisartan 40 mg tablet',
+      'Amlodipine 5 mg tablet',
+      'Atorvastatin 10 mg tablet',
+      'Aspirin 75 mg tablet',
+    ],
+  ),
+  'Ganpat Shinde': ailment(
+    '',
+    'CKD 4, HTN',
+    'No swelling or breathlessness. No painkillers from the chemist. Less salt.',
+    ['Amlodipine 5 mg tablet', 'Atorvastatin 10 mg tablet'],
+  ),
+};

@@ -16,7 +16,7 @@ import {visits} from '../../server/src/features/visits/tables';
 import {foundOrDenied} from '../../server/src/shared/refusals/Refusal';
 import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
 import {printedStarter} from '../starterItem';
-import {CHRONIC_AILMENTS, ACUTE_AILMENTS} from './ailments';
+import {CHRONIC_AILMENTS, ACUTE_AILMENTS, OWN_AILMENTS} from './ailments';
 import {type DemoClinic, LOGINS} from './demoClinic';
 
 const LEFT_AT_PHARMACY_DAYS = 3;
@@ -24,10 +24,12 @@ const LEFT_AT_PHARMACY_DAYS = 3;
 /** One adult's past visits, newest first. The same patient always gets the same ones. */
 const historyOf = (patient: PatientRow, index: number, years: number) => {
   const isRegular = years >= 45;
+  const own = OWN_AILMENTS[patient.name];
+  const chronic = own ? [own] : CHRONIC_AILMENTS;
   const count = isRegular || patient.name === LOGINS.patient.displayName ? 5 : index % 3;
   const lastSeenDaysAgo = index % 9 === 4 ? 1 + (index % 2) : 16 + (index % 12);
   return Array.from({length: count}, (_, back) => {
-    const ailments = isRegular && back !== 2 ? CHRONIC_AILMENTS : ACUTE_AILMENTS;
+    const ailments = isRegular && back !== 2 ? chronic : ACUTE_AILMENTS;
     const variation = ((index + back * 3) % 5) - 2;
     return ailments
       .slice((index + (isRegular ? 0 : back)) % ailments.length)

@@ -1,21 +1,26 @@
 import {eq} from 'drizzle-orm';
 
+import {buildFirstMedicineLists} from '../../server/src/features/chart/medicineLists';
 import {clinics} from '../../server/src/features/clinics/tables';
+import type {Services} from '../../server/src/shared/services';
 import type {SeedTarget} from '../people';
 import {addDemoClinic, DEMO_CLINIC_ID} from './demoClinic';
 import {seedCentres} from './centres';
+import {seedCharts} from './charts';
 import {seedFollowUps} from './followUps';
 import {seedPastDays} from './pastDays';
 import {seedPatientsAndQueue} from './patientsAndQueue';
 import {seedPrescribing} from './prescribing';
 
-export const seedDemoOnce = async (target: SeedTarget) => {
+export const seedDemoOnce = async (target: SeedTarget & Pick<Services, 'inTransaction'>) => {
   if (await target.db.$count(clinics, eq(clinics.id, DEMO_CLINIC_ID))) {
     return;
   }
   const demo = await addDemoClinic(target);
   await seedPatientsAndQueue(demo);
   await seedPrescribing(demo);
+  await target.inTransaction(buildFirstMedicineLists);
+  await seedCharts(demo);
   await seedCentres(demo);
   await seedFollowUps(demo);
   await seedPastDays(demo);

@@ -79,7 +79,8 @@ test('the dose editor reads its fields live, and what it showed is what is sent'
     frequency: expect.stringMatching(/^Every Sunday/),
     days: 14,
   });
-  expect(screen.getByText(sentence)).toBeOnTheScreen();
+  // On the prescription, and among the current medicines.
+  expect(screen.getAllByText(sentence)).toHaveLength(2);
 });
 
 test("Enter leaves a phone's keyboard open for the next medicine or allergy", async () => {

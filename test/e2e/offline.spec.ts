@@ -5,6 +5,7 @@ import {clockScript} from '../support/setClock';
 import {signInBrowser} from '../support/signInBrowser';
 import {consultationOn, visitPath} from './consultation';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {listSaved} from './listSaved';
 
 const WILL_SEND = 'Will send when online';
@@ -19,15 +20,8 @@ const drive = page => {
     ...screen,
     field,
     reconnect: () => page.context().setOffline(false),
-    /** Waits until the device holds the app and its data. */
-    disconnect: async (saved = ['medicines/head', 'knowledge', 'patients/head', '/queue']) => {
-      await expect(page.getByRole('tab').first()).toBeVisible();
-      await page.evaluate(() => navigator.serviceWorker.ready);
-      await expect
-        .poll(() => listSaved(page))
-        .toEqual(expect.arrayContaining(saved.map(part => expect.stringContaining(part))));
-      await page.context().setOffline(true);
-    },
+    disconnect: (saved = ['medicines/head', 'knowledge', 'patients/head', '/queue']) =>
+      goOffline(page, saved),
     unlock: async ({password}) => {
       await screen.expectText('Sign in to carry on');
       await field('Password').fill(password);

@@ -89,7 +89,7 @@ const browser = await chromium.launch(chromiumOptions());
 const server = await startTestServer({mounts: [() => browserApp(BROWSER_APP_FOLDER)]});
 try {
   await server.moveClock(MID_MORNING);
-  await seedDemoOnce({...server.services, publicUrl: server.url});
+  await seedDemoOnce({...server.services, db: server.db, publicUrl: server.url});
   // Every page stays open, so that what it queued is sent and shows in the later scenes.
   for (const [name, scene] of Object.entries(SCENES)) {
     const page = await browser.newPage({

@@ -32,6 +32,10 @@ export type ChartFacts = {
 
 const CHILDBEARING_YEARS = {from: 12, under: 50};
 
+/** In a baby's diagnosis, "34 weeks gestation" and "breastfeeding" are about the mother. */
+export const mayBeMother = (sex: Person['sex'], age: number) =>
+  sex !== 'm' && age >= CHILDBEARING_YEARS.from;
+
 const listAgeFacts = (age: number, sex: Person['sex']) => {
   const years = Math.floor(age);
   const shared = {
@@ -76,14 +80,14 @@ export const readChartFacts = (
     diagnosis ? [...conditions, diagnosis] : conditions,
     ({date, text}) => `${date} ${text}`,
   );
-  // In a baby's diagnosis, "34 weeks gestation" and "breastfeeding" are about the mother.
-  const mayBeMother = sex !== 'm' && age >= CHILDBEARING_YEARS.from;
   const facts = new Map<string, Fact>();
   for (const [id, fact] of [
     ...listAgeFacts(age, sex),
     ...(pregnancyDueDate ? factsOfPregnancy(pregnancyDueDate, today) : []),
     ...(breastfeedingSince ? factsOfBreastfeeding(breastfeedingSince, today) : []),
-    ...(mayBeMother ? texts.flatMap(text => listNoticedFacts(text, today, knowledge)) : []),
+    ...(mayBeMother(sex, age)
+      ? texts.flatMap(text => listNoticedFacts(text, today, knowledge))
+      : []),
     ...texts.flatMap(text => listConditionFacts(text, knowledge)),
     ...listResultFacts(chart, {dob, sex}, today, knowledge),
   ]) {

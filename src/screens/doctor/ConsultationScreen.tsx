@@ -7,7 +7,7 @@ import {useReportViews} from '../../features/api/audit/useReportViews';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
-import {type PatientPast, usePatientPast} from '../../features/api/prescriptions/usePatientPast';
+import {type PatientPast, usePatientPast} from '../../features/api/chart/usePatientPast';
 import {useReportDraftViews} from '../../features/api/prescriptions/useReportDraftViews';
 import {useVisit} from '../../features/api/visits/useVisits';
 import type {RouteProps} from '../../features/navigation/routes';

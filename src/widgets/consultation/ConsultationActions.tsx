@@ -4,7 +4,7 @@ import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
+import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';

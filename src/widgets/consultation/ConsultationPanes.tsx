@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import type {Visit} from '../../../contract/schemas/visits';
-import {useDraftCheck} from '../../features/api/medicines/useDraftCheck';
-import type {PatientPast} from '../../features/api/prescriptions/usePatientPast';
+import {useDraftCheck} from '../../features/api/chart/useDraftCheck';
+import type {PatientPast} from '../../features/api/chart/usePatientPast';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
@@ -15,6 +15,9 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {useScrollPast} from '../../shared/ui/screen/useScrollPast';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {CurrentMedicinesCard} from '../chart/CurrentMedicinesCard';
+import {DiagnosisOffers} from '../chart/DiagnosisOffers';
+import {useContinueMedicines} from '../chart/useContinueMedicines';
 import {DraftCard} from '../prescribing/DraftCard';
 import {DraftSummary} from '../prescribing/DraftSummary';
 import {PrescribePanel} from '../prescribing/PrescribePanel';
@@ -39,7 +42,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
   const recordTabs = useRecordTabs(patient.id);
-  const check = useDraftCheck(patient, past);
+  const check = useDraftCheck(patient, past, visit);
   const dosed = useDosedPatient(patient, past);
   const addItems = useAddItems(useDraftList(subject));
   const [tab, setTab] = useState<RecordTab | 'prescribe'>('prescribe');
@@ -54,17 +57,29 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
     [addItems],
   );
 
-  const draftScroll = useScrollPast();
-  const showDraft = () => {
+  const {scroll, ...draftScroll} = useScrollPast();
+  // The current medicines are under the draft on a phone, and at the top of History when wide.
+  const showDraft = useCallback(() => {
     setTab('prescribe');
-    draftScroll.scroll();
-  };
+    scroll();
+  }, [scroll]);
 
   const history = past.history.known;
-  const header = <PatientHeader patient={patient} past={past} />;
-  const record = {tab: recordTab, patient, consulting: {visit, subject, onRepeat}};
+  const chart = {patient, past, check, continuing: useContinueMedicines(subject, dosed, onRepeat)};
+  const header = <PatientHeader {...chart} onShowMedicines={showDraft} />;
+  const medicines = <CurrentMedicinesCard {...chart} />;
+  const underDiagnosis = (
+    <DiagnosisOffers patient={patient} visit={visit} conditions={past.chart.conditions} />
+  );
+  const record = {tab: recordTab, patient, consulting: {visit, subject, underDiagnosis, onRepeat}};
   const picker = (
-    <PrescribePanel subject={subject} visit={visit} patient={dosed} history={history} />
+    <PrescribePanel
+      subject={subject}
+      visit={visit}
+      patient={dosed}
+      history={history}
+      findStop={past.findStop}
+    />
   );
   const draft = <DraftCard subject={subject} patient={dosed} check={check} />;
   const actions = (
@@ -79,7 +94,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
         <View style={[styles.pane, styles.record]}>
           {header}
           <SegmentedTabs options={recordTabs} value={recordTab} onChange={setTab} />
-          <RecordPane {...record} />
+          <RecordPane {...record} header={recordTab === 'history' && medicines} />
         </View>
         <View style={styles.pane}>
           <AfterPaint>
@@ -113,6 +128,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
           <AfterPaint>
             {draft}
             <FinalisedInVisit visitId={visit.id} history={history} />
+            {medicines}
           </AfterPaint>
         </KeyboardScrollView>
       ) : (

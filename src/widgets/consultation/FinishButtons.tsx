@@ -3,7 +3,7 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
+import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import {discardDraft} from '../../features/api/prescriptions/draftActions';
 import {selectDraftOf, selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {queueTypedText} from '../../features/api/visits/typedText';

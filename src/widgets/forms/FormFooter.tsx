@@ -11,10 +11,11 @@ import type {FormStatus} from './useAppForm';
 type FormFooterProps = {
   form: FormStatus;
   submitLabel?: string;
+  isDanger?: boolean;
   cancel?: {label: string; onPress: () => unknown};
 };
 
-export const FormButtons = ({form, submitLabel, cancel}: FormFooterProps) => {
+export const FormButtons = ({form, submitLabel, isDanger, cancel}: FormFooterProps) => {
   const {t} = useTranslation();
   const id = useId();
   return (
@@ -23,6 +24,7 @@ export const FormButtons = ({form, submitLabel, cancel}: FormFooterProps) => {
       <Button
         id={SUBMIT_ID_PREFIX + id}
         label={submitLabel ?? t('actions.save')}
+        variant={isDanger ? 'danger' : 'gradient'}
         isBusy={form.isBusy}
         onPress={form.submit}
       />

@@ -12,6 +12,7 @@ type FormSheetProps = {
   /** Whether dismissing the sheet asks first. By default it asks after any change. */
   isDirty?: boolean;
   submitLabel?: string;
+  isDanger?: boolean;
   /** `null` leaves only the submit button. */
   cancelLabel?: string | null;
   maxWidth?: number;
@@ -25,6 +26,7 @@ export const FormSheet = ({
   form,
   isDirty = form.isDirty,
   submitLabel,
+  isDanger,
   cancelLabel,
   renderFooter = buttons => buttons,
   onClose,
@@ -44,7 +46,9 @@ export const FormSheet = ({
       {...sheet}
       isDirty={isDirty}
       onClose={handleClose}
-      footer={renderFooter(<FormFooter form={form} submitLabel={submitLabel} cancel={cancel} />)}
+      footer={renderFooter(
+        <FormFooter form={form} submitLabel={submitLabel} isDanger={isDanger} cancel={cancel} />,
+      )}
     />
   );
 };

@@ -14,7 +14,8 @@ import {Notice} from '../../shared/ui/Notice';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
-import {type OrderTarget, useOrderForm} from './useOrderForm';
+import {useOrderForm} from './useOrderForm';
+import type {OrderTarget} from './usePlaceOrders';
 
 export const OrderTestSheet = ({onClose, ...target}: OrderTarget & {onClose: () => void}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'ordering'});

@@ -1,28 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {v4 as newId} from 'uuid';
 import * as z from 'zod';
 
 import {COMMON_TESTS} from '../../../contract/rules/commonTests';
 import type {Centre} from '../../../contract/schemas/centres';
 import {orderForm} from '../../../contract/schemas/orders';
 import {useLastCentreId} from '../../features/api/centres/useCentres';
-import {placeOrders} from '../../features/api/orders/orderWrites';
-import {useSend} from '../../features/outbox/useSend';
-import {useToaster} from '../../features/toasts/useToaster';
 import {useAppForm} from '../forms/useAppForm';
-
-export type OrderTarget = {visitId: string; patientId: string; patientName: string};
+import {type OrderTarget, usePlaceOrders} from './usePlaceOrders';
 
 export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () => void) => {
   const {t} = useTranslation('centres');
-  const send = useSend();
-  const toaster = useToaster();
+  const place = usePlaceOrders(target);
   const lastId = useLastCentreId();
   const form = useAppForm({
     schema: orderForm.safeExtend({centreId: z.string().optional()}),
     defaultValues: {centreId: undefined, tests: [], typed: '', note: ''},
     keep: {id: ['order', target.visitId], title: t('ordering.title'), about: target.patientName},
-    onSubmit: ({note}): Promise<void> => sendOrders(note),
+    onSubmit: ({note}): unknown => centre && place(centre, withTyped, note),
     onSuccess: onSent,
   });
   const {setValue, watch, formState} = form;
@@ -40,19 +34,6 @@ export const useOrderForm = (target: OrderTarget, centres: Centre[], onSent: () 
   const setTests = (next: string[]) => {
     setValue('tests', next, {shouldDirty: true});
     setValue('typed', '', {shouldValidate: formState.isSubmitted});
-  };
-
-  const sendOrders = async (note: string) => {
-    if (!centre) {
-      return;
-    }
-    const {id: centreId, name: centreName, type: centreType} = centre;
-    const wanted = withTyped.map(testType => ({id: newId(), testType}));
-    if (
-      await send(placeOrders({...target, centreId, centreName, centreType, note, tests: wanted}))
-    ) {
-      toaster.about(target.patientName).success(t('ordering.sent', {centre: centreName}));
-    }
   };
 
   return {

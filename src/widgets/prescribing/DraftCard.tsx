@@ -5,7 +5,7 @@ import {shallowEqual} from 'react-redux';
 
 import {areSameItems} from '../../../contract/rules/prescribing/sameItems';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
-import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
+import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import {queueDraft} from '../../features/api/prescriptions/draftActions';
 import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';

@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -7,15 +7,17 @@ import {isStarterDose} from '../../../contract/rules/prescribing/sameItems';
 import type {PrescriptionItem, Warning} from '../../../contract/schemas/prescriptions';
 import {useHabits} from '../../features/api/groups/useHabits';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
-import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
+import {type DraftCheck, useFindings} from '../../features/api/chart/useDraftCheck';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
+import {OverdueTests} from '../orders/OverdueTests';
 import {DoseSheet} from './dose/DoseSheet';
 import {ItemRow} from './ItemRow';
 import {useItemRow} from './useItemRow';
 import type {DosedPatient} from './useDosedPatient';
 import {useDraftList} from './useDraftList';
+import {useNoteText} from './useNoteText';
 
 type DraftItemsProps = {
   subject: VisitSubject;
@@ -38,11 +40,8 @@ export const DraftItems = ({subject, patient, items, check, serverWarnings}: Dra
     (item: PrescriptionItem) => write(withoutItem(read(), item)),
     [read, write],
   );
-  // Rows are drawn first and their notes a moment later. Finalise runs the checks for itself.
-  const runCheck = useDeferredValue(
-    useCallback(() => check.run(items, serverWarnings), [check, items, serverWarnings]),
-  );
-  const {warnings, notes} = runCheck();
+  const {warnings, notes} = useFindings(check, items, serverWarnings);
+  const describeNotes = useNoteText(check, notes);
   const starterMark = t('draft.starterDose');
 
   const renderItem = (item: PrescriptionItem) => {
@@ -57,10 +56,7 @@ export const DraftItems = ({subject, patient, items, check, serverWarnings}: Dra
           .filter(warning => warning.medicineIds.includes(medicineId))
           .map(finding)
           .join('\n')}
-        noteText={notes
-          .filter(note => note.medicineId === medicineId)
-          .map(finding)
-          .join('\n')}
+        noteText={describeNotes(medicineId)}
         mark={isUntried ? starterMark : undefined}
         onEdit={setEdited}
         onRemove={handleRemove}
@@ -73,6 +69,7 @@ export const DraftItems = ({subject, patient, items, check, serverWarnings}: Dra
       <View role="list" aria-label={t('draft.title')}>
         {items.map(renderItem)}
       </View>
+      <OverdueTests notes={notes} target={subject} />
       {edited && (
         <DoseSheet
           item={edited}

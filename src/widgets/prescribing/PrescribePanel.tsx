@@ -2,9 +2,10 @@ import {memo} from 'react';
 
 import {mergeItems} from '../../../contract/rules/prescribing/mergeItems';
 import type {Visit} from '../../../contract/schemas/visits';
+import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {dateOfPrescription, isWithdrawn} from '../../features/api/prescriptions/useHistory';
-import {typedText} from '../../features/api/visits/typedText';
+import {selectDiagnosis} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {AfterPaint} from '../../shared/ui/AfterPaint';
@@ -20,6 +21,7 @@ type PrescribePanelProps = {
   visit: Visit;
   patient: DosedPatient;
   history: readonly ShownPrescription[];
+  findStop: DraftCheck['findStop'];
 };
 
 /** The last earlier visit's prescriptions as one. If two have the same medicine, the later dose counts. */
@@ -33,24 +35,33 @@ const findLastPrescribed = (history: readonly ShownPrescription[], openVisitId: 
   return last && {date: dateOfPrescription(last), items: mergeItems(last.items, ofSameVisit).items};
 };
 
-export const PrescribePanel = memo(({subject, visit, patient, history}: PrescribePanelProps) => {
-  const {propose, take, pick, addItems, doseSheet} = usePickMedicine(
-    useDraftList(subject),
-    patient,
-  );
-  const diagnosis =
-    useAppSelector(state => typedText.select(state, visit.id)?.diagnosis) ?? visit.diagnosis;
-  const last = findLastPrescribed(history, visit.id);
+export const PrescribePanel = memo(
+  ({subject, visit, patient, history, findStop}: PrescribePanelProps) => {
+    const {propose, take, pick, addItems, doseSheet} = usePickMedicine(
+      useDraftList(subject),
+      patient,
+    );
+    const diagnosis = useAppSelector(state => selectDiagnosis(state, visit));
+    const last = findLastPrescribed(history, visit.id);
+    const items = last?.items.filter(item => !findStop(item.medicineId)) ?? [];
 
-  return (
-    <>
-      <MedicineSearch patient={patient} propose={propose} onTake={take}>
-        {last && <RepeatLastRow {...last} onPress={() => addItems(last.items)} />}
-        <AfterPaint>
-          <QuickPicks patient={patient} diagnosis={diagnosis} onPick={pick} onAddItems={addItems} />
-        </AfterPaint>
-      </MedicineSearch>
-      {doseSheet}
-    </>
-  );
-});
+    return (
+      <>
+        <MedicineSearch patient={patient} propose={propose} onTake={take}>
+          {last && items.length > 0 && (
+            <RepeatLastRow date={last.date} items={items} onPress={() => addItems(items)} />
+          )}
+          <AfterPaint>
+            <QuickPicks
+              patient={patient}
+              diagnosis={diagnosis}
+              onPick={pick}
+              onAddItems={addItems}
+            />
+          </AfterPaint>
+        </MedicineSearch>
+        {doseSheet}
+      </>
+    );
+  },
+);

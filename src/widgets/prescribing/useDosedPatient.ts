@@ -6,12 +6,12 @@ import {offerChildDose} from '../../../contract/rules/prescribing/offerChildDose
 import type {Medicine} from '../../../contract/schemas/medicines';
 import type {Patient} from '../../../contract/schemas/patients';
 import {selectSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
-import type {PatientPast} from '../../features/api/prescriptions/usePatientPast';
+import type {PatientPast} from '../../features/api/chart/usePatientPast';
 import {useToday} from '../../features/clock/useClock';
 import {useAppSelector} from '../../features/redux/hooks';
 
 /** The patient, with what a dose depends on. `weightKg` is null unless the weighing is recent. */
-export const useDosedPatient = (patient: Patient, {weighing}: PatientPast) => {
+export const useDosedPatient = (patient: Patient, {weighing, current}: PatientPast) => {
   const today = useToday();
   const knowledge = useAppSelector(selectSafetyKnowledge);
 
@@ -23,10 +23,13 @@ export const useDosedPatient = (patient: Patient, {weighing}: PatientPast) => {
       ageYears: ageInYears(dob, today),
       weighing,
       weightKg: recent,
+      longTermIds: current.flatMap(each =>
+        each.isLongTerm && each.endDate ? each.medicineId : [],
+      ),
       offerDose: (medicine: Medicine, weightKg = recent) =>
         knowledge && offerChildDose(medicine, {dob, weightKg}, today, knowledge),
     };
-  }, [patient, weighing, today, knowledge]);
+  }, [patient, weighing, current, today, knowledge]);
 };
 
 export type DosedPatient = ReturnType<typeof useDosedPatient>;

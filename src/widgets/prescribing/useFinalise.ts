@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
-import type {DraftCheck} from '../../features/api/medicines/useDraftCheck';
+import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {finaliseDraft} from '../../features/api/prescriptions/draftActions';
 import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
+import {queueTypedText} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {warningsOf} from '../../features/http/apiError';
 import type {Answer} from '../../features/outbox/write';
@@ -40,11 +41,14 @@ export const useFinalise = (subject: VisitSubject, check: DraftCheck) => {
 
   return async () => {
     const {draft, refused} = selectDraftOf(store.getState(), subject.visitId) ?? {};
-    const {warnings} = check.run(draft?.items ?? [], refused?.warnings);
+    const diagnosis = check.selectDiagnosis(store.getState());
+    const {warnings} = check.run(draft?.items ?? [], diagnosis, refused?.warnings);
     const answers = draft && (await askAbout(warnings));
     if (!draft || !answers) {
       return false;
     }
+    // The diagnosis goes first, so that the server checks with the same one.
+    await store.dispatch(queueTypedText(subject));
     const {answer} = await store.dispatch(
       finaliseDraft({...draft, pharmacyId: pharmacy.id}, answers, subject.patientName),
     );

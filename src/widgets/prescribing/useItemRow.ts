@@ -11,7 +11,7 @@ const read = weakMapMemoize(readDirections);
 
 /** The texts of an `ItemRow`, in a draft or a group. */
 export const useItemRow = () => {
-  const {t} = useTranslation('prescribing');
+  const {t} = useTranslation(['prescribing', 'chart']);
   const describe = useItemText();
   const findMedicine = useAppSelector(selectFindMedicine);
 
@@ -22,7 +22,7 @@ export const useItemRow = () => {
     return {
       item,
       genericName,
-      directions: summary,
+      directions: item.isLongTerm ? `${summary} · ${t('chart:longTerm.label')}` : summary,
       removeLabel: t('draft.remove', {name: item.name}),
       flagText: [
         status !== 'read' && t(`draft.${status}`),

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,14 +8,19 @@ import {StyleSheet, View} from 'react-native';
 import {latestOfDay} from '../../../contract/rules/visits/latestOfDay';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
-import type {PatientPast} from '../../features/api/prescriptions/usePatientPast';
+import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
+import type {PatientPast} from '../../features/api/chart/usePatientPast';
 import {useToday} from '../../features/clock/useClock';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {Chip} from '../../shared/ui/Chip';
+import {ChipRow} from '../../shared/ui/ChipRow';
 import {Text} from '../../shared/ui/Text';
+import {ConditionChips} from '../chart/ConditionChips';
+import {MedicinesSummary} from '../chart/MedicinesSummary';
+import type {Continuing} from '../chart/useContinueMedicines';
 import {AllergySheet} from '../patients/AllergySheet';
 import {useVitalsText} from '../vitals/useVitalsText';
 
@@ -26,7 +30,14 @@ const ALLERGY_CHIPS = {
   notAsked: {tone: 'warning', icon: CircleQuestionMark},
 } as const;
 
-type PatientHeaderProps = {patient: Patient; past: PatientPast; showsContact?: boolean};
+type PatientHeaderProps = {
+  patient: Patient;
+  past: PatientPast;
+  check: DraftCheck;
+  continuing?: Continuing;
+  onShowMedicines: () => void;
+  showsContact?: boolean;
+};
 
 const Fact = ({label, value}: {label: string; value: string | number}) => (
   <Text style={styles.fact}>
@@ -45,32 +56,30 @@ const FollowUpFact = ({patientId}: {patientId: string}) => {
   return dates.length > 0 && <Fact label={t('title')} value={dates.join(' · ')} />;
 };
 
-/** Allergies, weight, today's vitals and current medicines. The name and age are in the screen's title. */
-export const PatientHeader = memo(({patient, past, showsContact = false}: PatientHeaderProps) => {
+/** Allergies, conditions, vitals and current medicines. The name and age are in the screen's title. */
+export const PatientHeader = memo((props: PatientHeaderProps) => {
+  const {patient, past, showsContact = false} = props;
   const {t} = useTranslation('records');
   const formats = useFormats();
   const today = useToday();
   const describeVitals = useVitalsText();
-  const {history, runningCourses, vitals, weighing} = past;
-  const running = runningCourses.map(course => course.name);
+  const {vitals, weighing} = past;
   const [isEditing, setIsEditing] = useState(false);
   const {allergies, allergiesAsked, lastVisitDate} = patient;
   const emptyState = allergiesAsked ? 'noneKnown' : 'notAsked';
-  const isHistoryMissing = !history.items && !history.isLoading;
-  const runningText = [...running, ...(isHistoryMissing ? [t('header.runningUnknown')] : [])].join(
-    ', ',
-  );
 
   return (
     <Card style={styles.card}>
-      <Chip
-        {...ALLERGY_CHIPS[allergies.length > 0 ? 'listed' : emptyState]}
-        isCompact
-        label={t('header.allergies', {list: allergies.join(', ') || t(`header.${emptyState}`)})}
-        trailingIcon={Pencil}
-        onPress={() => setIsEditing(true)}
-        style={styles.allergies}
-      />
+      <ChipRow>
+        <Chip
+          {...ALLERGY_CHIPS[allergies.length > 0 ? 'listed' : emptyState]}
+          isCompact
+          label={t('header.allergies', {list: allergies.join(', ') || t(`header.${emptyState}`)})}
+          style={styles.chip}
+          onPress={() => setIsEditing(true)}
+        />
+        <ConditionChips patient={patient} chart={past.chart} />
+      </ChipRow>
       <View style={styles.facts}>
         <Fact
           label={t('header.lastVisit')}
@@ -85,7 +94,6 @@ export const PatientHeader = memo(({patient, past, showsContact = false}: Patien
         {describeVitals({...latestOfDay(vitals, today), weightKg: null}).map(figure => (
           <Fact key={figure.label} {...figure} />
         ))}
-        {!!runningText && <Fact label={t('header.running')} value={runningText} />}
         {showsContact && <FollowUpFact patientId={patient.id} />}
         {showsContact && !!patient.phone && (
           <Fact label={t('header.phone')} value={formatPhone(patient.phone)} />
@@ -94,6 +102,7 @@ export const PatientHeader = memo(({patient, past, showsContact = false}: Patien
           <Fact label={t('header.address')} value={patient.address} />
         )}
       </View>
+      <MedicinesSummary {...props} />
       {isEditing && <AllergySheet patient={patient} onClose={() => setIsEditing(false)} />}
     </Card>
   );
@@ -101,7 +110,7 @@ export const PatientHeader = memo(({patient, past, showsContact = false}: Patien
 
 const styles = StyleSheet.create({
   card: {gap: space.sm, padding: space.gutter},
-  allergies: {alignSelf: 'flex-start'},
+  chip: {paddingHorizontal: space.gutter},
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

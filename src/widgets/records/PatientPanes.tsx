@@ -1,13 +1,15 @@
-import {type ReactNode, useState} from 'react';
+import {type ReactNode, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import {usePatientPast} from '../../features/api/prescriptions/usePatientPast';
+import {useDraftCheck} from '../../features/api/chart/useDraftCheck';
+import {usePatientPast} from '../../features/api/chart/usePatientPast';
 import {space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {CurrentMedicinesCard} from '../chart/CurrentMedicinesCard';
 import {PatientHeader} from './PatientHeader';
 import {RecordPane} from './RecordPane';
 import {type RecordTab, useRecordTabs} from './useRecordTabs';
@@ -23,7 +25,9 @@ export const PatientPanes = ({patient, aside}: PatientPanesProps) => {
   const tabs = useRecordTabs(patient.id);
   const past = usePatientPast(patient.id);
   const [tab, setTab] = useState<RecordTab>('history');
-  const header = <PatientHeader patient={patient} past={past} showsContact />;
+  const chart = {patient, past, check: useDraftCheck(patient, past)};
+  const showHistory = useCallback(() => setTab('history'), []);
+  const header = <PatientHeader {...chart} onShowMedicines={showHistory} showsContact />;
 
   return (
     <View style={styles.panes}>
@@ -39,7 +43,16 @@ export const PatientPanes = ({patient, aside}: PatientPanesProps) => {
         <Gutter>
           <SegmentedTabs options={tabs} value={tab} onChange={setTab} />
         </Gutter>
-        <RecordPane tab={tab} patient={patient} header={!hasTwoPanes && header} />
+        <RecordPane
+          tab={tab}
+          patient={patient}
+          header={
+            <>
+              {!hasTwoPanes && header}
+              {tab === 'history' && <CurrentMedicinesCard {...chart} />}
+            </>
+          }
+        />
       </View>
     </View>
   );

@@ -15,7 +15,12 @@ type RecordPaneProps = {
   patient: Patient;
   header?: ReactNode;
   /** Without it the record is read-only. */
-  consulting?: {visit: Visit; subject: VisitSubject; onRepeat: (items: PrescriptionItem[]) => void};
+  consulting?: {
+    visit: Visit;
+    subject: VisitSubject;
+    underDiagnosis: ReactNode;
+    onRepeat: (items: PrescriptionItem[]) => void;
+  };
 };
 
 export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) => {
@@ -32,7 +37,7 @@ export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) 
       header={
         <>
           {header}
-          {consulting && <NotesEditor visit={consulting.visit} subject={consulting.subject} />}
+          {consulting && <NotesEditor {...consulting} />}
         </>
       }
     />

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {type ReactNode, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -24,10 +24,10 @@ import {useAutosave} from './useAutosave';
 
 const SUGGESTIONS_SHOWN = 4;
 
-type NotesEditorProps = {visit: Visit; subject: VisitSubject};
+type NotesEditorProps = {visit: Visit; subject: VisitSubject; underDiagnosis: ReactNode};
 
 /** Saves as the doctor types: on the device at once, and to the server after a pause. */
-export const NotesEditor = ({visit, subject}: NotesEditorProps) => {
+export const NotesEditor = ({visit, subject, underDiagnosis}: NotesEditorProps) => {
   const {t} = useTranslation(['records', 'common']);
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
@@ -66,6 +66,7 @@ export const NotesEditor = ({visit, subject}: NotesEditorProps) => {
           ))}
         </ChipRow>
       )}
+      {underDiagnosis}
       <SavedTextField
         multiline
         minHeight={140}

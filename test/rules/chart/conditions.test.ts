@@ -9,6 +9,7 @@ import {
   pregnancyOn,
 } from '../../../contract/rules/chart/pregnancy';
 import {conditionIdsOf, readConditions} from '../../../contract/rules/chart/readConditions';
+import {splitConditions} from '../../../contract/rules/chart/splitConditions';
 import {suggestConditions} from '../../../contract/rules/chart/suggestConditions';
 import {safetyKnowledge as knowledge} from '../../../server/src/features/medicines/catalogue';
 
@@ -147,7 +148,28 @@ test.each([
   ['मिर्', 'Epilepsy'],
   ['epilepsi', 'Epilepsy'],
 ])('typing %s suggests %s', (typed, text) => {
-  expect(suggestConditions(typed, knowledge)[0].text).toBe(text);
+  expect(suggestConditions(typed, knowledge, 'en')[0].text).toBe(text);
+});
+
+test('every suggestion is read as what it names, in both languages', () => {
+  const misread = knowledge.conditions.flatMap(({id, name, nameHi}) =>
+    [name, nameHi].filter(
+      text =>
+        !conditionIdsOf(text, knowledge).includes(id) ||
+        !readConditions(text, knowledge).isRecognised,
+    ),
+  );
+  expect(misread).toEqual([]);
+});
+
+test.each([
+  ['k/c/o T2DM, HTN; CKD 4, ', ['k/c/o T2DM', 'HTN', 'CKD 4']],
+  ['no h/o DM, HTN', ['no h/o DM, HTN']],
+  ['CKD, stage 4', ['CKD, stage 4']],
+  ['T2DM, uncontrolled', ['T2DM, uncontrolled']],
+  [' , ', []],
+])('"%s" is stored as %j', (text, parts) => {
+  expect(splitConditions(text, knowledge)).toEqual(parts);
 });
 
 describe('pregnancy', () => {

@@ -243,8 +243,8 @@ test('the FHIR bundle has conditions, the due date and stops, and nothing entere
 });
 
 describe('a lab value', () => {
-  const addValue = ({desk, patient}, test, value) =>
-    desk.post('/observations', {patientId: patient.id, test, value});
+  const addValue = ({desk, patient}, name, value) =>
+    desk.post('/observations', {patientId: patient.id, test: name, value});
 
   test('alerts about a long-term medicine, again only after a week, and blocks its renewal', async () => {
     const clinic = await consult();

@@ -1,7 +1,7 @@
+import {listCurrentMedicines} from '../../../contract/rules/chart/currentMedicines';
 import {createMedicineSearch} from '../../../contract/rules/medicines/searchMedicines';
 import {statedAge} from '../../../contract/rules/patients/age';
 import {checkPrescription} from '../../../contract/rules/safety/checkPrescription';
-import {listRunningCourses} from '../../../contract/rules/safety/runningCourses';
 import {TEAM} from '../../../contract/schemas/accounts';
 import {saveGroupInput} from '../../../contract/schemas/groups';
 import {savePrescriptionInput} from '../../../contract/schemas/prescriptions';
@@ -34,20 +34,33 @@ export const startVisit = (call, {id, patientId, date = call.today}) =>
     finishedAt: null,
   });
 
+const findMedicine = id => medicines.find(medicine => medicine.id === id);
+
+const historyOf = (call, patientId) => ({
+  summary: null,
+  prescriptions: list(call, call.data.prescriptions, {patientId, status: 'sent'}).map(sent => ({
+    ...sent,
+    date: sent.signed.date,
+    at: sent.sentAt,
+  })),
+  fromElsewhere: [],
+  stops: [],
+});
+
 const finalise = (call, draft, confirmedKeys) => {
   const {data, member, today} = call;
   const patient = find(call, data.patients, draft.patientId);
-  const earlier = list(call, data.prescriptions, {patientId: patient.id, status: 'sent'});
   const {warnings} = checkPrescription({
     patient,
     today,
     knowledge,
     items: draft.items,
-    findMedicine: id => medicines.find(medicine => medicine.id === id),
-    runningCourses: listRunningCourses(
-      earlier.map(({signed, items}) => ({date: signed.date, items})),
+    findMedicine,
+    runningCourses: listCurrentMedicines(historyOf(call, patient.id), {
       today,
-    ),
+      findMedicine,
+      knowledge,
+    }),
   });
   if (!warnings.every(({key}) => confirmedKeys.includes(key))) {
     draft.heldWarnings = warnings;
@@ -91,6 +104,17 @@ export const consultingRoutes = {
   'GET /habits': {
     allow: DOCTOR,
     handle: () => ({frequentMedicineIds: [], ownDefaults: [], sentStarterIds: [], diagnoses: []}),
+  },
+  'GET /chart': {
+    allow: TEAM,
+    handle: (call, {patientId}) => ({
+      id: find(call, call.data.patients, patientId).id,
+      conditions: [],
+      medicineHistory: historyOf(call, patientId),
+      medicines: [],
+      labValues: [],
+      orderedTests: [],
+    }),
   },
   'GET /vitals': ALWAYS_EMPTY,
   'GET /vitals/dangerous': ALWAYS_EMPTY,

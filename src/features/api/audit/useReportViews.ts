@@ -13,7 +13,6 @@ import type {AppThunk} from '../../redux/storeTypes';
 import {savedViews} from './auditWrites';
 
 const TAGS: Record<ReadSubject, TagType> = {
-  chart: 'Patient',
   chart: 'Chart',
   followUp: 'FollowUp',
   labValue: 'LabValue',

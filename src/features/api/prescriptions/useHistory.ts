@@ -1,7 +1,5 @@
 import {useMemo} from 'react';
 
-import {listRunningCourses} from '../../../../contract/rules/safety/runningCourses';
-import {useToday} from '../../clock/useClock';
 import {usePendingRecord, usePendingRows} from '../../outbox/usePending';
 import {useReportViews} from '../audit/useReportViews';
 import {useListedRecord} from '../../cache/useListedRecord';
@@ -29,17 +27,6 @@ export const useHistory = (patientId: string) => {
   useReportViews('prescription', patientId, source.items);
 
   return useMemo(() => ({...source, items: stored && known, known}), [source, stored, known]);
-};
-
-export const useRunningCourses = (history: readonly ShownPrescription[]) => {
-  const today = useToday();
-  return useMemo(() => {
-    const active = history.filter(shown => !isWithdrawn(shown));
-    return listRunningCourses(
-      active.map(shown => ({date: dateOfPrescription(shown), items: shown.items})),
-      today,
-    );
-  }, [history, today]);
 };
 
 export const usePrescription = (

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useCallback, useRef} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import type {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -10,10 +10,10 @@ export const useScrollPast = () => {
   const height = useRef(0);
   const isWaiting = useRef(false);
 
-  const scroll = () => {
+  const scroll = useCallback(() => {
     isWaiting.current = !ref.current;
     ref.current?.scrollToPosition(0, height.current, !isMotionReduced);
-  };
+  }, [isMotionReduced]);
   const onLayout = ({nativeEvent}: LayoutChangeEvent) => {
     height.current = nativeEvent.layout.height;
     if (isWaiting.current) {

@@ -14,6 +14,7 @@ import {ChildDose} from './ChildDose';
 import {DefaultChoice} from './DefaultChoice';
 import {DosePreview} from './DosePreview';
 import {InstructionsField} from './InstructionsField';
+import {LongTermChoice} from './LongTermChoice';
 import {QuantityField} from './QuantityField';
 import {StepsField} from './StepsField';
 import {StrengthChips} from './StrengthChips';
@@ -94,6 +95,7 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
           </View>
           <ChildDose editor={editor} />
           <StepsField editor={editor} />
+          <LongTermChoice editor={editor} patient={patient} />
         </View>
         <View style={[styles.sections, hasTwoPanes && styles.side]}>
           <InstructionsField editor={editor} />

@@ -35,6 +35,8 @@ const doseValues = z.object({
   /** Asked for when a child has no recent weight. */
   weightKg: weightInput,
   isToBeDefault: z.boolean(),
+  /** Null until the doctor says. */
+  isLongTerm: z.boolean().nullable(),
 });
 
 export type DoseValues = z.input<typeof doseValues>;
@@ -60,6 +62,9 @@ export const readDoseValues = (values: ItemValues, medicine?: Medicine) => {
   ]);
   const hasOwnQuantity = quantityCourse === course;
   const item: PrescriptionItem = {medicineId, name, ...typed};
+  if (values.isLongTerm !== null) {
+    item.isLongTerm = values.isLongTerm;
+  }
   if (hasOwnQuantity && quantityUnit && quantityAmount.trim()) {
     item.quantityOverride = {amount: Number(quantityAmount), unit: quantityUnit};
   }
@@ -87,6 +92,7 @@ export const toDoseValues = (item: PrescriptionItem, medicine?: Medicine): DoseV
     quantityCourse: '',
     weightKg: '',
     isToBeDefault: false,
+    isLongTerm: item.isLongTerm ?? null,
   };
   return quantityOverride
     ? {...values, quantityCourse: readDoseValues(values, medicine).course}
