@@ -6,9 +6,9 @@ import {useSend} from '../../features/outbox/useSend';
 import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {Notice} from '../../shared/ui/Notice';
 
-type DeathNoticeProps = {id: string; name: string; diedOn: string};
+type DeathNoticeProps = {id: string; name: string; diedOn: string; onUndone?: () => void};
 
-export const DeathNotice = ({id, name, diedOn}: DeathNoticeProps) => {
+export const DeathNotice = ({id, name, diedOn, onUndone}: DeathNoticeProps) => {
   const {t} = useTranslation(['patients', 'common']);
   const formats = useFormats();
   const send = useSend();
@@ -19,7 +19,7 @@ export const DeathNotice = ({id, name, diedOn}: DeathNoticeProps) => {
       title: t('death.undoQuestion', {name}),
       text: t('death.undoHelp'),
       confirmLabel: t('death.undo'),
-      action: () => send(recordDeath({id, name, diedOn: null})),
+      action: () => send(recordDeath({id, name, diedOn: null})).then(onUndone),
     });
 
   return (

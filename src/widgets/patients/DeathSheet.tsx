@@ -12,6 +12,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {FormDateField} from '../forms/FormDateField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
+import {DeathNotice} from './DeathNotice';
 import {usePatientFacts} from './usePatientFacts';
 
 const deathForm = (patient: Patient, today: string) =>
@@ -46,7 +47,11 @@ export const DeathSheet = ({patient, onClose}: {patient: Patient; onClose: () =>
       form={form}
       submitLabel={patient.diedOn ? undefined : t('death.confirm')}
       onClose={onClose}>
-      {!patient.diedOn && <Notice tone="warning" text={t('death.help')} />}
+      {patient.diedOn ? (
+        <DeathNotice id={id} name={name} diedOn={patient.diedOn} onUndone={onClose} />
+      ) : (
+        <Notice tone="warning" text={t('death.help')} />
+      )}
       <FormDateField
         autoFocus={!form.restoredFrom}
         form={form}
