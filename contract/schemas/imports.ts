@@ -29,6 +29,7 @@ export const IMPORT_FIELDS = {
     'address',
     'oldNumber',
     'allergies',
+    'conditions',
     'language',
     'lastVisitDate',
     'diedOn',
@@ -104,6 +105,7 @@ const importRecordSchema = z.object({
   dobIsEstimate: z.boolean().optional(),
   diedOn: z.string().optional(),
   allergies: z.array(z.string()).optional(),
+  conditions: z.array(z.string()).optional(),
   details: z.array(z.string()),
 });
 

@@ -11,7 +11,7 @@ export const RecordFacts = ({record}: {record: ImportRecord}) => {
   const {t} = useTranslation('imports');
   const formats = useFormats();
   const today = useToday();
-  const {sex, dob, dobIsEstimate, diedOn, allergies = [], details} = record;
+  const {sex, dob, dobIsEstimate, diedOn, allergies = [], conditions = [], details} = record;
 
   return (
     <>
@@ -25,6 +25,9 @@ export const RecordFacts = ({record}: {record: ImportRecord}) => {
           .filter(Boolean)
           .join(' · ')}
       </DetailText>
+      {conditions.length > 0 && (
+        <Text variant="small">{t('records.conditions', {list: conditions.join(' · ')})}</Text>
+      )}
       {allergies.length > 0 && (
         <Text variant="small" tone="danger">
           {t('records.allergies', {list: allergies.join(', ')})}

@@ -2,6 +2,7 @@ import {and, eq, isNull, sql} from 'drizzle-orm';
 
 import type {ImportKind} from '../../../../contract/schemas/imports';
 import type {AccessScope} from '../../shared/access/accessScope';
+import {conditions} from '../chart/tables';
 import {medicines} from '../medicines/tables';
 import {patients, patientSoundKeys} from '../patients/tables';
 import {prescriptions} from '../prescriptions/tables';
@@ -14,11 +15,14 @@ const RECORDS = {
   patients: sql`
     select id, code, former_codes as "formerCodes", name, sex, dob, phone, address, allergies,
       dob_is_estimate as "dobIsEstimate", last_visit_date as "lastVisitDate",
-      other_phones as "otherPhones", died_on as "diedOn", revision,
+      other_phones as "otherPhones", died_on as "diedOn", revision, chart.*,
       merged_into_id is not null or exists (
         select from ${prescriptions} where clinic_id = own.clinic_id and patient_id = own.id
       ) as "isInUse"
-    from ${patients} own`,
+    from ${patients} own, lateral (
+      select coalesce(array_agg(text) filter (where status = 'active'), '{}') as conditions,
+        coalesce(array_agg(text) filter (where status <> 'active'), '{}') as "endedConditions"
+      from ${conditions} where patient_id = coalesce(own.merged_into_id, own.id)) chart`,
   medicines: sql`
     select id, name, form, strength, composition, default_dose as "defaultDose",
       default_frequency as "defaultFrequency", default_days as "defaultDays",

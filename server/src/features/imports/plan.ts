@@ -27,7 +27,13 @@ export type Sought = Record<'ids' | 'starts' | 'numbers' | 'phones' | 'dates', s
 export type Origins = [rowDigest: string, id: string][];
 
 /** A record, what is to be done to it, and digests of the rows behind it. */
-export type Step<Change> = {rowDigests: string[]; id: string; change?: Change};
+export type Step<Change> = {
+  rowDigests: string[];
+  id: string;
+  change?: Change;
+  /** Its share of a batch, 1 by default. */
+  weight?: number;
+};
 
 /** The clinic's records as pages of JSON: all of them, or at least those that are sought. */
 export type ListKnown = (sought?: Sought) => Promise<string[]>;

@@ -4,7 +4,7 @@ import {medicineHeadings} from './medicines/medicineHeadings';
 import {planMedicines} from './medicines/planMedicines';
 import {patientHeadings} from './patients/patientHeadings';
 import {planPatients} from './patients/planPatients';
-import type {ListKnown, ListPlan, Origins, Plan, PlanRequest} from './plan';
+import type {ListKnown, ListPlan, Origins, Plan, PlanRequest, Step} from './plan';
 import {readTable} from './spreadsheet/readTable';
 
 const MAX_LISTED = 500;
@@ -13,6 +13,16 @@ const MAX_LISTED = 500;
 const LISTS = {
   patients: {rulesFor: patientHeadings, planList: planPatients, batchSize: 500},
   medicines: {rulesFor: medicineHeadings, planList: planMedicines, batchSize: 100},
+};
+
+const splitIntoBatches = (steps: Step<unknown>[], batchSize: number) => {
+  const batches: Step<unknown>[][] = [];
+  let weight = 0;
+  for (const step of steps) {
+    (batches[Math.floor(weight / batchSize)] ??= []).push(step);
+    weight += step.weight ?? 1;
+  }
+  return batches;
 };
 
 export const planImport = async (request: PlanRequest, listKnown: ListKnown): Promise<Plan> => {
@@ -29,16 +39,12 @@ export const planImport = async (request: PlanRequest, listKnown: ListKnown): Pr
     corrections = [],
   } = list;
 
-  const batchCount = request.choices.dryRun ? 0 : Math.ceil(steps.length / batchSize);
-  const batches = Array.from({length: batchCount}, (_, position) => {
-    const batch = steps.slice(position * batchSize, (position + 1) * batchSize);
-    return {
-      records: JSON.stringify(batch.flatMap(({change}) => change ?? [])),
-      origins: JSON.stringify(
-        batch.flatMap(({rowDigests, id}) => rowDigests.map(each => [each, id])),
-      ),
-    };
-  });
+  const batches = splitIntoBatches(request.choices.dryRun ? [] : steps, batchSize).map(batch => ({
+    records: JSON.stringify(batch.flatMap(({change}) => change ?? [])),
+    origins: JSON.stringify(
+      batch.flatMap(({rowDigests, id}) => rowDigests.map(each => [each, id])),
+    ),
+  }));
 
   return {
     ...describeFailures(table, list.failed ?? []),

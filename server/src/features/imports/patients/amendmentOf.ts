@@ -1,10 +1,23 @@
 import {allergiesNotIn} from '../../../../../contract/rules/patients/allergies';
 import {findDeathProblem} from '../../../../../contract/rules/patients/death';
+import {MAX_ACTIVE_CONDITIONS} from '../../../../../contract/schemas/chart';
 import {RowFault} from '../cells/cells';
 import type {FilePerson} from './joinRows';
 import type {KnownPatient} from './matchPatients';
+import {conditionsNotIn} from './readConditionCell';
 
-export type Amendment = {id: string; allergies: string[]; formerCodes: string[]; diedOn?: string};
+export type Amendment = {
+  id: string;
+  allergies: string[];
+  formerCodes: string[];
+  conditions?: string[];
+  diedOn?: string;
+};
+
+export const checkConditionCount = ({length}: string[]) =>
+  length > MAX_ACTIVE_CONDITIONS
+    ? new RowFault({code: 'too_many', values: {limit: MAX_ACTIVE_CONDITIONS}}, 'conditions')
+    : undefined;
 
 /** What a registered patient gains from a file, or why it must be entered on their record instead. */
 export const amendmentOf = (
@@ -20,6 +33,10 @@ export const amendmentOf = (
   );
   const formerCodes =
     unseen.length === 0 || known.formerCodes.length > 0 ? [] : person.patient.formerCodes;
+  const conditions = conditionsNotIn(person.patient.conditions, [
+    ...known.conditions,
+    ...known.endedConditions,
+  ]);
   const hasDied = !known.diedOn && unseen.some(patient => patient.isDead);
   const diedOn = hasDied ? person.patient.diedOn : undefined;
 
@@ -32,7 +49,13 @@ export const amendmentOf = (
     const values = {code, allergies: allergies.join(', ')};
     return new RowFault({code: 'import_allergy_missing', values});
   }
-  return allergies.length + formerCodes.length > 0 || diedOn
-    ? {id, allergies, formerCodes, diedOn}
+  return allergies.length + formerCodes.length + conditions.length > 0 || diedOn
+    ? (checkConditionCount(conditions.length > 0 ? [...known.conditions, ...conditions] : []) ?? {
+        id,
+        allergies,
+        formerCodes,
+        conditions,
+        diedOn,
+      })
     : undefined;
 };

@@ -23,7 +23,7 @@ export type Details = Pick<
   | 'address'
   | 'formerCodes'
   | 'allergies'
-> & {code?: string; diedOn?: string | null};
+> & {code?: string; diedOn?: string | null; conditions: string[]};
 
 /** A row or a registered patient, ready to be compared. */
 export type Entry = ReturnType<typeof toEntry>;

@@ -4,6 +4,7 @@ import type {Comparable, Questions, Sameness} from '../createQuestions';
 import type {SheetRow} from '../spreadsheet/sheet';
 import {type Details, type Entry, toEntry} from './compareEntries';
 import {createEntryIndex} from './createEntryIndex';
+import {conditionsNotIn} from './readConditionCell';
 import type {FilePatient} from './readPatient';
 
 export type ReadRow = {
@@ -27,6 +28,7 @@ export const describePatient = (patient: Details) => ({
   dob: patient.dob,
   dobIsEstimate: patient.dobIsEstimate,
   allergies: patient.allergies,
+  conditions: patient.conditions,
   diedOn: patient.diedOn ?? undefined,
   details: [...phonesOf(patient), ...patient.formerCodes, patient.address].filter(Boolean),
 });
@@ -35,12 +37,13 @@ export const describePatient = (patient: Details) => ({
 export const unlessPlain = <Option extends {sameness: Sameness}>(option: Option): Option =>
   option.sameness === 'plain' ? option : {...option, sameness: 'possible'};
 
-/** The first row's details, with its blanks filled from the next, and the allergies of both. */
+/** The first row's details, with its blanks filled from the next, and the allergies and conditions of both. */
 const combine = (first: FilePatient, next: FilePatient): FilePatient => ({
   ...first,
   ...applyAllergyChange(first, {add: next.allergies, noneKnown: next.allergiesAsked}),
   ...(first.dobIsEstimate && !next.dobIsEstimate && {dob: next.dob, dobIsEstimate: false}),
   formerCodes: [...new Set([...first.formerCodes, ...next.formerCodes])],
+  conditions: [...first.conditions, ...conditionsNotIn(next.conditions, first.conditions)],
   phone: first.phone ?? next.phone,
   otherPhones: [...new Set([first, next].flatMap(phonesOf))].slice(1),
   address: first.address || next.address,

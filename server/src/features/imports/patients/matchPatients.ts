@@ -9,6 +9,8 @@ export type KnownPatient = Details &
   Pick<Patient, 'id' | 'code' | 'lastVisitDate'> & {
     /** Has prescriptions, or was merged into a record that may. */
     isInUse: boolean;
+    /** Resolved, or entered in error. */
+    endedConditions: string[];
   };
 
 const areTwo = (a: FilePerson, b: FilePerson) =>

@@ -33,6 +33,14 @@ const USUAL = [
     `(?:old)?(?:patient|pt|registration|regn?|file|card|case|chart|opd?|mr|mrd|hospital|(?:medical)?record|old)(?:${NUMBER}|id|code)|(?:id|pid|uhid|mrn)${NUMBER}?|code|${OWN}identifier|formercodes|पंजीकरण(?:संख्या|नंबर)`,
   ),
   headingRule('allergies', '.*(?:all?erg|एलर्जी).*'),
+  headingRule(
+    'conditions',
+    `${OWN}(?:known|chronic|(?:pre)?existing|active|current|other|major|longterm)?(?:medical|health)?(?:conditions?|diseases?|illness(?:es)?|ailments?|problems?(?:list)?|comorbid(?:s|ity|ities|conditions?)?|diagnos[ie]s)`,
+  ),
+  headingRule(
+    'conditions',
+    '(?:past|medical|pastmedical)(?:history|hx)|pmhx?|dx|kco|knowncase(?:of)?|(?:पुरानी|पुराने)?(?:बीमारी|बीमारिया[ँं]|रोग)|निदान',
+  ),
   headingRule('language', '(?:preferred)?language|भाषा'),
   headingRule('lastVisitDate', '(?:dateof)?last(?:visit|visited|seen)(?:date|on)?'),
   headingRule('status', `(?:record|vital|${OWN})status|स्थिति`),

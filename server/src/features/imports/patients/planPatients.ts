@@ -11,7 +11,7 @@ import {
   type Step,
 } from '../plan';
 import type {Table} from '../spreadsheet/readTable';
-import {amendmentOf} from './amendmentOf';
+import {amendmentOf, checkConditionCount} from './amendmentOf';
 import {describeSought} from './describeSought';
 import {describePatient, joinRows} from './joinRows';
 import {type KnownPatient, matchPatients} from './matchPatients';
@@ -19,6 +19,9 @@ import {type FilePatient, readPatient} from './readPatient';
 import {readRows} from './readRows';
 import type {PatientChange} from './savePatients';
 import {surveyColumns} from './surveyColumns';
+
+/** Checking a registered patient's prescriptions again takes as long as adding this many newcomers. */
+const RECHECK_WEIGHT = 20;
 
 const highestNumber = (patients: FilePatient[]) =>
   patients
@@ -53,11 +56,13 @@ export const planPatients = async (
   let toCreate = 0;
   let amended = 0;
   for (const person of people) {
-    const {exportedId, isDead, ...patient} = person.patient;
+    const {exportedId, isDead, conditions, ...patient} = person.patient;
     const [{row}] = person.rows;
     const rowDigests = person.rows.map(({rowDigest}) => rowDigest);
     const match = matches.get(person);
-    const change = match && amendmentOf(match, person, clinic.today);
+    const change = match
+      ? amendmentOf(match, person, clinic.today)
+      : checkConditionCount(conditions);
     if (change instanceof RowFault) {
       person.rows.forEach(each => failed.push({row: each.row, fault: change}));
       skippedAs.repeated -= person.rows.length - 1;
@@ -66,13 +71,14 @@ export const planPatients = async (
       amended += Number(change !== undefined);
       // An answer is kept even where it changes nothing, so that it is not asked for again.
       if (change || answered.has(row.number)) {
-        steps.push({rowDigests, id: match.id, change});
+        const weight = change?.conditions?.length ? RECHECK_WEIGHT : 1;
+        steps.push({rowDigests, id: match.id, change, weight});
       }
     } else if (isDead && !exportedId) {
       skippedAs.gone++;
     } else {
       const id = randomUUID();
-      steps.push({rowDigests, id, change: {newcomer: {...patient, id}}});
+      steps.push({rowDigests, id, change: {newcomer: {...patient, id}, conditions}});
       toCreate++;
     }
   }

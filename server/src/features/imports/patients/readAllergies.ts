@@ -38,6 +38,9 @@ const meaningOf = (text: string) => {
   return words.some(word => DENIALS.has(word)) ? 'noneKnown' : 'allergy';
 };
 
+/** False for a denial or a doubt that names nothing, such as "nil" or "not known". */
+export const namesSomething = (text: string) => meaningOf(text) === 'allergy';
+
 /** The allergies named. None means that none are known, and null that nobody asked. */
 export const readAllergies = (entries: string[]) => {
   const meanings = entries.map(meaningOf);

@@ -1,4 +1,5 @@
 import {allergiesAtRegistration} from '../../../../../contract/rules/patients/allergies';
+import {addConditionInput, MAX_ACTIVE_CONDITIONS} from '../../../../../contract/schemas/chart';
 import {instantInput, textInput} from '../../../../../contract/schemas/common';
 import type {ColumnField} from '../../../../../contract/schemas/imports';
 import {registerPatientInput, type Sex} from '../../../../../contract/schemas/patients';
@@ -10,6 +11,7 @@ import type {Table} from '../spreadsheet/readTable';
 import type {SheetRow} from '../spreadsheet/sheet';
 import {readAllergies} from './readAllergies';
 import {type Cell, readBirth} from './readBirth';
+import {conditionsNotIn, readConditionCell} from './readConditionCell';
 import type {ColumnSurvey} from './surveyColumns';
 
 export type FilePatient = ReturnType<typeof readPatient>;
@@ -25,7 +27,10 @@ const BETWEEN_ALLERGIES = /[\r\n]|[,;|](?![^()]{0,200}\))/;
 const LINE_BREAK = /[\r\n]+/;
 const OWN_CODE = /^P-\d{6,8}$/;
 
-const rowInput = registerPatientInput.safeExtend({oldNumber: textInput(100).array().max(50)});
+const rowInput = registerPatientInput.safeExtend({
+  oldNumber: textInput(100).array().max(50),
+  conditions: addConditionInput.shape.text.array().max(MAX_ACTIVE_CONDITIONS),
+});
 
 const split = (cells: string[], separator: RegExp) =>
   cells
@@ -98,6 +103,7 @@ export const readPatient = (
     allergies: isExported
       ? exportedAllergies
       : readAllergies(split(all('allergies'), BETWEEN_ALLERGIES).map(oneLine)),
+    conditions: all('conditions').flatMap(text => readConditionCell(legible(text, 'conditions'))),
     oldNumber: split(all('oldNumber'), LINE_BREAK).map(text => asTyped(text, 'oldNumber')),
   });
 
@@ -118,6 +124,7 @@ export const readPatient = (
       ? ('hi' as const)
       : undefined,
     ...allergiesAtRegistration(input.allergies),
+    conditions: conditionsNotIn(input.conditions, []),
     wantsNotices: flag('wantsNotices'),
     lastVisitDate,
     isDead: isMarkedDead(table, row),

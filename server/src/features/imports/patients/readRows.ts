@@ -25,7 +25,10 @@ export const readRows = (
       dead.add(row);
     }
     const patient = read(row);
-    const used = table.fields.map((field, at) => field !== 'ignored' && row.cells[at]);
+    // A row is the same row once it gains conditions, or once their column is read.
+    const used = table.fields.map(
+      (field, at) => field !== 'ignored' && field !== 'conditions' && row.cells[at],
+    );
     const text = [...used.filter(Boolean), ...patient.allergies].join('\0');
     // Identical rows may have been called two people, so each copy has a digest of its own.
     const copy = copies.get(text) ?? 0;

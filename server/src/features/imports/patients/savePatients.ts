@@ -9,8 +9,10 @@ import {type PatientRow, patients} from '../../patients/tables';
 import {lockPatients, takeNumbers} from '../../patients/takeNumbers';
 import {updatePatient} from '../../patients/updatePatient';
 import type {Amendment} from './amendmentOf';
+import {type ConditionsByPatient, saveConditions} from './saveConditions';
 
-export type PatientChange = {newcomer: NewPatient} | Amendment;
+export type PatientChange =
+  {newcomer: NewPatient & {id: string}; conditions?: string[]} | Amendment;
 
 /** Keeps new registrations clear of the codes that an export brings along. */
 export const reserveCodes = async (scope: AccessScope, lastNumber: number) => {
@@ -38,12 +40,16 @@ const findKept = async (scope: AccessScope, id: string): Promise<PatientRow> => 
   return patient.mergedIntoId ? findKept(scope, patient.mergedIntoId) : patient;
 };
 
+/** Returns the ID of the record that was amended, which a merge may have changed. */
 const amend = async (
   work: Work,
   clinicId: string,
   {id, allergies, formerCodes, diedOn}: Amendment,
 ) => {
   const before = await findKept(clinicScope(work, clinicId), id);
+  if (allergies.length + formerCodes.length === 0 && !diedOn) {
+    return before.id;
+  }
   const patient = await updatePatient(work, before, {
     ...applyAllergyChange(before, {add: allergies}),
     formerCodes: [...new Set([...before.formerCodes, ...formerCodes])],
@@ -56,6 +62,7 @@ const amend = async (
   if (diedOn && !patient.diedOn) {
     await recordDeath(work, patient, diedOn);
   }
+  return patient.id;
 };
 
 export const savePatients = async (work: Work, clinicId: string, changes: PatientChange[]) => {
@@ -63,13 +70,19 @@ export const savePatients = async (work: Work, clinicId: string, changes: Patien
   const hasDeath = changes.some(change => 'diedOn' in change);
   await (hasDeath ? lockForDeath(work, clinicId) : lockPatients(scope));
   const newcomers = [];
+  const ofNewcomers: ConditionsByPatient = new Map();
+  const ofRegistered: ConditionsByPatient = new Map();
   for (const change of changes) {
+    const {conditions = []} = change;
     if ('newcomer' in change) {
       newcomers.push(change.newcomer);
+      ofNewcomers.set(change.newcomer.id, conditions);
     } else {
-      await amend(work, clinicId, change);
+      const id = await amend(work, clinicId, change);
+      ofRegistered.set(id, [...(ofRegistered.get(id) ?? []), ...conditions]);
     }
   }
   await insertPatients(work, clinicId, await withFreeCodes(scope, newcomers));
+  await saveConditions(work, clinicId, ofNewcomers, ofRegistered);
   return newcomers.length;
 };
