@@ -98,6 +98,7 @@ module.exports = {
       'chart',
       'prescriptions',
       'orders',
+      'followUps',
       'merges',
       'audit',
     ]),

@@ -22,6 +22,7 @@ import {patientEndpoints} from './patients';
 import {phoneEndpoints} from './phones';
 import {prescriptionEndpoints} from './prescriptions';
 import {queueEndpoints} from './queue';
+import {recallEndpoints} from './recall';
 import {reportEndpoints} from './reports';
 import {sessionEndpoints} from './sessions';
 import {summaryEndpoints} from './summary';
@@ -53,6 +54,7 @@ export const ENDPOINTS = {
   ...phoneEndpoints,
   ...prescriptionEndpoints,
   ...queueEndpoints,
+  ...recallEndpoints,
   ...reportEndpoints,
   ...sessionEndpoints,
   ...summaryEndpoints,

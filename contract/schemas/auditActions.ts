@@ -4,8 +4,7 @@ import type {OrderStatus} from './orders';
 /** Each of these records gets an entry of its own when it is read, refused or exported. */
 const ITEMISED_SUBJECTS = ['prescription', 'report'] as const;
 
-/** The subjects whose every read is logged. Unless it is itemised, a list gets one entry. */
-export const READ_SUBJECTS = [
+export const RECORD_SUBJECTS = [
   ...ITEMISED_SUBJECTS,
   'chart',
   'followUp',
@@ -16,6 +15,10 @@ export const READ_SUBJECTS = [
   'vitals',
 ] as const;
 
+/** The subjects whose every read is logged. Unless it is itemised, a list gets one entry. */
+export const READ_SUBJECTS = [...RECORD_SUBJECTS, 'recall'] as const;
+
+export type RecordSubject = (typeof RECORD_SUBJECTS)[number];
 export type ItemisedSubject = (typeof ITEMISED_SUBJECTS)[number];
 export type ReadSubject = (typeof READ_SUBJECTS)[number];
 
@@ -94,6 +97,7 @@ export type AuditVerbs = {
     | 'warningAcknowledged'
     // Logged up to release 1.1.0.
     | 'allergyFlagged';
+  recall: ReadVerb;
   report: Access | 'opened' | 'seen' | 'uploaded' | 'attached' | 'withdrawn';
   visit: ReadVerb | 'started' | 'edited' | 'amended' | 'finished';
   vitals: ReadVerb | 'recorded' | 'corrected' | 'removed';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import {DETAILS, MERGE_SIDES} from '../rules/patients/mergeDetails';
-import {READ_SUBJECTS} from './auditActions';
+import {RECORD_SUBJECTS} from './auditActions';
 import {idField, idInput, instantField} from './common';
 import {patientSchema} from './patients';
 
@@ -27,7 +27,7 @@ export const mergeSchema = z.object({
 });
 
 const described = z.object({
-  type: z.enum([...READ_SUBJECTS, 'waitEntry', 'allergy']),
+  type: z.enum([...RECORD_SUBJECTS, 'waitEntry', 'allergy']),
   summary: z.string(),
 });
 

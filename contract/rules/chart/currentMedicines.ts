@@ -166,22 +166,38 @@ export const listTaken = <Item extends CheckedItem>(
   catalogue: Catalogue,
 ) => applyChanges(history, catalogue).map(({medicine}) => medicine);
 
+/** The newer entries that take the place of this one while they run. */
+const listInterruptions = <Item>(entries: Entry<Item>[], entry: Entry<Item>) =>
+  entries
+    .slice(0, entries.indexOf(entry))
+    .filter(
+      newer =>
+        newer.medicine.prescriptionId !== entry.medicine.prescriptionId &&
+        isSameTreatment(newer.exposure, entry.exposure),
+    );
+
+/** For each of `listTaken`, its last day (null until stopped) and the last before a refill is overdue. */
+export const listLastDays = (history: MedicineHistory, catalogue: Catalogue) =>
+  applyChanges(history, catalogue).map((entry, _index, entries) => {
+    const {medicineId, isLongTerm, endDate} = entry.medicine;
+    const ends = [entry, ...listInterruptions(entries, entry)].flatMap(
+      ({medicine}) => medicine.endDate ?? [],
+    );
+    return {
+      medicineId,
+      lastDay: isLongTerm ? null : endDate,
+      supplyEnd: isLongTerm && endDate ? ends.sort().at(-1) : undefined,
+    };
+  });
+
 /** What the patient takes today, newest first. */
 export const listCurrentMedicines = <Item extends CheckedItem>(
   history: MedicineHistory<Item>,
   {today, ...catalogue}: Catalogue & {today: string},
 ): CurrentMedicine<Item>[] => {
   const taken = applyChanges(history, catalogue).filter(({medicine}) => isTakenOn(today, medicine));
-  const isInterrupted = ({medicine, exposure}: Entry<Item>, index: number) =>
-    taken
-      .slice(0, index)
-      .some(
-        newer =>
-          newer.medicine.prescriptionId !== medicine.prescriptionId &&
-          isSameTreatment(newer.exposure, exposure),
-      );
   return taken
-    .filter((entry, index) => !isInterrupted(entry, index))
+    .filter(entry => listInterruptions(taken, entry).length === 0)
     .map(({medicine}) => ({
       ...medicine,
       refillOverdueDays: Math.max(0, daysBetween(medicine.endDate ?? today, today)),

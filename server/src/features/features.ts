@@ -26,6 +26,7 @@ import {patientsFeature} from './patients/routes';
 import {prescriptionPdfFeature} from './prescriptionPdf/routes';
 import {prescriptionsFeature} from './prescriptions/routes';
 import {queueFeature} from './queue/routes';
+import {recallFeature} from './recall/routes';
 import {reportsFeature} from './reports/routes';
 import {summaryFeature} from './summary/routes';
 import {visitsFeature} from './visits/routes';
@@ -58,6 +59,7 @@ const FEATURES: Feature[] = [
   ordersFeature,
   reportsFeature,
   followUpsFeature,
+  recallFeature,
   waitingRoomFeature,
   noticesFeature,
   importsFeature,

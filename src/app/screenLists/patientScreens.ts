@@ -38,6 +38,13 @@ export const patientScreens: ScreenEntry[] = [
     audience: TEAM,
   },
   {
+    name: 'Recall',
+    load: () => import('../../screens/staff/RecallScreen').then(m => m.RecallScreen),
+    path: 'recall',
+    titleKey: 'recall:title',
+    audience: TEAM,
+  },
+  {
     name: 'MyRecords',
     load: () => import('../../screens/patient/MyRecordsScreen').then(m => m.MyRecordsScreen),
     path: 'records',

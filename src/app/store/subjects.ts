@@ -15,6 +15,7 @@ import {ordersApi} from '../../features/api/orders/ordersApi';
 import {patientsApi} from '../../features/api/patients/patientsApi';
 import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsApi';
 import {queueApi} from '../../features/api/queue/queueApi';
+import {recallApi} from '../../features/api/recall/recallApi';
 import {reportsApi} from '../../features/api/reports/reportsApi';
 import {summaryApi} from '../../features/api/summary/summaryApi';
 import {visitsApi} from '../../features/api/visits/visitsApi';
@@ -40,6 +41,7 @@ const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   LabValue: labValuesApi,
   LabTest: labTestsApi,
   FollowUp: followUpsApi,
+  Recall: recallApi,
   Order: ordersApi,
   Centre: centresApi,
   Notice: noticesApi,

@@ -20,6 +20,7 @@ export type TagType =
   | 'Patient'
   | 'Prescription'
   | 'Queue'
+  | 'Recall'
   | 'Report'
   | 'Session'
   | 'Summary'

@@ -38,6 +38,7 @@ export type Routes = {
   MergePatients: {patientId: string};
   MyRecords: undefined;
   FollowUps: undefined;
+  Recall: undefined;
 
   Orders: undefined;
   Incoming: undefined;

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {FollowUp} from '../../../contract/schemas/followUps';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
@@ -9,16 +10,24 @@ import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {useReopen} from '../forms/useReopen';
 import {FollowUpSheet} from './FollowUpSheet';
 
-type PatientFollowUpSheetProps = {patient: Patient; isOpen: boolean; onClose: () => void};
+type PatientFollowUpSheetProps = {
+  patient: Pick<Patient, 'id' | 'name'>;
+  isOpen: boolean;
+  onClose: () => void;
+};
 
-/** Sets or moves a follow-up outside a visit. It asks for the doctor only when there is a choice. */
-export const PatientFollowUpSheet = ({patient, isOpen, onClose}: PatientFollowUpSheetProps) => {
+/** For a list that already holds the patient's active follow-ups. */
+export const ListedFollowUpSheet = ({
+  patient,
+  known,
+  isOpen,
+  onClose,
+}: PatientFollowUpSheetProps & {known: readonly FollowUp[]}) => {
   const {t} = useTranslation('followUps');
   const member = useMember();
   const doctors = (useClinic()?.doctors ?? []).filter(
     ({id}) => member?.role !== 'doctor' || id === member.id,
   );
-  const {known} = useFollowUps({view: 'active', patientId: patient.id});
   const [chosenId, setChosenId] = useState<string>();
   useReopen<{doctorId: string}>(['followUp', patient.id], kept => setChosenId(kept.doctorId));
   const doctorId = isOpen && doctors.length === 1 ? doctors[0]?.id : chosenId;
@@ -49,4 +58,10 @@ export const PatientFollowUpSheet = ({patient, isOpen, onClose}: PatientFollowUp
       onClose={onClose}
     />
   );
+};
+
+/** Sets or moves a follow-up outside a visit. It asks for the doctor only when there is a choice. */
+export const PatientFollowUpSheet = (props: PatientFollowUpSheetProps) => {
+  const {known} = useFollowUps({view: 'active', patientId: props.patient.id});
+  return <ListedFollowUpSheet {...props} known={known} />;
 };

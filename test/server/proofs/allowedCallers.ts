@@ -50,6 +50,7 @@ export const ALLOWED_CALLERS = {
   'GET /followups': [...TEAM, 'patient'],
   'POST /followups': TEAM,
   'PATCH /followups/:id': TEAM,
+  'GET /recall': TEAM,
   'GET /groups': TEAM,
   'POST /groups': TEAM,
   'DELETE /groups/:id': TEAM,

@@ -5,15 +5,17 @@ import {auditRead} from '../../shared/audit/auditRead';
 import type {Call} from '../../shared/http/call';
 import {keyColumns} from '../../shared/records/recordKind';
 
+/** A whole chart, or a row of a recall list, has its patient's ID. */
+const BY_PATIENT_ID: SavedView['subject'][] = ['chart', 'recall'];
+
 /**
  * Logs records that were opened from a device's saved copy. One that is now out of scope is skipped
  * like an unknown one, because refusing would lose the rest of the batch.
  */
 export const reportSavedViews = async (call: Call, views: SavedView[]) => {
   for (const kind of call.services.recordKinds) {
-    // A whole chart has its patient's ID.
     const ofKind = views.filter(
-      ({subject}) => (subject === 'chart' ? 'patient' : subject) === kind.auditSubject,
+      ({subject}) => (BY_PATIENT_ID.includes(subject) ? 'patient' : subject) === kind.auditSubject,
     );
     if (ofKind.length === 0) {
       continue;

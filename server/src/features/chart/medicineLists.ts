@@ -1,6 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
 
-import {listTaken} from '../../../../contract/rules/chart/currentMedicines';
+import {listLastDays} from '../../../../contract/rules/chart/currentMedicines';
+import {sortedBy} from '../../../../contract/rules/chart/fact';
 import {listMedicineIds} from '../../../../contract/rules/chart/medicineHistory';
 import {summariseHistory} from '../../../../contract/rules/chart/summariseHistory';
 import type {FindMedicine} from '../../../../contract/rules/safety/contents';
@@ -23,14 +24,20 @@ type WithHistory = PatientKey & {history: StoredMedicineHistory};
 
 export const toMedicineList = (history: StoredMedicineHistory, findMedicine: FindMedicine) => {
   const summary = summariseHistory(history, {findMedicine, knowledge});
-  const taken = listTaken({...history, summary}, {findMedicine, knowledge});
-  const [supplyEndsOn = null] = taken
-    .flatMap(({isLongTerm, endDate}) => (isLongTerm && endDate) || [])
-    .sort();
-  const lastDays = Object.fromEntries(
-    taken.map(each => [each.medicineId, each.isLongTerm ? null : each.endDate]),
+  const taken = listLastDays({...history, summary}, {findMedicine, knowledge});
+  // Of two lines of one medicine, the later last day counts, and the earlier end of supply.
+  const lastDays = sortedBy(taken, ({lastDay}) => lastDay ?? 'never').map(
+    ({medicineId, lastDay}) => [medicineId, lastDay] as const,
   );
-  return {summary, lastDays, supplyEndsOn};
+  const supplyEnds = sortedBy(taken, ({supplyEnd}) => supplyEnd ?? '')
+    .flatMap(({medicineId, supplyEnd}) => (supplyEnd ? [[medicineId, supplyEnd] as const] : []))
+    .reverse();
+  return {
+    summary,
+    lastDays: Object.fromEntries(lastDays),
+    supplyEnds: Object.fromEntries(supplyEnds),
+    supplyEndsOn: supplyEnds.at(-1)?.[1] ?? null,
+  };
 };
 
 export type MedicineList = ReturnType<typeof toMedicineList>;

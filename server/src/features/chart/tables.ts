@@ -71,7 +71,9 @@ export const medicineLists = pgTable(
     summary: json().$type<StoredMedicineHistory['summary']>(),
     /** By medicine ID, the last day on which it is taken. Null means until it is stopped. */
     lastDays: jsonb().$type<Record<string, string | null>>().notNull(),
-    /** The last day of the long-term supply that runs out first. */
+    /** By medicine ID, the last day before a long-term medicine's refill is overdue. */
+    supplyEnds: jsonb().$type<Record<string, string>>().notNull().default({}),
+    /** The earliest of those. */
     supplyEndsOn: date(),
   },
   table => [

@@ -1,4 +1,14 @@
-import {and, eq, getTableColumns, gte, lt, type Placeholder, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  type Placeholder,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import * as z from 'zod';
 
 import {dateInput, idInput} from '../../../../contract/schemas/common';
@@ -43,6 +53,12 @@ const selectOne = prepared((scope, {id}: Params<{id: string}>) =>
 
 export const findFollowUp = async ({scope}: ClinicCall, id: string) =>
   foundOrDenied(await selectOne(scope, {id}));
+
+export const listActiveFollowUps = (scope: AccessScope, patientIds: string[]) =>
+  selectFollowUps(scope, isActive, inArray(followUps.patientId, patientIds)).orderBy(
+    followUps.dueDate,
+    followUps.id,
+  );
 
 const isInView = (view: FollowUpView, today: Placeholder) =>
   ({

@@ -33,11 +33,13 @@ const upsert = preparedSql<{createdAt: string}, Values>(
     where prescriptions.status = 'draft' and prescriptions.visit_id = excluded.visit_id
     returning clinic_id, patient_id, doctor_id, status, created_at
   ), listed as (
-    insert into ${medicineLists} (patient_id, clinic_id, summary, last_days, supply_ends_on)
-    select patient_id, clinic_id, ${params.summary}, ${params.lastDays}, ${params.supplyEndsOn}
+    insert into ${medicineLists} (patient_id, clinic_id, summary, last_days, supply_ends, supply_ends_on)
+    select patient_id, clinic_id, ${params.summary}, ${params.lastDays},
+      ${params.supplyEnds}, ${params.supplyEndsOn}
     from stored where status = 'sent'
     on conflict (patient_id) do update set summary = excluded.summary,
-      last_days = excluded.last_days, supply_ends_on = excluded.supply_ends_on
+      last_days = excluded.last_days, supply_ends = excluded.supply_ends,
+      supply_ends_on = excluded.supply_ends_on
   ), remembered as (
     insert into ${doctorDoses} (clinic_id, doctor_id, medicine_id, has_sent_starter)
     select distinct clinic_id, doctor_id, sent.id, true
@@ -65,6 +67,7 @@ export const storePrescription = async (
     heldWarnings: JSON.stringify(row.heldWarnings),
     summary: JSON.stringify(list?.summary ?? null),
     lastDays: JSON.stringify(list?.lastDays ?? {}),
+    supplyEnds: JSON.stringify(list?.supplyEnds ?? {}),
     supplyEndsOn: list?.supplyEndsOn ?? null,
   });
   return stored ? {...row, ...stored} : null;

@@ -3,7 +3,7 @@ import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
 import type {MergeSide} from '../../../../contract/rules/patients/mergeDetails';
-import type {ItemisedSubject, ReadSubject} from '../../../../contract/schemas/auditActions';
+import type {ItemisedSubject, RecordSubject} from '../../../../contract/schemas/auditActions';
 import type {EventType} from '../../../../contract/schemas/events';
 import type {AccessScope, ClinicTable} from '../access/accessScope';
 
@@ -40,7 +40,7 @@ export type RecordKind<Table extends RecordTable = RecordTable> = {
   /** Emitted for each row that a merge or its undo moves. */
   event: EventType | null;
   /** Null only for rows that expire. A wait entry is not clinical, so its reads are not logged. */
-  auditSubject: ReadSubject | 'waitEntry' | null;
+  auditSubject: RecordSubject | 'waitEntry' | null;
   /** The order of rows in an export. */
   orderBy: AnyPgColumn;
   /** Null only for rows that expire. They keep no history either. */

@@ -19,6 +19,7 @@ const TAGS: Record<ReadSubject, TagType> = {
   order: 'Order',
   patient: 'Patient',
   prescription: 'Prescription',
+  recall: 'Recall',
   report: 'Report',
   visit: 'Visit',
   vitals: 'Vitals',

@@ -16,6 +16,7 @@ import outbox from './outbox.json';
 import patients from './patients.json';
 import prescribing from './prescribing.json';
 import queue from './queue.json';
+import recall from './recall.json';
 import records from './records.json';
 import summary from './summary.json';
 import wait from './wait.json';
@@ -38,6 +39,7 @@ export const english = {
   patients,
   prescribing,
   queue,
+  recall,
   records,
   summary,
   wait,

@@ -1,0 +1,1 @@
+ALTER TABLE "medicine_lists" ADD COLUMN "supply_ends" jsonb DEFAULT '{}'::jsonb NOT NULL;

@@ -1,0 +1,80 @@
+import {and, desc, inArray, isNull, sql, type SQL} from 'drizzle-orm';
+import * as z from 'zod';
+
+import {idInput} from '../../../../contract/schemas/common';
+import type {RecallQuery} from '../../../../contract/schemas/recall';
+import {auditRead} from '../../shared/audit/auditRead';
+import {jsonList} from '../../shared/database/fragments';
+import {readCursor, toPage} from '../../shared/database/paging';
+import type {TeamCall} from '../../shared/http/call';
+import {listActiveFollowUps} from '../followUps/readFollowUps';
+import {patients} from '../patients/tables';
+import {activeConditions, planConditionFilter} from './conditionFilter';
+import {planMedicineFilter} from './medicineFilter';
+
+type Found = {total: number; keys: {id: string; seen: string}[]};
+
+const cursorSchema = z.tuple([z.iso.date(), idInput]);
+
+/** As text, so that someone with no visit sorts last. */
+const seenOn = sql<string>`coalesce(${patients.lastVisitDate}::text, '0001-01-01') collate "C"`;
+
+/** Someone with no visit counts from the day on which they were registered. */
+const isNotSeenFor = ({today, actor}: TeamCall, months: number) => sql`
+  coalesce(${patients.lastVisitDate}, (${patients.createdAt} at time zone ${actor.clinic.timezone})::date)
+    <= (${today}::date - make_interval(months => ${months}))::date`;
+
+/** One pass gives both the count and the page. Those seen most recently are the likeliest to return. */
+const findPage = async ({scope}: TeamCall, {cursor, limit}: RecallQuery, where?: SQL) => {
+  const after = readCursor(cursor, cursorSchema);
+  const {rows} = await scope.unscopedDb.execute<Found>(sql`
+    with matched as ${scope.select(patients, where, {id: patients.id, seen: seenOn.as('seen')})}
+    select count(*)::int as total, ${jsonList(sql`
+      select id, seen from matched where ${after ? sql`(seen, id) < (${after[0]}, ${after[1]})` : sql`true`}
+      order by seen desc, id desc limit ${limit + 1}`)} as keys
+    from matched`);
+  const {total = 0, keys = []} = rows[0] ?? {};
+  return {...toPage(keys, limit, ({seen, id}) => [seen, id]), total};
+};
+
+export const listRecall = async (call: TeamCall, query: RecallQuery) => {
+  const byCondition = await planConditionFilter(call.scope, query.condition);
+  const byMedicine = await planMedicineFilter(call, query);
+  const page = await findPage(
+    call,
+    query,
+    and(
+      isNull(patients.diedOn),
+      isNull(patients.mergedIntoId),
+      byCondition.where,
+      byMedicine?.where,
+      query.notSeenMonths ? isNotSeenFor(call, query.notSeenMonths) : undefined,
+    ),
+  );
+
+  const ids = page.items.map(({id}) => id);
+  const [rows, followUps, medicines] = await Promise.all([
+    call.scope
+      .select(patients, inArray(patients.id, ids), {patient: patients, texts: activeConditions})
+      .orderBy(desc(seenOn), desc(patients.id)),
+    listActiveFollowUps(call.scope, ids),
+    byMedicine?.listReasons(ids),
+  ]);
+  const items = rows
+    .map(({patient, texts}) => ({
+      ...patient,
+      reasons: {
+        conditions: [...new Set(texts)].filter(byCondition.isReason),
+        pregnancyDueDate: byCondition.asksPregnancy ? patient.pregnancyDueDate : null,
+        isBreastfeeding: byCondition.asksBreastfeeding && patient.isBreastfeeding,
+        medicines: medicines?.get(patient.id) ?? [],
+      },
+      followUps: followUps.filter(({patientId}) => patientId === patient.id),
+    }))
+    // Where a derived list is behind, as after a medicine's composition is edited, the chart decides.
+    .filter(({reasons}) => !byMedicine || reasons.medicines.length > 0);
+
+  const detail = [query.condition, query.medicine].filter(Boolean).join(' · ');
+  auditRead(call, 'recall', items, {detail: detail || undefined});
+  return {...page, items, total: page.total - (rows.length - items.length), date: call.today};
+};

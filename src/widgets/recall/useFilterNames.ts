@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+
+import type {RecallFilters} from '../../../contract/schemas/recall';
+import {useSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
+import {useFormats} from '../../features/localisation/useFormats';
+
+export const useFilterNames = () => {
+  const {t, i18n} = useTranslation('recall');
+  const {duration} = useFormats();
+  const knowledge = useSafetyKnowledge();
+
+  const periodOf = (months: number) =>
+    months % 12 === 0 ? duration(months / 12, 'years') : duration(months, 'months');
+
+  /** A listed condition is kept by its English name, so that one saved list serves both languages. */
+  const conditionOf = (text: string) =>
+    (i18n.language === 'hi' && knowledge?.conditions.find(({name}) => name === text)?.nameHi) ||
+    text;
+
+  const namesOf = ({condition, medicine, notSeenMonths, refill}: RecallFilters) => ({
+    condition: condition && conditionOf(condition),
+    medicine,
+    notSeenMonths: notSeenMonths ? t('notSeenFor', {period: periodOf(notSeenMonths)}) : undefined,
+    refill: refill && t('filters.refill'),
+  });
+
+  return {periodOf, conditionOf, namesOf};
+};
