@@ -1,4 +1,4 @@
 // Written by `npm run reply-version`.
 
 /** A hash of the reads' reply schemas. The app discards replies that it saved under another. */
-export const REPLY_VERSION = '484d570f';
+export const REPLY_VERSION = 'ec4247aa';

@@ -45,6 +45,8 @@ export const courseLimitSchema = scopeSchema.extend({
   aboveDaily: figure,
   maxDays: figure,
   maxDaysInARow: figure,
+  /** Counts only days with a fixed dose, for a medicine that is kept at hand for attacks. */
+  maxRegularDays: figure,
   leastDaysApart: figure,
   /** On this many days, as in a loading course, doses may be closer than `leastDaysApart`. */
   closerForDays: figure,

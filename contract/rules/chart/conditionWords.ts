@@ -3,7 +3,10 @@ import {foldMedicineText, LETTERS} from '../medicines/spelling';
 const ROMAN = ['i', 'ii', 'iii', 'iv', 'v'];
 /** Of a span such as "3-4", the later stage is taken. */
 const STAGE = '(?:[1-4] ?(?:[-/]|to) ?)?(iii|ii|iv|i|v|[1-5])(?: ?([ab])|d)?(?: ?a[1-3])?';
-const NAMED_STAGE = new RegExp(`\\b(?:(?:stage|stg|grade|gr|class|nyha|g)[ :-]*)+${STAGE}\\b`, 'g');
+const NAMED_STAGE = new RegExp(
+  `\\b(?:(?:stage|stg|st|grade|gr|class|nyha|g)[ :-]*)+${STAGE}\\b`,
+  'g',
+);
 const BARE_STAGE = new RegExp(`\\b(ckd|crf|(?:kidney|renal) disease)[ :(-]*${STAGE}\\b`, 'g');
 const LONG_UNIT = '(?:years?|yrs?|y|months?|mths?|mo|साल|वर्ष|महीने|saal)';
 const SHORT_UNIT = '(?:weeks?|wks?|w|days?|hours?|hrs?|दिन|हफ्ते|din)';
@@ -14,6 +17,9 @@ const LONG_AGO = new RegExp(
 );
 const DURATION = new RegExp(`${COUNT}(?:(${SHORT_UNIT})|${LONG_UNIT})(?![a-z])(?:[ -]old)?`, 'g');
 const DATE = /\b(?:lmp|edd)\b[ :=-]*(?:on )?[\da-z]+[ /.-]+[\da-z]+(?:[ ,/.-]+\d{2,4}\b)?/g;
+/** "Ht 165" is a height, and "HT 165/100" is hypertension. */
+const HEIGHT = /\bht[ :=-]*1\d\d(?!\d| ?\/)(?: ?cms?)?/g;
+const LONE_MG = /^mg(?= ?(?:$|[,;(]|on ))/;
 const TOKEN = new RegExp(`[${LETTERS}\\d]+|[,;/]`, 'g');
 const EGFR_STAGES = Object.entries({stage5: 15, stage4: 30, stage3b: 45, stage3a: 60});
 
@@ -50,6 +56,11 @@ export const splitConditionWords = (text: string): string[] =>
     .replace(/\bqtc[ :=~>-]*(?:of )?(\d{3})(?: ?ms\w*)?/g, (_, ms) =>
       Number(ms) >= 480 ? ' long qt ' : ' ',
     )
+    .replace(/\banc[ :=<~-]*(\d{3,5})\b/g, (_, count) =>
+      Number(count) < 1500 ? ' neutropenia ' : ' ',
+    )
+    .replace(HEIGHT, ' ')
+    .replace(LONE_MG, 'myasthenia')
     .replace(NAMED_STAGE, (_, figure, letter) => toStage(figure, letter))
     .replace(BARE_STAGE, (_, name, figure, letter) => name + toStage(figure, letter))
     .replace(/\b(?:child|ctp)[ -]*(?:pugh)?[ -]*(?:class )?([abc])\b/g, ' child$1 ')

@@ -1,6 +1,7 @@
 import type {DailyDoses, Directions, TimeOfDay} from '../../schemas/directions';
 import type {CourseLimit} from '../../schemas/limits';
 import type {Ingredient} from '../../schemas/safetyKnowledge';
+import {countDosingDays, sum} from '../directions/schedule';
 import {isOver, reaches, showAmount} from './figures';
 import {worstOf, type Breach} from './findings';
 import type {DayIntake} from './intake';
@@ -76,6 +77,17 @@ export const checkLength = (
   return dependsOnDose(limit)
     ? {severity, rule: 'doseKeptTooLong', values: {...values, amount}}
     : {severity, rule: 'courseTooLong', values};
+};
+
+export const checkRegularUse = (
+  {maxRegularDays: limit, severity}: CourseLimit,
+  {steps}: Directions,
+): Breach | undefined => {
+  if (!limit) {
+    return undefined;
+  }
+  const days = sum(steps.map(countDosingDays));
+  return days > limit ? {severity, rule: 'courseTooLong', values: {days, limit}} : undefined;
 };
 
 /** The longest break between doses that the directions allow. */

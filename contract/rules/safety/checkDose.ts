@@ -5,7 +5,13 @@ import {ADULT_DOSE_FROM_AGE} from '../medicines/toClinicMedicine';
 import {ADULT_YEARS} from '../patients/age';
 import {isWholeUnit} from './amountInDose';
 import {checkAmounts} from './checkAmounts';
-import {checkFreeHours, checkLength, checkSpacing, dependsOnDose} from './checkCourse';
+import {
+  checkFreeHours,
+  checkLength,
+  checkRegularUse,
+  checkSpacing,
+  dependsOnDose,
+} from './checkCourse';
 import {directionFactsOf, type Body, type DosedIngredient, type Exposure} from './exposure';
 import {worstOf, type Breach, type Finding} from './findings';
 import {lacksMaximum, listDoses, type Intake} from './intake';
@@ -74,7 +80,10 @@ const checkIngredient = (
       ...course.map(limit => checkFreeHours(limit, directions)),
       noteNoMaximum(directions, limits),
     ]),
-    length: worstOf(course.map(limit => checkLength(limit, days, ingredient))),
+    length: worstOf([
+      ...course.map(limit => checkLength(limit, days, ingredient)),
+      ...course.map(limit => checkRegularUse(limit, directions)),
+    ]),
   };
 };
 

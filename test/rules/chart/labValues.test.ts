@@ -134,6 +134,10 @@ describe('vitals', () => {
       temperature: {level: 'normal', side: null},
     });
     expect(flagVitals({pulse: 140}, INFANT.dob, TODAY).pulse.level).toBe('normal');
+    expect([89, 90].map(systolic => listDangerousVitals({systolic}, MAN.dob, TODAY))).toEqual([
+      ['systolic'],
+      [],
+    ]);
     expect(listDangerousVitals({temperature: 100.4}, '2027-02-01', TODAY)).toEqual(['temperature']);
     expect(
       listDangerousVitals({systolic: 184, diastolic: 112, spo2: 89, sugar: 48}, MAN.dob, TODAY),

@@ -34,6 +34,10 @@ describe('doses', () => {
     'Methotrexate; 7.5 mg; Mon-Fri',
     'Methotrexate; 7.5 mg; OD, review in 2 weeks',
     'Atorvastatin 80 mg; 1 po; 1/0/1',
+    'Sumatriptan; 50 mg; OD; 10',
+    'Rizatriptan; 10 mg; BD; 30',
+    'Colchicine; 0.5 mg; QID; 4',
+    'Potassium 600 mg tablet; 4 tablets; TDS; 5',
   ])('%s blocks', written => {
     expect(kindsOf(prescribe([written]))).toEqual(['dose']);
   });
@@ -69,6 +73,11 @@ describe('doses', () => {
     'Prednisolone; 40 mg; OD',
     'Prednisolone 10 mg; 40 mg; OD for 5 days then 20 mg OD; 10',
     'Ticagrelor; 180 mg; stat then 90 mg BD; 30',
+    'Sumatriptan; 50 mg; SOS, max 2 doses a day; 90',
+    'Zolmitriptan; 2.5 mg; BD; 6',
+    'Colchicine; 0.5 mg; QID; 3',
+    'Colchicine; 0.6 mg; BD; 90',
+    'Potassium 600 mg tablet; 1 tablet; TDS; 5',
   ])('%s does not block', written => {
     expect(prescribe([written]).warnings).toEqual([]);
   });

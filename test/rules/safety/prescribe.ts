@@ -70,8 +70,8 @@ export const prescribe = (
     confirmedBefore,
     ...patient
   } = {},
-) =>
-  checkPrescription({
+) => {
+  const {warnings, notes} = checkPrescription({
     patient: {dob: `${2027 - age}-01-01`, allergies: [], ...patient},
     today: TODAY,
     items: items.map(item),
@@ -81,6 +81,8 @@ export const prescribe = (
     findMedicine,
     knowledge: safetyKnowledge,
   });
+  return {warnings, notes};
+};
 
 export const kindsOf = ({warnings}) => [...new Set(warnings.map(({kind}) => kind))];
 export const rulesOf = findings => findings.map(({rule}) => rule);
