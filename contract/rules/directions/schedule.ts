@@ -1,5 +1,6 @@
 import {
   type DailyDoses,
+  type Directions,
   type Dose,
   type DoseUnit,
   PIECE_UNITS,
@@ -30,6 +31,11 @@ export const isEveryDay = (repeat: Repeat) =>
 /** The amounts that a day's doses have. All are in one unit. */
 export const dosesOf = (doses: DailyDoses): Dose[] =>
   doses.kind === 'slots' ? doses.slots.map(slot => slot.dose) : [doses.dose];
+
+export const listDoses = ({steps, asNeeded}: Pick<Directions, 'steps' | 'asNeeded'>) => [
+  ...steps.flatMap(step => dosesOf(step.doses)),
+  ...(asNeeded ? [asNeeded.dose] : []),
+];
 
 /** How many doses are taken on a day when any is. */
 export const timesADay = (doses: DailyDoses): Range => {

@@ -1,5 +1,6 @@
 import type {AgeLimit} from '../../schemas/limits';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {listDoses} from '../directions/schedule';
 import {isSystemic} from '../medicines/routes';
 import {isSameName} from './contents';
 import {
@@ -12,7 +13,7 @@ import {
 } from './exposure';
 import {reaches} from './figures';
 import {worstOf, type Finding} from './findings';
-import {intakeOf, listDoses} from './intake';
+import {intakeOf} from './intake';
 import {hasLabelWord} from './limitsFor';
 
 /** The mg in one ml or one piece. Half a tablet counts as a tablet of half the strength. */

@@ -1,5 +1,6 @@
 import type {Directions} from '../../schemas/directions';
 import type {Ingredient} from '../../schemas/safetyKnowledge';
+import {listDoses} from '../directions/schedule';
 import {isSystemic} from '../medicines/routes';
 import {ADULT_DOSE_FROM_AGE} from '../medicines/toClinicMedicine';
 import {ADULT_YEARS} from '../patients/age';
@@ -14,7 +15,7 @@ import {
 } from './checkCourse';
 import {directionFactsOf, type Body, type DosedIngredient, type Exposure} from './exposure';
 import {worstOf, type Breach, type Finding} from './findings';
-import {lacksMaximum, listDoses, type Intake} from './intake';
+import {lacksMaximum, type Intake} from './intake';
 import {limitsFor, type Limits} from './limitsFor';
 
 /** The doctor answers for a dose and for the length of its course apart. */

@@ -1,9 +1,9 @@
 import type {WAYS_GIVEN} from '../../schemas/limits';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {listDoses} from '../directions/schedule';
 import {readRoute} from '../medicines/routes';
 import {describeReason, directionFactsOf, type Exposure} from './exposure';
 import type {Finding} from './findings';
-import {listDoses} from './intake';
 import {hasLabelWord} from './limitsFor';
 
 const WAY_WORDS: Record<(typeof WAYS_GIVEN)[number], {way: string; wayHi: string}> = {

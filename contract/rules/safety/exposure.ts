@@ -2,12 +2,13 @@ import type {AdministrationRoute, Directions, Dose} from '../../schemas/directio
 import type {Medicine, MedicineRoute} from '../../schemas/medicines';
 import type {Ingredient, SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {readDirections} from '../directions/readDirections';
+import {listDoses} from '../directions/schedule';
 import {lexiconOf} from '../medicines/lexicon';
 import {toAmount} from '../medicines/quantities';
 import {isSystemic} from '../medicines/routes';
 import {amountInDose} from './amountInDose';
 import {contentsOfItem, type Contents, type NamedItem, type Substance} from './contents';
-import {intakeOf, listDoses, type Intake} from './intake';
+import {intakeOf, type Intake} from './intake';
 
 export type CheckedItem = NamedItem & {
   dose: string;

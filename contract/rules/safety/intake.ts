@@ -1,5 +1,5 @@
 import type {AsNeeded, DailyDoses, Directions, Dose, Step} from '../../schemas/directions';
-import {countDosingDays, DAYS_IN, dosesOf, sum, timesADay} from '../directions/schedule';
+import {countDosingDays, DAYS_IN, dosesOf, sum, timesADay, listDoses} from '../directions/schedule';
 
 /** The most that one day can hold: its largest dose, its total, and the number of doses. */
 export type DayIntake = {largest: number; total: number; times: number};
@@ -23,11 +23,6 @@ const mostExtraDoses = ({maxDoses = Infinity, hoursApart, times}: AsNeeded) =>
 
 export const lacksMaximum = ({asNeeded, maxAmount}: Directions) =>
   asNeeded !== undefined && !maxAmount && mostExtraDoses(asNeeded) === Infinity;
-
-export const listDoses = ({steps, asNeeded}: Directions) => [
-  ...steps.flatMap(step => dosesOf(step.doses)),
-  ...(asNeeded ? [asNeeded.dose] : []),
-];
 
 /** The day, from the start of a step, on which its nth dosing day falls at the earliest. */
 const offsetOf = ({repeat}: Step, nth: number) => {

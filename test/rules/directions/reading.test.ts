@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {readDirections} from '../../../contract/rules/directions/readDirections';
 import {toPrintedItem} from '../../../contract/rules/directions/toPrintedItem';
 import {proposeItem} from '../../../contract/rules/prescribing/proposeItem';
+import {printedStarter, starterItem} from '../../../dev/starterItem';
 import {starterMedicines} from '../../../server/src/features/medicines/catalogue';
 import {read} from './products';
 
@@ -233,4 +234,17 @@ test("every starter medicine's default is read", () => {
     .filter(medicine => medicine.defaultDose)
     .filter(medicine => readDirections(proposeItem(medicine, []).item, medicine).status !== 'read');
   expect(unread.map(({name}) => name)).toEqual([]);
+});
+
+test('a syrup dosed by weight also prints its volume', () => {
+  const item = starterItem('Paracetamol 250 mg/5 ml suspension', {
+    dose: '200 mg',
+    frequency: 'QID',
+    days: 2,
+    instructions: '',
+  });
+  expect(printedStarter(item).wording).toEqual({
+    en: '200 mg four times a day for 2 days. Each dose is 4 ml',
+    hi: '200 mg दिन में चार बार, 2 दिन तक। एक ख़ुराक 4 मि.ली. की है',
+  });
 });

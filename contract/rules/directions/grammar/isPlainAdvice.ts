@@ -46,7 +46,7 @@ const isCalendarWord = (token: string) =>
 const subject = oneOf([
   [
     'anyTime',
-    'review|follow up|follow-up|f/u|revisit|come back|come|return|report|consult|call|see doctor|go to|seek|check|recheck|monitor|blood test|test|get|inr|cbc|tsh|lft|kft|rft|fbs|ppbs|hba1c|lipid profile|creatinine|ecg|eye check|bp check|bp chart|see a doctor|contact|discard|use within|wash off|avoid driving|do not drive|avoid sun|avoid sunlight|use sunscreen|may cause|causes|can cause|rotate|walk|exercise|steam|saline gargles|warm saline|salt water|warm water|hot fomentation|sitz bath|ors|sips of|drink plenty|plenty of',
+    'review|follow up|follow-up|f/u|revisit|come back|come|return|report|consult|call|see doctor|go to|seek|check|recheck|monitor|blood test|test|get|inr|cbc|tsh|lft|kft|rft|fbs|ppbs|hba1c|lipid profile|creatinine|ecg|eye check|bp check|bp chart|electrolytes|bed rest|small frequent|fluid restriction|daily dressing|see a doctor|contact|discard|use within|wash off|avoid driving|do not drive|avoid sun|avoid sunlight|use sunscreen|may cause|causes|can cause|rotate|walk|exercise|steam|saline gargles|warm saline|salt water|warm water|hot fomentation|sitz bath|ors|sips of|drink plenty|plenty of',
   ],
   [
     'spans',
@@ -65,6 +65,10 @@ export const isPlainAdvice = (phrase: string) => {
   const tokens = tokenise(
     phrase
       .replace(LESS_OF_A_FOOD, 'diet')
+      .replace(
+        /^(stop|reduce|continue) (?=smoking|alcohol|tobacco|salt|sugar|weight|screen|(breast)?feeding)/i,
+        '',
+      )
       .replace(REPEATED_TEST, 'recheck ')
       .replace(/^drink [\d\s.-]+(litres?|liters?|l|glasses) (of )?water/i, 'drink plenty')
       .replace(/^wait (.+) between (puffs|drops)$/i, 'wait $1')

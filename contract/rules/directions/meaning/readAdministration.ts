@@ -6,7 +6,7 @@ import {
   type Site,
 } from '../../../schemas/directions';
 import {type Clause, ofKind} from '../grammar/clause';
-import {dosesOf, isEveryDay, timesADay} from '../schedule';
+import {isEveryDay, listDoses, timesADay} from '../schedule';
 import {NOT_EVERY_DAY} from '../terms/advice';
 import {SYMPTOM_TERMS} from '../terms/symptoms';
 import {TIME_OF_MEAL} from '../terms/times';
@@ -60,10 +60,7 @@ export const readAdministration = (clauses: Clause[], schedule: Schedule, contex
   const food = readFood(isAlsoFasting ? others : foods, schedule, context);
   const route = agreed(ofKind(clauses, 'route').map(clause => clause.route));
   const site = readSite(clauses, context);
-  const doses = [
-    ...schedule.steps.flatMap(step => dosesOf(step.doses)),
-    schedule.asNeeded?.dose ?? [],
-  ].flat();
+  const doses = listDoses(schedule);
   const advice = clauses.flatMap(clause => {
     if (clause.kind === 'apply') {
       return doses.every(({unit}) => SAYS_APPLY.includes(unit)) ? [] : 'For external use';

@@ -61,7 +61,7 @@ export const ADVICE_WORDS = `
   temperature heat sun sunlight exposure fire flame dust pollen pets air steam vapour inhalation compress compresses
   compression fomentation pack saline hygiene physiotherapy yoga machinery machines vehicle weights stairs reach
   child children baby mother partner spouse family member members contacts household doctor nurse clinic hospital
-  emergency reports readings diary log fbs ppbs fasting
+  emergency reports readings diary log charting monitoring restriction packs fbs ppbs fasting
 
   पानी दूध दही छाछ शहद चाय कॉफ़ी जूस नींबू नारियल खाना खाने भोजन आहार फल सब्ज़ी सब्ज़ियाँ दाल चावल खिचड़ी नमक चीनी मीठा
   मिठाई तेल घी मिर्च मसाला मसालेदार तला तली भुना खट्टा खट्टी ठंडा ठंडी ठंडे गर्म गरम गुनगुना गुनगुने उबला उबले हल्का सादा साफ़
