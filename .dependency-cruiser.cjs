@@ -69,6 +69,7 @@ module.exports = {
       'centres',
       'followUps',
       'vitals',
+      'labValues',
       'visits',
       'reports',
       'orders',

@@ -17,6 +17,7 @@ import {changeSchema} from './visits';
 
 export const MAX_VALUES_AT_ONCE = 100;
 export const MAX_LAB_TEXT_LENGTH = 120;
+export const MAX_UNIT_LENGTH = 40;
 
 const typedLabValueSchema = z.object({
   test: z.string(),
@@ -74,7 +75,7 @@ export const labResultInput = textInput(MAX_LAB_TEXT_LENGTH).refine(
 export const typedLabValueInput = z.object({
   test: requiredTextInput(MAX_LAB_TEXT_LENGTH),
   value: labResultInput.min(1),
-  unit: textInput(40).nullish(),
+  unit: textInput(MAX_UNIT_LENGTH).nullish(),
   range: textInput(MAX_LAB_TEXT_LENGTH).nullish(),
 });
 

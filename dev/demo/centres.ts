@@ -10,8 +10,10 @@ import {type DemoClinic, LOGINS} from './demoClinic';
 import {type Referral, REFERRALS} from './referrals';
 
 const PATIENTS_PER_CENTRE = 7;
+/** Who gets the lab's results, in order. All three are in today's queue. */
+const TESTED = [LOGINS.patient.displayName, 'Farida Sheikh', 'Ramesh Joshi'];
 
-/** Each patient's latest visit. The patient with a login is first, and so gets the first result. */
+/** Each patient's latest visit. */
 const findVisits = async ({target, clinicId}: DemoClinic) => {
   const latest = await target.db
     .selectDistinctOn([patients.code], {id: visits.id, name: patients.name})
@@ -19,7 +21,7 @@ const findVisits = async ({target, clinicId}: DemoClinic) => {
     .innerJoin(patients, eq(patients.id, visits.patientId))
     .where(and(eq(visits.clinicId, clinicId), eq(visits.status, 'done')))
     .orderBy(patients.code, desc(visits.createdAt));
-  const rank = ({name}: {name: string}) => Number(name !== LOGINS.patient.displayName);
+  const rank = ({name}: {name: string}) => [...TESTED, name].indexOf(name);
   return latest.filter(({name}) => /^[ -~]+$/.test(name)).sort((a, b) => rank(a) - rank(b));
 };
 
@@ -38,14 +40,18 @@ const seedCentre = async (
       note,
     });
 
-  for (const {isUrgent = false, isSeen, ...result} of referral.results) {
+  for (const {isSeen, ...result} of referral.results) {
     const {id, patient, centreName, doctorName} = await order(result.title);
     const pdf = drawReportPdf({
       ...result,
       centre: centreName,
       patient: `${patient.name}, ${patient.code}. Referred by ${doctorName}.`,
     });
-    const fields = {summary: result.summary, isUrgent: String(isUrgent)};
+    const values = result.rows.flatMap(([test, written = '', range]) => {
+      const [value, unit] = written.split(' ');
+      return range ? {test, value, unit, range} : [];
+    });
+    const fields = {summary: result.summary, values};
     const report = await centre.post<Report>(
       `/orders/${id}/report`,
       uploadForm(pdf, `${result.title}.pdf`, fields),

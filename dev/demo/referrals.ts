@@ -7,7 +7,6 @@ export type Referral = {
     title: string;
     summary: string;
     rows: string[][];
-    isUrgent?: boolean;
     isSeen?: boolean;
   }[];
 };
@@ -29,14 +28,13 @@ export const REFERRALS: Referral[] = [
         rows: [
           ['Haemoglobin', '10.6 g/dL (low)', '12.0 - 15.0'],
           ['MCV', '74 fL (low)', '83 - 101'],
-          ['White cells', '7,400 /µL', '4,000 - 10,000'],
+          ['White cell count', '7,400 /µL', '4,000 - 10,000'],
           ['Platelets', '312,000 /µL', '150,000 - 410,000'],
         ],
       },
       {
         title: 'Serum electrolytes',
         summary: 'Potassium 6.2 mmol/L, confirmed on a second sample.',
-        isUrgent: true,
         rows: [
           ['Sodium', '136 mmol/L', '135 - 145'],
           ['Potassium', '6.2 mmol/L (high)', '3.5 - 5.1'],
@@ -47,7 +45,7 @@ export const REFERRALS: Referral[] = [
         title: 'HbA1c',
         summary: 'HbA1c 7.4%.',
         isSeen: true,
-        rows: [['HbA1c', '7.4% (high)', 'Below 5.7']],
+        rows: [['HbA1c', '7.4 % (high)', 'Below 5.7']],
       },
     ],
   },

@@ -8,6 +8,7 @@ import {addDemoClinic, DEMO_CLINIC_ID} from './demoClinic';
 import {seedCentres} from './centres';
 import {seedCharts} from './charts';
 import {seedFollowUps} from './followUps';
+import {seedLabValues} from './labValues';
 import {seedPastDays} from './pastDays';
 import {seedPatientsAndQueue} from './patientsAndQueue';
 import {seedPrescribing} from './prescribing';
@@ -22,6 +23,7 @@ export const seedDemoOnce = async (target: SeedTarget & Pick<Services, 'inTransa
   await target.inTransaction(buildFirstMedicineLists);
   await seedCharts(demo);
   await seedCentres(demo);
+  await seedLabValues(demo);
   await seedFollowUps(demo);
   await seedPastDays(demo);
 };

@@ -1,16 +1,10 @@
 import {AMOXICILLIN, PARACETAMOL, startConsulting} from '../support/consulting';
 import {LOCKED_PDF, REPORT_PDF, startOrdering, upload} from '../support/ordering';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {attachReport} from './userOn';
 
 const button = (page, name) => page.getByRole('button', {name});
 const shown = (page, text) => page.getByText(text).filter({visible: true}).first();
-
-const attach = async (page, buffer, name = 'blood count.pdf') => {
-  await button(page, 'Attach the report').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (await chooser).setFiles({name, mimeType: 'application/pdf', buffer});
-};
 
 const submit = async page => {
   await page.getByRole('checkbox', {name: 'The name on the report is Test Patient'}).click();
@@ -37,9 +31,9 @@ test('Acceptance check 8: an uploaded PDF results the order, alerts the doctor a
   await expect(row).toContainText('Received');
 
   await centre.getByLabel('Summary').fill('Haemoglobin 13.1');
-  await attach(centre, REPORT_PDF.subarray(0, 600));
+  await attachReport(centre, REPORT_PDF.subarray(0, 600));
   await expect(shown(centre, 'cut off or damaged')).toBeVisible();
-  await attach(centre, REPORT_PDF);
+  await attachReport(centre, REPORT_PDF);
   await button(centre, 'Submit result').click();
   await expect(shown(centre, 'Check the name on the report')).toBeVisible();
   await expectAccessible(centre);
@@ -74,7 +68,7 @@ test('a wrong report is withdrawn, and its replacement waits offline with its fi
 
   await centre.context().setOffline(true);
   await centre.getByLabel('Summary').fill('The right one');
-  await attach(centre, REPORT_PDF);
+  await attachReport(centre, REPORT_PDF);
   await centre.getByRole('switch', {name: 'Urgent'}).click();
   await submit(centre);
   await expect(shown(centre, 'Will send when online')).toBeVisible();
@@ -155,7 +149,7 @@ test('an urgent result with a password warns the lab, outlives a cancellation an
   await centre.context().setOffline(false);
 
   await button(centre, 'Complete blood count').click();
-  await attach(centre, LOCKED_PDF);
+  await attachReport(centre, LOCKED_PDF);
   await expect(shown(centre, 'This PDF is protected')).toBeVisible();
   await centre.context().setOffline(true);
   await centre.getByLabel('Summary').fill('Potassium 6.8');

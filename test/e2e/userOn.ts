@@ -39,3 +39,9 @@ export const enterTextedCode = async (user, server, phone) => {
   await user.sees('Enter the code');
   await user.fill({'Six-digit code': await accountSteps(server).textedCode(phone)});
 };
+
+export const attachReport = async (page, buffer, name = 'blood count.pdf') => {
+  const chooser = page.waitForEvent('filechooser');
+  await userOn(page).press(/^Attach the report/, /^Choose a file/);
+  await (await chooser).setFiles({name, mimeType: 'application/pdf', buffer});
+};

@@ -33,6 +33,11 @@ export const groupByTest = <Value extends LabValue>(values: readonly Value[]) =>
   return [...byKey.values()];
 };
 
+const RANKS = {critical: 0, low: 1, high: 1, normal: 2};
+
+export const worstFirst = (a: LabValue, b: LabValue) =>
+  RANKS[a.flag ?? 'normal'] - RANKS[b.flag ?? 'normal'];
+
 export const isRecentCritical = (
   {flag, takenOn}: Pick<LabValue, 'flag' | 'takenOn'>,
   today: string,

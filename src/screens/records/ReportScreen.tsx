@@ -11,6 +11,7 @@ import {EmptyState} from '../../shared/ui/EmptyState';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {ReportValuesCard} from '../../widgets/labValues/ReportValuesCard';
 import {ReportDocument} from '../../widgets/reports/ReportDocument';
 import {ReportSummary} from '../../widgets/reports/ReportSummary';
 import {WithdrawButton} from '../../widgets/reports/WithdrawButton';
@@ -35,6 +36,7 @@ export const ReportScreen = ({route: {params}}: RouteProps<'Report'>) => {
           contentContainerStyle={styles.summary}>
           <StaleBanner source={source} />
           <ReportSummary report={report} />
+          {!report.withdrawnAt && <ReportValuesCard report={report} />}
         </ScrollView>
         <View style={styles.document}>
           {report.withdrawnAt && revealedId !== report.id ? (

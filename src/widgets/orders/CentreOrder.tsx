@@ -25,7 +25,7 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
   const {t} = useTranslation('centres');
   const dispatch = useAppDispatch();
   const toaster = useToaster();
-  const {form, reportId} = useResultForm(order);
+  const {form, lab, reportId} = useResultForm(order);
   const [isAdding, setIsAdding] = useState(false);
   const {id, patientId, status} = order;
   const showsForm = OPEN_ORDER_STATUSES.includes(status) || isAdding || form.isDirty;
@@ -74,7 +74,7 @@ export const CentreOrder = ({order, source}: {order: ShownOrder; source: LoadSta
           </>
         }
         second={
-          showsForm && <ResultFields form={form} reportId={reportId} patient={order.patient} />
+          showsForm && <ResultFields form={form} lab={lab} reportId={reportId} order={order} />
         }
       />
     </ScrollScreen>

@@ -10,6 +10,7 @@ import {GlassCard} from '../../shared/ui/GlassCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
 import {usePatientFacts} from '../patients/usePatientFacts';
+import {DangerTags} from './DangerTags';
 import {MinutesSince} from './EntryTimes';
 import {useNextPatient} from './useNextPatient';
 import {useOpenEntry} from './useOpenEntry';
@@ -45,6 +46,7 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
           {current.patient.name}
         </Text>
         <Text tone="inverse">{factsOf(current.patient)}</Text>
+        <DangerTags isOnGlass entry={current} />
       </View>
       <View style={styles.actions}>
         <Button

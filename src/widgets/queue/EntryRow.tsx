@@ -12,6 +12,7 @@ import {DragHandle} from '../../shared/ui/reorder/DragHandle';
 import {TimelineRow} from '../../shared/ui/rows/TimelineRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
+import {DangerTags} from './DangerTags';
 import {MinutesSince, QueuePosition} from './EntryTimes';
 
 export const ENTRY_ROW_HEIGHT = 76;
@@ -81,6 +82,7 @@ export const EntryRow = memo(
             />
           </>
         }>
+        {isActive(entry) && <DangerTags entry={entry} />}
         {status === 'waiting' && !entry.arrivedAt && (
           <StatusTag label={t('notArrived')} tone="warning" />
         )}

@@ -54,7 +54,7 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
     return <TokenSlipSheet entry={entry} onClose={onClose} />;
   }
   if (step === 'vitals') {
-    return <VitalsSheet patient={{id: entry.patientId, name}} onClose={onClose} />;
+    return <VitalsSheet patient={{...entry.patient, id: entry.patientId}} onClose={onClose} />;
   }
   if (step === 'transfer') {
     return (

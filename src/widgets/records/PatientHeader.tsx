@@ -5,7 +5,6 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {latestOfDay} from '../../../contract/rules/visits/latestOfDay';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
@@ -22,7 +21,8 @@ import {ConditionChips} from '../chart/ConditionChips';
 import {MedicinesSummary} from '../chart/MedicinesSummary';
 import type {Continuing} from '../chart/useContinueMedicines';
 import {AllergySheet} from '../patients/AllergySheet';
-import {useVitalsText} from '../vitals/useVitalsText';
+import {TodaysVitals} from '../vitals/TodaysVitals';
+import {ResultAlerts} from './ResultAlerts';
 
 const ALLERGY_CHIPS = {
   listed: {tone: 'danger', icon: TriangleAlert},
@@ -39,7 +39,7 @@ type PatientHeaderProps = {
   showsContact?: boolean;
 };
 
-const Fact = ({label, value}: {label: string; value: string | number}) => (
+const Fact = ({label, value}: {label: string; value: string}) => (
   <Text style={styles.fact}>
     <Text tone="secondary">{`${label}: `}</Text>
     {value}
@@ -62,7 +62,6 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
   const {t} = useTranslation('records');
   const formats = useFormats();
   const today = useToday();
-  const describeVitals = useVitalsText();
   const {vitals, weighing} = past;
   const [isEditing, setIsEditing] = useState(false);
   const {allergies, allergiesAsked, lastVisitDate} = patient;
@@ -70,6 +69,7 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
 
   return (
     <Card style={styles.card}>
+      <ResultAlerts patient={patient} />
       <ChipRow>
         <Chip
           {...ALLERGY_CHIPS[allergies.length > 0 ? 'listed' : emptyState]}
@@ -80,6 +80,7 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
         />
         <ConditionChips patient={patient} chart={past.chart} />
       </ChipRow>
+      <TodaysVitals patient={patient} vitals={vitals} />
       <View style={styles.facts}>
         <Fact
           label={t('header.lastVisit')}
@@ -91,9 +92,6 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
             value={`${t('vitals.kg', {value: weighing.weightKg})} (${formats.day(weighing.date, today)})`}
           />
         )}
-        {describeVitals({...latestOfDay(vitals, today), weightKg: null}).map(figure => (
-          <Fact key={figure.label} {...figure} />
-        ))}
         {showsContact && <FollowUpFact patientId={patient.id} />}
         {showsContact && !!patient.phone && (
           <Fact label={t('header.phone')} value={formatPhone(patient.phone)} />

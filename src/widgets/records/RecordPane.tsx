@@ -28,7 +28,7 @@ export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) 
     return <HistoryList patientId={patient.id} header={header} onRepeat={consulting?.onRepeat} />;
   }
   if (tab === 'results') {
-    return <ResultsList patientId={patient.id} header={header} />;
+    return <ResultsList patientId={patient.id} patient={patient} header={header} />;
   }
   return (
     <NotesList

@@ -1,24 +1,36 @@
 import {type ReactNode} from 'react';
 import FileText from 'lucide-react-native/icons/file-text';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
+import type {Patient} from '../../../contract/schemas/patients';
 import {useReports} from '../../features/api/reports/useReports';
-import {useMember} from '../../features/session/useSession';
+import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {useKeptSheet} from '../forms/useReopen';
+import {LabValuesCard} from '../labValues/LabValuesCard';
+import {PaperValuesSheet} from '../labValues/PaperValuesSheet';
 import {AwaitedOrders} from '../orders/AwaitedOrders';
 import {AttachReportSheet} from '../reports/AttachReportSheet';
 import {ReportRow} from '../reports/ReportRow';
 import {WaitingUploads} from '../reports/WaitingUploads';
 
-export const ResultsList = ({patientId, header}: {patientId: string; header?: ReactNode}) => {
-  const {t} = useTranslation('centres');
-  const isOwn = useMember()?.role === 'patient';
+type ResultsListProps = {
+  patientId: string;
+  /** Left out when patients read their own. */
+  patient?: Patient;
+  header?: ReactNode;
+};
+
+export const ResultsList = ({patientId, patient, header}: ResultsListProps) => {
+  const {t} = useTranslation(['centres', 'labs']);
   const source = useReports({patientId});
   const [isAttaching, setIsAttaching] = useKeptSheet(['outsideReport', patientId]);
+  const [isTyping, setIsTyping] = useKeptSheet(['paperValues', patientId]);
 
   return (
     <>
@@ -29,32 +41,44 @@ export const ResultsList = ({patientId, header}: {patientId: string; header?: Re
         empty={{
           icon: FileText,
           title: t('results.empty'),
-          text: t(isOwn ? 'results.emptyOwnHelp' : 'results.emptyHelp'),
+          text: t(patient ? 'results.emptyHelp' : 'results.emptyOwnHelp'),
         }}
         notSavedText={t('results.notSaved')}
         header={
           <>
             {header}
-            {!isOwn && <AwaitedOrders patientId={patientId} />}
+            {patient && <AwaitedOrders patientId={patientId} />}
             <WaitingUploads isShown={report => report.patientId === patientId} />
+            <LabValuesCard patientId={patientId} patient={patient} />
           </>
         }
         footer={
-          !isOwn && (
-            <Gutter>
+          patient && (
+            <Gutter style={styles.buttons}>
               <Button
                 variant="tint"
                 icon={Paperclip}
                 label={t('outside.attach')}
                 onPress={() => setIsAttaching(true)}
               />
+              <Button
+                variant="tint"
+                icon={ListPlus}
+                label={t('labs:add')}
+                onPress={() => setIsTyping(true)}
+              />
             </Gutter>
           )
         }
       />
-      {isAttaching && (
-        <AttachReportSheet patientId={patientId} onClose={() => setIsAttaching(false)} />
+      {patient && isTyping && (
+        <PaperValuesSheet patient={patient} onClose={() => setIsTyping(false)} />
+      )}
+      {patient && isAttaching && (
+        <AttachReportSheet patient={patient} onClose={() => setIsAttaching(false)} />
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({buttons: {gap: space.sm}});

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useUnseenReportCount} from '../../features/api/reports/useReports';
+import {useNewReports} from '../../features/api/reports/useReports';
 import {useReopen} from '../forms/useReopen';
 
 export type RecordTab = 'history' | 'results' | 'notes';
@@ -9,7 +9,7 @@ export const useRecordTabs = (
   patientId: string,
 ): {value: RecordTab; label: string; count?: number}[] => {
   const {t} = useTranslation('records');
-  const unseenCount = useUnseenReportCount(patientId);
+  const unseenCount = useNewReports(patientId)?.length;
   return [
     {value: 'history', label: t('tabs.history')},
     {value: 'results', label: t('tabs.results'), count: unseenCount},
@@ -20,6 +20,8 @@ export const useRecordTabs = (
 /** Shows the tab that holds a wanted form's sheet. */
 export const useReopenTab = (patientId: string, setTab: (tab: RecordTab) => void) => {
   useReopen(['outsideReport', patientId], () => setTab('results'));
+  useReopen(['paperValues', patientId], () => setTab('results'));
+  useReopen(['labValue', patientId], () => setTab('results'));
   useReopen(['vitals', patientId], () => setTab('notes'));
   useReopen(['amendment', patientId], () => setTab('notes'));
 };

@@ -1,35 +1,47 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
+import type {Patient} from '../../../contract/schemas/patients';
 import {outsideReportForm} from '../../../contract/schemas/reports';
-import {usePatient} from '../../features/api/patients/usePatient';
 import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
+import {PaperValuesFields} from '../labValues/PaperValuesFields';
+import {useLabEntries} from '../labValues/useLabEntries';
 import {reportFileInput, useUpload} from './reportFile';
 import {ReportFileField} from './ReportFileField';
 
-type AttachReportSheetProps = {patientId: string; onClose: () => void};
+type AttachReportSheetProps = {patient: Patient; onClose: () => void};
 
-export const AttachReportSheet = ({patientId, onClose}: AttachReportSheetProps) => {
+export const AttachReportSheet = ({patient, onClose}: AttachReportSheetProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'outside'});
-  const patientName = usePatient(patientId).data?.name ?? '';
+  const {id: patientId, name: patientName} = patient;
+  const lab = useLabEntries(patient);
+  const [wantsValues, setWantsValues] = useState(false);
   const upload = useUpload();
   const toaster = useToaster();
   const [id] = useState(() => newId());
   const form = useAppForm({
-    schema: outsideReportForm.extend({file: reportFileInput}),
-    defaultValues: {patientId, title: '', summary: '', file: null},
+    schema: outsideReportForm.extend({
+      file: reportFileInput,
+      takenOn: lab.takenOnInput,
+      entries: lab.optionalInput,
+    }),
+    defaultValues: {patientId, title: '', summary: '', file: null, takenOn: lab.today, entries: []},
     keep: {id: ['outsideReport', patientId], title: t('attach'), about: patientName, patientId},
-    onSubmit: async values => {
-      if (await upload({...values, id, patientName, orderId: null, isUrgent: false})) {
+    onSubmit: async ({takenOn, entries, ...report}) => {
+      const values = lab.toValues(entries, {takenOn, reportId: id});
+      if (await upload({...report, values, id, patientName, orderId: null, isUrgent: false})) {
         toaster.about(patientName).success(t('attached'));
       }
     },
     onSuccess: onClose,
   });
+  const {dirtyFields} = form.formState;
 
   return (
     <FormSheet
@@ -43,6 +55,16 @@ export const AttachReportSheet = ({patientId, onClose}: AttachReportSheetProps) 
       <ReportFileField form={form} name="file" reportId={id} />
       <FormTextField form={form} name="title" label={t('name')} placeholder={t('nameHint')} />
       <FormTextField multiline form={form} name="summary" label={t('summary')} />
+      {wantsValues || dirtyFields.entries || dirtyFields.takenOn ? (
+        <PaperValuesFields form={form} name="entries" dateName="takenOn" lab={lab} />
+      ) : (
+        <Button
+          variant="link"
+          icon={ListPlus}
+          label={t('addValues')}
+          onPress={() => setWantsValues(true)}
+        />
+      )}
     </FormSheet>
   );
 };

@@ -10,6 +10,7 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 import {WillSendTag} from '../outbox/WillSendTag';
+import {CorrectionLines, InErrorLine} from './CorrectionLines';
 import {useVitalsText} from './useVitalsText';
 
 type ReadingRowProps = {reading: MaybeUnsent<Vitals>; onCorrect: () => void};
@@ -22,27 +23,15 @@ const useReadingLine = () => {
       .join(' · ');
 };
 
-const Corrections = ({id}: {id: string}) => {
-  const {t} = useTranslation('records');
-  const {dayAndTime} = useTimeFormats();
-  const toLine = useReadingLine();
-  const {items, isLoading} = useCorrections(id);
-  const lines = items?.map(({before, memberName: name, changedAt}) =>
-    t('vitals.corrected', {name, time: dayAndTime(changedAt), before: toLine(before)}),
-  );
-
-  return (lines ?? (isLoading ? [] : [t('vitals.correctedNotSaved')])).map((line, index) => (
-    <Text key={index} variant="caption" tone="secondary">
-      {line}
-    </Text>
-  ));
-};
+const Corrections = ({id}: {id: string}) => (
+  <CorrectionLines source={useCorrections(id)} toLine={useReadingLine()} />
+);
 
 export const ReadingRow = ({reading, onCorrect}: ReadingRowProps) => {
   const {t} = useTranslation('records');
   const {dayAndTime} = useTimeFormats();
   const toLine = useReadingLine();
-  const {id, correctedAt, enteredInErrorAt, markedByName: name} = reading;
+  const {id, correctedAt, enteredInErrorAt} = reading;
 
   return (
     <ListRow
@@ -62,11 +51,7 @@ export const ReadingRow = ({reading, onCorrect}: ReadingRowProps) => {
         style={!!enteredInErrorAt && styles.struck}>
         {toLine(reading)}
       </Text>
-      {!!enteredInErrorAt && (
-        <Text variant="caption" tone="danger">
-          {[t('vitals.inError'), name, dayAndTime(enteredInErrorAt)].filter(Boolean).join(' · ')}
-        </Text>
-      )}
+      <InErrorLine {...reading} />
       {!!correctedAt && <Corrections id={id} />}
       {reading.isUnsent && <WillSendTag />}
     </ListRow>

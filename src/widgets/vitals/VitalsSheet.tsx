@@ -16,18 +16,19 @@ import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {FormNumberField} from '../forms/FormNumberField';
 import {FormSheet} from '../forms/FormSheet';
-import {useAppForm} from '../forms/useAppForm';
+import {NOT_SUBMITTED, useAppForm} from '../forms/useAppForm';
+import {useQueryVitals} from './useQueryVitals';
 
 const FIELD_PAIRS: Measure[][] = [
   ['weightKg', 'heightCm'],
   ['systolic', 'diastolic'],
   ['pulse', 'spo2'],
-  ['temperature'],
+  ['temperature', 'sugar'],
 ];
 const DECIMALS: Measure[] = ['weightKg', 'heightCm', 'temperature'];
 
 type VitalsSheetProps = {
-  patient: Pick<Patient, 'id' | 'name'>;
+  patient: Pick<Patient, 'id' | 'name' | 'dob'>;
   /** The reading to correct. Left out, a new one is taken. */
   reading?: Vitals;
   onClose: () => void;
@@ -37,6 +38,7 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
   const {t} = useTranslation('records');
   const send = useSend();
   const confirm = useConfirm();
+  const isMeant = useQueryVitals();
   const newVitals = useNewVitals();
   const defaultValues: Measures = reading ?? NO_MEASURES;
   const patientName = patient.name;
@@ -50,9 +52,11 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
       patientId: patient.id,
       openedWith: {reading},
     },
-    onSubmit: measures => {
-      const base = reading ?? newVitals(patient.id);
-      return send(recordVitals({vitals: {...base, ...measures}, patientName}));
+    onSubmit: async measures => {
+      const vitals = {...(reading ?? newVitals(patient.id)), ...measures};
+      return (await isMeant(vitals, patient.dob))
+        ? send(recordVitals({vitals, patientName}))
+        : NOT_SUBMITTED;
     },
     onSuccess: onClose,
   });

@@ -19,12 +19,18 @@ export const useLabValues = (patientId: string) => {
     labValuesApi.useLabValuesInfiniteQuery({patientId}, {selectFromResult: pickShownPages, skip}),
   );
   const rows = usePendingRows(labValuesApi.pending, source.items, patientId);
-  useReportViews('labValue', patientId, source.items);
 
   return useMemo(() => {
     const all = [...rows].sort(newestFirst);
     return {all, valid: all.filter(value => !value.enteredInErrorAt), source};
   }, [rows, source]);
+};
+
+/** For a screen that lists them, which the audit log counts as a view. */
+export const useShownLabValues = (patientId: string) => {
+  const values = useLabValues(patientId);
+  useReportViews('labValue', patientId, values.source.items);
+  return values;
 };
 
 export const useReportValues = (id: string) => {

@@ -9,7 +9,7 @@ import {queueApi} from './queueApi';
 
 const selectRead = queueApi.endpoints.queue.select();
 
-const selectOpenFrom = (state: RootState) =>
+export const selectOpenFrom = (state: RootState) =>
   oldestOpenDate(new Date(serverNow(state)), state.session.clinic?.utcOffsetMin ?? 0);
 
 /** Today's entries in order, with queued writes applied. */

@@ -7,7 +7,13 @@ import {withdrawReport} from './reportWrites';
 
 export const reportsApi = defineSubject({
   tag: 'Report',
-  events: ['report.resulted', 'order.changed', 'centre.changed', ...RECORD_EVENTS],
+  events: [
+    'report.resulted',
+    'order.changed',
+    'observation.changed',
+    'centre.changed',
+    ...RECORD_EVENTS,
+  ],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     reports: pagedRead('GET /reports'),

@@ -23,10 +23,10 @@ export const useUnseenReports = () => {
   return source;
 };
 
-export const useUnseenReportCount = (patientId: string) =>
+export const useNewReports = (patientId: string) =>
   usePagedSource(
     useReportsInfiniteQuery({patientId}, {selectFromResult: pickShownPages}),
-  ).items?.filter(isNewReport).length;
+  ).items?.filter(isNewReport);
 
 export const useReport = (id: string) => {
   const {reports, unseenReports} = reportsApi.endpoints;

@@ -15,7 +15,8 @@ import {useNewVitals} from '../../../features/api/vitals/useNewVitals';
 import {recordVitals} from '../../../features/api/vitals/vitalsWrites';
 import {enqueue} from '../../../features/outbox/outboxActions';
 import {useAppDispatch, useAppSelector} from '../../../features/redux/hooks';
-import {useAppForm} from '../../forms/useAppForm';
+import {NOT_SUBMITTED, useAppForm} from '../../forms/useAppForm';
+import {useQueryVitals} from '../../vitals/useQueryVitals';
 import type {DosedPatient} from '../useDosedPatient';
 import {
   doseFormInput,
@@ -44,6 +45,7 @@ export const useDoseEditor = ({
 }: DoseEditorOptions) => {
   const {t} = useTranslation('prescribing');
   const dispatch = useAppDispatch();
+  const isMeant = useQueryVitals();
   const newVitals = useNewVitals();
   const findMedicine = useAppSelector(selectFindMedicine);
 
@@ -60,6 +62,9 @@ export const useDoseEditor = ({
       // Queued ahead of Finalise, so that the server checks the dose with the same weight.
       if (patient && weightKg) {
         const vitals = {...newVitals(patient.id), weightKg};
+        if (!(await isMeant(vitals, patient.dob))) {
+          return NOT_SUBMITTED;
+        }
         await dispatch(enqueue(recordVitals({vitals, patientName: patient.name})));
       }
       if (isToBeDefault) {
