@@ -21,6 +21,7 @@ import {ConditionChips} from '../chart/ConditionChips';
 import {MedicinesSummary} from '../chart/MedicinesSummary';
 import type {Continuing} from '../chart/useContinueMedicines';
 import {AllergySheet} from '../patients/AllergySheet';
+import {DeathNotice} from '../patients/DeathNotice';
 import {TodaysVitals} from '../vitals/TodaysVitals';
 import {ResultAlerts} from './ResultAlerts';
 
@@ -65,10 +66,14 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
   const {vitals, weighing} = past;
   const [isEditing, setIsEditing] = useState(false);
   const {allergies, allergiesAsked, lastVisitDate} = patient;
+  const phones = [patient.phone, ...patient.otherPhones].filter(Boolean);
   const emptyState = allergiesAsked ? 'noneKnown' : 'notAsked';
 
   return (
     <Card style={styles.card}>
+      {!!patient.diedOn && (
+        <DeathNotice id={patient.id} name={patient.name} diedOn={patient.diedOn} />
+      )}
       <ResultAlerts patient={patient} />
       <ChipRow>
         <Chip
@@ -93,8 +98,11 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
           />
         )}
         {showsContact && <FollowUpFact patientId={patient.id} />}
-        {showsContact && !!patient.phone && (
-          <Fact label={t('header.phone')} value={formatPhone(patient.phone)} />
+        {showsContact && phones.length > 0 && (
+          <Fact
+            label={t('header.phone')}
+            value={phones.map(phone => formatPhone(phone)).join(', ')}
+          />
         )}
         {showsContact && !!patient.address && (
           <Fact label={t('header.address')} value={patient.address} />
