@@ -52,6 +52,7 @@ export type AuditVerbs = {
   member:
     | 'joined'
     | 'signed_in'
+    | 'sign_in_failed'
     | 'signed_out'
     | 'sessions_ended'
     | 'renamed'
@@ -139,6 +140,6 @@ export const VERBS_BY_TYPE: Record<
   views: ['viewed', 'viewedOffline', 'searched', 'previewed', 'opened', 'seen'],
   copies: ['copied'],
   exports: ['exported', 'exportedWithClinic', 'downloaded'],
-  signIns: ['signed_in', 'signed_out', 'sessions_ended'],
+  signIns: ['signed_in', 'sign_in_failed', 'signed_out', 'sessions_ended'],
   refusals: ['refused'],
 };

@@ -30,6 +30,7 @@ test("deactivating ends a member's sessions, streams and invites at once", async
   expect(entries.map(({action}) => action).sort()).toEqual([
     'member.deactivated',
     'member.reactivated',
+    'member.sign_in_failed',
     'member.signed_in',
   ]);
 });

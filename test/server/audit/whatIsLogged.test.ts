@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {createQueue} from '../../support/createQueue';
 import {addCase, fillClinic} from '../../support/fillClinic';
 import {serverForFile} from '../../support/serverForFile';
+import {accountSteps, newPhone, otherThan, outcome} from '../accounts/accountSteps';
 
 const server = await serverForFile();
 
@@ -87,4 +88,23 @@ test("a sign-in and a sign-out name the member, in their clinic's log or their c
       {action: 'member.signed_out', userId: person.userId},
     ]);
   }
+});
+
+test('a wrong password, a wrong code and a deactivated member are logged as failed sign-ins', async () => {
+  const {desk, doctor} = await server.createClinic();
+  const {verifyPhone, requestCode} = accountSteps(server);
+  const {email, password} = doctor;
+  const phone = newPhone();
+  await verifyPhone(doctor, phone);
+  const code = otherThan(await requestCode(phone));
+  const tryTo = (path, body) => outcome(server.anonymous, path, body);
+
+  expect(await tryTo('/auth/login', {email, password: 'not theirs'})).toBe('401 sign_in_refused');
+  expect(await tryTo('/auth/otp/verify', {phone, code})).toBe('401 code_wrong');
+  await desk.patch(`/members/${doctor.id}`, {isActive: false});
+  expect(await tryTo('/auth/login', {email, password})).toBe('403 account_inactive');
+
+  expect(await actionsOf(desk, `type=signIns&memberId=${doctor.id}`)).toEqual(
+    Array(3).fill('member.sign_in_failed'),
+  );
 });

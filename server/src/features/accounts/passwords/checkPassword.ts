@@ -1,10 +1,14 @@
 import {hash, verify} from '@node-rs/argon2';
+import {eq} from 'drizzle-orm';
 
 import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
+import {runWork} from '../../../shared/work/startWork';
 import type {Work} from '../../../shared/work/work';
 import {findUserByEmail, lockUser, readUser, type User} from '../findUser';
 import {passwordTries, spendAddressTry} from '../limits';
+import {auditFailedSignIn} from '../sessions/auditFailedSignIn';
+import {users} from '../tables';
 
 /** The user whose password this is, or null. For a `before` step: it is slow, and counts the try. */
 export const checkPassword = async (call: AnyCall, email: string, password: string) => {
@@ -17,6 +21,9 @@ export const checkPassword = async (call: AnyCall, email: string, password: stri
     return null;
   }
   if (!(await verify(user.passwordHash, password))) {
+    await runWork(call.services, work =>
+      auditFailedSignIn({...work, http: call.http}, eq(users.id, user.id)),
+    );
     return null;
   }
   await passwordTries.reset(call, email);

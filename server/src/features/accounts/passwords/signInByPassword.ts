@@ -4,9 +4,10 @@ import type {LoginInput} from '../../../../../contract/schemas/signIn';
 import type {PublicCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import type {User} from '../findUser';
+import {auditFailedSignIn} from '../sessions/auditFailedSignIn';
 import {listMemberships} from '../sessions/listMemberships';
 import {chooseMember, startSession} from '../sessions/startSession';
-import {patientClaims} from '../tables';
+import {patientClaims, users} from '../tables';
 import {checkPassword} from './checkPassword';
 
 export const checkLogin = async (call: PublicCall, {email, password}: LoginInput) => {
@@ -30,6 +31,7 @@ export const signInByPassword = async (call: PublicCall, {id: userId}: User, mem
   const memberships = await listMemberships(call, userId);
   const member = chooseMember(memberships, memberId);
   if (!member && !(await hasRecordToLink(call, userId))) {
+    await auditFailedSignIn(call, eq(users.id, userId));
     return new Refusal(403, 'account_inactive');
   }
   return startSession(call, {userId, provedBy: 'password'}, {member, memberships});

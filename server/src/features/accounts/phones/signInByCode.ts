@@ -1,6 +1,9 @@
+import {eq} from 'drizzle-orm';
+
 import type {CodeSignInInput} from '../../../../../contract/schemas/signIn';
 import type {PublicCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import {auditFailedSignIn} from '../sessions/auditFailedSignIn';
 import {listMemberships} from '../sessions/listMemberships';
 import {chooseMember, startSession} from '../sessions/startSession';
 import {users} from '../tables';
@@ -13,6 +16,7 @@ export const signInByCode = async (
   {code, memberId}: CodeSignInInput,
 ) => {
   if (!(await redeemCode(call, phone, code)) || !isKnown) {
+    await auditFailedSignIn(call, eq(users.phone, phone));
     return wrongCode(401);
   }
   const {id: userId} = foundOrDenied(
