@@ -1,11 +1,13 @@
 import {gt, max, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
+import {uploadForm} from '../../../dev/uploadForm';
 import {ROUTES} from '../../../server/src/features/features';
 import {auditLog} from '../../../server/src/shared/audit/tables';
 import {addCase, fillClinic, SAMPLE_ITEM} from '../../support/fillClinic';
 import {nameOf, sampleRequest, sendRequest, slotsOf} from '../../support/sampleRequests';
 import {serverForFile} from '../../support/serverForFile';
+import {accountSteps, newEmail, newPhone, PASSWORD} from '../accounts/accountSteps';
 
 /** The routes that may write, or name a patient, with no entry. */
 const UNLOGGED = {
@@ -23,18 +25,6 @@ const UNLOGGED = {
   'DELETE /habits/defaults/:id': "A doctor's own preference",
   'POST /me/phone/request': 'Logged once the phone is verified',
 };
-
-/** Writes that need a password, a code, a spreadsheet or a centre that nobody has joined. */
-const NOT_SAMPLED = [
-  'POST /auth/link',
-  'POST /auth/password/change',
-  'POST /me/phone/verify',
-  'POST /me/phone/remove',
-  'POST /centres/link',
-  'POST /centres/:id/invite',
-  'POST /imports/patients',
-  'POST /imports/medicines',
-];
 
 /** Where the plain sample request would change nothing. */
 const MAKES_A_CHANGE = {
@@ -54,6 +44,47 @@ const MARK = 'Zorawar';
 
 const server = await serverForFile();
 
+const {signInByPhone, textedCode} = accountSteps(server);
+
+/** Writes that need a password, a code or a spreadsheet. Each gives its caller, path, body and action. */
+const PREPARED = {
+  'POST /auth/link': async ({addPatient}) => {
+    const phone = newPhone();
+    const {dob} = await addPatient({phone});
+    return [await signInByPhone(phone), '/auth/link', {dob}, 'patient.linked'];
+  },
+  'POST /auth/password/change': ({doctor}) => {
+    const body = {currentPassword: doctor.password, password: PASSWORD};
+    return [doctor, '/auth/password/change', body, 'member.password_changed'];
+  },
+  'POST /me/phone/verify': async ({doctor}) => {
+    const phone = newPhone();
+    await doctor.post('/me/phone/request', {phone, password: doctor.password});
+    const body = {phone, code: await textedCode(phone)};
+    return [doctor, '/me/phone/verify', body, 'member.phone_verified'];
+  },
+  'POST /me/phone/remove': ({doctor}) => {
+    const body = {password: doctor.password};
+    return [doctor, '/me/phone/remove', body, 'member.phone_removed'];
+  },
+  'POST /centres/link': async ({desk}) => {
+    const lab = await (await server.createClinic()).addCentre('lab');
+    return [lab, '/centres/link', await desk.post('/centres/codes'), 'centre.linked'];
+  },
+  'POST /centres/:id/invite': async ({desk}) => {
+    const {id} = await desk.post('/centres', {name: 'New lab', type: 'lab', email: newEmail()});
+    return [desk, `/centres/${id}/invite`, {email: newEmail()}, 'invite.sent'];
+  },
+  'POST /imports/patients': ({desk}) => {
+    const list = uploadForm('Name,Sex,Age\nImported One,F,40\n', 'list.csv');
+    return [desk, '/imports/patients', list, 'import.started'];
+  },
+  'POST /imports/medicines': ({desk}) => {
+    const list = uploadForm('Name,Form\nImported syrup,syrup\n', 'list.csv');
+    return [desk, '/imports/medicines', list, 'import.started'];
+  },
+};
+
 const openClinic = async () => {
   const clinic = await server.createClinic({remoteJoin: true});
   const people = await addCase(clinic, MARK);
@@ -69,7 +100,7 @@ const loggedDuring = async send => {
   const [{last}] = await server.db.select({last: max(auditLog.sequence)}).from(auditLog);
   const reply = await send();
   const entries = await server.db.select().from(auditLog).where(gt(auditLog.sequence, last));
-  return {reply, entries: entries.filter(entry => entry.memberId)};
+  return {reply, entries: entries.filter(entry => entry.userId)};
 };
 
 const named = routes => routes.map(route => [nameOf(route), route]);
@@ -77,14 +108,12 @@ const signedIn = ROUTES.filter(route => route.allow !== 'anyone' && !UNLOGGED[na
 const reads = signedIn.filter(
   ({method, reply}) => method === 'get' && reply !== 'text/event-stream',
 );
-const writes = signedIn.filter(
-  route => route.method !== 'get' && !NOT_SAMPLED.includes(nameOf(route)),
-);
+const writes = signedIn.filter(route => route.method !== 'get' && !PREPARED[nameOf(route)]);
 const readOnly = await openClinic();
 
 test('the exceptions name routes that exist', () => {
   expect(ROUTES.map(nameOf)).toEqual(
-    expect.arrayContaining([...Object.keys(UNLOGGED), ...NOT_SAMPLED]),
+    expect.arrayContaining(Object.keys({...UNLOGGED, ...PREPARED})),
   );
 });
 
@@ -159,3 +188,11 @@ test.each(named(writes))(
     expect(logged).toEqual(expect.arrayContaining(changed));
   },
 );
+
+test.each(Object.entries(PREPARED))('%s logs who did it', async (_name, prepare) => {
+  const clinic = await server.createClinic();
+  const [person, path, body, action] = await prepare(clinic);
+  const {userId} = await server.services.authenticate(`Bearer ${person.token}`);
+  const {entries} = await loggedDuring(() => person.post(path, body));
+  expect(entries).toContainEqual(expect.objectContaining({action, userId, clinicId: clinic.id}));
+});
