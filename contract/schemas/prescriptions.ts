@@ -26,6 +26,7 @@ export const WARNING_KINDS = [
   'condition',
   'result',
   'stopped',
+  'withheld',
 ] as const;
 
 export const MAX_PRESCRIPTION_ITEMS = 50;

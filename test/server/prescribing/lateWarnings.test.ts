@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 
+import {shiftDate} from '../../../contract/rules/calendar';
 import {starterItem} from '../../../dev/starterItem';
 import {
   AMOXICILLIN,
@@ -13,6 +14,7 @@ import {
 import {readPdf} from '../../support/readPdf';
 import {serverForFile} from '../../support/serverForFile';
 
+const TELMISARTAN = starterItem('Telmisartan 40 mg tablet');
 const IBUPROFEN = starterItem('Ibuprofen 400 mg tablet');
 const SYRUP = starterItem('Paracetamol 250 mg/5 ml suspension', {
   dose: '7.5 ml',
@@ -126,7 +128,7 @@ test("a merge finds the clash between two records' medicines, and its undo clear
   expect(await alertsOf(clinic.doctor)).toContain(second.id);
   expect(await alertsOf(duplicate.pharmacy)).toEqual([first.id]);
   expect((await dispense(duplicate.pharmacy, first.id)).body.warnings).toMatchObject([
-    {kind: 'interaction'},
+    {kind: 'withheld'},
   ]);
 
   await clinic.desk.post(`/merges/${merge.id}/undo`);
@@ -161,4 +163,40 @@ test('alerts for a doctor who has left go to the other doctors, or else the admi
   expect(await alertsOf(desk), 'the unread one is passed on').toEqual([id]);
   await desk.post(`/patients/${clinic.patient.id}/allergies`, {add: ['Cetirizine']});
   expect(await alertsOf(desk)).toEqual([id, id]);
+});
+
+test.each([
+  [
+    'kidney',
+    IBUPROFEN,
+    ({desk, patient}) => desk.post('/conditions', {patientId: patient.id, text: 'CKD 4'}),
+  ],
+  [
+    'pregnan',
+    TELMISARTAN,
+    ({desk, patient, visit}) =>
+      desk.patch(`/patients/${patient.id}`, {pregnancyDueDate: shiftDate(visit.date, 100)}),
+  ],
+  [
+    'warfarin',
+    IBUPROFEN,
+    ({desk, patient}) =>
+      desk.post(`/patients/${patient.id}/medicines`, {medicineId: WARFARIN.medicineId}),
+  ],
+])('a pharmacy is stopped without being told of the chart: %s', async (secret, item, record) => {
+  const clinic = await consult();
+  const {pharmacy} = clinic;
+  const {id} = await clinic.prescribe([item]);
+  await record(clinic);
+  const {body: refusal} = await dispense(pharmacy, id);
+  const page = await readPdf((await pharmacy.call('get', `/prescriptions/${id}/pdf`)).bytes);
+  const dispensed = await pharmacy.patch(`/prescriptions/${id}`, {
+    status: 'dispensed',
+    acknowledgedWarnings: keysOf(refusal.warnings),
+  });
+
+  expect(dispensed.lateWarnings).toMatchObject([{kind: 'withheld', isAcknowledged: true}]);
+  expect(JSON.stringify(page)).toContain('Something new');
+  expect(JSON.stringify([refusal, page, dispensed]).toLowerCase()).not.toContain(secret);
+  expect((await clinic.history())[0].lateWarnings[0].message.toLowerCase()).toContain(secret);
 });

@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 
+import {starterItem} from '../../../dev/starterItem';
 import {auditLog} from '../../../server/src/shared/audit/tables';
 import {
   AMOXICILLIN,
@@ -7,6 +8,7 @@ import {
   noticesOf,
   PARACETAMOL,
   startConsulting,
+  WARFARIN,
 } from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -59,6 +61,30 @@ describe('a handover with no connection', () => {
       {status, notSupplied: [], uncheckedHandovers: [{conflict}]},
     ]);
     expect(await noticesOf(clinic.doctor, 'handedOverUnchecked')).toEqual([id]);
+  });
+
+  test('counts a cancelled medicine as taken, but not the rest of its prescription', async () => {
+    const {doctor, pharmacy, prescribe, tryToPrescribe} = await consult();
+    const {id} = await prescribe([WARFARIN, CETIRIZINE]);
+    await change(doctor, id, {status: 'cancelled'});
+    await pharmacy.post(`/prescriptions/${id}/handovers`, {medicineIds: [WARFARIN.medicineId]});
+
+    expect((await tryToPrescribe([starterItem('Levocetirizine 5 mg tablet')])).status).toBe(201);
+    const {body} = await tryToPrescribe([starterItem('Ibuprofen 400 mg tablet')]);
+    expect(body.warnings).toMatchObject([{rule: 'interactionRunning'}]);
+  });
+
+  test('of a cancelled medicine flags its replacement, and a later allergy reaches only the doctor', async () => {
+    const {doctor, desk, pharmacy, patient, prescribe} = await consult();
+    const {id} = await prescribe([AMOXICILLIN]);
+    const replacement = await prescribe([{...AMOXICILLIN, days: 7}], {replaces: [id]});
+    await handOver(pharmacy, id);
+    const {body} = await change(pharmacy, replacement.id, {status: 'dispensed'});
+    expect(body.warnings).toMatchObject([{rule: 'handedOverAlready'}]);
+
+    await desk.post(`/patients/${patient.id}/allergies`, {add: ['Penicillin']});
+    expect(await noticesOf(doctor, 'allergyAfterSending')).toContain(id);
+    expect((await pharmacy.get(`/prescriptions/${id}`)).lateWarnings).toEqual([]);
   });
 
   test('raises nothing otherwise', async () => {

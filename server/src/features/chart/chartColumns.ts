@@ -6,7 +6,7 @@ import type {StoredMedicineHistory} from '../../../../contract/schemas/chart';
 import {isoText, jsonList} from '../../shared/database/fragments';
 import {members} from '../accounts/tables';
 import {isValidLabValue, labValues, vitals} from '../observations/tables';
-import {isOwed, prescriptions} from '../prescriptions/tables';
+import {isOwed, mayBeTaken, prescriptions, takenItems} from '../prescriptions/tables';
 import {conditions, medicineLists, medicinesFromElsewhere, medicineStops} from './tables';
 
 // Each fragment here reads the records of a row named `patient`, which the caller has scoped.
@@ -17,11 +17,11 @@ const changeColumns = sql`
 const historyAfter = (summary: SQL) => sql`json_build_object(
   'summary', ${summary},
   'prescriptions', ${jsonList(sql`
-    select id, doctor_id as "doctorId", status, pharmacy_id as "pharmacyId", items,
+    select id, doctor_id as "doctorId", status, pharmacy_id as "pharmacyId", ${takenItems} as items,
       not_supplied as "notSupplied", confirmed_warnings as "confirmedWarnings",
       signed ->> 'date' as date, ${isoText(sql`sent_at`)} as at
     from ${prescriptions}
-    where patient_id = patient.id and status <> 'cancelled' and (${isOwed}
+    where patient_id = patient.id and ${mayBeTaken} and (${isOwed}
       or sent_at >= (select coalesce(${summary} ->> 'until', '-infinity')::timestamptz))
     order by sent_at`)},
   'fromElsewhere', ${jsonList(sql`

@@ -7,7 +7,7 @@ import {Refusal} from '../../shared/refusals/Refusal';
 import {followUps} from '../followUps/tables';
 import {findPrescription} from '../prescriptions/findPrescription';
 import {readFacts} from '../prescriptions/patientFacts';
-import {visibleLateWarnings} from '../prescriptions/presentPrescription';
+import {visibleLateWarnings} from '../prescriptions/visibleLateWarnings';
 import {type PrescriptionRow, wasSent} from '../prescriptions/tables';
 import {askTypesetter} from './askTypesetter';
 import {toPageContent} from './toPageContent';

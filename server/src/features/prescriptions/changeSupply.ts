@@ -13,6 +13,7 @@ import {presentPrescription} from './presentPrescription';
 import {prescriptionRecord} from './record';
 import {presentCurrent, refuseInState} from './refuseInState';
 import type {PrescriptionRow} from './tables';
+import {toPharmacyWarning} from './visibleLateWarnings';
 
 const hasMore = (ids: string[], than: string[]) => ids.some(id => !than.includes(id));
 
@@ -55,9 +56,10 @@ export const changeSupply = async (call: Call, id: string, change: ChangePrescri
   requireItems(before, [...supplied, ...notSupplied]);
 
   const warnings = warningsAbout(before.lateWarnings, listHandedOver(before, change));
-  if (!warnings.every(({key}) => acknowledgedWarnings.includes(key))) {
+  const shown = warnings.map(warning => toPharmacyWarning(before, warning));
+  if (!shown.every(({key}) => acknowledgedWarnings.includes(key))) {
     const current = presentCurrent(call, before);
-    return new Refusal(409, 'warnings_unacknowledged', {warnings, current});
+    return new Refusal(409, 'warnings_unacknowledged', {warnings: shown, current});
   }
   warnings.forEach(({message}) => call.audit('prescription.warningAcknowledged', before, message));
   const row = await storeSupply(call, before, {

@@ -22,8 +22,12 @@ type Inputs = {
   findMedicine: FindMedicine;
 };
 
-/** What a doctor did later to an item that the pharmacy has yet to hand over, with each one's kind. */
-export const LATER_DECISIONS = {prescribedAgain: 'duplicate', stoppedSince: 'stopped'} as const;
+/** What has since overtaken an item that the pharmacy has yet to hand over, with each one's kind. */
+export const LATER_DECISIONS = {
+  prescribedAgain: 'duplicate',
+  handedOverAlready: 'duplicate',
+  stoppedSince: 'stopped',
+} as const;
 
 const owedItems = (row: Row) =>
   row.items.filter(item => row.pharmacyId && listOwed(row).includes(item.medicineId));
@@ -58,10 +62,12 @@ const findLaterDecisions = (row: Row, later: Row[], inputs: Inputs) =>
       const key = `${kind}:${id}:${medicineId}`;
       return {key, kind, rule, values, message, medicineIds: [medicineId]};
     };
+    const others = inputs.rows.filter(each => later.includes(each) || each.status === 'cancelled');
     return [
-      ...later.flatMap(({id, items}) => {
+      ...others.flatMap(({id, items, status}) => {
         const again = items.find(other => isSameMedicine(item, other, {...inputs, knowledge}));
-        return again ? warn('prescribedAgain', id, {other: again.name}) : [];
+        const rule = status === 'cancelled' ? 'handedOverAlready' : 'prescribedAgain';
+        return again ? warn(rule, id, {other: again.name}) : [];
       }),
       ...(stop ? [warn('stoppedSince', stop.id)] : []),
     ];

@@ -11,7 +11,7 @@ import {patients} from '../patients/tables';
 import {isOld} from './presentPrescription';
 import {prescriptionRecord} from './record';
 import {matchesPatient} from './signedSearchKeys';
-import {prescriptions} from './tables';
+import {isOwed, prescriptions} from './tables';
 
 const {id, status, sentAt, closedAt} = prescriptions;
 
@@ -31,7 +31,7 @@ const FIELDS = {
   doctorName: sql<string>`signed #>> '{prescriber,name}'`,
   itemCount: sql<number>`jsonb_array_length(items)`,
   notSuppliedCount: sql<number>`cardinality(not_supplied)`,
-  hasWarnings: sql<boolean>`confirmed_warnings <> '[]' or late_warnings <> '[]'`,
+  hasWarnings: sql<boolean>`confirmed_warnings <> '[]' or late_warnings <> '[]' and ${isOwed}`,
   // Every change of a patient's facts writes their row, which gives it a new `xmin`.
   version: sql<string>`left(md5(prescriptions.xmin::text || ' ' || patients.xmin::text), 12)`,
 };

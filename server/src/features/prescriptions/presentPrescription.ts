@@ -1,7 +1,6 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
 import {statedAge} from '../../../../contract/rules/patients/age';
-import {listOwed, warningsAbout} from '../../../../contract/rules/prescribing/supply';
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import {
   OLD_PRESCRIPTION_DAYS,
@@ -13,6 +12,7 @@ import {clinicDay} from '../../shared/time/clinicTime';
 import type {FoundPrescription} from './findPrescription';
 import {type CurrentFacts, toStatedPatient} from './patientFacts';
 import type {PrescriptionRow} from './tables';
+import {visibleLateWarnings} from './visibleLateWarnings';
 
 type Action = AuditVerbs['prescription'];
 
@@ -26,18 +26,6 @@ const toCurrentPatient = (facts: CurrentFacts, now: Date) => {
 
 export const isOld = (sentAt: string | null, now: Date) =>
   sentAt !== null && now.getTime() - Date.parse(sentAt) > OLD_PRESCRIPTION_DAYS * millisecondsInDay;
-
-/** A pharmacy is not told what comes to light about a medicine after it has handed that over. */
-export const visibleLateWarnings = ({actor}: Call, row: PrescriptionRow) => {
-  if (actor.role !== 'centre') {
-    return row.lateWarnings;
-  }
-  const open = warningsAbout(row.lateWarnings, [
-    ...listOwed(row),
-    ...row.uncheckedHandovers.flatMap(({medicineIds}) => medicineIds),
-  ]);
-  return row.lateWarnings.filter(warning => warning.isAcknowledged || open.includes(warning));
-};
 
 /** The only way from a row to a reply, so that nothing is returned without its audit entry. */
 export const presentPrescription = (

@@ -1,4 +1,4 @@
-import {and, eq, inArray, ne, or, sql} from 'drizzle-orm';
+import {and, eq, inArray, or, sql} from 'drizzle-orm';
 
 import {daysBetween} from '../../../../contract/rules/calendar';
 import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
@@ -22,7 +22,7 @@ import {announcePrescription, pharmacyAudiences} from './announcePrescription';
 import {findLateWarnings, LATER_DECISIONS, listCheckedItems} from './findLateWarnings';
 import {type FoundPrescription, isFinalised, selectPrescriptions} from './findPrescription';
 import {type CurrentFacts, factColumns} from './patientFacts';
-import {isOwed, prescriptions, wasSent} from './tables';
+import {isOwed, mayBeTaken, prescriptions, type SentPrescriptionRow, wasSent} from './tables';
 
 /** A result that raises the same warning as one up to this many days before is not news. */
 const REPEAT_DAYS = 7;
@@ -36,6 +36,12 @@ const isRunningOn = (today: string) => sql`(
   sent_at > ${today}::date - ${MAX_COURSE_DAYS + 1}::int
   and jsonb_path_exists(items, '$[*] ? (@.days > $age)',
     jsonb_build_object('age', ${today}::date - (signed ->> 'date')::date)))`;
+
+const listTakenItems = ({items, status, uncheckedHandovers}: SentPrescriptionRow) =>
+  items.filter(
+    ({medicineId}) =>
+      status !== 'cancelled' || warningsAbout(uncheckedHandovers, [medicineId]).length > 0,
+  );
 
 /** The same hazard on a newer fact, such as a second high blood pressure. */
 const isRepeatOf = (earlier: Warning, {kind, medicineIds, values}: Warning) =>
@@ -88,7 +94,7 @@ export const recheckPrescriptions = async (
   const found = await selectPrescriptions(
     scope,
     eq(prescriptions.patientId, patient.id),
-    ne(prescriptions.status, 'cancelled'),
+    mayBeTaken,
     or(isOwed, isRunningOn(today), inArray(prescriptions.id, takenIds), sql`late_warnings <> '[]'`),
   )
     .orderBy(prescriptions.sentAt, prescriptions.id)
@@ -101,7 +107,11 @@ export const recheckPrescriptions = async (
   });
   const rows = found
     .filter(wasSent)
-    .map(row => ({...row, diagnosis: diagnoses.find(({id}) => id === row.visitId)}));
+    .map(row => ({
+      ...row,
+      items: listTakenItems(row),
+      diagnosis: diagnoses.find(({id}) => id === row.visitId),
+    }));
   const inputs = {facts, today, rows, current, findMedicine};
   for (const row of rows) {
     // On a finished course, only what the pharmacy acknowledged stays, as a record of that.

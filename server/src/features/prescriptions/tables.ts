@@ -16,6 +16,9 @@ import {centres} from '../centres/tables';
 import {patients} from '../patients/tables';
 import {visits} from '../visits/tables';
 
+/** With the late warnings that stood when it was reported. */
+export type StoredHandover = UncheckedHandover & {warningKeys: string[]};
+
 export const prescriptions = pgTable(
   'prescriptions',
   {
@@ -35,7 +38,7 @@ export const prescriptions = pgTable(
     settledKeys: text().array().notNull().default([]),
     groupIds: uuid().array().notNull().default([]),
     notSupplied: uuid().array().notNull().default([]),
-    uncheckedHandovers: jsonb().$type<UncheckedHandover[]>().notNull().default([]),
+    uncheckedHandovers: jsonb().$type<StoredHandover[]>().notNull().default([]),
     /** Finds it by the name, code and phone that it was signed with, once the patient's have changed. */
     searchKeys: text(),
     createdAt: instant().notNull(),
@@ -65,6 +68,14 @@ export const prescriptions = pgTable(
 /** Its pharmacy has something left to hand over. */
 export const isOwed = sql`(
   pharmacy_id is not null and (status = 'sent' or status = 'dispensed' and not_supplied <> '{}'))`;
+
+/** The patient has some of it, or may yet get some. */
+export const mayBeTaken = sql`(status <> 'cancelled' or unchecked_handovers <> '[]')`;
+
+/** Of a cancelled prescription, only what was handed over all the same. */
+export const takenItems = sql`case when status <> 'cancelled' then items else
+  jsonb_path_query_array(items, '$[*] ? (@.medicineId == $handovers[*].medicineIds[*])',
+    jsonb_build_object('handovers', unchecked_handovers)) end`;
 
 export type PrescriptionRow = typeof prescriptions.$inferSelect;
 export type SentPrescriptionRow = Omit<PrescriptionRow, 'items'> & {
