@@ -46,6 +46,8 @@ export const noticeSchema = z.object({
   kind: z.enum(Object.keys(NOTICE_SUBJECTS) as NoticeKind[]),
   subjectId: idField,
   patientId: idField.nullable(),
+  /** For use inside the app, never in a system banner. A patient's own notices have none. */
+  patientName: z.string().nullable(),
   /** What the wording needs, such as a token or a date. Never a name or a clinical detail. */
   values: z.record(z.string(), z.string()),
   createdAt: instantField,

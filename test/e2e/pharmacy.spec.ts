@@ -136,3 +136,30 @@ test('a new prescription logs one copy, and the inbox is searched and opened off
     .click();
   await counter.sees(AMOXICILLIN.name);
 });
+
+test('a cancellation names its patient, and an open counter adds nothing untrue to the log', async ({
+  clinic,
+  openAs,
+}) => {
+  const {desk, doctor, pharmacy, prescribe} = await startConsulting(clinic);
+  const {id} = await prescribe([PARACETAMOL]);
+  const {id: patientId} = await clinic.addPatient({name: 'Meera Nair'});
+  const {id: visitId} = await doctor.post('/visits', {patientId});
+  const other = await prescribe([CETIRIZINE], {visitId});
+  const logged = async query =>
+    (await desk.get(`/audit?entityId=${id}&${query}`)).items.map(({action}) => action);
+  await userOn(await openAs(doctor, {path: `prescriptions/${id}`})).sees(PARACETAMOL.name);
+  const counter = await openAtCounter(openAs, pharmacy);
+
+  await doctor.patch(`/prescriptions/${other.id}`, {status: 'cancelled'});
+  await counter.sees(/Prescription cancelled.*Meera Nair/);
+  expect(await logged(`type=views&memberId=${doctor.id}`)).toEqual(['prescription.viewed']);
+
+  await desk.delete(`/centres/${pharmacy.centreId}`);
+  await expect(counter.text(PARACETAMOL.name)).toBeHidden();
+  expect((await pharmacy.get('/notices')).items).toEqual([]);
+  await counter.page.waitForTimeout(4000);
+  const refusals = await logged('type=refusals');
+  await counter.page.waitForTimeout(4000);
+  expect(await logged('type=refusals')).toEqual(refusals);
+});

@@ -47,9 +47,11 @@ const findShowing = ({path, params = {}}: ApiRequest, tags: readonly Tag[]) =>
 export const sendRead = async (http: Http, request: ApiRequest, tags: readonly Tag[]) => {
   const showing = findShowing(request, tags);
   const reply = await http({...request, isCopy: showing.length === 0});
-  const data = reply.data as {id: string; items?: {id: string}[]} | null;
+  const data = reply.data as {id?: string; items?: {id: string}[]} | null;
+  // A prescription has `items` too, so only the lack of an ID marks a list.
+  const ids = data?.id ? [data.id] : data?.items?.map(({id}) => id);
   for (const {loggedIds} of showing) {
-    (data?.items ?? [data]).forEach(record => record && loggedIds.add(record.id));
+    ids?.forEach(id => loggedIds.add(id));
   }
   return reply;
 };

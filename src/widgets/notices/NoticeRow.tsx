@@ -36,7 +36,7 @@ export const NoticeRow = ({notice}: {notice: Notice}) => {
   return (
     <ListRow
       title={title}
-      subtitle={body}
+      subtitle={notice.patientName ? `${notice.patientName} · ${body}` : body}
       note={time(notice.createdAt)}
       icon={ICONS[NOTICE_SUBJECTS[notice.kind]]}
       iconTone={isCriticalNotice(notice) ? 'danger' : 'accent'}

@@ -23,7 +23,8 @@ export const PushHost = () => {
   const handleMessage = useEffectEvent(({notice, wantsBanner}: PushMessage) => {
     if (wantsBanner) {
       const words = word(notice);
-      toaster[isCriticalNotice(notice) ? 'error' : 'info'](words.title, {
+      const tone = isCriticalNotice(notice) ? 'error' : 'info';
+      toaster.about(notice.patientName ?? undefined)[tone](words.title, {
         label: t('open'),
         onPress: () => open(notice),
       });

@@ -1,4 +1,4 @@
-import {and, count, desc, isNull, sql} from 'drizzle-orm';
+import {and, count, desc, getTableColumns, isNull, sql} from 'drizzle-orm';
 
 import type {PageQuery} from '../../../../contract/schemas/common';
 import {prepared} from '../../shared/access/prepared';
@@ -15,11 +15,18 @@ type Addressees = {audiences: string[]};
 const isAddressedTo = ({audiences}: Params<Addressees>) =>
   sql`${notices.audience} = any(${audiences})`;
 
+const patientName = sql<string | null>`(
+  select name from ${patients} patient where patient.id = notices.patient_id)`;
+
 const selectPage = prepared((scope, page: Params<PageValues & Addressees>) =>
   scope
     .select(
       clinicNotices,
       and(isAddressedTo(page), isPastCursor(notices.createdAt, notices.id, page)),
+      {
+        ...getTableColumns(notices),
+        patientName: scope.access.level === 'patient' ? sql<null>`null` : patientName,
+      },
     )
     .orderBy(desc(notices.createdAt), desc(notices.id))
     .limit(page.fetchCount),

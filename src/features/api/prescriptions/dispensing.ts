@@ -1,3 +1,5 @@
+import {useState} from 'react';
+
 import type {InboxPrescription, InboxView} from '../../../../contract/schemas/pharmacyInbox';
 import {useIsSlow} from '../../../shared/ui/useIsSlow';
 import {findListed} from '../../cache/useListedRecord';
@@ -37,10 +39,16 @@ export const usePharmacyInbox = (view: InboxView, q?: string) => {
 
 /** `isUnchecked` is set whenever the server has not vouched for it in the last few seconds. */
 export const useCounterPrescription = (id: string) => {
+  const [wasRefused, setWasRefused] = useState(false);
   const {data, isFetching, ...source} = usePrescription(id, {
     refetchOnMountOrArgChange: true,
-    pollingInterval: CHECK_EVERY_MS,
+    // Each refusal goes in the clinic's audit log.
+    pollingInterval: wasRefused ? 0 : CHECK_EVERY_MS,
   });
+  const isRefused = source.problem?.code === 'access_denied';
+  if (isRefused !== wasRefused) {
+    setWasRefused(isRefused);
+  }
   const isUnchecked = useIsSlow(isFetching) || source.isOffline || Boolean(source.problem);
   const listed = useAppSelector(state =>
     findListed<InboxPrescription>(state, [prescriptionsApi.endpoints.pharmacyInbox.name], id),
