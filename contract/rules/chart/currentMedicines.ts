@@ -18,7 +18,13 @@ export type CurrentMedicine<Item = CheckedItem> = TakenMedicine<Item> & {
 
 export type Catalogue = {findMedicine: FindMedicine; knowledge: SafetyKnowledge};
 
-type Change<Item> = {order: string; started: Course<Item>[]; stoppedId?: string};
+type Change<Item> = {
+  order: string;
+  started: Course<Item>[];
+  stoppedId?: string;
+  /** Handed over though cancelled. It lasts only its days, and ends no other medicine. */
+  isUnintended?: boolean;
+};
 type Entry<Item> = {medicine: TakenMedicine<Item>; exposure: Exposure};
 
 /** A medicine from elsewhere has no length. Its directions are read, and continued, as a month's. */
@@ -52,10 +58,12 @@ const listChanges = <Item extends CheckedItem>({
         },
       ],
     })),
-    ...prescriptions.map(({id, doctorId, date, at, items, notSupplied = []}) => ({
+    ...prescriptions.map(({id, doctorId, status, date, at, items, notSupplied = []}) => ({
       order: orderOf(at, 1, id),
+      isUnintended: status === 'cancelled',
       started: items.map(item => ({
         ...item,
+        ...(status === 'cancelled' && {isLongTerm: false}),
         prescriptionId: id,
         doctorId,
         startDate: date,
@@ -148,13 +156,15 @@ const applyChanges = <Item extends CheckedItem>(
     medicine,
     exposure: read(medicine),
   }));
-  for (const {started, stoppedId} of listChanges(sinceSummary(history))) {
+  for (const {started, stoppedId, isUnintended} of listChanges(sinceSummary(history))) {
     const day = started[0]?.startDate;
     const earlier = entries.filter(
       ({medicine}) => medicine.medicineId !== stoppedId && (!day || isTakenOn(day, medicine)),
     );
     const added = started.map(item => toEntry(item, read(item), earlier, knowledge));
-    const kept = earlier.filter(old => !added.some(next => replaces(next, old, knowledge)));
+    const kept = earlier.filter(
+      old => isUnintended || !added.some(next => replaces(next, old, knowledge)),
+    );
     entries = [...added, ...kept];
   }
   return entries;

@@ -1,4 +1,4 @@
-import type {Warning} from '../../schemas/prescriptions';
+import type {Prescription, Warning} from '../../schemas/prescriptions';
 import type {CheckedItem} from '../safety/exposure';
 
 type Dated = {date: string; at: string};
@@ -26,10 +26,11 @@ export type Confirmation = ConfirmedWarning & {doctorId: string; lastDay: string
 export type MedicineHistory<Item extends CheckedItem = CheckedItem> = {
   /** Stands for every change before `until`, so that years of renewals need not be read. */
   summary?: {until: string; medicines: TakenMedicine<Item>[]; confirmations: Confirmation[]} | null;
-  /** Those that were sent or dispensed. */
+  /** Those that were sent or dispensed, and what was handed over of a cancelled one. */
   prescriptions: readonly (Dated & {
     id: string;
     doctorId: string;
+    status?: Prescription['status'];
     items: readonly Item[];
     notSupplied?: readonly string[];
     confirmedWarnings?: readonly ConfirmedWarning[];

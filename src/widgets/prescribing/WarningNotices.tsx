@@ -15,8 +15,10 @@ type WarningNoticesProps = {
 export const WarningNotices = ({warnings, title, tone = 'danger'}: WarningNoticesProps) => {
   const {t} = useTranslation('prescribing');
   const {finding} = useSafetyWording();
+  // With their reasons withheld, two warnings about one medicine read the same.
+  const byMessage = new Map(warnings.map(warning => [warning.message, warning]));
 
-  return warnings.map(warning => (
+  return [...byMessage.values()].map(warning => (
     <Notice
       key={warning.key}
       tone={tone}

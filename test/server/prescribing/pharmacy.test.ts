@@ -1,6 +1,9 @@
 import {describe, expect, test} from 'vitest';
 
+import {shiftDate} from '../../../contract/rules/calendar';
+import {listCurrentMedicines} from '../../../contract/rules/chart/currentMedicines';
 import {starterItem} from '../../../dev/starterItem';
+import {safetyKnowledge, starterMedicines} from '../../../server/src/features/medicines/catalogue';
 import {auditLog} from '../../../server/src/shared/audit/tables';
 import {
   AMOXICILLIN,
@@ -72,6 +75,29 @@ describe('a handover with no connection', () => {
     expect((await tryToPrescribe([starterItem('Levocetirizine 5 mg tablet')])).status).toBe(201);
     const {body} = await tryToPrescribe([starterItem('Ibuprofen 400 mg tablet')]);
     expect(body.warnings).toMatchObject([{rule: 'interactionRunning'}]);
+  });
+
+  test('of a cancelled dose lasts only its days, and then the long-term dose returns', async () => {
+    const {doctor, pharmacy, patient, visit, prescribe} = await consult();
+    const usual = starterItem('Warfarin 2 mg tablet', {
+      dose: '1 tablet',
+      frequency: '0-0-1',
+      days: 30,
+    });
+    await change(pharmacy, (await prescribe([usual])).id, {status: 'dispensed'});
+    const {id} = await prescribe([WARFARIN]);
+    await change(doctor, id, {status: 'cancelled'});
+    await pharmacy.post(`/prescriptions/${id}/handovers`, {medicineIds: [WARFARIN.medicineId]});
+
+    const {medicineHistory} = await doctor.get(`/chart?patientId=${patient.id}`);
+    const takenAfter = days =>
+      listCurrentMedicines(medicineHistory, {
+        today: shiftDate(visit.date, days),
+        findMedicine: medicineId => starterMedicines.find(each => each.id === medicineId),
+        knowledge: safetyKnowledge,
+      });
+    expect(takenAfter(0)).toMatchObject([{name: WARFARIN.name, isLongTerm: false}]);
+    expect(takenAfter(30)).toMatchObject([{name: usual.name, isLongTerm: true}]);
   });
 
   test('of a cancelled medicine flags its replacement, and a later allergy reaches only the doctor', async () => {

@@ -105,13 +105,11 @@ export const recheckPrescriptions = async (
     text: visits.diagnosis,
     date: visits.date,
   });
-  const rows = found
-    .filter(wasSent)
-    .map(row => ({
-      ...row,
-      items: listTakenItems(row),
-      diagnosis: diagnoses.find(({id}) => id === row.visitId),
-    }));
+  const rows = found.filter(wasSent).map(row => ({
+    ...row,
+    items: listTakenItems(row),
+    diagnosis: diagnoses.find(({id}) => id === row.visitId),
+  }));
   const inputs = {facts, today, rows, current, findMedicine};
   for (const row of rows) {
     // On a finished course, only what the pharmacy acknowledged stays, as a record of that.
