@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
 import {shiftDate} from '../../../contract/rules/calendar';
+import {starterItem} from '../../../dev/starterItem';
 import {uploadForm} from '../../../dev/uploadForm';
 import {openEvents} from '../../support/openEvents';
 import {auditEntriesOf, REPORT_PDF, startOrdering, upload} from '../../support/ordering';
@@ -199,6 +200,18 @@ describe("a lab's upload", () => {
     expect(await list(own)).toMatchObject([SODIUM]);
     expect(await list(doctor, '&include=errors')).toMatchObject([SODIUM]);
     expect((await doctor.get(`/reports/${report.id}/observations`)).items).toEqual([]);
+  });
+
+  test('raises a warning on what was already sent, which its withdrawal takes back', async () => {
+    const {doctor, lab, send, visit} = await start();
+    const items = [starterItem('Telmisartan 40 mg tablet')];
+    const {id} = await doctor.post('/prescriptions', {visitId: visit.id, status: 'sent', items});
+    const lateWarnings = async () => (await doctor.get(`/prescriptions/${id}`)).lateWarnings;
+
+    const {body: report} = await send([POTASSIUM]);
+    expect(await lateWarnings()).toMatchObject([{kind: 'result'}]);
+    await lab.post(`/reports/${report.id}/withdrawal`, {reason: 'Wrong tube'});
+    expect(await lateWarnings()).toEqual([]);
   });
 
   test('has values that nobody rewrites, and that only a doctor strikes out', async () => {
