@@ -58,6 +58,7 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
       isBrief={isShortWindow}
     />
   );
+  const longTermChoice = <LongTermChoice editor={editor} patient={patient} />;
   const defaultChoice = <DefaultChoice editor={editor} />;
 
   return (
@@ -70,7 +71,10 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
       renderFooter={buttons => (
         <View style={hasTwoPanes ? [styles.columns, styles.foot] : styles.stack}>
           {hasTwoPanes ? (
-            <View style={styles.main}>{defaultChoice}</View>
+            <View style={[styles.main, styles.choices]}>
+              {longTermChoice}
+              {defaultChoice}
+            </View>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -95,7 +99,7 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
           </View>
           <ChildDose editor={editor} />
           <StepsField editor={editor} />
-          <LongTermChoice editor={editor} patient={patient} />
+          {!hasTwoPanes && longTermChoice}
         </View>
         <View style={[styles.sections, hasTwoPanes && styles.side]}>
           <InstructionsField editor={editor} />
@@ -112,6 +116,7 @@ const styles = StyleSheet.create({
   // Tall enough for most sentences, so that chips do not move under the pointer.
   body: {minHeight: 380},
   topLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
+  choices: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md},
   foot: {alignItems: 'flex-end'},
   stack: {gap: space.sm},
   sections: {gap: space.gutter},

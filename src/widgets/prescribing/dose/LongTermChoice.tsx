@@ -22,8 +22,7 @@ export const LongTermChoice = ({
 
   return (
     <Checkbox
-      label={t('label')}
-      detail={t('help')}
+      label={t('choice')}
       isChecked={item.isLongTerm ?? Boolean(isUsual)}
       onChange={isChecked => change({isLongTerm: isChecked})}
     />
