@@ -1,5 +1,6 @@
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween, shiftDate} from '../calendar';
+import {oncePer} from '../medicines/oncePer';
 import {isSameTreatment, standsInFor} from '../safety/checkDuplicates';
 import type {FindMedicine} from '../safety/contents';
 import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
@@ -85,8 +86,8 @@ export const isTakenOn = (
   {isLongTerm, endDate}: Pick<CurrentMedicine, 'isLongTerm' | 'endDate'>,
 ) => isLongTerm || (endDate ?? day) >= day;
 
-/** Years of renewals repeat the same few items, so each is read once. */
-const createReader = ({findMedicine, knowledge}: Catalogue) => {
+/** Renewals repeat the same few items, so each is read once. */
+const readerOf = oncePer(({findMedicine, knowledge}: Catalogue) => {
   const exposures = new Map<string, Exposure>();
   return (item: CheckedItem) => {
     const {medicineId, name, dose, frequency, days, instructions, isLongTerm} = item;
@@ -96,7 +97,7 @@ const createReader = ({findMedicine, knowledge}: Catalogue) => {
     exposures.set(key, exposure);
     return exposure;
   };
-};
+});
 
 const toEntry = <Item extends CheckedItem>(
   item: Course<Item>,
@@ -151,7 +152,7 @@ const applyChanges = <Item extends CheckedItem>(
   catalogue: Catalogue,
 ) => {
   const {knowledge} = catalogue;
-  const read = createReader(catalogue);
+  const read = readerOf(catalogue);
   let entries = listSummarised(history).map((medicine): Entry<Item> => ({
     medicine,
     exposure: read(medicine),
@@ -203,8 +204,9 @@ export const listLastDays = (history: MedicineHistory, catalogue: Catalogue) =>
 /** What the patient takes today, newest first. */
 export const listCurrentMedicines = <Item extends CheckedItem>(
   history: MedicineHistory<Item>,
-  {today, ...catalogue}: Catalogue & {today: string},
+  catalogue: Catalogue & {today: string},
 ): CurrentMedicine<Item>[] => {
+  const {today} = catalogue;
   const taken = applyChanges(history, catalogue).filter(({medicine}) => isTakenOn(today, medicine));
   return taken
     .filter(entry => listInterruptions(taken, entry).length === 0)

@@ -1,10 +1,9 @@
 import {eq, sql} from 'drizzle-orm';
 
-import {listLastDays} from '../../../../contract/rules/chart/currentMedicines';
+import {type Catalogue, listLastDays} from '../../../../contract/rules/chart/currentMedicines';
 import {sortedBy} from '../../../../contract/rules/chart/fact';
 import {listMedicineIds} from '../../../../contract/rules/chart/medicineHistory';
 import {summariseHistory} from '../../../../contract/rules/chart/summariseHistory';
-import type {FindMedicine} from '../../../../contract/rules/safety/contents';
 import type {StoredMedicineHistory} from '../../../../contract/schemas/chart';
 import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
 import {forEachClinicBatch} from '../../shared/database/forEachClinicBatch';
@@ -22,9 +21,9 @@ import {medicineLists} from './tables';
 type PatientKey = Pick<PatientRow, 'id' | 'clinicId'>;
 type WithHistory = PatientKey & {history: StoredMedicineHistory};
 
-export const toMedicineList = (history: StoredMedicineHistory, findMedicine: FindMedicine) => {
-  const summary = summariseHistory(history, {findMedicine, knowledge});
-  const taken = listLastDays({...history, summary}, {findMedicine, knowledge});
+export const toMedicineList = (history: StoredMedicineHistory, catalogue: Catalogue) => {
+  const summary = summariseHistory(history, catalogue);
+  const taken = listLastDays({...history, summary}, catalogue);
   // Of two lines of one medicine, the later last day counts, and the earlier end of supply.
   const lastDays = sortedBy(taken, ({lastDay}) => lastDay ?? 'never').map(
     ({medicineId, lastDay}) => [medicineId, lastDay] as const,
@@ -44,10 +43,10 @@ export type MedicineList = ReturnType<typeof toMedicineList>;
 
 const insertLists = async (scope: AccessScope, rows: WithHistory[]) => {
   const ids = new Set(rows.flatMap(({history}) => listMedicineIds(history)));
-  const findMedicine = await lookUpMedicines(scope, [...ids]);
+  const catalogue = {findMedicine: await lookUpMedicines(scope, [...ids]), knowledge};
   await scope.insert(
     medicineLists,
-    ...rows.map(({id, history}) => ({patientId: id, ...toMedicineList(history, findMedicine)})),
+    ...rows.map(({id, history}) => ({patientId: id, ...toMedicineList(history, catalogue)})),
   );
 };
 

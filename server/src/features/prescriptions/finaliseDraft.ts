@@ -27,16 +27,15 @@ export const finaliseDraft = (
   draft: PrescriptionRow,
   {record, history, findMedicine, confirmedKeys}: CheckInputs,
 ): PrescriptionRow & {list?: MedicineList} => {
+  const context = {today, findMedicine, knowledge};
   const {warnings, settledKeys} = checkPrescription({
+    ...context,
     patient: toCheckedPatient(record, today),
-    today,
     items: draft.items,
-    runningCourses: listCurrentMedicines(history, {today, findMedicine, knowledge}),
+    runningCourses: listCurrentMedicines(history, context),
     chart: record,
     confirmedBefore: listConfirmedKeys(history, actor.memberId, today),
     undispensed: listUndispensed(history.prescriptions),
-    findMedicine,
-    knowledge,
   });
   const confirmed = new Set(confirmedKeys);
   if (!warnings.every(warning => confirmed.has(warning.key))) {
@@ -52,6 +51,6 @@ export const finaliseDraft = (
   const items = draft.items.map(item => toPrintedItem(item, findMedicine(item.medicineId)));
   const sent = {...draft, items, status: 'sent', confirmedWarnings: warnings} as const;
   const prescriptions = [...history.prescriptions, {...sent, date: today, at}];
-  const list = toMedicineList({...history, prescriptions}, findMedicine);
+  const list = toMedicineList({...history, prescriptions}, context);
   return {...sent, sentAt: at, signed, settledKeys, list};
 };
