@@ -183,3 +183,28 @@ test('current medicines are changed, stopped, added to and continued in place', 
       ],
     });
 });
+
+test('a high potassium marks the telmisartan already taken and blocks it, and once confirmed is a note', async ({
+  server,
+  clinic,
+  openAs,
+}) => {
+  const consulting = await consultAgain(server, clinic, 28, [[TELMISARTAN]], {sex: 'm'});
+  const screen = await openConsultation(openAs, consulting);
+  await expect(rowOf(screen.page, TELMISARTAN)).toBeVisible();
+  await clinic.desk.post('/observations', {
+    patientId: consulting.patient.id,
+    test: 'Potassium',
+    value: '6.2',
+  });
+  await expect(screen.page.getByText('Review Telmisartan')).toBeInViewport();
+  await expect(screen.searchBox).toBeInViewport();
+
+  await screen.tap('Continue all');
+  await screen.tap('Finalise');
+  await expect(screen.dialog).toContainText(/Potassium 6.2 .*\(24 Nov 2026\)/);
+  await screen.tap('Confirm and send');
+  await expect.poll(consulting.inbox).toMatchObject([{confirmedWarnings: [{kind: 'result'}]}]);
+  await screen.tap(`Continue ${TELMISARTAN.name}`);
+  await expect(screen.draft).toContainText('You confirmed this before.');
+});
