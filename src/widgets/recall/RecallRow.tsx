@@ -11,6 +11,7 @@ import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {usePendingRows} from '../../features/outbox/usePending';
+import {useMember} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
@@ -58,12 +59,17 @@ export const RecallRow = ({patient, onFollowUp}: RecallRowProps) => {
   const {isWide} = useLayout();
   const navigation = useAppNavigation();
   const factsOf = usePatientFacts();
+  const member = useMember();
   const today = useToday();
   const {id, name, lastVisitDate} = patient;
   const phone = patient.phone ?? patient.otherPhones[0];
   const followUps = usePendingRows(followUpsApi.pending, patient.followUps, id);
-  const action = followUps.length > 0 ? 'move' : 'set';
-  const icon = followUps.length > 0 ? CalendarClock : CalendarPlus;
+  // A doctor's sheet holds only their own follow-up.
+  const canMove = followUps.some(
+    ({doctorId}) => member?.role !== 'doctor' || doctorId === member.id,
+  );
+  const action = canMove ? 'move' : 'set';
+  const icon = canMove ? CalendarClock : CalendarPlus;
   const actionName = t(`row.${action}For`, {name});
 
   return (

@@ -4,13 +4,20 @@ import type {RecallFilters} from '../../../contract/schemas/recall';
 import {useSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
 import {useFormats} from '../../features/localisation/useFormats';
 
+const toPeriod = (months: number): [number, 'years' | 'months'] =>
+  months % 12 === 0 ? [months / 12, 'years'] : [months, 'months'];
+
 export const useFilterNames = () => {
   const {t, i18n} = useTranslation('recall');
   const {duration} = useFormats();
   const knowledge = useSafetyKnowledge();
 
-  const periodOf = (months: number) =>
-    months % 12 === 0 ? duration(months / 12, 'years') : duration(months, 'months');
+  const periodOf = (months: number) => duration(...toPeriod(months));
+
+  const notSeenFor = (months: number) => {
+    const [count, unit] = toPeriod(months);
+    return t(`notSeenFor.${unit}`, {count});
+  };
 
   /** A listed condition is kept by its English name, so that one saved list serves both languages. */
   const conditionOf = (text: string) =>
@@ -20,7 +27,7 @@ export const useFilterNames = () => {
   const namesOf = ({condition, medicine, notSeenMonths, refill}: RecallFilters) => ({
     condition: condition && conditionOf(condition),
     medicine,
-    notSeenMonths: notSeenMonths ? t('notSeenFor', {period: periodOf(notSeenMonths)}) : undefined,
+    notSeenMonths: notSeenMonths ? notSeenFor(notSeenMonths) : undefined,
     refill: refill && t('filters.refill'),
   });
 

@@ -153,6 +153,7 @@ describe('by medicine', () => {
 
     await passDays(4);
     expect(await names({refill: 'overdue'})).toEqual(['Burst', 'Lapsed']);
+    expect(await names({refill: 'overdue', notSeenMonths: 1})).toEqual(['Lapsed']);
     const all = {condition: 'diabetes', medicine: 'metformin', notSeenMonths: 1};
     expect(await names(all)).toEqual(['Lapsed', 'Replaced']);
     expect(await names({...all, refill: 'overdue'})).toEqual(['Lapsed']);
