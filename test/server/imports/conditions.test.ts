@@ -57,7 +57,8 @@ test.each([
 
 test.each([
   ['T2DM, HTN; asthma\nZorblax | gout', ['T2DM', 'HTN', 'asthma', 'Zorblax', 'gout']],
-  ['Asthma (dust, cold), nil', ['Asthma (dust, cold)']],
+  ['Asthma (dust, cold), HTN; nil', ['Asthma (dust, cold)', 'HTN']],
+  ['T2DM, uncontrolled', ['T2DM, uncontrolled']],
   ['HTN; no h/o DM, asthma', ['HTN', 'no h/o DM, asthma']],
   ['no DM, HTN or asthma', ['no DM, HTN or asthma']],
   ['CKD, stage 4', ['CKD, stage 4']],
