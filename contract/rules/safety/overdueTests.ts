@@ -4,9 +4,7 @@ import type {Chart} from '../chart/chartFacts';
 import {wordDate} from '../chart/fact';
 import {isLongTermExposure} from '../chart/isLongTerm';
 import {findLabTest, testsOfOrder} from '../chart/labTests';
-import type {FindMedicine} from './contents';
-import {toNotes} from './describeFindings';
-import {readExposure, type Exposure, type TakenItem} from './exposure';
+import type {Exposure} from './exposure';
 import type {Finding} from './findings';
 import {matchProducts} from './matchProducts';
 
@@ -57,20 +55,4 @@ export const createTestCheck = (inputs: Inputs) => {
       facts: [medicineId, test],
     }));
   };
-};
-
-/** The same notes for what the patient already takes. */
-export const listOverdueTests = (
-  check: Inputs & {runningCourses: readonly TakenItem[]; findMedicine: FindMedicine},
-) => {
-  const {runningCourses, findMedicine, knowledge} = check;
-  const checkTests = createTestCheck(check);
-  return runningCourses
-    .flatMap(course =>
-      checkTests(
-        readExposure(course, findMedicine(course.medicineId), {}, knowledge),
-        course.takenSince,
-      ),
-    )
-    .flatMap(toNotes);
 };

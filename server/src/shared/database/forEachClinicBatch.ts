@@ -1,6 +1,7 @@
-import {sql, type SQL} from 'drizzle-orm';
+import type {SQL} from 'drizzle-orm';
 
 import type {Database} from './connect';
+import {readInBatches} from './readInBatches';
 
 /** Walks a large query in a transaction, and hands its rows over in batches of one clinic each. */
 export const forEachClinicBatch = async <Row extends {clinicId: string}>(
@@ -8,9 +9,7 @@ export const forEachClinicBatch = async <Row extends {clinicId: string}>(
   query: SQL,
   handle: (clinicId: string, rows: Row[]) => Promise<unknown>,
 ) => {
-  await db.execute(sql`declare batches cursor for ${query}`);
-  const fetchMore = async () => (await db.$client.query<Row>('fetch 500 from batches')).rows;
-  for (let rows = await fetchMore(); rows.length > 0; rows = await fetchMore()) {
+  for await (const {rows} of readInBatches<Row>(db, query)) {
     for (const clinicId of new Set(rows.map(row => row.clinicId))) {
       await handle(
         clinicId,
@@ -18,5 +17,4 @@ export const forEachClinicBatch = async <Row extends {clinicId: string}>(
       );
     }
   }
-  await db.execute(sql`close batches`);
 };

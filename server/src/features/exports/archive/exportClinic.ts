@@ -16,7 +16,7 @@ import {saveEffects} from '../../../shared/work/saveEffects';
 import {startWork} from '../../../shared/work/startWork';
 import {streamDownload} from '../streamDownload';
 import {type ArchivedRow, type AuditedFile, listCsvFiles} from './listCsvFiles';
-import {readInBatches} from './readInBatches';
+import {readInBatches} from '../../../shared/database/readInBatches';
 
 // An archive uses a database connection for as long as it downloads.
 const SHARE_OF_POOL = 1 / 4;

@@ -1,7 +1,7 @@
 import {sql, type SQLWrapper} from 'drizzle-orm';
 import type {QueryResultRow} from 'pg';
 
-import type {Database} from '../../../shared/database/connect';
+import type {Database} from './connect';
 
 const BATCH_ROWS = 500;
 
