@@ -4,7 +4,7 @@ import {compareWords, WORD_COSTS} from './compareWords';
 import {isInitial, type NameWord} from './nameWord';
 import {isOfWholeWords, pairWords} from './pairWords';
 import {isOptional, readName} from './readName';
-import {sameNameStarts, slipStarts, unfinishedStarts} from './soundKeys';
+import {searchStarts, slipStarts} from './soundKeys';
 
 export type Named = {id: string; name: string};
 
@@ -95,7 +95,7 @@ export const planSimilarSearch = (query: string) => {
   };
 
   return {
-    starts: [...sameNameStarts(typed), ...unfinishedStarts(typed)],
+    starts: searchStarts(typed),
     widerStarts: () => slipStarts(typed),
     rank,
   };

@@ -93,11 +93,19 @@ export const sameNameStarts = ({readings}: Name) =>
   );
 
 /** For a name whose last word is unfinished, or whose initials are written out in the record. */
-export const unfinishedStarts = ({readings}: Name) =>
+const unfinishedStarts = ({readings}: Name) =>
   readings.flatMap(words => {
     const {outlines, wholeCount} = outlinesOf(words);
     return wholeCount > 0 ? outlines.slice(0, wholeCount + 1).join(' ') : [];
   });
+
+/** For a search. A start is left out if its keys come first among those of a shorter one. */
+export const searchStarts = (name: Name) => {
+  const starts = distinct([...sameNameStarts(name), ...unfinishedStarts(name)]);
+  return starts.filter(
+    start => !([' ', END].includes(start.slice(-1)) && starts.includes(start.slice(0, -1))),
+  );
+};
 
 const slipsOf = (outline: string) =>
   [...outline, ''].flatMap((letter, at) => {

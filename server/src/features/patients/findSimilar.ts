@@ -13,13 +13,14 @@ import type {Params} from '../../shared/database/statements';
 import {clinics} from '../clinics/tables';
 import {patients, patientSoundKeys} from './tables';
 
-const selectBySound = preparedSql<Named, {starts: string[]}>(
-  (scope, {starts}) => sql`
+/** The name as typed is an exact match, so its rows, often most of them, are not sent. */
+const selectBySound = preparedSql<Named, {starts: string[]; q: string}>(
+  (scope, {starts, q}) => sql`
     select distinct found.* from ${clinics}, unnest(${opaque(starts, 'text[]')}) as start, lateral (
       select patient_id as id, name from ${patientSoundKeys}
       where clinic_id = ${clinics.id} and key >= start and key < start || chr(1114111)
       order by key, name, patient_id limit ${sql.raw(String(KEYS_PER_START))}) found
-    where ${scope.covers(clinicWide(clinics.id))}`,
+    where ${scope.covers(clinicWide(clinics.id))} and lower(found.name) <> lower(${opaque(q, 'text')})`,
 );
 
 const selectInOrder = prepared((scope, {ids}: Params<{ids: string[]}>) =>
@@ -45,12 +46,12 @@ export const findSimilar = async (
   if (!search) {
     return [];
   }
-  const near = await selectBySound(scope, {starts: search.starts});
+  const near = await selectBySound(scope, {starts: search.starts, q});
   const {similar, isSure} = search.rank(near);
   if (isSure || (await hasExact())) {
     return similar;
   }
-  const wider = await selectBySound(scope, {starts: search.widerStarts()});
+  const wider = await selectBySound(scope, {starts: search.widerStarts(), q});
   return search.rank([...near, ...wider]).similar;
 };
 
