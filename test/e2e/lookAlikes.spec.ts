@@ -85,3 +85,16 @@ test('corrections made after a failed check-in reach the record', async ({clinic
     {name: 'Asha Rao', dob: '1980-04-12', allergies: ['Penicillin']},
   ]);
 });
+
+test('"nil" typed as an allergy says that none is known', async ({clinic, openAs}) => {
+  await clinic.addPatient(KNOWN);
+  const desk = userOn(await openAs(clinic.desk, {path: 'register'}));
+  await desk.fill({Name: 'Asha Rao', 'Add an allergy': 'nil'});
+  await desk.press(/Asha Rao/);
+  await desk.sees('Allergies: None known');
+
+  await desk.page.goto('register');
+  await desk.fill({'Add an allergy': 'NKDA'});
+  await desk.page.keyboard.press('Enter');
+  await expect(desk.find('checkbox', 'None known')).toBeChecked();
+});

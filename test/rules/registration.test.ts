@@ -18,6 +18,8 @@ test.each([
   ['1y 6m', '2025-09-15'],
   ['1Y6M', '2025-09-15'],
   ['2 months 10 days', '2027-01-05'],
+  ['30m', '2024-09-15'],
+  ['45 months', '2023-06-15'],
   ['6w', '2027-02-01'],
   ['10d', '2027-03-05'],
   ['45d', '2027-01-29'],
@@ -29,14 +31,25 @@ test.each([
   expect(birthFrom({age}, TODAY)).toEqual({dob, dobIsEstimate: true});
 });
 
-test.each(['m', '1y 6', '6m 1y', '2m 3m', '4 5', '-3', '9x', '121', '1e2', '1.2.3', '1/2', '.'])(
-  '"%s" is refused as an age',
-  age => {
-    expect(patientDetailsInput.shape.age.safeParse(age).error.issues[0].message).toBe(
-      'age_unreadable',
-    );
-  },
-);
+test.each([
+  'm',
+  '45 M',
+  '1y 6',
+  '6m 1y',
+  '2m 3m',
+  '4 5',
+  '-3',
+  '9x',
+  '121',
+  '1e2',
+  '1.2.3',
+  '1/2',
+  '.',
+])('"%s" is refused as an age', age => {
+  expect(patientDetailsInput.shape.age.safeParse(age).error.issues[0].message).toBe(
+    'age_unreadable',
+  );
+});
 
 test.each([
   ['45', '2027-03-02', 'age_disagrees'],
@@ -81,4 +94,31 @@ test('removing the last allergy says "None known" only when told to', () => {
   const noneKnown = applyAllergyChange(mistaken, {remove: ['egg'], noneKnown: true});
   expect(noneKnown).toEqual({allergies: [], allergiesAsked: true});
   expect(applyAllergyChange(noneKnown, {remove: ['egg']})).toEqual(noneKnown);
+});
+
+const NOT_ASKED = {allergies: [], allergiesAsked: false};
+
+test.each(['nil', 'N.K.D.A', 'No known allergies', 'कोई नहीं', 'இல்லை', 'নেই', 'ਨਹੀਂ', 'ledu'])(
+  'an allergy typed as "%s" means none known, and removes none',
+  text => {
+    const add = [text];
+    expect(applyAllergyChange(NOT_ASKED, {add})).toEqual({allergies: [], allergiesAsked: true});
+    const allergic = {allergies: ['Egg'], allergiesAsked: true};
+    expect(applyAllergyChange(allergic, {add})).toEqual(allergic);
+  },
+);
+
+test.each([
+  'None except penicillin',
+  'Non-veg food',
+  'Unknown drug',
+  'Allergic, drug not known',
+  'Allergic to a medicine not known',
+  'Past drug reaction not identified',
+  'Non-specific drug allergy',
+  'Drug allergy. No food allergy',
+  'Allergy present - drug not known',
+  'दवा से एलर्जी है ज्ञात नहीं',
+])('an allergy typed as "%s" is kept', text => {
+  expect(applyAllergyChange(NOT_ASKED, {add: [text]}).allergies).toEqual([text]);
 });

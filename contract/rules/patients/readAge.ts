@@ -11,6 +11,12 @@ const UNITS = [
 const DAYS_IN_MONTH = 30.5;
 const PART = /(\d*[.,]?\d+)\s*([\p{L}\p{M}]+)\s*/gu;
 
+const MAX_MONTHS_AS_M = 36;
+
+/** "45 M" is how a register writes a man of 45, so it is never read as 45 months. */
+export const mayBeAgeAndSex = (text: string) =>
+  Number(/^(\d+)\s*m$/.exec(text)?.[1]) > MAX_MONTHS_AS_M;
+
 /**
  * Reads `45`, `9m`, `1y 6m`, `3w` or `10d`; a number alone is years. `precisionDays` is the length
  * of the smallest unit used. Returns nothing unless the whole text is an age that a person can have.
@@ -29,7 +35,7 @@ export const readAge = (typed: string) => {
     age.days += Math.round(count * unit.days + ((count * unit.months) % 1) * DAYS_IN_MONTH);
     age.precisionDays = unitDays;
   }
-  const isWhollyRead = text !== '' && text.replace(PART, '') === '';
+  const isWhollyRead = text !== '' && text.replace(PART, '') === '' && !mayBeAgeAndSex(text);
   return isWhollyRead && age.months + age.days / DAYS_IN_MONTH <= MAX_AGE_YEARS * 12
     ? age
     : undefined;

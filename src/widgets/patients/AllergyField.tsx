@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import * as z from 'zod';
 
-import {allergiesNotIn} from '../../../contract/rules/patients/allergies';
+import {allergiesNotIn, saysNoneKnown} from '../../../contract/rules/patients/allergies';
 import {MAX_ALLERGY_LENGTH} from '../../../contract/schemas/patients';
 import {useAllergySuggestions} from '../../features/api/medicines/useAllergySuggestions';
 import {useIsAllergyNameOnly} from '../../features/api/medicines/useIsAllergyNameOnly';
@@ -31,7 +31,11 @@ export const NOT_ASKED: AllergyAnswer = {allergies: [], isNoneKnown: false, type
 
 /** An allergy that was typed but not yet added counts too. */
 export const allergiesOf = ({allergies, typed}: AllergyAnswer) =>
-  allergiesNotIn([...allergies, typed.trim()], []);
+  allergiesNotIn(saysNoneKnown(typed) ? allergies : [...allergies, typed.trim()], []);
+
+/** Ticked, or typed as "nil". */
+export const answersNoneKnown = ({allergies, isNoneKnown, typed}: AllergyAnswer) =>
+  isNoneKnown || (allergies.length === 0 && saysNoneKnown(typed));
 
 type AllergyFieldProps<Values extends FieldValues, Output> = {
   form: AppForm<Values, Output>;
@@ -56,8 +60,10 @@ export const AllergyField = <Values extends FieldValues, Output>({
   const hasNone = allergiesOf(value).length === 0;
 
   const change = (changes: Partial<AllergyAnswer>) => field.onChange({...value, ...changes});
-  const add = (allergy: string) =>
-    change({allergies: allergiesOf({...value, typed: allergy}), typed: ''});
+  const add = (allergy: string) => {
+    const answer = {...value, typed: allergy};
+    change({allergies: allergiesOf(answer), isNoneKnown: answersNoneKnown(answer), typed: ''});
+  };
 
   return (
     <View style={styles.field}>

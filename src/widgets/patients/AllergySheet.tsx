@@ -8,7 +8,13 @@ import {useSend} from '../../features/outbox/useSend';
 import {Notice} from '../../shared/ui/Notice';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
-import {allergiesOf, AllergyField, type AllergyAnswer, allergyForm} from './AllergyField';
+import {
+  allergiesOf,
+  AllergyField,
+  type AllergyAnswer,
+  answersNoneKnown,
+  allergyForm,
+} from './AllergyField';
 
 export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () => void}) => {
   const {t} = useTranslation('patients');
@@ -20,7 +26,7 @@ export const AllergySheet = ({patient, onClose}: {patient: Patient; onClose: () 
   const changeOf = (answer: AllergyAnswer) => {
     const add = allergiesNotIn(allergiesOf(answer), shown.allergies);
     const remove = allergiesNotIn(shown.allergies, allergiesOf(answer));
-    const noneKnown = answer.isNoneKnown && !wasNoneKnown;
+    const noneKnown = answersNoneKnown(answer) && !wasNoneKnown;
     return add.length > 0 || remove.length > 0 || noneKnown ? {add, remove, noneKnown} : undefined;
   };
 

@@ -13,7 +13,7 @@ import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
-import {allergiesOf, type AllergyAnswer} from './AllergyField';
+import {allergiesOf, type AllergyAnswer, answersNoneKnown} from './AllergyField';
 import {DifferenceChoice} from './DifferenceChoice';
 import {findDifferences, isStartOfName, type TypedDetails} from './findDifferences';
 import type {Registered} from './usePatientSchema';
@@ -37,7 +37,7 @@ export const useCarryOver = () => {
   ) => {
     const {id, name} = patient;
     const add = allergiesNotIn(allergiesOf(answer), patient.allergies);
-    const noneKnown = answer.isNoneKnown && (!patient.allergiesAsked || remove.length > 0);
+    const noneKnown = answersNoneKnown(answer) && (!patient.allergiesAsked || remove.length > 0);
     // First, so that a refused detail cannot hold an allergy back.
     if (add.length > 0 || remove.length > 0 || noneKnown) {
       const isSent = await send(changeAllergies({id, name, change: {add, remove, noneKnown}}));

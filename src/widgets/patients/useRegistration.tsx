@@ -19,7 +19,7 @@ import {useAppStore} from '../../features/redux/hooks';
 import {useSession} from '../../features/session/useSession';
 import {useConfirm, useConfirmDiscard} from '../../shared/ui/modals/useConfirm';
 import {NOT_SUBMITTED, useAppForm} from '../forms/useAppForm';
-import {allergiesOf, type AllergyAnswer, NOT_ASKED} from './AllergyField';
+import {allergiesOf, type AllergyAnswer, answersNoneKnown, NOT_ASKED} from './AllergyField';
 import {PatientRow} from './PatientRow';
 import {useCarryOver} from './useCarryOver';
 import {type PatientForm, usePatientSchema} from './usePatientSchema';
@@ -89,7 +89,7 @@ export const useRegistration = (onDone: (patient: Patient) => unknown, isReady =
   const register = async (details: RegisterPatientInput, answer: AllergyAnswer) => {
     const id = newId();
     const listed = allergiesOf(answer);
-    const allergies = listed.length > 0 || answer.isNoneKnown ? listed : undefined;
+    const allergies = listed.length > 0 || answersNoneKnown(answer) ? listed : undefined;
     setSentId(id);
     return (
       (await send(registerPatient({...details, id, allergies}))) ??

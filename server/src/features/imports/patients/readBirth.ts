@@ -1,7 +1,7 @@
 import {shiftDate} from '../../../../../contract/rules/calendar';
 import {ageInMonths, birthFrom} from '../../../../../contract/rules/patients/age';
 import type {ColumnField, DateOrder} from '../../../../../contract/schemas/imports';
-import {MAX_AGE_YEARS} from '../../../../../contract/rules/patients/readAge';
+import {MAX_AGE_YEARS, mayBeAgeAndSex} from '../../../../../contract/rules/patients/readAge';
 import {plain, RowFault} from '../cells/cells';
 import {readDate} from '../cells/dates';
 import {readYears} from '../cells/durations';
@@ -14,7 +14,7 @@ const NEWBORN_YEARS = 1 / 12;
 const fromAge = ({text, field}: Cell, today: string) => {
   const ageYears = readYears(text);
   const birth = ageYears <= MAX_AGE_YEARS && birthFrom({ageYears}, today);
-  if (!birth) {
+  if (!birth || mayBeAgeAndSex(plain(text))) {
     throw new RowFault({code: 'import_age_unknown'}, field);
   }
   return ageYears < NEWBORN_YEARS
