@@ -1,5 +1,6 @@
 import type {Patient} from '../../schemas/patients';
 import {applyAllergyChange} from './allergies';
+import {isWithinAddress} from './isWithinAddress';
 
 export const MERGE_SIDES = ['kept', 'duplicate'] as const;
 
@@ -26,12 +27,12 @@ export type DetailChoices = Partial<Record<Detail, MergeSide>>;
  * By default the duplicate's value is taken where it ranks higher than the kept record's.
  * A new field of a patient does not compile until it is listed here.
  */
-const RANKS: Record<Detail, (patient: MergedFields) => boolean | string> = {
+const RANKS: Record<Detail, (patient: MergedFields, other: MergedFields) => boolean | string> = {
   name: () => true,
   dob: ({dobIsEstimate}) => !dobIsEstimate,
   sex: () => true,
   phone: ({phone}) => phone !== null,
-  address: ({address}) => address !== '',
+  address: ({address}, other) => isWithinAddress(other.address, address),
   // English is what a record has when nobody chose.
   language: ({language}) => language !== 'en',
   wantsNotices: ({wantsNotices}) => !wantsNotices,
@@ -63,7 +64,7 @@ export const chooseDetails = (
 ): DetailChoices =>
   Object.fromEntries(
     listDifferences(kept, duplicate).map(detail => {
-      const isBetter = RANKS[detail](duplicate) > RANKS[detail](kept);
+      const isBetter = RANKS[detail](duplicate, kept) > RANKS[detail](kept, duplicate);
       return [detail, chosen[detail] ?? (isBetter ? 'duplicate' : 'kept')];
     }),
   );

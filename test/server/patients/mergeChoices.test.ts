@@ -90,6 +90,17 @@ test('a merge keeps the better details and both phones, and an undo gives each t
   expect([kept, duplicate]).toEqual([await read(kept), await read(duplicate)]);
 });
 
+test.each([
+  ['Kothrud', 'Flat 12, Kothrud, Pune'],
+  ['Nashik', 'Nashik'],
+])('of "%s" and a full address in Kothrud, a merge keeps "%s"', async (address, better) => {
+  const {desk, kept, duplicate, merge, read} = await setUp();
+  await desk.patch(`/patients/${kept.id}`, {address});
+  await desk.patch(`/patients/${duplicate.id}`, {address: 'Flat 12, Kothrud, Pune'});
+  await merge();
+  expect(await read(kept)).toMatchObject({address: better});
+});
+
 test('the details can be chosen', async () => {
   const {kept, merge, read} = await setUp();
   await expect(merge({code: 'duplicate'})).rejects.toThrow('400');
