@@ -19,6 +19,7 @@ import {LANGUAGES} from './languages';
 export const SEXES = ['m', 'f', 'other'] as const;
 export const MAX_ALLERGIES = 50;
 export const MAX_ALLERGY_LENGTH = 200;
+export const MAX_OTHER_PHONES = 20;
 export const PATIENTS_ON_DEVICE = 10_000;
 export const PATIENT_SYNC_PAGE = 2000;
 
@@ -30,7 +31,7 @@ export const patientSchema = z.object({
   formerCodes: z.array(z.string()),
   name: z.string(),
   phone: z.string().nullable(),
-  /** Phones from merged records. They find the patient, but get no text and open no sign-in. */
+  /** From a merge or an import. They find the patient, but get no text and open no sign-in. */
   otherPhones: z.array(z.string()),
   dob: dateField,
   dobIsEstimate: z.boolean(),
@@ -94,7 +95,7 @@ export const registerPatientInput = patientDetailsInput
 
 export const editPatientInput = patientDetailsInput
   .extend({
-    otherPhones: z.array(textInput(40)).max(20),
+    otherPhones: z.array(textInput(40)).max(MAX_OTHER_PHONES),
     /** Null undoes a death that was recorded by mistake. */
     diedOn: dateInput.nullable(),
     /** Null says that the pregnancy has ended, or was recorded by mistake. */

@@ -61,9 +61,12 @@ const compareReadings = (ours: NameWord[], theirs: NameWord[]): NameLikeness | u
   return worst === WORD_COSTS.regional ? 'regional' : 'same';
 };
 
+const haveOtherRelatives = ({relative: ours}: Name, {relative: theirs}: Name) =>
+  ours && ours.isHusband === theirs?.isHusband && !compareReadings(ours.words, theirs.words);
+
 /** How well two names fit one person. A baby's never fits the mother's, nor Twin 1's Twin 2's. */
 export const compareNames = (a: Name, b: Name) => {
-  if (a.isUnnamedBaby !== b.isUnnamedBaby || a.number !== b.number) {
+  if (a.isUnnamedBaby !== b.isUnnamedBaby || a.number !== b.number || haveOtherRelatives(a, b)) {
     return undefined;
   }
   if (spell(a.readings[0]) === spell(b.readings[0])) {

@@ -1,5 +1,6 @@
 import {remember} from '../medicines/remember';
 import {nameWords} from '../patients/searchKeys';
+import {isGivenName} from './givenNames';
 import {type NameWord, soundsLikeOneOf, toNameWord, WORDS_OF_A_CLINIC} from './nameWord';
 import {toLatin} from './toLatin';
 
@@ -9,8 +10,12 @@ export type Name = {
   /** "Baby of Sita": the words are the mother's. */
   isUnnamedBaby: boolean;
   hasChildTitle: boolean;
+  /** "Mrs Sachin Jadhav": the words may be her husband's. */
+  hasWifeTitle: boolean;
   /** What tells "Twin 1" from "Twin 2". */
   number: string;
+  /** Whose wife or child this is, which tells "Sunita W/O Ram" from "Sunita W/O Shyam". */
+  relative?: {isHusband: boolean; words: NameWord[]};
 };
 
 const MAX_WORDS = 8;
@@ -19,10 +24,13 @@ const TITLE =
   /^(?:mrs?|ms|miss|mister|master|mast|mstr|dr|doctor|prof|smt|sh?r(?:i|ee)math?i|sushri|sh|kum|km|ku|sau|sow|chi|late|thiru|thirumathi|tmt|janab|adv|er|capt|col|maj|lt|sr|fr|rev|pt)$/;
 const TITLE_OR_NAME =
   /^(?:sh?r(?:i|ee)|kumari|baby|bebi|selvi|selvan|haji|hafiz|maulana|pandit|sardar|sister|father)$/;
-const CHILD_TITLE = /^(?:baby|bebi|master|mast|mstr) /;
+const CHILD_TITLE = /^(?:baby|bebi|master|mast|mstr)\b/;
+const WIFE_TITLE = /^(?:mrs|smt|sh?r(?:i|ee)math?i|sau|sow|tmt|thirumathi) /;
 const BABY_OF =
   /^(?:(?:baby|bebi|newborn|child|son|daughter)(?: boy| girl)? (?:of|oph|o)|(?:baby )?b o|bo) | (?:k[ai] (?:bach+h?a|bachch+[ai]|bet[ai]|bebi|shishu))$/;
 const RELATIVE = / (?:[wsdch] o|(?:wife|son|daughter|care) of|patni|putra|putri) /;
+const HUSBAND = /^ (?:w|patni)/;
+const CARE_OF = /^ [ch]/;
 const TWIN = /\btwin(?: ([ab]|i+|one|two)\b)?|\b(ii+|first|second)\b|\b(i)$/g;
 const TWIN_NUMBERS: Record<string, string> = {a: '1', i: '1', one: '1', first: '1', iii: '3'};
 
@@ -60,12 +68,19 @@ const dropLeading = (words: string[], isTitle: (word: string) => boolean) =>
 
 const split = (text: string) => text.split(' ').filter(Boolean).slice(0, MAX_WORDS);
 
+const usualReading = (text: string) =>
+  dropLeading(split(text), word => TITLE.test(word) || TITLE_OR_NAME.test(word)).flatMap(expand);
+
+const relativeOf = (text: string) => {
+  const [relation] = RELATIVE.exec(text) ?? [];
+  return relation && !CARE_OF.test(relation)
+    ? {isHusband: HUSBAND.test(relation), words: usualReading(text.split(RELATIVE)[1] ?? '')}
+    : undefined;
+};
+
 const readingsOf = (text: string) => {
   const [own = '', ...relatives] = text.split(RELATIVE);
-  const usual = dropLeading(
-    split(own),
-    word => TITLE.test(word) || TITLE_OR_NAME.test(word),
-  ).flatMap(expand);
+  const usual = usualReading(own);
 
   const all = split([own, ...relatives].join(' '));
   const literal = dropLeading(
@@ -99,6 +114,14 @@ export const readName = remember((written): Name => {
     readings: isUnnamedBaby ? readings.map(each => [...each, toNameWord('baby')]) : readings,
     isUnnamedBaby,
     hasChildTitle: CHILD_TITLE.test(text),
+    hasWifeTitle: WIFE_TITLE.test(text),
     number: numbers.join(''),
+    relative: relativeOf(text),
   };
 });
+
+export const isOneWord = ({readings}: Name) => readings.every(words => words.length < 2);
+
+/** "Baby of Sita" and "Baby Sharma" fit every child of the family. */
+export const fitsSiblings = ({isUnnamedBaby, hasChildTitle, readings: [words = []]}: Name) =>
+  isUnnamedBaby || (hasChildTitle && words.length < 2 && !words.some(isGivenName));

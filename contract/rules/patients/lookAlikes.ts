@@ -1,7 +1,7 @@
 import type {Patient} from '../../schemas/patients';
 import {remember} from '../medicines/remember';
 import {compareNames, isAtLeast, type NameLikeness} from '../names/compareNames';
-import {readName} from '../names/readName';
+import {isOneWord, readName} from '../names/readName';
 import {type BirthLikeness, compareBirths, readBirthDate} from './compareBirths';
 import {phonesOf} from './searchKeys';
 
@@ -30,7 +30,7 @@ const BIRTH_POINTS: Record<BirthLikeness, number> = {
   near: 2,
   otherDate: -3,
 };
-const POINTS = {samePhone: 5, otherPhone: -2, otherSex: -9, oneWord: -2, namedSince: 2};
+const POINTS = {samePhone: 5, otherPhone: -2, otherSex: -8, oneWord: -2, namedSince: 2};
 
 // Among many namesakes, one of about the same age is to be expected.
 const NAMESAKES_PER_POINT = 2;
@@ -64,8 +64,8 @@ const pointsForName = (a: Person, b: Person, likeness?: NameLikeness) => {
     // Brothers and twins often share their first word, so only a woman's surname may change.
     (likeness === 'renamed' && (!isAdult || a.sex === 'm' || b.sex === 'm')) ||
     (a.name.hasChildTitle && !a.birth && isAdult);
-  const isOneWord = [a, b].every(({name}) => name.readings.every(words => words.length < 2));
-  return isRuledOut ? -Infinity : NAME_POINTS[likeness] + (isOneWord ? POINTS.oneWord : 0);
+  const saysLittle = isOneWord(a.name) && isOneWord(b.name);
+  return isRuledOut ? -Infinity : NAME_POINTS[likeness] + (saysLittle ? POINTS.oneWord : 0);
 };
 
 /** Weighs all that two records say. Undefined where their ages rule out one person. */
@@ -84,7 +84,8 @@ export const comparePeople = (a: Person, b: Person) => {
     (phones && !hasChangedPhone ? POINTS[phones] : 0) +
     (isOtherSex ? POINTS.otherSex : 0);
   // Amit and Amita are twins, whatever else they share.
-  return isOtherSex && name !== 'same' ? undefined : {name, birth, phones, points};
+  const mayBeWrongSex = name === 'same' && !a.name.hasWifeTitle && !b.name.hasWifeTitle;
+  return isOtherSex && !mayBeWrongSex ? undefined : {name, birth, phones, points};
 };
 
 /** Existing records that may be the patient being registered, likeliest first. */

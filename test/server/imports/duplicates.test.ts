@@ -2,6 +2,7 @@ import {describe, expect, test} from 'vitest';
 
 import {importFile} from '../../support/importFile';
 import {serverForFile} from '../../support/serverForFile';
+import {read} from './readSheet';
 
 const server = await serverForFile();
 
@@ -34,6 +35,8 @@ describe('patients', () => {
     ]);
 
     const later = ['31,Mr Dilip More,m,50,,,', ',Laxmi Bhatt,f,67,9822000032,,Latex'];
+    const {preview} = await send([...later, ',Uma Shah,f,50,,,'], {dryRun: true});
+    expect(preview.records).toMatchObject([{name: 'Uma Shah'}]);
     expect(await send(later)).toMatchObject({created: 0, amended: 1, likelyDuplicates: []});
     expect(await list()).toMatchObject([
       {allergies: ['Aspirin']},
@@ -63,6 +66,59 @@ describe('patients', () => {
       '5,B/O Hema Shah,f,2026-10-15,9822000033,,',
     ];
     expect(await send(family)).toMatchObject({created: 4, likelyDuplicates: []});
+  });
+
+  const [JOINED, APART] = [1, 2].map(count => ({count, isAsked: false}));
+  const [ASKED_JOINED, ASKED_APART] = [1, 2].map(count => ({count, isAsked: true}));
+
+  test.each([
+    [',Sunita W/O Ram,f,30,9822000033,', ',Sunita W/O Shyam,f,31,9822000033,', APART],
+    [',Sunita W/O Ram,f,30,9822000033,', ',सुनीता पत्नी राम,f,31,9822000033,', JOINED],
+    [',Ramesh S/O Mohan,m,30,,Uruli', ',Ramesh S/O Sohan,m,30,,Uruli', APART],
+    [',Baby Shah,f,2026-10-01,9822000033,', ',Baby Shah,f,2026-10-01,9822000033,', ASKED_APART],
+    [',Baby Riya,f,2026-10-01,9822000033,', ',Riya,f,2026-10-01,9822000033,', JOINED],
+    [',B/O Hema,f,2026-10-01,9822000033,', ',Baby of Hema,f,2026-10-01,9822000033,', ASKED_APART],
+    ['5,B/O Hema,f,2022-10-01,9822000033,', '5,B/O Hema,f,2026-10-11,9822000033,', ASKED_APART],
+    ['5,B/O Hema,f,2026-10-01,9822000033,', '5,B/O Hema,f,2026-10-01,,', ASKED_JOINED],
+    [',Ram Kumar,m,40,9999999999,Uruli', ',Ram Kumar,m,42,9999999999,Saswad', APART],
+    [',Ram Kumar,m,40,9822000033,Uruli', ',Ram Kumar,m,42,9822000033,Saswad', ASKED_JOINED],
+    ['0,Ram Kumar,m,30,9822000033,Uruli', '0,Ram Kumar,m,44,9822000034,Saswad', APART],
+    ['New,Ram Kumar,m,30,9822000033,', 'New,Ram Kumar,m,33,9822000034,', APART],
+    ['3,Sunita,f,10,,Uruli', '3,Sunita,f,25,,Saswad', ASKED_APART],
+    ['3,Sunita,f,10,,', '3,Sunita,f,15,,', ASKED_JOINED],
+    [',Sunita,f,1980-07-01,,', ',Suneeta,f,1980-07-01,,', ASKED_JOINED],
+    [',Ram Kumar,other,40,9822000033,', ',Ram Kumar,m,40,9822000033,', ASKED_APART],
+    [',Ram Kumar,m,40,9822000033 / 9822000034,', ',Ram Kumar,m,40,9822000034,', JOINED],
+  ])('%s and %s: %o', async (first, second, outcome) => {
+    const {saved, likelyDuplicates} = await read([REGISTER, first, second].join('\n'));
+    expect({count: saved.length, isAsked: likelyDuplicates.length > 0}).toEqual(outcome);
+  });
+
+  test('every phone of a row is kept, but not one that stands for none', async () => {
+    const {saved} = await read(
+      [
+        'Name,Sex,Age,Mobile,Phone',
+        'Asha Rao,f,30,9822000033 / 34 / 9822000035,020 2567 1234',
+        'Bapu Kale,m,55,9999999999,',
+      ].join('\n'),
+    );
+    expect(saved).toMatchObject([
+      {phone: '+919822000033', otherPhones: ['+919822000035', '+912025671234']},
+      {phone: null, otherPhones: []},
+    ]);
+  });
+
+  test.each(['Drug allergy (not specified)', 'किसी दवा से एलर्जी है पता नहीं'])(
+    '"%s" is an allergy',
+    async text => {
+      const {saved} = await read(`${REGISTER}\n,Bapu Kale,m,55,,,${text}`);
+      expect(saved).toMatchObject([{allergies: [text]}]);
+    },
+  );
+
+  test('an age of "45 M" is not taken for months', async () => {
+    const {problems} = await read('Name,Sex,Age\nBapu Kale,m,45 M');
+    expect(problems).toMatchObject([{code: 'import_age_unknown'}]);
   });
 
   const LIKELY = [

@@ -2,9 +2,12 @@ import {isValidPhoneNumber} from 'libphonenumber-js/max';
 
 import {toE164} from '../../../../../contract/rules/toE164';
 import type {ColumnField} from '../../../../../contract/schemas/imports';
+import {MAX_OTHER_PHONES} from '../../../../../contract/schemas/patients';
 import {plain, RowFault, saysNo} from './cells';
 
 const SCIENTIFIC = /^(\d)(?:[.,](\d+))?e\+(\d{1,2})$/i;
+// A register that demands a phone gets one of these for everyone who has none.
+const NO_PHONE = /^(?:0+|(\d)\1{9}|1234567890|0123456789|unknown)$/i;
 
 /** Undoes what a spreadsheet does to digits that it takes for a number, where that can be done. */
 export const asTyped = (cell: string, field: ColumnField) => {
@@ -27,20 +30,23 @@ const toPhone = (text: string, country: string) => {
     : local;
 };
 
-/** A record holds one phone, so of several in a cell the first is taken. */
-export const readPhone = (cells: string[], country: string) => {
-  const cell = cells.find(each => !saysNo(each) && !/^(?:0+|unknown)$/i.test(each));
-  if (!cell) {
-    return null;
-  }
+const readPhoneCell = (cell: string, country: string) => {
   const text = asTyped(plain(cell), 'phone').replace(
     /^(\d{1,3}(?:[,']\d{2,3})+)(?:\.00?)?$/,
     (_text, grouped: string) => grouped.replace(/\D/g, ''),
   );
-  const [first = ''] = text.split(/[,;/|&\n]| or /);
-  const phone = toPhone(first.trim(), country) ?? toPhone(text, country);
-  if (!phone) {
+  const phones = text.split(/[,;/|&\n]| or /).map(part => toPhone(part.trim(), country));
+  return phones[0] ? phones : [toPhone(text, country)];
+};
+
+/** Every phone in the cells. The first must be whole; a later one that is not is left out. */
+export const readPhones = (cells: string[], country: string) => {
+  const phones = cells
+    .filter(cell => !saysNo(cell) && !NO_PHONE.test(cell))
+    .filter((cell, at) => at === 0 || !SCIENTIFIC.test(cell))
+    .flatMap(cell => readPhoneCell(cell, country));
+  if (phones[0] === null) {
     throw new RowFault({code: 'phone_invalid'}, 'phone');
   }
-  return phone;
+  return [...new Set(phones)].filter(phone => phone !== null).slice(0, 1 + MAX_OTHER_PHONES);
 };

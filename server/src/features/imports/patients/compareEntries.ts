@@ -1,14 +1,14 @@
-import {remember} from '../../../../../contract/rules/medicines/remember';
 import {compareNames} from '../../../../../contract/rules/names/compareNames';
-import {isOptional} from '../../../../../contract/rules/names/readName';
+import {fitsSiblings, isOneWord, isOptional} from '../../../../../contract/rules/names/readName';
 import {compareBirths} from '../../../../../contract/rules/patients/compareBirths';
+import {isWithinAddress} from '../../../../../contract/rules/patients/isWithinAddress';
 import {
   comparePeople,
   comparePhones,
   LOOK_ALIKE_POINTS,
   readPerson,
 } from '../../../../../contract/rules/patients/lookAlikes';
-import {nameWords} from '../../../../../contract/rules/patients/searchKeys';
+import {toAsciiDigits} from '../../../../../contract/rules/toAsciiDigits';
 import type {Patient} from '../../../../../contract/schemas/patients';
 import type {Sameness} from '../createQuestions';
 
@@ -30,6 +30,7 @@ export type Entry = ReturnType<typeof toEntry>;
 
 const GENERATION_YEARS = 16;
 const YEARS_BETWEEN_VISITS = 2.1;
+const YEARS_BETWEEN_BIRTHS = 0.75;
 const SAME_NUMBER_POINTS = 6;
 
 export const toEntry = (details: Details, today: string) => {
@@ -44,22 +45,16 @@ export const toEntry = (details: Details, today: string) => {
       .map(({outline}) => outline)
       .sort()
       .join(' '),
-    numbers: (details.code ? [details.code, ...details.formerCodes] : details.formerCodes).map(
-      number => number.toLowerCase().replace(/^0+/, ''),
-    ),
+    /** Without "0" and "New", which registers write for anyone who has no number. */
+    numbers: (details.code ? [details.code, ...details.formerCodes] : details.formerCodes)
+      .filter(number => /[1-9]/.test(toAsciiDigits(number)))
+      .map(number => number.toLowerCase().replace(/^0+/, '')),
   };
 };
 
-const wordsOf = remember(nameWords);
-
-/** "Wagholi" fits "Main Road, Wagholi". Undefined where either is blank. */
-const doAddressesFit = (a: string, b: string) => {
-  if (!a || !b) {
-    return undefined;
-  }
-  const [fewer = [], more = []] = [a, b].map(wordsOf).sort((x, y) => x.length - y.length);
-  return fewer.every(word => more.includes(word));
-};
+/** Undefined where either is blank. */
+const doAddressesFit = (a: string, b: string) =>
+  a && b ? isWithinAddress(a, b) || isWithinAddress(b, a) : undefined;
 
 /** How sure it is that two entries are one person. Of several, the one with most points is meant. */
 export const compareEntries = (
@@ -95,13 +90,15 @@ export const compareEntries = (
   const isSameSex = a.person.sex === b.person.sex;
   // Tanya and Tanaya may be twins.
   const isNamesake = isSameSex && (name === 'same' || (name === 'regional' && ours.isAdult));
+  const mayBeSiblings = fitsSiblings(a.person.name) || fitsSiblings(b.person.name);
 
   // A number alone is not enough: a family may share one, and two old systems may both count from 1.
   if (sharesNumber && isNamesake) {
-    return {
-      sameness: gap < GENERATION_YEARS ? 'plain' : 'possible',
-      points: points + LOOK_ALIKE_POINTS,
-    };
+    const doubts = [!birth || birth === 'otherDate', hasOtherPhone, addressesFit === false];
+    const isTooFarApart = gap >= (mayBeSiblings ? YEARS_BETWEEN_BIRTHS : GENERATION_YEARS);
+    const isUnlikely = isTooFarApart || (!sharesPhone && doubts.filter(Boolean).length > 1);
+    const ifLikely = mayBeSiblings || (!sharesPhone && !birth) ? 'probable' : 'plain';
+    return {sameness: isUnlikely ? 'possible' : ifLikely, points: points + LOOK_ALIKE_POINTS};
   }
   if (points < LOOK_ALIKE_POINTS) {
     return undefined;
@@ -115,13 +112,15 @@ export const compareEntries = (
     hasOtherPhone ||
     birth === 'otherDate' ||
     (addressesFit === false && !sharesPhone);
-  if (!isNamesake || isContradicted) {
+  if (!isNamesake || isContradicted || mayBeSiblings) {
     return {sameness: 'possible', points};
   }
   const isRough = ours.isRough || theirs.isRough;
-  const isPlain = isRough ? sharesPhone && gap < YEARS_BETWEEN_VISITS : birth === 'sameDate';
-  // A mother may have two babies, each "Baby of Sita".
-  if (isPlain && !a.person.name.isUnnamedBaby) {
+  // A health worker's phone may stand for people of several villages.
+  const isPlain = isRough
+    ? sharesPhone && gap < YEARS_BETWEEN_VISITS && addressesFit !== false
+    : birth === 'sameDate' && (sharesPhone || addressesFit || !isOneWord(a.person.name));
+  if (isPlain) {
     return {sameness: 'plain', points};
   }
   const isSameAge = birth === 'sameDate' || (birth === 'sameAge' && (gap < 1 || addressesFit));

@@ -18,7 +18,7 @@ export const describeSought = (people: FilePerson[]): Sought | undefined => {
     ids: gather(({rows}) => idInput.safeParse(rows[0].recordId).data ?? []),
     starts: gather(({entry}) => sameNameStarts(entry.person.name)),
     numbers: gather(({entry}) => entry.numbers),
-    phones: gather(({patient}) => patient.phone ?? []),
+    phones: gather(({entry}) => entry.person.phones),
     dates: gather(({patient: {dob, dobIsEstimate}}) =>
       dobIsEstimate ? [] : [dob, dob.replace(/-(\d\d)-(0\d|1[0-2])$/, '-$2-$1')],
     ),

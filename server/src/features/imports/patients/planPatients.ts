@@ -53,7 +53,7 @@ export const planPatients = async (
 
   const skippedAs = {known: 0, repeated: rows.length - people.length, gone: goneCount};
   const steps: Step<PatientChange>[] = [];
-  let toCreate = 0;
+  const newcomers: FilePatient[] = [];
   let amended = 0;
   for (const person of people) {
     const {exportedId, isDead, conditions, ...patient} = person.patient;
@@ -79,27 +79,23 @@ export const planPatients = async (
     } else {
       const id = randomUUID();
       steps.push({rowDigests, id, change: {newcomer: {...patient, id}, conditions}});
-      toCreate++;
+      newcomers.push(person.patient);
     }
   }
 
   // Whether a row is like an earlier one no longer matters once it has a record of its own.
   const matchedRows = new Set([...matches.keys()].map(person => person.rows[0].row.number));
-  const patients = people.map(({patient}) => patient);
   return {
     dates,
     steps,
     failed,
     skippedAs,
     amended,
-    toCreate,
+    toCreate: newcomers.length,
     likelyDuplicates: questions.asked.filter(
       ({row, other, isAnswered}) => isAnswered || !other.row || !matchedRows.has(row),
     ),
-    lastNumber: highestNumber(patients),
-    records: patients
-      .filter(({isDead}) => !isDead)
-      .slice(0, PREVIEW_RECORDS)
-      .map(describePatient),
+    lastNumber: highestNumber(people.map(({patient}) => patient)),
+    records: newcomers.slice(0, PREVIEW_RECORDS).map(describePatient),
   };
 };

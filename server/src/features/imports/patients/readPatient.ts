@@ -5,7 +5,7 @@ import type {ColumnField} from '../../../../../contract/schemas/imports';
 import {registerPatientInput, type Sex} from '../../../../../contract/schemas/patients';
 import {cellsOf, checked, isMarkedDead, legible, RowFault, saysNo, withUnit} from '../cells/cells';
 import {readDate} from '../cells/dates';
-import {asTyped, readPhone} from '../cells/numbers';
+import {asTyped, readPhones} from '../cells/numbers';
 import type {ClinicFacts} from '../plan';
 import type {Table} from '../spreadsheet/readTable';
 import type {SheetRow} from '../spreadsheet/sheet';
@@ -106,6 +106,7 @@ export const readPatient = (
     conditions: all('conditions').flatMap(text => readConditionCell(legible(text, 'conditions'))),
     oldNumber: split(all('oldNumber'), LINE_BREAK).map(text => asTyped(text, 'oldNumber')),
   });
+  const [phone = null, ...laterPhones] = readPhones(all('phone'), clinic.country);
 
   return {
     exportedId: all('id')[0],
@@ -115,10 +116,11 @@ export const readPatient = (
     sex,
     dob: birth.dob,
     dobIsEstimate: flag('dobIsEstimate') ?? birth.dobIsEstimate,
-    phone: readPhone(all('phone'), clinic.country),
-    otherPhones: split(all('otherPhones'), LINE_BREAK).flatMap(
-      text => readPhone([text], clinic.country) ?? [],
-    ),
+    phone,
+    otherPhones: [
+      ...laterPhones,
+      ...readPhones(split(all('otherPhones'), LINE_BREAK), clinic.country),
+    ],
     address: input.address ?? '',
     language: /^(?:hi|hin|hindi|हिंदी|हिन्दी)$/i.test(all('language')[0] ?? '')
       ? ('hi' as const)
