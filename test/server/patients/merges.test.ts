@@ -115,6 +115,8 @@ test('every table that names a patient is either moved by a merge or left on pur
     'notices',
     'audit_log',
     'record_history',
+    // Worked out again by a merge and by its undo.
+    'medicine_lists',
   ];
   const {rows} = await server.db.execute(
     sql`select table_name from information_schema.columns where column_name = 'patient_id'`,
