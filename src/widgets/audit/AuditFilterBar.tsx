@@ -1,16 +1,14 @@
 import {useState} from 'react';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 
 import type {DateRange} from '../../../contract/schemas/audit';
 import {ACTION_TYPES, type ActionType} from '../../../contract/schemas/auditActions';
 import {useFormats} from '../../features/localisation/useFormats';
-import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {FilterChip} from '../forms/FilterChip';
 import {PatientPicker} from '../patients/PatientPicker';
 import {DateRangeSheet} from './DateRangeSheet';
 import {MemberFilterSheet} from './MemberFilterSheet';
@@ -47,22 +45,14 @@ export const AuditFilterBar = ({value, onChange}: AuditFilterBarProps) => {
     onChange({...value, ...changes});
   };
 
-  const renderChip = (filter: Filter) => {
-    const name = names[filter];
-    return (
-      <Chip
-        key={filter}
-        role="button"
-        tone="accent"
-        isCompact
-        isSelected={!!name}
-        label={name ?? t(`filters.${filter}`)}
-        accessibilityLabel={name && t('removeFilter', {name})}
-        trailingIcon={name ? X : ChevronDown}
-        onPress={() => (name ? change({[filter]: undefined}) : setOpen(filter))}
-      />
-    );
-  };
+  const renderChip = (filter: Filter) => (
+    <FilterChip
+      key={filter}
+      label={t(`filters.${filter}`)}
+      chosen={names[filter]}
+      onPress={() => (names[filter] ? change({[filter]: undefined}) : setOpen(filter))}
+    />
+  );
 
   return (
     <Gutter>

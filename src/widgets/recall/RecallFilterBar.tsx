@@ -1,17 +1,15 @@
 import {useState} from 'react';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 
 import {suggestByName} from '../../../contract/rules/chart/suggestByName';
 import {suggestSubstances} from '../../../contract/rules/recall/soughtMedicines';
 import type {RecallFilters} from '../../../contract/schemas/recall';
 import {useSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
-import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {FilterChip} from '../forms/FilterChip';
 import {FilterSearchSheet} from './FilterSearchSheet';
 import {useFilterNames} from './useFilterNames';
 
@@ -22,7 +20,7 @@ type Filter = (typeof FILTERS)[number];
 type RecallFilterBarProps = {value: RecallFilters; onChange: (filters: RecallFilters) => void};
 
 export const RecallFilterBar = ({value, onChange}: RecallFilterBarProps) => {
-  const {t} = useTranslation(['recall', 'audit']);
+  const {t} = useTranslation('recall');
   const knowledge = useSafetyKnowledge();
   const {namesOf, conditionOf, periodOf} = useFilterNames();
   const [open, setOpen] = useState<Filter>();
@@ -62,23 +60,15 @@ export const RecallFilterBar = ({value, onChange}: RecallFilterBarProps) => {
   return (
     <Gutter>
       <ChipRow>
-        {FILTERS.map(filter => {
-          const name = names[filter];
-          const idleIcon = filter === 'refill' ? Plus : ChevronDown;
-          return (
-            <Chip
-              key={filter}
-              role="button"
-              tone="accent"
-              isCompact
-              isSelected={!!name}
-              label={name ?? t(`filters.${filter}`)}
-              accessibilityLabel={name && t('audit:removeFilter', {name})}
-              trailingIcon={name ? X : idleIcon}
-              onPress={() => handlePress(filter)}
-            />
-          );
-        })}
+        {FILTERS.map(filter => (
+          <FilterChip
+            key={filter}
+            label={t(`filters.${filter}`)}
+            chosen={names[filter]}
+            icon={filter === 'refill' ? Plus : undefined}
+            onPress={() => handlePress(filter)}
+          />
+        ))}
       </ChipRow>
       {(open === 'condition' || open === 'medicine') && (
         <FilterSearchSheet
