@@ -37,7 +37,7 @@ export const SessionGate = () => {
   return (
     <SessionFrame key={identity}>
       <Navigation plan={plan} memberId={id} memory={memory}>
-        {id && <PushHost />}
+        {id && <PushHost isOnPublicScreen={() => Boolean(memory.publicRoute)} />}
       </Navigation>
     </SessionFrame>
   );

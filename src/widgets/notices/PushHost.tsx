@@ -12,7 +12,7 @@ import {useOpenNotice} from './useOpenNotice';
 const bannerData = noticeSchema.pick({id: true, kind: true, subjectId: true});
 
 /** Shows each pushed notice as a toast and a system banner, and opens it when either is tapped. */
-export const PushHost = () => {
+export const PushHost = ({isOnPublicScreen}: {isOnPublicScreen: () => boolean}) => {
   const {t} = useTranslation('notices');
   const channel = usePushChannel();
   const {notifications} = useDevice();
@@ -24,7 +24,8 @@ export const PushHost = () => {
     if (wantsBanner) {
       const words = word(notice);
       const tone = isCriticalNotice(notice) ? 'error' : 'info';
-      toaster.about(notice.patientName ?? undefined)[tone](words.title, {
+      const name = isOnPublicScreen() ? null : notice.patientName;
+      toaster.about(name ?? undefined)[tone](words.title, {
         label: t('open'),
         onPress: () => open(notice),
       });
