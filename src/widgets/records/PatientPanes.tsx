@@ -12,7 +12,7 @@ import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {CurrentMedicinesCard} from '../chart/CurrentMedicinesCard';
 import {PatientHeader} from './PatientHeader';
 import {RecordPane} from './RecordPane';
-import {type RecordTab, useRecordTabs} from './useRecordTabs';
+import {useReopenTab, type RecordTab, useRecordTabs} from './useRecordTabs';
 
 type PatientPanesProps = {
   patient: Patient;
@@ -25,6 +25,7 @@ export const PatientPanes = ({patient, aside}: PatientPanesProps) => {
   const tabs = useRecordTabs(patient.id);
   const past = usePatientPast(patient.id);
   const [tab, setTab] = useState<RecordTab>('history');
+  useReopenTab(patient.id, setTab);
   const chart = {patient, past, check: useDraftCheck(patient, past)};
   const showHistory = useCallback(() => setTab('history'), []);
   const header = <PatientHeader {...chart} onShowMedicines={showHistory} showsContact />;
