@@ -4,6 +4,7 @@ import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import type {Visit} from '../../../contract/schemas/visits';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {colors} from '../../shared/theme/colors';
@@ -20,7 +21,7 @@ import {FinishButtons} from './FinishButtons';
 type ConsultationActionsProps = {
   subject: VisitSubject;
   check: DraftCheck;
-  doctorId: string;
+  visit: Visit;
   /** Shown just above the buttons. */
   children?: ReactNode;
 };
@@ -28,7 +29,7 @@ type ConsultationActionsProps = {
 export const ConsultationActions = ({
   subject,
   check,
-  doctorId,
+  visit: {doctorId, status},
   children,
 }: ConsultationActionsProps) => {
   const {t} = useTranslation('prescribing');
@@ -67,7 +68,7 @@ export const ConsultationActions = ({
       <View style={styles.row}>
         {!hasTwoPanes &&
           extras.map(extra => <IconButton key={extra.label} variant="tint" {...extra} />)}
-        <FinishButtons subject={subject} check={check} />
+        <FinishButtons subject={subject} check={check} isReopened={status === 'done'} />
       </View>
       {isOrdering && <OrderTestSheet {...subject} onClose={() => setIsOrdering(false)} />}
     </View>

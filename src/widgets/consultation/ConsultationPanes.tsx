@@ -83,7 +83,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
   );
   const draft = <DraftCard subject={subject} patient={dosed} check={check} />;
   const actions = (
-    <ConsultationActions subject={subject} check={check} doctorId={visit.doctorId}>
+    <ConsultationActions subject={subject} check={check} visit={visit}>
       {!hasTwoPanes && <DraftSummary visitId={visit.id} onPress={showDraft} />}
     </ConsultationActions>
   );

@@ -5,7 +5,11 @@ import {StyleSheet} from 'react-native';
 
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import {discardDraft} from '../../features/api/prescriptions/draftActions';
-import {selectDraftOf, selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
+import {
+  emptiedDrafts,
+  selectDraftOf,
+  selectHasDraftItems,
+} from '../../features/api/prescriptions/selectDrafts';
 import {queueTypedText} from '../../features/api/visits/typedText';
 import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWrites';
 import {enqueue} from '../../features/outbox/outboxActions';
@@ -14,6 +18,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Dialog} from '../../shared/ui/modals/Dialog';
+import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
 import {useOfferDueFollowUps} from '../followUps/useOfferDueFollowUps';
 import {useFinalise} from '../prescribing/useFinalise';
@@ -34,13 +39,19 @@ const FinaliseButton = ({visitId, ...button}: FinaliseButtonProps) => {
   );
 };
 
-type FinishButtonsProps = {subject: VisitSubject; check: DraftCheck};
+type FinishButtonsProps = {
+  subject: VisitSubject;
+  check: DraftCheck;
+  /** The visit was finished, and is open again to correct its prescription. */
+  isReopened: boolean;
+};
 
 /** Finish and Finalise. Neither waits for the server. */
-export const FinishButtons = memo(({subject, check}: FinishButtonsProps) => {
-  const {t} = useTranslation(['prescribing', 'common']);
+export const FinishButtons = memo(({subject, check, isReopened}: FinishButtonsProps) => {
+  const {t} = useTranslation(['prescribing', 'queue', 'common']);
   const {dispatch, getState} = useAppStore();
   const toaster = useToaster();
+  const confirm = useConfirm();
   const finalise = useFinalise(subject, check);
   const offerDueFollowUps = useOfferDueFollowUps(subject.patientId, subject.visitId);
   const [isAsking, setIsAsking] = useState(false);
@@ -48,6 +59,7 @@ export const FinishButtons = memo(({subject, check}: FinishButtonsProps) => {
   const finish = async () => {
     await dispatch(queueTypedText(subject));
     await dispatch(enqueue(finishVisit(subject)));
+    dispatch(emptiedDrafts.remove(subject.visitId));
     await offerDueFollowUps();
   };
 
@@ -58,10 +70,22 @@ export const FinishButtons = memo(({subject, check}: FinishButtonsProps) => {
     }
   };
 
-  const handleFinish = () =>
-    selectHasDraft(getState(), subject.visitId)
-      ? setIsAsking(true)
-      : finish().catch(toaster.problem);
+  const confirmNothingSent = () =>
+    confirm({
+      title: t('queue:emptiedDraft.question'),
+      text: t('queue:emptiedDraft.text', {name: subject.patientName}),
+      confirmLabel: t('queue:emptiedDraft.confirm'),
+      cancelLabel: t('warnings.goBack'),
+      isDanger: true,
+    });
+
+  const handleFinish = async () => {
+    if (selectHasDraftItems(getState(), subject.visitId)) {
+      setIsAsking(true);
+    } else if (!isReopened || (await confirmNothingSent())) {
+      await finish().catch(toaster.problem);
+    }
+  };
 
   const {handlePress: handleFinalise, isRunning: isFinalising} = useLockedPress(() =>
     finalise().catch(toaster.problem),

@@ -6,7 +6,7 @@ import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {putDraft} from '../../features/api/prescriptions/draftActions';
 import {cancelPrescription} from '../../features/api/prescriptions/prescriptionWrites';
-import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
+import {selectHasDraftItems} from '../../features/api/prescriptions/selectDrafts';
 import {useStartVisit} from '../../features/api/visits/useStartVisit';
 import {useOpenVisits} from '../../features/api/visits/useVisits';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -35,7 +35,7 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
 
   const openCopy = async (copyId: string) => {
     const candidate = openVisit?.id ?? (isOwn ? prescription.visitId : undefined);
-    const isFree = candidate && !selectHasDraft(store.getState(), candidate);
+    const isFree = candidate && !selectHasDraftItems(store.getState(), candidate);
     const visitId = isFree ? candidate : await startVisit(patientId, patientName);
     const findMedicine = selectFindMedicine(store.getState());
     const items = prescription.items.map(item => toDraftItem(item, findMedicine(item.medicineId)));

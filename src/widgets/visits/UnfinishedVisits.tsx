@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
-import {selectDrafts} from '../../features/api/prescriptions/selectDrafts';
+import {emptiedDrafts, selectDrafts} from '../../features/api/prescriptions/selectDrafts';
 import {useOpenVisits, useVisit} from '../../features/api/visits/useVisits';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -44,7 +44,7 @@ const UnfinishedRow = ({visitId, patientId, detail, isRefused}: UnfinishedRowPro
 
 /** The doctor's open visits and unsent drafts. A draft that was refused is always listed. */
 export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
-  const {t} = useTranslation('prescribing');
+  const {t} = useTranslation(['prescribing', 'queue']);
   useOwnDraftsQuerySubscription();
   // Filtered in the selector, so that editing the open draft does not re-render this behind it.
   const drafts = useAppSelector(
@@ -59,7 +59,11 @@ export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
   const openVisits = useDeferredValue(useOpenVisits()).filter(
     ({id}) => !exceptVisitIds.includes(id),
   );
+  const emptied = Object.values(useAppSelector(emptiedDrafts.selectAll)).filter(
+    ({visitId}) => !exceptVisitIds.includes(visitId),
+  );
   const rows: UnfinishedRowProps[] = [
+    ...emptied.map(draft => ({...draft, detail: t('queue:emptiedDraft.title')})),
     ...openVisits.map(({id, patientId}) => ({
       visitId: id,
       patientId,

@@ -13,7 +13,7 @@ import {
   saveDraft,
   type WarningAnswers,
 } from './prescriptionWrites';
-import {editedDrafts, selectDraftOf} from './selectDrafts';
+import {editedDrafts, emptiedDrafts, selectDraftOf} from './selectDrafts';
 
 const TAKEN_ID_CODES = ['prescription_sent', 'prescription_dispensed', 'prescription_cancelled'];
 
@@ -30,7 +30,17 @@ export const readDraft =
     };
 
 /** Changes the store at once, with no request. `queueDraft` passes it on later. */
-export const putDraft = (draft: Draft) => editedDrafts.put(draft.visitId, draft);
+export const putDraft =
+  (draft: Draft): AppThunk =>
+  dispatch => {
+    const {visitId, patientId, items} = draft;
+    dispatch(
+      items.length > 0
+        ? emptiedDrafts.remove(visitId)
+        : emptiedDrafts.put(visitId, {visitId, patientId}),
+    );
+    dispatch(editedDrafts.put(visitId, draft));
+  };
 
 /** A refused Finalise is replaced by the doctor's next version of that draft. */
 const supersedeRefusal =

@@ -14,6 +14,9 @@ export type OpenDraft = {draft: Draft; refused?: Refused};
 /** By visit: a draft that has been edited since it was last queued. */
 export const editedDrafts = defineDraft<Draft>('prescription');
 
+/** By visit: a draft whose last medicine was removed. Its visit is not over until the next Finish. */
+export const emptiedDrafts = defineDraft<Pick<Draft, 'visitId' | 'patientId'>>('emptiedPrescription');
+
 export const selectOwnDrafts = prescriptionsApi.endpoints.ownDrafts.select();
 
 const fromServer = ({
@@ -68,5 +71,8 @@ export const selectDraftOf = (state: RootState, visitId: string) =>
     .filter(({draft}) => draft.visitId === visitId)
     .pop();
 
-export const selectHasDraft = (state: RootState, visitId: string) =>
+export const selectHasDraftItems = (state: RootState, visitId: string) =>
   Boolean(selectDraftOf(state, visitId)?.draft.items.length);
+
+export const selectHasDraft = (state: RootState, visitId: string) =>
+  selectHasDraftItems(state, visitId) || Boolean(emptiedDrafts.select(state, visitId));
