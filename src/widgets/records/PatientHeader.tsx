@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -20,6 +20,7 @@ import {Text} from '../../shared/ui/Text';
 import {ConditionChips} from '../chart/ConditionChips';
 import {MedicinesSummary} from '../chart/MedicinesSummary';
 import type {Continuing} from '../chart/useContinueMedicines';
+import {useKeptSheet} from '../forms/useReopen';
 import {AllergySheet} from '../patients/AllergySheet';
 import {DeathNotice} from '../patients/DeathNotice';
 import {TodaysVitals} from '../vitals/TodaysVitals';
@@ -64,7 +65,7 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
   const formats = useFormats();
   const today = useToday();
   const {vitals, weighing} = past;
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setIsEditing] = useKeptSheet(['allergies', patient.id]);
   const {allergies, allergiesAsked, lastVisitDate} = patient;
   const phones = [patient.phone, ...patient.otherPhones].filter(Boolean);
   const emptyState = allergiesAsked ? 'noneKnown' : 'notAsked';

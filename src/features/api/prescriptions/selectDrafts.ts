@@ -15,7 +15,8 @@ export type OpenDraft = {draft: Draft; refused?: Refused};
 export const editedDrafts = defineDraft<Draft>('prescription');
 
 /** By visit: a draft whose last medicine was removed. Its visit is not over until the next Finish. */
-export const emptiedDrafts = defineDraft<Pick<Draft, 'visitId' | 'patientId'>>('emptiedPrescription');
+export const emptiedDrafts =
+  defineDraft<Pick<Draft, 'visitId' | 'patientId'>>('emptiedPrescription');
 
 export const selectOwnDrafts = prescriptionsApi.endpoints.ownDrafts.select();
 
