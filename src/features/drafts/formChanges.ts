@@ -41,3 +41,21 @@ export const applyChanges = (current: Fields, {before, typed}: Changes): Fields 
       applyChange(current[name], before[name], typed[name]),
     ]),
   );
+
+/** The record's newer values that `applyChanges` would replace, since both changed the same field. */
+export const findConflicts = (current: Fields, {before, typed}: Changes): unknown[] =>
+  Object.keys(typed).flatMap(name => {
+    const [now, was, wanted] = [current[name], before[name], typed[name]];
+    if (isSame(was, wanted) || isSame(was, now) || isSame(now, wanted) || isTextList(now)) {
+      return [];
+    }
+    return isFields(now) && isFields(was) && isFields(wanted)
+      ? findConflicts(now, {before: was, typed: wanted})
+      : [now];
+  });
+
+/** The changes that the form still holds, if any. */
+export const findRemaining = <Kept extends Changes>(kept: Kept, values: Fields) => {
+  const held = Object.entries(kept.typed).filter(([name, value]) => isSame(values[name], value));
+  return held.length > 0 ? {...kept, typed: Object.fromEntries(held)} : undefined;
+};

@@ -24,6 +24,9 @@ export const keptForms = defineDraft<KeptForm>('form');
 /** The key of a form starts with the key of each shorter ID. */
 export const toFormKey = (id: FormId) => id.map(part => `${part ?? ''}:`).join('');
 
+export const mapFormKey = (key: string, mapPart: (part: string) => string) =>
+  key.split(':').map(mapPart).join(':');
+
 /** Newest first. */
 export const selectKeptForms = createSelector([keptForms.selectAll], forms =>
   Object.values(forms).sort((one, other) => other.typedAt.localeCompare(one.typedAt)),

@@ -74,7 +74,7 @@ export const ClinicMedicinesScreen = () => {
       <FloatingAdd label={t('medicine.add')} onPress={() => setSheet({})} />
       {sheet && (
         <MedicineSheet
-          medicine={sheet.medicine}
+          medicine={medicines.items?.find(({id}) => id === sheet.medicine?.id) ?? sheet.medicine}
           initialName={typed}
           onClose={() => setSheet(undefined)}
         />

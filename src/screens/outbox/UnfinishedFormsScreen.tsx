@@ -4,9 +4,15 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
+import {selectFindPatient} from '../../features/api/patients/selectPatients';
 import {formWanted} from '../../features/drafts/formsSlice';
 import {sweepKeptFiles} from '../../features/drafts/keptFiles';
-import {type KeptForm, keptForms, selectKeptForms} from '../../features/drafts/keptForms';
+import {
+  type KeptForm,
+  keptForms,
+  mapFormKey,
+  selectKeptForms,
+} from '../../features/drafts/keptForms';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
@@ -26,8 +32,16 @@ export const UnfinishedFormsScreen = () => {
   const confirmDiscard = useConfirmDiscard();
   const {clinic} = useSession();
   const items = useAppSelector(selectKeptForms);
+  const findPatient = useAppSelector(selectFindPatient);
 
-  const open = ({key, route}: KeptForm) => {
+  const open = (form: KeptForm) => {
+    const {route} = form;
+    // Its patient may have been merged into another record since.
+    const key = mapFormKey(form.key, id => findPatient(id)?.id ?? id);
+    if (!items.some(item => item.key === key)) {
+      dispatch(keptForms.put(key, {...form, key}));
+      dispatch(keptForms.remove(form.key));
+    }
     dispatch(formWanted(key));
     navigation.dispatch(StackActions.popTo(route?.name ?? 'Home', route?.params));
   };

@@ -62,12 +62,15 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
     leave(navigation.goBack);
   };
 
-  const handlePick = (patient: Patient) =>
-    requireDoctor() && handleCheckIn(patient).catch(toaster.about(patient.name).problem);
-
   const registration = useRegistration(handleCheckIn, requireDoctor);
   const leave = useLeaveGuard(registration.form);
   useReopen(['registration'], () => setPane('new'));
+
+  // What was typed for this person goes onto their record, whichever list they are picked from.
+  const handlePick = (patient: Patient) =>
+    registration.isAbout(patient)
+      ? registration.pick(patient)
+      : requireDoctor() && handleCheckIn(patient).catch(toaster.about(patient.name).problem);
 
   const handleRegister = (typed: string) => {
     void registration.startFrom(typed);

@@ -36,7 +36,11 @@ export const FormButtons = ({form, submitLabel, isDanger, cancel}: FormFooterPro
 export const FormFooter = (props: FormFooterProps) => (
   <>
     {!!props.form.restoredFrom && !props.form.problem && (
-      <RestoredNotice typedAt={props.form.restoredFrom} onDiscard={props.form.reset} />
+      <RestoredNotice
+        typedAt={props.form.restoredFrom}
+        conflicts={props.form.conflicts}
+        onDiscard={props.form.reset}
+      />
     )}
     <ProblemNotice problem={props.form.problem} />
     <FormButtons {...props} />

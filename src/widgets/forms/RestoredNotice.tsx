@@ -6,18 +6,24 @@ import {useSession} from '../../features/session/useSession';
 import {useConfirmDiscard} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
 
-type RestoredNoticeProps = {typedAt: string; onDiscard: () => void};
+type RestoredNoticeProps = {typedAt: string; conflicts: unknown[]; onDiscard: () => void};
 
-export const RestoredNotice = ({typedAt, onDiscard}: RestoredNoticeProps) => {
+export const RestoredNotice = ({typedAt, conflicts, onDiscard}: RestoredNoticeProps) => {
   const {t} = useTranslation();
   const formats = useFormats();
   const {clinic} = useSession();
   const confirmDiscard = useConfirmDiscard();
+  const hasConflict = conflicts.length > 0;
+  const newer = conflicts.filter(value => value && ['string', 'number'].includes(typeof value));
 
   return (
     <Notice
       icon={FilePenLine}
-      text={t('states.restored', {when: formats.dateTime(typedAt, clinic?.utcOffsetMin)})}
+      tone={hasConflict ? 'warning' : 'accent'}
+      title={newer.length > 0 ? t('states.nowSaved', {values: newer.join(' · ')}) : undefined}
+      text={t(hasConflict ? 'states.restoredOverNewer' : 'states.restored', {
+        when: formats.dateTime(typedAt, clinic?.utcOffsetMin),
+      })}
       action={{
         label: t('actions.clear'),
         onPress: async () => (await confirmDiscard()) && onDiscard(),

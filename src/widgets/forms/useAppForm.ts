@@ -36,6 +36,8 @@ export type FormStatus = {
   problem?: ShownProblem;
   /** When the values that it opened with were typed. */
   restoredFrom?: string;
+  /** What the record has gained since then, and saving would replace. */
+  conflicts: unknown[];
   reset: () => void;
   /** Drops the kept copy, on the user's word. */
   forget: () => void;
@@ -68,8 +70,11 @@ export const useAppForm = <Values extends FieldValues, Output>({
   const [problem, setProblem] = useState<ShownProblem>();
   const [shownFields] = useState(() => new Map<string, ShownField>());
   const {errors, isDirty} = form.formState;
-  const {restoredFrom, forget, handOver, keepAgain} = useKeptValues(form, defaultValues, keep, () =>
-    [...shownFields.values()].some(field => field.isSecret),
+  const {restoredFrom, conflicts, forget, handOver, keepAgain} = useKeptValues(
+    form,
+    defaultValues,
+    keep,
+    () => [...shownFields.values()].some(field => field.isSecret),
   );
 
   /** Runs another way to finish the form, such as Remove, without validating. */
@@ -112,6 +117,7 @@ export const useAppForm = <Values extends FieldValues, Output>({
     isDirty,
     problem: problem ?? (unshown && readProblem(unshown.message)),
     restoredFrom,
+    conflicts,
     forget,
   };
   return {...form, ...status, run, setProblem, shownFields};

@@ -2,7 +2,13 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 
 import {serverNow} from '../../features/clock/serverTime';
-import {applyChanges, findChanges, isSame} from '../../features/drafts/formChanges';
+import {
+  applyChanges,
+  findChanges,
+  findConflicts,
+  findRemaining,
+  isSame,
+} from '../../features/drafts/formChanges';
 import {formHidden, formShown} from '../../features/drafts/formsSlice';
 import {sweepKeptFiles} from '../../features/drafts/keptFiles';
 import {type FormId, type KeptForm, keptForms, toFormKey} from '../../features/drafts/keptForms';
@@ -25,7 +31,7 @@ export type Keep = {
 
 type Form<Values extends FieldValues> = Pick<
   UseFormReturn<Values>,
-  'getValues' | 'setValues' | 'watch'
+  'getValues' | 'resetDefaultValues' | 'setValues' | 'watch'
 >;
 
 const findRoute = ({patientId}: Keep, isShown: boolean): KeptForm['route'] => {
@@ -38,19 +44,25 @@ const findRoute = ({patientId}: Keep, isShown: boolean): KeptForm['route'] => {
 
 /** Saves a form's changes as they are typed, and restores them when it next opens. */
 export const useKeptValues = <Values extends FieldValues>(
-  {getValues, setValues, watch}: Form<Values>,
+  {getValues, resetDefaultValues, setValues, watch}: Form<Values>,
   defaultValues: FieldValues,
   keep: Keep | false,
   hasSecret: () => boolean,
 ) => {
   const {dispatch, getState, subscribe} = useAppStore();
   const isShown = useIsScreenShown();
-  const [{key, opened}] = useState({key: keep && toFormKey(keep.id), opened: defaultValues});
+  const [key] = useState(keep && toFormKey(keep.id));
+  const [opened, setOpened] = useState(defaultValues);
   const [restored, setRestored] = useState(() =>
     key ? keptForms.select(getState(), key) : undefined,
   );
   const saved = useRef<KeptForm>(restored);
   const isMounted = useRef(false);
+
+  // After a restart the form opens over the device's copy, and the server's arrives a moment later.
+  if (restored && !isSame(opened, defaultValues)) {
+    setOpened(defaultValues);
+  }
 
   // Another form may have used the key since: in a second tab, or after this one closed.
   const forget = () => {
@@ -76,7 +88,7 @@ export const useKeptValues = <Values extends FieldValues>(
 
   const handleChange = useEffectEvent(() => {
     if (!isSame(findChanges(opened, getValues())?.typed, saved.current?.typed)) {
-      setRestored(undefined);
+      setRestored(restored && findRemaining(restored, getValues()));
       save();
     }
   });
@@ -87,6 +99,7 @@ export const useKeptValues = <Values extends FieldValues>(
     }
     isMounted.current = true;
     if (saved.current) {
+      resetDefaultValues(opened as Values);
       setValues(applyChanges(opened, saved.current) as Values, {shouldDirty: true});
     }
     const {unsubscribe} = watch(() => handleChange());
@@ -95,7 +108,7 @@ export const useKeptValues = <Values extends FieldValues>(
       unsubscribe();
       dispatch(sweepKeptFiles());
     };
-  }, [key, opened, dispatch, setValues, watch]);
+  }, [key, opened, dispatch, resetDefaultValues, setValues, watch]);
 
   useEffect(() => {
     if (key && isShown) {
@@ -108,13 +121,16 @@ export const useKeptValues = <Values extends FieldValues>(
 
   /** Once the send queue has the work, a restart must not offer it again. */
   const handOver = async (action: () => unknown) => {
-    const earlier = selectListedWrites(getState()).map(write => write.key);
+    const listKeys = () => selectListedWrites(getState()).map(write => write.key);
+    let earlier = listKeys();
+    // A form may queue several writes, and change between them.
     const stop = subscribe(() => {
-      if (selectListedWrites(getState()).some(write => !earlier.includes(write.key))) {
-        stop();
+      if (listKeys().some(each => !earlier.includes(each))) {
+        earlier = listKeys();
         forget();
       }
     });
+    setRestored(undefined);
     try {
       return await action();
     } finally {
@@ -123,8 +139,9 @@ export const useKeptValues = <Values extends FieldValues>(
   };
 
   return {
-    /** When the restored values were typed, until the user changes one. */
+    /** When the restored values were typed, for as long as the form holds one of them. */
     restoredFrom: restored?.typedAt,
+    conflicts: restored ? findConflicts(opened, restored) : [],
     forget,
     handOver,
     keepAgain: () => isMounted.current && save(),

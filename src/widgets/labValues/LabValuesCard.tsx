@@ -75,7 +75,7 @@ export const LabValuesCard = ({patientId, patient}: {patientId: string; patient?
       {patient && reopened && (
         <CorrectValueSheet
           patient={patient}
-          value={reopened}
+          value={all.find(({id}) => id === reopened.id) ?? reopened}
           onClose={() => setReopened(undefined)}
         />
       )}

@@ -140,6 +140,7 @@ export const useRegistration = (onDone: (patient: Patient) => unknown, isReady =
     lookAlikes,
     registeredName: registered?.details.name,
     startFrom,
+    isAbout: (patient: Patient) => found.some(({id}) => id === patient.id),
     pick: (lookAlike: Patient) => isReady() && form.run(() => finishWith(lookAlike)),
   };
 };

@@ -64,7 +64,9 @@ export const usePickMedicine = (list: ItemList, patient?: DosedPatient) => {
   const findMedicine = useAppSelector(selectFindMedicine);
   const [unfinished, setUnfinished] = useState<PrescriptionItem>();
   const {id, read, write} = list;
-  useReopen<PrescriptionItem>(['dose', id], setUnfinished);
+  useReopen<PrescriptionItem>(['dose', id], kept =>
+    setUnfinished(read().find(item => item.medicineId === kept.medicineId) ?? kept),
+  );
 
   const propose = useMemo((): Propose => {
     const context = {ownDefaults, ageYears: patient?.ageYears, offerDose: patient?.offerDose};

@@ -99,7 +99,7 @@ export const VitalsCard = ({patient}: {patient: Patient}) => {
       {sheet && (
         <VitalsSheet
           patient={patient}
-          reading={sheet.reading}
+          reading={all.find(({id}) => id === sheet.reading?.id) ?? sheet.reading}
           onClose={() => setSheet(undefined)}
         />
       )}
