@@ -107,7 +107,7 @@ export const checkPrescription = ({
 
   const findings = [
     ...draft.flatMap(item => checkAllergies(item, allergies, knowledge)),
-    ...items.flatMap(item => checkUndispensed(item, undispensed, {findMedicine, knowledge})),
+    ...items.flatMap(item => checkUndispensed(item, undispensed, {today, findMedicine, knowledge})),
     ...draft.flatMap((item, index) => [
       ...taken
         .slice(index + 1)

@@ -32,6 +32,28 @@ test('a renewal of one that was dispensed, or only printed, does not', async () 
   expect(await prescribe([LOWER_DOSE])).toMatchObject({status: 'sent', confirmedWarnings: []});
 });
 
+test('a refill that is due passes though the last was never marked dispensed, and flags that one', async () => {
+  const {doctor, pharmacy, patient, prescribe} = await consult();
+  await prescribe([WARFARIN]);
+  const sendOnDay = async (day, item) => {
+    await server.moveClock(new Date(Date.now() + day * 86_400_000));
+    const prescriber = await doctor.signIn();
+    const {id: visitId} = await prescriber.post('/visits', {patientId: patient.id});
+    const body = {visitId, status: 'sent', items: [item]};
+    return (await prescriber.call('post', '/prescriptions', {body})).body;
+  };
+  const blocked = {warnings: [{rule: 'stillUndispensed'}]};
+
+  expect(await sendOnDay(29, WARFARIN)).toMatchObject(blocked);
+  expect(await sendOnDay(30, LOWER_DOSE)).toMatchObject(blocked);
+  expect(await sendOnDay(30, WARFARIN)).toMatchObject({status: 'sent'});
+  expect((await (await pharmacy.signIn()).get('/prescriptions')).items).toMatchObject([
+    {lateWarnings: []},
+    {lateWarnings: [{rule: 'prescribedAgain'}]},
+  ]);
+  await server.moveClock(new Date());
+});
+
 test("replacing cancels the first, and keeps its other items under their own prescriber's name", async () => {
   const {patient, pharmacy, prescribe, inbox, addMember} = await consult();
   const first = await prescribe([WARFARIN, CETIRIZINE]);

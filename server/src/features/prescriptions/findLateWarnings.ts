@@ -11,7 +11,7 @@ import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {type PatientFacts, toCheckedPatient} from './patientFacts';
 import type {SentPrescriptionRow} from './tables';
 
-type Row = SentPrescriptionRow & Pick<CheckedChart, 'diagnosis'>;
+type Row = SentPrescriptionRow & Pick<CheckedChart, 'diagnosis'> & {date: string};
 
 type Inputs = {
   facts: PatientFacts & CheckedChart;

@@ -107,6 +107,7 @@ export const recheckPrescriptions = async (
   });
   const rows = found.filter(wasSent).map(row => ({
     ...row,
+    date: row.signed.date,
     items: listTakenItems(row),
     diagnosis: diagnoses.find(({id}) => id === row.visitId),
   }));
