@@ -59,6 +59,18 @@ test('a pregnancy in the diagnosis blocks telmisartan, and one tap records it', 
   await expect(screen.button('Still pregnant?')).toBeHidden();
 });
 
+test("a pregnancy that was only written in the last visit's diagnosis is a note", async ({
+  clinic,
+  openAs,
+}) => {
+  const {doctor, patient, visit: last} = await startConsulting(clinic);
+  await doctor.patch(`/visits/${last.id}`, {diagnosis: '12 weeks pregnant', status: 'done'});
+  const visit = await doctor.post('/visits', {patientId: patient.id});
+  const screen = await openConsultation(openAs, {doctor, visit});
+  await screen.add(TELMISARTAN);
+  await expect(screen.draft).toContainText('Pregnancy in an earlier diagnosis (24 Nov 2026)');
+});
+
 test("one tap keeps a diagnosis for the next visit, and the desk's conditions count at once", async ({
   clinic,
   openAs,

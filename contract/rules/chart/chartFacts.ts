@@ -1,20 +1,29 @@
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
+import {daysBetween} from '../calendar';
 import {ageInYears} from '../patients/age';
 import {listConditionFacts, type DatedText} from './conditionFacts';
 import {sortedBy, type Fact, type NamedFact} from './fact';
 import {noticePregnancy} from './noticePregnancy';
-import {factsOfBreastfeeding, factsOfPregnancy, factsOfUndatedPregnancy} from './pregnancyFacts';
+import {LONGEST_PREGNANCY_WEEKS} from './pregnancy';
+import {
+  factsOfBreastfeeding,
+  factsOfEarlierMention,
+  factsOfPregnancy,
+  factsOfUndatedPregnancy,
+} from './pregnancyFacts';
 import type {Person} from './readLabValue';
 import {readReactions, type Reaction} from './readReactions';
 import {listResultFacts, type DatedLabValue, type DatedVitals} from './resultFacts';
 
-/** What the checks know of a patient beyond age, weight and allergies. No list needs an order. */
+/** What the checks know of a patient beyond age, weight and allergies. */
 export type Chart = {
   sex: Person['sex'];
   /** The active ones, each with the day on which it was recorded. */
   conditions?: readonly DatedText[];
   /** This visit's, with the visit's date. */
   diagnosis?: DatedText | null;
+  /** Other visits', newest first. They raise only notes, so the server leaves them out. */
+  earlierDiagnoses?: readonly DatedText[];
   pregnancyDueDate?: string | null;
   breastfeedingSince?: string | null;
   /** All that are not withdrawn, or at least the latest of each test. */
@@ -59,6 +68,11 @@ const listNoticedFacts = ({text, date}: DatedText, today: string, knowledge: Saf
   ];
 };
 
+const listEarlierFacts = (chart: Chart, today: string, knowledge: SafetyKnowledge) =>
+  (chart.earlierDiagnoses ?? [])
+    .filter(({date}) => daysBetween(date, today) < LONGEST_PREGNANCY_WEEKS * 7)
+    .flatMap(each => factsOfEarlierMention(listNoticedFacts(each, today, knowledge), each.date));
+
 const certaintyOf = ({isLapsed, isVague}: Fact) => (isLapsed ? 0 : 2) + (isVague ? 0 : 1);
 
 /** The surer fact stands, or else the first. Of a stage and a measured eGFR, the worse one does. */
@@ -86,7 +100,10 @@ export const readChartFacts = (
     ...(pregnancyDueDate ? factsOfPregnancy(pregnancyDueDate, today) : []),
     ...(breastfeedingSince ? factsOfBreastfeeding(breastfeedingSince, today) : []),
     ...(mayBeMother(sex, age)
-      ? texts.flatMap(text => listNoticedFacts(text, today, knowledge))
+      ? [
+          ...texts.flatMap(text => listNoticedFacts(text, today, knowledge)),
+          ...listEarlierFacts(chart, today, knowledge),
+        ]
       : []),
     ...texts.flatMap(text => listConditionFacts(text, knowledge)),
     ...listResultFacts(chart, {dob, sex}, today, knowledge),

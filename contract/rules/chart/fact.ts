@@ -21,7 +21,7 @@ export type Fact = {
   figure?: Figure;
   /** The true figure may be anything that `figure` leaves open, as when no stage is recorded. */
   isVague?: boolean;
-  /** It should have ended by now, so it raises only notes. */
+  /** It may have ended by now, so it raises only notes. */
   isLapsed?: boolean;
 };
 

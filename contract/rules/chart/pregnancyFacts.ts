@@ -39,6 +39,15 @@ export const factsOfUndatedPregnancy = (notedOn: string, today: string) =>
     isLapsed: daysBetween(notedOn, today) >= LONGEST_PREGNANCY_WEEKS * 7,
   });
 
+/** Nobody recorded it, so nobody will record its end. It raises only notes, and claims no more. */
+export const factsOfEarlierMention = (facts: NamedFact[], notedOn: string) =>
+  facts
+    .filter(([, {topic, isLapsed}]) => topic === PREGNANCY.topic && !isLapsed)
+    .map(([id, fact]): NamedFact => {
+      const words = {en: 'Pregnancy in an earlier diagnosis', hi: 'पिछले निदान में गर्भावस्था'};
+      return [id, {...fact, ...withDate(words, notedOn), isLapsed: true}];
+    });
+
 export const factsOfBreastfeeding = (since: string, today: string): NamedFact[] => [
   [
     'breastfeeding',

@@ -8,6 +8,7 @@ import {ago, chartOf, lab} from './history';
 const pregnant = weeks => chartOf({pregnancyDueDate: dueDateFromWeeks(weeks, TODAY)});
 const having = (text, more = {}) => chartOf({conditions: [{text, date: '2026-05-02'}], ...more});
 const diagnosed = text => chartOf({diagnosis: {text, date: TODAY}});
+const diagnosedBefore = (text, days) => chartOf({earlierDiagnoses: [{text, date: ago(days)}]});
 const tested = (...labValues) => chartOf({labValues});
 const measured = (reading, days = 0) =>
   chartOf({vitals: [{...reading, date: ago(days), takenAt: `${ago(days)}T05:00:00Z`}]});
@@ -27,6 +28,11 @@ test.each([
   [TELMISARTAN, 'pregnancy', tested(lab('UPT', 'Positive', 3))],
   [TELMISARTAN, 'silent', diagnosed('HTN, UPT negative')],
   [TELMISARTAN, 'note', pregnant(60)],
+  [TELMISARTAN, 'note', diagnosedBefore('12 weeks pregnant', 30)],
+  [TELMISARTAN, 'silent', diagnosedBefore('36 weeks pregnant', 90)],
+  [TELMISARTAN, 'silent', diagnosedBefore('UPT negative', 30)],
+  [TELMISARTAN, 'pregnancy', {...diagnosedBefore('ANC 12 wks', 30), ...diagnosed('pregnant')}],
+  ['Labetalol 100 mg', 'silent', diagnosedBefore('12 weeks pregnant', 30)],
   ['Labetalol 100 mg', 'silent', pregnant(20)],
   ['Ibuprofen 400 mg', 'note', pregnant(19)],
   ['Ibuprofen 400 mg', 'pregnancy', pregnant(20)],

@@ -14,6 +14,7 @@ import {useAppSelector} from '../../redux/hooks';
 import type {RootState} from '../../redux/storeTypes';
 import {useMember} from '../../session/useSession';
 import {selectDiagnosis} from '../visits/typedText';
+import {useEarlierDiagnoses} from '../visits/useEarlierDiagnoses';
 import type {PatientPast} from './usePatientPast';
 
 type Findings = {warnings: Warning[]; notes: SafetyNote[]};
@@ -26,6 +27,7 @@ export const useDraftCheck = (patient: Patient, past: PatientPast, visit?: Visit
   const doctorId = useMember()?.id ?? '';
   const {dob, sex, allergies, pregnancyDueDate, breastfeedingSince} = patient;
   const date = visit?.date ?? today;
+  const earlierDiagnoses = useEarlierDiagnoses(patient.id, visit?.id);
 
   const run = useMemo(() => {
     const {chart, current, vitals, weighing, findMedicine, knowledge} = past;
@@ -48,6 +50,7 @@ export const useDraftCheck = (patient: Patient, past: PatientPast, visit?: Visit
       pregnancyDueDate,
       breastfeedingSince,
       conditions,
+      earlierDiagnoses,
       labValues,
       vitals,
     };
@@ -66,7 +69,18 @@ export const useDraftCheck = (patient: Patient, past: PatientPast, visit?: Visit
       const byKey = new Map([...warnings, ...fromServer].map(each => [each.key, each]));
       return {warnings: [...byKey.values()], notes};
     });
-  }, [dob, sex, allergies, pregnancyDueDate, breastfeedingSince, past, today, date, doctorId]);
+  }, [
+    dob,
+    sex,
+    allergies,
+    pregnancyDueDate,
+    breastfeedingSince,
+    earlierDiagnoses,
+    past,
+    today,
+    date,
+    doctorId,
+  ]);
 
   return useMemo(
     () => ({
