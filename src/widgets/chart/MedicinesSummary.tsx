@@ -51,7 +51,8 @@ export const MedicinesSummary = ({
   const today = useToday();
   const {current, chart} = past;
   const isMissing = !chart.isKnown && !chart.isLoading;
-  const names = [listBriefly(current), isMissing && t('notSaved')].filter(Boolean).join(', ');
+  const known = listBriefly(current);
+  const names = isMissing ? t(known ? 'othersNotSaved' : 'notSaved', {names: known}) : known;
   const due = current.filter(each => !each.prescriptionId || each.startDate < today);
 
   return (
