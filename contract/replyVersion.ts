@@ -1,4 +1,4 @@
 // Written by `npm run reply-version`.
 
 /** A hash of the reads' reply schemas. The app discards replies that it saved under another. */
-export const REPLY_VERSION = 'd9ae46b1';
+export const REPLY_VERSION = '6ffd75b9';

@@ -136,6 +136,8 @@ export const patientChartSchema = z.object({
   ),
   /** The tests of open orders. */
   orderedTests: z.array(z.string()),
+  /** The last day on which a centre reported on each ordered test, with or without values. */
+  reportedTests: z.array(z.object({text: z.string(), date: dateField})),
 });
 
 export type ConditionStatus = (typeof CONDITION_STATUSES)[number];

@@ -31,6 +31,8 @@ export type Chart = {
   vitals?: readonly DatedVitals[];
   /** The tests of open orders, which are not called overdue. */
   orderedTests?: readonly string[];
+  /** The tests of orders that have a report, which may be a file with no typed values. */
+  reportedTests?: readonly DatedText[];
 };
 
 export type ChartFacts = {

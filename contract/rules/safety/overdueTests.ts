@@ -13,14 +13,20 @@ type Inputs = {chart?: Chart; today: string; knowledge: SafetyKnowledge};
 /** The last day on which each test was done. One that has been ordered counts as done today. */
 const lastTestDays = ({chart, today, knowledge}: Inputs) => {
   const days = new Map<string | undefined, string>();
-  for (const {test, takenOn} of chart?.labValues ?? []) {
-    const id = findLabTest(test, knowledge)?.id;
-    if (takenOn > (days.get(id) ?? '')) {
-      days.set(id, takenOn);
+  const keepLatest = (id: string | undefined, day: string) => {
+    if (day > (days.get(id) ?? '')) {
+      days.set(id, day);
     }
+  };
+  const {labValues = [], reportedTests = [], orderedTests = []} = chart ?? {};
+  for (const {test, takenOn} of labValues) {
+    keepLatest(findLabTest(test, knowledge)?.id, takenOn);
   }
-  for (const ordered of chart?.orderedTests ?? []) {
-    testsOfOrder(ordered, knowledge).forEach(({id}) => days.set(id, today));
+  for (const {text, date} of [
+    ...reportedTests,
+    ...orderedTests.map(test => ({text: test, date: today})),
+  ]) {
+    testsOfOrder(text, knowledge).forEach(({id}) => keepLatest(id, date));
   }
   return days;
 };

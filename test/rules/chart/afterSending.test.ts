@@ -32,6 +32,12 @@ describe('a usual test', () => {
     expect(notesOn({orderedTests: ['PT/INR']})).toEqual([]);
     expect(prescribe([WARFARIN], {chart: chartOf()}).notes).toEqual([]);
   });
+
+  test('counts as done on the day of a report that has no values', () => {
+    const reported = days => notesOn({reportedTests: [{text: 'PT/INR', date: ago(days)}]});
+    expect(reported(2)).toEqual([]);
+    expect(reported(200)).toHaveLength(1);
+  });
 });
 
 describe('a warning that was confirmed before', () => {

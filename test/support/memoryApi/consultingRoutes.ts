@@ -114,6 +114,7 @@ export const consultingRoutes = {
       medicines: [],
       labValues: [],
       orderedTests: [],
+      reportedTests: [],
     }),
   },
   'GET /vitals': ALWAYS_EMPTY,

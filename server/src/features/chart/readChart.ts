@@ -7,10 +7,12 @@ import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/orders';
 import {isOneOf, jsonList} from '../../shared/database/fragments';
 import type {TeamCall} from '../../shared/http/call';
+import {clinics} from '../clinics/tables';
 import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {labValues} from '../observations/tables';
 import {orders} from '../orders/tables';
+import {reports} from '../reports/tables';
 import {latestLabValues, medicineHistory} from './chartColumns';
 import {readOfPatient} from './readOfPatient';
 import {conditions} from './tables';
@@ -23,6 +25,11 @@ const selectChart = readOfPatient<Omit<PatientChart, 'medicines'>>(
   array(select test_type from ${orders}
     where patient_id = patient.id and ${isOneOf(orders.status, OPEN_ORDER_STATUSES)}
     order by created_at) as "orderedTests",
+  ${jsonList(sql`
+    select title as text, (max(resulted_at) at time zone
+      (select timezone from ${clinics} where id = patient.clinic_id))::date as date
+    from ${reports} where patient_id = patient.id and order_id is not null and withdrawn_at is null
+    group by title order by title`)} as "reportedTests",
   case when (select count(*) from ${labValues} where patient_id = patient.id) > ${PAGE_LIMIT}
     then ${latestLabValues} else '[]' end as "labValues",
   ${medicineHistory} as "medicineHistory"`,

@@ -14,6 +14,7 @@ const EMPTY_CHART: Omit<PatientChart, 'id'> = {
   medicines: [],
   labValues: [],
   orderedTests: [],
+  reportedTests: [],
 };
 
 /** A patient's chart with the changes still queued. Until `isKnown`, it has only those. */
