@@ -1,6 +1,7 @@
 import {type Placeholder, sql, type SQLWrapper} from 'drizzle-orm';
 
 import {centreLinks} from '../../features/centres/tables';
+import {opaque} from '../database/fragments';
 import type {Actor} from './actor';
 
 type Id = string | Placeholder;
@@ -32,11 +33,13 @@ export const accessOf = (actor: Actor): Access => {
 
 /** A table with no column for the patient or the centre is closed to them. */
 export const isAccessible = ({level, clinicId, ownerId}: Access, owners: Owners) => {
+  // PostgreSQL must plan for an average clinic. It takes one that its statistics have not yet
+  // seen to be empty, and would then scan the whole clinic to find a row by its ID.
   const isInClinic =
     level === 'centre'
       ? sql`${owners.clinicId} in (
           select clinic_id from ${centreLinks} link where link.centre_id = ${ownerId})`
-      : sql`${owners.clinicId} = ${clinicId}`;
+      : sql`${owners.clinicId} = ${opaque(sql`${clinicId}`, 'uuid')}`;
   if (level === 'clinic' || owners.isClinicWide) {
     return isInClinic;
   }
