@@ -2,10 +2,14 @@ import {randomUUID} from 'node:crypto';
 import {inArray, sql} from 'drizzle-orm';
 
 import {clinicScope} from '../../../shared/access/accessScope';
+import {toTeam} from '../../../shared/events/audiences';
 import type {Work} from '../../../shared/work/work';
 import {conditions} from '../../chart/tables';
 import {clinics} from '../../clinics/tables';
 import {factsChanged} from '../../patients/hooks';
+import {lockFacts} from '../../patients/lockFacts';
+import {patients} from '../../patients/tables';
+import {prescriptions} from '../../prescriptions/tables';
 import {conditionsNotIn} from './readConditionCell';
 
 /** Conditions as typed, by patient ID. */
@@ -13,6 +17,23 @@ export type ConditionsByPatient = Map<string, string[]>;
 
 const toRows = (patientId: string, texts: string[]) =>
   texts.map(text => ({id: randomUUID(), patientId, text}));
+
+/** A recheck costs several queries, so it is left out for a patient with no prescription. */
+const announceCharts = async (work: Work, clinicId: string, ids: string[]) => {
+  const scope = clinicScope(work, clinicId);
+  await lockFacts(scope, inArray(patients.id, ids));
+  const prescribed = await scope
+    .select(prescriptions, inArray(prescriptions.patientId, ids), {id: prescriptions.patientId})
+    .groupBy(prescriptions.patientId);
+  const toRecheck = new Set(prescribed.map(({id}) => id));
+  for (const id of ids) {
+    if (toRecheck.has(id)) {
+      await factsChanged.run(work, {id, clinicId});
+    } else {
+      work.emit('chart.changed', id, toTeam(clinicId));
+    }
+  }
+};
 
 /** A chart may have changed since the file was read, so it is compared again. */
 export const saveConditions = async (
@@ -41,7 +62,7 @@ export const saveConditions = async (
     where clinic.id = ${clinicId}`);
 
   gained.forEach(row => work.audit('chart.conditionAdded', {...row, clinicId}, row.text));
-  for (const id of new Set(gained.map(({patientId}) => patientId))) {
-    await factsChanged.run(work, {id, clinicId});
+  if (gained.length > 0) {
+    await announceCharts(work, clinicId, [...new Set(gained.map(({patientId}) => patientId))]);
   }
 };
