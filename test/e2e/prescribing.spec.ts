@@ -137,6 +137,7 @@ test('a whole repeat visit takes six actions, and nothing of it shows under the 
   await page.route(`**/prescriptions?patientId=${patient.id}*`, route => delayed.push(route));
   await screen.tap('Finalise');
   expectActions('The last prescription again, sent', screen.actions - toOpen, 2);
+  await expect.poll(() => delayed.length).toBeGreaterThan(0);
   await screen.tap('Follow-up');
   await screen.tap(page.getByRole('radio', {name: '1 week'}));
   await screen.tap('Finish');
@@ -144,7 +145,6 @@ test('a whole repeat visit takes six actions, and nothing of it shows under the 
 
   await screen.tap('Open token 2: Second Patient');
   await screen.openTab('History');
-  await expect.poll(() => delayed.length).toBeGreaterThan(0);
   await Promise.all(delayed.map(route => route.continue()));
   await screen.expectText('No prescriptions yet.');
   await screen.openTab('Prescribe');
