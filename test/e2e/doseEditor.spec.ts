@@ -112,7 +112,7 @@ test('text with two meanings needs one picked, and unread text prints as typed',
   await expect(screen.button('5 ml morning and night for 5 days')).toBeVisible();
   await screen.tap('2.5 ml morning and night for 5 days');
   await screen.tap('Save');
-  await expect(screen.draft).toContainText(/2.5 ml morning and night for 5 days · 25\sml/);
+  await expect(screen.draft).toContainText(/2.5 ml morning and night for 5 days · Total\s25\sml/);
 
   await edit(screen);
   await screen.type('Frequency', 'BD as per chart');

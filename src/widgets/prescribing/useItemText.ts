@@ -1,6 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 
 import {toPrintedItem} from '../../../contract/rules/directions/toPrintedItem';
+import {PHRASES} from '../../../contract/rules/directions/wording/phrases';
 import {wordQuantity} from '../../../contract/rules/directions/wording/wordAmounts';
 import type {Prescription, PrintedItem} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
@@ -27,8 +28,11 @@ export const useItemText = () => {
       genericName,
       wording: wording[language],
       quantity: quantityText,
-      /** The wording and the quantity together. */
-      summary: [wording[language], quantityText?.replace(' ', '\u00a0')]
+      /** The quantity is called a total, so that nobody takes it for a dose. */
+      summary: [
+        wording[language],
+        quantityText && PHRASES[language].total(quantityText).replace(/ /g, '\u00a0'),
+      ]
         .filter(Boolean)
         .join(' · '),
       isRead: directions !== null,

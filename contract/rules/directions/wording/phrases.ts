@@ -21,6 +21,7 @@ const en = {
   feverAbove: (degrees: string) => `fever above ${degrees}`,
   extra: (dose: string) => `${dose} extra`,
   eachDoseIs: (amount: string) => `Each dose is ${amount}`,
+  total: (quantity: string) => `Total ${quantity}`,
   perKg: (dose: string) => `${dose} per kg`,
   times: (count: string) =>
     ({1: 'once', 2: 'twice', 3: 'three times', 4: 'four times'})[count] ?? `${count} times`,
@@ -63,6 +64,7 @@ const hi: typeof en = {
   feverAbove: degrees => `बुख़ार ${degrees} से ऊपर`,
   extra: dose => `${dose} अतिरिक्त`,
   eachDoseIs: amount => `एक ख़ुराक ${amount} की है`,
+  total: quantity => `कुल ${quantity}`,
   perKg: dose => `${dose} प्रति किलो`,
   times: count => `${{1: 'एक', 2: 'दो', 3: 'तीन', 4: 'चार'}[count] ?? count} बार`,
   per: (times, period) => `${PERIODS[period]} में ${times}`,
