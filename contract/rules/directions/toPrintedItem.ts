@@ -21,30 +21,39 @@ const volumeOf = (directions: Directions, medicine?: Medicine): Dose | undefined
     : undefined;
 };
 
-/** An item as it will be printed. The app shows this for a draft, and Finalise stores it. */
-export const toPrintedItem = (item: PrescriptionItem, medicine?: Medicine): PrintedItem => {
-  const {dose, frequency, days, instructions, quantityOverride} = item;
-  const reading = readDirections(item, medicine);
-  const directions = reading.status === 'read' ? reading.directions : null;
-  const asTyped = joinPresent([dose, frequency, PHRASES.en.forDays(days), instructions], '; ');
-  const volume = directions && volumeOf(directions, medicine);
+const print = (directions: Directions, medicine?: Medicine) => {
+  const volume = volumeOf(directions, medicine);
   const word = (language: Language) => {
     const {eachDoseIs, stop} = PHRASES[language];
-    return directions
-      ? joinPresent(
-          [
-            wordDirections(directions, language),
-            volume ? eachDoseIs(wordDose(volume, language)) : '',
-          ],
-          stop,
-        )
-      : asTyped;
+    const eachDose = volume && eachDoseIs(wordDose(volume, language));
+    return joinPresent([wordDirections(directions, language), eachDose], stop);
   };
   return {
-    ...item,
-    genericName: medicine?.genericName ?? null,
     directions,
     wording: {en: word('en'), hi: word('hi')},
-    quantity: quantityOverride ?? (directions && quantityOf(directions, medicine)),
+    quantity: quantityOf(directions, medicine),
   };
+};
+
+// The same text for the same product is always read as the same object.
+const printed = new WeakMap<Directions, ReturnType<typeof print>>();
+
+const printOnce = (directions: Directions, medicine?: Medicine) => {
+  const result = printed.get(directions) ?? print(directions, medicine);
+  printed.set(directions, result);
+  return result;
+};
+
+const printAsTyped = ({dose, frequency, days, instructions}: PrescriptionItem) => {
+  const text = joinPresent([dose, frequency, PHRASES.en.forDays(days), instructions], '; ');
+  return {directions: null, wording: {en: text, hi: text}, quantity: null};
+};
+
+/** An item as it will be printed. The app shows this for a draft, and Finalise stores it. */
+export const toPrintedItem = (item: PrescriptionItem, medicine?: Medicine): PrintedItem => {
+  const reading = readDirections(item, medicine);
+  const {directions, wording, quantity} =
+    reading.status === 'read' ? printOnce(reading.directions, medicine) : printAsTyped(item);
+  const genericName = medicine?.genericName ?? null;
+  return {...item, genericName, directions, wording, quantity: item.quantityOverride ?? quantity};
 };
