@@ -12,7 +12,7 @@ type MissingFeature = {
 
 /** What Node and browsers have but Hermes lacks. `hermesc` catches syntax; these fail only when run. */
 const MISSING_FEATURES: MissingFeature[] = [
-  {pattern: /\bnew TextDecoder\b|\bbytesToUtf8\b/, guardedIn: ['@noble/ciphers']},
+  {pattern: /\bnew TextDecoder\b|\bbytesToUtf8\)?\(/, guardedIn: ['@noble/ciphers']},
   {pattern: /\bcrypto\.getRandomValues\b/, polyfill: 'react-native-get-random-values'},
   {pattern: /\bIntl\.PluralRules\b/, polyfill: 'intl-pluralrules'},
   {
