@@ -24,6 +24,7 @@ type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom', string>;
 
 // The order key counts days first, so those still waiting after midnight stay ahead. The queue is
 // read before it is locked, to keep the lock short. Tokens taken in between are ahead too.
+// Unlike a key share lock, a share lock always rereads a patient who was merged during the wait.
 const insertEntry = preparedSql<Outcome, Values>(
   (scope, {id, patientId, doctorId, linkKey, joinedAt, arrivedAt, today, openFrom}) => sql`
     with seen as materialized (
@@ -39,7 +40,7 @@ const insertEntry = preparedSql<Outcome, Values>(
       select name, code, dob, dob_is_estimate as "dobIsEstimate", sex from ${patients}, doctor
       where patients.id = ${patientId} and ${scope.covers(patientRecord)}
         and merged_into_id is null and died_on is null
-      for key share of patients),
+      for share of patients),
     counter as (
       insert into ${tokenCounters} (doctor_id, date, last_token)
       select id, ${today}, next_token from doctor, patient, seen
