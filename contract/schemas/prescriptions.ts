@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {problem} from '../problems/problems';
 import {
   dateField,
+  dateInput,
   idField,
   idInput,
   instantField,
@@ -45,6 +46,11 @@ export const prescriptionItemSchema = z.object({
   quantityOverride: quantitySchema.optional(),
   /** Whether it is taken until it is stopped. Left out, that follows the catalogue. */
   isLongTerm: z.boolean().optional(),
+  /** Given in the clinic, so no pharmacy dispenses it. */
+  isGivenHere: z.boolean().optional(),
+  /** These two are of one dose given here, so a copy of the item leaves them out. */
+  batchNumber: z.string().optional(),
+  nextDoseOn: dateField.optional(),
 });
 
 /** What Finalise adds to an item. Every later reader uses these, and none reads the text again. */
@@ -178,7 +184,21 @@ export const itemInput = typedDirectionsInput.extend({
     .object({amount: z.number().positive().max(100_000), unit: z.enum(QUANTITY_UNITS)})
     .optional(),
   isLongTerm: z.boolean().optional(),
+  isGivenHere: z.boolean().optional(),
 });
+
+export const batchNumberInput = textInput(40);
+
+const draftItemInput = itemInput
+  .extend({
+    dose: textInput(MAX_DOSE_LENGTH),
+    batchNumber: batchNumberInput.optional(),
+    nextDoseOn: dateInput.optional(),
+  })
+  .refine(item => item.isGivenHere || !(item.batchNumber || item.nextDoseOn), {
+    path: ['isGivenHere'],
+    error: problem('required'),
+  });
 
 const warningKeysInput = z.array(requiredTextInput(100)).max(2000);
 const idsInput = z.array(idInput).max(MAX_PRESCRIPTION_ITEMS);
@@ -188,9 +208,7 @@ export const savePrescriptionInput = z
     id: idInput.optional(),
     visitId: idInput,
     status: z.enum(['draft', 'sent']),
-    items: z
-      .array(itemInput.extend({dose: textInput(MAX_DOSE_LENGTH)}))
-      .max(MAX_PRESCRIPTION_ITEMS),
+    items: z.array(draftItemInput).max(MAX_PRESCRIPTION_ITEMS),
     /** Null means no pharmacy. Left out, it is the doctor's default. */
     pharmacyId: idInput.nullish(),
     confirmedWarnings: warningKeysInput.default([]),

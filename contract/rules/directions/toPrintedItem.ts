@@ -55,5 +55,6 @@ export const toPrintedItem = (item: PrescriptionItem, medicine?: Medicine): Prin
   const {directions, wording, quantity} =
     reading.status === 'read' ? printOnce(reading.directions, medicine) : printAsTyped(item);
   const genericName = medicine?.genericName ?? null;
-  return {...item, genericName, directions, wording, quantity: item.quantityOverride ?? quantity};
+  const toDispense = item.isGivenHere ? null : (item.quantityOverride ?? quantity);
+  return {...item, genericName, directions, wording, quantity: toDispense};
 };

@@ -13,6 +13,9 @@ const wordsOf = (items: readonly PrescriptionItem[]) =>
       item.quantityOverride?.amount,
       item.quantityOverride?.unit,
       item.isLongTerm,
+      item.isGivenHere,
+      item.batchNumber,
+      item.nextDoseOn,
     ]),
   );
 

@@ -12,6 +12,7 @@ export const toDraftItem = (
     instructions,
     quantityOverride,
     isLongTerm,
+    isGivenHere,
   }: PrescriptionItem,
   medicine?: Medicine,
 ): PrescriptionItem => ({
@@ -23,4 +24,5 @@ export const toDraftItem = (
   instructions,
   ...(quantityOverride && {quantityOverride}),
   ...(isLongTerm !== undefined && {isLongTerm}),
+  ...(isGivenHere && {isGivenHere}),
 });
