@@ -105,6 +105,7 @@ export type AuditVerbs = {
   waitEntry:
     | 'checkedIn'
     | 'arrived'
+    | 'complaintChanged'
     | 'reordered'
     | 'transferred'
     | 'called'

@@ -1,10 +1,14 @@
 import * as z from 'zod';
 
 import {problem} from '../problems/problems';
-import {dateField, dateInput, idField, idInput, instantField, pageOf} from './common';
+import {dateField, dateInput, idField, idInput, instantField, pageOf, textInput} from './common';
 import {patientSchema} from './patients';
 
 export const WAIT_STATUSES = ['waiting', 'in_consultation', 'done', 'no_show', 'removed'] as const;
+
+export const MAX_COMPLAINT_LENGTH = 120;
+
+export const complaintInput = textInput(MAX_COMPLAINT_LENGTH);
 
 export const waitEntrySchema = z.object({
   id: idField,
@@ -24,6 +28,8 @@ export const waitEntrySchema = z.object({
   estimatedWaitMin: z.number(),
   /** The entry's public page is `/app/t/<linkKey>`. */
   linkKey: z.string(),
+  /** Why the patient came, as the desk noted it. Only doctors and staff get it. */
+  complaint: z.string().nullish(),
   joinedAt: instantField,
   /** Null for someone who joined remotely, until the desk sees them. */
   arrivedAt: instantField.nullable(),
@@ -44,6 +50,8 @@ export const checkInInput = z.object({
   doctorId: idInput,
   /** The clinic's date when the check-in was made, for one that may be sent late. */
   date: dateInput.optional(),
+  /** From doctors and staff. On a repeat it replaces the entry's complaint. */
+  complaint: complaintInput.optional(),
   /** From the doctor, who is already seeing the patient: opens the entry with this visit. */
   visitId: idInput.optional(),
 });
@@ -57,10 +65,13 @@ export const changeEntryInput = z
     /** Transfers the patient. The reply is their new entry. */
     doctorId: idInput.optional(),
     arrived: z.literal(true).optional(),
+    /** Empty text removes it. */
+    complaint: complaintInput.optional(),
   })
   .refine(
-    ({status, beforeId, doctorId, arrived}) =>
-      [status, beforeId, doctorId, arrived].filter(value => value !== undefined).length === 1,
+    ({status, beforeId, doctorId, arrived, complaint}) =>
+      [status, beforeId, doctorId, arrived, complaint].filter(value => value !== undefined)
+        .length === 1,
     problem('one_change_required'),
   );
 

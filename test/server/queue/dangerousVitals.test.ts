@@ -52,3 +52,32 @@ test('a dangerous reading changes nothing that a patient, a token link or a disp
   await expect.poll(() => stream.events).toEqual([{type: 'waitlist.changed', id: doctor.id}]);
   stream.close();
 });
+
+test('a complaint follows its entry, and reaches only doctors and staff', async () => {
+  const {desk, doctor, addPatient, addMember, linkPatient} = await server.createClinic();
+  const other = await addMember({role: 'doctor', displayName: 'Dr B'});
+  const record = await addPatient();
+  const patient = await linkPatient(record);
+  const display = await desk.post('/display-links', {name: 'Hall'});
+  const body = {patientId: record.id, doctorId: doctor.id};
+
+  const joined = await patient.post('/waitlist/checkin', {...body, complaint: 'See me first'});
+  expect((await desk.get('/queue')).items).toMatchObject([{complaint: null}]);
+  await desk.post('/waitlist/checkin', {...body, complaint: 'Piles'});
+  expect(await desk.post('/waitlist/checkin', body)).toMatchObject({complaint: 'Piles'});
+  const moved = await desk.patch(`/waitlist/${joined.id}`, {doctorId: other.id});
+  expect((await other.get('/queue')).items).toMatchObject([{id: moved.id, complaint: 'Piles'}]);
+
+  const seenByOthers = [
+    await patient.get('/queue?include=closed'),
+    await patient.get('/lobby'),
+    await server.anonymous.get(`/tokens/${moved.linkKey}`),
+    await server.anonymous.get(`/displays/${display.url.split('/').pop()}`),
+    await patient.patch(`/waitlist/${moved.id}`, {status: 'removed'}),
+  ];
+  expect(JSON.stringify(seenByOthers)).not.toContain('Piles');
+  await expect(patient.patch(`/waitlist/${moved.id}`, {complaint: 'x'})).rejects.toThrow('403');
+  expect(await desk.patch(`/waitlist/${moved.id}`, {complaint: ''})).toMatchObject({
+    complaint: null,
+  });
+});

@@ -14,7 +14,10 @@ import {queueLocks} from './lockQueues';
 import {tokenCounters, waitEntries} from './tables';
 import {textTokenLink} from './textTokenLink';
 
-export type NewEntry = Pick<WaitEntry, 'id' | 'patientId' | 'doctorId' | 'joinedAt' | 'arrivedAt'>;
+export type NewEntry = Pick<
+  WaitEntry,
+  'id' | 'patientId' | 'doctorId' | 'joinedAt' | 'arrivedAt' | 'complaint'
+>;
 
 type Outcome = Pick<WaitEntry, 'patient' | 'token' | 'peopleAhead' | 'calledAt'> & {
   orderKey: number | null;
@@ -26,7 +29,10 @@ type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom', string>;
 // read before it is locked, to keep the lock short. Tokens taken in between are ahead too.
 // Unlike a key share lock, a share lock always rereads a patient who was merged during the wait.
 const insertEntry = preparedSql<Outcome, Values>(
-  (scope, {id, patientId, doctorId, linkKey, joinedAt, arrivedAt, today, openFrom}) => sql`
+  (
+    scope,
+    {id, patientId, doctorId, linkKey, joinedAt, arrivedAt, complaint, today, openFrom},
+  ) => sql`
     with seen as materialized (
       select count(*) filter (where status = 'waiting' and date >= ${openFrom})::int as waiting,
         max(called_at) filter (where status = 'in_consultation' and date >= ${openFrom}) as called_at,
@@ -49,9 +55,11 @@ const insertEntry = preparedSql<Outcome, Values>(
       returning doctor_id, date, last_token),
     added as (
       insert into ${waitEntries}
-        (id, clinic_id, doctor_id, patient_id, date, token, order_key, link_key, joined_at, arrived_at)
+        (id, clinic_id, doctor_id, patient_id, date, token, order_key, link_key, joined_at, arrived_at,
+          complaint)
       select ${id}, ${scope.access.clinicId}, doctor_id, ${patientId}, date, last_token,
-        (date - date '2000-01-01') * 1e6 + last_token, ${linkKey}, ${joinedAt}, ${arrivedAt}
+        (date - date '2000-01-01') * 1e6 + last_token, ${linkKey}, ${joinedAt}, ${arrivedAt},
+        ${complaint}
       from counter
       on conflict do nothing
       returning order_key)
@@ -64,7 +72,12 @@ const insertEntry = preparedSql<Outcome, Values>(
 export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
   const {clinicId, clinic} = call.actor;
   const {today, openFrom} = queueDates(clinic.timezone, call.now);
-  const fields = {...newEntry, clinicId, linkKey: randomUUID()};
+  const fields = {
+    ...newEntry,
+    complaint: newEntry.complaint || null,
+    clinicId,
+    linkKey: randomUUID(),
+  };
   const [outcome] = await insertEntry(call.scope, {...fields, today, openFrom});
   if (!outcome) {
     return null;

@@ -28,7 +28,7 @@ const applyChange = async (
   call: ClinicCall,
   entry: EntryRow,
   queue: EntryRow[],
-  {status, visitId, beforeId, arrived}: ChangeEntryInput,
+  {status, visitId, beforeId, arrived, complaint}: ChangeEntryInput,
 ) => {
   if (beforeId !== undefined) {
     const before = beforeId && (await findEntry(call, beforeId));
@@ -36,6 +36,9 @@ const applyChange = async (
   }
   if (arrived) {
     return saveEntry(call, entry, 'arrived', {arrivedAt: entry.arrivedAt ?? call.doneAt});
+  }
+  if (complaint !== undefined) {
+    return saveEntry(call, entry, 'complaintChanged', {complaint: complaint || null});
   }
   // A move made offline before 04:00 is judged by the entry as it then stood.
   const wasDayOpen = entry.date >= openFromWhenDone(call);

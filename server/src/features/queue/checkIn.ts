@@ -16,7 +16,7 @@ const remoteJoins = rateLimit('remoteJoins', {max: 10, windowMs: 12 * millisecon
 
 export const checkIn = async (
   call: ClinicCall,
-  {id = randomUUID(), patientId, doctorId, date, visitId}: CheckInInput,
+  {id = randomUUID(), patientId, doctorId, date, visitId, complaint}: CheckInInput,
 ) => {
   const {actor, at, doneAt} = call;
   const isRemote = actor.role === 'patient';
@@ -38,13 +38,16 @@ export const checkIn = async (
     return new WithStatus(200, finished);
   }
 
-  const {entry, isNew} = await joinQueue(call, {
+  const {entry: joined, isNew} = await joinQueue(call, {
     id,
     patientId,
     doctorId,
     joinedAt: doneAt,
     arrivedAt: isRemote ? null : doneAt,
+    complaint: isRemote ? null : complaint,
   });
+  const hasNewComplaint = !isRemote && !!complaint && complaint !== joined.complaint;
+  const entry = hasNewComplaint ? await changeEntry(call, joined.id, {complaint}) : joined;
   if (isRemote && isNew) {
     await remoteJoins.spend(call, patientId);
   }

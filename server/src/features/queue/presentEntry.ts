@@ -4,7 +4,7 @@ import type {ClinicCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from '../patients/findPatient';
 import type {EntryRow} from './entries';
-import {readQueue} from './readQueue';
+import {asSeenBy, readQueue} from './readQueue';
 
 /** An entry with its patient and its current position. */
 export const presentEntry = async (call: ClinicCall, entry: EntryRow) => {
@@ -12,7 +12,7 @@ export const presentEntry = async (call: ClinicCall, entry: EntryRow) => {
   return (
     queue.find(({id}) => id === entry.id) ??
     waitEntrySchema.parse({
-      ...entry,
+      ...asSeenBy(call, entry),
       ...NO_POSITION,
       patient: await findPatient(call, entry.patientId),
     })

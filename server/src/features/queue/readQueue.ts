@@ -37,6 +37,12 @@ const selectEntries = preparedSql<Row, Values>((scope, {openFrom, doctorId, with
     order by doctor_id, status <> 'in_consultation', order_key`;
 });
 
+/** The desk's words are for the team, so a patient does not get even their own. */
+export const asSeenBy = <Entry extends Pick<WaitEntry, 'complaint'>>(
+  {actor}: ClinicCall,
+  entry: Entry,
+) => (actor.role === 'patient' ? {...entry, complaint: null} : entry);
+
 /** Entries past their 04:00 close are left out, whether or not anything has closed them yet. */
 export const readQueue = async (call: ClinicCall, {doctorId, include}: QueueQuery) => {
   const {timezone, avgConsultMin} = call.actor.clinic;
@@ -48,7 +54,7 @@ export const readQueue = async (call: ClinicCall, {doctorId, include}: QueueQuer
   if (doctorId && rows.length === 0) {
     await requireDoctor(clinicScope(call, call.actor.clinicId), doctorId);
   }
-  return withPositions(rows, {avgConsultMin, now: call.now}).filter(
-    (entry): entry is WaitEntry => entry.patient !== null,
-  );
+  return withPositions(rows, {avgConsultMin, now: call.now})
+    .filter((entry): entry is WaitEntry => entry.patient !== null)
+    .map(entry => asSeenBy(call, entry));
 };

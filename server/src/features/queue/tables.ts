@@ -33,6 +33,7 @@ export const waitEntries = pgTable(
     status: text({enum: WAIT_STATUSES}).notNull().default('waiting'),
     /** The random part of the entry's public link, kept so that the desk can show it again. */
     linkKey: uuid().notNull().defaultRandom().unique('wait_entries_link'),
+    complaint: text(),
     joinedAt: instant().notNull(),
     arrivedAt: instant(),
     calledAt: instant(),

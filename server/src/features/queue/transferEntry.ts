@@ -15,13 +15,14 @@ export const transferEntry = async (call: ClinicCall, entry: EntryRow, doctorId:
   if (doctorId !== entry.doctorId) {
     await closeEntry(call, entry, 'transferred');
   }
-  const {patientId, joinedAt, arrivedAt} = entry;
+  const {patientId, joinedAt, arrivedAt, complaint} = entry;
   const joined = await joinQueue(call, {
     id: randomUUID(),
     patientId,
     doctorId,
     joinedAt,
     arrivedAt,
+    complaint,
   });
   return joined.entry;
 };

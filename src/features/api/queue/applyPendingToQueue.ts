@@ -43,7 +43,10 @@ export const applyCheckIn: Apply<CheckIn> = (entries, {input, reply, key, queued
       isUnsent: true,
       joiningKey: key,
     };
-  const joined = existing ? entries : [...entries, entry];
+  const noted = input.complaint
+    ? changeOne(entries, entry.id, {complaint: input.complaint})
+    : entries;
+  const joined = existing ? noted : [...entries, entry];
   return visitId && entry.status === 'waiting'
     ? changeOne(joined, entry.id, {
         status: 'in_consultation',
@@ -86,6 +89,9 @@ export const applyEntryChange: Apply<EntryChange> = (entries, write) => {
       id,
       {isUnsent},
     );
+  }
+  if (change.complaint !== undefined) {
+    return changeOne(entries, id, {complaint: change.complaint, isUnsent});
   }
   return change.arrived ? changeOne(entries, id, {arrivedAt: write.queuedAt, isUnsent}) : entries;
 };

@@ -4,6 +4,7 @@ import {defineWrite} from '../../outbox/defineWrite';
 
 export type CheckIn = Pick<WaitEntry, 'id' | 'doctorId' | 'patientId' | 'patient' | 'date'> & {
   visitId?: string;
+  complaint?: string;
 };
 /** An entry becomes `done` only when its visit is finished. */
 export type QueueChange = ChangeEntryInput & {status?: Exclude<WaitStatus, 'done'>};
@@ -11,8 +12,10 @@ export type EntryChange = {id: string; name: string; change: QueueChange};
 
 const SERVER_WINS = {refreshes: ['Queue'], onConflict: 'yield'} as const;
 
-const nameOfChange = ({status, doctorId, arrived}: QueueChange) =>
-  status ?? (doctorId ? 'doctorId' : arrived ? 'arrived' : 'beforeId');
+const nameOfChange = (change: QueueChange) =>
+  change.status ??
+  (['doctorId', 'arrived', 'complaint'] as const).find(name => change[name] !== undefined) ??
+  'beforeId';
 
 export const checkIn = defineWrite('checkIn', ({patient, ...body}: CheckIn) => ({
   ...SERVER_WINS,

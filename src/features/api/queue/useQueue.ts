@@ -21,11 +21,15 @@ export const useCheckIn = () => {
   const send = useSend();
   const store = useAppStore();
   return useCallback(
-    async ({id: patientId, name, code, dob, dobIsEstimate, sex}: Patient, doctorId: string) => {
+    async (
+      {id: patientId, name, code, dob, dobIsEstimate, sex}: Patient,
+      doctorId: string,
+      complaint?: string,
+    ) => {
       const id = newId();
       const patient = {name, code, dob, dobIsEstimate, sex};
       const entry = await send(
-        checkIn({id, doctorId, patientId, patient, date: clinicToday(store.getState())}),
+        checkIn({id, doctorId, patientId, patient, complaint, date: clinicToday(store.getState())}),
       );
       return entry && {...entry, isRepeat: entry.id !== id};
     },
