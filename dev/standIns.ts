@@ -26,7 +26,7 @@ export const createStandIns = (level: LevelWithSilent) => {
   const dependencies: Dependencies = {
     clock: () => new Date(Date.now() + offsetMs),
     mailer: mail => catchMessage({channel: 'mail', ...mail}),
-    sms: ({to, text}) => catchMessage({channel: 'sms', to, text}),
+    sms: sms => catchMessage({channel: 'sms', ...sms}),
     logger: pino({level, serializers: {error: stdSerializers.err}}),
   };
 

@@ -34,9 +34,9 @@ describe('a follow-up', () => {
     await change({status: 'cancelled'});
 
     expect(await texts()).toEqual([
-      'Test Clinic: Your follow-up visit on Wed, 10 Feb 2027 is cancelled.',
-      'Test Clinic: Your follow-up visit has moved to Wed, 10 Feb 2027.',
-      'Test Clinic: Your follow-up visit is on Mon, 8 Feb 2027.',
+      `Test Clinic (patient ${patient.code}): Your follow-up visit on Wed, 10 Feb 2027 is cancelled.`,
+      `Test Clinic (patient ${patient.code}): Your follow-up visit has moved to Wed, 10 Feb 2027.`,
+      `Test Clinic (patient ${patient.code}): Your follow-up visit is on Mon, 8 Feb 2027.`,
     ]);
     const notices = await (await clinic.linkPatient(patient)).get('/notices');
     expect(notices.items.map(notice => notice.kind)).toEqual([

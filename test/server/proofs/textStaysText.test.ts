@@ -21,7 +21,7 @@ test('markup, quotes and line breaks stay text in mail', async () => {
 
 test('and in SMS', async () => {
   const [{text}] = await server.messagesTo('+919822054321');
-  expect(text).toContain(`${ON_ONE_LINE}: Your follow-up`);
+  expect(text).toContain(`${ON_ONE_LINE} (patient P-000001): Your follow-up`);
 });
 
 test('and in the PDF', async () => {

@@ -22,7 +22,11 @@ const reminderTimeOf = ({timezone, dueDate}: Due) =>
 /** Clearing the flag and queueing the message commit together, so no second server repeats it. */
 const remindSome = async (work: Work, due: Due) => {
   const batch = await work.unscopedDb
-    .select({followUp: followUps, patient: patients, clinicName: clinics.name})
+    .select({
+      followUp: followUps,
+      patient: patients,
+      clinic: {name: clinics.name, timezone: clinics.timezone},
+    })
     .from(followUps)
     .innerJoin(clinics, eq(clinics.id, followUps.clinicId))
     .innerJoin(patients, eq(patients.id, followUps.patientId))

@@ -35,7 +35,7 @@ const announce = async (call: TeamCall, followUp: FollowUp & FollowUpRow, known?
     await notifyPatient(call, NOTICE_KINDS[status], {
       followUp,
       patient,
-      clinicName: call.actor.clinic.name,
+      clinic: call.actor.clinic,
     });
   }
   return followUp;

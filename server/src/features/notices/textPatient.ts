@@ -5,6 +5,7 @@ import {clinicScope, lockPatientOf} from '../../shared/access/accessScope';
 import {toTeam} from '../../shared/events/audiences';
 import type {Job} from '../../shared/jobs/job';
 import type {Services} from '../../shared/services';
+import {type SmsTemplate, type SmsValues, type SmsWording, wordSms} from '../../shared/sms/wordSms';
 import {runWork} from '../../shared/work/startWork';
 import type {Work} from '../../shared/work/work';
 import {patients} from '../patients/tables';
@@ -13,14 +14,19 @@ import {patientTexts} from './tables';
 
 const TRIES_BEFORE_FAILED = 2;
 
-type NewText = {
-  patient: Pick<
-    typeof patients.$inferSelect,
-    'id' | 'clinicId' | 'phone' | 'wantsNotices' | 'diedOn'
-  >;
+type Recipient = Pick<
+  typeof patients.$inferSelect,
+  'id' | 'clinicId' | 'code' | 'language' | 'phone' | 'wantsNotices' | 'diedOn'
+>;
+
+type NewText<Template extends SmsTemplate> = {
+  patient: Recipient;
   /** The record that the text is about. */
   subjectId: string;
-  text: string;
+  template: Template;
+  values: Omit<SmsValues<Template>, 'patientCode'>;
+  /** When the text stops being of use. It is not sent after that. */
+  expiresAt: Date | string;
 };
 
 // A delayed "booked" that arrived after its "moved" would leave the patient with the wrong date.
@@ -29,7 +35,7 @@ const isSuperseded = sql<boolean>`exists (
   where newer.subject_id = ${patientTexts.subjectId}
     and newer.created_at > ${patientTexts.createdAt} and newer.status = 'sent')`;
 
-const phoneToText = ({phone, wantsNotices, diedOn}: NewText['patient']) =>
+const phoneToText = ({phone, wantsNotices, diedOn}: Recipient) =>
   wantsNotices && !diedOn ? phone : null;
 
 const setStatus = (
@@ -52,9 +58,9 @@ const setStatus = (
     }
   });
 
-export const sendPatientText: Job<{id: string; text: string}> = {
+export const sendPatientText: Job<{id: string; expiresAt: string} & SmsWording> = {
   name: 'sendPatientText',
-  run: async (services, {id, text}, attempt) => {
+  run: async (services, {id, expiresAt, ...wording}, attempt) => {
     // Read on every try, so that a corrected phone, a "stop" or a death applies to a text still waiting.
     const [waiting] = await services.unscopedDb
       .select({
@@ -69,10 +75,10 @@ export const sendPatientText: Job<{id: string; text: string}> = {
       return;
     }
     const to = phoneToText(waiting.patient);
-    if (!to || waiting.isSuperseded || !services.sms) {
+    if (!to || waiting.isSuperseded || !services.sms || new Date(expiresAt) <= services.clock()) {
       return setStatus(services, id, 'dropped');
     }
-    await services.sms({id, to, text}).catch(async error => {
+    await services.sms({id, to, ...wording}).catch(async error => {
       if (attempt >= TRIES_BEFORE_FAILED && waiting.status !== 'failed') {
         await setStatus(services, id, 'failed');
       }
@@ -82,8 +88,11 @@ export const sendPatientText: Job<{id: string; text: string}> = {
   },
 };
 
-/** Queues an SMS if the patient may be texted. It must contain no name or clinical detail. */
-export const textPatient = async (work: Work, {patient, subjectId, text}: NewText) => {
+/** Queues an SMS if the patient may be texted. It is in their language, and carries their code. */
+export const textPatient = async <Template extends SmsTemplate>(
+  work: Work,
+  {patient, subjectId, template, values, expiresAt}: NewText<Template>,
+) => {
   if (!work.services.sms || !phoneToText(patient)) {
     return;
   }
@@ -94,5 +103,10 @@ export const textPatient = async (work: Work, {patient, subjectId, text}: NewTex
     subjectId,
     createdAt: work.at,
   });
-  work.enqueue(sendPatientText, {id, text: text.replace(/\s+/g, ' ')});
+  const withCode = {...values, patientCode: patient.code} as SmsValues<Template>;
+  work.enqueue(sendPatientText, {
+    id,
+    expiresAt: new Date(expiresAt).toISOString(),
+    ...wordSms(template, patient.language, withCode),
+  });
 };

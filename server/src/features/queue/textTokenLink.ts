@@ -1,18 +1,22 @@
-import type {Language} from '../../../../contract/schemas/languages';
+import {millisecondsInHour} from 'date-fns/constants';
+
 import type {WaitEntry} from '../../../../contract/schemas/queue';
 import type {ClinicCall} from '../../shared/http/call';
+import {later} from '../../shared/time/later';
 import {textPatient} from '../notices/textPatient';
 import {findPatient} from '../patients/findPatient';
 
-const WORDING: Record<Language, (clinic: string, token: number, link: string) => string> = {
-  en: (clinic, token, link) =>
-    `${clinic}: your token is ${token}. See your place in the queue: ${link}`,
-  hi: (clinic, token, link) => `${clinic}: आपका टोकन ${token} है। कतार में अपनी जगह देखें: ${link}`,
-};
+const LIFETIME_MS = 2 * millisecondsInHour;
 
-export const textTokenLink = async (call: ClinicCall, entry: WaitEntry) => {
-  const patient = await findPatient(call, entry.patientId);
-  const link = `${call.services.publicUrl}/app/t/${entry.linkKey}`;
-  const text = WORDING[patient.language](call.actor.clinic.name, entry.token, link);
-  await textPatient(call, {patient, subjectId: entry.id, text});
-};
+export const textTokenLink = async (call: ClinicCall, entry: WaitEntry) =>
+  textPatient(call, {
+    patient: await findPatient(call, entry.patientId),
+    subjectId: entry.id,
+    template: 'tokenLink',
+    values: {
+      clinic: call.actor.clinic.name,
+      token: entry.token,
+      link: `${call.services.publicUrl}/app/t/${entry.linkKey}`,
+    },
+    expiresAt: later(call.now, LIFETIME_MS),
+  });

@@ -1,15 +1,13 @@
-import {randomUUID} from 'node:crypto';
-
 import type {Job} from '../jobs/job';
-import type {Work} from '../work/work';
 import type {Sms} from './smsSender';
 
-export const sendSms: Job<Sms> = {
+/** For a code that someone is waiting for. Texts to patients go through `textPatient`. */
+export const sendSms: Job<Sms & {expiresAt: string}> = {
   name: 'sendSms',
   maxAttempts: 7,
-  run: async ({sms}, message) => sms?.(message),
+  run: async ({sms, clock}, {expiresAt, ...message}) => {
+    if (!(new Date(expiresAt) <= clock())) {
+      await sms?.(message);
+    }
+  },
 };
-
-/** For a text that is useless after ten minutes, such as a code. */
-export const queueSms = (work: Work, to: string, text: string) =>
-  work.enqueue(sendSms, {id: randomUUID(), to, text});

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 
@@ -5,7 +6,8 @@ import {PHONE_CODE_MS} from '../../../../../contract/rules/sessionLimits';
 import {digest} from '../../../shared/access/secrets';
 import type {AnyCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
-import {queueSms} from '../../../shared/sms/sendSms';
+import {sendSms} from '../../../shared/sms/sendSms';
+import {wordSms} from '../../../shared/sms/wordSms';
 import {later} from '../../../shared/time/later';
 import {
   codesToPhone,
@@ -57,11 +59,12 @@ export const sendCode = async (call: AnyCall, phone: string) => {
     .insert(phoneCodes)
     .values({phone, ...stored})
     .onConflictDoUpdate({target: phoneCodes.phone, set: stored});
-  queueSms(
-    call,
-    phone,
-    `${code} is your Turnwell code. It works for ${LIFETIME_MIN} minutes. Do not share it with anyone.`,
-  );
+  call.enqueue(sendSms, {
+    id: randomUUID(),
+    to: phone,
+    expiresAt: stored.expiresAt,
+    ...wordSms('phoneCode', 'en', {code, minutes: LIFETIME_MIN}),
+  });
 };
 
 /** Whether the code is right. A right one is used up; a wrong try must still be committed. */

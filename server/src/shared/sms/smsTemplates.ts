@@ -1,0 +1,32 @@
+import type {Language} from '../../../../contract/schemas/languages';
+
+/**
+ * Every text that the server sends. Operators register these wordings, so changing one needs an
+ * upgrade step. None holds a name or clinical detail: the code tells a family whom a text is for.
+ */
+export const SMS_TEMPLATES = {
+  phoneCode: {
+    en: '{code} is your Turnwell code. It works for {minutes} minutes. Do not share it with anyone.',
+    hi: '{code} आपका Turnwell कोड है। यह {minutes} मिनट तक चलेगा। इसे किसी को न बताएँ।',
+  },
+  tokenLink: {
+    en: '{clinic} (patient {patientCode}): Your token is {token}. See your place in the queue: {link}',
+    hi: '{clinic} (मरीज़ {patientCode}): आपका टोकन {token} है। कतार में अपनी जगह देखें: {link}',
+  },
+  followUpSet: {
+    en: '{clinic} (patient {patientCode}): Your follow-up visit is on {date}.',
+    hi: '{clinic} (मरीज़ {patientCode}): आपका फ़ॉलो-अप {date} को है।',
+  },
+  followUpMoved: {
+    en: '{clinic} (patient {patientCode}): Your follow-up visit has moved to {date}.',
+    hi: '{clinic} (मरीज़ {patientCode}): आपका फ़ॉलो-अप अब {date} को है।',
+  },
+  followUpCancelled: {
+    en: '{clinic} (patient {patientCode}): Your follow-up visit on {date} is cancelled.',
+    hi: '{clinic} (मरीज़ {patientCode}): {date} का आपका फ़ॉलो-अप रद्द कर दिया गया है।',
+  },
+  followUpReminder: {
+    en: '{clinic} (patient {patientCode}): Reminder: your follow-up visit is on {date}.',
+    hi: '{clinic} (मरीज़ {patientCode}): याद रखें: आपका फ़ॉलो-अप {date} को है।',
+  },
+} as const satisfies Record<string, Record<Language, string>>;
