@@ -75,3 +75,37 @@ test('a merge never deadlocks with work on the duplicate, and leaves none of it 
   }
   expect(countDeadlocks()).toBe(0);
 }, 120_000);
+
+test('a lock taken by a statement that began before an edit and a merge sees the merge', async () => {
+  const {desk, addPatient} = await server.createClinic();
+  const [kept, duplicate] = await times(2, () => addPatient());
+  const {pool} = server.services;
+  const isWaiting = async () =>
+    (
+      await pool.query(
+        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      )
+    ).rowCount;
+
+  const other = await pool.connect();
+  await other.query('select pg_advisory_lock(7)');
+  const locked = pool.query(
+    `with pause as materialized (select pg_advisory_xact_lock(7))
+     select merged_into_id from patients, pause where id = $1 for key share of patients`,
+    [duplicate.id],
+  );
+  await expect.poll(isWaiting).toBe(1);
+  await desk.patch(`/patients/${duplicate.id}`, {address: 'Station Road'});
+
+  // PostgreSQL forgets the merge's own lock only when another write has shared the row with it.
+  await other.query('begin');
+  await other.query('select from patients where id = $1 for key share', [duplicate.id]);
+  const merged = desk.post('/merges', {keptId: kept.id, duplicateId: duplicate.id});
+  await expect.poll(isWaiting).toBe(2);
+  await other.query('commit');
+  await merged;
+  await other.query('select pg_advisory_unlock(7)');
+  other.release();
+
+  expect((await locked).rows).toEqual([{merged_into_id: kept.id}]);
+});

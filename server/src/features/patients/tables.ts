@@ -50,6 +50,8 @@ export const patients = pgTable(
   table => [
     unique('patients_in_clinic').on(table.id, table.clinicId),
     unique('patients_code').on(table.clinicId, table.code),
+    // Makes a merge a change of key. Otherwise a key share lock can return the row from before it.
+    unique('patients_merge_key').on(table.id, table.mergedIntoId),
     index('patients_by_revision').on(table.clinicId, table.revision),
     index('patients_by_phone').on(table.phone),
     index('patients_merged')

@@ -1,0 +1,1 @@
+ALTER TABLE "patients" ADD CONSTRAINT "patients_merge_key" UNIQUE("id","merged_into_id");
