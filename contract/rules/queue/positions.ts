@@ -3,23 +3,32 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import type {WaitEntry} from '../../schemas/queue';
 
 export type QueuePosition = Pick<WaitEntry, 'position' | 'peopleAhead' | 'estimatedWaitMin'>;
-type Queued = Pick<WaitEntry, 'doctorId' | 'status' | 'calledAt'>;
-type Pace = {avgConsultMin: number; now: Date};
+type Queued = Pick<WaitEntry, 'doctorId' | 'status' | 'calledAt'> & Pick<Timing, 'availableAt'>;
+type Timing = {
+  avgConsultMin: number;
+  now: Date;
+  /** When the doctor returns or their sitting starts, if they are not seeing patients now. */
+  availableAt?: string | null;
+};
 
 export const NO_POSITION: QueuePosition = {position: 0, peopleAhead: 0, estimatedWaitMin: 0};
 
 export const minutesSince = (instant: string, now: Date) =>
   Math.max(0, Math.floor((now.getTime() - Date.parse(instant)) / millisecondsInMinute));
 
+const minutesUntil = (instant: string, now: Date) =>
+  Math.max(0, Math.ceil((Date.parse(instant) - now.getTime()) / millisecondsInMinute));
+
 /** `calledAt` is when the doctor's current consultation began, if there is one. */
 export const positionBehind = (
   peopleAhead: number,
   calledAt: string | null | undefined,
-  {avgConsultMin, now}: Pace,
+  {avgConsultMin, now, availableAt}: Timing,
 ): QueuePosition => ({
   position: peopleAhead + 1,
   peopleAhead,
   estimatedWaitMin:
+    (availableAt ? minutesUntil(availableAt, now) : 0) +
     peopleAhead * avgConsultMin +
     (calledAt ? Math.max(0, avgConsultMin - minutesSince(calledAt, now)) : 0),
 });
@@ -27,7 +36,7 @@ export const positionBehind = (
 /** Gives each entry its position. The entries are in queue order, and may be several doctors'. */
 export const withPositions = <Entry extends Queued>(
   entries: readonly Entry[],
-  pace: Pace,
+  {avgConsultMin, now}: Timing,
 ): (Entry & QueuePosition)[] => {
   const calledAt = new Map(
     entries
@@ -45,7 +54,11 @@ export const withPositions = <Entry extends Queued>(
     return Object.assign(
       {},
       entry,
-      positionBehind(peopleAhead, calledAt.get(entry.doctorId), pace),
+      positionBehind(peopleAhead, calledAt.get(entry.doctorId), {
+        avgConsultMin,
+        now,
+        availableAt: entry.availableAt,
+      }),
     );
   });
 };
