@@ -12,7 +12,7 @@ import type {EndpointTable} from './endpoint';
 
 export const orderEndpoints = {
   'POST /orders': {
-    summary: 'Order a test from a linked centre',
+    summary: 'Order a test from a linked centre, or for any lab',
     allow: ['doctor'],
     body: placeOrderInput,
     reply: orderSchema,

@@ -33,13 +33,13 @@ export const visitEndpoints = {
     reply: listedVisitSchema,
   },
   'GET /visits/:id/history': {
-    summary: "List the earlier values of a visit's notes and diagnosis, newest first",
+    summary: "List the earlier values of a visit's notes, diagnosis and advice, newest first",
     allow: TEAM,
     params: idParams,
     reply: pageOf(visitChangeSchema),
   },
   'PATCH /visits/:id': {
-    summary: 'Write or amend the notes or diagnosis of your own visit, or finish it',
+    summary: 'Write or amend the notes, diagnosis or advice of your own visit, or finish it',
     allow: ['doctor'],
     params: idParams,
     body: changeVisitInput,

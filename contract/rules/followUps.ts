@@ -9,6 +9,7 @@ export const FOLLOW_UP_INTERVALS = {
   oneWeek: {weeks: 1},
   twoWeeks: {weeks: 2},
   oneMonth: {months: 1},
+  threeMonths: {months: 3},
 };
 
 export type FollowUpInterval = keyof typeof FOLLOW_UP_INTERVALS;

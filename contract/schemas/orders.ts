@@ -20,7 +20,8 @@ export const orderSchema = z.object({
   visitId: idField,
   patientId: idField,
   doctorId: idField,
-  centreId: idField,
+  /** Null, with the centre's name and type, for a test that may be done at any lab. */
+  centreId: idField.nullable(),
   testType: z.string(),
   /** From the doctor to the centre. Empty for a patient. */
   note: z.string(),
@@ -31,8 +32,8 @@ export const orderSchema = z.object({
   patient: referredPatientSchema,
   doctorName: z.string(),
   clinicName: z.string(),
-  centreName: z.string(),
-  centreType: z.enum(CENTRE_TYPES),
+  centreName: z.string().nullable(),
+  centreType: z.enum(CENTRE_TYPES).nullable(),
   /** Its centre can no longer see it. */
   isUnlinked: z.boolean(),
   /** Nobody has joined its centre yet. */
@@ -45,7 +46,8 @@ const testInput = z.object({
 });
 const referralInput = z.object({
   visitId: idInput,
-  centreId: idInput,
+  /** Null for any lab: the test is printed on the visit's sheet, and no centre sees it. */
+  centreId: idInput.nullable(),
   note: textInput(1000).default(''),
 });
 

@@ -16,6 +16,7 @@ import {
 export const VISIT_STATUSES = ['open', 'done'] as const;
 export const MAX_NOTES_LENGTH = 20_000;
 export const MAX_DIAGNOSIS_LENGTH = 200;
+export const MAX_ADVICE_LENGTH = 2000;
 
 export const visitSchema = z.object({
   id: idField,
@@ -25,10 +26,14 @@ export const visitSchema = z.object({
   date: dateField,
   notes: z.string(),
   diagnosis: z.string(),
+  /** Whether the patient's sheet shows the diagnosis. */
+  printsDiagnosis: z.boolean(),
+  /** For the patient, one point to a line. */
+  advice: z.string(),
   status: z.enum(VISIT_STATUSES),
   createdAt: instantField,
   finishedAt: instantField.nullable(),
-  /** The last time that its notes or diagnosis changed after it was finished. */
+  /** The last time that its notes, diagnosis or advice changed after it was finished. */
   amendedAt: instantField.nullish(),
 });
 
@@ -40,7 +45,9 @@ export const listedVisitSchema = visitSchema.extend({
 export const changeSchema = z.object({changedAt: instantField, memberName: z.string().nullable()});
 
 export const visitChangeSchema = changeSchema.extend({
-  before: visitSchema.pick({notes: true, diagnosis: true}).partial(),
+  before: visitSchema
+    .pick({notes: true, diagnosis: true, printsDiagnosis: true, advice: true})
+    .partial(),
   /** False for a change made while the visit was open. */
   isAmendment: z.boolean(),
 });
@@ -57,6 +64,9 @@ export const changeVisitInput = z.object({
   /** The notes that this edit began from. If they have changed since, both versions are kept. */
   notesBefore: textInput(MAX_NOTES_LENGTH * 2).optional(),
   diagnosis: textInput(MAX_DIAGNOSIS_LENGTH).optional(),
+  /** Left out, it stays as it is, but a new diagnosis that comes with `X-Done-At` turns it off. */
+  printsDiagnosis: z.boolean().optional(),
+  advice: textInput(MAX_ADVICE_LENGTH).optional(),
   status: z.literal('done').optional(),
 });
 

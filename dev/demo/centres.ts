@@ -44,7 +44,7 @@ const seedCentre = async (
     const {id, patient, centreName, doctorName} = await order(result.title);
     const pdf = drawReportPdf({
       ...result,
-      centre: centreName,
+      centre: centreName ?? '',
       patient: `${patient.name}, ${patient.code}. Referred by ${doctorName}.`,
     });
     const values = result.rows.flatMap(([test, written = '', range]) => {

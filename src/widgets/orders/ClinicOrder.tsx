@@ -51,7 +51,7 @@ export const ClinicOrder = ({order, source}: {order: ShownOrder; source: LoadSta
       )}
       <OrderDetails
         order={order}
-        otherParty={order.centreName}
+        otherParty={order.centreName ?? t('anyLab')}
         onOpenPatient={() => navigate('PatientDetail', {patientId: order.patientId})}
       />
     </ScrollScreen>

@@ -1,3 +1,5 @@
+import {useTranslation} from 'react-i18next';
+
 import type {ListedOrder} from '../../features/api/orders/ordersApi';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {ListRow} from '../../shared/ui/rows/ListRow';
@@ -8,12 +10,14 @@ import {OrderTags} from './OrderTags';
 type OrderRowProps = {order: ListedOrder; note: string; namesPatient?: boolean};
 
 export const OrderRow = ({order, note, namesPatient = false}: OrderRowProps) => {
+  const {t} = useTranslation('centres');
   const {navigate} = useAppNavigation();
+  const centreName = order.centreName ?? t('ordering.anyLab');
   return (
     <ListRow
       title={namesPatient ? order.patient.name : order.testType}
-      subtitle={namesPatient ? `${order.testType} · ${order.centreName}` : order.centreName}
-      icon={CENTRE_ICONS[order.centreType]}
+      subtitle={namesPatient ? `${order.testType} · ${centreName}` : centreName}
+      icon={CENTRE_ICONS[order.centreType ?? 'lab']}
       note={note}
       onPress={() =>
         order.isUnsent ? navigate('Outbox') : navigate('Order', {orderId: order.id})

@@ -24,7 +24,7 @@ export const centreRoutes = {
     body: placeOrderInput,
     handle: (call, input) => {
       const {patientId, doctorId, doctorName} = find(call, call.data.visits, input.visitId);
-      const centre = find(call, call.data.centres, input.centreId);
+      const centre = input.centreId ? find(call, call.data.centres, input.centreId) : null;
       return insert(call, call.data.orders, {
         ...input,
         patientId,
@@ -33,8 +33,8 @@ export const centreRoutes = {
         status: 'ordered',
         patient: withAge(call, find(call, call.data.patients, patientId)),
         clinicName: call.clinic.name,
-        centreName: centre.name,
-        centreType: centre.type,
+        centreName: centre?.name ?? null,
+        centreType: centre?.type ?? null,
         isUnlinked: false,
         hasNoUsers: false,
         closedAt: null,

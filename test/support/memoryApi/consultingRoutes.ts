@@ -30,6 +30,8 @@ export const startVisit = (call, {id, patientId, date = call.today}) =>
     doctorName: call.member.displayName,
     notes: '',
     diagnosis: '',
+    printsDiagnosis: true,
+    advice: '',
     status: 'open',
     finishedAt: null,
   });

@@ -10,7 +10,7 @@ import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {requireMedicines} from '../prescriptions/requireMedicines';
 import {medicineGroups} from './tables';
 
-const requireEditable = ({actor}: TeamCall, group: typeof medicineGroups.$inferSelect) => {
+const requireEditable = ({actor}: TeamCall, group: {ownerDoctorId: string | null}) => {
   if (!mayEditGroup({...actor, id: actor.memberId}, group)) {
     throw accessDenied();
   }

@@ -1,7 +1,8 @@
 import {boolean, index, jsonb, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 
+import type {FollowUpInterval} from '../../../../contract/rules/followUps';
 import type {TypedDirections, PrescriptionItem} from '../../../../contract/schemas/prescriptions';
-import {primaryId, withinClinic} from '../../shared/database/columns';
+import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import {members} from '../accounts/tables';
 import {owningClinic} from '../clinics/tables';
 
@@ -13,6 +14,10 @@ export const medicineGroups = pgTable(
     ownerDoctorId: uuid(),
     name: text().notNull(),
     items: jsonb().$type<PrescriptionItem[]>().notNull(),
+    diagnosis: text().notNull().default(''),
+    tests: jsonb().$type<string[]>().notNull().default([]),
+    advice: text().notNull().default(''),
+    followUpInterval: text().$type<FollowUpInterval>(),
   },
   table => [
     index('medicine_groups_by_owner').on(table.clinicId, table.ownerDoctorId),
@@ -33,5 +38,20 @@ export const doctorDoses = pgTable(
   table => [
     primaryKey({columns: [table.doctorId, table.medicineId]}),
     withinClinic('doctor_doses_doctor', [table.clinicId, table.doctorId], members),
+  ],
+);
+
+/** Advice that a doctor has saved, to give again with a tap. */
+export const adviceLines = pgTable(
+  'advice_lines',
+  {
+    clinicId: uuid().notNull(),
+    doctorId: uuid().notNull(),
+    line: text().notNull(),
+    savedAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.doctorId, table.line]}),
+    withinClinic('advice_lines_doctor', [table.clinicId, table.doctorId], members),
   ],
 );

@@ -4,6 +4,7 @@ import {date, doublePrecision, index, pgTable, smallint, text, uuid} from 'drizz
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import {members} from '../accounts/tables';
 import {centres} from '../centres/tables';
+import {orders} from '../orders/tables';
 import {patients} from '../patients/tables';
 import {reports} from '../reports/tables';
 
@@ -45,6 +46,8 @@ export const labValues = pgTable(
     clinicId: uuid().notNull(),
     patientId: uuid().notNull(),
     reportId: uuid(),
+    /** The order for any lab that it answers, where it came with no report. */
+    orderId: uuid(),
     centreId: uuid().references(() => centres.id),
     /** Shared by values that were entered together: their report's ID, or else the first one's. */
     batchId: uuid().notNull(),
@@ -66,6 +69,7 @@ export const labValues = pgTable(
     index('lab_values_by_report').on(table.reportId),
     withinClinic('lab_values_patient', [table.clinicId, table.patientId], patients),
     withinClinic('lab_values_report', [table.clinicId, table.reportId], reports),
+    withinClinic('lab_values_order', [table.clinicId, table.orderId], orders),
     withinClinic('lab_values_marked_by', [table.clinicId, table.markedById], members),
   ],
 );

@@ -13,9 +13,7 @@ const cancel = async (call: Call, order: Order): Promise<Order> => {
   if (order.status === 'cancelled') {
     return order;
   }
-  if (!order.isUnlinked) {
-    notifyCentre(call, order, 'orderCancelled');
-  }
+  notifyCentre(call, order, 'orderCancelled');
   return moveOrder(call, order, 'cancelled');
 };
 

@@ -25,7 +25,7 @@ export const refuseIfOrderIs = (status: 'cancelled' | 'resulted', order: Order) 
 
 /** An unlinked centre gets no events. */
 export const centreAudiences = (order: Order) =>
-  order.isUnlinked ? [] : [toCentre(order.centreId)];
+  order.centreId && !order.isUnlinked ? [toCentre(order.centreId)] : [];
 
 export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'reopened') => {
   const {id, clinicId, patientId} = order;
@@ -34,7 +34,7 @@ export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'r
 };
 
 export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>
-  work.notify(kind, order, [toCentre(order.centreId)]);
+  work.notify(kind, order, centreAudiences(order));
 
 export const moveOrder = async (call: Call, order: Order, status: OrderStatus): Promise<Order> => {
   const change = {status, closedAt: OPEN_ORDER_STATUSES.includes(status) ? null : call.doneAt};

@@ -14,7 +14,7 @@ export const placeOrders = async (call: Call<'doctor'>, {tests, ...referral}: Pl
   const {scope, actor, doneAt} = call;
   const {visitId, centreId} = referral;
   const {patientId} = await scope.lock(visits, visitId);
-  if (foundOrDenied(await selectLinkedCentres(call, centreId)).type === 'pharmacy') {
+  if (centreId && foundOrDenied(await selectLinkedCentres(call, centreId)).type === 'pharmacy') {
     throw new Refusal(400, 'centre_takes_no_tests', {field: 'centreId'});
   }
   const shared = {...referral, patientId, doctorId: actor.memberId, createdAt: doneAt};

@@ -37,12 +37,13 @@ const withNames = (scope: AccessScope, where?: SQL) =>
       centreName: centres.name,
       centreType: centres.type,
       linkedAt: centreLinks.createdAt,
-      hasNoUsers: sql<boolean>`orders.status = 'ordered' and ${hasNoUsers(sql`orders.centre_id`)}`,
+      hasNoUsers: sql<boolean>`orders.status = 'ordered' and orders.centre_id is not null
+        and ${hasNoUsers(sql`orders.centre_id`)}`,
     })
     .innerJoin(patients, eq(patients.id, orders.patientId))
     .innerJoin(members, eq(members.id, orders.doctorId))
     .innerJoin(clinics, eq(clinics.id, orders.clinicId))
-    .innerJoin(centres, eq(centres.id, orders.centreId))
+    .leftJoin(centres, eq(centres.id, orders.centreId))
     .leftJoin(
       centreLinks,
       and(eq(centreLinks.centreId, orders.centreId), eq(centreLinks.clinicId, orders.clinicId)),
@@ -52,7 +53,7 @@ const present = ({actor, now}: Call, rows: Awaited<ReturnType<typeof withNames>>
   rows.map(({patient, timezone, linkedAt, ...order}) => ({
     ...order,
     note: actor.role === 'patient' ? '' : order.note,
-    isUnlinked: !linkedAt,
+    isUnlinked: order.centreId !== null && !linkedAt,
     patient: {
       ...patient,
       age: statedAge(patient, clinicDay(timezone, now).today),

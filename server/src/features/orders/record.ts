@@ -1,6 +1,6 @@
 import type {ServiceRequest} from '@medplum/fhirtypes';
 
-import {referTo, serviceRequest} from '../../shared/fhir/elements';
+import {ifAny, referTo, serviceRequest} from '../../shared/fhir/elements';
 import type {RecordKind} from '../../shared/records/recordKind';
 import {visitRecord} from '../visits/record';
 import {orders} from './tables';
@@ -17,7 +17,7 @@ const toServiceRequest = (order: typeof orders.$inferSelect): ServiceRequest => 
   status: FHIR_STATUSES[order.status],
   intent: 'order',
   code: {text: order.testType},
-  performer: [referTo('Organization', order.centreId)],
+  performer: ifAny(order.centreId, id => [referTo('Organization', id)]),
 });
 
 export const orderRecord: RecordKind<typeof orders> = {

@@ -16,9 +16,8 @@ export const orders = pgTable(
     visitId: uuid().notNull(),
     patientId: uuid().notNull(),
     doctorId: uuid().notNull(),
-    centreId: uuid()
-      .notNull()
-      .references(() => centres.id),
+    /** Null for a test that the patient may have done at any lab. */
+    centreId: uuid().references(() => centres.id),
     testType: text().notNull(),
     note: text().notNull().default(''),
     status: text({enum: ORDER_STATUSES}).notNull().default('ordered'),

@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {date, index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
+import {boolean, date, index, pgTable, text, unique, uuid} from 'drizzle-orm/pg-core';
 
 import {VISIT_STATUSES} from '../../../../contract/schemas/visits';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
@@ -16,6 +16,8 @@ export const visits = pgTable(
     date: date().notNull(),
     notes: text().notNull().default(''),
     diagnosis: text().notNull().default(''),
+    printsDiagnosis: boolean().notNull().default(true),
+    advice: text().notNull().default(''),
     status: text({enum: VISIT_STATUSES}).notNull().default('open'),
     createdAt: instant().notNull(),
     finishedAt: instant(),

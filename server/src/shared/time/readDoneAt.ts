@@ -11,6 +11,9 @@ const PROMPT_MS = 2000;
 
 export const doneAtHeader = z.object({'x-done-at': instantInput.optional()});
 
+/** Whether a write came through a device's send queue, however short its wait. */
+export const wasQueued = (http: Http) => 'x-done-at' in http.env.incoming.headers;
+
 /** When a write that waited on a device was made. It can wait no longer than its key lasts. */
 export const readDoneAt = (http: Http, now: Date) => {
   const stated = validate(doneAtHeader, http.env.incoming.headers)['x-done-at'];

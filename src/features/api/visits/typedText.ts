@@ -2,16 +2,25 @@ import type {Visit} from '../../../../contract/schemas/visits';
 import {defineDraft} from '../../drafts/defineDraft';
 import {enqueue} from '../../outbox/outboxActions';
 import type {AppThunk, RootState} from '../../redux/storeTypes';
+import {withText} from './visitText';
 import {saveVisitText, type VisitSubject, type VisitText} from './visitWrites';
 
-/** By visit: notes and a diagnosis that have been typed and not yet queued. */
+/** By visit: notes, a diagnosis and advice that have been typed and not yet queued. */
 export const typedText = defineDraft<VisitText>('visitText');
 
 export const typeNotes = (visit: Visit, notes: string) =>
   typedText.update(visit.id, typed => ({notesBefore: visit.notes, ...typed, notes}));
 
 export const typeDiagnosis = (visit: Visit, diagnosis: string) =>
-  typedText.update(visit.id, typed => ({...typed, diagnosis}));
+  typedText.update(visit.id, typed => ({
+    ...typed,
+    diagnosis,
+    printsDiagnosis: withText(visit, typed).printsDiagnosis,
+  }));
+
+/** The visit with what has been typed and not yet queued. */
+export const selectVisitAsTyped = <Shown extends Visit>(state: RootState, visit: Shown) =>
+  withText(visit, typedText.select(state, visit.id));
 
 export const selectDiagnosis = (state: RootState, visit: Visit) =>
   typedText.select(state, visit.id)?.diagnosis ?? visit.diagnosis;

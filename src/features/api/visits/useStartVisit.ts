@@ -4,6 +4,7 @@ import {clinicToday, serverNow} from '../../clock/serverTime';
 import {enqueue} from '../../outbox/outboxActions';
 import {useAppStore} from '../../redux/hooks';
 import type {RootState} from '../../redux/storeTypes';
+import {UNWRITTEN} from './visitText';
 import {startVisit} from './visitWrites';
 
 /** The write that starts a visit of the signed-in doctor's, now. */
@@ -17,8 +18,7 @@ export const newVisitWrite = (state: RootState, patientId: string, patientName: 
     doctorId: member?.id ?? '',
     doctorName: member?.displayName ?? '',
     date: clinicToday(state),
-    notes: '',
-    diagnosis: '',
+    ...UNWRITTEN,
     status: 'open',
     createdAt: new Date(serverNow(state)).toISOString(),
     finishedAt: null,

@@ -3,6 +3,7 @@ import type {ListedVisit} from '../../../../contract/schemas/visits';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
 import {keepLive, prefetch} from '../../subjects/offlineRead';
+import {UNWRITTEN, withText} from './visitText';
 import {finishVisit, saveVisitText, startVisit} from './visitWrites';
 
 export const visitsApi = defineSubject({
@@ -21,14 +22,16 @@ export const visitsApi = defineSubject({
     ],
   }),
   pending: definePending<ListedVisit>(({add, update, evenIfFailed}) => [
-    evenIfFailed(add(startVisit, ({input}) => [input])),
+    evenIfFailed(add(startVisit, ({input}) => [{...UNWRITTEN, ...input}])),
     evenIfFailed(
-      update(saveVisitText, ({input, reply}, visit) => {
-        const {notes = visit.notes, diagnosis = visit.diagnosis} = reply ?? input.text;
-        return (
-          visit.id === input.visitId && {notes, diagnosis, amendedAt: (reply ?? visit).amendedAt}
-        );
-      }),
+      update(
+        saveVisitText,
+        ({input, reply}, visit) =>
+          visit.id === input.visitId && {
+            ...withText(visit, reply ?? input.text),
+            amendedAt: (reply ?? visit).amendedAt,
+          },
+      ),
     ),
     update(finishVisit, ({input}, {id}) => id === input.visitId && {status: 'done'}),
   ]),

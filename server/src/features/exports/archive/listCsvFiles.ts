@@ -9,7 +9,7 @@ import {members, users} from '../../accounts/tables';
 import {mayNameActor} from '../../audit/outsiders';
 import {centreLinks, centres} from '../../centres/tables';
 import {clinics} from '../../clinics/tables';
-import {doctorDoses, medicineGroups} from '../../groups/tables';
+import {adviceLines, doctorDoses, medicineGroups} from '../../groups/tables';
 import {recordHistory} from '../../history/tables';
 import {medicines} from '../../medicines/tables';
 import {patientMerges} from '../../merges/tables';
@@ -130,5 +130,6 @@ export const listCsvFiles = (
   }),
   tableFile(scope, medicineGroups, medicineGroups.name),
   tableFile(scope, doctorDoses, doctorDoses.doctorId),
+  tableFile(scope, adviceLines, adviceLines.savedAt),
   {name: 'audit_log', rows: selectAuditLog(scope, clinicId)},
 ];
