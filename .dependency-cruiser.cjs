@@ -88,6 +88,7 @@ module.exports = {
       '^src/shared/native/',
     ),
     ...folderLayers('server/src/features', [
+      'hours',
       'accounts',
       'patients',
       'notices',

@@ -1,4 +1,5 @@
 import accounts from './accounts.json';
+import appointments from './appointments.json';
 import centres from './centres.json';
 import common from './common.json';
 import exporting from './exports.json';
@@ -22,6 +23,7 @@ export const PROBLEMS = {
   ...centres,
   ...exporting,
   ...followUps,
+  ...appointments,
   ...sending,
 };
 

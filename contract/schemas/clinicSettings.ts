@@ -27,6 +27,9 @@ export const queueSettingFields = {
   avgConsultMin: z.number().int().min(1).max(MAX_CONSULT_MIN),
   remoteJoin: z.boolean(),
   tokenSms: z.boolean(),
+  selfBooking: z.boolean(),
+  /** How many appointments a patient may have coming before they must ask the desk. */
+  selfBookingLimit: z.number().int().min(1).max(10),
 };
 
 export const clinicChangeInput = z

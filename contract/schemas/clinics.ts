@@ -8,6 +8,16 @@ export const doctorSchema = z.object({
   awayUntil: instantField.nullable(),
 });
 
+export const leaveSchema = z.object({id: idField, from: dateField, to: dateField});
+
+export const doctorHoursSchema = z.object({
+  /** In order of weekday, from 1 for Monday, and of time. */
+  weekly: z.array(z.object({weekday: z.number(), from: z.string(), to: z.string()})),
+  slotMin: z.number(),
+  /** Leave that is not over. Both dates are included. */
+  leave: z.array(leaveSchema),
+});
+
 export const clinicSchema = z.object({
   id: idField,
   name: z.string(),
@@ -18,11 +28,15 @@ export const clinicSchema = z.object({
   avgConsultMin: z.number(),
   remoteJoin: z.boolean(),
   tokenSms: z.boolean(),
+  /** Some doctor has, or once had, hours or leave. */
+  hasHours: z.boolean(),
+  selfBooking: z.boolean(),
+  selfBookingLimit: z.number(),
   createdAt: instantField,
   // Some phones reject valid time zone names, so the server computes these two.
   today: dateField,
   utcOffsetMin: z.number(),
-  doctors: z.array(doctorSchema),
+  doctors: z.array(doctorSchema.extend({hours: doctorHoursSchema.optional()})),
 });
 
 export type Doctor = z.infer<typeof doctorSchema>;

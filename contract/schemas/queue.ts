@@ -33,6 +33,8 @@ export const waitEntrySchema = z.object({
   joinedAt: instantField,
   /** Null for someone who joined remotely, until the desk sees them. */
   arrivedAt: instantField.nullable(),
+  /** The time of the appointment that it was placed by. */
+  bookedFor: instantField.nullish(),
   calledAt: instantField.nullable(),
 });
 
@@ -54,6 +56,8 @@ export const checkInInput = z.object({
   complaint: complaintInput.optional(),
   /** From the doctor, who is already seeing the patient: opens the entry with this visit. */
   visitId: idInput.optional(),
+  /** Needed only for an appointment of another sitting or doctor. */
+  appointmentId: idInput.optional(),
 });
 
 export const changeEntryInput = z

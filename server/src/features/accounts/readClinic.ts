@@ -7,6 +7,7 @@ import {clinicDay} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
 import {members} from '../accounts/tables';
 import {clinics} from '../clinics/tables';
+import {readHours} from '../hours/readHours';
 
 const selectClinicByDoctor = preparedUnscoped((db, {clinicId}: Params<{clinicId: string}>) =>
   db
@@ -34,5 +35,11 @@ export const readClinic = async (
     .map(doctor =>
       doctor.awayUntil && doctor.awayUntil > at ? doctor : {...doctor, awayUntil: null},
     );
-  return {...clinic, ...clinicDay(clinic.timezone, now), doctors};
+  const day = clinicDay(clinic.timezone, now);
+  const hours = clinic.hasHours ? await readHours({unscopedDb}, clinicId, day.today) : undefined;
+  return {
+    ...clinic,
+    ...day,
+    doctors: hours ? doctors.map(doctor => ({...doctor, hours: hours.get(doctor.id)})) : doctors,
+  };
 };

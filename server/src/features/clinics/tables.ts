@@ -12,6 +12,10 @@ export const clinics = pgTable('clinics', {
   avgConsultMin: integer().notNull().default(10),
   remoteJoin: boolean().notNull().default(false),
   tokenSms: boolean().notNull().default(false),
+  /** Set with the first hours or leave, so that other clinics never query for them. */
+  hasHours: boolean().notNull().default(false),
+  selfBooking: boolean().notNull().default(false),
+  selfBookingLimit: integer().notNull().default(2),
   isChecklistHidden: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });

@@ -36,6 +36,8 @@ export const waitEntries = pgTable(
     complaint: text(),
     joinedAt: instant().notNull(),
     arrivedAt: instant(),
+    /** The time of the appointment that it was placed by. */
+    bookedFor: instant(),
     calledAt: instant(),
     /** Stays empty for an entry that was left over and closed at night. */
     closedAt: instant(),

@@ -1,4 +1,5 @@
 import accounts from './accounts.json';
+import appointments from './appointments.json';
 import centres from './centres.json';
 import common from './common.json';
 import exporting from './exports.json';
@@ -16,6 +17,7 @@ export const problems = {
   ...common,
   ...exporting,
   ...followUps,
+  ...appointments,
   ...imports,
   ...medicines,
   ...patients,
