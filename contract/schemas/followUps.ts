@@ -11,6 +11,8 @@ export const followUpSchema = z.object({
   patientId: idField,
   doctorId: idField,
   visitId: idField.nullable(),
+  /** Set on the next dose of something given in the clinic. */
+  prescriptionId: idField.nullable(),
   dueDate: dateField,
   status: z.enum(FOLLOW_UP_STATUSES),
   note: z.string(),

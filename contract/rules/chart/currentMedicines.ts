@@ -64,7 +64,7 @@ const listChanges = <Item extends CheckedItem>({
       isUnintended: status === 'cancelled',
       started: items.map(item => ({
         ...item,
-        ...(status === 'cancelled' && {isLongTerm: false}),
+        ...((status === 'cancelled' || item.isGivenHere) && {isLongTerm: false}),
         prescriptionId: id,
         doctorId,
         startDate: date,
@@ -90,8 +90,9 @@ export const isTakenOn = (
 const readerOf = oncePer(({findMedicine, knowledge}: Catalogue) => {
   const exposures = new Map<string, Exposure>();
   return (item: CheckedItem) => {
-    const {medicineId, name, dose, frequency, days, instructions, isLongTerm} = item;
-    const key = [medicineId, name, dose, frequency, days, instructions, isLongTerm].join('\n');
+    const {medicineId, name, dose, frequency, days, instructions} = item;
+    const marks = [item.isLongTerm, item.isGivenHere];
+    const key = [medicineId, name, dose, frequency, days, instructions, ...marks].join('\n');
     const exposure =
       exposures.get(key) ?? readExposure(item, findMedicine(medicineId), {}, knowledge);
     exposures.set(key, exposure);
@@ -117,12 +118,18 @@ const toEntry = <Item extends CheckedItem>(
   return {exposure, medicine: {...item, isLongTerm, takenSince}};
 };
 
-/** A short course at another strength, such as a steroid burst, only interrupts a long-term one. */
+/**
+ * A short course at another strength, such as a steroid burst, only interrupts a long-term one.
+ * What is given in the clinic is extra to whatever the patient takes.
+ */
 const replaces = <Item extends CheckedItem>(
   next: Entry<Item>,
   old: Entry<Item>,
   knowledge: SafetyKnowledge,
 ) => {
+  if (next.exposure.item.isGivenHere) {
+    return false;
+  }
   if (old.medicine.isNotSupplied && standsInFor(next.exposure, old.exposure, knowledge)) {
     return true;
   }
@@ -183,6 +190,7 @@ const listInterruptions = <Item>(entries: Entry<Item>[], entry: Entry<Item>) =>
     .slice(0, entries.indexOf(entry))
     .filter(
       newer =>
+        !newer.exposure.item.isGivenHere &&
         newer.medicine.prescriptionId !== entry.medicine.prescriptionId &&
         isSameTreatment(newer.exposure, entry.exposure),
     );

@@ -21,3 +21,7 @@ export const wordGivenHere = (
   ];
   return isGivenHere ? joinPresent([givenHere, ...details], stop) : '';
 };
+
+/** It counts in that day's checks, but is not something that the patient takes. */
+export const isOneDoseHere = ({isGivenHere, days}: GivenItem & {days: number}) =>
+  Boolean(isGivenHere) && days <= 1;

@@ -1,7 +1,8 @@
 import type {ChangePrescriptionInput, Prescription} from '../../schemas/prescriptions';
+import {listToDispense} from './givenHere';
 
 type SupplyState = Pick<Prescription, 'status' | 'notSupplied'> & {
-  items: readonly {medicineId: string}[];
+  items: readonly {medicineId: string; isGivenHere?: boolean}[];
 };
 
 /** The medicines not supplied after a change. Marks are added and removed, so a stale screen erases none. */
@@ -13,7 +14,7 @@ export const markSupply = (
 /** The medicines that may still be handed over. */
 export const listOwed = ({status, items, notSupplied}: SupplyState) => {
   if (status === 'sent') {
-    return items.map(item => item.medicineId);
+    return listToDispense(items).map(item => item.medicineId);
   }
   return status === 'dispensed' ? notSupplied : [];
 };

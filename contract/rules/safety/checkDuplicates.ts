@@ -3,6 +3,7 @@ import {lexiconOf} from '../medicines/lexicon';
 import {oncePer} from '../medicines/oncePer';
 import {isSystemic} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
+import {isOneDoseHere} from '../prescribing/givenHere';
 import {isSameName, type Contents} from './contents';
 import {dailyAmountOf, describePair, type Exposure} from './exposure';
 import {worstOf, type Finding} from './findings';
@@ -28,6 +29,10 @@ const leadWordOf = ({item}: Exposure) => splitWords(item.name).find(word => word
  * may take both, so that counts only if the course is ending or a doubled dose does little harm.
  */
 export const renews = (draft: Exposure, course: Exposure) => {
+  // A dose that has been given cannot be replaced, and ends nothing that is taken at home.
+  if (isOneDoseHere(course.item) || (draft.item.isGivenHere && !course.item.isGivenHere)) {
+    return false;
+  }
   if (isSameName(draft.item.name, course.item.name)) {
     return true;
   }
@@ -77,11 +82,11 @@ export const noteReplacement = (draft: Exposure, course: Exposure): Finding[] =>
         },
       ];
 
-/** An injection at the clinic, followed by tablets at home, is not taken twice over. */
-const isOneInjection = ({route, directions, item}: Exposure) => {
+/** A dose at the clinic, followed by a course at home, is not taken twice over. */
+const isDoseAtClinic = ({route, directions, item}: Exposure) => {
   const [step, ...later] = directions?.steps ?? [];
   const isOnce = step?.repeat.kind === 'once' && later.length === 0 && !directions?.asNeeded;
-  return route === 'injection' && (item.days === 1 || isOnce);
+  return isOneDoseHere(item) || (route === 'injection' && (item.days === 1 || isOnce));
 };
 
 /** Two strengths of warfarin or levothyroxine are the usual way to make up one dose. */
@@ -112,7 +117,7 @@ export const checkDuplicate = (
   }
   const {route} = first.contents;
   const isLocal = !isSystemic(route) && route !== 'inhaled';
-  const isMinor = isLocal || isOneInjection(first) !== isOneInjection(second);
+  const isMinor = isLocal || isDoseAtClinic(first) !== isDoseAtClinic(second);
   const isRunning = second.daysLeft !== undefined;
   const pair = describePair(first, second);
   const findings: Finding[] = [];

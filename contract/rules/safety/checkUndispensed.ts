@@ -1,6 +1,7 @@
 import type {Prescription} from '../../schemas/prescriptions';
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween} from '../calendar';
+import {listToDispense} from '../prescribing/givenHere';
 import {contentsOfItem, isSameName, type FindMedicine, type NamedItem} from './contents';
 import {factsOf, type CheckedItem} from './exposure';
 import type {Finding} from './findings';
@@ -17,7 +18,7 @@ export const listUndispensed = (prescriptions: readonly Earlier[]): UndispensedI
   prescriptions
     .filter(({status, pharmacyId}) => status === 'sent' && pharmacyId)
     .flatMap(({id, date, items, notSupplied}) =>
-      items
+      listToDispense(items)
         .filter(item => !notSupplied.includes(item.medicineId))
         .map(item => ({...item, prescriptionId: id, date})),
     );

@@ -19,6 +19,7 @@ export type CheckedItem = NamedItem & {
   directions?: Directions | null;
   /** The doctor's word. Left out, it follows the catalogue. */
   isLongTerm?: boolean;
+  isGivenHere?: boolean;
 };
 
 /** What the patient already takes. A medicine from elsewhere has no `endDate`. */

@@ -20,7 +20,9 @@ export const FollowUpChips = (target: FollowUpTarget) => {
   const [isPicking, setIsPicking] = useKeptSheet(['followUp', target.patientId, target.doctorId]);
   const isSaving = useRef(false);
   const {known} = useFollowUps({view: 'active', patientId: target.patientId});
-  const current = known.find(({visitId}) => !target.visitId || visitId === target.visitId);
+  const current = known.find(({visitId, prescriptionId}) =>
+    target.visitId ? visitId === target.visitId : !prescriptionId,
+  );
 
   const handleChoose = async (dueDate: string) => {
     if (dueDate === current?.dueDate || (isSaving.current && !current)) {

@@ -43,7 +43,7 @@ export const ListedFollowUpSheet = ({
         patientId={patient.id}
         patientName={patient.name}
         doctorId={doctorId}
-        current={known.find(followUp => followUp.doctorId === doctorId)}
+        current={known.find(each => each.doctorId === doctorId && !each.prescriptionId)}
         onClose={handleClose}
       />
     );

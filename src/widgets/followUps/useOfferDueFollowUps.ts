@@ -19,11 +19,15 @@ export const useOfferDueFollowUps = (patientId: string, visitId?: string) => {
 
   return async () => {
     const due = known.filter(followUp => followUp.dueDate <= today && followUp.visitId !== visitId);
+    // A next dose is named, so that it is not completed on a visit about something else.
+    const dates = due.map(({dueDate, prescriptionId, note}) =>
+      prescriptionId ? `${date(dueDate)} (${note})` : date(dueDate),
+    );
     const isConfirmed =
       due.length > 0 &&
       (await confirm({
         title: t('offer.title', {count: due.length}),
-        text: t('offer.text', {dates: due.map(({dueDate}) => date(dueDate)).join(', ')}),
+        text: t('offer.text', {dates: dates.join(', ')}),
         confirmLabel: t('actions.complete'),
         cancelLabel: t('offer.leave'),
       }));

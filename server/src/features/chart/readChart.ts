@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 
 import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
 import {listMedicineIds} from '../../../../contract/rules/chart/medicineHistory';
+import {isOneDoseHere} from '../../../../contract/rules/prescribing/givenHere';
 import type {PatientChart} from '../../../../contract/schemas/chart';
 import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/orders';
@@ -69,5 +70,5 @@ export const readCurrentMedicines = async (call: TeamCall, patientId: string) =>
     id,
     current.map(each => each.prescriptionId),
   );
-  return {items: current, nextCursor: null};
+  return {items: current.filter(each => !isOneDoseHere(each)), nextCursor: null};
 };

@@ -22,7 +22,7 @@ const toServiceRequest = (followUp: FollowUpRow): ServiceRequest => ({
 });
 
 const joinTwins = (kept: FollowUpRow, duplicate: FollowUpRow) =>
-  [kept, duplicate].every(isActiveFollowUp) &&
+  [kept, duplicate].every(row => isActiveFollowUp(row) && !row.prescriptionId) &&
   kept.doctorId === duplicate.doctorId &&
   kept.dueDate === duplicate.dueDate && {
     kept: {note: [...new Set([kept.note, duplicate.note])].filter(Boolean).join('; ')},
@@ -34,7 +34,14 @@ export const followUpRecord: RecordKind<typeof followUps> = {
   parent: {kind: visitRecord, column: followUps.visitId},
   event: 'followup.changed',
   auditSubject: 'followUp',
-  merge: {describe: row => ({at: row.createdAt, summary: row.note}), joinTwins},
+  merge: {
+    describe: ({createdAt, note, prescriptionId}) => ({
+      at: createdAt,
+      summary: note,
+      ...(prescriptionId && {parentId: prescriptionId}),
+    }),
+    joinTwins,
+  },
   orderBy: followUps.dueDate,
   archive: {omit: ['isReminderOwed']},
   fhir: {toResources: rows => rows.map(toServiceRequest)},

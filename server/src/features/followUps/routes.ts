@@ -3,6 +3,7 @@ import {type Feature, route} from '../../shared/http/route';
 import {textStatusChanged} from '../notices/hooks';
 import {deathChanged} from '../patients/hooks';
 import {applyDeathToFollowUps} from './applyDeath';
+import {nextDoseListeners} from './nextDoses';
 import {listFollowUps} from './readFollowUps';
 import {followUpRecord} from './record';
 import {sendReminders} from './sendReminders';
@@ -17,6 +18,7 @@ export const followUpsFeature: Feature = {
   sweeps: [sendReminders],
   recordKinds: [followUpRecord],
   listeners: [
+    ...nextDoseListeners,
     deathChanged.listen(applyDeathToFollowUps),
     // A follow-up shows whether its text failed.
     textStatusChanged.listen((work, {subjectId, clinicId}) =>

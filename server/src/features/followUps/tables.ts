@@ -5,6 +5,7 @@ import {FOLLOW_UP_STATUSES} from '../../../../contract/schemas/followUps';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import {members} from '../accounts/tables';
 import {patients} from '../patients/tables';
+import {prescriptions} from '../prescriptions/tables';
 import {visits} from '../visits/tables';
 
 export const followUps = pgTable(
@@ -15,6 +16,7 @@ export const followUps = pgTable(
     patientId: uuid().notNull(),
     doctorId: uuid().notNull(),
     visitId: uuid(),
+    prescriptionId: uuid().references(() => prescriptions.id),
     dueDate: date().notNull(),
     status: text({enum: FOLLOW_UP_STATUSES}).notNull().default('scheduled'),
     note: text().notNull().default(''),
@@ -32,6 +34,9 @@ export const followUps = pgTable(
     index('follow_ups_to_remind')
       .on(table.dueDate)
       .where(sql`is_reminder_owed`),
+    index('follow_ups_by_prescription')
+      .on(table.prescriptionId)
+      .where(sql`prescription_id is not null`),
     withinClinic('follow_ups_patient', [table.clinicId, table.patientId], patients),
     withinClinic('follow_ups_doctor', [table.clinicId, table.doctorId], members),
     withinClinic('follow_ups_visit', [table.clinicId, table.visitId], visits),

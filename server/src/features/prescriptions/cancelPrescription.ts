@@ -4,6 +4,7 @@ import {rebuildMedicineList} from '../chart/medicineLists';
 import {lockFacts} from '../patients/lockFacts';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {findPrescription, type FoundPrescription, lockPrescription} from './findPrescription';
+import {hasNextDose, nextDosesCancelled} from './hooks';
 import {presentPrescription} from './presentPrescription';
 import {recheckPrescriptions} from './recheckPrescriptions';
 import {refuseInState} from './refuseInState';
@@ -19,7 +20,7 @@ export const markCancelled = async (call: Call, row: FoundPrescription) => {
   return {...row, ...change};
 };
 
-export const cancelPrescription = async (call: Call, id: string) => {
+export const cancelPrescription = async (call: Call<'doctor'>, id: string) => {
   await lockFacts(call.scope, (await findPrescription(call, id)).patientId);
   const before = await lockPrescription(call, id);
   if (before.status === 'cancelled') {
@@ -29,6 +30,9 @@ export const cancelPrescription = async (call: Call, id: string) => {
     return refuseInState(call, before);
   }
   const row = await markCancelled(call, before);
+  if (hasNextDose(row)) {
+    await nextDosesCancelled.run(call, row);
+  }
   const patient = {id: row.patientId, clinicId: row.clinicId};
   await rebuildMedicineList(call, patient);
   // Clears the warnings that it raised on other prescriptions.

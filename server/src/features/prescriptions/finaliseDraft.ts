@@ -1,5 +1,6 @@
 import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
 import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
+import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
 import {listUndispensed} from '../../../../contract/rules/safety/checkUndispensed';
 import {listConfirmedKeys} from '../../../../contract/rules/safety/confirmedBefore';
@@ -41,15 +42,16 @@ export const finaliseDraft = (
   if (!warnings.every(warning => confirmed.has(warning.key))) {
     return {...draft, heldWarnings: warnings};
   }
+  const pharmacyId = listToDispense(draft.items).length > 0 ? draft.pharmacyId : null;
   const signed = signedDetailsSchema.parse({
     date: today,
     patient: toStatedPatient(record, today),
     prescriber: {...actor, name: actor.displayName},
     clinic: actor.clinic,
-    pharmacyName: record.centre?.name ?? null,
+    pharmacyName: pharmacyId && (record.centre?.name ?? null),
   });
   const items = draft.items.map(item => toPrintedItem(item, findMedicine(item.medicineId)));
-  const sent = {...draft, items, status: 'sent', confirmedWarnings: warnings} as const;
+  const sent = {...draft, pharmacyId, items, status: 'sent', confirmedWarnings: warnings} as const;
   const prescriptions = [...history.prescriptions, {...sent, date: today, at}];
   const list = toMedicineList({...history, prescriptions}, context);
   return {...sent, sentAt: at, signed, settledKeys, list};

@@ -1,5 +1,6 @@
 import {daysBetween} from '../../../../contract/rules/calendar';
 import type {CurrentMedicine} from '../../../../contract/rules/chart/currentMedicines';
+import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
 import {listOwed} from '../../../../contract/rules/prescribing/supply';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
 import {isSameMedicine, listUndispensed} from '../../../../contract/rules/safety/checkUndispensed';
@@ -30,7 +31,9 @@ export const LATER_DECISIONS = {
 } as const;
 
 const owedItems = (row: Row) =>
-  row.items.filter(item => row.pharmacyId && listOwed(row).includes(item.medicineId));
+  listToDispense(row.items).filter(
+    item => row.pharmacyId && listOwed(row).includes(item.medicineId),
+  );
 
 const findStop = (row: Row, medicineId: string, {facts}: Inputs) =>
   facts.medicineHistory.stops.findLast(

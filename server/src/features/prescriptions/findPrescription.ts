@@ -9,7 +9,7 @@ import {hasNoUsers} from '../centres/hasNoUsers';
 import {centreLinks} from '../centres/tables';
 import {currentFactsOf} from './patientFacts';
 import {prescriptionRecord} from './record';
-import {prescriptions} from './tables';
+import {itemsToDispense, prescriptions} from './tables';
 
 export const isFinalised = sql`${prescriptions.status} <> 'draft'`;
 
@@ -17,12 +17,13 @@ const isUnlinked = sql<boolean>`pharmacy_id is not null and (
   select true from ${centreLinks} link
   where link.centre_id = prescriptions.pharmacy_id and link.clinic_id = prescriptions.clinic_id) is null`;
 
-/** Drafts are only for the clinic's team. */
+/** Drafts are only for the clinic's team, and a pharmacy gets no item that was given in the clinic. */
 export const selectPrescriptions = (scope: AccessScope, ...conditions: (SQL | undefined)[]) => {
   const {level} = scope.access;
   const where = and(...conditions, level === 'clinic' ? undefined : isFinalised);
   return scope.select(prescriptionRecord, where, {
     ...getTableColumns(prescriptions),
+    items: level === 'centre' ? itemsToDispense : prescriptions.items,
     facts: level === 'centre' ? currentFactsOf(sql`prescriptions.patient_id`) : sql<null>`null`,
     isUnlinked,
     hasNoUsers: sql<boolean>`

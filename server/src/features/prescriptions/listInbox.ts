@@ -1,4 +1,4 @@
-import {and, desc, eq, isNotNull, sql} from 'drizzle-orm';
+import {and, desc, eq, isNotNull, sql, type SQL} from 'drizzle-orm';
 
 import type {InboxPrescriptionQuery} from '../../../../contract/schemas/pharmacyInbox';
 import {prepared} from '../../shared/access/prepared';
@@ -11,7 +11,7 @@ import {patients} from '../patients/tables';
 import {isOld} from './presentPrescription';
 import {prescriptionRecord} from './record';
 import {matchesPatient} from './signedSearchKeys';
-import {isOwed, prescriptions} from './tables';
+import {isOwed, itemsToDispense, prescriptions} from './tables';
 
 const {id, status, sentAt, closedAt} = prescriptions;
 
@@ -19,6 +19,10 @@ const VIEWS = {
   incoming: {statuses: ['sent'], orderedBy: sentAt},
   done: {statuses: ['dispensed', 'cancelled'], orderedBy: closedAt},
 };
+
+const concernPharmacy = (warnings: SQL) => sql`(${warnings} <> '[]' and jsonb_path_exists(
+  ${itemsToDispense}, '$[*] ? (@.medicineId == $warnings[*].medicineIds[*])',
+  jsonb_build_object('warnings', ${warnings})))`;
 
 const FIELDS = {
   id,
@@ -29,9 +33,10 @@ const FIELDS = {
   signedName: sql<string>`signed #>> '{patient,name}'`,
   clinicName: sql<string>`signed #>> '{clinic,name}'`,
   doctorName: sql<string>`signed #>> '{prescriber,name}'`,
-  itemCount: sql<number>`jsonb_array_length(items)`,
+  itemCount: sql<number>`jsonb_array_length(${itemsToDispense})`,
   notSuppliedCount: sql<number>`cardinality(not_supplied)`,
-  hasWarnings: sql<boolean>`confirmed_warnings <> '[]' or late_warnings <> '[]' and ${isOwed}`,
+  hasWarnings: sql<boolean>`
+    ${concernPharmacy(sql`confirmed_warnings`)} or ${concernPharmacy(sql`late_warnings`)} and ${isOwed}`,
   // Every change of a patient's facts writes their row, which gives it a new `xmin`.
   version: sql<string>`left(md5(prescriptions.xmin::text || ' ' || patients.xmin::text), 12)`,
 };

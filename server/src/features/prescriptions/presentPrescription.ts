@@ -1,6 +1,7 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
 import {statedAge} from '../../../../contract/rules/patients/age';
+import {warningsAbout} from '../../../../contract/rules/prescribing/supply';
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import {
   OLD_PRESCRIPTION_DAYS,
@@ -34,13 +35,20 @@ export const presentPrescription = (
   action: Action = 'viewed',
 ): Prescription => {
   call.audit(`prescription.${action}`, row);
-  const {signed, status, facts} = row;
+  const {signed, status, facts, items, confirmedWarnings} = row;
   const lateWarnings = visibleLateWarnings(call, row);
   const currentPatient = facts ? toCurrentPatient(facts, call.now) : undefined;
   return {
     ...row,
     signed: signed && {...signed, patient: withAge(signed.patient, signed.date)},
     groupIds: status === 'draft' ? row.groupIds : undefined,
+    confirmedWarnings:
+      call.actor.role === 'centre'
+        ? warningsAbout(
+            confirmedWarnings,
+            items.map(item => item.medicineId),
+          )
+        : confirmedWarnings,
     lateWarnings,
     lateAllergies: lateWarnings.flatMap(({medicineIds, values: {allergy}}) =>
       allergy ? medicineIds.map(medicineId => ({medicineId, allergy})) : [],

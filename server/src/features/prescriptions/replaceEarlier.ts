@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 
+import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
 import {warningsAbout} from '../../../../contract/rules/prescribing/supply';
 import type {PrescriptionItem} from '../../../../contract/schemas/prescriptions';
 import type {Call} from '../../shared/http/call';
@@ -8,6 +9,7 @@ import {Refusal} from '../../shared/refusals/Refusal';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {markCancelled} from './cancelPrescription';
 import {type FoundPrescription, lockPrescription} from './findPrescription';
+import {hasNextDose, nextDosesReissued} from './hooks';
 import {prescriptions} from './tables';
 
 /** Those of the named prescriptions that still wait. The doctor must hear of one already dispensed. */
@@ -49,8 +51,15 @@ export const replaceEarlier = async (
     lateWarnings: warningsAbout(earlier.lateWarnings, keptIds),
     notSupplied: earlier.notSupplied.filter(id => keptIds.includes(id)),
     createdAt: call.at,
+    ...(listToDispense(items).length === 0 && {
+      pharmacyId: null,
+      signed: earlier.signed && {...earlier.signed, pharmacyName: null},
+    }),
   };
   await call.scope.insert(prescriptions, rest);
+  if (hasNextDose(rest)) {
+    await nextDosesReissued.run(call, {fromId: earlier.id, toId: rest.id});
+  }
   call.audit('prescription.reissued', rest);
   announcePrescription(call, rest);
   call.notify('prescriptionSent', rest, patientAndPharmacy(rest));

@@ -4,7 +4,7 @@ import {listMedicineIds, withoutItems} from '../../../../contract/rules/chart/me
 import {areSameItems, isStarterDose} from '../../../../contract/rules/prescribing/sameItems';
 import {listOwed} from '../../../../contract/rules/prescribing/supply';
 import {isSameMedicine} from '../../../../contract/rules/safety/checkUndispensed';
-import type {NamedItem} from '../../../../contract/rules/safety/contents';
+import type {CheckedItem} from '../../../../contract/rules/safety/exposure';
 import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
 import {toMember} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
@@ -13,10 +13,12 @@ import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
 import {rebuildMedicineList} from '../chart/medicineLists';
 import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
+import {dayTyped} from '../patients/patientDetails';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {finaliseDraft} from './finaliseDraft';
 import {findBlockedDraftId} from './findBlockedDraftId';
 import {findPrescription} from './findPrescription';
+import {hasNextDose, nextDosesSet} from './hooks';
 import {presentPrescription} from './presentPrescription';
 import {type PrescribingRecord, readPrescribingRecord} from './readPrescribingRecord';
 import {recheckPrescriptions} from './recheckPrescriptions';
@@ -42,6 +44,13 @@ const requirePharmacy = ({centre}: PrescribingRecord) => {
   }
   if (centre.type !== 'pharmacy') {
     throw new Refusal(400, 'not_a_pharmacy', {field: 'pharmacyId'});
+  }
+};
+
+const requireLaterDoses = (call: Call<'doctor'>, {items}: SavePrescriptionInput) => {
+  const index = items.findIndex(({nextDoseOn}) => nextDoseOn && nextDoseOn <= dayTyped(call));
+  if (index >= 0) {
+    throw new Refusal(400, 'next_dose_not_later', {field: `items.${index}.nextDoseOn`});
   }
 };
 
@@ -83,13 +92,17 @@ export const savePrescription = async (
   if (input.pharmacyId) {
     requirePharmacy(record);
   }
+  if (input.status === 'sent') {
+    requireLaterDoses(call, input);
+  }
 
   const replaced = await lockReplaced(call, record.patientId, input.replaces);
   const {medicineHistory} = record;
   const medicineIds = [...items.map(item => item.medicineId), ...listMedicineIds(medicineHistory)];
   const findMedicine = await lookUpMedicines(scope, medicineIds);
   requireMedicines(items, findMedicine);
-  const isRepeated = (other: NamedItem) =>
+  const isRepeated = (other: CheckedItem) =>
+    !other.isGivenHere &&
     items.some(item => isSameMedicine(item, other, {findMedicine, knowledge}));
   const history = withoutItems(
     medicineHistory,
@@ -149,5 +162,9 @@ export const savePrescription = async (
   if (owing.some(each => each.items.some(isRepeated))) {
     await recheckPrescriptions(call, patient);
   }
-  return {...answerSent(call, row), hasNoUsers: record.centre?.hasNoUsers ?? false};
+  if (hasNextDose(row)) {
+    await nextDosesSet.run(call, row);
+  }
+  const hasNoUsers = Boolean(row.pharmacyId && record.centre?.hasNoUsers);
+  return {...answerSent(call, row), hasNoUsers};
 };

@@ -69,6 +69,10 @@ export const prescriptions = pgTable(
 export const isOwed = sql`(
   pharmacy_id is not null and (status = 'sent' or status = 'dispensed' and not_supplied <> '{}'))`;
 
+/** As `listToDispense`. */
+export const itemsToDispense = sql<PrescriptionItem[]>`
+  jsonb_path_query_array(items, '$[*] ? (!(@.isGivenHere == true))')`;
+
 /** The patient has some of it, or may yet get some. */
 export const mayBeTaken = sql`(status <> 'cancelled' or unchecked_handovers <> '[]')`;
 

@@ -1,6 +1,7 @@
 import type {MedicationRequest} from '@medplum/fhirtypes';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
+import {isOneDoseHere} from '../../../../contract/rules/prescribing/givenHere';
 import {idOfPart, ifAny, measured, referTo, toNotes, urnOf} from '../../shared/fhir/elements';
 import type {FindStop} from '../chart/toFhir';
 import type {SentPrescriptionRow} from './tables';
@@ -15,7 +16,8 @@ export const toMedicationRequests = (
   prescription.items.map((item, line): MedicationRequest => {
     const {medicineId, days, genericName, quantity} = item;
     const stop = findStop(medicineId, prescription.sentAt ?? '');
-    const hasRunOut = shiftDate(prescription.signed.date, days) <= (stop?.date ?? today);
+    const hasRunOut =
+      isOneDoseHere(item) || shiftDate(prescription.signed.date, days) <= (stop?.date ?? today);
     const statusBeforeEnd = stop ? 'stopped' : 'active';
     const courseStatus = hasRunOut ? 'completed' : statusBeforeEnd;
     return {
@@ -37,10 +39,12 @@ export const toMedicationRequests = (
           .map(warning => `Warning confirmed by the prescriber: ${warning.message}`),
       ),
       dosageInstruction: toDosages(item),
-      dispenseRequest: {
-        quantity: quantity ? toFhirQuantity(quantity.amount, quantity.unit) : undefined,
-        expectedSupplyDuration: measured(days, 'days', 'd'),
-        performer: ifAny(prescription.pharmacyId, id => referTo('Organization', id)),
-      },
+      dispenseRequest: item.isGivenHere
+        ? undefined
+        : {
+            quantity: quantity ? toFhirQuantity(quantity.amount, quantity.unit) : undefined,
+            expectedSupplyDuration: measured(days, 'days', 'd'),
+            performer: ifAny(prescription.pharmacyId, id => referTo('Organization', id)),
+          },
     };
   });

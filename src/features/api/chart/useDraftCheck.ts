@@ -30,11 +30,11 @@ export const useDraftCheck = (patient: Patient, past: PatientPast, visit?: Visit
   const earlierDiagnoses = useEarlierDiagnoses(patient.id, visit?.id);
 
   const run = useMemo(() => {
-    const {chart, current, vitals, weighing, findMedicine, knowledge} = past;
+    const {chart, running, vitals, weighing, findMedicine, knowledge} = past;
     const facts = {
       patient: {dob, allergies, weightKg: recentWeight(dob, today, weighing)},
       today,
-      runningCourses: current,
+      runningCourses: running,
       undispensed: listUndispensed(chart.medicineHistory.prescriptions),
       confirmedBefore: listConfirmedKeys(chart.medicineHistory, doctorId, today),
       findMedicine,

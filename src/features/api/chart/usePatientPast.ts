@@ -4,6 +4,7 @@ import {
   type CurrentMedicine,
   listCurrentMedicines,
 } from '../../../../contract/rules/chart/currentMedicines';
+import {isOneDoseHere} from '../../../../contract/rules/prescribing/givenHere';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../clock/useClock';
 import {useAppSelector} from '../../redux/hooks';
@@ -29,15 +30,16 @@ export const usePatientPast = (patientId: string) => {
 
   const taken = useMemo(() => {
     const findMedicine = (id: string) => findListed(id) ?? medicines.find(each => each.id === id);
-    const current = knowledge
+    const running = knowledge
       ? listCurrentMedicines(medicineHistory, {today, findMedicine, knowledge})
       : [];
+    const current = running.filter(each => !isOneDoseHere(each));
     /** The stop that took a medicine off the list, if one did. */
     const findStop = (id: string) =>
       current.some(({medicineId}) => medicineId === id)
         ? undefined
         : medicineHistory.stops.find(({medicineId}) => medicineId === id);
-    return {current, findStop, findMedicine, knowledge};
+    return {running, current, findStop, findMedicine, knowledge};
   }, [medicineHistory, medicines, findListed, knowledge, today]);
 
   return useMemo(() => {

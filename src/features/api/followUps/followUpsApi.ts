@@ -23,6 +23,7 @@ export const followUpsApi = defineSubject({
       reply ?? {
         ...input,
         visitId: input.visitId ?? null,
+        prescriptionId: null,
         status: 'scheduled',
         createdAt: queuedAt,
         patientPhone: null,

@@ -1,5 +1,6 @@
 import {v4 as newId} from 'uuid';
 
+import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {clinicToday} from '../../clock/serverTime';
 import {discardWrite, enqueue} from '../../outbox/outboxActions';
@@ -78,8 +79,9 @@ export const finaliseDraft =
   ): AppThunk<Promise<Receipt<Prescription>>> =>
   async (dispatch, getState) => {
     const date = clinicToday(getState());
+    const pharmacyId = listToDispense(checked.items).length > 0 ? checked.pharmacyId : null;
     const receipt = await dispatch(
-      supersedeRefusal(checked, draft =>
+      supersedeRefusal({...checked, pharmacyId}, draft =>
         dispatch(enqueue(finalise({draft, ...answers, patientName, date}))),
       ),
     );

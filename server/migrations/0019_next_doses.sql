@@ -1,0 +1,3 @@
+ALTER TABLE "follow_ups" ADD COLUMN "prescription_id" uuid;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_prescription_id_prescriptions_id_fk" FOREIGN KEY ("prescription_id") REFERENCES "public"."prescriptions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "follow_ups_by_prescription" ON "follow_ups" USING btree ("prescription_id") WHERE prescription_id is not null;
