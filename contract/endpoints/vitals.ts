@@ -1,5 +1,6 @@
 import {TEAM} from '../schemas/accounts';
 import {idParams, pageOf} from '../schemas/common';
+import {dangerQuery, dangerSchema} from '../schemas/labValues';
 import {recordVitalsInput, vitalsChangeSchema, vitalsQuery, vitalsSchema} from '../schemas/visits';
 import type {EndpointTable} from './endpoint';
 
@@ -19,10 +20,12 @@ export const vitalsEndpoints = {
     reply: pageOf(vitalsSchema),
   },
   'GET /vitals/dangerous': {
-    summary: "List today's vitals of each patient who has had a dangerous reading, newest first",
+    summary:
+      "List today's vitals of each patient who has had a dangerous reading, and the queue's critical lab values",
     allow: TEAM,
     reads: 'vitals',
-    reply: pageOf(vitalsSchema),
+    query: dangerQuery,
+    reply: dangerSchema,
   },
   'GET /vitals/:id/history': {
     summary: 'List the earlier values of a corrected reading, newest first',

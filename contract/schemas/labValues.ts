@@ -9,11 +9,12 @@ import {
   idField,
   idInput,
   instantField,
+  pageOf,
   pageQuery,
   requiredTextInput,
   textInput,
 } from './common';
-import {changeSchema} from './visits';
+import {changeSchema, vitalsSchema} from './visits';
 
 export const MAX_VALUES_AT_ONCE = 100;
 export const MAX_LAB_TEXT_LENGTH = 120;
@@ -66,6 +67,16 @@ export const labValueSchema = z.object({
 });
 
 export const labValueChangeSchema = changeSchema.extend({before: typedLabValueSchema});
+
+export const dangerQuery = z.object({
+  /** `everyone` adds the day's vitals of those who are in no danger. */
+  include: z.enum(['everyone']).optional(),
+});
+
+export const dangerSchema = pageOf(vitalsSchema).extend({
+  /** Those that still stand for the patients in today's queue. */
+  criticalValues: z.array(labValueSchema),
+});
 
 export const labResultInput = textInput(MAX_LAB_TEXT_LENGTH).refine(
   text => text.length > MAX_LAB_TEXT_LENGTH || !isMistypedFigure(text),

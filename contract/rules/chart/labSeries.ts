@@ -4,7 +4,7 @@ import {labNameKey} from './labTests';
 import {unitKey} from './labText';
 
 /** For how long a critical value is news. An older one, typed from old papers, alerts nobody. */
-const CRITICAL_DAYS = 30;
+export const CRITICAL_DAYS = 30;
 
 /** One test's values, newest first. */
 export type LabSeries<Value extends LabValue = LabValue> = {
@@ -44,7 +44,10 @@ export const isRecentCritical = (
 ) => flag === 'critical' && daysBetween(takenOn, today) <= CRITICAL_DAYS;
 
 /** Those that no later value has replaced. One that was not judged, such as "haemolysed", replaces none. */
-export const listCriticalValues = (values: readonly LabValue[], today: string) =>
+export const listCriticalValues = <Value extends LabValue>(
+  values: readonly Value[],
+  today: string,
+) =>
   groupByTest(values.filter(value => value.flag && !value.enteredInErrorAt))
     .map(series => series.latest)
     .filter(value => isRecentCritical(value, today));

@@ -25,6 +25,7 @@ import {EntryRow} from '../../widgets/queue/EntryRow';
 import {QueueAnnouncer} from '../../widgets/queue/QueueAnnouncer';
 import {useEntryMenu} from '../../widgets/queue/useEntryMenu';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
+import {useRowLayout} from '../../widgets/queue/useRowLayout';
 import {UnfinishedVisits} from '../../widgets/visits/UnfinishedVisits';
 
 type OwnQueueProps = {source: ReturnType<typeof useQueueSource>; line?: Line};
@@ -32,7 +33,8 @@ type OwnQueueProps = {source: ReturnType<typeof useQueueSource>; line?: Line};
 const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   const {t} = useTranslation(['queue', 'common']);
   const navigation = useAppNavigation();
-  const {isWide} = useLayout();
+  const {isWide, hasTwoPanes} = useLayout();
+  const layout = useRowLayout();
   const openEntry = useOpenEntry();
   const getStarted = useGetStartedAction();
   const {menu, openMenu} = useEntryMenu();
@@ -47,6 +49,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   const header = (
     <View style={styles.header}>
       <HomeHeader
+        isOneRow={hasTwoPanes}
         title={t('common:tabs.queue')}
         subtitle={isKnown ? t('waitingCount', {count: waiting.length}) : undefined}
         actions={
@@ -74,13 +77,14 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   );
 
   return (
-    <Screen isUnderStatusBar>
+    <Screen isUnderStatusBar width="full">
       <DataList
         source={{...source, items: isKnown ? waiting : undefined}}
         keyOf={entry => entry.id}
         renderRow={(entry, index) => (
           <EntryRow
             entry={entry}
+            layout={layout}
             peopleAhead={index}
             calledAt={current?.calledAt}
             onPress={openEntry}

@@ -9,7 +9,7 @@ import {useQueueSource} from '../../features/api/queue/useQueue';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
-import {space, widths} from '../../shared/theme/metrics';
+import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
@@ -20,7 +20,8 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {DoctorColumn} from '../../widgets/queue/DoctorColumn';
-import {ENTRY_ROW_HEIGHT} from '../../widgets/queue/EntryRow';
+import {entryRowHeight} from '../../widgets/queue/EntryRow';
+import {useRowLayout} from '../../widgets/queue/useRowLayout';
 
 const MIN_COLUMN_WIDTH = 320;
 
@@ -32,6 +33,7 @@ export const WaitlistScreen = () => {
   const source = useQueueSource();
   const getStarted = useGetStartedAction();
   const lines = useAppSelector(selectLines);
+  const layout = useRowLayout(lines.length);
   const {scroller, onScroll, renderDepth} = useScroller();
   const [isDragging, setIsDragging] = useState(false);
   const refreshControl = useRefreshControl(source.refresh, !isDragging);
@@ -39,7 +41,7 @@ export const WaitlistScreen = () => {
   // On a phone the columns are stacked.
   const renderDepthOf = (column: number) => {
     const above = isWide ? [] : lines.slice(0, column).flatMap(({waiting}) => waiting);
-    return Math.max(renderDepth - above.length * ENTRY_ROW_HEIGHT, 0);
+    return Math.max(renderDepth - above.length * entryRowHeight(layout), 0);
   };
 
   return (
@@ -73,6 +75,7 @@ export const WaitlistScreen = () => {
                   <DoctorColumn
                     key={line.doctorId}
                     line={line}
+                    layout={layout}
                     scroller={scroller}
                     renderDepth={renderDepthOf(index)}
                     onDragChange={setIsDragging}
@@ -92,5 +95,5 @@ const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: space.md, paddingBottom: space.xl},
   columns: {gap: space.md},
   sideBySide: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start'},
-  column: {flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH, maxWidth: widths.reading},
+  column: {flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH},
 });

@@ -6,6 +6,7 @@ export const radii = {card: 28, control: 24, row: 16, tick: 8, skeleton: 6, pill
 export const sizes = {
   target: 44,
   control: 48,
+  deskRow: 48,
   segments: 50,
   option: 56,
   listRow: 72,

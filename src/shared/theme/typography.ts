@@ -5,9 +5,11 @@ export const typography = {
   label: {fontSize: 14, fontWeight: '500'},
   value: {fontSize: 16},
   rowTitle: {fontSize: 16, fontWeight: '500'},
+  name: {fontSize: 16, fontWeight: '600'},
   figure: {fontSize: 16, fontWeight: '700'},
   title: {fontSize: 18, fontWeight: '500'},
   header: {fontSize: 18, fontWeight: '600'},
+  token: {fontSize: 20, fontWeight: '700'},
   headline: {fontSize: 24, fontWeight: '700'},
   display: {fontSize: 28, fontWeight: '600'},
 } as const;

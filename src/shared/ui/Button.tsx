@@ -22,6 +22,9 @@ const VARIANTS = {
   link: {background: colors.clear, tone: 'accent'},
 } as const;
 
+// A dimmed gradient still reads as the main action, so a disabled button loses its colour.
+const DISABLED = {background: colors.track, tone: 'secondary'} as const;
+
 type ButtonProps = {
   label: string;
   /** Return a promise and the button stays locked until it settles. */
@@ -52,7 +55,7 @@ export const Button = ({
   const {handlePress, isRunning} = useLockedPress(onPress);
   const isPending = isBusy || isRunning;
   const isSlow = useIsSlow(isPending);
-  const {background, tone} = VARIANTS[variant];
+  const {background, tone} = isDisabled ? DISABLED : VARIANTS[variant];
 
   return (
     <Tappable
@@ -64,11 +67,11 @@ export const Button = ({
       style={[
         styles.button,
         (isCompact || variant === 'link') && styles.compact,
-        {backgroundColor: background},
+        variant !== 'link' && {backgroundColor: background},
         (isDisabled || isSlow) && styles.dimmed,
         style,
       ]}>
-      {variant === 'gradient' && <GradientFill gradient="button" />}
+      {variant === 'gradient' && !isDisabled && <GradientFill gradient="button" />}
       <View style={[styles.content, isSlow && styles.hidden]}>
         {icon && <Icon icon={icon} size={20} color={colors[tone]} />}
         <Text variant="label" tone={tone} isCentred style={styles.label}>

@@ -4,16 +4,29 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
-import {space} from '../../shared/theme/metrics';
+import {colors} from '../../shared/theme/colors';
+import {radii, space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
 import {usePatientFacts} from '../patients/usePatientFacts';
-import {DangerTags} from './DangerTags';
+import {EntryReadings, useReadings} from './EntryReadings';
 import {MinutesSince} from './EntryTimes';
 import {useNextPatient} from './useNextPatient';
 import {useOpenEntry} from './useOpenEntry';
+
+const Readings = ({entry}: {entry: ShownEntry}) => {
+  const readings = useReadings(entry);
+  return (
+    readings && (
+      <View style={styles.readings}>
+        <EntryReadings {...readings} entry={entry} style={styles.vitals} />
+      </View>
+    )
+  );
+};
 
 /** The current patient, or a button to call the next token. */
 export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
@@ -22,10 +35,12 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
   const changeEntry = useChangeEntry();
   const openEntry = useOpenEntry();
   const {next, open} = useNextPatient();
+  const {hasTwoPanes} = useLayout();
+  const cardStyle = [styles.card, hasTwoPanes && styles.low];
 
   if (!current) {
     return (
-      <GlassCard style={styles.card}>
+      <GlassCard style={cardStyle}>
         <Text variant="title" tone="inverse" style={styles.textBlock}>
           {t('nobodyInside')}
         </Text>
@@ -35,18 +50,20 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
   }
 
   return (
-    <GlassCard style={styles.card}>
+    <GlassCard style={cardStyle}>
       <View style={styles.textBlock}>
         <Text variant="label" tone="inverse">
           {!current.joiningKey && `${t('token', {token: current.token})} · `}
           {`${t('status.in_consultation')} · `}
           <MinutesSince instant={current.calledAt ?? current.joinedAt} />
         </Text>
-        <Text variant="headline" tone="inverse" numberOfLines={2}>
+        <Text variant={hasTwoPanes ? 'header' : 'headline'} tone="inverse" numberOfLines={2}>
           {current.patient.name}
         </Text>
-        <Text tone="inverse">{factsOf(current.patient)}</Text>
-        <DangerTags isOnGlass entry={current} />
+        <Text tone="inverse" numberOfLines={hasTwoPanes ? 1 : undefined}>
+          {[factsOf(current.patient), current.complaint].filter(Boolean).join(' · ')}
+        </Text>
+        <Readings entry={current} />
       </View>
       <View style={styles.actions}>
         <Button
@@ -69,6 +86,18 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.gutter},
   textBlock: {flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2},
+  low: {paddingVertical: space.sm, paddingLeft: space.lg},
+  readings: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginVertical: 2,
+    borderRadius: radii.row,
+    backgroundColor: colors.surface,
+  },
+  vitals: {flexShrink: 1, paddingHorizontal: 10, paddingVertical: space.xs},
   resume: {flexShrink: 1},
   actions: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
 });

@@ -24,10 +24,11 @@ import {QueueAnnouncer} from './QueueAnnouncer';
 import {SortableEntries} from './SortableEntries';
 import type {Dragging} from './SortableEntries';
 import {useEntryMenu} from './useEntryMenu';
+import type {RowLayout} from './useRowLayout';
 
-type DoctorColumnProps = Dragging & {line: Line; style?: StyleProp<ViewStyle>};
+type DoctorColumnProps = Dragging & {line: Line; layout: RowLayout; style?: StyleProp<ViewStyle>};
 
-export const DoctorColumn = memo(({line, style, ...dragging}: DoctorColumnProps) => {
+export const DoctorColumn = memo(({line, layout, style, ...dragging}: DoctorColumnProps) => {
   const {t} = useTranslation('queue');
   const navigation = useAppNavigation();
   const {menu, openMenu} = useEntryMenu();
@@ -67,10 +68,24 @@ export const DoctorColumn = memo(({line, style, ...dragging}: DoctorColumnProps)
       </View>
       <AwayNotice doctorId={line.doctorId} style={styles.away} />
       <Card>
-        {current && <EntryRow entry={current} onPress={handleOpen} onMore={openMenu} />}
+        {current && (
+          <EntryRow
+            entry={current}
+            layout={layout}
+            hasHandle={waiting.length > 1}
+            onPress={handleOpen}
+            onMore={openMenu}
+          />
+        )}
         {current && <Divider />}
         {waiting.length > 0 ? (
-          <SortableEntries {...dragging} line={line} onPress={handleOpen} onMore={openMenu} />
+          <SortableEntries
+            {...dragging}
+            line={line}
+            layout={layout}
+            onPress={handleOpen}
+            onMore={openMenu}
+          />
         ) : (
           <Text tone="secondary" isCentred style={styles.empty}>
             {t('emptyHelp')}
@@ -94,7 +109,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.xs,
-    padding: space.gutter,
+    paddingVertical: space.sm,
+    paddingRight: space.gutter,
     paddingLeft: space.lg,
   },
   textBlock: {flexGrow: 1, flexBasis: 120},

@@ -1,80 +1,102 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 
+import {ageOn} from '../../../contract/rules/patients/age';
 import {isActive} from '../../../contract/rules/queue/moves';
-import type {WaitStatus} from '../../../contract/schemas/queue';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {useIsOffline} from '../../features/redux/hooks';
-import type {Tone} from '../../shared/theme/colors';
+import {colors} from '../../shared/theme/colors';
+import {radii, sizes, space} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DragHandle} from '../../shared/ui/reorder/DragHandle';
-import {TimelineRow} from '../../shared/ui/rows/TimelineRow';
+import {RowFrame} from '../../shared/ui/rows/RowFrame';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {Text} from '../../shared/ui/Text';
 import {WillSendTag} from '../outbox/WillSendTag';
-import {DangerTags} from './DangerTags';
-import {MinutesSince, QueuePosition} from './EntryTimes';
+import {EntryReadings, useReadings} from './EntryReadings';
+import {EntryStatus, type Place} from './EntryStatus';
+import type {RowLayout} from './useRowLayout';
 
-export const ENTRY_ROW_HEIGHT = 76;
-
-const STATUS_TONES: Record<WaitStatus, Tone> = {
-  waiting: 'accent',
-  in_consultation: 'success',
-  done: 'neutral',
-  no_show: 'warning',
-  removed: 'neutral',
-};
+export const entryRowHeight = (layout: RowLayout) =>
+  layout === 'stacked' ? sizes.listRow : sizes.deskRow;
 
 // Online, a change is sent at once, and the tag would only flicker.
 const UnsentTag = () => useIsOffline() && <WillSendTag />;
 
-type EntryRowProps = {
+type Parts = Record<'name' | 'age' | 'complaint' | 'marks' | 'status', ReactNode>;
+
+const arrange = (layout: RowLayout, {name, age, complaint, marks, status}: Parts) =>
+  layout === 'table' ? (
+    <View style={[styles.body, styles.cells]}>
+      {name}
+      {age}
+      {complaint}
+      <View style={[styles.marks, cells.marks]}>{marks}</View>
+      {status}
+    </View>
+  ) : (
+    <View style={styles.body}>
+      <View style={[styles.line, layout === 'stacked' && styles.wrapping]}>
+        {name}
+        {age}
+        {layout !== 'stacked' && status}
+      </View>
+      {(complaint || marks) && (
+        <View style={styles.marks}>
+          {complaint}
+          {marks}
+        </View>
+      )}
+      {layout === 'stacked' && status}
+    </View>
+  );
+
+type EntryRowProps = Place & {
   entry: ShownEntry;
-  /** For a waiting entry, with the start of the consultation under way. */
-  peopleAhead?: number;
-  calledAt?: string | null;
+  layout?: RowLayout;
+  /** Only a waiting entry gets one. In a table the others keep its space, so that columns line up. */
   hasHandle?: boolean;
   onPress: (entry: ShownEntry) => void;
   onMore: (entryId: string) => void;
 };
 
 export const EntryRow = memo(
-  ({entry, peopleAhead, calledAt, hasHandle, onPress, onMore}: EntryRowProps) => {
+  ({entry, layout = 'stacked', hasHandle, onPress, onMore, ...place}: EntryRowProps) => {
     const {t} = useTranslation('queue');
-    const {status, patient, joiningKey} = entry;
-    const since = status === 'waiting' ? entry.joinedAt : entry.calledAt;
+    const readings = useReadings(entry);
+    const {patient, complaint} = entry;
+    const isWaiting = entry.status === 'waiting';
+    const {unit, count} = ageOn(patient.dob, entry.date);
+    const lines = layout === 'stacked' ? undefined : 1;
+    const sized = PART_STYLES[layout];
+
+    const marks = [
+      isWaiting && !entry.arrivedAt && (
+        <StatusTag key="notArrived" label={t('notArrived')} tone="warning" />
+      ),
+      isWaiting && !!entry.visitId && <StatusTag key="visitOpen" label={t('visitOpen')} />,
+      entry.isUnsent && <UnsentTag key="unsent" />,
+      readings && isActive(entry) && (
+        <EntryReadings
+          key="readings"
+          {...readings}
+          entry={entry}
+          numberOfLines={layout === 'table' ? 2 : lines}
+          style={sized.vitals}
+        />
+      ),
+    ].filter(Boolean);
 
     return (
-      <TimelineRow
-        marker={joiningKey ? '–' : entry.token}
-        status={
-          joiningKey && status === 'waiting' ? (
-            t('notInQueueYet')
-          ) : (
-            <>
-              {t(`status.${status}`)}
-              {isActive(entry) && since && (
-                <>
-                  {' · '}
-                  <MinutesSince instant={since} />
-                </>
-              )}
-            </>
-          )
-        }
-        statusTone={joiningKey ? 'warning' : STATUS_TONES[status]}
-        title={patient.name}
-        subtitle={
-          peopleAhead === undefined || joiningKey ? (
-            patient.code
-          ) : (
-            <QueuePosition peopleAhead={peopleAhead} calledAt={calledAt} />
-          )
-        }
+      <RowFrame
+        contentStyle={layout === 'stacked' ? styles.stacked : styles.dense}
         onPress={() => onPress(entry)}
         actions={
           <>
-            {hasHandle && <DragHandle rowId={entry.id} />}
+            {hasHandle && isWaiting && <DragHandle rowId={entry.id} />}
+            {hasHandle && !isWaiting && layout === 'table' && <View style={styles.noHandle} />}
             <IconButton
               icon={EllipsisVertical}
               label={t('actionsFor', {name: patient.name})}
@@ -82,13 +104,85 @@ export const EntryRow = memo(
             />
           </>
         }>
-        {isActive(entry) && <DangerTags entry={entry} />}
-        {status === 'waiting' && !entry.arrivedAt && (
-          <StatusTag label={t('notArrived')} tone="warning" />
-        )}
-        {status === 'waiting' && !!entry.visitId && <StatusTag label={t('visitOpen')} />}
-        {entry.isUnsent && <UnsentTag />}
-      </TimelineRow>
+        <Text variant="token" isCentred style={styles.token}>
+          {entry.joiningKey ? '–' : entry.token}
+        </Text>
+        {arrange(layout, {
+          name: (
+            <Text variant="name" numberOfLines={layout === 'table' ? 2 : lines} style={sized.name}>
+              {patient.name}
+            </Text>
+          ),
+          age: (
+            <Text variant="small" tone="secondary" style={sized.age}>
+              {`${patient.dobIsEstimate ? '~' : ''}${t(`age.${unit}`, {count})} · ${t(`sex.${patient.sex}`)}`}
+            </Text>
+          ),
+          complaint: (!!complaint || layout === 'table') && (
+            <Text
+              variant={layout === 'table' || layout === 'stacked' ? 'body' : 'small'}
+              numberOfLines={layout === 'table' ? 2 : lines}
+              style={(marks.length > 0 || layout === 'table') && sized.complaint}>
+              {complaint}
+            </Text>
+          ),
+          marks: marks.length > 0 && marks,
+          status: <EntryStatus {...place} entry={entry} layout={layout} style={sized.status} />,
+        })}
+      </RowFrame>
     );
   },
 );
+
+const styles = StyleSheet.create({
+  stacked: {minHeight: sizes.listRow, paddingVertical: 10},
+  dense: {minHeight: sizes.deskRow, paddingVertical: 2, borderRadius: radii.control},
+  token: {minWidth: 52, paddingHorizontal: space.xs, fontVariant: ['tabular-nums']},
+  body: {
+    flex: 1,
+    minHeight: 28,
+    justifyContent: 'center',
+    gap: 1,
+    paddingLeft: space.gutter,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.track,
+  },
+  cells: {flexDirection: 'row', alignItems: 'center', gap: space.gutter},
+  line: {flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm},
+  noHandle: {width: sizes.target},
+  wrapping: {flexWrap: 'wrap'},
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
+});
+
+const cells = StyleSheet.create({
+  name: {flex: 5},
+  age: {width: 72},
+  complaint: {flex: 5},
+  marks: {flex: 9},
+  vitals: {flexGrow: 1, flexShrink: 1, flexBasis: 80},
+  status: {width: 196, textAlign: 'right'},
+});
+
+const twoLines = StyleSheet.create({
+  name: {flexShrink: 1},
+  age: {flexGrow: 1, flexShrink: 0},
+  complaint: {maxWidth: '45%'},
+  vitals: {flexGrow: 1, flexShrink: 1, flexBasis: 0},
+  status: {flexShrink: 0},
+});
+
+const stacked = StyleSheet.create({
+  name: {flexShrink: 1},
+  age: {},
+  complaint: {width: '100%'},
+  vitals: {width: '100%'},
+  status: {marginTop: 2},
+});
+
+const PART_STYLES = {table: cells, twoLines, narrow: twoLines, stacked};

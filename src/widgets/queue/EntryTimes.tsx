@@ -10,9 +10,9 @@ import {useAppSelector} from '../../features/redux/hooks';
 export const MinutesSince = ({instant}: {instant: string}) =>
   useFormats().minutes(minutesSince(instant, useNow()));
 
-type QueuePositionProps = {peopleAhead: number; calledAt?: string | null};
+type QueuePositionProps = {peopleAhead: number; calledAt?: string | null; isShort?: boolean};
 
-export const QueuePosition = ({peopleAhead, calledAt}: QueuePositionProps) => {
+export const QueuePosition = ({peopleAhead, calledAt, isShort}: QueuePositionProps) => {
   const {t} = useTranslation('queue');
   const formats = useFormats();
   const avgConsultMin = useAppSelector(state => state.session.clinic?.avgConsultMin ?? 0);
@@ -20,5 +20,5 @@ export const QueuePosition = ({peopleAhead, calledAt}: QueuePositionProps) => {
     avgConsultMin,
     now: useNow(),
   });
-  return t('place', {position, wait: formats.minutes(estimatedWaitMin)});
+  return t(isShort ? 'shortPlace' : 'place', {position, wait: formats.minutes(estimatedWaitMin)});
 };

@@ -5,17 +5,25 @@ import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {ReorderList} from '../../shared/ui/reorder/ReorderList';
 import type {DragOptions} from '../../shared/ui/reorder/useRowDrag';
-import {ENTRY_ROW_HEIGHT, EntryRow} from './EntryRow';
+import {EntryRow, entryRowHeight} from './EntryRow';
+import type {RowLayout} from './useRowLayout';
 
 export type Dragging = Omit<DragOptions, 'onDrop'> & {renderDepth: number};
 
 type SortableEntriesProps = Dragging & {
   line: Line;
+  layout: RowLayout;
   onPress: (entry: ShownEntry) => void;
   onMore: (entryId: string) => void;
 };
 
-export const SortableEntries = ({line, onPress, onMore, ...dragging}: SortableEntriesProps) => {
+export const SortableEntries = ({
+  line,
+  layout,
+  onPress,
+  onMore,
+  ...dragging
+}: SortableEntriesProps) => {
   const changeEntry = useChangeEntry();
   const sortable = line.waiting.filter(entry => !entry.joiningKey);
   const calledAt = line.current?.calledAt;
@@ -25,6 +33,7 @@ export const SortableEntries = ({line, onPress, onMore, ...dragging}: SortableEn
     (entry: ShownEntry, index: number) => (
       <EntryRow
         entry={entry}
+        layout={layout}
         peopleAhead={index}
         calledAt={calledAt}
         hasHandle={hasHandle}
@@ -32,7 +41,7 @@ export const SortableEntries = ({line, onPress, onMore, ...dragging}: SortableEn
         onMore={onMore}
       />
     ),
-    [calledAt, hasHandle, onPress, onMore],
+    [layout, calledAt, hasHandle, onPress, onMore],
   );
 
   const handleDrop = async (id: string, beforeId: string | null) => {
@@ -46,13 +55,19 @@ export const SortableEntries = ({line, onPress, onMore, ...dragging}: SortableEn
         {...dragging}
         items={sortable}
         renderRow={renderRow}
-        rowHeight={ENTRY_ROW_HEIGHT}
+        rowHeight={entryRowHeight(layout)}
         onDrop={handleDrop}
       />
       {line.waiting
         .filter(entry => entry.joiningKey)
         .map(entry => (
-          <EntryRow key={entry.id} entry={entry} onPress={onPress} onMore={onMore} />
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            layout={layout}
+            onPress={onPress}
+            onMore={onMore}
+          />
         ))}
     </>
   );

@@ -15,13 +15,19 @@ test("the day's readings are listed for those in danger for their age, and for n
     await addPatient(),
   ];
   const stream = await openEvents(server.url, doctor.token);
-  const announced = () => stream.events.filter(({type}) => type === 'danger.changed');
+  const announced = () =>
+    stream.events.filter(({type, id}) => type === 'danger.changed' && id === adult.id);
   await desk.post('/vitals', {patientId: baby.id, pulse: 150});
   await desk.post('/vitals', {patientId: earlier.id, spo2: 85, takenAt: '2026-11-22T08:00:00Z'});
   const racing = await desk.post('/vitals', {patientId: adult.id, pulse: 150});
   await desk.post('/vitals', {patientId: adult.id, sugar: 110});
 
   expect(await listDangerous(doctor)).toMatchObject([{sugar: 110}, {id: racing.id}]);
+  expect((await desk.get('/vitals/dangerous?include=everyone')).items).toMatchObject([
+    {sugar: 110},
+    {id: racing.id},
+    {patientId: baby.id},
+  ]);
   await desk.call('delete', `/vitals/${racing.id}`);
   expect(await listDangerous(desk)).toEqual([]);
   await expect.poll(announced).toMatchObject(Array(3).fill({id: adult.id}));
@@ -53,8 +59,28 @@ test('a dangerous reading changes nothing that a patient, a token link or a disp
   stream.close();
 });
 
+test('a critical lab value is listed from check-in until a later value replaces it', async () => {
+  const {desk, doctor, addPatient} = await server.createClinic();
+  const {id: patientId} = await addPatient();
+  const potassium = value =>
+    doctor.post('/observations', {patientId, test: 'Potassium', value, unit: 'mmol/L'});
+  const listCritical = async () => (await desk.get('/vitals/dangerous')).criticalValues;
+  await potassium('6.9');
+  expect(await listCritical()).toEqual([]);
+
+  const stream = await openEvents(server.url, doctor.token);
+  await desk.post('/waitlist/checkin', {patientId, doctorId: doctor.id});
+  await expect.poll(() => stream.events).toContainEqual({type: 'danger.changed', id: patientId});
+  expect(await listCritical()).toMatchObject([{patientId, value: '6.9', flag: 'critical'}]);
+  await potassium('4.4');
+  expect(await listCritical()).toEqual([]);
+  stream.close();
+});
+
 test('a complaint follows its entry, and reaches only doctors and staff', async () => {
-  const {desk, doctor, addPatient, addMember, linkPatient} = await server.createClinic();
+  const {desk, doctor, addPatient, addMember, linkPatient} = await server.createClinic({
+    remoteJoin: true,
+  });
   const other = await addMember({role: 'doctor', displayName: 'Dr B'});
   const record = await addPatient();
   const patient = await linkPatient(record);

@@ -120,7 +120,7 @@ export const consultingRoutes = {
     }),
   },
   'GET /vitals': ALWAYS_EMPTY,
-  'GET /vitals/dangerous': ALWAYS_EMPTY,
+  'GET /vitals/dangerous': {...ALWAYS_EMPTY, handle: () => ({...page([]), criticalValues: []})},
   'GET /observations': ALWAYS_EMPTY,
   'GET /followups': ALWAYS_EMPTY,
   'GET /centres': ALWAYS_EMPTY,

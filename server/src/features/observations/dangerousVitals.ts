@@ -1,4 +1,4 @@
-import {and, desc, eq, getTableColumns, gte, isNull, type SQL} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, gte, isNull} from 'drizzle-orm';
 
 import {listDangerousVitals} from '../../../../contract/rules/chart/vitals';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
@@ -8,18 +8,22 @@ import {patients} from '../patients/tables';
 import {vitals} from './tables';
 
 /**
- * All of the queue day's readings of each patient who had a dangerous one, so that a device can lay
- * its unsent changes over them. It is apart from the queue's own read, which patients share.
+ * All of the queue day's readings of each patient who had a dangerous one, or of everyone,
+ * so that a device can lay its unsent changes over them. It is apart from the queue's own read,
+ * which patients share.
  */
-export const listVitalsInDanger = async ({scope, actor, now}: TeamCall, where?: SQL) => {
+export const listVitalsInDanger = async ({scope, actor, now}: TeamCall, isOfEveryone: boolean) => {
   const from = oldestOpenDate(now, clinicDay(actor.clinic.timezone, now).utcOffsetMin);
   const rows = await scope
-    .select(vitals, and(gte(vitals.date, from), isNull(vitals.enteredInErrorAt), where), {
+    .select(vitals, and(gte(vitals.date, from), isNull(vitals.enteredInErrorAt)), {
       ...getTableColumns(vitals),
       dob: patients.dob,
     })
     .innerJoin(patients, eq(patients.id, vitals.patientId))
     .orderBy(desc(vitals.takenAt), desc(vitals.id));
+  if (isOfEveryone) {
+    return rows;
+  }
   const patientIds = new Set(
     rows
       .filter(row => listDangerousVitals(row, row.dob, row.date).length > 0)

@@ -15,7 +15,7 @@ import {patients} from '../patients/tables';
 import {isValidLabValue, labValues} from './tables';
 
 const {takenOn, recordedAt, position, id} = labValues;
-const SORT_KEYS = [takenOn, recordedAt, sql`-${position}`, id];
+export const SORT_KEYS = [takenOn, recordedAt, sql`-${position}`, id];
 const sortValues = z.tuple([
   dateInput,
   instantInput,
@@ -28,7 +28,7 @@ export const withJudgement = <Row extends TypedLabValue & {takenOn: string}>(
   person: Person,
 ) => ({...row, ...judgeLabValue(row, person, safetyKnowledge)});
 
-const selectValues = (scope: AccessScope, where: SQL | undefined) =>
+export const selectValues = (scope: AccessScope, where: SQL | undefined) =>
   scope
     .select(labValues, where, {
       ...getTableColumns(labValues),

@@ -7,7 +7,6 @@ import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';
 import {factsChanged} from '../patients/hooks';
-import {listVitalsInDanger} from './dangerousVitals';
 import {vitals} from './tables';
 
 const announce = async (
@@ -17,13 +16,7 @@ const announce = async (
 ) => {
   call.audit(`vitals.${action}`, row);
   call.emit('visit.changed', row.id, toTeam(row.clinicId));
-  // Most readings are of patients who are in no danger, and no screen need ask again for those.
-  if (
-    action !== 'recorded' ||
-    (await listVitalsInDanger(call, eq(vitals.patientId, row.patientId))).length > 0
-  ) {
-    call.emit('danger.changed', row.patientId, toTeam(row.clinicId));
-  }
+  call.emit('danger.changed', row.patientId, toTeam(row.clinicId));
   await factsChanged.run(call, {id: row.patientId, clinicId: row.clinicId});
   return row;
 };

@@ -2,6 +2,7 @@ import {type Feature, route} from '../../shared/http/route';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {safetyKnowledge} from '../medicines/catalogue';
 import {correctLabValue, markLabValueInError} from './changeLabValues';
+import {listCriticalInQueue} from './criticalValues';
 import {listVitalsInDanger} from './dangerousVitals';
 import {listLabValues} from './listLabValues';
 import {listVitals} from './listVitals';
@@ -14,8 +15,9 @@ export const observationsFeature: Feature = {
     route('POST /vitals', (call, {body}) => recordVitals(call, body)),
     route('GET /vitals', (call, {query}) => listVitals(call, query)),
     route('DELETE /vitals/:id', (call, {params}) => markEnteredInError(call, params.id)),
-    route('GET /vitals/dangerous', async call => ({
-      items: await listVitalsInDanger(call),
+    route('GET /vitals/dangerous', async (call, {query}) => ({
+      items: await listVitalsInDanger(call, query.include === 'everyone'),
+      criticalValues: await listCriticalInQueue(call),
       nextCursor: null,
     })),
     route('GET /lab-tests', () => safetyKnowledge),

@@ -1,11 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, sql} from 'drizzle-orm';
 
+import {CRITICAL_DAYS} from '../../../../contract/rules/chart/labSeries';
 import {positionBehind} from '../../../../contract/rules/queue/positions';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
 import {clinicWide} from '../../shared/access/access';
 import {preparedSql} from '../../shared/access/prepared';
+import {toTeam} from '../../shared/events/audiences';
 import type {ClinicCall} from '../../shared/http/call';
+import {labValues} from '../observations/tables';
 import {patientRecord} from '../patients/record';
 import {patients} from '../patients/tables';
 import {announceEntry} from './announceEntry';
@@ -21,6 +24,7 @@ export type NewEntry = Pick<
 
 type Outcome = Pick<WaitEntry, 'patient' | 'token' | 'peopleAhead' | 'calledAt'> & {
   orderKey: number | null;
+  hasLabValues: boolean;
 };
 
 type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom', string>;
@@ -64,7 +68,9 @@ const insertEntry = preparedSql<Outcome, Values>(
       on conflict do nothing
       returning order_key)
     select to_json(patient) as patient, last_token as token, (select order_key from added) as "orderKey",
-      waiting + last_token - next_token as "peopleAhead", called_at as "calledAt"
+      waiting + last_token - next_token as "peopleAhead", called_at as "calledAt",
+      exists (select from ${labValues} where patient_id = ${patientId}
+        and taken_on >= ${openFrom}::date - ${CRITICAL_DAYS}::int) as "hasLabValues"
     from patient, counter, seen`,
 );
 
@@ -103,6 +109,10 @@ export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
     calledAt: null,
   };
   announceEntry(call, entry, 'checkedIn');
+  // A recent value may be critical, and would mark the new row.
+  if (outcome.hasLabValues) {
+    call.emit('danger.changed', entry.patientId, toTeam(clinicId));
+  }
   if (clinic.tokenSms) {
     await textTokenLink(call, entry);
   }

@@ -3,14 +3,14 @@ import {defineSubject} from '../../subjects/defineSubject';
 import {AT_START, keepLive} from '../../subjects/offlineRead';
 import {vitalsApi} from './vitalsApi';
 
-/** The vitals that mark rows of the queue. Its own event spares it a refetch on each saved note. */
+/** The readings on the queue's rows. Its own event spares it a refetch on each saved note. */
 export const dangerApi = defineSubject({
   tag: 'Danger',
-  events: ['danger.changed', ...RECORD_EVENTS],
+  events: ['danger.changed', 'observation.changed', ...RECORD_EVENTS],
   polling: 'fast',
-  reads: ({read}) => ({dangerousVitals: read('GET /vitals/dangerous')}),
-  offline: ({dangerousVitals}) => {
-    const reads = [keepLive(dangerousVitals, undefined, AT_START)];
+  reads: ({read}) => ({readings: read('GET /vitals/dangerous', {input: {include: 'everyone'}})}),
+  offline: ({readings}) => {
+    const reads = [keepLive(readings, undefined, AT_START)];
     return {doctor: reads, staff: reads};
   },
   pending: vitalsApi.pending,

@@ -41,7 +41,7 @@ export const DragHandle = memo(({rowId}: {rowId: string}) => {
 const styles = StyleSheet.create({
   handle: {
     width: sizes.target,
-    height: sizes.option,
+    height: sizes.deskRow,
     alignItems: 'center',
     justifyContent: 'center',
     cursor: 'pointer',

@@ -18,23 +18,30 @@ type HomeHeaderProps = {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Puts the children between the title and the actions, which leaves the height to a list. */
+  isOneRow?: boolean;
   children?: ReactNode;
 };
 
 /** The gradient header of a home screen: curved below on a phone, a rounded card when wide. */
-export const HomeHeader = ({title, subtitle, actions, children}: HomeHeaderProps) => {
+export const HomeHeader = ({title, subtitle, actions, isOneRow, children}: HomeHeaderProps) => {
   const {top} = useSafeAreaInsets();
   const {isWide} = useLayout();
   const isFocused = useIsFocused();
 
   return (
     <View
-      style={[styles.top, isWide ? [styles.slab, {marginTop: top + space.xl}] : {paddingTop: top}]}>
+      style={[
+        styles.top,
+        isWide
+          ? [styles.slab, {marginTop: top + (isOneRow ? space.md : space.xl)}]
+          : {paddingTop: top},
+      ]}>
       {isFocused && !isWide && <StatusBar barStyle="light-content" />}
       <GradientFill gradient="home" />
-      <View style={[styles.content, isWide && styles.wideContent]}>
+      <View style={[styles.content, isWide && styles.wideContent, isOneRow && styles.oneRow]}>
         <View style={styles.bar}>
-          <View style={styles.textBlock}>
+          <View style={isOneRow ? styles.shortTextBlock : styles.textBlock}>
             <Text
               role="heading"
               variant="headline"
@@ -49,10 +56,11 @@ export const HomeHeader = ({title, subtitle, actions, children}: HomeHeaderProps
               </Text>
             )}
           </View>
+          {isOneRow && <View style={styles.middle}>{children}</View>}
           <HeaderRefresh variant="glass" />
           {actions}
         </View>
-        {children}
+        {!isOneRow && children}
       </View>
       {!isWide && (
         <View aria-hidden style={styles.curve}>
@@ -76,5 +84,8 @@ const styles = StyleSheet.create({
   wideContent: {paddingHorizontal: space.xl, paddingVertical: space.lg},
   bar: {minHeight: sizes.option, flexDirection: 'row', alignItems: 'center', gap: space.sm},
   textBlock: {flex: 1},
+  oneRow: {paddingVertical: space.gutter},
+  shortTextBlock: {minWidth: 112},
+  middle: {flex: 1, marginHorizontal: space.sm},
   curve: {marginBottom: -1},
 });

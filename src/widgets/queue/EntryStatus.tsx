@@ -1,0 +1,64 @@
+import {type StyleProp, StyleSheet, type TextStyle} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {isActive} from '../../../contract/rules/queue/moves';
+import type {WaitStatus} from '../../../contract/schemas/queue';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
+import type {Tone} from '../../shared/theme/colors';
+import {Text} from '../../shared/ui/Text';
+import {MinutesSince, QueuePosition} from './EntryTimes';
+import type {RowLayout} from './useRowLayout';
+
+const STATUS_TONES: Record<WaitStatus, Tone> = {
+  waiting: 'accent',
+  in_consultation: 'success',
+  done: 'neutral',
+  no_show: 'warning',
+  removed: 'neutral',
+};
+
+/** For a waiting entry, with the start of the consultation under way. */
+export type Place = {peopleAhead?: number; calledAt?: string | null};
+
+type EntryStatusProps = Place & {
+  entry: ShownEntry;
+  layout: RowLayout;
+  style?: StyleProp<TextStyle>;
+};
+
+export const EntryStatus = ({entry, layout, peopleAhead, calledAt, style}: EntryStatusProps) => {
+  const {t} = useTranslation('queue');
+  const {status, joiningKey} = entry;
+  const isWaiting = status === 'waiting';
+  const since = isActive(entry) && (isWaiting ? entry.joinedAt : entry.calledAt);
+  const hasWord = !isWaiting || layout !== 'narrow';
+
+  if (joiningKey && isWaiting) {
+    return (
+      <Text variant="small" tone="warning" style={[styles.status, style]}>
+        {t('notInQueueYet')}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="small" tone={STATUS_TONES[status]} style={[styles.status, style]}>
+      {hasWord && t(`status.${status}`) + (since ? ' · ' : '')}
+      {!!since && <MinutesSince instant={since} />}
+      {peopleAhead !== undefined && layout !== 'narrow' && (
+        <Text variant="caption" tone="secondary" style={styles.place}>
+          {layout === 'twoLines' ? ' · ' : '\n'}
+          <QueuePosition
+            peopleAhead={peopleAhead}
+            calledAt={calledAt}
+            isShort={layout === 'twoLines'}
+          />
+        </Text>
+      )}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: {fontWeight: '500', fontVariant: ['tabular-nums']},
+  place: {fontWeight: '400'},
+});
