@@ -26,6 +26,8 @@ export const devRoutes = (services: Services, {messages, setClock}: StandIns) =>
       return http.json({items: messages});
     })
     .post('/dev/clock', async http => {
+      // Otherwise a message that was just queued could expire first.
+      await waitForJobs(services);
       setClock(validate(clockInput, await http.req.json().catch(() => ({}))).now);
       await runDueWork(services);
       return http.json({now: services.clock()});

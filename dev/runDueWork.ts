@@ -2,7 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'drizzle-orm';
 
 import {SWEEPS} from '../server/src/features/features';
-import {runSweeps} from '../server/src/shared/jobs/startWorker';
+import {runSweeps, SWEEP_JOB} from '../server/src/shared/jobs/sweeps';
 import type {Services} from '../server/src/shared/services';
 
 const POLL_MS = 10;
@@ -12,7 +12,8 @@ const MAX_WAIT_MS = 10_000;
 export const waitForJobs = async ({unscopedDb}: Services) => {
   const deadline = Date.now() + MAX_WAIT_MS;
   const unfinished = sql`select from graphile_worker.jobs
-    where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
+    where locked_at is not null
+      or (run_at <= now() and attempts < max_attempts and task_identifier <> ${SWEEP_JOB}) limit 1`;
   while ((await unscopedDb.execute(unfinished)).rowCount && Date.now() < deadline) {
     await sleep(POLL_MS);
   }

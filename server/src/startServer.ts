@@ -75,7 +75,7 @@ export const startServer = async (
     await (await prepared).handleRequest(request, response);
   });
   const {services} = await prepared;
-  const worker = await startWorker(services, DATABASE_URL, JOBS, SWEEPS);
+  const worker = startWorker(services, DATABASE_URL, JOBS, SWEEPS);
 
   /** Lets requests and jobs in progress finish, and takes no more. */
   const stop = async () => {

@@ -43,6 +43,8 @@ export const startTestServer = async ({settings = {}, dependencies = {}, mounts 
       createClinic({...services, db: services.unscopedDb, publicUrl: url}, fields),
     /** Moves the clock and runs what is due. Idle sessions end, so use `person.signIn()` after. */
     moveClock: async now => {
+      // Otherwise a message that was just queued could expire first.
+      await waitForJobs(services);
       standIns.setClock(now);
       await runDueWork(services);
     },

@@ -40,7 +40,7 @@ export const patientTexts = pgTable(
     clinicId: uuid().notNull(),
     patientId: uuid().notNull(),
     subjectId: uuid().notNull(),
-    /** A failed text is still being tried. */
+    /** A failed text is still tried until it expires. */
     status: text({enum: TEXT_STATUSES}).notNull().default('waiting'),
     createdAt: instant().notNull(),
   },

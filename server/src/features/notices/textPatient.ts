@@ -3,7 +3,7 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import {clinicScope, lockPatientOf} from '../../shared/access/accessScope';
 import {toTeam} from '../../shared/events/audiences';
-import type {Job} from '../../shared/jobs/job';
+import type {Expiring, Job} from '../../shared/jobs/job';
 import type {Services} from '../../shared/services';
 import {type SmsTemplate, type SmsValues, type SmsWording, wordSms} from '../../shared/sms/wordSms';
 import {runWork} from '../../shared/work/startWork';
@@ -58,8 +58,9 @@ const setStatus = (
     }
   });
 
-export const sendPatientText: Job<{id: string; expiresAt: string} & SmsWording> = {
+export const sendPatientText: Job<{id: string} & Expiring & SmsWording> = {
   name: 'sendPatientText',
+  channel: 'texts',
   run: async (services, {id, expiresAt, ...wording}, attempt) => {
     // Read on every try, so that a corrected phone, a "stop" or a death applies to a text still waiting.
     const [waiting] = await services.unscopedDb
@@ -75,12 +76,20 @@ export const sendPatientText: Job<{id: string; expiresAt: string} & SmsWording> 
       return;
     }
     const to = phoneToText(waiting.patient);
-    if (!to || waiting.isSuperseded || !services.sms || new Date(expiresAt) <= services.clock()) {
+    if (!to || waiting.isSuperseded || !services.sms) {
       return setStatus(services, id, 'dropped');
     }
-    await services.sms({id, to, ...wording}).catch(async error => {
-      if (attempt >= TRIES_BEFORE_FAILED && waiting.status !== 'failed') {
+    const markFailed = async () => {
+      if (waiting.status !== 'failed') {
         await setStatus(services, id, 'failed');
+      }
+    };
+    if (new Date(expiresAt) <= services.clock()) {
+      return markFailed();
+    }
+    await services.sms({id, to, ...wording}).catch(async error => {
+      if (attempt >= TRIES_BEFORE_FAILED) {
+        await markFailed();
       }
       throw error;
     });
@@ -93,7 +102,7 @@ export const textPatient = async <Template extends SmsTemplate>(
   work: Work,
   {patient, subjectId, template, values, expiresAt}: NewText<Template>,
 ) => {
-  if (!work.services.sms || !phoneToText(patient)) {
+  if (!work.services.sms || !phoneToText(patient) || new Date(expiresAt) <= work.now) {
     return;
   }
   const id = randomUUID();
@@ -104,9 +113,7 @@ export const textPatient = async <Template extends SmsTemplate>(
     createdAt: work.at,
   });
   const withCode = {...values, patientCode: patient.code} as SmsValues<Template>;
-  work.enqueue(sendPatientText, {
-    id,
-    expiresAt: new Date(expiresAt).toISOString(),
-    ...wordSms(template, patient.language, withCode),
-  });
+  const wording = wordSms(template, patient.language, withCode);
+  const text = {id, expiresAt: new Date(expiresAt).toISOString(), ...wording};
+  work.enqueue(sendPatientText, text, patient.clinicId);
 };

@@ -1,54 +1,87 @@
-import {Logger, run, type Task} from 'graphile-worker';
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {Task} from 'graphile-worker';
 
-import {createPool} from '../database/connect';
 import type {Services} from '../services';
-import type {Job, Sweep} from './job';
+import {createJobConnections} from './createJobConnections';
+import {CHANNEL_SLOTS, type Job, type Sweep} from './job';
+import {releaseAbandonedJobs, RENEW_EVERY_MS, renewLeases} from './leases';
+import {startWorkerPool} from './startWorkerPool';
+import {clearSpentJobs, runSweeps, scheduleSweep, SWEEP_JOB} from './sweeps';
 
-const CONCURRENCY = 4;
+// Longer than a provider is given to answer. Another server takes up whatever is left.
+const STOP_WITHIN_MS = 20_000;
 
-/** A failed sweep does not stop the rest, and runs again in a minute. */
-export const runSweeps = async (services: Services, sweeps: Sweep[]) => {
-  for (const sweep of sweeps) {
-    await sweep(services).catch(error =>
-      services.logger.error({sweep: sweep.name, error}, 'sweep failed'),
-    );
-  }
-};
-
-const toTask =
-  (services: Services, job: Job<never>): Task =>
-  async (payload, {job: {attempts}}) => {
-    try {
-      await job.run(services, payload as never, attempts);
-    } catch (error) {
-      services.logger.warn({job: job.name, attempts, error}, 'job failed');
-      // The worker stores the message, and the original may name a recipient.
-      throw new Error(`${job.name} failed`);
-    }
-  };
-
-export const startWorker = async (
+export const startWorker = (
   services: Services,
   databaseUrl: string,
   jobs: Job<never>[],
   sweeps: Sweep[],
 ) => {
-  // Its own pool, so that a busy server cannot starve its jobs.
-  const pgPool = createPool({connectionString: databaseUrl, max: CONCURRENCY});
-  const runner = await run({
-    pgPool,
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    logger: new Logger(() => (level, _message, meta) => {
-      if (level === 'error' && !meta?.job) {
-        services.logger.warn({error: meta?.error}, 'job worker error');
+  const pgPool = createJobConnections(databaseUrl);
+  /** Each job in progress, and the pool that has locked it. */
+  const running = new Map<Promise<void>, string>();
+
+  const toTask =
+    ({name, run}: Job<never>): Task =>
+    async (payload, {job: {attempts, locked_by: poolId}}) => {
+      const done = run(services, payload as never, attempts);
+      running.set(done, poolId ?? '');
+      try {
+        await done;
+      } catch (error) {
+        services.logger.warn({job: name, attempts, error}, 'job failed');
+        // The worker stores the message, and the original may name a recipient.
+        throw new Error(`${name} failed`);
+      } finally {
+        running.delete(done);
       }
-    }),
-    crontab: '* * * * * sweep ?max=1&priority=-1',
-    taskList: {
-      ...Object.fromEntries(jobs.map(job => [job.name, toTask(services, job)])),
-      sweep: () => runSweeps(services, sweeps),
-    },
+    };
+
+  const sweep: Job<never> = {
+    name: SWEEP_JOB,
+    run: () => runSweeps(services, [...sweeps, clearSpentJobs]),
+  };
+  const channels = Object.entries(CHANNEL_SLOTS).map(([name, slots]) => {
+    const own = [...jobs, sweep].filter(({channel = 'background'}) => channel === name);
+    const tasks = Object.fromEntries(own.map(job => [job.name, toTask(job)]));
+    const start = () => startWorkerPool(services, pgPool, tasks, slots);
+    return {start, pool: start()};
   });
-  return {stop: () => runner.stop().then(() => pgPool.end())};
+
+  let isStopped = false;
+  let timer: NodeJS.Timeout;
+
+  const supervise = async () => {
+    try {
+      if (running.size > 0) {
+        await renewLeases(pgPool, [...running.values()]);
+      }
+      await releaseAbandonedJobs(pgPool);
+      await scheduleSweep(pgPool);
+      for (const channel of channels.filter(({pool}) => pool.hasFaulted() && !isStopped)) {
+        channel.pool.stop();
+        channel.pool = channel.start();
+      }
+    } catch (error) {
+      services.logger.warn({error}, 'job worker error');
+    }
+    if (!isStopped) {
+      timer = setTimeout(() => (supervising = supervise()), RENEW_EVERY_MS);
+    }
+  };
+  let supervising = supervise();
+
+  const drain = async () => {
+    await Promise.all([supervising, ...channels.map(({pool}) => pool.stop())]);
+    await Promise.allSettled(running.keys());
+    await pgPool.end();
+  };
+
+  return {
+    stop: () => {
+      isStopped = true;
+      clearTimeout(timer);
+      return Promise.race([drain(), sleep(STOP_WITHIN_MS, undefined, {ref: false})]);
+    },
+  };
 };

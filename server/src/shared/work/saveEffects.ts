@@ -8,6 +8,7 @@ import type {Database} from '../database/connect';
 import {byShape, type Params, preparedText} from '../database/statements';
 import {type Broadcast, EVENT_CHANNEL} from '../events/listen';
 import {idempotencyKeys} from '../idempotency/tables';
+import {type QueuedJob, queueJobs} from '../jobs/queueJobs';
 
 export type Effects = {
   at: string;
@@ -16,7 +17,7 @@ export type Effects = {
   audits: Partial<typeof auditLog.$inferInsert>[];
   broadcasts: Broadcast[];
   notices: Omit<typeof notices.$inferInsert, 'createdAt'>[];
-  jobs: {name: string; maxAttempts?: number; payload: unknown}[];
+  jobs: QueuedJob[];
   replies?: (typeof idempotencyKeys.$inferInsert)[];
   extensions?: {sessionId: string; expiresAt: string}[];
 };
@@ -45,9 +46,7 @@ const STEPS: Record<Part, (params: Params<Values>) => SQL> = {
     from json_to_recordset(${params.notices}) as notice(
       id uuid, "clinicId" uuid, audience text, kind text, "subjectId" uuid, "patientId" uuid, "values" jsonb)
     returning 1`,
-  jobs: params => sql`
-    select graphile_worker.add_job(name, payload, max_attempts => "maxAttempts")
-    from json_to_recordset(${params.jobs}) as job(name text, payload json, "maxAttempts" int)`,
+  jobs: params => queueJobs(params.jobs),
   replies: params => sql`
     insert into ${idempotencyKeys} (member_id, key, request_hash, clinic_id, status, body, expires_at)
     select * from json_to_recordset(${params.replies}) as reply("memberId" uuid, key text,

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {Caller} from '../access/actor';
 import type {Database} from '../database/connect';
+import {toQueuedJob} from '../jobs/queueJobs';
 import type {Services} from '../services';
 import {type Effects, saveEffects} from './saveEffects';
 import type {Work} from './work';
@@ -32,7 +33,8 @@ export const startWork = (
         work.emit('notice.created', id, audience);
       }
     },
-    enqueue: ({name, maxAttempts}, payload) => effects.jobs.push({name, maxAttempts, payload}),
+    enqueue: (job, payload, clinicId) =>
+      effects.jobs.push(toQueuedJob(job, payload, now, clinicId ?? caller?.clinicId)),
   };
   return {work, effects};
 };

@@ -35,5 +35,6 @@ export type Work = {
   closeStreams: (audience: Audience) => void;
   /** Gives each audience a notice that opens the record, and pushes it to open apps. */
   notify: (kind: NoticeKind, record: NoticeSubject, to: Audience[], values?: NoticeValues) => void;
-  enqueue: <Payload>(job: Job<Payload>, payload: Payload) => void;
+  /** Clinics take turns in each message channel. `clinicId` is needed only when the caller has none. */
+  enqueue: <Payload>(job: Job<Payload>, payload: Payload, clinicId?: string) => void;
 };

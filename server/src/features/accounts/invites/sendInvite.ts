@@ -85,10 +85,10 @@ export const sendInvite = async (
   const link = `${services.publicUrl}/app/invite?${idParameter}&role=${role}&token=${token}`;
   const placeName = await readOrganisationName(work, organisation);
   const inviterName = invitedBy && nameInviter(invitedBy, role);
-  work.enqueue(
-    sendMail,
-    inviteMail({email, role, placeName, inviterName, link, days: LIFETIME_DAYS}),
-  );
+  work.enqueue(sendMail, {
+    ...inviteMail({email, role, placeName, inviterName, link, days: LIFETIME_DAYS}),
+    expiresAt: invite.expiresAt,
+  });
   await auditAccess(work, organisation, 'invite.sent', {id: invite.id, patientId}, email);
   await announceInvite(work, invite);
   return {invite: {...invite, isExpired: false}, link};

@@ -33,7 +33,8 @@ export const sendResetLink = async (call: PublicCall, email: string) => {
     .insert(passwordResets)
     .values({userId: user.id, ...reset})
     .onConflictDoUpdate({target: passwordResets.userId, set: reset});
-  call.enqueue(sendMail, resetMail(email, `${call.services.publicUrl}/app/reset?token=${token}`));
+  const link = `${call.services.publicUrl}/app/reset?token=${token}`;
+  call.enqueue(sendMail, {...resetMail(email, link), expiresAt: reset.expiresAt});
 };
 
 export const hashResetPassword = async (
