@@ -3,12 +3,18 @@ import * as z from 'zod';
 import {problem} from '../problems/problems';
 import {dateField, dateInput, idField, idInput, instantField, pageOf, textInput} from './common';
 import {patientSchema} from './patients';
+import {NO_MEASURES, optionalMeasuresInput} from './visits';
 
 export const WAIT_STATUSES = ['waiting', 'in_consultation', 'done', 'no_show', 'removed'] as const;
 
 export const MAX_COMPLAINT_LENGTH = 120;
 
 export const complaintInput = textInput(MAX_COMPLAINT_LENGTH);
+
+/** What the desk may note at check-in. All of it is optional. */
+export const intakeForm = z.object({complaint: complaintInput, measures: optionalMeasuresInput});
+
+export const NO_INTAKE: Intake = {complaint: '', measures: NO_MEASURES};
 
 export const waitEntrySchema = z.object({
   id: idField,
@@ -79,6 +85,7 @@ export const changeEntryInput = z
     problem('one_change_required'),
   );
 
+export type Intake = z.infer<typeof intakeForm>;
 export type WaitStatus = (typeof WAIT_STATUSES)[number];
 export type WaitEntry = z.infer<typeof waitEntrySchema>;
 export type QueueQuery = z.infer<typeof queueQuery>;

@@ -108,17 +108,22 @@ export const NO_MEASURES = {
   sugar: null,
 };
 
-export const measuresInput = measures.superRefine((values, context) => {
+export const hasMeasures = (values: Measures) => MEASURES.some(measure => values[measure]);
+
+export const optionalMeasuresInput = measures.superRefine((values, context) => {
   const refuse = (field: Measure, message: string) =>
     context.addIssue({code: 'custom', path: [field], message});
   const {systolic, diastolic} = values;
-  if (MEASURES.every(measure => !values[measure])) {
-    refuse('weightKg', problem('vitals_empty'));
-  } else if (!systolic !== !diastolic) {
+  if (!systolic !== !diastolic) {
     refuse(systolic ? 'diastolic' : 'systolic', problem('required'));
   } else if (systolic && diastolic && diastolic >= systolic) {
     refuse('diastolic', problem('pressure_reversed'));
   }
+});
+
+export const measuresInput = optionalMeasuresInput.refine(hasMeasures, {
+  path: ['weightKg'],
+  message: problem('vitals_empty'),
 });
 
 export const recordVitalsInput = measuresInput.safeExtend({

@@ -97,6 +97,16 @@ const SECOND_QUEUE: Arrival[] = [
   ['B/O Sneha Kulkarni', 6],
 ];
 
+const COMPLAINTS: Record<string, string> = {
+  'Ramesh Joshi': 'Diabetes review',
+  'Farida Sheikh': 'Headache since Sunday',
+  'Arjun Mehta': 'Back pain',
+  'Ganpat Shinde': 'Breathless',
+  'Zoya Ansari': 'Earache',
+  'Riya Pawar': 'Fever for 2 days',
+  'B/O Sneha Kulkarni': 'Weight check',
+};
+
 const CONSULTATION_MIN = 9;
 
 export const seedPatientsAndQueue = async ({
@@ -137,6 +147,7 @@ export const seedPatientsAndQueue = async ({
       const {id} = await desk.post<WaitEntry>('/waitlist/checkin', {
         patientId: idOf(name),
         doctorId: itsDoctor.id,
+        complaint: COMPLAINTS[name],
       });
       if (status === 'done') {
         await itsDoctor.patch(`/waitlist/${id}`, {status: 'in_consultation'});

@@ -9,6 +9,7 @@ import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/pr
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {type PatientPast, usePatientPast} from '../../features/api/chart/usePatientPast';
 import {useReportDraftViews} from '../../features/api/prescriptions/useReportDraftViews';
+import {selectQueue} from '../../features/api/queue/selectQueue';
 import {useVisit} from '../../features/api/visits/useVisits';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
@@ -27,6 +28,9 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
   const isOver = useAppSelector(
     state => visit.status === 'done' && !selectHasDraft(state, visit.id),
   );
+  const complaint = useAppSelector(
+    state => selectQueue(state).find(entry => entry.visitId === visit.id)?.complaint,
+  );
   const subject = useMemo(
     () => ({visitId: visit.id, patientId: patient.id, patientName: patient.name}),
     [visit.id, patient.id, patient.name],
@@ -36,7 +40,7 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
   return (
     <Screen
       title={patient.name}
-      subtitle={describePatient(patient)}
+      subtitle={[describePatient(patient), complaint].filter(Boolean).join(' · ')}
       width={isOver ? 'form' : 'full'}>
       {!isOver && <EntryMovedNotice visitId={visit.id} />}
       {isOver ? (

@@ -37,7 +37,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   const layout = useRowLayout();
   const openEntry = useOpenEntry();
   const getStarted = useGetStartedAction();
-  const {menu, openMenu} = useEntryMenu();
+  const {menu, openMenu} = useEntryMenu(line?.doctorId);
   const [isSettingAway, setIsSettingAway] = useState(false);
   const {doctor, current, waiting = []} = line ?? {};
   const isKnown = source.data !== undefined || waiting.length > 0;

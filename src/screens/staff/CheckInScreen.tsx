@@ -1,8 +1,11 @@
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
 import type {Patient} from '../../../contract/schemas/patients';
+import {NO_INTAKE} from '../../../contract/schemas/queue';
+import {hasMeasures} from '../../../contract/schemas/visits';
 import {useCheckIn} from '../../features/api/queue/useQueue';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -10,7 +13,11 @@ import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
+import {Button} from '../../shared/ui/Button';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
+import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {IconButton} from '../../shared/ui/IconButton';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
@@ -22,7 +29,10 @@ import {useReopen} from '../../widgets/forms/useReopen';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
 import {useRegistration} from '../../widgets/patients/useRegistration';
+import {IntakeFields} from '../../widgets/queue/IntakeFields';
+import {IntakeSheet} from '../../widgets/queue/IntakeSheet';
 import {useMayJoin} from '../../widgets/queue/useMayJoin';
+import {useTakeVitals} from '../../widgets/vitals/useTakeVitals';
 
 const PANES = ['known', 'new'] as const;
 
@@ -32,10 +42,12 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   const toaster = useToaster();
   const checkIn = useCheckIn();
   const mayJoin = useMayJoin();
+  const takeVitals = useTakeVitals();
   const {hasTwoPanes} = useLayout();
   const doctors = useSession().clinic?.doctors ?? [];
   const doctorId = route.params?.doctorId;
   const [pane, setPane] = useState<(typeof PANES)[number]>('known');
+  const [intakeOf, setIntakeOf] = useState<Patient>();
   const isCheckingIn = useRef(false);
   const doctor = doctors.find(({id}) => id === doctorId || doctors.length === 1);
 
@@ -46,12 +58,18 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
     return Boolean(doctor);
   };
 
-  const handleCheckIn = async (patient: Patient): Promise<unknown> => {
+  const handleCheckIn = async (
+    patient: Patient,
+    {complaint, measures} = NO_INTAKE,
+  ): Promise<unknown> => {
     if (!doctor || !(await mayJoin(patient, doctor.id)) || isCheckingIn.current) {
       return NOT_SUBMITTED;
     }
+    if (hasMeasures(measures) && !(await takeVitals(patient, measures))) {
+      return NOT_SUBMITTED;
+    }
     isCheckingIn.current = true;
-    const entry = await checkIn(patient, doctor.id).finally(() => {
+    const entry = await checkIn(patient, doctor.id, complaint || undefined).finally(() => {
       isCheckingIn.current = false;
     });
     if (entry?.isRepeat) {
@@ -65,6 +83,7 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   const registration = useRegistration(handleCheckIn, requireDoctor);
   const leave = useLeaveGuard(registration.form);
   useReopen(['registration'], () => setPane('new'));
+  useReopen<{patient: Patient}>(['intake'], ({patient}) => setIntakeOf(patient));
 
   // What was typed for this person goes onto their record, whichever list they are picked from.
   const handlePick = (patient: Patient) =>
@@ -75,6 +94,19 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   const handleRegister = (typed: string) => {
     void registration.startFrom(typed);
     setPane('new');
+  };
+
+  const renderIntakeButton = (patient: Patient) => {
+    const button = {
+      icon: HeartPulse,
+      label: t('checkIn.intake'),
+      onPress: () => requireDoctor() && setIntakeOf(patient),
+    };
+    return hasTwoPanes ? (
+      <Button variant="link" {...button} />
+    ) : (
+      <IconButton variant="tint" {...button} />
+    );
   };
 
   return (
@@ -112,7 +144,11 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
         {(hasTwoPanes || pane === 'known') && (
           <View style={styles.pane}>
             {hasTwoPanes && <SectionHeading title={t('checkIn.known')} />}
-            <PatientPicker onPick={handlePick} onRegister={handleRegister} />
+            <PatientPicker
+              onPick={handlePick}
+              onRegister={handleRegister}
+              renderActions={renderIntakeButton}
+            />
           </View>
         )}
         {(hasTwoPanes || pane === 'new') && (
@@ -122,11 +158,24 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
               key={pane}
               autoFocus={pane === 'new'}
               registration={registration}
-              submitLabel={t('checkIn.register')}
-            />
+              submitLabel={t('checkIn.register')}>
+              <AfterPaint>
+                <GroupedCard variant="form" caption={t('checkIn.optionalIntake')}>
+                  <IntakeFields form={registration.form} />
+                </GroupedCard>
+              </AfterPaint>
+            </RegistrationForm>
           </View>
         )}
       </View>
+      {intakeOf && (
+        <IntakeSheet
+          key={intakeOf.id}
+          patient={intakeOf}
+          onCheckIn={handleCheckIn}
+          onClose={() => setIntakeOf(undefined)}
+        />
+      )}
     </Screen>
   );
 };

@@ -3,6 +3,9 @@ export const typography = {
   small: {fontSize: 13},
   body: {fontSize: 14},
   label: {fontSize: 14, fontWeight: '500'},
+  // A wrong dose harms as much as a wrong medicine, so the two are the same size.
+  medicine: {fontSize: 15, fontWeight: '600'},
+  directions: {fontSize: 15},
   value: {fontSize: 16},
   rowTitle: {fontSize: 16, fontWeight: '500'},
   name: {fontSize: 16, fontWeight: '600'},

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -20,6 +20,7 @@ type PatientPickerProps = {
   onPick: (patient: Patient) => void;
   /** Offered when nobody matches exactly, with what was typed. */
   onRegister?: (typed: string) => void;
+  renderActions?: (patient: Patient) => ReactNode;
   exceptId?: string;
   autoFocus?: boolean;
 };
@@ -28,6 +29,7 @@ type PatientPickerProps = {
 export const PatientPicker = ({
   onPick,
   onRegister,
+  renderActions,
   exceptId,
   autoFocus = true,
 }: PatientPickerProps) => {
@@ -69,7 +71,12 @@ export const PatientPicker = ({
         // Keyed by index, so that typing updates the rows without remounting them.
         keyOf={(_patient, index) => String(index)}
         renderRow={patient => (
-          <PatientRow patient={patient} isSimilar={isSimilar(patient)} onPress={onPick} />
+          <PatientRow
+            patient={patient}
+            isSimilar={isSimilar(patient)}
+            actions={renderActions?.(patient)}
+            onPress={onPick}
+          />
         )}
         footer={
           action &&

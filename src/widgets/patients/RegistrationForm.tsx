@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
@@ -13,9 +14,20 @@ import {PatientFields} from './PatientFields';
 import {PatientRow} from './PatientRow';
 import type {Registration} from './useRegistration';
 
-type RegistrationFormProps = {registration: Registration; submitLabel: string; autoFocus?: boolean};
+type RegistrationFormProps = {
+  registration: Registration;
+  submitLabel: string;
+  autoFocus?: boolean;
+  /** More fields, at the end. */
+  children?: ReactNode;
+};
 
-export const RegistrationForm = ({registration, submitLabel, autoFocus}: RegistrationFormProps) => {
+export const RegistrationForm = ({
+  registration,
+  submitLabel,
+  autoFocus,
+  children,
+}: RegistrationFormProps) => {
   const {t} = useTranslation('patients');
   const {form, lookAlikes, registeredName, pick} = registration;
 
@@ -35,6 +47,7 @@ export const RegistrationForm = ({registration, submitLabel, autoFocus}: Registr
         <Card variant="form">
           <AllergyField form={form} name="allergyAnswer" />
         </Card>
+        {children}
       </KeyboardScrollView>
       <Gutter style={styles.foot}>
         {!!registeredName && !form.isBusy && (

@@ -4,6 +4,7 @@ import {problem} from '../../../contract/problems/problems';
 import {findBirthProblem} from '../../../contract/rules/patients/age';
 import {hasWrongLength, toE164} from '../../../contract/rules/toE164';
 import {editPatientInput, patientDetailsInput} from '../../../contract/schemas/patients';
+import {intakeForm} from '../../../contract/schemas/queue';
 import {useToday} from '../../features/clock/useClock';
 import {useSession} from '../../features/session/useSession';
 import type {AppForm} from '../forms/useAppForm';
@@ -31,6 +32,7 @@ const formSchema = (country: string | undefined, today: string, storedPhone?: st
         .pipe(patientDetailsInput.shape.dob),
       otherPhones: editPatientInput.shape.otherPhones,
       ...allergyForm.shape,
+      intake: intakeForm.optional(),
       registered: z.custom<Registered>().optional(),
     })
     .superRefine(

@@ -10,6 +10,7 @@ import {
   patientDetailsInput,
   type RegisterPatientInput,
 } from '../../../contract/schemas/patients';
+import {type Intake, intakeForm, NO_INTAKE} from '../../../contract/schemas/queue';
 import {registerPatient} from '../../features/api/patients/patientWrites';
 import {selectPatient} from '../../features/api/patients/selectPatients';
 import {useLookAlikes} from '../../features/api/patients/useLookAlikes';
@@ -38,7 +39,10 @@ const useTypedLookAlikes = (control: PatientForm['control']) => {
  * `onDone` gets the new patient, or the look-alike that was chosen instead. If it throws, the form
  * stays. Nothing is saved unless `isReady` agrees.
  */
-export const useRegistration = (onDone: (patient: Patient) => unknown, isReady = () => true) => {
+export const useRegistration = (
+  onDone: (patient: Patient, intake?: Intake) => unknown,
+  isReady = () => true,
+) => {
   const {t} = useTranslation('patients');
   const send = useSend();
   const store = useAppStore();
@@ -55,10 +59,11 @@ export const useRegistration = (onDone: (patient: Patient) => unknown, isReady =
       age: '',
       sex: undefined,
       allergyAnswer: NOT_ASKED,
+      intake: NO_INTAKE,
       registered: undefined,
     },
     keep: {id: ['registration'], title: t('register')},
-    onSubmit: async ({allergyAnswer, registered: before, ...details}) => {
+    onSubmit: async ({allergyAnswer, intake, registered: before, ...details}) => {
       const own = before && selectPatient(store.getState(), before.id);
       // Under another name it may be someone else, who must not overwrite that record.
       const isSameName = own && details.name === before.details.name;
@@ -77,7 +82,7 @@ export const useRegistration = (onDone: (patient: Patient) => unknown, isReady =
           details,
           allergies: allergiesOf(allergyAnswer),
         });
-        return onDone(patient);
+        return onDone(patient, intake);
       }
     },
   });
@@ -120,9 +125,12 @@ export const useRegistration = (onDone: (patient: Patient) => unknown, isReady =
   };
 
   const finishWith = async (lookAlike: Patient) => {
-    const {allergyAnswer, ...typed} = form.getValues();
+    if (!(await form.trigger('intake', {shouldFocus: true}))) {
+      return NOT_SUBMITTED;
+    }
+    const {allergyAnswer, intake, ...typed} = form.getValues();
     const patient = await carryOver.toLookAlike(lookAlike, typed, allergyAnswer);
-    return patient ? onDone(patient) : NOT_SUBMITTED;
+    return patient ? onDone(patient, intakeForm.parse(intake)) : NOT_SUBMITTED;
   };
 
   /** Carries over what was typed into a search that found nobody, but never onto another's details. */

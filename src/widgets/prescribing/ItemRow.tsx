@@ -39,11 +39,11 @@ export const ItemRow = memo(
   }: ItemRowProps) => (
     <View role="listitem" style={styles.row}>
       <Tappable onPress={() => onEdit(item)} style={styles.words}>
-        <Text variant="rowTitle">{item.name}</Text>
+        <Text variant="medicine">{item.name}</Text>
         {!!genericName && <DetailText>{genericName}</DetailText>}
-        <Text variant="small">
+        <Text variant="directions">
           {directions}
-          {!!mark && <Text variant="small" tone="accent">{` · ${mark}`}</Text>}
+          {!!mark && <Text variant="directions" tone="accent">{` · ${mark}`}</Text>}
         </Text>
         {!!flagText && (
           <DetailText tone="warning" style={styles.flag}>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.field,
   },
-  words: {flex: 1, gap: 2, paddingVertical: space.gutter},
+  words: {flex: 1, gap: 2, paddingVertical: 10},
   flag: {fontWeight: '600'},
   remove: {width: sizes.control, alignItems: 'center', justifyContent: 'center'},
   cross: {fontSize: sizes.icon},

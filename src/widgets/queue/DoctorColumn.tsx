@@ -31,7 +31,7 @@ type DoctorColumnProps = Dragging & {line: Line; layout: RowLayout; style?: Styl
 export const DoctorColumn = memo(({line, layout, style, ...dragging}: DoctorColumnProps) => {
   const {t} = useTranslation('queue');
   const navigation = useAppNavigation();
-  const {menu, openMenu} = useEntryMenu();
+  const {menu, openMenu} = useEntryMenu(line.doctorId);
   const [isSettingAway, setIsSettingAway] = useState(false);
   const {doctor, current, waiting} = line;
   const name = doctor?.displayName ?? t('formerDoctor');

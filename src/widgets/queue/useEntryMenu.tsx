@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import QrCode from 'lucide-react-native/icons/qr-code';
 
 import {isActive} from '../../../contract/rules/queue/moves';
@@ -12,11 +13,13 @@ import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useReopen} from '../forms/useReopen';
 import {TokenSlipSheet} from '../tokenLink/TokenSlipSheet';
 import {VitalsSheet} from '../vitals/VitalsSheet';
+import {ComplaintSheet} from './ComplaintSheet';
 import {useEntryActions} from './useEntryActions';
 
-type Step = 'menu' | 'transfer' | 'slip' | 'vitals';
+type Step = 'menu' | 'transfer' | 'slip' | 'vitals' | 'complaint';
 
 type EntrySheetsProps = {
   entry: ShownEntry;
@@ -56,6 +59,9 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
   if (step === 'vitals') {
     return <VitalsSheet patient={{...entry.patient, id: entry.patientId}} onClose={onClose} />;
   }
+  if (step === 'complaint') {
+    return <ComplaintSheet entry={entry} onClose={onClose} />;
+  }
   if (step === 'transfer') {
     return (
       <OptionSheet
@@ -78,6 +84,12 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
       run: () => onStep('transfer'),
     },
     {label: t('vitals'), icon: HeartPulse, isOffered: true, run: () => onStep('vitals')},
+    {
+      label: t(entry.complaint ? 'complaint.change' : 'complaint.add'),
+      icon: MessageSquareText,
+      isOffered: isInQueue,
+      run: () => onStep('complaint'),
+    },
     {label: t('slip'), icon: QrCode, isOffered: isInQueue, run: () => onStep('slip')},
     ...leaving,
   ].filter(action => action.isOffered);
@@ -93,8 +105,11 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
   );
 };
 
-/** Everything that can be done with an entry. The menu follows the entry while it is open. */
-export const useEntryMenu = () => {
+/**
+ * Everything that can be done with an entry. The menu follows the entry while it is open.
+ * The one that is given a doctor's ID reopens an unfinished complaint in their queue.
+ */
+export const useEntryMenu = (ownDoctorId?: string) => {
   const [entryId, setEntryId] = useState<string>();
   const [step, setStep] = useState<Step>('menu');
   const entry = useAppSelector(state => selectQueue(state).find(({id}) => id === entryId));
@@ -106,6 +121,8 @@ export const useEntryMenu = () => {
     setEntryId(id);
     setStep(next);
   };
+
+  useReopen<{id: string}>(['complaint', ownDoctorId], ({id}) => show(id, 'complaint'));
 
   return {
     openMenu: setEntryId,

@@ -1,39 +1,64 @@
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import Pill from 'lucide-react-native/icons/pill';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {listHistory} from '../../../contract/rules/visits/listHistory';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
-import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
+import {useReportViews} from '../../features/api/audit/useReportViews';
 import {useHistory} from '../../features/api/prescriptions/useHistory';
+import {usePatientVisits} from '../../features/api/visits/useVisits';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {VisitCard} from '../visits/VisitCard';
 import {PrescriptionCard} from './PrescriptionCard';
 
 type HistoryListProps = {
   patientId: string;
+  /** The visit under way, whose diagnosis and notes are being written elsewhere. */
+  openVisitId?: string;
   header?: ReactNode;
   onRepeat?: (items: PrescriptionItem[]) => void;
 };
 
-export const HistoryList = memo(({patientId, header, onRepeat}: HistoryListProps) => {
+/** For doctors and staff only: it shows each visit's diagnosis and notes. */
+export const HistoryList = memo(({patientId, openVisitId, header, onRepeat}: HistoryListProps) => {
   const {t} = useTranslation('records');
   const history = useHistory(patientId);
-  const renderCard = (prescription: ShownPrescription) => (
-    <PrescriptionCard key={prescription.id} prescription={prescription} onRepeat={onRepeat} />
-  );
+  const visits = usePatientVisits(patientId);
+  useReportViews('visit', patientId, visits.stored);
+  const cards = useMemo(() => {
+    const earlier = visits.known.filter(
+      ({id, status, diagnosis, notes}) =>
+        id !== openVisitId && (status === 'done' || diagnosis || notes),
+    );
+    return listHistory(history.known, earlier, !!history.loadMore);
+  }, [history.known, history.loadMore, visits.known, openVisitId]);
+
+  const renderCard = ({id, prescription, visit}: (typeof cards)[number]) =>
+    prescription ? (
+      <PrescriptionCard key={id} prescription={prescription} visit={visit} onRepeat={onRepeat} />
+    ) : (
+      visit && <VisitCard key={id} visit={visit} />
+    );
+  const source = {
+    ...history,
+    items: history.items && cards,
+    refresh: () => Promise.all([history.refresh(), visits.refresh()]),
+    loadMore: () => [history, visits].forEach(list => list.loadMore?.()),
+  };
   const isOnlyQueued = !history.items && history.known.length > 0;
 
   return (
     <DataList
-      source={history}
+      source={source}
       layout="cards"
-      keyOf={prescription => prescription.id}
+      keyOf={card => card.id}
       renderRow={renderCard}
       header={
         isOnlyQueued ? (
           <>
             {header}
-            {history.known.map(renderCard)}
+            {cards.filter(card => card.prescription).map(renderCard)}
           </>
         ) : (
           header

@@ -19,11 +19,11 @@ export const PrescribedItems = ({
 
   return items.map((item, index) => (
     <View key={index} style={styles.item}>
-      <Text variant="rowTitle" style={status === 'cancelled' && styles.struck}>
+      <Text variant="medicine" style={status === 'cancelled' && styles.struck}>
         {item.name}
       </Text>
       <DetailText>{describe(item).genericName}</DetailText>
-      <Text variant="small">{describe(item).summary}</Text>
+      <Text variant="directions">{describe(item).summary}</Text>
       {notSupplied.includes(item.medicineId) && (
         <Text variant="small" tone="warning">
           {t('prescription.notSupplied')}

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import type {Visit} from '../../../contract/schemas/visits';
 import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {dateOfPrescription} from '../../features/api/prescriptions/useHistory';
 import {useToday} from '../../features/clock/useClock';
@@ -18,14 +19,17 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
 import {PrescribedItems} from './PrescribedItems';
 import {PrescriptionStatus} from './PrescriptionStatus';
+import {VisitNotes} from './VisitNotes';
 
 type PrescriptionCardProps = {
   prescription: ShownPrescription;
+  /** For doctors and staff, who read its diagnosis and notes here. */
+  visit?: Visit;
   onRepeat?: (items: PrescriptionItem[]) => void;
 };
 
 /** A finalised prescription in a list. It opens the Prescription screen once the server has it. */
-export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCardProps) => {
+export const PrescriptionCard = memo(({prescription, visit, onRepeat}: PrescriptionCardProps) => {
   const {t} = useTranslation('records');
   const navigation = useAppNavigation();
   const {id, signed, items, isStuck, pharmacyId, isUnlinked, hasNoUsers} = prescription;
@@ -37,6 +41,7 @@ export const PrescriptionCard = memo(({prescription, onRepeat}: PrescriptionCard
       aria-label={t('prescription.of', {date})}
       caption={signed ? [date, signed.prescriber.name] : date}>
       <View style={styles.items}>
+        {visit && <VisitNotes visit={visit} />}
         <PrescribedItems prescription={prescription} />
         {isStuck && (
           <Text variant="small" tone="danger">

@@ -25,7 +25,14 @@ type RecordPaneProps = {
 
 export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) => {
   if (tab === 'history') {
-    return <HistoryList patientId={patient.id} header={header} onRepeat={consulting?.onRepeat} />;
+    return (
+      <HistoryList
+        patientId={patient.id}
+        openVisitId={consulting?.visit.id}
+        header={header}
+        onRepeat={consulting?.onRepeat}
+      />
+    );
   }
   if (tab === 'results') {
     return <ResultsList patientId={patient.id} patient={patient} header={header} />;

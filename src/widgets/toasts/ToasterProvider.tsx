@@ -2,12 +2,11 @@ import {createContext, type ReactNode, useCallback, useEffect, useMemo, useState
 
 import {createToaster, type Toast, ToasterContext, wordsOf} from '../../features/toasts/useToaster';
 import {durationsMs} from '../../shared/theme/motion';
+import {useLayout} from '../../shared/theme/useLayout';
 import {useProblemText} from '../../shared/ui/useProblemText';
 
 const MAX_TOASTS = 5;
 const READING_MS_PER_LETTER = 60;
-
-type TimedToast = Toast & {endsAt: number};
 
 export const ToastListContext = createContext<{toasts: Toast[]; dismiss: (toast: Toast) => void}>({
   toasts: [],
@@ -20,29 +19,44 @@ const durationMsOf = (toast: Toast) =>
     wordsOf(toast).length * READING_MS_PER_LETTER,
   );
 
+const isProblem = ({tone}: Toast) => tone === 'danger' || tone === 'warning';
+
 export const ToasterProvider = ({children}: {children: ReactNode}) => {
   const describe = useProblemText();
-  const [toasts, setToasts] = useState<TimedToast[]>([]);
+  const [toasts, setToasts] = useState<Toast[]>([]);
+  const [endTimes] = useState(() => new WeakMap<Toast, number>());
+  const {isWide} = useLayout();
 
   const show = useCallback((toast: Toast) => {
-    const timed = {...toast, endsAt: Date.now() + durationMsOf(toast)};
-    setToasts(shown =>
-      [timed, ...shown.filter(other => wordsOf(other) !== wordsOf(toast))].slice(0, MAX_TOASTS),
+    setToasts(all =>
+      [toast, ...all.filter(other => wordsOf(other) !== wordsOf(toast))].slice(0, MAX_TOASTS),
     );
   }, []);
 
   const dismiss = useCallback(
-    (toast: Toast) => setToasts(shown => shown.filter(other => other !== toast)),
+    (toast: Toast) => setToasts(all => all.filter(other => other !== toast)),
     [],
   );
 
+  // A pile would cover the list on a phone, so it shows only the newest.
+  const shown = useMemo(() => (isWide ? toasts : toasts.slice(0, 1)), [isWide, toasts]);
+
   useEffect(() => {
-    const timers = toasts.map(toast => setTimeout(() => dismiss(toast), toast.endsAt - Date.now()));
+    // A problem must be read, so its time starts afresh whenever it comes back into view.
+    const timers = toasts.flatMap(toast => {
+      if (isProblem(toast) && !shown.includes(toast)) {
+        endTimes.delete(toast);
+        return [];
+      }
+      const endsAt = endTimes.get(toast) ?? Date.now() + durationMsOf(toast);
+      endTimes.set(toast, endsAt);
+      return setTimeout(() => dismiss(toast), endsAt - Date.now());
+    });
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, [toasts, dismiss]);
+  }, [toasts, shown, endTimes, dismiss]);
 
   const toaster = useMemo(() => createToaster(show, describe), [show, describe]);
-  const list = useMemo(() => ({toasts, dismiss}), [toasts, dismiss]);
+  const list = useMemo(() => ({toasts: shown, dismiss}), [shown, dismiss]);
 
   return (
     <ToasterContext value={toaster}>

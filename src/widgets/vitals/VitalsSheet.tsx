@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {
-  type Measure,
   type Measures,
   measuresInput,
   NO_MEASURES,
@@ -12,20 +11,11 @@ import {useNewVitals} from '../../features/api/vitals/useNewVitals';
 import {recordVitals, removeVitals} from '../../features/api/vitals/vitalsWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
-import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
-import {FormNumberField} from '../forms/FormNumberField';
 import {FormSheet} from '../forms/FormSheet';
 import {NOT_SUBMITTED, useAppForm} from '../forms/useAppForm';
 import {useQueryVitals} from './useQueryVitals';
-
-const FIELD_PAIRS: Measure[][] = [
-  ['weightKg', 'heightCm'],
-  ['systolic', 'diastolic'],
-  ['pulse', 'spo2'],
-  ['temperature', 'sugar'],
-];
-const DECIMALS: Measure[] = ['weightKg', 'heightCm', 'temperature'];
+import {VitalsFields} from './VitalsFields';
 
 type VitalsSheetProps = {
   patient: Pick<Patient, 'id' | 'name' | 'dob'>;
@@ -75,20 +65,7 @@ export const VitalsSheet = ({patient, reading, onClose}: VitalsSheetProps) => {
 
   return (
     <FormSheet title={t('vitals.title')} subtitle={patientName} onClose={onClose} form={form}>
-      {FIELD_PAIRS.map(pair => (
-        <FieldPair key={pair[0]}>
-          {pair.map(name => (
-            <FormNumberField
-              key={name}
-              form={form}
-              name={name}
-              label={t(`vitals.fields.${name}`)}
-              kind={DECIMALS.includes(name) ? 'decimal' : 'integer'}
-              autoFocus={name === 'weightKg'}
-            />
-          ))}
-        </FieldPair>
-      ))}
+      <VitalsFields autoFocus form={form} pathOf={measure => measure} />
       {reading && (
         <Button variant="link" label={t('vitals.remove')} onPress={() => markInError(reading)} />
       )}
