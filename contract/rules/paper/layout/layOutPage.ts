@@ -1,0 +1,108 @@
+import {groupPhone} from '../../groupPhone';
+import type {PageContent, Signer, Stationery} from '../pageContent';
+import {describeDate} from '../pageWords';
+import {layOutBlock} from './layOutBlock';
+import {cell, flow, type Layout, part, QUIET, row, rule, SIZES, stack, text} from './pieces';
+
+const POINTS_PER_MM = 72 / 25.4;
+
+/** In millimetres. A slip's width is what an 80 mm roll can print. */
+const SHEETS = {
+  a4: {width: 210, height: 297, margin: 15, scale: 1.25},
+  a5: {width: 148, height: 210, margin: 9, scale: 1},
+  slip: {width: 72, height: null, margin: 3, scale: 1},
+};
+const FOOTER_HEIGHT = 14;
+const LOGO = {width: 44, height: 36};
+const SIGNATURE = {width: 120, height: 28};
+/** The footer has one line. The name is whole at the top of the first page. */
+const MAX_FOOTER_NAME_LENGTH = 32;
+
+const listCredentials = ({qualification, registrationNumber}: Signer['prescriber']) => [
+  qualification,
+  registrationNumber && `Reg. no. ${registrationNumber}`,
+];
+
+const layOutHeader = ({clinic, prescriber}: Signer, isSlip?: boolean) => {
+  const [left, right] = isSlip ? (['center', 'center'] as const) : (['left', 'right'] as const);
+  const logos = clinic.logoId ? [{type: 'picture', id: clinic.logoId, height: LOGO.height} as const] : [];
+  const place = stack([
+    text(clinic.name, {size: SIZES.title, isBold: true, ink: 'accent', align: left}),
+    text(clinic.address, {...QUIET, align: left}),
+    text(groupPhone(clinic.phone ?? ''), {...QUIET, align: left}),
+  ]);
+  const doctor = stack([
+    text(prescriber.name, {size: 10, isBold: true, align: right}),
+    ...listCredentials(prescriber).map(line => text(line, {...QUIET, align: right})),
+  ]);
+  const cells = [...logos.map(logo => cell(logo, LOGO.width)), cell(place), cell(doctor, 125)];
+  const header = isSlip ? stack([...logos, place, doctor], 2) : row(cells, 8, 'middle');
+  return part(stack([header, rule('accent', 1)], 4), 0);
+};
+
+const layOutPatient = ({patient, date}: PageContent) => {
+  const who = flow([
+    text(patient.name, {size: 10, isBold: true}),
+    ...[...patient.details, patient.code].map(detail => text(detail)),
+  ]);
+  const when = text(describeDate(date), {size: SIZES.large, isBold: true, align: 'right'});
+  return part(row([cell(who), cell(when, 60)]), 4);
+};
+
+const layOutEnding = ({closing = [], isSigned}: PageContent, signer: Signer, hasHeader: boolean) => {
+  const {prescriber} = signer;
+  const facts = closing
+    .filter(({value}) => value)
+    .map(({label, value, isAlert}) =>
+      flow([text(label, QUIET), text(value, isAlert ? {ink: 'danger', isBold: true} : {})], 3),
+    );
+  const signature = stack([
+    {type: 'picture', id: prescriber.signatureId ?? null, height: SIGNATURE.height},
+    rule('ink', 0.5),
+    text('Signature', {...QUIET, size: SIZES.tiny, align: 'center'}),
+    text(prescriber.name, {align: 'center'}),
+    // A printed letterhead may be the clinic's, and not name the doctor.
+    ...(hasHeader ? [] : listCredentials(prescriber)).map(line =>
+      text(line, {...QUIET, align: 'center'}),
+    ),
+  ]);
+  const cells = [cell(stack(facts, 2)), ...(isSigned ? [cell(signature, SIGNATURE.width)] : [])];
+  return isSigned || facts.length > 0 ? [part(row(cells, 12, 'bottom'), 4)] : [];
+};
+
+const layOutFooter = ({patient, date}: PageContent) => {
+  const letters = [...patient.name];
+  const cut = letters.length > MAX_FOOTER_NAME_LENGTH ? '…' : '';
+  const name = letters.slice(0, MAX_FOOTER_NAME_LENGTH).join('') + cut;
+  return flow([name, patient.code, describeDate(date)].map(each => text(each, QUIET)));
+};
+
+/** Decides how a page looks, so that the server's and the device's drawing need not. */
+export const layOutPage = (content: PageContent, stationery: Stationery): Layout => {
+  const {isSlip} = content;
+  const {width, height, margin, scale} = SHEETS[isSlip ? 'slip' : stationery.paper];
+  const letterhead = isSlip ? null : stationery.letterhead;
+  const toUnits = (mm: number) => (mm * POINTS_PER_MM) / scale;
+  const toMargin = (blankMm = 0) => toUnits(Math.max(blankMm, margin));
+
+  return {
+    title: `${content.title} ${content.patient.code}`.trim(),
+    scale,
+    width: toUnits(width),
+    height: height && toUnits(height),
+    margins: {
+      top: toMargin(letterhead?.topMm),
+      right: toMargin(),
+      bottom: toMargin(letterhead?.bottomMm) + (isSlip ? 0 : FOOTER_HEIGHT),
+      left: toMargin(letterhead?.leftMm),
+    },
+    parts: [
+      ...(letterhead ? [] : [layOutHeader(stationery, isSlip)]),
+      layOutPatient(content),
+      ...content.blocks.flatMap(layOutBlock),
+      ...layOutEnding(content, stationery, !letterhead),
+    ],
+    footer: isSlip ? null : layOutFooter(content),
+    watermark: content.watermark ?? null,
+  };
+};
