@@ -55,6 +55,10 @@ module.exports = {
       'labValues',
       'medicines',
       'prescriptions',
+      'chart',
+      'followUps',
+      'accounts',
+      'clinic',
     ]),
     ...folderLayers('src/widgets', [
       'forms',
@@ -101,6 +105,7 @@ module.exports = {
       'prescriptions',
       'orders',
       'followUps',
+      'paper',
       'merges',
       'audit',
     ]),

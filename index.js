@@ -6,14 +6,14 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';
 import {createPhoneDevice} from './src/shared/native/createPhoneDevice';
-import {SlipRenderer} from './src/shared/native/SlipRenderer';
+import {HiddenCanvas} from './src/shared/native/HiddenCanvas';
 
 const device = createPhoneDevice(API_URL);
 
 const PhoneApp = () => (
   <>
     <App device={device} />
-    <SlipRenderer />
+    <HiddenCanvas />
   </>
 );
 

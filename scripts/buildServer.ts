@@ -10,7 +10,8 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 // The server starts these in processes of their own, and looks for them beside itself.
 const CHILD_PROCESSES = [
   'server/src/features/imports/importReader.ts',
-  'server/src/features/prescriptionPdf/typesetter.ts',
+  'server/src/features/paper/pictureFitter.ts',
+  'server/src/features/paper/typesetter.ts',
   'server/src/features/reports/imageCleaner.ts',
 ];
 // These come as hundreds of modules, and the few that are used load faster and take less memory.

@@ -17,6 +17,7 @@ import {memberEndpoints} from './members';
 import {mergeEndpoints} from './merges';
 import {noticeEndpoints} from './notices';
 import {orderEndpoints} from './orders';
+import {paperEndpoints} from './paper';
 import {passwordEndpoints} from './passwords';
 import {patientEndpoints} from './patients';
 import {phoneEndpoints} from './phones';
@@ -49,6 +50,7 @@ export const ENDPOINTS = {
   ...mergeEndpoints,
   ...noticeEndpoints,
   ...orderEndpoints,
+  ...paperEndpoints,
   ...passwordEndpoints,
   ...patientEndpoints,
   ...phoneEndpoints,

@@ -56,7 +56,7 @@ export const prescriptionEndpoints = {
     params: idParams,
   },
   'GET /prescriptions/:id/pdf': {
-    summary: 'Get a finalised prescription as a PDF',
+    summary: "Get the pharmacy's copy of a finalised prescription as a PDF",
     allow: ROLES,
     params: idParams,
     reply: 'application/pdf',

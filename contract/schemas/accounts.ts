@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {clinicSchema} from './clinics';
 import {idField, instantField} from './common';
+import {paperFields} from './paper';
 
 export const ROLES = ['doctor', 'staff', 'patient', 'centre'] as const;
 export const TEAM = ['doctor', 'staff'] as const;
@@ -20,6 +21,8 @@ export const memberSchema = z.object({
   placeName: z.string(),
   qualification: z.string(),
   registrationNumber: z.string(),
+  ...paperFields,
+  signatureId: idField.nullable(),
   defaultPharmacyId: idField.nullable(),
 });
 

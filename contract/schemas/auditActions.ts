@@ -56,6 +56,7 @@ export type AuditVerbs = {
     | 'signed_out'
     | 'sessions_ended'
     | 'renamed'
+    | 'signature_changed'
     | 'deactivated'
     | 'reactivated'
     | 'admin_granted'
@@ -100,7 +101,7 @@ export type AuditVerbs = {
     | 'allergyFlagged';
   recall: ReadVerb;
   report: Access | 'opened' | 'seen' | 'uploaded' | 'attached' | 'withdrawn';
-  visit: ReadVerb | 'started' | 'edited' | 'amended' | 'finished';
+  visit: ReadVerb | 'started' | 'edited' | 'amended' | 'finished' | 'downloaded';
   vitals: ReadVerb | 'recorded' | 'corrected' | 'removed';
   waitEntry:
     | 'checkedIn'

@@ -75,6 +75,7 @@ export const medicineFromElsewhereSchema = medicineChange.extend({
 });
 
 export const medicineStopSchema = medicineChange.extend({
+  visitId: idField.nullish(),
   reason: z.string(),
   memberName: z.string(),
 });

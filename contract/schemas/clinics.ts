@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {dateField, idField, instantField} from './common';
+import {paperFields} from './paper';
 
 export const doctorSchema = z.object({
   id: idField,
@@ -18,6 +19,13 @@ export const doctorHoursSchema = z.object({
   leave: z.array(leaveSchema),
 });
 
+/** With what the desk needs in order to print on their paper offline. */
+const listedDoctorSchema = doctorSchema.extend({
+  qualification: z.string(),
+  registrationNumber: z.string(),
+  ...paperFields,
+});
+
 export const clinicSchema = z.object({
   id: idField,
   name: z.string(),
@@ -25,6 +33,7 @@ export const clinicSchema = z.object({
   country: z.string(),
   address: z.string(),
   phone: z.string().nullable(),
+  logoId: idField.nullable(),
   avgConsultMin: z.number(),
   remoteJoin: z.boolean(),
   tokenSms: z.boolean(),
@@ -36,7 +45,7 @@ export const clinicSchema = z.object({
   // Some phones reject valid time zone names, so the server computes these two.
   today: dateField,
   utcOffsetMin: z.number(),
-  doctors: z.array(doctorSchema.extend({hours: doctorHoursSchema.optional()})),
+  doctors: z.array(listedDoctorSchema.extend({hours: doctorHoursSchema.optional()})),
 });
 
 export type Doctor = z.infer<typeof doctorSchema>;

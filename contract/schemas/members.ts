@@ -11,6 +11,7 @@ import {
   requiredTextInput,
   textInput,
 } from './common';
+import {paperFields} from './paper';
 import {linkTokenInput, newPasswordInput, passwordInput} from './signIn';
 
 export const displayNameInput = requiredTextInput(100);
@@ -75,6 +76,7 @@ export const profileFields = {
   displayName: displayNameInput,
   qualification: textInput(100),
   registrationNumber: textInput(60),
+  ...paperFields,
   defaultPharmacyId: idInput.nullable(),
   ...awayInput.shape,
 };

@@ -93,8 +93,14 @@ export const signedDetailsSchema = z.object({
     name: z.string(),
     qualification: z.string(),
     registrationNumber: z.string(),
+    signatureId: idField.nullish(),
   }),
-  clinic: z.object({name: z.string(), address: z.string(), phone: z.string().nullable()}),
+  clinic: z.object({
+    name: z.string(),
+    address: z.string(),
+    phone: z.string().nullable(),
+    logoId: idField.nullish(),
+  }),
   pharmacyName: z.string().nullable(),
 });
 

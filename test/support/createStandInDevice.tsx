@@ -27,6 +27,7 @@ export const createStandInDevice = (overrides: Partial<Device> = {}) => {
     RefreshControl,
     DropZone: View,
     DocumentSurface,
+    PageSurface: () => null,
     ...parts,
     ...overrides,
   };

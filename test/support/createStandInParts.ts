@@ -104,6 +104,8 @@ export const createStandInParts = () => {
       download: recordOutput('download'),
       printPdf: record('printPdf'),
       printPicture: record('printPicture'),
+      printPage: record('printPage'),
+      drawPdf: async ({name}) => ({name, mimeType: 'application/pdf', bytes: new Uint8Array()}),
       printSlip: record('printSlip'),
     },
     notifications: {

@@ -46,6 +46,12 @@ export const browserOutput: Output = {
   save: async content => saveFile(toFile(content)),
   printPicture: async content => (await import('./printing')).printPicture(toFile(content)),
   printPdf: async ({bytes}) => (await import('./printing')).printPdf(bytes),
+  printPage: async drawing => (await import('./printing')).printPage(drawing),
+  drawPdf: async drawing => ({
+    name: drawing.name,
+    mimeType: 'application/pdf',
+    bytes: await (await import('../../src/shared/canvas/page/drawPdf')).drawPdf(drawing),
+  }),
   printSlip: async slip => (await import('./printing')).printSlip(slip),
   download: download =>
     fetchFile(download).then(saveFile, error => {

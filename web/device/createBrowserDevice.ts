@@ -5,6 +5,7 @@ import {BrowserDocumentSurface} from './BrowserDocumentSurface';
 import {BrowserDropZone} from './BrowserDropZone';
 import {browserFiles} from './browserFiles';
 import {browserOutput} from './browserOutput';
+import {BrowserPageSurface} from './BrowserPageSurface';
 import {BrowserRefreshControl} from './BrowserRefreshControl';
 import {browserSecureStore, createBrowserStorage} from './browserStorage';
 import {createBrowserNotifications} from './createBrowserNotifications';
@@ -35,4 +36,5 @@ export const createBrowserDevice = (): Device => ({
   RefreshControl: BrowserRefreshControl,
   DropZone: BrowserDropZone,
   DocumentSurface: BrowserDocumentSurface,
+  PageSurface: BrowserPageSurface,
 });

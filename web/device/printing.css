@@ -6,6 +6,16 @@
   margin: 0;
 }
 
+@page a4 {
+  size: A4;
+  margin: 0;
+}
+
+@page a5 {
+  size: A5;
+  margin: 0;
+}
+
 @media print {
   html:has(.printout),
   body:has(.printout) {
@@ -23,6 +33,14 @@
     max-width: 100%;
     margin: 0 auto;
     page: printout;
+  }
+
+  .printout[data-paper='a4'] {
+    page: a4;
+  }
+
+  .printout[data-paper='a5'] {
+    page: a5;
   }
 
   .printout canvas {

@@ -1,18 +1,22 @@
 import {drawPdfPage} from '../../src/shared/canvas/drawPdfPage';
 import {drawSlip} from '../../src/shared/canvas/drawSlip';
-import type {Slip} from '../../src/shared/device/files';
+import {drawPages, PRINT_DOTS_PER_POINT} from '../../src/shared/canvas/page/drawPages';
+import type {NamedDrawing, Slip} from '../../src/shared/device/files';
 import './printing.css';
 
-const PRINT_DOTS_PER_POINT = 300 / 72;
+const MM_PER_DOT = 25.4 / 72 / PRINT_DOTS_PER_POINT;
+/** By their size in millimetres. `printing.css` has a page of each name. */
+const PAPER_NAMES: Record<string, string> = {'210x297': 'a4', '148x210': 'a5'};
 const SLIP_WIDTH = '72mm';
 
 const clearPrintout = () => document.querySelector('.printout')?.remove();
 
 /** Pages are printed from the app's own page, since phone browsers cannot print a frame or a PDF. */
-const print = (pages: HTMLCanvasElement[], width: string) => {
+const print = (pages: HTMLCanvasElement[], width: string, paper = '') => {
   clearPrintout();
   const printout = document.createElement('div');
   printout.className = 'printout';
+  printout.dataset.paper = paper;
   printout.style.width = width;
   printout.append(...pages);
   document.body.append(printout);
@@ -22,6 +26,18 @@ const print = (pages: HTMLCanvasElement[], width: string) => {
     window.addEventListener(event, clearPrintout, {once: true, capture: true}),
   );
 };
+
+/** On a paper that is known, so that a letterhead's margins are true to the millimetre. */
+const printPages = (pages: HTMLCanvasElement[]) => {
+  const sizes = pages.map(({width, height}) =>
+    [width, height].map(dots => Math.round(dots * MM_PER_DOT)),
+  );
+  const [size = '', otherSize] = new Set(sizes.map(each => each.join('x')));
+  const isSlip = `${sizes[0]?.[0]}mm` === SLIP_WIDTH;
+  print(pages, isSlip ? SLIP_WIDTH : '100%', otherSize ? undefined : PAPER_NAMES[size]);
+};
+
+export const printPage = async (drawing: NamedDrawing) => printPages(await drawPages(drawing));
 
 export const printSlip = async (slip: Slip) => print([await drawSlip(slip)], SLIP_WIDTH);
 
@@ -45,7 +61,7 @@ export const printPdf = async (bytes: Uint8Array) => {
       const page = await pdf.getPage(number);
       canvases.push(await drawPdfPage(page, page.getViewport({scale: PRINT_DOTS_PER_POINT}).width));
     }
-    print(canvases, '100%');
+    printPages(canvases);
   } finally {
     await task.destroy();
   }

@@ -11,7 +11,7 @@ export const SHEET_WORDS = {
   stop: {en: 'STOP', hi: 'बंद करें'},
   tests: {en: 'Tests', hi: 'जाँचें'},
   advice: {en: 'Advice', hi: 'सलाह'},
-  nextVisit: {en: 'Next visit', hi: 'अगली मुलाक़ात'},
+  nextVisit: {en: 'Next visit', hi: 'फिर आएँ'},
   changed: {
     en: 'Changed: stop taking it the earlier way.',
     hi: 'बदलाव: इसे पहले की तरह लेना बंद करें।',
@@ -20,7 +20,10 @@ export const SHEET_WORDS = {
     en: 'Do not take or dispense medicines from an earlier copy of this sheet.',
     hi: 'इस पर्चे की पुरानी प्रति की दवाएँ न लें।',
   },
-  notTold: {en: 'Show this sheet at the pharmacy.', hi: 'फ़ार्मेसी को सूचना नहीं गई है। वहाँ यह पर्चा दिखाएँ।'},
+  notTold: {
+    en: 'Show this sheet at the pharmacy.',
+    hi: 'फ़ार्मेसी को सूचना नहीं गई है। वहाँ यह पर्चा दिखाएँ।',
+  },
 };
 
 export const sheetLines = (key: keyof typeof SHEET_WORDS, language: Language) =>

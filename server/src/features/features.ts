@@ -22,8 +22,8 @@ import {mergesFeature} from './merges/routes';
 import {noticesFeature} from './notices/routes';
 import {observationsFeature} from './observations/routes';
 import {ordersFeature} from './orders/routes';
+import {paperFeature} from './paper/routes';
 import {patientsFeature} from './patients/routes';
-import {prescriptionPdfFeature} from './prescriptionPdf/routes';
 import {prescriptionsFeature} from './prescriptions/routes';
 import {queueFeature} from './queue/routes';
 import {recallFeature} from './recall/routes';
@@ -53,7 +53,7 @@ const FEATURES: Feature[] = [
   medicinesFeature,
   groupsFeature,
   prescriptionsFeature,
-  prescriptionPdfFeature,
+  paperFeature,
   chartFeature,
   centresFeature,
   ordersFeature,

@@ -12,6 +12,7 @@ import {membersApi} from '../../features/api/members/membersApi';
 import {mergesApi} from '../../features/api/merges/mergesApi';
 import {noticesApi} from '../../features/api/notices/noticesApi';
 import {ordersApi} from '../../features/api/orders/ordersApi';
+import {paperApi} from '../../features/api/paper/paperApi';
 import {patientsApi} from '../../features/api/patients/patientsApi';
 import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsApi';
 import {queueApi} from '../../features/api/queue/queueApi';
@@ -37,6 +38,7 @@ const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   Prescription: prescriptionsApi,
   Visit: visitsApi,
   Vitals: vitalsApi,
+  Paper: paperApi,
   Report: reportsApi,
   LabValue: labValuesApi,
   LabTest: labTestsApi,

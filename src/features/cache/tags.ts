@@ -17,6 +17,7 @@ export type TagType =
   | 'Merge'
   | 'Notice'
   | 'Order'
+  | 'Paper'
   | 'Patient'
   | 'Prescription'
   | 'Queue'

@@ -44,6 +44,9 @@ const watchForStall = ({signal: callerSignal, timeoutMs = TIMEOUT_MS}: ApiReques
   };
 };
 
+const readFileName = (disposition = '') =>
+  decodeURIComponent(/filename\*?=(?:UTF-8''|")([^"]+)/.exec(disposition)?.[1] ?? '');
+
 const readData = (
   {status, data, headers}: AxiosResponse,
   {wantsFile}: ApiRequest,
@@ -53,7 +56,9 @@ const readData = (
     return data === '' ? null : data;
   }
   const bytes = new Uint8Array(data);
-  return status < 400 ? {bytes, mimeType: headers['content-type']} : JSON.parse(decodeUtf8(bytes));
+  return status < 400
+    ? {bytes, mimeType: headers['content-type'], name: readFileName(headers['content-disposition'])}
+    : JSON.parse(decodeUtf8(bytes));
 };
 
 export const createHttp = (options: HttpOptions): Http => {

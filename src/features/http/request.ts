@@ -8,7 +8,7 @@ import type {
   ReplyOf,
   TakesFile,
 } from '../../../contract/endpoints/endpoints';
-import type {PickedFile} from '../../shared/device/files';
+import type {FileContent, PickedFile} from '../../shared/device/files';
 
 export type ApiRequest<Reply = unknown> = {
   path: string;
@@ -41,7 +41,7 @@ export type Http = <Reply>(
   request: ApiRequest<Reply>,
 ) => Promise<{status: number; data: Reply; etag?: string; cacheVersion?: string}>;
 
-export type FileReply = {bytes: Uint8Array; mimeType: string};
+export type FileReply = FileContent;
 
 export type DataOf<Name extends EndpointName> = ReplyOf<Name, FileReply>;
 

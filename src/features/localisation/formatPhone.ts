@@ -1,10 +1,9 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
+import {groupPhone} from '../../../contract/rules/groupPhone';
 
 const STORED_NUMBER = /^\+\d+$/;
 const NO_BREAK_SPACE = '\u00a0';
 
-const group = (number: string) =>
-  parsePhoneNumberFromString(number)?.formatInternational().replace(/ /g, NO_BREAK_SPACE) ?? number;
+const group = (number: string) => groupPhone(number).replace(/ /g, NO_BREAK_SPACE);
 
 /**
  * A stored number in its country's groups, kept on one line. Other text stays as it was typed.

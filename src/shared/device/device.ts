@@ -2,7 +2,7 @@ import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 
 import type {DatePickerProps, DropZoneProps, RefreshControlProps} from './controls';
-import type {DocumentSurfaceProps} from './documents';
+import type {DocumentSurfaceProps, PageSurfaceProps} from './documents';
 import type {OpenEventStream} from './eventStream';
 import type {Files, Output} from './files';
 import type {Notifications} from './notifications';
@@ -44,4 +44,5 @@ export type Device = {
   RefreshControl: ComponentType<RefreshControlProps>;
   DropZone: ComponentType<DropZoneProps>;
   DocumentSurface: ComponentType<DocumentSurfaceProps>;
+  PageSurface: ComponentType<PageSurfaceProps>;
 };

@@ -1,3 +1,8 @@
+import type {PageDrawing} from '../../../contract/rules/paper/layout/pieces';
+
+/** The first page of a drawing, as wide as its parent. */
+export type PageSurfaceProps = {drawing: PageDrawing};
+
 export type DocumentStatus = 'loading' | 'shown' | 'needsPassword' | 'wrongPassword' | 'unreadable';
 
 /** Only the pages of a PDF or an image. `DocumentViewer` adds the controls around them. */

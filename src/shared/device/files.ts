@@ -1,3 +1,5 @@
+import type {PageDrawing} from '../../../contract/rules/paper/layout/pieces';
+
 export type FileContent = {name: string; mimeType: string; bytes: Uint8Array};
 
 export type PickedFile = {
@@ -79,6 +81,9 @@ export type Slip = {
   notes: readonly string[];
 };
 
+/** A page for the device to draw, with the name of its file. */
+export type NamedDrawing = PageDrawing & {name: string};
+
 export type OutputResult = 'done' | 'cancelled';
 
 /** Sharing, saving and printing. Call them directly from a press, as browsers require. */
@@ -87,6 +92,8 @@ export type Output = {
   save: (content: FileContent) => Promise<OutputResult>;
   printPdf: (content: FileContent) => Promise<void>;
   printPicture: (content: FileContent) => Promise<void>;
+  printPage: (drawing: NamedDrawing) => Promise<void>;
+  drawPdf: (drawing: NamedDrawing) => Promise<FileContent>;
   printSlip: (slip: Slip) => Promise<void>;
   /** Streams to disk, for files too large to hold in memory. Rejects with a `DownloadError`. */
   download: (download: Download) => Promise<OutputResult>;

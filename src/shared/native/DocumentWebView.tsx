@@ -11,7 +11,7 @@ export type DocumentPage = {send: (command: PageCommand) => void};
 
 type DocumentWebViewProps = {
   onReady: (page: DocumentPage) => void;
-  onReport: (report: PageReport) => void;
+  onReport?: (report: PageReport) => void;
 };
 
 /** The bundled page that draws documents. It cannot access the network or the phone's files. */
@@ -26,11 +26,11 @@ export const DocumentWebView = ({onReady, onReport}: DocumentWebViewProps) => {
           webView.current?.injectJavaScript(`runCommand(${JSON.stringify(command)}); true;`),
       });
     } else {
-      onReport(report);
+      onReport?.(report);
     }
   };
 
-  const handleFailure = () => onReport({type: 'status', status: 'unreadable'});
+  const handleFailure = () => onReport?.({type: 'status', status: 'unreadable'});
 
   return (
     <WebView

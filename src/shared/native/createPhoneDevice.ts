@@ -16,6 +16,7 @@ import {openPhoneEventStream} from './openPhoneEventStream';
 import {PhoneDatePicker} from './PhoneDatePicker';
 import {PhoneDocumentSurface} from './PhoneDocumentSurface';
 import {PhoneDropZone} from './PhoneDropZone';
+import {PhonePageSurface} from './PhonePageSurface';
 import {PhoneRefreshControl} from './PhoneRefreshControl';
 
 const watchConnection = (serverUrl: string) => {
@@ -62,5 +63,6 @@ export const createPhoneDevice = (apiUrl: string): Device => {
     RefreshControl: PhoneRefreshControl,
     DropZone: PhoneDropZone,
     DocumentSurface: PhoneDocumentSurface,
+    PageSurface: PhonePageSurface,
   };
 };

@@ -7,8 +7,8 @@ import {DownloadError} from '../device/files';
 import type {Download, FileContent, Output, OutputResult} from '../device/files';
 import {toFileUri} from './createTempFolder';
 import type {TempFolder} from './createTempFolder';
+import {requestDrawing} from './drawingRequests';
 import {isPickerCancelled} from './isPickerCancelled';
-import {requestSlipPicture} from './slipRequests';
 
 export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Output => {
   const share = async (content: FileContent): Promise<OutputResult> => {
@@ -63,8 +63,16 @@ export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Ou
     await share(content);
   };
 
+  const drawPdf: Output['drawPdf'] = async drawing => ({
+    name: drawing.name,
+    mimeType: 'application/pdf',
+    bytes: await requestDrawing({type: 'drawPdf', drawing}),
+  });
+
   return {
     share,
+    drawPdf,
+    printPage: drawing => drawPdf(drawing).then(print),
     save: async content => {
       const path = await tempFolder.write(content);
       return saveAs(path, content).finally(() => tempFolder.remove(path));
@@ -75,7 +83,7 @@ export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Ou
       await share({
         name: `token-${slip.figure}.png`,
         mimeType: 'image/png',
-        bytes: await requestSlipPicture(slip),
+        bytes: await requestDrawing({type: 'drawSlip', slip}),
       });
     },
     download: async download => {

@@ -2,7 +2,7 @@ import type {Block, Fact} from '../pageContent';
 import {layOutMedicines} from './layOutMedicines';
 import {cell, flow, type Part, part, QUIET, row, rule, SIZES, stack, text} from './pieces';
 
-const LABEL_WIDTH = 66;
+const LABEL_WIDTH = 74;
 const AMOUNT_WIDTH = 72;
 const ALERT = {ink: 'danger', isBold: true} as const;
 

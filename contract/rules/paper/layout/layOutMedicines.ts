@@ -44,7 +44,10 @@ const layOutGrid = ({columns, rows}: DoseGrid) => {
 
 const layOutMedicine = ({name, details, directions, alerts, grid}: MedicineLine, index: number) => {
   const words = stack([
-    flow([text(name, {size: SIZES.large, isBold: true}), ...details.map(each => text(each, QUIET))]),
+    flow([
+      text(name, {size: SIZES.large, isBold: true}),
+      ...details.map(each => text(each, QUIET)),
+    ]),
     ...directions.map(line => text(line)),
     ...alerts.map(line => text(line, {ink: 'danger'})),
   ]);

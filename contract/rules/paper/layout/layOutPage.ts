@@ -1,3 +1,4 @@
+import type {PdfUse} from '../../../schemas/paper';
 import {groupPhone} from '../../groupPhone';
 import type {PageContent, Signer, Stationery} from '../pageContent';
 import {describeDate} from '../pageWords';
@@ -25,7 +26,9 @@ const listCredentials = ({qualification, registrationNumber}: Signer['prescriber
 
 const layOutHeader = ({clinic, prescriber}: Signer, isSlip?: boolean) => {
   const [left, right] = isSlip ? (['center', 'center'] as const) : (['left', 'right'] as const);
-  const logos = clinic.logoId ? [{type: 'picture', id: clinic.logoId, height: LOGO.height} as const] : [];
+  const logos = clinic.logoId
+    ? [{type: 'picture', id: clinic.logoId, height: LOGO.height} as const]
+    : [];
   const place = stack([
     text(clinic.name, {size: SIZES.title, isBold: true, ink: 'accent', align: left}),
     text(clinic.address, {...QUIET, align: left}),
@@ -49,7 +52,11 @@ const layOutPatient = ({patient, date}: PageContent) => {
   return part(row([cell(who), cell(when, 60)]), 4);
 };
 
-const layOutEnding = ({closing = [], isSigned}: PageContent, signer: Signer, hasHeader: boolean) => {
+const layOutEnding = (
+  {closing = [], isSigned}: PageContent,
+  signer: Signer,
+  hasHeader: boolean,
+) => {
   const {prescriber} = signer;
   const facts = closing
     .filter(({value}) => value)
@@ -78,10 +85,10 @@ const layOutFooter = ({patient, date}: PageContent) => {
 };
 
 /** Decides how a page looks, so that the server's and the device's drawing need not. */
-export const layOutPage = (content: PageContent, stationery: Stationery): Layout => {
+export const layOutPage = (content: PageContent, stationery: Stationery, use: PdfUse): Layout => {
   const {isSlip} = content;
   const {width, height, margin, scale} = SHEETS[isSlip ? 'slip' : stationery.paper];
-  const letterhead = isSlip ? null : stationery.letterhead;
+  const letterhead = use === 'print' && !isSlip ? stationery.letterhead : null;
   const toUnits = (mm: number) => (mm * POINTS_PER_MM) / scale;
   const toMargin = (blankMm = 0) => toUnits(Math.max(blankMm, margin));
 

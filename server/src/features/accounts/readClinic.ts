@@ -13,7 +13,15 @@ const selectClinicByDoctor = preparedUnscoped((db, {clinicId}: Params<{clinicId:
   db
     .select({
       clinic: clinics,
-      doctor: {id: members.id, displayName: members.displayName, awayUntil: members.awayUntil},
+      doctor: {
+        id: members.id,
+        displayName: members.displayName,
+        awayUntil: members.awayUntil,
+        qualification: members.qualification,
+        registrationNumber: members.registrationNumber,
+        paper: members.paper,
+        letterhead: members.letterhead,
+      },
     })
     .from(clinics)
     .leftJoin(

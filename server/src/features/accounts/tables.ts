@@ -4,6 +4,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -13,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import {ROLES} from '../../../../contract/schemas/accounts';
+import {type Margins, PAPERS} from '../../../../contract/schemas/paper';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import {centres} from '../centres/tables';
 import {clinics} from '../clinics/tables';
@@ -46,6 +48,9 @@ export const members = pgTable(
     displayName: text().notNull(),
     qualification: text().notNull().default(''),
     registrationNumber: text().notNull().default(''),
+    paper: text({enum: PAPERS}).notNull().default('a4'),
+    letterhead: jsonb().$type<Margins>(),
+    signatureId: uuid(),
     defaultPharmacyId: uuid().references(() => centres.id),
     awayUntil: instant(),
     lastSignedInAt: instant(),

@@ -28,7 +28,7 @@ const historyAfter = (summary: SQL) => sql`json_build_object(
     select ${changeColumns}, dose, frequency
     from ${medicinesFromElsewhere} added where patient_id = patient.id order by added.at desc`)},
   'stops', ${jsonList(sql`
-    select ${changeColumns}, reason,
+    select ${changeColumns}, reason, visit_id as "visitId",
       (select display_name from ${members} where id = stopped.member_id) as "memberName"
     from ${medicineStops} stopped where patient_id = patient.id order by stopped.at desc`)})`;
 

@@ -9,6 +9,7 @@ export const clinics = pgTable('clinics', {
   country: text().notNull(),
   address: text().notNull().default(''),
   phone: text(),
+  logoId: uuid(),
   avgConsultMin: integer().notNull().default(10),
   remoteJoin: boolean().notNull().default(false),
   tokenSms: boolean().notNull().default(false),

@@ -15,6 +15,7 @@ type AsMember = SignedIn & {
   displayName: string;
   qualification: string;
   registrationNumber: string;
+  signatureId: string | null;
   defaultPharmacyId: string | null;
   cacheVersion: string;
 };

@@ -29,6 +29,7 @@ const CALLER = selection({
   displayName: members.displayName,
   qualification: members.qualification,
   registrationNumber: members.registrationNumber,
+  signatureId: members.signatureId,
   defaultPharmacyId: members.defaultPharmacyId,
   cacheVersion: members.cacheVersion,
   clinicId: members.clinicId,

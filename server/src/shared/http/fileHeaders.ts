@@ -1,5 +1,11 @@
-/** For a file that the server names. A name that a user typed would need encoding. */
+const PLAIN_NAME = /^[\w.-]+$/;
+
 export const fileHeaders = (
   {name, mimeType}: {name: string; mimeType: string},
   disposition: 'attachment' | 'inline' = 'attachment',
-) => ({'content-type': mimeType, 'content-disposition': `${disposition}; filename="${name}"`});
+) => ({
+  'content-type': mimeType,
+  'content-disposition': PLAIN_NAME.test(name)
+    ? `${disposition}; filename="${name}"`
+    : `${disposition}; filename*=UTF-8''${encodeURIComponent(name)}`,
+});

@@ -8,7 +8,7 @@ import {useReportViews} from '../audit/useReportViews';
 import {useIsUnregistered} from '../patients/useIsUnregistered';
 import {chartApi} from './chartApi';
 
-const EMPTY_CHART: Omit<PatientChart, 'id'> = {
+export const EMPTY_CHART: Omit<PatientChart, 'id'> = {
   conditions: [],
   medicineHistory: {summary: null, prescriptions: [], fromElsewhere: [], stops: []},
   medicines: [],

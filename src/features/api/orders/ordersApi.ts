@@ -6,7 +6,7 @@ import {cancelOrder, placeOrders} from './orderWrites';
 
 /** What a row needs, which is also all that is known of an order that has not been sent. */
 export type ListedOrder = MaybeUnsent<{patient: {name: string}}> &
-  Pick<Order, 'id' | 'patientId' | 'testType' | 'status' | 'createdAt'> &
+  Pick<Order, 'id' | 'visitId' | 'patientId' | 'testType' | 'status' | 'createdAt'> &
   Pick<Order, 'centreName' | 'centreType' | 'isUnlinked' | 'hasNoUsers'>;
 
 export const ordersApi = defineSubject({

@@ -1,6 +1,6 @@
 // A page with no address cannot start a worker. Imported here, pdf.js runs it in the page.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
-import {toByteArray} from 'base64-js';
+import {fromByteArray, toByteArray} from 'base64-js';
 import dingbatsFont from 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb';
 import symbolFont from 'pdfjs-dist/standard_fonts/FoxitSymbol.pfb';
 import jbig2Decoder from 'pdfjs-dist/wasm/jbig2.wasm';
@@ -8,6 +8,8 @@ import jpeg2000Decoder from 'pdfjs-dist/wasm/openjpeg.wasm';
 
 import {createPdfOpener} from '../../canvas/createPdfOpener';
 import {drawSlip} from '../../canvas/drawSlip';
+import {drawPdf} from '../../canvas/page/drawPdf';
+import {showFirstPage} from '../../canvas/page/showFirstPage';
 import {showDocument, zoomDocument} from '../../canvas/showDocument';
 import type {PageCommand, PageReport} from './messages';
 
@@ -47,9 +49,15 @@ const run = async (command: PageCommand) => {
     case 'zoom':
       zoomDocument(scroller, command.zoom);
       break;
+    case 'showPage':
+      await showFirstPage(scroller, command.drawing);
+      break;
+    case 'drawPdf':
+      report({type: 'drawn', base64: fromByteArray(await drawPdf(command.drawing))});
+      break;
     case 'drawSlip': {
       const canvas = await drawSlip(command.slip);
-      report({type: 'slip', base64: canvas.toDataURL().replace(/^.*,/, '')});
+      report({type: 'drawn', base64: canvas.toDataURL().replace(/^.*,/, '')});
     }
   }
 };

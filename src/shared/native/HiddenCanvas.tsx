@@ -3,11 +3,11 @@ import {useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {DocumentWebView} from './DocumentWebView';
-import {slipRequest} from './slipRequests';
+import {drawingRequest} from './drawingRequests';
 
-/** React Native has no canvas, so a token slip is drawn in a hidden WebView, mounted on request. */
-export const SlipRenderer = () => {
-  const request = useSyncExternalStore(slipRequest.subscribe, slipRequest.get);
+/** React Native has no canvas, so slips and pages are drawn in a hidden WebView, mounted on request. */
+export const HiddenCanvas = () => {
+  const request = useSyncExternalStore(drawingRequest.subscribe, drawingRequest.get);
 
   if (!request) {
     return null;
@@ -15,11 +15,11 @@ export const SlipRenderer = () => {
   return (
     <View key={request.id} aria-hidden style={styles.hidden}>
       <DocumentWebView
-        onReady={page => page.send({type: 'drawSlip', slip: request.slip})}
+        onReady={page => page.send(request.command)}
         onReport={report =>
-          report.type === 'slip'
+          report.type === 'drawn'
             ? request.resolve(toByteArray(report.base64))
-            : request.reject(new Error('The slip could not be drawn'))
+            : request.reject(new Error('The page could not be drawn'))
         }
       />
     </View>

@@ -4,6 +4,7 @@ import {dirname} from 'node:path';
 import {NodeCompiler} from '@myriaddreamin/typst-ts-node-compiler';
 import * as fontkit from 'fontkit';
 
+import type {PageDrawing} from '../../../../contract/rules/paper/layout/pieces';
 import {shippedFile} from '../../shippedFile';
 
 const SCRIPTS = [
@@ -54,11 +55,15 @@ export const createTypesetter = () => {
       : `[U+${code.toString(16).toUpperCase().padStart(4, '0')}]`;
   };
 
-  return (content: object) => {
-    const typed = JSON.stringify(content);
+  return ({layout, pictures}: PageDrawing) => {
+    const typed = JSON.stringify(layout);
     const drawn = typed.replace(/[^\p{ASCII}\p{Default_Ignorable_Code_Point}]/gu, nameIfUndrawable);
+    compiler.resetShadow();
+    for (const [id, jpeg] of Object.entries(pictures)) {
+      compiler.mapShadow(shippedFile(`templates/${id}.jpg`), Buffer.from(jpeg, 'base64'));
+    }
     const pdf = compiler.pdf({
-      mainFilePath: shippedFile('templates/prescription.typ'),
+      mainFilePath: shippedFile('templates/page.typ'),
       inputs: {
         content: JSON.stringify({...JSON.parse(drawn), fonts: families, hasCodes: drawn !== typed}),
       },

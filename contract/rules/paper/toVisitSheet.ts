@@ -1,0 +1,122 @@
+import type {Language} from '../../schemas/languages';
+import type {StoredMeasures} from '../../schemas/visits';
+import {listToDispense} from '../prescribing/givenHere';
+import {temperatureUnit} from '../visits/temperatureUnit';
+import type {Block, Fact, PageContent} from './pageContent';
+import {describeDate, describePatient} from './pageWords';
+import {toAllergyFact, toLateNotice, toMedicineLine} from './prescriptionBlocks';
+import {sheetLabel, sheetLines} from './sheetWords';
+import {listNextVisits, listVisitStops, readVisitVitals, type VisitRecords} from './visitRecords';
+
+type Prescriptions = VisitRecords['prescriptions'];
+
+const toVitalFacts = (measures: StoredMeasures): Fact[] => {
+  const {systolic, diastolic, pulse, temperature, spo2, sugar, weightKg, heightCm} = measures;
+  const values = {
+    BP: systolic && `${systolic}/${diastolic} mmHg`,
+    Pulse: pulse && `${pulse}/min`,
+    Temp: temperature && `${temperature} ${temperatureUnit(temperature)}`,
+    SpO2: spo2 && `${spo2}%`,
+    Sugar: sugar && `${sugar} mg/dL`,
+    Weight: weightKg && `${weightKg} kg`,
+    Height: heightCm && `${heightCm} cm`,
+  };
+  return Object.entries(values).map(([label, value]) => ({label, value: value || ''}));
+};
+
+/** Where a medicine was both prescribed and stopped, only the later of the two is printed. */
+const toMedicineBlocks = (live: Prescriptions, records: VisitRecords): Block[] => {
+  const {language} = records.patient;
+  const stops = listVisitStops(records);
+  const taken = live.flatMap(prescription =>
+    prescription.items.flatMap(item => {
+      const stop = item.isGivenHere
+        ? undefined
+        : stops.find(each => each.medicineId === item.medicineId);
+      const line = toMedicineLine(item, prescription, language);
+      const alerts = [...line.alerts, ...(stop ? sheetLines('changed', language) : [])];
+      return stop && stop.at > prescription.at ? [] : [{stop, line: {...line, alerts}}];
+    }),
+  );
+  return [
+    {kind: 'medicines', heading: 'Rx', medicines: taken.map(({line}) => line)},
+    ...stops
+      .filter(stop => !taken.some(each => each.stop === stop))
+      .map(({name, reason}): Block => ({
+        kind: 'stop',
+        label: sheetLabel('stop', language),
+        name,
+        reason,
+      })),
+  ];
+};
+
+const listTests = (orders: VisitRecords['orders']) => {
+  const byPlace = new Map<string, string[]>();
+  for (const {testType, status, centreName, isUnsent} of orders) {
+    const place = centreName ? centreName + (isUnsent ? ', not told yet' : '') : 'any lab';
+    const where = centreName === undefined ? '' : ` (at ${place})`;
+    const note = status === 'resulted' ? ' (done)' : where;
+    if (status !== 'cancelled') {
+      byPlace.set(note, [...(byPlace.get(note) ?? []), testType]);
+    }
+  }
+  return [...byPlace].map(([note, tests]) => tests.join(', ') + note);
+};
+
+const toNotices = (prescriptions: Prescriptions, language: Language): Block[] => {
+  const notice = (title: string, key: 'cancelled' | 'notTold', applies: boolean): Block => ({
+    kind: 'notice',
+    title,
+    lines: applies ? sheetLines(key, language) : [],
+  });
+  const isCancelled = prescriptions.some(({status}) => status === 'cancelled');
+  const isUnsent = prescriptions.some(each => each.isUnsent && listToDispense(each.items)[0]);
+  return [
+    notice('A prescription from this visit was cancelled', 'cancelled', isCancelled),
+    notice('Printed offline: the pharmacy has not been told', 'notTold', isUnsent),
+  ];
+};
+
+const describePharmacies = (live: Prescriptions) => {
+  const names = live
+    .filter(({items}) => listToDispense(items).length > 0)
+    .map(({pharmacyName, status, isUnsent}) => {
+      const name = isUnsent ? 'Not told yet' : (pharmacyName ?? 'Any pharmacy');
+      return status === 'dispensed' ? `${name} (dispensed)` : name;
+    });
+  return [...new Set(names)].join('; ');
+};
+
+/** The page that the patient takes home. It never has the notes, or a cancelled medicine. */
+export const toVisitSheet = (records: VisitRecords): PageContent => {
+  const {visit, patient, prescriptions} = records;
+  const {language} = patient;
+  const live = prescriptions.filter(({status}) => status !== 'cancelled');
+  const vitals = readVisitVitals(records);
+  const weightKg = vitals.weightKg ?? patient.weightKg ?? null;
+  const section = (key: 'diagnosis' | 'tests' | 'advice' | 'nextVisit', lines: string[]) =>
+    ({kind: 'section', label: sheetLabel(key, language), lines}) as const;
+  const nextVisits = listNextVisits(records).map(
+    ({dueDate, note}) => describeDate(dueDate) + (note && ` (${note})`),
+  );
+
+  return {
+    title: 'Visit',
+    date: visit.date,
+    patient: describePatient(patient, visit.date),
+    blocks: [
+      {kind: 'facts', facts: [toAllergyFact(patient), {label: 'Address', value: patient.address}]},
+      {kind: 'facts', facts: toVitalFacts({...vitals, weightKg})},
+      {...section('diagnosis', visit.printsDiagnosis ? [visit.diagnosis] : []), isBold: true},
+      ...toNotices(prescriptions, language),
+      toLateNotice(records.corrections, live),
+      ...toMedicineBlocks(live, records),
+      section('tests', listTests(records.orders)),
+      section('advice', [visit.advice]),
+      {...section('nextVisit', nextVisits), isBold: true},
+    ],
+    closing: [{label: 'Pharmacy', value: describePharmacies(live)}],
+    isSigned: true,
+  };
+};

@@ -1,0 +1,45 @@
+import type {PdfUse} from '../../../../contract/schemas/paper';
+import type {FileContent, NamedDrawing} from '../../../shared/device/files';
+import {pause} from '../../clock/pause';
+import {isTransient, toApiError} from '../../http/apiError';
+import {selectWrites} from '../../outbox/outboxSlice';
+import {selectIsOffline} from '../../redux/healthSlice';
+import type {AppThunk, RootState} from '../../redux/storeTypes';
+import type {PaperDocument} from './paperDocument';
+
+/** A patient is waiting for the page, so a slow line is soon given up. */
+const PATIENCE_MS = 4000;
+const CHECK_EVERY_MS = 25;
+
+const isServerCurrent = async (getState: () => RootState) => {
+  for (let waited = 0; waited < PATIENCE_MS; waited += CHECK_EVERY_MS) {
+    const state = getState();
+    if (selectIsOffline(state)) {
+      return false;
+    }
+    if (!selectWrites(state).some(({status, title}) => status === 'waiting' && title)) {
+      return true;
+    }
+    await pause(CHECK_EVERY_MS);
+  }
+  return false;
+};
+
+/** The server's PDF once it has this device's writes. Failing that, a page for the device to draw. */
+export const drawDocument =
+  (document: PaperDocument, use: PdfUse): AppThunk<Promise<FileContent | NamedDrawing>> =>
+  async (dispatch, getState, {http}) => {
+    const {request, prepare} = document;
+    await (prepare && dispatch(prepare));
+    if (await isServerCurrent(getState)) {
+      try {
+        const params = {...request.params, use};
+        return (await http({...request, params, wantsFile: true, timeoutMs: PATIENCE_MS})).data;
+      } catch (error) {
+        if (!isTransient(toApiError(error))) {
+          throw error;
+        }
+      }
+    }
+    return dispatch((await import('./drawOnDevice')).drawOnDevice(document, use));
+  };

@@ -1,0 +1,103 @@
+import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
+import {toVisitSheet} from '../../../../contract/rules/paper/toVisitSheet';
+import type {VisitRecords} from '../../../../contract/rules/paper/visitRecords';
+import type {PatientChart} from '../../../../contract/schemas/chart';
+import type {PrintedItem} from '../../../../contract/schemas/prescriptions';
+import type {definePending} from '../../outbox/definePending';
+import type {AppThunk, RootState} from '../../redux/storeTypes';
+import {chartApi} from '../chart/chartApi';
+import {EMPTY_CHART} from '../chart/useChart';
+import {followUpsApi} from '../followUps/followUpsApi';
+import {selectFindMedicine} from '../medicines/selectMedicines';
+import {type ListedOrder, ordersApi} from '../orders/ordersApi';
+import {selectPatient} from '../patients/selectPatients';
+import {prescriptionsApi, type ShownPrescription} from '../prescriptions/prescriptionsApi';
+import {visitsApi} from '../visits/visitsApi';
+import type {VisitSubject} from '../visits/visitWrites';
+import {vitalsApi} from '../vitals/vitalsApi';
+import type {SavedPage} from './paperDocument';
+import {readSaved} from '../../cache/readSaved';
+
+const selectRows = <Row extends {patientId: string}>(
+  state: RootState,
+  {pending}: {pending: ReturnType<typeof definePending<Row>>},
+  patientId: string,
+  saved?: {pages: {items: NoInfer<Row>[]}[]},
+) =>
+  pending
+    .apply(saved?.pages.flatMap(page => page.items) ?? [], pending.selectWrites(state))
+    .filter(row => row.patientId === patientId);
+
+const selectChart = (state: RootState, saved: PatientChart) => {
+  const {member, clinic} = state.session;
+  const context = {memberId: member?.id ?? '', memberName: '', utcOffsetMin: clinic?.utcOffsetMin};
+  return chartApi.pending.apply([saved], chartApi.pending.selectWrites(state), context)[0] ?? saved;
+};
+
+const isPrinted = (item: ShownPrescription['items'][number]): item is PrintedItem =>
+  item.wording !== undefined;
+
+const selectPrinted = (state: RootState, chart: PatientChart, row: ShownPrescription) => {
+  const findMedicine = (id: string) =>
+    selectFindMedicine(state)(id) ?? chart.medicines.find(each => each.id === id);
+  // The chart has put unsent prescriptions and stops in the order in which they were made.
+  const inChart = chart.medicineHistory.prescriptions.find(({id}) => id === row.id);
+  return {
+    ...row,
+    items: row.items.map(item =>
+      isPrinted(item) ? item : toPrintedItem(item, findMedicine(item.medicineId)),
+    ),
+    pharmacyName: row.isUnlinked ? null : (row.signed?.pharmacyName ?? null),
+    at: inChart?.at ?? row.sentAt ?? row.createdAt,
+  };
+};
+
+/** The device keeps a patient's orders only once they were opened, but the chart names the open ones. */
+const listOrders = (visitId: string, orders: ListedOrder[], {orderedTests}: PatientChart) => {
+  const isListed = (test: string) =>
+    orders.some(
+      each => each.testType === test && (each.visitId === visitId || each.status !== 'resulted'),
+    );
+  const unlisted: VisitRecords['orders'] = [...new Set(orderedTests)]
+    .filter(test => !isListed(test))
+    .map(testType => ({testType, status: 'ordered'}));
+  return [...orders.filter(order => order.visitId === visitId).reverse(), ...unlisted];
+};
+
+/** A visit's sheet from what the device has saved, with its unsent writes. */
+export const readSavedSheet =
+  ({visitId, patientId}: VisitSubject): AppThunk<Promise<SavedPage | undefined>> =>
+  async (dispatch, getState) => {
+    const [visits, open, prescriptions, savedChart, vitals, orders, followUps] = await Promise.all([
+      dispatch(readSaved(visitsApi.endpoints.patientVisits, {patientId})),
+      dispatch(readSaved(visitsApi.endpoints.openVisits, undefined)),
+      dispatch(readSaved(prescriptionsApi.endpoints.prescriptions, {patientId})),
+      dispatch(readSaved(chartApi.endpoints.chart, {patientId})),
+      dispatch(readSaved(vitalsApi.endpoints.vitals, {patientId})),
+      dispatch(readSaved(ordersApi.endpoints.orders, {patientId})),
+      dispatch(readSaved(followUpsApi.endpoints.followUps, {view: 'active', patientId})),
+    ]);
+    const state = getState();
+    const pages = [...(visits?.pages ?? []), ...(open ? [open] : [])];
+    const visit = selectRows(state, visitsApi, patientId, {pages}).find(({id}) => id === visitId);
+    const patient = selectPatient(state, patientId);
+    // Only the visit's own doctor has surely saved all of it. A sheet with a part missing misleads.
+    if (!visit || !patient || visit.doctorId !== state.session.member?.id) {
+      return undefined;
+    }
+    const chart = selectChart(state, savedChart ?? {...EMPTY_CHART, id: patientId});
+    const written = selectRows(state, prescriptionsApi, patientId, prescriptions).filter(
+      row => row.visitId === visitId,
+    );
+    const content = toVisitSheet({
+      visit,
+      patient,
+      corrections: [],
+      prescriptions: written.map(row => selectPrinted(state, chart, row)).reverse(),
+      orders: listOrders(visitId, selectRows(state, ordersApi, patientId, orders), chart),
+      vitals: selectRows(state, vitalsApi, patientId, vitals),
+      stops: chart.medicineHistory.stops,
+      followUps: selectRows(state, followUpsApi, patientId, followUps),
+    });
+    return {content, doctorId: visit.doctorId, signer: written[0]?.signed};
+  };
