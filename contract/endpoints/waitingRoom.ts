@@ -4,6 +4,7 @@ import {
   displayLinkInput,
   displayLinkSchema,
   linkKeyParams,
+  lobbySchema,
   waitingRoomSchema,
   tokenPageSchema,
 } from '../schemas/waitingRoom';
@@ -11,9 +12,9 @@ import type {EndpointTable} from './endpoint';
 
 export const waitingRoomEndpoints = {
   'GET /lobby': {
-    summary: "Get the length of each doctor's queue",
+    summary: "Get the length of each doctor's queue; a patient also gets their family's tokens",
     allow: [...TEAM, 'patient'],
-    reply: waitingRoomSchema,
+    reply: lobbySchema,
   },
   'GET /tokens/:key': {
     summary: "Get one token's place, by its link",

@@ -4,8 +4,13 @@ import {idField, idInput, instantField, PAGE_LIMIT, pageOf} from './common';
 
 /** Each kind of notice, and what its `subjectId` names. */
 export const NOTICE_SUBJECTS = {
+  /** Two or fewer are ahead: `values.ahead` says how many. */
   twoAhead: 'waitEntry',
   yourTurn: 'waitEntry',
+  turnMissed: 'waitEntry',
+  backInQueue: 'waitEntry',
+  tokenMoved: 'waitEntry',
+  tokenRemoved: 'waitEntry',
   followUpSet: 'followUp',
   followUpMoved: 'followUp',
   followUpCancelled: 'followUp',

@@ -32,6 +32,8 @@ export const waitEntrySchema = z.object({
   position: z.number(),
   peopleAhead: z.number(),
   estimatedWaitMin: z.number(),
+  /** When the doctor returns or their sitting starts. The estimate includes the time until then. */
+  availableAt: instantField.nullish(),
   /** The entry's public page is `/app/t/<linkKey>`. */
   linkKey: z.string(),
   /** Why the patient came, as the desk noted it. Only doctors and staff get it. */

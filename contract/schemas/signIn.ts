@@ -4,6 +4,7 @@ import {problem} from '../problems/problems';
 import {toAsciiDigits} from '../rules/toAsciiDigits';
 import {sessionSchema} from './accounts';
 import {dateInput, emailInput, idInput, requiredTextInput} from './common';
+import {LANGUAGES} from './languages';
 
 export const CODE_DIGIT_COUNT = 6;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -31,8 +32,12 @@ export const loginInput = z.object({
   password: passwordInput,
   memberId: idInput.optional(),
 });
-export const codeRequestInput = z.object({phone: typedPhoneInput});
-export const codeAnswerInput = codeRequestInput.extend({code: codeInput});
+/** `language` is that of the text. */
+export const codeRequestInput = z.object({
+  phone: typedPhoneInput,
+  language: z.enum(LANGUAGES).optional(),
+});
+export const codeAnswerInput = z.object({phone: typedPhoneInput, code: codeInput});
 export const codeSignInInput = codeAnswerInput.extend({memberId: idInput.optional()});
 export const ownPhoneInput = codeRequestInput.extend({password: passwordInput});
 export const switchInput = z.object({memberId: idInput, password: passwordInput.optional()});

@@ -2,6 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 
 import {useSession} from '../features/session/useSession';
 import {useConfirm} from '../shared/ui/modals/useConfirm';
+import {RecordLanguageSync} from '../widgets/language/RecordLanguageSync';
 import {PushHost} from '../widgets/notices/PushHost';
 import {SessionFrame} from '../widgets/session/SessionFrame';
 import {BlankPage} from './BlankPage';
@@ -38,6 +39,9 @@ export const SessionGate = () => {
     <SessionFrame key={identity}>
       <Navigation plan={plan} memberId={id} memory={memory}>
         {id && <PushHost isOnPublicScreen={() => Boolean(memory.publicRoute)} />}
+        {id && member?.patientId && (
+          <RecordLanguageSync memberId={id} id={member.patientId} name={member.displayName} />
+        )}
       </Navigation>
     </SessionFrame>
   );

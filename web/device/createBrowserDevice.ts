@@ -8,6 +8,7 @@ import {browserOutput} from './browserOutput';
 import {BrowserPageSurface} from './BrowserPageSurface';
 import {BrowserRefreshControl} from './BrowserRefreshControl';
 import {browserSecureStore, createBrowserStorage} from './browserStorage';
+import {createBrowserChime} from './createBrowserChime';
 import {createBrowserNotifications} from './createBrowserNotifications';
 import {createBrowserTabs} from './createBrowserTabs';
 import {openBrowserEventStream} from './openBrowserEventStream';
@@ -31,6 +32,7 @@ export const createBrowserDevice = (): Device => ({
   files: browserFiles,
   output: browserOutput,
   notifications: createBrowserNotifications(),
+  chime: createBrowserChime(),
   placeCall: async phone => window.location.assign(`tel:${phone}`),
   DatePicker: BrowserDatePicker,
   RefreshControl: BrowserRefreshControl,

@@ -17,7 +17,9 @@ type WindowInput = {
   calledAt: string | null;
   /** When the doctor returns or their sitting starts. */
   availableAt: string | null;
-  /** In order, the times of bookings that are not checked in and may still be placed ahead. */
+  /** The patient's own appointment, if they were placed by it. */
+  bookedFor: string | null;
+  /** The times of the doctor's appointments that have yet to check in. */
   bookedTimes: readonly string[];
   pace: Pace;
   now: Date;
@@ -54,6 +56,7 @@ export const expectedWindow = ({
   peopleAhead,
   calledAt,
   availableAt,
+  bookedFor,
   bookedTimes,
   pace,
   now,
@@ -62,7 +65,7 @@ export const expectedWindow = ({
   const fromNow = (instant: string) => Date.parse(instant) / millisecondsInMinute - nowMin;
   const absentMin = availableAt ? Math.max(0, fromNow(availableAt)) : 0;
   const isConsulting = calledAt !== null && absentMin === 0;
-  const bookings = bookedTimes.map(fromNow);
+  const bookings = bookedTimes.filter(time => !bookedFor || time < bookedFor).map(fromNow);
   const runMin = measureRuns(pace.turns);
 
   const starts = isConsulting
@@ -82,8 +85,10 @@ export const expectedWindow = ({
   const latest = isConsulting
     ? percentile(1 - TAIL_SHARE)
     : Math.max(percentile(1 - TAIL_SHARE), absentMin + SETTLING_IN_MIN) + pace.changeoverMin;
+  // Someone who came early for a booking can be passed by walk-ins until its time.
+  const ownSlotEnd = bookedFor ? fromNow(bookedFor) + percentilesOf(pace.turns)(0.5) : 0;
   const from = Math.floor(nowMin + earliest);
-  const to = Math.max(Math.round(nowMin + latest), from + MIN_WIDTH_MIN);
+  const to = Math.max(Math.round(nowMin + Math.max(latest, ownSlotEnd)), from + MIN_WIDTH_MIN);
   const toInstant = (minute: number) => new Date(minute * millisecondsInMinute).toISOString();
   return {expectedFrom: toInstant(from), expectedTo: toInstant(to)};
 };

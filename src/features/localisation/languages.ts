@@ -1,8 +1,15 @@
 import {type Language, LANGUAGES} from '../../../contract/schemas/languages';
 import type {Device} from '../../shared/device/device';
+import {createListeners} from '../../shared/device/subscriptions';
 import {translator} from './translator';
 
 const STORAGE_KEY = 'language';
+/** The members whose records have been given the choice. */
+const APPLIED_KEY = 'languageAppliedTo';
+
+const choices = createListeners<Language>();
+
+export const onLanguageChosen = choices.subscribe;
 
 export const LANGUAGE_NAMES: Record<Language, string> = {en: 'English', hi: 'हिन्दी'};
 
@@ -23,7 +30,21 @@ const loadLanguage = async (language: Language) => {
 
 export const chooseLanguage = async ({storage}: Device, language: Language) => {
   await loadLanguage(language);
-  await storage.setMany({[STORAGE_KEY]: language});
+  await storage.setMany({[STORAGE_KEY]: language, [APPLIED_KEY]: ''});
+  choices.emit(language);
+};
+
+/** Runs once for each choice and member, so that a later change on the record itself stands. */
+export const applyChoiceOnce = async (
+  {storage}: Device,
+  memberId: string,
+  apply: (language: Language) => Promise<unknown>,
+) => {
+  const [chosen, applied] = await storage.getMany([STORAGE_KEY, APPLIED_KEY]);
+  if (isLanguage(chosen) && !applied?.includes(memberId)) {
+    await apply(chosen);
+    await storage.setMany({[APPLIED_KEY]: `${applied ?? ''} ${memberId}`});
+  }
 };
 
 /** The saved choice, else the first of the device's own languages that the app supports. */

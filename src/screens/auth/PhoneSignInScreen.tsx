@@ -6,6 +6,7 @@ import {codeRequestInput} from '../../../contract/schemas/signIn';
 import {useSignInOptionsQuery} from '../../features/api/accounts/accountApi';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
+import {useLanguage} from '../../features/localisation/useLanguage';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
@@ -16,6 +17,7 @@ import {useKeptStep} from '../../widgets/signIn/useKeptStep';
 export const PhoneSignInScreen = () => {
   const {t} = useTranslation('accounts');
   const {data: options} = useSignInOptionsQuery();
+  const language = useLanguage();
   const requestCode = useRequest(signInRequests.requestCode);
   // Both steps share one route, so the number never shows in a browser's address or history.
   const [sentTo, setSentTo] = useKeptStep<string>('codeStep', PHONE_CODE_MS);
@@ -24,7 +26,7 @@ export const PhoneSignInScreen = () => {
     defaultValues: {phone: ''},
     keep: false,
     onSubmit: async values => {
-      await requestCode(values);
+      await requestCode({...values, language});
       setSentTo(values.phone);
     },
   });
@@ -40,7 +42,7 @@ export const PhoneSignInScreen = () => {
     return (
       <CodeStep
         phone={sentTo}
-        onResend={() => requestCode({phone: sentTo})}
+        onResend={() => requestCode({phone: sentTo, language})}
         onBack={() => {
           form.setValue('phone', sentTo);
           setSentTo(undefined);

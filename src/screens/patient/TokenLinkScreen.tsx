@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useFreshWindow} from '../../features/api/waitingRoom/useFreshWindow';
 import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
 import {useTokenPageQuery} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useNow} from '../../features/clock/useClock';
 import type {RouteProps} from '../../features/navigation/routes';
 import {space} from '../../shared/theme/metrics';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
@@ -19,6 +21,8 @@ export const TokenLinkScreen = ({route: {params}}: RouteProps<'TokenLink'>) => {
   const {t} = useTranslation('wait');
   const source = useLinkedPage('tokens', params.key, useTokenPageQuery({key: params.key}));
   const page = source.data;
+  const now = useNow();
+  useFreshWindow(source, page?.status === 'waiting');
 
   if (!page) {
     return <LinkUnavailable source={source} />;
@@ -26,13 +30,13 @@ export const TokenLinkScreen = ({route: {params}}: RouteProps<'TokenLink'>) => {
   return (
     <ScrollScreen isUnderStatusBar>
       <HomeHeader title={page.clinicName}>
-        <TokenCard page={page} />
+        <TokenCard entry={page} />
       </HomeHeader>
       <StaleBanner source={source} />
-      {page.status === 'waiting' && <PositionCard page={page} />}
+      <PositionCard room={page} entry={page} now={now} />
       <View style={styles.foot}>
         <Text tone="secondary" isCentred>
-          {t(`linkHelp.${page.status}`)}
+          {t('linkHelp')}
         </Text>
         <LanguageButton variant="link" />
         <Wordmark height={24} />

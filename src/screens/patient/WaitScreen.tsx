@@ -2,12 +2,12 @@ import {useState} from 'react';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 
-import {
-  useWaitingRoomQuery,
-  useOwnEntriesQuery,
-} from '../../features/api/waitingRoom/waitingRoomApi';
-import {useListSource, useRecordSource} from '../../features/cache/useSource';
-import {useMember} from '../../features/session/useSession';
+import {isActive} from '../../../contract/rules/queue/moves';
+import type {FamilyToken} from '../../../contract/schemas/waitingRoom';
+import {useFreshWindow} from '../../features/api/waitingRoom/useFreshWindow';
+import {useWaitingRoomQuery} from '../../features/api/waitingRoom/waitingRoomApi';
+import {useRecordSource} from '../../features/cache/useSource';
+import {useSession} from '../../features/session/useSession';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
@@ -24,24 +24,23 @@ import {TokenCard} from '../../widgets/waitingRoom/TokenCard';
 
 export const WaitScreen = () => {
   const {t} = useTranslation('wait');
-  const member = useMember();
+  const {member, memberships} = useSession();
   const [isSwitching, setIsSwitching] = useState(false);
-  const entries = useListSource(useOwnEntriesQuery());
   const roomSource = useRecordSource(useWaitingRoomQuery());
   const room = roomSource.data;
   const patientId = member?.patientId ?? '';
 
-  const pages = (entries.items ?? []).flatMap(entry => {
-    const doctor = room?.doctors.find(({id}) => id === entry.doctorId);
-    return room && doctor ? {...room, ...entry, doctor} : [];
-  });
+  const source = {...roomSource, items: room?.doctors};
 
-  const source = {
-    ...roomSource,
-    items: entries.items && room?.doctors,
-    problem: entries.problem ?? roomSource.problem,
-    refresh: () => Promise.all([entries.refresh(), roomSource.refresh()]),
-  };
+  const own = room?.tokens.filter(entry => entry.memberId === member?.id) ?? [];
+  const tokens = [...new Set([...own, ...(room?.tokens ?? [])])];
+  const waiting = tokens.filter(entry => entry.position > 0);
+  useFreshWindow(roomSource, waiting.length > 0);
+
+  const nameOn = ({memberId}: FamilyToken) =>
+    tokens.length > own.length
+      ? memberships.find(({id}) => id === memberId)?.displayName
+      : undefined;
 
   const header = (
     <>
@@ -59,25 +58,32 @@ export const WaitScreen = () => {
             <NoticeBell variant="glass" />
           </>
         }>
-        {pages.map(page => (
-          <TokenCard key={page.id} page={page} />
+        {tokens.map(entry => (
+          <TokenCard key={entry.id} entry={entry} name={nameOn(entry)} />
         ))}
-        {entries.items?.length === 0 && (
+        {room && own.length === 0 && (
           <GlassCard>
             <Text variant="header" tone="inverse">
               {t('notInQueue')}
             </Text>
-            {room && <Text tone="inverse">{t(room.remoteJoin ? 'joinHelp' : 'deskHelp')}</Text>}
+            <Text tone="inverse">{t(room.remoteJoin ? 'joinHelp' : 'deskHelp')}</Text>
           </GlassCard>
         )}
       </HomeHeader>
-      {pages
-        .filter(page => page.status === 'waiting')
-        .flatMap(page => [
-          pages.length > 1 && (
-            <SectionHeading key={page.doctorId} title={page.doctor.displayName} />
+      {room &&
+        waiting.flatMap(entry => [
+          tokens.length > 1 && (
+            <SectionHeading
+              key={`${entry.id} heading`}
+              title={[nameOn(entry), entry.doctor.displayName].filter(Boolean).join(' · ')}
+            />
           ),
-          <OwnPositionCard key={page.id} page={page} />,
+          <OwnPositionCard
+            key={entry.id}
+            room={room}
+            entry={entry}
+            mayLeave={own.includes(entry)}
+          />,
         ])}
       <OwnFollowUps patientId={patientId} />
     </>
@@ -96,7 +102,7 @@ export const WaitScreen = () => {
               room={room}
               doctor={doctor}
               patientId={patientId}
-              ownToken={pages.find(page => page.doctorId === doctor.id)?.token}
+              ownToken={own.find(entry => entry.doctor.id === doctor.id && isActive(entry))?.token}
             />
           )
         }

@@ -1,6 +1,7 @@
 import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 
+import type {Chime} from './chime';
 import type {DatePickerProps, DropZoneProps, RefreshControlProps} from './controls';
 import type {DocumentSurfaceProps, PageSurfaceProps} from './documents';
 import type {OpenEventStream} from './eventStream';
@@ -39,6 +40,8 @@ export type Device = {
   files: Files;
   output: Output;
   notifications: Notifications;
+  /** For a waiting-room display, which is a browser. A phone has none. */
+  chime?: Chime;
   placeCall: (phone: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   RefreshControl: ComponentType<RefreshControlProps>;

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
 import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
+import {useLanguage} from '../../features/localisation/useLanguage';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
@@ -19,6 +20,7 @@ type OwnPhoneSheetProps = {hasPhone: boolean; onClose: () => void};
 export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
   const {t} = useTranslation(['accounts', 'common']);
   const toaster = useToaster();
+  const language = useLanguage();
   const requestCode = useRequest(accountRequests.requestOwnCode);
   const verify = useRequest(accountRequests.verifyOwnPhone);
   const remove = useRequest(accountRequests.removeOwnPhone);
@@ -29,7 +31,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
     defaultValues: {phone: '', password: ''},
     keep: false,
     onSubmit: async values => {
-      await requestCode(values);
+      await requestCode({...values, language});
       setSent(values);
     },
   });
@@ -62,7 +64,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
         submitLabel={t('common:actions.confirm')}
         onClose={onClose}>
         <FormCodeField form={codeForm} name="code" label={t('fields.code')} />
-        <ResendLink onResend={() => requestCode(sent)} />
+        <ResendLink onResend={() => requestCode({...sent, language})} />
       </FormSheet>
     );
   }

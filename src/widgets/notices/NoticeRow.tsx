@@ -14,6 +14,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {isCriticalNotice} from './isCriticalNotice';
+import {useNoticeName} from './useNoticeName';
 import {useNoticeWording} from './useNoticeWording';
 import {useOpenNotice} from './useOpenNotice';
 
@@ -32,11 +33,12 @@ export const NoticeRow = ({notice}: {notice: Notice}) => {
   const {time} = useTimeFormats();
   const open = useOpenNotice();
   const {title, body} = useNoticeWording()(notice);
+  const name = useNoticeName()(notice);
 
   return (
     <ListRow
       title={title}
-      subtitle={notice.patientName ? `${notice.patientName} · ${body}` : body}
+      subtitle={name ? `${name} · ${body}` : body}
       note={time(notice.createdAt)}
       icon={ICONS[NOTICE_SUBJECTS[notice.kind]]}
       iconTone={isCriticalNotice(notice) ? 'danger' : 'accent'}

@@ -6,6 +6,7 @@ import {type PushMessage, usePushChannel} from '../../features/push/pushChannel'
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {isCriticalNotice} from './isCriticalNotice';
+import {useNoticeName} from './useNoticeName';
 import {useNoticeWording} from './useNoticeWording';
 import {useOpenNotice} from './useOpenNotice';
 
@@ -18,14 +19,15 @@ export const PushHost = ({isOnPublicScreen}: {isOnPublicScreen: () => boolean}) 
   const {notifications} = useDevice();
   const toaster = useToaster();
   const word = useNoticeWording();
+  const nameOf = useNoticeName();
   const open = useOpenNotice();
 
   const handleMessage = useEffectEvent(({notice, wantsBanner}: PushMessage) => {
     if (wantsBanner) {
       const words = word(notice);
       const tone = isCriticalNotice(notice) ? 'error' : 'info';
-      const name = isOnPublicScreen() ? null : notice.patientName;
-      toaster.about(name ?? undefined)[tone](words.title, {
+      const name = isOnPublicScreen() ? undefined : nameOf(notice);
+      toaster.about(name)[tone](words.title, {
         label: t('open'),
         onPress: () => open(notice),
       });

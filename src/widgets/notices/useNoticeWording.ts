@@ -9,7 +9,7 @@ export const useNoticeWording = () => {
   const {weekdayDate} = useFormats();
 
   return ({kind, values}: Notice) => ({
-    title: t(`kinds.${kind}.title`),
+    title: t(`kinds.${kind}.title`, {context: values.ahead}),
     body: t(`kinds.${kind}.body`, {
       token: values.token,
       date: values.date && weekdayDate(values.date),

@@ -50,6 +50,7 @@ export const EntryStatus = ({entry, layout, peopleAhead, calledAt, style}: Entry
           <QueuePosition
             peopleAhead={peopleAhead}
             calledAt={calledAt}
+            availableAt={entry.availableAt}
             isShort={layout === 'twoLines'}
           />
         </Text>

@@ -10,14 +10,25 @@ import {useAppSelector} from '../../features/redux/hooks';
 export const MinutesSince = ({instant}: {instant: string}) =>
   useFormats().minutes(minutesSince(instant, useNow()));
 
-type QueuePositionProps = {peopleAhead: number; calledAt?: string | null; isShort?: boolean};
+type QueuePositionProps = {
+  peopleAhead: number;
+  calledAt?: string | null;
+  availableAt?: string | null;
+  isShort?: boolean;
+};
 
-export const QueuePosition = ({peopleAhead, calledAt, isShort}: QueuePositionProps) => {
+export const QueuePosition = ({
+  peopleAhead,
+  calledAt,
+  availableAt,
+  isShort,
+}: QueuePositionProps) => {
   const {t} = useTranslation('queue');
   const formats = useFormats();
   const avgConsultMin = useAppSelector(state => state.session.clinic?.avgConsultMin ?? 0);
   const {position, estimatedWaitMin} = positionBehind(peopleAhead, calledAt, {
     avgConsultMin,
+    availableAt,
     now: useNow(),
   });
   return t(isShort ? 'shortPlace' : 'place', {position, wait: formats.minutes(estimatedWaitMin)});

@@ -12,7 +12,7 @@ import {Button} from '../../shared/ui/Button';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
-import {useAwayText} from './useAwayText';
+import {useRoomTimes} from './useRoomTimes';
 
 type DoctorQueueRowProps = {
   room: WaitingRoom;
@@ -28,10 +28,12 @@ export const DoctorQueueRow = ({room, doctor, patientId, ownToken}: DoctorQueueR
   const toaster = useToaster();
   const date = useToday();
   const {id: doctorId, displayName: name, waitingCount} = doctor;
-  const awayText = useAwayText(doctor.awayUntil, room.utcOffsetMin);
+  const now = useNow();
+  const awayText = useRoomTimes(room, now).absence(doctor);
   const {estimatedWaitMin} = positionBehind(waitingCount, doctor.calledAt, {
     avgConsultMin: room.avgConsultMin,
-    now: useNow(),
+    availableAt: doctor.availableAt,
+    now,
   });
   const joining = useAppSelector(joinQueue.selectPending).find(
     ({input}) => input.doctorId === doctorId,

@@ -1,33 +1,42 @@
 import {useTranslation} from 'react-i18next';
 
-import type {TokenPage} from '../../../contract/schemas/waitingRoom';
-import type {WaitEntry} from '../../../contract/schemas/queue';
+import type {FamilyToken} from '../../../contract/schemas/waitingRoom';
 import {leaveQueue} from '../../features/api/waitingRoom/ownEntryWrites';
+import {useNow} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
 import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
 import {PositionCard} from './PositionCard';
+import type {RoomTiming} from './useRoomTimes';
 
-export const OwnPositionCard = ({page}: {page: TokenPage & WaitEntry}) => {
+type OwnPositionCardProps = {
+  room: RoomTiming;
+  entry: FamilyToken;
+  /** Only the open record's own token can be given up. */
+  mayLeave: boolean;
+};
+
+export const OwnPositionCard = ({room, entry, mayLeave}: OwnPositionCardProps) => {
   const {t} = useTranslation('wait');
+  const now = useNow();
   const send = useSend();
   const confirmAndRun = useConfirmedAction();
 
   const handleLeave = () =>
     confirmAndRun({
-      title: t('leave.title', {token: page.token}),
+      title: t('leave.title', {token: entry.token}),
       text: t('leave.text'),
       confirmLabel: t('leave.action'),
       cancelLabel: t('leave.stay'),
       isDanger: true,
-      action: () => send(leaveQueue({id: page.id})),
+      action: () => send(leaveQueue({id: entry.id})),
     });
 
   return (
-    <PositionCard page={page}>
-      {!page.arrivedAt && <Notice text={t('tellDesk')} />}
-      <Button variant="grey" label={t('leave.action')} onPress={handleLeave} />
+    <PositionCard room={room} entry={entry} now={now}>
+      {!entry.arrivedAt && <Notice text={t('tellDesk')} />}
+      {mayLeave && <Button variant="grey" label={t('leave.action')} onPress={handleLeave} />}
     </PositionCard>
   );
 };

@@ -1,34 +1,43 @@
 import type {ReactNode} from 'react';
-import {addMinutes} from 'date-fns/addMinutes';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {positionBehind} from '../../../contract/rules/queue/positions';
-import type {TokenPage} from '../../../contract/schemas/waitingRoom';
-import {useNow} from '../../features/clock/useClock';
+import type {Token} from '../../../contract/schemas/waitingRoom';
 import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {FigurePill} from '../../shared/ui/FigurePill';
 import {Notice} from '../../shared/ui/Notice';
-import {useAwayText} from './useAwayText';
+import {Text} from '../../shared/ui/Text';
+import {type RoomTiming, useRoomTimes} from './useRoomTimes';
 
-export const PositionCard = ({page, children}: {page: TokenPage; children?: ReactNode}) => {
+type PositionCardProps = {room: RoomTiming; entry: Token; now: Date; children?: ReactNode};
+
+export const PositionCard = ({room, entry, now, children}: PositionCardProps) => {
   const {t} = useTranslation(['wait', 'common']);
-  const {minutes, time} = useFormats();
-  const {doctor, avgConsultMin, utcOffsetMin} = page;
-  const now = useNow();
-  const awayText = useAwayText(doctor.awayUntil, utcOffsetMin);
+  const {minutes} = useFormats();
+  const {time, absence} = useRoomTimes(room, now);
+  const {doctor, expectedFrom, expectedTo} = entry;
+  if (!expectedFrom || !expectedTo) {
+    return null;
+  }
+  const awayText = absence(doctor);
   // Computed on the device, so that it counts down between events.
   const {position, peopleAhead, estimatedWaitMin} = positionBehind(
-    page.peopleAhead,
+    entry.peopleAhead,
     doctor.calledAt,
-    {
-      avgConsultMin,
-      now,
-    },
+    {avgConsultMin: room.avgConsultMin, availableAt: doctor.availableAt, now},
   );
-  const resumesAt = awayText && doctor.awayUntil ? doctor.awayUntil : now;
+
+  const wordWindow = (from: number, to: number) => {
+    if (to <= now.getTime()) {
+      return t('window.overdue');
+    }
+    return from <= now.getTime()
+      ? t('window.by', {to: time(to)})
+      : t('window.between', {from: time(from), to: time(to)});
+  };
 
   const figures = [
     [t('position'), position],
@@ -37,7 +46,7 @@ export const PositionCard = ({page, children}: {page: TokenPage; children?: Reac
       t('estimatedWait'),
       estimatedWaitMin ? t('common:units.about', {amount: minutes(estimatedWaitMin)}) : minutes(0),
     ],
-    [t('expectedAt'), time(addMinutes(resumesAt, estimatedWaitMin).getTime(), utcOffsetMin)],
+    [t('window.label'), wordWindow(Date.parse(expectedFrom), Date.parse(expectedTo))],
   ] as const;
 
   return (
@@ -52,6 +61,9 @@ export const PositionCard = ({page, children}: {page: TokenPage; children?: Reac
           />
         ))}
       </View>
+      <Text variant="small" tone="secondary" isCentred>
+        {t('window.help')}
+      </Text>
       {awayText && <Notice tone="warning" title={awayText} text={t('awayHelp')} />}
       {children}
     </Card>

@@ -1,21 +1,26 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {TokenPage} from '../../../contract/schemas/waitingRoom';
+import {isActive} from '../../../contract/rules/queue/moves';
+import type {Token} from '../../../contract/schemas/waitingRoom';
 import {space} from '../../shared/theme/metrics';
 import {useAnnounceOnIos} from '../../shared/ui/Announcer';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {Text} from '../../shared/ui/Text';
 
-export const TokenCard = ({page: {token, status, peopleAhead, doctor}}: {page: TokenPage}) => {
+/** `name` says whose it is, where a family's tokens are shown together. */
+export const TokenCard = ({entry, name}: {entry: Token; name?: string}) => {
+  const {token, formerToken, status, peopleAhead, doctor} = entry;
+  const isStranded = entry.hasDoctorLeft && isActive(entry);
+  const standing = isStranded ? 'stranded' : status;
   const {t} = useTranslation('wait');
   const waitingText =
     peopleAhead > 0 ? t('standing.ahead', {people: peopleAhead}) : t('standing.next');
-  const statusText = status === 'waiting' ? waitingText : t(`standing.${status}`);
-  useAnnounceOnIos(statusText);
+  const statusText = standing === 'waiting' ? waitingText : t(`standing.${standing}`);
+  useAnnounceOnIos(name ? `${name}: ${statusText}` : statusText);
 
   return (
-    <GlassCard style={styles.card}>
+    <GlassCard role={name ? 'group' : undefined} aria-label={name} style={styles.card}>
       <View accessible role="group" aria-label={t('tokenNumber', {token})}>
         <Text tone="inverse" isCentred>
           {t('token')}
@@ -25,6 +30,11 @@ export const TokenCard = ({page: {token, status, peopleAhead, doctor}}: {page: T
         </Text>
       </View>
       <View style={styles.textBlock}>
+        {!!name && (
+          <Text variant="rowTitle" tone="inverse">
+            {name}
+          </Text>
+        )}
         <Text aria-live="polite" variant="headline" tone="inverse">
           {statusText}
         </Text>
@@ -34,6 +44,10 @@ export const TokenCard = ({page: {token, status, peopleAhead, doctor}}: {page: T
         {status === 'waiting' && doctor.nowServing !== null && (
           <Text tone="inverse">{t('nowServingToken', {token: doctor.nowServing})}</Text>
         )}
+        {formerToken !== null && isActive(entry) && (
+          <Text tone="inverse">{t('movedFrom', {token: formerToken})}</Text>
+        )}
+        {standing !== 'waiting' && <Text tone="inverse">{t(`nextStep.${standing}`)}</Text>}
       </View>
     </GlassCard>
   );

@@ -105,14 +105,99 @@ test('only its doctor opens an entry, and a patient can only leave their own pla
   expect(await tokens()).toEqual([1]);
 });
 
-test('a patient is told once that two are ahead, and once that it is their turn', async () => {
-  const {clinic, patients, entries, setStatus} = await createQueue(server, 4);
+const noticesOf = async person =>
+  (await person.get('/notices')).items
+    .map(({kind, values}) => [kind, values.token, values.ahead].join(' ').trim())
+    .reverse();
+
+const nearTexts = async phone =>
+  (await server.messagesTo(phone)).filter(({template}) => template === 'turnNear');
+
+test('a patient is told of every call and move, and once how many are left ahead', async () => {
+  const {clinic, desk, change, patients, entries, setStatus} = await createQueue(server, 4);
   const patient = await clinic.linkPatient(patients[3]);
-  const told = async () => (await patient.get('/notices')).items.map(notice => notice.kind);
-  expect(await told()).toEqual([]);
-  for (const entry of [entries[0], entries[0], entries[3], entries[3]]) {
-    await setStatus(entry, 'in_consultation');
-    await setStatus(entry, 'waiting');
+  await change(desk, entries[3], {beforeId: entries[0].id});
+  await change(desk, entries[3], {beforeId: null});
+  await setStatus(entries[0], 'no_show');
+  for (const status of ['in_consultation', 'waiting', 'in_consultation', 'waiting', 'no_show']) {
+    await setStatus(entries[3], status);
   }
-  expect(await told()).toEqual(['yourTurn', 'twoAhead']);
+  expect((await patient.get('/lobby')).tokens).toMatchObject([{token: 4, status: 'no_show'}]);
+  await setStatus(entries[3], 'waiting');
+  await setStatus(entries[3], 'removed');
+
+  expect((await patient.get('/lobby')).tokens).toEqual([]);
+  expect(await noticesOf(patient)).toEqual([
+    'twoAhead 4 0',
+    'yourTurn 4',
+    'backInQueue 4',
+    'yourTurn 4',
+    'backInQueue 4',
+    'turnMissed 4',
+    'backInQueue 4',
+    'tokenRemoved 4',
+  ]);
+});
+
+test('one text says that a turn is near, to those who may be waiting elsewhere', async () => {
+  const {clinic, desk, change, checkIn, entries, setStatus} = await createQueue(server, 2, {
+    remoteJoin: true,
+  });
+  const phones = [1, 2, 3, 4, 5, 6].map(digit => `+91982207000${digit}`);
+  const [near, signedIn, atHome, texted, inRoom, optedOut] = await Promise.all(
+    phones.map(phone => clinic.addPatient({phone})),
+  );
+  await Promise.all([near, signedIn, optedOut].map(clinic.linkPatient));
+  await desk.patch(`/patients/${optedOut.id}`, {wantsNotices: false});
+  await desk.patch(`/patients/${texted.id}`, {language: 'hi'});
+  for (const patient of [near, signedIn, inRoom, optedOut]) {
+    entries.push(await checkIn(patient));
+  }
+  const joining = {patientId: atHome.id, doctorId: clinic.doctor.id};
+  entries.push(await (await clinic.linkPatient(atHome)).post('/waitlist/checkin', joining));
+  await desk.patch('/clinic', {tokenSms: true});
+  entries.push(await checkIn(texted));
+
+  await change(desk, entries[2], {beforeId: null});
+  for (const entry of entries) {
+    await setStatus(entry, 'in_consultation');
+    await setStatus(entry, 'done');
+  }
+  const texts = await Promise.all(phones.map(nearTexts));
+  expect(texts.map(sent => sent.length)).toEqual([0, 1, 1, 1, 0, 0]);
+  expect(texts[1][0].text).toContain(`(patient ${signedIn.code}): Your turn is near, token 4.`);
+  expect(texts[3][0].language).toBe('hi');
+});
+
+test('a transfer from far back to the front of a queue sends that text, with the new token', async () => {
+  const {clinic, desk, change, checkIn} = await createQueue(server, 3);
+  const record = await clinic.addPatient({phone: '+919822070009'});
+  const patient = await clinic.linkPatient(record);
+  const other = await clinic.addMember({role: 'doctor', displayName: 'Doctor B'});
+  await change(desk, await checkIn(record), {doctorId: other.id});
+
+  expect((await noticesOf(patient)).sort()).toEqual(['tokenMoved 1', 'twoAhead 1 0']);
+  expect(await nearTexts(record.phone)).toMatchObject([
+    {text: expect.stringContaining('token 1.')},
+  ]);
+});
+
+test("a parent gets a linked child's token and turn, until the link ends", async () => {
+  const {clinic, desk, patients, entries, setStatus} = await createQueue(server, 3);
+  const parent = await clinic.linkPatient(patients[2]);
+  const stranger = await clinic.linkPatient(patients[1]);
+  const child = await clinic.linkFamily(parent, patients[0]);
+  await setStatus(entries[0], 'in_consultation');
+
+  expect(await noticesOf(parent)).toEqual(['yourTurn 1']);
+  expect((await parent.get('/lobby')).tokens).toMatchObject([
+    {memberId: parent.id, token: 3, peopleAhead: 1},
+    {memberId: child.id, token: 1, status: 'in_consultation'},
+  ]);
+  expect(await noticesOf(stranger)).toEqual([]);
+  expect((await stranger.get('/lobby')).tokens).toMatchObject([{token: 2}]);
+
+  await desk.delete(`/patients/${patients[0].id}/access/${child.id}`);
+  expect(await noticesOf(parent)).toEqual([]);
+  expect((await parent.get('/lobby')).tokens).toMatchObject([{token: 3}]);
 });

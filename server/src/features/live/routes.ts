@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 
-import {audiencesOf, toSession} from '../../shared/events/audiences';
+import {toSession} from '../../shared/events/audiences';
+import {readAudiences} from '../../shared/events/readAudiences';
 import {type Feature, route} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
 
@@ -8,11 +9,11 @@ const OK = {status: 'ok'} as const;
 
 export const liveFeature: Feature = {
   routes: [
-    route('GET /events', ({actor, http, services}) =>
-      services.hub.subscribe(http.env.outgoing, {
-        owner: toSession(actor.sessionId),
-        audiences: audiencesOf(actor),
-        sessionId: actor.sessionId,
+    route('GET /events', async call =>
+      call.services.hub.subscribe(call.http.env.outgoing, {
+        owner: toSession(call.actor.sessionId),
+        audiences: await readAudiences(call),
+        sessionId: call.actor.sessionId,
       }),
     ),
     route('GET /healthz', () => OK),

@@ -4,7 +4,7 @@ import type {PageQuery} from '../../../../contract/schemas/common';
 import {prepared} from '../../shared/access/prepared';
 import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
 import type {Params} from '../../shared/database/statements';
-import {audiencesOf} from '../../shared/events/audiences';
+import {readAudiences} from '../../shared/events/readAudiences';
 import type {Call} from '../../shared/http/call';
 import {patientRecord} from '../patients/record';
 import {patients} from '../patients/tables';
@@ -43,7 +43,7 @@ const selectBadge = prepared((scope, params: Params<Addressees>) =>
 );
 
 export const listNotices = async (call: Call, query: PageQuery) => {
-  const audiences = audiencesOf(call.actor);
+  const audiences = await readAudiences(call);
   const [rows, [badge]] = await Promise.all([
     selectPage(call.scope, {audiences, ...newestFirst(query)}),
     selectBadge(call.scope, {audiences}),

@@ -1,16 +1,16 @@
 import {and, inArray, isNull} from 'drizzle-orm';
 
-import {audiencesOf} from '../../shared/events/audiences';
+import {readAudiences} from '../../shared/events/readAudiences';
 import type {Call} from '../../shared/http/call';
 import {clinicNotices, notices} from './tables';
 
 export const readNotices = async (call: Call, ids?: string[]) => {
-  const {scope, actor, at} = call;
+  const {scope, at} = call;
   const read = await scope
     .update(
       clinicNotices,
       and(
-        inArray(notices.audience, audiencesOf(actor)),
+        inArray(notices.audience, await readAudiences(call)),
         isNull(notices.readAt),
         ids && inArray(notices.id, ids),
       ),

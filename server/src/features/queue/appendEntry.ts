@@ -12,7 +12,8 @@ import {labValues} from '../observations/tables';
 import {patientRecord} from '../patients/record';
 import {patients} from '../patients/tables';
 import {announceEntry} from './announceEntry';
-import {IS_ACTIVE, queueDates} from './entries';
+import {awayUntilOf, nextAvailable, readSittingStarts} from './availability';
+import {IS_ACTIVE, NEAR_FRONT_AHEAD, queueDates} from './entries';
 import {queueLocks} from './lockQueues';
 import {tokenCounters, waitEntries} from './tables';
 import {textTokenLink} from './textTokenLink';
@@ -25,9 +26,10 @@ export type NewEntry = Pick<
 type Outcome = Pick<WaitEntry, 'patient' | 'token' | 'peopleAhead' | 'calledAt'> & {
   orderKey: number | null;
   hasLabValues: boolean;
+  awayUntil: string | null;
 };
 
-type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom', string>;
+type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom' | 'at', string>;
 
 // The order key counts days first, so those still waiting after midnight stay ahead. The queue is
 // read before it is locked, to keep the lock short. Tokens taken in between are ahead too.
@@ -35,7 +37,7 @@ type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom', string>;
 const insertEntry = preparedSql<Outcome, Values>(
   (
     scope,
-    {id, patientId, doctorId, linkKey, joinedAt, arrivedAt, complaint, today, openFrom},
+    {id, patientId, doctorId, linkKey, joinedAt, arrivedAt, complaint, today, openFrom, at},
   ) => sql`
     with seen as materialized (
       select count(*) filter (where status = 'waiting' and date >= ${openFrom})::int as waiting,
@@ -60,17 +62,18 @@ const insertEntry = preparedSql<Outcome, Values>(
     added as (
       insert into ${waitEntries}
         (id, clinic_id, doctor_id, patient_id, date, token, order_key, link_key, joined_at, arrived_at,
-          complaint)
+          complaint, was_told_two_ahead)
       select ${id}, ${scope.access.clinicId}, doctor_id, ${patientId}, date, last_token,
         (date - date '2000-01-01') * 1e6 + last_token, ${linkKey}, ${joinedAt}, ${arrivedAt},
-        ${complaint}
-      from counter
+        ${complaint}, waiting + last_token - next_token <= ${NEAR_FRONT_AHEAD}
+      from counter, seen
       on conflict do nothing
       returning order_key)
     select to_json(patient) as patient, last_token as token, (select order_key from added) as "orderKey",
       waiting + last_token - next_token as "peopleAhead", called_at as "calledAt",
       exists (select from ${labValues} where patient_id = ${patientId}
-        and taken_on >= ${openFrom}::date - ${CRITICAL_DAYS}::int) as "hasLabValues"
+        and taken_on >= ${openFrom}::date - ${CRITICAL_DAYS}::int) as "hasLabValues",
+      ${awayUntilOf(scope, doctorId, at)} as "awayUntil"
     from patient, counter, seen`,
 );
 
@@ -84,7 +87,7 @@ export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
     clinicId,
     linkKey: randomUUID(),
   };
-  const [outcome] = await insertEntry(call.scope, {...fields, today, openFrom});
+  const [outcome] = await insertEntry(call.scope, {...fields, today, openFrom, at: call.at});
   if (!outcome) {
     return null;
   }
@@ -97,9 +100,16 @@ export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
       .where(and(eq(tokenCounters.doctorId, fields.doctorId), eq(tokenCounters.date, today)));
     return null;
   }
+  const sittingStart = (await readSittingStarts(call))?.get(fields.doctorId);
+  const availableAt = nextAvailable(outcome.awayUntil, sittingStart);
   const entry: WaitEntry = {
     ...fields,
-    ...positionBehind(peopleAhead, calledAt, {avgConsultMin: clinic.avgConsultMin, now: call.now}),
+    ...positionBehind(peopleAhead, calledAt, {
+      avgConsultMin: clinic.avgConsultMin,
+      now: call.now,
+      availableAt,
+    }),
+    availableAt,
     patient,
     token,
     orderKey,

@@ -23,7 +23,7 @@ const takeOut = async (work: Work, scope: AccessScope, entry: EntryRow) => {
     {status: 'removed', calledAt: null, closedAt: work.at},
   );
   announceEntry(work, entry, 'removed');
-  await notifyMovedUp(work, queue, () => selectActive(scope, entry));
+  await notifyMovedUp(work, queue);
 };
 
 const isStillToBeSeen = async (scope: AccessScope, entry: EntryRow) =>

@@ -15,7 +15,7 @@ import {saveEntry} from './saveEntry';
 import {STATUS_OPERATIONS} from './statusMoves';
 import {waitEntries} from './tables';
 import {transferEntry} from './transferEntry';
-import {notifyNearFront} from './turnNotices';
+import {notifyMovedUp} from './turnNotices';
 
 const selectEntry = prepared((scope, {id}: Params<{id: string}>) =>
   scope.select(waitEntries, eq(waitEntries.id, id)),
@@ -67,6 +67,6 @@ export const changeEntry = async (call: ClinicCall, id: string, change: ChangeEn
   const result = change.doctorId
     ? await transferEntry(call, entry, change.doctorId)
     : await presentEntry(call, await applyChange(call, entry, queue, change));
-  await notifyNearFront(call, doctorId, queue);
+  await notifyMovedUp(call, [...queue, entry]);
   return result;
 };

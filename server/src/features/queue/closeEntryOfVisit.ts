@@ -7,7 +7,7 @@ import {openFromWhenDone} from './entries';
 import {lockQueues} from './lockQueues';
 import {closeEntry} from './saveEntry';
 import {waitEntries} from './tables';
-import {notifyNearFront} from './turnNotices';
+import {notifyMovedUp} from './turnNotices';
 
 const {visitId, patientId, doctorId, closedAt, joinedAt, date} = waitEntries;
 
@@ -41,6 +41,8 @@ export const closeEntryOfVisit = async (call: TeamCall, visit: {visitId: string}
   if (entry) {
     const calledAt = entry.visitId ? entry.calledAt : entry.startedAt;
     await closeEntry(call, entry, 'finished', {...visit, calledAt});
-    await notifyNearFront(call, memberId, queue);
+    if (entry.status === 'waiting') {
+      await notifyMovedUp(call, queue);
+    }
   }
 };

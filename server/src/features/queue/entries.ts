@@ -8,6 +8,11 @@ import {waitEntries} from './tables';
 
 export type EntryRow = typeof waitEntries.$inferSelect;
 
+export type TokenKeys = Pick<EntryRow, 'id' | 'clinicId' | 'patientId' | 'token'>;
+
+/** With this many people ahead or fewer, a patient's turn is near. */
+export const NEAR_FRONT_AHEAD = 2;
+
 // Written out, not passed as values, so that a prepared plan can use the index of active entries.
 export const IS_ACTIVE = sql`${waitEntries.status} in ('waiting', 'in_consultation')`;
 

@@ -9,10 +9,11 @@ import {nested, opaque, selection} from '../../shared/database/fragments';
 import type {ClinicCall} from '../../shared/http/call';
 import {requireDoctor} from '../accounts/members/requireDoctor';
 import {patients} from '../patients/tables';
+import {awayUntilOf, nextAvailable, readSittingStarts} from './availability';
 import {IS_ACTIVE, queueDates} from './entries';
 import {waitEntries} from './tables';
 
-const {closedAt, wasToldTwoAhead, wasToldTurn, ...entryColumns} = getTableColumns(waitEntries);
+const {closedAt, wasToldTwoAhead, replacedById, ...entryColumns} = getTableColumns(waitEntries);
 
 const {name, code, dob, dobIsEstimate, sex} = patients;
 
@@ -20,16 +21,17 @@ type Row = Omit<WaitEntry, keyof QueuePosition | 'patient'> & {
   patient: WaitEntry['patient'] | null;
 };
 
-type Values = {openFrom: string; doctorId: string | null; withClosed: boolean};
+type Values = {at: string; openFrom: string; doctorId: string | null; withClosed: boolean};
 
 // A patient's position depends on everyone's entries, but only their own comes with a patient.
 // PostgreSQL takes a range with two ends to be short, and so reads it from the index.
-const selectEntries = preparedSql<Row, Values>((scope, {openFrom, doctorId, withClosed}) => {
+const selectEntries = preparedSql<Row, Values>((scope, {at, openFrom, doctorId, withClosed}) => {
   const patient = sql`(
     select ${nested({name, code, dob, dobIsEstimate, sex})} from ${patients}
     where ${patients.id} = ${waitEntries.patientId} and ${scope.covers(waitEntries)})`;
+  const availableAt = awayUntilOf(scope, waitEntries.doctorId, at);
   return sql`
-    select ${selection({...entryColumns, patient})} from ${waitEntries}
+    select ${selection({...entryColumns, patient, availableAt})} from ${waitEntries}
     where ${scope.covers(clinicWide(waitEntries.clinicId))}
       and date between ${opaque(openFrom, 'date')} and 'infinity'
       and (doctor_id = ${opaque(doctorId, 'uuid')}) is not false
@@ -47,12 +49,19 @@ export const asSeenBy = <Entry extends Pick<WaitEntry, 'complaint'>>(
 export const readQueue = async (call: ClinicCall, {doctorId, include}: QueueQuery) => {
   const {timezone, avgConsultMin} = call.actor.clinic;
   const rows = await selectEntries(call.scope, {
+    at: call.at,
     openFrom: queueDates(timezone, call.now).openFrom,
     doctorId: doctorId ?? null,
     withClosed: include === 'closed',
   });
   if (doctorId && rows.length === 0) {
     await requireDoctor(clinicScope(call, call.actor.clinicId), doctorId);
+  }
+  const sittingStarts = rows.length > 0 && (await readSittingStarts(call));
+  if (sittingStarts) {
+    for (const row of rows) {
+      row.availableAt = nextAvailable(row.availableAt ?? null, sittingStarts.get(row.doctorId));
+    }
   }
   return withPositions(rows, {avgConsultMin, now: call.now})
     .filter((entry): entry is WaitEntry => entry.patient !== null)

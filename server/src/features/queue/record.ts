@@ -9,6 +9,6 @@ export const waitEntryRecord: RecordKind<typeof waitEntries> = {
   auditSubject: 'waitEntry',
   merge: {describe: row => ({at: row.joinedAt, summary: String(row.token)}), precedesVisit: true},
   orderBy: waitEntries.joinedAt,
-  archive: {omit: ['linkKey', 'orderKey', 'wasToldTwoAhead', 'wasToldTurn']},
+  archive: {omit: ['linkKey', 'orderKey', 'wasToldTwoAhead', 'replacedById']},
   fhir: null,
 };

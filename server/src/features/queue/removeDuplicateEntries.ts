@@ -1,10 +1,13 @@
 import {and, inArray, sql} from 'drizzle-orm';
 
 import type {TeamCall} from '../../shared/http/call';
+import {selectActive} from './activeEntries';
 import {closeEntriesBefore} from './closeOvernight';
 import {IS_ACTIVE, queueDates} from './entries';
+import {replaceEntry} from './replaceEntry';
 import {closeEntry} from './saveEntry';
 import {waitEntries} from './tables';
+import {notifyMovedUp} from './turnNotices';
 
 /** Where two records of one person are in one doctor's queue, the entry further ahead stays. */
 export const removeDuplicateEntries = async (call: TeamCall, patientIds: string[]) => {
@@ -14,8 +17,11 @@ export const removeDuplicateEntries = async (call: TeamCall, patientIds: string[
     .select(waitEntries, and(inArray(waitEntries.patientId, patientIds), IS_ACTIVE))
     .orderBy(sql`${waitEntries.status} <> 'in_consultation'`, waitEntries.orderKey);
   for (const entry of entries) {
-    if (entries.find(other => other.doctorId === entry.doctorId) !== entry) {
+    const kept = entries.find(other => other.doctorId === entry.doctorId) ?? entry;
+    if (kept !== entry) {
       await closeEntry(call, entry, 'removed');
+      await replaceEntry(call, entry.id, kept);
+      await notifyMovedUp(call, await selectActive(call.scope, entry));
     }
   }
 };

@@ -12,7 +12,7 @@ import {visits} from '../visits/tables';
 import type {EntryRow} from './entries';
 import {conflictWith} from './presentEntry';
 import {closeEntry, saveEntry} from './saveEntry';
-import {isTooLateToTell, notifyPatient} from './turnNotices';
+import {notifyPatient} from './turnNotices';
 
 /** `queue` is the doctor's active entries, locked. */
 type Operation = (
@@ -40,15 +40,13 @@ const open: Operation = async (call, entry, {queue, visitId}) => {
     patientId,
     doctorId,
   });
-  if (!entry.wasToldTurn && !isTooLateToTell(call)) {
-    notifyPatient(call, 'yourTurn', entry);
-  }
+  notifyPatient(call, 'yourTurn', entry);
   return saveEntry(call, entry, 'called', {
     status: 'in_consultation',
     visitId: visit.id,
     calledAt: call.doneAt,
     arrivedAt: entry.arrivedAt ?? call.doneAt,
-    wasToldTurn: true,
+    wasToldTwoAhead: true,
   });
 };
 
@@ -62,8 +60,10 @@ const finish: Operation = async (call, entry) => {
 };
 
 /** The entry stays at the front, and its visit stays open. */
-const sendBack: Operation = (call, entry) =>
-  saveEntry(call, entry, 'sentBack', {status: 'waiting', calledAt: null});
+const sendBack: Operation = (call, entry) => {
+  notifyPatient(call, 'backInQueue', entry);
+  return saveEntry(call, entry, 'sentBack', {status: 'waiting', calledAt: null});
+};
 
 const restore: Operation = async (call, entry, {queue}) => {
   requireLiving(await findPatient(call, entry.patientId));
@@ -74,7 +74,25 @@ const restore: Operation = async (call, entry, {queue}) => {
   const visitId = sql`(
     select id from ${visits}
     where id = ${entry.visitId} and ${call.scope.covers(visits)} and status = 'open')`;
-  return saveEntry(call, entry, 'restored', {status: 'waiting', closedAt: null, visitId});
+  notifyPatient(call, 'backInQueue', entry);
+  return saveEntry(call, entry, 'restored', {
+    status: 'waiting',
+    closedAt: null,
+    replacedById: null,
+    visitId,
+  });
+};
+
+const noShow: Operation = (call, entry) => {
+  notifyPatient(call, 'turnMissed', entry);
+  return closeEntry(call, entry, 'missed');
+};
+
+const remove: Operation = (call, entry) => {
+  if (call.actor.role !== 'patient') {
+    notifyPatient(call, 'tokenRemoved', entry);
+  }
+  return closeEntry(call, entry, 'removed');
 };
 
 export const STATUS_OPERATIONS: Record<StatusMove, Operation> = {
@@ -82,6 +100,6 @@ export const STATUS_OPERATIONS: Record<StatusMove, Operation> = {
   finish,
   sendBack,
   restore,
-  noShow: (call, entry) => closeEntry(call, entry, 'missed'),
-  remove: (call, entry) => closeEntry(call, entry, 'removed'),
+  noShow,
+  remove,
 };

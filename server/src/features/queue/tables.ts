@@ -41,8 +41,10 @@ export const waitEntries = pgTable(
     calledAt: instant(),
     /** Stays empty for an entry that was left over and closed at night. */
     closedAt: instant(),
+    /** The entry that this one's link follows, after a transfer or a merge. */
+    replacedById: uuid(),
+    /** Also set for someone who was that near at check-in, or has been called. */
     wasToldTwoAhead: boolean().notNull().default(false),
-    wasToldTurn: boolean().notNull().default(false),
   },
   table => [
     unique('wait_entries_token').on(table.doctorId, table.date, table.token),

@@ -1,12 +1,13 @@
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
+import {NEXT_TOKENS_SHOWN} from '../../../../contract/schemas/waitingRoom';
 import {clinicScope} from '../../shared/access/accessScope';
 import {prepared} from '../../shared/access/prepared';
 import type {Work} from '../../shared/work/work';
 import {readClinic} from '../accounts/readClinic';
+import {findSittingStarts, nextAvailable} from '../queue/availability';
 import {IS_ACTIVE} from '../queue/entries';
 import {waitEntries} from '../queue/tables';
-
-const NEXT_TOKENS_SHOWN = 6;
+import {nextClockChange} from './nextClockChange';
 
 const {id, doctorId, date, token, status, calledAt, orderKey} = waitEntries;
 
@@ -23,12 +24,18 @@ export const readWaitingRoom = async (work: Work, clinicId: string) => {
     selectActive(clinicScope(work, clinicId), {}),
   ]);
   const oldest = oldestOpenDate(work.now, clinic.utcOffsetMin);
+  const sittingStarts = await findSittingStarts(
+    work,
+    clinic,
+    clinic.doctors.map(doctor => [doctor.id, doctor.hours] as const),
+  );
   const doctors = clinic.doctors.map(doctor => {
     const entries = active.filter(entry => entry.doctorId === doctor.id && entry.date >= oldest);
     const current = entries.find(entry => entry.status === 'in_consultation');
     const waiting = entries.filter(entry => entry !== current);
     return {
       ...doctor,
+      availableAt: nextAvailable(doctor.awayUntil, sittingStarts.get(doctor.id)),
       nowServing: current?.token ?? null,
       calledAt: current?.calledAt ?? null,
       nextTokens: waiting.slice(0, NEXT_TOKENS_SHOWN).map(entry => entry.token),
@@ -36,5 +43,12 @@ export const readWaitingRoom = async (work: Work, clinicId: string) => {
       waitingIds: waiting.map(entry => entry.id),
     };
   });
-  return {...clinic, clinicName: clinic.name, doctors};
+  return {
+    ...clinic,
+    clinicName: clinic.name,
+    clockChange: nextClockChange(clinic.timezone, work.now),
+    doctors,
+  };
 };
+
+export type RoomWithQueues = Awaited<ReturnType<typeof readWaitingRoom>>;

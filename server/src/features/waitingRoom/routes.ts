@@ -9,6 +9,7 @@ import {
   revokeAllDisplayLinks,
   revokeDisplayLink,
 } from './displayLinks';
+import {readLobby} from './readLobby';
 import {readWaitingRoom} from './readWaitingRoom';
 import {findTokenLink, readTokenPage} from './tokenLink';
 
@@ -30,7 +31,7 @@ const followWaitingRoom = (
 
 export const waitingRoomFeature: Feature = {
   routes: [
-    route('GET /lobby', call => readWaitingRoom(call, call.actor.clinicId)),
+    route('GET /lobby', readLobby),
     route('GET /tokens/:key', (call, {params}) => readTokenPage(call, params.key)),
     route('GET /tokens/:key/events', async (call, {params}) =>
       followWaitingRoom(call, await findTokenLink(call, params.key)),

@@ -1,9 +1,9 @@
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
-import {NO_POSITION, positionBehind} from '../../../../contract/rules/queue/positions';
 import {QUEUE_CLOSING_HOUR} from '../../../../contract/rules/queue/queueDay';
 import {idInput} from '../../../../contract/schemas/common';
+import {clinicScope} from '../../shared/access/accessScope';
 import {type Params, preparedUnscoped} from '../../shared/database/statements';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {atClinicTime} from '../../shared/time/clinicTime';
@@ -11,21 +11,14 @@ import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';
 import {queueDates} from '../queue/entries';
 import {waitEntries} from '../queue/tables';
+import {presentToken, TOKEN_FIELDS} from './presentToken';
 import {readWaitingRoom} from './readWaitingRoom';
 
 const CLOSING_TIME = `${String(QUEUE_CLOSING_HOUR).padStart(2, '0')}:00`;
 
 const selectByKey = preparedUnscoped((db, {key}: Params<{key: string}>) =>
   db
-    .select({
-      id: waitEntries.id,
-      clinicId: waitEntries.clinicId,
-      doctorId: waitEntries.doctorId,
-      date: waitEntries.date,
-      token: waitEntries.token,
-      status: waitEntries.status,
-      timezone: clinics.timezone,
-    })
+    .select({...TOKEN_FIELDS, timezone: clinics.timezone})
     .from(waitEntries)
     .innerJoin(clinics, eq(clinics.id, waitEntries.clinicId))
     .where(eq(waitEntries.linkKey, key)),
@@ -33,34 +26,40 @@ const selectByKey = preparedUnscoped((db, {key}: Params<{key: string}>) =>
 
 export const linkEnded = () => new Refusal(403, 'link_ended');
 
-/** The entry behind a link, until its day's queue closes. */
-const findEntry = async ({unscopedDb, now}: Work, key: string) => {
-  const [entry] = idInput.safeParse(key).success ? await selectByKey(unscopedDb, {key}) : [];
-  if (!entry || entry.date < queueDates(entry.timezone, now).openFrom) {
+/** The entry behind a link, or the one that has replaced it, until its day's queue closes. */
+const findEntry = async (work: Work, key: string) => {
+  const [first] = idInput.safeParse(key).success ? await selectByKey(work.unscopedDb, {key}) : [];
+  if (!first) {
     throw linkEnded();
   }
-  return entry;
+  const {clinicId, patientId, timezone} = first;
+  let entry = first;
+  while (entry.replacedById) {
+    // Once a merge is undone, the other entry is someone else's.
+    const isNext = and(
+      eq(waitEntries.id, entry.replacedById),
+      eq(waitEntries.patientId, patientId),
+    );
+    const [next] = await clinicScope(work, clinicId).select(waitEntries, isNext, TOKEN_FIELDS);
+    entry = {...entry, replacedById: null, ...next};
+  }
+  if (entry.date < queueDates(timezone, work.now).openFrom) {
+    throw linkEnded();
+  }
+  return {entry, former: entry.id === first.id ? undefined : first};
 };
 
 export const findTokenLink = async (work: Work, key: string) => {
-  const entry = await findEntry(work, key);
-  return {...entry, endsAt: atClinicTime(entry.timezone, shiftDate(entry.date, 1), CLOSING_TIME)};
+  const {entry, former} = await findEntry(work, key);
+  return {
+    ...entry,
+    doctorId: former ? undefined : entry.doctorId,
+    endsAt: atClinicTime(entry.timezone, shiftDate(entry.date, 1), CLOSING_TIME),
+  };
 };
 
 export const readTokenPage = async (work: Work, key: string) => {
-  const {id, clinicId, doctorId, token, status} = await findEntry(work, key);
-  const waitingRoom = await readWaitingRoom(work, clinicId);
-  const doctor = waitingRoom.doctors.find(each => each.id === doctorId);
-  if (!doctor) {
-    throw linkEnded();
-  }
-  const peopleAhead = doctor.waitingIds.indexOf(id);
-  const pace = {avgConsultMin: waitingRoom.avgConsultMin, now: work.now};
-  return {
-    ...waitingRoom,
-    doctor,
-    token,
-    status,
-    ...(peopleAhead < 0 ? NO_POSITION : positionBehind(peopleAhead, doctor.calledAt, pace)),
-  };
+  const {entry, former} = await findEntry(work, key);
+  const room = await readWaitingRoom(work, entry.clinicId);
+  return {...room, ...(await presentToken(work, room, entry, former))};
 };

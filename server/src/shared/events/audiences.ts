@@ -1,7 +1,7 @@
 import type {Actor} from '../access/actor';
 
 export type Audience =
-  `${'team' | 'lobby' | 'patient' | 'centre' | 'member' | 'session' | 'link'}:${string}`;
+  `${'team' | 'lobby' | 'patient' | 'family' | 'centre' | 'member' | 'session' | 'link'}:${string}`;
 
 /** A clinic's doctors and staff. */
 export const toTeam = (clinicId: string): Audience => `team:${clinicId}`;
@@ -10,6 +10,10 @@ export const toTeam = (clinicId: string): Audience => `team:${clinicId}`;
 export const toWaitingRoom = (clinicId: string): Audience => `lobby:${clinicId}`;
 
 export const toPatient = (patientId: string): Audience => `patient:${patientId}`;
+
+/** Everyone with a sign-in to this patient, whichever of their family's records they have open. */
+export const toFamily = (patientId: string): Audience => `family:${patientId}`;
+
 export const toCentre = (centreId: string): Audience => `centre:${centreId}`;
 export const toMember = (memberId: string): Audience => `member:${memberId}`;
 export const toSession = (sessionId: string): Audience => `session:${sessionId}`;

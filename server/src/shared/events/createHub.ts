@@ -20,7 +20,10 @@ type Subscription = {
   audiences: Audience[];
   sessionId?: string;
   endsAt?: Date;
-  /** Follows this doctor's queue alone, so that the others' moves cause no refetch. */
+  /**
+   * Follows this doctor's queue alone, so that the others' moves cause no refetch. An event sent to
+   * the owner means that its patient has changed queue, and lifts this.
+   */
   doctorId?: string;
 };
 
@@ -59,7 +62,14 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
     const text = frame(broadcast.type, {id: broadcast.id});
     const concerns = ({doctorId}: Stream) =>
       broadcast.type !== 'waitlist.changed' || !doctorId || doctorId === broadcast.id;
-    recipients.forEach(stream => concerns(stream) && send(stream, text));
+    for (const stream of recipients) {
+      if (stream.doctorId && broadcast.to.includes(stream.owner)) {
+        stream.doctorId = undefined;
+      }
+      if (concerns(stream)) {
+        send(stream, text);
+      }
+    }
   };
 
   // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.

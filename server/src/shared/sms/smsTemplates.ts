@@ -13,6 +13,10 @@ export const SMS_TEMPLATES = {
     en: '{clinic} (patient {patientCode}): Your token is {token}. See your place in the queue: {link}',
     hi: '{clinic} (मरीज़ {patientCode}): आपका टोकन {token} है। कतार में अपनी जगह देखें: {link}',
   },
+  turnNear: {
+    en: '{clinic} (patient {patientCode}): Your turn is near, token {token}. Please come to the clinic now.',
+    hi: '{clinic} (मरीज़ {patientCode}): टोकन {token}, आपकी बारी आने वाली है। कृपया अभी क्लिनिक आएँ।',
+  },
   followUpSet: {
     en: '{clinic} (patient {patientCode}): Your follow-up visit is on {date}.',
     hi: '{clinic} (मरीज़ {patientCode}): आपका फ़ॉलो-अप {date} को है।',

@@ -6,7 +6,6 @@ export const waitingRoomApi = defineSubject({
   polling: 'slow',
   reads: ({read}) => ({
     waitingRoom: read('GET /lobby', {tags: ['Queue']}),
-    ownEntries: read('GET /queue', {tags: ['Queue']}),
     tokenPage: read('GET /tokens/:key', {isPublic: true}),
     display: read('GET /displays/:key', {isPublic: true}),
     displayLinks: read('GET /display-links'),
@@ -15,10 +14,5 @@ export const waitingRoomApi = defineSubject({
   pending: null,
 });
 
-export const {
-  useWaitingRoomQuery,
-  useOwnEntriesQuery,
-  useTokenPageQuery,
-  useDisplayQuery,
-  useDisplayLinksQuery,
-} = waitingRoomApi;
+export const {useWaitingRoomQuery, useTokenPageQuery, useDisplayQuery, useDisplayLinksQuery} =
+  waitingRoomApi;

@@ -3,6 +3,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 
 import {PHONE_CODE_MS} from '../../../../../contract/rules/sessionLimits';
+import type {Language} from '../../../../../contract/schemas/languages';
 import {digest} from '../../../shared/access/secrets';
 import type {AnyCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
@@ -48,7 +49,7 @@ export const countCodeTry = async (call: AnyCall, phone: string) => {
   await spendAddressTry(call);
 };
 
-export const sendCode = async (call: AnyCall, phone: string) => {
+export const sendCode = async (call: AnyCall, phone: string, language: Language = 'en') => {
   const code = newCode();
   const stored = {
     codeHash: hashOf(call, phone, code),
@@ -63,7 +64,7 @@ export const sendCode = async (call: AnyCall, phone: string) => {
     id: randomUUID(),
     to: phone,
     expiresAt: stored.expiresAt,
-    ...wordSms('phoneCode', 'en', {code, minutes: LIFETIME_MIN}),
+    ...wordSms('phoneCode', language, {code, minutes: LIFETIME_MIN}),
   });
 };
 

@@ -14,7 +14,8 @@ export const phoneRoutes = [
       await countCodeRequest(call, found.phone);
       return found;
     },
-    handle: (call, {before: {phone, isKnown}}) => isKnown && sendCode(call, phone),
+    handle: (call, {body, before: {phone, isKnown}}) =>
+      isKnown && sendCode(call, phone, body.language),
   }),
   route('POST /auth/otp/verify', {
     before: async (call, {body}) => {
@@ -33,7 +34,7 @@ export const phoneRoutes = [
       await countCodeRequest(call, phone);
       return phone;
     },
-    handle: (call, {before}) => sendCode(call, before),
+    handle: (call, {body, before}) => sendCode(call, before, body.language),
   }),
   route('POST /me/phone/verify', {
     before: async (call, {body}) => {

@@ -1,0 +1,1 @@
+ALTER TABLE "wait_entries" ADD COLUMN "replaced_by_id" uuid;

@@ -1,0 +1,14 @@
+import {toLink} from '../../shared/events/audiences';
+import type {ClinicCall} from '../../shared/http/call';
+import type {EntryRow} from './entries';
+import {waitEntries} from './tables';
+
+/** Points a closed entry's link at the patient's other one. */
+export const replaceEntry = async (
+  call: ClinicCall,
+  id: string,
+  by: Pick<EntryRow, 'id' | 'doctorId'>,
+) => {
+  await call.scope.update(waitEntries, id, {replacedById: by.id});
+  call.emit('waitlist.changed', by.doctorId, toLink(id));
+};

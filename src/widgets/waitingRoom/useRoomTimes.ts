@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+
+import type {DoctorQueue, WaitingRoom} from '../../../contract/schemas/waitingRoom';
+import {useFormats} from '../../features/localisation/useFormats';
+
+export type RoomTiming = Pick<WaitingRoom, 'avgConsultMin' | 'utcOffsetMin' | 'clockChange'>;
+
+/** Words times as the clinic's clock will show them. */
+export const useRoomTimes = (room: RoomTiming, now: Date) => {
+  const {t} = useTranslation('wait');
+  const formats = useFormats();
+  const {clockChange} = room;
+
+  const time = (instant: number) =>
+    formats.time(
+      instant,
+      (clockChange && instant >= Date.parse(clockChange.at) ? clockChange : room).utcOffsetMin,
+    );
+
+  const absence = ({availableAt, awayUntil}: DoctorQueue) =>
+    availableAt && Date.parse(availableAt) > now.getTime()
+      ? t(availableAt === awayUntil ? 'awayUntil' : 'startsAt', {
+          time: time(Date.parse(availableAt)),
+        })
+      : undefined;
+
+  return {time, absence};
+};
