@@ -62,10 +62,12 @@ export const buildServer = async (folder: string) => {
   const sources = await bundleServer(folder, [
     'server/src/main.ts',
     'server/src/createClinicCommand.ts',
+    'server/src/resetTwoStepCommand.ts',
   ]);
   const scripts = {
     serve: `node ${SERVER_FLAGS.join(' ')} src/main.js`,
     'create-clinic': 'node src/createClinicCommand.js',
+    'reset-two-step': 'node src/resetTwoStepCommand.js',
   };
   await writeFile(join(folder, 'package.json'), JSON.stringify({...manifest, scripts}, null, 2));
   for (const path of listRuntimePackages()) {

@@ -28,6 +28,7 @@ import {reportEndpoints} from './reports';
 import {sessionEndpoints} from './sessions';
 import {summaryEndpoints} from './summary';
 import {systemEndpoints} from './system';
+import {twoStepEndpoints} from './twoStep';
 import {visitEndpoints} from './visits';
 import {vitalsEndpoints} from './vitals';
 import {waitingRoomEndpoints} from './waitingRoom';
@@ -52,6 +53,7 @@ export const ENDPOINTS = {
   ...orderEndpoints,
   ...paperEndpoints,
   ...passwordEndpoints,
+  ...twoStepEndpoints,
   ...patientEndpoints,
   ...phoneEndpoints,
   ...prescriptionEndpoints,

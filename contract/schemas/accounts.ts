@@ -37,9 +37,17 @@ export const sessionSchema = z.object({
   cacheVersion: idField.nullable(),
   /** When the session ends however busy it is. */
   endsAt: instantField,
+  /** Comes after a two-step code. It stands for one, so that a locked screen needs only the password. */
+  unlockKey: z.string().optional(),
+  /** The Member that was not opened, because its clinic requires two-step sign-in to be set up. */
+  twoStepMemberId: idField.optional(),
 });
 
-export const sessionDetailsSchema = sessionSchema.omit({token: true});
+export const sessionDetailsSchema = sessionSchema.omit({
+  token: true,
+  unlockKey: true,
+  twoStepMemberId: true,
+});
 
 export type Role = (typeof ROLES)[number];
 export type Member = z.infer<typeof memberSchema>;

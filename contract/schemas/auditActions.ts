@@ -41,7 +41,8 @@ export type AuditVerbs = {
     | 'conditionReopened'
     | 'medicineAdded'
     | 'medicineStopped';
-  clinic: 'created' | 'edited' | 'restored' | 'exported';
+  clinic:
+    'created' | 'edited' | 'restored' | 'exported' | 'two_step_required' | 'two_step_optional';
   display: 'created' | 'revoked';
   followUp: ReadVerb | (typeof FOLLOW_UP_STATUSES)[number];
   group: 'saved' | 'deleted';
@@ -62,6 +63,10 @@ export type AuditVerbs = {
     | 'admin_granted'
     | 'admin_removed'
     | 'password_changed'
+    | 'two_step_set_up'
+    | 'two_step_removed'
+    | 'two_step_reset'
+    | 'recovery_code_used'
     | 'phone_verified'
     | 'phone_removed';
   order: ReadVerb | OrderStatus | 'reopened';

@@ -37,6 +37,7 @@ export const clinicSchema = z.object({
   avgConsultMin: z.number(),
   remoteJoin: z.boolean(),
   tokenSms: z.boolean(),
+  requiresTwoStep: z.boolean(),
   /** Some doctor has, or once had, hours or leave. */
   hasHours: z.boolean(),
   selfBooking: z.boolean(),

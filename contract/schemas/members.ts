@@ -12,7 +12,7 @@ import {
   textInput,
 } from './common';
 import {paperFields} from './paper';
-import {linkTokenInput, newPasswordInput, passwordInput} from './signIn';
+import {linkTokenInput, newPasswordInput, passwordInput, secondStepInput} from './signIn';
 
 export const displayNameInput = requiredTextInput(100);
 
@@ -32,6 +32,7 @@ export const inviteTokenInput = z.object({token: linkTokenInput});
 export const acceptInviteInput = inviteTokenInput.extend({
   displayName: displayNameInput,
   password: passwordInput,
+  code: secondStepInput.shape.code,
   /** Joins the invited centre, though the preview named one of the user's own. */
   isNewCentre: z.boolean().optional(),
 });
@@ -65,6 +66,7 @@ export const colleagueSchema = z.object({
   email: z.string().nullable(),
   isAdmin: z.boolean(),
   isActive: z.boolean(),
+  hasTwoStep: z.boolean(),
   lastSignedInAt: instantField.nullable(),
 });
 
@@ -82,9 +84,10 @@ export const profileFields = {
 };
 export const profileInput = z.object(profileFields).partial();
 
-export const accountSchema = z.object({
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
+const contactSchema = z.object({email: z.string().nullable(), phone: z.string().nullable()});
+
+export const accountSchema = contactSchema.extend({
+  twoStep: z.object({recoveryCodesLeft: z.number()}).nullable(),
 });
 
 export const openSessionSchema = z.object({
@@ -97,7 +100,7 @@ export const openSessionSchema = z.object({
 export const deskCodeSchema = z.object({code: z.string(), expiresAt: instantField});
 
 export const patientAccessSchema = z.object({
-  links: z.array(accountSchema.extend({id: idField, createdAt: instantField})),
+  links: z.array(contactSchema.extend({id: idField, createdAt: instantField})),
   invites: z.array(inviteSchema),
   hasPhone: z.boolean(),
 });

@@ -25,7 +25,8 @@ const TAB_ORDER: Record<Role, readonly string[]> = {
   centre: ['Incoming', 'Done'],
 };
 
-export type Viewer = 'signedOut' | 'locked' | 'unlinked' | Pick<Member, 'role' | 'isAdmin'>;
+export type Viewer =
+  'signedOut' | 'locked' | 'unlinked' | 'needsTwoStep' | Pick<Member, 'role' | 'isAdmin'>;
 
 export type ScreenPlan = {tabs: TabEntry[]; stack: ScreenEntry[]};
 

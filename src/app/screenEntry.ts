@@ -7,7 +7,7 @@ import type {RouteName, RouteProps} from '../features/navigation/routes';
 
 /** `admin` is a doctor or staff member with the admin flag. `public` is everyone, always. */
 export type Audience =
-  Role | 'admin' | 'centreAdmin' | 'signedOut' | 'locked' | 'unlinked' | 'public';
+  Role | 'admin' | 'centreAdmin' | 'signedOut' | 'locked' | 'unlinked' | 'needsTwoStep' | 'public';
 
 type EntryOf<Name extends RouteName> = {
   name: Name;

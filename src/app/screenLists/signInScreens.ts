@@ -23,6 +23,13 @@ export const signInScreens: ScreenEntry[] = [
     audience: ['unlinked'],
   },
   {
+    name: 'TwoStepNeeded',
+    load: () => import('../../screens/auth/TwoStepNeededScreen').then(m => m.TwoStepNeededScreen),
+    path: 'two-step',
+    titleKey: 'accounts:twoStep.title',
+    audience: ['needsTwoStep'],
+  },
+  {
     name: 'EmailSignIn',
     load: () => import('../../screens/auth/EmailSignInScreen').then(m => m.EmailSignInScreen),
     path: 'sign-in',

@@ -10,6 +10,7 @@ export type Routes = {
   Start: undefined;
   Lock: undefined;
   LinkRecord: undefined;
+  TwoStepNeeded: undefined;
   EmailSignIn: undefined;
   PhoneSignIn: undefined;
   ForgotPassword: {email?: string} | undefined;

@@ -26,7 +26,7 @@ export type SessionControl = {
   startSession: (session: Session, email?: string) => Promise<void>;
   /** For a link or a switch, whose request ends the present token. */
   replaceSession: (request: () => Promise<Session>) => Promise<void>;
-  update: (details: Partial<SessionDetails>) => void;
+  update: (details: Partial<SessionDetails & Pick<Session, 'unlockKey'>>) => void;
   /** Works without the server. Wipes the read cache, and keeps unsent writes and drafts. */
   signOut: () => Promise<void>;
   lock: () => Promise<void>;

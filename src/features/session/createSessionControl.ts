@@ -21,6 +21,8 @@ import {watchSession} from './watchSession';
 const familyOf = (session?: Session) =>
   session?.memberships.filter(({role}) => role === 'patient') ?? [];
 
+const userOf = (session?: Session) => session?.memberships[0]?.userId;
+
 /** The one owner of the token and the data key. */
 export const createSessionControl = (
   store: AppStore,
@@ -52,8 +54,8 @@ export const createSessionControl = (
     }
   };
 
-  const show = ({member, memberships, clinic}: Session) =>
-    dispatch(sessionOpened({member, memberships, clinic}));
+  const show = ({member, memberships, clinic, twoStepMemberId}: Session) =>
+    dispatch(sessionOpened({member, memberships, clinic, twoStepMemberId}));
 
   const stop = () => {
     lifetime.abort();
@@ -130,9 +132,12 @@ export const createSessionControl = (
       }
     });
 
-  const update = (opened: OpenSession, {member, memberships, clinic, cacheVersion}: Session) => {
+  const update = (
+    opened: OpenSession,
+    {member, memberships, clinic, cacheVersion, unlockKey}: Session,
+  ) => {
     const before = opened.session;
-    const session = {...before, member, memberships, clinic, cacheVersion};
+    const session = {...before, member, memberships, clinic, cacheVersion, unlockKey};
     const lost = before.memberships.filter(({id}) => !memberships.some(kept => kept.id === id));
     wipe(lost).catch(reportFault);
     if (before.member && !member) {
@@ -150,9 +155,15 @@ export const createSessionControl = (
 
   const control: SessionControl = {
     startSession: (session, email) => {
-      const isSameUser = session.member?.userId === current?.session.member?.userId;
-      const knownEmail = email ?? (isSameUser ? current?.email : undefined);
-      return open({session, email: knownEmail, lastActiveAt: Date.now()});
+      const earlier = userOf(session) === userOf(current?.session) ? current : undefined;
+      const unlockKey = canLock(session)
+        ? (session.unlockKey ?? earlier?.session.unlockKey)
+        : undefined;
+      return open({
+        session: {...session, unlockKey},
+        email: email ?? earlier?.email,
+        lastActiveAt: Date.now(),
+      });
     },
     replaceSession: request => inTurn(async () => control.startSession(await request())),
     update: details => current && update(current, {...current.session, ...details}),

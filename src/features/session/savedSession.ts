@@ -16,7 +16,7 @@ export const toLocked = ({session, email}: OpenSession): LockedMember | null => 
     return null;
   }
   const {id, displayName, placeName} = session.member;
-  return {id, displayName, placeName, email};
+  return {id, displayName, placeName, email, unlockKey: session.unlockKey};
 };
 
 /** One that cannot be read means signing in again, which loses nothing. */

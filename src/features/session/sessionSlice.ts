@@ -2,13 +2,17 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Member, Session} from '../../../contract/schemas/accounts';
 
-export type SessionStatus = 'starting' | 'signedOut' | 'locked' | 'unlinked' | 'signedIn';
+export type SessionStatus =
+  'starting' | 'signedOut' | 'locked' | 'unlinked' | 'needsTwoStep' | 'signedIn';
 
 /** The token and the data key stay out of the store. */
-type ShownSession = Pick<Session, 'member' | 'memberships' | 'clinic'>;
+type ShownSession = Pick<Session, 'member' | 'memberships' | 'clinic' | 'twoStepMemberId'>;
 
 /** All that the lock screen knows. */
-export type LockedMember = Pick<Member, 'id' | 'displayName' | 'placeName'> & {email?: string};
+export type LockedMember = Pick<Member, 'id' | 'displayName' | 'placeName'> & {
+  email?: string;
+  unlockKey?: string;
+};
 
 type SessionState = ShownSession & {status: SessionStatus; locked: LockedMember | null};
 
@@ -20,6 +24,9 @@ const initialState: SessionState = {
   locked: null,
 };
 
+const statusWithoutMember = ({twoStepMemberId}: ShownSession) =>
+  twoStepMemberId ? 'needsTwoStep' : 'unlinked';
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -28,7 +35,7 @@ export const sessionSlice = createSlice({
     sessionOpening: state => (state.member ? initialState : state),
     sessionOpened: (_state, {payload}: PayloadAction<ShownSession>): SessionState => ({
       ...payload,
-      status: payload.member ? 'signedIn' : 'unlinked',
+      status: payload.member ? 'signedIn' : statusWithoutMember(payload),
       locked: null,
     }),
     sessionClosed: (_state, {payload}: PayloadAction<LockedMember | null>): SessionState => ({

@@ -14,11 +14,13 @@ export const LockScreen = ({navigation}: RouteProps<'Lock'>) => {
       title={t('lock.title')}
       text={t('lock.text', {name: locked?.displayName, place: locked?.placeName})}
       backAction={{label: t('signOut'), onPress: signOut}}>
-      <Button
-        variant="link"
-        label={t('start.phone')}
-        onPress={() => navigation.navigate('PhoneSignIn')}
-      />
+      {!locked?.unlockKey && (
+        <Button
+          variant="link"
+          label={t('start.phone')}
+          onPress={() => navigation.navigate('PhoneSignIn')}
+        />
+      )}
     </PasswordStep>
   );
 };

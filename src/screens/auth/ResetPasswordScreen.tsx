@@ -8,6 +8,7 @@ import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {NewPasswordField} from '../../widgets/signIn/NewPasswordField';
+import {SecondStepField} from '../../widgets/signIn/SecondStepField';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 import {useReplaceSession} from '../../widgets/signIn/useReplaceSession';
 
@@ -17,11 +18,11 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
   const takeOver = useReplaceSession();
   const reset = useRequest(signInRequests.resetPassword);
   const form = useAppForm({
-    schema: resetPasswordInput.pick({password: true}),
-    defaultValues: {password: ''},
+    schema: resetPasswordInput.omit({token: true}),
+    defaultValues: {password: '', code: ''},
     keep: false,
-    onSubmit: async ({password}) => {
-      const {email, ...session} = await reset({token, password});
+    onSubmit: async values => {
+      const {email, ...session} = await reset({...values, token});
       await takeOver(session, email);
     },
   });
@@ -45,6 +46,7 @@ export const ResetPasswordScreen = ({route, navigation}: RouteProps<'ResetPasswo
       form={form}
       submitLabel={t('reset.save')}>
       <NewPasswordField form={form} name="password" autoFocus />
+      <SecondStepField form={form} name="code" />
     </SignInFrame>
   );
 };

@@ -1,24 +1,44 @@
 import {useTranslation} from 'react-i18next';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
-import {passwordInput} from '../../../contract/schemas/signIn';
-import {EditSheet} from '../forms/EditSheet';
+import {type BothStepsInput, bothStepsInput} from '../../../contract/schemas/twoStep';
+import {FormSheet} from '../forms/FormSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {useAppForm} from '../forms/useAppForm';
+import {SecondStepField} from '../signIn/SecondStepField';
 
 type ConfirmPasswordSheetProps = {
   title: string;
-  onSave: (password: string) => unknown;
+  subtitle?: string;
+  submitLabel?: string;
+  hasTwoStep?: boolean;
+  onSubmit: (proof: BothStepsInput) => unknown;
   onClose: () => void;
 };
 
-export const ConfirmPasswordSheet = (sheet: ConfirmPasswordSheetProps) => {
+export const ConfirmPasswordSheet = ({
+  hasTwoStep,
+  onSubmit,
+  ...sheet
+}: ConfirmPasswordSheetProps) => {
   const {t} = useTranslation(['accounts', 'common']);
+  const form = useAppForm({
+    schema: bothStepsInput,
+    defaultValues: {password: '', code: ''},
+    keep: false,
+    onSubmit,
+  });
   return (
-    <EditSheet
-      {...sheet}
-      label={t('fields.password')}
-      keep={false}
-      schema={passwordInput}
-      field={{kind: 'password'}}
-      saveLabel={t('common:actions.continue')}
-    />
+    <FormSheet submitLabel={t('common:actions.continue')} {...sheet} form={form} isDirty={false}>
+      <FormTextField
+        form={form}
+        name="password"
+        kind="password"
+        icon={LockKeyhole}
+        label={t('fields.password')}
+        autoFocus
+      />
+      <SecondStepField form={form} name="code" isKnownOn={hasTwoStep} />
+    </FormSheet>
   );
 };

@@ -5,6 +5,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 
 import {needsPasswordToSwitch} from '../../../contract/rules/needsPasswordToSwitch';
 import type {Member} from '../../../contract/schemas/accounts';
+import type {BothStepsInput} from '../../../contract/schemas/twoStep';
 import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useSession, useSessionControl} from '../../features/session/useSession';
@@ -28,9 +29,9 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
   const [chosenId, setChosenId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
 
-  const switchTo = (memberId: string, password?: string) =>
+  const switchTo = (memberId: string, proof?: BothStepsInput) =>
     replaceSession(async () => {
-      const session = await switchMember({memberId, password});
+      const session = await switchMember({memberId, ...proof});
       onClose();
       return session;
     });
@@ -54,7 +55,7 @@ const OpenSwitcher = ({onClose}: MemberSwitcherSheetProps) => {
     return (
       <ConfirmPasswordSheet
         title={t('switcher.open', {place: needingPassword.placeName})}
-        onSave={password => switchTo(needingPassword.id, password)}
+        onSubmit={proof => switchTo(needingPassword.id, proof)}
         onClose={onClose}
       />
     );

@@ -50,7 +50,7 @@ export const OwnPhoneSheet = ({hasPhone, onClose}: OwnPhoneSheetProps) => {
     return (
       <ConfirmPasswordSheet
         title={t('ownPhone.remove')}
-        onSave={password => remove({password})}
+        onSubmit={({password}) => remove({password}).then(onClose)}
         onClose={onClose}
       />
     );

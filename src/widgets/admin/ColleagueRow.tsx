@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
@@ -9,6 +10,7 @@ import type {Colleague} from '../../../contract/schemas/members';
 import {memberRequests} from '../../features/api/members/memberRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
@@ -26,12 +28,23 @@ const CHANGES = {
 type Change = keyof typeof CHANGES;
 
 export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
-  const {id, displayName: name, email, role, isAdmin, isActive, lastSignedInAt} = colleague;
+  const {
+    id,
+    displayName: name,
+    email,
+    role,
+    isAdmin,
+    isActive,
+    hasTwoStep,
+    lastSignedInAt,
+  } = colleague;
   const {t} = useTranslation(['admin', 'common']);
   const formats = useFormats();
   const toaster = useToaster();
   const confirm = useConfirm();
   const changeAccess = useRequest(memberRequests.changeAccess);
+  const resetTwoStep = useRequest(memberRequests.resetTwoStep);
+  const mayReset = useMember()?.id !== id && isActive && hasTwoStep;
   const [isOpen, setIsOpen] = useState(false);
   const offered: Change[] = isActive
     ? [isAdmin ? 'demote' : 'promote', 'deactivate']
@@ -45,12 +58,24 @@ export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
       isDanger: true,
     });
 
-  const handleSelect = async (chosen: Change) => {
-    if (chosen !== 'deactivate' || (await confirmDeactivation())) {
-      await changeAccess({id, ...CHANGES[chosen].change}).then(
-        () => toaster.success(t('common:states.saved')),
-        toaster.problem,
-      );
+  const confirmReset = () =>
+    confirm({
+      title: t('members.resetTwoStepWho', {name}),
+      text: t('members.resetTwoStepText'),
+      confirmLabel: t('members.reset'),
+      isDanger: true,
+    });
+
+  const report = (request: Promise<unknown>) =>
+    request.then(() => toaster.success(t('common:states.saved')), toaster.problem);
+
+  const handleSelect = async (chosen: Change | 'resetTwoStep') => {
+    if (chosen === 'resetTwoStep') {
+      if (await confirmReset()) {
+        await report(resetTwoStep({id}));
+      }
+    } else if (chosen !== 'deactivate' || (await confirmDeactivation())) {
+      await report(changeAccess({id, ...CHANGES[chosen].change}));
     }
   };
 
@@ -61,6 +86,7 @@ export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
         leading={<InitialsBadge name={name} />}
         title={name}
         subtitle={`${t(`common:roles.${role}`)} · ${email}`}
+        note={hasTwoStep ? t('members.hasTwoStep') : undefined}
         trailing={
           isAdmin && <StatusTag tone={isActive ? 'accent' : 'neutral'} label={t('members.admin')} />
         }
@@ -74,12 +100,17 @@ export const ColleagueRow = ({colleague}: {colleague: Colleague}) => {
             ? t('members.lastSignedIn', {when: formats.dateTime(lastSignedInAt)})
             : undefined
         }
-        options={offered.map(value => ({
-          value,
-          label: t(`members.${value}`),
-          icon: CHANGES[value].icon,
-          isDanger: value === 'deactivate',
-        }))}
+        options={[
+          ...(mayReset
+            ? [{value: 'resetTwoStep' as const, label: t('members.resetTwoStep'), icon: KeyRound}]
+            : []),
+          ...offered.map(value => ({
+            value,
+            label: t(`members.${value}`),
+            icon: CHANGES[value].icon,
+            isDanger: value === 'deactivate',
+          })),
+        ]}
         onSelect={handleSelect}
         onClose={() => setIsOpen(false)}
       />

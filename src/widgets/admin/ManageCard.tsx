@@ -11,6 +11,7 @@ import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {RequireTwoStepRow} from './RequireTwoStepRow';
 
 const DESK_LINKS = [
   {screen: 'Waitlist', icon: ListOrdered, label: 'manage.waitlist'},
@@ -35,6 +36,7 @@ export const ManageCard = () => {
       {[...(lacksDeskTabs ? DESK_LINKS : []), ...ADMIN_LINKS].map(({screen, icon, label}) => (
         <SettingsRow key={screen} icon={icon} label={t(label)} onPress={() => navigate(screen)} />
       ))}
+      <RequireTwoStepRow />
     </Card>
   );
 };

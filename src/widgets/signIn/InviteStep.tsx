@@ -18,6 +18,7 @@ import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {ForgotPasswordLink} from './ForgotPasswordLink';
 import {NewPasswordField} from './NewPasswordField';
+import {SecondStepField} from './SecondStepField';
 import {SignInFrame} from './SignInFrame';
 import {useReplaceSession} from './useReplaceSession';
 
@@ -34,7 +35,7 @@ export const InviteStep = ({
   const schema = hasAccount ? acceptInviteInput : acceptAsNewUserInput;
   const form = useAppForm({
     schema: schema.omit({token: true}),
-    defaultValues: {displayName: '', password: '', isNewCentre: false},
+    defaultValues: {displayName: '', password: '', code: '', isNewCentre: false},
     keep: false,
     onSubmit: async values => takeOver(await accept({...values, token}), email),
   });
@@ -83,6 +84,7 @@ export const InviteStep = ({
             label={t('fields.password')}
             hint={t('invite.existing')}
           />
+          <SecondStepField form={form} name="code" />
           <ForgotPasswordLink getEmail={() => email} />
         </>
       ) : (

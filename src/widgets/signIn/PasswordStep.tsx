@@ -10,6 +10,7 @@ import {useSession, useSessionControl} from '../../features/session/useSession';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {ForgotPasswordLink} from './ForgotPasswordLink';
+import {SecondStepField} from './SecondStepField';
 import {SignInFrame} from './SignInFrame';
 
 type PasswordStepProps = {
@@ -28,10 +29,13 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
   const knownEmail = locked?.email ?? '';
   const form = useAppForm({
     schema: loginInput,
-    defaultValues: {email: knownEmail, password: ''},
+    defaultValues: {email: knownEmail, password: '', code: ''},
     keep: false,
     onSubmit: async values =>
-      startSession(await login({...values, memberId: locked?.id}), values.email),
+      startSession(
+        await login({...values, memberId: locked?.id, unlockKey: locked?.unlockKey}),
+        values.email,
+      ),
   });
   return (
     <SignInFrame {...frame} form={form} submitLabel={t('signIn')}>
@@ -53,6 +57,7 @@ export const PasswordStep = ({children, ...frame}: PasswordStepProps) => {
         autoFocus={Boolean(knownEmail)}
         enterKeyHint="go"
       />
+      <SecondStepField form={form} name="code" />
       <ForgotPasswordLink getEmail={() => form.getValues('email')} />
       {children}
     </SignInFrame>

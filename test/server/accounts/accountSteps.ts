@@ -1,4 +1,5 @@
 import {randomInt, randomUUID} from 'node:crypto';
+import {URI} from 'otpauth';
 
 export const PASSWORD = 'a long enough password';
 
@@ -22,14 +23,22 @@ export const accountSteps = server => {
     await anonymous.post('/auth/otp/request', {phone});
     return textedCode(phone);
   };
+  const totpCode = (uri, stepsAhead = 0) =>
+    URI.parse(uri).generate({timestamp: server.services.clock().getTime() + stepsAhead * 30_000});
   return {
+    totpCode,
+    setUpTwoStep: async person => {
+      const {uri} = await person.post('/me/totp', {password: person.password});
+      const code = totpCode(uri);
+      return {uri, code, ...(await person.post('/me/totp/confirm', {code}))};
+    },
     asSession,
     mailedToken,
     textedCode,
     requestCode,
     passTime: ms => server.moveClock(new Date(server.services.clock().getTime() + ms)),
-    login: async ({email, password}) =>
-      asSession(await anonymous.post('/auth/login', {email, password})),
+    login: async ({email, password}, secondStep) =>
+      asSession(await anonymous.post('/auth/login', {email, password, ...secondStep})),
     accept: async (email, password = PASSWORD) =>
       asSession(
         await anonymous.post('/auth/invite/accept', {

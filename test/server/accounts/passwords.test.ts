@@ -45,6 +45,66 @@ test('ten wrong passwords pause one account and no other', async () => {
   expect((await login(doctor)).member.id).toBe(doctor.id);
 });
 
+test("strangers' wrong passwords never lock out a device that has signed in before", async () => {
+  const {doctor, desk} = await server.createClinic();
+  const tryOn = (cookie, {email, password}) =>
+    fetch(`${server.url}/auth/login`, {
+      method: 'POST',
+      headers: {'content-type': 'application/json', cookie},
+      body: JSON.stringify({email, password}),
+    });
+  const signInOn = async (cookie, person) => {
+    const header = (await tryOn(cookie, person)).headers.get('set-cookie');
+    expect(header).toMatch(/HttpOnly; SameSite=Strict/);
+    return header.split(';')[0];
+  };
+  const guessOn = cookie =>
+    Promise.all(Array.from({length: 10}, () => tryOn(cookie, {...doctor, password: 'wrong'})));
+  const statusOn = async cookie => (await tryOn(cookie, doctor)).status;
+  const shared = await signInOn(await signInOn('', doctor), desk);
+  const [ownPhone, desksPhone] = [await signInOn('', doctor), await signInOn('', desk)];
+
+  await guessOn('');
+  expect(await statusOn(shared)).toBe(200);
+  for (const stranger of ['', desksPhone, 'turnwell_device=invented']) {
+    expect(await statusOn(stranger)).toBe(429);
+  }
+  await guessOn(shared);
+  expect([await statusOn(shared), await statusOn(ownPhone)]).toEqual([429, 200]);
+});
+
+test('a common password is refused by an invite, a reset and a change, and each link still works', async () => {
+  const {doctor, desk} = await server.createClinic();
+  const invited = newEmail();
+  await desk.post('/invites', {email: invited, role: 'staff'});
+  await anonymous.post('/auth/password/forgot', {email: doctor.email});
+  for (const [client, path, fields, email] of [
+    [
+      anonymous,
+      '/auth/invite/accept',
+      {token: await mailedToken(invited), displayName: 'Asha'},
+      invited,
+    ],
+    [anonymous, '/auth/password/reset', {token: await mailedToken(doctor.email)}, doctor.email],
+    [desk, '/auth/password/change', {currentPassword: desk.password}, desk.email],
+  ]) {
+    for (const password of [
+      'password',
+      'P@ssw0rd1',
+      'Password@123',
+      'India@2026',
+      '9876543210',
+      'qwertyuiop',
+      email,
+    ]) {
+      expect(await outcome(client, path, {...fields, password}), password).toBe(
+        '400 password_common',
+      );
+    }
+    expect(await outcome(client, path, {...fields, password: 'mango kettle lane'})).toMatch(/^20/);
+  }
+});
+
 test('activity keeps a session open and reading does not', async () => {
   const {doctor, desk} = await server.createClinic();
   await passTime(20 * millisecondsInMinute);

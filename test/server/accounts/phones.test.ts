@@ -76,7 +76,7 @@ test('staff sign in by a phone that they verified, until they remove it', async 
   expect(await outcome(desk, '/me/phone/request', {phone, password: 'wrong'})).toBe(
     '403 password_wrong',
   );
-  expect(await verifyPhone(desk, phone)).toEqual({email: desk.email, phone});
+  expect(await verifyPhone(desk, phone)).toEqual({email: desk.email, phone, twoStep: null});
   const byPhone = await signInByPhone(phone);
   expect(byPhone.member.id).toBe(desk.id);
 
@@ -98,7 +98,7 @@ test("a doctor's phone that is on a record opens only patient Members by code", 
   );
 
   const asChild = await link(unlinked, {dob: child.dob});
-  expect(await asChild.get('/me/account')).toEqual({email: null, phone});
+  expect(await asChild.get('/me/account')).toEqual({email: null, phone, twoStep: null});
   await asChild.delete('/me/sessions');
   expect(await isSignedIn(doctor)).toBe(true);
   const asked = await anonymous.post('/auth/otp/verify', {

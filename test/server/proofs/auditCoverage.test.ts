@@ -23,12 +23,14 @@ const UNLOGGED = {
   'PATCH /me': 'Logs only a change of name',
   'PUT /habits/defaults/:id': "A doctor's own preference",
   'DELETE /habits/defaults/:id': "A doctor's own preference",
+  'POST /me/totp': 'Logged once it is confirmed',
   'POST /me/phone/request': 'Logged once the phone is verified',
 };
 
 /** Where the plain sample request would change nothing. */
 const MAKES_A_CHANGE = {
   'PATCH /clinic': () => ({body: {avgConsultMin: 17}}),
+  'PUT /clinic/two-step': () => ({body: {isRequired: false}}),
   'PATCH /conditions/:id': () => ({body: {status: 'resolved'}}),
   'POST /patients/:id/medicines/stop': () => ({body: {medicineId: SAMPLE_ITEM.medicineId}}),
   'PATCH /members/:id': () => ({body: {isAdmin: true}}),
@@ -44,7 +46,7 @@ const MARK = 'Zorawar';
 
 const server = await serverForFile();
 
-const {signInByPhone, textedCode} = accountSteps(server);
+const {signInByPhone, textedCode, totpCode, setUpTwoStep} = accountSteps(server);
 
 /** Writes that need a password, a code or a spreadsheet. Each gives its caller, path, body and action. */
 const PREPARED = {
@@ -66,6 +68,14 @@ const PREPARED = {
   'POST /me/phone/remove': ({doctor}) => {
     const body = {password: doctor.password};
     return [doctor, '/me/phone/remove', body, 'member.phone_removed'];
+  },
+  'POST /me/totp/confirm': async ({doctor}) => {
+    const {uri} = await doctor.post('/me/totp', {password: doctor.password});
+    return [doctor, '/me/totp/confirm', {code: totpCode(uri)}, 'member.two_step_set_up'];
+  },
+  'POST /me/totp/remove': async ({doctor}) => {
+    const body = {password: doctor.password, code: (await setUpTwoStep(doctor)).recoveryCodes[0]};
+    return [doctor, '/me/totp/remove', body, 'member.two_step_removed'];
   },
   'POST /centres/link': async ({desk}) => {
     const lab = await (await server.createClinic()).addCentre('lab');

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {request} from 'node:http';
 import {join} from 'node:path';
+import {URI} from 'otpauth';
 import {afterAll, expect, test} from 'vitest';
 
 import {createApiClient} from '../../../dev/apiClient';
@@ -76,6 +77,22 @@ test('events and sign-in limits hold across two servers', async () => {
     });
   await expect.poll(async () => (await guess(first)).status, {interval: 1}).toBe(429);
   expect((await guess(second)).status).toBe(429);
+});
+
+test("the operator's command resets the last admin's two-step sign-in, and the log shows it", async () => {
+  const {desk} = await first.createClinic();
+  const {email, password} = desk;
+  const {uri} = await desk.post('/me/totp', {password});
+  const timestamp = Date.parse((await fetch(`${first.url}/healthz`)).headers.get('x-server-time'));
+  await desk.post('/me/totp/confirm', {code: URI.parse(uri).generate({timestamp})});
+  const reset = () => built.run('resetTwoStepCommand.js', ['--email', email]).exited;
+  expect([await reset(), await reset()]).toEqual([0, 1]);
+
+  const {token} = await createApiClient(first.url).post('/auth/login', {email, password});
+  const {items} = await createApiClient(first.url, token).get(`/audit?entityId=${desk.id}`);
+  expect(items).toContainEqual(
+    expect.objectContaining({action: 'member.two_step_reset', userId: null}),
+  );
 });
 
 test("the operator's command starts a clinic, and a full run's log holds no patient data or secret", async () => {

@@ -70,7 +70,10 @@ export const createMemoryApi = () => {
       avgConsultMin: 10,
       remoteJoin: false,
       tokenSms: false,
- hasHours: false, selfBooking: false, selfBookingLimit: 2,
+      requiresTwoStep: false,
+      hasHours: false,
+      selfBooking: false,
+      selfBookingLimit: 2,
       createdAt: moment().at,
     };
     data.clinics.push(clinic);

@@ -9,6 +9,11 @@ const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
 export const passwordTries = rateLimit('passwordTries', {max: 10, windowMs: QUARTER_HOUR_MS});
 export const codeTries = rateLimit('codeTries', {max: 5, windowMs: QUARTER_HOUR_MS});
 export const dailyCodeTries = rateLimit('dailyCodeTries', {max: 20, windowMs: millisecondsInDay});
+export const twoStepTries = rateLimit('twoStepTries', {max: 5, windowMs: QUARTER_HOUR_MS});
+export const dailyTwoStepTries = rateLimit('dailyTwoStepTries', {
+  max: 20,
+  windowMs: millisecondsInDay,
+});
 export const codesToPhone = rateLimit('codesToPhone', {max: 5, windowMs: QUARTER_HOUR_MS});
 export const dailyCodesToPhone = rateLimit('dailyCodesToPhone', {
   max: 20,

@@ -6,7 +6,15 @@ import {toMember} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';
 import {centreLinks} from '../centres/tables';
 import {clinics} from '../clinics/tables';
-import {deskCodes, invites, members, passwordResets, patientClaims, phoneCodes} from './tables';
+import {
+  deskCodes,
+  invites,
+  members,
+  passwordResets,
+  patientClaims,
+  phoneCodes,
+  unlockKeys,
+} from './tables';
 
 const EVERY_ROW = sql`true`;
 
@@ -24,7 +32,7 @@ export const revokeAfterRestore = async (work: Work) => {
   const {unscopedDb, at} = work;
   await expireCaches(work, EVERY_ROW);
   await endSessions(work, EVERY_ROW);
-  for (const table of [phoneCodes, deskCodes, passwordResets, patientClaims]) {
+  for (const table of [phoneCodes, deskCodes, passwordResets, patientClaims, unlockKeys]) {
     await unscopedDb.delete(table);
   }
   // An expired invite stays listed, so it can be sent again.

@@ -9,11 +9,21 @@ import {passwordRoutes} from './passwords/routes';
 import {phoneRoutes} from './phones/routes';
 import {revokeAfterRestore} from './revokeAfterRestore';
 import {sessionRoutes} from './sessions/routes';
-import {deskCodes, failedLinks, passwordResets, patientClaims, phoneCodes} from './tables';
+import {
+  deskCodes,
+  failedLinks,
+  knownDevices,
+  passwordResets,
+  patientClaims,
+  phoneCodes,
+  unlockKeys,
+} from './tables';
+import {twoStepRoutes} from './twoStep/routes';
 
 export const accountsFeature: Feature = {
   routes: [
     ...passwordRoutes,
+    ...twoStepRoutes,
     ...phoneRoutes,
     ...sessionRoutes,
     ...inviteRoutes,
@@ -22,7 +32,15 @@ export const accountsFeature: Feature = {
   ],
   listeners: [databaseRestored.listen(revokeAfterRestore)],
   sweeps: [
-    clearExpired(phoneCodes, deskCodes, passwordResets, patientClaims, failedLinks),
+    clearExpired(
+      phoneCodes,
+      deskCodes,
+      passwordResets,
+      patientClaims,
+      failedLinks,
+      knownDevices,
+      unlockKeys,
+    ),
     clearOldInvites,
   ],
 };

@@ -26,6 +26,12 @@ export const users = pgTable('users', {
   passwordHash: text(),
   /** Set only once a code has proved it. */
   phone: text().unique(),
+  /** Two-step sign-in is on while this is set. */
+  totpSecret: text(),
+  unconfirmedTotpSecret: text(),
+  /** The 30-second step of the last code that was accepted. */
+  lastTotpStep: integer().notNull().default(0),
+  recoveryCodeHashes: text().array().notNull().default([]),
   createdAt: instant().notNull(),
 });
 
@@ -103,6 +109,16 @@ export const passwordResets = pgTable('password_resets', {
   tokenHash: text().notNull().unique('password_resets_token'),
   expiresAt: instant().notNull(),
 });
+
+const userKeyTable = (name: string) =>
+  pgTable(
+    name,
+    {userId: owningUser(), keyHash: text().notNull(), expiresAt: instant().notNull()},
+    table => [primaryKey({columns: [table.userId, table.keyHash]})],
+  );
+
+export const knownDevices = userKeyTable('known_devices');
+export const unlockKeys = userKeyTable('unlock_keys');
 
 export const phoneCodes = pgTable('phone_codes', {
   phone: text().primaryKey(),

@@ -17,6 +17,7 @@ export const clinics = pgTable('clinics', {
   hasHours: boolean().notNull().default(false),
   selfBooking: boolean().notNull().default(false),
   selfBookingLimit: integer().notNull().default(2),
+  requiresTwoStep: boolean().notNull().default(false),
   isChecklistHidden: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });

@@ -1,4 +1,3 @@
-import {hash} from '@node-rs/argon2';
 import {millisecondsInDay} from 'date-fns/constants';
 import {and, eq, gt} from 'drizzle-orm';
 
@@ -11,21 +10,23 @@ import type {PublicCall} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {validate} from '../../../shared/refusals/validate';
 import {later} from '../../../shared/time/later';
-import {findUserByEmail, type User} from '../findUser';
+import {findUserByEmail} from '../findUser';
 import {centreRecognised} from '../hooks';
 import {spendAddressTry} from '../limits';
 import {announceMembers} from '../members/announceMembers';
 import {checkPassword, lockCheckedUser} from '../passwords/checkPassword';
+import {hashNewPassword} from '../passwords/hashNewPassword';
 import {inOrganisation, auditAccess, readOrganisationName} from '../organisations';
 import {listMemberships} from '../sessions/listMemberships';
-import {startSession} from '../sessions/startSession';
+import {proofByPassword, startSession} from '../sessions/startSession';
 import {invites, members, patientClaims, users} from '../tables';
+import {type CheckedUser, checkSecondStep} from '../twoStep/checkSecondStep';
 import {findOwnCentre} from './findOwnCentre';
 
 const CLAIM_LIFETIME_MS = 30 * millisecondsInDay;
 
 type StoredInvite = typeof invites.$inferSelect;
-type Credentials = {user: User} | {passwordHash: string};
+type Credentials = {user: CheckedUser} | {passwordHash: string};
 
 const isLiveInvite = (token: string, at: string) =>
   and(eq(invites.tokenHash, digest(token)), gt(invites.expiresAt, at));
@@ -58,13 +59,15 @@ export const checkInvitePassword = async (
   await spendAddressTry(call);
   const {email} = await findInvite(call, input.token);
   if (!(await findUserByEmail(call, email))) {
-    return {passwordHash: await hash(validate(acceptAsNewUserInput, input).password)};
+    return {
+      passwordHash: await hashNewPassword(validate(acceptAsNewUserInput, input).password, email),
+    };
   }
   const user = await checkPassword(call, email, input.password);
   if (!user) {
     throw new Refusal(401, 'password_wrong', {field: 'password'});
   }
-  return {user};
+  return {user: await checkSecondStep(call, user, input)};
 };
 
 const claimRecord = async (
@@ -131,7 +134,7 @@ export const acceptInvite = async (
     await unscopedDb.delete(invites).where(isLiveInvite(token, at)).returning(),
   );
   const {email, clinicId, patientId} = invite;
-  const {id: userId} =
+  const user =
     'user' in credentials
       ? await lockCheckedUser(call, credentials.user)
       : foundOrDenied(
@@ -140,6 +143,7 @@ export const acceptInvite = async (
             .values({...credentials, email, createdAt: at})
             .returning(),
         );
+  const {id: userId} = user;
   const ownMemberId = isNewCentre ? undefined : await linkOwnCentre(call, invite);
   const memberId =
     clinicId && patientId
@@ -147,5 +151,5 @@ export const acceptInvite = async (
       : (ownMemberId ?? (await join(call, invite, userId, displayName)));
   const memberships = await listMemberships(call, userId);
   const member = memberships.find(({id}) => id === memberId) ?? null;
-  return startSession(call, {userId, provedBy: 'password'}, {member, memberships});
+  return startSession(call, await proofByPassword(call, user), {member, memberships});
 };

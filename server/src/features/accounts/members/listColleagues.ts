@@ -1,4 +1,4 @@
-import {and, desc, eq, getTableColumns, type SQL} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, isNotNull, type SQL} from 'drizzle-orm';
 
 import type {PageQuery} from '../../../../../contract/schemas/common';
 import {isPastCursor, newestFirst, toPage} from '../../../shared/database/paging';
@@ -8,7 +8,11 @@ import {members, users} from '../tables';
 
 export const selectColleagues = ({unscopedDb, actor}: Call, where?: SQL) =>
   unscopedDb
-    .select({...getTableColumns(members), email: users.email})
+    .select({
+      ...getTableColumns(members),
+      email: users.email,
+      hasTwoStep: isNotNull(users.totpSecret).mapWith(Boolean),
+    })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
     .where(and(workingAt(members, actor), where));

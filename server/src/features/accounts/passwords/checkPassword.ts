@@ -1,20 +1,26 @@
 import {hash, verify} from '@node-rs/argon2';
 import {eq} from 'drizzle-orm';
+import {NIL} from 'uuid';
 
 import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {runWork} from '../../../shared/work/startWork';
 import type {Work} from '../../../shared/work/work';
-import {findUserByEmail, lockUser, readUser, type User} from '../findUser';
+import {findUserByEmail, lockUser, readUser} from '../findUser';
 import {passwordTries, spendAddressTry} from '../limits';
 import {auditFailedSignIn} from '../sessions/auditFailedSignIn';
 import {users} from '../tables';
+import type {CheckedUser} from '../twoStep/checkSecondStep';
+import {findKnownDevice} from './deviceCookie';
 
 /** The user whose password this is, or null. For a `before` step: it is slow, and counts the try. */
 export const checkPassword = async (call: AnyCall, email: string, password: string) => {
-  await passwordTries.spend(call, email);
-  await spendAddressTry(call);
   const user = await findUserByEmail(call, email);
+  // Strangers share one count, so they cannot lock out a device that has signed in before.
+  const deviceKey = await findKnownDevice(call, user?.id ?? NIL);
+  const triesKey = deviceKey ? `${email} ${deviceKey}` : email;
+  await passwordTries.spend(call, triesKey);
+  await spendAddressTry(call);
   if (!user?.passwordHash) {
     // An unknown address takes as long as a known one.
     await hash(password);
@@ -26,7 +32,7 @@ export const checkPassword = async (call: AnyCall, email: string, password: stri
     );
     return null;
   }
-  await passwordTries.reset(call, email);
+  await passwordTries.reset(call, triesKey);
   return user;
 };
 
@@ -44,11 +50,11 @@ export const confirmOwnPassword = async (
   return user;
 };
 
-/** Refuses if the password was replaced between its check and this transaction. */
-export const lockCheckedUser = async (work: Work, checked: User) => {
+/** Refuses if the password or authenticator was replaced between its check and this transaction. */
+export const lockCheckedUser = async (work: Work, checked: CheckedUser) => {
   const user = await lockUser(work, checked.id);
-  if (user.passwordHash !== checked.passwordHash) {
+  if (user.passwordHash !== checked.passwordHash || user.totpSecret !== checked.totpSecret) {
     throw new Refusal(401, 'sign_in_refused');
   }
-  return user;
+  return checked;
 };

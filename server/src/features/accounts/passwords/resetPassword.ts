@@ -1,4 +1,3 @@
-import {hash} from '@node-rs/argon2';
 import {millisecondsInHour} from 'date-fns/constants';
 import {and, eq, gt} from 'drizzle-orm';
 
@@ -8,10 +7,13 @@ import type {PublicCall} from '../../../shared/http/call';
 import {sendMail} from '../../../shared/mail/sendMail';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {later} from '../../../shared/time/later';
-import {findUserByEmail} from '../findUser';
+import {findUserByEmail, readUser} from '../findUser';
 import {passwordTries, spendAddressTry} from '../limits';
 import {resetMail} from '../mail/resetMail';
 import {invites, passwordResets} from '../tables';
+import {checkSecondStep} from '../twoStep/checkSecondStep';
+import {lockCheckedUser} from './checkPassword';
+import {hashNewPassword} from './hashNewPassword';
 import {setPassword} from './setPassword';
 import {hasAccess, signInByPassword} from './signInByPassword';
 
@@ -37,26 +39,34 @@ export const sendResetLink = async (call: PublicCall, email: string) => {
   call.enqueue(sendMail, {...resetMail(email, link), expiresAt: reset.expiresAt});
 };
 
-export const hashResetPassword = async (
-  call: PublicCall,
-  {token, password}: ResetPasswordInput,
-) => {
-  await spendAddressTry(call);
-  if ((await call.unscopedDb.$count(passwordResets, isLiveReset(token, call.at))) === 0) {
-    throw new Refusal(401, 'reset_expired');
-  }
-  return hash(password);
-};
-
-export const resetPassword = async (call: PublicCall, token: string, passwordHash: string) => {
-  const [reset] = await call.unscopedDb
-    .delete(passwordResets)
-    .where(isLiveReset(token, call.at))
-    .returning();
+const foundOrExpired = <Row>([reset]: Row[]) => {
   if (!reset) {
     throw new Refusal(401, 'reset_expired');
   }
-  const user = await setPassword(call, reset.userId, passwordHash);
+  return reset;
+};
+
+/** The link stands for the old password, never for the second step. */
+export const checkReset = async (call: PublicCall, {token, password, code}: ResetPasswordInput) => {
+  await spendAddressTry(call);
+  const {userId} = foundOrExpired(
+    await call.unscopedDb.select().from(passwordResets).where(isLiveReset(token, call.at)),
+  );
+  const user = await readUser(call, userId);
+  const passwordHash = await hashNewPassword(password, user.email);
+  return {passwordHash, user: await checkSecondStep(call, user, {code})};
+};
+
+export const resetPassword = async (
+  call: PublicCall,
+  token: string,
+  {user, passwordHash}: Awaited<ReturnType<typeof checkReset>>,
+) => {
+  foundOrExpired(
+    await call.unscopedDb.delete(passwordResets).where(isLiveReset(token, call.at)).returning(),
+  );
+  await lockCheckedUser(call, user);
+  await setPassword(call, user.id, passwordHash);
   const email = user.email ?? '';
   await passwordTries.reset(call, email);
   const session = await signInByPassword(call, user);

@@ -1,9 +1,8 @@
-import {hash} from '@node-rs/argon2';
-
 import {route} from '../../../shared/http/route';
 import {resetsToEmail, spendAddressMessage} from '../limits';
 import {confirmOwnPassword, lockCheckedUser} from './checkPassword';
-import {hashResetPassword, resetPassword, sendResetLink} from './resetPassword';
+import {hashNewPassword} from './hashNewPassword';
+import {checkReset, resetPassword, sendResetLink} from './resetPassword';
 import {setPassword} from './setPassword';
 import {checkLogin, signInByPassword} from './signInByPassword';
 
@@ -21,14 +20,14 @@ export const passwordRoutes = [
     handle: (call, {body}) => sendResetLink(call, body.email),
   }),
   route('POST /auth/password/reset', {
-    before: (call, {body}) => hashResetPassword(call, body),
+    before: (call, {body}) => checkReset(call, body),
     handle: (call, {body, before}) => resetPassword(call, body.token, before),
   }),
   route('POST /auth/password/change', {
-    before: async (call, {body}) => ({
-      user: await confirmOwnPassword(call, body.currentPassword, 'currentPassword'),
-      passwordHash: await hash(body.password),
-    }),
+    before: async (call, {body}) => {
+      const user = await confirmOwnPassword(call, body.currentPassword, 'currentPassword');
+      return {user, passwordHash: await hashNewPassword(body.password, user.email)};
+    },
     handle: async (call, {before: {user, passwordHash}}) => {
       await lockCheckedUser(call, user);
       await setPassword(call, user.id, passwordHash);

@@ -22,7 +22,9 @@ export const setPhone = async (call: Call, userId: string, phone: string | null)
     call,
     sql`${sessions.userId} = ${userId} and ${sessions.provedBy} = 'phone' and ${sessions.id} <> ${call.actor.sessionId}`,
   );
-  await auditForUser(call, userId, phone ? 'member.phone_verified' : 'member.phone_removed');
+  await auditForUser(call, userId, phone ? 'member.phone_verified' : 'member.phone_removed', {
+    isOwnAct: userId === call.actor.userId,
+  });
 };
 
 /** Records that were linked to the phone alone stay with the phone. */

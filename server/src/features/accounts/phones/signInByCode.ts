@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 
 import type {CodeSignInInput} from '../../../../../contract/schemas/signIn';
 import type {PublicCall} from '../../../shared/http/call';
-import {foundOrDenied} from '../../../shared/refusals/Refusal';
+import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import {auditFailedSignIn} from '../sessions/auditFailedSignIn';
 import {listMemberships} from '../sessions/listMemberships';
 import {chooseMember, startSession} from '../sessions/startSession';
@@ -19,13 +19,16 @@ export const signInByCode = async (
     await auditFailedSignIn(call, eq(users.phone, phone));
     return wrongCode(401);
   }
-  const {id: userId} = foundOrDenied(
+  const {id: userId, totpSecret} = foundOrDenied(
     await call.unscopedDb
       .insert(users)
       .values({phone, createdAt: call.at})
       .onConflictDoUpdate({target: users.phone, set: {phone}})
       .returning(),
   );
+  if (totpSecret && !isOnRecord) {
+    return new Refusal(401, 'two_step_needs_password');
+  }
   const memberships = await listMemberships(call, userId);
   // A phone on a patient's record may be shared, so it opens only patient members.
   const choices = memberships.filter(({role}) => !isOnRecord || role === 'patient');

@@ -13,6 +13,7 @@ export const listMemberships = ({unscopedDb}: Work, userId: string) =>
       ...getTableColumns(members),
       displayName: sql<string>`coalesce(${patients.name}, ${members.displayName})`,
       placeName: sql<string>`coalesce(${centres.name}, ${clinics.name})`,
+      requiresTwoStep: sql<boolean>`${clinics.requiresTwoStep} is true and ${members.role} <> 'patient'`,
     })
     .from(members)
     .leftJoin(clinics, eq(clinics.id, members.clinicId))

@@ -10,6 +10,7 @@ import type {SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';
 import {readUser} from '../findUser';
 import {auditAccess} from '../organisations';
+import {unlockKeyStore} from '../userKeys';
 
 /** A family's phone is shared, so it gives no access to the password account that verified it. */
 const isPhoneOnly = ({provedBy, role}: Caller) => provedBy === 'phone' && !isClinical(role);
@@ -20,8 +21,10 @@ const ownedBy = (caller: Caller) =>
     : eq(sessions.userId, caller.userId);
 
 export const readAccount = async (call: SignedInCall) => {
-  const {email, phone} = await readUser(call, call.actor.userId);
-  return {email: isPhoneOnly(call.actor) ? null : email, phone};
+  const {email, phone, totpSecret, recoveryCodeHashes} = await readUser(call, call.actor.userId);
+  return isPhoneOnly(call.actor)
+    ? {email: null, phone, twoStep: null}
+    : {email, phone, twoStep: totpSecret ? {recoveryCodesLeft: recoveryCodeHashes.length} : null};
 };
 
 export const listOwnSessions = async ({unscopedDb, actor, at}: SignedInCall, query: PageQuery) => {
@@ -43,6 +46,9 @@ const endAndAudit = async (
 ) => {
   const {actor} = call;
   const ended = await endSessions(call, sql`${ownedBy(actor)} and ${where}`);
+  if (verb === 'sessions_ended' && !isPhoneOnly(actor)) {
+    await unlockKeyStore.clear(call, actor.userId);
+  }
   if (actor.memberId) {
     const patientId = actor.role === 'patient' ? actor.patientId : null;
     await auditAccess(call, actor, `member.${verb}`, {id: actor.memberId, patientId});

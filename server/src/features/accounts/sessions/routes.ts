@@ -1,5 +1,6 @@
 import {route} from '../../../shared/http/route';
 import {confirmOwnPassword} from '../passwords/checkPassword';
+import {checkSecondStep} from '../twoStep/checkSecondStep';
 import {
   endOtherSessions,
   endOwnSession,
@@ -17,8 +18,11 @@ export const sessionRoutes = [
   })),
   route('GET /auth/session', readSession),
   route('POST /auth/switch', {
-    before: async (call, {body}) => body.password && confirmOwnPassword(call, body.password),
-    handle: (call, {body, before}) => switchMember(call, body.memberId, Boolean(before)),
+    before: async (call, {body}) =>
+      body.password
+        ? checkSecondStep(call, await confirmOwnPassword(call, body.password), body)
+        : undefined,
+    handle: (call, {body, before}) => switchMember(call, body.memberId, before),
   }),
   // Every write extends the session, and this one has nothing else to do.
   route('POST /auth/activity', () => {}),

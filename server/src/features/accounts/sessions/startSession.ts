@@ -8,14 +8,17 @@ import {sessions} from '../../../shared/access/tables';
 import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../../shared/refusals/Refusal';
 import type {Work} from '../../../shared/work/work';
+import {readUser} from '../findUser';
 import {auditAccess} from '../organisations';
+import {rememberDevice} from '../passwords/deviceCookie';
 import {readClinic} from '../readClinic';
 import {members} from '../tables';
+import {type CheckedUser, unlockKeyFor} from '../twoStep/checkSecondStep';
 import {describeDevice} from './describeDevice';
 import {listMemberships, type Membership} from './listMemberships';
 
 type Choice = {member: Membership | null; memberships: Membership[]};
-type Proof = Pick<typeof sessions.$inferSelect, 'userId' | 'provedBy'>;
+type Proof = Pick<typeof sessions.$inferSelect, 'userId' | 'provedBy'> & Pick<Session, 'unlockKey'>;
 
 const describe = async (work: Work, {member, memberships}: Choice) => ({
   member,
@@ -23,6 +26,12 @@ const describe = async (work: Work, {member, memberships}: Choice) => ({
   clinic: member?.clinicId ? await readClinic(work, member.clinicId) : null,
   dataKey: member?.dataKey ?? null,
   cacheVersion: member?.cacheVersion ?? null,
+});
+
+export const proofByPassword = async (work: Work, user: CheckedUser): Promise<Proof> => ({
+  userId: user.id,
+  provedBy: 'password',
+  unlockKey: await unlockKeyFor(work, user),
 });
 
 export const chooseMember = (choices: Membership[], wantedId?: string) =>
@@ -37,10 +46,17 @@ export const readSession = async (call: SignedInCall): Promise<SessionDetails> =
 
 export const startSession = async (
   call: AnyCall,
-  {userId, provedBy}: Proof,
+  {userId, provedBy, unlockKey}: Proof,
   choice: Choice,
 ): Promise<Session> => {
   const {member} = choice;
+  if (member?.requiresTwoStep && !(await readUser(call, userId)).totpSecret) {
+    const session = await startSession(call, {userId, provedBy}, {...choice, member: null});
+    return {...session, twoStepMemberId: member.id};
+  }
+  if (provedBy === 'password') {
+    await rememberDevice(call, userId);
+  }
   const deviceName = describeDevice(call.http.req.header('user-agent'));
   if (member) {
     const stamped = await call.unscopedDb
@@ -63,6 +79,7 @@ export const startSession = async (
   return {
     ...(await openSession(call, {userId, provedBy, member, deviceName})),
     ...(await describe(call, choice)),
+    unlockKey,
   };
 };
 
