@@ -1,5 +1,6 @@
 const CHOICES = '[role=tab], [role=radio]';
 const GROUPS = '[role=tablist], [role=radiogroup]';
+const ROWS = '[role=listitem] > button:first-child';
 const STEPS: Record<string, number> = {ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1};
 
 /** react-native-web gives these controls only Enter; people expect Space and the arrows too. */
@@ -18,5 +19,12 @@ export const listenForControlKeys = () =>
       const choices = [...(target.closest(GROUPS)?.querySelectorAll<HTMLElement>(CHOICES) ?? [])];
       event.preventDefault();
       choices.at((choices.indexOf(target) + step) % choices.length)?.focus();
+    }
+    if (step && target.matches(ROWS)) {
+      const row = target.parentElement;
+      event.preventDefault();
+      (step > 0 ? row?.nextElementSibling : row?.previousElementSibling)
+        ?.querySelector('button')
+        ?.focus();
     }
   });

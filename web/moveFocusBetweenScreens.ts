@@ -1,6 +1,5 @@
 import {rootNavigation} from '../src/features/navigation/rootNavigation';
-
-const isShown = (element: Element) => element.getClientRects().length > 0;
+import {isShown} from './isShown';
 
 /**
  * Moves the focus to a new screen's title, and on return to the control that opened that screen.

@@ -54,3 +54,19 @@ textarea:focus-visible {
   outline: none;
   box-shadow: none;
 }
+
+/* While Alt is held, a control shows the key that works it. */
+[data-key]::after {
+  content: attr(data-key);
+  position: absolute;
+  top: 2px;
+  right: 12px;
+  padding: 1px 6px;
+  border-radius: 6px;
+  background: #1d1a49;
+  color: #fff;
+  font:
+    600 12px system-ui,
+    sans-serif;
+  pointer-events: none;
+}

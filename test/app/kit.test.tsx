@@ -121,6 +121,26 @@ test('a toast shows once, leaves by itself and does not redraw its caller', asyn
   expect(Caller).not.toHaveBeenCalled();
 });
 
+test('a phone shows one toast at a time, and a problem waits under the newer ones', async () => {
+  const Caller = () => {
+    const toaster = useToaster();
+    const raise = () => {
+      toaster.error('Not saved');
+      toaster.success('Removed one');
+      toaster.success('Removed two');
+    };
+    return <Button label="Remove" onPress={raise} />;
+  };
+  await renderInKit(<Caller />);
+
+  await userEvent.press(button('Remove'));
+  expect(screen.getByRole('alert')).toHaveTextContent('Removed two');
+  await pass(3000);
+  expect(screen.getByRole('alert')).toHaveTextContent('Not saved');
+  await pass(3000);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('a chosen language applies at once and is saved on the device', async () => {
   const {device} = await renderInKit(<LanguageRow />);
 

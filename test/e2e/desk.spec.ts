@@ -222,3 +222,69 @@ test('a look-alike is offered first; a duplicate is edited, merged and separated
   await button(page, 'Undo merge').click();
   await expect.poll(found).toHaveLength(2);
 });
+
+test('a complaint and vitals are taken at check-in, offline too, and twelve such rows fit a desk', async ({
+  clinic,
+  openAs,
+}) => {
+  await queueUp(clinic, ...Array.from({length: 11}, (_, index) => `Harpreet Kaur Gill ${index}`));
+  const entries = await readQueue(clinic);
+  for (const {id, patientId} of entries) {
+    await clinic.desk.patch(`/waitlist/${id}`, {complaint: 'Fever and cough for three days'});
+    await clinic.desk.post('/vitals', {
+      patientId,
+      weightKg: 62,
+      systolic: 148,
+      diastolic: 92,
+      pulse: 78,
+      temperature: 101.2,
+      spo2: 98,
+    });
+  }
+  await clinic.doctor.patch(`/waitlist/${entries[0].id}`, {status: 'in_consultation'});
+  const {id: patientId} = await clinic.addPatient({name: 'Asha Rao'});
+  await clinic.doctor.post('/observations', {
+    patientId,
+    test: 'Potassium',
+    value: '6.9',
+    unit: 'mmol/L',
+  });
+  const desk = await openAs(clinic.desk, {path: 'waitlist', ...WIDE});
+  const doctor = await openAs(clinic.doctor, {path: 'queue', ...WIDE});
+
+  await button(desk, 'Check in').click();
+  await desk.getByRole('searchbox').fill('Asha');
+  await expect(button(desk, 'Complaint and vitals')).toHaveCount(1);
+  await button(desk, 'Complaint and vitals').click();
+  const sheet = desk.getByRole('dialog', {name: 'Asha Rao'});
+  await field(sheet, 'Complaint').fill('Giddy');
+  await field(sheet, 'Pulse (per min)').fill('72');
+  await button(sheet, 'Check in').click();
+  await expect(
+    button(doctor, /^12 Asha Rao .* Giddy Potassium 6.9 mmol.L · Critical Pulse\s72/),
+  ).toBeVisible();
+
+  await button(desk, 'Check in').click();
+  await field(desk, 'Name').fill('Bilal Khan');
+  await desk.context().setOffline(true);
+  await field(desk, 'Date of birth').fill('01/11/2017');
+  await desk.getByRole('radio', {name: 'Male', exact: true}).click();
+  await field(desk, 'Complaint').fill('Earache');
+  await field(desk, 'Weight (kg)').fill('28');
+  await button(desk, 'Register and check in').click();
+  const last = /Bilal Khan 9 y · M .*Earache 28\skg/;
+  await expect(button(desk, last)).toBeVisible();
+  await desk.context().setOffline(false);
+
+  const expectTwelveInView = async page => {
+    await expect(waitingRows(page)).toHaveCount(12);
+    await expect(waitingRows(page).first()).toBeInViewport({ratio: 1});
+    await expect(button(page, last)).toBeInViewport({ratio: 1});
+  };
+  await expectTwelveInView(doctor);
+  await expectTwelveInView(desk);
+  await clinic.addMember({role: 'doctor', displayName: 'Doctor B'});
+  await desk.reload();
+  await expect(desk.getByRole('region', {name: 'Doctor B'})).toBeVisible();
+  await expectTwelveInView(desk);
+});

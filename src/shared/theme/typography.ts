@@ -8,7 +8,7 @@ export const typography = {
   directions: {fontSize: 15},
   value: {fontSize: 16},
   rowTitle: {fontSize: 16, fontWeight: '500'},
-  name: {fontSize: 16, fontWeight: '600'},
+  name: {fontSize: 15, fontWeight: '600'},
   figure: {fontSize: 16, fontWeight: '700'},
   title: {fontSize: 18, fontWeight: '500'},
   header: {fontSize: 18, fontWeight: '600'},

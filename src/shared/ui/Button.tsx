@@ -7,6 +7,7 @@ import {radii, sizes, space} from '../theme/metrics';
 import {DIMMED_OPACITY} from '../theme/motion';
 import {GradientFill} from './GradientFill';
 import {Icon} from './Icon';
+import {type Shortcut, shortcutProps} from './shortcuts';
 import {Spinner} from './Spinner';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
@@ -35,6 +36,7 @@ type ButtonProps = {
   isDisabled?: boolean;
   isCompact?: boolean;
   accessibilityLabel?: string;
+  shortcut?: Shortcut;
   style?: StyleProp<ViewStyle>;
   id?: string;
   ref?: Ref<View>;
@@ -49,6 +51,7 @@ export const Button = ({
   isDisabled = false,
   isCompact = false,
   accessibilityLabel = label,
+  shortcut,
   style,
   ...rest
 }: ButtonProps) => {
@@ -60,6 +63,7 @@ export const Button = ({
   return (
     <Tappable
       {...rest}
+      {...shortcutProps(shortcut)}
       aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}

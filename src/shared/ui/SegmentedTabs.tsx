@@ -6,6 +6,7 @@ import {FIXED_PART_SCALE} from '../theme/largeText';
 import {radii, sizes, space} from '../theme/metrics';
 import {durationsMs, useEasing} from '../theme/motion';
 import {CountBadge} from './CountBadge';
+import {type Shortcut, shortcutProps} from './shortcuts';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
 
@@ -13,7 +14,7 @@ const TRACK_PADDING = 2;
 const CROWDED_SCALE = 1.15;
 
 type SegmentedTabsProps<Value> = {
-  options: readonly {value: Value; label: string; count?: number}[];
+  options: readonly {value: Value; label: string; count?: number; shortcut?: Shortcut}[];
   value: Value;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -39,6 +40,7 @@ export const SegmentedTabs = <Value extends string>({
           <Tappable
             key={option.value}
             role="tab"
+            {...shortcutProps(option.shortcut)}
             aria-selected={index === chosenIndex}
             onPress={() => onChange(option.value)}
             style={styles.segment}>

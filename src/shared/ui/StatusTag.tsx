@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 10,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
     borderRadius: radii.row,
   },
   label: {flexShrink: 1, fontWeight: '500'},

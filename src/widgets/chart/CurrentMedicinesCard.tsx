@@ -82,7 +82,9 @@ export const CurrentMedicinesCard = memo(
               />
             )
           }>
-          <DetailText tone="ink">{directions}</DetailText>
+          <DetailText variant="directions" tone="ink">
+            {directions}
+          </DetailText>
           <DetailText tone={supply ? 'warning' : 'secondary'}>{supply || length}</DetailText>
           <DetailText tone="danger">
             {warningsAbout(warnings, [medicineId]).map(finding).join('\n')}

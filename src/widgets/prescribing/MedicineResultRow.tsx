@@ -37,10 +37,8 @@ export const MedicineResultRow = memo(
     const press = useRecordPress(proposal.item.medicineId, () => onTake(proposal));
     return (
       <Tappable {...press} style={[styles.row, isHighlighted && styles.highlighted]}>
-        <Text variant="rowTitle">{proposal.item.name}</Text>
-        <Text variant="small" tone={isHighlighted ? 'ink' : 'secondary'}>
-          {alias ? `${alias}\n${outcome}` : outcome}
-        </Text>
+        <Text variant="medicine">{proposal.item.name}</Text>
+        <Text variant="directions">{alias ? `${alias}\n${outcome}` : outcome}</Text>
         {!!matchText && (
           <Text variant="small" tone="warning" style={styles.match}>
             {matchText}

@@ -20,6 +20,7 @@ export const RepeatLastRow = ({date, items, onPress}: RepeatLastRowProps) => {
     <ListRow
       title={t('picks.repeatLast', {date: shortDate(date)})}
       leading={<IconDisc icon={Repeat} size={36} />}
+      shortcut="repeatLast"
       onPress={onPress}
       style={styles.row}>
       <DetailText numberOfLines={1}>{listNames(items)}</DetailText>

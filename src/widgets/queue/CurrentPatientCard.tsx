@@ -44,7 +44,9 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
         <Text variant="title" tone="inverse" style={styles.textBlock}>
           {t('nobodyInside')}
         </Text>
-        {next && <Button variant="white" label={t('callNext')} onPress={open} />}
+        {next && (
+          <Button variant="white" label={t('callNext')} shortcut="nextPatient" onPress={open} />
+        )}
       </GlassCard>
     );
   }
@@ -69,6 +71,7 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
         <Button
           variant="white"
           label={t('resume')}
+          shortcut="nextPatient"
           onPress={() => openEntry(current)}
           style={styles.resume}
         />
@@ -97,7 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.surface,
   },
-  vitals: {flexShrink: 1, paddingHorizontal: 10, paddingVertical: space.xs},
+  vitals: {flexShrink: 1, paddingHorizontal: 10, paddingVertical: 2},
   resume: {flexShrink: 1},
   actions: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
 });

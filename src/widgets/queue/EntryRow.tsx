@@ -136,7 +136,7 @@ export const EntryRow = memo(
 
 const styles = StyleSheet.create({
   stacked: {minHeight: sizes.listRow, paddingVertical: 10},
-  dense: {minHeight: sizes.deskRow, paddingVertical: 2, borderRadius: radii.control},
+  dense: {minHeight: sizes.deskRow, paddingVertical: 3, borderRadius: radii.control},
   token: {minWidth: 52, paddingHorizontal: space.xs, fontVariant: ['tabular-nums']},
   body: {
     flex: 1,

@@ -3,6 +3,7 @@ import {useCallback} from 'react';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
+import {Divider} from '../../shared/ui/Divider';
 import {ReorderList} from '../../shared/ui/reorder/ReorderList';
 import type {DragOptions} from '../../shared/ui/reorder/useRowDrag';
 import {EntryRow, entryRowHeight} from './EntryRow';
@@ -31,15 +32,18 @@ export const SortableEntries = ({
 
   const renderRow = useCallback(
     (entry: ShownEntry, index: number) => (
-      <EntryRow
-        entry={entry}
-        layout={layout}
-        peopleAhead={index}
-        calledAt={calledAt}
-        hasHandle={hasHandle}
-        onPress={onPress}
-        onMore={onMore}
-      />
+      <>
+        {index > 0 && <Divider />}
+        <EntryRow
+          entry={entry}
+          layout={layout}
+          peopleAhead={index}
+          calledAt={calledAt}
+          hasHandle={hasHandle}
+          onPress={onPress}
+          onMore={onMore}
+        />
+      </>
     ),
     [layout, calledAt, hasHandle, onPress, onMore],
   );

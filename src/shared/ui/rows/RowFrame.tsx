@@ -3,6 +3,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {colors} from '../../theme/colors';
 import {radii, space} from '../../theme/metrics';
+import {type Shortcut, shortcutProps} from '../shortcuts';
 import {Tappable} from '../Tappable';
 import {useRecordPress} from './useRecordPress';
 
@@ -14,6 +15,7 @@ export type RowProps = {
   actions?: ReactNode;
   isSelected?: boolean;
   accessibilityLabel?: string;
+  shortcut?: Shortcut;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -25,6 +27,7 @@ export const RowFrame = ({
   actions,
   isSelected,
   accessibilityLabel,
+  shortcut,
   style,
   contentStyle,
   children,
@@ -33,7 +36,11 @@ export const RowFrame = ({
   const outerStyle = [isSelected && styles.selected, style];
   const bodyStyle = [styles.row, contentStyle, actions ? styles.besideActions : outerStyle];
   const body = onPress ? (
-    <Tappable aria-label={accessibilityLabel} {...press} style={bodyStyle}>
+    <Tappable
+      aria-label={accessibilityLabel}
+      {...press}
+      {...shortcutProps(shortcut)}
+      style={bodyStyle}>
       {children}
     </Tappable>
   ) : (

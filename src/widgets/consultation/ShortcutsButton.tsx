@@ -1,0 +1,67 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, View} from 'react-native';
+
+import {colors} from '../../shared/theme/colors';
+import {radii, space, widths} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
+import {Button} from '../../shared/ui/Button';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {type Shortcut, SHORTCUTS} from '../../shared/ui/shortcuts';
+import {Text} from '../../shared/ui/Text';
+
+const PLAIN_KEYS = {choose: '↑ ↓ Enter', save: 'Ctrl+Enter', close: 'Esc'};
+const LISTED = Object.entries({...SHORTCUTS, ...PLAIN_KEYS}) as [
+  Shortcut | keyof typeof PLAIN_KEYS,
+  string,
+][];
+
+/** Lists the keys of a visit. They work only in a browser. */
+export const ShortcutsButton = () => {
+  const {t} = useTranslation('device', {keyPrefix: 'shortcuts'});
+  const {hasTwoPanes} = useLayout();
+  const [isOpen, setIsOpen] = useState(false);
+
+  if (Platform.OS !== 'web' || !hasTwoPanes) {
+    return null;
+  }
+  return (
+    <>
+      <Button
+        variant="link"
+        icon={Keyboard}
+        label={t('title')}
+        shortcut="help"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title={t('title')}
+          subtitle={t('hint')}
+          maxWidth={widths.dialog}
+          onClose={() => setIsOpen(false)}>
+          {LISTED.map(([name, keys]) => (
+            <View key={name} style={styles.row}>
+              <Text style={styles.action}>{t(name)}</Text>
+              <Text variant="label" style={styles.keys}>
+                {keys}
+              </Text>
+            </View>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.gutter},
+  action: {flex: 1},
+  keys: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radii.tick,
+    backgroundColor: colors.field,
+  },
+});

@@ -1,0 +1,1 @@
+export const isShown = (element: Element) => element.getClientRects().length > 0;
