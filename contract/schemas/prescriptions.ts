@@ -183,24 +183,24 @@ export const typedDirectionsInput = z.object({
   instructions: textInput(500).default(''),
 });
 
-export const itemInput = typedDirectionsInput.extend({
+export const ownDefaultInput = typedDirectionsInput.extend({isGivenHere: z.boolean().optional()});
+
+export const itemInput = ownDefaultInput.extend({
   medicineId: idInput,
   name: requiredTextInput(300),
   quantityOverride: z
     .object({amount: z.number().positive().max(100_000), unit: z.enum(QUANTITY_UNITS)})
     .optional(),
   isLongTerm: z.boolean().optional(),
-  isGivenHere: z.boolean().optional(),
 });
 
-export const batchNumberInput = textInput(40);
+export const patientItemInput = itemInput.extend({
+  batchNumber: textInput(40).optional(),
+  nextDoseOn: dateInput.optional(),
+});
 
-const draftItemInput = itemInput
-  .extend({
-    dose: textInput(MAX_DOSE_LENGTH),
-    batchNumber: batchNumberInput.optional(),
-    nextDoseOn: dateInput.optional(),
-  })
+const draftItemInput = patientItemInput
+  .extend({dose: textInput(MAX_DOSE_LENGTH)})
   .refine(item => item.isGivenHere || !(item.batchNumber || item.nextDoseOn), {
     path: ['isGivenHere'],
     error: problem('required'),
@@ -275,6 +275,7 @@ export const prescriptionQuery = pageQuery.extend({
 export type PrescriptionItem = z.infer<typeof prescriptionItemSchema>;
 export type PrintedItem = PrescriptionItem & z.infer<typeof printedSchema>;
 export type TypedDirections = z.infer<typeof typedDirectionsInput>;
+export type OwnDefault = z.infer<typeof ownDefaultInput>;
 export type Warning = z.infer<typeof warningSchema>;
 export type LateWarning = z.infer<typeof lateWarningSchema>;
 export type UncheckedHandover = z.infer<typeof uncheckedHandoverSchema>;

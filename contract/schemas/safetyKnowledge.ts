@@ -39,6 +39,16 @@ export const drugClassSchema = z.object({
   doubling: severitySchema.optional(),
 });
 
+const vaccineSchema = z.object({
+  ingredient: z.string().min(1),
+  maxMl: z.number().positive(),
+  /** The usual times from one dose to the next. They are offered, and none is assumed. */
+  intervals: z.array(
+    z.object({count: z.number().positive(), unit: z.enum(['days', 'weeks', 'months', 'years'])}),
+  ),
+  schedule: z.object({en: z.string().min(1), hi: z.string().min(1)}),
+});
+
 export const safetyKnowledgeSchema = chartKnowledgeSchema.extend({
   ingredients: z.array(ingredientSchema),
   classes: z.array(drugClassSchema),
@@ -58,6 +68,7 @@ export const safetyKnowledgeSchema = chartKnowledgeSchema.extend({
   ),
   ageLimits: z.array(ageLimitSchema),
   routeLimits: z.array(routeLimitSchema),
+  vaccines: z.array(vaccineSchema),
   reasons: z.record(z.string(), z.object({en: z.string().min(1), hi: z.string().min(1)})),
   words: z.object({
     filler: names,

@@ -25,7 +25,7 @@ const FORM_UNITS: [DoseUnit, RegExp][] = [
   ['spray', /\bspray\b/],
   ['drop', /\bdrops?\b/],
   ['injection', /\b(inj|injection|vial|ampoule|pen|cartridge)\b/],
-  ['application', /\b(cream|ointment|gel|lotion|paste|shampoo|dusting)\b/],
+  ['application', /\b(cream|ointment|gel|lotion|paste|shampoo|dusting|dressing)\b/],
   ['ml', /\b(syrup|syp|suspension|susp|solution|liquid|elixir|linctus|gargle|mouthwash)\b/],
 ];
 

@@ -1,6 +1,7 @@
 import type {MedicineRoute} from '../../schemas/medicines';
 import type {Ingredient} from '../../schemas/safetyKnowledge';
 import {splitWords} from './spelling';
+import {isVaccine} from './vaccines';
 
 const words = (alternatives: string) => new RegExp(`\\b(?:${alternatives})s?\\b`);
 
@@ -25,7 +26,10 @@ const ROUTE_WORDS: [MedicineRoute, RegExp][] = [
     'skin',
     words('cream|oint|ointment|(?!liqui)\\w*gel(?!s)|lotion|shampoo|soap|topical|dusting|liniment'),
   ],
-  ['skin', words('lacquer|scalp|paint|(?:face|hand|body)?wash|balm|apply|application')],
+  [
+    'skin',
+    words('lacquer|scalp|paint|(?:face|hand|body)?wash|balm|apply|application|dressing|tulle'),
+  ],
   ['injection', words('vial|ampoule|syringe|pfs|iv|im|intravenous|intramuscular|subcutaneous')],
   ['injection', words('(?:flex|kwik|dispo)?pen(?! v)|penfill|flextouch|solostar|cartridge')],
 ];
@@ -71,8 +75,9 @@ const assumeRoute = (label: string, ingredients: Ingredient[]): MedicineRoute =>
   if (usual === 'injection' || usual === 'inhaled') {
     return usual;
   }
-  if (/\b(vaccine|toxoid)\b/i.test(label)) {
-    return /\b(drops?|rotavirus|opv)\b/i.test(label) ? 'oral' : 'injection';
+  const named = [label, ...ingredients.map(({name}) => name)].join(' ');
+  if (isVaccine({name: named})) {
+    return /\b(drops?|rotavirus|oral|cholera)\b/i.test(named) ? 'oral' : 'injection';
   }
   const looksLocal = /%|\bspray\b/i.test(label);
   const isLocal =

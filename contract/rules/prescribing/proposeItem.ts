@@ -1,6 +1,7 @@
 import type {Habits} from '../../schemas/groups';
 import type {Medicine} from '../../schemas/medicines';
 import type {PrescriptionItem} from '../../schemas/prescriptions';
+import {isUsuallyGivenHere} from './givenHere';
 
 /** What one tap on a medicine gives. Unless it is ready, the doctor completes it in the editor. */
 export const proposeItem = (
@@ -16,6 +17,7 @@ export const proposeItem = (
     frequency: medicine.defaultFrequency ?? '',
     days: medicine.defaultDays ?? 0,
     instructions: medicine.defaultInstructions,
+    ...(isUsuallyGivenHere(medicine) && {isGivenHere: true}),
     ...own,
   };
   // The age check knows only the medicine's default, so a doctor's own would reach a child unwarned.

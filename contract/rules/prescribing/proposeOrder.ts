@@ -3,11 +3,13 @@ import type {Medicine} from '../../schemas/medicines';
 import type {PrescriptionItem} from '../../schemas/prescriptions';
 import {completeOrderLine} from '../directions/completeOrderLine';
 import {readDirections} from '../directions/readDirections';
+import {isVaccine} from '../medicines/vaccines';
 import type {ChildDoseOffer} from './offerChildDose';
 import {proposeItem} from './proposeItem';
 
 /** From this age a default that suits the patient is added in one tap, as an adult's is. */
 const BY_WEIGHT_UNDER_YEARS = 12;
+const GIVEN_HERE = /[\s,]+given here$/i;
 
 type Context = {
   ownDefaults: Habits['ownDefaults'];
@@ -31,11 +33,13 @@ const proposeUsual = (
   }
   const {status} = readDirections(item, medicine);
   const hasTiming = status === 'read' || (status === 'unread' && item.frequency !== '');
-  return {item, isReady: isReady && hasTiming};
+  const asksForBatch = item.isGivenHere && isVaccine(medicine) && ageYears < Infinity;
+  return {item, isReady: isReady && hasTiming && !asksForBatch};
 };
 
 /** What picking a medicine gives this patient, with any directions typed after its name. */
-export const proposeOrder = (medicine: Medicine, line: string, context: Context): Proposal => {
+export const proposeOrder = (medicine: Medicine, typedLine: string, context: Context): Proposal => {
+  const line = typedLine.replace(GIVEN_HERE, '');
   const usual = proposeUsual(medicine, context);
   if (!line) {
     return usual;
@@ -46,7 +50,7 @@ export const proposeOrder = (medicine: Medicine, line: string, context: Context)
     completeOrderLine(line, {...usual.item, dose: ''}, medicine).typed.dose === typed.dose;
   return {
     ...usual,
-    item: {...usual.item, ...typed},
+    item: {...usual.item, ...typed, ...(line !== typedLine && {isGivenHere: true})},
     isReady: isReady && (usual.isReady || statesDose()),
   };
 };

@@ -41,12 +41,12 @@ export const setAllDays = (
   }));
   return {
     items: outcomes.map(({item, reason}) =>
-      reason || item.days === days
+      reason || item.isGivenHere || item.days === days
         ? item
         : toDraftItem({...item, days, quantityOverride: undefined}),
     ),
     leftAlone: outcomes.flatMap(({item, reason}): LeftAlone[] =>
-      reason && item.days !== days ? [{name: item.name, reason}] : [],
+      reason && !item.isGivenHere && item.days !== days ? [{name: item.name, reason}] : [],
     ),
   };
 };

@@ -8,6 +8,7 @@ import {checkDose} from './checkDose';
 import {checkDuplicate, noteReplacement, renews, standsInFor} from './checkDuplicates';
 import {checkInteraction} from './checkInteractions';
 import {checkRoute} from './checkRoute';
+import {checkVaccineDose} from './checkVaccineDose';
 import {wasConfirmed} from './confirmedBefore';
 import {checkUndispensed, type UndispensedItem} from './checkUndispensed';
 import type {FindMedicine} from './contents';
@@ -118,6 +119,7 @@ export const checkPrescription = ({
       ...checkAge(item, body, knowledge),
       checkRoute(item, knowledge),
       ...checkDose(item, body),
+      checkVaccineDose(item, knowledge),
       ...(facts ? checkChart(item, facts, knowledge, renewed[index]) : []),
       ...(renewed[index] ?? []).flatMap(course => noteReplacement(item, course)),
       ...(checkTests?.(item, renewed[index]?.[0]?.takenSince) ?? []),

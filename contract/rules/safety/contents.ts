@@ -6,6 +6,7 @@ import {remember} from '../medicines/remember';
 import {resolveComposition, type Composition} from '../medicines/resolveComposition';
 import {isSystemic, readRoute} from '../medicines/routes';
 import {splitWords} from '../medicines/spelling';
+import {saysLiveVaccine} from '../medicines/vaccines';
 
 export type FindMedicine = (medicineId: string) => Medicine | undefined;
 export type NamedItem = {medicineId: string; name: string; dose?: string};
@@ -14,6 +15,17 @@ export type NamedItem = {medicineId: string; name: string; dose?: string};
 export type Substance = {name: string; classes: string[]; ids: string[]};
 
 export type Contents = Composition & {label: string; substances: Substance[]};
+
+const LIVE_CLASSES = ['live-vaccine', 'absorbed-by-any-route'];
+
+/** Some vaccines come both live and killed, and some are not listed, so the label counts too. */
+const markLive = (parts: Omit<Substance, 'ids'>[], label: string) =>
+  saysLiveVaccine(label)
+    ? (parts.length > 0 ? parts : [{name: label, classes: []}]).map(({name, classes}) => ({
+        name,
+        classes: [...classes, ...LIVE_CLASSES],
+      }))
+    : parts;
 
 const withSubstances = (
   {route, ingredients, unresolved}: Composition,
@@ -28,7 +40,7 @@ const withSubstances = (
   const byStem = unresolved
     .map(name => ({name, classes: classesByStem(name, lexicon)}))
     .filter(({classes}) => classes.length > 0);
-  const substances = [...listed, ...byStem].map(part => ({
+  const substances = markLive([...listed, ...byStem], label).map(part => ({
     ...part,
     ids: [part.name, ...part.classes],
   }));

@@ -52,7 +52,7 @@ const findLink = (
   if (matchesByName(allergy, contents)) {
     matches.push({severity: 'block', rule: 'allergyName', values: {}});
   }
-  const allergic = [...allergy.ingredients, ...allergy.classes, ...related];
+  const allergic = [...allergy.ingredients, ...allergy.classes, ...related, ...allergy.otherWords];
   const links = (from: string[], to: string[]) =>
     from.some(id => allergic.includes(id)) && to.some(id => held.includes(id));
   for (const {between, and, severity} of knowledge.crossReactions) {

@@ -35,6 +35,7 @@ export const DraftCard = memo(({subject, patient, check}: DraftCardProps) => {
     useAppSelector(state => selectDraftOf(state, subject.visitId), shallowEqual) ?? {};
   const items = draft?.items ?? NO_ITEMS;
   const isEmpty = items.length === 0;
+  const isAllGivenHere = !isEmpty && items.every(item => item.isGivenHere);
   const [daysChange, setDaysChange] = useState<DaysChange>();
   const leftAlone = daysChange && areSameItems(daysChange.items, items) ? daysChange.leftAlone : [];
   const hasChoices = useDeferredValue(!isEmpty) && !isEmpty;
@@ -82,8 +83,8 @@ export const DraftCard = memo(({subject, patient, check}: DraftCardProps) => {
         />
       )}
       <View style={[styles.choices, !hasChoices && styles.hidden]}>
-        <AllDaysButton subject={subject} onChanged={setDaysChange} />
-        <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />
+        {!isAllGivenHere && <AllDaysButton subject={subject} onChanged={setDaysChange} />}
+        {!isAllGivenHere && <PharmacyChoice subject={subject} chosenId={draft?.pharmacyId} />}
         <SaveAsGroupButton subject={subject} />
       </View>
     </GroupedCard>

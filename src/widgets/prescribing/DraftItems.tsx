@@ -31,7 +31,7 @@ type DraftItemsProps = {
 export const DraftItems = ({subject, patient, items, check, serverWarnings}: DraftItemsProps) => {
   const {t} = useTranslation('prescribing');
   const {finding} = useSafetyWording();
-  const describe = useItemRow();
+  const describe = useItemRow({isForPatient: true});
   const findMedicine = useAppSelector(selectFindMedicine);
   const {sentStarterIds} = useHabits();
   const {read, write} = useDraftList(subject);

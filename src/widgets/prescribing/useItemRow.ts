@@ -2,6 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
 
 import {readDirections} from '../../../contract/rules/directions/readDirections';
+import {isVaccine} from '../../../contract/rules/medicines/vaccines';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAppSelector} from '../../features/redux/hooks';
@@ -10,7 +11,7 @@ import {useItemText} from './useItemText';
 const read = weakMapMemoize(readDirections);
 
 /** The texts of an `ItemRow`, in a draft or a group. */
-export const useItemRow = () => {
+export const useItemRow = ({isForPatient = false} = {}) => {
   const {t} = useTranslation(['prescribing', 'chart']);
   const describe = useItemText();
   const findMedicine = useAppSelector(selectFindMedicine);
@@ -19,6 +20,7 @@ export const useItemRow = () => {
     const medicine = findMedicine(item.medicineId);
     const {genericName, summary, isRead} = describe(item);
     const status = isRead ? 'read' : read(item, medicine).status;
+    const lacksBatch = item.isGivenHere && !item.batchNumber && isVaccine(medicine ?? item);
     return {
       item,
       genericName,
@@ -27,6 +29,7 @@ export const useItemRow = () => {
       flagText: [
         status !== 'read' && t(`draft.${status}`),
         medicine?.isRetired && t('draft.retired'),
+        isForPatient && lacksBatch && t(`givenHere.${item.nextDoseOn ? 'addBatch' : 'addDetails'}`),
       ]
         .filter(Boolean)
         .join('\n'),

@@ -3,8 +3,10 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import {toPrintedItem} from '../../../contract/rules/directions/toPrintedItem';
 import {PHRASES} from '../../../contract/rules/directions/wording/phrases';
 import {wordQuantity} from '../../../contract/rules/directions/wording/wordAmounts';
+import {wordGivenHere} from '../../../contract/rules/prescribing/givenHere';
 import type {Prescription, PrintedItem} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
+import {useFormats} from '../../features/localisation/useFormats';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {useAppSelector} from '../../features/redux/hooks';
 
@@ -17,6 +19,7 @@ const isSent = (item: ShownItem): item is PrintedItem => item.wording !== undefi
 /** An item in the reader's language: as Finalise stored it, or else as it will be printed. */
 export const useItemText = () => {
   const language = useLanguage();
+  const {date} = useFormats();
   const findMedicine = useAppSelector(selectFindMedicine);
 
   return (item: ShownItem) => {
@@ -32,6 +35,7 @@ export const useItemText = () => {
       summary: [
         wording[language],
         quantityText && PHRASES[language].total(quantityText).replace(/ /g, '\u00a0'),
+        wordGivenHere(item, language, date),
       ]
         .filter(Boolean)
         .join(' · '),

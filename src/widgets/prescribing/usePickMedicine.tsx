@@ -33,9 +33,9 @@ export const useAddItems = ({read, write, limit}: ItemList) => {
   const toaster = useToaster();
   const findMedicine = useAppSelector(selectFindMedicine);
   return useCallback(
-    (offered: readonly PrescriptionItem[], groupId?: string) => {
+    (offered: readonly PrescriptionItem[], groupId?: string, copy = toDraftItem) => {
       const before = read();
-      const copies = offered.map(item => toDraftItem(item, findMedicine(item.medicineId)));
+      const copies = offered.map(item => copy(item, findMedicine(item.medicineId)));
       const {items, hadRepeats} = mergeItems(before, copies);
       if (items.length > limit) {
         toaster.problem({code: 'too_many', values: {limit}});
@@ -85,7 +85,9 @@ export const usePickMedicine = (list: ItemList, patient?: DosedPatient) => {
 
   // A reopened sheet may be for a medicine that is on the list already.
   const save = (opened: PrescriptionItem, item: PrescriptionItem) =>
-    isListed(read(), opened) ? write(replaceItem(read(), opened, item)) : addItems([item]);
+    isListed(read(), opened)
+      ? write(replaceItem(read(), opened, item))
+      : addItems([item], undefined, () => item);
 
   const doseSheet = unfinished && (
     <DoseSheet

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
+import {doseDetailsOf} from '../../../contract/rules/prescribing/givenHere';
 import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
@@ -38,15 +39,31 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
     const isFree = candidate && !selectHasDraftItems(store.getState(), candidate);
     const visitId = isFree ? candidate : await startVisit(patientId, patientName);
     const findMedicine = selectFindMedicine(store.getState());
-    const items = prescription.items.map(item => toDraftItem(item, findMedicine(item.medicineId)));
-    store.dispatch(putDraft({id: copyId, visitId, patientId, pharmacyId, items, groupIds: []}));
+    const items = prescription.items.map(item => ({
+      ...toDraftItem(item, findMedicine(item.medicineId)),
+      ...doseDetailsOf(item),
+    }));
+    // One with nothing to dispense had no pharmacy, though the doctor did not choose that.
+    const chosenId = items.every(item => item.isGivenHere) ? undefined : pharmacyId;
+    store.dispatch(
+      putDraft({id: copyId, visitId, patientId, pharmacyId: chosenId, items, groupIds: []}),
+    );
     navigation.popTo('Consultation', {visitId, patientId});
   };
 
   const cancel = async (copyId?: string) => {
+    const given = prescription.items.filter(item => item.isGivenHere);
     const isConfirmed = await confirm({
       title: t('prescription.cancelTitle'),
-      text: t(copyId ? 'prescription.copyText' : 'prescription.cancelText'),
+      text: [
+        t(copyId ? 'prescription.copyText' : 'prescription.cancelText'),
+        given.length > 0 &&
+          t('prescription.cancelsGiven', {names: given.map(({name}) => name).join(', ')}),
+        given.some(item => item.nextDoseOn) &&
+          t(`prescription.${copyId ? 'copiesNextDose' : 'cancelsNextDose'}`),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t(copyId ? 'prescription.cancelAndCopy' : 'prescription.cancel'),
       cancelLabel: t('prescription.keep'),
       isDanger: true,

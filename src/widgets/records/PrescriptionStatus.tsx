@@ -33,9 +33,10 @@ const TONES: Record<ReturnType<typeof stateOf>, Tone> = {
 export const PrescriptionStatus = ({prescription}: {prescription: ShownPrescription}) => {
   const {t} = useTranslation('records');
   const isOffline = useIsOffline();
-  const {isUnsent, pharmacyId, signed} = prescription;
+  const {isUnsent, pharmacyId, signed, items} = prescription;
   const state = stateOf(prescription);
   const isForPrint = state === 'sent' && !pharmacyId;
+  const finalised = items.every(item => item.isGivenHere) ? 'givenHere' : 'issued';
   const isOnItsWay = state === 'finalise' && !isOffline;
   const detail = isUnsent && pharmacyId ? t('prescription.pharmacyNotTold') : signed?.pharmacyName;
 
@@ -44,7 +45,7 @@ export const PrescriptionStatus = ({prescription}: {prescription: ShownPrescript
       <StatusTag
         tone={TONES[state]}
         label={t(
-          `prescription.states.${(isForPrint && 'issued') || (isOnItsWay && 'sending') || state}`,
+          `prescription.states.${(isForPrint && finalised) || (isOnItsWay && 'sending') || state}`,
         )}
       />
       <DetailText style={styles.detail}>{detail}</DetailText>

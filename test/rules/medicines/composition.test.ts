@@ -74,7 +74,7 @@ test.each([
   ['Unwanted 21', 'ethinylestradiol ?, levonorgestrel ?'],
   ['i-Pill 72', 'levonorgestrel ?'],
   ['Glycomet-V 0.3/500', 'metformin ?'],
-  ['Influenza vaccine (seasonal)', ''],
+  ['Influenza vaccine (seasonal)', 'influenza vaccine ?'],
   ['Betaine', ''],
   ['Micatin', ''],
   ['Lipofen', ''],

@@ -108,12 +108,16 @@ describe('the knowledge', () => {
     ];
     const parts = [
       ...knowledge.combinations.flatMap(entry => entry.parts.map(({name}) => name)),
-      ...['dose-limits', 'course-limits'].flatMap(readCatalogueFile).map(row => row.ingredient),
+      ...['dose-limits', 'course-limits', 'vaccines']
+        .flatMap(readCatalogueFile)
+        .map(row => row.ingredient),
       ...readCatalogueFile('child-doses').flatMap(row => row.ingredients.split('|')),
     ];
     expect(missingFrom(classes, memberships)).toEqual([]);
     expect(missingFrom(memberships, classes)).toEqual([]);
-    expect(missingFrom([...ingredients, ...classes], subjects)).toEqual([]);
+    expect(
+      missingFrom([...ingredients, ...classes, ...knowledge.words.notMedicine], subjects),
+    ).toEqual([]);
     expect(missingFrom(ingredients, parts)).toEqual([]);
   });
 

@@ -32,6 +32,17 @@ const readIngredients = () => {
   }));
 };
 
+const readVaccines = () =>
+  readCatalogueFile('vaccines').map(row => ({
+    ingredient: row.ingredient,
+    maxMl: numberIn(row.maxMl),
+    intervals: listIn(row.intervals).map(interval => {
+      const [count, unit] = interval.split(' ');
+      return {count: numberIn(count), unit: unit?.replace(/s?$/, 's')};
+    }),
+    schedule: {en: row.schedule, hi: row.scheduleHi},
+  }));
+
 export const readKnowledge = () =>
   safetyKnowledgeSchema.parse({
     ...readChartKnowledge(),
@@ -58,6 +69,7 @@ export const readKnowledge = () =>
     })),
     ageLimits: readAgeLimits(),
     routeLimits: readRouteLimits(),
+    vaccines: readVaccines(),
     reasons: Object.fromEntries(readCatalogueFile('reasons').map(row => [row.id, row])),
     words: readWords(),
   });

@@ -23,6 +23,7 @@ const NO_KNOWLEDGE: SafetyKnowledge = {
   interactions: [],
   ageLimits: [],
   routeLimits: [],
+  vaccines: [],
   conditions: [],
   conditionCues: [],
   labTests: [],

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {isSystemic} from '../../../../contract/rules/medicines/routes';
+import {isVaccine} from '../../../../contract/rules/medicines/vaccines';
 import {ADULT_YEARS} from '../../../../contract/rules/patients/age';
 import type {PrescriptionItem} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../../features/clock/useClock';
@@ -13,6 +14,7 @@ import {FormSheet} from '../../forms/FormSheet';
 import {ChildDose} from './ChildDose';
 import {DefaultChoice} from './DefaultChoice';
 import {DosePreview} from './DosePreview';
+import {GivenHereFields} from './GivenHereFields';
 import {InstructionsField} from './InstructionsField';
 import {LongTermChoice} from './LongTermChoice';
 import {QuantityField} from './QuantityField';
@@ -49,7 +51,8 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
   const asksWeight =
     patient?.weightKg === null &&
     patient.ageYears < ADULT_YEARS &&
-    isSystemic(editor.product.route);
+    isSystemic(editor.product.route) &&
+    !isVaccine(editor.product);
   const preview = (
     <DosePreview
       editor={editor}
@@ -58,7 +61,9 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
       isBrief={isShortWindow}
     />
   );
-  const longTermChoice = <LongTermChoice editor={editor} patient={patient} />;
+  const longTermChoice = !values.isGivenHere && (
+    <LongTermChoice editor={editor} patient={patient} />
+  );
   const defaultChoice = <DefaultChoice editor={editor} />;
 
   return (
@@ -97,13 +102,14 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
             )}
             {asksWeight && <WeightField editor={editor} />}
           </View>
+          <GivenHereFields editor={editor} patientId={patient?.id} />
           <ChildDose editor={editor} />
           <StepsField editor={editor} />
           {!hasTwoPanes && longTermChoice}
         </View>
         <View style={[styles.sections, hasTwoPanes && styles.side]}>
           <InstructionsField editor={editor} />
-          <QuantityField editor={editor} />
+          {!values.isGivenHere && <QuantityField editor={editor} />}
           {hasTwoPanes ? preview : defaultChoice}
         </View>
       </View>

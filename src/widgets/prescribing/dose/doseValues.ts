@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {problem} from '../../../../contract/problems/problems';
 import {quantityOf} from '../../../../contract/rules/directions/quantityOf';
 import {readDirections} from '../../../../contract/rules/directions/readDirections';
 import {
@@ -8,10 +9,11 @@ import {
   toDoseFields,
 } from '../../../../contract/rules/prescribing/doseFields';
 import {isSingleDose} from '../../../../contract/rules/prescribing/editTiming';
+import {doseDetailsOf} from '../../../../contract/rules/prescribing/givenHere';
 import {QUANTITY_UNITS} from '../../../../contract/schemas/directions';
 import type {Medicine} from '../../../../contract/schemas/medicines';
 import {
-  itemInput,
+  patientItemInput,
   type PrescriptionItem,
   typedDirectionsInput,
 } from '../../../../contract/schemas/prescriptions';
@@ -37,6 +39,9 @@ const doseValues = z.object({
   isToBeDefault: z.boolean(),
   /** Null until the doctor says. */
   isLongTerm: z.boolean().nullable(),
+  isGivenHere: z.boolean(),
+  batchNumber: z.string(),
+  nextDoseOn: z.string(),
 });
 
 export type DoseValues = z.input<typeof doseValues>;
@@ -69,7 +74,9 @@ export const readDoseValues = (values: ItemValues, medicine?: Medicine) => {
     item.quantityOverride = {amount: Number(quantityAmount), unit: quantityUnit};
   }
   return {
-    item,
+    item: values.isGivenHere
+      ? {medicineId, name, ...typed, isGivenHere: true, ...doseDetailsOf(values)}
+      : item,
     reading,
     course,
     hasOwnQuantity,
@@ -93,6 +100,9 @@ export const toDoseValues = (item: PrescriptionItem, medicine?: Medicine): DoseV
     weightKg: '',
     isToBeDefault: false,
     isLongTerm: item.isLongTerm ?? null,
+    isGivenHere: item.isGivenHere ?? false,
+    batchNumber: item.batchNumber ?? '',
+    nextDoseOn: item.nextDoseOn ?? '',
   };
   return quantityOverride
     ? {...values, quantityCourse: readDoseValues(values, medicine).course}
@@ -109,13 +119,14 @@ const PATHS: Record<PropertyKey, PropertyKey[]> = {
 /** Turns the fields into an item. `say` words what is missing. */
 export const doseFormInput = (
   findMedicine: (id: string) => Medicine | undefined,
+  today: string,
   say: (missing: 'dose' | 'frequency' | 'days' | 'meaning') => string,
 ) =>
   doseValues.transform((values, context) => {
     const refuse = (path: PropertyKey[], message: string) =>
       context.addIssue({code: 'custom', path, message});
     const {item, reading, faults} = readDoseValues(values, findMedicine(values.medicineId));
-    const {data, error} = itemInput.safeParse(item);
+    const {data, error} = patientItemInput.safeParse(item);
     if (faults.length > 0) {
       faults.forEach(({index, field, message}) =>
         refuse(['steps', index, field], message ?? say(field)),
@@ -123,6 +134,8 @@ export const doseFormInput = (
     } else if (reading.status === 'ambiguous') {
       // No one field is at fault. The preview shows this error, above the meanings.
       refuse(['medicineId'], say('meaning'));
+    } else if (data?.nextDoseOn && data.nextDoseOn <= today) {
+      refuse(['nextDoseOn'], problem('next_dose_not_later'));
     } else {
       error?.issues.forEach(({path, message}) => refuse(PATHS[path[0] ?? ''] ?? path, message));
     }

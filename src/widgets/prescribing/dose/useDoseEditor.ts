@@ -5,14 +5,12 @@ import {UNKNOWN_PRODUCT} from '../../../../contract/rules/directions/product';
 import {toDoseFields} from '../../../../contract/rules/prescribing/doseFields';
 import type {ChildDoseOffer} from '../../../../contract/rules/prescribing/offerChildDose';
 import type {Medicine} from '../../../../contract/schemas/medicines';
-import {
-  type PrescriptionItem,
-  typedDirectionsInput,
-} from '../../../../contract/schemas/prescriptions';
+import {ownDefaultInput, type PrescriptionItem} from '../../../../contract/schemas/prescriptions';
 import {setOwnDefault} from '../../../features/api/groups/groupWrites';
 import {selectFindMedicine} from '../../../features/api/medicines/selectMedicines';
 import {useNewVitals} from '../../../features/api/vitals/useNewVitals';
 import {recordVitals} from '../../../features/api/vitals/vitalsWrites';
+import {useToday} from '../../../features/clock/useClock';
 import {enqueue} from '../../../features/outbox/outboxActions';
 import {useAppDispatch, useAppSelector} from '../../../features/redux/hooks';
 import {NOT_SUBMITTED, useAppForm} from '../../forms/useAppForm';
@@ -50,7 +48,7 @@ export const useDoseEditor = ({
   const findMedicine = useAppSelector(selectFindMedicine);
 
   const form = useAppForm({
-    schema: doseFormInput(findMedicine, missing => t(`dose.missing.${missing}`)),
+    schema: doseFormInput(findMedicine, useToday(), missing => t(`dose.missing.${missing}`)),
     defaultValues: toDoseValues(opened, findMedicine(opened.medicineId)),
     keep: {
       id: ['dose', listId, opened.medicineId],
@@ -58,7 +56,7 @@ export const useDoseEditor = ({
       about: patient?.name,
       openedWith: opened,
     },
-    onSubmit: async ({item, weightKg, isToBeDefault}) => {
+    onSubmit: async ({item, weightKg, isToBeDefault, isGivenHere}) => {
       // Queued ahead of Finalise, so that the server checks the dose with the same weight.
       if (patient && weightKg) {
         const vitals = {...newVitals(patient.id), weightKg};
@@ -69,7 +67,7 @@ export const useDoseEditor = ({
       }
       if (isToBeDefault) {
         const {medicineId, name} = item;
-        const directions = typedDirectionsInput.parse(item);
+        const directions = ownDefaultInput.parse({...item, isGivenHere});
         await dispatch(enqueue(setOwnDefault({medicineId, name, directions})));
       }
       onSave(item);
