@@ -25,6 +25,8 @@ try {
   const settings = readSettings(devSettings, {
     CLINIC_SIGNUP: 'open',
     LOG_LEVEL: 'warn',
+    ALLOW_PLAINTEXT: 'DATABASE_URL,PUBLIC_URL',
+    TRUSTED_PROXIES: '0',
     ...process.env,
     DATABASE_URL: databaseUrl(),
   });

@@ -1,8 +1,11 @@
 import * as z from 'zod';
 
+import {isLoopback, TRANSPORT_RULES} from './transportRules';
+
 const url = (protocol: RegExp, example: string) =>
   z.url({protocol, error: `set it to an address such as ${example}`});
 
+const ADDRESSES = Object.keys(TRANSPORT_RULES);
 const FROM_HINT = 'set it to a sender such as Turnwell <clinic@example.com>';
 
 export const settingsSchema = z.object({
@@ -16,8 +19,16 @@ export const settingsSchema = z.object({
   MAIL_FROM: z.string(FROM_HINT).includes('@'),
   SMS_GATEWAY_URL: url(/^https?$/, 'https://sms.example.com/send').optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
+  ALLOW_PLAINTEXT: z
+    .string()
+    .transform(text => text.split(',').map(name => name.trim()))
+    .refine(
+      names => names.every(name => ADDRESSES.includes(name)),
+      `list any of ${ADDRESSES.join(', ')}`,
+    )
+    .default([]),
   CLINIC_SIGNUP: z.enum(['open', 'closed'], 'set it to open or closed').default('closed'),
-  TRUSTED_PROXIES: z.coerce.number('set it to a count of proxies').int().min(0).default(0),
+  TRUSTED_PROXIES: z.coerce.number('set it to a count of proxies').int().min(0).default(1),
   DATABASE_POOL_SIZE: z.coerce.number('set it to 2 or more').int().min(2).default(16),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'set it to info, warn, error or silent')
@@ -29,12 +40,36 @@ export type Settings = z.infer<typeof settingsSchema>;
 /** A reason not to start that an operator can act on, so it is shown without a stack. */
 export class StartError extends Error {}
 
-export const readSettings = <Schema extends z.ZodType>(schema: Schema, env: NodeJS.ProcessEnv) => {
+const wrongSettings = (faults: string[]) =>
+  new StartError(`Missing or wrong settings. ${faults.join('; ')}`);
+
+/** Addresses come back requiring TLS, unless they are loopback or named in `ALLOW_PLAINTEXT`. */
+export const readSettings = <Read extends Partial<Settings>>(
+  schema: z.ZodType<Read>,
+  env: NodeJS.ProcessEnv,
+) => {
   const filled = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
-  const result = schema.safeParse(filled);
-  if (!result.success) {
-    const faults = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
-    throw new StartError(`Missing or wrong settings. ${faults.join('; ')}`);
+  const {data, error} = schema.safeParse(filled);
+  if (error) {
+    throw wrongSettings(error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`));
   }
-  return result.data;
+  const settings: Record<string, unknown> = {...data};
+  const faults = [];
+  for (const [name, requireTls] of Object.entries(TRANSPORT_RULES)) {
+    const address = settings[name];
+    if (typeof address === 'string' && !data.ALLOW_PLAINTEXT?.includes(name)) {
+      settings[name] = requireTls(address, env);
+      if (!settings[name]) {
+        faults.push(`${name}: use https://, or name it in ALLOW_PLAINTEXT`);
+      }
+    }
+  }
+  // On loopback every client comes through a proxy. Elsewhere either guess would be unsafe.
+  if (data.HOST && !isLoopback(data.HOST) && !filled.TRUSTED_PROXIES) {
+    faults.push('TRUSTED_PROXIES: HOST is not loopback, so say how many proxies stand in front');
+  }
+  if (faults.length > 0) {
+    throw wrongSettings(faults);
+  }
+  return settings as Read;
 };

@@ -37,6 +37,7 @@ export const prepareBuiltServers = async () => {
   const settings = {
     ...CLOCK_ENV,
     DATABASE_URL: databaseUrl,
+    ALLOW_PLAINTEXT: 'DATABASE_URL',
     PGPASSWORD: process.env.PGPASSWORD,
     DATABASE_POOL_SIZE: '6',
     PORT: '0',
@@ -54,8 +55,8 @@ export const prepareBuiltServers = async () => {
     return {child, lines, output, exited: once(child, 'close').then(([code]) => code)};
   };
 
-  const start = async () => {
-    const server = run('main.js');
+  const start = async (changes = {}) => {
+    const server = run('main.js', [], {...settings, ...changes});
     const failed = server.exited.then(() => Promise.reject(new Error(server.lines.join('\n'))));
     const listening = new Promise(resolve =>
       server.output.on(
@@ -78,5 +79,5 @@ export const prepareBuiltServers = async () => {
     await Promise.all([dropDatabase(databaseUrl), rm(folder, {recursive: true})]);
   };
 
-  return {folder, sources, pool, run, start, cleanUp};
+  return {folder, sources, settings, pool, run, start, cleanUp};
 };
