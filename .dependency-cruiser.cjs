@@ -59,6 +59,8 @@ module.exports = {
       'followUps',
       'accounts',
       'clinic',
+      'queue',
+      'bills',
     ]),
     ...folderLayers('src/widgets', [
       'forms',
@@ -108,6 +110,8 @@ module.exports = {
       'paper',
       'merges',
       'audit',
+      'history',
+      'bills',
     ]),
     forbid('server-imports-app', '^server/', '^(src/|web/|node_modules/react)'),
     forbid('contract-imports-a-side', '^contract/', '^(src|web|server)/'),

@@ -2,10 +2,13 @@ import type * as z from 'zod';
 
 import type {Role} from '../schemas/accounts';
 import {auditEndpoints} from './audit';
+import {billEndpoints} from './bills';
+import {cashBookEndpoints} from './cashBook';
 import {centreEndpoints} from './centres';
 import {chartEndpoints} from './chart';
 import {clinicEndpoints} from './clinics';
 import {exportEndpoints} from './exports';
+import {feeEndpoints} from './fees';
 import {followUpEndpoints} from './followUps';
 import {groupEndpoints} from './groups';
 import {importEndpoints} from './imports';
@@ -36,10 +39,13 @@ import {waitingRoomEndpoints} from './waitingRoom';
 /** Every endpoint, by method and path. The app imports only types from here, so it downloads none of it. */
 export const ENDPOINTS = {
   ...auditEndpoints,
+  ...billEndpoints,
+  ...cashBookEndpoints,
   ...centreEndpoints,
   ...chartEndpoints,
   ...clinicEndpoints,
   ...exportEndpoints,
+  ...feeEndpoints,
   ...followUpEndpoints,
   ...groupEndpoints,
   ...importEndpoints,

@@ -1,5 +1,6 @@
 import accounts from './accounts.json';
 import appointments from './appointments.json';
+import bills from './bills.json';
 import centres from './centres.json';
 import common from './common.json';
 import exporting from './exports.json';
@@ -20,6 +21,7 @@ export const PROBLEMS = {
   ...imports,
   ...medicines,
   ...prescribing,
+  ...bills,
   ...centres,
   ...exporting,
   ...followUps,

@@ -6,6 +6,7 @@ const ITEMISED_SUBJECTS = ['prescription', 'report'] as const;
 
 export const RECORD_SUBJECTS = [
   ...ITEMISED_SUBJECTS,
+  'bill',
   'chart',
   'followUp',
   'labValue',
@@ -32,6 +33,19 @@ type Access = ReadVerb | 'refused' | 'exported' | 'exportedWithClinic';
 
 export type AuditVerbs = {
   allergy: 'added' | 'removed' | 'reviewed';
+  bill:
+    | ReadVerb
+    | 'created'
+    | 'edited'
+    | 'waived'
+    | 'cancelled'
+    | 'restored'
+    | 'transferred'
+    | 'linked'
+    | 'paid'
+    | 'refunded'
+    | 'downloaded';
+  cashBook: 'closed' | 'downloaded';
   centre: 'linked' | 'unlinked' | 'codeMade';
   chart:
     | ReadVerb

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {dateField, idField, instantField} from './common';
 import {paperFields} from './paper';
+import {feesSchema} from './fees';
 
 export const doctorSchema = z.object({
   id: idField,
@@ -31,6 +32,9 @@ export const clinicSchema = z.object({
   name: z.string(),
   timezone: z.string(),
   country: z.string(),
+  currency: z.string(),
+  /** Null for a clinic that takes no fees through Turnwell. */
+  fees: feesSchema.nullable(),
   address: z.string(),
   phone: z.string().nullable(),
   logoId: idField.nullable(),

@@ -9,6 +9,10 @@ export const EVENT_TYPES = [
   'patient.changed',
   'visit.changed',
   'chart.changed',
+  'bill.changed',
+  /** A bill of an earlier day changed. */
+  'due.changed',
+  'cashbook.changed',
   'medicine.changed',
   'group.changed',
   'clinic.changed',

@@ -23,6 +23,9 @@ const figuresSchema = z.object({
   followUpsKept: z.number(),
   results: z.number(),
   turnaroundMin: z.number().nullable(),
+  /** Payments less refunds, in the currency's smallest unit. */
+  takings: z.number(),
+  receipts: z.number(),
 });
 
 export const summarySchema = z.object({

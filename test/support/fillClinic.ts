@@ -69,6 +69,7 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     await idOf(clinic.addPatient({name: `${mark} twice`})),
   ];
   const medicine = await idOf(doctor.post('/medicines', {name: `${mark} syrup`, form: 'syrup'}));
+  const bill = await idOf(desk.post('/bills', {...who, lines: [{name: mark, amount: 30000}]}));
   const taken = `/patients/${record.id}/medicines`;
   const spreadsheet = uploadForm(
     'Name,Sex,Date of birth\nImported One,F,1980-02-23\n',
@@ -94,6 +95,9 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     followUp: await idOf(
       doctor.post('/followups', {...who, visitId, dueDate: '2099-01-01', note: mark}),
     ),
+    bill,
+    payment: await idOf(desk.post(`/bills/${bill}/payments`, {amount: 10000, method: 'cash'})),
+    closing: await idOf(desk.post('/cashbook/closings', {counted: 10000, note: mark})),
     medicine,
     fromElsewhere: await idOf(desk.post(taken, {medicineId: medicine})),
     stop: await idOf(doctor.post(`${taken}/stop`, {medicineId: medicine, reason: mark})),

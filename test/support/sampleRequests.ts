@@ -29,6 +29,8 @@ const KIND_BY_FIELD = {
 
 const KIND_BY_PATH = {
   audit: 'prescription',
+  bills: 'bill',
+  cashbook: 'closing',
   centres: 'lab',
   conditions: 'condition',
   'display-links': 'display',
@@ -56,6 +58,7 @@ const KIND_BY_PATH = {
 
 // What the body's `id` names, where the path has an `id` too.
 const KIND_CREATED = {
+  '/bills/:id/payments': 'payment',
   '/patients/:id/medicines': 'fromElsewhere',
   '/patients/:id/medicines/stop': 'stop',
 };
@@ -66,8 +69,11 @@ const TEXT_BY_FIELD = {
   phone: '+919822011111',
   timezone: 'Asia/Kolkata',
   country: 'IN',
+  upiId: 'clinic@bank',
   code: '123456',
 };
+
+const NUMBER_BY_FIELD = {amount: 100};
 
 // What a schema's own rules ask for beyond its required fields, given the field under test.
 const EXTRA_BODY = {
@@ -147,6 +153,7 @@ export const sampleRequest = (route, ids, slot, value) => {
       schema.enum?.[0] ??
       schema.const ??
       byFormat[schema.format] ??
+      NUMBER_BY_FIELD[field] ??
       byType[schema.type] ??
       TEXT_BY_FIELD[field] ??
       'sample of text'

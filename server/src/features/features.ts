@@ -8,10 +8,13 @@ import type {Registry} from '../shared/services';
 import {sendSms} from '../shared/sms/sendSms';
 import {accountsFeature} from './accounts/routes';
 import {auditFeature} from './audit/routes';
+import {billsFeature} from './bills/routes';
+import {cashBookFeature} from './cashBook/routes';
 import {centresFeature} from './centres/routes';
 import {chartFeature} from './chart/routes';
 import {clinicsFeature} from './clinics/routes';
 import {exportsFeature} from './exports/routes';
+import {feesFeature} from './fees/routes';
 import {followUpsFeature} from './followUps/routes';
 import {groupsFeature} from './groups/routes';
 import {historyFeature} from './history/routes';
@@ -59,6 +62,9 @@ const FEATURES: Feature[] = [
   ordersFeature,
   reportsFeature,
   followUpsFeature,
+  feesFeature,
+  billsFeature,
+  cashBookFeature,
   recallFeature,
   waitingRoomFeature,
   noticesFeature,

@@ -1,5 +1,7 @@
 import {accountApi} from '../../features/api/accounts/accountApi';
 import {auditApi} from '../../features/api/audit/auditApi';
+import {billsApi, duesApi} from '../../features/api/bills/billsApi';
+import {cashBookApi} from '../../features/api/cashBook/cashBookApi';
 import {centresApi} from '../../features/api/centres/centresApi';
 import {chartApi} from '../../features/api/chart/chartApi';
 import {clinicApi} from '../../features/api/clinic/clinicApi';
@@ -43,6 +45,9 @@ const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   LabValue: labValuesApi,
   LabTest: labTestsApi,
   FollowUp: followUpsApi,
+  Bill: billsApi,
+  Due: duesApi,
+  CashBook: cashBookApi,
   Recall: recallApi,
   Order: ordersApi,
   Centre: centresApi,

@@ -1,11 +1,14 @@
 /** One for each subject. `app/store/subjects.ts` does not compile until the subject is declared. */
 export type TagType =
   | 'Audit'
+  | 'Bill'
+  | 'CashBook'
   | 'Centre'
   | 'Chart'
   | 'Clinic'
   | 'Danger'
   | 'DisplayLink'
+  | 'Due'
   | 'FollowUp'
   | 'Group'
   | 'Habit'

@@ -20,6 +20,7 @@ export const clinicWithEveryKind = async server => {
   await desk.post('/observations', {patientId: patient.id, test: 'Sodium', value: '140'});
   await desk.post('/followups', {...withDoctor, dueDate: shiftDate(visit.date, 10)});
   await doctor.post('/prescriptions', {visitId: visit.id, status: 'sent', items: [PARACETAMOL]});
+  await desk.post('/bills', {...withDoctor, lines: [{name: 'Dressing', amount: 15000}]});
   await desk.post('/conditions', {patientId: patient.id, text: 'T2DM'});
   await desk.post(`/patients/${patient.id}/medicines`, {medicineId: CETIRIZINE.medicineId});
   await doctor.post(`/patients/${patient.id}/medicines/stop`, {medicineId: CETIRIZINE.medicineId});

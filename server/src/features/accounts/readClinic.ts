@@ -1,6 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
 import type {Clinic} from '../../../../contract/schemas/clinics';
+import {currencyOf} from '../../shared/currencyOf';
 import {type Params, preparedUnscoped} from '../../shared/database/statements';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -47,6 +48,7 @@ export const readClinic = async (
   const hours = clinic.hasHours ? await readHours({unscopedDb}, clinicId, day.today) : undefined;
   return {
     ...clinic,
+    currency: currencyOf(clinic),
     ...day,
     doctors: hours ? doctors.map(doctor => ({...doctor, hours: hours.get(doctor.id)})) : doctors,
   };

@@ -9,6 +9,7 @@ import type {TeamCall} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {readClinic} from '../accounts/readClinic';
+import {countryChanging} from './hooks';
 import {requireTimezone} from './requireTimezone';
 import {clinics} from './tables';
 
@@ -21,6 +22,9 @@ export const changeClinic = async (call: TeamCall, change: ClinicChangeInput) =>
   }
   if (change.timezone) {
     requireTimezone(change.timezone);
+  }
+  if (change.country) {
+    await countryChanging.run(call, {country: change.country});
   }
   if (fields.length > 0) {
     const phone =

@@ -1,5 +1,6 @@
-import {boolean, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {boolean, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
+import type {Fees} from '../../../../contract/schemas/fees';
 import {instant, primaryId} from '../../shared/database/columns';
 
 export const clinics = pgTable('clinics', {
@@ -18,6 +19,8 @@ export const clinics = pgTable('clinics', {
   selfBooking: boolean().notNull().default(false),
   selfBookingLimit: integer().notNull().default(2),
   requiresTwoStep: boolean().notNull().default(false),
+  /** Here so that it comes with the caller, and a check-in needs no query to see that it is null. */
+  fees: jsonb().$type<Fees>(),
   isChecklistHidden: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });

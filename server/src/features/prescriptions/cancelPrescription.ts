@@ -4,7 +4,7 @@ import {rebuildMedicineList} from '../chart/medicineLists';
 import {lockFacts} from '../patients/lockFacts';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {findPrescription, type FoundPrescription, lockPrescription} from './findPrescription';
-import {hasNextDose, nextDosesCancelled} from './hooks';
+import {hasNextDose, nextDosesCancelled, prescriptionChanged} from './hooks';
 import {presentPrescription} from './presentPrescription';
 import {recheckPrescriptions} from './recheckPrescriptions';
 import {refuseInState} from './refuseInState';
@@ -37,5 +37,6 @@ export const cancelPrescription = async (call: Call<'doctor'>, id: string) => {
   await rebuildMedicineList(call, patient);
   // Clears the warnings that it raised on other prescriptions.
   await recheckPrescriptions(call, patient);
+  await prescriptionChanged.run(call, row);
   return presentPrescription(call, row, 'cancelled');
 };

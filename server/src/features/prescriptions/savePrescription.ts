@@ -18,7 +18,7 @@ import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {finaliseDraft} from './finaliseDraft';
 import {findBlockedDraftId} from './findBlockedDraftId';
 import {findPrescription} from './findPrescription';
-import {hasNextDose, nextDosesSet} from './hooks';
+import {hasNextDose, nextDosesSet, prescriptionChanged} from './hooks';
 import {presentPrescription} from './presentPrescription';
 import {type PrescribingRecord, readPrescribingRecord} from './readPrescribingRecord';
 import {recheckPrescriptions} from './recheckPrescriptions';
@@ -165,6 +165,7 @@ export const savePrescription = async (
   if (hasNextDose(row)) {
     await nextDosesSet.run(call, row);
   }
+  await prescriptionChanged.run(call, row);
   const hasNoUsers = Boolean(row.pharmacyId && record.centre?.hasNoUsers);
   return {...answerSent(call, row), hasNoUsers};
 };

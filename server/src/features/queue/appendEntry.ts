@@ -14,6 +14,7 @@ import {patients} from '../patients/tables';
 import {announceEntry} from './announceEntry';
 import {awayUntilOf, nextAvailable, readSittingStarts} from './availability';
 import {IS_ACTIVE, NEAR_FRONT_AHEAD, queueDates} from './entries';
+import {entryStatusChanged} from './hooks';
 import {queueLocks} from './lockQueues';
 import {tokenCounters, waitEntries} from './tables';
 import {textTokenLink} from './textTokenLink';
@@ -123,6 +124,7 @@ export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
   if (outcome.hasLabValues) {
     call.emit('danger.changed', entry.patientId, toTeam(clinicId));
   }
+  await entryStatusChanged.run(call, {entries: [entry]});
   if (clinic.tokenSms) {
     await textTokenLink(call, entry);
   }

@@ -12,6 +12,7 @@ import {selectActive} from './activeEntries';
 import {announceEntry} from './announceEntry';
 import {closeEntriesBefore} from './closeOvernight';
 import {type EntryRow, queueDates} from './entries';
+import {entryStatusChanged} from './hooks';
 import {waitEntries} from './tables';
 import {notifyMovedUp} from './turnNotices';
 
@@ -24,6 +25,10 @@ const takeOut = async (work: Work, scope: AccessScope, entry: EntryRow) => {
   );
   announceEntry(work, entry, 'removed');
   await notifyMovedUp(work, queue);
+  await entryStatusChanged.run(work, {
+    entries: [{...entry, status: 'removed'}],
+    before: entry.status,
+  });
 };
 
 const isStillToBeSeen = async (scope: AccessScope, entry: EntryRow) =>
@@ -49,5 +54,6 @@ export const applyDeathToQueues = async (work: Work, {id, clinicId, diedOn}: Pat
       async entry => entry.date >= openFrom && isStillToBeSeen(scope, entry),
     );
     restored.forEach(entry => announceEntry(work, entry, 'restored'));
+    await entryStatusChanged.run(work, {entries: restored, before: 'removed'});
   }
 };

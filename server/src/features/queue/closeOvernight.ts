@@ -7,6 +7,7 @@ import type {Work} from '../../shared/work/work';
 import {clinics} from '../clinics/tables';
 import {announceEntry} from './announceEntry';
 import {IS_ACTIVE, queueDates} from './entries';
+import {entryStatusChanged} from './hooks';
 import {lockQueues} from './lockQueues';
 import {waitEntries} from './tables';
 
@@ -26,6 +27,10 @@ export const closeEntriesBefore = async (
     .update(waitEntries, isLeftOver, {status})
     .returning();
   closed.forEach(entry => announceEntry(work, entry, 'closedOvernight'));
+  await entryStatusChanged.run(work, {
+    entries: closed.filter(entry => entry.status === 'removed'),
+    before: 'waiting',
+  });
 };
 
 export const closeOvernight: Sweep = async services => {

@@ -5,6 +5,7 @@ import type {ClinicCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {announceEntry, type EntryVerb} from './announceEntry';
 import {type EntryRow, hasDayClosed, statusAfterClose} from './entries';
+import {entryStatusChanged} from './hooks';
 import {waitEntries} from './tables';
 
 type Changes = PgUpdateSetSource<typeof waitEntries> & {status?: WaitStatus};
@@ -26,9 +27,13 @@ export const saveEntry = async (
   const status =
     changes.status && hasDayClosed(call, entry) ? statusAfterClose(changes.status) : changes.status;
   announceEntry(call, entry, verb);
-  return foundOrDenied(
+  const saved = foundOrDenied(
     await call.scope.update(waitEntries, entry.id, {...changes, status}).returning(),
   );
+  if (saved.status !== entry.status) {
+    await entryStatusChanged.run(call, {entries: [saved], before: entry.status});
+  }
+  return saved;
 };
 
 export const closeEntry = (

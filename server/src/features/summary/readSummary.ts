@@ -19,6 +19,8 @@ const NO_FIGURES: Figures = {
   followUpsKept: 0,
   results: 0,
   turnaroundMin: null,
+  takings: 0,
+  receipts: 0,
 };
 
 const spanning = (numbers: number[]) => {

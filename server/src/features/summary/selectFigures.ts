@@ -4,6 +4,7 @@ import type {Figures} from '../../../../contract/schemas/summary';
 import {preparedSql} from '../../shared/access/prepared';
 import type {Params} from '../../shared/database/statements';
 import {members} from '../accounts/tables';
+import {bills, payments} from '../bills/tables';
 import {followUps} from '../followUps/tables';
 import {orders} from '../orders/tables';
 import {consultationMinutes, isTimedConsultation, minutes} from '../queue/consultationTime';
@@ -67,6 +68,10 @@ export const selectFigures = preparedSql<Row, Values>(
       and report.id = (
         select id from ${reports} where order_id = report.order_id and withdrawn_at is null
         order by resulted_at, id limit 1)
+    union all
+    select 'payment', (select doctor_id from ${bills} where id = bill_id),
+      ${slotOf(range, sql`date`, sql`taken_at`)}, amount, null, null, null
+    from ${payments} where ${scope.covers(payments)} and ${isInPeriod(range, sql`date`)}
   )
   select slot, doctor_id as "doctorId",
     (select display_name from ${members} where id = doctor_id) as "displayName",
@@ -79,7 +84,9 @@ export const selectFigures = preparedSql<Row, Values>(
     ${count('kept', 'missed')} as "followUpsDue",
     ${count('kept')} as "followUpsKept",
     ${count('result')} as results,
-    ${median(sql`turnaround`)} as "turnaroundMin"
+    ${median(sql`turnaround`)} as "turnaroundMin",
+    coalesce(sum(amount) filter (where kind = 'payment'), 0)::float8 as takings,
+    count(*) filter (where kind = 'payment')::int as receipts
   from facts
   group by grouping sets ((), slot, doctor_id)
   -- A follow-up has no hour.

@@ -3,6 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {recordLastVisit} from '../patients/updatePatient';
+import {visitFinished} from './hooks';
 import {visits} from './tables';
 
 /** Marks an open visit done. Call `lockPatients` first, since this changes the patient too. */
@@ -16,6 +17,7 @@ export const finishVisit = async (call: TeamCall, id: string) => {
     await recordLastVisit(call, {id: finished.patientId, clinicId: actor.clinicId}, finished.date);
     call.audit('visit.finished', finished);
     call.emit('visit.changed', id, toTeam(actor.clinicId));
+    await visitFinished.run(call, {visitId: id});
   }
   return finished;
 };

@@ -13,6 +13,7 @@ import type {AppThunk} from '../../redux/storeTypes';
 import {savedViews} from './auditWrites';
 
 const TAGS: Record<ReadSubject, TagType> = {
+  bill: 'Bill',
   chart: 'Chart',
   followUp: 'FollowUp',
   labValue: 'LabValue',

@@ -1,7 +1,8 @@
+import {applyFeesChange} from '../../../../contract/rules/money/fees';
 import type {Clinic} from '../../../../contract/schemas/clinics';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
-import {changeClinic, setDoctorAway} from './clinicWrites';
+import {changeClinic, changeFees, setDoctorAway} from './clinicWrites';
 
 export const clinicApi = defineSubject({
   tag: 'Clinic',
@@ -11,6 +12,7 @@ export const clinicApi = defineSubject({
   offline: null,
   pending: definePending<Clinic>(({update}) => [
     update(changeClinic, ({input}) => input),
+    update(changeFees, ({input}, {fees}) => ({fees: applyFeesChange(fees, input)})),
     update(setDoctorAway, ({input: {doctorId, ...away}}, {doctors}) => ({
       doctors: doctors.map(doctor => (doctor.id === doctorId ? {...doctor, ...away} : doctor)),
     })),

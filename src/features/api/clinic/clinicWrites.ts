@@ -1,4 +1,5 @@
 import type {ClinicChangeInput} from '../../../../contract/schemas/clinicSettings';
+import type {FeesChange} from '../../../../contract/schemas/fees';
 import type {AwayInput} from '../../../../contract/schemas/members';
 import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
@@ -7,6 +8,12 @@ export const changeClinic = defineWrite('changeClinic', (body: ClinicChangeInput
   ...toRequest('PATCH /clinic', body),
   refreshes: ['Clinic', 'Queue'],
   title: {key: 'accounts:writes.clinic'},
+}));
+
+export const changeFees = defineWrite('changeFees', (body: FeesChange) => ({
+  ...toRequest('PATCH /fees', body),
+  refreshes: ['Clinic'],
+  title: {key: 'bills:writes.fees'},
 }));
 
 export const setDoctorAway = defineWrite(

@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import admin from './admin.json';
 import audit from './audit.json';
+import bills from './bills.json';
 import centres from './centres.json';
 import chart from './chart.json';
 import common from './common.json';
@@ -25,6 +26,7 @@ export const hindi = {
   accounts,
   admin,
   audit,
+  bills,
   centres,
   chart,
   common,

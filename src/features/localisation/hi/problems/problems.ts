@@ -1,5 +1,6 @@
 import accounts from './accounts.json';
 import appointments from './appointments.json';
+import bills from './bills.json';
 import centres from './centres.json';
 import common from './common.json';
 import exporting from './exports.json';
@@ -13,6 +14,7 @@ import sending from './sending.json';
 
 export const problems = {
   ...accounts,
+  ...bills,
   ...centres,
   ...common,
   ...exporting,
