@@ -78,6 +78,7 @@ module.exports = {
       'labValues',
       'visits',
       'reports',
+      'paper',
       'orders',
       'prescribing',
       'chart',

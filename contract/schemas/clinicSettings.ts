@@ -58,5 +58,4 @@ export const clinicProgressSchema = z.object({
 
 export type ClinicChangeInput = z.infer<typeof clinicChangeInput>;
 export type NewClinicInput = z.infer<typeof newClinicInput>;
-export type ChecklistStep = (typeof CHECKLIST_STEPS)[number];
 export type ClinicProgress = z.infer<typeof clinicProgressSchema>;

@@ -98,7 +98,7 @@ test("Acceptance check 11: a patient opens their own prescription as a PDF, and 
   await own.goto(`prescriptions/${id}/pdf`);
   await expect(own.locator('canvas').first()).toBeVisible();
   const [download] = await Promise.all([own.waitForEvent('download'), press(own, 'Share')]);
-  expect(download.suggestedFilename()).toMatch(/^prescription-.*\.pdf$/);
+  expect(download.suggestedFilename()).toMatch(/^Test-Clinic-prescription-[\d-]{10}\.pdf$/);
 });
 
 test('a token link and a display stay live without a sign-in, through a dropped connection', async ({

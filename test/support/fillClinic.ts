@@ -112,6 +112,7 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
       }),
     ),
     merge: await idOf(desk.post('/merges', {keptId, duplicateId})),
+    picture: await idOf(desk.post('/clinic/logo', uploadForm(await samplePicture(), 'logo.png'))),
     display: await idOf(desk.post('/display-links', {name: mark})),
     import: await idOf(desk.post('/imports/patients', spreadsheet)),
     notice: (await patient.get('/notices')).items[0].id,

@@ -49,6 +49,7 @@ const KIND_BY_PATH = {
   observations: 'labValue',
   orders: 'order',
   patients: 'patient',
+  pictures: 'picture',
   prescriptions: 'prescription',
   reports: 'report',
   visits: 'visit',

@@ -88,6 +88,13 @@ const describePharmacies = (live: Prescriptions) => {
   return [...new Set(names)].join('; ');
 };
 
+const describeStatus = ({visit, isUnderWay}: VisitRecords) => {
+  if (isUnderWay) {
+    return 'Not final: the visit is still under way';
+  }
+  return visit.amendedAt ? 'Amended after the visit' : '';
+};
+
 /** The page that the patient takes home. It never has the notes, or a cancelled medicine. */
 export const toVisitSheet = (records: VisitRecords): PageContent => {
   const {visit, patient, prescriptions} = records;
@@ -116,7 +123,10 @@ export const toVisitSheet = (records: VisitRecords): PageContent => {
       section('advice', [visit.advice]),
       {...section('nextVisit', nextVisits), isBold: true},
     ],
-    closing: [{label: 'Pharmacy', value: describePharmacies(live)}],
+    closing: [
+      {label: 'Pharmacy', value: describePharmacies(live)},
+      {label: 'Status', value: describeStatus(records), isAlert: records.isUnderWay},
+    ],
     isSigned: true,
   };
 };

@@ -16,6 +16,8 @@ type Unsent = {isUnsent?: boolean};
 /** Prescriptions and orders are the visit's. The other lists may hold any of the patient's. */
 export type VisitRecords = {
   visit: Omit<Visit, 'notes'>;
+  /** Someone else is asking for the sheet before the doctor has signed it. */
+  isUnderWay?: boolean;
   patient: SignedDetails['patient'];
   corrections: string[];
   /** Oldest first. `at` orders each against the stops. */
@@ -26,7 +28,7 @@ export type VisitRecords = {
   stops: Omit<StoredMedicineHistory['stops'][number], 'memberName'>[];
   followUps: readonly Pick<
     FollowUp,
-    'visitId' | 'doctorId' | 'dueDate' | 'status' | 'note' | 'createdAt'
+    'visitId' | 'prescriptionId' | 'doctorId' | 'dueDate' | 'status' | 'note' | 'createdAt'
   >[];
 };
 
@@ -53,10 +55,13 @@ export const listVisitStops = ({visit, stops}: VisitRecords) => {
 /** The desk sets a follow-up without naming the visit, as the patient leaves. */
 export const listNextVisits = ({visit, followUps}: Pick<VisitRecords, 'visit' | 'followUps'>) =>
   followUps
-    .filter(({visitId, doctorId, createdAt, status}) => {
+    .filter(({visitId, prescriptionId, doctorId, createdAt, status}) => {
       const sinceStart = Date.parse(createdAt) - Date.parse(visit.createdAt);
       const isSetAtDesk =
-        doctorId === visit.doctorId && sinceStart >= 0 && sinceStart < DESK_FOLLOW_UP_MS;
+        !prescriptionId &&
+        doctorId === visit.doctorId &&
+        sinceStart >= 0 &&
+        sinceStart < DESK_FOLLOW_UP_MS;
       return status !== 'cancelled' && (visitId ? visitId === visit.id : isSetAtDesk);
     })
     .sort((a, b) => a.dueDate.localeCompare(b.dueDate));

@@ -27,6 +27,20 @@ export const prescribingScreens: ScreenEntry[] = [
     audience: ROLES,
   },
   {
+    name: 'VisitSheet',
+    load: () => import('../../screens/records/VisitSheetScreen').then(m => m.VisitSheetScreen),
+    path: 'patients/:patientId/visits/:visitId/sheet',
+    titleKey: 'paper:sheet.title',
+    audience: ['doctor', 'staff', 'patient'],
+  },
+  {
+    name: 'Paper',
+    load: () => import('../../screens/doctor/PaperScreen').then(m => m.PaperScreen),
+    path: 'paper',
+    titleKey: 'paper:title',
+    audience: ['doctor'],
+  },
+  {
     name: 'Settings',
     load: () => import('../../screens/doctor/SettingsScreen').then(m => m.SettingsScreen),
     path: 'settings',

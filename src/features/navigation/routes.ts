@@ -28,6 +28,8 @@ export type Routes = {
   Consultation: {visitId: string; patientId: string};
   Prescription: {prescriptionId: string};
   PrescriptionPdf: {prescriptionId: string};
+  VisitSheet: {visitId: string; patientId: string};
+  Paper: undefined;
   Settings: undefined;
   Groups: undefined;
   GroupEditor: {groupId?: string} | undefined;

@@ -17,6 +17,7 @@ import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {CredentialsPrompt} from '../../widgets/paper/CredentialsPrompt';
 import {AwayNotice} from '../../widgets/queue/AwayNotice';
 import {AwaySheet} from '../../widgets/queue/AwaySheet';
 import {ClosedEntries} from '../../widgets/queue/ClosedEntries';
@@ -93,7 +94,12 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
         )}
         empty={{icon: Armchair, title: t('empty'), text: t('emptyForDoctor'), action: getStarted}}
         header={header}
-        footer={line && <ClosedEntries line={line} />}
+        footer={
+          <View style={styles.footer}>
+            {line && <ClosedEntries line={line} />}
+            <CredentialsPrompt />
+          </View>
+        }
       />
       {line && <QueueAnnouncer line={line} />}
       {menu}
@@ -116,5 +122,6 @@ export const QueueScreen = () => {
 
 const styles = StyleSheet.create({
   header: {gap: space.md},
+  footer: {gap: space.sm},
   gutter: {marginHorizontal: space.gutter},
 });

@@ -1,5 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Pill from 'lucide-react-native/icons/pill';
+import Signature from 'lucide-react-native/icons/signature';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -25,7 +26,7 @@ import {usePharmacy} from '../../widgets/prescribing/usePharmacy';
 const PRINTED_FIELDS = ['qualification', 'registrationNumber'] as const;
 
 export const SettingsScreen = () => {
-  const {t} = useTranslation(['prescribing', 'common']);
+  const {t} = useTranslation(['prescribing', 'common', 'paper']);
   const navigation = useAppNavigation();
   const profile = useProfile();
   const changeProfile = useChangeProfile();
@@ -72,6 +73,11 @@ export const SettingsScreen = () => {
                   onSave={text => changeProfile({[field]: text})}
                 />
               ))}
+              <SettingsRow
+                icon={Signature}
+                label={t('paper:title')}
+                onPress={() => navigation.navigate('Paper')}
+              />
             </GroupedCard>
           </>
         }

@@ -6,16 +6,18 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
-import {HistoryList} from '../../widgets/records/HistoryList';
+import {OwnVisitsList} from '../../widgets/paper/OwnVisitsList';
+import {OwnPrescriptionsList} from '../../widgets/records/OwnPrescriptionsList';
 import {ResultsList} from '../../widgets/records/ResultsList';
 
-const KINDS = ['prescriptions', 'reports'] as const;
+const LISTS = {prescriptions: OwnPrescriptionsList, visits: OwnVisitsList, reports: ResultsList};
+const KINDS = Object.keys(LISTS) as (keyof typeof LISTS)[];
 
 export const MyRecordsScreen = () => {
   const {t} = useTranslation(['wait', 'common']);
   const member = useMember();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('prescriptions');
-  const List = kind === 'prescriptions' ? HistoryList : ResultsList;
+  const List = LISTS[kind];
 
   return (
     <Screen

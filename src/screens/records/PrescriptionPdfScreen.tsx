@@ -10,10 +10,7 @@ import {PrintAndShare} from '../../widgets/documents/PrintAndShare';
 export const PrescriptionPdfScreen = ({route: {params}}: RouteProps<'PrescriptionPdf'>) => {
   const {t} = useTranslation('wait', {keyPrefix: 'pdf'});
   const source = usePrescriptionPdf(params.prescriptionId);
-  const file = source.data && {
-    ...source.data,
-    name: `prescription-${params.prescriptionId.slice(0, 8)}.pdf`,
-  };
+  const file = source.data;
 
   return (
     <Screen title={t('title')} footer={file && <PrintAndShare file={file} />}>

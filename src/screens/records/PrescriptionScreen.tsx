@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import Pill from 'lucide-react-native/icons/pill';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -101,6 +102,18 @@ export const PrescriptionScreen = ({route}: RouteProps<'Prescription'>) => {
         <SettingsRow
           icon={FileText}
           label={t('prescription.pdf')}
+          detail={t('sheet.detail', {ns: 'paper'})}
+          onPress={() =>
+            navigation.navigate('VisitSheet', {
+              visitId: prescription.visitId,
+              patientId: prescription.patientId,
+            })
+          }
+        />
+        <SettingsRow
+          icon={Pill}
+          label={t('sheet.pharmacyCopy', {ns: 'paper'})}
+          detail={t('sheet.pharmacyCopyDetail', {ns: 'paper'})}
           onPress={() => navigation.navigate('PrescriptionPdf', {prescriptionId})}
         />
         <SettingsRow

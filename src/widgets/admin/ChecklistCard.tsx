@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Check from 'lucide-react-native/icons/check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import IdCard from 'lucide-react-native/icons/id-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -9,11 +10,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import X from 'lucide-react-native/icons/x';
 
 import type {Clinic} from '../../../contract/schemas/clinics';
-import {
-  CHECKLIST_STEPS,
-  type ChecklistStep,
-  type ClinicProgress,
-} from '../../../contract/schemas/clinicSettings';
+import {CHECKLIST_STEPS, type ClinicProgress} from '../../../contract/schemas/clinicSettings';
+import {useProfile} from '../../features/api/accounts/useProfile';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
@@ -23,10 +21,14 @@ import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {useKeptSheet} from '../forms/useReopen';
-import {LetterheadSheet} from './LetterheadSheet';
+import {CredentialsSheet} from '../paper/CredentialsSheet';
+import {AddressSheet} from './AddressSheet';
 import {useChangeClinic} from './useChangeClinic';
 
+const DOCTORS_STEPS = ['credentials', ...CHECKLIST_STEPS] as const;
+
 const ICONS = {
+  credentials: IdCard,
   profile: MapPin,
   team: UsersRound,
   patient: UserRoundPlus,
@@ -43,22 +45,30 @@ const SCREENS = {
 type ChecklistCardProps = {clinic: Clinic; progress: ClinicProgress};
 
 /** A new clinic's first steps. Hidden once they are done, or by an admin. */
-export const ChecklistCard = ({
-  clinic,
-  progress: {checklist, isChecklistHidden},
-}: ChecklistCardProps) => {
+export const ChecklistCard = ({clinic, progress}: ChecklistCardProps) => {
   const {t} = useTranslation(['admin', 'common']);
   const navigation = useAppNavigation();
   const {apply} = useChangeClinic();
   const [isEditingProfile, setIsEditingProfile] = useKeptSheet(['letterhead']);
-  const total = CHECKLIST_STEPS.length;
-  const done = CHECKLIST_STEPS.filter(step => checklist[step]).length;
-  if (isChecklistHidden || done === total) {
+  const [isEditingCredentials, setIsEditingCredentials] = useKeptSheet(['credentials']);
+  const {role, qualification, registrationNumber} = useProfile() ?? {};
+  const steps = role === 'doctor' ? DOCTORS_STEPS : CHECKLIST_STEPS;
+  const checklist = {...progress.checklist, credentials: qualification && registrationNumber};
+  const total = steps.length;
+  const done = steps.filter(step => checklist[step]).length;
+  if (progress.isChecklistHidden || done === total) {
     return null;
   }
 
-  const handleStep = (step: ChecklistStep) =>
-    step === 'profile' ? setIsEditingProfile(true) : navigation.navigate(SCREENS[step]);
+  const handleStep = (step: (typeof steps)[number]) => {
+    if (step === 'profile') {
+      setIsEditingProfile(true);
+    } else if (step === 'credentials') {
+      setIsEditingCredentials(true);
+    } else {
+      navigation.navigate(SCREENS[step]);
+    }
+  };
 
   return (
     <>
@@ -81,7 +91,7 @@ export const ChecklistCard = ({
             style={styles.progress}
           />
         </View>
-        {CHECKLIST_STEPS.map(step =>
+        {steps.map(step =>
           checklist[step] ? (
             <ListRow
               key={step}
@@ -101,8 +111,9 @@ export const ChecklistCard = ({
         )}
       </Card>
       {isEditingProfile && (
-        <LetterheadSheet clinic={clinic} onClose={() => setIsEditingProfile(false)} />
+        <AddressSheet clinic={clinic} onClose={() => setIsEditingProfile(false)} />
       )}
+      {isEditingCredentials && <CredentialsSheet onClose={() => setIsEditingCredentials(false)} />}
     </>
   );
 };

@@ -6,6 +6,7 @@ import {formatPhone} from '../../features/localisation/formatPhone';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {EditableRow} from '../forms/EditableRow';
+import {PictureRow} from '../paper/PictureRow';
 import {RegionRow} from './RegionRow';
 import {useChangeClinic} from './useChangeClinic';
 
@@ -60,6 +61,7 @@ export const ClinicProfileCard = ({clinic, isEditable}: ClinicProfileCardProps) 
         field={{kind: 'phone', hint}}
         onSave={phone => save({phone})}
       />
+      <PictureRow kind="logo" id={clinic.logoId} />
       <RegionRow region={clinic} onChange={apply} />
     </Card>
   );

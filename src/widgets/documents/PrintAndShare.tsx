@@ -9,9 +9,14 @@ import {useDevice} from '../../shared/device/useDevice';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 
-type PrintAndShareProps = {file: FileContent; style?: StyleProp<ViewStyle>};
+type PrintAndShareProps = {
+  file: FileContent;
+  /** Prints in another way than from the file. */
+  onPrint?: () => unknown;
+  style?: StyleProp<ViewStyle>;
+};
 
-export const PrintAndShare = ({file, style}: PrintAndShareProps) => {
+export const PrintAndShare = ({file, onPrint, style}: PrintAndShareProps) => {
   const {t} = useTranslation('device');
   const {output} = useDevice();
   const toaster = useToaster();
@@ -23,7 +28,7 @@ export const PrintAndShare = ({file, style}: PrintAndShareProps) => {
         variant="grey"
         icon={Printer}
         label={t('print')}
-        onPress={() => print(file).catch(() => toaster.error(t('notPrinted')))}
+        onPress={onPrint ?? (() => print(file).catch(() => toaster.error(t('notPrinted'))))}
       />
       <Button
         icon={Share2}

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Printer from 'lucide-react-native/icons/printer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +16,7 @@ import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
+import {VisitSheetButton} from '../documents/VisitSheetButton';
 import {PrescribedItems} from './PrescribedItems';
 import {PrescriptionStatus} from './PrescriptionStatus';
 import {VisitNotes} from './VisitNotes';
@@ -32,7 +32,7 @@ type PrescriptionCardProps = {
 export const PrescriptionCard = memo(({prescription, visit, onRepeat}: PrescriptionCardProps) => {
   const {t} = useTranslation('records');
   const navigation = useAppNavigation();
-  const {id, signed, items, isStuck, pharmacyId, isUnlinked, hasNoUsers} = prescription;
+  const {id, signed, items, isStuck, status, visitId, patientId} = prescription;
   const date = useFormats().day(dateOfPrescription(prescription), useToday());
 
   return (
@@ -61,13 +61,7 @@ export const PrescriptionCard = memo(({prescription, visit, onRepeat}: Prescript
               onPress={() => onRepeat(items)}
             />
           )}
-          {signed && (!pharmacyId || isUnlinked || hasNoUsers) && (
-            <IconButton
-              icon={Printer}
-              label={t('prescription.pdf')}
-              onPress={() => navigation.navigate('PrescriptionPdf', {prescriptionId: id})}
-            />
-          )}
+          {status !== 'cancelled' && <VisitSheetButton visitId={visitId} patientId={patientId} />}
           {signed && (
             <IconButton
               icon={ChevronRight}

@@ -5,16 +5,26 @@ import Images from 'lucide-react-native/icons/images';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {PickedFile, PickResult} from '../../shared/device/files';
+import type {FileKind, PickedFile, PickResult} from '../../shared/device/files';
 import {useDevice} from '../../shared/device/useDevice';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Notice} from '../../shared/ui/Notice';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 
-type FileSourceSheetProps = {onPick: (file: PickedFile) => void; onClose: () => void};
+type FileSourceSheetProps = {
+  title?: string;
+  kinds?: readonly FileKind[];
+  onPick: (file: PickedFile) => void;
+  onClose: () => void;
+};
 
 /** It stays open until a file is picked, so that another source can be tried after a failure. */
-export const FileSourceSheet = ({onPick, onClose}: FileSourceSheetProps) => {
+export const FileSourceSheet = ({
+  title,
+  kinds = ['pdf', 'jpeg', 'png'],
+  onPick,
+  onClose,
+}: FileSourceSheetProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'file'});
   const {files} = useDevice();
   const [fault, setFault] = useState<'denied' | 'unavailable'>();
@@ -29,13 +39,13 @@ export const FileSourceSheet = ({onPick, onClose}: FileSourceSheetProps) => {
   };
 
   return (
-    <Sheet title={t('attach')} onClose={onClose}>
+    <Sheet title={title ?? t('attach')} onClose={onClose}>
       {fault && <Notice tone="warning" text={t(fault)} />}
       <View>
         <SettingsRow
           icon={FolderOpen}
           label={t('pickFile')}
-          onPress={() => files.pickFile(['pdf', 'jpeg', 'png']).then(handle)}
+          onPress={() => files.pickFile(kinds).then(handle)}
         />
         <SettingsRow
           icon={Camera}

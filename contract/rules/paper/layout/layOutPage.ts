@@ -8,7 +8,7 @@ import {cell, flow, type Layout, part, QUIET, row, rule, SIZES, stack, text} fro
 const POINTS_PER_MM = 72 / 25.4;
 
 /** In millimetres. A slip's width is what an 80 mm roll can print. */
-const SHEETS = {
+export const SHEETS = {
   a4: {width: 210, height: 297, margin: 15, scale: 1.25},
   a5: {width: 148, height: 210, margin: 9, scale: 1},
   slip: {width: 72, height: null, margin: 3, scale: 1},

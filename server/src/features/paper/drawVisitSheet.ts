@@ -59,6 +59,9 @@ export const drawVisitSheet = async (call: ClinicCall, id: string, use: PdfUse) 
 
   call.audit('visit.downloaded', visit);
   records.prescriptions.forEach(each => call.audit('prescription.downloaded', each));
-  const content = toVisitSheet({visit, ...records, ...stated});
+  // Until then the diagnosis and advice are drafts, which a patient never gets.
+  const isWithheld = !hasSigned && call.actor.role === 'patient';
+  const shown = isWithheld ? {...visit, diagnosis: '', advice: ''} : visit;
+  const content = toVisitSheet({visit: shown, ...records, ...stated, isUnderWay: !hasSigned});
   return replyWithPage(call, content, {...stationery, ...signer}, use);
 };

@@ -4,7 +4,7 @@ import {keepLive} from '../../subjects/offlineRead';
 
 export const paperApi = defineSubject({
   tag: 'Paper',
-  events: ['visit.changed', 'prescription.changed', ...RECORD_EVENTS],
+  events: ['prescription.changed', ...RECORD_EVENTS],
   polling: 'slow',
   reads: ({read, pagedRead}) => ({
     ownVisits: pagedRead('GET /me/visits'),

@@ -14,6 +14,7 @@ import labs from './labs.json';
 import medicines from './medicines.json';
 import notices from './notices.json';
 import outbox from './outbox.json';
+import paper from './paper.json';
 import patients from './patients.json';
 import prescribing from './prescribing.json';
 import queue from './queue.json';
@@ -38,6 +39,7 @@ export const english = {
   medicines,
   notices,
   outbox,
+  paper,
   patients,
   prescribing,
   queue,

@@ -7,9 +7,9 @@ import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {useChangeClinic} from './useChangeClinic';
 
-type LetterheadSheetProps = {clinic: Clinic; onClose: () => void};
+type AddressSheetProps = {clinic: Clinic; onClose: () => void};
 
-export const LetterheadSheet = ({clinic: {address, phone}, onClose}: LetterheadSheetProps) => {
+export const AddressSheet = ({clinic: {address, phone}, onClose}: AddressSheetProps) => {
   const {t} = useTranslation('admin');
   const {save} = useChangeClinic();
   const form = useAppForm({

@@ -1,0 +1,19 @@
+import Printer from 'lucide-react-native/icons/printer';
+import {useTranslation} from 'react-i18next';
+
+import type {Routes} from '../../features/navigation/routes';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {IconButton} from '../../shared/ui/IconButton';
+
+export const VisitSheetButton = ({visitId, patientId}: Routes['VisitSheet']) => {
+  const {t} = useTranslation('paper');
+  const {navigate} = useAppNavigation();
+
+  return (
+    <IconButton
+      icon={Printer}
+      label={t('sheet.title')}
+      onPress={() => navigate('VisitSheet', {visitId, patientId})}
+    />
+  );
+};

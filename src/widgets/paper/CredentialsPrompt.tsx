@@ -1,0 +1,32 @@
+import IdCard from 'lucide-react-native/icons/id-card';
+import {useTranslation} from 'react-i18next';
+
+import {useProfile} from '../../features/api/accounts/useProfile';
+import {Card} from '../../shared/ui/Card';
+import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useKeptSheet} from '../forms/useReopen';
+import {CredentialsSheet} from './CredentialsSheet';
+
+/** For a doctor who has given neither. One who was invited never sees the admin's checklist. */
+export const CredentialsPrompt = () => {
+  const {t} = useTranslation(['paper', 'admin']);
+  const profile = useProfile();
+  const [isEditing, setIsEditing] = useKeptSheet(['credentials']);
+
+  return (
+    <>
+      {profile && !profile.qualification && !profile.registrationNumber && (
+        <Card variant="rows">
+          <ListRow
+            hasChevron
+            icon={IdCard}
+            title={t('admin:checklist.credentials')}
+            subtitle={t('noCredentials')}
+            onPress={() => setIsEditing(true)}
+          />
+        </Card>
+      )}
+      {isEditing && <CredentialsSheet onClose={() => setIsEditing(false)} />}
+    </>
+  );
+};

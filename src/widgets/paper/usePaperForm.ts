@@ -1,0 +1,63 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+
+import type {Stationery} from '../../../contract/rules/paper/pageContent';
+import {profileFields} from '../../../contract/schemas/members';
+import {type Margins, marginsSchema, MAX_MARGINS} from '../../../contract/schemas/paper';
+import {useChangeProfile} from '../../features/api/accounts/useProfile';
+import {useAppForm} from '../forms/useAppForm';
+
+const USUAL_MARGINS: Margins = {topMm: 40, bottomMm: 20, leftMm: 0};
+
+const paperForm = marginsSchema.extend({
+  qualification: profileFields.qualification,
+  registrationNumber: profileFields.registrationNumber,
+  paper: profileFields.paper,
+  hasLetterhead: z.boolean(),
+});
+
+export type PaperForm = ReturnType<typeof usePaperForm>['form'];
+
+/** The nearest margin that is allowed, for a field that is half typed. */
+export const limitMargin = (side: keyof Margins, mm?: number | null) =>
+  Math.min(Math.max(Math.round(mm || 0), 0), MAX_MARGINS[side]);
+
+/** The form, and the paper as it would be if the form were saved now. */
+export const usePaperForm = (saved: Stationery, onSuccess: () => void) => {
+  const {t} = useTranslation('paper');
+  const changeProfile = useChangeProfile();
+  const {qualification, registrationNumber} = saved.prescriber;
+  const defaultValues = {
+    ...(saved.letterhead ?? USUAL_MARGINS),
+    qualification,
+    registrationNumber,
+    paper: saved.paper,
+    hasLetterhead: saved.letterhead !== null,
+  };
+  const form = useAppForm({
+    schema: paperForm,
+    defaultValues,
+    keep: {id: ['paper'], title: t('title')},
+    onSubmit: ({hasLetterhead, topMm, bottomMm, leftMm, ...profile}) =>
+      changeProfile({...profile, letterhead: hasLetterhead ? {topMm, bottomMm, leftMm} : null}),
+    onSuccess,
+  });
+  const typed = {...defaultValues, ...useWatch({control: form.control})};
+  const margins = {
+    topMm: limitMargin('topMm', typed.topMm),
+    bottomMm: limitMargin('bottomMm', typed.bottomMm),
+    leftMm: limitMargin('leftMm', typed.leftMm),
+  };
+  const stationery: Stationery = {
+    paper: typed.paper,
+    letterhead: typed.hasLetterhead ? margins : null,
+    clinic: saved.clinic,
+    prescriber: {
+      ...saved.prescriber,
+      qualification: typed.qualification,
+      registrationNumber: typed.registrationNumber,
+    },
+  };
+  return {form, stationery};
+};
