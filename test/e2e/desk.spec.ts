@@ -85,7 +85,7 @@ test('the desk queues a known patient in three actions, and makes every move @ac
       .poll(async () => (await readQueue(clinic)).map(({token}) => token))
       .toEqual(tokens);
     await expect(waitingRows(column('Doctor A'))).toHaveText(
-      tokens.map(token => new RegExp(`^${token}W`)),
+      tokens.map(token => new RegExp(`^${token}\\D`)),
     );
   };
 
@@ -176,7 +176,7 @@ test('offline, a doctor registers, checks in and opens a patient, who gets a tok
   await field(page, 'Or age in years').fill('78');
   await page.keyboard.press('Enter');
 
-  await button(page, /Not in the queue yet.*Ganpat Shinde.*Will send when online/).click();
+  await button(page, /Ganpat Shinde.*Will send when online Not in the queue yet/).click();
   await expect(page.getByText(/about 78 years/).locator('visible=true')).toBeVisible();
   await page.context().setOffline(false);
   await expect.poll(() => readQueue(clinic)).toMatchObject([{token: 1, status: 'in_consultation'}]);
@@ -272,7 +272,7 @@ test('a complaint and vitals are taken at check-in, offline too, and twelve such
   await field(desk, 'Complaint').fill('Earache');
   await field(desk, 'Weight (kg)').fill('28');
   await button(desk, 'Register and check in').click();
-  const last = /Bilal Khan 9 y · M .*Earache 28\skg/;
+  const last = /Bilal Khan 9 y · M Earache .*28\skg/;
   await expect(button(desk, last)).toBeVisible();
   await desk.context().setOffline(false);
 
