@@ -1,6 +1,6 @@
 import {TEAM} from '../schemas/accounts';
 import {idParams, pageOf} from '../schemas/common';
-import {groupSchema, habitsSchema, saveGroupInput} from '../schemas/groups';
+import {adviceLinesInput, groupSchema, habitsSchema, saveGroupInput} from '../schemas/groups';
 import {typedDirectionsInput} from '../schemas/prescriptions';
 import type {EndpointTable} from './endpoint';
 
@@ -19,9 +19,14 @@ export const groupEndpoints = {
   },
   'DELETE /groups/:id': {summary: 'Delete a medicine group', allow: TEAM, params: idParams},
   'GET /habits': {
-    summary: 'Read your frequent medicines, own defaults and usual diagnoses',
+    summary: 'Read your frequent medicines, own defaults, usual diagnoses and saved advice',
     allow: ['doctor'],
     reply: habitsSchema,
+  },
+  'POST /habits/advice': {
+    summary: 'Add to your saved lines of advice, or remove some',
+    allow: ['doctor'],
+    body: adviceLinesInput,
   },
   'PUT /habits/defaults/:id': {
     summary: 'Set your own default directions for a medicine',

@@ -4,6 +4,7 @@ import {parseISO} from 'date-fns/parseISO';
 
 import type {FollowUp} from '../schemas/followUps';
 
+/** Shortest first. */
 export const FOLLOW_UP_INTERVALS = {
   threeDays: {days: 3},
   oneWeek: {weeks: 1},
@@ -13,6 +14,11 @@ export const FOLLOW_UP_INTERVALS = {
 };
 
 export type FollowUpInterval = keyof typeof FOLLOW_UP_INTERVALS;
+
+export const FOLLOW_UP_INTERVAL_NAMES = Object.keys(FOLLOW_UP_INTERVALS) as FollowUpInterval[];
+
+export const soonerOf = (one: FollowUpInterval, other = one) =>
+  FOLLOW_UP_INTERVAL_NAMES.indexOf(one) < FOLLOW_UP_INTERVAL_NAMES.indexOf(other) ? one : other;
 
 export const dateAfter = (today: string, interval: FollowUpInterval) =>
   formatISO(add(parseISO(today), FOLLOW_UP_INTERVALS[interval]), {representation: 'date'});

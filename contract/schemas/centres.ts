@@ -32,6 +32,8 @@ export const centreSchema = z.object({
 export const centreListSchema = pageOf(centreSchema).extend({
   /** Where this doctor sent their latest order. */
   lastUsedId: idField.nullable(),
+  /** The caller's last order was for any lab. */
+  lastUsedAnyLab: z.boolean().optional(),
 });
 
 export const inviteCentreInput = z.object({

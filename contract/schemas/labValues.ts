@@ -50,6 +50,8 @@ export const labValueSchema = z.object({
   patientId: idField,
   /** Null for a value that was typed with no file. */
   reportId: idField.nullable(),
+  /** The order for any lab that it answers. */
+  orderId: idField.nullish(),
   /** Null for a value that the clinic typed. */
   centreId: idField.nullable(),
   ...typedLabValueSchema.shape,
@@ -96,6 +98,9 @@ const labValueListInput = z.array(newLabValueInput).max(MAX_VALUES_AT_ONCE);
 /** Left out, it is the day on which the values are entered. */
 const takenOn = dateInput.optional();
 
+/** The patient's order for any lab that a paper answers. */
+export const answeredOrderInput = idInput.optional();
+
 /** The parts that an upload may add to its file. */
 export const reportValuesShape = {
   values: z
@@ -114,10 +119,15 @@ export const reportValuesShape = {
   takenOn,
 };
 
-export const recordLabValueInput = newLabValueInput.extend({patientId: idInput, takenOn});
+export const recordLabValueInput = newLabValueInput.extend({
+  patientId: idInput,
+  orderId: answeredOrderInput,
+  takenOn,
+});
 
 export const recordLabValuesInput = z.object({
   patientId: idInput,
+  orderId: answeredOrderInput,
   takenOn,
   values: labValueListInput.min(1),
 });

@@ -7,7 +7,7 @@ import {prescriptionSchema} from './prescriptions';
 
 export const ORDER_STATUSES = ['ordered', 'received', 'resulted', 'cancelled'] as const;
 export const MAX_TEST_NAME_LENGTH = 200;
-const MAX_TESTS_AT_ONCE = 30;
+export const MAX_TESTS_AT_ONCE = 30;
 
 /** All that a lab or an imaging centre may know of a patient. */
 const referredPatientSchema = prescriptionSchema.shape.signed

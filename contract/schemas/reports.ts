@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {problem} from '../problems/problems';
 import {idField, idInput, instantField, pageQuery, requiredTextInput, textInput} from './common';
-import {reportValuesShape} from './labValues';
+import {answeredOrderInput, reportValuesShape} from './labValues';
 
 export const REPORT_FILE_TYPES = ['application/pdf', 'image/jpeg', 'image/png'] as const;
 export const MAX_REPORT_MB = 20;
@@ -12,8 +12,8 @@ export const reportSchema = z.object({
   id: idField,
   clinicId: idField,
   patientId: idField,
-  /** Null, like `centreId`, on a report that the patient brought from elsewhere. */
   orderId: idField.nullable(),
+  /** Null on a report that the patient brought from elsewhere. */
   centreId: idField.nullable(),
   title: z.string(),
   summary: z.string(),
@@ -53,7 +53,10 @@ export const outsideReportForm = z.object({
   summary: textInput(4000).default(''),
 });
 
-export const outsideReportInput = outsideReportForm.extend(reportValuesShape);
+export const outsideReportInput = outsideReportForm.extend({
+  ...reportValuesShape,
+  orderId: answeredOrderInput,
+});
 
 export const withdrawalInput = z.object({reason: requiredTextInput(500)});
 

@@ -72,6 +72,8 @@ export const changeVisitInput = z.object({
 
 export const amendVisitForm = z.object({
   diagnosis: textInput(MAX_DIAGNOSIS_LENGTH),
+  printsDiagnosis: z.boolean(),
+  advice: textInput(MAX_ADVICE_LENGTH),
   notes: textInput(MAX_NOTES_LENGTH),
 });
 

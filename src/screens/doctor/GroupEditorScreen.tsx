@@ -7,8 +7,9 @@ import {v4 as newId} from 'uuid';
 import {mayEditGroup} from '../../../contract/rules/prescribing/mayEditGroup';
 import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Member} from '../../../contract/schemas/accounts';
-import {type Group, saveGroupInput} from '../../../contract/schemas/groups';
+import {type Group, groupForm} from '../../../contract/schemas/groups';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
+import {NO_EXTRAS} from '../../features/api/groups/groupsApi';
 import {deleteGroup, saveGroup} from '../../features/api/groups/groupWrites';
 import {useGroups} from '../../features/api/groups/useGroups';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
@@ -29,6 +30,8 @@ import {FormFooter} from '../../widgets/forms/FormFooter';
 import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
+import {offerTests} from '../../widgets/orders/offerTests';
+import {GroupExtrasFields} from '../../widgets/prescribing/GroupExtrasFields';
 import {GroupItemsField} from '../../widgets/prescribing/GroupItemsField';
 import {SameNameNotice} from '../../widgets/prescribing/SameNameNotice';
 
@@ -45,20 +48,27 @@ const GroupForm = ({member, group}: GroupFormProps) => {
   const findMedicine = useAppSelector(selectFindMedicine);
   const [groupId] = useState(() => editable?.id ?? newId());
   const toCurrent = (item: PrescriptionItem) => toDraftItem(item, findMedicine(item.medicineId));
+  const {diagnosis, tests, advice, followUpInterval} = group ?? NO_EXTRAS;
 
   const form = useAppForm({
-    schema: saveGroupInput,
+    schema: groupForm,
     defaultValues: {
       name: group?.name ?? '',
       items: group?.items ?? [],
+      diagnosis,
+      tests,
+      typedTest: '',
+      advice,
+      followUpInterval,
       isShared: member.role === 'staff' || editable?.ownerDoctorId === null,
     },
     keep: {id: ['group', group?.id], title: group?.name ?? t('groups.new')},
-    onSubmit: ({name, items, isShared}) =>
+    onSubmit: ({items, isShared, typedTest, ...fields}) =>
       send(
         saveGroup({
+          ...fields,
           id: groupId,
-          name,
+          tests: offerTests(fields.tests ?? [], typedTest).chosen,
           items: items.map(toCurrent),
           ownerDoctorId: isShared ? null : member.id,
         }),
@@ -110,6 +120,7 @@ const GroupForm = ({member, group}: GroupFormProps) => {
         items={items.value.map(item => toCurrent({frequency: '', instructions: '', ...item}))}
         onChange={items.onChange}
       />
+      <GroupExtrasFields form={form} />
     </ScrollScreen>
   );
 };

@@ -10,6 +10,7 @@ import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useGroupText} from '../../widgets/prescribing/useGroupText';
 import {useMedicineNames} from '../../widgets/prescribing/useMedicineNames';
 
 export const GroupsScreen = () => {
@@ -17,17 +18,19 @@ export const GroupsScreen = () => {
   const navigation = useAppNavigation();
   const groups = useGroups();
   const listNames = useMedicineNames();
+  const describe = useGroupText();
   const ownFirst = groups.items
     ?.slice()
     .sort((a, b) => Number(!a.ownerDoctorId) - Number(!b.ownerDoctorId));
 
-  const renderGroup = ({id, name, items}: Group) => (
+  const renderGroup = ({id, name, items, ...extras}: Group) => (
     <ListRow
       title={name}
       leading={<InitialsBadge name={name} />}
       hasChevron
       onPress={() => navigation.navigate('GroupEditor', {groupId: id})}>
       <DetailText numberOfLines={2}>{listNames(items)}</DetailText>
+      <DetailText numberOfLines={2}>{describe(extras)}</DetailText>
     </ListRow>
   );
 

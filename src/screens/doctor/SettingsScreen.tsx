@@ -22,6 +22,7 @@ import {PharmacySheet} from '../../widgets/centres/PharmacySheet';
 import {EditableRow} from '../../widgets/forms/EditableRow';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {usePharmacy} from '../../widgets/prescribing/usePharmacy';
+import {SavedAdviceRow} from '../../widgets/visits/SavedAdviceRow';
 
 const PRINTED_FIELDS = ['qualification', 'registrationNumber'] as const;
 
@@ -50,6 +51,7 @@ export const SettingsScreen = () => {
                 label={t('groups.title')}
                 onPress={() => navigation.navigate('Groups')}
               />
+              <SavedAdviceRow />
               <SettingsRow
                 icon={Pill}
                 label={t('medicine.title')}

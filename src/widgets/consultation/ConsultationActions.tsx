@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Visit} from '../../../contract/schemas/visits';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
+import type {PatientPast} from '../../features/api/chart/usePatientPast';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
@@ -16,12 +17,14 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {FollowUpChips} from '../followUps/FollowUpChips';
 import {useKeptSheet} from '../forms/useReopen';
 import {OrderTestSheet} from '../orders/OrderTestSheet';
+import {hasFinalised} from './FinalisedInVisit';
 import {FinishButtons} from './FinishButtons';
 
 type ConsultationActionsProps = {
   subject: VisitSubject;
   check: DraftCheck;
   visit: Visit;
+  past: PatientPast;
   /** Shown just above the buttons. */
   children?: ReactNode;
 };
@@ -29,11 +32,14 @@ type ConsultationActionsProps = {
 export const ConsultationActions = ({
   subject,
   check,
-  visit: {doctorId, status},
+  visit,
+  past,
   children,
 }: ConsultationActionsProps) => {
   const {t} = useTranslation('prescribing');
   const {hasTwoPanes} = useLayout();
+  const {doctorId} = visit;
+  const hasSent = hasFinalised(past.history.known, visit.id);
   const [isFollowUpShown, setIsFollowUpShown] = useKeptSheet([
     'followUp',
     subject.patientId,
@@ -68,7 +74,7 @@ export const ConsultationActions = ({
       <View style={styles.row}>
         {!hasTwoPanes &&
           extras.map(extra => <IconButton key={extra.label} variant="tint" {...extra} />)}
-        <FinishButtons subject={subject} check={check} isReopened={status === 'done'} />
+        <FinishButtons subject={subject} check={check} visit={visit} hasSent={hasSent} />
       </View>
       {isOrdering && <OrderTestSheet {...subject} onClose={() => setIsOrdering(false)} />}
     </View>

@@ -18,7 +18,6 @@ import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {CurrentMedicinesCard} from '../chart/CurrentMedicinesCard';
 import {DiagnosisOffers} from '../chart/DiagnosisOffers';
 import {useContinueMedicines} from '../chart/useContinueMedicines';
-import {DraftCard} from '../prescribing/DraftCard';
 import {DraftSummary} from '../prescribing/DraftSummary';
 import {PrescribePanel} from '../prescribing/PrescribePanel';
 import {useDosedPatient} from '../prescribing/useDosedPatient';
@@ -28,7 +27,7 @@ import {PatientHeader} from '../records/PatientHeader';
 import {RecordPane} from '../records/RecordPane';
 import {useReopenTab, type RecordTab, useRecordTabs} from '../records/useRecordTabs';
 import {ConsultationActions} from './ConsultationActions';
-import {FinalisedInVisit} from './FinalisedInVisit';
+import {VisitDraft} from './VisitDraft';
 
 type ConsultationPanesProps = {
   subject: VisitSubject;
@@ -81,9 +80,11 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
       findStop={past.findStop}
     />
   );
-  const draft = <DraftCard subject={subject} patient={dosed} check={check} />;
+  const draft = (
+    <VisitDraft subject={subject} visit={visit} patient={dosed} check={check} past={past} />
+  );
   const actions = (
-    <ConsultationActions subject={subject} check={check} visit={visit}>
+    <ConsultationActions subject={subject} check={check} visit={visit} past={past}>
       {!hasTwoPanes && <DraftSummary visitId={visit.id} onPress={showDraft} />}
     </ConsultationActions>
   );
@@ -127,7 +128,6 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
           </View>
           <AfterPaint>
             {draft}
-            <FinalisedInVisit visitId={visit.id} history={history} />
             {medicines}
           </AfterPaint>
         </KeyboardScrollView>

@@ -1,27 +1,31 @@
-import Trash from 'lucide-react-native/icons/trash';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import type {Visit} from '../../../contract/schemas/visits';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import {discardDraft} from '../../features/api/prescriptions/draftActions';
 import {
   emptiedDrafts,
   selectDraftOf,
   selectHasDraftItems,
+  selectIsDrafting,
 } from '../../features/api/prescriptions/selectDrafts';
 import {queueTypedText} from '../../features/api/visits/typedText';
+import {visitPlans} from '../../features/api/visits/visitPlan';
 import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWrites';
 import {enqueue} from '../../features/outbox/outboxActions';
 import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
-import {Dialog} from '../../shared/ui/modals/Dialog';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
 import {useOfferDueFollowUps} from '../followUps/useOfferDueFollowUps';
+import {sendPlan} from '../prescribing/sendPlan';
 import {useFinalise} from '../prescribing/useFinalise';
+import {CallNextButton} from './CallNextButton';
+import {UnsentDraftDialog} from './UnsentDraftDialog';
 
 type FinaliseButtonProps = {visitId: string; isBusy: boolean; onPress: () => void};
 
@@ -42,19 +46,32 @@ const FinaliseButton = ({visitId, ...button}: FinaliseButtonProps) => {
 type FinishButtonsProps = {
   subject: VisitSubject;
   check: DraftCheck;
-  /** The visit was finished, and is open again to correct its prescription. */
-  isReopened: boolean;
+  visit: Visit;
+  /** A prescription has been finalised in this visit. */
+  hasSent: boolean;
 };
 
-/** Finish and Finalise. Neither waits for the server. */
-export const FinishButtons = memo(({subject, check, isReopened}: FinishButtonsProps) => {
-  const {t} = useTranslation(['prescribing', 'queue', 'common']);
+/** Finish and Finalise, which then gives way to calling the next patient. None waits for the server. */
+export const FinishButtons = memo(({subject, check, visit, hasSent}: FinishButtonsProps) => {
+  const {t} = useTranslation(['prescribing', 'queue']);
   const {dispatch, getState} = useAppStore();
   const toaster = useToaster();
   const confirm = useConfirm();
   const finalise = useFinalise(subject, check);
   const offerDueFollowUps = useOfferDueFollowUps(subject.patientId, subject.visitId);
   const [isAsking, setIsAsking] = useState(false);
+  const isDrafting = useAppSelector(state => selectIsDrafting(state, visit.id));
+  // It was finished, and is open again to correct its prescription.
+  const isReopened = visit.status === 'done';
+
+  const hasItems = () => selectHasDraftItems(getState(), visit.id);
+  const sendDrafted = () => (hasItems() ? finalise() : dispatch(sendPlan(subject)));
+  const discardDrafted = async () => {
+    if (hasItems()) {
+      await dispatch(discardDraft(subject));
+    }
+    dispatch(visitPlans.remove(visit.id));
+  };
 
   const finish = async () => {
     await dispatch(queueTypedText(subject));
@@ -80,7 +97,7 @@ export const FinishButtons = memo(({subject, check, isReopened}: FinishButtonsPr
     });
 
   const handleFinish = async () => {
-    if (selectHasDraftItems(getState(), subject.visitId)) {
+    if (selectIsDrafting(getState(), visit.id)) {
       setIsAsking(true);
     } else if (!isReopened || (await confirmNothingSent())) {
       await finish().catch(toaster.problem);
@@ -89,6 +106,9 @@ export const FinishButtons = memo(({subject, check, isReopened}: FinishButtonsPr
 
   const {handlePress: handleFinalise, isRunning: isFinalising} = useLockedPress(() =>
     finalise().catch(toaster.problem),
+  );
+  const finaliseButton = (
+    <FinaliseButton visitId={visit.id} isBusy={isFinalising} onPress={handleFinalise} />
   );
 
   return (
@@ -100,24 +120,20 @@ export const FinishButtons = memo(({subject, check, isReopened}: FinishButtonsPr
         onPress={handleFinish}
         style={styles.button}
       />
-      <FinaliseButton visitId={subject.visitId} isBusy={isFinalising} onPress={handleFinalise} />
+      {hasSent && !isDrafting && !isReopened ? (
+        <CallNextButton finish={finish} style={styles.button}>
+          {finaliseButton}
+        </CallNextButton>
+      ) : (
+        finaliseButton
+      )}
       {isAsking && (
-        <Dialog
-          title={t('consultation.unsentTitle')}
-          text={t('consultation.unsentText')}
-          confirmLabel={t('consultation.finalise')}
-          cancelLabel={t('warnings.goBack')}
-          onConfirm={() => finishAfter(finalise).catch(toaster.problem)}
-          onClose={() => setIsAsking(false)}>
-          <Button
-            variant="link"
-            icon={Trash}
-            label={t('common:actions.discard')}
-            onPress={() =>
-              finishAfter(() => dispatch(discardDraft(subject))).catch(toaster.problem)
-            }
-          />
-        </Dialog>
+        <UnsentDraftDialog
+          visit={visit}
+          onSend={() => finishAfter(sendDrafted).catch(toaster.problem)}
+          onDiscard={() => finishAfter(discardDrafted).catch(toaster.problem)}
+          onClose={() => setIsAsking(false)}
+        />
       )}
     </>
   );

@@ -1,9 +1,11 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
 
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
+import {changePlan} from '../../features/api/visits/visitPlan';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Chip} from '../../shared/ui/Chip';
 import {useKeptSheet} from '../forms/useReopen';
@@ -15,14 +17,22 @@ import {type FollowUpTarget, useFollowUpActions} from './useFollowUpActions';
 export const FollowUpChips = (target: FollowUpTarget) => {
   const {t} = useTranslation('followUps');
   const {shortDate} = useFormats();
+  const dispatch = useAppDispatch();
   const toaster = useToaster();
   const {setDate} = useFollowUpActions();
   const [isPicking, setIsPicking] = useKeptSheet(['followUp', target.patientId, target.doctorId]);
   const isSaving = useRef(false);
-  const {known} = useFollowUps({view: 'active', patientId: target.patientId});
-  const current = known.find(({visitId, prescriptionId}) =>
-    target.visitId ? visitId === target.visitId : !prescriptionId,
-  );
+  const {visitId, patientId} = target;
+  const {known} = useFollowUps({view: 'active', patientId});
+  const current = known.find(each => (visitId ? each.visitId === visitId : !each.prescriptionId));
+  const isSet = Boolean(current);
+
+  // The doctor's own date replaces one that a group drafted.
+  useEffect(() => {
+    if (isSet && visitId) {
+      dispatch(changePlan({visitId, patientId}, () => ({followUp: undefined})));
+    }
+  }, [dispatch, isSet, visitId, patientId]);
 
   const handleChoose = async (dueDate: string) => {
     if (dueDate === current?.dueDate || (isSaving.current && !current)) {

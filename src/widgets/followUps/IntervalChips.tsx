@@ -1,16 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  dateAfter,
-  FOLLOW_UP_INTERVALS,
-  type FollowUpInterval,
-} from '../../../contract/rules/followUps';
+import {dateAfter, FOLLOW_UP_INTERVAL_NAMES} from '../../../contract/rules/followUps';
 import {useToday} from '../../features/clock/useClock';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
-
-const INTERVALS = Object.keys(FOLLOW_UP_INTERVALS) as FollowUpInterval[];
 
 type IntervalChipsProps = {
   dueDate?: string;
@@ -24,7 +18,7 @@ export const IntervalChips = ({dueDate, onChoose, children}: IntervalChipsProps)
 
   return (
     <ChipRow role="group" aria-label={t('title')}>
-      {INTERVALS.map(interval => {
+      {FOLLOW_UP_INTERVAL_NAMES.map(interval => {
         const date = dateAfter(today, interval);
         return (
           <Chip

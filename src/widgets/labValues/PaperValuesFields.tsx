@@ -11,6 +11,7 @@ type PaperValuesFieldsProps<Values extends FieldValues, Output> = {
   name: FieldPathByValue<Values, LabEntry[]>;
   dateName: FieldPath<Values>;
   lab: LabEntries;
+  ordered?: string;
   isFixed?: boolean;
 };
 

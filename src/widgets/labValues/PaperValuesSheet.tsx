@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
+import type {Order} from '../../../contract/schemas/orders';
 import type {Patient} from '../../../contract/schemas/patients';
 import {recordLabValues} from '../../features/api/labValues/labValueWrites';
 import {useSend} from '../../features/outbox/useSend';
@@ -10,7 +11,9 @@ import {useAppForm} from '../forms/useAppForm';
 import {PaperValuesFields} from './PaperValuesFields';
 import {useLabEntries} from './useLabEntries';
 
-export const PaperValuesSheet = ({patient, onClose}: {patient: Patient; onClose: () => void}) => {
+type PaperValuesSheetProps = {patient: Patient; order?: Order; onClose: () => void};
+
+export const PaperValuesSheet = ({patient, order, onClose}: PaperValuesSheetProps) => {
   const {t} = useTranslation('labs');
   const send = useSend();
   const toaster = useToaster();
@@ -19,9 +22,14 @@ export const PaperValuesSheet = ({patient, onClose}: {patient: Patient; onClose:
   const form = useAppForm({
     schema: z.object({takenOn: lab.takenOnInput, entries: lab.requiredInput}),
     defaultValues: {takenOn: lab.today, entries: []},
-    keep: {id: ['paperValues', patientId], title: t('add'), about: patientName, patientId},
+    keep: {
+      id: order ? ['orderValues', order.id] : ['paperValues', patientId],
+      title: t('add'),
+      about: patientName,
+      patientId,
+    },
     onSubmit: async ({takenOn, entries}) => {
-      const values = lab.toValues(entries, {takenOn});
+      const values = lab.toValues(entries, {takenOn, orderId: order?.id});
       if (await send(recordLabValues({patientId, patientName, values}))) {
         toaster.about(patientName).success(t('added', {count: values.length}));
       }
@@ -31,7 +39,13 @@ export const PaperValuesSheet = ({patient, onClose}: {patient: Patient; onClose:
 
   return (
     <FormSheet title={t('add')} subtitle={patientName} form={form} onClose={onClose}>
-      <PaperValuesFields form={form} name="entries" dateName="takenOn" lab={lab} />
+      <PaperValuesFields
+        form={form}
+        name="entries"
+        dateName="takenOn"
+        lab={lab}
+        ordered={order?.testType}
+      />
     </FormSheet>
   );
 };

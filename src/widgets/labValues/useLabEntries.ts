@@ -19,7 +19,7 @@ import {useServerClock, useToday} from '../../features/clock/useClock';
 /** One row of a form. A row with no value is not saved. */
 export type LabEntry = Record<'test' | 'value' | 'unit' | 'range', string>;
 
-type Source = Partial<Pick<LabValue, 'takenOn' | 'reportId' | 'centreId'>>;
+type Source = Partial<Pick<LabValue, 'takenOn' | 'reportId' | 'orderId' | 'centreId'>>;
 
 /** Values can be typed without the list of tests, and the server then judges them. */
 const NO_KNOWLEDGE: LabKnowledge = {labTests: [], labPanels: []};

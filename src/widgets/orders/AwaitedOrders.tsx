@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
+import {awaitedFilter} from '../../features/api/orders/ordersApi';
 import {useOrders} from '../../features/api/orders/useOrders';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
@@ -9,7 +9,7 @@ import {OrderRow} from './OrderRow';
 export const AwaitedOrders = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation('centres');
   const when = useTimeFormats();
-  const {known} = useOrders({patientId, status: OPEN_ORDER_STATUSES.join()});
+  const {known} = useOrders(awaitedFilter(patientId));
   return (
     known.length > 0 && (
       <GroupedCard variant="rows" caption={t('results.awaited')}>

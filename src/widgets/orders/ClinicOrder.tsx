@@ -14,6 +14,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {OrderDetails} from './OrderDetails';
+import {PaperResult} from './PaperResult';
 
 export const ClinicOrder = ({order, source}: {order: ShownOrder; source: LoadState}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'order'});
@@ -54,6 +55,7 @@ export const ClinicOrder = ({order, source}: {order: ShownOrder; source: LoadSta
         otherParty={order.centreName ?? t('anyLab')}
         onOpenPatient={() => navigate('PatientDetail', {patientId: order.patientId})}
       />
+      {!order.centreId && order.status !== 'cancelled' && <PaperResult order={order} />}
     </ScrollScreen>
   );
 };

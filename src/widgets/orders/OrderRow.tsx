@@ -7,12 +7,12 @@ import {TagRow} from '../../shared/ui/TagRow';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 import {OrderTags} from './OrderTags';
 
-type OrderRowProps = {order: ListedOrder; note: string; namesPatient?: boolean};
+type OrderRowProps = {order: ListedOrder; note?: string; namesPatient?: boolean};
 
 export const OrderRow = ({order, note, namesPatient = false}: OrderRowProps) => {
   const {t} = useTranslation('centres');
   const {navigate} = useAppNavigation();
-  const centreName = order.centreName ?? t('ordering.anyLab');
+  const centreName = order.centreName ?? t('order.anyLab');
   return (
     <ListRow
       title={namesPatient ? order.patient.name : order.testType}

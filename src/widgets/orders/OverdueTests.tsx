@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {SafetyNote} from '../../../contract/rules/safety/findings';
-import {useCentres, useLastCentreId} from '../../features/api/centres/useCentres';
+import {selectLastCentreId, selectTestCentres} from '../../features/api/centres/useCentres';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {sizes, space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
@@ -12,24 +13,22 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {Icon} from '../../shared/ui/Icon';
 import {type OrderTarget, usePlaceOrders} from './usePlaceOrders';
 
-/** Orders from the lab that was used last. */
+/** Orders from the lab that was used last, or else for any lab. */
 const OrderButton = ({test, target}: {test: string; target: OrderTarget}) => {
-  const {t} = useTranslation('chart', {keyPrefix: 'tests'});
+  const {t} = useTranslation(['chart', 'centres']);
   const toaster = useToaster().about(target.patientName);
   const place = usePlaceOrders(target);
-  const lastId = useLastCentreId();
-  const labs = useCentres().items?.filter(({type}) => type === 'lab');
-  const lab = labs?.find(({id}) => id === lastId) ?? labs?.[0];
+  const lastId = useAppSelector(selectLastCentreId);
+  const labs = useAppSelector(selectTestCentres).filter(({type}) => type === 'lab');
+  const lab = lastId === null ? undefined : (labs.find(({id}) => id === lastId) ?? labs[0]);
 
   return (
-    lab && (
-      <Button
-        variant="link"
-        label={t('order')}
-        accessibilityLabel={t('orderFrom', {test, lab: lab.name})}
-        onPress={() => place(lab, [test]).catch(toaster.problem)}
-      />
-    )
+    <Button
+      variant="link"
+      label={t('tests.order')}
+      accessibilityLabel={t('tests.orderFrom', {test, lab: lab?.name ?? t('centres:order.anyLab')})}
+      onPress={() => place(lab ?? null, [test]).catch(toaster.problem)}
+    />
   );
 };
 

@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
+import {toExtras, visitPlans} from '../../features/api/visits/visitPlan';
 import {useAppSelector} from '../../features/redux/hooks';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space} from '../../shared/theme/metrics';
@@ -10,6 +11,7 @@ import {Icon} from '../../shared/ui/Icon';
 import {useIsShortWindow} from '../../shared/ui/screen/useIsShortWindow';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useGroupText} from './useGroupText';
 
 type DraftSummaryProps = {visitId: string; onPress: () => void};
 
@@ -18,7 +20,9 @@ export const DraftSummary = ({visitId, onPress}: DraftSummaryProps) => {
   const {t} = useTranslation('prescribing');
   const items = useAppSelector(state => selectDraftOf(state, visitId)?.draft?.items) ?? [];
   const isShortWindow = useIsShortWindow();
-  if (items.length === 0 || isShortWindow) {
+  const plan = useAppSelector(state => visitPlans.select(state, visitId));
+  const describe = useGroupText();
+  if ((items.length === 0 && !plan) || isShortWindow) {
     return null;
   }
   // The newest comes first, so that a tap on a medicine always shows here.
@@ -26,12 +30,21 @@ export const DraftSummary = ({visitId, onPress}: DraftSummaryProps) => {
 
   return (
     <Tappable aria-label={t('draft.review')} onPress={onPress} style={styles.strip}>
-      <Text variant="small" numberOfLines={2} style={styles.names}>
-        <Text variant="small" tone="accent" style={styles.count}>
-          {`${t('draft.count', {count: items.length})}: `}
-        </Text>
-        {names.join(', ')}
-      </Text>
+      <View style={styles.names}>
+        {items.length > 0 && (
+          <Text variant="small" numberOfLines={plan ? 1 : 2}>
+            <Text variant="small" tone="accent" style={styles.count}>
+              {`${t('draft.count', {count: items.length})}: `}
+            </Text>
+            {names.join(', ')}
+          </Text>
+        )}
+        {plan && (
+          <Text variant="small" numberOfLines={2}>
+            {describe(toExtras(plan))}
+          </Text>
+        )}
+      </View>
       <Icon icon={ChevronDown} size={20} color={colors.accent} />
     </Tappable>
   );

@@ -1,6 +1,7 @@
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 
 import {mergeItems} from '../../../contract/rules/prescribing/mergeItems';
+import type {Group} from '../../../contract/schemas/groups';
 import type {Visit} from '../../../contract/schemas/visits';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
@@ -12,6 +13,7 @@ import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {MedicineSearch} from './MedicineSearch';
 import {QuickPicks} from './QuickPicks';
 import {RepeatLastRow} from './RepeatLastRow';
+import {useApplyGroup} from './useApplyGroup';
 import type {DosedPatient} from './useDosedPatient';
 import {useDraftList} from './useDraftList';
 import {usePickMedicine} from './usePickMedicine';
@@ -41,6 +43,14 @@ export const PrescribePanel = memo(
       useDraftList(subject),
       patient,
     );
+    const applyGroup = useApplyGroup(visit);
+    const pickGroup = useCallback(
+      (group: Group) => {
+        addItems(group.items, group.id);
+        applyGroup(group);
+      },
+      [addItems, applyGroup],
+    );
     const diagnosis = useAppSelector(state => selectDiagnosis(state, visit));
     const last = findLastPrescribed(history, visit.id);
     const items = last?.items.filter(item => !findStop(item.medicineId)) ?? [];
@@ -56,7 +66,7 @@ export const PrescribePanel = memo(
               patient={patient}
               diagnosis={diagnosis}
               onPick={pick}
-              onAddItems={addItems}
+              onPickGroup={pickGroup}
             />
           </AfterPaint>
         </MedicineSearch>

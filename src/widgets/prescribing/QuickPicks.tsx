@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {orderGroups} from '../../../contract/rules/prescribing/orderGroups';
+import type {Group} from '../../../contract/schemas/groups';
 import type {Medicine} from '../../../contract/schemas/medicines';
 import type {Patient} from '../../../contract/schemas/patients';
-import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {useGroups} from '../../features/api/groups/useGroups';
 import {useHabits} from '../../features/api/groups/useHabits';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
@@ -25,7 +25,7 @@ type QuickPicksProps = {
   patient: Patient;
   diagnosis: string;
   onPick: (medicine: Medicine) => void;
-  onAddItems: (items: PrescriptionItem[], groupId: string) => void;
+  onPickGroup: (group: Group) => void;
 };
 
 const Caption = ({text}: {text: string}) => (
@@ -35,7 +35,7 @@ const Caption = ({text}: {text: string}) => (
 );
 
 /** What can be prescribed in one tap, before any typing. */
-export const QuickPicks = memo(({patient, diagnosis, onPick, onAddItems}: QuickPicksProps) => {
+export const QuickPicks = memo(({patient, diagnosis, onPick, onPickGroup}: QuickPicksProps) => {
   const {t} = useTranslation('prescribing');
   const {isWide, hasTwoPanes} = useLayout();
   const habits = useHabits();
@@ -78,7 +78,7 @@ export const QuickPicks = memo(({patient, diagnosis, onPick, onAddItems}: QuickP
                 isCompact
                 tone="accent"
                 label={group.name}
-                onPress={() => onAddItems(group.items, group.id)}
+                onPress={() => onPickGroup(group)}
               />
             ))}
           </ChipRow>

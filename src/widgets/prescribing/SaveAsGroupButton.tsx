@@ -1,27 +1,33 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
+import * as z from 'zod';
 
 import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
-import {MAX_GROUP_ITEMS, saveGroupInput} from '../../../contract/schemas/groups';
+import {type GroupExtras, groupFields, MAX_GROUP_ITEMS} from '../../../contract/schemas/groups';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {saveGroup} from '../../features/api/groups/groupWrites';
 import {useGroups} from '../../features/api/groups/useGroups';
-import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {selectVisitAsTyped} from '../../features/api/visits/typedText';
+import {toExtras, visitPlans} from '../../features/api/visits/visitPlan';
 import {useSend} from '../../features/outbox/useSend';
+import {useAppStore} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {useReopen} from '../forms/useReopen';
+import type {VisitFieldProps} from '../visits/useTypedField';
 import {SameNameNotice} from './SameNameNotice';
 import {useDraftList} from './useDraftList';
+import {useGroupText} from './useGroupText';
 
-const nameInput = saveGroupInput.pick({name: true});
+const nameInput = groupFields.pick({name: true}).extend({hasExtras: z.boolean()});
 
-type NewGroup = {id: string; items: PrescriptionItem[]};
+type NewGroup = {id: string; items: PrescriptionItem[]; extras?: GroupExtras};
 
 type NameGroupSheetProps = {visitId: string; group: NewGroup; onClose: () => void};
 
@@ -31,12 +37,14 @@ const NameGroupSheet = ({visitId, group, onClose}: NameGroupSheetProps) => {
   const send = useSend();
   const groups = useGroups().items;
   const ownerDoctorId = useMember()?.id ?? null;
+  const {id, items, extras = {}} = group;
+  const extrasText = useGroupText()(extras);
   const form = useAppForm({
     schema: nameInput,
-    defaultValues: {name: ''},
+    defaultValues: {name: '', hasExtras: true},
     keep: {id: ['groupName', visitId], title: t('draft.saveAsGroup'), openedWith: group},
-    onSubmit: async ({name}) => {
-      if (await send(saveGroup({...group, ownerDoctorId, name}))) {
+    onSubmit: async ({name, hasExtras}) => {
+      if (await send(saveGroup({id, items, ownerDoctorId, name, ...(hasExtras && extras)}))) {
         toaster.success(t('groups.saved'));
       }
     },
@@ -47,21 +55,35 @@ const NameGroupSheet = ({visitId, group, onClose}: NameGroupSheetProps) => {
     <FormSheet title={t('draft.saveAsGroup')} form={form} onClose={onClose}>
       <FormTextField form={form} name="name" label={t('groups.name')} autoFocus />
       <SameNameNotice kind="groups" name={form.watch('name')} among={groups} ownId={group.id} />
+      {!!extrasText && (
+        <FormCheckbox
+          form={form}
+          name="hasExtras"
+          label={t('groups.withExtras')}
+          detail={extrasText}
+        />
+      )}
     </FormSheet>
   );
 };
 
-export const SaveAsGroupButton = memo(({subject}: {subject: VisitSubject}) => {
+export const SaveAsGroupButton = memo(({visit, subject}: VisitFieldProps) => {
   const {t} = useTranslation('prescribing');
   const toaster = useToaster();
+  const {getState} = useAppStore();
   const {read} = useDraftList(subject);
   const [group, setGroup] = useState<NewGroup>();
   useReopen<NewGroup>(['groupName', subject.visitId], setGroup);
 
+  const readExtras = () => {
+    const {diagnosis, advice} = selectVisitAsTyped(getState(), visit);
+    return {diagnosis, advice, ...toExtras(visitPlans.select(getState(), visit.id))};
+  };
+
   const handleOpen = () =>
     read().length > MAX_GROUP_ITEMS
       ? toaster.problem({code: 'too_many', values: {limit: MAX_GROUP_ITEMS}})
-      : setGroup({id: newId(), items: read().map(item => toDraftItem(item))});
+      : setGroup({id: newId(), items: read().map(item => toDraftItem(item)), extras: readExtras()});
 
   return (
     <>

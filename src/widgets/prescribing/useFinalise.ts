@@ -11,6 +11,7 @@ import {warningsOf} from '../../features/http/apiError';
 import type {Answer} from '../../features/outbox/write';
 import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {sendPlan} from './sendPlan';
 import {useAskAboutWarnings} from './useAskAboutWarnings';
 import {usePharmacy} from './usePharmacy';
 
@@ -53,6 +54,7 @@ export const useFinalise = (subject: VisitSubject, check: DraftCheck) => {
       finaliseDraft({...draft, pharmacyId: pharmacy.id}, answers, subject.patientName),
     );
     void answer.then(report);
+    await store.dispatch(sendPlan(subject));
     return true;
   };
 };

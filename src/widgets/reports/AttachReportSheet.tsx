@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
+import type {Order} from '../../../contract/schemas/orders';
 import type {Patient} from '../../../contract/schemas/patients';
 import {outsideReportForm} from '../../../contract/schemas/reports';
 import {useToaster} from '../../features/toasts/useToaster';
@@ -15,9 +16,9 @@ import {useLabEntries} from '../labValues/useLabEntries';
 import {reportFileInput, useUpload} from './reportFile';
 import {ReportFileField} from './ReportFileField';
 
-type AttachReportSheetProps = {patient: Patient; onClose: () => void};
+type AttachReportSheetProps = {patient: Patient; order?: Order; onClose: () => void};
 
-export const AttachReportSheet = ({patient, onClose}: AttachReportSheetProps) => {
+export const AttachReportSheet = ({patient, order, onClose}: AttachReportSheetProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'outside'});
   const {id: patientId, name: patientName} = patient;
   const lab = useLabEntries(patient);
@@ -31,11 +32,24 @@ export const AttachReportSheet = ({patient, onClose}: AttachReportSheetProps) =>
       takenOn: lab.takenOnInput,
       entries: lab.optionalInput,
     }),
-    defaultValues: {patientId, title: '', summary: '', file: null, takenOn: lab.today, entries: []},
-    keep: {id: ['outsideReport', patientId], title: t('attach'), about: patientName, patientId},
+    defaultValues: {
+      patientId,
+      title: order?.testType ?? '',
+      summary: '',
+      file: null,
+      takenOn: lab.today,
+      entries: [],
+    },
+    keep: {
+      id: order ? ['orderReport', order.id] : ['outsideReport', patientId],
+      title: t('attach'),
+      about: patientName,
+      patientId,
+    },
     onSubmit: async ({takenOn, entries, ...report}) => {
-      const values = lab.toValues(entries, {takenOn, reportId: id});
-      if (await upload({...report, values, id, patientName, orderId: null, isUrgent: false})) {
+      const values = lab.toValues(entries, {takenOn, reportId: id, orderId: order?.id});
+      const source = {orderId: null, answeredOrderId: order?.id, isUrgent: false};
+      if (await upload({...report, ...source, values, id, patientName})) {
         toaster.about(patientName).success(t('attached'));
       }
     },
@@ -56,7 +70,13 @@ export const AttachReportSheet = ({patient, onClose}: AttachReportSheetProps) =>
       <FormTextField form={form} name="title" label={t('name')} placeholder={t('nameHint')} />
       <FormTextField multiline form={form} name="summary" label={t('summary')} />
       {wantsValues || dirtyFields.entries || dirtyFields.takenOn ? (
-        <PaperValuesFields form={form} name="entries" dateName="takenOn" lab={lab} />
+        <PaperValuesFields
+          form={form}
+          name="entries"
+          dateName="takenOn"
+          lab={lab}
+          ordered={order?.testType}
+        />
       ) : (
         <Button
           variant="link"

@@ -18,7 +18,8 @@ export const WithdrawButton = ({report}: {report: Report}) => {
   const role = useMember()?.role;
   const [isAsking, setIsAsking] = useKeptSheet(['withdrawal', report.id]);
   const {orderId} = report;
-  const mayWithdraw = !report.withdrawnAt && role !== 'patient' && (role !== 'staff' || !orderId);
+  const mayWithdraw =
+    !report.withdrawnAt && role !== 'patient' && (role !== 'staff' || !report.centreId);
 
   const handleWithdraw = async (reason: string) => {
     if (await send(withdrawReport({report, reason}))) {

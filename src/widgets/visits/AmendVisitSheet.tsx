@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {
   amendVisitForm,
   type ListedVisit,
+  MAX_ADVICE_LENGTH,
   MAX_DIAGNOSIS_LENGTH,
   MAX_NOTES_LENGTH,
 } from '../../../contract/schemas/visits';
 import {saveVisitText} from '../../features/api/visits/visitWrites';
 import {useSend} from '../../features/outbox/useSend';
+import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
@@ -16,10 +18,10 @@ import {useAppForm} from '../forms/useAppForm';
 type AmendVisitSheetProps = {visit: ListedVisit; onClose: () => void};
 
 export const AmendVisitSheet = ({visit, onClose}: AmendVisitSheetProps) => {
-  const {t} = useTranslation('records');
+  const {t} = useTranslation(['records', 'prescribing']);
   const send = useSend();
-  const {id: visitId, patientId, patientName} = visit;
-  const [original] = useState({diagnosis: visit.diagnosis, notes: visit.notes});
+  const {id: visitId, patientId, patientName, diagnosis, printsDiagnosis, advice, notes} = visit;
+  const [original] = useState({diagnosis, printsDiagnosis, advice, notes});
   const form = useAppForm({
     schema: amendVisitForm,
     defaultValues: original,
@@ -33,11 +35,15 @@ export const AmendVisitSheet = ({visit, onClose}: AmendVisitSheetProps) => {
       // An untouched field is not sent, so it cannot undo another device's change.
       const changed = amendVisitForm
         .keyof()
-        .options.filter(key => edited[key] !== original[key].trim());
+        .options.filter(key => String(edited[key]) !== String(original[key]).trim());
       const pickChanged = (values: typeof original) =>
         Object.fromEntries(changed.map(key => [key, values[key]]));
       if (changed.length > 0) {
-        const text = {...pickChanged(edited), notesBefore: original.notes};
+        const text = {
+          ...(changed.includes('diagnosis') && {printsDiagnosis: edited.printsDiagnosis}),
+          ...pickChanged(edited),
+          notesBefore: original.notes,
+        };
         await send(
           saveVisitText({visitId, patientId, patientName, text, before: pickChanged(original)}),
         );
@@ -53,6 +59,14 @@ export const AmendVisitSheet = ({visit, onClose}: AmendVisitSheetProps) => {
         name="diagnosis"
         label={t('notes.diagnosis')}
         maxLength={MAX_DIAGNOSIS_LENGTH}
+      />
+      <FormCheckbox form={form} name="printsDiagnosis" label={t('notes.printDiagnosis')} />
+      <FormTextField
+        form={form}
+        name="advice"
+        multiline
+        label={t('prescribing:advice.label')}
+        maxLength={MAX_ADVICE_LENGTH}
       />
       <FormTextField
         form={form}

@@ -8,7 +8,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {Text} from '../../shared/ui/Text';
 
-const FIELDS = ['diagnosis', 'notes'] as const;
+const FIELDS = ['diagnosis', 'advice', 'notes'] as const;
 
 export const Amendments = ({visit}: {visit: ListedVisit}) => {
   const {t} = useTranslation('records');
@@ -27,6 +27,11 @@ export const Amendments = ({visit}: {visit: ListedVisit}) => {
               {t(`notes.earlier.${field}`, {text: before[field] || t('notes.earlier.blank')})}
             </Text>
           ))}
+          {before.printsDiagnosis !== undefined && (
+            <Text variant="small">
+              {t(before.printsDiagnosis ? 'notes.earlier.printed' : 'notes.earlier.notPrinted')}
+            </Text>
+          )}
         </View>
       ))}
       {isIncomplete && (

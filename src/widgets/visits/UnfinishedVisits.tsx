@@ -6,6 +6,7 @@ import {shallowEqual} from 'react-redux';
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {emptiedDrafts, selectDrafts} from '../../features/api/prescriptions/selectDrafts';
 import {useOpenVisits, useVisit} from '../../features/api/visits/useVisits';
+import {visitPlans} from '../../features/api/visits/visitPlan';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -62,6 +63,9 @@ export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
   const emptied = Object.values(useAppSelector(emptiedDrafts.selectAll)).filter(
     ({visitId}) => !exceptVisitIds.includes(visitId),
   );
+  const plans = Object.values(useAppSelector(visitPlans.selectAll)).filter(
+    ({visitId}) => !exceptVisitIds.includes(visitId),
+  );
   const rows: UnfinishedRowProps[] = [
     ...emptied.map(draft => ({...draft, detail: t('queue:emptiedDraft.title')})),
     ...openVisits.map(({id, patientId}) => ({
@@ -69,6 +73,7 @@ export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
       patientId,
       detail: t('unfinished.open'),
     })),
+    ...plans.map(({visitId, patientId}) => ({visitId, patientId, detail: t('unfinished.draft')})),
     ...drafts.map(({draft: {visitId, patientId}, refused}) => ({
       visitId,
       patientId,

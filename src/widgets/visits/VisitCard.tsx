@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {adviceList} from '../../../contract/rules/visits/textList';
 import type {ListedVisit} from '../../../contract/schemas/visits';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -17,14 +18,14 @@ import {WillSendTag} from '../outbox/WillSendTag';
 import {Amendments} from './Amendments';
 import {AmendVisitSheet} from './AmendVisitSheet';
 
-/** A visit's diagnosis and notes. Once it is finished, its own doctor can amend them. */
+/** A visit's diagnosis, notes and advice. Once it is finished, its own doctor can amend them. */
 export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
   const {t} = useTranslation('records');
   const {day} = useFormats();
   const today = useToday();
   const isOffline = useIsOffline();
   const [isAmending, setIsAmending] = useKeptSheet(['amendment', visit.patientId, visit.id]);
-  const {date, doctorName, diagnosis, notes} = visit;
+  const {date, doctorName, diagnosis, advice, notes} = visit;
   const mayAmend = useMember()?.id === visit.doctorId && visit.status === 'done';
 
   return (
@@ -33,6 +34,11 @@ export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
       <Text selectable tone={notes ? 'ink' : 'secondary'}>
         {notes || t('notes.none')}
       </Text>
+      {!!advice && (
+        <Text selectable variant="small">
+          {t('notes.advised', {advice: adviceList.split(advice).join(' · ')})}
+        </Text>
+      )}
       {(!!visit.amendedAt || visit.isUnsent) && <Amendments visit={visit} />}
       {mayAmend && (
         <View style={styles.actions}>

@@ -162,3 +162,63 @@ describe('reports', () => {
     await expect((await start()).desk.post('/reports', form)).rejects.toThrow('403');
   });
 });
+
+describe('orders for any lab', () => {
+  const attach = (person, fields) => person.post('/reports', uploadForm(REPORT_PDF, 'a.pdf', fields));
+
+  test('one waits under Orders, and no centre sees or answers it', async () => {
+    const {doctor, lab, order} = await start();
+    const {id, ...placed} = await order({centreId: null});
+    expect(placed).toMatchObject({centreName: null, isUnlinked: false, hasNoUsers: false});
+    expect(await idsAt(doctor, '/orders?status=ordered')).toEqual([id]);
+    expect(await idsAt(lab, '/orders')).toEqual([]);
+    expect(await noticesOf(lab)).toEqual([]);
+    expect((await move(lab, id, 'received')).status).toBe(403);
+    expect((await upload(lab, id)).status).toBe(403);
+    expect(await doctor.get('/centres')).toMatchObject({lastUsedAnyLab: true});
+    expect((await move(doctor, id, 'cancelled')).body.status).toBe('cancelled');
+  });
+
+  test('its report or values close it, and it waits again once both are taken back', async () => {
+    const {desk, patient, order} = await start();
+    const {id: orderId} = await order({centreId: null});
+    const status = async () => (await desk.get(`/orders/${orderId}`)).status;
+    const paper = {patientId: patient.id, orderId};
+
+    const report = await attach(desk, {...paper, title: 'Blood test'});
+    expect(await status()).toBe('resulted');
+    expect(await idsAt(desk, `/reports?orderId=${orderId}`)).toEqual([report.id]);
+    const value = await desk.post('/observations', {...paper, test: 'Haemoglobin', value: '13'});
+    await desk.post(`/reports/${report.id}/withdrawal`, {reason: 'Wrong page'});
+    expect(await status()).toBe('resulted');
+    await desk.delete(`/observations/${value.id}`);
+    expect(await status()).toBe('ordered');
+  });
+
+  test('a paper added to the chart closes the orders that it plainly answers', async () => {
+    const {desk, patient, order} = await start();
+    for (const testType of ['HbA1c', 'TSH', 'ECG', 'Complete blood count']) {
+      await order({centreId: null, testType});
+    }
+    await order({testType: 'ESR'});
+    const patientId = patient.id;
+    const values = ['Glycated haemoglobin', 'Haemoglobin', 'ESR'].map(test => ({test, value: '11'}));
+    await desk.post('/observations/batch', {patientId, values});
+    await desk.post('/observations', {patientId, test: 'TSH', value: '2', takenOn: '2024-03-05'});
+    await attach(desk, {patientId, title: 'ecg'});
+    const {items} = await desk.get('/orders?status=ordered');
+    expect(items.map(each => each.testType).sort()).toEqual(['Complete blood count', 'ESR', 'TSH']);
+  });
+
+  test("a paper cannot answer a centre's order, or another patient's", async () => {
+    const {desk, patient, order, addPatient} = await start();
+    const papers = [
+      {patientId: patient.id, orderId: (await order()).id},
+      {patientId: (await addPatient()).id, orderId: (await order({centreId: null})).id},
+    ];
+    for (const paper of papers) {
+      await expect(attach(desk, {...paper, title: 'CBC'})).rejects.toThrow('403');
+      await expect(desk.post('/observations', {...paper, test: 'ESR', value: '9'})).rejects.toThrow('403');
+    }
+  });
+});

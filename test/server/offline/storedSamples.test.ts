@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 
 import manifest from '../../../package.json';
 import {selectDraftOf} from '../../../src/features/api/prescriptions/selectDrafts';
-import {typedText} from '../../../src/features/api/visits/typedText';
+import {queueTypedText, typedText} from '../../../src/features/api/visits/typedText';
 import {serverForFile} from '../../support/serverForFile';
 import {expectUnsent, machineForTest} from './writes';
 
@@ -42,4 +42,8 @@ test.each(RELEASES)('opens and sends what release %s left unsent', async release
     {name: 'Cetirizine 10 mg tablet'},
   ]);
   expect(typedText.select(state, visitId)).toEqual({diagnosis: 'Viral fever'});
+
+  await tab.store.dispatch(queueTypedText({visitId, patientId, patientName: 'Asha Rao'}));
+  await expectUnsent(tab, []);
+  expect(await read('/visits')).toMatchObject([{diagnosis: 'Viral fever', printsDiagnosis: false}]);
 });

@@ -61,6 +61,31 @@ describe('visits', () => {
     expect(await write('Cough and fever', 'Fever')).toMatch(/^Dry cough\W+Fever$/);
   });
 
+  test('advice is kept, and an amendment keeps the earlier text', async () => {
+    const {doctor, visit} = await consult();
+    const path = `/visits/${visit.id}`;
+    await doctor.patch(path, {advice: 'Rest'});
+    await doctor.patch(path, {advice: 'Rest\nFluids', status: 'done'});
+    expect(await doctor.patch(path, {advice: 'Walk'})).toMatchObject({advice: 'Walk'});
+    expect((await doctor.get(`${path}/history`)).items).toMatchObject([
+      {before: {advice: 'Rest\nFluids'}, isAmendment: true},
+    ]);
+  });
+
+  test('a diagnosis prints unless it is turned off, or was queued with no word on printing', async () => {
+    const {doctor, visit} = await consult();
+    const queued = () => ({'Idempotency-Key': randomUUID(), 'X-Done-At': visit.createdAt});
+    const printsAfter = async (body, headers = {}) =>
+      (await doctor.call('patch', `/visits/${visit.id}`, {body, headers})).body.printsDiagnosis;
+
+    expect(await printsAfter({diagnosis: 'Fever'})).toBe(true);
+    expect(await printsAfter({notes: 'Three days'}, queued())).toBe(true);
+    expect(await printsAfter({diagnosis: 'Depression'}, queued())).toBe(false);
+    expect(await printsAfter({diagnosis: 'Depression; fever', advice: 'Rest'})).toBe(false);
+    expect(await printsAfter({diagnosis: 'Fever', printsDiagnosis: true}, queued())).toBe(true);
+    expect(await printsAfter({printsDiagnosis: false})).toBe(false);
+  });
+
   test('the desk records and corrects vitals before any visit', async () => {
     const {desk, doctor, addPatient} = await consult();
     const {id: patientId} = await addPatient({name: 'New Patient'});
@@ -121,6 +146,39 @@ describe('groups and habits', () => {
     expect(await statusWith([PARACETAMOL, PARACETAMOL])).toBe(400);
   });
 
+  test('a group carries the rest of a visit, and a save that leaves it out keeps it', async () => {
+    const {doctor} = await consult();
+    const extras = {diagnosis: 'Diabetes', tests: ['HbA1c'], advice: 'Walk', followUpInterval: 'threeMonths'};
+    const {id} = await doctor.post('/groups', {name: 'Review', items: [], ...extras});
+    await doctor.post('/groups', {id, name: 'Review', items: [PARACETAMOL]});
+    expect((await doctor.get('/groups')).items).toMatchObject([{items: [PARACETAMOL], ...extras}]);
+    const cleared = {id, name: 'Review', items: [PARACETAMOL], tests: [], followUpInterval: null};
+    expect(await doctor.post('/groups', cleared)).toMatchObject(cleared);
+    expect(await statusOf(doctor, 'post', '/groups', {name: 'Empty', items: []})).toBe(400);
+  });
+
+  test("saved advice is the doctor's own, up to 50 lines", async () => {
+    const {doctor, addMember} = await consult();
+    const other = await addMember({role: 'doctor', displayName: 'Doctor B'});
+    await doctor.post('/habits/advice', {add: ['Rest', 'Fluids']});
+    await doctor.post('/habits/advice', {add: ['Rest', 'आराम करें'], remove: ['Fluids']});
+    await other.post('/habits/advice', {remove: ['Rest']});
+    const many = Array.from({length: 49}, (_, index) => `Line ${index}`);
+    expect(await statusOf(doctor, 'post', '/habits/advice', {add: many})).toBe(409);
+    expect((await doctor.get('/habits')).adviceLines).toEqual(['Rest', 'आराम करें']);
+    expect((await other.get('/habits')).adviceLines).toEqual([]);
+  });
+
+  test('each of several diagnoses is offered again by itself', async () => {
+    const {doctor, visit, prescribe} = await consult();
+    await doctor.patch(`/visits/${visit.id}`, {diagnosis: 'Asthma; Sprain, left ankle'});
+    await prescribe([CETIRIZINE]);
+    expect((await doctor.get('/habits')).diagnoses).toMatchObject([
+      {diagnosis: 'Asthma'},
+      {diagnosis: 'Sprain, left ankle'},
+    ]);
+  });
+
   test('habits follow what the doctor has sent', async () => {
     const {doctor, visit, prescribe} = await consult();
     const group = await doctor.post('/groups', {name: 'Fever', items: [PARACETAMOL]});
@@ -131,6 +189,7 @@ describe('groups and habits', () => {
     await doctor.patch(`/visits/${visit.id}`, {diagnosis: 'Viral fever'});
     await doctor.put(`/habits/defaults/${CETIRIZINE.medicineId}`, directions);
     expect(await doctor.get('/habits')).toEqual({
+      adviceLines: [],
       frequentMedicineIds: [PARACETAMOL.medicineId, CETIRIZINE.medicineId],
       sentStarterIds: [PARACETAMOL.medicineId],
       ownDefaults: [{...directions, medicineId: CETIRIZINE.medicineId}],

@@ -69,6 +69,7 @@ export const ALLOWED_CALLERS = {
   'POST /groups': TEAM,
   'DELETE /groups/:id': TEAM,
   'GET /habits': ['doctor'],
+  'POST /habits/advice': ['doctor'],
   'DELETE /habits/defaults/:id': ['doctor'],
   'PUT /habits/defaults/:id': ['doctor'],
   'GET /healthz': ANYONE,

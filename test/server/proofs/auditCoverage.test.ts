@@ -21,6 +21,7 @@ const UNLOGGED = {
   'POST /notices/read': 'Not a record',
   'PATCH /doctors/:id': 'Not a record',
   'PATCH /me': 'Logs only a change of name',
+  'POST /habits/advice': "A doctor's own preference",
   'PUT /habits/defaults/:id': "A doctor's own preference",
   'DELETE /habits/defaults/:id': "A doctor's own preference",
   'POST /me/totp': 'Logged once it is confirmed',

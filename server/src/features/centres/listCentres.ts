@@ -84,5 +84,6 @@ export const listCentres = async (
     })),
     nextCursor: null,
     lastUsedId: lastUsed?.centreId ?? null,
+    lastUsedAnyLab: lastUsed?.centreId === null,
   };
 };

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {and, eq, ne, sql} from 'drizzle-orm';
 
 import {mayEditGroup} from '../../../../contract/rules/prescribing/mayEditGroup';
+import {withoutRepeats} from '../../../../contract/rules/visits/textList';
 import {MAX_GROUPS, type SaveGroupInput} from '../../../../contract/schemas/groups';
 import {toTeam} from '../../shared/events/audiences';
 import type {Call, TeamCall} from '../../shared/http/call';
@@ -30,7 +31,14 @@ export const saveGroup = async (call: TeamCall, input: SaveGroupInput) => {
   const [before] = await lockGroup(call, id);
   const isShared = input.isShared ?? (before ? !before.ownerDoctorId : false);
   const ownerDoctorId = isShared || actor.role === 'staff' ? null : actor.memberId;
-  const group = {id, clinicId: actor.clinicId, ownerDoctorId, name, items};
+  const {
+    diagnosis = before?.diagnosis ?? '',
+    tests = before?.tests ?? [],
+    advice = before?.advice ?? '',
+    followUpInterval = before?.followUpInterval ?? null,
+  } = input;
+  const parts = {items, diagnosis, tests: withoutRepeats(tests), advice, followUpInterval};
+  const group = {id, clinicId: actor.clinicId, ownerDoctorId, name, ...parts};
   requireEditable(call, before ?? group);
   requireEditable(call, group);
   const medicineIds = items.map(item => item.medicineId);

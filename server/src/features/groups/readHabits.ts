@@ -6,7 +6,7 @@ import type {Call} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {prescriptions} from '../prescriptions/tables';
 import {visits} from '../visits/tables';
-import {doctorDoses} from './tables';
+import {adviceLines, doctorDoses} from './tables';
 
 // A fixed window keeps the cost flat as the clinic ages, and lets habits follow the season.
 const RECENT_PRESCRIPTIONS = sql.raw('300');
@@ -16,7 +16,7 @@ const DIAGNOSES = sql.raw('60');
 const selectHabits = preparedSql<Habits, {doctorId: string}>(
   (scope, {doctorId}) => sql`
   with recent as (
-    select items, group_ids, sent_at, (select diagnosis from ${visits} where id = visit_id)
+    select items, group_ids, sent_at, (select diagnosis from ${visits} where id = visit_id) as written
     from ${prescriptions}
     where doctor_id = ${doctorId} and ${scope.covers(prescriptions)}
       and sent_at is not null and status <> 'cancelled'
@@ -37,11 +37,17 @@ const selectHabits = preparedSql<Habits, {doctorId: string}>(
     array(
       select jsonb_build_object(
         'diagnosis', min(diagnosis), 'groupIds', array_remove(array_agg(distinct group_id), null))
-      from recent left join unnest(group_ids) group_id on true
+      from recent
+      cross join regexp_split_to_table(written, ' *; *') diagnosis
+      left join unnest(group_ids) group_id on true
       where diagnosis <> ''
       group by lower(diagnosis)
       order by count(*) desc, lower(diagnosis) limit ${DIAGNOSES}
-    ) as diagnoses`,
+    ) as diagnoses,
+    array(
+      select line from ${adviceLines} where doctor_id = ${doctorId} and ${scope.covers(adviceLines)}
+      order by saved_at, line
+    ) as "adviceLines"`,
 );
 
 export const readHabits = async ({scope, actor}: Call<'doctor'>) =>

@@ -3,6 +3,7 @@ import {eq} from 'drizzle-orm';
 import type {CorrectLabValueInput} from '../../../../contract/schemas/labValues';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {reopenUnanswered} from '../orders/anyLabOrders';
 import {findPatient} from '../patients/findPatient';
 import {withJudgement} from './listLabValues';
 import {alertIfCritical, announceLabValues, requirePossibleDate} from './recordLabValues';
@@ -43,14 +44,14 @@ export const markLabValueInError = async (call: TeamCall, id: string) => {
   if (!row.enteredInErrorAt) {
     await scope.update(labValues, id, {enteredInErrorAt: doneAt, markedById: actor.memberId});
     await announceLabValues(call, 'removed', [row]);
+    await reopenUnanswered(call, [row.orderId]);
   }
 };
 
-export const withdrawLabValues = async (call: Call, reportId: string) =>
-  announceLabValues(
-    call,
-    'withdrawn',
-    await call.scope
-      .update(labValues, eq(labValues.reportId, reportId), {withdrawnAt: call.doneAt})
-      .returning(),
-  );
+export const withdrawLabValues = async (call: Call, reportId: string) => {
+  const rows = await call.scope
+    .update(labValues, eq(labValues.reportId, reportId), {withdrawnAt: call.doneAt})
+    .returning();
+  await announceLabValues(call, 'withdrawn', rows);
+  return rows;
+};

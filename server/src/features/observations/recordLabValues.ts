@@ -14,6 +14,7 @@ import {clinicDay} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
 import {clinics} from '../clinics/tables';
+import {answerOrders} from '../orders/anyLabOrders';
 import {findPatient} from '../patients/findPatient';
 import {factsChanged} from '../patients/hooks';
 import type {PatientRow} from '../patients/tables';
@@ -112,7 +113,10 @@ export const alertIfCritical = async (call: TeamCall, values: PreparedLabValues)
 
 export const recordLabValues = async (call: TeamCall, input: RecordLabValuesInput) => {
   const owner = {clinicId: call.actor.clinicId, patientId: input.patientId};
-  const rows = await storeLabValues(call, await prepareLabValues(call, owner, input));
+  const values = await prepareLabValues(call, owner, input);
+  const {patientId} = foundOrDenied(values);
+  const answered = await answerOrders(call, {patientId, orderId: input.orderId, values});
+  const rows = await storeLabValues(call, answered.values);
   await alertIfCritical(call, rows);
   return rows;
 };

@@ -46,7 +46,7 @@ export const labValues = pgTable(
     clinicId: uuid().notNull(),
     patientId: uuid().notNull(),
     reportId: uuid(),
-    /** The order for any lab that it answers, where it came with no report. */
+    /** The order for any lab that it answers. */
     orderId: uuid(),
     centreId: uuid().references(() => centres.id),
     /** Shared by values that were entered together: their report's ID, or else the first one's. */

@@ -39,7 +39,7 @@ export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'or
 export const moveOrder = async (call: Call, order: Order, status: OrderStatus): Promise<Order> => {
   const change = {status, closedAt: OPEN_ORDER_STATUSES.includes(status) ? null : call.doneAt};
   await call.scope.update(orders, order.id, change);
-  const isReopened = order.status === 'resulted' && status === 'received';
+  const isReopened = order.status === 'resulted' && !change.closedAt;
   announceOrder(call, order, isReopened ? 'reopened' : status);
   return {...order, ...change};
 };

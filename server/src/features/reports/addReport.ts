@@ -8,6 +8,7 @@ import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
 import {prepareLabValues, storeLabValues} from '../observations/recordLabValues';
+import {answerOrders} from '../orders/anyLabOrders';
 import {lockOrder, moveOrder, refuseIfOrderIs} from '../orders/orderMoves';
 import {findPatient} from '../patients/findPatient';
 import type {AcceptedFile} from './acceptFile';
@@ -79,10 +80,15 @@ export const attachOutsideReport = async (
   file: AcceptedFile,
 ) => {
   const {id: patientId, clinicId, name} = await findPatient(call, input.patientId);
-  const values = await prepareLabValues(call, {clinicId, patientId}, input);
+  const {order, values} = await answerOrders(call, {
+    ...input,
+    patientId,
+    values: await prepareLabValues(call, {clinicId, patientId}, input),
+  });
   const isUrgent = values.some(value => isRecentCritical(value, call.today));
   const {id, title, summary} = input;
-  const row = await insertReport(call, {id, title, summary, isUrgent, clinicId, patientId}, file);
+  const owners = {clinicId, patientId, orderId: order?.id, doctorId: order?.doctorId};
+  const row = await insertReport(call, {id, title, summary, isUrgent, ...owners}, file);
   await storeLabValues(call, values, row);
   if (isUrgent && call.actor.role !== 'doctor') {
     call.notify('reportUrgent', row, await doctorAudiences(call, row));

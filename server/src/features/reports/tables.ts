@@ -14,7 +14,7 @@ export const reports = pgTable(
     id: primaryId(),
     clinicId: uuid().notNull(),
     patientId: uuid().notNull(),
-    // These three are empty for a paper report brought from elsewhere.
+    // A paper report has no centre, and an order and a doctor only if it was ordered for any lab.
     orderId: uuid(),
     centreId: uuid().references(() => centres.id),
     doctorId: uuid(),

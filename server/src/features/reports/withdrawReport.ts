@@ -8,6 +8,7 @@ import {accessDenied} from '../../shared/refusals/Refusal';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
 import {members} from '../accounts/tables';
 import {withdrawLabValues} from '../observations/changeLabValues';
+import {reopenUnanswered} from '../orders/anyLabOrders';
 import {centreAudiences, lockOrder, moveOrder} from '../orders/orderMoves';
 import {presentReport} from './presentReport';
 import {findReport} from './readReports';
@@ -23,7 +24,7 @@ export const withdrawReport = async (
 ) => {
   const {scope, actor, doneAt} = call;
   const report = await findReport(call, id);
-  if (actor.role === 'staff' && report.orderId) {
+  if (actor.role === 'staff' && report.centreId) {
     throw accessDenied();
   }
   const order = report.orderId ? await lockOrder(call, report.orderId) : undefined;
@@ -37,10 +38,17 @@ export const withdrawReport = async (
     return presentReport(call, await findReport(call, id));
   }
 
-  await withdrawLabValues(call, id);
+  const values = await withdrawLabValues(call, id);
+  if (!row.centreId) {
+    await reopenUnanswered(
+      call,
+      [row, ...values].map(({orderId}) => orderId),
+    );
+  }
   const centre = order ? centreAudiences(order) : [];
   if (
-    order?.status === 'resulted' &&
+    order?.centreId &&
+    order.status === 'resulted' &&
     (await scope.count(reports, and(eq(reports.orderId, order.id), isNotWithdrawn))) === 0
   ) {
     await moveOrder(call, order, 'received');

@@ -62,7 +62,7 @@ export const selectFigures = preparedSql<Row, Values>(
     select 'result', test.doctor_id,
       ${slotOf(range, onClinicClock(range, sql`report.resulted_at`), sql`report.resulted_at`)}, 1,
       null, null, ${minutes(sql`report.resulted_at - test.created_at`)}
-    from ${reports} report join ${orders} test on test.id = report.order_id
+    from ${reports} report join ${orders} test on test.id = report.order_id and test.centre_id is not null
     where ${scope.covers({clinicId: sql`report.clinic_id`})}
       and report.resulted_at >= ${range.startsAt} and report.resulted_at < ${range.endsAt}
       and report.id = (

@@ -1,18 +1,29 @@
-import type {Group} from '../../../../contract/schemas/groups';
+import type {AdviceLinesInput, Group, GroupExtras} from '../../../../contract/schemas/groups';
 import type {TypedDirections} from '../../../../contract/schemas/prescriptions';
 import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
 
 type OwnDefault = {medicineId: string; name: string; directions: TypedDirections | null};
 
-export const saveGroup = defineWrite('saveGroup', ({id, name, items, ownerDoctorId}: Group) => ({
-  ...toRequest('POST /groups', {id, name, items, isShared: ownerDoctorId === null}),
-  creates: [id],
-  needs: items.map(item => item.medicineId),
-  slot: `group:${id}`,
+type SavedGroup = Omit<Group, keyof GroupExtras> & Partial<GroupExtras>;
+
+export const saveGroup = defineWrite('saveGroup', ({ownerDoctorId, ...group}: SavedGroup) => ({
+  ...toRequest('POST /groups', {...group, isShared: ownerDoctorId === null}),
+  creates: [group.id],
+  needs: group.items.map(item => item.medicineId),
+  slot: `group:${group.id}`,
   refreshes: ['Group'],
-  title: {key: 'prescribing:writes.saveGroup', values: {name}},
+  title: {key: 'prescribing:writes.saveGroup', values: {name: group.name}},
 }));
+
+export const changeAdviceLines = defineWrite(
+  'changeAdviceLines',
+  (change: Partial<AdviceLinesInput>) => ({
+    ...toRequest('POST /habits/advice', change),
+    refreshes: ['Habit'],
+    title: {key: 'prescribing:advice.saved'},
+  }),
+);
 
 export const deleteGroup = defineWrite('deleteGroup', ({id, name}: Pick<Group, 'id' | 'name'>) => ({
   ...toRequest('DELETE /groups/:id', {id}),

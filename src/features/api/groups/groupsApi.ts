@@ -1,8 +1,15 @@
-import type {Group, Habits} from '../../../../contract/schemas/groups';
+import type {Group, GroupExtras, Habits} from '../../../../contract/schemas/groups';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
 import {AT_START, keepLive} from '../../subjects/offlineRead';
 import {deleteGroup, saveGroup, setOwnDefault} from './groupWrites';
+
+export const NO_EXTRAS: GroupExtras = {
+  diagnosis: '',
+  tests: [],
+  advice: '',
+  followUpInterval: null,
+};
 
 export const groupsApi = defineSubject({
   tag: 'Group',
@@ -12,7 +19,7 @@ export const groupsApi = defineSubject({
   offline: ({groups}) => ({doctor: [keepLive(groups, undefined)]}),
   pending: definePending<Group>(({transform, remove}) => [
     transform(saveGroup, (groups, {input}) => [
-      ...new Map([...groups, input].map(group => [group.id, group])).values(),
+      ...new Map([...groups, {...NO_EXTRAS, ...input}].map(group => [group.id, group])).values(),
     ]),
     remove(deleteGroup, ({id}) => id),
   ]),

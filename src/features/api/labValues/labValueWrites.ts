@@ -12,6 +12,7 @@ export const recordLabValues = defineWrite(
   ({patientId, patientName, values}: PaperInput) => ({
     ...toRequest('POST /observations/batch', {
       patientId,
+      orderId: values[0]?.orderId ?? undefined,
       takenOn: values[0]?.takenOn,
       values: values.map(toTypedValue),
     }),

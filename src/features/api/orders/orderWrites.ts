@@ -1,3 +1,4 @@
+import type {Centre} from '../../../../contract/schemas/centres';
 import type {Order, PlaceOrdersInput} from '../../../../contract/schemas/orders';
 import {toRequest} from '../../http/request';
 import {defineWrite} from '../../outbox/defineWrite';
@@ -9,7 +10,15 @@ type NewOrders = Omit<PlaceOrdersInput, 'tests'> &
     patientName: string;
   };
 
-const NOT_TOLD = {key: 'centres:writes.centreNotTold'} as const;
+const caveatFor = (centreId: string | null) =>
+  centreId ? ({key: 'centres:writes.centreNotTold'} as const) : undefined;
+
+/** A centre of null is any lab. */
+export const toDestination = (centre: Centre | null) => ({
+  centreId: centre?.id ?? null,
+  centreName: centre?.name ?? null,
+  centreType: centre?.type ?? null,
+});
 
 export const placeOrders = defineWrite(
   'placeOrders',
@@ -22,7 +31,7 @@ export const placeOrders = defineWrite(
       key: 'centres:writes.order',
       values: {name: patientName, tests: tests.map(test => test.testType).join(', ')},
     },
-    caveat: NOT_TOLD,
+    caveat: caveatFor(centreId),
     fix: {screen: 'PatientDetail', params: {patientId}},
   }),
 );
@@ -38,11 +47,11 @@ export const receiveOrder = defineWrite(
 
 export const cancelOrder = defineWrite(
   'cancelOrder',
-  ({id, patientId, patient, testType}: Order) => ({
+  ({id, patientId, patient, testType, centreId}: Order) => ({
     ...toRequest('PATCH /orders/:id', {id, status: 'cancelled'}),
     refreshes: changeTags('Order', patientId),
     title: {key: 'centres:writes.cancel', values: {name: patient.name, test: testType}},
-    caveat: NOT_TOLD,
+    caveat: caveatFor(centreId),
     fix: {screen: 'Order', params: {orderId: id}},
   }),
 );

@@ -1,5 +1,5 @@
 import {RECORD_EVENTS} from '../../../../contract/schemas/events';
-import type {Order} from '../../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES, type Order} from '../../../../contract/schemas/orders';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
 import {cancelOrder, placeOrders} from './orderWrites';
@@ -8,6 +8,11 @@ import {cancelOrder, placeOrders} from './orderWrites';
 export type ListedOrder = MaybeUnsent<{patient: {name: string}}> &
   Pick<Order, 'id' | 'visitId' | 'patientId' | 'testType' | 'status' | 'createdAt'> &
   Pick<Order, 'centreName' | 'centreType' | 'isUnlinked' | 'hasNoUsers'>;
+
+export const awaitedFilter = (patientId: string) => ({
+  patientId,
+  status: OPEN_ORDER_STATUSES.join(),
+});
 
 export const ordersApi = defineSubject({
   tag: 'Order',

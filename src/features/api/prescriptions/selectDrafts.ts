@@ -4,6 +4,7 @@ import type {Prescription, Warning} from '../../../../contract/schemas/prescript
 import {defineDraft} from '../../drafts/defineDraft';
 import {warningsOf} from '../../http/apiError';
 import type {RootState} from '../../redux/storeTypes';
+import {visitPlans} from '../visits/visitPlan';
 import {prescriptionsApi} from './prescriptionsApi';
 import {type Draft, finalise, saveDraft} from './prescriptionWrites';
 
@@ -75,5 +76,9 @@ export const selectDraftOf = (state: RootState, visitId: string) =>
 export const selectHasDraftItems = (state: RootState, visitId: string) =>
   Boolean(selectDraftOf(state, visitId)?.draft.items.length);
 
+/** Whether a visit has medicines, tests or a follow-up that the doctor has not sent. */
+export const selectIsDrafting = (state: RootState, visitId: string) =>
+  selectHasDraftItems(state, visitId) || Boolean(visitPlans.select(state, visitId));
+
 export const selectHasDraft = (state: RootState, visitId: string) =>
-  selectHasDraftItems(state, visitId) || Boolean(emptiedDrafts.select(state, visitId));
+  selectIsDrafting(state, visitId) || Boolean(emptiedDrafts.select(state, visitId));

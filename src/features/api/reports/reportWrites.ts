@@ -15,7 +15,11 @@ export type NewReport = Pick<
   | 'isUrgent'
   | 'fileName'
   | 'fileSize'
-> & {values?: LabValue[]};
+> & {
+  values?: LabValue[];
+  /** The order for any lab that a report from outside answers. */
+  answeredOrderId?: string;
+};
 
 /** Leaves out what the device worked out in order to show the value before it is sent. */
 export const toTypedValue = ({id, test, value, unit, range}: LabValue) => ({
@@ -35,12 +39,28 @@ const tagsOf = (patientId: string) => [
 /** A centre's result or, with no order, a report from outside. */
 export const uploadReport = defineWrite(
   'uploadReport',
-  ({id, orderId, patientId, patientName, title, summary, isUrgent, values = []}: NewReport) => {
+  ({
+    id,
+    orderId,
+    patientId,
+    patientName,
+    title,
+    summary,
+    isUrgent,
+    values = [],
+    answeredOrderId,
+  }: NewReport) => {
     const parts = {id, summary, values: JSON.stringify(values.map(toTypedValue))};
     return {
       ...(orderId
         ? toRequest('POST /orders/:id/report', {id: orderId, $body: {...parts, isUrgent}})
-        : toRequest('POST /reports', {...parts, patientId, title, takenOn: values[0]?.takenOn})),
+        : toRequest('POST /reports', {
+            ...parts,
+            patientId,
+            title,
+            orderId: answeredOrderId,
+            takenOn: values[0]?.takenOn,
+          })),
       creates: values.map(value => value.id),
       needs: [patientId],
       slot: `report:${id}`,

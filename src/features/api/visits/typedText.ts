@@ -18,6 +18,9 @@ export const typeDiagnosis = (visit: Visit, diagnosis: string) =>
     printsDiagnosis: withText(visit, typed).printsDiagnosis,
   }));
 
+export const typeText = (visit: Visit, text: Pick<VisitText, 'advice' | 'printsDiagnosis'>) =>
+  typedText.update(visit.id, typed => ({...typed, ...text}));
+
 /** The visit with what has been typed and not yet queued. */
 export const selectVisitAsTyped = <Shown extends Visit>(state: RootState, visit: Shown) =>
   withText(visit, typedText.select(state, visit.id));
@@ -30,13 +33,9 @@ export const selectIsTextWaiting = (state: RootState, visitId: string) =>
     .selectAll(state)
     .some(({input, status}) => input.visitId === visitId && status !== 'sent');
 
-export const queueTypedText =
-  (subject: VisitSubject): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const text = typedText.select(getState(), subject.visitId);
-    if (!text) {
-      return;
-    }
+const queueText =
+  (subject: VisitSubject, text: VisitText): AppThunk<Promise<void>> =>
+  async dispatch => {
     await dispatch(enqueue(saveVisitText({...subject, text})));
     // Whatever was typed meanwhile carries on from the text that has just been queued.
     const rebase = (typed: VisitText) => ({
@@ -48,4 +47,20 @@ export const queueTypedText =
         typed && typed !== text ? rebase(typed) : undefined,
       ),
     );
+  };
+
+/** Several fields save the same text, and it must be queued once. */
+const queueing = new WeakMap<VisitText, Promise<void>>();
+
+export const queueTypedText =
+  (subject: VisitSubject): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const text = typedText.select(getState(), subject.visitId);
+    if (text) {
+      const queued =
+        queueing.get(text) ??
+        dispatch(queueText(subject, text)).finally(() => queueing.delete(text));
+      queueing.set(text, queued);
+      await queued;
+    }
   };

@@ -1,0 +1,43 @@
+import {type ReactNode, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+import {useToaster} from '../../features/toasts/useToaster';
+import {Button} from '../../shared/ui/Button';
+import {useNextPatient} from '../queue/useNextPatient';
+
+/** It takes the place of Finalise, whose double tap must not end the visit. */
+const DOUBLE_TAP_MS = 500;
+
+type CallNextButtonProps = {
+  finish: () => Promise<void>;
+  style: StyleProp<ViewStyle>;
+  /** Shown instead while nobody is waiting. */
+  children: ReactNode;
+};
+
+export const CallNextButton = ({finish, style, children}: CallNextButtonProps) => {
+  const {t} = useTranslation('prescribing', {keyPrefix: 'consultation'});
+  const toaster = useToaster();
+  const {next, open} = useNextPatient();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!next) {
+    return children;
+  }
+  const label = next.token ? t('finishAndCall', {token: next.token}) : t('finishAndCallNext');
+  return (
+    <Button
+      label={label}
+      accessibilityLabel={`${label}: ${next.patient.name}`}
+      isBusy={!isReady}
+      onPress={() => finish().then(open).catch(toaster.problem)}
+      style={style}
+    />
+  );
+};

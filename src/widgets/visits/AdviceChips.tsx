@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {adviceList} from '../../../contract/rules/visits/textList';
+import {MAX_ADVICE_LENGTH} from '../../../contract/schemas/visits';
+import {useHabits} from '../../features/api/groups/useHabits';
+import {Chip} from '../../shared/ui/Chip';
+import {ChipRow} from '../../shared/ui/ChipRow';
+
+const FIRST_SHOWN = 8;
+
+type AdviceChipsProps = {advice: string; onChange: (advice: string) => void};
+
+/** The doctor's saved lines. A tap adds one to the advice, or takes it off again. */
+export const AdviceChips = ({advice, onChange}: AdviceChipsProps) => {
+  const {t} = useTranslation('prescribing');
+  const {adviceLines} = useHabits();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? adviceLines : adviceLines.slice(0, FIRST_SHOWN);
+
+  return (
+    shown.length > 0 && (
+      <ChipRow isSingleLine role="group" aria-label={t('advice.saved')}>
+        {shown.map(line => {
+          const isChosen = adviceList.has(advice, line);
+          const next = adviceList[isChosen ? 'remove' : 'add'](advice, line);
+          return (
+            <Chip
+              key={line}
+              isCompact
+              role="checkbox"
+              label={line}
+              isSelected={isChosen}
+              isDisabled={next.length > MAX_ADVICE_LENGTH}
+              onPress={() => onChange(next)}
+            />
+          );
+        })}
+        {shown.length < adviceLines.length && (
+          <Chip
+            isCompact
+            tone="accent"
+            label={t('search.more')}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </ChipRow>
+    )
+  );
+};
