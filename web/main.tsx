@@ -19,6 +19,11 @@ listenForShortcuts();
 moveFocusBetweenScreens();
 returnFocusFromModals();
 submitSheetsOnEnter();
+// Two links can differ only in their fragments, and a browser then loads nothing by itself.
+window.addEventListener('hashchange', ({newURL}) => {
+  window.history.replaceState(null, '', newURL);
+  window.location.reload();
+});
 translator.on('languageChanged', language => {
   document.documentElement.lang = language;
 });

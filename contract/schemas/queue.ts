@@ -34,7 +34,7 @@ export const waitEntrySchema = z.object({
   estimatedWaitMin: z.number(),
   /** When the doctor returns or their sitting starts. The estimate includes the time until then. */
   availableAt: instantField.nullish(),
-  /** The entry's public page is `/app/t/<linkKey>`. */
+  /** The entry's public page is `/app/t/#/<linkKey>`. */
   linkKey: z.string(),
   /** Why the patient came, as the desk noted it. Only doctors and staff get it. */
   complaint: z.string().nullish(),

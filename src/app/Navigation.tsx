@@ -13,7 +13,7 @@ import {rootNavigation} from '../features/navigation/rootNavigation';
 import type {Routes} from '../features/navigation/routes';
 import {useDevice} from '../shared/device/useDevice';
 import {colors} from '../shared/theme/colors';
-import {firstRouteOf, isOnPublicScreen, linkConfigOf} from './linking';
+import {firstRouteOf, isOnPublicScreen, linkConfigOf, linkOfState, stateOfLink} from './linking';
 import {preloadScreens} from './LazyScreen';
 import {openTab} from './openTab';
 import type {ScreenPlan} from './planScreens';
@@ -68,7 +68,7 @@ type NavigationProps = {
 
 export const Navigation = ({plan, memberId, memory, children}: NavigationProps) => {
   const {t} = useTranslation();
-  const {serverUrl} = useDevice();
+  const {serverUrl, readFragment} = useDevice();
   // Only the first navigation reads the address: an invite must not reopen once it is accepted.
   const [initialState] = useState(() =>
     memory.hasStarted ? resume(memory, plan, memberId) : undefined,
@@ -79,15 +79,16 @@ export const Navigation = ({plan, memberId, memory, children}: NavigationProps) 
       prefixes: ['turnwell://', serverUrl],
       config: linkConfigOf(plan),
       ...(initialState && {getInitialURL: () => null}),
+      getPathFromState: linkOfState,
       getStateFromPath: (path, config) => {
-        const state = getStateFromPath(path, config);
+        const state = stateOfLink(path + (readFragment?.() ?? ''), config);
         if (!state && !memberId && !initialState) {
           memory.waitingPath = path;
         }
         return state;
       },
     }),
-    [serverUrl, plan, memberId, memory, initialState],
+    [serverUrl, readFragment, plan, memberId, memory, initialState],
   );
 
   useEffect(() => {

@@ -21,6 +21,7 @@ const watch = (target: EventTarget, events: string[], read: () => boolean) => {
 
 export const createBrowserDevice = (): Device => ({
   serverUrl: window.location.origin,
+  readFragment: () => window.location.hash,
   languages: navigator.languages,
   secureStore: browserSecureStore,
   storage: createBrowserStorage(),

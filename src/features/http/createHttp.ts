@@ -4,6 +4,7 @@ import type {AxiosResponse} from 'axios';
 import {CACHE_VERSION_HEADER} from '../../../contract/cacheVersion';
 import type {Device} from '../../shared/device/device';
 import type {ApiError} from './apiError';
+import {moveLinkKey, moveSearchText} from './moveToHeaders';
 import type {ApiRequest, Http} from './request';
 
 export const TIMEOUT_MS = 15_000;
@@ -73,15 +74,18 @@ export const createHttp = (options: HttpOptions): Http => {
   return async request => {
     const {path, method, params, body, file, wantsFile, onProgress} = request;
     const token = request.isPublic ? undefined : getToken();
+    const {path: url, token: bearer = token} = moveLinkKey(path);
+    const search = moveSearchText(params);
     const stall = watchForStall(request);
     const response = await client
       .request({
-        url: path,
+        url,
         method,
-        params,
+        params: search.params,
         data: file ? toForm(request) : body,
         headers: {
-          Authorization: token && `Bearer ${token}`,
+          Authorization: bearer && `Bearer ${bearer}`,
+          ...search.headers,
           'Idempotency-Key': request.idempotencyKey,
           'X-Done-At': request.doneAt,
           'X-Purpose': request.isCopy ? 'copy' : undefined,

@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 
 import {useDevice} from '../../shared/device/useDevice';
 import {coalesce} from '../clock/coalesce';
+import {moveLinkKey} from '../http/moveToHeaders';
 import {useAppStore} from '../redux/hooks';
 import {followChanges} from './followChanges';
 import {hasFailedReads} from './hasFailedReads';
@@ -21,7 +22,7 @@ export const usePublicLive = (path: string | null, refetch: () => unknown) => {
     });
     return followChanges(
       device,
-      {name: path, path},
+      {name: path, ...moveLinkKey(path)},
       {
         onEvent: refresh,
         onGap: refresh,

@@ -23,6 +23,8 @@ export type Tabs = {
 export type Device = {
   /** The API's origin, with no trailing slash. */
   serverUrl: string;
+  /** The `#…` of the page's address, which navigation leaves out in a browser. */
+  readFragment?: () => string;
   /** Replaces the network underneath axios. */
   httpAdapter?: AxiosAdapter;
   /** BCP 47 tags, in order of preference. */

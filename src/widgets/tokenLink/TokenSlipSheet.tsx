@@ -1,6 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
 import {useTranslation} from 'react-i18next';
 
+import {hideLinkSecret} from '../../../contract/privateAddresses';
 import type {WaitEntry} from '../../../contract/schemas/queue';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSession} from '../../features/session/useSession';
@@ -20,7 +21,7 @@ export const TokenSlipSheet = ({entry, onClose}: TokenSlipSheetProps) => {
   const {serverUrl, output} = useDevice();
   const {clinic} = useSession();
   const toaster = useToaster();
-  const link = `${serverUrl}/app/t/${entry.linkKey}`;
+  const link = hideLinkSecret(`${serverUrl}/app/t/${entry.linkKey}`);
   const doctorName = clinic?.doctors.find(({id}) => id === entry.doctorId)?.displayName ?? '';
 
   const handlePrint = () =>

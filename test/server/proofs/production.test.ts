@@ -104,7 +104,7 @@ test("the operator's command starts a clinic, and a full run's log holds no pati
   );
   expect(await command.exited).toBe(0);
   const invite = {
-    token: new URL(command.lines.join()).searchParams.get('token'),
+    token: command.lines.join().split('#token=')[1],
     displayName: 'Dr Hill',
     password: 'correct horse battery',
   };

@@ -148,7 +148,7 @@ test('the token link is texted once, without a name, and only where the clinic a
     const patient = await clinic.addPatient({phone});
     await checkIn(patient);
     const {linkKey} = await checkIn(patient);
-    const text = `Test Clinic (patient ${patient.code}): Your token is 1. See your place in the queue: ${server.url}/app/t/${linkKey}`;
+    const text = `Test Clinic (patient ${patient.code}): Your token is 1. See your place in the queue: ${server.url}/app/t/#/${linkKey}`;
     expect(await server.messagesTo(phone)).toMatchObject(tokenSms ? [{text}] : []);
   }
 });

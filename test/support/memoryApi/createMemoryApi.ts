@@ -118,7 +118,10 @@ export const createMemoryApi = () => {
       }
       const {status, text = ''} = await answer(moment(), {
         method,
-        url: axios.getUri({url: config.url, params}),
+        url: axios.getUri({
+          url: [config.url, headers.get('X-Search')].filter(Boolean).join('?'),
+          params,
+        }),
         token: headers.get('Authorization')?.replace('Bearer ', ''),
         idempotencyKey: headers.get('Idempotency-Key'),
         body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,

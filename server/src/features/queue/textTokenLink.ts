@@ -1,5 +1,6 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
+import {hideLinkSecret} from '../../../../contract/privateAddresses';
 import type {WaitEntry} from '../../../../contract/schemas/queue';
 import type {ClinicCall} from '../../shared/http/call';
 import {later} from '../../shared/time/later';
@@ -16,7 +17,7 @@ export const textTokenLink = async (call: ClinicCall, entry: WaitEntry) =>
     values: {
       clinic: call.actor.clinic.name,
       token: entry.token,
-      link: `${call.services.publicUrl}/app/t/${entry.linkKey}`,
+      link: hideLinkSecret(`${call.services.publicUrl}/app/t/${entry.linkKey}`),
     },
     expiresAt: later(call.now, LIFETIME_MS),
   });

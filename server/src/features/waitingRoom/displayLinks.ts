@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 
+import {hideLinkSecret} from '../../../../contract/privateAddresses';
 import {MAX_DISPLAY_LINKS} from '../../../../contract/schemas/waitingRoom';
 import {newSecret} from '../../shared/access/secrets';
 import {type Params, preparedUnscoped} from '../../shared/database/statements';
@@ -19,7 +20,7 @@ const selectByKey = preparedUnscoped((db, {key}: Params<{key: string}>) =>
 
 const withUrl = ({services}: Work, link: typeof displayLinks.$inferSelect) => ({
   ...link,
-  url: `${services.publicUrl}/app/display/${link.key}`,
+  url: hideLinkSecret(`${services.publicUrl}/app/display/${link.key}`),
 });
 
 const announceDisplayLinks = ({emit, actor: {clinicId}}: TeamCall) =>

@@ -3,6 +3,7 @@ import {bodyLimit} from 'hono/body-limit';
 import {Refusal} from '../refusals/Refusal';
 import {validate} from '../refusals/validate';
 import {compiled} from './compiled';
+import {readParams, readQuery} from './readAddress';
 import {readUpload} from './readUpload';
 import type {Http} from './call';
 import type {Route, RouteInput} from './route';
@@ -36,8 +37,8 @@ export const readInput = async (
   http: Http,
   fileMemory?: ArrayBuffer,
 ): Promise<RouteInput> => {
-  const params = route.params && validate(compiled(route.params), http.req.param());
-  const query = route.query && validate(compiled(route.query), http.req.query());
+  const params = route.params && validate(compiled(route.params), readParams(http));
+  const query = route.query && validate(compiled(route.query), readQuery(http));
   const upload = fileMemory && (await readUpload(http.env.incoming, fileMemory));
   const body =
     route.body && validate(compiled(route.body), upload?.fields ?? (await readJson(http)));

@@ -1,6 +1,7 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {and, eq} from 'drizzle-orm';
 
+import {hideLinkSecret} from '../../../../../contract/privateAddresses';
 import type {Role} from '../../../../../contract/schemas/accounts';
 import type {Actor} from '../../../shared/access/actor';
 import {digest, newSecret} from '../../../shared/access/secrets';
@@ -82,7 +83,9 @@ export const sendInvite = async (
 
   // The link names its clinic and role, but only the stored invite decides them.
   const idParameter = centreId ? `centreId=${centreId}` : `clinicId=${clinicId}`;
-  const link = `${services.publicUrl}/app/invite?${idParameter}&role=${role}&token=${token}`;
+  const link = hideLinkSecret(
+    `${services.publicUrl}/app/invite?${idParameter}&role=${role}&token=${token}`,
+  );
   const placeName = await readOrganisationName(work, organisation);
   const inviterName = invitedBy && nameInviter(invitedBy, role);
   work.enqueue(sendMail, {

@@ -1,6 +1,7 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {and, eq, gt} from 'drizzle-orm';
 
+import {hideLinkSecret} from '../../../../../contract/privateAddresses';
 import type {ResetPasswordInput} from '../../../../../contract/schemas/signIn';
 import {digest, newSecret} from '../../../shared/access/secrets';
 import type {PublicCall} from '../../../shared/http/call';
@@ -35,7 +36,7 @@ export const sendResetLink = async (call: PublicCall, email: string) => {
     .insert(passwordResets)
     .values({userId: user.id, ...reset})
     .onConflictDoUpdate({target: passwordResets.userId, set: reset});
-  const link = `${call.services.publicUrl}/app/reset?token=${token}`;
+  const link = hideLinkSecret(`${call.services.publicUrl}/app/reset?token=${token}`);
   call.enqueue(sendMail, {...resetMail(email, link), expiresAt: reset.expiresAt});
 };
 
