@@ -74,7 +74,9 @@ export const expectedWindow = ({
   const percentile = percentilesOf(
     starts.map(({leftMin, next}) => {
       let count = peopleAhead;
-      while ((bookings[count - peopleAhead] ?? Infinity) <= leftMin + runMin(next, count)) {
+      // A booking passes nobody who is already at the door.
+      const atDoorMin = () => (count > 0 ? leftMin + runMin(next, count - 1) : 0);
+      while ((bookings[count - peopleAhead] ?? Infinity) <= atDoorMin()) {
         count++;
       }
       return leftMin + runMin(next, count);

@@ -11,14 +11,16 @@ const LEFT_OPEN_FACTOR = 2.5;
 // More at once is a queue being cleared or moved, which says nothing about tomorrow's.
 const MAX_SKIPPED_IN_A_ROW = 3;
 
-// Multiples of the clinic's average. Each of a new doctor's own turns replaces one.
+// Multiples of the clinic's average, in quick and slow stretches, since the average itself may be
+// wrong. Each of a new doctor's own turns replaces one.
 const STARTING_TURNS = [
-  1, 0.6, 1.3, 0.8, 1.1, 0.5, 1.5, 0.7, 0.9, 1.2, 0.3, 2, 0.8, 1, 0.6, 1.4, 0.9, 0.4, 1.7, 1,
+  1, 0.6, 0.4, 0.7, 0.9, 1.3, 1.9, 1.4, 1.1, 0.8, 0.5, 0.3, 0.6, 1, 1.5, 2, 1.2, 0.7, 0.5, 1.4,
 ];
 
 /** A token that has left the queue. One that was never called was a no-show, or was removed. */
 export type ClosedToken = {
   date: string;
+  orderKey: number;
   arrivedAt: string | null;
   calledAt: string | null;
   closedAt: string;
@@ -31,7 +33,8 @@ export type Pace = {
   changeoverMin: number;
 };
 
-const inMinutes = (instant: string) => Date.parse(instant) / millisecondsInMinute;
+const minutesBetween = (from: string, to: string) =>
+  Math.max(0, Date.parse(to) - Date.parse(from)) / millisecondsInMinute;
 
 const onRecentDays = (tokens: readonly ClosedToken[]) => {
   const dates = [...new Set(tokens.map(token => token.date))].sort();
@@ -39,45 +42,52 @@ const onRecentDays = (tokens: readonly ClosedToken[]) => {
   return tokens.filter(token => token.date >= oldest);
 };
 
-/** `pauseMin` is missing where nobody was waiting to be called next. */
-const listConsultations = (tokens: readonly ClosedToken[]) => {
-  const inOrder = tokens
-    .map(token => ({token, at: inMinutes(token.calledAt ?? token.closedAt)}))
-    .sort((a, b) => a.at - b.at);
-  const consultations: {end: number; lengthMin: number; skipped: number; pauseMin?: number}[] = [];
-  for (const {token, at} of inOrder) {
-    const previous = consultations.at(-1);
-    if (token.calledAt) {
-      if (previous && inMinutes(token.arrivedAt ?? token.calledAt) <= previous.end) {
-        previous.pauseMin = Math.max(0, at - previous.end);
-      }
-      const end = inMinutes(token.closedAt);
-      consultations.push({end, lengthMin: Math.max(0, end - at), skipped: 0});
-    } else if (previous) {
-      previous.skipped = Math.min(previous.skipped + 1, MAX_SKIPPED_IN_A_ROW);
-    }
-  }
-  return consultations;
-};
+/** In the order of their calls. `pauseMin` is missing where nobody was waiting to be called next. */
+const listConsultations = (tokens: readonly ClosedToken[]) =>
+  tokens
+    .flatMap(token => (token.calledAt ? {token, calledAt: token.calledAt} : []))
+    .sort((a, b) => (a.calledAt < b.calledAt ? -1 : 1))
+    .map(({token, calledAt}, index, all) => {
+      const next = all[index + 1];
+      const wasNextWaiting = next && (next.token.arrivedAt ?? next.calledAt) <= token.closedAt;
+      return {
+        token,
+        lengthMin: minutesBetween(calledAt, token.closedAt),
+        pauseMin: wasNextWaiting ? minutesBetween(token.closedAt, next.calledAt) : undefined,
+      };
+    });
+
+const withoutMassRemovals = (turns: number[]) =>
+  turns.filter((_turn, index) =>
+    turns.slice(Math.max(0, index - MAX_SKIPPED_IN_A_ROW), index + 1).some(Boolean),
+  );
 
 /**
  * A doctor's recent times from one call to the next. A break or an empty queue counts as the usual
- * changeover, and a consultation that was left open does not count.
+ * changeover, and a consultation that was left open as one of the usual length.
  */
 export const learnPace = (tokens: readonly ClosedToken[], avgConsultMin: number): Pace => {
-  const consultations = listConsultations(onRecentDays(tokens));
+  const recent = onRecentDays(tokens);
+  const consultations = listConsultations(recent);
   // The zeros keep a new doctor's first break from being taken for their usual changeover.
   const pauses = [0, 0, ...consultations.flatMap(({pauseMin}) => pauseMin ?? [])];
   const changeoverMin = percentilesOf(pauses)(0.5);
   const starting = STARTING_TURNS.slice(consultations.length).map(share => share * avgConsultMin);
-  const lengths = [...starting, ...consultations.map(({lengthMin}) => lengthMin)];
-  const longestMin = Math.max(BREAK_MIN, LEFT_OPEN_FACTOR * percentilesOf(lengths)(0.9));
+  const lengthAt = percentilesOf([...starting, ...consultations.map(({lengthMin}) => lengthMin)]);
+  const longestMin = Math.max(BREAK_MIN, LEFT_OPEN_FACTOR * lengthAt(0.9));
 
-  const turns = consultations
-    .filter(({lengthMin}) => lengthMin <= longestMin)
-    .flatMap(({lengthMin, pauseMin = Infinity, skipped}) => [
-      lengthMin + (pauseMin < BREAK_MIN + 2 * changeoverMin ? pauseMin : changeoverMin),
-      ...Array<number>(skipped).fill(0),
-    ]);
-  return {turns: [...starting, ...turns], changeoverMin};
+  const minutes = new Map<ClosedToken, number>();
+  consultations.forEach(({token, lengthMin, pauseMin = Infinity}, index) => {
+    // Someone called out of order took no time in their own place, and held the queue up in another.
+    const previous = consultations[index - 1]?.token;
+    const place = previous && previous.orderKey > token.orderKey ? previous : token;
+    const isBreak = pauseMin >= BREAK_MIN + 2 * changeoverMin;
+    const turnMin =
+      (lengthMin > longestMin ? lengthAt(0.5) : lengthMin) + (isBreak ? changeoverMin : pauseMin);
+    minutes.set(place, (minutes.get(place) ?? 0) + turnMin);
+  });
+  const turns = recent
+    .sort((a, b) => a.orderKey - b.orderKey)
+    .map(token => minutes.get(token) ?? 0);
+  return {turns: [...starting, ...withoutMassRemovals(turns)], changeoverMin};
 };

@@ -3,7 +3,7 @@ type Size = {width: number; height: number};
 // What a doctor's card needs, in units of its smallest text.
 const SHAPES = [
   {width: 12, height: 20, tokensPerRow: 3},
-  {width: 19, height: 17, tokensPerRow: 6},
+  {width: 19, height: 17.5, tokensPerRow: 6},
 ] as const;
 
 const MIN_FONT_SIZE = 9;

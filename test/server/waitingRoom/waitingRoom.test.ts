@@ -162,6 +162,7 @@ test("a walk-in's window allows for the bookings that will go ahead", async () =
 test("the window learns a quick doctor's pace, and the estimate keeps the clinic's", async () => {
   const {clinic, entries} = await queueThree('2027-02-01T12:00:00+05:30');
   const at = minute => ({
+    'idempotency-key': crypto.randomUUID(),
     'x-done-at': new Date(Date.parse('2027-02-01T09:00+05:30') + minute * 60_000).toISOString(),
   });
   const joining = {patientId: (await clinic.addPatient()).id, doctorId: clinic.doctor.id};

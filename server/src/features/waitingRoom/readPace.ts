@@ -9,7 +9,7 @@ import type {Params} from '../../shared/database/statements';
 import type {Work} from '../../shared/work/work';
 import {waitEntries} from '../queue/tables';
 
-const {date, token, arrivedAt, calledAt} = waitEntries;
+const {date, token, orderKey, arrivedAt, calledAt} = waitEntries;
 const closedAt = sql`${waitEntries.closedAt}`.mapWith(waitEntries.closedAt);
 
 // The order is that of the tokens' own index, so older days are never read.
@@ -17,6 +17,7 @@ const selectRecent = prepared((scope, {doctorId}: Params<{doctorId: string}>) =>
   scope
     .select(waitEntries, sql`doctor_id = ${doctorId} and closed_at is not null`, {
       date,
+      orderKey,
       arrivedAt,
       calledAt,
       closedAt,
