@@ -5,6 +5,7 @@ import {colors} from '../theme/colors';
 import {radii, sizes} from '../theme/metrics';
 import {CountBadge} from './CountBadge';
 import {Icon} from './Icon';
+import {type Shortcut, shortcutProps} from './shortcuts';
 import {Tappable} from './Tappable';
 import {useLockedPress} from './useLockedPress';
 
@@ -24,6 +25,7 @@ type IconButtonProps = {
   variant?: keyof typeof ICON_COLORS;
   count?: number;
   isDisabled?: boolean;
+  shortcut?: Shortcut;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -34,12 +36,14 @@ export const IconButton = ({
   variant = 'plain',
   count,
   isDisabled = false,
+  shortcut,
   style,
 }: IconButtonProps) => {
   const {handlePress} = useLockedPress(onPress);
 
   return (
     <Tappable
+      {...shortcutProps(shortcut)}
       aria-label={label}
       disabled={isDisabled}
       onPress={handlePress}

@@ -35,6 +35,7 @@ export const CallNextButton = ({finish, style, children}: CallNextButtonProps) =
     <Button
       label={label}
       accessibilityLabel={`${label}: ${next.patient.name}`}
+      shortcut="nextPatient"
       isBusy={!isReady}
       onPress={() => finish().then(open).catch(toaster.problem)}
       style={style}

@@ -11,6 +11,7 @@ import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {AfterPaint} from '../../shared/ui/AfterPaint';
+import {Card} from '../../shared/ui/Card';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {useScrollPast} from '../../shared/ui/screen/useScrollPast';
@@ -26,6 +27,7 @@ import {useAddItems} from '../prescribing/usePickMedicine';
 import {PatientHeader} from '../records/PatientHeader';
 import {RecordPane} from '../records/RecordPane';
 import {useReopenTab, type RecordTab, useRecordTabs} from '../records/useRecordTabs';
+import {DiagnosisField} from '../visits/DiagnosisField';
 import {ConsultationActions} from './ConsultationActions';
 import {VisitDraft} from './VisitDraft';
 
@@ -57,7 +59,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
   );
 
   const {scroll, ...draftScroll} = useScrollPast();
-  // The current medicines are under the draft on a phone, and at the top of History when wide.
+  // The current medicines are under the draft, which leaves History to the visits.
   const showDraft = useCallback(() => {
     setTab('prescribe');
     scroll();
@@ -95,16 +97,26 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
         <View style={[styles.pane, styles.record]}>
           {header}
           <SegmentedTabs options={recordTabs} value={recordTab} onChange={setTab} />
-          <RecordPane {...record} header={recordTab === 'history' && medicines} />
+          <RecordPane {...record} />
         </View>
         <View style={styles.pane}>
           <AfterPaint>
             <KeyboardScrollView>{picker}</KeyboardScrollView>
+            {/* Pinned below: it grows when a group fills it in, and must move no chip. */}
+            <Card style={styles.diagnosis}>
+              <DiagnosisField visit={visit} subject={subject} />
+              {underDiagnosis}
+            </Card>
           </AfterPaint>
         </View>
         <View style={styles.pane}>
           <AfterPaint>
-            <KeyboardScrollView>{draft}</KeyboardScrollView>
+            <KeyboardScrollView ref={draftScroll.ref}>
+              <View onLayout={draftScroll.onLayout} style={styles.stack}>
+                {draft}
+              </View>
+              <AfterPaint>{medicines}</AfterPaint>
+            </KeyboardScrollView>
             {actions}
           </AfterPaint>
         </View>
@@ -122,7 +134,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
       </Gutter>
       {tab === 'prescribe' ? (
         <KeyboardScrollView ref={draftScroll.ref}>
-          <View onLayout={draftScroll.onLayout} style={styles.aboveDraft}>
+          <View onLayout={draftScroll.onLayout} style={styles.stack}>
             {header}
             {picker}
           </View>
@@ -143,6 +155,7 @@ const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row', gap: space.md},
   pane: {flex: 1},
   record: {gap: space.gutter},
-  aboveDraft: {gap: space.md},
+  stack: {gap: space.md},
+  diagnosis: {marginVertical: space.gutter, padding: space.gutter, paddingBottom: space.xs},
   tabs: {paddingBottom: space.gutter},
 });

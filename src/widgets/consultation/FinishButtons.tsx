@@ -37,6 +37,7 @@ const FinaliseButton = ({visitId, ...button}: FinaliseButtonProps) => {
       {...button}
       label={count ? `${label} (${count})` : label}
       accessibilityLabel={label}
+      shortcut="finalise"
       isDisabled={!count}
       style={styles.button}
     />
@@ -117,6 +118,7 @@ export const FinishButtons = memo(({subject, check, visit, hasSent}: FinishButto
         variant="grey"
         label={t('consultation.finish')}
         isBusy={isFinalising}
+        shortcut="finish"
         onPress={handleFinish}
         style={styles.button}
       />

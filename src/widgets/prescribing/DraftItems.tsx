@@ -11,6 +11,7 @@ import {type DraftCheck, useFindings} from '../../features/api/chart/useDraftChe
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
+import {shortcutProps} from '../../shared/ui/shortcuts';
 import {OverdueTests} from '../orders/OverdueTests';
 import {DoseSheet} from './dose/DoseSheet';
 import {ItemRow} from './ItemRow';
@@ -66,7 +67,7 @@ export const DraftItems = ({subject, patient, items, check, serverWarnings}: Dra
 
   return (
     <>
-      <View role="list" aria-label={t('draft.title')}>
+      <View {...shortcutProps('draft')} role="list" aria-label={t('draft.title')}>
         {items.map(renderItem)}
       </View>
       <OverdueTests notes={notes} target={subject} />

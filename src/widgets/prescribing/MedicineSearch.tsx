@@ -16,6 +16,7 @@ import {Card} from '../../shared/ui/Card';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Notice} from '../../shared/ui/Notice';
 import {KeepMounted} from '../../shared/ui/KeepMounted';
+import {shortcutProps} from '../../shared/ui/shortcuts';
 import {Text} from '../../shared/ui/Text';
 import {useReopen} from '../forms/useReopen';
 import {MedicineResultRow} from './MedicineResultRow';
@@ -139,6 +140,7 @@ export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSea
   return (
     <Card style={styles.card}>
       <SearchField
+        {...shortcutProps('medicine')}
         label={t('search.label')}
         value={line}
         maxLength={200}

@@ -1,19 +1,20 @@
 import {useTranslation} from 'react-i18next';
 
 import {useNewReports} from '../../features/api/reports/useReports';
+import type {Shortcut} from '../../shared/ui/shortcuts';
 import {useReopen} from '../forms/useReopen';
 
 export type RecordTab = 'history' | 'results' | 'notes';
 
 export const useRecordTabs = (
   patientId: string,
-): {value: RecordTab; label: string; count?: number}[] => {
+): {value: RecordTab; label: string; count?: number; shortcut?: Shortcut}[] => {
   const {t} = useTranslation('records');
   const unseenCount = useNewReports(patientId)?.length;
   return [
     {value: 'history', label: t('tabs.history')},
     {value: 'results', label: t('tabs.results'), count: unseenCount},
-    {value: 'notes', label: t('tabs.notes')},
+    {value: 'notes', label: t('tabs.notes'), shortcut: 'notes'},
   ];
 };
 

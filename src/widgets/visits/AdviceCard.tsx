@@ -6,6 +6,7 @@ import {MAX_ADVICE_LENGTH} from '../../../contract/schemas/visits';
 import {typeText} from '../../features/api/visits/typedText';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {Card} from '../../shared/ui/Card';
+import {shortcutProps} from '../../shared/ui/shortcuts';
 import {AdviceChips} from './AdviceChips';
 import {SaveAdviceButton} from './SaveAdviceButton';
 import {SavedTextField} from './SavedTextField';
@@ -26,6 +27,7 @@ export const AdviceCard = memo((field: VisitFieldProps) => {
   return (
     <Card variant="form">
       <SavedTextField
+        {...shortcutProps('advice')}
         multiline
         minHeight={adviceHeight(advice)}
         label={t('advice.label')}

@@ -10,6 +10,7 @@ import {useAppDispatch} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {shortcutProps} from '../../shared/ui/shortcuts';
 import {PrintDiagnosisBox} from './PrintDiagnosisBox';
 import {SavedTextField} from './SavedTextField';
 import {useTypedField, type VisitFieldProps} from './useTypedField';
@@ -29,6 +30,7 @@ export const DiagnosisField = (field: VisitFieldProps) => {
   return (
     <View>
       <SavedTextField
+        {...shortcutProps('diagnosis')}
         label={t('notes.diagnosis')}
         value={text}
         maxLength={MAX_DIAGNOSIS_LENGTH}
