@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import type {Role} from '../schemas/accounts';
+import {appointmentEndpoints} from './appointments';
 import {auditEndpoints} from './audit';
 import {billEndpoints} from './bills';
 import {cashBookEndpoints} from './cashBook';
@@ -38,6 +39,7 @@ import {waitingRoomEndpoints} from './waitingRoom';
 
 /** Every endpoint, by method and path. The app imports only types from here, so it downloads none of it. */
 export const ENDPOINTS = {
+  ...appointmentEndpoints,
   ...auditEndpoints,
   ...billEndpoints,
   ...cashBookEndpoints,

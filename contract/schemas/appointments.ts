@@ -11,6 +11,7 @@ import {
   pageQuery,
   textInput,
 } from './common';
+import {followUpSchema} from './followUps';
 import {timeInput} from './hours';
 
 /** `missed` is a no-show in the queue. One that is still `booked` after its day was missed too. */
@@ -51,6 +52,13 @@ export const bookAppointmentInput = z.object({
   followUpId: idInput.optional(),
 });
 
+export const bookingForm = z.object({
+  doctorId: idInput,
+  date: dateInput,
+  time: z.string().min(1),
+  note: textInput(500),
+});
+
 export const changeAppointmentInput = z
   .object({
     date: dateInput.optional(),
@@ -80,9 +88,13 @@ const displacedSchema = appointmentSchema
   .extend({
     /** Null for a follow-up. One that has a time is listed as its appointment. */
     time: z.string().nullable(),
+    appointment: appointmentSchema.optional(),
+    followUp: followUpSchema.optional(),
     reason: z.enum(['leave', 'hours', 'left']),
     /** The first place with room for it. No two in one reply are given the same slot. */
-    proposal: z.object({doctorId: idField, date: dateField, time: z.string().nullable()}).nullable(),
+    proposal: z
+      .object({doctorId: idField, date: dateField, time: z.string().nullable()})
+      .nullable(),
   });
 
 export const displacedListSchema = pageOf(displacedSchema).extend({total: z.number()});

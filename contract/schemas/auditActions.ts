@@ -7,6 +7,7 @@ const ITEMISED_SUBJECTS = ['prescription', 'report'] as const;
 export const RECORD_SUBJECTS = [
   ...ITEMISED_SUBJECTS,
   'bill',
+  'appointment',
   'chart',
   'followUp',
   'labValue',
@@ -46,6 +47,7 @@ export type AuditVerbs = {
     | 'refunded'
     | 'downloaded';
   cashBook: 'closed' | 'downloaded';
+  appointment: ReadVerb | 'booked' | 'moved' | 'cancelled' | 'arrived' | 'missed' | 'restored';
   centre: 'linked' | 'unlinked' | 'codeMade';
   chart:
     | ReadVerb
@@ -60,6 +62,7 @@ export type AuditVerbs = {
   display: 'created' | 'revoked';
   followUp: ReadVerb | (typeof FOLLOW_UP_STATUSES)[number];
   group: 'saved' | 'deleted';
+  hours: 'set' | 'leaveAdded' | 'leaveRemoved';
   import: 'previewed' | 'started' | 'finished' | 'downloaded';
   invite: 'sent' | 'revoked';
   labValue: ReadVerb | 'recorded' | 'corrected' | 'removed' | 'withdrawn';

@@ -55,3 +55,4 @@ export const clinicSchema = z.object({
 
 export type Doctor = z.infer<typeof doctorSchema>;
 export type Clinic = z.infer<typeof clinicSchema>;
+export type ClinicDoctor = Pick<Clinic['doctors'][number], 'id' | 'displayName' | 'hours'>;

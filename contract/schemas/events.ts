@@ -2,6 +2,7 @@ export const EVENT_TYPES = [
   'waitlist.changed',
   'report.resulted',
   'followup.changed',
+  'appointment.changed',
   'prescription.changed',
   'order.changed',
   'observation.changed',

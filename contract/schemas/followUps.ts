@@ -14,6 +14,8 @@ export const followUpSchema = z.object({
   /** Set on the next dose of something given in the clinic. */
   prescriptionId: idField.nullable(),
   dueDate: dateField,
+  /** `HH:MM` of the patient's appointment with this doctor on that day. */
+  time: z.string().nullish(),
   status: z.enum(FOLLOW_UP_STATUSES),
   note: z.string(),
   createdAt: instantField,
@@ -48,10 +50,12 @@ export const followUpForm = (today: string) =>
 export const changeFollowUpInput = z
   .object({
     dueDate: dateInput.optional(),
+    /** Only with a date. */
+    doctorId: idInput.optional(),
     status: z.enum(['rescheduled', 'completed', 'cancelled']).default('rescheduled'),
   })
   .refine(
-    ({dueDate, status}) => (status === 'rescheduled') === (dueDate !== undefined),
+    ({dueDate, doctorId, status}) => (status === 'rescheduled' ? dueDate : !dueDate && !doctorId),
     problem('follow_up_change_unclear'),
   );
 

@@ -5,7 +5,6 @@ import {toAsciiDigits} from '../rules/toAsciiDigits';
 import type {doctorHoursSchema} from './clinics';
 import {dateInput, idInput} from './common';
 
-export const DEFAULT_SLOT_MIN = 15;
 const MAX_SITTINGS = 42;
 
 const timeMatching = (pattern: RegExp) =>
@@ -14,7 +13,7 @@ const timeMatching = (pattern: RegExp) =>
 export const timeInput = timeMatching(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** A sitting may end at midnight, as `24:00`. */
-export const endTimeInput = timeMatching(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+const endTimeInput = timeMatching(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 
 const sittingInput = z
   .object({weekday: z.number().int().min(1).max(7), from: timeInput, to: endTimeInput})
@@ -22,7 +21,7 @@ const sittingInput = z
 
 export type Sitting = z.infer<typeof sittingInput>;
 
-export const haveOverlap = (sittings: readonly Sitting[]) =>
+const haveOverlap = (sittings: readonly Sitting[]) =>
   sittings.some((a, index) =>
     sittings.slice(0, index).some(b => a.weekday === b.weekday && a.from < b.to && b.from < a.to),
   );
@@ -42,6 +41,10 @@ export const hoursInput = z.object({
 export const leaveInput = z
   .object({id: idInput.optional(), from: dateInput, to: dateInput})
   .refine(({from, to}) => from <= to, {path: ['to'], error: problem('leave_ends_first')});
+
+/** `today` is the clinic's date. */
+export const leaveForm = (today: string) =>
+  leaveInput.refine(({to}) => to >= today, {path: ['to'], error: problem('leave_in_past')});
 
 export type DoctorHours = z.infer<typeof doctorHoursSchema>;
 export type HoursInput = z.infer<typeof hoursInput>;

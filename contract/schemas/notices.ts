@@ -15,6 +15,12 @@ export const NOTICE_SUBJECTS = {
   followUpMoved: 'followUp',
   followUpCancelled: 'followUp',
   followUpReminder: 'followUp',
+  followUpReassigned: 'followUp',
+  appointmentBooked: 'appointment',
+  appointmentMoved: 'appointment',
+  appointmentCancelled: 'appointment',
+  appointmentReminder: 'appointment',
+  visitsDisplaced: 'doctor',
   reportReady: 'report',
   reportUrgent: 'report',
   criticalValue: 'patient',
@@ -53,7 +59,7 @@ export const noticeSchema = z.object({
   patientId: idField.nullable(),
   /** For use inside the app, never in a system banner. A patient's own notices have none. */
   patientName: z.string().nullable(),
-  /** What the wording needs, such as a token or a date. Never a name or a clinical detail. */
+  /** What the wording needs, such as a token or a date. Never a patient's name or a clinical detail. */
   values: z.record(z.string(), z.string()),
   createdAt: instantField,
   readAt: instantField.nullable(),

@@ -5,6 +5,7 @@ import {clinics} from '../../server/src/features/clinics/tables';
 import type {Services} from '../../server/src/shared/services';
 import type {SeedTarget} from '../people';
 import {addDemoClinic, DEMO_CLINIC_ID} from './demoClinic';
+import {seedAppointments} from './appointments';
 import {seedCentres} from './centres';
 import {seedCharts} from './charts';
 import {seedFollowUps} from './followUps';
@@ -26,4 +27,5 @@ export const seedDemoOnce = async (target: SeedTarget & Pick<Services, 'inTransa
   await seedLabValues(demo);
   await seedFollowUps(demo);
   await seedPastDays(demo);
+  await seedAppointments(demo);
 };

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import {uploadForm} from '../../dev/uploadForm';
 import {starterMedicines} from '../../server/src/features/medicines/catalogue';
+import {everyDay} from './hours';
 
 export const SAMPLE_ITEM = {
   medicineId: starterMedicines[0].id,
@@ -41,6 +42,7 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
   const who = {patientId: record.id, doctorId: doctor.id};
   const idOf = async request => (await request).id;
 
+  await desk.put(`/doctors/${doctor.id}/hours`, everyDay(['00:00', '24:00']));
   const waitEntry = await idOf(desk.post('/waitlist/checkin', who));
   const {visitId} = await doctor.patch(`/waitlist/${waitEntry}`, {status: 'in_consultation'});
   await doctor.patch(`/visits/${visitId}`, {
@@ -98,6 +100,12 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     bill,
     payment: await idOf(desk.post(`/bills/${bill}/payments`, {amount: 10000, method: 'cash'})),
     closing: await idOf(desk.post('/cashbook/closings', {counted: 10000, note: mark})),
+    appointment: await idOf(
+      desk.post('/appointments', {...who, date: '2099-01-03', time: '10:00', note: mark}),
+    ),
+    leave: await idOf(
+      desk.post(`/doctors/${doctor.id}/leave`, {from: '2099-01-03', to: '2099-01-03'}),
+    ),
     medicine,
     fromElsewhere: await idOf(desk.post(taken, {medicineId: medicine})),
     stop: await idOf(doctor.post(`${taken}/stop`, {medicineId: medicine, reason: mark})),

@@ -13,6 +13,8 @@ const KIND_BY_FIELD = {
   doctorId: 'doctor',
   memberId: 'patientMember',
   visitId: 'visit',
+  followUpId: 'followUp',
+  appointmentId: 'appointment',
   beforeId: 'waitEntry',
   centreId: 'lab',
   pharmacyId: 'pharmacy',
@@ -28,6 +30,7 @@ const KIND_BY_FIELD = {
 };
 
 const KIND_BY_PATH = {
+  appointments: 'appointment',
   audit: 'prescription',
   bills: 'bill',
   cashbook: 'closing',
@@ -41,6 +44,7 @@ const KIND_BY_PATH = {
   habits: 'medicine',
   imports: 'import',
   invites: 'invite',
+  leave: 'leave',
   me: 'session',
   medicines: 'medicine',
   members: 'member',
@@ -60,6 +64,7 @@ const KIND_BY_PATH = {
 // What the body's `id` names, where the path has an `id` too.
 const KIND_CREATED = {
   '/bills/:id/payments': 'payment',
+  '/doctors/:id/leave': 'leave',
   '/patients/:id/medicines': 'fromElsewhere',
   '/patients/:id/medicines/stop': 'stop',
 };
@@ -72,6 +77,9 @@ const TEXT_BY_FIELD = {
   country: 'IN',
   upiId: 'clinic@bank',
   code: '123456',
+  time: '10:00',
+  from: '00:00',
+  to: '24:00',
 };
 
 const NUMBER_BY_FIELD = {amount: 100};
@@ -87,7 +95,10 @@ const EXTRA_BODY = {
       status: 'removed',
     },
   'PATCH /prescriptions/:id': () => ({status: 'cancelled'}),
-  'PATCH /followups/:id': () => ({status: 'cancelled'}),
+  'PATCH /followups/:id': field =>
+    field === 'doctorId' ? {dueDate: '2099-01-02'} : {status: 'cancelled'},
+  'PATCH /appointments/:id': field =>
+    field === 'doctorId' ? {date: '2099-01-02', time: '10:00'} : {status: 'cancelled'},
 };
 
 const describe = schema => schema && z.toJSONSchema(schema, {io: 'input', unrepresentable: 'any'});

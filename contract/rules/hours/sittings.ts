@@ -2,7 +2,9 @@ import type {DoctorHours} from '../../schemas/hours';
 import {clockAt, shiftDate} from '../calendar';
 
 const JOIN_OPENS_MIN = 60;
-const SEARCH_DAYS = 400;
+
+/** How far a search for a sitting or a free slot looks ahead. */
+export const SEARCH_DAYS = 400;
 
 /** What the clinic's clock shows: `YYYY-MM-DD` and `HH:MM`. */
 export type ClockTime = {date: string; time: string};
@@ -23,8 +25,7 @@ export const toTime = (minutes: number) =>
 /** 1 is Monday. */
 export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
 
-export const hasSittings = (hours: Hours) =>
-  Boolean(hours?.weekly.length);
+export const hasSittings = (hours: Hours) => Boolean(hours?.weekly.length);
 
 export const leaveOn = (hours: Hours, date: string) =>
   hours?.leave.find(({from, to}) => from <= date && date <= to);
@@ -38,6 +39,15 @@ export const sittingsOn = (hours: Hours, date: string) =>
 /** A doctor with no weekly hours works on every day but those of their leave. */
 export const worksOn = (hours: Hours, date: string) =>
   hasSittings(hours) ? sittingsOn(hours, date).length > 0 : !leaveOn(hours, date);
+
+export const firstWorkingDay = (hours: Hours, from: string) => {
+  for (let days = 0; days < SEARCH_DAYS; days++) {
+    if (worksOn(hours, shiftDate(from, days))) {
+      return shiftDate(from, days);
+    }
+  }
+  return undefined;
+};
 
 /** The sitting that is under way, or else the next one, on whichever day. */
 export const nextSitting = (hours: Hours, now: ClockTime) => {

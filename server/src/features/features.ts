@@ -7,6 +7,7 @@ import {noticeRestore} from '../shared/restore/noticeRestore';
 import type {Registry} from '../shared/services';
 import {sendSms} from '../shared/sms/sendSms';
 import {accountsFeature} from './accounts/routes';
+import {appointmentsFeature} from './appointments/routes';
 import {auditFeature} from './audit/routes';
 import {billsFeature} from './bills/routes';
 import {cashBookFeature} from './cashBook/routes';
@@ -65,6 +66,7 @@ const FEATURES: Feature[] = [
   feesFeature,
   billsFeature,
   cashBookFeature,
+  appointmentsFeature,
   recallFeature,
   waitingRoomFeature,
   noticesFeature,

@@ -60,4 +60,32 @@ export const patientScreens: ScreenEntry[] = [
     audience: TEAM,
     tab: {icon: CalendarDays},
   },
+  {
+    name: 'BookFor',
+    load: () => import('../../screens/staff/BookForScreen').then(m => m.BookForScreen),
+    path: 'book',
+    titleKey: 'appointments:book.forWhom',
+    audience: TEAM,
+  },
+  {
+    name: 'Book',
+    load: () => import('../../screens/records/BookScreen').then(m => m.BookScreen),
+    path: 'book/:patientId',
+    titleKey: 'appointments:title',
+    audience: [...TEAM, 'patient'],
+  },
+  {
+    name: 'Hours',
+    load: () => import('../../screens/staff/HoursScreen').then(m => m.HoursScreen),
+    path: 'hours',
+    titleKey: 'appointments:hours.title',
+    audience: TEAM,
+  },
+  {
+    name: 'Displaced',
+    load: () => import('../../screens/staff/DisplacedScreen').then(m => m.DisplacedScreen),
+    path: 'visits-to-move',
+    titleKey: 'appointments:displaced.title',
+    audience: TEAM,
+  },
 ];

@@ -1,4 +1,5 @@
 import {accountApi} from '../../features/api/accounts/accountApi';
+import {appointmentsApi} from '../../features/api/appointments/appointmentsApi';
 import {auditApi} from '../../features/api/audit/auditApi';
 import {billsApi, duesApi} from '../../features/api/bills/billsApi';
 import {cashBookApi} from '../../features/api/cashBook/cashBookApi';
@@ -48,6 +49,7 @@ const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   Bill: billsApi,
   Due: duesApi,
   CashBook: cashBookApi,
+  Appointment: appointmentsApi,
   Recall: recallApi,
   Order: ordersApi,
   Centre: centresApi,

@@ -1,5 +1,6 @@
 /** One for each subject. `app/store/subjects.ts` does not compile until the subject is declared. */
 export type TagType =
+  | 'Appointment'
   | 'Audit'
   | 'Bill'
   | 'CashBook'

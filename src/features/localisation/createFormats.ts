@@ -27,10 +27,10 @@ export const createFormats = (t: TFunction, language: Language) => {
 
   const date = inPattern('d MMM yyyy');
 
-  const time = (instant: string | number, utcOffsetMin?: number) => {
-    const clock = clockAt(instant, utcOffsetMin).slice(11, 16);
-    return format(parseISO(`2000-01-01T${clock}`), 'h:mm\u00a0aaa');
-  };
+  const timeOfDay = (clock: string) => format(parseISO(`2000-01-01T${clock}`), 'h:mm\u00a0aaa');
+
+  const time = (instant: string | number, utcOffsetMin?: number) =>
+    timeOfDay(clockAt(instant, utcOffsetMin).slice(11, 16));
 
   // Row after row asks for these, and a translation is slow to look up.
   const duration = weakMapMemoize((count: number, unit: Age['unit']) =>
@@ -48,7 +48,15 @@ export const createFormats = (t: TFunction, language: Language) => {
     shortDate: inPattern('d MMM'),
     weekdayDate: inPattern('EEE, d MMM yyyy'),
     month: inPattern('LLLL yyyy'),
+    weekday: inPattern('EEEE'),
+    shortWeekday: inPattern('EEE'),
     time,
+    /** For `HH:MM`. */
+    timeOfDay,
+    slot: (slot: {date: string; time?: string | null}) =>
+      [inPattern('EEE, d MMM')(slot.date), slot.time && timeOfDay(slot.time)]
+        .filter(Boolean)
+        .join(', '),
     dateTime: (instant: string | number, utcOffsetMin?: number) =>
       `${date(instant, utcOffsetMin)}, ${time(instant, utcOffsetMin)}`,
     /** Today, Yesterday, Tomorrow, or else the date. */

@@ -3,6 +3,8 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {ImportKind} from '../../../contract/schemas/imports';
 
+type SlotParams = {doctorId?: string; date?: string; time?: string};
+
 /** Every screen by name, with its parameters. `Home` is the member's tabs. */
 export type Routes = {
   Home: NavigatorScreenParams<ParamListBase> | undefined;
@@ -41,6 +43,10 @@ export type Routes = {
   MergePatients: {patientId: string};
   MyRecords: undefined;
   FollowUps: undefined;
+  Book: SlotParams & {patientId: string; appointmentId?: string; followUpId?: string};
+  BookFor: SlotParams | undefined;
+  Hours: {doctorId?: string} | undefined;
+  Displaced: undefined;
   Recall: undefined;
 
   Orders: undefined;

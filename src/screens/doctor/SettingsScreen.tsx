@@ -1,3 +1,5 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
 import Layers from 'lucide-react-native/icons/layers';
 import Pill from 'lucide-react-native/icons/pill';
 import Signature from 'lucide-react-native/icons/signature';
@@ -27,11 +29,11 @@ import {SavedAdviceRow} from '../../widgets/visits/SavedAdviceRow';
 const PRINTED_FIELDS = ['qualification', 'registrationNumber'] as const;
 
 export const SettingsScreen = () => {
-  const {t} = useTranslation(['prescribing', 'common', 'paper']);
+  const {t} = useTranslation(['prescribing', 'common', 'paper', 'appointments']);
   const navigation = useAppNavigation();
   const profile = useProfile();
   const changeProfile = useChangeProfile();
-  const {memberships} = useSession();
+  const {memberships, clinic} = useSession();
   const toaster = useToaster();
   const pharmacy = usePharmacy();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -85,6 +87,18 @@ export const SettingsScreen = () => {
         }
         second={
           <Card variant="rows">
+            <SettingsRow
+              icon={Clock}
+              label={t('appointments:hours.title')}
+              onPress={() => navigation.navigate('Hours')}
+            />
+            {clinic?.hasHours && (
+              <SettingsRow
+                icon={CalendarDays}
+                label={t('appointments:diary')}
+                onPress={() => navigation.navigate('FollowUps')}
+              />
+            )}
             <AccountRow />
             {memberships.length > 1 && <SwitchMemberRow />}
             <SignOutRow />

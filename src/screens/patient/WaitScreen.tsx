@@ -16,6 +16,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {Text} from '../../shared/ui/Text';
 import {MemberSwitcherSheet} from '../../widgets/accounts/MemberSwitcherSheet';
+import {OwnAppointments} from '../../widgets/appointments/OwnAppointments';
 import {OwnFollowUps} from '../../widgets/followUps/OwnFollowUps';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {DoctorQueueRow} from '../../widgets/waitingRoom/DoctorQueueRow';
@@ -24,7 +25,7 @@ import {TokenCard} from '../../widgets/waitingRoom/TokenCard';
 
 export const WaitScreen = () => {
   const {t} = useTranslation('wait');
-  const {member, memberships} = useSession();
+  const {member, memberships, clinic} = useSession();
   const [isSwitching, setIsSwitching] = useState(false);
   const roomSource = useRecordSource(useWaitingRoomQuery());
   const room = roomSource.data;
@@ -85,6 +86,7 @@ export const WaitScreen = () => {
             mayLeave={own.includes(entry)}
           />,
         ])}
+      {clinic?.hasHours && <OwnAppointments patientId={patientId} />}
       <OwnFollowUps patientId={patientId} />
     </>
   );

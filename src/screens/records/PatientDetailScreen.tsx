@@ -1,15 +1,18 @@
 import Activity from 'lucide-react-native/icons/activity';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {hasSittings} from '../../../contract/rules/hours/sittings';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {usePatient} from '../../features/api/patients/usePatient';
@@ -39,6 +42,7 @@ import {DeathSheet} from '../../widgets/patients/DeathSheet';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
+import {useRecordCheckIn} from '../../widgets/queue/useRecordCheckIn';
 import {PatientPanes} from '../../widgets/records/PatientPanes';
 import {VitalsSheet} from '../../widgets/vitals/VitalsSheet';
 
@@ -76,11 +80,14 @@ const StartVisitButton = ({patient}: {patient: Patient}) => {
 };
 
 const PatientDetail = ({patient}: {patient: Patient}) => {
-  const {t} = useTranslation(['records', 'patients', 'common']);
+  const {t} = useTranslation(['records', 'patients', 'queue', 'appointments', 'common']);
   const navigation = useAppNavigation();
   const describePatient = usePatientFacts();
   const member = useMember();
-  const hasDoctors = !!useClinic()?.doctors.length;
+  const doctors = useClinic()?.doctors ?? [];
+  const mayVisit = doctors.length > 0 && !patient.diedOn;
+  const isDoctor = member?.role === 'doctor';
+  const checkIn = useRecordCheckIn(patient);
   const {hasTwoPanes} = useLayout();
   const [task, setTask] = useState<Task>();
   const handleClose = () => setTask(undefined);
@@ -90,7 +97,13 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
 
   const menu = [
     {value: 'vitals' as const, label: t('vitals.add'), icon: Activity},
-    ...(hasDoctors && !patient.diedOn
+    ...(mayVisit && isDoctor
+      ? [{value: 'checkIn' as const, label: t('queue:checkIn.title'), icon: ListPlus}]
+      : []),
+    ...(mayVisit && doctors.some(({hours}) => hasSittings(hours))
+      ? [{value: 'book' as const, label: t('appointments:actions.book'), icon: CalendarPlus}]
+      : []),
+    ...(mayVisit
       ? [{value: 'followUp' as const, label: t('patient.followUp'), icon: CalendarClock}]
       : []),
     {value: 'access' as const, label: t('patient.access'), icon: KeyRound},
@@ -104,11 +117,19 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       icon: Flower2,
     },
   ];
-  const handleChoice = (chosen: Task | 'merge') =>
-    chosen === 'merge'
-      ? navigation.navigate('MergePatients', {patientId: patient.id})
-      : setTask(chosen);
-  const startButton = member?.role === 'doctor' && <StartVisitButton patient={patient} />;
+  const handleChoice = (chosen: (typeof menu)[number]['value']) => {
+    if (chosen === 'merge' || chosen === 'book') {
+      return navigation.navigate(chosen === 'book' ? 'Book' : 'MergePatients', {
+        patientId: patient.id,
+      });
+    }
+    return chosen === 'checkIn' ? checkIn.start() : setTask(chosen);
+  };
+  const startButton = isDoctor ? (
+    <StartVisitButton patient={patient} />
+  ) : (
+    mayVisit && <Button icon={ListPlus} label={t('queue:checkIn.title')} onPress={checkIn.start} />
+  );
 
   return (
     <Screen
@@ -153,6 +174,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
         onSelect={handleChoice}
         onClose={handleClose}
       />
+      {checkIn.sheet}
       {task === 'edit' && <EditPatientSheet patient={patient} onClose={handleClose} />}
       {task === 'vitals' && <VitalsSheet patient={patient} onClose={handleClose} />}
       {task === 'death' && <DeathSheet patient={patient} onClose={handleClose} />}

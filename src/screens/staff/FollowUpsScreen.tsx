@@ -1,54 +1,44 @@
 import {useState} from 'react';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
-import type {FollowUp} from '../../../contract/schemas/followUps';
-import {useFollowUps} from '../../features/api/followUps/useFollowUps';
-import {useToday} from '../../features/clock/useClock';
-import {useFormats} from '../../features/localisation/useFormats';
-import {DataList} from '../../shared/ui/lists/DataList';
+import {hasSittings} from '../../../contract/rules/hours/sittings';
+import {useSession} from '../../features/session/useSession';
+import {space} from '../../shared/theme/metrics';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
-import {FollowUpMenu} from '../../widgets/followUps/FollowUpMenu';
-import {FollowUpRow} from '../../widgets/followUps/FollowUpRow';
+import {DayView} from '../../widgets/appointments/DayView';
+import {DisplacedNotice} from '../../widgets/appointments/DisplacedNotice';
+import {FollowUpList} from '../../widgets/followUps/FollowUpList';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 
-const VIEWS = ['upcoming', 'overdue'] as const;
+const VIEWS = ['day', 'upcoming', 'overdue'] as const;
 
 export const FollowUpsScreen = () => {
   const {t} = useTranslation(['followUps', 'common']);
-  const {day} = useFormats();
-  const today = useToday();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
-  const [chosen, setChosen] = useState<FollowUp>();
-  const source = useFollowUps({view});
+  const {clinic} = useSession();
+  const bookable = clinic?.doctors.filter(({hours}) => hasSittings(hours)) ?? [];
+  const [chosen, setChosen] = useState<(typeof VIEWS)[number]>();
+  const view = chosen ?? (bookable.length > 0 ? 'day' : 'upcoming');
+  const views = VIEWS.filter(each => each !== 'day' || clinic?.hasHours);
 
   return (
-    <Screen title={t('common:tabs.followUps')} actions={<NoticeBell />}>
-      <DataList
-        source={source}
-        header={
-          <Gutter>
-            <SegmentedTabs
-              options={VIEWS.map(value => ({value, label: t(`views.${value}`)}))}
-              value={view}
-              onChange={setView}
-            />
-          </Gutter>
-        }
-        keyOf={followUp => followUp.id}
-        captionOf={followUp => day(followUp.dueDate, today)}
-        renderRow={followUp => (
-          <FollowUpRow followUp={followUp} onPress={() => setChosen(followUp)} />
-        )}
-        empty={{
-          icon: CalendarCheck,
-          title: t(`empty.${view}.title`),
-          text: t(`empty.${view}.text`),
-        }}
-      />
-      <FollowUpMenu followUp={chosen} onClose={() => setChosen(undefined)} />
+    <Screen
+      title={t('common:tabs.followUps')}
+      actions={<NoticeBell />}
+      width={bookable.length > 1 ? 'full' : 'reading'}>
+      <Gutter style={styles.top}>
+        <SegmentedTabs
+          options={views.map(value => ({value, label: t(`views.${value}`)}))}
+          value={view}
+          onChange={setChosen}
+        />
+        <DisplacedNotice />
+      </Gutter>
+      {view === 'day' ? <DayView /> : <FollowUpList view={view} />}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({top: {gap: space.gutter, paddingBottom: space.md}});

@@ -11,6 +11,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
@@ -20,6 +21,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {DoctorColumn} from '../../widgets/queue/DoctorColumn';
+import {ExpectedReads} from '../../widgets/queue/ExpectedReads';
 import {entryRowHeight} from '../../widgets/queue/EntryRow';
 import {useRowLayout} from '../../widgets/queue/useRowLayout';
 
@@ -87,6 +89,9 @@ export const WaitlistScreen = () => {
           )}
         </ScrollView>
       </GestureHandlerRootView>
+      <AfterPaint>
+        <ExpectedReads />
+      </AfterPaint>
     </Screen>
   );
 };

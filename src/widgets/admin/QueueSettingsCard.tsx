@@ -4,6 +4,7 @@ import type {Clinic} from '../../../contract/schemas/clinics';
 import {type ClinicProgress, queueSettingFields} from '../../../contract/schemas/clinicSettings';
 import {useSignInOptionsQuery} from '../../features/api/accounts/accountApi';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
@@ -15,7 +16,8 @@ import {useChangeClinic} from './useChangeClinic';
 type QueueSettingsCardProps = {clinic: Clinic; progress?: ClinicProgress};
 
 export const QueueSettingsCard = ({clinic, progress}: QueueSettingsCardProps) => {
-  const {t} = useTranslation('admin');
+  const {t} = useTranslation(['admin', 'appointments']);
+  const {navigate} = useAppNavigation();
   const formats = useFormats();
   const {save, apply} = useChangeClinic();
   const lacksSms = useSignInOptionsQuery().data?.hasSms === false;
@@ -54,6 +56,7 @@ export const QueueSettingsCard = ({clinic, progress}: QueueSettingsCardProps) =>
             }
           />
         )}
+        <SettingsRow label={t('appointments:hours.title')} onPress={() => navigate('Hours')} />
         <SwitchRow
           label={t('queue.remoteJoin')}
           detail={t('queue.remoteJoinDetail')}

@@ -26,6 +26,9 @@ export const useAuditWording = (entry: AuditLogEntry) => {
     if (action.startsWith('followUp.')) {
       return t('due', {date: formats.date(detail)});
     }
+    if (action.startsWith('appointment.')) {
+      return `${formats.date(detail.slice(0, 10))}, ${formats.timeOfDay(detail.slice(11))}`;
+    }
     if (action === 'clinic.edited' || action.startsWith('import.')) {
       const subjects: Record<string, string> = t('subjects', {returnObjects: true});
       return detail.replace(/\w+/g, name => subjects[name] ?? name);

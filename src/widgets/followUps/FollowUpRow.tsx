@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ShownFollowUp} from '../../features/api/followUps/useFollowUps';
 import {formatPhone} from '../../features/localisation/formatPhone';
+import {useFormats} from '../../features/localisation/useFormats';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
@@ -12,12 +13,18 @@ type FollowUpRowProps = {followUp: ShownFollowUp; onPress: () => void};
 
 export const FollowUpRow = ({followUp, onPress}: FollowUpRowProps) => {
   const {t} = useTranslation('followUps');
+  const {timeOfDay} = useFormats();
   const {patientName: name, patientPhone: phone} = followUp;
 
   return (
     <ListRow
       title={name}
-      subtitle={[followUp.doctorName, formatPhone(phone), followUp.note]}
+      subtitle={[
+        followUp.time && timeOfDay(followUp.time),
+        followUp.doctorName,
+        formatPhone(phone),
+        followUp.note,
+      ]}
       leading={<InitialsBadge name={name} />}
       onPress={onPress}
       actions={phone && <CallButton name={name} phone={phone} />}>

@@ -1,14 +1,19 @@
 import {useTranslation} from 'react-i18next';
 
+import {worksOn} from '../../../contract/rules/hours/sittings';
+import {dateInput} from '../../../contract/schemas/common';
 import {type FollowUp, followUpForm} from '../../../contract/schemas/followUps';
 import {useToday} from '../../features/clock/useClock';
+import {useSession} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
+import {Notice} from '../../shared/ui/Notice';
 import {FormDateField} from '../forms/FormDateField';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 import {IntervalChips} from './IntervalChips';
 import {type FollowUpTarget, useFollowUpActions} from './useFollowUpActions';
+import {useFollowUpTime} from './useFollowUpTime';
 
 type FollowUpSheetProps = FollowUpTarget & {
   /** The follow-up to move. Without it, a new one is set. */
@@ -17,9 +22,11 @@ type FollowUpSheetProps = FollowUpTarget & {
 };
 
 export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps) => {
-  const {t} = useTranslation(['followUps', 'common']);
+  const {t} = useTranslation(['followUps', 'appointments', 'common']);
   const today = useToday();
   const {setDate, change, confirmCancel} = useFollowUpActions();
+  const {canGiveTime, chooseTime} = useFollowUpTime();
+  const hours = useSession().clinic?.doctors.find(({id}) => id === target.doctorId)?.hours;
   const title = t(current ? 'actions.reschedule' : 'title');
   const form = useAppForm({
     schema: followUpForm(today),
@@ -34,6 +41,7 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
     onSubmit: ({dueDate, note}) => setDate(target, current, dueDate, note),
     onSuccess: onClose,
   });
+  const chosenDate = form.watch('dueDate');
 
   return (
     <FormSheet
@@ -44,10 +52,22 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
       form={form}
       isDirty={Object.keys(form.formState.dirtyFields).length > 0}>
       <IntervalChips
-        dueDate={form.watch('dueDate')}
+        dueDate={chosenDate}
         onChoose={date => form.setValue('dueDate', date, {shouldValidate: true})}
       />
       <FormDateField form={form} name="dueDate" label={t('fields.dueDate')} min={today} />
+      {dateInput.safeParse(chosenDate).success && !worksOn(hours, chosenDate) && (
+        <Notice tone="warning" text={t('appointments:doctorNotIn')} />
+      )}
+      {current && canGiveTime(current) && (
+        <Button
+          variant="tint"
+          label={t(current.time ? 'appointments:actions.move' : 'actions.giveTime')}
+          onPress={() =>
+            form.run(() => chooseTime(current.time ? current : {...current, dueDate: chosenDate}))
+          }
+        />
+      )}
       {current ? (
         <Button
           variant="link"

@@ -10,18 +10,18 @@ import {StatusTag} from '../../shared/ui/StatusTag';
 
 export const OwnFollowUps = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation('followUps');
-  const {weekdayDate} = useFormats();
+  const {weekdayDate, timeOfDay} = useFormats();
   const today = useToday();
   const {known} = useFollowUps({view: 'active', patientId});
 
   return (
     known.length > 0 && (
       <GroupedCard variant="rows" caption={t('own', {count: known.length})}>
-        {known.map(({id, dueDate, doctorName, note}) => (
+        {known.map(({id, dueDate, time, doctorName, note}) => (
           <ListRow
             key={id}
             title={weekdayDate(dueDate)}
-            subtitle={[doctorName, note]}
+            subtitle={[time && timeOfDay(time), doctorName, note]}
             icon={CalendarDays}
             trailing={dueDate < today && <StatusTag tone="warning" label={t('views.overdue')} />}
           />

@@ -21,6 +21,8 @@ import {useOpenNotice} from './useOpenNotice';
 const ICONS = {
   waitEntry: Hourglass,
   followUp: CalendarDays,
+  appointment: CalendarDays,
+  doctor: CalendarDays,
   report: FileText,
   order: FlaskConical,
   prescription: Pill,

@@ -16,6 +16,8 @@ export const useOpenNotice = () => {
     const open = {
       waitEntry: () => rootNavigation.navigate('Wait'),
       followUp: () => rootNavigation.navigate('Wait'),
+      appointment: () => rootNavigation.navigate('Wait'),
+      doctor: () => rootNavigation.navigate('Displaced'),
       // A patient cannot open a withdrawn report.
       report: () =>
         role === 'patient' && kind === 'reportWithdrawn'

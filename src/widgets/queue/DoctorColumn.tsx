@@ -20,6 +20,7 @@ import {AwayNotice} from './AwayNotice';
 import {AwaySheet} from './AwaySheet';
 import {ClosedEntries} from './ClosedEntries';
 import {EntryRow} from './EntryRow';
+import {ExpectedToday} from './ExpectedToday';
 import {QueueAnnouncer} from './QueueAnnouncer';
 import {SortableEntries} from './SortableEntries';
 import type {Dragging} from './SortableEntries';
@@ -92,6 +93,7 @@ export const DoctorColumn = memo(({line, layout, style, ...dragging}: DoctorColu
           </Text>
         )}
       </Card>
+      {doctor && <ExpectedToday doctorId={doctor.id} />}
       <ClosedEntries line={line} />
       <QueueAnnouncer line={line} />
       {menu}

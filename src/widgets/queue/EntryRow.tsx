@@ -15,6 +15,7 @@ import {RowFrame} from '../../shared/ui/rows/RowFrame';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
 import {WillSendTag} from '../outbox/WillSendTag';
+import {BookedTag} from './BookedTag';
 import {EntryReadings, useReadings} from './EntryReadings';
 import {EntryStatus, type Place} from './EntryStatus';
 import type {RowLayout} from './useRowLayout';
@@ -77,6 +78,7 @@ export const EntryRow = memo(
         <StatusTag key="notArrived" label={t('notArrived')} tone="warning" />
       ),
       isWaiting && !!entry.visitId && <StatusTag key="visitOpen" label={t('visitOpen')} />,
+      isWaiting && !!entry.bookedFor && <BookedTag key="booked" bookedFor={entry.bookedFor} />,
       entry.isUnsent && <UnsentTag key="unsent" />,
       readings && isActive(entry) && (
         <EntryReadings

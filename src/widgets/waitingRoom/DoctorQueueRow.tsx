@@ -12,6 +12,7 @@ import {Button} from '../../shared/ui/Button';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useJoinClosedText} from './useJoinClosedText';
 import {useRoomTimes} from './useRoomTimes';
 
 type DoctorQueueRowProps = {
@@ -30,6 +31,7 @@ export const DoctorQueueRow = ({room, doctor, patientId, ownToken}: DoctorQueueR
   const {id: doctorId, displayName: name, waitingCount} = doctor;
   const now = useNow();
   const awayText = useRoomTimes(room, now).absence(doctor);
+  const closedText = useJoinClosedText(doctorId, now);
   const {estimatedWaitMin} = positionBehind(waitingCount, doctor.calledAt, {
     avgConsultMin: room.avgConsultMin,
     availableAt: doctor.availableAt,
@@ -55,6 +57,7 @@ export const DoctorQueueRow = ({room, doctor, patientId, ownToken}: DoctorQueueR
       trailing={token && <StatusTag tone="accent" label={t('tokenNumber', {token})} />}
       actions={
         room.remoteJoin &&
+        !closedText &&
         !token &&
         !joining && (
           <Button
@@ -67,6 +70,7 @@ export const DoctorQueueRow = ({room, doctor, patientId, ownToken}: DoctorQueueR
         )
       }>
       {awayText && <StatusTag tone="warning" label={awayText} />}
+      {room.remoteJoin && !token && closedText && <StatusTag label={closedText} />}
       {joining && !token && <StatusTag tone="warning" label={t('notInQueueYet')} />}
     </ListRow>
   );

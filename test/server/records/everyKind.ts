@@ -3,6 +3,7 @@ import {getTableName} from 'drizzle-orm';
 import {shiftDate} from '../../../contract/rules/calendar';
 import {REGISTRY} from '../../../server/src/features/features';
 import {CETIRIZINE, PARACETAMOL} from '../../support/consulting';
+import {everyDay} from '../../support/hours';
 import {startOrdering, upload} from '../../support/ordering';
 
 export const KIND_NAMES = REGISTRY.recordKinds.map(({table}) => getTableName(table));
@@ -14,6 +15,8 @@ export const clinicWithEveryKind = async server => {
   const clinic = await startOrdering(await server.createClinic());
   const {desk, doctor, lab, patient, visit} = clinic;
   const withDoctor = {patientId: patient.id, doctorId: doctor.id};
+  await desk.put(`/doctors/${doctor.id}/hours`, everyDay(['09:00', '13:00']));
+  await desk.post('/appointments', {...withDoctor, date: shiftDate(visit.date, 5), time: '10:00'});
   await desk.patch(`/patients/${patient.id}`, {phone: '9822055501'});
   await desk.post('/waitlist/checkin', withDoctor);
   await desk.post('/vitals', {patientId: patient.id, pulse: 70});

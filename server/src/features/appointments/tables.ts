@@ -46,3 +46,5 @@ export const appointments = pgTable(
 );
 
 export type AppointmentRow = typeof appointments.$inferSelect;
+
+export const CANCELLED = {status: 'cancelled', isReminderOwed: false} as const;

@@ -20,25 +20,23 @@ import {byShape, type Params} from '../../shared/database/statements';
 import type {ClinicCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
-import {patientTexts} from '../notices/tables';
+import {hasTextFailed} from '../notices/hasTextFailed';
 import {findPatient} from '../patients/findPatient';
 import {patients} from '../patients/tables';
+import {followUpTime} from './followUpTime';
 import {followUps} from './tables';
 
 const cursorSchema = z.tuple([dateInput, idInput]);
 
 const isActive = sql`${followUps.status} in ('scheduled', 'rescheduled')`;
 
-const smsFailed = sql<boolean>`(
-  select latest.status = 'failed' from ${patientTexts} latest
-  where latest.subject_id = ${followUps.id} order by latest.created_at desc limit 1) is true`;
-
 const WITH_NAMES = {
   ...getTableColumns(followUps),
   patientName: patients.name,
   patientPhone: patients.phone,
   doctorName: members.displayName,
-  smsFailed,
+  time: followUpTime,
+  smsFailed: hasTextFailed(followUps.id),
 };
 
 const selectFollowUps = (scope: AccessScope, ...conditions: (SQL | undefined)[]) =>
@@ -60,7 +58,14 @@ export const listActiveFollowUps = (scope: AccessScope, patientIds: string[]) =>
     followUps.id,
   );
 
-const isInView = (view: FollowUpView, today: Placeholder) =>
+export const listUpcomingFollowUps = (scope: AccessScope, today: string, doctorIds: string[]) =>
+  selectFollowUps(
+    scope,
+    isInView('upcoming', today),
+    inArray(followUps.doctorId, doctorIds),
+  ).orderBy(followUps.dueDate, followUps.id);
+
+const isInView = (view: FollowUpView, today: Placeholder | string) =>
   ({
     all: undefined,
     active: isActive,

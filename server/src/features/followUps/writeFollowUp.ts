@@ -17,29 +17,22 @@ import {requireLiving} from '../patients/recordDeath';
 import type {PatientRow} from '../patients/tables';
 import {visits} from '../visits/tables';
 import {announceFollowUp} from './announceFollowUp';
+import {timedFollowUpChanged} from './hooks';
 import {notifyPatient} from './notifyPatient';
 import {findFollowUp} from './readFollowUps';
-import {type FollowUpRow, followUps} from './tables';
+import {followUps} from './tables';
 
-const NOTICE_KINDS = {
-  scheduled: 'followUpSet',
-  rescheduled: 'followUpMoved',
-  cancelled: 'followUpCancelled',
-} as const;
-
-const announce = async (call: TeamCall, followUp: FollowUp & FollowUpRow, known?: PatientRow) => {
-  const {patientId, status} = followUp;
-  announceFollowUp(call, followUp);
-  if (status !== 'completed') {
-    const patient = known ?? (await findPatient(call, patientId));
-    await notifyPatient(call, NOTICE_KINDS[status], {
-      followUp,
-      patient,
-      clinic: call.actor.clinic,
-    });
-  }
-  return followUp;
-};
+const tellPatient = async (
+  call: TeamCall,
+  kind: Parameters<typeof notifyPatient>[1],
+  followUp: FollowUp,
+  known?: PatientRow,
+) =>
+  notifyPatient(call, kind, {
+    followUp,
+    patient: known ?? (await findPatient(call, followUp.patientId)),
+    clinic: call.actor.clinic,
+  });
 
 export const createFollowUp = async (
   call: TeamCall,
@@ -56,30 +49,46 @@ export const createFollowUp = async (
     .insert(followUps, {...input, id, visitId, patientId: patient.id, datedAt: at, createdAt})
     .onConflictDoNothing();
   const followUp = await findFollowUp(call, id);
-  return rowCount ? announce(call, followUp, patient) : followUp;
+  if (rowCount) {
+    announceFollowUp(call, followUp);
+    await tellPatient(call, 'followUpSet', followUp, patient);
+  }
+  return followUp;
 };
 
 export const changeFollowUp = async (call: TeamCall, id: string, input: ChangeFollowUpInput) => {
   await call.scope.lock(followUps, id);
-  const current = await findFollowUp(call, id);
-  const {status, dueDate = current.dueDate} = input;
+  const before = await findFollowUp(call, id);
+  const {status, dueDate = before.dueDate, doctorId = before.doctorId} = input;
   const isMove = status === 'rescheduled';
-  if (
-    isMove ? isActiveFollowUp(current) && dueDate === current.dueDate : status === current.status
-  ) {
-    return current;
+  const isReassigned = doctorId !== before.doctorId;
+  if (isReassigned && !(await requireDoctor(call.scope, doctorId)).isActive) {
+    throw new Refusal(409, 'doctor_left');
   }
-  if (!isActiveFollowUp(current)) {
-    throw new Refusal(409, 'follow_up_closed', {current});
+  const isInPlace = isActiveFollowUp(before) && dueDate === before.dueDate && !isReassigned;
+  if (isMove ? isInPlace : status === before.status) {
+    return before;
+  }
+  if (!isActiveFollowUp(before)) {
+    throw new Refusal(409, 'follow_up_closed', {current: before});
   }
   if (isMove) {
     validate(followUpForm(call.today), {dueDate});
   }
-  await call.scope.update(followUps, id, {
-    status,
-    dueDate,
-    datedAt: call.at,
-    isReminderOwed: isMove,
-  });
-  return announce(call, {...current, status, dueDate, smsFailed: false});
+  const changes = {status, dueDate, doctorId, datedAt: call.at, isReminderOwed: isMove};
+  await call.scope.update(followUps, id, changes);
+  const changed = {...before, ...changes};
+  announceFollowUp(call, changed);
+  if (before.time) {
+    await timedFollowUpChanged.run(call, {before, after: changed});
+  }
+
+  const after = isMove || before.time ? await findFollowUp(call, id) : changed;
+  // Where its appointment moved or ended with it, that one's notice has said it all.
+  const isTold = Boolean(before.time) && (isMove ? after.time === before.time : !after.time);
+  if (status !== 'completed' && !isTold) {
+    const moved = isReassigned ? 'followUpReassigned' : 'followUpMoved';
+    await tellPatient(call, isMove ? moved : 'followUpCancelled', after);
+  }
+  return {...after, smsFailed: false};
 };

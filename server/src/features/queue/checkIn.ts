@@ -8,15 +8,24 @@ import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
 import {changeEntry} from './changeEntry';
 import {queueDates} from './entries';
+import {type CheckedIn, checkedIn} from './hooks';
 import {joinFinishedEntry} from './joinFinishedEntry';
 import {joinQueue} from './joinQueue';
+import {readQueue} from './readQueue';
+import {requireSitting} from './requireSitting';
 
 // Joining and leaving over and over would use up tokens and send a text each time.
 const remoteJoins = rateLimit('remoteJoins', {max: 10, windowMs: 12 * millisecondsInHour});
 
+const place = async (call: ClinicCall, arrival: CheckedIn) => {
+  await checkedIn.run(call, arrival);
+  const queue = await readQueue(call, {doctorId: arrival.entry.doctorId});
+  return queue.find(({id}) => id === arrival.entry.id) ?? arrival.entry;
+};
+
 export const checkIn = async (
   call: ClinicCall,
-  {id = randomUUID(), patientId, doctorId, date, visitId, complaint}: CheckInInput,
+  {id = randomUUID(), patientId, doctorId, date, visitId, complaint, appointmentId}: CheckInInput,
 ) => {
   const {actor, at, doneAt} = call;
   const isRemote = actor.role === 'patient';
@@ -38,7 +47,7 @@ export const checkIn = async (
     return new WithStatus(200, finished);
   }
 
-  const {entry: joined, isNew} = await joinQueue(call, {
+  const {entry: added, isNew} = await joinQueue(call, {
     id,
     patientId,
     doctorId,
@@ -46,11 +55,15 @@ export const checkIn = async (
     arrivedAt: isRemote ? null : doneAt,
     complaint: isRemote ? null : complaint,
   });
-  const hasNewComplaint = !isRemote && !!complaint && complaint !== joined.complaint;
-  const entry = hasNewComplaint ? await changeEntry(call, joined.id, {complaint}) : joined;
   if (isRemote && isNew) {
+    await requireSitting(call, doctorId);
     await remoteJoins.spend(call, patientId);
   }
+  const joined = actor.clinic.hasHours
+    ? await place(call, {entry: added, isNew, appointmentId})
+    : added;
+  const hasNewComplaint = !isRemote && !!complaint && complaint !== joined.complaint;
+  const entry = hasNewComplaint ? await changeEntry(call, joined.id, {complaint}) : joined;
   const status = isNew ? 201 : 200;
   if (visitId) {
     return new WithStatus(

@@ -5,7 +5,7 @@ import type {ClinicCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {announceEntry, type EntryVerb} from './announceEntry';
 import {type EntryRow, hasDayClosed, statusAfterClose} from './entries';
-import {entryStatusChanged} from './hooks';
+import {entryMoved, entryStatusChanged} from './hooks';
 import {waitEntries} from './tables';
 
 type Changes = PgUpdateSetSource<typeof waitEntries> & {status?: WaitStatus};
@@ -27,6 +27,7 @@ export const saveEntry = async (
   const status =
     changes.status && hasDayClosed(call, entry) ? statusAfterClose(changes.status) : changes.status;
   announceEntry(call, entry, verb);
+  await entryMoved.run(call, {entry, verb});
   const saved = foundOrDenied(
     await call.scope.update(waitEntries, entry.id, {...changes, status}).returning(),
   );

@@ -17,7 +17,7 @@ export const finishVisit = async (call: TeamCall, id: string) => {
     await recordLastVisit(call, {id: finished.patientId, clinicId: actor.clinicId}, finished.date);
     call.audit('visit.finished', finished);
     call.emit('visit.changed', id, toTeam(actor.clinicId));
-    await visitFinished.run(call, {visitId: id});
+    await visitFinished.run(call, {visitId: id, visit: finished});
   }
   return finished;
 };

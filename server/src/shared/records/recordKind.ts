@@ -11,7 +11,7 @@ export type RecordTable = ClinicTable & {id: AnyPgColumn; patientId?: AnyPgColum
 
 export type CsvFile = {name: string; rows: SQLWrapper};
 
-export type FhirContext = {scope: AccessScope; today: string};
+export type FhirContext = {scope: AccessScope; today: string; timezone: string};
 
 type MergeRules<Row> = {
   /**

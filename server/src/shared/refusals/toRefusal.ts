@@ -1,4 +1,4 @@
-import {databaseErrorOf} from '../database/errors';
+import {databaseErrorOf, EXCLUSION_VIOLATION} from '../database/errors';
 import {accessDenied, Refusal} from './Refusal';
 
 const DATA_EXCEPTION_CLASS = '22';
@@ -14,7 +14,7 @@ export const toRefusal = (error: unknown) => {
   if (code === FOREIGN_KEY_VIOLATION) {
     return accessDenied();
   }
-  if (code === UNIQUE_VIOLATION) {
+  if (code === UNIQUE_VIOLATION || code === EXCLUSION_VIOLATION) {
     return new Refusal(409, 'conflict');
   }
   return code?.startsWith(DATA_EXCEPTION_CLASS) ? new Refusal(400, 'invalid') : null;

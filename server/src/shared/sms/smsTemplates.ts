@@ -33,4 +33,24 @@ export const SMS_TEMPLATES = {
     en: '{clinic} (patient {patientCode}): Reminder: your follow-up visit is on {date}.',
     hi: '{clinic} (मरीज़ {patientCode}): याद रखें: आपका फ़ॉलो-अप {date} को है।',
   },
+  followUpReassigned: {
+    en: '{clinic} (patient {patientCode}): Your follow-up visit is now with {doctor}, on {date}.',
+    hi: '{clinic} (मरीज़ {patientCode}): आपका फ़ॉलो-अप अब {doctor} के साथ {date} को है।',
+  },
+  appointmentBooked: {
+    en: '{clinic} (patient {patientCode}): Your appointment with {doctor} is on {date} at {time}.',
+    hi: '{clinic} (मरीज़ {patientCode}): {doctor} के साथ आपका अपॉइंटमेंट {date} को {time} पर है।',
+  },
+  appointmentMoved: {
+    en: '{clinic} (patient {patientCode}): Your appointment has moved to {date} at {time}, with {doctor}.',
+    hi: '{clinic} (मरीज़ {patientCode}): आपका अपॉइंटमेंट अब {date} को {time} पर {doctor} के साथ है।',
+  },
+  appointmentCancelled: {
+    en: '{clinic} (patient {patientCode}): Your appointment on {date} at {time} is cancelled.',
+    hi: '{clinic} (मरीज़ {patientCode}): {date} को {time} का आपका अपॉइंटमेंट रद्द कर दिया गया है।',
+  },
+  appointmentReminder: {
+    en: '{clinic} (patient {patientCode}): Reminder: your appointment with {doctor} is on {date} at {time}.',
+    hi: '{clinic} (मरीज़ {patientCode}): याद रखें: {doctor} के साथ आपका अपॉइंटमेंट {date} को {time} पर है।',
+  },
 } as const satisfies Record<string, Record<Language, string>>;

@@ -14,6 +14,7 @@ import {savedViews} from './auditWrites';
 
 const TAGS: Record<ReadSubject, TagType> = {
   bill: 'Bill',
+  appointment: 'Appointment',
   chart: 'Chart',
   followUp: 'FollowUp',
   labValue: 'LabValue',

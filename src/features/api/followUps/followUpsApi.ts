@@ -9,7 +9,7 @@ import {changeFollowUp, setFollowUp} from './followUpWrites';
 
 export const followUpsApi = defineSubject({
   tag: 'FollowUp',
-  events: ['followup.changed', ...RECORD_EVENTS],
+  events: ['followup.changed', 'appointment.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({pagedRead}) => ({followUps: pagedRead('GET /followups')}),
   offline: ({followUps}, patientIds) => ({

@@ -71,7 +71,7 @@ export const recordDeath = defineWrite(
       ...toRequest('PATCH /patients/:id', {diedOn, id: patient.id}),
       needs: [patient.id],
       slot: `death:${patient.id}`,
-      refreshes: [...described.refreshes, 'FollowUp'],
+      refreshes: [...described.refreshes, 'FollowUp', 'Appointment'],
       caveat: diedOn ? {key: 'outbox:patientWrites.deathCaveat'} : undefined,
     };
   },

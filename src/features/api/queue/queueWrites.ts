@@ -4,6 +4,7 @@ import {defineWrite} from '../../outbox/defineWrite';
 
 export type CheckIn = Pick<WaitEntry, 'id' | 'doctorId' | 'patientId' | 'patient' | 'date'> & {
   visitId?: string;
+  appointmentId?: string;
   complaint?: string;
 };
 /** An entry becomes `done` only when its visit is finished. */

@@ -25,11 +25,20 @@ export const useCheckIn = () => {
       {id: patientId, name, code, dob, dobIsEstimate, sex}: Patient,
       doctorId: string,
       complaint?: string,
+      appointmentId?: string,
     ) => {
       const id = newId();
       const patient = {name, code, dob, dobIsEstimate, sex};
       const entry = await send(
-        checkIn({id, doctorId, patientId, patient, complaint, date: clinicToday(store.getState())}),
+        checkIn({
+          id,
+          doctorId,
+          patientId,
+          patient,
+          complaint,
+          appointmentId,
+          date: clinicToday(store.getState()),
+        }),
       );
       return entry && {...entry, isRepeat: entry.id !== id};
     },

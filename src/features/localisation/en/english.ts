@@ -1,6 +1,7 @@
 import {PROBLEMS} from '../../../../contract/problems/problems';
 import accounts from './accounts.json';
 import admin from './admin.json';
+import appointments from './appointments.json';
 import audit from './audit.json';
 import bills from './bills.json';
 import centres from './centres.json';
@@ -26,6 +27,7 @@ import wait from './wait.json';
 export const english = {
   accounts,
   admin,
+  appointments,
   audit,
   bills,
   centres,

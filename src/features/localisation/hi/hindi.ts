@@ -1,5 +1,6 @@
 import accounts from './accounts.json';
 import admin from './admin.json';
+import appointments from './appointments.json';
 import audit from './audit.json';
 import bills from './bills.json';
 import centres from './centres.json';
@@ -26,6 +27,7 @@ import {problems} from './problems/problems';
 export const hindi = {
   accounts,
   admin,
+  appointments,
   audit,
   bills,
   centres,

@@ -11,6 +11,7 @@ import {centreLinks, centres} from '../../centres/tables';
 import {clinics} from '../../clinics/tables';
 import {adviceLines, doctorDoses, medicineGroups} from '../../groups/tables';
 import {recordHistory} from '../../history/tables';
+import {doctorHours, doctorLeave} from '../../hours/tables';
 import {medicines} from '../../medicines/tables';
 import {patientMerges} from '../../merges/tables';
 import {orders} from '../../orders/tables';
@@ -130,6 +131,8 @@ export const listCsvFiles = (
   }),
   tableFile(scope, medicineGroups, medicineGroups.name),
   tableFile(scope, doctorDoses, doctorDoses.doctorId),
+  tableFile(scope, doctorHours, doctorHours.doctorId),
+  tableFile(scope, doctorLeave, doctorLeave.firstDay),
   tableFile(scope, adviceLines, adviceLines.savedAt),
   {name: 'audit_log', rows: selectAuditLog(scope, clinicId)},
 ];

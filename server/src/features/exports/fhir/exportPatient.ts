@@ -37,7 +37,7 @@ async function* listResources(
   references: Set<string>,
 ) {
   for (const {kind, rows} of chart) {
-    yield* kind.fhir?.toResources(rows, {scope, today}) ?? [];
+    yield* kind.fhir?.toResources(rows, {scope, today, timezone: actor.clinic.timezone}) ?? [];
   }
   const idsOf = (type: string) => [...references].flatMap(text => text.split(`${type}/`)[1] ?? []);
   const [doctors, performers] = await Promise.all([

@@ -1,0 +1,34 @@
+import {and, eq, inArray, ne, or, type SQL} from 'drizzle-orm';
+
+import type {ClinicCall} from '../../shared/http/call';
+import {announceFollowUp} from '../followUps/announceFollowUp';
+import {followUps} from '../followUps/tables';
+import type {AppointmentRow} from './tables';
+
+type Day = Pick<AppointmentRow, 'patientId' | 'doctorId' | 'date'>;
+
+const IS_ACTIVE = inArray(followUps.status, ['scheduled', 'rescheduled']);
+
+/** The follow-ups to which an appointment gives its time. */
+export const isTimedBy = ({patientId, doctorId, date}: Day) =>
+  and(
+    IS_ACTIVE,
+    eq(followUps.patientId, patientId),
+    eq(followUps.doctorId, doctorId),
+    eq(followUps.dueDate, date),
+  );
+
+/** Takes follow-ups along to an appointment. Its own notice tells the patient. */
+export const moveFollowUps = async (call: ClinicCall, which: SQL | undefined, to: Day) => {
+  const isElsewhere = or(ne(followUps.doctorId, to.doctorId), ne(followUps.dueDate, to.date));
+  const moved = await call.scope
+    .update(followUps, and(which, IS_ACTIVE, isElsewhere), {
+      doctorId: to.doctorId,
+      dueDate: to.date,
+      status: 'rescheduled',
+      datedAt: call.at,
+      isReminderOwed: true,
+    })
+    .returning();
+  moved.forEach(followUp => announceFollowUp(call, followUp));
+};

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Patient} from '../../../contract/schemas/patients';
+import type {Expected} from '../../features/api/queue/selectExpected';
+import {useCheckIn} from '../../features/api/queue/useQueue';
+import {useToaster} from '../../features/toasts/useToaster';
+import {useMayJoin} from './useMayJoin';
+
+/** Checks someone in with no form, and says how it went. */
+export const useQuickCheckIn = () => {
+  const {t} = useTranslation('queue');
+  const checkIn = useCheckIn();
+  const mayJoin = useMayJoin();
+  const toaster = useToaster();
+
+  return async (patient: Patient, doctorId: string, expected?: Expected) => {
+    // A booking that is still unsent may lose its slot, and must not take the check-in with it.
+    const appointmentId = expected?.time && !expected.isUnsent ? expected.id : undefined;
+    const entry =
+      (await mayJoin(patient, doctorId)) &&
+      (await checkIn(patient, doctorId, undefined, appointmentId).catch(
+        toaster.about(patient.name).problem,
+      ));
+    if (entry) {
+      const values = {name: patient.name, token: entry.token};
+      toaster.success(t(entry.isRepeat ? 'checkIn.repeat' : 'checkIn.done', values));
+    }
+  };
+};
