@@ -24,6 +24,8 @@ export const memberSchema = z.object({
   ...paperFields,
   signatureId: idField.nullable(),
   defaultPharmacyId: idField.nullable(),
+  /** The app prints the visit's sheet at each Finalise. */
+  alwaysPrints: z.boolean(),
 });
 
 export const sessionSchema = z.object({

@@ -80,6 +80,7 @@ export const profileFields = {
   registrationNumber: textInput(60),
   ...paperFields,
   defaultPharmacyId: idInput.nullable(),
+  alwaysPrints: z.boolean(),
   ...awayInput.shape,
 };
 export const profileInput = z.object(profileFields).partial();

@@ -1,3 +1,4 @@
+import type {GroupExtras} from '../../contract/schemas/groups';
 import {starterItem} from '../starterItem';
 
 const ailment = (group: string, diagnosis: string, notes: string, medicines: string[]) => ({
@@ -70,4 +71,29 @@ export const OWN_AILMENTS: Record<string, ReturnType<typeof ailment>> = {
     'No swelling or breathlessness. No painkillers from the chemist. Less salt.',
     ['Amlodipine 5 mg tablet', 'Atorvastatin 10 mg tablet'],
   ),
+};
+
+export const ADVICE_LINES = [
+  'Drink plenty of fluids',
+  'Rest for two days',
+  'Gargle with warm salt water',
+  'Walk for 30 minutes a day',
+  'Use less salt',
+  'Avoid sugar and sweets',
+];
+
+/** By group: what it drafts beside its medicines and diagnosis. */
+export const GROUP_EXTRAS: Record<string, Partial<GroupExtras>> = {
+  Fever: {
+    tests: ['Complete blood count'],
+    advice: 'Drink plenty of fluids\nRest for two days',
+    followUpInterval: 'threeDays',
+  },
+  'Sore throat': {advice: 'Gargle with warm salt water'},
+  'Blood pressure': {advice: 'Use less salt', followUpInterval: 'oneMonth'},
+  Diabetes: {
+    tests: ['HbA1c', 'Lipid profile'],
+    advice: 'Walk for 30 minutes a day\nAvoid sugar and sweets',
+    followUpInterval: 'threeMonths',
+  },
 };

@@ -7,7 +7,7 @@ import {createAllergenTest} from '../../contract/rules/safety/matchAllergy';
 import {signedDetailsSchema} from '../../contract/schemas/prescriptions';
 import {centres} from '../../server/src/features/centres/tables';
 import {clinics} from '../../server/src/features/clinics/tables';
-import {doctorDoses, medicineGroups} from '../../server/src/features/groups/tables';
+import {adviceLines, doctorDoses, medicineGroups} from '../../server/src/features/groups/tables';
 import {safetyKnowledge, starterById} from '../../server/src/features/medicines/catalogue';
 import {vitals} from '../../server/src/features/observations/tables';
 import {type PatientRow, patients} from '../../server/src/features/patients/tables';
@@ -16,7 +16,13 @@ import {visits} from '../../server/src/features/visits/tables';
 import {foundOrDenied} from '../../server/src/shared/refusals/Refusal';
 import {atClinicTime, clinicDay} from '../../server/src/shared/time/clinicTime';
 import {printedStarter} from '../starterItem';
-import {CHRONIC_AILMENTS, ACUTE_AILMENTS, OWN_AILMENTS} from './ailments';
+import {
+  CHRONIC_AILMENTS,
+  ACUTE_AILMENTS,
+  ADVICE_LINES,
+  GROUP_EXTRAS,
+  OWN_AILMENTS,
+} from './ailments';
 import {type DemoClinic, LOGINS} from './demoClinic';
 
 const LEFT_AT_PHARMACY_DAYS = 3;
@@ -67,8 +73,12 @@ export const seedPrescribing = async ({target: {db, clock}, clinicId, ...demo}: 
     ownerDoctorId: CHRONIC_AILMENTS.includes(ailment) ? demo.doctor.id : null,
     name: ailment.group,
     items: ailment.items,
+    diagnosis: ailment.diagnosis,
+    ...GROUP_EXTRAS[ailment.group],
   }));
   await db.insert(medicineGroups).values(groups);
+  const saved = {clinicId, doctorId: demo.doctor.id, savedAt: clock().toISOString()};
+  await db.insert(adviceLines).values(ADVICE_LINES.map(line => ({...saved, line})));
 
   const past = everyone.flatMap((patient, index) => {
     const years = ageInMonths(patient.dob, dateOf(0)) / 12;
@@ -89,6 +99,7 @@ export const seedPrescribing = async ({target: {db, clock}, clinicId, ...demo}: 
           date,
           notes,
           diagnosis,
+          advice: GROUP_EXTRAS[ailment.group]?.advice,
           status: 'done',
           createdAt: at,
           finishedAt: at,

@@ -23,6 +23,7 @@ import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
 import {PharmacySheet} from '../../widgets/centres/PharmacySheet';
 import {EditableRow} from '../../widgets/forms/EditableRow';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
+import {AlwaysPrintRow} from '../../widgets/prescribing/AlwaysPrintRow';
 import {usePharmacy} from '../../widgets/prescribing/usePharmacy';
 import {SavedAdviceRow} from '../../widgets/visits/SavedAdviceRow';
 
@@ -65,6 +66,7 @@ export const SettingsScreen = () => {
                 value={pharmacy.name}
                 onPress={() => setIsChoosing(true)}
               />
+              <AlwaysPrintRow />
             </GroupedCard>
             <GroupedCard variant="rows" caption={t('settings.printed')}>
               {PRINTED_FIELDS.map(field => (

@@ -7,7 +7,11 @@ import {StyleSheet, View} from 'react-native';
 import type {Visit} from '../../../contract/schemas/visits';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import type {PatientPast} from '../../features/api/chart/usePatientPast';
+import {selectVisitOrders} from '../../features/api/orders/selectVisitOrders';
+import {selectIsDrafting} from '../../features/api/prescriptions/selectDrafts';
+import {selectVisitAsTyped} from '../../features/api/visits/typedText';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
+import {useAppSelector} from '../../features/redux/hooks';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
@@ -19,6 +23,7 @@ import {useKeptSheet} from '../forms/useReopen';
 import {OrderTestSheet} from '../orders/OrderTestSheet';
 import {hasFinalised} from './FinalisedInVisit';
 import {FinishButtons} from './FinishButtons';
+import {SheetButtons} from './SheetButtons';
 
 type ConsultationActionsProps = {
   subject: VisitSubject;
@@ -40,6 +45,15 @@ export const ConsultationActions = ({
   const {hasTwoPanes} = useLayout();
   const {doctorId} = visit;
   const hasSent = hasFinalised(past.history.known, visit.id);
+  const hasTests = past.chart.orderedTests.length > 0;
+  // While something is only drafted, a sheet would lack it.
+  const hasSheet = useAppSelector(state => {
+    const {diagnosis, advice} = selectVisitAsTyped(state, visit);
+    const hasOrders = hasTests && selectVisitOrders(state, visit).length > 0;
+    return (
+      !selectIsDrafting(state, visit.id) && Boolean(hasSent || hasOrders || diagnosis || advice)
+    );
+  });
   const [isFollowUpShown, setIsFollowUpShown] = useKeptSheet([
     'followUp',
     subject.patientId,
@@ -64,6 +78,7 @@ export const ConsultationActions = ({
         </View>
       )}
       {children}
+      {hasSheet && <SheetButtons {...subject} />}
       {hasTwoPanes && (
         <View style={styles.row}>
           {extras.map(extra => (

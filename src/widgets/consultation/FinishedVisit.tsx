@@ -16,6 +16,7 @@ import {Text} from '../../shared/ui/Text';
 import {useNextPatient} from '../queue/useNextPatient';
 import {VisitCard} from '../visits/VisitCard';
 import {FinalisedInVisit} from './FinalisedInVisit';
+import {SheetButtons} from './SheetButtons';
 
 type FinishedVisitProps = {visit: ListedVisit; history: readonly ShownPrescription[]};
 
@@ -61,6 +62,11 @@ export const FinishedVisit = ({visit, history}: FinishedVisitProps) => {
           variant={next ? 'grey' : 'gradient'}
           label={t('finished.toQueue')}
           onPress={() => navigation.navigate('Queue')}
+        />
+        <SheetButtons
+          visitId={visit.id}
+          patientId={visit.patientId}
+          patientName={visit.patientName}
         />
       </Card>
       <FinalisedInVisit visitId={visit.id} history={history} />

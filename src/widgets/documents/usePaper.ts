@@ -26,9 +26,14 @@ export const usePaper = () => {
 
     return {
       toFile,
-      print: (document: PaperDocument) =>
+      /** `isWanted` is asked once the page is ready, which can take seconds. */
+      print: (document: PaperDocument, isWanted = (): boolean => true) =>
         dispatch(drawDocument(document, 'print'))
-          .then(drawn => ('bytes' in drawn ? output.printPdf(drawn) : output.printPage(drawn)))
+          .then(async drawn => {
+            if (isWanted()) {
+              await ('bytes' in drawn ? output.printPdf(drawn) : output.printPage(drawn));
+            }
+          })
           .catch(showFailure),
       share: (document: PaperDocument) =>
         toFile(document).then(output.share).catch(toaster.problem),

@@ -11,20 +11,12 @@ import {
   type Visit,
 } from '../../../contract/schemas/visits';
 import {followUpsApi} from '../../features/api/followUps/followUpsApi';
-import {awaitedFilter, ordersApi} from '../../features/api/orders/ordersApi';
+import {selectVisitOrders} from '../../features/api/orders/selectVisitOrders';
 import {selectVisitAsTyped, typeDiagnosis, typeText} from '../../features/api/visits/typedText';
 import {changePlan, visitPlans} from '../../features/api/visits/visitPlan';
 import {useAppStore} from '../../features/redux/hooks';
 import type {RootState} from '../../features/redux/storeTypes';
 import {useToaster} from '../../features/toasts/useToaster';
-
-const selectOrdered = (state: RootState, {id, patientId}: Visit) => {
-  const {endpoints, pending} = ordersApi;
-  const stored = endpoints.orders.select(awaitedFilter(patientId))(state).data?.pages[0]?.items;
-  return pending
-    .apply(stored ?? [], pending.selectWrites(state))
-    .filter(({visitId, status}) => visitId === id && status !== 'cancelled');
-};
 
 const selectHasFollowUp = (state: RootState, {id, patientId}: Visit) => {
   const {endpoints, pending} = followUpsApi;
@@ -61,7 +53,7 @@ export const useApplyGroup = (visit: Visit) => {
       }
 
       const planned = visitPlans.select(state, visit.id)?.tests ?? [];
-      const known = [...planned, ...selectOrdered(state, visit)];
+      const known = [...planned, ...selectVisitOrders(state, visit)];
       const added = group.tests
         .filter(test => !known.some(({testType}) => isSameText(testType, test)))
         .map(testType => ({id: newId(), testType}));

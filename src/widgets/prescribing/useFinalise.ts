@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
+import {useProfile} from '../../features/api/accounts/useProfile';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
+import {visitSheet} from '../../features/api/paper/visitSheet';
 import {finaliseDraft} from '../../features/api/prescriptions/draftActions';
 import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
 import {queueTypedText} from '../../features/api/visits/typedText';
@@ -11,6 +13,7 @@ import {warningsOf} from '../../features/http/apiError';
 import type {Answer} from '../../features/outbox/write';
 import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {usePaper} from '../documents/usePaper';
 import {sendPlan} from './sendPlan';
 import {useAskAboutWarnings} from './useAskAboutWarnings';
 import {usePharmacy} from './usePharmacy';
@@ -21,6 +24,8 @@ export const useFinalise = (subject: VisitSubject, check: DraftCheck) => {
   const store = useAppStore();
   const askAbout = useAskAboutWarnings();
   const toaster = useToaster().about(subject.patientName);
+  const {print} = usePaper();
+  const alwaysPrints = useProfile()?.alwaysPrints;
   const {finding} = useSafetyWording();
   const pharmacy = usePharmacy(
     useAppSelector(state => selectDraftOf(state, subject.visitId)?.draft.pharmacyId),
@@ -53,8 +58,15 @@ export const useFinalise = (subject: VisitSubject, check: DraftCheck) => {
     const {answer} = await store.dispatch(
       finaliseDraft({...draft, pharmacyId: pharmacy.id}, answers, subject.patientName),
     );
-    void answer.then(report);
+    let isRefused = false;
+    void answer.then(given => {
+      isRefused = given.status === 'refused';
+      report(given);
+    });
     await store.dispatch(sendPlan(subject));
+    if (alwaysPrints) {
+      void print(visitSheet(subject), () => !isRefused);
+    }
     return true;
   };
 };

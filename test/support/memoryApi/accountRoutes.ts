@@ -16,6 +16,7 @@ export const addMember = (data, fields) => {
     centreId: null,
     patientId: null,
     defaultPharmacyId: null,
+    alwaysPrints: false,
     isAdmin: false,
     placeName: 'Test Clinic',
     qualification: '',

@@ -58,6 +58,7 @@ export const members = pgTable(
     letterhead: jsonb().$type<Margins>(),
     signatureId: uuid(),
     defaultPharmacyId: uuid().references(() => centres.id),
+    alwaysPrints: boolean().notNull().default(false),
     awayUntil: instant(),
     lastSignedInAt: instant(),
     /** When the desk took this sign-in off the record. A birth date no longer links that record. */

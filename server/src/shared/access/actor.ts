@@ -17,6 +17,7 @@ type AsMember = SignedIn & {
   registrationNumber: string;
   signatureId: string | null;
   defaultPharmacyId: string | null;
+  alwaysPrints: boolean;
   cacheVersion: string;
 };
 

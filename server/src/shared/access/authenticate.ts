@@ -31,6 +31,7 @@ const CALLER = selection({
   registrationNumber: members.registrationNumber,
   signatureId: members.signatureId,
   defaultPharmacyId: members.defaultPharmacyId,
+  alwaysPrints: members.alwaysPrints,
   cacheVersion: members.cacheVersion,
   clinicId: members.clinicId,
   centreId: members.centreId,

@@ -9,7 +9,7 @@ import {chartApi} from '../chart/chartApi';
 import {EMPTY_CHART} from '../chart/useChart';
 import {followUpsApi} from '../followUps/followUpsApi';
 import {selectFindMedicine} from '../medicines/selectMedicines';
-import {type ListedOrder, ordersApi} from '../orders/ordersApi';
+import {awaitedFilter, type ListedOrder, ordersApi} from '../orders/ordersApi';
 import {selectPatient} from '../patients/selectPatients';
 import {prescriptionsApi, type ShownPrescription} from '../prescriptions/prescriptionsApi';
 import {visitsApi} from '../visits/visitsApi';
@@ -74,7 +74,7 @@ export const readSavedSheet =
       dispatch(readSaved(prescriptionsApi.endpoints.prescriptions, {patientId})),
       dispatch(readSaved(chartApi.endpoints.chart, {patientId})),
       dispatch(readSaved(vitalsApi.endpoints.vitals, {patientId})),
-      dispatch(readSaved(ordersApi.endpoints.orders, {patientId})),
+      dispatch(readSaved(ordersApi.endpoints.orders, awaitedFilter(patientId))),
       dispatch(readSaved(followUpsApi.endpoints.followUps, {view: 'active', patientId})),
     ]);
     const state = getState();

@@ -1,0 +1,1 @@
+ALTER TABLE "members" ADD COLUMN "always_prints" boolean DEFAULT false NOT NULL;
