@@ -85,6 +85,7 @@ module.exports = {
       'prescribing',
       'chart',
       'pharmacy',
+      'letters',
       'records',
       'queue',
     ]),

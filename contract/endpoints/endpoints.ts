@@ -15,6 +15,7 @@ import {groupEndpoints} from './groups';
 import {importEndpoints} from './imports';
 import {inviteEndpoints} from './invites';
 import {labValueEndpoints} from './labValues';
+import {letterEndpoints} from './letters';
 import {linkingEndpoints} from './linking';
 import {medicineEndpoints} from './medicines';
 import {memberEndpoints} from './members';
@@ -53,6 +54,7 @@ export const ENDPOINTS = {
   ...importEndpoints,
   ...inviteEndpoints,
   ...labValueEndpoints,
+  ...letterEndpoints,
   ...linkingEndpoints,
   ...medicineEndpoints,
   ...memberEndpoints,

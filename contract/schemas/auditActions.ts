@@ -11,6 +11,7 @@ export const RECORD_SUBJECTS = [
   'chart',
   'followUp',
   'labValue',
+  'letter',
   'order',
   'patient',
   'visit',
@@ -66,6 +67,7 @@ export type AuditVerbs = {
   import: 'previewed' | 'started' | 'finished' | 'downloaded';
   invite: 'sent' | 'revoked';
   labValue: ReadVerb | 'recorded' | 'corrected' | 'removed' | 'withdrawn';
+  letter: ReadVerb | 'signed' | 'withdrawn' | 'downloaded';
   medicine: 'created' | 'edited' | 'retired';
   member:
     | 'joined'

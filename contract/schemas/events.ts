@@ -10,6 +10,7 @@ export const EVENT_TYPES = [
   'patient.changed',
   'visit.changed',
   'chart.changed',
+  'letter.changed',
   'bill.changed',
   /** A bill of an earlier day changed. */
   'due.changed',

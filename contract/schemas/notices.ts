@@ -25,6 +25,7 @@ export const NOTICE_SUBJECTS = {
   reportUrgent: 'report',
   criticalValue: 'patient',
   reportWithdrawn: 'report',
+  letterWithdrawn: 'letter',
   orderPlaced: 'order',
   orderCancelled: 'order',
   prescriptionSent: 'prescription',

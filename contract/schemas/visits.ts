@@ -40,6 +40,7 @@ export const visitSchema = z.object({
 export const listedVisitSchema = visitSchema.extend({
   doctorName: z.string(),
   patientName: z.string(),
+  hasLetters: z.boolean().optional(),
 });
 
 export const changeSchema = z.object({changedAt: instantField, memberName: z.string().nullable()});

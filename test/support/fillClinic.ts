@@ -106,6 +106,9 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     leave: await idOf(
       desk.post(`/doctors/${doctor.id}/leave`, {from: '2099-01-03', to: '2099-01-03'}),
     ),
+    letter: await idOf(
+      doctor.post('/letters', {visitId, kind: 'referral', text: `${mark} letter`}),
+    ),
     medicine,
     fromElsewhere: await idOf(desk.post(taken, {medicineId: medicine})),
     stop: await idOf(doctor.post(`${taken}/stop`, {medicineId: medicine, reason: mark})),

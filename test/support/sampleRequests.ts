@@ -45,6 +45,7 @@ const KIND_BY_PATH = {
   imports: 'import',
   invites: 'invite',
   leave: 'leave',
+  letters: 'letter',
   me: 'session',
   medicines: 'medicine',
   members: 'member',

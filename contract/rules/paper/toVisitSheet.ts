@@ -10,7 +10,7 @@ import {listNextVisits, listVisitStops, readVisitVitals, type VisitRecords} from
 
 type Prescriptions = VisitRecords['prescriptions'];
 
-const toVitalFacts = (measures: StoredMeasures): Fact[] => {
+export const toVitalFacts = (measures: StoredMeasures): Fact[] => {
   const {systolic, diastolic, pulse, temperature, spo2, sugar, weightKg, heightCm} = measures;
   const values = {
     BP: systolic && `${systolic}/${diastolic} mmHg`,

@@ -20,6 +20,7 @@ import {followUpsFeature} from './followUps/routes';
 import {groupsFeature} from './groups/routes';
 import {historyFeature} from './history/routes';
 import {importsFeature} from './imports/routes';
+import {lettersFeature} from './letters/routes';
 import {liveFeature} from './live/routes';
 import {medicinesFeature} from './medicines/routes';
 import {mergesFeature} from './merges/routes';
@@ -58,6 +59,7 @@ const FEATURES: Feature[] = [
   groupsFeature,
   prescriptionsFeature,
   paperFeature,
+  lettersFeature,
   chartFeature,
   centresFeature,
   ordersFeature,

@@ -41,6 +41,13 @@ export const prescribingScreens: ScreenEntry[] = [
     audience: ['doctor'],
   },
   {
+    name: 'Letter',
+    load: () => import('../../screens/records/LetterScreen').then(m => m.LetterScreen),
+    path: 'letters/:letterId',
+    titleKey: 'letters:letter',
+    audience: ['doctor', 'staff', 'patient'],
+  },
+  {
     name: 'Settings',
     load: () => import('../../screens/doctor/SettingsScreen').then(m => m.SettingsScreen),
     path: 'settings',

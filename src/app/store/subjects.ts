@@ -10,6 +10,7 @@ import {followUpsApi} from '../../features/api/followUps/followUpsApi';
 import {groupsApi, habitsApi} from '../../features/api/groups/groupsApi';
 import {importsApi} from '../../features/api/imports/importsApi';
 import {labTestsApi, labValuesApi} from '../../features/api/labValues/labValuesApi';
+import {lettersApi} from '../../features/api/letters/lettersApi';
 import {medicinesApi} from '../../features/api/medicines/medicinesApi';
 import {membersApi} from '../../features/api/members/membersApi';
 import {mergesApi} from '../../features/api/merges/mergesApi';
@@ -45,6 +46,7 @@ const SUBJECT_BY_TAG: {[Type in TagType]: Subject<Type>} = {
   Report: reportsApi,
   LabValue: labValuesApi,
   LabTest: labTestsApi,
+  Letter: lettersApi,
   FollowUp: followUpsApi,
   Bill: billsApi,
   Due: duesApi,

@@ -16,6 +16,7 @@ export type TagType =
   | 'Import'
   | 'LabTest'
   | 'LabValue'
+  | 'Letter'
   | 'Medicine'
   | 'Member'
   | 'Merge'

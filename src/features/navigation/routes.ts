@@ -32,6 +32,7 @@ export type Routes = {
   PrescriptionPdf: {prescriptionId: string};
   VisitSheet: {visitId: string; patientId: string};
   Paper: undefined;
+  Letter: {letterId: string};
   Settings: undefined;
   Groups: undefined;
   GroupEditor: {groupId?: string} | undefined;

@@ -19,6 +19,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {ConsultationPanes} from '../../widgets/consultation/ConsultationPanes';
 import {EntryMovedNotice} from '../../widgets/consultation/EntryMovedNotice';
 import {FinishedVisit} from '../../widgets/consultation/FinishedVisit';
+import {WriteLetterButton} from '../../widgets/letters/WriteLetterButton';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 
 type OpenedVisitProps = {patient: Patient; visit: ListedVisit; past: PatientPast};
@@ -41,6 +42,7 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
     <Screen
       title={patient.name}
       subtitle={[describePatient(patient), complaint].filter(Boolean).join(' · ')}
+      actions={<WriteLetterButton patient={patient} visitId={visit.id} />}
       width={isOver ? 'form' : 'full'}>
       {!isOver && <EntryMovedNotice visitId={visit.id} />}
       {isOver ? (

@@ -5,6 +5,7 @@ import {useMember} from '../../features/session/useSession';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {LettersCard} from '../../widgets/letters/LettersCard';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {OwnVisitsList} from '../../widgets/paper/OwnVisitsList';
 import {OwnPrescriptionsList} from '../../widgets/records/OwnPrescriptionsList';
@@ -28,13 +29,16 @@ export const MyRecordsScreen = () => {
         <List
           patientId={member.patientId}
           header={
-            <Gutter>
-              <SegmentedTabs
-                options={KINDS.map(value => ({value, label: t(`records.${value}`)}))}
-                value={kind}
-                onChange={setKind}
-              />
-            </Gutter>
+            <>
+              <Gutter>
+                <SegmentedTabs
+                  options={KINDS.map(value => ({value, label: t(`records.${value}`)}))}
+                  value={kind}
+                  onChange={setKind}
+                />
+              </Gutter>
+              {kind === 'visits' && <LettersCard patientId={member.patientId} />}
+            </>
           }
         />
       )}

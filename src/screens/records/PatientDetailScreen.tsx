@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -38,6 +39,7 @@ import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {PatientFollowUpSheet} from '../../widgets/followUps/PatientFollowUpSheet';
 import {useReopen} from '../../widgets/forms/useReopen';
+import {LetterSheet} from '../../widgets/letters/LetterSheet';
 import {DeathSheet} from '../../widgets/patients/DeathSheet';
 import {EditPatientSheet} from '../../widgets/patients/EditPatientSheet';
 import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
@@ -46,7 +48,7 @@ import {useRecordCheckIn} from '../../widgets/queue/useRecordCheckIn';
 import {PatientPanes} from '../../widgets/records/PatientPanes';
 import {VitalsSheet} from '../../widgets/vitals/VitalsSheet';
 
-type Task = 'menu' | 'edit' | 'vitals' | 'followUp' | 'access' | 'export' | 'death';
+type Task = 'menu' | 'edit' | 'vitals' | 'followUp' | 'letter' | 'access' | 'export' | 'death';
 
 const StartVisitButton = ({patient}: {patient: Patient}) => {
   const {t} = useTranslation('records');
@@ -80,7 +82,7 @@ const StartVisitButton = ({patient}: {patient: Patient}) => {
 };
 
 const PatientDetail = ({patient}: {patient: Patient}) => {
-  const {t} = useTranslation(['records', 'patients', 'queue', 'appointments', 'common']);
+  const {t} = useTranslation(['records', 'patients', 'queue', 'appointments', 'letters', 'common']);
   const navigation = useAppNavigation();
   const describePatient = usePatientFacts();
   const member = useMember();
@@ -106,6 +108,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
     ...(mayVisit
       ? [{value: 'followUp' as const, label: t('patient.followUp'), icon: CalendarClock}]
       : []),
+    ...(isDoctor ? [{value: 'letter' as const, label: t('letters:write'), icon: FilePenLine}] : []),
     {value: 'access' as const, label: t('patient.access'), icon: KeyRound},
     {value: 'merge' as const, label: t('patient.merge'), icon: Merge},
     ...(member?.isAdmin
@@ -179,6 +182,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       {task === 'vitals' && <VitalsSheet patient={patient} onClose={handleClose} />}
       {task === 'death' && <DeathSheet patient={patient} onClose={handleClose} />}
       <PatientFollowUpSheet isOpen={task === 'followUp'} patient={patient} onClose={handleClose} />
+      <LetterSheet isOpen={task === 'letter'} patient={patient} onClose={handleClose} />
       <Sheet isOpen={task === 'access'} title={patient.name} onClose={handleClose}>
         <PatientAccessCard patientId={patient.id} />
       </Sheet>

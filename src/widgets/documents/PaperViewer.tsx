@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {isOnTeam} from '../../../contract/rules/isOnTeam';
@@ -14,10 +15,11 @@ type PaperViewerProps = {
   /** A new object is drawn again, so keep the same one between renders. */
   document: PaperDocument | undefined;
   title: string;
+  actions?: ReactNode;
 };
 
 /** A whole screen. It shows the copy that is shared; the team prints on the doctor's own paper. */
-export const PaperViewer = ({document, title}: PaperViewerProps) => {
+export const PaperViewer = ({document, title, actions}: PaperViewerProps) => {
   const {t} = useTranslation('wait');
   const {print} = usePaper();
   const source = useDrawnFile(document);
@@ -25,7 +27,10 @@ export const PaperViewer = ({document, title}: PaperViewerProps) => {
   const onPrint = isOnTeam(useMember()?.role) && document ? () => print(document) : undefined;
 
   return (
-    <Screen title={title} footer={file && <PrintAndShare file={file} onPrint={onPrint} />}>
+    <Screen
+      title={title}
+      actions={actions}
+      footer={file && <PrintAndShare file={file} onPrint={onPrint} />}>
       {file ? (
         <DocumentViewer bytes={file.bytes} mimeType={file.mimeType} label={title} />
       ) : (

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -24,6 +25,7 @@ const ICONS = {
   appointment: CalendarDays,
   doctor: CalendarDays,
   report: FileText,
+  letter: FilePenLine,
   order: FlaskConical,
   prescription: Pill,
   patient: MessageSquareWarning,

@@ -23,6 +23,7 @@ export const useOpenNotice = () => {
         role === 'patient' && kind === 'reportWithdrawn'
           ? rootNavigation.navigate('MyRecords')
           : rootNavigation.navigate('Report', {reportId: subjectId}),
+      letter: () => rootNavigation.navigate('Letter', {letterId: subjectId}),
       order: () => rootNavigation.navigate('Order', {orderId: subjectId}),
       patient: () => rootNavigation.navigate('PatientDetail', {patientId: subjectId}),
       member: () => rootNavigation.navigate('Members'),

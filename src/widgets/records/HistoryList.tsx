@@ -6,9 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {listHistory} from '../../../contract/rules/visits/listHistory';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {useReportViews} from '../../features/api/audit/useReportViews';
+import {useHasLetters} from '../../features/api/letters/useLetters';
 import {useHistory} from '../../features/api/prescriptions/useHistory';
 import {usePatientVisits} from '../../features/api/visits/useVisits';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {LettersCard} from '../letters/LettersCard';
 import {VisitCard} from '../visits/VisitCard';
 import {PrescriptionCard} from './PrescriptionCard';
 
@@ -25,6 +27,7 @@ export const HistoryList = memo(({patientId, openVisitId, header, onRepeat}: His
   const {t} = useTranslation('records');
   const history = useHistory(patientId);
   const visits = usePatientVisits(patientId);
+  const hasLetters = useHasLetters(patientId);
   useReportViews('visit', patientId, visits.stored);
   const cards = useMemo(() => {
     const earlier = visits.known.filter(
@@ -55,14 +58,11 @@ export const HistoryList = memo(({patientId, openVisitId, header, onRepeat}: His
       keyOf={card => card.id}
       renderRow={renderCard}
       header={
-        isOnlyQueued ? (
-          <>
-            {header}
-            {cards.filter(card => card.prescription).map(renderCard)}
-          </>
-        ) : (
-          header
-        )
+        <>
+          {header}
+          {hasLetters && <LettersCard patientId={patientId} />}
+          {isOnlyQueued && cards.filter(card => card.prescription).map(renderCard)}
+        </>
       }
       empty={{icon: Pill, text: t('history.empty')}}
       notSavedText={t('history.notSaved')}

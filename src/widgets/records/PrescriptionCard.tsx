@@ -4,6 +4,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {listToRepeat} from '../../../contract/rules/prescribing/givenHere';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import type {Visit} from '../../../contract/schemas/visits';
 import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
@@ -58,7 +59,7 @@ export const PrescriptionCard = memo(({prescription, visit, onRepeat}: Prescript
               isCompact
               icon={Repeat}
               label={t('prescription.repeat')}
-              onPress={() => onRepeat(items)}
+              onPress={() => onRepeat(listToRepeat(items))}
             />
           )}
           {status !== 'cancelled' && <VisitSheetButton visitId={visitId} patientId={patientId} />}

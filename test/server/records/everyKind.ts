@@ -24,6 +24,7 @@ export const clinicWithEveryKind = async server => {
   await desk.post('/followups', {...withDoctor, dueDate: shiftDate(visit.date, 10)});
   await doctor.post('/prescriptions', {visitId: visit.id, status: 'sent', items: [PARACETAMOL]});
   await desk.post('/bills', {...withDoctor, lines: [{name: 'Dressing', amount: 15000}]});
+  await doctor.post('/letters', {visitId: visit.id, kind: 'certificate', text: 'Needs rest.'});
   await desk.post('/conditions', {patientId: patient.id, text: 'T2DM'});
   await desk.post(`/patients/${patient.id}/medicines`, {medicineId: CETIRIZINE.medicineId});
   await doctor.post(`/patients/${patient.id}/medicines/stop`, {medicineId: CETIRIZINE.medicineId});

@@ -7,6 +7,7 @@ import type {Params} from '../../shared/database/statements';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
+import {letters} from '../letters/tables';
 import {readPatientRows} from '../patients/readPatientRows';
 import {patients} from '../patients/tables';
 import {visits} from './tables';
@@ -15,6 +16,7 @@ const WITH_NAMES = {
   ...getTableColumns(visits),
   doctorName: sql<string>`(select display_name from ${members} where id = visits.doctor_id)`,
   patientName: sql<string>`(select name from ${patients} where id = visits.patient_id)`,
+  hasLetters: sql<boolean>`(select true from ${letters} where visit_id = visits.id limit 1) is true`,
 };
 
 const preparePage = (isListed: (id: Placeholder) => SQL) =>

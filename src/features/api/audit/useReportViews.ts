@@ -18,6 +18,7 @@ const TAGS: Record<ReadSubject, TagType> = {
   chart: 'Chart',
   followUp: 'FollowUp',
   labValue: 'LabValue',
+  letter: 'Letter',
   order: 'Order',
   patient: 'Patient',
   prescription: 'Prescription',

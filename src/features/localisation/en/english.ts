@@ -12,6 +12,7 @@ import exporting from './exports.json';
 import followUps from './followUps.json';
 import imports from './imports.json';
 import labs from './labs.json';
+import letters from './letters.json';
 import medicines from './medicines.json';
 import notices from './notices.json';
 import outbox from './outbox.json';
@@ -38,6 +39,7 @@ export const english = {
   followUps,
   imports,
   labs,
+  letters,
   medicines,
   notices,
   outbox,
