@@ -1,5 +1,6 @@
 import {memo, useCallback} from 'react';
 
+import {listToDispense} from '../../../contract/rules/prescribing/givenHere';
 import {mergeItems} from '../../../contract/rules/prescribing/mergeItems';
 import type {Group} from '../../../contract/schemas/groups';
 import type {Visit} from '../../../contract/schemas/visits';
@@ -28,9 +29,9 @@ type PrescribePanelProps = {
 
 /** The last earlier visit's prescriptions as one. If two have the same medicine, the later dose counts. */
 const findLastPrescribed = (history: readonly ShownPrescription[], openVisitId: string) => {
-  const [last, ...earlier] = history.filter(
-    past => past.visitId !== openVisitId && !isWithdrawn(past),
-  );
+  const [last, ...earlier] = history
+    .map(past => ({...past, items: listToDispense(past.items)}))
+    .filter(past => past.visitId !== openVisitId && !isWithdrawn(past) && past.items.length > 0);
   const ofSameVisit = earlier
     .filter(past => past.visitId === last?.visitId)
     .flatMap(past => past.items);
