@@ -18,6 +18,7 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {DetailText} from '../../shared/ui/DetailText';
 import {IconButton} from '../../shared/ui/IconButton';
+import {shortcutProps} from '../../shared/ui/shortcuts';
 import {FollowUpChips} from '../followUps/FollowUpChips';
 import {useKeptSheet} from '../forms/useReopen';
 import {OrderTestSheet} from '../orders/OrderTestSheet';
@@ -61,10 +62,16 @@ export const ConsultationActions = ({
   ]);
   const [isOrdering, setIsOrdering] = useKeptSheet(['order', subject.visitId]);
   const extras = [
-    {icon: FlaskConical, label: t('consultation.orderTest'), onPress: () => setIsOrdering(true)},
+    {
+      icon: FlaskConical,
+      label: t('consultation.orderTest'),
+      shortcut: 'orderTest' as const,
+      onPress: () => setIsOrdering(true),
+    },
     {
       icon: CalendarClock,
       label: t('consultation.followUp'),
+      shortcut: 'followUp' as const,
       onPress: () => setIsFollowUpShown(!isFollowUpShown),
     },
   ];
@@ -72,7 +79,7 @@ export const ConsultationActions = ({
   return (
     <View style={[styles.bar, !hasTwoPanes && styles.phoneBar]}>
       {isFollowUpShown && (
-        <View style={styles.followUp}>
+        <View {...shortcutProps('followUp')} style={styles.followUp}>
           <DetailText style={styles.caption}>{t('consultation.followUp')}</DetailText>
           <FollowUpChips {...subject} doctorId={doctorId} />
         </View>

@@ -55,6 +55,7 @@ export const FinishedVisit = ({visit, history}: FinishedVisitProps) => {
               token: next.token,
               name: next.patient.name,
             })}
+            shortcut="nextPatient"
             onPress={open}
           />
         )}

@@ -28,6 +28,7 @@ export const SheetButtons = (subject: VisitSubject) => {
           isCompact
           icon={icon}
           label={t(action)}
+          shortcut={action === 'print' ? action : undefined}
           onPress={() => paper[action](visitSheet(subject))}
           style={styles.button}
         />
