@@ -16,6 +16,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
+import {ShortcutsButton} from '../../widgets/consultation/ShortcutsButton';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {CredentialsPrompt} from '../../widgets/paper/CredentialsPrompt';
 import {AwayNotice} from '../../widgets/queue/AwayNotice';
@@ -67,6 +68,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
               label={t('away.set')}
               onPress={() => setIsSettingAway(true)}
             />
+            <ShortcutsButton isOnGradient />
             <NoticeBell variant="glass" />
           </>
         }>

@@ -7,6 +7,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
+import {IconButton} from '../../shared/ui/IconButton';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {type Shortcut, SHORTCUTS} from '../../shared/ui/shortcuts';
 import {Text} from '../../shared/ui/Text';
@@ -18,7 +19,7 @@ const LISTED = Object.entries({...SHORTCUTS, ...PLAIN_KEYS}) as [
 ][];
 
 /** Lists the keys of a visit. They work only in a browser. */
-export const ShortcutsButton = () => {
+export const ShortcutsButton = ({isOnGradient}: {isOnGradient?: boolean}) => {
   const {t} = useTranslation('device', {keyPrefix: 'shortcuts'});
   const {hasTwoPanes} = useLayout();
   const [isOpen, setIsOpen] = useState(false);
@@ -26,15 +27,19 @@ export const ShortcutsButton = () => {
   if (Platform.OS !== 'web' || !hasTwoPanes) {
     return null;
   }
+  const button = {
+    icon: Keyboard,
+    label: t('title'),
+    shortcut: 'help',
+    onPress: () => setIsOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        variant="link"
-        icon={Keyboard}
-        label={t('title')}
-        shortcut="help"
-        onPress={() => setIsOpen(true)}
-      />
+      {isOnGradient ? (
+        <IconButton variant="glass" {...button} />
+      ) : (
+        <Button variant="link" {...button} />
+      )}
       {isOpen && (
         <Sheet
           title={t('title')}
