@@ -29,7 +29,7 @@ test('the desk sets hours, books a caller, moves them for leave, and checks in w
   await user.openTab('Follow-ups');
   await user.choose('Sat, 28 Nov 2026');
   await user.press(at('Book 11:00 am'));
-  await user.fill({Name: 'Meena Joshi', Age: '41'});
+  await user.fill({Name: 'Meena Joshi', 'Or age in years': '41'});
   await user.choose('Female');
   await user.press('Register and continue', at('Book Sat, 28 Nov, 11:00 am'));
   await user.press('Hours and leave', 'Add leave');

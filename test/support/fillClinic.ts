@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import sharp from 'sharp';
 
+import {shiftDate} from '../../contract/rules/calendar';
 import {uploadForm} from '../../dev/uploadForm';
 import {starterMedicines} from '../../server/src/features/medicines/catalogue';
 import {everyDay} from './hours';
@@ -36,10 +37,14 @@ export const addCase = async (clinic, mark, phone = '9822054321') => {
   };
 };
 
+let fillCount = 0;
+
 /** Makes one of every kind of record through the API, and returns their IDs by kind. */
 export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy}) => {
   const {desk, doctor} = clinic;
   const who = {patientId: record.id, doctorId: doctor.id};
+  // A clinic may be filled twice, and each filling ends with leave on its day.
+  const day = shiftDate('2099-01-03', fillCount++);
   const idOf = async request => (await request).id;
 
   await desk.put(`/doctors/${doctor.id}/hours`, everyDay(['00:00', '24:00']));
@@ -101,10 +106,10 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     payment: await idOf(desk.post(`/bills/${bill}/payments`, {amount: 10000, method: 'cash'})),
     closing: await idOf(desk.post('/cashbook/closings', {counted: 10000, note: mark})),
     appointment: await idOf(
-      desk.post('/appointments', {...who, date: '2099-01-03', time: '10:00', note: mark}),
+      desk.post('/appointments', {...who, date: day, time: '10:00', note: mark}),
     ),
     leave: await idOf(
-      desk.post(`/doctors/${doctor.id}/leave`, {from: '2099-01-03', to: '2099-01-03'}),
+      desk.post(`/doctors/${doctor.id}/leave`, {from: day, to: day}),
     ),
     letter: await idOf(
       doctor.post('/letters', {visitId, kind: 'referral', text: `${mark} letter`}),
