@@ -108,9 +108,7 @@ export const fillClinic = async (clinic, {mark, record, patient, lab, pharmacy})
     appointment: await idOf(
       desk.post('/appointments', {...who, date: day, time: '10:00', note: mark}),
     ),
-    leave: await idOf(
-      desk.post(`/doctors/${doctor.id}/leave`, {from: day, to: day}),
-    ),
+    leave: await idOf(desk.post(`/doctors/${doctor.id}/leave`, {from: day, to: day})),
     letter: await idOf(
       doctor.post('/letters', {visitId, kind: 'referral', text: `${mark} letter`}),
     ),
