@@ -8,6 +8,7 @@ import {DataList} from '../../src/shared/ui/lists/DataList';
 import {EditSheet} from '../../src/widgets/forms/EditSheet';
 import {ListRow} from '../../src/shared/ui/rows/ListRow';
 import {LanguageRow} from '../../src/widgets/language/LanguageRow';
+import {PositionCard} from '../../src/widgets/waitingRoom/PositionCard';
 import {renderInKit} from '../support/renderInKit';
 
 const button = name => screen.getByRole('button', {name});
@@ -24,6 +25,23 @@ const list = source => (
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['00:30', /Likely turn: 12:50\sam – 2:10\sam/],
+  ['01:05', /Likely turn: Now – 2:10\sam/],
+  ['01:15', /Likely turn: Running late/],
+])('a window across a change of the clocks reads right at %s UTC', async (time, name) => {
+  const at = clock => `2027-03-28T${clock}:00.000Z`;
+  const room = {
+    avgConsultMin: 10,
+    utcOffsetMin: 0,
+    clockChange: {at: at('01:00'), utcOffsetMin: 60},
+  };
+  const entry = {doctor: {}, peopleAhead: 3, expectedFrom: at('00:50'), expectedTo: at('01:10')};
+  await renderInKit(<PositionCard room={room} entry={entry} now={new Date(at(time))} />);
+
+  expect(screen.getByLabelText(name)).toBeOnTheScreen();
+});
 
 test('a press is dropped when its row turns to another record under the finger', async () => {
   const pick = jest.fn();

@@ -37,8 +37,7 @@ test("a parent follows a child's token beside their own, and Hindi reaches their
   await parent.sees('Anu Rao · Token 1: the doctor is ready for you.');
 
   const newPhone = userOn(await openAs(null));
-  await newPhone.press('Language: English');
-  await newPhone.choose('हिन्दी');
+  await newPhone.press('Language: English', 'हिन्दी');
   await newPhone.press('फ़ोन कोड से साइन इन करें');
   await newPhone.page.getByRole('textbox').fill(phone);
   await newPhone.page.keyboard.press('Enter');
@@ -61,7 +60,7 @@ test('a slip follows a transfer, and a small TV shows and sounds the call', asyn
   const entry = await checkIn(clinic);
   const {url} = await clinic.desk.post('/display-links', {name: 'Hall'});
   const tv = userOn(await openAs(null, {path: url, viewport: {width: 960, height: 540}}));
-  const slip = userOn(await openAs(null, {path: `t/${entry.linkKey}`}));
+  const slip = userOn(await openAs(null, {path: `t/#/${entry.linkKey}`}));
   await expect(slip.find('group', /^Likely turn: .+ – .+m$/)).toBeVisible();
   for (const name of ['Doctor A', ...names]) {
     await expect(tv.find('group', name)).toBeInViewport({ratio: 1});

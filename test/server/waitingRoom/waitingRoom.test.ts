@@ -109,6 +109,16 @@ test('a link and its open stream follow the patient through transfers, from a do
   expect(await readLink(entries[2])).toMatchObject({token: 3, formerToken: null});
 });
 
+test("a duplicate's link follows the token that a merge keeps, until the merge is undone", async () => {
+  const {clinic, entries} = await queueThree();
+  const merging = {keptId: entries[0].patientId, duplicateId: entries[2].patientId};
+  const merge = await clinic.desk.post('/merges', merging);
+  expect(await readLink(entries[2])).toMatchObject({token: 1, status: 'waiting'});
+
+  await clinic.desk.post(`/merges/${merge.id}/undo`);
+  expect(await readLink(entries[2])).toMatchObject({token: 3, status: 'removed'});
+});
+
 test('every estimate counts the time until the doctor returns', async () => {
   const {clinic, entries} = await queueThree();
   const {desk, doctor} = clinic;

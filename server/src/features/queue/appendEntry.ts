@@ -117,6 +117,7 @@ export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
     date: today,
     status: 'waiting',
     visitId: null,
+    bookedFor: null,
     calledAt: null,
   };
   announceEntry(call, entry, 'checkedIn');
