@@ -69,12 +69,14 @@ export const addDemoClinic = async (target: SeedTarget) => {
       isAdmin: true,
       qualification: 'MBBS, MD (Medicine)',
       registrationNumber: 'MMC 2009/04/1873',
+      paper: 'a5',
     }),
     secondDoctor: await addPerson(target, {
       ...login('secondDoctor'),
       ...doctor,
       qualification: 'MBBS, DCH',
       registrationNumber: 'MMC 2014/08/3526',
+      letterhead: {topMm: 45, bottomMm: 20, leftMm: 0},
     }),
     desk: await addPerson(target, {...login('desk'), role: 'staff', clinicId, isAdmin: true}),
     /** Gives a registered patient the demo's patient login. */

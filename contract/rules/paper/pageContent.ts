@@ -8,6 +8,8 @@ export type MedicineLine = {
   name: string;
   /** Beside the name, such as the generic name and the quantity. */
   details: string[];
+  /** Directions that were not read. Apart, right-to-left text cannot reorder the figures beside it. */
+  typedFields: string[];
   directions: string[];
   alerts: string[];
   grid: DoseGrid | null;

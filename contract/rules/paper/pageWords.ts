@@ -15,6 +15,12 @@ export const describeDate = (date: string) => {
   return `${day} ${MONTHS[month - 1]} ${year}`;
 };
 
+/** `4:30 pm`, from `HH:MM`. */
+export const describeTime = (time: string) => {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+};
+
 export const describeAge = ({dob, dobIsEstimate}: Born, date: string) => {
   const {count, unit} = ageOn(dob, date);
   return `${dobIsEstimate ? 'About ' : ''}${count} ${count === 1 ? unit.slice(0, -1) : unit}`;

@@ -24,14 +24,14 @@ export const toMedicineLine = (
   const {quantity, directions} = item;
   const inBoth = (word: (each: Language) => string) =>
     inBothLanguages({en: word('en'), hi: word('hi')}, language);
-  // Typed fields stay apart, since right-to-left text would reorder the figures after it.
   const asTyped = [item.dose, item.frequency, PHRASES.en.forDays(item.days), item.instructions];
   const total = quantity && `Total ${inBoth(each => wordQuantity(quantity, each)).join(' / ')}`;
   return {
     name: item.name,
     details: [item.genericName ?? '', total ?? ''],
+    typedFields: directions ? [] : asTyped.filter(Boolean),
     directions: [
-      ...(directions ? inBoth(each => startStepsOnNewLines(item.wording[each])) : asTyped),
+      ...(directions ? inBoth(each => startStepsOnNewLines(item.wording[each])) : []),
       ...inBoth(each => wordGivenHere(item, each, describeDate)),
     ],
     alerts: notSupplied.includes(item.medicineId) ? ['Not supplied by the pharmacy'] : [],

@@ -3,7 +3,7 @@ import type {StoredMeasures} from '../../schemas/visits';
 import {listToDispense} from '../prescribing/givenHere';
 import {temperatureUnit} from '../visits/temperatureUnit';
 import type {Block, Fact, PageContent} from './pageContent';
-import {describeDate, describePatient} from './pageWords';
+import {describeDate, describePatient, describeTime} from './pageWords';
 import {toAllergyFact, toLateNotice, toMedicineLine} from './prescriptionBlocks';
 import {sheetLabel, sheetLines} from './sheetWords';
 import {listNextVisits, listVisitStops, readVisitVitals, type VisitRecords} from './visitRecords';
@@ -88,11 +88,14 @@ const describePharmacies = (live: Prescriptions) => {
   return [...new Set(names)].join('; ');
 };
 
-const describeStatus = ({visit, isUnderWay}: VisitRecords) => {
+const describeStatus = ({visit, isUnderWay, isIncomplete}: VisitRecords) => {
+  if (isIncomplete) {
+    return 'Printed offline: what was recorded on other devices may be missing';
+  }
   if (isUnderWay) {
     return 'Not final: the visit is still under way';
   }
-  return visit.amendedAt ? 'Amended after the visit' : '';
+  return visit.amendedAt ? 'Record amended after the visit' : '';
 };
 
 /** The page that the patient takes home. It never has the notes, or a cancelled medicine. */
@@ -105,7 +108,8 @@ export const toVisitSheet = (records: VisitRecords): PageContent => {
   const section = (key: 'diagnosis' | 'tests' | 'advice' | 'nextVisit', lines: string[]) =>
     ({kind: 'section', label: sheetLabel(key, language), lines}) as const;
   const nextVisits = listNextVisits(records).map(
-    ({dueDate, note}) => describeDate(dueDate) + (note && ` (${note})`),
+    ({dueDate, time, note}) =>
+      describeDate(dueDate) + (time ? `, ${describeTime(time)}` : '') + (note && ` (${note})`),
   );
 
   return {

@@ -18,6 +18,8 @@ export type VisitRecords = {
   visit: Omit<Visit, 'notes'>;
   /** Someone else is asking for the sheet before the doctor has signed it. */
   isUnderWay?: boolean;
+  /** The device has not saved every list that the sheet draws on. */
+  isIncomplete?: boolean;
   patient: SignedDetails['patient'];
   corrections: string[];
   /** Oldest first. `at` orders each against the stops. */
@@ -26,10 +28,10 @@ export type VisitRecords = {
   orders: (Pick<Order, 'testType' | 'status'> & Partial<Pick<Order, 'centreName'>> & Unsent)[];
   vitals: readonly Vitals[];
   stops: Omit<StoredMedicineHistory['stops'][number], 'memberName'>[];
-  followUps: readonly Pick<
+  followUps: readonly (Pick<
     FollowUp,
     'visitId' | 'prescriptionId' | 'doctorId' | 'dueDate' | 'status' | 'note' | 'createdAt'
-  >[];
+  > & {time?: string | null})[];
 };
 
 export const readVisitVitals = ({visit: {date, finishedAt}, vitals}: VisitRecords) => {

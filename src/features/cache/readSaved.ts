@@ -2,10 +2,10 @@ import {pause} from '../clock/pause';
 import type {AppThunk, RootState} from '../redux/storeTypes';
 
 /** A saved reply comes well within this. A request on a silent line would take 15 seconds. */
-const MAX_WAIT_MS = 1000;
+const MAX_WAIT_MS = 3000;
 
 type Read<Input, Data> = {
-  initiate: (input: Input, options: {subscribe: false}) => AppThunk<Promise<unknown>>;
+  initiate: (input: Input) => AppThunk<Promise<unknown> & {unsubscribe: () => void}>;
   select: (input: Input) => (state: RootState) => {data?: Data};
 };
 
@@ -18,7 +18,9 @@ export const readSaved =
   async (dispatch, getState) => {
     const select = () => read.select(input)(getState()).data;
     if (select() === undefined) {
-      await Promise.race([dispatch(read.initiate(input, {subscribe: false})), pause(MAX_WAIT_MS)]);
+      const reading = dispatch(read.initiate(input));
+      await Promise.race([reading, pause(MAX_WAIT_MS)]);
+      reading.unsubscribe();
     }
     return select();
   };

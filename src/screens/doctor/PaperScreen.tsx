@@ -8,13 +8,11 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Card} from '../../shared/ui/Card';
-import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {FormChipsField} from '../../widgets/forms/FormChipsField';
 import {FormFooter} from '../../widgets/forms/FormFooter';
-import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
 import {MarginField} from '../../widgets/paper/MarginField';
 import {PaperPreview} from '../../widgets/paper/PaperPreview';
@@ -22,7 +20,7 @@ import {PictureRow} from '../../widgets/paper/PictureRow';
 import {usePaperForm} from '../../widgets/paper/usePaperForm';
 
 const PaperEditor = ({saved, isAdmin}: {saved: Stationery; isAdmin: boolean}) => {
-  const {t} = useTranslation(['paper', 'prescribing']);
+  const {t} = useTranslation('paper');
   const {navigate} = useAppNavigation();
   const {hasTwoPanes} = useLayout();
   const {form, stationery} = usePaperForm(saved, (): void => leave(() => navigate('Settings')));
@@ -57,20 +55,6 @@ const PaperEditor = ({saved, isAdmin}: {saved: Stationery; isAdmin: boolean}) =>
           ))}
         </Card>
       )}
-      <Card variant="form">
-        <FieldPair>
-          <FormTextField
-            form={form}
-            name="qualification"
-            label={t('prescribing:settings.qualification')}
-          />
-          <FormTextField
-            form={form}
-            name="registrationNumber"
-            label={t('prescribing:settings.registrationNumber')}
-          />
-        </FieldPair>
-      </Card>
       <Card variant="rows">
         <PictureRow kind="signature" id={saved.prescriber.signatureId} />
         {isAdmin ? (

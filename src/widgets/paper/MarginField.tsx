@@ -2,7 +2,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import type {Margins} from '../../../contract/schemas/paper';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -34,18 +33,12 @@ export const MarginField = ({form, side}: {form: PaperForm; side: keyof Margins}
     [getValues, setValue, side],
   );
 
-  return (
-    <View style={styles.row}>
-      <View style={styles.field}>
-        <FormNumberField form={form} name={side} label={label} />
-      </View>
+  const buttons = (
+    <>
       <IconButton icon={Minus} label={t('margins.less', {label})} onPress={stepBy(-STEP_MM)} />
       <IconButton icon={Plus} label={t('margins.more', {label})} onPress={stepBy(STEP_MM)} />
-    </View>
+    </>
   );
-};
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-end'},
-  field: {flex: 1},
-});
+  return <FormNumberField form={form} name={side} label={label} trailing={buttons} />;
+};

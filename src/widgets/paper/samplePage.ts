@@ -6,6 +6,7 @@ const ONE = {amount: '1', unit: ''};
 const toMedicine = (name: string) => ({
   name,
   details: ['Total 10 tablets'],
+  typedFields: [],
   directions: ['1 tablet in the morning and at night for 5 days'],
   alerts: [],
   grid: {

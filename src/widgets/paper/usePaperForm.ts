@@ -3,17 +3,19 @@ import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import type {Stationery} from '../../../contract/rules/paper/pageContent';
-import {profileFields} from '../../../contract/schemas/members';
-import {type Margins, marginsSchema, MAX_MARGINS} from '../../../contract/schemas/paper';
+import {
+  type Margins,
+  marginsSchema,
+  MAX_MARGINS,
+  paperFields,
+} from '../../../contract/schemas/paper';
 import {useChangeProfile} from '../../features/api/accounts/useProfile';
 import {useAppForm} from '../forms/useAppForm';
 
 const USUAL_MARGINS: Margins = {topMm: 40, bottomMm: 20, leftMm: 0};
 
 const paperForm = marginsSchema.extend({
-  qualification: profileFields.qualification,
-  registrationNumber: profileFields.registrationNumber,
-  paper: profileFields.paper,
+  paper: paperFields.paper,
   hasLetterhead: z.boolean(),
 });
 
@@ -27,11 +29,8 @@ export const limitMargin = (side: keyof Margins, mm?: number | null) =>
 export const usePaperForm = (saved: Stationery, onSuccess: () => void) => {
   const {t} = useTranslation('paper');
   const changeProfile = useChangeProfile();
-  const {qualification, registrationNumber} = saved.prescriber;
   const defaultValues = {
     ...(saved.letterhead ?? USUAL_MARGINS),
-    qualification,
-    registrationNumber,
     paper: saved.paper,
     hasLetterhead: saved.letterhead !== null,
   };
@@ -39,8 +38,8 @@ export const usePaperForm = (saved: Stationery, onSuccess: () => void) => {
     schema: paperForm,
     defaultValues,
     keep: {id: ['paper'], title: t('title')},
-    onSubmit: ({hasLetterhead, topMm, bottomMm, leftMm, ...profile}) =>
-      changeProfile({...profile, letterhead: hasLetterhead ? {topMm, bottomMm, leftMm} : null}),
+    onSubmit: ({hasLetterhead, topMm, bottomMm, leftMm, paper}) =>
+      changeProfile({paper, letterhead: hasLetterhead ? {topMm, bottomMm, leftMm} : null}),
     onSuccess,
   });
   const typed = {...defaultValues, ...useWatch({control: form.control})};
@@ -50,14 +49,9 @@ export const usePaperForm = (saved: Stationery, onSuccess: () => void) => {
     leftMm: limitMargin('leftMm', typed.leftMm),
   };
   const stationery: Stationery = {
+    ...saved,
     paper: typed.paper,
     letterhead: typed.hasLetterhead ? margins : null,
-    clinic: saved.clinic,
-    prescriber: {
-      ...saved.prescriber,
-      qualification: typed.qualification,
-      registrationNumber: typed.registrationNumber,
-    },
   };
   return {form, stationery};
 };

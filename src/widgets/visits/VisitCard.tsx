@@ -13,6 +13,7 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
+import {VisitSheetButton} from '../documents/VisitSheetButton';
 import {useKeptSheet} from '../forms/useReopen';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {Amendments} from './Amendments';
@@ -40,8 +41,8 @@ export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
         </Text>
       )}
       {(!!visit.amendedAt || visit.isUnsent) && <Amendments visit={visit} />}
-      {mayAmend && (
-        <View style={styles.actions}>
+      <View style={styles.actions}>
+        {mayAmend && (
           <Button
             variant="grey"
             isCompact
@@ -49,9 +50,10 @@ export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
             label={t('notes.amend')}
             onPress={() => setIsAmending(true)}
           />
-          {isOffline && visit.isUnsent && <WillSendTag />}
-        </View>
-      )}
+        )}
+        <VisitSheetButton visitId={visit.id} patientId={visit.patientId} />
+        {mayAmend && isOffline && visit.isUnsent && <WillSendTag />}
+      </View>
       {isAmending && <AmendVisitSheet visit={visit} onClose={() => setIsAmending(false)} />}
     </GroupedCard>
   );

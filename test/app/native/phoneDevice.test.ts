@@ -7,6 +7,7 @@ import {setGenericPassword} from 'react-native-keychain';
 import Share from 'react-native-share';
 
 import {createPhoneDevice} from '../../../src/shared/native/createPhoneDevice';
+import {drawingRequest} from '../../../src/shared/native/drawingRequests';
 
 const mockRows = new Map();
 const mockFiles = new Map();
@@ -151,6 +152,14 @@ describe.each(['ios', 'android'])('the device on %s', platform => {
     expect(Share.open.mock.lastCall[0].url).toMatch(
       /^file:\/\/\/cache\/scratch\/[^/]+\/[^/]+\.pdf$/,
     );
+  });
+
+  it('prints two pages asked for at once, each under its own name', async () => {
+    const stop = drawingRequest.subscribe(() => drawingRequest.get()?.resolve(PDF.bytes));
+    await Promise.all(['visit.pdf', 'receipt.pdf'].map(name => device.output.printPage({name})));
+    stop();
+    const names = Share.open.mock.calls.slice(-2).map(([{url}]) => url.split('/').pop());
+    expect(names).toEqual(['visit.pdf', 'receipt.pdf']);
   });
 
   it('calls notifications denied only after asking', async () => {

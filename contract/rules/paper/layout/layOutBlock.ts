@@ -1,13 +1,41 @@
 import type {Block, Fact} from '../pageContent';
 import {layOutMedicines} from './layOutMedicines';
-import {cell, flow, type Part, part, QUIET, row, rule, SIZES, stack, text} from './pieces';
+import {
+  cell,
+  flow,
+  isLong,
+  type Part,
+  part,
+  type Piece,
+  QUIET,
+  row,
+  rule,
+  SIZES,
+  stack,
+  text,
+} from './pieces';
 
 const LABEL_WIDTH = 74;
 const AMOUNT_WIDTH = 72;
 const ALERT = {ink: 'danger', isBold: true} as const;
 
-const layOutFact = ({label, value, isAlert}: Fact) =>
+export const layOutFact = ({label, value, isAlert}: Fact) =>
   flow([text(label, QUIET), text(value, isAlert ? ALERT : {})], 3);
+
+/** One part for each, so that the last can go to the next page with the signature. */
+const toParagraphs = (
+  texts: string[],
+  gap: number,
+  draw: (line: string, isFirst: boolean) => Piece,
+) =>
+  texts
+    .join('\n')
+    .trim()
+    .split(/\r?\n/)
+    .flatMap((line, index, lines) => {
+      const gapAbove = index === 0 ? gap : lines[index - 1]?.trim() ? 0 : SIZES.large;
+      return line.trim() ? part(draw(line, index === 0), gapAbove, {canSplit: isLong([line])}) : [];
+    });
 
 export const layOutBlock = (block: Block): Part[] => {
   switch (block.kind) {
@@ -17,18 +45,19 @@ export const layOutBlock = (block: Block): Part[] => {
     }
     case 'text': {
       const style = block.isQuiet ? QUIET : {size: SIZES.large};
-      return block.text ? [part(text(block.text, style), 6, {canSplit: true})] : [];
+      return toParagraphs([block.text], 6, line => text(line, style));
     }
     case 'facts': {
       const facts = block.facts.filter(({value}) => value);
       return facts.length > 0 ? [part(flow(facts.map(layOutFact), 10), 2)] : [];
     }
-    case 'section': {
-      const lines = block.lines.map(line => text(line, {isBold: block.isBold ?? false}));
-      const label = text(block.label, {ink: 'secondary'});
-      const piece = row([cell(label, LABEL_WIDTH), cell(stack(lines))]);
-      return block.lines.some(Boolean) ? [part(piece, 3, {canSplit: true})] : [];
-    }
+    case 'section':
+      return toParagraphs(block.lines, 3, (line, isFirst) =>
+        row([
+          cell(text(isFirst ? block.label : '', {ink: 'secondary'}), LABEL_WIDTH),
+          cell(text(line, {isBold: block.isBold ?? false})),
+        ]),
+      );
     case 'notice':
       return block.lines.length === 0
         ? []

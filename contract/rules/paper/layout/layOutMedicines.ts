@@ -1,12 +1,11 @@
 import type {MedicineLine} from '../pageContent';
 import type {DoseGrid, GridTime} from '../toDoseGrid';
-import {cell, flow, part, type Piece, QUIET, row, rule, SIZES, stack, text} from './pieces';
+import {cell, flow, isLong, part, type Piece, QUIET, row, rule, SIZES, stack, text} from './pieces';
 
 const NUMBER_WIDTH = 10;
 const DOSE_WIDTH = 25;
 const DAYS_WIDTH = 38;
-/** A medicine with more characters or steps than these may not fit on one page. */
-const MAX_UNSPLIT = {characters: 500, steps: 6};
+const MAX_UNSPLIT_STEPS = 6;
 
 const HALF_SUN = 'M2 19h20M7 19a5 5 0 0 1 10 0';
 const ICONS: Record<GridTime, string> = {
@@ -42,20 +41,25 @@ const layOutGrid = ({columns, rows}: DoseGrid) => {
   );
 };
 
-const layOutMedicine = ({name, details, directions, alerts, grid}: MedicineLine, index: number) => {
+const layOutMedicine = (medicine: MedicineLine, index: number) => {
+  const {name, details, typedFields, directions, alerts, grid} = medicine;
+  const typed = typedFields.map((field, place) =>
+    text(typedFields[place + 1] ? `${field};` : field),
+  );
   const words = stack([
     flow([
       text(name, {size: SIZES.large, isBold: true}),
       ...details.map(each => text(each, QUIET)),
     ]),
+    ...(typed.length > 0 ? [flow(typed, 4)] : []),
     ...directions.map(line => text(line)),
     ...alerts.map(line => text(line, {ink: 'danger'})),
   ]);
   const number = text(String(index + 1), {ink: 'secondary'});
   const cells = [cell(number, NUMBER_WIDTH), cell(words), ...(grid ? [layOutGrid(grid)] : [])];
   const canSplit =
-    [name, ...directions].join('').length > MAX_UNSPLIT.characters ||
-    (grid?.rows.length ?? 0) > MAX_UNSPLIT.steps;
+    isLong([name, typedFields.join(), ...directions]) ||
+    (grid?.rows.length ?? 0) > MAX_UNSPLIT_STEPS;
   return part(stack([rule(), row(cells, 4)], 2.5), 2.5, {canSplit});
 };
 

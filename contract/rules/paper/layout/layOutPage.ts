@@ -2,8 +2,20 @@ import type {PdfUse} from '../../../schemas/paper';
 import {groupPhone} from '../../groupPhone';
 import type {PageContent, Signer, Stationery} from '../pageContent';
 import {describeDate} from '../pageWords';
-import {layOutBlock} from './layOutBlock';
-import {cell, flow, type Layout, part, QUIET, row, rule, SIZES, stack, text} from './pieces';
+import {layOutBlock, layOutFact} from './layOutBlock';
+import {
+  cell,
+  flow,
+  type Layout,
+  type Part,
+  part,
+  QUIET,
+  row,
+  rule,
+  SIZES,
+  stack,
+  text,
+} from './pieces';
 
 const POINTS_PER_MM = 72 / 25.4;
 
@@ -58,14 +70,10 @@ const layOutEnding = (
   hasHeader: boolean,
 ) => {
   const {prescriber} = signer;
-  const facts = closing
-    .filter(({value}) => value)
-    .map(({label, value, isAlert}) =>
-      flow([text(label, QUIET), text(value, isAlert ? {ink: 'danger', isBold: true} : {})], 3),
-    );
+  const facts = closing.filter(({value}) => value).map(layOutFact);
   const signature = stack([
     {type: 'picture', id: prescriber.signatureId ?? null, height: SIGNATURE.height},
-    rule('ink', 0.5),
+    rule('secondary'),
     text('Signature', {...QUIET, size: SIZES.tiny, align: 'center'}),
     text(prescriber.name, {align: 'center'}),
     // A printed letterhead may be the clinic's, and not name the doctor.
@@ -75,6 +83,14 @@ const layOutEnding = (
   ]);
   const cells = [cell(stack(facts, 2)), ...(isSigned ? [cell(signature, SIGNATURE.width)] : [])];
   return isSigned || facts.length > 0 ? [part(row(cells, 12, 'bottom'), 4)] : [];
+};
+
+/** A signature alone on a page could be put under any text. */
+const keepEndTogether = (parts: Part[]) => {
+  const lastWords = parts.map(({piece}) => piece.type !== 'rule').lastIndexOf(true);
+  return parts.map((each, index) =>
+    index < lastWords || each.canSplit ? each : {...each, staysWithNext: true},
+  );
 };
 
 const layOutFooter = ({patient, date}: PageContent) => {
@@ -106,7 +122,7 @@ export const layOutPage = (content: PageContent, stationery: Stationery, use: Pd
     parts: [
       ...(letterhead ? [] : [layOutHeader(stationery, isSlip)]),
       layOutPatient(content),
-      ...content.blocks.flatMap(layOutBlock),
+      ...keepEndTogether(content.blocks.flatMap(layOutBlock)),
       ...layOutEnding(content, stationery, !letterhead),
     ],
     footer: isSlip ? null : layOutFooter(content),

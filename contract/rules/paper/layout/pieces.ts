@@ -86,6 +86,16 @@ export const row = (cells: Cell[], gap = 6, align: RowPiece['align'] = 'top'): P
 
 export const rule = (ink: Ink = 'pale', weight = 0.4): Piece => ({type: 'rule', ink, weight});
 
+const CHARACTERS_IN_A_LINE = 60;
+const MAX_UNSPLIT_LINES = 12;
+
+/** Whether these texts may be too tall to keep on one page. */
+export const isLong = (texts: string[]) =>
+  texts
+    .flatMap(each => each.split('\n'))
+    .reduce((count, line) => count + 1 + Math.floor(line.length / CHARACTERS_IN_A_LINE), 0) >
+  MAX_UNSPLIT_LINES;
+
 export const part = (piece: Piece, gapAbove: number, options: Partial<Part> = {}): Part => ({
   piece,
   gapAbove,

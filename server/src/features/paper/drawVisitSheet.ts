@@ -1,4 +1,4 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
 import {toVisitSheet} from '../../../../contract/rules/paper/toVisitSheet';
 import type {PdfUse} from '../../../../contract/schemas/paper';
@@ -6,6 +6,7 @@ import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
 import type {ClinicCall} from '../../shared/http/call';
 import {centres} from '../centres/tables';
 import {medicineStops} from '../chart/tables';
+import {followUpTime} from '../followUps/followUpTime';
 import {followUps} from '../followUps/tables';
 import {vitals} from '../observations/tables';
 import {orders} from '../orders/tables';
@@ -34,7 +35,10 @@ const readRecords = async (
       .orderBy(orders.createdAt, orders.testType),
     scope.select(vitals, and(eq(vitals.patientId, patientId), eq(vitals.date, date))),
     scope.select(medicineStops, eq(medicineStops.patientId, patientId)),
-    scope.select(followUps, eq(followUps.patientId, patientId)),
+    scope.select(followUps, eq(followUps.patientId, patientId), {
+      ...getTableColumns(followUps),
+      time: followUpTime,
+    }),
   ]);
   const sent = written
     .filter(wasSent)

@@ -92,6 +92,8 @@ export const readSavedSheet =
     const content = toVisitSheet({
       visit,
       patient,
+      // A patient with no code is not on the server yet.
+      isIncomplete: !!patient.code && !(prescriptions && savedChart && vitals),
       corrections: [],
       prescriptions: written.map(row => selectPrinted(state, chart, row)).reverse(),
       orders: listOrders(visitId, selectRows(state, ordersApi, patientId, orders), chart),
