@@ -18,7 +18,7 @@ const STARTING_TURNS = [
 ];
 
 /** A token that has left the queue. One that was never called was a no-show, or was removed. */
-export type ClosedToken = {
+type ClosedToken = {
   date: string;
   orderKey: number;
   arrivedAt: string | null;
