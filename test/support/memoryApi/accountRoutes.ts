@@ -16,6 +16,9 @@ export const addMember = (data, fields) => {
     centreId: null,
     patientId: null,
     defaultPharmacyId: null,
+    paper: 'a4',
+    letterhead: null,
+    signatureId: null,
     alwaysPrints: false,
     isAdmin: false,
     placeName: 'Test Clinic',
@@ -30,7 +33,7 @@ const detailsOf = ({data, today}, member) => {
   const clinic = data.clinics.find(({id}) => id === member?.clinicId);
   const doctors = data.members
     .filter(({role, clinicId}) => role === 'doctor' && clinicId === clinic?.id)
-    .map(({id, displayName}) => ({id, displayName, awayUntil: null}));
+    .map(doctor => ({...doctor, awayUntil: null}));
   return {
     member,
     memberships: member ? [member] : [],
