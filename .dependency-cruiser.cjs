@@ -70,6 +70,8 @@ module.exports = {
       'notices',
       'documents',
       'tokenLink',
+      'exports',
+      'bills',
       'session',
       'signIn',
       'patients',

@@ -7,6 +7,7 @@ import {
   createBillInput,
   paymentInput,
   paymentSchema,
+  receiptQuery,
 } from '../schemas/bills';
 import {idParams, pageOf} from '../schemas/common';
 import type {EndpointTable} from './endpoint';
@@ -37,6 +38,13 @@ export const billEndpoints = {
     allow: TEAM,
     params: idParams,
     reply: pageOf(billChangeSchema),
+  },
+  'GET /bills/:id/pdf': {
+    summary: 'Get a bill with its receipts as a PDF',
+    allow: [...TEAM, 'patient'],
+    params: idParams,
+    query: receiptQuery,
+    reply: 'application/pdf',
   },
   'POST /bills': {
     summary: 'Make a bill of its own, apart from any that a visit makes',

@@ -12,6 +12,7 @@ import {
   textInput,
 } from './common';
 import {amountInput, MAX_AMOUNT} from './fees';
+import {pdfQuery} from './paper';
 
 export const PAYMENT_METHODS = ['cash', 'upi', 'card'] as const;
 export const FEE_KINDS = ['first', 'repeat', 'review'] as const;
@@ -85,6 +86,9 @@ export const billQuery = pageQuery.extend({
   view: z.enum(['all', 'dues']).default('all'),
 });
 
+/** `slip` is for an 80 mm receipt printer, and `page` the doctor's paper. */
+export const receiptQuery = pdfQuery.extend({paper: z.enum(['page', 'slip']).default('page')});
+
 export const lineNameInput = requiredTextInput(200);
 export const reasonInput = textInput(200);
 
@@ -150,6 +154,7 @@ export type Charges = z.infer<typeof chargesSchema>;
 export type Payment = z.infer<typeof paymentSchema>;
 export type Bill = z.infer<typeof billSchema>;
 export type BillQuery = z.infer<typeof billQuery>;
+export type ReceiptQuery = z.infer<typeof receiptQuery>;
 export type BilledVisit = z.infer<typeof billedVisitInput>;
 export type CreateBillInput = z.infer<typeof createBillInput>;
 export type ChangeBillInput = z.infer<typeof changeBillInput>;

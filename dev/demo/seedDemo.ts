@@ -10,6 +10,7 @@ import {seedCentres} from './centres';
 import {seedCharts} from './charts';
 import {seedFollowUps} from './followUps';
 import {seedLabValues} from './labValues';
+import {seedMoney} from './money';
 import {seedPastDays} from './pastDays';
 import {seedPatientsAndQueue} from './patientsAndQueue';
 import {seedPrescribing} from './prescribing';
@@ -28,4 +29,5 @@ export const seedDemoOnce = async (target: SeedTarget & Pick<Services, 'inTransa
   await seedFollowUps(demo);
   await seedPastDays(demo);
   await seedAppointments(demo);
+  await seedMoney(demo);
 };

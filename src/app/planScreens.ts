@@ -3,6 +3,7 @@ import type {Audience, ScreenEntry, TabEntry} from './screenEntry';
 import {accountScreens} from './screenLists/accountScreens';
 import {adminScreens} from './screenLists/adminScreens';
 import {centreScreens} from './screenLists/centreScreens';
+import {moneyScreens} from './screenLists/moneyScreens';
 import {patientScreens} from './screenLists/patientScreens';
 import {prescribingScreens} from './screenLists/prescribingScreens';
 import {queueScreens} from './screenLists/queueScreens';
@@ -15,6 +16,7 @@ const ALL_SCREENS = [
   ...patientScreens,
   ...centreScreens,
   ...adminScreens,
+  ...moneyScreens,
   ...accountScreens,
 ];
 

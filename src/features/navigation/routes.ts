@@ -58,6 +58,11 @@ export type Routes = {
   Dispense: {prescriptionId: string};
   OwnCentre: undefined;
 
+  ToPay: undefined;
+  CashBook: undefined;
+  PatientBills: {patientId: string};
+  Fees: undefined;
+
   Admin: undefined;
   Members: undefined;
   Centres: undefined;

@@ -16,6 +16,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {VisitFeeChip} from '../../widgets/bills/VisitFeeChip';
 import {ConsultationPanes} from '../../widgets/consultation/ConsultationPanes';
 import {EntryMovedNotice} from '../../widgets/consultation/EntryMovedNotice';
 import {FinishedVisit} from '../../widgets/consultation/FinishedVisit';
@@ -42,7 +43,12 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
     <Screen
       title={patient.name}
       subtitle={[describePatient(patient), complaint].filter(Boolean).join(' · ')}
-      actions={<WriteLetterButton patient={patient} visitId={visit.id} />}
+      actions={
+        <>
+          <VisitFeeChip visit={visit} patient={patient} />
+          <WriteLetterButton patient={patient} visitId={visit.id} />
+        </>
+      }
       width={isOver ? 'form' : 'full'}>
       {!isOver && <EntryMovedNotice visitId={visit.id} />}
       {isOver ? (

@@ -9,12 +9,14 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {hasSittings} from '../../../contract/rules/hours/sittings';
 import type {Patient} from '../../../contract/schemas/patients';
+import {useHasFees} from '../../features/api/bills/useBills';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
@@ -82,13 +84,22 @@ const StartVisitButton = ({patient}: {patient: Patient}) => {
 };
 
 const PatientDetail = ({patient}: {patient: Patient}) => {
-  const {t} = useTranslation(['records', 'patients', 'queue', 'appointments', 'letters', 'common']);
+  const {t} = useTranslation([
+    'records',
+    'patients',
+    'queue',
+    'appointments',
+    'letters',
+    'bills',
+    'common',
+  ]);
   const navigation = useAppNavigation();
   const describePatient = usePatientFacts();
   const member = useMember();
   const doctors = useClinic()?.doctors ?? [];
   const mayVisit = doctors.length > 0 && !patient.diedOn;
   const isDoctor = member?.role === 'doctor';
+  const hasFees = useHasFees();
   const checkIn = useRecordCheckIn(patient);
   const {hasTwoPanes} = useLayout();
   const [task, setTask] = useState<Task>();
@@ -109,6 +120,7 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
       ? [{value: 'followUp' as const, label: t('patient.followUp'), icon: CalendarClock}]
       : []),
     ...(isDoctor ? [{value: 'letter' as const, label: t('letters:write'), icon: FilePenLine}] : []),
+    ...(hasFees ? [{value: 'bills' as const, label: t('bills:bills'), icon: ReceiptText}] : []),
     {value: 'access' as const, label: t('patient.access'), icon: KeyRound},
     {value: 'merge' as const, label: t('patient.merge'), icon: Merge},
     ...(member?.isAdmin
@@ -121,6 +133,9 @@ const PatientDetail = ({patient}: {patient: Patient}) => {
     },
   ];
   const handleChoice = (chosen: (typeof menu)[number]['value']) => {
+    if (chosen === 'bills') {
+      return navigation.navigate('PatientBills', {patientId: patient.id});
+    }
     if (chosen === 'merge' || chosen === 'book') {
       return navigation.navigate(chosen === 'book' ? 'Book' : 'MergePatients', {
         patientId: patient.id,

@@ -23,6 +23,7 @@ import {Screen} from '../../shared/ui/screen/Screen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {Text} from '../../shared/ui/Text';
+import {EarlierDueTag} from '../../widgets/bills/EarlierDueTag';
 import {NOT_SUBMITTED} from '../../widgets/forms/useAppForm';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
 import {useReopen} from '../../widgets/forms/useReopen';
@@ -147,7 +148,12 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
             <PatientPicker
               onPick={handlePick}
               onRegister={handleRegister}
-              renderActions={renderIntakeButton}
+              renderActions={patient => (
+                <>
+                  <EarlierDueTag patientId={patient.id} />
+                  {renderIntakeButton(patient)}
+                </>
+              )}
             />
           </View>
         )}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {periodOf} from '../../../contract/rules/periods';
+import {useHasFees} from '../../features/api/bills/useBills';
 import {useSummaryQuery} from '../../features/api/summary/summaryApi';
 import {useRecordSource} from '../../features/cache/useSource';
 import {useToday} from '../../features/clock/useClock';
@@ -12,12 +13,14 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {DownloadMonthButton} from '../../widgets/cashBook/DownloadMonthButton';
 import {type ChosenPeriod, PeriodPicker} from '../../widgets/summary/PeriodPicker';
 import {SummaryFigures} from '../../widgets/summary/SummaryFigures';
 
 export const SummaryScreen = () => {
   const {t} = useTranslation('summary');
   const today = useToday();
+  const hasFees = useHasFees();
   const page = useRef<ScrollView>(null);
   const [{period, date}, choose] = useState<ChosenPeriod>({period: 'day', date: today});
   const source = useRecordSource(useSummaryQuery({period, date: periodOf(period, date).from}));
@@ -33,6 +36,7 @@ export const SummaryScreen = () => {
       <ScrollView ref={page} refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <Gutter>
           <PeriodPicker period={period} date={date} onChange={choose} />
+          {hasFees && period === 'month' && <DownloadMonthButton date={date} />}
         </Gutter>
         {source.data ? (
           <>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
+import {useHasFees} from '../../features/api/bills/useBills';
 import {selectLines} from '../../features/api/queue/selectQueue';
 import {useQueueSource} from '../../features/api/queue/useQueue';
 import {useToday} from '../../features/clock/useClock';
@@ -19,6 +20,8 @@ import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {useScroller} from '../../shared/ui/reorder/useScroller';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
+import {BillSheets} from '../../widgets/bills/BillSheets';
+import {MoneyLinks} from '../../widgets/bills/MoneyLinks';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {DoctorColumn} from '../../widgets/queue/DoctorColumn';
 import {ExpectedReads} from '../../widgets/queue/ExpectedReads';
@@ -27,10 +30,11 @@ import {useRowLayout} from '../../widgets/queue/useRowLayout';
 
 const MIN_COLUMN_WIDTH = 320;
 
-export const WaitlistScreen = () => {
+const Waitlist = () => {
   const {t} = useTranslation(['queue', 'common']);
   const {weekdayDate} = useFormats();
   const today = useToday();
+  const hasFees = useHasFees();
   const {isWide} = useLayout();
   const source = useQueueSource();
   const getStarted = useGetStartedAction();
@@ -50,7 +54,12 @@ export const WaitlistScreen = () => {
     <Screen
       title={t('common:tabs.waitlist')}
       subtitle={weekdayDate(today)}
-      actions={<NoticeBell />}
+      actions={
+        <>
+          {hasFees && <MoneyLinks />}
+          <NoticeBell />
+        </>
+      }
       width="full">
       <GestureHandlerRootView>
         <ScrollView
@@ -95,6 +104,12 @@ export const WaitlistScreen = () => {
     </Screen>
   );
 };
+
+export const WaitlistScreen = () => (
+  <BillSheets>
+    <Waitlist />
+  </BillSheets>
+);
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: space.md, paddingBottom: space.xl},

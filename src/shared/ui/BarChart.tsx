@@ -42,7 +42,7 @@ export const BarChart = ({title, bars, color, format, tallestCaption}: BarChartP
         <View style={styles.halfway} />
         {bars.map(({label, value}) => (
           <View key={label} style={styles.slot}>
-            {!!value && (
+            {value !== null && value > 0 && (
               <View
                 style={[
                   styles.bar,

@@ -6,6 +6,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pill from 'lucide-react-native/icons/pill';
 import Tv from 'lucide-react-native/icons/tv';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
@@ -23,12 +24,13 @@ const ADMIN_LINKS = [
   {screen: 'Centres', icon: FlaskConical, label: 'manage.centres'},
   {screen: 'Groups', icon: Layers, label: 'manage.groups'},
   {screen: 'ClinicMedicines', icon: Pill, label: 'manage.medicines'},
+  {screen: 'Fees', icon: Wallet, label: 'bills:fees.title'},
   {screen: 'DisplayLinks', icon: Tv, label: 'manage.displays'},
 ] as const;
 
 /** Links to every screen that needs the admin flag. */
 export const ManageCard = () => {
-  const {t} = useTranslation(['admin', 'common']);
+  const {t} = useTranslation(['admin', 'bills', 'common']);
   const {navigate} = useAppNavigation();
   const lacksDeskTabs = useMember()?.role === 'doctor';
   return (

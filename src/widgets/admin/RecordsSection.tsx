@@ -1,3 +1,4 @@
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -5,14 +6,16 @@ import FileUser from 'lucide-react-native/icons/file-user';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {useTranslation} from 'react-i18next';
 
+import {useHasFees} from '../../features/api/bills/useBills';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 
 export const RecordsSection = () => {
-  const {t} = useTranslation(['admin', 'audit', 'exports', 'summary']);
+  const {t} = useTranslation(['admin', 'audit', 'bills', 'exports', 'summary']);
   const {navigate} = useAppNavigation();
+  const hasFees = useHasFees();
 
   return (
     <>
@@ -23,6 +26,13 @@ export const RecordsSection = () => {
           label={t('summary:title')}
           onPress={() => navigate('Summary')}
         />
+        {hasFees && (
+          <SettingsRow
+            icon={BookOpenText}
+            label={t('bills:cashBook.title')}
+            onPress={() => navigate('CashBook')}
+          />
+        )}
         <SettingsRow
           icon={ScrollText}
           label={t('audit:title')}

@@ -23,6 +23,9 @@ export const useAuditWording = (entry: AuditLogEntry) => {
     if (action === 'patient.searched') {
       return `“${detail}”`;
     }
+    if (action === 'cashBook.closed') {
+      return formats.date(detail);
+    }
     if (action.startsWith('followUp.')) {
       return t('due', {date: formats.date(detail)});
     }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {archiveFile, bundleFile} from '../../../contract/rules/exportFiles';
+import {archiveFile, bundleFile, cashBookFile} from '../../../contract/rules/exportFiles';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSessionControl} from '../../features/session/useSession';
@@ -53,6 +53,8 @@ export const useDownload = () => {
     /** A sentence, while a download runs. */
     progress: receivedSize && t('received', {size: receivedSize}),
     downloadClinic: () => download('/exports/clinic', archiveFile(today)),
+    downloadCashBook: (date: string) =>
+      download(`/cashbook/spreadsheet?date=${date}`, cashBookFile(date)),
     downloadPatient: ({id, code}: {id: string; code: string}) =>
       download(`/exports/patients/${id}`, bundleFile(code)),
   };

@@ -5,6 +5,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 
 import {ageOn} from '../../../contract/rules/patients/age';
 import {isActive} from '../../../contract/rules/queue/moves';
+import {useEarlierDue, useHasFees} from '../../features/api/bills/useBills';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {useIsOffline} from '../../features/redux/hooks';
 import {colors} from '../../shared/theme/colors';
@@ -14,6 +15,9 @@ import {DragHandle} from '../../shared/ui/reorder/DragHandle';
 import {RowFrame} from '../../shared/ui/rows/RowFrame';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
+import {EarlierDueTag} from '../bills/EarlierDueTag';
+import {useOpenBill} from '../bills/openBill';
+import {PayButton} from '../bills/PayButton';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {BookedTag} from './BookedTag';
 import {EntryReadings, useReadings} from './EntryReadings';
@@ -67,6 +71,9 @@ export const EntryRow = memo(
   ({entry, layout = 'stacked', hasHandle, onPress, onMore, ...place}: EntryRowProps) => {
     const {t} = useTranslation('queue');
     const readings = useReadings(entry);
+    const hasFees = useHasFees();
+    const takesPayment = !!useOpenBill() && hasFees;
+    const earlierDue = useEarlierDue(entry.patientId);
     const {patient, complaint} = entry;
     const isWaiting = entry.status === 'waiting';
     const {unit, count} = ageOn(patient.dob, entry.date);
@@ -79,6 +86,7 @@ export const EntryRow = memo(
       ),
       isWaiting && !!entry.visitId && <StatusTag key="visitOpen" label={t('visitOpen')} />,
       isWaiting && !!entry.bookedFor && <BookedTag key="booked" bookedFor={entry.bookedFor} />,
+      takesPayment && !!earlierDue && <EarlierDueTag key="due" patientId={entry.patientId} />,
       entry.isUnsent && <UnsentTag key="unsent" />,
       readings && isActive(entry) && (
         <EntryReadings
@@ -97,6 +105,7 @@ export const EntryRow = memo(
         onPress={() => onPress(entry)}
         actions={
           <>
+            {takesPayment && <PayButton entry={entry} />}
             {hasHandle && isWaiting && <DragHandle rowId={entry.id} />}
             {hasHandle && !isWaiting && layout === 'table' && <View style={styles.noHandle} />}
             <IconButton

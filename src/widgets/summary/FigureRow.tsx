@@ -9,7 +9,7 @@ import {formatMetric, useMetrics} from './useMetrics';
 
 type FigureRowProps = {name: string; figures: Figures; onPress?: () => void};
 
-/** All six figures for one doctor, day or hour. */
+/** Every figure for one doctor, day or hour. */
 export const FigureRow = ({name, figures, onPress}: FigureRowProps) => {
   const {hasTwoPanes} = useLayout();
   const metrics = Object.values(useMetrics());

@@ -5,9 +5,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 
 import type {Figures} from '../../../contract/schemas/summary';
+import {useHasFees, useMoney} from '../../features/api/bills/useBills';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {Tone} from '../../shared/theme/colors';
 
@@ -27,12 +29,22 @@ export const formatMetric = ({read, format}: Metric, figures: Figures) => {
   return value === null ? '–' : format(value);
 };
 
-export const hasActivity = ({seen, tokens, waitMin, followUpsDue, results}: Figures) =>
-  seen + tokens + followUpsDue + results > 0 || waitMin !== null;
+export const hasActivity = ({seen, tokens, waitMin, followUpsDue, results, receipts}: Figures) =>
+  seen + tokens + followUpsDue + results + receipts > 0 || waitMin !== null;
 
 export const useMetrics = () => {
   const {t} = useTranslation('summary');
   const {minutes, number} = useFormats();
+  const {money} = useMoney();
+  const hasFees = useHasFees();
+  const takings: Metric = {
+    title: t('measures.takings'),
+    icon: Wallet,
+    tone: 'success',
+    read: figures => figures.takings,
+    format: money,
+    explain: () => t('notes.takings'),
+  };
 
   return {
     seen: {
@@ -43,6 +55,7 @@ export const useMetrics = () => {
       format: number,
       explain: () => t('notes.seen'),
     },
+    ...(hasFees && {takings}),
     wait: {
       title: t('measures.wait'),
       icon: Hourglass,

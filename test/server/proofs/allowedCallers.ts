@@ -29,6 +29,7 @@ export const ALLOWED_CALLERS = {
   'PATCH /bills/:id': TEAM,
   'GET /bills/:id/history': TEAM,
   'POST /bills/:id/payments': TEAM,
+  'GET /bills/:id/pdf': [...TEAM, 'patient'],
   'GET /bills/today': TEAM,
   'GET /cashbook': TEAM,
   'POST /cashbook/closings': TEAM,

@@ -30,6 +30,7 @@ const UNLOGGED = {
 
 /** Where the plain sample request would change nothing. */
 const MAKES_A_CHANGE = {
+  'PATCH /bills/:id': () => ({body: {isWaived: true}}),
   'PATCH /clinic': () => ({body: {avgConsultMin: 17}}),
   'PUT /clinic/two-step': () => ({body: {isRequired: false}}),
   'PATCH /conditions/:id': () => ({body: {status: 'resolved'}}),

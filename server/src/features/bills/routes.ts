@@ -4,6 +4,7 @@ import {entryStatusChanged} from '../queue/hooks';
 import {visitFinished} from '../visits/hooks';
 import {addPayment} from './addPayment';
 import {billGivenItems} from './billGivenItems';
+import {drawReceipt} from './drawReceipt';
 import {followEntries, followFinishedVisit} from './followVisits';
 import {listBillChanges} from './listBillChanges';
 import {findBill, listBills, listTodaysBills} from './readBills';
@@ -16,6 +17,7 @@ export const billsFeature: Feature = {
     route('GET /bills/today', listTodaysBills),
     route('GET /bills/:id', (call, {params}) => findBill(call, params.id)),
     route('GET /bills/:id/history', (call, {params}) => listBillChanges(call, params.id)),
+    route('GET /bills/:id/pdf', (call, {params, query}) => drawReceipt(call, params.id, query)),
     route('POST /bills', (call, {body}) => createBill(call, body)),
     route('PATCH /bills/:id', (call, {params, body}) => changeBill(call, params.id, body)),
     route('POST /bills/:id/payments', (call, {params, body}) => addPayment(call, params.id, body)),

@@ -9,7 +9,7 @@ import type {RootState} from '../../redux/storeTypes';
 import {selectClinic} from '../../session/sessionSlice';
 import {selectFindPatient} from '../patients/selectPatients';
 import type {ShownEntry} from '../queue/applyPendingToQueue';
-import {selectQueue} from '../queue/selectQueue';
+import {selectOpenFrom, selectQueue} from '../queue/selectQueue';
 import {billsApi, duesApi} from './billsApi';
 import {
   EMPTY_BILL,
@@ -139,3 +139,24 @@ export const selectEarlierDues = (state: RootState, patientId: string, date: str
 
 export const sumDue = (bills: readonly ShownBill[]) =>
   bills.reduce((sum, bill) => sum + bill.due, 0);
+
+const GROUPS = ['seen', 'inQueue', 'earlier'] as const;
+
+/** Bills with money to take or give back. Those who are about to leave come first. */
+export const selectUnsettled = createSelector(
+  [selectBills, selectQueue, selectOpenFrom],
+  (bills, entries, openFrom) => {
+    const queued = new Set(entries.filter(isActive).map(visitKeyOf));
+    const groupOf = (bill: ShownBill): (typeof GROUPS)[number] =>
+      bill.date < openFrom ? 'earlier' : queued.has(visitKeyOf(bill)) ? 'inQueue' : 'seen';
+    return bills
+      .filter(({due}) => due !== 0)
+      .map(bill => ({bill, group: groupOf(bill)}))
+      .sort(
+        (a, b) =>
+          GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group) ||
+          b.bill.date.localeCompare(a.bill.date) ||
+          a.bill.createdAt.localeCompare(b.bill.createdAt),
+      );
+  },
+);

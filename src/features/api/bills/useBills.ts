@@ -1,7 +1,9 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import {v4 as newId} from 'uuid';
 
+import {formatMoney} from '../../../../contract/rules/money/currency';
 import type {Payment} from '../../../../contract/schemas/bills';
 import {pickShown, pickShownPages, usePagedSource} from '../../cache/useSource';
 import {clinicToday} from '../../clock/serverTime';
@@ -9,12 +11,29 @@ import {usePendingRows} from '../../outbox/usePending';
 import {useSend} from '../../outbox/useSend';
 import {useAppSelector, useAppStore} from '../../redux/hooks';
 import {useReportViews} from '../audit/useReportViews';
+import {selectOpenFrom} from '../queue/selectQueue';
 import {billsApi, selectHasFees} from './billsApi';
 import {addPayment} from './billWrites';
-import {selectBills} from './selectBills';
-import {findSameBill, type ShownBill} from './shownBill';
+import {selectBillOfVisit, selectBills, selectEarlierDues, sumDue} from './selectBills';
+import {findSameBill, type ShownBill, type VisitKeys} from './shownBill';
 
 export const useHasFees = () => useAppSelector(selectHasFees);
+
+export const useMoney = () => {
+  // A session that an earlier release saved has no currency until it is next read.
+  const currency = useAppSelector(state => state.session.clinic?.currency ?? 'XXX');
+  return {currency, money: (amount: number) => formatMoney(amount, currency)};
+};
+
+export const useBillOfVisit = (visit: VisitKeys) =>
+  useAppSelector(state => selectBillOfVisit(state, visit), shallowEqual);
+
+/** What the patient owes from earlier days, in words, or '' for nothing. */
+export const useEarlierDue = (patientId: string) =>
+  useAppSelector(state => {
+    const dues = selectEarlierDues(state, patientId, selectOpenFrom(state));
+    return dues[0] ? formatMoney(sumDue(dues), dues[0].currency) : '';
+  });
 
 /** The bill as it is now, given any earlier copy. */
 export const useBill = (opened: ShownBill) => {
@@ -25,6 +44,14 @@ export const useBill = (opened: ShownBill) => {
   );
   const bill: ShownBill = known ?? fetched ?? opened;
   return bill;
+};
+
+/** A function that finds a bill on the device, or else asks the server. */
+export const useFetchBill = () => {
+  const store = useAppStore();
+  return async (id: string): Promise<ShownBill> =>
+    selectBills(store.getState()).find(bill => bill.id === id) ??
+    store.dispatch(billsApi.endpoints.bill.initiate({id}, {subscribe: false})).unwrap();
 };
 
 export const usePatientBills = (patientId: string) => {

@@ -1,0 +1,89 @@
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useCashBook} from '../../features/api/cashBook/useCashBook';
+import {useToday} from '../../features/clock/useClock';
+import {useFormats} from '../../features/localisation/useFormats';
+import {useMember} from '../../features/session/useSession';
+import {Button} from '../../shared/ui/Button';
+import {DataList} from '../../shared/ui/lists/DataList';
+import {Gutter} from '../../shared/ui/screen/Gutter';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {BillSheets} from '../../widgets/bills/BillSheets';
+import {CashEntryRow} from '../../widgets/cashBook/CashEntryRow';
+import {CloseDaySheet} from '../../widgets/cashBook/CloseDaySheet';
+import {ClosingCard} from '../../widgets/cashBook/ClosingCard';
+import {DownloadMonthButton} from '../../widgets/cashBook/DownloadMonthButton';
+import {DuesCard} from '../../widgets/cashBook/DuesCard';
+import {TakingsCards} from '../../widgets/cashBook/TakingsCards';
+import {useReopen} from '../../widgets/forms/useReopen';
+import {PeriodStepper} from '../../widgets/summary/PeriodStepper';
+
+export const CashBookScreen = () => {
+  const {t} = useTranslation('bills');
+  const {weekdayDate} = useFormats();
+  const today = useToday();
+  const isAdmin = useMember()?.isAdmin;
+  const [chosenDate, setChosenDate] = useState<string>();
+  const [isClosing, setIsClosing] = useState(false);
+  const date = (isAdmin && chosenDate) || today;
+  const source = useCashBook(date);
+  const book = source.data;
+  const lastClosing = book?.closings.at(-1);
+  useReopen<string>(['closeDay'], closedDate => {
+    setChosenDate(closedDate);
+    setIsClosing(true);
+  });
+
+  return (
+    <Screen
+      title={t('cashBook.title')}
+      subtitle={isAdmin ? undefined : weekdayDate(date)}
+      footer={
+        book && (
+          <Button
+            label={t(lastClosing ? 'closing.again' : 'closing.close')}
+            variant={lastClosing ? 'tint' : 'gradient'}
+            onPress={() => setIsClosing(true)}
+          />
+        )
+      }>
+      <BillSheets>
+        <DataList
+          source={{...source, items: book?.payments}}
+          keyOf={entry => entry.id}
+          captionOf={() => t('cashBook.payments')}
+          renderRow={entry => <CashEntryRow entry={entry} />}
+          empty={{icon: BookOpenText, title: t('cashBook.empty'), text: t('cashBook.emptyHelp')}}
+          header={
+            <>
+              {isAdmin && (
+                <Gutter>
+                  <PeriodStepper period="day" date={date} onChange={setChosenDate} />
+                  <DownloadMonthButton date={date} />
+                </Gutter>
+              )}
+              {book?.closings.map(closing => (
+                <ClosingCard
+                  key={closing.id}
+                  closing={closing}
+                  cashNow={closing === lastClosing ? book.byMethod.cash : undefined}
+                />
+              ))}
+              {book && <TakingsCards book={book} />}
+              {!!book?.dues.length && <DuesCard key={date} dues={book.dues} />}
+            </>
+          }
+        />
+      </BillSheets>
+      {isClosing && book && (
+        <CloseDaySheet
+          date={date}
+          expected={book.byMethod.cash}
+          onClose={() => setIsClosing(false)}
+        />
+      )}
+    </Screen>
+  );
+};

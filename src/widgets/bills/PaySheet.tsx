@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {formatMoney, toAmountText} from '../../../contract/rules/money/currency';
+import {PAYMENT_METHODS} from '../../../contract/schemas/bills';
+import type {ShownBill} from '../../features/api/bills/shownBill';
+import {useTimeFormats} from '../../features/clock/useTimeFormats';
+import {Button} from '../../shared/ui/Button';
+import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {Sheet} from '../../shared/ui/modals/Sheet';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {Text} from '../../shared/ui/Text';
+import {FormCheckbox} from '../forms/FormCheckbox';
+import {FormTextField} from '../forms/FormTextField';
+import {BillActions} from './BillActions';
+import {BillChanges} from './BillChanges';
+import {BillDetails} from './BillDetails';
+import type {BillTask} from './openBill';
+import {UpiCode} from './UpiCode';
+import {usePayForm} from './usePayForm';
+
+type PaySheetProps = {bill: ShownBill; onStart: (task: BillTask) => void; onClose: () => void};
+
+/** A bill, with a button for each way to pay. After a part payment it stays open for the rest. */
+export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
+  const {t} = useTranslation('bills');
+  const {day} = useTimeFormats();
+  const {form, due, amount, earlierDue, take} = usePayForm(bill, (isSettled): void =>
+    isSettled ? onClose() : form.setValue('amount', '', {shouldDirty: true}),
+  );
+  const money = (value: number) => formatMoney(value, bill.currency);
+
+  const handleClose = () => {
+    form.forget();
+    onClose();
+  };
+
+  const methods = due > 0 && (
+    <>
+      <ProblemNotice problem={form.problem} />
+      <Text variant="label" isCentred>
+        {t('pay.receivedBy', {amount: amount ? money(amount) : '…'})}
+      </Text>
+      <ButtonRow>
+        {PAYMENT_METHODS.map(method => (
+          <Button
+            key={method}
+            label={t(`methods.${method}`)}
+            variant={method === 'cash' ? 'gradient' : 'tint'}
+            isBusy={form.isBusy}
+            onPress={() => take(method)}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+  const giveBack = bill.due < 0 && (
+    <Button
+      label={t('giveBackAmount', {amount: money(-bill.due)})}
+      onPress={() => onStart('refund')}
+    />
+  );
+
+  return (
+    <Sheet
+      title={bill.patientName}
+      subtitle={[bill.patientCode, bill.doctorName, day(bill.date)].filter(Boolean).join(' · ')}
+      isDirty={due > 0 && form.watch('amount') !== ''}
+      footer={methods || giveBack}
+      onClose={handleClose}>
+      <BillDetails bill={bill} />
+      {!!bill.editedAt && <BillChanges bill={bill} />}
+      {earlierDue > 0 && (
+        <FormCheckbox
+          form={form}
+          name="withEarlier"
+          label={t('pay.withEarlier', {amount: money(earlierDue)})}
+        />
+      )}
+      <BillActions bill={bill} onStart={onStart} />
+      {due > 0 && (
+        <FormTextField
+          form={form}
+          name="amount"
+          kind="decimal"
+          label={t('pay.part')}
+          placeholder={toAmountText(due, bill.currency)}
+          // Enter cannot say how it was paid.
+          onSubmitEditing={Keyboard.dismiss}
+        />
+      )}
+      {!!amount && <UpiCode amount={amount} />}
+    </Sheet>
+  );
+};

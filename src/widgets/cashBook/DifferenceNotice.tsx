@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+
+import {useMoney} from '../../features/api/bills/useBills';
+import {Notice} from '../../shared/ui/Notice';
+
+export const DifferenceNotice = ({difference}: {difference: number}) => {
+  const {t} = useTranslation('bills');
+  const amount = useMoney().money(Math.abs(difference));
+  return difference === 0 ? (
+    <Notice tone="success" text={t('closing.tallies')} />
+  ) : (
+    <Notice tone="warning" text={t(difference < 0 ? 'closing.short' : 'closing.over', {amount})} />
+  );
+};

@@ -1,0 +1,109 @@
+import {readFile} from 'node:fs/promises';
+import {readXlsx} from 'hucre/xlsx';
+
+import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
+import {userOn} from './userOn';
+
+const billOf = (name, state) => `Bill of ${name}: ${state}`;
+const seesFigures = async (user, figures) => {
+  for (const figure of figures) {
+    await expect(user.find('group', figure)).toBeVisible();
+  }
+};
+
+test('a day at the desk tallies', async ({clinic, openAs}) => {
+  const desk = userOn(await openAs(clinic.desk, {path: 'fees', ...WIDE}));
+  const checkIn = async name =>
+    clinic.desk.post('/waitlist/checkin', {
+      patientId: (await clinic.addPatient({name})).id,
+      doctorId: clinic.doctor.id,
+    });
+
+  await test.step('the admin sets a fee and a price', async () => {
+    await desk.press(/^Doctor A/);
+    await desk.fill({'First visit': '₹1,200', 'Repeat visit': '३००'});
+    await desk.press('Save', 'Add a price', 'Dressing');
+    await desk.fill({Price: '150,50'});
+    await desk.press('Save');
+    await desk.sees('This can be read in two ways');
+    await desk.fill({Price: '150.50'});
+    await desk.press('Save', /^UPI ID/);
+    await desk.fill({'UPI ID': 'clinic@invalid'});
+    await desk.press('Save');
+    await expect(desk.page.getByRole('dialog')).toBeHidden();
+  });
+
+  const waived = await checkIn('Devi');
+  for (const name of ['Asha', 'Bala', 'Chand']) {
+    await checkIn(name);
+  }
+  await desk.page.goto('waitlist');
+
+  await test.step('the usual fee', async () => {
+    const taps = [billOf('Asha', '₹1,200 due'), 'Cash'];
+    await desk.press(...taps);
+    await desk.sees('₹1,200 received. Receipt 1');
+    expectActions('Take the usual fee', taps.length, 2);
+  });
+
+  await test.step('a dressing and a discount, split, with some left due', async () => {
+    await desk.press(billOf('Bala', '₹1,200 due'), 'Change bill', 'Dressing ₹150.50');
+    await desk.fill({Discount: '50.5'});
+    await desk.press('Save');
+    await desk.fill({'Amount, if split or part paid': '700'});
+    await expect(desk.find('img', 'UPI QR code for ₹700')).toBeVisible();
+    await expectAccessible(desk.page);
+    await desk.press('UPI');
+    await desk.sees('₹600 received by');
+    await desk.fill({'Amount, if split or part paid': '500'});
+    await desk.press('Cash');
+    await desk.sees('₹100 received by');
+    await desk.inDialog().press('Close');
+  });
+
+  await test.step('the doctor waives a fee that was paid, and the desk gives it back', async () => {
+    await desk.press(billOf('Devi', '₹1,200 due'), 'Card');
+    const {visitId, patientId} = await clinic.doctor.patch(`/waitlist/${waived.id}`, {
+      status: 'in_consultation',
+    });
+    const doctor = userOn(
+      await openAs(clinic.doctor, {path: `patients/${patientId}/visits/${visitId}`}),
+    );
+    await doctor.press('Fee: Paid', 'Waive');
+    await desk.press(billOf('Devi', 'Give back ₹1,200'), 'Give back ₹1,200');
+    await desk.choose('Cash');
+    await desk.choose('Fee waived');
+    await desk.press('Refund', 'Give back');
+    await desk.sees('₹1,200 given back. Refund 5');
+    await desk.inDialog().press('Close');
+  });
+
+  await test.step('a payment taken offline is counted at once, and numbered later', async () => {
+    await desk.press('Cash book');
+    await desk.sees('Takings');
+    await desk.press('Back');
+    await desk.page.context().setOffline(true);
+    await desk.press(billOf('Chand', '₹1,200 due'), 'Cash', 'Cash book');
+    await desk.sees('No receipt number yet');
+    await seesFigures(desk, ['Cash: ₹1,700']);
+    await desk.page.context().setOffline(false);
+    await desk.sees('Receipt 6');
+  });
+
+  await test.step('the day is closed', async () => {
+    // Cash is 1,200 + 500 − 1,200 + 1,200.
+    await seesFigures(desk, ['Cash: ₹1,700', 'UPI: ₹700', 'Card: ₹1,200', 'Total: ₹3,600']);
+    await seesFigures(desk, ['Doctor A: ₹3,600', 'Desk A: ₹3,600']);
+    await desk.sees('₹100 due');
+    await desk.press('Close the day');
+    await desk.fill({'Cash counted': '1,650'});
+    await desk.inDialog().press('Close the day');
+    await desk.sees('Closed by Desk A');
+    await desk.sees('₹50 short');
+
+    const download = desk.page.waitForEvent('download');
+    await desk.press(/as a spreadsheet$/);
+    const {sheets} = await readXlsx(await readFile(await (await download).path()));
+    expect(sheets[1].rows[1].slice(1, 8)).toEqual([1700, 700, 1200, 3600, 1700, 1650, -50]);
+  });
+});
