@@ -36,8 +36,8 @@ export const offlineApp = () => [
     includeManifestIcons: false,
     injectManifest: {
       rollupFormat: 'iife',
-      // pdf.js's worker and decoders are left out: the documents that need them come from the server.
-      globPatterns: ['**/*.{html,js,css,svg}', '{assets/*,favicon-48}.png'],
+      // pdf.js's decoders are left out: the documents that need them come from the server.
+      globPatterns: ['**/*.{html,js,mjs,css,svg}', '{assets/*,favicon-48}.png'],
       maximumFileSizeToCacheInBytes: 8 * 1024 ** 2,
     },
     manifest: {

@@ -88,7 +88,7 @@ const wordChart = (facts: LetterFacts, language: Language) => {
     value ? `${label} ${value}` : [],
   );
   const wordItem = ({name, genericName, wording}: Worded) =>
-    joinPresent([name + (genericName ? ` (${genericName})` : ''), wording[language]], ': ');
+    joinPresent([name + (genericName ? ` [${genericName}]` : ''), wording[language]], ': ');
   const lines = [
     toLine(words.vitals, vitals),
     toLine(words.conditions, listConditions(facts)),

@@ -24,6 +24,12 @@ export const DAYS_APART_CHIPS: Timing[] = ['alternate', 'weekly', 'monthly'];
 export const WEEKDAY_CHIPS = [1, 2, 3, 4, 5, 6, 7] as const;
 export const DAILY_MAXIMUM_CHIPS = [1, 2, 3, 4, 6] as const;
 export const DURATION_CHIPS_DAYS = [3, 5, 7, 14, 30, 90] as const;
+export const INJECTION_ROUTE_CHIPS = [
+  'intramuscular',
+  'subcutaneous',
+  'intradermal',
+  'intravenous',
+] as const;
 
 const PATTERNS = ['1-0-0', '1-0-1', '1-1-1', '0-0-1'];
 const PARTS: Partial<Record<MedicineRoute, Site['part']>> = {

@@ -1,4 +1,4 @@
-import type {Food, Site} from '../../schemas/directions';
+import type {AdministrationRoute, Food, Site} from '../../schemas/directions';
 import {type ClauseKind, ofKind} from '../directions/grammar/clause';
 import {parseClauses} from '../directions/grammar/parseClauses';
 import {parseFields} from '../directions/grammar/parseFields';
@@ -16,14 +16,15 @@ const without = (instructions: string, kinds: ClauseKind[]) =>
     })
     .replace(/[.,;।\s]+$/, '');
 
-const word = (value: {food?: Food; site?: Site}) =>
+const word = (value: {food?: Food; site?: Site; route?: AdministrationRoute}) =>
   toTypedDirections({steps: [], days: 0, advice: [], ...value}).instructions;
 
-/** The food timing and the side that instructions state. */
+/** The food timing, route and side that instructions state. */
 export const readInstructions = (instructions: string) => {
   const clauses = parseFields({dose: '', frequency: '', instructions}).fields.flat();
   return {
     relation: ofKind(clauses, 'food')[0]?.food.relation,
+    route: ofKind(clauses, 'route')[0]?.route,
     side: ofKind(clauses, 'site')[0]?.site.side ?? ofKind(clauses, 'side')[0]?.side,
   };
 };
@@ -35,3 +36,7 @@ export const withFood = (instructions: string, relation?: Food['relation']) =>
 /** Swaps or clears the site, and keeps whatever else was typed. */
 export const withSite = (instructions: string, site?: Site) =>
   joinPresent([word({site}), without(instructions, ['site', 'side'])], '. ');
+
+/** Swaps or clears the route, and keeps whatever else was typed. */
+export const withRoute = (instructions: string, route?: AdministrationRoute) =>
+  joinPresent([word({route}), without(instructions, ['route'])], '. ');

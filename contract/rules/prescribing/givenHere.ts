@@ -30,7 +30,7 @@ export const isOneDoseHere = ({isGivenHere, days}: GivenItem & {days: number}) =
 
 /** The clinic keeps these in stock. Anything else goes to the pharmacy unless the doctor says. */
 export const isUsuallyGivenHere = (medicine: Medicine) =>
-  isVaccine(medicine) || /\bdressing\b/i.test(medicine.form);
+  isVaccine(medicine) || (medicine.source === 'starter' && medicine.form === 'dressing');
 
 export const mayBeGivenHere = (medicine: Medicine) =>
   ['injection', 'inhaled', 'skin', 'rectum'].includes(medicine.route) || isVaccine(medicine);

@@ -1,6 +1,7 @@
 import type {Habits} from '../../schemas/groups';
 import type {Medicine} from '../../schemas/medicines';
 import type {PrescriptionItem} from '../../schemas/prescriptions';
+import {TIMINGS} from '../medicines/chips';
 import {isUsuallyGivenHere} from './givenHere';
 
 /** What one tap on a medicine gives. Unless it is ready, the doctor completes it in the editor. */
@@ -17,7 +18,11 @@ export const proposeItem = (
     frequency: medicine.defaultFrequency ?? '',
     days: medicine.defaultDays ?? 0,
     instructions: medicine.defaultInstructions,
-    ...(isUsuallyGivenHere(medicine) && {isGivenHere: true}),
+    ...(isUsuallyGivenHere(medicine) && {
+      isGivenHere: true,
+      frequency: medicine.defaultFrequency ?? TIMINGS.single,
+      days: medicine.defaultDays ?? 1,
+    }),
     ...own,
   };
   // The age check knows only the medicine's default, so a doctor's own would reach a child unwarned.

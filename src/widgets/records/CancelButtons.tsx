@@ -56,7 +56,9 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
     const isConfirmed = await confirm({
       title: t('prescription.cancelTitle'),
       text: [
-        t(copyId ? 'prescription.copyText' : 'prescription.cancelText'),
+        t(copyId ? 'prescription.copyText' : 'prescription.cancelText', {
+          context: pharmacyId ? undefined : 'noPharmacy',
+        }),
         given.length > 0 &&
           t('prescription.cancelsGiven', {names: given.map(({name}) => name).join(', ')}),
         given.some(item => item.nextDoseOn) &&

@@ -1,6 +1,7 @@
 import {describe, expect, test} from 'vitest';
 
 import {listCurrentMedicines} from '../../../contract/rules/chart/currentMedicines';
+import {withRoute} from '../../../contract/rules/prescribing/editInstructions';
 import {listToRepeat} from '../../../contract/rules/prescribing/givenHere';
 import {offerNextDoses} from '../../../contract/rules/prescribing/offerNextDoses';
 import {proposeOrder} from '../../../contract/rules/prescribing/proposeOrder';
@@ -137,7 +138,18 @@ describe('in a draft', () => {
 
   test('a vaccine asks for its batch and assumes no next dose, and a dressing is one tap', () => {
     expect(propose('Rabipur')).toEqual({item: given('Rabipur'), isReady: false});
+    expect(propose('BCG vaccine').item).toMatchObject({
+      dose: '',
+      frequency: 'Single dose',
+      days: 1,
+    });
     expect(propose('Dry dressing')).toEqual({item: given('Dry dressing'), isReady: true});
+  });
+
+  test('a route chip swaps the route and keeps the rest', () => {
+    expect(withRoute('Into a muscle (IM). Left arm', 'intradermal')).toBe(
+      'Into the skin. Left arm',
+    );
   });
 
   test('an injection is given here only if the doctor says so', () => {
@@ -148,7 +160,7 @@ describe('in a draft', () => {
     });
   });
 
-  test('a copy has no batch or date, Repeat leaves it out, and All days leaves it alone', () => {
+  test('a copy has no batch or date, Repeat leaves it out, and Days for all leaves it alone', () => {
     const tablet = item('Paracetamol 500 mg');
     expect(toDraftItem(dose)).toEqual(given('Rabipur'));
     expect(listToRepeat([dose, tablet])).toEqual([tablet]);

@@ -137,7 +137,7 @@ test('a next dose must follow the day of giving, and is overdue if an outage out
   });
   expect((await tryToPrescribe([{...PARACETAMOL, nextDoseOn: inDays(3)}])).status).toBe(400);
 
-  const doneAt = {'x-done-at': `${inDays(-4)}T06:00:00Z`};
+  const doneAt = {'idempotency-key': 'late', 'x-done-at': `${inDays(-4)}T06:00:00Z`};
   expect((await tryToPrescribe([vaccine('Rabipur vaccine', -1)], {}, doneAt)).status).toBe(201);
   expect(await active()).toMatchObject([{dueDate: inDays(-1)}]);
   expect(await server.messagesTo(patient.phone)).toEqual([]);

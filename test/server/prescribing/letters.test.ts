@@ -61,7 +61,7 @@ test("only the visit's doctor signs one, with the date on which it was written",
   expect((await doctor.call('post', '/letters', {body: {...body, text: ' \n'}})).status).toBe(400);
 
   const date = shiftDate(visit.date, -2);
-  const headers = {'x-done-at': `${date}T06:00:00Z`};
+  const headers = {'idempotency-key': 'late', 'x-done-at': `${date}T06:00:00Z`};
   expect(await doctor.call('post', '/letters', {body, headers})).toMatchObject({
     status: 201,
     body: {date},

@@ -8,8 +8,11 @@ import {wordDose, wordQuantity} from '../../../../contract/rules/directions/word
 import {wordDirections} from '../../../../contract/rules/directions/wording/wordDirections';
 import {splitIntoSteps} from '../../../../contract/rules/prescribing/doseFields';
 import {equivalentOf} from '../../../../contract/rules/prescribing/equivalentOf';
+import {wordGivenHere} from '../../../../contract/rules/prescribing/givenHere';
+import {dateInput} from '../../../../contract/schemas/common';
 import type {Directions} from '../../../../contract/schemas/directions';
 import type {Language} from '../../../../contract/schemas/languages';
+import {useFormats} from '../../../features/localisation/useFormats';
 import {useLanguage} from '../../../features/localisation/useLanguage';
 import {colors, type Tone, tones} from '../../../shared/theme/colors';
 import {radii, sizes, space} from '../../../shared/theme/metrics';
@@ -32,6 +35,7 @@ type DosePreviewProps = {
 export const DosePreview = ({editor, openedId, patientLanguage, isBrief}: DosePreviewProps) => {
   const {t} = useTranslation('prescribing');
   const language = useLanguage();
+  const {date} = useFormats();
   const {form, item, medicine, product, reading, faults, change} = editor;
   const refusal = useField(form, 'medicineId').error;
 
@@ -85,6 +89,7 @@ export const DosePreview = ({editor, openedId, patientLanguage, isBrief}: DosePr
   const isSwitched = item.medicineId !== openedId;
   const details = [
     quantity && `${t('dose.quantity')}: ${wordQuantity(quantity, language)}`,
+    wordGivenHere({...item, nextDoseOn: dateInput.safeParse(item.nextDoseOn).data}, language, date),
     !isSwitched && equivalent,
   ];
   const body = (

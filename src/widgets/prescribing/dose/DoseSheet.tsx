@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {isSystemic} from '../../../../contract/rules/medicines/routes';
-import {isVaccine} from '../../../../contract/rules/medicines/vaccines';
 import {ADULT_YEARS} from '../../../../contract/rules/patients/age';
 import type {PrescriptionItem} from '../../../../contract/schemas/prescriptions';
 import {useToday} from '../../../features/clock/useClock';
@@ -52,7 +51,7 @@ export const DoseSheet = ({listed, ...options}: DoseSheetProps) => {
     patient?.weightKg === null &&
     patient.ageYears < ADULT_YEARS &&
     isSystemic(editor.product.route) &&
-    !isVaccine(editor.product);
+    !editor.isVaccination;
   const preview = (
     <DosePreview
       editor={editor}

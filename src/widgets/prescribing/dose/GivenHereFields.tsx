@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {TIMINGS} from '../../../../contract/rules/medicines/chips';
-import {isVaccine} from '../../../../contract/rules/medicines/vaccines';
 import {mayBeGivenHere} from '../../../../contract/rules/prescribing/givenHere';
 import {space} from '../../../shared/theme/metrics';
 import {Checkbox} from '../../../shared/ui/Checkbox';
@@ -42,9 +41,7 @@ export const GivenHereFields = ({editor, patientId}: GivenHereFieldsProps) => {
         <Checkbox label={t('label')} isChecked={isGivenHere} onChange={handleChange} />
         {isGivenHere && <DetailText>{t('notDispensed')}</DetailText>}
       </View>
-      {isGivenHere && patientId && isVaccine(medicine ?? values) && (
-        <VaccineFields editor={editor} patientId={patientId} />
-      )}
+      {editor.isVaccination && patientId && <VaccineFields editor={editor} patientId={patientId} />}
     </View>
   );
 };

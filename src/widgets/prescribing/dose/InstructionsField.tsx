@@ -1,10 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {foodChipsOf, siteChipsOf} from '../../../../contract/rules/medicines/chips';
+import {
+  foodChipsOf,
+  INJECTION_ROUTE_CHIPS,
+  siteChipsOf,
+} from '../../../../contract/rules/medicines/chips';
 import {
   readInstructions,
   withFood,
+  withRoute,
   withSite,
 } from '../../../../contract/rules/prescribing/editInstructions';
 import {ChoiceChips} from '../../../shared/ui/ChoiceChips';
@@ -16,13 +21,29 @@ export const InstructionsField = ({editor}: {editor: DoseEditor}) => {
   const {t} = useTranslation('prescribing');
   const {form, product, change} = editor;
   const {instructions} = editor.values;
-  const {relation, side} = readInstructions(instructions);
-  const foods = foodChipsOf(product);
+  const {relation, route, side} = readInstructions(instructions);
+  const isInjectedHere = editor.values.isGivenHere && product.route === 'injection';
+  const foods = isInjectedHere ? [] : foodChipsOf(product);
   const sites = siteChipsOf(product);
 
   return (
     <View>
       <FormTextField form={form} name="instructions" label={t('dose.instructions')} />
+      {isInjectedHere && (
+        <ChoiceChips
+          isCompact
+          isSingleLine
+          label={t('givenHere.route')}
+          options={INJECTION_ROUTE_CHIPS.map(value => ({
+            value,
+            label: t(`givenHere.routes.${value}`),
+          }))}
+          value={route}
+          onChange={next =>
+            change({instructions: withRoute(instructions, next === route ? undefined : next)})
+          }
+        />
+      )}
       {foods.length > 0 && (
         <ChoiceChips
           isCompact

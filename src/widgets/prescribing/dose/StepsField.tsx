@@ -18,7 +18,7 @@ import type {DoseEditor} from './useDoseEditor';
 export const StepsField = ({editor}: {editor: DoseEditor}) => {
   const {t} = useTranslation('prescribing');
   const {isWide} = useLayout();
-  const {form, values, product, offer, change} = editor;
+  const {form, values, product, offer, isVaccination, change} = editor;
   const {steps} = values;
   const [touched, setTouched] = useState(0);
   const active = Math.min(touched, steps.length - 1);
@@ -38,20 +38,27 @@ export const StepsField = ({editor}: {editor: DoseEditor}) => {
     setTouched(steps.length);
   };
 
+  const rows = steps.map((step, index) => (
+    <StepRow
+      key={index}
+      form={form}
+      index={index}
+      isOnly={steps.length === 1}
+      isActive={index === active}
+      autoFocus={
+        index === active && (step.dose ? isWide && !isVaccination : offer?.kind !== 'needsWeight')
+      }
+      onFocus={() => setTouched(index)}
+      onRemove={() => change({steps: steps.filter((_, other) => other !== index)})}
+    />
+  ));
+  // A chip such as "3 days" would be taken for the time to the next dose.
+  if (isVaccination && isSingleDose(frequency)) {
+    return rows;
+  }
   return (
     <>
-      {steps.map((step, index) => (
-        <StepRow
-          key={index}
-          form={form}
-          index={index}
-          isOnly={steps.length === 1}
-          isActive={index === active}
-          autoFocus={index === active && (step.dose ? isWide : offer?.kind !== 'needsWeight')}
-          onFocus={() => setTouched(index)}
-          onRemove={() => change({steps: steps.filter((_, other) => other !== index)})}
-        />
-      ))}
+      {rows}
       <TimingChips key={active} product={product} frequency={frequency} onChange={handleTiming} />
       <View style={styles.lastLine}>
         <View style={styles.days}>

@@ -17,6 +17,7 @@ import {useFormats} from '../../../features/localisation/useFormats';
 import {useLanguage} from '../../../features/localisation/useLanguage';
 import {useAppSelector} from '../../../features/redux/hooks';
 import {space} from '../../../shared/theme/metrics';
+import {useLayout} from '../../../shared/theme/useLayout';
 import {ChoiceChips} from '../../../shared/ui/ChoiceChips';
 import {DetailText} from '../../../shared/ui/DetailText';
 import {FieldPair} from '../../../shared/ui/fields/FieldPair';
@@ -34,6 +35,7 @@ export const VaccineFields = ({editor, patientId}: VaccineFieldsProps) => {
   const {t} = useTranslation('prescribing', {keyPrefix: 'givenHere'});
   const language = useLanguage();
   const formats = useFormats();
+  const {isWide} = useLayout();
   const today = useToday();
   const knowledge = useAppSelector(selectSafetyKnowledge);
   const findMedicine = useAppSelector(selectFindMedicine);
@@ -55,6 +57,7 @@ export const VaccineFields = ({editor, patientId}: VaccineFieldsProps) => {
           form={form}
           name="batchNumber"
           label={t('batchNumber')}
+          autoFocus={isWide && !!values.steps[0]?.dose}
           autoCapitalize="characters"
           autoCorrect={false}
         />

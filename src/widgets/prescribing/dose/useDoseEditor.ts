@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {UNKNOWN_PRODUCT} from '../../../../contract/rules/directions/product';
+import {isVaccine} from '../../../../contract/rules/medicines/vaccines';
 import {toDoseFields} from '../../../../contract/rules/prescribing/doseFields';
 import type {ChildDoseOffer} from '../../../../contract/rules/prescribing/offerChildDose';
 import type {Medicine} from '../../../../contract/schemas/medicines';
@@ -121,6 +122,7 @@ export const useDoseEditor = ({
     medicine,
     product: medicine ?? UNKNOWN_PRODUCT,
     ...readDoseValues(values, medicine),
+    isVaccination: values.isGivenHere && isVaccine(medicine ?? values),
     change,
     offer,
     hasOfferedDose,
