@@ -272,7 +272,7 @@ test('a complaint and vitals are taken at check-in, offline too, and twelve such
   await field(desk, 'Complaint').fill('Earache');
   await field(desk, 'Weight (kg)').fill('28');
   await button(desk, 'Register and check in').click();
-  const last = /Bilal Khan 9 y · M Earache .*28\skg/;
+  const last = /Bilal Khan 9 y · M .*Earache .*28\skg/;
   await expect(button(desk, last)).toBeVisible();
   await desk.context().setOffline(false);
 

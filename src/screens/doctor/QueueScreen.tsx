@@ -68,7 +68,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
               label={t('away.set')}
               onPress={() => setIsSettingAway(true)}
             />
-            <ShortcutsButton isOnGradient />
+            <ShortcutsButton variant="glass" />
             <NoticeBell variant="glass" />
           </>
         }>

@@ -29,6 +29,7 @@ import {RecordPane} from '../records/RecordPane';
 import {useReopenTab, type RecordTab, useRecordTabs} from '../records/useRecordTabs';
 import {DiagnosisField} from '../visits/DiagnosisField';
 import {ConsultationActions} from './ConsultationActions';
+import {ShortcutsButton} from './ShortcutsButton';
 import {VisitDraft} from './VisitDraft';
 
 type ConsultationPanesProps = {
@@ -96,7 +97,15 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
       <View style={styles.panes}>
         <View style={[styles.pane, styles.record]}>
           {header}
-          <SegmentedTabs options={recordTabs} value={recordTab} onChange={setTab} />
+          <View style={styles.tabRow}>
+            <SegmentedTabs
+              options={recordTabs}
+              value={recordTab}
+              onChange={setTab}
+              style={styles.pane}
+            />
+            <ShortcutsButton />
+          </View>
           <RecordPane {...record} />
         </View>
         <View style={styles.pane}>
@@ -157,5 +166,6 @@ const styles = StyleSheet.create({
   record: {gap: space.gutter},
   stack: {gap: space.md},
   diagnosis: {marginVertical: space.gutter, padding: space.gutter, paddingBottom: space.xs},
+  tabRow: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   tabs: {paddingBottom: space.gutter},
 });

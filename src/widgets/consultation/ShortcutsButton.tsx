@@ -6,7 +6,6 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {colors} from '../../shared/theme/colors';
 import {radii, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
-import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {type Shortcut, SHORTCUTS} from '../../shared/ui/shortcuts';
@@ -19,7 +18,7 @@ const LISTED = Object.entries({...SHORTCUTS, ...PLAIN_KEYS}) as [
 ][];
 
 /** Lists the keys of a visit. They work only in a browser. */
-export const ShortcutsButton = ({isOnGradient}: {isOnGradient?: boolean}) => {
+export const ShortcutsButton = ({variant}: {variant?: 'glass'}) => {
   const {t} = useTranslation('device', {keyPrefix: 'shortcuts'});
   const {hasTwoPanes} = useLayout();
   const [isOpen, setIsOpen] = useState(false);
@@ -27,19 +26,15 @@ export const ShortcutsButton = ({isOnGradient}: {isOnGradient?: boolean}) => {
   if (Platform.OS !== 'web' || !hasTwoPanes) {
     return null;
   }
-  const button = {
-    icon: Keyboard,
-    label: t('title'),
-    shortcut: 'help',
-    onPress: () => setIsOpen(true),
-  } as const;
   return (
     <>
-      {isOnGradient ? (
-        <IconButton variant="glass" {...button} />
-      ) : (
-        <Button variant="link" {...button} />
-      )}
+      <IconButton
+        variant={variant}
+        icon={Keyboard}
+        label={t('title')}
+        shortcut="help"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet
           title={t('title')}

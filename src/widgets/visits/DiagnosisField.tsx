@@ -8,6 +8,7 @@ import {useHabits} from '../../features/api/groups/useHabits';
 import {typeDiagnosis} from '../../features/api/visits/typedText';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {shortcutProps} from '../../shared/ui/shortcuts';
@@ -16,6 +17,8 @@ import {SavedTextField} from './SavedTextField';
 import {useTypedField, type VisitFieldProps} from './useTypedField';
 
 const OFFERS_SHOWN = 6;
+/** Where they wrap, more would take the medicine search's height. */
+const OFFERS_SHOWN_WIDE = 4;
 
 /** Each tap on a usual diagnosis adds it to the others, or takes it off again. */
 export const DiagnosisField = (field: VisitFieldProps) => {
@@ -24,7 +27,8 @@ export const DiagnosisField = (field: VisitFieldProps) => {
   const text = useTypedField(field, 'diagnosis');
   const {diagnoses} = useHabits();
   const known = useMemo(() => diagnoses.map(({diagnosis}) => diagnosis), [diagnoses]);
-  const offers = offerDiagnoses(text, known).slice(0, OFFERS_SHOWN);
+  const limit = useLayout().hasTwoPanes ? OFFERS_SHOWN_WIDE : OFFERS_SHOWN;
+  const offers = offerDiagnoses(text, known).slice(0, limit);
   const handleChange = (next: string) => dispatch(typeDiagnosis(field.visit, next));
 
   return (
