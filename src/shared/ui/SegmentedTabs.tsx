@@ -12,6 +12,10 @@ import {Text} from './Text';
 
 const TRACK_PADDING = 2;
 const CROWDED_SCALE = 1.15;
+/** What fits a quarter of a small phone. In a crowded track, a longer label gets more room. */
+const CROWDED_LETTERS = 9;
+
+const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 
 type SegmentedTabsProps<Value> = {
   options: readonly {value: Value; label: string; count?: number; shortcut?: Shortcut}[];
@@ -27,14 +31,23 @@ export const SegmentedTabs = <Value extends string>({
   style,
 }: SegmentedTabsProps<Value>) => {
   const easing = useEasing(['left'], durationsMs.thumb);
-  const share = 100 / options.length;
+  const isCrowded = options.length > 3;
+  const weights = options.map(({label}) =>
+    isCrowded ? Math.max(label.length, CROWDED_LETTERS) : 1,
+  );
+  const shareOf = (from: number, to: number) =>
+    `${(100 * sum(weights.slice(from, to))) / sum(weights)}%` as const;
   const chosenIndex = options.findIndex(option => option.value === value);
 
   return (
     <View style={[styles.track, style]}>
       <View role="tablist" style={styles.segments}>
         <Animated.View
-          style={[styles.thumb, {width: `${share}%`, left: `${share * chosenIndex}%`}, easing]}
+          style={[
+            styles.thumb,
+            {width: shareOf(chosenIndex, chosenIndex + 1), left: shareOf(0, chosenIndex)},
+            easing,
+          ]}
         />
         {options.map((option, index) => (
           <Tappable
@@ -43,12 +56,12 @@ export const SegmentedTabs = <Value extends string>({
             {...shortcutProps(option.shortcut)}
             aria-selected={index === chosenIndex}
             onPress={() => onChange(option.value)}
-            style={styles.segment}>
+            style={[styles.segment, {flex: weights[index]}]}>
             <Text
               variant="label"
               tone={index === chosenIndex ? 'accent' : 'secondary'}
               isCentred
-              maxFontSizeMultiplier={options.length > 3 ? CROWDED_SCALE : FIXED_PART_SCALE}
+              maxFontSizeMultiplier={isCrowded ? CROWDED_SCALE : FIXED_PART_SCALE}
               style={styles.label}>
               {option.label}
             </Text>
@@ -71,7 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
     minHeight: sizes.segments - 2 * TRACK_PADDING,
     flexDirection: 'row',
     alignItems: 'center',

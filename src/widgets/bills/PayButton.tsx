@@ -15,6 +15,8 @@ import {Text} from '../../shared/ui/Text';
 import {useOpenBill} from './openBill';
 import {useBillText} from './useBillText';
 
+export const PAY_BUTTON_WIDTH = 64;
+
 const BillButton = ({bill}: {bill: ShownBill}) => {
   const {t} = useTranslation('bills');
   const openBill = useOpenBill();
@@ -47,7 +49,7 @@ export const PayButton = ({entry}: {entry: ShownEntry}) => {
 
 const styles = StyleSheet.create({
   target: {
-    minWidth: 64,
+    minWidth: PAY_BUTTON_WIDTH,
     minHeight: sizes.target,
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {formatMoney, toAmountText} from '../../../contract/rules/money/currency';
 import {PAYMENT_METHODS} from '../../../contract/schemas/bills';
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
+import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
-import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Text} from '../../shared/ui/Text';
@@ -41,7 +41,7 @@ export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
       <Text variant="label" isCentred>
         {t('pay.receivedBy', {amount: amount ? money(amount) : '…'})}
       </Text>
-      <ButtonRow>
+      <View style={styles.methods}>
         {PAYMENT_METHODS.map(method => (
           <Button
             key={method}
@@ -49,9 +49,10 @@ export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
             variant={method === 'cash' ? 'gradient' : 'tint'}
             isBusy={form.isBusy}
             onPress={() => take(method)}
+            style={styles.method}
           />
         ))}
-      </ButtonRow>
+      </View>
     </>
   );
   const giveBack = bill.due < 0 && (
@@ -93,3 +94,8 @@ export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  methods: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  method: {flexGrow: 1, minWidth: 96},
+});

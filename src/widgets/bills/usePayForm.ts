@@ -7,11 +7,13 @@ import {problem} from '../../../contract/problems/problems';
 import {formatMoney} from '../../../contract/rules/money/currency';
 import {typedAmount} from '../../../contract/rules/money/readAmount';
 import type {PaymentMethod} from '../../../contract/schemas/bills';
+import {receiptOf} from '../../features/api/bills/receipt';
 import {selectEarlierDues, sumDue} from '../../features/api/bills/selectBills';
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useAddPayment} from '../../features/api/bills/useBills';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {usePaper} from '../documents/usePaper';
 import {useAppForm} from '../forms/useAppForm';
 import {keepFor} from './openBill';
 
@@ -20,6 +22,7 @@ export const usePayForm = (bill: ShownBill, onTaken: (isSettled: boolean) => voi
   const {t} = useTranslation('bills');
   const addPayment = useAddPayment();
   const toaster = useToaster();
+  const {print} = usePaper();
   const earlier = useAppSelector(
     state => selectEarlierDues(state, bill.patientId, bill.date),
     shallowEqual,
@@ -35,18 +38,22 @@ export const usePayForm = (bill: ShownBill, onTaken: (isSettled: boolean) => voi
 
   /** This bill first, then the earlier ones from the oldest. */
   const pay = async (bills: ShownBill[], amount: number, method: PaymentMethod) => {
-    const numbers = [];
+    const taken = [];
     let left = amount;
     for (const each of bills) {
       const share = Math.min(left, each.due);
       left -= share;
       if (share > 0) {
-        numbers.push((await addPayment(each, {amount: share, method, reason: ''}))?.receiptNumber);
+        taken.push(await addPayment(each, {amount: share, method, reason: ''}));
       }
     }
-    if (numbers.every(Boolean)) {
+    const numbers = taken.map(payment => payment?.receiptNumber);
+    if (taken[0] && numbers.every(Boolean)) {
+      const receipt = receiptOf({...bill, id: taken[0].billId});
       const values = {amount: formatMoney(amount, bill.currency), number: numbers.join(', ')};
-      toaster.about(bill.patientName).success(t('pay.received', values));
+      toaster
+        .about(bill.patientName)
+        .success(t('pay.received', values), {label: t('print'), onPress: () => print(receipt)});
     }
   };
 

@@ -5,6 +5,7 @@ import {describe, expect, test} from 'vitest';
 
 import {shiftDate} from '../../../contract/rules/calendar';
 import {starterItem} from '../../../dev/starterItem';
+import {readPdf} from '../../support/readPdf';
 import {serverForFile} from '../../support/serverForFile';
 
 const server = await serverForFile();
@@ -182,6 +183,19 @@ describe("a visit's bill", () => {
 });
 
 describe('payments', () => {
+  test.each(['page', 'slip'])('a patient gets their receipt as a %s', async paper => {
+    const {patient, linkPatient, newBill, pay} = await openClinic();
+    const bill = await newBill(0, {lines: [{name: '#x *Gauze* $1', amount: 30050}]});
+    await pay(bill, 20000, {method: 'upi'});
+    const own = await linkPatient(patient);
+    const {text} = await readPdf(
+      (await own.call('get', `/bills/${bill.id}/pdf?paper=${paper}`)).bytes,
+    );
+    for (const part of ['#x *Gauze* $1', '₹300.50', 'Receipt 1', 'UPI', 'Due', '₹100.50']) {
+      expect(text).toContain(part);
+    }
+  });
+
   test('refunds sent at once never exceed what was paid, and leave no gap', async () => {
     const {desk, newBill, pay} = await openClinic();
     const bill = await newBill(30000);
