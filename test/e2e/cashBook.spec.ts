@@ -12,12 +12,24 @@ const seesFigures = async (user, figures) => {
 };
 
 test('a day at the desk tallies', async ({clinic, openAs}) => {
-  const desk = userOn(await openAs(clinic.desk, {path: 'fees', ...WIDE}));
+  const desk = userOn(await openAs(clinic.desk, WIDE));
   const checkIn = async name =>
     clinic.desk.post('/waitlist/checkin', {
       patientId: (await clinic.addPatient({name})).id,
       doctorId: clinic.doctor.id,
     });
+
+  await test.step('with no fee, the desk sees and asks for nothing', async () => {
+    await desk.sees('Doctor A');
+    await expect(desk.find('button', 'Cash book')).toBeHidden();
+    await desk.openTab('Admin');
+    await desk.press('Fees');
+    const requested = await desk.page.evaluate(() =>
+      performance.getEntriesByType('resource').map(({name}) => new URL(name).pathname),
+    );
+    expect(requested).toContain('/queue');
+    expect(requested.filter(path => /^\/(bills|cashbook)/.test(path))).toEqual([]);
+  });
 
   await test.step('the admin sets a fee and a price', async () => {
     await desk.press(/^Doctor A/);

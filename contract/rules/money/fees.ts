@@ -2,7 +2,7 @@ import type {BillLine, FeeKind} from '../../schemas/bills';
 import type {DoctorFee, Fees, FeesChange} from '../../schemas/fees';
 import {daysBetween} from '../calendar';
 
-export const NO_FEES: Fees = {doctors: [], prices: [], upiId: null};
+const NO_FEES: Fees = {doctors: [], prices: [], upiId: null};
 
 /** The key of a bill's line for the doctor's fee. */
 export const FEE_KEY = 'fee';

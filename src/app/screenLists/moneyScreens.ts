@@ -13,7 +13,7 @@ export const moneyScreens: ScreenEntry[] = [
     load: () => import('../../screens/staff/CashBookScreen').then(m => m.CashBookScreen),
     path: 'cash-book',
     titleKey: 'bills:cashBook.title',
-    audience: ['staff', 'admin'],
+    audience: ['doctor', 'staff'],
   },
   {
     name: 'PatientBills',

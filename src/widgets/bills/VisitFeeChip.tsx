@@ -6,14 +6,17 @@ import type {Visit} from '../../../contract/schemas/visits';
 import {estimateBill} from '../../features/api/bills/selectBills';
 import {useBillOfVisit, useHasFees} from '../../features/api/bills/useBills';
 import {useClinic} from '../../features/api/clinic/useClinic';
-import {selectQueue} from '../../features/api/queue/selectQueue';
+import {selectOpenFrom, selectQueue} from '../../features/api/queue/selectQueue';
 import {useAppSelector} from '../../features/redux/hooks';
 import {Chip} from '../../shared/ui/Chip';
 import {BillSheets} from './BillSheets';
 import {useOpenBill} from './openBill';
 import {useBillText} from './useBillText';
 
-type VisitFeeChipProps = {visit: Pick<Visit, 'id' | 'doctorId' | 'date'>; patient: Patient};
+type VisitFeeChipProps = {
+  visit: Pick<Visit, 'id' | 'doctorId' | 'date' | 'status'>;
+  patient: Patient;
+};
 
 const FeeChip = ({visit, patient}: VisitFeeChipProps) => {
   const {t} = useTranslation('bills');
@@ -24,7 +27,10 @@ const FeeChip = ({visit, patient}: VisitFeeChipProps) => {
     state => selectQueue(state).find(({visitId}) => visitId === visit.id)?.date ?? visit.date,
   );
   const keys = {patientId: patient.id, doctorId: visit.doctorId, date};
-  const bill = useBillOfVisit(keys) ?? (clinic && estimateBill(clinic, keys, patient));
+  // An earlier visit may have a settled bill that the device does not keep.
+  const isUnderWay = date >= useAppSelector(selectOpenFrom) && visit.status === 'open';
+  const bill =
+    useBillOfVisit(keys) ?? (clinic && isUnderWay && estimateBill(clinic, keys, patient));
   if (!bill) {
     return null;
   }

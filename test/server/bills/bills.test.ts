@@ -188,7 +188,7 @@ describe('payments', () => {
     const bill = await newBill(0, {lines: [{name: '#x *Gauze* $1', amount: 30050}]});
     await pay(bill, 20000, {method: 'upi'});
     const own = await linkPatient(patient);
-    const {text} = await readPdf(
+    const [{text}] = await readPdf(
       (await own.call('get', `/bills/${bill.id}/pdf?paper=${paper}`)).bytes,
     );
     for (const part of ['#x *Gauze* $1', '₹300.50', 'Receipt 1', 'UPI', 'Due', '₹100.50']) {

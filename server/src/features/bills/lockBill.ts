@@ -26,7 +26,7 @@ const keepQuotedFee = (call: TeamCall, bill: BillRow, {fee}: BilledVisit) => {
 };
 
 /** The visit's one bill, locked. If there is none, it is made. */
-export const lockBillOfVisit = async (call: TeamCall, visit: BilledVisit, newId?: string) => {
+const lockBillOfVisit = async (call: TeamCall, visit: BilledVisit, newId: string) => {
   const {patientId, doctorId, date, fee} = visit;
   const dayBills = await lockVisitBills(call, visit);
   const own = dayBills.find(bill => bill.doctorId === doctorId);

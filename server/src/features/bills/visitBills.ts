@@ -9,7 +9,7 @@ import {feeLines} from './feeLines';
 import {type BillingWork, insertBill, updateBill} from './saveBill';
 import {type BillRow, bills} from './tables';
 
-export type PatientDay = {patientId: string; date: string};
+type PatientDay = {patientId: string; date: string};
 
 /** `isBillable`: the patient is waiting for this doctor, is with them or was seen by them. */
 type Attendance = {doctorId: string; visitId: string | null; isBillable: boolean};

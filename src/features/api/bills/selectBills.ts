@@ -50,13 +50,13 @@ export const estimateBill = (
   });
 };
 
-/** Cancels the bills that an unsent no-show, removal or transfer will cancel. */
-const cancelLeavers = (bills: readonly ShownBill[], entries: ShownEntry[]) => {
-  const left = new Set(entries.filter(entry => entry.isUnsent).map(visitKeyOf));
-  entries.filter(({status}) => isBillable(status)).forEach(entry => left.delete(visitKeyOf(entry)));
+/** Cancels or restores the bills that an unsent no-show, removal, transfer or return will. */
+const followUnsentMoves = (bills: readonly ShownBill[], entries: ShownEntry[]) => {
+  const moved = new Set(entries.filter(entry => entry.isUnsent).map(visitKeyOf));
+  const billable = new Set(entries.filter(({status}) => isBillable(status)).map(visitKeyOf));
   return bills.map(bill =>
-    bill.isForVisit && !bill.visitId && left.has(visitKeyOf(bill))
-      ? withSums({...bill, isCancelled: true})
+    moved.has(visitKeyOf(bill)) && !bill.visitId && findBillOfVisit(bills, bill) === bill
+      ? withSums({...bill, isCancelled: !billable.has(visitKeyOf(bill))})
       : bill,
   );
 };
@@ -94,7 +94,7 @@ const selectKnownBills = createSelector(
   (todays, duePages = [], writes, entries, clinic, findPatient) => {
     const stored = [...duePages.flatMap(page => page.items), ...(todays ?? [])];
     const distinct = [...new Map(stored.map(bill => [bill.id, bill])).values()];
-    let bills = cancelLeavers(billsApi.pending.apply(distinct, writes), entries);
+    let bills = followUnsentMoves(billsApi.pending.apply(distinct, writes), entries);
     const billed = new Set(bills.filter(bill => bill.isForVisit).map(visitKeyOf));
     // Someone seen before the clinic set its fees owes nothing.
     const lacksBill = (entry: ShownEntry) =>
@@ -125,7 +125,7 @@ const selectByPatient = createSelector([selectBills], bills => {
   return byPatient;
 });
 
-export const selectBillsOf = (state: RootState, patientId: string) =>
+const selectBillsOf = (state: RootState, patientId: string) =>
   selectByPatient(state).get(patientId) ?? NO_BILLS;
 
 export const selectBillOfVisit = (state: RootState, visit: VisitKeys) =>
