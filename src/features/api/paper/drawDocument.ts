@@ -31,11 +31,16 @@ export const drawDocument =
   async (dispatch, getState, {http}) => {
     const {request, prepare} = document;
     await (prepare && dispatch(prepare));
+    const fetchPdf = async (timeoutMs?: number) =>
+      (await http({...request, params: {...request.params, use}, wantsFile: true, timeoutMs})).data;
     if (await isServerCurrent(getState)) {
       try {
-        const params = {...request.params, use};
-        return (await http({...request, params, wantsFile: true, timeoutMs: PATIENCE_MS})).data;
+        return await fetchPdf(PATIENCE_MS);
       } catch (error) {
+        // With nothing saved to fall back on, a slow line gets the usual time.
+        if (toApiError(error).code === 'timed_out' && !(await dispatch(document.readSaved))) {
+          return fetchPdf();
+        }
         if (!isTransient(toApiError(error))) {
           throw error;
         }
