@@ -8,6 +8,7 @@ import {addDemoClinic, DEMO_CLINIC_ID} from './demoClinic';
 import {seedAppointments} from './appointments';
 import {seedCentres} from './centres';
 import {seedCharts} from './charts';
+import {seedDogBite} from './dogBite';
 import {seedFollowUps} from './followUps';
 import {seedLabValues} from './labValues';
 import {seedMoney} from './money';
@@ -30,4 +31,5 @@ export const seedDemoOnce = async (target: SeedTarget & Pick<Services, 'inTransa
   await seedPastDays(demo);
   await seedAppointments(demo);
   await seedMoney(demo);
+  await seedDogBite(demo);
 };

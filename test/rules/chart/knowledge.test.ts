@@ -75,5 +75,5 @@ test('no default but a childhood vaccine raises anything for a well man with nor
     .filter(({defaultDose}) => defaultDose)
     .flatMap(product => Object.values(prescribe([product], {chart})).flat());
   const forChildren = knowledge.reasons['for-younger'].en;
-  expect(findings.filter(({values}) => values.reason !== forChildren)).toEqual([]);
+  expect(findings.filter(each => each.values.reason !== forChildren)).toEqual([]);
 });
