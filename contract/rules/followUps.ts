@@ -3,6 +3,8 @@ import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 
 import type {FollowUp} from '../schemas/followUps';
+import type {DoctorHours} from '../schemas/hours';
+import {firstWorkingDay} from './hours/sittings';
 
 /** Shortest first. */
 export const FOLLOW_UP_INTERVALS = {
@@ -20,8 +22,14 @@ export const FOLLOW_UP_INTERVAL_NAMES = Object.keys(FOLLOW_UP_INTERVALS) as Foll
 export const soonerOf = (one: FollowUpInterval, other = one) =>
   FOLLOW_UP_INTERVAL_NAMES.indexOf(one) < FOLLOW_UP_INTERVAL_NAMES.indexOf(other) ? one : other;
 
-export const dateAfter = (today: string, interval: FollowUpInterval) =>
+const dateAfter = (today: string, interval: FollowUpInterval) =>
   formatISO(add(parseISO(today), FOLLOW_UP_INTERVALS[interval]), {representation: 'date'});
+
+/** An interval that ends on a doctor's weekly day off is put off to their next day. Leave is not passed over. */
+export const dueDateAfter = (today: string, interval: FollowUpInterval, hours?: DoctorHours) => {
+  const date = dateAfter(today, interval);
+  return firstWorkingDay(hours && {...hours, leave: []}, date) ?? date;
+};
 
 export const isActiveFollowUp = ({status}: Pick<FollowUp, 'status'>) =>
   status === 'scheduled' || status === 'rescheduled';

@@ -47,7 +47,7 @@ test('the desk sets hours, books a caller, moves them for leave, and checks in w
   const due = await clinic.addPatient({name: 'Ravi Nair'});
   await desk.post('/followups', {patientId: due.id, doctorId: doctor.id, dueDate: today});
   await user.page.goto('waitlist');
-  const taps = ['Arrived: Meena Joshi'];
+  const taps = ['Check in Meena Joshi'];
   await user.press(...taps);
   await user.sees(/Meena Joshi.* token 1/i);
   expectActions('Check in someone who is expected', taps.length, 1);

@@ -47,8 +47,10 @@ export const sessionSlice = createSlice({
   selectors: {
     selectMember: state => state.member,
     selectClinic: state => state.clinic,
+    selectHours: (state, doctorId?: string) =>
+      state.clinic?.doctors.find(({id}) => id === doctorId)?.hours,
   },
 });
 
 export const {sessionOpening, sessionOpened, sessionClosed} = sessionSlice.actions;
-export const {selectMember, selectClinic} = sessionSlice.selectors;
+export const {selectMember, selectClinic, selectHours} = sessionSlice.selectors;

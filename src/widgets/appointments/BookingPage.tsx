@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {shiftDate} from '../../../contract/rules/calendar';
 import {worksOn} from '../../../contract/rules/hours/sittings';
@@ -10,6 +11,7 @@ import {type ApiError, toApiError} from '../../features/http/apiError';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
+import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
@@ -87,7 +89,7 @@ export const BookingPage = ({booking, doctors, refusal}: BookingPageProps) => {
           />
         </>
       }>
-      <Card variant="form">
+      <Card variant="form" style={styles.card}>
         <ChoiceChips
           isCompact
           label={t('fields.doctor')}
@@ -115,3 +117,5 @@ export const BookingPage = ({booking, doctors, refusal}: BookingPageProps) => {
     </ScrollScreen>
   );
 };
+
+const styles = StyleSheet.create({card: {gap: space.md}});

@@ -8,6 +8,7 @@ import {space} from '../../shared/theme/metrics';
 import {Checkbox} from '../../shared/ui/Checkbox';
 import {IconButton} from '../../shared/ui/IconButton';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {TagRow} from '../../shared/ui/TagRow';
 import {CallButton} from '../patients/CallButton';
 
 type DisplacedRowProps = {
@@ -44,15 +45,17 @@ export const DisplacedRow = ({
         {!!phone && <CallButton name={name} phone={phone} />}
         <IconButton icon={Ellipsis} label={t('displaced.more', {name})} onPress={onMore} />
       </View>
-      <StatusTag
-        tone={proposal ? (isChecked ? 'accent' : 'neutral') : 'warning'}
-        label={
-          proposal
-            ? t('displaced.to', {when: slot(proposal), doctor: proposedDoctorName})
-            : t('displaced.noRoom')
-        }
-      />
-      {!phone && <StatusTag tone="warning" label={t('displaced.noPhone')} />}
+      <TagRow>
+        <StatusTag
+          tone={proposal ? (isChecked ? 'accent' : 'neutral') : 'warning'}
+          label={
+            proposal
+              ? t('displaced.to', {when: slot(proposal), doctor: proposedDoctorName})
+              : t('displaced.noRoom')
+          }
+        />
+        {!phone && <StatusTag tone="warning" label={t('displaced.noPhone')} />}
+      </TagRow>
     </View>
   );
 };

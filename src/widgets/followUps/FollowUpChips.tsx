@@ -45,7 +45,7 @@ export const FollowUpChips = (target: FollowUpTarget) => {
 
   return (
     <>
-      <IntervalChips dueDate={current?.dueDate} onChoose={handleChoose}>
+      <IntervalChips doctorId={target.doctorId} dueDate={current?.dueDate} onChoose={handleChoose}>
         <Chip
           isCompact
           icon={CalendarDays}

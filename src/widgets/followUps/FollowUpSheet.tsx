@@ -4,7 +4,8 @@ import {worksOn} from '../../../contract/rules/hours/sittings';
 import {dateInput} from '../../../contract/schemas/common';
 import {type FollowUp, followUpForm} from '../../../contract/schemas/followUps';
 import {useToday} from '../../features/clock/useClock';
-import {useSession} from '../../features/session/useSession';
+import {useAppSelector} from '../../features/redux/hooks';
+import {selectHours} from '../../features/session/sessionSlice';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
 import {FormDateField} from '../forms/FormDateField';
@@ -26,7 +27,7 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
   const today = useToday();
   const {setDate, change, confirmCancel} = useFollowUpActions();
   const {canGiveTime, chooseTime} = useFollowUpTime();
-  const hours = useSession().clinic?.doctors.find(({id}) => id === target.doctorId)?.hours;
+  const hours = useAppSelector(state => selectHours(state, target.doctorId));
   const title = t(current ? 'actions.reschedule' : 'title');
   const form = useAppForm({
     schema: followUpForm(today),
@@ -52,6 +53,7 @@ export const FollowUpSheet = ({current, onClose, ...target}: FollowUpSheetProps)
       form={form}
       isDirty={Object.keys(form.formState.dirtyFields).length > 0}>
       <IntervalChips
+        doctorId={target.doctorId}
         dueDate={chosenDate}
         onChoose={date => form.setValue('dueDate', date, {shouldValidate: true})}
       />

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {dateAfter} from '../../../contract/rules/followUps';
+import {dueDateAfter} from '../../../contract/rules/followUps';
 import {usualCentre} from '../../../contract/rules/usualCentre';
 import type {Centre} from '../../../contract/schemas/centres';
 import {selectLastCentreId, selectTestCentres} from '../../features/api/centres/useCentres';
@@ -12,6 +12,7 @@ import {clinicToday} from '../../features/clock/serverTime';
 import {enqueue} from '../../features/outbox/outboxActions';
 import type {NewWrite} from '../../features/outbox/write';
 import type {AppThunk} from '../../features/redux/storeTypes';
+import {selectHours} from '../../features/session/sessionSlice';
 
 /** A centre of null is any lab. */
 export type Referral = {centre: Centre | null; tests: PlannedTest[]};
@@ -51,7 +52,8 @@ export const sendPlan =
       );
     if (followUp) {
       const doctorId = state.session.member?.id ?? '';
-      const dueDate = dateAfter(clinicToday(state), followUp.interval);
+      const hours = selectHours(state, state.session.member?.id);
+      const dueDate = dueDateAfter(clinicToday(state), followUp.interval, hours);
       writes.push(setFollowUp({...subject, id: followUp.id, doctorId, dueDate, note: ''}));
     }
     const [first, ...more] = writes;

@@ -49,7 +49,7 @@ const ExpectedList = ({rows}: {rows: Expected[]}) => {
   const lateLast = [...rows].sort((a, b) => Number(isLate(a)) - Number(isLate(b)));
   const shown = isWide || isExpanded ? lateLast : lateLast.slice(0, SHOWN_ON_PHONE);
 
-  const handleArrived = (row: Expected) =>
+  const handleCheckIn = (row: Expected) =>
     dispatch(loadPatient(row.patientId)).then(
       patient => checkIn(patient, row.doctorId, row),
       toaster.about(row.patientName).problem,
@@ -70,9 +70,9 @@ const ExpectedList = ({rows}: {rows: Expected[]}) => {
               <Button
                 isCompact
                 variant="tint"
-                label={t('expected.arrived')}
-                accessibilityLabel={t('expected.arrivedOf', {name: row.patientName})}
-                onPress={() => handleArrived(row)}
+                label={t('expected.checkIn')}
+                accessibilityLabel={t('expected.checkInOf', {name: row.patientName})}
+                onPress={() => handleCheckIn(row)}
               />
             }>
             {isLate(row) && <StatusTag tone="warning" label={t('expected.late')} />}

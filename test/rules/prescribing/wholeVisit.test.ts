@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 
 import {conditionIdsOf} from '../../../contract/rules/chart/readConditions';
-import {dateAfter, soonerOf} from '../../../contract/rules/followUps';
+import {dueDateAfter, soonerOf} from '../../../contract/rules/followUps';
 import {usualCentre} from '../../../contract/rules/usualCentre';
 import {offerDiagnoses} from '../../../contract/rules/visits/offerDiagnoses';
 import {adviceList, diagnosisList} from '../../../contract/rules/visits/textList';
@@ -21,13 +21,15 @@ test.each([
 });
 
 test('a diagnosis added after a denied one still counts in the checks', () => {
-  expect(conditionIdsOf(diagnosisList.add('No h/o diabetes', 'Asthma'), safetyKnowledge)).toContain('asthma');
+  expect(conditionIdsOf(diagnosisList.add('No h/o diabetes', 'Asthma'), safetyKnowledge)).toContain(
+    'asthma',
+  );
 });
 
 test('two groups give each line of advice once, and the sooner follow-up', () => {
   expect(adviceList.add('Rest\n', 'rest\nFluids')).toBe('Rest\nFluids');
   expect(soonerOf('threeMonths', 'threeDays')).toBe('threeDays');
-  expect(dateAfter('2026-11-30', 'threeMonths')).toBe('2027-02-28');
+  expect(dueDateAfter('2026-11-30', 'threeMonths')).toBe('2027-02-28');
 });
 
 test.each([
