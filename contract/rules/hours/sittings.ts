@@ -7,7 +7,7 @@ const JOIN_OPENS_MIN = 60;
 export const SEARCH_DAYS = 400;
 
 /** What the clinic's clock shows: `YYYY-MM-DD` and `HH:MM`. */
-export type ClockTime = {date: string; time: string};
+type ClockTime = {date: string; time: string};
 
 /** A doctor with no hours and no leave has none. */
 type Hours = DoctorHours | undefined;
@@ -23,7 +23,7 @@ export const toTime = (minutes: number) =>
   [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
 
 /** 1 is Monday. */
-export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
+const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
 
 export const hasSittings = (hours: Hours) => Boolean(hours?.weekly.length);
 

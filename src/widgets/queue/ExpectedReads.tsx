@@ -20,7 +20,9 @@ export const ExpectedReads = () => {
     followUpsApi.useFollowUpsInfiniteQuery({view: 'upcoming'}, {selectFromResult: pickShownPages}),
   );
 
-  useEffect(() => void loadBooked?.(), [booked, loadBooked]);
+  useEffect(() => {
+    loadBooked?.();
+  }, [booked, loadBooked]);
   useEffect(() => {
     if (upcoming?.at(-1)?.dueDate === date) {
       loadUpcoming?.();

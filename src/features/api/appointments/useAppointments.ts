@@ -28,7 +28,9 @@ export const useAppointments = (filter: Filter | undefined) => {
   const {loadMore, items} = source;
   const rows = usePendingRows(appointmentsApi.pending, items, patientId);
   useReportViews('appointment', date ?? patientId ?? '', items);
-  useEffect(() => void loadMore?.(), [loadMore, items]);
+  useEffect(() => {
+    loadMore?.();
+  }, [loadMore, items]);
 
   const known = useMemo(
     () =>
