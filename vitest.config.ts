@@ -7,6 +7,7 @@ export default defineConfig({
     setupFiles: ['test/support/setClock.ts'],
     // Files share loaded modules, which is most of their start-up time; each has its own database.
     isolate: false,
+    experimental: {fsModuleCache: true, fsModuleCachePath: '.cache/vitest/modules'},
     maxWorkers: 2,
     testTimeout: 90_000,
     hookTimeout: 60_000,
