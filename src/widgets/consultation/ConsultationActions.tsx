@@ -24,6 +24,7 @@ import {useKeptSheet} from '../forms/useReopen';
 import {OrderTestSheet} from '../orders/OrderTestSheet';
 import {hasFinalised} from './FinalisedInVisit';
 import {FinishButtons} from './FinishButtons';
+import {PlanSummary} from './PlanSummary';
 import {SheetButtons} from './SheetButtons';
 
 type ConsultationActionsProps = {
@@ -85,6 +86,7 @@ export const ConsultationActions = ({
         </View>
       )}
       {children}
+      {hasTwoPanes && <PlanSummary visitId={visit.id} />}
       {hasSheet && <SheetButtons {...subject} />}
       {hasTwoPanes && (
         <View style={styles.row}>

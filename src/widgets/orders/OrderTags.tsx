@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {OPEN_ORDER_STATUSES, type OrderStatus} from '../../../contract/schemas/orders';
 import type {ListedOrder} from '../../features/api/orders/ordersApi';
+import {useIsOffline} from '../../features/redux/hooks';
 import type {Tone} from '../../shared/theme/colors';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {WillSendTag} from '../outbox/WillSendTag';
@@ -18,11 +19,15 @@ export const OrderTags = ({
 }: {
   order: ListedOrder;
 }) => {
-  const {t} = useTranslation('centres');
+  const {t} = useTranslation(['centres', 'records']);
+  const isOffline = useIsOffline();
   return (
     <>
       <StatusTag tone={TONES[status]} label={t(`statuses.${status}`)} />
-      {isUnsent && <WillSendTag />}
+      {isUnsent && isOffline && <WillSendTag />}
+      {isUnsent && !isOffline && (
+        <StatusTag tone="warning" label={t('records:prescription.states.sending')} />
+      )}
       {isUnlinked && OPEN_ORDER_STATUSES.includes(status) && (
         <StatusTag tone="danger" label={t('order.unlinked')} />
       )}
