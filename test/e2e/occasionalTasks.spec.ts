@@ -19,7 +19,7 @@ test('a doctor with the admin flag does the desk’s work too', async ({clinic, 
   for (const [row, words] of [
     ['Waitlist and check-in', 'Position 1'],
     ['Follow-ups', 'Overdue'],
-    ['Shared medicine groups', 'A group adds up to 20 medicines'],
+    ['Shared medicine groups', 'One tap on a group drafts up to 20 medicines'],
     ['own medicines', 'Add the brands'],
     ['Waiting-room display', 'Show the queue on a TV'],
   ]) {

@@ -34,15 +34,30 @@ const openFirstToken = async ({doctor, desk, addPatient}, openAs, options = {}) 
 };
 
 for (const line of ['online', 'offline']) {
-  test(`a group drafts the visit, and ${line} two taps send, print and call the next patient @actions`, async ({clinic, openAs}) => {
+  test(`a group drafts the visit, and ${line} two taps send, print and call the next patient @actions`, async ({
+    clinic,
+    openAs,
+  }) => {
     const isOffline = line === 'offline';
     const lab = await clinic.addCentre('lab');
     await clinic.doctor.post('/groups', {...REVIEW, items: [PARACETAMOL]});
     await clinic.doctor.patch('/me', {alwaysPrints: true});
-    const {screen, read, expectPrints} = await openFirstToken(clinic, openAs, isOffline ? {serviceWorkers: 'allow'} : WIDE);
+    const {screen, read, expectPrints} = await openFirstToken(
+      clinic,
+      openAs,
+      isOffline ? {serviceWorkers: 'allow'} : WIDE,
+    );
     const {page} = screen;
     if (isOffline) {
-      await goOffline(page, ['medicines/head', 'knowledge', 'patients/head', '/groups', '/centres', '/queue', '/visits']);
+      await goOffline(page, [
+        'medicines/head',
+        'knowledge',
+        'patients/head',
+        '/groups',
+        '/centres',
+        '/queue',
+        '/visits',
+      ]);
     }
 
     await screen.tap('Review');
@@ -59,7 +74,11 @@ for (const line of ['online', 'offline']) {
     await screen.tap('Finish, call 2: Bina Shah');
     await expect(page.getByRole('heading', {name: 'Bina Shah'})).toBeVisible();
     await expectPrints(1);
-    expectActions(`Send, print and call the next patient${isOffline ? ', offline' : ''}`, screen.actions, 2);
+    expectActions(
+      `Send, print and call the next patient${isOffline ? ', offline' : ''}`,
+      screen.actions,
+      2,
+    );
 
     if (sheet) {
       const [{text}] = await readPdf(await (await sheet).body());
@@ -68,14 +87,19 @@ for (const line of ['online', 'offline']) {
     await page.context().setOffline(false);
     await expect
       .poll(() => read('/visits'))
-      .toMatchObject([{status: 'done', advice: 'Walk every day\nCheck your feet', printsDiagnosis: true}]);
+      .toMatchObject([
+        {status: 'done', advice: 'Walk every day\nCheck your feet', printsDiagnosis: true},
+      ]);
     expect(await read('/orders')).toHaveLength(2);
     expect((await lab.get('/orders')).items).toMatchObject([{testType: 'HbA1c'}]);
     expect(await read('/followups')).toHaveLength(1);
   });
 }
 
-test('Finish asks about drafted tests, and one for any lab waits until its value is typed', async ({clinic, openAs}) => {
+test('Finish asks about drafted tests, and one for any lab waits until its value is typed', async ({
+  clinic,
+  openAs,
+}) => {
   await clinic.doctor.post('/groups', {...REVIEW, items: [], tests: ['HbA1c']});
   const {screen, read, expectPrints} = await openFirstToken(clinic, openAs);
   for (const item of [PARACETAMOL, CETIRIZINE]) {

@@ -9,6 +9,7 @@ import {useReportViews} from '../../features/api/audit/useReportViews';
 import {useHasLetters} from '../../features/api/letters/useLetters';
 import {useHistory} from '../../features/api/prescriptions/useHistory';
 import {usePatientVisits} from '../../features/api/visits/useVisits';
+import {useLayout} from '../../shared/theme/useLayout';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {LettersCard} from '../letters/LettersCard';
 import {VisitCard} from '../visits/VisitCard';
@@ -29,13 +30,16 @@ export const HistoryList = memo(({patientId, openVisitId, header, onRepeat}: His
   const visits = usePatientVisits(patientId);
   const hasLetters = useHasLetters(patientId);
   useReportViews('visit', patientId, visits.stored);
+  // On a wide screen, the open visit's own prescriptions are in the draft's column.
+  const besideId = useLayout().hasTwoPanes ? openVisitId : undefined;
   const cards = useMemo(() => {
     const earlier = visits.known.filter(
       ({id, status, diagnosis, notes}) =>
         id !== openVisitId && (status === 'done' || diagnosis || notes),
     );
-    return listHistory(history.known, earlier, !!history.loadMore);
-  }, [history.known, history.loadMore, visits.known, openVisitId]);
+    const prescriptions = history.known.filter(({visitId}) => visitId !== besideId);
+    return listHistory(prescriptions, earlier, !!history.loadMore);
+  }, [history.known, history.loadMore, visits.known, openVisitId, besideId]);
 
   const renderCard = ({id, prescription, visit}: (typeof cards)[number]) =>
     prescription ? (
@@ -64,7 +68,7 @@ export const HistoryList = memo(({patientId, openVisitId, header, onRepeat}: His
           {isOnlyQueued && cards.filter(card => card.prescription).map(renderCard)}
         </>
       }
-      empty={{icon: Pill, text: t('history.empty')}}
+      empty={{icon: Pill, text: t(besideId ? 'notes.empty' : 'history.empty')}}
       notSavedText={t('history.notSaved')}
     />
   );

@@ -164,7 +164,8 @@ describe('reports', () => {
 });
 
 describe('orders for any lab', () => {
-  const attach = (person, fields) => person.post('/reports', uploadForm(REPORT_PDF, 'a.pdf', fields));
+  const attach = (person, fields) =>
+    person.post('/reports', uploadForm(REPORT_PDF, 'a.pdf', fields));
 
   test('one waits under Orders, and no centre sees or answers it', async () => {
     const {doctor, lab, order} = await start();
@@ -202,7 +203,10 @@ describe('orders for any lab', () => {
     }
     await order({testType: 'ESR'});
     const patientId = patient.id;
-    const values = ['Glycated haemoglobin', 'Haemoglobin', 'ESR'].map(test => ({test, value: '11'}));
+    const values = ['Glycated haemoglobin', 'Haemoglobin', 'ESR'].map(test => ({
+      test,
+      value: '11',
+    }));
     await desk.post('/observations/batch', {patientId, values});
     await desk.post('/observations', {patientId, test: 'TSH', value: '2', takenOn: '2024-03-05'});
     await attach(desk, {patientId, title: 'ecg'});
@@ -218,7 +222,9 @@ describe('orders for any lab', () => {
     ];
     for (const paper of papers) {
       await expect(attach(desk, {...paper, title: 'CBC'})).rejects.toThrow('403');
-      await expect(desk.post('/observations', {...paper, test: 'ESR', value: '9'})).rejects.toThrow('403');
+      await expect(desk.post('/observations', {...paper, test: 'ESR', value: '9'})).rejects.toThrow(
+        '403',
+      );
     }
   });
 });

@@ -148,7 +148,12 @@ describe('groups and habits', () => {
 
   test('a group carries the rest of a visit, and a save that leaves it out keeps it', async () => {
     const {doctor} = await consult();
-    const extras = {diagnosis: 'Diabetes', tests: ['HbA1c'], advice: 'Walk', followUpInterval: 'threeMonths'};
+    const extras = {
+      diagnosis: 'Diabetes',
+      tests: ['HbA1c'],
+      advice: 'Walk',
+      followUpInterval: 'threeMonths',
+    };
     const {id} = await doctor.post('/groups', {name: 'Review', items: [], ...extras});
     await doctor.post('/groups', {id, name: 'Review', items: [PARACETAMOL]});
     expect((await doctor.get('/groups')).items).toMatchObject([{items: [PARACETAMOL], ...extras}]);

@@ -85,3 +85,12 @@ test('an allergy that 1.1.0 flagged after sending becomes a late warning', async
   expect(lateAllergies).toEqual([{medicineId: items[0].medicineId, allergy: 'Sulfa'}]);
   expect(lateWarnings).toMatchObject([{kind: 'allergy', values: {medicine: items[0].name}}]);
 });
+
+test('a diagnosis that 1.1.0 stored stays off the sheet', async () => {
+  const {doctor} = await openRelease('1.1.0', `update public.visits set diagnosis = 'Depression';`);
+  const [{visitId}] = (await doctor.get('/prescriptions')).items;
+  expect(await doctor.patch(`/visits/${visitId}`, {advice: 'Rest'})).toMatchObject({
+    diagnosis: 'Depression',
+    printsDiagnosis: false,
+  });
+});
