@@ -50,6 +50,7 @@ export const PayButton = ({entry}: {entry: ShownEntry}) => {
 const styles = StyleSheet.create({
   target: {
     minWidth: PAY_BUTTON_WIDTH,
+    marginLeft: space.xs,
     minHeight: sizes.target,
     justifyContent: 'center',
     borderRadius: radii.pill,
