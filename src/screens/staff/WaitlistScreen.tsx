@@ -39,7 +39,7 @@ const Waitlist = () => {
   const source = useQueueSource();
   const getStarted = useGetStartedAction();
   const lines = useAppSelector(selectLines);
-  const layout = useRowLayout(lines.length, hasFees);
+  const layout = useRowLayout(lines.length);
   const {scroller, onScroll, renderDepth} = useScroller();
   const [isDragging, setIsDragging] = useState(false);
   const refreshControl = useRefreshControl(source.refresh, !isDragging);

@@ -15,8 +15,6 @@ import {Text} from '../../shared/ui/Text';
 import {useOpenBill} from './openBill';
 import {useBillText} from './useBillText';
 
-export const PAY_BUTTON_WIDTH = 64;
-
 const BillButton = ({bill}: {bill: ShownBill}) => {
   const {t} = useTranslation('bills');
   const openBill = useOpenBill();
@@ -49,7 +47,7 @@ export const PayButton = ({entry}: {entry: ShownEntry}) => {
 
 const styles = StyleSheet.create({
   target: {
-    minWidth: PAY_BUTTON_WIDTH,
+    minWidth: 64,
     marginLeft: space.xs,
     minHeight: sizes.target,
     justifyContent: 'center',

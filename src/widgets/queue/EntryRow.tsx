@@ -138,7 +138,15 @@ export const EntryRow = memo(
             </Text>
           ),
           marks: marks.length > 0 && marks,
-          status: <EntryStatus {...place} entry={entry} layout={layout} style={sized.status} />,
+          status: (
+            <EntryStatus
+              {...place}
+              entry={entry}
+              layout={layout}
+              isTight={takesPayment}
+              style={sized.status}
+            />
+          ),
         })}
       </RowFrame>
     );

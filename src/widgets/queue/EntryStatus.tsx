@@ -23,15 +23,24 @@ export type Place = {peopleAhead?: number; calledAt?: string | null};
 type EntryStatusProps = Place & {
   entry: ShownEntry;
   layout: RowLayout;
+  /** Beside a pay button, two lines have no room for the word "Waiting". */
+  isTight: boolean;
   style?: StyleProp<TextStyle>;
 };
 
-export const EntryStatus = ({entry, layout, peopleAhead, calledAt, style}: EntryStatusProps) => {
+export const EntryStatus = ({
+  entry,
+  layout,
+  isTight,
+  peopleAhead,
+  calledAt,
+  style,
+}: EntryStatusProps) => {
   const {t} = useTranslation('queue');
   const {status, joiningKey} = entry;
   const isWaiting = status === 'waiting';
   const since = isActive(entry) && (isWaiting ? entry.joinedAt : entry.calledAt);
-  const hasWord = !isWaiting || layout !== 'narrow';
+  const hasWord = !isWaiting || !(layout === 'narrow' || (layout === 'twoLines' && isTight));
 
   if (joiningKey && isWaiting) {
     return (
