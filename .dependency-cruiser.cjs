@@ -66,6 +66,7 @@ module.exports = {
     ...folderLayers('src/widgets', [
       'forms',
       'logo',
+      'toasts',
       'outbox',
       'notices',
       'documents',

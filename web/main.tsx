@@ -7,8 +7,8 @@ import {createBrowserDevice} from './device/createBrowserDevice';
 import {keepSheetsUnscrolled} from './keepSheetsUnscrolled';
 import {listenForControlKeys} from './listenForControlKeys';
 import {listenForShortcuts} from './listenForShortcuts';
+import {moveFocusBetweenLayers} from './moveFocusBetweenLayers';
 import {moveFocusBetweenScreens} from './moveFocusBetweenScreens';
-import {returnFocusFromModals} from './returnFocusFromModals';
 import {submitSheetsOnEnter} from './submitSheetsOnEnter';
 
 // Zod would try `new Function`, which the content security policy refuses and reports.
@@ -16,8 +16,8 @@ z.config({jitless: true});
 keepSheetsUnscrolled();
 listenForControlKeys();
 listenForShortcuts();
+moveFocusBetweenLayers();
 moveFocusBetweenScreens();
-returnFocusFromModals();
 submitSheetsOnEnter();
 // Two links can differ only in their fragments, and a browser then loads nothing by itself.
 window.addEventListener('hashchange', ({newURL}) => {

@@ -3,27 +3,16 @@ import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {LanguageProvider} from '../features/localisation/LanguageProvider';
-import {ConfirmHost, ConfirmProvider} from '../shared/ui/modals/ConfirmProvider';
-import {TopLayerProvider} from '../shared/ui/modals/TopLayer';
+import {ConfirmProvider} from '../shared/ui/modals/ConfirmProvider';
 import {ToasterProvider} from '../widgets/toasts/ToasterProvider';
-import {ToastHost} from '../widgets/toasts/ToastHost';
 
-const TOP_LAYER = (
-  <>
-    <ToastHost />
-    <ConfirmHost />
-  </>
-);
-
-/** Safe areas, translations, toasts and confirmation dialogs. */
+/** Safe areas, translations, and the toasts and questions that `ModalProvider` draws. */
 export const UiProviders = ({children}: {children: ReactNode}) => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>
     <StatusBar barStyle="dark-content" />
     <LanguageProvider>
       <ToasterProvider>
-        <ConfirmProvider>
-          <TopLayerProvider content={TOP_LAYER}>{children}</TopLayerProvider>
-        </ConfirmProvider>
+        <ConfirmProvider>{children}</ConfirmProvider>
       </ToasterProvider>
     </LanguageProvider>
   </SafeAreaProvider>

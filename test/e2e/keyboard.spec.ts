@@ -84,3 +84,31 @@ test('a whole visit is done by keyboard, beside the earlier ones', async ({clini
       status: 'done',
     });
 });
+
+test('the focus stays in the top layer, and returns as each one closes', async ({
+  clinic,
+  openAs,
+}) => {
+  const {id: patientId} = await clinic.addPatient();
+  await clinic.desk.post('/waitlist/checkin', {patientId, doctorId: clinic.doctor.id});
+  const {page, button, field, dialog} = consultationOn(await openAs(clinic.desk));
+  const weight = field('Weight (kg)');
+  const press = async (key, target) => {
+    await page.keyboard.press(key);
+    await expect(target).toBeFocused();
+  };
+
+  await button('Actions for Test Patient').press('Enter');
+  await dialog.getByRole('button', {name: /vitals/i}).press('Enter');
+  await weight.fill('70');
+  await press('Escape', button('Keep editing'));
+  await expect(dialog).toHaveAccessibleName('Discard what you entered?');
+  await press('Tab', button('Discard'));
+  await press('Tab', button('Keep editing'));
+  await press('Escape', weight);
+
+  await press('Escape', button('Keep editing'));
+  await press('Tab', button('Discard'));
+  await press('Enter', button('Actions for Test Patient'));
+  await expect(dialog).toHaveCount(0);
+});

@@ -5,6 +5,8 @@ import {Provider} from 'react-redux';
 import {rootReducer} from '../../src/app/store/rootReducer';
 import {UiProviders} from '../../src/app/UiProviders';
 import {DeviceProvider} from '../../src/shared/device/DeviceProvider';
+import {ModalProvider} from '../../src/shared/ui/modals/ModalProvider';
+import {ToastHost} from '../../src/widgets/toasts/ToastHost';
 import {createStandInDevice} from './createStandInDevice';
 
 /** Renders a control or a widget that needs no server and no session. */
@@ -13,7 +15,9 @@ export const renderInKit = async (element, device = createStandInDevice()) => {
   const wrapper = ({children}) => (
     <DeviceProvider device={device}>
       <Provider store={store}>
-        <UiProviders>{children}</UiProviders>
+        <UiProviders>
+          <ModalProvider toasts={<ToastHost />}>{children}</ModalProvider>
+        </UiProviders>
       </Provider>
     </DeviceProvider>
   );

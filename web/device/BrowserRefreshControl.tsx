@@ -28,10 +28,8 @@ export const BrowserRefreshControl = ({
   const {flex, flexGrow = flex ?? 1} = StyleSheet.flatten(style) ?? {};
   useHeaderRefresh(onRefresh, !TOUCH.matches);
 
-  const handleTouchStart = ({currentTarget, target, touches}: TouchEvent) => {
-    const list = currentTarget.firstElementChild;
-    // A sheet opened from a row sends its touches here too, though it is drawn elsewhere.
-    const isUnscrolled = list?.scrollTop === 0 && target instanceof Node && list.contains(target);
+  const handleTouchStart = ({currentTarget, touches}: TouchEvent) => {
+    const isUnscrolled = currentTarget.firstElementChild?.scrollTop === 0;
     startY.current = isUnscrolled ? touches[0]?.clientY : undefined;
   };
 

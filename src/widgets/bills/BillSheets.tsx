@@ -3,6 +3,7 @@ import {type ReactNode, useCallback, useState} from 'react';
 import {useReportViews} from '../../features/api/audit/useReportViews';
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useBill} from '../../features/api/bills/useBills';
+import {CarriedContext} from '../../shared/ui/modals/CarriedContext';
 import {useReopen} from '../forms/useReopen';
 import {ChangeBillSheet} from './ChangeBillSheet';
 import {NewBillSheet} from './NewBillSheet';
@@ -37,13 +38,13 @@ export const BillSheets = ({children}: {children: ReactNode}) => {
   useReopen<OpenedBill>(['bill'], setOpened);
 
   return (
-    <OpenBillContext value={open}>
+    <CarriedContext context={OpenBillContext} value={open}>
       {children}
       {opened?.task === 'create' ? (
         <NewBillSheet blank={opened.bill} onMade={open} onClose={() => setOpened(undefined)} />
       ) : (
         opened && <TaskSheet key={opened.bill.id} opened={opened} onChange={setOpened} />
       )}
-    </OpenBillContext>
+    </CarriedContext>
   );
 };

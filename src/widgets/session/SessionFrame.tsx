@@ -6,10 +6,14 @@ import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-c
 import {useSessionControl} from '../../features/session/useSession';
 import {colors} from '../../shared/theme/colors';
 import {TypingContext} from '../../shared/ui/fields/typingContext';
+import {ModalProvider} from '../../shared/ui/modals/ModalProvider';
 import {DroppedWriteToasts} from '../outbox/DroppedWriteToasts';
 import {StatusStrip} from '../outbox/StatusStrip';
 import {useStatusStrips} from '../outbox/useStatusStrips';
+import {ToastHost} from '../toasts/ToastHost';
 import {IdleWarning} from './IdleWarning';
+
+const TOASTS = <ToastHost />;
 
 /** Reports user input to the idle timer, and shows the outbox's status above every screen. */
 export const SessionFrame = ({children}: {children: ReactNode}) => {
@@ -33,14 +37,16 @@ export const SessionFrame = ({children}: {children: ReactNode}) => {
 
   return (
     <View style={styles.frame} {...inputHandlers}>
-      <View aria-live="polite" style={hasStrips && {paddingTop: insets.top}}>
-        {strips.map(strip => (
-          <StatusStrip key={strip.name} {...strip} />
-        ))}
-      </View>
-      <SafeAreaInsetsContext value={insetsBelow}>
-        <TypingContext value={noteActivity}>{children}</TypingContext>
-      </SafeAreaInsetsContext>
+      <TypingContext value={noteActivity}>
+        <ModalProvider toasts={TOASTS}>
+          <View aria-live="polite" style={hasStrips && {paddingTop: insets.top}}>
+            {strips.map(strip => (
+              <StatusStrip key={strip.name} {...strip} />
+            ))}
+          </View>
+          <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
+        </ModalProvider>
+      </TypingContext>
       <IdleWarning />
       <DroppedWriteToasts />
     </View>

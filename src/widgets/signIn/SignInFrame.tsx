@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import {radii, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {AboveKeyboard} from '../../shared/ui/screen/AboveKeyboard';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Text} from '../../shared/ui/Text';
 import {FormButtons} from '../forms/FormFooter';
@@ -42,7 +43,7 @@ export const SignInFrame = ({
   const problem = isUnreachable(form?.problem) ? t('connect') : form?.problem;
   const back = backAction ?? {label: t('common:actions.back'), onPress: navigation.goBack};
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, {paddingTop: top}]}>
+    <AboveKeyboard style={[styles.page, {paddingTop: top}]}>
       <KeyboardScrollView contentStyle={[styles.content, isWide && styles.wideContent]}>
         <Wordmark height={32} style={styles.wordmark} />
         <View
@@ -68,7 +69,7 @@ export const SignInFrame = ({
           )}
         </View>
       </KeyboardScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 

@@ -1,11 +1,12 @@
 import {useContext} from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {wordsOf} from '../../features/toasts/useToaster';
 import {sizes, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
-import {useIsOverModal} from '../../shared/ui/modals/TopLayer';
+import {IsInModalContext} from '../../shared/ui/modals/layers';
+import {AboveKeyboard} from '../../shared/ui/screen/AboveKeyboard';
 import {ToastListContext} from './ToasterProvider';
 import {ToastPill} from './ToastPill';
 
@@ -19,7 +20,7 @@ export const ToastHost = () => {
   const {toasts, dismiss} = useContext(ToastListContext);
   const {top, bottom} = useSafeAreaInsets();
   const {isWide} = useLayout();
-  const place = useIsOverModal()
+  const place = useContext(IsInModalContext)
     ? {marginTop: top + space.xs}
     : [
         styles.low,
@@ -28,13 +29,13 @@ export const ToastHost = () => {
       ];
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.list, isWide && styles.wide, place]}>
         {toasts.map(toast => (
           <ToastPill key={wordsOf(toast)} toast={toast} onDismiss={() => dismiss(toast)} />
         ))}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 

@@ -14,6 +14,7 @@ import {sizes, space} from '../../theme/metrics';
 import {typography} from '../../theme/typography';
 import {FieldPill} from './FieldPill';
 import {TypingContext} from './typingContext';
+import {useTypedValue} from './useTypedValue';
 
 const NUMBER_MODES: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
 
@@ -42,6 +43,7 @@ export const PillInput = ({
 }: PillInputProps) => {
   const [isFocused, setIsFocused] = useState(false);
   const noteTyping = useContext(TypingContext);
+  const [value, showTyped] = useTypedValue(input.value);
 
   return (
     <FieldPill icon={icon} isFocused={isFocused} isInvalid={isInvalid} style={style}>
@@ -54,8 +56,10 @@ export const PillInput = ({
         blurOnSubmit={false}
         placeholderTextColor={colors.secondary}
         {...input}
+        value={value}
         onChangeText={text => {
           noteTyping();
+          showTyped?.(text);
           input.onChangeText?.(NUMBER_MODES.includes(input.inputMode) ? toAsciiDigits(text) : text);
         }}
         onFocus={event => {

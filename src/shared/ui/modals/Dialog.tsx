@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect, useRef, useState} from 'react';
+import {type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, type View} from 'react-native';
 
@@ -25,8 +25,7 @@ type DialogProps = Question & {
   onClose: () => void;
 };
 
-/** The focus starts on the button that changes nothing, so a repeated Enter is harmless. */
-export const Dialog = ({
+const DialogPanel = ({
   title,
   text,
   confirmLabel,
@@ -38,51 +37,52 @@ export const Dialog = ({
 }: DialogProps) => {
   const {t} = useTranslation();
   const cancelButton = useRef<View>(null);
-  // Until then, a modal underneath would take the focus back.
-  const [isShown, setIsShown] = useState(false);
 
   useEffect(() => {
-    if (isShown) {
-      cancelButton.current?.focus();
-    }
-  }, [isShown, title]);
+    cancelButton.current?.focus();
+  }, [title]);
 
   return (
-    <ModalLayer label={title} onShow={() => setIsShown(true)} onDismiss={onClose}>
-      <CentredPanel maxWidth={widths.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="rowTitle" isCentred>
-            {title}
+    <CentredPanel maxWidth={widths.dialog}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <Text role="heading" aria-level={2} variant="rowTitle" isCentred>
+          {title}
+        </Text>
+        {!!text && (
+          <Text tone="secondary" isCentred>
+            {text}
           </Text>
-          {!!text && (
-            <Text tone="secondary" isCentred>
-              {text}
-            </Text>
-          )}
-          {children}
-        </ScrollView>
-        <ButtonRow style={styles.buttons}>
-          {cancelLabel !== null && (
-            <Button
-              ref={cancelButton}
-              variant="grey"
-              label={cancelLabel ?? t('actions.cancel')}
-              onPress={onClose}
-            />
-          )}
+        )}
+        {children}
+      </ScrollView>
+      <ButtonRow style={styles.buttons}>
+        {cancelLabel !== null && (
           <Button
-            variant={isDanger ? 'danger' : 'gradient'}
-            label={confirmLabel}
-            onPress={onConfirm}
+            ref={cancelButton}
+            variant="grey"
+            label={cancelLabel ?? t('actions.cancel')}
+            onPress={onClose}
           />
-        </ButtonRow>
-      </CentredPanel>
-    </ModalLayer>
+        )}
+        <Button
+          variant={isDanger ? 'danger' : 'gradient'}
+          label={confirmLabel}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </CentredPanel>
   );
 };
+
+/** The focus starts on the button that changes nothing, so a repeated Enter is harmless. */
+export const Dialog = (props: DialogProps) => (
+  <ModalLayer label={props.title} onDismiss={props.onClose}>
+    <DialogPanel {...props} />
+  </ModalLayer>
+);
 
 const styles = StyleSheet.create({
   content: {gap: space.gutter, paddingHorizontal: space.md, paddingTop: space.xl},

@@ -1,75 +1,66 @@
-import {createContext, type ReactNode, useContext, useEffect, useReducer} from 'react';
-import {Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Component, type ReactNode, useContext, useId, useLayoutEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
 
-import {colors} from '../../theme/colors';
-import {FadeIn} from '../FadeIn';
 import {useIsScreenShown} from '../screen/useIsScreenShown';
-import {TopLayerSlot} from './TopLayer';
+import {useWithCarriedContexts} from './CarriedContext';
+import {LayerStackContext} from './layers';
 
-type ModalLayerProps = {
-  label: string;
-  onShow?: () => void;
-  onDismiss: () => void;
-  children: ReactNode;
-};
+type ErrorRelayProps = {onError: (error: unknown) => void; children: ReactNode};
 
-const CoverContext = createContext<(change: number) => void>(() => {});
+class ErrorRelay extends Component<ErrorRelayProps, {hasFailed: boolean}> {
+  state = {hasFailed: false};
 
-const claimTouch = () => true;
+  static getDerivedStateFromError = () => ({hasFailed: true});
 
-const ShownLayer = ({label, onShow, onDismiss, children}: ModalLayerProps) => {
-  const {top} = useSafeAreaInsets();
-  const [coverCount, cover] = useReducer((count: number, change: number) => count + change, 0);
-  const coverParent = useContext(CoverContext);
+  componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
 
-  useEffect(() => {
-    coverParent(1);
-    return () => coverParent(-1);
-  }, [coverParent]);
+  render() {
+    return !this.state.hasFailed && this.props.children;
+  }
+}
 
-  const handleDismiss = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss());
+type Failure = {error: unknown; children: ReactNode; count: number};
 
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      // A phone hides a covered modal by itself.
-      aria-hidden={Platform.OS === 'web' && coverCount > 0}
-      onShow={onShow}
-      onRequestClose={handleDismiss}>
-      <FadeIn style={StyleSheet.absoluteFill}>
-        <View
-          aria-hidden
-          onStartShouldSetResponder={claimTouch}
-          onResponderRelease={handleDismiss}
-          style={styles.backdrop}
-        />
-      </FadeIn>
-      <CoverContext value={cover}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          onAccessibilityEscape={onDismiss}
-          style={[styles.content, {paddingTop: top}]}>
-          {children}
-        </KeyboardAvoidingView>
-        <TopLayerSlot />
-      </CoverContext>
-    </Modal>
+type ModalLayerProps = {label: string; onDismiss: () => void; children: ReactNode};
+
+const ShownLayer = ({label, onDismiss, children}: ModalLayerProps) => {
+  const id = useId();
+  const layers = useContext(LayerStackContext);
+  const [failure, setFailure] = useState<Failure>();
+  if (!layers) {
+    throw new Error('A sheet or a dialog needs a ModalProvider above it.');
+  }
+  // Content that failed on outdated props is mounted again. Any other fault is its screen's.
+  if (failure && failure.children === children) {
+    throw failure.error;
+  }
+  const count = failure?.count ?? 0;
+  const content = useWithCarriedContexts(
+    <ErrorRelay key={count} onError={error => setFailure({error, children, count: count + 1})}>
+      {children}
+    </ErrorRelay>,
   );
+
+  useLayoutEffect(() => layers.put({id, label, content, onDismiss}));
+  useLayoutEffect(() => {
+    // The keyboard belongs to a field that is now covered.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+    return () => layers.remove(id);
+  }, [layers, id]);
+
+  return null;
 };
 
 /**
  * Dims the app and holds the focus. Escape, Android's back and the backdrop all dismiss it. It hides
  * with its screen, or it would stand over the next one, which may be another patient's.
+ *
+ * `ModalProvider` mounts the children one render later, before any paint. An effect that needs one
+ * of their refs must therefore be in a child.
  */
 export const ModalLayer = (props: ModalLayerProps) =>
   useIsScreenShown() && <ShownLayer {...props} />;
-
-const styles = StyleSheet.create({
-  backdrop: {flex: 1, backgroundColor: colors.backdrop},
-  content: {flex: 1, pointerEvents: 'box-none'},
-});

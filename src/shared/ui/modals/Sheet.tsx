@@ -8,6 +8,7 @@ import {sizes, space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {IconButton} from '../IconButton';
 import {ScrollContent} from '../screen/ScrollContent';
+import {useFieldInView} from '../screen/useFieldInView';
 import {useIsScreenShown} from '../screen/useIsScreenShown';
 import {Text} from '../Text';
 import {BottomPanel} from './BottomPanel';
@@ -49,6 +50,8 @@ const OpenSheet = ({
   const confirmDiscard = useConfirmDiscard();
   const scroller = useRef<ScrollView>(null);
   const scrollTo = useCallback((y: number) => scroller.current?.scrollTo({y, animated: false}), []);
+  const content = useRef<View>(null);
+  const fieldInView = useFieldInView(content, scrollTo);
 
   // A sheet that holds typed work only hides, and is back when its screen is.
   const isAbandoned = !useIsScreenShown() && !isDirty;
@@ -89,8 +92,12 @@ const OpenSheet = ({
       {hasList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-          <ScrollContent scrollTo={scrollTo} style={styles.content}>
+        <ScrollView
+          ref={scroller}
+          {...fieldInView}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}>
+          <ScrollContent ref={content} scrollTo={scrollTo} style={styles.content}>
             {children}
           </ScrollContent>
         </ScrollView>

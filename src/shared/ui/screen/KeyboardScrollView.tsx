@@ -1,12 +1,10 @@
 import {type ReactNode, type RefObject, useCallback, useRef} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, type View, type ViewStyle} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
 
 import {space} from '../../theme/metrics';
 import {ScrollContent} from './ScrollContent';
-
-// The screen already shrinks for the keyboard, so the scroll view must not make room again.
-const NO_INSET = {bottom: 0};
+import {useFieldInView} from './useFieldInView';
 
 type KeyboardScrollViewProps = {
   children: ReactNode;
@@ -22,15 +20,19 @@ export const KeyboardScrollView = ({children, contentStyle, ref}: KeyboardScroll
     (y: number) => scroller.current?.scrollToPosition(0, y, false),
     [scroller],
   );
+  const content = useRef<View>(null);
+  const fieldInView = useFieldInView(content, scrollTo);
 
   return (
     <KeyboardAwareScrollView
       ref={scroller}
-      contentInset={NO_INSET}
+      // The library scrolls as if this view began at the top of the window, with nothing under it.
+      enableAutomaticScroll={false}
+      {...fieldInView}
       enableResetScrollToCoords={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}>
-      <ScrollContent scrollTo={scrollTo} style={[styles.content, contentStyle]}>
+      <ScrollContent ref={content} scrollTo={scrollTo} style={[styles.content, contentStyle]}>
         {children}
       </ScrollContent>
     </KeyboardAwareScrollView>

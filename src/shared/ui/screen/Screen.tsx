@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../../theme/colors';
 import {space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
+import {AboveKeyboard} from './AboveKeyboard';
 import {Gutter} from './Gutter';
 import {HeaderRefreshProvider} from './HeaderRefresh';
 import {ScreenHeader} from './ScreenHeader';
@@ -46,9 +47,7 @@ export const Screen = ({
 
   return (
     <View style={[styles.page, safeArea]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.column, isWide && [styles.wide, {maxWidth: widths[width]}]]}>
+      <AboveKeyboard style={[styles.column, isWide && [styles.wide, {maxWidth: widths[width]}]]}>
         <HeaderRefreshProvider>
           {title !== undefined && (
             <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={goBack} />
@@ -60,7 +59,7 @@ export const Screen = ({
             {footer}
           </Gutter>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 };

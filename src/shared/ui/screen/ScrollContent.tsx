@@ -1,4 +1,4 @@
-import {createContext, type ReactNode, useCallback, useRef} from 'react';
+import {createContext, type ReactNode, type RefObject, useCallback} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {sizes} from '../../theme/metrics';
@@ -9,21 +9,21 @@ export type Measurable = Pick<View, 'measureLayout'>;
 export const RevealContext = createContext<(control: Measurable) => void>(() => {});
 
 type ScrollContentProps = {
+  ref: RefObject<View | null>;
   scrollTo: (y: number) => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** The only child of a scroll view. It lets the controls inside bring themselves into view. */
-export const ScrollContent = ({scrollTo, style, children}: ScrollContentProps) => {
-  const content = useRef<View>(null);
+export const ScrollContent = ({ref: content, scrollTo, style, children}: ScrollContentProps) => {
   const reveal = useCallback(
     (control: Measurable) => {
       if (content.current) {
         control.measureLayout(content.current, (_x, y) => scrollTo(Math.max(y - sizes.control, 0)));
       }
     },
-    [scrollTo],
+    [content, scrollTo],
   );
 
   return (
