@@ -117,6 +117,7 @@ module.exports = {
       'paper',
       'merges',
       'audit',
+      'clinics',
       'history',
       'bills',
     ]),
