@@ -12,6 +12,8 @@ export const MAX_IMPORT_ROWS = 500_000;
 export const MAX_IMPORT_COLUMNS = 300;
 /** How long the server may take to read a file before it gives up. */
 export const IMPORT_READ_LIMIT_MS = 110_000;
+/** A large file may first wait for another to be read. */
+export const IMPORT_ANSWER_LIMIT_MS = 280_000;
 
 /** What a person may say that a column holds. */
 export const IMPORT_FIELDS = {

@@ -2,6 +2,7 @@ import {Hono} from 'hono';
 import {routePath} from 'hono/route';
 
 import {ROUTES} from './features/features';
+import {isTransient} from './shared/database/errors';
 import {jsonResponse} from './shared/http/replies';
 import type {HttpEnv} from './shared/http/call';
 import {serveRoute} from './shared/http/serveRoute';
@@ -9,11 +10,15 @@ import {Refusal} from './shared/refusals/Refusal';
 import {toRefusal} from './shared/refusals/toRefusal';
 import type {Services} from './shared/services';
 
-const refuse = ({status, body}: Refusal) =>
-  jsonResponse(
+const BUSY_RETRY_SECONDS = 2;
+
+const refuse = ({status, body}: Refusal) => {
+  const seconds = status === 503 ? BUSY_RETRY_SECONDS : Number(body.values?.minutes ?? 1) * 60;
+  return jsonResponse(
     {status, body: JSON.stringify(body)},
-    status === 429 ? {'retry-after': String(Number(body.values?.minutes ?? 1) * 60)} : {},
+    status === 429 || status === 503 ? {'retry-after': String(seconds)} : {},
   );
+};
 
 export const createApp = (services: Services) => {
   const {logger} = services;
@@ -49,6 +54,8 @@ export const createApp = (services: Services) => {
     const refusal = toRefusal(error);
     if (!refusal) {
       logger.error({route: routePath(http), error}, 'request failed');
+    } else if (isTransient(error)) {
+      logger.warn({route: routePath(http), error}, 'database unavailable');
     }
     return refuse(refusal ?? new Refusal(500, 'server_fault'));
   });

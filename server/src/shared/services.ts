@@ -2,8 +2,9 @@ import type {Logger} from 'pino';
 
 import type {Settings} from '../settings';
 import {createAuthenticate} from './access/authenticate';
-import {connect} from './database/connect';
+import {shareConnections} from './database/shareConnections';
 import {createHub} from './events/createHub';
+import {createFairShare} from './fairness/fairShare';
 import type {Mailer} from './mail/mailer';
 import type {RecordKind} from './records/recordKind';
 import type {SmsSender} from './sms/smsSender';
@@ -28,20 +29,30 @@ export type ServiceSettings = Pick<
 /** What the features have declared for each other. */
 export type Registry = {recordKinds: RecordKind[]; listeners: Listener[]};
 
+// An archive uses a database connection for as long as it downloads.
+const ARCHIVES_PER_CONNECTION = 1 / 4;
+
+/** These use the server's own share of the pool. A request's copy uses its caller's. */
 export const openServices = async (
   settings: ServiceSettings,
   dependencies: Dependencies,
   registry: Registry,
 ) => {
   const {clock} = dependencies;
-  const {db, ...connection} = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, clock);
+  const {DATABASE_URL, DATABASE_POOL_SIZE} = settings;
+  const {pool, shareOf} = shareConnections(DATABASE_URL, DATABASE_POOL_SIZE, clock);
+  const {unscopedDb: sessionsDb} = shareOf('sessions');
   return {
     ...dependencies,
     ...registry,
-    ...connection,
-    unscopedDb: db,
-    authenticate: createAuthenticate(db, clock),
-    hub: await createHub(settings.DATABASE_URL, db, clock),
+    ...shareOf('server'),
+    pool,
+    shareOf,
+    archiveSlots: createFairShare({
+      capacity: Math.ceil(DATABASE_POOL_SIZE * ARCHIVES_PER_CONNECTION),
+    }),
+    authenticate: createAuthenticate(sessionsDb, clock),
+    hub: await createHub(DATABASE_URL, sessionsDb, clock),
     publicUrl: settings.PUBLIC_URL,
     isSignUpOpen: settings.CLINIC_SIGNUP === 'open',
     trustedProxies: settings.TRUSTED_PROXIES,

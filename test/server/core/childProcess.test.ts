@@ -2,12 +2,12 @@ import {expect, test, vi} from 'vitest';
 
 import {inChildProcess} from '../../../server/src/shared/processes/inChildProcess';
 
-const sampleTask = options =>
+const sampleTask = ({signal, ...options} = {}) =>
   inChildProcess(import.meta.url, 'sampleTask', {
     timeoutMs: 60_000,
     killedError: () => new Error('killed'),
     ...options,
-  });
+  }).bind(null, {tenant: 'server', signal});
 
 test('each call gets a new process, which is then ended', async () => {
   const run = sampleTask();
@@ -35,4 +35,18 @@ test('a reused process calls back, outlives refusals and errors, and is replaced
 
 test('a process that runs out of time is killed', async () => {
   await expect(sampleTask({timeoutMs: 200})('hang')).rejects.toThrow('killed');
+});
+
+test('a process whose caller has gone is killed', async () => {
+  const caller = new AbortController();
+  const run = sampleTask({signal: caller.signal});
+  await expect(run('callBack', {double: () => caller.abort()})).rejects.toThrow('killed');
+});
+
+test("one clinic's calls never keep another's waiting", async () => {
+  const run = inChildProcess(import.meta.url, 'sampleTask', {timeoutMs: 60_000, isReused: true});
+  const double = async number => (await other) && number * 2;
+  const hogging = [1, 2, 3].map(() => run({tenant: 'clinic:a'}, 'callBack', {double}));
+  const other = run({tenant: 'clinic:b'}, 'pid');
+  expect(await Promise.all(hogging)).toEqual([12, 12, 12]);
 });

@@ -11,6 +11,6 @@ export const read = async (content, choices = {}, kind = 'patients') => {
     },
     async () => [],
   );
-  const changes = plan.batches.flatMap(({records}) => JSON.parse(records));
+  const changes = [...plan.batches].flatMap(({records}) => JSON.parse(records));
   return {...plan, saved: changes.map(change => change.newcomer ?? change)};
 };

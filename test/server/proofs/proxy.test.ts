@@ -1,7 +1,7 @@
 import {json} from 'node:stream/consumers';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
 
-import {IMPORT_READ_LIMIT_MS} from '../../../contract/schemas/imports';
+import {IMPORT_ANSWER_LIMIT_MS} from '../../../contract/schemas/imports';
 import {uploadForm} from '../../../dev/uploadForm';
 import {ROUTES} from '../../../server/src/features/features';
 import {prepareBuiltServers} from '../../support/builtServers';
@@ -37,7 +37,7 @@ test('by default each client of a proxy has its own limit, and cannot choose ano
 test('the nginx sample outwaits an import and takes the largest upload', () => {
   const [, seconds] = /proxy_read_timeout (\d+)s;/.exec(NGINX_SAMPLE);
   const [, megabytes] = /client_max_body_size (\d+)m;/.exec(NGINX_SAMPLE);
-  expect(seconds * 1000).toBeGreaterThan(IMPORT_READ_LIMIT_MS);
+  expect(seconds * 1000).toBeGreaterThan(IMPORT_ANSWER_LIMIT_MS);
   expect(megabytes * 1024 ** 2).toBeGreaterThan(
     Math.max(...ROUTES.map(({upload}) => upload?.maxBytes ?? 0)),
   );

@@ -5,6 +5,7 @@ import type {FailedRow} from './cells/cells';
 import type {Table} from './spreadsheet/readTable';
 
 const MAX_PROBLEMS_LISTED = 1000;
+const LINES_AT_ONCE = 1000;
 const MAX_SHOWN_LENGTH = 80;
 const ADDED_HEADINGS = ['Row in file', 'What to fix'];
 
@@ -23,20 +24,21 @@ const toProblem = (table: Table, {row, fault: {problem, field}}: FailedRow): Imp
 
 /** The reasons, and the rows as a file that can be fixed and imported again. */
 export const describeFailures = (table: Table, failed: FailedRow[]) => {
-  const inOrder = failed
-    .toSorted((a, b) => a.row.number - b.row.number)
-    .map(failure => ({cells: failure.row.cells, problem: toProblem(table, failure)}));
+  const inOrder = failed.toSorted((a, b) => a.row.number - b.row.number);
   const kept = table.headings.flatMap((heading, at) =>
     ADDED_HEADINGS.includes(heading) ? [] : at,
   );
   const line = (cells: string[], added: string[]) => [...added, ...kept.map(at => cells[at] ?? '')];
-  const lines = [
-    line(table.headings, ADDED_HEADINGS),
-    ...inOrder.map(({cells, problem}) => line(cells, [String(problem.row), problem.message])),
-  ];
+  const parts = [Buffer.from(toCsv([line(table.headings, ADDED_HEADINGS)], {quoted: true}))];
+  for (let from = 0; from < inOrder.length; from += LINES_AT_ONCE) {
+    const lines = inOrder
+      .slice(from, from + LINES_AT_ONCE)
+      .map(each => line(each.row.cells, [String(each.row.number), toProblem(table, each).message]));
+    parts.push(Buffer.from(toCsv(lines, {quoted: true, bom: false})));
+  }
   return {
     failed: failed.length,
-    problems: inOrder.slice(0, MAX_PROBLEMS_LISTED).map(({problem}) => problem),
-    failedRows: Buffer.from(toCsv(lines, {quoted: true})),
+    problems: inOrder.slice(0, MAX_PROBLEMS_LISTED).map(failure => toProblem(table, failure)),
+    failedRows: Buffer.concat(parts),
   };
 };

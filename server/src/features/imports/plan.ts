@@ -35,6 +35,9 @@ export type Step<Change> = {
   weight?: number;
 };
 
+/** The steps that are saved together, as JSON. */
+export type Batch = {records: string; origins: string};
+
 /** The clinic's records as pages of JSON: all of them, or at least those that are sought. */
 export type ListKnown = (sought?: Sought) => Promise<string[]>;
 
@@ -44,7 +47,7 @@ export type ListPlan<Change> = Partial<
     Plan,
     'question' | 'toCreate' | 'skippedAs' | 'amended' | 'likelyDuplicates' | 'lastNumber'
   > & {
-    steps: Step<Change>[];
+    steps: Iterable<Step<Change>>;
     corrections: ImportPreview['corrections'];
     failed: FailedRow[];
     records: ImportPreview['records'];
@@ -66,7 +69,7 @@ export type Plan = Pick<
   preview: ImportPreview;
   /** Must be answered before anything can be imported. */
   question?: Problem;
-  batches: {records: string; origins: string}[];
+  batches: Iterable<Batch>;
   failedRows: Buffer;
   /** The highest patient number that our own export brings along. */
   lastNumber: number;

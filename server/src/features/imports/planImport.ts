@@ -4,7 +4,7 @@ import {medicineHeadings} from './medicines/medicineHeadings';
 import {planMedicines} from './medicines/planMedicines';
 import {patientHeadings} from './patients/patientHeadings';
 import {planPatients} from './patients/planPatients';
-import type {ListKnown, ListPlan, Origins, Plan, PlanRequest, Step} from './plan';
+import type {Batch, ListKnown, ListPlan, Origins, Plan, PlanRequest, Step} from './plan';
 import {readTable} from './spreadsheet/readTable';
 
 const MAX_LISTED = 500;
@@ -15,15 +15,27 @@ const LISTS = {
   medicines: {rulesFor: medicineHeadings, planList: planMedicines, batchSize: 100},
 };
 
-const splitIntoBatches = (steps: Step<unknown>[], batchSize: number) => {
-  const batches: Step<unknown>[][] = [];
+const toBatch = (steps: Step<unknown>[]): Batch => ({
+  records: JSON.stringify(steps.flatMap(({change}) => change ?? [])),
+  origins: JSON.stringify(steps.flatMap(({rowDigests, id}) => rowDigests.map(each => [each, id]))),
+});
+
+function* splitIntoBatches(steps: Iterable<Step<unknown>>, batchSize: number) {
+  let batch: Step<unknown>[] = [];
   let weight = 0;
   for (const step of steps) {
-    (batches[Math.floor(weight / batchSize)] ??= []).push(step);
+    batch.push(step);
     weight += step.weight ?? 1;
+    if (weight >= batchSize) {
+      yield toBatch(batch);
+      batch = [];
+      weight -= batchSize;
+    }
   }
-  return batches;
-};
+  if (batch.length > 0) {
+    yield toBatch(batch);
+  }
+}
 
 export const planImport = async (request: PlanRequest, listKnown: ListKnown): Promise<Plan> => {
   const {rulesFor, planList, batchSize} = LISTS[request.kind];
@@ -39,20 +51,13 @@ export const planImport = async (request: PlanRequest, listKnown: ListKnown): Pr
     corrections = [],
   } = list;
 
-  const batches = splitIntoBatches(request.choices.dryRun ? [] : steps, batchSize).map(batch => ({
-    records: JSON.stringify(batch.flatMap(({change}) => change ?? [])),
-    origins: JSON.stringify(
-      batch.flatMap(({rowDigests, id}) => rowDigests.map(each => [each, id])),
-    ),
-  }));
-
   return {
     ...describeFailures(table, list.failed ?? []),
     ...(question && {
       question,
       problems: [{row: table.headingRow, ...question, message: describeProblem(question)}],
     }),
-    batches,
+    batches: splitIntoBatches(request.choices.dryRun ? [] : steps, batchSize),
     amended,
     toCreate,
     likelyDuplicateCount: likelyDuplicates.length,

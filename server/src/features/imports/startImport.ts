@@ -2,7 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {millisecondsInWeek} from 'date-fns/constants';
 import {and, eq, sql} from 'drizzle-orm';
 
-import type {ImportInput, ImportKind} from '../../../../contract/schemas/imports';
+import {
+  IMPORT_ANSWER_LIMIT_MS,
+  type ImportInput,
+  type ImportKind,
+} from '../../../../contract/schemas/imports';
+import {createScope} from '../../shared/access/accessScope';
 import type {TeamCall} from '../../shared/http/call';
 import type {UploadedFile} from '../../shared/http/route';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
@@ -10,6 +15,7 @@ import {later} from '../../shared/time/later';
 import {askReader} from './askReader';
 import {findImport} from './findImport';
 import {listKnownOrigins, listKnownRecords} from './listKnown';
+import {unpackBatch} from './packBatch';
 import {reserveCodes} from './patients/savePatients';
 import {continueImport, saveNextBatch} from './saveNextBatch';
 import {failStalledImports} from './stalledImports';
@@ -35,8 +41,13 @@ export const prepareImport = async (
   choices: ImportInput,
 ) => {
   const {country, timezone} = call.actor.clinic;
+  const {tenant, inTransaction} = call.services;
+  const dryRun = choices.dryRun ?? false;
+  call.http.env.outgoing.setTimeout(IMPORT_ANSWER_LIMIT_MS);
   const {batchesSaved} = await surveyImports(call, kind);
   const plan = await askReader(
+    // The app drops a preview when a choice changes, and the next one must not wait for it.
+    {tenant, signal: dryRun ? call.http.req.raw.signal : undefined},
     {
       kind,
       bytes,
@@ -44,9 +55,12 @@ export const prepareImport = async (
       clinic: {country, timezone, today: call.today},
       knownOrigins: await listKnownOrigins(call.scope, kind),
     },
-    sought => listKnownRecords(call.scope, kind, sought),
+    sought =>
+      inTransaction(db => listKnownRecords(createScope(db, call.scope.access), kind, sought), {
+        isSnapshot: true,
+        isLong: true,
+      }),
   );
-  const dryRun = choices.dryRun ?? false;
   if (plan.question && !dryRun) {
     const {code, values} = plan.question;
     const field = code === 'import_needs_date_order' ? 'dateOrder' : 'columns';
@@ -106,7 +120,7 @@ export const startImport = async (call: TeamCall, prepared: Prepared) => {
   }
 
   for (const [position, batch] of batches.entries()) {
-    await scope.insert(importBatches, {importId: id, position, ...batch});
+    await scope.insert(importBatches, {importId: id, position, ...unpackBatch(batch)});
   }
   await scope.update(imports, id, {movedAt: sql`clock_timestamp()`});
   if (plan.lastNumber > 0) {

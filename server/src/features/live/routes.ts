@@ -1,16 +1,19 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'drizzle-orm';
 
 import {toSession} from '../../shared/events/audiences';
 import {readAudiences} from '../../shared/events/readAudiences';
 import {type Feature, route} from '../../shared/http/route';
-import {Refusal} from '../../shared/refusals/Refusal';
+import {serverBusy} from '../../shared/refusals/Refusal';
 
 const OK = {status: 'ok'} as const;
+const READY_WITHIN_MS = 3000;
 
 export const liveFeature: Feature = {
   routes: [
     route('GET /events', async call =>
       call.services.hub.subscribe(call.http.env.outgoing, {
+        tenant: call.services.tenant,
         owner: toSession(call.actor.sessionId),
         audiences: await readAudiences(call),
         sessionId: call.actor.sessionId,
@@ -18,9 +21,12 @@ export const liveFeature: Feature = {
     ),
     route('GET /healthz', () => OK),
     route('GET /readyz', async ({unscopedDb, services}) => {
-      const answer = await unscopedDb.execute(sql`select`).catch(() => null);
+      const answer = await Promise.race([
+        unscopedDb.execute(sql`select`).catch(() => null),
+        sleep(READY_WITHIN_MS, null, {ref: false}),
+      ]);
       if (!answer || !services.hub.isListening()) {
-        throw new Refusal(503, 'server_busy');
+        throw serverBusy();
       }
       return OK;
     }),

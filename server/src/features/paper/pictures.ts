@@ -16,12 +16,16 @@ const fitInChild = inChildProcess<typeof fitPicture>(import.meta.url, 'pictureFi
   timeoutMs: 60_000,
 });
 
-export const acceptPicture = async (kind: PictureKind, {bytes}: UploadedFile) => {
+export const acceptPicture = async (
+  {services: {tenant}}: TeamCall,
+  kind: PictureKind,
+  {bytes}: UploadedFile,
+) => {
   const {mime} = (await fileTypeFromBuffer(bytes)) ?? {};
   if (mime !== 'image/jpeg' && mime !== 'image/png') {
     throw new Refusal(415, 'picture_type_wrong', {field: 'file'});
   }
-  return fitInChild({kind, bytes});
+  return fitInChild({tenant}, {kind, bytes});
 };
 
 /** Sets the clinic's logo, or the caller's own signature. Null takes it off later pages. */

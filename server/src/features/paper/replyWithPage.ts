@@ -24,7 +24,8 @@ export const replyWithPage = async (
   stationery: Stationery,
   use: PdfUse,
 ) => {
-  const pdf = await askTypesetter({
+  const claim = {tenant: call.services.tenant};
+  const pdf = await askTypesetter(claim, {
     // Only the clinic has the doctor's letterhead in its printer.
     layout: layOutPage(content, stationery, isOnTeam(call.actor.role) ? use : 'share'),
     pictures: await readPictures(call, stationery),

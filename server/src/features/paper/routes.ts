@@ -16,12 +16,12 @@ export const paperFeature: Feature = {
     ),
     route('GET /me/visits', (call, {query}) => listOwnVisits(call, query)),
     route('POST /me/signature', {
-      before: (_call, {file}) => acceptPicture('signature', file),
+      before: (call, {file}) => acceptPicture(call, 'signature', file),
       handle: (call, {before}) => addPicture(call, 'signature', before),
     }),
     route('DELETE /me/signature', call => choosePicture(call, 'signature', null)),
     route('POST /clinic/logo', {
-      before: (_call, {file}) => acceptPicture('logo', file),
+      before: (call, {file}) => acceptPicture(call, 'logo', file),
       handle: (call, {before}) => addPicture(call, 'logo', before),
     }),
     route('DELETE /clinic/logo', call => choosePicture(call, 'logo', null)),

@@ -4,6 +4,7 @@ import {detectReportFile, PDF_ENCRYPTION_MARK} from '../../../../contract/rules/
 import type {ReportFileType} from '../../../../contract/schemas/reports';
 import type {UploadedFile} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
+import type {Work} from '../../shared/work/work';
 import {cleanImage} from './cleanImage';
 
 const EXTENSIONS = {'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png'};
@@ -26,14 +27,17 @@ const toSafeFileName = (name: string, type: ReportFileType) => {
 const refusal = (fault: keyof typeof STATUSES) =>
   new Refusal(STATUSES[fault], fault, {field: 'file'});
 
-export const acceptFile = async ({name, bytes}: UploadedFile): Promise<AcceptedFile> => {
+export const acceptFile = async (
+  {services}: Work,
+  {name, bytes}: UploadedFile,
+): Promise<AcceptedFile> => {
   const detected = detectReportFile(bytes);
   if ('fault' in detected) {
     throw refusal(detected.fault);
   }
   const described = {fileName: toSafeFileName(name, detected.type), fileType: detected.type};
   if (detected.type !== 'application/pdf') {
-    return {...described, bytes: await cleanImage(bytes)};
+    return {...described, bytes: await cleanImage(services.tenant, bytes)};
   }
   // The bytes before a PDF's header may be the start of something else, such as an archive.
   const outer = await fileTypeFromBuffer(bytes.subarray(0, bytes.indexOf('%PDF-')));

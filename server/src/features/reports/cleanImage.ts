@@ -1,3 +1,4 @@
+import type {Tenant} from '../../shared/fairness/tenant';
 import {inChildProcess} from '../../shared/processes/inChildProcess';
 import type {redrawImage} from './redrawImage';
 
@@ -7,4 +8,5 @@ const redrawInChild = inChildProcess<typeof redrawImage>(import.meta.url, 'image
 });
 
 /** Turns a photo upright and drops its tags. */
-export const cleanImage = async (bytes: Buffer) => (await redrawInChild(bytes)) ?? bytes;
+export const cleanImage = async (tenant: Tenant, bytes: Buffer) =>
+  (await redrawInChild({tenant}, bytes)) ?? bytes;

@@ -19,14 +19,14 @@ export const reportsFeature: Feature = {
     route('POST /orders/:id/report', {
       before: async (call, {params, body, file}) => {
         await acceptResult(call, await findOrder(call, params.id), body);
-        return acceptFile(file);
+        return acceptFile(call, file);
       },
       handle: (call, {params, body, before}) => addResult(call, params.id, body, before),
     }),
     route('POST /reports', {
       before: async (call, {body, file}) => {
         await findPatient(call, body.patientId);
-        return acceptFile(file);
+        return acceptFile(call, file);
       },
       handle: (call, {body, before}) => attachOutsideReport(call, body, before),
     }),

@@ -23,6 +23,7 @@ const followWaitingRoom = (
   }: {id: string; clinicId: string; doctorId?: string; endsAt?: Date},
 ) =>
   services.hub.subscribe(http.env.outgoing, {
+    tenant: `clinic:${clinicId}`,
     owner: toLink(id),
     audiences: [toWaitingRoom(clinicId)],
     doctorId,

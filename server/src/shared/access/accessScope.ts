@@ -50,7 +50,7 @@ export const lockPatientOf = ({clinicId, patientId}: Owners) =>
 
 /** Queries that see only the rows that `access` allows. */
 export const createScope = (db: Database, access: Access) => {
-  const isInTransaction = !(db.$client instanceof pg.Pool);
+  const isInTransaction = db.$client instanceof pg.Client;
 
   /** The scope as a condition, for a join or hand-written SQL. */
   const covers = (source: Source | Owners) => isAccessible(access, ownersOf(source));

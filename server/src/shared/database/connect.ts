@@ -1,10 +1,21 @@
 import {millisecondsInMinute} from 'date-fns/constants';
-import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
+import {NodePgDatabase, NodePgSession} from 'drizzle-orm/node-postgres';
+import {PgDialect} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 import {toIsoInstant} from './columns';
 
-export type Database = NodePgDatabase & {$client: pg.Pool | pg.ClientBase};
+/** A connection, a pool, or one tenant's share of a pool. */
+type Client = {
+  query: <Row extends pg.QueryResultRow>(
+    statement: string | pg.QueryConfig,
+    values?: unknown[],
+  ) => Promise<pg.QueryResult<Row>>;
+  /** Only a share has it. */
+  withConnection?: <Result>(run: (db: Database) => Promise<Result>) => Promise<Result>;
+};
+
+export type Database = NodePgDatabase & {$client: Client};
 
 export const CONNECT_TIMEOUT_MS = 5000;
 const IDLE_CONNECTION_MS = 5 * millisecondsInMinute;
@@ -14,7 +25,13 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIsoInstant);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-const wrap = (client: pg.Pool | pg.PoolClient): Database => drizzle({client, casing: 'snake_case'});
+export const dialect = new PgDialect({casing: 'snake_case'});
+
+/** Each request gets one, so they share a dialect, where `drizzle()` would work out every name again. */
+export const toDatabase = (client: Client): Database => {
+  const session = new NodePgSession<{}, {}>(client as pg.Pool, dialect, undefined);
+  return Object.assign(new NodePgDatabase<{}>(dialect, session, undefined), {$client: client});
+};
 
 // A cut connection fails its query and leaves the pool; without a listener it would end the process.
 const ignore = () => {};
@@ -29,70 +46,8 @@ export const createPool = (config: pg.PoolConfig) =>
     .on('error', ignore)
     .on('connect', client => client.on('error', ignore));
 
-/** The statements that `send` starts go out in one packet, and so cost one round trip. */
-const pipelined = <Result>({connection: {stream}}: pg.PoolClient, send: () => Result) => {
-  stream.cork();
-  try {
-    return send();
-  } finally {
-    stream.uncork();
-  }
-};
-
-/** The settings tell the trigger that writes history who is making the changes, and when. */
-const begin = (now: Date, {memberId, doneAt, isSnapshot}: TransactionOptions<unknown, never>) => `
-  begin ${isSnapshot ? 'isolation level repeatable read, read only' : ''};
-  set local turnwell.member_id = ${pg.escapeLiteral(memberId ?? '')};
-  set local turnwell.at = ${pg.escapeLiteral(doneAt ?? now.toISOString())}`;
-
-type TransactionOptions<First, Result> = {
-  /** Who history names for the transaction's changes. None for the server's own work. */
-  memberId?: string | null;
-  /** The time that history gives them, if not now. */
-  doneAt?: string;
-  /** Read-only, and every read sees the database as it was at the start. */
-  isSnapshot?: boolean;
-  /** Pipelined with BEGIN. It must only read, since BEGIN may yet fail. */
-  readFirst?: (db: Database) => Promise<First>;
-  /** Pipelined with COMMIT, which becomes a rollback if this fails. */
-  lastStatement?: (result: Result) => pg.QueryConfig | undefined;
-};
-
-export const connect = (databaseUrl: string, poolSize: number, clock = () => new Date()) => {
-  const pool = createPool({connectionString: databaseUrl, max: poolSize, types, pipeline: true});
-
-  // Drizzle ties a prepared statement to one instance, so each connection keeps its own for life.
-  const instances = new WeakMap<pg.PoolClient, Database>();
-
-  const inTransaction = async <Result, First = undefined>(
-    run: (db: Database, first?: First) => Promise<Result>,
-    options: TransactionOptions<First, Result> = {},
-  ) => {
-    const client = await pool.connect();
-    const db = instances.get(client) ?? wrap(client);
-    instances.set(client, db);
-    try {
-      const [, first] = await pipelined(client, () =>
-        Promise.all([client.query(begin(clock(), options)), options.readFirst?.(db)]),
-      );
-      const result = await run(db, first);
-      const last = options.lastStatement?.(result);
-      const [, {command}] = await pipelined(client, () =>
-        Promise.all([last && client.query(last), client.query('commit')]),
-      );
-      if (command !== 'COMMIT') {
-        throw new Error('The transaction had already failed');
-      }
-      client.release();
-      return result;
-    } catch (error) {
-      await client.query('rollback').then(
-        () => client.release(),
-        () => client.release(true),
-      );
-      throw error;
-    }
-  };
-
-  return {pool, db: wrap(pool), inTransaction};
+/** A plain pool. The server's own has time limits and shares: see `shareConnections`. */
+export const connect = (connectionString: string, max: number, config?: pg.PoolConfig) => {
+  const pool = createPool({connectionString, max, types, pipeline: true, ...config});
+  return {pool, db: toDatabase(pool)};
 };

@@ -1,8 +1,7 @@
 import {fillPlaceholders, type Placeholder, sql, type SQL} from 'drizzle-orm';
-import {PgDialect} from 'drizzle-orm/pg-core';
 import type {QueryConfig, QueryResultRow} from 'pg';
 
-import type {Database} from './connect';
+import {type Database, dialect} from './connect';
 
 export type AnyValues = Record<string, unknown>;
 
@@ -12,24 +11,25 @@ export type Params<Values> = {[Name in keyof Values]-?: Placeholder};
 type Statement<Result> = {execute: (values: AnyValues) => Promise<Result>};
 export type Preparable<Result> = {prepare: (name: string) => Statement<Result>};
 
-const dialect = new PgDialect({casing: 'snake_case'});
 let statementCount = 0;
 const nextName = () => `turnwell_${++statementCount}`;
 
 const placeholders = <Values>() =>
   new Proxy({}, {get: (_target, name: string) => sql.placeholder(name)}) as Params<Values>;
 
-/** Builds and plans a query once. For a clinic's rows, use `prepared`. */
+/** Builds and plans a query once for each connection. For a clinic's rows, use `prepared`. */
 export const preparedUnscoped = <Result, Values extends AnyValues>(
   build: (db: Database, params: Params<Values>) => Preparable<Result>,
 ) => {
   const name = nextName();
   const statements = new WeakMap<Database, Statement<Result>>();
-  return (db: Database, values: Values) => {
+  const execute = (db: Database, values: Values) => {
     const statement = statements.get(db) ?? build(db, placeholders()).prepare(name);
     statements.set(db, statement);
     return statement.execute(values);
   };
+  return (db: Database, values: Values) =>
+    db.$client.withConnection?.(own => execute(own, values)) ?? execute(db, values);
 };
 
 /** A prepared statement as the driver takes it, to be pipelined with others. */

@@ -5,16 +5,20 @@ import {RESPONSE_ALREADY_SENT} from '@hono/node-server/utils/response';
 import {HEARTBEAT_EVENT, HEARTBEAT_MS} from '../../../../contract/schemas/events';
 import {findLiveSessionIds} from '../access/authenticate';
 import type {Database} from '../database/connect';
-import {Refusal} from '../refusals/Refusal';
+import {createFairShare} from '../fairness/fairShare';
+import type {Tenant} from '../fairness/tenant';
+import {serverBusy} from '../refusals/Refusal';
 import type {Audience} from './audiences';
 import {type Broadcast, listen} from './listen';
 
 const MAX_STREAMS = 20_000;
+const MAX_STREAMS_PER_TENANT = 2000;
 const MAX_STREAMS_PER_OWNER = 10;
-const HEARTBEATS_AT_ONCE = 50;
+const WRITES_AT_ONCE = 50;
 const MAX_UNREAD_BYTES = 64 * 1024;
 
 type Subscription = {
+  tenant: Tenant;
   /** The session or link that opened the stream; closing this audience ends it. */
   owner: Audience;
   audiences: Audience[];
@@ -27,7 +31,7 @@ type Subscription = {
   doctorId?: string;
 };
 
-type Stream = Subscription & {response: ServerResponse};
+type Stream = Subscription & {response: ServerResponse; freeSlot: () => void};
 
 const frame = (type: string, data: object) => `event: ${type}\ndata: ${JSON.stringify(data)}\n\n`;
 const HEARTBEAT = frame(HEARTBEAT_EVENT, {});
@@ -36,8 +40,10 @@ const HEARTBEAT = frame(HEARTBEAT_EVENT, {});
 export const createHub = async (databaseUrl: string, db: Database, clock: () => Date) => {
   const streams = new Set<Stream>();
   const byAudience = new Map<Audience, Set<Stream>>();
+  const slots = createFairShare({capacity: MAX_STREAMS, limitOf: () => MAX_STREAMS_PER_TENANT});
 
   const close = (stream: Stream) => {
+    stream.freeSlot();
     streams.delete(stream);
     for (const audience of [stream.owner, ...stream.audiences]) {
       const listeners = byAudience.get(audience);
@@ -51,6 +57,19 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
   const send = ({response}: Stream, text: string) =>
     response.writableLength > MAX_UNREAD_BYTES ? response.destroy() : response.write(text);
 
+  // Ten thousand writes in one go would delay every request for almost half a second.
+  const sendToAll = async (recipients: Iterable<Stream>, text: string) => {
+    let sent = 0;
+    for (const stream of recipients) {
+      if (streams.has(stream)) {
+        send(stream, text);
+      }
+      if (++sent % WRITES_AT_ONCE === 0) {
+        await nextTurn();
+      }
+    }
+  };
+
   const onBroadcast = (broadcast: Broadcast) => {
     const recipients = new Set(
       broadcast.to.flatMap(audience => [...(byAudience.get(audience) ?? [])]),
@@ -59,17 +78,14 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
       recipients.forEach(close);
       return;
     }
-    const text = frame(broadcast.type, {id: broadcast.id});
     const concerns = ({doctorId}: Stream) =>
       broadcast.type !== 'waitlist.changed' || !doctorId || doctorId === broadcast.id;
     for (const stream of recipients) {
       if (stream.doctorId && broadcast.to.includes(stream.owner)) {
         stream.doctorId = undefined;
       }
-      if (concerns(stream)) {
-        send(stream, text);
-      }
     }
+    void sendToAll([...recipients].filter(concerns), frame(broadcast.type, {id: broadcast.id}));
   };
 
   // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.
@@ -91,33 +107,26 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
       .forEach(close);
   };
 
-  // Ten thousand writes in one go would delay every request for almost half a second.
-  const sendHeartbeats = async () => {
-    let sent = 0;
-    for (const stream of streams) {
-      send(stream, HEARTBEAT);
-      if (++sent % HEARTBEATS_AT_ONCE === 0) {
-        await nextTurn();
-      }
-    }
-  };
-
   const heartbeat = setInterval(() => {
-    void sendHeartbeats();
+    void sendToAll(streams, HEARTBEAT);
     void listener.probe();
     closeExpired().catch(closeAll);
   }, HEARTBEAT_MS);
 
   // Writing to Node's own response is several times faster than going through web streams.
   const subscribe = (response: ServerResponse, subscription: Subscription): Response => {
-    if (!listener.isListening() || streams.size >= MAX_STREAMS || response.destroyed) {
-      throw new Refusal(503, 'server_busy');
+    if (!listener.isListening() || response.destroyed) {
+      throw serverBusy();
     }
     const [oldest, ...others] = byAudience.get(subscription.owner) ?? [];
     if (oldest && others.length + 1 >= MAX_STREAMS_PER_OWNER) {
       close(oldest);
     }
-    const stream = {...subscription, response};
+    const freeSlot = slots.tryTake(subscription);
+    if (!freeSlot) {
+      throw serverBusy();
+    }
+    const stream = {...subscription, response, freeSlot};
     streams.add(stream);
     for (const audience of [stream.owner, ...stream.audiences]) {
       byAudience.set(audience, (byAudience.get(audience) ?? new Set()).add(stream));

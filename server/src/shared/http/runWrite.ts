@@ -2,15 +2,15 @@ import {KEY_LIFETIME_MS} from '../../../../contract/rules/keyLifetime';
 import {IDLE_LIMIT_MS, timesOutWhenIdle} from '../../../../contract/rules/sessionLimits';
 import type {Caller} from '../access/actor';
 import type {Database} from '../database/connect';
-import {databaseErrorOf} from '../database/errors';
+import {databaseErrorOf, DEADLOCK} from '../database/errors';
 import {findFirstReply, readKeyedRequest} from '../idempotency/replay';
+import {toRefusal} from '../refusals/toRefusal';
 import {later} from '../time/later';
 import {readDoneAt} from '../time/readDoneAt';
 import {toStatement} from '../work/saveEffects';
 import {jsonResponse, toJsonReply} from './replies';
 import {type Request, runBefore, startCall} from './startCall';
 
-const DEADLOCK = '40P01';
 const WORTH_EXTENDING_MS = 1000;
 
 const extensionsFor = (actor: Caller | null, now: Date) =>
@@ -70,7 +70,8 @@ export const runWrite = async (request: Request) => {
   };
 
   // Of two copies in flight at once, the loser fails on the winner's rows and takes its answer.
-  const recover = async (error: unknown) => (await findReplay()) ?? Promise.reject(error);
+  const recover = async (error: unknown) =>
+    (toRefusal(error)?.status !== 503 && (await findReplay())) || Promise.reject(error);
 
   // A replay must not repeat the step that runs ahead of the transaction.
   const replay = route.before && (await findReplay());

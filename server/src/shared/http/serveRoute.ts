@@ -1,9 +1,11 @@
 import {CACHE_VERSION_HEADER} from '../../../../contract/cacheVersion';
 import type {Caller} from '../access/actor';
 import {auditRefusal} from '../audit/auditRefusal';
+import {tenantOf} from '../fairness/tenant';
 import {accessDenied, Refusal} from '../refusals/Refusal';
 import {noticeRestore} from '../restore/noticeRestore';
 import type {Services} from '../services';
+import {clientAddress} from './clientAddress';
 import {inUploadSlot} from './inUploadSlot';
 import {readInput} from './readInput';
 import type {Http} from './call';
@@ -16,15 +18,19 @@ const mayCall = ({allow, adminOnly}: Route, caller: Caller) =>
   (!adminOnly || caller.isAdmin);
 
 /** Guard, validator, handler. */
-export const serveRoute = (route: Route, services: Services) => async (http: Http) => {
+export const serveRoute = (route: Route, shared: Services) => async (http: Http) => {
+  const actor =
+    route.allow === 'anyone'
+      ? null
+      : await shared.authenticate(http.env.incoming.headers.authorization);
+  const tenant = actor
+    ? tenantOf(actor)
+    : (`address:${clientAddress({http, services: shared})}` as const);
+  const services = {...shared, ...shared.shareOf(tenant)};
   if (route.allow === 'anyone' && route.method !== 'get') {
     // After a restore under a running server, no old link or code may open a session.
     await noticeRestore(services);
   }
-  const actor =
-    route.allow === 'anyone'
-      ? null
-      : await services.authenticate(http.env.incoming.headers.authorization);
   if (actor?.role) {
     http.env.outgoing.setHeader(CACHE_VERSION_HEADER, actor.cacheVersion);
   }
@@ -36,7 +42,7 @@ export const serveRoute = (route: Route, services: Services) => async (http: Htt
     if (actor && !mayCall(route, actor)) {
       throw accessDenied();
     }
-    return await (route.upload ? inUploadSlot(route.upload.maxBytes, run) : run());
+    return await (route.upload ? inUploadSlot(tenant, http, route.upload.maxBytes, run) : run());
   } catch (error) {
     if (actor && route.auditRefusals && error instanceof Refusal && error.status === 403) {
       await auditRefusal(services, route.auditRefusals, actor, http);

@@ -6,8 +6,10 @@ import type {Sweep} from './job';
 /** A sweep that deletes the rows of these tables whose `expiresAt` has passed. */
 export const clearExpired =
   (...tables: (PgTable & {expiresAt: AnyPgColumn})[]): Sweep =>
-  async ({unscopedDb, clock}) => {
+  async ({inTransaction, clock}) => {
     for (const table of tables) {
-      await unscopedDb.delete(table).where(lt(table.expiresAt, clock().toISOString()));
+      const hasExpired = lt(table.expiresAt, clock().toISOString());
+      // After days of downtime there may be millions.
+      await inTransaction(db => db.delete(table).where(hasExpired), {isLong: true});
     }
   };

@@ -1,29 +1,33 @@
 import {type ChildProcess, fork, type ForkOptions} from 'node:child_process';
 import {on} from 'node:events';
 import {extname} from 'node:path';
-import {Semaphore} from 'async-mutex';
 
+import {type Claim, createFairShare} from '../fairness/fairShare';
 import {Refusal} from '../refusals/Refusal';
 import type {ChildMessage, Task} from './messages';
 
 type Options = Pick<ForkOptions, 'execArgv' | 'env'> & {
   timeoutMs: number;
+  /** Two by default, of which a tenant gets one. */
   concurrency?: number;
   /** Keeps the process for the next call. By default each call gets a new one. */
   isReused?: boolean;
-  /** What to throw when the process runs out of time or memory. */
+  /** What to throw when the process runs out of time or memory, or the claim's signal ends it. */
   killedError?: () => Error;
 };
 
 type Callbacks = Record<string, (argument: unknown) => unknown>;
 
+// A call outwaits one that runs to its time limit.
+const EXTRA_WAIT_MS = 10_000;
+
 /** Calls the task served by the module `name`, which is beside its caller in source and build alike. */
 export const inChildProcess = <Served extends Task>(
   callerUrl: string,
   name: string,
-  {timeoutMs, concurrency = 1, isReused, killedError, execArgv = [], env}: Options,
+  {timeoutMs, concurrency = 2, isReused, killedError, execArgv = [], env}: Options,
 ) => {
-  const slots = new Semaphore(concurrency);
+  const slots = createFairShare({capacity: concurrency, maxWaitMs: timeoutMs + EXTRA_WAIT_MS});
   const idle: ChildProcess[] = [];
 
   const start = () => {
@@ -40,10 +44,12 @@ export const inChildProcess = <Served extends Task>(
     return child;
   };
 
-  const run = async (input: unknown, callbacks: Callbacks = {}) => {
+  const run = async ({signal}: Claim, input: unknown, callbacks: Callbacks = {}) => {
     const reused = idle.pop();
     const child = reused?.connected ? reused : start();
-    const deadline = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
+    const kill = () => child.kill('SIGKILL');
+    const deadline = setTimeout(kill, timeoutMs);
+    signal?.addEventListener('abort', kill);
     try {
       child.send({input, callbackNames: Object.keys(callbacks)});
       const inbox = on(child, 'message', {close: ['exit']}) as AsyncIterable<[ChildMessage]>;
@@ -65,6 +71,7 @@ export const inChildProcess = <Served extends Task>(
         : new Error(`${name} ended with ${child.signalCode ?? child.exitCode}`);
     } finally {
       clearTimeout(deadline);
+      signal?.removeEventListener('abort', kill);
       if (isReused) {
         idle.push(child);
       } else {
@@ -73,6 +80,6 @@ export const inChildProcess = <Served extends Task>(
     }
   };
 
-  return (...[input, callbacks]: Parameters<Served>) =>
-    slots.runExclusive(() => run(input, callbacks));
+  return (claim: Claim, ...[input, callbacks]: Parameters<Served>) =>
+    slots.run(claim, () => run(claim, input, callbacks));
 };

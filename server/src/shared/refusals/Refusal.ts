@@ -22,6 +22,7 @@ export class Refusal extends Error {
 }
 
 export const accessDenied = () => new Refusal(403, 'access_denied');
+export const serverBusy = () => new Refusal(503, 'server_busy');
 
 /** A record that is out of scope and one that does not exist get the same answer. */
 export const foundOrDenied = <Row>([row]: Row[]) => {

@@ -2,6 +2,7 @@ import {hash, verify} from '@node-rs/argon2';
 import {eq} from 'drizzle-orm';
 import {NIL} from 'uuid';
 
+import {createFairShare} from '../../../shared/fairness/fairShare';
 import type {AnyCall, SignedInCall} from '../../../shared/http/call';
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {runWork} from '../../../shared/work/startWork';
@@ -13,8 +14,10 @@ import {users} from '../tables';
 import type {CheckedUser} from '../twoStep/checkSecondStep';
 import {findKnownDevice} from './deviceCookie';
 
-/** The user whose password this is, or null. For a `before` step: it is slow, and counts the try. */
-export const checkPassword = async (call: AnyCall, email: string, password: string) => {
+// Node hashes on four threads, and one tenant gets three of these slots.
+const hashing = createFairShare({capacity: 6});
+
+const tryPassword = async (call: AnyCall, email: string, password: string) => {
   const user = await findUserByEmail(call, email);
   // Strangers share one count, so they cannot lock out a device that has signed in before.
   const deviceKey = await findKnownDevice(call, user?.id ?? NIL);
@@ -35,6 +38,10 @@ export const checkPassword = async (call: AnyCall, email: string, password: stri
   await passwordTries.reset(call, triesKey);
   return user;
 };
+
+/** The user whose password this is, or null. For a `before` step: it is slow, and counts the try. */
+export const checkPassword = (call: AnyCall, email: string, password: string) =>
+  hashing.run({tenant: call.services.tenant}, () => tryPassword(call, email, password));
 
 /** A wrong password gets 403 here, since a 401 would tell the device that its session had ended. */
 export const confirmOwnPassword = async (

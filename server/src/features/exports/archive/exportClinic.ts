@@ -1,29 +1,20 @@
 import type {ZipWriter} from '@zip.js/zip.js';
-import {millisecondsInHour} from 'date-fns/constants';
 import {sql} from 'drizzle-orm';
 
 import {archiveFile} from '../../../../../contract/rules/exportFiles';
 import {isItemised} from '../../../../../contract/schemas/auditActions';
 import {type AccessScope, createScope} from '../../../shared/access/accessScope';
-import {rateLimit} from '../../../shared/access/rateLimit';
 import type {Database} from '../../../shared/database/connect';
 import {type StoredFile, streamFile} from '../../../shared/files/storedFiles';
 import {toCsv} from '../../../shared/files/toCsv';
 import type {Call, TeamCall} from '../../../shared/http/call';
 import type {RecordKind} from '../../../shared/records/recordKind';
-import {Refusal} from '../../../shared/refusals/Refusal';
 import {saveEffects} from '../../../shared/work/saveEffects';
 import {startWork} from '../../../shared/work/startWork';
 import {streamDownload} from '../streamDownload';
 import {type ArchivedRow, type AuditedFile, listCsvFiles} from './listCsvFiles';
 import {readInBatches} from '../../../shared/database/readInBatches';
-
-// An archive uses a database connection for as long as it downloads.
-const SHARE_OF_POOL = 1 / 4;
-const exportingClinics = new Set<string>();
-
-// Each archive adds an audit entry for every prescription and report.
-const archivesPerClinic = rateLimit('archive', {max: 10, windowMs: millisecondsInHour});
+import {takeArchiveSlot} from './takeArchiveSlot';
 
 async function* writeCsv(
   {services, actor}: Call,
@@ -73,23 +64,16 @@ const fillArchive = async (call: TeamCall, snapshot: Database, zip: ZipWriter<un
 
 export const exportClinic = async (call: TeamCall) => {
   const {services, actor, now} = call;
-  const {clinicId} = actor;
-  await archivesPerClinic.spend(call, clinicId);
   const zipJs = await import('@zip.js/zip.js');
-  if (exportingClinics.has(clinicId)) {
-    throw new Refusal(409, 'export_running');
-  }
-  if (exportingClinics.size >= services.pool.options.max * SHARE_OF_POOL) {
-    throw new Refusal(503, 'server_busy');
-  }
-  call.audit('clinic.exported', {id: clinicId});
+  // Its connection is held for long, so it is not taken from the share that serves the clinic's desk.
+  const {inTransaction} = services.shareOf(`archive:${actor.clinicId}`);
+  const freeSlot = await takeArchiveSlot(call);
+  call.audit('clinic.exported', {id: actor.clinicId});
 
   return streamDownload(call, archiveFile(call.today), async sink => {
     const zip = new zipJs.ZipWriter(sink, {useWebWorkers: false, lastModDate: now});
-    exportingClinics.add(clinicId);
-    await services
-      .inTransaction(snapshot => fillArchive(call, snapshot, zip), {isSnapshot: true})
-      .finally(() => exportingClinics.delete(clinicId));
+    const options = {isSnapshot: true, isLong: true};
+    await inTransaction(snapshot => fillArchive(call, snapshot, zip), options).finally(freeSlot);
     await zip.close();
   });
 };

@@ -1,16 +1,24 @@
+import {remember} from '../../../../../contract/rules/medicines/remember';
 import {compareNames} from '../../../../../contract/rules/names/compareNames';
-import {fitsSiblings, isOneWord, isOptional} from '../../../../../contract/rules/names/readName';
-import {compareBirths} from '../../../../../contract/rules/patients/compareBirths';
+import {
+  fitsSiblings,
+  isOneWord,
+  isOptional,
+  readName,
+} from '../../../../../contract/rules/names/readName';
+import {compareBirths, readBirthDate} from '../../../../../contract/rules/patients/compareBirths';
 import {isWithinAddress} from '../../../../../contract/rules/patients/isWithinAddress';
 import {
   comparePeople,
   comparePhones,
   LOOK_ALIKE_POINTS,
-  readPerson,
+  type Person,
 } from '../../../../../contract/rules/patients/lookAlikes';
+import {phonesOf} from '../../../../../contract/rules/patients/searchKeys';
 import {toAsciiDigits} from '../../../../../contract/rules/toAsciiDigits';
 import type {Patient} from '../../../../../contract/schemas/patients';
 import type {Sameness} from '../createQuestions';
+import {compactList} from './compact';
 
 export type Details = Pick<
   Patient,
@@ -33,22 +41,41 @@ const YEARS_BETWEEN_VISITS = 2.1;
 const YEARS_BETWEEN_BIRTHS = 0.75;
 const SAME_NUMBER_POINTS = 6;
 
+// Entries share their names and births, which would otherwise be a quarter of their memory.
+const SHARED_NAMES = 50_000;
+const SHARED_BIRTHS = 80_000;
+
+const readSharedName = remember(written => {
+  const name = readName(written);
+  const [words = []] = name.readings;
+  const outlines = words.filter(word => !isOptional(word)).map(({outline}) => outline);
+  return {
+    name: {...name, readings: name.readings.map(compactList)},
+    nameKey: outlines.sort().join(' '),
+  };
+}, SHARED_NAMES);
+
+const readSharedBirth = remember(key => {
+  const [dob = '', isEstimate, today = ''] = key.split(' ');
+  return readBirthDate({dob, dobIsEstimate: isEstimate === 'true'}, today);
+}, SHARED_BIRTHS);
+
 export const toEntry = (details: Details, today: string) => {
-  const person = readPerson(details, today);
-  const [words = []] = person.name.readings;
+  const {sex, dob, dobIsEstimate, code, formerCodes} = details;
+  const {name, nameKey} = readSharedName(details.name);
+  const birth = readSharedBirth(`${dob} ${dobIsEstimate} ${today}`);
+  const person: Person = {name, phones: compactList(phonesOf(details)), sex, birth};
   return {
     person,
     details,
     /** The same for most spellings of a name, in any order. */
-    nameKey: words
-      .filter(word => !isOptional(word))
-      .map(({outline}) => outline)
-      .sort()
-      .join(' '),
+    nameKey,
     /** Without "0" and "New", which registers write for anyone who has no number. */
-    numbers: (details.code ? [details.code, ...details.formerCodes] : details.formerCodes)
-      .filter(number => /[1-9]/.test(toAsciiDigits(number)))
-      .map(number => number.toLowerCase().replace(/^0+/, '')),
+    numbers: compactList(
+      (code ? [code, ...formerCodes] : formerCodes)
+        .filter(number => /[1-9]/.test(toAsciiDigits(number)))
+        .map(number => number.toLowerCase().replace(/^0+/, '')),
+    ),
   };
 };
 

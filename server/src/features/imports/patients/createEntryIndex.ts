@@ -1,3 +1,5 @@
+import {crc32} from 'node:zlib';
+
 import {MAX_SLACK_YEARS} from '../../../../../contract/rules/patients/compareBirths';
 import type {Sameness} from '../createQuestions';
 import {compareEntries, type Entry} from './compareEntries';
@@ -19,7 +21,8 @@ const keysOf = ({person, details, nameKey, numbers}: Entry, ageShifts: number[])
   const asOneWord = words.reduce((text, {outline}) => text + outline, '').replace(/[ah]/g, '');
   const keys = [
     ...numbers.map(number => `#${number}`),
-    `=${nameKey}${name.number}${details.dob}${details.phone}${details.address}`,
+    // Nearly every entry has its own, so a checksum saves memory. A clash costs one comparison.
+    crc32(`${nameKey}${name.number}${details.dob}${details.phone}${details.address}`),
     ...phones,
   ];
   for (const shift of ageShifts) {
@@ -34,13 +37,18 @@ const keysOf = ({person, details, nameKey, numbers}: Entry, ageShifts: number[])
 };
 
 export const createEntryIndex = <Item extends {entry: Entry}>() => {
-  const index = new Map<string, Item[]>();
+  // Most keys have one item, which is kept without a list.
+  const index = new Map<string | number, Item | Item[]>();
+
+  const itemsAt = (key: string | number) => {
+    const found = index.get(key) ?? [];
+    return Array.isArray(found) ? found : [found];
+  };
 
   const add = (item: Item) => {
     for (const key of keysOf(item.entry, [0])) {
-      if (!index.get(key)?.push(item)) {
-        index.set(key, [item]);
-      }
+      const items = itemsAt(key);
+      index.set(key, items.push(item) > 1 ? items : item);
     }
   };
 
@@ -48,8 +56,8 @@ export const createEntryIndex = <Item extends {entry: Entry}>() => {
   const findAlike = (entry: Entry) => {
     const alike = new Map<Item, Verdict>();
     for (const key of keysOf(entry, [-MAX_SLACK_YEARS, MAX_SLACK_YEARS])) {
-      const most = key.startsWith('~') ? MAX_NAMESAKES : MAX_OTHERS;
-      for (const other of index.get(key)?.slice(-most) ?? []) {
+      const most = typeof key === 'string' && key.startsWith('~') ? MAX_NAMESAKES : MAX_OTHERS;
+      for (const other of itemsAt(key).slice(-most)) {
         const verdict =
           alike.size < MAX_OTHERS && !alike.has(other) && compareEntries(entry, other.entry);
         if (verdict) {

@@ -16,11 +16,25 @@ export type ReadRow = {
 };
 
 /** One person, and the rows that describe them. */
-export type FilePerson = Comparable & {
-  rows: [ReadRow, ...ReadRow[]];
+export class FilePerson implements Comparable {
+  readonly rows: [ReadRow, ...ReadRow[]];
   patient: FilePatient;
   entry: Entry;
-};
+
+  constructor(row: ReadRow, today: string) {
+    this.rows = [row];
+    this.patient = row.patient;
+    this.entry = toEntry(row.patient, today);
+  }
+
+  get label() {
+    return String(this.rows[0].row.number);
+  }
+
+  describe() {
+    return {...describePatient(this.patient), row: this.rows[0].row.number};
+  }
+}
 
 export const describePatient = (patient: Details) => ({
   name: patient.name,
@@ -73,13 +87,7 @@ export const joinRows = (rows: ReadRow[], questions: Questions, today: string) =
     );
 
   for (const row of rows) {
-    const person: FilePerson = {
-      rows: [row],
-      patient: row.patient,
-      entry: toEntry(row.patient, today),
-      label: String(row.row.number),
-      describe: () => ({...describePatient(person.patient), row: row.row.number}),
-    };
+    const person = new FilePerson(row, today);
     const earlier = row.recordId ? byRecord.get(row.recordId) : findEarlier(person);
     if (!earlier) {
       people.push(person);

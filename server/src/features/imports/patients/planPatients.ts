@@ -12,8 +12,9 @@ import {
 } from '../plan';
 import type {Table} from '../spreadsheet/readTable';
 import {amendmentOf, checkConditionCount} from './amendmentOf';
+import {compactRecord} from './compact';
 import {describeSought} from './describeSought';
-import {describePatient, joinRows} from './joinRows';
+import {describePatient, type FilePerson, joinRows} from './joinRows';
 import {type KnownPatient, matchPatients} from './matchPatients';
 import {type FilePatient, readPatient} from './readPatient';
 import {readRows} from './readRows';
@@ -27,6 +28,18 @@ const highestNumber = (patients: FilePatient[]) =>
   patients
     .flatMap(({code, formerCodes}) => (code ? [code, ...formerCodes] : []))
     .reduce((most, code) => Math.max(most, Number(/^P-(\d{6,8})$/.exec(code)?.[1] ?? 0)), 0);
+
+type Update = Omit<Step<PatientChange>, 'rowDigests'>;
+
+/** Made as they are sent, so that they are never all in memory. Null stands for a newcomer. */
+function* toSteps(outcomes: Map<FilePerson, Update | null>): Iterable<Step<PatientChange>> {
+  for (const [person, update] of outcomes) {
+    const {exportedId, isDead, conditions, ...patient} = person.patient;
+    const rowDigests = person.rows.map(({rowDigest}) => rowDigest);
+    const id = randomUUID();
+    yield {rowDigests, ...(update ?? {id, change: {newcomer: {...patient, id}, conditions}})};
+  }
+}
 
 export const planPatients = async (
   table: Table,
@@ -47,18 +60,17 @@ export const planPatients = async (
   const questions = createQuestions(choices);
   const people = joinRows(rows, questions, clinic.today);
   const pages = await listKnown(describeSought(people));
-  const known = pages.flatMap((page): KnownPatient[] => JSON.parse(page));
+  const known = pages.flatMap((page): KnownPatient[] => JSON.parse(page).map(compactRecord));
   const matches = matchPatients(people, known, questions, clinic.today);
   const answered = new Set(questions.asked.flatMap(({row, isAnswered}) => (isAnswered ? row : [])));
 
   const skippedAs = {known: 0, repeated: rows.length - people.length, gone: goneCount};
-  const steps: Step<PatientChange>[] = [];
+  const outcomes = new Map<FilePerson, Update | null>();
   const newcomers: FilePatient[] = [];
   let amended = 0;
   for (const person of people) {
-    const {exportedId, isDead, conditions, ...patient} = person.patient;
+    const {exportedId, isDead, conditions} = person.patient;
     const [{row}] = person.rows;
-    const rowDigests = person.rows.map(({rowDigest}) => rowDigest);
     const match = matches.get(person);
     const change = match
       ? amendmentOf(match, person, clinic.today)
@@ -72,13 +84,12 @@ export const planPatients = async (
       // An answer is kept even where it changes nothing, so that it is not asked for again.
       if (change || answered.has(row.number)) {
         const weight = change?.conditions?.length ? RECHECK_WEIGHT : 1;
-        steps.push({rowDigests, id: match.id, change, weight});
+        outcomes.set(person, {id: match.id, change, weight});
       }
     } else if (isDead && !exportedId) {
       skippedAs.gone++;
     } else {
-      const id = randomUUID();
-      steps.push({rowDigests, id, change: {newcomer: {...patient, id}, conditions}});
+      outcomes.set(person, null);
       newcomers.push(person.patient);
     }
   }
@@ -87,7 +98,7 @@ export const planPatients = async (
   const matchedRows = new Set([...matches.keys()].map(person => person.rows[0].row.number));
   return {
     dates,
-    steps,
+    steps: toSteps(outcomes),
     failed,
     skippedAs,
     amended,

@@ -2,6 +2,7 @@ import {digest} from '../../../shared/access/secrets';
 import {isMarkedDead, isMarkedRemoved, readEachRow} from '../cells/cells';
 import type {SheetRow} from '../spreadsheet/sheet';
 import type {Table} from '../spreadsheet/readTable';
+import {compactRecord} from './compact';
 import type {ReadRow} from './joinRows';
 import type {FilePatient} from './readPatient';
 
@@ -24,16 +25,17 @@ export const readRows = (
     if (isMarkedDead(table, row)) {
       dead.add(row);
     }
-    const patient = read(row);
+    const patient = compactRecord(read(row));
     // A row is the same row once it gains conditions, or once their column is read.
     const used = table.fields.map(
       (field, at) => field !== 'ignored' && field !== 'conditions' && row.cells[at],
     );
     const text = [...used.filter(Boolean), ...patient.allergies].join('\0');
     // Identical rows may have been called two people, so each copy has a digest of its own.
-    const copy = copies.get(text) ?? 0;
-    copies.set(text, copy + 1);
-    const rowDigest = digest(copy > 0 ? `${text}\0${copy}` : text);
+    const firstDigest = digest(text);
+    const copy = copies.get(firstDigest) ?? 0;
+    copies.set(firstDigest, copy + 1);
+    const rowDigest = copy > 0 ? digest(`${text}\0${copy}`) : firstDigest;
     rows.push({row, patient, rowDigest, recordId: origins.get(rowDigest) ?? patient.exportedId});
   });
 

@@ -9,6 +9,7 @@ import {Refusal} from '../../../shared/refusals/Refusal';
 import {type HeadingRule, rankHeading, recognise} from './headings';
 import {openCsv} from './openCsv';
 import {openWorkbook} from './openWorkbook';
+import {PackedRow} from './PackedRow';
 import {type RateRows, type SheetRow, TOP_ROWS} from './sheet';
 
 export type Table = Awaited<ReturnType<typeof readTable>>;
@@ -39,7 +40,7 @@ const readSheet = async (bytes: Uint8Array, choices: ImportInput, rate: RateRows
       throw new Refusal(413, 'import_too_many_columns', {values: {limit: MAX_IMPORT_COLUMNS}});
     }
     if (cells.some(cell => SAYS_SOMETHING.test(cell))) {
-      rows.push({number, cells: cells.slice(0, width).map(tidy)});
+      rows.push(new PackedRow(number, cells.slice(0, width).map(tidy)));
     }
     if (rows.length > MAX_IMPORT_ROWS + TOP_ROWS) {
       throw tooManyRows();
