@@ -27,6 +27,7 @@ export const createStandIns = (level: LevelWithSilent) => {
     clock: () => new Date(Date.now() + offsetMs),
     mailer: mail => catchMessage({channel: 'mail', ...mail}),
     sms: sms => catchMessage({channel: 'sms', ...sms}),
+    fileStore: null,
     logger: pino({level, serializers: {error: stdSerializers.err}}),
   };
 

@@ -62,11 +62,13 @@ export const buildServer = async (folder: string) => {
   const sources = await bundleServer(folder, [
     'server/src/main.ts',
     'server/src/createClinicCommand.ts',
+    'server/src/moveFilesCommand.ts',
     'server/src/resetTwoStepCommand.ts',
   ]);
   const scripts = {
     serve: `node ${SERVER_FLAGS.join(' ')} src/main.js`,
     'create-clinic': 'node src/createClinicCommand.js',
+    'move-files': 'node src/moveFilesCommand.js',
     'reset-two-step': 'node src/resetTwoStepCommand.js',
   };
   await writeFile(join(folder, 'package.json'), JSON.stringify({...manifest, scripts}, null, 2));

@@ -6,6 +6,7 @@ const url = (protocol: RegExp, example: string) =>
   z.url({protocol, error: `set it to an address such as ${example}`});
 
 const ADDRESSES = Object.keys(TRANSPORT_RULES);
+const FILE_STORE = ['FILE_STORE_URL', 'FILE_STORE_ACCESS_KEY', 'FILE_STORE_SECRET_KEY'] as const;
 const FROM_HINT = 'set it to a sender such as Turnwell <clinic@example.com>';
 
 export const settingsSchema = z.object({
@@ -19,6 +20,12 @@ export const settingsSchema = z.object({
   MAIL_FROM: z.string(FROM_HINT).includes('@'),
   SMS_GATEWAY_URL: url(/^https?$/, 'https://sms.example.com/send').optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
+  FILE_STORE_URL: url(/^https?$/, 'https://files.example.com/bucket')
+    .regex(/^[^@?#]*$/, "give only the bucket's address")
+    .optional(),
+  FILE_STORE_ACCESS_KEY: z.string().optional(),
+  FILE_STORE_SECRET_KEY: z.string().optional(),
+  FILE_STORE_REGION: z.string().default('us-east-1'),
   ALLOW_PLAINTEXT: z
     .string()
     .transform(text => text.split(',').map(name => name.trim()))
@@ -63,6 +70,10 @@ export const readSettings = <Read extends Partial<Settings>>(
         faults.push(`${name}: use https://, or name it in ALLOW_PLAINTEXT`);
       }
     }
+  }
+  if (FILE_STORE.some(name => data[name])) {
+    const missing = FILE_STORE.filter(name => !data[name]);
+    faults.push(...missing.map(name => `${name}: a file store needs its address and both keys`));
   }
   // On loopback every client comes through a proxy. Elsewhere either guess would be unsafe.
   if (data.HOST && !isLoopback(data.HOST) && !filled.TRUSTED_PROXIES) {

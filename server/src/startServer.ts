@@ -10,6 +10,7 @@ import {createApp} from './app';
 import {DATA_MIGRATIONS, JOBS, REGISTRY, SWEEPS} from './features/features';
 import {type Settings, StartError} from './settings';
 import {migrate} from './shared/database/migrate';
+import {hasExternalFiles} from './shared/files/hasExternalFiles';
 import type {HttpEnv} from './shared/http/call';
 import {DEFAULT_HEADERS} from './shared/http/securityHeaders';
 import {startWorker} from './shared/jobs/startWorker';
@@ -45,6 +46,9 @@ export const startServer = async (
 ) => {
   const {DATABASE_URL, HOST, PORT} = settings;
   await migrate(DATABASE_URL, DATA_MIGRATIONS);
+  if (!dependencies.fileStore && (await hasExternalFiles(DATABASE_URL))) {
+    throw new StartError('Some report files are in a file store. Set FILE_STORE_URL and its keys.');
+  }
 
   const server = createServer({
     keepAliveTimeout: KEEP_ALIVE_MS,

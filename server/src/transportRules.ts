@@ -45,4 +45,5 @@ export const TRANSPORT_RULES: Record<string, TransportRule> = {
   PUBLIC_URL: httpRule,
   SMTP_URL: smtpRule,
   SMS_GATEWAY_URL: httpRule,
+  FILE_STORE_URL: httpRule,
 };

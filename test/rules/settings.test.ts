@@ -51,6 +51,18 @@ test.each(['PUBLIC_URL', 'SMS_GATEWAY_URL'])('%s takes http:// only for loopback
   }
 });
 
+test('a file store needs both keys, a bare address, and TLS beyond loopback', () => {
+  const keys = {FILE_STORE_ACCESS_KEY: 'a', FILE_STORE_SECRET_KEY: 'b'};
+  const readStore = FILE_STORE_URL => read({...keys, FILE_STORE_URL}).FILE_STORE_URL;
+  for (const address of ['http://127.0.0.1:8333/turnwell', 'https://files.example.com/turnwell']) {
+    expect(readStore(address)).toBe(address);
+    expect(() => read({FILE_STORE_URL: address})).toThrow(/ACCESS_KEY.*SECRET_KEY/);
+  }
+  expect(() => readStore('')).toThrow('FILE_STORE_URL: a file store needs');
+  expect(() => readStore('http://files.example.com/a')).toThrow('FILE_STORE_URL: use https://');
+  expect(() => readStore('https://a:b@files.example.com/a')).toThrow("only the bucket's address");
+});
+
 test('ALLOW_PLAINTEXT frees the settings that it names, and no other', () => {
   const plain = {
     DATABASE_URL: 'postgres://db.example.com/turnwell',

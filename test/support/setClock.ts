@@ -19,6 +19,9 @@ const shiftDateBy = ms => {
 const offsetMs = Date.parse(START) - Date.prototype.constructor.now();
 shiftDateBy(offsetMs);
 
+/** For a program that cannot be given the tests' clock. */
+export const realClock = () => new Date.prototype.constructor();
+
 /** Gives a page the same clock, or one that is ahead of it. */
 export const clockScript = (aheadMs = 0) => `(${shiftDateBy})(${offsetMs + aheadMs})`;
 

@@ -1,4 +1,5 @@
 import {rateLimits, sessions} from '../shared/access/tables';
+import {clearOrphans} from '../shared/files/clearOrphans';
 import type {Feature} from '../shared/http/route';
 import {idempotencyKeys} from '../shared/idempotency/tables';
 import {clearExpired} from '../shared/jobs/clearExpired';
@@ -41,7 +42,7 @@ import {writesFeature} from './writes/routes';
 const sharedJobs: Feature = {
   routes: [],
   jobs: [sendMail, sendSms],
-  sweeps: [noticeRestore, clearExpired(sessions, rateLimits, idempotencyKeys)],
+  sweeps: [noticeRestore, clearExpired(sessions, rateLimits, idempotencyKeys), clearOrphans],
 };
 
 const FEATURES: Feature[] = [

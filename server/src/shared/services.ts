@@ -5,6 +5,7 @@ import {createAuthenticate} from './access/authenticate';
 import {shareConnections} from './database/shareConnections';
 import {createHub} from './events/createHub';
 import {createFairShare} from './fairness/fairShare';
+import type {FileStore} from './files/fileStore';
 import type {Mailer} from './mail/mailer';
 import type {RecordKind} from './records/recordKind';
 import type {SmsSender} from './sms/smsSender';
@@ -18,6 +19,8 @@ export type Dependencies = {
   mailer: Mailer;
   /** Null when no gateway is set. */
   sms: SmsSender | null;
+  /** Null keeps files in PostgreSQL. */
+  fileStore: FileStore | null;
   logger: Logger;
 };
 

@@ -2,6 +2,7 @@ import {fileTypeFromBuffer} from 'file-type';
 
 import {detectReportFile, PDF_ENCRYPTION_MARK} from '../../../../contract/rules/detectReportFile';
 import type {ReportFileType} from '../../../../contract/schemas/reports';
+import {type ClaimFile, stageFile} from '../../shared/files/stageFile';
 import type {UploadedFile} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
@@ -12,7 +13,7 @@ const STATUSES = {file_type_wrong: 415, file_damaged: 400} as const;
 const MAX_NAME_LENGTH = 60;
 
 export type AcceptedFile = {
-  bytes: Buffer;
+  claim: ClaimFile;
   fileName: string;
   fileType: ReportFileType;
   isEncrypted?: boolean;
@@ -37,12 +38,14 @@ export const acceptFile = async (
   }
   const described = {fileName: toSafeFileName(name, detected.type), fileType: detected.type};
   if (detected.type !== 'application/pdf') {
-    return {...described, bytes: await cleanImage(services.tenant, bytes)};
+    const cleaned = await cleanImage(services.tenant, bytes);
+    return {...described, claim: await stageFile(services, cleaned)};
   }
   // The bytes before a PDF's header may be the start of something else, such as an archive.
   const outer = await fileTypeFromBuffer(bytes.subarray(0, bytes.indexOf('%PDF-')));
   if (outer) {
     throw refusal('file_type_wrong');
   }
-  return {...described, bytes, isEncrypted: bytes.includes(PDF_ENCRYPTION_MARK)};
+  const isEncrypted = bytes.includes(PDF_ENCRYPTION_MARK);
+  return {...described, isEncrypted, claim: await stageFile(services, bytes)};
 };

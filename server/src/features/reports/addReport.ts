@@ -3,7 +3,7 @@ import type {Order} from '../../../../contract/schemas/orders';
 import type {OutsideReportInput, ResultInput} from '../../../../contract/schemas/reports';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
-import {type StoredFile, storeFile} from '../../shared/files/storedFiles';
+import type {StoredFile} from '../../shared/files/storedFiles';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {doctorAudiences} from '../accounts/members/doctorAudiences';
@@ -20,8 +20,8 @@ type NewReport = Omit<
   keyof (AcceptedFile & StoredFile) | 'resultedAt'
 >;
 
-const insertReport = async (call: Call, fields: NewReport, {bytes, ...file}: AcceptedFile) => {
-  const stored = await storeFile(call.unscopedDb, bytes);
+const insertReport = async (call: Call, fields: NewReport, {claim, ...file}: AcceptedFile) => {
+  const stored = await claim(call.unscopedDb);
   const row = foundOrDenied(
     await clinicScope(call, fields.clinicId)
       .insert(reports, {...fields, ...file, ...stored, resultedAt: call.doneAt})

@@ -1,9 +1,7 @@
-import {buffer} from 'node:stream/consumers';
 import type {DiagnosticReport} from '@medplum/fhirtypes';
 import {and, eq, isNull, sql} from 'drizzle-orm';
 
 import {ifAny, referTo} from '../../shared/fhir/elements';
-import {streamFile} from '../../shared/files/storedFiles';
 import type {AuditedKind, RecordKind} from '../../shared/records/recordKind';
 import {labValueRecord} from '../observations/record';
 import {isValidLabValue, labValues} from '../observations/tables';
@@ -50,16 +48,12 @@ export const reportRecord: AuditedKind<typeof reports> = {
   fhir: {
     // A withdrawn report may be someone else's.
     where: isNull(reports.withdrawnAt),
-    async *toResources(rows, {scope}) {
+    async *toResources(rows, {scope, readFile}) {
       for (const report of rows) {
         const values = await scope
           .select(labValues, and(eq(labValues.reportId, report.id), isValidLabValue))
           .orderBy(labValues.position);
-        yield toDiagnosticReport(
-          report,
-          await buffer(streamFile(scope.unscopedDb, report)),
-          values,
-        );
+        yield toDiagnosticReport(report, await readFile(report), values);
       }
     },
   },

@@ -6,12 +6,18 @@ import type {MergeSide} from '../../../../contract/rules/patients/mergeDetails';
 import type {ItemisedSubject, RecordSubject} from '../../../../contract/schemas/auditActions';
 import type {EventType} from '../../../../contract/schemas/events';
 import type {AccessScope, ClinicTable} from '../access/accessScope';
+import type {StoredFile} from '../files/storedFiles';
 
 export type RecordTable = ClinicTable & {id: AnyPgColumn; patientId?: AnyPgColumn};
 
 export type CsvFile = {name: string; rows: SQLWrapper};
 
-export type FhirContext = {scope: AccessScope; today: string; timezone: string};
+export type FhirContext = {
+  scope: AccessScope;
+  today: string;
+  timezone: string;
+  readFile: (file: StoredFile) => Promise<Buffer>;
+};
 
 type MergeRules<Row> = {
   /**

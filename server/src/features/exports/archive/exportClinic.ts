@@ -5,7 +5,8 @@ import {archiveFile} from '../../../../../contract/rules/exportFiles';
 import {isItemised} from '../../../../../contract/schemas/auditActions';
 import {type AccessScope, createScope} from '../../../shared/access/accessScope';
 import type {Database} from '../../../shared/database/connect';
-import {type StoredFile, streamFile} from '../../../shared/files/storedFiles';
+import type {StoredFile} from '../../../shared/files/storedFiles';
+import {streamFile} from '../../../shared/files/streamFile';
 import {toCsv} from '../../../shared/files/toCsv';
 import type {Call, TeamCall} from '../../../shared/http/call';
 import type {RecordKind} from '../../../shared/records/recordKind';
@@ -47,33 +48,44 @@ const selectStoredFiles = (scope: AccessScope, kinds: RecordKind[]) =>
       : [],
   );
 
-const fillArchive = async (call: TeamCall, snapshot: Database, zip: ZipWriter<unknown>) => {
+type ArchivedFile = StoredFile & {path: string};
+
+/** Adds the CSV files, and lists the stored files that their rows name. */
+const addRows = async (call: TeamCall, snapshot: Database, zip: ZipWriter<unknown>) => {
   const scope = createScope(snapshot, call.scope.access);
   for (const file of listCsvFiles(call, scope)) {
     await zip.add(`${file.name}.csv`, ReadableStream.from(writeCsv(call, snapshot, file)));
   }
-  for (const files of selectStoredFiles(scope, call.services.recordKinds)) {
-    for await (const {rows} of readInBatches<StoredFile & {path: string}>(snapshot, files)) {
-      for (const file of rows) {
-        const readable = ReadableStream.from(streamFile(snapshot, file));
-        await zip.add(file.path, {readable, size: file.fileSize}, {level: 0});
-      }
+  const files: ArchivedFile[] = [];
+  for (const statement of selectStoredFiles(scope, call.services.recordKinds)) {
+    for await (const {rows} of readInBatches<ArchivedFile>(snapshot, statement)) {
+      files.push(...rows);
     }
   }
+  return files;
 };
 
 export const exportClinic = async (call: TeamCall) => {
   const {services, actor, now} = call;
   const zipJs = await import('@zip.js/zip.js');
   // Its connection is held for long, so it is not taken from the share that serves the clinic's desk.
-  const {inTransaction} = services.shareOf(`archive:${actor.clinicId}`);
+  const share = {...services, ...services.shareOf(`archive:${actor.clinicId}`)};
   const freeSlot = await takeArchiveSlot(call);
   call.audit('clinic.exported', {id: actor.clinicId});
 
   return streamDownload(call, archiveFile(call.today), async sink => {
     const zip = new zipJs.ZipWriter(sink, {useWebWorkers: false, lastModDate: now});
     const options = {isSnapshot: true, isLong: true};
-    await inTransaction(snapshot => fillArchive(call, snapshot, zip), options).finally(freeSlot);
+    try {
+      const files = await share.inTransaction(snapshot => addRows(call, snapshot, zip), options);
+      // Stored files never change, so they need no snapshot, and a slow store holds no connection.
+      for (const file of files) {
+        const readable = ReadableStream.from(streamFile(share, file));
+        await zip.add(file.path, {readable, size: file.fileSize}, {level: 0});
+      }
+    } finally {
+      freeSlot();
+    }
     await zip.close();
   });
 };

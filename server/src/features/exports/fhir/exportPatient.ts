@@ -1,9 +1,12 @@
 import {randomUUID} from 'node:crypto';
+import {buffer} from 'node:stream/consumers';
 import {and, eq, inArray} from 'drizzle-orm';
 
 import {bundleFile} from '../../../../../contract/rules/exportFiles';
 import {isItemised} from '../../../../../contract/schemas/auditActions';
 import {createScope} from '../../../shared/access/accessScope';
+import type {StoredFile} from '../../../shared/files/storedFiles';
+import {streamFile} from '../../../shared/files/streamFile';
 import type {Call, TeamCall} from '../../../shared/http/call';
 import {keyColumns, type RecordKind} from '../../../shared/records/recordKind';
 import {members} from '../../accounts/tables';
@@ -32,12 +35,14 @@ const readChart = ({services, scope: {access}}: Call, patientId: string) =>
 
 /** The chart, then the doctors and organisations that `references` has gathered from it. */
 async function* listResources(
-  {scope, unscopedDb, actor, today}: TeamCall,
+  {services, scope, unscopedDb, actor, today}: TeamCall,
   chart: Chart,
   references: Set<string>,
 ) {
+  const readFile = (file: StoredFile) => buffer(streamFile(services, file));
+  const context = {scope, today, timezone: actor.clinic.timezone, readFile};
   for (const {kind, rows} of chart) {
-    yield* kind.fhir?.toResources(rows, {scope, today, timezone: actor.clinic.timezone}) ?? [];
+    yield* kind.fhir?.toResources(rows, context) ?? [];
   }
   const idsOf = (type: string) => [...references].flatMap(text => text.split(`${type}/`)[1] ?? []);
   const [doctors, performers] = await Promise.all([
@@ -86,6 +91,6 @@ export const exportPatient = async (call: TeamCall, id: string) => {
   call.audit('patient.exported', {id: patientId, patientId});
 
   return streamDownload(call, bundleFile(code), sink =>
-    ReadableStream.from(writeBundle(call, chart)).pipeTo(sink),
+    ReadableStream.from(writeBundle(call, chart)).pipeTo(sink, {preventAbort: true}),
   );
 };
