@@ -96,6 +96,7 @@ export const openBucket = async () => {
       FILE_STORE_ACCESS_KEY: keys.accessKeyId,
       FILE_STORE_SECRET_KEY: keys.secretAccessKey,
     },
+    // SeaweedFS holds writes back for about 15 seconds after it starts.
     createStore: changes =>
       createS3Store({url, ...keys, clock: realClock, timeoutMs: 60_000, ...changes}),
     /** The store does what it is asked, but its answers wait until `release`. */
