@@ -3,8 +3,12 @@ import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {createFairShare} from '../../server/src/shared/fairness/fairShare';
 import {watchForFloods} from '../../server/src/shared/fairness/watchForFloods';
 
-beforeEach(() => void vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']}));
-afterEach(() => void vi.useRealTimers());
+beforeEach(() => {
+  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+});
+afterEach(() => {
+  vi.useRealTimers();
+});
 
 const takeAll = (share, claim) => {
   const release = share.tryTake(claim);
@@ -57,5 +61,6 @@ test('a clinic counts as flooding only while it goes on, and another clinic is w
   };
   expect(floodingAfter([...flood, 'server'])).toEqual([]);
   expect(floodingAfter([...flood, 'clinic:b'])).toEqual(['clinic:a']);
+  expect(floodingAfter([...flood.slice(0, 50), 'clinic:b'])).toEqual(['clinic:a']);
   expect(floodingAfter([])).toEqual([]);
 });

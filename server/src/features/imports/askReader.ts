@@ -19,7 +19,7 @@ const createReader = (concurrency: number, heapMb: number, timeoutMs: number) =>
 
 // There is memory for one large file at a time, and a small one must not wait behind it.
 const readSmall = createReader(2, 96, 30_000);
-const readLarge = createReader(1, 600, IMPORT_READ_LIMIT_MS);
+const readLarge = createReader(1, 640, IMPORT_READ_LIMIT_MS);
 
 /** Reads a file in a child process, so that no file can stall the server or use up its memory. */
 export const askReader = (claim: Claim, request: PlanRequest, listKnown: ListKnown) => {

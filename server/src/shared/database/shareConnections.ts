@@ -47,7 +47,7 @@ export const shareConnections = (databaseUrl: string, poolSize: number, clock: (
 
   const lend = <Result>(
     tenant: Tenant,
-    use: (connection: Connection) => Promise<Result>,
+    task: (connection: Connection) => Promise<Result>,
     isLong?: boolean,
   ) => {
     floods.countTurn(tenant);
@@ -58,7 +58,7 @@ export const shareConnections = (databaseUrl: string, poolSize: number, clock: (
       const connection = connections.get(client) ?? open(client);
       socketOf(client).setTimeout(maxSilenceMs(isLong));
       try {
-        return await use(connection);
+        return await task(connection);
       } catch (error) {
         // Outside a transaction, this only shows whether the connection still works.
         await client.query('rollback').catch(() => (connection.isLost = true));

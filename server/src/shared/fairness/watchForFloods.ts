@@ -3,18 +3,24 @@ import type {Tenant} from './tenant';
 const REVIEW_EVERY_MS = 1000;
 // A busy clinic needs a few each second.
 const MAX_TURNS = 100;
+// A flood that has been slowed takes fewer, and must not pass for over.
+const CALM_TURNS = 20;
 
 /** Finds the clinics that took very many turns in the last second, while another clinic was working. */
 export const watchForFloods = (onReview: () => void) => {
-  let turns = new Map<Tenant, number>();
-  let lastTurns = new Map<Tenant, number>();
+  const turns = new Map<Tenant, number>();
+  let flooding = new Set<Tenant>();
   let timer: NodeJS.Timeout | undefined;
 
   const reviewSoon = () => setTimeout(review, REVIEW_EVERY_MS).unref();
 
   const review = () => {
-    [lastTurns, turns] = [turns, new Map()];
-    timer = lastTurns.size > 0 ? reviewSoon() : undefined;
+    const greedy = [...turns.keys()].filter(
+      tenant => (turns.get(tenant) ?? 0) > (flooding.has(tenant) ? CALM_TURNS : MAX_TURNS),
+    );
+    flooding = new Set(turns.size > 1 ? greedy : []);
+    turns.clear();
+    timer = flooding.size > 0 ? reviewSoon() : undefined;
     onReview();
   };
 
@@ -25,6 +31,6 @@ export const watchForFloods = (onReview: () => void) => {
         timer ??= reviewSoon();
       }
     },
-    isFlooding: (tenant: Tenant) => lastTurns.size > 1 && (lastTurns.get(tenant) ?? 0) > MAX_TURNS,
+    isFlooding: (tenant: Tenant) => flooding.has(tenant),
   };
 };

@@ -17,22 +17,33 @@ export type ReadRow = {
 
 /** One person, and the rows that describe them. */
 export class FilePerson implements Comparable {
-  readonly rows: [ReadRow, ...ReadRow[]];
   patient: FilePatient;
   entry: Entry;
+  // Most people have none, and an empty list for each would add up.
+  private laterRows?: ReadRow[];
 
-  constructor(row: ReadRow, today: string) {
-    this.rows = [row];
-    this.patient = row.patient;
-    this.entry = toEntry(row.patient, today);
+  constructor(
+    private readonly firstRow: ReadRow,
+    today: string,
+  ) {
+    this.patient = firstRow.patient;
+    this.entry = toEntry(firstRow.patient, today);
+  }
+
+  get rows(): [ReadRow, ...ReadRow[]] {
+    return [this.firstRow, ...(this.laterRows ?? [])];
+  }
+
+  addRow(row: ReadRow) {
+    (this.laterRows ??= []).push(row);
   }
 
   get label() {
-    return String(this.rows[0].row.number);
+    return String(this.firstRow.row.number);
   }
 
   describe() {
-    return {...describePatient(this.patient), row: this.rows[0].row.number};
+    return {...describePatient(this.patient), row: this.firstRow.row.number};
   }
 }
 
@@ -97,7 +108,7 @@ export const joinRows = (rows: ReadRow[], questions: Questions, today: string) =
     }
     const before = earlier.patient;
     const patient = combine(before, row.patient);
-    earlier.rows.push(row);
+    earlier.addRow(row);
     Object.assign(earlier, {patient, entry: toEntry(patient, today)});
     const hasNewKeys =
       (['phone', 'dob', 'address'] as const).some(field => patient[field] !== before[field]) ||
