@@ -74,6 +74,7 @@ export const createSessionControl = (
     const ended = current?.session;
     const member = ended?.member ?? getState().session.locked;
     empty(sessionClosed(locked));
+    void device.files.releaseAll?.();
     if (locked) {
       await saveSession(secureStore, {locked}).catch(() => forgetSession(secureStore));
       return;

@@ -48,6 +48,8 @@ export type Files = {
   pickFile: (kinds: readonly FileKind[]) => Promise<PickResult>;
   /** Rebuilds a file whose bytes waited in the send queue. Release it once it is sent. */
   fromBytes: (content: FileContent) => Promise<PickedFile>;
+  /** Deletes every temporary copy, shared ones too. A browser makes none. */
+  releaseAll?: () => Promise<void>;
 };
 
 export type Download = {

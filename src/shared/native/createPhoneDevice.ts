@@ -6,12 +6,12 @@ import {getLocales} from 'react-native-localize';
 import {createSingleTab} from '../device/createSingleTab';
 import type {Device} from '../device/device';
 import {createSignal} from '../device/subscriptions';
+import {createKeychainStore} from './createKeychainStore';
 import {createPhoneFiles} from './createPhoneFiles';
 import {createPhoneNotifications} from './createPhoneNotifications';
 import {createPhoneOutput} from './createPhoneOutput';
 import {createPhoneStorage} from './createPhoneStorage';
 import {createTempFolder} from './createTempFolder';
-import {keychainStore} from './keychainStore';
 import {openPhoneEventStream} from './openPhoneEventStream';
 import {PhoneDatePicker} from './PhoneDatePicker';
 import {PhoneDocumentSurface} from './PhoneDocumentSurface';
@@ -48,7 +48,7 @@ export const createPhoneDevice = (apiUrl: string): Device => {
   return {
     serverUrl,
     languages: getLocales().map(locale => locale.languageTag),
-    secureStore: keychainStore,
+    secureStore: createKeychainStore(storage),
     storage,
     tabs: createSingleTab(),
     decodeUtf8: bytes => Buffer.from(bytes).toString(),

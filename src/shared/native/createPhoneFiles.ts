@@ -106,10 +106,15 @@ export const createPhoneFiles = (tempFolder: TempFolder): Files => {
   };
 
   return {
-    takePhoto: () => takePhoto().catch(toFailedPick),
-    pickPhoto: () => launchImageLibrary(PHOTO_OPTIONS).then(importPhoto).catch(toFailedPick),
+    takePhoto: () => takePhoto().catch(toFailedPick).finally(tempFolder.removePickerCopies),
+    pickPhoto: () =>
+      launchImageLibrary(PHOTO_OPTIONS)
+        .then(importPhoto)
+        .catch(toFailedPick)
+        .finally(tempFolder.removePickerCopies),
     pickFile: kinds => pickFile(kinds).catch(toFailedPick),
     fromBytes: async content =>
       toPickedFile(await tempFolder.write(content), content.name, content.mimeType),
+    releaseAll: tempFolder.empty,
   };
 };

@@ -1,14 +1,15 @@
 import {saveDocuments} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
-import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
 import {DownloadError} from '../device/files';
 import type {Download, FileContent, Output, OutputResult} from '../device/files';
 import {toFileUri} from './createTempFolder';
 import type {TempFolder} from './createTempFolder';
+import {downloadTo} from './downloadTo';
 import {requestDrawing} from './drawingRequests';
 import {isPickerCancelled} from './isPickerCancelled';
+import Printer from './specs/NativePrinter';
 
 export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Output => {
   const share = async (content: FileContent): Promise<OutputResult> => {
@@ -48,19 +49,16 @@ export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Ou
     }
   };
 
-  const fetchTo = async (target: string, {path, token, onProgress}: Download) => {
-    const response = await BlobUtil.config({path: target})
-      .fetch('GET', `${serverUrl}${path}`, {Authorization: `Bearer ${token}`})
-      .progress(received => onProgress?.(Number(received)));
-    const {status} = response.info();
-    if (status !== 200) {
-      throw new DownloadError(status);
+  const print = (method: 'printPdf' | 'printPicture') => async (content: FileContent) => {
+    if (Printer) {
+      const path = await tempFolder.write(content);
+      await Printer[method](path, content.name || 'Turnwell').finally(() =>
+        tempFolder.remove(path),
+      );
+    } else {
+      // iOS offers its printers in the share sheet.
+      await share(content);
     }
-  };
-
-  // Both phones offer their printers in the share sheet.
-  const print: Output['printPdf'] = async content => {
-    await share(content);
   };
 
   const drawPdf: Output['drawPdf'] = async drawing => ({
@@ -72,13 +70,14 @@ export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Ou
   return {
     share,
     drawPdf,
-    printPage: drawing => drawPdf(drawing).then(print),
+    printPage: drawing => drawPdf(drawing).then(print('printPdf')),
     save: async content => {
       const path = await tempFolder.write(content);
       return saveAs(path, content).finally(() => tempFolder.remove(path));
     },
-    printPdf: print,
-    printPicture: print,
+    printPdf: print('printPdf'),
+    printPicture: print('printPicture'),
+    // A receipt printer's own app takes a shared picture.
     printSlip: async slip => {
       await share({
         name: `token-${slip.figure}.png`,
@@ -89,7 +88,7 @@ export const createPhoneOutput = (serverUrl: string, tempFolder: TempFolder): Ou
     download: async download => {
       const path = await tempFolder.reserve(download.name);
       try {
-        await fetchTo(path, download);
+        await downloadTo(path, serverUrl + download.path, download);
         return await saveAs(path, download);
       } catch (error) {
         throw error instanceof DownloadError ? error : new DownloadError(null, error);

@@ -1,7 +1,8 @@
 import notifee from '@notifee/react-native';
 import NetInfo from '@react-native-community/netinfo';
-import {pick} from '@react-native-documents/picker';
+import {pick, saveDocuments} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {setGenericPassword} from 'react-native-keychain';
 import Share from 'react-native-share';
@@ -11,11 +12,21 @@ import {drawingRequest} from '../../../src/shared/native/drawingRequests';
 
 const mockRows = new Map();
 const mockFiles = new Map();
+const mockSecrets = new Map();
+const mockPrint = jest.fn();
 const mockSetMany = jest.fn(async rows =>
   Object.entries(rows).forEach(([key, value]) => mockRows.set(key, value)),
 );
 
 jest.mock('../../../src/shared/native/documentPage/page.html', () => '');
+jest.mock('../../../src/shared/native/specs/NativePrinter', () => ({
+  __esModule: true,
+  get default() {
+    const print = async (path, name) => mockPrint(name, mockFiles.get(path));
+    const isAndroid = require('react-native').Platform.OS === 'android';
+    return isAndroid ? {printPdf: print, printPicture: print} : null;
+  },
+}));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('react-native-modal-datetime-picker', () => 'DateTimePickerModal');
 jest.mock('react-native-localize', () => ({getLocales: () => [{languageTag: 'hi-IN'}]}));
@@ -31,7 +42,14 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   STORAGE_TYPE: {},
-  setGenericPassword: jest.fn(),
+  // As on Android, a save takes a while and a removal does not.
+  setGenericPassword: jest.fn(async (_name, password, {service}) => {
+    await new Promise(setImmediate);
+    return mockSecrets.set(service, {password});
+  }),
+  getGenericPassword: async ({service}) => mockSecrets.get(service) ?? false,
+  resetGenericPassword: async ({service}) => mockSecrets.delete(service),
+  getAllGenericPasswordServices: async () => [...mockSecrets.keys()],
 }));
 jest.mock('react-native-permissions', () => ({
   PERMISSIONS: {IOS: {}},
@@ -40,6 +58,7 @@ jest.mock('react-native-permissions', () => ({
 }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
+  saveDocuments: jest.fn(async () => [{}]),
   errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
   isErrorWithCode: error => 'code' in error,
 }));
@@ -52,11 +71,14 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   }),
 }));
 jest.mock('react-native-blob-util', () => ({
+  config: jest.fn(),
   fs: {
     dirs: {CacheDir: '/cache'},
     mkdir: async () => {},
-    unlink: async path => mockFiles.delete(path),
-    mv: async (from, to) => mockFiles.set(to, mockFiles.get(from)),
+    ls: async () => [...mockFiles.keys()].map(path => path.split('/')[2]),
+    unlink: async path =>
+      [...mockFiles.keys()].forEach(each => each.startsWith(path) && mockFiles.delete(each)),
+    mv: async (from, to) => mockFiles.set(to, mockFiles.get(from)).delete(from),
     writeFile: async (path, base64) => mockFiles.set(path, base64),
     readFile: async path => mockFiles.get(path),
     stat: async path => ({size: atob(mockFiles.get(path)).length}),
@@ -85,11 +107,14 @@ describe.each(['ios', 'android'])('the device on %s', platform => {
   const isIos = platform === 'ios';
   let device;
 
-  beforeEach(() => {
+  beforeEach(async () => {
+    jest.clearAllMocks();
     mockRows.clear();
     mockFiles.clear();
     jest.replaceProperty(Platform, 'OS', platform);
     device = createPhoneDevice('https://clinic.example/');
+    await device.secureStore.get('session');
+    mockRows.clear();
   });
 
   afterEach(() => jest.useRealTimers());
@@ -119,7 +144,7 @@ describe.each(['ios', 'android'])('the device on %s', platform => {
     await expect(device.storage.setMany({a: 'b'})).rejects.toMatchObject({fault: 'full'});
     mockRows.set('a', 'garbled');
     await expect(device.storage.getMany(['a'])).rejects.toMatchObject({fault: 'damaged'});
-    setGenericPassword.mockResolvedValue(false);
+    setGenericPassword.mockResolvedValueOnce(false);
     await expect(device.secureStore.set('a', 'b', 'tab')).rejects.toMatchObject({fault: 'damaged'});
   });
 
@@ -158,8 +183,86 @@ describe.each(['ios', 'android'])('the device on %s', platform => {
     const stop = drawingRequest.subscribe(() => drawingRequest.get()?.resolve(PDF.bytes));
     await Promise.all(['visit.pdf', 'receipt.pdf'].map(name => device.output.printPage({name})));
     stop();
-    const names = Share.open.mock.calls.slice(-2).map(([{url}]) => url.split('/').pop());
+    const names = isIos
+      ? Share.open.mock.calls.map(([{url}]) => url.split('/').pop())
+      : mockPrint.mock.calls.map(([name, base64]) => atob(base64) === '%PDF' && name);
     expect(names).toEqual(['visit.pdf', 'receipt.pdf']);
+    expect(mockFiles.size).toBe(0);
+  });
+
+  it('gives up a page that the WebView never draws, and draws the next', async () => {
+    jest.useFakeTimers();
+    const first = device.output.drawPdf({name: 'first.pdf'}).catch(error => error);
+    const second = device.output.drawPdf({name: 'second.pdf'});
+    await jest.advanceTimersByTimeAsync(31_000);
+    expect(await first).toBeInstanceOf(Error);
+    drawingRequest.get().resolve(PDF.bytes);
+    expect(await second).toMatchObject({bytes: PDF.bytes});
+  });
+
+  it("deletes the picker's second copy at once, and every copy at sign-out", async () => {
+    const [returned, second] = [1, 2].map(id => `/cache/rn_image_picker_lib_temp_${id}.jpg`);
+    mockFiles.set(returned, 'AAAA').set(second, 'AAAA').set('/cache/other', '');
+    launchImageLibrary.mockResolvedValue({assets: [{uri: `file://${returned}`}]});
+    const {file} = await device.files.pickPhoto();
+    expect(mockFiles.has(second)).toBe(false);
+    expect(await file.readBytes()).toHaveLength(3);
+
+    await device.output.share(PDF);
+    await device.files.releaseAll();
+    expect([...mockFiles.keys()]).toEqual(['/cache/other']);
+  });
+
+  it.each([
+    ['saves it once whole', true, 'done'],
+    [
+      'gives up when it stalls',
+      false,
+      expect.objectContaining({name: 'DownloadError', status: null}),
+    ],
+  ])('counts a download that reports nothing, and %s', async (_ending, isEnded, expected) => {
+    jest.useFakeTimers();
+    let receive, end;
+    BlobUtil.config.mockImplementation(({path}) => ({
+      fetch: () => {
+        let cancel;
+        const task = new Promise((...settle) => ([end, cancel] = settle));
+        receive = base64 => mockFiles.set(path, base64);
+        return Object.assign(task, {cancel});
+      },
+    }));
+    const onProgress = jest.fn();
+    const result = device.output
+      .download({path: '/exports/clinic', name: 'clinic.zip', onProgress})
+      .catch(error => error);
+
+    for (const base64 of ['AAAA', 'AAAAAAAA']) {
+      await jest.advanceTimersByTimeAsync(50_000);
+      receive(base64);
+    }
+    await jest.advanceTimersByTimeAsync(isEnded ? 50_000 : 61_000);
+    end({info: () => ({status: 200})});
+    expect(await result).toEqual(expected);
+    expect(onProgress.mock.calls).toEqual([[3], [6]]);
+    expect(saveDocuments).toHaveBeenCalledTimes(Number(isEnded));
+    expect(mockFiles.size).toBe(0);
+  });
+
+  it('keeps no secret whose save was under way at sign-out', async () => {
+    const {set, remove, get} = device.secureStore;
+    await Promise.all([set('session', 'secret', 'tab'), remove('session')]);
+    expect(await get('session')).toBeNull();
+  });
+
+  it('keeps its secrets across an upgrade, and forgets them when installed anew', async () => {
+    const readAfterStart = () => createPhoneDevice('').secureStore.get('session');
+    await device.secureStore.set('session', 'secret', 'lasting');
+    await device.storage.setMany({language: 'hi'});
+    expect(await readAfterStart()).toBe('secret');
+    mockRows.clear();
+    expect(await readAfterStart()).toBeNull();
+    await device.secureStore.set('session', 'newer', 'lasting');
+    expect(await readAfterStart()).toBe('newer');
   });
 
   it('calls notifications denied only after asking', async () => {
