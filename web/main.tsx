@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {App} from '../App';
 import {translator} from '../src/features/localisation/translator';
 import {createBrowserDevice} from './device/createBrowserDevice';
+import {InsecureAddress} from './InsecureAddress';
 import {keepSheetsUnscrolled} from './keepSheetsUnscrolled';
 import {listenForControlKeys} from './listenForControlKeys';
 import {listenForShortcuts} from './listenForShortcuts';
@@ -28,4 +29,10 @@ translator.on('languageChanged', language => {
   document.documentElement.lang = language;
 });
 
-createRoot(document.getElementById('root')!).render(<App device={createBrowserDevice()} />);
+// A token link and a display save no work.
+const Root =
+  window.isSecureContext || /^\/app\/(t|display)\//.test(window.location.pathname)
+    ? App
+    : InsecureAddress;
+
+createRoot(document.getElementById('root')!).render(<Root device={createBrowserDevice()} />);

@@ -3,6 +3,7 @@ import type {IDBPDatabase, IDBPObjectStore} from 'idb';
 
 import {StorageError} from '../../src/shared/device/storage';
 import type {SecureStore, Storage} from '../../src/shared/device/storage';
+import {createSignal} from '../../src/shared/device/subscriptions';
 
 const DATABASE = 'turnwell';
 const STORE = 'entries';
@@ -18,8 +19,14 @@ const guard = async <Result>(task: () => Result | Promise<Result>) => {
   }
 };
 
+const isEvictable = createSignal(false);
+
+const notePersistence = async (answer?: Promise<boolean>) =>
+  isEvictable.set(!(await answer?.catch(() => false)));
+
 export const createBrowserStorage = (): Storage => {
   let connection: Promise<IDBPDatabase> | undefined;
+  void notePersistence(navigator.storage?.persisted());
 
   const forgetConnection = () => {
     connection = undefined;
@@ -45,6 +52,7 @@ export const createBrowserStorage = (): Storage => {
     });
 
   return {
+    isEvictable,
     keys: prefix =>
       withDatabase(async database => {
         const keys = await database.getAllKeys(STORE, IDBKeyRange.bound(prefix, `${prefix}\uffff`));
@@ -73,7 +81,7 @@ export const browserSecureStore: SecureStore = {
       (isForTab ? localStorage : sessionStorage).removeItem(secretKey(name));
       if (isForTab) {
         // Clinical work may wait here unsent, so ask the browser not to evict it for space.
-        void navigator.storage.persist();
+        void notePersistence(navigator.storage?.persist());
       }
     }),
   remove: name =>

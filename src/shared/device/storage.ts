@@ -1,3 +1,5 @@
+import type {Signal} from './subscriptions';
+
 export type StorageFault = 'full' | 'damaged';
 
 export class StorageError extends Error {
@@ -21,6 +23,8 @@ export type Storage = {
   getMany: (keys: readonly string[]) => Promise<(string | null)[]>;
   setMany: (entries: Readonly<Record<string, string>>) => Promise<void>;
   removeMany: (keys: readonly string[]) => Promise<void>;
+  /** True while a browser has not promised to keep it. A phone always keeps it. */
+  isEvictable?: Signal<boolean>;
 };
 
 /** In a browser, `tab` ends when the tab closes. A phone keeps both kinds in its keychain. */

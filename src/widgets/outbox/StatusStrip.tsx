@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {tones} from '../../shared/theme/colors';
 import type {Tone} from '../../shared/theme/colors';
@@ -10,21 +10,29 @@ import {Text} from '../../shared/ui/Text';
 
 export type StatusStripProps = {
   text: string;
+  detail?: string;
   tone: Tone;
   icon: LucideIcon;
   actionIcon: LucideIcon;
   onPress: () => void;
 };
 
-export const StatusStrip = ({text, tone, icon, actionIcon, onPress}: StatusStripProps) => (
+export const StatusStrip = ({text, detail, tone, icon, actionIcon, onPress}: StatusStripProps) => (
   <Tappable
-    aria-label={text}
+    aria-label={detail ? `${text}. ${detail}` : text}
     onPress={onPress}
     style={[styles.strip, {backgroundColor: tones[tone].wash}]}>
     <Icon icon={icon} size={20} color={tones[tone].text} />
-    <Text variant="label" tone={tone} style={styles.text}>
-      {text}
-    </Text>
+    <View style={styles.text}>
+      <Text variant="label" tone={tone}>
+        {text}
+      </Text>
+      {!!detail && (
+        <Text variant="caption" tone={tone}>
+          {detail}
+        </Text>
+      )}
+    </View>
     <Icon icon={actionIcon} size={20} color={tones[tone].text} />
   </Tappable>
 );

@@ -14,6 +14,7 @@ import {needsAttention} from '../../features/outbox/write';
 import {healthChanged, selectIsOffline} from '../../features/redux/healthSlice';
 import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
 import type {RootState} from '../../features/redux/storeTypes';
+import {useIsStorageEvictable} from '../../shared/device/useIsStorageEvictable';
 import type {StatusStripProps} from './StatusStrip';
 
 const countNeedingAttention = (state: RootState) =>
@@ -41,6 +42,7 @@ export const useStatusStrips = () => {
   const delayedCount = useAppSelector(countDelayed);
   const formCount = useAppSelector(countHiddenForms);
   const routeName = useSyncExternalStore(subscribeToRoute, getRouteName);
+  const detail = useIsStorageEvictable() ? t('storage.evictable') : undefined;
   const strips: (StatusStripProps & {name: string})[] = [];
 
   if (storageFault) {
@@ -68,10 +70,10 @@ export const useStatusStrips = () => {
   }
   if (attentionCount > 0) {
     const text = t('strip.attention', {count: attentionCount});
-    strips.push({...TO_OUTBOX, text, tone: 'danger', icon: CircleAlert});
+    strips.push({...TO_OUTBOX, text, detail, tone: 'danger', icon: CircleAlert});
   } else if (delayedCount > 0) {
     const text = t('strip.waiting', {count: delayedCount});
-    strips.push({...TO_OUTBOX, text, tone: 'warning', icon: CloudUpload});
+    strips.push({...TO_OUTBOX, text, detail, tone: 'warning', icon: CloudUpload});
   }
   return strips;
 };

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {selectListedWrites} from '../../features/outbox/outboxSlice';
 import {useAppStore} from '../../features/redux/hooks';
 import {useSessionControl} from '../../features/session/useSession';
+import {useIsStorageEvictable} from '../../shared/device/useIsStorageEvictable';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 
 /** Signs out, after a warning if any write is unsent. */
@@ -12,6 +13,7 @@ export const useSignOut = () => {
   const store = useAppStore();
   const confirm = useConfirm();
   const {signOut} = useSessionControl();
+  const isEvictable = useIsStorageEvictable();
 
   return useCallback(async () => {
     const count = selectListedWrites(store.getState()).length;
@@ -19,7 +21,7 @@ export const useSignOut = () => {
       count === 0 ||
       (await confirm({
         title: t('signOut.title', {count}),
-        text: t('signOut.text'),
+        text: t('signOut.text') + (isEvictable ? ` ${t('storage.evictable')}` : ''),
         confirmLabel: t('signOut.confirm'),
         cancelLabel: t('signOut.stay'),
         isDanger: true,
@@ -27,5 +29,5 @@ export const useSignOut = () => {
     if (isConfirmed) {
       await signOut();
     }
-  }, [store, confirm, signOut, t]);
+  }, [store, confirm, signOut, isEvictable, t]);
 };
