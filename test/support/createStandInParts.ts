@@ -18,6 +18,8 @@ export const createPickedFile = ({name, mimeType, bytes}: FileContent): PickedFi
 /** The parts of a stand-in device that need no React Native, so that Vitest can use them too. */
 export const createStandInParts = () => {
   const taps = createListeners<Banner['data']>();
+  // As on a phone, the tap that starts the app waits for the first listener.
+  const waitingTaps: Banner['data'][] = [];
   const isOnline = createSignal(true);
   const isForeground = createSignal(true);
 
@@ -35,7 +37,8 @@ export const createStandInParts = () => {
     streams: new Set<EventStreamOptions>(),
     setOnline: isOnline.set,
     setForeground: isForeground.set,
-    tapBanner: taps.emit,
+    tapBanner: (data: Banner['data']) =>
+      taps.hasListeners() ? taps.emit(data) : waitingTaps.push(data),
     sendEvent: (type: string, data: unknown) =>
       controls.streams.forEach(stream => stream.onMessage({type, data: JSON.stringify(data)})),
     cutStreams: (status: number | null = null) => {
@@ -120,7 +123,10 @@ export const createStandInParts = () => {
           controls.banners.push(banner);
         }
       },
-      onTap: taps.subscribe,
+      onTap: listener => {
+        waitingTaps.splice(0).forEach(data => listener(data));
+        return taps.subscribe(listener);
+      },
     },
     placeCall: record('placeCall'),
   } satisfies Partial<Device>;

@@ -15,6 +15,11 @@ export const centreRoutes = {
     allow: EVERYONE,
     handle: (call, {status, patientId}) => page(list(call, call.data.orders, {status, patientId})),
   },
+  'GET /orders/:id': {allow: EVERYONE, handle: call => find(call, call.data.orders, call.id)},
+  'PATCH /orders/:id': {
+    allow: ['centre'],
+    handle: (call, {status}) => Object.assign(find(call, call.data.orders, call.id), {status}),
+  },
   'GET /reports': {
     allow: EVERYONE,
     handle: (call, {patientId}) => page(list(call, call.data.reports, {patientId})),

@@ -101,11 +101,24 @@ export const consultingRoutes = {
     allow: DOCTOR,
     body: saveGroupInput,
     handle: (call, input) =>
-      insert(call, call.data.groups, {...input, ownerDoctorId: call.member.id}),
+      insert(call, call.data.groups, {
+        diagnosis: '',
+        tests: [],
+        advice: '',
+        followUpInterval: null,
+        ...input,
+        ownerDoctorId: call.member.id,
+      }),
   },
   'GET /habits': {
     allow: DOCTOR,
-    handle: () => ({frequentMedicineIds: [], ownDefaults: [], sentStarterIds: [], diagnoses: []}),
+    handle: () => ({
+      frequentMedicineIds: [],
+      ownDefaults: [],
+      sentStarterIds: [],
+      diagnoses: [],
+      adviceLines: [],
+    }),
   },
   'GET /chart': {
     allow: TEAM,
