@@ -83,7 +83,10 @@ test.each([
 test("Android's back closes the keyboard, then only the top layer, and drops no typed work", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const dismiss = spyOn(Keyboard, 'dismiss');
-  const goBack = () => act(async () => void nativeModals()[0].props.onRequestClose());
+  const goBack = () =>
+    act(async () => {
+      nativeModals()[0].props.onRequestClose();
+    });
   await renderInKit(<MenuThenForm />);
   await press('Edit');
 
