@@ -3,6 +3,9 @@ import {millisecondsInMinute} from 'date-fns/constants';
 /** Someone later than this for their appointment joins the end of the queue. */
 export const LATE_AFTER_MIN = 15;
 
+/** Someone whose appointment is further off than this need not be at the clinic yet. */
+const EARLY_BY_MIN = 30;
+
 /** The first two are at the door already, so a booking passes them only if they came after its time. */
 const AT_THE_DOOR = 2;
 
@@ -13,6 +16,9 @@ type Pace = {freeAt: Date; avgConsultMin: number};
 
 export const isLate = (bookedFor: Date | string, arrivedAt: Date | string) =>
   Math.floor((+new Date(arrivedAt) - +new Date(bookedFor)) / millisecondsInMinute) > LATE_AFTER_MIN;
+
+export const isEarly = ({bookedFor}: Pick<Queued, 'bookedFor'>, now: Date) =>
+  !!bookedFor && Date.parse(bookedFor) - +now > EARLY_BY_MIN * millisecondsInMinute;
 
 /**
  * How many of those who wait stay ahead of a newcomer. A walk-in goes before a booking only if they

@@ -213,6 +213,7 @@ describe('a patient', () => {
     expect(replies.flatMap(({code}) => code ?? [])).toEqual(Array(2).fill('self_booking_limit'));
 
     const path = `/appointments/${replies.find(({id}) => id).id}`;
+    await clinic.tryBooking(patient, FRIDAY, '09:00');
     expect(await by.patch(path, {date: SUNDAY, time: '10:00'})).toMatchObject({date: SUNDAY});
     await clinic.desk.patch('/clinic', {selfBooking: false});
     expect(await by.patch(path, {status: 'cancelled'})).toMatchObject({status: 'cancelled'});
@@ -389,6 +390,64 @@ describe('check-in', () => {
       await clinic.checkIn(who);
     }
     expect(await clinic.tokens()).toEqual([2, 3, 1, 4]);
+  });
+
+  test('keeps the order of any number who pass a booking, and its one text for when it is near', async () => {
+    const clinic = await openClinic({avgConsultMin: 5});
+    const {patient} = await clinic.book(MONDAY, '12:45');
+    await clinic.linkPatient(patient);
+    await clinic.checkIn(patient);
+    const walkIns = [];
+    for (let count = 0; count < 25; count++) {
+      walkIns.push(await clinic.checkIn());
+    }
+    const {items} = await clinic.desk.get('/queue');
+    expect(items.map(({token}) => token)).toEqual([...walkIns.map(({token}) => token), 1]);
+    expect(new Set(items.map(({orderKey}) => orderKey)).size).toBe(items.length);
+
+    const remove = ({id}) => clinic.desk.patch(`/waitlist/${id}`, {status: 'removed'});
+    await Promise.all(walkIns.slice(1).map(remove));
+    expect(await patient.texts()).toHaveLength(1);
+    await clinic.goTo(inKolkata(MONDAY, '12:20'));
+    await remove(walkIns[0]);
+    expect((await patient.texts()).slice(1)).toEqual([
+      'Your turn is near, token 1. Please come to the clinic now.',
+    ]);
+  });
+
+  test.each([
+    [null, '9:00 am'],
+    [inKolkata(MONDAY, '10:30'), '10:30 am'],
+  ])(
+    'before the sitting, with away until %s, asks a near turn to come by %s',
+    async (awayUntil, time) => {
+      const clinic = await openClinic({tokenSms: true});
+      await clinic.desk.patch(`/doctors/${clinic.doctorId}`, {awayUntil});
+      const patient = await clinic.addPatient();
+      const first = await clinic.checkIn();
+      for (const who of [null, null, patient]) {
+        await clinic.checkIn(who);
+      }
+      await patient.texts();
+      await clinic.desk.patch(`/waitlist/${first.id}`, {status: 'removed'});
+      expect((await patient.texts()).at(-1)).toContain(`Please come by ${time}`);
+    },
+  );
+
+  test('keeps its time and its appointment through a transfer', async () => {
+    const clinic = await openClinic();
+    const {id: doctorId} = await clinic.addMember({role: 'doctor', displayName: 'Doctor B'});
+    const {patient} = await clinic.book(MONDAY, '09:15');
+    await clinic.goTo(inKolkata(MONDAY, '09:00'));
+    for (let count = 0; count < 4; count++) {
+      await clinic.checkIn(null, {doctorId});
+    }
+    const {id, bookedFor} = await clinic.checkIn(patient);
+    const moved = await clinic.desk.patch(`/waitlist/${id}`, {doctorId});
+    expect(moved).toMatchObject({token: 5, peopleAhead: 2, bookedFor});
+
+    await clinic.desk.patch(`/waitlist/${moved.id}`, {status: 'no_show'});
+    expect(await clinic.listOn(MONDAY)).toMatchObject([{status: 'missed'}]);
   });
 
   test('in the morning leaves an evening booking, unless the desk names it', async () => {

@@ -119,8 +119,8 @@ test("a duplicate's link follows the token that a merge keeps, until the merge i
   expect(await readLink(entries[2])).toMatchObject({token: 3, status: 'removed'});
 });
 
-test('every estimate counts the time until the doctor returns', async () => {
-  const {clinic, entries} = await queueThree();
+test('every estimate counts the time until the doctor returns, or calls someone sooner', async () => {
+  const {clinic, entries, openFirst} = await queueThree();
   const {desk, doctor} = clinic;
   const awayUntil = '2027-02-01T06:00:00.000Z';
   await desk.patch(`/doctors/${doctor.id}`, {awayUntil});
@@ -131,6 +131,12 @@ test('every estimate counts the time until the doctor returns', async () => {
     90, 100, 110, 120,
   ]);
   expect(await readLink(entries[0])).toMatchObject({estimatedWaitMin: 90, expectedFrom: awayUntil});
+
+  await openFirst();
+  expect(await readLink(entries[1])).toMatchObject({
+    estimatedWaitMin: 10,
+    doctor: {awayUntil: null},
+  });
 });
 
 test('a wait runs to the next sitting, unless the doctor is still calling', async () => {

@@ -96,6 +96,14 @@ export const applyEntryMove = async (
   }
 };
 
+/** So that a no-show or a removal in the other queue still reaches the appointment. */
+export const applyTransfer = (call: ClinicCall, {from, toId}: {from: EntryRow; toId: string}) =>
+  call.scope.update(
+    appointments,
+    and(eq(appointments.patientId, from.patientId), eq(appointments.entryId, from.id)),
+    {entryId: toId},
+  );
+
 /** For a visit that began from the patient's record, with no token. */
 export const applyVisit = async (call: ClinicCall, visit: typeof visits.$inferSelect) => {
   const arrival = {...visit, at: visit.createdAt};

@@ -8,11 +8,11 @@ import {timedFollowUpChanged} from '../followUps/hooks';
 import {createReminderSweep} from '../notices/createReminderSweep';
 import {textStatusChanged} from '../notices/hooks';
 import {deathChanged} from '../patients/hooks';
-import {checkedIn, entryMoved} from '../queue/hooks';
+import {checkedIn, entryMoved, entryTransferred} from '../queue/hooks';
 import {visitFinished} from '../visits/hooks';
 import {applyDeathToAppointments} from './applyDeath';
 import {applyFollowUpChange} from './applyFollowUpChange';
-import {applyCheckIn, applyEntryMove, applyVisit} from './attendance';
+import {applyCheckIn, applyEntryMove, applyTransfer, applyVisit} from './attendance';
 import {bookAppointment} from './bookAppointment';
 import {changeAppointment} from './changeAppointment';
 import {addLeave, removeLeave, setHours} from './changeHours';
@@ -46,6 +46,7 @@ export const appointmentsFeature: Feature = {
   listeners: [
     checkedIn.listen(applyCheckIn),
     entryMoved.listen(applyEntryMove),
+    entryTransferred.listen(applyTransfer),
     visitFinished.listen((call, {visit}) => applyVisit(call, visit)),
     timedFollowUpChanged.listen(applyFollowUpChange),
     deathChanged.listen(applyDeathToAppointments),

@@ -1,5 +1,5 @@
 import {millisecondsInHour} from 'date-fns/constants';
-import {and, eq, gte, ne} from 'drizzle-orm';
+import {and, eq, gte} from 'drizzle-orm';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
 import {SELF_BOOKING_DAYS} from '../../../../contract/rules/hours/slots';
@@ -31,7 +31,9 @@ export const checkSelfBooking = async (
   // Two bookings sent at once take turns, so that the second counts the first.
   await scope.lock(patientRecord, actor.patientId);
   const isComing = and(eq(appointments.status, 'booked'), gte(appointments.date, today));
-  if ((await scope.count(appointments, and(isComing, ne(appointments.id, id)))) >= limit) {
+  const coming = await scope.select(appointments, isComing, {id: appointments.id});
+  // The desk may have booked them more than the limit, and moving one adds none.
+  if (coming.length >= limit && !coming.some(each => each.id === id)) {
     throw new Refusal(409, 'self_booking_limit', {values: {limit}});
   }
   await selfBookings.spend(call, actor.patientId);

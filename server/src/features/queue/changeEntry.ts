@@ -27,7 +27,7 @@ const findEntry = async ({scope}: ClinicCall, id: string) =>
 const applyChange = async (
   call: ClinicCall,
   entry: EntryRow,
-  queue: EntryRow[],
+  {queue, isAway}: {queue: EntryRow[]; isAway: boolean},
   {status, visitId, beforeId, arrived, complaint}: ChangeEntryInput,
 ) => {
   if (beforeId !== undefined) {
@@ -51,7 +51,7 @@ const applyChange = async (
   if (!move || !wasDayOpen) {
     throw await conflictWith(call, 'entry_moved', entry);
   }
-  return STATUS_OPERATIONS[move](call, entry, {queue: isLate ? [] : queue, visitId});
+  return STATUS_OPERATIONS[move](call, entry, {queue: isLate ? [] : queue, visitId, isAway});
 };
 
 /** Asking for what is already so changes nothing; a move that no longer fits gets 409. */
@@ -61,12 +61,13 @@ export const changeEntry = async (call: ClinicCall, id: string, change: ChangeEn
     throw accessDenied();
   }
   const {doctorId} = await findEntry(call, id);
-  await lockQueues(call.scope, [doctorId, change.doctorId ?? doctorId]);
+  const doctors = await lockQueues(call.scope, [doctorId, change.doctorId ?? doctorId]);
+  const isAway = doctors.some(each => each.id === doctorId && (each.awayUntil ?? '') > call.at);
   const queue = await readActiveEntries(call, doctorId);
   const entry = queue.find(other => other.id === id) ?? (await findEntry(call, id));
   const result = change.doctorId
     ? await transferEntry(call, entry, change.doctorId)
-    : await presentEntry(call, await applyChange(call, entry, queue, change));
+    : await presentEntry(call, await applyChange(call, entry, {queue, isAway}, change));
   await notifyMovedUp(call, [...queue, entry]);
   return result;
 };

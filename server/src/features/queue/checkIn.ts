@@ -11,7 +11,7 @@ import {queueDates} from './entries';
 import {type CheckedIn, checkedIn} from './hooks';
 import {joinFinishedEntry} from './joinFinishedEntry';
 import {joinQueue} from './joinQueue';
-import {readQueue} from './readQueue';
+import {rereadEntry} from './readQueue';
 import {requireSitting} from './requireSitting';
 
 // Joining and leaving over and over would use up tokens and send a text each time.
@@ -19,8 +19,7 @@ const remoteJoins = rateLimit('remoteJoins', {max: 10, windowMs: 12 * millisecon
 
 const place = async (call: ClinicCall, arrival: CheckedIn) => {
   await checkedIn.run(call, arrival);
-  const queue = await readQueue(call, {doctorId: arrival.entry.doctorId});
-  return queue.find(({id}) => id === arrival.entry.id) ?? arrival.entry;
+  return rereadEntry(call, arrival.entry);
 };
 
 export const checkIn = async (

@@ -8,7 +8,7 @@ import {waitEntries} from './tables';
 
 export type EntryRow = typeof waitEntries.$inferSelect;
 
-export type TokenKeys = Pick<EntryRow, 'id' | 'clinicId' | 'patientId' | 'token'>;
+export type TokenKeys = Pick<EntryRow, 'id' | 'clinicId' | 'patientId' | 'doctorId' | 'token'>;
 
 /** With this many people ahead or fewer, a patient's turn is near. */
 export const NEAR_FRONT_AHEAD = 2;

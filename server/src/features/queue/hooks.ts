@@ -17,6 +17,9 @@ export const entryStatusChanged = defineHook<Work, StatusChange>();
 /** A user's own move. Unlike the status, its verb tells a removal from a transfer. */
 export const entryMoved = defineHook<ClinicCall, {entry: EntryRow; verb: EntryVerb}>();
 
+/** Runs at a clinic that has hours, once the patient is in the other doctor's queue. */
+export const entryTransferred = defineHook<ClinicCall, {from: EntryRow; toId: string}>();
+
 export type CheckedIn = {entry: WaitEntry; isNew: boolean; appointmentId?: string};
 
 /** Runs with the doctor's queue locked, at a clinic that has hours. A listener may reorder the entry. */

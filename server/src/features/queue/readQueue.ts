@@ -67,3 +67,7 @@ export const readQueue = async (call: ClinicCall, {doctorId, include}: QueueQuer
     .filter((entry): entry is WaitEntry => entry.patient !== null)
     .map(entry => asSeenBy(call, entry));
 };
+
+/** For an entry whose place may have changed since it was added. */
+export const rereadEntry = async (call: ClinicCall, entry: WaitEntry) =>
+  (await readQueue(call, {doctorId: entry.doctorId})).find(({id}) => id === entry.id) ?? entry;

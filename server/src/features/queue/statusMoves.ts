@@ -3,6 +3,7 @@ import {sql} from 'drizzle-orm';
 import type {StatusMove} from '../../../../contract/rules/queue/moves';
 import type {Call, ClinicCall} from '../../shared/http/call';
 import {accessDenied} from '../../shared/refusals/Refusal';
+import {setDoctorAway} from '../accounts/members/changeProfile';
 import {findPatient} from '../patients/findPatient';
 import {requireLiving} from '../patients/recordDeath';
 import {lockPatients} from '../patients/takeNumbers';
@@ -12,13 +13,13 @@ import {visits} from '../visits/tables';
 import type {EntryRow} from './entries';
 import {conflictWith} from './presentEntry';
 import {closeEntry, saveEntry} from './saveEntry';
-import {notifyPatient} from './turnNotices';
+import {isTooLateToTell, notifyPatient} from './turnNotices';
 
 /** `queue` is the doctor's active entries, locked. */
 type Operation = (
   call: ClinicCall,
   entry: EntryRow,
-  context: {queue: EntryRow[]; visitId?: string},
+  context: {queue: EntryRow[]; visitId?: string; isAway?: boolean},
 ) => Promise<EntryRow>;
 
 const asEntryDoctor = ({actor, ...call}: ClinicCall, entry: EntryRow): Call<'doctor'> => {
@@ -28,7 +29,7 @@ const asEntryDoctor = ({actor, ...call}: ClinicCall, entry: EntryRow): Call<'doc
   return {...call, actor};
 };
 
-const open: Operation = async (call, entry, {queue, visitId}) => {
+const open: Operation = async (call, entry, {queue, visitId, isAway}) => {
   const doctorCall = asEntryDoctor(call, entry);
   const current = queue.find(other => other.status === 'in_consultation');
   if (current) {
@@ -40,6 +41,10 @@ const open: Operation = async (call, entry, {queue, visitId}) => {
     patientId,
     doctorId,
   });
+  // They are back early. Otherwise those waiting at home would be called before their window.
+  if (isAway && !isTooLateToTell(call)) {
+    await setDoctorAway(doctorCall, doctorId, {awayUntil: null});
+  }
   notifyPatient(call, 'yourTurn', entry);
   return saveEntry(call, entry, 'called', {
     status: 'in_consultation',

@@ -3,13 +3,16 @@ import {randomUUID} from 'node:crypto';
 import {isActive} from '../../../../contract/rules/queue/moves';
 import type {ClinicCall} from '../../shared/http/call';
 import {type EntryRow, NEAR_FRONT_AHEAD} from './entries';
+import {entryTransferred} from './hooks';
 import {joinQueue} from './joinQueue';
+import {placeEntry} from './placeEntry';
 import {conflictWith, presentEntry} from './presentEntry';
+import {rereadEntry} from './readQueue';
 import {replaceEntry} from './replaceEntry';
 import {closeEntry} from './saveEntry';
 import {notifyPatient, notifyTurnNear} from './turnNotices';
 
-/** The patient gets the other doctor's next token, and their minutes of waiting carry on. */
+/** The patient gets the other doctor's next token. Their minutes of waiting and any booked time carry on. */
 export const transferEntry = async (call: ClinicCall, entry: EntryRow, doctorId: string) => {
   if (!isActive(entry)) {
     throw await conflictWith(call, 'entry_moved', entry);
@@ -28,10 +31,15 @@ export const transferEntry = async (call: ClinicCall, entry: EntryRow, doctorId:
     complaint,
   });
   await replaceEntry(call, entry.id, joined.entry);
-  notifyPatient(call, 'tokenMoved', joined.entry);
-  const {peopleAhead} = joined.entry;
-  if (joined.isNew && !entry.wasToldTwoAhead && peopleAhead <= NEAR_FRONT_AHEAD) {
-    await notifyTurnNear(call, joined.entry, peopleAhead);
+  let moved = joined.entry;
+  if (call.actor.clinic.hasHours && joined.isNew) {
+    await entryTransferred.run(call, {from: entry, toId: moved.id});
+    await placeEntry(call, moved, entry.bookedFor);
+    moved = await rereadEntry(call, moved);
   }
-  return joined.entry;
+  notifyPatient(call, 'tokenMoved', moved);
+  if (joined.isNew && !entry.wasToldTwoAhead && moved.peopleAhead <= NEAR_FRONT_AHEAD) {
+    await notifyTurnNear(call, moved, moved.peopleAhead);
+  }
+  return moved;
 };

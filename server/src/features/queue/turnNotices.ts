@@ -1,5 +1,6 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
+import {isEarly} from '../../../../contract/rules/hours/placement';
 import type {NOTICE_SUBJECTS, NoticeKind} from '../../../../contract/schemas/notices';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toFamily} from '../../shared/events/audiences';
@@ -16,7 +17,8 @@ type TurnNotice = {
 }[NoticeKind];
 
 /** After a move that waited on a device, the patient may well have been seen already. */
-const isTooLateToTell = ({now, doneAt}: Work) => now.getTime() - Date.parse(doneAt) > TURN_NEWS_MS;
+export const isTooLateToTell = ({now, doneAt}: Work) =>
+  now.getTime() - Date.parse(doneAt) > TURN_NEWS_MS;
 
 export const notifyPatient = (
   work: Work,
@@ -29,8 +31,13 @@ export const notifyPatient = (
   }
 };
 
-export const notifyTurnNear = async (work: Work, entry: TokenKeys, peopleAhead: number) => {
-  if (isTooLateToTell(work)) {
+export const notifyTurnNear = async (
+  work: Work,
+  entry: TokenKeys & {bookedFor?: string | null},
+  peopleAhead: number,
+) => {
+  // Walk-ins will yet pass someone who is early for a booking, so their one text is kept for later.
+  if (isTooLateToTell(work) || isEarly(entry, work.now)) {
     return;
   }
   notifyPatient(work, 'twoAhead', entry, {ahead: String(peopleAhead)});

@@ -17,6 +17,10 @@ export const SMS_TEMPLATES = {
     en: '{clinic} (patient {patientCode}): Your turn is near, token {token}. Please come to the clinic now.',
     hi: '{clinic} (मरीज़ {patientCode}): टोकन {token}, आपकी बारी आने वाली है। कृपया अभी क्लिनिक आएँ।',
   },
+  turnNearLater: {
+    en: '{clinic} (patient {patientCode}): Your turn is near, token {token}. Please come by {time}, when the doctor is in.',
+    hi: '{clinic} (मरीज़ {patientCode}): टोकन {token}, आपकी बारी आने वाली है। डॉक्टर {time} पर आएँगे, कृपया तब तक आ जाएँ।',
+  },
   followUpSet: {
     en: '{clinic} (patient {patientCode}): Your follow-up visit is on {date}.',
     hi: '{clinic} (मरीज़ {patientCode}): आपका फ़ॉलो-अप {date} को है।',
