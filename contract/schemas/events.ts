@@ -3,6 +3,8 @@ export const EVENT_TYPES = [
   'report.resulted',
   'followup.changed',
   'appointment.changed',
+  /** A day's appointments changed. The ID is its date, so that a device can refresh its saved copy. */
+  'diary.changed',
   'prescription.changed',
   'order.changed',
   'observation.changed',

@@ -13,6 +13,11 @@ const NOTICE_KINDS = {
   cancelled: 'appointmentCancelled',
 } as const;
 
+export const announceDay = (
+  work: Work,
+  {clinicId, date}: Pick<AppointmentRow, 'clinicId' | 'date'>,
+) => work.emit('diary.changed', date, toTeam(clinicId));
+
 export const announceAppointment = (
   work: Work,
   appointment: AppointmentRow,
@@ -21,6 +26,7 @@ export const announceAppointment = (
   const {id, clinicId, patientId, date, time} = appointment;
   work.audit(`appointment.${verb}`, appointment, `${date} ${time}`);
   work.emit('appointment.changed', id, toTeam(clinicId), toPatient(patientId));
+  announceDay(work, appointment);
 };
 
 /** Announces a stored change and tells the patient. Returns the appointment as it now is. */

@@ -29,7 +29,7 @@ export const applyFollowUpChange = async (call: TeamCall, {before, after}: Follo
     return;
   }
   const wanted = {...appointment, doctorId: after.doctorId, date: after.dueDate};
-  if (after.status !== 'rescheduled' || !(await moveAppointment(call, wanted))) {
+  if (after.status !== 'rescheduled' || !(await moveAppointment(call, appointment, wanted))) {
     await cancelAppointment(call, appointment.id);
   }
 };

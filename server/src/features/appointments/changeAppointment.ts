@@ -4,12 +4,12 @@ import type {ClinicCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from '../patients/findPatient';
 import {requireLiving} from '../patients/recordDeath';
-import {announceToPatient} from './announceAppointment';
+import {announceDay, announceToPatient} from './announceAppointment';
 import {isTimedBy, moveFollowUps} from './moveFollowUps';
 import {findAppointment, requireClinicDoctor} from './readAppointments';
 import type {Place} from './readDiary';
 import {checkSelfBooking} from './selfBooking';
-import {appointments, CANCELLED} from './tables';
+import {type AppointmentRow, appointments, CANCELLED} from './tables';
 import {refuseSlot, takeSlot} from './takeSlot';
 
 export const cancelAppointment = async (call: ClinicCall, id: string) => {
@@ -18,12 +18,17 @@ export const cancelAppointment = async (call: ClinicCall, id: string) => {
 };
 
 /** Null if the slot is not free. */
-export const moveAppointment = async (call: ClinicCall, wanted: Place & {id: string}) => {
+export const moveAppointment = async (call: ClinicCall, current: AppointmentRow, to: Place) => {
+  const {id} = current;
   const anew = {status: 'booked', entryId: null, datedAt: call.at, isReminderOwed: true} as const;
-  const isMoved = await takeSlot(call, wanted, span =>
-    call.scope.update(appointments, wanted.id, {...span, ...anew}),
+  const isMoved = await takeSlot(call, {...to, id}, span =>
+    call.scope.update(appointments, id, {...span, ...anew}),
   );
-  return isMoved ? announceToPatient(call, call.actor, wanted.id, 'moved') : null;
+  if (!isMoved) {
+    return null;
+  }
+  announceDay(call, current);
+  return announceToPatient(call, call.actor, id, 'moved');
 };
 
 export const changeAppointment = async (
@@ -54,7 +59,7 @@ export const changeAppointment = async (
 
   requireLiving(await findPatient(call, current.patientId));
   const wanted = {id, doctorId, date, time};
-  const moved = await moveAppointment(call, wanted);
+  const moved = await moveAppointment(call, current, wanted);
   if (!moved) {
     throw await refuseSlot(call, wanted);
   }

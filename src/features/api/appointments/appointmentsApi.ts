@@ -12,23 +12,25 @@ const DAYS_AHEAD_KEPT = [1, 2, 3, 4, 5, 6, 7];
 
 export const appointmentsApi = defineSubject({
   tag: 'Appointment',
-  events: ['appointment.changed', ...RECORD_EVENTS],
+  events: ['appointment.changed', 'diary.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
     appointments: pagedRead('GET /appointments', {input: {limit: PAGE_LIMIT}}),
     slots: read('GET /slots', {tags: ['Appointment', 'Clinic']}),
     displaced: read('GET /displaced', {tags: ['Appointment', 'FollowUp', 'Clinic']}),
   }),
-  offline: ({appointments}, _patientIds, {session: {clinic}}) => ({
-    staff: clinic?.hasHours
+  offline: ({appointments}, _patientIds, {session: {clinic, member}}) => {
+    const diary = clinic?.hasHours
       ? [
           keepLive(appointments, {date: clinic.today}),
           ...DAYS_AHEAD_KEPT.map(days =>
             prefetch(appointments, {date: shiftDate(clinic.today, days)}, days),
           ),
         ]
-      : [],
-  }),
+      : [];
+    // A doctor who is an admin may have no desk.
+    return {staff: diary, doctor: member?.isAdmin ? diary : []};
+  },
   pending: definePending<Appointment>(({add, update}) => [
     add(bookAppointment, ({input, reply, queuedAt}) => [
       reply ?? {
