@@ -18,24 +18,18 @@ import {Button} from '../../shared/ui/Button';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconButton} from '../../shared/ui/IconButton';
-import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
-import {SectionHeading} from '../../shared/ui/SectionHeading';
-import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {Text} from '../../shared/ui/Text';
 import {EarlierDueTag} from '../../widgets/bills/EarlierDueTag';
 import {NOT_SUBMITTED} from '../../widgets/forms/useAppForm';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
 import {useReopen} from '../../widgets/forms/useReopen';
-import {PatientPicker} from '../../widgets/patients/PatientPicker';
-import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
+import {FindOrRegister} from '../../widgets/patients/FindOrRegister';
 import {useRegistration} from '../../widgets/patients/useRegistration';
 import {IntakeFields} from '../../widgets/queue/IntakeFields';
 import {IntakeSheet} from '../../widgets/queue/IntakeSheet';
 import {useMayJoin} from '../../widgets/queue/useMayJoin';
 import {useTakeVitals} from '../../widgets/vitals/useTakeVitals';
-
-const PANES = ['known', 'new'] as const;
 
 export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   const {t} = useTranslation('queue');
@@ -47,7 +41,6 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
   const {hasTwoPanes} = useLayout();
   const doctors = useSession().clinic?.doctors ?? [];
   const doctorId = route.params?.doctorId;
-  const [pane, setPane] = useState<(typeof PANES)[number]>('known');
   const [intakeOf, setIntakeOf] = useState<Patient>();
   const isCheckingIn = useRef(false);
   const doctor = doctors.find(({id}) => id === doctorId || doctors.length === 1);
@@ -83,19 +76,10 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
 
   const registration = useRegistration(handleCheckIn, requireDoctor);
   const leave = useLeaveGuard(registration.form);
-  useReopen(['registration'], () => setPane('new'));
   useReopen<{patient: Patient}>(['intake'], ({patient}) => setIntakeOf(patient));
 
-  // What was typed for this person goes onto their record, whichever list they are picked from.
   const handlePick = (patient: Patient) =>
-    registration.isAbout(patient)
-      ? registration.pick(patient)
-      : requireDoctor() && handleCheckIn(patient).catch(toaster.about(patient.name).problem);
-
-  const handleRegister = (typed: string) => {
-    void registration.startFrom(typed);
-    setPane('new');
-  };
+    requireDoctor() && handleCheckIn(patient).catch(toaster.about(patient.name).problem);
 
   const renderIntakeButton = (patient: Patient) => {
     const button = {
@@ -110,70 +94,46 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
     );
   };
 
+  const doctorChoice = doctors.length > 1 && (
+    <View style={styles.doctors}>
+      <Text aria-hidden tone="secondary">
+        {t('checkIn.doctor')}
+      </Text>
+      <View style={styles.chips}>
+        <ChoiceChips
+          isCompact
+          isSingleLine
+          label={t('checkIn.doctor')}
+          options={doctors.map(({id, displayName}) => ({value: id, label: displayName}))}
+          value={doctorId}
+          onChange={id => navigation.setParams({doctorId: id})}
+        />
+      </View>
+    </View>
+  );
+
   return (
     <Screen
       title={t('checkIn.title')}
       subtitle={doctor?.displayName}
       width={hasTwoPanes ? 'full' : 'form'}>
-      <Gutter style={styles.choices}>
-        {doctors.length > 1 && (
-          <View style={styles.doctors}>
-            <Text aria-hidden tone="secondary">
-              {t('checkIn.doctor')}
-            </Text>
-            <View style={styles.pane}>
-              <ChoiceChips
-                isCompact
-                isSingleLine
-                label={t('checkIn.doctor')}
-                options={doctors.map(({id, displayName}) => ({value: id, label: displayName}))}
-                value={doctorId}
-                onChange={id => navigation.setParams({doctorId: id})}
-              />
-            </View>
-          </View>
-        )}
-        {!hasTwoPanes && (
-          <SegmentedTabs
-            options={PANES.map(value => ({value, label: t(`checkIn.${value}`)}))}
-            value={pane}
-            onChange={setPane}
-          />
-        )}
-      </Gutter>
-      <View style={styles.panes}>
-        {(hasTwoPanes || pane === 'known') && (
-          <View style={styles.pane}>
-            {hasTwoPanes && <SectionHeading title={t('checkIn.known')} />}
-            <PatientPicker
-              onPick={handlePick}
-              onRegister={handleRegister}
-              renderActions={patient => (
-                <>
-                  <EarlierDueTag patientId={patient.id} />
-                  {renderIntakeButton(patient)}
-                </>
-              )}
-            />
-          </View>
-        )}
-        {(hasTwoPanes || pane === 'new') && (
-          <View style={styles.pane}>
-            {hasTwoPanes && <SectionHeading title={t('checkIn.new')} />}
-            <RegistrationForm
-              key={pane}
-              autoFocus={pane === 'new'}
-              registration={registration}
-              submitLabel={t('checkIn.register')}>
-              <AfterPaint>
-                <GroupedCard variant="form" caption={t('checkIn.optionalIntake')}>
-                  <IntakeFields form={registration.form} />
-                </GroupedCard>
-              </AfterPaint>
-            </RegistrationForm>
-          </View>
-        )}
-      </View>
+      <FindOrRegister
+        registration={registration}
+        submitLabel={t('checkIn.register')}
+        header={doctorChoice}
+        onPick={handlePick}
+        renderActions={patient => (
+          <>
+            <EarlierDueTag patientId={patient.id} />
+            {renderIntakeButton(patient)}
+          </>
+        )}>
+        <AfterPaint>
+          <GroupedCard variant="form" caption={t('checkIn.optionalIntake')}>
+            <IntakeFields form={registration.form} />
+          </GroupedCard>
+        </AfterPaint>
+      </FindOrRegister>
       {intakeOf && (
         <IntakeSheet
           key={intakeOf.id}
@@ -187,13 +147,11 @@ export const CheckInScreen = ({route}: RouteProps<'CheckIn'>) => {
 };
 
 const styles = StyleSheet.create({
-  choices: {gap: space.sm, paddingBottom: space.gutter},
   doctors: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gutter,
     paddingLeft: space.gutter,
   },
-  pane: {flex: 1},
-  panes: {flex: 1, flexDirection: 'row', gap: space.xl},
+  chips: {flex: 1},
 });
