@@ -1,6 +1,7 @@
 import {shiftDate} from '../../contract/rules/calendar';
 import {everyDay} from '../support/hours';
 import {expect, expectActions, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {userOn} from './userOn';
 
 const SLOW_LINE = {
@@ -58,6 +59,44 @@ test('the desk sets hours, books a caller, moves them for leave, and checks in w
   expect((await desk.get(`/appointments?date=${today}`)).items).toMatchObject([
     {status: 'arrived'},
   ]);
+});
+
+test('a doctor with no desk checks in a booking, moves one from the record, and has the diary offline', async ({
+  clinic,
+  openAs,
+}) => {
+  const doctor = await clinic.addMember({role: 'doctor', displayName: 'Doctor B', isAdmin: true});
+  await doctor.put(`/doctors/${doctor.id}/hours`, everyDay(['09:00', '24:00']));
+  const {today} = await doctor.get('/clinic');
+  const patient = await clinic.addPatient({name: 'Ravi Nair'});
+  for (const date of [today, SATURDAY]) {
+    await doctor.post('/appointments', {
+      patientId: patient.id,
+      doctorId: doctor.id,
+      date,
+      time: '23:00',
+    });
+  }
+  const page = await openAs(doctor, {serviceWorkers: 'allow'});
+  const user = userOn(page);
+  await user.press('Check in Ravi Nair');
+  await user.sees(at('Booked 11:00 pm'));
+
+  const readOfFriday = () => page.waitForResponse(/appointments\?.*date=2026-11-27/);
+  await Promise.all([readOfFriday(), page.goto(`patients/${patient.id}`)]);
+  await user.press('More', 'Book appointment', /^Booked Sat/, 'Move appointment');
+  await user.choose('Fri, 27 Nov 2026');
+  await user.choose(at('^9:30 am'));
+  await Promise.all([readOfFriday(), user.press(/^Move to Fri/)]);
+  await user.sees(/^Booked Fri/);
+  await user.press('Back');
+
+  await goOffline(page, ['date=2026-11-27']);
+  await user.openTab('Settings');
+  await user.press('Appointments and follow-ups');
+  await user.choose('Fri, 27 Nov 2026');
+  await expect(user.find('region', 'Doctor B')).toContainText('Ravi Nair');
+  await expect(user.find('button', at('Book 9:30 am'))).toHaveCount(0);
 });
 
 test('a patient on a slow line loses a slot twice, and ends with one booking', async ({

@@ -24,6 +24,8 @@ import {AwaySheet} from '../../widgets/queue/AwaySheet';
 import {ClosedEntries} from '../../widgets/queue/ClosedEntries';
 import {CurrentPatientCard} from '../../widgets/queue/CurrentPatientCard';
 import {EntryRow} from '../../widgets/queue/EntryRow';
+import {ExpectedReads} from '../../widgets/queue/ExpectedReads';
+import {ExpectedToday} from '../../widgets/queue/ExpectedToday';
 import {QueueAnnouncer} from '../../widgets/queue/QueueAnnouncer';
 import {useEntryMenu} from '../../widgets/queue/useEntryMenu';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
@@ -41,6 +43,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   const getStarted = useGetStartedAction();
   const {menu, openMenu} = useEntryMenu(line?.doctorId);
   const [isSettingAway, setIsSettingAway] = useState(false);
+  const hasHours = useAppSelector(state => state.session.clinic?.hasHours);
   const {doctor, current, waiting = []} = line ?? {};
   const isKnown = source.data !== undefined || waiting.length > 0;
   const shownVisitIds = useMemo(
@@ -98,6 +101,12 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
         header={header}
         footer={
           <View style={styles.footer}>
+            {doctor && hasHours && (
+              <>
+                <ExpectedReads />
+                <ExpectedToday doctorId={doctor.id} />
+              </>
+            )}
             {line && <ClosedEntries line={line} />}
             <CredentialsPrompt />
           </View>

@@ -30,7 +30,7 @@ const findRefused = (state: RootState, id?: string) => ({
     .find(({input}) => input.appointment.id === id),
 });
 
-export const BookScreen = ({route: {params}}: RouteProps<'Book'>) => {
+const Book = ({params}: Pick<RouteProps<'Book'>['route'], 'params'>) => {
   const {t} = useTranslation('appointments');
   const {patientId, appointmentId, followUpId} = params;
   const asked = readSlotParams(params);
@@ -92,3 +92,8 @@ export const BookScreen = ({route: {params}}: RouteProps<'Book'>) => {
     />
   );
 };
+
+// A new booking turns into a move when one that the patient already has is chosen on it.
+export const BookScreen = ({route: {params}}: RouteProps<'Book'>) => (
+  <Book key={params.appointmentId} params={params} />
+);

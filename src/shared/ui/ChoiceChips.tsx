@@ -13,6 +13,7 @@ type ChoiceChipsProps<Value> = {
   isCompact?: boolean;
   isSingleLine?: boolean;
   style?: StyleProp<ViewStyle>;
+  chipStyle?: StyleProp<ViewStyle>;
 };
 
 export const ChoiceChips = <Value,>({
@@ -21,6 +22,7 @@ export const ChoiceChips = <Value,>({
   value,
   onChange,
   isCompact,
+  chipStyle,
   ...rest
 }: ChoiceChipsProps<Value>) => (
   <ChipRow role="radiogroup" aria-label={label} {...rest}>
@@ -32,6 +34,7 @@ export const ChoiceChips = <Value,>({
         isCompact={isCompact}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
+        style={chipStyle}
       />
     ))}
   </ChipRow>

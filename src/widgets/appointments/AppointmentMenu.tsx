@@ -19,9 +19,14 @@ const CHOICES = [
   {value: 'cancel', icon: CalendarX, isDanger: true},
 ] as const;
 
-type AppointmentMenuProps = {appointment?: Appointment; onClose: () => void};
+type AppointmentMenuProps = {
+  appointment?: Appointment;
+  /** The screen is about this patient already. */
+  isOnRecord?: boolean;
+  onClose: () => void;
+};
 
-export const AppointmentMenu = ({appointment, onClose}: AppointmentMenuProps) => {
+export const AppointmentMenu = ({appointment, isOnRecord, onClose}: AppointmentMenuProps) => {
   const {t} = useTranslation(['appointments', 'followUps']);
   const formats = useFormats();
   const navigation = useAppNavigation();
@@ -39,14 +44,16 @@ export const AppointmentMenu = ({appointment, onClose}: AppointmentMenuProps) =>
   const isOpen = status !== 'arrived';
   const isOffered = {
     move: isOpen && (isTeam || clinic?.selfBooking),
-    openPatient: isTeam,
+    openPatient: isTeam && !isOnRecord,
     cancel: isOpen,
   };
 
   const cancel = async () => {
     const isConfirmed = await confirm({
       title: t('cancel.title', {when}),
-      text: isTeam ? t('cancel.text', {name: patientName}) : t('cancel.ownText'),
+      text: isTeam
+        ? t(appointment.patientPhone ? 'cancel.text' : 'cancel.noPhoneText', {name: patientName})
+        : t('cancel.ownText'),
       confirmLabel: t('actions.cancel'),
       cancelLabel: t('followUps:cancel.keep'),
       isDanger: true,

@@ -22,6 +22,7 @@ import {Text} from '../../shared/ui/Text';
 import {FormFooter} from '../forms/FormFooter';
 import {FormTextField} from '../forms/FormTextField';
 import {useLeaveGuard} from '../forms/useLeaveGuard';
+import {BookedChips} from './BookedChips';
 import {DayPicker} from './DayPicker';
 import {SlotField} from './SlotField';
 import {type Booking, useBookingForm} from './useBookingForm';
@@ -90,6 +91,7 @@ export const BookingPage = ({booking, doctors, refusal}: BookingPageProps) => {
         </>
       }>
       <Card variant="form" style={styles.card}>
+        {!current && <BookedChips patientId={patient.id} />}
         <ChoiceChips
           isCompact
           label={t('fields.doctor')}

@@ -13,6 +13,7 @@ import {ChipRow} from '../../shared/ui/ChipRow';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
 import {AppointmentRow} from './AppointmentRow';
+import {slotChipStyle} from './slotChipStyle';
 import {useDayText} from './useDayText';
 
 type DoctorDayProps = {
@@ -46,6 +47,7 @@ export const DoctorDay = ({doctor, date, booked, onChoose, style}: DoctorDayProp
               label={timeOfDay(time)}
               accessibilityLabel={t('book.bookAt', {when: timeOfDay(time)})}
               onPress={() => navigation.navigate('BookFor', {doctorId, date, time})}
+              style={slotChipStyle}
             />
           ))}
         </ChipRow>

@@ -9,6 +9,7 @@ import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
 import {Notice} from '../../shared/ui/Notice';
 import {FormChipsField} from '../forms/FormChipsField';
+import {slotChipStyle} from './slotChipStyle';
 import type {BookingForm} from './useBookingForm';
 import {useDayText} from './useDayText';
 
@@ -40,6 +41,7 @@ export const SlotField = ({form, doctor, date}: SlotFieldProps) => {
       form={form}
       name="time"
       isCompact
+      chipStyle={slotChipStyle}
       label={t('fields.time')}
       hint={free.isOffline ? t('book.unchecked') : undefined}
       options={times.map(value => ({value, label: timeOfDay(value)}))}

@@ -1,19 +1,24 @@
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {type FieldProps, FieldShell} from '../../shared/ui/fields/FieldShell';
 import type {Option} from '../../shared/ui/option';
 import {type BoundField, useField} from './useField';
 
-type ChipsProps = FieldProps & {options: readonly Option<unknown>[]; isCompact?: boolean};
+type ChipsProps = FieldProps & {
+  options: readonly Option<unknown>[];
+  isCompact?: boolean;
+  chipStyle?: ViewStyle;
+};
 
 export const FormChipsField = <Values extends FieldValues, Output>({
   form,
   name,
   options,
   isCompact,
+  chipStyle,
   ...shell
 }: BoundField<Values, Output> & ChipsProps) => {
   const {t} = useTranslation();
@@ -26,6 +31,7 @@ export const FormChipsField = <Values extends FieldValues, Output>({
           label={shell.label}
           options={options}
           isCompact={isCompact}
+          chipStyle={chipStyle}
           value={value}
           onChange={onChange}
         />

@@ -16,6 +16,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {Divider} from '../../shared/ui/Divider';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
+import {AbsenceTag} from '../appointments/AbsenceTag';
 import {AwayNotice} from './AwayNotice';
 import {AwaySheet} from './AwaySheet';
 import {ClosedEntries} from './ClosedEntries';
@@ -49,7 +50,10 @@ export const DoctorColumn = memo(({line, layout, style, ...dragging}: DoctorColu
           <Text role="heading" aria-level={2} variant="rowTitle">
             {name}
           </Text>
-          <DetailText>{t('waitingCount', {count: waiting.length})}</DetailText>
+          <View style={styles.status}>
+            <DetailText>{t('waitingCount', {count: waiting.length})}</DetailText>
+            {!current && <AbsenceTag doctorId={line.doctorId} />}
+          </View>
         </View>
         {doctor && (
           <>
@@ -116,6 +120,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
   },
   textBlock: {flexGrow: 1, flexBasis: 120},
+  status: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm},
   away: {
     marginHorizontal: space.gutter,
     marginBottom: space.gutter,

@@ -5,6 +5,7 @@ import {shallowEqual} from 'react-redux';
 
 import {LATE_AFTER_MIN} from '../../../contract/rules/hours/placement';
 import {clockTimeAt, toMinutes} from '../../../contract/rules/hours/sittings';
+import {whyDisplaced} from '../../../contract/rules/hours/slots';
 import {useReportViews} from '../../features/api/audit/useReportViews';
 import {loadPatient} from '../../features/api/patients/loadPatient';
 import {type Expected, selectExpected} from '../../features/api/queue/selectExpected';
@@ -26,7 +27,7 @@ import {useQuickCheckIn} from './useQuickCheckIn';
 /** On a phone the doctors are stacked, so a long list would bury the next queue. */
 const SHOWN_ON_PHONE = 6;
 
-const ExpectedList = ({rows}: {rows: Expected[]}) => {
+const ExpectedList = ({rows, doctorId}: {rows: Expected[]; doctorId: string}) => {
   const {t} = useTranslation(['appointments', 'followUps']);
   const {timeOfDay} = useFormats();
   const navigation = useAppNavigation();
@@ -36,6 +37,9 @@ const ExpectedList = ({rows}: {rows: Expected[]}) => {
   const {isWide} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const utcOffsetMin = useAppSelector(state => state.session.clinic?.utcOffsetMin);
+  const doctor = useAppSelector(state =>
+    state.session.clinic?.doctors.find(({id}) => id === doctorId),
+  );
   const now = clockTimeAt(useNow(), utcOffsetMin);
   const stored = useMemo(() => {
     const sent = rows.filter(({isUnsent}) => !isUnsent);
@@ -75,6 +79,9 @@ const ExpectedList = ({rows}: {rows: Expected[]}) => {
                 onPress={() => handleCheckIn(row)}
               />
             }>
+            {whyDisplaced(doctor, {...row, date: now.date}) && (
+              <StatusTag tone="danger" label={t('status.displaced')} />
+            )}
             {isLate(row) && <StatusTag tone="warning" label={t('expected.late')} />}
             {row.isUnsent && <StatusTag tone="warning" label={t('status.unsent')} />}
           </ListRow>
@@ -98,7 +105,7 @@ export const ExpectedToday = ({doctorId}: {doctorId: string}) => {
     state => selectExpected(state).filter(row => row.doctorId === doctorId),
     shallowEqual,
   );
-  return rows.length > 0 && <ExpectedList rows={rows} />;
+  return rows.length > 0 && <ExpectedList rows={rows} doctorId={doctorId} />;
 };
 
 const styles = StyleSheet.create({more: {minHeight: sizes.option, marginHorizontal: space.gutter}});

@@ -13,6 +13,7 @@ import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useAbsenceText} from '../appointments/useAbsenceText';
 import {useReopen} from '../forms/useReopen';
 import {TokenSlipSheet} from '../tokenLink/TokenSlipSheet';
 import {VitalsSheet} from '../vitals/VitalsSheet';
@@ -34,6 +35,7 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
   const toaster = useToaster();
   const changeEntry = useChangeEntry();
   const {staying, leaving} = useEntryActions(entry, line);
+  const absenceOf = useAbsenceText();
   const {name} = entry.patient;
   const isInQueue = isActive(entry) && !entry.joiningKey;
   const otherDoctors = useAppSelector(selectLines).flatMap(({doctor, waiting}) =>
@@ -41,7 +43,9 @@ const EntrySheets = ({entry, line, step, onStep, onClose}: EntrySheetsProps) => 
       ? {
           value: doctor.id,
           label: doctor.displayName,
-          detail: t('waitingCount', {count: waiting.length}),
+          detail: [t('waitingCount', {count: waiting.length}), absenceOf(doctor.id)]
+            .filter(Boolean)
+            .join(' · '),
         }
       : [],
   );

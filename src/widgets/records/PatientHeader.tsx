@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
-import {useAppointments} from '../../features/api/appointments/useAppointments';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import type {PatientPast} from '../../features/api/chart/usePatientPast';
@@ -18,6 +17,7 @@ import {Card} from '../../shared/ui/Card';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {Text} from '../../shared/ui/Text';
+import {BookedChips} from '../appointments/BookedChips';
 import {ConditionChips} from '../chart/ConditionChips';
 import {MedicinesSummary} from '../chart/MedicinesSummary';
 import type {Continuing} from '../chart/useContinueMedicines';
@@ -48,16 +48,6 @@ const Fact = ({label, value}: {label: string; value: string}) => (
     {value}
   </Text>
 );
-
-const AppointmentFact = ({patientId}: {patientId: string}) => {
-  const {t} = useTranslation('appointments');
-  const {slot} = useFormats();
-  const {known} = useAppointments({patientId});
-  const slots = known.map(each =>
-    each.isUnsent ? `${slot(each)} (${t('status.unsent')})` : slot(each),
-  );
-  return slots.length > 0 && <Fact label={t('title')} value={slots.join(' · ')} />;
-};
 
 const FollowUpFact = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation('followUps');
@@ -110,7 +100,6 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
           />
         )}
         {showsContact && <FollowUpFact patientId={patient.id} />}
-        {showsContact && <AppointmentFact patientId={patient.id} />}
         {showsContact && phones.length > 0 && (
           <Fact
             label={t('header.phone')}
@@ -121,6 +110,7 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
           <Fact label={t('header.address')} value={patient.address} />
         )}
       </View>
+      {showsContact && <BookedChips patientId={patient.id} />}
       <MedicinesSummary {...props} />
       {isEditing && <AllergySheet patient={patient} onClose={() => setIsEditing(false)} />}
     </Card>
