@@ -1,6 +1,6 @@
-import {CETIRIZINE, PARACETAMOL} from '../support/consulting';
+import {CETIRIZINE, PANTOPRAZOLE, PARACETAMOL, startConsulting} from '../support/consulting';
 import {readPdf} from '../support/readPdf';
-import {consultationOn, visitPath} from './consultation';
+import {consultationOn, openConsultation, visitPath} from './consultation';
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
 import {goOffline} from './goOffline';
 
@@ -128,4 +128,35 @@ test('Finish asks about drafted tests, and one for any lab waits until its value
   await screen.type(screen.dialog.getByRole('textbox', {name: /HbA1c/}).first(), '7.2');
   await screen.tap('Save');
   await expect.poll(() => read('/orders')).toMatchObject([{status: 'resulted'}]);
+});
+
+test('groups keep their places, a stop can be printed, and Finalise brings what was sent into view', async ({
+  clinic,
+  openAs,
+}) => {
+  const {doctor, patient, visit, prescribe} = await startConsulting(clinic);
+  await doctor.post('/groups', {name: 'Cold', items: [CETIRIZINE]});
+  const review = await doctor.post('/groups', {...REVIEW, items: [PARACETAMOL]});
+  await doctor.post('/habits/advice', {
+    add: [...'12345678'].map(n => `A saved line of advice ${n}`),
+  });
+  await doctor.patch(`/visits/${visit.id}`, {diagnosis: REVIEW.diagnosis});
+  await prescribe([PANTOPRAZOLE, CETIRIZINE], {pharmacyId: null, groupIds: [review.id]});
+  await doctor.patch(`/visits/${visit.id}`, {status: 'done'});
+  const next = await doctor.post('/visits', {patientId: patient.id});
+  const screen = await openConsultation(openAs, {doctor, visit: next}, WIDE);
+  const current = screen.page.getByRole('group', {name: 'Current medicines'});
+
+  await expect(screen.button('Show more')).toBeVisible();
+  await expect(current).toBeInViewport();
+  await screen.tap(current.getByRole('button', {name: /^Pantoprazole/}));
+  await screen.tap('Stop medicine');
+  await expect(screen.button('Print')).toBeVisible();
+
+  await screen.tap('Review');
+  await expect(screen.field('Diagnosis')).toHaveValue(REVIEW.diagnosis);
+  await expect(screen.button(/^(Cold|Review)$/)).toHaveText(['Cold', 'Review']);
+  await screen.button('Medicine from elsewhere').scrollIntoViewIfNeeded();
+  await screen.tap('Finalise');
+  await expect(screen.history.filter({hasText: PARACETAMOL.name})).toBeInViewport({ratio: 0.9});
 });

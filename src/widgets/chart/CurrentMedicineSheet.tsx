@@ -133,7 +133,12 @@ export const CurrentMedicineSheet = ({
           />
         </ButtonRow>
       )}
-      <FormTextField form={form} name="reason" label={t('stop.reason')} />
+      <FormTextField
+        form={form}
+        name="reason"
+        label={t('stop.reason')}
+        hint={t('advice.hint', {ns: 'prescribing'})}
+      />
       <ChipRow isSingleLine>
         {REASONS.map(key => t(`stop.reasons.${key}`)).map(reason => (
           <Chip

@@ -32,6 +32,7 @@ type ConsultationActionsProps = {
   check: DraftCheck;
   visit: Visit;
   past: PatientPast;
+  onFinalised: () => void;
   /** Shown just above the buttons. */
   children?: ReactNode;
 };
@@ -41,6 +42,7 @@ export const ConsultationActions = ({
   check,
   visit,
   past,
+  onFinalised,
   children,
 }: ConsultationActionsProps) => {
   const {t} = useTranslation('prescribing');
@@ -48,12 +50,14 @@ export const ConsultationActions = ({
   const {doctorId} = visit;
   const hasSent = hasFinalised(past.history.known, visit.id);
   const hasTests = past.chart.orderedTests.length > 0;
+  const hasStops = past.chart.medicineHistory.stops.some(stop => stop.visitId === visit.id);
   // While something is only drafted, a sheet would lack it.
   const hasSheet = useAppSelector(state => {
     const {diagnosis, advice} = selectVisitAsTyped(state, visit);
     const hasOrders = hasTests && selectVisitOrders(state, visit).length > 0;
     return (
-      !selectIsDrafting(state, visit.id) && Boolean(hasSent || hasOrders || diagnosis || advice)
+      !selectIsDrafting(state, visit.id) &&
+      Boolean(hasSent || hasStops || hasOrders || diagnosis || advice)
     );
   });
   const [isFollowUpShown, setIsFollowUpShown] = useKeptSheet([
@@ -98,7 +102,13 @@ export const ConsultationActions = ({
       <View style={styles.row}>
         {!hasTwoPanes &&
           extras.map(extra => <IconButton key={extra.label} variant="tint" {...extra} />)}
-        <FinishButtons subject={subject} check={check} visit={visit} hasSent={hasSent} />
+        <FinishButtons
+          subject={subject}
+          check={check}
+          visit={visit}
+          hasSent={hasSent}
+          onFinalised={onFinalised}
+        />
       </View>
       {isOrdering && <OrderTestSheet {...subject} onClose={() => setIsOrdering(false)} />}
     </View>

@@ -51,15 +51,19 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
   const recordTab = tab === 'prescribe' ? 'history' : tab;
   useReopenTab(patient.id, setTab);
 
+  const {scroll, scrollToTop, ...draftScroll} = useScrollPast();
   const onRepeat = useCallback(
     (items: PrescriptionItem[]) => {
       addItems(items);
       setTab('prescribe');
+      // One at a time, they are picked from the list under the draft, which must stay in view.
+      if (hasTwoPanes && items.length > 1) {
+        scrollToTop();
+      }
     },
-    [addItems],
+    [addItems, hasTwoPanes, scrollToTop],
   );
 
-  const {scroll, ...draftScroll} = useScrollPast();
   // The current medicines are under the draft, which leaves History to the visits.
   const showDraft = useCallback(() => {
     setTab('prescribe');
@@ -87,7 +91,12 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
     <VisitDraft subject={subject} visit={visit} patient={dosed} check={check} past={past} />
   );
   const actions = (
-    <ConsultationActions subject={subject} check={check} visit={visit} past={past}>
+    <ConsultationActions
+      subject={subject}
+      check={check}
+      visit={visit}
+      past={past}
+      onFinalised={hasTwoPanes ? scrollToTop : scroll}>
       {!hasTwoPanes && <DraftSummary visitId={visit.id} onPress={showDraft} />}
     </ConsultationActions>
   );

@@ -50,10 +50,12 @@ type FinishButtonsProps = {
   visit: Visit;
   /** A prescription has been finalised in this visit. */
   hasSent: boolean;
+  onFinalised: () => void;
 };
 
 /** Finish and Finalise, which then gives way to calling the next patient. None waits for the server. */
-export const FinishButtons = memo(({subject, check, visit, hasSent}: FinishButtonsProps) => {
+export const FinishButtons = memo((props: FinishButtonsProps) => {
+  const {subject, check, visit, hasSent, onFinalised} = props;
   const {t} = useTranslation(['prescribing', 'queue']);
   const {dispatch, getState} = useAppStore();
   const toaster = useToaster();
@@ -106,7 +108,9 @@ export const FinishButtons = memo(({subject, check, visit, hasSent}: FinishButto
   };
 
   const {handlePress: handleFinalise, isRunning: isFinalising} = useLockedPress(() =>
-    finalise().catch(toaster.problem),
+    finalise()
+      .then(isQueued => isQueued && onFinalised())
+      .catch(toaster.problem),
   );
   const finaliseButton = (
     <FinaliseButton visitId={visit.id} isBusy={isFinalising} onPress={handleFinalise} />

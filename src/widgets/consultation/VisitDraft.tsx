@@ -38,7 +38,7 @@ export const VisitDraft = ({patient, check, past, ...field}: VisitDraftProps) =>
       <SendPlanButton {...field} />
       <FinalisedInVisit visitId={visit.id} history={history} />
       {past.chart.orderedTests.length > 0 && <OrderedInVisit {...subject} />}
-      <AdviceCard {...field} />
+      <AdviceCard {...field} isTight={!hasSent && past.current.length > 0} />
       {hasSent && offersAlwaysPrint && (
         <Card>
           <AlwaysPrintRow />

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -41,7 +41,10 @@ export const QuickPicks = memo(({patient, diagnosis, onPick, onPickGroup}: Quick
   const habits = useHabits();
   const findMedicine = useAppSelector(selectFindMedicine);
   const findAllergy = useAllergenTest(patient.allergies);
-  const groups = orderGroups(useGroups().items ?? [], habits.diagnoses, diagnosis);
+  // A group's own diagnosis must not move the chips under the finger.
+  const [heldDiagnosis, setHeldDiagnosis] = useState<string>();
+  const orderedBy = heldDiagnosis ?? diagnosis;
+  const groups = orderGroups(useGroups().items ?? [], habits.diagnoses, orderedBy);
   const frequent = habits.frequentMedicineIds
     .flatMap(id => findMedicine(id) ?? [])
     .filter(medicine => !medicine.isRetired)
@@ -78,7 +81,10 @@ export const QuickPicks = memo(({patient, diagnosis, onPick, onPickGroup}: Quick
                 isCompact
                 tone="accent"
                 label={group.name}
-                onPress={() => onPickGroup(group)}
+                onPress={() => {
+                  setHeldDiagnosis(orderedBy);
+                  onPickGroup(group);
+                }}
               />
             ))}
           </ChipRow>

@@ -193,7 +193,8 @@ const twoLines = StyleSheet.create({
   age: {flexGrow: 1, flexShrink: 0},
   complaint: {maxWidth: '45%'},
   vitals: {flexGrow: 1, flexShrink: 1, flexBasis: 0},
-  status: {flexShrink: 0},
+  // It gives way before the name does.
+  status: {flexShrink: 10_000, minWidth: 56},
 });
 
 const stacked = StyleSheet.create({

@@ -41,16 +41,21 @@ export const EntryStatus = ({
   const isWaiting = status === 'waiting';
   const since = isActive(entry) && (isWaiting ? entry.joinedAt : entry.calledAt);
   const hasWord = !isWaiting || !(layout === 'narrow' || (layout === 'twoLines' && isTight));
+  const lines = layout === 'twoLines' || layout === 'narrow' ? 1 : undefined;
 
   if (joiningKey && isWaiting) {
     return (
-      <Text variant="small" tone="warning" style={[styles.status, style]}>
+      <Text variant="small" tone="warning" numberOfLines={lines} style={[styles.status, style]}>
         {t('notInQueueYet')}
       </Text>
     );
   }
   return (
-    <Text variant="small" tone={STATUS_TONES[status]} style={[styles.status, style]}>
+    <Text
+      variant="small"
+      tone={STATUS_TONES[status]}
+      numberOfLines={lines}
+      style={[styles.status, style]}>
       {hasWord && t(`status.${status}`) + (since ? ' · ' : '')}
       {!!since && <MinutesSince instant={since} />}
       {peopleAhead !== undefined && layout !== 'narrow' && (

@@ -17,7 +17,7 @@ const LINE_HEIGHT = 22;
 /** Leaves a spare line, since a browser's field does not grow by itself. */
 export const adviceHeight = (advice: string) => 48 + LINE_HEIGHT * adviceList.split(advice).length;
 
-export const AdviceCard = memo((field: VisitFieldProps) => {
+export const AdviceCard = memo(({isTight, ...field}: VisitFieldProps & {isTight: boolean}) => {
   const {t} = useTranslation('prescribing');
   const dispatch = useAppDispatch();
   const advice = useTypedField(field, 'advice');
@@ -39,7 +39,7 @@ export const AdviceCard = memo((field: VisitFieldProps) => {
           handleChange(text);
         }}
       />
-      <AdviceChips advice={advice} onChange={handleChange} />
+      <AdviceChips advice={advice} isTight={isTight} onChange={handleChange} />
       {hasTyped && <SaveAdviceButton advice={advice} />}
     </Card>
   );

@@ -14,6 +14,10 @@ export const useScrollPast = () => {
     isWaiting.current = !ref.current;
     ref.current?.scrollToPosition(0, height.current, !isMotionReduced);
   }, [isMotionReduced]);
+  const scrollToTop = useCallback(
+    () => ref.current?.scrollToPosition(0, 0, !isMotionReduced),
+    [isMotionReduced],
+  );
   const onLayout = ({nativeEvent}: LayoutChangeEvent) => {
     height.current = nativeEvent.layout.height;
     if (isWaiting.current) {
@@ -21,5 +25,5 @@ export const useScrollPast = () => {
     }
   };
 
-  return {ref, onLayout, scroll};
+  return {ref, onLayout, scroll, scrollToTop};
 };
