@@ -13,7 +13,7 @@ test('a doctor sets their paper and prints offline, and the patient then finds t
   openAs,
 }) => {
   const {doctor, desk, patient, visit, inbox} = await startConsulting(clinic);
-  await desk.post('/vitals?', {patientId: patient.id, systolic: 126, diastolic: 82});
+  await desk.post('/vitals', {patientId: patient.id, systolic: 126, diastolic: 82});
   await doctor.patch(`/visits/${visit.id}`, {
     diagnosis: 'Viral fever',
     advice: 'Drink plenty',
@@ -45,7 +45,14 @@ test('a doctor sets their paper and prints offline, and the patient then finds t
 
   await test.step('offline, it prints on the letterhead and shares with the header', async () => {
     await page.goto(visitPath(visit));
-    await goOffline(page, ['medicines/head', 'knowledge', 'patients/head', '/vitals', '/pictures']);
+    await goOffline(page, [
+      'medicines/head',
+      'knowledge',
+      'patients/head',
+      '/vitals?',
+      '/chart?',
+      '/pictures',
+    ]);
     await consultationOn(page).add(PARACETAMOL);
     await user.press('Finalise');
     await user.sees('Will send when online');

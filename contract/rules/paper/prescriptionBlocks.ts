@@ -35,7 +35,7 @@ export const toMedicineLine = (
       ...inBoth(each => wordGivenHere(item, each, describeDate)),
     ],
     alerts: notSupplied.includes(item.medicineId) ? ['Not supplied by the pharmacy'] : [],
-    grid: item.isGivenHere ? null : toDoseGrid(directions, language),
+    grid: item.isGivenHere ? null : toDoseGrid(item, language),
   };
 };
 

@@ -6,9 +6,11 @@ export const SHEET_WORDS = {
   noon: {en: 'Noon', hi: 'दोपहर'},
   evening: {en: 'Evening', hi: 'शाम'},
   night: {en: 'Night', hi: 'रात'},
+  daily: {en: 'Once a day', hi: 'दिन में एक बार'},
   day: {en: 'Day', hi: 'दिन'},
   diagnosis: {en: 'Diagnosis', hi: 'निदान'},
   stop: {en: 'STOP', hi: 'बंद करें'},
+  givenHere: {en: 'In the clinic: do not buy', hi: 'क्लिनिक में: ख़रीदना नहीं है'},
   tests: {en: 'Tests', hi: 'जाँचें'},
   advice: {en: 'Advice', hi: 'सलाह'},
   nextVisit: {en: 'Next visit', hi: 'फिर आएँ'},
@@ -28,6 +30,9 @@ export const SHEET_WORDS = {
 
 export const sheetLines = (key: keyof typeof SHEET_WORDS, language: Language) =>
   inBothLanguages(SHEET_WORDS[key], language);
+
+export const wordInPlaceOf = (name: string, language: Language) =>
+  inBothLanguages({en: `Take this in place of ${name}.`, hi: `इसे ${name} की जगह लें।`}, language);
 
 export const sheetLabel = (key: keyof typeof SHEET_WORDS, language: Language) =>
   sheetLines(key, language).join(' / ');

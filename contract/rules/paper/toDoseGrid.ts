@@ -1,5 +1,6 @@
-import type {DailyDoses, Directions, Dose, Food} from '../../schemas/directions';
+import type {DailyDoses, Dose, Food} from '../../schemas/directions';
 import type {Language} from '../../schemas/languages';
+import type {PrintedItem} from '../../schemas/prescriptions';
 import {isEveryDay, isPieceUnit} from '../directions/schedule';
 import {isUncounted} from '../directions/terms/units';
 import {wordDose} from '../directions/wording/wordAmounts';
@@ -7,7 +8,9 @@ import {SHEET_WORDS} from './sheetWords';
 
 const GRID_TIMES = ['morning', 'noon', 'evening', 'night'] as const;
 
-export type GridTime = (typeof GRID_TIMES)[number];
+export type GridTime = (typeof GRID_TIMES)[number] | 'daily';
+
+type Placed = {time: GridTime; dose: Dose};
 
 export type DoseGrid = {
   columns: {time: GridTime; label: string}[];
@@ -26,20 +29,32 @@ const COLUMN_OF = {
   bedtime: 'night',
 } as const;
 
-/** "Twice a day" names no times, unless it names two meals. */
-const placeDoses = (doses: DailyDoses, food?: Food): {time: GridTime; dose: Dose}[] => {
-  if (doses.kind === 'slots') {
-    return doses.slots.map(({time, dose}) => ({time: COLUMN_OF[time], dose}));
-  }
-  const meals = food?.meals ?? [];
-  const isAtMeals =
-    doses.kind === 'times' &&
-    doses.times.least === meals.length &&
-    doses.times.most === meals.length;
-  return isAtMeals ? meals.map(meal => ({time: COLUMN_OF[meal], dose: doses.dose})) : [];
+/** By doses a day, where the directions name no times. One dose gets no time of day. */
+const USUAL_TIMES: Record<number, readonly GridTime[]> = {
+  1: ['daily'],
+  2: ['morning', 'night'],
+  3: ['morning', 'noon', 'night'],
+  4: GRID_TIMES,
 };
 
-const fitsGrid = (placed: ReturnType<typeof placeDoses>) =>
+/** Their last dose is usually by day, so night is never assumed. Model-labelled. */
+const DAYTIME_MEDICINES =
+  /semide|bumetanide|thiazide|talidone|thalidone|indapamide|metolazone|spironolactone|isosorbide|glyceryl|nitroglycerin|phenidate|modafinil|selegiline|midodrine|hydrocortisone/i;
+
+const placeDoses = (doses: DailyDoses, isDaytime: boolean, food?: Food) => {
+  if (doses.kind === 'slots') {
+    return doses.slots.map(({time, dose}): Placed => ({time: COLUMN_OF[time], dose}));
+  }
+  if (doses.kind !== 'times' || doses.times.least !== doses.times.most) {
+    return [];
+  }
+  const count = doses.times.most;
+  const usual = isDaytime && count > 1 ? [] : (USUAL_TIMES[count] ?? []);
+  const times = food?.meals?.map(meal => COLUMN_OF[meal]) ?? usual;
+  return times.length === count ? times.map((time): Placed => ({time, dose: doses.dose})) : [];
+};
+
+const fitsGrid = (placed: Placed[]) =>
   placed.length > 0 &&
   new Set(placed.map(({time}) => time)).size === placed.length &&
   placed.every(({dose}) => !dose.isPerKg);
@@ -53,15 +68,18 @@ const toCell = (dose: Dose, language: Language) => {
 };
 
 /** Null unless the grid shows every dose of every day of the course. */
-export const toDoseGrid = (directions: Directions | null, language: Language): DoseGrid | null => {
-  const {steps = [], asNeeded, food} = directions ?? {};
-  const placed = steps.map(({doses}) => placeDoses(doses, food));
+export const toDoseGrid = (item: PrintedItem, language: Language): DoseGrid | null => {
+  const {steps = [], asNeeded, food} = item.directions ?? {};
+  const isDaytime = DAYTIME_MEDICINES.test(`${item.name} ${item.genericName}`);
+  const placed = steps.map(({doses}) => placeDoses(doses, isDaytime, food));
+  const used = new Set(placed.flat().map(({time}) => time));
   const isDaily = steps.length > 0 && steps.every(({repeat}) => isEveryDay(repeat));
-  if (asNeeded || !isDaily || !placed.every(fitsGrid)) {
+  if (asNeeded || !isDaily || !placed.every(fitsGrid) || (used.has('daily') && used.size > 1)) {
     return null;
   }
-  const hasEvening = placed.flat().some(({time}) => time === 'evening');
-  const times = GRID_TIMES.filter(time => hasEvening || time !== 'evening');
+  const times = used.has('daily')
+    ? [...used]
+    : GRID_TIMES.filter(time => time !== 'evening' || used.has(time));
   let lastDay = 0;
 
   return {

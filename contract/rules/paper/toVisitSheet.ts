@@ -1,11 +1,13 @@
 import type {Language} from '../../schemas/languages';
+import type {PrintedItem} from '../../schemas/prescriptions';
 import type {StoredMeasures} from '../../schemas/visits';
 import {listToDispense} from '../prescribing/givenHere';
 import {temperatureUnit} from '../visits/temperatureUnit';
+import {listStandingItems} from './listStandingItems';
 import type {Block, Fact, PageContent} from './pageContent';
 import {describeDate, describePatient, describeTime} from './pageWords';
 import {toAllergyFact, toLateNotice, toMedicineLine} from './prescriptionBlocks';
-import {sheetLabel, sheetLines} from './sheetWords';
+import {sheetLabel, sheetLines, wordInPlaceOf} from './sheetWords';
 import {listNextVisits, listVisitStops, readVisitVitals, type VisitRecords} from './visitRecords';
 
 type Prescriptions = VisitRecords['prescriptions'];
@@ -24,20 +26,35 @@ export const toVitalFacts = (measures: StoredMeasures): Fact[] => {
   return Object.entries(values).map(([label, value]) => ({label, value: value || ''}));
 };
 
+const wordChange = (item: PrintedItem, replaced: PrintedItem | undefined, language: Language) => {
+  if (replaced && replaced.name !== item.name) {
+    return wordInPlaceOf(replaced.name, language);
+  }
+  return replaced && replaced.wording.en !== item.wording.en ? sheetLines('changed', language) : [];
+};
+
+/** Apart from the others, or a chemist who is shown the sheet would sell them again. */
+const toGivenBlock = (live: Prescriptions, language: Language): Block => ({
+  kind: 'medicines',
+  heading: sheetLabel('givenHere', language),
+  medicines: live.flatMap(each =>
+    each.items.filter(item => item.isGivenHere).map(item => toMedicineLine(item, each, language)),
+  ),
+});
+
 /** Where a medicine was both prescribed and stopped, only the later of the two is printed. */
 const toMedicineBlocks = (live: Prescriptions, records: VisitRecords): Block[] => {
   const {language} = records.patient;
   const stops = listVisitStops(records);
-  const taken = live.flatMap(prescription =>
-    prescription.items.flatMap(item => {
-      const stop = item.isGivenHere
-        ? undefined
-        : stops.find(each => each.medicineId === item.medicineId);
-      const line = toMedicineLine(item, prescription, language);
-      const alerts = [...line.alerts, ...(stop ? sheetLines('changed', language) : [])];
-      return stop && stop.at > prescription.at ? [] : [{stop, line: {...line, alerts}}];
-    }),
-  );
+  const taken = listStandingItems(live, records).flatMap(({prescription, item, replaced}) => {
+    const stop = stops.find(each => each.medicineId === item.medicineId);
+    if (item.isGivenHere || (stop && stop.at > prescription.at)) {
+      return [];
+    }
+    const line = toMedicineLine(item, prescription, language);
+    const change = stop ? sheetLines('changed', language) : wordChange(item, replaced, language);
+    return [{stop, line: {...line, alerts: [...line.alerts, ...change]}}];
+  });
   return [
     {kind: 'medicines', heading: 'Rx', medicines: taken.map(({line}) => line)},
     ...stops
@@ -71,7 +88,9 @@ const toNotices = (prescriptions: Prescriptions, language: Language): Block[] =>
     lines: applies ? sheetLines(key, language) : [],
   });
   const isCancelled = prescriptions.some(({status}) => status === 'cancelled');
-  const isUnsent = prescriptions.some(each => each.isUnsent && listToDispense(each.items)[0]);
+  const isUnsent = prescriptions.some(
+    each => each.isUnsent && each.pharmacyId && listToDispense(each.items)[0],
+  );
   return [
     notice('A prescription from this visit was cancelled', 'cancelled', isCancelled),
     notice('Printed offline: the pharmacy has not been told', 'notTold', isUnsent),
@@ -81,8 +100,8 @@ const toNotices = (prescriptions: Prescriptions, language: Language): Block[] =>
 const describePharmacies = (live: Prescriptions) => {
   const names = live
     .filter(({items}) => listToDispense(items).length > 0)
-    .map(({pharmacyName, status, isUnsent}) => {
-      const name = isUnsent ? 'Not told yet' : (pharmacyName ?? 'Any pharmacy');
+    .map(({pharmacyId, pharmacyName, status, isUnsent}) => {
+      const name = isUnsent && pharmacyId ? 'Not told yet' : (pharmacyName ?? 'Any pharmacy');
       return status === 'dispensed' ? `${name} (dispensed)` : name;
     });
   return [...new Set(names)].join('; ');
@@ -104,7 +123,7 @@ export const toVisitSheet = (records: VisitRecords): PageContent => {
   const {language} = patient;
   const live = prescriptions.filter(({status}) => status !== 'cancelled');
   const vitals = readVisitVitals(records);
-  const weightKg = vitals.weightKg ?? patient.weightKg ?? null;
+  const lastWeight = !vitals.weightKg && patient.weightKg ? `${patient.weightKg} kg` : '';
   const section = (key: 'diagnosis' | 'tests' | 'advice' | 'nextVisit', lines: string[]) =>
     ({kind: 'section', label: sheetLabel(key, language), lines}) as const;
   const nextVisits = listNextVisits(records).map(
@@ -118,11 +137,12 @@ export const toVisitSheet = (records: VisitRecords): PageContent => {
     patient: describePatient(patient, visit.date),
     blocks: [
       {kind: 'facts', facts: [toAllergyFact(patient), {label: 'Address', value: patient.address}]},
-      {kind: 'facts', facts: toVitalFacts({...vitals, weightKg})},
+      {kind: 'facts', facts: [...toVitalFacts(vitals), {label: 'Last weight', value: lastWeight}]},
       {...section('diagnosis', visit.printsDiagnosis ? [visit.diagnosis] : []), isBold: true},
       ...toNotices(prescriptions, language),
       toLateNotice(records.corrections, live),
       ...toMedicineBlocks(live, records),
+      toGivenBlock(live, language),
       section('tests', listTests(records.orders)),
       section('advice', [visit.advice]),
       {...section('nextVisit', nextVisits), isBold: true},

@@ -3,8 +3,9 @@ import {millisecondsInHour} from 'date-fns/constants';
 import type {StoredMedicineHistory} from '../../schemas/chart';
 import type {FollowUp} from '../../schemas/followUps';
 import type {Order} from '../../schemas/orders';
-import type {SignedDetails} from '../../schemas/prescriptions';
+import type {Prescription, SignedDetails} from '../../schemas/prescriptions';
 import type {Visit, Vitals} from '../../schemas/visits';
+import type {Catalogue} from '../chart/currentMedicines';
 import {latestOfDay} from '../visits/latestOfDay';
 import type {PrintedPrescription} from './prescriptionBlocks';
 
@@ -23,7 +24,10 @@ export type VisitRecords = {
   patient: SignedDetails['patient'];
   corrections: string[];
   /** Oldest first. `at` orders each against the stops. */
-  prescriptions: (PrintedPrescription & Unsent & {at: string})[];
+  prescriptions: (PrintedPrescription &
+    Pick<Prescription, 'id' | 'pharmacyId' | 'confirmedWarnings'> &
+    Unsent & {at: string})[];
+  catalogue: Catalogue | undefined;
   /** With no `centreName` at all, it is not known where the test was ordered. */
   orders: (Pick<Order, 'testType' | 'status'> & Partial<Pick<Order, 'centreName'>> & Unsent)[];
   vitals: readonly Vitals[];

@@ -2,8 +2,9 @@ import sharp from 'sharp';
 import {expect, test} from 'vitest';
 
 import {MAX_PICTURE_BYTES} from '../../../contract/schemas/paper';
+import {starterItem} from '../../../dev/starterItem';
 import {uploadForm} from '../../../dev/uploadForm';
-import {CETIRIZINE, PARACETAMOL, startConsulting} from '../../support/consulting';
+import {CETIRIZINE, keysOf, PARACETAMOL, startConsulting} from '../../support/consulting';
 import {samplePicture} from '../../support/fillClinic';
 import {readPdf} from '../../support/readPdf';
 import {serverForFile} from '../../support/serverForFile';
@@ -48,6 +49,9 @@ test.each(['en', 'hi'])('a whole review fits one A5 page in %s', async language 
   expect(pages[0].text).not.toContain('skips doses');
   expect(/\p{Script=Devanagari}/u.test(pages[0].text)).toBe(language === 'hi');
   expect(headers.get('content-disposition')).toContain(`Test-Clinic-visit-${visit.date}.pdf`);
+
+  await doctor.patch('/me', {letterhead: {topMm: 40, bottomMm: 20, leftMm: 0}});
+  expect(await readSheet(doctor, visit, '?use=print')).toHaveLength(1);
 });
 
 test("the pharmacy's copy never has the diagnosis, and the doctor can leave it off the sheet", async () => {
@@ -83,6 +87,29 @@ test('a cancelled or stopped medicine is never printed as one to take', async ()
   const changed = await textOf(doctor, visit);
   expect(changed).toMatch(/1\/2 tablet .* Changed/);
   expect(changed).not.toMatch(/STOP| 1 tablet/);
+});
+
+test('a medicine that is written again in the visit is printed once, unless both are kept', async () => {
+  const [low, high] = [5, 10].map(mg => starterItem(`Amlodipine ${mg} mg tablet`));
+  const clinic = await server.createClinic();
+  const {doctor, visit, prescribe} = await startConsulting(clinic);
+  await prescribe([PARACETAMOL, CETIRIZINE, low], {pharmacyId: null});
+  await prescribe([{...CETIRIZINE, dose: '1/2 tablet'}, high], {pharmacyId: null});
+  const text = await textOf(doctor, visit);
+  expect(text).toMatch(/1 Paracetamol.*2 Cetirizine.*1\/2 tablet.*Changed.*3 Amlodipine 10 mg/);
+  expect(text.match(/.{12}Amlodipine 5 mg/g)).toEqual(['in place of Amlodipine 5 mg']);
+
+  const both = await startConsulting(clinic);
+  await both.prescribe([low]);
+  const {warnings} = (await both.tryToPrescribe([high])).body;
+  await both.prescribe([high], {confirmedWarnings: keysOf(warnings)});
+  expect(await textOf(doctor, both.visit)).toMatch(/1 Amlodipine 5 mg.*2 Amlodipine 10 mg/);
+});
+
+test('what is given in the clinic is printed apart from what is to be bought', async () => {
+  const {doctor, visit, prescribe} = await startConsulting(await server.createClinic());
+  await prescribe([starterItem('Tetanus toxoid vaccine (TT)'), PARACETAMOL]);
+  expect(await textOf(doctor, visit)).toMatch(/Rx 1 Paracetamol.*do not buy 1 Tetanus/);
 });
 
 test('a patient gets only their own sheets, and their advice only once the visit is signed', async () => {

@@ -4,6 +4,7 @@ import {cell, flow, isLong, part, type Piece, QUIET, row, rule, SIZES, stack, te
 
 const NUMBER_WIDTH = 10;
 const DOSE_WIDTH = 25;
+const USUAL_COLUMNS = 3;
 const DAYS_WIDTH = 38;
 const MAX_UNSPLIT_STEPS = 6;
 
@@ -13,6 +14,7 @@ const ICONS: Record<GridTime, string> = {
   noon: 'M8 12a4 4 0 0 0 8 0a4 4 0 0 0-8 0M12 2v3M12 19v3M2 12h3M19 12h3M5 5l2 2M17 17l2 2M5 19l2-2M17 7l2-2',
   evening: `${HALF_SUN}M12 3v7M9 7l3 3l3-3`,
   night: 'M10 3a9 9 0 1 0 11 11a8 8 0 0 1-11-11z',
+  daily: 'M3 12a9 9 0 0 0 18 0a9 9 0 0 0-18 0M12 7v5l3 2',
 };
 
 const layOutGrid = ({columns, rows}: DoseGrid) => {
@@ -37,7 +39,7 @@ const layOutGrid = ({columns, rows}: DoseGrid) => {
   const piece = stack([line('', heads), ...steps]);
   return cell(
     {type: 'frame', ink: 'pale', weight: 0.4, padding: 1.5, piece},
-    daysWidth + DOSE_WIDTH * columns.length,
+    daysWidth + DOSE_WIDTH * Math.max(columns.length, USUAL_COLUMNS),
   );
 };
 

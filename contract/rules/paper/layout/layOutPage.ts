@@ -2,6 +2,7 @@ import type {PdfUse} from '../../../schemas/paper';
 import {groupPhone} from '../../groupPhone';
 import type {PageContent, Signer, Stationery} from '../pageContent';
 import {describeDate} from '../pageWords';
+import {fitsOnePage} from './fitsOnePage';
 import {layOutBlock, layOutFact} from './layOutBlock';
 import {
   cell,
@@ -19,11 +20,14 @@ import {
 
 const POINTS_PER_MM = 72 / 25.4;
 
-/** In millimetres. A slip's width is what an 80 mm roll can print. */
+/**
+ * In millimetres. A slip's width is what an 80 mm roll can print. The type takes the first of
+ * `zooms` at which it all fits one page.
+ */
 export const SHEETS = {
-  a4: {width: 210, height: 297, margin: 15, scale: 1.25},
-  a5: {width: 148, height: 210, margin: 9, scale: 1},
-  slip: {width: 72, height: null, margin: 3, scale: 1},
+  a4: {width: 210, height: 297, margin: 15, scale: 1.25, zooms: [1, 0.9]},
+  a5: {width: 148, height: 210, margin: 9, scale: 1, zooms: [1.2, 1.1, 1, 0.95, 0.9]},
+  slip: {width: 72, height: null, margin: 3, scale: 1, zooms: [1]},
 };
 const FOOTER_HEIGHT = 14;
 const LOGO = {width: 44, height: 36};
@@ -36,21 +40,27 @@ const listCredentials = ({qualification, registrationNumber}: Signer['prescriber
   registrationNumber && `Reg. no. ${registrationNumber}`,
 ];
 
-const layOutHeader = ({clinic, prescriber}: Signer, isSlip?: boolean) => {
+/** It is the same size on every page, whatever the zoom. */
+const layOutHeader = ({clinic, prescriber}: Signer, zoom: number, isSlip?: boolean) => {
+  const quiet = {...QUIET, size: QUIET.size / zoom};
   const [left, right] = isSlip ? (['center', 'center'] as const) : (['left', 'right'] as const);
   const logos = clinic.logoId
-    ? [{type: 'picture', id: clinic.logoId, height: LOGO.height} as const]
+    ? [{type: 'picture', id: clinic.logoId, height: LOGO.height / zoom} as const]
     : [];
   const place = stack([
-    text(clinic.name, {size: SIZES.title, isBold: true, ink: 'accent', align: left}),
-    text(clinic.address, {...QUIET, align: left}),
-    text(groupPhone(clinic.phone ?? ''), {...QUIET, align: left}),
+    text(clinic.name, {size: SIZES.title / zoom, isBold: true, ink: 'accent', align: left}),
+    text(clinic.address, {...quiet, align: left}),
+    text(groupPhone(clinic.phone ?? ''), {...quiet, align: left}),
   ]);
   const doctor = stack([
-    text(prescriber.name, {size: 10, isBold: true, align: right}),
-    ...listCredentials(prescriber).map(line => text(line, {...QUIET, align: right})),
+    text(prescriber.name, {size: 10 / zoom, isBold: true, align: right}),
+    ...listCredentials(prescriber).map(line => text(line, {...quiet, align: right})),
   ]);
-  const cells = [...logos.map(logo => cell(logo, LOGO.width)), cell(place), cell(doctor, 125)];
+  const cells = [
+    ...logos.map(logo => cell(logo, LOGO.width / zoom)),
+    cell(place),
+    cell(doctor, 125 / zoom),
+  ];
   const header = isSlip ? stack([...logos, place, doctor], 2) : row(cells, 8, 'middle');
   return part(stack([header, rule('accent', 1)], 4), 0);
 };
@@ -100,10 +110,17 @@ const layOutFooter = ({patient, date}: PageContent) => {
   return flow([name, patient.code, describeDate(date)].map(each => text(each, QUIET)));
 };
 
-/** Decides how a page looks, so that the server's and the device's drawing need not. */
-export const layOutPage = (content: PageContent, stationery: Stationery, use: PdfUse): Layout => {
+const sheetOf = ({isSlip}: PageContent, {paper}: Stationery) => SHEETS[isSlip ? 'slip' : paper];
+
+const layOutAt = (
+  zoom: number,
+  content: PageContent,
+  stationery: Stationery,
+  use: PdfUse,
+): Layout => {
   const {isSlip} = content;
-  const {width, height, margin, scale} = SHEETS[isSlip ? 'slip' : stationery.paper];
+  const {width, height, margin, ...sheet} = sheetOf(content, stationery);
+  const scale = sheet.scale * zoom;
   const letterhead = use === 'print' && !isSlip ? stationery.letterhead : null;
   const toUnits = (mm: number) => (mm * POINTS_PER_MM) / scale;
   const toMargin = (blankMm = 0) => toUnits(Math.max(blankMm, margin));
@@ -120,7 +137,7 @@ export const layOutPage = (content: PageContent, stationery: Stationery, use: Pd
       left: toMargin(letterhead?.leftMm),
     },
     parts: [
-      ...(letterhead ? [] : [layOutHeader(stationery, isSlip)]),
+      ...(letterhead ? [] : [layOutHeader(stationery, zoom, isSlip)]),
       layOutPatient(content),
       ...keepEndTogether(content.blocks.flatMap(layOutBlock)),
       ...layOutEnding(content, stationery, !letterhead),
@@ -128,4 +145,10 @@ export const layOutPage = (content: PageContent, stationery: Stationery, use: Pd
     footer: isSlip ? null : layOutFooter(content),
     watermark: content.watermark ?? null,
   };
+};
+
+/** Decides how a page looks, so that the server's and the device's drawing need not. */
+export const layOutPage = (content: PageContent, stationery: Stationery, use: PdfUse) => {
+  const at = (zoom = 1) => layOutAt(zoom, content, stationery, use);
+  return at(sheetOf(content, stationery).zooms.find(zoom => fitsOnePage(at(zoom))));
 };

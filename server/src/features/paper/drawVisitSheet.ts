@@ -8,6 +8,8 @@ import {centres} from '../centres/tables';
 import {medicineStops} from '../chart/tables';
 import {followUpTime} from '../followUps/followUpTime';
 import {followUps} from '../followUps/tables';
+import {safetyKnowledge} from '../medicines/catalogue';
+import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {vitals} from '../observations/tables';
 import {orders} from '../orders/tables';
 import {selectPrescriptions} from '../prescriptions/findPrescription';
@@ -43,7 +45,17 @@ const readRecords = async (
   const sent = written
     .filter(wasSent)
     .map(row => ({...withPharmacyName(row), at: row.sentAt ?? row.createdAt}));
-  return {current, prescriptions: sent, orders: ordered, vitals: readings, stops, followUps: due};
+  const ids = sent.length > 1 ? sent.flatMap(({items}) => items.map(item => item.medicineId)) : [];
+  const catalogue = {findMedicine: await lookUpMedicines(scope, ids), knowledge: safetyKnowledge};
+  return {
+    current,
+    catalogue,
+    prescriptions: sent,
+    orders: ordered,
+    vitals: readings,
+    stops,
+    followUps: due,
+  };
 };
 
 export const drawVisitSheet = async (call: ClinicCall, id: string, use: PdfUse) => {

@@ -8,6 +8,7 @@ import type {AppThunk, RootState} from '../../redux/storeTypes';
 import {chartApi} from '../chart/chartApi';
 import {EMPTY_CHART} from '../chart/useChart';
 import {followUpsApi} from '../followUps/followUpsApi';
+import {selectSafetyKnowledge} from '../medicines/medicinesApi';
 import {selectFindMedicine} from '../medicines/selectMedicines';
 import {awaitedFilter, type ListedOrder, ordersApi} from '../orders/ordersApi';
 import {selectPatient} from '../patients/selectPatients';
@@ -89,12 +90,14 @@ export const readSavedSheet =
     const written = selectRows(state, prescriptionsApi, patientId, prescriptions).filter(
       row => row.visitId === visitId,
     );
+    const knowledge = selectSafetyKnowledge(state);
     const content = toVisitSheet({
       visit,
       patient,
       // A patient with no code is not on the server yet.
       isIncomplete: !!patient.code && !(prescriptions && savedChart && vitals),
       corrections: [],
+      catalogue: knowledge && {findMedicine: selectFindMedicine(state), knowledge},
       prescriptions: written.map(row => selectPrinted(state, chart, row)).reverse(),
       orders: listOrders(visitId, selectRows(state, ordersApi, patientId, orders), chart),
       vitals: selectRows(state, vitalsApi, patientId, vitals),
