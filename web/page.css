@@ -18,6 +18,36 @@ body {
   flex-direction: column;
 }
 
+/* Shown while the scripts come over a slow line. */
+#root:empty::before {
+  content: '';
+  width: 28px;
+  height: 28px;
+  margin: auto;
+  border: 4px solid #e8e7f2;
+  border-top-color: #1068b5;
+  border-radius: 50%;
+  opacity: 0;
+  animation: loading 0.75s linear 1s infinite;
+}
+
+@keyframes loading {
+  from {
+    opacity: 1;
+  }
+  to {
+    opacity: 1;
+    transform: rotate(1turn);
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  :not([role='progressbar'] *) {
+    transition-duration: 0s !important;
+    animation-duration: 0s !important;
+  }
+}
+
 * {
   scrollbar-width: thin;
   scrollbar-color: #c7c6d9 transparent;

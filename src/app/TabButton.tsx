@@ -1,10 +1,10 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import {colors} from '../shared/theme/colors';
 import {FIXED_PART_SCALE} from '../shared/theme/largeText';
 import {radii, space} from '../shared/theme/metrics';
-import {durationsMs, useEasing} from '../shared/theme/motion';
+import {durationsMs, easingStyle} from '../shared/theme/motion';
+import {AnimatedView} from '../shared/ui/AnimatedView';
 import {CountBadge} from '../shared/ui/CountBadge';
 import {Icon} from '../shared/ui/Icon';
 import {Text} from '../shared/ui/Text';
@@ -19,7 +19,6 @@ export const TabButton = ({entry, isActive, isInRail, onPress}: TabButtonProps) 
   const {icon, labelKey = entry.titleKey, useBadge = useNoBadge} = entry.tab;
   const label = useTranslateKey()(labelKey);
   const count = useBadge() ?? 0;
-  const easing = useEasing(['transform', 'opacity'], durationsMs.press);
 
   return (
     <Pressable
@@ -29,7 +28,7 @@ export const TabButton = ({entry, isActive, isInRail, onPress}: TabButtonProps) 
       onPress={onPress}
       style={[styles.target, !isInRail && styles.share]}>
       {({pressed}) => (
-        <Animated.View style={[styles.content, pressed && styles.pressed, easing]}>
+        <AnimatedView style={[styles.content, pressed && styles.pressed, styles.easing]}>
           <View style={[styles.iconWell, isActive && styles.activeWell]}>
             <Icon
               icon={icon}
@@ -47,13 +46,14 @@ export const TabButton = ({entry, isActive, isInRail, onPress}: TabButtonProps) 
             style={styles.label}>
             {label}
           </Text>
-        </Animated.View>
+        </AnimatedView>
       )}
     </Pressable>
   );
 };
 
 const styles = StyleSheet.create({
+  easing: easingStyle(['transform', 'opacity'], durationsMs.press),
   target: {paddingVertical: space.gutter, borderRadius: radii.row},
   share: {flex: 1},
   content: {alignItems: 'center', gap: 3, transform: [{scale: 1}]},

@@ -1,4 +1,4 @@
-import {useReducedMotion} from 'react-native-reanimated';
+import {Platform, type ViewStyle} from 'react-native';
 
 export const durationsMs = {
   standard: 180,
@@ -13,10 +13,22 @@ export const DIMMED_OPACITY = 0.7;
 
 type EasedProperty = 'transform' | 'opacity' | 'backgroundColor' | 'borderColor' | 'width' | 'left';
 
-/** A style for an `Animated.View` that eases changes, unless the device asks for less motion. */
-export const useEasing = (properties: EasedProperty[], durationMs: number = durationsMs.standard) =>
+const toCssName = (property: string) => property.replace('Color', '-color');
+
+/** A style for an `AnimatedView` that eases changes to these properties. */
+export const easingStyle = (
+  properties: EasedProperty[],
+  durationMs: number = durationsMs.standard,
+) =>
   ({
-    transitionProperty: properties,
-    transitionDuration: useReducedMotion() ? 0 : durationMs,
+    transitionProperty: Platform.OS === 'web' ? properties.map(toCssName).join() : properties,
+    transitionDuration: `${durationMs}ms`,
     transitionTimingFunction: 'ease-out',
-  }) as const;
+  }) as ViewStyle;
+
+/** A style for an `AnimatedView` that plays once. A browser takes it only from a style sheet. */
+export const keyframesStyle = (keyframes: {from: ViewStyle; to: ViewStyle}) =>
+  ({
+    [Platform.OS === 'web' ? 'animationKeyframes' : 'animationName']: keyframes,
+    animationDuration: `${durationsMs.standard}ms`,
+  }) as ViewStyle;

@@ -1,15 +1,13 @@
-import type {ViewProps} from 'react-native';
-import Animated, {useReducedMotion} from 'react-native-reanimated';
+import {StyleSheet, type ViewProps} from 'react-native';
 
-import {durationsMs} from '../theme/motion';
-
-const FADE_IN = {
-  animationName: {from: {opacity: 0}, to: {opacity: 1}},
-  animationDuration: durationsMs.standard,
-};
+import {keyframesStyle} from '../theme/motion';
+import {AnimatedView} from './AnimatedView';
 
 /** A view that fades in as it mounts. */
-export const FadeIn = ({style, ...rest}: ViewProps) => {
-  const isMotionReduced = useReducedMotion();
-  return <Animated.View {...rest} style={[style, !isMotionReduced && FADE_IN]} />;
-};
+export const FadeIn = ({style, ...rest}: ViewProps) => (
+  <AnimatedView {...rest} style={[style, styles.fadeIn]} />
+);
+
+const styles = StyleSheet.create({
+  fadeIn: keyframesStyle({from: {opacity: 0}, to: {opacity: 1}}),
+});

@@ -1,9 +1,9 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import {colors} from '../theme/colors';
 import {radii} from '../theme/metrics';
-import {useEasing} from '../theme/motion';
+import {easingStyle} from '../theme/motion';
+import {AnimatedView} from './AnimatedView';
 
 type ProgressBarProps = {
   label: string;
@@ -13,7 +13,6 @@ type ProgressBarProps = {
 };
 
 export const ProgressBar = ({label, fraction, style}: ProgressBarProps) => {
-  const easing = useEasing(['width']);
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
 
   return (
@@ -25,12 +24,13 @@ export const ProgressBar = ({label, fraction, style}: ProgressBarProps) => {
       aria-valuemax={100}
       aria-valuenow={percent}
       style={[styles.track, style]}>
-      <Animated.View style={[styles.fill, {width: `${percent}%`}, easing]} />
+      <AnimatedView style={[styles.fill, {width: `${percent}%`}, styles.easing]} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  easing: easingStyle(['width']),
   track: {borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.track},
   fill: {height: 8, borderRadius: radii.pill, backgroundColor: colors.accent},
 });

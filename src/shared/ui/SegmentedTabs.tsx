@@ -1,10 +1,10 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import {colors} from '../theme/colors';
 import {FIXED_PART_SCALE} from '../theme/largeText';
 import {radii, sizes, space} from '../theme/metrics';
-import {durationsMs, useEasing} from '../theme/motion';
+import {durationsMs, easingStyle} from '../theme/motion';
+import {AnimatedView} from './AnimatedView';
 import {CountBadge} from './CountBadge';
 import {type Shortcut, shortcutProps} from './shortcuts';
 import {Tappable} from './Tappable';
@@ -30,7 +30,6 @@ export const SegmentedTabs = <Value extends string>({
   onChange,
   style,
 }: SegmentedTabsProps<Value>) => {
-  const easing = useEasing(['left'], durationsMs.thumb);
   const isCrowded = options.length > 3;
   const weights = options.map(({label}) =>
     isCrowded ? Math.max(label.length, CROWDED_LETTERS) : 1,
@@ -42,11 +41,11 @@ export const SegmentedTabs = <Value extends string>({
   return (
     <View style={[styles.track, style]}>
       <View role="tablist" style={styles.segments}>
-        <Animated.View
+        <AnimatedView
           style={[
             styles.thumb,
             {width: shareOf(chosenIndex, chosenIndex + 1), left: shareOf(0, chosenIndex)},
-            easing,
+            styles.easing,
           ]}
         />
         {options.map((option, index) => (
@@ -74,6 +73,7 @@ export const SegmentedTabs = <Value extends string>({
 };
 
 const styles = StyleSheet.create({
+  easing: easingStyle(['left'], durationsMs.thumb),
   track: {padding: TRACK_PADDING, borderRadius: radii.card, backgroundColor: colors.track},
   segments: {flexDirection: 'row'},
   thumb: {

@@ -1,22 +1,23 @@
 import {StyleSheet} from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import {colors} from '../theme/colors';
 import {radii} from '../theme/metrics';
-import {useEasing} from '../theme/motion';
+import {easingStyle} from '../theme/motion';
+import {AnimatedView} from './AnimatedView';
 
 /** Not pressable itself: `SwitchRow` makes the whole row the target. */
 export const SwitchIndicator = ({isOn}: {isOn: boolean}) => {
-  const easing = useEasing(['backgroundColor', 'transform']);
-
   return (
-    <Animated.View style={[styles.track, isOn && styles.trackOn, easing]}>
-      <Animated.View style={[styles.knob, {transform: [{translateX: isOn ? 20 : 0}]}, easing]} />
-    </Animated.View>
+    <AnimatedView style={[styles.track, isOn && styles.trackOn, styles.easing]}>
+      <AnimatedView
+        style={[styles.knob, {transform: [{translateX: isOn ? 20 : 0}]}, styles.easing]}
+      />
+    </AnimatedView>
   );
 };
 
 const styles = StyleSheet.create({
+  easing: easingStyle(['backgroundColor', 'transform']),
   track: {
     width: 48,
     height: 28,

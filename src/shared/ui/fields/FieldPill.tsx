@@ -1,11 +1,11 @@
 import {memo, type ReactNode} from 'react';
 import type {LucideIcon} from 'lucide-react-native';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import {colors} from '../../theme/colors';
 import {radii, sizes, space} from '../../theme/metrics';
-import {useEasing} from '../../theme/motion';
+import {easingStyle} from '../../theme/motion';
+import {AnimatedView} from '../AnimatedView';
 import {Icon} from '../Icon';
 
 const BORDER_WIDTH = 2;
@@ -20,15 +20,14 @@ type FieldPillProps = {
 
 // Separate from the input, so that a keystroke does not run the animation's set-up again.
 const Border = memo(({isFocused, isInvalid}: Pick<FieldPillProps, 'isFocused' | 'isInvalid'>) => {
-  const easing = useEasing(['borderColor']);
   return (
-    <Animated.View
+    <AnimatedView
       style={[
         StyleSheet.absoluteFill,
         styles.border,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
-        easing,
+        styles.easing,
       ]}
     />
   );
@@ -43,6 +42,7 @@ export const FieldPill = ({icon, style, children, ...border}: FieldPillProps) =>
 );
 
 const styles = StyleSheet.create({
+  easing: easingStyle(['borderColor']),
   pill: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -1,10 +1,10 @@
 import {memo, type ReactNode, useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import {colors, shadows} from '../../theme/colors';
 import {radii} from '../../theme/metrics';
-import {useEasing} from '../../theme/motion';
+import {easingStyle} from '../../theme/motion';
+import {AnimatedView} from '../AnimatedView';
 import {DragContext} from './DragHandle';
 import {type DragOptions, useRowDrag} from './useRowDrag';
 
@@ -34,17 +34,16 @@ const UnmemoisedSlot = <Item extends {id: string}>({
   renderRow,
   onMeasure,
 }: SlotProps<Item>) => {
-  const easing = useEasing(['transform']);
   return (
-    <Animated.View
+    <AnimatedView
       onLayout={({nativeEvent}) => onMeasure(item.id, nativeEvent.layout.height)}
       style={[
         shift !== undefined && {transform: [{translateY: shift}]},
-        motion === 'displaced' && easing,
+        motion === 'displaced' && styles.easing,
         motion === 'dragged' && styles.dragged,
       ]}>
       {renderRow(item, index)}
-    </Animated.View>
+    </AnimatedView>
   );
 };
 
@@ -94,6 +93,7 @@ export const ReorderList = <Item extends {id: string}>({
 };
 
 const styles = StyleSheet.create({
+  easing: easingStyle(['transform']),
   dragged: {
     zIndex: 1,
     borderRadius: radii.card,

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useIsFocused} from '@react-navigation/native';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
@@ -11,6 +10,7 @@ import {useLayout} from '../../theme/useLayout';
 import {GradientFill} from '../GradientFill';
 import {Text} from '../Text';
 import {HeaderRefresh} from './HeaderRefresh';
+import {useIsScreenShown} from './useIsScreenShown';
 
 const LOWER_EDGE_HEIGHT = 26;
 
@@ -27,7 +27,7 @@ type HomeHeaderProps = {
 export const HomeHeader = ({title, subtitle, actions, isOneRow, children}: HomeHeaderProps) => {
   const {top} = useSafeAreaInsets();
   const {isWide} = useLayout();
-  const isFocused = useIsFocused();
+  const isShown = useIsScreenShown();
 
   return (
     <View
@@ -37,7 +37,7 @@ export const HomeHeader = ({title, subtitle, actions, isOneRow, children}: HomeH
           ? [styles.slab, {marginTop: top + (isOneRow ? space.md : space.xl)}]
           : {paddingTop: top},
       ]}>
-      {isFocused && !isWide && <StatusBar barStyle="light-content" />}
+      {isShown && !isWide && <StatusBar barStyle="light-content" />}
       <GradientFill gradient="home" />
       <View style={[styles.content, isWide && styles.wideContent, isOneRow && styles.oneRow]}>
         <View style={styles.bar}>
