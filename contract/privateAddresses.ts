@@ -8,6 +8,9 @@ export const SEARCH_FIELDS = ['q', 'condition', 'medicine'];
 /** Stands in a path for a link's key, which then comes as the bearer token. */
 export const KEY_IN_HEADER = '-';
 
+/** The start of a token link's or a display's path. */
+export const LINK_PAGE = /^\/app\/(t|display)\//;
+
 /** Moves a page's secret into the fragment, which a browser never sends. */
 export const hideLinkSecret = (link: string) =>
   link.replace(/\/app\/(t|display)\//, '$&#/').replace(/[?&]token=/, '#token=');

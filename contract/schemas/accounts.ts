@@ -4,8 +4,8 @@ import {clinicSchema} from './clinics';
 import {idField, instantField} from './common';
 import {paperFields} from './paper';
 
+export {TEAM} from './team';
 export const ROLES = ['doctor', 'staff', 'patient', 'centre'] as const;
-export const TEAM = ['doctor', 'staff'] as const;
 export const CLINICAL_ROLES = ['doctor', 'staff', 'centre'] as const;
 
 export const memberSchema = z.object({

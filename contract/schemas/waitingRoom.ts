@@ -5,7 +5,6 @@ import {idField, instantField, requiredTextInput, textInput} from './common';
 import {waitEntrySchema} from './queue';
 
 export const MAX_DISPLAY_LINKS = 20;
-export const NEXT_TOKENS_SHOWN = 6;
 
 export const doctorQueueSchema = doctorSchema.extend({
   /** When the doctor returns or their sitting starts, whichever is later. */

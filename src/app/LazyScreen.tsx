@@ -11,8 +11,12 @@ const FIRST_SCREEN_MS = 1500;
 const loaded = new Map<ScreenEntry, ComponentType<NavigatorProps>>();
 
 const loadScreen = async (entry: ScreenEntry) => {
+  const [Screen] = await Promise.all([
+    entry.load(),
+    entry.isInFirstDownload || import('../features/localisation/addAllEnglish'),
+  ]);
   // The entry's own type has already matched the component to its route.
-  loaded.set(entry, (await entry.load()) as ComponentType<NavigatorProps>);
+  loaded.set(entry, Screen as ComponentType<NavigatorProps>);
 };
 
 /**

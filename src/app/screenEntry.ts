@@ -13,6 +13,8 @@ type EntryOf<Name extends RouteName> = {
   name: Name;
   /** Fetched when first needed, so that the browser's build is split by screen. */
   load: () => Promise<ComponentType<RouteProps<Name>>>;
+  /** It shows no text beyond `signInEnglish`, so it does not wait for the rest. */
+  isInFirstDownload?: boolean;
   /** Under `/app/`, such as `patients/:patientId`. Other parameters go in the query. */
   path: string;
   titleKey: TextKey;

@@ -2,7 +2,7 @@ import {renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 
 import {registerPatient} from '../../src/features/api/patients/patientWrites';
-import '../../src/features/localisation/translator';
+import '../../src/features/localisation/addAllEnglish';
 import {useSend} from '../../src/features/outbox/useSend';
 import {createAppStore} from '../../src/app/store/createAppStore';
 import {createStandInDevice} from '../support/createStandInDevice';

@@ -1,5 +1,6 @@
 import {afterEach, expect, test, vi} from 'vitest';
 
+import '../../src/features/localisation/addAllEnglish';
 import {createFormats} from '../../src/features/localisation/createFormats';
 import {english} from '../../src/features/localisation/en/english';
 import {hindi} from '../../src/features/localisation/hi/hindi';

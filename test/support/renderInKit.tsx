@@ -4,6 +4,7 @@ import {Provider} from 'react-redux';
 
 import {rootReducer} from '../../src/app/store/rootReducer';
 import {UiProviders} from '../../src/app/UiProviders';
+import '../../src/features/localisation/addAllEnglish';
 import {DeviceProvider} from '../../src/shared/device/DeviceProvider';
 import {ModalProvider} from '../../src/shared/ui/modals/ModalProvider';
 import {ToastHost} from '../../src/widgets/toasts/ToastHost';

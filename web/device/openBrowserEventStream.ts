@@ -1,4 +1,4 @@
-import {EventSourceParserStream} from 'eventsource-parser/stream';
+import {createParser} from 'eventsource-parser';
 
 import {HEARTBEAT_EVENT} from '../../contract/schemas/events';
 import type {EventStreamOptions, OpenEventStream} from '../../src/shared/device/eventStream';
@@ -16,17 +16,23 @@ const listen = async (options: EventStreamOptions, signal: AbortSignal) => {
   }
   options.onOpen();
 
-  const reader = response.body
-    .pipeThrough(new TextDecoderStream())
-    .pipeThrough(new EventSourceParserStream())
-    .getReader();
-  for (let next = await reader.read(); !next.done && !signal.aborted; next = await reader.read()) {
-    const {event: type = 'message', data} = next.value;
-    if (type === HEARTBEAT_EVENT) {
-      options.onHeartbeat();
-    } else if (options.eventTypes.includes(type)) {
-      options.onMessage({type, data});
-    }
+  const parser = createParser({
+    onEvent: ({event: type = 'message', data}) => {
+      if (signal.aborted) {
+        return;
+      }
+      if (type === HEARTBEAT_EVENT) {
+        options.onHeartbeat();
+      } else if (options.eventTypes.includes(type)) {
+        options.onMessage({type, data});
+      }
+    },
+  });
+  // Read by hand, since the oldest browsers that open a token link cannot pipe a stream.
+  const reader = response.body.getReader();
+  const decoder = new TextDecoder();
+  for (let next = await reader.read(); !next.done; next = await reader.read()) {
+    parser.feed(decoder.decode(next.value, {stream: true}));
   }
   return null;
 };

@@ -17,14 +17,14 @@
 }
 
 @media print {
-  html:has(.printout),
-  body:has(.printout) {
+  .printing,
+  .printing body {
     height: auto !important;
     overflow: visible !important;
     background: none !important;
   }
 
-  body:has(.printout) > :not(.printout) {
+  .printing body > :not(.printout) {
     display: none !important;
   }
 

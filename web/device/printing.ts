@@ -9,7 +9,10 @@ const MM_PER_DOT = 25.4 / 72 / PRINT_DOTS_PER_POINT;
 const PAPER_NAMES: Record<string, string> = {'210x297': 'a4', '148x210': 'a5'};
 const SLIP_WIDTH = '72mm';
 
-const clearPrintout = () => document.querySelector('.printout')?.remove();
+const clearPrintout = () => {
+  document.querySelector('.printout')?.remove();
+  document.documentElement.classList.remove('printing');
+};
 
 /** Pages are printed from the app's own page, since phone browsers cannot print a frame or a PDF. */
 const print = (pages: HTMLCanvasElement[], width: string, paper = '') => {
@@ -20,6 +23,7 @@ const print = (pages: HTMLCanvasElement[], width: string, paper = '') => {
   printout.style.width = width;
   printout.append(...pages);
   document.body.append(printout);
+  document.documentElement.classList.add('printing');
   window.print();
   // Android announces `afterprint` before it has read the page, so wait for the user's return.
   ['pointerdown', 'keydown'].forEach(event =>

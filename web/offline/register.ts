@@ -1,10 +1,15 @@
+import {isBrowserTooOld} from '../isBrowserTooOld';
+
 const register = async () => {
+  if (isBrowserTooOld()) {
+    return;
+  }
+  if (navigator.serviceWorker.controller) {
+    navigator.serviceWorker.addEventListener('controllerchange', () => window.location.reload());
+  }
   const {waiting} = await navigator.serviceWorker.register('/app/serviceWorker.js');
   // A release fetched on an earlier visit takes over now, before anything has been typed.
-  if (waiting) {
-    navigator.serviceWorker.addEventListener('controllerchange', () => window.location.reload());
-    waiting.postMessage('takeOverIfAlone');
-  }
+  waiting?.postMessage('takeOverIfAlone');
 };
 
 window.addEventListener('load', () =>
@@ -12,5 +17,3 @@ window.addEventListener('load', () =>
     console.warn('Turnwell will not start offline in this browser.', error),
   ),
 );
-
-export {};

@@ -1,6 +1,8 @@
 /// <reference lib="webworker" />
-import {createHandlerBoundToURL, precacheAndRoute} from 'workbox-precaching';
+import {PrecacheController, PrecacheRoute} from 'workbox-precaching';
 import {NavigationRoute, registerRoute} from 'workbox-routing';
+
+import {LINK_PAGE} from '../../contract/privateAddresses';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -9,11 +11,36 @@ const listTabs = async () => {
   return tabs.filter(tab => tab.url.startsWith(self.registration.scope));
 };
 
-// Only the app's own files and its pages have routes, so no API reply is ever cached here.
-precacheAndRoute(self.__WB_MANIFEST);
-registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+const precache = new PrecacheController();
+precache.addToCacheList(self.__WB_MANIFEST);
 
-self.addEventListener('activate', event => event.waitUntil(self.clients.claim()));
+// Only the app's own files and its pages have routes, so no API reply is ever cached here.
+registerRoute(new PrecacheRoute(precache));
+registerRoute(new NavigationRoute(precache.createHandlerBoundToURL('index.html')));
+
+let linkTabs: readonly WindowClient[] = [];
+
+/** The installed release may not understand a newer link, and a link's page holds no typed work. */
+const takeOverLinks = async () => {
+  const tabs = await listTabs();
+  if (tabs.every(({url}) => LINK_PAGE.test(new URL(url).pathname))) {
+    linkTabs = tabs;
+    void self.skipWaiting();
+  }
+};
+
+const claimTabs = async () => {
+  await self.clients.claim();
+  // Not awaited: a page cannot load until this worker has finished activating.
+  linkTabs.forEach(tab => tab.navigate(tab.url).catch(() => {}));
+};
+
+self.addEventListener('install', event =>
+  event.waitUntil(precache.install(event).then(takeOverLinks)),
+);
+self.addEventListener('activate', event =>
+  event.waitUntil(precache.activate(event).then(claimTabs)),
+);
 
 self.addEventListener('message', event => {
   // Taking over deletes the old release's files, which another open tab may still need.

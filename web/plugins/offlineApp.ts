@@ -3,16 +3,6 @@ import {VitePWA} from 'vite-plugin-pwa';
 
 import {colors} from '../../src/shared/theme/colors.ts';
 
-const iconLinks: Plugin = {
-  name: 'turnwell:icon-links',
-  transformIndexHtml: () =>
-    [
-      {rel: 'icon', href: '/app/favicon-48.png', sizes: '48x48'},
-      {rel: 'icon', href: '/app/favicon.svg', type: 'image/svg+xml'},
-      {rel: 'apple-touch-icon', href: '/app/apple-touch-icon.png'},
-    ].map(attrs => ({tag: 'link', attrs, injectTo: 'head'})),
-};
-
 const registration: Plugin = {
   name: 'turnwell:service-worker-registration',
   apply: 'build',
@@ -24,9 +14,8 @@ const registration: Plugin = {
   },
 };
 
-/** Icons, the web manifest, and the service worker that starts a built app with no network. */
+/** The web manifest, and the service worker that starts a built app with no network. */
 export const offlineApp = () => [
-  iconLinks,
   registration,
   VitePWA({
     strategies: 'injectManifest',
@@ -38,6 +27,8 @@ export const offlineApp = () => [
       rollupFormat: 'iife',
       // pdf.js's decoders are left out: the documents that need them come from the server.
       globPatterns: ['**/*.{html,js,mjs,css,svg}', '{assets/*,favicon-48}.png'],
+      // An installed app shows links itself.
+      globIgnores: ['link.html', 'assets/link/**'],
       maximumFileSizeToCacheInBytes: 8 * 1024 ** 2,
     },
     manifest: {

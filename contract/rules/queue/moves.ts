@@ -1,5 +1,6 @@
-import {type Role, TEAM} from '../../schemas/accounts';
+import type {Role} from '../../schemas/accounts';
 import type {WaitStatus} from '../../schemas/queue';
+import {TEAM} from '../../schemas/team';
 
 type Move = {from: readonly WaitStatus[]; to: WaitStatus; by: readonly Role[]};
 

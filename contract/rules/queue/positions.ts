@@ -2,6 +2,9 @@ import {millisecondsInMinute} from 'date-fns/constants';
 
 import type {WaitEntry} from '../../schemas/queue';
 
+/** For each doctor, on a waiting-room display. */
+export const NEXT_TOKENS_SHOWN = 6;
+
 export type QueuePosition = Pick<WaitEntry, 'position' | 'peopleAhead' | 'estimatedWaitMin'>;
 type Queued = Pick<WaitEntry, 'doctorId' | 'status' | 'calledAt'> & Pick<Timing, 'availableAt'>;
 type Timing = {

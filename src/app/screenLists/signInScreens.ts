@@ -4,6 +4,7 @@ export const signInScreens: ScreenEntry[] = [
   {
     name: 'Start',
     load: () => import('../../screens/auth/StartScreen').then(m => m.StartScreen),
+    isInFirstDownload: true,
     path: 'start',
     titleKey: 'common:appName',
     audience: ['signedOut'],
@@ -32,6 +33,7 @@ export const signInScreens: ScreenEntry[] = [
   {
     name: 'EmailSignIn',
     load: () => import('../../screens/auth/EmailSignInScreen').then(m => m.EmailSignInScreen),
+    isInFirstDownload: true,
     path: 'sign-in',
     titleKey: 'accounts:signIn',
     audience: ['signedOut'],
@@ -39,6 +41,7 @@ export const signInScreens: ScreenEntry[] = [
   {
     name: 'PhoneSignIn',
     load: () => import('../../screens/auth/PhoneSignInScreen').then(m => m.PhoneSignInScreen),
+    isInFirstDownload: true,
     path: 'phone',
     titleKey: 'accounts:signIn',
     audience: ['signedOut', 'locked'],

@@ -6,6 +6,7 @@ import {formWanted} from '../../features/drafts/formsSlice';
 import {selectKeptForms} from '../../features/drafts/keptForms';
 import {persistDrafts} from '../../features/drafts/persistDrafts';
 import {startLiveUpdates} from '../../features/live/startLiveUpdates';
+import '../../features/localisation/addAllEnglish';
 import {openOutbox} from '../../features/outbox/openOutbox';
 import {startPrefetching} from '../../features/prefetch/startPrefetching';
 import type {Services} from '../../features/redux/services';

@@ -1,5 +1,5 @@
 import type {EventType} from '../../../contract/schemas/events';
-import type {Device} from '../../shared/device/device';
+import type {BasicDevice} from '../../shared/device/device';
 import {openTabChannel} from '../session/openTabChannel';
 import {openSharedStream, SILENCE_MS} from './openSharedStream';
 import type {StreamMessage, StreamTarget} from './openSharedStream';
@@ -16,7 +16,11 @@ type ChangeHandlers = {
 };
 
 /** Keeps a stream connected, and polls while it is not. Returns a function that stops both. */
-export const followChanges = (device: Device, target: StreamTarget, handlers: ChangeHandlers) => {
+export const followChanges = (
+  device: BasicDevice,
+  target: StreamTarget,
+  handlers: ChangeHandlers,
+) => {
   let lastMessageAt: number | undefined;
   let tickedAt = Date.now();
   let isLost = false;

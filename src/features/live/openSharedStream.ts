@@ -1,5 +1,5 @@
 import {EVENT_TYPES, type EventType} from '../../../contract/schemas/events';
-import type {Device} from '../../shared/device/device';
+import type {BasicDevice} from '../../shared/device/device';
 
 export const SILENCE_MS = 35_000;
 const FIRST_RETRY_MS = 1000;
@@ -17,7 +17,7 @@ export type StreamTarget = {
 };
 
 const stayConnected = (
-  device: Device,
+  device: BasicDevice,
   {path, token = ''}: StreamTarget,
   onMessage: (message: StreamMessage) => void,
 ) => {
@@ -72,7 +72,7 @@ const stayConnected = (
 
 /** Waits for this tab's turn and a free slot, then keeps a stream open until it is released. */
 export const openSharedStream = (
-  device: Device,
+  device: BasicDevice,
   target: StreamTarget,
   onMessage: (message: StreamMessage) => void,
 ) => {

@@ -1,27 +1,13 @@
-import {type ReactNode, useEffect, useState} from 'react';
-import {I18nextProvider, useTranslation} from 'react-i18next';
+import type {ReactNode} from 'react';
 
 import {useDevice} from '../../shared/device/useDevice';
-import {isLanguage, restoreLanguage} from './languages';
-import {translator} from './translator';
-import {LanguageContext} from './useLanguage';
+import {signInEnglish} from './en/signInEnglish';
+import {TranslationProvider} from './TranslationProvider';
+import {addTexts} from './translator';
 
-export const LanguageProvider = ({children}: {children: ReactNode}) => {
-  const device = useDevice();
-  const {language} = useTranslation('common', {i18n: translator}).i18n;
-  const [isReady, setIsReady] = useState(false);
+addTexts('en', signInEnglish);
 
-  useEffect(() => {
-    // Unreadable storage must not keep the app from starting: it opens in English.
-    const open = () => setIsReady(true);
-    restoreLanguage(device).then(open, open);
-  }, [device]);
-
-  return (
-    <I18nextProvider i18n={translator}>
-      <LanguageContext value={isLanguage(language) ? language : 'en'}>
-        {isReady && children}
-      </LanguageContext>
-    </I18nextProvider>
-  );
-};
+/** The rest of English, and Hindi, are fetched when they are first wanted. */
+export const LanguageProvider = ({children}: {children: ReactNode}) => (
+  <TranslationProvider device={useDevice()}>{children}</TranslationProvider>
+);

@@ -1,7 +1,7 @@
 import {type Language, LANGUAGES} from '../../../contract/schemas/languages';
-import type {Device} from '../../shared/device/device';
+import type {BasicDevice} from '../../shared/device/device';
 import {createListeners} from '../../shared/device/subscriptions';
-import {translator} from './translator';
+import {addTexts, translator} from './translator';
 
 const STORAGE_KEY = 'language';
 /** The members whose records have been given the choice. */
@@ -19,16 +19,13 @@ export const isLanguage = (code: unknown): code is Language =>
   LANGUAGES.some(known => known === code);
 
 const loadLanguage = async (language: Language) => {
-  if (language === 'hi') {
-    const {hindi} = await import('./hi/hindi');
-    Object.entries(hindi).forEach(([namespace, texts]) =>
-      translator.addResourceBundle('hi', namespace, texts),
-    );
+  if (language === 'hi' && !translator.hasResourceBundle('hi', 'common')) {
+    addTexts('hi', (await import('./hi/hindi')).hindi);
   }
   await translator.changeLanguage(language);
 };
 
-export const chooseLanguage = async ({storage}: Device, language: Language) => {
+export const chooseLanguage = async ({storage}: BasicDevice, language: Language) => {
   await loadLanguage(language);
   await storage.setMany({[STORAGE_KEY]: language, [APPLIED_KEY]: ''});
   choices.emit(language);
@@ -36,7 +33,7 @@ export const chooseLanguage = async ({storage}: Device, language: Language) => {
 
 /** Runs once for each choice and member, so that a later change on the record itself stands. */
 export const applyChoiceOnce = async (
-  {storage}: Device,
+  {storage}: BasicDevice,
   memberId: string,
   apply: (language: Language) => Promise<unknown>,
 ) => {
@@ -48,7 +45,7 @@ export const applyChoiceOnce = async (
 };
 
 /** The saved choice, else the first of the device's own languages that the app supports. */
-export const restoreLanguage = async ({storage, languages}: Device) => {
+export const restoreLanguage = async ({storage, languages}: BasicDevice) => {
   const [saved] = await storage.getMany([STORAGE_KEY]);
   await loadLanguage([saved, ...languages.map(tag => tag.split('-')[0])].find(isLanguage) ?? 'en');
 };

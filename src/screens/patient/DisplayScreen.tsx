@@ -1,19 +1,7 @@
-import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
-import {useDisplayQuery} from '../../features/api/waitingRoom/waitingRoomApi';
-import {useNow} from '../../features/clock/useClock';
+import {useAppAsLinkHost} from '../../features/api/waitingRoom/useAppAsLinkHost';
 import type {RouteProps} from '../../features/navigation/routes';
-import {useDevice} from '../../shared/device/useDevice';
-import {DisplayBoard} from '../../widgets/waitingRoom/DisplayBoard';
-import {LinkUnavailable} from '../../widgets/waitingRoom/LinkUnavailable';
+import {DisplayPage} from '../../widgets/waitingRoom/DisplayPage';
 
-export const DisplayScreen = ({route: {params}}: RouteProps<'Display'>) => {
-  const {chime} = useDevice();
-  const now = useNow();
-  const source = useLinkedPage('displays', params.key, useDisplayQuery({key: params.key}));
-
-  if (!source.data) {
-    return <LinkUnavailable source={source} />;
-  }
-  const isLive = !source.isOffline && !source.problem;
-  return <DisplayBoard room={source.data} now={now} isLive={isLive} chime={chime} />;
-};
+export const DisplayScreen = ({route: {params}}: RouteProps<'Display'>) => (
+  <DisplayPage key={params.key} host={useAppAsLinkHost()} linkKey={params.key} />
+);

@@ -44,6 +44,8 @@ export type Device = {
   notifications: Notifications;
   /** For a waiting-room display, which is a browser. A phone has none. */
   chime?: Chime;
+  /** For a display too: its screen stays on until the returned function is called. */
+  keepAwake?: () => () => void;
   placeCall: (phone: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   RefreshControl: ComponentType<RefreshControlProps>;
@@ -51,3 +53,16 @@ export type Device = {
   DocumentSurface: ComponentType<DocumentSurfaceProps>;
   PageSurface: ComponentType<PageSurfaceProps>;
 };
+
+/** All that a token link or a waiting-room display needs. */
+export type BasicDevice = Pick<
+  Device,
+  | 'languages'
+  | 'storage'
+  | 'tabs'
+  | 'isOnline'
+  | 'isForeground'
+  | 'openEventStream'
+  | 'chime'
+  | 'keepAwake'
+>;

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {type DoctorQueue, NEXT_TOKENS_SHOWN} from '../../../contract/schemas/waitingRoom';
+import {NEXT_TOKENS_SHOWN} from '../../../contract/rules/queue/positions';
+import type {DoctorQueue} from '../../../contract/schemas/waitingRoom';
 import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';

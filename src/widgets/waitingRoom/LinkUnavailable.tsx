@@ -1,20 +1,32 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Unlink from 'lucide-react-native/icons/unlink';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {EmptyState} from '../../shared/ui/EmptyState';
 import type {LoadState} from '../../shared/ui/lists/listSource';
-import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
-import {Screen} from '../../shared/ui/screen/Screen';
-import {useProblemText} from '../../shared/ui/useProblemText';
+import {Spinner} from '../../shared/ui/Spinner';
 
 export const LinkUnavailable = ({source}: {source: LoadState & {hasEnded: boolean}}) => {
-  const describe = useProblemText();
+  const {t} = useTranslation(['common', 'problems']);
+
+  if (source.isLoading) {
+    return <Spinner aria-busy size="large" style={styles.spinner} />;
+  }
+  if (source.hasEnded) {
+    return <EmptyState icon={Unlink} text={t('problems:link_ended')} />;
+  }
   return (
-    <Screen>
-      {source.hasEnded ? (
-        <EmptyState icon={Unlink} text={describe('link_ended')} />
-      ) : (
-        <NotLoaded source={source} />
-      )}
-    </Screen>
+    <EmptyState
+      icon={source.isOffline ? CloudOff : CircleAlert}
+      title={t(source.isOffline ? 'states.noConnection' : 'states.failed')}
+      text={t(source.isOffline ? 'states.screenFailedHelp' : 'states.unexpected')}
+      action={{label: t('actions.retry'), onPress: source.refresh}}
+    />
   );
 };
+
+const styles = StyleSheet.create({
+  spinner: {flexGrow: 1},
+});

@@ -1,5 +1,5 @@
+import {NEXT_TOKENS_SHOWN} from '../../../../contract/rules/queue/positions';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
-import {NEXT_TOKENS_SHOWN} from '../../../../contract/schemas/waitingRoom';
 import {clinicScope} from '../../shared/access/accessScope';
 import {prepared} from '../../shared/access/prepared';
 import type {Work} from '../../shared/work/work';

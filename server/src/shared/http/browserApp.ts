@@ -6,7 +6,7 @@ import {BROWSER_APP_POLICY} from './securityHeaders';
 
 const ASSETS_PATH = '/app/assets/';
 
-/** Serves a built browser app. Any path that is not a file is a screen, and gets the page. */
+/** Serves a built browser app. Any path that is not a file is a screen, and gets its page. */
 export const browserApp = (root: string) =>
   new Hono<HttpEnv>()
     .use('/app/*', async (http, next) => {
@@ -24,4 +24,5 @@ export const browserApp = (root: string) =>
       }),
     )
     .get(`${ASSETS_PATH}*`, http => http.notFound())
+    .on('GET', ['/app/t/*', '/app/display/*'], serveStatic({root, path: 'link.html'}))
     .get('/app/*', serveStatic({root, path: 'index.html'}));

@@ -6,13 +6,10 @@ export const waitingRoomApi = defineSubject({
   polling: 'slow',
   reads: ({read}) => ({
     waitingRoom: read('GET /lobby', {tags: ['Queue']}),
-    tokenPage: read('GET /tokens/:key', {isPublic: true}),
-    display: read('GET /displays/:key', {isPublic: true}),
     displayLinks: read('GET /display-links'),
   }),
   offline: null,
   pending: null,
 });
 
-export const {useWaitingRoomQuery, useTokenPageQuery, useDisplayQuery, useDisplayLinksQuery} =
-  waitingRoomApi;
+export const {useWaitingRoomQuery, useDisplayLinksQuery} = waitingRoomApi;

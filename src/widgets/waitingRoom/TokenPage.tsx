@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {LinkHost} from '../../features/api/waitingRoom/linkHost';
+import {useFreshWindow} from '../../features/api/waitingRoom/useFreshWindow';
+import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
+import {space} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
+import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
+import {Text} from '../../shared/ui/Text';
+import {Wordmark} from '../logo/Wordmark';
+import {LinkFrame} from './LinkFrame';
+import {LinkUnavailable} from './LinkUnavailable';
+import {OtherLanguages} from './OtherLanguages';
+import {PositionCard} from './PositionCard';
+import {TokenCard} from './TokenCard';
+
+type TokenPageProps = {host: LinkHost; linkKey: string; onOpenApp: () => void};
+
+export const TokenPage = ({host, linkKey, onOpenApp}: TokenPageProps) => {
+  const {t} = useTranslation('wait');
+  const source = useLinkedPage(host, 'tokens', linkKey);
+  const page = source.data;
+  useFreshWindow(source, page?.status === 'waiting');
+
+  return (
+    <LinkFrame>
+      {page ? (
+        <>
+          <HomeHeader title={page.clinicName}>
+            <TokenCard entry={page} />
+          </HomeHeader>
+          <StaleBanner source={source} />
+          <PositionCard room={page} entry={page} now={host.now} />
+        </>
+      ) : (
+        <LinkUnavailable source={source} />
+      )}
+      {!source.isLoading && (
+        <View style={styles.foot}>
+          {page && (
+            <Text tone="secondary" isCentred>
+              {t('linkHelp')}
+            </Text>
+          )}
+          <OtherLanguages device={host.device} />
+          <Button variant="link" label={t('openApp')} onPress={onOpenApp} />
+          <Wordmark height={24} />
+        </View>
+      )}
+    </LinkFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  foot: {alignItems: 'center', gap: space.sm, paddingHorizontal: space.xl},
+});

@@ -1,0 +1,142 @@
+import {brotliCompressSync} from 'node:zlib';
+
+import {OLDEST_BROWSERS} from '../../web/browsers';
+import {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
+import {MAX_KILOBYTES, MAX_LINK_KILOBYTES, weighScripts} from '../support/weighScripts';
+import {expect, test} from './fixtures';
+import {actAsOldBrowser} from './oldBrowser';
+import {userOn} from './userOn';
+
+const openQueue = async ({desk, doctor, addPatient}) => {
+  const {id: patientId} = await addPatient();
+  const entry = await desk.post('/waitlist/checkin', {patientId, doctorId: doctor.id});
+  return {
+    slip: `t/#/${entry.linkKey}`,
+    tv: (await desk.post('/display-links', {name: 'Hall'})).url,
+    call: () => doctor.patch(`/waitlist/${entry.id}`, {status: 'in_consultation'}),
+  };
+};
+
+test('sign-in, a token link and a display each open within their budget', async ({
+  clinic,
+  openAs,
+}) => {
+  const signIn = await openAs(null, {path: 'sign-in'});
+  await expect(signIn.getByLabel('Password', {exact: true})).toBeVisible();
+  const kilobytes = await weighScripts(signIn, BROWSER_APP_FOLDER);
+  expect(kilobytes).toBeGreaterThan(0);
+  expect.soft(kilobytes, 'sign-in').toBeLessThanOrEqual(MAX_KILOBYTES);
+
+  const {slip, tv} = await openQueue(clinic);
+  for (const [path, text] of [
+    [slip, 'You are next'],
+    [tv, '1 waiting'],
+  ]) {
+    const page = await openAs(null, {path: 'about:blank', serviceWorkers: 'allow'});
+    const files = [];
+    page.on('response', reply => reply.url().includes('/app/') && files.push(reply.body()));
+    await page.goto(path);
+    await userOn(page).sees(text);
+    const bytes = Buffer.concat((await Promise.all(files)).map(file => brotliCompressSync(file)));
+    expect(files.length).toBeGreaterThan(2);
+    expect.soft(bytes.length / 1000, text).toBeLessThanOrEqual(MAX_LINK_KILOBYTES);
+    expect(await page.evaluate(() => navigator.serviceWorker.getRegistrations())).toEqual([]);
+  }
+});
+
+test('a slip keeps its language into the app, which then opens it from the device', async ({
+  clinic,
+  openAs,
+}) => {
+  const {slip, call} = await openQueue(clinic);
+  const page = await openAs(null, {path: slip.replace('#/', ''), serviceWorkers: 'allow'});
+  const patient = userOn(page);
+  await patient.press('हिन्दी');
+  await expect(page).toHaveURL(slip);
+  await expect(patient.find('button', 'English')).toBeEnabled();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'hi');
+  await patient.press('Turnwell खोलें');
+  await patient.sees('फ़ोन कोड से साइन इन करें');
+
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, {timeout: 60_000});
+  expect((await page.goto(slip.replace('#/', ''))).fromServiceWorker()).toBe(true);
+  await patient.press('English');
+  await call();
+  await patient.sees('It is your turn');
+  await patient.press('Open Turnwell');
+  await patient.sees('Sign in with a phone code');
+});
+
+const placeTexts = page =>
+  page.locator('[dir]').evaluateAll(texts =>
+    texts.flatMap(text => {
+      const {x, y} = text.getBoundingClientRect();
+      return [x, y];
+    }),
+  );
+
+const nameVersions = targets =>
+  new RegExp(targets.map(target => target.replace(/\d/, ' $&')).join(', '), 'i');
+
+test('the oldest browser shows a link as a new one does, and is told that the app needs more', async ({
+  clinic,
+  openAs,
+}) => {
+  const {slip, tv, call} = await openQueue(clinic);
+  const [recent, old] = [
+    await openAs(null, {path: 'about:blank'}),
+    await openAs(null, {path: 'about:blank'}),
+  ];
+  await actAsOldBrowser(old);
+  for (const [path, text] of [
+    [tv, '1 waiting'],
+    [slip, 'You are next'],
+  ]) {
+    for (const page of [recent, old]) {
+      await page.goto(path);
+      await userOn(page).sees(text);
+      await page.keyboard.press('Enter');
+      await expect(page.getByText('Unmute')).toHaveCount(0);
+    }
+    expect(await placeTexts(old)).toEqual(
+      (await placeTexts(recent)).map(place => expect.closeTo(place, 0)),
+    );
+  }
+  await call();
+  await userOn(old).sees('It is your turn');
+  await userOn(old).press('हिन्दी', 'English');
+
+  // Such a browser could not even parse the scripts.
+  await old.route('**/assets/**/*.js', route => route.abort());
+  await old.goto('');
+  await expect(old.getByText('This browser is too old')).toHaveText(
+    nameVersions(OLDEST_BROWSERS.app),
+  );
+  await old.addInitScript(() => delete Request.prototype.signal);
+  await old.goto(slip);
+  await expect(old.getByText('बहुत पुराना है')).toHaveText(nameVersions(OLDEST_BROWSERS.link));
+});
+
+test('a display keeps its screen on, and does so again after being hidden', async ({
+  clinic,
+  openAs,
+}) => {
+  const page = await openAs(null, {path: 'about:blank'});
+  await page.addInitScript(() => {
+    window.wakeLocks = [];
+    navigator.wakeLock.request = async type => {
+      window.wakeLocks.unshift({type, released: false});
+      return window.wakeLocks[0];
+    };
+  });
+  await page.goto((await openQueue(clinic)).tv);
+  const readLocks = () => page.evaluate(() => window.wakeLocks);
+  await expect.poll(readLocks).toEqual([{type: 'screen', released: false}]);
+
+  await page.keyboard.press('Enter');
+  await page.evaluate(() => {
+    window.wakeLocks[0].released = true;
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect.poll(readLocks).toMatchObject([{released: false}, {released: true}]);
+});
