@@ -20,8 +20,9 @@ test('markup, quotes and line breaks stay text in mail', async () => {
 });
 
 test('and in SMS', async () => {
-  const [{text}] = await server.messagesTo('+919822054321');
-  expect(text).toContain(`${ON_ONE_LINE} (patient P-000001): Your follow-up`);
+  const texts = (await server.messagesTo('+919822054321')).map(({text}) => text).join('\n');
+  expect(texts).toContain(`${ON_ONE_LINE} (patient P-000001): Your follow-up`);
+  expect(texts).toContain(`${ON_ONE_LINE} (patient P-000001): Your appointment`);
 });
 
 test('and in the PDF', async () => {

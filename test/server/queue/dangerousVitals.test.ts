@@ -55,7 +55,12 @@ test('a dangerous reading changes nothing that a patient, a token link or a disp
   await expect(listDangerous(patient)).rejects.toThrow('403');
 
   await desk.patch(`/waitlist/${entry.id}`, {status: 'removed'});
-  await expect.poll(() => stream.events).toEqual([{type: 'waitlist.changed', id: doctor.id}]);
+  await expect
+    .poll(() => stream.events)
+    .toEqual([
+      {type: 'notice.created', id: expect.any(String)},
+      {type: 'waitlist.changed', id: doctor.id},
+    ]);
   stream.close();
 });
 
