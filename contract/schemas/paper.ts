@@ -43,4 +43,3 @@ export const listedSheetSchema = z.object({
 export type Paper = (typeof PAPERS)[number];
 export type Margins = z.infer<typeof marginsSchema>;
 export type PdfUse = z.infer<typeof pdfQuery>['use'];
-export type ListedSheet = z.infer<typeof listedSheetSchema>;

@@ -275,7 +275,6 @@ export const prescriptionQuery = pageQuery.extend({
 export type PrescriptionItem = z.infer<typeof prescriptionItemSchema>;
 export type PrintedItem = PrescriptionItem & z.infer<typeof printedSchema>;
 export type TypedDirections = z.infer<typeof typedDirectionsInput>;
-export type OwnDefault = z.infer<typeof ownDefaultInput>;
 export type Warning = z.infer<typeof warningSchema>;
 export type LateWarning = z.infer<typeof lateWarningSchema>;
 export type UncheckedHandover = z.infer<typeof uncheckedHandoverSchema>;

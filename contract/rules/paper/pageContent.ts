@@ -1,6 +1,16 @@
 import type {Margins, Paper} from '../../schemas/paper';
 import type {SignedDetails} from '../../schemas/prescriptions';
-import type {DoseGrid} from './toDoseGrid';
+
+export const GRID_TIMES = ['morning', 'noon', 'evening', 'night'] as const;
+
+export type GridTime = (typeof GRID_TIMES)[number] | 'daily';
+
+export type DoseGrid = {
+  columns: {time: GridTime; label: string}[];
+  /** One for each step. `days` is empty unless there are several. A null cell is no dose. */
+  rows: {days: string; cells: ({amount: string; unit: string} | null)[]}[];
+};
+
 
 export type Fact = {label: string; value: string; isAlert?: boolean};
 

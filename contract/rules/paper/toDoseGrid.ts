@@ -4,19 +4,10 @@ import type {PrintedItem} from '../../schemas/prescriptions';
 import {isEveryDay, isPieceUnit} from '../directions/schedule';
 import {isUncounted} from '../directions/terms/units';
 import {wordDose} from '../directions/wording/wordAmounts';
+import {type DoseGrid, GRID_TIMES, type GridTime} from './pageContent';
 import {SHEET_WORDS} from './sheetWords';
 
-const GRID_TIMES = ['morning', 'noon', 'evening', 'night'] as const;
-
-export type GridTime = (typeof GRID_TIMES)[number] | 'daily';
-
 type Placed = {time: GridTime; dose: Dose};
-
-export type DoseGrid = {
-  columns: {time: GridTime; label: string}[];
-  /** One for each step. `days` is empty unless there are several. A null cell is no dose. */
-  rows: {days: string; cells: ({amount: string; unit: string} | null)[]}[];
-};
 
 const COLUMN_OF = {
   morning: 'morning',

@@ -1,5 +1,4 @@
-import type {MedicineLine} from '../pageContent';
-import type {DoseGrid, GridTime} from '../toDoseGrid';
+import type {DoseGrid, GridTime, MedicineLine} from '../pageContent';
 import {cell, flow, isLong, part, type Piece, QUIET, row, rule, SIZES, stack, text} from './pieces';
 
 const NUMBER_WIDTH = 10;
