@@ -27,6 +27,7 @@ export const siblingStrengths = (medicine: Medicine, list: readonly Medicine[]) 
     !other.isRetired &&
     other.source === medicine.source &&
     other.ingredients.length === medicine.ingredients.length &&
+    other.ingredients.every(({name}) => contents?.includes(name)) &&
     contentsKey(other) === contents &&
     familyOf(other) === family &&
     kindOfForm(other) === kind;

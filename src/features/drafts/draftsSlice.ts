@@ -19,9 +19,9 @@ export const draftsSlice = createSlice({
   initialState: {} as DraftsState,
   reducers: {
     draftChanged: (state, {payload}: PayloadAction<DraftChange>) => apply(state, payload),
-    draftsRestored: (state, {payload}: PayloadAction<DraftChange[]>) =>
+    draftsChanged: (state, {payload}: PayloadAction<DraftChange[]>) =>
       payload.forEach(change => apply(state, change)),
   },
 });
 
-export const {draftChanged, draftsRestored} = draftsSlice.actions;
+export const {draftChanged, draftsChanged} = draftsSlice.actions;

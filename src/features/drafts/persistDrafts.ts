@@ -1,7 +1,7 @@
 import {coalesce} from '../clock/coalesce';
 import {DAMAGED} from '../storage/vault';
 import type {MemberScope} from '../session/memberScope';
-import {draftsRestored, type DraftChange} from './draftsSlice';
+import {draftsChanged, type DraftChange} from './draftsSlice';
 
 const PREFIX = 'drafts/';
 const RETRY_MS = 5000;
@@ -45,7 +45,7 @@ export const persistDrafts = async (scope: MemberScope) => {
       onDisk.set(name, value);
       return [toChange(name, value)];
     });
-    store.dispatch(draftsRestored(changes));
+    store.dispatch(draftsChanged(changes));
   };
 
   const postToTabs = scope.openChannel<string[]>('drafts', names => load(names).catch(reportFault));

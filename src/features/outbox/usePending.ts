@@ -1,5 +1,6 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 
+import {createRowSharer} from '../cache/sharing';
 import {useAppSelector} from '../redux/hooks';
 import type {definePending, MaybeUnsent} from './definePending';
 
@@ -12,14 +13,18 @@ export const usePendingRows = <Row extends {id: string; patientId?: string | nul
   patientId?: string,
 ) => {
   const writes = useAppSelector(pending.selectWrites);
+  const [share] = useState(createRowSharer<MaybeUnsent<Row>>);
   return useMemo(
     () =>
-      pending
-        .apply(stored ?? [], writes)
-        .filter(
-          row => !patientId || row.patientId === patientId || stored?.some(({id}) => id === row.id),
-        ),
-    [pending, stored, writes, patientId],
+      share(
+        pending
+          .apply(stored ?? [], writes)
+          .filter(
+            row =>
+              !patientId || row.patientId === patientId || stored?.some(({id}) => id === row.id),
+          ),
+      ),
+    [share, pending, stored, writes, patientId],
   );
 };
 

@@ -11,6 +11,7 @@ import {type PatientPast, usePatientPast} from '../../features/api/chart/usePati
 import {useReportDraftViews} from '../../features/api/prescriptions/useReportDraftViews';
 import {selectQueue} from '../../features/api/queue/selectQueue';
 import {useVisit} from '../../features/api/visits/useVisits';
+import {useShared} from '../../features/cache/sharing';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
@@ -37,6 +38,8 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
     () => ({visitId: visit.id, patientId: patient.id, patientName: patient.name}),
     [visit.id, patient.id, patient.name],
   );
+  // The panes do not show whether it is sent, which changes twice with each autosave.
+  const written = useShared({...visit, isUnsent: false});
   useReportDraftViews(visit.id);
 
   return (
@@ -54,7 +57,7 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
       {isOver ? (
         <FinishedVisit visit={visit} history={past.history.known} />
       ) : (
-        <ConsultationPanes subject={subject} visit={visit} patient={patient} past={past} />
+        <ConsultationPanes subject={subject} visit={written} patient={patient} past={past} />
       )}
     </Screen>
   );

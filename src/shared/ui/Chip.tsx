@@ -1,12 +1,14 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
-import {colors, type Tone, tones} from '../theme/colors';
+import {colors, type Tone} from '../theme/colors';
 import {radii, sizes, space} from '../theme/metrics';
 import {DIMMED_OPACITY} from '../theme/motion';
 import {Icon} from './Icon';
+import {memoControl} from './memoControl';
 import {Tappable} from './Tappable';
 import {Text} from './Text';
+import {washStyles} from './washStyles';
 
 type ChipProps = {
   label: string;
@@ -23,44 +25,46 @@ type ChipProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export const Chip = ({
-  label,
-  onPress,
-  isSelected,
-  role = isSelected === undefined ? 'button' : 'radio',
-  tone = 'neutral',
-  icon,
-  trailingIcon,
-  isCompact = false,
-  isDisabled = false,
-  accessibilityLabel,
-  style,
-}: ChipProps) => {
-  const idleTone = tone === 'neutral' ? 'ink' : tone;
-  const textTone = isSelected ? 'inverse' : idleTone;
+export const Chip = memoControl(
+  ({
+    label,
+    onPress,
+    isSelected,
+    role = isSelected === undefined ? 'button' : 'radio',
+    tone = 'neutral',
+    icon,
+    trailingIcon,
+    isCompact = false,
+    isDisabled = false,
+    accessibilityLabel,
+    style,
+  }: ChipProps) => {
+    const idleTone = tone === 'neutral' ? 'ink' : tone;
+    const textTone = isSelected ? 'inverse' : idleTone;
 
-  return (
-    <Tappable
-      role={role}
-      aria-label={accessibilityLabel}
-      aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[
-        styles.chip,
-        isCompact && styles.compact,
-        {backgroundColor: isSelected ? colors.accent : tones[tone].wash},
-        isDisabled && styles.disabled,
-        style,
-      ]}>
-      {icon && <Icon icon={icon} size={18} color={colors[textTone]} />}
-      <Text tone={textTone} style={styles.label}>
-        {label}
-      </Text>
-      {trailingIcon && <Icon icon={trailingIcon} size={18} color={colors[textTone]} />}
-    </Tappable>
-  );
-};
+    return (
+      <Tappable
+        role={role}
+        aria-label={accessibilityLabel}
+        aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          isSelected ? styles.selected : washStyles[tone],
+          isDisabled && styles.disabled,
+          style,
+        ]}>
+        {icon && <Icon icon={icon} size={18} color={colors[textTone]} />}
+        <Text tone={textTone} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size={18} color={colors[textTone]} />}
+      </Tappable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   chip: {
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: {minHeight: sizes.target, paddingHorizontal: space.md},
+  selected: {backgroundColor: colors.accent},
   label: {flexShrink: 1},
   disabled: {opacity: DIMMED_OPACITY},
 });

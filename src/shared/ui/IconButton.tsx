@@ -5,6 +5,7 @@ import {colors} from '../theme/colors';
 import {radii, sizes} from '../theme/metrics';
 import {CountBadge} from './CountBadge';
 import {Icon} from './Icon';
+import {memoControl} from './memoControl';
 import {type Shortcut, shortcutProps} from './shortcuts';
 import {Tappable} from './Tappable';
 import {useLockedPress} from './useLockedPress';
@@ -29,30 +30,32 @@ type IconButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export const IconButton = ({
-  icon,
-  label,
-  onPress,
-  variant = 'plain',
-  count,
-  isDisabled = false,
-  shortcut,
-  style,
-}: IconButtonProps) => {
-  const {handlePress} = useLockedPress(onPress);
+export const IconButton = memoControl(
+  ({
+    icon,
+    label,
+    onPress,
+    variant = 'plain',
+    count,
+    isDisabled = false,
+    shortcut,
+    style,
+  }: IconButtonProps) => {
+    const {handlePress} = useLockedPress(onPress);
 
-  return (
-    <Tappable
-      {...shortcutProps(shortcut)}
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={handlePress}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}>
-      <Icon icon={icon} color={ICON_COLORS[variant]} />
-      {count !== undefined && <CountBadge count={count} style={styles.count} />}
-    </Tappable>
-  );
-};
+    return (
+      <Tappable
+        {...shortcutProps(shortcut)}
+        aria-label={label}
+        disabled={isDisabled}
+        onPress={handlePress}
+        style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}>
+        <Icon icon={icon} color={ICON_COLORS[variant]} />
+        {count !== undefined && <CountBadge count={count} style={styles.count} />}
+      </Tappable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   button: {

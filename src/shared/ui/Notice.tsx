@@ -11,6 +11,7 @@ import {radii, sizes, space} from '../theme/metrics';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {washStyles} from './washStyles';
 
 export const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -43,9 +44,7 @@ export const Notice = ({
   const textTone = isDanger ? 'danger' : 'ink';
 
   return (
-    <View
-      role={isDanger ? 'alert' : 'status'}
-      style={[styles.notice, {backgroundColor: tones[tone].wash}, style]}>
+    <View role={isDanger ? 'alert' : 'status'} style={[styles.notice, washStyles[tone], style]}>
       <Icon icon={icon} color={tones[tone].text} />
       <View style={styles.body}>
         <View style={styles.textBlock}>

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps as NativeTextProps} from 'react-native';
 
 import {colors} from '../theme/colors';
@@ -17,12 +18,14 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
   display: 1.4,
 };
 
-export const Text = ({variant = 'body', tone = 'ink', isCentred, style, ...rest}: TextProps) => (
-  <NativeText
-    maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-    {...rest}
-    style={[variantStyles[variant], toneStyles[tone], isCentred && styles.centred, style]}
-  />
+export const Text = memo(
+  ({variant = 'body', tone = 'ink', isCentred, style, ...rest}: TextProps) => (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...rest}
+      style={[variantStyles[variant], toneStyles[tone], isCentred && styles.centred, style]}
+    />
+  ),
 );
 
 const variantStyles = StyleSheet.create(typography);

@@ -12,9 +12,12 @@ import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
+import {useScreenfulFirst} from '../../shared/ui/useScreenfulFirst';
 import {AppointmentRow} from './AppointmentRow';
 import {slotChipStyle} from './slotChipStyle';
 import {useDayText} from './useDayText';
+
+const BOOKED_AT_FIRST = 4;
 
 type DoctorDayProps = {
   doctor: ClinicDoctor & {hasLeft?: boolean};
@@ -33,6 +36,7 @@ export const DoctorDay = ({doctor, date, booked, onChoose, style}: DoctorDayProp
   const navigation = useAppNavigation();
   const {items: free, isLoading} = useFreeTimes(doctor, date, booked);
   const {id: doctorId, displayName, hours} = doctor;
+  const shown = useScreenfulFirst(booked, BOOKED_AT_FIRST);
 
   const renderFree = (after = '', before = '24:00') => {
     const times = free?.filter(time => after < time && time < before) ?? [];
@@ -63,7 +67,7 @@ export const DoctorDay = ({doctor, date, booked, onChoose, style}: DoctorDayProp
       caption={[displayName, listSittings(sittingsOn(hours, date))].filter(Boolean)}
       style={style}>
       {renderFree(undefined, booked[0]?.time)}
-      {booked.flatMap((appointment, index) => [
+      {shown.flatMap((appointment, index) => [
         <AppointmentRow
           key={appointment.id}
           appointment={appointment}

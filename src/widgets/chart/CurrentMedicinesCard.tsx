@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import {memo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -37,22 +37,20 @@ type CurrentMedicinesCardProps = {
   continuing?: Continuing;
 };
 
-export const CurrentMedicinesCard = memo(
-  ({patient, past, check, continuing}: CurrentMedicinesCardProps) => {
+const MedicineList = memo(
+  ({
+    patient,
+    past,
+    check,
+    continuing,
+    draftedIds,
+  }: CurrentMedicinesCardProps & {draftedIds: string}) => {
     const {t} = useTranslation('chart', {keyPrefix: 'medicines'});
     const {finding} = useSafetyWording();
     const describe = useCourseText();
     const isDoctor = useMember()?.role === 'doctor';
     const {current, chart} = past;
     const {warnings, notes} = useCurrentFindings(check, past);
-    // As text, so that adding any other medicine does not draw the list again.
-    const draftedIds = useAppSelector(state => {
-      const items = continuing && selectDraftOf(state, continuing.subject.visitId)?.draft.items;
-      return current
-        .filter(medicine => continuing?.findDrafted(medicine, items))
-        .map(({medicineId}) => medicineId)
-        .join();
-    });
     const [openId, setOpenId] = useState<string>();
     const [isAdding, setIsAdding] = useKeptSheet(['fromElsewhere', patient.id]);
     useReopen<string>(['stop', patient.id], setOpenId);
@@ -134,6 +132,26 @@ export const CurrentMedicinesCard = memo(
     );
   },
 );
+
+/** Its ticks follow the draft a moment later, so that they never delay adding a medicine. */
+export const CurrentMedicinesCard = (props: CurrentMedicinesCardProps) => {
+  const {past, continuing} = props;
+  const items = useDeferredValue(
+    useAppSelector(
+      state => continuing && selectDraftOf(state, continuing.subject.visitId)?.draft.items,
+    ),
+  );
+  // As text, so that adding any other medicine does not draw the list again.
+  const draftedIds = useMemo(
+    () =>
+      past.current
+        .filter(medicine => continuing?.findDrafted(medicine, items))
+        .map(({medicineId}) => medicineId)
+        .join(),
+    [past, continuing, items],
+  );
+  return <MedicineList {...props} draftedIds={draftedIds} />;
+};
 
 const styles = StyleSheet.create({
   rows: {paddingLeft: space.sm, paddingRight: space.xs},

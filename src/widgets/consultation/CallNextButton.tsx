@@ -2,6 +2,7 @@ import {type ReactNode, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 
+import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {useNextPatient} from '../queue/useNextPatient';
@@ -10,16 +11,18 @@ import {useNextPatient} from '../queue/useNextPatient';
 const DOUBLE_TAP_MS = 500;
 
 type CallNextButtonProps = {
-  finish: () => Promise<void>;
+  subject: VisitSubject;
+  /** Settles whatever must not be left behind with this visit. */
+  wrapUp: () => Promise<void>;
   style: StyleProp<ViewStyle>;
   /** Shown instead while nobody is waiting. */
   children: ReactNode;
 };
 
-export const CallNextButton = ({finish, style, children}: CallNextButtonProps) => {
+export const CallNextButton = ({subject, wrapUp, style, children}: CallNextButtonProps) => {
   const {t} = useTranslation('prescribing', {keyPrefix: 'consultation'});
   const toaster = useToaster();
-  const {next, open} = useNextPatient();
+  const {next, finishAndOpen} = useNextPatient();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -27,7 +30,8 @@ export const CallNextButton = ({finish, style, children}: CallNextButtonProps) =
     return () => clearTimeout(timer);
   }, []);
 
-  if (!next) {
+  // Someone who was sent back to wait may be next themselves.
+  if (!next || next.visitId === subject.visitId) {
     return children;
   }
   const label = next.token ? t('finishAndCall', {token: next.token}) : t('finishAndCallNext');
@@ -37,7 +41,11 @@ export const CallNextButton = ({finish, style, children}: CallNextButtonProps) =
       accessibilityLabel={`${label}: ${next.patient.name}`}
       shortcut="nextPatient"
       isBusy={!isReady}
-      onPress={() => finish().then(open).catch(toaster.problem)}
+      onPress={() =>
+        wrapUp()
+          .then(() => finishAndOpen(subject))
+          .catch(toaster.problem)
+      }
       style={style}
     />
   );

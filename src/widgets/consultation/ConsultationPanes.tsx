@@ -118,8 +118,8 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
           <RecordPane {...record} />
         </View>
         <View style={styles.pane}>
+          <KeyboardScrollView>{picker}</KeyboardScrollView>
           <AfterPaint>
-            <KeyboardScrollView>{picker}</KeyboardScrollView>
             {/* Pinned below: it grows when a group fills it in, and must move no chip. */}
             <Card style={styles.diagnosis}>
               <DiagnosisField visit={visit} subject={subject} />

@@ -83,6 +83,12 @@ export const FinishButtons = memo((props: FinishButtonsProps) => {
     await offerDueFollowUps();
   };
 
+  const wrapUp = async () => {
+    await dispatch(queueTypedText(subject));
+    dispatch(emptiedDrafts.remove(subject.visitId));
+    await offerDueFollowUps();
+  };
+
   const finishAfter = async (settleDraft: () => Promise<boolean | void>) => {
     setIsAsking(false);
     if ((await settleDraft()) !== false) {
@@ -127,7 +133,7 @@ export const FinishButtons = memo((props: FinishButtonsProps) => {
         style={styles.button}
       />
       {hasSent && !isDrafting && !isReopened ? (
-        <CallNextButton finish={finish} style={styles.button}>
+        <CallNextButton subject={subject} wrapUp={wrapUp} style={styles.button}>
           {finaliseButton}
         </CallNextButton>
       ) : (

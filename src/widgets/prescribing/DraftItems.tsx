@@ -12,6 +12,7 @@ import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {shortcutProps} from '../../shared/ui/shortcuts';
+import {useScreenfulFirst} from '../../shared/ui/useScreenfulFirst';
 import {OverdueTests} from '../orders/OverdueTests';
 import {DoseSheet} from './dose/DoseSheet';
 import {ItemRow} from './ItemRow';
@@ -19,6 +20,8 @@ import {useItemRow} from './useItemRow';
 import type {DosedPatient} from './useDosedPatient';
 import {useDraftList} from './useDraftList';
 import {useNoteText} from './useNoteText';
+
+const ROWS_AT_FIRST = 8;
 
 type DraftItemsProps = {
   subject: VisitSubject;
@@ -43,6 +46,7 @@ export const DraftItems = ({subject, patient, items, check, serverWarnings}: Dra
   );
   const {warnings, notes} = useFindings(check, items, serverWarnings);
   const describeNotes = useNoteText(check, notes);
+  const shown = useScreenfulFirst(items, ROWS_AT_FIRST);
   const starterMark = t('draft.starterDose');
 
   const renderItem = (item: PrescriptionItem) => {
@@ -68,7 +72,7 @@ export const DraftItems = ({subject, patient, items, check, serverWarnings}: Dra
   return (
     <>
       <View {...shortcutProps('draft')} role="list" aria-label={t('draft.title')}>
-        {items.map(renderItem)}
+        {shown.map(renderItem)}
       </View>
       <OverdueTests notes={notes} target={subject} />
       {edited && (

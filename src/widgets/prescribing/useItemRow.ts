@@ -1,4 +1,3 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
 
 import {readDirections} from '../../../contract/rules/directions/readDirections';
@@ -7,8 +6,6 @@ import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useItemText} from './useItemText';
-
-const read = weakMapMemoize(readDirections);
 
 /** The texts of an `ItemRow`, in a draft or a group. */
 export const useItemRow = ({isForPatient = false} = {}) => {
@@ -19,7 +16,7 @@ export const useItemRow = ({isForPatient = false} = {}) => {
   return (item: PrescriptionItem) => {
     const medicine = findMedicine(item.medicineId);
     const {genericName, summary, isRead} = describe(item);
-    const status = isRead ? 'read' : read(item, medicine).status;
+    const status = isRead ? 'read' : readDirections(item, medicine).status;
     const lacksBatch = item.isGivenHere && !item.batchNumber && isVaccine(medicine ?? item);
     return {
       item,

@@ -1,5 +1,3 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
-
 import {toPrintedItem} from '../../../contract/rules/directions/toPrintedItem';
 import {PHRASES} from '../../../contract/rules/directions/wording/phrases';
 import {wordQuantity} from '../../../contract/rules/directions/wording/wordAmounts';
@@ -12,8 +10,6 @@ import {useAppSelector} from '../../features/redux/hooks';
 
 export type ShownItem = Prescription['items'][number];
 
-const print = weakMapMemoize(toPrintedItem);
-
 const isSent = (item: ShownItem): item is PrintedItem => item.wording !== undefined;
 
 /** An item in the reader's language: as Finalise stored it, or else as it will be printed. */
@@ -25,7 +21,7 @@ export const useItemText = () => {
   return (item: ShownItem) => {
     const {genericName, directions, wording, quantity} = isSent(item)
       ? item
-      : print(item, findMedicine(item.medicineId));
+      : toPrintedItem(item, findMedicine(item.medicineId));
     const quantityText = quantity && wordQuantity(quantity, language);
     return {
       genericName,

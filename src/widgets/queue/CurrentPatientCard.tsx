@@ -34,7 +34,7 @@ export const CurrentPatientCard = ({current}: {current?: ShownEntry}) => {
   const factsOf = usePatientFacts();
   const changeEntry = useChangeEntry();
   const openEntry = useOpenEntry();
-  const {next, open} = useNextPatient();
+  const {next, open} = useNextPatient({isOffered: !current});
   const {hasTwoPanes} = useLayout();
   const cardStyle = [styles.card, hasTwoPanes && styles.low];
 

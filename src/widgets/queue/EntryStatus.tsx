@@ -17,10 +17,7 @@ const STATUS_TONES: Record<WaitStatus, Tone> = {
   removed: 'neutral',
 };
 
-/** For a waiting entry, with the start of the consultation under way. */
-export type Place = {peopleAhead?: number; calledAt?: string | null};
-
-type EntryStatusProps = Place & {
+type EntryStatusProps = {
   entry: ShownEntry;
   layout: RowLayout;
   /** Beside a pay button, two lines have no room for the word "Waiting". */
@@ -28,14 +25,7 @@ type EntryStatusProps = Place & {
   style?: StyleProp<TextStyle>;
 };
 
-export const EntryStatus = ({
-  entry,
-  layout,
-  isTight,
-  peopleAhead,
-  calledAt,
-  style,
-}: EntryStatusProps) => {
+export const EntryStatus = ({entry, layout, isTight, style}: EntryStatusProps) => {
   const {t} = useTranslation('queue');
   const {status, joiningKey} = entry;
   const isWaiting = status === 'waiting';
@@ -58,15 +48,10 @@ export const EntryStatus = ({
       style={[styles.status, style]}>
       {hasWord && t(`status.${status}`) + (since ? ' · ' : '')}
       {!!since && <MinutesSince instant={since} />}
-      {peopleAhead !== undefined && layout !== 'narrow' && (
+      {isWaiting && layout !== 'narrow' && (
         <Text variant="caption" tone="secondary" style={styles.place}>
           {layout === 'twoLines' ? ' · ' : '\n'}
-          <QueuePosition
-            peopleAhead={peopleAhead}
-            calledAt={calledAt}
-            availableAt={entry.availableAt}
-            isShort={layout === 'twoLines'}
-          />
+          <QueuePosition availableAt={entry.availableAt} isShort={layout === 'twoLines'} />
         </Text>
       )}
     </Text>

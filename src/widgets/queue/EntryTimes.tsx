@@ -1,3 +1,4 @@
+import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {minutesSince, positionBehind} from '../../../contract/rules/queue/positions';
@@ -10,21 +11,20 @@ import {useAppSelector} from '../../features/redux/hooks';
 export const MinutesSince = ({instant}: {instant: string}) =>
   useFormats().minutes(minutesSince(instant, useNow()));
 
+/** For a waiting entry, with the start of the consultation under way. */
+export type Standing = {peopleAhead?: number; calledAt?: string | null};
+
+export const StandingContext = createContext<Standing>({});
+
 type QueuePositionProps = {
-  peopleAhead: number;
-  calledAt?: string | null;
   availableAt?: string | null;
   isShort?: boolean;
 };
 
-export const QueuePosition = ({
-  peopleAhead,
-  calledAt,
-  availableAt,
-  isShort,
-}: QueuePositionProps) => {
+export const QueuePosition = ({availableAt, isShort}: QueuePositionProps) => {
   const {t} = useTranslation('queue');
   const formats = useFormats();
+  const {peopleAhead = 0, calledAt} = useContext(StandingContext);
   const avgConsultMin = useAppSelector(state => state.session.clinic?.avgConsultMin ?? 0);
   const {position, estimatedWaitMin} = positionBehind(peopleAhead, calledAt, {
     avgConsultMin,

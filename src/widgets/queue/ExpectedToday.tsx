@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
@@ -21,16 +21,48 @@ import {CaptionStrip} from '../../shared/ui/CaptionStrip';
 import {Card} from '../../shared/ui/Card';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useStableHandler} from '../../shared/ui/useStableHandler';
 import {TimeMarker} from '../appointments/TimeMarker';
 import {useQuickCheckIn} from './useQuickCheckIn';
 
 /** On a phone the doctors are stacked, so a long list would bury the next queue. */
 const SHOWN_ON_PHONE = 6;
 
-const ExpectedList = ({rows, doctorId}: {rows: Expected[]; doctorId: string}) => {
+type ExpectedRowProps = {
+  row: Expected;
+  isLate: boolean;
+  isDisplaced: boolean;
+  onCheckIn: (row: Expected) => unknown;
+};
+
+const ExpectedRow = memo(({row, isLate, isDisplaced, onCheckIn}: ExpectedRowProps) => {
   const {t} = useTranslation(['appointments', 'followUps']);
   const {timeOfDay} = useFormats();
   const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={row.patientName}
+      subtitle={row.note}
+      leading={<TimeMarker text={row.time ? timeOfDay(row.time) : t('followUps:title')} />}
+      onPress={() => navigation.navigate('PatientDetail', {patientId: row.patientId})}
+      actions={
+        <Button
+          isCompact
+          variant="tint"
+          label={t('expected.checkIn')}
+          accessibilityLabel={t('expected.checkInOf', {name: row.patientName})}
+          onPress={() => onCheckIn(row)}
+        />
+      }>
+      {isDisplaced && <StatusTag tone="danger" label={t('status.displaced')} />}
+      {isLate && <StatusTag tone="warning" label={t('expected.late')} />}
+      {row.isUnsent && <StatusTag tone="warning" label={t('status.unsent')} />}
+    </ListRow>
+  );
+});
+
+const ExpectedList = ({rows, doctorId}: {rows: Expected[]; doctorId: string}) => {
+  const {t} = useTranslation('appointments');
   const dispatch = useAppDispatch();
   const toaster = useToaster();
   const checkIn = useQuickCheckIn();
@@ -53,38 +85,25 @@ const ExpectedList = ({rows, doctorId}: {rows: Expected[]; doctorId: string}) =>
   const lateLast = [...rows].sort((a, b) => Number(isLate(a)) - Number(isLate(b)));
   const shown = isWide || isExpanded ? lateLast : lateLast.slice(0, SHOWN_ON_PHONE);
 
-  const handleCheckIn = (row: Expected) =>
+  const handleCheckIn = useStableHandler((row: Expected) =>
     dispatch(loadPatient(row.patientId)).then(
       patient => checkIn(patient, row.doctorId, row),
       toaster.about(row.patientName).problem,
-    );
+    ),
+  );
 
   return (
     <View role="group" aria-label={t('expected.title')}>
       <CaptionStrip caption={t('expected.title')} />
       <Card variant="rows">
         {shown.map(row => (
-          <ListRow
+          <ExpectedRow
             key={row.id}
-            title={row.patientName}
-            subtitle={row.note}
-            leading={<TimeMarker text={row.time ? timeOfDay(row.time) : t('followUps:title')} />}
-            onPress={() => navigation.navigate('PatientDetail', {patientId: row.patientId})}
-            actions={
-              <Button
-                isCompact
-                variant="tint"
-                label={t('expected.checkIn')}
-                accessibilityLabel={t('expected.checkInOf', {name: row.patientName})}
-                onPress={() => handleCheckIn(row)}
-              />
-            }>
-            {whyDisplaced(doctor, {...row, date: now.date}) && (
-              <StatusTag tone="danger" label={t('status.displaced')} />
-            )}
-            {isLate(row) && <StatusTag tone="warning" label={t('expected.late')} />}
-            {row.isUnsent && <StatusTag tone="warning" label={t('status.unsent')} />}
-          </ListRow>
+            row={row}
+            isLate={isLate(row)}
+            isDisplaced={!!whyDisplaced(doctor, {...row, date: now.date})}
+            onCheckIn={handleCheckIn}
+          />
         ))}
         {shown.length < rows.length && (
           <Button

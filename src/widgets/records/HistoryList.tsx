@@ -15,6 +15,9 @@ import {LettersCard} from '../letters/LettersCard';
 import {VisitCard} from '../visits/VisitCard';
 import {PrescriptionCard} from './PrescriptionCard';
 
+/** A card with this many medicines fills the view by itself. */
+const TALL_FROM = 4;
+
 type HistoryListProps = {
   patientId: string;
   /** The visit under way, whose diagnosis and notes are being written elsewhere. */
@@ -53,12 +56,14 @@ export const HistoryList = memo(({patientId, openVisitId, header, onRepeat}: His
     refresh: () => Promise.all([history.refresh(), visits.refresh()]),
     loadMore: () => [history, visits].forEach(list => list.loadMore?.()),
   };
+  const isFirstTall = (cards[0]?.prescription?.items.length ?? 0) >= TALL_FROM;
   const isOnlyQueued = !history.items && history.known.length > 0;
 
   return (
     <DataList
       source={source}
       layout="cards"
+      firstCount={isFirstTall ? 1 : undefined}
       keyOf={card => card.id}
       renderRow={renderCard}
       header={

@@ -76,7 +76,7 @@ export const PatientHeader = memo((props: PatientHeaderProps) => {
       {!!patient.diedOn && (
         <DeathNotice id={patient.id} name={patient.name} diedOn={patient.diedOn} />
       )}
-      <ResultAlerts patient={patient} />
+      <ResultAlerts patient={patient} labValues={past.labValues.valid} />
       <ChipRow>
         <Chip
           {...ALLERGY_CHIPS[allergies.length > 0 ? 'listed' : emptyState]}

@@ -6,9 +6,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {listCriticalValues, seriesKeyOf} from '../../../contract/rules/chart/labSeries';
+import type {LabValue} from '../../../contract/schemas/labValues';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useReportViews} from '../../features/api/audit/useReportViews';
-import {useLabValues} from '../../features/api/labValues/useLabValues';
 import {useNewReports} from '../../features/api/reports/useReports';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -46,7 +46,7 @@ const Banner = ({title, text, isUnread, onPress}: BannerProps) => {
 };
 
 /** The newest unread urgent report, and any other recent critical value, read or not. */
-export const ResultAlerts = ({patient}: {patient: Patient}) => {
+export const ResultAlerts = ({patient, labValues}: {patient: Patient; labValues: LabValue[]}) => {
   const {t} = useTranslation('labs', {keyPrefix: 'alerts'});
   const {navigate} = useAppNavigation();
   const {day} = useFormats();
@@ -55,7 +55,7 @@ export const ResultAlerts = ({patient}: {patient: Patient}) => {
   const [openKeys, setOpenKeys] = useState<string[]>();
   const urgent = useNewReports(patient.id)?.filter(({isUrgent}) => isUrgent) ?? [];
   const [report] = urgent;
-  const critical = listCriticalValues(useLabValues(patient.id).valid, today);
+  const critical = listCriticalValues(labValues, today);
   const ofReport = critical.filter(value => value.reportId === report?.id);
   const others = critical.filter(value => !ofReport.includes(value));
   const days = [...new Set(others.map(value => day(value.takenOn, today)))].join(', ');

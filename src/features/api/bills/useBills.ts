@@ -1,10 +1,10 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
-import {shallowEqual} from 'react-redux';
 import {v4 as newId} from 'uuid';
 
 import {formatMoney} from '../../../../contract/rules/money/currency';
 import type {Payment} from '../../../../contract/schemas/bills';
+import {isDeepEqual} from '../../cache/sharing';
 import {pickShown, pickShownPages, usePagedSource} from '../../cache/useSource';
 import {clinicToday} from '../../clock/serverTime';
 import {usePendingRows} from '../../outbox/usePending';
@@ -26,7 +26,7 @@ export const useMoney = () => {
 };
 
 export const useBillOfVisit = (visit: VisitKeys) =>
-  useAppSelector(state => selectBillOfVisit(state, visit), shallowEqual);
+  useAppSelector(state => selectBillOfVisit(state, visit), isDeepEqual);
 
 /** What the patient owes from earlier days, in words, or '' for nothing. */
 export const useEarlierDue = (patientId: string) =>

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 
 import type {PatientChart} from '../../../../contract/schemas/chart';
+import {useShared} from '../../cache/sharing';
 import {pickShown, useListSource, useRecordSource} from '../../cache/useSource';
 import {useAppSelector} from '../../redux/hooks';
 import {useMember} from '../../session/useSession';
@@ -28,12 +29,13 @@ export const useChart = (patientId: string) => {
   const {id: memberId = '', displayName: memberName = ''} = useMember() ?? {};
   useReportViews('chart', patientId, data && [data]);
 
-  return useMemo(() => {
+  const shown = useMemo(() => {
     const stored = data ?? {...EMPTY_CHART, id: patientId};
     const context = {memberId, memberName, utcOffsetMin};
     const [chart = stored] = chartApi.pending.apply([stored], writes, context);
     return {...chart, isKnown: skip || data !== undefined, isLoading};
   }, [data, patientId, writes, memberId, memberName, utcOffsetMin, skip, isLoading]);
+  return useShared(shown);
 };
 
 export const useConditionHistory = (id: string) => {

@@ -26,8 +26,8 @@ export const useDraftCheck = (patient: Patient, past: PatientPast, visit?: Visit
   const today = useToday();
   const doctorId = useMember()?.id ?? '';
   const {dob, sex, allergies, pregnancyDueDate, breastfeedingSince} = patient;
-  const date = visit?.date ?? today;
-  const earlierDiagnoses = useEarlierDiagnoses(patient.id, visit?.id);
+  const {id: visitId, date = today, diagnosis = ''} = visit ?? {};
+  const earlierDiagnoses = useEarlierDiagnoses(patient.id, visitId);
 
   const run = useMemo(() => {
     const {chart, running, vitals, weighing, findMedicine, knowledge} = past;
@@ -86,10 +86,11 @@ export const useDraftCheck = (patient: Patient, past: PatientPast, visit?: Visit
     () => ({
       run,
       isComplete: Boolean(past.knowledge) && past.chart.isKnown,
-      selectDiagnosis: (state: RootState) => (visit ? selectDiagnosis(state, visit).trim() : ''),
+      selectDiagnosis: (state: RootState) =>
+        visitId ? selectDiagnosis(state, {id: visitId, diagnosis}).trim() : '',
       findStop: past.findStop,
     }),
-    [run, past, visit],
+    [run, past, visitId, diagnosis],
   );
 };
 

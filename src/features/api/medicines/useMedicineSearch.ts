@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useEffect, useMemo} from 'react';
 
 import {splitOrderLine} from '../../../../contract/rules/directions/splitOrderLine';
@@ -10,6 +11,8 @@ import {searchOf} from './searchOf';
 import {selectMedicineOverlay} from './selectMedicines';
 
 const ASK_SERVER_AFTER_MS = 400;
+/** One line is searched in several ways, and again with each letter of its directions. */
+const SEARCHES_KEPT = 12;
 
 /**
  * Searches the device's list for a name, which directions may follow. The server is asked only
@@ -23,8 +26,8 @@ export const useMedicineSearch = (line: string, limit = 30, ageYears?: number) =
   const askServer = medicinesApi.usePrefetch('medicineSearch');
   const list = source.data;
 
-  const {query, directions, medicines} = useMemo(() => {
-    const search = (text: string) => {
+  const search = useMemo(() => {
+    const find = (text: string) => {
       const onDevice = list && text ? searchOf(list.items)(text, limit, {ageYears}) : [];
       if (overlay.size === 0) {
         return onDevice;
@@ -32,10 +35,14 @@ export const useMedicineSearch = (line: string, limit = 30, ageYears?: number) =
       const merged = [...onDevice.filter(({id}) => !overlay.has(id)), ...overlay.values()];
       return searchOf(merged)(text, limit, {ageYears});
     };
+    return lruMemoize(find, {maxSize: SEARCHES_KEPT});
+  }, [list, overlay, limit, ageYears]);
+
+  const {query, directions, medicines} = useMemo(() => {
     const parts = splitOrderLine(line.trim(), search);
     const found = search(parts.query);
     return {...parts, medicines: knowledge ? dropLookAlikes(found, parts.query, knowledge) : found};
-  }, [list, overlay, knowledge, line, limit, ageYears]);
+  }, [search, knowledge, line]);
 
   const needsServer = query !== '' && (!list || (medicines.length === 0 && !source.isOffline));
   useEffect(() => {

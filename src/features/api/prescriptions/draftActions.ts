@@ -3,6 +3,7 @@ import {v4 as newId} from 'uuid';
 import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {clinicToday} from '../../clock/serverTime';
+import {draftsChanged} from '../../drafts/draftsSlice';
 import {discardWrite, enqueue} from '../../outbox/outboxActions';
 import type {Receipt} from '../../outbox/write';
 import type {AppThunk} from '../../redux/storeTypes';
@@ -35,12 +36,12 @@ export const putDraft =
   (draft: Draft): AppThunk =>
   dispatch => {
     const {visitId, patientId, items} = draft;
-    dispatch(
+    const mark =
       items.length > 0
         ? emptiedDrafts.remove(visitId)
-        : emptiedDrafts.put(visitId, {visitId, patientId}),
-    );
-    dispatch(editedDrafts.put(visitId, draft));
+        : emptiedDrafts.put(visitId, {visitId, patientId});
+    // One action, since each runs every selector.
+    dispatch(draftsChanged([mark.payload, editedDrafts.put(visitId, draft).payload]));
   };
 
 /** A refused Finalise is replaced by the doctor's next version of that draft. */

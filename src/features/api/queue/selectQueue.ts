@@ -1,7 +1,10 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {millisecondsInMinute} from 'date-fns/constants';
 
 import {isActive} from '../../../../contract/rules/queue/moves';
+import {NO_POSITION} from '../../../../contract/rules/queue/positions';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
+import {createRowSharer} from '../../cache/sharing';
 import {serverNow} from '../../clock/serverTime';
 import type {RootState} from '../../redux/storeTypes';
 import {inQueueOrder, type ShownEntry} from './applyPendingToQueue';
@@ -9,10 +12,20 @@ import {queueApi} from './queueApi';
 
 const selectRead = queueApi.endpoints.queue.select();
 
-export const selectOpenFrom = (state: RootState) =>
-  oldestOpenDate(new Date(serverNow(state)), state.session.clinic?.utcOffsetMin ?? 0);
+// Every row asks on every change to the store.
+const openFromAt = lruMemoize((minute: number, utcOffsetMin: number) =>
+  oldestOpenDate(new Date(minute * millisecondsInMinute), utcOffsetMin),
+);
 
-/** Today's entries in order, with queued writes applied. */
+export const selectOpenFrom = (state: RootState) =>
+  openFromAt(
+    Math.floor(serverNow(state) / millisecondsInMinute),
+    state.session.clinic?.utcOffsetMin ?? 0,
+  );
+
+const shareEntries = createRowSharer<ShownEntry>();
+
+/** Today's entries in order, with queued writes applied. Screens work out the positions. */
 export const selectQueue = createSelector(
   [
     (state: RootState) => selectRead(state).data?.items,
@@ -21,7 +34,8 @@ export const selectQueue = createSelector(
   ],
   (stored = [], writes, openFrom) => {
     const isToday = (entry: ShownEntry) => entry.date >= openFrom;
-    return inQueueOrder(queueApi.pending.apply(stored.filter(isToday), writes)).filter(isToday);
+    const entries = inQueueOrder(queueApi.pending.apply(stored.filter(isToday), writes));
+    return shareEntries(entries.filter(isToday).map(entry => ({...entry, ...NO_POSITION})));
   },
 );
 

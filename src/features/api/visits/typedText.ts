@@ -25,7 +25,7 @@ export const typeText = (visit: Visit, text: Pick<VisitText, 'advice' | 'printsD
 export const selectVisitAsTyped = <Shown extends Visit>(state: RootState, visit: Shown) =>
   withText(visit, typedText.select(state, visit.id));
 
-export const selectDiagnosis = (state: RootState, visit: Visit) =>
+export const selectDiagnosis = (state: RootState, visit: Pick<Visit, 'id' | 'diagnosis'>) =>
   typedText.select(state, visit.id)?.diagnosis ?? visit.diagnosis;
 
 export const selectIsTextWaiting = (state: RootState, visitId: string) =>

@@ -21,6 +21,8 @@ type DataListProps<Item> = {
   empty: EmptyStateProps;
   /** `rows` joins the items into one white card; `cards` spaces items that draw their own. */
   layout?: 'rows' | 'cards';
+  /** How many items fill the first frame, where that is fewer than usual. */
+  firstCount?: number;
   /** Neighbouring rows with the same caption form one grouped card. */
   captionOf?: (item: Item) => Caption;
   /** These scroll with the list, in every state. */
@@ -38,6 +40,7 @@ export const DataList = <Item,>({
   renderRow,
   empty,
   layout = 'rows',
+  firstCount = ITEMS_AT_ONCE[layout],
   captionOf,
   header,
   footer,
@@ -73,7 +76,7 @@ export const DataList = <Item,>({
         data={items}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        initialNumToRender={ITEMS_AT_ONCE[layout]}
+        initialNumToRender={firstCount}
         maxToRenderPerBatch={ITEMS_AT_ONCE[layout]}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -1,0 +1,31 @@
+import {chartApi} from '../../features/api/chart/chartApi';
+import {labValuesApi} from '../../features/api/labValues/labValuesApi';
+import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsApi';
+import {reportsApi} from '../../features/api/reports/reportsApi';
+import {visitsApi} from '../../features/api/visits/visitsApi';
+import {vitalsApi} from '../../features/api/vitals/vitalsApi';
+import type {AppThunk} from '../../features/redux/storeTypes';
+
+/** Keeps in memory all that a consultation's first frame shows, until the result is called. */
+export const holdRecord =
+  (patientId: string): AppThunk<() => void> =>
+  dispatch => {
+    const reads = [
+      dispatch(chartApi.endpoints.chart.initiate({patientId})),
+      dispatch(prescriptionsApi.endpoints.prescriptions.initiate({patientId})),
+      dispatch(visitsApi.endpoints.patientVisits.initiate({patientId})),
+      dispatch(vitalsApi.endpoints.vitals.initiate({patientId})),
+      dispatch(labValuesApi.endpoints.labValues.initiate({patientId})),
+      dispatch(reportsApi.endpoints.reports.initiate({patientId})),
+    ];
+    return () => reads.forEach(read => read.unsubscribe());
+  };
+
+/** For someone called out of turn. These two show their saved copies without waiting for the server. */
+export const readChart =
+  (patientId: string): AppThunk =>
+  dispatch => {
+    const once = {subscribe: false};
+    void dispatch(chartApi.endpoints.chart.initiate({patientId}, once));
+    void dispatch(prescriptionsApi.endpoints.prescriptions.initiate({patientId}, once));
+  };
