@@ -69,6 +69,8 @@ export const createHttp = (options: HttpOptions): Http => {
     adapter: device.httpAdapter,
     allowAbsoluteUrls: false,
     validateStatus: null,
+    // There are no cookies, and looking for one would delay every request.
+    withXSRFToken: false,
   });
 
   return async request => {

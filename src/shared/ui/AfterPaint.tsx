@@ -1,8 +1,10 @@
 import {type ReactNode, useEffect, useState} from 'react';
 
+type AfterPaintProps = {children: ReactNode; isAtOnce?: boolean};
+
 /** Renders its children one frame later, so that the rest of a heavy screen appears first. */
-export const AfterPaint = ({children}: {children: ReactNode}) => {
-  const [isDue, setIsDue] = useState(false);
+export const AfterPaint = ({children, isAtOnce = false}: AfterPaintProps) => {
+  const [isDue, setIsDue] = useState(isAtOnce);
 
   useEffect(() => {
     const frame = requestAnimationFrame(() => setIsDue(true));

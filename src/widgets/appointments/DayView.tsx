@@ -11,6 +11,7 @@ import {useToday} from '../../features/clock/useClock';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
@@ -59,15 +60,17 @@ export const DayView = () => {
       )}
       {source.items || source.isOffline ? (
         <View style={[styles.columns, isWide && styles.sideBySide]}>
-          {columns.map(doctor => (
-            <DoctorDay
-              key={doctor.id}
-              doctor={doctor}
-              date={date}
-              booked={source.known.filter(({doctorId}) => doctorId === doctor.id)}
-              onChoose={setChosen}
-              style={isWide && styles.column}
-            />
+          {columns.map((doctor, index) => (
+            // On a phone the doctors are stacked.
+            <AfterPaint key={doctor.id} isAtOnce={isWide || index === 0}>
+              <DoctorDay
+                doctor={doctor}
+                date={date}
+                booked={source.known.filter(({doctorId}) => doctorId === doctor.id)}
+                onChoose={setChosen}
+                style={isWide && styles.column}
+              />
+            </AfterPaint>
           ))}
         </View>
       ) : (

@@ -133,8 +133,9 @@ const MedicineList = memo(
   },
 );
 
-/** Its ticks follow the draft a moment later, so that they never delay adding a medicine. */
-export const CurrentMedicinesCard = (props: CurrentMedicinesCardProps) => {
+/** It follows a moment later, so that it never delays adding a medicine or sending. */
+export const CurrentMedicinesCard = memo((latest: CurrentMedicinesCardProps) => {
+  const props = useDeferredValue(latest);
   const {past, continuing} = props;
   const items = useDeferredValue(
     useAppSelector(
@@ -151,7 +152,7 @@ export const CurrentMedicinesCard = (props: CurrentMedicinesCardProps) => {
     [past, continuing, items],
   );
   return <MedicineList {...props} draftedIds={draftedIds} />;
-};
+});
 
 const styles = StyleSheet.create({
   rows: {paddingLeft: space.sm, paddingRight: space.xs},

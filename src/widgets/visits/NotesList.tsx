@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useReportViews} from '../../features/api/audit/useReportViews';
 import {usePatientVisits} from '../../features/api/visits/useVisits';
+import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {VitalsCard} from '../vitals/VitalsCard';
 import {VisitCard} from './VisitCard';
@@ -20,17 +22,22 @@ export const NotesList = ({patient, openVisitId, header}: NotesListProps) => {
   const {t} = useTranslation('records');
   const visits = usePatientVisits(patient.id);
   useReportViews('visit', patient.id, visits.stored);
+  // On a phone, the patient's header and the open visit's fields fill the screen.
+  const isBelowFold = !useLayout().isWide && !!openVisitId;
 
   return (
     <DataList
       source={{...visits, items: visits.items?.filter(visit => visit.id !== openVisitId)}}
       layout="cards"
+      firstCount={isBelowFold ? 1 : undefined}
       keyOf={visit => visit.id}
       renderRow={visit => <VisitCard visit={visit} />}
       header={
         <>
           {header}
-          <VitalsCard patient={patient} />
+          <AfterPaint isAtOnce={!isBelowFold}>
+            <VitalsCard patient={patient} />
+          </AfterPaint>
         </>
       }
       empty={{icon: NotebookPen, text: t('notes.empty')}}
