@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 
+import {toVisitSheet} from '../../../contract/rules/paper/toVisitSheet';
 import {MAX_PICTURE_BYTES} from '../../../contract/schemas/paper';
 import {starterItem} from '../../../dev/starterItem';
 import {uploadForm} from '../../../dev/uploadForm';
@@ -110,6 +111,20 @@ test('what is given in the clinic is printed apart from what is to be bought', a
   const {doctor, visit, prescribe} = await startConsulting(await server.createClinic());
   await prescribe([starterItem('Tetanus toxoid vaccine (TT)'), PARACETAMOL]);
   expect(await textOf(doctor, visit)).toMatch(/Rx 1 Paracetamol.*do not buy 1 Tetanus/);
+});
+
+test('an unsent prescription promises to tell a pharmacy only if it is for one', async () => {
+  const {patient, visit, prescribe} = await startConsulting(await server.createClinic());
+  const sent = await prescribe([PARACETAMOL]);
+  const lists = {corrections: [], orders: [], vitals: [], stops: [], followUps: []};
+  const sheetFor = pharmacyId => {
+    const prescriptions = [{...sent, pharmacyId, isUnsent: true}];
+    return JSON.stringify(
+      toVisitSheet({...lists, visit, patient, prescriptions, catalogue: undefined}),
+    );
+  };
+  expect(sheetFor(sent.pharmacyId)).toMatch(/Show this sheet.*Not told yet/);
+  expect(sheetFor(null)).not.toMatch(/Show this sheet|Not told yet/);
 });
 
 test('a patient gets only their own sheets, and their advice only once the visit is signed', async () => {

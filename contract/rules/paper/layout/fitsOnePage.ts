@@ -2,13 +2,17 @@ import type {FlowPiece, Layout, Piece, TextPiece} from './pieces';
 
 const LINE_HEIGHT = 1.35;
 /** In ems. It is more than the average, so that an estimate errs on the tall side. */
-const LETTER_WIDTH = 0.55;
+const LETTER_WIDTH = 0.6;
+const HALF_WIDTH = /[\s\p{P}\p{Mc}il]/gu;
+const NO_WIDTH = /\p{Mn}/gu;
 
 const sum = (numbers: number[], gap = 0) =>
   numbers.reduce((total, each) => total + each, 0) + gap * Math.max(numbers.length - 1, 0);
 
 const widthOf = (line: string, size: number) =>
-  line.replace(/\p{Mn}/gu, '').length * size * LETTER_WIDTH;
+  (line.replace(NO_WIDTH, '').length - (line.match(HALF_WIDTH)?.length ?? 0) / 2) *
+  size *
+  LETTER_WIDTH;
 
 const textsOf = (piece: TextPiece | FlowPiece): TextPiece[] =>
   piece.type === 'text' ? [piece] : piece.pieces.flatMap(textsOf);
