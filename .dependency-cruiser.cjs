@@ -119,6 +119,7 @@ module.exports = {
       'audit',
       'clinics',
       'history',
+      'letters',
       'bills',
     ]),
     forbid('server-imports-app', '^server/', '^(src/|web/|node_modules/react)'),

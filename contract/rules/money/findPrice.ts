@@ -6,6 +6,7 @@ const KINDS = [
   ['nebulisation', 'nebulization', 'nebuliser', 'nebulizer', 'respule', 'नेबुलाइज़ेशन'],
   ['dressing', 'ड्रेसिंग', 'पट्टी'],
   ['injection', 'inj', 'इंजेक्शन'],
+  ['certificate', 'प्रमाणपत्र'],
 ];
 
 const wordsOf = (text: string) =>

@@ -1,8 +1,10 @@
 import {type Feature, route} from '../../shared/http/route';
+import {letterChanged} from '../letters/hooks';
 import {prescriptionChanged} from '../prescriptions/hooks';
 import {entryStatusChanged} from '../queue/hooks';
 import {visitFinished} from '../visits/hooks';
 import {addPayment} from './addPayment';
+import {billCertificate} from './billCertificate';
 import {billGivenItems} from './billGivenItems';
 import {drawReceipt} from './drawReceipt';
 import {followEntries, followFinishedVisit} from './followVisits';
@@ -27,5 +29,6 @@ export const billsFeature: Feature = {
     entryStatusChanged.listen(followEntries),
     visitFinished.listen(followFinishedVisit),
     prescriptionChanged.listen(billGivenItems),
+    letterChanged.listen(billCertificate),
   ],
 };

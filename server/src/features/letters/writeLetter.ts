@@ -11,9 +11,11 @@ import {members} from '../accounts/tables';
 import {findPatient} from '../patients/findPatient';
 import {dayTyped} from '../patients/patientDetails';
 import {visits} from '../visits/tables';
+import {letterChanged} from './hooks';
 import {type LetterRow, letters} from './tables';
 
-const announce = (call: Call, letter: LetterRow, verb: 'signed' | 'withdrawn') => {
+const announce = async (call: Call<'doctor'>, letter: LetterRow, verb: 'signed' | 'withdrawn') => {
+  await letterChanged.run(call, letter);
   call.audit(`letter.${verb}`, letter);
   call.emit('letter.changed', letter.id, toTeam(letter.clinicId), toPatient(letter.patientId));
   return letter;
