@@ -32,7 +32,9 @@ const cashEntrySchema = paymentSchema.extend({
   isLate: z.boolean(),
 });
 
-const sharesSchema = z.array(z.object({id: idField, name: z.string(), amount: z.number()}));
+const sharesSchema = z.array(
+  z.object({id: idField, name: z.string(), amount: z.number(), cash: z.number()}),
+);
 
 /** Every sum is of payments less refunds. */
 export const cashBookSchema = z.object({
@@ -46,6 +48,8 @@ export const cashBookSchema = z.object({
   payments: z.array(cashEntrySchema),
   /** The day's bills that still have money to take or to give back. */
   dues: z.array(billSchema),
+  /** The day's bills that were waived or discounted. */
+  reduced: z.array(billSchema),
   /** Oldest first. A recount adds another. */
   closings: z.array(closingSchema),
 });

@@ -4,18 +4,20 @@ import {sumAmounts} from './currency';
 
 type Entries = readonly CashEntry[];
 
+const sumBy = (entries: Entries, method: PaymentMethod) =>
+  sumAmounts(entries.filter(each => each.method === method));
+
 const shareOut = (entries: Entries, personOf: (entry: CashEntry) => [id: string, name: string]) =>
   [...new Map(entries.map(personOf))]
-    .map(([id, name]) => ({
-      id,
-      name,
-      amount: sumAmounts(entries.filter(entry => personOf(entry)[0] === id)),
-    }))
+    .map(([id, name]) => {
+      const own = entries.filter(entry => personOf(entry)[0] === id);
+      return {id, name, amount: sumAmounts(own), cash: sumBy(own, 'cash')};
+    })
     .sort((a, b) => b.amount - a.amount);
 
 /** A day's sums. None is stored, so none can differ from its entries. */
 export const tally = (entries: Entries) => {
-  const by = (method: PaymentMethod) => sumAmounts(entries.filter(each => each.method === method));
+  const by = (method: PaymentMethod) => sumBy(entries, method);
   return {
     total: sumAmounts(entries),
     refunded: Math.abs(sumAmounts(entries.filter(({amount}) => amount < 0))),

@@ -16,6 +16,7 @@ import {CloseDaySheet} from '../../widgets/cashBook/CloseDaySheet';
 import {ClosingCard} from '../../widgets/cashBook/ClosingCard';
 import {DownloadMonthButton} from '../../widgets/cashBook/DownloadMonthButton';
 import {DuesCard} from '../../widgets/cashBook/DuesCard';
+import {ReductionsCard} from '../../widgets/cashBook/ReductionsCard';
 import {TakingsCards} from '../../widgets/cashBook/TakingsCards';
 import {useReopen} from '../../widgets/forms/useReopen';
 import {PeriodStepper} from '../../widgets/summary/PeriodStepper';
@@ -73,6 +74,7 @@ export const CashBookScreen = () => {
               ))}
               {book && <TakingsCards book={book} />}
               {!!book?.dues.length && <DuesCard key={date} dues={book.dues} />}
+              {!!book?.reduced.length && <ReductionsCard bills={book.reduced} />}
             </>
           }
         />

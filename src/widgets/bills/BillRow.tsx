@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 
 import {formatMoney} from '../../../contract/rules/money/currency';
 import type {ShownBill} from '../../features/api/bills/shownBill';
@@ -12,10 +12,12 @@ type BillRowProps = {
   bill: ShownBill;
   /** In one patient's list, the date and total stand in for their name. */
   isOfOnePatient?: boolean;
+  /** Shown instead of the bill's state. */
+  trailing?: ReactNode;
   onPress: ((bill: ShownBill) => void) | null;
 };
 
-export const BillRow = memo(({bill, isOfOnePatient, onPress}: BillRowProps) => {
+export const BillRow = memo(({bill, isOfOnePatient, trailing, onPress}: BillRowProps) => {
   const {date} = useFormats();
   const {nameLine, describeState} = useBillText();
   const total = formatMoney(bill.total, bill.currency);
@@ -27,7 +29,7 @@ export const BillRow = memo(({bill, isOfOnePatient, onPress}: BillRowProps) => {
         bill.doctorName,
         bill.lines.map(nameLine).join(', '),
       ]}
-      trailing={<StatusTag {...describeState(bill)} />}
+      trailing={trailing ?? <StatusTag {...describeState(bill)} />}
       onPress={() => onPress?.(bill)}>
       {bill.isUnsent && <WillSendTag />}
     </ListRow>

@@ -20,7 +20,8 @@ export const ClosingCard = ({closing, cashNow = closing.expected}: ClosingCardPr
   const {t} = useTranslation('bills');
   const {money} = useMoney();
   const {dayAndTime} = useTimeFormats();
-  const {closedByName: name, expected, counted, note} = closing;
+  const {closedByName: name, expected, counted, difference, note} = closing;
+  const isCurrent = cashNow === expected;
 
   return (
     <GroupedCard
@@ -28,10 +29,8 @@ export const ClosingCard = ({closing, cashNow = closing.expected}: ClosingCardPr
       caption={t('closing.closed', {name, when: dayAndTime(closing.closedAt)})}>
       <AmountRow label={t('closing.expected')} amount={money(expected)} />
       <AmountRow label={t('closing.counted')} detail={note} amount={money(counted)} />
-      <DifferenceNotice difference={closing.difference} />
-      {cashNow !== expected && (
-        <Notice tone="warning" text={t('closing.since', {amount: money(cashNow)})} />
-      )}
+      {(isCurrent || difference !== 0) && <DifferenceNotice difference={difference} />}
+      {!isCurrent && <Notice tone="warning" text={t('closing.since', {amount: money(cashNow)})} />}
       {closing.isUnsent && <WillSendTag />}
     </GroupedCard>
   );

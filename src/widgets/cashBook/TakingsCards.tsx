@@ -39,8 +39,15 @@ export const TakingsCards = ({book}: {book: ShownCashBook}) => {
             variant="text"
             caption={t(`cashBook.${share}`)}
             style={styles.half}>
-            {book[share].map(({id, name, amount}) => (
-              <AmountRow key={id} label={name} amount={money(amount)} />
+            {book[share].map(({id, name, amount, cash}) => (
+              <AmountRow
+                key={id}
+                label={name}
+                detail={
+                  share === 'byTaker' ? t('cashBook.inCash', {amount: money(cash)}) : undefined
+                }
+                amount={money(amount)}
+              />
             ))}
           </GroupedCard>
         ))}

@@ -148,6 +148,22 @@ describe("a visit's bill", () => {
     expect(await bills()).toMatchObject([{total: 30000}]);
   });
 
+  test('gains one certificate, and loses it when the last is withdrawn', async () => {
+    const {desk, doctor, patient, bills} = await openClinic();
+    await desk.patch('/fees', {prices: [{name: 'Certificate', amount: 10000}]});
+    const {id: visitId} = await doctor.post('/visits', {patientId: patient.id});
+    const sign = kind => doctor.post('/letters', {visitId, kind, text: 'Needs rest'});
+    const withdraw = ({id}) => doctor.post(`/letters/${id}/withdrawal`, {reason: 'Wrong dates'});
+    await sign('referral');
+    expect(await bills()).toEqual([]);
+    const [wrong, corrected] = [await sign('certificate'), await sign('certificate')];
+    await withdraw(wrong);
+    await doctor.patch(`/visits/${visitId}`, {status: 'done'});
+    expect(await bills()).toMatchObject([{total: 40000, lines: [{}, {name: 'Certificate'}]}]);
+    await withdraw(corrected);
+    expect(await bills()).toMatchObject([{total: 30000}]);
+  });
+
   test('is one, at the fee that was quoted, when two desks and the doctor made it offline', async () => {
     const {desk, doctor, who, today, checkIn, setFee, pay, bills} = await openClinic();
     const visit = {...who, date: await today(), fee: {kind: 'first', amount: 30000}};
@@ -246,6 +262,26 @@ describe('the cash book', () => {
     expect((await clerk.get('/cashbook')).byMethod).toEqual({cash: 0, upi: -5000, card: 0});
     expect((await clerk.call('get', `/cashbook?date=${monday}`)).status).toBe(403);
     expect((await desk.get(`/summary?date=${monday}`)).total.takings).toBe(50000);
+  });
+
+  test("lists waivers and discounts, but no no-show, and each person's cash", async () => {
+    const {desk, newBill, pay, checkIn, move} = await openClinic();
+    await move(await checkIn(), {status: 'no_show'});
+    const discounted = await newBill(50000, {discount: 5000});
+    await pay(discounted, 40000, {method: 'upi'});
+    await pay(discounted, 5000);
+    await desk.patch(`/bills/${(await newBill(20000)).id}`, {isWaived: true});
+    await newBill(10000);
+
+    expect(await desk.get('/cashbook')).toMatchObject({
+      byTaker: [{amount: 45000, cash: 5000}],
+      reduced: [{isWaived: true}, {id: discounted.id}],
+    });
+    const {sheets} = await readXlsx((await desk.call('get', '/cashbook/spreadsheet')).bytes);
+    expect(sheets[3].rows.slice(1).map(row => row.slice(4))).toEqual([
+      ['Discount', 50, 450],
+      ['Waived', 200, 0],
+    ]);
   });
 
   test.each([

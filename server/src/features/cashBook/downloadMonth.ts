@@ -1,14 +1,16 @@
 import type {CellValue} from 'hucre';
 
 import {cashBookFile} from '../../../../contract/rules/exportFiles';
+import {reductionOf} from '../../../../contract/rules/money/charges';
 import {decimalsOf, toMainUnit} from '../../../../contract/rules/money/currency';
 import {tally} from '../../../../contract/rules/money/tally';
 import {periodOf} from '../../../../contract/rules/periods';
+import type {Bill} from '../../../../contract/schemas/bills';
 import type {CashEntry} from '../../../../contract/schemas/cashBook';
 import {currencyOf} from '../../shared/currencyOf';
 import type {TeamCall} from '../../shared/http/call';
 import {fileHeaders} from '../../shared/http/fileHeaders';
-import {selectClosings, selectDues, selectEntries} from './readCashBook';
+import {selectClosings, selectDues, selectEntries, selectReduced} from './readCashBook';
 
 const METHOD_NAMES = {cash: 'Cash', upi: 'UPI', card: 'Card'};
 
@@ -25,15 +27,23 @@ const toSheet = <Row>(name: string, rows: Row[], columns: Column<NoInfer<Row>>[]
 
 const column = <Row>(header: string, valueOf: Column<Row>['valueOf']) => ({header, valueOf});
 
+const BILL_COLUMNS: Column<Bill>[] = [
+  column('Date', row => row.date),
+  column('Patient code', row => row.patientCode),
+  column('Patient', row => row.patientName),
+  column('Doctor', row => row.doctorName),
+];
+
 /** A workbook, since its cells have types: a name is never read as a formula, a number or a date. */
 export const downloadMonth = async (call: TeamCall, date = call.today) => {
   const {scope, actor} = call;
   const {from, to} = periodOf('month', date);
   const currency = currencyOf(actor.clinic);
-  const [entries, closings, dues, {writeXlsx}] = await Promise.all([
+  const [entries, closings, dues, reduced, {writeXlsx}] = await Promise.all([
     selectEntries(scope, from, to),
     selectClosings(scope, from, to),
     selectDues(scope, from, to),
+    selectReduced(scope, from, to),
     import('hucre/xlsx'),
   ]);
 
@@ -81,13 +91,16 @@ export const downloadMonth = async (call: TeamCall, date = call.today) => {
       column('Note', row => row.closing?.note || null),
     ]),
     toSheet('Dues', dues.toReversed(), [
-      column('Date', row => row.date),
-      column('Patient code', row => row.patientCode),
-      column('Patient', row => row.patientName),
-      column('Doctor', row => row.doctorName),
+      ...BILL_COLUMNS,
       money('Total', row => row.total),
       money('Paid', row => row.paid),
       money('Due', row => row.due),
+    ]),
+    toSheet('Waivers and discounts', reduced.toReversed(), [
+      ...BILL_COLUMNS,
+      column('Kind', row => (row.isWaived ? 'Waived' : 'Discount')),
+      money('Taken off', reductionOf),
+      money('Charged', row => row.total),
     ]),
   ];
 

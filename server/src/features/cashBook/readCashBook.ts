@@ -1,4 +1,4 @@
-import {and, between, eq, getTableColumns, sql} from 'drizzle-orm';
+import {and, between, eq, getTableColumns, lt, not, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 
 import {tally} from '../../../../contract/rules/money/tally';
@@ -50,18 +50,25 @@ export const selectClosings = (scope: AccessScope, from: string, to = from) =>
 export const selectDues = (scope: AccessScope, from: string, to = from) =>
   selectBills(scope, and(between(bills.date, from, to), IS_UNSETTLED));
 
+export const selectReduced = (scope: AccessScope, from: string, to = from) =>
+  selectBills(
+    scope,
+    and(between(bills.date, from, to), lt(bills.total, bills.subtotal), not(bills.isCancelled)),
+  );
+
 export const readCashBook = async (call: TeamCall, date = call.today): Promise<CashBook> => {
   const {scope, actor} = call;
   if (date !== call.today && !actor.isAdmin) {
     throw accessDenied();
   }
-  const [entries, dues, closings] = await Promise.all([
+  const [entries, dues, reduced, closings] = await Promise.all([
     selectEntries(scope, date),
     selectDues(scope, date),
+    selectReduced(scope, date),
     selectClosings(scope, date),
   ]);
-  const shown = [...dues, ...entries.map(entry => ({...entry, id: entry.billId}))];
+  const shown = [...dues, ...reduced, ...entries.map(entry => ({...entry, id: entry.billId}))];
   auditRead(call, 'bill', [...new Map(shown.map(bill => [bill.id, bill])).values()]);
   const currency = currencyOf(actor.clinic);
-  return {date, currency, ...tally(entries), payments: entries, dues, closings};
+  return {date, currency, ...tally(entries), payments: entries, dues, reduced, closings};
 };

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 
+import {reductionOf} from '../../../../contract/rules/money/charges';
 import {tally} from '../../../../contract/rules/money/tally';
 import type {CashEntry} from '../../../../contract/schemas/cashBook';
 import {pickShown, useRecordSource} from '../../cache/useSource';
@@ -41,11 +42,13 @@ export const useCashBook = (date: string) => {
     const payments = [...new Map(all.map(entry => [entry.id, entry])).values()].sort(
       (a, b) => orderOf(b) - orderOf(a) || b.takenAt.localeCompare(a.takenAt),
     );
-    const candidates: readonly ShownBill[] = isToday
-      ? bills
-      : (stored?.dues ?? []).map(due => bills.find(({id}) => id === due.id) ?? due);
-    const dues = candidates.filter(bill => bill.date === date && bill.due !== 0);
-    return {date, ...tally(payments), payments, dues, closings};
+    const ofDay = (listed: readonly ShownBill[] = []) =>
+      isToday
+        ? bills.filter(bill => bill.date === date)
+        : listed.map(bill => bills.find(({id}) => id === bill.id) ?? bill);
+    const dues = ofDay(stored?.dues).filter(({due}) => due !== 0);
+    const reduced = ofDay(stored?.reduced).filter(bill => reductionOf(bill) > 0);
+    return {date, ...tally(payments), payments, dues, reduced, closings};
   }, [stored, bills, anyClosings, date, isToday, isOffline]);
 
   return {...source, data};
