@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import {getCountries} from 'libphonenumber-js/min';
 import {expect, test} from 'vitest';
 
+import {dueAgainAfter, toReduction} from '../../contract/rules/money/charges';
 import {formatMoney, toAmountText} from '../../contract/rules/money/currency';
+import {findLastCharged, toFeeLine} from '../../contract/rules/money/fees';
 import {findPrice} from '../../contract/rules/money/findPrice';
 import {readAmount} from '../../contract/rules/money/readAmount';
 import {MAX_AMOUNT} from '../../contract/schemas/fees';
@@ -75,4 +77,19 @@ test.each([
   const names = ['Injection', 'Ceftriaxone', 'Ceftriaxone 1 g', 'टीका', 'Nebulisation', '-'];
   const prices = names.map(name => ({name, amount: 1}));
   expect(findPrice(prices, description)?.name).toBe(expected);
+});
+
+test('a refund takes off the bill only what was not an excess', () => {
+  const bill = {total: 300, discount: 50, due: -100};
+  expect(dueAgainAfter(bill, 100)).toBe(0);
+  expect(toReduction(bill, dueAgainAfter(bill, 150))).toEqual({discount: 100});
+  expect(toReduction(bill, dueAgainAfter(bill, 400))).toEqual({isWaived: true});
+});
+
+test('free days count from neither a free review nor a visit to another doctor', () => {
+  const on = (day, doctorId = 'a') => ({doctorId, date: `2026-11-${day}`});
+  const visits = [on(10), on(15), on(18, 'b'), on(20)];
+  const bills = [{...on(15), isCancelled: false, lines: [toFeeLine({kind: 'review', amount: 0})]}];
+  expect(findLastCharged(on(20), visits, bills)).toBe('2026-11-10');
+  expect(findLastCharged(on(20, 'c'), visits, bills)).toBeNull();
 });

@@ -36,6 +36,27 @@ export const applyFeesChange = (before: Fees | null | undefined, change: FeesCha
 export const feeOfDoctor = (fees: Fees | null | undefined, doctorId: string) =>
   fees?.doctors.find(fee => fee.doctorId === doctorId);
 
+type DoctorsDay = {doctorId: string; date: string};
+
+/** This doctor's last finished visit before the day that was not a free review, as the server finds it. */
+export const findLastCharged = (
+  {doctorId, date}: DoctorsDay,
+  finished: readonly DoctorsDay[],
+  bills: readonly (DoctorsDay & {lines: BillLine[]; isCancelled: boolean})[],
+) => {
+  const freeDates = bills
+    .filter(bill => bill.doctorId === doctorId && !bill.isCancelled)
+    .filter(({lines}) => lines.some(({kind, amount}) => kind === 'review' && amount === 0))
+    .map(bill => bill.date);
+  const dates = finished.filter(visit => visit.doctorId === doctorId).map(visit => visit.date);
+  return (
+    dates
+      .filter(each => each < date && !freeDates.includes(each))
+      .sort()
+      .at(-1) ?? null
+  );
+};
+
 /** `lastSeenOn` is the patient's last visit that was not itself a free review. */
 export const chooseFee = (fee: DoctorFee, date: string, lastSeenOn: string | null) => {
   if (!lastSeenOn) {

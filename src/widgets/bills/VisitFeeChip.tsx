@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
 import {formatMoney} from '../../../contract/rules/money/currency';
+import {feeOfDoctor, findLastCharged} from '../../../contract/rules/money/fees';
 import type {Patient} from '../../../contract/schemas/patients';
 import type {Visit} from '../../../contract/schemas/visits';
 import {estimateBill} from '../../features/api/bills/selectBills';
-import {useBillOfVisit, useHasFees} from '../../features/api/bills/useBills';
+import type {ShownBill, VisitKeys} from '../../features/api/bills/shownBill';
+import {useBillOfVisit, useHasFees, usePatientBills} from '../../features/api/bills/useBills';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {selectOpenFrom, selectQueue} from '../../features/api/queue/selectQueue';
+import {usePatientVisits} from '../../features/api/visits/useVisits';
 import {useAppSelector} from '../../features/redux/hooks';
 import {Chip} from '../../shared/ui/Chip';
 import {BillSheets} from './BillSheets';
@@ -18,23 +21,10 @@ type VisitFeeChipProps = {
   patient: Patient;
 };
 
-const FeeChip = ({visit, patient}: VisitFeeChipProps) => {
+const BillChip = ({bill}: {bill: ShownBill}) => {
   const {t} = useTranslation('bills');
-  const {describeState} = useBillText();
   const openBill = useOpenBill();
-  const clinic = useClinic();
-  const date = useAppSelector(
-    state => selectQueue(state).find(({visitId}) => visitId === visit.id)?.date ?? visit.date,
-  );
-  const keys = {patientId: patient.id, doctorId: visit.doctorId, date};
-  // An earlier visit may have a settled bill that the device does not keep.
-  const isUnderWay = date >= useAppSelector(selectOpenFrom) && visit.status === 'open';
-  const bill =
-    useBillOfVisit(keys) ?? (clinic && isUnderWay && estimateBill(clinic, keys, patient));
-  if (!bill) {
-    return null;
-  }
-  const {label: state, tone} = describeState(bill);
+  const {label: state, tone} = useBillText().describeState(bill);
   return (
     <Chip
       isCompact
@@ -43,6 +33,39 @@ const FeeChip = ({visit, patient}: VisitFeeChipProps) => {
       accessibilityLabel={t('edit.chip', {state})}
       onPress={() => openBill?.(bill)}
     />
+  );
+};
+
+/** A visit with no token has no bill until Finish, so its fee is worked out from the record. */
+const EstimateChip = ({keys, patient}: {keys: VisitKeys; patient: Patient}) => {
+  const clinic = useClinic();
+  const finished = usePatientVisits(patient.id).known.filter(({status}) => status === 'done');
+  const {items: bills = [], isLoading} = usePatientBills(patient.id);
+  const lastVisitDate =
+    finished.length > 0 ? findLastCharged(keys, finished, bills) : patient.lastVisitDate;
+  return (
+    clinic &&
+    !isLoading && <BillChip bill={estimateBill(clinic, keys, {...patient, lastVisitDate})} />
+  );
+};
+
+const FeeChip = ({visit, patient}: VisitFeeChipProps) => {
+  const tokenDate = useAppSelector(
+    state => selectQueue(state).find(({visitId}) => visitId === visit.id)?.date,
+  );
+  const keys = {patientId: patient.id, doctorId: visit.doctorId, date: tokenDate ?? visit.date};
+  // An earlier visit may have a settled bill that the device does not keep.
+  const isUnderWay = keys.date >= useAppSelector(selectOpenFrom) && visit.status === 'open';
+  const bill = useBillOfVisit(keys);
+  const clinic = useClinic();
+
+  if (bill || !clinic || !isUnderWay) {
+    return bill && <BillChip bill={bill} />;
+  }
+  return feeOfDoctor(clinic.fees, visit.doctorId) ? (
+    <EstimateChip keys={keys} patient={patient} />
+  ) : (
+    <BillChip bill={estimateBill(clinic, keys, patient)} />
   );
 };
 
