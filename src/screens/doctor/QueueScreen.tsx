@@ -16,6 +16,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
+import {QueueMoneyLinks} from '../../widgets/bills/QueueMoneyLinks';
 import {ShortcutsButton} from '../../widgets/consultation/ShortcutsButton';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {CredentialsPrompt} from '../../widgets/paper/CredentialsPrompt';
@@ -108,6 +109,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
               </>
             )}
             {line && <ClosedEntries line={line} />}
+            <QueueMoneyLinks />
             <CredentialsPrompt />
           </View>
         }

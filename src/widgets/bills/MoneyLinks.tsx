@@ -9,8 +9,8 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
 
-/** The Waitlist's links to "To pay", with today's count, and to the cash book. */
-export const MoneyLinks = () => {
+/** Links to "To pay", with today's count, and to the cash book. */
+export const MoneyLinks = ({isLabelled = false}) => {
   const {t} = useTranslation('bills');
   const {navigate} = useAppNavigation();
   const {isWide} = useLayout();
@@ -24,7 +24,7 @@ export const MoneyLinks = () => {
     onPress: () => navigate('CashBook'),
   };
 
-  return isWide ? (
+  return isWide || isLabelled ? (
     <>
       <Button variant="tint" isCompact {...toPay} />
       <Button variant="link" {...cashBook} />
