@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, renderHook, screen, userEvent} from '@testing-library/react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 
 import {requiredTextInput} from '../../contract/schemas/common';
@@ -7,6 +7,7 @@ import {Button} from '../../src/shared/ui/Button';
 import {DataList} from '../../src/shared/ui/lists/DataList';
 import {EditSheet} from '../../src/widgets/forms/EditSheet';
 import {ListRow} from '../../src/shared/ui/rows/ListRow';
+import {useDoubleTapGuard} from '../../src/shared/ui/useDoubleTapGuard';
 import {LanguageRow} from '../../src/widgets/language/LanguageRow';
 import {PositionCard} from '../../src/widgets/waitingRoom/PositionCard';
 import {renderInKit} from '../support/renderInKit';
@@ -167,4 +168,15 @@ test('a chosen language applies at once and is saved on the device', async () =>
 
   expect(await screen.findByText('भाषा')).toBeOnTheScreen();
   expect(await device.storage.getMany(['language'])).toEqual(['hi']);
+});
+
+test('a guarded button waits out a double tap when it appears, and when its meaning changes', async () => {
+  const {result, rerender} = renderHook(useDoubleTapGuard, {initialProps: 300});
+  for (const due of [300, 200]) {
+    rerender(due);
+    await pass(250);
+    expect(result.current).toBe(true);
+    await pass(250);
+    expect(result.current).toBe(false);
+  }
 });

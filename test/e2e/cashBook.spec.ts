@@ -1,6 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {readXlsx} from 'hucre/xlsx';
 
+import {shiftDate} from '../../contract/rules/calendar';
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
 import {userOn} from './userOn';
 
@@ -90,6 +92,18 @@ test('a day at the desk tallies', async ({clinic, openAs}) => {
     await desk.inDialog().press('Close');
   });
 
+  await test.step('a refund for a waived fee leaves nothing owing', async () => {
+    await checkIn('Esha');
+    await desk.press(billOf('Esha', '₹1,200 due'), 'Cash', billOf('Esha', 'Paid'), 'Refund');
+    await desk.choose('Fee waived');
+    await desk.press('Refund');
+    await desk.sees('Nothing will be due');
+    await desk.press('Give back');
+    await desk.sees('given back. Refund 7');
+    await desk.inDialog().press('Close');
+    await expect(desk.find('button', billOf('Esha', 'Waived'))).toBeVisible();
+  });
+
   await test.step('a payment taken offline is counted at once, and numbered later', async () => {
     await desk.press('Cash book');
     await desk.sees('Takings');
@@ -99,7 +113,7 @@ test('a day at the desk tallies', async ({clinic, openAs}) => {
     await desk.sees('No receipt number yet');
     await seesFigures(desk, ['Cash: ₹1,700']);
     await desk.page.context().setOffline(false);
-    await desk.sees('Receipt 6');
+    await desk.sees('Receipt 8');
   });
 
   await test.step('the day is closed', async () => {
@@ -107,6 +121,7 @@ test('a day at the desk tallies', async ({clinic, openAs}) => {
     await seesFigures(desk, ['Cash: ₹1,700', 'UPI: ₹700', 'Card: ₹1,200', 'Total: ₹3,600']);
     await seesFigures(desk, ['Doctor A: ₹3,600', 'Desk A: ₹3,600']);
     await desk.sees('₹100 due');
+    await desk.sees('₹2,450.50 waived or discounted');
     await desk.press('Close the day');
     await desk.fill({'Cash counted': '1,650'});
     await desk.inDialog().press('Close the day');
@@ -117,5 +132,24 @@ test('a day at the desk tallies', async ({clinic, openAs}) => {
     await desk.press(/as a spreadsheet$/);
     const {sheets} = await readXlsx(await readFile(await (await download).path()));
     expect(sheets[1].rows[1].slice(1, 8)).toEqual([1700, 700, 1200, 3600, 1700, 1650, -50]);
+  });
+
+  await test.step('money held from yesterday shows at check-in, and to a doctor with no desk', async () => {
+    const {id: patientId} = await clinic.addPatient({name: 'Farid'});
+    const date = shiftDate((await clinic.desk.get('/clinic')).today, -1);
+    await clinic.desk.post(`/bills/${randomUUID()}/payments`, {
+      amount: 130000,
+      method: 'cash',
+      visit: {patientId, doctorId: clinic.doctor.id, date},
+    });
+    await desk.page.goto('to-pay');
+    await desk.sees('Farid');
+    await desk.openTab('Patients');
+    await desk.press(/Farid/, 'Check in');
+    await desk.sees(/Farid.* · Give back ₹100/);
+
+    const doctor = userOn(await openAs(clinic.doctor));
+    await doctor.press(/^To pay/, /^Farid.*₹1,200 due/);
+    await doctor.sees('₹100 is still to be given back');
   });
 });

@@ -10,12 +10,15 @@ import {Button} from '../../shared/ui/Button';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Text} from '../../shared/ui/Text';
+import {useDoubleTapGuard} from '../../shared/ui/useDoubleTapGuard';
 import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormTextField} from '../forms/FormTextField';
 import {BillActions} from './BillActions';
 import {BillChanges} from './BillChanges';
 import {BillDetails} from './BillDetails';
 import type {BillTask} from './openBill';
+import {OtherExcessNotices} from './OtherExcessNotices';
+import {ReceiptChips} from './ReceiptChips';
 import {UpiCode} from './UpiCode';
 import {usePayForm} from './usePayForm';
 
@@ -28,6 +31,7 @@ export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
   const {form, due, amount, earlierDue, take} = usePayForm(bill, (isSettled): void =>
     isSettled ? onClose() : form.setValue('amount', '', {shouldDirty: true}),
   );
+  const isTooSoon = useDoubleTapGuard(bill.due + earlierDue);
   const money = (value: number) => formatMoney(value, bill.currency);
 
   const handleClose = () => {
@@ -47,7 +51,7 @@ export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
             key={method}
             label={t(`methods.${method}`)}
             variant={method === 'cash' ? 'gradient' : 'tint'}
-            isBusy={form.isBusy}
+            isBusy={form.isBusy || isTooSoon}
             onPress={() => take(method)}
             style={styles.method}
           />
@@ -71,6 +75,7 @@ export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
       onClose={handleClose}>
       <BillDetails bill={bill} />
       {!!bill.editedAt && <BillChanges bill={bill} />}
+      <OtherExcessNotices bill={bill} />
       {earlierDue > 0 && (
         <FormCheckbox
           form={form}
@@ -91,6 +96,7 @@ export const PaySheet = ({bill, onStart, onClose}: PaySheetProps) => {
         />
       )}
       {!!amount && <UpiCode amount={amount} />}
+      {bill.payments.length > 0 && <ReceiptChips bill={bill} />}
     </Sheet>
   );
 };

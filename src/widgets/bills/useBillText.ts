@@ -3,10 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {formatMoney} from '../../../contract/rules/money/currency';
 import {isFeeKind} from '../../../contract/rules/money/fees';
 import type {Bill, BillLine, Payment} from '../../../contract/schemas/bills';
+import {useMoney} from '../../features/api/bills/useBills';
 import type {Tone} from '../../shared/theme/colors';
 
 export const useBillText = () => {
   const {t} = useTranslation('bills');
+  const {money} = useMoney();
 
   return {
     nameLine: ({kind, name}: Pick<BillLine, 'kind' | 'name'>) =>
@@ -14,6 +16,9 @@ export const useBillText = () => {
 
     namePayment: ({amount, receiptNumber: number}: Payment) =>
       number ? t(amount > 0 ? 'receiptNumber' : 'refundNumber', {number}) : t('noNumberYet'),
+
+    describeEarlierDue: (due: number) =>
+      t(due > 0 ? 'earlierDue' : 'giveBackAmount', {amount: money(Math.abs(due))}),
 
     describeState: (bill: Bill): {label: string; tone: Tone} => {
       const amount = formatMoney(Math.abs(bill.due), bill.currency);

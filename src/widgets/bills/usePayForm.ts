@@ -24,7 +24,7 @@ export const usePayForm = (bill: ShownBill, onTaken: (isSettled: boolean) => voi
   const toaster = useToaster();
   const {print} = usePaper();
   const earlier = useAppSelector(
-    state => selectEarlierDues(state, bill.patientId, bill.date),
+    state => selectEarlierDues(state, bill.patientId, bill.date).filter(({due}) => due > 0),
     shallowEqual,
   );
   const taking = useRef<{method: PaymentMethod; isWhole: boolean}>(undefined);

@@ -125,16 +125,16 @@ const selectByPatient = createSelector([selectBills], bills => {
   return byPatient;
 });
 
-const selectBillsOf = (state: RootState, patientId: string) =>
+export const selectBillsOf = (state: RootState, patientId: string) =>
   selectByPatient(state).get(patientId) ?? NO_BILLS;
 
 export const selectBillOfVisit = (state: RootState, visit: VisitKeys) =>
   findBillOfVisit(selectBillsOf(state, visit.patientId), visit);
 
-/** The patient's unpaid bills from before a date, oldest first. */
+/** The patient's unsettled bills from before a date, oldest first. */
 export const selectEarlierDues = (state: RootState, patientId: string, date: string) =>
   selectBillsOf(state, patientId)
-    .filter(bill => bill.date < date && bill.due > 0)
+    .filter(bill => bill.date < date && bill.due !== 0)
     .sort((a, b) => a.date.localeCompare(b.date));
 
 export const sumDue = (bills: readonly ShownBill[]) =>
@@ -160,3 +160,7 @@ export const selectUnsettled = createSelector(
       );
   },
 );
+
+/** What the patient owes from earlier days. It is negative when the clinic owes them. */
+export const selectEarlierDue = (state: RootState, patientId: string) =>
+  sumDue(selectEarlierDues(state, patientId, selectOpenFrom(state)));
