@@ -9,6 +9,8 @@ export const MAX_DISPLAY_LINKS = 20;
 export const doctorQueueSchema = doctorSchema.extend({
   /** When the doctor returns or their sitting starts, whichever is later. */
   availableAt: instantField.nullable(),
+  /** Today is a day of their leave, and they are not seeing anyone. */
+  isOnLeave: z.boolean(),
   nowServing: z.number().nullable(),
   /** When the current consultation began, so that a screen can count its estimate down. */
   calledAt: instantField.nullable(),
@@ -35,6 +37,8 @@ const tokenSchema = waitEntrySchema
     hasDoctorLeft: z.boolean(),
     /** The token that the patient held before a transfer or a merge. */
     formerToken: z.number().nullable(),
+    /** The appointment by which it was placed. */
+    bookedFor: instantField.nullable(),
     /** While waiting: the call comes between these two, four times in five. */
     expectedFrom: instantField.nullable(),
     expectedTo: instantField.nullable(),

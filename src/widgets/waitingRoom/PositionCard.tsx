@@ -18,7 +18,7 @@ export const PositionCard = ({room, entry, now, children}: PositionCardProps) =>
   const {t} = useTranslation(['wait', 'common']);
   const {minutes} = useFormats();
   const {time, absence} = useRoomTimes(room, now);
-  const {doctor, expectedFrom, expectedTo} = entry;
+  const {doctor, bookedFor, expectedFrom, expectedTo} = entry;
   if (!expectedFrom || !expectedTo) {
     return null;
   }
@@ -47,6 +47,7 @@ export const PositionCard = ({room, entry, now, children}: PositionCardProps) =>
       estimatedWaitMin ? t('common:units.about', {amount: minutes(estimatedWaitMin)}) : minutes(0),
     ],
     [t('window.label'), wordWindow(Date.parse(expectedFrom), Date.parse(expectedTo))],
+    ...(bookedFor ? [[t('bookedFor'), time(Date.parse(bookedFor))] as const] : []),
   ] as const;
 
   return (

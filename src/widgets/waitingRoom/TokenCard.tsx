@@ -11,7 +11,7 @@ import {Text} from '../../shared/ui/Text';
 /** `name` says whose it is, where a family's tokens are shown together. */
 export const TokenCard = ({entry, name}: {entry: Token; name?: string}) => {
   const {token, formerToken, status, peopleAhead, doctor} = entry;
-  const isStranded = entry.hasDoctorLeft && isActive(entry);
+  const isStranded = (entry.hasDoctorLeft || doctor.isOnLeave) && isActive(entry);
   const standing = isStranded ? 'stranded' : status;
   const {t} = useTranslation('wait');
   const waitingText =

@@ -17,12 +17,16 @@ export const useRoomTimes = (room: RoomTiming, now: Date) => {
       (clockChange && instant >= Date.parse(clockChange.at) ? clockChange : room).utcOffsetMin,
     );
 
-  const absence = ({availableAt, awayUntil}: DoctorQueue) =>
-    availableAt && Date.parse(availableAt) > now.getTime()
+  const absence = ({availableAt, awayUntil, isOnLeave}: DoctorQueue) => {
+    if (isOnLeave) {
+      return t('onLeave');
+    }
+    return availableAt && Date.parse(availableAt) > now.getTime()
       ? t(availableAt === awayUntil ? 'awayUntil' : 'startsAt', {
           time: time(Date.parse(availableAt)),
         })
       : undefined;
+  };
 
   return {time, absence};
 };

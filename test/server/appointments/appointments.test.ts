@@ -445,6 +445,7 @@ describe('check-in', () => {
     const {id, bookedFor} = await clinic.checkIn(patient);
     const moved = await clinic.desk.patch(`/waitlist/${id}`, {doctorId});
     expect(moved).toMatchObject({token: 5, peopleAhead: 2, bookedFor});
+    expect(await server.anonymous.get(`/tokens/${moved.linkKey}`)).toMatchObject({bookedFor});
 
     await clinic.desk.patch(`/waitlist/${moved.id}`, {status: 'no_show'});
     expect(await clinic.listOn(MONDAY)).toMatchObject([{status: 'missed'}]);

@@ -139,6 +139,16 @@ test('every estimate counts the time until the doctor returns, or calls someone 
   });
 });
 
+test('a doctor on leave today is shown so, and no time is promised', async () => {
+  const {clinic, entries} = await queueThree();
+  const day = {from: '2027-02-01', to: '2027-02-01'};
+  const leave = await clinic.desk.post(`/doctors/${clinic.doctor.id}/leave`, day);
+  expect(await readLink(entries[0])).toMatchObject({doctor: {isOnLeave: true}, expectedFrom: null});
+
+  await clinic.desk.delete(`/leave/${leave.id}`);
+  expect(await readLink(entries[0])).toMatchObject({doctor: {isOnLeave: false}, position: 1});
+});
+
 test('a wait runs to the next sitting, unless the doctor is still calling', async () => {
   const {clinic, entries, openFirst} = await queueThree('2027-02-01T13:10:00+05:30');
   await setHours(clinic, ['09:00', '13:00'], ['17:00', '20:00']);

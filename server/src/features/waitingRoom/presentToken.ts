@@ -38,6 +38,7 @@ type TokenRow = Pick<EntryRow, keyof typeof COLUMNS> & {doctorName: string};
 const NO_QUEUE = {
   awayUntil: null,
   availableAt: null,
+  isOnLeave: false,
   nowServing: null,
   calledAt: null,
   nextTokens: [],
@@ -58,9 +59,10 @@ export const presentToken = async (
     token: entry.token,
     formerToken: former?.token ?? null,
     status: entry.status,
+    bookedFor: entry.bookedFor,
   };
   const peopleAhead = doctor?.waitingIds.indexOf(entry.id) ?? -1;
-  if (!doctor || peopleAhead < 0) {
+  if (!doctor || doctor.isOnLeave || peopleAhead < 0) {
     return {...shown, ...NO_POSITION, ...NO_WINDOW};
   }
   const [pace, bookings] = await Promise.all([

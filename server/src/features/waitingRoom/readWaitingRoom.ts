@@ -1,3 +1,4 @@
+import {leaveOn} from '../../../../contract/rules/hours/sittings';
 import {NEXT_TOKENS_SHOWN} from '../../../../contract/rules/queue/positions';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
 import {clinicScope} from '../../shared/access/accessScope';
@@ -33,8 +34,10 @@ export const readWaitingRoom = async (work: Work, clinicId: string) => {
     const entries = active.filter(entry => entry.doctorId === doctor.id && entry.date >= oldest);
     const current = entries.find(entry => entry.status === 'in_consultation');
     const waiting = entries.filter(entry => entry !== current);
+    const isAtWork = Boolean(current) || waiting.some(entry => entry.date < clinic.today);
     return {
       ...doctor,
+      isOnLeave: !isAtWork && Boolean(leaveOn(doctor.hours, clinic.today)),
       availableAt: nextAvailable(doctor.awayUntil, sittingStarts.get(doctor.id)),
       nowServing: current?.token ?? null,
       calledAt: current?.calledAt ?? null,
