@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {ROLES} from '../schemas/accounts';
+import {batchQuery, batchSchema} from '../schemas/batch';
 import {requiredTextInput} from '../schemas/common';
 import type {EndpointTable} from './endpoint';
 
@@ -10,7 +11,20 @@ export const systemEndpoints = {
   'GET /events': {
     summary: 'Follow changes as server-sent events',
     allow: ROLES,
+    query: z.object({
+      include: z
+        .enum(['concerns'])
+        .optional()
+        .meta({description: 'For doctors and staff: adds the event `next.concerns`'}),
+    }),
     reply: 'text/event-stream',
+  },
+  'GET /batch': {
+    summary:
+      'Make several reads at once. Each is checked, answered and logged as it would be alone',
+    allow: ROLES,
+    query: batchQuery,
+    reply: batchSchema,
   },
   'GET /healthz': {
     summary: 'Check that the server is running',

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import {problem} from '../problems/problems';
+import {problem, type ProblemCode} from '../problems/problems';
 import {toAsciiDigits} from '../rules/toAsciiDigits';
 
 const TOO_BIG = {string: 'too_long', array: 'too_many'} as const;
@@ -85,3 +85,17 @@ export const refusalSchema = z.looseObject({
 export type Page<Item> = {items: Item[]; nextCursor: string | null};
 export type PageQuery = z.infer<typeof pageQuery>;
 export type RefusalBody = z.infer<typeof refusalSchema>;
+
+/** A list that is sent as JSON text, in a query or a form. Pipe it to the list's schema. */
+export const jsonListInput = (description: string, notJson: ProblemCode) =>
+  z
+    .string()
+    .meta({description})
+    .transform((text, context): unknown => {
+      try {
+        return JSON.parse(text.trim() || '[]');
+      } catch {
+        context.addIssue({code: 'custom', message: problem(notJson)});
+        return z.NEVER;
+      }
+    });

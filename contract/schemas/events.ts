@@ -30,6 +30,8 @@ export const EVENT_TYPES = [
   'record.withdrawn',
   /** The member has lost access to something. The ID is their new cache version. */
   'cache.expired',
+  /** The next event concerns only this patient, or this doctor's queue. Sent to those who ask. */
+  'next.concerns',
 ] as const;
 
 /** These concern every kind of a patient's records, and their ID is the patient's. */

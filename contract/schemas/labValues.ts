@@ -9,6 +9,7 @@ import {
   idField,
   idInput,
   instantField,
+  jsonListInput,
   pageOf,
   pageQuery,
   requiredTextInput,
@@ -103,17 +104,10 @@ export const answeredOrderInput = idInput.optional();
 
 /** The parts that an upload may add to its file. */
 export const reportValuesShape = {
-  values: z
-    .string()
-    .meta({description: 'A JSON list of {test, value, unit?, range?}, each as text'})
-    .transform((text, context): unknown => {
-      try {
-        return JSON.parse(text.trim() || '[]');
-      } catch {
-        context.addIssue({code: 'custom', message: problem('lab_values_not_json')});
-        return z.NEVER;
-      }
-    })
+  values: jsonListInput(
+    'A JSON list of {test, value, unit?, range?}, each as text',
+    'lab_values_not_json',
+  )
     .pipe(labValueListInput)
     .optional(),
   takenOn,

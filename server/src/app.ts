@@ -5,6 +5,7 @@ import {ROUTES} from './features/features';
 import {isTransient} from './shared/database/errors';
 import {jsonResponse} from './shared/http/replies';
 import type {HttpEnv} from './shared/http/call';
+import {inMatchingOrder} from './shared/http/route';
 import {serveRoute} from './shared/http/serveRoute';
 import {Refusal} from './shared/refusals/Refusal';
 import {toRefusal} from './shared/refusals/toRefusal';
@@ -35,9 +36,7 @@ export const createApp = (services: Services) => {
     );
   });
 
-  // Fixed paths go first, so that `/patients/changes` is never taken for a patient's ID.
-  const hasParameter = ({path}: {path: string}) => Number(path.includes(':'));
-  const routes = ROUTES.toSorted((a, b) => hasParameter(a) - hasParameter(b));
+  const routes = inMatchingOrder(ROUTES);
   for (const route of routes) {
     app.on(route.method, route.path, serveRoute(route, services));
   }

@@ -12,6 +12,9 @@ const EXPECTED = /^Failed to load resource: (net::|the server responded with a s
 
 export const WIDE = {viewport: {width: 1280, height: 800}};
 
+/** For `page.route`: matches a read, whether it goes alone or in a batch. */
+export const reading = start => url => decodeURIComponent(url.href).includes(start);
+
 export const test = base.extend({
   server: [
     async ({}, provide) => {

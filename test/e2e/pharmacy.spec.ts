@@ -10,7 +10,7 @@ import {
   startConsulting,
 } from '../support/consulting';
 import {openConsultation} from './consultation';
-import {expect, expectAccessible, test} from './fixtures';
+import {expect, expectAccessible, reading, test} from './fixtures';
 import {userOn} from './userOn';
 
 const openAtCounter = async (openAs, pharmacy) => {
@@ -81,7 +81,7 @@ test('on a silent line the counter is warned in seconds, and the doctor hears wh
   const {pharmacy, prescribe} = await startConsulting(clinic);
   const {id} = await prescribe([AMOXICILLIN]);
   const counter = await openAtCounter(openAs, pharmacy);
-  await counter.page.route(`**/prescriptions/${id}`, () => {}, {times: 1});
+  await counter.page.route(reading(`/prescriptions/${id}`), () => {}, {times: 1});
   await expect(counter.text('Could not check for a cancellation')).toBeVisible({timeout: 10_000});
 
   await counter.page.context().setOffline(true);

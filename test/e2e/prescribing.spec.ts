@@ -7,7 +7,7 @@ import {
   startConsulting,
 } from '../support/consulting';
 import {consultationOn, openConsultation} from './consultation';
-import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
+import {expect, expectAccessible, expectActions, reading, test, WIDE} from './fixtures';
 
 const SUSPENSION = starterItem('Amoxicillin 250 mg/5 ml suspension');
 const FEVER = {name: 'Fever', items: [PARACETAMOL, CETIRIZINE, PANTOPRAZOLE]};
@@ -134,7 +134,7 @@ test('a whole repeat visit takes six actions, and nothing of it shows under the 
   const toOpen = screen.actions;
   await screen.tap(/^Repeat last/);
   const delayed = [];
-  await page.route(`**/prescriptions?patientId=${patient.id}*`, route => delayed.push(route));
+  await page.route(reading(`/prescriptions?patientId=${patient.id}`), route => delayed.push(route));
   await screen.tap('Finalise');
   expectActions('The last prescription again, sent', screen.actions - toOpen, 2);
   await expect.poll(() => delayed.length).toBeGreaterThan(0);

@@ -2,7 +2,7 @@ import {accountSteps, newEmail, newPhone} from '../server/accounts/accountSteps'
 import {PARACETAMOL, startConsulting} from '../support/consulting';
 import {startOrdering, upload} from '../support/ordering';
 import {visitPath} from './consultation';
-import {expect, expectAccessible, test} from './fixtures';
+import {expect, expectAccessible, reading, test} from './fixtures';
 import {enterTextedCode, mailedLink, userOn} from './userOn';
 
 test("a lab's open screens follow a rename and the doctor's reading, and an unlink empties them", async ({
@@ -23,7 +23,7 @@ test("a lab's open screens follow a rename and the doctor's reading, and an unli
   await desk.patch(`/patients/${patient.id}`, {name: 'Asha Rao'});
   await centre.sees('Asha Rao');
 
-  await centre.page.route('**/orders?*', route => route.abort());
+  await centre.page.route(reading('/orders?'), route => route.abort());
   await desk.delete(`/centres/${lab.centreId}`);
   await expect(centre.text('Asha Rao')).toBeHidden();
   await centre.page.unrouteAll();

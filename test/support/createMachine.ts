@@ -10,6 +10,12 @@ import {createStandInParts} from './createStandInParts';
 const overHttp = axios.getAdapter('fetch');
 const never = () => new Promise(() => {});
 
+/** A request as a line such as `GET /queue`, or one line for each read of a batch. */
+export const listRequested = ({method, url, params}) =>
+  (url === '/batch' ? JSON.parse(params.reads).map(read => read.url.split('?')[0]) : [url]).map(
+    path => `${method.toUpperCase()} ${path}`,
+  );
+
 /**
  * One computer or phone running the app's real data layer, with no screens. Its tabs share the disk,
  * the locks and the network; `network` decides what becomes of each request.
@@ -41,7 +47,7 @@ export const createMachine = server => {
       secureStore: mortal(own.parts.secureStore),
       storage: mortal(parts.storage),
       httpAdapter: whileAlive(async config => {
-        machine.requests.push(`${config.method.toUpperCase()} ${config.url}`);
+        machine.requests.push(...listRequested(config));
         if (!parts.isOnline.get()) {
           throw new Error('Network Error');
         }

@@ -81,6 +81,7 @@ const TEXT_BY_FIELD = {
   time: '10:00',
   from: '00:00',
   to: '24:00',
+  reads: JSON.stringify([{url: '/orders'}, {url: '/reports'}]),
 };
 
 const NUMBER_BY_FIELD = {amount: 100};

@@ -1,5 +1,6 @@
 import {rateLimits, sessions} from '../shared/access/tables';
 import {clearOrphans} from '../shared/files/clearOrphans';
+import {batchRoute} from '../shared/http/batchRoute';
 import type {Feature} from '../shared/http/route';
 import {idempotencyKeys} from '../shared/idempotency/tables';
 import {clearExpired} from '../shared/jobs/clearExpired';
@@ -85,6 +86,7 @@ export const REGISTRY: Registry = {
   listeners: FEATURES.flatMap(feature => feature.listeners ?? []),
 };
 export const DATA_MIGRATIONS = FEATURES.flatMap(feature => feature.dataMigrations ?? []);
-export const ROUTES = FEATURES.flatMap(feature => feature.routes);
+const FEATURE_ROUTES = FEATURES.flatMap(feature => feature.routes);
+export const ROUTES = [...FEATURE_ROUTES, batchRoute(FEATURE_ROUTES)];
 export const JOBS = FEATURES.flatMap(feature => feature.jobs ?? []);
 export const SWEEPS = FEATURES.flatMap(feature => feature.sweeps ?? []);

@@ -1,3 +1,4 @@
+import {selectReadsByFormerId} from '../../features/api/patients/selectPatients';
 import {selectQueuedPatientIds} from '../../features/api/queue/selectQueue';
 import {api, invalidateTags} from '../../features/cache/api';
 import {createReplyStore} from '../../features/cache/createReplyStore';
@@ -5,6 +6,7 @@ import {followCacheVersion} from '../../features/cache/followCacheVersion';
 import {formWanted} from '../../features/drafts/formsSlice';
 import {selectKeptForms} from '../../features/drafts/keptForms';
 import {persistDrafts} from '../../features/drafts/persistDrafts';
+import {createRefetcher} from '../../features/live/createRefetcher';
 import {startLiveUpdates} from '../../features/live/startLiveUpdates';
 import '../../features/localisation/addAllEnglish';
 import {openOutbox} from '../../features/outbox/openOutbox';
@@ -32,10 +34,16 @@ export const openMember = async (
     store.dispatch(api.util.resetApiState());
   });
   const replies = createReplyStore(versioned, cache, tags => store.dispatch(invalidateTags(tags)));
-  const {outbox, restore, sweepFiles} = openOutbox(scope);
+  const refetcher = createRefetcher(scope, replies, {
+    selectQueuedPatientIds,
+    selectReadsByFormerId,
+  });
+  const {outbox, restore, sweepFiles} = openOutbox(scope, refetcher);
   services.member = {
     cache,
+    http: scope.http,
     replies,
+    refetcher,
     outbox,
     vault: scope.vault,
     tagTypes: SUBJECTS.map(({tag}) => tag),
@@ -54,7 +62,7 @@ export const openMember = async (
     void outbox.sendNow();
     startIndexing(scope);
     startPrefetching(scope, SUBJECTS, selectQueuedPatientIds);
-    startLiveUpdates(scope, SUBJECTS, replies);
+    startLiveUpdates(scope, SUBJECTS, {replies, refetcher});
     void sweepFiles();
     void cache.removeOtherVersions().then(replies.prune);
   };

@@ -15,10 +15,10 @@ type CacheState = {
 
 export const baseQuery: BaseQueryFn<Read, unknown, ApiError, object, ReadMeta> = async (
   read,
-  {extra, signal, queryCacheKey = '', getState},
+  {extra, signal, forced, queryCacheKey = '', getState},
 ) => {
   const {http, member} = extra as Services;
-  const request = {...read, signal};
+  const request = {...read, signal, mayBeBatched: forced};
   try {
     if (!member || read.isPublic || read.wantsFile) {
       return {data: (await http(request)).data};

@@ -12,6 +12,8 @@ const HEAD_START_MS = 50;
 const STALE_HEAD_START_MS = 500;
 /** A disk that is busy saving a long list must not delay the request. */
 const DISK_TIMEOUT_MS = 300;
+/** The read that follows a saved copy comes well within this. */
+const FOLLOW_UP_MS = 1000;
 const MAX_IN_MEMORY = 400;
 const MAX_ON_DEVICE = 1500;
 
@@ -21,11 +23,20 @@ export type SaveOptions = {
   isSaved?: boolean;
   /** Gives the server no head start, unless the saved copy is stale. */
   showsSavedAtOnce?: boolean;
+  /** Every change to it has an event, so a patient's copy that none has outdated opens with no request. */
+  trustsEvents?: boolean;
 };
 
 type VersionedHttp = {http: Http; whenChecked: () => Promise<void> | undefined};
 type ReadOptions = SaveOptions & {isShown: boolean; isOnline: boolean};
 type SavedReply = {data: unknown; etag?: string; savedAt: number; checkedAt?: number};
+type Check = {answer: Promise<{data: unknown; isFromDevice: boolean}>; checkedAt: number};
+
+/** A bare type, as after a gap in the events, and a change to the patient put a copy in doubt too. */
+const withDoubts = (tags: readonly Tag[]) =>
+  tags.flatMap((tag): Tag[] =>
+    typeof tag === 'string' ? [tag] : [tag, tag.type, {type: 'Patient', id: tag.id}],
+  );
 
 /**
  * The last reply to each read, for conditional requests and for use offline. A reply's name ends
@@ -37,7 +48,11 @@ export const createReplyStore = (
   onPurge: (tags: readonly Tag[]) => void,
 ) => {
   const recent = new Map<string, SavedReply>();
+  /** Requests that a saved copy overtook. The read that follows takes their answer. */
+  const overtaken = new Map<string, Check>();
   const changedAt = new Map<string, number>();
+  /** Counts changes. `changedAt` and `checkedAt` are by this, since a clock can tie or go back. */
+  let now = 0;
 
   const remember = (name: string, reply: SavedReply) => {
     recent.delete(name);
@@ -60,12 +75,17 @@ export const createReplyStore = (
     onPurge(tags);
   };
 
-  /** A bare type, as from a poll, says only that something may have changed, and marks no copy. */
   const markStale = (tags: readonly Tag[]) =>
-    tags.forEach(tag => changedAt.set(tagToText(tag), Date.now()));
+    tags.forEach(tag => changedAt.set(tagToText(tag), ++now));
+
+  const hasChanged = (tags: readonly Tag[], since: number) =>
+    tags.some(tag => (changedAt.get(tagToText(tag)) ?? 0) > since);
+
+  const isCurrent = ({checkedAt}: {checkedAt?: number}, tags: readonly Tag[]) =>
+    checkedAt !== undefined && !hasChanged(withDoubts(tags), checkedAt);
 
   const headStartMs = ({tags = [], showsSavedAtOnce}: ReadOptions, checkedAt = 0) => {
-    if (tags.some(tag => (changedAt.get(tagToText(tag)) ?? 0) > checkedAt)) {
+    if (hasChanged(tags, checkedAt)) {
       return STALE_HEAD_START_MS;
     }
     return showsSavedAtOnce ? 0 : HEAD_START_MS;
@@ -81,16 +101,16 @@ export const createReplyStore = (
       // Lets the screen render first, since starting a request is slow.
       await pause();
     }
-    const checkedAt = Date.now();
-    const {status, data, etag} = await sendRead(http, {...request, etag: known?.etag}, tags).catch(
-      error => {
-        if (error.status === 403) {
-          // Access that has been revoked may cover other replies under the same tags.
-          void Promise.all([remove([name]), known && purge(tags)]);
-        }
-        throw error;
-      },
-    );
+    const checkedAt = now;
+    const mayBeBatched = request.mayBeBatched || known !== undefined;
+    const conditional = {...request, etag: known?.etag, mayBeBatched};
+    const {status, data, etag} = await sendRead(http, conditional, tags).catch(error => {
+      if (error.status === 403) {
+        // Access that has been revoked may cover other replies under the same tags.
+        void Promise.all([remove([name]), known && purge(tags)]);
+      }
+      throw error;
+    });
     const reply = status === 304 && known ? known : {data, etag, savedAt: Date.now()};
     if (isSaved && (reply !== known || !recent.has(name))) {
       cache.writeSoon(name, reply);
@@ -99,10 +119,20 @@ export const createReplyStore = (
     return {data: reply.data, isFromDevice: false};
   };
 
-  const readFromDisk = async (name: string) => (await cache.read<SavedReply>([name]))[0];
+  const readFromDisk = async (name: string) => {
+    const [saved] = await cache.read<SavedReply>([name]);
+    return saved && {...saved, checkedAt: undefined};
+  };
+
+  const keepOvertaken = (name: string, check: Check) => {
+    const forget = () => overtaken.get(name) === check && overtaken.delete(name);
+    overtaken.set(name, check);
+    check.answer.catch(forget);
+    setTimeout(forget, FOLLOW_UP_MS);
+  };
 
   const read = async (request: ApiRequest, options: ReadOptions) => {
-    const {tags = [], isSaved, isShown, isOnline} = options;
+    const {tags = [], isSaved, isShown, isOnline, trustsEvents} = options;
     const name =
       PREFIX +
       axios.getUri({url: request.path, params: request.params}) +
@@ -114,7 +144,16 @@ export const createReplyStore = (
     if (known && !recent.has(name)) {
       remember(name, known);
     }
-    const answer = fetchReply(name, request, options, known);
+    if (trustsEvents && request.params?.patientId && !isShown && known && isCurrent(known, tags)) {
+      return {data: known.data, isFromDevice: false};
+    }
+    const earlier = overtaken.get(name);
+    overtaken.delete(name);
+    const check =
+      earlier && isCurrent(earlier, tags)
+        ? earlier
+        : {checkedAt: now, answer: fetchReply(name, request, options, known)};
+    const {answer} = check;
     if (isShown || !isSaved) {
       return answer;
     }
@@ -124,10 +163,14 @@ export const createReplyStore = (
       return saved ? {data: saved.data, isFromDevice: true} : answer;
     };
     const waitMs = isOnline && headStartMs(options, known?.checkedAt);
-    return Promise.race([
+    const first = await Promise.race([
       answer.catch(error => (error.status === 403 ? Promise.reject(error) : fallBack())),
       waitMs ? pause(waitMs).then(fallBack) : fallBack(),
     ]);
+    if (first.isFromDevice) {
+      keepOvertaken(name, check);
+    }
+    return first;
   };
 
   /** Deletes the older half once the device has too many. */
@@ -144,7 +187,12 @@ export const createReplyStore = (
     await cache.remove(ages.slice(MAX_ON_DEVICE / 2).map(({name}) => name));
   };
 
-  return {read, markStale, purge, prune, clear: () => recent.clear()};
+  const clear = () => {
+    recent.clear();
+    overtaken.clear();
+  };
+
+  return {read, markStale, purge, prune, clear};
 };
 
 export type ReplyStore = ReturnType<typeof createReplyStore>;

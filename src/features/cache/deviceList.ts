@@ -16,7 +16,11 @@ export type Changes<Item> = {
   drops?: (cached: Item) => boolean;
 };
 
-type FetchChanges<Item> = (http: Http, since: Since | undefined) => Promise<Changes<Item>>;
+type FetchChanges<Item> = (
+  http: Http,
+  since: Since | undefined,
+  mayBeBatched: boolean,
+) => Promise<Changes<Item>>;
 
 const catchUp = async <Item extends Row>(
   fetchChanges: (since: Since | undefined) => Promise<Changes<Item>>,
@@ -64,8 +68,8 @@ export const deviceList = <Item extends Row>(
   structuralSharing: false,
   queryFn: async (_argument: void, {extra, getState, queryCacheKey = ''}: BaseQueryApi) => {
     try {
-      const {http, device} = extra as Services;
-      const {cache} = requireMember(extra as Services);
+      const {device} = extra as Services;
+      const {cache, http} = requireMember(extra as Services);
       const entry = (getState() as RootState).api.queries[queryCacheKey];
       const cached = entry?.data as DeviceList<Item> | undefined;
       const saved =
@@ -73,7 +77,10 @@ export const deviceList = <Item extends Row>(
       if (saved) {
         return {data: saved, meta: {isFromDevice: true}};
       }
-      const {list, change} = await catchUp(since => fetchChanges(http, since), cached, maxRows);
+      // Any page but the first of a refetch is long, and would delay the reads beside it.
+      const fetchPage = (since?: Since) =>
+        fetchChanges(http, since, !!cached && since === cached.since);
+      const {list, change} = await catchUp(fetchPage, cached, maxRows);
       if (list !== cached) {
         void device.tabs.withLock(name, () => saveList(cache, name, list, change));
       }

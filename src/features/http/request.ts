@@ -30,6 +30,8 @@ export type ApiRequest<Reply = unknown> = {
   doneAt?: string;
   /** A read that no screen is showing. */
   isCopy?: boolean;
+  /** A read that can wait a moment for others to travel with. See `batchReads`. */
+  mayBeBatched?: boolean;
   etag?: string;
   signal?: AbortSignal;
   /** Carries the reply's type. */

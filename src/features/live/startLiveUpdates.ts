@@ -1,66 +1,60 @@
+import axios from 'axios';
 import {millisecondsInMinute} from 'date-fns/constants';
 
-import {invalidateTags} from '../cache/api';
-import type {ReplyStore} from '../cache/createReplyStore';
-import {changeTags, type Tag, tagToText} from '../cache/tags';
+import type {EventType} from '../../../contract/schemas/events';
+import {changeTags} from '../cache/tags';
 import {clinicToday} from '../clock/serverTime';
 import {toRequest} from '../http/request';
-import {selectRefetchDelayFactor} from '../outbox/outboxSlice';
+import type {MemberServices} from '../redux/services';
 import type {MemberScope} from '../session/memberScope';
 import type {Subject} from '../subjects/defineSubject';
 import {followChanges, POLL_MS} from './followChanges';
 import {hasFailedReads} from './hasFailedReads';
 
-/** One write raises several events at once; a run of writes is refetched a few times a second. */
-const BATCH_MS = 10;
-const BURST_GAP_MS = 250;
 const DAY_CHECK_MS = 5000;
+const STREAM = toRequest('GET /events', {include: 'concerns'});
 
 /** Turns events and polls into refetches and purges, as each subject declares. */
 export const startLiveUpdates = (
   scope: MemberScope,
   subjects: readonly Subject[],
-  replies: ReplyStore,
+  {replies, refetcher}: Pick<MemberServices, 'replies' | 'refetcher'>,
 ) => {
   const {store, device, events, credentials, onClose} = scope;
   const {member, token} = credentials;
-  const staleTags = new Map<string, Tag>();
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let nextConcerns: string | undefined;
   let pollCount = 0;
 
-  const flush = () => {
-    timer = undefined;
-    if (staleTags.size > 0) {
-      timer = setTimeout(flush, BURST_GAP_MS * selectRefetchDelayFactor(store.getState()));
-      store.dispatch(invalidateTags([...staleTags.values()]));
-      staleTags.clear();
-    }
-  };
-
-  const refresh = (tag: Tag) => {
-    staleTags.set(tagToText(tag), tag);
-    timer ??= setTimeout(flush, BATCH_MS);
-  };
-
   const refreshMissed = (isDue: (subject: Subject) => boolean) => {
-    subjects.filter(isDue).forEach(({tag}) => refresh(tag));
+    refetcher.refresh(subjects.filter(isDue).map(({tag}) => tag));
     events.emit({type: 'missed'});
+  };
+
+  const handleEvent = (type: EventType, id: string, concerns?: string) => {
+    const types = subjects.filter(subject => subject.events.includes(type)).map(({tag}) => tag);
+    const patientTags = types.flatMap(tag => changeTags(tag, concerns ?? id));
+    refetcher.refresh(concerns ? patientTags : [...types, ...patientTags], concerns);
+    if (type === 'record.withdrawn') {
+      void replies.purge(patientTags);
+    }
+    events.emit({type, id});
   };
 
   const stop = followChanges(
     device,
-    {name: member.id, path: toRequest('GET /events', undefined).path, token},
+    {name: member.id, path: axios.getUri({url: STREAM.path, params: STREAM.params}), token},
     {
       onEvent: (type, id) => {
-        const tags = subjects.filter(subject => subject.events.includes(type)).map(({tag}) => tag);
-        const patientTags = tags.flatMap(tag => changeTags(tag, id));
-        [...tags, ...patientTags].forEach(refresh);
-        if (type === 'record.withdrawn') {
-          void replies.purge(patientTags);
+        const concerns = nextConcerns;
+        nextConcerns = type === 'next.concerns' ? id : undefined;
+        if (!nextConcerns) {
+          handleEvent(type, id, concerns);
         }
-        events.emit({type, id});
       },
-      onGap: () => refreshMissed(() => true),
+      onGap: () => {
+        nextConcerns = undefined;
+        refreshMissed(() => true);
+      },
       onPoll: () => {
         const isSlowDue = ++pollCount % (millisecondsInMinute / POLL_MS) === 0;
         refreshMissed(
@@ -84,6 +78,5 @@ export const startLiveUpdates = (
   onClose(() => {
     stop();
     clearInterval(dayTimer);
-    clearTimeout(timer);
   });
 };

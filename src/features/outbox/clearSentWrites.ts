@@ -1,5 +1,6 @@
-import {api, invalidateTags} from '../cache/api';
+import {api} from '../cache/api';
 import {isTransient, toApiError} from '../http/apiError';
+import type {Refetcher} from '../redux/services';
 import type {RootState} from '../redux/storeTypes';
 import type {MemberScope} from '../session/memberScope';
 import type {WriteLog} from './openWriteLog';
@@ -30,7 +31,7 @@ const hasFirstReadPending = (state: RootState) =>
   );
 
 /** Refetches what each sent write changed, and keeps the write until the cache shows it. */
-export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
+export const clearSentWrites = (scope: MemberScope, log: WriteLog, refetcher: Refetcher) => {
   const {store, onClose} = scope;
   const refreshedAt = new Map<string, number>();
   let cleared: QueuedWrite[] = [];
@@ -41,9 +42,12 @@ export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
     selectWrites(store.getState()).filter(write => write.status === status);
 
   const refresh = (writes: readonly QueuedWrite[]) => {
-    const tags = writes.flatMap(write => write.refreshes ?? []);
-    if (tags.length > 0) {
-      store.dispatch(invalidateTags(tags));
+    for (const {refreshes = [], isShownWhole} of writes) {
+      if (isShownWhole) {
+        refetcher.refreshLater(refreshes);
+      } else if (refreshes.length > 0) {
+        refetcher.refresh(refreshes);
+      }
     }
   };
 
@@ -86,7 +90,12 @@ export const clearSentWrites = (scope: MemberScope, log: WriteLog) => {
     }
   };
 
-  onClose(store.subscribe(checkSoon));
+  scope.listen({
+    // A sent write may stay for minutes, and typing meanwhile must not start a check.
+    predicate: (_action, state, before) =>
+      state.outbox !== before.outbox || state.api !== before.api || state.health !== before.health,
+    effect: checkSoon,
+  });
   onClose(() => {
     clearTimeout(checkTimer);
     erase();

@@ -3,6 +3,7 @@ import {v4 as newId} from 'uuid';
 import type {FileContent} from '../../shared/device/files';
 import {serverNow} from '../clock/serverTime';
 import {selectIsOffline} from '../redux/healthSlice';
+import type {Refetcher} from '../redux/services';
 import type {MemberScope} from '../session/memberScope';
 import {awaitAnswers} from './awaitAnswers';
 import {createSender} from './createSender';
@@ -15,11 +16,11 @@ import {removeUnusedFiles, saveFile} from './savedFile';
 import {needsAttention, type NewWrite, type Outbox, type Receipt} from './write';
 
 /** The one path that writes take, online or not. */
-export const openOutbox = (scope: MemberScope) => {
+export const openOutbox = (scope: MemberScope, refetcher: Refetcher) => {
   const {store, vault, signal} = scope;
   const log = openWriteLog(scope);
   const answers = awaitAnswers(scope);
-  const refresh = clearSentWrites(scope, log);
+  const refresh = clearSentWrites(scope, log, refetcher);
 
   const sendNow = createSender(scope, log, {
     onStall: answers.releaseAll,

@@ -82,6 +82,9 @@ export const selectListedWrites = createSelector([selectWrites], writes =>
   writes.filter(({title, status}) => title && status !== 'sent'),
 );
 
+export const selectIsSending = (state: State) =>
+  !state.outbox.isStalled && selectWrites(state).some(({status}) => status === 'waiting');
+
 const LONG_BACKLOG = 20;
 const BACKLOG_PATIENCE = 6;
 

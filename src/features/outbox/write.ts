@@ -18,6 +18,8 @@ export type WritePlan<Reply = unknown> = Pick<
   /** It waits behind any earlier write that creates one of these and needs attention. */
   needs?: readonly string[];
   refreshes?: readonly Tag[];
+  /** Its `pending` rule shows all that it changes, so its refetch can wait for another. */
+  isShownWhole?: boolean;
   /** "Check in Asha Rao". A write with no title is never listed, and is dropped if refused. */
   title?: Wording;
   /** What is not true yet: "Not in the queue yet". */

@@ -15,7 +15,8 @@ type Registration = {
 };
 
 /** Delivers new notices while the app is open: at once by the event stream, else by the poll. */
-export const createStreamPushChannel = ({device, http, events, session}: Services): PushChannel => {
+export const createStreamPushChannel = (services: Services): PushChannel => {
+  const {device, events, session} = services;
   const messages = createListeners<PushMessage>();
   let registration: Registration | undefined;
 
@@ -24,7 +25,10 @@ export const createStreamPushChannel = ({device, http, events, session}: Service
     if (!reader || reader.token !== session.getToken()) {
       return;
     }
-    const reply = await http({...NEWEST, etag: reader.etag}).catch(() => undefined);
+    const {http} = services.member ?? services;
+    const reply = await http({...NEWEST, etag: reader.etag, mayBeBatched: true}).catch(
+      () => undefined,
+    );
     if (reply?.status !== 200 || reader.token !== session.getToken()) {
       return;
     }

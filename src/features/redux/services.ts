@@ -2,7 +2,7 @@ import type {Session, SessionDetails} from '../../../contract/schemas/accounts';
 import type {EventType} from '../../../contract/schemas/events';
 import type {Device} from '../../shared/device/device';
 import type {createListeners} from '../../shared/device/subscriptions';
-import type {TagType} from '../cache/tags';
+import type {Tag, TagType} from '../cache/tags';
 import type {ApiError} from '../http/apiError';
 import type {ReplyStore} from '../cache/createReplyStore';
 import type {Http} from '../http/request';
@@ -13,9 +13,20 @@ import type {Vault} from '../storage/vault';
 /** The server's events, and `missed` after each reconnect and poll. */
 export type LiveEvent = {type: EventType | 'missed'; id?: string};
 
+export type Refetcher = {
+  /** `concerns` is the only patient, or the doctor of the only queue, that has changed. */
+  refresh: (tags: readonly Tag[], concerns?: string) => void;
+  /** For a change that the screen shows already. */
+  refreshLater: (tags: readonly Tag[]) => void;
+  /** Says that the screen shows only this patient and the doctor's own queue, until the result is called. */
+  focusOn: (patientId: string) => () => void;
+};
+
 export type MemberServices = {
   cache: ReadCache;
+  http: Http;
   replies: ReplyStore;
+  refetcher: Refetcher;
   outbox: Outbox;
   vault: Vault;
   tagTypes: readonly TagType[];

@@ -1,5 +1,6 @@
 import type {Member} from '../../../contract/schemas/accounts';
 import {createListeners} from '../../shared/device/subscriptions';
+import {batchReads} from '../http/batchReads';
 import type {Http} from '../http/request';
 import {storageFailed} from '../redux/healthSlice';
 import type {AppStore} from '../redux/storeTypes';
@@ -50,7 +51,7 @@ export const createMemberScope = (
     listen,
     onClose,
     reportFault,
-    http: memberHttp,
+    http: batchReads(memberHttp),
     /** Saves work that exists nowhere else, giving up the read cache if that makes room. */
     saveWork: (values: Record<string, unknown>) =>
       vault.write(values).catch(async error => {

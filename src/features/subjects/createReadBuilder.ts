@@ -91,11 +91,10 @@ export const createReadBuilder = (
       const read = build.query<DeviceList<Item>, void>({
         ...deviceList(
           name.slice('GET /'.length, -'/changes'.length),
-          async (http, since) =>
-            toChanges(
-              (await http({...toRequest(name, {since} as object as InputOf<Name>), isCopy: true}))
-                .data,
-            ),
+          async (http, since, mayBeBatched) => {
+            const request = toRequest(name, {since} as object as InputOf<Name>);
+            return toChanges((await http({...request, isCopy: true, mayBeBatched})).data);
+          },
           maxRows,
         ),
         providesTags: tagsFor([tag]),

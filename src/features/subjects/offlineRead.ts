@@ -38,7 +38,7 @@ const offlineRead =
 /** Stays in memory and is refetched on every change, as if it were on screen. */
 export const keepLive = offlineRead(true);
 
-/** Refetched only when its patient's records change, after an outage, and every few minutes. */
+/** Refetched only when an event names its patient, after an outage, and when events were missed. */
 export const prefetch = offlineRead(false);
 
 /** Makes a prefetch run again whenever the version that a list gives for its record changes. */

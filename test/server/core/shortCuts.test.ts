@@ -34,18 +34,23 @@ test('a write is undone when the audit entry that travels with its commit fails'
   expect((await desk.get('/patients')).items).toEqual([]);
 });
 
-test("a token link hears only of its own doctor's queue", async () => {
+test("a token link hears only of its own doctor's queue, and not of those who join behind it", async () => {
   const clinic = await server.createClinic();
   const colleague = await clinic.addMember({role: 'doctor', displayName: 'Doctor B'});
   const checkIn = async ({id: doctorId}) =>
     clinic.desk.post('/waitlist/checkin', {patientId: (await clinic.addPatient()).id, doctorId});
   const {linkKey} = await checkIn(clinic.doctor);
   const stream = await openEvents(server.url, null, `/tokens/${linkKey}/events`);
-  await checkIn(colleague);
-  await checkIn(clinic.doctor);
+  for (const doctor of [colleague, clinic.doctor]) {
+    await clinic.desk.patch(`/waitlist/${(await checkIn(doctor)).id}`, {status: 'removed'});
+  }
+  await clinic.desk.patch('/clinic', {name: 'Renamed'});
   await expect
     .poll(() => stream.events)
-    .toEqual([{type: 'waitlist.changed', id: clinic.doctor.id}]);
+    .toEqual([
+      {type: 'waitlist.changed', id: clinic.doctor.id},
+      {type: 'clinic.changed', id: clinic.id},
+    ]);
   stream.close();
 });
 

@@ -26,9 +26,9 @@ test('each folder in api/ is a registered subject', async () => {
 });
 
 test('each event that the server sends refreshes a subject, or the whole cache', () => {
-  expect(new Set(['cache.expired', ...SUBJECTS.flatMap(({events}) => events)])).toEqual(
-    new Set(EVENT_TYPES),
-  );
+  expect(
+    new Set(['cache.expired', 'next.concerns', ...SUBJECTS.flatMap(({events}) => events)]),
+  ).toEqual(new Set(EVENT_TYPES));
 });
 
 const startMerge = async () => {

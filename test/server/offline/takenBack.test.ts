@@ -8,6 +8,7 @@ import {reportsApi} from '../../../src/features/api/reports/reportsApi';
 import {pause} from '../../../src/features/clock/pause';
 import {takeBackup} from '../../support/backups';
 import {PARACETAMOL, startConsulting} from '../../support/consulting';
+import {listRequested} from '../../support/createMachine';
 import {startOrdering, upload} from '../../support/ordering';
 import {serverForFile} from '../../support/serverForFile';
 import {openDevice} from './openDevice';
@@ -116,9 +117,9 @@ test.each(Object.entries({unlinkedLab, unlinkedPharmacy, withdrawnReport}))(
 test('a reply that was on its way when access ended is not saved', async () => {
   const {device, read, input, path, takeBack} = await saveCopy(unlinkedLab);
   let lateReply;
-  device.machine.network = async ({url}, deliver) => {
+  device.machine.network = async (config, deliver) => {
     const reply = await deliver();
-    if (url === path) {
+    if (listRequested(config).includes(`GET ${path}`)) {
       lateReply ??= hear(device, takeBack).then(passEventsOn => passEventsOn());
       await lateReply;
     }

@@ -23,6 +23,7 @@ export const ALLOWED_CALLERS = {
   'POST /auth/password/reset': ANYONE,
   'GET /auth/session': ANY_SESSION,
   'POST /auth/switch': ANY_SESSION,
+  'GET /batch': MEMBERS,
   'GET /bills': [...TEAM, 'patient'],
   'POST /bills': TEAM,
   'GET /bills/:id': [...TEAM, 'patient'],

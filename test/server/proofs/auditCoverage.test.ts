@@ -12,6 +12,7 @@ import {accountSteps, newEmail, newPhone, PASSWORD} from '../accounts/accountSte
 /** The routes that may write, or name a patient, with no entry. */
 const UNLOGGED = {
   'GET /audit': 'It is the log',
+  'GET /batch': 'Each of its reads logs itself',
   'GET /inbox/prescriptions': 'Nothing clinical',
   'GET /notices': 'Nothing clinical',
   'GET /patients/:id/access': 'Nothing clinical',

@@ -1,4 +1,5 @@
 import {IDLE_LIMIT_MS, timesOutWhenIdle} from '../../../contract/rules/sessionLimits';
+import {ROLES} from '../../../contract/schemas/accounts';
 import {accessDenied, Refusal} from '../../../server/src/shared/refusals/Refusal';
 import {validate} from '../../../server/src/shared/refusals/validate';
 import {accountRoutes} from './accountRoutes';
@@ -21,8 +22,21 @@ const authorise = ({data, now, token}, roles) => {
   return session;
 };
 
+const answerBatch = async (moment, token, search) => {
+  authorise({...moment, token}, ROLES);
+  const items = [];
+  for (const {url} of JSON.parse(new URLSearchParams(search).get('reads'))) {
+    const {status, text: body} = await answer(moment, {method: 'GET', url, token});
+    items.push({status, body});
+  }
+  return {status: 200, text: JSON.stringify({items})};
+};
+
 const run = async (moment, {method, url, token, body, idempotencyKey}) => {
   const [path, search = ''] = url.split('?');
+  if (path === '/batch') {
+    return answerBatch(moment, token, search);
+  }
   const route = ROUTES[`${method} ${path.replace(ID, ':id')}`];
   if (!route) {
     throw new Refusal(404, 'route_unknown');

@@ -1,6 +1,7 @@
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {Work} from '../../shared/work/work';
 import {type DateNotice, notifyOfDate} from '../notices/notifyOfDate';
 import {findPatient} from '../patients/findPatient';
@@ -25,7 +26,12 @@ export const announceAppointment = (
 ) => {
   const {id, clinicId, patientId, date, time} = appointment;
   work.audit(`appointment.${verb}`, appointment, `${date} ${time}`);
-  work.emit('appointment.changed', id, toTeam(clinicId), toPatient(patientId));
+  work.emit(
+    'appointment.changed',
+    ofPatient({id, patientId}),
+    toTeam(clinicId),
+    toPatient(patientId),
+  );
   announceDay(work, appointment);
 };
 

@@ -2,6 +2,7 @@ import {formatMoney, sumAmounts} from '../../../../contract/rules/money/currency
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import {currencyOf} from '../../shared/currencyOf';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -30,7 +31,7 @@ export const announceBill = (
 ) => {
   const team = toTeam(bill.clinicId);
   work.audit(`bill.${verb}`, bill, detail);
-  work.emit('bill.changed', bill.id, team, toPatient(bill.patientId));
+  work.emit('bill.changed', ofPatient(bill), team, toPatient(bill.patientId));
   if (bill.date < clinicDay(work.actor.clinic.timezone, work.now).today) {
     work.emit('due.changed', bill.id, team);
   }

@@ -1,4 +1,5 @@
 import {toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import {type Feature, route} from '../../shared/http/route';
 import {factsChanged} from '../patients/hooks';
 import {addFromElsewhere, stopMedicine} from './changeMedicines';
@@ -25,7 +26,9 @@ export const chartFeature: Feature = {
   ],
   recordKinds: [conditionRecord, fromElsewhereRecord, stopRecord],
   listeners: [
-    factsChanged.listen((work, {id, clinicId}) => work.emit('chart.changed', id, toTeam(clinicId))),
+    factsChanged.listen((work, {id, clinicId}) =>
+      work.emit('chart.changed', ofPatient({id}), toTeam(clinicId)),
+    ),
   ],
   dataMigrations: [buildFirstMedicineLists],
 };

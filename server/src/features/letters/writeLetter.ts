@@ -4,6 +4,7 @@ import {and, eq} from 'drizzle-orm';
 import {letterPatientSchema, type SignLetterInput} from '../../../../contract/schemas/letters';
 import {expireCaches} from '../../shared/access/expireCaches';
 import {toMember, toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
@@ -17,7 +18,12 @@ import {type LetterRow, letters} from './tables';
 const announce = async (call: Call<'doctor'>, letter: LetterRow, verb: 'signed' | 'withdrawn') => {
   await letterChanged.run(call, letter);
   call.audit(`letter.${verb}`, letter);
-  call.emit('letter.changed', letter.id, toTeam(letter.clinicId), toPatient(letter.patientId));
+  call.emit(
+    'letter.changed',
+    ofPatient(letter),
+    toTeam(letter.clinicId),
+    toPatient(letter.patientId),
+  );
   return letter;
 };
 
@@ -42,7 +48,7 @@ export const signLetter = async (call: Call<'doctor'>, input: SignLetterInput) =
     .returning();
   if (letter) {
     // A listed visit says whether it has letters.
-    call.emit('visit.changed', visitId, toTeam(letter.clinicId));
+    call.emit('visit.changed', ofPatient({...letter, id: visitId}), toTeam(letter.clinicId));
     return announce(call, letter, 'signed');
   }
   const earlier = await scope.find(letters, and(eq(letters.id, id), eq(letters.visitId, visitId)));

@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'drizzle-orm';
 
+import {TEAM} from '../../../../contract/schemas/accounts';
 import {toSession} from '../../shared/events/audiences';
 import {readAudiences} from '../../shared/events/readAudiences';
 import {type Feature, route} from '../../shared/http/route';
@@ -11,12 +12,13 @@ const READY_WITHIN_MS = 3000;
 
 export const liveFeature: Feature = {
   routes: [
-    route('GET /events', async call =>
+    route('GET /events', async (call, {query}) =>
       call.services.hub.subscribe(call.http.env.outgoing, {
         tenant: call.services.tenant,
         owner: toSession(call.actor.sessionId),
         audiences: await readAudiences(call),
         sessionId: call.actor.sessionId,
+        hearsConcerns: query.include === 'concerns' && TEAM.some(role => role === call.actor.role),
       }),
     ),
     route('GET /healthz', () => OK),

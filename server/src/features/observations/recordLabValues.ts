@@ -8,6 +8,7 @@ import type {NewLabValue, RecordLabValuesInput} from '../../../../contract/schem
 import {clinicScope} from '../../shared/access/accessScope';
 import {summariseRecords} from '../../shared/audit/auditRead';
 import {toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {TeamCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -34,7 +35,12 @@ export const announceLabValues = async (
   if (first) {
     const {clinicId, patientId} = first;
     work.audit(`labValue.${verb}`, summariseRecords(first, rows));
-    work.emit('observation.changed', patientId, toTeam(clinicId), toPatient(patientId));
+    work.emit(
+      'observation.changed',
+      ofPatient({id: patientId}),
+      toTeam(clinicId),
+      toPatient(patientId),
+    );
     await factsChanged.run(work, {id: patientId, clinicId});
   }
 };

@@ -2,6 +2,7 @@ import {and, eq} from 'drizzle-orm';
 
 import {NO_MEASURES, type RecordVitalsInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {clinicDay} from '../../shared/time/clinicTime';
@@ -15,8 +16,7 @@ const announce = async (
   row: typeof vitals.$inferSelect,
 ) => {
   call.audit(`vitals.${action}`, row);
-  call.emit('visit.changed', row.id, toTeam(row.clinicId));
-  call.emit('danger.changed', row.patientId, toTeam(row.clinicId));
+  call.emit('danger.changed', ofPatient({id: row.patientId}), toTeam(row.clinicId));
   await factsChanged.run(call, {id: row.patientId, clinicId: row.clinicId});
   return row;
 };

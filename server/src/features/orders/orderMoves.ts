@@ -5,6 +5,7 @@ import {
   type OrderStatus,
 } from '../../../../contract/schemas/orders';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
@@ -30,7 +31,13 @@ export const centreAudiences = (order: Order) =>
 export const announceOrder = (work: Work, order: Order, action: OrderStatus | 'reopened') => {
   const {id, clinicId, patientId} = order;
   work.audit(`order.${action}`, order);
-  work.emit('order.changed', id, toTeam(clinicId), toPatient(patientId), ...centreAudiences(order));
+  work.emit(
+    'order.changed',
+    ofPatient({id, patientId}),
+    toTeam(clinicId),
+    toPatient(patientId),
+    ...centreAudiences(order),
+  );
 };
 
 export const notifyCentre = (work: Work, order: Order, kind: 'orderPlaced' | 'orderCancelled') =>

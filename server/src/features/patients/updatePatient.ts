@@ -4,6 +4,7 @@ import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 import {searchKeysOf} from '../../../../contract/rules/patients/searchKeys';
 import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
 import {toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import type {Work} from '../../shared/work/work';
 import {replaceSoundKeys} from './soundKeyRows';
@@ -54,7 +55,14 @@ export const updatePatient = async (
   if (before) {
     await replaceSoundKeys(scope, before, patient);
   }
-  work.emit('patient.changed', id, toTeam(clinicId), toPatient(id));
+  // Any other change may bear on a safety check, so no device puts off fetching it.
+  const isOnlyVisitDate = Object.keys(changes).join() === 'lastVisitDate';
+  work.emit(
+    'patient.changed',
+    isOnlyVisitDate ? ofPatient({id}) : id,
+    toTeam(clinicId),
+    toPatient(id),
+  );
   return patient;
 };
 

@@ -1,4 +1,5 @@
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {Work} from '../../shared/work/work';
 import type {PrescriptionRow} from './tables';
 
@@ -15,6 +16,11 @@ export const patientAndPharmacy = (row: Row) => [
 
 /** Tells every open screen that shows a finalised prescription to fetch it again. */
 export const announcePrescription = (work: Work, row: Row) => {
-  work.emit('prescription.changed', row.id, toTeam(row.clinicId), ...patientAndPharmacy(row));
-  work.emit('chart.changed', row.patientId, toTeam(row.clinicId));
+  work.emit(
+    'prescription.changed',
+    ofPatient(row),
+    toTeam(row.clinicId),
+    ...patientAndPharmacy(row),
+  );
+  work.emit('chart.changed', ofPatient({id: row.patientId}), toTeam(row.clinicId));
 };

@@ -1,6 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
 import {toMember} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {Call} from '../../shared/http/call';
 import {refuseInState} from './refuseInState';
 import {prescriptions} from './tables';
@@ -13,6 +14,6 @@ export const discardDraft = async (call: Call<'doctor'>, id: string) => {
   }
   await call.scope.delete(prescriptions, isOwn);
   call.audit('prescription.discarded', row);
-  call.emit('prescription.changed', id, toMember(row.doctorId));
+  call.emit('prescription.changed', ofPatient(row), toMember(row.doctorId));
   return undefined;
 };

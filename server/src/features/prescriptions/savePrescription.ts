@@ -7,6 +7,7 @@ import {isSameMedicine} from '../../../../contract/rules/safety/checkUndispensed
 import type {CheckedItem} from '../../../../contract/rules/safety/exposure';
 import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
 import {toMember} from '../../shared/events/audiences';
+import {exceptWriter, ofPatient} from '../../shared/events/changed';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
@@ -64,10 +65,12 @@ const answerSent = (call: Call, row: PrescriptionRow) => {
 };
 
 const answerDraft = (call: Call, row: PrescriptionRow) => {
-  call.emit('prescription.changed', row.id, toMember(row.doctorId));
+  const [changed, doctor] = [ofPatient(row), toMember(row.doctorId)];
   if (row.heldWarnings.length === 0) {
+    call.emit('prescription.changed', exceptWriter(call, changed), doctor);
     return presentPrescription(call, row, 'drafted');
   }
+  call.emit('prescription.changed', changed, doctor);
   const current = presentCurrent(call, row, 'held');
   return new Refusal(409, 'warnings_unconfirmed', {warnings: row.heldWarnings, current});
 };

@@ -1,7 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
-import {toWaitingRoom, toTeam} from '../../shared/events/audiences';
+import {toBoards, toTeam, toWaitingRoom} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import type {Work} from '../../shared/work/work';
 import type {PatientRow} from '../patients/tables';
@@ -13,16 +13,25 @@ export type EntryVerb = AuditVerbs['waitEntry'];
 type EntryKeys = Pick<EntryRow, 'id' | 'clinicId' | 'doctorId' | 'patientId'>;
 
 /** The team is told which entry changed; the waiting room only whose queue. */
-const emitChange = (work: Work, {id, clinicId, doctorId}: EntryKeys) => {
-  work.emit('waitlist.changed', id, toTeam(clinicId));
-  work.emit('waitlist.changed', doctorId, toWaitingRoom(clinicId));
+const emitChange = (
+  work: Work,
+  {id, clinicId, doctorId}: EntryKeys,
+  toWatchers = toWaitingRoom,
+) => {
+  work.emit('waitlist.changed', {id, concerns: doctorId}, toTeam(clinicId));
+  work.emit('waitlist.changed', doctorId, toWatchers(clinicId));
 };
 
 /** Every change to an entry ends here. */
 export const announceEntry = (work: Work, entry: EntryKeys, verb: EntryVerb) => {
   work.audit(`waitEntry.${verb}`, entry);
-  emitChange(work, entry);
+  // Someone who joins at the end changes nothing on the token links of those ahead.
+  emitChange(work, entry, verb === 'checkedIn' ? toBoards : toWaitingRoom);
 };
+
+/** For a new entry that changes the wait of those who were there before it. */
+export const announcePlace = (work: Work, {clinicId, doctorId}: EntryKeys) =>
+  work.emit('waitlist.changed', doctorId, toWaitingRoom(clinicId));
 
 /** Entries show the patient's name and age, so an edit changes them too. */
 export const announceEntriesOf = async (call: Call, patient: PatientRow) => {

@@ -7,6 +7,7 @@ import type {WaitEntry} from '../../../../contract/schemas/queue';
 import {clinicWide} from '../../shared/access/access';
 import {preparedSql} from '../../shared/access/prepared';
 import {toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {ClinicCall} from '../../shared/http/call';
 import {labValues} from '../observations/tables';
 import {patientRecord} from '../patients/record';
@@ -123,7 +124,7 @@ export const appendEntry = async (call: ClinicCall, newEntry: NewEntry) => {
   announceEntry(call, entry, 'checkedIn');
   // A recent value may be critical, and would mark the new row.
   if (outcome.hasLabValues) {
-    call.emit('danger.changed', entry.patientId, toTeam(clinicId));
+    call.emit('danger.changed', ofPatient({id: entry.patientId}), toTeam(clinicId));
   }
   await entryStatusChanged.run(call, {entries: [entry]});
   if (clinic.tokenSms) {

@@ -5,6 +5,7 @@ import type {WaitEntry} from '../../../../contract/schemas/queue';
 import {clinicScope} from '../../shared/access/accessScope';
 import type {ClinicCall} from '../../shared/http/call';
 import {readActiveEntries} from './activeEntries';
+import {announcePlace} from './announceEntry';
 import {NEAR_FRONT_AHEAD} from './entries';
 import {saveOrder} from './reorderEntry';
 import {waitEntries} from './tables';
@@ -23,6 +24,7 @@ export const placeEntry = async (call: ClinicCall, entry: WaitEntry, bookedFor?:
     await saveOrder(scope, queue, entry.id, next.id);
   }
   if (next || bookedFor) {
+    announcePlace(call, entry);
     await scope.update(waitEntries, entry.id, {
       bookedFor,
       wasToldTwoAhead: peopleAhead <= NEAR_FRONT_AHEAD && !isEarly({bookedFor}, call.now),

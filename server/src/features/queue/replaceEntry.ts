@@ -1,4 +1,4 @@
-import {toLink} from '../../shared/events/audiences';
+import {toLink, toWaitingRoom} from '../../shared/events/audiences';
 import type {ClinicCall} from '../../shared/http/call';
 import type {EntryRow} from './entries';
 import {waitEntries} from './tables';
@@ -10,5 +10,6 @@ export const replaceEntry = async (
   by: Pick<EntryRow, 'id' | 'doctorId'>,
 ) => {
   await call.scope.update(waitEntries, id, {replacedById: by.id});
-  call.emit('waitlist.changed', by.doctorId, toLink(id));
+  // A link that led to this entry from an earlier one hears only through the waiting room.
+  call.emit('waitlist.changed', by.doctorId, toLink(id), toWaitingRoom(call.actor.clinicId));
 };

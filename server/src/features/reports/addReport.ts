@@ -3,6 +3,7 @@ import type {Order} from '../../../../contract/schemas/orders';
 import type {OutsideReportInput, ResultInput} from '../../../../contract/schemas/reports';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {StoredFile} from '../../shared/files/storedFiles';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
@@ -31,7 +32,7 @@ const insertReport = async (call: Call, fields: NewReport, {claim, ...file}: Acc
   const centreAudiences = row.centreId ? [toCentre(row.centreId)] : [];
   call.emit(
     'report.resulted',
-    row.id,
+    ofPatient(row),
     toTeam(row.clinicId),
     toPatient(row.patientId),
     ...centreAudiences,

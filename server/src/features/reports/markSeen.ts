@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 
 import {clinicScope} from '../../shared/access/accessScope';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {Work} from '../../shared/work/work';
 import {centreLinks} from '../centres/tables';
 import {type ReportRow, reports} from './tables';
@@ -13,7 +14,7 @@ export const markSeen = async (work: Work, report: ReportRow) => {
   const links = await scope.select(centreLinks, sql`${centreLinks.centreId} = ${report.centreId}`);
   work.emit(
     'order.changed',
-    report.orderId ?? report.id,
+    ofPatient({...report, id: report.orderId ?? report.id}),
     toTeam(report.clinicId),
     toPatient(report.patientId),
     ...links.map(({centreId}) => toCentre(centreId)),

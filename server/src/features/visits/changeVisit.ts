@@ -3,6 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import {mergeNotes} from '../../../../contract/rules/visits/mergeNotes';
 import type {ChangeVisitInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
+import {exceptWriter, ofPatient} from '../../shared/events/changed';
 import type {Call} from '../../shared/http/call';
 import {wasQueued} from '../../shared/time/readDoneAt';
 import {lockPatients} from '../patients/takeNumbers';
@@ -40,7 +41,7 @@ export const changeVisit = async (call: Call<'doctor'>, id: string, input: Chang
     await scope.update(visits, isOwn, changes);
     visit = {...visit, ...changes};
     call.audit(visit.amendedAt ? 'visit.amended' : 'visit.edited', visit);
-    call.emit('visit.changed', id, toTeam(actor.clinicId));
+    call.emit('visit.changed', exceptWriter(call, ofPatient(visit)), toTeam(actor.clinicId));
   }
   if (isNewDiagnosis) {
     await diagnosisChanged.run(call, visit);

@@ -1,6 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
 import {toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {TeamCall} from '../../shared/http/call';
 import {recordLastVisit} from '../patients/updatePatient';
 import {visitFinished} from './hooks';
@@ -16,7 +17,7 @@ export const finishVisit = async (call: TeamCall, id: string) => {
   if (finished) {
     await recordLastVisit(call, {id: finished.patientId, clinicId: actor.clinicId}, finished.date);
     call.audit('visit.finished', finished);
-    call.emit('visit.changed', id, toTeam(actor.clinicId));
+    call.emit('visit.changed', ofPatient(finished), toTeam(actor.clinicId));
     await visitFinished.run(call, {visitId: id, visit: finished});
   }
   return finished;

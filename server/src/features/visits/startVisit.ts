@@ -3,6 +3,7 @@ import {and, eq} from 'drizzle-orm';
 
 import type {StartVisitInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {TeamCall} from '../../shared/http/call';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {findPatient} from '../patients/findPatient';
@@ -23,7 +24,7 @@ export const startVisit = async (call: TeamCall, input: StartVisitInput & {docto
     .returning();
   if (started) {
     call.audit('visit.started', started);
-    call.emit('visit.changed', id, toTeam(actor.clinicId));
+    call.emit('visit.changed', ofPatient(started), toTeam(actor.clinicId));
     return started;
   }
   const isSame = and(eq(visits.patientId, patientId), eq(visits.doctorId, doctorId));

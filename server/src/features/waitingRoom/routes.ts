@@ -1,4 +1,4 @@
-import {toLink, toWaitingRoom} from '../../shared/events/audiences';
+import {toBoards, toLink, toWaitingRoom} from '../../shared/events/audiences';
 import type {PublicCall} from '../../shared/http/call';
 import {type Feature, route} from '../../shared/http/route';
 import {databaseRestored} from '../../shared/restore/noticeRestore';
@@ -21,11 +21,12 @@ const followWaitingRoom = (
     doctorId,
     endsAt,
   }: {id: string; clinicId: string; doctorId?: string; endsAt?: Date},
+  audiences = [toWaitingRoom],
 ) =>
   services.hub.subscribe(http.env.outgoing, {
     tenant: `clinic:${clinicId}`,
     owner: toLink(id),
-    audiences: [toWaitingRoom(clinicId)],
+    audiences: audiences.map(to => to(clinicId)),
     doctorId,
     endsAt,
   });
@@ -41,7 +42,7 @@ export const waitingRoomFeature: Feature = {
       readWaitingRoom(call, (await findDisplayLink(call, params.key)).clinicId),
     ),
     route('GET /displays/:key/events', async (call, {params}) =>
-      followWaitingRoom(call, await findDisplayLink(call, params.key)),
+      followWaitingRoom(call, await findDisplayLink(call, params.key), [toWaitingRoom, toBoards]),
     ),
     route('GET /display-links', listDisplayLinks),
     route('POST /display-links', (call, {body}) => createDisplayLink(call, body.name)),

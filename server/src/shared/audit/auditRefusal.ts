@@ -3,7 +3,6 @@ import * as z from 'zod';
 
 import {idInput} from '../../../../contract/schemas/common';
 import type {Caller} from '../access/actor';
-import type {Http} from '../http/call';
 import {type AuditedKind, keyColumns} from '../records/recordKind';
 import type {Services} from '../services';
 import {saveEffects} from '../work/saveEffects';
@@ -16,10 +15,10 @@ export const auditRefusal = async (
   services: Services,
   kind: AuditedKind,
   caller: Caller,
-  http: Http,
+  askedId: string | undefined,
 ) => {
   const {unscopedDb} = services;
-  const id = optionalId.parse(http.req.param('id') ?? http.req.query('patientId'));
+  const id = optionalId.parse(askedId);
   if (!id) {
     return;
   }

@@ -29,6 +29,8 @@ type Subscription = {
    * the owner means that its patient has changed queue, and lifts this.
    */
   doctorId?: string;
+  /** Gets `next.concerns`, which names patients. */
+  hearsConcerns?: boolean;
 };
 
 type Stream = Subscription & {response: ServerResponse; freeSlot: () => void};
@@ -58,11 +60,11 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
     response.writableLength > MAX_UNREAD_BYTES ? response.destroy() : response.write(text);
 
   // Ten thousand writes in one go would delay every request for almost half a second.
-  const sendToAll = async (recipients: Iterable<Stream>, text: string) => {
+  const sendToAll = async (recipients: Iterable<Stream>, textFor: (stream: Stream) => string) => {
     let sent = 0;
     for (const stream of recipients) {
       if (streams.has(stream)) {
-        send(stream, text);
+        send(stream, textFor(stream));
       }
       if (++sent % WRITES_AT_ONCE === 0) {
         await nextTurn();
@@ -78,14 +80,18 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
       recipients.forEach(close);
       return;
     }
-    const concerns = ({doctorId}: Stream) =>
-      broadcast.type !== 'waitlist.changed' || !doctorId || doctorId === broadcast.id;
+    const {type, id, concerns, except} = broadcast;
+    const isFor = ({owner, doctorId}: Stream) =>
+      owner !== except && (type !== 'waitlist.changed' || !doctorId || doctorId === id);
     for (const stream of recipients) {
       if (stream.doctorId && broadcast.to.includes(stream.owner)) {
         stream.doctorId = undefined;
       }
     }
-    void sendToAll([...recipients].filter(concerns), frame(broadcast.type, {id: broadcast.id}));
+    const event = frame(type, {id});
+    // In one write, so that nothing comes between the two.
+    const pair = concerns ? frame('next.concerns', {id: concerns}) + event : event;
+    void sendToAll([...recipients].filter(isFor), stream => (stream.hearsConcerns ? pair : event));
   };
 
   // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.
@@ -108,7 +114,7 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
   };
 
   const heartbeat = setInterval(() => {
-    void sendToAll(streams, HEARTBEAT);
+    void sendToAll(streams, () => HEARTBEAT);
     void listener.probe();
     closeExpired().catch(closeAll);
   }, HEARTBEAT_MS);

@@ -3,11 +3,14 @@ import pg from 'pg';
 import type {EventType} from '../../../../contract/schemas/events';
 import {CONNECT_TIMEOUT_MS} from '../database/connect';
 import type {Audience} from './audiences';
+import type {Changed} from './changed';
 
 export const EVENT_CHANNEL = 'turnwell_events';
 const RETRY_MS = 500;
 
-export type Broadcast = {to: Audience[]} & ({type: EventType; id: string} | {type: 'close'});
+export type Broadcast = {to: Audience[]} & (
+  ({type: EventType; id: string} & Partial<Changed>) | {type: 'close'}
+);
 
 type Listener = {onBroadcast: (broadcast: Broadcast) => void; onLost: () => void};
 

@@ -32,15 +32,19 @@ const readJson = async (http: Http): Promise<unknown> => {
   }
 };
 
+export const validateAddress = (route: Route, params: unknown, query: unknown) => ({
+  params: route.params && validate(compiled(route.params), params),
+  query: route.query && validate(compiled(route.query), query),
+});
+
 export const readInput = async (
   route: Route,
   http: Http,
   fileMemory?: ArrayBuffer,
 ): Promise<RouteInput> => {
-  const params = route.params && validate(compiled(route.params), readParams(http));
-  const query = route.query && validate(compiled(route.query), readQuery(http));
+  const address = validateAddress(route, readParams(http), readQuery(http));
   const upload = fileMemory && (await readUpload(http.env.incoming, fileMemory));
   const body =
     route.body && validate(compiled(route.body), upload?.fields ?? (await readJson(http)));
-  return {params, query, body, file: upload?.file};
+  return {...address, body, file: upload?.file};
 };

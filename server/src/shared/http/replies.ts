@@ -4,9 +4,14 @@ import {type Route, WithStatus} from './route';
 
 export type JsonReply = {status: number; body: string | null};
 
+export const toRefusalReply = ({status, body}: Refusal): JsonReply => ({
+  status,
+  body: JSON.stringify(body),
+});
+
 export const toJsonReply = ({reply, status}: Route, result: unknown): JsonReply => {
   if (result instanceof Refusal) {
-    return {status: result.status, body: JSON.stringify(result.body)};
+    return toRefusalReply(result);
   }
   if (typeof reply !== 'object') {
     return {status: status ?? 204, body: null};

@@ -84,6 +84,12 @@ export const route = <Name extends EndpointName, Before = undefined>(
   } as unknown as Route;
 };
 
+const hasParameter = ({path}: Route) => Number(path.includes(':'));
+
+/** Fixed paths go first, so that `/patients/changes` is never taken for a patient's ID. */
+export const inMatchingOrder = (routes: Route[]) =>
+  routes.toSorted((a, b) => hasParameter(a) - hasParameter(b));
+
 export type Feature = {
   routes: Route[];
   jobs?: Job<never>[];

@@ -1,8 +1,9 @@
+import type {BatchedRead} from '../../../../contract/schemas/batch';
 import {digest} from '../access/secrets';
 import {auditRead, type ReadRecord} from '../audit/auditRead';
 import {type Effects, saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';
-import {jsonResponse, toJsonReply} from './replies';
+import {type JsonReply, jsonResponse, toJsonReply} from './replies';
 import {type Request, runBefore, startCall} from './startCall';
 
 const recordsIn = (result: ReadRecord | {items: ReadRecord[]}) =>
@@ -23,10 +24,10 @@ const logSearch = ({services, actor}: Request, clinicId: string, text: string) =
   return saveEffects(services.unscopedDb, effects);
 };
 
-/** Nothing is returned until its audit entries are stored; an unchanged poll returns and logs nothing. */
-export const runRead = async (request: Request) => {
-  const {route, http, services, actor, input} = request;
-  const {'if-none-match': knownTag, 'x-purpose': purpose} = http.env.incoming.headers;
+type Conditions = Omit<BatchedRead, 'url'>;
+
+const handleRead = async (request: Request, knownTag?: string) => {
+  const {route, services, actor, input} = request;
   const before = await runBefore(request);
   const {call, effects} = startCall(request, services.unscopedDb);
   const searchText = route.searchText?.(input);
@@ -37,15 +38,21 @@ export const runRead = async (request: Request) => {
     route.handle(call, {...input, before}),
     !knownTag && saveSearch(),
   ]);
-  if (typeof route.reply === 'string') {
-    await saveEffects(services.unscopedDb, effects);
-    return result as Response;
-  }
+  return {call, effects, result, searchText, saveSearch};
+};
+
+/** A JSON reply, with the effects to store before it is returned. An unchanged one has none. */
+export const answerRead = async (
+  request: Request,
+  {etag: knownTag, isCopy}: Conditions,
+): Promise<JsonReply & {etag: string; effects?: Effects}> => {
+  const {route} = request;
+  const {call, effects, result, searchText, saveSearch} = await handleRead(request, knownTag);
   const reply = toJsonReply(route, result);
   const etag = `"${digest(reply.body ?? '')}"`;
   // A proxy that compresses replies marks the tag as weak, so it is looked for, not compared.
   if (knownTag?.includes(etag)) {
-    return jsonResponse({status: 304, body: null}, {etag});
+    return {status: 304, body: null, etag};
   }
   if (knownTag) {
     await saveSearch();
@@ -53,6 +60,21 @@ export const runRead = async (request: Request) => {
   if (route.reads && !searchText && reply.status < 400) {
     auditRead(call, route.reads, recordsIn(result as ReadRecord));
   }
-  await saveEffects(services.unscopedDb, purpose === 'copy' ? asCopy(effects) : effects);
-  return jsonResponse(reply, {etag});
+  return {...reply, etag, effects: isCopy ? asCopy(effects) : effects};
+};
+
+/** Nothing is returned until its audit entries are stored; an unchanged poll returns and logs nothing. */
+export const runRead = async (request: Request) => {
+  const {route, http, services} = request;
+  const {'if-none-match': knownTag, 'x-purpose': purpose} = http.env.incoming.headers;
+  if (typeof route.reply === 'string') {
+    const {effects, result} = await handleRead(request);
+    await saveEffects(services.unscopedDb, effects);
+    return result as Response;
+  }
+  const answer = await answerRead(request, {etag: knownTag, isCopy: purpose === 'copy'});
+  if (answer.effects) {
+    await saveEffects(services.unscopedDb, answer.effects);
+  }
+  return jsonResponse(answer, {etag: answer.etag});
 };

@@ -1,8 +1,5 @@
 import {CACHE_VERSION_HEADER} from '../../../../contract/cacheVersion';
-import type {Caller} from '../access/actor';
-import {auditRefusal} from '../audit/auditRefusal';
 import {tenantOf} from '../fairness/tenant';
-import {accessDenied, Refusal} from '../refusals/Refusal';
 import {noticeRestore} from '../restore/noticeRestore';
 import type {Services} from '../services';
 import {clientAddress} from './clientAddress';
@@ -12,10 +9,7 @@ import type {Http} from './call';
 import type {Route} from './route';
 import {runRead} from './runRead';
 import {runWrite} from './runWrite';
-
-const mayCall = ({allow, adminOnly}: Route, caller: Caller) =>
-  (typeof allow === 'string' || (caller.role !== null && allow.includes(caller.role))) &&
-  (!adminOnly || caller.isAdmin);
+import {withGuard} from './withGuard';
 
 /** Guard, validator, handler. */
 export const serveRoute = (route: Route, shared: Services) => async (http: Http) => {
@@ -38,15 +32,9 @@ export const serveRoute = (route: Route, shared: Services) => async (http: Http)
     const request = {route, http, services, actor, input: await readInput(route, http, fileMemory)};
     return route.method === 'get' ? runRead(request) : runWrite(request);
   };
-  try {
-    if (actor && !mayCall(route, actor)) {
-      throw accessDenied();
-    }
-    return await (route.upload ? inUploadSlot(tenant, http, route.upload.maxBytes, run) : run());
-  } catch (error) {
-    if (actor && route.auditRefusals && error instanceof Refusal && error.status === 403) {
-      await auditRefusal(services, route.auditRefusals, actor, http);
-    }
-    throw error;
-  }
+  return withGuard(
+    {route, services, actor},
+    () => http.req.param('id') ?? http.req.query('patientId'),
+    () => (route.upload ? inUploadSlot(tenant, http, route.upload.maxBytes, run) : run()),
+  );
 };

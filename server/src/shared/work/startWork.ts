@@ -24,7 +24,12 @@ export const startWork = (
     doneAt: doneAt ?? at,
     audit: (action, {id: entityId, clinicId, patientId, recordCount, actor}, detail) =>
       effects.audits.push({action, entityId, clinicId, patientId, detail, recordCount, ...actor}),
-    emit: (type, id, ...to) => effects.broadcasts.push({type, id, to}),
+    emit: (type, changed, ...to) =>
+      effects.broadcasts.push({
+        type,
+        to,
+        ...(typeof changed === 'string' ? {id: changed} : changed),
+      }),
     closeStreams: audience => effects.broadcasts.push({type: 'close', to: [audience]}),
     notify: (kind, {id: subjectId, clinicId, patientId}, to, values = {}) => {
       for (const audience of to) {

@@ -3,6 +3,7 @@ import type {EventType} from '../../../../contract/schemas/events';
 import type {NoticeKind} from '../../../../contract/schemas/notices';
 import type {Database} from '../database/connect';
 import type {Audience} from '../events/audiences';
+import type {Changed} from '../events/changed';
 import type {Job} from '../jobs/job';
 import type {Services} from '../services';
 
@@ -31,7 +32,7 @@ export type Work = {
   /** When the user did it. Earlier than `at` only for a write that waited on a device. */
   doneAt: string;
   audit: (action: AuditAction, record: Audited, detail?: string) => void;
-  emit: (type: EventType, id: string, ...to: Audience[]) => void;
+  emit: (type: EventType, changed: string | Changed, ...to: Audience[]) => void;
   closeStreams: (audience: Audience) => void;
   /** Gives each audience a notice that opens the record, and pushes it to open apps. */
   notify: (kind: NoticeKind, record: NoticeSubject, to: Audience[], values?: NoticeValues) => void;

@@ -8,7 +8,7 @@ export const chartApi = defineSubject({
   events: ['chart.changed', 'order.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read}) => ({
-    chart: read('GET /chart', {showsSavedAtOnce: true}),
+    chart: read('GET /chart', {showsSavedAtOnce: true, trustsEvents: true}),
     conditionHistory: read('GET /conditions/:id/history'),
   }),
   // The next patient's is in memory, so that it shows in the first frame.

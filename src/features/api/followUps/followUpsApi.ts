@@ -11,7 +11,7 @@ export const followUpsApi = defineSubject({
   tag: 'FollowUp',
   events: ['followup.changed', 'appointment.changed', ...RECORD_EVENTS],
   polling: 'fast',
-  reads: ({pagedRead}) => ({followUps: pagedRead('GET /followups')}),
+  reads: ({pagedRead}) => ({followUps: pagedRead('GET /followups', {trustsEvents: true})}),
   offline: ({followUps}, patientIds) => ({
     doctor: patientIds.map((patientId, position) =>
       prefetch(followUps, {view: 'active', patientId}, position),

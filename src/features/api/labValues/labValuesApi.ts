@@ -12,7 +12,10 @@ export const labValuesApi = defineSubject({
   events: ['observation.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
-    labValues: pagedRead('GET /observations', {input: {include: 'errors', limit: PAGE_LIMIT}}),
+    labValues: pagedRead('GET /observations', {
+      input: {include: 'errors', limit: PAGE_LIMIT},
+      trustsEvents: true,
+    }),
     reportValues: read('GET /reports/:id/observations'),
     labValueHistory: read('GET /observations/:id/history'),
   }),

@@ -2,6 +2,7 @@ import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import {OPEN_ORDER_STATUSES, type Order} from '../../../../contract/schemas/orders';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
+import {prefetch} from '../../subjects/offlineRead';
 import {cancelOrder, placeOrders} from './orderWrites';
 
 /** What a row needs, which is also all that is known of an order that has not been sent. */
@@ -19,12 +20,14 @@ export const ordersApi = defineSubject({
   events: ['order.changed', 'report.resulted', 'centre.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
-    orders: pagedRead('GET /orders'),
+    orders: pagedRead('GET /orders', {trustsEvents: true}),
     order: read('GET /orders/:id'),
     doctorInbox: read('GET /inbox', {tags: ['Report']}),
     centreInbox: read('GET /inbox', {tags: ['Order', 'Prescription']}),
   }),
-  offline: null,
+  offline: ({orders}, patientIds) => ({
+    doctor: patientIds.map((id, position) => prefetch(orders, awaitedFilter(id), position)),
+  }),
   pending: definePending<ListedOrder>(({add, update}) => [
     add(
       placeOrders,

@@ -53,7 +53,7 @@ const selectPrinted = (state: RootState, chart: PatientChart, row: ShownPrescrip
   };
 };
 
-/** The device keeps a patient's orders only once they were opened, but the chart names the open ones. */
+/** The device may lack a patient's orders, but the chart names the open ones. */
 const listOrders = (visitId: string, orders: ListedOrder[], {orderedTests}: PatientChart) => {
   const isListed = (test: string) =>
     orders.some(

@@ -27,6 +27,7 @@ export const registerPatient = defineWrite(
     ...describe('register', body),
     ...toRequest('POST /patients', body),
     creates: [body.id],
+    refreshes: changeTags('Patient', body.id),
     slot: `register:${body.id}`,
   }),
 );

@@ -67,6 +67,7 @@ export const saveDraft = defineWrite(
   ({draft, patientName}: {draft: Draft; patientName: string}) => ({
     ...post(draft, 'draft'),
     refreshes: readTags('Prescription'),
+    isShownWhole: true,
     title: {key: 'prescribing:writes.draft', values: {name: patientName}},
   }),
 );

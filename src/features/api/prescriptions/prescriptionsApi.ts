@@ -15,7 +15,7 @@ export const prescriptionsApi = defineSubject({
   events: ['prescription.changed', 'centre.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
-    prescriptions: pagedRead('GET /prescriptions', {showsSavedAtOnce: true}),
+    prescriptions: pagedRead('GET /prescriptions', {showsSavedAtOnce: true, trustsEvents: true}),
     pharmacyInbox: pagedRead('GET /inbox/prescriptions'),
     ownDrafts: read('GET /prescriptions', {input: {status: 'draft'}}),
     prescription: read('GET /prescriptions/:id'),

@@ -16,7 +16,7 @@ export const reportsApi = defineSubject({
   ],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
-    reports: pagedRead('GET /reports'),
+    reports: pagedRead('GET /reports', {trustsEvents: true}),
     unseenReports: pagedRead('GET /inbox/reports'),
     report: read('GET /reports/:id'),
     reportFile: read('GET /reports/:id/file', {wantsFile: true}),

@@ -26,10 +26,12 @@ export const startVisit = defineWrite(
 
 export const saveVisitText = defineWrite(
   'saveVisitText',
-  ({visitId, patientId, patientName, text}: TextChange) => ({
+  ({visitId, patientId, patientName, text, before}: TextChange) => ({
     ...toRequest('PATCH /visits/:id', {id: visitId, ...text}),
     needs: [visitId],
     refreshes: changeTags('Visit', patientId),
+    // An amendment adds to the visit's history too.
+    isShownWhole: !before,
     title: {key: 'prescribing:writes.notes', values: {name: patientName}},
   }),
 );

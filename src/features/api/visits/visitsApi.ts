@@ -11,7 +11,7 @@ export const visitsApi = defineSubject({
   events: ['visit.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
-    patientVisits: pagedRead('GET /visits'),
+    patientVisits: pagedRead('GET /visits', {trustsEvents: true}),
     openVisits: read('GET /visits'),
     visitHistory: read('GET /visits/:id/history'),
   }),

@@ -7,10 +7,10 @@ import {recordVitals, removeVitals} from './vitalsWrites';
 
 export const vitalsApi = defineSubject({
   tag: 'Vitals',
-  events: ['visit.changed', 'chart.changed', ...RECORD_EVENTS],
+  events: ['danger.changed', ...RECORD_EVENTS],
   polling: 'fast',
   reads: ({read, pagedRead}) => ({
-    vitals: pagedRead('GET /vitals', {input: {include: 'errors'}}),
+    vitals: pagedRead('GET /vitals', {input: {include: 'errors'}, trustsEvents: true}),
     vitalsHistory: read('GET /vitals/:id/history'),
   }),
   offline: ({vitals}, patientIds) => ({

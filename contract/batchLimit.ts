@@ -1,0 +1,1 @@
+export const MAX_READS_IN_BATCH = 16;
