@@ -12,6 +12,7 @@ import {useReportDraftViews} from '../../features/api/prescriptions/useReportDra
 import {selectQueue} from '../../features/api/queue/selectQueue';
 import {useVisit} from '../../features/api/visits/useVisits';
 import {useShared} from '../../features/cache/sharing';
+import {useFocusOnPatient} from '../../features/live/useFocusOnPatient';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
@@ -70,6 +71,7 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
   const visitSource = useVisit(visitId, patientId);
   const past = usePatientPast(patientSource.data?.id ?? patientId);
   useOwnDraftsQuerySubscription();
+  useFocusOnPatient(patientSource.data?.id ?? patientId);
   const patient = patientSource.data;
   const visit = visitSource.data;
   useReportViews(
