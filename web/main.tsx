@@ -10,6 +10,7 @@ import {listenForControlKeys} from './listenForControlKeys';
 import {listenForShortcuts} from './listenForShortcuts';
 import {moveFocusBetweenLayers} from './moveFocusBetweenLayers';
 import {moveFocusBetweenScreens} from './moveFocusBetweenScreens';
+import {reloadOnNewLink} from './reloadOnNewLink';
 import {submitSheetsOnEnter} from './submitSheetsOnEnter';
 
 // Zod would try `new Function`, which the content security policy refuses and reports.
@@ -20,19 +21,11 @@ listenForShortcuts();
 moveFocusBetweenLayers();
 moveFocusBetweenScreens();
 submitSheetsOnEnter();
-// Two links can differ only in their fragments, and a browser then loads nothing by itself.
-window.addEventListener('hashchange', ({newURL}) => {
-  window.history.replaceState(null, '', newURL);
-  window.location.reload();
-});
+reloadOnNewLink();
 translator.on('languageChanged', language => {
   document.documentElement.lang = language;
 });
 
-// A token link and a display save no work.
-const Root =
-  window.isSecureContext || /^\/app\/(t|display)\//.test(window.location.pathname)
-    ? App
-    : InsecureAddress;
+const Root = window.isSecureContext ? App : InsecureAddress;
 
 createRoot(document.getElementById('root')!).render(<Root device={createBrowserDevice()} />);

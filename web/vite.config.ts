@@ -10,7 +10,7 @@ import {sharedConfig} from './sharedConfig.ts';
 const FIRST_DOWNLOADS = [
   {name: 'start', tags: ['$initial' as const]},
   {name: 'visitor', test: /(Start|SignIn)Screen/},
-  {name: 'member', test: /openMember/},
+  {name: 'member', test: /openMember|RoleTabs/},
   {name: 'queue', test: /(Queue|Waitlist)Screen/},
 ];
 

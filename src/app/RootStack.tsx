@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import type {NavigationState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {LazyRoleTabs} from './LazyRoleTabs';
 import {LazyScreen} from './LazyScreen';
 import {isOnPublicScreen} from './linking';
 import type {ScreenPlan} from './planScreens';
 import {RailFrame} from './RailFrame';
-import {RoleTabs} from './RoleTabs';
 import {useTranslateKey} from './useTranslateKey';
 
 const Stack = createNativeStackNavigator();
@@ -23,7 +23,7 @@ export const RootStack = ({plan}: {plan: ScreenPlan}) => {
   return (
     <Stack.Navigator layout={renderFrame} screenOptions={{headerShown: false}}>
       {plan.tabs.length > 0 && (
-        <Stack.Screen name="Home">{() => <RoleTabs tabs={plan.tabs} />}</Stack.Screen>
+        <Stack.Screen name="Home">{() => <LazyRoleTabs tabs={plan.tabs} />}</Stack.Screen>
       )}
       {plan.stack.map(entry => (
         <Stack.Screen key={entry.name} name={entry.name} options={{title: textOf(entry.titleKey)}}>

@@ -15,7 +15,7 @@ import type {Services} from '../../features/redux/services';
 const CLOCK_TOLERANCE_MS = 5000;
 
 /** The app's whole data layer for one device. It needs no React. */
-export const createAppStore = (device: Device) => {
+export const createAppStore = (device: Device, loadMemberViews?: () => Promise<void>) => {
   const setReachable = (isReachable: boolean) => {
     if (store.getState().health.isReachable !== isReachable) {
       store.dispatch(healthChanged({isReachable}));
@@ -66,7 +66,7 @@ export const createAppStore = (device: Device) => {
   const store = {...reduxStore, listen: listeners.startListening};
   const session = createSessionControl(store, services, async (credentials, signal) => {
     // A visitor downloads neither the subjects nor the offline storage.
-    const {openMember} = await import('./openMember');
+    const [{openMember}] = await Promise.all([import('./openMember'), loadMemberViews?.()]);
     return signal.aborted ? undefined : openMember(store, services, credentials, signal);
   });
 

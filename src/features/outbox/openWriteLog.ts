@@ -1,4 +1,5 @@
-import {DAMAGED, OUTBOX} from '../storage/vault';
+import {OUTBOX} from '../storage/memberFolders';
+import {DAMAGED} from '../storage/vault';
 import type {MemberScope} from '../session/memberScope';
 import {applyChange, writesChanged, type Change} from './outboxSlice';
 import {removeFile} from './savedFile';

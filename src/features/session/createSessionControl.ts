@@ -4,7 +4,7 @@ import {toRequest} from '../http/request';
 import {healthChanged, storageFailed} from '../redux/healthSlice';
 import type {AppStore} from '../redux/storeTypes';
 import type {Services, SessionControl} from '../redux/services';
-import {wipeReadCache} from '../storage/vault';
+import {wipeReadCache} from '../storage/memberFolders';
 import type {OpenMember} from './memberScope';
 import {
   canLock,

@@ -5,7 +5,8 @@ import type {Http} from '../http/request';
 import {storageFailed} from '../redux/healthSlice';
 import type {AppStore} from '../redux/storeTypes';
 import type {Services} from '../redux/services';
-import {CACHE, openVault} from '../storage/vault';
+import {CACHE} from '../storage/memberFolders';
+import {openVault} from '../storage/vault';
 import {openTabChannel} from './openTabChannel';
 
 export type Credentials = {

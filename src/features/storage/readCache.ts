@@ -1,5 +1,6 @@
 import {REPLY_VERSION} from '../../../contract/replyVersion';
-import {CACHE, DAMAGED, type Vault} from './vault';
+import {CACHE} from './memberFolders';
+import {DAMAGED, type Vault} from './vault';
 
 const WRITE_DELAY_MS = 100;
 

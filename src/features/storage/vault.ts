@@ -3,31 +3,13 @@ import {hexToBytes, managedNonce} from '@noble/ciphers/utils.js';
 import {fromByteArray, toByteArray} from 'base64-js';
 
 import type {Device} from '../../shared/device/device';
-import type {Storage} from '../../shared/device/storage';
+import {rootOf} from './memberFolders';
 
 /** Leads every stored value. A release that changes the format must still open the older ones. */
 const FORMAT_VERSION = '1:';
 
 /** What `read` gives for a value that is there but cannot be opened. */
 export const DAMAGED = Symbol('damaged');
-
-/** Names under this prefix can be fetched again, and are wiped at sign-out. */
-export const CACHE = 'cache/';
-
-/** One name for each unsent write. */
-export const OUTBOX = 'outbox/';
-
-const MEMBERS = 'member/';
-
-const rootOf = (memberId: string) => `${MEMBERS}${memberId}/`;
-
-/** Needs no key, so it works on a locked device too. */
-export const wipeReadCache = async (storage: Storage, memberId: string) =>
-  storage.removeMany(await storage.keys(rootOf(memberId) + CACHE));
-
-/** Whether any member has unsent writes. It needs no key, and opens nothing. */
-export const hasUnsentWrites = async (storage: Storage) =>
-  (await storage.keys(MEMBERS)).some(key => `${key.split('/')[2]}/` === OUTBOX);
 
 /** One member's part of the device's storage, encrypted with their key. */
 export const openVault = (

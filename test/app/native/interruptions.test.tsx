@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {BackHandler, Linking} from 'react-native';
 
-import {hasUnsentWrites} from '../../../src/features/storage/vault';
+import {hasUnsentWrites} from '../../../src/features/storage/memberFolders';
 import {createStandInDevice} from '../../support/createStandInDevice';
 import {createPickedFile} from '../../support/createStandInParts';
 import {itemNamed} from '../../support/memoryApi/catalogue';
