@@ -1,10 +1,10 @@
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 
 import {createFairShare} from '../../server/src/shared/fairness/fairShare';
-import {watchForFloods} from '../../server/src/shared/fairness/watchForFloods';
+import {createPacer} from '../../server/src/shared/fairness/pacer';
 
 beforeEach(() => {
-  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout', 'setImmediate', 'performance']});
 });
 afterEach(() => {
   vi.useRealTimers();
@@ -51,16 +51,50 @@ test('a full queue, a long wait and a caller who has left are refused, and use n
   expect(['a', 'b'].flatMap(tenant => takeAll(share, {tenant}))).toHaveLength(1);
 });
 
-test('a clinic counts as flooding only while it goes on, and another clinic is working', () => {
-  const {countTurn, isFlooding} = watchForFloods(() => {});
-  const flood = Array(500).fill('clinic:a');
-  const floodingAfter = turns => {
-    turns.forEach(countTurn);
-    vi.runOnlyPendingTimers();
-    return ['clinic:a', 'clinic:b'].filter(isFlooding);
-  };
-  expect(floodingAfter([...flood, 'server'])).toEqual([]);
-  expect(floodingAfter([...flood, 'clinic:b'])).toEqual(['clinic:a']);
-  expect(floodingAfter([...flood.slice(0, 50), 'clinic:b'])).toEqual(['clinic:a']);
-  expect(floodingAfter([])).toEqual([]);
+/** Sends requests all at once. The list fills with their statuses. */
+const flood = (pacer, tenant, length) => {
+  const statuses = [];
+  for (let sent = 0; sent < length; sent++) {
+    pacer.run(tenant, async () => statuses.push(200)).catch(({status}) => statuses.push(status));
+  }
+  return statuses;
+};
+
+test('a flood is paced only while another clinic is working, and refused when too far behind', async () => {
+  const pacer = createPacer();
+  flood(pacer, 'centre:lab', 1);
+  expect(flood(pacer, 'clinic:a', 1000)).toHaveLength(1000);
+
+  flood(pacer, 'clinic:b', 1);
+  const paced = flood(pacer, 'clinic:a', 502);
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(paced).toEqual([503, ...Array(50).fill(200)]);
+  expect(flood(pacer, 'clinic:b', 200)).toHaveLength(200);
+
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(flood(pacer, 'clinic:a', 1000)).toHaveLength(1000);
+});
+
+test('requests sent one at a time wait only after large replies', async () => {
+  const pacer = createPacer();
+  flood(pacer, 'clinic:b', 1);
+  for (let sent = 0; sent < 1000; sent++) {
+    await pacer.run('clinic:a', async () => pacer.countReply('clinic:a', 50_000));
+  }
+  pacer.countReply('clinic:a', 30e6);
+  expect(flood(pacer, 'clinic:a', 1)).toEqual([]);
+});
+
+test("an event for very many streams goes in slices, and holds up only its own clinic's work", async () => {
+  const pacer = createPacer();
+  flood(pacer, 'clinic:b', 1);
+  const streams = [...Array(3000).fill('clinic:a'), 'centre:lab'].map(tenant => ({tenant}));
+  const reached = [];
+  pacer.fanOut(streams, slice => reached.push(...slice));
+  expect(reached).toEqual([...streams.slice(0, 50), {tenant: 'centre:lab'}]);
+  const [own, other] = ['clinic:a', 'clinic:b'].map(tenant => flood(pacer, tenant, 1));
+  expect([own, other]).toEqual([[], [200]]);
+
+  await vi.runAllTimersAsync();
+  expect([reached.length, new Set(reached).size, own]).toEqual([3001, 3001, [200]]);
 });

@@ -5,6 +5,7 @@ import {createAuthenticate} from './access/authenticate';
 import {shareConnections} from './database/shareConnections';
 import {createHub} from './events/createHub';
 import {createFairShare} from './fairness/fairShare';
+import {createPacer} from './fairness/pacer';
 import type {FileStore} from './files/fileStore';
 import type {Mailer} from './mail/mailer';
 import type {RecordKind} from './records/recordKind';
@@ -45,17 +46,19 @@ export const openServices = async (
   const {DATABASE_URL, DATABASE_POOL_SIZE} = settings;
   const {pool, shareOf} = shareConnections(DATABASE_URL, DATABASE_POOL_SIZE, clock);
   const {unscopedDb: sessionsDb} = shareOf('sessions');
+  const pacer = createPacer();
   return {
     ...dependencies,
     ...registry,
     ...shareOf('server'),
     pool,
     shareOf,
+    pacer,
     archiveSlots: createFairShare({
       capacity: Math.ceil(DATABASE_POOL_SIZE * ARCHIVES_PER_CONNECTION),
     }),
     authenticate: createAuthenticate(sessionsDb, clock),
-    hub: await createHub(DATABASE_URL, sessionsDb, clock),
+    hub: await createHub(DATABASE_URL, sessionsDb, clock, pacer),
     publicUrl: settings.PUBLIC_URL,
     isSignUpOpen: settings.CLINIC_SIGNUP === 'open',
     trustedProxies: settings.TRUSTED_PROXIES,

@@ -3,7 +3,6 @@ import type pg from 'pg';
 
 import {createFairShare} from '../fairness/fairShare';
 import type {Tenant} from '../fairness/tenant';
-import {watchForFloods} from '../fairness/watchForFloods';
 import {connect, type Database, toDatabase} from './connect';
 import {DatabaseUnreachable} from './errors';
 import {maxSilenceMs, SET_LIMITS} from './timeLimits';
@@ -24,12 +23,8 @@ export const shareConnections = (databaseUrl: string, poolSize: number, clock: (
     },
   });
 
-  // All requests share one thread. With one connection, a flood delays each step of another clinic's
-  // request by only one step of its own.
-  const floods = watchForFloods(() => slots.admitWaiting());
   const slots = createFairShare({
     capacity: poolSize,
-    limitOf: (tenant): number => (floods.isFlooding(tenant) ? 1 : poolSize),
     maxWaitMs: MAX_WAIT_MS,
     maxWaiting: MAX_WAITING,
   });
@@ -49,9 +44,8 @@ export const shareConnections = (databaseUrl: string, poolSize: number, clock: (
     tenant: Tenant,
     task: (connection: Connection) => Promise<Result>,
     isLong?: boolean,
-  ) => {
-    floods.countTurn(tenant);
-    return slots.run({tenant}, async () => {
+  ) =>
+    slots.run({tenant}, async () => {
       const client = await pool.connect().catch(cause => {
         throw new DatabaseUnreachable(cause);
       });
@@ -68,7 +62,6 @@ export const shareConnections = (databaseUrl: string, poolSize: number, clock: (
         client.release(connection.isLost);
       }
     });
-  };
 
   const shareOf = (tenant: Tenant) => ({
     tenant,

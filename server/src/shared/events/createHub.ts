@@ -6,6 +6,7 @@ import {HEARTBEAT_EVENT, HEARTBEAT_MS} from '../../../../contract/schemas/events
 import {findLiveSessionIds} from '../access/authenticate';
 import type {Database} from '../database/connect';
 import {createFairShare} from '../fairness/fairShare';
+import type {Pacer} from '../fairness/pacer';
 import type {Tenant} from '../fairness/tenant';
 import {serverBusy} from '../refusals/Refusal';
 import type {Audience} from './audiences';
@@ -39,7 +40,12 @@ const frame = (type: string, data: object) => `event: ${type}\ndata: ${JSON.stri
 const HEARTBEAT = frame(HEARTBEAT_EVENT, {});
 
 /** Passes committed events on to the open streams of this server. */
-export const createHub = async (databaseUrl: string, db: Database, clock: () => Date) => {
+export const createHub = async (
+  databaseUrl: string,
+  db: Database,
+  clock: () => Date,
+  pacer: Pacer,
+) => {
   const streams = new Set<Stream>();
   const byAudience = new Map<Audience, Set<Stream>>();
   const slots = createFairShare({capacity: MAX_STREAMS, limitOf: () => MAX_STREAMS_PER_TENANT});
@@ -91,7 +97,8 @@ export const createHub = async (databaseUrl: string, db: Database, clock: () => 
     const event = frame(type, {id});
     // In one write, so that nothing comes between the two.
     const pair = concerns ? frame('next.concerns', {id: concerns}) + event : event;
-    void sendToAll([...recipients].filter(isFor), stream => (stream.hearsConcerns ? pair : event));
+    const textFor = (stream: Stream) => (stream.hearsConcerns ? pair : event);
+    pacer.fanOut([...recipients].filter(isFor), slice => sendToAll(slice, textFor));
   };
 
   // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.

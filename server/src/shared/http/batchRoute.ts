@@ -57,6 +57,7 @@ export const batchRoute = (routes: Route[]) => {
   };
 
   return bindRoute('GET /batch', async (call, {query}) => {
+    call.services.pacer.spend(call.services.tenant, Math.max(0, query.reads.length - 1));
     const items = await Promise.all(query.reads.map(read => answer(call, read)));
     const effects = items.flatMap(item => item.effects ?? []);
     if (effects.length > 0) {

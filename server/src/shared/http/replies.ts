@@ -20,7 +20,10 @@ export const toJsonReply = ({reply, status}: Route, result: unknown): JsonReply 
   return {status: answer.status, body: JSON.stringify(compiled(reply).parse(answer.body))};
 };
 
-export const jsonResponse = ({status, body}: JsonReply, headers: Record<string, string> = {}) =>
+export const jsonResponse = (
+  {status, body}: JsonReply | {status: number; body: Buffer<ArrayBuffer> | null},
+  headers: Record<string, string> = {},
+) =>
   new Response(body, {
     status,
     headers: body === null ? headers : {'content-type': 'application/json', ...headers},

@@ -1,6 +1,9 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+
 import type {BatchedRead} from '../../../../contract/schemas/batch';
 import {digest} from '../access/secrets';
 import {auditRead, type ReadRecord} from '../audit/auditRead';
+import {Refusal} from '../refusals/Refusal';
 import {type Effects, saveEffects} from '../work/saveEffects';
 import {startWork} from '../work/startWork';
 import {type JsonReply, jsonResponse, toJsonReply} from './replies';
@@ -41,26 +44,57 @@ const handleRead = async (request: Request, knownTag?: string) => {
   return {call, effects, result, searchText, saveSearch};
 };
 
+const toEffects = (
+  {route}: Request,
+  {call, effects, result, searchText}: Awaited<ReturnType<typeof handleRead>>,
+  isCopy?: boolean,
+) => {
+  if (route.reads && !searchText && !(result instanceof Refusal)) {
+    auditRead(call, route.reads, recordsIn(result as ReadRecord));
+  }
+  return isCopy ? asCopy(effects) : effects;
+};
+
+type Answer = JsonReply & {bytes?: Buffer<ArrayBuffer>; etag: string; effects?: Effects};
+
+/** The tag and the socket take the same bytes, since text outside ASCII is slow to encode. */
+const encode = ({route}: Request, result: unknown): Answer => {
+  const {status, body} = toJsonReply(route, result);
+  const bytes = Buffer.from(body ?? '');
+  return {status, body, bytes, etag: `"${digest(bytes)}"`};
+};
+
 /** A JSON reply, with the effects to store before it is returned. An unchanged one has none. */
 export const answerRead = async (
   request: Request,
   {etag: knownTag, isCopy}: Conditions,
-): Promise<JsonReply & {etag: string; effects?: Effects}> => {
-  const {route} = request;
-  const {call, effects, result, searchText, saveSearch} = await handleRead(request, knownTag);
-  const reply = toJsonReply(route, result);
-  const etag = `"${digest(reply.body ?? '')}"`;
+): Promise<Answer> => {
+  const read = await handleRead(request, knownTag);
+  const answer = encode(request, read.result);
   // A proxy that compresses replies marks the tag as weak, so it is looked for, not compared.
-  if (knownTag?.includes(etag)) {
-    return {status: 304, body: null, etag};
+  if (knownTag?.includes(answer.etag)) {
+    return {status: 304, body: null, etag: answer.etag};
   }
   if (knownTag) {
-    await saveSearch();
+    await read.saveSearch();
   }
-  if (route.reads && !searchText && reply.status < 400) {
-    auditRead(call, route.reads, recordsIn(result as ReadRecord));
+  return Object.assign(answer, {effects: toEffects(request, read, isCopy)});
+};
+
+const answerAndLog = async (request: Request, conditions: Conditions) => {
+  const {unscopedDb} = request.services;
+  if (conditions.etag) {
+    const answer = await answerRead(request, conditions);
+    await (answer.effects && saveEffects(unscopedDb, answer.effects));
+    return answer;
   }
-  return {...reply, etag, effects: isCopy ? asCopy(effects) : effects};
+  // This reply cannot be a 304, so its entries go out first, and are stored while it is encoded.
+  const read = await handleRead(request);
+  const [, answer] = await Promise.all([
+    saveEffects(unscopedDb, toEffects(request, read, conditions.isCopy)),
+    nextTurn().then(() => encode(request, read.result)),
+  ]);
+  return answer;
 };
 
 /** Nothing is returned until its audit entries are stored; an unchanged poll returns and logs nothing. */
@@ -72,9 +106,8 @@ export const runRead = async (request: Request) => {
     await saveEffects(services.unscopedDb, effects);
     return result as Response;
   }
-  const answer = await answerRead(request, {etag: knownTag, isCopy: purpose === 'copy'});
-  if (answer.effects) {
-    await saveEffects(services.unscopedDb, answer.effects);
-  }
-  return jsonResponse(answer, {etag: answer.etag});
+  const conditions = {etag: knownTag, isCopy: purpose === 'copy'};
+  const {status, bytes = null, etag} = await answerAndLog(request, conditions);
+  services.pacer.countReply(services.tenant, bytes?.length ?? 0);
+  return jsonResponse({status, body: bytes}, {etag});
 };

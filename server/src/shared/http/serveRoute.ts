@@ -32,9 +32,11 @@ export const serveRoute = (route: Route, shared: Services) => async (http: Http)
     const request = {route, http, services, actor, input: await readInput(route, http, fileMemory)};
     return route.method === 'get' ? runRead(request) : runWrite(request);
   };
-  return withGuard(
-    {route, services, actor},
-    () => http.req.param('id') ?? http.req.query('patientId'),
-    () => (route.upload ? inUploadSlot(tenant, http, route.upload.maxBytes, run) : run()),
+  return shared.pacer.run(tenant, () =>
+    withGuard(
+      {route, services, actor},
+      () => http.req.param('id') ?? http.req.query('patientId'),
+      () => (route.upload ? inUploadSlot(tenant, http, route.upload.maxBytes, run) : run()),
+    ),
   );
 };
