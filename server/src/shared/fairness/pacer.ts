@@ -3,7 +3,7 @@ import type {Tenant} from './tenant';
 
 // A turn is about a millisecond of this process's time. A busy clinic needs two or three a second.
 const TURN_GAP_MS = 20;
-const SAVED_TURNS = 250;
+export const SAVED_TURNS = 250;
 const BYTES_PER_TURN = 100_000;
 const FREE_STREAMS = 50;
 const STREAMS_PER_TURN = 10;
