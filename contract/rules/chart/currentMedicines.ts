@@ -4,6 +4,7 @@ import {oncePer} from '../medicines/oncePer';
 import {isSameTreatment, standsInFor} from '../safety/checkDuplicates';
 import type {FindMedicine} from '../safety/contents';
 import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
+import {withFields} from '../withFields';
 import {isLongTermExposure} from './isLongTerm';
 import {
   type Course,
@@ -62,15 +63,16 @@ const listChanges = <Item extends CheckedItem>({
     ...prescriptions.map(({id, doctorId, status, date, at, items, notSupplied = []}) => ({
       order: orderOf(at, 1, id),
       isUnintended: status === 'cancelled',
-      started: items.map(item => ({
-        ...item,
-        ...((status === 'cancelled' || item.isGivenHere) && {isLongTerm: false}),
-        prescriptionId: id,
-        doctorId,
-        startDate: date,
-        endDate: shiftDate(date, item.days - 1),
-        isNotSupplied: notSupplied.includes(item.medicineId),
-      })),
+      started: items.map(item =>
+        withFields(item, {
+          prescriptionId: id,
+          doctorId,
+          startDate: date,
+          endDate: shiftDate(date, item.days - 1),
+          isNotSupplied: notSupplied.includes(item.medicineId),
+          ...((status === 'cancelled' || item.isGivenHere) && {isLongTerm: false}),
+        }),
+      ),
     })),
     ...stops.map(({medicineId, at}) => ({
       order: orderOf(at, 2, medicineId),
@@ -115,7 +117,7 @@ const toEntry = <Item extends CheckedItem>(
     (renewed.some(old => old.isLongTerm && old.endDate && old.medicineId === item.medicineId) ||
       isLongTermExposure(exposure, knowledge));
   const [takenSince = item.startDate] = renewed.map(old => old.takenSince).sort();
-  return {exposure, medicine: {...item, isLongTerm, takenSince}};
+  return {exposure, medicine: withFields(item, {isLongTerm, takenSince})};
 };
 
 /**
@@ -218,8 +220,9 @@ export const listCurrentMedicines = <Item extends CheckedItem>(
   const taken = applyChanges(history, catalogue).filter(({medicine}) => isTakenOn(today, medicine));
   return taken
     .filter(entry => listInterruptions(taken, entry).length === 0)
-    .map(({medicine}) => ({
-      ...medicine,
-      refillOverdueDays: Math.max(0, daysBetween(medicine.endDate ?? today, today)),
-    }));
+    .map(({medicine}) =>
+      withFields(medicine, {
+        refillOverdueDays: Math.max(0, daysBetween(medicine.endDate ?? today, today)),
+      }),
+    );
 };

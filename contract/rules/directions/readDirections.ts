@@ -1,5 +1,6 @@
 import type {Directions} from '../../schemas/directions';
 import {MAX_COURSE_DAYS, type TypedDirections} from '../../schemas/prescriptions';
+import {oncePer} from '../medicines/oncePer';
 import {remember} from '../medicines/remember';
 import {type Clause, hasKind, ofKind} from './grammar/clause';
 import {parseFields} from './grammar/parseFields';
@@ -79,14 +80,13 @@ const read = (typed: Typed, product: Product): Reading => {
 
 const readOnce = remember(key => read(...(JSON.parse(key) as [Typed, Product])));
 
+const productKeyOf = oncePer(({name, form, route, ingredients}: Product) =>
+  JSON.stringify({name, form, route, ingredients}),
+);
+
 /** Reads dose, frequency, days and instructions together, wholly or not at all. */
 export const readDirections = (
   {dose, frequency, days, instructions}: Typed,
-  {name, form, route, ingredients}: Product = UNKNOWN_PRODUCT,
+  product: Product = UNKNOWN_PRODUCT,
 ) =>
-  readOnce(
-    JSON.stringify([
-      {dose, frequency, days, instructions},
-      {name, form, route, ingredients},
-    ]),
-  );
+  readOnce(`[${JSON.stringify({dose, frequency, days, instructions})},${productKeyOf(product)}]`);

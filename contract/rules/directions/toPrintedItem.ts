@@ -2,6 +2,7 @@ import type {Directions, Dose} from '../../schemas/directions';
 import type {Language} from '../../schemas/languages';
 import type {Medicine} from '../../schemas/medicines';
 import type {PrescriptionItem, PrintedItem} from '../../schemas/prescriptions';
+import {withFields} from '../withFields';
 import {distinct} from './meaning/choices';
 import {measureOf} from './product';
 import {quantityOf} from './quantityOf';
@@ -56,5 +57,5 @@ export const toPrintedItem = (item: PrescriptionItem, medicine?: Medicine): Prin
     reading.status === 'read' ? printOnce(reading.directions, medicine) : printAsTyped(item);
   const genericName = medicine?.genericName ?? null;
   const toDispense = item.isGivenHere ? null : (item.quantityOverride ?? quantity);
-  return {...item, genericName, directions, wording, quantity: toDispense};
+  return withFields(item, {genericName, directions, wording, quantity: toDispense});
 };

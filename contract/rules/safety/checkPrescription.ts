@@ -2,6 +2,7 @@ import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween} from '../calendar';
 import {readChartFacts, type Chart} from '../chart/chartFacts';
 import {ageInYears} from '../patients/age';
+import {withFields} from '../withFields';
 import {checkAge} from './checkAge';
 import {checkChart} from './checkChart';
 import {checkDose} from './checkDose';
@@ -88,14 +89,17 @@ export const checkPrescription = ({
   const read = (item: CheckedItem) =>
     readExposure(item, findMedicine(item.medicineId), body, knowledge);
   // An item copied from a sent one may have been edited since its directions were read.
-  const draft = items.map(item => read({...item, directions: undefined}));
+  const draft = items.map(item =>
+    read('directions' in item ? {...item, directions: undefined} : item),
+  );
   const running = runningCourses
-    .map(course => ({
-      ...read(course),
-      daysLeft: course.endDate ? daysBetween(today, course.endDate) + 1 : Infinity,
-      isNotSupplied: course.isNotSupplied,
-      takenSince: course.takenSince,
-    }))
+    .map(course =>
+      withFields(read(course), {
+        daysLeft: course.endDate ? daysBetween(today, course.endDate) + 1 : Infinity,
+        isNotSupplied: course.isNotSupplied,
+        takenSince: course.takenSince,
+      }),
+    )
     .filter(
       course => !(course.isNotSupplied && draft.some(item => standsInFor(item, course, knowledge))),
     );

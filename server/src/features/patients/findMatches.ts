@@ -1,17 +1,18 @@
-import {eq, sql, type SQL} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 
 import {type SearchTerm, searchTermsOf} from '../../../../contract/rules/patients/searchKeys';
-import {prepared} from '../../shared/access/prepared';
+import type {Patient} from '../../../../contract/schemas/patients';
+import {preparedSql} from '../../shared/access/prepared';
 import {opaque} from '../../shared/database/fragments';
 import type {Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {clinics} from '../clinics/tables';
-import {patients, patientSearchKeys} from './tables';
+import {selectHits} from './selectHits';
+import {patientSearchKeys} from './tables';
 
-type Search = Params<
-  Record<'starts' | 'leads' | 'words' | 'likes' | 'choices', string[]> &
-    Record<'skip' | 'fetchCount' | 'end', number> & {lead?: string}
->;
+type Values = Record<'starts' | 'leads' | 'words' | 'likes' | 'choices', string[]> &
+  Record<'skip' | 'fetchCount' | 'end', number> & {lead?: string};
+type Search = Params<Values>;
 
 const MAX_KEYS_OF_A_RARE_WORD = sql.raw('1000');
 
@@ -52,21 +53,12 @@ const byRarerWord = (search: Search) => {
 };
 
 const preparePage = (hits: (search: Search) => SQL) =>
-  prepared((scope, search: Search) => {
+  preparedSql<Patient, Values>((scope, search) => {
     const page = sql`(
       with clinic as (select id from ${clinics} where ${scope.covers({clinicId: clinics.id})})
       select * from (${hits(search)}) hits order by key, all_keys
       offset ${opaque(search.skip, 'int')} limit ${opaque(search.fetchCount, 'int')}) hit`;
-    // The limit keeps this a look-up for each hit, never a join over the clinic's patients.
-    const patient = scope
-      .select(patients, eq(patients.id, sql`hit.patient_id`))
-      .limit(1)
-      .as('patient');
-    return scope.unscopedDb
-      .select()
-      .from(page)
-      .crossJoinLateral(patient)
-      .orderBy(sql`hit.key, hit.all_keys`);
+    return selectHits(scope, page, sql`hit.key, hit.all_keys`);
   });
 
 const selectByFirstTerm = preparePage(byFirstTerm);
@@ -79,11 +71,11 @@ export const toRegex = ({starts, count}: SearchTerm) =>
     .fill(` (${starts.join('|')})`)
     .join('.*');
 
-export const findMatches = async (call: Call, q: string, skip: number, fetchCount: number) => {
+export const findMatches = (call: Call, q: string, skip: number, fetchCount: number) => {
   const [{starts = []} = {}, ...others] = searchTermsOf(q);
   const words = others.filter(term => term.starts.length === 1);
   const select = starts.length === 1 && words.length > 0 ? selectByRarerWord : selectByFirstTerm;
-  const rows = await select(call.scope, {
+  return select(call.scope, {
     starts,
     lead: starts[0],
     leads: starts.map(start => toLike({starts: [start], count: 1})),
@@ -94,5 +86,4 @@ export const findMatches = async (call: Call, q: string, skip: number, fetchCoun
     fetchCount,
     end: skip + fetchCount,
   });
-  return rows.map(row => row.patient);
 };

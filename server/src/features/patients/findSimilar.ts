@@ -1,17 +1,18 @@
-import {eq, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 
 import {
   KEYS_PER_START,
   type Named,
   planSimilarSearch,
 } from '../../../../contract/rules/names/similarSearch';
+import type {Patient} from '../../../../contract/schemas/patients';
 import {clinicWide} from '../../shared/access/access';
 import type {AccessScope} from '../../shared/access/accessScope';
-import {prepared, preparedSql} from '../../shared/access/prepared';
+import {preparedSql} from '../../shared/access/prepared';
 import {opaque} from '../../shared/database/fragments';
-import type {Params} from '../../shared/database/statements';
 import {clinics} from '../clinics/tables';
-import {patients, patientSoundKeys} from './tables';
+import {selectHits} from './selectHits';
+import {patientSoundKeys} from './tables';
 
 /** The name as typed is an exact match, so its rows, often most of them, are not sent. */
 const selectBySound = preparedSql<Named, {starts: string[]; q: string}>(
@@ -23,17 +24,12 @@ const selectBySound = preparedSql<Named, {starts: string[]; q: string}>(
     where ${scope.covers(clinicWide(clinics.id))} and lower(found.name) <> lower(${opaque(q, 'text')})`,
 );
 
-const selectInOrder = prepared((scope, {ids}: Params<{ids: string[]}>) =>
-  scope.unscopedDb
-    .select()
-    .from(sql`unnest(${opaque(ids, 'uuid[]')}) with ordinality as hit(patient_id, position)`)
-    .crossJoinLateral(
-      scope
-        .select(patients, eq(patients.id, sql`hit.patient_id`))
-        .limit(1)
-        .as('patient'),
-    )
-    .orderBy(sql`hit.position`),
+const selectInOrder = preparedSql<Patient, {ids: string[]}>((scope, {ids}) =>
+  selectHits(
+    scope,
+    sql`unnest(${opaque(ids, 'uuid[]')}) with ordinality as hit(patient_id, position)`,
+    sql`hit.position`,
+  ),
 );
 
 /** The patients whose names are like `q` without matching it, in the order that a device gives. */
@@ -55,7 +51,5 @@ export const findSimilar = async (
   return search.rank([...near, ...wider]).similar;
 };
 
-export const readNamed = async (scope: AccessScope, named: Named[]) => {
-  const rows = named.length > 0 ? await selectInOrder(scope, {ids: named.map(({id}) => id)}) : [];
-  return rows.map(row => row.patient);
-};
+export const readNamed = async (scope: AccessScope, named: Named[]) =>
+  named.length > 0 ? selectInOrder(scope, {ids: named.map(({id}) => id)}) : [];

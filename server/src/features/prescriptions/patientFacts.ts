@@ -38,7 +38,8 @@ export const readFacts = async (scope: AccessScope, patientId: string) => {
 
 /** The patient for the checks on a prescription of this date. */
 export const toCheckedPatient = (facts: PatientFacts, date: string) => ({
-  ...facts,
+  dob: facts.dob,
+  allergies: facts.allergies,
   weightKg: recentWeight(facts.dob, date, facts.weighing),
 });
 

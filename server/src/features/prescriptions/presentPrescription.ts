@@ -2,6 +2,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 
 import {statedAge} from '../../../../contract/rules/patients/age';
 import {warningsAbout} from '../../../../contract/rules/prescribing/supply';
+import {withFields} from '../../../../contract/rules/withFields';
 import type {AuditVerbs} from '../../../../contract/schemas/auditActions';
 import {
   OLD_PRESCRIPTION_DAYS,
@@ -18,7 +19,7 @@ import {visibleLateWarnings} from './visibleLateWarnings';
 type Action = AuditVerbs['prescription'];
 
 const withAge = (patient: SignedDetails['patient'], date: string) =>
-  Object.assign({}, patient, {age: statedAge(patient, date)});
+  withFields(patient, {age: statedAge(patient, date)});
 
 const toCurrentPatient = (facts: CurrentFacts, now: Date) => {
   const {today} = clinicDay(facts.timezone, now);
@@ -38,8 +39,7 @@ export const presentPrescription = (
   const {signed, status, facts, items, confirmedWarnings} = row;
   const lateWarnings = visibleLateWarnings(call, row);
   const currentPatient = facts ? toCurrentPatient(facts, call.now) : undefined;
-  return {
-    ...row,
+  return withFields(row, {
     signed: signed && {...signed, patient: withAge(signed.patient, signed.date)},
     groupIds: status === 'draft' ? row.groupIds : undefined,
     confirmedWarnings:
@@ -58,5 +58,5 @@ export const presentPrescription = (
     isOld: isOld(row.sentAt, call.now),
     isUnlinked: status === 'sent' && Boolean(row.isUnlinked),
     hasNoUsers: Boolean(row.hasNoUsers),
-  };
+  });
 };

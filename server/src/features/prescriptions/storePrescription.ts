@@ -55,12 +55,11 @@ const upsert = preparedSql<{createdAt: string}, Values>(
 /** Null if this or another of the patient's prescriptions was sent since the record was read. */
 export const storePrescription = async (
   {scope}: Call,
-  {list, ...row}: PrescriptionRow & {list?: MedicineList},
+  row: PrescriptionRow & {list?: MedicineList},
   extras: Extras,
-) => {
-  const [stored] = await upsert(scope, {
-    ...row,
-    ...extras,
+): Promise<PrescriptionRow | null> => {
+  const {list} = row;
+  const values = Object.assign({}, row, extras, {
     items: JSON.stringify(row.items),
     signed: row.signed && JSON.stringify(row.signed),
     confirmedWarnings: JSON.stringify(row.confirmedWarnings),
@@ -70,5 +69,6 @@ export const storePrescription = async (
     supplyEnds: JSON.stringify(list?.supplyEnds ?? {}),
     supplyEndsOn: list?.supplyEndsOn ?? null,
   });
+  const [stored] = await upsert(scope, values);
   return stored ? {...row, ...stored} : null;
 };

@@ -25,6 +25,13 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIsoInstant);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
+// Most lists in a row are empty, and the driver sets up a parser for each.
+const ARRAY_TYPES: Record<string, number> = {text: 1009, uuid: 2951};
+for (const type of Object.values(ARRAY_TYPES)) {
+  const parse = pg.types.getTypeParser(type);
+  types.setTypeParser(type, text => (text === '{}' ? [] : parse(text)));
+}
+
 export const dialect = new PgDialect({casing: 'snake_case'});
 
 /** Each request gets one, so they share a dialect, where `drizzle()` would work out every name again. */

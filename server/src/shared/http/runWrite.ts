@@ -38,7 +38,7 @@ export const runWrite = async (request: Request) => {
     }
     const stored = keyed &&
       reply.status < 400 && {
-        ...reply,
+        status: reply.status,
         memberId: keyed.actor.memberId,
         key: keyed.key,
         requestHash: keyed.requestHash,
@@ -46,7 +46,8 @@ export const runWrite = async (request: Request) => {
         expiresAt: later(call.now, KEY_LIFETIME_MS),
       };
     const extensions = extensionsFor(actor, call.now);
-    return {reply, effects: toStatement({...effects, replies: stored ? [stored] : [], extensions})};
+    const extras = {replies: stored ? [stored] : [], replyBody: reply.body, extensions};
+    return {reply, effects: toStatement(Object.assign(effects, extras))};
   };
 
   const commit = async (before: unknown) => {

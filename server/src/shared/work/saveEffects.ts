@@ -18,14 +18,16 @@ export type Effects = {
   broadcasts: Broadcast[];
   notices: Omit<typeof notices.$inferInsert, 'createdAt'>[];
   jobs: QueuedJob[];
-  replies?: (typeof idempotencyKeys.$inferInsert)[];
+  replies?: Omit<typeof idempotencyKeys.$inferInsert, 'body'>[];
+  /** Sent by itself, since it is long and would be escaped and parsed again inside JSON. */
+  replyBody?: string | null;
   extensions?: {sessionId: string; expiresAt: string}[];
 };
 
-type Part = Exclude<keyof Effects, 'at' | 'doneAt' | 'caller'>;
+type Part = Exclude<keyof Effects, 'at' | 'doneAt' | 'caller' | 'replyBody'>;
 
 type Values = {at: string} & Partial<
-  Record<Part | 'doneAt' | 'clinicId' | 'userId' | 'memberId', string | null>
+  Record<Part | 'doneAt' | 'clinicId' | 'userId' | 'memberId' | 'replyBody', string | null>
 >;
 
 const STEPS: Record<Part, (params: Params<Values>) => SQL> = {
@@ -48,9 +50,9 @@ const STEPS: Record<Part, (params: Params<Values>) => SQL> = {
     returning 1`,
   jobs: params => queueJobs(params.jobs),
   replies: params => sql`
-    insert into ${idempotencyKeys} (member_id, key, request_hash, clinic_id, status, body, expires_at)
-    select * from json_to_recordset(${params.replies}) as reply("memberId" uuid, key text,
-      "requestHash" text, "clinicId" uuid, status int, body text, "expiresAt" timestamptz)
+    insert into ${idempotencyKeys} (member_id, key, request_hash, clinic_id, status, expires_at, body)
+    select *, ${params.replyBody} from json_to_recordset(${params.replies}) as reply("memberId" uuid, key text,
+      "requestHash" text, "clinicId" uuid, status int, "expiresAt" timestamptz)
     returning 1`,
   extensions: params => sql`
     update ${sessions}
@@ -83,6 +85,7 @@ export const toStatement = (effects: Effects) => {
     clinicId: effects.caller?.clinicId,
     userId: effects.caller?.userId,
     memberId: effects.caller?.memberId,
+    replyBody: effects.replyBody,
     ...Object.fromEntries(parts.map(part => [part, JSON.stringify(effects[part])])),
   });
 };
