@@ -27,7 +27,8 @@ test('Acceptance check 8: an uploaded PDF results the order, alerts the doctor a
   await button(doctor, 'Send order for 1 test').click();
 
   await button(centre, /Complete blood count.*Test Clinic/).click();
-  const row = button(doctor, 'Complete blood count');
+  // The first is under Results; the visit's own column lists the test too.
+  const row = button(doctor, 'Complete blood count').first();
   await expect(row).toContainText('Received');
 
   await centre.getByLabel('Summary').fill('Haemoglobin 13.1');

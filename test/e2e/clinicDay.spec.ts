@@ -172,7 +172,7 @@ test('a whole day, from an empty clinic, through the screens alone', async ({ser
     await patient.press(/^Open prescription/);
     await patient.sees(AMOXICILLIN.name);
     await expect(patient.text('Sore throat')).toBeHidden();
-    await patient.press('View, print or share the PDF');
+    await patient.press(/^View, print or share the PDF/);
     await expect(patient.page.locator('canvas')).toBeVisible();
     await patient.press('Back', 'Back');
     await patient.openTab('Reports');
