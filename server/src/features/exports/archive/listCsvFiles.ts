@@ -15,6 +15,7 @@ import {doctorHours, doctorLeave} from '../../hours/tables';
 import {medicines} from '../../medicines/tables';
 import {patientMerges} from '../../merges/tables';
 import {orders} from '../../orders/tables';
+import {pictures} from '../../paper/tables';
 import {prescriptions} from '../../prescriptions/tables';
 
 export type ArchivedRow = Record<'id' | 'patient_id' | 'record_id' | 'table_name', string> & {
@@ -134,5 +135,6 @@ export const listCsvFiles = (
   tableFile(scope, doctorHours, doctorHours.doctorId),
   tableFile(scope, doctorLeave, doctorLeave.firstDay),
   tableFile(scope, adviceLines, adviceLines.savedAt),
+  tableFile(scope, pictures, pictures.createdAt, {omit: ['jpeg']}),
   {name: 'audit_log', rows: selectAuditLog(scope, clinicId)},
 ];
