@@ -4,14 +4,16 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 import {baseQuery} from './baseQuery';
 import type {Tag, TagType} from './tags';
 
-/** The one cache. `defineSubject` adds each subject's tag and reads. */
+/**
+ * The one cache. `defineSubject` adds each subject's tag and reads. Events keep it current, so only a
+ * read that changes without one needs `refetchOnMountOrArgChange`.
+ */
 export const api = createApi({
   baseQuery,
   tagTypes: [] as TagType[],
   // By default one slow read would delay every live update. See `refetchWhenStale`.
   invalidationBehavior: 'immediately',
   keepUnusedDataFor: 120,
-  refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),
 });
 

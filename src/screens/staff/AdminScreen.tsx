@@ -31,7 +31,9 @@ export const AdminScreen = ({navigation}: RouteProps<'Admin'>) => {
   const member = useMember();
   const clinic = useClinic();
   const session = useRecordSource(useSessionQuery());
-  const progress = useRecordSource(useClinicProgressQuery());
+  const progress = useRecordSource(
+    useClinicProgressQuery(undefined, {refetchOnMountOrArgChange: true}),
+  );
   const refreshControl = useRefreshControl(() =>
     Promise.all([session.refresh(), progress.refresh()]),
   );

@@ -50,7 +50,4 @@ export const useLabValueCorrections = (id: string) => {
 
 /** Undefined until it has been fetched once on this device. */
 export const useLabKnowledge = () =>
-  labTestsApi.useLabTestsQuery(undefined, {
-    refetchOnMountOrArgChange: false,
-    selectFromResult: pickShown,
-  }).currentData;
+  labTestsApi.useLabTestsQuery(undefined, {selectFromResult: pickShown}).currentData;

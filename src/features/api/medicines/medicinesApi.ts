@@ -44,15 +44,11 @@ export const selectMedicineList = (state: RootState) => selectListRead(state).da
 
 export const selectSafetyKnowledge = (state: RootState) => selectKnowledgeRead(state).data;
 
-/** Both are kept current by events, so opening a screen sends no request. */
-const NO_REFETCH = {refetchOnMountOrArgChange: false};
-
 /** Also loads the knowledge, which is needed to show an unsent medicine. */
 export const useMedicineListQuery = () => {
-  medicinesApi.endpoints.safetyKnowledge.useQuerySubscription(undefined, NO_REFETCH);
-  return medicinesApi.useMedicineListQuery(undefined, {...NO_REFETCH, selectFromResult: pickShown});
+  medicinesApi.endpoints.safetyKnowledge.useQuerySubscription();
+  return medicinesApi.useMedicineListQuery(undefined, {selectFromResult: pickShown});
 };
 
 export const useSafetyKnowledge = () =>
-  medicinesApi.useSafetyKnowledgeQuery(undefined, {...NO_REFETCH, selectFromResult: pickShown})
-    .currentData;
+  medicinesApi.useSafetyKnowledgeQuery(undefined, {selectFromResult: pickShown}).currentData;

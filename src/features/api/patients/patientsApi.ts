@@ -33,10 +33,5 @@ const selectList = patientsApi.endpoints.patientList.select();
 
 export const selectPatientList = (state: RootState) => selectList(state).data;
 
-/** Events keep the list current, so opening a screen sends no request. */
 export const usePatientListQuery = (skip = false) =>
-  patientsApi.usePatientListQuery(undefined, {
-    selectFromResult: pickShown,
-    skip,
-    refetchOnMountOrArgChange: false,
-  });
+  patientsApi.usePatientListQuery(undefined, {selectFromResult: pickShown, skip});
