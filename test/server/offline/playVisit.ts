@@ -135,6 +135,10 @@ export const playVisit = async ({clinic, apps, lines, leaves, settle, ...rest}) 
   await step('check in', 1, () => desk.send(checkInOf(newcomer, clinic.doctor)));
   const vitals = {id: randomUUID(), patientId: newcomer.id, systolic: 126, diastolic: 82};
   await step('vitals', 0.5, () => desk.send(recordVitals({vitals})));
+  // The desk shows them on the waiting row, and again once the patient is called.
+  await step('vitals', 0.5, () =>
+    desk.send(viewOf('vitals', vitals.id), viewOf('vitals', vitals.id)),
+  );
 
   await step('notes', 1, () => doctor.send(saveVisitText({...subject, text: {notes: 'Cough'}})));
   const draft = {id: randomUUID(), visitId, patientId, pharmacyId, items: [PARACETAMOL]};
