@@ -72,11 +72,13 @@ const withInput = ROUTES.filter(route => slotsOf(route).length > 0);
 test.each(withInput.map(route => [nameOf(route), route]))(
   '%s answers malformed input without a server fault',
   async (_name, route) => {
+    // A stream ignores the body, so it would open and never end.
+    const wholeBody = route.reply === 'text/event-stream' ? [] : [{path: ['body']}];
     const slots = slotsOf(route);
     const callers = await Promise.all(callersOf(route).map(person => person.signIn()));
     const property = fc.asyncProperty(
       fc.nat(callers.length - 1),
-      fc.constantFrom(...slots, {path: ['body']}),
+      fc.constantFrom(...slots, ...wholeBody),
       badValue,
       async (caller, slot, value) => {
         const request = sampleRequest(route, ids, slot, value);
