@@ -1,5 +1,6 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 
+import {StorageError} from '../../src/shared/device/storage';
 import {createStandInDevice} from '../support/createStandInDevice';
 import {itemNamed} from '../support/memoryApi/catalogue';
 import {createMemoryApi} from '../support/memoryApi/createMemoryApi';
@@ -9,7 +10,7 @@ const FEVER = ['Paracetamol 500 mg tablet', 'Cetirizine 10 mg tablet', 'Pantopra
 
 const press = async name => userEvent.press(await screen.findByRole('button', {name}));
 
-const openConsultation = async patientFields => {
+const openConsultation = async (patientFields, beforeTap = _device => {}) => {
   const api = createMemoryApi();
   const {desk, doctor, addPatient} = await api.createClinic();
   const patient = await addPatient(patientFields);
@@ -18,7 +19,9 @@ const openConsultation = async patientFields => {
   const device = createStandInDevice({httpAdapter: api.adapter});
   await doctor.signInOn(device);
   await renderApp(device);
-  await userEvent.press((await screen.findAllByRole('button', {name: /Test Patient/}))[0]);
+  const [row] = await screen.findAllByRole('button', {name: /Test Patient/});
+  beforeTap(device);
+  await userEvent.press(row);
   return {api, sent: async () => (await doctor.get('/prescriptions')).items};
 };
 
@@ -41,6 +44,20 @@ test('a group is added once with no request, then finalised, and the visit finis
   expect(await sent()).toMatchObject([{items: FEVER.map(itemNamed)}]);
   await press('Finish');
   expect(await screen.findByText('Visit finished')).toBeOnTheScreen();
+});
+
+test('a patient opens while the disk is still busy, and goes back to the queue if it fails', async () => {
+  let fail;
+  const writing = new Promise((_resolve, reject) => (fail = reject));
+  const {api} = await openConsultation({allergies: ['penicillin']}, ({storage}) => {
+    storage.setMany = () => writing;
+  });
+  expect(await screen.findByText('Allergies: penicillin')).toBeOnTheScreen();
+
+  await act(async () => fail(new StorageError('damaged')));
+  expect(await screen.findByRole('button', {name: 'Call next patient'})).toBeOnTheScreen();
+  expect(screen.queryByText('Allergies: penicillin')).toBeNull();
+  expect(api.requests).not.toContain('POST /visits');
 });
 
 test('an allergen is marked in search, and sent only once its warning is confirmed', async () => {

@@ -9,7 +9,9 @@ import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/pr
 import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {type PatientPast, usePatientPast} from '../../features/api/chart/usePatientPast';
 import {useReportDraftViews} from '../../features/api/prescriptions/useReportDraftViews';
+import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {selectQueue} from '../../features/api/queue/selectQueue';
+import {listStartingVisits} from '../../features/api/visits/startingVisits';
 import {useVisit} from '../../features/api/visits/useVisits';
 import {useShared} from '../../features/cache/sharing';
 import {useFocusOnPatient} from '../../features/live/useFocusOnPatient';
@@ -27,13 +29,21 @@ import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 
 type OpenedVisitProps = {patient: Patient; visit: ListedVisit; past: PatientPast};
 
+/** For a moment after a patient is called, their entry does not name the visit yet. */
+const isEntryOf = (visit: ListedVisit, entry: ShownEntry) =>
+  entry.visitId === visit.id ||
+  (listStartingVisits().includes(visit) &&
+    entry.status === 'waiting' &&
+    entry.patientId === visit.patientId &&
+    entry.doctorId === visit.doctorId);
+
 const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
   const describePatient = usePatientFacts();
   const isOver = useAppSelector(
     state => visit.status === 'done' && !selectHasDraft(state, visit.id),
   );
   const complaint = useAppSelector(
-    state => selectQueue(state).find(entry => entry.visitId === visit.id)?.complaint,
+    state => selectQueue(state).find(entry => isEntryOf(visit, entry))?.complaint,
   );
   const subject = useMemo(
     () => ({visitId: visit.id, patientId: patient.id, patientName: patient.name}),

@@ -4,6 +4,8 @@ import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsAp
 import {reportsApi} from '../../features/api/reports/reportsApi';
 import {visitsApi} from '../../features/api/visits/visitsApi';
 import {vitalsApi} from '../../features/api/vitals/vitalsApi';
+import {readSaved} from '../../features/cache/readSaved';
+import {pause} from '../../features/clock/pause';
 import type {AppThunk} from '../../features/redux/storeTypes';
 
 /** Keeps in memory all that a consultation's first frame shows, until the result is called. */
@@ -21,11 +23,13 @@ export const holdRecord =
     return () => reads.forEach(read => read.unsubscribe());
   };
 
-/** For someone called out of turn. These two show their saved copies without waiting for the server. */
+/** For someone called out of turn. It waits for these two only if their saved copies are in memory. */
 export const readChart =
-  (patientId: string): AppThunk =>
+  (patientId: string): AppThunk<Promise<unknown>> =>
   dispatch => {
-    const once = {subscribe: false};
-    void dispatch(chartApi.endpoints.chart.initiate({patientId}, once));
-    void dispatch(prescriptionsApi.endpoints.prescriptions.initiate({patientId}, once));
+    const reads = [
+      dispatch(readSaved(chartApi.endpoints.chart, {patientId})),
+      dispatch(readSaved(prescriptionsApi.endpoints.prescriptions, {patientId})),
+    ];
+    return Promise.race([Promise.all(reads), pause()]);
   };

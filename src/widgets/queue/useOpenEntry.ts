@@ -4,12 +4,14 @@ import {useTranslation} from 'react-i18next';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {changeEntry, checkIn} from '../../features/api/queue/queueWrites';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
+import {showWhileSaving} from '../../features/api/visits/startingVisits';
 import {newVisitWrite} from '../../features/api/visits/useStartVisit';
 import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWrites';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
 import {enqueue} from '../../features/outbox/outboxActions';
 import type {NewWrite} from '../../features/outbox/write';
 import {useAppStore} from '../../features/redux/hooks';
+import type {AppThunk} from '../../features/redux/storeTypes';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {readChart} from './readAhead';
@@ -29,10 +31,37 @@ const showConsultation = ({visitId, patientId}: Pick<ShownEntry, 'visitId' | 'pa
   }
 };
 
-/**
- * Opens the Consultation as soon as the visit is on disk, without waiting for the server. A visit
- * to finish first is saved in the same step.
- */
+const returnFrom = (finished?: VisitSubject) =>
+  finished ? showConsultation(finished) : rootNavigation.canGoBack() && rootNavigation.goBack();
+
+/** A visit to finish first is saved in the same step. If that fails, the screen goes back. */
+const callPatient =
+  (entry: ShownEntry, finished?: VisitSubject): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const {patientId, patient} = entry;
+    const save = (...writes: [NewWrite, ...NewWrite[]]) =>
+      dispatch(finished ? enqueue(finishVisit(finished), ...writes) : enqueue(...writes));
+
+    if (patient.code) {
+      await dispatch(readChart(patientId));
+    }
+    if (entry.visitId) {
+      // Until this is saved, their screen would say that they have been sent back to wait.
+      await save(openingWrite(entry, entry.visitId));
+      showConsultation(entry);
+      return;
+    }
+    const start = newVisitWrite(getState(), patientId, patient.name);
+    const visit = start.input;
+    const saving = showWhileSaving(visit, save(start, openingWrite(entry, visit.id)));
+    showConsultation({visitId: visit.id, patientId});
+    await saving.catch(error => {
+      returnFrom(finished);
+      throw error;
+    });
+  };
+
+/** Opens the Consultation at once, without waiting for the server. */
 export const useOpenEntry = () => {
   const {t} = useTranslation('queue');
   const store = useAppStore();
@@ -40,41 +69,11 @@ export const useOpenEntry = () => {
   const toaster = useToaster();
   const isOpening = useRef(false);
 
-  const call = useCallback(
-    async (entry: ShownEntry, finished?: VisitSubject) => {
-      const {patientId, patient} = entry;
-      const visit = newVisitWrite(store.getState(), patientId, patient.name);
-      const visitId = entry.visitId ?? visit.input.id;
-      const opening = openingWrite(entry, visitId);
-      const writes: [NewWrite, ...NewWrite[]] = entry.visitId ? [opening] : [visit, opening];
-      const saving = store.dispatch(
-        finished ? enqueue(finishVisit(finished), ...writes) : enqueue(...writes),
-      );
-      if (patient.code) {
-        store.dispatch(readChart(patientId));
-      }
-
-      // Navigating as the store changes makes the two one render, with no screen in between.
-      let isShown = false;
-      const stop = store.subscribe(() => {
-        if (!isShown && selectOwnLine(store.getState())?.current?.visitId === visitId) {
-          isShown = true;
-          showConsultation({visitId, patientId});
-        }
-      });
-      await saving.finally(stop);
-      if (!isShown) {
-        showConsultation({visitId, patientId});
-      }
-    },
-    [store],
-  );
-
   const open = useCallback(
     async (entry: ShownEntry, finished?: VisitSubject) => {
       const current = selectOwnLine(store.getState())?.current;
       if (!current || current.visitId === finished?.visitId) {
-        return call(entry, finished);
+        return store.dispatch(callPatient(entry, finished));
       }
       if (finished) {
         await store.dispatch(enqueue(finishVisit(finished)));
@@ -88,7 +87,7 @@ export const useOpenEntry = () => {
         showConsultation(current);
       }
     },
-    [call, confirm, store, t],
+    [confirm, store, t],
   );
 
   return useCallback(
