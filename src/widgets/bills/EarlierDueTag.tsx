@@ -1,15 +1,20 @@
 import {StyleSheet} from 'react-native';
 
-import {selectEarlierDue} from '../../features/api/bills/selectBills';
-import {useAppSelector} from '../../features/redux/hooks';
+import {useEarlierDue} from '../../features/api/bills/useBills';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {useBillText} from './useBillText';
 
-export const EarlierDueTag = ({patientId}: {patientId: string}) => {
+type EarlierDueTagProps = {patientId: string; isOnOwnLine?: boolean};
+
+export const EarlierDueTag = ({patientId, isOnOwnLine}: EarlierDueTagProps) => {
   const {describeEarlierDue} = useBillText();
-  const due = useAppSelector(state => selectEarlierDue(state, patientId));
+  const due = useEarlierDue(patientId);
   const tone = due > 0 ? 'warning' : 'danger';
-  return due !== 0 && <StatusTag tone={tone} label={describeEarlierDue(due)} style={styles.tag} />;
+  return (
+    due !== 0 && (
+      <StatusTag tone={tone} label={describeEarlierDue(due)} style={!isOnOwnLine && styles.tag} />
+    )
+  );
 };
 
 const styles = StyleSheet.create({tag: {alignSelf: 'center'}});

@@ -1,14 +1,12 @@
-import {type ReactNode, useEffect, useState} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {useDoubleTapGuard} from '../../shared/ui/useDoubleTapGuard';
 import {useNextPatient} from '../queue/useNextPatient';
-
-/** It takes the place of Finalise, whose double tap must not end the visit. */
-const DOUBLE_TAP_MS = 500;
 
 type CallNextButtonProps = {
   subject: VisitSubject;
@@ -23,12 +21,8 @@ export const CallNextButton = ({subject, wrapUp, style, children}: CallNextButto
   const {t} = useTranslation('prescribing', {keyPrefix: 'consultation'});
   const toaster = useToaster();
   const {next, finishAndOpen} = useNextPatient();
-  const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // It takes the place of Finalise, whose double tap must not end the visit.
+  const isTooSoon = useDoubleTapGuard();
 
   // Someone who was sent back to wait may be next themselves.
   if (!next || next.visitId === subject.visitId) {
@@ -40,7 +34,7 @@ export const CallNextButton = ({subject, wrapUp, style, children}: CallNextButto
       label={label}
       accessibilityLabel={`${label}: ${next.patient.name}`}
       shortcut="nextPatient"
-      isBusy={!isReady}
+      isBusy={isTooSoon}
       onPress={() =>
         wrapUp()
           .then(() => finishAndOpen(subject))

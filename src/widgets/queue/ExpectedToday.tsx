@@ -23,6 +23,7 @@ import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {useStableHandler} from '../../shared/ui/useStableHandler';
 import {TimeMarker} from '../appointments/TimeMarker';
+import {EarlierDueTag} from '../bills/EarlierDueTag';
 import {useQuickCheckIn} from './useQuickCheckIn';
 
 /** On a phone the doctors are stacked, so a long list would bury the next queue. */
@@ -57,6 +58,7 @@ const ExpectedRow = memo(({row, isLate, isDisplaced, onCheckIn}: ExpectedRowProp
       {isDisplaced && <StatusTag tone="danger" label={t('status.displaced')} />}
       {isLate && <StatusTag tone="warning" label={t('expected.late')} />}
       {row.isUnsent && <StatusTag tone="warning" label={t('status.unsent')} />}
+      <EarlierDueTag isOnOwnLine patientId={row.patientId} />
     </ListRow>
   );
 });

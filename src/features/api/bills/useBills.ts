@@ -11,10 +11,9 @@ import {usePendingRows} from '../../outbox/usePending';
 import {useSend} from '../../outbox/useSend';
 import {useAppSelector, useAppStore} from '../../redux/hooks';
 import {useReportViews} from '../audit/useReportViews';
-import {selectOpenFrom} from '../queue/selectQueue';
 import {billsApi, selectHasFees} from './billsApi';
 import {addPayment} from './billWrites';
-import {selectBillOfVisit, selectBills, selectEarlierDues, sumDue} from './selectBills';
+import {selectBillOfVisit, selectBills, selectEarlierDue} from './selectBills';
 import {findSameBill, type ShownBill, type VisitKeys} from './shownBill';
 
 export const useHasFees = () => useAppSelector(selectHasFees);
@@ -28,12 +27,8 @@ export const useMoney = () => {
 export const useBillOfVisit = (visit: VisitKeys) =>
   useAppSelector(state => selectBillOfVisit(state, visit), isDeepEqual);
 
-/** What the patient owes from earlier days, in words, or '' for nothing. */
 export const useEarlierDue = (patientId: string) =>
-  useAppSelector(state => {
-    const dues = selectEarlierDues(state, patientId, selectOpenFrom(state));
-    return dues[0] ? formatMoney(sumDue(dues), dues[0].currency) : '';
-  });
+  useAppSelector(state => selectEarlierDue(state, patientId));
 
 /** The bill as it is now, given any earlier copy. */
 export const useBill = (opened: ShownBill) => {
