@@ -145,7 +145,7 @@ test('a refused write shows its reason, and is retried, fixed or discarded', asy
   await refusedAgain;
   await screen.tap(/^Fix/);
   await screen.expectText('Not sent');
-  await screen.tap('1 change needs attention');
+  await screen.tap(/^1 change needs attention/);
   await screen.tap(/^Discard:/);
   await screen.tap('Discard');
   await screen.expectText('Everything is sent');
@@ -195,7 +195,7 @@ test("sign-out warns of unsent work, and the next patient sees nothing of the do
   const visitor = await clinic.linkPatient(await clinic.addPatient({name: 'Bina Shah'}));
   await signInBrowser(page, server.url, visitor);
   await page.goto('');
-  await screen.disconnect(['/queue']);
+  await screen.disconnect(['/lobby']);
   await screen.openTab('My records');
   await screen.expectText(OFFLINE);
   await expect(page.locator('body')).not.toContainText(/Test Patient|Paracetamol|to send/);
@@ -223,7 +223,7 @@ test('seven tabs stall nothing, send a write once and all hear of it', async ({
   await screen.tap(screen.button(/^Check in/).first());
   await screen.tap(screen.page.getByText(patient.name));
   for (const page of context.pages()) {
-    await expect(page.getByText(/^Position 1/)).toBeVisible();
+    await expect(page.getByText(/Position 1/)).toBeVisible();
   }
   expect(checkIns).toHaveLength(1);
 });
