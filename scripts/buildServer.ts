@@ -9,6 +9,7 @@ import manifest from '../server/package.json';
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 // The server starts these in processes of their own, and looks for them beside itself.
 const CHILD_PROCESSES = [
+  'server/src/features/cashBook/workbookWriter.ts',
   'server/src/features/imports/importReader.ts',
   'server/src/features/paper/pictureFitter.ts',
   'server/src/features/paper/typesetter.ts',

@@ -88,13 +88,17 @@ test('requests sent one at a time wait only after large replies', async () => {
 test("an event for very many streams goes in slices, and holds up only its own clinic's work", async () => {
   const pacer = createPacer();
   flood(pacer, 'clinic:b', 1);
-  const streams = [...Array(3000).fill('clinic:a'), 'centre:lab'].map(tenant => ({tenant}));
+  const streams = ['clinic:a', 'centre:lab'].flatMap(tenant =>
+    Array.from({length: 3000}, () => ({tenant})),
+  );
   const reached = [];
   pacer.fanOut(streams, slice => reached.push(...slice));
-  expect(reached).toEqual([...streams.slice(0, 50), {tenant: 'centre:lab'}]);
-  const [own, other] = ['clinic:a', 'clinic:b'].map(tenant => flood(pacer, tenant, 1));
-  expect([own, other]).toEqual([[], [200]]);
+  expect(reached).toEqual([...streams.slice(0, 50), ...streams.slice(3000, 3050)]);
+  const [own, ...others] = ['clinic:a', 'clinic:b', 'centre:lab'].map(tenant =>
+    flood(pacer, tenant, 1),
+  );
+  expect([own, ...others]).toEqual([[], [200], [200]]);
 
   await vi.runAllTimersAsync();
-  expect([reached.length, new Set(reached).size, own]).toEqual([3001, 3001, [200]]);
+  expect([reached.length, new Set(reached).size, own]).toEqual([6000, 6000, [200]]);
 });

@@ -2,6 +2,8 @@ import {and, eq, inArray, lte, type SQL} from 'drizzle-orm';
 
 import {isLate} from '../../../../contract/rules/hours/placement';
 import {clockTimeAt, joinOpensAt, sittingsOn} from '../../../../contract/rules/hours/sittings';
+import {prepared} from '../../shared/access/prepared';
+import type {Params} from '../../shared/database/statements';
 import type {ClinicCall} from '../../shared/http/call';
 import {atClinicTime, clinicDay} from '../../shared/time/clinicTime';
 import {readHours} from '../hours/readHours';
@@ -25,21 +27,24 @@ const STATUS_AFTER: Partial<Record<EntryVerb, AppointmentRow['status']>> = {
 const startOf = ({actor}: ClinicCall, {date, time}: AppointmentRow) =>
   atClinicTime(actor.clinic.timezone, date, time).toISOString();
 
-const isExpected = ({patientId, date}: Arrival) =>
+const isExpected = ({patientId, date}: Arrival | Params<Arrival>) =>
   and(
     eq(appointments.patientId, patientId),
     eq(appointments.date, date),
     inArray(appointments.status, ['booked', 'missed']),
   );
 
+const selectExpected = prepared((scope, arrival: Params<Arrival>) => {
+  const {doctorId, at} = arrival;
+  const isTheirs = and(eq(appointments.doctorId, doctorId), lte(appointments.createdAt, at));
+  return scope.select(appointments, and(isExpected(arrival), isTheirs)).orderBy(appointments.time);
+});
+
 /** The appointment that someone has come for. A morning walk-in leaves their evening booking alone. */
 const findDue = async (call: ClinicCall, arrival: Arrival) => {
   const {clinicId, clinic} = call.actor;
   const {doctorId, date, at} = arrival;
-  const isTheirs = and(eq(appointments.doctorId, doctorId), lte(appointments.createdAt, at));
-  const rows = await call.scope
-    .select(appointments, and(isExpected(arrival), isTheirs))
-    .orderBy(appointments.time);
+  const rows = await selectExpected(call.scope, arrival);
   if (rows.length === 0) {
     return undefined;
   }

@@ -4,8 +4,10 @@ import * as z from 'zod';
 import type {BillQuery, Payment} from '../../../../contract/schemas/bills';
 import {dateInput, idInput, instantInput} from '../../../../contract/schemas/common';
 import type {AccessScope} from '../../shared/access/accessScope';
+import {prepared} from '../../shared/access/prepared';
 import {isoText, jsonList, selection} from '../../shared/database/fragments';
 import {readCursor, toPage} from '../../shared/database/paging';
+import type {Params} from '../../shared/database/statements';
 import type {ClinicCall, TeamCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
@@ -41,8 +43,12 @@ export const selectBills = (scope: AccessScope, where?: SQL) =>
     .innerJoin(members, eq(members.id, bills.doctorId))
     .orderBy(desc(bills.date), desc(bills.createdAt), desc(bills.id));
 
+const selectOne = prepared((scope, {id}: Params<{id: string}>) =>
+  selectBills(scope, eq(bills.id, id)),
+);
+
 export const findBill = async ({scope}: ClinicCall, id: string) =>
-  foundOrDenied(await selectBills(scope, eq(bills.id, id)));
+  foundOrDenied(await selectOne(scope, {id}));
 
 export const listBills = async (call: ClinicCall, {patientId, view, cursor, limit}: BillQuery) => {
   const after = readCursor(cursor, cursorSchema);
@@ -55,9 +61,7 @@ export const listBills = async (call: ClinicCall, {patientId, view, cursor, limi
   return toPage(rows, limit, bill => [bill.date, bill.createdAt, bill.id]);
 };
 
-/** Today runs to 04:00, as it does for the queue. */
-export const listTodaysBills = async ({scope, actor, now}: TeamCall) => {
-  const {openFrom, today} = queueDates(actor.clinic.timezone, now);
+const selectTodays = prepared((scope, {openFrom, today}: Params<ReturnType<typeof queueDates>>) => {
   const isToday = sql`date between ${openFrom} and ${today}`;
   const ids = sql`
     with todays as (select id, patient_id from ${bills} where ${scope.covers(bills)} and ${isToday})
@@ -65,5 +69,11 @@ export const listTodaysBills = async ({scope, actor, now}: TeamCall) => {
     union select unnest(array(
       select id from ${bills} where patient_id = todays.patient_id and ${IS_UNSETTLED})) from todays
     union select bill_id from ${payments} where ${scope.covers(payments)} and ${isToday}`;
-  return {items: await selectBills(scope, sql`${bills.id} = any(array(${ids}))`), nextCursor: null};
-};
+  return selectBills(scope, sql`${bills.id} = any(array(${ids}))`);
+});
+
+/** Today runs to 04:00, as it does for the queue. */
+export const listTodaysBills = async ({scope, actor, now}: TeamCall) => ({
+  items: await selectTodays(scope, queueDates(actor.clinic.timezone, now)),
+  nextCursor: null,
+});

@@ -2,6 +2,8 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import {FEE_KEY} from '../../../../contract/rules/money/fees';
 import {clinicScope} from '../../shared/access/accessScope';
+import {prepared, preparedSql} from '../../shared/access/prepared';
+import type {Params} from '../../shared/database/statements';
 import {prescriptions} from '../prescriptions/tables';
 import {waitEntries} from '../queue/tables';
 import {visits} from '../visits/tables';
@@ -14,6 +16,13 @@ type PatientDay = {patientId: string; date: string};
 /** `isBillable`: the patient is waiting for this doctor, is with them or was seen by them. */
 type Attendance = {doctorId: string; visitId: string | null; isBillable: boolean};
 
+const selectVisitBills = prepared((scope, {patientId, date}: Params<PatientDay>) =>
+  scope
+    .select(bills, and(eq(bills.patientId, patientId), eq(bills.date, date), bills.isForVisit))
+    .orderBy(bills.isCancelled, bills.createdAt)
+    .for('no key update'),
+);
+
 /**
  * The patient's visit bills of one day, those that stand first. The lock is on the day, since a
  * bill that is not yet made has no row to lock.
@@ -22,17 +31,13 @@ export const lockVisitBills = async (work: BillingWork, {patientId, date}: Patie
   await work.unscopedDb.execute(
     sql`select pg_advisory_xact_lock(hashtextextended(${`bills ${patientId} ${date}`}, 0))`,
   );
-  return clinicScope(work, work.actor.clinicId)
-    .select(bills, and(eq(bills.patientId, patientId), eq(bills.date, date), bills.isForVisit))
-    .orderBy(bills.isCancelled, bills.createdAt)
-    .for('no key update');
+  return selectVisitBills(clinicScope(work, work.actor.clinicId), {patientId, date});
 };
 
 // A visit that was opened by a wrong tap is neither finished nor prescribed in, so it counts for
 // nothing. One that began after midnight belongs to the day of its token.
-const listAttendances = async (work: BillingWork, {patientId, date}: PatientDay) => {
-  const scope = clinicScope(work, work.actor.clinicId);
-  const {rows} = await work.unscopedDb.execute<Attendance>(sql`
+const selectAttendances = preparedSql<Attendance, PatientDay>(
+  (scope, {patientId, date}) => sql`
     with entries as (
       select * from ${waitEntries} where ${scope.covers(waitEntries)} and patient_id = ${patientId}
         and date between ${date}::date - 1 and ${date})
@@ -49,9 +54,11 @@ const listAttendances = async (work: BillingWork, {patientId, date}: PatientDay)
         and (status = 'done' or exists (
           select from ${prescriptions} where visit_id = visits.id and status in ('sent', 'dispensed')))
     ) signs
-    group by doctor_id`);
-  return rows;
-};
+    group by doctor_id`,
+);
+
+const listAttendances = (work: BillingWork, {patientId, date}: PatientDay) =>
+  selectAttendances(clinicScope(work, work.actor.clinicId), {patientId, date});
 
 /** The payments go with it. The first doctor's fee and waiver do not. */
 const moveToDoctor = async (work: BillingWork, bill: BillRow, {doctorId, visitId}: Attendance) => {

@@ -10,7 +10,14 @@ import type {CashEntry} from '../../../../contract/schemas/cashBook';
 import {currencyOf} from '../../shared/currencyOf';
 import type {TeamCall} from '../../shared/http/call';
 import {fileHeaders} from '../../shared/http/fileHeaders';
+import {inChildProcess} from '../../shared/processes/inChildProcess';
 import {selectClosings, selectDues, selectEntries, selectReduced} from './readCashBook';
+import type {WriteWorkbook} from './workbookWriter';
+
+// A busy month would hold up every other request for a tenth of a second.
+const writeInChild = inChildProcess<WriteWorkbook>(import.meta.url, 'workbookWriter', {
+  timeoutMs: 30_000,
+});
 
 const METHOD_NAMES = {cash: 'Cash', upi: 'UPI', card: 'Card'};
 
@@ -39,12 +46,11 @@ export const downloadMonth = async (call: TeamCall, date = call.today) => {
   const {scope, actor} = call;
   const {from, to} = periodOf('month', date);
   const currency = currencyOf(actor.clinic);
-  const [entries, closings, dues, reduced, {writeXlsx}] = await Promise.all([
+  const [entries, closings, dues, reduced] = await Promise.all([
     selectEntries(scope, from, to),
     selectClosings(scope, from, to),
     selectDues(scope, from, to),
     selectReduced(scope, from, to),
-    import('hucre/xlsx'),
   ]);
 
   const money = <Row>(name: string, amountOf: (row: Row) => number | undefined): Column<Row> => ({
@@ -106,5 +112,6 @@ export const downloadMonth = async (call: TeamCall, date = call.today) => {
 
   const file = cashBookFile(from);
   call.audit('cashBook.downloaded', {id: actor.clinicId, recordCount: entries.length}, file.name);
-  return new Response(Buffer.from(await writeXlsx({sheets})), {headers: fileHeaders(file)});
+  const workbook = await writeInChild({tenant: call.services.tenant}, {sheets});
+  return new Response(Buffer.from(workbook), {headers: fileHeaders(file)});
 };

@@ -16,26 +16,40 @@ import {dayClosings} from './tables';
 
 const takers = alias(members, 'takers');
 
-export const selectEntries = (scope: AccessScope, from: string, to = from) =>
+/** The limit keeps this a look-up for each payment. A join would read every bill there has been. */
+const selectBillOfPayment = (scope: AccessScope) =>
   scope
-    .select(payments, between(payments.date, from, to), {
-      ...getTableColumns(payments),
-      takenByName: takers.displayName,
+    .select(bills, eq(bills.id, payments.billId), {
       patientId: bills.patientId,
       patientName: patients.name,
       patientCode: patients.code,
       doctorId: bills.doctorId,
+    })
+    .innerJoin(patients, eq(patients.id, bills.patientId))
+    .limit(1)
+    .as('bill');
+
+export const selectEntries = (scope: AccessScope, from: string, to = from) => {
+  const bill = selectBillOfPayment(scope);
+  return scope
+    .select(payments, between(payments.date, from, to), {
+      ...getTableColumns(payments),
+      takenByName: takers.displayName,
+      patientId: bill.patientId,
+      patientName: bill.patientName,
+      patientCode: bill.patientCode,
+      doctorId: bill.doctorId,
       doctorName: members.displayName,
       isLate: sql<boolean>`exists (
         select from ${dayClosings} closing
         where closing.clinic_id = ${payments.clinicId} and closing.date = ${payments.date}
           and closing.last_receipt_number < ${payments.receiptNumber})`,
     })
-    .innerJoin(bills, eq(bills.id, payments.billId))
-    .innerJoin(patients, eq(patients.id, bills.patientId))
-    .innerJoin(members, eq(members.id, bills.doctorId))
+    .crossJoinLateral(bill)
+    .innerJoin(members, eq(members.id, bill.doctorId))
     .innerJoin(takers, eq(takers.id, payments.takenById))
     .orderBy(payments.date, payments.receiptNumber);
+};
 
 export const selectClosings = (scope: AccessScope, from: string, to = from) =>
   scope

@@ -15,6 +15,7 @@ import {visits} from '../visits/tables';
 
 const MEASURED_DAYS = 30;
 const MIN_MEASURED_COUNT = 5;
+const MAX_MEASURED_COUNT = sql.raw('500');
 
 type Row = {median: number | null; count: number} & Record<
   'team' | 'patient' | 'centre' | 'visit',
@@ -27,17 +28,18 @@ const selectProgress = preparedSql<Row, {since: string; today: string}>(
     const inClinic = sql`clinic_id = ${opaque(sql`${access.clinicId}`, 'uuid')}`;
     return sql`
   select
-    percentile_cont(0.5) within group (order by ${consultationMinutes}) as median,
+    percentile_cont(0.5) within group (order by minutes) as median,
     count(*)::int as count,
     (select count(*) > 1 from ${members} where ${inClinic} and role in ('doctor', 'staff'))
       or exists (select from ${invites} where ${inClinic} and role in ('doctor', 'staff')) as team,
     (select max(revision) from ${patients} where ${inClinic}) is not null as patient,
     exists (select from ${centreLinks} where ${inClinic}) as centre,
     (select max(date) from ${visits} where ${inClinic} and status = 'done') is not null as visit
-  from ${waitEntries}
-  where ${inClinic} and ${isTimedConsultation}
-    and date > ${opaque(since, 'date')} and date <= ${opaque(today, 'date')}
-    and doctor_id = any(array(select id from ${members} where ${inClinic} and role = 'doctor'))`;
+  from (
+    select ${consultationMinutes} as minutes from ${waitEntries}
+    where ${inClinic} and ${isTimedConsultation}
+      and date > ${opaque(since, 'date')} and date <= ${opaque(today, 'date')}
+    order by date desc, closed_at desc limit ${MAX_MEASURED_COUNT}) latest`;
   },
 );
 

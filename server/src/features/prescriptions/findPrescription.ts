@@ -1,4 +1,13 @@
-import {and, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  desc,
+  eq,
+  getTableColumns,
+  type Placeholder,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import {type AccessScope, lockPatientOf} from '../../shared/access/accessScope';
 import {prepared} from '../../shared/access/prepared';
@@ -29,6 +38,18 @@ export const selectPrescriptions = (scope: AccessScope, ...conditions: (SQL | un
     hasNoUsers: sql<boolean>`
       status = 'sent' and pharmacy_id is not null and ${hasNoUsers(sql`prescriptions.pharmacy_id`)}`,
   });
+};
+
+/** Picks a page's rows first. PostgreSQL may otherwise unpack the items of every match to sort them. */
+export const isAmongNewest = (
+  scope: AccessScope,
+  where: SQL | undefined,
+  orderedBy: Column,
+  count: Placeholder,
+) => {
+  const {id} = prescriptions;
+  const newest = scope.select(prescriptionRecord, where, {id}).orderBy(desc(orderedBy), desc(id));
+  return sql`${id} = any(array(${newest.limit(count).getSQL()}))`;
 };
 
 const selectOne = prepared((scope, {id}: Params<{id: string}>) =>

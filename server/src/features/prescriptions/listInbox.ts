@@ -8,6 +8,7 @@ import {byShape, type Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {planSearch, type SearchStrategy, type SearchValues} from '../patients/patientFilter';
 import {patients} from '../patients/tables';
+import {isAmongNewest} from './findPrescription';
 import {isOld} from './presentPrescription';
 import {prescriptionRecord} from './record';
 import {matchesPatient} from './signedSearchKeys';
@@ -43,23 +44,19 @@ const FIELDS = {
 
 const selectPage = byShape(({view, search}: {view: keyof typeof VIEWS; search: SearchStrategy}) => {
   const {statuses, orderedBy} = VIEWS[view];
-  return prepared((scope, page: Params<PageValues & SearchValues>) =>
-    scope
-      .select(
-        prescriptionRecord,
-        and(
-          isOneOf(status, statuses),
-          // Without this, PostgreSQL does not see that the partial index applies.
-          isNotNull(orderedBy),
-          matchesPatient(search, page),
-          isPastCursor(orderedBy, id, page),
-        ),
-        FIELDS,
-      )
+  return prepared((scope, page: Params<PageValues & SearchValues>) => {
+    const matches = and(
+      isOneOf(status, statuses),
+      // Without this, PostgreSQL does not see that the partial index applies.
+      isNotNull(orderedBy),
+      matchesPatient(search, page),
+      isPastCursor(orderedBy, id, page),
+    );
+    return scope
+      .select(prescriptionRecord, isAmongNewest(scope, matches, orderedBy, page.fetchCount), FIELDS)
       .innerJoin(patients, eq(patients.id, prescriptions.patientId))
-      .orderBy(desc(orderedBy), desc(id))
-      .limit(page.fetchCount),
-  );
+      .orderBy(desc(orderedBy), desc(id));
+  });
 });
 
 /** Holds nothing clinical, so refreshing it all day adds nothing to the audit log. */

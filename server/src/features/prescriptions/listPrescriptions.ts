@@ -11,7 +11,7 @@ import {byShape, type Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {planSearch, type SearchStrategy, type SearchValues} from '../patients/patientFilter';
 import {readPatientRows} from '../patients/readPatientRows';
-import {isFinalised, selectPrescriptions} from './findPrescription';
+import {isAmongNewest, isFinalised, selectPrescriptions} from './findPrescription';
 import {presentPrescription} from './presentPrescription';
 import {matchesPatient} from './signedSearchKeys';
 import {prescriptions} from './tables';
@@ -29,18 +29,19 @@ const isDraftOf = (doctorId: Placeholder) =>
 const selectPage = byShape(({statuses, isOfPatient, search}: Shape) => {
   const wantsDrafts = statuses?.every(wanted => wanted === 'draft');
   const orderedBy = wantsDrafts ? prescriptions.createdAt : prescriptions.sentAt;
-  return prepared((scope, page: Params<Values>) =>
-    selectPrescriptions(
-      scope,
+  return prepared((scope, page: Params<Values>) => {
+    const matches = and(
       wantsDrafts ? isDraftOf(page.memberId) : isFinalised,
       statuses && isOneOf(prescriptions.status, statuses),
       isOfPatient ? eq(prescriptions.patientId, page.patientId) : undefined,
       matchesPatient(search, page),
       isPastCursor(orderedBy, prescriptions.id, page),
-    )
+    );
+    const where = isOfPatient ? matches : isAmongNewest(scope, matches, orderedBy, page.fetchCount);
+    return selectPrescriptions(scope, where)
       .orderBy(desc(orderedBy), desc(prescriptions.id))
-      .limit(page.fetchCount),
-  );
+      .limit(page.fetchCount);
+  });
 });
 
 export const listPrescriptions = async (call: Call, query: PrescriptionQuery) => {

@@ -3,7 +3,7 @@ import {periodOf, shiftPeriod} from '../../../../contract/rules/periods';
 import type {Figures, Summary, SummaryQuery} from '../../../../contract/schemas/summary';
 import type {TeamCall} from '../../shared/http/call';
 import {atClinicTime} from '../../shared/time/clinicTime';
-import {selectFigures} from './selectFigures';
+import {selectFigures, selectTotal} from './selectFigures';
 
 const USUAL_HOURS = [9, 20];
 const EARLIER_BY = {day: 7, month: 1};
@@ -34,29 +34,20 @@ export const readSummary = async (
 ): Promise<Summary> => {
   const {timezone} = actor.clinic;
 
-  const measure = async (day: string) => {
-    const {from, to} = periodOf(period, day);
-    const rows = await selectFigures(scope, {
-      timezone,
-      today,
-      period,
-      from,
-      to,
-      startsAt: atClinicTime(timezone, from, '00:00'),
-      endsAt: atClinicTime(timezone, shiftDate(to, 1), '00:00'),
-    });
-    return {
-      from,
-      to,
-      rows,
-      total: rows.find(row => row.slot === null && !row.doctorId) ?? NO_FIGURES,
-    };
+  const rangeOf = (day: string) => {
+    const days = periodOf(period, day);
+    const startsAt = atClinicTime(timezone, days.from, '00:00');
+    const endsAt = atClinicTime(timezone, shiftDate(days.to, 1), '00:00');
+    return {timezone, today, period, startsAt, endsAt, ...days};
   };
 
-  const [{from, to, rows, total}, earlier] = await Promise.all([
-    measure(date ?? today),
-    measure(shiftPeriod(period, date ?? today, -EARLIER_BY[period])),
+  const range = rangeOf(date ?? today);
+  const earlier = rangeOf(shiftPeriod(period, date ?? today, -EARLIER_BY[period]));
+  const [rows, [earlierTotal = NO_FIGURES]] = await Promise.all([
+    selectFigures(scope, range),
+    selectTotal(scope, earlier),
   ]);
+  const {from, to} = range;
   const figuresOf = (slot: number) => rows.find(row => row.slot === slot) ?? NO_FIGURES;
   const listHours = () =>
     spanning([...USUAL_HOURS, ...rows.flatMap(row => row.slot ?? [])]).map(hour => ({
@@ -75,8 +66,8 @@ export const readSummary = async (
     period,
     from,
     to,
-    total,
-    earlier: {...earlier.total, from: earlier.from},
+    total: rows.find(row => row.slot === null && !row.doctorId) ?? NO_FIGURES,
+    earlier: {...earlierTotal, from: earlier.from},
     slots: period === 'day' ? listHours() : listDays(),
     doctors: rows.flatMap(({doctorId: id, displayName, ...figures}) =>
       id && displayName ? {...figures, id, displayName} : [],

@@ -1,6 +1,7 @@
 import {sql, type SQL} from 'drizzle-orm';
 
 import type {Figures} from '../../../../contract/schemas/summary';
+import type {AccessScope} from '../../shared/access/accessScope';
 import {preparedSql} from '../../shared/access/prepared';
 import type {Params} from '../../shared/database/statements';
 import {members} from '../accounts/tables';
@@ -27,19 +28,17 @@ const isInPeriod = (range: Range, date: SQL) => sql`${date} between ${range.from
 const onClinicClock = (range: Range, instant: SQL) =>
   sql`(${instant} at time zone ${range.timezone})`;
 const slotOf = (range: Range, date: SQL, instant: SQL) => sql`
-  case when ${range.period} = 'day' then date_part('hour', ${onClinicClock(range, instant)})
-    else date_part('day', ${date}) end::int`;
+  case when ${range.period} = 'day' then date_part('hour', ${onClinicClock(range, instant)})::int
+    else ${date}::date - ${range.from}::date + 1 end`;
 
 const count = (...kinds: string[]) =>
   sql`coalesce(sum(amount) filter (where kind in ${kinds}), 0)::int`;
 const median = (column: SQL) => sql`percentile_cont(0.5) within group (order by ${column})`;
 
-/**
- * One row for the period, one for each slot and one for each doctor. Every table is read through
- * an index on clinic and date, so earlier years cost nothing.
- */
-export const selectFigures = preparedSql<Row, Values>(
-  (scope, range) => sql`
+const doctorOfPayment = sql`(select doctor_id from ${bills} where id = bill_id)`;
+
+/** Every table is read through an index on clinic and date, so earlier years cost nothing. */
+const withFacts = (scope: AccessScope, range: Range, paidDoctor: SQL) => sql`
   with facts (kind, doctor_id, slot, amount, wait, consultation, turnaround) as (
     select status, doctor_id, ${slotOf(range, sql`date`, sql`coalesce(called_at, closed_at, joined_at)`)}, 1,
       case when status <> 'no_show' and called_at is not null
@@ -54,10 +53,11 @@ export const selectFigures = preparedSql<Row, Values>(
     from ${visits} where ${scope.covers(visits)} and ${isInPeriod(range, sql`date`)} and status = 'done'
     group by doctor_id, slot
     union all
-    select case when status = 'completed' then 'kept' else 'missed' end, doctor_id,
-      ${slotOf(range, sql`due_date`, sql`null::timestamptz`)}, 1, null, null, null
+    select case when status = 'completed' then 'kept' else 'missed' end as kind, doctor_id,
+      ${slotOf(range, sql`due_date`, sql`null::timestamptz`)} as slot, count(*)::int, null, null, null
     from ${followUps} where ${scope.covers(followUps)} and ${isInPeriod(range, sql`due_date`)}
       and status <> 'cancelled' and (status = 'completed' or due_date < ${range.today})
+    group by kind, doctor_id, slot
     union all
     select 'result', test.doctor_id,
       ${slotOf(range, onClinicClock(range, sql`report.resulted_at`), sql`report.resulted_at`)}, 1,
@@ -69,12 +69,16 @@ export const selectFigures = preparedSql<Row, Values>(
         select id from ${reports} where order_id = report.order_id and withdrawn_at is null
         order by resulted_at, id limit 1)
     union all
-    select 'payment', (select doctor_id from ${bills} where id = bill_id),
-      ${slotOf(range, sql`date`, sql`taken_at`)}, amount, null, null, null
-    from ${payments} where ${scope.covers(payments)} and ${isInPeriod(range, sql`date`)}
-  )
-  select slot, doctor_id as "doctorId",
-    (select display_name from ${members} where id = doctor_id) as "displayName",
+    select kind, doctor_id, slot, amount, null, null, null
+    from (
+      select ${paidDoctor} as doctor_id, ${slotOf(range, sql`date`, sql`taken_at`)} as slot,
+        sum(amount)::bigint as takings, count(*) as receipts
+      from ${payments} where ${scope.covers(payments)} and ${isInPeriod(range, sql`date`)}
+      group by doctor_id, slot
+    ) paid, lateral (values ('takings', takings), ('receipts', receipts)) figure (kind, amount)
+  )`;
+
+const FIGURES = sql`
     ${count('seen')} as seen,
     ${median(sql`wait`)} as "waitMin",
     max(wait) as "longestWaitMin",
@@ -85,8 +89,20 @@ export const selectFigures = preparedSql<Row, Values>(
     ${count('kept')} as "followUpsKept",
     ${count('result')} as results,
     ${median(sql`turnaround`)} as "turnaroundMin",
-    coalesce(sum(amount) filter (where kind = 'payment'), 0)::float8 as takings,
-    count(*) filter (where kind = 'payment')::int as receipts
+    coalesce(sum(amount) filter (where kind = 'takings'), 0)::float8 as takings,
+    ${count('receipts')} as receipts`;
+
+/** The period's own row, at a fraction of the cost of them all. */
+export const selectTotal = preparedSql<Figures, Values>(
+  (scope, range) => sql`${withFacts(scope, range, sql`null::uuid`)} select ${FIGURES} from facts`,
+);
+
+/** One row for the period, one for each slot and one for each doctor. */
+export const selectFigures = preparedSql<Row, Values>(
+  (scope, range) => sql`
+  ${withFacts(scope, range, doctorOfPayment)}
+  select slot, doctor_id as "doctorId",
+    (select display_name from ${members} where id = doctor_id) as "displayName", ${FIGURES}
   from facts
   group by grouping sets ((), slot, doctor_id)
   -- A follow-up has no hour.

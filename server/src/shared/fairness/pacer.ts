@@ -79,7 +79,9 @@ export const createPacer = () => {
   ) => {
     send(streams.splice(0, FREE_STREAMS));
     const turns = Math.ceil(streams.length / STREAMS_PER_TURN);
-    for (const dueAt of Array.from({length: turns}, () => performance.now() + spend(tenant, 1))) {
+    // A centre's events are caused by its clinics, so it is not charged for them.
+    const nextDue = () => performance.now() + (isClinic(tenant) ? spend(tenant, 1) : 0);
+    for (const dueAt of Array.from({length: turns}, nextDue)) {
       await pause(dueAt - performance.now());
       send(streams.splice(0, STREAMS_PER_TURN));
     }
