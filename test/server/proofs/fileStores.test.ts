@@ -189,6 +189,28 @@ describe('a sick store', () => {
     expect((await doctor.get(`/reports/${report.id}`)).seenByDoctor).toBe(false);
     expect(logged.filter(line => line === 'file damaged')).toHaveLength(2);
   });
+
+  test('that has lost or altered files still gives exports, which name what they lack', async () => {
+    const clinic = await openClinic(withStore);
+    const [lost, altered] = [await addReport(clinic), await addReport(clinic, MIB + 1)];
+    const sound = await addReport(clinic);
+    alterReadsOf(altered);
+    const alter = bucket.intercept;
+    bucket.intercept = (request, pass) =>
+      request.url.endsWith(lost.fileId) ? {status: 404} : alter(request, pass);
+    const pathOf = ({id}) => `reports/${id}.pdf`;
+
+    const {files, rowsOf} = await exportOf(clinic);
+    const {entry} = await clinic.desk.get(`/exports/patients/${clinic.patient.id}`);
+    expect(files.get(pathOf(sound)).equals(sound.bytes)).toBe(true);
+    expect(rowsOf('missing_files')).toHaveLength(2);
+    for (const report of [lost, altered]) {
+      const [form] = entry.find(({resource}) => resource.id === report.id).resource.presentedForm;
+      expect(files.has(pathOf(report))).toBe(false);
+      expect(rowsOf('missing_files')).toContainEqual({file: pathOf(report)});
+      expect([form.data, form.extension[0].valueCode]).toEqual([undefined, 'error']);
+    }
+  });
 });
 
 describe('orphans', () => {

@@ -8,9 +8,14 @@ import {isValidLabValue, labValues} from '../observations/tables';
 import {orderRecord} from '../orders/record';
 import {type ReportRow, reports} from './tables';
 
+const DATA_LOST = {
+  url: 'http://hl7.org/fhir/StructureDefinition/data-absent-reason',
+  valueCode: 'error',
+};
+
 const toDiagnosticReport = (
   report: ReportRow,
-  file: Buffer,
+  file: Buffer | null,
   values: {id: string}[],
 ): DiagnosticReport => ({
   resourceType: 'DiagnosticReport',
@@ -27,8 +32,8 @@ const toDiagnosticReport = (
     {
       contentType: report.fileType,
       title: report.fileName,
-      size: file.length,
-      data: file.toString('base64'),
+      size: report.fileSize,
+      ...(file ? {data: file.toString('base64')} : {extension: [DATA_LOST]}),
     },
   ],
 });

@@ -16,7 +16,8 @@ export type FhirContext = {
   scope: AccessScope;
   today: string;
   timezone: string;
-  readFile: (file: StoredFile) => Promise<Buffer>;
+  /** Null for a file that is lost or altered. */
+  readFile: (file: StoredFile) => Promise<Buffer | null>;
 };
 
 type MergeRules<Row> = {

@@ -5,11 +5,12 @@ import {archiveFile} from '../../../../../contract/rules/exportFiles';
 import {isItemised} from '../../../../../contract/schemas/auditActions';
 import {type AccessScope, createScope} from '../../../shared/access/accessScope';
 import type {Database} from '../../../shared/database/connect';
+import {readIfSound} from '../../../shared/files/readIfSound';
 import type {StoredFile} from '../../../shared/files/storedFiles';
-import {streamFile} from '../../../shared/files/streamFile';
 import {toCsv} from '../../../shared/files/toCsv';
 import type {Call, TeamCall} from '../../../shared/http/call';
 import type {RecordKind} from '../../../shared/records/recordKind';
+import type {Services} from '../../../shared/services';
 import {saveEffects} from '../../../shared/work/saveEffects';
 import {startWork} from '../../../shared/work/startWork';
 import {streamDownload} from '../streamDownload';
@@ -65,6 +66,24 @@ const addRows = async (call: TeamCall, snapshot: Database, zip: ZipWriter<unknow
   return files;
 };
 
+/** A lost file is listed instead, or the clinic could never export again. */
+const addFiles = async (services: Services, files: ArchivedFile[], zip: ZipWriter<unknown>) => {
+  const missing = [];
+  for (const file of files) {
+    const pieces = await readIfSound(services, file);
+    if (pieces) {
+      const readable = ReadableStream.from(pieces);
+      await zip.add(file.path, {readable, size: file.fileSize}, {level: 0});
+    } else {
+      missing.push({file: file.path});
+    }
+  }
+  if (missing.length > 0) {
+    const list = Buffer.from(toCsv(missing, {header: true}));
+    await zip.add('missing_files.csv', ReadableStream.from([list]));
+  }
+};
+
 export const exportClinic = async (call: TeamCall) => {
   const {services, actor, now} = call;
   const zipJs = await import('@zip.js/zip.js');
@@ -79,10 +98,7 @@ export const exportClinic = async (call: TeamCall) => {
     try {
       const files = await share.inTransaction(snapshot => addRows(call, snapshot, zip), options);
       // Stored files never change, so they need no snapshot, and a slow store holds no connection.
-      for (const file of files) {
-        const readable = ReadableStream.from(streamFile(share, file));
-        await zip.add(file.path, {readable, size: file.fileSize}, {level: 0});
-      }
+      await addFiles(share, files, zip);
     } finally {
       freeSlot();
     }

@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {buffer} from 'node:stream/consumers';
 import {and, eq, inArray} from 'drizzle-orm';
 
 import {bundleFile} from '../../../../../contract/rules/exportFiles';
 import {isItemised} from '../../../../../contract/schemas/auditActions';
 import {createScope} from '../../../shared/access/accessScope';
+import {readIfSound} from '../../../shared/files/readIfSound';
 import type {StoredFile} from '../../../shared/files/storedFiles';
-import {streamFile} from '../../../shared/files/streamFile';
 import type {Call, TeamCall} from '../../../shared/http/call';
 import {keyColumns, type RecordKind} from '../../../shared/records/recordKind';
 import {members} from '../../accounts/tables';
@@ -39,7 +38,8 @@ async function* listResources(
   chart: Chart,
   references: Set<string>,
 ) {
-  const readFile = (file: StoredFile) => buffer(streamFile(services, file));
+  const readFile = (file: StoredFile) =>
+    readIfSound(services, file).then(pieces => pieces && Buffer.concat(pieces));
   const context = {scope, today, timezone: actor.clinic.timezone, readFile};
   for (const {kind, rows} of chart) {
     yield* kind.fhir?.toResources(rows, context) ?? [];
