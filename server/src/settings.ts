@@ -1,9 +1,18 @@
+import pg from 'pg';
 import * as z from 'zod';
 
 import {isLoopback, TRANSPORT_RULES} from './transportRules';
 
 const url = (protocol: RegExp, example: string) =>
   z.url({protocol, error: `set it to an address such as ${example}`});
+
+const isReadByDriver = (address: string) => {
+  try {
+    return Boolean(new pg.Client(address));
+  } catch {
+    return false;
+  }
+};
 
 const ADDRESSES = Object.keys(TRANSPORT_RULES);
 const FILE_STORE = ['FILE_STORE_URL', 'FILE_STORE_ACCESS_KEY', 'FILE_STORE_SECRET_KEY'] as const;
@@ -12,13 +21,16 @@ const FROM_HINT = 'set it to a sender such as Turnwell <clinic@example.com>';
 export const settingsSchema = z.object({
   DATABASE_URL: z
     .string('set it to an address such as postgres://user:password@localhost:5432/turnwell')
-    .regex(/^postgres(ql)?:\/\//),
+    .regex(/^postgres(ql)?:\/\//)
+    .refine(isReadByDriver, 'percent-encode its password, and check any file that it names'),
   PORT: z.coerce.number('set it to a port number').int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: url(/^https?$/, 'https://clinic.example.com').transform(text => new URL(text).origin),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string(FROM_HINT).includes('@'),
-  SMS_GATEWAY_URL: url(/^https?$/, 'https://sms.example.com/send').optional(),
+  SMS_GATEWAY_URL: url(/^https?$/, 'https://sms.example.com/send')
+    .regex(/^https?:\/\/[^/@]+(\/|$)/i, 'use https:// with no password in it, and SMS_GATEWAY_TOKEN')
+    .optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   FILE_STORE_URL: url(/^https?$/, 'https://files.example.com/bucket')
     .regex(/^[^@?#]*$/, "give only the bucket's address")

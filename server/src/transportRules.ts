@@ -17,8 +17,11 @@ export const isLoopback = (host: string) => {
 /** Gives the address with TLS required wherever it leaves the machine, or null if it cannot have it. */
 type TransportRule = (address: string, env: NodeJS.ProcessEnv) => string | null;
 
-const postgresRule: TransportRule = (address, {PGSSLMODE}) => {
-  if (PGSSLMODE || /[?&]ssl(mode)?=[^&]/.test(address)) {
+// The driver takes any other PGSSLMODE, a misspelt one too, for no TLS.
+const SSL_MODES = ['disable', 'prefer', 'require', 'verify-ca', 'verify-full', 'no-verify'];
+
+const postgresRule: TransportRule = (address, {PGSSLMODE = ''}) => {
+  if (SSL_MODES.includes(PGSSLMODE) || /[?&]ssl(mode)?=[^&]/.test(address)) {
     return address;
   }
   // The driver says which host it would use, since a parameter or PGHOST can name one too.
@@ -30,8 +33,13 @@ const postgresRule: TransportRule = (address, {PGSSLMODE}) => {
 
 const smtpRule: TransportRule = address => {
   const url = new URL(address);
-  url.searchParams.set('requireTLS', 'true');
-  return isLoopback(url.hostname) ? address : url.href;
+  if (!isLoopback(url.hostname)) {
+    url.searchParams.set('requireTLS', 'true');
+  } else if (url.protocol === 'smtp:' && !url.search) {
+    // A mail server on this machine often offers STARTTLS, with a certificate for another name.
+    url.searchParams.set('tls.rejectUnauthorized', 'false');
+  }
+  return url.href;
 };
 
 const httpRule: TransportRule = address => {

@@ -34,6 +34,20 @@ test.each([
   expect(new pg.Client(read({DATABASE_URL}).DATABASE_URL).ssl).toEqual(needsTls && {});
 });
 
+test.each(['allow', 'verify_full'])('PGSSLMODE=%s does not turn TLS off', PGSSLMODE => {
+  const {DATABASE_URL} = read({DATABASE_URL: 'postgres://db.example.com/turnwell', PGSSLMODE});
+  expect(new pg.Client(DATABASE_URL).ssl).toEqual({});
+});
+
+test.each([
+  ['DATABASE_URL', 'postgres://user:se#cret@db.example.com/turnwell'],
+  ['DATABASE_URL', 'postgres://db.example.com/turnwell?sslrootcert=no-such-file.pem'],
+  ['SMTP_URL', 'smtp://user:se#cret@mail.example.com'],
+  ['SMS_GATEWAY_URL', 'https://user:secret@sms.example.com/send'],
+])('%s is named, and not quoted, when it is the unusable %s', (name, address) => {
+  expect(() => read({[name]: address})).toThrow(new RegExp(`^(?!.*cret).* ${name}: `));
+});
+
 test.each([
   ['smtp://user:password@mail.example.com:587', 'true'],
   ['smtps://mail.example.com?secure=false', 'true'],

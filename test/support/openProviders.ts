@@ -10,9 +10,9 @@ const listen = async listener => {
 
 /**
  * A mail server and an SMS gateway on real sockets. Each try is kept, and given to `onTry`, which
- * may `accept`, `refuse` or `drop` it, or leave it to stall.
+ * may `accept`, `refuse` or `drop` it, or leave it to stall. The mail server's certificate is self-signed.
  */
-export const openProviders = async () => {
+export const openProviders = async ({offersTls = false} = {}) => {
   const receive = attempt => {
     providers.tries.push(attempt);
     providers.onTry(attempt);
@@ -20,7 +20,7 @@ export const openProviders = async () => {
 
   const mailSockets = new Map();
   const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    disabledCommands: offersTls ? [] : ['STARTTLS'],
     disableReverseLookup: true,
     authOptional: true,
     allowInsecureAuth: true,

@@ -19,8 +19,8 @@ const countJobs = async () =>
   (await built.pool.query("select from graphile_worker.jobs where task_identifier <> 'sweep'"))
     .rowCount;
 
-const start = async (changeSettings = settings => settings) => {
-  const providers = await openProviders();
+const start = async (changeSettings = settings => settings, options = {}) => {
+  const providers = await openProviders(options);
   const server = await built.start(changeSettings(providers.settings));
   const kill = () => server.child.kill('SIGKILL') && server.exited;
   onTestFinished(async () => {
@@ -157,13 +157,23 @@ test('mail and texts that were queued without an expiry still go, and such a cod
   expect(providers.tries.map(({to}) => to).sort()).toEqual([clinic.phone, email]);
 });
 
-test('a mail server that offers no TLS is given neither the password nor a link', async () => {
+test.each([
+  ['no TLS', false, 'ETLS'],
+  ['a certificate that does not verify', true, 'ESOCKET'],
+])('a mail server with %s gets neither the password nor a link', async (_case, offersTls, code) => {
   // What the settings add for another machine, tried on this one.
   const {search} = new URL(TRANSPORT_RULES.SMTP_URL('smtp://mail.example.com', {}));
-  const {server, providers, openClinic} = await start(({SMTP_URL}) => ({
-    SMTP_URL: SMTP_URL + search,
-  }));
+  const {server, providers, openClinic} = await start(
+    ({SMTP_URL}) => ({SMTP_URL: SMTP_URL + search}),
+    {offersTls},
+  );
   await (await openClinic()).invite();
-  await expect.poll(() => server.lines.join()).toContain('"code":"ETLS"');
+  await expect.poll(() => server.lines.join()).toContain(`"code":"${code}"`);
   expect([...providers.passwords, ...providers.tries]).toEqual([]);
+});
+
+test('a mail server on loopback may have a self-signed certificate', async () => {
+  const {providers, openClinic} = await start(undefined, {offersTls: true});
+  const email = await (await openClinic()).invite();
+  await expect.poll(() => providers.triesTo(email)).toHaveLength(1);
 });
