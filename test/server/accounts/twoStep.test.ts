@@ -163,6 +163,7 @@ test('where the clinic requires it, nobody works until it is set up', async () =
   expect(
     await outcome(desk, '/me/totp/remove', {password: desk.password, code: recoveryCodes[0]}),
   ).toBe('409 two_step_required');
+  expect((await desk.get('/me/account')).twoStep).toEqual({recoveryCodesLeft: 10});
 
   const waiting = await login(doctor, {memberId: doctor.id});
   const byPhone = await anonymous.post('/auth/otp/verify', {

@@ -38,7 +38,7 @@ test('a dump restored into an empty database gives the same records and the same
 });
 
 test('a restore under a running server brings back no session, link or code, and tells the admins', async () => {
-  const {desk, doctor, addCentre, addPatient} = await server.createClinic();
+  const {desk, doctor, addCentre, addMember, addPatient} = await server.createClinic();
   const [lab, phone, email] = [await addCentre('lab'), newPhone(), newEmail()];
   const patient = await addPatient({phone});
   await desk.post('/invites', {email, role: 'staff'});
@@ -48,7 +48,11 @@ test('a restore under a running server brings back no session, link or code, and
   const {code: deskCode} = await desk.post(`/patients/${patient.id}/access/code`);
   const centreCode = await desk.post('/centres/codes');
   const display = (await desk.post('/display-links', {name: 'Hall'})).url.split('/').at(-1);
+  const nurse = await addMember({role: 'staff', displayName: 'Nurse'});
+  const {uri, recoveryCodes} = await accountSteps(server).setUpTwoStep(nurse);
+  const recovery = {email: nurse.email, password: nurse.password, code: recoveryCodes[0]};
   const restore = await takeBackup(server.databaseUrl);
+  await anonymous.post('/auth/login', recovery);
   await desk.patch(`/members/${doctor.id}`, {isActive: false});
   await restore();
 
@@ -60,6 +64,7 @@ test('a restore under a running server brings back no session, link or code, and
     await outcome(await signInByPhone(phone), '/auth/link', {code: deskCode}),
     await outcome(await login(lab), '/centres/link', centreCode),
     await outcome(anonymous, `/displays/${display}`, undefined, 'get'),
+    await outcome(anonymous, '/auth/login', recovery),
   ]).toEqual([
     '401 invite_expired',
     '401 reset_expired',
@@ -67,7 +72,11 @@ test('a restore under a running server brings back no session, link or code, and
     '403 link_code_refused',
     '400 centre_code_wrong',
     '403 link_ended',
+    '401 two_step_code_wrong',
   ]);
+  expect((await server.messagesTo(nurse.email))[0].text).toContain('recovery codes');
+  const code = accountSteps(server).totpCode(uri, 1);
+  expect(await outcome(anonymous, '/auth/login', {...recovery, code})).toBe('200');
   expect(await isSignedIn(doctor)).toBe(false);
   for (const admin of [await login(desk), await login(lab)]) {
     expect((await admin.get('/notices')).items).toMatchObject([{kind: 'backupRestored'}]);

@@ -15,6 +15,7 @@ import {
   phoneCodes,
   unlockKeys,
 } from './tables';
+import {endAllRecoveryCodes} from './twoStep/recoveryCodes';
 
 const EVERY_ROW = sql`true`;
 
@@ -35,6 +36,7 @@ export const revokeAfterRestore = async (work: Work) => {
   for (const table of [phoneCodes, deskCodes, passwordResets, patientClaims, unlockKeys]) {
     await unscopedDb.delete(table);
   }
+  await endAllRecoveryCodes(work);
   // An expired invite stays listed, so it can be sent again.
   await unscopedDb.update(invites).set({expiresAt: at}).where(gt(invites.expiresAt, at));
 

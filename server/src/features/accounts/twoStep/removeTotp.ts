@@ -21,11 +21,15 @@ const clearTotp = ({unscopedDb}: Work, userId: string) =>
     .set({totpSecret: null, unconfirmedTotpSecret: null, recoveryCodeHashes: []})
     .where(eq(users.id, userId));
 
-export const removeOwnTotp = async (call: SignedInCall) => {
-  const {userId} = call.actor;
-  if ((await listMemberships(call, userId)).some(member => member.requiresTwoStep)) {
+export const refuseIfRequired = async (call: SignedInCall) => {
+  if ((await listMemberships(call, call.actor.userId)).some(member => member.requiresTwoStep)) {
     throw new Refusal(409, 'two_step_required');
   }
+};
+
+export const removeOwnTotp = async (call: SignedInCall) => {
+  const {userId} = call.actor;
+  await refuseIfRequired(call);
   await clearTotp(call, userId);
   await auditForUser(call, userId, 'member.two_step_removed');
 };

@@ -3,7 +3,7 @@ import type {SignedInCall} from '../../../shared/http/call';
 import {route} from '../../../shared/http/route';
 import {confirmOwnPassword} from '../passwords/checkPassword';
 import {checkSecondStep, countTwoStepTry} from './checkSecondStep';
-import {removeOwnTotp, resetColleagueTotp} from './removeTotp';
+import {refuseIfRequired, removeOwnTotp, resetColleagueTotp} from './removeTotp';
 import {requireTwoStep} from './requireTwoStep';
 import {confirmTotp, startTotp} from './setUpTotp';
 
@@ -19,7 +19,14 @@ export const twoStepRoutes = [
     before: call => countTwoStepTry(call, call.actor.userId),
     handle: (call, {body}) => confirmTotp(call, body.code),
   }),
-  route('POST /me/totp/remove', {before: confirmBothSteps, handle: removeOwnTotp}),
+  route('POST /me/totp/remove', {
+    before: async (call, input) => {
+      // Ahead of the code, so that the refusal uses none up.
+      await refuseIfRequired(call);
+      await confirmBothSteps(call, input);
+    },
+    handle: removeOwnTotp,
+  }),
   route('DELETE /members/:id/totp', (call, {params}) => resetColleagueTotp(call, params.id)),
   route('PUT /clinic/two-step', (call, {body}) => requireTwoStep(call, body.isRequired)),
 ];
