@@ -37,6 +37,10 @@ test('a process that runs out of time is killed', async () => {
   await expect(sampleTask({timeoutMs: 200})('hang')).rejects.toThrow('killed');
 });
 
+test('a process that outgrows its memory is killed, though its main thread is busy', async () => {
+  await expect(sampleTask({timeoutMs: 120_000})('swell')).rejects.toThrow('killed');
+});
+
 test('a process whose caller has gone is killed', async () => {
   const caller = new AbortController();
   const run = sampleTask({signal: caller.signal});
