@@ -1,8 +1,8 @@
-import {accountSteps} from '../server/accounts/accountSteps';
+import {accountSteps, newPhone} from '../server/accounts/accountSteps';
 import {PARACETAMOL, startConsulting} from '../support/consulting';
 import {openConsultation} from './consultation';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
-import {userOn} from './userOn';
+import {enterTextedCode, userOn} from './userOn';
 
 test('an admin requires two-step sign-in, and the doctor sets it up and keeps their draft through each lock', async ({
   server,
@@ -17,16 +17,18 @@ test('an admin requires two-step sign-in, and the doctor sets it up and keeps th
     const uri = `otpauth://totp/any?secret=${key.replaceAll(' ', '')}`;
     await user.fill({'Six-digit code': accountSteps(server).totpCode(uri)});
     await user.press('Continue');
-    const recoveryCodes = (await user.text(/\d{6}-\d{6}/).innerText()).split('\n');
-    await user.press('I have kept them');
-    return recoveryCodes;
+    return (await user.text(/\d{6}-\d{6}/).innerText()).split('\n');
   };
+  const phone = newPhone();
+  await accountSteps(server).verifyPhone(clinic.doctor, phone);
   const screen = await openConsultation(openAs, await startConsulting(clinic));
   await screen.add(PARACETAMOL);
 
   const admin = userOn(await openAs(clinic.desk, {path: 'account', ...WIDE}));
   await admin.press(/^Two-step sign-in/);
   await setUp(admin, clinic.desk);
+  await admin.page.keyboard.press('Escape');
+  await admin.press('Not yet', 'I have kept them');
   await admin.sees('On · 10 recovery codes left');
   await admin.page.goto('admin');
   await admin.find('switch', /^Require two-step/).click();
@@ -44,6 +46,7 @@ test('an admin requires two-step sign-in, and the doctor sets it up and keeps th
   await expectAccessible(user.page);
   await user.press('Set it up');
   const [recoveryCode] = await setUp(user, clinic.doctor);
+  await user.press('I have kept them');
   await expect(screen.draft).toHaveCount(1);
 
   await server.services.pool.query('delete from sessions where member_id = $1', [clinic.doctor.id]);
@@ -55,11 +58,25 @@ test('an admin requires two-step sign-in, and the doctor sets it up and keeps th
   await expect(screen.draft).toHaveCount(1);
 
   const again = userOn(await user.page.context().newPage());
-  await again.page.goto('sign-in');
+  await again.page.goto('phone');
+  await again.fill({'Mobile number': phone});
+  await again.press('Send code');
+  await enterTextedCode(again, server, phone);
+  await again.press('Sign in with e-mail');
   await again.fill({'E-mail': email, Password: password});
   await again.press('Sign in');
   await expect(again.find('textbox', 'Authenticator code')).toBeFocused();
   await again.fill({'Authenticator code': recoveryCode});
   await again.press('Sign in');
   await expect(again.find('tab', /^Queue/)).toBeVisible();
+
+  await admin.press('Members', /Doctor A/, 'Reset two-step sign-in', 'Reset');
+  await unlock();
+  await user.press('Set it up');
+  const [newCode] = await setUp(user, clinic.doctor);
+  await user.page.reload();
+  await user.press('Open Test Clinic');
+  await user.fill({Password: password, 'Authenticator code': newCode});
+  await user.press('Continue');
+  await user.sees('Draft not sent');
 });

@@ -3,8 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {codeAnswerInput} from '../../../contract/schemas/signIn';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
+import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSession, useSessionControl} from '../../features/session/useSession';
+import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
+import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {FormCodeField} from '../forms/FormCodeField';
 import {useAppForm} from '../forms/useAppForm';
 import {ResendLink} from './ResendLink';
@@ -14,6 +17,7 @@ type CodeStepProps = {phone: string; onResend: () => Promise<unknown>; onBack: (
 
 export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
   const {t} = useTranslation('accounts');
+  const navigation = useAppNavigation();
   const {locked} = useSession();
   const {startSession} = useSessionControl();
   const signIn = useRequest(signInRequests.signInByCode);
@@ -23,6 +27,18 @@ export const CodeStep = ({phone, onResend, onBack}: CodeStepProps) => {
     keep: false,
     onSubmit: async ({code}) => startSession(await signIn({phone, code, memberId: locked?.id})),
   });
+
+  if (form.problem?.code === 'two_step_needs_password') {
+    return (
+      <SignInFrame title={t('twoStep.title')}>
+        <ProblemNotice problem={form.problem} />
+        <Button
+          label={t('start.email')}
+          onPress={() => (locked ? navigation.goBack() : navigation.replace('EmailSignIn'))}
+        />
+      </SignInFrame>
+    );
+  }
   return (
     <SignInFrame
       title={t('code.title')}

@@ -13,8 +13,9 @@ import {useIsScreenShown} from '../screen/useIsScreenShown';
 import {Text} from '../Text';
 import {BottomPanel} from './BottomPanel';
 import {CentredPanel} from './CentredPanel';
+import type {Question} from './Dialog';
 import {ModalLayer} from './ModalLayer';
-import {useConfirmDiscard} from './useConfirm';
+import {useConfirm, useConfirmDiscard} from './useConfirm';
 
 const LIST_HEIGHT = 560;
 
@@ -28,6 +29,8 @@ type SheetProps = {
   footer?: ReactNode;
   /** Asks before a dismissal throws away what was typed. */
   isDirty?: boolean;
+  /** What `isDirty` asks, where the loss is not of typed text. */
+  dismissQuestion?: Question;
   /** For content that scrolls by itself, such as a `DataList`: gives the body a fixed height. */
   hasList?: boolean;
   /** On a wide screen. */
@@ -41,12 +44,14 @@ const OpenSheet = ({
   subtitle,
   footer,
   isDirty = false,
+  dismissQuestion,
   hasList = false,
   maxWidth = widths.form,
   children,
 }: SheetProps) => {
   const {t} = useTranslation();
   const {isWide} = useLayout();
+  const confirm = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const scroller = useRef<ScrollView>(null);
   const scrollTo = useCallback((y: number) => scroller.current?.scrollTo({y, animated: false}), []);
@@ -62,7 +67,8 @@ const OpenSheet = ({
   }, [isAbandoned, onClose]);
 
   const handleDismiss = async () => {
-    const mayClose = !isDirty || (await confirmDiscard());
+    const mayClose =
+      !isDirty || (await (dismissQuestion ? confirm(dismissQuestion) : confirmDiscard()));
     if (mayClose) {
       onClose();
     }

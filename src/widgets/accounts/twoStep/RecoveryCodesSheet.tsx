@@ -31,6 +31,13 @@ export const RecoveryCodesSheet = ({codes, onDone}: RecoveryCodesSheetProps) => 
     <Sheet
       title={t('twoStep.recovery')}
       subtitle={t('twoStep.recoveryText')}
+      isDirty
+      dismissQuestion={{
+        title: t('twoStep.keptQuestion'),
+        text: t('twoStep.keptQuestionText'),
+        confirmLabel: t('twoStep.keptYes'),
+        cancelLabel: t('twoStep.keptNo'),
+      }}
       onClose={handleDone}
       footer={
         <View style={styles.buttons}>

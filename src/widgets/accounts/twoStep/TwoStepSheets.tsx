@@ -3,10 +3,14 @@ import {useTranslation} from 'react-i18next';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 
+import {isClinical} from '../../../../contract/rules/needsPasswordToSwitch';
 import {accountRequests} from '../../../features/api/accounts/accountRequests';
+import {useClinic} from '../../../features/api/clinic/useClinic';
 import {useRequest} from '../../../features/cache/useRequest';
+import {useMember} from '../../../features/session/useSession';
 import {useToaster} from '../../../features/toasts/useToaster';
 import {Sheet} from '../../../shared/ui/modals/Sheet';
+import {Notice} from '../../../shared/ui/Notice';
 import {SettingsRow} from '../../../shared/ui/rows/SettingsRow';
 import {ConfirmPasswordSheet} from '../ConfirmPasswordSheet';
 import {TwoStepSetUp} from './TwoStepSetUp';
@@ -15,6 +19,8 @@ import {TwoStepSetUp} from './TwoStepSetUp';
 export const TwoStepSheets = ({isOn, onClose}: {isOn: boolean; onClose: () => void}) => {
   const {t} = useTranslation('accounts');
   const toaster = useToaster();
+  const clinic = useClinic();
+  const role = useMember()?.role;
   const remove = useRequest(accountRequests.removeTotp);
   const [task, setTask] = useState<'choose' | 'setUp' | 'replace' | 'remove'>(
     isOn ? 'choose' : 'setUp',
@@ -28,11 +34,15 @@ export const TwoStepSheets = ({isOn, onClose}: {isOn: boolean; onClose: () => vo
           label={t('twoStep.replace')}
           onPress={() => setTask('replace')}
         />
-        <SettingsRow
-          icon={ShieldOff}
-          label={t('twoStep.remove')}
-          onPress={() => setTask('remove')}
-        />
+        {clinic?.requiresTwoStep && isClinical(role) ? (
+          <Notice text={t('twoStep.staysOn', {place: clinic.name})} />
+        ) : (
+          <SettingsRow
+            icon={ShieldOff}
+            label={t('twoStep.remove')}
+            onPress={() => setTask('remove')}
+          />
+        )}
       </Sheet>
     );
   }
