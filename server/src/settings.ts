@@ -29,7 +29,10 @@ export const settingsSchema = z.object({
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string(FROM_HINT).includes('@'),
   SMS_GATEWAY_URL: url(/^https?$/, 'https://sms.example.com/send')
-    .regex(/^https?:\/\/[^/@]+(\/|$)/i, 'use https:// with no password in it, and SMS_GATEWAY_TOKEN')
+    .regex(
+      /^https?:\/\/[^/@]+(\/|$)/i,
+      'use https:// with no password in it, and SMS_GATEWAY_TOKEN',
+    )
     .optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   FILE_STORE_URL: url(/^https?$/, 'https://files.example.com/bucket')
