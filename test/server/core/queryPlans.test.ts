@@ -22,3 +22,11 @@ test('a look-up by ID does not scan a clinic that the statistics have not seen',
   const {rows} = await db.execute(sql`explain ${lookUp.getSQL()}`);
   expect(JSON.stringify(rows)).toMatch(/Index Cond: \(+id = /);
 });
+
+test('a statement that only looks costly is not compiled', async () => {
+  const {rows} = await server.services.unscopedDb.execute(sql`
+    explain select a || b || c from regexp_split_to_table('a', ' ') a,
+      regexp_split_to_table('b', ' ') b, regexp_split_to_table('c', ' ') c`);
+  expect(JSON.stringify(rows)).toMatch('rows=1000000000');
+  expect(JSON.stringify(rows)).not.toMatch('JIT');
+});

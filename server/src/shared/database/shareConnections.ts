@@ -11,6 +11,8 @@ import {type Connection, transact, type TransactionOptions} from './transact';
 // Shorter than the app waits for an answer.
 const MAX_WAIT_MS = 10_000;
 const MAX_WAITING = 500;
+// PostgreSQL compiles a statement that it takes for costly at every run, which can take a second.
+const NO_JIT = 'set jit = off';
 
 const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket;
 
@@ -19,7 +21,7 @@ export const shareConnections = (databaseUrl: string, poolSize: number, clock: (
   const {pool} = connect(databaseUrl, poolSize, {
     onConnect: client => {
       socketOf(open(client as pg.PoolClient).client).setTimeout(maxSilenceMs());
-      return client.query(SET_LIMITS);
+      return client.query(`${SET_LIMITS}; ${NO_JIT}`);
     },
   });
 
