@@ -3,6 +3,7 @@ import {afterEach, expect, test, vi} from 'vitest';
 
 import {shiftDate} from '../../../contract/rules/calendar';
 import {PARACETAMOL} from '../../support/consulting';
+import {everyDay} from '../../support/hours';
 import {startOrdering, upload} from '../../support/ordering';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -13,6 +14,29 @@ const queries = vi.spyOn(pg.Client.prototype, 'query');
 const countDeadlocks = () =>
   queries.mock.settledResults.filter(result => result?.value?.code === '40P01').length;
 afterEach(() => queries.mockClear());
+
+const {pool} = server.services;
+const countWaiting = async () =>
+  (
+    await pool.query(
+      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    )
+  ).rowCount;
+
+/** Holds a row until each write in turn is waiting, and gives their replies. */
+const sendBehindRow = async (table, id, writes) => {
+  const other = await pool.connect();
+  await other.query('begin');
+  await other.query(`select from ${table} where id = $1 for no key update`, [id]);
+  const replies = [];
+  for (const write of writes) {
+    replies.push(write());
+    await expect.poll(countWaiting).toBe(replies.length);
+  }
+  await other.query('commit');
+  other.release();
+  return Promise.all(replies);
+};
 
 const times = (count, make) => Promise.all(Array.from({length: count}, (_, index) => make(index)));
 
@@ -39,6 +63,41 @@ test('check-ins and transfers in both directions never deadlock', async () => {
   expect(countDeadlocks()).toBe(0);
   expect([...statuses].filter(status => status !== 409)).toEqual([200]);
 }, 120_000);
+
+test('a transfer that moves a bill never deadlocks with a Finalise that adds to it', async () => {
+  const {desk, doctor, addMember, addPatient} = await server.createClinic();
+  const other = await addMember({role: 'doctor', displayName: 'Doctor B'});
+  const fee = {doctorId: doctor.id, first: 30000, repeat: 20000, freeReviewDays: 0};
+  await desk.patch('/fees', {doctors: [fee]});
+  const {id: patientId} = await addPatient();
+  const entry = await desk.post('/waitlist/checkin', {patientId, doctorId: doctor.id});
+  const {visitId} = await doctor.patch(`/waitlist/${entry.id}`, {status: 'in_consultation'});
+  const items = [{...PARACETAMOL, isGivenHere: true}];
+
+  const replies = await sendBehindRow('patients', patientId, [
+    () => doctor.post('/prescriptions', {visitId, status: 'sent', items, pharmacyId: null}),
+    () => desk.patch(`/waitlist/${entry.id}`, {doctorId: other.id}),
+  ]);
+  expect(replies).toMatchObject([{status: 'sent'}, {doctorId: other.id}]);
+  expect(countDeadlocks()).toBe(0);
+});
+
+test('an appointment and its follow-up that are moved at once never deadlock', async () => {
+  const {desk, doctor, addPatient} = await server.createClinic();
+  await desk.put(`/doctors/${doctor.id}/hours`, everyDay(['09:00', '13:00']));
+  const {today} = await desk.get('/clinic');
+  const [first, second, third] = [1, 2, 3].map(days => shiftDate(today, days));
+  const who = {patientId: (await addPatient()).id, doctorId: doctor.id};
+  const followUp = await desk.post('/followups', {...who, dueDate: first});
+  const {id} = await desk.post('/appointments', {...who, date: first, time: '11:00'});
+
+  const [, moved] = await sendBehindRow('appointments', id, [
+    () => desk.patch(`/appointments/${id}`, {date: second, time: '12:00'}),
+    () => desk.patch(`/followups/${followUp.id}`, {dueDate: third}),
+  ]);
+  expect(countDeadlocks()).toBe(0);
+  expect(moved).toMatchObject({dueDate: third, time: '12:00'});
+});
 
 test('a merge never deadlocks with work on the duplicate, and leaves none of it behind', async () => {
   const base = await server.createClinic();
@@ -79,13 +138,6 @@ test('a merge never deadlocks with work on the duplicate, and leaves none of it 
 test('a lock taken by a statement that began before an edit and a merge sees the merge', async () => {
   const {desk, addPatient} = await server.createClinic();
   const [kept, duplicate] = await times(2, () => addPatient());
-  const {pool} = server.services;
-  const isWaiting = async () =>
-    (
-      await pool.query(
-        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      )
-    ).rowCount;
 
   const other = await pool.connect();
   await other.query('select pg_advisory_lock(7)');
@@ -94,14 +146,14 @@ test('a lock taken by a statement that began before an edit and a merge sees the
      select merged_into_id from patients, pause where id = $1 for key share of patients`,
     [duplicate.id],
   );
-  await expect.poll(isWaiting).toBe(1);
+  await expect.poll(countWaiting).toBe(1);
   await desk.patch(`/patients/${duplicate.id}`, {address: 'Station Road'});
 
   // PostgreSQL forgets the merge's own lock only when another write has shared the row with it.
   await other.query('begin');
   await other.query('select from patients where id = $1 for key share', [duplicate.id]);
   const merged = desk.post('/merges', {keptId: kept.id, duplicateId: duplicate.id});
-  await expect.poll(isWaiting).toBe(2);
+  await expect.poll(countWaiting).toBe(2);
   await other.query('commit');
   await merged;
   await other.query('select pg_advisory_unlock(7)');

@@ -5,7 +5,7 @@ import {Refusal} from '../../shared/refusals/Refusal';
 import {findPatient} from '../patients/findPatient';
 import {requireLiving} from '../patients/recordDeath';
 import {announceDay, announceToPatient} from './announceAppointment';
-import {isTimedBy, moveFollowUps} from './moveFollowUps';
+import {isTimedBy, lockFollowUps, moveFollowUps} from './moveFollowUps';
 import {findAppointment, requireClinicDoctor} from './readAppointments';
 import type {Place} from './readDiary';
 import {checkSelfBooking} from './selfBooking';
@@ -41,6 +41,7 @@ export const changeAppointment = async (
   }
   if (input.date) {
     await checkSelfBooking(call, {id, date: input.date});
+    await lockFollowUps(call, await call.scope.find(appointments, id));
   }
   await call.scope.lock(appointments, id);
   const current = await findAppointment(call, id);

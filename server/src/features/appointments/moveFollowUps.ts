@@ -1,5 +1,6 @@
 import {and, eq, inArray, ne, or, type SQL} from 'drizzle-orm';
 
+import {lockPatientOf} from '../../shared/access/accessScope';
 import type {ClinicCall} from '../../shared/http/call';
 import {announceFollowUp} from '../followUps/announceFollowUp';
 import {followUps} from '../followUps/tables';
@@ -17,6 +18,10 @@ export const isTimedBy = ({patientId, doctorId, date}: Day) =>
     eq(followUps.doctorId, doctorId),
     eq(followUps.dueDate, date),
   );
+
+/** Call it before locking the appointment, since a follow-up that moves locks the two in that order. */
+export const lockFollowUps = ({scope}: ClinicCall, day: Day) =>
+  scope.select(followUps, and(isTimedBy(day), lockPatientOf(followUps))).for('no key update');
 
 /** Takes follow-ups along to an appointment. Its own notice tells the patient. */
 export const moveFollowUps = async (call: ClinicCall, which: SQL | undefined, to: Day) => {

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {isActive} from '../../../../contract/rules/queue/moves';
 import type {ClinicCall} from '../../shared/http/call';
+import {patientRecord} from '../patients/record';
 import {type EntryRow, NEAR_FRONT_AHEAD} from './entries';
 import {entryTransferred} from './hooks';
 import {joinQueue} from './joinQueue';
@@ -20,8 +21,10 @@ export const transferEntry = async (call: ClinicCall, entry: EntryRow, doctorId:
   if (doctorId === entry.doctorId) {
     return presentEntry(call, entry);
   }
-  await closeEntry(call, entry, 'transferred');
   const {patientId, joinedAt, arrivedAt, complaint} = entry;
+  // Joining locks the patient, which must come before the lock that closing takes on their bills.
+  await call.scope.lock(patientRecord, patientId);
+  await closeEntry(call, entry, 'transferred');
   const joined = await joinQueue(call, {
     id: randomUUID(),
     patientId,
