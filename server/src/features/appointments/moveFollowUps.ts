@@ -1,14 +1,12 @@
-import {and, eq, inArray, ne, or, type SQL} from 'drizzle-orm';
+import {and, eq, ne, or, type SQL} from 'drizzle-orm';
 
 import {lockPatientOf} from '../../shared/access/accessScope';
 import type {ClinicCall} from '../../shared/http/call';
 import {announceFollowUp} from '../followUps/announceFollowUp';
-import {followUps} from '../followUps/tables';
+import {followUps, IS_ACTIVE} from '../followUps/tables';
 import type {AppointmentRow} from './tables';
 
 type Day = Pick<AppointmentRow, 'patientId' | 'doctorId' | 'date'>;
-
-const IS_ACTIVE = inArray(followUps.status, ['scheduled', 'rescheduled']);
 
 /** The follow-ups to which an appointment gives its time. */
 export const isTimedBy = ({patientId, doctorId, date}: Day) =>

@@ -47,7 +47,7 @@ export const appointmentsFeature: Feature = {
     checkedIn.listen(applyCheckIn),
     entryMoved.listen(applyEntryMove),
     entryTransferred.listen(applyTransfer),
-    visitFinished.listen((call, {visit}) => applyVisit(call, visit)),
+    visitFinished.listen(applyVisit),
     timedFollowUpChanged.listen(applyFollowUpChange),
     deathChanged.listen(applyDeathToAppointments),
     leftClinic.listen((work, {clinicId, memberId}) =>

@@ -4,12 +4,12 @@ import {formatMoney} from '../../../../contract/rules/money/currency';
 import {billSchema, type PaymentInput} from '../../../../contract/schemas/bills';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {dayTyped} from '../patients/patientDetails';
 import {lockBill} from './lockBill';
 import {findBill} from './readBills';
 import {takeReceiptNumber} from './receiptNumbers';
 import {announceBill} from './saveBill';
 import {bills, payments} from './tables';
-import {dateWhenDone} from './writeBill';
 
 /** More than is due is accepted, since the money has changed hands. The bill shows the excess. */
 export const addPayment = async (call: TeamCall, billId: string, input: PaymentInput) => {
@@ -36,7 +36,7 @@ export const addPayment = async (call: TeamCall, billId: string, input: PaymentI
         amount,
         method,
         reason,
-        date: dateWhenDone(call),
+        date: dayTyped(call),
         takenAt: call.doneAt,
         takenById: actor.memberId,
       })

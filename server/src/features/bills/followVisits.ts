@@ -49,8 +49,8 @@ export const findBilledVisit = async ({scope}: TeamCall, visitId: string) => {
   return {...visit, date: tokenDate ?? startedOn};
 };
 
-export const followFinishedVisit = async (call: TeamCall, {visitId}: {visitId: string}) => {
+export const followFinishedVisit = async (call: TeamCall, visit: {id: string}) => {
   if (call.actor.clinic.fees) {
-    await reconcileVisitBill(call, await findBilledVisit(call, visitId));
+    await reconcileVisitBill(call, await findBilledVisit(call, visit.id));
   }
 };

@@ -12,17 +12,13 @@ import {
 } from '../../../../contract/schemas/bills';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
-import {clinicDay} from '../../shared/time/clinicTime';
 import {requireDoctor} from '../accounts/members/requireDoctor';
 import {findPatient} from '../patients/findPatient';
+import {dayTyped} from '../patients/patientDetails';
 import {lockBill} from './lockBill';
 import {findBill, selectBills} from './readBills';
 import {insertBill, updateBill} from './saveBill';
 import {bills} from './tables';
-
-/** The clinic's date when the caller acted, however long the write then waited. */
-export const dateWhenDone = ({actor, doneAt}: TeamCall) =>
-  clinicDay(actor.clinic.timezone, new Date(doneAt)).today;
 
 const requireFittingDiscount = (lines: BillLine[], discount = 0) => {
   if (discount > sumAmounts(lines)) {
@@ -40,7 +36,7 @@ export const createBill = async (call: TeamCall, input: CreateBillInput) => {
     kind: 'other',
   }));
   requireFittingDiscount(lines, discount);
-  await insertBill(call, {id, patientId, doctorId, date: dateWhenDone(call), lines, discount});
+  await insertBill(call, {id, patientId, doctorId, date: dayTyped(call), lines, discount});
   const isSame = and(eq(bills.id, id), eq(bills.patientId, patientId));
   return foundOrDenied(await selectBills(call.scope, isSame));
 };

@@ -6,15 +6,15 @@ import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {lockReceiptNumbers} from '../bills/receiptNumbers';
-import {dateWhenDone} from '../bills/writeBill';
+import {dayTyped} from '../patients/patientDetails';
 import {selectClosings, selectEntries} from './readCashBook';
 import {dayClosings} from './tables';
 
 /** Closing stops nothing: a later payment is marked late, and the day can be counted again. */
 export const closeDay = async (call: TeamCall, input: CloseDayInput) => {
   const {scope, actor} = call;
-  const {id = randomUUID(), date = dateWhenDone(call), counted, note} = input;
-  if (!actor.isAdmin && date !== dateWhenDone(call)) {
+  const {id = randomUUID(), date = dayTyped(call), counted, note} = input;
+  if (!actor.isAdmin && date !== dayTyped(call)) {
     throw accessDenied();
   }
   if (date > call.today) {

@@ -24,11 +24,9 @@ import {hasTextFailed} from '../notices/hasTextFailed';
 import {findPatient} from '../patients/findPatient';
 import {patients} from '../patients/tables';
 import {followUpTime} from './followUpTime';
-import {followUps} from './tables';
+import {followUps, IS_ACTIVE} from './tables';
 
 const cursorSchema = z.tuple([dateInput, idInput]);
-
-const isActive = sql`${followUps.status} in ('scheduled', 'rescheduled')`;
 
 const WITH_NAMES = {
   ...getTableColumns(followUps),
@@ -53,7 +51,7 @@ export const findFollowUp = async ({scope}: ClinicCall, id: string) =>
   foundOrDenied(await selectOne(scope, {id}));
 
 export const listActiveFollowUps = (scope: AccessScope, patientIds: string[]) =>
-  selectFollowUps(scope, isActive, inArray(followUps.patientId, patientIds)).orderBy(
+  selectFollowUps(scope, IS_ACTIVE, inArray(followUps.patientId, patientIds)).orderBy(
     followUps.dueDate,
     followUps.id,
   );
@@ -68,9 +66,9 @@ export const listUpcomingFollowUps = (scope: AccessScope, today: string, doctorI
 const isInView = (view: FollowUpView, today: Placeholder | string) =>
   ({
     all: undefined,
-    active: isActive,
-    upcoming: and(isActive, gte(followUps.dueDate, today)),
-    overdue: and(isActive, lt(followUps.dueDate, today)),
+    active: IS_ACTIVE,
+    upcoming: and(IS_ACTIVE, gte(followUps.dueDate, today)),
+    overdue: and(IS_ACTIVE, lt(followUps.dueDate, today)),
   })[view];
 
 type Shape = {view: FollowUpView; isOfPatient: boolean; isFirstPage: boolean};

@@ -45,4 +45,6 @@ export const followUps = pgTable(
 
 export type FollowUpRow = typeof followUps.$inferSelect;
 
+export const IS_ACTIVE = sql`${followUps.status} in ('scheduled', 'rescheduled')`;
+
 export const CANCELLED = {status: 'cancelled', isReminderOwed: false} as const;

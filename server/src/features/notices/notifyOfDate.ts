@@ -1,7 +1,8 @@
 import {shiftDate} from '../../../../contract/rules/calendar';
+import {describeTime} from '../../../../contract/rules/paper/pageWords';
 import type {NoticeKind} from '../../../../contract/schemas/notices';
 import {toPatient} from '../../shared/events/audiences';
-import {formatSmsDate, formatSmsTime} from '../../shared/sms/wordSms';
+import {formatSmsDate} from '../../shared/sms/wordSms';
 import {atClinicTime} from '../../shared/time/clinicTime';
 import type {Work} from '../../shared/work/work';
 import type {PatientRow} from '../patients/tables';
@@ -37,7 +38,7 @@ export const notifyOfDate = (
       clinic: clinic.name,
       doctor,
       date: formatSmsDate(date, language),
-      time: time && formatSmsTime(time),
+      time: time && describeTime(time),
     },
     expiresAt: atClinicTime(clinic.timezone, time ? date : shiftDate(date, 1), time || '00:00'),
   });

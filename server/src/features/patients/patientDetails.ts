@@ -7,7 +7,7 @@ import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
 import {clinicDay} from '../../shared/time/clinicTime';
 import type {NewPatient} from './insertPatients';
 
-/** An age that was typed offline counts from the day on which it was typed. */
+/** The clinic's date when the caller acted, however long the write then waited. */
 export const dayTyped = ({actor, doneAt}: ClinicCall) =>
   clinicDay(actor.clinic.timezone, new Date(doneAt)).today;
 

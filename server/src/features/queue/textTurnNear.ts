@@ -2,9 +2,9 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {eq, sql} from 'drizzle-orm';
 
 import {clockTimeAt} from '../../../../contract/rules/hours/sittings';
+import {describeTime} from '../../../../contract/rules/paper/pageWords';
 import {clinicScope} from '../../shared/access/accessScope';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
-import {formatSmsTime} from '../../shared/sms/wordSms';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {later} from '../../shared/time/later';
 import type {Work} from '../../shared/work/work';
@@ -50,7 +50,7 @@ export const textTurnNear = async (work: Work, entry: TokenKeys) => {
   const text = {patient, subjectId, expiresAt: later(work.now, LIFETIME_MS)};
   const values = {clinic: clinic.name, token};
   if (availableAt && availableAt > later(work.now, LIFETIME_MS)) {
-    const time = formatSmsTime(clockTimeAt(availableAt, utcOffsetMin).time);
+    const time = describeTime(clockTimeAt(availableAt, utcOffsetMin).time);
     return textPatient(work, {...text, template: 'turnNearLater', values: {...values, time}});
   }
   return textPatient(work, {...text, template: 'turnNear', values});

@@ -18,7 +18,7 @@ export const finishVisit = async (call: TeamCall, id: string) => {
     await recordLastVisit(call, {id: finished.patientId, clinicId: actor.clinicId}, finished.date);
     call.audit('visit.finished', finished);
     call.emit('visit.changed', ofPatient(finished), toTeam(actor.clinicId));
-    await visitFinished.run(call, {visitId: id, visit: finished});
+    await visitFinished.run(call, finished);
   }
   return finished;
 };

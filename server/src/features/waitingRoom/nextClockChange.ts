@@ -1,25 +1,21 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {millisecondsInMinute, minutesInDay} from 'date-fns/constants';
 
 import type {WaitingRoom} from '../../../../contract/schemas/waitingRoom';
+import {offsetAt} from '../../shared/time/clinicTime';
 
 const latest = new Map<string, {day: number; change: WaitingRoom['clockChange']}>();
 
-const offsetAt = (timezone: string, minute: number) => {
-  const clock = formatInTimeZone(minute * millisecondsInMinute, timezone, "yyyy-MM-dd'T'HH:mm'Z'");
-  return Date.parse(clock) / millisecondsInMinute - minute;
-};
-
 const findChange = (timezone: string, from: number, to: number) => {
-  const utcOffsetMin = offsetAt(timezone, to);
-  if (offsetAt(timezone, from) === utcOffsetMin) {
+  const offsetMinAt = (minute: number) =>
+    offsetAt(timezone, minute * millisecondsInMinute) / millisecondsInMinute;
+  const utcOffsetMin = offsetMinAt(to);
+  if (offsetMinAt(from) === utcOffsetMin) {
     return null;
   }
   let [before, after] = [from, to];
   while (after - before > 1) {
     const middle = Math.floor((before + after) / 2);
-    [before, after] =
-      offsetAt(timezone, middle) === utcOffsetMin ? [before, middle] : [middle, after];
+    [before, after] = offsetMinAt(middle) === utcOffsetMin ? [before, middle] : [middle, after];
   }
   return {at: new Date(after * millisecondsInMinute).toISOString(), utcOffsetMin};
 };

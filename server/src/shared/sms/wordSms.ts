@@ -34,12 +34,6 @@ const DATE_FORMATS = {
 export const formatSmsDate = (date: string, language: Language) =>
   DATE_FORMATS[language].format(Date.parse(date));
 
-/** `time` is `HH:MM`. Hindi keeps `am` and `pm`, as the app does. */
-export const formatSmsTime = (time: string) => {
-  const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
-};
-
 export const wordSms = <Template extends SmsTemplate>(
   template: Template,
   language: Language,

@@ -2,7 +2,7 @@ import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 
 /** How far the zone's clock is ahead of UTC, in milliseconds. The instant is on a minute. */
-const offsetAt = (timezone: string, instant: number) =>
+export const offsetAt = (timezone: string, instant: number) =>
   Date.parse(formatInTimeZone(instant, timezone, "yyyy-MM-dd'T'HH:mm'Z'")) - instant;
 
 // Zone look-ups are slow and nearly every request needs one; offsets change only on the minute.
