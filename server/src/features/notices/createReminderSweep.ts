@@ -3,6 +3,7 @@ import type {AnyPgColumn} from 'drizzle-orm/pg-core';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
 import {whyDisplaced} from '../../../../contract/rules/hours/slots';
+import type {ClinicDoctor} from '../../../../contract/schemas/clinics';
 import {lockPatientOf} from '../../shared/access/accessScope';
 import type {Sweep} from '../../shared/jobs/job';
 import {atClinicTime, clinicDay} from '../../shared/time/clinicTime';
@@ -34,12 +35,10 @@ const reminderTimeOf = ({timezone, date}: Due) =>
   atClinicTime(timezone, shiftDate(date, -1), REMINDER_TIME);
 
 /** Nobody is reminded to come in vain. The desk has such visits on its list to move. */
-const isDoctorAbsent = async (
-  work: Work,
-  clinicId: string,
+const isDoctorAbsent = (
+  doctors: ClinicDoctor[],
   visit: Record<'doctorId' | 'date' | 'time', string>,
 ) => {
-  const {doctors} = await readClinic(work, clinicId);
   const reason = whyDisplaced(
     doctors.find(({id}) => id === visit.doctorId),
     visit,
@@ -77,12 +76,18 @@ const remindSome = async (work: Work, {kind, table, date, time, isCovered}: Remi
   const ids = batch.map(({id}) => id);
   await work.unscopedDb.update(table).set({isReminderOwed: false}).where(inArray(table.id, ids));
 
+  const withHours = batch.filter(({clinic}) => clinic.hasHours);
+  const doctors: ClinicDoctor[] = [];
+  for (const clinicId of new Set(withHours.map(({patient}) => patient.clinicId))) {
+    doctors.push(...(await readClinic(work, clinicId)).doctors);
+  }
+
   const hasPassed = due.date < clinicDay(due.timezone, work.now).today;
   const remindAt = reminderTimeOf(due).toISOString();
   for (const {patient, clinic, ...row} of batch) {
     const subject = {...row, date: due.date};
     const isOwed = !hasPassed && !row.isCovered && row.datedAt < remindAt;
-    if (isOwed && !(clinic.hasHours && (await isDoctorAbsent(work, patient.clinicId, subject)))) {
+    if (isOwed && !(clinic.hasHours && isDoctorAbsent(doctors, subject))) {
       await notifyOfDate(work, kind, {subject, patient, clinic});
     }
   }
