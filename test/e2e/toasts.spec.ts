@@ -1,4 +1,5 @@
 import {PARACETAMOL, startConsulting} from '../support/consulting';
+import {openConsultation} from './consultation';
 import {expect, test, WIDE} from './fixtures';
 import {userOn} from './userOn';
 
@@ -35,3 +36,20 @@ for (const [size, options] of Object.entries({phone: {}, desk: WIDE})) {
     expect(boxes.filter(box => overlap(box, covered))).toEqual([]);
   });
 }
+
+test('at a desk, a toast leaves the diagnosis and its tick box in view', async ({
+  clinic,
+  openAs,
+}) => {
+  const consulting = await startConsulting(clinic);
+  await consulting.doctor.patch(`/visits/${consulting.visit.id}`, {diagnosis: 'Viral fever'});
+  const screen = await openConsultation(openAs, consulting, WIDE);
+  await screen.add(PARACETAMOL);
+  const tickBox = await screen.page
+    .getByRole('checkbox', {name: 'Print the diagnosis'})
+    .boundingBox();
+  await userOn(screen.page).press('Finalise');
+
+  const toast = await screen.button('Dismiss').first().locator('..').boundingBox();
+  expect(toast.x + toast.width).toBeLessThan(tickBox.x);
+});

@@ -1,5 +1,5 @@
 import {useContext} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {wordsOf} from '../../features/toasts/useToaster';
@@ -11,20 +11,24 @@ import {ToastListContext} from './ToasterProvider';
 import {ToastPill} from './ToastPill';
 
 const FOOTER_HEIGHT = sizes.control + space.xxl;
+const CONSULTATION_PANES = 3;
 
 /**
  * Toasts stay clear of the title, Back and the main button. On a screen they stand above the footer
- * and the tabs. Over a modal they go on the backdrop, at the top.
+ * and the tabs, and at a desk within a consultation's first pane, since the others end in controls.
+ * Over a modal they go on the backdrop, at the top.
  */
 export const ToastHost = () => {
   const {toasts, dismiss} = useContext(ToastListContext);
   const {top, bottom} = useSafeAreaInsets();
-  const {isWide} = useLayout();
+  const {isWide, hasTwoPanes} = useLayout();
+  const {width} = useWindowDimensions();
   const place = useContext(IsInModalContext)
     ? {marginTop: top + space.xs}
     : [
         styles.low,
         isWide && styles.besideRail,
+        hasTwoPanes && {maxWidth: (width - widths.rail) / CONSULTATION_PANES - space.gutter},
         {marginBottom: bottom + FOOTER_HEIGHT + (isWide ? 0 : sizes.tabBar)},
       ];
 
