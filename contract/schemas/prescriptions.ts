@@ -72,6 +72,15 @@ export const warningSchema = z.object({
   values: z.record(z.string(), z.string()),
 });
 
+/** A medicine that the patient was taking, and the item that takes its place. */
+const supersededSchema = z.object({
+  medicineId: idField,
+  name: z.string(),
+  byMedicineId: idField,
+  /** It is taken again when that item's course ends. */
+  isInterrupted: z.boolean(),
+});
+
 /** The patient, prescriber and clinic as they were when the prescription was sent. */
 export const signedDetailsSchema = z.object({
   date: dateField,
@@ -102,6 +111,8 @@ export const signedDetailsSchema = z.object({
     logoId: idField.nullish(),
   }),
   pharmacyName: z.string().nullable(),
+  /** Never given to a pharmacy. Releases up to 1.1.0 did not record it. */
+  superseded: z.array(supersededSchema).optional(),
 });
 
 /** What a reply shows of them: no more of the patient than a pharmacy may see. */
@@ -278,6 +289,7 @@ export type TypedDirections = z.infer<typeof typedDirectionsInput>;
 export type Warning = z.infer<typeof warningSchema>;
 export type LateWarning = z.infer<typeof lateWarningSchema>;
 export type UncheckedHandover = z.infer<typeof uncheckedHandoverSchema>;
+export type Superseded = z.infer<typeof supersededSchema>;
 export type SignedDetails = z.infer<typeof signedDetailsSchema>;
 export type Prescription = z.infer<typeof prescriptionSchema>;
 export type SavePrescriptionInput = z.infer<typeof savePrescriptionInput>;

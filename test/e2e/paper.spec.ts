@@ -1,5 +1,7 @@
 import {readFile} from 'node:fs/promises';
+import {subDays} from 'date-fns';
 
+import {starterItem} from '../../dev/starterItem';
 import {PARACETAMOL, startConsulting} from '../support/consulting';
 import {samplePicture} from '../support/fillClinic';
 import {readPdf} from '../support/readPdf';
@@ -88,4 +90,32 @@ test('a doctor sets their paper and prints offline, and the patient then finds t
     await own.press(/Viral fever/);
     await expect(own.find('document', 'Visit sheet')).toContainText('Test pharmacy');
   });
+});
+
+test("offline, a sheet has a child's earlier weight, and names the strength that it replaces", async ({
+  clinic,
+  openAs,
+}) => {
+  const [low, high] = [4, 5].map(mg => starterItem(`Montelukast ${mg} mg chewable tablet`));
+  const dob = `${new Date().getFullYear() - 8}-01-01`;
+  const earlier = await startConsulting(clinic, {dob});
+  const {doctor, desk, patient} = earlier;
+  const takenAt = subDays(new Date(), 3).toISOString();
+  await desk.post('/vitals', {patientId: patient.id, weightKg: 24, takenAt});
+  await earlier.prescribe([low], {pharmacyId: null});
+  await doctor.patch(`/visits/${earlier.visit.id}`, {status: 'done'});
+  const visit = await doctor.post('/visits', {patientId: patient.id});
+  const page = await openAs(doctor, {path: visitPath(visit), serviceWorkers: 'allow', ...WIDE});
+  const user = userOn(page);
+  await goOffline(page, ['medicines/head', 'knowledge', 'patients/head', '/vitals?', '/chart?']);
+  await consultationOn(page).add(high);
+  await user.press('Finalise');
+  await user.sees('Will send when online');
+  await page.goto(`${visitPath(visit)}/sheet`);
+
+  const sheet = user.find('document', 'Visit sheet');
+  await expect(sheet.locator('canvas')).toBeVisible();
+  await user.press('Print');
+  await expect(page.locator('.printout')).toContainText(`Take this in place of ${low.name}`);
+  await expect(page.locator('.printout')).toContainText(/Last weight\W*24 kg/);
 });

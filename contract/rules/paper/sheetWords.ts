@@ -18,6 +18,10 @@ export const SHEET_WORDS = {
     en: 'Changed: stop taking it the earlier way.',
     hi: 'बदलाव: इसे पहले की तरह लेना बंद करें।',
   },
+  changedForCourse: {
+    en: 'For this course only, take it this way. Then go back to the earlier dose, unless the doctor said otherwise.',
+    hi: 'सिर्फ़ इस कोर्स तक इसे इस तरह लें। डॉक्टर ने मना न किया हो तो उसके बाद पहले वाली ख़ुराक फिर से लें।',
+  },
   cancelled: {
     en: 'Do not take or dispense medicines from an earlier copy of this sheet.',
     hi: 'इस पर्चे की पुरानी प्रति की दवाएँ न लें।',
@@ -30,9 +34,6 @@ export const SHEET_WORDS = {
 
 export const sheetLines = (key: keyof typeof SHEET_WORDS, language: Language) =>
   inBothLanguages(SHEET_WORDS[key], language);
-
-export const wordInPlaceOf = (name: string, language: Language) =>
-  inBothLanguages({en: `Take this in place of ${name}.`, hi: `इसे ${name} की जगह लें।`}, language);
 
 export const sheetLabel = (key: keyof typeof SHEET_WORDS, language: Language) =>
   sheetLines(key, language).join(' / ');

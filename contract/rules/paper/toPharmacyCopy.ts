@@ -9,6 +9,7 @@ import {
   toMedicineLine,
 } from './prescriptionBlocks';
 import {sheetLabel} from './sheetWords';
+import {wordSuperseded} from './wordSuperseded';
 
 const STATUSES = {
   draft: 'Draft',
@@ -17,7 +18,7 @@ const STATUSES = {
   cancelled: 'Cancelled: do not dispense',
 };
 
-type Copied = Pick<SignedDetails, 'date' | 'patient'> & {
+type Copied = Pick<SignedDetails, 'date' | 'patient' | 'superseded'> & {
   prescription: PrintedPrescription;
   corrections: string[];
   nextVisitOn?: string;
@@ -25,10 +26,13 @@ type Copied = Pick<SignedDetails, 'date' | 'patient'> & {
 
 /** One prescription, with no diagnosis, notes, tests or advice. */
 export const toPharmacyCopy = (copied: Copied): PageContent => {
-  const {date, patient, prescription, corrections, nextVisitOn} = copied;
-  const medicines = listToDispense(prescription.items).map(item =>
-    toMedicineLine(item, prescription, patient.language),
-  );
+  const {date, patient, prescription, corrections, nextVisitOn, superseded = []} = copied;
+  const medicines = listToDispense(prescription.items).map(item => {
+    const line = toMedicineLine(item, prescription, patient.language);
+    const earlier = superseded.filter(old => old.byMedicineId === item.medicineId);
+    const marks = wordSuperseded(item.name, earlier, patient.language);
+    return {...line, alerts: [...line.alerts, ...marks]};
+  });
   const facts = [
     {label: 'Weight', value: patient.weightKg ? `${patient.weightKg} kg` : ''},
     toAllergyFact(patient),

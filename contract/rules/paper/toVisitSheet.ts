@@ -1,5 +1,4 @@
 import type {Language} from '../../schemas/languages';
-import type {PrintedItem} from '../../schemas/prescriptions';
 import type {StoredMeasures} from '../../schemas/visits';
 import {listToDispense} from '../prescribing/givenHere';
 import {temperatureUnit} from '../visits/temperatureUnit';
@@ -7,8 +6,9 @@ import {listStandingItems} from './listStandingItems';
 import type {Block, Fact, PageContent} from './pageContent';
 import {describeDate, describePatient, describeTime} from './pageWords';
 import {toAllergyFact, toLateNotice, toMedicineLine} from './prescriptionBlocks';
-import {sheetLabel, sheetLines, wordInPlaceOf} from './sheetWords';
+import {sheetLabel, sheetLines} from './sheetWords';
 import {listNextVisits, listVisitStops, readVisitVitals, type VisitRecords} from './visitRecords';
+import {wordSuperseded} from './wordSuperseded';
 
 type Prescriptions = VisitRecords['prescriptions'];
 
@@ -26,13 +26,6 @@ export const toVitalFacts = (measures: StoredMeasures): Fact[] => {
   return Object.entries(values).map(([label, value]) => ({label, value: value || ''}));
 };
 
-const wordChange = (item: PrintedItem, replaced: PrintedItem | undefined, language: Language) => {
-  if (replaced && replaced.name !== item.name) {
-    return wordInPlaceOf(replaced.name, language);
-  }
-  return replaced && replaced.wording.en !== item.wording.en ? sheetLines('changed', language) : [];
-};
-
 /** Apart from the others, or a chemist who is shown the sheet would sell them again. */
 const toGivenBlock = (live: Prescriptions, language: Language): Block => ({
   kind: 'medicines',
@@ -46,13 +39,19 @@ const toGivenBlock = (live: Prescriptions, language: Language): Block => ({
 const toMedicineBlocks = (live: Prescriptions, records: VisitRecords): Block[] => {
   const {language} = records.patient;
   const stops = listVisitStops(records);
-  const taken = listStandingItems(live, records).flatMap(({prescription, item, replaced}) => {
+  const taken = listStandingItems(live, records).flatMap(({prescription, item, superseded}) => {
     const stop = stops.find(each => each.medicineId === item.medicineId);
     if (item.isGivenHere || (stop && stop.at > prescription.at)) {
       return [];
     }
     const line = toMedicineLine(item, prescription, language);
-    const change = stop ? sheetLines('changed', language) : wordChange(item, replaced, language);
+    // The patient must not be told to go back to a medicine that has a STOP line.
+    const unstopped = superseded.filter(
+      old => !(old.isInterrupted && stops.some(each => each.medicineId === old.medicineId)),
+    );
+    const change = stop
+      ? sheetLines('changed', language)
+      : wordSuperseded(item.name, unstopped, language);
     return [{stop, line: {...line, alerts: [...line.alerts, ...change]}}];
   });
   return [

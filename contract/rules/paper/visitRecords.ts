@@ -26,6 +26,7 @@ export type VisitRecords = {
   /** Oldest first. `at` orders each against the stops. */
   prescriptions: (PrintedPrescription &
     Pick<Prescription, 'id' | 'pharmacyId' | 'confirmedWarnings'> &
+    Pick<SignedDetails, 'superseded'> &
     Unsent & {at: string})[];
   catalogue: Catalogue | undefined;
   /** With no `centreName` at all, it is not known where the test was ordered. */

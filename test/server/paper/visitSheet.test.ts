@@ -107,6 +107,74 @@ test('a medicine that is written again in the visit is printed once, unless both
   expect(await textOf(doctor, both.visit)).toMatch(/1 Amlodipine 5 mg.*2 Amlodipine 10 mg/);
 });
 
+/** A second visit, for a patient who takes these from the first. */
+const comeBackTaking = async items => {
+  const first = await startConsulting(await server.createClinic());
+  const {doctor, patient} = first;
+  await first.prescribe(items, {pharmacyId: null});
+  const visitAfter = async ({id}) => {
+    await doctor.patch(`/visits/${id}`, {status: 'done'});
+    const visit = await doctor.post('/visits', {patientId: patient.id});
+    const prescribe = (next, pharmacyId = null) =>
+      first.prescribe(next, {visitId: visit.id, pharmacyId});
+    return {visit, prescribe};
+  };
+  return {...first, ...(await visitAfter(first.visit)), visitAfter};
+};
+
+const amlodipine = mg => starterItem(`Amlodipine ${mg} mg tablet`);
+
+test("a new strength names the earlier visit's, in a reprint too, but not to the pharmacy", async () => {
+  const {doctor, pharmacy, visit, prescribe, visitAfter} = await comeBackTaking([
+    amlodipine(5),
+    CETIRIZINE,
+  ]);
+  const {id} = await prescribe([amlodipine(10), CETIRIZINE], pharmacy.centreId);
+  const marksIn = text => text.match(/in place of \w+ [\d.]+ mg|Changed|STOP/g);
+  const copyFor = async person =>
+    (await readPdf((await person.call('GET', `/prescriptions/${id}/pdf`)).bytes))[0].text;
+  const marks = ['in place of Amlodipine 5 mg'];
+  expect(marksIn(await textOf(doctor, visit))).toEqual(marks);
+  expect(marksIn(await copyFor(doctor))).toEqual(marks);
+  expect(marksIn(await copyFor(pharmacy))).toBeNull();
+  const dispensed = await pharmacy.patch(`/prescriptions/${id}`, {status: 'dispensed'});
+  expect(JSON.stringify([dispensed, await pharmacy.get('/prescriptions')])).not.toContain(
+    'Amlodipine 5 mg',
+  );
+
+  await (await visitAfter(visit)).prescribe([amlodipine(2.5)]);
+  expect(marksIn(await textOf(doctor, visit))).toEqual(marks);
+});
+
+test("a strength that is corrected in the visit still names the earlier visit's", async () => {
+  const {doctor, visit, prescribe} = await comeBackTaking([amlodipine(5)]);
+  await prescribe([amlodipine(10)]);
+  await prescribe([amlodipine(2.5)]);
+  expect(await textOf(doctor, visit)).toMatch(/1 Amlodipine 2.5 mg.*in place of Amlodipine 5 mg/);
+
+  await prescribe([amlodipine(5)]);
+  expect(await textOf(doctor, visit)).not.toMatch(/in place of Amlodipine 5 mg|Changed/);
+});
+
+test('a short course says to go back to the long-term medicine, unless that is stopped', async () => {
+  const daily = {dose: '1 tablet', frequency: 'OD'};
+  const usual = starterItem('Prednisolone 5 mg tablet', {...daily, days: 10, isLongTerm: true});
+  const {doctor, patient, visit, prescribe} = await comeBackTaking([usual]);
+  const burst = [starterItem('Prednisolone 20 mg tablet', {...daily, days: 5})];
+  const {id} = await prescribe(burst);
+  const text = await textOf(doctor, visit);
+  expect(text).toMatch(/For this course only.*Prednisolone 5 mg.*go back/);
+  expect(text).not.toMatch(/STOP|Changed/);
+
+  await doctor.patch(`/prescriptions/${id}`, {status: 'cancelled'});
+  await doctor.post(`/patients/${patient.id}/medicines/stop`, {
+    medicineId: usual.medicineId,
+    visitId: visit.id,
+  });
+  await prescribe(burst);
+  expect((await textOf(doctor, visit)).match(/go back|STOP/g)).toEqual(['STOP']);
+});
+
 test('what is given in the clinic is printed apart from what is to be bought', async () => {
   const {doctor, visit, prescribe} = await startConsulting(await server.createClinic());
   await prescribe([starterItem('Tetanus toxoid vaccine (TT)'), PARACETAMOL]);

@@ -44,8 +44,13 @@ const readRecords = async (
   ]);
   const sent = written
     .filter(wasSent)
-    .map(row => ({...withPharmacyName(row), at: row.sentAt ?? row.createdAt}));
-  const ids = sent.length > 1 ? sent.flatMap(({items}) => items.map(item => item.medicineId)) : [];
+    .map(row => ({
+      ...withPharmacyName(row),
+      at: row.sentAt ?? row.createdAt,
+      superseded: row.signed.superseded ?? [],
+    }));
+  const named = sent.flatMap(({items, superseded}) => [...items, ...superseded]);
+  const ids = sent.length > 1 ? named.map(({medicineId}) => medicineId) : [];
   const catalogue = {findMedicine: await lookUpMedicines(scope, ids), knowledge: safetyKnowledge};
   return {
     current,

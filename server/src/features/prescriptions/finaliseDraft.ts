@@ -1,4 +1,5 @@
 import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
+import {listSuperseded} from '../../../../contract/rules/chart/listSuperseded';
 import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
 import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
 import {checkPrescription} from '../../../../contract/rules/safety/checkPrescription';
@@ -49,6 +50,12 @@ export const finaliseDraft = (
     prescriber: {...actor, name: actor.displayName},
     clinic: actor.clinic,
     pharmacyName: pharmacyId && (record.centre?.name ?? null),
+    // With the replaced items, since the patient may hold their sheet.
+    superseded: listSuperseded(
+      {...draft, confirmedWarnings: warnings},
+      record.medicineHistory,
+      context,
+    ),
   });
   const items = draft.items.map(item => toPrintedItem(item, findMedicine(item.medicineId)));
   const sent = {...draft, pharmacyId, items, status: 'sent', confirmedWarnings: warnings} as const;

@@ -1,7 +1,7 @@
 import {eq, sql, type SQL} from 'drizzle-orm';
 
-import {ADULT_YEARS, ageInMonths} from '../../../../contract/rules/patients/age';
 import {recentWeight} from '../../../../contract/rules/patients/recentWeight';
+import {statedWeight} from '../../../../contract/rules/patients/statedWeight';
 import type {SignedDetails} from '../../../../contract/schemas/prescriptions';
 import type {AccessScope} from '../../shared/access/accessScope';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
@@ -43,9 +43,7 @@ export const toCheckedPatient = (facts: PatientFacts, date: string) => ({
   weightKg: recentWeight(facts.dob, date, facts.weighing),
 });
 
-/** A prescription states the weight of a child only. */
 export const toStatedPatient = (facts: PatientFacts, date: string): SignedDetails['patient'] => {
-  const {weightKg} = toCheckedPatient(facts, date);
-  const isChild = ageInMonths(facts.dob, date) < 12 * ADULT_YEARS;
-  return isChild && weightKg ? {...facts, weightKg} : facts;
+  const weightKg = statedWeight(facts.dob, date, facts.weighing);
+  return weightKg ? {...facts, weightKg} : facts;
 };

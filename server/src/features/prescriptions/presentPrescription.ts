@@ -40,7 +40,11 @@ export const presentPrescription = (
   const lateWarnings = visibleLateWarnings(call, row);
   const currentPatient = facts ? toCurrentPatient(facts, call.now) : undefined;
   return withFields(row, {
-    signed: signed && {...signed, patient: withAge(signed.patient, signed.date)},
+    signed: signed && {
+      ...signed,
+      patient: withAge(signed.patient, signed.date),
+      superseded: call.actor.role === 'centre' ? undefined : signed.superseded,
+    },
     groupIds: status === 'draft' ? row.groupIds : undefined,
     confirmedWarnings:
       call.actor.role === 'centre'

@@ -1,8 +1,12 @@
+import {listSuperseded} from '../../../../contract/rules/chart/listSuperseded';
+import {withoutItems} from '../../../../contract/rules/chart/medicineHistory';
 import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
 import {toVisitSheet} from '../../../../contract/rules/paper/toVisitSheet';
 import type {VisitRecords} from '../../../../contract/rules/paper/visitRecords';
+import {statedWeight} from '../../../../contract/rules/patients/statedWeight';
 import type {PatientChart} from '../../../../contract/schemas/chart';
 import type {PrintedItem} from '../../../../contract/schemas/prescriptions';
+import type {Vitals} from '../../../../contract/schemas/visits';
 import type {definePending} from '../../outbox/definePending';
 import type {AppThunk, RootState} from '../../redux/storeTypes';
 import {chartApi} from '../chart/chartApi';
@@ -13,6 +17,7 @@ import {selectFindMedicine} from '../medicines/selectMedicines';
 import {awaitedFilter, type ListedOrder, ordersApi} from '../orders/ordersApi';
 import {selectPatient} from '../patients/selectPatients';
 import {prescriptionsApi, type ShownPrescription} from '../prescriptions/prescriptionsApi';
+import {finalise} from '../prescriptions/prescriptionWrites';
 import {visitsApi} from '../visits/visitsApi';
 import type {VisitSubject} from '../visits/visitWrites';
 import {vitalsApi} from '../vitals/vitalsApi';
@@ -29,18 +34,49 @@ const selectRows = <Row extends {patientId: string}>(
     .apply(saved?.pages.flatMap(page => page.items) ?? [], pending.selectWrites(state))
     .filter(row => row.patientId === patientId);
 
-const selectChart = (state: RootState, saved: PatientChart) => {
+const selectChart = (
+  state: RootState,
+  saved: PatientChart,
+  writes = chartApi.pending.selectWrites(state),
+) => {
   const {member, clinic} = state.session;
   const context = {memberId: member?.id ?? '', memberName: '', utcOffsetMin: clinic?.utcOffsetMin};
-  return chartApi.pending.apply([saved], chartApi.pending.selectWrites(state), context)[0] ?? saved;
+  return chartApi.pending.apply([saved], writes, context)[0] ?? saved;
 };
+
+const selectFindCharted =
+  (state: RootState, {medicines}: PatientChart) =>
+  (id: string) =>
+    selectFindMedicine(state)(id) ?? medicines.find(each => each.id === id);
+
+/** What the server will sign for an unsent Finalise, from the chart as that write found it. */
+const selectSuperseded = (state: RootState, saved: PatientChart, prescriptionId: string) => {
+  const knowledge = selectSafetyKnowledge(state);
+  const write = finalise.selectAll(state).find(({input}) => input.draft.id === prescriptionId);
+  if (!knowledge || !write) {
+    return [];
+  }
+  const writes = chartApi.pending.selectWrites(state);
+  const position = writes.findIndex(each => each === write);
+  const {medicineHistory} = selectChart(state, saved, writes.slice(0, position));
+  const {draft, confirmed, date} = write.input;
+  return listSuperseded(
+    {items: draft.items, confirmedWarnings: confirmed},
+    withoutItems(medicineHistory, id => id === prescriptionId),
+    {today: date, findMedicine: selectFindCharted(state, saved), knowledge},
+  );
+};
+
+const findWeighing = (readings: readonly Vitals[]) =>
+  readings
+    .filter(({weightKg, enteredInErrorAt}) => weightKg && !enteredInErrorAt)
+    .sort((a, b) => b.takenAt.localeCompare(a.takenAt))[0];
 
 const isPrinted = (item: ShownPrescription['items'][number]): item is PrintedItem =>
   item.wording !== undefined;
 
 const selectPrinted = (state: RootState, chart: PatientChart, row: ShownPrescription) => {
-  const findMedicine = (id: string) =>
-    selectFindMedicine(state)(id) ?? chart.medicines.find(each => each.id === id);
+  const findMedicine = selectFindCharted(state, chart);
   // The chart has put unsent prescriptions and stops in the order in which they were made.
   const inChart = chart.medicineHistory.prescriptions.find(({id}) => id === row.id);
   return {
@@ -86,23 +122,34 @@ export const readSavedSheet =
     if (!visit || !patient || visit.doctorId !== state.session.member?.id) {
       return undefined;
     }
-    const chart = selectChart(state, savedChart ?? {...EMPTY_CHART, id: patientId});
+    const stored = savedChart ?? {...EMPTY_CHART, id: patientId};
+    const chart = selectChart(state, stored);
     const written = selectRows(state, prescriptionsApi, patientId, prescriptions).filter(
       row => row.visitId === visitId,
     );
     const knowledge = selectSafetyKnowledge(state);
+    const readings = selectRows(state, vitalsApi, patientId, vitals);
+    const signed = written[0]?.signed;
+    const weightKg = signed
+      ? signed.patient.weightKg
+      : statedWeight(patient.dob, visit.date, findWeighing(readings));
     const content = toVisitSheet({
       visit,
-      patient,
+      patient: {...patient, weightKg: weightKg ?? undefined},
       // A patient with no code is not on the server yet.
       isIncomplete: !!patient.code && !(prescriptions && savedChart && vitals),
       corrections: [],
-      catalogue: knowledge && {findMedicine: selectFindMedicine(state), knowledge},
-      prescriptions: written.map(row => selectPrinted(state, chart, row)).reverse(),
+      catalogue: knowledge && {findMedicine: selectFindCharted(state, chart), knowledge},
+      prescriptions: written
+        .map(row => ({
+          ...selectPrinted(state, chart, row),
+          superseded: row.signed ? row.signed.superseded : selectSuperseded(state, stored, row.id),
+        }))
+        .reverse(),
       orders: listOrders(visitId, selectRows(state, ordersApi, patientId, orders), chart),
-      vitals: selectRows(state, vitalsApi, patientId, vitals),
+      vitals: readings,
       stops: chart.medicineHistory.stops,
       followUps: selectRows(state, followUpsApi, patientId, followUps),
     });
-    return {content, doctorId: visit.doctorId, signer: written[0]?.signed};
+    return {content, doctorId: visit.doctorId, signer: signed};
   };

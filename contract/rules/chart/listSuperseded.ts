@@ -1,0 +1,83 @@
+import type {PrescriptionItem, Superseded, Warning} from '../../schemas/prescriptions';
+import {toPrintedItem} from '../directions/toPrintedItem';
+import {listToDispense} from '../prescribing/givenHere';
+import {isSameName} from '../safety/contents';
+import {type Catalogue, isTakenOn, listCurrentMedicines, listTaken} from './currentMedicines';
+import {isLongTerm} from './isLongTerm';
+import type {MedicineHistory, TakenMedicine} from './medicineHistory';
+
+type Taken = TakenMedicine<PrescriptionItem>;
+type Written = {items: PrescriptionItem[]; confirmedWarnings: readonly Warning[]};
+
+const AFTER_EVERY_CHANGE = '9999-01-01T00:00:00Z';
+
+/** The doctor was offered to replace this earlier item, and chose Keep both. */
+export const isKeptToo = (
+  confirmed: readonly Warning[],
+  {prescriptionId, name}: Pick<Taken, 'prescriptionId' | 'name'>,
+) =>
+  confirmed.some(
+    ({rule, values}) =>
+      rule === 'stillUndispensed' &&
+      values.prescriptionId === prescriptionId &&
+      values.other === name,
+  );
+
+const holds = (list: Taken[], {prescriptionId, medicineId}: Taken) =>
+  list.some(each => each.prescriptionId === prescriptionId && each.medicineId === medicineId);
+
+/** Apart from its length. What was never recorded of a medicine from elsewhere is no change. */
+const isTakenAsBefore = (item: PrescriptionItem, old: Taken, {findMedicine}: Catalogue) => {
+  const {dose, frequency, instructions} = old;
+  const before = old.prescriptionId
+    ? {dose, frequency, instructions}
+    : {dose: dose || item.dose, frequency: frequency || item.frequency};
+  const wordingOf = (each: PrescriptionItem) =>
+    toPrintedItem(each, findMedicine(item.medicineId)).wording.en;
+  return wordingOf({...item, ...before}) === wordingOf(item);
+};
+
+/** What a new prescription replaces, changes or interrupts on the chart. A refill does none. */
+export const listSuperseded = (
+  {items, confirmedWarnings}: Written,
+  history: MedicineHistory<PrescriptionItem>,
+  context: Catalogue & {today: string},
+): Superseded[] => {
+  const {today, findMedicine, knowledge} = context;
+  const earlier = listTaken(history, context).filter(
+    old => isTakenOn(today, old) && !old.isGivenHere && !isKeptToo(confirmedWarnings, old),
+  );
+  if (earlier.length === 0) {
+    return [];
+  }
+  const current = listCurrentMedicines(history, context);
+  const written = listToDispense(items);
+  const unwritten = earlier.filter(old => !written.some(({name}) => isSameName(name, old.name)));
+
+  return written.flatMap(item => {
+    const supersede = ({medicineId, name}: Taken, isInterrupted: boolean) => ({
+      medicineId,
+      name,
+      byMedicineId: item.medicineId,
+      isInterrupted,
+    });
+    const renewed = earlier.filter(({name}) => isSameName(name, item.name));
+    if (renewed.some(old => isTakenAsBefore(item, old, context))) {
+      return [];
+    }
+    // A burst of the same tablets must not read as the end of the long-term dose either.
+    const isCourse =
+      item.isLongTerm === undefined && !isLongTerm(item, findMedicine(item.medicineId), knowledge);
+    const changed = renewed.map(old =>
+      supersede(old, isCourse && old.isLongTerm && item.days < old.days),
+    );
+    const alone = {id: '', doctorId: '', date: today, at: AFTER_EVERY_CHANGE, items: [item]};
+    const after = {...history, prescriptions: [...history.prescriptions, alone]};
+    const stillTaken = listTaken(after, context);
+    const stillCurrent = listCurrentMedicines(after, context);
+    const displaced = unwritten
+      .filter(old => !holds(holds(current, old) ? stillCurrent : stillTaken, old))
+      .map(old => supersede(old, holds(stillTaken, old)));
+    return [...changed, ...displaced];
+  });
+};
