@@ -7,8 +7,10 @@ import {expect, test} from 'vitest';
 
 import {dateAt, shiftDate} from '../../../contract/rules/calendar';
 import {unguardCell} from '../../../contract/rules/formulaGuard';
+import {uploadForm} from '../../../dev/uploadForm';
 import {insertPatients} from '../../../server/src/features/patients/insertPatients';
 import {CETIRIZINE, PARACETAMOL} from '../../support/consulting';
+import {samplePicture} from '../../support/fillClinic';
 import {REPORT_PDF, startOrdering, upload} from '../../support/ordering';
 import {exportOf, readArchive} from '../../support/readArchive';
 import {serverForFile} from '../../support/serverForFile';
@@ -120,6 +122,25 @@ test('every table of clinic records has its file', async () => {
   expect(tables.filter(({name}) => !NOT_RECORDS.test(name) && !files.has(`${name}.csv`))).toEqual(
     [],
   );
+});
+
+test("holds the clinic's logo, and of a signature only that it was set", async () => {
+  const [clinic, other] = [await server.createClinic(), await server.createClinic()];
+  const picture = await samplePicture();
+  const add = (person, path) => person.post(path, uploadForm(picture, 'picture.jpg'));
+  const logo = await add(clinic.desk, '/clinic/logo');
+  const signature = await add(clinic.doctor, '/me/signature');
+  await add(other.desk, '/clinic/logo');
+  const {files, rowsOf} = await exportOf(clinic);
+
+  const file = `logos/${logo.id}.jpg`;
+  expect(rowsOf('pictures')).toEqual([
+    {id: logo.id, doctor_id: '', created_at: expect.any(String), file},
+    {id: signature.id, doctor_id: clinic.doctor.id, created_at: expect.any(String), file: ''},
+  ]);
+  expect([...files.keys()].filter(name => !name.endsWith('.csv'))).toEqual([file]);
+  const {jpeg} = await clinic.desk.get(`/pictures/${logo.id}`);
+  expect(files.get(file).toString('base64')).toBe(jpeg);
 });
 
 test('a cell that starts like a formula stays text, and can be read back', async () => {

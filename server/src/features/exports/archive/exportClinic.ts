@@ -15,6 +15,7 @@ import {saveEffects} from '../../../shared/work/saveEffects';
 import {startWork} from '../../../shared/work/startWork';
 import {streamDownload} from '../streamDownload';
 import {type ArchivedRow, type AuditedFile, listCsvFiles} from './listCsvFiles';
+import {addLogos} from './logos';
 import {readInBatches} from '../../../shared/database/readInBatches';
 import {takeArchiveSlot} from './takeArchiveSlot';
 
@@ -51,12 +52,13 @@ const selectStoredFiles = (scope: AccessScope, kinds: RecordKind[]) =>
 
 type ArchivedFile = StoredFile & {path: string};
 
-/** Adds the CSV files, and lists the stored files that their rows name. */
+/** Adds the CSV files and logos, and lists the stored files that their rows name. */
 const addRows = async (call: TeamCall, snapshot: Database, zip: ZipWriter<unknown>) => {
   const scope = createScope(snapshot, call.scope.access);
   for (const file of listCsvFiles(call, scope)) {
     await zip.add(`${file.name}.csv`, ReadableStream.from(writeCsv(call, snapshot, file)));
   }
+  await addLogos(scope, zip);
   const files: ArchivedFile[] = [];
   for (const statement of selectStoredFiles(scope, call.services.recordKinds)) {
     for await (const {rows} of readInBatches<ArchivedFile>(snapshot, statement)) {

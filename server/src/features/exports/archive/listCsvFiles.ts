@@ -17,6 +17,7 @@ import {patientMerges} from '../../merges/tables';
 import {orders} from '../../orders/tables';
 import {pictures} from '../../paper/tables';
 import {prescriptions} from '../../prescriptions/tables';
+import {logoPath} from './logos';
 
 export type ArchivedRow = Record<'id' | 'patient_id' | 'record_id' | 'table_name', string> & {
   is_removal?: boolean;
@@ -135,6 +136,6 @@ export const listCsvFiles = (
   tableFile(scope, doctorHours, doctorHours.doctorId),
   tableFile(scope, doctorLeave, doctorLeave.firstDay),
   tableFile(scope, adviceLines, adviceLines.savedAt),
-  tableFile(scope, pictures, pictures.createdAt, {omit: ['jpeg']}),
+  tableFile(scope, pictures, pictures.createdAt, {omit: ['jpeg'], filePath: logoPath}),
   {name: 'audit_log', rows: selectAuditLog(scope, clinicId)},
 ];
