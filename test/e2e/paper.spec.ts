@@ -109,6 +109,7 @@ test("offline, a sheet has a child's earlier weight, and names the strength that
   const user = userOn(page);
   await goOffline(page, ['medicines/head', 'knowledge', 'patients/head', '/vitals?', '/chart?']);
   await consultationOn(page).add(high);
+  await user.inDialog().press('Save');
   await user.press('Finalise');
   await user.sees('Will send when online');
   await page.goto(`${visitPath(visit)}/sheet`);
