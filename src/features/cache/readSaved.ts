@@ -4,7 +4,7 @@ import type {AppThunk, RootState} from '../redux/storeTypes';
 /** A saved reply comes well within this. A request on a silent line would take 15 seconds. */
 const MAX_WAIT_MS = 3000;
 
-type Read<Input, Data> = {
+export type Read<Input, Data> = {
   initiate: (input: Input) => AppThunk<Promise<unknown> & {unsubscribe: () => void}>;
   select: (input: Input) => (state: RootState) => {data?: Data};
 };

@@ -4,32 +4,32 @@ import {prescriptionsApi} from '../../features/api/prescriptions/prescriptionsAp
 import {reportsApi} from '../../features/api/reports/reportsApi';
 import {visitsApi} from '../../features/api/visits/visitsApi';
 import {vitalsApi} from '../../features/api/vitals/vitalsApi';
-import {readSaved} from '../../features/cache/readSaved';
+import {type Read, readSaved} from '../../features/cache/readSaved';
 import {pause} from '../../features/clock/pause';
 import type {AppThunk} from '../../features/redux/storeTypes';
 
-/** Keeps in memory all that a consultation's first frame shows, until the result is called. */
+/** All that a consultation's first frame shows. */
+const RECORD_READS: Read<{patientId: string}, unknown>[] = [
+  chartApi.endpoints.chart,
+  prescriptionsApi.endpoints.prescriptions,
+  visitsApi.endpoints.patientVisits,
+  vitalsApi.endpoints.vitals,
+  labValuesApi.endpoints.labValues,
+  reportsApi.endpoints.reports,
+];
+
+/** Keeps a patient's record in the cache until the result is called. */
 export const holdRecord =
   (patientId: string): AppThunk<() => void> =>
   dispatch => {
-    const reads = [
-      dispatch(chartApi.endpoints.chart.initiate({patientId})),
-      dispatch(prescriptionsApi.endpoints.prescriptions.initiate({patientId})),
-      dispatch(visitsApi.endpoints.patientVisits.initiate({patientId})),
-      dispatch(vitalsApi.endpoints.vitals.initiate({patientId})),
-      dispatch(labValuesApi.endpoints.labValues.initiate({patientId})),
-      dispatch(reportsApi.endpoints.reports.initiate({patientId})),
-    ];
-    return () => reads.forEach(read => read.unsubscribe());
+    const readings = RECORD_READS.map(read => dispatch(read.initiate({patientId})));
+    return () => readings.forEach(reading => reading.unsubscribe());
   };
 
-/** For someone called out of turn. It waits for these two only if their saved copies are in memory. */
-export const readChart =
+/** For someone called out of turn. It waits only for the saved copies that are in memory. */
+export const readRecord =
   (patientId: string): AppThunk<Promise<unknown>> =>
   dispatch => {
-    const reads = [
-      dispatch(readSaved(chartApi.endpoints.chart, {patientId})),
-      dispatch(readSaved(prescriptionsApi.endpoints.prescriptions, {patientId})),
-    ];
-    return Promise.race([Promise.all(reads), pause()]);
+    const readings = RECORD_READS.map(read => dispatch(readSaved(read, {patientId})));
+    return Promise.race([Promise.all(readings), pause()]);
   };

@@ -14,7 +14,7 @@ import {useAppStore} from '../../features/redux/hooks';
 import type {AppThunk} from '../../features/redux/storeTypes';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
-import {readChart} from './readAhead';
+import {readRecord} from './readAhead';
 
 // An unsent check-in may find the patient already queued under another ID, so it opens by patient.
 const openingWrite = (
@@ -43,7 +43,7 @@ const callPatient =
       dispatch(finished ? enqueue(finishVisit(finished), ...writes) : enqueue(...writes));
 
     if (patient.code) {
-      await dispatch(readChart(patientId));
+      await dispatch(readRecord(patientId));
     }
     if (entry.visitId) {
       // Until this is saved, their screen would say that they have been sent back to wait.
