@@ -82,7 +82,10 @@ test('a doctor with no desk checks in a booking, moves one from the record, and 
   await user.press('Check in Ravi Nair');
   await user.sees(at('Booked 11:00 pm'));
 
-  const readOfFriday = () => page.waitForResponse(/appointments\?.*date=2026-11-27/);
+  const readOfFriday = () =>
+    page.waitForResponse(response =>
+      /appointments\?[^/]*date=2026-11-27/.test(decodeURIComponent(response.url())),
+    );
   await Promise.all([readOfFriday(), page.goto(`patients/${patient.id}`)]);
   await user.press('More', 'Book appointment', /^Booked Sat/, 'Move appointment');
   await user.choose('Fri, 27 Nov 2026');
