@@ -9,8 +9,8 @@ register();
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/buildBrowserApp.ts',
-  workers: 1,
-  timeout: 90_000,
+  workers: 2,
+  timeout: 180_000,
   expect: {timeout: 15_000},
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -8,7 +8,8 @@ export default defineConfig({
     // Files share loaded modules, which is most of their start-up time; each has its own database.
     isolate: false,
     experimental: {fsModuleCache: true, fsModuleCachePath: '.cache/vitest/modules'},
-    maxWorkers: 2,
+    // More would come near PostgreSQL's default limit of 100 connections.
+    maxWorkers: 3,
     testTimeout: 90_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 30_000}},
