@@ -71,8 +71,7 @@ const listTests = (orders: VisitRecords['orders']) => {
   const byPlace = new Map<string, string[]>();
   for (const {testType, status, centreName, isUnsent} of orders) {
     const place = centreName ? centreName + (isUnsent ? ', not told yet' : '') : 'any lab';
-    const where = centreName === undefined ? '' : ` (at ${place})`;
-    const note = status === 'resulted' ? ' (done)' : where;
+    const note = status === 'resulted' ? ' (done)' : ` (at ${place})`;
     if (status !== 'cancelled') {
       byPlace.set(note, [...(byPlace.get(note) ?? []), testType]);
     }

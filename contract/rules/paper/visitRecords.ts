@@ -29,8 +29,7 @@ export type VisitRecords = {
     Pick<SignedDetails, 'superseded'> &
     Unsent & {at: string})[];
   catalogue: Catalogue | undefined;
-  /** With no `centreName` at all, it is not known where the test was ordered. */
-  orders: (Pick<Order, 'testType' | 'status'> & Partial<Pick<Order, 'centreName'>> & Unsent)[];
+  orders: (Pick<Order, 'testType' | 'status' | 'centreName'> & Unsent)[];
   vitals: readonly Vitals[];
   stops: Omit<StoredMedicineHistory['stops'][number], 'memberName'>[];
   followUps: readonly (Pick<

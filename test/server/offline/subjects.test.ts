@@ -4,8 +4,11 @@ import {expect, onTestFinished, test} from 'vitest';
 import {EVENT_TYPES} from '../../../contract/schemas/events';
 import {uploadForm} from '../../../dev/uploadForm';
 import {SUBJECTS} from '../../../src/app/store/subjects';
+import {chartApi} from '../../../src/features/api/chart/chartApi';
 import {mergeRequests} from '../../../src/features/api/merges/mergeRequests';
+import {readSavedSheet} from '../../../src/features/api/paper/readSavedSheet';
 import {reportsApi} from '../../../src/features/api/reports/reportsApi';
+import {visitsApi} from '../../../src/features/api/visits/visitsApi';
 import {openEvents} from '../../support/openEvents';
 import {REPORT_PDF} from '../../support/ordering';
 import {serverForFile} from '../../support/serverForFile';
@@ -81,4 +84,22 @@ test('an event about a waiting patient renews their saved reports', async () => 
   expect((await readOffline(reports, {patientId})).pages[0].items).toMatchObject([
     {title: 'Old ECG'},
   ]);
+});
+
+test("a sheet drawn on the device never has another visit's tests", async () => {
+  const {doctor, addPatient} = await server.createClinic();
+  const {id: patientId} = await addPatient();
+  const earlier = await doctor.post('/visits', {patientId});
+  await doctor.post('/orders', {visitId: earlier.id, centreId: null, testType: 'Lipid profile'});
+  await doctor.patch(`/visits/${earlier.id}`, {status: 'done'});
+  const {id: visitId} = await doctor.post('/visits', {patientId});
+  await doctor.patch(`/visits/${visitId}`, {advice: 'Walk daily', status: 'done'});
+
+  const {dispatch} = (await openDevice(server, doctor)).tab.store;
+  await dispatch(chartApi.endpoints.chart.initiate({patientId}));
+  await dispatch(visitsApi.endpoints.patientVisits.initiate({patientId}));
+  const drawn = async () => JSON.stringify(await dispatch(readSavedSheet({visitId, patientId})));
+  await expect.poll(drawn).toContain('Walk daily');
+  expect(await drawn()).toContain('may be missing');
+  expect(await drawn()).not.toContain('Lipid profile');
 });

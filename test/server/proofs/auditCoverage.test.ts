@@ -16,7 +16,7 @@ const UNLOGGED = {
   'GET /inbox/prescriptions': 'Nothing clinical',
   'GET /notices': 'Nothing clinical',
   'GET /patients/:id/access': 'Nothing clinical',
-  'GET /queue': 'Nothing clinical',
+  'GET /queue': "Only today's list, with the desk's note of each complaint",
   'GET /auth/session': "The caller's own name",
   'POST /auth/activity': 'Only extends the session',
   'POST /notices/read': 'Not a record',

@@ -2,7 +2,6 @@ import {listSuperseded} from '../../../../contract/rules/chart/listSuperseded';
 import {withoutItems} from '../../../../contract/rules/chart/medicineHistory';
 import {toPrintedItem} from '../../../../contract/rules/directions/toPrintedItem';
 import {toVisitSheet} from '../../../../contract/rules/paper/toVisitSheet';
-import type {VisitRecords} from '../../../../contract/rules/paper/visitRecords';
 import {statedWeight} from '../../../../contract/rules/patients/statedWeight';
 import type {PatientChart} from '../../../../contract/schemas/chart';
 import type {PrintedItem} from '../../../../contract/schemas/prescriptions';
@@ -14,7 +13,7 @@ import {EMPTY_CHART} from '../chart/useChart';
 import {followUpsApi} from '../followUps/followUpsApi';
 import {selectSafetyKnowledge} from '../medicines/medicinesApi';
 import {selectFindMedicine} from '../medicines/selectMedicines';
-import {awaitedFilter, type ListedOrder, ordersApi} from '../orders/ordersApi';
+import {awaitedFilter, ordersApi} from '../orders/ordersApi';
 import {selectPatient} from '../patients/selectPatients';
 import {prescriptionsApi, type ShownPrescription} from '../prescriptions/prescriptionsApi';
 import {finalise} from '../prescriptions/prescriptionWrites';
@@ -89,18 +88,6 @@ const selectPrinted = (state: RootState, chart: PatientChart, row: ShownPrescrip
   };
 };
 
-/** The device may lack a patient's orders, but the chart names the open ones. */
-const listOrders = (visitId: string, orders: ListedOrder[], {orderedTests}: PatientChart) => {
-  const isListed = (test: string) =>
-    orders.some(
-      each => each.testType === test && (each.visitId === visitId || each.status !== 'resulted'),
-    );
-  const unlisted: VisitRecords['orders'] = [...new Set(orderedTests)]
-    .filter(test => !isListed(test))
-    .map(testType => ({testType, status: 'ordered'}));
-  return [...orders.filter(order => order.visitId === visitId).reverse(), ...unlisted];
-};
-
 /** A visit's sheet from what the device has saved, with its unsent writes. */
 export const readSavedSheet =
   ({visitId, patientId}: VisitSubject): AppThunk<Promise<SavedPage | undefined>> =>
@@ -133,11 +120,12 @@ export const readSavedSheet =
     const weightKg = signed
       ? signed.patient.weightKg
       : statedWeight(patient.dob, visit.date, findWeighing(readings));
+    const knowsOrders = orders || stored.orderedTests.length === 0;
     const content = toVisitSheet({
       visit,
       patient: {...patient, weightKg: weightKg ?? undefined},
       // A patient with no code is not on the server yet.
-      isIncomplete: !!patient.code && !(prescriptions && savedChart && vitals),
+      isIncomplete: !!patient.code && !(prescriptions && savedChart && vitals && knowsOrders),
       corrections: [],
       catalogue: knowledge && {findMedicine: selectFindCharted(state, chart), knowledge},
       prescriptions: written
@@ -146,7 +134,9 @@ export const readSavedSheet =
           superseded: row.signed ? row.signed.superseded : selectSuperseded(state, stored, row.id),
         }))
         .reverse(),
-      orders: listOrders(visitId, selectRows(state, ordersApi, patientId, orders), chart),
+      orders: selectRows(state, ordersApi, patientId, orders)
+        .filter(order => order.visitId === visitId)
+        .reverse(),
       vitals: readings,
       stops: chart.medicineHistory.stops,
       followUps: selectRows(state, followUpsApi, patientId, followUps),
