@@ -20,7 +20,7 @@ const isClinic = (tenant: Tenant) => tenant.startsWith('clinic:');
 
 /**
  * Shares out the one thread that serves every request. While another clinic is working, a clinic or
- * centre that has used up its saved turns gets new ones at a steady pace. A request costs a turn only
+ * centre that has used up its saved turns gets new ones at a steady pace. A request costs turns only
  * if it overlaps another, since a client that waits for each answer leaves gaps of its own.
  */
 export const createPacer = () => {
@@ -52,7 +52,7 @@ export const createPacer = () => {
     return account.spentUntil - now;
   };
 
-  const run = async <Result>(tenant: Tenant, request: () => Promise<Result>) => {
+  const run = async <Result>(tenant: Tenant, request: () => Promise<Result>, turns = 1) => {
     const account = accountOf(tenant);
     if (isClinic(tenant)) {
       noteWork(tenant);
@@ -60,7 +60,7 @@ export const createPacer = () => {
     if (account.spentUntil - performance.now() > MAX_WAIT_MS) {
       throw serverBusy();
     }
-    const waitMs = spend(tenant, account.running++ > 0 ? 1 : 0);
+    const waitMs = spend(tenant, account.running++ > 0 ? turns : 0);
     try {
       if (waitMs > 0) {
         await pause(waitMs);

@@ -11,6 +11,12 @@ import {runRead} from './runRead';
 import {runWrite} from './runWrite';
 import {withGuard} from './withGuard';
 
+// A PDF or an export takes some ten queries.
+const FILE_TURNS = 10;
+
+const turnsOf = ({reply}: Route) =>
+  typeof reply === 'string' && reply !== 'text/event-stream' ? FILE_TURNS : 1;
+
 /** Guard, validator, handler. */
 export const serveRoute = (route: Route, shared: Services) => async (http: Http) => {
   const actor =
@@ -32,11 +38,11 @@ export const serveRoute = (route: Route, shared: Services) => async (http: Http)
     const request = {route, http, services, actor, input: await readInput(route, http, fileMemory)};
     return route.method === 'get' ? runRead(request) : runWrite(request);
   };
-  return shared.pacer.run(tenant, () =>
+  const serve = () =>
     withGuard(
       {route, services, actor},
       () => http.req.param('id') ?? http.req.query('patientId'),
       () => (route.upload ? inUploadSlot(tenant, http, route.upload.maxBytes, run) : run()),
-    ),
-  );
+    );
+  return shared.pacer.run(tenant, serve, turnsOf(route));
 };
