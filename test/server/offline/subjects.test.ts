@@ -95,11 +95,11 @@ test("a sheet drawn on the device never has another visit's tests", async () => 
   const {id: visitId} = await doctor.post('/visits', {patientId});
   await doctor.patch(`/visits/${visitId}`, {advice: 'Walk daily', status: 'done'});
 
-  const {dispatch} = (await openDevice(server, doctor)).tab.store;
-  await dispatch(chartApi.endpoints.chart.initiate({patientId}));
-  await dispatch(visitsApi.endpoints.patientVisits.initiate({patientId}));
-  const drawn = async () => JSON.stringify(await dispatch(readSavedSheet({visitId, patientId})));
-  await expect.poll(drawn).toContain('Walk daily');
-  expect(await drawn()).toContain('may be missing');
-  expect(await drawn()).not.toContain('Lipid profile');
+  const {tab, readOnce, setOnline} = await openDevice(server, doctor);
+  await readOnce(chartApi.endpoints.chart, {patientId});
+  await readOnce(visitsApi.endpoints.patientVisits, {patientId});
+  setOnline(false);
+  const sheet = JSON.stringify(await tab.store.dispatch(readSavedSheet({visitId, patientId})));
+  expect(sheet).toMatch(/Walk daily.*may be missing/);
+  expect(sheet).not.toContain('Lipid profile');
 });

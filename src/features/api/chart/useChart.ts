@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 
-import type {PatientChart} from '../../../../contract/schemas/chart';
 import {useShared} from '../../cache/sharing';
 import {pickShown, useListSource, useRecordSource} from '../../cache/useSource';
 import {useAppSelector} from '../../redux/hooks';
@@ -8,15 +7,7 @@ import {useMember} from '../../session/useSession';
 import {useReportViews} from '../audit/useReportViews';
 import {useIsUnregistered} from '../patients/useIsUnregistered';
 import {chartApi} from './chartApi';
-
-export const EMPTY_CHART: Omit<PatientChart, 'id'> = {
-  conditions: [],
-  medicineHistory: {summary: null, prescriptions: [], fromElsewhere: [], stops: []},
-  medicines: [],
-  labValues: [],
-  orderedTests: [],
-  reportedTests: [],
-};
+import {EMPTY_CHART} from './emptyChart';
 
 /** A patient's chart with the changes still queued. Until `isKnown`, it has only those. */
 export const useChart = (patientId: string) => {

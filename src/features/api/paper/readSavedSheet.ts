@@ -9,7 +9,7 @@ import type {Vitals} from '../../../../contract/schemas/visits';
 import type {definePending} from '../../outbox/definePending';
 import type {AppThunk, RootState} from '../../redux/storeTypes';
 import {chartApi} from '../chart/chartApi';
-import {EMPTY_CHART} from '../chart/useChart';
+import {EMPTY_CHART} from '../chart/emptyChart';
 import {followUpsApi} from '../followUps/followUpsApi';
 import {selectSafetyKnowledge} from '../medicines/medicinesApi';
 import {selectFindMedicine} from '../medicines/selectMedicines';
