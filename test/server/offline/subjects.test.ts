@@ -7,6 +7,7 @@ import {SUBJECTS} from '../../../src/app/store/subjects';
 import {chartApi} from '../../../src/features/api/chart/chartApi';
 import {mergeRequests} from '../../../src/features/api/merges/mergeRequests';
 import {readSavedSheet} from '../../../src/features/api/paper/readSavedSheet';
+import {selectPatient} from '../../../src/features/api/patients/selectPatients';
 import {reportsApi} from '../../../src/features/api/reports/reportsApi';
 import {visitsApi} from '../../../src/features/api/visits/visitsApi';
 import {openEvents} from '../../support/openEvents';
@@ -98,6 +99,7 @@ test("a sheet drawn on the device never has another visit's tests", async () => 
   const {tab, readOnce, setOnline} = await openDevice(server, doctor);
   await readOnce(chartApi.endpoints.chart, {patientId});
   await readOnce(visitsApi.endpoints.patientVisits, {patientId});
+  await expect.poll(() => selectPatient(tab.store.getState(), patientId)).toBeDefined();
   setOnline(false);
   const sheet = JSON.stringify(await tab.store.dispatch(readSavedSheet({visitId, patientId})));
   expect(sheet).toMatch(/Walk daily.*may be missing/);
