@@ -75,14 +75,17 @@ test('a flood is paced only while another clinic is working, and refused when to
   expect(flood(pacer, 'clinic:a', 1000)).toHaveLength(1000);
 });
 
-test('requests sent one at a time wait only after large replies', async () => {
+test('requests sent one at a time wait only after a thousand, or after large replies', async () => {
   const pacer = createPacer();
   flood(pacer, 'clinic:b', 1);
   for (let sent = 0; sent < 1000; sent++) {
     await pacer.run('clinic:a', async () => pacer.countReply('clinic:a', 50_000));
   }
-  pacer.countReply('clinic:a', 30e6);
-  expect(flood(pacer, 'clinic:a', 1)).toEqual([]);
+  pacer.countReply('clinic:c', 30e6);
+  const next = ['clinic:a', 'clinic:c'].map(tenant => flood(pacer, tenant, 1));
+  expect(next).toEqual([[], []]);
+  await vi.advanceTimersByTimeAsync(5);
+  expect(next).toEqual([[200], []]);
 });
 
 test("an event for very many streams goes in slices, and holds up only its own clinic's work", async () => {

@@ -4,6 +4,8 @@ import type {Tenant} from './tenant';
 // A turn is about a millisecond of this process's time. A busy clinic needs two or three a second.
 const TURN_GAP_MS = 20;
 export const SAVED_TURNS = 250;
+// A client that waits for each answer leaves gaps of its own, so its requests cost less.
+const LONE_REQUEST_SHARE = 0.25;
 const BYTES_PER_TURN = 100_000;
 const FREE_STREAMS = 50;
 const STREAMS_PER_TURN = 10;
@@ -20,8 +22,7 @@ const isClinic = (tenant: Tenant) => tenant.startsWith('clinic:');
 
 /**
  * Shares out the one thread that serves every request. While another clinic is working, a clinic or
- * centre that has used up its saved turns gets new ones at a steady pace. A request costs turns only
- * if it overlaps another, since a client that waits for each answer leaves gaps of its own.
+ * centre that has used up its saved turns gets new ones at a steady pace.
  */
 export const createPacer = () => {
   const accounts = new Map<Tenant, Account>();
@@ -60,7 +61,7 @@ export const createPacer = () => {
     if (account.spentUntil - performance.now() > MAX_WAIT_MS) {
       throw serverBusy();
     }
-    const waitMs = spend(tenant, account.running++ > 0 ? turns : 0);
+    const waitMs = spend(tenant, account.running++ > 0 ? turns : turns * LONE_REQUEST_SHARE);
     try {
       if (waitMs > 0) {
         await pause(waitMs);
