@@ -1,5 +1,6 @@
 import {isExists} from 'date-fns/isExists';
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {lightFormat} from 'date-fns/lightFormat';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
 
 import {shiftDate} from '../../../../../contract/rules/calendar';
 import type {DateOrder} from '../../../../../contract/schemas/imports';
@@ -70,7 +71,9 @@ const fromParts = (parts: string[], today: string): DateReadings => {
 /** Some systems store a date as the clinic's midnight, which in UTC is the evening before. */
 const atClinicMidnight = (cell: string, timezone: string) => {
   const moment = Date.parse(cell);
-  const local = Number.isNaN(moment) ? '' : formatInTimeZone(moment, timezone, 'yyyy-MM-dd HH:mm');
+  const local = Number.isNaN(moment)
+    ? ''
+    : lightFormat(toZonedTime(moment, timezone), 'yyyy-MM-dd HH:mm');
   return local.endsWith('00:00') ? local.slice(0, 10) : undefined;
 };
 

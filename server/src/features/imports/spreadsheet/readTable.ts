@@ -8,7 +8,6 @@ import {
 import {Refusal} from '../../../shared/refusals/Refusal';
 import {type HeadingRule, rankHeading, recognise} from './headings';
 import {openCsv} from './openCsv';
-import {openWorkbook} from './openWorkbook';
 import {PackedRow} from './PackedRow';
 import {type RateRows, type SheetRow, TOP_ROWS} from './sheet';
 
@@ -31,8 +30,11 @@ const readSheet = async (bytes: Uint8Array, choices: ImportInput, rate: RateRows
   if (start === OLD_OFFICE_START) {
     throw new Refusal(415, 'import_old_or_locked');
   }
+  // Each file gets a new process, so a CSV is spared loading the workbook's libraries.
   const sheet =
-    start === ZIP_START ? await openWorkbook(bytes, choices, rate) : openCsv(bytes, rate);
+    start === ZIP_START
+      ? await (await import('./openWorkbook')).openWorkbook(bytes, choices, rate)
+      : openCsv(bytes, rate);
   const rows: SheetRow[] = [];
   for await (const {number, cells} of sheet.rows) {
     const width = cells.findLastIndex(cell => cell.trim()) + 1;
