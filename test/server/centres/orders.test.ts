@@ -203,8 +203,8 @@ describe('orders for any lab', () => {
     }
     await order({testType: 'ESR'});
     const patientId = patient.id;
-    const values = ['Glycated haemoglobin', 'Haemoglobin', 'ESR'].map(test => ({
-      test,
+    const values = ['Glycated haemoglobin', 'Haemoglobin', 'ESR'].map(name => ({
+      test: name,
       value: '11',
     }));
     await desk.post('/observations/batch', {patientId, values});

@@ -7,7 +7,8 @@ import {isSameMedicine} from '../../../../contract/rules/safety/checkUndispensed
 import type {CheckedItem} from '../../../../contract/rules/safety/exposure';
 import type {Prescription, SavePrescriptionInput} from '../../../../contract/schemas/prescriptions';
 import {toMember} from '../../shared/events/audiences';
-import {exceptWriter, ofPatient} from '../../shared/events/changed';
+import {ofPatient} from '../../shared/events/changed';
+import {exceptWriter} from '../../shared/events/exceptWriter';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';

@@ -1,6 +1,4 @@
-import type {Call} from '../http/call';
-import {wasQueued} from '../time/readDoneAt';
-import {type Audience, toSession} from './audiences';
+import type {Audience} from './audiences';
 
 /** What an event is about, for the events that come with every visit. */
 export type Changed = {
@@ -16,7 +14,3 @@ export const ofPatient = ({id, patientId = id}: {id: string; patientId?: string}
   id,
   concerns: patientId,
 });
-
-/** For a write that the app shows whole from its own send queue. */
-export const exceptWriter = ({http, actor}: Call, changed: Changed): Changed =>
-  wasQueued(http) ? {...changed, except: toSession(actor.sessionId)} : changed;
