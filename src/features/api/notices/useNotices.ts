@@ -2,11 +2,14 @@ import {usePagedSource} from '../../cache/useSource';
 import {usePendingRows} from '../../outbox/usePending';
 import {noticesApi} from './noticesApi';
 
+const countRead = (notices: readonly {readAt: string | null}[] = []) =>
+  notices.filter(({readAt}) => readAt).length;
+
 export const useNotices = () => {
   const query = noticesApi.useNoticesInfiniteQuery();
   const source = usePagedSource(query);
   const rows = usePendingRows(noticesApi.pending, source.items);
-  const readHereCount = rows.filter((notice, index) => notice !== source.items?.[index]).length;
+  const readHereCount = countRead(rows) - countRead(source.items);
   return {
     ...source,
     items: source.items && rows,
