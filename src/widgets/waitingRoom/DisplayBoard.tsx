@@ -32,6 +32,7 @@ export const DisplayBoard = ({room, now, isLive, chime}: DisplayBoardProps) => {
           role="heading"
           variant="headline"
           tone="inverse"
+          numberOfLines={2}
           style={[styles.name, fitBar(room.clinicName, 0.5)]}>
           {room.clinicName}
         </Text>
@@ -64,6 +65,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingHorizontal: space.lg,
   },
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
   columns: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
 });
