@@ -33,7 +33,7 @@ const openSearch = (query, changes) => {
   const extraArgument = {
     http,
     device: {tabs: {withLock: async () => undefined}},
-    member: {replies: {read: http}},
+    member: {http, replies: {read: http}},
   };
   const store = configureStore({
     reducer: rootReducer,

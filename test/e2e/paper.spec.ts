@@ -23,6 +23,8 @@ test('a doctor sets their paper and prints offline, and the patient then finds t
   });
   const page = await openAs(doctor, {serviceWorkers: 'allow', ...WIDE});
   const user = userOn(page);
+  // Chromium gives no PDF of a page whose print dialog is open.
+  await page.addInitScript('window.print = () => {}');
 
   await test.step('the paper', async () => {
     await user.press(/^Add your qualification/);

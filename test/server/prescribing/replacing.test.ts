@@ -67,10 +67,13 @@ test("replacing cancels the first, and keeps its other items under their own pre
     replaces: [first.id],
   });
 
+  // A pharmacy is not told what the patient took before.
+  const {superseded, ...signed} = first.signed;
+  expect(superseded).toEqual([]);
   expect(await inbox('?status=cancelled')).toMatchObject([{id: first.id, items: first.items}]);
   expect(await inbox('?status=sent')).toMatchObject([
     {items: [LOWER_DOSE], confirmedWarnings: [], lateWarnings: []},
-    {items: [first.items[1]], signed: first.signed, sentAt: first.sentAt, lateWarnings: []},
+    {items: [first.items[1]], signed, sentAt: first.sentAt, lateWarnings: []},
   ]);
 });
 
