@@ -22,7 +22,7 @@ type Scene = {
   who: keyof typeof LOGINS;
   on: typeof DESKTOP;
   path: string;
-  /** The buttons to press, in order. */
+  /** The buttons and tabs to press, in order. */
   presses?: (string | RegExp)[];
   /** Words that show once the screen is ready. */
   shows: string;
@@ -43,7 +43,7 @@ const SCENES: Record<string, Scene> = {
     who: 'desk',
     on: DESKTOP,
     path: 'follow-ups',
-    presses: [/Priya Nair.*thyroid/, 'Open patient'],
+    presses: ['Upcoming', /Priya Nair.*thyroid/, 'Open patient'],
     shows: 'Dispensed',
   },
   wait: {who: 'patient', on: PHONE, path: 'wait', shows: 'Estimated wait'},
@@ -75,7 +75,7 @@ const SCENES: Record<string, Scene> = {
 const play = async (page: Page, {path, presses = [], shows}: Scene) => {
   await page.goto(path);
   for (const name of presses) {
-    await page.getByRole('button', {name}).first().click();
+    await page.getByRole('button', {name}).or(page.getByRole('tab', {name})).first().click();
   }
   await page.getByText(shows).filter({visible: true}).first().waitFor();
   await page.mouse.move(0, 0);
