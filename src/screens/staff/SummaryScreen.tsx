@@ -22,7 +22,8 @@ export const SummaryScreen = () => {
   const today = useToday();
   const hasFees = useHasFees();
   const page = useRef<ScrollView>(null);
-  const [{period, date}, choose] = useState<ChosenPeriod>({period: 'day', date: today});
+  const [chosen, choose] = useState<ChosenPeriod>();
+  const {period, date}: ChosenPeriod = chosen ?? {period: 'day', date: today};
   const source = useRecordSource(useSummaryQuery({period, date: periodOf(period, date).from}));
   const refreshControl = useRefreshControl(source.refresh);
 
