@@ -128,6 +128,9 @@ test('a patient on a slow line loses a slot twice, and ends with one booking', a
 
   await page.route('**/appointments', route => route.abort());
   await user.press(/^Book Sat/);
+  // "Not confirmed yet" shows before the first try, which must fail while the route is cut.
+  await user.sees('Will send when online');
+  await expect(user.find('button', /^Book Sat/)).toHaveCount(0);
   await user.sees('Not confirmed yet');
   await takeAtDesk('11:15');
   await page.unrouteAll();
