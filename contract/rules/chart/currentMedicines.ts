@@ -157,16 +157,14 @@ const listSummarised = <Item extends CheckedItem>({
   }));
 
 const applyChanges = <Item extends CheckedItem>(
-  history: MedicineHistory<Item>,
+  before: Entry<Item>[],
+  changes: Change<Item>[],
   catalogue: Catalogue,
 ) => {
   const {knowledge} = catalogue;
   const read = readerOf(catalogue);
-  let entries = listSummarised(history).map((medicine): Entry<Item> => ({
-    medicine,
-    exposure: read(medicine),
-  }));
-  for (const {started, stoppedId, isUnintended} of listChanges(sinceSummary(history))) {
+  let entries = before;
+  for (const {started, stoppedId, isUnintended} of changes) {
     const day = started[0]?.startDate;
     const earlier = entries.filter(
       ({medicine}) => medicine.medicineId !== stoppedId && (!day || isTakenOn(day, medicine)),
@@ -180,11 +178,20 @@ const applyChanges = <Item extends CheckedItem>(
   return entries;
 };
 
+const replay = <Item extends CheckedItem>(history: MedicineHistory<Item>, catalogue: Catalogue) => {
+  const read = readerOf(catalogue);
+  const summarised = listSummarised(history).map((medicine): Entry<Item> => ({
+    medicine,
+    exposure: read(medicine),
+  }));
+  return applyChanges(summarised, listChanges(sinceSummary(history)), catalogue);
+};
+
 /** What the patient was taking after the last change, with any that a short course interrupts. */
 export const listTaken = <Item extends CheckedItem>(
   history: MedicineHistory<Item>,
   catalogue: Catalogue,
-) => applyChanges(history, catalogue).map(({medicine}) => medicine);
+) => replay(history, catalogue).map(({medicine}) => medicine);
 
 /** The newer entries that take the place of this one while they run. */
 const listInterruptions = <Item>(entries: Entry<Item>[], entry: Entry<Item>) =>
@@ -199,7 +206,7 @@ const listInterruptions = <Item>(entries: Entry<Item>[], entry: Entry<Item>) =>
 
 /** For each of `listTaken`, its last day (null until stopped) and the last before a refill is overdue. */
 export const listLastDays = (history: MedicineHistory, catalogue: Catalogue) =>
-  applyChanges(history, catalogue).map((entry, _index, entries) => {
+  replay(history, catalogue).map((entry, _index, entries) => {
     const {medicineId, isLongTerm, endDate} = entry.medicine;
     const ends = [entry, ...listInterruptions(entries, entry)].flatMap(
       ({medicine}) => medicine.endDate ?? [],
@@ -211,18 +218,41 @@ export const listLastDays = (history: MedicineHistory, catalogue: Catalogue) =>
     };
   });
 
+const listCurrent = <Item>(entries: Entry<Item>[], today: string) => {
+  const taken = entries.filter(({medicine}) => isTakenOn(today, medicine));
+  return taken
+    .filter(entry => listInterruptions(taken, entry).length === 0)
+    .map(({medicine}) => medicine);
+};
+
 /** What the patient takes today, newest first. */
 export const listCurrentMedicines = <Item extends CheckedItem>(
   history: MedicineHistory<Item>,
   catalogue: Catalogue & {today: string},
 ): CurrentMedicine<Item>[] => {
   const {today} = catalogue;
-  const taken = applyChanges(history, catalogue).filter(({medicine}) => isTakenOn(today, medicine));
-  return taken
-    .filter(entry => listInterruptions(taken, entry).length === 0)
-    .map(({medicine}) =>
-      withFields(medicine, {
-        refillOverdueDays: Math.max(0, daysBetween(medicine.endDate ?? today, today)),
-      }),
-    );
+  return listCurrent(replay(history, catalogue), today).map(medicine =>
+    withFields(medicine, {
+      refillOverdueDays: Math.max(0, daysBetween(medicine.endDate ?? today, today)),
+    }),
+  );
+};
+
+/** What is taken and what is current: now, and after any one more item. It reads the history once. */
+export const previewMedicines = <Item extends CheckedItem>(
+  history: MedicineHistory<Item>,
+  catalogue: Catalogue & {today: string},
+) => {
+  const {today} = catalogue;
+  const now = replay(history, catalogue);
+  const toLists = (entries: Entry<Item>[]) => ({
+    taken: entries.map(({medicine}) => medicine),
+    current: listCurrent(entries, today),
+  });
+  const after = (item: Item) => {
+    const prescriptions = [{id: '', doctorId: '', date: today, at: today, items: [item]}];
+    const changes = listChanges({prescriptions, fromElsewhere: [], stops: []});
+    return toLists(applyChanges(now, changes, catalogue));
+  };
+  return {...toLists(now), after};
 };

@@ -2,14 +2,12 @@ import type {PrescriptionItem, Superseded, Warning} from '../../schemas/prescrip
 import {toPrintedItem} from '../directions/toPrintedItem';
 import {listToDispense} from '../prescribing/givenHere';
 import {isSameName} from '../safety/contents';
-import {type Catalogue, isTakenOn, listCurrentMedicines, listTaken} from './currentMedicines';
+import {type Catalogue, isTakenOn, previewMedicines} from './currentMedicines';
 import {isLongTerm} from './isLongTerm';
 import type {MedicineHistory, TakenMedicine} from './medicineHistory';
 
 type Taken = TakenMedicine<PrescriptionItem>;
 type Written = {items: PrescriptionItem[]; confirmedWarnings: readonly Warning[]};
-
-const AFTER_EVERY_CHANGE = '9999-01-01T00:00:00Z';
 
 /** The doctor was offered to replace this earlier item, and chose Keep both. */
 export const isKeptToo = (
@@ -44,13 +42,13 @@ export const listSuperseded = (
   context: Catalogue & {today: string},
 ): Superseded[] => {
   const {today, findMedicine, knowledge} = context;
-  const earlier = listTaken(history, context).filter(
+  const {taken, current, after} = previewMedicines(history, context);
+  const earlier = taken.filter(
     old => isTakenOn(today, old) && !old.isGivenHere && !isKeptToo(confirmedWarnings, old),
   );
   if (earlier.length === 0) {
     return [];
   }
-  const current = listCurrentMedicines(history, context);
   const written = listToDispense(items);
   const unwritten = earlier.filter(old => !written.some(({name}) => isSameName(name, old.name)));
 
@@ -71,10 +69,7 @@ export const listSuperseded = (
     const changed = renewed.map(old =>
       supersede(old, isCourse && old.isLongTerm && item.days < old.days),
     );
-    const alone = {id: '', doctorId: '', date: today, at: AFTER_EVERY_CHANGE, items: [item]};
-    const after = {...history, prescriptions: [...history.prescriptions, alone]};
-    const stillTaken = listTaken(after, context);
-    const stillCurrent = listCurrentMedicines(after, context);
+    const {taken: stillTaken, current: stillCurrent} = after(item);
     const displaced = unwritten
       .filter(old => !holds(holds(current, old) ? stillCurrent : stillTaken, old))
       .map(old => supersede(old, holds(stillTaken, old)));
