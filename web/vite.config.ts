@@ -1,18 +1,11 @@
 import {defineConfig, mergeConfig} from 'vite';
 
 import {OLDEST_BROWSERS} from './browsers.ts';
+import {FIRST_DOWNLOADS} from './firstDownloads.ts';
 import {linkPage} from './plugins/linkPage.ts';
 import {offlineApp} from './plugins/offlineApp.ts';
 import {worklets} from './plugins/worklets.ts';
 import {sharedConfig} from './sharedConfig.ts';
-
-// Each chunk includes its imports. With automatic splitting, a first screen needs about fifty files.
-const FIRST_DOWNLOADS = [
-  {name: 'start', tags: ['$initial' as const]},
-  {name: 'visitor', test: /(Start|SignIn)Screen/},
-  {name: 'member', test: /openMember|RoleTabs/},
-  {name: 'queue', test: /(Queue|Waitlist)Screen/},
-];
 
 export default mergeConfig(
   sharedConfig(),

@@ -3,9 +3,9 @@ import * as z from 'zod';
 import {clinicSchema} from './clinics';
 import {idField, instantField} from './common';
 import {paperFields} from './paper';
+import {ROLES} from './team';
 
-export {TEAM} from './team';
-export const ROLES = ['doctor', 'staff', 'patient', 'centre'] as const;
+export {ROLES, TEAM} from './team';
 export const CLINICAL_ROLES = ['doctor', 'staff', 'centre'] as const;
 
 export const memberSchema = z.object({

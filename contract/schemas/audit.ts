@@ -1,17 +1,10 @@
 import * as z from 'zod';
 
+import {PAGE_LIMIT} from '../pageLimits';
 import {problem} from '../problems/problems';
 import {ROLES} from './accounts';
 import {ACTION_TYPES, type AuditAction, READ_SUBJECTS} from './auditActions';
-import {
-  dateInput,
-  idField,
-  idInput,
-  instantField,
-  instantInput,
-  PAGE_LIMIT,
-  pageQuery,
-} from './common';
+import {dateInput, idField, idInput, instantField, instantInput, pageQuery} from './common';
 
 export const savedViewsInput = z.object({
   views: z

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
+import {COMPARATORS} from './comparators';
 import {severitySchema, subjectSchema} from './limits';
 import {MEDICINE_ROUTES} from './medicines';
 import {SEXES} from './patients';
 
 export const LAB_FLAGS = ['low', 'normal', 'high', 'critical'] as const;
-export const COMPARATORS = ['<', '<=', '>', '>='] as const;
 
 /** What a word does to the conditions beside it. docs/safety-data.md describes each. */
 const CUES = [

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {PAGE_LIMIT} from '../pageLimits';
 import {problem, type ProblemCode} from '../problems/problems';
 import {toAsciiDigits} from '../rules/toAsciiDigits';
 
@@ -25,8 +26,6 @@ z.config({
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
-
-export const PAGE_LIMIT = 200;
 
 export const idInput = z.guid().toLowerCase();
 

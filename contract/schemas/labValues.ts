@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {problem} from '../problems/problems';
 import {isMistypedFigure} from '../rules/chart/labText';
-import {COMPARATORS, LAB_FLAGS} from './chartKnowledge';
+import {LAB_FLAGS} from './chartKnowledge';
 import {
   dateField,
   dateInput,
@@ -15,6 +15,7 @@ import {
   requiredTextInput,
   textInput,
 } from './common';
+import {COMPARATORS} from './comparators';
 import {changeSchema, vitalsSchema} from './visits';
 
 export const MAX_VALUES_AT_ONCE = 100;

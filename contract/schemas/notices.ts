@@ -1,57 +1,10 @@
 import * as z from 'zod';
 
-import {idField, idInput, instantField, PAGE_LIMIT, pageOf} from './common';
-
-/** Each kind of notice, and what its `subjectId` names. */
-export const NOTICE_SUBJECTS = {
-  /** Two or fewer are ahead: `values.ahead` says how many. */
-  twoAhead: 'waitEntry',
-  yourTurn: 'waitEntry',
-  turnMissed: 'waitEntry',
-  backInQueue: 'waitEntry',
-  tokenMoved: 'waitEntry',
-  tokenRemoved: 'waitEntry',
-  followUpSet: 'followUp',
-  followUpMoved: 'followUp',
-  followUpCancelled: 'followUp',
-  followUpReminder: 'followUp',
-  followUpReassigned: 'followUp',
-  appointmentBooked: 'appointment',
-  appointmentMoved: 'appointment',
-  appointmentCancelled: 'appointment',
-  appointmentReminder: 'appointment',
-  visitsDisplaced: 'doctor',
-  reportReady: 'report',
-  reportUrgent: 'report',
-  criticalValue: 'patient',
-  reportWithdrawn: 'report',
-  letterWithdrawn: 'letter',
-  orderPlaced: 'order',
-  orderCancelled: 'order',
-  prescriptionSent: 'prescription',
-  prescriptionCancelled: 'prescription',
-  itemsNotSupplied: 'prescription',
-  itemsSupplied: 'prescription',
-  /** Any late warning, not only an allergy. */
-  allergyAfterSending: 'prescription',
-  handedOverUnchecked: 'prescription',
-  smsFailed: 'patient',
-  backupRestored: 'member',
-} as const;
+import {PAGE_LIMIT} from '../pageLimits';
+import {idField, idInput, instantField, pageOf} from './common';
+import {NOTICE_SUBJECTS, type NoticeKind} from './noticeKinds';
 
 export const TEXT_STATUSES = ['waiting', 'sent', 'failed', 'dropped'] as const;
-
-export type NoticeKind = keyof typeof NOTICE_SUBJECTS;
-
-export const CRITICAL_NOTICES: NoticeKind[] = [
-  'reportUrgent',
-  'criticalValue',
-  'reportWithdrawn',
-  'backupRestored',
-  'allergyAfterSending',
-  'prescriptionCancelled',
-  'handedOverUnchecked',
-];
 
 export const noticeSchema = z.object({
   id: idField,

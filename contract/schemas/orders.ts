@@ -88,5 +88,3 @@ export type Order = z.infer<typeof orderSchema>;
 export type PlaceOrdersInput = z.infer<typeof placeOrdersInput>;
 export type ChangeOrderInput = z.infer<typeof changeOrderInput>;
 export type OrderQuery = z.infer<typeof orderQuery>;
-
-export const OPEN_ORDER_STATUSES: readonly OrderStatus[] = ['ordered', 'received'];

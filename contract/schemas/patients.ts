@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {PAGE_LIMIT} from '../pageLimits';
 import {problem} from '../problems/problems';
 import {MAX_AGE_YEARS, readAge} from '../rules/patients/readAge';
 import {
@@ -8,7 +9,6 @@ import {
   idField,
   idInput,
   instantField,
-  PAGE_LIMIT,
   pageOf,
   pageQuery,
   requiredTextInput,
@@ -20,7 +20,6 @@ export const SEXES = ['m', 'f', 'other'] as const;
 export const MAX_ALLERGIES = 50;
 export const MAX_ALLERGY_LENGTH = 200;
 export const MAX_OTHER_PHONES = 20;
-export const PATIENTS_ON_DEVICE = 10_000;
 export const PATIENT_SYNC_PAGE = 2000;
 
 export const patientSchema = z.object({

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 
 import {instantField, pageQuery} from './common';
+import {INBOX_VIEWS} from './inboxFilters';
 import {prescriptionQuery, prescriptionSchema, signedDetailsSchema} from './prescriptions';
-
-export const INBOX_VIEWS = ['incoming', 'done'] as const;
 
 /** A prescription without clinical content: no medicine, allergy or warning. */
 export const inboxPrescriptionSchema = prescriptionSchema

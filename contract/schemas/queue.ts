@@ -2,8 +2,9 @@ import * as z from 'zod';
 
 import {problem} from '../problems/problems';
 import {dateField, dateInput, idField, idInput, instantField, pageOf, textInput} from './common';
+import {NO_MEASURES} from './measures';
 import {patientSchema} from './patients';
-import {NO_MEASURES, optionalMeasuresInput} from './visits';
+import {optionalMeasuresInput} from './visits';
 
 export const WAIT_STATUSES = ['waiting', 'in_consultation', 'done', 'no_show', 'removed'] as const;
 

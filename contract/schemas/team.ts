@@ -1,2 +1,3 @@
-/** In a file of its own, so that a rule can name the team without loading the schemas. */
+// In a file of their own, so that they can be named without loading the schemas.
+export const ROLES = ['doctor', 'staff', 'patient', 'centre'] as const;
 export const TEAM = ['doctor', 'staff'] as const;

@@ -12,6 +12,7 @@ import {
   pageQuery,
   textInput,
 } from './common';
+import {MEASURES} from './measures';
 
 export const VISIT_STATUSES = ['open', 'done'] as const;
 export const MAX_NOTES_LENGTH = 20_000;
@@ -97,19 +98,6 @@ const measures = z.object({
   /** By glucometer, in mg/dL. */
   sugar: whole(10, 1500),
 });
-
-export const MEASURES = measures.keyof().options;
-
-export const NO_MEASURES = {
-  weightKg: null,
-  heightCm: null,
-  systolic: null,
-  diastolic: null,
-  pulse: null,
-  temperature: null,
-  spo2: null,
-  sugar: null,
-};
 
 export const hasMeasures = (values: Measures) => MEASURES.some(measure => values[measure]);
 

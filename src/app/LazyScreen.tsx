@@ -1,5 +1,6 @@
 import {type ComponentType, useEffect, useReducer, useState} from 'react';
 
+import {preloadParts} from '../shared/ui/lazyPart';
 import {BlankPage} from './BlankPage';
 import type {ScreenEntry} from './screenEntry';
 import {ScreenBoundary, ScreenFailure} from './ScreenBoundary';
@@ -10,7 +11,7 @@ const FIRST_SCREEN_MS = 1500;
 
 const loaded = new Map<ScreenEntry, ComponentType<NavigatorProps>>();
 
-const loadScreen = async (entry: ScreenEntry) => {
+export const loadScreen = async (entry: ScreenEntry) => {
   const [Screen] = await Promise.all([
     entry.load(),
     entry.isInFirstDownload || import('../features/localisation/addAllEnglish'),
@@ -29,6 +30,7 @@ export const preloadScreens = (entries: ScreenEntry[]) => {
     for (const entry of entries) {
       if (!isStopped) {
         await loadScreen(entry).catch(() => {});
+        await preloadParts();
       }
     }
   }, FIRST_SCREEN_MS);

@@ -26,7 +26,10 @@ export const RootStack = ({plan}: {plan: ScreenPlan}) => {
         <Stack.Screen name="Home">{() => <LazyRoleTabs tabs={plan.tabs} />}</Stack.Screen>
       )}
       {plan.stack.map(entry => (
-        <Stack.Screen key={entry.name} name={entry.name} options={{title: textOf(entry.titleKey)}}>
+        <Stack.Screen
+          key={entry.name}
+          name={entry.name}
+          options={() => ({title: textOf(entry.titleKey)})}>
           {props => <LazyScreen entry={entry} {...props} />}
         </Stack.Screen>
       ))}

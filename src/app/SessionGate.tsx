@@ -8,10 +8,12 @@ import {SessionFrame} from '../widgets/session/SessionFrame';
 import {BlankPage} from './BlankPage';
 import {Navigation, type NavigationMemory} from './Navigation';
 import {planScreens} from './planScreens';
+import {useHasStarted} from './useHasStarted';
 
 /** Remounts the navigation for each member, so that no screen outlives its session. */
 export const SessionGate = () => {
   const {status, member} = useSession();
+  const hasStarted = useHasStarted(status);
   const confirm = useConfirm();
   const [memory] = useState<NavigationMemory>({});
   const {id, role, isAdmin = false} = (status === 'signedIn' && member) || {};
@@ -32,7 +34,7 @@ export const SessionGate = () => {
     [confirm, identity],
   );
 
-  if (!plan?.stack.length) {
+  if (!hasStarted || !plan?.stack.length) {
     return <BlankPage />;
   }
   return (

@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 
-import {loadRoleTabs} from '../../src/app/LazyRoleTabs';
+import {LazyRoleTabs} from '../../src/app/LazyRoleTabs';
 import {Navigation} from '../../src/app/Navigation';
 import {Button} from '../../src/shared/ui/Button';
 import {ScrollScreen} from '../../src/shared/ui/screen/ScrollScreen';
@@ -34,7 +34,7 @@ const expectScreen = async name =>
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-beforeAll(loadRoleTabs);
+beforeAll(LazyRoleTabs.load);
 
 test('unlocking returns a member to their place, and anyone else starts at the first tab', async () => {
   const memory = {};

@@ -1,4 +1,5 @@
-import {COMPARATORS, type LabFlag} from '../../schemas/chartKnowledge';
+import type {LabFlag} from '../../schemas/chartKnowledge';
+import {COMPARATORS} from '../../schemas/comparators';
 import {remember} from '../medicines/remember';
 import {foldMedicineText} from '../medicines/spelling';
 

@@ -1,4 +1,5 @@
-import {MEASURES, type StoredMeasures, NO_MEASURES, type Vitals} from '../../schemas/visits';
+import {MEASURES, NO_MEASURES} from '../../schemas/measures';
+import type {StoredMeasures, Vitals} from '../../schemas/visits';
 
 /** The last value of each measure on that date or since. `readings` are newest first. */
 export const latestOfDay = (readings: readonly Vitals[], date: string) => {

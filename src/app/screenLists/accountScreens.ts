@@ -1,6 +1,6 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 
-import {ROLES} from '../../../contract/schemas/accounts';
+import {ROLES} from '../../../contract/schemas/team';
 import type {ScreenEntry} from '../screenEntry';
 
 export const accountScreens: ScreenEntry[] = [

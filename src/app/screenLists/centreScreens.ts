@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Inbox from 'lucide-react-native/icons/inbox';
 
-import {ROLES} from '../../../contract/schemas/accounts';
+import {ROLES} from '../../../contract/schemas/team';
 import {useCentreInboxCount, useDoctorInboxCount} from '../../features/api/orders/useInboxCount';
 import type {ScreenEntry} from '../screenEntry';
 

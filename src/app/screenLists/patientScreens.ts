@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import Users from 'lucide-react-native/icons/users';
 
-import {TEAM} from '../../../contract/schemas/accounts';
+import {TEAM} from '../../../contract/schemas/team';
 import type {ScreenEntry} from '../screenEntry';
 
 export const patientScreens: ScreenEntry[] = [

@@ -1,6 +1,6 @@
 import Settings from 'lucide-react-native/icons/settings';
 
-import {ROLES} from '../../../contract/schemas/accounts';
+import {ROLES} from '../../../contract/schemas/team';
 import type {ScreenEntry} from '../screenEntry';
 
 export const prescribingScreens: ScreenEntry[] = [

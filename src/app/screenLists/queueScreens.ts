@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 
-import {TEAM} from '../../../contract/schemas/accounts';
+import {TEAM} from '../../../contract/schemas/team';
 import type {ScreenEntry} from '../screenEntry';
 
 export const queueScreens: ScreenEntry[] = [

@@ -4,14 +4,14 @@ import {Provider} from 'react-redux';
 import {useDevice} from '../../shared/device/useDevice';
 import {createStreamPushChannel} from '../../features/push/createStreamPushChannel';
 import {PushChannelContext, type PushChannel} from '../../features/push/pushChannel';
-import {loadRoleTabs} from '../LazyRoleTabs';
+import {loadFirstScreen} from '../loadFirstScreen';
 import {createAppStore} from './createAppStore';
 
 type StoreProviderProps = {pushChannel?: PushChannel; children: ReactNode};
 
 export const StoreProvider = ({pushChannel, children}: StoreProviderProps) => {
   const device = useDevice();
-  const [{store, services, start, stop}] = useState(() => createAppStore(device, loadRoleTabs));
+  const [{store, services, start, stop}] = useState(() => createAppStore(device, loadFirstScreen));
   const channel = useMemo(
     () => pushChannel ?? createStreamPushChannel(services),
     [pushChannel, services],

@@ -1,5 +1,6 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 
+import type {Member} from '../../../contract/schemas/accounts';
 import type {AppDispatch, RootState} from '../../features/redux/storeTypes';
 import type {Device} from '../../shared/device/device';
 import {createListeners} from '../../shared/device/subscriptions';
@@ -15,7 +16,10 @@ import type {Services} from '../../features/redux/services';
 const CLOCK_TOLERANCE_MS = 5000;
 
 /** The app's whole data layer for one device. It needs no React. */
-export const createAppStore = (device: Device, loadMemberViews?: () => Promise<void>) => {
+export const createAppStore = (
+  device: Device,
+  loadMemberViews?: (member: Member) => Promise<void>,
+) => {
   const setReachable = (isReachable: boolean) => {
     if (store.getState().health.isReachable !== isReachable) {
       store.dispatch(healthChanged({isReachable}));
@@ -66,8 +70,11 @@ export const createAppStore = (device: Device, loadMemberViews?: () => Promise<v
   const store = {...reduxStore, listen: listeners.startListening};
   const session = createSessionControl(store, services, async (credentials, signal) => {
     // A visitor downloads neither the subjects nor the offline storage.
-    const [{openMember}] = await Promise.all([import('./openMember'), loadMemberViews?.()]);
-    return signal.aborted ? undefined : openMember(store, services, credentials, signal);
+    const opening = import('./openMember').then(({openMember}) =>
+      signal.aborted ? undefined : openMember(store, services, credentials, signal),
+    );
+    const [start] = await Promise.all([opening, loadMemberViews?.(credentials.member)]);
+    return start;
   });
 
   return {store, services, start: session.resume, stop: session.stop};

@@ -1,4 +1,4 @@
-import {selectReadsByFormerId} from '../../features/api/patients/selectPatients';
+import {selectReadsByFormerId} from '../../features/api/patients/selectReadsByFormerId';
 import {selectQueuedPatientIds} from '../../features/api/queue/selectQueue';
 import {api, invalidateTags} from '../../features/cache/api';
 import {createReplyStore} from '../../features/cache/createReplyStore';

@@ -23,5 +23,5 @@ void translator.use(initReactI18next).init({
 /** Takes texts by namespace. Each entry point adds only those that it shows. */
 export const addTexts = (language: Language, namespaces: Record<string, object>) =>
   Object.entries(namespaces).forEach(([namespace, texts]) =>
-    translator.addResourceBundle(language, namespace, texts),
+    translator.addResourceBundle(language, namespace, texts, false, false, {skipCopy: true}),
   );

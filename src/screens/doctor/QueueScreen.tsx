@@ -11,7 +11,9 @@ import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {IconButton} from '../../shared/ui/IconButton';
+import {lazyPart} from '../../shared/ui/lazyPart';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
@@ -21,7 +23,6 @@ import {ShortcutsButton} from '../../widgets/consultation/ShortcutsButton';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {CredentialsPrompt} from '../../widgets/paper/CredentialsPrompt';
 import {AwayNotice} from '../../widgets/queue/AwayNotice';
-import {AwaySheet} from '../../widgets/queue/AwaySheet';
 import {ClosedEntries} from '../../widgets/queue/ClosedEntries';
 import {CurrentPatientCard} from '../../widgets/queue/CurrentPatientCard';
 import {EntryRow} from '../../widgets/queue/EntryRow';
@@ -32,6 +33,8 @@ import {useEntryMenu} from '../../widgets/queue/useEntryMenu';
 import {useOpenEntry} from '../../widgets/queue/useOpenEntry';
 import {useRowLayout} from '../../widgets/queue/useRowLayout';
 import {UnfinishedVisits} from '../../widgets/visits/UnfinishedVisits';
+
+const AwaySheet = lazyPart(() => import('../../widgets/queue/AwaySheet').then(m => m.AwaySheet));
 
 type OwnQueueProps = {source: ReturnType<typeof useQueueSource>; line?: Line};
 
@@ -101,17 +104,19 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
         empty={{icon: Armchair, title: t('empty'), text: t('emptyForDoctor'), action: getStarted}}
         header={header}
         footer={
-          <View style={styles.footer}>
-            {doctor && hasHours && (
-              <>
-                <ExpectedReads />
-                <ExpectedToday doctorId={doctor.id} />
-              </>
-            )}
-            {line && <ClosedEntries line={line} />}
-            <QueueMoneyLinks />
-            <CredentialsPrompt />
-          </View>
+          <AfterPaint>
+            <View style={styles.footer}>
+              {doctor && hasHours && (
+                <>
+                  <ExpectedReads />
+                  <ExpectedToday doctorId={doctor.id} />
+                </>
+              )}
+              {line && <ClosedEntries line={line} />}
+              <QueueMoneyLinks />
+              <CredentialsPrompt />
+            </View>
+          </AfterPaint>
         }
       />
       {line && <QueueAnnouncer line={line} />}

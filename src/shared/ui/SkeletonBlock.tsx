@@ -1,21 +1,11 @@
 import {type DimensionValue, StyleSheet, View} from 'react-native';
-import Animated, {useReducedMotion} from 'react-native-reanimated';
 
 import {colors} from '../theme/colors';
 import {radii} from '../theme/metrics';
-import {durationsMs} from '../theme/motion';
-import {GradientFill} from './GradientFill';
+import {lazyPart} from './lazyPart';
 import {useIsSlow} from './useIsSlow';
 
-const SWEEP = {
-  animationName: {
-    from: {transform: [{translateX: '-100%'}]},
-    to: {transform: [{translateX: '100%'}]},
-  },
-  animationDuration: durationsMs.shimmer,
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'linear',
-} as const;
+const Shimmer = lazyPart(() => import('./Shimmer').then(m => m.Shimmer));
 
 type SkeletonBlockProps = {width?: DimensionValue; height?: number; radius?: number};
 
@@ -25,15 +15,11 @@ export const SkeletonBlock = ({
   height = 14,
   radius = radii.skeleton,
 }: SkeletonBlockProps) => {
-  const isShimmering = useIsSlow(!useReducedMotion());
+  const isShimmering = useIsSlow(true);
 
   return (
     <View aria-hidden style={[styles.block, {width, height, borderRadius: radius}]}>
-      {isShimmering && (
-        <Animated.View style={[StyleSheet.absoluteFill, SWEEP]}>
-          <GradientFill gradient="shimmer" />
-        </Animated.View>
-      )}
+      {isShimmering && <Shimmer />}
     </View>
   );
 };

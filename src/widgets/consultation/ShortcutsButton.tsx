@@ -1,21 +1,13 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet, View} from 'react-native';
+import {Platform} from 'react-native';
 
-import {colors} from '../../shared/theme/colors';
-import {radii, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {IconButton} from '../../shared/ui/IconButton';
-import {Sheet} from '../../shared/ui/modals/Sheet';
-import {type Shortcut, SHORTCUTS} from '../../shared/ui/shortcuts';
-import {Text} from '../../shared/ui/Text';
+import {lazyPart} from '../../shared/ui/lazyPart';
 
-const PLAIN_KEYS = {choose: '↑ ↓ Enter', save: 'Ctrl+Enter', close: 'Esc'};
-const LISTED = Object.entries({...SHORTCUTS, ...PLAIN_KEYS}) as [
-  Shortcut | keyof typeof PLAIN_KEYS,
-  string,
-][];
+const ShortcutsSheet = lazyPart(() => import('./ShortcutsSheet').then(m => m.ShortcutsSheet));
 
 /** Lists the keys of a visit. They work only in a browser. */
 export const ShortcutsButton = ({variant}: {variant?: 'glass'}) => {
@@ -35,33 +27,7 @@ export const ShortcutsButton = ({variant}: {variant?: 'glass'}) => {
         shortcut="help"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Sheet
-          title={t('title')}
-          subtitle={t('hint')}
-          maxWidth={widths.dialog}
-          onClose={() => setIsOpen(false)}>
-          {LISTED.map(([name, keys]) => (
-            <View key={name} style={styles.row}>
-              <Text style={styles.action}>{t(name)}</Text>
-              <Text variant="label" style={styles.keys}>
-                {keys}
-              </Text>
-            </View>
-          ))}
-        </Sheet>
-      )}
+      {isOpen && <ShortcutsSheet onClose={() => setIsOpen(false)} />}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.gutter},
-  action: {flex: 1},
-  keys: {
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radii.tick,
-    backgroundColor: colors.field,
-  },
-});

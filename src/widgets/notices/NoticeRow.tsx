@@ -9,7 +9,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
+import {NOTICE_SUBJECTS} from '../../../contract/schemas/noticeKinds';
+import type {Notice} from '../../../contract/schemas/notices';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';

@@ -1,16 +1,17 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {noticeSchema} from '../../../contract/schemas/notices';
+import {NOTICE_SUBJECTS, type NoticeKind} from '../../../contract/schemas/noticeKinds';
 import {type PushMessage, usePushChannel} from '../../features/push/pushChannel';
 import {useToaster} from '../../features/toasts/useToaster';
+import type {Banner} from '../../shared/device/notifications';
 import {useDevice} from '../../shared/device/useDevice';
 import {isCriticalNotice} from './isCriticalNotice';
 import {useNoticeName} from './useNoticeName';
 import {useNoticeWording} from './useNoticeWording';
 import {useOpenNotice} from './useOpenNotice';
 
-const bannerData = noticeSchema.pick({id: true, kind: true, subjectId: true});
+const isKind = (text = ''): text is NoticeKind => text in NOTICE_SUBJECTS;
 
 /** Shows each pushed notice as a toast and a system banner, and opens it when either is tapped. */
 export const PushHost = ({isOnPublicScreen}: {isOnPublicScreen: () => boolean}) => {
@@ -24,6 +25,7 @@ export const PushHost = ({isOnPublicScreen}: {isOnPublicScreen: () => boolean}) 
 
   const handleMessage = useEffectEvent(({notice, wantsBanner}: PushMessage) => {
     if (wantsBanner) {
+      const {id, kind, subjectId} = notice;
       const words = word(notice);
       const tone = isCriticalNotice(notice) ? 'error' : 'info';
       const name = isOnPublicScreen() ? undefined : nameOf(notice);
@@ -31,12 +33,14 @@ export const PushHost = ({isOnPublicScreen}: {isOnPublicScreen: () => boolean}) 
         label: t('open'),
         onPress: () => open(notice),
       });
-      notifications
-        .show({id: notice.id, ...words, data: bannerData.parse(notice)})
-        .catch(toaster.problem);
+      notifications.show({id, ...words, data: {id, kind, subjectId}}).catch(toaster.problem);
     }
   });
-  const handleTap = useEffectEvent((data: unknown) => open(bannerData.parse(data)));
+  const handleTap = useEffectEvent(({id, kind, subjectId}: Banner['data']) => {
+    if (id && subjectId && isKind(kind)) {
+      open({id, kind, subjectId});
+    }
+  });
 
   useEffect(() => channel.onMessage(message => handleMessage(message)), [channel]);
   useEffect(() => notifications.onTap(data => handleTap(data)), [notifications]);

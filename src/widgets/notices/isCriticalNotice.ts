@@ -1,3 +1,4 @@
-import {CRITICAL_NOTICES, type Notice} from '../../../contract/schemas/notices';
+import {CRITICAL_NOTICES} from '../../../contract/schemas/noticeKinds';
+import type {Notice} from '../../../contract/schemas/notices';
 
 export const isCriticalNotice = ({kind}: Notice) => CRITICAL_NOTICES.includes(kind);

@@ -1,4 +1,5 @@
-import {type Notice, NOTICE_SUBJECTS} from '../../../contract/schemas/notices';
+import {NOTICE_SUBJECTS} from '../../../contract/schemas/noticeKinds';
+import type {Notice} from '../../../contract/schemas/notices';
 import {readNotices} from '../../features/api/notices/noticesApi';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
 import {enqueue} from '../../features/outbox/outboxActions';

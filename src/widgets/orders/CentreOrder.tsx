@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
-import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/inboxFilters';
 import {receiveOrder} from '../../features/api/orders/orderWrites';
 import type {ShownOrder} from '../../features/api/orders/useOrders';
 import {enqueue} from '../../features/outbox/outboxActions';

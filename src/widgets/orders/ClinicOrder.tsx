@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/inboxFilters';
 import {cancelOrder} from '../../features/api/orders/orderWrites';
 import type {ShownOrder} from '../../features/api/orders/useOrders';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {OPEN_ORDER_STATUSES, type OrderStatus} from '../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/inboxFilters';
+import type {OrderStatus} from '../../../contract/schemas/orders';
 import type {ListedOrder} from '../../features/api/orders/ordersApi';
 import {useIsOffline} from '../../features/redux/hooks';
 import type {Tone} from '../../shared/theme/colors';

@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {useProfile} from '../../features/api/accounts/useProfile';
 import {Card} from '../../shared/ui/Card';
+import {lazyPart} from '../../shared/ui/lazyPart';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {useKeptSheet} from '../forms/useReopen';
-import {CredentialsSheet} from './CredentialsSheet';
+
+const CredentialsSheet = lazyPart(() => import('./CredentialsSheet').then(m => m.CredentialsSheet));
 
 /** For a doctor who has given neither. One who was invited never sees the admin's checklist. */
 export const CredentialsPrompt = () => {

@@ -77,7 +77,7 @@ export const DoctorColumn = memo(({line, layout, style, ...dragging}: DoctorColu
           <EntryRow
             entry={current}
             layout={layout}
-            hasHandle={waiting.length > 1}
+            keepsHandleSpace={waiting.length > 1}
             onPress={handleOpen}
             onMore={openMenu}
           />

@@ -1,4 +1,4 @@
-import {memo, type ReactNode, useMemo} from 'react';
+import {type ComponentType, memo, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -11,7 +11,6 @@ import {useIsOffline} from '../../features/redux/hooks';
 import {colors} from '../../shared/theme/colors';
 import {radii, sizes, space} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/IconButton';
-import {DragHandle} from '../../shared/ui/reorder/DragHandle';
 import {RowFrame} from '../../shared/ui/rows/RowFrame';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
@@ -62,89 +61,98 @@ const arrange = (layout: RowLayout, {name, age, complaint, marks, status}: Parts
 type EntryRowProps = {
   entry: ShownEntry;
   layout?: RowLayout;
-  /** Only a waiting entry gets one. In a table the others keep its space, so that columns line up. */
-  hasHandle?: boolean;
+  /** Handed in, so that a queue with no dragging loads no gesture code. */
+  Handle?: ComponentType<{rowId: string}>;
+  /** In a table, so that its columns line up with rows that have a handle. */
+  keepsHandleSpace?: boolean;
   onPress: (entry: ShownEntry) => void;
   onMore: (entryId: string) => void;
 };
 
-const Row = memo(({entry, layout = 'stacked', hasHandle, onPress, onMore}: EntryRowProps) => {
-  const {t} = useTranslation('queue');
-  const readings = useReadings(entry);
-  const hasFees = useHasFees();
-  const takesPayment = !!useOpenBill() && hasFees;
-  const earlierDue = useEarlierDue(entry.patientId);
-  const {patient, complaint} = entry;
-  const isWaiting = entry.status === 'waiting';
-  const {unit, count} = ageOn(patient.dob, entry.date);
-  const lines = layout === 'stacked' ? undefined : 1;
-  const sized = PART_STYLES[layout];
+const Row = memo(
+  ({entry, layout = 'stacked', Handle, keepsHandleSpace, onPress, onMore}: EntryRowProps) => {
+    const {t} = useTranslation('queue');
+    const readings = useReadings(entry);
+    const hasFees = useHasFees();
+    const takesPayment = !!useOpenBill() && hasFees;
+    const earlierDue = useEarlierDue(entry.patientId);
+    const {patient, complaint} = entry;
+    const isWaiting = entry.status === 'waiting';
+    const {unit, count} = ageOn(patient.dob, entry.date);
+    const lines = layout === 'stacked' ? undefined : 1;
+    const sized = PART_STYLES[layout];
 
-  const marks = [
-    isWaiting && !entry.arrivedAt && (
-      <StatusTag key="notArrived" label={t('notArrived')} tone="warning" />
-    ),
-    isWaiting && !!entry.visitId && <StatusTag key="visitOpen" label={t('visitOpen')} />,
-    isWaiting && !!entry.bookedFor && <BookedTag key="booked" bookedFor={entry.bookedFor} />,
-    takesPayment && !!earlierDue && <EarlierDueTag key="due" patientId={entry.patientId} />,
-    entry.isUnsent && <UnsentTag key="unsent" />,
-    readings && isActive(entry) && (
-      <EntryReadings
-        key="readings"
-        {...readings}
-        entry={entry}
-        numberOfLines={layout === 'table' ? 2 : lines}
-        style={sized.vitals}
-      />
-    ),
-  ].filter(Boolean);
+    const marks = [
+      isWaiting && !entry.arrivedAt && (
+        <StatusTag key="notArrived" label={t('notArrived')} tone="warning" />
+      ),
+      isWaiting && !!entry.visitId && <StatusTag key="visitOpen" label={t('visitOpen')} />,
+      isWaiting && !!entry.bookedFor && <BookedTag key="booked" bookedFor={entry.bookedFor} />,
+      takesPayment && !!earlierDue && <EarlierDueTag key="due" patientId={entry.patientId} />,
+      entry.isUnsent && <UnsentTag key="unsent" />,
+      readings && isActive(entry) && (
+        <EntryReadings
+          key="readings"
+          {...readings}
+          entry={entry}
+          numberOfLines={layout === 'table' ? 2 : lines}
+          style={sized.vitals}
+        />
+      ),
+    ].filter(Boolean);
 
-  return (
-    <RowFrame
-      contentStyle={layout === 'stacked' ? styles.stacked : styles.dense}
-      onPress={() => onPress(entry)}
-      actions={
-        <>
-          {takesPayment && <PayButton entry={entry} />}
-          {hasHandle && isWaiting && <DragHandle rowId={entry.id} />}
-          {hasHandle && !isWaiting && layout === 'table' && <View style={styles.noHandle} />}
-          <IconButton
-            icon={EllipsisVertical}
-            label={t('actionsFor', {name: patient.name})}
-            onPress={() => onMore(entry.id)}
-          />
-        </>
-      }>
-      <Text variant="token" isCentred style={styles.token}>
-        {entry.joiningKey ? '–' : entry.token}
-      </Text>
-      {arrange(layout, {
-        name: (
-          <Text variant="name" numberOfLines={layout === 'table' ? 2 : lines} style={sized.name}>
-            {patient.name}
-          </Text>
-        ),
-        age: (
-          <Text variant="small" tone="secondary" style={sized.age}>
-            {`${patient.dobIsEstimate ? '~' : ''}${t(`age.${unit}`, {count})} · ${t(`sex.${patient.sex}`)}`}
-          </Text>
-        ),
-        complaint: (!!complaint || layout === 'table') && (
-          <Text
-            variant={layout === 'table' || layout === 'stacked' ? 'body' : 'small'}
-            numberOfLines={layout === 'table' ? 2 : lines}
-            style={(marks.length > 0 || layout === 'table') && sized.complaint}>
-            {complaint}
-          </Text>
-        ),
-        marks: marks.length > 0 && marks,
-        status: (
-          <EntryStatus entry={entry} layout={layout} isTight={takesPayment} style={sized.status} />
-        ),
-      })}
-    </RowFrame>
-  );
-});
+    return (
+      <RowFrame
+        contentStyle={layout === 'stacked' ? styles.stacked : styles.dense}
+        onPress={() => onPress(entry)}
+        actions={
+          <>
+            {takesPayment && <PayButton entry={entry} />}
+            {Handle && <Handle rowId={entry.id} />}
+            {keepsHandleSpace && layout === 'table' && <View style={styles.noHandle} />}
+            <IconButton
+              icon={EllipsisVertical}
+              label={t('actionsFor', {name: patient.name})}
+              onPress={() => onMore(entry.id)}
+            />
+          </>
+        }>
+        <Text variant="token" isCentred style={styles.token}>
+          {entry.joiningKey ? '–' : entry.token}
+        </Text>
+        {arrange(layout, {
+          name: (
+            <Text variant="name" numberOfLines={layout === 'table' ? 2 : lines} style={sized.name}>
+              {patient.name}
+            </Text>
+          ),
+          age: (
+            <Text variant="small" tone="secondary" style={sized.age}>
+              {`${patient.dobIsEstimate ? '~' : ''}${t(`age.${unit}`, {count})} · ${t(`sex.${patient.sex}`)}`}
+            </Text>
+          ),
+          complaint: (!!complaint || layout === 'table') && (
+            <Text
+              variant={layout === 'table' || layout === 'stacked' ? 'body' : 'small'}
+              numberOfLines={layout === 'table' ? 2 : lines}
+              style={(marks.length > 0 || layout === 'table') && sized.complaint}>
+              {complaint}
+            </Text>
+          ),
+          marks: marks.length > 0 && marks,
+          status: (
+            <EntryStatus
+              entry={entry}
+              layout={layout}
+              isTight={takesPayment}
+              style={sized.status}
+            />
+          ),
+        })}
+      </RowFrame>
+    );
+  },
+);
 
 /** When the queue moves, only the text of each row's position renders again. */
 export const EntryRow = memo(({peopleAhead, calledAt, ...row}: EntryRowProps & Standing) => (

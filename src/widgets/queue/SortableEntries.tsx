@@ -4,6 +4,7 @@ import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {Divider} from '../../shared/ui/Divider';
+import {DragHandle} from '../../shared/ui/reorder/DragHandle';
 import {ReorderList} from '../../shared/ui/reorder/ReorderList';
 import type {DragOptions} from '../../shared/ui/reorder/useRowDrag';
 import {EntryRow, entryRowHeight} from './EntryRow';
@@ -39,7 +40,7 @@ export const SortableEntries = ({
           layout={layout}
           peopleAhead={index}
           calledAt={calledAt}
-          hasHandle={hasHandle}
+          Handle={hasHandle ? DragHandle : undefined}
           onPress={onPress}
           onMore={onMore}
         />

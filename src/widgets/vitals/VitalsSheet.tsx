@@ -1,12 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
+import {NO_MEASURES} from '../../../contract/schemas/measures';
 import type {Patient} from '../../../contract/schemas/patients';
-import {
-  type Measures,
-  measuresInput,
-  NO_MEASURES,
-  type Vitals,
-} from '../../../contract/schemas/visits';
+import {type Measures, measuresInput, type Vitals} from '../../../contract/schemas/visits';
 import {useNewVitals} from '../../features/api/vitals/useNewVitals';
 import {recordVitals, removeVitals} from '../../features/api/vitals/vitalsWrites';
 import {useSend} from '../../features/outbox/useSend';

@@ -4,7 +4,7 @@ import {describe, expect, test} from 'vitest';
 
 import {shiftDate} from '../../../contract/rules/calendar';
 import {fillLetter} from '../../../contract/rules/letters/fillLetter';
-import {NO_MEASURES} from '../../../contract/schemas/visits';
+import {NO_MEASURES} from '../../../contract/schemas/measures';
 import {printedStarter} from '../../../dev/starterItem';
 import {letters} from '../../../server/src/features/letters/tables';
 import {noticesOf, PARACETAMOL, startConsulting} from '../../support/consulting';

@@ -1,10 +1,10 @@
 import {and, eq, gte} from 'drizzle-orm';
 
+import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import {firstWorkingDay} from '../../../../contract/rules/hours/sittings';
 import {whyDisplaced} from '../../../../contract/rules/hours/slots';
 import type {DisplacedQuery} from '../../../../contract/schemas/appointments';
 import type {Clinic} from '../../../../contract/schemas/clinics';
-import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {type AccessScope, clinicScope} from '../../shared/access/accessScope';
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';

@@ -1,11 +1,11 @@
 import {sql} from 'drizzle-orm';
 
+import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import {listCurrentMedicines} from '../../../../contract/rules/chart/currentMedicines';
 import {listMedicineIds} from '../../../../contract/rules/chart/medicineHistory';
 import {isOneDoseHere} from '../../../../contract/rules/prescribing/givenHere';
 import type {PatientChart} from '../../../../contract/schemas/chart';
-import {PAGE_LIMIT} from '../../../../contract/schemas/common';
-import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/inboxFilters';
 import {isOneOf, jsonList} from '../../shared/database/fragments';
 import type {TeamCall} from '../../shared/http/call';
 import {clinics} from '../clinics/tables';

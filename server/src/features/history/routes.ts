@@ -1,5 +1,5 @@
 import {correctLabValueInput} from '../../../../contract/schemas/labValues';
-import {MEASURES} from '../../../../contract/schemas/visits';
+import {MEASURES} from '../../../../contract/schemas/measures';
 import {type Feature, route} from '../../shared/http/route';
 import {listConditionChanges} from './listConditionChanges';
 import {labValueRecord, vitalsRecord} from '../observations/record';

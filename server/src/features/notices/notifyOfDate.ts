@@ -1,6 +1,6 @@
 import {shiftDate} from '../../../../contract/rules/calendar';
 import {describeTime} from '../../../../contract/rules/paper/pageWords';
-import type {NoticeKind} from '../../../../contract/schemas/notices';
+import type {NoticeKind} from '../../../../contract/schemas/noticeKinds';
 import {toPatient} from '../../shared/events/audiences';
 import {formatSmsDate} from '../../shared/sms/wordSms';
 import {atClinicTime} from '../../shared/time/clinicTime';

@@ -1,6 +1,6 @@
 import {and, eq, inArray, isNull} from 'drizzle-orm';
 
-import {CRITICAL_NOTICES} from '../../../../contract/schemas/notices';
+import {CRITICAL_NOTICES} from '../../../../contract/schemas/noticeKinds';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toMember} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';

@@ -1,7 +1,8 @@
 import {sql} from 'drizzle-orm';
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
-import {type NoticeKind, TEXT_STATUSES} from '../../../../contract/schemas/notices';
+import type {NoticeKind} from '../../../../contract/schemas/noticeKinds';
+import {TEXT_STATUSES} from '../../../../contract/schemas/notices';
 import {instant, primaryId, withinClinic} from '../../shared/database/columns';
 import type {Audience} from '../../shared/events/audiences';
 import {patients} from '../patients/tables';

@@ -1,6 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
-import {NO_MEASURES, type RecordVitalsInput} from '../../../../contract/schemas/visits';
+import {NO_MEASURES} from '../../../../contract/schemas/measures';
+import type {RecordVitalsInput} from '../../../../contract/schemas/visits';
 import {toTeam} from '../../shared/events/audiences';
 import {ofPatient} from '../../shared/events/changed';
 import type {TeamCall} from '../../shared/http/call';

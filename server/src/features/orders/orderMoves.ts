@@ -1,9 +1,5 @@
-import {
-  OPEN_ORDER_STATUSES,
-  type Order,
-  orderSchema,
-  type OrderStatus,
-} from '../../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/inboxFilters';
+import {type Order, orderSchema, type OrderStatus} from '../../../../contract/schemas/orders';
 import {toCentre, toPatient, toTeam} from '../../shared/events/audiences';
 import {ofPatient} from '../../shared/events/changed';
 import type {Call} from '../../shared/http/call';

@@ -1,6 +1,7 @@
 import {desc, gt, isNull} from 'drizzle-orm';
 
-import {type PatientChangesQuery, PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
+import {PATIENTS_ON_DEVICE} from '../../../../contract/pageLimits';
+import type {PatientChangesQuery} from '../../../../contract/schemas/patients';
 import {prepared} from '../../shared/access/prepared';
 import type {Params} from '../../shared/database/statements';
 import type {Call, TeamCall} from '../../shared/http/call';

@@ -1,7 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
 import {isEarly} from '../../../../contract/rules/hours/placement';
-import type {NOTICE_SUBJECTS, NoticeKind} from '../../../../contract/schemas/notices';
+import type {NOTICE_SUBJECTS, NoticeKind} from '../../../../contract/schemas/noticeKinds';
 import {clinicScope} from '../../shared/access/accessScope';
 import {toFamily} from '../../shared/events/audiences';
 import type {Work} from '../../shared/work/work';

@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 
-import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/inboxFilters';
 import {preparedSql} from '../../shared/access/prepared';
 import {isOneOf} from '../../shared/database/fragments';
 import type {Call} from '../../shared/http/call';

@@ -1,6 +1,6 @@
 import type {AuditAction} from '../../../../contract/schemas/auditActions';
 import type {EventType} from '../../../../contract/schemas/events';
-import type {NoticeKind} from '../../../../contract/schemas/notices';
+import type {NoticeKind} from '../../../../contract/schemas/noticeKinds';
 import type {Database} from '../database/connect';
 import type {Audience} from '../events/audiences';
 import type {Changed} from '../events/changed';

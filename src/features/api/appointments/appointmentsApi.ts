@@ -1,6 +1,6 @@
+import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import {shiftDate} from '../../../../contract/rules/calendar';
 import type {Appointment} from '../../../../contract/schemas/appointments';
-import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import {definePending} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';

@@ -1,9 +1,9 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useRef} from 'react';
 
+import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import type {SavedView} from '../../../../contract/schemas/audit';
 import type {ReadSubject} from '../../../../contract/schemas/auditActions';
-import {PAGE_LIMIT} from '../../../../contract/schemas/common';
 import {joinOpening} from '../../cache/openings';
 import type {TagType} from '../../cache/tags';
 import {serverNow} from '../../clock/serverTime';

@@ -1,4 +1,4 @@
-import {PAGE_LIMIT} from '../../../../contract/schemas/common';
+import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import {RECORD_EVENTS} from '../../../../contract/schemas/events';
 import type {LabValue} from '../../../../contract/schemas/labValues';
 import {definePending} from '../../outbox/definePending';

@@ -1,4 +1,4 @@
-import {PAGE_LIMIT} from '../../../../contract/schemas/common';
+import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import {defineSubject} from '../../subjects/defineSubject';
 
 const FULL_PAGES = {input: {limit: PAGE_LIMIT}, tags: ['Member', 'Clinic', 'Centre']} as const;

@@ -1,5 +1,6 @@
 import {RECORD_EVENTS} from '../../../../contract/schemas/events';
-import {OPEN_ORDER_STATUSES, type Order} from '../../../../contract/schemas/orders';
+import {OPEN_ORDER_STATUSES} from '../../../../contract/schemas/inboxFilters';
+import type {Order} from '../../../../contract/schemas/orders';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';
 import {prefetch} from '../../subjects/offlineRead';

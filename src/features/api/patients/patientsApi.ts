@@ -1,4 +1,4 @@
-import {PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
+import {PATIENTS_ON_DEVICE} from '../../../../contract/pageLimits';
 import {pickShown} from '../../cache/useSource';
 import type {RootState} from '../../redux/storeTypes';
 import {defineSubject} from '../../subjects/defineSubject';

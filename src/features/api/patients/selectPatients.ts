@@ -50,12 +50,3 @@ export const selectChangedPatients = createSelector(
   [selectWritesByPatient, selectFindPatient],
   (writesById, find) => [...writesById.keys()].flatMap(id => find(id) ?? []).reverse(),
 );
-
-/** A screen that was open during a merge reads by the duplicate's ID, which events no longer name. */
-export const selectReadsByFormerId = (state: RootState) => {
-  const list = selectPatientList(state);
-  return Object.values(state.api.queries).some(entry => {
-    const {patientId = ''} = (entry?.originalArgs ?? {}) as {patientId?: string};
-    return list?.byId.get(patientId)?.mergedIntoId;
-  });
-};

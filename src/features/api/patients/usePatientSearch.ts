@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 
+import {PATIENTS_ON_DEVICE} from '../../../../contract/pageLimits';
 import {searchPatients} from '../../../../contract/rules/patients/searchPatients';
-import {PATIENTS_ON_DEVICE} from '../../../../contract/schemas/patients';
 import type {ListSource} from '../../../shared/ui/lists/listSource';
 import {SEARCH_LIMIT} from './patientsApi';
 import type {ShownPatient} from './selectPatients';

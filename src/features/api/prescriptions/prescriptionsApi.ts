@@ -1,6 +1,6 @@
 import {listOwed, markSupply} from '../../../../contract/rules/prescribing/supply';
 import {RECORD_EVENTS} from '../../../../contract/schemas/events';
-import {INBOX_VIEWS} from '../../../../contract/schemas/pharmacyInbox';
+import {INBOX_VIEWS} from '../../../../contract/schemas/inboxFilters';
 import type {Prescription} from '../../../../contract/schemas/prescriptions';
 import {definePending, type MaybeUnsent} from '../../outbox/definePending';
 import {defineSubject} from '../../subjects/defineSubject';

@@ -1,6 +1,7 @@
 import {v4 as newId} from 'uuid';
 
-import {NO_MEASURES, type Vitals} from '../../../../contract/schemas/visits';
+import {NO_MEASURES} from '../../../../contract/schemas/measures';
+import type {Vitals} from '../../../../contract/schemas/visits';
 import {useServerClock, useToday} from '../../clock/useClock';
 
 /** Returns a function that starts an empty reading, taken now. */

@@ -1,6 +1,6 @@
 import {and, desc, eq} from 'drizzle-orm';
 
-import {PAGE_LIMIT} from '../../../../../contract/schemas/common';
+import {PAGE_LIMIT} from '../../../../../contract/pageLimits';
 import {toTeam} from '../../../shared/events/audiences';
 import type {Call} from '../../../shared/http/call';
 import {foundOrDenied} from '../../../shared/refusals/Refusal';

@@ -1,0 +1,14 @@
+import type {Measure} from './visits';
+
+export const NO_MEASURES = {
+  weightKg: null,
+  heightCm: null,
+  systolic: null,
+  diastolic: null,
+  pulse: null,
+  temperature: null,
+  spo2: null,
+  sugar: null,
+} satisfies Record<Measure, null>;
+
+export const MEASURES = Object.keys(NO_MEASURES) as Measure[];
