@@ -4,7 +4,8 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
     include: ['test/{rules,server}/**/*.test.ts'],
-    setupFiles: ['test/support/setClock.ts'],
+    globalSetup: 'test/support/setUpVitest.ts',
+    setupFiles: ['test/support/setClock.ts', 'test/support/forkBundles.ts'],
     // Files share loaded modules, which is most of their start-up time; each has its own database.
     isolate: false,
     experimental: {fsModuleCache: true, fsModuleCachePath: '.cache/vitest/modules'},

@@ -20,12 +20,14 @@ const administer = (statement: string) =>
 const nameIn = (url: string) =>
   pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
 
-export const createDatabaseIfMissing = (url: string) =>
+export const createDatabaseIfMissing = (url: string, templateUrl = databaseUrl('template0')) =>
   withClient(url, async () => {}).catch(async error => {
     if (databaseErrorOf(error)?.code !== UNKNOWN_DATABASE) {
       throw error;
     }
-    await administer(`create database ${nameIn(url)} template template0 encoding 'UTF8'`);
+    await administer(
+      `create database ${nameIn(url)} template ${nameIn(templateUrl)} encoding 'UTF8'`,
+    );
   });
 
 export const dropDatabase = async (url: string) => {

@@ -7,6 +7,12 @@ import {build} from 'esbuild';
 import manifest from '../server/package.json';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
+export const ENTRY_POINTS = [
+  'server/src/main.ts',
+  'server/src/createClinicCommand.ts',
+  'server/src/moveFilesCommand.ts',
+  'server/src/resetTwoStepCommand.ts',
+];
 // The server starts these in processes of their own, and looks for them beside itself.
 const CHILD_PROCESSES = [
   'server/src/features/cashBook/workbookWriter.ts',
@@ -60,12 +66,7 @@ export const bundleServer = async (folder: string, entryPoints: string[]) => {
 
 /** Puts the server in `folder` with the exact packages that it was tested with. Returns its sources. */
 export const buildServer = async (folder: string) => {
-  const sources = await bundleServer(folder, [
-    'server/src/main.ts',
-    'server/src/createClinicCommand.ts',
-    'server/src/moveFilesCommand.ts',
-    'server/src/resetTwoStepCommand.ts',
-  ]);
+  const sources = await bundleServer(folder, ENTRY_POINTS);
   const scripts = {
     serve: `node ${SERVER_FLAGS.join(' ')} src/main.js`,
     'create-clinic': 'node src/createClinicCommand.js',

@@ -6,8 +6,8 @@ import {createInterface} from 'node:readline';
 import {dropDatabase} from '../../dev/database';
 import {LOGINS} from '../../dev/demo/demoClinic';
 import {PASSWORD} from '../../dev/people';
-import {CLOCK_ENV} from '../support/setClock';
-import {newDatabaseUrl} from '../support/startTestServer';
+import {clockEnv} from '../support/setClock';
+import {newDatabaseUrl} from '../support/testDatabases';
 import {test as base, expect, WIDE} from './fixtures';
 import {userOn} from './userOn';
 
@@ -26,7 +26,7 @@ const test = base.extend({
       DEV_CACHE_DIR: testInfo.outputPath('vite'),
     };
     const dev = spawn('npm', ['run', '--silent', 'dev'], {
-      env: {...process.env, FORCE_COLOR: undefined, ...CLOCK_ENV, ...settings},
+      env: {...process.env, FORCE_COLOR: undefined, ...clockEnv(), ...settings},
       // A process group of its own, so that the server ends with npm.
       detached: true,
     });

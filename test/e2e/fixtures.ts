@@ -1,11 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import {test as base, expect} from '@playwright/test';
 
-import {browserApp} from '../../server/src/shared/http/browserApp';
-import {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
+import {leanChromiumOptions} from '../support/leanChromiumOptions';
 import {clockScript} from '../support/setClock';
 import {signInBrowser} from '../support/signInBrowser';
-import {startTestServer} from '../support/startTestServer';
 
 // Chromium itself logs every refusal and lost connection, which tests cause on purpose.
 const EXPECTED = /^Failed to load resource: (net::|the server responded with a status of 4(?!04))/;
@@ -16,9 +14,12 @@ export const WIDE = {viewport: {width: 1280, height: 800}};
 export const reading = start => url => decodeURIComponent(url.href).includes(start);
 
 export const test = base.extend({
+  launchOptions: [async ({}, provide) => provide(await leanChromiumOptions()), {scope: 'worker'}],
+
   server: [
     async ({}, provide) => {
-      const server = await startTestServer({mounts: [() => browserApp(BROWSER_APP_FOLDER)]});
+      const bundle = await import(`${process.env.TEST_BUNDLE_FOLDER}/src/startAppServer.js`);
+      const server = await bundle.startAppServer();
       await provide(server);
       await server.stop();
     },

@@ -5,12 +5,11 @@ import sharp from 'sharp';
 import {DEMO_TIMEZONE, LOGINS} from '../../dev/demo/demoClinic';
 import {seedDemoOnce} from '../../dev/demo/seedDemo';
 import {PASSWORD} from '../../dev/people';
-import {browserApp} from '../../server/src/shared/http/browserApp';
 import {atClinicTime} from '../../server/src/shared/time/clinicTime';
-import buildBrowserApp, {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
+import buildBrowserApp from '../support/buildBrowserApp';
 import {chromiumOptions} from '../support/chromiumOptions';
 import {signInBrowser} from '../support/signInBrowser';
-import {startTestServer} from '../support/startTestServer';
+import {startAppServer} from '../support/startAppServer';
 
 const FOLDER = 'docs/images';
 const MID_MORNING = atClinicTime(DEMO_TIMEZONE, '2026-11-24', '10:40');
@@ -86,7 +85,7 @@ const play = async (page: Page, {path, presses = [], shows}: Scene) => {
 buildBrowserApp();
 await mkdir(FOLDER, {recursive: true});
 const browser = await chromium.launch(chromiumOptions());
-const server = await startTestServer({mounts: [() => browserApp(BROWSER_APP_FOLDER)]});
+const server = await startAppServer();
 try {
   await server.moveClock(MID_MORNING);
   await seedDemoOnce({...server.services, db: server.db, publicUrl: server.url});

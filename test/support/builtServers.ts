@@ -1,27 +1,21 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdir, mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {SMTPServer} from 'smtp-server';
 
-import {createDatabaseIfMissing, dropDatabase} from '../../dev/database';
-import {buildServer} from '../../scripts/buildServer';
+import {dropDatabase} from '../../dev/database';
 import {connect} from '../../server/src/shared/database/connect';
 import {createClinic} from './createClinic';
-import {CLOCK_ENV} from './setClock';
-import {newDatabaseUrl} from './startTestServer';
+import {clockEnv} from './setClock';
+import {createTestDatabase} from './testDatabases';
 
-/** The production server, built outside the checkout, with an empty database and a mail server that refuses. */
-export const prepareBuiltServers = async () => {
-  const folder = await mkdtemp(join(tmpdir(), 'turnwell-'));
-  const databaseUrl = newDatabaseUrl();
-  const [sources] = await Promise.all([
-    buildServer(folder),
-    mkdir(join(folder, 'web')),
-    createDatabaseIfMissing(databaseUrl),
-  ]);
+/** The production server, with a database of its own and a mail server that refuses. */
+export const prepareBuiltServers = async ({
+  folder = process.env.TEST_BUNDLE_FOLDER,
+  createDatabase = createTestDatabase,
+} = {}) => {
+  const databaseUrl = await createDatabase();
   const {db, pool} = connect(databaseUrl, 3);
   const children = [];
 
@@ -35,7 +29,7 @@ export const prepareBuiltServers = async () => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   const settings = {
-    ...CLOCK_ENV,
+    ...clockEnv(),
     DATABASE_URL: databaseUrl,
     ALLOW_PLAINTEXT: 'DATABASE_URL',
     PGPASSWORD: process.env.PGPASSWORD,
@@ -76,8 +70,8 @@ export const prepareBuiltServers = async () => {
     children.forEach(child => child.kill('SIGKILL'));
     smtp.close();
     await pool.end();
-    await Promise.all([dropDatabase(databaseUrl), rm(folder, {recursive: true})]);
+    await dropDatabase(databaseUrl);
   };
 
-  return {folder, sources, settings, pool, run, start, cleanUp};
+  return {settings, pool, run, start, cleanUp};
 };

@@ -16,16 +16,16 @@ const shiftDateBy = ms => {
   });
 };
 
-const offsetMs = Date.parse(START) - Date.prototype.constructor.now();
-shiftDateBy(offsetMs);
-
 /** For a program that cannot be given the tests' clock. */
 export const realClock = () => new Date.prototype.constructor();
 
-/** Gives a page the same clock, or one that is ahead of it. */
-export const clockScript = (aheadMs = 0) => `(${shiftDateBy})(${offsetMs + aheadMs})`;
+shiftDateBy(Date.parse(START) - realClock());
+
+/** Gives a page the same clock, or one that is ahead of it. Vitest sets the clock anew for each file. */
+export const clockScript = (aheadMs = 0) =>
+  `(${shiftDateBy})(${Date.now() - realClock() + aheadMs})`;
 
 /** Gives a Node process the same clock. */
-export const CLOCK_ENV = {
+export const clockEnv = () => ({
   NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(clockScript())}`,
-};
+});

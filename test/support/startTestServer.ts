@@ -1,22 +1,18 @@
-import {randomBytes} from 'node:crypto';
-
 import {createApiClient} from '../../dev/apiClient';
-import {createDatabaseIfMissing, databaseUrl, dropDatabase} from '../../dev/database';
+import {dropDatabase} from '../../dev/database';
 import {devRoutes} from '../../dev/devRoutes';
 import {runDueWork, waitForJobs} from '../../dev/runDueWork';
 import {createStandIns} from '../../dev/standIns';
 import {startServer} from '../../server/src/startServer';
 import {createClinic} from './createClinic';
-
-export const newDatabaseUrl = () => databaseUrl(`turnwell_test_${randomBytes(6).toString('hex')}`);
+import {createTestDatabase} from './testDatabases';
 
 /**
  * The real server on a free port. It gets a database of its own, unless `settings.DATABASE_URL`
  * names another test server's. `dependencies` replaces stand-ins; `mounts` adds routes.
  */
 export const startTestServer = async ({settings = {}, dependencies = {}, mounts = []} = {}) => {
-  const DATABASE_URL = settings.DATABASE_URL ?? newDatabaseUrl();
-  await createDatabaseIfMissing(DATABASE_URL);
+  const DATABASE_URL = settings.DATABASE_URL ?? (await createTestDatabase());
   const standIns = createStandIns('error');
   const {url, services, stop} = await startServer(
     {

@@ -1,11 +1,12 @@
 import {expect, onTestFinished, test} from 'vitest';
 
-import {createDatabaseIfMissing, dropDatabase} from '../../../dev/database';
+import {dropDatabase} from '../../../dev/database';
 import {takeBackup} from '../../support/backups';
 import {addCase, fillClinic} from '../../support/fillClinic';
 import {readTables} from '../../support/readTables';
 import {serverForFile} from '../../support/serverForFile';
-import {newDatabaseUrl, startTestServer} from '../../support/startTestServer';
+import {startTestServer} from '../../support/startTestServer';
+import {createEmptyDatabase} from '../../support/testDatabases';
 import {accountSteps, newEmail, newPhone, outcome, PASSWORD} from '../accounts/accountSteps';
 
 const server = await serverForFile();
@@ -19,8 +20,7 @@ test('a dump restored into an empty database gives the same records and the same
   const file = await clinic.desk.call('GET', fileUrl);
   await server.moveClock(new Date());
 
-  const DATABASE_URL = newDatabaseUrl();
-  await createDatabaseIfMissing(DATABASE_URL);
+  const DATABASE_URL = await createEmptyDatabase();
   onTestFinished(() => dropDatabase(DATABASE_URL));
   const restore = await takeBackup(server.databaseUrl);
   await restore(DATABASE_URL);

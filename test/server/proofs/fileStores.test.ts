@@ -4,7 +4,7 @@ import {eq} from 'drizzle-orm';
 import {pino} from 'pino';
 import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 
-import {createDatabaseIfMissing, dropDatabase} from '../../../dev/database';
+import {dropDatabase} from '../../../dev/database';
 import {uploadForm} from '../../../dev/uploadForm';
 import {SWEEPS} from '../../../server/src/features/features';
 import {reports} from '../../../server/src/features/reports/tables';
@@ -22,7 +22,7 @@ import {auditEntriesOf, startOrdering, upload} from '../../support/ordering';
 import {exportOf} from '../../support/readArchive';
 import {serverForFile} from '../../support/serverForFile';
 import {realClock} from '../../support/setClock';
-import {newDatabaseUrl} from '../../support/startTestServer';
+import {createEmptyDatabase} from '../../support/testDatabases';
 
 const MIB = 1024 ** 2;
 
@@ -244,8 +244,7 @@ describe('orphans', () => {
     const duringBackup = await services.inTransaction(claim);
     const afterBackup = await addReport(clinic);
 
-    const url = newDatabaseUrl();
-    await createDatabaseIfMissing(url);
+    const url = await createEmptyDatabase();
     const restored = connect(url, 2);
     onTestFinished(() => restored.pool.end().then(() => dropDatabase(url)));
     await restoreInto(url);

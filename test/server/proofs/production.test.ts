@@ -1,34 +1,39 @@
 import {once} from 'node:events';
-import {readdir} from 'node:fs/promises';
+import {mkdir, mkdtemp, readdir, rm} from 'node:fs/promises';
 import {request} from 'node:http';
+import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {URI} from 'otpauth';
 import {afterAll, expect, test} from 'vitest';
 
 import {createApiClient} from '../../../dev/apiClient';
 import manifest from '../../../package.json';
+import {buildServer} from '../../../scripts/buildServer';
 import serverManifest from '../../../server/package.json';
 import {ROUTES} from '../../../server/src/features/features';
 import {prepareBuiltServers} from '../../support/builtServers';
 import {addCase, fillClinic} from '../../support/fillClinic';
 import {openEvents} from '../../support/openEvents';
 import {sampleRequest, sendRequest} from '../../support/sampleRequests';
+import {createEmptyDatabase} from '../../support/testDatabases';
 
-const built = await prepareBuiltServers();
+// Outside the checkout, it has only the packages that the build copies.
+const folder = await mkdtemp(join(tmpdir(), 'turnwell-'));
+afterAll(() => rm(folder, {recursive: true}));
+const [sources] = await Promise.all([buildServer(folder), mkdir(join(folder, 'web'))]);
+const built = await prepareBuiltServers({folder, createDatabase: createEmptyDatabase});
 afterAll(built.cleanUp);
 
 // Both meet an empty database at once.
 const [first, second] = await Promise.all([built.start(), built.start()]);
 
 test('the build holds only the server, the contract and their packages', async () => {
-  const packages = await readdir(join(built.folder, 'node_modules'));
+  const packages = await readdir(join(folder, 'node_modules'));
   const forDevelopment = Object.keys(manifest.devDependencies).filter(
     name => !serverManifest.dependencies[name],
   );
 
-  expect(built.sources.filter(source => !/^(server|contract|node_modules)\//.test(source))).toEqual(
-    [],
-  );
+  expect(sources.filter(source => !/^(server|contract|node_modules)\//.test(source))).toEqual([]);
   expect(
     packages.filter(name => name.startsWith('react') || forDevelopment.includes(name)),
   ).toEqual([]);

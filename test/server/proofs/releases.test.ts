@@ -1,12 +1,13 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {expect, onTestFinished, test} from 'vitest';
 
-import {createDatabaseIfMissing, dropDatabase} from '../../../dev/database';
+import {dropDatabase} from '../../../dev/database';
 import {PASSWORD} from '../../../dev/people';
 import manifest from '../../../package.json';
 import {withClient} from '../../../server/src/shared/database/migrate';
 import {readTables} from '../../support/readTables';
-import {newDatabaseUrl, startTestServer} from '../../support/startTestServer';
+import {startTestServer} from '../../support/startTestServer';
+import {createEmptyDatabase} from '../../support/testDatabases';
 
 const FOLDER = new URL('../../releases/', import.meta.url);
 const RELEASES = readdirSync(FOLDER).filter(name => /^\d/.test(name));
@@ -18,8 +19,7 @@ test('this release has a stored sample', () => {
 const openRelease = async (release, extraSql = '') => {
   const read = name => readFileSync(new URL(`${release}/${name}`, FOLDER), 'utf8');
   const {now, login, replies, file} = JSON.parse(read('reads.json'));
-  const DATABASE_URL = newDatabaseUrl();
-  await createDatabaseIfMissing(DATABASE_URL);
+  const DATABASE_URL = await createEmptyDatabase();
   onTestFinished(() => dropDatabase(DATABASE_URL));
   await withClient(DATABASE_URL, client => client.query(read('database.sql') + extraSql));
   const stored = await readTables(DATABASE_URL);
