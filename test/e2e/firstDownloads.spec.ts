@@ -7,6 +7,14 @@ import {expect, test} from './fixtures';
 import {actAsOldBrowser} from './oldBrowser';
 import {userOn} from './userOn';
 
+const REST_OF_PAGE = '**/LinkPage-*.js';
+
+/** Chromium takes a test's own scripts for a gesture, and would then allow sound only sometimes. */
+const blockSound = page =>
+  page.addInitScript(() =>
+    Object.defineProperty(AudioContext.prototype, 'state', {value: 'suspended'}),
+  );
+
 const openQueue = async ({desk, doctor, addPatient}) => {
   const {id: patientId} = await addPatient();
   const entry = await desk.post('/waitlist/checkin', {patientId, doctorId: doctor.id});
@@ -28,18 +36,27 @@ test('sign-in, a token link and a display each open within their budget', async 
   expect.soft(kilobytes, 'sign-in').toBeLessThanOrEqual(MAX_KILOBYTES);
 
   const {slip, tv} = await openQueue(clinic);
-  for (const [path, text] of [
-    [slip, 'You are next'],
-    [tv, '1 waiting'],
+  for (const [path, text, button] of [
+    [slip, 'You are next', 'Open Turnwell'],
+    [tv, '1 waiting', 'Unmute'],
   ]) {
     const page = await openAs(null, {path: 'about:blank', serviceWorkers: 'allow'});
     const files = [];
     page.on('response', reply => reply.url().includes('/app/') && files.push(reply.body()));
-    await page.goto(path);
+    const weigh = async () =>
+      Buffer.concat((await Promise.all(files)).map(file => brotliCompressSync(file))).length / 1000;
+    const held = [];
+    await page.route(REST_OF_PAGE, route => held.push(route));
+    await blockSound(page);
+    await page.goto(path, {waitUntil: 'commit'});
     await userOn(page).sees(text);
-    const bytes = Buffer.concat((await Promise.all(files)).map(file => brotliCompressSync(file)));
     expect(files.length).toBeGreaterThan(2);
-    expect.soft(bytes.length / 1000, text).toBeLessThanOrEqual(MAX_LINK_KILOBYTES);
+    expect.soft(await weigh(), text).toBeLessThanOrEqual(MAX_LINK_KILOBYTES.token);
+
+    await expect.poll(() => held.length).toBe(1);
+    await held[0].continue();
+    await userOn(page).sees(button);
+    expect.soft(await weigh(), button).toBeLessThanOrEqual(MAX_LINK_KILOBYTES.whole);
     expect(await page.evaluate(() => navigator.serviceWorker.getRegistrations())).toEqual([]);
   }
 });
@@ -88,15 +105,14 @@ test('the oldest browser shows a link as a new one does, and is told that the ap
     await openAs(null, {path: 'about:blank'}),
   ];
   await actAsOldBrowser(old);
+  await Promise.all([recent, old].map(blockSound));
   for (const [path, text] of [
-    [tv, '1 waiting'],
-    [slip, 'You are next'],
+    [tv, 'Unmute'],
+    [slip, 'Open Turnwell'],
   ]) {
     for (const page of [recent, old]) {
       await page.goto(path);
       await userOn(page).sees(text);
-      await page.keyboard.press('Enter');
-      await expect(page.getByText('Unmute')).toHaveCount(0);
     }
     expect(await placeTexts(old)).toEqual(
       (await placeTexts(recent)).map(place => expect.closeTo(place, 0)),

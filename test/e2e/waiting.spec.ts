@@ -59,7 +59,9 @@ test('a slip follows a transfer, and a small TV shows and sounds the call', asyn
   await checkIn(clinic);
   const entry = await checkIn(clinic);
   const {url} = await clinic.desk.post('/display-links', {name: 'Hall'});
-  const tv = userOn(await openAs(null, {path: url, viewport: {width: 960, height: 540}}));
+  const tv = userOn(await openAs(null, {path: 'about:blank', viewport: {width: 960, height: 540}}));
+  // Its stream opens once the whole page, with its sound, is there.
+  await Promise.all([tv.page.waitForRequest('**/events'), tv.page.goto(url)]);
   const slip = userOn(await openAs(null, {path: `t/#/${entry.linkKey}`}));
   await expect(slip.find('group', /^Likely turn: .+ – .+m$/)).toBeVisible();
   for (const name of ['Doctor A', ...names]) {

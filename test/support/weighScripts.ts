@@ -5,8 +5,8 @@ import type {Page} from '@playwright/test';
 
 /** The most that a visitor may have to fetch to reach sign-in. */
 export const MAX_KILOBYTES = 400;
-/** Every file of a token link or a display, in Brotli. More would take over 4 s on a weak line. */
-export const MAX_LINK_KILOBYTES = 150;
+/** The files of a token link or a display, in Brotli. On a weak line, 50 kB take a second. */
+export const MAX_LINK_KILOBYTES = {token: 112, whole: 131};
 
 const SCRIPTS_FETCHED = `performance.getEntriesByType('resource')
   .map(({name}) => new URL(name).pathname).filter(path => path.endsWith('.js'))`;

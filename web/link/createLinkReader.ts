@@ -1,3 +1,4 @@
+import type {LinkReply} from '../../src/features/api/waitingRoom/linkHost';
 import type {ApiError} from '../../src/features/http/apiError';
 import {moveLinkKey} from '../../src/features/http/moveToHeaders';
 import {createSignal} from '../../src/shared/device/subscriptions';
@@ -26,7 +27,7 @@ const fetchReply = async (linkPath: string) => {
 export const createLinkReader = (firstPath: string) => {
   const clockOffsetMs = createSignal(0);
 
-  const ask = async (path: string): Promise<unknown> => {
+  const ask = async (path: string): Promise<LinkReply> => {
     const {response, data} = await fetchReply(path);
     // A proxy's error page or a Wi-Fi sign-in page is not the server's answer.
     const serverTime = response?.headers.get('x-server-time');
@@ -40,14 +41,14 @@ export const createLinkReader = (firstPath: string) => {
     return data;
   };
 
-  let first: Promise<unknown> | undefined = ask(firstPath);
+  let first: Promise<LinkReply> | undefined = ask(firstPath);
   // A failure is reported when the page asks for this answer.
-  first.catch(() => {});
+  const firstRead = first.catch(() => undefined);
 
   const read = (path: string) => {
     const answer = (path === firstPath && first) || ask(path);
     first = undefined;
     return answer;
   };
-  return {read, clockOffsetMs};
+  return {read, firstRead, clockOffsetMs};
 };

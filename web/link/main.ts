@@ -16,10 +16,9 @@ if (linkKey) {
   reloadOnNewLink();
   // This file is small, so the answer arrives while the page's code is still on its way.
   const reader = createLinkReader(linkPath(kind, linkKey));
-  import('./showPage').then(
-    ({showPage}) => showPage({kind, linkKey, ...reader}),
-    () => setTimeout(() => isBrowserTooOld() || location.reload(), RETRY_MS),
-  );
+  import('./showPage')
+    .then(({showPage}) => showPage({kind, linkKey, ...reader}))
+    .catch(() => setTimeout(() => isBrowserTooOld() || location.reload(), RETRY_MS));
 } else {
   location.replace('/app/');
 }

@@ -5,10 +5,11 @@ import {enIN} from 'date-fns/locale/en-IN';
 import {hi} from 'date-fns/locale/hi';
 import type {TFunction} from 'i18next';
 
-import {clockAt, dateAt, daysBetween} from '../../../contract/rules/calendar';
+import {dateAt, daysBetween} from '../../../contract/rules/calendar';
 import {type Age, ageOn} from '../../../contract/rules/patients/age';
 import type {Language} from '../../../contract/schemas/languages';
 import type {Patient} from '../../../contract/schemas/patients';
+import {createTimeFormats} from './createTimeFormats';
 
 const LOCALES = {en: enIN, hi};
 const NEAR_DAYS = ['day.yesterday', 'day.today', 'day.tomorrow'] as const;
@@ -26,11 +27,7 @@ export const createFormats = (t: TFunction, language: Language) => {
     format(readDate(calendarDate(when, utcOffsetMin)), pattern, {locale: LOCALES[language]});
 
   const date = inPattern('d MMM yyyy');
-
-  const timeOfDay = (clock: string) => format(parseISO(`2000-01-01T${clock}`), 'h:mm\u00a0aaa');
-
-  const time = (instant: string | number, utcOffsetMin?: number) =>
-    timeOfDay(clockAt(instant, utcOffsetMin).slice(11, 16));
+  const {time, timeOfDay, minutes} = createTimeFormats(t);
 
   // Row after row asks for these, and a translation is slow to look up.
   const duration = weakMapMemoize((count: number, unit: Age['unit']) =>
@@ -51,7 +48,6 @@ export const createFormats = (t: TFunction, language: Language) => {
     weekday: inPattern('EEEE'),
     shortWeekday: inPattern('EEE'),
     time,
-    /** For `HH:MM`. */
     timeOfDay,
     slot: (slot: {date: string; time?: string | null}) =>
       [inPattern('EEE, d MMM')(slot.date), slot.time && timeOfDay(slot.time)]
@@ -69,16 +65,7 @@ export const createFormats = (t: TFunction, language: Language) => {
     statedAge,
     age: (dob: string, today: string, isEstimate = false) =>
       statedAge({...ageOn(dob, today), isEstimate}),
-    minutes: (total: number) => {
-      const hours = Math.floor(Math.round(total) / 60);
-      const minutes = Math.round(total) % 60;
-      if (hours === 0) {
-        return t('units.minutes', {minutes});
-      }
-      return minutes === 0
-        ? t('units.hours', {hours})
-        : t('units.hoursAndMinutes', {hours, minutes});
-    },
+    minutes,
     number: (value: number) => value.toLocaleString(language),
     fileSize: (bytes: number) =>
       bytes < KIB * KIB ? `${Math.ceil(bytes / KIB)} kB` : `${(bytes / KIB / KIB).toFixed(1)} MB`,

@@ -46,6 +46,11 @@ export const applyChoiceOnce = async (
 
 /** The saved choice, else the first of the device's own languages that the app supports. */
 export const restoreLanguage = async ({storage, languages}: BasicDevice) => {
-  const [saved] = await storage.getMany([STORAGE_KEY]);
-  await loadLanguage([saved, ...languages.map(tag => tag.split('-')[0])].find(isLanguage) ?? 'en');
+  try {
+    const [saved] = await storage.getMany([STORAGE_KEY]);
+    const preferred = [saved, ...languages.map(tag => tag.split('-')[0])];
+    await loadLanguage(preferred.find(isLanguage) ?? 'en');
+  } catch {
+    // Unreadable storage must not keep the app from starting: it opens in English.
+  }
 };

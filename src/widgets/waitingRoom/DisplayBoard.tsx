@@ -1,8 +1,8 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {WaitingRoom} from '../../../contract/schemas/waitingRoom';
-import type {Chime} from '../../shared/device/chime';
 import {colors} from '../../shared/theme/colors';
 import {space} from '../../shared/theme/metrics';
 import {GlassCard} from '../../shared/ui/GlassCard';
@@ -10,12 +10,17 @@ import {GradientFill} from '../../shared/ui/GradientFill';
 import {Text} from '../../shared/ui/Text';
 import {DisplayColumn} from './DisplayColumn';
 import {fitText, layOutDisplay} from './displayLayout';
-import {SoundButton} from './SoundButton';
 import {useRoomTimes} from './useRoomTimes';
 
-type DisplayBoardProps = {room: WaitingRoom; now: Date; isLive: boolean; chime?: Chime};
+type DisplayBoardProps = {
+  room: WaitingRoom;
+  now: Date;
+  isLive: boolean;
+  action?: ReactNode;
+  onCall?: () => void;
+};
 
-export const DisplayBoard = ({room, now, isLive, chime}: DisplayBoardProps) => {
+export const DisplayBoard = ({room, now, isLive, action, onCall}: DisplayBoardProps) => {
   const {t} = useTranslation('wait');
   const {time, absence} = useRoomTimes(room, now);
   const screen = useWindowDimensions();
@@ -36,7 +41,7 @@ export const DisplayBoard = ({room, now, isLive, chime}: DisplayBoardProps) => {
           style={[styles.name, fitBar(room.clinicName, 0.5)]}>
           {room.clinicName}
         </Text>
-        {chime && <SoundButton chime={chime} />}
+        {action}
         <Text variant="headline" tone="inverse" style={fitBar(status, 0.25)}>
           {status}
         </Text>
@@ -48,7 +53,7 @@ export const DisplayBoard = ({room, now, isLive, chime}: DisplayBoardProps) => {
             doctor={doctor}
             absence={absence(doctor)}
             card={card}
-            onCall={chime?.play}
+            onCall={onCall}
           />
         ))}
       </View>

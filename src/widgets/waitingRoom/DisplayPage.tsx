@@ -5,6 +5,7 @@ import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
 import {DisplayBoard} from './DisplayBoard';
 import {LinkFrame} from './LinkFrame';
 import {LinkUnavailable} from './LinkUnavailable';
+import {SoundButton} from './SoundButton';
 
 export const DisplayPage = ({host, linkKey}: {host: LinkHost; linkKey: string}) => {
   const {chime, keepAwake} = host.device;
@@ -20,5 +21,13 @@ export const DisplayPage = ({host, linkKey}: {host: LinkHost; linkKey: string}) 
     );
   }
   const isLive = !source.isOffline && !source.problem;
-  return <DisplayBoard room={source.data} now={host.now} isLive={isLive} chime={chime} />;
+  return (
+    <DisplayBoard
+      room={source.data}
+      now={host.now}
+      isLive={isLive}
+      action={chime && <SoundButton chime={chime} />}
+      onCall={chime?.play}
+    />
+  );
 };

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {positionBehind} from '../../../contract/rules/queue/positions';
 import type {Token} from '../../../contract/schemas/waitingRoom';
-import {useFormats} from '../../features/localisation/useFormats';
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {FigurePill} from '../../shared/ui/FigurePill';
@@ -16,8 +15,7 @@ type PositionCardProps = {room: RoomTiming; entry: Token; now: Date; children?: 
 
 export const PositionCard = ({room, entry, now, children}: PositionCardProps) => {
   const {t} = useTranslation(['wait', 'common']);
-  const {minutes} = useFormats();
-  const {time, absence} = useRoomTimes(room, now);
+  const {time, minutes, absence} = useRoomTimes(room, now);
   const {doctor, bookedFor, expectedFrom, expectedTo} = entry;
   if (!expectedFrom || !expectedTo) {
     return null;

@@ -7,14 +7,13 @@ import {useLinkedPage} from '../../features/api/waitingRoom/useLinkedPage';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
-import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Text} from '../../shared/ui/Text';
 import {Wordmark} from '../logo/Wordmark';
 import {LinkFrame} from './LinkFrame';
 import {LinkUnavailable} from './LinkUnavailable';
 import {OtherLanguages} from './OtherLanguages';
 import {PositionCard} from './PositionCard';
-import {TokenCard} from './TokenCard';
+import {TokenHeader} from './TokenHeader';
 
 type TokenPageProps = {host: LinkHost; linkKey: string; onOpenApp: () => void};
 
@@ -28,9 +27,7 @@ export const TokenPage = ({host, linkKey, onOpenApp}: TokenPageProps) => {
     <LinkFrame>
       {page ? (
         <>
-          <HomeHeader title={page.clinicName}>
-            <TokenCard entry={page} />
-          </HomeHeader>
+          <TokenHeader page={page} />
           <StaleBanner source={source} />
           <PositionCard room={page} entry={page} now={host.now} />
         </>

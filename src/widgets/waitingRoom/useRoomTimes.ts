@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import type {DoctorQueue, WaitingRoom} from '../../../contract/schemas/waitingRoom';
-import {useFormats} from '../../features/localisation/useFormats';
+import {createTimeFormats} from '../../features/localisation/createTimeFormats';
 
 export type RoomTiming = Pick<WaitingRoom, 'avgConsultMin' | 'utcOffsetMin' | 'clockChange'>;
 
 /** Words times as the clinic's clock will show them. */
 export const useRoomTimes = (room: RoomTiming, now: Date) => {
   const {t} = useTranslation('wait');
-  const formats = useFormats();
+  const formats = createTimeFormats(useTranslation().t);
   const {clockChange} = room;
 
   const time = (instant: number) =>
@@ -28,5 +28,5 @@ export const useRoomTimes = (room: RoomTiming, now: Date) => {
       : undefined;
   };
 
-  return {time, absence};
+  return {time, minutes: formats.minutes, absence};
 };

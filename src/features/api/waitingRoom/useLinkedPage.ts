@@ -9,11 +9,13 @@ import {type LinkHost, type LinkKind, linkPath} from './linkHost';
 
 /** A page that is opened by link alone, and stays live until the link ends. Mount one for each key. */
 export const useLinkedPage = <Kind extends LinkKind>(
-  {device, read}: LinkHost,
+  {device, read, firstReply}: LinkHost,
   kind: Kind,
   key: string,
 ) => {
-  const [{page, error}, setAnswer] = useState<{page?: unknown; error?: ApiError}>({});
+  const [{page, error}, setAnswer] = useState<{page?: unknown; error?: ApiError}>({
+    page: firstReply,
+  });
   const hasEnded = error?.code === 'link_ended';
   const hasFailed = useEffectEvent(() => !!error && isTransient(error));
 
