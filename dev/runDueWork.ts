@@ -6,7 +6,7 @@ import {runSweeps, SWEEP_JOB} from '../server/src/shared/jobs/sweeps';
 import type {Services} from '../server/src/shared/services';
 
 const POLL_MS = 10;
-const MAX_WAIT_MS = 10_000;
+const MAX_WAIT_MS = 60_000;
 
 /** Waits until the worker has run every job that is ready. */
 export const waitForJobs = async ({unscopedDb}: Services) => {

@@ -45,7 +45,7 @@ test.each(Object.keys(PLACES))(
     const read = async () => {
       await renderApp(device);
       await PLACES[place](visit);
-      await screen.findByText(MEDICINE, {}, {timeout: 5000});
+      await screen.findByText(MEDICINE);
       await act(() => jest.advanceTimersByTimeAsync(3000));
     };
     await (place === 'My records' ? await linkPatient(patient) : doctor).signInOn(device);

@@ -1,9 +1,12 @@
 import {EventSourceParserStream} from 'eventsource-parser/stream';
 
 import {HEARTBEAT_EVENT} from '../../contract/schemas/events';
+import {EARLIER_EVENTS_PATH} from './earlierEvents';
 
 /** Opens an event stream and collects what arrives in `events`, as `{type, id}`. */
 export const openEvents = async (url, token, path = '/events') => {
+  // A write is answered before its event arrives, which a stream opened at once could still catch.
+  await (await fetch(url + EARLIER_EVENTS_PATH)).text();
   const abort = new AbortController();
   const response = await fetch(url + path, {
     headers: token ? {authorization: `Bearer ${token}`} : {},

@@ -5,6 +5,7 @@ import {runDueWork, waitForJobs} from '../../dev/runDueWork';
 import {createStandIns} from '../../dev/standIns';
 import {startServer} from '../../server/src/startServer';
 import {createClinic} from './createClinic';
+import {earlierEventsRoute} from './earlierEvents';
 import {createTestDatabase} from './testDatabases';
 
 /**
@@ -25,7 +26,7 @@ export const startTestServer = async ({settings = {}, dependencies = {}, mounts 
       DATABASE_URL,
     },
     {...standIns.dependencies, ...dependencies},
-    [started => devRoutes(started, standIns), ...mounts],
+    [started => devRoutes(started, standIns), earlierEventsRoute, ...mounts],
   );
 
   return {

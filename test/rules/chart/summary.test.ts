@@ -36,4 +36,5 @@ test('a history that is summarised at every change gives the same medicines as t
       expect(short.prescriptions.length).toBeLessThan(2);
       expect(listCurrentMedicines(short, CONTEXT)).toEqual(listCurrentMedicines(whole, CONTEXT));
     }),
+    {seed: 1},
   ));

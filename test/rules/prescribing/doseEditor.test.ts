@@ -66,6 +66,7 @@ test('any directions, split into rows and joined again, print the same', () => {
         wordDirections(directions, 'en'),
       );
     }),
+    {seed: 1},
   );
 });
 

@@ -9,7 +9,6 @@ import {createSmsGateway} from '../../../server/src/shared/sms/smsSender';
 import {startTestServer} from '../../support/startTestServer';
 import {newPhone, outcome, PASSWORD} from './accountSteps';
 
-const ARRIVAL = {timeout: 15_000};
 const CLINIC = {
   name: 'Hill Clinic',
   timezone: 'Asia/Kolkata',
@@ -49,7 +48,7 @@ test('an invite goes out by SMTP, with markup and line breaks in a name kept as 
   const {anonymous} = await start({dependencies: {mailer}});
 
   await anonymous.post('/clinics', {...CLINIC, name: '<b>Hill</b>\r\nBcc: other@example.com'});
-  await expect.poll(() => received, ARRIVAL).toMatchObject([{to: [CLINIC.ownerEmail]}]);
+  await expect.poll(() => received).toMatchObject([{to: [CLINIC.ownerEmail]}]);
   const mail = received[0].raw.replaceAll('=\r\n', '').replaceAll('=3D', '=');
   const [, page] = mail.split('Content-Type: text/html');
   expect(mail).not.toMatch(/^Bcc:/m);
@@ -79,7 +78,7 @@ test('a code goes out through the SMS gateway', async () => {
 
   await server.anonymous.post('/auth/otp/request', {phone});
   await expect
-    .poll(() => received, ARRIVAL)
+    .poll(() => received)
     .toMatchObject([{authorization: 'Bearer gateway-token', to: phone}]);
   const [code] = /\d{6}/.exec(received[0].text);
   expect(await outcome(server.anonymous, '/auth/otp/verify', {phone, code})).toBe('200');

@@ -181,16 +181,16 @@ test('is one snapshot, while the clinic keeps working', async () => {
   const {files, rowsOf} = await readArchive(await buffer(response));
   expect(String(files.get('patients.csv')).match(/,P-\d+,/g)).toHaveLength(2000);
   expect(rowsOf('visits')).toMatchObject([{id: visit.id}]);
-}, 60_000);
+});
 
 test('a dropped download frees its connection and can be started again', async () => {
   const {desk, response} = await stallDownload();
   response.destroy();
 
-  await expect.poll(snapshots, {timeout: 20_000}).toEqual([]);
+  await expect.poll(snapshots).toEqual([]);
   await expect.poll(async () => (await desk.call('head', '/exports/clinic')).status).toBe(200);
-  await expect.poll(snapshots, {timeout: 20_000}).toEqual([]);
-}, 60_000);
+  await expect.poll(snapshots).toEqual([]);
+});
 
 test('a failure midway cuts the download instead of ending it', async () => {
   const {response} = await stallDownload();
@@ -198,4 +198,4 @@ test('a failure midway cuts the download instead of ending it', async () => {
   await query(sql`select pg_terminate_backend(${pid})`);
 
   await expect(buffer(response)).rejects.toThrow('aborted');
-}, 60_000);
+});

@@ -51,9 +51,9 @@ test('a merge and its undo refresh the reports on screen, with no event', async 
   expect(shown()).toEqual([]);
 
   const {id} = await store.dispatch(mergeRequests.merge(merge));
-  await expect.poll(shown, {timeout: 5000}).toMatchObject([{title: 'Old ECG'}]);
+  await expect.poll(shown).toMatchObject([{title: 'Old ECG'}]);
   await store.dispatch(mergeRequests.undo({id}));
-  await expect.poll(shown, {timeout: 5000}).toEqual([]);
+  await expect.poll(shown).toEqual([]);
 });
 
 test("the desk's merge refreshes the reports on the doctor's screen", async () => {
@@ -68,7 +68,7 @@ test("the desk's merge refreshes the reports on the doctor's screen", async () =
     stream.events.splice(0).forEach(event => sendEvent(event.type, event));
     return reports.select({patientId})(tab.store.getState()).data.pages[0].items;
   };
-  await expect.poll(shown, {timeout: 5000}).toMatchObject([{title: 'Old ECG'}]);
+  await expect.poll(shown).toMatchObject([{title: 'Old ECG'}]);
 });
 
 test('an event about a waiting patient renews their saved reports', async () => {

@@ -58,7 +58,7 @@ test('the server and a device find the same people, in the same order', async ()
     similarCount += items.filter(({match}) => match === 'similar').length;
   }
   expect(similarCount).toBeGreaterThan(100);
-}, 60_000);
+});
 
 test.each([7, 25])('pages of %i run on from exact matches into similar names', async limit => {
   const items = [];

@@ -1,3 +1,5 @@
+import {addMinutes} from 'date-fns/addMinutes';
+import {startOfMinute} from 'date-fns/startOfMinute';
 import {expect, test} from 'vitest';
 
 import {openEvents} from '../../support/openEvents';
@@ -35,6 +37,8 @@ test("the day's readings are listed for those in danger for their age, and for n
 });
 
 test('a dangerous reading changes nothing that a patient, a token link or a display gets', async () => {
+  // Expected times change at the turn of a minute.
+  await server.moveClock(startOfMinute(addMinutes(new Date(), 1)));
   const {desk, doctor, addPatient, linkPatient} = await server.createClinic();
   const record = await addPatient();
   const patient = await linkPatient(record);
