@@ -44,7 +44,7 @@ export const drawPrescription = async (call: Call, id: string) => {
     patient: isCentre ? {...patient, address: ''} : patient,
     prescription,
     // This page has no stops, so it cannot know that an interrupted medicine is to be taken again.
-    superseded: isCentre ? [] : found.signed.superseded?.filter(old => !old.isInterrupted),
+    superseded: found.signed.superseded?.filter(old => !old.isInterrupted),
     corrections,
     nextVisitOn,
   });

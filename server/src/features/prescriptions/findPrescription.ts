@@ -18,7 +18,7 @@ import {hasNoUsers} from '../centres/hasNoUsers';
 import {centreLinks} from '../centres/tables';
 import {currentFactsOf} from './patientFacts';
 import {prescriptionRecord} from './record';
-import {itemsToDispense, prescriptions} from './tables';
+import {itemsToDispense, type PrescriptionRow, prescriptions} from './tables';
 
 export const isFinalised = sql`${prescriptions.status} <> 'draft'`;
 
@@ -26,13 +26,19 @@ const isUnlinked = sql<boolean>`pharmacy_id is not null and (
   select true from ${centreLinks} link
   where link.centre_id = prescriptions.pharmacy_id and link.clinic_id = prescriptions.clinic_id) is null`;
 
-/** Drafts are only for the clinic's team, and a pharmacy gets no item that was given in the clinic. */
+const signedForPharmacy = sql<PrescriptionRow['signed']>`signed - 'superseded'`;
+
+/**
+ * Drafts are only for the clinic's team. A pharmacy gets no item that was given in the clinic, and
+ * none of the medicines that the items replace.
+ */
 export const selectPrescriptions = (scope: AccessScope, ...conditions: (SQL | undefined)[]) => {
   const {level} = scope.access;
   const where = and(...conditions, level === 'clinic' ? undefined : isFinalised);
   return scope.select(prescriptionRecord, where, {
     ...getTableColumns(prescriptions),
     items: level === 'centre' ? itemsToDispense : prescriptions.items,
+    signed: level === 'centre' ? signedForPharmacy : prescriptions.signed,
     facts: level === 'centre' ? currentFactsOf(sql`prescriptions.patient_id`) : sql<null>`null`,
     isUnlinked,
     hasNoUsers: sql<boolean>`

@@ -40,11 +40,7 @@ export const presentPrescription = (
   const lateWarnings = visibleLateWarnings(call, row);
   const currentPatient = facts ? toCurrentPatient(facts, call.now) : undefined;
   return withFields(row, {
-    signed: signed && {
-      ...signed,
-      patient: withAge(signed.patient, signed.date),
-      superseded: call.actor.role === 'centre' ? undefined : signed.superseded,
-    },
+    signed: signed && {...signed, patient: withAge(signed.patient, signed.date)},
     groupIds: status === 'draft' ? row.groupIds : undefined,
     confirmedWarnings:
       call.actor.role === 'centre'

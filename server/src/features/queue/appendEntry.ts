@@ -35,7 +35,7 @@ type Values = NewEntry & Record<'linkKey' | 'today' | 'openFrom' | 'at', string>
 
 // The order key counts days first, so those still waiting after midnight stay ahead. The queue is
 // read before it is locked, to keep the lock short. Tokens taken in between are ahead too.
-// Unlike a key share lock, a share lock always rereads a patient who was merged during the wait.
+// A key share lock on the patient would not wait for a death that is being recorded.
 const insertEntry = preparedSql<Outcome, Values>(
   (
     scope,

@@ -1,6 +1,7 @@
 import {route} from '../../../shared/http/route';
 import {resetsToEmail, spendAddressMessage} from '../limits';
 import {confirmOwnPassword, lockCheckedUser} from './checkPassword';
+import {rememberDevice} from './deviceCookie';
 import {hashNewPassword} from './hashNewPassword';
 import {checkReset, resetPassword, sendResetLink} from './resetPassword';
 import {setPassword} from './setPassword';
@@ -31,6 +32,7 @@ export const passwordRoutes = [
     handle: async (call, {before: {user, passwordHash}}) => {
       await lockCheckedUser(call, user);
       await setPassword(call, user.id, passwordHash);
+      await rememberDevice(call, user.id);
     },
   }),
 ];

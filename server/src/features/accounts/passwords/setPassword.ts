@@ -5,7 +5,6 @@ import {auditForUser} from '../members/auditForUser';
 import {endUserSessions} from '../sessions/endUserSessions';
 import {passwordResets, users} from '../tables';
 import {deviceKeyStore} from '../userKeys';
-import {rememberDevice} from './deviceCookie';
 
 /** Ends every session of the user's but the caller's own. */
 export const setPassword = async (call: AnyCall, userId: string, passwordHash: string) => {
@@ -15,6 +14,5 @@ export const setPassword = async (call: AnyCall, userId: string, passwordHash: s
   await endUserSessions(call, userId, actor?.sessionId);
   // Whoever knew the old password may have signed in on devices of their own.
   await deviceKeyStore.clear(call, userId);
-  await rememberDevice(call, userId);
   await auditForUser(call, userId, 'member.password_changed');
 };
