@@ -1,7 +1,7 @@
 import type {Logger} from 'pino';
 
 import type {Settings} from '../settings';
-import {createAuthenticate} from './access/authenticate';
+import {type ConfirmCaller, rememberCallers} from './access/rememberCallers';
 import {shareConnections} from './database/shareConnections';
 import {createHub} from './events/createHub';
 import {createFairShare} from './fairness/fairShare';
@@ -36,6 +36,9 @@ export type Registry = {recordKinds: RecordKind[]; listeners: Listener[]};
 // An archive uses a database connection for as long as it downloads.
 const ARCHIVES_PER_CONNECTION = 1 / 4;
 
+// A request that starts as a remembered caller replaces this in its copy.
+const nothingToConfirm: ConfirmCaller = () => {};
+
 /** These use the server's own share of the pool. A request's copy uses its caller's. */
 export const openServices = async (
   settings: ServiceSettings,
@@ -57,7 +60,8 @@ export const openServices = async (
     archiveSlots: createFairShare({
       capacity: Math.ceil(DATABASE_POOL_SIZE * ARCHIVES_PER_CONNECTION),
     }),
-    authenticate: createAuthenticate(sessionsDb, clock),
+    ...rememberCallers(sessionsDb, clock),
+    confirmCaller: nothingToConfirm,
     hub: await createHub(DATABASE_URL, sessionsDb, clock, pacer),
     publicUrl: settings.PUBLIC_URL,
     isSignUpOpen: settings.CLINIC_SIGNUP === 'open',

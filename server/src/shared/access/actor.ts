@@ -7,6 +7,8 @@ type SignedIn = Pick<
   'userId' | 'provedBy' | 'expiresAt' | 'endsAt'
 > & {
   sessionId: string;
+  /** See `CALLER_VERSION`. */
+  version: string;
 };
 
 type AsMember = SignedIn & {

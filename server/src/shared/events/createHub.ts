@@ -3,7 +3,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {RESPONSE_ALREADY_SENT} from '@hono/node-server/utils/response';
 
 import {HEARTBEAT_EVENT, HEARTBEAT_MS} from '../../../../contract/schemas/events';
-import {findLiveSessionIds} from '../access/authenticate';
+import {findLiveSessions} from '../access/liveSessions';
 import type {Database} from '../database/connect';
 import {createFairShare} from '../fairness/fairShare';
 import type {Pacer} from '../fairness/pacer';
@@ -108,7 +108,7 @@ export const createHub = async (
   const closeExpired = async () => {
     const now = clock();
     const checked = [...streams];
-    const live = await findLiveSessionIds(
+    const live = await findLiveSessions(
       db,
       now,
       checked.flatMap(stream => stream.sessionId ?? []),

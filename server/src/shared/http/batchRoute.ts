@@ -1,6 +1,7 @@
 import {TrieRouter} from 'hono/router/trie-router';
 
 import type {BatchedRead} from '../../../../contract/schemas/batch';
+import {CallerChanged} from '../access/rememberCallers';
 import {Refusal} from '../refusals/Refusal';
 import {toRefusal} from '../refusals/toRefusal';
 import {type Effects, saveEffects} from '../work/saveEffects';
@@ -48,6 +49,9 @@ export const batchRoute = (routes: Route[]) => {
         return answerRead({...request, input}, read);
       },
     ).catch(error => {
+      if (error instanceof CallerChanged) {
+        throw error;
+      }
       const refusal = toRefusal(error);
       if (!refusal) {
         services.logger.error({route: route.path, error}, 'request failed');

@@ -3,9 +3,9 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {BatchedRead} from '../../../../contract/schemas/batch';
 import {digest} from '../access/secrets';
 import {auditRead, type ReadRecord} from '../audit/auditRead';
+import {auditSearch} from '../audit/auditSearch';
 import {Refusal} from '../refusals/Refusal';
 import {type Effects, saveEffects} from '../work/saveEffects';
-import {startWork} from '../work/startWork';
 import {type JsonReply, jsonResponse, toJsonReply} from './replies';
 import {type Request, runBefore, startCall} from './startCall';
 
@@ -21,12 +21,6 @@ const asCopy = (effects: Effects): Effects => ({
   })),
 });
 
-const logSearch = ({services, actor}: Request, clinicId: string, text: string) => {
-  const {work, effects} = startWork(services, services.unscopedDb, actor);
-  work.audit('patient.searched', {id: clinicId}, text);
-  return saveEffects(services.unscopedDb, effects);
-};
-
 type Conditions = Omit<BatchedRead, 'url'>;
 
 const handleRead = async (request: Request, knownTag?: string) => {
@@ -34,12 +28,11 @@ const handleRead = async (request: Request, knownTag?: string) => {
   const before = await runBefore(request);
   const {call, effects} = startCall(request, services.unscopedDb);
   const searchText = route.searchText?.(input);
-  const saveSearch = () =>
-    searchText && actor?.clinicId && logSearch(request, actor.clinicId, searchText);
+  const saveSearch = () => searchText && actor && auditSearch(services, actor, searchText);
   // A search's entry does not depend on its result, so it is stored while the search runs.
   const [result] = await Promise.all([
     route.handle(call, {...input, before}),
-    !knownTag && saveSearch(),
+    (!knownTag && saveSearch()) || services.confirmCaller(),
   ]);
   return {call, effects, result, searchText, saveSearch};
 };

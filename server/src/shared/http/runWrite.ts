@@ -25,8 +25,12 @@ export const runWrite = async (request: Request) => {
   const {route, http, services, actor, input} = request;
   const keyed = actor?.role && !route.hasSecret ? readKeyedRequest(http, actor, input) : null;
   const doneAt = keyed ? readDoneAt(http, services.clock()) : undefined;
-  const findReplay = async (db = services.unscopedDb) =>
-    keyed ? findFirstReply(db, keyed) : undefined;
+  // Neither the handler nor a stored reply is reached without this, so it confirms the caller too.
+  const findReplay = async (db = services.unscopedDb) => {
+    const confirmed = services.confirmCaller(db);
+    const [replay] = await Promise.all([keyed ? findFirstReply(db, keyed) : undefined, confirmed]);
+    return replay;
+  };
 
   const handle = async (db: Database, before: unknown) => {
     const {call, effects} = startCall(request, db, doneAt);

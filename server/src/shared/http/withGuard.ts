@@ -1,5 +1,6 @@
 import type {Caller} from '../access/actor';
 import {auditRefusal} from '../audit/auditRefusal';
+import {isTransient} from '../database/errors';
 import {accessDenied, Refusal} from '../refusals/Refusal';
 import type {Route} from './route';
 import type {Request} from './startCall';
@@ -20,6 +21,10 @@ export const withGuard = async <Result>(
     }
     return await run();
   } catch (error) {
+    // Even a refusal says something about the clinic's records.
+    if (!isTransient(error)) {
+      await services.confirmCaller();
+    }
     if (actor && route.auditRefusals && error instanceof Refusal && error.status === 403) {
       await auditRefusal(services, route.auditRefusals, actor, readAskedId());
     }
