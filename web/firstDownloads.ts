@@ -7,6 +7,8 @@ const SIGNED_IN = {
   queue: /QueueScreen/,
   waitlist: /WaitlistScreen/,
 };
+/** The other screens are all fetched soon after, so they go by folder. A patient's first stands alone. */
+const SCREEN_FOLDER = /\/src\/screens\/(?:patient\/(?=Wait))?(\w+)/;
 
 /** What sign-in shares with the others gets chunks of its own, so that neither loads the other's code. */
 const nameChunk = (moduleId: string, context: Rolldown.ChunkingContext) => {
@@ -16,7 +18,9 @@ const nameChunk = (moduleId: string, context: Rolldown.ChunkingContext) => {
   }
   const isUsedBy = (entry: RegExp) => [...users].some(id => entry.test(id));
   const [signedIn] = Object.entries(SIGNED_IN).find(([, entry]) => isUsedBy(entry)) ?? [];
-  return [isUsedBy(VISITOR) && 'visitor', signedIn].filter(Boolean).join('-') || null;
+  const first = [isUsedBy(VISITOR) && 'visitor', signedIn].filter(Boolean);
+  const folders = new Set([...users].flatMap(id => SCREEN_FOLDER.exec(id)?.[1] ?? []));
+  return first.join('-') || [...folders].sort().join('-') || null;
 };
 
 /** With automatic splitting, a first screen needs about fifty files. */
