@@ -1,5 +1,6 @@
 import type {Medicine} from '../../schemas/medicines';
 import {kindOfForm} from './kindOfForm';
+import {oncePer} from './oncePer';
 import {isStrengthOrForm, splitQuery} from './searchTerms';
 
 const contentsKey = ({ingredients, unresolved}: Medicine) =>
@@ -19,6 +20,17 @@ const amountOf = ({ingredients}: Medicine) =>
 /** For a strength in per cent, which gives no amount. */
 const figureOf = ({strength}: Medicine) => parseFloat(strength ?? '') || 0;
 
+const byFirstIngredient = oncePer((list: readonly Medicine[]) => {
+  const groups = new Map<string | undefined, Medicine[]>();
+  for (const medicine of list) {
+    const name = medicine.ingredients[0]?.name;
+    const group = groups.get(name) ?? [];
+    groups.set(name, group);
+    group.push(medicine);
+  }
+  return groups;
+});
+
 /** The medicine and its other strengths, weakest first: one brand, contents and kind of form. */
 export const siblingStrengths = (medicine: Medicine, list: readonly Medicine[]) => {
   const [contents, family, kind] = [contentsKey, familyOf, kindOfForm].map(of => of(medicine));
@@ -31,7 +43,8 @@ export const siblingStrengths = (medicine: Medicine, list: readonly Medicine[]) 
     contentsKey(other) === contents &&
     familyOf(other) === family &&
     kindOfForm(other) === kind;
-  const siblings = list.filter(isSibling);
+  const names = [...new Set(medicine.ingredients.map(({name}) => name)), undefined];
+  const siblings = names.flatMap(name => byFirstIngredient(list).get(name) ?? []).filter(isSibling);
   // One for each strength: the medicine itself, or else one in the very same form.
   const byStrength = new Map(
     [...siblings, ...siblings.filter(({form}) => form === medicine.form), medicine].map(each => [

@@ -1,3 +1,4 @@
+import {remember} from './remember';
 import {isNumber, splitLabel} from './searchTerms';
 import {countSlips, soundOf} from './spelling';
 
@@ -9,6 +10,7 @@ type Field = (typeof FIELD)[keyof typeof FIELD];
 /** The positions of the entries that hold a word, for each field. */
 type Postings = {word: string; sound?: string; byField: [number[], number[], number[]]};
 
+const TERMS_KEPT = 24;
 const FIELDS = Object.values(FIELD);
 const FIELD_SCORES = [30, 16, 14] as const;
 const SCORES = {whole: 70, wholeAndShort: 60, start: 50, sound: 25, slip: 12, twoSlips: 1};
@@ -103,5 +105,6 @@ export const createWordIndex = (size: number) => {
     return {scores, isWhole, isHead, isMisspelt};
   };
 
-  return {addWord, addPhrase, find};
+  // Each keystroke looks up the whole line's terms again. Nothing may be added after that.
+  return {addWord, addPhrase, find: remember(find, TERMS_KEPT)};
 };
