@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
-import {I18nextProvider, useTranslation} from 'react-i18next';
+import {type ReactNode, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 
+import {createTranslations, TranslationsContext} from '../../shared/ui/useTranslation';
 import {isLanguage} from './languages';
 import {translator} from './translator';
 import {LanguageContext} from './useLanguage';
@@ -8,10 +9,11 @@ import {LanguageContext} from './useLanguage';
 /** Shows its children in the chosen language, with whatever texts have been added. */
 export const TranslationProvider = ({children}: {children: ReactNode}) => {
   const {language} = useTranslation('common', {i18n: translator}).i18n;
+  const translations = useMemo(() => createTranslations(translator, language), [language]);
 
   return (
-    <I18nextProvider i18n={translator}>
+    <TranslationsContext value={translations}>
       <LanguageContext value={isLanguage(language) ? language : 'en'}>{children}</LanguageContext>
-    </I18nextProvider>
+    </TranslationsContext>
   );
 };
