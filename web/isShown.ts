@@ -1,1 +1,3 @@
-export const isShown = (element: Element) => element.getClientRects().length > 0;
+/** A hidden screen keeps its layout, so its controls still have a size. */
+export const isShown = (element: Element) =>
+  !element.closest('[aria-hidden=true]') && element.getClientRects().length > 0;

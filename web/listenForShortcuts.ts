@@ -31,17 +31,18 @@ const run = (keys: string) => {
   }
 };
 
-// A field can hold no label of its own, so its frame does.
-const showHints = () =>
-  listTargets().forEach(target =>
-    (target.matches(FIELDS) ? target.parentElement : target)?.setAttribute(
-      'data-key',
-      target.getAttribute('aria-keyshortcuts')?.replace('Alt+', '') ?? '',
-    ),
-  );
+const labelled: Element[] = [];
 
-const hideHints = () =>
-  document.querySelectorAll('[data-key]').forEach(each => each.removeAttribute('data-key'));
+const showHints = () =>
+  listTargets().forEach(target => {
+    // A field can hold no label of its own, so its frame does.
+    const holder = (target.matches(FIELDS) && target.parentElement) || target;
+    const keys = target.getAttribute('aria-keyshortcuts') ?? '';
+    holder.setAttribute('data-key', keys.replace('Alt+', ''));
+    labelled.push(holder);
+  });
+
+const hideHints = () => labelled.splice(0).forEach(each => each.removeAttribute('data-key'));
 
 /** Runs the shortcuts of the screen that is showing, never behind a dialog. Holding Alt labels them. */
 export const listenForShortcuts = () => {

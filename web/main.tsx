@@ -3,9 +3,9 @@ import * as z from 'zod';
 
 import {App} from '../App';
 import {translator} from '../src/features/localisation/translator';
+import {clearCaretOnPress} from './clearCaretOnPress';
 import {createBrowserDevice} from './device/createBrowserDevice';
 import {InsecureAddress} from './InsecureAddress';
-import {keepSheetsUnscrolled} from './keepSheetsUnscrolled';
 import {listenForControlKeys} from './listenForControlKeys';
 import {listenForShortcuts} from './listenForShortcuts';
 import {moveFocusBetweenLayers} from './moveFocusBetweenLayers';
@@ -15,7 +15,7 @@ import {submitSheetsOnEnter} from './submitSheetsOnEnter';
 
 // Zod would try `new Function`, which the content security policy refuses and reports.
 z.config({jitless: true});
-keepSheetsUnscrolled();
+clearCaretOnPress();
 listenForControlKeys();
 listenForShortcuts();
 moveFocusBetweenLayers();

@@ -4,6 +4,7 @@ import {preloadParts} from '../shared/ui/lazyPart';
 import {BlankPage} from './BlankPage';
 import type {ScreenEntry} from './screenEntry';
 import {ScreenBoundary, ScreenFailure} from './ScreenBoundary';
+import {ScreenProvider} from './ScreenProvider';
 
 type NavigatorProps = {route: unknown; navigation: unknown};
 
@@ -59,8 +60,10 @@ export const LazyScreen = ({entry, ...props}: NavigatorProps & {entry: ScreenEnt
     return hasFailed ? <ScreenFailure onRetry={() => setHasFailed(false)} /> : <BlankPage />;
   }
   return (
-    <ScreenBoundary>
-      <Component {...props} />
-    </ScreenBoundary>
+    <ScreenProvider>
+      <ScreenBoundary>
+        <Component {...props} />
+      </ScreenBoundary>
+    </ScreenProvider>
   );
 };

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {NavigationState} from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {useDevice} from '../shared/device/useDevice';
 import {LazyRoleTabs} from './LazyRoleTabs';
 import {LazyScreen} from './LazyScreen';
 import {isOnPublicScreen} from './linking';
@@ -9,9 +9,8 @@ import type {ScreenPlan} from './planScreens';
 import {RailFrame} from './RailFrame';
 import {useTranslateKey} from './useTranslateKey';
 
-const Stack = createNativeStackNavigator();
-
 export const RootStack = ({plan}: {plan: ScreenPlan}) => {
+  const {Stack} = useDevice();
   const textOf = useTranslateKey();
 
   const renderFrame = ({state, children}: {state: NavigationState; children: ReactNode}) => (

@@ -26,7 +26,7 @@ test("Acceptance checks 2 and 3: the second patient sees one ahead, and the doct
   await expect(figure(patient, 'Estimated wait: about 10 min')).toBeVisible();
   await expectAccessible(patient);
 
-  await doctor.getByText('First Patient').click();
+  await doctor.getByRole('button', {name: /^1 First Patient/}).click();
   // Sooner than the first poll, so it came by the stream.
   await expect(patient.getByText('Now serving token 1')).toBeVisible({timeout: 8000});
   await expect(figure(patient, 'People ahead: 0')).toBeVisible();

@@ -1,3 +1,4 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect} from 'react';
 import {RefreshControl, TextInput, View} from 'react-native';
 
@@ -5,6 +6,7 @@ import type {DatePickerProps} from '../../src/shared/device/controls';
 import {createSingleTab} from '../../src/shared/device/createSingleTab';
 import type {Device} from '../../src/shared/device/device';
 import type {DocumentSurfaceProps} from '../../src/shared/device/documents';
+import {PhoneBottomPanel} from '../../src/shared/native/PhoneBottomPanel';
 import {createStandInParts} from './createStandInParts';
 
 /** A field labelled with the picker's title: change its text to a `YYYY-MM-DD` date to pick it. */
@@ -23,6 +25,8 @@ export const createStandInDevice = (overrides: Partial<Device> = {}) => {
     serverUrl: 'http://localhost',
     languages: ['en'],
     tabs: createSingleTab(),
+    Stack: createNativeStackNavigator(),
+    BottomPanel: PhoneBottomPanel,
     DatePicker,
     RefreshControl,
     DropZone: View,

@@ -1,4 +1,5 @@
 import type {Device} from '../../src/shared/device/device';
+import {BrowserBottomPanel} from './BrowserBottomPanel';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {BrowserDocumentSurface} from './BrowserDocumentSurface';
 import {BrowserDropZone} from './BrowserDropZone';
@@ -6,6 +7,7 @@ import {browserFiles} from './browserFiles';
 import {browserOutput} from './browserOutput';
 import {BrowserPageSurface} from './BrowserPageSurface';
 import {BrowserRefreshControl} from './BrowserRefreshControl';
+import {BrowserStack} from './BrowserStack';
 import {browserSecureStore} from './browserStorage';
 import {createBasicDevice} from './createBasicDevice';
 import {createBrowserNotifications} from './createBrowserNotifications';
@@ -20,6 +22,8 @@ export const createBrowserDevice = (): Device => ({
   output: browserOutput,
   notifications: createBrowserNotifications(),
   placeCall: async phone => window.location.assign(`tel:${phone}`),
+  Stack: BrowserStack,
+  BottomPanel: BrowserBottomPanel,
   DatePicker: BrowserDatePicker,
   RefreshControl: BrowserRefreshControl,
   DropZone: BrowserDropZone,

@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -10,8 +10,8 @@ import {selectHasDraft} from '../../features/api/prescriptions/selectDrafts';
 import {type PatientPast, usePatientPast} from '../../features/api/chart/usePatientPast';
 import {useReportDraftViews} from '../../features/api/prescriptions/useReportDraftViews';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
-import {selectQueue} from '../../features/api/queue/selectQueue';
-import {listStartingVisits} from '../../features/api/visits/startingVisits';
+import {selectOwnLine, selectQueue} from '../../features/api/queue/selectQueue';
+import {findStartingVisit, isPrepared} from '../../features/api/visits/startingVisits';
 import {useVisit} from '../../features/api/visits/useVisits';
 import {useShared} from '../../features/cache/sharing';
 import {useFocusOnPatient} from '../../features/live/useFocusOnPatient';
@@ -20,6 +20,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {TabPanes} from '../../shared/ui/screen/TabPanes';
 import {VisitFeeChip} from '../../widgets/bills/VisitFeeChip';
 import {ConsultationPanes} from '../../widgets/consultation/ConsultationPanes';
 import {EntryMovedNotice} from '../../widgets/consultation/EntryMovedNotice';
@@ -29,10 +30,10 @@ import {usePatientFacts} from '../../widgets/patients/usePatientFacts';
 
 type OpenedVisitProps = {patient: Patient; visit: ListedVisit; past: PatientPast};
 
-/** For a moment after a patient is called, their entry does not name the visit yet. */
+/** Until a moment after a patient is called, their entry does not name the visit. */
 const isEntryOf = (visit: ListedVisit, entry: ShownEntry) =>
   entry.visitId === visit.id ||
-  (listStartingVisits().includes(visit) &&
+  (findStartingVisit(visit.id) !== undefined &&
     entry.status === 'waiting' &&
     entry.patientId === visit.patientId &&
     entry.doctorId === visit.doctorId);
@@ -49,8 +50,9 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
     () => ({visitId: visit.id, patientId: patient.id, patientName: patient.name}),
     [visit.id, patient.id, patient.name],
   );
-  // The panes do not show whether it is sent, which changes twice with each autosave.
-  const written = useShared({...visit, isUnsent: false});
+  // The panes show none of these three, which change as the visit is started and saved.
+  const [createdAt] = useState(visit.createdAt);
+  const written = useShared({...visit, createdAt, patientName: patient.name, isUnsent: false});
   useReportDraftViews(visit.id);
 
   return (
@@ -65,16 +67,21 @@ const OpenedVisit = memo(({patient, visit, past}: OpenedVisitProps) => {
       }
       width={isOver ? 'form' : 'full'}>
       {!isOver && <EntryMovedNotice visitId={visit.id} />}
-      {isOver ? (
-        <FinishedVisit visit={visit} history={past.history.known} />
-      ) : (
-        <ConsultationPanes subject={subject} visit={written} patient={patient} past={past} />
-      )}
+      <TabPanes
+        tab={isOver ? 'finished' : 'open'}
+        renderPane={stage =>
+          stage === 'finished' ? (
+            <FinishedVisit visit={visit} history={past.history.known} />
+          ) : (
+            <ConsultationPanes subject={subject} visit={written} patient={patient} past={past} />
+          )
+        }
+      />
     </Screen>
   );
 });
 
-const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route']['params']) => {
+const Consultation = memo(({visitId, patientId}: RouteProps<'Consultation'>['route']['params']) => {
   const {t} = useTranslation('prescribing');
   const doctorId = useMember()?.id;
   const patientSource = usePatient(patientId);
@@ -102,9 +109,22 @@ const Consultation = ({visitId, patientId}: RouteProps<'Consultation'>['route'][
     );
   }
   return <OpenedVisit patient={patient} visit={visit} past={past} />;
-};
+});
 
-// The key gives each visit a fresh tree, so that no state carries over to the next patient.
-export const ConsultationScreen = ({route: {params}}: RouteProps<'Consultation'>) => (
-  <Consultation key={`${params.visitId} ${params.patientId}`} {...params} />
-);
+export const ConsultationScreen = ({route, navigation}: RouteProps<'Consultation'>) => {
+  const {visitId, patientId} = route.params;
+  const isPreloaded = navigation.getState().preloadedRoutes.some(({key}) => key === route.key);
+  const isWaiting = useAppSelector(
+    state =>
+      isPreloaded && selectOwnLine(state)?.waiting.some(entry => entry.patientId === patientId),
+  );
+  // Drawing ahead is deferred, so that it gives way to taps.
+  const isDue = useDeferredValue(true, !isPreloaded);
+
+  // The key gives each visit a fresh tree, so that no state carries over to the next patient.
+  return (
+    (!isPreloaded || (isDue && isWaiting && isPrepared(visitId))) && (
+      <Consultation key={`${visitId} ${patientId}`} visitId={visitId} patientId={patientId} />
+    )
+  );
+};

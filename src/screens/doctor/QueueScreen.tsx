@@ -50,10 +50,6 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   const hasHours = useAppSelector(state => state.session.clinic?.hasHours);
   const {doctor, current, waiting = []} = line ?? {};
   const isKnown = source.data !== undefined || waiting.length > 0;
-  const shownVisitIds = useMemo(
-    () => [line?.current, ...(line?.waiting ?? [])].map(entry => entry?.visitId ?? null),
-    [line],
-  );
 
   const header = (
     <View style={styles.header}>
@@ -82,7 +78,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
         {(isKnown || current) && <CurrentPatientCard current={current} />}
       </HomeHeader>
       {doctor && <AwayNotice doctorId={doctor.id} style={!isWide && styles.gutter} />}
-      <UnfinishedVisits exceptVisitIds={shownVisitIds} />
+      <UnfinishedVisits />
     </View>
   );
 
@@ -128,7 +124,7 @@ const OwnQueue = memo(({source, line}: OwnQueueProps) => {
   );
 });
 
-// Opening a patient moves every row, which is deferred until the consultation has rendered.
+// Calling a patient moves every row. That is deferred, so that it gives way to the consultation.
 export const QueueScreen = () => {
   const source = useQueueSource();
   const line = useAppSelector(selectOwnLine);

@@ -7,6 +7,7 @@ import {useSession} from '../../features/session/useSession';
 import {space} from '../../shared/theme/metrics';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {TabPanes} from '../../shared/ui/screen/TabPanes';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {DayView} from '../../widgets/appointments/DayView';
 import {DisplacedNotice} from '../../widgets/appointments/DisplacedNotice';
@@ -20,7 +21,8 @@ export const FollowUpsScreen = () => {
   const {clinic} = useSession();
   const bookable = clinic?.doctors.filter(({hours}) => hasSittings(hours)) ?? [];
   const [chosen, setChosen] = useState<(typeof VIEWS)[number]>();
-  const view = chosen ?? (bookable.length > 0 ? 'day' : 'upcoming');
+  const mainView = bookable.length > 0 ? 'day' : 'upcoming';
+  const view = chosen ?? mainView;
   const views = VIEWS.filter(each => each !== 'day' || clinic?.hasHours);
 
   return (
@@ -36,7 +38,11 @@ export const FollowUpsScreen = () => {
         />
         <DisplacedNotice />
       </Gutter>
-      {view === 'day' ? <DayView /> : <FollowUpList view={view} />}
+      <TabPanes
+        tab={view}
+        mainTab={mainView}
+        renderPane={each => (each === 'day' ? <DayView /> : <FollowUpList view={each} />)}
+      />
     </Screen>
   );
 };

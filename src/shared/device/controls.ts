@@ -1,3 +1,5 @@
+import type {ParamListBase} from '@react-navigation/native';
+import type {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
@@ -31,3 +33,13 @@ export type DropZoneProps = {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
+
+/** A sheet's panel at the bottom of a narrow window. Only its handle drags. */
+export type BottomPanelProps = {
+  /** Resolves to false if the sheet must stay open. */
+  onSwipeDown: () => Promise<boolean>;
+  children: ReactNode;
+};
+
+/** The navigator of the screens that open over the tabs. */
+export type Stack = ReturnType<typeof createNativeStackNavigator<ParamListBase>>;

@@ -2,7 +2,13 @@ import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 
 import type {Chime} from './chime';
-import type {DatePickerProps, DropZoneProps, RefreshControlProps} from './controls';
+import type {
+  BottomPanelProps,
+  DatePickerProps,
+  DropZoneProps,
+  RefreshControlProps,
+  Stack,
+} from './controls';
 import type {DocumentSurfaceProps, PageSurfaceProps} from './documents';
 import type {OpenEventStream} from './eventStream';
 import type {Files, Output} from './files';
@@ -47,6 +53,8 @@ export type Device = {
   /** For a display too: its screen stays on until the returned function is called. */
   keepAwake?: () => () => void;
   placeCall: (phone: string) => Promise<void>;
+  Stack: Stack;
+  BottomPanel: ComponentType<BottomPanelProps>;
   DatePicker: ComponentType<DatePickerProps>;
   RefreshControl: ComponentType<RefreshControlProps>;
   DropZone: ComponentType<DropZoneProps>;

@@ -1,3 +1,4 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import NetInfo from '@react-native-community/netinfo';
 import {Buffer} from 'buffer';
 import {AppState, Linking} from 'react-native';
@@ -13,6 +14,7 @@ import {createPhoneOutput} from './createPhoneOutput';
 import {createPhoneStorage} from './createPhoneStorage';
 import {createTempFolder} from './createTempFolder';
 import {openPhoneEventStream} from './openPhoneEventStream';
+import {PhoneBottomPanel} from './PhoneBottomPanel';
 import {PhoneDatePicker} from './PhoneDatePicker';
 import {PhoneDocumentSurface} from './PhoneDocumentSurface';
 import {PhoneDropZone} from './PhoneDropZone';
@@ -59,6 +61,8 @@ export const createPhoneDevice = (apiUrl: string): Device => {
     output: createPhoneOutput(serverUrl, tempFolder),
     notifications: createPhoneNotifications(storage),
     placeCall: phone => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
+    Stack: createNativeStackNavigator(),
+    BottomPanel: PhoneBottomPanel,
     DatePicker: PhoneDatePicker,
     RefreshControl: PhoneRefreshControl,
     DropZone: PhoneDropZone,

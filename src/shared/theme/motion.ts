@@ -26,9 +26,13 @@ export const easingStyle = (
     transitionTimingFunction: 'ease-out',
   }) as ViewStyle;
 
-/** A style for an `AnimatedView` that plays once. A browser takes it only from a style sheet. */
-export const keyframesStyle = (keyframes: {from: ViewStyle; to: ViewStyle}) =>
+/** A style for an `AnimatedView` that plays as it mounts. A browser takes it only from a style sheet. */
+export const keyframesStyle = (
+  keyframes: {from: ViewStyle; to: ViewStyle},
+  {durationMs = Number(durationsMs.standard), isEndless = false} = {},
+) =>
   ({
     [Platform.OS === 'web' ? 'animationKeyframes' : 'animationName']: keyframes,
-    animationDuration: `${durationsMs.standard}ms`,
+    animationDuration: `${durationMs}ms`,
+    ...(isEndless && {animationIterationCount: 'infinite', animationTimingFunction: 'linear'}),
   }) as ViewStyle;

@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
-import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Platform, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
-type KeepMountedProps = {isHidden: boolean; children: ReactNode};
+type KeepMountedProps = {isHidden: boolean; style?: StyleProp<ViewStyle>; children: ReactNode};
 
 /** Hides its children without unmounting them, so that showing them again is fast. */
-export const KeepMounted = ({isHidden, children}: KeepMountedProps) => (
-  <View style={isHidden && styles.hidden}>{children}</View>
+export const KeepMounted = ({isHidden, style, children}: KeepMountedProps) => (
+  <View aria-hidden={isHidden} style={isHidden ? styles.hidden : style}>
+    {children}
+  </View>
 );
 
 const styles = StyleSheet.create({

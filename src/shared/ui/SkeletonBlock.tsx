@@ -2,10 +2,15 @@ import {type DimensionValue, StyleSheet, View} from 'react-native';
 
 import {colors} from '../theme/colors';
 import {radii} from '../theme/metrics';
-import {lazyPart} from './lazyPart';
+import {durationsMs, keyframesStyle} from '../theme/motion';
+import {AnimatedView} from './AnimatedView';
+import {GradientFill} from './GradientFill';
 import {useIsSlow} from './useIsSlow';
 
-const Shimmer = lazyPart(() => import('./Shimmer').then(m => m.Shimmer));
+const SWEEP = {
+  from: {transform: [{translateX: '-100%'}]},
+  to: {transform: [{translateX: '100%'}]},
+} as const;
 
 type SkeletonBlockProps = {width?: DimensionValue; height?: number; radius?: number};
 
@@ -19,11 +24,19 @@ export const SkeletonBlock = ({
 
   return (
     <View aria-hidden style={[styles.block, {width, height, borderRadius: radius}]}>
-      {isShimmering && <Shimmer />}
+      {isShimmering && (
+        <AnimatedView style={[StyleSheet.absoluteFill, styles.sweep]}>
+          <GradientFill gradient="shimmer" />
+        </AnimatedView>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  sweep: {
+    ...SWEEP.from,
+    ...keyframesStyle(SWEEP, {durationMs: durationsMs.shimmer, isEndless: true}),
+  },
   block: {overflow: 'hidden', backgroundColor: colors.field},
 });

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -26,7 +26,7 @@ import {DoctorDay} from './DoctorDay';
 const MIN_COLUMN_WIDTH = 340;
 
 /** The appointment diary, a day at a time. */
-export const DayView = () => {
+export const DayView = memo(() => {
   const {t} = useTranslation('appointments');
   const navigation = useAppNavigation();
   const {isWide} = useLayout();
@@ -85,7 +85,7 @@ export const DayView = () => {
       <AppointmentMenu appointment={chosen} onClose={() => setChosen(undefined)} />
     </ScrollView>
   );
-};
+});
 
 const styles = StyleSheet.create({
   content: {gap: space.md, paddingBottom: space.xl},

@@ -133,9 +133,8 @@ const MedicineList = memo(
   },
 );
 
-/** It follows a moment later, so that it never delays adding a medicine or sending. */
-export const CurrentMedicinesCard = memo((latest: CurrentMedicinesCardProps) => {
-  const props = useDeferredValue(latest);
+/** It follows the draft a moment later, so that it never delays adding a medicine. */
+export const CurrentMedicinesCard = memo((props: CurrentMedicinesCardProps) => {
   const {past, continuing} = props;
   const items = useDeferredValue(
     useAppSelector(

@@ -1,4 +1,4 @@
-import {memo, useCallback, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -14,6 +14,7 @@ import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Card} from '../../shared/ui/Card';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
+import {TabPanes} from '../../shared/ui/screen/TabPanes';
 import {useScrollPast} from '../../shared/ui/screen/useScrollPast';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {CurrentMedicinesCard} from '../chart/CurrentMedicinesCard';
@@ -70,21 +71,35 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
     scroll();
   }, [scroll]);
 
-  const history = past.history.known;
-  const chart = {patient, past, check, continuing: useContinueMedicines(subject, dosed, onRepeat)};
-  const header = <PatientHeader {...chart} onShowMedicines={showDraft} />;
-  const medicines = <CurrentMedicinesCard {...chart} />;
-  const underDiagnosis = (
-    <DiagnosisOffers patient={patient} visit={visit} conditions={past.chart.conditions} />
+  const continuing = useContinueMedicines(subject, dosed, onRepeat);
+  // Sending changes the past three times. The draft and its buttons show that first.
+  const chart = useDeferredValue(
+    useMemo(() => ({past, check, continuing}), [past, check, continuing]),
   );
-  const record = {tab: recordTab, patient, consulting: {visit, subject, underDiagnosis, onRepeat}};
+  const header = <PatientHeader {...chart} patient={patient} onShowMedicines={showDraft} />;
+  const medicines = <CurrentMedicinesCard {...chart} patient={patient} />;
+  const {conditions} = past.chart;
+  const consulting = useMemo(() => {
+    const underDiagnosis = (
+      <DiagnosisOffers patient={patient} visit={visit} conditions={conditions} />
+    );
+    return {visit, subject, underDiagnosis, onRepeat};
+  }, [patient, visit, conditions, subject, onRepeat]);
+  const renderRecord = (shown: RecordTab) => (
+    <RecordPane
+      tab={shown}
+      patient={patient}
+      consulting={consulting}
+      header={!hasTwoPanes && header}
+    />
+  );
   const picker = (
     <PrescribePanel
       subject={subject}
       visit={visit}
-      patient={dosed}
-      history={history}
-      findStop={past.findStop}
+      patient={chart.continuing.patient}
+      history={chart.past.history.known}
+      findStop={chart.past.findStop}
     />
   );
   const draft = (
@@ -115,7 +130,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
             />
             <ShortcutsButton />
           </View>
-          <RecordPane {...record} />
+          <TabPanes tab={recordTab} mainTab="history" renderPane={renderRecord} />
         </View>
         <View style={styles.pane}>
           <KeyboardScrollView>{picker}</KeyboardScrollView>
@@ -123,7 +138,7 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
             {/* Pinned below: it grows when a group fills it in, and must move no chip. */}
             <Card style={styles.diagnosis}>
               <DiagnosisField visit={visit} subject={subject} />
-              {underDiagnosis}
+              {consulting.underDiagnosis}
             </Card>
           </AfterPaint>
         </View>
@@ -141,6 +156,18 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
       </View>
     );
   }
+  const prescribing = (
+    <KeyboardScrollView ref={draftScroll.ref}>
+      <View onLayout={draftScroll.onLayout} style={styles.stack}>
+        {header}
+        {picker}
+      </View>
+      <AfterPaint>
+        {draft}
+        {medicines}
+      </AfterPaint>
+    </KeyboardScrollView>
+  );
   return (
     <>
       <Gutter style={styles.tabs}>
@@ -150,20 +177,11 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
           onChange={setTab}
         />
       </Gutter>
-      {tab === 'prescribe' ? (
-        <KeyboardScrollView ref={draftScroll.ref}>
-          <View onLayout={draftScroll.onLayout} style={styles.stack}>
-            {header}
-            {picker}
-          </View>
-          <AfterPaint>
-            {draft}
-            {medicines}
-          </AfterPaint>
-        </KeyboardScrollView>
-      ) : (
-        <RecordPane {...record} header={header} />
-      )}
+      <TabPanes
+        tab={tab}
+        mainTab="prescribe"
+        renderPane={shown => (shown === 'prescribe' ? prescribing : renderRecord(shown))}
+      />
       <AfterPaint>{actions}</AfterPaint>
     </>
   );

@@ -14,7 +14,6 @@ import {
 import {queueTypedText} from '../../features/api/visits/typedText';
 import {visitPlans} from '../../features/api/visits/visitPlan';
 import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWrites';
-import {enqueue} from '../../features/outbox/outboxActions';
 import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
@@ -77,9 +76,8 @@ export const FinishButtons = memo((props: FinishButtonsProps) => {
   };
 
   const finish = async () => {
-    await dispatch(queueTypedText(subject));
-    await dispatch(enqueue(finishVisit(subject)));
     dispatch(emptiedDrafts.remove(subject.visitId));
+    await dispatch(queueTypedText(subject, finishVisit(subject)));
     await offerDueFollowUps();
   };
 

@@ -8,6 +8,7 @@ import {finishVisit} from '../../features/api/visits/visitWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector, useIsOffline} from '../../features/redux/hooks';
 import {space} from '../../shared/theme/metrics';
+import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {IconDisc} from '../../shared/ui/IconDisc';
@@ -70,8 +71,10 @@ export const FinishedVisit = ({visit, history}: FinishedVisitProps) => {
           patientName={visit.patientName}
         />
       </Card>
-      <FinalisedInVisit visitId={visit.id} history={history} />
-      <VisitCard visit={visit} />
+      <AfterPaint>
+        <FinalisedInVisit visitId={visit.id} history={history} />
+        <VisitCard visit={visit} />
+      </AfterPaint>
     </KeyboardScrollView>
   );
 };

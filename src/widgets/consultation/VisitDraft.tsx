@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import type {PatientPast} from '../../features/api/chart/usePatientPast';
@@ -22,7 +22,7 @@ type VisitDraftProps = VisitFieldProps & {
 };
 
 /** What the patient will leave with: first what is still drafted, then what has been sent. */
-export const VisitDraft = ({patient, check, past, ...field}: VisitDraftProps) => {
+export const VisitDraft = memo(({patient, check, past, ...field}: VisitDraftProps) => {
   const {hasTwoPanes} = useLayout();
   const {visit, subject} = field;
   const history = past.history.known;
@@ -46,4 +46,4 @@ export const VisitDraft = ({patient, check, past, ...field}: VisitDraftProps) =>
       )}
     </>
   );
-};
+});

@@ -1,8 +1,8 @@
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
-import {NavigationContext} from '@react-navigation/native';
 
 import {type FormId, type KeptForm, keptForms, toFormKey} from '../../features/drafts/keptForms';
 import {useAppSelector} from '../../features/redux/hooks';
+import {ScreenShownContext, whenShown} from '../../shared/ui/screen/useIsScreenShown';
 
 /**
  * Calls `open` when a kept form whose ID starts with `id` is wanted: after a lock or a restart, or
@@ -10,7 +10,7 @@ import {useAppSelector} from '../../features/redux/hooks';
  */
 export const useReopen = <OpenedWith>(id: FormId, open: (openedWith: OpenedWith) => void) => {
   const prefix = toFormKey(id);
-  const navigation = useContext(NavigationContext);
+  const isShown = useContext(ScreenShownContext);
   const wanted = useAppSelector(state => {
     const {wantedKey} = state.forms;
     return wantedKey?.startsWith(prefix) ? keptForms.select(state, wantedKey) : undefined;
@@ -18,13 +18,7 @@ export const useReopen = <OpenedWith>(id: FormId, open: (openedWith: OpenedWith)
   const handleWanted = useEffectEvent(({openedWith}: KeptForm) => open(openedWith as OpenedWith));
 
   // Listens only while a form is wanted, so that no opener re-renders on each navigation.
-  useEffect(() => {
-    if (wanted && navigation?.isFocused()) {
-      handleWanted(wanted);
-    } else if (wanted) {
-      return navigation?.addListener('focus', () => handleWanted(wanted));
-    }
-  }, [wanted, navigation]);
+  useEffect(() => wanted && whenShown(isShown, () => handleWanted(wanted)), [wanted, isShown]);
 };
 
 /** Whether a form's sheet is open, as `useState(false)` would hold it, but reopened when wanted. */

@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 
 import {countHiddenForms} from '../../features/drafts/keptForms';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
+import type {RouteName} from '../../features/navigation/routes';
 import {selectListedWrites} from '../../features/outbox/outboxSlice';
 import {needsAttention} from '../../features/outbox/write';
 import {healthChanged, selectIsOffline} from '../../features/redux/healthSlice';
@@ -26,7 +27,11 @@ const countDelayed = (state: RootState) =>
 
 const subscribeToRoute = (onChange: () => void) => rootNavigation.addListener('state', onChange);
 
-const getRouteName = () => rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name;
+const useIsOn = (name: RouteName) =>
+  useSyncExternalStore(
+    subscribeToRoute,
+    () => rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name === name,
+  );
 
 const TO_OUTBOX = {
   name: 'outbox',
@@ -41,7 +46,8 @@ export const useStatusStrips = () => {
   const attentionCount = useAppSelector(countNeedingAttention);
   const delayedCount = useAppSelector(countDelayed);
   const formCount = useAppSelector(countHiddenForms);
-  const routeName = useSyncExternalStore(subscribeToRoute, getRouteName);
+  const isOnForms = useIsOn('UnfinishedForms');
+  const isOnOutbox = useIsOn('Outbox');
   const detail = useIsStorageEvictable() ? t('storage.evictable') : undefined;
   const strips: (StatusStripProps & {name: string})[] = [];
 
@@ -55,7 +61,7 @@ export const useStatusStrips = () => {
       onPress: () => dispatch(healthChanged({storageFault: null})),
     });
   }
-  if (formCount > 0 && routeName !== 'UnfinishedForms') {
+  if (formCount > 0 && !isOnForms) {
     strips.push({
       name: 'forms',
       text: t('strip.forms', {count: formCount}),
@@ -65,7 +71,7 @@ export const useStatusStrips = () => {
       onPress: () => rootNavigation.navigate('UnfinishedForms'),
     });
   }
-  if (routeName === 'Outbox') {
+  if (isOnOutbox) {
     return strips;
   }
   if (attentionCount > 0) {

@@ -14,6 +14,7 @@ import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Announcer} from '../../shared/ui/Announcer';
 import {Card} from '../../shared/ui/Card';
 import {SearchField} from '../../shared/ui/fields/SearchField';
+import {useFocusWhenShown} from '../../shared/ui/fields/useFocusWhenShown';
 import {Notice} from '../../shared/ui/Notice';
 import {KeepMounted} from '../../shared/ui/KeepMounted';
 import {shortcutProps} from '../../shared/ui/shortcuts';
@@ -41,7 +42,7 @@ type MedicineSearchProps = {
 
 export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSearchProps) => {
   const {t} = useTranslation(['prescribing', 'common']);
-  const {hasTwoPanes} = useLayout();
+  const field = useFocusWhenShown(useLayout().hasTwoPanes);
   const [{line, movedTo, limit}, setSearch] = useState(UNTOUCHED);
   const [isAdding, setIsAdding] = useState(false);
   useReopen<{initialName: string}>(['medicine', undefined], ({initialName}) => {
@@ -140,11 +141,11 @@ export const MedicineSearch = ({patient, propose, onTake, children}: MedicineSea
   return (
     <Card style={styles.card}>
       <SearchField
+        ref={field}
         {...shortcutProps('medicine')}
         label={t('search.label')}
         value={line}
         maxLength={200}
-        autoFocus={hasTwoPanes}
         submitBehavior="submit"
         onChangeText={handleType}
         onKeyPress={handleKeyPress}

@@ -1,10 +1,12 @@
 import {useCallback, useRef} from 'react';
+import {StackActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {changeEntry, checkIn} from '../../features/api/queue/queueWrites';
 import {selectOwnLine} from '../../features/api/queue/selectQueue';
-import {showWhileSaving} from '../../features/api/visits/startingVisits';
+import {showWhileSaving, takePreparedId} from '../../features/api/visits/startingVisits';
 import {newVisitWrite} from '../../features/api/visits/useStartVisit';
 import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWrites';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
@@ -14,7 +16,7 @@ import {useAppStore} from '../../features/redux/hooks';
 import type {AppThunk} from '../../features/redux/storeTypes';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
-import {readRecord} from './readAhead';
+import {readRecord} from './readRecord';
 
 // An unsent check-in may find the patient already queued under another ID, so it opens by patient.
 const openingWrite = (
@@ -26,8 +28,16 @@ const openingWrite = (
     : changeEntry({id, name: patient.name, change: {status: 'in_consultation', visitId}});
 
 const showConsultation = ({visitId, patientId}: Pick<ShownEntry, 'visitId' | 'patientId'>) => {
-  if (visitId) {
-    rootNavigation.navigate('Consultation', {visitId, patientId});
+  if (!visitId) {
+    return;
+  }
+  const current = rootNavigation.getCurrentRoute();
+  const params = {visitId, patientId};
+  // From one consultation to another, only a replace uses the screen that was preloaded.
+  if (current?.name === 'Consultation' && !shallowEqual(current.params, params)) {
+    rootNavigation.dispatch(StackActions.replace('Consultation', params));
+  } else {
+    rootNavigation.navigate('Consultation', params);
   }
 };
 
@@ -51,7 +61,7 @@ const callPatient =
       showConsultation(entry);
       return;
     }
-    const start = newVisitWrite(getState(), patientId, patient.name);
+    const start = newVisitWrite(getState(), patientId, patient.name, takePreparedId(patientId));
     const visit = start.input;
     const saving = showWhileSaving(visit, save(start, openingWrite(entry, visit.id)));
     showConsultation({visitId: visit.id, patientId});

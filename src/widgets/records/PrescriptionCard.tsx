@@ -29,10 +29,20 @@ type PrescriptionCardProps = {
   onRepeat?: (items: PrescriptionItem[]) => void;
 };
 
+const OpenButton = ({id, label}: {id: string; label: string}) => {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon={ChevronRight}
+      label={label}
+      onPress={() => navigation.navigate('Prescription', {prescriptionId: id})}
+    />
+  );
+};
+
 /** A finalised prescription in a list. It opens the Prescription screen once the server has it. */
 export const PrescriptionCard = memo(({prescription, visit, onRepeat}: PrescriptionCardProps) => {
   const {t} = useTranslation('records');
-  const navigation = useAppNavigation();
   const {id, signed, items, isStuck, status, visitId, patientId} = prescription;
   const date = useFormats().day(dateOfPrescription(prescription), useToday());
 
@@ -63,13 +73,7 @@ export const PrescriptionCard = memo(({prescription, visit, onRepeat}: Prescript
             />
           )}
           {status !== 'cancelled' && <VisitSheetButton visitId={visitId} patientId={patientId} />}
-          {signed && (
-            <IconButton
-              icon={ChevronRight}
-              label={t('prescription.open', {date})}
-              onPress={() => navigation.navigate('Prescription', {prescriptionId: id})}
-            />
-          )}
+          {signed && <OpenButton id={id} label={t('prescription.open', {date})} />}
         </View>
       </View>
     </GroupedCard>

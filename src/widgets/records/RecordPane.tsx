@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
@@ -23,7 +23,7 @@ type RecordPaneProps = {
   };
 };
 
-export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) => {
+export const RecordPane = memo(({tab, patient, header, consulting}: RecordPaneProps) => {
   if (tab === 'history') {
     return (
       <HistoryList
@@ -49,4 +49,4 @@ export const RecordPane = ({tab, patient, header, consulting}: RecordPaneProps) 
       }
     />
   );
-};
+});

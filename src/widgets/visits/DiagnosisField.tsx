@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -21,7 +21,7 @@ const OFFERS_SHOWN = 6;
 const OFFERS_SHOWN_WIDE = 4;
 
 /** Each tap on a usual diagnosis adds it to the others, or takes it off again. */
-export const DiagnosisField = (field: VisitFieldProps) => {
+export const DiagnosisField = memo((field: VisitFieldProps) => {
   const {t} = useTranslation('records');
   const dispatch = useAppDispatch();
   const text = useTypedField(field, 'diagnosis');
@@ -58,6 +58,6 @@ export const DiagnosisField = (field: VisitFieldProps) => {
       {!!text && <PrintDiagnosisBox {...field} />}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({offers: {marginBottom: space.sm}});

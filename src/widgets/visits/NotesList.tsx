@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useReportViews} from '../../features/api/audit/useReportViews';
 import {usePatientVisits} from '../../features/api/visits/useVisits';
-import {useLayout} from '../../shared/theme/useLayout';
 import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {VitalsCard} from '../vitals/VitalsCard';
@@ -22,8 +21,8 @@ export const NotesList = ({patient, openVisitId, header}: NotesListProps) => {
   const {t} = useTranslation('records');
   const visits = usePatientVisits(patient.id);
   useReportViews('visit', patient.id, visits.stored);
-  // On a phone, the patient's header and the open visit's fields fill the screen.
-  const isBelowFold = !useLayout().isWide && !!openVisitId;
+  // The open visit's fields come first, and with the patient's header they fill the window.
+  const isBelowFold = !!openVisitId;
 
   return (
     <DataList
@@ -31,7 +30,11 @@ export const NotesList = ({patient, openVisitId, header}: NotesListProps) => {
       layout="cards"
       firstCount={isBelowFold ? 1 : undefined}
       keyOf={visit => visit.id}
-      renderRow={visit => <VisitCard visit={visit} />}
+      renderRow={(visit, index) => (
+        <AfterPaint isAtOnce={!isBelowFold || index > 0}>
+          <VisitCard visit={visit} />
+        </AfterPaint>
+      )}
       header={
         <>
           {header}

@@ -1,23 +1,25 @@
-import {useDeferredValue} from 'react';
+import {memo} from 'react';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
 import {emptiedDrafts, selectDrafts} from '../../features/api/prescriptions/selectDrafts';
+import {selectOwnLine} from '../../features/api/queue/selectQueue';
 import {useOpenVisits, useVisit} from '../../features/api/visits/useVisits';
 import {visitPlans} from '../../features/api/visits/visitPlan';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
+import type {RootState} from '../../features/redux/storeTypes';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
 
-type UnfinishedVisitsProps = {
-  /** Visits that the queue already shows. */
-  exceptVisitIds: readonly (string | null)[];
+const selectQueuedVisitIds = (state: RootState) => {
+  const {current, waiting = []} = selectOwnLine(state) ?? {};
+  return [current, ...waiting].flatMap(entry => entry?.visitId ?? []);
 };
 
 type UnfinishedRowProps = {visitId: string; patientId: string; detail: string; isRefused?: boolean};
@@ -43,10 +45,11 @@ const UnfinishedRow = ({visitId, patientId, detail, isRefused}: UnfinishedRowPro
   );
 };
 
-/** The doctor's open visits and unsent drafts. A draft that was refused is always listed. */
-export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
+/** The doctor's open visits and unsent drafts that the queue does not show. A refused draft is always listed. */
+export const UnfinishedVisits = memo(() => {
   const {t} = useTranslation(['prescribing', 'queue']);
   useOwnDraftsQuerySubscription();
+  const exceptVisitIds = useAppSelector(selectQueuedVisitIds, shallowEqual);
   // Filtered in the selector, so that editing the open draft does not re-render this behind it.
   const drafts = useAppSelector(
     state =>
@@ -56,10 +59,7 @@ export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
       ),
     shallowEqual,
   );
-  // Deferred like the queue, or a visit that it is about to show would flash here.
-  const openVisits = useDeferredValue(useOpenVisits()).filter(
-    ({id}) => !exceptVisitIds.includes(id),
-  );
+  const openVisits = useOpenVisits().filter(({id}) => !exceptVisitIds.includes(id));
   const emptied = Object.values(useAppSelector(emptiedDrafts.selectAll)).filter(
     ({visitId}) => !exceptVisitIds.includes(visitId),
   );
@@ -92,4 +92,4 @@ export const UnfinishedVisits = ({exceptVisitIds}: UnfinishedVisitsProps) => {
       </GroupedCard>
     )
   );
-};
+});

@@ -1,9 +1,9 @@
-import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useRef} from 'react';
 
 import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import type {SavedView} from '../../../../contract/schemas/audit';
 import type {ReadSubject} from '../../../../contract/schemas/auditActions';
+import {ScreenShownContext, whenShown} from '../../../shared/ui/screen/useIsScreenShown';
 import {joinOpening} from '../../cache/openings';
 import type {TagType} from '../../cache/tags';
 import {serverNow} from '../../clock/serverTime';
@@ -54,18 +54,14 @@ export const useReportViews = (
   stored?: readonly {id: string}[],
 ) => {
   const dispatch = useAppDispatch();
-  const navigation = useContext(NavigationContext);
+  const isShown = useContext(ScreenShownContext);
   const logged = useRef(new Set<string>());
 
   useEffect(() => {
-    const {loggedIds, leave} = joinOpening(
-      TAGS[subject],
-      key,
-      () => navigation?.isFocused() ?? true,
-    );
+    const {loggedIds, leave} = joinOpening(TAGS[subject], key, isShown.get);
     logged.current = loggedIds;
     return leave;
-  }, [subject, key, navigation]);
+  }, [subject, key, isShown]);
 
   useEffect(() => {
     const report = () => {
@@ -73,10 +69,6 @@ export const useReportViews = (
       ids.forEach(id => logged.current.add(id));
       void dispatch(reportViews(subject, ids));
     };
-    if (navigation?.isFocused() === false) {
-      return navigation.addListener('focus', report);
-    }
-    report();
-    return undefined;
-  }, [dispatch, subject, key, navigation, stored]);
+    return whenShown(isShown, report);
+  }, [dispatch, subject, key, isShown, stored]);
 };

@@ -1,6 +1,7 @@
 import type {Visit} from '../../../../contract/schemas/visits';
 import {defineDraft} from '../../drafts/defineDraft';
 import {enqueue} from '../../outbox/outboxActions';
+import type {NewWrite} from '../../outbox/write';
 import type {AppThunk, RootState} from '../../redux/storeTypes';
 import {withText} from './visitText';
 import {saveVisitText, type VisitSubject, type VisitText} from './visitWrites';
@@ -34,9 +35,9 @@ export const selectIsTextWaiting = (state: RootState, visitId: string) =>
     .some(({input, status}) => input.visitId === visitId && status !== 'sent');
 
 const queueText =
-  (subject: VisitSubject, text: VisitText): AppThunk<Promise<void>> =>
+  (subject: VisitSubject, text: VisitText, later: NewWrite[]): AppThunk<Promise<void>> =>
   async dispatch => {
-    await dispatch(enqueue(saveVisitText({...subject, text})));
+    await dispatch(enqueue(saveVisitText({...subject, text}), ...later));
     // Whatever was typed meanwhile carries on from the text that has just been queued.
     const rebase = (typed: VisitText) => ({
       ...typed,
@@ -52,15 +53,18 @@ const queueText =
 /** Several fields save the same text, and it must be queued once. */
 const queueing = new WeakMap<VisitText, Promise<void>>();
 
+/** A write that must follow the text is saved in the same step. */
 export const queueTypedText =
-  (subject: VisitSubject): AppThunk<Promise<void>> =>
+  (subject: VisitSubject, next?: NewWrite): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const text = typedText.select(getState(), subject.visitId);
-    if (text) {
-      const queued =
-        queueing.get(text) ??
-        dispatch(queueText(subject, text)).finally(() => queueing.delete(text));
+    if (text && !queueing.has(text)) {
+      const queued = dispatch(queueText(subject, text, next ? [next] : [])).finally(() =>
+        queueing.delete(text),
+      );
       queueing.set(text, queued);
-      await queued;
+      return queued;
     }
+    await (text && queueing.get(text));
+    await (next && dispatch(enqueue(next)));
   };

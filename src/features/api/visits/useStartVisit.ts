@@ -8,10 +8,15 @@ import {UNWRITTEN} from './visitText';
 import {startVisit} from './visitWrites';
 
 /** The write that starts a visit of the signed-in doctor's, now. */
-export const newVisitWrite = (state: RootState, patientId: string, patientName: string) => {
+export const newVisitWrite = (
+  state: RootState,
+  patientId: string,
+  patientName: string,
+  id = newId(),
+) => {
   const {member} = state.session;
   return startVisit({
-    id: newId(),
+    id,
     clinicId: member?.clinicId ?? '',
     patientId,
     patientName,
@@ -22,6 +27,8 @@ export const newVisitWrite = (state: RootState, patientId: string, patientName: 
     status: 'open',
     createdAt: new Date(serverNow(state)).toISOString(),
     finishedAt: null,
+    amendedAt: null,
+    hasLetters: false,
   });
 };
 

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {usePendingRows} from '../../outbox/usePending';
 import {pickShown, pickShownPages, usePagedSource} from '../../cache/useSource';
 import {useIsUnregistered} from '../patients/useIsUnregistered';
-import {listStartingVisits} from './startingVisits';
+import {findStartingVisit} from './startingVisits';
 import {useOpenVisitsQuery, usePatientVisitsInfiniteQuery, visitsApi} from './visitsApi';
 
 export const usePatientVisits = (patientId: string) => {
@@ -35,8 +35,8 @@ export const useOpenVisits = () => {
 /** A visit is found only under its own patient. */
 export const useVisit = (visitId: string, patientId: string) => {
   const {known, ...source} = usePatientVisits(patientId);
-  const open = [...useOpenVisits(), ...listStartingVisits()].filter(
-    visit => visit.patientId === patientId,
+  const open = [...useOpenVisits(), findStartingVisit(visitId)].filter(
+    visit => visit?.patientId === patientId,
   );
-  return {...source, data: [...known, ...open].find(visit => visit.id === visitId)};
+  return {...source, data: [...known, ...open].find(visit => visit?.id === visitId)};
 };

@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../../theme/colors';
-import {radii, space} from '../../theme/metrics';
+import {radii, sizes, space} from '../../theme/metrics';
+import {offscreenStyle} from '../../theme/offscreenStyle';
 import {CaptionStrip} from '../CaptionStrip';
 import {Divider} from '../Divider';
 
@@ -25,7 +26,7 @@ export const CardSegment = ({isFirst, isLast, caption, children}: CardSegmentPro
 
 const styles = StyleSheet.create({
   caption: {paddingBottom: radii.card, marginBottom: -radii.card, backgroundColor: colors.field},
-  slice: {backgroundColor: colors.surface},
+  slice: {backgroundColor: colors.surface, ...offscreenStyle(sizes.listRow)},
   first: {overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
   last: {
     overflow: 'hidden',

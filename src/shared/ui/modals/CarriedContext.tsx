@@ -5,6 +5,8 @@ import {
   NavigationRouteContext,
 } from '@react-navigation/native';
 
+import {ScreenShownContext} from '../screen/useIsScreenShown';
+
 const WrapContext = createContext((content: ReactNode) => content);
 
 type CarriedContextProps<Value> = {context: Context<Value>; value: Value; children: ReactNode};
@@ -33,13 +35,16 @@ export const useWithCarriedContexts = (content: ReactNode) => {
   const container = useContext(NavigationContainerRefContext);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const isShown = useContext(ScreenShownContext);
   const wrap = useContext(WrapContext);
 
   return (
     <NavigationContainerRefContext value={container}>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <WrapContext value={wrap}>{wrap(content)}</WrapContext>
+          <ScreenShownContext value={isShown}>
+            <WrapContext value={wrap}>{wrap(content)}</WrapContext>
+          </ScreenShownContext>
         </NavigationRouteContext>
       </NavigationContext>
     </NavigationContainerRefContext>

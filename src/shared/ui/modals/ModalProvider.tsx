@@ -1,4 +1,4 @@
-import {memo, type ReactNode, useState, useSyncExternalStore} from 'react';
+import {memo, type ReactNode, useLayoutEffect, useState, useSyncExternalStore} from 'react';
 import {Modal, Platform, StyleSheet, View} from 'react-native';
 
 import {ConfirmHost} from './ConfirmProvider';
@@ -8,7 +8,11 @@ import {dismissKeyboardOr, LayerView} from './LayerView';
 const ModalHost = memo(({stack, toasts}: {stack: LayerStack; toasts: ReactNode}) => {
   const layers = useSyncExternalStore(stack.subscribe, stack.get);
   const top = layers.at(-1);
-  if (!top) {
+  // A form renders again as soon as it has mounted. One render later, its sheet is drawn only once.
+  const [isDue, setIsDue] = useState(false);
+  const hasLayer = top !== undefined;
+  useLayoutEffect(() => setIsDue(hasLayer), [hasLayer]);
+  if (!top || !isDue) {
     return toasts;
   }
   const content = (

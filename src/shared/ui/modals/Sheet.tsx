@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {useDevice} from '../../device/useDevice';
 import {FIXED_PART_SCALE} from '../../theme/largeText';
 import {sizes, space, widths} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
@@ -11,7 +12,6 @@ import {ScrollContent} from '../screen/ScrollContent';
 import {useFieldInView} from '../screen/useFieldInView';
 import {useIsScreenShown} from '../screen/useIsScreenShown';
 import {Text} from '../Text';
-import {BottomPanel} from './BottomPanel';
 import {CentredPanel} from './CentredPanel';
 import type {Question} from './Dialog';
 import {ModalLayer} from './ModalLayer';
@@ -51,6 +51,7 @@ const OpenSheet = ({
 }: SheetProps) => {
   const {t} = useTranslation();
   const {isWide} = useLayout();
+  const {BottomPanel} = useDevice();
   const confirm = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const scroller = useRef<ScrollView>(null);

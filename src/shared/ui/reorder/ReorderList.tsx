@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, shadows} from '../../theme/colors';
 import {radii} from '../../theme/metrics';
 import {easingStyle} from '../../theme/motion';
+import {offscreenStyle} from '../../theme/offscreenStyle';
 import {AnimatedView} from '../AnimatedView';
 import {DragContext} from './DragHandle';
 import {type DragOptions, useRowDrag} from './useRowDrag';
@@ -18,7 +19,7 @@ type ReorderListProps<Item> = DragOptions & {
   renderDepth: number;
 };
 
-type SlotProps<Item> = Pick<ReorderListProps<Item>, 'renderRow'> & {
+type SlotProps<Item> = Pick<ReorderListProps<Item>, 'renderRow' | 'rowHeight'> & {
   item: Item;
   index: number;
   shift?: number;
@@ -32,12 +33,14 @@ const UnmemoisedSlot = <Item extends {id: string}>({
   shift,
   motion,
   renderRow,
+  rowHeight,
   onMeasure,
 }: SlotProps<Item>) => {
   return (
     <AnimatedView
       onLayout={({nativeEvent}) => onMeasure(item.id, nativeEvent.layout.height)}
       style={[
+        offscreenStyle(rowHeight),
         shift !== undefined && {transform: [{translateY: shift}]},
         motion === 'displaced' && styles.easing,
         motion === 'dragged' && styles.dragged,
@@ -84,6 +87,7 @@ export const ReorderList = <Item extends {id: string}>({
             shift={shiftOf(index)}
             motion={draggedId ? (item.id === draggedId ? 'dragged' : 'displaced') : undefined}
             renderRow={renderRow}
+            rowHeight={rowHeight}
             onMeasure={handleMeasure}
           />
         ))}

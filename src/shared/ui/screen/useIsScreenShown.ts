@@ -1,17 +1,27 @@
-import {useCallback, useContext, useSyncExternalStore} from 'react';
-import {NavigationContext} from '@react-navigation/native';
+import {createContext, useContext, useSyncExternalStore} from 'react';
+
+import {createSignal, type Signal} from '../../device/subscriptions';
+
+/** Whether the screen is in front. Unlike its `navigation`, it is the same object once preloaded and shown. */
+export const ScreenShownContext = createContext<Signal<boolean>>(createSignal(true));
 
 /** Like `useIsFocused`, but it also works outside any screen, where it is true. */
 export const useIsScreenShown = () => {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = (['focus', 'blur'] as const).map(type =>
-        navigation?.addListener(type, onChange),
-      );
-      return () => stops.forEach(stop => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const {subscribe, get} = useContext(ScreenShownContext);
+  return useSyncExternalStore(subscribe, get);
+};
+
+/** Calls `task` now, or else when the screen is next shown. Returns a function that cancels. */
+export const whenShown = (isShown: Signal<boolean>, task: () => void) => {
+  if (isShown.get()) {
+    task();
+    return undefined;
+  }
+  const stop = isShown.subscribe(isNowShown => {
+    if (isNowShown) {
+      stop();
+      task();
+    }
+  });
+  return stop;
 };

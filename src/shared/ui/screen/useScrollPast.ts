@@ -1,29 +1,26 @@
-import {useCallback, useRef} from 'react';
-import type {LayoutChangeEvent} from 'react-native';
+import {useMemo, useRef} from 'react';
+import {AccessibilityInfo, type LayoutChangeEvent} from 'react-native';
 import type {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
-import {useReducedMotion} from 'react-native-reanimated';
 
-/** Scrolls a `KeyboardScrollView` past its first child, which takes `onLayout`, once it is mounted. */
+/** Scrolls a `KeyboardScrollView` past its first child, which takes `onLayout`. */
 export const useScrollPast = () => {
-  const isMotionReduced = useReducedMotion();
   const ref = useRef<KeyboardAwareScrollView>(null);
   const height = useRef(0);
-  const isWaiting = useRef(false);
 
-  const scroll = useCallback(() => {
-    isWaiting.current = !ref.current;
-    ref.current?.scrollToPosition(0, height.current, !isMotionReduced);
-  }, [isMotionReduced]);
-  const scrollToTop = useCallback(
-    () => ref.current?.scrollToPosition(0, 0, !isMotionReduced),
-    [isMotionReduced],
-  );
-  const onLayout = ({nativeEvent}: LayoutChangeEvent) => {
-    height.current = nativeEvent.layout.height;
-    if (isWaiting.current) {
-      scroll();
-    }
-  };
-
-  return {ref, onLayout, scroll, scrollToTop};
+  return useMemo(() => {
+    // In the next frame, since the same tap may be what shows the view.
+    const scrollTo = async (y: number) => {
+      const isReduced = await AccessibilityInfo.isReduceMotionEnabled();
+      requestAnimationFrame(() => ref.current?.scrollToPosition(0, y, !isReduced));
+    };
+    return {
+      ref,
+      onLayout: ({nativeEvent}: LayoutChangeEvent) => {
+        // Hidden, it measures nothing.
+        height.current = nativeEvent.layout.height || height.current;
+      },
+      scroll: () => scrollTo(height.current),
+      scrollToTop: () => scrollTo(0),
+    };
+  }, []);
 };

@@ -18,15 +18,7 @@ const RECORD_READS: Read<{patientId: string}, unknown>[] = [
   reportsApi.endpoints.reports,
 ];
 
-/** Keeps a patient's record in the cache until the result is called. */
-export const holdRecord =
-  (patientId: string): AppThunk<() => void> =>
-  dispatch => {
-    const readings = RECORD_READS.map(read => dispatch(read.initiate({patientId})));
-    return () => readings.forEach(reading => reading.unsubscribe());
-  };
-
-/** For someone called out of turn. It waits only for the saved copies that are in memory. */
+/** Loads a patient's record. It waits only for the saved copies that are in memory. */
 export const readRecord =
   (patientId: string): AppThunk<Promise<unknown>> =>
   dispatch => {
