@@ -59,7 +59,7 @@ const ShownLayer = ({label, onDismiss, children}: ModalLayerProps) => {
  * Dims the app and holds the focus. Escape, Android's back and the backdrop all dismiss it. It hides
  * with its screen, or it would stand over the next one, which may be another patient's.
  *
- * `ModalProvider` mounts the children one render later, before any paint. An effect that needs one
+ * `ModalProvider` mounts the children in a later render, before any paint. An effect that needs one
  * of their refs must therefore be in a child.
  */
 export const ModalLayer = (props: ModalLayerProps) =>
