@@ -101,7 +101,11 @@ const medicineHistorySchema = z.object({
   summary: z
     .object({
       until: instantField,
-      medicines: z.array(currentMedicineSchema.omit({refillOverdueDays: true})),
+      medicines: z.array(
+        currentMedicineSchema
+          .omit({refillOverdueDays: true})
+          .extend({takenWith: z.array(idField).optional()}),
+      ),
       confirmations: z.array(confirmedWarning.extend({doctorId: idField, lastDay: dateField})),
     })
     .nullable(),
@@ -116,7 +120,11 @@ const medicineHistorySchema = z.object({
         items: true,
         notSupplied: true,
       })
-      .extend({date: dateField, at: instantField, confirmedWarnings: z.array(confirmedWarning)}),
+      .extend({
+        date: dateField,
+        at: instantField,
+        confirmedWarnings: z.array(warningSchema.omit({kind: true, message: true})),
+      }),
   ),
   fromElsewhere: z.array(medicineFromElsewhereSchema),
   stops: z.array(medicineStopSchema),

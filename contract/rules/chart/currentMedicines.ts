@@ -1,13 +1,14 @@
 import type {SafetyKnowledge} from '../../schemas/safetyKnowledge';
 import {daysBetween, shiftDate} from '../calendar';
 import {oncePer} from '../medicines/oncePer';
-import {isSameTreatment, standsInFor} from '../safety/checkDuplicates';
+import {isSameProduct, isSameTreatment, standsInFor} from '../safety/checkDuplicates';
 import type {FindMedicine} from '../safety/contents';
 import {readExposure, type CheckedItem, type Exposure} from '../safety/exposure';
 import {withFields} from '../withFields';
 import {isLongTermExposure} from './isLongTerm';
 import {
   type Course,
+  isKeptToo,
   type MedicineHistory,
   sinceSummary,
   type TakenMedicine,
@@ -26,6 +27,7 @@ type Change<Item> = {
   stoppedId?: string;
   /** Handed over though cancelled. It lasts only its days, and ends no other medicine. */
   isUnintended?: boolean;
+  confirmedWarnings?: MedicineHistory['prescriptions'][number]['confirmedWarnings'];
 };
 type Entry<Item> = {medicine: TakenMedicine<Item>; exposure: Exposure};
 
@@ -60,20 +62,23 @@ const listChanges = <Item extends CheckedItem>({
         },
       ],
     })),
-    ...prescriptions.map(({id, doctorId, status, date, at, items, notSupplied = []}) => ({
-      order: orderOf(at, 1, id),
-      isUnintended: status === 'cancelled',
-      started: items.map(item =>
-        withFields(item, {
-          prescriptionId: id,
-          doctorId,
-          startDate: date,
-          endDate: shiftDate(date, item.days - 1),
-          isNotSupplied: notSupplied.includes(item.medicineId),
-          ...((status === 'cancelled' || item.isGivenHere) && {isLongTerm: false}),
-        }),
-      ),
-    })),
+    ...prescriptions.map(
+      ({id, doctorId, status, date, at, items, notSupplied = [], confirmedWarnings}) => ({
+        order: orderOf(at, 1, id),
+        isUnintended: status === 'cancelled',
+        confirmedWarnings,
+        started: items.map(item =>
+          withFields(item, {
+            prescriptionId: id,
+            doctorId,
+            startDate: date,
+            endDate: shiftDate(date, item.days - 1),
+            isNotSupplied: notSupplied.includes(item.medicineId),
+            ...((status === 'cancelled' || item.isGivenHere) && {isLongTerm: false}),
+          }),
+        ),
+      }),
+    ),
     ...stops.map(({medicineId, at}) => ({
       order: orderOf(at, 2, medicineId),
       started: [],
@@ -102,22 +107,65 @@ const readerOf = oncePer(({findMedicine, knowledge}: Catalogue) => {
   };
 });
 
+const isTakenWith = <Item>(newer: Entry<Item>, old: Entry<Item>) =>
+  newer.medicine.takenWith?.includes(old.exposure.item.medicineId);
+
+/** The newer entries that take the place of this one while they run. */
+const listInterruptions = <Item>(entries: Entry<Item>[], entry: Entry<Item>) =>
+  entries
+    .slice(0, entries.indexOf(entry))
+    .filter(
+      newer =>
+        !newer.exposure.item.isGivenHere &&
+        newer.medicine.prescriptionId !== entry.medicine.prescriptionId &&
+        !isTakenWith(newer, entry) &&
+        isSameTreatment(newer.exposure, entry.exposure),
+    );
+
+/**
+ * Of the same treatment, the other products that go on beside a new item: those that were already
+ * taken with it, that the doctor kept too, or that were noted from elsewhere on the same day.
+ */
+const listTakenWith = <Item extends CheckedItem>(
+  item: Course<Item>,
+  exposure: Exposure,
+  related: Entry<Item>[],
+  {confirmedWarnings = []}: Change<Item>,
+) => {
+  const running = related.filter(
+    old => !old.exposure.item.isGivenHere && listInterruptions(related, old).length === 0,
+  );
+  const others = running.filter(old => !isSameProduct(exposure, old.exposure));
+  const isRefill = others.length < running.length;
+  return others
+    .map(({medicine}) => medicine)
+    .filter(
+      old =>
+        isRefill ||
+        isKeptToo(confirmedWarnings, old) ||
+        (item.endDate === null && old.endDate === null && item.startDate === old.startDate),
+    )
+    .map(({medicineId}) => medicineId);
+};
+
 const toEntry = <Item extends CheckedItem>(
   item: Course<Item>,
   exposure: Exposure,
   earlier: Entry<Item>[],
+  change: Change<Item>,
   knowledge: SafetyKnowledge,
 ): Entry<Item> => {
-  const renewed = earlier
-    .filter(entry => isSameTreatment(exposure, entry.exposure))
-    .map(({medicine}) => medicine);
+  const related = earlier.filter(entry => isSameTreatment(exposure, entry.exposure));
+  const renewed = related.map(({medicine}) => medicine);
   // A few days' supply of what is already taken long-term does not end it.
   const isLongTerm =
     item.isLongTerm ??
     (renewed.some(old => old.isLongTerm && old.endDate && old.medicineId === item.medicineId) ||
       isLongTermExposure(exposure, knowledge));
   const [takenSince = item.startDate] = renewed.map(old => old.takenSince).sort();
-  return {exposure, medicine: withFields(item, {isLongTerm, takenSince})};
+  const takenWith = listTakenWith(item, exposure, related, change);
+  const fields = {isLongTerm, takenSince, ...(takenWith.length > 0 && {takenWith})};
+  return {exposure, medicine: withFields(item, fields)};
 };
 
 /**
@@ -129,7 +177,7 @@ const replaces = <Item extends CheckedItem>(
   old: Entry<Item>,
   knowledge: SafetyKnowledge,
 ) => {
-  if (next.exposure.item.isGivenHere) {
+  if (next.exposure.item.isGivenHere || isTakenWith(next, old)) {
     return false;
   }
   if (old.medicine.isNotSupplied && standsInFor(next.exposure, old.exposure, knowledge)) {
@@ -164,12 +212,13 @@ const applyChanges = <Item extends CheckedItem>(
   const {knowledge} = catalogue;
   const read = readerOf(catalogue);
   let entries = before;
-  for (const {started, stoppedId, isUnintended} of changes) {
+  for (const change of changes) {
+    const {started, stoppedId, isUnintended} = change;
     const day = started[0]?.startDate;
     const earlier = entries.filter(
       ({medicine}) => medicine.medicineId !== stoppedId && (!day || isTakenOn(day, medicine)),
     );
-    const added = started.map(item => toEntry(item, read(item), earlier, knowledge));
+    const added = started.map(item => toEntry(item, read(item), earlier, change, knowledge));
     const kept = earlier.filter(
       old => isUnintended || !added.some(next => replaces(next, old, knowledge)),
     );
@@ -192,17 +241,6 @@ export const listTaken = <Item extends CheckedItem>(
   history: MedicineHistory<Item>,
   catalogue: Catalogue,
 ) => replay(history, catalogue).map(({medicine}) => medicine);
-
-/** The newer entries that take the place of this one while they run. */
-const listInterruptions = <Item>(entries: Entry<Item>[], entry: Entry<Item>) =>
-  entries
-    .slice(0, entries.indexOf(entry))
-    .filter(
-      newer =>
-        !newer.exposure.item.isGivenHere &&
-        newer.medicine.prescriptionId !== entry.medicine.prescriptionId &&
-        isSameTreatment(newer.exposure, entry.exposure),
-    );
 
 /** For each of `listTaken`, its last day (null until stopped) and the last before a refill is overdue. */
 export const listLastDays = (history: MedicineHistory, catalogue: Catalogue) =>

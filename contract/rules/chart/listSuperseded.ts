@@ -1,28 +1,22 @@
 import type {PrescriptionItem, Superseded, Warning} from '../../schemas/prescriptions';
 import {toPrintedItem} from '../directions/toPrintedItem';
 import {listToDispense} from '../prescribing/givenHere';
-import {isSameName} from '../safety/contents';
+import {isSameMedicine} from '../safety/checkUndispensed';
+import {isSameName, type NamedItem} from '../safety/contents';
 import {type Catalogue, isTakenOn, previewMedicines} from './currentMedicines';
 import {isLongTerm} from './isLongTerm';
-import type {MedicineHistory, TakenMedicine} from './medicineHistory';
+import {isKeptToo, type MedicineHistory, type TakenMedicine, withoutItems} from './medicineHistory';
 
 type Taken = TakenMedicine<PrescriptionItem>;
-type Written = {items: PrescriptionItem[]; confirmedWarnings: readonly Warning[]};
+type Written = {
+  items: PrescriptionItem[];
+  confirmedWarnings: readonly Warning[];
+  /** The undispensed prescriptions that lose these medicines, at every strength. */
+  replaces?: readonly string[];
+};
 
-/** The doctor was offered to replace this earlier item, and chose Keep both. */
-export const isKeptToo = (
-  confirmed: readonly Warning[],
-  {prescriptionId, name}: Pick<Taken, 'prescriptionId' | 'name'>,
-) =>
-  confirmed.some(
-    ({rule, values}) =>
-      rule === 'stillUndispensed' &&
-      values.prescriptionId === prescriptionId &&
-      values.other === name,
-  );
-
-const holds = (list: Taken[], {prescriptionId, medicineId}: Taken) =>
-  list.some(each => each.prescriptionId === prescriptionId && each.medicineId === medicineId);
+const holds = (list: Taken[], {name, medicineId}: Taken) =>
+  list.some(each => each.name === name && each.medicineId === medicineId && !each.isGivenHere);
 
 /** Apart from its length. What was never recorded of a medicine from elsewhere is no change. */
 const isTakenAsBefore = (item: PrescriptionItem, old: Taken, {findMedicine}: Catalogue) => {
@@ -35,9 +29,9 @@ const isTakenAsBefore = (item: PrescriptionItem, old: Taken, {findMedicine}: Cat
   return wordingOf({...item, ...before}) === wordingOf(item);
 };
 
-/** What a new prescription replaces, changes or interrupts on the chart. A refill does none. */
+/** What a new prescription replaces, changes or interrupts on the chart. A refill is no change. */
 export const listSuperseded = (
-  {items, confirmedWarnings}: Written,
+  {items, confirmedWarnings, replaces = []}: Written,
   history: MedicineHistory<PrescriptionItem>,
   context: Catalogue & {today: string},
 ): Superseded[] => {
@@ -51,6 +45,13 @@ export const listSuperseded = (
   }
   const written = listToDispense(items);
   const unwritten = earlier.filter(old => !written.some(({name}) => isSameName(name, old.name)));
+  const afterReplacing = (item: PrescriptionItem) => {
+    const isReplaced = (id: string | null, old: NamedItem) =>
+      replaces.some(each => each === id) && isSameMedicine(item, old, context);
+    return replaces.length === 0
+      ? after(item)
+      : previewMedicines(withoutItems(history, isReplaced), context).after(item);
+  };
 
   return written.flatMap(item => {
     const supersede = ({medicineId, name}: Taken, isInterrupted: boolean) => ({
@@ -60,16 +61,17 @@ export const listSuperseded = (
       isInterrupted,
     });
     const renewed = earlier.filter(({name}) => isSameName(name, item.name));
-    if (renewed.some(old => isTakenAsBefore(item, old, context))) {
-      return [];
-    }
+    const isRefill = renewed.some(old => isTakenAsBefore(item, old, context));
     // A burst of the same tablets must not read as the end of the long-term dose either.
     const isCourse =
       item.isLongTerm === undefined && !isLongTerm(item, findMedicine(item.medicineId), knowledge);
-    const changed = renewed.map(old =>
+    const changed = (isRefill ? [] : renewed).map(old =>
       supersede(old, isCourse && old.isLongTerm && item.days < old.days),
     );
-    const {taken: stillTaken, current: stillCurrent} = after(item);
+    if (unwritten.length === 0) {
+      return changed;
+    }
+    const {taken: stillTaken, current: stillCurrent} = afterReplacing(item);
     const displaced = unwritten
       .filter(old => !holds(holds(current, old) ? stillCurrent : stillTaken, old))
       .map(old => supersede(old, holds(stillTaken, old)));

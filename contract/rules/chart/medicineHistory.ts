@@ -3,6 +3,7 @@ import type {CheckedItem} from '../safety/exposure';
 
 type Dated = {date: string; at: string};
 type ConfirmedWarning = Pick<Warning, 'key' | 'medicineIds'>;
+type AnsweredWarning = ConfirmedWarning & Partial<Pick<Warning, 'rule' | 'values'>>;
 type ItemFromElsewhere = CheckedItem & {instructions: string};
 
 export type Course<Item> = (Item | ItemFromElsewhere) & {
@@ -18,6 +19,8 @@ export type TakenMedicine<Item> = Course<Item> & {
   /** When it was first taken, through every renewal and change of strength since. */
   takenSince: string;
   isLongTerm: boolean;
+  /** The IDs of its other strengths or brands that are taken as well. It interrupts none of them. */
+  takenWith?: string[];
 };
 
 /** It lapses after `lastDay`, unless its medicines are renewed. */
@@ -33,12 +36,24 @@ export type MedicineHistory<Item extends CheckedItem = CheckedItem> = {
     status?: Prescription['status'];
     items: readonly Item[];
     notSupplied?: readonly string[];
-    confirmedWarnings?: readonly ConfirmedWarning[];
+    confirmedWarnings?: readonly AnsweredWarning[];
   })[];
   fromElsewhere: readonly (Dated &
     Pick<CheckedItem, 'medicineId' | 'name' | 'dose' | 'frequency'>)[];
   stops: readonly {medicineId: string; at: string}[];
 };
+
+/** The doctor was offered to replace this earlier item, and chose Keep both. */
+export const isKeptToo = (
+  confirmed: readonly AnsweredWarning[],
+  {prescriptionId, name}: Pick<Course<CheckedItem>, 'prescriptionId' | 'name'>,
+) =>
+  confirmed.some(
+    ({rule, values}) =>
+      rule === 'stillUndispensed' &&
+      values?.prescriptionId === prescriptionId &&
+      values?.other === name,
+  );
 
 /** The changes that the summary does not cover, or those of them that came before an instant. */
 export const sinceSummary = <Item extends CheckedItem>(

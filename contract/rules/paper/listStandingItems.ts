@@ -1,6 +1,6 @@
 import type {PrintedItem, Superseded} from '../../schemas/prescriptions';
 import {listTaken} from '../chart/currentMedicines';
-import {isKeptToo} from '../chart/listSuperseded';
+import {isKeptToo} from '../chart/medicineHistory';
 import {isSameMedicine} from '../safety/checkUndispensed';
 import type {VisitRecords} from './visitRecords';
 

@@ -28,7 +28,7 @@ const leadWordOf = ({item}: Exposure) => splitWords(item.name).find(word => word
  * Whether a draft item carries on an earlier course, at any strength. Under another name a patient
  * may take both, so that counts only if the course is ending or a doubled dose does little harm.
  */
-export const renews = (draft: Exposure, course: Exposure) => {
+const renews = (draft: Exposure, course: Exposure) => {
   // A dose that has been given cannot be replaced, and ends nothing that is taken at home.
   if (isOneDoseHere(course.item) || (draft.item.isGivenHere && !course.item.isGivenHere)) {
     return false;
@@ -49,6 +49,16 @@ export const renews = (draft: Exposure, course: Exposure) => {
     (course.daysLeft ?? 0) <= LAST_DAYS_OF_COURSE ||
     !substances.some(({classes}) => classes.includes(HARMFUL_IF_DOUBLED))
   );
+};
+
+export const isSameProduct = ({item: a}: Exposure, {item: b}: Exposure) =>
+  a.medicineId === b.medicineId || isSameName(a.name, b.name);
+
+/** Of two strengths that are taken together, writing one again leaves the other running. */
+export const listRenewed = <Course extends Exposure>(draft: Exposure, running: Course[]) => {
+  const renewed = running.filter(course => renews(draft, course));
+  const refilled = renewed.filter(course => isSameProduct(draft, course));
+  return refilled.length > 0 ? refilled : renewed;
 };
 
 /** A reliever, such as a nitrate under the tongue, is kept beside the regular form. */

@@ -6,7 +6,7 @@ import {withFields} from '../withFields';
 import {checkAge} from './checkAge';
 import {checkChart} from './checkChart';
 import {checkDose} from './checkDose';
-import {checkDuplicate, noteReplacement, renews, standsInFor} from './checkDuplicates';
+import {checkDuplicate, listRenewed, noteReplacement, standsInFor} from './checkDuplicates';
 import {checkInteraction} from './checkInteractions';
 import {checkRoute} from './checkRoute';
 import {checkVaccineDose} from './checkVaccineDose';
@@ -103,7 +103,7 @@ export const checkPrescription = ({
     .filter(
       course => !(course.isNotSupplied && draft.some(item => standsInFor(item, course, knowledge))),
     );
-  const renewed = draft.map(item => running.filter(course => renews(item, course)));
+  const renewed = draft.map(item => listRenewed(item, running));
   const continuing = running.filter(course => !renewed.some(courses => courses.includes(course)));
   const taken = [...draft, ...continuing];
   const allergies = patient.allergies.map(text => resolveAllergy(text, knowledge));

@@ -1,8 +1,9 @@
 import {expect, test} from 'vitest';
 
 import {isLongTerm} from '../../../contract/rules/chart/isLongTerm';
+import {summariseHistory} from '../../../contract/rules/chart/summariseHistory';
 import {findMedicine, item, kindsOf, prescribe} from '../safety/prescribe';
-import {ago, CONTEXT, currentOf, noted, sent} from './history';
+import {ago, CONTEXT, currentOf, historyOf, noted, sent} from './history';
 
 const WARFARIN = 'Warfarin 5 mg; 1 tablet; OD; 30';
 const namesOf = list => list.map(({name}) => name.replace(' tablet', ''));
@@ -43,6 +44,37 @@ test('a new strength or brand replaces the old, which a stop does not bring back
 
 test('two strengths that were prescribed together both stay', () => {
   expect(currentOf([sent(5, [WARFARIN, 'Warfarin 1 mg'])])).toHaveLength(2);
+});
+
+test.each([
+  ['a refill', item(WARFARIN)],
+  ['a new dose', item('Warfarin 5 mg; 1/2 tablet; OD; 30')],
+  ['a last course', {...item(WARFARIN), isLongTerm: false}],
+])('%s of one of two strengths leaves the other, in a summary too', (_case, again) => {
+  const prescriptions = [
+    sent(25, [WARFARIN, 'Warfarin 1 mg']),
+    sent(9, [], {items: [again]}),
+    sent(2, [], {items: [again]}),
+    sent(1, ['Paracetamol 500 mg']),
+  ];
+  const current = currentOf(prescriptions);
+  expect(namesOf(current)).toEqual(['Paracetamol 500 mg', 'Warfarin 5 mg', 'Warfarin 1 mg']);
+  const summary = summariseHistory(historyOf(prescriptions), CONTEXT);
+  expect(currentOf(prescriptions, {summary})).toEqual(current);
+});
+
+test('the other strength counts in the checks of that refill', () => {
+  const runningCourses = currentOf([sent(25, [WARFARIN, 'Warfarin 1 mg'])]);
+  const {warnings, notes} = prescribe([WARFARIN], {runningCourses});
+  expect(warnings).toEqual([]);
+  expect(notes.map(({rule}) => rule)).toEqual(['sameIngredientRunning']);
+});
+
+test('two strengths from elsewhere both stay if they were noted on one day', () => {
+  const after = days =>
+    namesOf(currentOf([], {fromElsewhere: [noted(9, WARFARIN), noted(days, 'Warfarin 1 mg')]}));
+  expect(after(9).sort()).toEqual(['Warfarin 1 mg', 'Warfarin 5 mg']);
+  expect(after(2)).toEqual(['Warfarin 1 mg']);
 });
 
 test('a later prescription restarts a stopped medicine', () => {

@@ -26,6 +26,19 @@ test.each([
   ['another medicine', [AMLODIPINE], ['Paracetamol 500 mg'], []],
   ['a course that had ended', ['Paracetamol 500 mg'], ['Paracetamol 650 mg'], []],
   ['a refill of two strengths', WARFARINS, WARFARINS, []],
+  ['a refill of one of two strengths', WARFARINS, [WARFARINS[0]], []],
+  [
+    'a new dose of one of two strengths',
+    WARFARINS,
+    ['Warfarin 1 mg tablet; 1/2 tablet; OD; 30'],
+    ['ends Warfarin 1 mg tablet'],
+  ],
+  [
+    'a third strength',
+    WARFARINS,
+    ['Warfarin 2 mg'],
+    ['ends Warfarin 5 mg tablet', 'ends Warfarin 1 mg tablet'],
+  ],
   [
     'one of two strengths changed',
     WARFARINS,
@@ -46,6 +59,14 @@ test.each([
   ],
 ])('%s', (_case, earlier, items, marks) => {
   expect(marksOf(items, historyOf([sent(20, earlier)]))).toEqual(marks);
+});
+
+test('a refill that cuts a burst short says so', () => {
+  const history = historyOf([
+    sent(20, [STEROID]),
+    sent(1, ['Prednisolone 20 mg; 2 tablets; OD; 5']),
+  ]);
+  expect(marksOf([STEROID], history)).toEqual(['ends Prednisolone 20 mg tablet']);
 });
 
 test('a medicine from elsewhere is replaced too, and its unknown dose is no change', () => {

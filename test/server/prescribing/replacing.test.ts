@@ -13,6 +13,9 @@ const LOWER_DOSE = starterItem('Warfarin 2 mg tablet', {
 const server = await serverForFile();
 const consult = async () => startConsulting(await server.createClinic());
 
+const takenBy = async ({doctor, patient}) =>
+  (await doctor.get(`/patients/${patient.id}/medicines`)).items.map(({name}) => name);
+
 test.each([WARFARIN, {...WARFARIN, dose: '1/2 tablet'}, LOWER_DOSE])(
   'a second prescription of an undispensed medicine blocks (%#)',
   async item => {
@@ -101,7 +104,7 @@ test("another patient's prescription cannot be replaced", async () => {
 });
 
 test('if the doctor keeps both, each says so at the pharmacy until one is cancelled', async () => {
-  const {doctor, prescribe, tryToPrescribe, inbox} = await consult();
+  const {doctor, patient, prescribe, tryToPrescribe, inbox} = await consult();
   await prescribe([WARFARIN]);
   const {warnings} = (await tryToPrescribe([LOWER_DOSE])).body;
   const second = await prescribe([LOWER_DOSE], {confirmedWarnings: keysOf(warnings)});
@@ -110,9 +113,32 @@ test('if the doctor keeps both, each says so at the pharmacy until one is cancel
     {lateWarnings: [{rule: 'prescribedAgain'}]},
   ]);
   expect(await noticesOf(doctor, 'allergyAfterSending')).toEqual([]);
+  expect(await takenBy({doctor, patient})).toEqual([LOWER_DOSE.name, WARFARIN.name]);
 
   await doctor.patch(`/prescriptions/${second.id}`, {status: 'cancelled'});
   expect(await inbox('?status=sent')).toMatchObject([{lateWarnings: []}]);
+});
+
+test('a refill of one of two strengths leaves the other', async () => {
+  const consulting = await consult();
+  const {prescribe} = consulting;
+  await prescribe([WARFARIN, LOWER_DOSE], {pharmacyId: null});
+  expect((await prescribe([WARFARIN], {pharmacyId: null})).signed.superseded).toEqual([]);
+  expect(await takenBy(consulting)).toEqual([WARFARIN.name, LOWER_DOSE.name]);
+
+  const {id} = await prescribe([WARFARIN, LOWER_DOSE]);
+  expect((await prescribe([WARFARIN], {replaces: [id]})).signed.superseded).toEqual([]);
+  expect(await takenBy(consulting)).toEqual([WARFARIN.name, LOWER_DOSE.name]);
+});
+
+test('replacing the only prescription of two strengths with one says that the other ends', async () => {
+  const consulting = await consult();
+  const {prescribe} = consulting;
+  const {id} = await prescribe([WARFARIN, LOWER_DOSE]);
+  expect((await prescribe([WARFARIN], {replaces: [id]})).signed.superseded).toMatchObject([
+    {name: LOWER_DOSE.name, isInterrupted: false},
+  ]);
+  expect(await takenBy(consulting)).toEqual([WARFARIN.name]);
 });
 
 test('an item not supplied can be written again freely, and is then not supplied unwarned', async () => {

@@ -21,13 +21,14 @@ type CheckInputs = {
   history: StoredMedicineHistory;
   findMedicine: FindMedicine;
   confirmedKeys: string[];
+  replaces?: string[];
 };
 
 /** Signs and sends the draft. If a warning is unconfirmed, it stays a draft, with its warnings. */
 export const finaliseDraft = (
   {actor, at, today}: Call<'doctor'>,
   draft: PrescriptionRow,
-  {record, history, findMedicine, confirmedKeys}: CheckInputs,
+  {record, history, findMedicine, confirmedKeys, replaces}: CheckInputs,
 ): PrescriptionRow & {list?: MedicineList} => {
   const context = {today, findMedicine, knowledge};
   const {warnings, settledKeys} = checkPrescription({
@@ -52,7 +53,7 @@ export const finaliseDraft = (
     pharmacyName: pharmacyId && (record.centre?.name ?? null),
     // With the replaced items, since the patient may hold their sheet.
     superseded: listSuperseded(
-      {...draft, confirmedWarnings: warnings},
+      {...draft, confirmedWarnings: warnings, replaces},
       record.medicineHistory,
       context,
     ),

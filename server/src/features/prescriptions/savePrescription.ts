@@ -135,7 +135,13 @@ export const savePrescription = async (
     sentAt: null,
     closedAt: null,
   };
-  const inputs = {record, history, findMedicine, confirmedKeys: input.confirmedWarnings};
+  const inputs = {
+    record,
+    history,
+    findMedicine,
+    confirmedKeys: input.confirmedWarnings,
+    replaces: input.replaces,
+  };
   const next = input.status === 'sent' ? finaliseDraft(call, draft, inputs) : draft;
   const sentStarterIds = items
     .filter(item => next.status === 'sent' && isStarterDose(item, findMedicine(item.medicineId)))

@@ -16,7 +16,7 @@ import {selectFindMedicine} from '../medicines/selectMedicines';
 import {awaitedFilter, ordersApi} from '../orders/ordersApi';
 import {selectPatient} from '../patients/selectPatients';
 import {prescriptionsApi, type ShownPrescription} from '../prescriptions/prescriptionsApi';
-import {finalise} from '../prescriptions/prescriptionWrites';
+import {finalise, listReplacedIds} from '../prescriptions/prescriptionWrites';
 import {visitsApi} from '../visits/visitsApi';
 import type {VisitSubject} from '../visits/visitWrites';
 import {vitalsApi} from '../vitals/vitalsApi';
@@ -58,9 +58,9 @@ const selectSuperseded = (state: RootState, saved: PatientChart, prescriptionId:
   const writes = chartApi.pending.selectWrites(state);
   const position = writes.findIndex(each => each === write);
   const {medicineHistory} = selectChart(state, saved, writes.slice(0, position));
-  const {draft, confirmed, date} = write.input;
+  const {draft, confirmed, replaced, date} = write.input;
   return listSuperseded(
-    {items: draft.items, confirmedWarnings: confirmed},
+    {items: draft.items, confirmedWarnings: confirmed, replaces: listReplacedIds(replaced)},
     withoutItems(medicineHistory, id => id === prescriptionId),
     {today: date, findMedicine: selectFindCharted(state, saved), knowledge},
   );

@@ -32,6 +32,9 @@ type Cancelling = {
   copyId?: string;
 };
 
+export const listReplacedIds = (replaced?: Warning[]) =>
+  replaced?.flatMap(({values}) => values.prescriptionId ?? []);
+
 export const isReplacedBy = (
   {replaced = []}: WarningAnswers,
   prescriptionId: string | null,
@@ -55,7 +58,7 @@ const post = (
     ...draft,
     status,
     confirmedWarnings: confirmed.map(({key}) => key),
-    replaces: replaced?.flatMap(({values}) => values.prescriptionId ?? []),
+    replaces: listReplacedIds(replaced),
   }),
   needs: [draft.visitId, draft.id, ...draft.items.map(item => item.medicineId)],
   slot: `${status}:${draft.id}`,
