@@ -254,6 +254,8 @@ export const savePrescriptionInput = z
 export const changePrescriptionInput = z
   .object({
     status: z.enum(['dispensed', 'cancelled']).optional(),
+    /** With `cancelled`: what was given here is issued again, in its own visit and with its own date. */
+    keepsGivenHere: z.boolean().optional(),
     /** Medicines that the pharmacy cannot supply. They join those already marked. */
     notSupplied: idsInput.optional(),
     /** Takes that mark off. On a dispensed prescription, this hands them over. */

@@ -1,3 +1,4 @@
+import {starterItem} from '../../dev/starterItem';
 import {CETIRIZINE, PARACETAMOL, startConsulting} from '../support/consulting';
 import {consultationOn, openConsultation} from './consultation';
 import {expect, test, WIDE} from './fixtures';
@@ -62,4 +63,25 @@ test('Enter on a ticked test sends the order', async ({clinic, openAs}) => {
   await userOn(screen.page).tick('Complete blood count');
   await screen.enter();
   await expect.poll(async () => (await lab.get('/orders')).items).toHaveLength(1);
+});
+
+test('a copy in a later visit leaves out what was given, which stays on record', async ({
+  clinic,
+  openAs,
+}) => {
+  const consulting = await startConsulting(clinic);
+  const vaccine = starterItem('Rabipur vaccine');
+  const {id, visitId, patientId} = await consulting.prescribe([vaccine, PARACETAMOL]);
+  await finish(consulting);
+  const colleague = await clinic.addMember({role: 'doctor', displayName: 'Doctor B'});
+  const screen = consultationOn(await openAs(colleague, {path: `prescriptions/${id}`, ...WIDE}));
+  await screen.tap('Cancel and copy');
+  await screen.expectText('stays on its own visit and bill, and is not copied: Rabipur vaccine');
+  await screen.dialog.getByRole('button', {name: 'Cancel and copy'}).click();
+
+  await expect(screen.draft).toContainText(PARACETAMOL.name);
+  await expect(screen.draft).not.toContainText(vaccine.name);
+  await expect
+    .poll(async () => (await consulting.history()).filter(({status}) => status === 'sent'))
+    .toMatchObject([{visitId, patientId, items: [vaccine]}]);
 });

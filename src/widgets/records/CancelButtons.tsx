@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
-import {doseDetailsOf} from '../../../contract/rules/prescribing/givenHere';
+import {doseDetailsOf, listToDispense} from '../../../contract/rules/prescribing/givenHere';
 import {toDraftItem} from '../../../contract/rules/prescribing/toDraftItem';
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
@@ -12,7 +12,7 @@ import {useStartVisit} from '../../features/api/visits/useStartVisit';
 import {useOpenVisits} from '../../features/api/visits/useVisits';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
-import {useAppStore} from '../../features/redux/hooks';
+import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
@@ -33,18 +33,25 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
   const {id, patientId, pharmacyId} = prescription;
   const isOwn = useMember()?.id === prescription.doctorId;
   const openVisit = useOpenVisits().find(visit => visit.patientId === patientId);
+  const toDispense = listToDispense(prescription.items);
+  const ownVisitId = isOwn ? prescription.visitId : undefined;
+  const candidate = toDispense.length > 0 ? (openVisit?.id ?? ownVisitId) : ownVisitId;
+  const freeVisitId = useAppSelector(state =>
+    candidate && !selectHasDraftItems(state, candidate) ? candidate : undefined,
+  );
+  // In another visit, a dose would be recorded and billed as given again.
+  const isElsewhere = freeVisitId !== prescription.visitId;
+  const copied = isElsewhere ? toDispense : prescription.items;
 
   const openCopy = async (copyId: string) => {
-    const candidate = openVisit?.id ?? (isOwn ? prescription.visitId : undefined);
-    const isFree = candidate && !selectHasDraftItems(store.getState(), candidate);
-    const visitId = isFree ? candidate : await startVisit(patientId, patientName);
+    const visitId = freeVisitId ?? (await startVisit(patientId, patientName));
     const findMedicine = selectFindMedicine(store.getState());
-    const items = prescription.items.map(item => ({
+    const items = copied.map(item => ({
       ...toDraftItem(item, findMedicine(item.medicineId)),
       ...doseDetailsOf(item),
     }));
     // One with nothing to dispense had no pharmacy, though the doctor did not choose that.
-    const chosenId = items.every(item => item.isGivenHere) ? undefined : pharmacyId;
+    const chosenId = toDispense.length > 0 ? pharmacyId : undefined;
     store.dispatch(
       putDraft({id: copyId, visitId, patientId, pharmacyId: chosenId, items, groupIds: []}),
     );
@@ -53,6 +60,7 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
 
   const cancel = async (copyId?: string) => {
     const given = prescription.items.filter(item => item.isGivenHere);
+    const keepsGivenHere = !!copyId && isElsewhere;
     const isConfirmed = await confirm({
       title: t('prescription.cancelTitle'),
       text: [
@@ -60,8 +68,11 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
           context: pharmacyId ? undefined : 'noPharmacy',
         }),
         given.length > 0 &&
-          t('prescription.cancelsGiven', {names: given.map(({name}) => name).join(', ')}),
-        given.some(item => item.nextDoseOn) &&
+          t(`prescription.${keepsGivenHere ? 'keepsGiven' : 'cancelsGiven'}`, {
+            names: given.map(({name}) => name).join(', '),
+          }),
+        !keepsGivenHere &&
+          given.some(item => item.nextDoseOn) &&
           t(`prescription.${copyId ? 'copiesNextDose' : 'cancelsNextDose'}`),
       ]
         .filter(Boolean)
@@ -74,7 +85,12 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
       return;
     }
     await send(
-      cancelPrescription({prescription: {id, patientId, pharmacyId}, patientName, copyId}),
+      cancelPrescription({
+        prescription: {id, patientId, pharmacyId},
+        patientName,
+        copyId,
+        keepsGivenHere,
+      }),
     );
     if (copyId) {
       await openCopy(copyId);
@@ -88,11 +104,13 @@ export const CancelButtons = ({prescription, patientName}: CancelButtonsProps) =
         label={t('prescription.cancel')}
         onPress={() => cancel().catch(toaster.problem)}
       />
-      <Button
-        variant="tint"
-        label={t('prescription.cancelAndCopy')}
-        onPress={() => cancel(newId()).catch(toaster.problem)}
-      />
+      {copied.length > 0 && (
+        <Button
+          variant="tint"
+          label={t('prescription.cancelAndCopy')}
+          onPress={() => cancel(newId()).catch(toaster.problem)}
+        />
+      )}
     </ButtonRow>
   );
 };

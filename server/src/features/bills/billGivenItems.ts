@@ -12,13 +12,10 @@ import {findBilledVisit} from './followVisits';
 import {insertBill, updateBill} from './saveBill';
 import {lockVisitBills, reconcileVisitBill} from './visitBills';
 
-/** A second dose in one visit gets a key of its own. What has no price is listed at 0, for the desk. */
-const toLines = async (
-  {scope}: TeamCall,
-  {id, visitId, items}: PrescriptionRow,
-  prices: Price[],
-) => {
-  const given = items.filter(item => item.isGivenHere);
+type Items = PrescriptionRow['items'];
+
+/** What the visit's other prescriptions record as given. */
+const listGivenBesides = async ({scope}: TeamCall, {id, visitId}: PrescriptionRow) => {
   const others = await scope.select(
     prescriptions,
     and(
@@ -28,23 +25,31 @@ const toLines = async (
     ),
     {items: prescriptions.items},
   );
-  const givenBesides = others.flatMap(other => other.items).filter(item => item.isGivenHere);
-  const findMedicine = await lookUpMedicines(
-    scope,
-    given.map(item => item.medicineId),
-  );
-  return given.map(({medicineId, name}): BillLine => {
+  return others.flatMap(other => other.items).filter(item => item.isGivenHere);
+};
+
+/** A second dose in one visit gets a key of its own. What has no price is listed at 0, for the desk. */
+const toLines = async ({scope}: TeamCall, visitId: string, given: Items, prices: Price[]) => {
+  const ids = given.map(item => item.medicineId);
+  const findMedicine = await lookUpMedicines(scope, ids);
+  return given.map(({medicineId, name}, index): BillLine => {
     const {genericName, form} = findMedicine(medicineId) ?? {};
-    const dose = givenBesides.filter(item => item.medicineId === medicineId).length + 1;
+    const dose = ids.slice(0, index + 1).filter(id => id === medicineId).length;
     const amount = findPrice(prices, [name, genericName, form].join(' '))?.amount ?? 0;
     return {key: `${visitId} ${medicineId} ${dose}`, kind: 'given', name, amount};
   });
 };
 
-/** A prescription cancelled on a later day leaves its bill alone: what was given stays given. */
+const lacks = (lines: BillLine[], {key}: BillLine) => !lines.some(line => line.key === key);
+
+/**
+ * A prescription cancelled on a later day leaves its bill alone. A correction in that visit then
+ * takes the place of its lines, so that no dose is billed twice or at a new price.
+ */
 export const billGivenItems = async (call: TeamCall, prescription: PrescriptionRow) => {
   const {fees} = call.actor.clinic;
-  if (!fees || !prescription.items.some(item => item.isGivenHere)) {
+  const given = prescription.items.filter(item => item.isGivenHere);
+  if (!fees || given.length === 0) {
     return;
   }
   const {visitId} = prescription;
@@ -55,11 +60,19 @@ export const billGivenItems = async (call: TeamCall, prescription: PrescriptionR
   }
   await reconcileVisitBill(call, visit);
   const bill = (await lockVisitBills(call, visit)).find(each => each.doctorId === visit.doctorId);
-  const given = await toLines(call, prescription, fees.prices);
+  const besides = await listGivenBesides(call, prescription);
+  const lines = await toLines(call, visitId, [...besides, ...given], fees.prices);
+  const standing = isCancelled ? lines.slice(0, besides.length) : lines;
+  const added = standing.slice(besides.length);
   if (bill) {
-    const change = isCancelled ? {removeLines: given.map(({key}) => key)} : {setLines: given};
+    const removeLines = bill.lines
+      .filter(
+        line => line.kind === 'given' && line.key.startsWith(visitId) && lacks(standing, line),
+      )
+      .map(({key}) => key);
+    const change = {removeLines, setLines: added.filter(line => lacks(bill.lines, line))};
     await updateBill(call, bill, 'edited', {lines: applyBillChange(bill, change).lines});
   } else if (!isCancelled) {
-    await insertBill(call, {...visit, visitId, lines: given, isForVisit: true});
+    await insertBill(call, {...visit, visitId, lines: added, isForVisit: true});
   }
 };

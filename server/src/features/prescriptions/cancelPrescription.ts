@@ -1,3 +1,5 @@
+import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
+import type {ChangePrescriptionInput} from '../../../../contract/schemas/prescriptions';
 import {toMember, toPatient} from '../../shared/events/audiences';
 import type {Call} from '../../shared/http/call';
 import {rebuildMedicineList} from '../chart/medicineLists';
@@ -8,6 +10,7 @@ import {hasNextDose, nextDosesCancelled, prescriptionChanged} from './hooks';
 import {presentPrescription} from './presentPrescription';
 import {recheckPrescriptions} from './recheckPrescriptions';
 import {refuseInState} from './refuseInState';
+import {reissueItems} from './reissueItems';
 import {prescriptions} from './tables';
 
 export const markCancelled = async (call: Call, row: FoundPrescription) => {
@@ -20,7 +23,11 @@ export const markCancelled = async (call: Call, row: FoundPrescription) => {
   return {...row, ...change};
 };
 
-export const cancelPrescription = async (call: Call<'doctor'>, id: string) => {
+export const cancelPrescription = async (
+  call: Call<'doctor'>,
+  id: string,
+  {keepsGivenHere}: ChangePrescriptionInput,
+) => {
   await lockFacts(call.scope, (await findPrescription(call, id)).patientId);
   const before = await lockPrescription(call, id);
   if (before.status === 'cancelled') {
@@ -30,13 +37,19 @@ export const cancelPrescription = async (call: Call<'doctor'>, id: string) => {
     return refuseInState(call, before);
   }
   const row = await markCancelled(call, before);
-  if (hasNextDose(row)) {
-    await nextDosesCancelled.run(call, row);
+  const withdrawn = keepsGivenHere ? {...row, items: listToDispense(row.items)} : row;
+  await reissueItems(
+    call,
+    before,
+    row.items.filter(item => !withdrawn.items.includes(item)),
+  );
+  if (hasNextDose(withdrawn)) {
+    await nextDosesCancelled.run(call, withdrawn);
   }
   const patient = {id: row.patientId, clinicId: row.clinicId};
   await rebuildMedicineList(call, patient);
   // Clears the warnings that it raised on other prescriptions.
   await recheckPrescriptions(call, patient);
-  await prescriptionChanged.run(call, row);
+  await prescriptionChanged.run(call, withdrawn);
   return presentPrescription(call, row, 'cancelled');
 };

@@ -17,5 +17,5 @@ export const changePrescription = (
   if (isDoctor !== (change.status === 'cancelled') || (isDoctor && hasMarks)) {
     throw accessDenied();
   }
-  return isDoctor ? cancelPrescription(call, id) : changeSupply(call, id, change);
+  return isDoctor ? cancelPrescription(call, id, change) : changeSupply(call, id, change);
 };

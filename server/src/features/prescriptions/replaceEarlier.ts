@@ -1,15 +1,11 @@
-import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 
-import {listToDispense} from '../../../../contract/rules/prescribing/givenHere';
-import {warningsAbout} from '../../../../contract/rules/prescribing/supply';
 import type {PrescriptionItem} from '../../../../contract/schemas/prescriptions';
 import type {Call} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
-import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {markCancelled} from './cancelPrescription';
 import {type FoundPrescription, lockPrescription} from './findPrescription';
-import {hasNextDose, nextDosesReissued} from './hooks';
+import {reissueItems} from './reissueItems';
 import {prescriptions} from './tables';
 
 /** Those of the named prescriptions that still wait. The doctor must hear of one already dispensed. */
@@ -24,10 +20,7 @@ export const lockReplaced = async (call: Call, patientId: string, ids: string[] 
   return rows.filter(row => row.status === 'sent');
 };
 
-/**
- * Cancels an earlier prescription and issues its other items again, with the date and prescriber
- * that they were signed with, so that no course restarts and no doctor signs for another's choice.
- */
+/** Cancels an earlier prescription, and issues its other items again. */
 export const replaceEarlier = async (
   call: Call<'doctor'>,
   earlier: FoundPrescription,
@@ -38,29 +31,5 @@ export const replaceEarlier = async (
     return;
   }
   call.audit('prescription.cancelled', await markCancelled(call, earlier));
-  if (items.length === 0) {
-    return;
-  }
-  const keptIds = items.map(item => item.medicineId);
-  const rest = {
-    ...earlier,
-    id: randomUUID(),
-    items,
-    groupIds: [],
-    confirmedWarnings: warningsAbout(earlier.confirmedWarnings, keptIds),
-    lateWarnings: warningsAbout(earlier.lateWarnings, keptIds),
-    notSupplied: earlier.notSupplied.filter(id => keptIds.includes(id)),
-    createdAt: call.at,
-    ...(listToDispense(items).length === 0 && {
-      pharmacyId: null,
-      signed: earlier.signed && {...earlier.signed, pharmacyName: null},
-    }),
-  };
-  await call.scope.insert(prescriptions, rest);
-  if (hasNextDose(rest)) {
-    await nextDosesReissued.run(call, {fromId: earlier.id, toId: rest.id});
-  }
-  call.audit('prescription.reissued', rest);
-  announcePrescription(call, rest);
-  call.notify('prescriptionSent', rest, patientAndPharmacy(rest));
+  await reissueItems(call, earlier, items);
 };

@@ -85,7 +85,10 @@ export const pendingChart = definePending<PatientChart, Context>(({update, evenI
     ),
   ),
   update(cancelPrescription, ({input}, {medicineHistory}) => ({
-    medicineHistory: withoutItems(medicineHistory, id => id === input.prescription.id),
+    medicineHistory: withoutItems(
+      medicineHistory,
+      (id, item) => id === input.prescription.id && !(input.keepsGivenHere && item.isGivenHere),
+    ),
   })),
   update(
     placeOrders,

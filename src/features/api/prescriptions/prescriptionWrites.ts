@@ -30,6 +30,7 @@ type Cancelling = {
   patientName: string;
   /** The draft that replaces it, which must not be sent unless this succeeds. */
   copyId?: string;
+  keepsGivenHere?: boolean;
 };
 
 export const listReplacedIds = (replaced?: Warning[]) =>
@@ -91,8 +92,12 @@ export const deleteDraft = defineWrite('deleteDraft', (draft: Draft) => ({
 
 export const cancelPrescription = defineWrite(
   'cancelPrescription',
-  ({prescription, patientName, copyId}: Cancelling) => ({
-    ...toRequest('PATCH /prescriptions/:id', {id: prescription.id, status: 'cancelled'}),
+  ({prescription, patientName, copyId, keepsGivenHere}: Cancelling) => ({
+    ...toRequest('PATCH /prescriptions/:id', {
+      id: prescription.id,
+      status: 'cancelled',
+      keepsGivenHere,
+    }),
     creates: copyId ? [copyId] : [],
     refreshes: tagsOf(prescription.patientId),
     title: {key: 'prescribing:writes.cancel', values: {name: patientName}},
