@@ -4,7 +4,7 @@ import {formatMoney} from '../../../../contract/rules/money/currency';
 import {billSchema, type PaymentInput} from '../../../../contract/schemas/bills';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
-import {dayTyped} from '../patients/patientDetails';
+import {dayDone} from '../../shared/time/dayDone';
 import {lockBill} from './lockBill';
 import {findBill} from './readBills';
 import {takeReceiptNumber} from './receiptNumbers';
@@ -36,7 +36,7 @@ export const addPayment = async (call: TeamCall, billId: string, input: PaymentI
         amount,
         method,
         reason,
-        date: dayTyped(call),
+        date: dayDone(call),
         takenAt: call.doneAt,
         takenById: actor.memberId,
       })

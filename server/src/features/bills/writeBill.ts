@@ -12,9 +12,9 @@ import {
 } from '../../../../contract/schemas/bills';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {dayDone} from '../../shared/time/dayDone';
 import {requireDoctor} from '../accounts/members/requireDoctor';
 import {findPatient} from '../patients/findPatient';
-import {dayTyped} from '../patients/patientDetails';
 import {lockBill} from './lockBill';
 import {findBill, selectBills} from './readBills';
 import {insertBill, updateBill} from './saveBill';
@@ -36,7 +36,7 @@ export const createBill = async (call: TeamCall, input: CreateBillInput) => {
     kind: 'other',
   }));
   requireFittingDiscount(lines, discount);
-  await insertBill(call, {id, patientId, doctorId, date: dayTyped(call), lines, discount});
+  await insertBill(call, {id, patientId, doctorId, date: dayDone(call), lines, discount});
   const isSame = and(eq(bills.id, id), eq(bills.patientId, patientId));
   return foundOrDenied(await selectBills(call.scope, isSame));
 };

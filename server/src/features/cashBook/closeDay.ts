@@ -5,16 +5,16 @@ import type {CloseDayInput} from '../../../../contract/schemas/cashBook';
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {dayDone} from '../../shared/time/dayDone';
 import {lockReceiptNumbers} from '../bills/receiptNumbers';
-import {dayTyped} from '../patients/patientDetails';
 import {selectClosings, selectEntries} from './readCashBook';
 import {dayClosings} from './tables';
 
 /** Closing stops nothing: a later payment is marked late, and the day can be counted again. */
 export const closeDay = async (call: TeamCall, input: CloseDayInput) => {
   const {scope, actor} = call;
-  const {id = randomUUID(), date = dayTyped(call), counted, note} = input;
-  if (!actor.isAdmin && date !== dayTyped(call)) {
+  const {id = randomUUID(), date = dayDone(call), counted, note} = input;
+  if (!actor.isAdmin && date !== dayDone(call)) {
     throw accessDenied();
   }
   if (date > call.today) {

@@ -8,11 +8,11 @@ import {
 } from '../../../../contract/schemas/chart';
 import type {Call, TeamCall} from '../../shared/http/call';
 import {accessDenied, foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {dayDone} from '../../shared/time/dayDone';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
 import {findPatient} from '../patients/findPatient';
 import {factsChanged} from '../patients/hooks';
 import {lockFacts} from '../patients/lockFacts';
-import {dayTyped} from '../patients/patientDetails';
 import {visits} from '../visits/tables';
 import {rebuildMedicineList} from './medicineLists';
 import {findCurrentMedicines} from './readChart';
@@ -36,7 +36,7 @@ const timeOfChange = ({actor, doneAt}: TeamCall, history: StoredMedicineHistory,
 const startChange = async (call: TeamCall, requestedId: string, medicineId: string) => {
   const {id: patientId} = await findPatient(call, requestedId);
   await lockFacts(call.scope, patientId);
-  const date = dayTyped(call);
+  const date = dayDone(call);
   const {history, current} = await findCurrentMedicines(call, patientId, date);
   const at = timeOfChange(call, history, medicineId).toISOString();
   return {history, current, entry: {patientId, memberId: call.actor.memberId, date, at}};

@@ -12,10 +12,10 @@ import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/d
 import type {Params} from '../../shared/database/statements';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {dayDone} from '../../shared/time/dayDone';
 import {safetyKnowledge} from '../medicines/catalogue';
 import {findPatient} from '../patients/findPatient';
 import {factsChanged} from '../patients/hooks';
-import {dayTyped} from '../patients/patientDetails';
 import {readPatientRows} from '../patients/readPatientRows';
 import {conditions} from './tables';
 
@@ -69,7 +69,7 @@ const announce = async (
 
 export const addCondition = async (call: TeamCall, input: AddConditionInput) => {
   const {id: patientId} = await findPatient(call, input.patientId);
-  const entry = {patientId, memberId: call.actor.memberId, date: dayTyped(call), at: call.doneAt};
+  const entry = {patientId, memberId: call.actor.memberId, date: dayDone(call), at: call.doneAt};
   const row = foundOrDenied(await call.scope.insert(conditions, {...input, ...entry}).returning());
   return announce(call, 'conditionAdded', row);
 };

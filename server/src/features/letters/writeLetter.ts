@@ -8,9 +8,9 @@ import {ofPatient} from '../../shared/events/changed';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {Refusal} from '../../shared/refusals/Refusal';
+import {dayDone} from '../../shared/time/dayDone';
 import {members} from '../accounts/tables';
 import {findPatient} from '../patients/findPatient';
-import {dayTyped} from '../patients/patientDetails';
 import {visits} from '../visits/tables';
 import {letterChanged} from './hooks';
 import {type LetterRow, letters} from './tables';
@@ -41,7 +41,7 @@ export const signLetter = async (call: Call<'doctor'>, input: SignLetterInput) =
       doctorId: actor.memberId,
       doctorName: actor.displayName,
       // One that was printed offline keeps the date that is on the paper.
-      date: dayTyped(call),
+      date: dayDone(call),
       createdAt: call.doneAt,
     })
     .onConflictDoNothing()
@@ -65,7 +65,7 @@ export const withdrawLetter = async (call: Call<'doctor'>, id: string, reason: s
     call.audit('letter.viewed', letter);
     return letter;
   }
-  const withdrawal = {date: dayTyped(call), doctorName: actor.displayName, reason};
+  const withdrawal = {date: dayDone(call), doctorName: actor.displayName, reason};
   await scope.update(letters, id, {withdrawal});
   await expireCaches(call, eq(members.patientId, letter.patientId));
   const author = letter.doctorId === actor.memberId ? [] : [toMember(letter.doctorId)];

@@ -4,10 +4,11 @@ import type {EditPatientInput} from '../../../../contract/schemas/patients';
 import type {ClinicCall} from '../../shared/http/call';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
+import {dayDone} from '../../shared/time/dayDone';
 import {revokePatientLinks} from '../accounts/linking/revokePatientLinks';
 import {findPatient} from './findPatient';
 import {factsChanged, patientEdited} from './hooks';
-import {dayTyped, storedBirth} from './patientDetails';
+import {storedBirth} from './patientDetails';
 import {auditPregnancy, toPregnancyChanges} from './pregnancy';
 import {lockForDeath, recordDeath} from './recordDeath';
 import type {PatientRow} from './tables';
@@ -27,7 +28,7 @@ const toChanges = (call: ClinicCall, before: PatientRow, input: EditPatientInput
     diedOn = before.diedOn,
     ...details
   } = input;
-  const birth = storedBirth({dob, age, ageYears}, dayTyped(call));
+  const birth = storedBirth({dob, age, ageYears}, dayDone(call));
   const problem = findDeathProblem({...before, ...birth, diedOn}, call.today);
   if (problem && (birth || input.diedOn)) {
     throw new Refusal(400, problem, {field: input.diedOn ? 'diedOn' : 'dob'});

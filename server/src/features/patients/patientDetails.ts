@@ -1,15 +1,9 @@
 import {birthFrom, findBirthProblem} from '../../../../contract/rules/patients/age';
 import {allergiesAtRegistration} from '../../../../contract/rules/patients/allergies';
 import type {EditPatientInput, RegisterPatientInput} from '../../../../contract/schemas/patients';
-import type {ClinicCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
 import {toStoredPhone} from '../../shared/refusals/toStoredPhone';
-import {clinicDay} from '../../shared/time/clinicTime';
 import type {NewPatient} from './insertPatients';
-
-/** The clinic's date when the caller acted, however long the write then waited. */
-export const dayTyped = ({actor, doneAt}: ClinicCall) =>
-  clinicDay(actor.clinic.timezone, new Date(doneAt)).today;
 
 export const storedBirth = (input: EditPatientInput, today: string) => {
   const problem = findBirthProblem(input, today);

@@ -2,7 +2,7 @@ import {isPossibleDueDate, setBreastfeeding} from '../../../../contract/rules/ch
 import type {EditPatientInput} from '../../../../contract/schemas/patients';
 import type {ClinicCall} from '../../shared/http/call';
 import {Refusal} from '../../shared/refusals/Refusal';
-import {dayTyped} from './patientDetails';
+import {dayDone} from '../../shared/time/dayDone';
 import type {PatientRow} from './tables';
 
 /** A due date that has passed is taken, and then asks to be reviewed. */
@@ -16,7 +16,7 @@ export const toPregnancyChanges = (
   }
   return (
     isBreastfeeding !== undefined &&
-    setBreastfeeding(isBreastfeeding, before.breastfeedingSince, dayTyped(call))
+    setBreastfeeding(isBreastfeeding, before.breastfeedingSince, dayDone(call))
   );
 };
 

@@ -5,15 +5,16 @@ import {patientSchema, type RegisterPatientInput} from '../../../../contract/sch
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {dayDone} from '../../shared/time/dayDone';
 import {findPatient} from './findPatient';
 import {insertPatients} from './insertPatients';
-import {dayTyped, toNewPatient} from './patientDetails';
+import {toNewPatient} from './patientDetails';
 import {patients} from './tables';
 
 export const registerPatient = async (call: TeamCall, input: RegisterPatientInput) => {
   const {clinicId, clinic} = call.actor;
 
-  const newPatient = toNewPatient(input, {country: clinic.country, today: dayTyped(call)});
+  const newPatient = toNewPatient(input, {country: clinic.country, today: dayDone(call)});
 
   // Unscoped, so that another clinic's ID gets the 403 of `findPatient` and not a conflict.
   if (input.id && (await call.unscopedDb.$count(patients, eq(patients.id, input.id)))) {

@@ -12,10 +12,10 @@ import {exceptWriter} from '../../shared/events/exceptWriter';
 import type {Call} from '../../shared/http/call';
 import {WithStatus} from '../../shared/http/route';
 import {accessDenied, Refusal} from '../../shared/refusals/Refusal';
+import {dayDone} from '../../shared/time/dayDone';
 import {rebuildMedicineList} from '../chart/medicineLists';
 import {safetyKnowledge as knowledge} from '../medicines/catalogue';
 import {lookUpMedicines} from '../medicines/lookUpMedicines';
-import {dayTyped} from '../patients/patientDetails';
 import {announcePrescription, patientAndPharmacy} from './announcePrescription';
 import {finaliseDraft} from './finaliseDraft';
 import {findBlockedDraftId} from './findBlockedDraftId';
@@ -50,7 +50,7 @@ const requirePharmacy = ({centre}: PrescribingRecord) => {
 };
 
 const requireLaterDoses = (call: Call<'doctor'>, {items}: SavePrescriptionInput) => {
-  const index = items.findIndex(({nextDoseOn}) => nextDoseOn && nextDoseOn <= dayTyped(call));
+  const index = items.findIndex(({nextDoseOn}) => nextDoseOn && nextDoseOn <= dayDone(call));
   if (index >= 0) {
     throw new Refusal(400, 'next_dose_not_later', {field: `items.${index}.nextDoseOn`});
   }
