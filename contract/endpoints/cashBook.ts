@@ -5,7 +5,7 @@ import type {EndpointTable} from './endpoint';
 
 export const cashBookEndpoints = {
   'GET /cashbook': {
-    summary: "Read today's cash book or, with the admin flag, any day's",
+    summary: "Read today's cash book, yesterday's until 04:00 or, with the admin flag, any day's",
     allow: TEAM,
     query: cashBookQuery,
     reply: cashBookSchema,

@@ -13,6 +13,8 @@ const seesFigures = async (user, figures) => {
   }
 };
 
+test.afterEach(({server}) => server.moveClock(new Date()));
+
 test('a day at the desk tallies', async ({clinic, openAs}) => {
   const desk = userOn(await openAs(clinic.desk, WIDE));
   const checkIn = async name =>
@@ -152,4 +154,40 @@ test('a day at the desk tallies', async ({clinic, openAs}) => {
     await doctor.press(/^To pay/, /^Farid.*₹1,200 due/);
     await doctor.sees('₹100 is still to be given back');
   });
+});
+
+test('a desk that works past midnight closes the day before, until 04:00', async ({
+  server,
+  clinic,
+  openAs,
+}) => {
+  const {today} = await clinic.desk.get('/clinic');
+  const {id: patientId} = await clinic.addPatient();
+  const lines = [{name: 'Dressing', amount: 50000}];
+  const bill = await clinic.desk.post('/bills', {patientId, doctorId: clinic.doctor.id, lines});
+  const clerk = await clinic.addMember({role: 'staff', displayName: 'Desk B'});
+  const signInAt = async time => {
+    await server.moveClock(new Date(`${shiftDate(today, 1)}T${time}+05:30`));
+    return clerk.signIn();
+  };
+  await clerk.post(`/bills/${bill.id}/payments`, {amount: 30000, method: 'cash'});
+  const late = await signInAt('00:20');
+  await late.post(`/bills/${bill.id}/payments`, {amount: 20000, method: 'cash'});
+
+  const desk = userOn(await openAs(late, {path: 'cash-book'}));
+  await seesFigures(desk, ['Cash: ₹300']);
+  await desk.press('Close the day');
+  await desk.fill({'Cash counted': '300'});
+  await desk.inDialog().press('Close the day');
+  await desk.sees('Closed by Desk B');
+  await desk.page.screenshot({path: '/tmp/link/s.png'});
+  await expect
+    .poll(async () => (await late.get(`/cashbook?date=${today}`)).closings)
+    .toMatchObject([{expected: 30000, difference: 0}]);
+  await desk.find('tab', 'Today').click();
+  await seesFigures(desk, ['Cash: ₹200']);
+
+  const body = {date: today, counted: 0};
+  const morning = await signInAt('04:00');
+  expect((await morning.call('post', '/cashbook/closings', {body})).status).toBe(403);
 });

@@ -3,13 +3,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCashBook} from '../../features/api/cashBook/useCashBook';
+import {selectOpenFrom} from '../../features/api/queue/selectQueue';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useAppSelector} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
 import {BillSheets} from '../../widgets/bills/BillSheets';
 import {CashEntryRow} from '../../widgets/cashBook/CashEntryRow';
 import {CloseDaySheet} from '../../widgets/cashBook/CloseDaySheet';
@@ -23,12 +26,14 @@ import {PeriodStepper} from '../../widgets/summary/PeriodStepper';
 
 export const CashBookScreen = () => {
   const {t} = useTranslation('bills');
-  const {weekdayDate} = useFormats();
+  const {day, weekdayDate} = useFormats();
   const today = useToday();
   const isAdmin = useMember()?.isAdmin;
   const [chosenDate, setChosenDate] = useState<string>();
   const [isClosing, setIsClosing] = useState(false);
-  const date = (isAdmin && chosenDate) || today;
+  // Until 04:00 this is yesterday, the day that a desk working late has to close.
+  const openFrom = useAppSelector(selectOpenFrom);
+  const date = chosenDate && (isAdmin || chosenDate >= openFrom) ? chosenDate : openFrom;
   const source = useCashBook(date);
   const book = source.data;
   const lastClosing = book?.closings.at(-1);
@@ -63,6 +68,15 @@ export const CashBookScreen = () => {
                 <Gutter>
                   <PeriodStepper period="day" date={date} onChange={setChosenDate} />
                   <DownloadMonthButton date={date} />
+                </Gutter>
+              )}
+              {!isAdmin && openFrom < today && (
+                <Gutter>
+                  <SegmentedTabs
+                    options={[openFrom, today].map(value => ({value, label: day(value, today)}))}
+                    value={date}
+                    onChange={setChosenDate}
+                  />
                 </Gutter>
               )}
               {book?.closings.map(closing => (

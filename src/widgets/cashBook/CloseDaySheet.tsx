@@ -6,6 +6,7 @@ import {typedAmount} from '../../../contract/rules/money/readAmount';
 import {closeDayInput} from '../../../contract/schemas/cashBook';
 import {useMoney} from '../../features/api/bills/useBills';
 import {closeDay} from '../../features/api/cashBook/cashBookApi';
+import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
@@ -22,6 +23,7 @@ export const CloseDaySheet = ({date, expected, onClose}: CloseDaySheetProps) => 
   const {t} = useTranslation('bills');
   const {money, currency} = useMoney();
   const day = useFormats().weekdayDate(date);
+  const today = useToday();
   const send = useSend();
   const closedByName = useMember()?.displayName ?? '';
   const title = t('closing.close');
@@ -45,7 +47,7 @@ export const CloseDaySheet = ({date, expected, onClose}: CloseDaySheetProps) => 
         name="counted"
         kind="decimal"
         label={t('closing.counted')}
-        hint={t('closing.countedHint')}
+        hint={t(date < today ? 'closing.countedLateHint' : 'closing.countedHint')}
       />
       {counted !== undefined && <DifferenceNotice difference={counted - expected} />}
       <FormTextField form={form} name="note" label={t('closing.note')} />

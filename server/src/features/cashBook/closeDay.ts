@@ -4,19 +4,17 @@ import {tally} from '../../../../contract/rules/money/tally';
 import type {CloseDayInput} from '../../../../contract/schemas/cashBook';
 import {toTeam} from '../../shared/events/audiences';
 import type {TeamCall} from '../../shared/http/call';
-import {accessDenied, foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
+import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {dayDone} from '../../shared/time/dayDone';
 import {lockReceiptNumbers} from '../bills/receiptNumbers';
-import {selectClosings, selectEntries} from './readCashBook';
+import {requireOpenDay, selectClosings, selectEntries} from './readCashBook';
 import {dayClosings} from './tables';
 
 /** Closing stops nothing: a later payment is marked late, and the day can be counted again. */
 export const closeDay = async (call: TeamCall, input: CloseDayInput) => {
   const {scope, actor} = call;
   const {id = randomUUID(), date = dayDone(call), counted, note} = input;
-  if (!actor.isAdmin && date !== dayDone(call)) {
-    throw accessDenied();
-  }
+  requireOpenDay(call, date);
   if (date > call.today) {
     throw new Refusal(400, 'day_not_begun', {field: 'date'});
   }

@@ -12,6 +12,7 @@ import {members} from '../accounts/tables';
 import {selectBills} from '../bills/readBills';
 import {bills, IS_UNSETTLED, payments} from '../bills/tables';
 import {patients} from '../patients/tables';
+import {openFromWhenDone} from '../queue/entries';
 import {dayClosings} from './tables';
 
 const takers = alias(members, 'takers');
@@ -70,11 +71,16 @@ export const selectReduced = (scope: AccessScope, from: string, to = from) =>
     and(between(bills.date, from, to), lt(bills.total, bills.subtotal), not(bills.isCancelled)),
   );
 
-export const readCashBook = async (call: TeamCall, date = call.today): Promise<CashBook> => {
-  const {scope, actor} = call;
-  if (date !== call.today && !actor.isAdmin) {
+/** The desk's day runs to 04:00, as the queue's does. An earlier one is for admins. */
+export const requireOpenDay = (call: TeamCall, date: string) => {
+  if (!call.actor.isAdmin && date < openFromWhenDone(call)) {
     throw accessDenied();
   }
+};
+
+export const readCashBook = async (call: TeamCall, date = call.today): Promise<CashBook> => {
+  const {scope, actor} = call;
+  requireOpenDay(call, date);
   const [entries, dues, reduced, closings] = await Promise.all([
     selectEntries(scope, date),
     selectDues(scope, date),

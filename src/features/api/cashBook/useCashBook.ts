@@ -4,12 +4,12 @@ import {reductionOf} from '../../../../contract/rules/money/charges';
 import {tally} from '../../../../contract/rules/money/tally';
 import type {CashEntry} from '../../../../contract/schemas/cashBook';
 import {pickShown, useRecordSource} from '../../cache/useSource';
-import {useToday} from '../../clock/useClock';
 import {usePendingRows} from '../../outbox/usePending';
 import {useAppSelector} from '../../redux/hooks';
 import {useReportViews} from '../audit/useReportViews';
 import {selectBills} from '../bills/selectBills';
 import type {ShownBill} from '../bills/shownBill';
+import {selectOpenFrom} from '../queue/selectQueue';
 import {cashBookApi} from './cashBookApi';
 
 export type ShownCashBook = NonNullable<ReturnType<typeof useCashBook>['data']>;
@@ -21,7 +21,7 @@ const orderOf = ({receiptNumber}: CashEntry) => receiptNumber || Number.MAX_SAFE
 
 /** A day's cash book with queued writes applied, newest payment first. Today's needs no connection. */
 export const useCashBook = (date: string) => {
-  const isToday = useToday() === date;
+  const isOpen = date >= useAppSelector(selectOpenFrom);
   const source = useRecordSource(
     cashBookApi.useCashBookQuery({date}, {selectFromResult: pickShown}),
   );
@@ -31,7 +31,7 @@ export const useCashBook = (date: string) => {
   useReportViews('bill', date);
 
   const data = useMemo(() => {
-    if (!stored && !(isToday && isOffline)) {
+    if (!stored && !(isOpen && isOffline)) {
       return undefined;
     }
     const closings = anyClosings.filter(closing => closing.date === date);
@@ -43,13 +43,13 @@ export const useCashBook = (date: string) => {
       (a, b) => orderOf(b) - orderOf(a) || b.takenAt.localeCompare(a.takenAt),
     );
     const ofDay = (listed: readonly ShownBill[] = []) =>
-      isToday
+      isOpen
         ? bills.filter(bill => bill.date === date)
         : listed.map(bill => bills.find(({id}) => id === bill.id) ?? bill);
     const dues = ofDay(stored?.dues).filter(({due}) => due !== 0);
     const reduced = ofDay(stored?.reduced).filter(bill => reductionOf(bill) > 0);
     return {date, ...tally(payments), payments, dues, reduced, closings};
-  }, [stored, bills, anyClosings, date, isToday, isOffline]);
+  }, [stored, bills, anyClosings, date, isOpen, isOffline]);
 
   return {...source, data};
 };
