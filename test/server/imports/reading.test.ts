@@ -36,6 +36,11 @@ describe('files as people save them', () => {
     expect(await read(content)).toMatchObject({saved: PEOPLE, failed: 0});
   });
 
+  test('Windows-1252 keeps its rarer letters', async () => {
+    const {saved} = await read(Buffer.from('Name,Sex,Age\n\x8aimon C\x9cur,M,30\n', 'latin1'));
+    expect(saved).toMatchObject([{name: 'Šimon Cœur'}]);
+  });
+
   test('a name in another code page fails instead of being saved garbled', async () => {
     const ivanInWindows1251 = Buffer.from('Name,Sex,Age\n\xc8\xe2\xe0\xed,M,30\n', 'latin1');
     expect(await read(ivanInWindows1251)).toMatchObject({

@@ -61,11 +61,7 @@ export const withUnit = (cell: string, heading: string) => {
 // Excel's plain CSV turns other scripts into question marks, or into runs of accented letters.
 const LOST_LETTERS = /(?:^|\s)\?{2,}(?:\s|$)|[\xa1-\xff]{4}|[ÃÂà][\xa1-\xbf]|[\x80-\x9f\ufffd]/;
 
-// Text that has passed through Latin-1 holds Word's quotes and dashes as control characters.
-const STRAY_MARK = /(?<![ÃÂâ])[\x91-\x97]/g;
-
-export const legible = (cell: string, field: ColumnField) => {
-  const text = cell.replace(STRAY_MARK, mark => '‘’“”•–—'.charAt(mark.charCodeAt(0) - 0x91));
+export const legible = (text: string, field: ColumnField) => {
   if (LOST_LETTERS.test(text)) {
     throw new RowFault({code: 'import_letters_lost'}, field);
   }

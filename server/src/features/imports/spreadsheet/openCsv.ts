@@ -1,4 +1,5 @@
-import {ensureString} from 'ensure-string';
+import {isUtf8} from 'node:buffer';
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {detectDelimiter, streamCsvRows} from 'hucre/csv';
 
 import {Refusal} from '../../../shared/refusals/Refusal';
@@ -20,7 +21,8 @@ function* readRows(text: string, delimiter: string) {
 }
 
 export const openCsv = (bytes: Uint8Array, rate: RateRows): Sheet => {
-  const text = ensureString(bytes);
+  // A byte-order mark overrules this guess. Node 20's own decoder misreads Windows-1252.
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
   if (text.includes('\0') || text.startsWith('%PDF-')) {
     throw new Refusal(415, 'import_not_a_sheet');
   }
