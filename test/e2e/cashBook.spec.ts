@@ -174,13 +174,12 @@ test('a desk that works past midnight closes the day before, until 04:00', async
   const late = await signInAt('00:20');
   await late.post(`/bills/${bill.id}/payments`, {amount: 20000, method: 'cash'});
 
-  const desk = userOn(await openAs(late, {path: 'cash-book'}));
+  const desk = userOn(await openAs(clerk, {path: 'cash-book'}));
   await seesFigures(desk, ['Cash: ₹300']);
   await desk.press('Close the day');
   await desk.fill({'Cash counted': '300'});
   await desk.inDialog().press('Close the day');
   await desk.sees('Closed by Desk B');
-  await desk.page.screenshot({path: '/tmp/link/s.png'});
   await expect
     .poll(async () => (await late.get(`/cashbook?date=${today}`)).closings)
     .toMatchObject([{expected: 30000, difference: 0}]);

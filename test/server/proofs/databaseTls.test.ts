@@ -58,7 +58,7 @@ const offerDatabase = async certificate => {
     });
   });
   await once(front.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void front.close());
+  onTestFinished(() => front.close());
 
   const url = new URL(built.settings.DATABASE_URL);
   url.host = `${HOST}:${front.address().port}`;
