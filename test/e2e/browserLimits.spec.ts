@@ -37,4 +37,5 @@ test('on plain HTTP the app says what it needs', async ({server, page}) => {
   });
   await page.goto('http://clinic.test/app/');
   await expect(page.getByText('Turnwell needs a secure address')).toBeVisible();
+  await page.unrouteAll({behavior: 'ignoreErrors'});
 });

@@ -4,6 +4,7 @@ import {readXlsx} from 'hucre/xlsx';
 
 import {shiftDate} from '../../contract/rules/calendar';
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {userOn} from './userOn';
 
 const billOf = (name, state) => `Bill of ${name}: ${state}`;
@@ -16,7 +17,7 @@ const seesFigures = async (user, figures) => {
 test.afterEach(({server}) => server.moveClock(new Date()));
 
 test('a day at the desk tallies', async ({clinic, openAs}) => {
-  const desk = userOn(await openAs(clinic.desk, WIDE));
+  const desk = userOn(await openAs(clinic.desk, {...WIDE, serviceWorkers: 'allow'}));
   const checkIn = async name =>
     clinic.desk.post('/waitlist/checkin', {
       patientId: (await clinic.addPatient({name})).id,
@@ -29,10 +30,11 @@ test('a day at the desk tallies', async ({clinic, openAs}) => {
     await desk.openTab('Admin');
     await desk.press('Fees');
     const requested = await desk.page.evaluate(() =>
-      performance.getEntriesByType('resource').map(({name}) => new URL(name).pathname),
+      performance.getEntriesByType('resource').map(({name}) => decodeURIComponent(name)),
     );
-    expect(requested).toContain('/queue');
-    expect(requested.filter(path => /^\/(bills|cashbook)/.test(path))).toEqual([]);
+    const reads = requested.filter(url => !url.includes('/app/')).join();
+    expect(reads).toContain('/queue');
+    expect(reads).not.toMatch(/\/(bills|cashbook)/);
   });
 
   await test.step('the admin sets a fee and a price', async () => {
@@ -110,7 +112,7 @@ test('a day at the desk tallies', async ({clinic, openAs}) => {
     await desk.press('Cash book');
     await desk.sees('Takings');
     await desk.press('Back');
-    await desk.page.context().setOffline(true);
+    await goOffline(desk.page);
     await desk.press(billOf('Chand', '₹1,200 due'), 'Cash', 'Cash book');
     await desk.sees('No receipt number yet');
     await seesFigures(desk, ['Cash: ₹1,700']);

@@ -1,6 +1,7 @@
 import {AMOXICILLIN, PARACETAMOL, startConsulting} from '../support/consulting';
 import {LOCKED_PDF, REPORT_PDF, startOrdering, upload} from '../support/ordering';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {attachReport} from './userOn';
 
 const button = (page, name) => page.getByRole('button', {name});
@@ -60,14 +61,14 @@ test('a wrong report is withdrawn, and its replacement waits offline with its fi
   const {lab, doctor, order, patient} = await startOrdering(clinic);
   const {id} = await order();
   await upload(lab, id, {summary: 'Of someone else'});
-  const centre = await openAs(lab, {path: `orders/${id}`});
+  const centre = await openAs(lab, {path: `orders/${id}`, serviceWorkers: 'allow'});
   await button(centre, 'Of someone else').click();
   await button(centre, 'Withdraw').click();
   await centre.getByLabel('What is wrong with it?').fill('Wrong patient');
   await button(centre.getByRole('dialog'), 'Withdraw').click();
   await expect(button(centre, 'Wrong patient')).toContainText('Withdrawn');
 
-  await centre.context().setOffline(true);
+  await goOffline(centre);
   await centre.getByLabel('Summary').fill('The right one');
   await attachReport(centre, REPORT_PDF);
   await centre.getByRole('switch', {name: 'Urgent'}).click();
@@ -92,7 +93,7 @@ test('the pharmacy sees warnings and a cancellation live, and the doctor sees wh
     allergies: ['penicillin'],
   });
   const [counter, doctor] = await Promise.all([
-    openAs(pharmacy),
+    openAs(pharmacy, {serviceWorkers: 'allow'}),
     openAs(clinic.doctor, {path: `patients/${patient.id}`}),
   ]);
   await expect(shown(counter, 'Nothing is waiting')).toBeVisible();
@@ -107,14 +108,9 @@ test('the pharmacy sees warnings and a cancellation live, and the doctor sees wh
 
   const items = [{...AMOXICILLIN, dose: '1/2 tablet'}, PARACETAMOL];
   const {warnings} = (await tryToPrescribe(items)).body;
-  const copied = counter.waitForEvent(
-    'requestfinished',
-    request => /\/prescriptions\/./.test(request.url()) && !request.url().includes(mistaken.id),
-  );
-  await prescribe(items, {confirmedWarnings: warnings.map(warning => warning.key)});
-  await copied;
+  const {id} = await prescribe(items, {confirmedWarnings: warnings.map(warning => warning.key)});
   await expect(button(counter, '2 medicines')).toContainText('Read the warnings');
-  await counter.context().setOffline(true);
+  await goOffline(counter, [`/prescriptions/${id}`]);
   await button(counter, '2 medicines').click();
   for (const text of [
     'Could not check for a cancellation',
@@ -140,9 +136,9 @@ test('an urgent result with a password warns the lab, outlives a cancellation an
 }) => {
   const {lab, order} = await startOrdering(clinic);
   const {id} = await order();
-  const centre = await openAs(lab);
+  const centre = await openAs(lab, {serviceWorkers: 'allow'});
   await expect(button(centre, 'Complete blood count')).toBeVisible();
-  await centre.context().setOffline(true);
+  await goOffline(centre);
   await centre.getByRole('searchbox').fill('nobody');
   await expect(shown(centre, 'Nothing matches')).toBeVisible();
   await centre.getByRole('searchbox').fill('patient te');
@@ -152,7 +148,7 @@ test('an urgent result with a password warns the lab, outlives a cancellation an
   await button(centre, 'Complete blood count').click();
   await attachReport(centre, LOCKED_PDF);
   await expect(shown(centre, 'This PDF is protected')).toBeVisible();
-  await centre.context().setOffline(true);
+  await goOffline(centre);
   await centre.getByLabel('Summary').fill('Potassium 6.8');
   await centre.getByRole('switch', {name: 'Urgent'}).click();
   await submit(centre);

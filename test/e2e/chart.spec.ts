@@ -1,7 +1,7 @@
 import {starterItem} from '../../dev/starterItem';
 import {PARACETAMOL, startConsulting, WARFARIN} from '../support/consulting';
 import {consultationOn, openConsultation, visitPath} from './consultation';
-import {goOffline} from './goOffline';
+import {goOffline, MEDICINES} from './goOffline';
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
 
 const monthly = name => starterItem(name, {dose: '1 tablet', frequency: 'OD', days: 30});
@@ -114,7 +114,7 @@ test('offline, warfarin from beyond the first page of history blocks as on the s
   const screen = await openConsultation(openAs, consulting, {serviceWorkers: 'allow'});
   const {page} = screen;
   await expect(rowOf(page, WARFARIN)).toContainText('Refill overdue by 11 days');
-  await goOffline(page, ['medicines/head', 'knowledge', '/chart', '/visits']);
+  await goOffline(page, [...MEDICINES, '/chart', '/visits']);
   await page.reload();
 
   await screen.add(IBUPROFEN);

@@ -1,4 +1,5 @@
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 
 const button = (place, name) => place.getByRole('button', {name, exact: typeof name === 'string'});
 const field = (page, name) => page.getByRole('textbox', {name, exact: true});
@@ -168,10 +169,9 @@ test('offline, a doctor registers, checks in and opens a patient, who gets a tok
   openAs,
 }) => {
   const page = await openAs(clinic.doctor, {path: 'queue', ...WIDE, serviceWorkers: 'allow'});
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await button(page, 'Check in').click();
   await field(page, 'Name').fill('Ganpat Shinde');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('radio', {name: 'Male', exact: true}).click();
   await field(page, 'Or age in years').fill('78');
   await page.keyboard.press('Enter');
@@ -249,7 +249,7 @@ test('a complaint and vitals are taken at check-in, offline too, and twelve such
     value: '6.9',
     unit: 'mmol/L',
   });
-  const desk = await openAs(clinic.desk, {path: 'waitlist', ...WIDE});
+  const desk = await openAs(clinic.desk, {path: 'waitlist', ...WIDE, serviceWorkers: 'allow'});
   const doctor = await openAs(clinic.doctor, {path: 'queue', ...WIDE});
 
   await button(desk, 'Check in').click();
@@ -266,7 +266,7 @@ test('a complaint and vitals are taken at check-in, offline too, and twelve such
 
   await button(desk, 'Check in').click();
   await field(desk, 'Name').fill('Bilal Khan');
-  await desk.context().setOffline(true);
+  await goOffline(desk);
   await field(desk, 'Date of birth').fill('01/11/2017');
   await desk.getByRole('radio', {name: 'Male', exact: true}).click();
   await field(desk, 'Complaint').fill('Earache');

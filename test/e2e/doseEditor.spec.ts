@@ -2,6 +2,7 @@ import {starterItem} from '../../dev/starterItem';
 import {PARACETAMOL, startConsulting} from '../support/consulting';
 import {openConsultation} from './consultation';
 import {expect, expectAccessible, expectActions, test} from './fixtures';
+import {goOffline, MEDICINES} from './goOffline';
 
 const LAPTOP = {viewport: {width: 1280, height: 720}};
 const SYRUP = {name: 'Paracetamol 250 mg/5 ml suspension'};
@@ -166,10 +167,10 @@ test('a child with no weight is weighed in the editor, offline too, and the dose
   openAs,
 }) => {
   const consulting = await startConsulting(clinic, {dob: undefined, ageYears: 2});
-  const screen = await openConsultation(openAs, consulting, LAPTOP);
+  const screen = await openConsultation(openAs, consulting, {...LAPTOP, serviceWorkers: 'allow'});
   await screen.add(SYRUP);
   await expect(screen.field('Weight (kg)')).toBeFocused();
-  await screen.page.context().setOffline(true);
+  await goOffline(screen.page, MEDICINES);
   await screen.page.keyboard.type('12');
   await expect(screen.field('Dose')).toHaveValue('3.5 ml');
   await screen.tap(screen.chip('120 mg/5 ml'));

@@ -60,7 +60,15 @@ export const test = base.extend({
   },
 });
 
+// Text that is still fading in has too little contrast.
+const finishAnimations = () =>
+  document
+    .getAnimations()
+    .filter(({effect}) => effect.getTiming().iterations !== Infinity)
+    .forEach(animation => animation.finish());
+
 export const expectAccessible = async page => {
+  await page.evaluate(finishAnimations);
   // The app has no frames, so axe can skip the extra page in which it joins their results.
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()

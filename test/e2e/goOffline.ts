@@ -1,12 +1,18 @@
 import {expect} from './fixtures';
 import {listSaved} from './listSaved';
 
-/** Waits until the device holds the app and its data. */
-export const goOffline = async (page, saved) => {
-  await expect(page.getByRole('tab').first()).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await expect
+/** What a doctor's device needs to search and check medicines. */
+export const MEDICINES = ['medicines/head', 'knowledge'];
+
+export const expectSaved = (page, names) =>
+  expect
     .poll(() => listSaved(page))
-    .toEqual(expect.arrayContaining(saved.map(part => expect.stringContaining(part))));
+    .toEqual(expect.arrayContaining(names.map(part => expect.stringContaining(part))));
+
+/** First waits until the device holds the app and this data. The window must allow service workers. */
+export const goOffline = async (page, saved = []) => {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await expect(page.getByRole('main')).toBeVisible();
+  await expectSaved(page, saved);
   await page.context().setOffline(true);
 };

@@ -1,6 +1,7 @@
 import {shiftDate} from '../../contract/rules/calendar';
 import {REPORT_PDF, startOrdering, upload} from '../support/ordering';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {attachReport, userOn} from './userOn';
 
 const valuesOf = (person, patient) => async () =>
@@ -12,14 +13,14 @@ test("a lab types the ordered panel offline, and a critical value reaches the do
 }) => {
   const {lab: centre, order, patient, visit} = await startOrdering(clinic);
   const {id} = await order({testType: 'Kidney function tests'});
-  const lab = userOn(await openAs(centre, {path: `orders/${id}`}));
+  const lab = userOn(await openAs(centre, {path: `orders/${id}`, serviceWorkers: 'allow'}));
   const doctor = userOn(
     await openAs(clinic.doctor, {path: `patients/${patient.id}/visits/${visit.id}`, ...WIDE}),
   );
 
   await lab.fill({Creatinine: '177'});
   await lab.sees(/^µmol\/L/);
-  await lab.page.context().setOffline(true);
+  await goOffline(lab.page);
   await lab.page.keyboard.press('Enter');
   await lab.page.keyboard.type('>9');
   await lab.fill({Sodium: '१३३', Potassium: '6..2', Summary: 'Repeated on a second sample'});
@@ -70,11 +71,13 @@ test('values from paper show offline, are corrected in their trend, and reach th
     value: '4.4',
     takenOn: '2026-08-01',
   });
-  const desk = userOn(await openAs(clinic.desk, {path: `patients/${patient.id}`}));
+  const desk = userOn(
+    await openAs(clinic.desk, {path: `patients/${patient.id}`, serviceWorkers: 'allow'}),
+  );
   await desk.openTab('Results');
   await desk.press('Type values from paper');
   await desk.sees('Lipid profile');
-  await desk.page.context().setOffline(true);
+  await goOffline(desk.page, ['/observations']);
   await desk.press('Save');
   await desk.sees('Add a test and type its value');
   await desk.fill({'Add a test': 'pota'});
@@ -129,7 +132,7 @@ test('an outside report takes its values with its file, and both outlast a reloa
   await expect(desk.find('textbox', 'HbA1c')).toHaveValue('8.1');
   await desk.press('Add to the record', /^Camp report/);
   await desk.sees('Low normal');
-  expect(await valuesOf(clinic.desk, patient)()).toMatchObject([
+  await expect.poll(valuesOf(clinic.desk, patient)).toMatchObject([
     {test: 'HbA1c', unit: '%', flag: 'high', reportId: expect.any(String)},
     {test: 'Zinc', flag: null},
   ]);
@@ -149,12 +152,12 @@ test("a dangerous reading marks the team's row at once, offline too, until it is
 }) => {
   const record = await clinic.addPatient({name: 'Asha Rao'});
   await clinic.desk.post('/waitlist/checkin', {patientId: record.id, doctorId: clinic.doctor.id});
-  const desk = userOn(await openAs(clinic.desk, {path: 'waitlist'}));
+  const desk = userOn(await openAs(clinic.desk, {path: 'waitlist', serviceWorkers: 'allow'}));
   const doctor = userOn(await openAs(clinic.doctor));
   const marked = /Asha Rao.*SpO₂: 89% · very low/;
 
   await desk.press(/for Asha Rao$/, 'Take vitals');
-  await desk.page.context().setOffline(true);
+  await goOffline(desk.page);
   await desk.fill({'SpO₂ (%)': '89', 'Pulse (per min)': '104', 'Sugar (mg/dL)': '120'});
   await desk.press('Save');
   await expect(desk.find('button', marked)).toBeVisible();

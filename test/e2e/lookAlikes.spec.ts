@@ -1,4 +1,5 @@
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {userOn} from './userOn';
 
 const KNOWN = {name: 'Asha Rao', phone: '9822055501', dob: '1990-04-12'};
@@ -18,9 +19,9 @@ test('picking a look-alike adds the typed allergy, with no question if nothing e
   await desk.press(/Asha Rao/);
 
   await desk.sees('Allergies: Sulfa, Penicillin');
-  expect(await listPatients(clinic)).toMatchObject([
-    {name: 'Asha Rao', allergies: ['Sulfa', 'Penicillin']},
-  ]);
+  await expect
+    .poll(() => listPatients(clinic))
+    .toMatchObject([{name: 'Asha Rao', allergies: ['Sulfa', 'Penicillin']}]);
   await expect(desk.find('button', /unfinished form/)).toHaveCount(0);
 });
 
@@ -29,9 +30,9 @@ test('offline, a look-alike takes the allergy and only the details that are tick
   openAs,
 }) => {
   await clinic.addPatient(KNOWN);
-  const desk = userOn(await openAs(clinic.desk, {path: 'check-in'}));
+  const desk = userOn(await openAs(clinic.desk, {path: 'check-in', serviceWorkers: 'allow'}));
   await desk.sees('Asha Rao');
-  await desk.page.context().setOffline(true);
+  await goOffline(desk.page, ['patients/head']);
   await desk.openTab('New patient');
   await desk.fill({
     Name: 'Asha Raao',
@@ -51,9 +52,9 @@ test('offline, a look-alike takes the allergy and only the details that are tick
   await desk.sees('3 changes waiting to send');
   await desk.page.context().setOffline(false);
   await expectQueued(clinic);
-  expect(await listPatients(clinic)).toMatchObject([
-    {name: 'Asha Rao', phone: '+919822077702', allergies: ['Penicillin']},
-  ]);
+  await expect
+    .poll(() => listPatients(clinic))
+    .toMatchObject([{name: 'Asha Rao', phone: '+919822077702', allergies: ['Penicillin']}]);
 });
 
 test('corrections made after a failed check-in reach the record', async ({clinic, openAs}) => {
@@ -81,9 +82,9 @@ test('corrections made after a failed check-in reach the record', async ({clinic
   await desk.press('Register and check in');
   await desk.inDialog().press(/Asha Roa/);
   await expectQueued(clinic);
-  expect(await listPatients(clinic)).toMatchObject([
-    {name: 'Asha Rao', dob: '1980-04-12', allergies: ['Penicillin']},
-  ]);
+  await expect
+    .poll(() => listPatients(clinic))
+    .toMatchObject([{name: 'Asha Rao', dob: '1980-04-12', allergies: ['Penicillin']}]);
 });
 
 test('"nil" typed as an allergy says that none is known', async ({clinic, openAs}) => {

@@ -36,7 +36,7 @@ test('a doctor with the admin flag does the desk’s work too', async ({clinic, 
   await doctor.sees('Does this visit complete the follow-up?');
   await doctor.press('Mark completed');
   await doctor.sees('Follow-up completed');
-  expect((await owner.get('/queue')).items).toEqual([]);
+  await expect.poll(async () => (await owner.get('/queue')).items).toEqual([]);
   expect((await pharmacy.get('/prescriptions')).items).toHaveLength(1);
 });
 
@@ -58,9 +58,9 @@ test('the desk sets and moves a follow-up, exports and merges from a patient’s
     await desk.sees(outcome);
   }
   await desk.sees(/^Follow-up: /);
-  expect((await clinic.desk.get('/followups')).items).toMatchObject([
-    {doctorId: second.id, status: 'rescheduled'},
-  ]);
+  await expect
+    .poll(async () => (await clinic.desk.get('/followups')).items)
+    .toMatchObject([{doctorId: second.id, status: 'rescheduled'}]);
 
   await desk.press('More', 'Export the record');
   const download = desk.page.waitForEvent('download');

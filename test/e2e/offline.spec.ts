@@ -5,7 +5,7 @@ import {clockScript} from '../support/setClock';
 import {signInBrowser} from '../support/signInBrowser';
 import {consultationOn, visitPath} from './consultation';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
-import {goOffline} from './goOffline';
+import {goOffline, MEDICINES} from './goOffline';
 import {listSaved} from './listSaved';
 
 const WILL_SEND = 'Will send when online';
@@ -20,8 +20,7 @@ const drive = page => {
     ...screen,
     field,
     reconnect: () => page.context().setOffline(false),
-    disconnect: (saved = ['medicines/head', 'knowledge', 'patients/head', '/queue']) =>
-      goOffline(page, saved),
+    disconnect: (saved = [...MEDICINES, 'patients/head', '/queue']) => goOffline(page, saved),
     unlock: async ({password}) => {
       await screen.expectText('Sign in to carry on');
       await field('Password').fill(password);

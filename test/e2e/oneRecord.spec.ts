@@ -1,6 +1,7 @@
 import {accountSteps} from '../server/accounts/accountSteps';
 import {PARACETAMOL} from '../support/consulting';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {userOn} from './userOn';
 
 const inDevanagari = text => text.replace(/\d/g, digit => '०१२३४५६७८९'[digit]);
@@ -96,9 +97,11 @@ test('a death is recorded offline, stops a check-in, and is undone', async ({cli
     doctorId: clinic.doctor.id,
     dueDate: '2099-01-01',
   });
-  const desk = userOn(await openAs(clinic.desk, {path: `patients/${patient.id}`}));
+  const desk = userOn(
+    await openAs(clinic.desk, {path: `patients/${patient.id}`, serviceWorkers: 'allow'}),
+  );
   await desk.sees(/^Follow-up: /);
-  await desk.page.context().setOffline(true);
+  await goOffline(desk.page);
   await desk.press('More', 'Record a death');
   await desk.fill({'Date of death': '20/11/2027'});
   await desk.press('Record death');

@@ -7,7 +7,7 @@ import {samplePicture} from '../support/fillClinic';
 import {readPdf} from '../support/readPdf';
 import {consultationOn, visitPath} from './consultation';
 import {expect, test, WIDE} from './fixtures';
-import {goOffline} from './goOffline';
+import {goOffline, MEDICINES} from './goOffline';
 import {userOn} from './userOn';
 
 test('a doctor sets their paper and prints offline, and the patient then finds the sheet', async ({
@@ -49,14 +49,7 @@ test('a doctor sets their paper and prints offline, and the patient then finds t
 
   await test.step('offline, it prints on the letterhead and shares with the header', async () => {
     await page.goto(visitPath(visit));
-    await goOffline(page, [
-      'medicines/head',
-      'knowledge',
-      'patients/head',
-      '/vitals?',
-      '/chart?',
-      '/pictures',
-    ]);
+    await goOffline(page, [...MEDICINES, 'patients/head', '/vitals?', '/chart?', '/pictures']);
     await consultationOn(page).add(PARACETAMOL);
     await user.press('Finalise');
     await user.sees('Will send when online');
@@ -109,7 +102,7 @@ test("offline, a sheet has a child's earlier weight, and names the strength that
   const visit = await doctor.post('/visits', {patientId: patient.id});
   const page = await openAs(doctor, {path: visitPath(visit), serviceWorkers: 'allow', ...WIDE});
   const user = userOn(page);
-  await goOffline(page, ['medicines/head', 'knowledge', 'patients/head', '/vitals?', '/chart?']);
+  await goOffline(page, [...MEDICINES, 'patients/head', '/vitals?', '/chart?']);
   await consultationOn(page).add(high);
   await user.inDialog().press('Save');
   await user.press('Finalise');

@@ -21,14 +21,18 @@ test("Acceptance checks 2 and 3: the second patient sees one ahead, and the doct
   await checkIn(clinic, 'First Patient');
   const second = await clinic.linkPatient(await checkIn(clinic, 'Second Patient'));
   const [patient, doctor] = await Promise.all([openAs(second), openAs(clinic.doctor)]);
+  // With its stream open the app does not poll, so what follows came by the stream.
+  await Promise.all([
+    patient.waitForResponse(reply => new URL(reply.url()).pathname === '/events' && reply.ok()),
+    patient.reload(),
+  ]);
 
   await expect(figure(patient, 'People ahead: 1')).toBeVisible();
   await expect(figure(patient, 'Estimated wait: about 10 min')).toBeVisible();
   await expectAccessible(patient);
 
   await doctor.getByRole('button', {name: /^1 First Patient/}).click();
-  // Sooner than the first poll, so it came by the stream.
-  await expect(patient.getByText('Now serving token 1')).toBeVisible({timeout: 8000});
+  await expect(patient.getByText('Now serving token 1')).toBeVisible();
   await expect(figure(patient, 'People ahead: 0')).toBeVisible();
   await expect(patient.getByText('First Patient')).toHaveCount(0);
   expect((await clinic.desk.get('/queue')).items[0].status).toBe('in_consultation');

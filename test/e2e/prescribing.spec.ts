@@ -8,6 +8,7 @@ import {
 } from '../support/consulting';
 import {consultationOn, openConsultation} from './consultation';
 import {expect, expectAccessible, expectActions, reading, test, WIDE} from './fixtures';
+import {goOffline, MEDICINES} from './goOffline';
 
 const SUSPENSION = starterItem('Amoxicillin 250 mg/5 ml suspension');
 const FEVER = {name: 'Fever', items: [PARACETAMOL, CETIRIZINE, PANTOPRAZOLE]};
@@ -150,11 +151,11 @@ test('a whole repeat visit takes six actions, and nothing of it shows under the 
   await screen.openTab('Prescribe');
   await expect(screen.draft).toHaveCount(0);
   await expect(screen.history).toHaveCount(0);
-  expect(await inbox()).toHaveLength(2);
-  expect((await desk.get('/followups')).items).toMatchObject([{patientId: patient.id}]);
   await expect
     .poll(async () => (await desk.get('/queue')).items)
     .toMatchObject([{token: 2, status: 'in_consultation'}]);
+  expect(await inbox()).toHaveLength(2);
+  expect((await desk.get('/followups')).items).toMatchObject([{patientId: patient.id}]);
 });
 
 test('an allergy recorded while Finalise waits offline leaves a lasting "Not sent"', async ({
@@ -162,10 +163,10 @@ test('an allergy recorded while Finalise waits offline leaves a lasting "Not sen
   openAs,
 }) => {
   const consulting = await startConsulting(clinic);
-  const screen = await openConsultation(openAs, consulting);
+  const screen = await openConsultation(openAs, consulting, {serviceWorkers: 'allow'});
   const {page} = screen;
   await screen.add(AMOXICILLIN);
-  await page.context().setOffline(true);
+  await goOffline(page, MEDICINES);
   await screen.tap('Finalise');
   await expect(screen.history).toContainText(/Will send when online.*Pharmacy not told yet/);
   await screen.tap('Finish');
@@ -241,7 +242,9 @@ test('at a desk: keyboard, dose editor, own medicine, a second device, then canc
   await screen.tap('Discard');
   await screen.expectText('Visit finished');
   await phone.expectText('Visit finished');
-  expect((await clinic.doctor.get('/prescriptions?status=draft')).items).toEqual([]);
+  await expect
+    .poll(async () => (await clinic.doctor.get('/prescriptions?status=draft')).items)
+    .toEqual([]);
 });
 
 test('a doctor sets their details, keeps a group and records vitals', async ({clinic, openAs}) => {
@@ -264,7 +267,9 @@ test('a doctor sets their details, keeps a group and records vitals', async ({cl
   await screen.add(CETIRIZINE);
   await save('Group name', 'Cold');
   await screen.tap(/^Cold/);
-  expect((await doctor.get('/groups')).items).toMatchObject([{name: 'Cold', items: [CETIRIZINE]}]);
+  await expect
+    .poll(async () => (await doctor.get('/groups')).items)
+    .toMatchObject([{name: 'Cold', items: [CETIRIZINE]}]);
   await screen.tap('Delete group');
   await screen.tap('Delete');
   await screen.expectText('No groups yet');

@@ -1,6 +1,6 @@
 import {importFile} from '../support/importFile';
 import {expect, expectAccessible, test} from './fixtures';
-import {listSaved} from './listSaved';
+import {goOffline} from './goOffline';
 import {userOn} from './userOn';
 
 const REGISTER = [
@@ -33,13 +33,11 @@ test('the desk lists lapsed diabetics, and sets follow-ups with and without a co
   await expect(desk.find('button', /^Asha Rao/)).toContainText(/43210.*14.Mar.2026.*T2DM/);
   await expectAccessible(page);
   await chooseDate('Set follow-up for Asha Rao', '1 week');
-  await desk.sees('Follow-up: 1 Dec 2026');
   await desk.sees('Follow-up set for');
+  await desk.sees('Follow-up: 1 Dec 2026');
 
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await expect.poll(() => listSaved(page)).toContainEqual(expect.stringContaining('/recall'));
-  await expect(desk.text('Follow-up set for')).toBeHidden({timeout: 15_000});
-  await page.context().setOffline(true);
+  await expect(desk.text('Follow-up set for')).toBeHidden();
+  await goOffline(page, ['/recall']);
   await page.reload();
   await desk.press(/^Diabetes.*6.months/);
   await desk.sees('Offline, showing saved data');

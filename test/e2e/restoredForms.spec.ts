@@ -90,7 +90,9 @@ test('a typed allergy reaches a patient who is picked under Find patient', async
     .click();
 
   await desk.sees('Position 1');
-  expect((await clinic.desk.get(`/patients/${id}`)).allergies).toEqual(['Penicillin']);
+  await expect
+    .poll(async () => (await clinic.desk.get(`/patients/${id}`)).allergies)
+    .toEqual(['Penicillin']);
   await expectSavedForms(desk.page, 0);
 });
 

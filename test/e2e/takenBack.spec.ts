@@ -23,10 +23,11 @@ test("a lab's open screens follow a rename and the doctor's reading, and an unli
   await desk.patch(`/patients/${patient.id}`, {name: 'Asha Rao'});
   await centre.sees('Asha Rao');
 
-  await centre.page.route(reading('/orders?'), route => route.abort());
+  let isCut = true;
+  await centre.page.route(reading('/orders?'), route => (isCut ? route.abort() : route.continue()));
   await desk.delete(`/centres/${lab.centreId}`);
   await expect(centre.text('Asha Rao')).toBeHidden();
-  await centre.page.unrouteAll();
+  isCut = false;
   await lab.post('/centres/link', await desk.post('/centres/codes'));
   await centre.sees('Asha Rao');
 });

@@ -4,11 +4,10 @@ import {CETIRIZINE, PARACETAMOL} from '../support/consulting';
 import {clockScript} from '../support/setClock';
 import {visitPath} from './consultation';
 import {expect, expectAccessible, test, WIDE} from './fixtures';
+import {goOffline} from './goOffline';
 import {userOn} from './userOn';
 
 test.afterEach(({server}) => server.moveClock(new Date()));
-
-const setOffline = ({page}, isOffline) => page.context().setOffline(isOffline);
 
 test("the day's latest of each vital shows, and a wrong reading stays listed", async ({
   clinic,
@@ -60,14 +59,14 @@ test('a finished visit is amended offline, and shows what it said before', async
     notes: 'Fever for 3 days',
     status: 'done',
   });
-  const user = userOn(await openAs(doctor, {path: visitPath(visit)}));
+  const user = userOn(await openAs(doctor, {path: visitPath(visit), serviceWorkers: 'allow'}));
   await user.sees('Fever for 3 days');
-  await setOffline(user, true);
+  await goOffline(user.page);
   await user.press('Amend');
   await user.fill({Diagnosis: 'Malaria'});
   await user.press('Save');
   await user.sees('Diagnosis before: Dengue');
-  await setOffline(user, false);
+  await user.page.context().setOffline(false);
 
   const colleague = userOn(await openAs(desk, {path: `patients/${patientId}`}));
   await colleague.openTab('Notes');
@@ -103,10 +102,9 @@ test('an offline consultation keeps its length, and its copies are logged as vie
     .poll(() => logged(`type=copies&patientId=${patientId}`))
     .toEqual(expect.arrayContaining(['prescription.copied', 'visit.copied']));
   await expect.poll(() => logged('type=copies')).toContain('patient.copied');
-  await user.page.evaluate(() => navigator.serviceWorker.ready);
+  await goOffline(user.page, ['/prescriptions?patientId', '/visits?patientId']);
   expect(await logged('type=views')).toEqual([]);
 
-  await setOffline(user, true);
   await user.press(/^(?!Actions).*Asha Rao/);
   await user.sees(PARACETAMOL.name);
   await user.openTab('Notes');
@@ -115,18 +113,20 @@ test('an offline consultation keeps its length, and its copies are logged as vie
   await user.press(/^Finish/);
   await user.sees('Visit finished');
   await server.moveClock(new Date(Date.now() + 20 * millisecondsInMinute));
-  await setOffline(user, false);
+  await user.page.context().setOffline(false);
 
   await expect
     .poll(async () => JSON.stringify(await desk.get('/summary?period=day')))
     .toMatch(/"consultMin":8\b/);
-  expect(await logged(`type=views&patientId=${patientId}`)).toEqual(
-    expect.arrayContaining([
-      'patient.viewedOffline',
-      'prescription.viewedOffline',
-      'visit.viewedOffline',
-    ]),
-  );
+  await expect
+    .poll(() => logged(`type=views&patientId=${patientId}`))
+    .toEqual(
+      expect.arrayContaining([
+        'patient.viewedOffline',
+        'prescription.viewedOffline',
+        'visit.viewedOffline',
+      ]),
+    );
   expect(await logged(`type=views&entityId=${draft.id}`)).toEqual([]);
   await user.page.goto(visitPath(other));
   await expect

@@ -19,8 +19,8 @@ const expectSavedForms = (page, count) =>
 
 const reloadOnceSaved = async (page, count = 1) => {
   await expectSavedForms(page, count);
-  // The last keystroke's save may still be behind an earlier one.
-  await page.waitForTimeout(300);
+  // A read waits for the save in progress, and the last keystroke's may have been behind that one.
+  await expectSavedForms(page, count);
   await page.reload();
 };
 

@@ -2,7 +2,7 @@ import {CETIRIZINE, PANTOPRAZOLE, PARACETAMOL, startConsulting} from '../support
 import {readPdf} from '../support/readPdf';
 import {consultationOn, openConsultation, visitPath} from './consultation';
 import {expect, expectAccessible, expectActions, test, WIDE} from './fixtures';
-import {goOffline} from './goOffline';
+import {goOffline, MEDICINES} from './goOffline';
 
 const REVIEW = {
   name: 'Review',
@@ -50,8 +50,7 @@ for (const line of ['online', 'offline']) {
     const {page} = screen;
     if (isOffline) {
       await goOffline(page, [
-        'medicines/head',
-        'knowledge',
+        ...MEDICINES,
         'patients/head',
         '/groups',
         '/centres',
