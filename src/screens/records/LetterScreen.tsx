@@ -23,6 +23,7 @@ const LetterPage = ({letter}: {letter: Letter}) => {
   const title = t(`kinds.${letter.kind}`);
   const [document] = useState<PaperDocument>(() => ({
     request: toRequest('GET /letters/:id/pdf', {id}),
+    patientId: letter.patientId,
     readSaved: () => ({content: toLetterPage(letter), doctorId}),
   }));
 

@@ -7,6 +7,7 @@ import {findSameBill, type ShownBill} from './shownBill';
 
 export const receiptOf = (bill: ShownBill, paper: 'page' | 'slip' = 'page'): PaperDocument => ({
   request: toRequest('GET /bills/:id/pdf', {id: bill.id, paper}),
+  patientId: bill.patientId,
   readSaved: (_dispatch, getState) => {
     const latest = findSameBill(selectBills(getState()), bill) ?? bill;
     const patient = selectPatient(getState(), latest.patientId);

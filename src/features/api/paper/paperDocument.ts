@@ -9,6 +9,7 @@ export type SavedPage = {content: PageContent; doctorId: string; signer?: Signer
 export type PaperDocument = {
   /** From `toRequest`, for a route that takes `pdfQuery`. */
   request: ApiRequest<FileReply>;
+  patientId: string;
   readSaved: AppThunk<Promise<SavedPage | undefined> | SavedPage | undefined>;
   /** Queues whatever the document should show and the send queue does not have yet. */
   prepare?: AppThunk<Promise<void>>;

@@ -5,6 +5,7 @@ import type {PaperDocument} from './paperDocument';
 
 export const visitSheet = (subject: VisitSubject): PaperDocument => ({
   request: toRequest('GET /visits/:id/pdf', {id: subject.visitId}),
+  patientId: subject.patientId,
   prepare: queueTypedText(subject),
   readSaved: async dispatch => dispatch((await import('./readSavedSheet')).readSavedSheet(subject)),
 });
