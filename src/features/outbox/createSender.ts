@@ -15,6 +15,8 @@ export const createSender = (scope: MemberScope, log: WriteLog, options: SenderO
   const {store, device, signal, onClose} = scope;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
+  /** The writes that are on their way to the disk. */
+  let arriving: Promise<QueuedWrite[] | undefined> | undefined;
 
   const findNext = (state = store.getState()) =>
     signal.aborted ? undefined : selectWrites(state).find(({status}) => status === 'waiting');
@@ -33,9 +35,11 @@ export const createSender = (scope: MemberScope, log: WriteLog, options: SenderO
 
   /** Resolves with whether it reached the end of the queue. */
   const sendAll = async () => {
-    await log.edit(() => {});
+    // No other tab can have changed these yet, and each read of the disk would wait behind a render.
+    let justSaved = (await arriving) ?? (await log.edit((): QueuedWrite[] => []));
     for (let next = findNext(); next; next = findNext()) {
-      const write = await log.editOne(next.key, stored => stored);
+      const write = justSaved.includes(next) ? next : await log.editOne(next.key, stored => stored);
+      justSaved = [];
       if (write?.status === 'waiting') {
         const outcome = await deliver(scope, write);
         await record(write.key, outcome);
@@ -76,5 +80,17 @@ export const createSender = (scope: MemberScope, log: WriteLog, options: SenderO
     effect: () => findNext() && sendNow(),
   });
 
-  return sendNow;
+  const sendOnceSaved = (writes: QueuedWrite[], saving: Promise<void>) => {
+    arriving = saving
+      .then(
+        () => writes,
+        () => undefined,
+      )
+      .finally(() => {
+        arriving = undefined;
+      });
+    void sendNow();
+  };
+
+  return {sendNow, sendOnceSaved};
 };

@@ -22,7 +22,7 @@ export const openOutbox = (scope: MemberScope, refetcher: Refetcher) => {
   const answers = awaitAnswers(scope);
   const refresh = clearSentWrites(scope, log, refetcher);
 
-  const sendNow = createSender(scope, log, {
+  const {sendNow, sendOnceSaved} = createSender(scope, log, {
     onStall: answers.releaseAll,
     onDrop: write => {
       const isTold = write.error && answers.refuse(write.key, write.error);
@@ -43,16 +43,17 @@ export const openOutbox = (scope: MemberScope, refetcher: Refetcher) => {
   const append = async (added: UnorderedWrite[]) => {
     const receipts = await log.edit(writes => {
       const ordered = orderWrites(writes, added);
+      const fresh = ordered.map(({write}) => write);
       const saving = log.commit(
-        ordered.map(({write}) => write),
+        fresh,
         ordered.flatMap(({replaced}) => replaced),
       );
+      sendOnceSaved(fresh, saving);
       return Promise.all(ordered.map(each => answers.expect(each, saving)));
     });
     if (selectIsOffline(store.getState())) {
       answers.releaseAll();
     }
-    void sendNow();
     return receipts;
   };
 
