@@ -1,5 +1,3 @@
-import type {Measure} from './visits';
-
 export const NO_MEASURES = {
   weightKg: null,
   heightCm: null,
@@ -9,6 +7,6 @@ export const NO_MEASURES = {
   temperature: null,
   spo2: null,
   sugar: null,
-} satisfies Record<Measure, null>;
+};
 
-export const MEASURES = Object.keys(NO_MEASURES) as Measure[];
+export const MEASURES = Object.keys(NO_MEASURES) as (keyof typeof NO_MEASURES)[];

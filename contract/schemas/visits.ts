@@ -97,7 +97,7 @@ const measures = z.object({
   spo2: whole(40, 100),
   /** By glucometer, in mg/dL. */
   sugar: whole(10, 1500),
-});
+} satisfies Record<(typeof MEASURES)[number], z.ZodType>);
 
 export const hasMeasures = (values: Measures) => MEASURES.some(measure => values[measure]);
 

@@ -2,7 +2,12 @@ import {brotliCompressSync} from 'node:zlib';
 
 import {OLDEST_BROWSERS} from '../../web/browsers';
 import {BROWSER_APP_FOLDER} from '../support/buildBrowserApp';
-import {MAX_KILOBYTES, MAX_LINK_KILOBYTES, weighScripts} from '../support/weighScripts';
+import {
+  MAX_KILOBYTES,
+  MAX_LINK_KILOBYTES,
+  MAX_QUEUE_KILOBYTES,
+  weighScripts,
+} from '../support/weighScripts';
 import {expect, test} from './fixtures';
 import {actAsOldBrowser} from './oldBrowser';
 import {userOn} from './userOn';
@@ -59,6 +64,18 @@ test('sign-in, a token link and a display each open within their budget', async 
     expect.soft(await weigh(), button).toBeLessThanOrEqual(MAX_LINK_KILOBYTES.whole);
     expect(await page.evaluate(() => navigator.serviceWorker.getRegistrations())).toEqual([]);
   }
+});
+
+test("the doctor's queue opens within its budget, with no later chunk", async ({
+  clinic,
+  openAs,
+}) => {
+  await openQueue(clinic);
+  const page = await openAs(clinic.doctor, {path: 'about:blank'});
+  await page.route(/assets\/(?!index-|(visitor-)?(member|queue)-).*\.js/, () => {});
+  await page.goto('queue');
+  await expect(page.getByRole('button', {name: /Position 1 /})).toBeVisible();
+  expect(await weighScripts(page, BROWSER_APP_FOLDER)).toBeLessThanOrEqual(MAX_QUEUE_KILOBYTES);
 });
 
 test('a slip keeps its language into the app, which then opens it from the device', async ({

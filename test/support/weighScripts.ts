@@ -5,6 +5,8 @@ import type {Page} from '@playwright/test';
 
 /** The most that a visitor may have to fetch to reach sign-in. */
 export const MAX_KILOBYTES = 400;
+/** What a restart has to run before the doctor's queue shows. */
+export const MAX_QUEUE_KILOBYTES = 470;
 /** The files of a token link or a display, in Brotli. On a weak line, 50 kB take a second. */
 export const MAX_LINK_KILOBYTES = {token: 112, whole: 131};
 
