@@ -15,7 +15,10 @@ export const systemEndpoints = {
       include: z
         .enum(['concerns'])
         .optional()
-        .meta({description: 'For doctors and staff: adds the event `next.concerns`'}),
+        .meta({
+          description:
+            'For doctors and staff: adds the events `next.concerns` and `patient.queued`',
+        }),
     }),
     reply: 'text/event-stream',
   },

@@ -1,5 +1,7 @@
 export const EVENT_TYPES = [
   'waitlist.changed',
+  /** To a doctor: this patient has joined their queue, so a device can fetch the record with it. */
+  'patient.queued',
   'report.resulted',
   'followup.changed',
   'appointment.changed',

@@ -44,6 +44,7 @@ export const createAppStore = (
       getToken: () => services.session.getToken(),
       onAnswer: handleAnswer,
       onUnreachable: () => setReachable(false),
+      onWriteTaken: (token, doneAt) => session.handleWriteTaken(token, doneAt),
       onSessionEnd: token => session.handleRefusedToken(token),
     }),
     get session() {

@@ -28,9 +28,10 @@ const selectDistinctDefaults = createSelector(
  * not in the first download. If it fails to load, the first search builds the index itself.
  */
 export const startIndexing = ({listen}: MemberScope) => {
-  const indexOnChange = <Value extends object>(
+  const indexOnChange = <Value extends object, Code>(
     select: (state: RootState) => Value | undefined,
-    step: (value: Value, start: number) => Promise<unknown>,
+    load: () => Promise<Code>,
+    step: (code: Code, value: Value, start: number) => unknown,
     {rowsPerStep = ROWS_PER_STEP, passes = 1} = {},
   ) =>
     listen({
@@ -39,37 +40,40 @@ export const startIndexing = ({listen}: MemberScope) => {
         cancelActiveListeners();
         const value = select(getState());
         const rowCount = Array.isArray(value) ? value.length : 1;
-        for (let start = 0; value && start < rowCount * passes; start += rowsPerStep) {
+        const code = value && (await load().catch(() => undefined));
+        for (let start = 0; value && code && start < rowCount * passes; start += rowsPerStep) {
           await delay(0);
-          await step(value, start).catch(() => {});
+          step(code, value, start);
         }
       },
     });
 
   indexOnChange(
     state => selectMedicineList(state)?.items,
-    rows =>
-      import('../../features/api/medicines/searchOf').then(m =>
-        m.searchOf(rows).indexMore(ROWS_PER_STEP),
-      ),
+    () => import('../../features/api/medicines/searchOf'),
+    ({searchOf}, rows) => searchOf(rows).indexMore(ROWS_PER_STEP),
   );
   indexOnChange(
     state => selectPatientList(state)?.items,
-    rows =>
-      import('../../../contract/rules/patients/searchPatients').then(m =>
-        m.indexPatients(rows, ROWS_PER_STEP),
-      ),
+    () => import('../../../contract/rules/patients/searchPatients'),
+    ({indexPatients}, rows) => indexPatients(rows, ROWS_PER_STEP),
     {passes: 2},
   );
   indexOnChange(
     selectDistinctDefaults,
-    (rows, index) =>
-      import('../../../contract/rules/prescribing/proposeOrder').then(
-        m => rows[index] && m.proposeOrder(rows[index], '', {ownDefaults: []}),
-      ),
+    () => import('../../../contract/rules/prescribing/proposeOrder'),
+    ({proposeOrder}, rows, index) =>
+      rows[index] && proposeOrder(rows[index], '', {ownDefaults: []}),
     {rowsPerStep: 1},
   );
-  indexOnChange(selectSafetyKnowledge, knowledge =>
-    import('../../../contract/rules/medicines/lexicon').then(m => m.lexiconOf(knowledge)),
+  indexOnChange(
+    selectSafetyKnowledge,
+    () => import('../../../contract/rules/medicines/lexicon'),
+    ({lexiconOf}, knowledge) => lexiconOf(knowledge),
+  );
+  indexOnChange(
+    selectSafetyKnowledge,
+    () => import('../../../contract/rules/chart/conditionIndex'),
+    ({conditionIndexOf}, knowledge) => conditionIndexOf(knowledge),
   );
 };

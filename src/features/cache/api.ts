@@ -11,7 +11,7 @@ import type {Tag, TagType} from './tags';
 export const api = createApi({
   baseQuery,
   tagTypes: [] as TagType[],
-  // By default one slow read would delay every live update. See `refetchWhenStale`.
+  // By default one slow read would delay every live update.
   invalidationBehavior: 'immediately',
   keepUnusedDataFor: 120,
   endpoints: () => ({}),

@@ -7,7 +7,7 @@ import type {SaveOptions} from './createReplyStore';
 
 export type ReadMeta = {isFromDevice?: boolean};
 
-type Read = ApiRequest & SaveOptions;
+export type Read = ApiRequest & SaveOptions;
 type CacheState = {
   api: {queries: Record<string, {data?: unknown} | undefined>};
   health: {isReachable: boolean | null};

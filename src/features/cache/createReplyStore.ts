@@ -1,4 +1,5 @@
 import axios from 'axios';
+import DataLoader from 'dataloader';
 
 import {pause} from '../clock/pause';
 import type {ApiRequest, Http} from '../http/request';
@@ -37,6 +38,9 @@ const withDoubts = (tags: readonly Tag[]) =>
   tags.flatMap((tag): Tag[] =>
     typeof tag === 'string' ? [tag] : [tag, tag.type, {type: 'Patient', id: tag.id}],
   );
+
+const nameOf = ({path, params}: ApiRequest, tags: readonly Tag[]) =>
+  PREFIX + axios.getUri({url: path, params}) + tags.map(tagToText).join('');
 
 /**
  * The last reply to each read, for conditional requests and for use offline. A reply's name ends
@@ -97,10 +101,6 @@ export const createReplyStore = (
     {tags = [], isSaved}: ReadOptions,
     known?: SavedReply,
   ) => {
-    if (known) {
-      // Lets the screen render first, since starting a request is slow.
-      await pause();
-    }
     const checkedAt = now;
     const mayBeBatched = request.mayBeBatched || known !== undefined;
     const conditional = {...request, etag: known?.etag, mayBeBatched};
@@ -119,8 +119,14 @@ export const createReplyStore = (
     return {data: reply.data, isFromDevice: false};
   };
 
+  // Reads that start together share one transaction.
+  const disk = new DataLoader((names: readonly string[]) => cache.read<SavedReply>(names), {
+    cache: false,
+    batchScheduleFn: load => Promise.resolve().then(load),
+  });
+
   const readFromDisk = async (name: string) => {
-    const [saved] = await cache.read<SavedReply>([name]);
+    const saved = await disk.load(name);
     return saved && {...saved, checkedAt: undefined};
   };
 
@@ -133,10 +139,7 @@ export const createReplyStore = (
 
   const read = async (request: ApiRequest, options: ReadOptions) => {
     const {tags = [], isSaved, isShown, isOnline, trustsEvents} = options;
-    const name =
-      PREFIX +
-      axios.getUri({url: request.path, params: request.params}) +
-      tags.map(tagToText).join('');
+    const name = nameOf(request, tags);
     const onDisk = isSaved && !recent.has(name) ? readFromDisk(name) : undefined;
     const known = onDisk
       ? ((await Promise.race([onDisk, pause(DISK_TIMEOUT_MS)])) ?? undefined)
@@ -173,6 +176,12 @@ export const createReplyStore = (
     return first;
   };
 
+  /** The reply in memory, and whether the server has vouched for it since the last news of its tags. */
+  const peek = ({tags = [], ...request}: ApiRequest & SaveOptions) => {
+    const known = recent.get(nameOf(request, tags));
+    return known && {data: known.data, isCurrent: isCurrent(known, tags)};
+  };
+
   /** Deletes the older half once the device has too many. */
   const prune = async () => {
     const names = await cache.list(PREFIX);
@@ -192,7 +201,7 @@ export const createReplyStore = (
     overtaken.clear();
   };
 
-  return {read, markStale, purge, prune, clear};
+  return {read, peek, markStale, purge, prune, clear};
 };
 
 export type ReplyStore = ReturnType<typeof createReplyStore>;

@@ -11,17 +11,19 @@ const GATHER_MS = 20;
 const hasSearchText = ({params}: ApiRequest) =>
   Object.keys(moveSearchText(params).headers).length > 0;
 
-/** Sends the reads that start together as one request. Each still gets its own reply or refusal. */
+const toBatchedRead = ({path, params, etag, isCopy}: ApiRequest) => ({
+  url: axios.getUri({url: path, params: moveSearchText(params).params}),
+  etag,
+  isCopy,
+});
+
+/** Sends the reads that start together as one request, and equal ones once. Each gets its own reply. */
 export const batchReads = (http: Http): Http => {
   const sendTogether = async (requests: readonly ApiRequest[]) => {
     if (requests.length === 1) {
       return Promise.all(requests.map(http));
     }
-    const reads = requests.map(({path, params, etag, isCopy}) => ({
-      url: axios.getUri({url: path, params: moveSearchText(params).params}),
-      etag,
-      isCopy,
-    }));
+    const reads = requests.map(toBatchedRead);
     const {data, cacheVersion} = await http(
       toRequest('GET /batch', {reads: JSON.stringify(reads)}),
     );
@@ -33,9 +35,14 @@ export const batchReads = (http: Http): Http => {
     }));
   };
   const batch = new DataLoader(sendTogether, {
-    cache: false,
+    cacheKeyFn: request => JSON.stringify(toBatchedRead(request)),
     maxBatchSize: MAX_READS_IN_BATCH,
-    batchScheduleFn: send => setTimeout(send, GATHER_MS),
+    batchScheduleFn: send => {
+      setTimeout(() => {
+        batch.clearAll();
+        send();
+      }, GATHER_MS);
+    },
   });
 
   return async <Reply>(request: ApiRequest<Reply>) => {

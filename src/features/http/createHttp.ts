@@ -14,6 +14,7 @@ type HttpOptions = {
   getToken: () => string | undefined;
   onAnswer: (serverTime: number) => void;
   onUnreachable: () => void;
+  onWriteTaken: (token: string, doneAt: string) => void;
   onSessionEnd: (token: string) => void;
 };
 
@@ -63,7 +64,7 @@ const readData = (
 };
 
 export const createHttp = (options: HttpOptions): Http => {
-  const {device, getToken, onAnswer, onUnreachable, onSessionEnd} = options;
+  const {device, getToken, onAnswer, onUnreachable, onWriteTaken, onSessionEnd} = options;
   const client = axios.create({
     baseURL: device.serverUrl,
     adapter: device.httpAdapter,
@@ -121,6 +122,9 @@ export const createHttp = (options: HttpOptions): Http => {
     const {status, headers} = response;
     const data = readData(response, request, device);
     if (status < 400) {
+      if (token && request.idempotencyKey && request.doneAt) {
+        onWriteTaken(token, request.doneAt);
+      }
       return {status, data, etag: headers.etag, cacheVersion: headers[CACHE_VERSION_HEADER]};
     }
     if (token && status === 401 && data?.code === 'session_expired') {

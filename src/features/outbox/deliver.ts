@@ -4,7 +4,7 @@ import {isTransient, toApiError, type ApiError} from '../http/apiError';
 import {clinicToday, serverNow} from '../clock/serverTime';
 import {toRequest} from '../http/request';
 import type {MemberScope} from '../session/memberScope';
-import {uploadMoved} from './outboxSlice';
+import {selectWrites, uploadMoved} from './outboxSlice';
 import {readFile} from './savedFile';
 import type {QueuedWrite} from './write';
 
@@ -50,8 +50,19 @@ const send = async ({store, device, vault, http}: MemberScope, write: QueuedWrit
   });
 };
 
+const isDoneAlready = ({store}: MemberScope, {isDoneIfReplied: fields}: QueuedWrite) =>
+  fields &&
+  selectWrites(store.getState()).some(({reply}) =>
+    Object.entries(fields).every(
+      ([name, value]) => (reply as typeof fields | null)?.[name] === value,
+    ),
+  );
+
 /** Makes one try, and says what should become of the write. */
 export const deliver = async (scope: MemberScope, write: QueuedWrite): Promise<Outcome> => {
+  if (isDoneAlready(scope, write)) {
+    return {status: 'sent', reply: undefined};
+  }
   try {
     const tooOld =
       write.isConfirmed || write.isSafeToRepeat ? undefined : await checkAge(scope, write);

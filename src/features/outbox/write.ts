@@ -32,6 +32,8 @@ export type WritePlan<Reply = unknown> = Pick<
   onEarlierDay?: 'confirm' | 'drop';
   /** It does no harm if it lands twice, so it is sent however long it has waited. */
   isSafeToRepeat?: boolean;
+  /** It needs no request if the reply to an earlier write has all of these fields. */
+  isDoneIfReplied?: Record<string, string>;
   /** The screen where a refusal can be corrected. */
   fix?: {[Name in RouteName]: {screen: Name; params: Routes[Name]}}[RouteName];
 };

@@ -1,17 +1,19 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
+import {MAX_READS_IN_BATCH} from '../../../contract/batchLimit';
+import type {Role} from '../../../contract/schemas/accounts';
 import {api, invalidateTags} from '../cache/api';
 import type {Tag, TagType} from '../cache/tags';
+import {isTransient, toApiError} from '../http/apiError';
+import type {LiveEvent} from '../redux/services';
 import type {RootState} from '../redux/storeTypes';
 import type {MemberScope} from '../session/memberScope';
 import type {Subject} from '../subjects/defineSubject';
-import {AT_START, type OfflineRead, type Subscription} from '../subjects/offlineRead';
+import {AT_START, type OfflineRead} from '../subjects/offlineRead';
 
 const UPDATE_DELAY_MS = 250;
 /** Most reads, long lists among them, wait this long for the first screen to render. */
 const FIRST_PAINT_MS = 900;
-/** One patient's reads, which go in one request and leave the rest of the connection free. */
-const READS_AT_ONCE = 10;
 /** Polls put every copy in doubt each ten seconds, so one in doubt is renewed only at this age. */
 const PREFETCH_FRESH_MS = 10 * millisecondsInMinute;
 
@@ -23,62 +25,76 @@ const isNamedBy = (tag: Tag, {key, type}: Prefetched) =>
 
 /** Fetches what each subject declares that the member needs offline, and keeps it current. */
 export const startPrefetching = (
-  {store, signal, listen, onClose}: MemberScope,
+  {store, events, signal, listen, onClose}: MemberScope,
   subjects: readonly Subject[],
   selectPatientIds: (state: RootState) => string[],
 ) => {
   const prefetched = new Map<string, Prefetched>();
-  const live = new Map<string, Subscription>();
+  const live = new Map<string, {unsubscribe?: () => void}>();
+  /** The events since the last refetch. */
+  const news: LiveEvent[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let loadingCount = 0;
+  let savingCount = 0;
   let hasPainted = false;
 
   const expire = (isStale: (copy: Prefetched) => boolean | undefined) =>
     [...prefetched.values()].filter(copy => isStale(copy) && prefetched.delete(copy.key));
 
-  const load = async ({key, type, subscribe, isLive}: SubjectRead) => {
-    const subscription = store.dispatch(subscribe());
-    if (isLive) {
-      live.set(key, subscription);
-    } else {
-      prefetched.set(key, {key, type, at: Date.now()});
+  const listReads = (state: RootState, role: Role, heard: LiveEvent[]) => {
+    const joiningIds = heard.flatMap(({type, id}) => (type === 'patient.queued' && id) || []);
+    const patientIds = [...new Set([...selectPatientIds(state), ...joiningIds])];
+    return subjects
+      .flatMap(({tag: type, listOfflineReads}) => {
+        const own: OfflineRead[] = listOfflineReads(patientIds, state, heard)?.[role] ?? [];
+        return own.map(read => ({...read, type}));
+      })
+      .filter(read => hasPainted || read.priority === AT_START)
+      .sort((first, second) => first.priority - second.priority);
+  };
+
+  const keepLive = (reads: SubjectRead[]) => {
+    live.forEach((subscription, key) => {
+      if (!reads.some(read => read.key === key)) {
+        subscription.unsubscribe?.();
+        live.delete(key);
+      }
+    });
+    for (const {key, load} of reads.filter(read => !live.has(read.key))) {
+      live.set(key, store.dispatch(load()));
     }
-    loadingCount++;
-    await subscription;
-    loadingCount--;
-    if (!isLive) {
-      subscription.unsubscribe();
-    }
+  };
+
+  const saveOne = ({key, type, load}: SubjectRead) => {
+    const copy: Prefetched = {key, type, at: Date.now()};
+    prefetched.set(key, copy);
+    return store.dispatch(load()).catch(error => {
+      copy.isInDoubt ||= isTransient(toApiError(error));
+    });
+  };
+
+  const save = async (reads: SubjectRead[]) => {
+    savingCount += reads.length;
+    await Promise.all(reads.map(saveOne));
+    savingCount -= reads.length;
     update();
   };
 
-  const update = () => {
+  const update = (heard: LiveEvent[] = []) => {
     const state = store.getState();
     const {member} = state.session;
     if (!member || signal.aborted) {
       return;
     }
-    const patientIds = selectPatientIds(state);
-    const reads = subjects
-      .flatMap(({tag: type, listOfflineReads}) => {
-        const own: OfflineRead[] = listOfflineReads(patientIds, state)?.[member.role] ?? [];
-        return own.map(read => ({...read, type}));
-      })
-      .filter(read => hasPainted || read.priority === AT_START)
-      .sort((first, second) => first.priority - second.priority);
-    live.forEach((subscription, key) => {
-      if (!reads.some(read => read.isLive && read.key === key)) {
-        subscription.unsubscribe();
-        live.delete(key);
-      }
-    });
+    const reads = listReads(state, member.role, heard);
+    keepLive(reads.filter(read => read.isLive));
     const {isReachable} = state.health;
     expire(({at, isInDoubt}) => !isReachable || (isInDoubt && Date.now() - at > PREFETCH_FRESH_MS));
-    for (const read of reads) {
-      const isDue = read.isLive ? !live.has(read.key) : isReachable && !prefetched.has(read.key);
-      if (isDue && (read.isLive || loadingCount < READS_AT_ONCE)) {
-        void load(read);
-      }
+    // One request at a time, which leaves the rest of the connection free.
+    const due = reads
+      .filter(({isLive, key}) => isReachable && !isLive && !prefetched.has(key))
+      .slice(0, MAX_READS_IN_BATCH - savingCount);
+    if (due.length > 0) {
+      void save(due);
     }
   };
 
@@ -96,10 +112,9 @@ export const startPrefetching = (
       for (const copy of prefetched.values()) {
         copy.isInDoubt ||= tags.includes(copy.type);
       }
+      expire(copy => tags.some(tag => isNamedBy(tag, copy)));
       // At once, so that they share a request with the reads that are in use.
-      if (expire(copy => tags.some(tag => isNamedBy(tag, copy))).length > 0) {
-        update();
-      }
+      update(news.splice(0));
     },
   });
   listen({
@@ -110,7 +125,14 @@ export const startPrefetching = (
       update();
     },
   });
-  onClose(store.subscribe(() => updateAfter(UPDATE_DELAY_MS)));
+  listen({
+    // Typing changes none of these.
+    predicate: (_action, state, before) =>
+      !timer &&
+      (['api', 'outbox', 'session', 'health'] as const).some(part => state[part] !== before[part]),
+    effect: () => updateAfter(UPDATE_DELAY_MS),
+  });
+  onClose(events.subscribe(event => news.push(event)));
   onClose(() => clearTimeout(timer));
   updateAfter(FIRST_PAINT_MS);
   update();

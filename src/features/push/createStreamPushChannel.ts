@@ -4,7 +4,8 @@ import {toRequest} from '../http/request';
 import type {Services} from '../redux/services';
 import type {PushChannel, PushMessage} from './pushChannel';
 
-const NEWEST = toRequest('GET /notices', {limit: 20});
+/** The same read as the list of notices makes, so the server answers the two once. */
+const NEWEST = {...toRequest('GET /notices', undefined), isCopy: true};
 
 /** `seenIds` is missing until the first read, whose notices were there before and raise nothing. */
 type Registration = {

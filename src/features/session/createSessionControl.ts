@@ -38,8 +38,8 @@ export const createSessionControl = (
   const reportFault = (error: unknown) => {
     dispatch(storageFailed(error));
   };
-  const notifyServer = (name: 'POST /auth/logout' | 'POST /auth/activity') => {
-    http(toRequest(name, undefined)).catch(() => {});
+  const notifyServer = (name: 'POST /auth/logout' | 'POST /auth/activity', doneAt?: string) => {
+    http({...toRequest(name, undefined), doneAt}).catch(() => {});
   };
 
   const wipe = (members: {id: string}[]) =>
@@ -99,11 +99,10 @@ export const createSessionControl = (
   const lock = async () => current && end(toLocked(current));
 
   const handlers = {
-    onActive: (isHere: boolean) => {
-      void save();
-      if (isHere) {
-        notifyServer('POST /auth/activity');
-      }
+    onActive: save,
+    ping: (activeAt: number) => {
+      const doneAt = new Date(activeAt + getState().health.clockOffsetMs).toISOString();
+      notifyServer('POST /auth/activity', doneAt);
     },
     onNearChange: (isLockNear: boolean) => dispatch(healthChanged({isLockNear})),
     onIdle: lock,
@@ -196,6 +195,11 @@ export const createSessionControl = (
         await close(toLocked(saved)).catch(reportFault);
       } else {
         await open(saved).catch(() => empty(sessionClosed(toLocked(saved))));
+      }
+    },
+    handleWriteTaken: (token: string, doneAt: string) => {
+      if (token === current?.session.token) {
+        watcher?.recordWrite(Date.parse(doneAt) - getState().health.clockOffsetMs);
       }
     },
     handleRefusedToken: (token: string) =>

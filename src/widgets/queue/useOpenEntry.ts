@@ -63,7 +63,7 @@ const callPatient =
     }
     const start = newVisitWrite(getState(), patientId, patient.name, takePreparedId(patientId));
     const visit = start.input;
-    const saving = showWhileSaving(visit, save(start, openingWrite(entry, visit.id)));
+    const saving = showWhileSaving(visit, save(openingWrite(entry, visit.id), start));
     showConsultation({visitId: visit.id, patientId});
     await saving.catch(error => {
       returnFrom(finished);

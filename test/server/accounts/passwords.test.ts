@@ -114,6 +114,18 @@ test('activity keeps a session open and reading does not', async () => {
   expect([await isSignedIn(doctor), await isSignedIn(desk)]).toEqual([true, false]);
 });
 
+test('activity that is reported late counts from its own time', async () => {
+  const {doctor} = await server.createClinic();
+  await passTime(15 * millisecondsInMinute);
+  const headers = {'x-done-at': server.services.clock().toISOString()};
+  await passTime(5 * millisecondsInMinute);
+  await doctor.call('POST', '/auth/activity', {headers});
+  await passTime(20 * millisecondsInMinute);
+  expect(await isSignedIn(doctor)).toBe(true);
+  await passTime(6 * millisecondsInMinute);
+  expect(await isSignedIn(doctor)).toBe(false);
+});
+
 test('a reset link works once, and ends the other sessions', async () => {
   const {doctor} = await server.createClinic();
   const unknown = newEmail();

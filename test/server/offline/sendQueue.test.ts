@@ -45,6 +45,27 @@ const workOffline = async (role = 'doctor') => {
   };
 };
 
+test.each([
+  ['waiting', false],
+  ['no_show', true],
+])('calling a patient who is %s starts one visit', async (status, needsOwnRequest) => {
+  const {machine, tab, desk, doctor, addPatient, read, reconnect} = await workOffline();
+  const patient = await addPatient();
+  const {id, date} = await desk.post('/waitlist/checkin', {
+    patientId: patient.id,
+    doctorId: doctor.id,
+  });
+  await desk.patch(`/waitlist/${id}`, {status});
+  const start = visitOf(patient, date);
+  const change = {status: 'in_consultation', visitId: start.input.id};
+  await tab.store.dispatch(enqueue(changeEntry({id, change}), start));
+
+  reconnect();
+  await expectUnsent(tab, []);
+  expect(await read(`/visits?patientId=${patient.id}`)).toMatchObject([{id: start.input.id}]);
+  expect(machine.requests.includes('POST /visits')).toBe(needsOwnRequest);
+});
+
 test('when the first of three unrelated writes is refused, the others go', async () => {
   const {tab, reconnect, names} = await workOffline();
   await tab.enqueue(registration('Asha', {phone: '12'}));

@@ -87,6 +87,18 @@ test('an event about a waiting patient renews their saved reports', async () => 
   ]);
 });
 
+test('letters are saved only for a waiting patient who has some', async () => {
+  const {desk, doctor, addPatient} = await server.createClinic();
+  const [other, {id: patientId}] = [await addPatient(), await addPatient()];
+  const {id: visitId} = await doctor.post('/visits', {patientId});
+  await doctor.post('/letters', {visitId, kind: 'certificate', text: 'Fit for work'});
+  for (const id of [other.id, patientId]) {
+    await desk.post('/waitlist/checkin', {patientId: id, doctorId: doctor.id});
+  }
+  const {savedUnder} = await openDevice(server, doctor);
+  await expect.poll(() => savedUnder('/letters?')).toEqual([expect.stringContaining(patientId)]);
+});
+
 test("a sheet drawn on the device never has another visit's tests", async () => {
   const {doctor, addPatient} = await server.createClinic();
   const {id: patientId} = await addPatient();

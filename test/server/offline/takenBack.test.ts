@@ -125,8 +125,10 @@ test('a reply that was on its way when access ended is not saved', async () => {
     }
     return reply;
   };
-  await device.readOnce(read, input);
-  await expect.poll(() => lateReply !== undefined).toBe(true);
+  // A read joins any that is already on its way, which is too early to be held.
+  await expect
+    .poll(() => device.readOnce(read, input).then(() => lateReply !== undefined))
+    .toBe(true);
   await lateReply;
   await pause(300);
   expect(JSON.stringify([await device.readOffline(read, input)])).not.toContain('Test Patient');

@@ -1,5 +1,7 @@
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 
+import {drawDocument} from '../../../src/features/api/paper/drawDocument';
+import {pause} from '../../../src/features/clock/pause';
 import {createMemoryApi} from '../../support/memoryApi/createMemoryApi';
 import {machineForTest, registration} from './writes';
 
@@ -44,6 +46,24 @@ describe('the idle lock', () => {
     expect((await tab.services.http({path: '/queue'})).status).toBe(200);
   });
 
+  test('writes stand in for pings, and later input is reported with its time', async () => {
+    const {machine, tab, countDuring} = await start();
+    for (const name of ['Asha', 'Bina']) {
+      await tab.enqueue(registration(name));
+      await pass(MINUTE);
+      tab.services.session.noteActivity();
+      expect(await countDuring(2 * MINUTE, 'POST /auth/activity')).toBe(0);
+    }
+    const lastInputAt = new Date(Date.now() - 2 * MINUTE * 1000).toISOString();
+    const reported = [];
+    machine.network = (config, deliver) => {
+      reported.push(config.headers['X-Done-At']);
+      return deliver();
+    };
+    expect(await countDuring(3 * MINUTE, 'POST /auth/activity')).toBe(1);
+    expect(reported).toContain(lastInputAt);
+  });
+
   test('an active user works through a 40-minute outage, then signs in again to send', async () => {
     const {tab, desk, setOnline} = await start();
     setOnline(false);
@@ -84,6 +104,28 @@ describe('the idle lock', () => {
 });
 
 describe('requests', () => {
+  test('a write leaves once it is on disk, with no further read of the disk', async () => {
+    const {machine, tab, stored} = await start();
+    const {storage} = tab.services.device;
+    const {setMany} = storage;
+    storage.setMany = entries => pause(10).then(() => setMany(entries));
+    const readDisk = vi.spyOn(stored, 'get');
+    const countWrites = keys => keys.filter(key => key.includes('/outbox/')).length;
+    const seen = [];
+    machine.network = (config, deliver) => {
+      if (config.method === 'post') {
+        seen.push({
+          saved: countWrites([...stored.keys()]),
+          read: countWrites(readDisk.mock.calls.flat()),
+        });
+      }
+      return deliver();
+    };
+    void tab.enqueue(registration('Asha'));
+    await pass(1);
+    expect(seen).toEqual([{saved: 1, read: 0}]);
+  });
+
   test('a write times out at 15 seconds, waits, and is tried again', async () => {
     const {api, tab} = await start();
     api.connection = 'silent';
@@ -96,6 +138,19 @@ describe('requests', () => {
     expect(answered).toHaveBeenCalledWith({status: 'waiting'});
     await pass(2);
     expect([tab.status(), tab.unsent()]).toEqual(['signedIn', []]);
+  });
+
+  test.each([
+    ['another patient', 'bina', 1],
+    ['its own patient', 'asha', 0],
+  ])('a PDF waits only for writes that change it: %s', async (_name, id, fetchCount) => {
+    const {api, tab, countDuring} = await start();
+    api.connection = 'silent';
+    await tab.enqueue(registration('Test Patient', {id}));
+    const request = {method: 'GET', path: '/visits/1/pdf'};
+    const readSaved = () => new Promise(() => {});
+    void tab.store.dispatch(drawDocument({request, patientId: 'asha', readSaved}, 'print'));
+    expect(await countDuring(1, 'GET /visits/1/pdf')).toBe(fetchCount);
   });
 
   test('an upload times out only once it has stalled', async () => {

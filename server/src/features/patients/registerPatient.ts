@@ -3,6 +3,7 @@ import {eq} from 'drizzle-orm';
 import {allergiesNotIn} from '../../../../contract/rules/patients/allergies';
 import {patientSchema, type RegisterPatientInput} from '../../../../contract/schemas/patients';
 import {toTeam} from '../../shared/events/audiences';
+import {ofPatient} from '../../shared/events/changed';
 import type {TeamCall} from '../../shared/http/call';
 import {foundOrDenied, Refusal} from '../../shared/refusals/Refusal';
 import {dayDone} from '../../shared/time/dayDone';
@@ -30,6 +31,6 @@ export const registerPatient = async (call: TeamCall, input: RegisterPatientInpu
     await insertPatients(call, clinicId, [{...newPatient, createdAt: call.doneAt}]),
   );
   call.audit('patient.registered', {id: patient.id, patientId: patient.id});
-  call.emit('patient.changed', patient.id, toTeam(clinicId));
+  call.emit('patient.changed', ofPatient(patient), toTeam(clinicId));
   return patient;
 };

@@ -4,9 +4,11 @@ import type {Audience} from './audiences';
 export type Changed = {
   id: string;
   /** The only patient, or the doctor of the only queue, whose reads it makes stale. */
-  concerns: string;
+  concerns?: string;
   /** The stream that need not hear of it. */
   except?: Audience;
+  /** The same event is likely to follow at once, and then only that one is sent. */
+  mayRepeat?: boolean;
 };
 
 /** A patient's own row has no `patientId`. */

@@ -11,6 +11,7 @@ import type {Tenant} from '../fairness/tenant';
 import {serverBusy} from '../refusals/Refusal';
 import type {Audience} from './audiences';
 import {type Broadcast, listen} from './listen';
+import {mergeRepeats} from './mergeRepeats';
 
 const MAX_STREAMS = 20_000;
 const MAX_STREAMS_PER_TENANT = 2000;
@@ -30,7 +31,7 @@ type Subscription = {
    * the owner means that its patient has changed queue, and lifts this.
    */
   doctorId?: string;
-  /** Gets `next.concerns`, which names patients. */
+  /** Gets `next.concerns` and `patient.queued`, which name patients. */
   hearsConcerns?: boolean;
 };
 
@@ -87,8 +88,10 @@ export const createHub = async (
       return;
     }
     const {type, id, concerns, except} = broadcast;
-    const isFor = ({owner, doctorId}: Stream) =>
-      owner !== except && (type !== 'waitlist.changed' || !doctorId || doctorId === id);
+    const isFor = ({owner, doctorId, hearsConcerns}: Stream) =>
+      owner !== except &&
+      (type !== 'patient.queued' || hearsConcerns) &&
+      (type !== 'waitlist.changed' || !doctorId || doctorId === id);
     for (const stream of recipients) {
       if (stream.doctorId && broadcast.to.includes(stream.owner)) {
         stream.doctorId = undefined;
@@ -103,7 +106,10 @@ export const createHub = async (
 
   // NOTIFY has no replay, so after a gap every client must reconnect, which makes it refetch.
   const closeAll = () => streams.forEach(close);
-  const listener = await listen(databaseUrl, {onBroadcast, onLost: closeAll});
+  const listener = await listen(databaseUrl, {
+    onBroadcast: mergeRepeats(onBroadcast),
+    onLost: closeAll,
+  });
 
   const closeExpired = async () => {
     const now = clock();

@@ -49,7 +49,9 @@ export const runWrite = async (request: Request) => {
         clinicId: keyed.actor.clinicId ?? effects.audits[0]?.clinicId,
         expiresAt: later(call.now, KEY_LIFETIME_MS),
       };
-    const extensions = extensionsFor(actor, call.now);
+    // The app reports input late, with its time, and that must not lengthen the idle limit.
+    const activeAt = route.path === '/auth/activity' && readDoneAt(http, call.now);
+    const extensions = extensionsFor(actor, activeAt ? new Date(activeAt) : call.now);
     const extras = {replies: stored ? [stored] : [], replyBody: reply.body, extensions};
     return {reply, effects: toStatement(Object.assign(effects, extras))};
   };

@@ -21,19 +21,25 @@ export const prescriptionsApi = defineSubject({
     prescription: read('GET /prescriptions/:id'),
     prescriptionPdf: read('GET /prescriptions/:id/pdf', {wantsFile: true}),
   }),
-  offline: ({prescription, prescriptions, ownDrafts, pharmacyInbox}, patientIds, state) => ({
+  offline: ({prescription, prescriptions, ownDrafts, pharmacyInbox}, patientIds, state, heard) => ({
     doctor: [
       keepLive(ownDrafts, undefined),
       // In memory, so that calling the next patient shows their history in the first frame.
       ...patientIds.slice(0, 1).map(patientId => keepLive(prescriptions, {patientId})),
       ...patientIds.slice(1).map(patientId => prefetch(prescriptions, {patientId})),
     ],
-    centre: INBOX_VIEWS.flatMap(view => [
-      keepLive(pharmacyInbox, {view}),
-      ...(pharmacyInbox.select({view})(state).data?.pages[0]?.items ?? [])
-        .filter(({status, notSuppliedCount}) => status === 'sent' || notSuppliedCount > 0)
-        .map(({id, version}) => atVersion(version, prefetch(prescription, {id}))),
-    ]),
+    centre: [
+      ...INBOX_VIEWS.flatMap(view => [
+        keepLive(pharmacyInbox, {view}),
+        ...(pharmacyInbox.select({view})(state).data?.pages[0]?.items ?? [])
+          .filter(({status, notSuppliedCount}) => status === 'sent' || notSuppliedCount > 0)
+          .map(({id, version}) => atVersion(version, prefetch(prescription, {id}))),
+      ]),
+      // In the same request as the lists, and not in another after them.
+      ...heard.flatMap(({type, id}) =>
+        type === 'prescription.changed' && id ? prefetch(prescription, {id}) : [],
+      ),
+    ],
   }),
   pending: definePending<ShownPrescription>(({add, update, evenIfFailed}) => [
     evenIfFailed(

@@ -9,7 +9,7 @@ import {changeEntry, checkIn} from './queueWrites';
 
 export const queueApi = defineSubject({
   tag: 'Queue',
-  events: ['waitlist.changed', 'clinic.changed'],
+  events: ['waitlist.changed', 'patient.queued', 'clinic.changed'],
   polling: 'fast',
   reads: ({read}) => ({queue: read('GET /queue', {input: {include: 'closed'}})}),
   offline: ({queue}) => ({

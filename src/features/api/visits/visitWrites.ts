@@ -19,6 +19,8 @@ export const startVisit = defineWrite(
     ...toRequest('POST /visits', {id, patientId, date}),
     creates: [id],
     needs: [patientId],
+    // Calling a patient starts their visit too, unless the call is refused.
+    isDoneIfReplied: {visitId: id},
     refreshes: changeTags('Visit', patientId),
     title: {key: 'prescribing:writes.startVisit', values: {name: patientName}},
   }),
