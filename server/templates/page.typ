@@ -1,6 +1,8 @@
-// Draws a `Layout` from contract/rules/paper/layout. It arrives as JSON text, so nothing that a
+// Draws a `Layout` from contract/rules/paper/layout. It arrives as JSON, so nothing that a
 // user typed is read as markup.
-#let data = json(bytes(sys.inputs.content))
+#import "patterns.typ": amount, long-run
+
+#let data = json("layout.json")
 #let unit = data.scale * 1pt
 
 #let inks = (
@@ -11,9 +13,6 @@
   pale: rgb("#C7C6D9"),
 )
 #let sides = (left: left, center: center, right: right, top: top, middle: horizon, bottom: bottom)
-
-#let long-run = regex("[!-~]{24,}|\S{40,}")
-#let amount = regex("[0-9][0-9./½]{0,6} [\\p{L}\\p{M}.]{1,14}")
 
 #let words(piece) = text(
   size: piece.size * unit,
