@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 
 import {insertPatients} from '../../../server/src/features/patients/insertPatients';
 import {toIsoInstant} from '../../../server/src/shared/database/columns';
+import {isTransient} from '../../../server/src/shared/database/errors';
 import {runWork} from '../../../server/src/shared/work/startWork';
 import {openEvents} from '../../support/openEvents';
 import {startOrdering} from '../../support/ordering';
@@ -74,3 +75,22 @@ test.each(['+00', '.5+00', '.05+00', '.123+00', '.999999+00', '.12+05:30', '-08'
     expect(toIsoInstant(stored)).toBe(new Date(stored).toISOString());
   },
 );
+
+test('statements started together share a connection, and one that is refused fails alone', async () => {
+  const db = server.services.openPipeline();
+  const ask = value => db.execute(sql`select pg_backend_pid() as pid, ${value}::int as value`);
+  const [first, refused, last] = await Promise.allSettled([ask('1'), ask('x'), ask('3')]);
+  expect(first.value.rows[0].value).toBe(1);
+  expect(refused.reason.cause.code).toBe('22P02');
+  expect(last.value.rows).toEqual([{pid: first.value.rows[0].pid, value: 3}]);
+});
+
+test('a connection lost among shared statements is reported as worth trying again', async () => {
+  const db = server.services.openPipeline();
+  const [, next] = await Promise.allSettled([
+    db.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
+    db.execute(sql`select 1`),
+  ]);
+  expect(isTransient(next.reason)).toBe(true);
+  expect((await db.execute(sql`select 1`)).rowCount).toBe(1);
+});

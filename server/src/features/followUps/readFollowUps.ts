@@ -21,7 +21,7 @@ import type {ClinicCall} from '../../shared/http/call';
 import {foundOrDenied} from '../../shared/refusals/Refusal';
 import {members} from '../accounts/tables';
 import {hasTextFailed} from '../notices/hasTextFailed';
-import {findPatient} from '../patients/findPatient';
+import {readPatientRows} from '../patients/readPatientRows';
 import {patients} from '../patients/tables';
 import {followUpTime} from './followUpTime';
 import {followUps, IS_ACTIVE} from './tables';
@@ -96,15 +96,10 @@ export const listFollowUps = async (
   call: ClinicCall,
   {view, patientId, cursor, limit}: FollowUpQuery,
 ) => {
-  const patient = patientId ? await findPatient(call, patientId) : undefined;
   const [cursorDate, cursorId] = readCursor(cursor, cursorSchema) ?? [];
-  const select = selectPage({view, isOfPatient: Boolean(patient), isFirstPage: !cursorId});
-  const rows = await select(call.scope, {
-    today: call.today,
-    patientId: patient?.id,
-    cursorDate,
-    cursorId,
-    fetchCount: limit + 1,
-  });
+  const select = selectPage({view, isOfPatient: Boolean(patientId), isFirstPage: !cursorId});
+  const values = {today: call.today, cursorDate, cursorId, fetchCount: limit + 1};
+  const selectOf = (id?: string) => select(call.scope, {patientId: id, ...values});
+  const rows = await (patientId ? readPatientRows(call, patientId, selectOf) : selectOf());
   return toPage(rows, limit, row => [row.dueDate, row.id]);
 };

@@ -5,8 +5,9 @@ import {createFairShare} from '../fairness/fairShare';
 import type {Tenant} from '../fairness/tenant';
 import {connect, type Database, toDatabase} from './connect';
 import {DatabaseUnreachable} from './errors';
+import {type Connection, createPipeline} from './pipeline';
 import {maxSilenceMs, SET_LIMITS} from './timeLimits';
-import {type Connection, transact, type TransactionOptions} from './transact';
+import {transact, type TransactionOptions} from './transact';
 
 // Shorter than the app waits for an answer.
 const MAX_WAIT_MS = 10_000;
@@ -71,6 +72,7 @@ export const shareConnections = (databaseUrl: string, poolSize: number, clock: (
       query: (statement, values) => lend(tenant, ({db}) => db.$client.query(statement, values)),
       withConnection: run => lend(tenant, ({db}) => run(db)),
     }),
+    openPipeline: () => createPipeline(task => lend(tenant, task)),
     inTransaction: <Result, First = undefined>(
       run: (db: Database, first?: First) => Promise<Result>,
       options: TransactionOptions<First, Result> = {},

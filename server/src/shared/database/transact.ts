@@ -1,9 +1,8 @@
 import pg from 'pg';
 
 import type {Database} from './connect';
+import {type Connection, pipelined} from './pipeline';
 import {ALLOW_LONG_PAUSES, ALLOW_LONG_STATEMENTS} from './timeLimits';
-
-export type Connection = {client: pg.PoolClient; db: Database; isLost: boolean};
 
 export type TransactionOptions<First, Result> = {
   /** Who history names for the transaction's changes. None for the server's own work. */
@@ -18,16 +17,6 @@ export type TransactionOptions<First, Result> = {
   readFirst?: (db: Database) => Promise<First>;
   /** Pipelined with COMMIT, which becomes a rollback if this fails. */
   lastStatement?: (result: Result) => pg.QueryConfig | undefined;
-};
-
-/** The statements that `send` starts go out in one packet, and so cost one round trip. */
-const pipelined = <Result>({connection: {stream}}: pg.PoolClient, send: () => Result) => {
-  stream.cork();
-  try {
-    return send();
-  } finally {
-    stream.uncork();
-  }
 };
 
 /** The `turnwell` settings tell the trigger that writes history who is making the changes, and when. */

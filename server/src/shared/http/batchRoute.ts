@@ -62,7 +62,9 @@ export const batchRoute = (routes: Route[]) => {
 
   return bindRoute('GET /batch', async (call, {query}) => {
     call.services.pacer.spend(call.services.tenant, Math.max(0, query.reads.length - 1));
-    const items = await Promise.all(query.reads.map(read => answer(call, read)));
+    const services = {...call.services, unscopedDb: call.services.openPipeline()};
+    const pipelinedCall = {...call, services};
+    const items = await Promise.all(query.reads.map(read => answer(pipelinedCall, read)));
     const effects = items.flatMap(item => item.effects ?? []);
     if (effects.length > 0) {
       await saveEffects(call.unscopedDb, effects.reduce(joinEffects));
