@@ -18,7 +18,7 @@ export const medicinesFeature: Feature = {
   routes: [
     route('GET /medicines', (call, {query}) => listMedicines(call, query)),
     route('GET /medicines/changes', (call, {query}) => listMedicineChanges(call, query)),
-    route('GET /medicines/knowledge', () => safetyKnowledge),
+    route('GET /medicines/knowledge', {isConstant: true, handle: () => safetyKnowledge}),
     route('POST /medicines', (call, {body}) => createMedicine(asDoctorOrAdmin(call), body)),
     route('PATCH /medicines/:id', (call, {params, body}) =>
       editMedicine(asDoctorOrAdmin(call), params.id, body),

@@ -20,7 +20,7 @@ export const observationsFeature: Feature = {
       criticalValues: await listCriticalInQueue(call),
       nextCursor: null,
     })),
-    route('GET /lab-tests', () => safetyKnowledge),
+    route('GET /lab-tests', {isConstant: true, handle: () => safetyKnowledge}),
     route('POST /observations', async (call, {body}) =>
       foundOrDenied(await recordLabValues(call, {...body, values: [body]})),
     ),

@@ -50,6 +50,8 @@ type Handlers<Declared, Before> = {
   auditRefusals?: AuditedKind;
   /** For a search of patients, which is logged by its text and not by its result. */
   searchText?: (input: InputFor<Declared>) => string | undefined;
+  /** It always returns the same object, which is therefore encoded once. */
+  isConstant?: boolean;
   /** Runs before the transaction: for slow work, and for counts that a refusal must not undo. */
   before?: (call: CallFor<Declared>, input: InputFor<Declared>) => Promise<Before>;
   /** One transaction, unless a GET. A thrown refusal rolls it back; a returned one commits it. */
@@ -66,6 +68,7 @@ export type Route = Endpoint & {
   path: string;
   auditRefusals?: AuditedKind;
   searchText?: (input: RouteInput) => string | undefined;
+  isConstant?: boolean;
   before?: (call: AnyCall, input: RouteInput) => Promise<unknown>;
   handle: (call: AnyCall, input: RouteInput & {before: unknown}) => unknown;
 };

@@ -1,5 +1,6 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 
+import {withFields} from '../../../../contract/rules/withFields';
 import type {BatchedRead} from '../../../../contract/schemas/batch';
 import {digest} from '../access/secrets';
 import {auditRead, type ReadRecord} from '../audit/auditRead';
@@ -7,6 +8,7 @@ import {auditSearch} from '../audit/auditSearch';
 import {Refusal} from '../refusals/Refusal';
 import {type Effects, saveEffects} from '../work/saveEffects';
 import {type JsonReply, jsonResponse, toJsonReply} from './replies';
+import type {Route} from './route';
 import {type Request, runBefore, startCall} from './startCall';
 
 const recordsIn = (result: ReadRecord | {items: ReadRecord[]}) =>
@@ -51,10 +53,20 @@ const toEffects = (
 type Answer = JsonReply & {bytes?: Buffer<ArrayBuffer>; etag: string; effects?: Effects};
 
 /** The tag and the socket take the same bytes, since text outside ASCII is slow to encode. */
-const encode = ({route}: Request, result: unknown): Answer => {
+const toAnswer = (route: Route, result: unknown): Answer => {
   const {status, body} = toJsonReply(route, result);
   const bytes = Buffer.from(body ?? '');
   return {status, body, bytes, etag: `"${digest(bytes)}"`};
+};
+
+const constantAnswers = new Map<Route, Answer>();
+
+const encode = ({route}: Request, result: unknown) => {
+  const answer = constantAnswers.get(route) ?? toAnswer(route, result);
+  if (route.isConstant) {
+    constantAnswers.set(route, answer);
+  }
+  return answer;
 };
 
 /** A JSON reply, with the effects to store before it is returned. An unchanged one has none. */
@@ -71,7 +83,7 @@ export const answerRead = async (
   if (knownTag) {
     await read.saveSearch();
   }
-  return Object.assign(answer, {effects: toEffects(request, read, isCopy)});
+  return withFields(answer, {effects: toEffects(request, read, isCopy)});
 };
 
 const answerAndLog = async (request: Request, conditions: Conditions) => {
