@@ -3,6 +3,7 @@ import {and, eq, gte, ne} from 'drizzle-orm';
 import {shiftDate} from '../../../../contract/rules/calendar';
 import {SEARCH_DAYS, toMinutes, toTime} from '../../../../contract/rules/hours/sittings';
 import {byNearness, freeTimes} from '../../../../contract/rules/hours/slots';
+import {remember} from '../../../../contract/rules/medicines/remember';
 import type {Slot} from '../../../../contract/schemas/appointments';
 import {clinicScope} from '../../shared/access/accessScope';
 import type {ClinicCall} from '../../shared/http/call';
@@ -53,22 +54,26 @@ export const readDiary = async (call: ClinicCall, pages: Pages = {}) => {
     );
   };
 
+  // A day of leave asks about the same few days once for each of its bookings.
+  const offersOf = remember(ofDoctor =>
+    remember(day => new Set(freeOn({doctorId: ofDoctor, date: day}))),
+  );
+
   /** On the wanted day, or else on the first later days with room: those nearest to the wanted time. */
   const nearestTo = (wanted: Place, count: number) => {
     const first = wanted.date > call.today ? wanted.date : call.today;
     const found: Slot[] = [];
     for (let days = 0; days < SEARCH_DAYS && found.length < count; days++) {
       const day = shiftDate(first, days);
-      const times = byNearness(freeOn({...wanted, date: day}), wanted.time);
+      const times = byNearness([...offersOf(wanted.doctorId)(day)], wanted.time);
       const chosen = times.slice(0, count - found.length).sort();
       found.push(...chosen.map(start => ({date: day, time: start})));
     }
     return found;
   };
 
-  /** Keeps a slot out of later answers. Nothing is stored. */
-  const setAside = (place: Place) =>
-    taken.push({...place, lengthMin: doctorOf(place)?.hours?.slotMin ?? 0});
+  /** Keeps a slot out of later answers of `nearestTo`. Nothing is stored. */
+  const setAside = (place: Place) => offersOf(place.doctorId)(place.date).delete(place.time);
 
   return {doctors, doctorOf, hasPassed, freeOn, nearestTo, setAside};
 };

@@ -1,8 +1,9 @@
-import {and, count, desc, getTableColumns, isNull, sql} from 'drizzle-orm';
+import {and, count, getTableColumns, isNull, sql} from 'drizzle-orm';
 
 import type {PageQuery} from '../../../../contract/schemas/common';
-import {prepared} from '../../shared/access/prepared';
-import {isPastCursor, newestFirst, type PageValues, toPage} from '../../shared/database/paging';
+import {prepared, preparedSql} from '../../shared/access/prepared';
+import {opaque, selection} from '../../shared/database/fragments';
+import {newestFirst, type PageValues, toPage} from '../../shared/database/paging';
 import type {Params} from '../../shared/database/statements';
 import {readAudiences} from '../../shared/events/readAudiences';
 import type {Call} from '../../shared/http/call';
@@ -18,19 +19,25 @@ const isAddressedTo = ({audiences}: Params<Addressees>) =>
 const patientName = sql<string | null>`(
   select name from ${patients} patient where patient.id = notices.patient_id)`;
 
-const selectPage = prepared((scope, page: Params<PageValues & Addressees>) =>
-  scope
-    .select(
-      clinicNotices,
-      and(isAddressedTo(page), isPastCursor(notices.createdAt, notices.id, page)),
-      {
-        ...getTableColumns(notices),
-        patientName: scope.access.level === 'patient' ? sql<null>`null` : patientName,
-      },
-    )
-    .orderBy(desc(notices.createdAt), desc(notices.id))
-    .limit(page.fetchCount),
-);
+type Row = typeof notices.$inferSelect & {patientName: string | null};
+
+// Each audience's newest come from the index in order. PostgreSQL takes one audience to have a
+// patient's few notices, and would sort a pharmacy's thousands, so it is asked for as a range.
+// `is true` keeps a centre's scope from becoming a join, which would be sorted too.
+const selectPage = preparedSql<Row, PageValues & Addressees>((scope, page) => {
+  const fields = selection({
+    ...getTableColumns(notices),
+    patientName: scope.access.level === 'patient' ? sql`null` : patientName,
+  });
+  const newest = sql`created_at desc, id desc limit ${opaque(page.fetchCount, 'int')}`;
+  return sql`
+    select ${fields} from unnest(${opaque(page.audiences, 'text[]')}) addressee, lateral (
+      select * from ${notices}
+      where (${scope.covers(clinicNotices)}) is true and audience >= addressee
+        and (audience, created_at, id) < (addressee, ${page.cursorAt}, ${page.cursorId})
+      order by audience desc, ${newest}) notices
+    order by ${newest}`;
+});
 
 const selectBadge = prepared((scope, params: Params<Addressees>) =>
   scope.select(clinicNotices, and(isAddressedTo(params), isNull(notices.readAt)), {

@@ -1,11 +1,23 @@
-import {and, desc, eq, getTableColumns, gte, isNull} from 'drizzle-orm';
+import {and, desc, getTableColumns, isNull, sql} from 'drizzle-orm';
 
 import {listDangerousVitals} from '../../../../contract/rules/chart/vitals';
 import {oldestOpenDate} from '../../../../contract/rules/queue/queueDay';
+import {prepared} from '../../shared/access/prepared';
+import {isOnOrAfter} from '../../shared/database/fragments';
+import type {Params} from '../../shared/database/statements';
 import type {TeamCall} from '../../shared/http/call';
 import {clinicDay} from '../../shared/time/clinicTime';
 import {patients} from '../patients/tables';
 import {vitals} from './tables';
+
+const selectSince = prepared((scope, {from}: Params<{from: string}>) =>
+  scope
+    .select(vitals, and(isOnOrAfter(vitals.date, from), isNull(vitals.enteredInErrorAt)), {
+      ...getTableColumns(vitals),
+      dob: sql<string>`(select dob from ${patients} patient where patient.id = vitals.patient_id)`,
+    })
+    .orderBy(desc(vitals.takenAt), desc(vitals.id)),
+);
 
 /**
  * All of the queue day's readings of each patient who had a dangerous one, or of everyone,
@@ -14,13 +26,7 @@ import {vitals} from './tables';
  */
 export const listVitalsInDanger = async ({scope, actor, now}: TeamCall, isOfEveryone: boolean) => {
   const from = oldestOpenDate(now, clinicDay(actor.clinic.timezone, now).utcOffsetMin);
-  const rows = await scope
-    .select(vitals, and(gte(vitals.date, from), isNull(vitals.enteredInErrorAt)), {
-      ...getTableColumns(vitals),
-      dob: patients.dob,
-    })
-    .innerJoin(patients, eq(patients.id, vitals.patientId))
-    .orderBy(desc(vitals.takenAt), desc(vitals.id));
+  const rows = await selectSince(scope, {from});
   if (isOfEveryone) {
     return rows;
   }

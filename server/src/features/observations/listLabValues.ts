@@ -6,7 +6,9 @@ import type {Person, TypedLabValue} from '../../../../contract/rules/chart/readL
 import {dateInput, idInput, instantInput} from '../../../../contract/schemas/common';
 import {type LabValueQuery, MAX_VALUES_AT_ONCE} from '../../../../contract/schemas/labValues';
 import type {AccessScope} from '../../shared/access/accessScope';
+import {prepared} from '../../shared/access/prepared';
 import {readCursor, toPage} from '../../shared/database/paging';
+import {byShape, type Params} from '../../shared/database/statements';
 import type {Call} from '../../shared/http/call';
 import {members} from '../accounts/tables';
 import {safetyKnowledge} from '../medicines/catalogue';
@@ -38,20 +40,35 @@ export const selectValues = (scope: AccessScope, where: SQL | undefined) =>
     .innerJoin(patients, eq(patients.id, labValues.patientId))
     .leftJoin(members, eq(members.id, labValues.markedById));
 
+type Shape = {withErrors: boolean; isFirstPage: boolean};
+type Values = {patientId: string; fetchCount: number} & Partial<
+  Record<'cursorDate' | 'cursorAt' | 'cursorPosition' | 'cursorId', string | number>
+>;
+
+const selectPage = byShape(({withErrors, isFirstPage}: Shape) =>
+  prepared((scope, page: Params<Values>) => {
+    const after = [page.cursorDate, page.cursorAt, page.cursorPosition, page.cursorId];
+    const isListed = and(
+      eq(labValues.patientId, page.patientId),
+      withErrors ? isNull(labValues.withdrawnAt) : isValidLabValue,
+      isFirstPage ? undefined : sql`${SORT_KEYS} < ${after}`,
+    );
+    return selectValues(scope, isListed)
+      .orderBy(...SORT_KEYS.map(key => desc(key)))
+      .limit(page.fetchCount);
+  }),
+);
+
 export const listLabValues = async (
   call: Call,
   {patientId, include, cursor, limit}: LabValueQuery,
 ) => {
-  const after = readCursor(cursor, sortValues);
+  const [cursorDate, cursorAt, cursorPosition, cursorId] = readCursor(cursor, sortValues) ?? [];
   const withErrors = include === 'errors' && call.scope.access.level === 'clinic';
-  const isListed = and(
-    withErrors ? isNull(labValues.withdrawnAt) : isValidLabValue,
-    after ? sql`${SORT_KEYS} < ${after}` : undefined,
-  );
+  const select = selectPage({withErrors, isFirstPage: !cursorId});
+  const page = {cursorDate, cursorAt, cursorPosition, cursorId, fetchCount: limit + 1};
   const rows = await readPatientRows(call, patientId, ownerId =>
-    selectValues(call.scope, and(eq(labValues.patientId, ownerId), isListed))
-      .orderBy(...SORT_KEYS.map(key => desc(key)))
-      .limit(limit + 1),
+    select(call.scope, {patientId: ownerId, ...page}),
   );
   return toPage(
     rows.map(row => withJudgement(row, row.person)),

@@ -12,7 +12,7 @@ import {isAmongNewest} from './findPrescription';
 import {isOld} from './presentPrescription';
 import {prescriptionRecord} from './record';
 import {matchesPatient} from './signedSearchKeys';
-import {isOwed, itemsToDispense, prescriptions} from './tables';
+import {countToDispense, isOwed, itemsToDispense, prescriptions} from './tables';
 
 const {id, status, sentAt, closedAt} = prescriptions;
 
@@ -34,7 +34,7 @@ const FIELDS = {
   signedName: sql<string>`signed #>> '{patient,name}'`,
   clinicName: sql<string>`signed #>> '{clinic,name}'`,
   doctorName: sql<string>`signed #>> '{prescriber,name}'`,
-  itemCount: sql<number>`jsonb_array_length(${itemsToDispense})`,
+  itemCount: countToDispense,
   notSuppliedCount: sql<number>`cardinality(not_supplied)`,
   hasWarnings: sql<boolean>`
     ${concernPharmacy(sql`confirmed_warnings`)} or ${concernPharmacy(sql`late_warnings`)} and ${isOwed}`,

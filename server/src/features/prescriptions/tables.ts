@@ -70,8 +70,14 @@ export const isOwed = sql`(
   pharmacy_id is not null and (status = 'sent' or status = 'dispensed' and not_supplied <> '{}'))`;
 
 /** As `listToDispense`. */
+const TO_DISPENSE = sql.raw('$[*] ? (!(@.isGivenHere == true))');
+
 export const itemsToDispense = sql<PrescriptionItem[]>`
-  jsonb_path_query_array(items, '$[*] ? (!(@.isGivenHere == true))')`;
+  jsonb_path_query_array(items, '${TO_DISPENSE}')`;
+
+// Taking one short field saves copying each whole item.
+export const countToDispense = sql<number>`
+  jsonb_array_length(jsonb_path_query_array(items, '${TO_DISPENSE}.days'))`;
 
 /** The patient has some of it, or may yet get some. */
 export const mayBeTaken = sql`(status <> 'cancelled' or unchecked_handovers <> '[]')`;

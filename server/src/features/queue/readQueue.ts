@@ -5,7 +5,7 @@ import type {QueueQuery, WaitEntry} from '../../../../contract/schemas/queue';
 import {clinicWide} from '../../shared/access/access';
 import {clinicScope} from '../../shared/access/accessScope';
 import {preparedSql} from '../../shared/access/prepared';
-import {nested, opaque, selection} from '../../shared/database/fragments';
+import {isOnOrAfter, nested, opaque, selection} from '../../shared/database/fragments';
 import type {ClinicCall} from '../../shared/http/call';
 import {requireDoctor} from '../accounts/members/requireDoctor';
 import {patients} from '../patients/tables';
@@ -24,7 +24,6 @@ type Row = Omit<WaitEntry, keyof QueuePosition | 'patient'> & {
 type Values = {at: string; openFrom: string; doctorId: string | null; withClosed: boolean};
 
 // A patient's position depends on everyone's entries, but only their own comes with a patient.
-// PostgreSQL takes a range with two ends to be short, and so reads it from the index.
 const selectEntries = preparedSql<Row, Values>((scope, {at, openFrom, doctorId, withClosed}) => {
   const patient = sql`(
     select ${nested({name, code, dob, dobIsEstimate, sex})} from ${patients}
@@ -33,7 +32,7 @@ const selectEntries = preparedSql<Row, Values>((scope, {at, openFrom, doctorId, 
   return sql`
     select ${selection({...entryColumns, patient, availableAt})} from ${waitEntries}
     where ${scope.covers(clinicWide(waitEntries.clinicId))}
-      and date between ${opaque(openFrom, 'date')} and 'infinity'
+      and ${isOnOrAfter(waitEntries.date, openFrom)}
       and (doctor_id = ${opaque(doctorId, 'uuid')}) is not false
       and (${IS_ACTIVE} or ${opaque(withClosed, 'boolean')})
     order by doctor_id, status <> 'in_consultation', order_key`;

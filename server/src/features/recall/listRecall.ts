@@ -30,8 +30,8 @@ const openVisits = (scope: AccessScope) =>
 
 const lastVisit = sql`greatest(${patients.lastVisitDate}, open_date)`;
 
-/** As text, so that someone with no visit sorts last. */
-const seenOn = sql<string>`coalesce(${lastVisit}::text, '0001-01-01') collate "C"`;
+/** Someone with no visit sorts last. */
+const seenOn = sql<string>`coalesce(${lastVisit}, '0001-01-01')`;
 
 /** Someone with no visit counts from the day on which they were registered. */
 const isNotSeenFor = ({today, actor}: TeamCall, months: number) => sql`

@@ -4,6 +4,10 @@ import {type Column, inArray, sql, type SQLWrapper} from 'drizzle-orm';
 export const opaque = (param: SQLWrapper, type: string) =>
   sql`(select ${param}::${sql.raw(type)})::${sql.raw(type)}`;
 
+/** For a recent day. PostgreSQL takes a range with two ends to be short, and so reads it from the index. */
+export const isOnOrAfter = (date: SQLWrapper, day: SQLWrapper) =>
+  sql`${date} between ${opaque(day, 'date')} and 'infinity'`;
+
 /** Inlines the values, so that a prepared plan can use a partial index on them. */
 export const isOneOf = (column: Column, values: readonly string[]) =>
   inArray(column, values).inlineParams();
