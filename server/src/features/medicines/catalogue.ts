@@ -1,10 +1,10 @@
 import {toBrandMedicines} from '../../../../contract/rules/medicines/toBrandMedicines';
 import {digest} from '../../shared/access/secrets';
 import {readBrands} from './readBrands';
-import {readKnowledge} from './readKnowledge';
 import {readProducts} from './readProducts';
+import {safetyKnowledge} from './safetyKnowledge';
 
-export const safetyKnowledge = readKnowledge();
+export {safetyKnowledge};
 
 export const starterProducts = readProducts(safetyKnowledge);
 

@@ -3,7 +3,7 @@ import {conditionIdsOf} from '../../../../../contract/rules/chart/readConditions
 import {splitConditions} from '../../../../../contract/rules/chart/splitConditions';
 import {remember} from '../../../../../contract/rules/medicines/remember';
 import {nameWords} from '../../../../../contract/rules/patients/searchKeys';
-import {safetyKnowledge as knowledge} from '../../medicines/catalogue';
+import {safetyKnowledge as knowledge} from '../../medicines/safetyKnowledge';
 import {namesSomething} from './readAllergies';
 
 const MOST_REMEMBERED = 50_000;
