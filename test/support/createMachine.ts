@@ -7,7 +7,7 @@ import {createSingleTab} from '../../src/shared/device/createSingleTab';
 import {createListeners} from '../../src/shared/device/subscriptions';
 import {createStandInParts} from './createStandInParts';
 
-const overHttp = axios.getAdapter('fetch');
+export const overHttp = axios.getAdapter('fetch');
 const never = () => new Promise(() => {});
 
 /** A request as a line such as `GET /queue`, or one line for each read of a batch. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {oncePer} from '../../contract/rules/medicines/oncePer';
 import {uploadForm} from '../../dev/uploadForm';
 import {SAMPLE_ITEM, samplePicture} from './fillClinic';
 
@@ -103,7 +104,7 @@ const EXTRA_BODY = {
     field === 'doctorId' ? {date: '2099-01-02', time: '10:00'} : {status: 'cancelled'},
 };
 
-const describe = schema => schema && z.toJSONSchema(schema, {io: 'input', unrepresentable: 'any'});
+const describe = oncePer(schema => z.toJSONSchema(schema, {io: 'input', unrepresentable: 'any'}));
 const plain = schema => schema.anyOf?.[0] ?? schema;
 const fieldIn = path => path.findLast(step => typeof step === 'string');
 

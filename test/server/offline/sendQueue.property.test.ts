@@ -6,6 +6,7 @@ import {auditLog} from '../../../server/src/shared/audit/tables';
 import {changeAllergies, editPatient} from '../../../src/features/api/patients/patientWrites';
 import {createMachine} from '../../support/createMachine';
 import {serverForFile} from '../../support/serverForFile';
+import {withoutCatalogue} from './withoutCatalogue';
 import {checkInOf, finaliseIn, loseReply, registration, visitOf} from './writes';
 
 const server = await serverForFile();
@@ -34,7 +35,7 @@ const FATES = {
 const anyOf = choices => fc.constantFrom(...Object.keys(choices));
 
 const createUser = async (doctor, fates) => {
-  const machine = createMachine(server);
+  const machine = createMachine(withoutCatalogue(server));
   const session = await doctor.get('/auth/session');
   const signIn = async tab =>
     tab.services.session.startSession({

@@ -10,6 +10,7 @@ import {clinicToday} from '../../../src/features/clock/serverTime';
 import {discardWrite, enqueue, retryWrite} from '../../../src/features/outbox/outboxActions';
 import {AMOXICILLIN, CETIRIZINE, startConsulting} from '../../support/consulting';
 import {serverForFile} from '../../support/serverForFile';
+import {withoutCatalogue} from './withoutCatalogue';
 import {
   checkInOf,
   expectUnsent,
@@ -25,7 +26,7 @@ afterEach(() => server.moveClock(new Date()));
 
 const workOffline = async (role = 'doctor') => {
   const clinic = await startConsulting(await server.createClinic());
-  const machine = machineForTest(server);
+  const machine = machineForTest(withoutCatalogue(server));
   const tab = await machine.openAs(clinic[role]);
   machine.controls.setOnline(false);
   const read = async path => (await (await clinic.doctor.signIn()).get(path)).items;

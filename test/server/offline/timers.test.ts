@@ -3,6 +3,7 @@ import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {drawDocument} from '../../../src/features/api/paper/drawDocument';
 import {pause} from '../../../src/features/clock/pause';
 import {createMemoryApi} from '../../support/memoryApi/createMemoryApi';
+import {withoutCatalogue} from './withoutCatalogue';
 import {machineForTest, registration} from './writes';
 
 const MINUTE = 60;
@@ -14,7 +15,7 @@ afterEach(() => vi.useRealTimers());
 const start = async () => {
   const api = createMemoryApi();
   const clinic = await api.createClinic();
-  const machine = machineForTest(api);
+  const machine = machineForTest(withoutCatalogue(api));
   const tab = await machine.openAs(clinic.desk);
   await pass(1);
 
