@@ -1,12 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {sql} from 'drizzle-orm';
-import {readXlsx} from 'hucre/xlsx';
 import {describe, expect, test} from 'vitest';
 
-import {shiftDate} from '../../../contract/rules/calendar';
 import {starterItem} from '../../../dev/starterItem';
-import {readPdf} from '../../support/readPdf';
 import {serverForFile} from '../../support/serverForFile';
+import {openClinic} from './openClinic';
 
 const server = await serverForFile();
 
@@ -15,59 +12,9 @@ const INJECTION = {
   isGivenHere: true,
 };
 
-const openClinic = async ({hasFees = true, ...fields} = {}) => {
-  const clinic = await server.createClinic(fields);
-  const {desk, doctor} = clinic;
-  const other = await clinic.addMember({role: 'doctor', displayName: 'Doctor B'});
-  const patient = await clinic.addPatient();
-  const who = {patientId: patient.id, doctorId: doctor.id};
-  const setFee = (first, {id} = doctor) =>
-    desk.patch('/fees', {doctors: [{doctorId: id, first, repeat: 20000, freeReviewDays: 7}]});
-  if (hasFees) {
-    await setFee(30000);
-    await setFee(50000, other);
-  }
-  const today = async () => (await desk.get('/clinic')).today;
-  const checkIn = more => desk.post('/waitlist/checkin', {...who, ...more});
-  const bills = async () => (await desk.get(`/bills?patientId=${patient.id}`)).items;
-  const move = ({id}, change, person = doctor) => person.patch(`/waitlist/${id}`, change);
-  return {
-    ...clinic,
-    other,
-    patient,
-    who,
-    setFee,
-    today,
-    checkIn,
-    bills,
-    move,
-    newBill: (amount, more) =>
-      desk.post('/bills', {...who, lines: [{name: 'Dressing', amount}], ...more}),
-    pay: ({id}, amount, more) =>
-      desk.post(`/bills/${id}/payments`, {amount, method: 'cash', ...more}),
-    see: async () => {
-      const entry = await checkIn();
-      await move(entry, {status: 'in_consultation'});
-      await move(entry, {status: 'done'});
-      return (await bills())[0];
-    },
-    wait: async days => {
-      await server.moveClock(new Date(`${shiftDate(await today(), days)}T06:00:00Z`));
-      Object.assign(desk, await desk.signIn());
-      Object.assign(doctor, await doctor.signIn());
-    },
-  };
-};
-
-const sentLate = (person, path, body, doneAt) =>
-  person.call('post', path, {
-    body,
-    headers: {'idempotency-key': randomUUID(), 'x-done-at': doneAt},
-  });
-
 describe('a clinic that has set no fee', () => {
   test('gets no bill from a visit, and can still use the routes', async () => {
-    const {desk, see, newBill, pay} = await openClinic({hasFees: false});
+    const {desk, see, newBill, pay} = await openClinic(server, {hasFees: false});
     expect(await see()).toBeUndefined();
     const bill = await newBill(50000, {discount: 5000});
     expect(bill).toMatchObject({total: 45000, paid: 0, due: 45000, currency: 'INR'});
@@ -81,7 +28,7 @@ describe('a clinic that has set no fee', () => {
 
 describe("a visit's bill", () => {
   test('is first, free within the days of the last charged visit, then repeat', async () => {
-    const {see, wait, setFee, bills} = await openClinic();
+    const {see, wait, setFee, bills} = await openClinic(server);
     await see();
     await setFee(99900);
     for (const days of [5, 2, 1]) {
@@ -97,7 +44,7 @@ describe("a visit's bill", () => {
   });
 
   test('follows a no-show, its undoing and a transfer, with its payment', async () => {
-    const {checkIn, bills, move, pay, other} = await openClinic();
+    const {checkIn, bills, move, pay, other} = await openClinic(server);
     const entry = await checkIn();
     await pay((await bills())[0], 30000);
     await move(entry, {status: 'no_show'});
@@ -109,7 +56,7 @@ describe("a visit's bill", () => {
   });
 
   test('is not owed after a wrong tap and a removal, or by someone never called', async () => {
-    const {checkIn, bills, move, wait, desk} = await openClinic();
+    const {checkIn, bills, move, wait, desk} = await openClinic(server);
     const entry = await checkIn();
     for (const status of ['in_consultation', 'waiting', 'removed']) {
       await move(entry, {status});
@@ -122,7 +69,7 @@ describe("a visit's bill", () => {
   });
 
   test('is made when a visit with no token is finished, and is due at the next check-in', async () => {
-    const {doctor, desk, patient, bills, wait, checkIn} = await openClinic();
+    const {doctor, desk, patient, bills, wait, checkIn} = await openClinic(server);
     const visit = await doctor.post('/visits', {patientId: patient.id});
     expect(await bills()).toEqual([]);
     await doctor.patch(`/visits/${visit.id}`, {status: 'done'});
@@ -139,7 +86,7 @@ describe("a visit's bill", () => {
   });
 
   test('gains what is given here, and loses it when that is cancelled', async () => {
-    const {desk, doctor, checkIn, move, bills} = await openClinic();
+    const {desk, doctor, checkIn, move, bills} = await openClinic(server);
     await desk.patch('/fees', {prices: [{name: 'Injection', amount: 8000}]});
     const {visitId} = await move(await checkIn(), {status: 'in_consultation'});
     const sent = await doctor.post('/prescriptions', {visitId, status: 'sent', items: [INJECTION]});
@@ -149,7 +96,7 @@ describe("a visit's bill", () => {
   });
 
   test('gains one certificate, and loses it when the last is withdrawn', async () => {
-    const {desk, doctor, patient, bills} = await openClinic();
+    const {desk, doctor, patient, bills} = await openClinic(server);
     await desk.patch('/fees', {prices: [{name: 'Certificate', amount: 10000}]});
     const {id: visitId} = await doctor.post('/visits', {patientId: patient.id});
     const sign = kind => doctor.post('/letters', {visitId, kind, text: 'Needs rest'});
@@ -165,7 +112,7 @@ describe("a visit's bill", () => {
   });
 
   test('is one, at the fee that was quoted, when two desks and the doctor made it offline', async () => {
-    const {desk, doctor, who, today, checkIn, setFee, pay, bills} = await openClinic();
+    const {desk, doctor, who, today, checkIn, setFee, pay, bills} = await openClinic(server);
     const visit = {...who, date: await today(), fee: {kind: 'first', amount: 30000}};
     await setFee(40000);
     await checkIn();
@@ -180,7 +127,7 @@ describe("a visit's bill", () => {
   });
 
   test('is one after a merge, with what was paid, and two again after the undo', async () => {
-    const {desk, patient, addPatient, checkIn, bills, pay} = await openClinic();
+    const {desk, patient, addPatient, checkIn, bills, pay} = await openClinic(server);
     const twin = await addPatient();
     await checkIn();
     await checkIn({patientId: twin.id});
@@ -195,116 +142,5 @@ describe("a visit's bill", () => {
     await checkIn({patientId: twin.id});
     expect(await bills()).toMatchObject([{due: 30000}]);
     expect(await desk.get(`/bills/${twinsBill.id}`)).toMatchObject({patientId: twin.id, due: 0});
-  });
-});
-
-describe('payments', () => {
-  test.each(['page', 'slip'])('a patient gets their receipt as a %s', async paper => {
-    const {patient, linkPatient, newBill, pay} = await openClinic();
-    const bill = await newBill(0, {lines: [{name: '#x *Gauze* $1', amount: 30050}]});
-    await pay(bill, 20000, {method: 'upi'});
-    const own = await linkPatient(patient);
-    const [{text}] = await readPdf(
-      (await own.call('get', `/bills/${bill.id}/pdf?paper=${paper}`)).bytes,
-    );
-    for (const part of ['#x *Gauze* $1', '₹300.50', 'Receipt 1', 'UPI', 'Due', '₹100.50']) {
-      expect(text).toContain(part);
-    }
-  });
-
-  test('refunds sent at once never exceed what was paid, and leave no gap', async () => {
-    const {desk, newBill, pay} = await openClinic();
-    const bill = await newBill(30000);
-    await pay(bill, 30000);
-    const refund = reason =>
-      desk.call('post', `/bills/${bill.id}/payments`, {
-        body: {amount: -10000, method: 'cash', reason},
-      });
-    expect((await refund(' ')).body).toMatchObject({code: 'refund_needs_reason', field: 'reason'});
-    const replies = await Promise.all(Array.from({length: 12}, () => refund('Mistake')));
-    expect(replies.filter(({status}) => status === 201)).toHaveLength(3);
-    expect(replies.filter(({body}) => body.code === 'refund_too_high')).toHaveLength(9);
-    expect(await pay(bill, 100)).toMatchObject({receiptNumber: 5});
-  });
-
-  test.each(['update payments set amount = 1', 'delete from payments', 'truncate payments'])(
-    'the database refuses "%s"',
-    async statement => {
-      await expect(server.db.execute(sql.raw(statement))).rejects.toMatchObject({
-        cause: {message: 'A payment never changes'},
-      });
-    },
-  );
-});
-
-describe('the cash book', () => {
-  test('puts a late payment on its own day, marked, and a refund on the day it was made', async () => {
-    const {desk, doctor, addMember, newBill, pay, today, wait} = await openClinic();
-    const monday = await today();
-    const bill = await newBill(50000);
-    const {takenAt} = await pay(bill, 30000);
-    const closing = await desk.post('/cashbook/closings', {counted: 29000});
-    expect(closing).toMatchObject({expected: 30000, difference: -1000});
-
-    await wait(1);
-    const clerk = await addMember({role: 'staff', displayName: 'Desk B'});
-    await sentLate(clerk, `/bills/${bill.id}/payments`, {amount: 20000, method: 'cash'}, takenAt);
-    await pay(bill, -5000, {method: 'upi', reason: 'Overcharged'});
-
-    expect(await desk.get(`/cashbook?date=${monday}`)).toMatchObject({
-      byMethod: {cash: 50000, upi: 0, card: 0},
-      byDoctor: [{id: doctor.id, amount: 50000}],
-      byTaker: [{name: 'Desk A'}, {name: 'Desk B', amount: 20000}],
-      payments: [{isLate: false}, {isLate: true}],
-      dues: [{due: 5000}],
-      closings: [closing],
-    });
-    expect((await clerk.get('/cashbook')).byMethod).toEqual({cash: 0, upi: -5000, card: 0});
-    expect((await clerk.call('get', `/cashbook?date=${monday}`)).status).toBe(403);
-    expect((await desk.get(`/summary?date=${monday}`)).total.takings).toBe(50000);
-  });
-
-  test("lists waivers and discounts, but no no-show, and each person's cash", async () => {
-    const {desk, newBill, pay, checkIn, move} = await openClinic();
-    await move(await checkIn(), {status: 'no_show'});
-    const discounted = await newBill(50000, {discount: 5000});
-    await pay(discounted, 40000, {method: 'upi'});
-    await pay(discounted, 5000);
-    await desk.patch(`/bills/${(await newBill(20000)).id}`, {isWaived: true});
-    await newBill(10000);
-
-    expect(await desk.get('/cashbook')).toMatchObject({
-      byTaker: [{amount: 45000, cash: 5000}],
-      reduced: [{isWaived: true}, {id: discounted.id}],
-    });
-    const {sheets} = await readXlsx((await desk.call('get', '/cashbook/spreadsheet')).bytes);
-    expect(sheets[3].rows.slice(1).map(row => row.slice(4))).toEqual([
-      ['Discount', 50, 450],
-      ['Waived', 200, 0],
-    ]);
-  });
-
-  test.each([
-    ['IN', 12.5],
-    ['JP', 1250],
-    ['KW', 1.25],
-  ])("a month's spreadsheet in %s keeps text as text", async (country, amount) => {
-    const {desk, addPatient, newBill, pay, today} = await openClinic({country});
-    const patient = await addPatient({name: '=SUM(A1:A9)'});
-    const bill = await newBill(1250, {patientId: patient.id});
-    await pay(bill, 1250);
-    await pay(bill, -1250, {reason: '007'});
-    const {sheets} = await readXlsx((await desk.call('get', '/cashbook/spreadsheet')).bytes);
-    const row = [await today(), 2, patient.code, patient.name, 'Doctor A', 'Cash', -amount];
-    expect(sheets[0].rows[2].slice(0, 9)).toEqual([...row, 'Desk A', '007']);
-  });
-
-  test('fees keep their figures in a new currency, which the first bill then fixes', async () => {
-    const {desk, checkIn, bills} = await openClinic();
-    await desk.patch('/clinic', {country: 'KW'});
-    await checkIn();
-    expect(await bills()).toMatchObject([{currency: 'KWD', total: 300000}]);
-    const reply = await desk.call('patch', '/clinic', {body: {country: 'IN'}});
-    expect(reply.body.code).toBe('currency_in_use');
   });
 });

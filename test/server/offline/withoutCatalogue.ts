@@ -1,6 +1,7 @@
 import {overHttp} from '../../support/createMachine';
 
-const misdirect = text => text.replaceAll(/\/medicines\/(changes|knowledge)|\/lab-tests/g, '/left-out');
+const misdirect = text =>
+  text.replaceAll(/\/medicines\/(changes|knowledge)|\/lab-tests/g, '/left-out');
 
 /** The same server, but devices get no catalogue from it. Storing that is most of a device's work. */
 export const withoutCatalogue = server => ({
