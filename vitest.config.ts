@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
@@ -10,7 +11,7 @@ export default defineConfig({
     isolate: false,
     experimental: {fsModuleCache: true, fsModuleCachePath: '.cache/vitest/modules'},
     // More would come near PostgreSQL's default limit of 100 connections.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 90_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 30_000}},
