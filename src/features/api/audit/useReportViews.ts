@@ -1,4 +1,4 @@
-import {useContext, useEffect, useRef} from 'react';
+import {useContext, useLayoutEffect, useRef} from 'react';
 
 import {PAGE_LIMIT} from '../../../../contract/pageLimits';
 import type {SavedView} from '../../../../contract/schemas/audit';
@@ -57,13 +57,21 @@ export const useReportViews = (
   const isShown = useContext(ScreenShownContext);
   const logged = useRef(new Set<string>());
 
-  useEffect(() => {
-    const {loggedIds, leave} = joinOpening(TAGS[subject], key, isShown.get);
-    logged.current = loggedIds;
-    return leave;
+  // A preloaded screen holds no opening, or the next look at its records would go unlogged.
+  useLayoutEffect(() => {
+    let opening: ReturnType<typeof joinOpening> | undefined;
+    const cancel = whenShown(isShown, () => {
+      opening = joinOpening(TAGS[subject], key, isShown.get);
+      logged.current = opening.loggedIds;
+    });
+    return () => {
+      cancel?.();
+      opening?.leave();
+    };
   }, [subject, key, isShown]);
 
-  useEffect(() => {
+  // A preloaded screen may be shown for another patient. A plain effect would be cancelled too late.
+  useLayoutEffect(() => {
     const report = () => {
       const ids = (stored ?? []).map(({id}) => id).filter(id => !logged.current.has(id));
       ids.forEach(id => logged.current.add(id));
