@@ -1,3 +1,5 @@
+import {shallowEqual} from 'react-redux';
+
 import {rootNavigation} from '../src/features/navigation/rootNavigation';
 import {isShown} from './isShown';
 
@@ -27,6 +29,15 @@ export const moveFocusBetweenScreens = () => {
     }
     target?.focus({preventScroll: true});
   };
-  // Only once the new screen has been painted, since focusing lays the page out again.
-  rootNavigation.addListener('state', () => requestAnimationFrame(() => setTimeout(moveFocus)));
+
+  let lastRoute: object | undefined;
+  rootNavigation.addListener('state', () => {
+    const route = rootNavigation.getCurrentRoute();
+    // Preloading changes the state, but not the screen.
+    if (!shallowEqual(route, lastRoute)) {
+      // Only once the new screen has been painted, since focusing lays the page out again.
+      requestAnimationFrame(() => setTimeout(moveFocus));
+    }
+    lastRoute = route;
+  });
 };
