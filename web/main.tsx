@@ -5,6 +5,7 @@ import {App} from '../App';
 import {translator} from '../src/features/localisation/translator';
 import {clearCaretOnPress} from './clearCaretOnPress';
 import {createBrowserDevice} from './device/createBrowserDevice';
+import {ignoreSecondTapOnNewScreen} from './ignoreSecondTapOnNewScreen';
 import {InsecureAddress} from './InsecureAddress';
 import {listenForControlKeys} from './listenForControlKeys';
 import {listenForShortcuts} from './listenForShortcuts';
@@ -16,6 +17,7 @@ import {submitSheetsOnEnter} from './submitSheetsOnEnter';
 // Zod would try `new Function`, which the content security policy refuses and reports.
 z.config({jitless: true});
 clearCaretOnPress();
+ignoreSecondTapOnNewScreen();
 listenForControlKeys();
 listenForShortcuts();
 moveFocusBetweenLayers();

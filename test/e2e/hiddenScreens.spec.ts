@@ -25,26 +25,28 @@ const findDrawnAhead = async (page, name) => {
 
 const visitsOf = async ({doctor}, {id}) => (await doctor.get(`/visits?patientId=${id}`)).items;
 
+const viewsOf = async ({desk}, {id}) =>
+  (await desk.get(`/audit?type=views&patientId=${id}`)).items.map(({action}) => action);
+
 test('the next patient is drawn ahead unseen and unlogged, and opens as their record is now', async ({
   clinic,
   openAs,
 }) => {
   const {desk, doctor} = clinic;
   const {first, second} = await queueTwo(clinic);
-  const viewsOf = async ({id}) =>
-    (await desk.get(`/audit?type=views&patientId=${id}`)).items.map(({action}) => action);
   const page = await openAs(doctor, {path: 'queue', ...WIDE});
   const screen = consultationOn(page);
   await screen.tap('Call next patient');
   await screen.add(PARACETAMOL);
   await screen.tap('Finalise');
   const title = await findDrawnAhead(page, 'Bilal Khan');
+  await expect(page.getByRole('heading', {name: 'Asha Rao'})).not.toBeFocused();
 
   await page.keyboard.press('Alt+A');
   await expect(screen.field('Advice')).toBeFocused();
   await page.keyboard.type('Rest');
   await expect.poll(() => visitsOf(clinic, first)).toMatchObject([{advice: 'Rest'}]);
-  expect(await viewsOf(second)).toEqual([]);
+  expect(await viewsOf(clinic, second)).toEqual([]);
 
   await desk.post(`/patients/${second.id}/allergies`, {add: ['Penicillin']});
   await screen.tap(/^Finish, call/);
@@ -54,7 +56,7 @@ test('the next patient is drawn ahead unseen and unlogged, and opens as their re
   await expect(screen.field('Advice')).toHaveValue('');
   await expect(page.locator('h1', {hasText: 'Asha Rao'})).toHaveCount(0);
   await expect
-    .poll(() => viewsOf(second))
+    .poll(() => viewsOf(clinic, second))
     .toContainEqual(expect.stringMatching(/^prescription\.viewed/));
   await expect
     .poll(() => visitsOf(clinic, second))
@@ -79,8 +81,12 @@ test('someone called out of turn, or twice in a day, gets a visit of their own',
   };
 
   await see('Bilal Khan');
-  await expect.poll(() => visitsOf(clinic, second)).toHaveLength(2);
+  await expect
+    .poll(() => visitsOf(clinic, second))
+    .toMatchObject([{status: 'done'}, {status: 'done'}]);
   expect(await visitsOf(clinic, first)).toEqual([]);
+  await expect.poll(() => viewsOf(clinic, second)).not.toEqual([]);
+  expect(await viewsOf(clinic, first)).toEqual([]);
 
   await see('Asha Rao');
   await expect.poll(() => visitsOf(clinic, first)).toMatchObject([{status: 'done'}]);
@@ -89,6 +95,41 @@ test('someone called out of turn, or twice in a day, gets a visit of their own',
   await expect
     .poll(() => visitsOf(clinic, first))
     .toMatchObject([{status: 'done'}, {status: 'done'}]);
+});
+
+test('each look at the record of someone who is drawn ahead is logged', async ({
+  clinic,
+  openAs,
+}) => {
+  const {first} = await queueTwo(clinic);
+  const user = userOn(await openAs(clinic.doctor, {path: 'queue'}));
+  const countLooks = async () =>
+    (await viewsOf(clinic, first)).filter(action => action.startsWith('patient.')).length;
+  await findDrawnAhead(user.page, 'Asha Rao');
+  await user.openTab('Patients');
+
+  for (const count of [1, 2]) {
+    await user.press(/Asha Rao.*P-0/);
+    await expect(user.find('heading', 'Asha Rao')).toBeVisible();
+    await expect.poll(countLooks).toBeGreaterThanOrEqual(count);
+    await user.press('Back');
+  }
+});
+
+test('the second half of a double tap presses nothing on the screen that the first opened', async ({
+  clinic,
+  openAs,
+}) => {
+  await queueTwo(clinic);
+  const page = await openAs(clinic.doctor, {path: 'queue'});
+  const screen = consultationOn(page);
+  await screen.tap(/^\d.*Bilal Khan/);
+  await screen.button(/^Repeat last/).hover();
+  await page.mouse.down({clickCount: 2});
+  await page.mouse.up({clickCount: 2});
+
+  await screen.add(PARACETAMOL);
+  await expect(screen.draft).toHaveText([new RegExp(PARACETAMOL.name)]);
 });
 
 test('the keyboard cannot reach a tab that is out of sight', async ({clinic, openAs}) => {
