@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {usePharmacyInbox} from '../../features/api/prescriptions/dispensing';
@@ -8,9 +9,31 @@ import {SupplyTags} from '../pharmacy/SupplyTags';
 import type {InboxListProps} from './inboxList';
 import {InboxRow} from './InboxRow';
 
-export const PrescriptionInbox = ({view, q, ...list}: InboxListProps) => {
+type PrescriptionRowProps = {
+  row: NonNullable<ReturnType<typeof usePharmacyInbox>['items']>[number];
+};
+
+const PrescriptionRow = memo(({row}: PrescriptionRowProps) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});
   const {navigate} = useAppNavigation();
+  const when = useTimeFormats();
+
+  return (
+    <InboxRow
+      patientName={row.patient.name}
+      request={[
+        t('medicines', {count: row.itemCount}),
+        ...(row.signedName === row.patient.name ? [] : [t('signedFor', {patient: row.signedName})]),
+      ].join(' · ')}
+      sender={`${row.clinicName} · ${row.doctorName}`}
+      time={when.time(row.closedAt ?? row.sentAt)}
+      onPress={() => navigate('Dispense', {prescriptionId: row.id})}>
+      <SupplyTags {...row} />
+    </InboxRow>
+  );
+});
+
+export const PrescriptionInbox = ({view, q, ...list}: InboxListProps) => {
   const when = useTimeFormats();
   const source = usePharmacyInbox(view, q);
 
@@ -20,21 +43,7 @@ export const PrescriptionInbox = ({view, q, ...list}: InboxListProps) => {
       source={source}
       keyOf={({id}) => id}
       captionOf={({closedAt, sentAt}) => when.day(closedAt ?? sentAt)}
-      renderRow={row => (
-        <InboxRow
-          patientName={row.patient.name}
-          request={[
-            t('medicines', {count: row.itemCount}),
-            ...(row.signedName === row.patient.name
-              ? []
-              : [t('signedFor', {patient: row.signedName})]),
-          ].join(' · ')}
-          sender={`${row.clinicName} · ${row.doctorName}`}
-          time={when.time(row.closedAt ?? row.sentAt)}
-          onPress={() => navigate('Dispense', {prescriptionId: row.id})}>
-          <SupplyTags {...row} />
-        </InboxRow>
-      )}
+      renderRow={row => <PrescriptionRow row={row} />}
     />
   );
 };
