@@ -48,6 +48,11 @@ module.exports = {
                 message: 'Build a form with useAppForm.',
               },
               {
+                group: ['react-i18next'],
+                importNames: ['useTranslation'],
+                message: 'Use shared/ui/useTranslation, which is much cheaper to mount.',
+              },
+              {
                 group: ['**/contract/endpoints/*'],
                 allowTypeImports: true,
                 message: 'Import only types; the table itself adds every schema to the download.',

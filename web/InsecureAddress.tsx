@@ -1,10 +1,10 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import {useTranslation} from 'react-i18next';
 
 import {LanguageProvider} from '../src/features/localisation/LanguageProvider';
 import type {Device} from '../src/shared/device/device';
 import {DeviceProvider} from '../src/shared/device/DeviceProvider';
 import {EmptyState} from '../src/shared/ui/EmptyState';
+import {useTranslation} from '../src/shared/ui/useTranslation';
 
 const Message = () => {
   const {t} = useTranslation('device');

@@ -7,12 +7,12 @@ import {
   type NavigationAction,
   NavigationContainer,
 } from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 
 import {rootNavigation} from '../features/navigation/rootNavigation';
 import type {Routes} from '../features/navigation/routes';
 import {useDevice} from '../shared/device/useDevice';
 import {colors} from '../shared/theme/colors';
+import {useTranslation} from '../shared/ui/useTranslation';
 import {firstRouteOf, isOnPublicScreen, linkConfigOf, linkOfState, stateOfLink} from './linking';
 import {preloadScreens} from './LazyScreen';
 import {openTab} from './openTab';

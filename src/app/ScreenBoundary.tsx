@@ -1,9 +1,9 @@
 import {Component, type ReactNode} from 'react';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../shared/ui/EmptyState';
 import {Screen} from '../shared/ui/screen/Screen';
+import {useTranslation} from '../shared/ui/useTranslation';
 
 export const ScreenFailure = ({onRetry}: {onRetry: () => void}) => {
   const {t} = useTranslation();

@@ -1,6 +1,5 @@
-import {useTranslation} from 'react-i18next';
-
 import type {TextKey} from '../features/localisation/translator';
+import {useTranslation} from '../shared/ui/useTranslation';
 
 /** Translates a key from any namespace. */
 export const useTranslateKey = () => {

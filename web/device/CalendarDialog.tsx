@@ -3,7 +3,6 @@ import {DayPicker} from 'react-day-picker';
 import {enIN} from 'react-day-picker/locale/en-IN';
 import {hi} from 'react-day-picker/locale/hi';
 import 'react-day-picker/style.css';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import type {DatePickerProps} from '../../src/shared/device/controls';
@@ -14,6 +13,7 @@ import {Button} from '../../src/shared/ui/Button';
 import {CentredPanel} from '../../src/shared/ui/modals/CentredPanel';
 import {ModalLayer} from '../../src/shared/ui/modals/ModalLayer';
 import {Text} from '../../src/shared/ui/Text';
+import {useTranslation} from '../../src/shared/ui/useTranslation';
 
 const PANEL_WIDTH = 360;
 const YEARS_BACK = 120;

@@ -1,4 +1,5 @@
 import {type ReactNode, useMemo} from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import {useTranslation} from 'react-i18next';
 
 import {createTranslations, TranslationsContext} from '../../shared/ui/useTranslation';

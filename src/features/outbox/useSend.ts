@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAppDispatch} from '../redux/hooks';
 import {useToaster} from '../toasts/useToaster';
 import {discardWrite, enqueue} from './outboxActions';

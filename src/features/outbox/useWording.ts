@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {Wording} from './write';
 
 /** A write from an older release may name a text that has since gone, so there is a fallback. */

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {displayNameInput} from '../../../contract/schemas/members';
 import {useAccountQuery} from '../../features/api/accounts/accountApi';
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
@@ -11,6 +9,7 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {SignInDetailsCard} from '../../widgets/accounts/SignInDetailsCard';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';

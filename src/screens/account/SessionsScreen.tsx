@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
 import type {OpenSession} from '../../../contract/schemas/members';
@@ -13,6 +12,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const SessionsScreen = () => {
   const {t} = useTranslation('accounts');

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {useInvitePreviewQuery} from '../../features/api/accounts/accountApi';
 import {useRecordSource} from '../../features/cache/useSource';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {InviteStep} from '../../widgets/signIn/InviteStep';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {millisecondsInDay} from 'date-fns/constants';
-import {useTranslation} from 'react-i18next';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Mail from 'lucide-react-native/icons/mail';
 import {v4 as newId} from 'uuid';
@@ -9,6 +8,7 @@ import {TEAM} from '../../../contract/schemas/accounts';
 import {newClinicInput, type NewClinicInput} from '../../../contract/schemas/clinicSettings';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {RegionRow} from '../../widgets/admin/RegionRow';
 import {readDeviceRegion} from '../../widgets/admin/regions';
 import {FormChipsField} from '../../widgets/forms/FormChipsField';

@@ -1,5 +1,4 @@
-import {useTranslation} from 'react-i18next';
-
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PasswordStep} from '../../widgets/signIn/PasswordStep';
 
 export const EmailSignInScreen = () => {

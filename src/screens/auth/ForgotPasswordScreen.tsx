@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import Mail from 'lucide-react-native/icons/mail';
 
 import {forgotPasswordInput} from '../../../contract/schemas/signIn';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import type {RouteProps} from '../../features/navigation/routes';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {MailSentStep} from '../../widgets/signIn/MailSentStep';

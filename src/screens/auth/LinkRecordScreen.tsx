@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {MemberSwitcherSheet} from '../../widgets/accounts/MemberSwitcherSheet';
 import {LinkRecordFields} from '../../widgets/signIn/LinkRecordFields';
 import {SignInFrame} from '../../widgets/signIn/SignInFrame';

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import type {RouteProps} from '../../features/navigation/routes';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PasswordStep} from '../../widgets/signIn/PasswordStep';
 
 export const LockScreen = ({navigation}: RouteProps<'Lock'>) => {

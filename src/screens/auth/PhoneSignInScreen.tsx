@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import {PHONE_CODE_MS} from '../../../contract/rules/sessionLimits';
@@ -8,6 +7,7 @@ import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormTextField} from '../../widgets/forms/FormTextField';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {CodeStep} from '../../widgets/signIn/CodeStep';

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {resetPasswordInput} from '../../../contract/schemas/signIn';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import type {RouteProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/Button';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAppForm} from '../../widgets/forms/useAppForm';
 import {NewPasswordField} from '../../widgets/signIn/NewPasswordField';
 import {SecondStepField} from '../../widgets/signIn/SecondStepField';

@@ -1,5 +1,4 @@
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsFocused} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
@@ -12,6 +11,7 @@ import {radii, sizes, space, widths} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LanguageButton} from '../../widgets/language/LanguageButton';
 import {Wordmark} from '../../widgets/logo/Wordmark';
 import {StartBackground} from '../../widgets/signIn/StartBackground';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import type {SecondStepInput} from '../../../contract/schemas/signIn';
@@ -8,6 +7,7 @@ import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ConfirmPasswordSheet} from '../../widgets/accounts/ConfirmPasswordSheet';
 import {MemberSwitcherSheet} from '../../widgets/accounts/MemberSwitcherSheet';
 import {TwoStepSetUp} from '../../widgets/accounts/twoStep/TwoStepSetUp';

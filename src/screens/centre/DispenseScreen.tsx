@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {useCounterPrescription} from '../../features/api/prescriptions/dispensing';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PrescriptionAtCounter} from '../../widgets/pharmacy/PrescriptionAtCounter';
 
 export const DispenseScreen = ({route: {params}}: RouteProps<'Dispense'>) => {

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import {useTranslation} from 'react-i18next';
 
 import {linkCentreInput} from '../../../contract/schemas/centres';
 import {centreRequests} from '../../features/api/centres/centreRequests';
@@ -16,6 +15,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {EditSheet} from '../../widgets/forms/EditSheet';

@@ -1,6 +1,5 @@
 import Pill from 'lucide-react-native/icons/pill';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {createMedicineSearch} from '../../../contract/rules/medicines/searchMedicines';
 import type {Medicine} from '../../../contract/schemas/medicines';
@@ -14,6 +13,7 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../../widgets/forms/useReopen';
 import {MedicineSheet} from '../../widgets/prescribing/MedicineSheet';
 

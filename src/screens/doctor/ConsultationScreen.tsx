@@ -1,5 +1,4 @@
 import {memo, useDeferredValue, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import type {ListedVisit} from '../../../contract/schemas/visits';
@@ -21,6 +20,7 @@ import {useMember} from '../../features/session/useSession';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {TabPanes} from '../../shared/ui/screen/TabPanes';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {VisitFeeChip} from '../../widgets/bills/VisitFeeChip';
 import {ConsultationPanes} from '../../widgets/consultation/ConsultationPanes';
 import {EntryMovedNotice} from '../../widgets/consultation/EntryMovedNotice';

@@ -1,7 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {mayEditGroup} from '../../../contract/rules/prescribing/mayEditGroup';
@@ -25,6 +24,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCheckbox} from '../../widgets/forms/FormCheckbox';
 import {FormFooter} from '../../widgets/forms/FormFooter';
 import {FormTextField} from '../../widgets/forms/FormTextField';

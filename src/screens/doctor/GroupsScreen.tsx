@@ -1,5 +1,4 @@
 import Layers from 'lucide-react-native/icons/layers';
-import {useTranslation} from 'react-i18next';
 
 import type {Group} from '../../../contract/schemas/groups';
 import {useGroups} from '../../features/api/groups/useGroups';
@@ -10,6 +9,7 @@ import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useGroupText} from '../../widgets/prescribing/useGroupText';
 import {useMedicineNames} from '../../widgets/prescribing/useMedicineNames';
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ORDER_STATUSES} from '../../../contract/schemas/orders';
@@ -16,6 +15,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {OrderRow} from '../../widgets/orders/OrderRow';

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Stationery} from '../../../contract/rules/paper/pageContent';
 import {marginsSchema, PAPERS} from '../../../contract/schemas/paper';
 import {selectStationery} from '../../features/api/paper/selectStationery';
@@ -11,6 +9,7 @@ import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../../widgets/forms/FormChipsField';
 import {FormFooter} from '../../widgets/forms/FormFooter';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';

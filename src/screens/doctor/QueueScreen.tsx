@@ -1,6 +1,5 @@
 import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Coffee from 'lucide-react-native/icons/coffee';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -17,6 +16,7 @@ import {lazyPart} from '../../shared/ui/lazyPart';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {QueueMoneyLinks} from '../../widgets/bills/QueueMoneyLinks';
 import {ShortcutsButton} from '../../widgets/consultation/ShortcutsButton';

@@ -4,7 +4,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import Pill from 'lucide-react-native/icons/pill';
 import Signature from 'lucide-react-native/icons/signature';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {profileFields} from '../../../contract/schemas/members';
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
@@ -16,6 +15,7 @@ import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';

@@ -1,6 +1,5 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {sendNow} from '../../features/outbox/outboxActions';
 import {selectListedWrites} from '../../features/outbox/outboxSlice';
@@ -9,6 +8,7 @@ import {useAppDispatch, useAppSelector, useIsOffline} from '../../features/redux
 import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WriteCard} from '../../widgets/outbox/WriteCard';
 
 export const OutboxScreen = () => {

@@ -2,7 +2,6 @@ import {StackActions} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Trash from 'lucide-react-native/icons/trash';
-import {useTranslation} from 'react-i18next';
 
 import {selectFindPatient} from '../../features/api/patients/selectPatients';
 import {formWanted} from '../../features/drafts/formsSlice';
@@ -23,6 +22,7 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {useConfirmDiscard} from '../../shared/ui/modals/useConfirm';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const UnfinishedFormsScreen = () => {
   const {t} = useTranslation(['outbox', 'common']);

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useHasFees} from '../../features/api/bills/useBills';
 import {useMember} from '../../features/session/useSession';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ReceiptList} from '../../widgets/bills/ReceiptList';
 import {LettersCard} from '../../widgets/letters/LettersCard';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {SwitchMemberRow} from '../../widgets/accounts/SwitchMemberRow';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import {useTranslation} from 'react-i18next';
 
 import {isActive} from '../../../contract/rules/queue/moves';
 import type {FamilyToken} from '../../../contract/schemas/waitingRoom';
@@ -15,6 +14,7 @@ import {HomeHeader} from '../../shared/ui/screen/HomeHeader';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {MemberSwitcherSheet} from '../../widgets/accounts/MemberSwitcherSheet';
 import {OwnAppointments} from '../../widgets/appointments/OwnAppointments';
 import {OwnFollowUps} from '../../widgets/followUps/OwnFollowUps';

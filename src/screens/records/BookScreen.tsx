@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import {useTranslation} from 'react-i18next';
 
 import {firstWorkingDay, hasSittings} from '../../../contract/rules/hours/sittings';
 import type {Appointment} from '../../../contract/schemas/appointments';
@@ -19,6 +18,7 @@ import {useMember} from '../../features/session/useSession';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BookingPage} from '../../widgets/appointments/BookingPage';
 import {readSlotParams} from '../../widgets/appointments/readSlotParams';
 

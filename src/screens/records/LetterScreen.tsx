@@ -1,6 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {toLetterPage} from '../../../contract/rules/letters/toLetterPage';
 import type {Letter} from '../../../contract/schemas/letters';
@@ -12,6 +11,7 @@ import {useMember} from '../../features/session/useSession';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PaperViewer} from '../../widgets/documents/PaperViewer';
 import {RewriteLetterButton} from '../../widgets/letters/RewriteLetterButton';
 import {WithdrawLetterButton} from '../../widgets/letters/WithdrawLetterButton';

@@ -1,6 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import {useTranslation} from 'react-i18next';
 
 import {readNotices} from '../../features/api/notices/noticesApi';
 import {useNotices} from '../../features/api/notices/useNotices';
@@ -10,6 +9,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EnableBannersNotice} from '../../widgets/notices/EnableBannersNotice';
 import {NoticeRow} from '../../widgets/notices/NoticeRow';
 

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {useOrder} from '../../features/api/orders/useOrders';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CentreOrder} from '../../widgets/orders/CentreOrder';
 import {ClinicOrder} from '../../widgets/orders/ClinicOrder';
 

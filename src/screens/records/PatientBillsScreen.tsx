@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -15,6 +14,7 @@ import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BillRow} from '../../widgets/bills/BillRow';
 import {BillSheets} from '../../widgets/bills/BillSheets';
 import {useOpenBill} from '../../widgets/bills/openBill';

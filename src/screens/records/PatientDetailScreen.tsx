@@ -12,7 +12,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {hasSittings} from '../../../contract/rules/hours/sittings';
 import type {Patient} from '../../../contract/schemas/patients';
@@ -37,6 +36,7 @@ import {Sheet} from '../../shared/ui/modals/Sheet';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PatientAccessCard} from '../../widgets/accounts/PatientAccessCard';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {PatientFollowUpSheet} from '../../widgets/followUps/PatientFollowUpSheet';

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {usePrescriptionPdf} from '../../features/api/prescriptions/usePrescriptionPdf';
 import type {RouteProps} from '../../features/navigation/routes';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DocumentViewer} from '../../widgets/documents/DocumentViewer';
 import {PrintAndShare} from '../../widgets/documents/PrintAndShare';
 

@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Pill from 'lucide-react-native/icons/pill';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {isOnTeam} from '../../../contract/rules/isOnTeam';
@@ -22,6 +21,7 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {HandoverNotices} from '../../widgets/pharmacy/HandoverNotices';
 import {CancelButtons} from '../../widgets/records/CancelButtons';
 import {PrescribedItems} from '../../widgets/records/PrescribedItems';

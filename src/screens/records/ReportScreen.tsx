@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import FileX from 'lucide-react-native/icons/file-x';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {useReport} from '../../features/api/reports/useReports';
@@ -11,6 +10,7 @@ import {EmptyState} from '../../shared/ui/EmptyState';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ReportValuesCard} from '../../widgets/labValues/ReportValuesCard';
 import {ReportDocument} from '../../widgets/reports/ReportDocument';
 import {ReportSummary} from '../../widgets/reports/ReportSummary';

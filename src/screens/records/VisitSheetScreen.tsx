@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {visitSheet} from '../../features/api/paper/visitSheet';
 import {selectPatient} from '../../features/api/patients/selectPatients';
 import {useHistory} from '../../features/api/prescriptions/useHistory';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useAppSelector} from '../../features/redux/hooks';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PaperViewer} from '../../widgets/documents/PaperViewer';
 
 export const VisitSheetScreen = ({route}: RouteProps<'VisitSheet'>) => {

@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useTranslation} from 'react-i18next';
 
 import {useSessionQuery} from '../../features/api/accounts/accountApi';
 import {useClinicProgressQuery} from '../../features/api/clinic/clinicApi';
@@ -16,6 +15,7 @@ import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AccountRow} from '../../widgets/accounts/AccountRow';
 import {SignOutRow} from '../../widgets/accounts/SignOutRow';
 import {ChecklistCard} from '../../widgets/admin/ChecklistCard';

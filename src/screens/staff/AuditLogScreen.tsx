@@ -1,6 +1,5 @@
 import {useMemo, useState} from 'react';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import {useTranslation} from 'react-i18next';
 
 import {useAuditLogInfiniteQuery} from '../../features/api/audit/auditApi';
 import {usePagedSource} from '../../features/cache/useSource';
@@ -9,6 +8,7 @@ import {calendarDate} from '../../features/localisation/createFormats';
 import {useFormats} from '../../features/localisation/useFormats';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AuditFilterBar, type ChosenFilters} from '../../widgets/audit/AuditFilterBar';
 import {AuditRow} from '../../widgets/audit/AuditRow';
 import {collapseRepeats} from '../../widgets/audit/collapseRepeats';

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Patient} from '../../../contract/schemas/patients';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {RouteProps} from '../../features/navigation/routes';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {readSlotParams} from '../../widgets/appointments/readSlotParams';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
 import {FindOrRegister} from '../../widgets/patients/FindOrRegister';

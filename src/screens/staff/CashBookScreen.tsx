@@ -1,6 +1,5 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useCashBook} from '../../features/api/cashBook/useCashBook';
 import {selectOpenFrom} from '../../features/api/queue/selectQueue';
@@ -13,6 +12,7 @@ import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BillSheets} from '../../widgets/bills/BillSheets';
 import {CashEntryRow} from '../../widgets/cashBook/CashEntryRow';
 import {CloseDaySheet} from '../../widgets/cashBook/CloseDaySheet';

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {useCentres} from '../../features/api/centres/useCentres';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AddCentreCard} from '../../widgets/centres/AddCentreCard';
 import {CentreCard} from '../../widgets/centres/CentreCard';
 import {CENTRE_ICONS} from '../../widgets/centres/centreIcons';

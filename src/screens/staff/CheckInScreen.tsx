@@ -1,6 +1,5 @@
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -20,6 +19,7 @@ import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EarlierDueTag} from '../../widgets/bills/EarlierDueTag';
 import {NOT_SUBMITTED} from '../../widgets/forms/useAppForm';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import {useTranslation} from 'react-i18next';
 
 import type {Displaced} from '../../../contract/schemas/appointments';
 import {appointmentsApi} from '../../features/api/appointments/appointmentsApi';
@@ -17,6 +16,7 @@ import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {FieldShell} from '../../shared/ui/fields/FieldShell';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AppointmentMenu} from '../../widgets/appointments/AppointmentMenu';
 import {DisplacedRow} from '../../widgets/appointments/DisplacedRow';
 import {useMoveDisplaced} from '../../widgets/appointments/useMoveDisplaced';

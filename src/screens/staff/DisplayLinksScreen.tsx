@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Tv from 'lucide-react-native/icons/tv';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
 import {type DisplayLink, displayLinkInput} from '../../../contract/schemas/waitingRoom';
@@ -17,6 +16,7 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from '../../widgets/forms/EditSheet';
 import {useKeptSheet} from '../../widgets/forms/useReopen';
 import {QrLinkSheet} from '../../widgets/tokenLink/QrLinkSheet';

@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Hospital from 'lucide-react-native/icons/hospital';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {space} from '../../shared/theme/metrics';
@@ -13,6 +12,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ExportPatientCard} from '../../widgets/exports/ExportPatientCard';
 import {useDownload} from '../../widgets/exports/useDownload';
 

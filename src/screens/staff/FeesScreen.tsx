@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {feeOfDoctor} from '../../../contract/rules/money/fees';
@@ -13,6 +12,7 @@ import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DoctorFeeRow} from '../../widgets/fees/DoctorFeeRow';
 import {PriceList} from '../../widgets/fees/PriceList';
 import {EditableRow} from '../../widgets/forms/EditableRow';

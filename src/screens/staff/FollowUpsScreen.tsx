@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {hasSittings} from '../../../contract/rules/hours/sittings';
@@ -9,6 +8,7 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {TabPanes} from '../../shared/ui/screen/TabPanes';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DayView} from '../../widgets/appointments/DayView';
 import {DisplacedNotice} from '../../widgets/appointments/DisplacedNotice';
 import {FollowUpList} from '../../widgets/followUps/FollowUpList';

@@ -1,5 +1,4 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {hasSittings} from '../../../contract/rules/hours/sittings';
@@ -14,6 +13,7 @@ import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {SelfBookingCard} from '../../widgets/admin/SelfBookingCard';
 import {DisplacedNotice} from '../../widgets/appointments/DisplacedNotice';
 import {LeaveCard} from '../../widgets/hours/LeaveCard';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
@@ -8,6 +7,7 @@ import {useListSource, usePagedSource} from '../../features/cache/useSource';
 import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {InviteRow} from '../../widgets/accounts/InviteRow';
 import {InviteSheet} from '../../widgets/accounts/InviteSheet';
 import {ColleagueRow} from '../../widgets/admin/ColleagueRow';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import Search from 'lucide-react-native/icons/search';
 
 import {chooseDetails, type DetailChoices} from '../../../contract/rules/patients/mergeDetails';
@@ -18,6 +17,7 @@ import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DifferingDetails} from '../../widgets/merges/DifferingDetails';
 import {EarlierMerges} from '../../widgets/merges/EarlierMerges';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';

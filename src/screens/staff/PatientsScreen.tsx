@@ -1,11 +1,11 @@
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
-import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {FloatingAdd} from '../../shared/ui/FloatingAdd';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {NoticeBell} from '../../widgets/notices/NoticeBell';
 import {PatientPicker} from '../../widgets/patients/PatientPicker';
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RecallFilters} from '../../../contract/schemas/recall';
 import {space} from '../../shared/theme/metrics';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {RecallFilterBar} from '../../widgets/recall/RecallFilterBar';
 import {RecallList} from '../../widgets/recall/RecallList';
 import {RecallStart} from '../../widgets/recall/RecallStart';

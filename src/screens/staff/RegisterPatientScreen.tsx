@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StackActions} from '@react-navigation/native';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useLeaveGuard} from '../../widgets/forms/useLeaveGuard';
 import {RegistrationForm} from '../../widgets/patients/RegistrationForm';
 import {useRegistration} from '../../widgets/patients/useRegistration';

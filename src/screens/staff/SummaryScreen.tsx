@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {periodOf} from '../../../contract/rules/periods';
@@ -13,6 +12,7 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DownloadMonthButton} from '../../widgets/cashBook/DownloadMonthButton';
 import {type ChosenPeriod, PeriodPicker} from '../../widgets/summary/PeriodPicker';
 import {SummaryFigures} from '../../widgets/summary/SummaryFigures';

@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {useTranslation} from 'react-i18next';
 
 import {useReportViews} from '../../features/api/audit/useReportViews';
 import {billsApi, duesApi} from '../../features/api/bills/billsApi';
@@ -14,6 +13,7 @@ import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppSelector} from '../../features/redux/hooks';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BillRow} from '../../widgets/bills/BillRow';
 import {BillSheets} from '../../widgets/bills/BillSheets';
 import {useOpenBill} from '../../widgets/bills/openBill';

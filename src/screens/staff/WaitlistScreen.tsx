@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
@@ -19,6 +18,7 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {useScroller} from '../../shared/ui/reorder/useScroller';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useGetStartedAction} from '../../widgets/admin/useGetStartedAction';
 import {BillSheets} from '../../widgets/bills/BillSheets';
 import {MoneyLinks} from '../../widgets/bills/MoneyLinks';

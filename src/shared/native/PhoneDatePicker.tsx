@@ -1,11 +1,11 @@
 import {endOfDay} from 'date-fns/endOfDay';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import type {DatePickerProps} from '../device/controls';
 import {fromPickerDate, toPickerDate} from '../device/pickerDates';
 import {colors} from '../theme/colors';
+import {useTranslation} from '../ui/useTranslation';
 
 /** iOS confirms the date that it was given if the user moves nothing, so that date must be allowed. */
 const initialDate = (value?: string, min?: string, max?: string) => {

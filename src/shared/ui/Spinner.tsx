@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, type ActivityIndicatorProps} from 'react-native';
 
 import {colors} from '../theme/colors';
+import {useTranslation} from './useTranslation';
 
 export const Spinner = (props: ActivityIndicatorProps) => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {readProblem} from '../../../contract/problems/problems';
+import {useTranslation} from './useTranslation';
 
 export type ShownProblem = {code?: string; message?: string; values?: Record<string, unknown>};
 

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const AccountRow = () => {
   const {t} = useTranslation('accounts');

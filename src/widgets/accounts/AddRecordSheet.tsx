@@ -1,5 +1,4 @@
-import {useTranslation} from 'react-i18next';
-
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {LinkRecordFields} from '../signIn/LinkRecordFields';
 import {useLinkRecordForm} from '../signIn/useLinkRecordForm';

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import {changePasswordInput} from '../../../contract/schemas/signIn';
 import {accountRequests} from '../../features/api/accounts/accountRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

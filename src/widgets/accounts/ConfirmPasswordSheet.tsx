@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import {type BothStepsInput, bothStepsInput} from '../../../contract/schemas/twoStep';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {TEAM} from '../../../contract/schemas/accounts';
 import {inviteInput} from '../../../contract/schemas/members';
 import {memberRequests} from '../../features/api/members/memberRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormSheet} from '../forms/FormSheet';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 
 import {needsPasswordToSwitch} from '../../../contract/rules/needsPasswordToSwitch';
@@ -14,6 +13,7 @@ import {Button} from '../../shared/ui/Button';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AddRecordSheet} from './AddRecordSheet';
 import {ConfirmPasswordSheet} from './ConfirmPasswordSheet';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {type OwnPhoneInput, codeAnswerInput, ownPhoneInput} from '../../../contract/schemas/signIn';
 import {accountRequests} from '../../features/api/accounts/accountRequests';
@@ -8,6 +7,7 @@ import {useLanguage} from '../../features/localisation/useLanguage';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCodeField} from '../forms/FormCodeField';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -23,6 +22,7 @@ import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
 import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {InviteRow} from './InviteRow';
 import {InviteSheet} from './InviteSheet';

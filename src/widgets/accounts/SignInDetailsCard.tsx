@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {isClinical} from '../../../contract/rules/needsPasswordToSwitch';
 import type {Account} from '../../../contract/schemas/members';
@@ -8,6 +7,7 @@ import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ChangePasswordSheet} from './ChangePasswordSheet';
 import {OwnPhoneSheet} from './OwnPhoneSheet';
 import {TwoStepSheets} from './twoStep/TwoStepSheets';

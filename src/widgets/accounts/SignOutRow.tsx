@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import LogOut from 'lucide-react-native/icons/log-out';
 
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useSignOut} from '../session/useSignOut';
 
 export const SignOutRow = () => {

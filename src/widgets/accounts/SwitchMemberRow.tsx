@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {MemberSwitcherSheet} from './MemberSwitcherSheet';
 
 export const SwitchMemberRow = () => {

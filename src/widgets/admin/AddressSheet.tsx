@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {clinicChangeInput} from '../../../contract/schemas/clinicSettings';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Check from 'lucide-react-native/icons/check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -20,6 +19,7 @@ import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {CredentialsSheet} from '../paper/CredentialsSheet';
 import {AddressSheet} from './AddressSheet';

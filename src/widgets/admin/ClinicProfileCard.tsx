@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {clinicProfileFields} from '../../../contract/schemas/clinicSettings';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditableRow} from '../forms/EditableRow';
 import {PictureRow} from '../paper/PictureRow';
 import {RegionRow} from './RegionRow';

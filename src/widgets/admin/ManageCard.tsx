@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Layers from 'lucide-react-native/icons/layers';
@@ -12,6 +11,7 @@ import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {RequireTwoStepRow} from './RequireTwoStepRow';
 
 const DESK_LINKS = [

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {type ClinicProgress, queueSettingFields} from '../../../contract/schemas/clinicSettings';
 import {useSignInOptionsQuery} from '../../features/api/accounts/accountApi';
@@ -9,6 +7,7 @@ import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from '../forms/EditSheet';
 import {useKeptSheet} from '../forms/useReopen';
 import {useChangeClinic} from './useChangeClinic';

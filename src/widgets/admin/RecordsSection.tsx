@@ -4,13 +4,13 @@ import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileUser from 'lucide-react-native/icons/file-user';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import {useTranslation} from 'react-i18next';
 
 import {useHasFees} from '../../features/api/bills/useBills';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const RecordsSection = () => {
   const {t} = useTranslation(['admin', 'audit', 'bills', 'exports', 'summary']);

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type Region, countryName, timezoneName} from './regions';
 import {RegionSheet} from './RegionSheet';
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Globe from 'lucide-react-native/icons/globe';
 
 import {space} from '../../shared/theme/metrics';
@@ -8,6 +7,7 @@ import {SearchField} from '../../shared/ui/fields/SearchField';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type Region, listRegions} from './regions';
 
 type RegionSheetProps = {onSelect: (region: Region) => void; onClose: () => void};

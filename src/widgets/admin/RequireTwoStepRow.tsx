@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {memberRequests} from '../../features/api/members/memberRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const RequireTwoStepRow = () => {
   const {t} = useTranslation('admin');

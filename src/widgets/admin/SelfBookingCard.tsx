@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {SELF_BOOKING_DAYS} from '../../../contract/rules/hours/slots';
 import type {Clinic} from '../../../contract/schemas/clinics';
 import {queueSettingFields} from '../../../contract/schemas/clinicSettings';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from '../forms/EditSheet';
 import {useKeptSheet} from '../forms/useReopen';
 import {useChangeClinic} from './useChangeClinic';

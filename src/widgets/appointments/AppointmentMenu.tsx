@@ -1,7 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserRound from 'lucide-react-native/icons/user-round';
-import {useTranslation} from 'react-i18next';
 
 import type {Appointment} from '../../../contract/schemas/appointments';
 import {changeAppointment} from '../../features/api/appointments/appointmentWrites';
@@ -12,6 +11,7 @@ import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const CHOICES = [
   {value: 'move', icon: CalendarClock},

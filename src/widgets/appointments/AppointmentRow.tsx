@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {whyDisplaced} from '../../../contract/rules/hours/slots';
 import type {ClinicDoctor} from '../../../contract/schemas/clinics';
 import type {ShownAppointment} from '../../features/api/appointments/useAppointments';
@@ -8,6 +6,7 @@ import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CallButton} from '../patients/CallButton';
 import {TimeMarker} from './TimeMarker';
 

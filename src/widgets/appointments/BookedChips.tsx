@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import {useTranslation} from 'react-i18next';
 
 import type {Appointment} from '../../../contract/schemas/appointments';
 import {useAppointments} from '../../features/api/appointments/useAppointments';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AppointmentMenu} from './AppointmentMenu';
 
 /** A patient's coming appointments. A tap moves or cancels one. */

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {shiftDate} from '../../../contract/rules/calendar';
@@ -19,6 +18,7 @@ import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormFooter} from '../forms/FormFooter';
 import {FormTextField} from '../forms/FormTextField';
 import {useLeaveGuard} from '../forms/useLeaveGuard';

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {daysBetween, shiftDate} from '../../../contract/rules/calendar';
@@ -15,6 +14,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 const MAX_TEXT_SCALE = 1.3;

@@ -1,6 +1,5 @@
 import {memo, useState} from 'react';
 import Clock from 'lucide-react-native/icons/clock';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {sittingsOn} from '../../../contract/rules/hours/sittings';
@@ -19,6 +18,7 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {useRefreshControl} from '../../shared/ui/lists/useRefreshControl';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AppointmentMenu} from './AppointmentMenu';
 import {DayPicker} from './DayPicker';
 import {DoctorDay} from './DoctorDay';

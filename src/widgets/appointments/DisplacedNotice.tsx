@@ -1,10 +1,10 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useTranslation} from 'react-i18next';
 
 import {appointmentsApi} from '../../features/api/appointments/appointmentsApi';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Notice} from '../../shared/ui/Notice';
 import {useIsScreenShown} from '../../shared/ui/screen/useIsScreenShown';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Stays for as long as any visit is set for a time when its doctor will not be there. */
 export const DisplacedNotice = () => {

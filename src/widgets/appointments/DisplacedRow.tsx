@@ -1,5 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Displaced} from '../../../contract/schemas/appointments';
@@ -9,6 +8,7 @@ import {Checkbox} from '../../shared/ui/Checkbox';
 import {IconButton} from '../../shared/ui/IconButton';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {TagRow} from '../../shared/ui/TagRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CallButton} from '../patients/CallButton';
 
 type DisplacedRowProps = {

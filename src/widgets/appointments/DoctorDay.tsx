@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
 import {sittingsOn} from '../../../contract/rules/hours/sittings';
@@ -13,6 +12,7 @@ import {ChipRow} from '../../shared/ui/ChipRow';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
 import {useScreenfulFirst} from '../../shared/ui/useScreenfulFirst';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AppointmentRow} from './AppointmentRow';
 import {slotChipStyle} from './slotChipStyle';
 import {useDayText} from './useDayText';

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import {useTranslation} from 'react-i18next';
 
 import {hasSittings} from '../../../contract/rules/hours/sittings';
 import {whyDisplaced} from '../../../contract/rules/hours/slots';
@@ -13,6 +12,7 @@ import {useSession} from '../../features/session/useSession';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AppointmentMenu} from './AppointmentMenu';
 
 export const OwnAppointments = ({patientId}: {patientId: string}) => {

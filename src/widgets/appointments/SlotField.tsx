@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {ClinicDoctor} from '../../../contract/schemas/clinics';
 import {useAppointments} from '../../features/api/appointments/useAppointments';
 import {useFreeTimes} from '../../features/api/appointments/useFreeTimes';
@@ -8,6 +6,7 @@ import {useIsOffline} from '../../features/redux/hooks';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {SkeletonRows} from '../../shared/ui/lists/SkeletonRows';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../forms/FormChipsField';
 import {slotChipStyle} from './slotChipStyle';
 import type {BookingForm} from './useBookingForm';

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {clockTimeAt, leaveOn, nextSitting} from '../../../contract/rules/hours/sittings';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Says when a doctor's hours or leave mean that they are not in now. */
 export const useAbsenceText = () => {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {type Appointment, bookingForm} from '../../../contract/schemas/appointments';
@@ -13,6 +12,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {invalidateTags} from '../../features/cache/api';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type AppForm, useAppForm} from '../forms/useAppForm';
 
 type Values = Pick<Appointment, 'doctorId' | 'date' | 'time' | 'note'>;

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {leaveOn, sittingsOn} from '../../../contract/rules/hours/sittings';
 import type {DoctorHours} from '../../../contract/schemas/hours';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Words for a doctor's day. */
 export const useDayText = () => {

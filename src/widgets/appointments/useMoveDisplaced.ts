@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Displaced} from '../../../contract/schemas/appointments';
 import {changeAppointment} from '../../features/api/appointments/appointmentWrites';
 import {changeFollowUp} from '../../features/api/followUps/followUpWrites';
@@ -9,6 +7,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Moves each visit to exactly the place that was shown. One whose slot has gone stays on the list. */
 export const useMoveDisplaced = () => {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {DateRange} from '../../../contract/schemas/audit';
 import {ACTION_TYPES, type ActionType} from '../../../contract/schemas/auditActions';
@@ -8,6 +7,7 @@ import {ChipRow} from '../../shared/ui/ChipRow';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FilterChip} from '../forms/FilterChip';
 import {PatientPicker} from '../patients/PatientPicker';
 import {DateRangeSheet} from './DateRangeSheet';

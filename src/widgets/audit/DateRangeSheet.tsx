@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {shiftDate} from '../../../contract/rules/calendar';
@@ -7,6 +6,7 @@ import {useToday} from '../../features/clock/useClock';
 import {space} from '../../shared/theme/metrics';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormDateField} from '../forms/FormDateField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';

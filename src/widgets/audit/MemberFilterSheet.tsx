@@ -1,5 +1,4 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import {useTranslation} from 'react-i18next';
 
 import {useAuditedMembersQuery} from '../../features/api/audit/auditApi';
 import {useListSource} from '../../features/cache/useSource';
@@ -7,6 +6,7 @@ import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type MemberFilterSheetProps = {
   onPick: (member: {id: string; name: string}) => void;

@@ -1,8 +1,8 @@
 import {millisecondsInMinute} from 'date-fns/constants';
-import {useTranslation} from 'react-i18next';
 
 import type {AuditLogEntry} from '../../../contract/schemas/audit';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const useAuditWording = (entry: AuditLogEntry) => {
   const {t, i18n} = useTranslation(['audit', 'common']);

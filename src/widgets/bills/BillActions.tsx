@@ -1,7 +1,6 @@
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {useTranslation} from 'react-i18next';
 
 import type {ChangeBillInput} from '../../../contract/schemas/bills';
 import {changeBill} from '../../features/api/bills/billWrites';
@@ -12,6 +11,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {BillTask} from './openBill';
 
 type BillActionsProps = {bill: ShownBill; onStart: (task: BillTask) => void};

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {formatMoney} from '../../../contract/rules/money/currency';
 import type {Bill} from '../../../contract/schemas/bills';
 import {billsApi} from '../../features/api/bills/billsApi';
 import {pickShown} from '../../features/cache/useSource';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Who changed the bill and when, and what it came to before. */
 export const BillChanges = ({bill: {id, currency}}: {bill: Bill}) => {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {formatMoney, sumAmounts} from '../../../contract/rules/money/currency';
@@ -6,6 +5,7 @@ import type {Bill} from '../../../contract/schemas/bills';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AmountRow} from './AmountRow';
 import {useBillText} from './useBillText';
 

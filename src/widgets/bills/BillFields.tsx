@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {v4 as newId} from 'uuid';
 
@@ -14,6 +13,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormTextField} from '../forms/FormTextField';
 import {AmountRow} from './AmountRow';
 import {type BillForm, billFormSchema, toTypedLine} from './billForm';

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 
 import {changeBill} from '../../features/api/bills/billWrites';
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useSend} from '../../features/outbox/useSend';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
 import {BillFields} from './BillFields';

@@ -1,6 +1,5 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {useTranslation} from 'react-i18next';
 
 import {selectUnsettled} from '../../features/api/bills/selectBills';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -8,6 +7,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Links to "To pay", with today's count, and to the cash book. */
 export const MoneyLinks = ({isLabelled = false}) => {

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {createBill} from '../../features/api/bills/billWrites';
 import {type ShownBill, withSums} from '../../features/api/bills/shownBill';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {useSend} from '../../features/outbox/useSend';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';

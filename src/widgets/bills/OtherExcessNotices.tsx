@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 
 import {formatMoney} from '../../../contract/rules/money/currency';
@@ -7,6 +6,7 @@ import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useOpenBill} from './openBill';
 
 /** What the clinic holds on the patient's other bills, so that they are not asked to pay twice. */

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {formatMoney} from '../../../contract/rules/money/currency';
@@ -12,6 +11,7 @@ import {radii, sizes, space} from '../../shared/theme/metrics';
 import {Icon} from '../../shared/ui/Icon';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useOpenBill} from './openBill';
 import {useBillText} from './useBillText';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {formatMoney, toAmountText} from '../../../contract/rules/money/currency';
@@ -11,6 +10,7 @@ import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Text} from '../../shared/ui/Text';
 import {useDoubleTapGuard} from '../../shared/ui/useDoubleTapGuard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormTextField} from '../forms/FormTextField';
 import {BillActions} from './BillActions';

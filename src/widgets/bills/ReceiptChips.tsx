@@ -1,12 +1,12 @@
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {useTranslation} from 'react-i18next';
 
 import {receiptOf} from '../../features/api/bills/receipt';
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePaper} from '../documents/usePaper';
 
 export const ReceiptChips = ({bill}: {bill: ShownBill}) => {

@@ -2,7 +2,6 @@ import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {receiptOf} from '../../features/api/bills/receipt';
 import {usePatientBills} from '../../features/api/bills/useBills';
@@ -11,6 +10,7 @@ import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Sheet} from '../../shared/ui/modals/Sheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePaper} from '../documents/usePaper';
 import {BillDetails} from './BillDetails';
 import {BillRow} from './BillRow';

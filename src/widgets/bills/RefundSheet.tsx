@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {problem} from '../../../contract/problems/problems';
@@ -13,6 +12,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormSheet} from '../forms/FormSheet';

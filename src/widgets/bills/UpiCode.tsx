@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {formatMoney} from '../../../contract/rules/money/currency';
 import {toUpiLink, UPI_CURRENCY} from '../../../contract/rules/money/upi';
 import {useClinic} from '../../features/api/clinic/useClinic';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {QrCode} from '../tokenLink/QrCode';
 
 export const UpiCode = ({amount}: {amount: number}) => {

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {formatMoney} from '../../../contract/rules/money/currency';
 import {feeOfDoctor, findLastCharged} from '../../../contract/rules/money/fees';
 import type {Patient} from '../../../contract/schemas/patients';
@@ -12,6 +10,7 @@ import {selectOpenFrom, selectQueue} from '../../features/api/queue/selectQueue'
 import {usePatientVisits} from '../../features/api/visits/useVisits';
 import {useAppSelector} from '../../features/redux/hooks';
 import {Chip} from '../../shared/ui/Chip';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BillSheets} from './BillSheets';
 import {useOpenBill} from './openBill';
 import {useBillText} from './useBillText';

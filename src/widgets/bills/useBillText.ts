@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {formatMoney} from '../../../contract/rules/money/currency';
 import {isFeeKind} from '../../../contract/rules/money/fees';
 import type {Bill, BillLine, Payment} from '../../../contract/schemas/bills';
 import {useMoney} from '../../features/api/bills/useBills';
 import type {Tone} from '../../shared/theme/colors';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const useBillText = () => {
   const {t} = useTranslation('bills');

@@ -1,5 +1,4 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import * as z from 'zod';
 
@@ -13,6 +12,7 @@ import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useAddPayment} from '../../features/api/bills/useBills';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePaper} from '../documents/usePaper';
 import {useAppForm} from '../forms/useAppForm';
 import {keepFor} from './openBill';

@@ -1,9 +1,9 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BillRow} from '../bills/BillRow';
 import {useOpenBill} from '../bills/openBill';
 

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {CashEntry} from '../../../contract/schemas/cashBook';
 import {useFetchBill, useMoney} from '../../features/api/bills/useBills';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
@@ -7,6 +5,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useOpenBill} from '../bills/openBill';
 import {useBillText} from '../bills/useBillText';
 import {WillSendTag} from '../outbox/WillSendTag';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import * as z from 'zod';
 
@@ -11,6 +10,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AmountRow} from '../bills/AmountRow';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Closing} from '../../../contract/schemas/cashBook';
 import {useMoney} from '../../features/api/bills/useBills';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import type {MaybeUnsent} from '../../features/outbox/definePending';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AmountRow} from '../bills/AmountRow';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {DifferenceNotice} from './DifferenceNotice';

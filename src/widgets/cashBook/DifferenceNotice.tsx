@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {useMoney} from '../../features/api/bills/useBills';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const DifferenceNotice = ({difference}: {difference: number}) => {
   const {t} = useTranslation('bills');

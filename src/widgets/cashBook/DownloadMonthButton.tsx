@@ -1,8 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
-import {useTranslation} from 'react-i18next';
 
 import {useFormats} from '../../features/localisation/useFormats';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useDownload} from '../exports/useDownload';
 
 export const DownloadMonthButton = ({date}: {date: string}) => {

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {sumDue} from '../../features/api/bills/selectBills';
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useMoney} from '../../features/api/bills/useBills';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BillsCard} from './BillsCard';
 
 export const DuesCard = ({dues}: {dues: ShownBill[]}) => {

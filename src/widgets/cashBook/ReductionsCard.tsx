@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {reductionOf} from '../../../contract/rules/money/charges';
 import type {ShownBill} from '../../features/api/bills/shownBill';
 import {useMoney} from '../../features/api/bills/useBills';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BillsCard} from './BillsCard';
 
 /** A fee that was taken and then waived leaves the cash tallying, so the book lists every waiver. */

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {PAYMENT_METHODS} from '../../../contract/schemas/bills';
@@ -6,6 +5,7 @@ import {useMoney} from '../../features/api/bills/useBills';
 import type {ShownCashBook} from '../../features/api/cashBook/useCashBook';
 import {space} from '../../shared/theme/metrics';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AmountRow} from '../bills/AmountRow';
 
 const SHARES = ['byDoctor', 'byTaker'] as const;

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
-import {useTranslation} from 'react-i18next';
 
 import type {LinkCode} from '../../../contract/schemas/centres';
 import {centreRequests} from '../../features/api/centres/centreRequests';
@@ -11,6 +10,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {Card} from '../../shared/ui/Card';
 import {CodeDialog} from '../../shared/ui/modals/CodeDialog';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {InviteCentreSheet} from './InviteCentreSheet';
 

@@ -1,5 +1,4 @@
 import Send from 'lucide-react-native/icons/send';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {type Centre, inviteCentreInput} from '../../../contract/schemas/centres';
@@ -14,6 +13,7 @@ import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from '../forms/EditSheet';
 import {useKeptSheet} from '../forms/useReopen';
 import {CENTRE_ICONS} from './centreIcons';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {CENTRE_TYPES, inviteCentreInput} from '../../../contract/schemas/centres';
 import {centreRequests} from '../../features/api/centres/centreRequests';
 import {useRequest} from '../../features/cache/useRequest';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';

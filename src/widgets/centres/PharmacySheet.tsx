@@ -1,8 +1,8 @@
 import Printer from 'lucide-react-native/icons/printer';
-import {useTranslation} from 'react-i18next';
 
 import {useCentres} from '../../features/api/centres/useCentres';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CENTRE_ICONS} from './centreIcons';
 
 type PharmacySheetProps = {

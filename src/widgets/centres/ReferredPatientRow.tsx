@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Order} from '../../../contract/schemas/orders';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CallButton} from '../patients/CallButton';
 
 type ReferredPatientRowProps = {patient: Order['patient']; weightKg?: number; onPress?: () => void};

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {breastfeedingNeedsReview} from '../../../contract/rules/chart/pregnancy';
 import type {Patient} from '../../../contract/schemas/patients';
 import {recordPregnancy} from '../../features/api/patients/patientWrites';
@@ -11,6 +9,7 @@ import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const BreastfeedingSheet = ({patient, onClose}: {patient: Patient; onClose: () => void}) => {
   const {t} = useTranslation('chart', {keyPrefix: 'breastfeeding'});

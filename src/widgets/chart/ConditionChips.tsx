@@ -3,7 +3,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {mayBeMother} from '../../../contract/rules/chart/chartFacts';
@@ -16,6 +15,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {sizes, space} from '../../shared/theme/metrics';
 import {Chip} from '../../shared/ui/Chip';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {BreastfeedingSheet} from './BreastfeedingSheet';
 import {ConditionsSheet} from './ConditionsSheet';

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {readConditions} from '../../../contract/rules/chart/readConditions';
 import {selectSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {useAppSelector} from '../../features/redux/hooks';
 import {DetailText} from '../../shared/ui/DetailText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const STATUSES = ['present', 'denied', 'relative', 'past'] as const;
 

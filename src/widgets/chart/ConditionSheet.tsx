@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Condition, ConditionStatus} from '../../../contract/schemas/chart';
@@ -16,6 +15,7 @@ import {Card} from '../../shared/ui/Card';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const NEXT_STATUSES: Record<ConditionStatus, ConditionStatus[]> = {
   active: ['entered_in_error', 'resolved'],

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import * as z from 'zod';
 
@@ -21,6 +20,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {v4 as newId} from 'uuid';
 
@@ -19,6 +18,7 @@ import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {DetailText} from '../../shared/ui/DetailText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

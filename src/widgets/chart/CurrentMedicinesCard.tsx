@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {memo, useDeferredValue, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {warningsAbout} from '../../../contract/rules/prescribing/supply';
@@ -20,6 +19,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet, useReopen} from '../forms/useReopen';
 import {OverdueTests} from '../orders/OverdueTests';
 import {CurrentMedicineSheet} from './CurrentMedicineSheet';

@@ -1,7 +1,6 @@
 import Baby from 'lucide-react-native/icons/baby';
 import Pin from 'lucide-react-native/icons/pin';
 import {useDeferredValue, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {mayBeMother} from '../../../contract/rules/chart/chartFacts';
@@ -21,6 +20,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PregnancySheet} from './PregnancySheet';
 import {useAddConditions} from './useAddConditions';
 

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {v4 as newId} from 'uuid';
 import * as z from 'zod';
@@ -18,6 +17,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

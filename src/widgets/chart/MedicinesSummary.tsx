@@ -1,5 +1,4 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {warningsAbout} from '../../../contract/rules/prescribing/supply';
@@ -13,6 +12,7 @@ import {StatusTag} from '../../shared/ui/StatusTag';
 import {TagRow} from '../../shared/ui/TagRow';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type Continuing, hasDirections} from './useContinueMedicines';
 import {useCurrentFindings} from './useCurrentFindings';
 

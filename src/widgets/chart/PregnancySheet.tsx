@@ -1,5 +1,4 @@
 import Baby from 'lucide-react-native/icons/baby';
-import {useTranslation} from 'react-i18next';
 
 import {pregnancyOn} from '../../../contract/rules/chart/pregnancy';
 import type {Patient} from '../../../contract/schemas/patients';
@@ -9,6 +8,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormDateField} from '../forms/FormDateField';
 import {FormNumberField} from '../forms/FormNumberField';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {StoredMedicineHistory} from '../../../contract/schemas/chart';
 import {useFormats} from '../../features/localisation/useFormats';
@@ -8,6 +7,7 @@ import {Card} from '../../shared/ui/Card';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type StoppedMedicinesProps = Pick<StoredMedicineHistory, 'stops'> & {patientName: string};
 

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {toContinuedItem} from '../../../contract/rules/chart/toContinuedItem';
 import {isSameMedicine} from '../../../contract/rules/safety/checkUndispensed';
@@ -10,6 +9,7 @@ import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {DosedPatient} from '../prescribing/useDosedPatient';
 import {useDraftList} from '../prescribing/useDraftList';
 

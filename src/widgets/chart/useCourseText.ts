@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import type {TakenNow} from '../../features/api/chart/usePatientPast';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useItemText} from '../prescribing/useItemText';
 
 /** A current medicine's directions, how long it goes on, and what is wrong with its supply. */

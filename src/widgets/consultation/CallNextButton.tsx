@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {useDoubleTapGuard} from '../../shared/ui/useDoubleTapGuard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useNextPatient} from '../queue/useNextPatient';
 
 type CallNextButtonProps = {

@@ -1,7 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import {type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Visit} from '../../../contract/schemas/visits';
@@ -19,6 +18,7 @@ import {Button} from '../../shared/ui/Button';
 import {DetailText} from '../../shared/ui/DetailText';
 import {IconButton} from '../../shared/ui/IconButton';
 import {shortcutProps} from '../../shared/ui/shortcuts';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FollowUpChips} from '../followUps/FollowUpChips';
 import {useKeptSheet} from '../forms/useReopen';
 import {OrderTestSheet} from '../orders/OrderTestSheet';

@@ -1,5 +1,4 @@
 import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -17,6 +16,7 @@ import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {TabPanes} from '../../shared/ui/screen/TabPanes';
 import {useScrollPast} from '../../shared/ui/screen/useScrollPast';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CurrentMedicinesCard} from '../chart/CurrentMedicinesCard';
 import {DiagnosisOffers} from '../chart/DiagnosisOffers';
 import {useContinueMedicines} from '../chart/useContinueMedicines';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
@@ -9,6 +8,7 @@ import type {RootState} from '../../features/redux/storeTypes';
 import {space} from '../../shared/theme/metrics';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const selectMove = (state: RootState, visitId: string) => {
   const queue = selectQueue(state);

@@ -1,5 +1,4 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Visit} from '../../../contract/schemas/visits';
@@ -20,6 +19,7 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useOfferDueFollowUps} from '../followUps/useOfferDueFollowUps';
 import {sendPlan} from '../prescribing/sendPlan';
 import {useFinalise} from '../prescribing/useFinalise';

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ListedVisit} from '../../../contract/schemas/visits';
@@ -14,6 +13,7 @@ import {Card} from '../../shared/ui/Card';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useNextPatient} from '../queue/useNextPatient';
 import {VisitCard} from '../visits/VisitCard';
 import {FinalisedInVisit} from './FinalisedInVisit';

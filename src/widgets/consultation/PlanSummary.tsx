@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {toExtras, visitPlans} from '../../features/api/visits/visitPlan';
 import {useAppSelector} from '../../features/redux/hooks';
 import {DetailText} from '../../shared/ui/DetailText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useGroupText} from '../prescribing/useGroupText';
 
 /** Names drafted tests beside Finalise, since a long draft pushes them out of view. */

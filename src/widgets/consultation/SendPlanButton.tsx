@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {selectHasDraftItems} from '../../features/api/prescriptions/selectDrafts';
 import {type VisitPlan, visitPlans} from '../../features/api/visits/visitPlan';
 import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {sendPlan} from '../prescribing/sendPlan';
 import type {VisitFieldProps} from '../visits/useTypedField';
 

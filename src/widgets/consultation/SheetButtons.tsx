@@ -1,12 +1,12 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {visitSheet} from '../../features/api/paper/visitSheet';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePaper} from '../documents/usePaper';
 
 const ACTIONS = [

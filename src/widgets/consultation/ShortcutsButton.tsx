@@ -1,11 +1,11 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 
 import {useLayout} from '../../shared/theme/useLayout';
 import {IconButton} from '../../shared/ui/IconButton';
 import {lazyPart} from '../../shared/ui/lazyPart';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const ShortcutsSheet = lazyPart(() => import('./ShortcutsSheet').then(m => m.ShortcutsSheet));
 

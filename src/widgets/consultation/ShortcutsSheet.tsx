@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../../shared/theme/colors';
@@ -6,6 +5,7 @@ import {radii, space, widths} from '../../shared/theme/metrics';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {type Shortcut, SHORTCUTS} from '../../shared/ui/shortcuts';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const PLAIN_KEYS = {choose: '↑ ↓ Enter', save: 'Ctrl+Enter', close: 'Esc'};
 const LISTED = Object.entries({...SHORTCUTS, ...PLAIN_KEYS}) as [

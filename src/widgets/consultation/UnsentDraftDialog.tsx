@@ -1,5 +1,4 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {useTranslation} from 'react-i18next';
 
 import type {Visit} from '../../../contract/schemas/visits';
 import {selectHasDraftItems} from '../../features/api/prescriptions/selectDrafts';
@@ -10,6 +9,7 @@ import {Button} from '../../shared/ui/Button';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Dialog} from '../../shared/ui/modals/Dialog';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {selectReferrals} from '../prescribing/sendPlan';
 import {useGroupText} from '../prescribing/useGroupText';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import * as z from 'zod';
@@ -7,6 +6,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii, space, widths} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';
 

@@ -1,6 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {DocumentStatus} from '../../shared/device/documents';
@@ -9,6 +8,7 @@ import {colors} from '../../shared/theme/colors';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {Spinner} from '../../shared/ui/Spinner';
 import {useIsSlow} from '../../shared/ui/useIsSlow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DocumentPasswordCard} from './DocumentPasswordCard';
 import {ZoomControls} from './ZoomControls';
 

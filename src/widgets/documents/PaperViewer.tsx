@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import type {PaperDocument} from '../../features/api/paper/paperDocument';
 import {useMember} from '../../features/session/useSession';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DocumentViewer} from './DocumentViewer';
 import {PrintAndShare} from './PrintAndShare';
 import {useDrawnFile} from './useDrawnFile';

@@ -1,6 +1,5 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {useToaster} from '../../features/toasts/useToaster';
@@ -8,6 +7,7 @@ import type {FileContent} from '../../shared/device/files';
 import {useDevice} from '../../shared/device/useDevice';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type PrintAndShareProps = {
   file: FileContent;

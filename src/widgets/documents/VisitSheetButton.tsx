@@ -1,9 +1,9 @@
 import Printer from 'lucide-react-native/icons/printer';
-import {useTranslation} from 'react-i18next';
 
 import type {Routes} from '../../features/navigation/routes';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const VisitSheetButton = ({visitId, patientId}: Routes['VisitSheet']) => {
   const {t} = useTranslation('paper');

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {drawDocument} from '../../features/api/paper/drawDocument';
 import type {PaperDocument} from '../../features/api/paper/paperDocument';
@@ -7,6 +6,7 @@ import {isApiError} from '../../features/http/apiError';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Prints and shares, online or not. Those two never reject: they show what went wrong. */
 export const usePaper = () => {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import FileDown from 'lucide-react-native/icons/file-down';
-import {useTranslation} from 'react-i18next';
 
 import {useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PatientPicker} from '../patients/PatientPicker';
 import {useDownload} from './useDownload';
 

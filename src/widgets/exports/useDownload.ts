@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {archiveFile, bundleFile, cashBookFile} from '../../../contract/rules/exportFiles';
 import {useToday} from '../../features/clock/useClock';
@@ -8,6 +7,7 @@ import {useSessionControl} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {DownloadError} from '../../shared/device/files';
 import {useDevice} from '../../shared/device/useDevice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 // A download goes straight to disk, so only the status of a refusal comes back.
 const REFUSALS = new Map([

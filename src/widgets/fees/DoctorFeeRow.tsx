@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {toAmountText} from '../../../contract/rules/money/currency';
@@ -13,6 +12,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {problem} from '../../../contract/problems/problems';
@@ -17,6 +16,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,6 +1,5 @@
 import {useEffect, useRef} from 'react';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import {useTranslation} from 'react-i18next';
 
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {changePlan} from '../../features/api/visits/visitPlan';
@@ -8,6 +7,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Chip} from '../../shared/ui/Chip';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {FollowUpSheet} from './FollowUpSheet';
 import {IntervalChips} from './IntervalChips';

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import {useTranslation} from 'react-i18next';
 
 import type {FollowUp} from '../../../contract/schemas/followUps';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FollowUpMenu} from './FollowUpMenu';
 import {FollowUpRow} from './FollowUpRow';
 

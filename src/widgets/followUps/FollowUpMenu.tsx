@@ -4,13 +4,13 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import UserRound from 'lucide-react-native/icons/user-round';
-import {useTranslation} from 'react-i18next';
 
 import type {FollowUp} from '../../../contract/schemas/followUps';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {FollowUpSheet} from './FollowUpSheet';
 import {useFollowUpActions} from './useFollowUpActions';

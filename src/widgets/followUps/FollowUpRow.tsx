@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import type {ShownFollowUp} from '../../features/api/followUps/useFollowUps';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {useFormats} from '../../features/localisation/useFormats';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {CallButton} from '../patients/CallButton';
 

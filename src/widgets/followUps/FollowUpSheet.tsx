@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {worksOn} from '../../../contract/rules/hours/sittings';
 import {dateInput} from '../../../contract/schemas/common';
 import {type FollowUp, followUpForm} from '../../../contract/schemas/followUps';
@@ -8,6 +6,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {selectHours} from '../../features/session/sessionSlice';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormDateField} from '../forms/FormDateField';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';

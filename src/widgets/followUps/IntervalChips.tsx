@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {dueDateAfter, FOLLOW_UP_INTERVAL_NAMES} from '../../../contract/rules/followUps';
 import {useToday} from '../../features/clock/useClock';
@@ -7,6 +6,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {selectHours} from '../../features/session/sessionSlice';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type IntervalChipsProps = {
   doctorId: string;

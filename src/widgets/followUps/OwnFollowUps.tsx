@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import {useTranslation} from 'react-i18next';
 
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useToday} from '../../features/clock/useClock';
@@ -7,6 +6,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const OwnFollowUps = ({patientId}: {patientId: string}) => {
   const {t} = useTranslation('followUps');

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {FollowUp} from '../../../contract/schemas/followUps';
 import type {Patient} from '../../../contract/schemas/patients';
@@ -7,6 +6,7 @@ import {useClinic} from '../../features/api/clinic/useClinic';
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useMember} from '../../features/session/useSession';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {FollowUpSheet} from './FollowUpSheet';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import type {ChangeFollowUpInput, FollowUp} from '../../../contract/schemas/followUps';
@@ -7,6 +6,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export type FollowUpTarget = {
   patientId: string;

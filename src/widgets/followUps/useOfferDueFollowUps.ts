@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {useFollowUps} from '../../features/api/followUps/useFollowUps';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useFollowUpActions} from './useFollowUpActions';
 
 /** For the end of a visit: offers to complete the follow-ups that were due. */

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
 
 import type {FormId} from '../../features/drafts/keptForms';
 import type {TextFieldProps} from '../../shared/ui/fields/TextField';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from './EditSheet';
 import {useKeptSheet} from './useReopen';
 

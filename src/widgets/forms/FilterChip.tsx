@@ -1,9 +1,9 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 
 import {Chip} from '../../shared/ui/Chip';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type FilterChipProps = {
   label: string;

@@ -1,10 +1,10 @@
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {View, type ViewStyle} from 'react-native';
 
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {type FieldProps, FieldShell} from '../../shared/ui/fields/FieldShell';
 import type {Option} from '../../shared/ui/option';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type BoundField, useField} from './useField';
 
 type ChipsProps = FieldProps & {

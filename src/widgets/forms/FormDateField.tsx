@@ -1,12 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import {useDevice} from '../../shared/device/useDevice';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {parseTypedDate, maskTypedDate, toDayFirst} from '../../shared/ui/fields/typedDate';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type BoundInputProps, useField} from './useField';
 
 /** Limits for the calendar. Typed dates are left to the form's schema. */

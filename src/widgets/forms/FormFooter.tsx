@@ -1,9 +1,9 @@
 import {useId} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {RestoredNotice} from './RestoredNotice';
 import {SUBMIT_ID_PREFIX} from './submitId';
 import type {FormStatus} from './useAppForm';

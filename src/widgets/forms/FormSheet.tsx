@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Sheet} from '../../shared/ui/modals/Sheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormFooter} from './FormFooter';
 import type {FormStatus} from './useAppForm';
 

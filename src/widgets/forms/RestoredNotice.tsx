@@ -1,10 +1,10 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import {useTranslation} from 'react-i18next';
 
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSession} from '../../features/session/useSession';
 import {useConfirmDiscard} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type RestoredNoticeProps = {typedAt: string; conflicts: unknown[]; onDiscard: () => void};
 

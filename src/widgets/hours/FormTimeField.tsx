@@ -1,8 +1,8 @@
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../shared/ui/Button';
 import {TextField} from '../../shared/ui/fields/TextField';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type BoundInputProps, useField} from '../forms/useField';
 import {readTypedTime, toTypedTime, type TypedTime} from './typedTime';
 

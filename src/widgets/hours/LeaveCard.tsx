@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 
 import type {ClinicDoctor} from '../../../contract/schemas/clinics';
 import {removeLeave} from '../../features/api/clinic/hoursWrites';
@@ -11,6 +10,7 @@ import {Card} from '../../shared/ui/Card';
 import {IconButton} from '../../shared/ui/IconButton';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {LeaveSheet} from './LeaveSheet';
 

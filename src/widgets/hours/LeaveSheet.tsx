@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import type {ClinicDoctor} from '../../../contract/schemas/clinics';
@@ -6,6 +5,7 @@ import {leaveForm} from '../../../contract/schemas/hours';
 import {addLeave} from '../../features/api/clinic/hoursWrites';
 import {useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormDateField} from '../forms/FormDateField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import * as z from 'zod';
 
@@ -16,6 +15,7 @@ import {FieldPair} from '../../shared/ui/fields/FieldPair';
 import {FieldShell} from '../../shared/ui/fields/FieldShell';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
 import {FormTimeField} from './FormTimeField';

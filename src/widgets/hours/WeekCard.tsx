@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {DEFAULT_SLOT_MIN} from '../../../contract/rules/hours/slots';
 import type {ClinicDoctor} from '../../../contract/schemas/clinics';
@@ -9,6 +8,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {Card} from '../../shared/ui/Card';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useDayText} from '../appointments/useDayText';
 import {EditSheet} from '../forms/EditSheet';
 import {useKeptSheet, useReopen} from '../forms/useReopen';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import FileUp from 'lucide-react-native/icons/file-up';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
 
 import {type ImportKind, MAX_IMPORT_MB} from '../../../contract/schemas/imports';
@@ -16,6 +15,7 @@ import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePickSpreadsheet} from './usePickSpreadsheet';
 
 type ChooseFileStepProps = {kind: ImportKind; onPick: (file: PickedFile) => void};

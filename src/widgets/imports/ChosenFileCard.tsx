@@ -1,5 +1,4 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ImportDraft} from '../../features/api/imports/useImportDraft';
@@ -12,6 +11,7 @@ import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePickSpreadsheet} from './usePickSpreadsheet';
 
 type ChosenFileCardProps = {file: PickedFile; draft: ImportDraft};

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {
@@ -15,6 +14,7 @@ import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type ColumnsCardProps = {kind: ImportKind; preview: ImportPreview; draft: ImportDraft};
 

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import type {ImportPreview} from '../../../contract/schemas/imports';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LongListCard} from './LongListCard';
 
 type CorrectionsCardProps = Pick<ImportPreview, 'corrections'> & {total: number};

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {DATE_ORDERS, type DateOrder, type ImportPreview} from '../../../contract/schemas/imports';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Card} from '../../shared/ui/Card';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type DateQuestionProps = {
   date: NonNullable<ImportPreview['unclearDate']>;

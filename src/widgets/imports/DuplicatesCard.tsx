@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Import, LikelyDuplicate} from '../../../contract/schemas/imports';
@@ -8,6 +7,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {TagRow} from '../../shared/ui/TagRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LongListCard} from './LongListCard';
 import {RecordFacts} from './RecordFacts';
 

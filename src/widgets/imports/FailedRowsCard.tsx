@@ -1,5 +1,4 @@
 import Download from 'lucide-react-native/icons/download';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {failedRowsName} from '../../../contract/rules/exportFiles';
@@ -15,6 +14,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const MAX_SHOWN = 8;
 

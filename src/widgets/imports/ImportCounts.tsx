@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Import} from '../../../contract/schemas/imports';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Card} from '../../shared/ui/Card';
 import {FigurePill} from '../../shared/ui/FigurePill';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const ImportCounts = ({result}: {result: Import}) => {
   const {t} = useTranslation('imports');

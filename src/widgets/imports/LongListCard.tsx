@@ -1,5 +1,4 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useFormats} from '../../features/localisation/useFormats';
@@ -8,6 +7,7 @@ import {Button} from '../../shared/ui/Button';
 import {DetailText} from '../../shared/ui/DetailText';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 20;

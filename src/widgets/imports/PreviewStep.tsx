@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ImportKind} from '../../../contract/schemas/imports';
@@ -15,6 +14,7 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ChosenFileCard} from './ChosenFileCard';
 import {ColumnsCard} from './ColumnsCard';
 import {CorrectionsCard} from './CorrectionsCard';

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import type {ImportRecord} from '../../../contract/schemas/imports';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** The lines under the name of a patient or a medicine. */
 export const RecordFacts = ({record}: {record: ImportRecord}) => {

@@ -1,11 +1,11 @@
 import Pill from 'lucide-react-native/icons/pill';
-import {useTranslation} from 'react-i18next';
 
 import type {ImportPreview} from '../../../contract/schemas/imports';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {RecordFacts} from './RecordFacts';
 
 export const RecordsCard = ({records}: Pick<ImportPreview, 'records'>) => {

@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ImportKind} from '../../../contract/schemas/imports';
@@ -21,6 +20,7 @@ import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {NotLoadedScreen} from '../../shared/ui/screen/NotLoadedScreen';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DuplicatesCard} from './DuplicatesCard';
 import {FailedRowsCard} from './FailedRowsCard';
 import {ImportCounts} from './ImportCounts';

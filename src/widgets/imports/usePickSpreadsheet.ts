@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {useToaster} from '../../features/toasts/useToaster';
 import type {PickedFile} from '../../shared/device/files';
 import {useDevice} from '../../shared/device/useDevice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const usePickSpreadsheet = (onPick: (file: PickedFile) => void) => {
   const {t} = useTranslation('imports');

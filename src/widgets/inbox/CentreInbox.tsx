@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import Settings from 'lucide-react-native/icons/settings';
-import {useTranslation} from 'react-i18next';
 
 import type {InboxView} from '../../../contract/schemas/pharmacyInbox';
 import {useCentres} from '../../features/api/centres/useCentres';
@@ -11,6 +10,7 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {Screen} from '../../shared/ui/screen/Screen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 import {NoticeBell} from '../notices/NoticeBell';
 import {OrderInbox} from './OrderInbox';

@@ -1,10 +1,10 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {usePharmacyInbox} from '../../features/api/prescriptions/dispensing';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {SupplyTags} from '../pharmacy/SupplyTags';
 import type {InboxListProps} from './inboxList';
 import {InboxRow} from './InboxRow';

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {findLabTest, suggestLabTests, testsOfOrder} from '../../../contract/rules/chart/labTests';
@@ -11,6 +10,7 @@ import {space} from '../../shared/theme/metrics';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {TextField, type TextFieldProps} from '../../shared/ui/fields/TextField';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useLabText} from './useLabText';
 
 const COMMON_OFFERED = 8;

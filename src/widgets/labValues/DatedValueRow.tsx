@@ -1,7 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {LabValue} from '../../../contract/schemas/labValues';
 import type {Patient} from '../../../contract/schemas/patients';
@@ -11,6 +10,7 @@ import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {DetailText} from '../../shared/ui/DetailText';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CorrectionLines, InErrorLine} from '../vitals/CorrectionLines';
 import {CorrectValueSheet} from './CorrectValueSheet';
 import {LabValueRow} from './LabValueRow';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {seriesKeyOf, worstFirst} from '../../../contract/rules/chart/labSeries';
 import type {LabValue} from '../../../contract/schemas/labValues';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useMember} from '../../features/session/useSession';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LabTrendSheet} from './LabTrendSheet';
 import {LabValueRow} from './LabValueRow';
 

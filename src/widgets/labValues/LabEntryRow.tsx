@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {JudgedLabValue} from '../../../contract/rules/chart/judgeLabValue';
@@ -18,6 +17,7 @@ import {StatusTag} from '../../shared/ui/StatusTag';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {LabEntry} from './useLabEntries';
 import {useLabText} from './useLabText';
 

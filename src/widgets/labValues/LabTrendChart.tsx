@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Line, Rect} from 'react-native-svg';
 
@@ -11,6 +10,7 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {ChartFrame} from '../../shared/ui/ChartFrame';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useLabText, writtenUnit} from './useLabText';
 
 const HEIGHT = 156;

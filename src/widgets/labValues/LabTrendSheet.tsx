@@ -1,5 +1,4 @@
 import {Fragment, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {groupByTest} from '../../../contract/rules/chart/labSeries';
@@ -11,6 +10,7 @@ import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Divider} from '../../shared/ui/Divider';
 import {Sheet} from '../../shared/ui/modals/Sheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DatedValueRow} from './DatedValueRow';
 import {LabTrendChart} from './LabTrendChart';
 import {useLabText} from './useLabText';

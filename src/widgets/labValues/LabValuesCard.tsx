@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {groupByTest, type LabSeries, worstFirst} from '../../../contract/rules/chart/labSeries';
 import type {LabValue} from '../../../contract/schemas/labValues';
@@ -10,6 +9,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {Button} from '../../shared/ui/Button';
 import {DetailText} from '../../shared/ui/DetailText';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {CorrectValueSheet} from './CorrectValueSheet';
 import {LabTrendSheet} from './LabTrendSheet';

@@ -1,6 +1,6 @@
 import {type FieldPath, type FieldPathByValue, type FieldValues, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormDateField} from '../forms/FormDateField';
 import type {AppForm} from '../forms/useAppForm';
 import {LabValuesField} from './LabValuesField';

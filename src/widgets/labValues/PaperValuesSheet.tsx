@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import type {Order} from '../../../contract/schemas/orders';
@@ -6,6 +5,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {recordLabValues} from '../../features/api/labValues/labValueWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
 import {PaperValuesFields} from './PaperValuesFields';

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {type JudgedLabValue, sideOf} from '../../../contract/rules/chart/judgeLabValue';
 import {type Bounds, readFigure, readRange} from '../../../contract/rules/chart/labText';
 import type {LabValue} from '../../../contract/schemas/labValues';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useLanguage} from '../../features/localisation/useLanguage';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {markOf} from '../vitals/markOf';
 
 type Shown = JudgedLabValue & Pick<LabValue, 'value' | 'unit' | 'range'>;

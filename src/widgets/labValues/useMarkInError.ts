@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {LabValue} from '../../../contract/schemas/labValues';
 import {removeLabValue} from '../../features/api/labValues/labValueWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {NOT_SUBMITTED} from '../forms/useAppForm';
 import {useLabText} from './useLabText';
 

@@ -1,11 +1,11 @@
 import {type ReactNode, useState} from 'react';
 import Languages from 'lucide-react-native/icons/languages';
-import {useTranslation} from 'react-i18next';
 
 import {LANGUAGE_NAMES} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const LanguageButton = ({variant}: {variant: 'link' | 'white'}) => {
   const {t} = useTranslation();

@@ -1,10 +1,10 @@
 import Languages from 'lucide-react-native/icons/languages';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {LANGUAGE_NAMES} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LanguageSheet} from './LanguageSheet';
 
 export const LanguageRow = () => {

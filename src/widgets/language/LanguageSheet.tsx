@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {chooseLanguage, LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const LanguageSheet = ({onClose}: {onClose: () => void}) => {
   const {t} = useTranslation();

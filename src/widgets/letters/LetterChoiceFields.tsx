@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {space} from '../../shared/theme/metrics';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormDateField} from '../forms/FormDateField';
 import {FormTextField} from '../forms/FormTextField';
 import type {LetterEditor} from './useLetterForm';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {LETTER_TEMPLATES} from '../../../contract/rules/letters/fillLetter';
@@ -11,6 +10,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {Notice} from '../../shared/ui/Notice';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {useField} from '../forms/useField';
 import {LetterChoiceFields} from './LetterChoiceFields';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {useOpenVisits, usePatientVisits} from '../../features/api/visits/useVisits';
 import {useMember} from '../../features/session/useSession';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {LetterFormSheet} from './LetterFormSheet';
 import type {LetterOpening} from './useLetterForm';

@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useLetters} from '../../features/api/letters/useLetters';
 import {useToday} from '../../features/clock/useClock';
@@ -10,6 +9,7 @@ import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 
 const SHOWN_AT_FIRST = 2;

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Letter} from '../../../contract/schemas/letters';
 import {usePatient} from '../../features/api/patients/usePatient';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LetterSheet} from './LetterSheet';
 
 /** Starts a new letter from the text of a withdrawn one. */

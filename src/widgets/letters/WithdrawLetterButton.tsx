@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {type Letter, withdrawLetterInput} from '../../../contract/schemas/letters';
 import {withdrawLetter} from '../../features/api/letters/letterWrites';
 import {useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from '../forms/EditSheet';
 import {useKeptSheet} from '../forms/useReopen';
 

@@ -1,11 +1,11 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LetterSheet} from './LetterSheet';
 
 export const WriteLetterButton = (props: {patient: Patient; visitId: string}) => {

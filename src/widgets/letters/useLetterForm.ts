@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {type Letter, letterPatientSchema} from '../../../contract/schemas/letters';
@@ -10,6 +9,7 @@ import {useToday} from '../../features/clock/useClock';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useSend} from '../../features/outbox/useSend';
 import {useAppStore} from '../../features/redux/hooks';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAppForm} from '../forms/useAppForm';
 import {letterFormInput, type LetterValues, readLetterValues} from './letterValues';
 import {useLetterFacts} from './useLetterFacts';

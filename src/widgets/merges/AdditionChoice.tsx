@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Addition, Owner} from '../../../contract/schemas/merges';
@@ -8,6 +7,7 @@ import {space} from '../../shared/theme/metrics';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useDetailText} from '../patients/useDetailText';
 
 type AdditionChoiceProps = {

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {
   type Detail,
   type DetailChoices,
@@ -13,6 +11,7 @@ import {FieldShell} from '../../shared/ui/fields/FieldShell';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useDetailText} from '../patients/useDetailText';
 
 type DifferingDetailsProps = Record<MergeSide, Patient> & {

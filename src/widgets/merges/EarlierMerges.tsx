@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Merge} from '../../../contract/schemas/merges';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useMergesQuery} from '../../features/api/merges/mergesApi';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {PatientRow} from '../patients/PatientRow';
 import {UndoMergeSheet} from './UndoMergeSheet';

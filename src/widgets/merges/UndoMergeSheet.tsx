@@ -1,5 +1,4 @@
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import {
   type Addition,
@@ -15,6 +14,7 @@ import {useListSource} from '../../features/cache/useSource';
 import {useToaster} from '../../features/toasts/useToaster';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
 import {AdditionChoice} from './AdditionChoice';

@@ -1,10 +1,10 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import {useTranslation} from 'react-i18next';
 
 import {useBannerPermission} from '../../features/push/useBannerPermission';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const EnableBannersNotice = () => {
   const {t} = useTranslation('notices', {keyPrefix: 'enable'});

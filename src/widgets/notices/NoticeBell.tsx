@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
-import {useTranslation} from 'react-i18next';
 
 import {useNotices} from '../../features/api/notices/useNotices';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const NoticeBell = ({variant}: {variant?: 'plain' | 'glass'}) => {
   const {t} = useTranslation('notices');

@@ -6,7 +6,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Pill from 'lucide-react-native/icons/pill';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {NOTICE_SUBJECTS} from '../../../contract/schemas/noticeKinds';
@@ -15,6 +14,7 @@ import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {isCriticalNotice} from './isCriticalNotice';
 import {useNoticeName} from './useNoticeName';
 import {useNoticeWording} from './useNoticeWording';

@@ -1,11 +1,11 @@
 import {useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {NOTICE_SUBJECTS, type NoticeKind} from '../../../contract/schemas/noticeKinds';
 import {type PushMessage, usePushChannel} from '../../features/push/pushChannel';
 import {useToaster} from '../../features/toasts/useToaster';
 import type {Banner} from '../../shared/device/notifications';
 import {useDevice} from '../../shared/device/useDevice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {isCriticalNotice} from './isCriticalNotice';
 import {useNoticeName} from './useNoticeName';
 import {useNoticeWording} from './useNoticeWording';

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Notice} from '../../../contract/schemas/notices';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** The text is also used for system banners, so it names no patient or medicine. */
 export const useNoticeWording = () => {

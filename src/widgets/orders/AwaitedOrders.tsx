@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {awaitedFilter} from '../../features/api/orders/ordersApi';
 import {useOrders} from '../../features/api/orders/useOrders';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {OrderRow} from './OrderRow';
 
 export const AwaitedOrders = ({patientId}: {patientId: string}) => {

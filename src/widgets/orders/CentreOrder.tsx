@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import Plus from 'lucide-react-native/icons/plus';
-import {useTranslation} from 'react-i18next';
 
 import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/inboxFilters';
 import {receiveOrder} from '../../features/api/orders/orderWrites';
@@ -15,6 +14,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormFooter} from '../forms/FormFooter';
 import {ResultFields} from '../reports/ResultFields';
 import {useResultForm} from '../reports/useResultForm';

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/inboxFilters';
 import {cancelOrder} from '../../features/api/orders/orderWrites';
 import type {ShownOrder} from '../../features/api/orders/useOrders';
@@ -13,6 +11,7 @@ import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {OrderDetails} from './OrderDetails';
 import {PaperResult} from './PaperResult';
 

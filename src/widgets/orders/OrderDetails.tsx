@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ShownOrder} from '../../features/api/orders/useOrders';
@@ -12,6 +11,7 @@ import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Notice} from '../../shared/ui/Notice';
 import {TagRow} from '../../shared/ui/TagRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ReferredPatientRow} from '../centres/ReferredPatientRow';
 import {ReportRow} from '../reports/ReportRow';
 import {OrderTags} from './OrderTags';

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {ListedOrder} from '../../features/api/orders/ordersApi';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {TagRow} from '../../shared/ui/TagRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 import {OrderTags} from './OrderTags';
 

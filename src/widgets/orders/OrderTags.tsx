@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {OPEN_ORDER_STATUSES} from '../../../contract/schemas/inboxFilters';
 import type {OrderStatus} from '../../../contract/schemas/orders';
 import type {ListedOrder} from '../../features/api/orders/ordersApi';
 import {useIsOffline} from '../../features/redux/hooks';
 import type {Tone} from '../../shared/theme/colors';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 
 const TONES: Record<OrderStatus, Tone> = {

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {awaitedFilter} from '../../features/api/orders/ordersApi';
 import {useOrders} from '../../features/api/orders/useOrders';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {OrderRow} from './OrderRow';
 import type {OrderTarget} from './usePlaceOrders';
 

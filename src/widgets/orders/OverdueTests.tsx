@@ -1,5 +1,4 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {SafetyNote} from '../../../contract/rules/safety/findings';
@@ -11,6 +10,7 @@ import {sizes, space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Icon} from '../../shared/ui/Icon';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type OrderTarget, usePlaceOrders} from './usePlaceOrders';
 
 /** Orders from the lab that was used last, or else for any lab. */

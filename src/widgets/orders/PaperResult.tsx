@@ -1,6 +1,5 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Order} from '../../../contract/schemas/orders';
@@ -10,6 +9,7 @@ import {Button} from '../../shared/ui/Button';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {OrderValuesCard} from '../labValues/OrderValuesCard';
 import {PaperValuesSheet} from '../labValues/PaperValuesSheet';

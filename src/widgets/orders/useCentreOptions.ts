@@ -1,8 +1,8 @@
 import Printer from 'lucide-react-native/icons/printer';
-import {useTranslation} from 'react-i18next';
 
 import type {Centre} from '../../../contract/schemas/centres';
 import type {Option} from '../../shared/ui/option';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 
 /** Where a test can go: each linked centre, then any lab, whose value is null. */

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {COMMON_TESTS} from '../../../contract/rules/commonTests';
@@ -6,6 +5,7 @@ import {type Centre, CENTRE_TYPES} from '../../../contract/schemas/centres';
 import {orderForm} from '../../../contract/schemas/orders';
 import {selectLastCentreId} from '../../features/api/centres/useCentres';
 import {useAppSelector} from '../../features/redux/hooks';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAppForm} from '../forms/useAppForm';
 import {offerTests, toggleTest} from './offerTests';
 import {type OrderTarget, usePlaceOrders} from './usePlaceOrders';

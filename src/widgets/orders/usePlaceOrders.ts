@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {isSameText} from '../../../contract/rules/visits/textList';
@@ -8,6 +7,7 @@ import {changePlan} from '../../features/api/visits/visitPlan';
 import {useSend} from '../../features/outbox/useSend';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export type OrderTarget = {visitId: string; patientId: string; patientName: string};
 

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {useTranslation} from 'react-i18next';
 
 import {useWording} from '../../features/outbox/useWording';
 import type {QueuedWrite} from '../../features/outbox/write';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useDiscardWrite} from './useDiscardWrite';
 
 export const DiscardButton = ({write}: {write: QueuedWrite}) => {

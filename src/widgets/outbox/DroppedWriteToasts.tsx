@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {dropsTold} from '../../features/outbox/outboxSlice';
 import {useWording} from '../../features/outbox/useWording';
 import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const DroppedWriteToasts = () => {
   const {t} = useTranslation('outbox');

@@ -1,6 +1,5 @@
-import {useTranslation} from 'react-i18next';
-
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const WillSendTag = () => {
   const {t} = useTranslation();

@@ -1,5 +1,4 @@
 import {CommonActions} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {retryWrite} from '../../features/outbox/outboxActions';
@@ -9,6 +8,7 @@ import {useAppDispatch} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const WriteActions = ({write}: {write: QueuedWrite}) => {
   const {t} = useTranslation(['outbox', 'common']);

@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
@@ -19,6 +18,7 @@ import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DiscardButton} from './DiscardButton';
 import {WriteActions} from './WriteActions';
 

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {listDependants} from '../../features/outbox/dependants';
 import {discardWrite} from '../../features/outbox/outboxActions';
 import {selectWrites} from '../../features/outbox/outboxSlice';
@@ -7,6 +5,7 @@ import {useWording} from '../../features/outbox/useWording';
 import {useAppStore} from '../../features/redux/hooks';
 import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Asks first, naming the writes that depend on it. */
 export const useDiscardWrite = () => {

@@ -5,7 +5,6 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import X from 'lucide-react-native/icons/x';
 import {useSyncExternalStore} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {countHiddenForms} from '../../features/drafts/keptForms';
 import {rootNavigation} from '../../features/navigation/rootNavigation';
@@ -16,6 +15,7 @@ import {healthChanged, selectIsOffline} from '../../features/redux/healthSlice';
 import {useAppDispatch, useAppSelector} from '../../features/redux/hooks';
 import type {RootState} from '../../features/redux/storeTypes';
 import {useIsStorageEvictable} from '../../shared/device/useIsStorageEvictable';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {StatusStripProps} from './StatusStrip';
 
 const countNeedingAttention = (state: RootState) =>

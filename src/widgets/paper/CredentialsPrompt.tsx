@@ -1,10 +1,10 @@
 import IdCard from 'lucide-react-native/icons/id-card';
-import {useTranslation} from 'react-i18next';
 
 import {useProfile} from '../../features/api/accounts/useProfile';
 import {Card} from '../../shared/ui/Card';
 import {lazyPart} from '../../shared/ui/lazyPart';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 
 const CredentialsSheet = lazyPart(() => import('./CredentialsSheet').then(m => m.CredentialsSheet));

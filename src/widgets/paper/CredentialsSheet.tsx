@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {profileInput} from '../../../contract/schemas/members';
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,10 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Margins} from '../../../contract/schemas/paper';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormNumberField} from '../forms/FormNumberField';
 import {limitMargin, type PaperForm} from './usePaperForm';
 

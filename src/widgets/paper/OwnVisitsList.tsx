@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useOwnVisits} from '../../features/api/paper/useOwnVisits';
 import {useToday} from '../../features/clock/useClock';
@@ -8,6 +7,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type OwnVisitsListProps = {patientId: string; header?: ReactNode};
 

@@ -1,5 +1,4 @@
 import Printer from 'lucide-react-native/icons/printer';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {layOutPage, SHEETS} from '../../../contract/rules/paper/layout/layOutPage';
@@ -14,6 +13,7 @@ import {space} from '../../shared/theme/metrics';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {samplePage} from './samplePage';
 
 /** On a phone it leaves room for the margins' fields under it. */

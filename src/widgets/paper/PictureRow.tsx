@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 
 import {MAX_PICTURE_BYTES} from '../../../contract/schemas/paper';
@@ -13,6 +12,7 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {Spinner} from '../../shared/ui/Spinner';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FileSourceSheet} from '../reports/FileSourceSheet';
 
 const TOO_LARGE = {code: 'file_too_large', values: {limit: MAX_PICTURE_BYTES / 1024 ** 2}};

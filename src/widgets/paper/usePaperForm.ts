@@ -1,5 +1,4 @@
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import type {Stationery} from '../../../contract/rules/paper/pageContent';
@@ -10,6 +9,7 @@ import {
   paperFields,
 } from '../../../contract/schemas/paper';
 import {useChangeProfile} from '../../features/api/accounts/useProfile';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAppForm} from '../forms/useAppForm';
 
 const USUAL_MARGINS: Margins = {topMm: 40, bottomMm: 20, leftMm: 0};

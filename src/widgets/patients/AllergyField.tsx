@@ -1,6 +1,5 @@
 import {type FieldPathByValue, type FieldValues, useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import * as z from 'zod';
@@ -15,6 +14,7 @@ import {ChipRow} from '../../shared/ui/ChipRow';
 import {DetailText} from '../../shared/ui/DetailText';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {AppForm} from '../forms/useAppForm';
 
 const allergyAnswer = z.object({

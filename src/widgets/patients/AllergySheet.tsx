@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {allergiesNotIn} from '../../../contract/rules/patients/allergies';
 import type {Patient} from '../../../contract/schemas/patients';
 import {changeAllergies} from '../../features/api/patients/patientWrites';
 import {useSend} from '../../features/outbox/useSend';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
 import {

@@ -1,9 +1,9 @@
 import Phone from 'lucide-react-native/icons/phone';
-import {useTranslation} from 'react-i18next';
 
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type CallButtonProps = {name: string; phone: string};
 

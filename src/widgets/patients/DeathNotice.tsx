@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {recordDeath} from '../../features/api/patients/patientWrites';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type DeathNoticeProps = {id: string; name: string; diedOn: string; onUndone?: () => void};
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {problem} from '../../../contract/problems/problems';
@@ -9,6 +8,7 @@ import {recordDeath} from '../../features/api/patients/patientWrites';
 import {useToday} from '../../features/clock/useClock';
 import {useSend} from '../../features/outbox/useSend';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormDateField} from '../forms/FormDateField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';

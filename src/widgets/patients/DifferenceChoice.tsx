@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {Checkbox} from '../../shared/ui/Checkbox';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {Difference} from './findDifferences';
 import {useDetailText} from './useDetailText';
 

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {ageOn} from '../../../contract/rules/patients/age';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useEditPatient} from '../../features/api/patients/useEditPatient';
@@ -7,6 +5,7 @@ import {useToday} from '../../features/clock/useClock';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormSheet} from '../forms/FormSheet';
 import {FormSwitch} from '../forms/FormSwitch';

@@ -1,6 +1,5 @@
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {space} from '../../shared/theme/metrics';
@@ -8,6 +7,7 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {PatientPicker} from './PatientPicker';
 import {RegistrationForm} from './RegistrationForm';

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {FieldShell} from '../../shared/ui/fields/FieldShell';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {PatientForm} from './usePatientSchema';
 
 /** The phones that merges have left on a record. Each can be removed. */

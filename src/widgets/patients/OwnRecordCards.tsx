@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import Bell from 'lucide-react-native/icons/bell';
-import {useTranslation} from 'react-i18next';
 
 import type {EditPatientInput} from '../../../contract/schemas/patients';
 import {useEditPatient} from '../../features/api/patients/useEditPatient';
@@ -15,6 +14,7 @@ import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const OwnRecordCards = ({
   patientId,

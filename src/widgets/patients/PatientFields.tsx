@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 
 import {SEXES} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {hasLargeText} from '../../shared/theme/largeText';
 import {space} from '../../shared/theme/metrics';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormDateField} from '../forms/FormDateField';
 import {FormTextField} from '../forms/FormTextField';

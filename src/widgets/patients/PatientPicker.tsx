@@ -1,6 +1,5 @@
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
 
@@ -12,6 +11,7 @@ import {Button} from '../../shared/ui/Button';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PatientRow} from './PatientRow';
 
 const SHOWN_WHILE_TYPING = 6;

@@ -1,12 +1,12 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {ShownPatient} from '../../features/api/patients/selectPatients';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {usePatientFacts} from './usePatientFacts';
 

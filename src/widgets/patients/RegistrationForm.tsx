@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 
 import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
@@ -8,6 +7,7 @@ import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormFooter} from '../forms/FormFooter';
 import {AllergyField} from './AllergyField';
 import {PatientFields} from './PatientFields';

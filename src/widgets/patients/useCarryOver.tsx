@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {allergiesNotIn} from '../../../contract/rules/patients/allergies';
 import type {EditPatientInput, Patient} from '../../../contract/schemas/patients';
 import {changeAllergies} from '../../features/api/patients/patientWrites';
@@ -13,6 +11,7 @@ import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {allergiesOf, type AllergyAnswer, answersNoneKnown} from './AllergyField';
 import {DifferenceChoice} from './DifferenceChoice';
 import {findDifferences, isStartOfName, type TypedDetails} from './findDifferences';

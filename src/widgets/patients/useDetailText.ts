@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Detail} from '../../../contract/rules/patients/mergeDetails';
 import type {Patient} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {formatPhone} from '../../features/localisation/formatPhone';
 import {LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** One of a patient's details in words. */
 export const useDetailText = () => {

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Patient} from '../../../contract/schemas/patients';
 import {useToday} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type Described = Pick<Patient, 'dob' | 'dobIsEstimate' | 'sex' | 'code'> & {diedOn?: string | null};
 

@@ -1,6 +1,5 @@
 import {useDeferredValue, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {birthFrom} from '../../../contract/rules/patients/age';
@@ -19,6 +18,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useAppStore} from '../../features/redux/hooks';
 import {useSession} from '../../features/session/useSession';
 import {useConfirm, useConfirmDiscard} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {NOT_SUBMITTED, useAppForm} from '../forms/useAppForm';
 import {allergiesOf, type AllergyAnswer, answersNoneKnown, NOT_ASKED} from './AllergyField';
 import {PatientRow} from './PatientRow';

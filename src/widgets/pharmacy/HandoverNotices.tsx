@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** For the clinic and the pharmacy alike: what was handed over offline and should not have been. */
 export const HandoverNotices = ({

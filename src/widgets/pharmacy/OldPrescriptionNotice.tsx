@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {listOwed} from '../../../contract/rules/prescribing/supply';
 import {OLD_PRESCRIPTION_DAYS, type Prescription} from '../../../contract/schemas/prescriptions';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const OldPrescriptionNotice = ({prescription}: {prescription: Prescription}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'dispense'});

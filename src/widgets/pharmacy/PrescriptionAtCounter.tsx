@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import {useTranslation} from 'react-i18next';
 
 import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
@@ -16,6 +15,7 @@ import {ListRow} from '../../shared/ui/rows/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/ScrollScreen';
 import {SideBySide} from '../../shared/ui/screen/SideBySide';
 import {TagRow} from '../../shared/ui/TagRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ReferredPatientRow} from '../centres/ReferredPatientRow';
 import {SafetyNotices} from './SafetyNotices';
 import {SupplyItem} from './SupplyItem';

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {useFormats} from '../../features/localisation/useFormats';
 import {Notice} from '../../shared/ui/Notice';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WarningNotices} from '../prescribing/WarningNotices';
 import {HandoverNotices} from './HandoverNotices';
 import {OldPrescriptionNotice} from './OldPrescriptionNotice';

@@ -1,6 +1,5 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareX from 'lucide-react-native/icons/square-x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Prescription} from '../../../contract/schemas/prescriptions';
@@ -10,6 +9,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type ShownItem, useItemText} from '../prescribing/useItemText';
 
 type SupplyItemProps = {

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {InboxPrescription} from '../../../contract/schemas/pharmacyInbox';
 import {OLD_PRESCRIPTION_DAYS} from '../../../contract/schemas/prescriptions';
 import type {MaybeUnsent} from '../../features/outbox/definePending';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 
 const TONES = {sent: 'accent', dispensed: 'success', cancelled: 'danger'} as const;

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {listHandedOver, warningsAbout} from '../../../contract/rules/prescribing/supply';
 import type {Prescription, Warning} from '../../../contract/schemas/prescriptions';
 import {
@@ -12,6 +10,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WarningNotices} from '../prescribing/WarningNotices';
 import {OldPrescriptionNotice} from './OldPrescriptionNotice';
 

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {markSupply} from '../../../contract/rules/prescribing/supply';
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {NOT_SUBMITTED, useAppForm} from '../forms/useAppForm';
 import {useLeaveGuard} from '../forms/useLeaveGuard';
 import {useRecordSupply} from './useRecordSupply';

@@ -1,6 +1,5 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {setAllDays} from '../../../contract/rules/prescribing/setAllDays';
 import {typedDirectionsInput} from '../../../contract/schemas/prescriptions';
@@ -8,6 +7,7 @@ import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {Chip} from '../../shared/ui/Chip';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormNumberField} from '../forms/FormNumberField';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,9 +1,9 @@
 import Printer from 'lucide-react-native/icons/printer';
-import {useTranslation} from 'react-i18next';
 
 import {useChangeProfile, useProfile} from '../../features/api/accounts/useProfile';
 import {useToaster} from '../../features/toasts/useToaster';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const AlwaysPrintRow = () => {
   const {t} = useTranslation('prescribing');

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {DURATION_CHIPS_DAYS} from '../../../contract/rules/medicines/chips';
 import {useFormats} from '../../features/localisation/useFormats';
 import {ChoiceChips} from '../../shared/ui/ChoiceChips';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type DaysChipsProps = {days?: number; isSingleLine?: boolean; onChange: (days: number) => void};
 

@@ -1,5 +1,4 @@
 import {memo, useCallback, useDeferredValue, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
@@ -16,6 +15,7 @@ import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
 import {useProblemText} from '../../shared/ui/useProblemText';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAutosave} from '../visits/useAutosave';
 import {AllDaysButton, type DaysChange} from './AllDaysButton';
 import {DraftItems} from './DraftItems';

@@ -1,5 +1,4 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {replaceItem, withoutItem} from '../../../contract/rules/prescribing/mergeItems';
@@ -13,6 +12,7 @@ import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {shortcutProps} from '../../shared/ui/shortcuts';
 import {useScreenfulFirst} from '../../shared/ui/useScreenfulFirst';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {OverdueTests} from '../orders/OverdueTests';
 import {DoseSheet} from './dose/DoseSheet';
 import {ItemRow} from './ItemRow';

@@ -1,5 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {selectDraftOf} from '../../features/api/prescriptions/selectDrafts';
@@ -11,6 +10,7 @@ import {Icon} from '../../shared/ui/Icon';
 import {useIsShortWindow} from '../../shared/ui/screen/useIsShortWindow';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useGroupText} from './useGroupText';
 
 type DraftSummaryProps = {visitId: string; onPress: () => void};

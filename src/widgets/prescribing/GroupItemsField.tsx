@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {replaceItem, withoutItem} from '../../../contract/rules/prescribing/mergeItems';
@@ -8,6 +7,7 @@ import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {space} from '../../shared/theme/metrics';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DoseSheet} from './dose/DoseSheet';
 import {ItemRow} from './ItemRow';
 import {MedicineSearch} from './MedicineSearch';

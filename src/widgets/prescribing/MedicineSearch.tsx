@@ -1,5 +1,4 @@
 import {type ReactNode, useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInputKeyPressEvent, View} from 'react-native';
 
 import {matchedSynonym} from '../../../contract/rules/medicines/searchMedicines';
@@ -19,6 +18,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {KeepMounted} from '../../shared/ui/KeepMounted';
 import {shortcutProps} from '../../shared/ui/shortcuts';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {MedicineResultRow} from './MedicineResultRow';
 import {MedicineSheet} from './MedicineSheet';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {createMedicineInput, type Medicine} from '../../../contract/schemas/medicines';
@@ -9,6 +8,7 @@ import {useAppSelector} from '../../features/redux/hooks';
 import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {Button} from '../../shared/ui/Button';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormNumberField} from '../forms/FormNumberField';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';

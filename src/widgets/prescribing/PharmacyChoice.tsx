@@ -1,13 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Printer from 'lucide-react-native/icons/printer';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {putDraft, readDraft} from '../../features/api/prescriptions/draftActions';
 import type {Draft} from '../../features/api/prescriptions/prescriptionWrites';
 import type {VisitSubject} from '../../features/api/visits/visitWrites';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {Chip} from '../../shared/ui/Chip';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {CENTRE_ICONS} from '../centres/centreIcons';
 import {PharmacySheet} from '../centres/PharmacySheet';
 import {usePharmacy} from './usePharmacy';

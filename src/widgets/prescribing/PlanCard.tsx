@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {memo, type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {diagnosisList} from '../../../contract/rules/visits/textList';
@@ -15,6 +14,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {DetailText} from '../../shared/ui/DetailText';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useCentreOptions} from '../orders/useCentreOptions';
 import {PrintDiagnosisBox} from '../visits/PrintDiagnosisBox';
 import {RemovableChip} from '../visits/RemovableChip';

@@ -1,6 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {orderGroups} from '../../../contract/rules/prescribing/orderGroups';
@@ -18,6 +17,7 @@ import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const FREQUENT_SHOWN = 10;
 

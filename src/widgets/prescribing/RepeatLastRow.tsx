@@ -1,5 +1,4 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
@@ -8,6 +7,7 @@ import {sizes, space} from '../../shared/theme/metrics';
 import {DetailText} from '../../shared/ui/DetailText';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useMedicineNames} from './useMedicineNames';
 
 type RepeatLastRowProps = {date: string; items: PrescriptionItem[]; onPress: () => void};

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {createNameFinder} from '../../../contract/rules/prescribing/createNameFinder';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type SameNameNoticeProps = {
   kind: 'medicine' | 'groups';

@@ -1,5 +1,4 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import * as z from 'zod';
 
@@ -15,6 +14,7 @@ import {useAppStore} from '../../features/redux/hooks';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type SearchLinksProps = {onAdd: () => void; onMore?: () => void};
 

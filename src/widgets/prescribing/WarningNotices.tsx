@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Warning} from '../../../contract/schemas/prescriptions';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import type {Tone} from '../../shared/theme/colors';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type WarningNoticesProps = {
   warnings: readonly Warning[];

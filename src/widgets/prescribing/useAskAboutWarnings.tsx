@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Warning} from '../../../contract/schemas/prescriptions';
 import type {WarningAnswers} from '../../features/api/prescriptions/prescriptionWrites';
 import {Button} from '../../shared/ui/Button';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WarningNotices} from './WarningNotices';
 
 /** The result resolves with the doctor's answers, or with nothing if they go back. */

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {useProfile} from '../../features/api/accounts/useProfile';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
@@ -13,6 +11,7 @@ import {warningsOf} from '../../features/http/apiError';
 import type {Answer} from '../../features/outbox/write';
 import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePaper} from '../documents/usePaper';
 import {sendPlan} from './sendPlan';
 import {useAskAboutWarnings} from './useAskAboutWarnings';

@@ -1,6 +1,5 @@
-import {useTranslation} from 'react-i18next';
-
 import type {GroupExtras} from '../../../contract/schemas/groups';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Names what a group carries beside its medicines. */
 export const useGroupText = () => {

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {readDirections} from '../../../contract/rules/directions/readDirections';
 import {isVaccine} from '../../../contract/rules/medicines/vaccines';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAppSelector} from '../../features/redux/hooks';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useItemText} from './useItemText';
 
 /** The texts of an `ItemRow`, in a draft or a group. */

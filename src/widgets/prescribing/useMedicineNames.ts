@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAppSelector} from '../../features/redux/hooks';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Lists items by their medicines' current names, and marks the retired ones. */
 export const useMedicineNames = () => {

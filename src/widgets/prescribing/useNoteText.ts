@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {SafetyNote} from '../../../contract/rules/safety/findings';
 import type {DraftCheck} from '../../features/api/chart/useDraftCheck';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** A draft item's notes, a line each, after any word that it was stopped. Tests are listed apart. */
 export const useNoteText = ({findStop}: DraftCheck, notes: SafetyNote[]) => {

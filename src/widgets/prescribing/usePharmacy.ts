@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {useProfile} from '../../features/api/accounts/useProfile';
 import {useCentres} from '../../features/api/centres/useCentres';
 import type {Draft} from '../../features/api/prescriptions/prescriptionWrites';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Where a draft will go: the pharmacy chosen for it, or else the doctor's default, if still linked. */
 export const usePharmacy = (chosenId?: Draft['pharmacyId']) => {

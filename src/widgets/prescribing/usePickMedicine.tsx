@@ -1,6 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {mergeItems, replaceItem} from '../../../contract/rules/prescribing/mergeItems';
 import {type Proposal, proposeOrder} from '../../../contract/rules/prescribing/proposeOrder';
@@ -11,6 +10,7 @@ import {useHabits} from '../../features/api/groups/useHabits';
 import {selectFindMedicine} from '../../features/api/medicines/selectMedicines';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {DoseSheet} from './dose/DoseSheet';
 import type {DosedPatient} from './useDosedPatient';

@@ -1,5 +1,4 @@
 import type {StyleProp, ViewStyle} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Coffee from 'lucide-react-native/icons/coffee';
 
 import {setDoctorAway} from '../../features/api/clinic/clinicWrites';
@@ -9,6 +8,7 @@ import {useFormats} from '../../features/localisation/useFormats';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type AwayNoticeProps = {doctorId: string; style?: StyleProp<ViewStyle>};
 

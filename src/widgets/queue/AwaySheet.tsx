@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {addMinutes} from 'date-fns/addMinutes';
 import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
 
@@ -10,6 +9,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const BREAKS_MIN = [15, 30, 45, 60, 90, 120, 180, 240];
 

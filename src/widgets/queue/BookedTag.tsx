@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const BookedTag = ({bookedFor}: {bookedFor: string}) => {
   const {t} = useTranslation('appointments');

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import type {Line} from '../../features/api/queue/selectQueue';
 import {Button} from '../../shared/ui/Button';
 import {lazyPart} from '../../shared/ui/lazyPart';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const ClosedSheet = lazyPart(() => import('./ClosedSheet').then(m => m.ClosedSheet));
 

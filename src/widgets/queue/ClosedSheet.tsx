@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
@@ -7,6 +6,7 @@ import {useQueueSource} from '../../features/api/queue/useQueue';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Sheet} from '../../shared/ui/modals/Sheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EntryRow} from './EntryRow';
 import {useEntryMenu} from './useEntryMenu';
 

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {complaintInput, MAX_COMPLAINT_LENGTH} from '../../../contract/schemas/queue';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import {changeEntry} from '../../features/api/queue/queueWrites';
 import {useSend} from '../../features/outbox/useSend';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from '../forms/EditSheet';
 
 export const ComplaintSheet = ({entry, onClose}: {entry: ShownEntry; onClose: () => void}) => {

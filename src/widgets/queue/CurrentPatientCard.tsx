@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
@@ -11,6 +10,7 @@ import {Button} from '../../shared/ui/Button';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {usePatientFacts} from '../patients/usePatientFacts';
 import {EntryReadings, useReadings} from './EntryReadings';
 import {MinutesSince} from './EntryTimes';

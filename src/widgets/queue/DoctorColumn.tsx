@@ -1,7 +1,6 @@
 import {memo, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 
@@ -16,6 +15,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {Divider} from '../../shared/ui/Divider';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AbsenceTag} from '../appointments/AbsenceTag';
 import {AwayNotice} from './AwayNotice';
 import {AwaySheet} from './AwaySheet';

@@ -1,6 +1,5 @@
 import {type ComponentType, memo, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 
 import {ageOn} from '../../../contract/rules/patients/age';
@@ -14,6 +13,7 @@ import {IconButton} from '../../shared/ui/IconButton';
 import {RowFrame} from '../../shared/ui/rows/RowFrame';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EarlierDueTag} from '../bills/EarlierDueTag';
 import {useOpenBill} from '../bills/openBill';
 import {PayButton} from '../bills/PayButton';

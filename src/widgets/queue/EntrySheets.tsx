@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -12,6 +11,7 @@ import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAbsenceText} from '../appointments/useAbsenceText';
 import {TokenSlipSheet} from '../tokenLink/TokenSlipSheet';
 import {VitalsSheet} from '../vitals/VitalsSheet';

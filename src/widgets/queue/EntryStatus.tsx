@@ -1,11 +1,11 @@
 import {type StyleProp, StyleSheet, type TextStyle} from 'react-native';
-import {useTranslation} from 'react-i18next';
 
 import {isActive} from '../../../contract/rules/queue/moves';
 import type {WaitStatus} from '../../../contract/schemas/queue';
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
 import type {Tone} from '../../shared/theme/colors';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {MinutesSince, QueuePosition} from './EntryTimes';
 import type {RowLayout} from './useRowLayout';
 

@@ -1,10 +1,10 @@
 import {createContext, useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {minutesSince, positionBehind} from '../../../contract/rules/queue/positions';
 import {useNow} from '../../features/clock/useClock';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppSelector} from '../../features/redux/hooks';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 // These two are all that re-renders on an untouched queue. Each goes inside a `Text`.
 

@@ -1,5 +1,4 @@
 import {memo, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
@@ -22,6 +21,7 @@ import {Card} from '../../shared/ui/Card';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {useStableHandler} from '../../shared/ui/useStableHandler';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {TimeMarker} from '../appointments/TimeMarker';
 import {EarlierDueTag} from '../bills/EarlierDueTag';
 import {useQuickCheckIn} from './useQuickCheckIn';

@@ -1,7 +1,7 @@
 import type {FieldPath} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import {type Intake, MAX_COMPLAINT_LENGTH} from '../../../contract/schemas/queue';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormTextField} from '../forms/FormTextField';
 import type {AppForm} from '../forms/useAppForm';
 import {VitalsFields} from '../vitals/VitalsFields';

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {type Intake, intakeForm, NO_INTAKE} from '../../../contract/schemas/queue';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {useAppForm} from '../forms/useAppForm';
 import {usePatientFacts} from '../patients/usePatientFacts';

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Line} from '../../features/api/queue/selectQueue';
 import {Announcer} from '../../shared/ui/Announcer';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const QueueAnnouncer = ({line: {doctor, current, waiting}}: {line: Line}) => {
   const {t} = useTranslation('queue');

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -15,6 +14,7 @@ import type {Line} from '../../features/api/queue/selectQueue';
 import {useChangeEntry} from '../../features/api/queue/useQueue';
 import {useToaster} from '../../features/toasts/useToaster';
 import type {Option} from '../../shared/ui/option';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useDiscardWrite} from '../outbox/useDiscardWrite';
 import {useMayJoin} from './useMayJoin';
 

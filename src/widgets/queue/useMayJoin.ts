@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
-
 import {selectPatient} from '../../features/api/patients/selectPatients';
 import {selectLines} from '../../features/api/queue/selectQueue';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useAppStore} from '../../features/redux/hooks';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Before a check-in or a restore: stops for a death, and asks if the patient is in another queue. */
 export const useMayJoin = () => {

@@ -1,6 +1,5 @@
 import {useCallback, useRef} from 'react';
 import {StackActions} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 
 import type {ShownEntry} from '../../features/api/queue/applyPendingToQueue';
@@ -16,6 +15,7 @@ import {useAppStore} from '../../features/redux/hooks';
 import type {AppThunk} from '../../features/redux/storeTypes';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {readRecord} from './readRecord';
 
 // An unsent check-in may find the patient already queued under another ID, so it opens by patient.

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Patient} from '../../../contract/schemas/patients';
 import {selectEarlierDue} from '../../features/api/bills/selectBills';
 import type {Expected} from '../../features/api/queue/selectExpected';
 import {useCheckIn} from '../../features/api/queue/useQueue';
 import {useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useBillText} from '../bills/useBillText';
 import {useMayJoin} from './useMayJoin';
 

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {worksOn} from '../../../contract/rules/hours/sittings';
 import type {Patient} from '../../../contract/schemas/patients';
@@ -8,6 +7,7 @@ import {clinicToday} from '../../features/clock/serverTime';
 import {useAppStore} from '../../features/redux/hooks';
 import {useSession} from '../../features/session/useSession';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useQuickCheckIn} from './useQuickCheckIn';
 
 /** Check-in from a patient's record. It asks for the doctor only if it could be more than one. */

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import Search from 'lucide-react-native/icons/search';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {MAX_RECALL_TEXT} from '../../../contract/schemas/recall';
@@ -11,6 +10,7 @@ import {Sheet} from '../../shared/ui/modals/Sheet';
 import type {Option} from '../../shared/ui/option';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type FilterSearchSheetProps = {
   filter: 'condition' | 'medicine';

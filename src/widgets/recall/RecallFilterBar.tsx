@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import Plus from 'lucide-react-native/icons/plus';
-import {useTranslation} from 'react-i18next';
 
 import {suggestByName} from '../../../contract/rules/chart/suggestByName';
 import {suggestSubstances} from '../../../contract/rules/recall/soughtMedicines';
@@ -9,6 +8,7 @@ import {useSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {OptionSheet} from '../../shared/ui/modals/OptionSheet';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FilterChip} from '../forms/FilterChip';
 import {FilterSearchSheet} from './FilterSearchSheet';
 import {useFilterNames} from './useFilterNames';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import {useTranslation} from 'react-i18next';
 
 import type {RecalledPatient, RecallFilters} from '../../../contract/schemas/recall';
 import {followUpsApi} from '../../features/api/followUps/followUpsApi';
@@ -12,6 +11,7 @@ import {usePendingRows} from '../../features/outbox/usePending';
 import {DetailText} from '../../shared/ui/DetailText';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ListedFollowUpSheet} from '../followUps/PatientFollowUpSheet';
 import {RecallRow} from './RecallRow';
 

@@ -1,7 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RecalledPatient} from '../../../contract/schemas/recall';
@@ -22,6 +21,7 @@ import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {TagRow} from '../../shared/ui/TagRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {CallButton} from '../patients/CallButton';
 import {usePatientFacts} from '../patients/usePatientFacts';

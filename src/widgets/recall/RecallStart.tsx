@@ -4,7 +4,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Baby from 'lucide-react-native/icons/baby';
 import Pill from 'lucide-react-native/icons/pill';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import type {RecallFilters} from '../../../contract/schemas/recall';
@@ -12,6 +11,7 @@ import {useRecentLists} from '../../features/api/recall/useRecentLists';
 import {space} from '../../shared/theme/metrics';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useFilterNames} from './useFilterNames';
 
 const COMMON_LISTS: [RecallFilters, LucideIcon][] = [

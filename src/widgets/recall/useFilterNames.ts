@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import type {RecallFilters} from '../../../contract/schemas/recall';
 import {useSafetyKnowledge} from '../../features/api/medicines/medicinesApi';
 import {useFormats} from '../../features/localisation/useFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const toPeriod = (months: number): [number, 'years' | 'months'] =>
   months % 12 === 0 ? [months / 12, 'years'] : [months, 'months'];

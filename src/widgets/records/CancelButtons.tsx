@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {doseDetailsOf, listToDispense} from '../../../contract/rules/prescribing/givenHere';
@@ -18,6 +17,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type CancelButtonsProps = {prescription: Prescription; patientName: string};
 

@@ -1,7 +1,6 @@
 import {memo, useMemo} from 'react';
 import Pill from 'lucide-react-native/icons/pill';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {listHistory} from '../../../contract/rules/visits/listHistory';
 import type {PrescriptionItem} from '../../../contract/schemas/prescriptions';
@@ -11,6 +10,7 @@ import {useHistory} from '../../features/api/prescriptions/useHistory';
 import {usePatientVisits} from '../../features/api/visits/useVisits';
 import {useLayout} from '../../shared/theme/useLayout';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LettersCard} from '../letters/LettersCard';
 import {VisitCard} from '../visits/VisitCard';
 import {PrescriptionCard} from './PrescriptionCard';

@@ -1,9 +1,9 @@
 import Pill from 'lucide-react-native/icons/pill';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useHistory} from '../../features/api/prescriptions/useHistory';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PrescriptionCard} from './PrescriptionCard';
 
 type OwnPrescriptionsListProps = {patientId: string; header?: ReactNode};

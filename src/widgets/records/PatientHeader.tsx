@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -17,6 +16,7 @@ import {Card} from '../../shared/ui/Card';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {BookedChips} from '../appointments/BookedChips';
 import {ConditionChips} from '../chart/ConditionChips';
 import {MedicinesSummary} from '../chart/MedicinesSummary';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {warningsAbout} from '../../../contract/rules/prescribing/supply';
@@ -6,6 +5,7 @@ import type {Prescription} from '../../../contract/schemas/prescriptions';
 import {useSafetyWording} from '../../features/api/medicines/useSafetyWording';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useItemText} from '../prescribing/useItemText';
 
 type PrescribedItemsProps = {prescription: Prescription};

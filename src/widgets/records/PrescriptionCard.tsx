@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {listToRepeat} from '../../../contract/rules/prescribing/givenHere';
@@ -17,6 +16,7 @@ import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {VisitSheetButton} from '../documents/VisitSheetButton';
 import {PrescribedItems} from './PrescribedItems';
 import {PrescriptionStatus} from './PrescriptionStatus';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ShownPrescription} from '../../features/api/prescriptions/prescriptionsApi';
@@ -7,6 +6,7 @@ import type {Tone} from '../../shared/theme/colors';
 import {space} from '../../shared/theme/metrics';
 import {DetailText} from '../../shared/ui/DetailText';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const stateOf = ({status, isUnsent, isStuck, isUnlinked, hasNoUsers}: ShownPrescription) => {
   if (status === 'sent' && (isUnlinked || hasNoUsers)) {

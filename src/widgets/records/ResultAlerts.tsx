@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {listCriticalValues, seriesKeyOf} from '../../../contract/rules/chart/labSeries';
@@ -18,6 +17,7 @@ import {radii, sizes, space} from '../../shared/theme/metrics';
 import {Icon} from '../../shared/ui/Icon';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {LabTrendSheet} from '../labValues/LabTrendSheet';
 import {useLabText} from '../labValues/useLabText';
 

@@ -2,7 +2,6 @@ import {type ReactNode} from 'react';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -11,6 +10,7 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {DataList} from '../../shared/ui/lists/DataList';
 import {Gutter} from '../../shared/ui/screen/Gutter';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useKeptSheet} from '../forms/useReopen';
 import {LabValuesCard} from '../labValues/LabValuesCard';
 import {PaperValuesSheet} from '../labValues/PaperValuesSheet';

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {useNewReports} from '../../features/api/reports/useReports';
 import type {Shortcut} from '../../shared/ui/shortcuts';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 
 export type RecordTab = 'history' | 'results' | 'notes';

@@ -1,6 +1,5 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import type {Order} from '../../../contract/schemas/orders';
@@ -8,6 +7,7 @@ import type {Patient} from '../../../contract/schemas/patients';
 import {outsideReportForm} from '../../../contract/schemas/reports';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {FileKind, PickedFile, PickResult} from '../../shared/device/files';
@@ -10,6 +9,7 @@ import {useDevice} from '../../shared/device/useDevice';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Notice} from '../../shared/ui/Notice';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type FileSourceSheetProps = {
   title?: string;

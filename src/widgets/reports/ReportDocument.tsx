@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Report} from '../../../contract/schemas/reports';
@@ -12,6 +11,7 @@ import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
 import {NotLoaded} from '../../shared/ui/lists/NotLoaded';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DocumentViewer} from '../documents/DocumentViewer';
 import {PrintAndShare} from '../documents/PrintAndShare';
 

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import FileUp from 'lucide-react-native/icons/file-up';
 import {type FieldPathByValue, type FieldValues, useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {MAX_REPORT_MB} from '../../../contract/schemas/reports';
@@ -15,6 +14,7 @@ import {IconDisc} from '../../shared/ui/IconDisc';
 import {Notice} from '../../shared/ui/Notice';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import type {AppForm} from '../forms/useAppForm';
 import {FileSourceSheet} from './FileSourceSheet';
 import {keepReportFile, type ReportFile} from './reportFile';

@@ -1,12 +1,12 @@
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
-import {useTranslation} from 'react-i18next';
 
 import type {Report} from '../../../contract/schemas/reports';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ReportTags} from './ReportTags';
 
 export const ReportRow = ({

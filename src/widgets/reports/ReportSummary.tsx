@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {isOnTeam} from '../../../contract/rules/isOnTeam';
@@ -12,6 +11,7 @@ import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {Notice} from '../../shared/ui/Notice';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ReportTags} from './ReportTags';
 
 export const ReportSummary = ({report}: {report: Report}) => {

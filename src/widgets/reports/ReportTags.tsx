@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
 import {isOnTeam} from '../../../contract/rules/isOnTeam';
 import type {Report} from '../../../contract/schemas/reports';
 import {isNewReport, useIsWithdrawalUnsent} from '../../features/api/reports/useReports';
 import {useMember} from '../../features/session/useSession';
 import {StatusTag} from '../../shared/ui/StatusTag';
 import {TagRow} from '../../shared/ui/TagRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const ReportTags = ({report}: {report: Report}) => {
   const {t} = useTranslation('centres', {keyPrefix: 'report'});

@@ -1,6 +1,5 @@
 import Siren from 'lucide-react-native/icons/siren';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Order} from '../../../contract/schemas/orders';
@@ -9,6 +8,7 @@ import {Card} from '../../shared/ui/Card';
 import {DetailText} from '../../shared/ui/DetailText';
 import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormSwitch} from '../forms/FormSwitch';
 import {FormTextField} from '../forms/FormTextField';

@@ -1,10 +1,10 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useDoctorInboxCount} from '../../features/api/orders/useInboxCount';
 import {useUnseenReports} from '../../features/api/reports/useReports';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {ReportRow} from './ReportRow';
 
 const SHOWN_AT_FIRST = 3;

@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {uploadReport} from '../../features/api/reports/reportWrites';
@@ -11,6 +10,7 @@ import {space} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/IconButton';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {ListRow} from '../../shared/ui/rows/ListRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 
 type UploadRowProps = {reportId: string; name: string; size: number; onRemove?: () => void};

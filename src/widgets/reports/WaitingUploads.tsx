@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {type NewReport, uploadReport} from '../../features/api/reports/reportWrites';
 import {useAppSelector} from '../../features/redux/hooks';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {UploadRow} from './UploadRow';
 
 export const WaitingUploads = ({isShown}: {isShown: (report: NewReport) => boolean}) => {

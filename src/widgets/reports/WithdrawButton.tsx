@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {type Report, withdrawalInput} from '../../../contract/schemas/reports';
 import {withdrawReport} from '../../features/api/reports/reportWrites';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
@@ -7,6 +5,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useMember} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {EditSheet} from '../forms/EditSheet';
 import {useKeptSheet} from '../forms/useReopen';
 

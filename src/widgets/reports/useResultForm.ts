@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 
 import {birthFrom} from '../../../contract/rules/patients/age';
@@ -10,6 +9,7 @@ import {useToday} from '../../features/clock/useClock';
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {useAppSelector} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useAppForm} from '../forms/useAppForm';
 import {useLeaveGuard} from '../forms/useLeaveGuard';
 import {toEntry, useLabEntries} from '../labValues/useLabEntries';

@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useAppSelector} from '../../features/redux/hooks';
 import {useSessionControl} from '../../features/session/useSession';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** It stays until answered, so that the touch which answers it lands on nothing underneath. */
 export const IdleWarning = () => {

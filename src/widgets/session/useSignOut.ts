@@ -1,11 +1,11 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {selectListedWrites} from '../../features/outbox/outboxSlice';
 import {useAppStore} from '../../features/redux/hooks';
 import {useSessionControl} from '../../features/session/useSession';
 import {useIsStorageEvictable} from '../../shared/device/useIsStorageEvictable';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Signs out, after a warning if any write is unsent. */
 export const useSignOut = () => {

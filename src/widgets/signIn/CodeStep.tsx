@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {codeAnswerInput} from '../../../contract/schemas/signIn';
 import {signInRequests} from '../../features/api/accounts/signInRequests';
 import {useRequest} from '../../features/cache/useRequest';
@@ -8,6 +6,7 @@ import {useSession, useSessionControl} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
 import {ProblemNotice} from '../../shared/ui/ProblemNotice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCodeField} from '../forms/FormCodeField';
 import {useAppForm} from '../forms/useAppForm';
 import {ResendLink} from './ResendLink';

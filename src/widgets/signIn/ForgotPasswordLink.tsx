@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {useAppNavigation} from '../../features/navigation/useAppNavigation';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const ForgotPasswordLink = ({getEmail}: {getEmail: () => string}) => {
   const {t} = useTranslation('accounts');

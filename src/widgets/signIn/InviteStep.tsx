@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -13,6 +12,7 @@ import {useRequest} from '../../features/cache/useRequest';
 import {useMember} from '../../features/session/useSession';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormChipsField} from '../forms/FormChipsField';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 
 import {useToday} from '../../features/clock/useClock';
 import {space} from '../../shared/theme/metrics';
 import {Notice} from '../../shared/ui/Notice';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCodeField} from '../forms/FormCodeField';
 import {FormDateField} from '../forms/FormDateField';
 import type {LinkRecordForm} from './useLinkRecordForm';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 
 import {EmptyState} from '../../shared/ui/EmptyState';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {SignInFrame} from './SignInFrame';
 
 type MailSentStepProps = {text: string; onCorrect: () => void};

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import type {FieldValues} from 'react-hook-form';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import {MIN_PASSWORD_LENGTH} from '../../../contract/schemas/signIn';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormTextField} from '../forms/FormTextField';
 import type {BoundField} from '../forms/useField';
 

@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 
 import {useToaster} from '../../features/toasts/useToaster';
 import {sizes} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const WAIT_SECONDS = 60;
 

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormTextField} from '../forms/FormTextField';
 import type {BoundField} from '../forms/useField';
 

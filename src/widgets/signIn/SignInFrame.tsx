@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {isUnreachable} from '../../features/http/apiError';
@@ -13,6 +12,7 @@ import {ProblemNotice} from '../../shared/ui/ProblemNotice';
 import {AboveKeyboard} from '../../shared/ui/screen/AboveKeyboard';
 import {KeyboardScrollView} from '../../shared/ui/screen/KeyboardScrollView';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormButtons} from '../forms/FormFooter';
 import type {FormStatus} from '../forms/useAppForm';
 import {Wordmark} from '../logo/Wordmark';

@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
 import {hasUnsentWrites} from '../../features/storage/memberFolders';
 import {useDevice} from '../../shared/device/useDevice';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const RECHECK_MS = 3000;
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Summary} from '../../../contract/schemas/summary';
@@ -10,6 +9,7 @@ import {DetailText} from '../../shared/ui/DetailText';
 import {IconDisc} from '../../shared/ui/IconDisc';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {hasActivity, type Metric, formatMetric} from './useMetrics';
 import {useSlotName} from './useSlotName';
 

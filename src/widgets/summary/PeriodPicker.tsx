@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SUMMARY_PERIODS, type SummaryPeriod} from '../../../contract/schemas/summary';
 import {space} from '../../shared/theme/metrics';
 import {SegmentedTabs} from '../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PeriodStepper} from './PeriodStepper';
 
 export type ChosenPeriod = {period: SummaryPeriod; date: string};

@@ -2,7 +2,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {periodOf, shiftPeriod} from '../../../contract/rules/periods';
@@ -13,6 +12,7 @@ import {useDevice} from '../../shared/device/useDevice';
 import {space} from '../../shared/theme/metrics';
 import {Chip} from '../../shared/ui/Chip';
 import {IconButton} from '../../shared/ui/IconButton';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type PeriodStepperProps = {
   period: SummaryPeriod;

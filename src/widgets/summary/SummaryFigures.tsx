@@ -1,5 +1,4 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Summary} from '../../../contract/schemas/summary';
@@ -8,6 +7,7 @@ import {space} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {SectionHeading} from '../../shared/ui/SectionHeading';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FigureRow} from './FigureRow';
 import {MetricCard} from './MetricCard';
 import {hasActivity, useMetrics} from './useMetrics';

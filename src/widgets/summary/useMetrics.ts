@@ -6,12 +6,12 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {useTranslation} from 'react-i18next';
 
 import type {Figures} from '../../../contract/schemas/summary';
 import {useHasFees, useMoney} from '../../features/api/bills/useBills';
 import {useFormats} from '../../features/localisation/useFormats';
 import type {Tone} from '../../shared/theme/colors';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export type Metric = {
   title: string;

@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {type Toast, wordsOf} from '../../features/toasts/useToaster';
@@ -12,6 +11,7 @@ import {Icon} from '../../shared/ui/Icon';
 import {TONE_ICONS} from '../../shared/ui/Notice';
 import {Tappable} from '../../shared/ui/Tappable';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type ToastPillProps = {toast: Toast; onDismiss: () => void};
 

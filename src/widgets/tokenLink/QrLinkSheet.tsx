@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../shared/ui/Button';
 import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Sheet} from '../../shared/ui/modals/Sheet';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {QrCode} from './QrCode';
 
 type QrLinkSheetProps = {

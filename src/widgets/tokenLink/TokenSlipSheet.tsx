@@ -1,5 +1,4 @@
 import Printer from 'lucide-react-native/icons/printer';
-import {useTranslation} from 'react-i18next';
 
 import {hideLinkSecret} from '../../../contract/privateAddresses';
 import type {WaitEntry} from '../../../contract/schemas/queue';
@@ -8,6 +7,7 @@ import {useSession} from '../../features/session/useSession';
 import {useToaster} from '../../features/toasts/useToaster';
 import {useDevice} from '../../shared/device/useDevice';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {QrLinkSheet} from './QrLinkSheet';
 
 type TokenSlipSheetProps = {

@@ -1,5 +1,4 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {adviceList} from '../../../contract/rules/visits/textList';
 import {MAX_ADVICE_LENGTH} from '../../../contract/schemas/visits';
@@ -7,6 +6,7 @@ import {typeText} from '../../features/api/visits/typedText';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {Card} from '../../shared/ui/Card';
 import {shortcutProps} from '../../shared/ui/shortcuts';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {AdviceChips} from './AdviceChips';
 import {SaveAdviceButton} from './SaveAdviceButton';
 import {SavedTextField} from './SavedTextField';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {adviceList} from '../../../contract/rules/visits/textList';
 import {MAX_ADVICE_LENGTH} from '../../../contract/schemas/visits';
@@ -7,6 +6,7 @@ import {useHabits} from '../../features/api/groups/useHabits';
 import {useLayout} from '../../shared/theme/useLayout';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const FIRST_SHOWN = 8;
 /** Where they wrap, more would push the current medicines out of view. */

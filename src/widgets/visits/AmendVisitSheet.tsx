@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {
   amendVisitForm,
@@ -10,6 +9,7 @@ import {
 } from '../../../contract/schemas/visits';
 import {saveVisitText} from '../../features/api/visits/visitWrites';
 import {useSend} from '../../features/outbox/useSend';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormCheckbox} from '../forms/FormCheckbox';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ListedVisit} from '../../../contract/schemas/visits';
@@ -7,6 +6,7 @@ import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import {colors} from '../../shared/theme/colors';
 import {radii, space} from '../../shared/theme/metrics';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const FIELDS = ['diagnosis', 'advice', 'notes'] as const;
 

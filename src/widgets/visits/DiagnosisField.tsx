@@ -1,5 +1,4 @@
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {offerDiagnoses} from '../../../contract/rules/visits/offerDiagnoses';
@@ -12,6 +11,7 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {Chip} from '../../shared/ui/Chip';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {shortcutProps} from '../../shared/ui/shortcuts';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PrintDiagnosisBox} from './PrintDiagnosisBox';
 import {SavedTextField} from './SavedTextField';
 import {useTypedField, type VisitFieldProps} from './useTypedField';

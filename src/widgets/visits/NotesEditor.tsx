@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {hasTwoVersions} from '../../../contract/rules/visits/mergeNotes';
 import {MAX_NOTES_LENGTH} from '../../../contract/schemas/visits';
@@ -9,6 +8,7 @@ import {useLayout} from '../../shared/theme/useLayout';
 import {Card} from '../../shared/ui/Card';
 import {Notice} from '../../shared/ui/Notice';
 import {shortcutProps} from '../../shared/ui/shortcuts';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DiagnosisField} from './DiagnosisField';
 import {SavedTextField} from './SavedTextField';
 import {useTypedField, type VisitFieldProps} from './useTypedField';

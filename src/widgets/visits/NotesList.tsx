@@ -1,12 +1,12 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../../contract/schemas/patients';
 import {useReportViews} from '../../features/api/audit/useReportViews';
 import {usePatientVisits} from '../../features/api/visits/useVisits';
 import {AfterPaint} from '../../shared/ui/AfterPaint';
 import {DataList} from '../../shared/ui/lists/DataList';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {VitalsCard} from '../vitals/VitalsCard';
 import {VisitCard} from './VisitCard';
 

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
-
 import {typeText} from '../../features/api/visits/typedText';
 import {useAppDispatch} from '../../features/redux/hooks';
 import {Checkbox} from '../../shared/ui/Checkbox';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useTypedField, type VisitFieldProps} from './useTypedField';
 
 export const PrintDiagnosisBox = (field: VisitFieldProps) => {

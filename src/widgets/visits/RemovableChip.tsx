@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 
 import {Chip} from '../../shared/ui/Chip';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const RemovableChip = ({label, onRemove}: {label: string; onRemove: () => void}) => (
   <Chip

@@ -1,5 +1,4 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {adviceList, isSameText} from '../../../contract/rules/visits/textList';
@@ -9,6 +8,7 @@ import {useHabits} from '../../features/api/groups/useHabits';
 import {useSend} from '../../features/outbox/useSend';
 import {useToaster} from '../../features/toasts/useToaster';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Offers to keep the last line of this advice that is not a chip yet. */
 export const SaveAdviceButton = ({advice}: {advice: string}) => {

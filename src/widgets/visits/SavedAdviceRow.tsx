@@ -1,5 +1,4 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {adviceLineForm, MAX_ADVICE_LINE_LENGTH} from '../../../contract/schemas/groups';
@@ -11,6 +10,7 @@ import {space} from '../../shared/theme/metrics';
 import {ChipRow} from '../../shared/ui/ChipRow';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {SettingsRow} from '../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {useAppForm} from '../forms/useAppForm';

@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 
 import {useOwnDraftsQuerySubscription} from '../../features/api/prescriptions/prescriptionsApi';
@@ -16,6 +15,7 @@ import type {RootState} from '../../features/redux/storeTypes';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const selectQueuedVisitIds = (state: RootState) => {
   const {current, waiting = []} = selectOwnLine(state) ?? {};

@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {adviceList} from '../../../contract/rules/visits/textList';
@@ -13,6 +12,7 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {VisitSheetButton} from '../documents/VisitSheetButton';
 import {useKeptSheet} from '../forms/useReopen';
 import {WillSendTag} from '../outbox/WillSendTag';

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Vitals} from '../../../contract/schemas/visits';
 import {useTimeFormats} from '../../features/clock/useTimeFormats';
 import type {ListSource} from '../../shared/ui/lists/listSource';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 type CorrectionLinesProps<Before> = {
   source: ListSource<{before: Before; memberName: string | null; changedAt: string}>;

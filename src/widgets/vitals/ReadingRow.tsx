@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {StoredMeasures, Vitals} from '../../../contract/schemas/visits';
@@ -9,6 +8,7 @@ import type {MaybeUnsent} from '../../features/outbox/definePending';
 import {IconButton} from '../../shared/ui/IconButton';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {WillSendTag} from '../outbox/WillSendTag';
 import {CorrectionLines, InErrorLine} from './CorrectionLines';
 import {useVitalsText} from './useVitalsText';

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {Fragment, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {latestOfDay} from '../../../contract/rules/visits/latestOfDay';
@@ -15,6 +14,7 @@ import {ButtonRow} from '../../shared/ui/ButtonRow';
 import {Divider} from '../../shared/ui/Divider';
 import {FigurePill} from '../../shared/ui/FigurePill';
 import {GroupedCard} from '../../shared/ui/GroupedCard';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useReopen} from '../forms/useReopen';
 import {ReadingRow} from './ReadingRow';
 import {TrendChart} from './TrendChart';

@@ -1,8 +1,8 @@
 import type {FieldPath, FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import type {Measure} from '../../../contract/schemas/visits';
 import {FieldPair} from '../../shared/ui/fields/FieldPair';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormNumberField} from '../forms/FormNumberField';
 import type {AppForm} from '../forms/useAppForm';
 

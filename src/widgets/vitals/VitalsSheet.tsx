@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {NO_MEASURES} from '../../../contract/schemas/measures';
 import type {Patient} from '../../../contract/schemas/patients';
 import {type Measures, measuresInput, type Vitals} from '../../../contract/schemas/visits';
@@ -8,6 +6,7 @@ import {recordVitals, removeVitals} from '../../features/api/vitals/vitalsWrites
 import {useSend} from '../../features/outbox/useSend';
 import {Button} from '../../shared/ui/Button';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {FormSheet} from '../forms/FormSheet';
 import {NOT_SUBMITTED, useAppForm} from '../forms/useAppForm';
 import {useQueryVitals} from './useQueryVitals';

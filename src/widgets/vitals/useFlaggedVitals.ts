@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {flagVitals, type VitalFlag} from '../../../contract/rules/chart/vitals';
 import type {Measure, StoredMeasures} from '../../../contract/schemas/visits';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {markOf} from './markOf';
 import {useVitalsText} from './useVitalsText';
 

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {queryVitals} from '../../../contract/rules/chart/queryVitals';
 import type {Vitals} from '../../../contract/schemas/visits';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useVitalsText} from './useVitalsText';
 
 /** Asks about a figure that is more likely a slip than true. Resolves with whether to save. */

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {temperatureUnit} from '../../../contract/rules/visits/temperatureUnit';
 import type {Measure, StoredMeasures} from '../../../contract/schemas/visits';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 const figure = (label: string, value: string | number | null, ...measures: Measure[]) =>
   value ? [{label, value, measures}] : [];

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {WaitingRoom} from '../../../contract/schemas/waitingRoom';
@@ -8,6 +7,7 @@ import {space} from '../../shared/theme/metrics';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {GradientFill} from '../../shared/ui/GradientFill';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {DisplayColumn} from './DisplayColumn';
 import {fitText, layOutDisplay} from './displayLayout';
 import {useRoomTimes} from './useRoomTimes';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {NEXT_TOKENS_SHOWN} from '../../../contract/rules/queue/positions';
@@ -7,6 +6,7 @@ import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {Card} from '../../shared/ui/Card';
 import {Text, type TextTone} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type DisplayCard, fitText, LINE_HEIGHT} from './displayLayout';
 import {useNewCall} from './useNewCall';
 

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {positionBehind} from '../../../contract/rules/queue/positions';
 import type {DoctorQueue, WaitingRoom} from '../../../contract/schemas/waitingRoom';
 import {joinQueue} from '../../features/api/waitingRoom/ownEntryWrites';
@@ -12,6 +10,7 @@ import {Button} from '../../shared/ui/Button';
 import {InitialsBadge} from '../../shared/ui/InitialsBadge';
 import {ListRow} from '../../shared/ui/rows/ListRow';
 import {StatusTag} from '../../shared/ui/StatusTag';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {useJoinClosedText} from './useJoinClosedText';
 import {useRoomTimes} from './useRoomTimes';
 

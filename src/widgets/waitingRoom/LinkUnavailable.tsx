@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Unlink from 'lucide-react-native/icons/unlink';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {EmptyState} from '../../shared/ui/EmptyState';
 import type {LoadState} from '../../shared/ui/lists/listSource';
 import {Spinner} from '../../shared/ui/Spinner';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export const LinkUnavailable = ({source}: {source: LoadState & {hasEnded: boolean}}) => {
   const {t} = useTranslation(['common', 'problems']);

@@ -1,12 +1,12 @@
 import Languages from 'lucide-react-native/icons/languages';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {chooseLanguage, LANGUAGE_OPTIONS} from '../../features/localisation/languages';
 import {useLanguage} from '../../features/localisation/useLanguage';
 import type {BasicDevice} from '../../shared/device/device';
 import {Button} from '../../shared/ui/Button';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** One tap to each other language, named in its own script. */
 export const OtherLanguages = ({device}: {device: BasicDevice}) => {

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import type {FamilyToken} from '../../../contract/schemas/waitingRoom';
 import {leaveQueue} from '../../features/api/waitingRoom/ownEntryWrites';
 import {useNow} from '../../features/clock/useClock';
@@ -7,6 +5,7 @@ import {useSend} from '../../features/outbox/useSend';
 import {useConfirmedAction} from '../../features/toasts/useConfirmedAction';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {PositionCard} from './PositionCard';
 import type {RoomTiming} from './useRoomTimes';
 

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {positionBehind} from '../../../contract/rules/queue/positions';
@@ -9,6 +8,7 @@ import {Card} from '../../shared/ui/Card';
 import {FigurePill} from '../../shared/ui/FigurePill';
 import {Notice} from '../../shared/ui/Notice';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {type RoomTiming, useRoomTimes} from './useRoomTimes';
 
 type PositionCardProps = {room: RoomTiming; entry: Token; now: Date; children?: ReactNode};

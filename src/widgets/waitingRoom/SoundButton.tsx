@@ -1,9 +1,9 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import {useTranslation} from 'react-i18next';
 
 import type {Chime} from '../../shared/device/chime';
 import {Button} from '../../shared/ui/Button';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Shown only while the browser holds sound back. */
 export const SoundButton = ({chime}: {chime: Chime}) => {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {isActive} from '../../../contract/rules/queue/moves';
@@ -7,6 +6,7 @@ import {space} from '../../shared/theme/metrics';
 import {useAnnounceOnIos} from '../../shared/ui/Announcer';
 import {GlassCard} from '../../shared/ui/GlassCard';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** `name` says whose it is, where a family's tokens are shown together. */
 export const TokenCard = ({entry, name}: {entry: Token; name?: string}) => {

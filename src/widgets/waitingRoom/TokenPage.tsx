@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {LinkHost} from '../../features/api/waitingRoom/linkHost';
@@ -8,6 +7,7 @@ import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {StaleBanner} from '../../shared/ui/lists/StaleBanner';
 import {Text} from '../../shared/ui/Text';
+import {useTranslation} from '../../shared/ui/useTranslation';
 import {Wordmark} from '../logo/Wordmark';
 import {LinkFrame} from './LinkFrame';
 import {LinkUnavailable} from './LinkUnavailable';

@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
 import {
   clockTimeAt,
   joinOpensAt,
@@ -9,6 +7,7 @@ import {
 } from '../../../contract/rules/hours/sittings';
 import {useFormats} from '../../features/localisation/useFormats';
 import {useSession} from '../../features/session/useSession';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 /** Why this doctor's queue cannot be joined from home just now, if it cannot. */
 export const useJoinClosedText = (doctorId: string, instant: Date) => {

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import type {DoctorQueue, WaitingRoom} from '../../../contract/schemas/waitingRoom';
 import {createTimeFormats} from '../../features/localisation/createTimeFormats';
+import {useTranslation} from '../../shared/ui/useTranslation';
 
 export type RoomTiming = Pick<WaitingRoom, 'avgConsultMin' | 'utcOffsetMin' | 'clockChange'>;
 

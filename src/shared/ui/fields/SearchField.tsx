@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../IconButton';
+import {useTranslation} from '../useTranslation';
 import {PillInput, type PillInputProps} from './PillInput';
 
 type SearchFieldProps = PillInputProps & {value: string; onChangeText: (text: string) => void};

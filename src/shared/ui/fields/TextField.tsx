@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
 
 import {IconButton} from '../IconButton';
+import {useTranslation} from '../useTranslation';
 import {type FieldProps, FieldShell} from './FieldShell';
 import {PillInput, type PillInputProps} from './PillInput';
 

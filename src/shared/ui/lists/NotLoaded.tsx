@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Unlink from 'lucide-react-native/icons/unlink';
-import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../EmptyState';
 import {useProblemText} from '../useProblemText';
+import {useTranslation} from '../useTranslation';
 import type {LoadState} from './listSource';
 import {SkeletonRows} from './SkeletonRows';
 

@@ -1,9 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {Notice} from '../Notice';
 import {Gutter} from '../screen/Gutter';
+import {useTranslation} from '../useTranslation';
 import type {LoadState} from './listSource';
 
 type StaleBannerProps = {source: LoadState; style?: StyleProp<ViewStyle>};

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {space} from '../../theme/metrics';
 import {Text} from '../Text';
+import {useTranslation} from '../useTranslation';
 import {Dialog} from './Dialog';
 
 type CodeDialogProps = {title: string; text: string; code: string; onClose: () => void};

@@ -1,11 +1,11 @@
 import {type ReactNode, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, type View} from 'react-native';
 
 import {space, widths} from '../../theme/metrics';
 import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 import {Text} from '../Text';
+import {useTranslation} from '../useTranslation';
 import {CentredPanel} from './CentredPanel';
 import {ModalLayer} from './ModalLayer';
 

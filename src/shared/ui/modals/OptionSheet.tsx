@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../../theme/colors';
@@ -10,6 +9,7 @@ import {Icon} from '../Icon';
 import type {Option} from '../option';
 import {Tappable} from '../Tappable';
 import {Text} from '../Text';
+import {useTranslation} from '../useTranslation';
 import {Sheet} from './Sheet';
 
 type OptionSheetProps<Value> = {

@@ -1,6 +1,5 @@
 import {type ReactNode, useCallback, useEffect, useRef} from 'react';
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {useDevice} from '../../device/useDevice';
@@ -12,6 +11,7 @@ import {ScrollContent} from '../screen/ScrollContent';
 import {useFieldInView} from '../screen/useFieldInView';
 import {useIsScreenShown} from '../screen/useIsScreenShown';
 import {Text} from '../Text';
+import {useTranslation} from '../useTranslation';
 import {CentredPanel} from './CentredPanel';
 import type {Question} from './Dialog';
 import {ModalLayer} from './ModalLayer';

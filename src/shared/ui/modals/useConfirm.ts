@@ -1,6 +1,6 @@
 import {createContext, useCallback, useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 
+import {useTranslation} from '../useTranslation';
 import type {Question} from './Dialog';
 
 export const ConfirmContext = createContext<(question: Question | null) => Promise<boolean>>(() =>

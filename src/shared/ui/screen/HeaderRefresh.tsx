@@ -10,9 +10,9 @@ import {
   useState,
 } from 'react';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../IconButton';
+import {useTranslation} from '../useTranslation';
 
 type Handlers = RefObject<() => void>[];
 

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {FIXED_PART_SCALE} from '../../theme/largeText';
@@ -8,6 +7,7 @@ import {sizes, space} from '../../theme/metrics';
 import {useLayout} from '../../theme/useLayout';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {useTranslation} from '../useTranslation';
 import {HeaderRefresh} from './HeaderRefresh';
 
 type ScreenHeaderProps = {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 
 import {
@@ -14,6 +13,7 @@ import {space} from '../../../shared/theme/metrics';
 import {useLayout} from '../../../shared/theme/useLayout';
 import {Button} from '../../../shared/ui/Button';
 import {Text} from '../../../shared/ui/Text';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {FormSheet} from '../../forms/FormSheet';
 import {FormTextField} from '../../forms/FormTextField';
 import {useAppForm} from '../../forms/useAppForm';

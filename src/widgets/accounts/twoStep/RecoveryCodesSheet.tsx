@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Download from 'lucide-react-native/icons/download';
 
@@ -8,6 +7,7 @@ import {space} from '../../../shared/theme/metrics';
 import {Button} from '../../../shared/ui/Button';
 import {Sheet} from '../../../shared/ui/modals/Sheet';
 import {Text} from '../../../shared/ui/Text';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 
 type RecoveryCodesSheetProps = {codes: string[]; onDone: () => unknown};
 

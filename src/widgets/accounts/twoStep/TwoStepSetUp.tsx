@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {ConfirmedTotp, TotpSetup} from '../../../../contract/schemas/twoStep';
 import {accountRequests} from '../../../features/api/accounts/accountRequests';
 import {useRequest} from '../../../features/cache/useRequest';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {ConfirmPasswordSheet} from '../ConfirmPasswordSheet';
 import {AuthenticatorSheet} from './AuthenticatorSheet';
 import {RecoveryCodesSheet} from './RecoveryCodesSheet';

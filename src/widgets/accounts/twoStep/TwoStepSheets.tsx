@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 
@@ -12,6 +11,7 @@ import {useToaster} from '../../../features/toasts/useToaster';
 import {Sheet} from '../../../shared/ui/modals/Sheet';
 import {Notice} from '../../../shared/ui/Notice';
 import {SettingsRow} from '../../../shared/ui/rows/SettingsRow';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {ConfirmPasswordSheet} from '../ConfirmPasswordSheet';
 import {TwoStepSetUp} from './TwoStepSetUp';
 

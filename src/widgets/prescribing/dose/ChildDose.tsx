@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {exactly} from '../../../../contract/rules/directions/schedule';
@@ -14,6 +13,7 @@ import {Button} from '../../../shared/ui/Button';
 import {DetailText} from '../../../shared/ui/DetailText';
 import {Icon} from '../../../shared/ui/Icon';
 import {Text} from '../../../shared/ui/Text';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import type {DoseEditor} from './useDoseEditor';
 
 /** A child's usual dose, with its calculation. */

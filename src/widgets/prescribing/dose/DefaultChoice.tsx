@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {setOwnDefault} from '../../../features/api/groups/groupWrites';
@@ -8,6 +7,7 @@ import {useAppDispatch} from '../../../features/redux/hooks';
 import {useMember} from '../../../features/session/useSession';
 import {useToaster} from '../../../features/toasts/useToaster';
 import {Button} from '../../../shared/ui/Button';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {FormCheckbox} from '../../forms/FormCheckbox';
 import type {DoseEditor} from './useDoseEditor';
 

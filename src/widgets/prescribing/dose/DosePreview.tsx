@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {dosesOf} from '../../../../contract/rules/directions/schedule';
@@ -19,6 +18,7 @@ import {radii, sizes, space} from '../../../shared/theme/metrics';
 import {DetailText} from '../../../shared/ui/DetailText';
 import {Tappable} from '../../../shared/ui/Tappable';
 import {Text} from '../../../shared/ui/Text';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {useField} from '../../forms/useField';
 import type {DoseEditor} from './useDoseEditor';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {isSystemic} from '../../../../contract/rules/medicines/routes';
@@ -9,6 +8,7 @@ import {useFormats} from '../../../features/localisation/useFormats';
 import {space, widths} from '../../../shared/theme/metrics';
 import {useLayout} from '../../../shared/theme/useLayout';
 import {useIsShortWindow} from '../../../shared/ui/screen/useIsShortWindow';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {FormSheet} from '../../forms/FormSheet';
 import {ChildDose} from './ChildDose';
 import {DefaultChoice} from './DefaultChoice';

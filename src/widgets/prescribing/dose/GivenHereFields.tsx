@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {TIMINGS} from '../../../../contract/rules/medicines/chips';
@@ -6,6 +5,7 @@ import {mayBeGivenHere} from '../../../../contract/rules/prescribing/givenHere';
 import {space} from '../../../shared/theme/metrics';
 import {Checkbox} from '../../../shared/ui/Checkbox';
 import {DetailText} from '../../../shared/ui/DetailText';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import type {DoseEditor} from './useDoseEditor';
 import {VaccineFields} from './VaccineFields';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {
@@ -13,6 +12,7 @@ import {
   withSite,
 } from '../../../../contract/rules/prescribing/editInstructions';
 import {ChoiceChips} from '../../../shared/ui/ChoiceChips';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {FormTextField} from '../../forms/FormTextField';
 import type {DoseEditor} from './useDoseEditor';
 

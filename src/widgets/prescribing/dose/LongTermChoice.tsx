@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import {isLongTerm} from '../../../../contract/rules/chart/isLongTerm';
 import {selectSafetyKnowledge} from '../../../features/api/medicines/medicinesApi';
 import {useAppSelector} from '../../../features/redux/hooks';
 import {Checkbox} from '../../../shared/ui/Checkbox';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import type {DosedPatient} from '../useDosedPatient';
 import type {DoseEditor} from './useDoseEditor';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {wordQuantity, wordUnit} from '../../../../contract/rules/directions/wording/wordAmounts';
@@ -9,6 +8,7 @@ import {space} from '../../../shared/theme/metrics';
 import {ChoiceChips} from '../../../shared/ui/ChoiceChips';
 import {FieldShell} from '../../../shared/ui/fields/FieldShell';
 import {PillInput} from '../../../shared/ui/fields/PillInput';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {useField} from '../../forms/useField';
 import type {DoseEditor} from './useDoseEditor';
 

@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../../../shared/theme/colors';
@@ -9,6 +8,7 @@ import {PillInput, type PillInputProps} from '../../../shared/ui/fields/PillInpu
 import {IconButton} from '../../../shared/ui/IconButton';
 import {Text} from '../../../shared/ui/Text';
 import {useProblemText} from '../../../shared/ui/useProblemText';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {useField} from '../../forms/useField';
 import type {DoseEditor} from './useDoseEditor';
 

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {MOST_STEPS} from '../../../../contract/rules/directions/meaning/readTaper';
@@ -9,6 +8,7 @@ import {asNeededOf, isSingleDose} from '../../../../contract/rules/prescribing/e
 import {space} from '../../../shared/theme/metrics';
 import {useLayout} from '../../../shared/theme/useLayout';
 import {Chip} from '../../../shared/ui/Chip';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {DaysChips} from '../DaysChips';
 import {StepRow} from './StepRow';
 import {TimingChips} from './TimingChips';

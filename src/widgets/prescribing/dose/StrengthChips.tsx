@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {siblingStrengths} from '../../../../contract/rules/medicines/siblingStrengths';
@@ -8,6 +7,7 @@ import {selectAllMedicines} from '../../../features/api/medicines/selectMedicine
 import {useAppSelector} from '../../../features/redux/hooks';
 import {Chip} from '../../../shared/ui/Chip';
 import {ChipRow} from '../../../shared/ui/ChipRow';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 
 type StrengthChipsProps = {
   medicine: Medicine;

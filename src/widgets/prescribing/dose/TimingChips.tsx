@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Product} from '../../../../contract/rules/directions/product';
 import {
@@ -24,6 +23,7 @@ import {
 import {Chip} from '../../../shared/ui/Chip';
 import {ChipRow} from '../../../shared/ui/ChipRow';
 import {SegmentedTabs} from '../../../shared/ui/SegmentedTabs';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 
 type TimingChipsProps = {product: Product; frequency: string; onChange: (text: string) => void};
 

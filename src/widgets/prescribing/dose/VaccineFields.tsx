@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {shiftDate} from '../../../../contract/rules/calendar';
@@ -22,6 +21,7 @@ import {ChoiceChips} from '../../../shared/ui/ChoiceChips';
 import {DetailText} from '../../../shared/ui/DetailText';
 import {FieldPair} from '../../../shared/ui/fields/FieldPair';
 import {Text} from '../../../shared/ui/Text';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {FormDateField} from '../../forms/FormDateField';
 import {FormTextField} from '../../forms/FormTextField';
 import type {DoseEditor} from './useDoseEditor';

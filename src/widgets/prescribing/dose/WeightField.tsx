@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {space} from '../../../shared/theme/metrics';
 import {PillInput} from '../../../shared/ui/fields/PillInput';
 import {Text} from '../../../shared/ui/Text';
 import {useProblemText} from '../../../shared/ui/useProblemText';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {useField} from '../../forms/useField';
 import type {DoseEditor} from './useDoseEditor';
 

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {UNKNOWN_PRODUCT} from '../../../../contract/rules/directions/product';
 import {isVaccine} from '../../../../contract/rules/medicines/vaccines';
@@ -14,6 +13,7 @@ import {recordVitals} from '../../../features/api/vitals/vitalsWrites';
 import {useToday} from '../../../features/clock/useClock';
 import {enqueue} from '../../../features/outbox/outboxActions';
 import {useAppDispatch, useAppSelector} from '../../../features/redux/hooks';
+import {useTranslation} from '../../../shared/ui/useTranslation';
 import {NOT_SUBMITTED, useAppForm} from '../../forms/useAppForm';
 import {useQueryVitals} from '../../vitals/useQueryVitals';
 import type {DosedPatient} from '../useDosedPatient';
