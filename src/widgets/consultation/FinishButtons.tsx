@@ -16,6 +16,7 @@ import {finishVisit, type VisitSubject} from '../../features/api/visits/visitWri
 import {useAppSelector, useAppStore} from '../../features/redux/hooks';
 import {useToaster} from '../../features/toasts/useToaster';
 import {space} from '../../shared/theme/metrics';
+import {useLayout} from '../../shared/theme/useLayout';
 import {Button} from '../../shared/ui/Button';
 import {useConfirm} from '../../shared/ui/modals/useConfirm';
 import {useLockedPress} from '../../shared/ui/useLockedPress';
@@ -57,6 +58,7 @@ export const FinishButtons = memo((props: FinishButtonsProps) => {
   const {subject, check, visit, hasSent, onFinalised} = props;
   const {t} = useTranslation(['prescribing', 'queue']);
   const {dispatch, getState} = useAppStore();
+  const {hasTwoPanes} = useLayout();
   const toaster = useToaster();
   const confirm = useConfirm();
   const finalise = useFinalise(subject, check);
@@ -128,7 +130,7 @@ export const FinishButtons = memo((props: FinishButtonsProps) => {
         isBusy={isFinalising}
         shortcut="finish"
         onPress={handleFinish}
-        style={styles.button}
+        style={[styles.button, styles.finish, hasTwoPanes && styles.wideFinish]}
       />
       {hasSent && !isDrafting && !isReopened ? (
         <CallNextButton subject={subject} wrapUp={wrapUp} style={styles.button}>
@@ -151,4 +153,7 @@ export const FinishButtons = memo((props: FinishButtonsProps) => {
 
 const styles = StyleSheet.create({
   button: {flexGrow: 1, minWidth: 84, paddingHorizontal: space.sm},
+  // It never grows into the place of the call button, whose double tap would finish the next visit.
+  finish: {flexGrow: 0},
+  wideFinish: {minWidth: '35%'},
 });

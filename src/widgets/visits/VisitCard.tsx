@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {StyleSheet, View} from 'react-native';
 
@@ -20,7 +21,7 @@ import {Amendments} from './Amendments';
 import {AmendVisitSheet} from './AmendVisitSheet';
 
 /** A visit's diagnosis, notes and advice. Once it is finished, its own doctor can amend them. */
-export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
+export const VisitCard = memo(({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
   const {t} = useTranslation('records');
   const {day} = useFormats();
   const today = useToday();
@@ -57,7 +58,7 @@ export const VisitCard = ({visit}: {visit: MaybeUnsent<ListedVisit>}) => {
       {isAmending && <AmendVisitSheet visit={visit} onClose={() => setIsAmending(false)} />}
     </GroupedCard>
   );
-};
+});
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm},

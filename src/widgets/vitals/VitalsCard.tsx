@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {Fragment, useState} from 'react';
+import {Fragment, memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {latestOfDay} from '../../../contract/rules/visits/latestOfDay';
@@ -34,7 +34,7 @@ const trendOf = (readings: Vitals[], measures: Measure[]) =>
     .slice(0, TREND_POINTS)
     .reverse();
 
-export const VitalsCard = ({patient}: {patient: Patient}) => {
+export const VitalsCard = memo(({patient}: {patient: Patient}) => {
   const {t} = useTranslation('records');
   const formats = useFormats();
   const today = useToday();
@@ -105,7 +105,7 @@ export const VitalsCard = ({patient}: {patient: Patient}) => {
       )}
     </GroupedCard>
   );
-};
+});
 
 const styles = StyleSheet.create({
   body: {gap: space.sm, padding: space.gutter},

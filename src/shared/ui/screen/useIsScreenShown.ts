@@ -11,7 +11,10 @@ export const useIsScreenShown = () => {
   return useSyncExternalStore(subscribe, get);
 };
 
-/** Calls `task` now, or else when the screen is next shown. Returns a function that cancels. */
+/**
+ * Calls `task` now, or else when the screen is next shown. Returns a function that cancels. A
+ * preloaded screen may be shown for another record, and only a layout effect cancels before that.
+ */
 export const whenShown = (isShown: Signal<boolean>, task: () => void) => {
   if (isShown.get()) {
     task();
