@@ -54,6 +54,9 @@ export const createReplyStore = (
   const recent = new Map<string, SavedReply>();
   /** Requests that a saved copy overtook. The read that follows takes their answer. */
   const overtaken = new Map<string, Check>();
+  const saving = new Map<string, Promise<unknown>>();
+  /** As it was when last listed, with what this tab has saved since. */
+  let namesOnDisk: Set<string> | undefined;
   const changedAt = new Map<string, number>();
   /** Counts changes. `changedAt` and `checkedAt` are by this, since a clock can tie or go back. */
   let now = 0;
@@ -98,7 +101,7 @@ export const createReplyStore = (
   const fetchReply = async (
     name: string,
     request: ApiRequest,
-    {tags = [], isSaved}: ReadOptions,
+    {tags = [], isSaved}: SaveOptions,
     known?: SavedReply,
   ) => {
     const checkedAt = now;
@@ -114,6 +117,7 @@ export const createReplyStore = (
     const reply = status === 304 && known ? known : {data, etag, savedAt: Date.now()};
     if (isSaved && (reply !== known || !recent.has(name))) {
       cache.writeSoon(name, reply);
+      namesOnDisk?.add(name);
     }
     remember(name, {...reply, checkedAt});
     return {data: reply.data, isFromDevice: false};
@@ -176,15 +180,35 @@ export const createReplyStore = (
     return first;
   };
 
-  /** The reply in memory, and whether the server has vouched for it since the last news of its tags. */
-  const peek = ({tags = [], ...request}: ApiRequest & SaveOptions) => {
-    const known = recent.get(nameOf(request, tags));
-    return known && {data: known.data, isCurrent: isCurrent(known, tags)};
+  const renew = async (name: string, request: ApiRequest & SaveOptions) => {
+    // Looking on the disk for a new record would make it miss the request that is being gathered.
+    const isNew = namesOnDisk?.has(name) === false;
+    const known = recent.get(name) ?? (isNew ? undefined : await readFromDisk(name));
+    return fetchReply(name, {...request, mayBeBatched: true}, {...request, isSaved: true}, known);
+  };
+
+  /** Resolves with a copy, after renewing it unless the server has vouched for it since its last news. */
+  const save = async (
+    request: ApiRequest & SaveOptions,
+    refetchInStore: () => Promise<unknown> | undefined,
+  ) => {
+    const {tags = []} = request;
+    const name = nameOf(request, tags);
+    while (saving.has(name)) {
+      await saving.get(name);
+    }
+    if (!isCurrent(recent.get(name) ?? {}, tags)) {
+      const renewal = refetchInStore() ?? renew(name, request);
+      saving.set(name, renewal.finally(() => saving.delete(name)));
+      await saving.get(name);
+    }
+    return recent.get(name)?.data;
   };
 
   /** Deletes the older half once the device has too many. */
   const prune = async () => {
     const names = await cache.list(PREFIX);
+    namesOnDisk = new Set(names);
     if (names.length <= MAX_ON_DEVICE) {
       return;
     }
@@ -201,7 +225,7 @@ export const createReplyStore = (
     overtaken.clear();
   };
 
-  return {read, peek, markStale, purge, prune, clear};
+  return {read, save, markStale, purge, prune, clear};
 };
 
 export type ReplyStore = ReturnType<typeof createReplyStore>;

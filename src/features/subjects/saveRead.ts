@@ -39,12 +39,10 @@ export const saveRead =
     input: NoInfer<Input>,
   ): AppThunk<Promise<FirstPage<Data> | undefined>> =>
   async (dispatch, getState, {member}) => {
-    const read = toFirstRead(endpoint.name, input);
-    if (member && !member.replies.peek(read)?.isCurrent) {
-      const options = {...read, isSaved: true, isShown: true, isOnline: true};
-      await (endpoint.select(input)(getState()).isUninitialized
-        ? member.replies.read({...read, mayBeBatched: true}, options)
-        : dispatch(endpoint.initiate(input, {forceRefetch: true, subscribe: false})));
-    }
-    return member?.replies.peek(read)?.data as FirstPage<Data> | undefined;
+    const refetchInStore = () =>
+      endpoint.select(input)(getState()).isUninitialized
+        ? undefined
+        : dispatch(endpoint.initiate(input, {forceRefetch: true, subscribe: false}));
+    const copy = await member?.replies.save(toFirstRead(endpoint.name, input), refetchInStore);
+    return copy as FirstPage<Data> | undefined;
   };
