@@ -4,7 +4,7 @@ import {api} from '../features/cache/api';
 import {useAppDispatch} from '../features/redux/hooks';
 import type {SessionStatus} from '../features/session/sessionSlice';
 
-const MAX_WAIT_MS = 250;
+const MAX_WAIT_MS = 500;
 
 /** After a restart, gives the first reads a moment, so that the screen renders once, with its data. */
 export const useHasStarted = (status: SessionStatus) => {
