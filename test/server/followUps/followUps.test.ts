@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 
+import {openEvents} from '../../support/openEvents';
 import {serverForFile} from '../../support/serverForFile';
 import {startTestServer} from '../../support/startTestServer';
 
@@ -26,6 +27,21 @@ const bookAt = async (now, dueDate, {timezone = 'Asia/Kolkata', ...details} = {}
 };
 
 describe('a follow-up', () => {
+  test('makes no screen refetch when its text is sent', async () => {
+    const {clinic, texts, change} = await bookAt('2027-02-01T06:00:00Z', '2027-02-08');
+    await texts();
+    const stream = await openEvents(server.url, clinic.desk.token);
+    const rename = name => clinic.desk.patch('/clinic', {name});
+    await rename('Before');
+    await change({dueDate: '2027-02-09'});
+    expect(await texts()).toHaveLength(2);
+    await rename('After');
+    await expect
+      .poll(() => stream.events.map(({type}) => type).slice(-3))
+      .toEqual(['clinic.changed', 'followup.changed', 'clinic.changed']);
+    stream.close();
+  });
+
   test('tells the patient of each change at once, without a name or the note', async () => {
     const {clinic, patient, texts, change} = await bookAt('2027-02-01T06:00:00Z', '2027-02-08');
     await texts();

@@ -6,7 +6,7 @@ import {type Feature, route} from '../../shared/http/route';
 import {leftClinic} from '../accounts/members/hooks';
 import {timedFollowUpChanged} from '../followUps/hooks';
 import {createReminderSweep} from '../notices/createReminderSweep';
-import {textStatusChanged} from '../notices/hooks';
+import {textFailureChanged} from '../notices/hooks';
 import {deathChanged} from '../patients/hooks';
 import {checkedIn, entryMoved, entryTransferred} from '../queue/hooks';
 import {visitFinished} from '../visits/hooks';
@@ -54,7 +54,7 @@ export const appointmentsFeature: Feature = {
       tellTeamOfDisplaced(work, clinicId, memberId),
     ),
     // An appointment shows whether its text failed.
-    textStatusChanged.listen(async (work, {subjectId, clinicId}) => {
+    textFailureChanged.listen(async (work, {subjectId, clinicId}) => {
       if (await clinicScope(work, clinicId).count(appointments, eq(appointments.id, subjectId))) {
         work.emit('appointment.changed', subjectId, toTeam(clinicId));
       }

@@ -1,6 +1,6 @@
 import {toTeam} from '../../shared/events/audiences';
 import {type Feature, route} from '../../shared/http/route';
-import {textStatusChanged} from '../notices/hooks';
+import {textFailureChanged} from '../notices/hooks';
 import {deathChanged} from '../patients/hooks';
 import {applyDeathToFollowUps} from './applyDeath';
 import {nextDoseListeners} from './nextDoses';
@@ -21,7 +21,7 @@ export const followUpsFeature: Feature = {
     ...nextDoseListeners,
     deathChanged.listen(applyDeathToFollowUps),
     // A follow-up shows whether its text failed.
-    textStatusChanged.listen((work, {subjectId, clinicId}) =>
+    textFailureChanged.listen((work, {subjectId, clinicId}) =>
       work.emit('followup.changed', subjectId, toTeam(clinicId)),
     ),
   ],

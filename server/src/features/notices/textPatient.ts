@@ -9,7 +9,7 @@ import {type SmsTemplate, type SmsValues, type SmsWording, wordSms} from '../../
 import {runWork} from '../../shared/work/startWork';
 import type {Work} from '../../shared/work/work';
 import {patients} from '../patients/tables';
-import {textStatusChanged} from './hooks';
+import {textFailureChanged} from './hooks';
 import {patientTexts} from './tables';
 
 const TRIES_BEFORE_FAILED = 2;
@@ -35,12 +35,16 @@ const isSuperseded = sql<boolean>`exists (
   where newer.subject_id = ${patientTexts.subjectId}
     and newer.created_at > ${patientTexts.createdAt} and newer.status = 'sent')`;
 
+const hasAnyFailed = sql<boolean>`exists (
+  select from ${patientTexts} other
+  where other.subject_id = ${patientTexts.subjectId} and other.status = 'failed')`;
+
 const phoneToText = ({phone, wantsNotices, diedOn}: Recipient) =>
   wantsNotices && !diedOn ? phone : null;
 
 const setStatus = (
   services: Services,
-  id: string,
+  {id, followsFailure}: {id: string; followsFailure: boolean},
   status: typeof patientTexts.$inferSelect.status,
 ) =>
   runWork(services, async work => {
@@ -51,7 +55,9 @@ const setStatus = (
       .returning();
     for (const text of changed) {
       const {clinicId, patientId} = text;
-      await textStatusChanged.run(work, text);
+      if (status === 'failed' || followsFailure) {
+        await textFailureChanged.run(work, text);
+      }
       if (status === 'failed') {
         work.notify('smsFailed', {id: patientId, clinicId, patientId}, [toTeam(clinicId)]);
       }
@@ -65,9 +71,11 @@ export const sendPatientText: Job<{id: string} & Expiring & SmsWording> = {
     // Read on every try, so that a corrected phone, a "stop" or a death applies to a text still waiting.
     const [waiting] = await services.unscopedDb
       .select({
+        id: patientTexts.id,
         status: patientTexts.status,
         patient: patients,
         isSuperseded,
+        followsFailure: hasAnyFailed,
       })
       .from(patientTexts)
       .innerJoin(patients, eq(patients.id, patientTexts.patientId))
@@ -77,11 +85,11 @@ export const sendPatientText: Job<{id: string} & Expiring & SmsWording> = {
     }
     const to = phoneToText(waiting.patient);
     if (!to || waiting.isSuperseded || !services.sms) {
-      return setStatus(services, id, 'dropped');
+      return setStatus(services, waiting, 'dropped');
     }
     const markFailed = async () => {
       if (waiting.status !== 'failed') {
-        await setStatus(services, id, 'failed');
+        await setStatus(services, waiting, 'failed');
       }
     };
     if (new Date(expiresAt) <= services.clock()) {
@@ -93,7 +101,7 @@ export const sendPatientText: Job<{id: string} & Expiring & SmsWording> = {
       }
       throw error;
     });
-    await setStatus(services, id, 'sent');
+    await setStatus(services, waiting, 'sent');
   },
 };
 
