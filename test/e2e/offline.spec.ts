@@ -194,8 +194,8 @@ test("sign-out warns of unsent work, and the next patient sees nothing of the do
   const visitor = await clinic.linkPatient(await clinic.addPatient({name: 'Bina Shah'}));
   await signInBrowser(page, server.url, visitor);
   await page.goto('');
-  await screen.disconnect(['/lobby', '/prescriptions']);
   await screen.openTab('My records');
+  await screen.disconnect(['/prescriptions']);
   await screen.expectText(OFFLINE);
   await expect(page.locator('body')).not.toContainText(/Test Patient|Paracetamol|to send/);
   expect(await inbox()).toEqual([]);
