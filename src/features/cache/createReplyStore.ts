@@ -199,7 +199,10 @@ export const createReplyStore = (
     }
     if (!isCurrent(recent.get(name) ?? {}, tags)) {
       const renewal = refetchInStore() ?? renew(name, request);
-      saving.set(name, renewal.finally(() => saving.delete(name)));
+      saving.set(
+        name,
+        renewal.finally(() => saving.delete(name)),
+      );
       await saving.get(name);
     }
     return recent.get(name)?.data;
