@@ -2,7 +2,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 
-import {users} from '../../../server/src/features/accounts/tables';
+import {knownDevices, users} from '../../../server/src/features/accounts/tables';
 import {serverForFile} from '../../support/serverForFile';
 import {accountSteps, newEmail, outcome, PASSWORD} from './accountSteps';
 
@@ -143,6 +143,7 @@ test('a reset link works once, and ends the other sessions', async () => {
   await expect(login(doctor)).rejects.toThrow('401');
   const [user] = await server.db.select().from(users).where(eq(users.id, doctor.userId));
   expect(user.passwordHash).toMatch(/^\$argon2id\$/);
+  expect(await server.db.$count(knownDevices, eq(knownDevices.userId, user.id))).toBe(1);
 });
 
 test("a deactivated member's reset link changes nothing, unless they are invited again", async () => {
