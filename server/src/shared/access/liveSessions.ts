@@ -11,13 +11,15 @@ import {sessions} from './tables';
 
 type LiveSession = Pick<Caller, 'sessionId' | 'version' | 'expiresAt'>;
 
+const isLive = (now: string | Placeholder) =>
+  and(gt(sessions.expiresAt, now), sql`${members.isActive} is not false`, not(IS_RESTORED));
+
 /** The matching session with its member and clinic. The limit keeps this a look-up, never a join over all. */
 export const fromLiveSession = (isSought: SQLWrapper, now: Placeholder) => sql`
   from ${sessions}
   left join ${members} on ${eq(members.id, sessions.memberId)}
   left join ${clinics} on ${eq(clinics.id, members.clinicId)}
-  where ${and(isSought, gt(sessions.expiresAt, now), not(IS_RESTORED))}
-    and ${members.isActive} is not false
+  where ${and(isSought, isLive(now))}
   limit 1`;
 
 /** Changes with anything that a `Caller` holds, but for `expiresAt`. Every update gives a row a new `xmin`. */
@@ -42,4 +44,14 @@ const selectLive = preparedUnscoped(
 export const findLiveSessions = async (db: Database, now: Date, ids: readonly string[]) => {
   const live = await selectLive(db, {ids, now: now.toISOString()});
   return new Map(live.map(session => [session.sessionId, session]));
+};
+
+/** For thousands at once, where one join is quicker than a look-up for each. */
+export const findLiveSessionIds = async (db: Database, now: Date, ids: string[]) => {
+  const live = await db
+    .select({id: sessions.id})
+    .from(sessions)
+    .leftJoin(members, eq(members.id, sessions.memberId))
+    .where(and(sql`${sessions.id} = any(${sql.param(ids)})`, isLive(now.toISOString())));
+  return new Set(live.map(session => session.id));
 };

@@ -3,7 +3,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {RESPONSE_ALREADY_SENT} from '@hono/node-server/utils/response';
 
 import {HEARTBEAT_EVENT, HEARTBEAT_MS} from '../../../../contract/schemas/events';
-import {findLiveSessions} from '../access/liveSessions';
+import {findLiveSessionIds} from '../access/liveSessions';
 import type {Database} from '../database/connect';
 import {createFairShare} from '../fairness/fairShare';
 import type {Pacer} from '../fairness/pacer';
@@ -114,7 +114,7 @@ export const createHub = async (
   const closeExpired = async () => {
     const now = clock();
     const checked = [...streams];
-    const live = await findLiveSessions(
+    const live = await findLiveSessionIds(
       db,
       now,
       checked.flatMap(stream => stream.sessionId ?? []),
