@@ -12,13 +12,9 @@ export const systemEndpoints = {
     summary: 'Follow changes as server-sent events',
     allow: ROLES,
     query: z.object({
-      include: z
-        .enum(['concerns'])
-        .optional()
-        .meta({
-          description:
-            'For doctors and staff: adds the events `next.concerns` and `patient.queued`',
-        }),
+      include: z.enum(['concerns']).optional().meta({
+        description: 'For doctors and staff: adds the events `next.concerns` and `patient.queued`',
+      }),
     }),
     reply: 'text/event-stream',
   },

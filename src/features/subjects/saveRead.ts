@@ -3,7 +3,7 @@ import type {EndpointDefinitions} from '@reduxjs/toolkit/query';
 import type {Read} from '../cache/baseQuery';
 import type {AppThunk, RootState} from '../redux/storeTypes';
 
-export type Subscription = Promise<unknown> & {unsubscribe: () => void};
+type Subscription = Promise<unknown> & {unsubscribe: () => void};
 
 export type ReadEndpoint<Input, Data = unknown> = {
   name: string;
