@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {subDays} from 'date-fns';
+import {subDays} from 'date-fns/subDays';
 
 import {starterItem} from '../../dev/starterItem';
 import {PARACETAMOL, startConsulting} from '../support/consulting';
