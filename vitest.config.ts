@@ -12,6 +12,8 @@ export default defineConfig({
     experimental: {fsModuleCache: true, fsModuleCachePath: '.cache/vitest/modules'},
     // More would come near PostgreSQL's default limit of 100 connections.
     maxWorkers: Math.min(3, availableParallelism()),
+    // A line that a library logs while a worker is closing would otherwise fail the run.
+    disableConsoleIntercept: true,
     testTimeout: 90_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 30_000}},
