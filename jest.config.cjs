@@ -28,6 +28,9 @@ module.exports = {
     '\\.svg$': '<rootDir>/test/support/svgStandIn.ts',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
+  // With nothing cached, more workers would each compile the same files.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1GB',
   // A file's first test also compiles the screens that it opens.
-  testTimeout: 90000,
+  testTimeout: 300000,
 };
