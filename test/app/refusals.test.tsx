@@ -3,6 +3,7 @@ import {Provider} from 'react-redux';
 
 import {registerPatient} from '../../src/features/api/patients/patientWrites';
 import '../../src/features/localisation/addAllEnglish';
+import {TranslationProvider} from '../../src/features/localisation/TranslationProvider';
 import {useSend} from '../../src/features/outbox/useSend';
 import {createAppStore} from '../../src/app/store/createAppStore';
 import {createStandInDevice} from '../support/createStandInDevice';
@@ -21,7 +22,11 @@ test.each([
   const {store, start, stop} = createAppStore(device);
   await start();
   const form = renderHook(useSend, {
-    wrapper: ({children}) => <Provider store={store}>{children}</Provider>,
+    wrapper: ({children}) => (
+      <Provider store={store}>
+        <TranslationProvider>{children}</TranslationProvider>
+      </Provider>
+    ),
   });
   const onRefusal = jest.fn();
 
