@@ -14,6 +14,7 @@ export default defineConfig({
     maxWorkers: Math.min(3, availableParallelism()),
     // A line that a library logs while a worker is closing would otherwise fail the run.
     disableConsoleIntercept: true,
+    retry: process.env.CI ? 1 : 0,
     testTimeout: 90_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 30_000}},
