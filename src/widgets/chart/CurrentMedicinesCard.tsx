@@ -133,8 +133,9 @@ const MedicineList = memo(
   },
 );
 
-/** It follows the draft a moment later, so that it never delays adding a medicine. */
-export const CurrentMedicinesCard = memo((props: CurrentMedicinesCardProps) => {
+/** It follows a moment later, so that it never delays adding a medicine or sending. */
+export const CurrentMedicinesCard = memo((latest: CurrentMedicinesCardProps) => {
+  const props = useDeferredValue(latest);
   const {past, continuing} = props;
   const items = useDeferredValue(
     useAppSelector(

@@ -1,4 +1,4 @@
-import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Patient} from '../../../contract/schemas/patients';
@@ -71,13 +71,9 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
     scroll();
   }, [scroll]);
 
-  const continuing = useContinueMedicines(subject, dosed, onRepeat);
-  // Sending changes the past three times. The draft and its buttons show that first.
-  const chart = useDeferredValue(
-    useMemo(() => ({past, check, continuing}), [past, check, continuing]),
-  );
-  const header = <PatientHeader {...chart} patient={patient} onShowMedicines={showDraft} />;
-  const medicines = <CurrentMedicinesCard {...chart} patient={patient} />;
+  const chart = {patient, past, check, continuing: useContinueMedicines(subject, dosed, onRepeat)};
+  const header = <PatientHeader {...chart} onShowMedicines={showDraft} />;
+  const medicines = <CurrentMedicinesCard {...chart} />;
   const {conditions} = past.chart;
   const consulting = useMemo(() => {
     const underDiagnosis = (
@@ -97,9 +93,9 @@ export const ConsultationPanes = memo(({subject, visit, patient, past}: Consulta
     <PrescribePanel
       subject={subject}
       visit={visit}
-      patient={chart.continuing.patient}
-      history={chart.past.history.known}
-      findStop={chart.past.findStop}
+      patient={dosed}
+      history={past.history.known}
+      findStop={past.findStop}
     />
   );
   const draft = (

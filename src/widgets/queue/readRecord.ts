@@ -18,10 +18,13 @@ const RECORD_READS: Read<{patientId: string}, unknown>[] = [
   reportsApi.endpoints.reports,
 ];
 
-/** Loads a patient's record. It waits only for the saved copies that are in memory. */
+/** Just longer than the server gets before a saved copy is used. */
+const MAX_WAIT_MS = 80;
+
+/** Loads a patient's record, so that their screen is drawn once and not again for each part. */
 export const readRecord =
   (patientId: string): AppThunk<Promise<unknown>> =>
   dispatch => {
     const readings = RECORD_READS.map(read => dispatch(readSaved(read, {patientId})));
-    return Promise.race([Promise.all(readings), pause()]);
+    return Promise.race([Promise.all(readings), pause(MAX_WAIT_MS)]);
   };
