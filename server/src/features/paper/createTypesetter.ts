@@ -6,7 +6,8 @@ import type {PageDrawing} from '../../../../contract/rules/paper/layout/pieces';
 import {shippedFile} from '../../shippedFile';
 import {BOLD_FONTS, FONT_FAMILIES, REGULAR_FONTS} from './fonts';
 
-const RENDERS_KEPT_IN_CACHE = 1;
+/** With one, two clinics that take turns would each lose what the last page had worked out. */
+const RENDERS_KEPT_IN_CACHE = 2;
 
 /** Finds what the fonts lack. A test writes their ranges, since reading them here takes 6 MiB. */
 const readUndrawablePattern = () => {
